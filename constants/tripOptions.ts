@@ -1,0 +1,16 @@
+export const PASS_DAY_OPTIONS = [7, 14, 21] as const;
+export type PassDays = (typeof PASS_DAY_OPTIONS)[number];
+
+export const PASS_CLASSES = ['ordinary', 'green'] as const;
+export type PassClass = (typeof PASS_CLASSES)[number];
+
+export const SEATS = ['unreserved', 'reserved', 'green'] as const;
+export type Seat = (typeof SEATS)[number];
+
+export type Traveller = 'adult' | 'child';
+
+export const PASS_CLASS_LABELS: Record<PassClass, string> = { ordinary: 'Ordinary', green: 'Green' };
+export const SEAT_LABELS: Record<Seat, string> = { unreserved: 'Unreserved', reserved: 'Reserved', green: 'Green' };
+
+/** The seat that a new leg starts with, by the trip's pass class. */
+export const DEFAULT_SEATS: Record<PassClass, Seat> = { ordinary: 'reserved', green: 'green' };

@@ -1,0 +1,70 @@
+import type { Coordinates } from './distance';
+
+/** The interfaces of the device services. The entry point injects their implementations. */
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export type LocationPermission = 'undetermined' | 'granted' | 'denied';
+
+export type PositionResult =
+  { kind: 'found'; coordinates: Coordinates } | { kind: 'services_off' } | { kind: 'timeout' };
+
+export interface LocationService {
+  /** Never shows a prompt. */
+  getPermission(): Promise<LocationPermission>;
+  requestPermission(): Promise<LocationPermission>;
+  getPosition(): Promise<PositionResult>;
+  /** Null on a platform that cannot open the system settings. */
+  openSettings: (() => Promise<void>) | null;
+}
+
+export interface SpeechService {
+  hasJapaneseVoice(): Promise<boolean>;
+  /** Resolves when speech ends or is stopped. Rejects if it fails. */
+  speakJapanese(text: string): Promise<void>;
+  stopSpeaking(): void;
+}
+
+export interface FileService {
+  /** Offers `text` as a file: the share sheet on a phone, a download in a browser. */
+  exportTextFile(fileName: string, text: string): Promise<void>;
+  /** Resolves to null if the user cancels the picker. */
+  pickTextFile(): Promise<{ byteCount: number; readText(): Promise<string> } | null>;
+}
+
+/** Every field is an enumeration, so an event cannot hold a name, free text or a position. */
+export type AnalyticsEvent =
+  | { name: 'trip_created'; origin: 'form' | 'quick_verdict' | 'duplicate' }
+  | { name: 'leg_added'; kind: 'route' | 'own_fare' }
+  | { name: 'verdict_viewed'; outcome: 'buy' | 'dont_buy' | 'close' }
+  | { name: 'buy_link_opened' }
+  | { name: 'plan_viewed' }
+  | { name: 'card_checked' }
+  | { name: 'phrase_shown_to_staff' }
+  | { name: 'guide_opened' };
+
+export interface Analytics {
+  track(event: AnalyticsEvent): void;
+}
+
+export interface Services {
+  storage: KeyValueStorage;
+  location: LocationService;
+  speech: SpeechService;
+  files: FileService;
+  analytics: Analytics;
+  createId(): string;
+  getNow(): Date;
+  isOnline(): Promise<boolean>;
+  /** Opens `url` outside the app: the system browser, or the dialer for `tel:`. */
+  openUrl(url: string): Promise<void>;
+  copyText(text: string): Promise<void>;
+  /** Opens the share sheet or, where there is none, copies `text`. */
+  shareText(text: string): Promise<'shared' | 'copied' | 'cancelled'>;
+  /** Keeps the screen on until the returned function is called. */
+  keepScreenAwake(): () => void;
+}
