@@ -1,0 +1,2 @@
+export { findStation, getNetwork, getStation } from './network';
+export { listSourceGroups } from './sources';

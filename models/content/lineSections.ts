@@ -1,0 +1,34 @@
+import { minBy, sumBy } from '@/utils/collections';
+
+import type { Line, Section } from './types';
+
+function sliceSections(line: Line, fromIndex: number, toIndex: number): Section[] {
+  return fromIndex <= toIndex
+    ? line.forwardSections.slice(fromIndex, toIndex)
+    : line.backwardSections.slice(toIndex, fromIndex).reverse();
+}
+
+function getStopIndex(line: Line, stationId: string): number {
+  const index = line.stops.findIndex((stop) => stop.stationId === stationId);
+  if (index < 0) throw new Error(`Line "${line.id}" has no stop with stationId "${stationId}"`);
+  return index;
+}
+
+/** Lists the sections of `line` between two of its stations, in travel order. On a loop, takes the shorter arc. */
+export function listLineSections(line: Line, fromStationId: string, toStationId: string): Section[] {
+  const fromIndex = getStopIndex(line, fromStationId);
+  const toIndex = getStopIndex(line, toStationId);
+  const directArc = sliceSections(line, fromIndex, toIndex);
+  if (!line.isLoop) return directArc;
+
+  const lastIndex = line.stops.length - 1;
+  const wrappingArc =
+    fromIndex < toIndex
+      ? [...sliceSections(line, fromIndex, 0), ...sliceSections(line, lastIndex, toIndex)]
+      : [...sliceSections(line, fromIndex, lastIndex), ...sliceSections(line, 0, toIndex)];
+  return minBy([directArc, wrappingArc], sumTenthsKm) ?? directArc;
+}
+
+export function sumTenthsKm(sections: readonly Section[]): number {
+  return sumBy(sections, (section) => section.tenthsKm);
+}

@@ -1,0 +1,103 @@
+/** The schema of the network's JSON files under assets/content. Distances are integer tenths of a km. */
+
+export interface Operator {
+  id: string;
+  nameEn: string;
+  nameJa: string;
+  /** `jr` is the six JR railways, which share one fare system. The JR ferry is `other`. */
+  group: 'jr' | 'subway' | 'other';
+}
+
+export type Area =
+  | 'tokyo'
+  | 'airports'
+  | 'kansai'
+  | 'kyoto'
+  | 'osaka'
+  | 'hiroshima'
+  | 'hokkaido'
+  | 'tohoku'
+  | 'kanto'
+  | 'chubu'
+  | 'chugoku'
+  | 'shikoku'
+  | 'kyushu'
+  | 'okinawa';
+
+export interface StationRecord {
+  /** Stored in users' trips, so it never changes. */
+  id: string;
+  nameEn: string;
+  nameJa: string;
+  /** The name in hiragana. */
+  reading: string;
+  lat: number;
+  lon: number;
+  area: Area;
+  /** Present only on a destination without fares, which no line lists. */
+  nearestCoveredStationId?: string;
+}
+
+export interface PrefectureRecord {
+  prefecture: string;
+  stations: StationRecord[];
+}
+
+export type LineMode =
+  'shinkansen' | 'mini_shinkansen' | 'rail' | 'subway' | 'monorail' | 'guideway' | 'tram' | 'funicular' | 'ferry';
+
+/** `operatorId`, `isLocalClass` and `isInOsakaZone` describe the track from the previous stop to this one. */
+export interface StopRecord {
+  stationId: string;
+  /** Operating distance from the line's first stop. */
+  tenthsKm: number;
+  /** Fare-calculation distance from the line's first stop. Defaults to `tenthsKm`. */
+  fareTenthsKm?: number;
+  /** The station number on this line, such as "JY17". */
+  number?: string;
+  /** Defaults to the line's `operatorId`. */
+  operatorId?: string;
+  isLocalClass?: boolean;
+  isInOsakaZone?: boolean;
+  /** Absent when `tenthsKm` was read in a source. */
+  kmBasis?: 'recalled' | 'estimated';
+}
+
+export interface LineRecord {
+  id: string;
+  operatorId: string;
+  nameEn: string;
+  nameJa: string;
+  mode: LineMode;
+  color: string;
+  letter?: string;
+  /** A loop repeats its first station as its last stop. */
+  isLoop?: boolean;
+  stops: StopRecord[];
+}
+
+export type ServiceKind = 'shinkansen' | 'limited_express' | 'rapid' | 'local' | 'ferry';
+
+/** A stopping pattern. Trains run in both directions. */
+export interface ServiceRecord {
+  /** Stored in users' trips as part of a `segmentId`, so it never changes. */
+  id: string;
+  nameEn: string;
+  nameJa: string;
+  kind: ServiceKind;
+  /** Present only on a train with a surcharge. Patterns of one train share it. */
+  trainId?: string;
+  /** The lines ridden, in order. On a loop, the train takes the shorter arc between consecutive `stationIds`. */
+  route: { lineId: string; stationIds: string[] }[];
+  usualStopIds: string[];
+  /** Stops made by fewer than about 85% of the trains. */
+  occasionalStopIds?: string[];
+  /** End-to-end running time. */
+  minutes: number;
+  trainsPerHour: number;
+}
+
+export interface WalkRecord {
+  stationIds: [string, string];
+  meters: number;
+}
