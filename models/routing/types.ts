@@ -1,0 +1,45 @@
+import type { ServiceKind } from '@/models/content/records';
+import type { Section } from '@/models/content/types';
+
+/** A stopping pattern: a listed service, or the stopping trains that every ordinary line has. */
+export interface Service {
+  id: string;
+  nameEn: string;
+  nameJa: string;
+  kind: ServiceKind;
+  /** Null for a train without a surcharge. */
+  trainId: string | null;
+}
+
+/**
+ * Travel on one train within one fare system. A through train is one ride for each operator, except that the six JR
+ * railways count as one.
+ */
+export interface Ride {
+  service: Service;
+  fromStationId: string;
+  toStationId: string;
+  /** The track ridden, in travel order. Never empty. */
+  sections: readonly Section[];
+  /** The stations where the train calls, occasional stops included, in travel order. */
+  stopIds: readonly string[];
+  /** The subset of `stopIds` that only some trains serve. */
+  occasionalStopIds: readonly string[];
+  /** Running time, without the wait. */
+  minutes: number;
+  /** True when the traveller stays on board from the previous ride. */
+  isThrough: boolean;
+}
+
+/** A walk is implied wherever a ride does not start at the station where the traveller is. */
+export interface Route {
+  fromStationId: string;
+  toStationId: string;
+  /** Empty for a route that is only a walk. */
+  rides: readonly Ride[];
+  /** Rides, changes and walks together. */
+  minutes: number;
+}
+
+/** Says whether a search may ride `service` over `section`. */
+export type RideFilter = (service: Service, section: Section) => boolean;

@@ -1,0 +1,116 @@
+import type { PassClass, Seat } from '@/constants/tripOptions';
+import type { PassCoverage } from '@/models/passes/types';
+import type { Ride, Route } from '@/models/routing/types';
+import type { FareOptions, FarePart, Payment } from '@/models/tariff/types';
+
+export interface SegmentOptions extends FareOptions {
+  passClass: PassClass;
+}
+
+export interface SegmentQuery extends SegmentOptions {
+  fromStationId: string;
+  toStationId: string;
+  /** Ride only these operators. */
+  operatorIds?: readonly string[];
+  /** Ride each of these surcharge trains as far as it usefully goes, and no others. Free trains stay allowed. */
+  trainIds?: readonly string[];
+}
+
+export type SegmentMode = 'rail' | 'subway' | 'shinkansen' | 'ferry' | 'airport_express' | 'walk';
+
+export type SegmentTag = 'recommended' | 'fastest' | 'cheapest' | 'best_on_pass';
+
+export interface Chip {
+  kind: Payment['kind'] | PassCoverage | 'walk';
+  /** Displayed text, such as "IC card OK" or "Pass + ¥4,960". */
+  label: string;
+}
+
+export interface StepStop {
+  stationId: string;
+  nameEn: string;
+  nameJa: string;
+  /** The station number on the line ridden, such as "JY17". */
+  number: string | null;
+}
+
+export interface RideStep {
+  kind: 'ride';
+  ride: Ride;
+  from: StepStop;
+  to: StepStop;
+  /** What to look for on the platform: "Hikari", "Yamanote Line". */
+  nameEn: string;
+  nameJa: string;
+  lineName: string;
+  lineColor: string;
+  operatorName: string;
+  /** The train's direction: its terminus or, on a loop, the next main station. */
+  towards: StepStop;
+  /** The seat that was priced. Null on a train without a surcharge. */
+  seat: Seat | null;
+  passCoverage: PassCoverage;
+  /** Displayed sentences, such as "Only some trains stop at Odawara." */
+  notes: readonly string[];
+}
+
+export interface WalkStep {
+  kind: 'walk';
+  from: StepStop;
+  to: StepStop;
+  minutes: number;
+}
+
+export type SegmentStep = RideStep | WalkStep;
+
+/** One priced way from one station to another, changes included, for one traveller. */
+export interface Segment {
+  /** Describes the route by station and service ids, so it survives a content update. Stored in users' trips. */
+  id: string;
+  fromStationId: string;
+  toStationId: string;
+  route: Route;
+  /** The options that it was priced with. */
+  options: SegmentOptions;
+  operator: string;
+  lineName: string;
+  mode: SegmentMode;
+  /** The price with the cheapest seat on offer. */
+  fareYen: number;
+  /** What a reserved seat adds to `fareYen`. Null when no train has a surcharge. */
+  reservedSupplementYen: number | null;
+  /** The paper price with the requested seat: the sum of `fareParts`. */
+  totalYen: number;
+  /** The price by IC card. Null when a card is not accepted. */
+  icTotalYen: number | null;
+  fareParts: readonly FarePart[];
+  /** Non-empty when the price is shown as "about ¥…". */
+  estimateReasons: readonly string[];
+  /** The seats on offer on that date. Empty when no train has a surcharge. */
+  seats: readonly Seat[];
+  /** The seat that was priced: the requested one or its nearest. Null when `seats` is empty. */
+  seat: Seat | null;
+  icAccepted: boolean;
+  payment: Payment;
+  passCoverage: PassCoverage;
+  /** What a national pass holder still pays, the visitor tax included. */
+  passOwedYen: number;
+  passNote: string | null;
+  /** Non-empty when `passOwedYen` is shown as "about ¥…". */
+  passEstimateReasons: readonly string[];
+  chips: readonly Chip[];
+}
+
+export interface SegmentChoice {
+  segment: Segment;
+  tags: readonly SegmentTag[];
+}
+
+export type SegmentSearch =
+  /** One to six choices, the recommended one first. */
+  | { kind: 'found'; choices: readonly [SegmentChoice, ...SegmentChoice[]] }
+  | { kind: 'same_station' }
+  | { kind: 'unknown_station'; stationId: string }
+  | { kind: 'not_covered'; stationId: string; nearestCoveredStationId: string }
+  /** No priced route exists, or none passes the query's filters. `reason` is displayed text. */
+  | { kind: 'no_route'; reason: string };

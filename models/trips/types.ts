@@ -1,0 +1,81 @@
+import type { PassClass, PassDays, Seat } from '@/constants/tripOptions';
+import type { Segment } from '@/models/segments/types';
+import type { IsoDate } from '@/utils/dates';
+
+export interface Party {
+  adults: number;
+  /** Ages 6 to 11. */
+  children: number;
+}
+
+/** The fields of a trip that its prices depend on. */
+export interface TripSettings extends Party {
+  startDate: IsoDate;
+  passDays: PassDays;
+  passClass: PassClass;
+  /** Null while the pass starts on `startDate`. */
+  passStartDate: IsoDate | null;
+  /** Whether the cheapest plan may move a leg onto another route that a pass covers. */
+  allowsRerouting: boolean;
+}
+
+export interface Trip extends TripSettings {
+  id: string;
+  name: string;
+  /** ISO 8601 instants. */
+  createdAt: string;
+  updatedAt: string;
+}
+
+export interface RouteJourney {
+  kind: 'route';
+  fromStationId: string;
+  toStationId: string;
+  segmentId: string;
+  seat: Seat;
+}
+
+export interface Endpoint {
+  /** Null when the traveller typed a name that is not in the station list. */
+  stationId: string | null;
+  name: string;
+}
+
+/** A bus, flight or uncovered train, priced by the traveller. */
+export interface OwnFareJourney {
+  kind: 'own_fare';
+  from: Endpoint;
+  to: Endpoint;
+  fareYen: number;
+  /** Null when a child pays `fareYen`. */
+  childFareYen: number | null;
+  isCoveredByPass: boolean;
+}
+
+/** A leg before it is stored. */
+export type LegDraft = (RouteJourney | OwnFareJourney) & { date: IsoDate; isReturn: boolean };
+
+export type Leg = LegDraft & { id: string; tripId: string; order: number };
+
+interface PricedLegBase<Input extends LegDraft> {
+  leg: Input;
+  from: Endpoint;
+  to: Endpoint;
+}
+
+/** A leg with its prices. Its amounts do not depend on the pass window. */
+export interface PricedLeg<Input extends LegDraft = LegDraft> extends PricedLegBase<Input> {
+  kind: 'priced';
+  /** Priced for one adult. Null for an own-fare leg. */
+  segment: Segment | null;
+  adultYen: number;
+  /** What the whole party pays without a pass. */
+  partyYen: number;
+  /** What the whole party still pays on a day that the national pass is valid. */
+  partyOwedYen: number;
+}
+
+/** A leg whose `segmentId` no longer resolves to a priced route. */
+export interface UnpricedLeg<Input extends LegDraft = LegDraft> extends PricedLegBase<Input> {
+  kind: 'unpriced';
+}
