@@ -94,10 +94,37 @@ export interface ServiceRecord {
   occasionalStopIds?: string[];
   /** End-to-end running time. */
   minutes: number;
+  /** Running time from the first stop to intermediate stops, by station id. Other stops are interpolated. */
+  timingPoints?: Partial<Record<string, number>>;
   trainsPerHour: number;
+  /** Groups of consecutive stops that are pick-up only or set-down only, so that no ride stays within a group. */
+  restrictedStopGroups?: string[][];
+  /** On a circular route, the stations that platform signs give as the direction. */
+  landmarkStationIds?: string[];
+  notes?: ServiceNoteRecord[];
+}
+
+export interface ServiceNoteRecord {
+  /** Displayed text. */
+  text: string;
+  /** Limits the note to a ride that ends at one of these stations. */
+  toStationIds?: string[];
+  /** Limits the note to a ride that starts at, passes or ends at this station. */
+  viaStationId?: string;
 }
 
 export interface WalkRecord {
   stationIds: [string, string];
   meters: number;
+}
+
+/** Platforms that are a long walk from the other platforms of their station. */
+export interface RemotePlatformRecord {
+  stationId: string;
+  /** A train uses these platforms if its line is in `lineIds` or its service is in `serviceIds`. */
+  lineIds?: string[];
+  serviceIds?: string[];
+  meters: number;
+  /** Displayed text. */
+  note: string;
 }

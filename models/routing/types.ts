@@ -43,3 +43,30 @@ export interface Route {
 
 /** Says whether a search may ride `service` over `section`. */
 export type RideFilter = (service: Service, section: Section) => boolean;
+
+/** One train from boarding to alighting, whichever operators it runs over. A list of these determines a route. */
+export interface Boarding {
+  serviceId: string;
+  fromStationId: string;
+  toStationId: string;
+}
+
+export type RouteGoal = 'recommended' | 'fastest' | 'cheapest';
+
+/** Each filter is compiled once per function identity, so callers should reuse their filter functions. */
+export interface RouteQuery {
+  fromStationId: string;
+  toStationId: string;
+  /** Defaults to `recommended`. */
+  goal?: RouteGoal;
+  /** The route rides nothing outside this filter. */
+  allowedRides?: RideFilter;
+  /** The route rides as little as is sensible outside this filter. */
+  preferredRides?: RideFilter;
+  /** The route has a ride that matches each of these filters. The search doubles in size with each filter. */
+  requiredRides?: readonly RideFilter[];
+  /** Rides that match this filter are taken as far as they usefully go. */
+  extendedRides?: RideFilter;
+  /** Prefers to board and alight at the two stations themselves, not at a station a walk away. */
+  avoidsEndWalks?: boolean;
+}

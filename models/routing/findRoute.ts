@@ -1,0 +1,14 @@
+import { buildRoute, revisitsStation } from './routes';
+import { listPathBoardings, searchPaths, type SearchResult } from './search';
+import type { Route, RouteQuery } from './types';
+
+export function buildBestRoute(query: RouteQuery, { bestArrival }: SearchResult): Route | null {
+  return bestArrival && buildRoute(query.fromStationId, query.toStationId, listPathBoardings(bestArrival));
+}
+
+/** Returns the best route of at least one ride, or null if the query's filters leave none. */
+export function findRoute(query: RouteQuery): Route | null {
+  const route = buildBestRoute(query, searchPaths(query));
+  // A required ride that is not on the way can be reached only by a detour that returns to the direct route.
+  return route && query.requiredRides?.length && revisitsStation(route) ? null : route;
+}

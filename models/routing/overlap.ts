@@ -1,0 +1,24 @@
+import { sumTenthsKm } from '@/models/content/lineSections';
+import { sumBy } from '@/utils/collections';
+
+import type { Ride, Route } from './types';
+
+/** The share of its riding time that a route must spend on other lines or named trains to count as another way. */
+export const MIN_DISTINCT_SHARE = 0.2;
+
+function getDistinctMinutes(ride: Ride, otherRoutes: readonly Route[]): number {
+  let distinctSections = ride.sections;
+  for (const { rides } of otherRoutes) {
+    for (const otherRide of rides) {
+      if (otherRide.service.trainId !== ride.service.trainId) continue;
+      distinctSections = distinctSections.filter((section) => !otherRide.sections.includes(section));
+    }
+  }
+  return (ride.minutes * sumTenthsKm(distinctSections)) / sumTenthsKm(ride.sections);
+}
+
+/** True if `route` is more than a recombination of `otherRoutes`, such as the same trains with another change. */
+export function isDistinctRoute(route: Route, otherRoutes: readonly Route[]): boolean {
+  const distinctMinutes = sumBy(route.rides, (ride) => getDistinctMinutes(ride, otherRoutes));
+  return distinctMinutes >= MIN_DISTINCT_SHARE * sumBy(route.rides, (ride) => ride.minutes);
+}

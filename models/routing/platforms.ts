@@ -1,0 +1,77 @@
+import transferFile from '@/assets/content/transfers.json';
+import type { Operator, RemotePlatformRecord } from '@/models/content/records';
+import type { Section } from '@/models/content/types';
+import { groupBy } from '@/utils/collections';
+import { createLazyGetter } from '@/utils/lazy';
+
+import type { Ride, Service } from './types';
+import { getWalkMinutes, WALK_METERS_PER_MINUTE } from './walks';
+
+/** The platforms of a station that lie close together behind the same ticket gates. */
+export interface PlatformGroup {
+  stationId: string;
+  fareSystemId: string;
+  isShinkansen: boolean;
+  remotePlatform: RemotePlatformRecord | undefined;
+}
+
+const PLATFORM_CHANGE_MINUTES = 2;
+const TICKET_GATE_MINUTES = 2;
+
+const getRemotePlatformIndex = createLazyGetter(() =>
+  groupBy<RemotePlatformRecord, string>(transferFile.remotePlatforms, (record) => record.stationId),
+);
+
+/** The six JR railways share one fare system. Every other operator has its own. */
+export function getFareSystemId(operator: Operator): string {
+  return operator.group === 'jr' ? 'jr' : operator.id;
+}
+
+/** Returns the platforms that `service` uses at `stationId`, which is one end of `section`. */
+export function getPlatformGroup(service: Service, section: Section, stationId: string): PlatformGroup {
+  return {
+    stationId,
+    fareSystemId: getFareSystemId(section.operator),
+    isShinkansen: service.kind === 'shinkansen',
+    remotePlatform: getRemotePlatformIndex()
+      .get(stationId)
+      ?.find(({ lineIds, serviceIds }) => lineIds?.includes(section.line.id) || serviceIds?.includes(service.id)),
+  };
+}
+
+export function getBoardingPlatforms(ride: Ride): PlatformGroup {
+  return getPlatformGroup(ride.service, ride.sections[0]!, ride.fromStationId);
+}
+
+export function getAlightingPlatforms(ride: Ride): PlatformGroup {
+  return getPlatformGroup(ride.service, ride.sections.at(-1)!, ride.toStationId);
+}
+
+export function isSamePlatformGroup(first: PlatformGroup, second: PlatformGroup): boolean {
+  return (
+    first.stationId === second.stationId &&
+    first.remotePlatform === second.remotePlatform &&
+    !crossesTicketGates(first, second)
+  );
+}
+
+/** Each group of shinkansen platforms has gates of its own. */
+export function crossesTicketGates(from: PlatformGroup, to: PlatformGroup): boolean {
+  if (from.isShinkansen && to.isShinkansen) return from.remotePlatform !== to.remotePlatform;
+  return from.fareSystemId !== to.fareSystemId || from.isShinkansen !== to.isShinkansen;
+}
+
+/** Returns the time on foot between two stations or, within one station, to or from its remote platforms. */
+export function getChangeWalkMinutes(from: PlatformGroup, to: PlatformGroup): number {
+  const remoteMeters =
+    from.remotePlatform === to.remotePlatform
+      ? 0
+      : Math.max(from.remotePlatform?.meters ?? 0, to.remotePlatform?.meters ?? 0);
+  return getWalkMinutes(from.stationId, to.stationId) + Math.round(remoteMeters / WALK_METERS_PER_MINUTE);
+}
+
+/** Returns the time from platform to platform, without the wait. Infinity if no walk connects the stations. */
+export function getChangeMinutes(from: PlatformGroup, to: PlatformGroup): number {
+  const gateMinutes = crossesTicketGates(from, to) ? TICKET_GATE_MINUTES : 0;
+  return Math.max(PLATFORM_CHANGE_MINUTES, getChangeWalkMinutes(from, to)) + gateMinutes;
+}

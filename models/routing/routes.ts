@@ -1,0 +1,81 @@
+import { getPattern } from './patterns';
+import { getAlightingPlatforms, getBoardingPlatforms, getChangeMinutes } from './platforms';
+import { buildRides } from './rides';
+import type { Boarding, Ride, Route } from './types';
+import { getWalkMinutes } from './walks';
+
+function getConnectionMinutes(previousRide: Ride, ride: Ride): number {
+  if (ride.isThrough) return 0;
+  // The mean of the two waits makes a route take the same time in both directions.
+  const waitMinutes = (getPattern(previousRide.service).waitMinutes + getPattern(ride.service).waitMinutes) / 2;
+  return getChangeMinutes(getAlightingPlatforms(previousRide), getBoardingPlatforms(ride)) + Math.round(waitMinutes);
+}
+
+/** Returns null if a boarding does not exist, or if a gap between two stations cannot be walked. */
+export function buildRoute(fromStationId: string, toStationId: string, boardings: readonly Boarding[]): Route | null {
+  const rides: Ride[] = [];
+  for (const boarding of boardings) {
+    const trainRides = buildRides(boarding);
+    if (!trainRides) return null;
+    rides.push(...trainRides);
+  }
+
+  let minutes = getWalkMinutes(rides.at(-1)?.toStationId ?? fromStationId, toStationId);
+  let previousRide: Ride | undefined;
+  for (const ride of rides) {
+    minutes += previousRide
+      ? getConnectionMinutes(previousRide, ride)
+      : getWalkMinutes(fromStationId, ride.fromStationId);
+    minutes += ride.minutes;
+    previousRide = ride;
+  }
+  return Number.isFinite(minutes) ? { fromStationId, toStationId, rides, minutes } : null;
+}
+
+/** The inverse of `buildRoute`. */
+export function listBoardings(route: Route): Boarding[] {
+  const boardings: Boarding[] = [];
+  for (const { service, fromStationId, toStationId, isThrough } of route.rides) {
+    const continuedBoarding = isThrough ? boardings.at(-1) : undefined;
+    if (continuedBoarding) continuedBoarding.toStationId = toStationId;
+    else boardings.push({ serviceId: service.id, fromStationId, toStationId });
+  }
+  return boardings;
+}
+
+export function reverseBoardings(boardings: readonly Boarding[]): Boarding[] {
+  return boardings
+    .map(({ serviceId, fromStationId, toStationId }) => ({
+      serviceId,
+      fromStationId: toStationId,
+      toStationId: fromStationId,
+    }))
+    .reverse();
+}
+
+/** Every train and walk exists in both directions, so every route has a reverse. */
+export function reverseRoute(route: Route): Route {
+  return buildRoute(route.toStationId, route.fromStationId, reverseBoardings(listBoardings(route)))!;
+}
+
+export function countChanges(route: Route): number {
+  return Math.max(0, route.rides.filter((ride) => !ride.isThrough).length - 1);
+}
+
+/**
+ * True if the route returns to a station where the traveller could already have changed or finished. Riding back to
+ * a station that an express passed without a usual stop does not count.
+ */
+export function revisitsStation(route: Route): boolean {
+  const stationIds = [route.fromStationId];
+  const addVisit = (stationId: string) => {
+    if (stationId !== stationIds[stationIds.length - 1]) stationIds.push(stationId);
+  };
+  for (const ride of route.rides) {
+    addVisit(ride.fromStationId);
+    for (const stationId of ride.stopIds) if (!ride.occasionalStopIds.includes(stationId)) addVisit(stationId);
+    addVisit(ride.toStationId);
+  }
+  addVisit(route.toStationId);
+  return new Set(stationIds).size < stationIds.length;
+}

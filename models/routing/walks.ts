@@ -1,0 +1,40 @@
+import transferFile from '@/assets/content/transfers.json';
+import type { WalkRecord } from '@/models/content/records';
+import { createLazyGetter } from '@/utils/lazy';
+
+/** The pace of a traveller with luggage. */
+export const WALK_METERS_PER_MINUTE = 70;
+
+type MetersByStationId = Map<string, number>;
+
+/** Indexes the shortest walk between every two stations that listed walks connect, directly or in a chain. */
+const getWalkIndex = createLazyGetter(() => {
+  const index = new Map<string, MetersByStationId>();
+  function addWalk(fromStationId: string, toStationId: string, meters: number) {
+    const walks: MetersByStationId = index.get(fromStationId) ?? new Map([[fromStationId, 0]]);
+    index.set(fromStationId, walks.set(toStationId, Math.min(meters, walks.get(toStationId) ?? Infinity)));
+  }
+
+  for (const { stationIds, meters } of transferFile.walks as WalkRecord[]) {
+    addWalk(stationIds[0], stationIds[1], meters);
+    addWalk(stationIds[1], stationIds[0], meters);
+  }
+  // Floyd-Warshall, with each station in turn as the intermediate vertex.
+  for (const walks of index.values()) {
+    walks.forEach((firstMeters, fromStationId) => {
+      walks.forEach((secondMeters, toStationId) => addWalk(fromStationId, toStationId, firstMeters + secondMeters));
+    });
+  }
+  return index;
+});
+
+/** Lists the stations that can be reached on foot from `stationId`, itself included. */
+export function listWalkableStationIds(stationId: string): string[] {
+  return [...(getWalkIndex().get(stationId)?.keys() ?? [stationId])];
+}
+
+/** Returns 0 for equal ids, and Infinity if no walk connects the stations. */
+export function getWalkMinutes(fromStationId: string, toStationId: string): number {
+  if (fromStationId === toStationId) return 0;
+  return Math.ceil((getWalkIndex().get(fromStationId)?.get(toStationId) ?? Infinity) / WALK_METERS_PER_MINUTE);
+}
