@@ -1,0 +1,62 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/constants/theme';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Heading } from './Heading';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** A root screen (a tab) has a large title and no back button. */
+  isRoot?: boolean;
+  /** Replaces the back button with a close button, for a screen inside a modal. */
+  onClose?: () => void;
+  /** Icon buttons at the trailing edge. */
+  actions?: ReactNode;
+}
+
+function BackButton() {
+  return <IconButton icon={ArrowLeft} label="Back" onPress={useGoBack()} />;
+}
+
+export function ScreenHeader({ title, isRoot, onClose, actions }: ScreenHeaderProps) {
+  const theme = useTheme();
+  if (isRoot) {
+    return (
+      <View style={styles.rootHeader}>
+        <Row gap="xs" style={styles.bar}>
+          <Heading level={1} variant="largeTitle" style={styles.title}>
+            {title}
+          </Heading>
+          {actions}
+        </Row>
+        <View style={{ backgroundColor: theme.ink }}>
+          <View style={[styles.ruleAccent, { backgroundColor: theme.accent }]} />
+        </View>
+      </View>
+    );
+  }
+  return (
+    <Row gap="xs" style={[styles.bar, styles.stackHeader]}>
+      {onClose ? <IconButton icon={X} label="Close" onPress={onClose} /> : <BackButton />}
+      <Heading level={1} variant="title" numberOfLines={2} style={styles.title}>
+        {title}
+      </Heading>
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: 56 },
+  rootHeader: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  stackHeader: { paddingHorizontal: space.xs },
+  title: { flex: 1 },
+  ruleAccent: { width: 56, height: 5 },
+});

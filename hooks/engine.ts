@@ -1,0 +1,2 @@
+// The models that read bundled rail content. Screens reach them only through useEngine(), which loads this on demand.
+export * from '@/models/content';
