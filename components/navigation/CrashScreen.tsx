@@ -1,0 +1,33 @@
+import { type ErrorBoundaryProps, router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { resetFailedImports } from '@/utils/lazyModule';
+
+/** Replaces one screen that threw while rendering. The store and the other screens stay mounted. */
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  function retryScreen() {
+    resetFailedImports();
+    void retry();
+  }
+
+  function showTrips() {
+    if (router.canDismiss()) router.dismissTo('/');
+    else router.navigate('/');
+  }
+
+  return (
+    <Screen title="Something went wrong">
+      <EmptyState
+        icon={TriangleAlert}
+        title="This screen could not be shown"
+        message="Your saved trips are not affected."
+      >
+        <Button label="Try again" onPress={retryScreen} />
+        <Button variant="secondary" label="Go to my trips" onPress={showTrips} />
+      </EmptyState>
+    </Screen>
+  );
+}

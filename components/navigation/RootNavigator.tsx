@@ -1,0 +1,31 @@
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { Platform } from 'react-native';
+
+import { ToastHost } from '@/components/ui/ToastHost';
+import { FONT_FAMILIES } from '@/constants/typography';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+
+import { AppTheme } from './AppTheme';
+
+const FONT_SOURCES = {
+  [FONT_FAMILIES.latin.regular]: require('@/assets/fonts/FiraSans-Regular.ttf'),
+  [FONT_FAMILIES.latin.bold]: require('@/assets/fonts/FiraSans-SemiBold.ttf'),
+  [FONT_FAMILIES.japanese]: require('@/assets/fonts/NotoSansJP-Medium.ttf'),
+};
+
+export function RootNavigator() {
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const isMotionReduced = useReducedMotion();
+
+  // Native text does not lay out again when its font arrives, so it waits. A browser swaps the font in.
+  if (!areFontsLoaded && !fontError && Platform.OS !== 'web') return null;
+
+  return (
+    <AppTheme>
+      <ToastHost>
+        <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }} />
+      </ToastHost>
+    </AppTheme>
+  );
+}

@@ -1,0 +1,7 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { TabBar } from './TabBar';
+
+export function TabNavigator() {
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+}

@@ -1,0 +1,27 @@
+import { type ComponentType, createElement, Suspense } from 'react';
+
+import { LoadingState } from '@/components/ui/LoadingState';
+import { useLazyModule } from '@/hooks/useLazyModule';
+import { createLazyModule } from '@/utils/lazyModule';
+
+/**
+ * Returns a screen whose code loads on demand. Unlike `React.lazy`, it renders without suspending once `preload` has
+ * resolved, so a preloaded screen opens in the same frame as the tap.
+ */
+export function createLazyScreen<Props extends object>(importScreen: () => Promise<ComponentType<Props>>) {
+  const screenModule = createLazyModule(importScreen);
+
+  function LoadedScreen(props: Props) {
+    return createElement(useLazyModule(screenModule), props);
+  }
+
+  function LazyScreen(props: Props) {
+    return (
+      <Suspense fallback={<LoadingState />}>
+        <LoadedScreen {...props} />
+      </Suspense>
+    );
+  }
+
+  return Object.assign(LazyScreen, { preload: screenModule.load });
+}

@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+
+import { getChromiumLaunchOptions } from './dev/chromium';
+
+const port = Number(process.env.E2E_PORT ?? 4173);
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    // Only the offline tests need the service worker, and they opt in.
+    serviceWorkers: 'block',
+    launchOptions: getChromiumLaunchOptions(),
+  },
+  webServer: { command: `npm run preview -- --port ${port}`, port },
+});
