@@ -1,0 +1,38 @@
+import { getStation } from '@/models/content/network';
+
+import { getPattern, type Pattern } from './patterns';
+import { getAlightingPlatforms, getBoardingPlatforms } from './platforms';
+import type { Ride } from './types';
+
+function isLandmark({ record, isLoop }: Pattern, stationId: string): boolean {
+  return record?.landmarkStationIds?.includes(stationId) ?? (isLoop && getStation(stationId).lines.length > 1);
+}
+
+/** Returns the station that names the train's direction: its terminus or, on a circular route, the next landmark. */
+export function getDirectionStationId(ride: Ride): string {
+  const pattern = getPattern(ride.service);
+  const forwardOffset = pattern.forwardSections.indexOf(ride.sections[0]!);
+  const backwardOffset = pattern.backwardSections.lastIndexOf(ride.sections[0]!);
+  const stopsAhead =
+    forwardOffset >= 0
+      ? pattern.stops.filter((stop) => stop.offset > forwardOffset)
+      : pattern.stops.filter((stop) => stop.offset <= backwardOffset).reverse();
+  return (stopsAhead.find((stop) => isLandmark(pattern, stop.stationId)) ?? stopsAhead.at(-1)!).stationId;
+}
+
+/** Lists the displayed notes that apply to one train. `trainRides` are its rides, from boarding to alighting. */
+export function listServiceNotes(trainRides: readonly [Ride, ...Ride[]]): string[] {
+  const sections = trainRides.flatMap((ride) => ride.sections);
+  const stationIds = [trainRides[0].fromStationId, ...sections.map((section) => section.toStationId)];
+  return (getPattern(trainRides[0].service).record?.notes ?? [])
+    .filter(({ toStationIds }) => !toStationIds || toStationIds.includes(stationIds.at(-1)!))
+    .filter(({ viaStationId }) => !viaStationId || stationIds.includes(viaStationId))
+    .map((note) => note.text);
+}
+
+/** Lists the displayed notes about remote platforms on the way from one train to the next. */
+export function listChangeNotes(previousRide: Ride, ride: Ride): string[] {
+  const from = getAlightingPlatforms(previousRide).remotePlatform;
+  const to = getBoardingPlatforms(ride).remotePlatform;
+  return from === to ? [] : [from, to].flatMap((record) => (record ? [record.note] : []));
+}
