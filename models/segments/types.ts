@@ -70,6 +70,8 @@ export interface Segment {
   fromStationId: string;
   toStationId: string;
   route: Route;
+  /** The rides and walks in travel order. Never empty. */
+  steps: readonly SegmentStep[];
   /** The options that it was priced with. */
   options: SegmentOptions;
   operator: string;
