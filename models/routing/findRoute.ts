@@ -8,6 +8,7 @@ export function buildBestRoute(query: RouteQuery, { bestArrival }: SearchResult)
 
 /** Returns the best route of at least one ride, or null if the query's filters leave none. */
 export function findRoute(query: RouteQuery): Route | null {
+  if (query.fromStationId === query.toStationId) return null;
   const route = buildBestRoute(query, searchPaths(query));
   // A required ride that is not on the way can be reached only by a detour that returns to the direct route.
   return route && query.requiredRides?.length && revisitsStation(route) ? null : route;

@@ -2,7 +2,7 @@ import { getStation } from '@/models/content/network';
 
 import { getPattern, type Pattern } from './patterns';
 import { getAlightingPlatforms, getBoardingPlatforms } from './platforms';
-import type { Ride } from './types';
+import type { Ride, Service } from './types';
 
 function isLandmark({ record, isLoop }: Pattern, stationId: string): boolean {
   return record?.landmarkStationIds?.includes(stationId) ?? (isLoop && getStation(stationId).lines.length > 1);
@@ -20,13 +20,15 @@ export function getDirectionStationId(ride: Ride): string {
   return (stopsAhead.find((stop) => isLandmark(pattern, stop.stationId)) ?? stopsAhead.at(-1)!).stationId;
 }
 
+function passesStation({ fromStationId, sections }: Ride, stationId: string): boolean {
+  return fromStationId === stationId || sections.some((section) => section.toStationId === stationId);
+}
+
 /** Lists the displayed notes that apply to one train. `trainRides` are its rides, from boarding to alighting. */
-export function listServiceNotes(trainRides: readonly [Ride, ...Ride[]]): string[] {
-  const sections = trainRides.flatMap((ride) => ride.sections);
-  const stationIds = [trainRides[0].fromStationId, ...sections.map((section) => section.toStationId)];
-  return (getPattern(trainRides[0].service).record?.notes ?? [])
-    .filter(({ toStationIds }) => !toStationIds || toStationIds.includes(stationIds.at(-1)!))
-    .filter(({ viaStationId }) => !viaStationId || stationIds.includes(viaStationId))
+export function listServiceNotes(service: Service, trainRides: readonly Ride[]): string[] {
+  return (getPattern(service).record?.notes ?? [])
+    .filter(({ toStationIds }) => !toStationIds || toStationIds.includes(trainRides.at(-1)!.toStationId))
+    .filter(({ viaStationId }) => !viaStationId || trainRides.some((ride) => passesStation(ride, viaStationId)))
     .map((note) => note.text);
 }
 
