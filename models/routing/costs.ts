@@ -9,6 +9,7 @@ import type { RouteGoal } from './types';
 interface Weights {
   perTrain: number;
   perLimitedExpress: number;
+  perShinkansen: number;
   /** Once for all the trains between entering and leaving the shinkansen gates. */
   perShinkansenJourney: number;
   /** Once for each operator's base fare. */
@@ -23,7 +24,8 @@ const WEIGHTS: Record<RouteGoal, Weights> = {
   recommended: {
     perTrain: 8,
     perLimitedExpress: 15,
-    perShinkansenJourney: 26,
+    perShinkansen: 8,
+    perShinkansenJourney: 18,
     perFare: 4,
     perKm: 0.1,
     perSurchargeKm: 0,
@@ -33,7 +35,8 @@ const WEIGHTS: Record<RouteGoal, Weights> = {
   fastest: {
     perTrain: 3,
     perLimitedExpress: 4,
-    perShinkansenJourney: 8,
+    perShinkansen: 2,
+    perShinkansenJourney: 6,
     perFare: 1,
     perKm: 0.02,
     perSurchargeKm: 0,
@@ -43,7 +46,8 @@ const WEIGHTS: Record<RouteGoal, Weights> = {
   cheapest: {
     perTrain: 5,
     perLimitedExpress: 70,
-    perShinkansenJourney: 120,
+    perShinkansen: 8,
+    perShinkansenJourney: 110,
     perFare: 25,
     perKm: 1.5,
     perSurchargeKm: 1,
@@ -77,8 +81,8 @@ function getGateMinutes(weights: Weights, platforms: PlatformGroup): number {
 
 /** A charge for a whole train is split equally between boarding and alighting. */
 function getStopCost(weights: Weights, { service, waitMinutes }: Pattern, stop: PatternStop): number {
-  const isLimitedExpress = service.trainId !== null && service.kind !== 'shinkansen';
-  const trainMinutes = waitMinutes + weights.perTrain + (isLimitedExpress ? weights.perLimitedExpress : 0);
+  const surchargeMinutes = service.kind === 'shinkansen' ? weights.perShinkansen : weights.perLimitedExpress;
+  const trainMinutes = waitMinutes + weights.perTrain + (service.trainId === null ? 0 : surchargeMinutes);
   return convertMinutesToCost(trainMinutes / 2 + (stop.isOccasional ? weights.perOccasionalStop : 0));
 }
 

@@ -11,8 +11,10 @@ const OCCASIONAL_STOP_SHARE = 0.4;
 const STOPPING_MINUTES_PER_KM: Partial<Record<LineMode, number>> = { guideway: 1.3, tram: 1.9, funicular: 6 };
 
 function getStoppingMinutesPerKm(section: Section): number {
-  if (section.operator.group === 'jr') return section.isLocalClass ? 1.4 : 0.95;
-  return STOPPING_MINUTES_PER_KM[section.line.mode] ?? 1.25;
+  if (section.operator.group !== 'jr') return STOPPING_MINUTES_PER_KM[section.line.mode] ?? 1.25;
+  if (section.isLocalClass) return 1.4;
+  // A long section has unlisted stations, where the train also stops.
+  return section.tenthsKm > 100 ? 1.15 : 0.95;
 }
 
 /** Estimates the running time of a stopping train that has no service record. */
@@ -26,7 +28,8 @@ export function estimateTrainsPerHour({ mode, forwardSections }: Line): number {
   if (forwardSections.some((section) => section.isLocalClass)) return 1;
   const meanSpacingKm = sumTenthsKm(forwardSections) / 10 / forwardSections.length;
   if (meanSpacingKm < 2) return 8;
-  return meanSpacingKm < 13 ? 4 : 2;
+  if (meanSpacingKm < 8) return 4;
+  return meanSpacingKm < 13 ? 2 : 1;
 }
 
 /** Grows more slowly than half the headway, because infrequent trains are timed to connect. */
