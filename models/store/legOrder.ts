@@ -1,0 +1,38 @@
+import type { Leg } from '@/models/trips/types';
+import { groupBy } from '@/utils/collections';
+
+/** Stably sorts by date and sets each `order` to the index within its date. Unchanged legs keep their identity. */
+export function orderLegs(legs: readonly Leg[]): Leg[] {
+  return [...groupBy(legs, (leg) => leg.date)]
+    .sort(([firstDate], [secondDate]) => (firstDate < secondDate ? -1 : 1))
+    .flatMap(([, dayLegs]) => dayLegs.map((leg, order) => (leg.order === order ? leg : { ...leg, order })));
+}
+
+function insertLegAtIndex(legs: readonly Leg[], leg: Leg, index: number): Leg[] {
+  return orderLegs([...legs.slice(0, index), leg, ...legs.slice(index)]);
+}
+
+/** Inserts `leg` at the position that its `date` and `order` describe. */
+export function insertLeg(legs: readonly Leg[], leg: Leg): Leg[] {
+  const earlierLegCount = legs.filter(({ date }) => date < leg.date).length;
+  return insertLegAtIndex(legs, leg, earlierLegCount + leg.order);
+}
+
+/** Replaces the leg with the same id. A leg whose date changed becomes the last of its new date. */
+export function replaceLeg(legs: readonly Leg[], leg: Leg): Leg[] {
+  const sameDateIndex = legs.findIndex(({ id, date }) => id === leg.id && date === leg.date);
+  const otherLegs = legs.filter(({ id }) => id !== leg.id);
+  return insertLegAtIndex(otherLegs, leg, sameDateIndex === -1 ? otherLegs.length : sameDateIndex);
+}
+
+/** Moves `leg` to `toIndex`, and clamps its date between the dates of its new neighbours. */
+export function moveLegToIndex(legs: readonly Leg[], leg: Leg, toIndex: number): Leg[] {
+  const otherLegs = legs.filter(({ id }) => id !== leg.id);
+  const index = Math.min(Math.max(toIndex, 0), otherLegs.length);
+  const previousLeg = otherLegs[index - 1];
+  const nextLeg = otherLegs[index];
+  let { date } = leg;
+  if (previousLeg && date < previousLeg.date) date = previousLeg.date;
+  if (nextLeg && date > nextLeg.date) date = nextLeg.date;
+  return insertLegAtIndex(otherLegs, date === leg.date ? leg : { ...leg, date }, index);
+}

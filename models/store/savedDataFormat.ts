@@ -1,0 +1,27 @@
+import { DATA_VERSION } from '@/constants/dataVersion';
+
+import { savedDataSchema } from './savedDataSchema';
+import type { SavedData } from './types';
+
+export const SAVED_DATA_KEY = 'tabifare:saved-data';
+
+/** A change to the stored shape increments this, and adds a migration and a fixture: see docs/storage.md. */
+const FORMAT_VERSION = 1;
+
+type ParseResult = { kind: 'parsed'; savedData: SavedData } | { kind: 'corrupt' } | { kind: 'newer' };
+
+export function serializeSavedData(savedData: SavedData): string {
+  const settings = { ...savedData.settings, dataVersion: DATA_VERSION };
+  return JSON.stringify({ formatVersion: FORMAT_VERSION, ...savedData, settings });
+}
+
+export function parseSavedData(text: string): ParseResult {
+  try {
+    const { formatVersion, ...fields } = JSON.parse(text);
+    if (Number.isInteger(formatVersion) && formatVersion > FORMAT_VERSION) return { kind: 'newer' };
+    if (formatVersion !== FORMAT_VERSION) return { kind: 'corrupt' };
+    return { kind: 'parsed', savedData: savedDataSchema.parse(fields) };
+  } catch {
+    return { kind: 'corrupt' };
+  }
+}

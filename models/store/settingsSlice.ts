@@ -1,0 +1,19 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { DATA_VERSION } from '@/constants/dataVersion';
+
+import type { Settings } from './types';
+
+export type SettingsChanges = Partial<Omit<Settings, 'dataVersion'>>;
+
+const initialState: Settings = { homeCurrency: null, rateToYen: null, analyticsOn: false, dataVersion: DATA_VERSION };
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: {
+    settingsChanged: (settings, { payload }: PayloadAction<SettingsChanges>) => ({ ...settings, ...payload }),
+  },
+});
+
+export const { settingsChanged } = settingsSlice.actions;

@@ -1,0 +1,40 @@
+import { MAX_NAME_LENGTH } from '@/constants/limits';
+import type { Leg, LegDraft } from '@/models/trips/types';
+import type { Services } from '@/utils/ports';
+
+import { orderLegs } from './legOrder';
+import { legDraftSchema, tripFieldsSchema } from './savedDataSchema';
+import type { TripFields, TripWithLegs } from './types';
+
+// Every record passes through the saved-data schema, which drops unknown fields and throws on an invalid value, so
+// that the store never holds data that the next launch would reject.
+
+export type RecordServices = Pick<Services, 'createId' | 'getNow'>;
+
+/** `orderLegs` assigns the final `order`. */
+export function createLegRecord(draft: LegDraft, id: string, tripId: string): Leg {
+  return { ...legDraftSchema.parse(draft), id, tripId, order: 0 };
+}
+
+export function createTripRecord(
+  fields: TripFields,
+  legDrafts: readonly LegDraft[],
+  services: RecordServices,
+): TripWithLegs {
+  const id = services.createId();
+  const createdAt = services.getNow().toISOString();
+  return {
+    trip: { ...tripFieldsSchema.parse(fields), id, createdAt, updatedAt: createdAt },
+    legs: orderLegs(legDrafts.map((draft) => createLegRecord(draft, services.createId(), id))),
+  };
+}
+
+/** Returns "Spring (copy)", "Spring (copy 2)" and so on: the first that is unused, within the name length limit. */
+export function createCopyName(name: string, usedNames: ReadonlySet<string>): string {
+  const characters = [...name.replace(/ \(copy( \d+)?\)$/, '')];
+  for (let copyNumber = 1; ; copyNumber++) {
+    const suffix = copyNumber === 1 ? ' (copy)' : ` (copy ${copyNumber})`;
+    const copyName = characters.slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
+    if (!usedNames.has(copyName)) return copyName;
+  }
+}

@@ -1,0 +1,51 @@
+import type { Leg, Trip } from '@/models/trips/types';
+
+export interface Settings {
+  /** An ISO 4217 code. Null when amounts are shown in yen only. */
+  homeCurrency: string | null;
+  /** Yen per unit of `homeCurrency`. */
+  rateToYen: number | null;
+  analyticsOn: boolean;
+  /** The version of the bundled content in the release that last wrote the data. */
+  dataVersion: string;
+}
+
+export interface StationPair {
+  fromStationId: string;
+  toStationId: string;
+}
+
+/** Everything that the app stores. */
+export interface SavedData {
+  /** Newest first. */
+  trips: Trip[];
+  /** Each list is sorted by date, then by `order`, the leg's index among the legs of its date. */
+  legsByTripId: Record<string, Leg[]>;
+  starredPhraseIds: string[];
+  /** The indexes of the completed steps, by guide id. */
+  guideProgress: Record<string, number[]>;
+  settings: Settings;
+  /** Newest first. */
+  recentPairs: StationPair[];
+  wasLocationAsked: boolean;
+}
+
+export interface RootState {
+  savedData: SavedData;
+}
+
+/** The fields of a trip that the traveller edits. */
+export type TripFields = Omit<Trip, 'id' | 'createdAt' | 'updatedAt'>;
+
+export interface TripWithLegs {
+  trip: Trip;
+  legs: Leg[];
+}
+
+export interface Refusal {
+  kind: 'refused';
+  /** Displayed to the user. */
+  message: string;
+}
+
+export type EditResult<Details = unknown> = ({ kind: 'done' } & Details) | Refusal;

@@ -1,0 +1,44 @@
+import { DATA_VERSION } from '@/constants/dataVersion';
+import { parseSavedData, serializeSavedData } from '@/models/store/savedDataFormat';
+import fixtureV1 from '@/test/fixtures/saved-data-v1.json';
+import { buildLeg, buildSavedData, buildStoredText, buildTrip } from '@/test/support/savedData';
+
+const fixtureText = JSON.stringify(fixtureV1);
+
+test('format version 1 parses with every field intact', () => {
+  const { formatVersion, ...savedData } = fixtureV1;
+  expect(parseSavedData(fixtureText)).toEqual({ kind: 'parsed', savedData });
+});
+
+test('data outside the current limits, dates and content still parses', () => {
+  const trip = buildTrip({ name: 'x'.repeat(500), startDate: '2019-01-01', adults: 99 });
+  const leg = buildLeg({
+    kind: 'route',
+    fromStationId: 'a',
+    toStationId: 'b',
+    segmentId: 'a~removed~b',
+    seat: 'green',
+  });
+  expect(parseSavedData(buildStoredText({ trips: [trip], legs: [leg] })).kind).toBe('parsed');
+});
+
+test('serializing records the current data version', () => {
+  const text = serializeSavedData(buildSavedData({ settings: { dataVersion: '2020.01' } }));
+  expect(JSON.parse(text).settings.dataVersion).toBe(DATA_VERSION);
+});
+
+test('a higher format version is newer, whatever its shape', () => {
+  expect(parseSavedData('{"formatVersion":999,"journeys":{}}')).toEqual({ kind: 'newer' });
+});
+
+test.each([
+  ['empty text', ''],
+  ['truncated JSON', fixtureText.slice(0, -20)],
+  ['JSON null', 'null'],
+  ['a JSON array', '[]'],
+  ['a missing format version', JSON.stringify({ ...fixtureV1, formatVersion: undefined })],
+  ['a slice of the wrong type', JSON.stringify({ ...fixtureV1, trips: {} })],
+  ['an impossible date', fixtureText.replace('2027-02-05', '2027-02-30')],
+])('%s is corrupt', (_name, text) => {
+  expect(parseSavedData(text)).toEqual({ kind: 'corrupt' });
+});
