@@ -67,4 +67,8 @@ export interface Services {
   shareText(text: string): Promise<'shared' | 'copied' | 'cancelled'>;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): () => void;
+  /** Calls `listener` when the app leaves the foreground or its page closes. Returns the unsubscribe function. */
+  subscribeToBackground(listener: () => void): () => void;
+  /** Calls `listener` when another browser tab writes `key`. Returns the unsubscribe function. */
+  subscribeToExternalWrites(key: string, listener: () => void): () => void;
 }

@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { Platform } from 'react-native';
 
+import { StoreGate } from '@/components/storage/StoreGate';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -24,7 +25,9 @@ export function RootNavigator() {
   return (
     <AppTheme>
       <ToastHost>
-        <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }} />
+        <StoreGate>
+          <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }} />
+        </StoreGate>
       </ToastHost>
     </AppTheme>
   );

@@ -1,0 +1,8 @@
+import { selectTrip } from '@/models/store/selectors';
+import type { Trip } from '@/models/trips/types';
+
+import { useSavedData } from './useSavedData';
+
+export function useTrip(tripId: string): Trip | undefined {
+  return useSavedData((savedData) => selectTrip(savedData, tripId));
+}

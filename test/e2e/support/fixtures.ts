@@ -1,0 +1,95 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as baseTest, expect } from '@playwright/test';
+
+import { SAVED_DATA_KEY } from '@/models/store/savedDataFormat';
+import type { SavedData } from '@/models/store/types';
+import { buildStoredText, type SavedDataParts } from '@/test/support/savedData';
+import { TEST_NOW } from '@/test/support/testClock';
+
+interface Fixtures {
+  /** Console errors, page errors and requests to other origins. The test fails unless it is empty at the end. */
+  browserErrors: string[];
+  /** The URLs that the app opened in a new tab. They are answered locally and never requested. */
+  openedUrls: string[];
+  fixedDate: void;
+  /** Stores the data. Call it before `page.goto`; a reload keeps later edits. */
+  seedSavedData(savedData: SavedDataParts | string): Promise<void>;
+  /** Returns the stored data, or null if nothing is stored. */
+  readSavedData(): Promise<SavedData | null>;
+  expectNoAxeViolations(): Promise<void>;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  openedUrls: async ({}, provide) => provide([]),
+
+  browserErrors: [
+    async ({ context, baseURL, openedUrls }, provide) => {
+      const errors: string[] = [];
+      context.on('console', (message) => {
+        if (message.type() === 'error') errors.push(`Console error: ${message.text()}`);
+      });
+      context.on('weberror', (webError) => errors.push(`Page error: ${webError.error().stack}`));
+      await context.route(
+        (url) => url.origin !== baseURL,
+        (route, request) => {
+          if (request.isNavigationRequest()) openedUrls.push(request.url());
+          else errors.push(`Request to another origin: ${request.url()}`);
+          return route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' });
+        },
+      );
+      await provide(errors);
+      expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  fixedDate: [
+    async ({ context }, provide) => {
+      // Time keeps running from this instant: React Native's animations never finish under a frozen Date.now().
+      await context.clock.setSystemTime(TEST_NOW);
+      await provide();
+    },
+    { auto: true },
+  ],
+
+  seedSavedData: ({ page }, provide) =>
+    provide(async (savedData) => {
+      // localStorage needs a document of the app's origin. This one does not start the app.
+      await page.route('/blank', (route) =>
+        route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
+      );
+      await page.goto('/blank');
+      await page.evaluate(
+        ([key, text]) => localStorage.setItem(key, text),
+        [SAVED_DATA_KEY, buildStoredText(savedData)],
+      );
+    }),
+
+  readSavedData: ({ page }, provide) =>
+    provide(() =>
+      page.evaluate(async (key) => {
+        // redux-persist writes from a zero-delay timer, which runs before this one.
+        await new Promise((resolve) => setTimeout(resolve, 20));
+        return JSON.parse(localStorage.getItem(key) ?? 'null');
+      }, SAVED_DATA_KEY),
+    ),
+
+  expectNoAxeViolations: ({ page }, provide) =>
+    provide(async () => {
+      // Text that is still fading in would fail the contrast rule.
+      await page.waitForFunction(() =>
+        document
+          .getAnimations()
+          .every(
+            (animation) => animation.playState !== 'running' || animation.effect?.getTiming().iterations === Infinity,
+          ),
+      );
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      const summaries = violations.flatMap(({ id, nodes }) =>
+        nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`),
+      );
+      expect(summaries).toEqual([]);
+    }),
+});
+
+export { expect };

@@ -1,0 +1,6 @@
+import { setStringAsync } from 'expo-clipboard';
+
+export async function copyText(text: string): Promise<void> {
+  const isCopied = await setStringAsync(text);
+  if (!isCopied) throw new Error('The clipboard rejected the write');
+}

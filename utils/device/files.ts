@@ -1,0 +1,21 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileService } from '@/utils/ports';
+
+export const files: FileService = {
+  async exportTextFile(fileName, text) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    await file.write(text);
+    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  },
+  async pickTextFile() {
+    // No type filter: mail and chat apps often store a JSON attachment under a generic MIME type.
+    const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return { byteCount: file.size, readText: () => file.text() };
+  },
+};

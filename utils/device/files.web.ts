@@ -1,0 +1,20 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import type { FileService } from '@/utils/ports';
+
+/** Safari reads the object URL only after the user has confirmed the download. */
+const OBJECT_URL_LIFETIME_MS = 60_000;
+
+export const files: FileService = {
+  async exportTextFile(fileName, text) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+    link.download = fileName;
+    link.click();
+    setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
+  },
+  async pickTextFile() {
+    const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+    return file ? { byteCount: file.size, readText: () => file.text() } : null;
+  },
+};

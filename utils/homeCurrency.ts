@@ -1,0 +1,16 @@
+import { CURRENCIES, type Currency } from '@/constants/currencies';
+
+const wholeUnits = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
+const twoDecimals = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2, maximumFractionDigits: 2 });
+
+export function findCurrency(code: string): Currency | undefined {
+  return CURRENCIES.find((currency) => currency.code === code);
+}
+
+/** Converts and formats an amount: "≈ €329", or "≈ €1.30" below 10 units, where rounding would mislead. */
+export function formatConvertedYen(amountYen: number, currencyCode: string, rateToYen: number): string {
+  const amount = Math.abs(amountYen) / rateToYen;
+  const digits = (amount > 0 && amount < 10 ? twoDecimals : wholeUnits).format(amount);
+  const prefix = findCurrency(currencyCode)?.symbol ?? `${currencyCode} `;
+  return `≈ ${amountYen < 0 ? '−' : ''}${prefix}${digits}`;
+}
