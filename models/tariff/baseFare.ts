@@ -1,0 +1,40 @@
+import type { Ride } from '@/models/routing/types';
+import { sumBy } from '@/utils/collections';
+
+import { EMPTY_FARE, mergeFares } from './fareResults';
+import { listJourneys } from './journeys';
+import { priceJrJourney } from './jr/fare';
+import { priceOperatorJourney } from './operators/fare';
+import { priceTransferTicket } from './operators/transferDiscounts';
+import { isJrRide, type RideGroup } from './rideGroups';
+import type { FareOptions, FareResult } from './types';
+
+/** Compares paper totals, then IC totals. */
+function pickCheaperFare(first: FareResult, second: FareResult): FareResult {
+  if (first.kind === 'unpriced') return second;
+  if (second.kind === 'unpriced') return first;
+  const getDifference = (field: 'yen' | 'icYen') =>
+    sumBy(first.parts, (part) => part[field]) - sumBy(second.parts, (part) => part[field]);
+  return (getDifference('yen') || getDifference('icYen')) <= 0 ? first : second;
+}
+
+function priceJourneys(journeys: readonly RideGroup[], options: FareOptions): FareResult {
+  const journey = journeys[0];
+  const nextJourney = journeys[1];
+  if (!journey) return EMPTY_FARE;
+
+  const priceJourney = isJrRide(journey.firstRide) ? priceJrJourney : priceOperatorJourney;
+  const fare = priceJourney(journey, options);
+  if (!nextJourney) return fare;
+
+  // A journey shares a transfer ticket with at most one neighbor, so Metro, Toei, Metro has two possible pairings.
+  const unpairedFare = mergeFares([fare, priceJourneys(journeys.slice(1), options)]);
+  const transferFare = priceTransferTicket(journey, nextJourney, options);
+  if (!transferFare) return unpairedFare;
+  return pickCheaperFare(mergeFares([transferFare, priceJourneys(journeys.slice(2), options)]), unpairedFare);
+}
+
+/** Prices the base tickets of `rides`, without surcharges or taxes. Connecting JR rides share one ticket. */
+export function priceBaseFares(rides: readonly Ride[], options: FareOptions): FareResult {
+  return priceJourneys(listJourneys(rides), options);
+}

@@ -1,0 +1,40 @@
+import greenChargeFile from '@/assets/content/tariffs/green-charges.json';
+import { findRevisionInForce } from '@/models/content/revisions';
+import { listEstimateReasons } from '@/models/tariff/estimates';
+import { buildFare, buildUnpriced } from '@/models/tariff/fareResults';
+import { findBand } from '@/models/tariff/lookups';
+import { listStretches, type RideGroup, type Stretch } from '@/models/tariff/rideGroups';
+import type { FareResult } from '@/models/tariff/types';
+import { sumBy } from '@/utils/collections';
+import type { IsoDate } from '@/utils/dates';
+
+import { getAnnouncedRise } from './announcedRises';
+import type { GreenChargeRevision, RevisedRecord } from './records';
+import { findTrain } from './trains';
+import type { Supplement } from './types';
+
+const LABEL = 'Green car charge';
+
+const tables: readonly RevisedRecord<GreenChargeRevision>[] = greenChargeFile;
+
+function findStretchCharge({ ride, tenthsKm }: Stretch, date: IsoDate): Supplement | undefined {
+  const table = tables.find(({ id }) => id === findTrain(ride)?.greenChargeId);
+  const revision = table && findRevisionInForce(table.revisions, date);
+  const band = revision && findBand(revision.bands, tenthsKm);
+  return band && { yen: band.yen, estimateReasons: listEstimateReasons(revision, band) };
+}
+
+/** Prices Green seats on the rides of `group`, separately on each side of `splitStationId`. A child pays in full. */
+export function priceGreenCharge(group: RideGroup, splitStationId: string | undefined, date: IsoDate): FareResult {
+  const stretches = listStretches(group, (section) => section.fromStationId === splitStationId);
+  const charges = stretches.map((stretch) => findStretchCharge(stretch, date));
+  if (!charges.every((charge) => charge !== undefined)) return buildUnpriced(group, LABEL);
+
+  charges.push(getAnnouncedRise('green', group, date));
+  return buildFare(group, {
+    kind: 'green',
+    label: LABEL,
+    amount: { yen: sumBy(charges, ({ yen }) => yen) },
+    estimateReasons: charges.flatMap(({ estimateReasons }) => estimateReasons),
+  });
+}

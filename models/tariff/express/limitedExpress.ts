@@ -1,0 +1,71 @@
+import tableFiles from '@/assets/content/tariffs/expresses';
+import { sumTenthsKm } from '@/models/content/lineSections';
+import { findRevisionInForce } from '@/models/content/revisions';
+import type { Ride } from '@/models/routing/types';
+import { listEstimateReasons } from '@/models/tariff/estimates';
+import { getChargedPath } from '@/models/tariff/jr/routeRules';
+import { getOperatingTenthsKm } from '@/models/tariff/jr/track';
+import { findBand } from '@/models/tariff/lookups';
+import type { Band } from '@/models/tariff/records';
+import { getFirstSection, isJrRide, type RideGroup } from '@/models/tariff/rideGroups';
+import { getRequired, indexById } from '@/utils/collections';
+import type { IsoDate } from '@/utils/dates';
+import { createLazyGetter } from '@/utils/lazy';
+
+import type { ExpressRevision, RevisedRecord } from './records';
+import { findTrain } from './trains';
+import type { SurchargeRate } from './types';
+
+const getTablesById = createLazyGetter(() => indexById<RevisedRecord<ExpressRevision>>(tableFiles));
+
+function findTable(ride: Ride): RevisedRecord<ExpressRevision> | undefined {
+  const fareSystemId = isJrRide(ride) ? 'jr' : getFirstSection(ride).operator.id;
+  const tableId = findTrain(ride)?.expressTableIds?.[fareSystemId];
+  return tableId === undefined ? undefined : getRequired(getTablesById(), tableId);
+}
+
+/** Each ride has its own surcharge, except the part of a through train that has no table of its own. */
+export function continuesExpressTicket({ lastRide }: RideGroup, ride: Ride): boolean {
+  const { trainId } = ride.service;
+  if (!ride.isThrough || trainId === null || trainId !== lastRide.service.trainId) return false;
+  return !findTable(lastRide) !== !findTable(ride);
+}
+
+function findStretchBand(
+  { stretchRates }: ExpressRevision,
+  ride: Ride,
+  seat: 'unreserved' | 'reserved',
+  tenthsKm: number,
+): Band | undefined {
+  const stretchRate = stretchRates?.find(
+    (rate) =>
+      rate.seat === seat && rate.stationIds.includes(ride.fromStationId) && rate.stationIds.includes(ride.toStationId),
+  );
+  return stretchRate && findBand(stretchRate.bands, tenthsKm);
+}
+
+export function findExpressRate(group: RideGroup, date: IsoDate): SurchargeRate | undefined {
+  const ride = group.rides.find(findTable) ?? group.firstRide;
+  const train = findTrain(ride);
+  const revision = findRevisionInForce(findTable(ride)?.revisions ?? [], date);
+  if (!train || !revision) return undefined;
+
+  const tenthsKm = group.rides.every(isJrRide)
+    ? getOperatingTenthsKm(getChargedPath(group))
+    : sumTenthsKm(ride.sections);
+  const band = findStretchBand(revision, ride, 'reserved', tenthsKm) ?? findBand(revision.bands, tenthsKm);
+  if (!band) return undefined;
+
+  const { seatFeeYen = 0, childRounding } = revision;
+  return {
+    label: 'Limited express surcharge',
+    reservedYen: band.yen,
+    unreservedYen: findStretchBand(revision, ride, 'unreserved', tenthsKm)?.yen ?? band.yen - seatFeeYen,
+    seatFeesYen: seatFeeYen,
+    seatFeeCount: 1,
+    calendarId: train.calendarId,
+    greenSplitStationId: undefined,
+    childRounding,
+    estimateReasons: listEstimateReasons(revision, train.isConfirmed ? band : train),
+  };
+}

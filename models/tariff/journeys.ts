@@ -1,0 +1,20 @@
+import type { Ride } from '@/models/routing/types';
+
+import { getTariff, isSameFareStation } from './operators/tariffs';
+import { groupRides, isJrRide, type RideGroup } from './rideGroups';
+
+function continuesJourney({ firstRide, lastRide }: RideGroup, ride: Ride): boolean {
+  if (isJrRide(lastRide) !== isJrRide(ride)) return false;
+  if (isJrRide(ride)) return lastRide.toStationId === ride.fromStationId;
+
+  const tariff = getTariff(ride);
+  const isReturn = ride.toStationId === firstRide.fromStationId;
+  return (
+    tariff === getTariff(lastRide) && isSameFareStation(tariff, lastRide.toStationId, ride.fromStationId) && !isReturn
+  );
+}
+
+/** Partitions `rides` into journeys: the travel within one fare system between an entry gate and an exit gate. */
+export function listJourneys(rides: readonly Ride[]): RideGroup[] {
+  return groupRides(rides, continuesJourney);
+}

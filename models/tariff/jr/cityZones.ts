@@ -1,0 +1,98 @@
+import cityZoneFile from '@/assets/content/tariffs/jr/city-zones.json';
+import type { FareGraph } from '@/models/tariff/fareGraph';
+import { getPathStationId, joinPaths, reversePath, slicePath } from '@/models/tariff/paths';
+import { createLazyGetter } from '@/utils/lazy';
+
+import type { CityRecord, CityZone } from './records';
+import { getOperatingTenthsKm, getTrackGraph, type TrackEdge, type TrackPath } from './track';
+
+/** A path whose ends have moved to the centers of the city zones (特定都区市内) that apply to it. */
+export interface ZonedPath {
+  path: TrackPath;
+  originZone: CityZone | null;
+  destinationZone: CityZone | null;
+}
+
+interface City extends CityRecord {
+  /** The stations that a route may pass without leaving the city. */
+  stationIds: ReadonlySet<string>;
+}
+
+const getCitiesByStationId = createLazyGetter(() => {
+  const citiesByStationId = new Map<string, City>();
+  for (const record of cityZoneFile.cities as CityRecord[]) {
+    const memberIds = record.zones.flatMap((zone) => zone.stationIds);
+    const city = { ...record, stationIds: new Set([...memberIds, ...(record.passThroughStationIds ?? [])]) };
+    for (const stationId of memberIds) citiesByStationId.set(stationId, city);
+  }
+  return citiesByStationId;
+});
+
+function findZone(city: City, stationId: string, tenthsKmFromCenter: number): CityZone | undefined {
+  const km = tenthsKmFromCenter / 10;
+  return city.zones.find(
+    ({ overKm, upToKm = Infinity, stationIds }) => overKm < km && km <= upToKm && stationIds.includes(stationId),
+  );
+}
+
+/** The track from the center counts as that of the company by which the route leaves the city. */
+function buildPathFromCenter(city: City, exitStationId: string, exitEdge: TrackEdge): TrackPath {
+  const isShinkansenCenter = exitEdge.isShinkansen && exitStationId === city.shinkansenCenterStationId;
+  const centerStationId = isShinkansenCenter ? exitStationId : city.centerStationId;
+  const { stationIds, edges } = getTrackGraph().getPath(centerStationId, exitStationId);
+  return { stationIds, edges: edges.map((edge) => ({ ...edge, operatorId: exitEdge.operatorId })) };
+}
+
+interface ZoneExit {
+  zone: CityZone;
+  /** The index of the last station before the path leaves the city. */
+  exitIndex: number;
+  pathFromCenter: TrackPath;
+}
+
+/** Tests the first station of `path`. No zone applies if the path leaves the city and then passes through it. */
+function findZoneExit(path: TrackPath): ZoneExit | undefined {
+  const stationId = getPathStationId(path, 0);
+  const city = getCitiesByStationId().get(stationId);
+  if (!city) return undefined;
+
+  const isInCity = path.stationIds.map((id) => city.stationIds.has(id));
+  const exitIndex = isInCity.indexOf(false) - 1;
+  const exitEdge = path.edges[exitIndex];
+  if (!exitEdge) return undefined;
+  const reentryIndex = isInCity.indexOf(true, exitIndex + 1);
+  if (reentryIndex >= 0 && isInCity.includes(false, reentryIndex)) return undefined;
+
+  const pathFromCenter = buildPathFromCenter(city, getPathStationId(path, exitIndex), exitEdge);
+  const tenthsKm = getOperatingTenthsKm(pathFromCenter) + getOperatingTenthsKm(slicePath(path, exitIndex));
+  const zone = findZone(city, stationId, tenthsKm);
+  return zone && { zone, exitIndex, pathFromCenter };
+}
+
+/** Tests each end of `riddenPath` against the actual station at the other end. */
+export function applyCityZones(riddenPath: TrackPath): ZonedPath {
+  const origin = findZoneExit(riddenPath);
+  const destination = findZoneExit(reversePath(riddenPath));
+  let path = slicePath(riddenPath, origin?.exitIndex ?? 0, riddenPath.edges.length - (destination?.exitIndex ?? 0));
+  if (origin) path = joinPaths(origin.pathFromCenter, path);
+  if (destination) path = joinPaths(path, reversePath(destination.pathFromCenter));
+  return { path, originZone: origin?.zone ?? null, destinationZone: destination?.zone ?? null };
+}
+
+/** Returns the shortest path in `graph`, with each zone tested by the shortest path from its center. */
+export function getShortestZonedPath(
+  graph: FareGraph<TrackEdge>,
+  fromStationId: string,
+  toStationId: string,
+): ZonedPath {
+  const resolveEnd = (stationId: string, otherStationId: string) => {
+    const city = getCitiesByStationId().get(stationId);
+    const zone =
+      city && findZone(city, stationId, getOperatingTenthsKm(graph.getPath(city.centerStationId, otherStationId)));
+    return zone ? { zone, stationId: city.centerStationId } : { zone: null, stationId };
+  };
+  const origin = resolveEnd(fromStationId, toStationId);
+  const destination = resolveEnd(toStationId, fromStationId);
+  const path = graph.getPath(origin.stationId, destination.stationId);
+  return { path, originZone: origin.zone, destinationZone: destination.zone };
+}

@@ -1,0 +1,104 @@
+import addOnFile from '@/assets/content/tariffs/jr/add-ons.json';
+import barrierFreeFile from '@/assets/content/tariffs/jr/barrier-free-charge.json';
+import specialFareFile from '@/assets/content/tariffs/jr/special-fares.json';
+import { findRevisionInForce } from '@/models/content/revisions';
+import { getTravellerAmount } from '@/models/tariff/childFares';
+import { getToleranceTenthsKm, listEstimateReasons, UNCONFIRMED_DISTANCE_REASON } from '@/models/tariff/estimates';
+import { buildFare, buildUnpriced, mergeFares } from '@/models/tariff/fareResults';
+import { findPairValue, listAddOnStretches } from '@/models/tariff/lookups';
+import { getPathStationId } from '@/models/tariff/paths';
+import { isShinkansenRide, type RideGroup } from '@/models/tariff/rideGroups';
+import type { FareOptions, FareResult } from '@/models/tariff/types';
+import { sumBy } from '@/utils/collections';
+import type { IsoDate } from '@/utils/dates';
+
+import type { AddOnRevision, BarrierFreeRevision, SpecialFareRevision } from './records';
+import { findOsakaZonePath } from './suburbanAreas';
+import { findExtendedFareYen, findTableFare, type AdultFare } from './tableFare';
+import { listJrTickets, type JrTicket } from './tickets';
+import { getTrackGraph, type TrackPath } from './track';
+
+const LABEL = 'JR base fare';
+
+function findSpecialFare(path: TrackPath, date: IsoDate): AdultFare | undefined {
+  const revision = findRevisionInForce<SpecialFareRevision>(specialFareFile, date);
+  if (!revision) return undefined;
+  const fromStationId = getPathStationId(path, 0);
+  const toStationId = getPathStationId(path, -1);
+  const shinkansenFares = path.edges.every((edge) => edge.isShinkansen) ? revision.shinkansenFares : undefined;
+  const amount =
+    findPairValue(shinkansenFares, fromStationId, toStationId) ??
+    findPairValue(revision.fares, fromStationId, toStationId);
+  if (!amount) return undefined;
+
+  const fareTenthsKm = sumBy(path.edges, (edge) => edge.fareTenthsKm);
+  const isDirect = fareTenthsKm === getTrackGraph().getDistance(fromStationId, toStationId);
+  return isDirect ? { amount, estimateReasons: listEstimateReasons(revision, amount) } : undefined;
+}
+
+function getLineAddOnYen(path: TrackPath, date: IsoDate): number {
+  const addOns = findRevisionInForce(addOnFile as AddOnRevision[], date)?.addOns ?? [];
+  const stretches = listAddOnStretches(addOns, (stationId) => path.stationIds.includes(stationId));
+  return sumBy(stretches, ({ yen }) => yen);
+}
+
+/** The charge is waived where a ticket to the next station outside the area has the same table fare. */
+function getBarrierFreeYen(path: TrackPath, tableYen: number, date: IsoDate): number {
+  const revision = findRevisionInForce<BarrierFreeRevision>(barrierFreeFile, date);
+  if (!revision || !path.stationIds.every((stationId) => revision.stationIds.includes(stationId))) return 0;
+  const isWaived = [0, -1].some((endIndex) => {
+    const extraTenthsKm = revision.tenthsKmToOutside[getPathStationId(path, endIndex)];
+    return extraTenthsKm !== undefined && findExtendedFareYen(path.edges, endIndex, extraTenthsKm, date) === tableYen;
+  });
+  return isWaived ? 0 : revision.yen;
+}
+
+function findPathFare(path: TrackPath, date: IsoDate): AdultFare | undefined {
+  const specialFare = findSpecialFare(path, date);
+  if (specialFare) return specialFare;
+  const tableFare = findTableFare(path.edges, date);
+  if (!tableFare) return undefined;
+
+  const { yen, icYen } = tableFare.amount;
+  const extraYen = getLineAddOnYen(path, date) + getBarrierFreeYen(path, yen, date);
+  return {
+    amount: { yen: yen + extraYen, icYen: icYen === undefined ? undefined : icYen + extraYen },
+    estimateReasons: tableFare.estimateReasons,
+  };
+}
+
+function findTicketFare({ path, suburbanArea }: JrTicket, date: IsoDate): AdultFare | undefined {
+  const fare = findPathFare(path, date);
+  if (!fare || !suburbanArea || path.edges.every((edge) => edge.isInOsakaZone)) return fare;
+  const zonePath = findOsakaZonePath(suburbanArea, getPathStationId(path, 0), getPathStationId(path, -1));
+  const zoneFare = zonePath && zonePath.edges.length > 0 ? findPathFare(zonePath, date) : undefined;
+  return zoneFare && zoneFare.amount.yen < fare.amount.yen ? zoneFare : fare;
+}
+
+function isNearFareStep({ path, group }: JrTicket, date: IsoDate): boolean {
+  const toleranceTenthsKm = getToleranceTenthsKm(group);
+  if (toleranceTenthsKm === 0) return false;
+  return [0, -1].some(
+    (endIndex) =>
+      findExtendedFareYen(path.edges, endIndex, -toleranceTenthsKm, date) !==
+      findExtendedFareYen(path.edges, endIndex, toleranceTenthsKm, date),
+  );
+}
+
+function priceTicket(ticket: JrTicket, { date, traveller }: FareOptions): FareResult {
+  const fare = findTicketFare(ticket, date);
+  if (!fare) return buildUnpriced(ticket.group, LABEL);
+
+  const { amount, estimateReasons } = fare;
+  const adultAmount = ticket.group.rides.some(isShinkansenRide) ? { yen: amount.yen } : amount;
+  return buildFare(ticket.group, {
+    kind: 'base',
+    label: LABEL,
+    amount: getTravellerAmount(adultAmount, traveller, 'down'),
+    estimateReasons: isNearFareStep(ticket, date) ? [...estimateReasons, UNCONFIRMED_DISTANCE_REASON] : estimateReasons,
+  });
+}
+
+export function priceJrJourney(journey: RideGroup, options: FareOptions): FareResult {
+  return mergeFares(listJrTickets(journey).map((ticket) => priceTicket(ticket, options)));
+}

@@ -1,0 +1,76 @@
+import icAreaFiles from '@/assets/content/ic-areas';
+import { sumTenthsKm } from '@/models/content/lineSections';
+import { getStation } from '@/models/content/network';
+import type { Ride } from '@/models/routing/types';
+import { listRangeSections } from '@/models/tariff/lookups';
+import type { RideGroup } from '@/models/tariff/rideGroups';
+import { sumBy } from '@/utils/collections';
+import { createLazyGetter } from '@/utils/lazy';
+
+import type { IcAreaRecord, IcDistanceLimit } from './records';
+import { isInSuburbanArea } from './suburbanAreas';
+import { getOperatingTenthsKm, getTrackGraph } from './track';
+
+interface IcArea extends IcAreaRecord {
+  memberIds: ReadonlySet<string>;
+}
+
+const getIcAreas = createLazyGetter(() =>
+  (icAreaFiles as IcAreaRecord[]).map((record): IcArea => {
+    const lineStationIds = record.lines.flatMap(listRangeSections).map((section) => section.fromStationId);
+    return { ...record, memberIds: new Set([...lineStationIds, ...(record.stationIds ?? [])]) };
+  }),
+);
+
+/** Lists the areas of `stationId` for a passenger of `ride`. A border station is in two areas. */
+function listIcAreas(stationId: string, { service: { trainId } }: Ride): IcArea[] {
+  return getIcAreas().filter(
+    ({ memberIds, stationIdsByTrain }) =>
+      memberIds.has(stationId) || (trainId !== null && stationIdsByTrain?.[trainId]?.includes(stationId)),
+  );
+}
+
+function describeMissingReader(stationId: string): string {
+  const { nameEn } = getStation(stationId);
+  const isExpressOnly = getIcAreas().some(({ stationIdsByTrain = {} }) =>
+    Object.values(stationIdsByTrain).some((stationIds) => stationIds.includes(stationId)),
+  );
+  return isExpressOnly
+    ? `At ${nameEn}, IC cards are meant for limited express passengers only.`
+    : `JR’s gates at ${nameEn} are not known to take IC cards.`;
+}
+
+function isExemptFromLimit(limit: IcDistanceLimit, endIds: readonly string[]): boolean {
+  const stopLists = Object.values(limit.exemptStopIdsByTrain);
+  const outerEndIds = endIds.filter((stationId) => !isInSuburbanArea(limit.exemptSuburbanAreaId, stationId));
+  return outerEndIds.length === 0 || stopLists.some((stopIds) => outerEndIds.every((id) => stopIds.includes(id)));
+}
+
+function exceedsLimit(limit: IcDistanceLimit, { rides, firstRide, lastRide }: RideGroup): boolean {
+  const maxTenthsKm = limit.upToKm * 10;
+  if (sumBy(rides, (ride) => sumTenthsKm(ride.sections)) <= maxTenthsKm) return false;
+  const shortestPath = getTrackGraph().getPath(firstRide.fromStationId, lastRide.toStationId);
+  if (getOperatingTenthsKm(shortestPath) <= maxTenthsKm) return false;
+  return !isExemptFromLimit(limit, [firstRide.fromStationId, lastRide.toStationId]);
+}
+
+/** Returns displayed text that says why an IC card cannot pay for a JR journey, or undefined if it can. */
+export function findJrIcRefusal(journey: RideGroup): string | undefined {
+  const { rides, firstRide, lastRide } = journey;
+  const originAreas = listIcAreas(firstRide.fromStationId, firstRide);
+  const destinationAreas = listIcAreas(lastRide.toStationId, lastRide);
+  if (!originAreas[0]) return describeMissingReader(firstRide.fromStationId);
+  if (!destinationAreas[0]) return describeMissingReader(lastRide.toStationId);
+
+  const area = originAreas.find((candidate) => destinationAreas.includes(candidate));
+  if (!area) {
+    return `An IC card cannot cross from the ${originAreas[0].name} area into the ${destinationAreas[0].name} area.`;
+  }
+  if (!rides.every((ride) => ride.sections.every(({ operator }) => area.operatorIds.includes(operator.id)))) {
+    return `This route leaves the ${area.name} area on the way, so an IC card cannot pay for it.`;
+  }
+  if (area.distanceLimit && exceedsLimit(area.distanceLimit, journey)) {
+    return `In the ${area.name} area, an IC card cannot pay for a journey of over ${area.distanceLimit.upToKm} km.`;
+  }
+  return undefined;
+}

@@ -1,0 +1,56 @@
+import suburbanAreaFiles from '@/assets/content/tariffs/jr/suburban-areas';
+import type { Section } from '@/models/content/types';
+import type { Ride } from '@/models/routing/types';
+import { FareGraph } from '@/models/tariff/fareGraph';
+import { listRangeSections } from '@/models/tariff/lookups';
+import { createLazyGetter } from '@/utils/lazy';
+
+import type { SuburbanAreaRecord } from './records';
+import { buildTrackEdges, type TrackEdge, type TrackPath } from './track';
+
+/** An area (大都市近郊区間) inside which JR charges the cheapest route, whichever is ridden. */
+export interface SuburbanArea {
+  id: string;
+  sections: ReadonlySet<Section>;
+  getGraph: () => FareGraph<TrackEdge>;
+  getOsakaZoneGraph: () => FareGraph<TrackEdge>;
+}
+
+function buildSuburbanArea({ id, lines, links }: SuburbanAreaRecord): SuburbanArea {
+  const sections = lines.flatMap(listRangeSections);
+  const getEdges = createLazyGetter(() => {
+    // Edges are undirected, so one direction of each section is enough.
+    const oneWaySections = sections.filter((section) => section.fromStationId < section.toStationId);
+    return buildTrackEdges(oneWaySections, links);
+  });
+  return {
+    id,
+    sections: new Set(sections),
+    getGraph: createLazyGetter(() => new FareGraph(getEdges())),
+    getOsakaZoneGraph: createLazyGetter(() => new FareGraph(getEdges().filter((edge) => edge.isInOsakaZone))),
+  };
+}
+
+const getSuburbanAreas = createLazyGetter(() => (suburbanAreaFiles as SuburbanAreaRecord[]).map(buildSuburbanArea));
+
+/** Returns the area that holds every section of `rides`. */
+export function findSuburbanArea(rides: readonly Ride[]): SuburbanArea | undefined {
+  return getSuburbanAreas().find((area) =>
+    rides.every((ride) => ride.sections.every((section) => area.sections.has(section))),
+  );
+}
+
+export function isInSuburbanArea(areaId: string, stationId: string): boolean {
+  return getSuburbanAreas().some((area) => area.id === areaId && area.getGraph().hasStation(stationId));
+}
+
+/** Returns the shortest path that stays in the Osaka zone, whose lower table can make a longer path the cheapest. */
+export function findOsakaZonePath(
+  area: SuburbanArea,
+  fromStationId: string,
+  toStationId: string,
+): TrackPath | undefined {
+  const graph = area.getOsakaZoneGraph();
+  if (!graph.hasStation(fromStationId) || !graph.hasStation(toStationId)) return undefined;
+  return graph.getPath(fromStationId, toStationId);
+}

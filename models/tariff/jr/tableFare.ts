@@ -1,0 +1,136 @@
+import tableFiles from '@/assets/content/tariffs/jr/tables';
+import { findRevisionInForce } from '@/models/content/revisions';
+import { listEstimateReasons } from '@/models/tariff/estimates';
+import { findBand } from '@/models/tariff/lookups';
+import type { Amount } from '@/models/tariff/records';
+import { getRequired, indexById } from '@/utils/collections';
+import type { IsoDate } from '@/utils/dates';
+import { createLazyGetter } from '@/utils/lazy';
+
+import type { JrTable, JrTableRevision } from './records';
+import type { TrackEdge } from './track';
+
+export interface AdultFare {
+  amount: Amount;
+  estimateReasons: string[];
+}
+
+interface Distance {
+  tenthsKm: number;
+  fareTenthsKm: number;
+  /** The part of `tenthsKm` that is on local lines (地方交通線). */
+  localTenthsKm: number;
+}
+
+const getTables = createLazyGetter(() => {
+  const tables: readonly JrTable[] = tableFiles;
+  const tablesById = indexById(tables);
+  return {
+    standard: getRequired(tablesById, 'standard'),
+    osakaZone: getRequired(tablesById, 'osaka-zone'),
+    byOperatorId: new Map(tables.flatMap((table) => table.operatorIds.map((id) => [id, table] as const))),
+  };
+});
+
+function measureEdges(edges: readonly TrackEdge[]): Distance {
+  const distance = { tenthsKm: 0, fareTenthsKm: 0, localTenthsKm: 0 };
+  for (const edge of edges) {
+    distance.tenthsKm += edge.tenthsKm;
+    distance.fareTenthsKm += edge.fareTenthsKm;
+    if (edge.isLocalClass) distance.localTenthsKm += edge.tenthsKm;
+  }
+  return distance;
+}
+
+/** A mixed trunk and local route of at most this operating distance is priced on the local table. */
+const MAX_SHORT_MIXED_TENTHS_KM = 100;
+
+function usesLocalBands(revision: JrTableRevision, { tenthsKm, localTenthsKm }: Distance): boolean {
+  if (!revision.localBands || localTenthsKm === 0) return false;
+  return localTenthsKm === tenthsKm || tenthsKm <= MAX_SHORT_MIXED_TENTHS_KM;
+}
+
+function findTableBand(revision: JrTableRevision, distance: Distance, isLocal: boolean): Amount | undefined {
+  return isLocal
+    ? findBand(revision.localBands ?? [], distance.tenthsKm)
+    : findBand(revision.trunkBands, distance.fareTenthsKm);
+}
+
+function findConversionFare(revision: JrTableRevision, distance: Distance): Amount | undefined {
+  if (distance.localTenthsKm === 0) return undefined;
+  return revision.conversionFares?.find(
+    ({ fareKm, operatingKm, isLocalOnly }) =>
+      fareKm === Math.ceil(distance.fareTenthsKm / 10) &&
+      (operatingKm === undefined || operatingKm === Math.ceil(distance.tenthsKm / 10)) &&
+      (!isLocalOnly || distance.localTenthsKm === distance.tenthsKm),
+  );
+}
+
+function findSingleTableFare(table: JrTable, edges: readonly TrackEdge[], date: IsoDate): AdultFare | undefined {
+  const revision = findRevisionInForce(table.revisions, date);
+  if (!revision) return undefined;
+  const distance = measureEdges(edges);
+  const amount =
+    findConversionFare(revision, distance) ?? findTableBand(revision, distance, usesLocalBands(revision, distance));
+  return amount && { amount, estimateReasons: listEstimateReasons(revision, amount) };
+}
+
+/** A company's add-on is its fare for its own `edges`, less the standard fare for the same distance. */
+function findCompanyAddOn(table: JrTable, edges: readonly TrackEdge[], date: IsoDate): AdultFare | undefined {
+  const revision = findRevisionInForce(table.revisions, date);
+  const standardRevision = findRevisionInForce(getTables().standard.revisions, date);
+  if (!revision || !standardRevision) return undefined;
+  const distance = measureEdges(edges);
+  const isLocal = usesLocalBands(revision, distance);
+  const band = findTableBand(revision, distance, isLocal);
+  const standardBand = findTableBand(standardRevision, distance, isLocal);
+  if (!band || !standardBand) return undefined;
+  return { amount: { yen: band.yen - standardBand.yen }, estimateReasons: listEstimateReasons(revision, band) };
+}
+
+function listCompanyTables(edges: readonly TrackEdge[]): JrTable[] {
+  const tables: JrTable[] = [];
+  let operatorId: string | undefined;
+  for (const edge of edges) {
+    if (edge.operatorId === operatorId) continue;
+    operatorId = edge.operatorId;
+    const table = getRequired(getTables().byOperatorId, operatorId);
+    if (!tables.includes(table)) tables.push(table);
+  }
+  return tables;
+}
+
+/** Returns the fare by distance alone. Across tables, it is the standard fare plus each company's add-on. */
+export function findTableFare(edges: readonly TrackEdge[], date: IsoDate): AdultFare | undefined {
+  const { standard, osakaZone } = getTables();
+  if (edges.every((edge) => edge.isInOsakaZone)) return findSingleTableFare(osakaZone, edges, date);
+
+  const tables = listCompanyTables(edges);
+  if (tables.length === 1 && tables[0]) return findSingleTableFare(tables[0], edges, date);
+
+  const standardFare = findSingleTableFare(standard, edges, date);
+  if (!standardFare) return undefined;
+  const { estimateReasons } = standardFare;
+  let { yen } = standardFare.amount;
+  for (const table of tables) {
+    if (table === standard) continue;
+    const companyEdges = edges.filter((edge) => table.operatorIds.includes(edge.operatorId));
+    const addOn = findCompanyAddOn(table, companyEdges, date);
+    if (!addOn) return undefined;
+    yen += addOn.amount.yen;
+    estimateReasons.push(...addOn.estimateReasons);
+  }
+  return { amount: { yen }, estimateReasons };
+}
+
+/** Returns the table fare in yen of `edges` with the edge at `edgeIndex` lengthened by `extraTenthsKm`. */
+export function findExtendedFareYen(
+  edges: readonly TrackEdge[],
+  edgeIndex: number,
+  extraTenthsKm: number,
+  date: IsoDate,
+): number | undefined {
+  const edge = edges.at(edgeIndex);
+  const extension = edge && { ...edge, tenthsKm: extraTenthsKm, fareTenthsKm: extraTenthsKm };
+  return extension && findTableFare(edges.concat(extension), date)?.amount.yen;
+}

@@ -1,0 +1,103 @@
+import routeRuleFile from '@/assets/content/tariffs/jr/route-rules.json';
+import suburbanAreaFiles from '@/assets/content/tariffs/jr/suburban-areas';
+import { getNetwork } from '@/models/content/network';
+import type { Section } from '@/models/content/types';
+import { FareGraph, type FareEdge } from '@/models/tariff/fareGraph';
+import type { Path } from '@/models/tariff/paths';
+import type { RideGroup } from '@/models/tariff/rideGroups';
+import { sumBy } from '@/utils/collections';
+import { createLazyGetter } from '@/utils/lazy';
+
+import type { JrLink, RouteRules, SuburbanAreaRecord } from './records';
+
+export interface TrackEdge extends FareEdge {
+  tenthsKm: number;
+  operatorId: string;
+  isLocalClass: boolean;
+  isInOsakaZone: boolean;
+  isShinkansen: boolean;
+}
+
+export type TrackPath = Path<TrackEdge>;
+
+function convertSection(section: Section): TrackEdge {
+  return {
+    stationIds: [section.fromStationId, section.toStationId],
+    tenthsKm: section.tenthsKm,
+    fareTenthsKm: section.fareTenthsKm,
+    operatorId: section.operator.id,
+    isLocalClass: section.isLocalClass,
+    isInOsakaZone: section.isInOsakaZone,
+    isShinkansen: section.line.mode === 'shinkansen',
+  };
+}
+
+function convertLink({ stationIds, tenthsKm, operatorId, isInOsakaZone = false }: JrLink): TrackEdge {
+  return {
+    stationIds,
+    tenthsKm,
+    fareTenthsKm: tenthsKm,
+    operatorId,
+    isLocalClass: false,
+    isInOsakaZone,
+    isShinkansen: false,
+  };
+}
+
+export function buildTrackEdges(sections: readonly Section[], links: readonly JrLink[]): TrackEdge[] {
+  return [...sections.map(convertSection), ...links.map(convertLink)];
+}
+
+/** The graph of all JR track. */
+export const getTrackGraph = createLazyGetter(() => {
+  const sections = [...getNetwork().lines.values()]
+    .flatMap((line) => line.forwardSections)
+    .filter((section) => section.operator.group === 'jr');
+  const records = [routeRuleFile as RouteRules, ...(suburbanAreaFiles as SuburbanAreaRecord[])];
+  const links = records.flatMap((record) => record.links);
+  return new FareGraph(buildTrackEdges(sections, links));
+});
+
+export function getOperatingTenthsKm(path: TrackPath): number {
+  return sumBy(path.edges, (edge) => edge.tenthsKm);
+}
+
+/**
+ * Several lines list the same track with different stops, and JR treats a shinkansen as the older line beside it. A
+ * path of the same length between the ends of `section` is that same track, and reveals the stations that it passes.
+ */
+function expandSection(section: Section): TrackPath {
+  const edge = convertSection(section);
+  const path = getTrackGraph().getPath(section.fromStationId, section.toStationId);
+  if (getOperatingTenthsKm(path) !== section.tenthsKm) return { stationIds: [...edge.stationIds], edges: [edge] };
+  return {
+    stationIds: path.stationIds,
+    edges: path.edges.map((part) => ({ ...part, operatorId: edge.operatorId, isShinkansen: edge.isShinkansen })),
+  };
+}
+
+/** Holds at most one path for each section of the bundled network. */
+const pathsBySection = new Map<Section, TrackPath>();
+
+function getSectionPath(section: Section): TrackPath {
+  let path = pathsBySection.get(section);
+  if (!path) {
+    path = expandSection(section);
+    pathsBySection.set(section, path);
+  }
+  return path;
+}
+
+/** Returns the track of connecting JR rides, with every station that they pass. */
+export function getRiddenPath({ rides, firstRide }: RideGroup): TrackPath {
+  const path: TrackPath = { stationIds: [firstRide.fromStationId], edges: [] };
+  for (const ride of rides) {
+    for (const section of ride.sections) {
+      const { stationIds, edges } = getSectionPath(section);
+      path.stationIds.pop();
+      path.stationIds.push(...stationIds);
+      path.edges.push(...edges);
+    }
+  }
+  return path;
+}

@@ -1,0 +1,67 @@
+import tariffFiles from '@/assets/content/tariffs/operators';
+import { getNetwork } from '@/models/content/network';
+import type { Line } from '@/models/content/types';
+import type { Ride } from '@/models/routing/types';
+import { FareGraph, type FareEdge } from '@/models/tariff/fareGraph';
+import type { Link } from '@/models/tariff/records';
+import { getFirstSection } from '@/models/tariff/rideGroups';
+import { getRequired } from '@/utils/collections';
+import { createLazyGetter } from '@/utils/lazy';
+
+import type { FareScale, OperatorRevision, OperatorTariff } from './records';
+
+const tariffs: readonly OperatorTariff[] = tariffFiles;
+
+const getTariffsByLineId = createLazyGetter(() => {
+  const tariffsByLineId = new Map<string, OperatorTariff>();
+  for (const line of getNetwork().lines.values()) {
+    const tariff =
+      tariffs.find(({ lineIds }) => lineIds?.includes(line.id)) ??
+      tariffs.find(({ lineIds, operatorId }) => !lineIds && operatorId === line.operatorId);
+    if (tariff) tariffsByLineId.set(line.id, tariff);
+  }
+  return tariffsByLineId;
+});
+
+/** Returns the tariff of a ride that is not on JR. */
+export function getTariff(ride: Ride): OperatorTariff {
+  return getRequired(getTariffsByLineId(), getFirstSection(ride).line.id);
+}
+
+export function getScale(revision: OperatorRevision, line: Line): FareScale {
+  return revision.lineScales?.[line.id] ?? revision;
+}
+
+function findLink({ links }: OperatorTariff, stationId: string, otherStationId: string): Link | undefined {
+  return links?.find(({ stationIds }) => stationIds.includes(stationId) && stationIds.includes(otherStationId));
+}
+
+export function isSameFareStation(tariff: OperatorTariff, stationId: string, otherStationId: string): boolean {
+  return stationId === otherStationId || findLink(tariff, stationId, otherStationId)?.tenthsKm === 0;
+}
+
+function buildScaleGraph(tariff: OperatorTariff, revision: OperatorRevision, scale: FareScale): FareGraph<FareEdge> {
+  const trackEdges = [...getNetwork().lines.values()]
+    .filter((line) => getTariffsByLineId().get(line.id) === tariff && getScale(revision, line) === scale)
+    .flatMap((line) => line.forwardSections)
+    .filter((section) => !findLink(tariff, section.fromStationId, section.toStationId))
+    .map(({ fromStationId, toStationId, fareTenthsKm }): FareEdge => ({
+      stationIds: [fromStationId, toStationId],
+      fareTenthsKm,
+    }));
+  const linkEdges = (tariff.links ?? []).map(({ stationIds, tenthsKm }) => ({ stationIds, fareTenthsKm: tenthsKm }));
+  return new FareGraph([...trackEdges, ...linkEdges]);
+}
+
+/** Holds at most one graph for each scale of the bundled content. */
+const graphsByScale = new Map<FareScale, FareGraph<FareEdge>>();
+
+/** Returns the graph of the lines that `scale` prices. */
+export function getScaleGraph(
+  tariff: OperatorTariff,
+  revision: OperatorRevision,
+  scale: FareScale,
+): FareGraph<FareEdge> {
+  if (!graphsByScale.has(scale)) graphsByScale.set(scale, buildScaleGraph(tariff, revision, scale));
+  return getRequired(graphsByScale, scale);
+}

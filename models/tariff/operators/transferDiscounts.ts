@@ -1,0 +1,87 @@
+import discountFile from '@/assets/content/tariffs/transfer-discounts.json';
+import { findRevisionInForce } from '@/models/content/revisions';
+import { getTravellerAmount } from '@/models/tariff/childFares';
+import { listEstimateReasons } from '@/models/tariff/estimates';
+import { buildFare } from '@/models/tariff/fareResults';
+import { findBand, findPairValue } from '@/models/tariff/lookups';
+import type { Amount } from '@/models/tariff/records';
+import { isJrRide, joinRideGroups, type RideGroup } from '@/models/tariff/rideGroups';
+import type { FareOptions, FareResult } from '@/models/tariff/types';
+import type { IsoDate } from '@/utils/dates';
+import { createLazyGetter } from '@/utils/lazy';
+
+import type { OperatorTariff, TransferDiscount } from './records';
+import { getScaleGraph, getTariff } from './tariffs';
+
+const swapPair = ([first, second]: [string, string]): [string, string] => [second, first];
+
+/** Each discount once for each direction of travel. */
+const getDirectedDiscounts = createLazyGetter(() =>
+  (discountFile as TransferDiscount[]).flatMap((discount) => [
+    discount,
+    { ...discount, tariffIds: swapPair(discount.tariffIds), interchanges: discount.interchanges.map(swapPair) },
+  ]),
+);
+
+function findDiscount(first: RideGroup, second: RideGroup): TransferDiscount | undefined {
+  const arrival = first.lastRide;
+  const departure = second.firstRide;
+  if (isJrRide(arrival) || isJrRide(departure)) return undefined;
+  return getDirectedDiscounts().find(
+    ({ tariffIds, interchanges }) =>
+      tariffIds[0] === getTariff(arrival).id &&
+      tariffIds[1] === getTariff(departure).id &&
+      interchanges.some((ids) => ids[0] === arrival.toStationId && ids[1] === departure.fromStationId),
+  );
+}
+
+/** Returns a lookup of the fare between `endStationId` and another station of `tariff`. */
+function createFareLookup(
+  tariff: OperatorTariff,
+  endStationId: string,
+  date: IsoDate,
+): (stationId: string) => Amount | undefined {
+  const revision = findRevisionInForce(tariff.revisions, date);
+  if (!revision) return () => undefined;
+  const graph = getScaleGraph(tariff, revision, revision);
+  return (stationId) => {
+    if (stationId === endStationId) return undefined;
+    const specialFare = findPairValue(revision.specialFares, endStationId, stationId);
+    return specialFare ?? findBand(revision.bands, graph.getDistance(endStationId, stationId));
+  };
+}
+
+/**
+ * Prices two consecutive journeys as one transfer ticket: the cheapest sum of the two fares over all interchanges,
+ * whichever is used, less the discount. Returns undefined if no discount applies to their change.
+ */
+export function priceTransferTicket(
+  first: RideGroup,
+  second: RideGroup,
+  { date, traveller }: FareOptions,
+): FareResult | undefined {
+  const discount = findDiscount(first, second);
+  const revision = discount && findRevisionInForce(discount.revisions, date);
+  if (!revision) return undefined;
+
+  const findFirstFare = createFareLookup(getTariff(first.firstRide), first.firstRide.fromStationId, date);
+  const findSecondFare = createFareLookup(getTariff(second.lastRide), second.lastRide.toStationId, date);
+  let minYen = Infinity;
+  let minIcYen = Infinity;
+  for (const stationIds of discount.interchanges) {
+    const firstFare = findFirstFare(stationIds[0]);
+    const secondFare = findSecondFare(stationIds[1]);
+    if (!firstFare || !secondFare) continue;
+    minYen = Math.min(minYen, firstFare.yen + secondFare.yen);
+    minIcYen = Math.min(minIcYen, (firstFare.icYen ?? firstFare.yen) + (secondFare.icYen ?? secondFare.yen));
+  }
+  if (minYen === Infinity) return undefined;
+
+  const adultAmount = { yen: minYen - revision.discountYen, icYen: minIcYen - revision.discountYen };
+  return buildFare(joinRideGroups(first, second), {
+    kind: 'base',
+    label: discount.label,
+    amount: getTravellerAmount(adultAmount, traveller, 'up'),
+    estimateReasons: listEstimateReasons(revision),
+  });
+}

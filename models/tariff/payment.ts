@@ -1,0 +1,41 @@
+import type { Ride } from '@/models/routing/types';
+
+import { listJourneys } from './journeys';
+import { findJrIcRefusal } from './jr/icAreas';
+import { getTariff } from './operators/tariffs';
+import { isJrRide, isShinkansenRide, type RideGroup } from './rideGroups';
+import type { Payment } from './types';
+
+const SHINKANSEN_REASON = 'Tapping an IC card does not pay for the shinkansen. Buy a ticket before you board.';
+const EXPRESS_REASON = 'An IC card pays the base fare only. Buy the express ticket as well, before you board.';
+
+function findIcRefusal(journey: RideGroup): string | undefined {
+  if (isJrRide(journey.firstRide)) return findJrIcRefusal(journey);
+  const { acceptsIc, name } = getTariff(journey.firstRide);
+  return acceptsIc ? undefined : `${name} does not take IC cards.`;
+}
+
+function acceptsBankCard({ firstRide, lastRide }: RideGroup): boolean {
+  const bankCards = isJrRide(firstRide) ? undefined : getTariff(firstRide).bankCards;
+  if (!bankCards) return false;
+  const { onlyStationIds, exceptStationIds } = bankCards;
+  return [firstRide.fromStationId, lastRide.toStationId].every(
+    (stationId) => (onlyStationIds?.includes(stationId) ?? true) && !exceptStationIds?.includes(stationId),
+  );
+}
+
+/** Says how `rides` can be paid for. One journey that needs a paper ticket decides for the whole route. */
+export function getPayment(rides: readonly Ride[]): Payment {
+  if (rides.some(isShinkansenRide)) return { kind: 'ticket', reason: SHINKANSEN_REASON, acceptsBankCard: false };
+
+  const journeys = listJourneys(rides);
+  const refusal = journeys.map(findIcRefusal).find((reason) => reason !== undefined);
+  if (refusal) return { kind: 'ticket', reason: `${refusal} Buy a paper ticket.`, acceptsBankCard: false };
+
+  const hasSurcharge = rides.some((ride) => ride.service.trainId !== null);
+  return {
+    kind: hasSurcharge ? 'ic_and_express_ticket' : 'ic',
+    reason: hasSurcharge ? EXPRESS_REASON : null,
+    acceptsBankCard: journeys.length > 0 && journeys.every(acceptsBankCard),
+  };
+}

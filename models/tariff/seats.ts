@@ -1,0 +1,29 @@
+import { SEATS, type Seat } from '@/constants/tripOptions';
+import type { Ride } from '@/models/routing/types';
+import type { IsoDate } from '@/utils/dates';
+
+import { findTrain } from './express/trains';
+import { isInPeriods } from './lookups';
+
+/** For each requested seat, every seat from the nearest to the farthest. */
+const SEAT_PREFERENCES: Record<Seat, readonly Seat[]> = {
+  unreserved: ['unreserved', 'reserved', 'green'],
+  reserved: ['reserved', 'unreserved', 'green'],
+  green: ['green', 'reserved', 'unreserved'],
+};
+
+function hasSeat(ride: Ride, seat: Seat, date: IsoDate): boolean {
+  const train = findTrain(ride);
+  if (!train?.seats.includes(seat)) return false;
+  return seat !== 'unreserved' || !isInPeriods(train.allReservedPeriods ?? [], date);
+}
+
+/** Lists the seats that at least one train of `rides` has on `date`, cheapest first. Empty without a surcharge. */
+export function listSeats(rides: readonly Ride[], date: IsoDate): Seat[] {
+  return SEATS.filter((seat) => rides.some((ride) => hasSeat(ride, seat, date)));
+}
+
+/** Returns `seat` or the nearest seat that the train has on `date`. Returns null for a ride without a surcharge. */
+export function resolveSeat(ride: Ride, seat: Seat, date: IsoDate): Seat | null {
+  return SEAT_PREFERENCES[seat].find((candidate) => hasSeat(ride, candidate, date)) ?? null;
+}

@@ -1,0 +1,34 @@
+import taxFile from '@/assets/content/tariffs/taxes.json';
+import { findRevisionInForce } from '@/models/content/revisions';
+import type { Ride } from '@/models/routing/types';
+
+import { listEstimateReasons } from './estimates';
+import { buildFare, EMPTY_FARE, mergeFares } from './fareResults';
+import type { TariffRevision } from './records';
+import { createRideGroup } from './rideGroups';
+import type { FareOptions, FareResult } from './types';
+
+interface TaxRecord {
+  label: string;
+  arrivalStationId: string;
+  revisions: (TariffRevision & { yen: number })[];
+}
+
+const taxes: readonly TaxRecord[] = taxFile;
+
+/** Prices the taxes due on arrival at a station. A child pays them in full. */
+export function priceTaxes(rides: readonly Ride[], { date }: FareOptions): FareResult {
+  return mergeFares(
+    rides.map((ride, index) => {
+      const tax = taxes.find(({ arrivalStationId }) => arrivalStationId === ride.toStationId);
+      const revision = tax && findRevisionInForce(tax.revisions, date);
+      if (!revision) return EMPTY_FARE;
+      return buildFare(createRideGroup([ride], index), {
+        kind: 'tax',
+        label: tax.label,
+        amount: { yen: revision.yen },
+        estimateReasons: listEstimateReasons(revision),
+      });
+    }),
+  );
+}

@@ -1,0 +1,20 @@
+import type { FareOptions, FareResult } from '@/models/tariff/types';
+import { sumBy } from '@/utils/collections';
+
+/** A Friday in the regular season of every calendar. */
+export const REGULAR_DATE = '2027-03-05';
+
+export function buildOptions(overrides: Partial<FareOptions> = {}): FareOptions {
+  return { date: REGULAR_DATE, seat: 'reserved', traveller: 'adult', ...overrides };
+}
+
+export function getParts(result: FareResult) {
+  if (result.kind === 'unpriced') throw new Error(`Fare is unpriced: ${result.reason}`);
+  return result.parts;
+}
+
+export const getTotalYen = (result: FareResult) => sumBy(getParts(result), (part) => part.yen);
+
+export const getTotalIcYen = (result: FareResult) => sumBy(getParts(result), (part) => part.icYen);
+
+export const listReasons = (result: FareResult) => getParts(result).flatMap((part) => part.estimateReasons);

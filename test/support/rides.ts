@@ -1,0 +1,88 @@
+import serviceFiles from '@/assets/content/services';
+import { listLineSections } from '@/models/content/lineSections';
+import { getNetwork } from '@/models/content/network';
+import type { ServiceRecord } from '@/models/content/records';
+import type { Section } from '@/models/content/types';
+import type { Ride, Service } from '@/models/routing/types';
+import { getRequired } from '@/utils/collections';
+
+const getLine = (lineId: string) => getRequired(getNetwork().lines, lineId);
+
+const getFareSystemId = ({ operator }: Section) => (operator.group === 'jr' ? 'jr' : operator.id);
+
+function listSectionsThrough(lineId: string, stationIds: string[]): Section[] {
+  return stationIds.slice(1).flatMap((id, index) => listLineSections(getLine(lineId), stationIds[index], id));
+}
+
+function reverseSection(section: Section): Section {
+  const { forwardSections, backwardSections } = section.line;
+  return backwardSections[forwardSections.indexOf(section)] ?? forwardSections[backwardSections.indexOf(section)];
+}
+
+const reverseSections = (sections: readonly Section[]) => sections.map(reverseSection).reverse();
+
+function listServiceSections(record: ServiceRecord, [fromStationId, toStationId]: string[]): Section[] {
+  const sections = record.route.flatMap(({ lineId, stationIds }) => listSectionsThrough(lineId, stationIds));
+  const stationIds = [sections[0].fromStationId, ...sections.map((section) => section.toStationId)];
+  const fromIndex = stationIds.indexOf(fromStationId);
+  const toIndex = stationIds.indexOf(toStationId);
+  if (fromIndex < 0 || toIndex < 0) {
+    throw new Error(`Service "${record.id}" does not pass both "${fromStationId}" and "${toStationId}"`);
+  }
+  return fromIndex < toIndex ? sections.slice(fromIndex, toIndex) : reverseSections(sections.slice(toIndex, fromIndex));
+}
+
+function splitByFareSystem(service: Service, sections: Section[]): Ride[] {
+  const runs: Section[][] = [];
+  for (const section of sections) {
+    const run = runs.at(-1);
+    if (run && getFareSystemId(run[0]) === getFareSystemId(section)) run.push(section);
+    else runs.push([section]);
+  }
+  return runs.map((run, index) => {
+    const { fromStationId } = run[0];
+    const { toStationId } = run[run.length - 1];
+    return {
+      service,
+      fromStationId,
+      toStationId,
+      sections: run,
+      stopIds: [fromStationId, toStationId],
+      occasionalStopIds: [],
+      minutes: run.length,
+      isThrough: index > 0,
+    };
+  });
+}
+
+function buildTrainRides(description: string): Ride[] {
+  const [id, ...stationIds] = description.trim().split(/[ >]/);
+  const record = (serviceFiles as ServiceRecord[]).find((service) => service.id === id);
+  if (record) {
+    const { nameEn, nameJa, kind, trainId = null } = record;
+    return splitByFareSystem({ id, nameEn, nameJa, kind, trainId }, listServiceSections(record, stationIds));
+  }
+  const { nameEn, nameJa } = getLine(id);
+  return splitByFareSystem({ id, nameEn, nameJa, kind: 'local', trainId: null }, listSectionsThrough(id, stationIds));
+}
+
+/**
+ * Builds rides without the router, from text such as "jr-yamanote shinjuku>shinagawa, nozomi shinagawa>kyoto". Each
+ * train is a service id, or a line id for its stopping trains. `stopIds` and `minutes` are placeholders.
+ */
+export function buildRides(description: string): Ride[] {
+  return description.split(',').flatMap(buildTrainRides);
+}
+
+export function reverseRides(rides: readonly Ride[]): Ride[] {
+  return rides
+    .map((ride, index) => ({
+      ...ride,
+      fromStationId: ride.toStationId,
+      toStationId: ride.fromStationId,
+      sections: reverseSections(ride.sections),
+      stopIds: [...ride.stopIds].reverse(),
+      isThrough: rides[index + 1]?.isThrough ?? false,
+    }))
+    .reverse();
+}
