@@ -13,9 +13,11 @@ interface ChoiceChipProps extends Omit<TouchableProps, 'children'> {
   icon?: LucideIcon;
   /** When defined, the chip is a radio button. Otherwise it is a plain button. */
   isSelected?: boolean;
+  /** Shares the free width of its row with its siblings. */
+  isGrowing?: boolean;
 }
 
-export function ChoiceChip({ label, icon, isSelected, style, ...props }: ChoiceChipProps) {
+export function ChoiceChip({ label, icon, isSelected, isGrowing, style, ...props }: ChoiceChipProps) {
   const theme = useTheme();
   const ink = isSelected ? theme.onInk : theme.ink;
   const colors = isSelected
@@ -26,7 +28,7 @@ export function ChoiceChip({ label, icon, isSelected, style, ...props }: ChoiceC
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       {...props}
-      style={[styles.chip, colors, style]}
+      style={[styles.chip, isGrowing && styles.growing, colors, style]}
     >
       {icon && <Icon glyph={icon} size={16} color={ink} />}
       <AppText variant="label" color={ink} isCentered>
@@ -47,4 +49,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.md,
   },
+  growing: { flexGrow: 1 },
 });

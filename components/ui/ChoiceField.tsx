@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { ChoiceChip } from './ChoiceChip';
 import { Field, type FieldProps } from './Field';
 import { Row } from './Layout';
@@ -22,14 +20,10 @@ export function ChoiceField<Value>({ options, getLabel, value, onChange, ...fiel
             label={getLabel(option)}
             isSelected={option === value}
             onPress={() => onChange(option)}
-            style={styles.option}
+            isGrowing
           />
         ))}
       </Row>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  option: { flexGrow: 1 },
-});
