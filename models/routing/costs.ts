@@ -1,7 +1,8 @@
 import { createLazyGetter } from '@/utils/lazy';
 
-import { getGraph, type Hop, type Transfer } from './graph';
-import type { Pattern, PatternStop } from './patterns';
+import { getGraph, indexByEdge } from './graph';
+import type { Hop } from './hops';
+import { isRestrictedRide, type Pattern, type PatternStop } from './patterns';
 import { crossesTicketGates, getChangeMinutes, getChangeWalkMinutes, type PlatformGroup } from './platforms';
 import type { RouteGoal } from './types';
 
@@ -59,11 +60,11 @@ const WEIGHTS: Record<RouteGoal, Weights> = {
 /** Costs are integer seconds, and a route costs the same in both directions. */
 export interface CostTable {
   weights: Weights;
-  /** The cost of riding a hop, of boarding at its start and of alighting at its end, by hop index. */
+  /** The cost of riding an edge, of boarding at its start and of alighting at its end, by edge index. */
   rideCosts: Int32Array;
   boardCosts: Int32Array;
   alightCosts: Int32Array;
-  /** By transfer index. */
+  /** Parallel to the graph's `transfers.items`. */
   transferCosts: Int32Array;
 }
 
@@ -79,8 +80,13 @@ function getGateMinutes(weights: Weights, platforms: PlatformGroup): number {
   return (platforms.isShinkansen ? weights.perShinkansenJourney : weights.perFare) / 2;
 }
 
-/** A charge for a whole train is split equally between boarding and alighting. */
-function getStopCost(weights: Weights, { service, waitMinutes }: Pattern, stop: PatternStop): number {
+/**
+ * Returns the cost of boarding at `stop` towards `terminus`, which is also that of alighting from that direction.
+ * A charge for a whole train is split equally between boarding and alighting.
+ */
+function getStopCost(weights: Weights, pattern: Pattern, stop: PatternStop, terminus: PatternStop): number {
+  if (isRestrictedRide(pattern, stop.stationId, terminus.stationId)) return INFINITE_COST;
+  const { service, waitMinutes } = pattern;
   const surchargeMinutes = service.kind === 'shinkansen' ? weights.perShinkansen : weights.perLimitedExpress;
   const trainMinutes = waitMinutes + weights.perTrain + (service.trainId === null ? 0 : surchargeMinutes);
   return convertMinutesToCost(trainMinutes / 2 + (stop.isOccasional ? weights.perOccasionalStop : 0));
@@ -91,9 +97,7 @@ function getRideCost(weights: Weights, hop: Hop): number {
   return hop.seconds + convertMinutesToCost((minutesPerKm * hop.tenthsKm) / 10);
 }
 
-function getTransferCost(weights: Weights, transfer: Transfer): number {
-  const from = transfer.fromNode.platforms;
-  const to = transfer.toNode.platforms;
+function getTransferCost(weights: Weights, from: PlatformGroup, to: PlatformGroup): number {
   const gateMinutes = crossesTicketGates(from, to) ? getGateMinutes(weights, from) + getGateMinutes(weights, to) : 0;
   return convertMinutesToCost(
     getChangeMinutes(from, to) + getChangeWalkMinutes(from, to) * weights.perWalkMinute + gateMinutes,
@@ -105,14 +109,29 @@ export function getAccessCost({ weights }: CostTable, platforms: PlatformGroup, 
   return convertMinutesToCost(walkMinutes * (1 + weights.perWalkMinute) + getGateMinutes(weights, platforms));
 }
 
+function buildTransferCosts(weights: Weights): Int32Array {
+  const { nodePlatforms, transfers } = getGraph();
+  const transferCosts = new Int32Array(transfers.items.length);
+  nodePlatforms.forEach((platforms, node) => {
+    for (let index = transfers.offsets[node]!; index < transfers.offsets[node + 1]!; index++) {
+      transferCosts[index] = getTransferCost(weights, platforms, nodePlatforms[transfers.items[index]!]!);
+    }
+  });
+  return transferCosts;
+}
+
 function buildCostTable(weights: Weights): CostTable {
-  const { hops, transfers } = getGraph();
+  const { hops } = getGraph();
+  const fromStopCosts = hops.map(({ pattern, fromStop }) =>
+    getStopCost(weights, pattern, fromStop, pattern.stops.at(-1)!),
+  );
+  const toStopCosts = hops.map(({ pattern, toStop }) => getStopCost(weights, pattern, toStop, pattern.stops[0]!));
   return {
     weights,
-    rideCosts: new Int32Array(hops.map((hop) => getRideCost(weights, hop))),
-    boardCosts: new Int32Array(hops.map((hop) => getStopCost(weights, hop.pattern, hop.fromStop))),
-    alightCosts: new Int32Array(hops.map((hop) => getStopCost(weights, hop.pattern, hop.toStop))),
-    transferCosts: new Int32Array(transfers.map((transfer) => getTransferCost(weights, transfer))),
+    rideCosts: indexByEdge(hops.map((hop) => getRideCost(weights, hop))),
+    boardCosts: indexByEdge(fromStopCosts, toStopCosts),
+    alightCosts: indexByEdge(toStopCosts, fromStopCosts),
+    transferCosts: buildTransferCosts(weights),
   };
 }
 

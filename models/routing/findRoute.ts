@@ -1,9 +1,10 @@
 import { buildRoute, revisitsStation } from './routes';
-import { listPathBoardings, searchPaths, type SearchResult } from './search';
+import { listPathBoardings, NO_STATE, type PathTree, searchPaths } from './search';
 import type { Route, RouteQuery } from './types';
 
-export function buildBestRoute(query: RouteQuery, { bestArrival }: SearchResult): Route | null {
-  return bestArrival && buildRoute(query.fromStationId, query.toStationId, listPathBoardings(bestArrival));
+export function buildBestRoute(query: RouteQuery, tree: PathTree): Route | null {
+  if (tree.bestState === NO_STATE) return null;
+  return buildRoute(query.fromStationId, query.toStationId, listPathBoardings(tree, tree.bestState));
 }
 
 /** Returns the best route of at least one ride, or null if the query's filters leave none. */

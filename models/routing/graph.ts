@@ -1,137 +1,126 @@
-import { sumTenthsKm } from '@/models/content/lineSections';
-import type { Section } from '@/models/content/types';
 import { createLazyGetter } from '@/utils/lazy';
 
-import {
-  getPatterns,
-  getRunningSeconds,
-  isRestrictedRide,
-  listPatternSections,
-  type Pattern,
-  type PatternStop,
-} from './patterns';
+import { type Hop, listHops } from './hops';
 import { getPlatformGroup, isSamePlatformGroup, type PlatformGroup } from './platforms';
+import type { Boarding } from './types';
 import { listWalkableStationIds } from './walks';
 
-/** One group of platforms. */
-export interface GraphNode {
-  index: number;
-  platforms: PlatformGroup;
-  /** The first hop of each train that leaves these platforms. */
-  departures: Hop[];
-  /** Includes the transfer to the node itself: a change of train on the same platforms. */
-  transfers: Transfer[];
+/** Lists of indexes in compressed sparse row form: list `i` is `items[offsets[i]]` up to `items[offsets[i + 1]]`. */
+export interface AdjacencyLists {
+  offsets: Int32Array;
+  items: Int32Array;
 }
 
-/** A train's run from one stop to its next, in one direction. */
-export interface Hop {
-  index: number;
-  pattern: Pattern;
-  fromStop: PatternStop;
-  toStop: PatternStop;
-  fromNode: GraphNode;
-  toNode: GraphNode;
-  sections: readonly Section[];
-  tenthsKm: number;
-  seconds: number;
-  /** The same train's next hop. */
-  next: Hop | null;
-  /** A traveller who boards for this hop may alight only after a hop with at least this index. */
-  minAlightIndex: number;
-}
-
-export interface Transfer {
-  index: number;
-  fromNode: GraphNode;
-  toNode: GraphNode;
-}
-
+/**
+ * The network as flat arrays. A node is a group of platforms. An edge is a hop in one direction: `hops` in order,
+ * followed by their opposite directions in reverse order. A run is the consecutive edges of one train.
+ */
 export interface Graph {
-  nodes: GraphNode[];
-  nodesByStationId: Map<string, GraphNode[]>;
-  hops: Hop[];
-  /** The first hop of each pattern, in each direction. */
-  firstHops: Hop[];
-  transfers: Transfer[];
+  hops: readonly Hop[];
+  nodePlatforms: readonly PlatformGroup[];
+  nodesByStationId: ReadonlyMap<string, readonly number[]>;
+  edgeFromNodes: Int32Array;
+  edgeToNodes: Int32Array;
+  edgeRuns: Int32Array;
+  runCount: number;
+  /** Run `i` is the edges from `runOffsets[i]` up to `runOffsets[i + 1]`. */
+  runOffsets: Int32Array;
+  /** The edges that leave each node. */
+  departures: AdjacencyLists;
+  /** The nodes that a traveller can change to from each node, itself included. Empty if it has no other train. */
+  transfers: AdjacencyLists;
 }
 
-function findOrAddNode(graph: Graph, platforms: PlatformGroup): GraphNode {
-  const stationNodes = graph.nodesByStationId.get(platforms.stationId) ?? [];
-  const existingNode = stationNodes.find((node) => isSamePlatformGroup(node.platforms, platforms));
-  if (existingNode) return existingNode;
-  const node: GraphNode = { index: graph.nodes.length, platforms, departures: [], transfers: [] };
-  graph.nodes.push(node);
-  graph.nodesByStationId.set(platforms.stationId, [...stationNodes, node]);
-  return node;
+/** Converts values by hop index, one array for each direction, to values by edge index. */
+export function indexByEdge(forwardValues: readonly number[], backwardValues = forwardValues): Int32Array {
+  const values = new Int32Array(forwardValues.length * 2);
+  values.set(backwardValues);
+  values.reverse().set(forwardValues);
+  return values;
 }
 
-/** Adds the hops between consecutive `stops`, except those that start on one of `skippedSections`. */
-function addHops(
-  graph: Graph,
-  pattern: Pattern,
-  stops: readonly PatternStop[],
-  skippedSections?: ReadonlySet<Section>,
-) {
-  let previousHop: Hop | null = null;
-  for (let stopIndex = 1; stopIndex < stops.length; stopIndex++) {
-    const fromStop = stops[stopIndex - 1]!;
-    const toStop = stops[stopIndex]!;
-    const sections = listPatternSections(pattern, fromStop.offset, toStop.offset);
-    if (skippedSections?.has(sections[0]!)) {
-      previousHop = null;
-      continue;
-    }
-    const restrictedStopCount = pattern.record?.restrictedStopGroups
-      ? stops.slice(stopIndex).filter((stop) => isRestrictedRide(pattern, fromStop.stationId, stop.stationId)).length
-      : 0;
-    const hop: Hop = {
-      index: graph.hops.length,
-      pattern,
-      fromStop,
-      toStop,
-      fromNode: findOrAddNode(graph, getPlatformGroup(pattern.service, sections[0]!, fromStop.stationId)),
-      toNode: findOrAddNode(graph, getPlatformGroup(pattern.service, sections.at(-1)!, toStop.stationId)),
-      sections,
-      tenthsKm: sumTenthsKm(sections),
-      seconds: getRunningSeconds(pattern, fromStop.offset, toStop.offset),
-      next: null,
-      minAlightIndex: graph.hops.length + restrictedStopCount,
-    };
-    graph.hops.push(hop);
-    hop.fromNode.departures.push(hop);
-    if (previousHop) previousHop.next = hop;
-    else graph.firstHops.push(hop);
-    previousHop = hop;
+function buildAdjacencyLists(lists: readonly (readonly number[])[]): AdjacencyLists {
+  const offsets = new Int32Array(lists.length + 1);
+  lists.forEach((list, index) => {
+    offsets[index + 1] = offsets[index]! + list.length;
+  });
+  return { offsets, items: new Int32Array(lists.flat()) };
+}
+
+function buildNodes(hops: readonly Hop[]) {
+  const nodePlatforms: PlatformGroup[] = [];
+  const nodesByStationId = new Map<string, number[]>();
+  function findOrAddNode(platforms: PlatformGroup): number {
+    const stationNodes = nodesByStationId.get(platforms.stationId) ?? [];
+    const existingNode = stationNodes.find((node) => isSamePlatformGroup(nodePlatforms[node]!, platforms));
+    if (existingNode !== undefined) return existingNode;
+    const node = nodePlatforms.length;
+    nodePlatforms.push(platforms);
+    nodesByStationId.set(platforms.stationId, [...stationNodes, node]);
+    return node;
   }
+
+  const fromNodes = hops.map(({ pattern, sections, fromStop }) =>
+    findOrAddNode(getPlatformGroup(pattern.service, sections[0]!, fromStop.stationId)),
+  );
+  const toNodes = hops.map(({ pattern, sections, toStop }) =>
+    findOrAddNode(getPlatformGroup(pattern.service, sections.at(-1)!, toStop.stationId)),
+  );
+  return {
+    nodePlatforms,
+    nodesByStationId,
+    edgeFromNodes: indexByEdge(fromNodes, toNodes),
+    edgeToNodes: indexByEdge(toNodes, fromNodes),
+  };
+}
+
+function buildRuns(hops: readonly Hop[]) {
+  const startsRun = indexByEdge(
+    hops.map((hop, index) => Number(hop.fromStop !== hops[index - 1]?.toStop)),
+    hops.map((hop, index) => Number(hop.toStop !== hops[index + 1]?.fromStop)),
+  );
+  const firstEdges: number[] = [];
+  const edgeRuns = startsRun.map((isStart, edge) => {
+    if (isStart) firstEdges.push(edge);
+    return firstEdges.length - 1;
+  });
+  return { edgeRuns, runCount: firstEdges.length, runOffsets: new Int32Array([...firstEdges, edgeRuns.length]) };
 }
 
 /** Lists the nodes of `stationId` and of every station within a walk of it. */
-export function listWalkableNodes(graph: Graph, stationId: string): GraphNode[] {
-  return listWalkableStationIds(stationId).flatMap((walkableId) => graph.nodesByStationId.get(walkableId) ?? []);
-}
-
-function addTransfers(graph: Graph, fromNode: GraphNode) {
-  for (const toNode of listWalkableNodes(graph, fromNode.platforms.stationId)) {
-    const transfer = { index: graph.transfers.length, fromNode, toNode };
-    graph.transfers.push(transfer);
-    fromNode.transfers.push(transfer);
-  }
+export function listWalkableNodes({ nodesByStationId }: Pick<Graph, 'nodesByStationId'>, stationId: string): number[] {
+  return listWalkableStationIds(stationId).flatMap((walkableId) => nodesByStationId.get(walkableId) ?? []);
 }
 
 export const getGraph = createLazyGetter((): Graph => {
-  const graph: Graph = { nodes: [], nodesByStationId: new Map(), hops: [], firstHops: [], transfers: [] };
-  const patterns = [...getPatterns().values()];
-  // A listed local service on a single line replaces that line's implicit stopping service on the track it covers.
-  const listedLocalSections = new Set(
-    patterns
-      .filter(({ record }) => record?.kind === 'local' && record.route.length === 1)
-      .flatMap((pattern) => [...pattern.forwardSections, ...pattern.backwardSections]),
-  );
-  for (const pattern of patterns) {
-    const skippedSections = pattern.record ? undefined : listedLocalSections;
-    addHops(graph, pattern, pattern.stops, skippedSections);
-    addHops(graph, pattern, [...pattern.stops].reverse(), skippedSections);
-  }
-  for (const node of graph.nodes) addTransfers(graph, node);
-  return graph;
+  const hops = listHops();
+  const nodes = buildNodes(hops);
+  const departureLists = nodes.nodePlatforms.map((): number[] => []);
+  nodes.edgeFromNodes.forEach((node, edge) => departureLists[node]!.push(edge));
+  const transferLists = nodes.nodePlatforms.map(({ stationId }, node) => {
+    const walkableNodes = listWalkableNodes(nodes, stationId);
+    const stops = departureLists[node]!.map((edge) => getEdgeStops(hops, edge).fromStop);
+    return walkableNodes.length > 1 || stops.some((stop) => stop !== stops[0]) ? walkableNodes : [];
+  });
+  return {
+    hops,
+    ...nodes,
+    ...buildRuns(hops),
+    departures: buildAdjacencyLists(departureLists),
+    transfers: buildAdjacencyLists(transferLists),
+  };
 });
+
+export function getEdgeStops(hops: readonly Hop[], edge: number): Pick<Hop, 'pattern' | 'fromStop' | 'toStop'> {
+  if (edge < hops.length) return hops[edge]!;
+  const { pattern, fromStop, toStop } = hops[hops.length * 2 - 1 - edge]!;
+  return { pattern, fromStop: toStop, toStop: fromStop };
+}
+
+/** Describes the ride from the start of `firstEdge` to the end of `lastEdge`, which are on the same run. */
+export function createBoarding(firstEdge: number, lastEdge: number): Boarding {
+  const { hops } = getGraph();
+  const { pattern, fromStop } = getEdgeStops(hops, firstEdge);
+  const { toStop } = getEdgeStops(hops, lastEdge);
+  return { serviceId: pattern.service.id, fromStationId: fromStop.stationId, toStationId: toStop.stationId };
+}

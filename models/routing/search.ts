@@ -1,127 +1,194 @@
-import FlatQueue from 'flatqueue';
-
 import { convertMinutesToCost, type CostTable, getAccessCost, INFINITE_COST } from './costs';
 import { getMatchMasks, getQueryCosts } from './filters';
-import { getGraph, type GraphNode, type Hop, listWalkableNodes } from './graph';
+import { createBoarding, getGraph, type Graph, listWalkableNodes } from './graph';
 import type { Boarding, RideFilter, RouteQuery } from './types';
 import { getWalkMinutes } from './walks';
 
-/** The last train of a path from the origin. */
-export interface Arrival {
-  firstHop: Hop;
-  lastHop: Hop;
-  cost: number;
-  /** Bit `i` is set if the path has a ride that matches `requiredRides[i]`. */
-  mask: number;
-  previous: Arrival | null;
-}
-
-export interface SearchResult {
-  /** The last train of the best path to the destination, or null if there is no path. */
-  bestArrival: Arrival | null;
-  bestCost: number;
-  /** The cost of being ready to board, by state. Without `requiredRides`, a state is a node index. */
-  departureCosts: Int32Array;
-  /** The path behind each of `departureCosts`. Null where the traveller walks from the origin. */
-  departurePaths: (Arrival | null)[];
-}
-
-const AVOIDED_END_WALK_COST = convertMinutesToCost(40);
-const NO_FILTERS: readonly RideFilter[] = [];
-
-/** Returns the cost between `stationId` and each node where a route to or from it can board or alight. */
-function getAccessCosts(costs: CostTable, stationId: string, avoidsEndWalks = false): Map<GraphNode, number> {
-  const accessCosts = new Map<GraphNode, number>();
-  for (const node of listWalkableNodes(getGraph(), stationId)) {
-    const walkMinutes = getWalkMinutes(stationId, node.platforms.stationId);
-    const penalty = avoidsEndWalks && walkMinutes > 0 ? AVOIDED_END_WALK_COST : 0;
-    accessCosts.set(node, getAccessCost(costs, node.platforms, walkMinutes) + penalty);
-  }
-  return accessCosts;
-}
-
 /**
- * Finds the lowest-cost path of at least one train by Dijkstra's algorithm. Only arrivals at interchanges are queued:
- * boarding a train scans its hops until it reaches one that an earlier scan rode at a lower cost.
+ * The lowest-cost paths from the origin. Its arrays are indexed by state, `mask * nodeCount + node`, where bit `i` of
+ * `mask` is set once a path has a ride that matches `requiredRides[i]`. Without `requiredRides`, a state is a node.
  */
-export function searchPaths(query: RouteQuery): SearchResult {
-  const { nodes, hops } = getGraph();
-  const costs = getQueryCosts(query);
-  const { rideCosts, boardCosts, alightCosts, transferCosts } = costs;
-  const { requiredRides = NO_FILTERS } = query;
-  const matchMasks = getMatchMasks(requiredRides);
-  const maskCount = 1 << requiredRides.length;
-  const exitCosts = getAccessCosts(costs, query.toStationId, query.avoidsEndWalks);
-  const isExit = new Uint8Array(nodes.length);
-  exitCosts.forEach((_cost, node) => (isExit[node.index] = 1));
-
-  // The state of a node or hop is `index * maskCount + mask`.
-  const onBoardCosts = new Int32Array(hops.length * maskCount).fill(INFINITE_COST);
-  const arrivalCosts = new Int32Array(nodes.length * maskCount).fill(INFINITE_COST);
-  const departureCosts = arrivalCosts.slice();
-  const departurePaths = new Array<Arrival | null>(departureCosts.length);
-  const queue = new FlatQueue<Arrival>();
-
-  function scanTrain(firstHop: Hop, departureCost: number, previous: Arrival | null) {
-    let cost = departureCost + boardCosts[firstHop.index]!;
-    let mask = previous ? previous.mask : 0;
-    for (let hop: Hop | null = firstHop; hop; hop = hop.next) {
-      const { index, toNode } = hop;
-      cost += rideCosts[index]!;
-      mask |= matchMasks[index]!;
-      if (index < firstHop.minAlightIndex) continue;
-      if (cost >= onBoardCosts[index * maskCount + mask]!) return;
-      onBoardCosts[index * maskCount + mask] = cost;
-
-      const arrivalCost = cost + alightCosts[index]!;
-      const state = toNode.index * maskCount + mask;
-      if (arrivalCost >= arrivalCosts[state]!) continue;
-      arrivalCosts[state] = arrivalCost;
-      if (toNode.departures.length > 2 || toNode.transfers.length > 1 || !hop.next || isExit[toNode.index]) {
-        queue.push({ firstHop, lastHop: hop, cost: arrivalCost, mask, previous }, arrivalCost);
-      }
-    }
-  }
-
-  function relaxDeparture(node: GraphNode, cost: number, previous: Arrival | null) {
-    const state = node.index * maskCount + (previous ? previous.mask : 0);
-    if (cost >= departureCosts[state]!) return;
-    departureCosts[state] = cost;
-    departurePaths[state] = previous;
-    for (const hop of node.departures) scanTrain(hop, cost, previous);
-  }
-
-  getAccessCosts(costs, query.fromStationId, query.avoidsEndWalks).forEach((cost, node) =>
-    relaxDeparture(node, cost, null),
-  );
-
-  let bestArrival: Arrival | null = null;
-  let bestCost = INFINITE_COST;
-  for (let arrival = queue.pop(); arrival && arrival.cost < bestCost; arrival = queue.pop()) {
-    const {
-      cost,
-      mask,
-      lastHop: { toNode: node },
-    } = arrival;
-    if (cost > arrivalCosts[node.index * maskCount + mask]!) continue;
-    if (isExit[node.index] && mask === maskCount - 1 && cost + exitCosts.get(node)! < bestCost) {
-      bestArrival = arrival;
-      bestCost = cost + exitCosts.get(node)!;
-    }
-    for (const { index, toNode } of node.transfers) relaxDeparture(toNode, cost + transferCosts[index]!, arrival);
-  }
-  return { bestArrival, bestCost, departureCosts, departurePaths };
+export interface PathTree {
+  /** The cost of having alighted, and the ride that gives it. */
+  arrivalCosts: Int32Array;
+  arrivalFirstEdges: Int32Array;
+  arrivalLastEdges: Int32Array;
+  /** The departure state at which that ride boards. */
+  arrivalParents: Int32Array;
+  /** The cost of being ready to board. */
+  departureCosts: Int32Array;
+  /** The arrival state that the traveller changes from, or `NO_STATE` at the origin. */
+  departureParents: Int32Array;
+  /** The last arrival state of the best path to the destination, or `NO_STATE` if there is none. */
+  bestState: number;
+  bestCost: number;
 }
 
-export function createBoarding(firstHop: Hop, lastHop: Hop): Boarding {
+interface Search {
+  graph: Graph;
+  costs: CostTable;
+  matchMasks: Int32Array;
+  tree: PathTree;
+  /** The runs to scan in this round, as `mask * runCount + run`, and the edge at which each scan starts. */
+  markedRuns: number[];
+  scanStartEdges: Int32Array;
+  /** The states whose arrival cost this round has lowered. */
+  markedStates: number[];
+}
+
+export const NO_STATE = -1;
+const NO_EDGE = -1;
+const NO_FILTERS: readonly RideFilter[] = [];
+const AVOIDED_END_WALK_COST = convertMinutesToCost(40);
+
+function createSearch(query: RouteQuery): Search {
+  const graph = getGraph();
+  const { requiredRides = NO_FILTERS } = query;
+  const maskCount = 2 ** requiredRides.length;
+  const createStateArray = () => new Int32Array(graph.nodePlatforms.length * maskCount);
   return {
-    serviceId: firstHop.pattern.service.id,
-    fromStationId: firstHop.fromStop.stationId,
-    toStationId: lastHop.toStop.stationId,
+    graph,
+    costs: getQueryCosts(query),
+    matchMasks: getMatchMasks(requiredRides),
+    tree: {
+      arrivalCosts: createStateArray().fill(INFINITE_COST),
+      arrivalFirstEdges: createStateArray(),
+      arrivalLastEdges: createStateArray(),
+      arrivalParents: createStateArray(),
+      departureCosts: createStateArray().fill(INFINITE_COST),
+      departureParents: createStateArray(),
+      bestState: NO_STATE,
+      bestCost: INFINITE_COST,
+    },
+    markedRuns: [],
+    scanStartEdges: new Int32Array(graph.runCount * maskCount).fill(NO_EDGE),
+    markedStates: [],
   };
 }
 
-/** Lists the trains of the path that ends with `arrival`, in travel order. */
-export function listPathBoardings(arrival: Arrival | null | undefined): Boarding[] {
-  return arrival ? [...listPathBoardings(arrival.previous), createBoarding(arrival.firstHop, arrival.lastHop)] : [];
+/** Lists the nodes at which a route from or to `stationId` can board or alight, with the cost of getting there. */
+function listAccessNodes({ graph, costs }: Search, stationId: string, avoidsEndWalks = false) {
+  return listWalkableNodes(graph, stationId).map((node) => {
+    const platforms = graph.nodePlatforms[node]!;
+    const walkMinutes = getWalkMinutes(stationId, platforms.stationId);
+    const penalty = avoidsEndWalks && walkMinutes > 0 ? AVOIDED_END_WALK_COST : 0;
+    return { node, cost: getAccessCost(costs, platforms, walkMinutes) + penalty };
+  });
+}
+
+/** Records a lower cost for a departure state, and marks the runs that leave its node. */
+function setDeparture(
+  { graph, tree, markedRuns, scanStartEdges }: Search,
+  mask: number,
+  node: number,
+  cost: number,
+  parent: number,
+) {
+  const {
+    edgeRuns,
+    runCount,
+    departures: { offsets, items },
+  } = graph;
+  const state = mask * graph.nodePlatforms.length + node;
+  tree.departureCosts[state] = cost;
+  tree.departureParents[state] = parent;
+  for (let index = offsets[node]!, endIndex = offsets[node + 1]!; index < endIndex; index++) {
+    const edge = items[index]!;
+    const markedRun = mask * runCount + edgeRuns[edge]!;
+    const startEdge = scanStartEdges[markedRun]!;
+    if (startEdge === NO_EDGE) markedRuns.push(markedRun);
+    if (startEdge === NO_EDGE || edge < startEdge) scanStartEdges[markedRun] = edge;
+  }
+}
+
+/** Rides one run from `startEdge` to its end, boarding wherever that costs less than staying on board. */
+function scanRun({ graph, costs, matchMasks, tree, markedStates }: Search, boardingMask: number, startEdge: number) {
+  const { edgeFromNodes, edgeToNodes } = graph;
+  const { rideCosts, boardCosts, alightCosts } = costs;
+  const { arrivalCosts, departureCosts, bestCost } = tree;
+  const nodeCount = graph.nodePlatforms.length;
+  const endEdge = graph.runOffsets[graph.edgeRuns[startEdge]! + 1]!;
+  const firstBoardingState = boardingMask * nodeCount;
+  let onBoardCost = INFINITE_COST;
+  let firstEdge = startEdge;
+  let mask = boardingMask;
+  for (let edge = startEdge; edge < endEdge; edge++) {
+    const boardingCost = departureCosts[firstBoardingState + edgeFromNodes[edge]!]! + boardCosts[edge]!;
+    if (boardingCost < onBoardCost) {
+      onBoardCost = boardingCost;
+      firstEdge = edge;
+      mask = boardingMask;
+    }
+    onBoardCost += rideCosts[edge]!;
+    mask |= matchMasks[edge]!;
+
+    const cost = onBoardCost + alightCosts[edge]!;
+    const state = mask * nodeCount + edgeToNodes[edge]!;
+    if (cost >= arrivalCosts[state]! || cost >= bestCost) continue;
+    arrivalCosts[state] = cost;
+    tree.arrivalFirstEdges[state] = firstEdge;
+    tree.arrivalLastEdges[state] = edge;
+    tree.arrivalParents[state] = firstBoardingState + edgeFromNodes[firstEdge]!;
+    markedStates.push(state);
+  }
+}
+
+function scanMarkedRuns(search: Search) {
+  const { graph, markedRuns, scanStartEdges } = search;
+  for (const markedRun of markedRuns) {
+    scanRun(search, Math.floor(markedRun / graph.runCount), scanStartEdges[markedRun]!);
+    scanStartEdges[markedRun] = NO_EDGE;
+  }
+  search.markedRuns = [];
+}
+
+function relaxTransfers(search: Search) {
+  const { offsets, items } = search.graph.transfers;
+  const { transferCosts } = search.costs;
+  const { arrivalCosts, departureCosts } = search.tree;
+  const nodeCount = search.graph.nodePlatforms.length;
+  for (const state of search.markedStates) {
+    const node = state % nodeCount;
+    const mask = (state - node) / nodeCount;
+    for (let index = offsets[node]!, endIndex = offsets[node + 1]!; index < endIndex; index++) {
+      const toNode = items[index]!;
+      const cost = arrivalCosts[state]! + transferCosts[index]!;
+      if (cost < departureCosts[mask * nodeCount + toNode]!) setDeparture(search, mask, toNode, cost, state);
+    }
+  }
+  search.markedStates = [];
+}
+
+/**
+ * Finds the lowest-cost path of at least one train. Each round rides one more train, as in RAPTOR (Delling, Pajor and
+ * Werneck, 2012), with costs in place of a timetable.
+ */
+export function searchPaths(query: RouteQuery): PathTree {
+  const search = createSearch(query);
+  const { graph, tree } = search;
+  const firstCompleteState = tree.arrivalCosts.length - graph.nodePlatforms.length;
+  const exits = listAccessNodes(search, query.toStationId, query.avoidsEndWalks);
+  for (const { node, cost } of listAccessNodes(search, query.fromStationId, query.avoidsEndWalks)) {
+    setDeparture(search, 0, node, cost, NO_STATE);
+  }
+  while (search.markedRuns.length > 0) {
+    scanMarkedRuns(search);
+    for (const exit of exits) {
+      const cost = tree.arrivalCosts[firstCompleteState + exit.node]! + exit.cost;
+      if (cost >= tree.bestCost) continue;
+      tree.bestCost = cost;
+      tree.bestState = firstCompleteState + exit.node;
+    }
+    relaxTransfers(search);
+  }
+  return tree;
+}
+
+/** Lists the trains of the path that ends at `arrivalState`, in travel order. */
+export function listPathBoardings(tree: PathTree, arrivalState: number): Boarding[] {
+  const boardings: Boarding[] = [];
+  for (let state = arrivalState; state !== NO_STATE; state = tree.departureParents[tree.arrivalParents[state]!]!) {
+    boardings.push(createBoarding(tree.arrivalFirstEdges[state]!, tree.arrivalLastEdges[state]!));
+  }
+  return boardings.reverse();
 }

@@ -41,7 +41,7 @@ export interface Route {
   minutes: number;
 }
 
-/** Says whether a search may ride `service` over `section`. */
+/** Says whether a search may ride `service` over `section`. Both directions must get the same answer. */
 export type RideFilter = (service: Service, section: Section) => boolean;
 
 /** One train from boarding to alighting, whichever operators it runs over. A list of these determines a route. */
