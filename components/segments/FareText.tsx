@@ -1,0 +1,60 @@
+import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Sheet } from '@/components/ui/Sheet';
+import { Touchable } from '@/components/ui/Touchable';
+import type { TextVariant } from '@/constants/typography';
+import { useTheme } from '@/hooks/useTheme';
+import { formatFare, formatYen } from '@/utils/money';
+
+interface FareTextProps {
+  yen: number;
+  /** Shown beside `yen` when it differs. */
+  icYen?: number | null;
+  /** When non-empty, the fare reads "about ¥…" and is a button that shows these sentences. */
+  estimateReasons: readonly string[];
+  /** Set inside another control, where the fare cannot be a button of its own. */
+  isStatic?: boolean;
+  variant?: TextVariant;
+}
+
+export function FareText({ yen, icYen, estimateReasons, isStatic, variant = 'heading' }: FareTextProps) {
+  const theme = useTheme();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isEstimate = estimateReasons.length > 0;
+  const hasReasonButton = isEstimate && !isStatic;
+  const fare = formatFare(yen, isEstimate);
+
+  const amounts = (
+    <Row gap="xs" isWrapping style={{ maxWidth: '100%' }}>
+      <AppText variant={variant}>{fare}</AppText>
+      {typeof icYen === 'number' && icYen !== yen && (
+        <AppText variant="caption" isMuted>{`(IC ${formatYen(icYen)})`}</AppText>
+      )}
+      {hasReasonButton && <Icon glyph={Info} size={18} color={theme.accent} />}
+    </Row>
+  );
+  if (!hasReasonButton) return amounts;
+
+  return (
+    <>
+      <Touchable
+        aria-label={`${fare}. Why is this approximate?`}
+        onPress={() => setIsSheetOpen(true)}
+        style={{ maxWidth: '100%' }}
+      >
+        {amounts}
+      </Touchable>
+      {isSheetOpen && (
+        <Sheet title="Why this fare is approximate" onClose={() => setIsSheetOpen(false)}>
+          {estimateReasons.map((reason) => (
+            <AppText key={reason}>{reason}</AppText>
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}

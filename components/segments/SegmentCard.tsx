@@ -1,0 +1,97 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card, Divider } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Touchable } from '@/components/ui/Touchable';
+import { space } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import type { Segment, SegmentTag } from '@/models/segments/types';
+
+import { FareText } from './FareText';
+import { LineStrip } from './LineStrip';
+import { SegmentChips } from './SegmentChips';
+import { formatJourneySummary } from './segmentText';
+
+interface SegmentCardProps {
+  segment: Segment;
+  tags?: readonly SegmentTag[];
+  /** When defined, the card is a radio button. Otherwise it is a plain button. */
+  isSelected?: boolean;
+  onPress: () => void;
+  /** Controls shown beneath the pressable part. */
+  footer?: ReactNode;
+}
+
+const TAG_LABELS: Record<SegmentTag, string> = {
+  recommended: 'Recommended',
+  fastest: 'Fastest',
+  cheapest: 'Cheapest',
+  best_on_pass: 'Best on the pass',
+};
+
+/** One way to go, with its fare for one traveller. */
+export function SegmentCard({ segment, tags = [], isSelected, onPress, footer }: SegmentCardProps) {
+  const theme = useTheme();
+  const isRadio = isSelected !== undefined;
+  const radioGlyph = isSelected ? CircleCheck : Circle;
+  return (
+    <Card style={[styles.card, isSelected && [styles.selected, { borderColor: theme.ink }]]}>
+      <Touchable role={isRadio ? 'radio' : 'button'} aria-checked={isSelected} onPress={onPress} style={styles.body}>
+        <Row>
+          <Column gap="xxs" isFlexible>
+            {tags.length > 0 && (
+              <AppText variant="label" color={tags.includes('recommended') ? theme.accent : theme.inkMuted}>
+                {tags.map((tag) => TAG_LABELS[tag]).join(' · ')}
+              </AppText>
+            )}
+            <Row justify="space-between" isWrapping style={styles.figures}>
+              {segment.mode === 'walk' ? (
+                <AppText variant="title">No fare</AppText>
+              ) : (
+                <FareText
+                  isStatic
+                  variant="title"
+                  yen={segment.totalYen}
+                  icYen={segment.icTotalYen}
+                  estimateReasons={segment.estimateReasons}
+                />
+              )}
+              <AppText variant="caption">{formatJourneySummary(segment)}</AppText>
+            </Row>
+          </Column>
+          <Icon glyph={isRadio ? radioGlyph : ChevronRight} size={22} color={isSelected ? theme.ink : theme.inkMuted} />
+        </Row>
+        <LineStrip steps={segment.steps} />
+        <SegmentChips chips={segment.chips} />
+        {[segment.payment.reason, segment.passNote].filter(Boolean).map((note) => (
+          <AppText key={note} variant="caption" isMuted>
+            {note}
+          </AppText>
+        ))}
+      </Touchable>
+      {footer ? (
+        <>
+          <Divider />
+          <Row justify="space-between" isWrapping style={styles.footer}>
+            {footer}
+          </Row>
+        </>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The padding gives way to the thicker border, so selecting a card does not move its content.
+  card: { gap: 0, padding: 1 },
+  selected: { borderWidth: 2, padding: 0 },
+  body: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  figures: { rowGap: 0 },
+  footer: { rowGap: 0, paddingHorizontal: space.lg },
+});

@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Ticket from 'lucide-react-native/icons/ticket';
+import TicketPlus from 'lucide-react-native/icons/ticket-plus';
+
+import { Badge } from '@/components/ui/Badge';
+import { Row } from '@/components/ui/Layout';
+import type { Tone } from '@/constants/theme';
+import type { Chip } from '@/models/segments/types';
+
+const CHIP_STYLES: Record<Chip['kind'], { tone: Tone; icon: LucideIcon }> = {
+  ic: { tone: 'info', icon: CreditCard },
+  ic_and_express_ticket: { tone: 'info', icon: TicketPlus },
+  ticket: { tone: 'neutral', icon: Ticket },
+  covered: { tone: 'positive', icon: CircleCheck },
+  partial: { tone: 'caution', icon: CirclePlus },
+  not_covered: { tone: 'negative', icon: CircleX },
+  walk: { tone: 'neutral', icon: Footprints },
+};
+
+export function SegmentChips({ chips }: { chips: readonly Chip[] }) {
+  return (
+    <Row gap="xs" isWrapping>
+      {chips.map(({ kind, label }) => (
+        <Badge key={kind} label={label} {...CHIP_STYLES[kind]} />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,112 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Divider } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Heading } from '@/components/ui/Heading';
+import { Column } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { SearchField } from '@/components/ui/SearchField';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
+import { space } from '@/constants/theme';
+import { useEngine } from '@/hooks/useEngine';
+import type { StationMatch, StationSummary } from '@/models/content/search/types';
+import type { Station } from '@/models/content/types';
+
+import { StationRow } from './StationRow';
+
+export interface StationSearchProps {
+  onPick: (station: Station) => void;
+  /** When given, the typed text is offered too, for a place that is not in the station list. */
+  onPickText?: (text: string) => void;
+  autoFocus?: boolean;
+  /** Shown above the common stations while nothing is typed. */
+  intro?: ReactNode;
+}
+
+type SearchResult = StationSummary & Partial<StationMatch>;
+
+function getResultsTitle(query: string, firstResult: SearchResult): string {
+  if (query === '') return 'Common stations';
+  return firstResult.isApproximate ? 'No exact match. Did you mean:' : 'Best matches';
+}
+
+/** A search field above its results. It fills its parent and scrolls itself. */
+export function StationSearch({ onPick, onPickText, autoFocus, intro }: StationSearchProps) {
+  const { listCommonStations, prepareStationSearch, searchStations } = useEngine();
+  const listRef = useRef<FlashListRef<SearchResult>>(null);
+  const [text, setText] = useState('');
+  const query = text.trim();
+  const results = useMemo<SearchResult[]>(
+    () => (query === '' ? listCommonStations() : searchStations(query)),
+    [query, listCommonStations, searchStations],
+  );
+
+  useEffect(prepareStationSearch, [prepareStationSearch]);
+
+  function changeText(newText: string) {
+    setText(newText);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  const header = results[0] && (
+    <Column gap="lg" style={styles.inset}>
+      {query === '' && intro}
+      <Heading variant="label" isMuted aria-live="polite">
+        {getResultsTitle(query, results[0])}
+      </Heading>
+    </Column>
+  );
+  const noMatch = (
+    <View role="status" style={styles.inset}>
+      <EmptyState icon={SearchX} title="No match" message="Check the spelling, or try a city or a well-known sight." />
+    </View>
+  );
+  const typedTextOption = onPickText && query !== '' && (
+    <>
+      <Divider />
+      <ListRow
+        icon={PencilLine}
+        title={`Use “${query}”`}
+        subtitle="For a place that is not in the list"
+        onPress={() => onPickText(query)}
+      />
+    </>
+  );
+
+  return (
+    <Column isFlexible>
+      <View style={styles.inset}>
+        <SearchField
+          label="Search stations"
+          placeholder="Station, city or sight"
+          autoFocus={autoFocus}
+          maxLength={MAX_NAME_LENGTH}
+          value={text}
+          onChangeText={changeText}
+        />
+      </View>
+      <FlashList
+        ref={listRef}
+        data={results}
+        keyExtractor={({ station }) => station.id}
+        renderItem={({ item }) => (
+          <StationRow summary={item} sightName={item.sightName} onPress={() => onPick(item.station)} />
+        )}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={header}
+        ListEmptyComponent={noMatch}
+        ListFooterComponent={typedTextOption || null}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xs },
+});
