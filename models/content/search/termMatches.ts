@@ -1,4 +1,4 @@
-import { coversMask, getCharacterMask, getEditDistances } from './editDistance';
+import { coversMask, getCharacterMask, getEditDistances, isSameWord } from './editDistance';
 import { isAscii } from './normalize';
 import type { Phrase } from './phrases';
 import { getTerms, type Term } from './terms';
