@@ -1,0 +1,1 @@
+export { getNationalPassPrice, getNationalPassPurchaseUrl } from './nationalPass';
