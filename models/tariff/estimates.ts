@@ -3,7 +3,7 @@ import type { Section } from '@/models/content/types';
 import type { Amount, TariffRevision } from './records';
 import type { RideGroup } from './rideGroups';
 
-export const UNCONFIRMED_AMOUNT_REASON = 'We could not confirm this price against a published fare table.';
+const UNCONFIRMED_AMOUNT_REASON = 'We could not confirm this price against a published fare table.';
 
 export const UNCONFIRMED_DISTANCE_REASON =
   'We could not confirm the exact length of this ride, and it is close to a step in the fare table.';
@@ -11,9 +11,12 @@ export const UNCONFIRMED_DISTANCE_REASON =
 const TOLERANCE_TENTHS_KM = { recalled: 1, estimated: 5 };
 
 /** Lists why `amount`, read from `revision`, is an estimate. */
-export function listEstimateReasons(revision: TariffRevision, amount?: Pick<Amount, 'isConfirmed'>): string[] {
+export function listEstimateReasons(
+  revision: TariffRevision,
+  amount?: Pick<Amount, 'isConfirmed' | 'estimateReason'>,
+): string[] {
   if (revision.isConfirmed && amount?.isConfirmed !== false) return [];
-  return [revision.estimateReason ?? UNCONFIRMED_AMOUNT_REASON];
+  return [amount?.estimateReason ?? revision.estimateReason ?? UNCONFIRMED_AMOUNT_REASON];
 }
 
 function getStopTolerance(section: Section | undefined, stationId: string): number {

@@ -2,6 +2,7 @@ import type { Ride } from '@/models/routing/types';
 
 import { getTariff, isSameFareStation } from './operators/tariffs';
 import { groupRides, isJrRide, type RideGroup } from './rideGroups';
+import { joinAcrossThroughLines } from './throughLines';
 
 function continuesJourney({ firstRide, lastRide }: RideGroup, ride: Ride): boolean {
   if (isJrRide(lastRide) !== isJrRide(ride)) return false;
@@ -16,5 +17,6 @@ function continuesJourney({ firstRide, lastRide }: RideGroup, ride: Ride): boole
 
 /** Partitions `rides` into journeys: the travel within one fare system between an entry gate and an exit gate. */
 export function listJourneys(rides: readonly Ride[]): RideGroup[] {
-  return groupRides(rides, continuesJourney);
+  const journeys = groupRides(rides, continuesJourney);
+  return joinAcrossThroughLines(journeys, (arrival, departure) => arrival.toStationId === departure.fromStationId);
 }

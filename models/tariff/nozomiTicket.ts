@@ -31,7 +31,7 @@ function priceTicket(group: RideGroup, { date, traveller }: FareOptions): FareRe
 
   let yen = 0;
   let isConfirmed = true;
-  const stretches = listStretches(group, (section) => section.fromStationId === revision.splitStationId);
+  const stretches = listStretches(group.rides, (section) => section.fromStationId === revision.splitStationId);
   for (const { firstSection, fromStationId, toStationId } of stretches) {
     const pair = findShinkansenPair(fromStationId, toStationId, date);
     if (!pair) return buildUnpriced(group, LABEL);

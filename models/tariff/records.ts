@@ -16,6 +16,8 @@ export interface Amount {
   icYen?: number;
   /** False for a recalled amount in an otherwise confirmed revision. */
   isConfirmed?: boolean;
+  /** Takes precedence over the revision's `estimateReason`. */
+  estimateReason?: string;
 }
 
 export interface Band extends Amount {

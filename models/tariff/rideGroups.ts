@@ -58,14 +58,14 @@ export interface Stretch {
   tenthsKm: number;
 }
 
-/** Partitions the track of `group`. A new stretch starts at each section for which `isBoundary` returns true. */
+/** Partitions the track of `rides`. A new stretch starts at each section for which `isBoundary` returns true. */
 export function listStretches(
-  group: RideGroup,
+  rides: readonly Ride[],
   isBoundary: (section: Section, currentStretch: Stretch) => boolean,
 ): Stretch[] {
   const stretches: Stretch[] = [];
   let stretch: Stretch | undefined;
-  for (const ride of group.rides) {
+  for (const ride of rides) {
     for (const section of ride.sections) {
       const { fromStationId, toStationId, tenthsKm } = section;
       if (stretch && !isBoundary(section, stretch)) {

@@ -10,6 +10,7 @@ import type { SurchargeRate } from './express/types';
 import { buildFare, buildUnpriced, mergeFares } from './fareResults';
 import { findSubgroup, groupRides, isShinkansenRide, joinRideGroups, type RideGroup } from './rideGroups';
 import { resolveSeat } from './seats';
+import { joinAcrossThroughLines } from './throughLines';
 import type { FareOptions, FareResult } from './types';
 
 const CHARGE_NAME = 'surcharge for this train';
@@ -20,10 +21,11 @@ interface SurchargeTicket {
 }
 
 function listTickets(rides: readonly Ride[], { date }: FareOptions): SurchargeTicket[] {
-  const groups = groupRides(
+  const trainGroups = groupRides(
     rides,
     (group, ride) => continuesShinkansenTicket(group, ride, date) || continuesExpressTicket(group, ride),
   );
+  const groups = joinAcrossThroughLines(trainGroups, (_arrival, departure) => departure.isThrough);
   const tickets: SurchargeTicket[] = [];
   groups.forEach((group, index) => {
     if (group.firstRide.service.trainId === null) return;
@@ -68,7 +70,7 @@ function priceReservedTicket(group: RideGroup, rate: SurchargeRate, options: Far
     estimateReasons: rate.estimateReasons.concat(fastAddOn.estimateReasons, season.estimateReasons),
   });
   if (!greenGroup) return expressFare;
-  return mergeFares([expressFare, priceGreenCharge(greenGroup, rate.greenSplitStationId, date)]);
+  return mergeFares([expressFare, priceGreenCharge(greenGroup, rate, date)]);
 }
 
 function priceTicket({ group, rate }: SurchargeTicket, options: FareOptions): FareResult {

@@ -1,9 +1,9 @@
 import greenChargeFile from '@/assets/content/tariffs/green-charges.json';
 import { findRevisionInForce } from '@/models/content/revisions';
 import { listEstimateReasons } from '@/models/tariff/estimates';
-import { buildFare, buildUnpriced } from '@/models/tariff/fareResults';
+import { buildFare, buildUnpriced, EMPTY_FARE } from '@/models/tariff/fareResults';
 import { findBand } from '@/models/tariff/lookups';
-import { listStretches, type RideGroup, type Stretch } from '@/models/tariff/rideGroups';
+import { isJrRide, listStretches, type RideGroup, type Stretch } from '@/models/tariff/rideGroups';
 import type { FareResult } from '@/models/tariff/types';
 import { sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
@@ -11,7 +11,7 @@ import type { IsoDate } from '@/utils/dates';
 import { getAnnouncedRise } from './announcedRises';
 import type { GreenChargeRevision, RevisedRecord } from './records';
 import { findTrain } from './trains';
-import type { Supplement } from './types';
+import type { Supplement, SurchargeRate } from './types';
 
 const LABEL = 'Green car charge';
 
@@ -24,9 +24,9 @@ function findStretchCharge({ ride, tenthsKm }: Stretch, date: IsoDate): Suppleme
   return band && { yen: band.yen, estimateReasons: listEstimateReasons(revision, band) };
 }
 
-/** Prices Green seats on the rides of `group`, separately on each side of `splitStationId`. A child pays in full. */
-export function priceGreenCharge(group: RideGroup, splitStationId: string | undefined, date: IsoDate): FareResult {
-  const stretches = listStretches(group, (section) => section.fromStationId === splitStationId);
+/** JR charges by its own distance, separately on each side of `splitStationId`. */
+function priceJrGreenCharge(group: RideGroup, splitStationId: string | undefined, date: IsoDate): FareResult {
+  const stretches = listStretches(group.rides.filter(isJrRide), (section) => section.fromStationId === splitStationId);
   const charges = stretches.map((stretch) => findStretchCharge(stretch, date));
   if (!charges.every((charge) => charge !== undefined)) return buildUnpriced(group, LABEL);
 
@@ -37,4 +37,12 @@ export function priceGreenCharge(group: RideGroup, splitStationId: string | unde
     amount: { yen: sumBy(charges, ({ yen }) => yen) },
     estimateReasons: charges.flatMap(({ estimateReasons }) => estimateReasons),
   });
+}
+
+/** Prices Green seats on the rides of `group`. A child pays in full. */
+export function priceGreenCharge(group: RideGroup, rate: SurchargeRate, date: IsoDate): FareResult {
+  if (isJrRide(group.firstRide)) return priceJrGreenCharge(group, rate.greenSplitStationId, date);
+  if (!rate.flatGreenYen) return EMPTY_FARE;
+  const { flatGreenYen, estimateReasons } = rate;
+  return buildFare(group, { kind: 'green', label: LABEL, amount: { yen: flatGreenYen }, estimateReasons });
 }

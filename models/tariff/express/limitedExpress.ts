@@ -1,6 +1,7 @@
 import tableFiles from '@/assets/content/tariffs/expresses';
 import { sumTenthsKm } from '@/models/content/lineSections';
 import { findRevisionInForce } from '@/models/content/revisions';
+import { getFareSystemId } from '@/models/routing/platforms';
 import type { Ride } from '@/models/routing/types';
 import { listEstimateReasons } from '@/models/tariff/estimates';
 import { getChargedPath } from '@/models/tariff/jr/routeRules';
@@ -19,7 +20,7 @@ import type { SurchargeRate } from './types';
 const getTablesById = createLazyGetter(() => indexById<RevisedRecord<ExpressRevision>>(tableFiles));
 
 function findTable(ride: Ride): RevisedRecord<ExpressRevision> | undefined {
-  const fareSystemId = isJrRide(ride) ? 'jr' : getFirstSection(ride).operator.id;
+  const fareSystemId = getFareSystemId(getFirstSection(ride).operator);
   const tableId = findTrain(ride)?.expressTableIds?.[fareSystemId];
   return tableId === undefined ? undefined : getRequired(getTablesById(), tableId);
 }
@@ -33,13 +34,15 @@ export function continuesExpressTicket({ lastRide }: RideGroup, ride: Ride): boo
 
 function findStretchBand(
   { stretchRates }: ExpressRevision,
-  ride: Ride,
+  { firstRide, lastRide }: RideGroup,
   seat: 'unreserved' | 'reserved',
   tenthsKm: number,
 ): Band | undefined {
   const stretchRate = stretchRates?.find(
     (rate) =>
-      rate.seat === seat && rate.stationIds.includes(ride.fromStationId) && rate.stationIds.includes(ride.toStationId),
+      rate.seat === seat &&
+      rate.stationIds.includes(firstRide.fromStationId) &&
+      rate.stationIds.includes(lastRide.toStationId),
   );
   return stretchRate && findBand(stretchRate.bands, tenthsKm);
 }
@@ -50,21 +53,22 @@ export function findExpressRate(group: RideGroup, date: IsoDate): SurchargeRate 
   const revision = findRevisionInForce(findTable(ride)?.revisions ?? [], date);
   if (!train || !revision) return undefined;
 
-  const tenthsKm = group.rides.every(isJrRide)
-    ? getOperatingTenthsKm(getChargedPath(group))
-    : sumTenthsKm(ride.sections);
-  const band = findStretchBand(revision, ride, 'reserved', tenthsKm) ?? findBand(revision.bands, tenthsKm);
+  const tenthsKm =
+    isJrRide(group.firstRide) && isJrRide(group.lastRide)
+      ? getOperatingTenthsKm(getChargedPath(group))
+      : sumTenthsKm(ride.sections);
+  const band = findStretchBand(revision, group, 'reserved', tenthsKm) ?? findBand(revision.bands, tenthsKm);
   if (!band) return undefined;
 
   const { seatFeeYen = 0, childRounding } = revision;
   return {
     label: 'Limited express surcharge',
     reservedYen: band.yen,
-    unreservedYen: findStretchBand(revision, ride, 'unreserved', tenthsKm)?.yen ?? band.yen - seatFeeYen,
+    unreservedYen: findStretchBand(revision, group, 'unreserved', tenthsKm)?.yen ?? band.yen - seatFeeYen,
     seatFeesYen: seatFeeYen,
     seatFeeCount: 1,
     calendarId: train.calendarId,
-    greenSplitStationId: undefined,
+    flatGreenYen: revision.flatGreenYen,
     childRounding,
     estimateReasons: listEstimateReasons(revision, train.isConfirmed ? band : train),
   };

@@ -17,7 +17,7 @@ export interface Train extends Provenance {
   expressTableIds?: Partial<Record<string, string>>;
   /** Absent on a train with one price all year. */
   calendarId?: string;
-  /** Required when `seats` includes `green`. */
+  /** The Green charge on JR track. Required when `seats` includes `green`. */
   greenChargeId?: string;
   /** True when a reserved or Green seat pays the shinkansen table's `fastAddOnYen`. */
   hasFastAddOn?: boolean;
@@ -32,6 +32,8 @@ export interface ExpressRevision extends TariffRevision {
   childRounding: ChildRounding;
   /** The part of a band's price that an unreserved or Green ticket does not pay. Defaults to 0. */
   seatFeeYen?: number;
+  /** What a railway other than JR adds for a Green seat on its part of a through train. */
+  flatGreenYen?: number;
   /** A reserved seat in the regular season, by operating distance. */
   bands: Band[];
   /** Each replaces `bands` for `seat` on a ride between two of `stationIds`, if one of its own bands matches. */

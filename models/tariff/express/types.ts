@@ -11,7 +11,8 @@ export interface SurchargeRate {
   /** The season adjustment applies once for each seat fee. */
   seatFeeCount: number;
   calendarId: string | undefined;
-  greenSplitStationId: string | undefined;
+  greenSplitStationId?: string;
+  flatGreenYen?: number;
   childRounding: ChildRounding;
   estimateReasons: readonly string[];
 }

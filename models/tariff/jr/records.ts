@@ -60,8 +60,11 @@ export interface JrLink extends Link {
 export interface RouteRules extends Provenance {
   /** A route between `stationIds` through `detourStationId` is charged by the shortest route between them. */
   fixedRoutes: { stationIds: [string, string]; detourStationId: string }[];
-  /** Riding from the junction to the turn station and back is free. For one turn station, list the longest first. */
-  doubleBacks: { junctionStationId: string; turnStationId: string }[];
+  /**
+   * Riding from the junction to the turn station and back is free for a ticket that passes through the junction or,
+   * with `isFreeAtTicketEnd`, ends there. For one turn station, list the longest first.
+   */
+  doubleBacks: { junctionStationId: string; turnStationId: string; isFreeAtTicketEnd?: boolean }[];
   /** A ticket that ends at `stationId` and reaches `whenReachingStationId` is measured from an adjacent station. */
   endShifts: { stationId: string; measuredFromStationId: string; whenReachingStationId: string }[];
   /** Stations that a line passes only for fare purposes, as the Sanyo Shinkansen passes Osaka. */

@@ -19,6 +19,8 @@ interface Detour {
   viaStationId: string;
   /** Returns one substitution for each direction of travel. */
   getSubstitutions: () => Substitution[];
+  /** False if the path must continue beyond both ends of the ridden sequence. */
+  appliesAtPathEnd: boolean;
 }
 
 function createDetour(firstStationId: string, viaStationId: string, lastStationId: string): Detour {
@@ -34,24 +36,26 @@ function createDetour(firstStationId: string, viaStationId: string, lastStationI
       { riddenStationIds: reversePath(riddenPath).stationIds, chargedPath: reversePath(chargedPath) },
     ];
   });
-  return { viaStationId, getSubstitutions };
+  return { viaStationId, getSubstitutions, appliesAtPathEnd: true };
 }
 
 const getDetours = createLazyGetter(() => [
-  ...routeRules.doubleBacks.map((rule) =>
-    createDetour(rule.junctionStationId, rule.turnStationId, rule.junctionStationId),
-  ),
+  ...routeRules.doubleBacks.map((rule) => ({
+    ...createDetour(rule.junctionStationId, rule.turnStationId, rule.junctionStationId),
+    appliesAtPathEnd: rule.isFreeAtTicketEnd ?? false,
+  })),
   ...routeRules.fixedRoutes.map((rule) => createDetour(rule.stationIds[0], rule.detourStationId, rule.stationIds[1])),
 ]);
 
-function removeDetour(path: TrackPath, { viaStationId, getSubstitutions }: Detour): TrackPath {
+function removeDetour(path: TrackPath, { viaStationId, getSubstitutions, appliesAtPathEnd }: Detour): TrackPath {
   const viaIndex = path.stationIds.indexOf(viaStationId, 1);
   if (viaIndex < 0) return path;
   for (const { riddenStationIds, chargedPath } of getSubstitutions()) {
     const firstIndex = viaIndex - riddenStationIds.indexOf(viaStationId);
+    const lastIndex = firstIndex + riddenStationIds.length - 1;
+    if (!appliesAtPathEnd && (firstIndex === 0 || lastIndex === path.edges.length)) continue;
     if (firstIndex >= 0 && riddenStationIds.every((id, offset) => path.stationIds[firstIndex + offset] === id)) {
-      const remainder = slicePath(path, firstIndex + riddenStationIds.length - 1);
-      return joinPaths(joinPaths(slicePath(path, 0, firstIndex), chargedPath), remainder);
+      return joinPaths(joinPaths(slicePath(path, 0, firstIndex), chargedPath), slicePath(path, lastIndex));
     }
   }
   return path;

@@ -92,7 +92,7 @@ function listCompanyTables(edges: readonly TrackEdge[]): JrTable[] {
   const tables: JrTable[] = [];
   let operatorId: string | undefined;
   for (const edge of edges) {
-    if (edge.operatorId === operatorId) continue;
+    if (edge.operatorId === operatorId || edge.tenthsKm === 0) continue;
     operatorId = edge.operatorId;
     const table = getRequired(getTables().byOperatorId, operatorId);
     if (!tables.includes(table)) tables.push(table);

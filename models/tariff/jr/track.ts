@@ -68,6 +68,10 @@ export function getOperatingTenthsKm(path: TrackPath): number {
  */
 function expandSection(section: Section): TrackPath {
   const edge = convertSection(section);
+  if (section.operator.group !== 'jr') {
+    // A through line joins two parts of a JR ticket, and adds nothing to its distance.
+    return { stationIds: [...edge.stationIds], edges: [{ ...edge, tenthsKm: 0, fareTenthsKm: 0 }] };
+  }
   const path = getTrackGraph().getPath(section.fromStationId, section.toStationId);
   if (getOperatingTenthsKm(path) !== section.tenthsKm) return { stationIds: [...edge.stationIds], edges: [edge] };
   return {

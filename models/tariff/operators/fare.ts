@@ -1,3 +1,4 @@
+import { sumTenthsKm } from '@/models/content/lineSections';
 import { findRevisionInForce } from '@/models/content/revisions';
 import { getTravellerAmount } from '@/models/tariff/childFares';
 import { getToleranceTenthsKm, listEstimateReasons, UNCONFIRMED_DISTANCE_REASON } from '@/models/tariff/estimates';
@@ -8,21 +9,29 @@ import { listStretches, type RideGroup, type Stretch } from '@/models/tariff/rid
 import type { FareOptions, FareResult } from '@/models/tariff/types';
 import { sumBy } from '@/utils/collections';
 
-import type { OperatorRevision, OperatorTariff } from './records';
+import type { FareScale, OperatorRevision } from './records';
 import { getScale, getScaleGraph, getTariff } from './tariffs';
+
+type AddOnAmount = Omit<AddOnStretch, 'stationIds'>;
 
 interface StretchFare {
   amount: Amount;
-  addOns: AddOnStretch[];
+  addOns: AddOnAmount[];
   estimateReasons: string[];
+}
+
+function listDistanceAddOns({ distanceAddOns = [] }: FareScale, { rides }: RideGroup): AddOnAmount[] {
+  return distanceAddOns.flatMap(({ lineIds, bands }) => {
+    const sections = rides.flatMap((ride) => ride.sections).filter(({ line }) => lineIds.includes(line.id));
+    return sections.length > 0 ? (findBand(bands, sumTenthsKm(sections)) ?? []) : [];
+  });
 }
 
 /** The gates charge the shortest route between the ends of `stretch`, whichever route is ridden. */
 function findStretchFare(
-  tariff: OperatorTariff,
+  journey: RideGroup,
   revision: OperatorRevision,
   { firstSection, fromStationId, toStationId }: Stretch,
-  toleranceTenthsKm: number,
 ): StretchFare | undefined {
   const scale = getScale(revision, firstSection.line);
   const specialFare = findPairValue(scale.specialFares, fromStationId, toStationId);
@@ -30,18 +39,20 @@ function findStretchFare(
     return { amount: specialFare, addOns: [], estimateReasons: listEstimateReasons(revision, specialFare) };
   }
 
-  const graph = getScaleGraph(tariff, revision, scale);
+  const graph = getScaleGraph(getTariff(journey.firstRide), revision, scale);
   const tenthsKm = graph.getDistance(fromStationId, toStationId);
   const band = findBand(scale.bands, tenthsKm);
   if (!band) return undefined;
 
   const estimateReasons = listEstimateReasons(revision, band);
+  const toleranceTenthsKm = getToleranceTenthsKm(journey);
   if (findBand(scale.bands, tenthsKm - toleranceTenthsKm) !== findBand(scale.bands, tenthsKm + toleranceTenthsKm)) {
     estimateReasons.push(UNCONFIRMED_DISTANCE_REASON);
   }
   const isOnShortestRoute = (stationId: string) =>
     graph.getDistance(stationId, fromStationId) + graph.getDistance(stationId, toStationId) === tenthsKm;
-  return { amount: band, addOns: listAddOnStretches(scale.addOns ?? [], isOnShortestRoute), estimateReasons };
+  const addOns = [...listAddOnStretches(scale.addOns ?? [], isOnShortestRoute), ...listDistanceAddOns(scale, journey)];
+  return { amount: band, addOns, estimateReasons };
 }
 
 function sumAmounts(amounts: readonly Amount[]): Amount {
@@ -52,7 +63,7 @@ function sumAmounts(amounts: readonly Amount[]): Amount {
   };
 }
 
-function getChildAmount(adultAmount: Amount, revision: OperatorRevision, addOns: readonly AddOnStretch[]): Amount {
+function getChildAmount(adultAmount: Amount, revision: OperatorRevision, addOns: readonly AddOnAmount[]): Amount {
   const { childRounding = 'up', flatChildYen, flatChildIcYen } = revision;
   const { yen, icYen } = getTravellerAmount(adultAmount, 'child', childRounding);
   return {
@@ -69,10 +80,10 @@ export function priceOperatorJourney(journey: RideGroup, { date, traveller }: Fa
   if (!revision) return buildUnpriced(journey, label);
 
   const stretches = listStretches(
-    journey,
+    journey.rides,
     (section, stretch) => getScale(revision, section.line) !== getScale(revision, stretch.firstSection.line),
   );
-  const fares = stretches.map((stretch) => findStretchFare(tariff, revision, stretch, getToleranceTenthsKm(journey)));
+  const fares = stretches.map((stretch) => findStretchFare(journey, revision, stretch));
   if (!fares.every((fare) => fare !== undefined)) return buildUnpriced(journey, label);
 
   const addOns = fares.flatMap((fare) => fare.addOns);

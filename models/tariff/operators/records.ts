@@ -7,6 +7,8 @@ export interface FareScale {
   /** Final prices: no add-on applies to them. */
   specialFares?: PairTable<Amount>;
   addOns?: AddOn[];
+  /** Each adds the band for the distance ridden on its `lineIds`. */
+  distanceAddOns?: { lineIds: string[]; bands: Band[] }[];
 }
 
 export interface OperatorRevision extends TariffRevision, FareScale {
@@ -25,6 +27,8 @@ export interface OperatorTariff {
   operatorId: string;
   /** Restricts the tariff to these lines, which need a separate ticket from the operator's other lines. */
   lineIds?: string[];
+  /** True when JR sells one ticket for its own track on both sides of this railway (通過連絡運輸). */
+  isJrThroughLine?: boolean;
   acceptsIc: boolean;
   /** Absent unless the gates are confirmed to take contactless bank cards. `{}` means every station. */
   bankCards?: { onlyStationIds?: string[]; exceptStationIds?: string[] };

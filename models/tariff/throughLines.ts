@@ -1,0 +1,31 @@
+import type { Ride } from '@/models/routing/types';
+
+import { getTariff } from './operators/tariffs';
+import { isJrRide, joinRideGroups, type RideGroup } from './rideGroups';
+
+/**
+ * JR adds up its own distance on both sides of a through line, such as the Ise Railway. This replaces each sequence of
+ * JR, through line, JR with one JR group that spans all three, followed by the through line's own group.
+ */
+export function joinAcrossThroughLines(
+  groups: readonly RideGroup[],
+  isConnection: (arrival: Ride, departure: Ride) => boolean,
+): RideGroup[] {
+  const joinedGroups: RideGroup[] = [];
+  for (const group of groups) {
+    const first = joinedGroups.at(-2);
+    const middle = joinedGroups.at(-1);
+    const crossesThroughLine =
+      first &&
+      middle &&
+      isJrRide(first.lastRide) &&
+      isJrRide(group.firstRide) &&
+      !isJrRide(middle.firstRide) &&
+      getTariff(middle.firstRide).isJrThroughLine &&
+      isConnection(first.lastRide, middle.firstRide) &&
+      isConnection(middle.lastRide, group.firstRide);
+    if (crossesThroughLine) joinedGroups[joinedGroups.length - 2] = [middle, group].reduce(joinRideGroups, first);
+    else joinedGroups.push(group);
+  }
+  return joinedGroups;
+}
