@@ -116,3 +116,9 @@ export type SegmentSearch =
   | { kind: 'not_covered'; stationId: string; nearestCoveredStationId: string }
   /** No priced route exists, or none passes the query's filters. `reason` is displayed text. */
   | { kind: 'no_route'; reason: string };
+
+/** A train with a surcharge, as a value for `SegmentQuery.trainIds`. */
+export interface NamedTrain {
+  trainId: string;
+  nameEn: string;
+}

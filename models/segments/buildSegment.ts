@@ -1,0 +1,99 @@
+import { type Seat, SEATS } from '@/constants/tripOptions';
+import { priceWithNationalPass } from '@/models/passes/nationalPass';
+import type { PassCharge } from '@/models/passes/types';
+import type { Route } from '@/models/routing/types';
+import { getPayment } from '@/models/tariff/payment';
+import { priceRides } from '@/models/tariff/routeFare';
+import { listSeats } from '@/models/tariff/seats';
+import type { FarePart } from '@/models/tariff/types';
+import { minBy, sumBy } from '@/utils/collections';
+
+import { listRideChips, listWalkChips } from './chips';
+import { formatSegmentId } from './segmentId';
+import { listSteps } from './steps';
+import { summarizeRides } from './summary';
+import type { Segment, SegmentOptions } from './types';
+
+/** A route with the prices that ranking needs. */
+export interface PricedRoute {
+  kind: 'priced';
+  route: Route;
+  options: SegmentOptions;
+  fareParts: readonly FarePart[];
+  totalYen: number;
+  passCharge: PassCharge;
+}
+
+const sumYen = (fareParts: readonly FarePart[]) => sumBy(fareParts, (part) => part.yen);
+
+export function priceRoute(
+  route: Route,
+  { date, seat, traveller, passClass }: SegmentOptions,
+): PricedRoute | { kind: 'unpriced'; reason: string } {
+  const options = { date, seat, traveller, passClass };
+  const fare = priceRides(route.rides, options);
+  if (fare.kind === 'unpriced') return fare;
+  const passCharge = priceWithNationalPass(route.rides, options, fare.parts);
+  return { kind: 'priced', route, options, fareParts: fare.parts, totalYen: sumYen(fare.parts), passCharge };
+}
+
+function priceSeats({
+  route,
+  options,
+  totalYen,
+}: PricedRoute): Pick<Segment, 'seats' | 'seat' | 'fareYen' | 'reservedSupplementYen'> {
+  const seats = listSeats(route.rides, options.date);
+  const [cheapestSeat] = seats;
+  if (!cheapestSeat) return { seats, seat: null, fareYen: totalYen, reservedSupplementYen: null };
+
+  const pricedSeat = minBy(seats, (seat) => Math.abs(SEATS.indexOf(seat) - SEATS.indexOf(options.seat)))!;
+  function getSeatYen(seat: Seat): number {
+    const fare = seat === pricedSeat ? null : priceRides(route.rides, { ...options, seat });
+    return fare?.kind === 'priced' ? sumYen(fare.parts) : totalYen;
+  }
+  const fareYen = getSeatYen(cheapestSeat);
+  const reservedSupplementYen = cheapestSeat === 'unreserved' ? getSeatYen('reserved') - fareYen : 0;
+  return { seats, seat: pricedSeat, fareYen, reservedSupplementYen };
+}
+
+export function describePricedRoute(pricedRoute: PricedRoute): Segment {
+  const { route, options, fareParts, totalYen, passCharge } = pricedRoute;
+  const payment = getPayment(route.rides);
+  const isWalk = route.rides.length === 0;
+  const icAccepted = !isWalk && payment.kind !== 'ticket';
+  const steps = listSteps(route, options, passCharge.rideCoverages);
+  const { operator, lineName, mode } = summarizeRides(route.rides, steps);
+  const { seats, seat, fareYen, reservedSupplementYen } = priceSeats(pricedRoute);
+  return {
+    id: formatSegmentId(route),
+    fromStationId: route.fromStationId,
+    toStationId: route.toStationId,
+    route,
+    steps,
+    options,
+    operator,
+    lineName,
+    mode,
+    fareYen,
+    reservedSupplementYen,
+    totalYen,
+    icTotalYen: icAccepted ? sumBy(fareParts, (part) => part.icYen) : null,
+    fareParts,
+    estimateReasons: [...new Set(fareParts.flatMap((part) => part.estimateReasons))],
+    seats,
+    seat,
+    icAccepted,
+    payment,
+    passCoverage: passCharge.coverage,
+    passOwedYen: passCharge.owedYen,
+    passNote: passCharge.note,
+    passEstimateReasons: passCharge.estimateReasons,
+    chips: isWalk ? listWalkChips(route.minutes) : listRideChips(payment, passCharge),
+  };
+}
+
+/** Prices and labels `route`. Returns null if any part of its fare is unknown. */
+export function buildSegment(route: Route, options: SegmentOptions): Segment | null {
+  const result = priceRoute(route, options);
+  return result.kind === 'priced' ? describePricedRoute(result) : null;
+}

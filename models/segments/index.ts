@@ -1,0 +1,4 @@
+export { findSegments, getSegment } from './findSegments';
+export { listOperatorIds } from './queryFilters';
+export { reverseSegmentId } from './segmentId';
+export { listTrainsBetween } from './trains';

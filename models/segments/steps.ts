@@ -1,0 +1,89 @@
+import { getStation } from '@/models/content/network';
+import type { Line } from '@/models/content/types';
+import type { PassCoverage } from '@/models/passes/types';
+import { getDirectionStationId, listChangeNotes, listServiceNotes } from '@/models/routing/guidance';
+import type { Ride, Route } from '@/models/routing/types';
+import { getWalkMinutes } from '@/models/routing/walks';
+import { resolveSeat } from '@/models/tariff/seats';
+import type { FareOptions } from '@/models/tariff/types';
+import { minBy } from '@/utils/collections';
+
+import type { RideStep, SegmentStep, StepStop, WalkStep } from './types';
+
+function buildStop(stationId: string, line?: Line): StepStop {
+  const { nameEn, nameJa } = getStation(stationId);
+  const number = line?.stops.find((stop) => stop.stationId === stationId)?.number ?? null;
+  return { stationId, nameEn, nameJa, number };
+}
+
+function buildWalkStep(fromStationId: string, toStationId: string): WalkStep {
+  const minutes = getWalkMinutes(fromStationId, toStationId);
+  return { kind: 'walk', from: buildStop(fromStationId), to: buildStop(toStationId), minutes };
+}
+
+/**
+ * Returns the line to follow the signs for, which is the first one ridden. A limited express is signed by its own
+ * name and may start beside a commuter line, so it takes the line that it runs on for longest.
+ */
+function getDisplayedLine({ service, sections }: Ride): Line {
+  if (service.kind !== 'limited_express') return sections[0]!.line;
+  const distances = new Map<Line, number>();
+  for (const { line, tenthsKm } of sections) distances.set(line, (distances.get(line) ?? 0) + tenthsKm);
+  return minBy(distances, ([, tenthsKm]) => -tenthsKm)![0];
+}
+
+function listOccasionalStopNotes(ride: Ride, nextRide: Ride | undefined): string[] {
+  return ride.occasionalStopIds
+    .filter((id) => (id === ride.fromStationId && !ride.isThrough) || (id === ride.toStationId && !nextRide?.isThrough))
+    .map((id) => `Only some trains stop at ${getStation(id).nameEn}.`);
+}
+
+function listBoardingNotes(rides: readonly Ride[], index: number): string[] {
+  const ride = rides[index]!;
+  if (ride.isThrough) return [];
+  let endIndex = index + 1;
+  while (rides[endIndex]?.isThrough) endIndex++;
+  const changeNotes = index > 0 ? listChangeNotes(rides[index - 1]!, ride) : [];
+  return [...changeNotes, ...listServiceNotes(ride.service, rides.slice(index, endIndex))];
+}
+
+function buildRideStep(
+  rides: readonly Ride[],
+  index: number,
+  options: FareOptions,
+  passCoverage: PassCoverage,
+): RideStep {
+  const ride = rides[index]!;
+  const line = getDisplayedLine(ride);
+  const firstSection = ride.sections[0]!;
+  return {
+    kind: 'ride',
+    ride,
+    from: buildStop(ride.fromStationId, firstSection.line),
+    to: buildStop(ride.toStationId, ride.sections.at(-1)?.line),
+    nameEn: ride.service.nameEn,
+    nameJa: ride.service.nameJa,
+    lineName: line.nameEn,
+    lineColor: line.color,
+    operatorName: firstSection.operator.nameEn,
+    towards: buildStop(getDirectionStationId(ride), line),
+    seat: resolveSeat(ride, options.seat, options.date),
+    passCoverage,
+    notes: [...listBoardingNotes(rides, index), ...listOccasionalStopNotes(ride, rides[index + 1])],
+  };
+}
+
+/** Lists the rides of `route` and the walks before, between and after them. `rideCoverages` is by ride index. */
+export function listSteps(route: Route, options: FareOptions, rideCoverages: readonly PassCoverage[]): SegmentStep[] {
+  const steps: SegmentStep[] = [];
+  const addWalkTo = (stationId: string) => {
+    const currentStationId = steps.at(-1)?.to.stationId ?? route.fromStationId;
+    if (currentStationId !== stationId) steps.push(buildWalkStep(currentStationId, stationId));
+  };
+  route.rides.forEach((ride, index) => {
+    addWalkTo(ride.fromStationId);
+    steps.push(buildRideStep(route.rides, index, options, rideCoverages[index]!));
+  });
+  addWalkTo(route.toStationId);
+  return steps;
+}

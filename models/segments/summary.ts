@@ -1,0 +1,37 @@
+import { getStation } from '@/models/content/network';
+import type { Ride } from '@/models/routing/types';
+import { minBy } from '@/utils/collections';
+
+import type { Segment, SegmentMode, SegmentStep } from './types';
+
+function isAirportExpress({ service, fromStationId, toStationId }: Ride): boolean {
+  return service.trainId !== null && [fromStationId, toStationId].some((id) => getStation(id).area === 'airports');
+}
+
+/** Returns the mode of the most notable ride or, among ordinary trains, of the longest one. */
+function getMode(rides: readonly Ride[]): SegmentMode {
+  const longestRide = minBy(rides, (ride) => -ride.minutes);
+  if (!longestRide) return 'walk';
+  if (rides.some((ride) => ride.service.kind === 'shinkansen')) return 'shinkansen';
+  if (rides.some(isAirportExpress)) return 'airport_express';
+  if (rides.some((ride) => ride.service.kind === 'ferry')) return 'ferry';
+  return longestRide.sections[0]?.operator.group === 'subway' ? 'subway' : 'rail';
+}
+
+/** Summarises a route's rides in the segment's `operator`, `lineName` and `mode`. */
+export function summarizeRides(
+  rides: readonly Ride[],
+  steps: readonly SegmentStep[],
+): Pick<Segment, 'operator' | 'lineName' | 'mode'> {
+  const operatorNames = new Set<string>();
+  for (const { sections } of rides) for (const { operator } of sections) operatorNames.add(operator.nameEn);
+  const lineNames = new Set<string>();
+  for (const step of steps) {
+    if (step.kind === 'ride') lineNames.add(step.ride.service.kind === 'limited_express' ? step.nameEn : step.lineName);
+  }
+  return {
+    operator: [...operatorNames].join(', '),
+    lineName: [...lineNames].join(', ') || 'Walk',
+    mode: getMode(rides),
+  };
+}
