@@ -1,0 +1,7 @@
+import { createInterface } from 'node:readline';
+
+import { answerQuestion } from './answerQuestion';
+
+createInterface({ input: process.stdin }).on('line', (line) => {
+  if (line.trim() !== '') console.log(JSON.stringify(answerQuestion(line)));
+});

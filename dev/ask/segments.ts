@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { findSegments } from '@/models/segments';
+import type { SegmentChoice } from '@/models/segments/types';
+
+import { journeySchema } from './fields';
+
+const questionSchema = journeySchema.extend({
+  date: z.iso.date(),
+  traveller: z.enum(['adult', 'child']).default('adult'),
+  payment: z.enum(['ticket', 'ic']).default('ticket'),
+});
+
+function describeChoice({ segment, tags }: SegmentChoice, prefersIcCard: boolean) {
+  const paysByIcCard = prefersIcCard && segment.icAccepted;
+  return {
+    id: segment.id,
+    totalYen: paysByIcCard ? segment.icTotalYen : segment.totalYen,
+    chips: segment.chips.map((chip) => chip.label),
+    minutes: segment.route.minutes,
+    tags,
+    rides: segment.steps
+      .filter((step) => step.kind === 'ride')
+      .map(({ operatorName, ride }) => ({
+        operator: operatorName,
+        train: ride.service.trainId,
+        from: ride.fromStationId,
+        to: ride.toStationId,
+      })),
+    fareParts: segment.fareParts.map(({ label, yen, icYen }) => ({ label, yen: paysByIcCard ? icYen : yen })),
+    estimateReasons: segment.estimateReasons,
+  };
+}
+
+export function answerSegments(question: unknown) {
+  const { from, to, date, seat, traveller, payment, operators, trains } = questionSchema.parse(question);
+  const search = findSegments({
+    fromStationId: from,
+    toStationId: to,
+    operatorIds: operators,
+    trainIds: trains,
+    date,
+    seat,
+    traveller,
+    passClass: 'ordinary',
+  });
+  if (search.kind === 'unknown_station') throw new Error(`Unknown station id "${search.stationId}"`);
+  if (search.kind === 'same_station') throw new Error(`"from" and "to" are both "${from}"`);
+  if (search.kind !== 'found') return { segments: [], ...search };
+  return { segments: search.choices.map((choice) => describeChoice(choice, payment === 'ic')) };
+}
