@@ -1,3 +1,7 @@
+import type { Seat } from '@/constants/tripOptions';
+import type { ServiceKind } from '@/models/content/records';
+import type { IsoDate } from '@/utils/dates';
+
 export interface BilingualText {
   en: string;
   ja: string;
@@ -69,7 +73,6 @@ export interface Guide extends GuideRecord {
 export interface CategoryRecord {
   id: CategoryId;
   title: string;
-  summary: string;
   guides: GuideRecord[];
   phrases: PhraseRecord[];
 }
@@ -98,4 +101,29 @@ export interface EmergencyNumber {
   description: string;
   /** The phrase that asks someone else to make the call. */
   requestPhraseId: string;
+}
+
+/** One ride of the traveller's leg. A segment's ride steps have this shape. */
+export interface LegRide extends BilingualName {
+  from: BilingualName;
+  to: BilingualName;
+  ride: { isThrough: boolean; service: { kind: ServiceKind; trainId: string | null } };
+  /** Null on a train without a surcharge. */
+  seat: Seat | null;
+  passCoverage: 'covered' | 'partial' | 'not_covered';
+}
+
+export interface SeatRequestQuery {
+  rides: readonly LegRide[];
+  /** Each part of kind `base` is one basic fare ticket. */
+  fareParts: readonly { kind: string; firstRideIndex: number }[];
+  date: IsoDate;
+  adults: number;
+  children: number;
+}
+
+export interface SeatRequest extends StaffMessage {
+  kind: 'tickets' | 'pass';
+  /** The trains and stations, in English. */
+  summary: string;
 }

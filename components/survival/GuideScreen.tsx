@@ -1,0 +1,63 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useEffect } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Heading } from '@/components/ui/Heading';
+import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useGuideProgress } from '@/hooks/useGuideProgress';
+import { useSurvivalKit } from '@/hooks/useSurvivalKit';
+import { useTrack } from '@/hooks/useTrack';
+import type { Guide } from '@/models/content/survival/types';
+
+import { formatGuideProgress } from './formatGuideProgress';
+import { GuideStepItem } from './GuideStepItem';
+import { MissingHelpScreen } from './MissingHelpScreen';
+import { TermNotes } from './TermNotes';
+
+function GuideView({ guide }: { guide: Guide }) {
+  const { getGuideBodyText } = useSurvivalKit();
+  const { doneStepIndexes, toggleStep, clearProgress } = useGuideProgress(guide.id);
+  const track = useTrack();
+  useEffect(() => track({ name: 'guide_opened' }), [track]);
+
+  const progressBar = doneStepIndexes.length > 0 && (
+    <Row justify="space-between" isWrapping>
+      <AppText variant="label">{formatGuideProgress(guide, doneStepIndexes)}</AppText>
+      <Button variant="link" icon={RotateCcw} label="Clear ticks" onPress={clearProgress} />
+    </Row>
+  );
+  return (
+    <Screen title="What to do" footer={progressBar}>
+      <Heading variant="title">{guide.title}</Heading>
+      <Notice tone="caution" message={guide.keyPoint} />
+      <Column>
+        {guide.steps.map((step, index) => (
+          <GuideStepItem
+            key={step.title}
+            step={step}
+            stepNumber={index + 1}
+            isDone={doneStepIndexes.includes(index)}
+            onToggle={() => toggleStep(index)}
+          />
+        ))}
+      </Column>
+      {guide.notes.length > 0 && (
+        <Section title="Good to know">
+          {guide.notes.map((note) => (
+            <AppText key={note}>{note}</AppText>
+          ))}
+        </Section>
+      )}
+      <TermNotes text={`${guide.title} ${getGuideBodyText(guide)}`} />
+    </Screen>
+  );
+}
+
+export function GuideScreen({ guideId }: { guideId: string }) {
+  const guide = useSurvivalKit().findGuide(guideId);
+  return guide ? <GuideView guide={guide} /> : <MissingHelpScreen subject="guide" />;
+}

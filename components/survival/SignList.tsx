@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { radius, space } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import type { Sign } from '@/models/content/survival/types';
+
+/** The Japanese comes first here, because the traveller is matching its shape against a real sign. */
+export function SignList({ signs }: { signs: readonly Sign[] }) {
+  const theme = useTheme();
+  return (
+    <ListCard>
+      {signs.map(({ en, ja, romaji, note }) => (
+        <Column key={ja} gap="xs" accessible style={styles.row}>
+          <Row isWrapping>
+            <AppText
+              variant="title"
+              color={theme.onInk}
+              isJapanese
+              style={[styles.sign, { backgroundColor: theme.ink }]}
+            >
+              {ja}
+            </AppText>
+            <AppText variant="caption" isMuted>
+              {romaji}
+            </AppText>
+          </Row>
+          <AppText variant="bodyStrong">{en}</AppText>
+          {note ? (
+            <AppText variant="caption" isMuted>
+              {note}
+            </AppText>
+          ) : null}
+        </Column>
+      ))}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  sign: { paddingHorizontal: space.sm, paddingVertical: space.xxs, borderRadius: radius.sm, overflow: 'hidden' },
+});

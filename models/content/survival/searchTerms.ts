@@ -1,0 +1,64 @@
+import wordFile from '@/assets/content/survival/searchWords.json';
+import { getEditDistances } from '@/models/content/search/editDistance';
+import { createLazyGetter } from '@/utils/lazy';
+
+const MIN_LENGTH_FOR_ONE_TYPO = 5;
+const MIN_LENGTH_FOR_TWO_TYPOS = 8;
+
+const IGNORED_WORDS = new Set(wordFile.ignored.split(' '));
+
+/** Discards case, character width, macrons and punctuation. */
+function splitWords(text: string): string[] {
+  const foldedText = text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .normalize('NFC')
+    .toLowerCase();
+  return foldedText.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Reduces English inflections ("closed", "closes") and spelled-out long vowels ("jiyuuseki") to one form. */
+function stemWord(word: string): string {
+  return word
+    .replace(/(?<=\w{2}[^s])s$/, '')
+    .replace(/(?<=\w{4})(?:ing|ed|e)$/, '')
+    .replace(/([bgmnpt])\1$/, '$1')
+    .replace(/([ou])u/g, '$1');
+}
+
+const getSynonymIndex = createLazyGetter(() => {
+  const groups = wordFile.synonyms.map((group) => splitWords(group).map(stemWord));
+  return new Map(groups.flatMap((group) => group.map((term) => [term, group] as const)));
+});
+
+/** Lists the distinct search terms of `text`. Common words count only when there are no others. */
+export function listTerms(text: string): string[] {
+  const words = splitWords(text);
+  const significantWords = words.filter((word) => !IGNORED_WORDS.has(word));
+  return [...new Set((significantWords.length > 0 ? significantWords : words).map(stemWord))];
+}
+
+function listClosestTerms(queryTerm: string, vocabulary: readonly string[]): string[] {
+  if (queryTerm.length < MIN_LENGTH_FOR_ONE_TYPO) return [];
+  const maxDistance = queryTerm.length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2;
+  // A first letter is rarely mistyped, and changing it makes another word: "fever" is not "severe".
+  const candidates = vocabulary.filter((term) => term[0] === queryTerm[0]);
+  const distances = candidates.map((term) => getEditDistances(queryTerm, term, maxDistance)?.whole ?? Infinity);
+  const minDistance = Math.min(maxDistance, ...distances);
+  return candidates.filter((_, index) => distances[index] === minDistance);
+}
+
+/** Lists the terms of `vocabulary` that `queryTerm` means: itself and its synonyms, else completions, else typos. */
+export function listMatchingTerms(queryTerm: string, vocabulary: readonly string[]): string[] {
+  // Japanese has no spaces, so a term is a whole clause and either side may contain the other.
+  if (/\W/.test(queryTerm)) return vocabulary.filter((term) => term.includes(queryTerm) || queryTerm.endsWith(term));
+
+  const synonyms = getSynonymIndex().get(queryTerm) ?? [queryTerm];
+  const exactTerms = synonyms.filter((term) => vocabulary.includes(term));
+  if (exactTerms.length > 0) return exactTerms;
+
+  const completedTerms = [...vocabulary, ...getSynonymIndex().keys()]
+    .filter((term) => term.startsWith(queryTerm))
+    .flatMap((term) => getSynonymIndex().get(term) ?? term);
+  return completedTerms.length > 0 ? completedTerms : listClosestTerms(queryTerm, vocabulary);
+}
