@@ -1,2 +1,5 @@
 // The models that read bundled rail content. Screens reach them only through useEngine(), which loads this on demand.
 export * from '@/models/content';
+export * from '@/models/passes';
+export * from '@/models/segments';
+export * from '@/models/trips';

@@ -119,9 +119,7 @@ export interface Judgement<Input extends LegDraft = LegDraft> {
 }
 
 export type TripResult<Input extends LegDraft = LegDraft> =
-  | { kind: 'no_legs' }
-  | { kind: 'unpriced_legs'; legCount: number }
-  | Judgement<Input>;
+  { kind: 'no_legs' } | { kind: 'unpriced_legs'; legCount: number } | Judgement<Input>;
 
 /** A stop of a quick verdict's itinerary. */
 export interface Stop {
@@ -131,3 +129,9 @@ export interface Stop {
   /** A day trip starts and ends at the previous overnight stop. Ignored on the first stop. */
   isDayTrip: boolean;
 }
+
+export type QuickAssumptions = Party & Pick<TripSettings, 'startDate' | 'passClass'>;
+
+export type QuickTrip =
+  | { kind: 'routed'; settings: TripSettings; legs: LegDraft[]; result: TripResult }
+  | { kind: 'no_route'; fromName: string; toName: string };

@@ -1,0 +1,5 @@
+export { judgeTrip } from './judgement';
+export { priceLeg } from './legPricing';
+export { buildQuickTrip, suggestTripName } from './quickTrip';
+export { createStop } from './stops';
+export { getUncoveredYen } from './verdict';
