@@ -1,0 +1,1 @@
+export { QuickVerdictScreen as default } from '@/components/quick/lazyScreens';

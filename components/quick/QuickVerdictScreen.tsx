@@ -1,0 +1,112 @@
+import { useRouter } from 'expo-router';
+import { useMemo, useState } from 'react';
+
+import { DiscardGuard } from '@/components/navigation/DiscardGuard';
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useEngine } from '@/hooks/useEngine';
+import { useStopList } from '@/hooks/useStopList';
+import { useToday } from '@/hooks/useToday';
+import { useTrack } from '@/hooks/useTrack';
+import { useTripActions } from '@/hooks/useTripActions';
+import { travelDateSchema } from '@/models/store/inputSchemas';
+import type { EditResult } from '@/models/store/types';
+import type { LegDraft, QuickAssumptions, TripSettings } from '@/models/trips/types';
+import { addIsoDays } from '@/utils/dates';
+
+import { AssumptionFields } from './AssumptionFields';
+import { QuickResult } from './QuickResult';
+import { QuickSummary } from './QuickSummary';
+import { StopChips } from './StopChips';
+import { StopRefusalNotice } from './StopRefusalNotice';
+import { StopRow } from './StopRow';
+
+const DEFAULT_DAYS_UNTIL_START = 28;
+
+export function QuickVerdictScreen() {
+  const engine = useEngine();
+  const router = useRouter();
+  const track = useTrack();
+  const today = useToday();
+  const { createTrip } = useTripActions();
+  const { stops, refusal, addStop, updateStop, moveStopUp, removeStop } = useStopList();
+  const [saveResult, setSaveResult] = useState<EditResult | null>(null);
+  const [assumptions, setAssumptions] = useState<QuickAssumptions>({
+    startDate: addIsoDays(today, DEFAULT_DAYS_UNTIL_START),
+    adults: 1,
+    children: 0,
+    passClass: 'ordinary',
+  });
+
+  const startDateError = travelDateSchema.safeParse(assumptions.startDate).error?.issues[0]?.message;
+  const trip = useMemo(
+    () => (startDateError ? null : engine.buildQuickTrip(stops, assumptions)),
+    [engine, stops, assumptions, startDateError],
+  );
+  const judgedTrip =
+    trip?.kind === 'routed' && trip.result.kind === 'judged' ? { ...trip, judgement: trip.result } : null;
+
+  function saveTrip(settings: TripSettings, legs: LegDraft[]) {
+    const result = createTrip({ ...settings, name: engine.suggestTripName(stops) }, legs);
+    setSaveResult(result);
+    if (result.kind === 'refused') return;
+    track({ name: 'trip_created', origin: 'quick_verdict' });
+    router.replace({ pathname: '/trips/[tripId]', params: { tripId: result.tripId } });
+  }
+
+  const footer = judgedTrip && (
+    <>
+      <QuickSummary settings={judgedTrip.settings} judgement={judgedTrip.judgement} />
+      {saveResult?.kind === 'refused' && <Notice tone="negative" message={saveResult.message} />}
+      <Button
+        label="Save as a trip"
+        disabled={saveResult?.kind === 'done'}
+        onPress={() => saveTrip(judgedTrip.settings, judgedTrip.legs)}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Quick verdict" footer={footer}>
+      <Section title="Tap your stops in order" hint="From where you land to where you leave.">
+        <StopChips onAdd={addStop} />
+        {refusal && <StopRefusalNotice refusal={refusal} onAdd={addStop} />}
+        {trip?.kind === 'no_route' && (
+          <Notice
+            tone="negative"
+            title={`We have no fare from ${trip.fromName} to ${trip.toName}`}
+            message="Remove one of them to see a verdict. Once you save the trip, you can add that leg and enter its fare yourself."
+          />
+        )}
+      </Section>
+      {stops.length > 0 && (
+        <Section title="Your stops" hint={stops.length === 1 ? 'Add one more to see a verdict.' : undefined}>
+          <ListCard>
+            {stops.map((stop, index) => (
+              <StopRow
+                key={index}
+                stop={stop}
+                index={index}
+                onChange={(changes) => updateStop(index, changes)}
+                onMoveUp={() => moveStopUp(index)}
+                onRemove={() => removeStop(index)}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+      <Section title="When and who">
+        <AssumptionFields
+          assumptions={assumptions}
+          startDateError={startDateError}
+          onChange={(changes) => setAssumptions({ ...assumptions, ...changes })}
+        />
+      </Section>
+      {judgedTrip && <QuickResult settings={judgedTrip.settings} judgement={judgedTrip.judgement} />}
+      <DiscardGuard hasUnsavedChanges={stops.length > 1 && saveResult?.kind !== 'done'} />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+
+export const QuickVerdictScreen = createLazyScreen(
+  async () => (await import('./QuickVerdictScreen')).QuickVerdictScreen,
+);
