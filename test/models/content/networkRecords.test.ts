@@ -57,6 +57,12 @@ const lineSchema = z.strictObject({
   stops: z.array(stopSchema).min(2),
 });
 
+const noteSchema = z.strictObject({
+  text: z.string().min(1),
+  toStationIds: z.array(idSchema).optional(),
+  viaStationId: idSchema.optional(),
+});
+
 const serviceSchema = z.strictObject({
   ...nameFields,
   kind: z.enum(['shinkansen', 'limited_express', 'rapid', 'local', 'ferry']),
@@ -66,6 +72,10 @@ const serviceSchema = z.strictObject({
   occasionalStopIds: z.array(idSchema).optional(),
   minutes: z.int().positive(),
   trainsPerHour: z.number().positive(),
+  timingPoints: z.record(idSchema, z.int().positive()).optional(),
+  restrictedStopGroups: z.array(z.array(idSchema).min(2)).optional(),
+  landmarkStationIds: z.array(idSchema).optional(),
+  notes: z.array(noteSchema).optional(),
 });
 
 describe.each([
