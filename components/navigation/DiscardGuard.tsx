@@ -4,6 +4,19 @@ import { useState } from 'react';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { usePreventUnload } from '@/hooks/usePreventUnload';
 
+export function DiscardDialog({ onDiscard, onCancel }: { onDiscard: () => void; onCancel: () => void }) {
+  return (
+    <ConfirmDialog
+      title="Discard your changes?"
+      message="What you entered has not been saved."
+      cancelLabel="Keep editing"
+      confirmLabel="Discard"
+      onCancel={onCancel}
+      onConfirm={onDiscard}
+    />
+  );
+}
+
 interface DiscardGuardProps {
   /** To leave after saving, set this to false in the same handler that calls the router. */
   hasUnsavedChanges: boolean;
@@ -19,13 +32,9 @@ export function DiscardGuard({ hasUnsavedChanges }: DiscardGuardProps) {
 
   if (!blockedAction) return null;
   return (
-    <ConfirmDialog
-      title="Discard your changes?"
-      message="What you entered on this screen has not been saved."
-      cancelLabel="Keep editing"
-      confirmLabel="Discard"
+    <DiscardDialog
       onCancel={() => setBlockedAction(null)}
-      onConfirm={() => {
+      onDiscard={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);
       }}

@@ -1,0 +1,1 @@
+export { TripListScreen as default } from '@/components/trips/TripListScreen';

@@ -1,0 +1,102 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
+import Trash from 'lucide-react-native/icons/trash';
+import { memo } from 'react';
+import { Platform, Pressable, StyleSheet } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Layout';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TOUCH_SIZE, radius, space } from '@/constants/theme';
+import type { LegActions } from '@/hooks/useLegActions';
+import { useTheme } from '@/hooks/useTheme';
+
+import type { AssessedLeg } from './legListItems';
+import { formatLegName } from './legText';
+import { LegSummary } from './LegSummary';
+
+interface LegRowProps {
+  assessedLeg: AssessedLeg;
+  isInPassWindow: boolean;
+  isDragging: boolean;
+  actions: LegActions;
+  onDragStart: () => void;
+  onOpenMenu: (assessedLeg: AssessedLeg) => void;
+}
+
+const DELETE_SWIPE_DISTANCE = 110;
+
+// The default spring takes most of a second to settle, and the leg is deleted only once it has.
+const SWIPE_SPRING = { mass: 0.5, damping: 30, stiffness: 600 };
+
+function DeleteBackdrop() {
+  const { fill, ink } = useTheme().tones.negative;
+  return (
+    <Row aria-hidden justify="flex-end" isFlexible style={[styles.backdrop, { backgroundColor: fill }]}>
+      <Icon glyph={Trash} color={ink} />
+      <AppText variant="bodyStrong" color={ink}>
+        Delete
+      </AppText>
+    </Row>
+  );
+}
+
+const renderDeleteBackdrop = () => <DeleteBackdrop />;
+
+export const LegRow = memo(function LegRow(props: LegRowProps) {
+  const { assessedLeg, isInPassWindow, isDragging, actions, onDragStart, onOpenMenu } = props;
+  const { leg } = assessedLeg;
+  const theme = useTheme();
+
+  function openLeg() {
+    if (assessedLeg.kind === 'priced' && leg.kind === 'route') actions.openRideGuide(leg);
+    else actions.openLegEditor(leg);
+  }
+
+  return (
+    <Swipeable
+      renderRightActions={renderDeleteBackdrop}
+      rightThreshold={DELETE_SWIPE_DISTANCE}
+      animationOptions={SWIPE_SPRING}
+      onSwipeableOpen={() => actions.deleteLeg(leg)}
+      enabled={!isDragging}
+      containerStyle={styles.row}
+    >
+      <Card style={[styles.card, isDragging && { borderColor: theme.accent }]}>
+        <Touchable onPress={openLeg} style={styles.summary}>
+          <LegSummary assessedLeg={assessedLeg} isInPassWindow={isInPassWindow} />
+        </Touchable>
+        <Column style={styles.controls}>
+          <IconButton
+            icon={EllipsisVertical}
+            label={`Options for ${formatLegName(assessedLeg)}`}
+            onPress={() => onOpenMenu(assessedLeg)}
+          />
+          {/* Hidden from screen readers and keyboards, which reorder through the menu. */}
+          <Pressable testID="drag-handle" aria-hidden tabIndex={-1} onPressIn={onDragStart} style={styles.dragHandle}>
+            <Icon glyph={GripHorizontal} size={22} color={isDragging ? theme.accent : theme.inkMuted} />
+          </Pressable>
+        </Column>
+      </Card>
+    </Swipeable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: space.lg, marginBottom: space.sm },
+  card: { flexDirection: 'row', gap: 0, padding: 0 },
+  summary: { flex: 1, padding: space.md, paddingRight: 0 },
+  controls: { justifyContent: 'space-between', paddingVertical: space.xxs },
+  dragHandle: {
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    // Without this a browser takes the touch for scrolling.
+    ...Platform.select({ web: { touchAction: 'none' } }),
+  },
+  backdrop: { paddingHorizontal: space.lg, borderRadius: radius.md },
+});

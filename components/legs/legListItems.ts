@@ -1,0 +1,29 @@
+import type { Leg, PricedLeg, UnpricedLeg } from '@/models/trips/types';
+import { groupBy } from '@/utils/collections';
+import type { IsoDate } from '@/utils/dates';
+
+export type AssessedLeg = PricedLeg<Leg> | UnpricedLeg<Leg>;
+
+export type LegListItem = AssessedLeg | { kind: 'day'; date: IsoDate };
+
+/** Inserts a day item before the first leg of each date. `legs` is sorted by date. */
+export function buildLegListItems(legs: readonly AssessedLeg[]): LegListItem[] {
+  return [...groupBy(legs, ({ leg }) => leg.date)].flatMap(([date, dayLegs]): LegListItem[] => [
+    { kind: 'day', date },
+    ...dayLegs,
+  ]);
+}
+
+export function getItemKey(item: LegListItem): string {
+  return item.kind === 'day' ? item.date : item.leg.id;
+}
+
+/**
+ * Returns the leg index and date of the leg that was dropped at `itemIndex` of the reordered `items`. A leg dropped
+ * above the first day item joins that day.
+ */
+export function getDropTarget(items: readonly LegListItem[], itemIndex: number) {
+  const days = items.filter((item) => item.kind === 'day');
+  const precedingDayCount = items.slice(0, itemIndex).filter((item) => item.kind === 'day').length;
+  return { legIndex: itemIndex - precedingDayCount, date: days[Math.max(precedingDayCount - 1, 0)]?.date };
+}

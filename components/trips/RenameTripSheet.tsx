@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import { DiscardDialog } from '@/components/navigation/DiscardGuard';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { useTripActions } from '@/hooks/useTripActions';
+import { tripNameSchema } from '@/models/store/inputSchemas';
+import type { Trip } from '@/models/trips/types';
+
+export function RenameTripSheet({ trip, onClose }: { trip: Trip; onClose: () => void }) {
+  const { updateTrip } = useTripActions();
+  const [name, setName] = useState(trip.name);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const parsedName = tripNameSchema.safeParse(name);
+
+  function saveName() {
+    setIsSubmitted(true);
+    if (!parsedName.success) return;
+    updateTrip(trip.id, { name: parsedName.data });
+    onClose();
+  }
+
+  function dismissSheet() {
+    if (name === trip.name) onClose();
+    else setIsConfirmingDiscard(true);
+  }
+
+  if (isConfirmingDiscard) return <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />;
+  return (
+    <Sheet title="Rename trip" onClose={dismissSheet}>
+      <TextField
+        label="Trip name"
+        value={name}
+        onChangeText={setName}
+        error={isSubmitted ? parsedName.error?.issues[0]?.message : undefined}
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="done"
+        onSubmitEditing={saveName}
+      />
+      <ButtonRow>
+        <Button variant="secondary" label="Cancel" onPress={onClose} />
+        <Button label="Save name" onPress={saveName} />
+      </ButtonRow>
+    </Sheet>
+  );
+}

@@ -1,0 +1,61 @@
+import { useRouter } from 'expo-router';
+
+import type { LegPrefill } from '@/components/legs/legPrefill';
+import { MissingTripScreen } from '@/components/navigation/MissingScreen';
+import { useLegs } from '@/hooks/useLegs';
+import { useToday } from '@/hooks/useToday';
+import { useTrack } from '@/hooks/useTrack';
+import { useTrip } from '@/hooks/useTrip';
+import { useTripActions } from '@/hooks/useTripActions';
+import type { TripFields } from '@/models/store/types';
+
+import { TripForm } from './TripForm';
+
+const DEFAULT_FIELDS: Omit<TripFields, 'startDate'> = {
+  name: '',
+  passDays: 7,
+  passClass: 'ordinary',
+  passStartDate: null,
+  adults: 1,
+  children: 0,
+  allowsRerouting: true,
+};
+
+/** With `legPrefill.from`, saving continues to the leg editor instead of the trip. */
+export function NewTripScreen({ legPrefill }: { legPrefill: LegPrefill }) {
+  const router = useRouter();
+  const { createTrip } = useTripActions();
+  const track = useTrack();
+  const today = useToday();
+
+  function saveTrip(fields: TripFields) {
+    const result = createTrip(fields);
+    if (result.kind === 'refused') return result;
+    track({ name: 'trip_created', origin: 'form' });
+    const { tripId } = result;
+    router.replace(
+      legPrefill.from
+        ? { pathname: '/trips/[tripId]/legs/new', params: { ...legPrefill, tripId } }
+        : { pathname: '/trips/[tripId]', params: { tripId } },
+    );
+    return result;
+  }
+
+  return <TripForm title="New trip" initialFields={{ ...DEFAULT_FIELDS, startDate: today }} onSave={saveTrip} />;
+}
+
+export function EditTripScreen({ tripId }: { tripId: string }) {
+  const router = useRouter();
+  const { updateTrip } = useTripActions();
+  const trip = useTrip(tripId);
+  const legs = useLegs(tripId);
+  if (!trip) return <MissingTripScreen />;
+
+  function saveTrip(fields: TripFields) {
+    const result = updateTrip(tripId, fields);
+    if (result.kind === 'done') router.dismissTo({ pathname: '/trips/[tripId]', params: { tripId } });
+    return result;
+  }
+
+  return <TripForm title="Edit trip" initialFields={trip} hasLegs={legs.length > 0} onSave={saveTrip} />;
+}

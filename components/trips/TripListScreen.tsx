@@ -1,0 +1,65 @@
+import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Route from 'lucide-react-native/icons/route';
+import Zap from 'lucide-react-native/icons/zap';
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { space } from '@/constants/theme';
+import { useTrips } from '@/hooks/useTrips';
+import type { Trip } from '@/models/trips/types';
+
+import { TripCard } from './TripCard';
+import { TripMenu } from './TripMenu';
+import { WelcomeCard } from './WelcomeCard';
+
+export function TripListScreen() {
+  const router = useRouter();
+  const trips = useTrips();
+  const [menuTrip, setMenuTrip] = useState<Trip | null>(null);
+
+  const quickVerdictButton = <Button label="Quick verdict" icon={Zap} onPress={() => router.navigate('/quick')} />;
+  const createTripButton = (
+    <Button variant="secondary" label="Create trip" icon={Plus} onPress={() => router.navigate('/trips/new')} />
+  );
+
+  if (trips.length === 0) {
+    return (
+      <Screen title="Trips" isRoot>
+        <WelcomeCard>{quickVerdictButton}</WelcomeCard>
+        <EmptyState icon={Route} title="No trips yet" message="Save a quick verdict, or build a trip ride by ride.">
+          {createTripButton}
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <ButtonRow>
+      {createTripButton}
+      {quickVerdictButton}
+    </ButtonRow>
+  );
+  return (
+    <Screen title="Trips" isRoot hasOwnScroll footer={footer}>
+      <FlatList
+        data={trips}
+        renderItem={({ item }) => <TripCard trip={item} onOpenMenu={setMenuTrip} />}
+        // Each mounted card prices its whole trip, so few are mounted beyond the viewport.
+        initialNumToRender={6}
+        maxToRenderPerBatch={3}
+        windowSize={3}
+        contentContainerStyle={styles.list}
+      />
+      <TripMenu trip={menuTrip} onClose={() => setMenuTrip(null)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: space.lg, paddingBottom: space.xs },
+});
