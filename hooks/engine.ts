@@ -3,3 +3,4 @@ export * from '@/models/content';
 export * from '@/models/passes';
 export * from '@/models/segments';
 export * from '@/models/trips';
+export * from '@/models/segments/gates';

@@ -1,0 +1,74 @@
+import { useMemo } from 'react';
+import { z } from 'zod';
+
+import { MissingScreen } from '@/components/navigation/MissingScreen';
+import { SegmentChips } from '@/components/segments/SegmentChips';
+import { formatJourneySummary } from '@/components/segments/segmentText';
+import { RidePhrases } from '@/components/survival/RidePhrases';
+import { AppText } from '@/components/ui/AppText';
+import { Heading } from '@/components/ui/Heading';
+import { Column } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { DEFAULT_SEATS, PASS_CLASSES, SEATS } from '@/constants/tripOptions';
+import { useEngine } from '@/hooks/useEngine';
+import { useToday } from '@/hooks/useToday';
+import { travelDateSchema, tripInputSchema } from '@/models/store/inputSchemas';
+
+import { FareBreakdown } from './FareBreakdown';
+import { RideSteps } from './RideSteps';
+
+const rideParamsSchema = z.object({
+  segmentId: z.string(),
+  date: travelDateSchema.optional(),
+  seat: z.enum(SEATS).default(DEFAULT_SEATS.ordinary),
+  passClass: z.enum(PASS_CLASSES).default('ordinary'),
+  adults: z.coerce.number().pipe(tripInputSchema.shape.adults).default(1),
+  children: z.coerce.number().pipe(tripInputSchema.shape.children).default(0),
+});
+
+function RideDetails({ params }: { params: z.infer<typeof rideParamsSchema> }) {
+  const { getSegment, getStation } = useEngine();
+  const today = useToday();
+  const { segmentId, date = today, seat, passClass, ...party } = params;
+  const [segment, childSegment] = useMemo(
+    () => (['adult', 'child'] as const).map((traveller) => getSegment(segmentId, { date, seat, passClass, traveller })),
+    [getSegment, segmentId, date, seat, passClass],
+  );
+  if (!segment || !childSegment) {
+    return (
+      <MissingScreen
+        title="This route isn’t in Tabifare"
+        message="Look the two stations up again in the Card checker."
+      />
+    );
+  }
+
+  const from = getStation(segment.fromStationId);
+  const to = getStation(segment.toStationId);
+  return (
+    <Screen title="How to ride this">
+      <Column gap="sm">
+        <Column>
+          <Heading variant="title">{`${from.nameEn} → ${to.nameEn}`}</Heading>
+          <AppText isMuted>{`About ${formatJourneySummary(segment)}`}</AppText>
+        </Column>
+        <SegmentChips chips={segment.chips} />
+      </Column>
+      <RideSteps key={segment.id} segment={segment} />
+      {segment.mode !== 'walk' && <FareBreakdown segment={segment} childSegment={childSegment} party={party} />}
+      <RidePhrases segment={segment} {...party} />
+    </Screen>
+  );
+}
+
+/** `params` are a link's parameters, not yet validated. */
+export function RideScreen({ params }: { params: unknown }) {
+  const { data } = rideParamsSchema.safeParse(params);
+  if (data) return <RideDetails params={data} />;
+  return (
+    <MissingScreen
+      title="This link doesn’t describe a ride"
+      message="Open the ride again from the Card checker or from your trip."
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import Nfc from 'lucide-react-native/icons/nfc';
+import { useState } from 'react';
+
+import { ListCard } from '@/components/ui/Card';
+import { ChoiceField } from '@/components/ui/ChoiceField';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { IC_CARD_EXPLANATION } from '@/constants/terms';
+import { useEngine } from '@/hooks/useEngine';
+import type { FareMedium } from '@/models/segments/gates/types';
+import type { Segment } from '@/models/segments/types';
+
+import { InstructionRow } from './InstructionRow';
+
+const MEDIUM_LABELS: Record<FareMedium, string> = { pass: 'Rail pass', ic: 'IC card', ticket: 'Paper tickets' };
+
+function getMediumHint(medium: FareMedium, { passNote, payment }: Segment): string | undefined {
+  if (medium === 'pass') return passNote ?? 'The Japan Rail Pass pays for the whole journey.';
+  if (medium === 'ic') return IC_CARD_EXPLANATION;
+  return payment.kind === 'ticket' ? (payment.reason ?? undefined) : undefined;
+}
+
+function BankCardNotice({ isAccepted }: { isAccepted: boolean }) {
+  return isAccepted ? (
+    <Notice
+      tone="positive"
+      icon={Nfc}
+      title="A contactless bank card works too"
+      message="Use a gate with the contactless symbol, and tap the same card in and out. It pays the adult paper fare, even for a child."
+    />
+  ) : (
+    <Notice
+      tone="neutral"
+      icon={Nfc}
+      title="Don’t rely on a bank card at the gate"
+      message="Tapping a contactless bank card is not known to work for the whole of this journey."
+    />
+  );
+}
+
+/** The gates, trains and walks of a segment, for the way of paying that the traveller selects. */
+export function RideSteps({ segment }: { segment: Segment }) {
+  const { listFareMedia, listInstructions } = useEngine();
+  const media = listFareMedia(segment);
+  const [medium, setMedium] = useState(media[0] ?? 'ticket');
+  return (
+    <>
+      {media.length > 0 && (
+        <ChoiceField
+          label="I’m travelling with"
+          hint={getMediumHint(medium, segment)}
+          options={media}
+          getLabel={(option) => MEDIUM_LABELS[option]}
+          value={medium}
+          onChange={setMedium}
+        />
+      )}
+      <Section title="Step by step">
+        <ListCard>
+          {listInstructions(segment, medium).map((instruction, index) => (
+            <InstructionRow key={index} instruction={instruction} />
+          ))}
+        </ListCard>
+        {media.length > 0 && <BankCardNotice isAccepted={segment.payment.acceptsBankCard} />}
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+
+export const NearbyScreen = createLazyScreen(async () => (await import('./NearbyScreen')).NearbyScreen);

@@ -1,0 +1,1 @@
+export { listFareMedia, listInstructions } from './instructions';
