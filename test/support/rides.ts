@@ -3,12 +3,11 @@ import { listLineSections } from '@/models/content/lineSections';
 import { getNetwork } from '@/models/content/network';
 import type { ServiceRecord } from '@/models/content/records';
 import type { Section } from '@/models/content/types';
+import { getFareSystemId } from '@/models/routing/platforms';
 import type { Ride, Service } from '@/models/routing/types';
 import { getRequired } from '@/utils/collections';
 
 const getLine = (lineId: string) => getRequired(getNetwork().lines, lineId);
-
-const getFareSystemId = ({ operator }: Section) => (operator.group === 'jr' ? 'jr' : operator.id);
 
 function listSectionsThrough(lineId: string, stationIds: string[]): Section[] {
   return stationIds.slice(1).flatMap((id, index) => listLineSections(getLine(lineId), stationIds[index], id));
@@ -36,7 +35,7 @@ function splitByFareSystem(service: Service, sections: Section[]): Ride[] {
   const runs: Section[][] = [];
   for (const section of sections) {
     const run = runs.at(-1);
-    if (run && getFareSystemId(run[0]) === getFareSystemId(section)) run.push(section);
+    if (run && getFareSystemId(run[0].operator) === getFareSystemId(section.operator)) run.push(section);
     else runs.push([section]);
   }
   return runs.map((run, index) => {
@@ -55,15 +54,18 @@ function splitByFareSystem(service: Service, sections: Section[]): Ride[] {
   });
 }
 
+/** Builds the rides of a stopping train on `lineId` through `stationIds`. */
+export function buildLineRides(lineId: string, stationIds: string[]): Ride[] {
+  const { id, nameEn, nameJa } = getLine(lineId);
+  return splitByFareSystem({ id, nameEn, nameJa, kind: 'local', trainId: null }, listSectionsThrough(id, stationIds));
+}
+
 function buildTrainRides(description: string): Ride[] {
   const [id, ...stationIds] = description.trim().split(/[ >]/);
   const record = (serviceFiles as ServiceRecord[]).find((service) => service.id === id);
-  if (record) {
-    const { nameEn, nameJa, kind, trainId = null } = record;
-    return splitByFareSystem({ id, nameEn, nameJa, kind, trainId }, listServiceSections(record, stationIds));
-  }
-  const { nameEn, nameJa } = getLine(id);
-  return splitByFareSystem({ id, nameEn, nameJa, kind: 'local', trainId: null }, listSectionsThrough(id, stationIds));
+  if (!record) return buildLineRides(id, stationIds);
+  const { nameEn, nameJa, kind, trainId = null } = record;
+  return splitByFareSystem({ id, nameEn, nameJa, kind, trainId }, listServiceSections(record, stationIds));
 }
 
 /**

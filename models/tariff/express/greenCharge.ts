@@ -2,8 +2,10 @@ import greenChargeFile from '@/assets/content/tariffs/green-charges.json';
 import { findRevisionInForce } from '@/models/content/revisions';
 import { listEstimateReasons } from '@/models/tariff/estimates';
 import { buildFare, buildUnpriced, EMPTY_FARE } from '@/models/tariff/fareResults';
+import { getChargedPath } from '@/models/tariff/jr/routeRules';
+import { getOperatingTenthsKm } from '@/models/tariff/jr/track';
 import { findBand } from '@/models/tariff/lookups';
-import { isJrRide, listStretches, type RideGroup, type Stretch } from '@/models/tariff/rideGroups';
+import { isJrRide, isShinkansenRide, listStretches, type RideGroup, type Stretch } from '@/models/tariff/rideGroups';
 import type { FareResult } from '@/models/tariff/types';
 import { sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
@@ -17,7 +19,16 @@ const LABEL = 'Green car charge';
 
 const tables: readonly RevisedRecord<GreenChargeRevision>[] = greenChargeFile;
 
-function findStretchCharge({ ride, tenthsKm }: Stretch, date: IsoDate): Supplement | undefined {
+type GreenStretch = Pick<Stretch, 'ride' | 'tenthsKm'>;
+
+/** A limited express is charged for the same distance as its surcharge. */
+function listGreenStretches(group: RideGroup, splitStationId: string | undefined): GreenStretch[] {
+  return group.rides.some(isShinkansenRide)
+    ? listStretches(group.rides, (section) => section.fromStationId === splitStationId)
+    : [{ ride: group.firstRide, tenthsKm: getOperatingTenthsKm(getChargedPath(group)) }];
+}
+
+function findStretchCharge({ ride, tenthsKm }: GreenStretch, date: IsoDate): Supplement | undefined {
   const table = tables.find(({ id }) => id === findTrain(ride)?.greenChargeId);
   const revision = table && findRevisionInForce(table.revisions, date);
   const band = revision && findBand(revision.bands, tenthsKm);
@@ -26,7 +37,7 @@ function findStretchCharge({ ride, tenthsKm }: Stretch, date: IsoDate): Suppleme
 
 /** JR charges by its own distance, separately on each side of `splitStationId`. */
 function priceJrGreenCharge(group: RideGroup, splitStationId: string | undefined, date: IsoDate): FareResult {
-  const stretches = listStretches(group.rides.filter(isJrRide), (section) => section.fromStationId === splitStationId);
+  const stretches = listGreenStretches(group, splitStationId);
   const charges = stretches.map((stretch) => findStretchCharge(stretch, date));
   if (!charges.every((charge) => charge !== undefined)) return buildUnpriced(group, LABEL);
 

@@ -33,17 +33,24 @@ function listIcAreas(stationId: string, { service: { trainId } }: Ride): IcArea[
 function describeMissingReader(stationId: string): string {
   const { nameEn } = getStation(stationId);
   const isExpressOnly = getIcAreas().some(({ stationIdsByTrain = {} }) =>
-    Object.values(stationIdsByTrain).some((stationIds) => stationIds.includes(stationId)),
+    areStopsOfOneTrain(stationIdsByTrain, [stationId]),
   );
   return isExpressOnly
     ? `At ${nameEn}, IC cards are meant for limited express passengers only.`
     : `JR’s gates at ${nameEn} are not known to take IC cards.`;
 }
 
+function areStopsOfOneTrain(stopIdsByTrain: Record<string, string[]>, stationIds: readonly string[]): boolean {
+  return Object.values(stopIdsByTrain).some((stopIds) => stationIds.every((id) => stopIds.includes(id)));
+}
+
 function isExemptFromLimit(limit: IcDistanceLimit, endIds: readonly string[]): boolean {
-  const stopLists = Object.values(limit.exemptStopIdsByTrain);
   const outerEndIds = endIds.filter((stationId) => !isInSuburbanArea(limit.exemptSuburbanAreaId, stationId));
-  return outerEndIds.length === 0 || stopLists.some((stopIds) => outerEndIds.every((id) => stopIds.includes(id)));
+  return (
+    outerEndIds.length === 0 ||
+    areStopsOfOneTrain(limit.exemptStopIdsByTrain, outerEndIds) ||
+    areStopsOfOneTrain(limit.betweenStopsOnlyByTrain, endIds)
+  );
 }
 
 function exceedsLimit(limit: IcDistanceLimit, { rides, firstRide, lastRide }: RideGroup): boolean {

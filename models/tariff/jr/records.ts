@@ -97,11 +97,15 @@ export interface CityRecord {
   zones: CityZone[];
 }
 
-/** A longer journey is refused, unless its ends outside the suburban area are all stops of one listed train. */
+/** The longest journey that a card pays for, by its shortest route, and the exceptions. */
 export interface IcDistanceLimit {
   upToKm: number;
+  /** A journey with both ends in this suburban area is exempt. */
   exemptSuburbanAreaId: string;
+  /** A journey between two stops of one train, or between one of them and the suburban area, is exempt. */
   exemptStopIdsByTrain: Record<string, string[]>;
+  /** For these trains, only a journey between two of the stops is exempt. */
+  betweenStopsOnlyByTrain: Record<string, string[]>;
 }
 
 /** The JR stations between which an IC card can pay. A station in no area is taken to have no reader. */

@@ -1,0 +1,96 @@
+import { priceSurcharges } from '@/models/tariff/surcharges';
+import { buildRides } from '@/test/support/rides';
+
+import { buildOptions, getParts, getTotalYen, listReasons } from './fares';
+
+const priceRoute = (route, seat, date) => priceSurcharges(buildRides(route), buildOptions({ seat, date }));
+
+const HIKARI = 'hikari-okayama tokyo>kyoto';
+const KAGAYAKI = 'kagayaki tokyo>kanazawa';
+const NOZOMI = 'nozomi tokyo>shin-osaka';
+
+describe('seasons', () => {
+  test.each([
+    ['off-peak takes off 200', HIKARI, 'reserved', '2027-01-19', 5290],
+    ['peak adds 200', HIKARI, 'reserved', '2027-03-19', 5690],
+    ['super-peak adds 400', HIKARI, 'reserved', '2027-01-03', 5890],
+    ['Green follows the season', HIKARI, 'green', '2027-02-02', 10160],
+    ['unreserved does not', HIKARI, 'unreserved', '2027-01-03', 4960],
+    ['6 January is off-peak in the west', HIKARI, 'reserved', '2027-01-06', 5290],
+    ['6 January is super-peak in the east', KAGAYAKI, 'reserved', '2027-01-06', 7300],
+    [
+      'each of two seat fees changes',
+      'hikari-okayama kyoto>okayama, sakura okayama>kumamoto',
+      'reserved',
+      '2027-03-19',
+      9740,
+    ],
+    [
+      'a change at Tsuruga follows the west calendar once',
+      'thunderbird osaka>tsuruga, tsurugi tsuruga>kanazawa',
+      'reserved',
+      '2027-01-06',
+      4370,
+    ],
+    ['the Haruka follows the west calendar', 'haruka kansai-airport>kyoto', 'reserved', '2027-01-19', 1530],
+    ['JR Kyushu’s expresses have no off-peak', 'sonic hakata>beppu', 'reserved', '2027-01-19', 2730],
+    ['JR Kyushu’s expresses have a peak', 'sonic hakata>beppu', 'reserved', '2027-03-19', 2930],
+    ['the Azusa has one price all year', 'azusa shinjuku>matsumoto', 'reserved', '2027-01-03', 2550],
+    ['the Hokuto has one price all year', 'hokuto sapporo>hakodate', 'reserved', '2027-01-03', 3170],
+  ])('%s', (_name, route, seat, date, expectedYen) => {
+    expect(getTotalYen(priceRoute(route, seat, date))).toBe(expectedYen);
+  });
+
+  test('the label names the season', () => {
+    expect(getParts(priceRoute(HIKARI, 'reserved', '2027-03-19'))[0].label).toBe(
+      'Shinkansen surcharge, reserved (peak day)',
+    );
+  });
+
+  test.each([
+    ['before the west calendar', HIKARI, '2026-12-31', 5490],
+    ['after the west calendar', HIKARI, '2027-04-01', 5490],
+    ['after the east calendar', KAGAYAKI, '2028-04-01', 6900],
+    ['on Tobu', 'tobu-nikko-express asakusa>tobu-nikko', '2027-03-05', 1650],
+  ])('an unknown season %s is an estimate at the regular price', (_name, route, date, expectedYen) => {
+    expect(getParts(priceRoute(route, 'reserved', date))).toMatchObject([
+      { yen: expectedYen, estimateReasons: [expect.stringMatching(/regular price/)] },
+    ]);
+  });
+
+  test('an unknown season leaves an unreserved seat exact', () => {
+    expect(listReasons(priceRoute(HIKARI, 'unreserved', '2027-04-01'))).toEqual([]);
+  });
+});
+
+describe('announced rises', () => {
+  const hasRiseReason = (result) => listReasons(result).some((reason) => reason.includes('not known yet'));
+
+  test.each([
+    ['Nozomi is unchanged on 30 June', NOZOMI, 'reserved', '2027-06-30', 14720 - 8910],
+    ['Nozomi rises on 1 July', NOZOMI, 'reserved', '2027-07-01', 15420 - 8910],
+    ['Nozomi from Kyoto rises by the same', 'nozomi kyoto>tokyo', 'reserved', '2027-07-01', 5810 + 700],
+    ['unreserved does not rise', NOZOMI, 'unreserved', '2027-07-01', 4960],
+    ['Hikari does not rise', HIKARI, 'reserved', '2027-07-01', 5490],
+    ['Mizuho inside Kyushu does not rise', 'mizuho hakata>kumamoto', 'reserved', '2027-07-01', 3420],
+    ['Green has only the July rise on 14 December', NOZOMI, 'green', '2027-12-14', 19590 + 700 - 8910],
+    ['Green rises on 15 December', NOZOMI, 'green', '2027-12-15', 23290 - 8910],
+  ])('%s', (_name, route, seat, date, expectedYen) => {
+    const result = priceRoute(route, seat, date);
+    expect([getTotalYen(result), hasRiseReason(result)]).toEqual([expectedYen, false]);
+  });
+
+  test.each([
+    ['Nozomi to Nagoya', 'nozomi tokyo>nagoya', 'reserved', '2027-07-01', 4920],
+    ['Green on Hikari', HIKARI, 'green', '2027-12-15', 10360],
+  ])('%s keeps its old price and says that the new one is unknown', (_name, route, seat, date, expectedYen) => {
+    const result = priceRoute(route, seat, date);
+    expect([getTotalYen(result), hasRiseReason(result)]).toEqual([expectedYen, true]);
+  });
+
+  test('the Skyliner’s pending rise is included as an estimate', () => {
+    expect(getParts(priceRoute('skyliner nippori>narita-airport-terminal-1', 'reserved', '2027-03-13'))).toMatchObject([
+      { yen: 1500, estimateReasons: [expect.stringMatching(/not yet approved/)] },
+    ]);
+  });
+});
