@@ -29,11 +29,16 @@ export interface SpeechService {
   stopSpeaking(): void;
 }
 
+export interface PickedFile {
+  byteCount: number;
+  readText(): Promise<string>;
+}
+
 export interface FileService {
   /** Offers `text` as a file: the share sheet on a phone, a download in a browser. */
   exportTextFile(fileName: string, text: string): Promise<void>;
   /** Resolves to null if the user cancels the picker. */
-  pickTextFile(): Promise<{ byteCount: number; readText(): Promise<string> } | null>;
+  pickTextFile(): Promise<PickedFile | null>;
 }
 
 /** Every field is an enumeration, so an event cannot hold a name, free text or a position. */

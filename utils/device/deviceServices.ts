@@ -1,15 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
-import { getNetworkStateAsync } from 'expo-network';
 
 import type { Services } from '@/utils/ports';
 
 import { copyText } from './clipboard';
 import { files } from './files';
+import { createId } from './ids';
 import { keepScreenAwake } from './keepAwake';
 import { subscribeToBackground, subscribeToExternalWrites } from './lifecycle';
 import { openUrl } from './links';
 import { location } from './location';
+import { isOnline } from './network';
 import { shareText } from './share';
 import { speech } from './speech';
 
@@ -20,10 +20,9 @@ export const deviceServices: Services = {
   files,
   // There is no analytics endpoint, so events are neither stored nor sent.
   analytics: { track() {} },
-  createId: () => randomUUID(),
+  createId,
   getNow: () => new Date(),
-  // An unknown state counts as online, so that it never blocks a link that would have opened.
-  isOnline: async () => (await getNetworkStateAsync()).isConnected !== false,
+  isOnline,
   openUrl,
   copyText,
   shareText,

@@ -8,7 +8,7 @@ export const files: FileService = {
   async exportTextFile(fileName, text) {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
-    await file.write(text);
+    file.write(text);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
   async pickTextFile() {

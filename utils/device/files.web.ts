@@ -14,7 +14,7 @@ export const files: FileService = {
     setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
   },
   async pickTextFile() {
-    const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+    const file = (await getDocumentAsync()).assets?.[0]?.file;
     return file ? { byteCount: file.size, readText: () => file.text() } : null;
   },
 };
