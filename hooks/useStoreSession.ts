@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { openStore, type StoreSession } from '@/models/store/openStore';
 import type { ReadFailure } from '@/models/store/readSavedData';
@@ -24,26 +24,25 @@ export function useStoreSession() {
     };
   }, [session, services]);
 
-  const reloadSavedData = useCallback(
-    async (options: { discardsUnsavedEdits: boolean }) => {
-      const failure = session.kind === 'ready' ? await session.reloadSavedData(options) : null;
-      if (failure) setSession(failure);
-    },
-    [session],
-  );
-
   useEffect(() => {
     if (session.kind === 'ready') return services.subscribeToBackground(session.saveEdits);
   }, [session, services]);
 
   useEffect(
-    () => services.subscribeToExternalWrites(SAVED_DATA_KEY, () => reloadSavedData({ discardsUnsavedEdits: false })),
-    [reloadSavedData, services],
+    () =>
+      services.subscribeToExternalWrites(SAVED_DATA_KEY, () => {
+        // If the reload fails, the data in memory is still valid, and the next save handles the stored text.
+        if (session.kind === 'ready') void session.reloadSavedData({ discardsUnsavedEdits: false });
+        else setSession({ kind: 'opening' });
+      }),
+    [session, services],
   );
 
-  return {
-    session,
-    reopenStore: () => setSession({ kind: 'opening' }),
-    discardUnsavedEdits: () => reloadSavedData({ discardsUnsavedEdits: true }),
-  };
+  async function discardUnsavedEdits() {
+    if (session.kind !== 'ready') return;
+    const failure = await session.reloadSavedData({ discardsUnsavedEdits: true });
+    if (failure) setSession(failure);
+  }
+
+  return { session, reopenStore: () => setSession({ kind: 'opening' }), discardUnsavedEdits };
 }

@@ -1,0 +1,51 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { MAX_COLUMN_WIDTH, space, type Tone } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+interface SaveBannerProps {
+  tone: Tone;
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function SaveBanner({ tone, title, message, action }: SaveBannerProps) {
+  const { fill, ink } = useTheme().tones[tone];
+  const { top, left, right } = useSafeAreaInsets();
+
+  // On a phone the alert role alone is not announced.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+  }, [title, message]);
+
+  return (
+    <View role="alert" style={{ backgroundColor: fill, paddingTop: top, paddingLeft: left, paddingRight: right }}>
+      <Row isWrapping style={styles.content}>
+        <Column style={styles.text}>
+          <AppText variant="label" color={ink}>
+            {title}
+          </AppText>
+          <AppText variant="caption">{message}</AppText>
+        </Column>
+        {action && <Button variant="secondary" {...action} />}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    width: '100%',
+    maxWidth: MAX_COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  text: { flexGrow: 1, flexBasis: 180 },
+});

@@ -1,0 +1,48 @@
+import { type ReactNode, useMemo } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column } from '@/components/ui/Layout';
+import { usePreventUnload } from '@/hooks/usePreventUnload';
+import { useSaveProblem } from '@/hooks/useSaveProblem';
+import type { StoreSession } from '@/models/store/openStore';
+
+import { SaveBanner } from './SaveBanner';
+
+interface SaveStatusFrameProps {
+  session: StoreSession;
+  onDiscardUnsavedEdits: () => void;
+  children: ReactNode;
+}
+
+/** Shows a banner above every screen for as long as an edit is not stored. */
+export function SaveStatusFrame({ session, onDiscardUnsavedEdits, children }: SaveStatusFrameProps) {
+  const problem = useSaveProblem(session);
+  usePreventUnload(problem !== null);
+
+  // The banner takes the top inset, so the screens below it must not add it again.
+  const insets = useSafeAreaInsets();
+  const screenInsets = useMemo(() => (problem ? { ...insets, top: 0 } : insets), [problem, insets]);
+
+  return (
+    <Column isFlexible>
+      {problem === 'slow' && <SaveBanner tone="caution" title="Still saving" message="Keep Tabifare open." />}
+      {problem === 'failed' && (
+        <SaveBanner
+          tone="negative"
+          title="Changes not saved"
+          message="Storage may be full."
+          action={{ label: 'Retry', onPress: session.saveEdits }}
+        />
+      )}
+      {problem === 'conflict' && (
+        <SaveBanner
+          tone="negative"
+          title="Changes not saved"
+          message="Another tab saved first. Load its version, then redo your changes."
+          action={{ label: 'Load latest', onPress: onDiscardUnsavedEdits }}
+        />
+      )}
+      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+    </Column>
+  );
+}
