@@ -8,3 +8,10 @@ export const MAX_RECENT_PAIR_COUNT = 5;
 
 /** The UTF-8 size of all trips and legs. Android cannot read back an AsyncStorage value above 2 MB. */
 export const MAX_TRIP_DATA_BYTES = 1_500_000;
+
+/** Well above the backup of a store that holds `MAX_TRIP_DATA_BYTES`. */
+export const MAX_BACKUP_FILE_BYTES = 5_000_000;
+
+/** Yen per unit of the home currency. */
+export const MIN_RATE_TO_YEN = 0.0001;
+export const MAX_RATE_TO_YEN = 10_000;

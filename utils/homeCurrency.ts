@@ -14,3 +14,11 @@ export function formatConvertedYen(amountYen: number, currencyCode: string, rate
   const prefix = findCurrency(currencyCode)?.symbol ?? `${currencyCode} `;
   return `≈ ${amountYen < 0 ? '−' : ''}${prefix}${digits}`;
 }
+
+/** Returns the currencies whose code or name, singular or plural, contains `query`. */
+export function searchCurrencies(query: string): Currency[] {
+  const searchText = query.normalize('NFKC').trim().toLowerCase();
+  return CURRENCIES.filter(({ code, name, symbol = '' }) =>
+    `${code} ${name}s ${symbol}`.toLowerCase().includes(searchText),
+  );
+}

@@ -1,10 +1,17 @@
-type TypedNumber = { kind: 'number'; value: number } | { kind: 'ambiguous' } | { kind: 'invalid' };
+type TypedNumber = { kind: 'number'; value: number } | { kind: 'ambiguous'; values: number[] } | { kind: 'invalid' };
 
 const YEN_UNIT = /^(jpy|jp¥|¥)|(jpy|yen|円|¥)$/gi;
 
 /** An integer part in groups of three, then an optional fraction after a different separator: "1.200,50". */
 const GROUPED_NUMBER = /^(-?[1-9]\d{0,2}([,. '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 const UNGROUPED_NUMBER = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
+
+function parseGroupedNumber(text: string): number | null {
+  const match = GROUPED_NUMBER.exec(text);
+  if (!match) return null;
+  const [, integerPart = '', groupSeparator = '', fraction = ''] = match;
+  return Number(`${integerPart.replaceAll(groupSeparator, '')}.${fraction}`);
+}
 
 /**
  * Parses a number as people type it: with full-width digits, a yen sign, digit grouping or a decimal comma.
@@ -21,13 +28,12 @@ export function parseTypedNumber(text: string, expectedType: 'integer' | 'decima
     .trim()
     .replace(YEN_UNIT, '')
     .trim();
-  const groupedMatch = GROUPED_NUMBER.exec(numberText);
-  const isUngrouped = UNGROUPED_NUMBER.test(numberText);
+  const groupedValue = parseGroupedNumber(numberText);
+  const ungroupedValue = UNGROUPED_NUMBER.test(numberText) ? Number(numberText.replace(',', '.')) : null;
 
-  if (groupedMatch && (!isUngrouped || expectedType === 'integer')) {
-    const [, integerPart = '', groupSeparator = '', fraction = ''] = groupedMatch;
-    return { kind: 'number', value: Number(`${integerPart.replaceAll(groupSeparator, '')}.${fraction}`) };
+  if (expectedType === 'decimal' && groupedValue !== null && ungroupedValue !== null && numberText.includes(',')) {
+    return { kind: 'ambiguous', values: [ungroupedValue, groupedValue] };
   }
-  if (groupedMatch && numberText.includes(',')) return { kind: 'ambiguous' };
-  return isUngrouped ? { kind: 'number', value: Number(numberText.replace(',', '.')) } : { kind: 'invalid' };
+  const value = expectedType === 'integer' ? (groupedValue ?? ungroupedValue) : (ungroupedValue ?? groupedValue);
+  return value === null ? { kind: 'invalid' } : { kind: 'number', value };
 }

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 
 import { FIRST_TRAVEL_DATE, LAST_TRAVEL_DATE } from '@/constants/dataVersion';
-import { MAX_ADULT_COUNT, MAX_CHILD_COUNT, MAX_NAME_LENGTH, MAX_OWN_FARE_YEN } from '@/constants/limits';
+import {
+  MAX_ADULT_COUNT,
+  MAX_CHILD_COUNT,
+  MAX_NAME_LENGTH,
+  MAX_OWN_FARE_YEN,
+  MAX_RATE_TO_YEN,
+  MIN_RATE_TO_YEN,
+} from '@/constants/limits';
 import { formatDate } from '@/utils/dates';
 import { formatYen } from '@/utils/money';
 import { parseTypedNumber } from '@/utils/typedNumber';
@@ -58,3 +65,30 @@ export const optionalOwnFareSchema = z
   .string()
   .transform((text) => text.trim() || null)
   .pipe(ownFareSchema.nullable());
+
+export const currencyCodeSchema = z.string().regex(/^[A-Z]{3}$/, 'Choose your currency.');
+
+const RATE_RANGE_MESSAGE = `Enter a rate between ${MIN_RATE_TO_YEN} and ${MAX_RATE_TO_YEN}.`;
+
+export const rateToYenSchema = z
+  .number()
+  .positive('The rate must be more than zero.')
+  .min(MIN_RATE_TO_YEN, RATE_RANGE_MESSAGE)
+  .max(MAX_RATE_TO_YEN, RATE_RANGE_MESSAGE);
+
+/** Converts a typed exchange rate to yen per unit of the home currency. */
+export const typedRateSchema = z
+  .string()
+  .transform((text, context) => {
+    const result = parseTypedNumber(text, 'decimal');
+    if (result.kind === 'number') return result.value;
+    context.addIssue(
+      result.kind === 'ambiguous'
+        ? `That could mean ${result.values.join(' or ')}. Type the one you mean, without the comma.`
+        : 'Enter the rate as a number, such as 161.5.',
+    );
+    return z.NEVER;
+  })
+  .pipe(rateToYenSchema);
+
+export const currencyInputSchema = z.object({ homeCurrency: currencyCodeSchema, rateToYen: typedRateSchema });
