@@ -29,9 +29,13 @@ export function createTripRecord(
   };
 }
 
+export function removeCopySuffix(name: string): string {
+  return name.replace(/ \(copy( \d+)?\)$/, '');
+}
+
 /** Returns "Spring (copy)", "Spring (copy 2)" and so on: the first that is unused, within the name length limit. */
 export function createCopyName(name: string, usedNames: ReadonlySet<string>): string {
-  const characters = [...name.replace(/ \(copy( \d+)?\)$/, '')];
+  const characters = [...removeCopySuffix(name)];
   for (let copyNumber = 1; ; copyNumber++) {
     const suffix = copyNumber === 1 ? ' (copy)' : ` (copy ${copyNumber})`;
     const copyName = characters.slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
