@@ -1,0 +1,41 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Field, useInputBoxStyle } from '@/components/ui/Field';
+import { Icon } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Layout';
+import { Touchable } from '@/components/ui/Touchable';
+import { findCurrency } from '@/utils/homeCurrency';
+
+import { CurrencyPicker } from './CurrencyPicker';
+
+interface CurrencyFieldProps {
+  /** Empty until one is chosen. */
+  currencyCode: string;
+  error?: string;
+  onChange: (currencyCode: string) => void;
+}
+
+export function CurrencyField({ currencyCode, error, onChange }: CurrencyFieldProps) {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const boxStyle = useInputBoxStyle(Boolean(error));
+  const valueText = findCurrency(currencyCode)?.name ?? (currencyCode || 'Choose a currency');
+
+  function pickCurrency(pickedCode: string) {
+    setIsPickerOpen(false);
+    onChange(pickedCode);
+  }
+
+  return (
+    <Field label="My currency" error={error}>
+      <Touchable aria-label={`My currency: ${valueText}`} onPress={() => setIsPickerOpen(true)} style={boxStyle}>
+        <Column isFlexible>
+          <AppText isMuted={currencyCode === ''}>{valueText}</AppText>
+        </Column>
+        <Icon glyph={ChevronDown} />
+      </Touchable>
+      {isPickerOpen && <CurrencyPicker onPick={pickCurrency} onClose={() => setIsPickerOpen(false)} />}
+    </Field>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Overlay } from '@/components/ui/Overlay';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { currencyCodeSchema } from '@/models/store/inputSchemas';
+import { searchCurrencies } from '@/utils/homeCurrency';
+
+interface CurrencyPickerProps {
+  onPick: (currencyCode: string) => void;
+  onClose: () => void;
+}
+
+export function CurrencyPicker({ onPick, onClose }: CurrencyPickerProps) {
+  const [query, setQuery] = useState('');
+  const currencies = searchCurrencies(query);
+  const typedCode = currencyCodeSchema.safeParse(query.trim().toUpperCase()).data;
+  return (
+    <Overlay label="My currency" onClose={onClose}>
+      <Screen title="My currency" onClose={onClose}>
+        <SearchField label="Search currencies" value={query} onChangeText={setQuery} />
+        {currencies.length > 0 ? (
+          <ListCard>
+            {currencies.map(({ code, name }) => (
+              <ListRow
+                key={code}
+                title={name}
+                trailing={<AppText isMuted>{code}</AppText>}
+                onPress={() => onPick(code)}
+              />
+            ))}
+          </ListCard>
+        ) : (
+          <>
+            <AppText isMuted>That currency is not listed. To use it, type its three-letter code, such as ISK.</AppText>
+            {typedCode && <Button label={`Use ${typedCode}`} onPress={() => onPick(typedCode)} />}
+          </>
+        )}
+      </Screen>
+    </Overlay>
+  );
+}
