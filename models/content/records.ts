@@ -97,7 +97,7 @@ export interface ServiceRecord {
   /** Running time from the first stop to intermediate stops, by station id. Other stops are interpolated. */
   timingPoints?: Partial<Record<string, number>>;
   trainsPerHour: number;
-  /** Groups of consecutive stops that are pick-up only or set-down only, so that no ride stays within a group. */
+  /** The stops at either end of the route, terminus included, between which the train carries no passengers. */
   restrictedStopGroups?: string[][];
   /** On a circular route, the stations that platform signs give as the direction. */
   landmarkStationIds?: string[];
@@ -116,6 +116,8 @@ export interface ServiceNoteRecord {
 export interface WalkRecord {
   stationIds: [string, string];
   meters: number;
+  /** True when one subway ticket, or the Tokyo Metro and Toei discount, holds across the walk. */
+  hasThroughFare?: boolean;
 }
 
 /** Platforms that are a long walk from the other platforms of their station. */

@@ -1,10 +1,8 @@
-import { sumBy } from '@/utils/collections';
-
 import { convertMinutesToCost, type CostTable, INFINITE_COST } from './costs';
 import { EXTENDED_RIDE_COST_FACTOR, getQueryCosts } from './filters';
 import { buildBestRoute } from './findRoute';
 import { createBoarding, getEdgeStops, getGraph } from './graph';
-import { isDistinctRoute, MIN_DISTINCT_SHARE } from './overlap';
+import { isDistinctRoute } from './overlap';
 import { buildRoute, reverseBoardings, revisitsStation } from './routes';
 import { listPathBoardings, type PathTree, searchPaths } from './search';
 import type { Route, RouteQuery, Service } from './types';
@@ -19,12 +17,18 @@ interface ViaRide {
   routeCost: number;
 }
 
+/** How much more than the best route an alternative may cost: `minMinutes` plus `share` of it, up to `maxMinutes`. */
+interface Tolerance {
+  share: number;
+  minMinutes: number;
+  maxMinutes: number;
+}
+
+const ALTERNATIVE_TOLERANCE: Tolerance = { share: 0.3, minMinutes: 22, maxMinutes: 60 };
+const VIA_SERVICE_TOLERANCE: Tolerance = { share: 1.2, minMinutes: 22, maxMinutes: 120 };
 const MAX_ALTERNATIVE_COUNT = 4;
 const MAX_VIA_RIDE_COUNT = 12;
 const MIN_VIA_COST_SHARE = 0.1;
-const MAX_ALTERNATIVE_COST_FACTOR = 1.25;
-const MAX_VIA_SERVICE_COST_FACTOR = 2;
-const MAX_EXTRA_COST = convertMinutesToCost(22);
 
 /** Finds where to board and leave `run`, riding it as far as it usefully goes. */
 function findViaRide(run: number, costs: CostTable, outbound: PathTree, inbound: PathTree): ViaRide | null {
@@ -53,12 +57,26 @@ function findViaRide(run: number, costs: CostTable, outbound: PathTree, inbound:
   return best;
 }
 
+/** Returns the most that the rest of a route may cost from each node, given the cost of reaching that node. */
+function getRemainingCosts({ departureCosts, bestCost }: PathTree, maxRouteCost: number): Int32Array {
+  const remainingCosts = new Int32Array(departureCosts.length);
+  for (let node = 0; node < remainingCosts.length; node++) {
+    remainingCosts[node] = maxRouteCost - Math.min(departureCosts[node]!, bestCost);
+  }
+  return remainingCosts;
+}
+
 /** Searches from each end, which gives the best route over every train. Lists those trains by the route's cost. */
-function searchViaRides(query: AlternativesQuery, maxCostFactor: number) {
+function searchViaRides(query: AlternativesQuery, { share, minMinutes, maxMinutes }: Tolerance) {
   const outbound = searchPaths(query);
-  const inbound = searchPaths({ ...query, fromStationId: query.toStationId, toStationId: query.fromStationId });
+  const extraCost = Math.min(
+    convertMinutesToCost(minMinutes) + outbound.bestCost * share,
+    convertMinutesToCost(maxMinutes),
+  );
+  const maxRouteCost = Math.round(outbound.bestCost + extraCost);
+  const reversedQuery = { ...query, fromStationId: query.toStationId, toStationId: query.fromStationId };
+  const inbound = searchPaths(reversedQuery, getRemainingCosts(outbound, maxRouteCost));
   const costs = getQueryCosts(query);
-  const maxRouteCost = outbound.bestCost * maxCostFactor + MAX_EXTRA_COST;
   const viaRides: ViaRide[] = [];
   for (let run = 0; run < getGraph().runCount; run++) {
     const ride = findViaRide(run, costs, outbound, inbound);
@@ -68,15 +86,15 @@ function searchViaRides(query: AlternativesQuery, maxCostFactor: number) {
   return { outbound, inbound, viaRides: viaRides.sort((first, second) => first.routeCost - second.routeCost) };
 }
 
-/** Lists the main services of every route that costs up to about twice the best one, by the route's cost. */
+/** Lists the main services of every route that is not far slower than the best one, by the route's cost. */
 export function listViaServices(query: AlternativesQuery): Service[] {
-  const { viaRides } = searchViaRides(query, MAX_VIA_SERVICE_COST_FACTOR);
+  const { viaRides } = searchViaRides(query, VIA_SERVICE_TOLERANCE);
   return viaRides.map((ride) => getEdgeStops(getGraph().hops, ride.firstEdge).pattern.service);
 }
 
 /** Returns the best route and then, by cost, the other sensible routes that really differ from it. */
 export function findRouteAlternatives(query: AlternativesQuery): Route[] {
-  const { outbound, inbound, viaRides } = searchViaRides(query, MAX_ALTERNATIVE_COST_FACTOR);
+  const { outbound, inbound, viaRides } = searchViaRides(query, ALTERNATIVE_TOLERANCE);
   const bestRoute = buildBestRoute(query, outbound);
   if (!bestRoute) return [];
 

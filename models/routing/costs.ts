@@ -3,7 +3,13 @@ import { createLazyGetter } from '@/utils/lazy';
 import { getGraph, indexByEdge } from './graph';
 import type { Hop } from './hops';
 import { isRestrictedRide, type Pattern, type PatternStop } from './patterns';
-import { crossesTicketGates, getChangeMinutes, getChangeWalkMinutes, type PlatformGroup } from './platforms';
+import {
+  crossesTicketGates,
+  getChangeMinutes,
+  getChangeWalkMinutes,
+  type PlatformGroup,
+  splitsFare,
+} from './platforms';
 import type { RouteGoal } from './types';
 
 /** What each feature of a route costs on top of its real time, in equivalent minutes of riding. */
@@ -15,7 +21,10 @@ interface Weights {
   perShinkansenJourney: number;
   /** Once for each operator's base fare. */
   perFare: number;
+  perSplitFare: number;
   perKm: number;
+  /** JR charges more for a long ride than the private railways do. */
+  perJrKm: number;
   perSurchargeKm: number;
   perWalkMinute: number;
   perOccasionalStop: number;
@@ -28,7 +37,9 @@ const WEIGHTS: Record<RouteGoal, Weights> = {
     perShinkansen: 8,
     perShinkansenJourney: 18,
     perFare: 4,
+    perSplitFare: 15,
     perKm: 0.1,
+    perJrKm: 0,
     perSurchargeKm: 0,
     perWalkMinute: 0.8,
     perOccasionalStop: 12,
@@ -39,7 +50,9 @@ const WEIGHTS: Record<RouteGoal, Weights> = {
     perShinkansen: 2,
     perShinkansenJourney: 6,
     perFare: 1,
+    perSplitFare: 3,
     perKm: 0.02,
+    perJrKm: 0,
     perSurchargeKm: 0,
     perWalkMinute: 0.2,
     perOccasionalStop: 8,
@@ -50,7 +63,9 @@ const WEIGHTS: Record<RouteGoal, Weights> = {
     perShinkansen: 8,
     perShinkansenJourney: 110,
     perFare: 25,
-    perKm: 1.5,
+    perSplitFare: 25,
+    perKm: 1.2,
+    perJrKm: 0.6,
     perSurchargeKm: 1,
     perWalkMinute: 0.2,
     perOccasionalStop: 12,
@@ -93,15 +108,17 @@ function getStopCost(weights: Weights, pattern: Pattern, stop: PatternStop, term
 }
 
 function getRideCost(weights: Weights, hop: Hop): number {
-  const minutesPerKm = weights.perKm + (hop.pattern.service.trainId === null ? 0 : weights.perSurchargeKm);
+  const jrMinutesPerKm = hop.sections[0]?.operator.group === 'jr' ? weights.perJrKm : 0;
+  const minutesPerKm =
+    weights.perKm + jrMinutesPerKm + (hop.pattern.service.trainId === null ? 0 : weights.perSurchargeKm);
   return hop.seconds + convertMinutesToCost((minutesPerKm * hop.tenthsKm) / 10);
 }
 
 function getTransferCost(weights: Weights, from: PlatformGroup, to: PlatformGroup): number {
   const gateMinutes = crossesTicketGates(from, to) ? getGateMinutes(weights, from) + getGateMinutes(weights, to) : 0;
-  return convertMinutesToCost(
-    getChangeMinutes(from, to) + getChangeWalkMinutes(from, to) * weights.perWalkMinute + gateMinutes,
-  );
+  const fareMinutes = splitsFare(from, to) ? weights.perSplitFare : 0;
+  const walkMinutes = getChangeWalkMinutes(from, to) * weights.perWalkMinute;
+  return convertMinutesToCost(getChangeMinutes(from, to) + gateMinutes + fareMinutes + walkMinutes);
 }
 
 /** Returns the cost between an end of the route and `platforms`, which are `walkMinutes` away from it. */
@@ -122,13 +139,15 @@ function buildTransferCosts(weights: Weights): Int32Array {
 
 function buildCostTable(weights: Weights): CostTable {
   const { hops } = getGraph();
-  const fromStopCosts = hops.map(({ pattern, fromStop }) =>
-    getStopCost(weights, pattern, fromStop, pattern.stops.at(-1)!),
+  // Riding through onto another operator costs a second fare. A traveller who boards at the boundary has paid it.
+  const getBoundaryCost = (hop: Hop) => (hop.startsFareSystem ? convertMinutesToCost(weights.perFare) : 0);
+  const fromStopCosts = hops.map(
+    (hop) => getStopCost(weights, hop.pattern, hop.fromStop, hop.pattern.stops.at(-1)!) - getBoundaryCost(hop),
   );
   const toStopCosts = hops.map(({ pattern, toStop }) => getStopCost(weights, pattern, toStop, pattern.stops[0]!));
   return {
     weights,
-    rideCosts: indexByEdge(hops.map((hop) => getRideCost(weights, hop))),
+    rideCosts: indexByEdge(hops.map((hop) => getRideCost(weights, hop) + getBoundaryCost(hop))),
     boardCosts: indexByEdge(fromStopCosts, toStopCosts),
     alightCosts: indexByEdge(toStopCosts, fromStopCosts),
     transferCosts: buildTransferCosts(weights),

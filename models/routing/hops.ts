@@ -2,6 +2,7 @@ import { sumTenthsKm } from '@/models/content/lineSections';
 import type { Section } from '@/models/content/types';
 
 import { getPatterns, getRunningSeconds, listPatternSections, type Pattern, type PatternStop } from './patterns';
+import { getFareSystemId } from './platforms';
 
 /** A train's movement from one stop to its next, in its pattern's forward direction. */
 export interface Hop {
@@ -11,6 +12,8 @@ export interface Hop {
   sections: readonly Section[];
   tenthsKm: number;
   seconds: number;
+  /** True when the train's previous hop is in another fare system. */
+  startsFareSystem: boolean;
 }
 
 /** A listed local service on a single line replaces that line's implicit stopping service on the track it covers. */
@@ -32,7 +35,9 @@ export function listHops(): Hop[] {
       const sections = listPatternSections(pattern, fromStop.offset, toStop.offset);
       if (!pattern.record && replacedSections.has(sections[0]!)) continue;
       const seconds = getRunningSeconds(pattern, fromStop.offset, toStop.offset);
-      hops.push({ pattern, fromStop, toStop, sections, tenthsKm: sumTenthsKm(sections), seconds });
+      const previousSection = pattern.forwardSections[Math.max(fromStop.offset - 1, 0)]!;
+      const startsFareSystem = getFareSystemId(previousSection.operator) !== getFareSystemId(sections[0]!.operator);
+      hops.push({ pattern, fromStop, toStop, sections, tenthsKm: sumTenthsKm(sections), seconds, startsFareSystem });
     }
   }
   return hops;

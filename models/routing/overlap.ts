@@ -4,7 +4,7 @@ import { sumBy } from '@/utils/collections';
 import type { Ride, Route } from './types';
 
 /** The share of its riding time that a route must spend on other track or named trains to count as another way. */
-export const MIN_DISTINCT_SHARE = 0.2;
+const MIN_DISTINCT_SHARE = 0.2;
 
 /** True for lines that run side by side, such as the Yamanote and Keihin-Tohoku Lines from Tokyo to Ueno. */
 function areParallelRides(first: Ride, second: Ride): boolean {
@@ -21,7 +21,7 @@ function getDistinctMinutes(ride: Ride, otherRoutes: readonly Route[]): number {
   for (const { rides } of otherRoutes) {
     for (const otherRide of rides) {
       if (otherRide.service.trainId !== ride.service.trainId) continue;
-      if (areParallelRides(ride, otherRide)) return 0;
+      if (ride.service.trainId !== null || areParallelRides(ride, otherRide)) return 0;
       distinctSections = distinctSections.filter((section) => !otherRide.sections.includes(section));
     }
   }

@@ -5,12 +5,13 @@ import { groupBy } from '@/utils/collections';
 import { createLazyGetter } from '@/utils/lazy';
 
 import type { Ride, Service } from './types';
-import { getWalkMinutes, WALK_METERS_PER_MINUTE } from './walks';
+import { getWalkMinutes, hasThroughFare, WALK_METERS_PER_MINUTE } from './walks';
 
 /** The platforms of a station that lie close together behind the same ticket gates. */
 export interface PlatformGroup {
   stationId: string;
   fareSystemId: string;
+  isSubway: boolean;
   isShinkansen: boolean;
   remotePlatform: RemotePlatformRecord | undefined;
 }
@@ -32,6 +33,7 @@ export function getPlatformGroup(service: Service, section: Section, stationId: 
   return {
     stationId,
     fareSystemId: getFareSystemId(section.operator),
+    isSubway: section.operator.group === 'subway',
     isShinkansen: service.kind === 'shinkansen',
     remotePlatform: getRemotePlatformIndex()
       .get(stationId)
@@ -59,6 +61,12 @@ export function isSamePlatformGroup(first: PlatformGroup, second: PlatformGroup)
 export function crossesTicketGates(from: PlatformGroup, to: PlatformGroup): boolean {
   if (from.isShinkansen && to.isShinkansen) return from.remotePlatform !== to.remotePlatform;
   return from.fareSystemId !== to.fareSystemId || from.isShinkansen !== to.isShinkansen;
+}
+
+/** True if a walk between two stations ends a ticket that a change at an interchange would have continued. */
+export function splitsFare(from: PlatformGroup, to: PlatformGroup): boolean {
+  const sharesTickets = from.fareSystemId === to.fareSystemId || (from.isSubway && to.isSubway);
+  return sharesTickets && from.stationId !== to.stationId && !hasThroughFare(from.stationId, to.stationId);
 }
 
 /** Returns the time on foot between two stations or, within one station, to or from its remote platforms. */

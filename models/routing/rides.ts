@@ -1,5 +1,5 @@
 import { sumTenthsKm } from '@/models/content/lineSections';
-import { minBy } from '@/utils/collections';
+import { minBy, sumBy } from '@/utils/collections';
 
 import { getPatterns, getRunningSeconds, isRestrictedRide, listPatternSections, type Pattern } from './patterns';
 import { getFareSystemId } from './platforms';
@@ -75,4 +75,8 @@ export function sliceRide(ride: Ride, startIndex: number, endIndex: number): Rid
     minutes: Math.round((ride.minutes * sumTenthsKm(sections)) / sumTenthsKm(ride.sections)),
     isThrough: ride.isThrough || startIndex > 0,
   };
+}
+
+export function sumRideTenthsKm(rides: readonly Ride[]): number {
+  return sumBy(rides, (ride) => sumTenthsKm(ride.sections));
 }

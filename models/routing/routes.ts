@@ -58,6 +58,21 @@ export function reverseRoute(route: Route): Route {
   return buildRoute(route.toStationId, route.fromStationId, reverseBoardings(listBoardings(route)))!;
 }
 
+/** True if two routes between the same stations ride the same trains. */
+export function isSameRoute(first: Route, second: Route): boolean {
+  return (
+    first.rides.length === second.rides.length &&
+    first.rides.every(({ service, fromStationId, toStationId }, index) => {
+      const other = second.rides[index]!;
+      return service === other.service && fromStationId === other.fromStationId && toStationId === other.toStationId;
+    })
+  );
+}
+
+export function hasEndWalk({ fromStationId, toStationId, rides }: Route): boolean {
+  return rides[0]?.fromStationId !== fromStationId || rides.at(-1)?.toStationId !== toStationId;
+}
+
 export function countChanges(route: Route): number {
   return Math.max(0, route.rides.filter((ride) => !ride.isThrough).length - 1);
 }

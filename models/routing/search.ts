@@ -34,6 +34,7 @@ interface Search {
   scanStartEdges: Int32Array;
   /** The states whose arrival cost this round has lowered. */
   markedStates: number[];
+  isStateMarked: Int32Array;
 }
 
 export const NO_STATE = -1;
@@ -63,6 +64,7 @@ function createSearch(query: RouteQuery): Search {
     markedRuns: [],
     scanStartEdges: new Int32Array(graph.runCount * maskCount).fill(NO_EDGE),
     markedStates: [],
+    isStateMarked: createStateArray(),
   };
 }
 
@@ -102,7 +104,11 @@ function setDeparture(
 }
 
 /** Rides one run from `startEdge` to its end, boarding wherever that costs less than staying on board. */
-function scanRun({ graph, costs, matchMasks, tree, markedStates }: Search, boardingMask: number, startEdge: number) {
+function scanRun(
+  { graph, costs, matchMasks, tree, markedStates, isStateMarked }: Search,
+  boardingMask: number,
+  startEdge: number,
+) {
   const { edgeFromNodes, edgeToNodes } = graph;
   const { rideCosts, boardCosts, alightCosts } = costs;
   const { arrivalCosts, departureCosts, bestCost } = tree;
@@ -129,7 +135,8 @@ function scanRun({ graph, costs, matchMasks, tree, markedStates }: Search, board
     tree.arrivalFirstEdges[state] = firstEdge;
     tree.arrivalLastEdges[state] = edge;
     tree.arrivalParents[state] = firstBoardingState + edgeFromNodes[firstEdge]!;
-    markedStates.push(state);
+    if (!isStateMarked[state]) markedStates.push(state);
+    isStateMarked[state] = 1;
   }
 }
 
@@ -145,15 +152,17 @@ function scanMarkedRuns(search: Search) {
 function relaxTransfers(search: Search) {
   const { offsets, items } = search.graph.transfers;
   const { transferCosts } = search.costs;
-  const { arrivalCosts, departureCosts } = search.tree;
+  const { arrivalCosts, departureCosts, bestCost } = search.tree;
   const nodeCount = search.graph.nodePlatforms.length;
   for (const state of search.markedStates) {
+    search.isStateMarked[state] = 0;
     const node = state % nodeCount;
     const mask = (state - node) / nodeCount;
     for (let index = offsets[node]!, endIndex = offsets[node + 1]!; index < endIndex; index++) {
       const toNode = items[index]!;
       const cost = arrivalCosts[state]! + transferCosts[index]!;
-      if (cost < departureCosts[mask * nodeCount + toNode]!) setDeparture(search, mask, toNode, cost, state);
+      if (cost < bestCost && cost < departureCosts[mask * nodeCount + toNode]!)
+        setDeparture(search, mask, toNode, cost, state);
     }
   }
   search.markedStates = [];
@@ -161,11 +170,12 @@ function relaxTransfers(search: Search) {
 
 /**
  * Finds the lowest-cost path of at least one train. Each round rides one more train, as in RAPTOR (Delling, Pajor and
- * Werneck, 2012), with costs in place of a timetable.
+ * Werneck, 2012), with costs in place of a timetable. A path alights at a node only below its `arrivalLimits` cost.
  */
-export function searchPaths(query: RouteQuery): PathTree {
+export function searchPaths(query: RouteQuery, arrivalLimits?: Int32Array): PathTree {
   const search = createSearch(query);
   const { graph, tree } = search;
+  if (arrivalLimits) tree.arrivalCosts.set(arrivalLimits);
   const firstCompleteState = tree.arrivalCosts.length - graph.nodePlatforms.length;
   const exits = listAccessNodes(search, query.toStationId, query.avoidsEndWalks);
   for (const { node, cost } of listAccessNodes(search, query.fromStationId, query.avoidsEndWalks)) {

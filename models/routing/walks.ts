@@ -5,6 +5,8 @@ import { createLazyGetter } from '@/utils/lazy';
 /** The pace of a traveller with luggage. */
 export const WALK_METERS_PER_MINUTE = 70;
 
+const walkRecords = transferFile.walks as WalkRecord[];
+
 type MetersByStationId = Map<string, number>;
 
 /** Indexes the shortest walk between every two stations that listed walks connect, directly or in a chain. */
@@ -15,7 +17,7 @@ const getWalkIndex = createLazyGetter(() => {
     index.set(fromStationId, walks.set(toStationId, Math.min(meters, walks.get(toStationId) ?? Infinity)));
   }
 
-  for (const { stationIds, meters } of transferFile.walks as WalkRecord[]) {
+  for (const { stationIds, meters } of walkRecords) {
     addWalk(stationIds[0], stationIds[1], meters);
     addWalk(stationIds[1], stationIds[0], meters);
   }
@@ -37,4 +39,12 @@ export function listWalkableStationIds(stationId: string): string[] {
 export function getWalkMinutes(fromStationId: string, toStationId: string): number {
   if (fromStationId === toStationId) return 0;
   return Math.ceil((getWalkIndex().get(fromStationId)?.get(toStationId) ?? Infinity) / WALK_METERS_PER_MINUTE);
+}
+
+const getThroughFareWalks = createLazyGetter(() => walkRecords.filter((walk) => walk.hasThroughFare));
+
+export function hasThroughFare(fromStationId: string, toStationId: string): boolean {
+  return getThroughFareWalks().some(
+    ({ stationIds }) => stationIds.includes(fromStationId) && stationIds.includes(toStationId),
+  );
 }

@@ -3,11 +3,11 @@ import QuickLRU from 'quick-lru';
 import { getNationalPassFilter } from '@/models/passes/nationalPass';
 import { findRouteAlternatives } from '@/models/routing/alternatives';
 import { findRoute } from '@/models/routing/findRoute';
-import { buildRoute, countChanges, reverseRoute } from '@/models/routing/routes';
+import { buildRoute, hasEndWalk, isSameRoute, reverseRoute } from '@/models/routing/routes';
 import type { Route, RouteQuery } from '@/models/routing/types';
 
 import { getQueryFilters, type QueryFilters } from './queryFilters';
-import { formatSegmentId } from './segmentId';
+import { MAX_DETOUR_MINUTES, selectRecommendedRoute } from './recommendation';
 import type { SegmentQuery } from './types';
 
 export type CandidateQuery = Pick<SegmentQuery, 'fromStationId' | 'toStationId' | 'operatorIds' | 'trainIds'>;
@@ -16,9 +16,11 @@ export type CandidateQuery = Pick<SegmentQuery, 'fromStationId' | 'toStationId' 
 const MAX_REQUIRED_TRAIN_COUNT = 6;
 /** More fare systems than this is a group to choose from, such as all the subways, and not an itinerary. */
 const MAX_REQUIRED_FARE_SYSTEM_COUNT = 3;
-const MAX_DETOUR_MINUTES = 30;
-const MAX_DIRECT_TIME_FACTOR = 1.35;
+
 const MAX_SHORT_WALK_MINUTES = 10;
+/** A route may take this long, or this multiple of the best route's time if that is longer. */
+const MAX_TRAVEL_MINUTES = 600;
+const MAX_TRAVEL_TIME_FACTOR = 1.25;
 
 const candidateCache = new QuickLRU<string, Route[]>({ maxSize: 200 });
 
@@ -33,15 +35,6 @@ function findRouteOnEveryFareSystem(query: RouteQuery, filters: QueryFilters, be
   if (fareSystemFilters.length < 2 || fareSystemFilters.length > MAX_REQUIRED_FARE_SYSTEM_COUNT) return null;
   const route = findRoute({ ...query, requiredRides: [...trainFilters, ...fareSystemFilters] });
   return route && route.minutes <= bestRoute.minutes + MAX_DETOUR_MINUTES ? route : null;
-}
-
-/** With luggage, a direct train is worth some extra time: the Narita Express to Shinjuku, not the Skyliner and a change. */
-function findDirectAlternative(bestRoute: Route, alternatives: readonly Route[]): Route | null {
-  if (countChanges(bestRoute) === 0) return null;
-  const maxMinutes = Math.min(bestRoute.minutes * MAX_DIRECT_TIME_FACTOR, bestRoute.minutes + MAX_DETOUR_MINUTES);
-  return (
-    alternatives.find((route) => countChanges(route) === 0 && !hasEndWalk(route) && route.minutes <= maxMinutes) ?? null
-  );
 }
 
 /** Returns the router's query for the recommended route. */
@@ -61,26 +54,29 @@ function searchTrainRoutes(candidateQuery: CandidateQuery): Route[] {
   const filters = getQueryFilters(candidateQuery);
   if (filters.trainFilters.length > MAX_REQUIRED_TRAIN_COUNT) return [];
   const query = createRouteQuery(candidateQuery);
-  const [bestRoute, ...alternatives] = filters.namedRides ? [findRoute(query)] : findRouteAlternatives(query);
+  const alternatives = filters.namedRides ? [] : findRouteAlternatives(query);
+  const bestRoute = filters.namedRides ? findRoute(query) : alternatives[0];
   if (!bestRoute) return [];
-  return [
-    findRouteOnEveryFareSystem(query, filters, bestRoute),
-    findDirectAlternative(bestRoute, alternatives),
-    bestRoute,
-    ...alternatives,
-    findRoute({ ...query, goal: 'fastest', allowedRides: filters.allowedRides }),
+
+  const fastestRoute = findRoute({ ...query, goal: 'fastest', allowedRides: filters.allowedRides });
+  const otherRoutes = [
     // The cheapest goal would leave a named train at its first stop.
     filters.namedRides ? null : findRoute({ ...query, goal: 'cheapest' }),
     isWhollyOnNationalPass(bestRoute) ? null : findRoute({ ...query, preferredRides: getNationalPassFilter() }),
+    ...alternatives,
   ].filter((route) => route !== null);
-}
-
-function hasEndWalk({ fromStationId, toStationId, rides }: Route): boolean {
-  return rides[0]?.fromStationId !== fromStationId || rides.at(-1)?.toStationId !== toStationId;
+  const recommendedRoute =
+    findRouteOnEveryFareSystem(query, filters, bestRoute) ?? selectRecommendedRoute(bestRoute, otherRoutes);
+  const maxMinutes = Math.max(MAX_TRAVEL_MINUTES, bestRoute.minutes * MAX_TRAVEL_TIME_FACTOR);
+  return [recommendedRoute, bestRoute, fastestRoute ?? bestRoute, ...otherRoutes].filter(
+    (route) => route.minutes <= maxMinutes,
+  );
 }
 
 function searchRoutes(query: CandidateQuery): Route[] {
-  const trainRoutes = [...new Map(searchTrainRoutes(query).map((route) => [formatSegmentId(route), route])).values()];
+  const trainRoutes = searchTrainRoutes(query).filter(
+    (route, index, routes) => routes.findIndex((other) => isSameRoute(route, other)) === index,
+  );
   const walk = query.trainIds?.length ? null : buildRoute(query.fromStationId, query.toStationId, []);
   if (!walk) return trainRoutes;
 

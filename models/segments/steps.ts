@@ -10,6 +10,9 @@ import { minBy } from '@/utils/collections';
 
 import type { RideStep, SegmentStep, StepStop, WalkStep } from './types';
 
+const MAX_SINGLE_LOCAL_TRAIN_MINUTES = 120;
+const LONG_LOCAL_RIDE_NOTE = 'Few local trains run this far, so expect to change and wait along the line.';
+
 function buildStop(stationId: string, line?: Line): StepStop {
   const { nameEn, nameJa } = getStation(stationId);
   const number = line?.stops.find((stop) => stop.stationId === stationId)?.number ?? null;
@@ -44,7 +47,12 @@ function listBoardingNotes(rides: readonly Ride[], index: number): string[] {
   let endIndex = index + 1;
   while (rides[endIndex]?.isThrough) endIndex++;
   const changeNotes = index > 0 ? listChangeNotes(rides[index - 1]!, ride) : [];
-  return [...changeNotes, ...listServiceNotes(ride.service, rides.slice(index, endIndex))];
+  const isLongLocalRide = ride.service.kind === 'local' && ride.minutes > MAX_SINGLE_LOCAL_TRAIN_MINUTES;
+  return [
+    ...changeNotes,
+    ...listServiceNotes(ride.service, rides.slice(index, endIndex)),
+    ...(isLongLocalRide ? [LONG_LOCAL_RIDE_NOTE] : []),
+  ];
 }
 
 function buildRideStep(

@@ -1,31 +1,31 @@
-import { sumTenthsKm } from '@/models/content/lineSections';
 import { listViaServices } from '@/models/routing/alternatives';
 import { findRoute } from '@/models/routing/findRoute';
-import type { Ride, Route } from '@/models/routing/types';
-import { sumBy } from '@/utils/collections';
+import { sumRideTenthsKm } from '@/models/routing/rides';
+import type { Route } from '@/models/routing/types';
 
 import { createRouteQuery } from './candidates';
 import type { NamedTrain } from './types';
 
+const MIN_TENTHS_KM = 250;
 const MIN_DISTANCE_SHARE = 0.5;
-const MAX_TIME_FACTOR = 1.5;
-const MAX_EXTRA_MINUTES = 10;
+const MAX_DISTANCE_FACTOR = 1.4;
+const MAX_TIME_FACTOR = 2.2;
+const MAX_EXTRA_MINUTES = 90;
 
-const sumRideTenthsKm = (rides: readonly Ride[]) => sumBy(rides, (ride) => sumTenthsKm(ride.sections));
-
-/** True if the train makes most of the journey, and the journey is not far slower for it. */
-function isWorthOffering(trainId: string, route: Route, recommendedRoute: Route): boolean {
-  const trainRides = route.rides.filter((ride) => ride.service.trainId === trainId);
+/** True if the train makes most of a journey out of town, and the journey is not far slower for it. */
+function isWorthOffering(trainId: string, route: Route, bestRoute: Route): boolean {
+  const tenthsKm = sumRideTenthsKm(route.rides.filter((ride) => ride.service.trainId === trainId));
   return (
-    sumRideTenthsKm(trainRides) >= sumRideTenthsKm(route.rides) * MIN_DISTANCE_SHARE &&
-    route.minutes <= recommendedRoute.minutes * MAX_TIME_FACTOR + MAX_EXTRA_MINUTES
+    tenthsKm >= Math.max(MIN_TENTHS_KM, sumRideTenthsKm(route.rides) * MIN_DISTANCE_SHARE) &&
+    sumRideTenthsKm(route.rides) <= sumRideTenthsKm(bestRoute.rides) * MAX_DISTANCE_FACTOR &&
+    route.minutes <= Math.min(bestRoute.minutes * MAX_TIME_FACTOR, bestRoute.minutes + MAX_EXTRA_MINUTES)
   );
 }
 
 /** Lists the named trains that are worth offering as a filter. Each gives a route as a query's only `trainIds`. */
 export function listTrainsBetween(fromStationId: string, toStationId: string): NamedTrain[] {
-  const recommendedRoute = findRoute(createRouteQuery({ fromStationId, toStationId }));
-  if (!recommendedRoute) return [];
+  const bestRoute = findRoute(createRouteQuery({ fromStationId, toStationId }));
+  if (!bestRoute) return [];
 
   const trains = new Map<string, NamedTrain>();
   for (const { trainId, nameEn } of listViaServices({ fromStationId, toStationId, goal: 'fastest' })) {
@@ -33,6 +33,6 @@ export function listTrainsBetween(fromStationId: string, toStationId: string): N
   }
   return [...trains.values()].filter(({ trainId }) => {
     const route = findRoute(createRouteQuery({ fromStationId, toStationId, trainIds: [trainId] }));
-    return route !== null && isWorthOffering(trainId, route, recommendedRoute);
+    return route !== null && isWorthOffering(trainId, route, bestRoute);
   });
 }
