@@ -63,7 +63,7 @@ const WEIGHTS: Record<RouteGoal, Weights> = {
     perShinkansen: 8,
     perShinkansenJourney: 110,
     perFare: 25,
-    perSplitFare: 25,
+    perSplitFare: 45,
     perKm: 1.2,
     perJrKm: 0.6,
     perSurchargeKm: 1,

@@ -2,7 +2,7 @@ import { convertMinutesToCost, type CostTable, getAccessCost, INFINITE_COST } fr
 import { getMatchMasks, getQueryCosts } from './filters';
 import { createBoarding, getGraph, type Graph, listWalkableNodes } from './graph';
 import type { Boarding, RideFilter, RouteQuery } from './types';
-import { getWalkMinutes } from './walks';
+import { getWalkMinutes, hasThroughFare } from './walks';
 
 /**
  * The lowest-cost paths from the origin. Its arrays are indexed by state, `mask * nodeCount + node`, where bit `i` of
@@ -73,8 +73,8 @@ function listAccessNodes({ graph, costs }: Search, stationId: string, avoidsEndW
   return listWalkableNodes(graph, stationId).map((node) => {
     const platforms = graph.nodePlatforms[node]!;
     const walkMinutes = getWalkMinutes(stationId, platforms.stationId);
-    const penalty = avoidsEndWalks && walkMinutes > 0 ? AVOIDED_END_WALK_COST : 0;
-    return { node, cost: getAccessCost(costs, platforms, walkMinutes) + penalty };
+    const isAvoided = avoidsEndWalks && walkMinutes > 0 && !hasThroughFare(stationId, platforms.stationId);
+    return { node, cost: getAccessCost(costs, platforms, walkMinutes) + (isAvoided ? AVOIDED_END_WALK_COST : 0) };
   });
 }
 

@@ -3,7 +3,7 @@ import QuickLRU from 'quick-lru';
 import { getNationalPassFilter } from '@/models/passes/nationalPass';
 import { findRouteAlternatives } from '@/models/routing/alternatives';
 import { findRoute } from '@/models/routing/findRoute';
-import { buildRoute, hasEndWalk, isSameRoute, reverseRoute } from '@/models/routing/routes';
+import { buildRoute, hasEndWalk, isSameRoute, reverseRoute, revisitsStation } from '@/models/routing/routes';
 import type { Route, RouteQuery } from '@/models/routing/types';
 
 import { getQueryFilters, type QueryFilters } from './queryFilters';
@@ -43,6 +43,8 @@ export function createRouteQuery(query: CandidateQuery): RouteQuery {
   return {
     fromStationId: query.fromStationId,
     toStationId: query.toStationId,
+    // A traveller who rules out every surcharge train wants the shortest ordinary route.
+    goal: query.trainIds?.length === 0 ? 'cheapest' : 'recommended',
     allowedRides: filters.recommendedRides,
     requiredRides: filters.trainFilters,
     extendedRides: filters.namedRides,
@@ -50,13 +52,14 @@ export function createRouteQuery(query: CandidateQuery): RouteQuery {
   };
 }
 
-function searchTrainRoutes(candidateQuery: CandidateQuery): Route[] {
-  const filters = getQueryFilters(candidateQuery);
+function searchTrainRoutes(query: RouteQuery, filters: QueryFilters): Route[] {
   if (filters.trainFilters.length > MAX_REQUIRED_TRAIN_COUNT) return [];
-  const query = createRouteQuery(candidateQuery);
   const alternatives = filters.namedRides ? [] : findRouteAlternatives(query);
   const bestRoute = filters.namedRides ? findRoute(query) : alternatives[0];
   if (!bestRoute) return [];
+  // Riding one stop past the end and back is no way to avoid a walk.
+  if (query.avoidsEndWalks && revisitsStation(bestRoute))
+    return searchTrainRoutes({ ...query, avoidsEndWalks: false }, filters);
 
   const fastestRoute = findRoute({ ...query, goal: 'fastest', allowedRides: filters.allowedRides });
   const otherRoutes = [
@@ -68,15 +71,13 @@ function searchTrainRoutes(candidateQuery: CandidateQuery): Route[] {
   const recommendedRoute =
     findRouteOnEveryFareSystem(query, filters, bestRoute) ?? selectRecommendedRoute(bestRoute, otherRoutes);
   const maxMinutes = Math.max(MAX_TRAVEL_MINUTES, bestRoute.minutes * MAX_TRAVEL_TIME_FACTOR);
-  return [recommendedRoute, bestRoute, fastestRoute ?? bestRoute, ...otherRoutes].filter(
-    (route) => route.minutes <= maxMinutes,
-  );
+  return [recommendedRoute, bestRoute, fastestRoute ?? bestRoute, ...otherRoutes]
+    .filter((route, index, routes) => routes.findIndex((other) => isSameRoute(route, other)) === index)
+    .filter((route) => route.minutes <= maxMinutes && !(query.avoidsEndWalks && revisitsStation(route)));
 }
 
 function searchRoutes(query: CandidateQuery): Route[] {
-  const trainRoutes = searchTrainRoutes(query).filter(
-    (route, index, routes) => routes.findIndex((other) => isSameRoute(route, other)) === index,
-  );
+  const trainRoutes = searchTrainRoutes(createRouteQuery(query), getQueryFilters(query));
   const walk = query.trainIds?.length ? null : buildRoute(query.fromStationId, query.toStationId, []);
   if (!walk) return trainRoutes;
 

@@ -15,8 +15,10 @@ const MIN_PASS_SAVING_YEN = 60;
 const MIN_SAVING_SHARE = 0.04;
 
 /** A different way that saves nothing may be this much slower or dearer than the recommended way. */
-const COMPARABLE_FACTOR = 1.1;
-const COMPARABLE_EXTRA_MINUTES = 18;
+const COMPARABLE_PRICE_FACTOR = 1.25;
+const COMPARABLE_MAX_EXTRA_YEN = 700;
+const COMPARABLE_TIME_FACTOR = 1.5;
+const COMPARABLE_MAX_EXTRA_MINUTES = 35;
 
 const getRoute = (candidate: PricedRoute) => candidate.route;
 const getMinutes = (candidate: PricedRoute) => candidate.route.minutes;
@@ -46,11 +48,13 @@ function isImprovement(candidate: PricedRoute, baseline: PricedRoute): boolean {
 }
 
 function isComparable(candidate: PricedRoute, recommended: PricedRoute): boolean {
+  const minutes = getMinutes(recommended);
+  const yen = getUntaxedYen(recommended);
+  const maxExtraChangeCount = getMinutes(candidate) <= minutes ? 1 : 0;
   return (
-    countExtraChanges(candidate, recommended) <= 0 &&
-    getMinutes(candidate) <=
-      getMinutes(recommended) * COMPARABLE_FACTOR + Math.min(COMPARABLE_EXTRA_MINUTES, getMinutes(recommended) / 2) &&
-    getUntaxedYen(candidate) <= getUntaxedYen(recommended) * COMPARABLE_FACTOR + MIN_SAVING_YEN
+    countExtraChanges(candidate, recommended) <= maxExtraChangeCount &&
+    getMinutes(candidate) <= Math.min(minutes * COMPARABLE_TIME_FACTOR, minutes + COMPARABLE_MAX_EXTRA_MINUTES) &&
+    getUntaxedYen(candidate) <= Math.min(yen * COMPARABLE_PRICE_FACTOR, yen + COMPARABLE_MAX_EXTRA_YEN)
   );
 }
 
