@@ -3,9 +3,15 @@ import { z } from 'zod';
 import { getRequired } from '@/utils/collections';
 
 import { answerSegments } from './segments';
+import { answerStations } from './stations';
+import { answerTrip } from './trip';
 
 /** Each handler validates its own fields, and throws on a bad question. */
-const HANDLERS = new Map<string, (question: unknown) => object>([['segments', answerSegments]]);
+const HANDLERS = new Map<string, (question: unknown) => object>([
+  ['stations', answerStations],
+  ['segments', answerSegments],
+  ['trip', answerTrip],
+]);
 
 const questionSchema = z.object({ ask: z.enum([...HANDLERS.keys()]) });
 
