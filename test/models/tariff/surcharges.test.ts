@@ -166,7 +166,7 @@ test('a train without a surcharge adds no part', () => {
 
 test.each([
   ['a recalled shinkansen pair', 'hayabusa kikonai>shin-hakodate-hokuto', /could not confirm/],
-  ['a train whose table is recalled', 'kinosaki kyoto>kinosaki-onsen', /could not confirm/],
+  ['a train whose table is recalled', 'yufu hakata>yufuin', /could not confirm/],
   ['the Skyliner from Aoto', 'skyliner aoto>narita-airport-terminal-1', /lower to or from Aoto/],
   ['the Nikko through train', 'jr-tobu-nikko shinjuku>tobu-nikko', /2019/],
 ])('%s is an estimate', (_name, route, expectedReason) => {
