@@ -22,6 +22,11 @@ export interface TicketTerms {
 const MAX_ONE_DAY_TENTHS_KM = 1000;
 const TENTHS_KM_PER_VALID_DAY = 2000;
 
+/** Returns the validity of a ticket that allows stopovers, the first day included. */
+export function countValidDays(tenthsKm: number): number {
+  return Math.ceil(tenthsKm / TENTHS_KM_PER_VALID_DAY) + 1;
+}
+
 /** Returns null unless `rides` are connecting JR rides that a single one-way ticket covers. */
 export function findTicketTerms(rides: readonly Ride[]): TicketTerms | null {
   const [journey, nextJourney] = listJourneys(rides);
@@ -32,7 +37,7 @@ export function findTicketTerms(rides: readonly Ride[]): TicketTerms | null {
   const { path, originZone, destinationZone, suburbanArea } = ticket;
   const tenthsKm = getOperatingTenthsKm(path);
   const allowsStopovers = !suburbanArea && tenthsKm > MAX_ONE_DAY_TENTHS_KM;
-  const validDayCount = allowsStopovers ? Math.ceil(tenthsKm / TENTHS_KM_PER_VALID_DAY) + 1 : 1;
+  const validDayCount = allowsStopovers ? countValidDays(tenthsKm) : 1;
   return { allowsStopovers, validDayCount, originZone, destinationZone, stationIds: path.stationIds };
 }
 
