@@ -57,6 +57,11 @@ export function QuickVerdictScreen() {
     router.replace({ pathname: '/trips/[tripId]', params: { tripId: result.tripId } });
   }
 
+  const lastStop = stops.at(-1);
+  const prompt = lastStop
+    ? `Where next from ${engine.getStation(lastStop.stationId).nameEn}?`
+    : 'Start where you land.';
+
   const footer = judgedTrip && (
     <>
       <QuickSummary settings={judgedTrip.settings} judgement={judgedTrip.judgement} />
@@ -71,7 +76,7 @@ export function QuickVerdictScreen() {
 
   return (
     <Screen title="Quick verdict" footer={footer}>
-      <Section title="Tap your stops in order" hint="From where you land to where you leave.">
+      <Section title="Tap your stops in order" hint={prompt}>
         <StopChips onAdd={addStop} />
         {refusal && <StopRefusalNotice refusal={refusal} onAdd={addStop} />}
         {trip?.kind === 'no_route' && (

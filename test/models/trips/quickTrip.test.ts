@@ -1,0 +1,65 @@
+import { COMMON_STOPS } from '@/constants/commonStops';
+import { buildQuickTrip, createStop, suggestTripName } from '@/models/trips';
+import { listJourneys } from '@/models/trips/stops';
+
+const assumptions = { startDate: '2027-03-05', adults: 1, children: 0, passClass: 'ordinary' };
+const classicStops = ['narita-airport-terminal-1', 'tokyo', 'kyoto', 'hiroshima', 'osaka', 'tokyo'].map(createStop);
+
+const createDayTrip = (stationId) => ({ ...createStop(stationId), isDayTrip: true });
+
+function describeJourneys(stops) {
+  return listJourneys(stops, '2027-03-01').map(
+    ({ date, fromStationId, toStationId }) => `${date.slice(-2)} ${fromStationId}>${toStationId}`,
+  );
+}
+
+test('an airport starts at no nights and a city at two', () => {
+  expect(classicStops.map((stop) => stop.nights)).toEqual([0, 2, 2, 2, 2, 2]);
+});
+
+test('a day trip returns to its base on the day after arrival', () => {
+  expect(describeJourneys([createStop('kyoto'), createDayTrip('nara'), createStop('tokyo')])).toEqual([
+    '02 kyoto>nara',
+    '02 nara>kyoto',
+    '03 kyoto>tokyo',
+  ]);
+});
+
+test('day trips never lengthen a stay', () => {
+  const stops = [
+    { ...createStop('kyoto'), nights: 1 },
+    ...['nara', 'osaka', 'himeji'].map(createDayTrip),
+    createStop('tokyo'),
+  ];
+  expect(describeJourneys(stops).at(-1)).toBe('02 kyoto>tokyo');
+});
+
+test('tapping the base again after a day trip adds no journey', () => {
+  expect(describeJourneys([createStop('kyoto'), createDayTrip('nara'), createStop('kyoto')])).toHaveLength(2);
+});
+
+test('the classic stops cost 53,110 yen', () => {
+  expect(buildQuickTrip(classicStops, assumptions).result.verdict.payPerRideYen).toBe(53110);
+});
+
+test('the pass starts on the first shinkansen day when it cannot also cover the airport', () => {
+  expect(buildQuickTrip(classicStops, assumptions).settings).toMatchObject({
+    passDays: 7,
+    passStartDate: '2027-03-07',
+  });
+});
+
+test('a tour of every common stop has a verdict', () => {
+  const stops = COMMON_STOPS.map(({ stationId }) => createStop(stationId));
+  expect(buildQuickTrip(stops, assumptions).result.kind).toBe('judged');
+});
+
+test('a trip is named after its cities', () => {
+  expect(suggestTripName(classicStops)).toBe('Tokyo, Kyoto, Hiroshima and Osaka');
+});
+
+test('a long list of cities is shortened to fit a trip name', () => {
+  expect(suggestTripName(COMMON_STOPS.map(({ stationId }) => createStop(stationId)))).toMatch(
+    /^Tokyo, Hakone and \d+ more$/,
+  );
+});
