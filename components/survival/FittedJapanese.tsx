@@ -1,29 +1,28 @@
 import { useState } from 'react';
-import { type LayoutRectangle, ScrollView, StyleSheet } from 'react-native';
+import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-
-import { fitFontSize, FITTED_LINE_HEIGHT_RATIO } from './fitFontSize';
+import { fitJapaneseText } from '@/utils/japaneseLayout';
 
 /** Fills the available space with `text`, as large as fits. It scrolls if even the smallest size overflows. */
 export function FittedJapanese({ text }: { text: string }) {
-  const [layout, setLayout] = useState<LayoutRectangle>();
-  const fontSize = layout && fitFontSize(text, layout);
+  const [frame, setFrame] = useState<LayoutRectangle>();
+  const layout = frame && fitJapaneseText(text, frame);
+  const lineStyle = layout ? { fontSize: layout.fontSize, lineHeight: layout.lineHeight } : styles.unmeasured;
   return (
     <ScrollView
       tabIndex={0}
-      onLayout={(event) => setLayout(event.nativeEvent.layout)}
+      onLayout={(event) => setFrame(event.nativeEvent.layout)}
       style={styles.frame}
       contentContainerStyle={styles.content}
     >
-      <AppText
-        isJapanese
-        allowFontScaling={false}
-        textBreakStrategy="simple"
-        style={fontSize ? { fontSize, lineHeight: fontSize * FITTED_LINE_HEIGHT_RATIO } : styles.unmeasured}
-      >
-        {text}
-      </AppText>
+      <View accessible accessibilityLanguage="ja" style={styles.lines}>
+        {(layout?.lines ?? [text]).map((line, index) => (
+          <AppText key={index} isJapanese allowFontScaling={false} style={lineStyle}>
+            {line}
+          </AppText>
+        ))}
+      </View>
     </ScrollView>
   );
 }
@@ -31,5 +30,6 @@ export function FittedJapanese({ text }: { text: string }) {
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  lines: { maxWidth: '100%' },
   unmeasured: { opacity: 0 },
 });

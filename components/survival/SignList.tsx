@@ -14,7 +14,7 @@ export function SignList({ signs }: { signs: readonly Sign[] }) {
     <ListCard>
       {signs.map(({ en, ja, romaji, note }) => (
         <Column key={ja} gap="xs" accessible style={styles.row}>
-          <Row isWrapping>
+          <Row gap="md" isWrapping>
             <AppText
               variant="title"
               color={theme.onInk}
@@ -23,16 +23,14 @@ export function SignList({ signs }: { signs: readonly Sign[] }) {
             >
               {ja}
             </AppText>
-            <AppText variant="caption" isMuted>
-              {romaji}
-            </AppText>
+            <Column style={styles.meaning}>
+              <AppText variant="bodyStrong">{en}</AppText>
+              <AppText variant="caption" isMuted>
+                {romaji}
+              </AppText>
+            </Column>
           </Row>
-          <AppText variant="bodyStrong">{en}</AppText>
-          {note ? (
-            <AppText variant="caption" isMuted>
-              {note}
-            </AppText>
-          ) : null}
+          {note ? <AppText variant="caption">{note}</AppText> : null}
         </Column>
       ))}
     </ListCard>
@@ -41,5 +39,6 @@ export function SignList({ signs }: { signs: readonly Sign[] }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  sign: { paddingHorizontal: space.sm, paddingVertical: space.xxs, borderRadius: radius.sm, overflow: 'hidden' },
+  sign: { paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.sm, overflow: 'hidden' },
+  meaning: { maxWidth: '100%' },
 });

@@ -2,11 +2,11 @@ import { groupBy } from '@/utils/collections';
 import { createLazyGetter } from '@/utils/lazy';
 
 import { getGuideBodyText, listCategories, listSignGroups } from './kit';
-import { listMatchingTerms, listTerms } from './searchTerms';
+import { buildVocabulary, listMatchingTerms, listTerms } from './searchTerms';
 import { fillStationSlot } from './stationSlot';
 import type { Guide, Phrase, Sign } from './types';
 
-export interface KitMatches {
+interface KitMatches {
   guides: Guide[];
   phrases: Phrase[];
   signs: Sign[];
@@ -52,7 +52,7 @@ function listPostings(document: SearchDocument) {
 
 const getSearchIndex = createLazyGetter(() => {
   const postingsByTerm = groupBy(listDocuments().flatMap(listPostings), (posting) => posting.term);
-  return { postingsByTerm, vocabulary: [...postingsByTerm.keys()] };
+  return { postingsByTerm, vocabulary: buildVocabulary(postingsByTerm.keys()) };
 });
 
 /** Maps each document that matches `queryTerm` to the weight of its best matching field. */

@@ -48,17 +48,19 @@ function listClosestTerms(queryTerm: string, vocabulary: readonly string[]): str
   return candidates.filter((_, index) => distances[index] === minDistance);
 }
 
-/** Lists the terms of `vocabulary` that `queryTerm` means: itself and its synonyms, else completions, else typos. */
-export function listMatchingTerms(queryTerm: string, vocabulary: readonly string[]): string[] {
-  // Japanese has no spaces, so a term is a whole clause and either side may contain the other.
+function listSpellingMatches(queryTerm: string, vocabulary: readonly string[]): string[] {
+  // Japanese has no spaces, so a term may be a whole clause. A query may also put a number before a sign: 3番線.
   if (/\W/.test(queryTerm)) return vocabulary.filter((term) => term.includes(queryTerm) || queryTerm.endsWith(term));
-
-  const synonyms = getSynonymIndex().get(queryTerm) ?? [queryTerm];
-  const exactTerms = synonyms.filter((term) => vocabulary.includes(term));
-  if (exactTerms.length > 0) return exactTerms;
-
-  const completedTerms = [...vocabulary, ...getSynonymIndex().keys()]
-    .filter((term) => term.startsWith(queryTerm))
-    .flatMap((term) => getSynonymIndex().get(term) ?? term);
+  if (vocabulary.includes(queryTerm)) return [queryTerm];
+  const completedTerms = vocabulary.filter((term) => term.startsWith(queryTerm));
   return completedTerms.length > 0 ? completedTerms : listClosestTerms(queryTerm, vocabulary);
+}
+
+export function buildVocabulary(indexedTerms: Iterable<string>): string[] {
+  return [...new Set([...indexedTerms, ...getSynonymIndex().keys()])];
+}
+
+/** Lists the terms that `queryTerm` may mean (itself, else its completions, else its corrections) and their synonyms. */
+export function listMatchingTerms(queryTerm: string, vocabulary: readonly string[]): string[] {
+  return listSpellingMatches(queryTerm, vocabulary).flatMap((term) => getSynonymIndex().get(term) ?? term);
 }

@@ -1,14 +1,9 @@
-import { parseISO } from 'date-fns/parseISO';
-
 import type { Seat } from '@/constants/tripOptions';
-import { formatDate, type IsoDate } from '@/utils/dates';
-import { formatCount } from '@/utils/text';
+import { describeDate, describeParty } from '@/utils/bilingualText';
 
 import { getAnswers } from './kit';
 import { mergeThroughRides } from './ridePhrases';
 import type { BilingualText, LegRide, SeatRequest, SeatRequestQuery } from './types';
-
-const JAPANESE_WEEKDAYS = '日月火水木金土';
 
 const SEAT_NAMES: Record<Seat, BilingualText> = {
   unreserved: { en: 'unreserved seat', ja: '自由席' },
@@ -17,7 +12,7 @@ const SEAT_NAMES: Record<Seat, BilingualText> = {
 };
 
 const OPENINGS: Record<SeatRequest['kind'], BilingualText> = {
-  tickets: { en: 'I would like to buy these tickets.', ja: '次のきっぷをお願いします。' },
+  tickets: { en: 'I would like to buy these tickets.', ja: '以下のきっぷをお願いします。' },
   pass: { en: 'I would like to reserve with my rail pass.', ja: 'レールパスで座席の予約をお願いします。' },
 };
 
@@ -31,22 +26,6 @@ const EXTRA_CHARGE_LINE = { en: 'I will pay for what the pass does not cover.', 
 const RESERVATION_ANSWER_IDS = ['what-time', 'window-or-aisle', 'sold-out'];
 
 type SeatedTrain = LegRide & { seat: Seat };
-
-function describeDate(date: IsoDate): BilingualText {
-  const day = parseISO(date);
-  return {
-    en: formatDate(date),
-    ja: `${day.getMonth() + 1}月${day.getDate()}日（${JAPANESE_WEEKDAYS[day.getDay()]}）`,
-  };
-}
-
-function describeParty({ adults, children }: SeatRequestQuery): BilingualText {
-  const adultText = { en: formatCount(adults, 'adult'), ja: `大人${adults}名` };
-  const childText = { en: formatCount(children, 'child', 'children'), ja: `子ども${children}名` };
-  if (children === 0) return adultText;
-  if (adults === 0) return childText;
-  return { en: `${adultText.en}, ${childText.en}`, ja: `${adultText.ja}・${childText.ja}` };
-}
 
 function describeTrain({ nameEn, nameJa, seat, from, to }: SeatedTrain): BilingualText {
   return {

@@ -1,0 +1,116 @@
+import { expect, test } from './support/fixtures';
+
+const LOST_TICKET_JAPANESE = 'きっぷをなくしてしまいました。';
+
+const getStaffCard = (page) => page.getByRole('dialog', { name: 'Show to staff' });
+
+async function openLostTicketPhrase(page) {
+  await page.getByRole('tab', { name: 'Survival kit' }).tap();
+  await page.getByRole('button', { name: 'Lost ticket' }).tap();
+  await page.getByRole('button', { name: 'I have lost my ticket.' }).tap();
+}
+
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('acceptance check 1: offline, a fresh install has no trips and the survival kit opens fully', async ({
+    page,
+    context,
+  }) => {
+    await page.goto('/');
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await context.setOffline(true);
+    await page.reload();
+    await expect(page.getByText('No trips yet')).toBeVisible();
+
+    await openLostTicketPhrase(page);
+    await expect(page.getByText('Kippu o nakushite shimaimashita.')).toBeVisible();
+    await page.getByRole('button', { name: 'Show to staff' }).tap();
+    await expect(getStaffCard(page).getByText(LOST_TICKET_JAPANESE)).toBeVisible();
+
+    await page.goto('/help/guides/gate-closed');
+    await expect(page.getByRole('checkbox', { name: /^Step 1/ })).toBeVisible();
+  });
+});
+
+test('acceptance check 10: a phrase shows full-screen, and its star survives a restart', async ({ page }) => {
+  await page.goto('/kit');
+  await openLostTicketPhrase(page);
+  await page.getByRole('button', { name: 'Show to staff' }).tap();
+  await expect(getStaffCard(page).getByText(LOST_TICKET_JAPANESE)).toBeVisible();
+  expect(await getStaffCard(page).boundingBox()).toEqual({ x: 0, y: 0, ...page.viewportSize() });
+
+  await page.getByRole('button', { name: 'Close' }).tap();
+  await page.getByRole('button', { name: 'Star this phrase' }).tap();
+  await expect(page.getByRole('button', { name: 'Remove star' })).toBeVisible();
+
+  await page.goto('/kit');
+  await page.getByRole('button', { name: 'I have lost my ticket.' }).tap();
+  await expect(page.getByRole('button', { name: 'Remove star' })).toBeVisible();
+});
+
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 844, height: 390 },
+]) {
+  test(`a long phrase fits the staff card in large type at ${viewport.width}×${viewport.height}`, async ({ page }) => {
+    await page.goto('/help/phrases/entered-by-mistake');
+    await page.getByRole('button', { name: 'Show to staff' }).tap();
+    await page.setViewportSize(viewport);
+
+    const japanese = getStaffCard(page).getByText(/間違えて入りました。.+いただけますか。/);
+    await expect(japanese).toBeInViewport({ ratio: 1 });
+    expect(
+      await japanese
+        .locator('[lang=ja]')
+        .first()
+        .evaluate((element) => parseFloat(getComputedStyle(element).fontSize)),
+    ).toBeGreaterThanOrEqual(26);
+  });
+}
+
+test('a searched station fills the phrase that is shown to staff', async ({ page }) => {
+  await page.goto('/help/phrases/train-stops-at');
+  await page.getByRole('button', { name: 'Choose a station' }).tap();
+  await page.getByRole('searchbox', { name: 'Search stations' }).fill('kyoto');
+  await page
+    .getByRole('button', { name: /^Kyoto/ })
+    .first()
+    .tap();
+  await page.getByRole('button', { name: 'Show to staff' }).tap();
+  await expect(getStaffCard(page).getByText('この電車は京都に止まりますか。')).toBeVisible();
+});
+
+for (const path of [
+  '/kit',
+  '/help/categories/medical',
+  '/help/guides/call-ambulance',
+  '/help/phrases/train-stops-at',
+  '/help/signs',
+  '/help/numbers',
+]) {
+  test(`${path} has no axe violations`, async ({ page, seedSavedData, expectNoAxeViolations }) => {
+    await seedSavedData({
+      starredPhraseIds: ['where-toilet'],
+      guideProgress: { 'call-ambulance': [0] },
+      recentPairs: [{ fromStationId: 'tokyo', toStationId: 'kyoto' }],
+    });
+    await page.goto(path);
+    await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+    await expectNoAxeViolations();
+  });
+}
+
+test('search results have no axe violations', async ({ page, expectNoAxeViolations }) => {
+  await page.goto('/kit');
+  await page.getByRole('searchbox').fill('refund');
+  await expect(page.getByRole('heading', { name: 'What to say' })).toBeVisible();
+  await expectNoAxeViolations();
+});
+
+test('the staff card has no axe violations', async ({ page, expectNoAxeViolations }) => {
+  await page.goto('/help/numbers');
+  await page.getByRole('button', { name: 'Ask someone to call 119' }).tap();
+  await page.getByRole('radio', { name: 'I’m calling now' }).tap();
+  await expectNoAxeViolations();
+});

@@ -1,0 +1,130 @@
+import { toRomaji } from 'wanakana';
+
+import answerFile from '@/assets/content/survival/answers.json';
+import {
+  fillStationSlot,
+  findGuide,
+  findPhrase,
+  getGuideBodyText,
+  getPhrase,
+  listCategories,
+  listEmergencyNumbers,
+  listSignGroups,
+} from '@/models/content/survival';
+import releasedIds from '@/test/fixtures/survival-kit-ids.json';
+
+const categories = listCategories();
+const phrases = categories.flatMap((category) => category.phrases);
+const guides = categories.flatMap((category) => category.guides);
+const steps = guides.flatMap((guide) => guide.steps);
+const signs = listSignGroups().flatMap((group) => group.signs);
+const numbers = listEmergencyNumbers();
+
+const listDuplicates = (values) => values.filter((value, index) => values.indexOf(value) !== index);
+
+describe('coverage', () => {
+  test('each of the nine categories has phrases and guides', () => {
+    expect(categories.filter(({ phrases, guides }) => phrases.length > 0 && guides.length > 0)).toHaveLength(9);
+  });
+
+  test('there are at least 100 phrases and 20 guides', () => {
+    expect(phrases.length).toBeGreaterThanOrEqual(100);
+    expect(guides.length).toBeGreaterThanOrEqual(20);
+  });
+
+  test('every question has answers for staff to point at', () => {
+    expect(phrases.filter(({ en, answers }) => en.includes('?') && answers.length < 2)).toEqual([]);
+  });
+
+  test('only confirmed phone numbers are offered', () => {
+    expect(numbers.map((number) => number.dialNumber)).toEqual(['119', '110', '+815038162787']);
+  });
+});
+
+describe('references', () => {
+  test.each([
+    ['phrase ids', phrases.map((phrase) => phrase.id)],
+    ['guide ids', guides.map((guide) => guide.id)],
+    ['signs', signs.map((sign) => sign.ja)],
+  ])('%s are unique', (_name, values) => {
+    expect(listDuplicates(values)).toEqual([]);
+  });
+
+  test('every phrase that a guide names exists', () => {
+    expect(steps.flatMap((step) => step.phraseIds).filter((phraseId) => !findPhrase(phraseId))).toEqual([]);
+  });
+
+  test('guides name exactly the listed emergency numbers', () => {
+    const namedIds = new Set(steps.flatMap((step) => step.numberId ?? []));
+    expect(namedIds).toEqual(new Set(numbers.map((number) => number.id)));
+  });
+
+  test('every step that says to call 119 offers the number', () => {
+    const callSteps = steps.filter(({ title, text }) => /call 119/i.test(`${title} ${text}`));
+    expect(new Set(callSteps.map((step) => step.numberId))).toEqual(new Set(['ambulance-fire']));
+  });
+
+  test.each(numbers)('the request to call $displayNumber contains the number', (number) => {
+    expect(getPhrase(number.requestPhraseId).ja).toContain(number.displayNumber);
+  });
+
+  test('every answer belongs to a phrase', () => {
+    const usedIds = new Set(phrases.flatMap((phrase) => phrase.answerIds ?? []));
+    expect(Object.keys(answerFile).filter((answerId) => !usedIds.has(answerId))).toEqual([]);
+  });
+});
+
+describe('ids in saved data', () => {
+  test('the phrase ids equal the fixture, which is only ever added to', () => {
+    expect(phrases.map((phrase) => phrase.id).sort()).toEqual([...releasedIds.phraseIds].sort());
+  });
+
+  test('the guide ids and step indexes equal the fixture, which is only ever added to', () => {
+    const stepTitles = Object.fromEntries(guides.map(({ id, steps }) => [id, steps.map((step) => step.title)]));
+    expect(stepTitles).toEqual(releasedIds.stepTitlesByGuideId);
+  });
+});
+
+describe('language', () => {
+  test('a station slot is in the English, the Japanese and the romaji, or in none', () => {
+    for (const { id, en, ja, romaji, hasStationSlot } of phrases) {
+      const slotCounts = [en, ja, romaji].map((text) => text.split('{station}').length - 1);
+      expect([id, slotCounts]).toEqual([id, hasStationSlot ? [1, 1, 1] : [0, 0, 0]]);
+    }
+  });
+
+  test('no placeholder remains after the station slot is filled', () => {
+    const filledPhrases = phrases.map((phrase) => fillStationSlot(phrase, { nameEn: 'Kyoto', nameJa: '京都' }));
+    expect(filledPhrases.filter(({ en, ja, romaji }) => /[{}〇_]/.test(en + ja + romaji))).toEqual([]);
+  });
+
+  test('the romaji contains the reading of every katakana word', () => {
+    const foldRomaji = (text) =>
+      text
+        .normalize('NFD')
+        .toLowerCase()
+        .replace(/[^a-z]/g, '')
+        .replace(/([aeiou])\1/g, '$1');
+    // wanakana reads フィ as "fyi", where Hepburn has "fi".
+    const getReading = (word) => foldRomaji(toRomaji(word, { customRomajiMapping: { ふぃ: 'fi' } }));
+    const mismatches = [...phrases, ...signs].filter(({ ja, romaji }) =>
+      ja.match(/[ァ-ヴー]+/g)?.some((word) => !foldRomaji(romaji).includes(getReading(word))),
+    );
+    expect(mismatches).toEqual([]);
+  });
+});
+
+test.each([
+  ['lost-paper-ticket', 'only if the first ticket turns up within a year'],
+  ['lost-rail-pass', 'one passport cannot hold two passes for the same dates'],
+  ['dropped-on-track', 'Something big? Press the emergency stop button'],
+  ['missed-stop', 'Do not just cross the platform'],
+  ['nozomi-with-pass', 'must be bought before boarding'],
+  ['wrong-seat-or-car', 'even if you stand'],
+  ['missed-reserved-train', 'cars 1 and 2'],
+  ['subway-street-transfer', '60 minutes'],
+  ['train-delayed', 'its express charge only'],
+  ['oversized-baggage', 'still needs a special reserved seat'],
+])('the guide %s corrects the common wrong advice: "%s"', (guideId, expectedText) => {
+  expect(getGuideBodyText(findGuide(guideId))).toContain(expectedText);
+});

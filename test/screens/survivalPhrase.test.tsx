@@ -1,0 +1,104 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { buildOwnFareLeg, buildTrip } from '@/test/support/savedData';
+
+async function pressControl(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+describe('a phrase card', () => {
+  const url = '/help/phrases/where-toilet';
+  const JAPANESE = 'トイレはどこですか。';
+
+  test('shows the English, the Japanese and the romaji', async () => {
+    await renderApp({ url });
+    for (const text of ['Where is the toilet?', JAPANESE, 'Toire wa doko desu ka.']) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test('removes a star', async () => {
+    const { readSavedData } = await renderApp({ url, savedData: { starredPhraseIds: ['where-toilet'] } });
+    await pressControl('Remove star');
+    expect((await readSavedData()).starredPhraseIds).toEqual([]);
+  });
+
+  test('copies the Japanese', async () => {
+    const { services } = await renderApp({ url });
+    await pressControl('Copy Japanese');
+    expect(services.copyText).toHaveBeenCalledWith(JAPANESE);
+  });
+
+  test('reports a failed copy', async () => {
+    await renderApp({ url, services: { copyText: () => Promise.reject(new Error('Denied')) } });
+    await pressControl('Copy Japanese');
+    expect(await screen.findByText('The phrase could not be copied')).toBeOnTheScreen();
+  });
+
+  test('speaks the Japanese', async () => {
+    const { services } = await renderApp({ url });
+    await pressControl('Play aloud');
+    expect(services.speech.speakJapanese).toHaveBeenCalledWith(JAPANESE);
+  });
+
+  test('offers no speech without a Japanese voice', async () => {
+    await renderApp({ url, services: { speech: { hasJapaneseVoice: async () => false } } });
+    expect(screen.getByRole('button', { name: 'Copy Japanese' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Play aloud' })).toBeNull();
+  });
+
+  test('keeps the screen awake only while it is shown to staff', async () => {
+    const releaseScreen = jest.fn();
+    await renderApp({ url, services: { keepScreenAwake: () => releaseScreen } });
+    await pressControl('Show to staff');
+    expect(releaseScreen).not.toHaveBeenCalled();
+    await pressControl('Close');
+    expect(releaseScreen).toHaveBeenCalledTimes(1);
+  });
+
+  test('highlights the answer that staff touch', async () => {
+    await renderApp({ url });
+    await pressControl('Show to staff');
+    await pressControl(/左です/, 'radio');
+    expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/To the left/);
+  });
+});
+
+describe('a phrase with a station slot', () => {
+  const url = '/help/phrases/train-stops-at';
+
+  const buildLegOn = (date, fromStationId, toStationId) =>
+    buildOwnFareLeg({
+      date,
+      from: { stationId: fromStationId, name: 'From' },
+      to: { stationId: toStationId, name: 'To' },
+    });
+  const savedData = {
+    trips: [buildTrip({ startDate: '2027-01-14' })],
+    legs: [
+      buildLegOn('2027-01-14', 'shinjuku', 'tokyo'),
+      buildLegOn('2027-01-15', 'tokyo', 'kyoto'),
+      buildLegOn('2027-01-16', 'kyoto', 'nara'),
+    ],
+  };
+
+  test('cannot be shown, copied or spoken until a station is chosen', async () => {
+    await renderApp({ url });
+    expect(screen.getByRole('button', { name: 'Choose a station' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Show to staff|Copy Japanese|Play aloud/ })).toBeNull();
+  });
+
+  test('offers the stations of today’s legs, then later ones, then earlier ones', async () => {
+    await renderApp({ url, savedData });
+    const chips = await screen.findAllByRole('radio');
+    ['Kyoto', 'Tokyo', 'Nara', 'Shinjuku'].forEach((name, index) => expect(chips[index]).toHaveTextContent(name));
+  });
+
+  test('is filled from a station of the traveller’s own leg', async () => {
+    await renderApp({ url, savedData });
+    fireEvent.press(await screen.findByRole('radio', { name: 'Kyoto' }));
+    expect(screen.getByText('この電車は京都に止まりますか。')).toBeOnTheScreen();
+  });
+});
