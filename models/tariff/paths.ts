@@ -27,3 +27,8 @@ export function joinPaths<Edge>(first: Path<Edge>, second: Path<Edge>): Path<Edg
 export function reversePath<Edge>(path: Path<Edge>): Path<Edge> {
   return { stationIds: path.stationIds.slice().reverse(), edges: path.edges.slice().reverse() };
 }
+
+/** True if `path` returns to the previous station right after the one at `index`. */
+export function turnsBackAt({ stationIds }: Path<unknown>, index: number): boolean {
+  return index > 0 && stationIds[index - 1] === stationIds[index + 1];
+}

@@ -1,5 +1,5 @@
 import routeRuleFile from '@/assets/content/tariffs/jr/route-rules.json';
-import { joinPaths, reversePath, slicePath } from '@/models/tariff/paths';
+import { joinPaths, reversePath, slicePath, turnsBackAt } from '@/models/tariff/paths';
 import type { RideGroup } from '@/models/tariff/rideGroups';
 import { createLazyGetter } from '@/utils/lazy';
 
@@ -47,16 +47,27 @@ const getDetours = createLazyGetter(() => [
   ...routeRules.fixedRoutes.map((rule) => createDetour(rule.stationIds[0], rule.detourStationId, rule.stationIds[1])),
 ]);
 
-function removeDetour(path: TrackPath, { viaStationId, getSubstitutions, appliesAtPathEnd }: Detour): TrackPath {
-  const viaIndex = path.stationIds.indexOf(viaStationId, 1);
-  if (viaIndex < 0) return path;
-  for (const { riddenStationIds, chargedPath } of getSubstitutions()) {
-    const firstIndex = viaIndex - riddenStationIds.indexOf(viaStationId);
+/** Returns undefined if `detour` does not match at `viaIndex`, or if the new path would turn back on itself. */
+function replaceDetourAt(path: TrackPath, detour: Detour, viaIndex: number): TrackPath | undefined {
+  for (const { riddenStationIds, chargedPath } of detour.getSubstitutions()) {
+    const firstIndex = viaIndex - riddenStationIds.indexOf(detour.viaStationId);
     const lastIndex = firstIndex + riddenStationIds.length - 1;
-    if (!appliesAtPathEnd && (firstIndex === 0 || lastIndex === path.edges.length)) continue;
-    if (firstIndex >= 0 && riddenStationIds.every((id, offset) => path.stationIds[firstIndex + offset] === id)) {
-      return joinPaths(joinPaths(slicePath(path, 0, firstIndex), chargedPath), slicePath(path, lastIndex));
-    }
+    if (firstIndex < 0 || riddenStationIds.some((id, offset) => path.stationIds[firstIndex + offset] !== id)) continue;
+    if (!detour.appliesAtPathEnd && (firstIndex === 0 || lastIndex === path.edges.length)) continue;
+
+    const newPath = joinPaths(joinPaths(slicePath(path, 0, firstIndex), chargedPath), slicePath(path, lastIndex));
+    const turnsBack = turnsBackAt(newPath, firstIndex) || turnsBackAt(newPath, firstIndex + chargedPath.edges.length);
+    if (!turnsBack) return newPath;
+  }
+  return undefined;
+}
+
+function removeDetour(path: TrackPath, detour: Detour): TrackPath {
+  let viaIndex = path.stationIds.indexOf(detour.viaStationId, 1);
+  while (viaIndex >= 0) {
+    const newPath = replaceDetourAt(path, detour, viaIndex);
+    if (newPath) return newPath;
+    viaIndex = path.stationIds.indexOf(detour.viaStationId, viaIndex + 1);
   }
   return path;
 }

@@ -1,22 +1,15 @@
+import { turnsBackAt } from '@/models/tariff/paths';
 import { createRideGroup, type RideGroup } from '@/models/tariff/rideGroups';
+import { minBy } from '@/utils/collections';
 
 import { applyCityZones, getShortestZonedPath, type ZonedPath } from './cityZones';
 import { getChargedPath, shiftPathEnds } from './routeRules';
 import { findSuburbanArea, type SuburbanArea } from './suburbanAreas';
-import type { TrackPath } from './track';
 
 /** A one-way JR base ticket. `path` is the route that it charges, which may differ from the route ridden. */
 export interface JrTicket extends ZonedPath {
   group: RideGroup;
   suburbanArea: SuburbanArea | undefined;
-}
-
-/** A one-way path may end at a station that it has passed, closing a loop, but may not continue or turn back. */
-function isOneWay({ stationIds }: TrackPath): boolean {
-  const passedIds = stationIds.slice(0, -1);
-  return (
-    passedIds.length > 0 && new Set(passedIds).size === passedIds.length && stationIds.at(-1) !== stationIds.at(-3)
-  );
 }
 
 function buildTicket(group: RideGroup): JrTicket {
@@ -30,15 +23,57 @@ function buildTicket(group: RideGroup): JrTicket {
   return { path, originZone, destinationZone, group, suburbanArea };
 }
 
-/** Lists the tickets of a JR journey. Where its route meets itself, a new ticket starts with the ride that does so. */
+/** The indexes of two visits to the same station. */
+type Loop = [startIndex: number, endIndex: number];
+
+/** Lists the loops that contain no other loop. Turning back is a loop of two edges. */
+function listInnermostLoops(stationIds: readonly string[]): Loop[] {
+  const loops: Loop[] = [];
+  let searchIndex = 0;
+  stationIds.forEach((stationId, endIndex) => {
+    const startIndex = stationIds.indexOf(stationId, searchIndex);
+    if (startIndex === endIndex) return;
+    loops.push([startIndex, endIndex]);
+    searchIndex = startIndex + 1;
+  });
+  return loops;
+}
+
+/** A one-way ticket may end by returning, on other track, to its origin or to a station where a ride started. */
+function isClosingLoop({ path, group }: JrTicket, [startIndex, endIndex]: Loop): boolean {
+  if (endIndex !== path.edges.length || turnsBackAt(path, endIndex - 1)) return false;
+  return startIndex === 0 || group.rides.some((ride) => ride.fromStationId === path.stationIds[startIndex]);
+}
+
+/** Returns the change of train that is nearest to the middle of `loop`. It is the same in both directions. */
+function findSplitStationId({ path, group }: JrTicket, [startIndex, endIndex]: Loop): string | undefined {
+  const innerIds = path.stationIds.slice(startIndex + 1, endIndex);
+  const changeIds = innerIds.filter((id) => group.rides.slice(1).some((ride) => ride.fromStationId === id));
+  return minBy(changeIds.sort(), (id) => Math.abs(innerIds.indexOf(id) - (innerIds.length - 1) / 2));
+}
+
+/** Lists the indexes of the rides of `ticket`, after the first, that have to start a new ticket. */
+function listSplitIndexes(ticket: JrTicket): number[] {
+  const { stationIds } = ticket.path;
+  const { rides } = ticket.group;
+  if (rides.length === 1) return [];
+  // Free doubling back leaves only one station of a return journey over the doubled stretch.
+  if (stationIds.length === 1) return [1];
+  if (new Set(stationIds).size === stationIds.length) return [];
+
+  const splitStationIds = listInnermostLoops(stationIds)
+    .filter((loop) => !isClosingLoop(ticket, loop))
+    .map((loop) => findSplitStationId(ticket, loop));
+  return rides.flatMap((ride, index) => (index > 0 && splitStationIds.includes(ride.fromStationId) ? index : []));
+}
+
+/** Lists the tickets of a JR journey. Each time that its route meets itself, it needs one more. */
 export function listJrTickets(journey: RideGroup): JrTicket[] {
-  const { rides, firstRideIndex } = journey;
-  let rideCount = rides.length;
-  let ticket = buildTicket(journey);
-  while (rideCount > 1 && !isOneWay(ticket.path)) {
-    rideCount -= 1;
-    ticket = buildTicket(createRideGroup(rides.slice(0, rideCount), firstRideIndex));
-  }
-  if (rideCount === rides.length) return [ticket];
-  return [ticket, ...listJrTickets(createRideGroup(rides.slice(rideCount), firstRideIndex + rideCount))];
+  const ticket = buildTicket(journey);
+  const splitIndexes = listSplitIndexes(ticket);
+  if (splitIndexes.length === 0) return [ticket];
+  return [0, ...splitIndexes].flatMap((startIndex, ticketIndex) => {
+    const rides = journey.rides.slice(startIndex, splitIndexes[ticketIndex]);
+    return listJrTickets(createRideGroup(rides, journey.firstRideIndex + startIndex));
+  });
 }

@@ -155,6 +155,21 @@ describe('route rules', () => {
     ['a return journey', 'nozomi tokyo>kyoto, nozomi kyoto>tokyo', [8360, 8360]],
     ['a return between adjacent stations', 'jr-yamanote tokyo>kanda, jr-yamanote kanda>tokyo', [160, 160]],
     ['turning back beside the shinkansen', 'nozomi hiroshima>okayama, jr-sanyo okayama>kurashiki', [3080, 330]],
+    [
+      'turning back inside a suburban area on a longer journey',
+      'jr-kobe gochaku>himeji, special-rapid himeji>kyoto, nozomi kyoto>tokyo',
+      [180, 10010],
+    ],
+    [
+      'a return over a stretch that is free to double back',
+      'jr-kyoto osaka>shin-osaka, jr-kyoto shin-osaka>osaka',
+      [180, 180],
+    ],
+    [
+      'continuing beyond a loop',
+      'kodama-tokaido toyohashi>maibara, jr-tokaido-central maibara>nagoya, jr-kansai nagoya>kuwana',
+      [2640, 1980],
+    ],
     ['a walk between two JR stations', 'jr-kyoto kyoto>osaka, jr-tozai kitashinchi>osakatemmangu', [580, 150]],
   ])('%s is two tickets', (_name, route, expectedYen) => {
     expect(getParts(priceRoute(route)).map((part) => part.yen)).toEqual(expectedYen);
