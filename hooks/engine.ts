@@ -4,3 +4,4 @@ export * from '@/models/passes';
 export * from '@/models/segments';
 export * from '@/models/trips';
 export * from '@/models/segments/gates';
+export * from '@/models/plan';

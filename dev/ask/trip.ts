@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { PASS_CLASSES, PASS_DAY_OPTIONS } from '@/constants/tripOptions';
 import { findStation, searchStations } from '@/models/content';
+import { findPlan } from '@/models/plan/findPlan';
+import type { Plan } from '@/models/plan/types';
 import { findSegments } from '@/models/segments';
 import { judgeTrip, priceLeg } from '@/models/trips';
 import type { PricedLeg, TripSettings } from '@/models/trips/types';
@@ -48,6 +50,18 @@ function priceAskedLeg(leg: z.infer<typeof legSchema>, settings: TripSettings): 
   return price.kind === 'priced' ? price : null;
 }
 
+function summarizePlan({ totalYen, isExact, purchases, legs }: Plan) {
+  return {
+    totalYen,
+    isExact,
+    passes: purchases
+      .filter((purchase) => purchase.kind === 'pass')
+      .map(({ productId, startDate }) => ({ id: productId, startDate })),
+    tickets: purchases.filter(({ kind }) => kind !== 'pass').map(({ name, startDate }) => ({ name, startDate })),
+    legs: legs.map(({ owedYen, reroute }) => ({ owedYen, reroute })),
+  };
+}
+
 export function answerTrip(question: unknown) {
   const { legs, ...fields } = questionSchema.parse(question);
   const settings: TripSettings = { ...fields, passStartDate: null, allowsRerouting: true };
@@ -57,6 +71,6 @@ export function answerTrip(question: unknown) {
   return {
     legs: prices.map((price) => ({ totalYen: price?.adultYen ?? null, segmentId: price?.segment?.id ?? null })),
     verdict: judgement && judgement.verdict,
-    plan: null,
+    plan: judgement && summarizePlan(findPlan(settings, judgement.legs)),
   };
 }

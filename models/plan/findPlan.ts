@@ -1,0 +1,55 @@
+import { listBestWindows } from '@/models/trips/bestWindow';
+import type { PricedLeg, TripSettings } from '@/models/trips/types';
+import { groupBy, minBy, sumBy } from '@/utils/collections';
+import { countDaysBetween } from '@/utils/dates';
+
+import { buildProblem } from './buildProblem';
+import { describeSolution } from './describeSolution';
+import type { DatedLeg, SearchLimits, Solution, Task } from './problem';
+import { solveProblem } from './search';
+import { findBestSinglePass } from './singlePass';
+import type { Plan } from './types';
+
+/** Up to this many legs, the limits only guard memory. Above it, they keep the time proportional to the leg count. */
+const MAX_EXACT_LEG_COUNT = 40;
+const EXACT_LIMITS: SearchLimits = { maxStatesPerLeg: 20_000, maxChainsPerLink: 20_000 };
+const LONG_TRIP_LIMITS: SearchLimits = { maxStatesPerLeg: 30, maxChainsPerLink: 20 };
+
+/** Finds the cheapest way to pay for `pricedLegs`, yielding between short steps. */
+export function* searchPlan(settings: TripSettings, pricedLegs: readonly PricedLeg[]): Task<Plan> {
+  const legsByDate = groupBy(pricedLegs, ({ leg }) => leg.date);
+  const dates = [...legsByDate.keys()].sort();
+  const firstDate = dates[0] && dates[0] < settings.startDate ? dates[0] : settings.startDate;
+  const trip = { ...settings, firstDate };
+  const legs = dates.flatMap((date): DatedLeg[] => {
+    const day = countDaysBetween(firstDate, date);
+    return legsByDate.get(date)!.map((pricedLeg) => ({ pricedLeg, day }));
+  });
+
+  const payPerRideYen = sumBy(pricedLegs, (leg) => leg.partyYen);
+  const limits = legs.length <= MAX_EXACT_LEG_COUNT ? EXACT_LIMITS : LONG_TRIP_LIMITS;
+  const problem = yield* buildProblem(legs, trip, limits);
+  const mixed = yield* solveProblem(problem, limits.maxStatesPerLeg);
+  const withoutPass =
+    mixed.windows.length > 0 ? yield* solveProblem({ ...problem, windows: [] }, limits.maxStatesPerLeg) : mixed;
+  const singlePass = yield* findBestSinglePass(problem, payPerRideYen);
+  // A search that was cut short can miss a runner-up's solution.
+  const cheapest = minBy([mixed, withoutPass, singlePass ?? mixed], ({ totalYen }) => totalYen)!;
+
+  const describe = (solution: Solution) => describeSolution(solution, legs, trip);
+  return {
+    ...describe(cheapest),
+    isExact: mixed.isExact && problem.isComplete,
+    withoutPass: describe(withoutPass),
+    bestSinglePass: singlePass && describe(singlePass),
+    nationalOptions: listBestWindows(settings, pricedLegs),
+  };
+}
+
+/** Runs `searchPlan` to its end without pausing. */
+export function findPlan(settings: TripSettings, pricedLegs: readonly PricedLeg[]): Plan {
+  const search = searchPlan(settings, pricedLegs);
+  let step = search.next();
+  while (!step.done) step = search.next();
+  return step.value;
+}

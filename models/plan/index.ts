@@ -1,0 +1,2 @@
+export { listComparedProducts } from './comparedProducts';
+export { searchPlan } from './findPlan';

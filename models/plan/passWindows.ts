@@ -1,0 +1,89 @@
+import type { Pass } from '@/models/passes/catalog';
+import { findLowestPrice } from '@/models/passes/prices';
+import type { ProductRecord } from '@/models/passes/records';
+import { isWeekendOrHoliday } from '@/models/tariff/holidays';
+import { sumForParty } from '@/models/trips/legPricing';
+import type { TripSettings } from '@/models/trips/types';
+import { groupBy } from '@/utils/collections';
+import { addIsoDays, type IsoDate } from '@/utils/dates';
+
+import type { PassWindow } from './problem';
+import { sharesIssuer } from './searchState';
+
+export interface TripContext extends TripSettings {
+  /** The date of day 0: the start date, or the date of an earlier leg. */
+  firstDate: IsoDate;
+}
+
+/** The most that a pass can save on one leg. */
+export interface LegSaving {
+  day: number;
+  savingYen: number;
+}
+
+function canStartOn({ dayType, soldUntil }: ProductRecord, day: number, firstDate: IsoDate): boolean {
+  if (!dayType && !soldUntil) return true;
+  const date = addIsoDays(firstDate, day);
+  if (soldUntil && date > soldUntil) return false;
+  return !dayType || isWeekendOrHoliday(date) === (dayType === 'weekend_or_holiday');
+}
+
+export function sumSavings(savings: readonly LegSaving[], startDay: number, endDay: number): number {
+  let totalYen = 0;
+  for (const { day, savingYen } of savings) {
+    if (day > endDay) break;
+    if (day >= startDay) totalYen += savingYen;
+  }
+  return totalYen;
+}
+
+/** Lists the products of `pass` that can save more than they cost from `startDay`. `savings` is in order of day. */
+export function listPayingWindows(pass: Pass, savings: readonly LegSaving[], startDay: number, trip: TripContext) {
+  const windows: PassWindow[] = [];
+  for (const product of pass.products) {
+    // The price follows the purchase date, for which the trip's start date stands in, as in the verdict.
+    const price = findLowestPrice(product, trip.startDate);
+    if (!price) continue;
+    const priceYen = sumForParty(trip, price.adultYen, price.childYen);
+    const endDay = startDay + product.days - 1;
+    if (sumSavings(savings, startDay, endDay) <= priceYen || !canStartOn(product, startDay, trip.firstDate)) continue;
+    const beatsShorterProducts = windows.every(
+      (shorter) => sumSavings(savings, shorter.endDay + 1, endDay) > priceYen - shorter.priceYen,
+    );
+    if (beatsShorterProducts) windows.push({ pass, product, price, priceYen, startDay, endDay });
+  }
+  return windows;
+}
+
+export const listSavingDays = (savings: readonly LegSaving[]) => [...new Set(savings.map(({ day }) => day))];
+
+/**
+ * Lists every window that a cheapest plan can contain. A pass starts on a day that it is used, unless it has to start
+ * earlier to end before the next pass of its issuer.
+ */
+export function listPassWindows(savingsByPass: ReadonlyMap<Pass, LegSaving[]>, trip: TripContext): PassWindow[] {
+  const windows = [...savingsByPass].flatMap(([pass, savings]) =>
+    listSavingDays(savings).flatMap((day) => listPayingWindows(pass, savings, day, trip)),
+  );
+  const windowsByProduct = [...groupBy(windows, (window) => window.product).values()];
+  const visitedKeys = new Set<string>();
+  // The loop also visits the windows that it appends.
+  for (const next of windows) {
+    const key = `${next.startDay} ${next.pass.issuerIds}`;
+    if (visitedKeys.has(key)) continue;
+    visitedKeys.add(key);
+    for (const siblings of windowsByProduct) {
+      const { pass, product, priceYen } = siblings[0]!;
+      const startDay = next.startDay - product.days;
+      const endDay = next.startDay - 1;
+      if (startDay < 0 || !sharesIssuer(pass, next.pass)) continue;
+      if (siblings.some((sibling) => sibling.startDay === startDay)) continue;
+      if (sumSavings(savingsByPass.get(pass)!, startDay, endDay) <= priceYen) continue;
+      if (!canStartOn(product, startDay, trip.firstDate)) continue;
+      const window = { ...siblings[0]!, startDay, endDay };
+      siblings.push(window);
+      windows.push(window);
+    }
+  }
+  return windows;
+}
