@@ -94,3 +94,15 @@ export function revisitsStation(route: Route): boolean {
   addVisit(route.toStationId);
   return new Set(stationIds).size < stationIds.length;
 }
+
+/** Lists the stations where the route changes to a train that runs back past a station of the previous ride. */
+export function listTurnBackStationIds({ rides }: Route): string[] {
+  return rides
+    .filter((ride, index) => {
+      const previousSections = rides[index - 1]?.sections ?? [];
+      return ride.sections.some(({ toStationId }) =>
+        previousSections.some(({ fromStationId }) => fromStationId === toStationId),
+      );
+    })
+    .map((ride) => ride.fromStationId);
+}

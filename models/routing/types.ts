@@ -69,4 +69,6 @@ export interface RouteQuery {
   extendedRides?: RideFilter;
   /** Prefers to board and alight at the two stations themselves, not at a station a walk away. */
   avoidsEndWalks?: boolean;
+  /** The route boards no train at these stations. */
+  excludedChangeStationIds?: readonly string[];
 }

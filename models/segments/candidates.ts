@@ -7,16 +7,13 @@ import { buildRoute, hasEndWalk, isSameRoute, reverseRoute, revisitsStation } fr
 import type { Route, RouteQuery } from '@/models/routing/types';
 
 import { getQueryFilters, type QueryFilters } from './queryFilters';
-import { MAX_DETOUR_MINUTES, selectRecommendedRoute } from './recommendation';
+import { selectRecommendedRoute } from './recommendation';
 import type { SegmentQuery } from './types';
 
 export type CandidateQuery = Pick<SegmentQuery, 'fromStationId' | 'toStationId' | 'operatorIds' | 'trainIds'>;
 
 /** The search doubles in size with each required ride. */
 const MAX_REQUIRED_TRAIN_COUNT = 6;
-/** More fare systems than this is a group to choose from, such as all the subways, and not an itinerary. */
-const MAX_REQUIRED_FARE_SYSTEM_COUNT = 3;
-
 const MAX_SHORT_WALK_MINUTES = 10;
 /** A route may take this long, or this multiple of the best route's time if that is longer. */
 const MAX_TRAVEL_MINUTES = 600;
@@ -27,14 +24,6 @@ const candidateCache = new QuickLRU<string, Route[]>({ maxSize: 200 });
 function isWhollyOnNationalPass({ rides }: Route): boolean {
   const isCovered = getNationalPassFilter();
   return rides.every(({ service, sections }) => sections.every((section) => isCovered(service, section)));
-}
-
-/** Returns the best route that rides every one of a few named operators, unless it is a long detour. */
-function findRouteOnEveryFareSystem(query: RouteQuery, filters: QueryFilters, bestRoute: Route): Route | null {
-  const { trainFilters, fareSystemFilters } = filters;
-  if (fareSystemFilters.length < 2 || fareSystemFilters.length > MAX_REQUIRED_FARE_SYSTEM_COUNT) return null;
-  const route = findRoute({ ...query, requiredRides: [...trainFilters, ...fareSystemFilters] });
-  return route && route.minutes <= bestRoute.minutes + MAX_DETOUR_MINUTES ? route : null;
 }
 
 /** Returns the router's query for the recommended route. */
@@ -68,12 +57,11 @@ function searchTrainRoutes(query: RouteQuery, filters: QueryFilters): Route[] {
     isWhollyOnNationalPass(bestRoute) ? null : findRoute({ ...query, preferredRides: getNationalPassFilter() }),
     ...alternatives,
   ].filter((route) => route !== null);
-  const recommendedRoute =
-    findRouteOnEveryFareSystem(query, filters, bestRoute) ?? selectRecommendedRoute(bestRoute, otherRoutes);
+  const recommendedRoute = selectRecommendedRoute(query, filters, bestRoute, otherRoutes);
   const maxMinutes = Math.max(MAX_TRAVEL_MINUTES, bestRoute.minutes * MAX_TRAVEL_TIME_FACTOR);
   return [recommendedRoute, bestRoute, fastestRoute ?? bestRoute, ...otherRoutes]
     .filter((route, index, routes) => routes.findIndex((other) => isSameRoute(route, other)) === index)
-    .filter((route) => route.minutes <= maxMinutes && !(query.avoidsEndWalks && revisitsStation(route)));
+    .filter((route) => route.minutes <= maxMinutes && (route === bestRoute || !revisitsStation(route)));
 }
 
 function searchRoutes(query: CandidateQuery): Route[] {

@@ -1,12 +1,17 @@
+import { findRoute } from '@/models/routing/findRoute';
 import { sumRideTenthsKm } from '@/models/routing/rides';
-import { countChanges, hasEndWalk } from '@/models/routing/routes';
-import type { Route } from '@/models/routing/types';
+import { countChanges, hasEndWalk, listTurnBackStationIds } from '@/models/routing/routes';
+import type { Route, RouteQuery } from '@/models/routing/types';
 import { minBy } from '@/utils/collections';
 
-/** The most time that a recommendation gives up against the router's best route. */
-export const MAX_DETOUR_MINUTES = 30;
+import type { QueryFilters } from './queryFilters';
 
+/** The time that a recommendation gives up against the router's best route, for each preference. */
+const MAX_EXTRA_MINUTES = { direct: 60, surchargeFree: 30, withoutTurningBack: 20, everyFareSystem: 30 };
 const MAX_DIRECT_TIME_FACTOR = 1.35;
+
+/** More fare systems than this is a group to choose from, such as all the subways, and not an itinerary. */
+const MAX_REQUIRED_FARE_SYSTEM_COUNT = 3;
 
 /** A surcharge is not worth paying for less than this. Kyoto to Shin-Osaka is 39 km. */
 const MIN_SURCHARGE_TENTHS_KM = 400;
@@ -16,18 +21,52 @@ function hasShortSurchargeRide({ rides }: Route): boolean {
   return tenthsKm > 0 && tenthsKm < MIN_SURCHARGE_TENTHS_KM;
 }
 
-/** Applies the preferences that concern a route as a whole, which the router's additive costs cannot express. */
-export function selectRecommendedRoute(bestRoute: Route, otherRoutes: readonly Route[]): Route {
-  const contenders = otherRoutes.filter(
-    (route) => route.minutes <= bestRoute.minutes + MAX_DETOUR_MINUTES && !hasShortSurchargeRide(route),
-  );
-  const selectFastest = (routes: readonly Route[]) => minBy(routes, (route) => route.minutes) ?? bestRoute;
-  if (hasShortSurchargeRide(bestRoute)) return selectFastest(contenders);
-  if (countChanges(bestRoute) === 0) return bestRoute;
+/** Returns the best route that rides every one of a few named operators. */
+function findRouteOnEveryFareSystem(
+  query: RouteQuery,
+  { trainFilters, fareSystemFilters }: QueryFilters,
+): Route | null {
+  if (fareSystemFilters.length < 2 || fareSystemFilters.length > MAX_REQUIRED_FARE_SYSTEM_COUNT) return null;
+  return findRoute({ ...query, requiredRides: [...trainFilters, ...fareSystemFilters] });
+}
 
-  // With luggage, a direct train is worth some time: the Narita Express to Shinjuku, not the Skyliner and a change.
-  const maxDirectMinutes = bestRoute.minutes * MAX_DIRECT_TIME_FACTOR;
-  return selectFastest(
-    contenders.filter((route) => countChanges(route) === 0 && !hasEndWalk(route) && route.minutes <= maxDirectMinutes),
+/** Riding an express past a station and returning to it takes a second ticket. */
+function findRouteWithoutTurningBack(query: RouteQuery, bestRoute: Route): Route | null {
+  const excludedChangeStationIds = listTurnBackStationIds(bestRoute);
+  const route = excludedChangeStationIds.length > 0 ? findRoute({ ...query, excludedChangeStationIds }) : null;
+  return route && listTurnBackStationIds(route).length === 0 && countChanges(route) <= countChanges(bestRoute)
+    ? route
+    : null;
+}
+
+/** With luggage, a direct train is worth some time: the Narita Express to Shinjuku, not the Skyliner and a change. */
+function listDirectRoutes(routes: readonly Route[], bestRoute: Route): Route[] {
+  if (countChanges(bestRoute) === 0) return [];
+  const maxMinutes = bestRoute.minutes * MAX_DIRECT_TIME_FACTOR;
+  return routes.filter((route) => countChanges(route) === 0 && !hasEndWalk(route) && route.minutes <= maxMinutes);
+}
+
+/** Applies the preferences that concern a route as a whole, which the router's additive costs cannot express. */
+export function selectRecommendedRoute(
+  query: RouteQuery,
+  filters: QueryFilters,
+  bestRoute: Route,
+  otherRoutes: readonly Route[],
+): Route {
+  function selectFastest(routes: readonly (Route | null)[], maxExtraMinutes: number): Route | undefined {
+    const fastestRoute = minBy(
+      routes.filter((route) => route !== null),
+      (route) => route.minutes,
+    );
+    return fastestRoute && fastestRoute.minutes <= bestRoute.minutes + maxExtraMinutes ? fastestRoute : undefined;
+  }
+
+  const contenders = otherRoutes.filter((route) => !hasShortSurchargeRide(route));
+  return (
+    selectFastest([findRouteOnEveryFareSystem(query, filters)], MAX_EXTRA_MINUTES.everyFareSystem) ??
+    selectFastest(hasShortSurchargeRide(bestRoute) ? contenders : [], MAX_EXTRA_MINUTES.surchargeFree) ??
+    selectFastest(listDirectRoutes(contenders, bestRoute), MAX_EXTRA_MINUTES.direct) ??
+    selectFastest([findRouteWithoutTurningBack(query, bestRoute)], MAX_EXTRA_MINUTES.withoutTurningBack) ??
+    bestRoute
   );
 }
