@@ -1,0 +1,70 @@
+import { findRoute } from '@/models/routing/findRoute';
+
+const describeRides = (route) => route.rides.map((ride) => `${ride.service.id}>${ride.toStationId}`);
+const TOKYO_TO_KYOTO = { fromStationId: 'tokyo', toStationId: 'kyoto' };
+
+test('rides the Nozomi when no filter rules it out', () => {
+  expect(describeRides(findRoute(TOKYO_TO_KYOTO))).toEqual(['nozomi>kyoto']);
+});
+
+test('the cheapest goal avoids surcharges', () => {
+  const { rides } = findRoute({ ...TOKYO_TO_KYOTO, goal: 'cheapest' });
+  expect(rides.flatMap((ride) => ride.service.trainId ?? [])).toEqual([]);
+});
+
+test('rides nothing outside allowedRides', () => {
+  const route = findRoute({ ...TOKYO_TO_KYOTO, allowedRides: (service) => service.trainId === 'kodama' });
+  expect(describeRides(route)).toEqual(['kodama-tokaido>kyoto']);
+});
+
+test('returns null when allowedRides leaves a gap', () => {
+  expect(
+    findRoute({ ...TOKYO_TO_KYOTO, allowedRides: (_service, { operator }) => operator.id === 'jr-west' }),
+  ).toBeNull();
+});
+
+test('changes onto preferredRides where they begin', () => {
+  const route = findRoute({ ...TOKYO_TO_KYOTO, preferredRides: (_service, { line }) => line.id === 'jr-biwako' });
+  expect(describeRides(route)).toEqual(['hikari-shin-osaka>maibara', 'special-rapid>kyoto']);
+});
+
+test('one through train can satisfy several requiredRides', () => {
+  const requiredRides = ['keisei', 'toei', 'keikyu'].map((id) => (_service, section) => section.operator.id === id);
+  const route = findRoute({
+    fromStationId: 'narita-airport-terminal-1',
+    toStationId: 'haneda-airport-terminal-3',
+    requiredRides,
+  });
+  expect(describeRides(route)).toEqual([
+    'access-express>oshiage',
+    'access-express>sengakuji',
+    'access-express>haneda-airport-terminal-3',
+  ]);
+});
+
+test('does not alight where a train only picks up', () => {
+  const allowedRides = (service, section) => service.id === 'skyliner' && section.line.id === 'keisei-main';
+  expect(findRoute({ fromStationId: 'keisei-ueno', toStationId: 'nippori', allowedRides })).toBeNull();
+});
+
+test('changes at Hakone-Yumoto, where the mountain trains start', () => {
+  const { rides } = findRoute({ fromStationId: 'odawara', toStationId: 'gora' });
+  expect(rides.map((ride) => ride.toStationId)).toEqual(['hakone-yumoto', 'gora']);
+});
+
+test('changes at Tochomae between the two ends of the Oedo Line’s ring', () => {
+  const route = findRoute({
+    fromStationId: 'nakai',
+    toStationId: 'higashi-shinjuku',
+    allowedRides: (service) => service.id === 'oedo',
+  });
+  expect(describeRides(route)).toEqual(['oedo>tochomae', 'oedo>higashi-shinjuku']);
+});
+
+test('evaluates a filter only on its first use', () => {
+  const allowedRides = jest.fn(() => true);
+  findRoute({ ...TOKYO_TO_KYOTO, allowedRides });
+  allowedRides.mockClear();
+  findRoute({ fromStationId: 'osaka', toStationId: 'nara', goal: 'fastest', allowedRides });
+  expect(allowedRides).not.toHaveBeenCalled();
+});

@@ -1,0 +1,50 @@
+import { HANEDA, listChoices, listSegments, listServiceIds, listTrainIds, NARITA, searchSegments } from './ask';
+
+const findTagged = (choices, tag) => choices.find(({ tags }) => tags.includes(tag)).segment;
+
+test('lists the recommended way, then the fastest, then the cheapest', () => {
+  const choices = listChoices('tokyo', 'kyoto').map(({ segment, tags }) => [listTrainIds(segment), tags]);
+  expect(choices).toEqual([
+    [['hikari'], ['recommended', 'best_on_pass']],
+    [['nozomi'], ['fastest']],
+    [[], ['cheapest']],
+  ]);
+});
+
+test('finds a covered way when the recommended one is not on the pass', () => {
+  expect(findTagged(listChoices(HANEDA, 'shinagawa'), 'best_on_pass').passOwedYen).toBe(0);
+});
+
+test('tags no way as best on the pass when the pass covers none', () => {
+  expect(listChoices('enoshima', 'hase').flatMap(({ tags }) => tags)).not.toContain('best_on_pass');
+});
+
+test.each([
+  ['the Skyliner beside the Narita Express', NARITA, 'tokyo', ['skyliner', 'narita-express-shinjuku']],
+  ['both Miyajima ferries', 'hiroshima', 'miyajima-pier', ['jr-miyajima-ferry', 'matsudai-ferry']],
+  ['the monorail and Keikyu', HANEDA, 'tokyo', ['monorail-haneda-express', 'keikyu-airport']],
+  ['the Hakutaka beside the Kagayaki', 'tokyo', 'kanazawa', ['kagayaki', 'hakutaka']],
+])('offers %s', (_name, fromStationId, toStationId, expected) => {
+  expect(listSegments(fromStationId, toStationId).flatMap(listServiceIds)).toEqual(expect.arrayContaining(expected));
+});
+
+test('does not offer a change of shinkansen where the second train runs the whole way', () => {
+  expect(listSegments('tokyo', 'sendai-miyagi').filter((segment) => listTrainIds(segment).length > 1)).toEqual([]);
+});
+
+test('does not offer the same two trains again with another change', () => {
+  const trainLists = listSegments('tokyo', 'hiroshima').map((segment) => listTrainIds(segment).join());
+  expect(trainLists.filter((trains) => trains === 'hikari,sakura')).toHaveLength(1);
+});
+
+test('does not offer a surcharge that saves no time', () => {
+  expect(listSegments('kyoto', 'osaka').flatMap(listTrainIds)).toEqual([]);
+});
+
+test.each([
+  ['the same station twice', 'tokyo', 'tokyo', { kind: 'same_station' }],
+  ['an unknown station', 'tokyo', 'atlantis', { kind: 'unknown_station', stationId: 'atlantis' }],
+  ['a place without fares', 'shirakawa-go', 'tokyo', { kind: 'not_covered', stationId: 'shirakawa-go' }],
+])('reports %s', (_name, fromStationId, toStationId, expected) => {
+  expect(searchSegments(fromStationId, toStationId)).toMatchObject(expected);
+});

@@ -1,0 +1,116 @@
+import fc from 'fast-check';
+
+import { PASS_CLASSES, SEATS } from '@/constants/tripOptions';
+import { getNetwork } from '@/models/content/network';
+import { revisitsStation } from '@/models/routing/routes';
+import { getSegment, reverseSegmentId } from '@/models/segments';
+import { sumBy } from '@/utils/collections';
+
+import { listChoices, listTrainIds, searchSegments } from './ask';
+
+const coveredStationIds = [...getNetwork().stations.values()]
+  .filter(({ lines }) => lines.length > 0)
+  .map(({ id }) => id);
+const stationPair = fc.noBias(fc.uniqueArray(fc.constantFrom(...coveredStationIds), { minLength: 2, maxLength: 2 }));
+const segmentOptions = fc.record({
+  date: fc.constantFrom('2027-01-10', '2027-02-02', '2027-03-20', '2027-10-15'),
+  seat: fc.constantFrom(...SEATS),
+  traveller: fc.constantFrom('adult', 'child'),
+  passClass: fc.constantFrom(...PASS_CLASSES),
+});
+
+function assertForChoices(assertChoices) {
+  const property = fc.property(stationPair, segmentOptions, ([fromStationId, toStationId], options) => {
+    const search = searchSegments(fromStationId, toStationId, options);
+    fc.pre(search.kind === 'found');
+    assertChoices(search.choices, options);
+  });
+  fc.assert(property, { seed: 20270108, numRuns: 200 });
+}
+
+function assertForSegments(assertSegment) {
+  assertForChoices((choices, options) => choices.forEach(({ segment }) => assertSegment(segment, options)));
+}
+
+test('at least 99.9% of pairs of covered stations get a price', () => {
+  const pairs = fc.sample(stationPair, { seed: 20270108, numRuns: 3000 });
+  const unpricedPairs = pairs.filter(
+    ([fromStationId, toStationId]) => searchSegments(fromStationId, toStationId).kind !== 'found',
+  );
+  expect(unpricedPairs.length).toBeLessThanOrEqual(3);
+});
+
+test('there are at most six choices, all different', () => {
+  assertForChoices((choices) => {
+    const ids = choices.map(({ segment }) => segment.id);
+    expect(ids).toEqual([...new Set(ids)].slice(0, 6));
+  });
+});
+
+test.each([
+  ['fastest', (segment) => segment.route.minutes],
+  ['cheapest', (segment) => segment.totalYen],
+])('no choice beats the one tagged %s', (tag, getValue) => {
+  assertForChoices((choices) => {
+    const taggedChoice = choices.find(({ tags }) => tags.includes(tag));
+    expect(getValue(taggedChoice.segment)).toBe(Math.min(...choices.map(({ segment }) => getValue(segment))));
+  });
+});
+
+test('the recommended way never rides Nozomi or Mizuho', () => {
+  assertForChoices(([{ segment }]) => expect(listTrainIds(segment).join()).not.toMatch(/nozomi|mizuho/));
+});
+
+test('no way returns to a station where it has called', () => {
+  assertForSegments((segment) => expect(revisitsStation(segment.route)).toBe(false));
+});
+
+test('the choices from B to A mirror those from A to B, and cost the same but for the visitor tax', () => {
+  const getUntaxedYen = (segment) => sumBy(segment.fareParts, (part) => (part.kind === 'tax' ? 0 : part.yen));
+  const describeChoice = ({ segment, tags }, id) => [id, tags, segment.route.minutes, getUntaxedYen(segment)];
+  assertForChoices((choices, options) => {
+    const { fromStationId, toStationId } = choices[0].segment;
+    expect(
+      listChoices(toStationId, fromStationId, options).map((choice) => describeChoice(choice, choice.segment.id)),
+    ).toEqual(choices.map((choice) => describeChoice(choice, reverseSegmentId(choice.segment.id))));
+  });
+});
+
+test('a segment has the walk chip, or one payment chip and one pass chip', () => {
+  assertForSegments(({ chips }) => {
+    expect(chips.map((chip) => chip.kind).join()).toMatch(
+      /^(walk|(ic|ic_and_express_ticket|ticket),(covered|partial|not_covered))$/,
+    );
+  });
+});
+
+test('the fare parts add up to the total', () => {
+  assertForSegments(({ fareParts, totalYen }) => expect(sumBy(fareParts, (part) => part.yen)).toBe(totalYen));
+});
+
+test('a reserved seat costs the fare plus the supplement', () => {
+  assertForSegments(({ id, fareYen, reservedSupplementYen }, options) => {
+    expect(getSegment(id, { ...options, seat: 'reserved' }).totalYen).toBe(fareYen + (reservedSupplementYen ?? 0));
+  });
+});
+
+test('the steps lead from the origin to the destination without a gap', () => {
+  assertForSegments(({ steps, fromStationId, toStationId }) => {
+    expect([...steps.map((step) => step.from.stationId), toStationId]).toEqual([
+      fromStationId,
+      ...steps.map((step) => step.to.stationId),
+    ]);
+  });
+});
+
+test('a segment’s id resolves to the same rides and price', () => {
+  const describeSegment = ({ id, totalYen, route }) => [
+    id,
+    totalYen,
+    route.minutes,
+    route.rides.map((ride) => ride.stopIds),
+  ];
+  assertForSegments((segment, options) =>
+    expect(describeSegment(getSegment(segment.id, options))).toEqual(describeSegment(segment)),
+  );
+});

@@ -1,0 +1,69 @@
+import { countChanges } from '@/models/routing/routes';
+
+import { getRecommended, HANEDA, listServiceIds, listTrainIds, NARITA } from './ask';
+
+test.each([
+  ['Hikari rather than Nozomi or local trains', 'tokyo', 'kyoto', ['hikari']],
+  ['Hikari and Sakura rather than a direct Nozomi', 'kyoto', 'hiroshima', ['hikari', 'sakura']],
+  ['Sakura rather than Mizuho', 'shin-osaka', 'kagoshima-chuo', ['sakura']],
+  ['one Hikari rather than a change that saves ten minutes', 'kyoto', 'okayama', ['hikari']],
+  ['one Hakutaka rather than a change at Nagano', 'takasaki', 'kanazawa', ['hakutaka']],
+  ['Kodama where only some Hikari stop', 'tokyo', 'odawara', ['kodama']],
+  ['the Tsurugi that meets the Thunderbird', 'kyoto', 'kanazawa', ['thunderbird', 'tsurugi']],
+  ['the Relay Kamome that meets the Kamome', 'hakata', 'nagasaki', ['relay-kamome', 'kamome']],
+  ['the direct Narita Express to Tokyo', NARITA, 'tokyo', ['narita-express']],
+  ['the direct Narita Express to Shinjuku, although the Skyliner is faster', NARITA, 'shinjuku', ['narita-express']],
+  ['the Skyliner to Ueno', NARITA, 'ueno', ['skyliner']],
+  ['the Haruka from the airport to Kyoto', 'kansai-airport', 'kyoto', ['haruka']],
+  ['the Romancecar to Hakone', 'shinjuku', 'hakone-yumoto', ['romancecar']],
+  ['the Fuji Excursion to Kawaguchiko', 'shinjuku', 'kawaguchiko', ['fuji-excursion']],
+])('recommends %s', (_name, fromStationId, toStationId, expected) => {
+  expect(listTrainIds(getRecommended(fromStationId, toStationId))).toEqual(expected);
+});
+
+test.each([
+  ['tokyo', 'shinagawa'],
+  ['tokyo', 'ueno'],
+  ['tokyo', 'shinjuku'],
+  ['tokyo', 'omiya-saitama'],
+  ['tokyo', 'yokohama'],
+  ['tokyo', 'shin-yokohama'],
+  ['kyoto', 'osaka'],
+  ['kyoto', 'shin-osaka'],
+  ['shin-osaka', 'tennoji'],
+])('recommends no surcharge train for the short ride from %s to %s', (fromStationId, toStationId) => {
+  expect(listTrainIds(getRecommended(fromStationId, toStationId))).toEqual([]);
+});
+
+test('does not ride one shinkansen across Tokyo to reach another', () => {
+  expect(listTrainIds(getRecommended('ueno', 'kyoto'))).toEqual(['hikari']);
+});
+
+test('changes to a local train before the destination, and does not ride past it and back', () => {
+  expect(getRecommended('kyoto', 'asagiri').route.rides.flatMap((ride) => ride.stopIds)).not.toContain('akashi');
+});
+
+test('takes the direct train across Kyushu, not two faster trains round it', () => {
+  expect(countChanges(getRecommended('kumamoto', 'beppu').route)).toBe(0);
+});
+
+test('stays on a through train from Haneda to Asakusa', () => {
+  expect(countChanges(getRecommended(HANEDA, 'asakusa').route)).toBe(0);
+});
+
+test('recommends the JR ferry to Miyajima', () => {
+  expect(listServiceIds(getRecommended('hiroshima', 'miyajima-pier'))).toEqual([
+    'sanyo-miyajima-local',
+    'jr-miyajima-ferry',
+  ]);
+});
+
+test.each([
+  [NARITA, 'tokyo', 3140],
+  ['tokyo', 'kyoto', 13850],
+  ['kyoto', 'hiroshima', 11300],
+  ['hiroshima', 'shin-osaka', 10420],
+  ['shin-osaka', 'tokyo', 14400],
+])('the recommended way from %s to %s costs its published ¥%i', (fromStationId, toStationId, expectedYen) => {
+  expect(getRecommended(fromStationId, toStationId).totalYen).toBe(expectedYen);
+});
