@@ -6,6 +6,7 @@ import { SEAT_EXPLANATIONS } from '@/constants/terms';
 import type { Segment } from '@/models/segments/types';
 import type { Party } from '@/models/trips/types';
 import { formatDate } from '@/utils/dates';
+import { joinSentences } from '@/utils/sentences';
 
 interface FareBreakdownProps {
   /** Priced for one adult. */
@@ -20,7 +21,7 @@ export function FareBreakdown({ segment, childSegment, party }: FareBreakdownPro
   const childReasons = party.children > 0 ? childSegment.estimateReasons : [];
   const reasons = [...new Set([...estimateReasons, ...passEstimateReasons, ...childReasons])];
   const travellerCount = party.adults + party.children;
-  const hint = [`On ${formatDate(options.date, 'full')}.`, seat && SEAT_EXPLANATIONS[seat]].filter(Boolean).join(' ');
+  const hint = joinSentences(`On ${formatDate(options.date, 'full')}.`, seat && SEAT_EXPLANATIONS[seat]);
   return (
     <Section title="The fare" hint={hint}>
       <Card>

@@ -1,8 +1,9 @@
+import type { LucideIcon } from 'lucide-react-native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Ticket from 'lucide-react-native/icons/ticket';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
-import type { LucideIcon } from 'lucide-react-native';
+import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 import { StyleSheet } from 'react-native';
 
 import { LineSwatch } from '@/components/stations/LineSwatch';
@@ -88,6 +89,8 @@ export function InstructionRow({ instruction }: { instruction: Instruction }) {
   switch (instruction.kind) {
     case 'ride':
       return <RideRow instruction={instruction} />;
+    case 'purchase':
+      return <TextRow icon={TicketPlus} title="Before the gate" text={instruction.text} />;
     case 'gate':
       return <TextRow icon={MEDIUM_ICONS[instruction.medium]} title={instruction.title} text={instruction.text} />;
     case 'walk': {

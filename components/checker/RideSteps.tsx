@@ -32,8 +32,8 @@ function BankCardNotice({ isAccepted }: { isAccepted: boolean }) {
     <Notice
       tone="neutral"
       icon={Nfc}
-      title="Don’t rely on a bank card at the gate"
-      message="Tapping a contactless bank card is not known to work for the whole of this journey."
+      title="Don’t tap a bank card"
+      message="At least one gate on this journey doesn’t take contactless bank cards, as far as we know."
     />
   );
 }

@@ -1,10 +1,10 @@
 import cityFile from '@/assets/content/cities.json';
+import { getStation } from '@/models/content/network';
+import type { Station } from '@/models/content/types';
 import { groupBy } from '@/utils/collections';
 import { getDistanceKm } from '@/utils/distance';
 import { createLazyGetter } from '@/utils/lazy';
 
-import { getStation } from '@/models/content/network';
-import type { Station } from '@/models/content/types';
 import type { CityRecord } from './types';
 
 export const CITIES: readonly CityRecord[] = cityFile;

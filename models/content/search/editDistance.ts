@@ -1,48 +1,31 @@
 const MIN_MISSPELLED_WORD_LENGTH = 5;
 
-interface EditDistances {
-  /** The distance from `query` to the whole of `text`. */
-  whole: number;
-  /** The distance from `query` to the closest prefix of `text`. */
-  prefix: number;
-}
-
 /**
- * Counts insertions, deletions, substitutions and swaps of adjacent characters (optimal string alignment).
- * Returns null as soon as both distances are known to exceed `maxDistance`.
+ * Counts the insertions, deletions, substitutions and swaps of adjacent characters that turn `query` into `text` or,
+ * with the scope "prefix", into any prefix of `text`. Returns Infinity if that takes more than `maxEditCount`.
+ * The work grows exponentially with `maxEditCount`, which is at most 2 here.
  */
-export function getEditDistances(query: string, text: string, maxDistance: number): EditDistances | null {
-  let secondLastRow: number[] = [];
-  let lastRow: number[] = [];
-  for (let column = 0; column <= text.length; column++) lastRow.push(column);
+export function countEdits(query: string, text: string, maxEditCount: number, scope: 'whole' | 'prefix'): number {
+  let index = 0;
+  while (index < query.length && query[index] === text[index]) index++;
+  if (index === query.length && (scope === 'prefix' || index === text.length)) return 0;
+  if (maxEditCount === 0) return Infinity;
 
-  for (let queryIndex = 0; queryIndex < query.length; queryIndex++) {
-    const row = [queryIndex + 1];
-    for (let textIndex = 0; textIndex < text.length; textIndex++) {
-      const isSwap = query[queryIndex] === text[textIndex - 1] && query[queryIndex - 1] === text[textIndex];
-      row.push(
-        Math.min(
-          row[textIndex]! + 1,
-          lastRow[textIndex + 1]! + 1,
-          lastRow[textIndex]! + (query[queryIndex] === text[textIndex] ? 0 : 1),
-          isSwap ? secondLastRow[textIndex - 1]! + 1 : Infinity,
-        ),
-      );
-    }
-    if (Math.min(...row) > maxDistance) return null;
-    [secondLastRow, lastRow] = [lastRow, row];
-  }
-  return { whole: lastRow[text.length]!, prefix: Math.min(...lastRow) };
+  const countEditsAfter = (querySkip: number, textSkip: number) =>
+    1 + countEdits(query.slice(index + querySkip), text.slice(index + textSkip), maxEditCount - 1, scope);
+  const isSwap = query[index] === text[index + 1] && query[index + 1] === text[index];
+  return Math.min(
+    countEditsAfter(1, 1),
+    countEditsAfter(1, 0),
+    countEditsAfter(0, 1),
+    isSwap ? countEditsAfter(2, 2) : Infinity,
+  );
 }
 
 /** Says whether `queryWord` is `word`, allowing one edit after the initial of a long word. */
 export function isSameWord(queryWord: string, word: string): boolean {
-  if (queryWord === word) return true;
-  const isComparable =
-    queryWord.length >= MIN_MISSPELLED_WORD_LENGTH &&
-    queryWord[0] === word[0] &&
-    Math.abs(queryWord.length - word.length) <= 1;
-  return isComparable && getEditDistances(queryWord, word, 1)?.whole === 1;
+  const maxEditCount = queryWord.length >= MIN_MISSPELLED_WORD_LENGTH ? 1 : 0;
+  return queryWord[0] === word[0] && countEdits(queryWord, word, maxEditCount, 'whole') <= maxEditCount;
 }
 
 /** Hashes the characters of `text` into a 32-bit set, so that most comparisons can be skipped. */

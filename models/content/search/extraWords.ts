@@ -1,4 +1,5 @@
 import type { Station } from '@/models/content/types';
+
 import { isSameWord } from './editDistance';
 import { foldSpelling, splitWords } from './normalize';
 import { getStationSummary } from './summaries';

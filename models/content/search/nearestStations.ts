@@ -1,6 +1,6 @@
+import { getNetwork } from '@/models/content/network';
 import { type Coordinates, getDistanceKm } from '@/utils/distance';
 
-import { getNetwork } from '@/models/content/network';
 import { getStationSummary } from './summaries';
 import type { NearbyStation } from './types';
 

@@ -1,5 +1,3 @@
-import { toKatakana } from 'wanakana';
-
 import hanVariantFile from '@/assets/content/searchVariants/hanCharacters.json';
 import translationFile from '@/assets/content/searchVariants/translations.json';
 
@@ -29,6 +27,9 @@ const WORD_SYNONYMS = new Map([
   ['t3', ['terminal', '3']],
 ]);
 
+/** The distance from each hiragana to its katakana in Unicode. */
+const KATAKANA_OFFSET = 0x60;
+
 const CHOME_READINGS = ['it', 'ni', 'san', 'yon', 'go', 'roku', 'nana', 'hat', 'kyu'];
 const CHOME_NUMERALS = '一二三四五六七八九';
 
@@ -49,19 +50,21 @@ function translateWord(word: string): string {
 /** Discards case, width, accents and the differences between scripts that write the same name. */
 function foldCharacters(text: string): string {
   if (isAscii(text)) return text.toLowerCase();
-  const foldedText = text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]|ー/g, '')
-    .normalize('NFC')
-    .toLowerCase()
-    .replace(TRANSLATED_WORD, translateWord)
-    .replace(/\p{Script=Han}/gu, (character) => JAPANESE_HAN_FORMS[character] ?? character)
-    // Optional characters: 市ヶ谷 is 市谷, 関西国際空港 is 関西空港, and 京都市 is 京都.
-    .replace(/(?<=\p{Script=Han})[ヶケが](?=\p{Script=Han}|$)|国際(?=空港)|(?<=\p{Script=Han}{2})[市区県都府]$/gu, '')
-    .replace(/お茶/g, '御茶')
-    .replace(/[1-9](?=丁目)/g, (digit) => CHOME_NUMERALS.charAt(Number(digit) - 1))
-    .replace(/(?<=[a-z])(?=[\u3040-\u9fff])/g, ' ');
-  return toKatakana(foldedText, { passRomaji: true });
+  return (
+    text
+      .normalize('NFKD')
+      .replace(/[\u0300-\u036f]|ー/g, '')
+      .normalize('NFC')
+      .toLowerCase()
+      .replace(TRANSLATED_WORD, translateWord)
+      .replace(/\p{Script=Han}/gu, (character) => JAPANESE_HAN_FORMS[character] ?? character)
+      // Optional characters: 市ヶ谷 is 市谷, 関西国際空港 is 関西空港, and 京都市 is 京都.
+      .replace(/(?<=\p{Script=Han})[ヶケが](?=\p{Script=Han}|$)|国際(?=空港)|(?<=\p{Script=Han}{2})[市区県都府]$/gu, '')
+      .replace(/お茶/g, '御茶')
+      .replace(/[1-9](?=丁目)/g, (digit) => CHOME_NUMERALS.charAt(Number(digit) - 1))
+      .replace(/(?<=[a-z])(?=[\u3040-\u9fff])/g, ' ')
+      .replace(/[\u3041-\u3096]/g, (hiragana) => String.fromCharCode(hiragana.charCodeAt(0) + KATAKANA_OFFSET))
+  );
 }
 
 /** Says whether `text` includes "Station" or a translation of it. */

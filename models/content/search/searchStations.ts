@@ -1,4 +1,6 @@
 import type { Station } from '@/models/content/types';
+import { joinSentences } from '@/utils/sentences';
+
 import { getExtraWordsCost } from './extraWords';
 import { hasStationWord } from './normalize';
 import { listPhrases, type Phrase } from './phrases';
@@ -73,7 +75,7 @@ function rankCandidates(query: string): Candidate[] {
 
 function getPlaceNote({ onward, note }: PlaceRecord): string {
   const onwardNote = onward && `Continue by ${ONWARD_LABELS[onward]}: the fare shown is to the station.`;
-  return [onwardNote, note].filter(Boolean).join(' ');
+  return joinSentences(onwardNote, note);
 }
 
 function toStationMatch({ station, termMatch }: Candidate): StationMatch {

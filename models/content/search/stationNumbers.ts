@@ -1,8 +1,8 @@
+import { getNetwork, getStation } from '@/models/content/network';
+import type { Station } from '@/models/content/types';
 import { groupBy } from '@/utils/collections';
 import { createLazyGetter } from '@/utils/lazy';
 
-import { getNetwork, getStation } from '@/models/content/network';
-import type { Station } from '@/models/content/types';
 import { splitWords } from './normalize';
 
 const removeLeadingZero = (stationNumber: string) => stationNumber.replace(/(?<=\D)0(?=\d)/, '');

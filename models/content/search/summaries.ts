@@ -1,8 +1,8 @@
 import stationHintFile from '@/assets/content/stationHints.json';
-import { getRequired } from '@/utils/collections';
-
 import { getNetwork, getStation } from '@/models/content/network';
 import type { Line, Station } from '@/models/content/types';
+import { getRequired } from '@/utils/collections';
+
 import { getCityName } from './cities';
 import type { StationLine, StationSummary } from './types';
 

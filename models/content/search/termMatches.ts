@@ -1,4 +1,4 @@
-import { coversMask, getCharacterMask, getEditDistances, isSameWord } from './editDistance';
+import { countEdits, coversMask, getCharacterMask, isSameWord } from './editDistance';
 import { isAscii } from './normalize';
 import type { Phrase } from './phrases';
 import { getTerms, type Term } from './terms';
@@ -16,6 +16,7 @@ const MIN_SUFFIX_MATCH_LENGTH = 5;
 const MIN_MISSPELLED_LENGTH = 4;
 /** A shorter key is one edit away from too many unrelated names, unless the initial and the length agree. */
 const MIN_LOOSELY_MISSPELLED_LENGTH = 6;
+const MAX_EDIT_COUNT = 2;
 const WELL_KNOWN_PROMINENCE = 2.5;
 
 function getMatchKind(term: Term, { key, words, extraWords, isAtEnd }: Phrase): MatchKind | null {
@@ -51,7 +52,19 @@ export function listLiteralMatches(phrase: Phrase): TermMatch[] {
 function getMaxEditCount(term: Term, key: string): number {
   if (term.key[0] !== key[0]) return key.length >= MIN_LOOSELY_MISSPELLED_LENGTH ? 1 : 0;
   const minLengthForTwoEdits = term.target.prominence >= WELL_KNOWN_PROMINENCE ? 7 : 9;
-  return key.length >= minLengthForTwoEdits ? 2 : 1;
+  return key.length >= minLengthForTwoEdits ? MAX_EDIT_COUNT : 1;
+}
+
+function findMisspelledMatch(term: Term, key: string, keyMask: number): TermMatch | null {
+  const maxEditCount = getMaxEditCount(term, key);
+  if (!coversMask(term.characterMask, keyMask, maxEditCount) || term.key.startsWith(key)) return null;
+
+  if (Math.abs(term.key.length - key.length) <= maxEditCount) {
+    const editCount = countEdits(key, term.key, maxEditCount, 'whole');
+    if (editCount <= maxEditCount) return { term, kind: 'exact', editCount };
+  }
+  const isUnfinished = key.length >= MIN_LOOSELY_MISSPELLED_LENGTH && countEdits(key, term.key, 1, 'prefix') === 1;
+  return isUnfinished ? { term, kind: 'prefix', editCount: 1 } : null;
 }
 
 /** Lists the terms of which the phrase is a misspelling, whole or unfinished. */
@@ -60,18 +73,8 @@ export function listMisspelledMatches({ key }: Phrase): TermMatch[] {
   const keyMask = getCharacterMask(key);
   const matches: TermMatch[] = [];
   for (const term of getTerms(key)) {
-    const maxEditCount = getMaxEditCount(term, key);
-    const isComparable =
-      maxEditCount > 0 &&
-      term.key.length >= key.length - maxEditCount &&
-      coversMask(term.characterMask, keyMask, maxEditCount);
-    const distances = isComparable && getEditDistances(key, term.key, maxEditCount);
-    if (!distances || distances.prefix === 0) continue;
-
-    if (distances.whole <= maxEditCount) matches.push({ term, kind: 'exact', editCount: distances.whole });
-    else if (distances.prefix === 1 && key.length >= MIN_LOOSELY_MISSPELLED_LENGTH) {
-      matches.push({ term, kind: 'prefix', editCount: 1 });
-    }
+    const match = coversMask(term.characterMask, keyMask, MAX_EDIT_COUNT) && findMisspelledMatch(term, key, keyMask);
+    if (match) matches.push(match);
   }
   return matches;
 }

@@ -1,8 +1,8 @@
 import placeFiles from '@/assets/content/places';
-import { createLazyGetter } from '@/utils/lazy';
-
 import { getNetwork, getStation } from '@/models/content/network';
 import type { Station } from '@/models/content/types';
+import { createLazyGetter } from '@/utils/lazy';
+
 import { CITIES } from './cities';
 import { getCharacterMask } from './editDistance';
 import { foldSpelling, isAscii, splitWords } from './normalize';

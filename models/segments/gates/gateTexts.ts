@@ -1,20 +1,12 @@
 import type { RideStep } from '@/models/segments/types';
-import { getFirstSection, isShinkansenRide } from '@/models/tariff/rideGroups';
-import { formatYen } from '@/utils/money';
+import { isShinkansenRide } from '@/models/tariff/rideGroups';
+import { joinSentences } from '@/utils/sentences';
 
+import { hasOrangeGates, isFerry, isOffPass, isTram } from './stepTraits';
 import type { FareMedium, PaidArea } from './types';
 
-/** The Tokyo subways, where some changes lead outside the gates. */
-const ORANGE_GATE_OPERATOR_IDS = ['tokyo-metro', 'toei'];
-
-const joinSentences = (...sentences: (string | false)[]) => sentences.filter(Boolean).join(' ');
-const joinTrainNames = (steps: readonly RideStep[]) => [...new Set(steps.map((step) => step.nameEn))].join(' and the ');
-
-const isTram = (step: RideStep) => getFirstSection(step.ride).line.mode === 'tram';
-const isFerry = (step: RideStep) => step.ride.service.kind === 'ferry';
-const isOffPass = (step: RideStep) => step.passCoverage === 'not_covered';
-const hasSurcharge = (step: RideStep) => step.ride.service.trainId !== null;
-const hasOrangeGates = (step: RideStep) => ORANGE_GATE_OPERATOR_IDS.includes(getFirstSection(step.ride).operator.id);
+const SHINKANSEN_TICKETS_TEXT =
+  'Put the fare ticket and the express ticket in the slot together, and take what comes out.';
 
 function getPassGateText(step: RideStep): string {
   return isShinkansenRide(step.ride) && step.passCoverage === 'partial'
@@ -22,80 +14,38 @@ function getPassGateText(step: RideStep): string {
     : 'Put the pass in the ticket slot, and take it back as you walk through.';
 }
 
-function getPassEntryText({ steps, firstStep, taxYen }: PaidArea): string {
-  if (isFerry(firstStep)) {
-    return taxYen > 0
-      ? `Buy the ${formatYen(taxYen)} visitor tax ticket from the machine at the pier, and show it with your pass at the staffed JR gate. Don’t tap an IC card: it would pay the fare too.`
-      : 'Board the JR ferry, not the Matsudai ferry beside it. Show your pass when staff ask.';
+function getFerryEntryText({ medium, taxYen }: PaidArea): string {
+  if (medium === 'ticket') return 'Have your ticket ready at the gate.';
+  if (medium === 'ic') {
+    return joinSentences('Tap your IC card once for the crossing.', taxYen > 0 && 'That pays the visitor tax too.');
   }
-  const extraTicketSteps = steps.filter((step) => hasSurcharge(step) && step.passCoverage !== 'covered');
-  const freeSeatSteps = steps.filter(
-    ({ seat, nameEn }) => seat && seat !== 'unreserved' && !extraTicketSteps.some((step) => step.nameEn === nameEn),
-  );
-  const passStartName = steps.find((step) => !isOffPass(step))?.from.nameEn;
-  return joinSentences(
-    extraTicketSteps.length > 0 && `Buy the extra ticket for the ${joinTrainNames(extraTicketSteps)} before you board.`,
-    freeSeatSteps.length > 0 &&
-      `Reserve a seat on the ${joinTrainNames(freeSeatSteps)} at a JR machine or ticket office: it’s free with the pass. Keep the seat ticket to hand.`,
-    isOffPass(firstStep)
-      ? `The pass applies only from ${passStartName}, so buy a paper ticket that far. Put it in the slot, and take it back.`
-      : getPassGateText(firstStep),
-    'Don’t tap an IC card: it would be charged.',
-  );
+  return taxYen > 0
+    ? 'Show your pass and the tax ticket at the staffed JR gate. Don’t tap an IC card: it would pay the fare too.'
+    : 'Board the JR ferry, not the Matsudai ferry beside it. Show your pass when staff ask.';
 }
 
-function getTicketEntryText({ steps, firstStep, lastStep, ...area }: PaidArea): string {
-  if (area.sharesPreviousTicket) return 'Put the same ticket in the slot, and take it back.';
-  if (isFerry(firstStep)) {
-    return joinSentences(
-      `Buy a ticket for the ${firstStep.nameEn} at the pier: the other company’s tickets don’t work on it.`,
-      area.taxYen > 0 && 'The price includes the visitor tax.',
-    );
-  }
-  const expressSteps = steps.filter(hasSurcharge);
-  const fareTicket = area.sharesNextTicket
-    ? 'one transfer ticket for this railway and the next'
-    : `a ticket to ${lastStep.to.nameEn}`;
-  const startsOnShinkansen = isShinkansenRide(firstStep.ride);
-  return joinSentences(
-    expressSteps.length > 0
-      ? `Buy ${fareTicket}, and an express ticket for the ${joinTrainNames(expressSteps)}. They may print as one.`
-      : `Buy ${fareTicket} from a machine.`,
-    startsOnShinkansen
-      ? 'Put both in the slot together, and take what comes out.'
-      : `Put ${expressSteps.length > 0 ? 'the fare ticket' : 'it'} in the slot, and take it back. Gates marked only “IC” have no slot.`,
-    expressSteps.length > 0 && !startsOnShinkansen && 'Keep the express ticket to hand.',
-  );
+function getRailEntryText({ medium, firstStep, sharesPreviousTicket }: PaidArea): string {
+  if (isTram(firstStep)) return 'There is no gate: you pay as you get off.';
+  if (medium === 'ic') return 'Tap your IC card flat on the reader. Never put it in the slot.';
+  if (medium === 'pass' && !isOffPass(firstStep))
+    return `${getPassGateText(firstStep)} Don’t tap an IC card: it would be charged.`;
+  if (isShinkansenRide(firstStep.ride)) return SHINKANSEN_TICKETS_TEXT;
+  return sharesPreviousTicket
+    ? 'Put the same ticket in the slot, and take it back.'
+    : 'Put the fare ticket in the slot, and take it back. Gates marked only “IC” have no slot.';
 }
-
-function getIcEntryText({ steps, firstStep, taxYen }: PaidArea): string {
-  if (isFerry(firstStep)) {
-    return joinSentences(
-      'Tap your IC card once for the crossing, at the ferry’s gate.',
-      taxYen > 0 && 'The tap pays the fare and the visitor tax together.',
-    );
-  }
-  const expressSteps = steps.filter(hasSurcharge);
-  return joinSentences(
-    expressSteps.length > 0 &&
-      `Buy an express ticket for the ${joinTrainNames(expressSteps)} before you board, and keep it for the conductor.`,
-    'Tap your IC card flat on the reader. Never put it in the slot.',
-  );
-}
-
-const ENTRY_TEXT_BUILDERS = { pass: getPassEntryText, ic: getIcEntryText, ticket: getTicketEntryText };
 
 export function getEntryTitle({ firstStep }: PaidArea): string {
-  if (isTram(firstStep) || isFerry(firstStep)) return `Before you board at ${firstStep.from.nameEn}`;
+  if (isTram(firstStep) || isFerry(firstStep)) return `Boarding at ${firstStep.from.nameEn}`;
   const gateName = isShinkansenRide(firstStep.ride) ? firstStep.lineName : firstStep.operatorName;
   return `${gateName} gate at ${firstStep.from.nameEn}`;
 }
 
 export function getEntryText(area: PaidArea, preferredMedium: FareMedium): string {
-  const isFallback = area.medium !== preferredMedium;
   return joinSentences(
-    isFallback && `${preferredMedium === 'pass' ? 'The pass' : 'Tapping an IC card'} doesn’t pay for this part.`,
-    isTram(area.firstStep) ? 'There is no gate: you pay as you get off.' : ENTRY_TEXT_BUILDERS[area.medium](area),
+    area.medium !== preferredMedium &&
+      `${preferredMedium === 'pass' ? 'The pass' : 'Tapping an IC card'} doesn’t pay for this part.`,
+    isFerry(area.firstStep) ? getFerryEntryText(area) : getRailEntryText(area),
   );
 }
 
@@ -133,9 +83,7 @@ export function getShinkansenTransferText(previousStep: RideStep, step: RideStep
   const shinkansenStep = isShinkansenRide(step.ride) ? step : previousStep;
   return joinSentences(
     `Follow the transfer signs to the ${shinkansenStep === step ? step.lineName : 'JR lines'}, not the exit.`,
-    medium === 'pass'
-      ? getPassGateText(shinkansenStep)
-      : 'Put the fare ticket and the shinkansen ticket in the slot together, and take what comes out.',
+    medium === 'pass' ? getPassGateText(shinkansenStep) : SHINKANSEN_TICKETS_TEXT,
   );
 }
 

@@ -6,6 +6,7 @@ import { getFirstSection, isShinkansenRide } from '@/models/tariff/rideGroups';
 
 import { getEntryText, getEntryTitle, getExitText, getOutsideChangeNote, getShinkansenTransferText } from './gateTexts';
 import { getGateCrossing, listPaidAreas } from './paidAreas';
+import { getPurchaseText } from './purchaseTexts';
 import type { FareMedium, GateInstruction, Instruction, PaidArea } from './types';
 
 const FARE_MEDIA: readonly FareMedium[] = ['pass', 'ic', 'ticket'];
@@ -42,6 +43,8 @@ function listRideInstructions(step: RideStep, area: PaidArea, preferredMedium: F
   const instructions: Instruction[] = [];
 
   if (!previousStep) {
+    const purchaseText = getPurchaseText(area);
+    if (purchaseText) instructions.push({ kind: 'purchase', text: purchaseText });
     instructions.push(buildGate(getEntryTitle(area), getEntryText(area, preferredMedium)));
   } else if (getGateCrossing(previousStep.ride, step.ride) === 'shinkansen_transfer') {
     const text = getShinkansenTransferText(previousStep, step, medium);
@@ -53,8 +56,7 @@ function listRideInstructions(step: RideStep, area: PaidArea, preferredMedium: F
     ...step,
     notes: changeNote ? [changeNote, ...step.notes] : step.notes,
     staysOnBoard: nextStep?.ride.isThrough ?? false,
-    excludedTrainNames:
-      medium === 'pass' && step.passCoverage !== 'not_covered' ? listExcludedTrainNames(step.ride) : [],
+    excludedTrainNames: medium === 'pass' ? listExcludedTrainNames(step.ride) : [],
   });
 
   const exitText = !nextStep && getExitText(area);

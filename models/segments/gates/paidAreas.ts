@@ -7,6 +7,7 @@ import { getPayment } from '@/models/tariff/payment';
 import { groupRides } from '@/models/tariff/rideGroups';
 import { sumBy } from '@/utils/collections';
 
+import { isOffPass } from './stepTraits';
 import type { FareMedium, PaidArea } from './types';
 
 /** What lies between two consecutive rides. */
@@ -35,7 +36,7 @@ export function getGateCrossing(previousRide: Ride, ride: Ride): GateCrossing {
 /** Falls back from the pass to an IC card, and from an IC card to paper. */
 function getUsableMedium(steps: readonly RideStep[], preferredMedium: FareMedium): FareMedium {
   if (preferredMedium === 'ticket') return 'ticket';
-  if (preferredMedium === 'pass' && steps.some((step) => step.passCoverage !== 'not_covered')) return 'pass';
+  if (preferredMedium === 'pass' && !steps.every(isOffPass)) return 'pass';
   return getPayment(steps.map((step) => step.ride)).kind === 'ticket' ? 'ticket' : 'ic';
 }
 

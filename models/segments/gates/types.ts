@@ -19,7 +19,14 @@ export interface RideInstruction extends RideStep {
   excludedTrainNames: readonly string[];
 }
 
-export type Instruction = GateInstruction | RideInstruction | WalkStep;
+/** What to buy or reserve before the next gate. */
+interface PurchaseInstruction {
+  kind: 'purchase';
+  /** Displayed text. */
+  text: string;
+}
+
+export type Instruction = PurchaseInstruction | GateInstruction | RideInstruction | WalkStep;
 
 /** The rides between an entry gate and an exit gate. */
 export interface PaidArea {
