@@ -21,7 +21,7 @@ export function CurrencySection() {
   const [isAddingCurrency, setIsAddingCurrency] = useState(false);
   const isFormOpen = isAddingCurrency || settings.homeCurrency !== null;
 
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(currencyInputSchema),
     defaultValues: { homeCurrency: '', rateToYen: '' },
     // Follows an import or another tab. Choosing "Yen only" leaves the fields filled in.
@@ -38,6 +38,12 @@ export function CurrencySection() {
   function changeDisplay(showsHomeCurrency: boolean) {
     setIsAddingCurrency(showsHomeCurrency);
     if (!showsHomeCurrency) updateSettings({ homeCurrency: null, rateToYen: null });
+  }
+
+  function changeCurrency(pickedCode: string) {
+    // A rate that was typed for another currency would convert wrongly.
+    if (currencyCode !== '' && pickedCode !== currencyCode) setValue('rateToYen', '');
+    currency.field.onChange(pickedCode);
   }
 
   const saveCurrency = handleSubmit((values) => {
@@ -61,7 +67,7 @@ export function CurrencySection() {
             <CurrencyField
               currencyCode={currencyCode}
               error={currency.fieldState.error?.message}
-              onChange={currency.field.onChange}
+              onChange={changeCurrency}
             />
             <TextField
               label={`Yen for 1 ${currencyCode || 'unit of your currency'}`}
