@@ -33,10 +33,10 @@ export function buildUnpriced({ firstRide, lastRide }: RideGroup, chargeName: st
 
 /** Concatenates the parts of `results`, or returns the first result that is unpriced. */
 export function mergeFares(results: readonly FareResult[]): FareResult {
-  let parts: readonly FarePart[] = [];
+  const parts: FarePart[] = [];
   for (const result of results) {
     if (result.kind === 'unpriced') return result;
-    parts = parts.concat(result.parts);
+    for (const part of result.parts) parts.push(part);
   }
   return { kind: 'priced', parts };
 }

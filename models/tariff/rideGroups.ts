@@ -28,12 +28,11 @@ export function groupRides(
 ): RideGroup[] {
   const groups: RideGroup[] = [];
   rides.forEach((ride, index) => {
-    const previousGroup = groups.at(-1);
-    const group = createRideGroup([ride], index);
-    if (previousGroup && continuesGroup(previousGroup, ride)) {
-      groups[groups.length - 1] = joinRideGroups(previousGroup, group);
+    const group = groups.at(-1);
+    if (group && continuesGroup(group, ride)) {
+      groups[groups.length - 1] = createRideGroup(rides.slice(group.firstRideIndex, index + 1), group.firstRideIndex);
     } else {
-      groups.push(group);
+      groups.push(createRideGroup([ride], index));
     }
   });
   return groups;

@@ -11,7 +11,7 @@ import type {
 } from '@/models/tariff/records';
 
 /** A fixed price where converting local-line km tips a ride into the next band. Both distances are rounded up. */
-export interface ConversionFare {
+interface ConversionFare {
   fareKm: number;
   /** Absent when any operating distance matches. */
   operatingKm?: number;

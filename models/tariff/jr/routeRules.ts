@@ -39,13 +39,14 @@ function createDetour(firstStationId: string, viaStationId: string, lastStationI
   return { viaStationId, getSubstitutions, appliesAtPathEnd: true };
 }
 
-const getDetours = createLazyGetter(() => [
-  ...routeRules.doubleBacks.map((rule) => ({
-    ...createDetour(rule.junctionStationId, rule.turnStationId, rule.junctionStationId),
-    appliesAtPathEnd: rule.isFreeAtTicketEnd ?? false,
-  })),
-  ...routeRules.fixedRoutes.map((rule) => createDetour(rule.stationIds[0], rule.detourStationId, rule.stationIds[1])),
-]);
+const doubleBacks = routeRules.doubleBacks.map((rule) => ({
+  ...createDetour(rule.junctionStationId, rule.turnStationId, rule.junctionStationId),
+  appliesAtPathEnd: rule.isFreeAtTicketEnd ?? false,
+}));
+
+const fixedRoutes = routeRules.fixedRoutes.map(({ stationIds, detourStationId }) =>
+  createDetour(stationIds[0], detourStationId, stationIds[1]),
+);
 
 /** Returns undefined if `detour` does not match at `viaIndex`, or if the new path would turn back on itself. */
 function replaceDetourAt(path: TrackPath, detour: Detour, viaIndex: number): TrackPath | undefined {
@@ -74,7 +75,9 @@ function removeDetour(path: TrackPath, detour: Detour): TrackPath {
 
 /** Returns the track of `group` after the fixed routes (経路特定区間) and the free doubling back at junctions. */
 export function getChargedPath(group: RideGroup): TrackPath {
-  return getDetours().reduce(removeDetour, getRiddenPath(group));
+  const path = getRiddenPath(group);
+  const turnsBack = path.edges.some((_edge, index) => turnsBackAt(path, index));
+  return fixedRoutes.reduce(removeDetour, turnsBack ? doubleBacks.reduce(removeDetour, path) : path);
 }
 
 /** Applies the rule that a ticket between Shin-Osaka and Himeji or beyond is measured from Osaka. */

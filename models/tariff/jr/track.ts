@@ -99,8 +99,8 @@ export function getRiddenPath({ rides, firstRide }: RideGroup): TrackPath {
     for (const section of ride.sections) {
       const { stationIds, edges } = getSectionPath(section);
       path.stationIds.pop();
-      path.stationIds.push(...stationIds);
-      path.edges.push(...edges);
+      for (const stationId of stationIds) path.stationIds.push(stationId);
+      for (const edge of edges) path.edges.push(edge);
     }
   }
   return path;

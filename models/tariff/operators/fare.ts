@@ -12,15 +12,15 @@ import { sumBy } from '@/utils/collections';
 import type { FareScale, OperatorRevision } from './records';
 import { getScale, getScaleGraph, getTariff } from './tariffs';
 
-type AddOnAmount = Omit<AddOnStretch, 'stationIds'>;
+type FareAmount = Amount & Pick<AddOnStretch, 'childIcYen'>;
 
 interface StretchFare {
-  amount: Amount;
-  addOns: AddOnAmount[];
+  /** The adult fare and its add-ons. */
+  amounts: FareAmount[];
   estimateReasons: string[];
 }
 
-function listDistanceAddOns({ distanceAddOns = [] }: FareScale, { rides }: RideGroup): AddOnAmount[] {
+function listDistanceAddOns({ distanceAddOns = [] }: FareScale, { rides }: RideGroup): Amount[] {
   return distanceAddOns.flatMap(({ lineIds, bands }) => {
     const sections = rides.flatMap((ride) => ride.sections).filter(({ line }) => lineIds.includes(line.id));
     return sections.length > 0 ? (findBand(bands, sumTenthsKm(sections)) ?? []) : [];
@@ -36,7 +36,7 @@ function findStretchFare(
   const scale = getScale(revision, firstSection.line);
   const specialFare = findPairValue(scale.specialFares, fromStationId, toStationId);
   if (specialFare) {
-    return { amount: specialFare, addOns: [], estimateReasons: listEstimateReasons(revision, specialFare) };
+    return { amounts: [specialFare], estimateReasons: listEstimateReasons(revision, specialFare) };
   }
 
   const graph = getScaleGraph(getTariff(journey.firstRide), revision, scale);
@@ -51,8 +51,8 @@ function findStretchFare(
   }
   const isOnShortestRoute = (stationId: string) =>
     graph.getDistance(stationId, fromStationId) + graph.getDistance(stationId, toStationId) === tenthsKm;
-  const addOns = [...listAddOnStretches(scale.addOns ?? [], isOnShortestRoute), ...listDistanceAddOns(scale, journey)];
-  return { amount: band, addOns, estimateReasons };
+  const addOns = listAddOnStretches(scale.addOns ?? [], isOnShortestRoute);
+  return { amounts: [band, ...addOns, ...listDistanceAddOns(scale, journey)], estimateReasons };
 }
 
 function sumAmounts(amounts: readonly Amount[]): Amount {
@@ -63,12 +63,13 @@ function sumAmounts(amounts: readonly Amount[]): Amount {
   };
 }
 
-function getChildAmount(adultAmount: Amount, revision: OperatorRevision, addOns: readonly AddOnAmount[]): Amount {
+/** Halves the sum, not each of `adultAmounts`. */
+function getChildAmount(adultAmounts: readonly FareAmount[], revision: OperatorRevision): Amount {
   const { childRounding = 'up', flatChildYen, flatChildIcYen } = revision;
-  const { yen, icYen } = getTravellerAmount(adultAmount, 'child', childRounding);
+  const { yen, icYen } = getTravellerAmount(sumAmounts(adultAmounts), 'child', childRounding);
   return {
     yen: flatChildYen ?? yen,
-    icYen: flatChildIcYen ? flatChildIcYen + sumBy(addOns, ({ childIcYen }) => childIcYen ?? 0) : icYen,
+    icYen: flatChildIcYen ? flatChildIcYen + sumBy(adultAmounts, ({ childIcYen }) => childIcYen ?? 0) : icYen,
   };
 }
 
@@ -83,15 +84,14 @@ export function priceOperatorJourney(journey: RideGroup, { date, traveller }: Fa
     journey.rides,
     (section, stretch) => getScale(revision, section.line) !== getScale(revision, stretch.firstSection.line),
   );
-  const fares = stretches.map((stretch) => findStretchFare(journey, revision, stretch));
-  if (!fares.every((fare) => fare !== undefined)) return buildUnpriced(journey, label);
-
-  const addOns = fares.flatMap((fare) => fare.addOns);
-  const adultAmount = sumAmounts([...fares.map((fare) => fare.amount), ...addOns]);
-  return buildFare(journey, {
-    kind: 'base',
-    label,
-    amount: traveller === 'child' ? getChildAmount(adultAmount, revision, addOns) : adultAmount,
-    estimateReasons: fares.flatMap((fare) => fare.estimateReasons),
-  });
+  const amounts: FareAmount[] = [];
+  const estimateReasons: string[] = [];
+  for (const stretch of stretches) {
+    const fare = findStretchFare(journey, revision, stretch);
+    if (!fare) return buildUnpriced(journey, label);
+    amounts.push(...fare.amounts);
+    estimateReasons.push(...fare.estimateReasons);
+  }
+  const amount = traveller === 'child' ? getChildAmount(amounts, revision) : sumAmounts(amounts);
+  return buildFare(journey, { kind: 'base', label, amount, estimateReasons });
 }

@@ -148,6 +148,7 @@ describe('route rules', () => {
     ['Yamashina to Kyoto and back is free', 'nozomi nagoya>kyoto, special-rapid-kosei kyoto>hieizan-sakamoto', 2640],
     ['Kanayama to Nagoya and back is free', 'nozomi tokyo>nagoya, shinano nagoya>nakatsugawa', 7150],
     ['Shiojiri to Matsumoto and back is free', 'azusa kofu>matsumoto, shinano matsumoto>kiso-fukushima', 2390],
+    ['Utazu to Sakaide and back is free', 'marine-liner okayama>sakaide, jr-yosan sakaide>marugame', 860 + 110 + 110],
     ['Osaka to Shin-Osaka and back is free', 'sakura hiroshima>shin-osaka, haruka shin-osaka>kansai-airport', 6820],
   ])('%s', expectFareBothWays);
 
