@@ -10,7 +10,6 @@ import { Heading } from '@/components/ui/Heading';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
-import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
 import type { StationMatch, StationSummary } from '@/models/content/search/types';
@@ -26,6 +25,8 @@ export interface StationSearchProps {
   /** Shown above the common stations while nothing is typed. */
   intro?: ReactNode;
 }
+
+const MAX_QUERY_LENGTH = 200;
 
 type SearchResult = StationSummary & Partial<StationMatch>;
 
@@ -84,7 +85,7 @@ export function StationSearch({ onPick, onPickText, autoFocus, intro }: StationS
           label="Search stations"
           placeholder="Station, city or sight"
           autoFocus={autoFocus}
-          maxLength={MAX_NAME_LENGTH}
+          maxLength={MAX_QUERY_LENGTH}
           value={text}
           onChangeText={changeText}
         />

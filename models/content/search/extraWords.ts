@@ -4,6 +4,7 @@ import { isSameWord } from './editDistance';
 import { foldSpelling, splitWords } from './normalize';
 import { getStationSummary } from './summaries';
 import type { Term } from './terms';
+import type { PlaceRecord } from './types';
 
 const WORD_COSTS = { name: 1, context: 12, generic: 16 };
 
@@ -14,10 +15,11 @@ const GENERIC_WORDS = toFoldedWords(
   `japan jr train railway line subway metro shinkansen bullet stop exit gate east west north south main central downtown
   city town old village ward district area prefecture center centre shi ku in at near to from hotel temple shrine castle
   jinja jingu taisha dera ji jo onsen hot springs national park koen gardens market street dori museum tower island
-  lake mt bay beach port pier ferry terminal bridge international intl`,
+  lake mt bay beach port pier ferry terminal bridge international intl the of and`,
 ).concat('station');
 
-/** Holds at most one entry for each bundled station. */
+// These hold at most one entry for each bundled place or station.
+const placeWordCache = new Map<PlaceRecord, string[]>();
 const stationWordCache = new Map<Station, { nameWords: string[]; contextWords: string[] }>();
 
 function getStationWords(station: Station) {
@@ -31,6 +33,12 @@ function getStationWords(station: Station) {
   return stationWords;
 }
 
+function getPlaceWords(place: PlaceRecord): string[] {
+  const words = placeWordCache.get(place) ?? toFoldedWords([place.names, place.aliases].flat().join(' '));
+  placeWordCache.set(place, words);
+  return words;
+}
+
 function includesWord(words: readonly string[], queryWord: string): boolean {
   return words.some((word) => word.startsWith(queryWord) || isSameWord(queryWord, word));
 }
@@ -40,11 +48,12 @@ function getWordCost(queryWord: string, term: Term, station: Station): number {
   const { nameWords, contextWords } = getStationWords(station);
   if (includesWord(nameWords, queryWord)) return WORD_COSTS.name;
   if (includesWord(contextWords, queryWord)) return WORD_COSTS.context;
+  if (term.target.place && includesWord(getPlaceWords(term.target.place), queryWord)) return WORD_COSTS.context;
   return includesWord(GENERIC_WORDS, queryWord) ? WORD_COSTS.generic : Infinity;
 }
 
 /**
- * Scores the query's words outside the phrase that matched `term`. Each must be another word of the name, the station's
+ * Scores the query's words outside the phrase that matched `term`. Each must be a word of the target's names, the station's
  * city, prefecture or line, or a generic word. Returns Infinity if one is none of these.
  */
 export function getExtraWordsCost(extraWords: readonly string[], term: Term, station: Station): number {

@@ -4,7 +4,7 @@ import translationFile from '@/assets/content/searchVariants/translations.json';
 /** Maps simplified and traditional Chinese characters to the forms that Japanese names use. */
 const JAPANESE_HAN_FORMS: Partial<Record<string, string>> = hanVariantFile;
 
-/** Maps Korean and Chinese words to English or Japanese ones. */
+/** Maps Korean, Russian and Chinese words to English or Japanese ones. */
 const TRANSLATIONS: Partial<Record<string, string>> = translationFile;
 const TRANSLATED_WORD = new RegExp(
   Object.keys(TRANSLATIONS)
@@ -14,7 +14,6 @@ const TRANSLATED_WORD = new RegExp(
 );
 
 const STATION_WORD = /\b(?:station|stn|sta|eki)\b|駅(?=$|[\s,(])/g;
-const IGNORED_WORDS = new Set(['', 'the', 'of', 'and']);
 
 const WORD_SYNONYMS = new Map([
   ['mount', ['mt']],
@@ -59,7 +58,10 @@ function foldCharacters(text: string): string {
       .replace(TRANSLATED_WORD, translateWord)
       .replace(/\p{Script=Han}/gu, (character) => JAPANESE_HAN_FORMS[character] ?? character)
       // Optional characters: 市ヶ谷 is 市谷, 関西国際空港 is 関西空港, and 京都市 is 京都.
-      .replace(/(?<=\p{Script=Han})[ヶケが](?=\p{Script=Han}|$)|国際(?=空港)|(?<=\p{Script=Han}{2})[市区県都府]$/gu, '')
+      .replace(
+        /(?<=\p{Script=Han})[ヶケがツ](?=\p{Script=Han}|$)|国際(?=空港)|(?<=\p{Script=Han}{2})[市区県都府]$/gu,
+        '',
+      )
       .replace(/お茶/g, '御茶')
       .replace(/[1-9](?=丁目)/g, (digit) => CHOME_NUMERALS.charAt(Number(digit) - 1))
       .replace(/(?<=[a-z])(?=[\u3040-\u9fff])/g, ' ')
@@ -72,12 +74,12 @@ export function hasStationWord(text: string): boolean {
   return foldCharacters(text).search(STATION_WORD) >= 0;
 }
 
-/** Splits `text` into words of folded characters, without punctuation or words that distinguish nothing. */
+/** Splits `text` into words of folded characters, without punctuation or the word "Station". */
 export function splitWords(text: string): string[] {
   return foldCharacters(text)
     .replace(STATION_WORD, '')
     .split(/[^\p{L}\p{N}]+/u)
-    .filter((word) => !IGNORED_WORDS.has(word))
+    .filter((word) => word !== '')
     .flatMap((word) => WORD_SYNONYMS.get(word) ?? word);
 }
 
@@ -88,4 +90,10 @@ export function foldSpelling(text: string): string {
     .replace(/ou|oh(?=[^aeiouy])/g, 'o')
     .replace(/([a-z])(?:\1+|0(?=\d))/g, '$1')
     .replace(SPELLING_VARIANT, (spelling) => SPELLING_VARIANTS.get(spelling) ?? spelling);
+}
+
+/** Lists the folded spelling and, if it differs, the original: an unfinished "Nam" begins "namba" but not "nanba". */
+export function listSpellings(text: string): string[] {
+  const foldedText = foldSpelling(text);
+  return foldedText === text ? [text] : [foldedText, text];
 }

@@ -1,6 +1,6 @@
 import { isKana, toRomaji } from 'wanakana';
 
-import { foldSpelling, splitWords } from './normalize';
+import { foldSpelling, listSpellings, splitWords } from './normalize';
 
 /** A run of consecutive words of a query that may be a name. */
 export interface Phrase {
@@ -24,15 +24,11 @@ export function listPhrases(query: string): Phrase[] {
   const phrases: Phrase[] = [];
   for (let startIndex = 0; startIndex < words.length; startIndex++) {
     for (let endIndex = words.length; endIndex > startIndex; endIndex--) {
-      const key = foldSpelling(words.slice(startIndex, endIndex).join(''));
+      const plainKey = words.slice(startIndex, endIndex).join('');
       const extraWords = [...foldedWords.slice(0, startIndex), ...foldedWords.slice(endIndex)];
-      if (extraWords.length > 0 && key.length < MIN_PARTIAL_PHRASE_LENGTH) continue;
-      phrases.push({
-        key,
-        words: foldedWords.slice(startIndex, endIndex),
-        extraWords,
-        isAtEnd: endIndex === words.length,
-      });
+      if (extraWords.length > 0 && plainKey.length < MIN_PARTIAL_PHRASE_LENGTH) continue;
+      const phrase = { words: foldedWords.slice(startIndex, endIndex), extraWords, isAtEnd: endIndex === words.length };
+      for (const key of listSpellings(plainKey)) phrases.push({ key, ...phrase });
     }
   }
 

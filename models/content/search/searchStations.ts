@@ -22,10 +22,11 @@ const MAX_MATCH_COUNT = 10;
 const MIN_LITERAL_MATCH_COUNT = 3;
 
 // Prominence is subtracted from these costs, so it reorders only matches that are within MAX_PROMINENCE of each other.
-const MATCH_COSTS: Record<MatchKind, number> = { exact: 0, prefix: 20, word: 26, suffix: 45 };
+const MATCH_COSTS: Record<MatchKind, number> = { exact: 0, prefix: 20, word: 26, suffix: 70 };
 const PARTIAL_PHRASE_COST = 30;
 const MISSPELLING_COST = 50;
 const EDIT_COST = 15;
+const MISSPELLED_HUB_BONUS = 2;
 const UNFINISHED_PLACE_COSTS = { hub: 1, sight: 5 };
 const PLACE_STATION_ORDER_COSTS = { exact: 0.1, unfinished: 4 };
 
@@ -42,6 +43,7 @@ function getTermCost({ term, kind, editCount }: TermMatch, prefersStations: bool
   const matchCost = MATCH_COSTS[kind] + (editCount > 0 ? MISSPELLING_COST + editCount * EDIT_COST : 0);
   if (!place) return matchCost - prominence;
   if (kind !== 'exact') return matchCost - prominence + UNFINISHED_PLACE_COSTS[place.isHub ? 'hub' : 'sight'];
+  if (editCount > 0) return matchCost - prominence - (place.isHub ? MISSPELLED_HUB_BONUS : 0);
   // "Kobe" means the city, whose centre is Sannomiya, but "Kobe Station" means the station of that name.
   return prefersStations ? matchCost : matchCost - MAX_PROMINENCE - prominence / MAX_PROMINENCE;
 }

@@ -5,7 +5,7 @@ import { createLazyGetter } from '@/utils/lazy';
 
 import { CITIES } from './cities';
 import { getCharacterMask } from './editDistance';
-import { foldSpelling, isAscii, splitWords } from './normalize';
+import { foldSpelling, isAscii, listSpellings, splitWords } from './normalize';
 import { COMMON_STATION_IDS, isShinkansenLine } from './summaries';
 import type { PlaceRecord } from './types';
 
@@ -21,7 +21,7 @@ export interface Target {
 export interface Term {
   name: string;
   words: readonly string[];
-  /** The words, joined and folded. */
+  /** One spelling of the joined words. */
   key: string;
   characterMask: number;
   target: Target;
@@ -70,9 +70,7 @@ function buildTerms(includesName: (name: string) => boolean): Term[] {
     for (const name of names.filter(includesName)) {
       const plainWords = splitWords(name);
       const words = plainWords.map(foldSpelling);
-      const plainKey = plainWords.join('');
-      // The unfolded key lets an unfinished "Nam" match "Namba", whose folded key is "nanba".
-      for (const key of new Set([foldSpelling(plainKey), plainKey])) {
+      for (const key of listSpellings(plainWords.join(''))) {
         terms.push({ name, words, key, characterMask: getCharacterMask(key), target });
       }
     }
