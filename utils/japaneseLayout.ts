@@ -15,7 +15,7 @@ const ASCII_WIDTH_EM = 0.7;
 
 const AFTER_PUNCTUATION = '(?<=[、。！・→])(?!」)';
 const AFTER_PARTICLE =
-  '(?<=を)(?!、)|(?<=[はがにでへとのもてらなる])(?=[一-龠ァ-ヴA-Z0-9「]|お願い|どこ|どちら|ありま)';
+  '(?<=を)(?!、)|(?<=[はがにでへとのもてらなる])(?=[一-龠ァ-ヴA-Z0-9「]|お願い|いつ|どこ|どちら|ありま)';
 const BEFORE_AUXILIARY_VERB = '(?<=て)(?=しま|いただ|くださ)';
 
 /** The positions at which a line break does not split a word. Platforms would break between any two characters. */

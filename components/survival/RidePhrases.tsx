@@ -10,6 +10,8 @@ import { useSurvivalKit } from '@/hooks/useSurvivalKit';
 import type { StaffMessage } from '@/models/content/survival/types';
 import type { Segment } from '@/models/segments/types';
 import type { Party } from '@/models/trips/types';
+import { describeParty } from '@/utils/bilingualText';
+import { formatDate } from '@/utils/dates';
 
 import { BilingualRow } from './BilingualRow';
 import { StaffCard } from './StaffCard';
@@ -23,7 +25,7 @@ const SEAT_REQUEST_ROWS = {
   pass: { title: 'Reserve seats with a pass', icon: Armchair },
 };
 
-function RidePhraseSections({ segment, adults, children }: RidePhrasesProps) {
+function RidePhraseSections({ segment, ...party }: RidePhrasesProps) {
   const { listBoardingQuestions, listSeatRequests } = useSurvivalKit();
   const [shownMessage, setShownMessage] = useState<StaffMessage | null>(null);
 
@@ -31,11 +33,12 @@ function RidePhraseSections({ segment, adults, children }: RidePhrasesProps) {
   if (rides.length === 0) return null;
 
   const { fareParts, options } = segment;
-  const seatRequests = listSeatRequests({ rides, fareParts, date: options.date, adults, children });
+  const seatRequests = listSeatRequests({ rides, fareParts, date: options.date, ...party });
+  const seatRequestHint = `Written in Japanese for ${describeParty(party).en} on ${formatDate(options.date)}.`;
   return (
     <>
       {seatRequests.length > 0 && (
-        <Section title="Show at the ticket office" hint="Your date, trains and seats, written out in Japanese.">
+        <Section title="Show at the ticket office" hint={seatRequestHint}>
           <ListCard>
             {seatRequests.map((request) => (
               <ListRow

@@ -81,6 +81,13 @@ test('a searched station fills the phrase that is shown to staff', async ({ page
   await expect(getStaffCard(page).getByText('この電車は京都に止まりますか。')).toBeVisible();
 });
 
+test('a seat request from "How to ride this" shows the traveller’s own journey', async ({ page }) => {
+  await page.goto('/checker?from=tokyo&to=kyoto');
+  await page.getByRole('button', { name: 'How to ride this' }).first().tap();
+  await page.getByRole('button', { name: 'Reserve seats with a pass' }).tap();
+  await expect(getStaffCard(page)).toContainText('1月15日（金）大人1名【ひかり・指定席】東京→京都');
+});
+
 for (const path of [
   '/kit',
   '/help/categories/medical',
