@@ -58,10 +58,10 @@ function findViaRide(run: number, costs: CostTable, outbound: PathTree, inbound:
 }
 
 /** Returns the most that the rest of a route may cost from each node, given the cost of reaching that node. */
-function getRemainingCosts({ departureCosts, bestCost }: PathTree, maxRouteCost: number): Int32Array {
+function getRemainingCosts({ arrivalCosts, departureCosts, bestCost }: PathTree, maxRouteCost: number): Int32Array {
   const remainingCosts = new Int32Array(departureCosts.length);
   for (let node = 0; node < remainingCosts.length; node++) {
-    remainingCosts[node] = maxRouteCost - Math.min(departureCosts[node]!, bestCost);
+    remainingCosts[node] = maxRouteCost - Math.min(arrivalCosts[node]!, departureCosts[node]!, bestCost);
   }
   return remainingCosts;
 }

@@ -7,8 +7,7 @@ import {
   crossesTicketGates,
   getChangeMinutes,
   getChangeWalkMinutes,
-  type PlatformGroup,
-  splitsFare,
+  PLATFORM_CHANGE_MINUTES, type PlatformGroup, splitsFare,
 } from './platforms';
 import type { RouteGoal } from './types';
 
@@ -89,6 +88,9 @@ export const INFINITE_COST = 100_000_000;
 export function convertMinutesToCost(minutes: number): number {
   return Math.round(minutes * 60);
 }
+
+/** The cost of a transfer from a node to itself, under every goal. */
+export const SAME_PLATFORM_COST = convertMinutesToCost(PLATFORM_CHANGE_MINUTES);
 
 /** A charge for a whole journey between two gates is split equally between them. */
 function getGateMinutes(weights: Weights, platforms: PlatformGroup): number {

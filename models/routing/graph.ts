@@ -17,6 +17,7 @@ export interface AdjacencyLists {
  */
 export interface Graph {
   hops: readonly Hop[];
+  nodeCount: number;
   nodePlatforms: readonly PlatformGroup[];
   nodesByStationId: ReadonlyMap<string, readonly number[]>;
   edgeFromNodes: Int32Array;
@@ -66,8 +67,7 @@ function buildNodes(hops: readonly Hop[]) {
   const toNodes = hops.map(({ pattern, sections, toStop }) =>
     findOrAddNode(getPlatformGroup(pattern.service, sections.at(-1)!, toStop.stationId)),
   );
-  return {
-    nodePlatforms,
+  return { nodeCount: nodePlatforms.length, nodePlatforms,
     nodesByStationId,
     edgeFromNodes: indexByEdge(fromNodes, toNodes),
     edgeToNodes: indexByEdge(toNodes, fromNodes),

@@ -16,7 +16,7 @@ export interface PlatformGroup {
   remotePlatform: RemotePlatformRecord | undefined;
 }
 
-const PLATFORM_CHANGE_MINUTES = 2;
+export const PLATFORM_CHANGE_MINUTES = 2;
 const TICKET_GATE_MINUTES = 2;
 
 const getRemotePlatformIndex = createLazyGetter(() =>

@@ -1,4 +1,4 @@
-import { convertMinutesToCost, type CostTable, getAccessCost, INFINITE_COST } from './costs';
+import { convertMinutesToCost, type CostTable, getAccessCost, INFINITE_COST, SAME_PLATFORM_COST } from './costs';
 import { getMatchMasks, getQueryCosts } from './filters';
 import { createBoarding, getGraph, type Graph, listWalkableNodes } from './graph';
 import type { Boarding, RideFilter, RouteQuery } from './types';
@@ -46,7 +46,7 @@ function createSearch(query: RouteQuery): Search {
   const graph = getGraph();
   const { requiredRides = NO_FILTERS } = query;
   const maskCount = 2 ** requiredRides.length;
-  const createStateArray = () => new Int32Array(graph.nodePlatforms.length * maskCount);
+  const createStateArray = () => new Int32Array(graph.nodeCount * maskCount);
   return {
     graph,
     costs: getQueryCosts(query),
@@ -78,28 +78,32 @@ function listAccessNodes({ graph, costs }: Search, stationId: string, avoidsEndW
   });
 }
 
-/** Records a lower cost for a departure state, and marks the runs that leave its node. */
-function setDeparture(
-  { graph, tree, markedRuns, scanStartEdges }: Search,
-  mask: number,
-  node: number,
-  cost: number,
-  parent: number,
-) {
-  const {
-    edgeRuns,
-    runCount,
-    departures: { offsets, items },
-  } = graph;
-  const state = mask * graph.nodePlatforms.length + node;
+/** False if a known path reaches the edge's end at a lower cost, and could board the same train there for less. */
+function isWorthBoarding({ graph, costs, matchMasks, tree }: Search, mask: number, edge: number, departureCost: number): boolean {
+  const { arrivalCosts } = tree;
+  const firstState = (mask | matchMasks[edge]!) * graph.nodeCount;
+  const onBoardCost = departureCost + costs.boardCosts[edge]! + costs.rideCosts[edge]!;
+  return (
+    onBoardCost + costs.alightCosts[edge]! < arrivalCosts[firstState + graph.edgeToNodes[edge]!]! ||
+    (graph.edgeRuns[edge + 1] === graph.edgeRuns[edge] &&
+      onBoardCost < arrivalCosts[firstState + graph.edgeFromNodes[edge + 1]!]! + SAME_PLATFORM_COST + costs.boardCosts[edge + 1]!)
+  );
+}
+
+/** Records a lower cost for a departure state, and marks the runs that are worth boarding at its node. */
+function setDeparture(search: Search, mask: number, node: number, cost: number, parent: number) {
+  const { graph, tree, markedRuns, scanStartEdges } = search;
+  const { offsets, items } = graph.departures;
+  const state = mask * graph.nodeCount + node;
   tree.departureCosts[state] = cost;
   tree.departureParents[state] = parent;
   for (let index = offsets[node]!, endIndex = offsets[node + 1]!; index < endIndex; index++) {
     const edge = items[index]!;
-    const markedRun = mask * runCount + edgeRuns[edge]!;
+    const markedRun = mask * graph.runCount + graph.edgeRuns[edge]!;
     const startEdge = scanStartEdges[markedRun]!;
+    if ((startEdge !== NO_EDGE && startEdge <= edge) || !isWorthBoarding(search, mask, edge, cost)) continue;
     if (startEdge === NO_EDGE) markedRuns.push(markedRun);
-    if (startEdge === NO_EDGE || edge < startEdge) scanStartEdges[markedRun] = edge;
+    scanStartEdges[markedRun] = edge;
   }
 }
 
@@ -112,7 +116,7 @@ function scanRun(
   const { edgeFromNodes, edgeToNodes } = graph;
   const { rideCosts, boardCosts, alightCosts } = costs;
   const { arrivalCosts, departureCosts, bestCost } = tree;
-  const nodeCount = graph.nodePlatforms.length;
+  const nodeCount = graph.nodeCount;
   const endEdge = graph.runOffsets[graph.edgeRuns[startEdge]! + 1]!;
   const firstBoardingState = boardingMask * nodeCount;
   let onBoardCost = INFINITE_COST;
@@ -153,7 +157,7 @@ function relaxTransfers(search: Search) {
   const { offsets, items } = search.graph.transfers;
   const { transferCosts } = search.costs;
   const { arrivalCosts, departureCosts, bestCost } = search.tree;
-  const nodeCount = search.graph.nodePlatforms.length;
+  const nodeCount = search.graph.nodeCount;
   for (const state of search.markedStates) {
     search.isStateMarked[state] = 0;
     const node = state % nodeCount;
@@ -176,7 +180,7 @@ export function searchPaths(query: RouteQuery, arrivalLimits?: Int32Array): Path
   const search = createSearch(query);
   const { graph, tree } = search;
   if (arrivalLimits) tree.arrivalCosts.set(arrivalLimits);
-  const firstCompleteState = tree.arrivalCosts.length - graph.nodePlatforms.length;
+  const firstCompleteState = tree.arrivalCosts.length - graph.nodeCount;
   const exits = listAccessNodes(search, query.toStationId, query.avoidsEndWalks);
   for (const { node, cost } of listAccessNodes(search, query.fromStationId, query.avoidsEndWalks)) {
     setDeparture(search, 0, node, cost, NO_STATE);
