@@ -1,0 +1,79 @@
+import Ticket from 'lucide-react-native/icons/ticket';
+import { useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, space } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { formatDate, type IsoDate } from '@/utils/dates';
+import { type DateRange, isInWindow } from '@/utils/tripDates';
+
+interface DayPickerProps {
+  label: string;
+  dates: readonly IsoDate[];
+  passWindow: DateRange;
+  value: string;
+  onChange: (date: IsoDate) => void;
+}
+
+/** A scrolling strip of days. A ticket icon marks each day on which the pass is valid. */
+export function DayPicker({ label, dates, passWindow, value, onChange }: DayPickerProps) {
+  const theme = useTheme();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function scrollToDay({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    scrollViewRef.current?.scrollTo({ x: Math.max(layout.x - 2 * layout.width, 0), animated: false });
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      role="radiogroup"
+      aria-label={label}
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.strip}
+    >
+      {dates.map((date) => {
+        const isSelected = date === value;
+        const isPassDay = isInWindow(passWindow, date);
+        const ink = isSelected ? theme.onInk : theme.ink;
+        const fill = isSelected ? theme.ink : theme.surface;
+        return (
+          <Touchable
+            key={date}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={isPassDay ? formatDate(date) : `${formatDate(date)}, outside the pass window`}
+            onLayout={isSelected ? scrollToDay : undefined}
+            onPress={() => onChange(date)}
+            style={[styles.day, { backgroundColor: fill, borderColor: isSelected ? fill : theme.borderStrong }]}
+          >
+            <AppText variant="small" color={ink}>
+              {formatDate(date, 'weekday')}
+            </AppText>
+            <AppText variant="heading" color={ink}>
+              {formatDate(date, 'dayOfMonth')}
+            </AppText>
+            {isPassDay && <Icon glyph={Ticket} size={14} color={isSelected ? ink : theme.tones.positive.ink} />}
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 1, gap: space.xs },
+  day: {
+    flexGrow: 1,
+    maxWidth: 88,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    padding: 6,
+    borderWidth: 1,
+    borderRadius: radius.md,
+  },
+});

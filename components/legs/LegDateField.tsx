@@ -1,0 +1,68 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/DateField';
+import type { DateFieldProps } from '@/components/ui/dateFieldProps';
+import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { MIN_TOUCH_SIZE } from '@/constants/theme';
+import { useLegs } from '@/hooks/useLegs';
+import { travelDateSchema } from '@/models/store/inputSchemas';
+import type { Leg, Trip } from '@/models/trips/types';
+import type { IsoDate } from '@/utils/dates';
+import { formatDateRange, getPassWindow, isInWindow, listTripDates } from '@/utils/tripDates';
+
+import { DayPicker } from './DayPicker';
+import { formatTripDay } from './legText';
+
+interface LegDateFieldProps extends Omit<DateFieldProps, 'hint'> {
+  trip: Trip;
+}
+
+const MAX_STRIP_RADIUS_DAYS = 30;
+
+/** A leg far in the future would otherwise give the strip thousands of days. */
+function listStripDates(trip: Trip, legs: readonly Leg[], centerDate: IsoDate): IsoDate[] {
+  const tripDates = listTripDates(trip, legs);
+  const centerIndex = Math.max(tripDates.indexOf(centerDate), 0);
+  return tripDates.slice(Math.max(centerIndex - MAX_STRIP_RADIUS_DAYS, 0), centerIndex + MAX_STRIP_RADIUS_DAYS);
+}
+
+export function LegDateField({ trip, label, value, error, onChange }: LegDateFieldProps) {
+  const legs = useLegs(trip.id);
+  const [stripDates] = useState(() => listStripDates(trip, legs, value));
+  const [isCalendarRequested, setIsCalendarRequested] = useState(!stripDates.includes(value));
+  const passWindow = getPassWindow(trip);
+  const isValid = travelDateSchema.safeParse(value).success;
+  const calendarLabel = `Another ${label.toLowerCase()}`;
+  return (
+    <Column gap="sm">
+      <Column>
+        <Row justify="space-between" isWrapping style={styles.header}>
+          <AppText variant="label">{isValid ? `${label}: ${formatTripDay(trip, value)}` : label}</AppText>
+          {!isCalendarRequested && (
+            <Button variant="link" label={calendarLabel} onPress={() => setIsCalendarRequested(true)} />
+          )}
+        </Row>
+        <DayPicker label={label} dates={stripDates} passWindow={passWindow} value={value} onChange={onChange} />
+      </Column>
+      {isCalendarRequested && <DateField label={calendarLabel} value={value} error={error} onChange={onChange} />}
+      {!isCalendarRequested && error ? <Notice tone="negative" message={error} /> : null}
+      {isValid && !isInWindow(passWindow, value) && (
+        <Notice
+          tone="caution"
+          icon={CalendarOff}
+          title="Outside the pass window"
+          message={`The pass runs from ${formatDateRange(passWindow)}, so you would pay this fare in full.`}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: MIN_TOUCH_SIZE, rowGap: 0 },
+});

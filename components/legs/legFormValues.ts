@@ -1,0 +1,108 @@
+import type { Control } from 'react-hook-form';
+import { z } from 'zod';
+
+import { DEFAULT_SEATS, SEATS } from '@/constants/tripOptions';
+import type { Engine } from '@/hooks/useEngine';
+import {
+  endpointNameSchema,
+  optionalOwnFareSchema,
+  ownFareSchema,
+  travelDateSchema,
+} from '@/models/store/inputSchemas';
+import type { Endpoint, Leg, Trip } from '@/models/trips/types';
+
+import type { EndpointPair } from './EndpointPairFields';
+import type { LegPrefill } from './legPrefill';
+
+const endpointSchema = z.object({ stationId: z.string().nullable(), name: endpointNameSchema }).nullable();
+
+const routeFormSchema = z.object({
+  kind: z.literal('route'),
+  from: endpointSchema,
+  to: endpointSchema,
+  date: travelDateSchema,
+  /** Null without a return journey. */
+  returnDate: travelDateSchema.nullable(),
+  /** Null until the user picks a route, which selects the first one. */
+  segmentId: z.string().nullable(),
+  seat: z.enum(SEATS),
+  // The own-fare fields keep their text, unvalidated, so that switching `kind` loses nothing.
+  fareYen: z.string(),
+  childFareYen: z.string(),
+  isCoveredByPass: z.boolean(),
+});
+
+const ownFareFormSchema = routeFormSchema.extend({
+  kind: z.literal('own_fare'),
+  fareYen: ownFareSchema,
+  childFareYen: optionalOwnFareSchema,
+});
+
+export const legFormSchema = z
+  .discriminatedUnion('kind', [routeFormSchema, ownFareFormSchema])
+  .refine(({ date, returnDate }) => returnDate === null || returnDate >= date, {
+    path: ['returnDate'],
+    error: 'The return cannot be before the journey out.',
+  });
+
+export type LegFormValues = z.input<typeof legFormSchema>;
+export type ParsedLegForm = z.output<typeof legFormSchema>;
+export type LegFormControl = Control<LegFormValues, unknown, ParsedLegForm>;
+
+const BLANK_VALUES = { returnDate: null, segmentId: null, fareYen: '', childFareYen: '', isCoveredByPass: false };
+
+export function findEndpoint(engine: Engine, stationId: string | undefined): Endpoint | null {
+  const station = stationId === undefined ? undefined : engine.findStation(stationId);
+  return station ? { stationId: station.id, name: station.nameEn } : null;
+}
+
+export function hasTypedName({ from, to }: EndpointPair): boolean {
+  return from?.stationId === null || to?.stationId === null;
+}
+
+/** A typed name needs an own fare. Replacing it with a station returns to routes, unless a fare has been typed. */
+export function getKindForEndpoints(values: LegFormValues, newEndpoints: EndpointPair): LegFormValues['kind'] {
+  if (hasTypedName(newEndpoints)) return 'own_fare';
+  return hasTypedName(values) && values.fareYen === '' ? 'route' : values.kind;
+}
+
+export function getSavedLegValues(engine: Engine, trip: Trip, leg: Leg): LegFormValues {
+  const { kind, date } = leg;
+  if (kind === 'route') {
+    const from = findEndpoint(engine, leg.fromStationId);
+    const to = findEndpoint(engine, leg.toStationId);
+    return { ...BLANK_VALUES, kind, from, to, date, segmentId: leg.segmentId, seat: leg.seat };
+  }
+  return {
+    ...BLANK_VALUES,
+    kind,
+    from: leg.from,
+    to: leg.to,
+    date,
+    seat: DEFAULT_SEATS[trip.passClass],
+    fareYen: String(leg.fareYen),
+    childFareYen: String(leg.childFareYen ?? ''),
+    isCoveredByPass: leg.isCoveredByPass,
+  };
+}
+
+/** A new leg starts where `lastLeg` ended, on its date, unless `prefill` names its origin. */
+export function getNewLegValues(
+  engine: Engine,
+  trip: Trip,
+  lastLeg: Leg | undefined,
+  prefill: LegPrefill,
+): LegFormValues {
+  const lastDestination = lastLeg ? getSavedLegValues(engine, trip, lastLeg).to : null;
+  const from = prefill.from === undefined ? lastDestination : findEndpoint(engine, prefill.from);
+  const to = findEndpoint(engine, prefill.to);
+  return {
+    ...BLANK_VALUES,
+    kind: hasTypedName({ from, to }) ? 'own_fare' : 'route',
+    from,
+    to,
+    date: lastLeg?.date ?? trip.startDate,
+    segmentId: prefill.segmentId ?? null,
+    seat: SEATS.find((seat) => seat === prefill.seat) ?? DEFAULT_SEATS[trip.passClass],
+  };
+}
