@@ -1,7 +1,7 @@
 import greenChargeFile from '@/assets/content/tariffs/green-charges.json';
 import { findRevisionInForce } from '@/models/content/revisions';
 import { listEstimateReasons } from '@/models/tariff/estimates';
-import { buildFare, buildUnpriced, EMPTY_FARE } from '@/models/tariff/fareResults';
+import { buildFare, buildUnpriced } from '@/models/tariff/fareResults';
 import { getChargedPath } from '@/models/tariff/jr/routeRules';
 import { getOperatingTenthsKm } from '@/models/tariff/jr/track';
 import { findBand } from '@/models/tariff/lookups';
@@ -36,24 +36,26 @@ function findStretchCharge({ ride, tenthsKm }: GreenStretch, date: IsoDate): Sup
 }
 
 /** JR charges by its own distance, separately on each side of `splitStationId`. */
-function priceJrGreenCharge(group: RideGroup, splitStationId: string | undefined, date: IsoDate): FareResult {
-  const stretches = listGreenStretches(group, splitStationId);
-  const charges = stretches.map((stretch) => findStretchCharge(stretch, date));
+function listJrCharges(
+  group: RideGroup,
+  splitStationId: string | undefined,
+  date: IsoDate,
+): (Supplement | undefined)[] {
+  const charges = listGreenStretches(group, splitStationId).map((stretch) => findStretchCharge(stretch, date));
+  return [...charges, getAnnouncedRise('green', group, date)];
+}
+
+/** Prices Green seats on the rides of `group`. A child pays in full. */
+export function priceGreenCharge(group: RideGroup, rate: SurchargeRate, date: IsoDate): FareResult {
+  const charges = isJrRide(group.firstRide)
+    ? listJrCharges(group, rate.greenSplitStationId, date)
+    : [rate.flatGreenCharge];
   if (!charges.every((charge) => charge !== undefined)) return buildUnpriced(group, LABEL);
 
-  charges.push(getAnnouncedRise('green', group, date));
   return buildFare(group, {
     kind: 'green',
     label: LABEL,
     amount: { yen: sumBy(charges, ({ yen }) => yen) },
     estimateReasons: charges.flatMap(({ estimateReasons }) => estimateReasons),
   });
-}
-
-/** Prices Green seats on the rides of `group`. A child pays in full. */
-export function priceGreenCharge(group: RideGroup, rate: SurchargeRate, date: IsoDate): FareResult {
-  if (isJrRide(group.firstRide)) return priceJrGreenCharge(group, rate.greenSplitStationId, date);
-  if (!rate.flatGreenYen) return EMPTY_FARE;
-  const { flatGreenYen, estimateReasons } = rate;
-  return buildFare(group, { kind: 'green', label: LABEL, amount: { yen: flatGreenYen }, estimateReasons });
 }

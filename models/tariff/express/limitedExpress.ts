@@ -60,7 +60,7 @@ export function findExpressRate(group: RideGroup, date: IsoDate): SurchargeRate 
   const band = findStretchBand(revision, group, 'reserved', tenthsKm) ?? findBand(revision.bands, tenthsKm);
   if (!band) return undefined;
 
-  const { seatFeeYen = 0, childRounding } = revision;
+  const { seatFeeYen = 0, childRounding, flatGreenCharge } = revision;
   return {
     label: 'Limited express surcharge',
     reservedYen: band.yen,
@@ -68,7 +68,10 @@ export function findExpressRate(group: RideGroup, date: IsoDate): SurchargeRate 
     seatFeesYen: seatFeeYen,
     seatFeeCount: 1,
     calendarId: train.calendarId,
-    flatGreenYen: revision.flatGreenYen,
+    flatGreenCharge: flatGreenCharge && {
+      yen: flatGreenCharge.yen,
+      estimateReasons: listEstimateReasons(revision, flatGreenCharge),
+    },
     childRounding,
     estimateReasons: listEstimateReasons(revision, train.isConfirmed ? band : train),
   };

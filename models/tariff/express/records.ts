@@ -1,6 +1,14 @@
 /** The schema of assets/content/trains, calendars/seasons and the surcharge files under tariffs. */
 import type { Seat } from '@/constants/tripOptions';
-import type { Band, ChildRounding, PairTable, Period, Provenance, TariffRevision } from '@/models/tariff/records';
+import type {
+  Amount,
+  Band,
+  ChildRounding,
+  PairTable,
+  Period,
+  Provenance,
+  TariffRevision,
+} from '@/models/tariff/records';
 import type { IsoDate } from '@/utils/dates';
 
 /** `isConfirmed` is false when the choice of the train's surcharge table is recalled. */
@@ -33,7 +41,7 @@ export interface ExpressRevision extends TariffRevision {
   /** The part of a band's price that an unreserved or Green ticket does not pay. Defaults to 0. */
   seatFeeYen?: number;
   /** What a railway other than JR adds for a Green seat on its part of a through train. */
-  flatGreenYen?: number;
+  flatGreenCharge?: Amount;
   /** A reserved seat in the regular season, by operating distance. */
   bands: Band[];
   /** Each replaces `bands` for `seat` on a ride between two of `stationIds`, if one of its own bands matches. */

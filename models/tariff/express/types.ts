@@ -12,7 +12,7 @@ export interface SurchargeRate {
   seatFeeCount: number;
   calendarId: string | undefined;
   greenSplitStationId?: string;
-  flatGreenYen?: number;
+  flatGreenCharge?: Supplement;
   childRounding: ChildRounding;
   estimateReasons: readonly string[];
 }

@@ -65,8 +65,8 @@ function sumAmounts(amounts: readonly Amount[]): Amount {
 
 /** Halves the sum, not each of `adultAmounts`. */
 function getChildAmount(adultAmounts: readonly FareAmount[], revision: OperatorRevision): Amount {
-  const { childRounding = 'up', flatChildYen, flatChildIcYen } = revision;
-  const { yen, icYen } = getTravellerAmount(sumAmounts(adultAmounts), 'child', childRounding);
+  const { flatChildYen, flatChildIcYen } = revision;
+  const { yen, icYen } = getTravellerAmount(sumAmounts(adultAmounts), 'child', 'up');
   return {
     yen: flatChildYen ?? yen,
     icYen: flatChildIcYen ? flatChildIcYen + sumBy(adultAmounts, ({ childIcYen }) => childIcYen ?? 0) : icYen,

@@ -1,5 +1,5 @@
 /** The schema of assets/content/tariffs/operators and transfer-discounts.json. */
-import type { AddOn, Amount, Band, ChildRounding, Link, PairTable, TariffRevision } from '@/models/tariff/records';
+import type { AddOn, Amount, Band, Link, PairTable, TariffRevision } from '@/models/tariff/records';
 
 export interface FareScale {
   /** A flat fare is one band without `upToKm`. */
@@ -14,8 +14,6 @@ export interface FareScale {
 export interface OperatorRevision extends TariffRevision, FareScale {
   /** By line id. A stretch on such a line is priced on its own scale, and added to the rest of the same ticket. */
   lineScales?: Record<string, FareScale>;
-  /** Defaults to `up`. */
-  childRounding?: ChildRounding;
   flatChildYen?: number;
   flatChildIcYen?: number;
 }

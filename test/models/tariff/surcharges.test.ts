@@ -142,6 +142,11 @@ describe('other operators', () => {
     ['fuji-excursion otsuki>kawaguchiko', 'reserved', 600],
   ]);
 
+  test('a Green seat on a through train pays each railway’s Green charge', () => {
+    const parts = getParts(priceRoute('odoriko tokyo>izukyu-shimoda', { seat: 'green' }));
+    expect(parts.filter((part) => part.kind === 'green').map((part) => part.yen)).toEqual([2800, 500]);
+  });
+
   test('the JR part of the Nikko through train has no price of its own', () => {
     expect(priceRoute('jr-tobu-nikko shinjuku>omiya-saitama').kind).toBe('unpriced');
   });
