@@ -7,6 +7,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { DiscardGuard } from '@/components/navigation/DiscardGuard';
 import { NoSegmentsNotice } from '@/components/segments/NoSegmentsNotice';
+import { type EndpointPair, EndpointPairFields, isSameEndpoint } from '@/components/stations/EndpointPairFields';
 import { SaveBar } from '@/components/trips/SaveBar';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -15,7 +16,6 @@ import { useShowToast } from '@/hooks/useShowToast';
 import type { EditResult } from '@/models/store/types';
 import type { Trip } from '@/models/trips/types';
 
-import { type EndpointPair, EndpointPairFields, isSameEndpoint } from './EndpointPairFields';
 import { buildOwnFareDrafts, buildRouteDrafts, type LegDrafts } from './legDrafts';
 import {
   findEndpoint,

@@ -1,6 +1,7 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
+import type { EndpointPair } from '@/components/stations/EndpointPairFields';
 import { DEFAULT_SEATS, SEATS } from '@/constants/tripOptions';
 import type { Engine } from '@/hooks/useEngine';
 import {
@@ -11,7 +12,6 @@ import {
 } from '@/models/store/inputSchemas';
 import type { Endpoint, Leg, Trip } from '@/models/trips/types';
 
-import type { EndpointPair } from './EndpointPairFields';
 import type { LegPrefill } from './legPrefill';
 
 const endpointSchema = z.object({ stationId: z.string().nullable(), name: endpointNameSchema }).nullable();

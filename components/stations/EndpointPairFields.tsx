@@ -2,8 +2,6 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { StationField } from '@/components/stations/StationField';
-import { StationPicker } from '@/components/stations/StationPicker';
 import { Card, Divider } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Layout';
@@ -11,6 +9,9 @@ import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
 import type { Endpoint } from '@/models/trips/types';
+
+import { StationField } from './StationField';
+import { StationPicker } from './StationPicker';
 
 export interface EndpointPair {
   from: Endpoint | null;
