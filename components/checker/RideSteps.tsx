@@ -1,6 +1,9 @@
+import { useRouter } from 'expo-router';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Nfc from 'lucide-react-native/icons/nfc';
 import { useState } from 'react';
 
+import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { Notice } from '@/components/ui/Notice';
@@ -40,12 +43,14 @@ function BankCardNotice({ isAccepted }: { isAccepted: boolean }) {
 
 /** The gates, trains and walks of a segment, for the way of paying that the traveller selects. */
 export function RideSteps({ segment }: { segment: Segment }) {
+  const router = useRouter();
   const { listFareMedia, listInstructions } = useEngine();
   const media = listFareMedia(segment);
+  const hasGates = media.length > 0;
   const [medium, setMedium] = useState(media[0] ?? 'ticket');
   return (
     <>
-      {media.length > 0 && (
+      {hasGates && (
         <ChoiceField
           label="I’m travelling with"
           hint={getMediumHint(medium, segment)}
@@ -61,7 +66,17 @@ export function RideSteps({ segment }: { segment: Segment }) {
             <InstructionRow key={index} instruction={instruction} />
           ))}
         </ListCard>
-        {media.length > 0 && <BankCardNotice isAccepted={segment.payment.acceptsBankCard} />}
+        {hasGates && (
+          <>
+            <BankCardNotice isAccepted={segment.payment.acceptsBankCard} />
+            <Button
+              variant="link"
+              icon={LifeBuoy}
+              label="What if the gate closes?"
+              onPress={() => router.navigate('/help/guides/gate-closed')}
+            />
+          </>
+        )}
       </Section>
     </>
   );

@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -29,7 +30,7 @@ export function FareText({ yen, icYen, estimateReasons, isStatic, variant = 'hea
   const fare = formatFare(yen, isEstimate);
 
   const amounts = (
-    <Row gap="xs" isWrapping style={{ maxWidth: '100%' }}>
+    <Row gap="xs" isWrapping style={styles.bounded}>
       <AppText variant={variant}>{fare}</AppText>
       {typeof icYen === 'number' && icYen !== yen && (
         <AppText variant="caption" isMuted>{`(IC ${formatYen(icYen)})`}</AppText>
@@ -44,7 +45,7 @@ export function FareText({ yen, icYen, estimateReasons, isStatic, variant = 'hea
       <Touchable
         aria-label={`${fare}. Why is this approximate?`}
         onPress={() => setIsSheetOpen(true)}
-        style={{ maxWidth: '100%' }}
+        style={styles.bounded}
       >
         {amounts}
       </Touchable>
@@ -58,3 +59,7 @@ export function FareText({ yen, icYen, estimateReasons, isStatic, variant = 'hea
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  bounded: { maxWidth: '100%' },
+});

@@ -24,9 +24,9 @@ const MAX_LINE_COUNT = 2;
 function StationLines({ lines }: { lines: readonly StationLine[] }) {
   if (lines.length === 0) return <Badge label="No fares yet" tone="caution" />;
   return (
-    <Row isWrapping style={styles.lines}>
+    <Row isWrapping style={styles.wrappingRow}>
       {lines.slice(0, MAX_LINE_COUNT).map(({ name, color, number }) => (
-        <Row key={name} gap="xs" style={styles.line}>
+        <Row key={name} gap="xs" style={styles.cell}>
           <LineSwatch color={color} style={styles.swatch} />
           <AppText variant="caption" isMuted>
             {number ? `${name} ${number}` : name}
@@ -44,8 +44,8 @@ export function StationRow({ summary, sightName, detail, onPress }: StationRowPr
   const { station, locality, lines, note } = summary;
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <Row align="flex-start">
-        <Column isFlexible>
+      <Row align="flex-start" justify="space-between" isWrapping style={styles.wrappingRow}>
+        <Column style={styles.cell}>
           <AppText variant="heading">{station.nameEn}</AppText>
           <AppText variant="caption" isMuted>
             <AppText variant="caption" isMuted isJapanese>
@@ -65,7 +65,7 @@ export function StationRow({ summary, sightName, detail, onPress }: StationRowPr
 
 const styles = StyleSheet.create({
   row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
-  lines: { rowGap: 0, columnGap: space.md },
-  line: { maxWidth: '100%' },
+  wrappingRow: { rowGap: 0, columnGap: space.md },
+  cell: { maxWidth: '100%' },
   swatch: { width: 10, height: 10 },
 });

@@ -1,7 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/ui/Card';
@@ -38,7 +38,6 @@ function getResultsTitle(query: string, firstResult: SearchResult): string {
 /** A search field above its results. It fills its parent and scrolls itself. */
 export function StationSearch({ onPick, onPickText, autoFocus, intro }: StationSearchProps) {
   const { listCommonStations, prepareStationSearch, searchStations } = useEngine();
-  const listRef = useRef<FlashListRef<SearchResult>>(null);
   const [text, setText] = useState('');
   const query = text.trim();
   const results = useMemo<SearchResult[]>(
@@ -47,11 +46,6 @@ export function StationSearch({ onPick, onPickText, autoFocus, intro }: StationS
   );
 
   useEffect(prepareStationSearch, [prepareStationSearch]);
-
-  function changeText(newText: string) {
-    setText(newText);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
 
   const header = results[0] && (
     <Column gap="lg" style={styles.inset}>
@@ -87,11 +81,12 @@ export function StationSearch({ onPick, onPickText, autoFocus, intro }: StationS
           autoFocus={autoFocus}
           maxLength={MAX_QUERY_LENGTH}
           value={text}
-          onChangeText={changeText}
+          onChangeText={setText}
         />
       </View>
       <FlashList
-        ref={listRef}
+        // Each query gets a new list: FlashList 2.0 keeps its offset, and throws on a late layout event of a removed row.
+        key={query}
         data={results}
         keyExtractor={({ station }) => station.id}
         renderItem={({ item }) => (

@@ -1,7 +1,7 @@
-export { findStation, getNetwork, getStation } from './network';
+export { findStation, getStation } from './network';
 export { getCityName } from './search/cities';
 export { listNearestStations } from './search/nearestStations';
 export { searchStations } from './search/searchStations';
-export { getStationSummary, listCommonStations } from './search/summaries';
+export { listCommonStations } from './search/summaries';
 export { prepareStationSearch } from './search/terms';
 export { listSourceGroups } from './sources';

@@ -94,6 +94,12 @@ describe('how to ride this', () => {
     expect(screen.getByText(/fare ticket and the express ticket in the slot together/)).toBeOnTheScreen();
   });
 
+  test('the guide to a closed gate is one tap away', async () => {
+    const app = await renderApp({ url: RIDE_URL });
+    await pressFirst('What if the gate closes?');
+    expect(app.getPathname()).toBe('/help/guides/gate-closed');
+  });
+
   test('the fare is totalled for the party', async () => {
     await renderApp({ url: `${RIDE_URL}&seat=unreserved&adults=2&children=1` });
     expect(screen.getByText('¥33,300')).toBeOnTheScreen();
