@@ -4,6 +4,7 @@ import { type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -28,40 +29,48 @@ export function DayPicker({ label, dates, passWindow, value, onChange }: DayPick
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      role="radiogroup"
-      aria-label={label}
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.strip}
-    >
-      {dates.map((date) => {
-        const isSelected = date === value;
-        const isPassDay = isInWindow(passWindow, date);
-        const ink = isSelected ? theme.onInk : theme.ink;
-        const fill = isSelected ? theme.ink : theme.surface;
-        return (
-          <Touchable
-            key={date}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={isPassDay ? formatDate(date) : `${formatDate(date)}, outside the pass window`}
-            onLayout={isSelected ? scrollToDay : undefined}
-            onPress={() => onChange(date)}
-            style={[styles.day, { backgroundColor: fill, borderColor: isSelected ? fill : theme.borderStrong }]}
-          >
-            <AppText variant="small" color={ink}>
-              {formatDate(date, 'weekday')}
-            </AppText>
-            <AppText variant="heading" color={ink}>
-              {formatDate(date, 'dayOfMonth')}
-            </AppText>
-            {isPassDay && <Icon glyph={Ticket} size={14} color={isSelected ? ink : theme.tones.positive.ink} />}
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+    <Column gap="xs">
+      <ScrollView
+        ref={scrollViewRef}
+        role="radiogroup"
+        aria-label={label}
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.strip}
+      >
+        {dates.map((date) => {
+          const isSelected = date === value;
+          const isPassDay = isInWindow(passWindow, date);
+          const ink = isSelected ? theme.onInk : theme.ink;
+          const fill = isSelected ? theme.ink : theme.surface;
+          return (
+            <Touchable
+              key={date}
+              role="radio"
+              aria-checked={isSelected}
+              aria-label={isPassDay ? formatDate(date) : `${formatDate(date)}, outside the pass window`}
+              onLayout={isSelected ? scrollToDay : undefined}
+              onPress={() => onChange(date)}
+              style={[styles.day, { backgroundColor: fill, borderColor: isSelected ? fill : theme.borderStrong }]}
+            >
+              <AppText variant="small" color={ink}>
+                {formatDate(date, 'weekday')}
+              </AppText>
+              <AppText variant="heading" color={ink}>
+                {formatDate(date, 'dayOfMonth')}
+              </AppText>
+              {isPassDay && <Icon glyph={Ticket} size={14} color={isSelected ? ink : theme.tones.positive.ink} />}
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+      <Row gap="xs" aria-hidden>
+        <Icon glyph={Ticket} size={14} color={theme.tones.positive.ink} />
+        <AppText variant="caption" isMuted>
+          Days on the pass
+        </AppText>
+      </Row>
+    </Column>
   );
 }
 

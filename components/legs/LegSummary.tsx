@@ -1,3 +1,4 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
@@ -6,6 +7,7 @@ import { FareText } from '@/components/segments/FareText';
 import { LineStrip } from '@/components/segments/LineStrip';
 import { SegmentChips } from '@/components/segments/SegmentChips';
 import { formatJourneySummary } from '@/components/segments/segmentText';
+import { HomeAmount } from '@/components/settings/HomeAmount';
 import { LineSwatch } from '@/components/stations/LineSwatch';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -20,14 +22,19 @@ import { formatFare } from '@/utils/money';
 
 import type { AssessedLeg } from './legListItems';
 
-function EndpointName({ endpoint, textAlign }: { endpoint: Endpoint; textAlign: 'left' | 'right' }) {
+function EndpointName({ endpoint, isDestination }: { endpoint: Endpoint; isDestination?: boolean }) {
+  const theme = useTheme();
   const { findStation } = useEngine();
   const station = endpoint.stationId === null ? undefined : findStation(endpoint.stationId);
+  const textAlign = isDestination ? 'right' : 'left';
   return (
     <Column style={styles.endpoint}>
-      <AppText variant="heading" style={{ textAlign }}>
-        {endpoint.name}
-      </AppText>
+      <Row gap="xs" justify={isDestination ? 'flex-end' : 'flex-start'}>
+        {isDestination && <Icon glyph={ArrowRight} size={18} color={theme.inkMuted} />}
+        <AppText variant="heading" style={{ textAlign }}>
+          {endpoint.name}
+        </AppText>
+      </Row>
       {station && (
         <AppText variant="caption" isMuted isJapanese style={{ textAlign }}>
           {station.nameJa}
@@ -75,7 +82,10 @@ function PricedLegDetails({ pricedLeg }: { pricedLeg: PricedLeg }) {
         </AppText>
       </Row>
       {partyYen !== adultYen && (
-        <AppText variant="caption">{`${formatFare(partyYen, estimateReasons.length > 0)} for all of you`}</AppText>
+        <Row isWrapping style={styles.figures}>
+          <AppText variant="caption">{`${formatFare(partyYen, estimateReasons.length > 0)} for all of you`}</AppText>
+          <HomeAmount yen={partyYen} />
+        </Row>
       )}
       <SegmentChips chips={listChips(pricedLeg)} />
       {segment?.passNote ? (

@@ -1,7 +1,8 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from 'expo-router/react-navigation';
+import { useNavigation, usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { type BlockedExit, usePreventBrowserBack } from '@/hooks/usePreventBrowserBack';
 import { usePreventUnload } from '@/hooks/usePreventUnload';
 
 export function DiscardDialog({ onDiscard, onCancel }: { onDiscard: () => void; onCancel: () => void }) {
@@ -25,18 +26,19 @@ interface DiscardGuardProps {
 /** Asks for confirmation before the screen that renders it is closed with unsaved changes. */
 export function DiscardGuard({ hasUnsavedChanges }: DiscardGuardProps) {
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [blockedExit, setBlockedExit] = useState<BlockedExit | null>(null);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedExit({ resume: () => navigation.dispatch(data.action) }));
+  usePreventBrowserBack(hasUnsavedChanges, setBlockedExit);
   usePreventUnload(hasUnsavedChanges);
 
-  if (!blockedAction) return null;
+  if (!blockedExit) return null;
   return (
     <DiscardDialog
-      onCancel={() => setBlockedAction(null)}
+      onCancel={() => setBlockedExit(null)}
       onDiscard={() => {
-        setBlockedAction(null);
-        navigation.dispatch(blockedAction);
+        setBlockedExit(null);
+        blockedExit.resume();
       }}
     />
   );

@@ -1,20 +1,22 @@
 import { useRouter } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useRef } from 'react';
+import { type GestureResponderEvent, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { VerdictBadge } from '@/components/verdict/VerdictBadge';
-import { space } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, space } from '@/constants/theme';
 import { useLegs } from '@/hooks/useLegs';
 import type { Trip } from '@/models/trips/types';
 import { addIsoDays, formatDate, type IsoDate } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
 import { countTripDays } from '@/utils/tripDates';
+
+import { TripRoutePreview } from './TripRoutePreview';
 
 interface TripCardProps {
   trip: Trip;
@@ -31,24 +33,42 @@ export const TripCard = memo(function TripCard({ trip, onOpenMenu }: TripCardPro
   const router = useRouter();
   const legs = useLegs(trip.id);
   const dayCount = countTripDays(trip, legs);
-  const details = [
-    formatTripDates(trip.startDate, dayCount),
-    formatCount(dayCount, 'day'),
-    formatCount(legs.length, 'leg'),
-  ];
+  const isLongPressRef = useRef(false);
+
+  function openMenuByLongPress() {
+    isLongPressRef.current = true;
+    onOpenMenu(trip);
+  }
+
+  /** A browser turns the end of a long press into a click, which would land on the menu that has just opened. */
+  function endTouch(event: GestureResponderEvent) {
+    if (isLongPressRef.current && event.cancelable) event.preventDefault();
+    isLongPressRef.current = false;
+  }
+
   return (
     <Card style={styles.card}>
       <Touchable
         onPress={() => router.navigate({ pathname: '/trips/[tripId]', params: { tripId: trip.id } })}
-        onLongPress={() => onOpenMenu(trip)}
+        onLongPress={openMenuByLongPress}
+        onTouchEnd={endTouch}
         style={styles.summary}
       >
         <Column gap="xxs">
-          <AppText variant="title">{trip.name}</AppText>
-          <AppText variant="caption" isMuted>
-            {details.join(' · ')}
+          <AppText variant="title" style={styles.name}>
+            {trip.name}
           </AppText>
+          <Row justify="space-between" isWrapping style={styles.details}>
+            <AppText variant="caption" isMuted>
+              {formatTripDates(trip.startDate, dayCount)}
+            </AppText>
+            <AppText
+              variant="caption"
+              isMuted
+            >{`${formatCount(dayCount, 'day')} · ${formatCount(legs.length, 'leg')}`}</AppText>
+          </Row>
         </Column>
+        {legs.length > 0 && <TripRoutePreview trip={trip} />}
         <VerdictBadge trip={trip} />
       </Touchable>
       <IconButton
@@ -62,7 +82,9 @@ export const TripCard = memo(function TripCard({ trip, onOpenMenu }: TripCardPro
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'flex-start', gap: 0, padding: 0, marginBottom: space.md },
-  summary: { flex: 1, gap: space.md, padding: space.lg, paddingRight: 0 },
-  menuButton: { marginTop: space.sm },
+  card: { padding: 0, marginBottom: space.md },
+  summary: { gap: space.md, padding: space.lg },
+  name: { paddingRight: MIN_TOUCH_SIZE - space.lg },
+  details: { rowGap: 0 },
+  menuButton: { position: 'absolute', top: space.xs, right: 0 },
 });

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { LegList } from '@/components/legs/LegList';
 import { MissingTripScreen } from '@/components/navigation/MissingScreen';
+import { ShareTripButton } from '@/components/plan/ShareTripButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -27,7 +28,7 @@ function TripOverview({ trip }: { trip: Trip }) {
     <Column gap="sm">
       <VerdictBanner trip={trip} />
       <AppText variant="caption" isMuted>
-        {`The ${formatPassName(trip)} runs from ${formatDateRange(getPassWindow(trip))}.`}
+        {`${formatPassName(trip)} · ${formatDateRange(getPassWindow(trip))}`}
       </AppText>
     </Column>
   );
@@ -56,7 +57,12 @@ export function TripDetailScreen({ tripId }: { tripId: string }) {
   const openTripScreen = (path: 'edit' | 'verdict' | 'legs/new') =>
     router.navigate({ pathname: `/trips/[tripId]/${path}`, params: { tripId } });
 
-  const headerActions = <IconButton icon={Pencil} label="Edit trip" onPress={() => openTripScreen('edit')} />;
+  const headerActions = (
+    <>
+      {hasLegs && <ShareTripButton tripId={tripId} />}
+      <IconButton icon={Pencil} label="Edit trip" onPress={() => openTripScreen('edit')} />
+    </>
+  );
   const footer = (
     <ButtonRow>
       {hasLegs && <Button variant="secondary" label="View verdict" onPress={() => openTripScreen('verdict')} />}
