@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { SEATS } from '@/constants/tripOptions';
 import { getNetwork } from '@/models/content/network';
+import { MAX_REQUIRED_RIDE_COUNT } from '@/models/routing/findRoute';
 import { getPatterns } from '@/models/routing/patterns';
 import { listOperatorIds } from '@/models/segments';
 
@@ -29,5 +30,5 @@ export const journeySchema = z.object({
     .array(operatorNameSchema)
     .transform((names) => names.flatMap(listOperatorIdsByName))
     .optional(),
-  trains: z.array(trainIdSchema).optional(),
+  trains: z.array(trainIdSchema).max(MAX_REQUIRED_RIDE_COUNT).optional(),
 });

@@ -1,111 +1,130 @@
 import { convertMinutesToCost, type CostTable, INFINITE_COST } from './costs';
 import { EXTENDED_RIDE_COST_FACTOR, getQueryCosts } from './filters';
-import { buildBestRoute } from './findRoute';
-import { createBoarding, getEdgeStops, getGraph } from './graph';
+import { buildPathRoute } from './findRoute';
+import { getEdgeStops, getGraph } from './graph';
 import { isDistinctRoute } from './overlap';
 import { buildRoute, reverseBoardings, revisitsStation } from './routes';
-import { listPathBoardings, type PathTree, searchPaths } from './search';
+import { listPathBoardings, searchPaths } from './search';
+import { type Arc, getStateGraph, type Path } from './stateGraph';
 import type { Route, RouteQuery, Service } from './types';
 
 type AlternativesQuery = Omit<RouteQuery, 'requiredRides'>;
 
 /** A ride on one train, with the cost of the best route that includes it. */
 interface ViaRide {
-  firstEdge: number;
-  lastEdge: number;
+  firstArc: Arc;
+  lastArc: Arc;
   rideCost: number;
   routeCost: number;
 }
 
-/** How much more than the best route an alternative may cost: `minMinutes` plus `share` of it, up to `maxMinutes`. */
+/** The best route over one train, as a path from each end. `outbound` ends with the ride on that train. */
+interface ViaPaths {
+  outbound: Path;
+  inbound: Path | null;
+}
+
 interface Tolerance {
+  /** A route may cost `minMinutes` plus `share` of the best route more than it, up to `maxMinutes` more. */
   share: number;
   minMinutes: number;
   maxMinutes: number;
+  /** The least share of a route's cost that the ride which defines it must have. */
+  minRideShare: number;
 }
 
-const ALTERNATIVE_TOLERANCE: Tolerance = { share: 0.3, minMinutes: 22, maxMinutes: 60 };
-const VIA_SERVICE_TOLERANCE: Tolerance = { share: 1.2, minMinutes: 22, maxMinutes: 120 };
+const ALTERNATIVE_TOLERANCE: Tolerance = { share: 0.3, minMinutes: 22, maxMinutes: 60, minRideShare: 0.1 };
+const VIA_SERVICE_TOLERANCE: Tolerance = { share: 1.2, minMinutes: 22, maxMinutes: 120, minRideShare: 0.15 };
 const MAX_ALTERNATIVE_COUNT = 4;
-const MAX_VIA_RIDE_COUNT = 12;
-const MIN_VIA_COST_SHARE = 0.1;
+const MAX_VIA_ROUTE_COUNT = 12;
 
-/** Finds where to board and leave `run`, riding it as far as it usefully goes. */
-function findViaRide(run: number, costs: CostTable, outbound: PathTree, inbound: PathTree): ViaRide | null {
-  const { runOffsets, edgeFromNodes, edgeToNodes } = getGraph();
+/** Finds where to board and leave the run that starts with `startArc`, riding it as far as it usefully goes. */
+function findViaRide(
+  startArc: Arc,
+  { boardCosts, rideCosts, alightCosts }: CostTable,
+  outboundCosts: readonly number[],
+): ViaRide | null {
   let best: ViaRide | null = null;
   let bestScore = INFINITE_COST;
-  let firstEdge = 0;
+  let firstArc = startArc;
   let boardingCost = INFINITE_COST;
   let rideCost = 0;
-  for (let edge = runOffsets[run]!, endEdge = runOffsets[run + 1]!; edge < endEdge; edge++) {
-    const costToBoardHere = outbound.departureCosts[edgeFromNodes[edge]!]! + costs.boardCosts[edge]!;
-    if (costToBoardHere < boardingCost + rideCost * EXTENDED_RIDE_COST_FACTOR) {
-      firstEdge = edge;
-      boardingCost = costToBoardHere;
+  for (let arc: Arc | null = startArc; arc !== null; arc = arc.next) {
+    const outboundCost = outboundCosts[arc.fromNode]!;
+    if (
+      outboundCost < INFINITE_COST &&
+      outboundCost + boardCosts[arc.edge]! < boardingCost + rideCost * EXTENDED_RIDE_COST_FACTOR
+    ) {
+      firstArc = arc;
+      boardingCost = outboundCost + boardCosts[arc.edge]!;
       rideCost = 0;
     }
-    if (boardingCost === INFINITE_COST) continue;
-    rideCost += costs.rideCosts[edge]!;
-    const otherCost = boardingCost + costs.alightCosts[edge]! + inbound.departureCosts[edgeToNodes[edge]!]!;
+    rideCost += rideCosts[arc.edge]!;
+
+    const inboundCost = arc.toState.departureCost;
+    if (inboundCost === INFINITE_COST) continue;
+    const otherCost = boardingCost + alightCosts[arc.edge]! + inboundCost;
     const score = otherCost + rideCost * EXTENDED_RIDE_COST_FACTOR;
     if (score < bestScore) {
       bestScore = score;
-      best = { firstEdge, lastEdge: edge, rideCost, routeCost: otherCost + rideCost };
+      best = { firstArc, lastArc: arc, rideCost, routeCost: otherCost + rideCost };
     }
   }
   return best;
 }
 
-/** Returns the most that the rest of a route may cost from each node, given the cost of reaching that node. */
-function getRemainingCosts({ arrivalCosts, departureCosts, bestCost }: PathTree, maxRouteCost: number): Int32Array {
-  const remainingCosts = new Int32Array(departureCosts.length);
-  for (let node = 0; node < remainingCosts.length; node++) {
-    remainingCosts[node] = maxRouteCost - Math.min(arrivalCosts[node]!, departureCosts[node]!, bestCost);
-  }
-  return remainingCosts;
+function getMaxRouteCost(bestCost: number, { share, minMinutes, maxMinutes }: Tolerance): number {
+  return (
+    bestCost +
+    Math.min(convertMinutesToCost(minMinutes) + Math.round(bestCost * share), convertMinutesToCost(maxMinutes))
+  );
 }
 
-/** Searches from each end, which gives the best route over every train. Lists those trains by the route's cost. */
-function searchViaRides(query: AlternativesQuery, { share, minMinutes, maxMinutes }: Tolerance) {
-  const outbound = searchPaths(query);
-  const extraCost = Math.min(
-    convertMinutesToCost(minMinutes) + outbound.bestCost * share,
-    convertMinutesToCost(maxMinutes),
-  );
-  const maxRouteCost = Math.round(outbound.bestCost + extraCost);
-  const reversedQuery = { ...query, fromStationId: query.toStationId, toStationId: query.fromStationId };
-  const inbound = searchPaths(reversedQuery, getRemainingCosts(outbound, maxRouteCost));
+/** Searches from each end, which gives the best route over every train. Lists those routes by cost. */
+function searchViaPaths(query: AlternativesQuery, tolerance: Tolerance) {
+  const { bestPath, bestCost, states } = searchPaths(query);
+  const maxRouteCost = getMaxRouteCost(bestCost, tolerance);
+  const outboundCosts = states.map((state) => state.departureCost);
+  const outboundPaths = states.map((state) => state.departurePath);
+  const remainingCosts = outboundCosts.map((cost) => maxRouteCost - (cost < bestCost ? cost : bestCost));
+  // From here on, the labels of `states` are those of the search from the destination.
+  searchPaths({ ...query, fromStationId: query.toStationId, toStationId: query.fromStationId }, remainingCosts);
+
   const costs = getQueryCosts(query);
-  const viaRides: ViaRide[] = [];
-  for (let run = 0; run < getGraph().runCount; run++) {
-    const ride = findViaRide(run, costs, outbound, inbound);
-    if (ride && ride.routeCost <= maxRouteCost && ride.rideCost >= ride.routeCost * MIN_VIA_COST_SHARE)
-      viaRides.push(ride);
-  }
-  return { outbound, inbound, viaRides: viaRides.sort((first, second) => first.routeCost - second.routeCost) };
+  const viaPaths = getStateGraph()
+    .runStartArcs.map((arc) => findViaRide(arc, costs, outboundCosts))
+    .filter(
+      (ride): ride is ViaRide =>
+        ride !== null && ride.routeCost <= maxRouteCost && ride.rideCost >= ride.routeCost * tolerance.minRideShare,
+    )
+    .sort((first, second) => first.routeCost - second.routeCost)
+    .map(({ firstArc, lastArc }): ViaPaths => ({
+      outbound: {
+        firstEdge: firstArc.edge,
+        lastEdge: lastArc.edge,
+        previous: outboundPaths[firstArc.fromNode] ?? null,
+      },
+      inbound: lastArc.toState.departurePath,
+    }));
+  return { bestPath, viaPaths };
 }
 
 /** Lists the main services of every route that is not far slower than the best one, by the route's cost. */
 export function listViaServices(query: AlternativesQuery): Service[] {
-  const { viaRides } = searchViaRides(query, VIA_SERVICE_TOLERANCE);
-  return viaRides.map((ride) => getEdgeStops(getGraph().hops, ride.firstEdge).pattern.service);
+  const { viaPaths } = searchViaPaths(query, VIA_SERVICE_TOLERANCE);
+  return viaPaths.map(({ outbound }) => getEdgeStops(getGraph().hops, outbound.firstEdge).pattern.service);
 }
 
 /** Returns the best route and then, by cost, the other sensible routes that really differ from it. */
 export function findRouteAlternatives(query: AlternativesQuery): Route[] {
-  const { outbound, inbound, viaRides } = searchViaRides(query, ALTERNATIVE_TOLERANCE);
-  const bestRoute = buildBestRoute(query, outbound);
+  const { bestPath, viaPaths } = searchViaPaths(query, ALTERNATIVE_TOLERANCE);
+  const bestRoute = buildPathRoute(query, bestPath);
   if (!bestRoute) return [];
 
-  const { edgeFromNodes, edgeToNodes } = getGraph();
   const routes = [bestRoute];
-  for (const { firstEdge, lastEdge } of viaRides.slice(0, MAX_VIA_RIDE_COUNT)) {
-    const route = buildRoute(query.fromStationId, query.toStationId, [
-      ...listPathBoardings(outbound, outbound.departureParents[edgeFromNodes[firstEdge]!]!),
-      createBoarding(firstEdge, lastEdge),
-      ...reverseBoardings(listPathBoardings(inbound, inbound.departureParents[edgeToNodes[lastEdge]!]!)),
-    ]);
+  for (const { outbound, inbound } of viaPaths.slice(0, MAX_VIA_ROUTE_COUNT)) {
+    const boardings = [...listPathBoardings(outbound), ...reverseBoardings(listPathBoardings(inbound))];
+    const route = buildRoute(query.fromStationId, query.toStationId, boardings);
     if (route && isDistinctRoute(route, routes) && !revisitsStation(route)) routes.push(route);
     if (routes.length > MAX_ALTERNATIVE_COUNT) break;
   }

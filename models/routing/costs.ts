@@ -3,12 +3,7 @@ import { createLazyGetter } from '@/utils/lazy';
 import { getGraph, indexByEdge } from './graph';
 import type { Hop } from './hops';
 import { isRestrictedRide, type Pattern, type PatternStop } from './patterns';
-import {
-  crossesTicketGates,
-  getChangeMinutes,
-  getChangeWalkMinutes,
-  PLATFORM_CHANGE_MINUTES, type PlatformGroup, splitsFare,
-} from './platforms';
+import type { Change, PlatformGroup } from './platforms';
 import type { RouteGoal } from './types';
 
 /** What each feature of a route costs on top of its real time, in equivalent minutes of riding. */
@@ -78,7 +73,7 @@ export interface CostTable {
   rideCosts: Int32Array;
   boardCosts: Int32Array;
   alightCosts: Int32Array;
-  /** Parallel to the graph's `transfers.items`. */
+  /** By transfer index. */
   transferCosts: Int32Array;
 }
 
@@ -86,11 +81,9 @@ export interface CostTable {
 export const INFINITE_COST = 100_000_000;
 
 export function convertMinutesToCost(minutes: number): number {
-  return Math.round(minutes * 60);
+  // `| 0` yields an engine-level integer. One floating-point value would make the engine box every label.
+  return Math.round(minutes * 60) | 0;
 }
-
-/** The cost of a transfer from a node to itself, under every goal. */
-export const SAME_PLATFORM_COST = convertMinutesToCost(PLATFORM_CHANGE_MINUTES);
 
 /** A charge for a whole journey between two gates is split equally between them. */
 function getGateMinutes(weights: Weights, platforms: PlatformGroup): number {
@@ -116,11 +109,12 @@ function getRideCost(weights: Weights, hop: Hop): number {
   return hop.seconds + convertMinutesToCost((minutesPerKm * hop.tenthsKm) / 10);
 }
 
-function getTransferCost(weights: Weights, from: PlatformGroup, to: PlatformGroup): number {
-  const gateMinutes = crossesTicketGates(from, to) ? getGateMinutes(weights, from) + getGateMinutes(weights, to) : 0;
-  const fareMinutes = splitsFare(from, to) ? weights.perSplitFare : 0;
-  const walkMinutes = getChangeWalkMinutes(from, to) * weights.perWalkMinute;
-  return convertMinutesToCost(getChangeMinutes(from, to) + gateMinutes + fareMinutes + walkMinutes);
+function getTransferCost(weights: Weights, change: Change): number {
+  const gateMinutes = change.crossesGates
+    ? getGateMinutes(weights, change.from) + getGateMinutes(weights, change.to)
+    : 0;
+  const fareMinutes = change.splitsFare ? weights.perSplitFare : 0;
+  return convertMinutesToCost(change.minutes + change.walkMinutes * weights.perWalkMinute + gateMinutes + fareMinutes);
 }
 
 /** Returns the cost between an end of the route and `platforms`, which are `walkMinutes` away from it. */
@@ -128,19 +122,8 @@ export function getAccessCost({ weights }: CostTable, platforms: PlatformGroup, 
   return convertMinutesToCost(walkMinutes * (1 + weights.perWalkMinute) + getGateMinutes(weights, platforms));
 }
 
-function buildTransferCosts(weights: Weights): Int32Array {
-  const { nodePlatforms, transfers } = getGraph();
-  const transferCosts = new Int32Array(transfers.items.length);
-  nodePlatforms.forEach((platforms, node) => {
-    for (let index = transfers.offsets[node]!; index < transfers.offsets[node + 1]!; index++) {
-      transferCosts[index] = getTransferCost(weights, platforms, nodePlatforms[transfers.items[index]!]!);
-    }
-  });
-  return transferCosts;
-}
-
 function buildCostTable(weights: Weights): CostTable {
-  const { hops } = getGraph();
+  const { hops, transfers } = getGraph();
   // Riding through onto another operator costs a second fare. A traveller who boards at the boundary has paid it.
   const getBoundaryCost = (hop: Hop) => (hop.startsFareSystem ? convertMinutesToCost(weights.perFare) : 0);
   const fromStopCosts = hops.map(
@@ -152,7 +135,7 @@ function buildCostTable(weights: Weights): CostTable {
     rideCosts: indexByEdge(hops.map((hop) => getRideCost(weights, hop) + getBoundaryCost(hop))),
     boardCosts: indexByEdge(fromStopCosts, toStopCosts),
     alightCosts: indexByEdge(toStopCosts, fromStopCosts),
-    transferCosts: buildTransferCosts(weights),
+    transferCosts: new Int32Array(transfers.map(({ change }) => getTransferCost(weights, change))),
   };
 }
 

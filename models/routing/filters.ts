@@ -54,34 +54,10 @@ const applyAllowedRides = createAdjustment(({ rideCosts }, rejectedDistances) =>
   rideCosts: rideCosts.map((cost, edge) => (rejectedDistances[edge] ? INFINITE_COST : cost)),
 }));
 
-function excludeBoarding(costs: CostTable, stationIds: readonly string[]): CostTable {
-  const { departures, nodesByStationId } = getGraph();
-  const excludedNodes = stationIds.flatMap((stationId) => nodesByStationId.get(stationId) ?? []);
-  const boardCosts = costs.boardCosts.slice();
-  for (const node of excludedNodes) {
-    for (const edge of departures.items.subarray(departures.offsets[node], departures.offsets[node + 1]))
-      boardCosts[edge] = INFINITE_COST;
-  }
-  return { ...costs, boardCosts };
-}
-
 /** Returns the costs of the query's goal, adjusted by its filters. */
 export function getQueryCosts(query: RouteQuery): CostTable {
   let costs = getGoalCosts(query.goal ?? 'recommended');
   costs = applyExtendedRides(costs, query.extendedRides);
   costs = applyPreferredRides(costs, query.preferredRides);
-  costs = applyAllowedRides(costs, query.allowedRides);
-  return query.excludedChangeStationIds ? excludeBoarding(costs, query.excludedChangeStationIds) : costs;
+  return applyAllowedRides(costs, query.allowedRides);
 }
-
-/** Returns a bit mask for each edge, in which bit `i` is set if `filters[i]` accepts any of its sections. */
-export const getMatchMasks = memoizeByIdentity((filters: readonly RideFilter[]) => {
-  const { hops } = getGraph();
-  const masks = hops.map(() => 0);
-  filters.forEach((filter, bit) => {
-    hops.forEach(({ pattern, sections }, index) => {
-      if (sections.some((section) => filter(pattern.service, section))) masks[index]! |= 1 << bit;
-    });
-  });
-  return indexByEdge(masks);
-});

@@ -1,14 +1,14 @@
 import { createLazyGetter } from '@/utils/lazy';
 
 import { type Hop, listHops } from './hops';
-import { getPlatformGroup, isSamePlatformGroup, type PlatformGroup } from './platforms';
+import { type Change, describeChange, getPlatformGroup, isSamePlatformGroup, type PlatformGroup } from './platforms';
 import type { Boarding } from './types';
 import { listWalkableStationIds } from './walks';
 
-/** Lists of indexes in compressed sparse row form: list `i` is `items[offsets[i]]` up to `items[offsets[i + 1]]`. */
-export interface AdjacencyLists {
-  offsets: Int32Array;
-  items: Int32Array;
+interface Transfer {
+  fromNode: number;
+  toNode: number;
+  change: Change;
 }
 
 /**
@@ -22,14 +22,10 @@ export interface Graph {
   nodesByStationId: ReadonlyMap<string, readonly number[]>;
   edgeFromNodes: Int32Array;
   edgeToNodes: Int32Array;
-  edgeRuns: Int32Array;
-  runCount: number;
-  /** Run `i` is the edges from `runOffsets[i]` up to `runOffsets[i + 1]`. */
-  runOffsets: Int32Array;
-  /** The edges that leave each node. */
-  departures: AdjacencyLists;
-  /** The nodes that a traveller can change to from each node, itself included. Empty if it has no other train. */
-  transfers: AdjacencyLists;
+  /** 1 for the last edge of a run, otherwise 0. */
+  endsRun: Int32Array;
+  /** The changes of train at every interchange, those from a node to itself included. */
+  transfers: readonly Transfer[];
 }
 
 /** Converts values by hop index, one array for each direction, to values by edge index. */
@@ -38,14 +34,6 @@ export function indexByEdge(forwardValues: readonly number[], backwardValues = f
   values.set(backwardValues);
   values.reverse().set(forwardValues);
   return values;
-}
-
-function buildAdjacencyLists(lists: readonly (readonly number[])[]): AdjacencyLists {
-  const offsets = new Int32Array(lists.length + 1);
-  lists.forEach((list, index) => {
-    offsets[index + 1] = offsets[index]! + list.length;
-  });
-  return { offsets, items: new Int32Array(lists.flat()) };
 }
 
 function buildNodes(hops: readonly Hop[]) {
@@ -67,48 +55,49 @@ function buildNodes(hops: readonly Hop[]) {
   const toNodes = hops.map(({ pattern, sections, toStop }) =>
     findOrAddNode(getPlatformGroup(pattern.service, sections.at(-1)!, toStop.stationId)),
   );
-  return { nodeCount: nodePlatforms.length, nodePlatforms,
+  return {
+    nodeCount: nodePlatforms.length,
+    nodePlatforms,
     nodesByStationId,
     edgeFromNodes: indexByEdge(fromNodes, toNodes),
     edgeToNodes: indexByEdge(toNodes, fromNodes),
   };
 }
 
-function buildRuns(hops: readonly Hop[]) {
-  const startsRun = indexByEdge(
-    hops.map((hop, index) => Number(hop.fromStop !== hops[index - 1]?.toStop)),
-    hops.map((hop, index) => Number(hop.toStop !== hops[index + 1]?.fromStop)),
-  );
-  const firstEdges: number[] = [];
-  const edgeRuns = startsRun.map((isStart, edge) => {
-    if (isStart) firstEdges.push(edge);
-    return firstEdges.length - 1;
-  });
-  return { edgeRuns, runCount: firstEdges.length, runOffsets: new Int32Array([...firstEdges, edgeRuns.length]) };
-}
-
 /** Lists the nodes of `stationId` and of every station within a walk of it. */
 export function listWalkableNodes({ nodesByStationId }: Pick<Graph, 'nodesByStationId'>, stationId: string): number[] {
-  return listWalkableStationIds(stationId).flatMap((walkableId) => nodesByStationId.get(walkableId) ?? []);
+  const nodes: number[] = [];
+  for (const walkableId of listWalkableStationIds(stationId)) nodes.push(...(nodesByStationId.get(walkableId) ?? []));
+  return nodes;
+}
+
+/** Leaves out a node where every train runs on between the same two neighbours: a change can as well be made there. */
+function listTransfers(nodes: ReturnType<typeof buildNodes>, endsRun: Int32Array): Transfer[] {
+  const { nodePlatforms, edgeFromNodes, edgeToNodes } = nodes;
+  const arrivingEdgeLists = nodePlatforms.map((): number[] => []);
+  edgeToNodes.forEach((node, edge) => arrivingEdgeLists[node]!.push(edge));
+  const isJunction = (edges: readonly number[]) =>
+    edges.length > 2 && new Set(edges.map((edge) => edgeFromNodes[edge])).size > 2;
+
+  const transfers: Transfer[] = [];
+  arrivingEdgeLists.forEach((edges, fromNode) => {
+    const platforms = nodePlatforms[fromNode]!;
+    const toNodes = listWalkableNodes(nodes, platforms.stationId);
+    if (toNodes.length === 1 && !edges.some((edge) => endsRun[edge]) && !isJunction(edges)) return;
+    for (const toNode of toNodes)
+      transfers.push({ fromNode, toNode, change: describeChange(platforms, nodePlatforms[toNode]!) });
+  });
+  return transfers;
 }
 
 export const getGraph = createLazyGetter((): Graph => {
   const hops = listHops();
   const nodes = buildNodes(hops);
-  const departureLists = nodes.nodePlatforms.map((): number[] => []);
-  nodes.edgeFromNodes.forEach((node, edge) => departureLists[node]!.push(edge));
-  const transferLists = nodes.nodePlatforms.map(({ stationId }, node) => {
-    const walkableNodes = listWalkableNodes(nodes, stationId);
-    const stops = departureLists[node]!.map((edge) => getEdgeStops(hops, edge).fromStop);
-    return walkableNodes.length > 1 || stops.some((stop) => stop !== stops[0]) ? walkableNodes : [];
-  });
-  return {
-    hops,
-    ...nodes,
-    ...buildRuns(hops),
-    departures: buildAdjacencyLists(departureLists),
-    transfers: buildAdjacencyLists(transferLists),
-  };
+  const endsRun = indexByEdge(
+    hops.map((hop, index) => Number(hop.toStop !== hops[index + 1]?.fromStop)),
+    hops.map((hop, index) => Number(hop.fromStop !== hops[index - 1]?.toStop)),
+  );
+  return { hops, ...nodes, endsRun, transfers: listTransfers(nodes, endsRun) };
 });
 
 export function getEdgeStops(hops: readonly Hop[], edge: number): Pick<Hop, 'pattern' | 'fromStop' | 'toStop'> {

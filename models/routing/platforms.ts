@@ -16,7 +16,17 @@ export interface PlatformGroup {
   remotePlatform: RemotePlatformRecord | undefined;
 }
 
-export const PLATFORM_CHANGE_MINUTES = 2;
+export interface Change {
+  from: PlatformGroup;
+  to: PlatformGroup;
+  /** The time from platform to platform, without the wait. Infinity if no walk connects the stations. */
+  minutes: number;
+  walkMinutes: number;
+  crossesGates: boolean;
+  splitsFare: boolean;
+}
+
+const PLATFORM_CHANGE_MINUTES = 2;
 const TICKET_GATE_MINUTES = 2;
 
 const getRemotePlatformIndex = createLazyGetter(() =>
@@ -64,13 +74,13 @@ export function crossesTicketGates(from: PlatformGroup, to: PlatformGroup): bool
 }
 
 /** True if a walk between two stations ends a ticket that a change at an interchange would have continued. */
-export function splitsFare(from: PlatformGroup, to: PlatformGroup): boolean {
+function splitsFare(from: PlatformGroup, to: PlatformGroup): boolean {
   const sharesTickets = from.fareSystemId === to.fareSystemId || (from.isSubway && to.isSubway);
   return sharesTickets && from.stationId !== to.stationId && !hasThroughFare(from.stationId, to.stationId);
 }
 
 /** Returns the time on foot between two stations or, within one station, to or from its remote platforms. */
-export function getChangeWalkMinutes(from: PlatformGroup, to: PlatformGroup): number {
+function getChangeWalkMinutes(from: PlatformGroup, to: PlatformGroup): number {
   const remoteMeters =
     from.remotePlatform === to.remotePlatform
       ? 0
@@ -78,8 +88,9 @@ export function getChangeWalkMinutes(from: PlatformGroup, to: PlatformGroup): nu
   return getWalkMinutes(from.stationId, to.stationId) + Math.round(remoteMeters / WALK_METERS_PER_MINUTE);
 }
 
-/** Returns the time from platform to platform, without the wait. Infinity if no walk connects the stations. */
-export function getChangeMinutes(from: PlatformGroup, to: PlatformGroup): number {
-  const gateMinutes = crossesTicketGates(from, to) ? TICKET_GATE_MINUTES : 0;
-  return Math.max(PLATFORM_CHANGE_MINUTES, getChangeWalkMinutes(from, to)) + gateMinutes;
+export function describeChange(from: PlatformGroup, to: PlatformGroup): Change {
+  const walkMinutes = getChangeWalkMinutes(from, to);
+  const crossesGates = crossesTicketGates(from, to);
+  const minutes = Math.max(PLATFORM_CHANGE_MINUTES, walkMinutes) + (crossesGates ? TICKET_GATE_MINUTES : 0);
+  return { from, to, minutes, walkMinutes, crossesGates, splitsFare: splitsFare(from, to) };
 }

@@ -1,5 +1,5 @@
 import { getPattern } from './patterns';
-import { getAlightingPlatforms, getBoardingPlatforms, getChangeMinutes } from './platforms';
+import { describeChange, getAlightingPlatforms, getBoardingPlatforms } from './platforms';
 import { buildRides } from './rides';
 import type { Boarding, Ride, Route } from './types';
 import { getWalkMinutes } from './walks';
@@ -8,7 +8,9 @@ function getConnectionMinutes(previousRide: Ride, ride: Ride): number {
   if (ride.isThrough) return 0;
   // The mean of the two waits makes a route take the same time in both directions.
   const waitMinutes = (getPattern(previousRide.service).waitMinutes + getPattern(ride.service).waitMinutes) / 2;
-  return getChangeMinutes(getAlightingPlatforms(previousRide), getBoardingPlatforms(ride)) + Math.round(waitMinutes);
+  return (
+    describeChange(getAlightingPlatforms(previousRide), getBoardingPlatforms(ride)).minutes + Math.round(waitMinutes)
+  );
 }
 
 /** Returns null if a boarding does not exist, or if a gap between two stations cannot be walked. */

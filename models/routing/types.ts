@@ -63,7 +63,7 @@ export interface RouteQuery {
   allowedRides?: RideFilter;
   /** The route rides as little as is sensible outside this filter. */
   preferredRides?: RideFilter;
-  /** The route has a ride that matches each of these filters. The search doubles in size with each filter. */
+  /** The route has a ride that matches each of these filters. More than five give no route. */
   requiredRides?: readonly RideFilter[];
   /** Rides that match this filter are taken as far as they usefully go. */
   extendedRides?: RideFilter;

@@ -5,6 +5,7 @@ import type { Route } from '@/models/routing/types';
 import { getPayment } from '@/models/tariff/payment';
 import { priceRides } from '@/models/tariff/routeFare';
 import { listSeats } from '@/models/tariff/seats';
+import { priceSurcharges } from '@/models/tariff/surcharges';
 import type { FarePart } from '@/models/tariff/types';
 import { minBy, sumBy } from '@/utils/collections';
 
@@ -40,6 +41,7 @@ export function priceRoute(
 function priceSeats({
   route,
   options,
+  fareParts,
   totalYen,
 }: PricedRoute): Pick<Segment, 'seats' | 'seat' | 'fareYen' | 'reservedSupplementYen'> {
   const seats = listSeats(route.rides, options.date);
@@ -47,9 +49,10 @@ function priceSeats({
   if (!cheapestSeat) return { seats, seat: null, fareYen: totalYen, reservedSupplementYen: null };
 
   const pricedSeat = minBy(seats, (seat) => Math.abs(SEATS.indexOf(seat) - SEATS.indexOf(options.seat)))!;
+  const seatIndependentYen = sumYen(fareParts.filter(({ kind }) => kind === 'base' || kind === 'tax'));
   function getSeatYen(seat: Seat): number {
-    const fare = seat === pricedSeat ? null : priceRides(route.rides, { ...options, seat });
-    return fare?.kind === 'priced' ? sumYen(fare.parts) : totalYen;
+    const surcharges = seat === pricedSeat ? null : priceSurcharges(route.rides, { ...options, seat });
+    return surcharges?.kind === 'priced' ? seatIndependentYen + sumYen(surcharges.parts) : totalYen;
   }
   const fareYen = getSeatYen(cheapestSeat);
   const reservedSupplementYen = cheapestSeat === 'unreserved' ? getSeatYen('reserved') - fareYen : 0;

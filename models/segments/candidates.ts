@@ -12,8 +12,6 @@ import type { SegmentQuery } from './types';
 
 export type CandidateQuery = Pick<SegmentQuery, 'fromStationId' | 'toStationId' | 'operatorIds' | 'trainIds'>;
 
-/** The search doubles in size with each required ride. */
-const MAX_REQUIRED_TRAIN_COUNT = 6;
 const MAX_SHORT_WALK_MINUTES = 10;
 /** A route may take this long, or this multiple of the best route's time if that is longer. */
 const MAX_TRAVEL_MINUTES = 600;
@@ -42,7 +40,6 @@ export function createRouteQuery(query: CandidateQuery): RouteQuery {
 }
 
 function searchTrainRoutes(query: RouteQuery, filters: QueryFilters): Route[] {
-  if (filters.trainFilters.length > MAX_REQUIRED_TRAIN_COUNT) return [];
   const alternatives = filters.namedRides ? [] : findRouteAlternatives(query);
   const bestRoute = filters.namedRides ? findRoute(query) : alternatives[0];
   if (!bestRoute) return [];

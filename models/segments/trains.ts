@@ -32,7 +32,11 @@ export function listTrainsBetween(fromStationId: string, toStationId: string): N
     if (trainId !== null) trains.set(trainId, { trainId, nameEn });
   }
   return [...trains.values()].filter(({ trainId }) => {
-    const route = findRoute(createRouteQuery({ fromStationId, toStationId, trainIds: [trainId] }));
+    // The train is favoured but not required here: if the best route still avoids it, it is not worth offering.
+    const route = findRoute({
+      ...createRouteQuery({ fromStationId, toStationId, trainIds: [trainId] }),
+      requiredRides: [],
+    });
     return route !== null && isWorthOffering(trainId, route, bestRoute);
   });
 }

@@ -68,3 +68,8 @@ test('evaluates a filter only on its first use', () => {
   findRoute({ fromStationId: 'osaka', toStationId: 'nara', goal: 'fastest', allowedRides });
   expect(allowedRides).not.toHaveBeenCalled();
 });
+
+test('changes where two lines meet end to end', () => {
+  const { rides } = findRoute({ fromStationId: 'namba-nankai', toStationId: 'koyasan' });
+  expect(rides.map((ride) => ride.toStationId)).toEqual(['gokurakubashi', 'koyasan']);
+});

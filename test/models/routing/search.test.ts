@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getGraph } from '@/models/routing/graph';
 import { searchPaths } from '@/models/routing/search';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { PASS_CLASSES, SEATS } from '@/constants/tripOptions';
 import { getNetwork } from '@/models/content/network';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getPatterns } from '@/models/routing/patterns';
 import { getSegment, reverseSegmentId } from '@/models/segments';
