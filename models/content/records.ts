@@ -116,8 +116,8 @@ export interface ServiceNoteRecord {
 export interface WalkRecord {
   stationIds: [string, string];
   meters: number;
-  /** True when one subway ticket, or the Tokyo Metro and Toei discount, holds across the walk. */
-  hasThroughFare?: boolean;
+  /** The operator whose ticket holds across the walk, or the two whose transfer discount does. */
+  throughFareOperatorIds?: string[];
 }
 
 /** Platforms that are a long walk from the other platforms of their station. */

@@ -76,7 +76,11 @@ export function crossesTicketGates(from: PlatformGroup, to: PlatformGroup): bool
 /** True if a walk between two stations ends a ticket that a change at an interchange would have continued. */
 function splitsFare(from: PlatformGroup, to: PlatformGroup): boolean {
   const sharesTickets = from.fareSystemId === to.fareSystemId || (from.isSubway && to.isSubway);
-  return sharesTickets && from.stationId !== to.stationId && !hasThroughFare(from.stationId, to.stationId);
+  return (
+    sharesTickets &&
+    from.stationId !== to.stationId &&
+    !hasThroughFare([from.stationId, to.stationId], [from.fareSystemId, to.fareSystemId])
+  );
 }
 
 /** Returns the time on foot between two stations or, within one station, to or from its remote platforms. */

@@ -3,7 +3,7 @@ import { getQueryCosts } from './filters';
 import { createBoarding, getGraph, listWalkableNodes } from './graph';
 import { type Arc, getStateGraph, type Path, type State } from './stateGraph';
 import type { Boarding, RouteQuery } from './types';
-import { getWalkMinutes, hasThroughFare } from './walks';
+import { getWalkMinutes } from './walks';
 
 export interface SearchResult {
   /** Null if there is no path. */
@@ -29,7 +29,7 @@ function listAccessNodes(costs: CostTable, stationId: string, avoidsEndWalks = f
   return listWalkableNodes(graph, stationId).map((node) => {
     const platforms = graph.nodePlatforms[node]!;
     const walkMinutes = getWalkMinutes(stationId, platforms.stationId);
-    const isAvoided = avoidsEndWalks && walkMinutes > 0 && !hasThroughFare(stationId, platforms.stationId);
+    const isAvoided = avoidsEndWalks && walkMinutes > 0;
     return { node, cost: getAccessCost(costs, platforms, walkMinutes) + (isAvoided ? AVOIDED_END_WALK_COST : 0) };
   });
 }

@@ -41,10 +41,13 @@ export function getWalkMinutes(fromStationId: string, toStationId: string): numb
   return Math.ceil((getWalkIndex().get(fromStationId)?.get(toStationId) ?? Infinity) / WALK_METERS_PER_MINUTE);
 }
 
-const getThroughFareWalks = createLazyGetter(() => walkRecords.filter((walk) => walk.hasThroughFare));
+const getThroughFareWalks = createLazyGetter(() => walkRecords.filter((walk) => walk.throughFareOperatorIds));
 
-export function hasThroughFare(fromStationId: string, toStationId: string): boolean {
+/** True if one fare holds across the walk between the two stations, for a change between these two operators. */
+export function hasThroughFare(stationIds: readonly string[], operatorIds: readonly string[]): boolean {
+  const hasSameItems = (first: readonly string[], second: readonly string[] = []) =>
+    first.every((id) => second.includes(id)) && second.every((id) => first.includes(id));
   return getThroughFareWalks().some(
-    ({ stationIds }) => stationIds.includes(fromStationId) && stationIds.includes(toStationId),
+    (walk) => hasSameItems(stationIds, walk.stationIds) && hasSameItems(operatorIds, walk.throughFareOperatorIds),
   );
 }

@@ -35,7 +35,7 @@ export function createRouteQuery(query: CandidateQuery): RouteQuery {
     allowedRides: filters.recommendedRides,
     requiredRides: filters.trainFilters,
     extendedRides: filters.namedRides,
-    avoidsEndWalks: query.operatorIds !== undefined,
+    avoidsEndWalks: filters.fareSystemFilters.length > 0,
   };
 }
 

@@ -18,9 +18,12 @@ export interface QueryFilters {
   namedRides: RideFilter | undefined;
   /** One filter for each of `trainIds`. */
   trainFilters: readonly RideFilter[];
-  /** One filter for each fare system of `operatorIds`. */
+  /** One filter for each fare system of `operatorIds`. Empty if they are a group to choose from. */
   fareSystemFilters: readonly RideFilter[];
 }
+
+/** More fare systems than this is a group to choose from, such as all the subways, and not an itinerary. */
+const MAX_NAMED_FARE_SYSTEM_COUNT = 3;
 
 // The router compiles a filter once per function identity, so equal restrictions must share their functions.
 const filterCache = new QuickLRU<string, QueryFilters>({ maxSize: 16 });
@@ -32,6 +35,7 @@ export function listOperatorIds(group: 'jr' | 'subway'): string[] {
 function createFilters({ operatorIds, trainIds }: Restrictions): QueryFilters {
   const operators = [...getNetwork().operators.values()].filter(({ id }) => operatorIds?.includes(id));
   const fareSystemIds = [...new Set(operators.map(getFareSystemId))];
+  const namedFareSystemIds = fareSystemIds.length <= MAX_NAMED_FARE_SYSTEM_COUNT ? fareSystemIds : [];
   const isOnNationalPass = getNationalPassFilter();
   const isNamed: RideFilter = ({ trainId }) => trainId !== null && (trainIds?.includes(trainId) ?? false);
   const allowedRides: RideFilter = (service, section) =>
@@ -44,7 +48,7 @@ function createFilters({ operatorIds, trainIds }: Restrictions): QueryFilters {
     recommendedRides: trainIds ? allowedRides : recommendedRides,
     namedRides: trainIds?.length ? isNamed : undefined,
     trainFilters: [...new Set(trainIds)].map((trainId) => (service) => service.trainId === trainId),
-    fareSystemFilters: fareSystemIds.map((id) => (_service, section) => getFareSystemId(section.operator) === id),
+    fareSystemFilters: namedFareSystemIds.map((id) => (_service, section) => getFareSystemId(section.operator) === id),
   };
 }
 

@@ -10,9 +10,6 @@ import type { QueryFilters } from './queryFilters';
 const MAX_EXTRA_MINUTES = { direct: 60, surchargeFree: 30, withoutTurningBack: 20, everyFareSystem: 30 };
 const MAX_DIRECT_TIME_FACTOR = 1.35;
 
-/** More fare systems than this is a group to choose from, such as all the subways, and not an itinerary. */
-const MAX_REQUIRED_FARE_SYSTEM_COUNT = 3;
-
 /** A surcharge is not worth paying for less than this. Kyoto to Shin-Osaka is 39 km. */
 const MIN_SURCHARGE_TENTHS_KM = 400;
 
@@ -26,7 +23,7 @@ function findRouteOnEveryFareSystem(
   query: RouteQuery,
   { trainFilters, fareSystemFilters }: QueryFilters,
 ): Route | null {
-  if (fareSystemFilters.length < 2 || fareSystemFilters.length > MAX_REQUIRED_FARE_SYSTEM_COUNT) return null;
+  if (fareSystemFilters.length < 2) return null;
   return findRoute({ ...query, requiredRides: [...trainFilters, ...fareSystemFilters] });
 }
 

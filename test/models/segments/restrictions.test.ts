@@ -26,6 +26,11 @@ describe('operatorIds', () => {
     expect(getRecommended('oshiage', 'tokyo', { operatorIds: ['tokyo-metro'] }).steps.at(-1).kind).toBe('ride');
   });
 
+  test('a change on foot that would start a second fare is avoided', () => {
+    const segment = getRecommended('iidabashi', 'shinjuku-sanchome', { operatorIds: ['toei'] });
+    expect(segment.fareParts).toHaveLength(1);
+  });
+
   test('a station that the operator does not serve is reached on foot', () => {
     const segment = getRecommended('kyoto', 'umeda', { operatorIds: listOperatorIds('jr') });
     expect(segment.id).toBe('kyoto~special-rapid~osaka~walk~umeda');
