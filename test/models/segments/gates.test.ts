@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getNetwork } from '@/models/content/network';
 import { findSegments } from '@/models/segments/findSegments';
