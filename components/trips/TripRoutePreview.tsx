@@ -51,3 +51,7 @@ export function TripRoutePreview({ trip }: { trip: Trip }) {
     </Suspense>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { flex: 1, height: 6 },
+});
