@@ -15,7 +15,7 @@ export function formatPurchaseDates({ kind, startDate, endDate }: Purchase): str
   return `Start on ${formatDate(startDate)}, valid to ${formatDate(endDate)}`;
 }
 
-/** Names the passes of a mix and counts its tickets: "Kansai WIDE Area Pass, 5 days + 2 stopover tickets". */
+/** Names the passes of a mix and counts its tickets: "5-day Kansai WIDE Area Pass + 2 stopover tickets". */
 export function summarizePurchases(purchases: readonly Purchase[]): string {
   const countKind = (kind: Purchase['kind'], noun: string) => {
     const count = purchases.filter((purchase) => purchase.kind === kind).length;
@@ -32,8 +32,8 @@ export function summarizePurchases(purchases: readonly Purchase[]): string {
 
 export function formatRerouteCost({ addedMinutes, addedChangeCount }: PlanReroute): string {
   const time = `about ${formatMinutes(Math.abs(addedMinutes))} ${addedMinutes > 0 ? 'longer' : 'quicker'}`;
-  const changes = formatCount(Math.abs(addedChangeCount), addedChangeCount > 0 ? 'more change' : 'fewer change');
-  return `${addedMinutes === 0 ? 'no slower' : time}, ${addedChangeCount === 0 ? 'no more changes' : changes} of train`;
+  const changes = formatCount(Math.abs(addedChangeCount), addedChangeCount > 0 ? 'extra change' : 'fewer change');
+  return `${addedMinutes === 0 ? 'no slower' : time}, ${addedChangeCount === 0 ? 'no extra change' : changes} of train`;
 }
 
 export function listRerouteRides({ rides }: PlanReroute): string[] {

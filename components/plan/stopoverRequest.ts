@@ -4,8 +4,8 @@ import type { Party } from '@/models/trips/types';
 import { describeDate, describeParty } from '@/utils/bilingualText';
 
 const ANSWERS = [
-  { en: 'I can issue this ticket.', ja: 'このきっぷを発券できます。' },
-  { en: 'Do you also need express tickets?', ja: '特急券も必要ですか？' },
+  { en: 'I can issue this ticket.', ja: 'このきっぷは発券できます。' },
+  { en: 'Would you also like express tickets?', ja: '特急券もお求めですか。' },
   { en: 'It has to be separate tickets.', ja: '別々のきっぷになります。' },
 ];
 

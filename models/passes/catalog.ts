@@ -7,7 +7,7 @@ import { createLazyGetter } from '@/utils/lazy';
 import { listInboundSections, listOutboundSections, resolveArea } from './areas';
 import type { AirportTicketRecord, PassRecord } from './records';
 
-export interface PassSections {
+interface PassSections {
   unlimited: ReadonlySet<Section>;
   throughTrainOnly: ReadonlySet<Section>;
   /** The two directions of the pass's `roundTrip`. */
@@ -49,3 +49,7 @@ export const getPasses = createLazyGetter<ReadonlyMap<string, Pass>>(() =>
 export const listAirportTickets = createLazyGetter<readonly AirportTicket[]>(() =>
   (airportTicketFiles as AirportTicketRecord[]).map((record) => ({ ...record, sections: resolveArea(record.area) })),
 );
+
+export function sharesIssuer(first: Pass, second: Pass): boolean {
+  return first.issuerIds.some((issuerId) => second.issuerIds.includes(issuerId));
+}

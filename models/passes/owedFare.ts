@@ -8,7 +8,7 @@ import type { FareOptions, FarePart, FareResult } from '@/models/tariff/types';
 import { COVER_LEVELS, type CoverLevels } from './coverage';
 
 /** A charge that a pass holder still pays. */
-export interface OwedPart {
+interface OwedPart {
   part: FarePart;
   /** The rides, or slices of rides, that `part` pays for. */
   rides: readonly Ride[];

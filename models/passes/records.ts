@@ -54,7 +54,7 @@ export interface SalesRecord {
 }
 
 /** Which surcharges a pass includes. On any other train or seat in its area, it pays the base fare only. */
-export interface SurchargeRules {
+interface SurchargeRules {
   /** The highest seat class included. */
   seat: Seat;
   /** Absent when every train is included. */

@@ -4,29 +4,9 @@ import { groupBy } from '@/utils/collections';
 import { listAirportTicketOffers } from './airportTickets';
 import { listCandidatePasses } from './candidatePasses';
 import { listLegOptions } from './legOptions';
-import { type LegSaving, listPassWindows, listPayingWindows, listSavingDays, type TripContext } from './passWindows';
-import type { DatedLeg, LegOption, PassWindow, Problem, ProblemLeg, SearchLimits, Task } from './problem';
+import { includesDay, type LegSaving, listPassWindows, type TripContext } from './passWindows';
+import type { DatedLeg, PassWindow, Problem, ProblemLeg, Stretch, Task, TicketOffer } from './problem';
 import { listReroutes } from './reroutes';
-import { listStopoverOffers } from './stopoverTickets';
-
-/** Lists the candidate passes of each leg, without those that would not pay even if they made such legs free. */
-function* listPassesByLeg(legs: readonly DatedLeg[], trip: TripContext): Task<Pass[][]> {
-  const passesByLeg: Pass[][] = [];
-  const savings: (LegSaving & { pass: Pass })[] = [];
-  for (const { pricedLeg, day } of legs) {
-    const passes = listCandidatePasses(pricedLeg, trip.allowsRerouting);
-    passesByLeg.push(passes);
-    for (const pass of passes) savings.push({ pass, day, savingYen: pricedLeg.partyYen });
-    yield;
-  }
-  const payingPasses = new Set<Pass>();
-  for (const [pass, passSavings] of groupBy(savings, (saving) => saving.pass)) {
-    const paysFrom = (day: number) => listPayingWindows(pass, passSavings, day, trip).length > 0;
-    if (listSavingDays(passSavings).some(paysFrom)) payingPasses.add(pass);
-    yield;
-  }
-  return passesByLeg.map((passes) => passes.filter((pass) => payingPasses.has(pass)));
-}
 
 function listMaxSavings({ day, options }: ProblemLeg): (LegSaving & { pass: Pass })[] {
   const maxSavings = new Map<Pass, number>();
@@ -37,37 +17,44 @@ function listMaxSavings({ day, options }: ProblemLeg): (LegSaving & { pass: Pass
 }
 
 function removeUnusableOptions(leg: ProblemLeg, windows: readonly PassWindow[]): ProblemLeg {
-  const passes = new Set(
-    windows.filter(({ startDay, endDay }) => startDay <= leg.day && leg.day <= endDay).map(({ pass }) => pass),
-  );
-  const isUsable = ({ requirements }: LegOption) =>
-    requirements.every((requirement) => requirement.passes.some((pass) => passes.has(pass)));
-  return { ...leg, options: leg.options.filter(isUsable) };
+  const passes = new Set(windows.filter((window) => includesDay(window, leg.day)).map(({ pass }) => pass));
+  const options = leg.options
+    .map((option) => ({
+      ...option,
+      requirements: option.requirements.map((requirement) => ({
+        ...requirement,
+        passes: requirement.passes.filter((pass) => passes.has(pass)),
+      })),
+    }))
+    .filter(({ requirements }) => requirements.every((requirement) => requirement.passes.length > 0));
+  return { ...leg, options };
 }
 
-/** Lists everything that the search can choose from. `isComplete` is false if stopover tickets had to be left out. */
-export function* buildProblem(
-  datedLegs: readonly DatedLeg[],
-  trip: TripContext,
-  limits: SearchLimits,
-): Task<Problem & { isComplete: boolean }> {
-  const passesByLeg = yield* listPassesByLeg(datedLegs, trip);
-  const allLegs: ProblemLeg[] = [];
+/** Returns the problem in which only `windows` can be bought. */
+export function createProblem(
+  legs: readonly ProblemLeg[],
+  windows: readonly PassWindow[],
+  tickets: readonly TicketOffer[],
+): Problem {
+  return { legs: legs.map((leg) => removeUnusableOptions(leg, windows)), windows, tickets };
+}
+
+export function listStretches(legs: readonly ProblemLeg[]): Stretch[] {
+  return [...new Set(legs.flatMap(({ options }) => options.flatMap((option) => option.stretches)))];
+}
+
+/** Lists everything that the search can choose from, except stopover tickets. */
+export function* buildProblem(datedLegs: readonly DatedLeg[], trip: TripContext): Task<Problem> {
+  const candidates = yield* listCandidatePasses(datedLegs, trip);
+  const legs: ProblemLeg[] = [];
   for (const [legIndex, { pricedLeg, day }] of datedLegs.entries()) {
-    const passes = passesByLeg[legIndex]!;
-    const reroutes = trip.allowsRerouting && pricedLeg.segment ? yield* listReroutes(pricedLeg.segment, passes) : [];
+    const { passes, reroutePasses } = candidates[legIndex]!;
+    const reroutes = pricedLeg.segment ? yield* listReroutes(pricedLeg.segment, reroutePasses) : [];
     const options = yield* listLegOptions(pricedLeg, reroutes, { legIndex, party: trip, passes });
-    allLegs.push({ pricedLeg, day, options });
+    legs.push({ pricedLeg, day, options });
   }
 
-  const windows = listPassWindows(
-    groupBy(allLegs.flatMap(listMaxSavings), ({ pass }) => pass),
-    trip,
-  );
-  yield;
-  const legs = allLegs.map((leg) => removeUnusableOptions(leg, windows));
-  const stretches = [...new Set(legs.flatMap(({ options }) => options.flatMap((option) => option.stretches)))];
-  const stopovers = yield* listStopoverOffers(stretches, legs, trip, limits.maxChainsPerLink);
-  const tickets = [...listAirportTicketOffers(stretches, legs, trip), ...stopovers.offers];
-  return { legs, windows, tickets, isComplete: stopovers.isComplete };
+  const savingsByPass = groupBy(legs.flatMap(listMaxSavings), ({ pass }) => pass);
+  const windows = yield* listPassWindows(savingsByPass, trip);
+  return createProblem(legs, windows, listAirportTicketOffers(listStretches(legs), legs, trip));
 }

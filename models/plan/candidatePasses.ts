@@ -1,28 +1,79 @@
+import { sumTenthsKm } from '@/models/content/lineSections';
 import { getPasses, type Pass } from '@/models/passes/catalog';
 import { listWalkableStationIds } from '@/models/routing/walks';
 import type { Segment } from '@/models/segments/types';
-import type { PricedLeg } from '@/models/trips/types';
+import { groupBy } from '@/utils/collections';
 
-function isRidden(pass: Pass, { route }: Segment): boolean {
-  const { all } = pass.getSections();
-  return route.rides.some((ride) => ride.sections.some((section) => all.has(section)));
+import { type LegSaving, listPayingWindows, listSavingDays, type TripContext } from './passWindows';
+import type { DatedLeg, Task } from './problem';
+
+/** An estimate of the most that a reroute adds to the covered share of a leg that has an end outside the area. */
+const MAX_REROUTED_SHARE = 0.25;
+
+interface LegCandidates {
+  /** The passes that may pay for some of the leg. */
+  passes: Pass[];
+  /** The subset of `passes` for which another route is sought. */
+  reroutePasses: Pass[];
 }
 
-/** A city or private pass has to reach both ends of the leg. A JR pass has to reach an end or a stop on the way. */
-export function isRerouteCandidate(pass: Pass, { fromStationId, toStationId, route }: Segment): boolean {
-  const { stationIds } = pass.getSections();
-  const isInArea = (stationId: string) => stationIds.has(stationId);
-  const isNearArea = (stationId: string) => listWalkableStationIds(stationId).some(isInArea);
-  if (pass.scope === 'city' || pass.scope === 'private') return isNearArea(fromStationId) && isNearArea(toStationId);
-  return (
-    route.rides.some((ride) => ride.stopIds.some(isInArea)) || isNearArea(fromStationId) || isNearArea(toStationId)
-  );
+/** How far the area of a pass reaches into a leg. */
+interface Reach {
+  pass: Pass;
+  canReroute: boolean;
+  /** A generous estimate of the share of the leg's fare that the pass can pay, on any acceptable route. */
+  share: number;
 }
 
-/** Lists the passes that might pay for some of a leg. */
-export function listCandidatePasses({ segment }: PricedLeg, allowsRerouting: boolean): Pass[] {
-  return [...getPasses().values()].filter((pass) => {
-    if (!segment) return pass.scope === 'national';
-    return (allowsRerouting && isRerouteCandidate(pass, segment)) || isRidden(pass, segment);
+function listReaches({ fromStationId, toStationId, route }: Segment, allowsRerouting: boolean): Reach[] {
+  const sections = route.rides.flatMap((ride) => ride.sections);
+  const stopIds = route.rides.flatMap((ride) => ride.stopIds);
+  const ends = [fromStationId, toStationId].map(listWalkableStationIds);
+  const tenthsKm = sumTenthsKm(sections);
+  if (tenthsKm === 0) return [];
+
+  return [...getPasses().values()].flatMap((pass) => {
+    const { all, stationIds } = pass.getSections();
+    const isInArea = (stationId: string) => stationIds.has(stationId);
+    const reachedEndCount = ends.filter((endIds) => endIds.some(isInArea)).length;
+    if (reachedEndCount === 0 && !stopIds.some(isInArea)) return [];
+
+    const isJrPass = pass.scope === 'national' || pass.scope === 'regional';
+    const canReroute = allowsRerouting && (isJrPass || reachedEndCount === 2);
+    const riddenShare = sumTenthsKm(sections.filter((section) => all.has(section))) / tenthsKm;
+    const share = reachedEndCount === 2 ? 1 : Math.min(1, riddenShare + MAX_REROUTED_SHARE);
+    return canReroute || riddenShare > 0 ? { pass, canReroute, share } : [];
   });
+}
+
+function listOwnFareReaches(): Reach[] {
+  const nationalPasses = [...getPasses().values()].filter(({ scope }) => scope === 'national');
+  return nationalPasses.map((pass) => ({ pass, canReroute: false, share: 1 }));
+}
+
+function canPay(pass: Pass, savings: readonly LegSaving[], trip: TripContext): boolean {
+  return listSavingDays(savings).some((day) => listPayingWindows(pass, savings, day, trip).length > 0);
+}
+
+/** Lists the candidates of each leg. A pass is left out if it would not pay even if every leg it reaches were free. */
+export function* listCandidatePasses(legs: readonly DatedLeg[], trip: TripContext): Task<LegCandidates[]> {
+  const uses = [];
+  for (const [legIndex, { pricedLeg, day }] of legs.entries()) {
+    const reaches = pricedLeg.segment ? listReaches(pricedLeg.segment, trip.allowsRerouting) : listOwnFareReaches();
+    for (const reach of reaches) uses.push({ reach, legIndex, day, savingYen: pricedLeg.partyYen });
+    yield;
+  }
+
+  const candidates = legs.map((): LegCandidates => ({ passes: [], reroutePasses: [] }));
+  for (const [pass, passUses] of groupBy(uses, ({ reach }) => reach.pass)) {
+    if (!canPay(pass, passUses, trip)) continue;
+    const likelySavings = passUses.map(({ reach, day, savingYen }) => ({ day, savingYen: savingYen * reach.share }));
+    const isWorthRerouting = canPay(pass, likelySavings, trip);
+    for (const { reach, legIndex } of passUses) {
+      candidates[legIndex]!.passes.push(pass);
+      if (isWorthRerouting && reach.canReroute) candidates[legIndex]!.reroutePasses.push(pass);
+    }
+    yield;
+  }
+  return candidates;
 }

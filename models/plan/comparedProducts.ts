@@ -15,7 +15,10 @@ export function listComparedProducts(): ComparedGroup[] {
   return [
     ...Object.entries(SCOPE_TITLES).map(([scope, title]) => ({
       title,
-      names: passes.filter((pass) => pass.scope === scope).map(({ name }) => name),
+      names: passes
+        .filter((pass) => pass.scope === scope)
+        .map(({ name }) => name)
+        .sort(),
     })),
     { title: 'Airport tickets', names: listAirportTickets().map(({ name }) => name) },
     {

@@ -14,7 +14,7 @@ export interface ReservationFee {
 }
 
 /** One way in which any one of `passes` pays for a route. */
-export interface PassCover {
+interface PassCover {
   kind: 'pass';
   levels: CoverLevels;
   passes: readonly Pass[];
@@ -23,7 +23,7 @@ export interface PassCover {
 }
 
 /** The rides of a route that any one of `tickets` pays for. */
-export interface AirportTicketCover {
+interface AirportTicketCover {
   kind: 'airport_ticket';
   levels: CoverLevels;
   tickets: readonly AirportTicket[];

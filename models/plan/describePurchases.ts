@@ -6,7 +6,6 @@ import type { PriceRecord } from '@/models/passes/records';
 import type { Ride } from '@/models/routing/types';
 import type { Party } from '@/models/trips/types';
 import { addIsoDays } from '@/utils/dates';
-import { formatCount } from '@/utils/text';
 
 import type { TripContext } from './passWindows';
 import type {
@@ -48,7 +47,7 @@ function describePass(
     kind: 'pass',
     key: `${product.id}-${startDay}`,
     productId: product.id,
-    name: `${pass.name}, ${product.hours ? formatCount(product.hours, 'hour') : formatCount(product.days, 'day')}`,
+    name: `${product.hours ? `${product.hours}-hour` : `${product.days}-day`} ${pass.name}`,
     midLegStartName: findMidLegStartName(pass, choices[legIndexes[0]!]!, legs[legIndexes[0]!]!),
     nationalPass: identifyNationalPass(pass, product),
     sales: pass,

@@ -3,11 +3,11 @@ import type { PricedLeg, TripSettings } from '@/models/trips/types';
 import { groupBy, minBy, sumBy } from '@/utils/collections';
 import { countDaysBetween } from '@/utils/dates';
 
-import { buildProblem } from './buildProblem';
+import { buildProblem, createProblem } from './buildProblem';
 import { describeSolution } from './describeSolution';
 import type { DatedLeg, SearchLimits, Solution, Task } from './problem';
-import { solveProblem } from './search';
 import { findBestSinglePass } from './singlePass';
+import { solveWithStopovers } from './solveWithStopovers';
 import type { Plan } from './types';
 
 /** Up to this many legs, the limits only guard memory. Above it, they keep the time proportional to the leg count. */
@@ -28,10 +28,12 @@ export function* searchPlan(settings: TripSettings, pricedLegs: readonly PricedL
 
   const payPerRideYen = sumBy(pricedLegs, (leg) => leg.partyYen);
   const limits = legs.length <= MAX_EXACT_LEG_COUNT ? EXACT_LIMITS : LONG_TRIP_LIMITS;
-  const problem = yield* buildProblem(legs, trip, limits);
-  const mixed = yield* solveProblem(problem, limits.maxStatesPerLeg);
+  const problem = yield* buildProblem(legs, trip);
+  const mixed = yield* solveWithStopovers(problem, trip, limits);
   const withoutPass =
-    mixed.windows.length > 0 ? yield* solveProblem({ ...problem, windows: [] }, limits.maxStatesPerLeg) : mixed;
+    mixed.windows.length > 0
+      ? yield* solveWithStopovers(createProblem(problem.legs, [], problem.tickets), trip, limits)
+      : mixed;
   const singlePass = yield* findBestSinglePass(problem, payPerRideYen);
   // A search that was cut short can miss a runner-up's solution.
   const cheapest = minBy([mixed, withoutPass, singlePass ?? mixed], ({ totalYen }) => totalYen)!;

@@ -1,4 +1,4 @@
-import type { Pass } from '@/models/passes/catalog';
+import { type Pass, sharesIssuer } from '@/models/passes/catalog';
 import { COVER_LEVELS, type CoverLevels } from '@/models/passes/coverage';
 import type { Route } from '@/models/routing/types';
 import type { Segment } from '@/models/segments/types';
@@ -10,9 +10,8 @@ import { type Cover, listAirportTicketCovers, listPassCovers, type ReservationFe
 import { createChargeLister } from './partyFare';
 import type { Charge, LegOption, Stretch, Task } from './problem';
 import type { Reroute } from './reroutes';
-import { sharesIssuer } from './searchState';
 
-export interface LegContext {
+interface LegContext {
   legIndex: number;
   party: Party;
   /** The passes that may help on this leg. */

@@ -5,20 +5,21 @@
  */
 
 import type { Pass } from '@/models/passes/catalog';
-import { groupBy, sumBy } from '@/utils/collections';
+import { getRequired, groupBy, sumBy } from '@/utils/collections';
 
+import { includesDay } from './passWindows';
 import type { LegOption, PassRequirement, PassWindow, Problem, ProblemLeg, Stretch, Task } from './problem';
 
 /** Bounds rise in several rounds, so that the first legs do not take the whole price of a pass. */
 const ROUND_COUNT = 3;
 
-export interface WindowSlack {
+interface WindowSlack {
   window: PassWindow;
   /** The part of the window's price that is no leg's share. */
   slackYen: number;
 }
 
-export interface PassShare {
+interface PassShare {
   yen: number;
   /** The windows of the pass that include the leg's day. */
   slacks: readonly WindowSlack[];
@@ -30,7 +31,6 @@ export interface BoundedLeg extends ProblemLeg {
 }
 
 export interface LowerBounds {
-  /** Without the options that no window allows. */
   legs: readonly BoundedLeg[];
   windowSlacks: readonly WindowSlack[];
   stretchShares: ReadonlyMap<Stretch, number>;
@@ -49,14 +49,11 @@ function splitTicketPrices({ tickets }: Problem): Map<Stretch, number> {
 function createBoundedLeg(leg: ProblemLeg, slacksByPass: ReadonlyMap<Pass, WindowSlack[]>): BoundedLeg {
   const passShares = new Map<Pass, PassShare>();
   for (const pass of new Set(leg.options.flatMap((option) => option.requirements.flatMap(({ passes }) => passes)))) {
-    const slacks = slacksByPass
-      .get(pass)
-      ?.filter(({ window }) => window.startDay <= leg.day && leg.day <= window.endDay);
-    if (slacks?.length) passShares.set(pass, { yen: 0, slacks });
+    const slacks = getRequired(slacksByPass, pass).filter(({ window }) => includesDay(window, leg.day));
+    passShares.set(pass, { yen: 0, slacks });
   }
-  const options = leg.options
-    .filter(({ requirements }) => requirements.every(({ passes }) => passes.some((pass) => passShares.has(pass))))
-    .sort((a, b) => a.requirements.length - b.requirements.length);
+  // Shares that are raised for the options of one pass often suffice for the options of several.
+  const options = [...leg.options].sort((a, b) => a.requirements.length - b.requirements.length);
   return { ...leg, options, boundYen: 0, passShares };
 }
 
@@ -74,7 +71,7 @@ function raiseShare(share: PassShare, targetYen: number) {
 
 /** Raises the bound of `leg` by `fraction` of what the windows' slacks allow. */
 function raiseBound(leg: BoundedLeg, fraction: number, getFixedYen: (option: LegOption) => number) {
-  const listShares = ({ passes }: PassRequirement) => passes.flatMap((pass) => leg.passShares.get(pass) ?? []);
+  const listShares = ({ passes }: PassRequirement) => passes.map((pass) => getRequired(leg.passShares, pass));
   const getCurrentYen = (requirement: PassRequirement) => Math.min(...listShares(requirement).map(({ yen }) => yen));
   const getMaxYen = (requirement: PassRequirement) => Math.min(...listShares(requirement).map(getMaxShareYen));
 

@@ -13,7 +13,7 @@ import type { IsoDate } from '@/utils/dates';
 import type { Charge } from './problem';
 
 /** Returns what the party pays at the given cover levels, or null if a ticket from a boundary has no price. */
-export type ChargeLister = (levels: CoverLevels) => Charge[] | null;
+type ChargeLister = (levels: CoverLevels) => Charge[] | null;
 
 const getParts = (fare: FareResult) => (fare.kind === 'priced' ? fare.parts : null);
 

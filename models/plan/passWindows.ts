@@ -1,4 +1,4 @@
-import type { Pass } from '@/models/passes/catalog';
+import { type Pass, sharesIssuer } from '@/models/passes/catalog';
 import { findLowestPrice } from '@/models/passes/prices';
 import type { ProductRecord } from '@/models/passes/records';
 import { isWeekendOrHoliday } from '@/models/tariff/holidays';
@@ -7,8 +7,7 @@ import type { TripSettings } from '@/models/trips/types';
 import { groupBy } from '@/utils/collections';
 import { addIsoDays, type IsoDate } from '@/utils/dates';
 
-import type { PassWindow } from './problem';
-import { sharesIssuer } from './searchState';
+import type { PassWindow, Task } from './problem';
 
 export interface TripContext extends TripSettings {
   /** The date of day 0: the start date, or the date of an earlier leg. */
@@ -19,6 +18,10 @@ export interface TripContext extends TripSettings {
 export interface LegSaving {
   day: number;
   savingYen: number;
+}
+
+export function includesDay({ startDay, endDay }: PassWindow, day: number): boolean {
+  return startDay <= day && day <= endDay;
 }
 
 function canStartOn({ dayType, soldUntil }: ProductRecord, day: number, firstDate: IsoDate): boolean {
@@ -61,10 +64,12 @@ export const listSavingDays = (savings: readonly LegSaving[]) => [...new Set(sav
  * Lists every window that a cheapest plan can contain. A pass starts on a day that it is used, unless it has to start
  * earlier to end before the next pass of its issuer.
  */
-export function listPassWindows(savingsByPass: ReadonlyMap<Pass, LegSaving[]>, trip: TripContext): PassWindow[] {
-  const windows = [...savingsByPass].flatMap(([pass, savings]) =>
-    listSavingDays(savings).flatMap((day) => listPayingWindows(pass, savings, day, trip)),
-  );
+export function* listPassWindows(savingsByPass: ReadonlyMap<Pass, LegSaving[]>, trip: TripContext): Task<PassWindow[]> {
+  const windows: PassWindow[] = [];
+  for (const [pass, savings] of savingsByPass) {
+    for (const day of listSavingDays(savings)) windows.push(...listPayingWindows(pass, savings, day, trip));
+    yield;
+  }
   const windowsByProduct = [...groupBy(windows, (window) => window.product).values()];
   const visitedKeys = new Set<string>();
   // The loop also visits the windows that it appends.
@@ -72,6 +77,7 @@ export function listPassWindows(savingsByPass: ReadonlyMap<Pass, LegSaving[]>, t
     const key = `${next.startDay} ${next.pass.issuerIds}`;
     if (visitedKeys.has(key)) continue;
     visitedKeys.add(key);
+    yield;
     for (const siblings of windowsByProduct) {
       const { pass, product, priceYen } = siblings[0]!;
       const startDay = next.startDay - product.days;

@@ -106,7 +106,7 @@ export interface StopoverOffer extends TicketOfferBase {
 export type TicketOffer = AirportTicketOffer | StopoverOffer;
 
 export interface Problem {
-  /** In order of day. */
+  /** In order of day. Every pass that an option names has a window on the leg's day. */
   legs: readonly ProblemLeg[];
   windows: readonly PassWindow[];
   tickets: readonly TicketOffer[];

@@ -1,7 +1,7 @@
 import QuickLRU from 'quick-lru';
 
 import { SEATS } from '@/constants/tripOptions';
-import type { Pass } from '@/models/passes/catalog';
+import { type Pass, sharesIssuer } from '@/models/passes/catalog';
 import { COVER_LEVELS, getPassFilter, getPassLevels, type SeatOptions } from '@/models/passes/coverage';
 import { findRoute } from '@/models/routing/findRoute';
 import { listBoardings } from '@/models/routing/routes';
@@ -10,9 +10,7 @@ import type { Segment } from '@/models/segments/types';
 import { resolveSeat } from '@/models/tariff/seats';
 import { sumBy } from '@/utils/collections';
 
-import { isRerouteCandidate } from './candidatePasses';
 import type { Task } from './problem';
-import { sharesIssuer } from './searchState';
 
 const MAX_ADDED_MINUTES = 45;
 const MAX_ADDED_TIME_SHARE = 1 / 3;
@@ -70,7 +68,6 @@ const getRouteKey = (route: Route) => JSON.stringify(listBoardings(route));
 export function* listReroutes(segment: Segment, passes: readonly Pass[]): Task<Reroute[]> {
   const measure = (route: Route, pass: Pass) => getUncoveredTenthsKm(route, pass, segment.options);
   const candidates = passes
-    .filter((pass) => isRerouteCandidate(pass, segment))
     .map((pass) => ({ pass, ownTenthsKm: measure(segment.route, pass) }))
     .filter(({ ownTenthsKm }) => ownTenthsKm > 0)
     .sort((a, b) => b.pass.getSections().unlimited.size - a.pass.getSections().unlimited.size);

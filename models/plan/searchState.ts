@@ -1,4 +1,4 @@
-import type { Pass } from '@/models/passes/catalog';
+import { sharesIssuer } from '@/models/passes/catalog';
 
 import type { LegChoice, PassRequirement, PassWindow, Quota, TicketOffer } from './problem';
 
@@ -16,10 +16,6 @@ export interface SearchState {
 }
 
 export const EMPTY_STATE: SearchState = { heldPasses: [], openTickets: [] };
-
-export function sharesIssuer(first: Pass, second: Pass): boolean {
-  return first.issuerIds.some((issuerId) => second.issuerIds.includes(issuerId));
-}
 
 function createHeldPass(window: PassWindow, remainingQuota: Quota): HeldPass {
   const { reservations, outboundRides, inboundRides } = remainingQuota;

@@ -1,9 +1,10 @@
+import type { Pass } from '@/models/passes/catalog';
 import { groupBy, sumBy } from '@/utils/collections';
 
+import { createProblem } from './buildProblem';
 import { type LegSaving, sumSavings } from './passWindows';
 import type { LegOption, Problem, ProblemLeg, Solution, Task } from './problem';
 import { solveProblem } from './search';
-import type { Pass } from '@/models/passes/catalog';
 
 const getSingleFaresYen = ({ chargesYen, stretches }: LegOption) =>
   chargesYen + sumBy(stretches, (stretch) => stretch.baseFare?.yen ?? Infinity);
@@ -35,7 +36,7 @@ export function* findBestSinglePass({ legs, windows }: Problem, payPerRideYen: n
   let bestYen = payPerRideYen;
   for (const { window, minTotalYen } of candidates.sort((a, b) => a.minTotalYen - b.minTotalYen)) {
     if (minTotalYen >= bestYen) break;
-    const solution = yield* solveProblem({ legs, windows: [window], tickets: [] }, Infinity);
+    const solution = yield* solveProblem(createProblem(legs, [window], []), Infinity);
     if (solution.totalYen < bestYen) {
       best = solution;
       bestYen = solution.totalYen;

@@ -5,7 +5,7 @@ import { groupBy } from '@/utils/collections';
 import type { DatedLeg, Stretch } from './problem';
 
 /** Shorter rides cross a town. They are paid for on their own. */
-const MIN_LINK_TENTHS_KM = 150;
+export const MIN_LINK_TENTHS_KM = 150;
 
 /** The validity of a ticket of 3,200 km, which is longer than Japan. */
 const MAX_VALID_DAY_COUNT = 17;

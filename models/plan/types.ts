@@ -11,7 +11,7 @@ export interface BilingualName {
 interface PurchaseBase {
   /** Unique within its plan. */
   key: string;
-  /** Displayed text, with the length where the product comes in several. */
+  /** Displayed text, such as "5-day Kansai WIDE Area Pass". */
   name: string;
   /** The price for the whole party. */
   totalYen: number;

@@ -2,7 +2,9 @@ import { findSegments } from '@/models/segments';
 import { priceLeg } from '@/models/trips/legPricing';
 import { addIsoDays } from '@/utils/dates';
 
-export const DEFAULT_SETTINGS = {
+import { buildLeg, buildTrip } from './savedData';
+
+const DEFAULT_SETTINGS = {
   startDate: '2027-03-05',
   passDays: 7,
   passClass: 'ordinary',
@@ -33,4 +35,10 @@ export function buildPricedTrip(legInputs, { seat, operatorIds, ...overrides } =
     typeof input === 'string' ? buildLegDraft(input, { startDate: settings.startDate, seat, operatorIds }) : input,
   );
   return [settings, drafts.map((draft) => priceLeg(draft, settings))];
+}
+
+/** Returns the saved data of the default trip with one leg for each of `legTexts`. */
+export function buildSavedTrip(legTexts: string[], overrides = {}) {
+  const legs = legTexts.map((legText, order) => buildLeg({ ...buildLegDraft(legText), order }));
+  return { trips: [buildTrip({ ...DEFAULT_SETTINGS, ...overrides })], legs };
 }
