@@ -4,8 +4,8 @@ import { listWalkableStationIds } from '@/models/routing/walks';
 import type { Segment } from '@/models/segments/types';
 import { groupBy } from '@/utils/collections';
 
-import { type LegSaving, listPayingWindows, listSavingDays, type TripContext } from './passWindows';
-import type { DatedLeg, Task } from './problem';
+import { includesDay, type LegSaving, listPayingWindows, type TripContext } from './passWindows';
+import type { DatedLeg, PassWindow, Task } from './problem';
 
 /** An estimate of the most that a reroute adds to the covered share of a leg that has an end outside the area. */
 const MAX_REROUTED_SHARE = 0.25;
@@ -51,11 +51,7 @@ function listOwnFareReaches(): Reach[] {
   return nationalPasses.map((pass) => ({ pass, canReroute: false, share: 1 }));
 }
 
-function canPay(pass: Pass, savings: readonly LegSaving[], trip: TripContext): boolean {
-  return listSavingDays(savings).some((day) => listPayingWindows(pass, savings, day, trip).length > 0);
-}
-
-/** Lists the candidates of each leg. A pass is left out if it would not pay even if every leg it reaches were free. */
+/** Lists the candidates of each leg. A pass is left out where it would not pay even if every leg it reaches were free. */
 export function* listCandidatePasses(legs: readonly DatedLeg[], trip: TripContext): Task<LegCandidates[]> {
   const uses = [];
   for (const [legIndex, { pricedLeg, day }] of legs.entries()) {
@@ -66,12 +62,13 @@ export function* listCandidatePasses(legs: readonly DatedLeg[], trip: TripContex
 
   const candidates = legs.map((): LegCandidates => ({ passes: [], reroutePasses: [] }));
   for (const [pass, passUses] of groupBy(uses, ({ reach }) => reach.pass)) {
-    if (!canPay(pass, passUses, trip)) continue;
     const likelySavings = passUses.map(({ reach, day, savingYen }) => ({ day, savingYen: savingYen * reach.share }));
-    const isWorthRerouting = canPay(pass, likelySavings, trip);
-    for (const { reach, legIndex } of passUses) {
-      candidates[legIndex]!.passes.push(pass);
-      if (isWorthRerouting && reach.canReroute) candidates[legIndex]!.reroutePasses.push(pass);
+    const possibleWindows = listPayingWindows(pass, passUses, trip);
+    const likelyWindows = listPayingWindows(pass, likelySavings, trip);
+    for (const { reach, legIndex, day } of passUses) {
+      const includesLeg = (window: PassWindow) => includesDay(window, day);
+      if (possibleWindows.some(includesLeg)) candidates[legIndex]!.passes.push(pass);
+      if (reach.canReroute && likelyWindows.some(includesLeg)) candidates[legIndex]!.reroutePasses.push(pass);
     }
     yield;
   }

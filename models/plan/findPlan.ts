@@ -41,7 +41,7 @@ export function* searchPlan(settings: TripSettings, pricedLegs: readonly PricedL
   const describe = (solution: Solution) => describeSolution(solution, legs, trip);
   return {
     ...describe(cheapest),
-    isExact: mixed.isExact && problem.isComplete,
+    isExact: mixed.isExact,
     withoutPass: describe(withoutPass),
     bestSinglePass: singlePass && describe(singlePass),
     nationalOptions: listBestWindows(settings, pricedLegs),

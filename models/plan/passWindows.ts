@@ -40,25 +40,27 @@ export function sumSavings(savings: readonly LegSaving[], startDay: number, endD
   return totalYen;
 }
 
-/** Lists the products of `pass` that can save more than they cost from `startDay`. `savings` is in order of day. */
-export function listPayingWindows(pass: Pass, savings: readonly LegSaving[], startDay: number, trip: TripContext) {
-  const windows: PassWindow[] = [];
-  for (const product of pass.products) {
+/** Lists the windows of `pass` that start on a day of `savings`, which is in order, and can save more than they cost. */
+export function listPayingWindows(pass: Pass, savings: readonly LegSaving[], trip: TripContext): PassWindow[] {
+  const offers = pass.products.flatMap((product) => {
     // The price follows the purchase date, for which the trip's start date stands in, as in the verdict.
     const price = findLowestPrice(product, trip.startDate);
-    if (!price) continue;
-    const priceYen = sumForParty(trip, price.adultYen, price.childYen);
-    const endDay = startDay + product.days - 1;
-    if (sumSavings(savings, startDay, endDay) <= priceYen || !canStartOn(product, startDay, trip.firstDate)) continue;
-    const beatsShorterProducts = windows.every(
-      (shorter) => sumSavings(savings, shorter.endDay + 1, endDay) > priceYen - shorter.priceYen,
-    );
-    if (beatsShorterProducts) windows.push({ pass, product, price, priceYen, startDay, endDay });
+    return price ? { product, price, priceYen: sumForParty(trip, price.adultYen, price.childYen) } : [];
+  });
+  const windows: PassWindow[] = [];
+  for (const startDay of new Set(savings.map(({ day }) => day))) {
+    // A longer product has to gain more than every shorter one.
+    let maxGainYen = 0;
+    for (const { product, price, priceYen } of offers) {
+      const endDay = startDay + product.days - 1;
+      const gainYen = sumSavings(savings, startDay, endDay) - priceYen;
+      if (gainYen <= maxGainYen || !canStartOn(product, startDay, trip.firstDate)) continue;
+      maxGainYen = gainYen;
+      windows.push({ pass, product, price, priceYen, startDay, endDay });
+    }
   }
   return windows;
 }
-
-export const listSavingDays = (savings: readonly LegSaving[]) => [...new Set(savings.map(({ day }) => day))];
 
 /**
  * Lists every window that a cheapest plan can contain. A pass starts on a day that it is used, unless it has to start
@@ -67,7 +69,7 @@ export const listSavingDays = (savings: readonly LegSaving[]) => [...new Set(sav
 export function* listPassWindows(savingsByPass: ReadonlyMap<Pass, LegSaving[]>, trip: TripContext): Task<PassWindow[]> {
   const windows: PassWindow[] = [];
   for (const [pass, savings] of savingsByPass) {
-    for (const day of listSavingDays(savings)) windows.push(...listPayingWindows(pass, savings, day, trip));
+    windows.push(...listPayingWindows(pass, savings, trip));
     yield;
   }
   const windowsByProduct = [...groupBy(windows, (window) => window.product).values()];
