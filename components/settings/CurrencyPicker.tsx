@@ -22,7 +22,7 @@ export function CurrencyPicker({ onPick, onClose }: CurrencyPickerProps) {
   return (
     <Overlay label="My currency" onClose={onClose}>
       <Screen title="My currency" onClose={onClose}>
-        <SearchField label="Search currencies" value={query} onChangeText={setQuery} />
+        <SearchField label="Search currencies" placeholder="Name or code" value={query} onChangeText={setQuery} />
         {currencies.length > 0 ? (
           <ListCard>
             {currencies.map(({ code, name }) => (

@@ -25,7 +25,10 @@ export function SaveBanner({ tone, title, message, action }: SaveBannerProps) {
   }, [title, message]);
 
   return (
-    <View role="alert" style={{ backgroundColor: fill, paddingTop: top, paddingLeft: left, paddingRight: right }}>
+    <View
+      role="alert"
+      style={[styles.banner, { backgroundColor: fill, paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
       <Row isWrapping style={styles.content}>
         <Column style={styles.text}>
           <AppText variant="label" color={ink}>
@@ -40,6 +43,7 @@ export function SaveBanner({ tone, title, message, action }: SaveBannerProps) {
 }
 
 const styles = StyleSheet.create({
+  banner: { zIndex: 1 },
   content: {
     width: '100%',
     maxWidth: MAX_COLUMN_WIDTH,

@@ -1,5 +1,5 @@
-import { type ReactNode, useMemo } from 'react';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/ui/Layout';
 import { usePreventUnload } from '@/hooks/usePreventUnload';
@@ -18,10 +18,7 @@ interface SaveStatusFrameProps {
 export function SaveStatusFrame({ session, onDiscardUnsavedEdits, children }: SaveStatusFrameProps) {
   const problem = useSaveProblem(session);
   usePreventUnload(problem !== null);
-
-  // The banner takes the top inset, so the screens below it must not add it again.
   const insets = useSafeAreaInsets();
-  const screenInsets = useMemo(() => (problem ? { ...insets, top: 0 } : insets), [problem, insets]);
 
   return (
     <Column isFlexible>
@@ -42,7 +39,10 @@ export function SaveStatusFrame({ session, onDiscardUnsavedEdits, children }: Sa
           action={{ label: 'Load latest', onPress: onDiscardUnsavedEdits }}
         />
       )}
-      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+      {/* The banner and the screens both pad the top inset, so the screens' padding goes under the banner. */}
+      <Column isFlexible style={problem && { marginTop: -insets.top }}>
+        {children}
+      </Column>
     </Column>
   );
 }
