@@ -19,6 +19,10 @@ interface StaffCardProps extends StaffMessage {
   onClose: () => void;
 }
 
+/** A message of many lines takes this height for each from the panel below it, up to a fraction of the window. */
+const HEIGHT_PER_LINE = 48;
+const MAX_RESERVED_HEIGHT_RATIO = 0.75;
+
 /** The full-screen "Show to staff" view. It is open, and keeps the screen awake, while it is mounted. */
 export function StaffCard({ ja, en, answers = [], onClose }: StaffCardProps) {
   const theme = useTheme();
@@ -34,6 +38,7 @@ export function StaffCard({ ja, en, answers = [], onClose }: StaffCardProps) {
 
   const hasAnswers = answers.length > 0;
   const isSideBySide = hasAnswers && width > height;
+  const minHeight = Math.min(ja.split('\n').length * HEIGHT_PER_LINE, height * MAX_RESERVED_HEIGHT_RATIO);
   const frameStyle = {
     backgroundColor: theme.surface,
     paddingTop: insets.top,
@@ -43,7 +48,7 @@ export function StaffCard({ ja, en, answers = [], onClose }: StaffCardProps) {
   return (
     <Overlay label="Show to staff" onClose={onClose}>
       <View style={[styles.frame, isSideBySide && styles.sideBySide, frameStyle]}>
-        <View style={styles.message}>
+        <View style={[styles.message, { minHeight }]}>
           <IconButton icon={X} label="Close" onPress={onClose} style={styles.close} />
           <FittedJapanese text={ja} />
         </View>
