@@ -15,7 +15,7 @@ interface Transfer {
  * The network as flat arrays. A node is a group of platforms. An edge is a hop in one direction: `hops` in order,
  * followed by their opposite directions in reverse order. A run is the consecutive edges of one train.
  */
-export interface Graph {
+interface Graph {
   hops: readonly Hop[];
   nodeCount: number;
   nodePlatforms: readonly PlatformGroup[];

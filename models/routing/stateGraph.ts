@@ -42,10 +42,10 @@ export interface Arc {
 }
 
 /**
- * Linked objects, because an interpreter such as Hermes reads a property faster than an array element. The state of
+ * Linked objects, because an engine without a JIT reads a property faster than an array element. The state of
  * a node is `states[mask * nodeCount + node]`, where bit `i` of `mask` is set once `requiredRides[i]` has matched.
  */
-export interface StateGraph {
+interface StateGraph {
   states: readonly State[];
   arcCount: number;
   /** The first arc of each run, for the empty mask. */

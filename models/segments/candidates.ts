@@ -10,7 +10,7 @@ import { getQueryFilters, type QueryFilters } from './queryFilters';
 import { selectRecommendedRoute } from './recommendation';
 import type { SegmentQuery } from './types';
 
-export type CandidateQuery = Pick<SegmentQuery, 'fromStationId' | 'toStationId' | 'operatorIds' | 'trainIds'>;
+type CandidateQuery = Pick<SegmentQuery, 'fromStationId' | 'toStationId' | 'operatorIds' | 'trainIds'>;
 
 const MAX_SHORT_WALK_MINUTES = 10;
 /** A route may take this long, or this multiple of the best route's time if that is longer. */
@@ -39,21 +39,26 @@ export function createRouteQuery(query: CandidateQuery): RouteQuery {
   };
 }
 
+/** Lists the routes that are likely to cost least, without and with the national pass. */
+function searchCheaperRoutes(query: RouteQuery, bestRoute: Route): Route[] {
+  return [
+    findRoute({ ...query, goal: 'cheapest' }),
+    isWhollyOnNationalPass(bestRoute) ? null : findRoute({ ...query, preferredRides: getNationalPassFilter() }),
+  ].filter((route) => route !== null);
+}
+
 function searchTrainRoutes(query: RouteQuery, filters: QueryFilters): Route[] {
   const alternatives = filters.namedRides ? [] : findRouteAlternatives(query);
   const bestRoute = filters.namedRides ? findRoute(query) : alternatives[0];
   if (!bestRoute) return [];
   // Riding one stop past the end and back is no way to avoid a walk.
-  if (query.avoidsEndWalks && revisitsStation(bestRoute))
+  if (query.avoidsEndWalks && revisitsStation(bestRoute)) {
     return searchTrainRoutes({ ...query, avoidsEndWalks: false }, filters);
+  }
 
   const fastestRoute = findRoute({ ...query, goal: 'fastest', allowedRides: filters.allowedRides });
-  const otherRoutes = [
-    // The cheapest goal would leave a named train at its first stop.
-    filters.namedRides ? null : findRoute({ ...query, goal: 'cheapest' }),
-    isWhollyOnNationalPass(bestRoute) ? null : findRoute({ ...query, preferredRides: getNationalPassFilter() }),
-    ...alternatives,
-  ].filter((route) => route !== null);
+  // A cheaper route would leave a named train at its first stop.
+  const otherRoutes = filters.namedRides ? [] : [...searchCheaperRoutes(query, bestRoute), ...alternatives];
   const recommendedRoute = selectRecommendedRoute(query, filters, bestRoute, otherRoutes);
   const maxMinutes = Math.max(MAX_TRAVEL_MINUTES, bestRoute.minutes * MAX_TRAVEL_TIME_FACTOR);
   return [recommendedRoute, bestRoute, fastestRoute ?? bestRoute, ...otherRoutes]
@@ -62,12 +67,13 @@ function searchTrainRoutes(query: RouteQuery, filters: QueryFilters): Route[] {
 }
 
 function searchRoutes(query: CandidateQuery): Route[] {
-  const trainRoutes = searchTrainRoutes(createRouteQuery(query), getQueryFilters(query));
+  const routeQuery = createRouteQuery(query);
+  const trainRoutes = searchTrainRoutes(routeQuery, getQueryFilters(query));
   const walk = query.trainIds?.length ? null : buildRoute(query.fromStationId, query.toStationId, []);
   if (!walk) return trainRoutes;
 
   const doorToDoorRoutes = trainRoutes.filter((route) => !hasEndWalk(route));
-  if (query.operatorIds) return [...doorToDoorRoutes, walk];
+  if (routeQuery.avoidsEndWalks) return [...doorToDoorRoutes, walk];
   const fasterRoutes = doorToDoorRoutes.filter((route) => route.minutes < walk.minutes);
   return walk.minutes <= MAX_SHORT_WALK_MINUTES ? [walk, ...fasterRoutes] : [...fasterRoutes, walk];
 }

@@ -7,7 +7,7 @@ import type { RideFilter } from '@/models/routing/types';
 
 import type { SegmentQuery } from './types';
 
-export type Restrictions = Pick<SegmentQuery, 'operatorIds' | 'trainIds'>;
+type Restrictions = Pick<SegmentQuery, 'operatorIds' | 'trainIds'>;
 
 /** A query's `operatorIds` and `trainIds`, as the router's filters. */
 export interface QueryFilters {

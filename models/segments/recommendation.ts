@@ -13,8 +13,12 @@ const MAX_DIRECT_TIME_FACTOR = 1.35;
 /** A surcharge is not worth paying for less than this. Kyoto to Shin-Osaka is 39 km. */
 const MIN_SURCHARGE_TENTHS_KM = 400;
 
-function hasShortSurchargeRide({ rides }: Route): boolean {
-  const tenthsKm = sumRideTenthsKm(rides.filter((ride) => ride.service.trainId !== null));
+function sumSurchargeTenthsKm({ rides }: Route): number {
+  return sumRideTenthsKm(rides.filter((ride) => ride.service.trainId !== null));
+}
+
+function hasShortSurchargeRide(route: Route): boolean {
+  const tenthsKm = sumSurchargeTenthsKm(route);
   return tenthsKm > 0 && tenthsKm < MIN_SURCHARGE_TENTHS_KM;
 }
 
@@ -40,7 +44,10 @@ function findRouteWithoutTurningBack(query: RouteQuery, bestRoute: Route): Route
 function listDirectRoutes(routes: readonly Route[], bestRoute: Route): Route[] {
   if (countChanges(bestRoute) === 0) return [];
   const maxMinutes = bestRoute.minutes * MAX_DIRECT_TIME_FACTOR;
-  return routes.filter((route) => countChanges(route) === 0 && !hasEndWalk(route) && route.minutes <= maxMinutes);
+  const allowsSurcharge = sumSurchargeTenthsKm(bestRoute) > 0;
+  return routes
+    .filter((route) => countChanges(route) === 0 && !hasEndWalk(route) && route.minutes <= maxMinutes)
+    .filter((route) => allowsSurcharge || sumSurchargeTenthsKm(route) === 0);
 }
 
 /** Applies the preferences that concern a route as a whole, which the router's additive costs cannot express. */

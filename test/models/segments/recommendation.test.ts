@@ -47,6 +47,10 @@ test('takes the direct train across Kyushu, not two faster trains round it', () 
   expect(countChanges(getRecommended('kumamoto', 'beppu').route)).toBe(0);
 });
 
+test('does not add a surcharge only to save one change', () => {
+  expect(listTrainIds(getRecommended('shinjuku', 'katase-enoshima'))).toEqual([]);
+});
+
 test('stays on a through train from Haneda to Asakusa', () => {
   expect(countChanges(getRecommended(HANEDA, 'asakusa').route)).toBe(0);
 });

@@ -68,6 +68,11 @@ describe('trainIds', () => {
     expect([ride.fromStationId, ride.toStationId]).toEqual(expected);
   });
 
+  test('offers no way that leaves the named train early to save money', () => {
+    const segments = listSegments('tokyo', 'kyoto', { trainIds: ['nozomi'] });
+    expect(segments.map((segment) => segment.id)).toEqual(['tokyo~nozomi~kyoto']);
+  });
+
   test('rides several named trains in travel order', () => {
     const segment = getRecommended('kanazawa', 'hakata', { trainIds: ['sakura', 'tsurugi', 'thunderbird'] });
     expect(listTrainIds(segment)).toEqual(['tsurugi', 'thunderbird', 'sakura']);
