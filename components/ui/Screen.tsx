@@ -28,7 +28,11 @@ export function Screen({ footer, hasOwnScroll, children, ...headerProps }: Scree
     paddingRight: insets.right,
   };
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.fill, frameStyle]}>
+    <KeyboardAvoidingView
+      role={headerProps.onClose ? undefined : 'main'}
+      behavior="padding"
+      style={[styles.fill, frameStyle]}
+    >
       <View style={styles.column}>
         <ScreenHeader {...headerProps} />
       </View>
