@@ -1,3 +1,4 @@
+import { CheaperPlanNotice } from '@/components/plan/CheaperPlanNotice';
 import { Column } from '@/components/ui/Layout';
 import { useTripAssessment } from '@/hooks/useTripAssessment';
 import type { Trip } from '@/models/trips/types';
@@ -13,6 +14,7 @@ export function VerdictBanner({ trip }: { trip: Trip }) {
     <Column gap="sm">
       <VerdictTicket settings={trip} judgement={result} isCompact />
       <BetterWindowNotice trip={trip} judgement={result} />
+      <CheaperPlanNotice tripId={trip.id} />
     </Column>
   );
 }

@@ -1,8 +1,13 @@
+import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { MissingTripScreen } from '@/components/navigation/MissingScreen';
+import { CheaperPlanNotice } from '@/components/plan/CheaperPlanNotice';
+import { ShareTripButton } from '@/components/plan/ShareTripButton';
+import { ListCard } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { space } from '@/constants/theme';
@@ -22,6 +27,7 @@ import { VerdictSums } from './VerdictSums';
 import { VerdictTicket } from './VerdictTicket';
 
 function VerdictDetails({ trip, judgement }: { trip: Trip; judgement: Judgement }) {
+  const router = useRouter();
   const track = useTrack();
   const { outcome } = judgement.verdict;
   useEffect(() => track({ name: 'verdict_viewed', outcome }), [track, outcome]);
@@ -30,9 +36,17 @@ function VerdictDetails({ trip, judgement }: { trip: Trip; judgement: Judgement 
     <Column gap="lg">
       <VerdictTicket settings={trip} judgement={judgement} />
       <BetterWindowNotice trip={trip} judgement={judgement} />
+      <CheaperPlanNotice tripId={trip.id} />
       <TripNotices notices={judgement.notices} />
       <BuyPassLink outcome={outcome} />
       <VerdictSums settings={trip} judgement={judgement} />
+      <ListCard>
+        <ListRow
+          title="Compare every pass and ticket"
+          subtitle="Regional passes, city passes, airport and stopover tickets"
+          onPress={() => router.push(`/trips/${trip.id}/plan`)}
+        />
+      </ListCard>
       <Section title="Day by day">
         <PassWindowStrip settings={trip} legs={judgement.legs} />
       </Section>
@@ -56,7 +70,7 @@ function TripVerdict({ trip }: { trip: Trip }) {
   const { result } = useTripAssessment(trip);
   const isJudged = result.kind === 'judged';
   return (
-    <Screen title="Verdict" hasOwnScroll={isJudged}>
+    <Screen title="Verdict" hasOwnScroll={isJudged} actions={<ShareTripButton tripId={trip.id} />}>
       {isJudged ? <VerdictDetails trip={trip} judgement={result} /> : <NoVerdictNotice result={result} />}
     </Screen>
   );
