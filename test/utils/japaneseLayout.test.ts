@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { fillStationSlot, listCategories } from '@/models/content/survival';
 import { fitJapaneseText } from '@/utils/japaneseLayout';

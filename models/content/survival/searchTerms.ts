@@ -1,5 +1,5 @@
 import wordFile from '@/assets/content/survival/searchWords.json';
-import { getEditDistances } from '@/models/content/search/editDistance';
+import { countEdits } from '@/models/content/search/editDistance';
 import { createLazyGetter } from '@/utils/lazy';
 
 const MIN_LENGTH_FOR_ONE_TYPO = 5;
@@ -43,7 +43,7 @@ function listClosestTerms(queryTerm: string, vocabulary: readonly string[]): str
   const maxDistance = queryTerm.length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2;
   // A first letter is rarely mistyped, and changing it makes another word: "fever" is not "severe".
   const candidates = vocabulary.filter((term) => term[0] === queryTerm[0]);
-  const distances = candidates.map((term) => getEditDistances(queryTerm, term, maxDistance)?.whole ?? Infinity);
+  const distances = candidates.map((term) => countEdits(queryTerm, term, maxDistance, 'whole'));
   const minDistance = Math.min(maxDistance, ...distances);
   return candidates.filter((_, index) => distances[index] === minDistance);
 }
