@@ -1,0 +1,76 @@
+import { readFile } from 'node:fs/promises';
+
+import { buildStoredText, buildTrip } from '@/test/support/savedData';
+
+import { expect, test } from './support/fixtures';
+import { installStorageFaults, renameTrip, setStorageFault } from './support/storageFaults';
+
+const DAMAGED_TEXT = buildStoredText({ trips: [buildTrip()] }).slice(0, -30);
+
+test.beforeEach(async ({ context, seedSavedData }) => {
+  await installStorageFaults(context);
+  await seedSavedData({ trips: [buildTrip()] });
+});
+
+test('the reset screen downloads the damaged data', async ({ page, seedSavedData, expectNoAxeViolations }) => {
+  await seedSavedData(DAMAGED_TEXT);
+  await page.goto('/');
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Export the damaged data' }).tap();
+  expect(await readFile(await (await download).path(), 'utf8')).toBe(DAMAGED_TEXT);
+  await expectNoAxeViolations();
+});
+
+test('a deep link opens after Retry of a failed read', async ({ page, expectNoAxeViolations }) => {
+  await setStorageFault(page, 'unreadable');
+  await page.goto('/trips/trip-1');
+  await expect(page.getByText('Your trips could not be opened')).toBeVisible();
+  await expectNoAxeViolations();
+
+  await setStorageFault(page, 'none');
+  await page.getByRole('button', { name: 'Retry' }).tap();
+  await expect(page.getByRole('heading', { name: 'Spring', level: 1 })).toBeVisible();
+});
+
+test('the "not saved" banner stays on other screens', async ({ page, expectNoAxeViolations }) => {
+  await setStorageFault(page, 'full');
+  await page.goto('/');
+  await renameTrip(page, 'Spring', 'Summer');
+  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await expect(page.getByRole('heading', { name: 'Currency' })).toBeVisible();
+  await expect(page.getByText('Changes not saved')).toBeVisible();
+  await expectNoAxeViolations();
+});
+
+test('closing a tab with an unsaved edit asks first', async ({ page }) => {
+  await setStorageFault(page, 'full');
+  await page.goto('/');
+  await renameTrip(page, 'Spring', 'Summer');
+  await expect(page.getByText('Changes not saved')).toBeVisible();
+  const dialog = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  expect((await dialog).type()).toBe('beforeunload');
+});
+
+test('an edit is stored when the page closes before any timer runs', async ({ page, readSavedData }) => {
+  await page.goto('/');
+  await expect(page.getByText('Spring')).toBeVisible();
+  await page.evaluate(() => void (window.setInterval = () => 0));
+  await renameTrip(page, 'Spring', 'Summer');
+  expect((await readSavedData()).trips[0].name).toBe('Spring');
+
+  await page.reload();
+  await expect(page.getByText('Summer')).toBeVisible();
+});
+
+test('an edit in another tab does not clear a half-filled form', async ({ page, context, readSavedData }) => {
+  await page.goto('/trips/new');
+  await page.getByLabel('Trip name').fill('Autumn');
+  const otherPage = await context.newPage();
+  await otherPage.goto('/');
+  await renameTrip(otherPage, 'Spring', 'Summer');
+  await expect.poll(async () => (await readSavedData()).trips[0].name).toBe('Summer');
+
+  await page.getByRole('button', { name: 'Save trip' }).tap();
+  await expect.poll(async () => (await readSavedData()).trips.map(({ name }) => name)).toEqual(['Autumn', 'Summer']);
+});

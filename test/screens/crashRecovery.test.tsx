@@ -1,0 +1,25 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { renderApp } from '@/test/support/renderApp';
+import { buildTrip } from '@/test/support/savedData';
+
+jest.mock('@/components/settings/SettingsScreen', () => ({ SettingsScreen: mockCrashingScreen }));
+jest.mock('@/components/settings/SourcesScreen', () => ({ SourcesScreen: mockCrashingScreen }));
+
+function mockCrashingScreen() {
+  throw new Error('Render failed');
+}
+
+beforeEach(() => {
+  // React logs every error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+
+test.each([
+  ['a tab', '/settings'],
+  ['a stacked screen', '/sources'],
+])('a crash in %s offers a way back to the trips', async (_name, url) => {
+  await renderApp({ url, savedData: { trips: [buildTrip()] } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Go to my trips' }));
+  expect(await screen.findByText('Spring')).toBeVisible();
+});

@@ -1,0 +1,118 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+
+import backupV1 from '@/test/fixtures/backup-v1.json';
+import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { buildTrip } from '@/test/support/savedData';
+import { buildPickedFile } from '@/test/support/testStore';
+
+const EURO_SETTINGS = { homeCurrency: 'EUR', rateToYen: 160 };
+
+async function pressText(text: string) {
+  // A press that opens a lazy screen suspends, which needs an asynchronous act().
+  await act(async () => fireEvent.press(screen.getByText(text)));
+  await advanceTime();
+}
+
+async function typeRate(text: string) {
+  fireEvent.changeText(screen.getByLabelText(/^Yen for 1/), text);
+  await advanceTime();
+}
+
+describe('currency', () => {
+  test('a currency and a rate with a decimal comma are saved', async () => {
+    const { readSavedData } = await renderApp({ url: '/settings' });
+    await pressText('Yen and my currency');
+    await pressText('Choose a currency');
+    await pressText('Euro');
+    await typeRate('161,5');
+    await pressText('Save currency');
+    expect((await readSavedData()).settings).toMatchObject({ homeCurrency: 'EUR', rateToYen: 161.5 });
+  });
+
+  test('an ambiguous rate gets a message and is not saved', async () => {
+    const { readSavedData } = await renderApp({ url: '/settings', savedData: { settings: EURO_SETTINGS } });
+    await typeRate('1,615');
+    await pressText('Save currency');
+    expect(screen.getByText(/could mean 1.615 or 1615/)).toBeOnTheScreen();
+    expect((await readSavedData()).settings).toMatchObject(EURO_SETTINGS);
+  });
+
+  test('a rate in euros per yen can be inverted', async () => {
+    await renderApp({ url: '/settings', savedData: { settings: EURO_SETTINGS } });
+    await typeRate('0.005');
+    await pressText('My rate is the other way round');
+    expect(screen.getByText('1 EUR = ¥200')).toBeOnTheScreen();
+  });
+
+  test('choosing another currency clears the rate', async () => {
+    await renderApp({ url: '/settings', savedData: { settings: EURO_SETTINGS } });
+    await pressText('Euro');
+    await pressText('Thai baht');
+    expect(screen.getByLabelText('Yen for 1 THB')).toHaveDisplayValue('');
+  });
+
+  test('an unlisted currency can be entered by its code', async () => {
+    await renderApp({ url: '/settings', savedData: { settings: EURO_SETTINGS } });
+    await pressText('Euro');
+    fireEvent.changeText(screen.getByLabelText('Search currencies'), 'isk');
+    await pressText('Use ISK');
+    expect(screen.getByLabelText('Yen for 1 ISK')).toBeOnTheScreen();
+  });
+
+  test('"Yen only" removes the currency', async () => {
+    const { readSavedData } = await renderApp({ url: '/settings', savedData: { settings: EURO_SETTINGS } });
+    await pressText('Yen only');
+    expect((await readSavedData()).settings).toMatchObject({ homeCurrency: null, rateToYen: null });
+  });
+});
+
+describe('analytics', () => {
+  test('the switch is off on a fresh install', async () => {
+    await renderApp({ url: '/settings' });
+    expect(screen.getByLabelText('Anonymous analytics')).toHaveProp(Platform.OS === 'android' ? 'on' : 'value', false);
+  });
+
+  test.each([
+    [false, []],
+    [true, [{ name: 'trip_created', origin: 'duplicate' }]],
+  ])('with analyticsOn %s an action records %j', async (analyticsOn, expectedEvents) => {
+    const { services } = await renderApp({ savedData: { trips: [buildTrip()], settings: { analyticsOn } } });
+    fireEvent.press(screen.getByRole('button', { name: 'Options for Spring' }));
+    await pressText('Duplicate');
+    expect(services.analytics.events).toEqual(expectedEvents);
+  });
+});
+
+describe('importing a backup', () => {
+  async function pickBackup(pickTextFile) {
+    const app = await renderApp({ url: '/settings', services: { files: { pickTextFile } } });
+    await pressText('Import a backup');
+    return app;
+  }
+
+  const pickFixture = async () => buildPickedFile(JSON.stringify(backupV1));
+
+  test('the preview lists the trips before anything is stored', async () => {
+    const { readSavedData } = await pickBackup(pickFixture);
+    expect(screen.getByText('5 Feb 2027 · 6 legs')).toBeOnTheScreen();
+    expect(await readSavedData()).toBeNull();
+  });
+
+  test('Add stores the trips', async () => {
+    const { readSavedData } = await pickBackup(pickFixture);
+    await pressText('Add');
+    expect((await readSavedData()).trips).toHaveLength(2);
+  });
+
+  test('a file that cannot be read gets a message', async () => {
+    await pickBackup(() => Promise.reject(new Error('Permission denied')));
+    expect(screen.getByText(/The file could not be read/)).toBeOnTheScreen();
+  });
+});
+
+test('the data sources page credits the fonts', async () => {
+  await renderApp({ url: '/settings' });
+  await pressText('Data sources');
+  expect(await screen.findByText('Noto Sans JP')).toBeOnTheScreen();
+});
