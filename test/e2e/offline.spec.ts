@@ -7,6 +7,7 @@ import { test as baseTest, expect } from './support/fixtures';
 
 const test = baseTest.extend({
   serviceWorkers: 'allow',
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
   buildServer: async ({}, provide) => {
     const buildServer = await startBuildServer();
     await provide(buildServer);

@@ -20,6 +20,7 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
   openedUrls: async ({}, provide) => provide([]),
 
   browserErrors: [

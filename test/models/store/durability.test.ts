@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readDamagedCopies, resetSavedData } from '@/models/store/damagedData';
 import { stepToggled } from '@/models/store/guideProgressSlice';
