@@ -1,13 +1,11 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
-import { advanceTime, renderApp } from '@/test/support/renderApp';
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
+import { renderApp } from '@/test/support/renderApp';
+import { pressControl, typeText } from '@/test/support/userEvents';
 
 describe('the kit tab', () => {
+  const SEARCH_LABEL = 'Search guides, phrases and signs';
+
   test('a category lists its guides and phrases', async () => {
     await renderApp({ url: '/kit' });
     await pressControl('Lost ticket');
@@ -17,7 +15,7 @@ describe('the kit tab', () => {
 
   test('a search shows guides, phrases and signs', async () => {
     await renderApp({ url: '/kit' });
-    fireEvent.changeText(screen.getByRole('searchbox'), 'refund');
+    await typeText(SEARCH_LABEL, 'refund');
     expect(screen.getByText('My train is delayed or cancelled')).toBeOnTheScreen();
     expect(screen.getByText('Can I get a refund on this ticket?')).toBeOnTheScreen();
     expect(screen.getByText('払い戻し')).toBeOnTheScreen();
@@ -25,7 +23,7 @@ describe('the kit tab', () => {
 
   test('a search without a match leads back to the categories', async () => {
     await renderApp({ url: '/kit' });
-    fireEvent.changeText(screen.getByRole('searchbox'), 'asdfgh');
+    await typeText(SEARCH_LABEL, 'asdfgh');
     await pressControl('Show all topics');
     expect(screen.getByRole('button', { name: 'Medical' })).toBeOnTheScreen();
   });

@@ -1,12 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
-import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 import { buildOwnFareLeg, buildTrip } from '@/test/support/savedData';
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
+import { pressControl } from '@/test/support/userEvents';
 
 describe('a phrase card', () => {
   const url = '/help/phrases/where-toilet';
@@ -98,7 +94,7 @@ describe('a phrase with a station slot', () => {
 
   test('is filled from a station of the traveller’s own leg', async () => {
     await renderApp({ url, savedData });
-    fireEvent.press(await screen.findByRole('radio', { name: 'Kyoto' }));
+    await pressControl('Kyoto', 'radio');
     expect(screen.getByText('この電車は京都に止まりますか。')).toBeOnTheScreen();
   });
 });

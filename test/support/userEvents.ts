@@ -1,0 +1,17 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { advanceTime } from './renderApp';
+
+// A render that calls use() is only flushed by an awaited act(), and fireEvent's own act() is synchronous.
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  const control = screen.getByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+  await advanceTime();
+}
+
+export async function typeText(label: string, text: string) {
+  const input = screen.getByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+  await advanceTime();
+}
