@@ -11,6 +11,7 @@ import { HomeAmount } from '@/components/settings/HomeAmount';
 import { LineSwatch } from '@/components/stations/LineSwatch';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { space } from '@/constants/theme';
 import { SEAT_LABELS } from '@/constants/tripOptions';
@@ -101,8 +102,8 @@ export function LegSummary({ assessedLeg, isInPassWindow }: { assessedLeg: Asses
   return (
     <Column gap="sm">
       <Row align="flex-start" isWrapping style={styles.figures}>
-        <EndpointName endpoint={assessedLeg.from} textAlign="left" />
-        <EndpointName endpoint={assessedLeg.to} textAlign="right" />
+        <EndpointName endpoint={assessedLeg.from} />
+        <EndpointName endpoint={assessedLeg.to} isDestination />
       </Row>
       {assessedLeg.kind === 'priced' ? (
         <PricedLegDetails pricedLeg={assessedLeg} />
