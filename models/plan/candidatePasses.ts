@@ -4,7 +4,7 @@ import { listWalkableStationIds } from '@/models/routing/walks';
 import type { Segment } from '@/models/segments/types';
 import { groupBy } from '@/utils/collections';
 
-import { includesDay, type LegSaving, listPayingWindows, type TripContext } from './passWindows';
+import { includesDay, listPayingWindows, type TripContext } from './passWindows';
 import type { DatedLeg, PassWindow, Task } from './problem';
 
 /** An estimate of the most that a reroute adds to the covered share of a leg that has an end outside the area. */

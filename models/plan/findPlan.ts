@@ -10,10 +10,18 @@ import { findBestSinglePass } from './singlePass';
 import { solveWithStopovers } from './solveWithStopovers';
 import type { Plan } from './types';
 
-/** Up to this many legs, the limits only guard memory. Above it, they keep the time proportional to the leg count. */
+/** Up to this many legs, the limits only guard memory. */
 const MAX_EXACT_LEG_COUNT = 40;
 const EXACT_LIMITS: SearchLimits = { maxStatesPerLeg: 20_000, maxChainsPerLink: 20_000 };
-const LONG_TRIP_LIMITS: SearchLimits = { maxStatesPerLeg: 30, maxChainsPerLink: 20 };
+
+/** A longer trip divides these budgets among its legs. */
+const STATE_BUDGET = 5000;
+const CHAIN_BUDGET = 800;
+
+function getSearchLimits(legCount: number): SearchLimits {
+  if (legCount <= MAX_EXACT_LEG_COUNT) return EXACT_LIMITS;
+  return { maxStatesPerLeg: Math.ceil(STATE_BUDGET / legCount), maxChainsPerLink: Math.ceil(CHAIN_BUDGET / legCount) };
+}
 
 /** Finds the cheapest way to pay for `pricedLegs`, yielding between short steps. */
 export function* searchPlan(settings: TripSettings, pricedLegs: readonly PricedLeg[]): Task<Plan> {
@@ -26,8 +34,11 @@ export function* searchPlan(settings: TripSettings, pricedLegs: readonly PricedL
     return legsByDate.get(date)!.map((pricedLeg) => ({ pricedLeg, day }));
   });
 
+  const nationalOptions = listBestWindows(settings, pricedLegs);
+  yield;
+
   const payPerRideYen = sumBy(pricedLegs, (leg) => leg.partyYen);
-  const limits = legs.length <= MAX_EXACT_LEG_COUNT ? EXACT_LIMITS : LONG_TRIP_LIMITS;
+  const limits = getSearchLimits(legs.length);
   const problem = yield* buildProblem(legs, trip);
   const mixed = yield* solveWithStopovers(problem, trip, limits);
   const withoutPass =
@@ -44,7 +55,7 @@ export function* searchPlan(settings: TripSettings, pricedLegs: readonly PricedL
     isExact: mixed.isExact,
     withoutPass: describe(withoutPass),
     bestSinglePass: singlePass && describe(singlePass),
-    nationalOptions: listBestWindows(settings, pricedLegs),
+    nationalOptions,
   };
 }
 

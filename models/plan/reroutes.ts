@@ -4,7 +4,7 @@ import { SEATS } from '@/constants/tripOptions';
 import { type Pass, sharesIssuer } from '@/models/passes/catalog';
 import { COVER_LEVELS, getPassFilter, getPassLevels, type SeatOptions } from '@/models/passes/coverage';
 import { findRoute } from '@/models/routing/findRoute';
-import { listBoardings } from '@/models/routing/routes';
+import { listBoardings, reverseRoute } from '@/models/routing/routes';
 import type { Route } from '@/models/routing/types';
 import type { Segment } from '@/models/segments/types';
 import { resolveSeat } from '@/models/tariff/seats';
@@ -26,14 +26,16 @@ export interface Reroute {
 
 const routeCache = new QuickLRU<string, Route | null>({ maxSize: 1000 });
 
-function findRouteForPass({ fromStationId, toStationId }: Segment, pass: Pass): Route | null {
+/** A leg and its return share one search. */
+function findRouteForPass(segment: Segment, pass: Pass): Route | null {
+  const [fromStationId, toStationId] = [segment.fromStationId, segment.toStationId].sort() as [string, string];
   const key = `${pass.id} ${fromStationId} ${toStationId}`;
   let route = routeCache.get(key);
   if (route === undefined) {
     route = findRoute({ fromStationId, toStationId, preferredRides: getPassFilter(pass) });
     routeCache.set(key, route);
   }
-  return route;
+  return route && fromStationId !== segment.fromStationId ? reverseRoute(route) : route;
 }
 
 /** Returns the distance on which a holder of `pass` in the cheapest seat pays anything. */

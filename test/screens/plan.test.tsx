@@ -51,7 +51,7 @@ test('offline, the official page explains that a connection is needed', async ()
 test('an edit removes the old plan before the new one is ready', async () => {
   await renderPlan(listHakataLegs(1));
   expect(screen.getByRole('heading', { name: /Sanyo-San’in/ })).toBeOnTheScreen();
-  fireEvent(screen.getByRole('switch'), 'valueChange', false);
+  fireEvent(screen.getByLabelText('Change routes to suit a pass'), 'valueChange', false);
   expect(screen.queryByRole('heading', { name: /Sanyo-San’in/ })).toBeNull();
   await advanceTime(SEARCH_DURATION_MS);
   expect(screen.getByRole('heading', { name: /Japan Rail Pass/ })).toBeOnTheScreen();

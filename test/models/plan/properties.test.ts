@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getPasses } from '@/models/passes/catalog';
 import { getPassLevels } from '@/models/passes/coverage';
