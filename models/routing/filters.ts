@@ -55,7 +55,7 @@ const applyAllowedRides = createAdjustment(({ rideCosts }, rejectedDistances) =>
 }));
 
 /** Returns the costs of the query's goal, adjusted by its filters. */
-export function getQueryCosts(query: RouteQuery): CostTable {
+export function getQueryCosts(query: Partial<RouteQuery>): CostTable {
   let costs = getGoalCosts(query.goal ?? 'recommended');
   costs = applyExtendedRides(costs, query.extendedRides);
   costs = applyPreferredRides(costs, query.preferredRides);

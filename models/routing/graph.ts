@@ -1,6 +1,6 @@
 import { createLazyGetter } from '@/utils/lazy';
 
-import { type Hop, listHops } from './hops';
+import { type Hop, getHops } from './hops';
 import { type Change, describeChange, getPlatformGroup, isSamePlatformGroup, type PlatformGroup } from './platforms';
 import type { Boarding } from './types';
 import { listWalkableStationIds } from './walks';
@@ -91,7 +91,7 @@ function listTransfers(nodes: ReturnType<typeof buildNodes>, endsRun: Int32Array
 }
 
 export const getGraph = createLazyGetter((): Graph => {
-  const hops = listHops();
+  const hops = getHops();
   const nodes = buildNodes(hops);
   const endsRun = indexByEdge(
     hops.map((hop, index) => Number(hop.toStop !== hops[index + 1]?.fromStop)),

@@ -1,5 +1,6 @@
 import { sumTenthsKm } from '@/models/content/lineSections';
 import type { Section } from '@/models/content/types';
+import { createLazyGetter } from '@/utils/lazy';
 
 import { getPatterns, getRunningSeconds, listPatternSections, type Pattern, type PatternStop } from './patterns';
 import { getFareSystemId } from './platforms';
@@ -23,8 +24,8 @@ function listReplacedSections(patterns: readonly Pattern[]): Section[] {
     .flatMap((pattern) => [...pattern.forwardSections, ...pattern.backwardSections]);
 }
 
-/** Lists the hops that a search may ride, pattern by pattern and in order within each pattern. */
-export function listHops(): Hop[] {
+/** Returns the hops that a search may ride, pattern by pattern and in order within each pattern. */
+export const getHops = createLazyGetter((): readonly Hop[] => {
   const patterns = [...getPatterns().values()];
   const replacedSections = new Set(listReplacedSections(patterns));
   const hops: Hop[] = [];
@@ -41,4 +42,4 @@ export function listHops(): Hop[] {
     }
   }
   return hops;
-}
+});

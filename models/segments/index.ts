@@ -2,3 +2,4 @@ export { findSegments, getSegment } from './findSegments';
 export { listOperatorIds } from './queryFilters';
 export { reverseSegmentId } from './segmentId';
 export { listTrainsBetween } from './trains';
+export { listWarmUpTasks } from './warmUp';
