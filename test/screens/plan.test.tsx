@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildSavedTrip } from '@/test/support/plannedTrips';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
@@ -22,8 +22,9 @@ async function renderPlan(legTexts, { services, ...tripOverrides } = {}) {
   return view;
 }
 
+/** Presses the first button with `name`, and waits for the search that it may start. */
 async function pressButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name })[0]);
+  await act(async () => fireEvent.press(screen.getAllByRole('button', { name })[0]));
   await advanceTime(SEARCH_DURATION_MS);
 }
 
@@ -51,7 +52,7 @@ test('offline, the official page explains that a connection is needed', async ()
 test('an edit removes the old plan before the new one is ready', async () => {
   await renderPlan(listHakataLegs(1));
   expect(screen.getByRole('heading', { name: /Sanyo-San’in/ })).toBeOnTheScreen();
-  fireEvent(screen.getByLabelText('Change routes to suit a pass'), 'valueChange', false);
+  await act(async () => fireEvent(screen.getByLabelText('Change routes to suit a pass'), 'valueChange', false));
   expect(screen.queryByRole('heading', { name: /Sanyo-San’in/ })).toBeNull();
   await advanceTime(SEARCH_DURATION_MS);
   expect(screen.getByRole('heading', { name: /Japan Rail Pass/ })).toBeOnTheScreen();
@@ -102,4 +103,13 @@ test('a trip that no product helps says so', async () => {
 test('a trip without legs asks for legs', async () => {
   await renderPlan([]);
   expect(screen.getByText('Add legs to see a plan')).toBeOnTheScreen();
+});
+
+test.each([
+  ['points to a plan that beats both its sides', HIROSHIMA_LEGS, 1],
+  ['does not point to a plan that only equals one of its sides', ['1 tokyo>kyoto'], 0],
+])('the verdict %s', async (_name, legTexts, expectedCount) => {
+  await renderApp({ url: '/trips/trip-1/verdict', savedData: buildSavedTrip(legTexts) });
+  await advanceTime(SEARCH_DURATION_MS);
+  expect(screen.queryAllByRole('button', { name: /See the cheaper plan/ })).toHaveLength(expectedCount);
 });
