@@ -35,7 +35,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             </Heading>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
         </View>
