@@ -3,3 +3,12 @@ export function createLazyGetter<Value extends object>(create: () => Value): () 
   let value: Value | undefined;
   return () => (value ??= create());
 }
+
+/** The cache is weak, so an entry lives no longer than its argument. */
+export function memoizeByIdentity<Key extends object, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const cache = new WeakMap<Key, Value>();
+  return (key) => {
+    if (!cache.has(key)) cache.set(key, compute(key));
+    return cache.get(key)!;
+  };
+}

@@ -3,6 +3,7 @@ import type { Section } from '@/models/content/types';
 import type { Ride, RideFilter, Service } from '@/models/routing/types';
 import { resolveSeat } from '@/models/tariff/seats';
 import type { FareOptions } from '@/models/tariff/types';
+import { memoizeByIdentity } from '@/utils/lazy';
 
 import type { Pass } from './catalog';
 
@@ -61,16 +62,11 @@ export function getPassLevels(
   });
 }
 
-/** Holds at most one entry per bundled pass. The router compiles a filter once per function identity. */
-const rideFilters = new Map<Pass, RideFilter>();
-
-/** Returns the filter of the rides on which a holder of `pass` in an ordinary seat pays nothing. */
-export function getPassFilter(pass: Pass): RideFilter {
-  let filter = rideFilters.get(pass);
-  if (!filter) {
-    const { all } = pass.getSections();
-    filter = (service, section) => all.has(section) && getTrainLevel(pass, service, 'unreserved') === COVER_LEVELS.full;
-    rideFilters.set(pass, filter);
-  }
-  return filter;
-}
+/**
+ * Returns the filter of the rides on which a holder of `pass` in an ordinary seat pays nothing. It is memoized because
+ * the router compiles a filter once per function identity.
+ */
+export const getPassFilter = memoizeByIdentity((pass: Pass): RideFilter => {
+  const { all } = pass.getSections();
+  return (service, section) => all.has(section) && getTrainLevel(pass, service, 'unreserved') === COVER_LEVELS.full;
+});

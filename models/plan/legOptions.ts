@@ -1,12 +1,13 @@
-import { type Pass, sharesIssuer } from '@/models/passes/catalog';
-import { COVER_LEVELS, type CoverLevels } from '@/models/passes/coverage';
+import type { Pass } from '@/models/passes/catalog';
 import type { Route } from '@/models/routing/types';
 import type { Segment } from '@/models/segments/types';
 import { isJrRide } from '@/models/tariff/rideGroups';
 import type { Party, PricedLeg } from '@/models/trips/types';
 import { sumBy } from '@/utils/collections';
+import { memoizeByIdentity } from '@/utils/lazy';
 
-import { type Cover, listAirportTicketCovers, listPassCovers, type ReservationFee } from './covers';
+import { type Combination, getCombinationWithout, listCombinations } from './coverCombinations';
+import { listAirportTicketCovers, listPassCovers, type ReservationFee } from './covers';
 import { createChargeLister } from './partyFare';
 import type { Charge, LegOption, Stretch, Task } from './problem';
 import type { Reroute } from './reroutes';
@@ -16,45 +17,6 @@ interface LegContext {
   party: Party;
   /** The passes that may help on this leg. */
   passes: readonly Pass[];
-}
-
-interface Combination {
-  covers: readonly Cover[];
-  levels: CoverLevels;
-}
-
-/** True if `cover` pays for something that no other cover of `covers` does. */
-function isNeeded(cover: Cover, covers: readonly Cover[]): boolean {
-  return cover.levels.some((rideLevels, rideIndex) =>
-    rideLevels.some(
-      (level, index) =>
-        level > COVER_LEVELS.none &&
-        covers.every((other) => other === cover || other.levels[rideIndex]![index]! < level),
-    ),
-  );
-}
-
-function canBeHeldTogether(first: Cover, second: Cover): boolean {
-  if (first.kind !== 'pass' || second.kind !== 'pass') return true;
-  return first.passes.some((pass) => second.passes.some((other) => !sharesIssuer(pass, other)));
-}
-
-/** Lists every set of covers in which each one is needed, the empty set first. */
-function listCombinations(route: Route, covers: readonly Cover[]): Combination[] {
-  const emptyLevels = route.rides.map((ride) => ride.sections.map(() => COVER_LEVELS.none));
-  const combinations: Combination[] = [{ covers: [], levels: emptyLevels }];
-  for (const cover of covers) {
-    for (const base of [...combinations]) {
-      if (!base.covers.every((other) => canBeHeldTogether(cover, other))) continue;
-      const members = [...base.covers, cover];
-      if (!members.every((member) => isNeeded(member, members))) continue;
-      const levels = base.levels.map((rideLevels, rideIndex) =>
-        rideLevels.map((level, index) => Math.max(level, cover.levels[rideIndex]![index]!)),
-      );
-      combinations.push({ covers: members, levels });
-    }
-  }
-  return combinations;
 }
 
 function createFeeCharge({ ride, yenPerTraveller }: ReservationFee, { adults, children }: Party): Charge {
@@ -83,66 +45,57 @@ function createStretchInterner(legIndex: number) {
   };
 }
 
+type StretchInterner = ReturnType<typeof createStretchInterner>;
+
+/** Separates what a stopover or airport ticket can pay for from the other charges. */
+function splitCharges({ covers }: Combination, allCharges: readonly Charge[], internStretch: StretchInterner) {
+  const airportStretches = covers
+    .filter((cover) => cover.kind === 'airport_ticket')
+    .map(({ rides, tickets }) => internStretch({ rides, baseFare: null, airportTickets: tickets }));
+  const jrStretches = allCharges
+    .filter(isJrBaseFare)
+    .map((baseFare) => internStretch({ rides: baseFare.rides, baseFare, airportTickets: [] }));
+  const charges = allCharges.filter((charge) => !isJrBaseFare(charge));
+  return { stretches: [...airportStretches, ...jrStretches], charges, chargesYen: sumCharges(charges) };
+}
+
+/** Lists the options on `reroute` or, if it is null, on the segment's own route. */
 function* listRouteOptions(
   segment: Segment,
-  route: Route,
-  context: LegContext,
-  internStretch: ReturnType<typeof createStretchInterner>,
+  reroute: Reroute | null,
+  { party, passes }: LegContext,
+  internStretch: StretchInterner,
 ): Task<LegOption[]> {
-  const { rides } = route;
-  const isOwnRoute = route === segment.route;
-  const listCharges = createChargeLister(
-    rides,
-    segment.options,
-    context.party,
-    isOwnRoute ? segment.fareParts : undefined,
-  );
+  const route = reroute?.route ?? segment.route;
+  const listCharges = createChargeLister(route.rides, segment.options, party, reroute ? undefined : segment.fareParts);
   if (!listCharges) return [];
-  const covers = [
-    ...listPassCovers(context.passes, rides, segment.options),
-    ...listAirportTicketCovers(rides, segment.options),
-  ];
+  const combinations = listCombinations(route, [
+    ...listPassCovers(passes, route.rides, segment.options),
+    ...listAirportTicketCovers(route.rides, segment.options),
+  ]);
+  const priceCombination = memoizeByIdentity(({ covers, levels }: Combination) => {
+    const fees = covers.flatMap((cover) => (cover.kind === 'pass' ? cover.reservationFees : []));
+    return listCharges(levels)?.concat(fees.map((fee) => createFeeCharge(fee, party)));
+  });
 
-  const priced: { members: readonly Cover[]; charges: Charge[] }[] = [];
-  for (const { covers: members, levels } of listCombinations(route, covers)) {
-    const fees = members.flatMap((cover) => (cover.kind === 'pass' ? cover.reservationFees : []));
-    const charges = listCharges(levels)?.concat(fees.map((fee) => createFeeCharge(fee, context.party)));
-    if (charges) priced.push({ members, charges });
+  const options: LegOption[] = [];
+  for (const combination of combinations) {
+    const passCovers = combination.covers.filter((cover) => cover.kind === 'pass');
+    if (reroute && !passCovers.some((cover) => cover.passes.some((pass) => reroute.passes.includes(pass)))) continue;
+    const charges = priceCombination(combination);
+    if (!charges) continue;
+    const requirements = passCovers.map((cover) => {
+      const chargesWithout =
+        priceCombination(getCombinationWithout(combinations, combination, cover)) ??
+        priceCombination(combinations[0]!)!;
+      return { passes: cover.passes, quota: cover.quota, savingYen: sumCharges(chargesWithout) - sumCharges(charges) };
+    });
+    if (requirements.every(({ savingYen }) => savingYen > 0)) {
+      options.push({ reroute: reroute && route, requirements, ...splitCharges(combination, charges, internStretch) });
+    }
     yield;
   }
-
-  const getYenWithout = (cover: Cover, covered: readonly Cover[]) => {
-    const others = covered.filter((other) => other !== cover);
-    const match = priced.find(
-      ({ members }) => members.length === others.length && members.every((member) => others.includes(member)),
-    );
-    return sumCharges((match ?? priced[0]!).charges);
-  };
-  return priced
-    .map(({ members, charges }): LegOption => {
-      const requirements = members
-        .filter((cover) => cover.kind === 'pass')
-        .map((cover) => ({
-          passes: cover.passes,
-          quota: cover.quota,
-          savingYen: getYenWithout(cover, members) - sumCharges(charges),
-        }));
-      const airportStretches = members
-        .filter((cover) => cover.kind === 'airport_ticket')
-        .map((cover) => internStretch({ rides: cover.rides, baseFare: null, airportTickets: cover.tickets }));
-      const jrStretches = charges
-        .filter(isJrBaseFare)
-        .map((baseFare) => internStretch({ rides: baseFare.rides, baseFare, airportTickets: [] }));
-      const otherCharges = charges.filter((charge) => !isJrBaseFare(charge));
-      return {
-        reroute: isOwnRoute ? null : route,
-        requirements,
-        stretches: [...airportStretches, ...jrStretches],
-        charges: otherCharges,
-        chargesYen: sumCharges(otherCharges),
-      };
-    })
-    .filter(({ requirements }) => requirements.every(({ savingYen }) => savingYen > 0));
+  return reroute ? options.flatMap((option) => restrictToPasses(option, reroute.passes)) : options;
 }
 
 /** Narrows an option on a reroute to the uses of the passes that the reroute is for. */
@@ -183,10 +136,8 @@ export function* listLegOptions(
   const { segment } = pricedLeg;
   if (!segment) return listOwnFareOptions(pricedLeg, context.passes);
   const internStretch = createStretchInterner(context.legIndex);
-  const options = yield* listRouteOptions(segment, segment.route, context, internStretch);
-  for (const { route, passes } of reroutes) {
-    const routeOptions = yield* listRouteOptions(segment, route, context, internStretch);
-    options.push(...routeOptions.flatMap((option) => restrictToPasses(option, passes)));
-  }
+  const options: LegOption[] = [];
+  for (const reroute of [null, ...reroutes])
+    options.push(...(yield* listRouteOptions(segment, reroute, context, internStretch)));
   return options;
 }

@@ -1,3 +1,5 @@
+import { memoizeByIdentity } from '@/utils/lazy';
+
 import { sumBy } from '@/utils/collections';
 
 import { convertMinutesToCost, type CostTable, getGoalCosts, INFINITE_COST } from './costs';
@@ -10,15 +12,6 @@ export const EXTENDED_RIDE_COST_FACTOR = 0.55;
 /** Rough stand-ins for the fare of a ride outside `preferredRides`. */
 const UNPREFERRED_COST_PER_TENTH_KM = convertMinutesToCost(0.15);
 const UNPREFERRED_STOP_COST = convertMinutesToCost(8);
-
-/** The cache is weak, so an entry lives no longer than its argument. */
-function memoizeByIdentity<Key extends object, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const cache = new WeakMap<Key, Value>();
-  return (key) => {
-    if (!cache.has(key)) cache.set(key, compute(key));
-    return cache.get(key)!;
-  };
-}
 
 /** Returns the distance that `filter` rejects, in tenths of a km, by edge index. */
 const getRejectedDistances = memoizeByIdentity((filter: RideFilter) =>

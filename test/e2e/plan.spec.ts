@@ -4,6 +4,9 @@ import { expect, test } from './support/fixtures';
 
 const PLAN_URL = '/trips/trip-1/plan';
 
+/** Without reroutes, the classic route is cheapest on two stopover tickets. */
+const buildTripWithStopovers = () => buildClassicTrip(undefined, { allowsRerouting: false });
+
 /** Without its airport leg, the classic route is cheapest on the Kansai-Hiroshima pass with reroutes. */
 function buildTripWithoutAirport() {
   const savedData = buildClassicTrip();
@@ -11,7 +14,7 @@ function buildTripWithoutAirport() {
 }
 
 test('the verdict points to the cheaper plan, above the buy link', async ({ page, seedSavedData }) => {
-  await seedSavedData(buildClassicTrip());
+  await seedSavedData(buildTripWithStopovers());
   await page.goto('/trips/trip-1/verdict');
   const planButton = page.getByRole('button', { name: 'See the cheaper plan' });
   const buyLink = page.getByRole('button', { name: 'Buy on the official site' });
@@ -40,7 +43,7 @@ test('switching rerouting off gives the plan on the traveller’s own routes', a
 });
 
 test('a stopover ticket has a Japanese counter card', async ({ page, seedSavedData, expectNoAxeViolations }) => {
-  await seedSavedData(buildClassicTrip());
+  await seedSavedData(buildTripWithStopovers());
   await page.goto(PLAN_URL);
   await page.getByRole('button', { name: 'Ask for it in Japanese: Stopover ticket, Hiroshima to Tokyo' }).tap();
   await expect(page.getByText(/広島→東京/)).toBeVisible();
@@ -48,7 +51,7 @@ test('a stopover ticket has a Japanese counter card', async ({ page, seedSavedDa
 });
 
 test('the plan lists what it compared', async ({ page, seedSavedData, expectNoAxeViolations }) => {
-  await seedSavedData(buildClassicTrip());
+  await seedSavedData(buildTripWithStopovers());
   await page.goto(PLAN_URL);
   await page.getByRole('button', { name: 'What was compared' }).tap();
   await expect(page.getByText(/Hakone Freepass/)).toBeVisible();
@@ -57,7 +60,7 @@ test('the plan lists what it compared', async ({ page, seedSavedData, expectNoAx
 
 test('without a share sheet, sharing copies the trip', async ({ page, context, seedSavedData }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await seedSavedData(buildClassicTrip());
+  await seedSavedData(buildTripWithStopovers());
   await page.goto(PLAN_URL);
   await page.getByRole('button', { name: 'Share trip' }).tap();
   await expect(page.getByText('Trip copied')).toBeVisible();
