@@ -5,7 +5,7 @@ import { listAirportTicketOffers } from './airportTickets';
 import { listCandidatePasses } from './candidatePasses';
 import { listLegOptions } from './legOptions';
 import { includesDay, type LegSaving, listPassWindows, type TripContext } from './passWindows';
-import type { DatedLeg, PassWindow, Problem, ProblemLeg, Stretch, Task, TicketOffer } from './problem';
+import type { DatedLeg, PassWindow, Problem, ProblemLeg, SearchLimits, Stretch, Task, TicketOffer } from './problem';
 import { listReroutes } from './reroutes';
 
 function listMaxSavings({ day, options }: ProblemLeg): (LegSaving & { pass: Pass })[] {
@@ -44,12 +44,18 @@ export function listStretches(legs: readonly ProblemLeg[]): Stretch[] {
 }
 
 /** Lists everything that the search can choose from, except stopover tickets. */
-export function* buildProblem(datedLegs: readonly DatedLeg[], trip: TripContext): Task<Problem> {
+export function* buildProblem(
+  datedLegs: readonly DatedLeg[],
+  trip: TripContext,
+  { maxRouteSearchesPerLeg }: SearchLimits,
+): Task<Problem> {
   const candidates = yield* listCandidatePasses(datedLegs, trip);
   const legs: ProblemLeg[] = [];
   for (const [legIndex, { pricedLeg, day }] of datedLegs.entries()) {
     const { passes, reroutePasses } = candidates[legIndex]!;
-    const reroutes = pricedLeg.segment ? yield* listReroutes(pricedLeg.segment, reroutePasses) : [];
+    const reroutes = pricedLeg.segment
+      ? yield* listReroutes(pricedLeg.segment, reroutePasses, maxRouteSearchesPerLeg)
+      : [];
     const options = yield* listLegOptions(pricedLeg, reroutes, { legIndex, party: trip, passes });
     legs.push({ pricedLeg, day, options });
   }

@@ -51,7 +51,7 @@ function listOwnFareReaches(): Reach[] {
   return nationalPasses.map((pass) => ({ pass, canReroute: false, share: 1 }));
 }
 
-/** Lists the candidates of each leg. A pass is left out where it would not pay even if every leg it reaches were free. */
+/** Lists the candidates of each leg. A pass is left out where it would not pay even by making its legs free. */
 export function* listCandidatePasses(legs: readonly DatedLeg[], trip: TripContext): Task<LegCandidates[]> {
   const uses = [];
   for (const [legIndex, { pricedLeg, day }] of legs.entries()) {

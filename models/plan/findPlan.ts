@@ -12,15 +12,24 @@ import type { Plan } from './types';
 
 /** Up to this many legs, the limits only guard memory. */
 const MAX_EXACT_LEG_COUNT = 40;
-const EXACT_LIMITS: SearchLimits = { maxStatesPerLeg: 20_000, maxChainsPerLink: 20_000 };
+const EXACT_LIMITS: SearchLimits = {
+  maxStatesPerLeg: 20_000,
+  maxChainsPerLink: 20_000,
+  maxRouteSearchesPerLeg: Infinity,
+};
 
 /** A longer trip divides these budgets among its legs. */
 const STATE_BUDGET = 5000;
-const CHAIN_BUDGET = 800;
+const CHAIN_BUDGET = 600;
+const ROUTE_SEARCH_BUDGET = 400;
 
 function getSearchLimits(legCount: number): SearchLimits {
   if (legCount <= MAX_EXACT_LEG_COUNT) return EXACT_LIMITS;
-  return { maxStatesPerLeg: Math.ceil(STATE_BUDGET / legCount), maxChainsPerLink: Math.ceil(CHAIN_BUDGET / legCount) };
+  return {
+    maxStatesPerLeg: Math.ceil(STATE_BUDGET / legCount),
+    maxChainsPerLink: Math.ceil(CHAIN_BUDGET / legCount),
+    maxRouteSearchesPerLeg: Math.ceil(ROUTE_SEARCH_BUDGET / legCount),
+  };
 }
 
 /** Finds the cheapest way to pay for `pricedLegs`, yielding between short steps. */
@@ -39,7 +48,7 @@ export function* searchPlan(settings: TripSettings, pricedLegs: readonly PricedL
 
   const payPerRideYen = sumBy(pricedLegs, (leg) => leg.partyYen);
   const limits = getSearchLimits(legs.length);
-  const problem = yield* buildProblem(legs, trip);
+  const problem = yield* buildProblem(legs, trip, limits);
   const mixed = yield* solveWithStopovers(problem, trip, limits);
   const withoutPass =
     mixed.windows.length > 0
@@ -52,7 +61,7 @@ export function* searchPlan(settings: TripSettings, pricedLegs: readonly PricedL
   const describe = (solution: Solution) => describeSolution(solution, legs, trip);
   return {
     ...describe(cheapest),
-    isExact: mixed.isExact,
+    isExact: limits === EXACT_LIMITS && mixed.isExact,
     withoutPass: describe(withoutPass),
     bestSinglePass: singlePass && describe(singlePass),
     nationalOptions,

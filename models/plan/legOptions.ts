@@ -1,5 +1,4 @@
 import type { Pass } from '@/models/passes/catalog';
-import type { Route } from '@/models/routing/types';
 import type { Segment } from '@/models/segments/types';
 import { isJrRide } from '@/models/tariff/rideGroups';
 import type { Party, PricedLeg } from '@/models/trips/types';

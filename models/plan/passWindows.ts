@@ -40,7 +40,7 @@ export function sumSavings(savings: readonly LegSaving[], startDay: number, endD
   return totalYen;
 }
 
-/** Lists the windows of `pass` that start on a day of `savings`, which is in order, and can save more than they cost. */
+/** Lists the windows of `pass` that start on a day of the sorted `savings` and can save more than they cost. */
 export function listPayingWindows(pass: Pass, savings: readonly LegSaving[], trip: TripContext): PassWindow[] {
   const offers = pass.products.flatMap((product) => {
     // The price follows the purchase date, for which the trip's start date stands in, as in the verdict.

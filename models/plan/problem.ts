@@ -14,6 +14,7 @@ export interface SearchLimits {
   maxStatesPerLeg: number;
   /** The number of stopover chains that are tried from one first link. */
   maxChainsPerLink: number;
+  maxRouteSearchesPerLeg: number;
 }
 
 export interface DatedLeg {

@@ -67,7 +67,7 @@ const isSameNetwork = (largerPass: Pass, pass: Pass) =>
 const getRouteKey = (route: Route) => JSON.stringify(listBoardings(route));
 
 /** Lists the acceptable routes other than the segment's own that make more use of one of `passes`. */
-export function* listReroutes(segment: Segment, passes: readonly Pass[]): Task<Reroute[]> {
+export function* listReroutes(segment: Segment, passes: readonly Pass[], maxSearchCount: number): Task<Reroute[]> {
   const measure = (route: Route, pass: Pass) => getUncoveredTenthsKm(route, pass, segment.options);
   const candidates = passes
     .map((pass) => ({ pass, ownTenthsKm: measure(segment.route, pass) }))
@@ -76,7 +76,8 @@ export function* listReroutes(segment: Segment, passes: readonly Pass[]): Task<R
 
   const found: { route: Route; pass: Pass; tenthsKm: number }[] = [];
   for (const { pass } of candidates) {
-    // The best route for a larger pass on the same network is also the best for a smaller one that covers as much of it.
+    if (found.length >= maxSearchCount) break;
+    // The best route for a larger pass is also the best for a smaller one that covers as much of it.
     const isFound = found.some(
       (other) =>
         (other.tenthsKm === 0 || isSameNetwork(other.pass, pass)) && measure(other.route, pass) === other.tenthsKm,

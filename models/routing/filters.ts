@@ -1,6 +1,5 @@
-import { memoizeByIdentity } from '@/utils/lazy';
-
 import { sumBy } from '@/utils/collections';
+import { memoizeByIdentity } from '@/utils/lazy';
 
 import { convertMinutesToCost, type CostTable, getGoalCosts, INFINITE_COST } from './costs';
 import { getGraph, indexByEdge } from './graph';

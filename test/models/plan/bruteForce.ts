@@ -1,6 +1,7 @@
 /**
  * An exhaustive search for small trips, without rerouting. It shares the pricing functions with the plan search, but
- * none of its options, windows, chains or bounds. It handles one adult and ignores reservation limits and airport tickets.
+ * none of its options, windows, chains or bounds. It handles one adult, and ignores reservation limits and
+ * airport tickets.
  */
 import { getPasses } from '@/models/passes/catalog';
 import { getPassLevels } from '@/models/passes/coverage';
@@ -16,7 +17,7 @@ const MIN_STOPOVER_LEG_TENTHS_KM = 150;
 
 const getBaseFareYen = (rides, options) => sumBy(priceBaseFares(rides, options).parts, (part) => part.yen);
 
-/** Lists each way to put consecutive rides of `run` on a stopover ticket, leaving off only trains without a surcharge. */
+/** Lists each way to put consecutive `rides` on a stopover ticket, leaving off only trains without a surcharge. */
 function listSplits({ rides }, isFirst, isLast) {
   const splits = [];
   for (let start = 0; start < (isFirst ? 1 : rides.length); start++) {

@@ -316,3 +316,7 @@ test('a trip of 40 legs has an exact plan', () => {
   );
   expect(planTrip(legTexts).isExact).toBe(true);
 });
+
+test('a trip of 41 legs has a best-found plan', () => {
+  expect(planTrip(new Array(41).fill('1 tokyo>ueno')).isExact).toBe(false);
+});
