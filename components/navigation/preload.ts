@@ -1,0 +1,51 @@
+import * as checkerScreens from '@/components/checker/lazyScreens';
+import * as legScreens from '@/components/legs/lazyScreens';
+import * as planScreens from '@/components/plan/lazyScreens';
+import * as quickScreens from '@/components/quick/lazyScreens';
+import * as settingsScreens from '@/components/settings/lazyScreens';
+import * as stationScreens from '@/components/stations/lazyScreens';
+import * as survivalScreens from '@/components/survival/lazyScreens';
+import * as tripScreens from '@/components/trips/lazyScreens';
+import * as verdictScreens from '@/components/verdict/lazyScreens';
+import { engineModule } from '@/hooks/useEngine';
+import { survivalKitModule } from '@/hooks/useSurvivalKit';
+import { resetFailedImports } from '@/utils/lazyModule';
+
+const FIRST_PAINT_DELAY_MS = 100;
+const TASK_INTERVAL_MS = 8;
+
+/** In the order in which a new user is likely to open them. */
+const SCREEN_GROUPS = [
+  quickScreens,
+  tripScreens,
+  checkerScreens,
+  survivalScreens,
+  settingsScreens,
+  legScreens,
+  verdictScreens,
+  planScreens,
+  stationScreens,
+];
+
+const waitMs = (durationMs: number) => new Promise((resolve) => setTimeout(resolve, durationMs));
+
+/** Pauses between tasks, so that input is handled and frames are drawn. */
+async function runTasks(tasks: readonly (() => unknown)[]): Promise<void> {
+  for (const runTask of tasks) {
+    await runTask();
+    await waitMs(TASK_INTERVAL_MS);
+  }
+}
+
+/** Loads the on-demand modules and builds the content indexes after the first screen, so that no tap waits for them. */
+export async function preloadApp(): Promise<void> {
+  await waitMs(FIRST_PAINT_DELAY_MS);
+  try {
+    const engine = await engineModule.load();
+    const screenTasks = SCREEN_GROUPS.flatMap((screens) => Object.values(screens).map((screen) => screen.preload));
+    await runTasks([...screenTasks, survivalKitModule.load, ...engine.listWarmUpTasks(), engine.prepareStationSearch]);
+  } catch {
+    // A screen imports what it needs when it opens, and reports its own failure.
+    resetFailedImports();
+  }
+}
