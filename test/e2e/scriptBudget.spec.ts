@@ -1,22 +1,18 @@
-import { readFileSync } from 'node:fs';
-import { gzipSync } from 'node:zlib';
+import { listStartUpScripts } from '@/dev/web/startUpScripts';
+import { sumBy } from '@/utils/collections';
 
 import { expect, test } from './support/fixtures';
 
-const MAX_GZIPPED_BYTES = 600_000;
+test('the start-up scripts are at most 600 KB gzipped', () => {
+  expect(sumBy(listStartUpScripts(), (script) => script.gzippedByteCount)).toBeLessThanOrEqual(600_000);
+});
 
-test('the first screen needs at most 600 KB of gzipped script', async ({ page }) => {
-  const startupPaths = [...readFileSync('dist/index.html', 'utf8').matchAll(/<script src="([^"]+)"/g)].map(
-    (match) => match[1],
-  );
-  // Every other script stays pending, so the screen can only appear if it does not depend on them.
+test('the first screen appears while every other script is still pending', async ({ page }) => {
+  const startUpPaths = listStartUpScripts().map((script) => script.path);
   await page.route(
-    (url) => url.pathname.endsWith('.js') && !startupPaths.includes(url.pathname),
+    (url) => url.pathname.endsWith('.js') && !startUpPaths.includes(url.pathname),
     () => {},
   );
   await page.goto('/', { waitUntil: 'domcontentloaded' });
   await expect(page.getByText('No trips yet')).toBeVisible();
-
-  const byteCount = startupPaths.reduce((total, path) => total + gzipSync(readFileSync(`dist${path}`)).length, 0);
-  expect(byteCount).toBeLessThanOrEqual(MAX_GZIPPED_BYTES);
 });
