@@ -1,3 +1,4 @@
+import { CheaperPlanNotice } from '@/components/plan/CheaperPlanNotice';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { AmountRow } from '@/components/verdict/AmountRow';
@@ -13,6 +14,7 @@ export function QuickResult({ settings, judgement }: { settings: TripSettings; j
   return (
     <>
       <VerdictTicket settings={settings} judgement={judgement} />
+      <CheaperPlanNotice settings={settings} judgement={judgement} />
       {/* The best pass length is already chosen, so advice to consider a longer one does not apply. */}
       <TripNotices notices={judgement.notices.filter((notice) => notice.kind !== 'longer_than_pass')} />
       <Section title="Your legs" hint="On the recommended trains, with the best pass length and start day.">

@@ -14,7 +14,7 @@ export function VerdictBanner({ trip }: { trip: Trip }) {
     <Column gap="sm">
       <VerdictTicket settings={trip} judgement={result} isCompact />
       <BetterWindowNotice trip={trip} judgement={result} />
-      <CheaperPlanNotice tripId={trip.id} />
+      <CheaperPlanNotice settings={trip} judgement={result} tripId={trip.id} />
     </Column>
   );
 }

@@ -36,7 +36,7 @@ function VerdictDetails({ trip, judgement }: { trip: Trip; judgement: Judgement 
     <Column gap="lg">
       <VerdictTicket settings={trip} judgement={judgement} />
       <BetterWindowNotice trip={trip} judgement={judgement} />
-      <CheaperPlanNotice tripId={trip.id} />
+      <CheaperPlanNotice settings={trip} judgement={judgement} tripId={trip.id} />
       <TripNotices notices={judgement.notices} />
       <BuyPassLink outcome={outcome} />
       <VerdictSums settings={trip} judgement={judgement} />
