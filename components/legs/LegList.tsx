@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type DragEndParams, type RenderItemParams } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -13,6 +13,7 @@ import { LegDayHeading } from './LegDayHeading';
 import { type AssessedLeg, buildLegListItems, getDropTarget, getItemKey, type LegListItem } from './legListItems';
 import { LegMenu } from './LegMenu';
 import { LegRow } from './LegRow';
+import { useDragLayout } from './useDragLayout';
 
 interface LegListProps {
   trip: Trip;
@@ -31,24 +32,28 @@ const DROP_SPRING = { mass: 0.3, damping: 22, stiffness: 500, overshootClamping:
 const DraggableLegs = memo(function DraggableLegs({ trip, header, footer, actions, onOpenMenu }: DraggableLegsProps) {
   const { legs } = useTripAssessment(trip);
   const items = useMemo(() => buildLegListItems(legs), [legs]);
+  const { listStyle, cellStyle, onHeaderLayout } = useDragLayout();
   const { startDate } = trip;
   const { firstDate, lastDate } = getPassWindow(trip);
 
   const renderItem = useCallback(
-    ({ item, drag, isActive }: RenderItemParams<LegListItem>) =>
-      item.kind === 'day' ? (
-        <LegDayHeading date={item.date} startDate={startDate} />
-      ) : (
-        <LegRow
-          assessedLeg={item}
-          isInPassWindow={isInWindow({ firstDate, lastDate }, item.leg.date)}
-          isDragging={isActive}
-          actions={actions}
-          onDragStart={drag}
-          onOpenMenu={onOpenMenu}
-        />
-      ),
-    [startDate, firstDate, lastDate, actions, onOpenMenu],
+    ({ item, drag, isActive }: RenderItemParams<LegListItem>) => (
+      <View style={cellStyle}>
+        {item.kind === 'day' ? (
+          <LegDayHeading date={item.date} startDate={startDate} />
+        ) : (
+          <LegRow
+            assessedLeg={item}
+            isInPassWindow={isInWindow({ firstDate, lastDate }, item.leg.date)}
+            isDragging={isActive}
+            actions={actions}
+            onDragStart={drag}
+            onOpenMenu={onOpenMenu}
+          />
+        )}
+      </View>
+    ),
+    [cellStyle, startDate, firstDate, lastDate, actions, onOpenMenu],
   );
 
   function dropLeg({ data, from, to }: DragEndParams<LegListItem>) {
@@ -65,14 +70,15 @@ const DraggableLegs = memo(function DraggableLegs({ trip, header, footer, action
         keyExtractor={getItemKey}
         renderItem={renderItem}
         onDragEnd={dropLeg}
-        ListHeaderComponent={header}
+        ListHeaderComponent={<View onLayout={onHeaderLayout}>{header}</View>}
         ListFooterComponent={footer}
         // Lets the list scroll and the rows swipe before the drag gesture activates.
         activationDistance={20}
         animationConfig={DROP_SPRING}
-        initialNumToRender={6}
-        maxToRenderPerBatch={4}
+        initialNumToRender={5}
+        maxToRenderPerBatch={3}
         windowSize={5}
+        style={listStyle}
         containerStyle={styles.fill}
         contentContainerStyle={styles.content}
       />

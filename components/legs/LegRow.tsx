@@ -1,7 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -51,8 +51,11 @@ export const LegRow = memo(function LegRow(props: LegRowProps) {
   const { assessedLeg, isInPassWindow, isDragging, actions, onDragStart, onOpenMenu } = props;
   const { leg } = assessedLeg;
   const theme = useTheme();
+  const wasSwipedRef = useRef(false);
 
   function openLeg() {
+    // With a mouse, the end of a swipe is also a click.
+    if (wasSwipedRef.current) return;
     if (assessedLeg.kind === 'priced' && leg.kind === 'route') actions.openRideGuide(leg);
     else actions.openLegEditor(leg);
   }
@@ -63,6 +66,8 @@ export const LegRow = memo(function LegRow(props: LegRowProps) {
       rightThreshold={DELETE_SWIPE_DISTANCE}
       animationOptions={SWIPE_SPRING}
       onSwipeableOpen={() => actions.deleteLeg(leg)}
+      onSwipeableOpenStartDrag={() => (wasSwipedRef.current = true)}
+      onSwipeableClose={() => (wasSwipedRef.current = false)}
       enabled={!isDragging}
       containerStyle={styles.row}
     >
