@@ -1,0 +1,102 @@
+import { buildClassicTrip } from '@/test/support/classicTrip';
+
+import { expect, test } from './support/fixtures';
+import { getVisibleText, performTouchGesture, tapButton } from './support/tripScreens';
+
+test('acceptance check 2: a new trip appears on home with 0 legs and no verdict', async ({ page }) => {
+  await page.goto('/');
+  await tapButton(page, 'Create trip');
+  await page.getByLabel('Trip name').fill('Spring');
+  await expect(page.getByRole('radio', { name: '7 days' })).toBeChecked();
+  await expect(page.getByRole('radio', { name: 'Ordinary' })).toBeChecked();
+  await tapButton(page, 'Save trip');
+  await expect(getVisibleText(page, 'Add legs to see a verdict')).toBeVisible();
+  await tapButton(page, 'Back');
+
+  const card = page.getByRole('button', { name: /^Spring/ });
+  await expect(card).toContainText('7 days · 0 legs');
+  await expect(card).toContainText('No verdict yet');
+});
+
+test('acceptance check 9: deleting a trip removes it and its 4 legs from storage', async ({
+  page,
+  seedSavedData,
+  readSavedData,
+}) => {
+  await seedSavedData(buildClassicTrip([1, 3, 5, 6]));
+  await page.goto('/');
+  await performTouchGesture(page.getByRole('button', { name: /^Spring.*4 legs/ }), { holdMs: 800 });
+  await tapButton(page, 'Delete');
+  await tapButton(page, 'Delete trip');
+
+  await expect(page.getByText('No trips yet')).toBeVisible();
+  const { trips, legsByTripId } = await readSavedData();
+  expect({ trips, legsByTripId }).toEqual({ trips: [], legsByTripId: {} });
+});
+
+test('an impossible start date is reported and the typed name is kept', async ({ page }) => {
+  await page.goto('/trips/new');
+  await page.getByLabel('Trip name').fill('Spring');
+  // A browser reports 30 February, like any incomplete date, as an empty value.
+  await page.getByLabel('Start date').fill('');
+  await tapButton(page, 'Save trip');
+
+  await expect(page.getByRole('alert')).toHaveText('Enter a real date, with its day, month and year.');
+  await expect(page.getByLabel('Trip name')).toHaveValue('Spring');
+});
+
+test.describe('after the browser’s Back button on a form with typed input', () => {
+  test.beforeEach(async ({ page, context }) => {
+    await page.goto('/');
+    await tapButton(page, 'Create trip');
+    await page.getByLabel('Trip name').fill('Spring');
+    // `page.goBack` would wait for the navigation that the app cancels.
+    const session = await context.newCDPSession(page);
+    const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+    await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  });
+
+  test('Keep editing keeps the input', async ({ page }) => {
+    await tapButton(page, 'Keep editing');
+    await expect(page.getByLabel('Trip name')).toHaveValue('Spring');
+  });
+
+  test('Discard goes back', async ({ page }) => {
+    await tapButton(page, 'Discard');
+    await expect(page.getByText('No trips yet')).toBeVisible();
+  });
+});
+
+test('the empty Trips list and the trip form have no accessibility violations', async ({
+  page,
+  expectNoAxeViolations,
+}) => {
+  await page.goto('/');
+  await expect(page.getByText('No trips yet')).toBeVisible();
+  await expectNoAxeViolations();
+  await tapButton(page, 'Create trip');
+  await tapButton(page, 'More adults');
+  await tapButton(page, 'Save trip');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expectNoAxeViolations();
+  await tapButton(page, 'Back');
+  await expectNoAxeViolations();
+});
+
+test('the Trips list and its dialogs have no accessibility violations', async ({
+  page,
+  seedSavedData,
+  expectNoAxeViolations,
+}) => {
+  await seedSavedData(buildClassicTrip());
+  await page.goto('/');
+  await expect(page.getByText('Buy the pass')).toBeVisible();
+  await expectNoAxeViolations();
+  for (const action of ['Rename', 'Delete']) {
+    await tapButton(page, 'Options for Spring');
+    await expectNoAxeViolations();
+    await tapButton(page, action);
+    await expectNoAxeViolations();
+    await tapButton(page, 'Cancel');
+  }
+});

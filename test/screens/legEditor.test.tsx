@@ -1,0 +1,209 @@
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+
+import { buildClassicTrip, buildRouteLeg } from '@/test/support/classicTrip';
+import { renderApp } from '@/test/support/renderApp';
+import { buildOwnFareLeg } from '@/test/support/savedData';
+import { pickDate, turnSwitchOn } from '@/test/support/formEvents';
+import { pressControl, typeText } from '@/test/support/userEvents';
+
+const TOKYO_TO_KYOTO = 'new?from=tokyo&to=kyoto';
+
+/** Renders `/legs/{path}` of a trip from 5 March 2027, and returns a function that saves and lists the stored legs. */
+async function renderEditor(path, legs = [], tripOverrides = {}) {
+  const savedData = { ...buildClassicTrip([], tripOverrides), legs };
+  const { readSavedData } = await renderApp({ url: `/trips/trip-1/legs/${path}`, savedData });
+  return async function saveLeg() {
+    await pressControl('Save leg');
+    return (await readSavedData()).legsByTripId['trip-1'];
+  };
+}
+
+async function pickDay(stripLabel, name) {
+  const day = within(screen.getByLabelText(stripLabel)).getByRole('radio', { name });
+  await act(async () => fireEvent.press(day));
+}
+
+async function typeDestination(name) {
+  await pressControl(/^To: /);
+  await typeText('Search stations', name);
+  await pressControl(/^Use “/);
+}
+
+describe('a new leg', () => {
+  test('starts where the last leg ended, on its date', async () => {
+    await renderEditor('new', buildClassicTrip([1, 3]).legs);
+    expect(screen.getByRole('button', { name: 'From: Kyoto' })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Sun 7 Mar' })).toBeChecked();
+  });
+
+  test('has a Green seat on a Green trip', async () => {
+    const saveLeg = await renderEditor(TOKYO_TO_KYOTO, [], { passClass: 'green' });
+    expect(await saveLeg()).toMatchObject([{ seat: 'green' }]);
+  });
+
+  test('stores the picked route and day', async () => {
+    const saveLeg = await renderEditor(TOKYO_TO_KYOTO);
+    await pressControl(/Fastest/, 'radio');
+    await pickDay('Date', 'Sun 7 Mar');
+    expect(await saveLeg()).toMatchObject([{ segmentId: 'tokyo~nozomi~kyoto', date: '2027-03-07' }]);
+  });
+
+  test('takes the first route of a filter', async () => {
+    const saveLeg = await renderEditor(TOKYO_TO_KYOTO);
+    await pressControl(/Fastest/, 'radio');
+    await pressControl(/^Filter/);
+    await pressControl('Kodama', 'radio');
+    expect(await saveLeg()).toMatchObject([{ segmentId: expect.stringContaining('kodama') }]);
+  });
+
+  test('offers no unreserved seat on the Narita Express', async () => {
+    await renderEditor('new?from=narita-airport-terminal-1&to=tokyo&seat=unreserved');
+    expect(screen.queryByRole('radio', { name: 'Unreserved' })).toBeNull();
+    expect(screen.getByRole('radio', { name: 'Reserved' })).toBeChecked();
+  });
+
+  test('outside the pass window is flagged and can be saved', async () => {
+    const saveLeg = await renderEditor(TOKYO_TO_KYOTO);
+    await pressControl('Another date');
+    await pickDate('Another date', '2027-03-12');
+    expect(screen.getByText('Outside the pass window')).toBeOnTheScreen();
+    expect(await saveLeg()).toMatchObject([{ date: '2027-03-12' }]);
+  });
+
+  test('cannot have the same station twice', async () => {
+    await renderEditor('new?from=tokyo&to=tokyo');
+    expect(screen.getByText(/From and To are the same/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save leg' })).toBeDisabled();
+  });
+
+  test('ignores a link’s route between other stations', async () => {
+    const saveLeg = await renderEditor(`${TOKYO_TO_KYOTO}&segmentId=hiroshima~sakura~shin-osaka`);
+    expect(await saveLeg()).toMatchObject([{ fromStationId: 'tokyo', toStationId: 'kyoto' }]);
+  });
+
+  test('can use the nearest covered station', async () => {
+    const saveLeg = await renderEditor('new?from=nagoya&to=shirakawa-go');
+    await pressControl('Use Takayama instead');
+    expect(await saveLeg()).toMatchObject([{ fromStationId: 'nagoya', toStationId: 'takayama' }]);
+  });
+
+  test('is refused as the 201st, and the form is kept', async () => {
+    const saveLeg = await renderEditor(
+      TOKYO_TO_KYOTO,
+      Array.from({ length: 200 }, () => buildOwnFareLeg()),
+    );
+    expect(await saveLeg()).toHaveLength(200);
+    expect(screen.getByText(/A trip can have up to 200 legs/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'To: Kyoto' })).toBeOnTheScreen();
+  });
+});
+
+describe('a return journey', () => {
+  test('is a mirrored leg with a date of its own', async () => {
+    const saveLeg = await renderEditor(`${TOKYO_TO_KYOTO}&segmentId=tokyo~nozomi~kyoto`);
+    await turnSwitchOn('Return journey');
+    await pickDay('Return date', 'Tue 9 Mar');
+    expect(await saveLeg()).toMatchObject([
+      { segmentId: 'tokyo~nozomi~kyoto', date: '2027-03-05', isReturn: false },
+      { segmentId: 'kyoto~nozomi~tokyo', date: '2027-03-09', isReturn: true },
+    ]);
+  });
+
+  test('from Miyajima is priced without the visitor tax', async () => {
+    await renderEditor('new?from=miyajimaguchi-pier&to=miyajima-pier');
+    await turnSwitchOn('Return journey');
+    expect(screen.getByText('The way back costs ¥200.')).toBeOnTheScreen();
+  });
+
+  test('on the same day moves with the outbound date', async () => {
+    const saveLeg = await renderEditor(TOKYO_TO_KYOTO);
+    await turnSwitchOn('Return journey');
+    await pickDay('Date', 'Tue 9 Mar');
+    await pickDay('Date', 'Sun 7 Mar');
+    expect(await saveLeg()).toMatchObject([{ date: '2027-03-07' }, { date: '2027-03-07' }]);
+  });
+
+  test('cannot precede the outbound leg', async () => {
+    const saveLeg = await renderEditor(TOKYO_TO_KYOTO);
+    await pickDay('Date', 'Sun 7 Mar');
+    await turnSwitchOn('Return journey');
+    await pickDay('Return date', 'Sat 6 Mar');
+    expect(await saveLeg()).toEqual([]);
+    expect(screen.getByText('The return cannot be before the journey out.')).toBeOnTheScreen();
+  });
+});
+
+describe('an own fare', () => {
+  test('is stored for a destination without fares', async () => {
+    const saveLeg = await renderEditor('new?from=takayama&to=shirakawa-go', [], { children: 1 });
+    await pressControl('Enter the fare myself');
+    await typeText('Adult fare in yen', '2,800');
+    await typeText('Child fare in yen', '１４００');
+    expect(await saveLeg()).toMatchObject([
+      {
+        kind: 'own_fare',
+        to: { stationId: 'shirakawa-go' },
+        fareYen: 2800,
+        childFareYen: 1400,
+        isCoveredByPass: false,
+      },
+    ]);
+  });
+
+  test('is stored for a typed name', async () => {
+    const saveLeg = await renderEditor('new?from=kyoto');
+    await typeDestination('Our guesthouse');
+    await typeText('Adult fare in yen', '230');
+    await turnSwitchOn('The Japan Rail Pass covers it');
+    expect(await saveLeg()).toMatchObject([
+      { to: { stationId: null, name: 'Our guesthouse' }, fareYen: 230, isCoveredByPass: true },
+    ]);
+  });
+
+  test.each([
+    ['a blank fare', 'Adult fare in yen', '', 'Enter the fare in yen, such as 1,200.'],
+    ['a blank name', 'Destination', '', 'Enter the name of the place.'],
+    ['a 61-character name', 'Destination', 'a'.repeat(61), 'Use 60 characters or fewer.'],
+  ])('rejects %s', async (_name, label, text, expectedMessage) => {
+    const leg = buildOwnFareLeg();
+    const saveLeg = await renderEditor(leg.id, [leg]);
+    await typeText(label, text);
+    expect(await saveLeg()).toEqual([leg]);
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('swaps typed names in their fields', async () => {
+    const leg = buildOwnFareLeg();
+    await renderEditor(leg.id, [leg]);
+    await pressControl('Swap stations');
+    expect(screen.getByLabelText('Starting point')).toHaveDisplayValue('Shirakawa-go');
+  });
+
+  test('is not discarded without a question', async () => {
+    const leg = buildOwnFareLeg();
+    await renderEditor(leg.id, [leg]);
+    await typeText('Adult fare in yen', '3000');
+    await pressControl('Back');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('a saved leg', () => {
+  test('keeps a route that the search does not offer', async () => {
+    const leg = buildRouteLeg('tokyo~nozomi~nagoya~hikari-okayama~kyoto', 1, { isReturn: true });
+    const saveLeg = await renderEditor(leg.id, [leg]);
+    await pickDay('Date', 'Sat 6 Mar');
+    expect(await saveLeg()).toEqual([{ ...leg, date: '2027-03-06' }]);
+  });
+
+  test('whose route is gone takes the recommended one', async () => {
+    const leg = buildRouteLeg('tokyo~withdrawn-train~kyoto', 1);
+    const saveLeg = await renderEditor(leg.id, [leg]);
+    expect(await saveLeg()).toMatchObject([{ id: leg.id, segmentId: expect.stringContaining('hikari') }]);
+  });
+
+  test('that was deleted is reported', async () => {
+    await renderEditor('deleted');
+    expect(screen.getByText('This leg is no longer here')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,78 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { buildClassicTrip } from '@/test/support/classicTrip';
+import { renderApp } from '@/test/support/renderApp';
+import { buildTrip } from '@/test/support/savedData';
+import { pressControl, typeText } from '@/test/support/userEvents';
+
+async function chooseMenuAction(action, savedData = buildClassicTrip()) {
+  const app = await renderApp({ savedData });
+  await pressControl('Options for Spring');
+  await pressControl(action);
+  return app;
+}
+
+test('a card shows the dates, the day count, the leg count and the verdict', async () => {
+  await renderApp({ savedData: buildClassicTrip() });
+  expect(screen.getByText('5 Mar to 11 Mar 2027')).toBeOnTheScreen();
+  expect(screen.getByText('7 days · 5 legs')).toBeOnTheScreen();
+  expect(await screen.findByText('Buy the pass')).toBeOnTheScreen();
+});
+
+test.each([
+  ['without trips', {}],
+  ['with a trip', buildClassicTrip()],
+])('Quick verdict is one tap away %s', async (_name, savedData) => {
+  const { getPathname } = await renderApp({ savedData });
+  await pressControl('Quick verdict');
+  expect(getPathname()).toBe('/quick');
+});
+
+test('a long press opens the menu', async () => {
+  await renderApp({ savedData: buildClassicTrip() });
+  await act(async () => fireEvent(screen.getByText('Spring'), 'longPress'));
+  expect(screen.getByRole('button', { name: 'Rename' })).toBeOnTheScreen();
+});
+
+test('Rename stores the trimmed name', async () => {
+  const { readSavedData } = await chooseMenuAction('Rename');
+  await typeText('Trip name', ' Autumn ');
+  await pressControl('Save name');
+  expect((await readSavedData()).trips[0].name).toBe('Autumn');
+});
+
+test('Rename rejects a blank name', async () => {
+  await chooseMenuAction('Rename');
+  await typeText('Trip name', ' ');
+  await pressControl('Save name');
+  expect(screen.getByText('Give your trip a name.')).toBeOnTheScreen();
+});
+
+test('closing Rename asks before the typed name is lost', async () => {
+  await chooseMenuAction('Rename');
+  await typeText('Trip name', 'Autumn');
+  await pressControl('Close');
+  await pressControl('Keep editing');
+  expect(screen.getByLabelText('Trip name')).toHaveDisplayValue('Autumn');
+});
+
+test('Duplicate copies the trip with its legs', async () => {
+  const { readSavedData } = await chooseMenuAction('Duplicate');
+  const { trips, legsByTripId } = await readSavedData();
+  expect(trips.map(({ id, name }) => [name, legsByTripId[id].length])).toEqual([
+    ['Spring (copy)', 5],
+    ['Spring', 5],
+  ]);
+});
+
+test('Duplicate names the limit at 100 trips', async () => {
+  const otherTrips = Array.from({ length: 99 }, (_, index) => buildTrip({ id: `other-${index}`, name: 'Other' }));
+  await chooseMenuAction('Duplicate', { trips: [buildTrip(), ...otherTrips], legs: [] });
+  expect(await screen.findByText(/You can keep up to 100 trips/)).toBeOnTheScreen();
+});
+
+test('cancelling Delete keeps the trip', async () => {
+  const { readSavedData } = await chooseMenuAction('Delete');
+  await pressControl('Cancel');
+  expect((await readSavedData()).trips).toHaveLength(1);
+});
