@@ -16,7 +16,13 @@ export async function writeServiceWorker(buildDirectory: string): Promise<void> 
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     navigateFallback: '/index.html',
     inlineWorkboxRuntime: true,
+    skipWaiting: true,
     clientsClaim: true,
+    // public/retain-scripts.js fills this cache.
+    importScripts: ['retain-scripts.js'],
+    runtimeCaching: [
+      { urlPattern: /\/_expo\/static\//, handler: 'CacheFirst', options: { cacheName: 'retained-scripts' } },
+    ],
     sourcemap: false,
   });
   if (warnings.length > 0) throw new Error(`Workbox reported warnings:\n${warnings.join('\n')}`);

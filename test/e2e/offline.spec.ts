@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { buildTrip } from '@/test/support/savedData';
 
-import { createNextBuild, startBuildServer } from './support/buildServer';
+import { createNextBuild, listScriptPaths, startBuildServer } from './support/buildServer';
 import { test as baseTest, expect } from './support/fixtures';
 
 const test = baseTest.extend({
@@ -42,7 +42,7 @@ test.describe('offline after one visit', () => {
   });
 });
 
-test.describe('after a new version is downloaded', () => {
+test.describe('after a new version is installed', () => {
   test.beforeEach(async ({ page, buildServer, seedSavedData }, testInfo) => {
     const nextBuildDirectory = testInfo.outputPath('next-build');
     await createNextBuild(nextBuildDirectory, 'Create trip', 'Next version');
@@ -50,29 +50,27 @@ test.describe('after a new version is downloaded', () => {
     await installApp(page);
     await page.waitForLoadState('networkidle');
     buildServer.deployBuild(nextBuildDirectory);
-    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-    await expect
-      .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
-      .toBe('installed');
+    await page.evaluate(async () => {
+      const activation = new Promise((resolve) =>
+        navigator.serviceWorker.addEventListener('controllerchange', resolve),
+      );
+      await (await navigator.serviceWorker.ready).update();
+      await activation;
+    });
+    buildServer.stopServer();
   });
 
-  test('the next launch runs it with the same trips', async ({ page, browserErrors }) => {
+  test('the next launch runs it with the same trips', async ({ page }) => {
     await page.reload();
     await expect(page.getByRole('button', { name: 'Next version' })).toBeVisible();
-    // The old page can request a deleted chunk in the moment before it reloads.
-    browserErrors.length = 0;
-
     await page.getByText('Spring').tap();
     await expect(page.getByRole('heading', { name: 'Spring', level: 1 })).toBeVisible();
   });
 
-  test('a launch in a second tab leaves the old scripts available to the first', async ({ page, context }) => {
-    const otherPage = await context.newPage();
-    await otherPage.goto('/sources');
-    await expect(otherPage.getByText('Noto Sans JP')).toBeVisible();
-
-    // The server no longer has the old scripts, so only the old version's cache can answer.
-    expect(await page.evaluate(async () => (await fetch(document.scripts[0].src)).status)).toBe(200);
+  test('an open tab can still load every script of the old version', async ({ page }) => {
+    for (const path of await listScriptPaths()) {
+      expect(await page.evaluate(async (url) => (await fetch(url)).status, `/${path}`)).toBe(200);
+    }
     await page.getByRole('tab', { name: 'Settings' }).tap();
     await expect(page.getByRole('heading', { name: 'Currency' })).toBeVisible();
   });

@@ -27,12 +27,15 @@ export async function startBuildServer() {
   };
 }
 
+export async function listScriptPaths(): Promise<string[]> {
+  return (await readdir(join('dist', SCRIPT_DIRECTORY))).map((name) => `${SCRIPT_DIRECTORY}/${name}`);
+}
+
 /** Copies the build as a later release: every script gets a new content hash, and `oldText` becomes `newText`. */
 export async function createNextBuild(outputDirectory: string, oldText: string, newText: string) {
   const changeHashes = (text: string) => text.replace(/-[0-9a-f]{8}([0-9a-f]{24}\.js)/g, '-00000000$1');
   await cp('dist', outputDirectory, { recursive: true });
-  const scriptPaths = (await readdir(join('dist', SCRIPT_DIRECTORY))).map((name) => join(SCRIPT_DIRECTORY, name));
-  for (const path of ['index.html', ...scriptPaths]) {
+  for (const path of ['index.html', ...(await listScriptPaths())]) {
     const text = await readFile(join(outputDirectory, path), 'utf8');
     await rm(join(outputDirectory, path));
     await writeFile(join(outputDirectory, changeHashes(path)), changeHashes(text).replaceAll(oldText, newText));
