@@ -1,27 +1,24 @@
 import { convertMinutesToCost, type CostTable, INFINITE_COST } from './costs';
 import { EXTENDED_RIDE_COST_FACTOR, getQueryCosts } from './filters';
-import { buildPathRoute } from './findRoute';
-import { getEdgeStops, getGraph } from './graph';
+import { buildBestRoute } from './findRoute';
+import { getEdgeStops, getGraph, reverseEdge } from './graph';
+import { createHeuristic, getOriginCosts, type OriginCosts } from './heuristics';
+import type { Labels } from './labels';
 import { isDistinctRoute } from './overlap';
-import { buildRoute, reverseBoardings, revisitsStation } from './routes';
-import { listPathBoardings, searchPaths } from './search';
-import { type Arc, getStateGraph, type Path } from './stateGraph';
+import { getTrainRides, listPathRides } from './paths';
+import { connectRides, revisitsStation } from './routes';
+import { searchPaths } from './search';
+import { getRunCosts } from './searchSetup';
 import type { Route, RouteQuery, Service } from './types';
 
 type AlternativesQuery = Omit<RouteQuery, 'requiredRides'>;
 
 /** A ride on one train, with the cost of the best route that includes it. */
 interface ViaRide {
-  firstArc: Arc;
-  lastArc: Arc;
+  firstEdge: number;
+  lastEdge: number;
   rideCost: number;
   routeCost: number;
-}
-
-/** The best route over one train, as a path from each end. `outbound` ends with the ride on that train. */
-interface ViaPaths {
-  outbound: Path;
-  inbound: Path | null;
 }
 
 interface Tolerance {
@@ -38,95 +35,92 @@ const VIA_SERVICE_TOLERANCE: Tolerance = { share: 1.2, minMinutes: 22, maxMinute
 const MAX_ALTERNATIVE_COUNT = 4;
 const MAX_VIA_ROUTE_COUNT = 12;
 
-/** Finds where to board and leave the run that starts with `startArc`, riding it as far as it usefully goes. */
-function findViaRide(
-  startArc: Arc,
-  { boardCosts, rideCosts, alightCosts }: CostTable,
-  outboundCosts: readonly number[],
-): ViaRide | null {
+/** Lists the first edge of each run that some route of at most `maxRouteCost` boards. */
+function listViaRuns(costs: CostTable, forward: Labels, backward: Labels, maxRouteCost: number): number[] {
+  const { nodeCount, arrivingEdgeLists, runStartEdges } = getGraph();
+  const { runCosts } = getRunCosts(costs);
+  const { departureCosts } = forward;
+  const { arrivalCosts, baseCosts } = backward;
+  const startEdges = new Set<number>();
+  for (let node = 0; node < nodeCount; node++) {
+    const maxArrivalCost = maxRouteCost - departureCosts[node]!;
+    if (arrivalCosts[node]! > maxArrivalCost) continue;
+    for (const edge of arrivingEdgeLists[node]!) {
+      const arrivalCost = baseCosts[edge]! + runCosts[edge]! + costs.alightCosts[edge]!;
+      if (arrivalCost <= maxArrivalCost) startEdges.add(runStartEdges[reverseEdge(edge)]!);
+    }
+  }
+  return [...startEdges];
+}
+
+/** Finds where to board and leave the run that starts with `startEdge`, riding it as far as it usefully goes. */
+function findViaRide(startEdge: number, costs: CostTable, forward: Labels, backward: Labels): ViaRide | null {
+  const { boardCosts, rideCosts, alightCosts } = costs;
+  const { edgeFromNodes, edgeToNodes, runStartEdges } = getGraph();
   let best: ViaRide | null = null;
   let bestScore = INFINITE_COST;
-  let firstArc = startArc;
+  let firstEdge = startEdge;
   let boardingCost = INFINITE_COST;
   let rideCost = 0;
-  for (let arc: Arc | null = startArc; arc !== null; arc = arc.next) {
-    const outboundCost = outboundCosts[arc.fromNode]!;
-    if (
-      outboundCost < INFINITE_COST &&
-      outboundCost + boardCosts[arc.edge]! < boardingCost + rideCost * EXTENDED_RIDE_COST_FACTOR
-    ) {
-      firstArc = arc;
-      boardingCost = outboundCost + boardCosts[arc.edge]!;
+  for (let edge = startEdge; runStartEdges[edge] === startEdge; edge++) {
+    const newBoardingCost = forward.departureCosts[edgeFromNodes[edge]!]! + boardCosts[edge]!;
+    if (newBoardingCost < boardingCost + rideCost * EXTENDED_RIDE_COST_FACTOR) {
+      firstEdge = edge;
+      boardingCost = newBoardingCost;
       rideCost = 0;
     }
-    rideCost += rideCosts[arc.edge]!;
+    rideCost += rideCosts[edge]!;
 
-    const inboundCost = arc.toState.departureCost;
-    if (inboundCost === INFINITE_COST) continue;
-    const otherCost = boardingCost + alightCosts[arc.edge]! + inboundCost;
+    const otherCost = boardingCost + alightCosts[edge]! + backward.departureCosts[edgeToNodes[edge]!]!;
     const score = otherCost + rideCost * EXTENDED_RIDE_COST_FACTOR;
     if (score < bestScore) {
       bestScore = score;
-      best = { firstArc, lastArc: arc, rideCost, routeCost: otherCost + rideCost };
+      best = { firstEdge, lastEdge: edge, rideCost, routeCost: otherCost + rideCost };
     }
   }
   return best;
 }
 
-function getMaxRouteCost(bestCost: number, { share, minMinutes, maxMinutes }: Tolerance): number {
-  return (
-    bestCost +
-    Math.min(convertMinutesToCost(minMinutes) + Math.round(bestCost * share), convertMinutesToCost(maxMinutes))
-  );
-}
-
-/** Searches from each end, which gives the best route over every train. Lists those routes by cost. */
-function searchViaPaths(query: AlternativesQuery, tolerance: Tolerance) {
-  const { bestPath, bestCost, states } = searchPaths(query);
-  const maxRouteCost = getMaxRouteCost(bestCost, tolerance);
-  const outboundCosts = states.map((state) => state.departureCost);
-  const outboundPaths = states.map((state) => state.departurePath);
-  const remainingCosts = outboundCosts.map((cost) => maxRouteCost - (cost < bestCost ? cost : bestCost));
-  // From here on, the labels of `states` are those of the search from the destination.
-  searchPaths({ ...query, fromStationId: query.toStationId, toStationId: query.fromStationId }, remainingCosts);
+/** Searches from each end, which gives the best route over every train. Lists the rides on those trains by route cost. */
+function searchViaRides(query: AlternativesQuery, { share, minMinutes, maxMinutes, minRideShare }: Tolerance) {
+  const forward = searchPaths(query);
+  const originCosts = getOriginCosts(query, forward);
+  const marginMinutes = Math.min(minMinutes + (forward.bestCost * share) / convertMinutesToCost(1), maxMinutes);
+  const heuristic = createHeuristic(originCosts, { percent: 100, marginMinutes }, forward.bestCost);
+  const backward = searchPaths(query, heuristic);
 
   const costs = getQueryCosts(query);
-  const viaPaths = getStateGraph()
-    .runStartArcs.map((arc) => findViaRide(arc, costs, outboundCosts))
-    .filter(
-      (ride): ride is ViaRide =>
-        ride !== null && ride.routeCost <= maxRouteCost && ride.rideCost >= ride.routeCost * tolerance.minRideShare,
-    )
-    .sort((first, second) => first.routeCost - second.routeCost)
-    .map(({ firstArc, lastArc }): ViaPaths => ({
-      outbound: {
-        firstEdge: firstArc.edge,
-        lastEdge: lastArc.edge,
-        previous: outboundPaths[firstArc.fromNode] ?? null,
-      },
-      inbound: lastArc.toState.departurePath,
-    }));
-  return { bestPath, viaPaths };
+  const maxRouteCost = Math.min(forward.bestCost + heuristic.margin, INFINITE_COST - 1);
+  const viaRides = listViaRuns(costs, forward.labels, backward.labels, maxRouteCost)
+    .map((startEdge) => findViaRide(startEdge, costs, forward.labels, backward.labels))
+    .filter((ride) => ride !== null)
+    .filter((ride) => ride.routeCost <= maxRouteCost && ride.rideCost >= ride.routeCost * minRideShare)
+    .sort((first, second) => first.routeCost - second.routeCost || first.firstEdge - second.firstEdge);
+  return { forward, backward, originCosts, viaRides };
 }
 
 /** Lists the main services of every route that is not far slower than the best one, by the route's cost. */
 export function listViaServices(query: AlternativesQuery): Service[] {
-  const { viaPaths } = searchViaPaths(query, VIA_SERVICE_TOLERANCE);
-  return viaPaths.map(({ outbound }) => getEdgeStops(getGraph().hops, outbound.firstEdge).pattern.service);
+  const { viaRides } = searchViaRides(query, VIA_SERVICE_TOLERANCE);
+  return viaRides.map(({ firstEdge }) => getEdgeStops(getGraph().hops, firstEdge).pattern.service);
 }
 
 /** Returns the best route and then, by cost, the other sensible routes that really differ from it. */
-export function findRouteAlternatives(query: AlternativesQuery): Route[] {
-  const { bestPath, viaPaths } = searchViaPaths(query, ALTERNATIVE_TOLERANCE);
-  const bestRoute = buildPathRoute(query, bestPath);
-  if (!bestRoute) return [];
+export function findRouteAlternatives(query: AlternativesQuery): { routes: Route[]; originCosts: OriginCosts } {
+  const { edgeFromNodes, edgeToNodes } = getGraph();
+  const { forward, backward, originCosts, viaRides } = searchViaRides(query, ALTERNATIVE_TOLERANCE);
+  const bestRoute = buildBestRoute(query, forward);
+  if (!bestRoute) return { routes: [], originCosts };
 
   const routes = [bestRoute];
-  for (const { outbound, inbound } of viaPaths.slice(0, MAX_VIA_ROUTE_COUNT)) {
-    const boardings = [...listPathBoardings(outbound), ...reverseBoardings(listPathBoardings(inbound))];
-    const route = buildRoute(query.fromStationId, query.toStationId, boardings);
-    if (route && isDistinctRoute(route, routes) && !revisitsStation(route)) routes.push(route);
+  for (const { firstEdge, lastEdge } of viaRides.slice(0, MAX_VIA_ROUTE_COUNT)) {
+    const rides = listPathRides(forward, forward.labels.previousStates[edgeFromNodes[firstEdge]!]!).concat(
+      getTrainRides(firstEdge, lastEdge),
+      listPathRides(backward, backward.labels.previousStates[edgeToNodes[lastEdge]!]!),
+    );
+    const route = isDistinctRoute(rides, routes) && connectRides(query.fromStationId, query.toStationId, rides);
+    if (route && !revisitsStation(route)) routes.push(route);
     if (routes.length > MAX_ALTERNATIVE_COUNT) break;
   }
-  return routes;
+  return { routes, originCosts };
 }

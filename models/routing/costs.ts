@@ -77,8 +77,8 @@ export interface CostTable {
   transferCosts: Int32Array;
 }
 
-/** Greater than the cost of any route. An integer, so that it fits in an Int32Array. */
-export const INFINITE_COST = 100_000_000;
+/** Greater than the cost of any route, yet small enough that its sum over the edges of a run fits in an Int32Array. */
+export const INFINITE_COST = 5_000_000;
 
 export function convertMinutesToCost(minutes: number): number {
   // `| 0` yields an engine-level integer. One floating-point value would make the engine box every label.

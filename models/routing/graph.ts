@@ -22,8 +22,12 @@ interface Graph {
   nodesByStationId: ReadonlyMap<string, readonly number[]>;
   edgeFromNodes: Int32Array;
   edgeToNodes: Int32Array;
+  /** The edges that end at each node. */
+  arrivingEdgeLists: readonly (readonly number[])[];
   /** 1 for the last edge of a run, otherwise 0. */
   endsRun: Int32Array;
+  /** By edge: the first edge of its run. */
+  runStartEdges: Int32Array;
   /** The changes of train at every interchange, those from a node to itself included. */
   transfers: readonly Transfer[];
 }
@@ -55,12 +59,16 @@ function buildNodes(hops: readonly Hop[]) {
   const toNodes = hops.map(({ pattern, sections, toStop }) =>
     findOrAddNode(getPlatformGroup(pattern.service, sections.at(-1)!, toStop.stationId)),
   );
+  const edgeToNodes = indexByEdge(toNodes, fromNodes);
+  const arrivingEdgeLists = nodePlatforms.map((): number[] => []);
+  edgeToNodes.forEach((node, edge) => arrivingEdgeLists[node]!.push(edge));
   return {
     nodeCount: nodePlatforms.length,
     nodePlatforms,
     nodesByStationId,
     edgeFromNodes: indexByEdge(fromNodes, toNodes),
-    edgeToNodes: indexByEdge(toNodes, fromNodes),
+    edgeToNodes,
+    arrivingEdgeLists,
   };
 }
 
@@ -73,9 +81,7 @@ export function listWalkableNodes({ nodesByStationId }: Pick<Graph, 'nodesByStat
 
 /** Leaves out a node where every train runs on between the same two neighbours: a change can as well be made there. */
 function listTransfers(nodes: ReturnType<typeof buildNodes>, endsRun: Int32Array): Transfer[] {
-  const { nodePlatforms, edgeFromNodes, edgeToNodes } = nodes;
-  const arrivingEdgeLists = nodePlatforms.map((): number[] => []);
-  edgeToNodes.forEach((node, edge) => arrivingEdgeLists[node]!.push(edge));
+  const { nodePlatforms, edgeFromNodes, arrivingEdgeLists } = nodes;
   const isJunction = (edges: readonly number[]) =>
     edges.length > 2 && new Set(edges.map((edge) => edgeFromNodes[edge])).size > 2;
 
@@ -97,8 +103,16 @@ export const getGraph = createLazyGetter((): Graph => {
     hops.map((hop, index) => Number(hop.toStop !== hops[index + 1]?.fromStop)),
     hops.map((hop, index) => Number(hop.fromStop !== hops[index - 1]?.toStop)),
   );
-  return { hops, ...nodes, endsRun, transfers: listTransfers(nodes, endsRun) };
+  const runStartEdges = new Int32Array(endsRun.length);
+  for (let edge = 1; edge < endsRun.length; edge++) {
+    runStartEdges[edge] = endsRun[edge - 1] ? edge : runStartEdges[edge - 1]!;
+  }
+  return { hops, ...nodes, endsRun, runStartEdges, transfers: listTransfers(nodes, endsRun) };
 });
+
+export function reverseEdge(edge: number): number {
+  return getGraph().endsRun.length - 1 - edge;
+}
 
 export function getEdgeStops(hops: readonly Hop[], edge: number): Pick<Hop, 'pattern' | 'fromStop' | 'toStop'> {
   if (edge < hops.length) return hops[edge]!;

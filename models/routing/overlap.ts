@@ -28,8 +28,8 @@ function getDistinctMinutes(ride: Ride, otherRoutes: readonly Route[]): number {
   return (ride.minutes * sumTenthsKm(distinctSections)) / sumTenthsKm(ride.sections);
 }
 
-/** True if `route` is more than a recombination of `otherRoutes`, such as the same trains with another change. */
-export function isDistinctRoute(route: Route, otherRoutes: readonly Route[]): boolean {
-  const distinctMinutes = sumBy(route.rides, (ride) => getDistinctMinutes(ride, otherRoutes));
-  return distinctMinutes >= MIN_DISTINCT_SHARE * sumBy(route.rides, (ride) => ride.minutes);
+/** True if `rides` are more than a recombination of `otherRoutes`, such as the same trains with another change. */
+export function isDistinctRoute(rides: readonly Ride[], otherRoutes: readonly Route[]): boolean {
+  const distinctMinutes = sumBy(rides, (ride) => getDistinctMinutes(ride, otherRoutes));
+  return distinctMinutes >= MIN_DISTINCT_SHARE * sumBy(rides, (ride) => ride.minutes);
 }

@@ -26,7 +26,7 @@ export interface Change {
   splitsFare: boolean;
 }
 
-const PLATFORM_CHANGE_MINUTES = 2;
+export const PLATFORM_CHANGE_MINUTES = 2;
 const TICKET_GATE_MINUTES = 2;
 
 const getRemotePlatformIndex = createLazyGetter(() =>

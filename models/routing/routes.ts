@@ -21,7 +21,11 @@ export function buildRoute(fromStationId: string, toStationId: string, boardings
     if (!trainRides) return null;
     rides.push(...trainRides);
   }
+  return connectRides(fromStationId, toStationId, rides);
+}
 
+/** Returns null if a gap between two stations cannot be walked. */
+export function connectRides(fromStationId: string, toStationId: string, rides: readonly Ride[]): Route | null {
   let minutes = getWalkMinutes(rides.at(-1)?.toStationId ?? fromStationId, toStationId);
   let previousRide: Ride | undefined;
   for (const ride of rides) {
@@ -45,7 +49,7 @@ export function listBoardings(route: Route): Boarding[] {
   return boardings;
 }
 
-export function reverseBoardings(boardings: readonly Boarding[]): Boarding[] {
+function reverseBoardings(boardings: readonly Boarding[]): Boarding[] {
   return boardings
     .map(({ serviceId, fromStationId, toStationId }) => ({
       serviceId,

@@ -1,128 +1,128 @@
-import { convertMinutesToCost, type CostTable, getAccessCost, INFINITE_COST } from './costs';
-import { getQueryCosts } from './filters';
-import { createBoarding, getGraph, listWalkableNodes } from './graph';
-import { type Arc, getStateGraph, type Path, type State } from './stateGraph';
-import type { Boarding, RouteQuery } from './types';
-import { getWalkMinutes } from './walks';
+import { createLazyGetter } from '@/utils/lazy';
+
+import { BucketQueue } from './bucketQueue';
+import { convertMinutesToCost, INFINITE_COST } from './costs';
+import { type Direction, type Labels, resetLabels } from './labels';
+import { PLATFORM_CHANGE_MINUTES } from './platforms';
+import { createSearchSetup, type SearchSetup } from './searchSetup';
+import { NONE } from './stateGraph';
+import type { RouteQuery } from './types';
 
 export interface SearchResult {
-  /** Null if there is no path. */
-  bestPath: Path | null;
+  setup: SearchSetup;
+  /** Valid only until the next search in the same direction. */
+  labels: Labels;
+  /** The state where the best path alights for the last time, or NONE if there is no path. */
+  bestState: number;
   bestCost: number;
-  /** Their labels are valid only until the next search. */
-  states: readonly State[];
+}
+
+/** Steers a search from the destination towards the origin, as in A*. */
+export interface Heuristic {
+  /** Estimates the cost between the origin and a train at `state`. */
+  estimateCost: (state: number) => number;
+  /** The search follows every path whose estimated total exceeds the best cost by less than this. */
+  margin: number;
+  /** An upper bound on the best cost. */
+  maxBestCost: number;
 }
 
 interface Search extends SearchResult {
-  costs: CostTable;
-  /** The lowest cost of being on board at the end of each arc. */
-  onBoardCosts: Int32Array;
-  /** The states whose arrival cost has fallen since their transfers were last relaxed. */
-  queue: State[];
+  heuristic: Heuristic;
+  /** The pending states, by their estimated total cost. */
+  queue: BucketQueue;
+  /** A path is dropped once its estimated total reaches this. */
+  maxCost: number;
 }
 
-const AVOIDED_END_WALK_COST = convertMinutesToCost(40);
+const NO_HEURISTIC: Heuristic = { estimateCost: () => 0, margin: 0, maxBestCost: INFINITE_COST };
+const PLATFORM_CHANGE_COST = convertMinutesToCost(PLATFORM_CHANGE_MINUTES);
 
-/** Lists the nodes at which a route from or to `stationId` can board or alight, with the cost of getting there. */
-function listAccessNodes(costs: CostTable, stationId: string, avoidsEndWalks = false) {
-  const graph = getGraph();
-  return listWalkableNodes(graph, stationId).map((node) => {
-    const platforms = graph.nodePlatforms[node]!;
-    const walkMinutes = getWalkMinutes(stationId, platforms.stationId);
-    const isAvoided = avoidsEndWalks && walkMinutes > 0;
-    return { node, cost: getAccessCost(costs, platforms, walkMinutes) + (isAvoided ? AVOIDED_END_WALK_COST : 0) };
-  });
-}
+const getQueue = createLazyGetter(() => new BucketQueue());
 
-function createSearch(query: RouteQuery): Search {
-  const { nodeCount, nodesByStationId } = getGraph();
-  const { states, arcCount } = getStateGraph(query.requiredRides);
-  const costs = getQueryCosts(query);
-  for (let index = 0; index < states.length; index++) {
-    const state = states[index]!;
-    state.canAlight = state.transfers.length > 0;
-    state.exitCost = state.arrivalCost = state.departureCost = INFINITE_COST;
-  }
-  for (const { node, cost } of listAccessNodes(costs, query.toStationId, query.avoidsEndWalks)) {
-    const completeState = states[states.length - nodeCount + node]!;
-    completeState.canAlight = true;
-    completeState.exitCost = cost;
-  }
-  // No transfer can improve on a departure cost of 0, so no path boards there.
-  for (const node of query.excludedChangeStationIds?.flatMap((id) => nodesByStationId.get(id) ?? []) ?? []) {
-    for (let index = node; index < states.length; index += nodeCount) states[index]!.departureCost = 0;
-  }
-  const onBoardCosts = new Int32Array(arcCount).fill(INFINITE_COST);
-  return { bestPath: null, bestCost: INFINITE_COST, states, costs, onBoardCosts, queue: [] };
-}
+/** Rides each train from `fromState`, until another path has ridden it, or can board it, at a lower cost. */
+function boardTrains(search: Search, fromState: number, departureCost: number, previousState: number) {
+  const { setup, labels, heuristic, queue, maxCost } = search;
+  const { stateGraph, stopArcs, boardOffsets, runCosts, alightCosts } = setup;
+  const { departures, arcFromStates, arcToStates, nextArcs } = stateGraph;
+  const { arrivalCosts, baseCosts } = labels;
+  labels.departureCosts[fromState] = departureCost;
+  labels.previousStates[fromState] = previousState;
+  const endIndex = departures.starts[fromState + 1]!;
+  for (let index = departures.starts[fromState]!; index < endIndex; index++) {
+    const firstArc = departures.items[index]!;
+    const baseCost = departureCost + boardOffsets[firstArc]!;
+    let arc = stopArcs[firstArc]!;
+    while (baseCost < baseCosts[arc]!) {
+      baseCosts[arc] = baseCost;
+      const onBoardCost = baseCost + runCosts[arc]!;
+      if (onBoardCost >= maxCost) break;
 
-/** Rides each train from `fromState`, until it reaches an arc that another path has ridden at no greater cost. */
-function boardTrains(search: Search, fromState: State, departureCost: number, path: Path | null) {
-  const { onBoardCosts, queue, bestCost } = search;
-  const { boardCosts, rideCosts, alightCosts } = search.costs;
-  const { departures } = fromState;
-  fromState.departureCost = departureCost;
-  fromState.departurePath = path;
-  for (let index = 0; index < departures.length; index++) {
-    const firstArc = departures[index]!;
-    let cost = departureCost + boardCosts[firstArc.edge]!;
-    for (let arc: Arc | null = firstArc; arc !== null; arc = arc.next) {
-      const { edge, toState } = arc;
-      cost += rideCosts[edge]!;
-      if (!toState.canAlight) continue;
-      if (cost >= bestCost || cost >= onBoardCosts[arc.index]!) break;
-      onBoardCosts[arc.index] = cost;
+      const state = arcToStates[arc]!;
+      const arrivalCost = onBoardCost + alightCosts[arc]!;
+      let arrivalLimit = arrivalCosts[state]!;
+      if (arrivalCost < arrivalLimit) {
+        const remainingCost = heuristic.estimateCost(state);
+        if (arrivalCost + remainingCost < maxCost) {
+          arrivalCosts[state] = arrivalCost;
+          labels.firstArcs[state] = firstArc;
+          labels.lastArcs[state] = arc;
+          labels.isPending[state] = 1;
+          queue.push(state, arrivalCost + remainingCost);
+        } else {
+          arrivalLimit = maxCost - remainingCost;
+        }
+      }
 
-      const arrivalCost = cost + alightCosts[edge]!;
-      if (arrivalCost >= toState.arrivalCost) continue;
-      toState.arrivalCost = arrivalCost;
-      toState.arrivalFirstEdge = firstArc.edge;
-      toState.arrivalLastEdge = edge;
-      toState.arrivalPrevious = path;
-      if (!toState.isQueued) queue.push(toState);
-      toState.isQueued = true;
+      const nextArc = nextArcs[arc]!;
+      if (nextArc === NONE) break;
+      const changeBaseCost = arrivalLimit + PLATFORM_CHANGE_COST + boardOffsets[nextArc]!;
+      // Where a through train enters another fare system, it leaves from another state than it arrived at.
+      if (changeBaseCost < baseCost && arcFromStates[nextArc] === state) break;
+      arc = stopArcs[nextArc]!;
     }
   }
 }
 
-function leaveTrain(search: Search, state: State) {
-  const { transferCosts } = search.costs;
-  const { arrivalCost, transfers } = state;
-  const path = { firstEdge: state.arrivalFirstEdge, lastEdge: state.arrivalLastEdge, previous: state.arrivalPrevious };
-  if (arrivalCost + state.exitCost < search.bestCost) {
-    search.bestCost = arrivalCost + state.exitCost;
-    search.bestPath = path;
+function leaveTrain(search: Search, state: number) {
+  const { arrivalCosts, departureCosts, exitCosts } = search.labels;
+  const { stateGraph, transferCosts } = search.setup;
+  const { transfers, transferToStates } = stateGraph;
+  const arrivalCost = arrivalCosts[state]!;
+  const totalCost = arrivalCost + exitCosts[state]!;
+  if (totalCost < search.bestCost) {
+    search.bestState = state;
+    search.bestCost = totalCost;
+    search.maxCost = Math.min(search.maxCost, totalCost + search.heuristic.margin);
   }
-  for (let index = 0; index < transfers.length; index++) {
-    const transfer = transfers[index]!;
-    const cost = arrivalCost + transferCosts[transfer.index]!;
-    if (cost < transfer.toState.departureCost) boardTrains(search, transfer.toState, cost, path);
+  const endIndex = transfers.starts[state + 1]!;
+  for (let index = transfers.starts[state]!; index < endIndex; index++) {
+    const transfer = transfers.items[index]!;
+    const toState = transferToStates[transfer]!;
+    const cost = arrivalCost + transferCosts[transfer]!;
+    if (cost < departureCosts[toState]!) boardTrains(search, toState, cost, state);
   }
 }
 
 /**
- * Finds the lowest-cost path of at least one train. The search is label-correcting: its first-in, first-out queue
- * extends every path by one train before any by two, like the rounds of RAPTOR (Delling, Pajor and Werneck, 2012).
- * With `arrivalLimits`, a path alights at a node only at less than that node's limit.
+ * Finds the lowest-cost path of at least one train: forward from the origin or, given `heuristic`, backward from the
+ * destination. The search is label-correcting, so the order of its queue affects only its speed.
  */
-export function searchPaths(query: RouteQuery, arrivalLimits: readonly number[] = []): SearchResult {
-  const search = createSearch(query);
-  const { states, queue } = search;
-  for (let node = 0; node < arrivalLimits.length; node++) states[node]!.arrivalCost = arrivalLimits[node]!;
-  for (const { node, cost } of listAccessNodes(search.costs, query.fromStationId, query.avoidsEndWalks)) {
-    boardTrains(search, states[node]!, cost, null);
-  }
-  for (let index = 0; index < queue.length; index++) {
-    const state = queue[index]!;
-    state.isQueued = false;
-    if (state.arrivalCost < search.bestCost) leaveTrain(search, state);
+export function searchPaths(query: RouteQuery, heuristic = NO_HEURISTIC): SearchResult {
+  const direction: Direction = heuristic === NO_HEURISTIC ? 'forward' : 'backward';
+  const setup = createSearchSetup(query, direction);
+  const labels = resetLabels(setup.stateGraph, direction);
+  const queue = getQueue();
+  const maxCost = Math.min(heuristic.maxBestCost + heuristic.margin, INFINITE_COST);
+  const search: Search = { setup, labels, heuristic, queue, maxCost, bestState: NONE, bestCost: INFINITE_COST };
+
+  queue.clear();
+  for (const { state, cost } of setup.exits) labels.exitCosts[state] = cost;
+  for (const { state, cost } of setup.entries) boardTrains(search, state, cost, NONE);
+  for (let state = queue.pop(maxCost); state !== NONE; state = queue.pop(search.maxCost)) {
+    if (!labels.isPending[state]) continue;
+    labels.isPending[state] = 0;
+    leaveTrain(search, state);
   }
   return search;
-}
-
-/** Lists the trains of `path` in travel order. */
-export function listPathBoardings(path: Path | null): Boarding[] {
-  const boardings: Boarding[] = [];
-  for (let link = path; link; link = link.previous) boardings.push(createBoarding(link.firstEdge, link.lastEdge));
-  return boardings.reverse();
 }

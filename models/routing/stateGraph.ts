@@ -2,70 +2,45 @@ import QuickLRU from 'quick-lru';
 
 import { createLazyGetter } from '@/utils/lazy';
 
-import { INFINITE_COST } from './costs';
 import { getGraph, indexByEdge } from './graph';
 import type { RideFilter } from './types';
 
-/** The trains from the origin, as a linked list from the last one. */
-export interface Path {
-  firstEdge: number;
-  lastEdge: number;
-  previous: Path | null;
-}
+/** Stands for a missing arc or state. */
+export const NONE = -1;
 
-/** A node, for paths that have matched one subset of `requiredRides`. Each search overwrites its labels. */
-export interface State {
-  readonly departures: Arc[];
-  readonly transfers: { readonly index: number; readonly toState: State }[];
-  /** True if a path may alight here: at an interchange, or to leave for the destination. */
-  canAlight: boolean;
-  exitCost: number;
-  /** The lowest cost of having alighted here, and the parts of the path that gives it. */
-  arrivalCost: number;
-  arrivalFirstEdge: number;
-  arrivalLastEdge: number;
-  arrivalPrevious: Path | null;
-  /** The lowest cost of being ready to board here. Its path is null where the traveller walks from the origin. */
-  departureCost: number;
-  departurePath: Path | null;
-  isQueued: boolean;
-}
-
-/** An edge between two states. */
-export interface Arc {
-  readonly index: number;
-  readonly edge: number;
-  readonly fromNode: number;
-  readonly toState: State;
-  /** The same train's next arc. */
-  readonly next: Arc | null;
+/** The items of group `i` are `items[starts[i]]` up to, but excluding, `items[starts[i + 1]]`. */
+interface IndexGroups {
+  starts: Int32Array;
+  items: Int32Array;
 }
 
 /**
- * Linked objects, because an engine without a JIT reads a property faster than an array element. The state of
- * a node is `states[mask * nodeCount + node]`, where bit `i` of `mask` is set once `requiredRides[i]` has matched.
+ * One layer of the graph for each subset of `requiredRides`: bit `i` of a layer's index is set once `requiredRides[i]`
+ * has matched. A state is `layer * nodeCount + node`, and an arc is `layer * edgeCount + edge`.
  */
-interface StateGraph {
-  states: readonly State[];
-  arcCount: number;
-  /** The first arc of each run, for the empty mask. */
-  runStartArcs: readonly Arc[];
+export interface StateGraph {
+  layerCount: number;
+  /** By arc. `nextArcs` holds the same train's next arc, or NONE. */
+  arcFromStates: Int32Array;
+  arcToStates: Int32Array;
+  nextArcs: Int32Array;
+  /** By arc: the first arc of the same train, from this one on, that ends at an interchange. */
+  interchangeArcs: Int32Array;
+  /** By `layer * transferCount + transfer`. */
+  transferToStates: Int32Array;
+  /** The arcs and the transfers that leave each state. */
+  departures: IndexGroups;
+  transfers: IndexGroups;
 }
 
-function createState(): State {
-  return {
-    departures: [],
-    transfers: [],
-    canAlight: false,
-    exitCost: INFINITE_COST,
-    arrivalCost: INFINITE_COST,
-    arrivalFirstEdge: 0,
-    arrivalLastEdge: 0,
-    arrivalPrevious: null,
-    departureCost: INFINITE_COST,
-    departurePath: null,
-    isQueued: false,
-  };
+/** Groups the indexes of `keys` by their value, with a counting sort. */
+function groupIndexes(keys: Int32Array, keyCount: number): IndexGroups {
+  const starts = new Int32Array(keyCount + 1);
+  for (let index = 0; index < keys.length; index++) starts[keys[index]!]!++;
+  for (let key = 1; key <= keyCount; key++) starts[key]! += starts[key - 1]!;
+  const items = new Int32Array(keys.length);
+  for (let index = keys.length - 1; index >= 0; index--) items[--starts[keys[index]!]!] = index;
+  return { starts, items };
 }
 
 /** Returns a bit mask for each edge, in which bit `i` is set if `filters[i]` accepts any of its sections. */
@@ -83,32 +58,41 @@ function getMatchMasks(filters: readonly RideFilter[]): Int32Array {
 function buildStateGraph(requiredRides: readonly RideFilter[]): StateGraph {
   const { nodeCount, edgeFromNodes, edgeToNodes, endsRun, transfers } = getGraph();
   const edgeCount = edgeFromNodes.length;
-  const maskCount = 2 ** requiredRides.length;
+  const layerCount = 2 ** requiredRides.length;
   const matchMasks = getMatchMasks(requiredRides);
-  const states = Array.from({ length: maskCount * nodeCount }, createState);
-  const arcs = new Array<Arc>(maskCount * edgeCount);
-  // Descending order creates each arc after its `next`.
-  for (let mask = maskCount - 1; mask >= 0; mask--) {
+  const interchangeNodes = new Set(transfers.map((transfer) => transfer.fromNode));
+  const arcFromStates = new Int32Array(layerCount * edgeCount);
+  const arcToStates = new Int32Array(layerCount * edgeCount);
+  const nextArcs = new Int32Array(layerCount * edgeCount);
+  const interchangeArcs = new Int32Array(layerCount * edgeCount);
+  const transferFromStates = new Int32Array(layerCount * transfers.length);
+  const transferToStates = new Int32Array(layerCount * transfers.length);
+  // Descending order visits each arc after its next one.
+  for (let layer = layerCount - 1; layer >= 0; layer--) {
     for (let edge = edgeCount - 1; edge >= 0; edge--) {
-      const nextMask = mask | matchMasks[edge]!;
-      const index = mask * edgeCount + edge;
-      const fromNode = edgeFromNodes[edge]!;
-      const toState = states[nextMask * nodeCount + edgeToNodes[edge]!]!;
-      arcs[index] = {
-        index,
-        edge,
-        fromNode,
-        toState,
-        next: endsRun[edge] ? null : arcs[nextMask * edgeCount + edge + 1]!,
-      };
-      states[mask * nodeCount + fromNode]!.departures.unshift(arcs[index]);
+      const arc = layer * edgeCount + edge;
+      const nextLayer = layer | matchMasks[edge]!;
+      const nextArc = endsRun[edge] ? NONE : nextLayer * edgeCount + edge + 1;
+      arcFromStates[arc] = layer * nodeCount + edgeFromNodes[edge]!;
+      arcToStates[arc] = nextLayer * nodeCount + edgeToNodes[edge]!;
+      nextArcs[arc] = nextArc;
+      interchangeArcs[arc] = interchangeNodes.has(edgeToNodes[edge]!) ? arc : interchangeArcs[nextArc]!;
     }
     transfers.forEach(({ fromNode, toNode }, index) => {
-      states[mask * nodeCount + fromNode]!.transfers.push({ index, toState: states[mask * nodeCount + toNode]! });
+      transferFromStates[layer * transfers.length + index] = layer * nodeCount + fromNode;
+      transferToStates[layer * transfers.length + index] = layer * nodeCount + toNode;
     });
   }
-  const runStartArcs = arcs.slice(0, edgeCount).filter(({ edge }) => edge === 0 || endsRun[edge - 1]);
-  return { states, arcCount: arcs.length, runStartArcs };
+  return {
+    layerCount,
+    arcFromStates,
+    arcToStates,
+    nextArcs,
+    interchangeArcs,
+    transferToStates,
+    departures: groupIndexes(arcFromStates, layerCount * nodeCount),
+    transfers: groupIndexes(transferFromStates, layerCount * nodeCount),
+  };
 }
 
 const getDefaultStateGraph = createLazyGetter(() => buildStateGraph([]));

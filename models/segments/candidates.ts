@@ -3,6 +3,7 @@ import QuickLRU from 'quick-lru';
 import { getNationalPassFilter } from '@/models/passes/nationalPass';
 import { findRouteAlternatives } from '@/models/routing/alternatives';
 import { findRoute } from '@/models/routing/findRoute';
+import type { OriginCosts } from '@/models/routing/heuristics';
 import { buildRoute, hasEndWalk, isSameRoute, reverseRoute, revisitsStation } from '@/models/routing/routes';
 import type { Route, RouteQuery } from '@/models/routing/types';
 
@@ -40,26 +41,31 @@ export function createRouteQuery(query: CandidateQuery): RouteQuery {
 }
 
 /** Lists the routes that are likely to cost least, without and with the national pass. */
-function searchCheaperRoutes(query: RouteQuery, bestRoute: Route): Route[] {
+function searchCheaperRoutes(query: RouteQuery, bestRoute: Route, originCosts?: OriginCosts): Route[] {
   return [
-    findRoute({ ...query, goal: 'cheapest' }),
-    isWhollyOnNationalPass(bestRoute) ? null : findRoute({ ...query, preferredRides: getNationalPassFilter() }),
+    findRoute({ ...query, goal: 'cheapest' }, originCosts),
+    isWhollyOnNationalPass(bestRoute)
+      ? null
+      : findRoute({ ...query, preferredRides: getNationalPassFilter() }, originCosts),
   ].filter((route) => route !== null);
 }
 
 function searchTrainRoutes(query: RouteQuery, filters: QueryFilters): Route[] {
-  const alternatives = filters.namedRides ? [] : findRouteAlternatives(query);
-  const bestRoute = filters.namedRides ? findRoute(query) : alternatives[0];
+  const alternatives = filters.namedRides ? null : findRouteAlternatives(query);
+  const bestRoute = alternatives ? alternatives.routes[0] : findRoute(query);
   if (!bestRoute) return [];
   // Riding one stop past the end and back is no way to avoid a walk.
   if (query.avoidsEndWalks && revisitsStation(bestRoute)) {
     return searchTrainRoutes({ ...query, avoidsEndWalks: false }, filters);
   }
 
-  const fastestRoute = findRoute({ ...query, goal: 'fastest', allowedRides: filters.allowedRides });
+  const originCosts = alternatives?.originCosts;
+  const fastestRoute = findRoute({ ...query, goal: 'fastest', allowedRides: filters.allowedRides }, originCosts);
   // A cheaper route would leave a named train at its first stop.
-  const otherRoutes = filters.namedRides ? [] : [...searchCheaperRoutes(query, bestRoute), ...alternatives];
-  const recommendedRoute = selectRecommendedRoute(query, filters, bestRoute, otherRoutes);
+  const otherRoutes = alternatives
+    ? [...searchCheaperRoutes(query, bestRoute, originCosts), ...alternatives.routes]
+    : [];
+  const recommendedRoute = selectRecommendedRoute(query, filters, bestRoute, otherRoutes, originCosts);
   const maxMinutes = Math.max(MAX_TRAVEL_MINUTES, bestRoute.minutes * MAX_TRAVEL_TIME_FACTOR);
   return [recommendedRoute, bestRoute, fastestRoute ?? bestRoute, ...otherRoutes]
     .filter((route, index, routes) => routes.findIndex((other) => isSameRoute(route, other)) === index)

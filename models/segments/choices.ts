@@ -64,7 +64,7 @@ function listWorthwhileCandidates(recommended: PricedRoute, others: readonly Pri
   for (const candidate of others) {
     const isWorthwhile =
       kept.every((baseline) => isImprovement(candidate, baseline)) ||
-      (isComparable(candidate, recommended) && isDistinctRoute(candidate.route, kept.map(getRoute)));
+      (isComparable(candidate, recommended) && isDistinctRoute(candidate.route.rides, kept.map(getRoute)));
     if (isWorthwhile) kept.push(candidate);
   }
   return kept.slice(1);

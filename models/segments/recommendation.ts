@@ -1,4 +1,5 @@
 import { findRoute } from '@/models/routing/findRoute';
+import type { OriginCosts } from '@/models/routing/heuristics';
 import { sumRideTenthsKm } from '@/models/routing/rides';
 import { countChanges, hasEndWalk, listTurnBackStationIds } from '@/models/routing/routes';
 import type { Route, RouteQuery } from '@/models/routing/types';
@@ -32,9 +33,10 @@ function findRouteOnEveryFareSystem(
 }
 
 /** Riding an express past a station and returning to it takes a second ticket. */
-function findRouteWithoutTurningBack(query: RouteQuery, bestRoute: Route): Route | null {
+function findRouteWithoutTurningBack(query: RouteQuery, bestRoute: Route, originCosts?: OriginCosts): Route | null {
   const excludedChangeStationIds = listTurnBackStationIds(bestRoute);
-  const route = excludedChangeStationIds.length > 0 ? findRoute({ ...query, excludedChangeStationIds }) : null;
+  const route =
+    excludedChangeStationIds.length > 0 ? findRoute({ ...query, excludedChangeStationIds }, originCosts) : null;
   return route && listTurnBackStationIds(route).length === 0 && countChanges(route) <= countChanges(bestRoute)
     ? route
     : null;
@@ -56,6 +58,7 @@ export function selectRecommendedRoute(
   filters: QueryFilters,
   bestRoute: Route,
   otherRoutes: readonly Route[],
+  originCosts?: OriginCosts,
 ): Route {
   function selectFastest(routes: readonly (Route | null)[], maxExtraMinutes: number): Route | undefined {
     const fastestRoute = minBy(
@@ -70,7 +73,7 @@ export function selectRecommendedRoute(
     selectFastest([findRouteOnEveryFareSystem(query, filters)], MAX_EXTRA_MINUTES.everyFareSystem) ??
     selectFastest(hasShortSurchargeRide(bestRoute) ? contenders : [], MAX_EXTRA_MINUTES.surchargeFree) ??
     selectFastest(listDirectRoutes(contenders, bestRoute), MAX_EXTRA_MINUTES.direct) ??
-    selectFastest([findRouteWithoutTurningBack(query, bestRoute)], MAX_EXTRA_MINUTES.withoutTurningBack) ??
+    selectFastest([findRouteWithoutTurningBack(query, bestRoute, originCosts)], MAX_EXTRA_MINUTES.withoutTurningBack) ??
     bestRoute
   );
 }

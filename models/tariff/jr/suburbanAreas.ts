@@ -31,7 +31,9 @@ function buildSuburbanArea({ id, lines, links }: SuburbanAreaRecord): SuburbanAr
   };
 }
 
-export const getSuburbanAreas = createLazyGetter(() => (suburbanAreaFiles as SuburbanAreaRecord[]).map(buildSuburbanArea));
+export const getSuburbanAreas = createLazyGetter(() =>
+  (suburbanAreaFiles as SuburbanAreaRecord[]).map(buildSuburbanArea),
+);
 
 /** Returns the area that holds every section of `rides`. */
 export function findSuburbanArea(rides: readonly Ride[]): SuburbanArea | undefined {
