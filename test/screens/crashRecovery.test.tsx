@@ -1,7 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { renderApp } from '@/test/support/renderApp';
 import { buildTrip } from '@/test/support/savedData';
+import { pressControl } from '@/test/support/userEvents';
 
 jest.mock('@/components/settings/SettingsScreen', () => ({ SettingsScreen: mockCrashingScreen }));
 jest.mock('@/components/settings/SourcesScreen', () => ({ SourcesScreen: mockCrashingScreen }));
@@ -20,6 +21,6 @@ test.each([
   ['a stacked screen', '/sources'],
 ])('a crash in %s offers a way back to the trips', async (_name, url) => {
   await renderApp({ url, savedData: { trips: [buildTrip()] } });
-  fireEvent.press(await screen.findByRole('button', { name: 'Go to my trips' }));
+  await pressControl('Go to my trips');
   expect(await screen.findByText('Spring')).toBeVisible();
 });

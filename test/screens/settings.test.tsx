@@ -1,68 +1,58 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import backupV1 from '@/test/fixtures/backup-v1.json';
-import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 import { buildTrip } from '@/test/support/savedData';
 import { buildPickedFile } from '@/test/support/testStore';
+import { pressControl, typeText } from '@/test/support/userEvents';
 
 const EURO_SETTINGS = { homeCurrency: 'EUR', rateToYen: 160 };
-
-async function pressText(text: string) {
-  // A press that opens a lazy screen suspends, which needs an asynchronous act().
-  await act(async () => fireEvent.press(screen.getByText(text)));
-  await advanceTime();
-}
-
-async function typeRate(text: string) {
-  fireEvent.changeText(screen.getByLabelText(/^Yen for 1/), text);
-  await advanceTime();
-}
 
 describe('currency', () => {
   test('a currency and a rate with a decimal comma are saved', async () => {
     const { readSavedData } = await renderApp({ url: '/settings' });
-    await pressText('Yen and my currency');
-    await pressText('Choose a currency');
-    await pressText('Euro');
-    await typeRate('161,5');
-    await pressText('Save currency');
+    await pressControl('Yen and my currency', 'radio');
+    await pressControl(/^My currency/);
+    await pressControl('Euro');
+    await typeText('Yen for 1 EUR', '161,5');
+    await pressControl('Save currency');
     expect((await readSavedData()).settings).toMatchObject({ homeCurrency: 'EUR', rateToYen: 161.5 });
   });
 
   test('an ambiguous rate gets a message and is not saved', async () => {
     const { readSavedData } = await renderApp({ url: '/settings', savedData: { settings: EURO_SETTINGS } });
-    await typeRate('1,615');
-    await pressText('Save currency');
+    await typeText('Yen for 1 EUR', '1,615');
+    await pressControl('Save currency');
     expect(screen.getByText(/could mean 1.615 or 1615/)).toBeOnTheScreen();
     expect((await readSavedData()).settings).toMatchObject(EURO_SETTINGS);
   });
 
   test('a rate in euros per yen can be inverted', async () => {
     await renderApp({ url: '/settings', savedData: { settings: EURO_SETTINGS } });
-    await typeRate('0.005');
-    await pressText('My rate is the other way round');
+    await typeText('Yen for 1 EUR', '0.005');
+    await pressControl('My rate is the other way round');
     expect(screen.getByText('1 EUR = ¥200')).toBeOnTheScreen();
   });
 
   test('choosing another currency clears the rate', async () => {
     await renderApp({ url: '/settings', savedData: { settings: EURO_SETTINGS } });
-    await pressText('Euro');
-    await pressText('Thai baht');
+    await pressControl(/^My currency/);
+    await pressControl('Thai baht');
     expect(screen.getByLabelText('Yen for 1 THB')).toHaveDisplayValue('');
   });
 
   test('an unlisted currency can be entered by its code', async () => {
     await renderApp({ url: '/settings', savedData: { settings: EURO_SETTINGS } });
-    await pressText('Euro');
-    fireEvent.changeText(screen.getByLabelText('Search currencies'), 'isk');
-    await pressText('Use ISK');
+    await pressControl(/^My currency/);
+    await typeText('Search currencies', 'isk');
+    await pressControl('Use ISK');
     expect(screen.getByLabelText('Yen for 1 ISK')).toBeOnTheScreen();
   });
 
   test('"Yen only" removes the currency', async () => {
     const { readSavedData } = await renderApp({ url: '/settings', savedData: { settings: EURO_SETTINGS } });
-    await pressText('Yen only');
+    await pressControl('Yen only', 'radio');
     expect((await readSavedData()).settings).toMatchObject({ homeCurrency: null, rateToYen: null });
   });
 });
@@ -78,8 +68,8 @@ describe('analytics', () => {
     [true, [{ name: 'trip_created', origin: 'duplicate' }]],
   ])('with analyticsOn %s an action records %j', async (analyticsOn, expectedEvents) => {
     const { services } = await renderApp({ savedData: { trips: [buildTrip()], settings: { analyticsOn } } });
-    fireEvent.press(screen.getByRole('button', { name: 'Options for Spring' }));
-    await pressText('Duplicate');
+    await pressControl('Options for Spring');
+    await pressControl('Duplicate');
     expect(services.analytics.events).toEqual(expectedEvents);
   });
 });
@@ -87,7 +77,7 @@ describe('analytics', () => {
 describe('importing a backup', () => {
   async function pickBackup(pickTextFile) {
     const app = await renderApp({ url: '/settings', services: { files: { pickTextFile } } });
-    await pressText('Import a backup');
+    await pressControl('Import a backup');
     return app;
   }
 
@@ -101,7 +91,7 @@ describe('importing a backup', () => {
 
   test('Add stores the trips', async () => {
     const { readSavedData } = await pickBackup(pickFixture);
-    await pressText('Add');
+    await pressControl('Add');
     expect((await readSavedData()).trips).toHaveLength(2);
   });
 
@@ -113,6 +103,6 @@ describe('importing a backup', () => {
 
 test('the data sources page credits the fonts', async () => {
   await renderApp({ url: '/settings' });
-  await pressText('Data sources');
+  await pressControl('Data sources');
   expect(await screen.findByText('Noto Sans JP')).toBeOnTheScreen();
 });

@@ -4,16 +4,12 @@ import { SAVED_DATA_KEY } from '@/models/store/savedDataFormat';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { buildStoredText, buildTrip } from '@/test/support/savedData';
 import { createSeededStorage } from '@/test/support/testStore';
+import { pressControl } from '@/test/support/userEvents';
 
 const DAMAGED_TEXT = buildStoredText({ trips: [buildTrip()] }).slice(0, -30);
 
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
-function enableAnalytics() {
-  fireEvent(screen.getByLabelText('Anonymous analytics'), 'valueChange', true);
+async function enableAnalytics() {
+  await act(async () => fireEvent(screen.getByLabelText('Anonymous analytics'), 'valueChange', true));
 }
 
 describe('at launch', () => {
@@ -21,7 +17,7 @@ describe('at launch', () => {
     const storage = createSeededStorage({ trips: [buildTrip()] });
     jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('Read failed'));
     await renderApp({ services: { storage } });
-    await pressButton('Retry');
+    await pressControl('Retry');
     expect(await screen.findByText('Spring')).toBeOnTheScreen();
   });
 
@@ -33,28 +29,28 @@ describe('at launch', () => {
 
   test('damaged data can be exported before a reset', async () => {
     const { services } = await renderApp({ savedData: DAMAGED_TEXT });
-    await pressButton('Export the damaged data');
+    await pressControl('Export the damaged data');
     expect(services.files.exportTextFile).toHaveBeenCalledWith('tabifare-damaged-data-2027-01-15.json', DAMAGED_TEXT);
   });
 
   test('damaged data can be exported from Settings after a reset', async () => {
     const { services } = await renderApp({ url: '/settings', savedData: DAMAGED_TEXT });
-    await pressButton('Reset my data');
-    await pressButton('Reset');
+    await pressControl('Reset my data');
+    await pressControl('Reset');
     await screen.findByText('Damaged data');
-    await pressButton('Export the damaged data');
+    await pressControl('Export the damaged data');
     expect(services.files.exportTextFile).toHaveBeenCalledWith(expect.any(String), DAMAGED_TEXT);
   });
 
   test('a reset that cannot keep a copy asks again before deleting', async () => {
     const { services } = await renderApp({ savedData: DAMAGED_TEXT });
     jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('Quota exceeded'));
-    await pressButton('Reset my data');
-    await pressButton('Reset');
+    await pressControl('Reset my data');
+    await pressControl('Reset');
     expect(services.storage.items.get(SAVED_DATA_KEY)).toBe(DAMAGED_TEXT);
 
-    await pressButton('Reset without a copy');
-    await pressButton('Reset');
+    await pressControl('Reset without a copy');
+    await pressControl('Reset');
     expect(await screen.findByText('No trips yet')).toBeOnTheScreen();
   });
 });
@@ -63,11 +59,11 @@ describe('while running', () => {
   test('a failed write shows a banner until Retry stores the edit', async () => {
     const { services, readSavedData } = await renderApp({ url: '/settings' });
     jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('Quota exceeded'));
-    enableAnalytics();
+    await enableAnalytics();
     await advanceTime(60_000);
     expect(screen.getByText('Changes not saved')).toBeOnTheScreen();
 
-    await pressButton('Retry');
+    await pressControl('Retry');
     expect(screen.queryByText('Changes not saved')).toBeNull();
     expect((await readSavedData()).settings.analyticsOn).toBe(true);
   });
@@ -75,7 +71,7 @@ describe('while running', () => {
   test('a slow write shows a banner until it finishes', async () => {
     const { services } = await renderApp({ url: '/settings' });
     jest.spyOn(services.storage, 'setItem').mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 5000)));
-    enableAnalytics();
+    await enableAnalytics();
     await advanceTime(2000);
     expect(screen.getByText('Still saving')).toBeOnTheScreen();
 
@@ -86,7 +82,7 @@ describe('while running', () => {
   test('leaving the foreground stores an edit without waiting for a timer', async () => {
     const { services } = await renderApp({ url: '/settings' });
     const [notifyBackground] = services.subscribeToBackground.mock.lastCall;
-    enableAnalytics();
+    await enableAnalytics();
     await act(() => notifyBackground());
     expect(JSON.parse(services.storage.items.get(SAVED_DATA_KEY)).settings.analyticsOn).toBe(true);
   });
