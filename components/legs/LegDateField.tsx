@@ -2,6 +2,7 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { isTravelDate } from '@/components/trips/isTravelDate';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
@@ -10,7 +11,6 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useLegs } from '@/hooks/useLegs';
-import { travelDateSchema } from '@/models/store/inputSchemas';
 import type { Leg, Trip } from '@/models/trips/types';
 import type { IsoDate } from '@/utils/dates';
 import { formatDateRange, getPassWindow, isInWindow, listTripDates } from '@/utils/tripDates';
@@ -36,7 +36,7 @@ export function LegDateField({ trip, label, value, error, onChange }: LegDateFie
   const [stripDates] = useState(() => listStripDates(trip, legs, value));
   const [isCalendarRequested, setIsCalendarRequested] = useState(!stripDates.includes(value));
   const passWindow = getPassWindow(trip);
-  const isValid = travelDateSchema.safeParse(value).success;
+  const isValid = isTravelDate(value);
   const calendarLabel = `Another ${label.toLowerCase()}`;
   return (
     <Column gap="sm">

@@ -1,10 +1,10 @@
 import { useController } from 'react-hook-form';
 
+import { isTravelDate } from '@/components/trips/isTravelDate';
 import { ListCard } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Segment } from '@/models/segments/types';
-import { travelDateSchema } from '@/models/store/inputSchemas';
 import type { Trip } from '@/models/trips/types';
 import { formatFare } from '@/utils/money';
 
@@ -33,7 +33,7 @@ export function ScheduleFields({ control, trip, routes }: ScheduleFieldsProps) {
     const oldReturnDate = returnDate.field.value;
     const isSameDayReturn = oldReturnDate === date.field.value;
     date.field.onChange(newDate);
-    if (oldReturnDate === null || !travelDateSchema.safeParse(newDate).success) return;
+    if (oldReturnDate === null || !isTravelDate(newDate)) return;
     if (isSameDayReturn || oldReturnDate < newDate) returnDate.field.onChange(newDate);
   }
 

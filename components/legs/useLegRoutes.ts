@@ -1,14 +1,12 @@
+import { isTravelDate } from '@/components/trips/isTravelDate';
 import type { PassClass } from '@/constants/tripOptions';
 import { useEngine } from '@/hooks/useEngine';
 import { useSegmentSearch } from '@/hooks/useSegmentSearch';
-import { travelDateSchema } from '@/models/store/inputSchemas';
 import type { SegmentChoice } from '@/models/segments/types';
 
 import type { LegFormValues } from './legFormValues';
 
 export type LegRoutes = ReturnType<typeof useLegRoutes>;
-
-const isTravelDate = (date: string | null): date is string => travelDateSchema.safeParse(date).success;
 
 /** Returns the routes that the leg form offers for its `values`, the selected one, and that one in reverse. */
 export function useLegRoutes(values: LegFormValues, initialSegmentId: string | null, passClass: PassClass) {

@@ -7,11 +7,12 @@ import { Column } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { PASS_CLASS_EXPLANATIONS } from '@/constants/terms';
 import { PASS_CLASS_LABELS, PASS_CLASSES, PASS_DAY_OPTIONS } from '@/constants/tripOptions';
-import { travelDateSchema } from '@/models/store/inputSchemas';
 import type { TripFields } from '@/models/store/types';
 import { formatDate } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
 import { getPassWindow } from '@/utils/tripDates';
+
+import { isTravelDate } from './isTravelDate';
 
 interface PassFieldsProps {
   control: Control<TripFields>;
@@ -19,7 +20,7 @@ interface PassFieldsProps {
 
 function describePassStart(schedule: Pick<TripFields, 'startDate' | 'passStartDate' | 'passDays'>): string | undefined {
   const { startDate, passStartDate } = schedule;
-  if (!travelDateSchema.safeParse(passStartDate ?? startDate).success) return undefined;
+  if (!isTravelDate(passStartDate ?? startDate)) return undefined;
   const lastDateText = formatDate(getPassWindow(schedule).lastDate);
   if (passStartDate === null) return `The pass starts with your trip and runs until ${lastDateText}.`;
   if (passStartDate < startDate) return `The pass starts before your trip does, and runs until ${lastDateText}.`;

@@ -7,11 +7,12 @@ import { DateField } from '@/components/ui/DateField';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { PartyField } from '@/components/verdict/PartyField';
-import { travelDateSchema, tripInputSchema } from '@/models/store/inputSchemas';
+import { tripInputSchema } from '@/models/store/inputSchemas';
 import type { EditResult, TripFields } from '@/models/store/types';
 import type { Party } from '@/models/trips/types';
 import { addIsoDays, countDaysBetween } from '@/utils/dates';
 
+import { isTravelDate } from './isTravelDate';
 import { PassFields } from './PassFields';
 import { SaveBar } from './SaveBar';
 
@@ -42,7 +43,7 @@ export function TripForm({ title, initialFields, hasLegs, onSave }: TripFormProp
   /** A saved pass start keeps its offset from the start date, as the legs do, until the user edits it. */
   function shiftPassStart(startDate: string) {
     if (!initialFields.passStartDate || touchedFields.passStartDate) return;
-    if (!travelDateSchema.safeParse(startDate).success) return;
+    if (!isTravelDate(startDate)) return;
     const shiftDays = countDaysBetween(initialFields.startDate, startDate);
     setValue('passStartDate', addIsoDays(initialFields.passStartDate, shiftDays));
   }
