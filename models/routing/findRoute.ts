@@ -20,7 +20,7 @@ export function findRoute(query: RouteQuery, originCosts?: OriginCosts): Route |
   const requiredRideCount = query.requiredRides?.length ?? 0;
   if (query.fromStationId === query.toStationId || requiredRideCount > MAX_REQUIRED_RIDE_COUNT) return null;
   const heuristic = originCosts && findHeuristic(query, originCosts);
-  const route = buildBestRoute(query, searchPaths(query, heuristic));
+  const route = buildBestRoute(query, searchPaths(query, heuristic ? 'backward' : 'forward', heuristic));
   // A required ride that is not on the way can be reached only by a detour that returns to the direct route.
   return route && requiredRideCount > 0 && revisitsStation(route) ? null : route;
 }

@@ -16,11 +16,9 @@ interface CostBound {
   marginMinutes: number;
 }
 
-const SAME_GOAL_BOUND: CostBound = { percent: 100, marginMinutes: 0 };
-
 /** Measured over every pair of stations, with Nozomi and Mizuho open only to `fastest`. A test checks that they hold. */
 const BOUNDS_BY_RECOMMENDED_COST: Record<RouteGoal, CostBound> = {
-  recommended: SAME_GOAL_BOUND,
+  recommended: { percent: 100, marginMinutes: 0 },
   fastest: { percent: 60, marginMinutes: 10 },
   cheapest: { percent: 130, marginMinutes: 35 },
 };
@@ -29,24 +27,23 @@ export function getOriginCosts({ goal = 'recommended' }: RouteQuery, { labels, b
   return { goal, departureCosts: labels.departureCosts.slice(), bestCost };
 }
 
-/** `maxBestCost` is an upper bound on the cost that the steered search will find. */
-export function createHeuristic(
+export function createCostEstimator(
   { departureCosts, bestCost }: OriginCosts,
-  bound: CostBound,
-  maxBestCost = INFINITE_COST,
-): Heuristic {
-  const { percent } = bound;
-  function estimateCost(node: number): number {
+  percent = 100,
+): Heuristic['estimateCost'] {
+  return (node) => {
     const cost = departureCosts[node]!;
     return (((cost < bestCost ? cost : bestCost) * percent) / 100) | 0;
-  }
-  return { estimateCost, margin: convertMinutesToCost(bound.marginMinutes), maxBestCost };
+  };
 }
 
-/** Returns undefined if `originCosts` bound nothing about the query's goal. */
+/** Returns the heuristic for a backward search, or undefined if `originCosts` are not of the recommended goal. */
 export function findHeuristic({ goal = 'recommended' }: RouteQuery, originCosts: OriginCosts): Heuristic | undefined {
-  if (goal === originCosts.goal) return createHeuristic(originCosts, SAME_GOAL_BOUND);
-  return originCosts.goal === 'recommended'
-    ? createHeuristic(originCosts, BOUNDS_BY_RECOMMENDED_COST[goal])
-    : undefined;
+  if (originCosts.goal !== 'recommended') return undefined;
+  const { percent, marginMinutes } = BOUNDS_BY_RECOMMENDED_COST[goal];
+  return {
+    estimateCost: createCostEstimator(originCosts, percent),
+    margin: convertMinutesToCost(marginMinutes),
+    maxBestCost: INFINITE_COST,
+  };
 }

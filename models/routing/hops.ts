@@ -3,7 +3,6 @@ import type { Section } from '@/models/content/types';
 import { createLazyGetter } from '@/utils/lazy';
 
 import { getPatterns, getRunningSeconds, listPatternSections, type Pattern, type PatternStop } from './patterns';
-import { getFareSystemId } from './platforms';
 
 /** A train's movement from one stop to its next, in its pattern's forward direction. */
 export interface Hop {
@@ -36,8 +35,7 @@ export const getHops = createLazyGetter((): readonly Hop[] => {
       const sections = listPatternSections(pattern, fromStop.offset, toStop.offset);
       if (!pattern.record && replacedSections.has(sections[0]!)) continue;
       const seconds = getRunningSeconds(pattern, fromStop.offset, toStop.offset);
-      const previousSection = pattern.forwardSections[Math.max(fromStop.offset - 1, 0)]!;
-      const startsFareSystem = getFareSystemId(previousSection.operator) !== getFareSystemId(sections[0]!.operator);
+      const startsFareSystem = pattern.fareBoundaryOffsets.includes(fromStop.offset);
       hops.push({ pattern, fromStop, toStop, sections, tenthsKm: sumTenthsKm(sections), seconds, startsFareSystem });
     }
   }

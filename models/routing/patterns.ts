@@ -6,6 +6,7 @@ import type { Line, Section } from '@/models/content/types';
 import { getRequired } from '@/utils/collections';
 import { createLazyGetter } from '@/utils/lazy';
 
+import { getFareSystemId } from './platforms';
 import {
   estimateStoppingMinutes,
   estimateTrainsPerHour,
@@ -33,6 +34,11 @@ export interface Pattern {
   /** The running time from the start of the pattern, by offset. */
   elapsedSeconds: readonly number[];
   stops: readonly PatternStop[];
+  stopIds: readonly string[];
+  /** The number of stops before each offset, and lastly the number of all stops. */
+  stopCounts: readonly number[];
+  /** The offsets at which the train passes into another fare system. */
+  fareBoundaryOffsets: readonly number[];
   waitMinutes: number;
 }
 
@@ -46,17 +52,46 @@ function reverseSection(section: Section): Section {
   return backwardSections[forwardSections.indexOf(section)] ?? forwardSections[backwardSections.indexOf(section)]!;
 }
 
-function layOutTrack(lapSections: readonly Section[], lapMinutes: readonly number[]) {
+function layOutPattern(
+  { service, record, waitMinutes }: Pick<Pattern, 'service' | 'record' | 'waitMinutes'>,
+  lapSections: readonly Section[],
+  lapMinutes: readonly number[],
+): Pattern {
   const firstStationId = lapSections[0]!.fromStationId;
   const isLoop = firstStationId === lapSections.at(-1)?.toStationId;
   const forwardSections = isLoop ? [...lapSections, ...lapSections] : lapSections;
   const elapsedSeconds = [0];
-  const stops: PatternStop[] = [{ stationId: firstStationId, offset: 0, isOccasional: false }];
-  forwardSections.forEach((section, index) => {
-    elapsedSeconds.push(elapsedSeconds[index]! + Math.round(lapMinutes[index % lapMinutes.length]! * 60));
-    stops.push({ stationId: section.toStationId, offset: index + 1, isOccasional: false });
+  const stops: PatternStop[] = [];
+  const stopCounts = [0];
+  const fareBoundaryOffsets: number[] = [];
+  function addStation(stationId: string, offset: number) {
+    const isOccasional = record?.occasionalStopIds?.includes(stationId) ?? false;
+    if (!record || isOccasional || record.usualStopIds.includes(stationId))
+      stops.push({ stationId, offset, isOccasional });
+    stopCounts.push(stops.length);
+  }
+
+  addStation(firstStationId, 0);
+  forwardSections.forEach(({ operator, toStationId }, offset) => {
+    elapsedSeconds.push(elapsedSeconds[offset]! + Math.round(lapMinutes[offset % lapMinutes.length]! * 60));
+    addStation(toStationId, offset + 1);
+    if (offset > 0 && getFareSystemId(operator) !== getFareSystemId(forwardSections[offset - 1]!.operator)) {
+      fareBoundaryOffsets.push(offset);
+    }
   });
-  return { isLoop, forwardSections, backwardSections: forwardSections.map(reverseSection), elapsedSeconds, stops };
+  return {
+    service,
+    record,
+    isLoop,
+    forwardSections,
+    backwardSections: forwardSections.map(reverseSection),
+    elapsedSeconds,
+    stops,
+    stopIds: stops.map((stop) => stop.stationId),
+    stopCounts,
+    fareBoundaryOffsets,
+    waitMinutes,
+  };
 }
 
 function listRouteSections(record: ServiceRecord): Section[] {
@@ -67,28 +102,18 @@ function listRouteSections(record: ServiceRecord): Section[] {
 }
 
 function buildListedPattern(record: ServiceRecord): Pattern {
-  const { id, nameEn, nameJa, kind, trainId = null, usualStopIds, occasionalStopIds = [] } = record;
+  const { id, nameEn, nameJa, kind, trainId = null } = record;
+  const service = { id, nameEn, nameJa, kind, trainId };
+  const waitMinutes = estimateWaitMinutes(record.trainsPerHour);
   const sections = listRouteSections(record);
-  const track = layOutTrack(sections, interpolateSectionMinutes(record, sections));
-  return {
-    service: { id, nameEn, nameJa, kind, trainId },
-    record,
-    waitMinutes: estimateWaitMinutes(record.trainsPerHour),
-    ...track,
-    stops: track.stops
-      .map(({ stationId, offset }) => ({ stationId, offset, isOccasional: occasionalStopIds.includes(stationId) }))
-      .filter((stop) => stop.isOccasional || usualStopIds.includes(stop.stationId)),
-  };
+  return layOutPattern({ service, record, waitMinutes }, sections, interpolateSectionMinutes(record, sections));
 }
 
 function buildStoppingPattern(line: Line): Pattern {
-  const { id, nameEn, nameJa, forwardSections } = line;
-  return {
-    service: { id: STOPPING_SERVICE_PREFIX + id, nameEn, nameJa, kind: 'local', trainId: null },
-    record: null,
-    waitMinutes: estimateWaitMinutes(estimateTrainsPerHour(line)),
-    ...layOutTrack(forwardSections, forwardSections.map(estimateStoppingMinutes)),
-  };
+  const { id, nameEn, nameJa, forwardSections: sections } = line;
+  const service: Service = { id: STOPPING_SERVICE_PREFIX + id, nameEn, nameJa, kind: 'local', trainId: null };
+  const waitMinutes = estimateWaitMinutes(estimateTrainsPerHour(line));
+  return layOutPattern({ service, record: null, waitMinutes }, sections, sections.map(estimateStoppingMinutes));
 }
 
 /** Returns every pattern by service id. */

@@ -2,36 +2,46 @@ import { sumTenthsKm } from '@/models/content/lineSections';
 import { minBy, sumBy } from '@/utils/collections';
 
 import { getPatterns, getRunningSeconds, isRestrictedRide, listPatternSections, type Pattern } from './patterns';
-import { getFareSystemId } from './platforms';
 import type { Boarding, Ride } from './types';
 
 type OffsetRange = [fromOffset: number, toOffset: number];
 
-/** Where a pattern calls at a station twice, returns the shortest range between the two stations. */
+function listStopOffsets({ stops, stopIds }: Pattern, stationId: string): number[] {
+  const offsets: number[] = [];
+  for (let index = stopIds.indexOf(stationId); index >= 0; index = stopIds.indexOf(stationId, index + 1)) {
+    offsets.push(stops[index]!.offset);
+  }
+  return offsets;
+}
+
+/** Where a pattern calls at a station twice, returns the shortest range, and the same one in both directions. */
 function findOffsetRange(pattern: Pattern, fromStationId: string, toStationId: string): OffsetRange | undefined {
-  const endStops = pattern.stops.filter(({ stationId }) => stationId === fromStationId || stationId === toStationId);
+  if (fromStationId === toStationId) return undefined;
   const ranges: OffsetRange[] = [];
-  endStops.forEach((stop, index) => {
-    const nextStop = endStops[index + 1];
-    if (!nextStop || nextStop.stationId === stop.stationId) return;
-    ranges.push(stop.stationId === fromStationId ? [stop.offset, nextStop.offset] : [nextStop.offset, stop.offset]);
-  });
-  return ranges.length > 1 ? minBy(ranges, (range) => sumTenthsKm(listPatternSections(pattern, ...range))) : ranges[0];
+  for (const fromOffset of listStopOffsets(pattern, fromStationId)) {
+    for (const toOffset of listStopOffsets(pattern, toStationId)) ranges.push([fromOffset, toOffset]);
+  }
+  if (ranges.length <= 1) return ranges[0];
+  ranges.sort((first, second) => Math.min(...first) - Math.min(...second));
+  return minBy(ranges, (range) => sumTenthsKm(listPatternSections(pattern, ...range)));
 }
 
 function buildRide(pattern: Pattern, fromOffset: number, toOffset: number, isThrough: boolean): Ride {
+  const { record, stopCounts } = pattern;
   const sections = listPatternSections(pattern, fromOffset, toOffset);
-  const minOffset = Math.min(fromOffset, toOffset);
-  const maxOffset = Math.max(fromOffset, toOffset);
-  const stops = pattern.stops.filter(({ offset }) => offset >= minOffset && offset <= maxOffset);
-  if (fromOffset > toOffset) stops.reverse();
+  const stopIds = pattern.stopIds.slice(
+    stopCounts[Math.min(fromOffset, toOffset)],
+    stopCounts[Math.max(fromOffset, toOffset) + 1],
+  );
+  if (fromOffset > toOffset) stopIds.reverse();
+  const occasionalIds = record?.occasionalStopIds;
   return {
     service: pattern.service,
     fromStationId: sections[0]!.fromStationId,
     toStationId: sections.at(-1)!.toStationId,
     sections,
-    stopIds: stops.map((stop) => stop.stationId),
-    occasionalStopIds: stops.filter((stop) => stop.isOccasional).map((stop) => stop.stationId),
+    stopIds,
+    occasionalStopIds: occasionalIds ? stopIds.filter((stationId) => occasionalIds.includes(stationId)) : [],
     minutes: Math.max(1, Math.round(getRunningSeconds(pattern, fromOffset, toOffset) / 60)),
     isThrough,
   };
@@ -44,19 +54,14 @@ export function buildRides({ serviceId, fromStationId, toStationId }: Boarding):
   if (!range || isRestrictedRide(pattern, fromStationId, toStationId)) return null;
 
   const [fromOffset, toOffset] = range;
-  const direction = Math.sign(toOffset - fromOffset);
-  const fareSystemIds = listPatternSections(pattern, fromOffset, toOffset).map(({ operator }) =>
-    getFareSystemId(operator),
+  const endOffsets = pattern.fareBoundaryOffsets.filter(
+    (offset) => offset > Math.min(...range) && offset < Math.max(...range),
   );
-  const rides: Ride[] = [];
-  let startOffset = fromOffset;
-  fareSystemIds.forEach((fareSystemId, index) => {
-    if (fareSystemId === fareSystemIds[index + 1]) return;
-    const endOffset = fromOffset + direction * (index + 1);
-    rides.push(buildRide(pattern, startOffset, endOffset, rides.length > 0));
-    startOffset = endOffset;
-  });
-  return rides;
+  if (fromOffset > toOffset) endOffsets.reverse();
+  endOffsets.push(toOffset);
+  return endOffsets.map((endOffset, index) =>
+    buildRide(pattern, index > 0 ? endOffsets[index - 1]! : fromOffset, endOffset, index > 0),
+  );
 }
 
 /** Returns the part of `ride` over `sections.slice(startIndex, endIndex)`. The train need not stop at either end. */

@@ -79,6 +79,10 @@ export function hasEndWalk({ fromStationId, toStationId, rides }: Route): boolea
   return rides[0]?.fromStationId !== fromStationId || rides.at(-1)?.toStationId !== toStationId;
 }
 
+export function listSurchargeRides({ rides }: Route): Ride[] {
+  return rides.filter((ride) => ride.service.trainId !== null);
+}
+
 export function countChanges(route: Route): number {
   return Math.max(0, route.rides.filter((ride) => !ride.isThrough).length - 1);
 }

@@ -17,9 +17,9 @@ export interface SearchResult {
   bestCost: number;
 }
 
-/** Steers a search from the destination towards the origin, as in A*. */
+/** Steers a search towards its target, as in A*. */
 export interface Heuristic {
-  /** Estimates the cost between the origin and a train at `state`. */
+  /** Estimates the cost from alighting at `state` to the target. */
   estimateCost: (state: number) => number;
   /** The search follows every path whose estimated total exceeds the best cost by less than this. */
   margin: number;
@@ -35,7 +35,7 @@ interface Search extends SearchResult {
   maxCost: number;
 }
 
-const NO_HEURISTIC: Heuristic = { estimateCost: () => 0, margin: 0, maxBestCost: INFINITE_COST };
+export const NO_HEURISTIC: Heuristic = { estimateCost: () => 0, margin: 0, maxBestCost: INFINITE_COST };
 const PLATFORM_CHANGE_COST = convertMinutesToCost(PLATFORM_CHANGE_MINUTES);
 
 const getQueue = createLazyGetter(() => new BucketQueue());
@@ -105,11 +105,14 @@ function leaveTrain(search: Search, state: number) {
 }
 
 /**
- * Finds the lowest-cost path of at least one train: forward from the origin or, given `heuristic`, backward from the
- * destination. The search is label-correcting, so the order of its queue affects only its speed.
+ * Finds the lowest-cost path of at least one train: forward from the origin or backward from the destination.
+ * The search is label-correcting, so the order of its queue affects only its speed.
  */
-export function searchPaths(query: RouteQuery, heuristic = NO_HEURISTIC): SearchResult {
-  const direction: Direction = heuristic === NO_HEURISTIC ? 'forward' : 'backward';
+export function searchPaths(
+  query: RouteQuery,
+  direction: Direction = 'forward',
+  heuristic = NO_HEURISTIC,
+): SearchResult {
   const setup = createSearchSetup(query, direction);
   const labels = resetLabels(setup.stateGraph, direction);
   const queue = getQueue();

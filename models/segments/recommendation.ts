@@ -1,7 +1,7 @@
 import { findRoute } from '@/models/routing/findRoute';
 import type { OriginCosts } from '@/models/routing/heuristics';
 import { sumRideTenthsKm } from '@/models/routing/rides';
-import { countChanges, hasEndWalk, listTurnBackStationIds } from '@/models/routing/routes';
+import { countChanges, hasEndWalk, listSurchargeRides, listTurnBackStationIds } from '@/models/routing/routes';
 import type { Route, RouteQuery } from '@/models/routing/types';
 import { minBy } from '@/utils/collections';
 
@@ -14,8 +14,8 @@ const MAX_DIRECT_TIME_FACTOR = 1.35;
 /** A surcharge is not worth paying for less than this. Kyoto to Shin-Osaka is 39 km. */
 const MIN_SURCHARGE_TENTHS_KM = 400;
 
-function sumSurchargeTenthsKm({ rides }: Route): number {
-  return sumRideTenthsKm(rides.filter((ride) => ride.service.trainId !== null));
+function sumSurchargeTenthsKm(route: Route): number {
+  return sumRideTenthsKm(listSurchargeRides(route));
 }
 
 function hasShortSurchargeRide(route: Route): boolean {

@@ -1,6 +1,7 @@
-import { listViaServices } from '@/models/routing/alternatives';
 import { findRoute } from '@/models/routing/findRoute';
 import { sumRideTenthsKm } from '@/models/routing/rides';
+import { listSurchargeRides, revisitsStation } from '@/models/routing/routes';
+import { listSingleTrainRoutes } from '@/models/routing/trainRoutes';
 import type { Route } from '@/models/routing/types';
 
 import { createRouteQuery } from './candidates';
@@ -12,31 +13,34 @@ const MAX_DISTANCE_FACTOR = 1.4;
 const MAX_TIME_FACTOR = 2.2;
 const MAX_EXTRA_MINUTES = 90;
 
-/** True if the train makes most of a journey out of town, and the journey is not far slower for it. */
-function isWorthOffering(trainId: string, route: Route, bestRoute: Route): boolean {
-  const tenthsKm = sumRideTenthsKm(route.rides.filter((ride) => ride.service.trainId === trainId));
+/** True if the route's surcharge train makes most of a journey out of town. */
+function isWorthOffering(route: Route, maxTenthsKm: number): boolean {
+  const tenthsKm = sumRideTenthsKm(route.rides);
   return (
-    tenthsKm >= Math.max(MIN_TENTHS_KM, sumRideTenthsKm(route.rides) * MIN_DISTANCE_SHARE) &&
-    sumRideTenthsKm(route.rides) <= sumRideTenthsKm(bestRoute.rides) * MAX_DISTANCE_FACTOR &&
-    route.minutes <= Math.min(bestRoute.minutes * MAX_TIME_FACTOR, bestRoute.minutes + MAX_EXTRA_MINUTES)
+    tenthsKm <= maxTenthsKm &&
+    sumRideTenthsKm(listSurchargeRides(route)) >= Math.max(MIN_TENTHS_KM, tenthsKm * MIN_DISTANCE_SHARE) &&
+    !revisitsStation(route)
   );
 }
 
-/** Lists the named trains that are worth offering as a filter. Each gives a route as a query's only `trainIds`. */
+function getNamedTrain(route: Route): NamedTrain {
+  const { trainId, nameEn } = listSurchargeRides(route)[0]!.service;
+  return { trainId: trainId!, nameEn };
+}
+
+/**
+ * Lists the named trains that are worth offering as a filter, the fastest first. Each gives a route as a query's only
+ * `trainIds`.
+ */
 export function listTrainsBetween(fromStationId: string, toStationId: string): NamedTrain[] {
   const bestRoute = findRoute(createRouteQuery({ fromStationId, toStationId }));
   if (!bestRoute) return [];
+  const maxTenthsKm = sumRideTenthsKm(bestRoute.rides) * MAX_DISTANCE_FACTOR;
+  if (maxTenthsKm < MIN_TENTHS_KM) return [];
 
-  const trains = new Map<string, NamedTrain>();
-  for (const { trainId, nameEn } of listViaServices({ fromStationId, toStationId, goal: 'fastest' })) {
-    if (trainId !== null) trains.set(trainId, { trainId, nameEn });
-  }
-  return [...trains.values()].filter(({ trainId }) => {
-    // The train is favoured but not required here: if the best route still avoids it, it is not worth offering.
-    const route = findRoute({
-      ...createRouteQuery({ fromStationId, toStationId, trainIds: [trainId] }),
-      requiredRides: [],
-    });
-    return route !== null && isWorthOffering(trainId, route, bestRoute);
-  });
+  const maxMinutes = Math.min(bestRoute.minutes * MAX_TIME_FACTOR, bestRoute.minutes + MAX_EXTRA_MINUTES);
+  return listSingleTrainRoutes(fromStationId, toStationId, maxMinutes)
+    .filter((route) => isWorthOffering(route, maxTenthsKm))
+    .sort((first, second) => first.minutes - second.minutes)
+    .map(getNamedTrain);
 }

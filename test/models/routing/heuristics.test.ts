@@ -31,7 +31,7 @@ describe.each([
   test.each(variants)('the heuristic does not change the best %s cost', (_variantName, variant) => {
     const property = fc.property(stationPair, ([fromStationId, toStationId]) => {
       const { query, heuristic } = createSteeredQuery(fromStationId, toStationId, variant);
-      expect(searchPaths(query, heuristic).bestCost).toBe(searchPaths(query).bestCost);
+      expect(searchPaths(query, 'backward', heuristic).bestCost).toBe(searchPaths(query).bestCost);
     });
     fc.assert(property, { seed: 1, numRuns: 100 });
   });
