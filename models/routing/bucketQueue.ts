@@ -5,8 +5,8 @@ import { NONE } from './stateGraph';
 const BUCKET_SHIFT = 8;
 
 /**
- * An approximate priority queue of states (Dial, 1969), which orders the buckets but not the states within one. Without
- * a JIT, a binary heap would cost as much as the rest of the search.
+ * An approximate priority queue of states (Dial, 1969). It orders the buckets but not the states within one, and so
+ * takes constant time where a binary heap would not.
  */
 export class BucketQueue {
   /** Each bucket is a linked list of entries. */
@@ -38,8 +38,9 @@ export class BucketQueue {
 
   /** Removes a state of the lowest bucket. Returns NONE if no bucket that holds a state starts at or below `maxCost`. */
   pop(maxCost: number): number {
-    const { firstEntries, maxBucket } = this;
-    for (let bucket = this.minBucket; bucket <= maxBucket && bucket <= maxCost >> BUCKET_SHIFT; bucket++) {
+    const { firstEntries } = this;
+    const lastBucket = Math.min(this.maxBucket, maxCost >> BUCKET_SHIFT);
+    for (let bucket = this.minBucket; bucket <= lastBucket; bucket++) {
       const entry = firstEntries[bucket]!;
       if (entry === NONE) continue;
       firstEntries[bucket] = this.nextEntries[entry]!;

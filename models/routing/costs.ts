@@ -2,7 +2,7 @@ import { createLazyGetter } from '@/utils/lazy';
 
 import { getGraph, indexByEdge } from './graph';
 import type { Hop } from './hops';
-import { isRestrictedRide, type Pattern, type PatternStop } from './patterns';
+import type { Pattern, PatternStop } from './patterns';
 import type { Change, PlatformGroup } from './platforms';
 import type { RouteGoal } from './types';
 
@@ -90,13 +90,8 @@ function getGateMinutes(weights: Weights, platforms: PlatformGroup): number {
   return (platforms.isShinkansen ? weights.perShinkansenJourney : weights.perFare) / 2;
 }
 
-/**
- * Returns the cost of boarding at `stop` towards `terminus`, which is also that of alighting from that direction.
- * A charge for a whole train is split equally between boarding and alighting.
- */
-function getStopCost(weights: Weights, pattern: Pattern, stop: PatternStop, terminus: PatternStop): number {
-  if (isRestrictedRide(pattern, stop.stationId, terminus.stationId)) return INFINITE_COST;
-  const { service, waitMinutes } = pattern;
+/** A charge for a whole train is split equally between boarding and alighting. */
+function getStopCost(weights: Weights, { service, waitMinutes }: Pattern, stop: PatternStop): number {
   const surchargeMinutes = service.kind === 'shinkansen' ? weights.perShinkansen : weights.perLimitedExpress;
   const trainMinutes = waitMinutes + weights.perTrain + (service.trainId === null ? 0 : surchargeMinutes);
   return convertMinutesToCost(trainMinutes / 2 + (stop.isOccasional ? weights.perOccasionalStop : 0));
@@ -124,15 +119,21 @@ export function getAccessCost({ weights }: CostTable, platforms: PlatformGroup, 
 
 function buildCostTable(weights: Weights): CostTable {
   const { hops, transfers } = getGraph();
-  // Riding through onto another operator costs a second fare. A traveller who boards at the boundary has paid it.
-  const getBoundaryCost = (hop: Hop) => (hop.startsFareSystem ? convertMinutesToCost(weights.perFare) : 0);
-  const fromStopCosts = hops.map(
-    (hop) => getStopCost(weights, hop.pattern, hop.fromStop, hop.pattern.stops.at(-1)!) - getBoundaryCost(hop),
-  );
-  const toStopCosts = hops.map(({ pattern, toStop }) => getStopCost(weights, pattern, toStop, pattern.stops[0]!));
+  const rideCosts: number[] = [];
+  const fromStopCosts: number[] = [];
+  const toStopCosts: number[] = [];
+  for (const hop of hops) {
+    // Riding through onto another operator costs a second fare. A traveller who boards at the boundary has paid it.
+    const boundaryCost = hop.startsFareSystem ? convertMinutesToCost(weights.perFare) : 0;
+    rideCosts.push(getRideCost(weights, hop) + boundaryCost);
+    fromStopCosts.push(
+      hop.allowsBoarding ? getStopCost(weights, hop.pattern, hop.fromStop) - boundaryCost : INFINITE_COST,
+    );
+    toStopCosts.push(hop.allowsAlighting ? getStopCost(weights, hop.pattern, hop.toStop) : INFINITE_COST);
+  }
   return {
     weights,
-    rideCosts: indexByEdge(hops.map((hop) => getRideCost(weights, hop) + getBoundaryCost(hop))),
+    rideCosts: indexByEdge(rideCosts),
     boardCosts: indexByEdge(fromStopCosts, toStopCosts),
     alightCosts: indexByEdge(toStopCosts, fromStopCosts),
     transferCosts: new Int32Array(transfers.map(({ change }) => getTransferCost(weights, change))),

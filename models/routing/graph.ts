@@ -40,7 +40,8 @@ export function indexByEdge(forwardValues: readonly number[], backwardValues = f
   return values;
 }
 
-function buildNodes(hops: readonly Hop[]) {
+export const getNodes = createLazyGetter(() => {
+  const hops = getHops();
   const nodePlatforms: PlatformGroup[] = [];
   const nodesByStationId = new Map<string, number[]>();
   function findOrAddNode(platforms: PlatformGroup): number {
@@ -70,7 +71,7 @@ function buildNodes(hops: readonly Hop[]) {
     edgeToNodes,
     arrivingEdgeLists,
   };
-}
+});
 
 /** Lists the nodes of `stationId` and of every station within a walk of it. */
 export function listWalkableNodes({ nodesByStationId }: Pick<Graph, 'nodesByStationId'>, stationId: string): number[] {
@@ -80,7 +81,7 @@ export function listWalkableNodes({ nodesByStationId }: Pick<Graph, 'nodesByStat
 }
 
 /** Leaves out a node where every train runs on between the same two neighbours: a change can as well be made there. */
-function listTransfers(nodes: ReturnType<typeof buildNodes>, endsRun: Int32Array): Transfer[] {
+function listTransfers(nodes: ReturnType<typeof getNodes>, endsRun: Int32Array): Transfer[] {
   const { nodePlatforms, edgeFromNodes, arrivingEdgeLists } = nodes;
   const isJunction = (edges: readonly number[]) =>
     edges.length > 2 && new Set(edges.map((edge) => edgeFromNodes[edge])).size > 2;
@@ -98,7 +99,7 @@ function listTransfers(nodes: ReturnType<typeof buildNodes>, endsRun: Int32Array
 
 export const getGraph = createLazyGetter((): Graph => {
   const hops = getHops();
-  const nodes = buildNodes(hops);
+  const nodes = getNodes();
   const endsRun = indexByEdge(
     hops.map((hop, index) => Number(hop.toStop !== hops[index + 1]?.fromStop)),
     hops.map((hop, index) => Number(hop.fromStop !== hops[index - 1]?.toStop)),

@@ -12,12 +12,16 @@ function isLandmark({ record, isLoop }: Pattern, stationId: string): boolean {
 export function getDirectionStationId(ride: Ride): string {
   const pattern = getPattern(ride.service);
   const forwardOffset = pattern.forwardSections.indexOf(ride.sections[0]!);
-  const backwardOffset = pattern.backwardSections.lastIndexOf(ride.sections[0]!);
-  const stopsAhead =
+  const terminusId = pattern.stopIds.at(forwardOffset >= 0 ? -1 : 0)!;
+  if (!pattern.isLoop && !pattern.record?.landmarkStationIds) return terminusId;
+
+  const stopIdsAhead =
     forwardOffset >= 0
-      ? pattern.stops.filter((stop) => stop.offset > forwardOffset)
-      : pattern.stops.filter((stop) => stop.offset <= backwardOffset).reverse();
-  return (stopsAhead.find((stop) => isLandmark(pattern, stop.stationId)) ?? stopsAhead.at(-1)!).stationId;
+      ? pattern.stopIds.slice(pattern.stopCounts[forwardOffset + 1])
+      : pattern.stopIds
+          .slice(0, pattern.stopCounts[pattern.backwardSections.lastIndexOf(ride.sections[0]!) + 1])
+          .reverse();
+  return stopIdsAhead.find((stationId) => isLandmark(pattern, stationId)) ?? terminusId;
 }
 
 function passesStation({ fromStationId, sections }: Ride, stationId: string): boolean {

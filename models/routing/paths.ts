@@ -9,7 +9,7 @@ import type { Ride } from './types';
 // The routes of one answer have most of their trains in common.
 const recentRides = new QuickLRU<number, Ride[]>({ maxSize: 64 });
 
-/** Returns the rides of one train, from the start of `firstEdge` to the end of `lastEdge`. */
+/** Returns the rides of one train, from the start of `firstEdge` to the end of `lastEdge`. A full lap has none. */
 export function getTrainRides(firstEdge: number, lastEdge: number): readonly Ride[] {
   const cacheKey = firstEdge * getGraph().endsRun.length + lastEdge;
   let rides = recentRides.get(cacheKey);

@@ -11,7 +11,8 @@ type Restrictions = Pick<SegmentQuery, 'operatorIds' | 'trainIds'>;
 
 /** A query's `operatorIds` and `trainIds`, as the router's filters. */
 export interface QueryFilters {
-  allowedRides: RideFilter;
+  /** Undefined if the query has no restriction. */
+  allowedRides: RideFilter | undefined;
   /** `allowedRides` without Nozomi and Mizuho, unless `trainIds` names them. */
   recommendedRides: RideFilter;
   /** Matches the trains of `trainIds`. Undefined if there are none. */
@@ -44,7 +45,7 @@ function createFilters({ operatorIds, trainIds }: Restrictions): QueryFilters {
   const recommendedRides: RideFilter = (service, section) =>
     allowedRides(service, section) && (service.kind !== 'shinkansen' || isOnNationalPass(service, section));
   return {
-    allowedRides,
+    allowedRides: operatorIds || trainIds ? allowedRides : undefined,
     recommendedRides: trainIds ? allowedRides : recommendedRides,
     namedRides: trainIds?.length ? isNamed : undefined,
     trainFilters: [...new Set(trainIds)].map((trainId) => (service) => service.trainId === trainId),

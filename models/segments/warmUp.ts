@@ -1,15 +1,28 @@
+import { FIRST_TRAVEL_DATE } from '@/constants/dataVersion';
 import { getNetwork } from '@/models/content/network';
 import { getNationalPassFilter } from '@/models/passes/nationalPass';
-import { getQueryCosts } from '@/models/routing/filters';
-import { getGraph } from '@/models/routing/graph';
+import { getGoalCosts } from '@/models/routing/costs';
+import { findRoute } from '@/models/routing/findRoute';
+import { getGraph, getNodes } from '@/models/routing/graph';
 import { getHops } from '@/models/routing/hops';
 import { getPatterns } from '@/models/routing/patterns';
 import { getStateGraph } from '@/models/routing/stateGraph';
-import { getIcAreas } from '@/models/tariff/jr/icAreas';
-import { getSuburbanAreas } from '@/models/tariff/jr/suburbanAreas';
 import { getTrackGraph } from '@/models/tariff/jr/track';
 
-import { getQueryFilters } from './queryFilters';
+import { createRouteQuery, listCandidateRoutes } from './candidates';
+import { findSegments } from './findSegments';
+import { listTrainsBetween } from './trains';
+import type { SegmentQuery } from './types';
+
+/** Its ways ride JR, a subway, private railways and expresses, so pricing them builds most of the tariff indexes. */
+const SAMPLE_QUERY: SegmentQuery = {
+  fromStationId: 'ginza',
+  toStationId: 'odawara',
+  date: FIRST_TRAVEL_DATE,
+  seat: 'reserved',
+  traveller: 'adult',
+  passClass: 'ordinary',
+};
 
 /** Lists short tasks that, run in order, build the indexes that the first `findSegments` call would otherwise build. */
 export function listWarmUpTasks(): (() => void)[] {
@@ -17,14 +30,17 @@ export function listWarmUpTasks(): (() => void)[] {
     getNetwork,
     getPatterns,
     getHops,
+    getNodes,
     getGraph,
-    () => getStateGraph(),
     getNationalPassFilter,
-    () => getQueryCosts({ goal: 'recommended', allowedRides: getQueryFilters({}).recommendedRides }),
-    () => getQueryCosts({ goal: 'fastest', allowedRides: getQueryFilters({}).allowedRides }),
-    () => getQueryCosts({ goal: 'cheapest', allowedRides: getQueryFilters({}).recommendedRides }),
     getTrackGraph,
-    getSuburbanAreas,
-    getIcAreas,
+    () => getStateGraph(),
+    () => getGoalCosts('recommended'),
+    () => getGoalCosts('fastest'),
+    () => findRoute({ ...createRouteQuery(SAMPLE_QUERY), goal: 'cheapest' }),
+    () => findRoute({ ...createRouteQuery(SAMPLE_QUERY), preferredRides: getNationalPassFilter() }),
+    () => listCandidateRoutes(SAMPLE_QUERY),
+    () => findSegments(SAMPLE_QUERY),
+    () => listTrainsBetween(SAMPLE_QUERY.fromStationId, SAMPLE_QUERY.toStationId),
   ];
 }

@@ -7,7 +7,7 @@ import { continuesExpressTicket, findExpressRate } from './express/limitedExpres
 import { getSeasonAdjustment } from './express/seasons';
 import { continuesShinkansenTicket, findFastAddOn, findShinkansenRate } from './express/shinkansen';
 import type { SurchargeRate } from './express/types';
-import { buildFare, buildUnpriced, mergeFares } from './fareResults';
+import { buildFare, buildUnpriced, EMPTY_FARE, mergeFares } from './fareResults';
 import { findSubgroup, groupRides, isShinkansenRide, joinRideGroups, type RideGroup } from './rideGroups';
 import { resolveSeat } from './seats';
 import { joinAcrossThroughLines } from './throughLines';
@@ -84,5 +84,6 @@ function priceTicket({ group, rate }: SurchargeTicket, options: FareOptions): Fa
  * so the legs of a stopover ticket need one call each.
  */
 export function priceSurcharges(rides: readonly Ride[], options: FareOptions): FareResult {
+  if (rides.every((ride) => ride.service.trainId === null)) return EMPTY_FARE;
   return mergeFares(listTickets(rides, options).map((ticket) => priceTicket(ticket, options)));
 }

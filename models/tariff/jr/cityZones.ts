@@ -72,7 +72,10 @@ function findZoneExit(path: TrackPath): ZoneExit | undefined {
 /** Tests each end of `riddenPath` against the actual station at the other end. */
 export function applyCityZones(riddenPath: TrackPath): ZonedPath {
   const origin = findZoneExit(riddenPath);
-  const destination = findZoneExit(reversePath(riddenPath));
+  const endsInCity = getCitiesByStationId().has(getPathStationId(riddenPath, -1));
+  const destination = endsInCity ? findZoneExit(reversePath(riddenPath)) : undefined;
+  if (!origin && !destination) return { path: riddenPath, originZone: null, destinationZone: null };
+
   let path = slicePath(riddenPath, origin?.exitIndex ?? 0, riddenPath.edges.length - (destination?.exitIndex ?? 0));
   if (origin) path = joinPaths(origin.pathFromCenter, path);
   if (destination) path = joinPaths(path, reversePath(destination.pathFromCenter));

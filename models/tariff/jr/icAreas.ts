@@ -15,7 +15,7 @@ interface IcArea extends IcAreaRecord {
   memberIds: ReadonlySet<string>;
 }
 
-export const getIcAreas = createLazyGetter(() =>
+const getIcAreas = createLazyGetter(() =>
   (icAreaFiles as IcAreaRecord[]).map((record): IcArea => {
     const lineStationIds = record.lines.flatMap(listRangeSections).map((section) => section.fromStationId);
     return { ...record, memberIds: new Set([...lineStationIds, ...(record.stationIds ?? [])]) };

@@ -31,9 +31,7 @@ function buildSuburbanArea({ id, lines, links }: SuburbanAreaRecord): SuburbanAr
   };
 }
 
-export const getSuburbanAreas = createLazyGetter(() =>
-  (suburbanAreaFiles as SuburbanAreaRecord[]).map(buildSuburbanArea),
-);
+const getSuburbanAreas = createLazyGetter(() => (suburbanAreaFiles as SuburbanAreaRecord[]).map(buildSuburbanArea));
 
 /** Returns the area that holds every section of `rides`. */
 export function findSuburbanArea(rides: readonly Ride[]): SuburbanArea | undefined {

@@ -1,5 +1,6 @@
 import transferFile from '@/assets/content/transfers.json';
 import { getNetwork, getStation } from '@/models/content/network';
+import { INFINITE_COST } from '@/models/routing/costs';
 import { getGraph } from '@/models/routing/graph';
 import { getPatterns } from '@/models/routing/patterns';
 
@@ -11,6 +12,11 @@ const callsAt = (pattern, stationId) => pattern.stops.some((stop) => stop.statio
 test('a train calls at every station that a line lists', () => {
   const stations = [...getNetwork().stations.values()].filter(({ lines }) => lines.length > 0);
   expect(stations.map(({ id }) => id).filter((id) => !getGraph().nodesByStationId.has(id))).toEqual([]);
+});
+
+test('the cost of a wholly forbidden run fits in 32 bits', () => {
+  const maxStopCount = Math.max(...[...getPatterns().values()].map(({ stops }) => stops.length));
+  expect(maxStopCount * INFINITE_COST).toBeLessThan(2 ** 31);
 });
 
 test('running times add up to each timing point', () => {

@@ -1,0 +1,19 @@
+const query = {
+  fromStationId: 'asakusa',
+  toStationId: 'namba',
+  date: '2027-03-05',
+  seat: 'reserved',
+  traveller: 'adult',
+  passClass: 'ordinary',
+};
+
+function askFreshModules({ isWarmedUp }) {
+  jest.resetModules();
+  const { findSegments, listWarmUpTasks } = jest.requireActual('@/models/segments');
+  if (isWarmedUp) listWarmUpTasks().forEach((runTask) => runTask());
+  return findSegments(query).choices.map(({ segment, tags }) => [segment.id, segment.totalYen, tags]);
+}
+
+test('the warm-up tasks do not change a later answer', () => {
+  expect(askFreshModules({ isWarmedUp: true })).toEqual(askFreshModules({ isWarmedUp: false }));
+});
