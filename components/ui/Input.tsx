@@ -1,27 +1,46 @@
-import type { Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, space } from '@/constants/theme';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
+import { useInputBoxStyle } from './Field';
 import { latinTextStyles } from './textStyles';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
+  hasError?: boolean;
+  /** Shown inside the outline, before and after the text. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
 }
 
-/** A themed text input without an outline. */
-export function Input(props: InputProps) {
+/** A text input in an outline that shows focus. */
+export function Input({ hasError, leading, trailing, onFocus, onBlur, ...props }: InputProps) {
   const theme = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <TextInput
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      placeholderTextColor={theme.inkMuted}
-      keyboardAppearance={theme.isDark ? 'dark' : 'light'}
-      {...props}
-      style={[styles.input, { color: theme.ink }]}
-    />
+    <View style={[useInputBoxStyle(hasError), isFocused && [styles.focusRing, { outlineColor: theme.ink }]]}>
+      {leading}
+      <TextInput
+        aria-invalid={hasError}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={theme.inkMuted}
+        keyboardAppearance={theme.isDark ? 'dark' : 'light'}
+        {...props}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, { color: theme.ink }]}
+      />
+      {trailing}
+    </View>
   );
 }
 
@@ -29,5 +48,15 @@ export function Input(props: InputProps) {
 const { fontFamily, fontSize } = latinTextStyles.body;
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, padding: space.xs, fontFamily, fontSize },
+  focusRing: { outlineStyle: 'solid', outlineWidth: 2 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: space.xs,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    fontFamily,
+    fontSize,
+  },
 });

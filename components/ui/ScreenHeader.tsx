@@ -36,9 +36,7 @@ export function ScreenHeader({ title, isRoot, onClose, actions }: ScreenHeaderPr
           </Heading>
           {actions}
         </Row>
-        <View style={{ backgroundColor: theme.ink }}>
-          <View style={[styles.ruleAccent, { backgroundColor: theme.accent }]} />
-        </View>
+        <View style={[styles.rule, { backgroundColor: theme.ink }]} />
       </View>
     );
   }
@@ -58,5 +56,5 @@ const styles = StyleSheet.create({
   rootHeader: { paddingHorizontal: space.lg, paddingTop: space.sm },
   stackHeader: { paddingHorizontal: space.xs },
   title: { flex: 1 },
-  ruleAccent: { width: 56, height: 5 },
+  rule: { height: 4 },
 });

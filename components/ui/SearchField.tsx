@@ -1,11 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-import { useInputBoxStyle } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
@@ -19,22 +18,21 @@ interface SearchFieldProps extends InputProps {
 
 export function SearchField({ label, ...inputProps }: SearchFieldProps) {
   const theme = useTheme();
+  const clearButton = (
+    <IconButton icon={X} label="Clear search" onPress={() => inputProps.onChangeText('')} style={styles.clear} />
+  );
   return (
-    <View style={useInputBoxStyle()}>
-      <Icon glyph={Search} color={theme.inkMuted} />
-      <Input
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        {...inputProps}
-      />
-      {inputProps.value !== '' && (
-        <IconButton icon={X} label="Clear search" onPress={() => inputProps.onChangeText('')} style={styles.clear} />
-      )}
-    </View>
+    <Input
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      leading={<Icon glyph={Search} color={theme.inkMuted} />}
+      trailing={inputProps.value !== '' && clearButton}
+      {...inputProps}
+    />
   );
 }
 
