@@ -1,13 +1,10 @@
-import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { MissingTripScreen } from '@/components/navigation/MissingScreen';
 import { CheaperPlanNotice } from '@/components/plan/CheaperPlanNotice';
 import { ShareTripButton } from '@/components/plan/ShareTripButton';
-import { ListCard } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
-import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { space } from '@/constants/theme';
@@ -27,7 +24,6 @@ import { VerdictSums } from './VerdictSums';
 import { VerdictTicket } from './VerdictTicket';
 
 function VerdictDetails({ trip, judgement }: { trip: Trip; judgement: Judgement }) {
-  const router = useRouter();
   const track = useTrack();
   const { outcome } = judgement.verdict;
   useEffect(() => track({ name: 'verdict_viewed', outcome }), [track, outcome]);
@@ -40,13 +36,6 @@ function VerdictDetails({ trip, judgement }: { trip: Trip; judgement: Judgement 
       <TripNotices notices={judgement.notices} />
       <BuyPassLink outcome={outcome} />
       <VerdictSums settings={trip} judgement={judgement} />
-      <ListCard>
-        <ListRow
-          title="Compare every pass and ticket"
-          subtitle="Regional passes, city passes, airport and stopover tickets"
-          onPress={() => router.push(`/trips/${trip.id}/plan`)}
-        />
-      </ListCard>
       <Section title="Day by day">
         <PassWindowStrip settings={trip} legs={judgement.legs} />
       </Section>

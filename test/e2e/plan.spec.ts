@@ -16,7 +16,7 @@ function buildTripWithoutAirport() {
 test('the verdict points to the cheaper plan, above the buy link', async ({ page, seedSavedData }) => {
   await seedSavedData(buildTripWithStopovers());
   await page.goto('/trips/trip-1/verdict');
-  const planButton = page.getByRole('button', { name: 'See the cheaper plan' });
+  const planButton = page.getByRole('button', { name: 'A cheaper plan:' });
   const buyLink = page.getByRole('button', { name: 'Buy on the official site' });
   expect((await planButton.boundingBox()).y).toBeLessThan((await buyLink.boundingBox()).y);
   await planButton.tap();

@@ -11,8 +11,7 @@ const getAirportLeg = (page) => page.getByRole('button', { name: /^Narita Airpor
 test.beforeEach(async ({ page, seedSavedData }) => {
   await seedSavedData(buildClassicTrip());
   await page.goto('/trips/trip-1');
-  // The legs move down when the banner gains this button.
-  await expect(page.getByRole('button', { name: 'See the cheaper plan' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'A cheaper plan:' })).toBeVisible();
 });
 
 test('dragging a leg below another day’s leg moves it to that day', async ({ page, readSavedData }) => {

@@ -111,5 +111,5 @@ test.each([
 ])('the verdict %s', async (_name, legTexts, expectedCount) => {
   await renderApp({ url: '/trips/trip-1/verdict', savedData: buildSavedTrip(legTexts) });
   await advanceTime(SEARCH_DURATION_MS);
-  expect(screen.queryAllByRole('button', { name: /See the cheaper plan/ })).toHaveLength(expectedCount);
+  expect(screen.queryAllByRole('button', { name: /A cheaper plan:/ })).toHaveLength(expectedCount);
 });
