@@ -1,4 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useIsFocused } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 
 import type { Plan } from '@/models/plan/types';
@@ -20,5 +21,6 @@ const NO_TASK = { getState: () => null, subscribe: () => () => {} };
 export function usePlan(settings: TripSettings, legs: readonly PricedLeg[] | null): TaskState<Plan> | null {
   const engine = useEngine();
   const task = legs ? getPlanTask(engine, settings, legs) : NO_TASK;
-  return useSyncExternalStore(task.subscribe, task.getState);
+  // Without a subscriber the search pauses, so a covered screen takes no time from the one in use.
+  return useSyncExternalStore(useIsFocused() ? task.subscribe : NO_TASK.subscribe, task.getState);
 }

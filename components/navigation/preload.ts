@@ -10,8 +10,8 @@ import * as verdictScreens from '@/components/verdict/lazyScreens';
 import { engineModule } from '@/hooks/useEngine';
 import { survivalKitModule } from '@/hooks/useSurvivalKit';
 import { resetFailedImports } from '@/utils/lazyModule';
+import { waitMs } from '@/utils/scheduling';
 
-const FIRST_PAINT_DELAY_MS = 100;
 const TASK_INTERVAL_MS = 8;
 
 /** In the order in which a new user is likely to open them. */
@@ -27,8 +27,6 @@ const SCREEN_GROUPS = [
   stationScreens,
 ];
 
-const waitMs = (durationMs: number) => new Promise((resolve) => setTimeout(resolve, durationMs));
-
 /** Pauses between tasks, so that input is handled and frames are drawn. */
 async function runTasks(tasks: readonly (() => unknown)[]): Promise<void> {
   for (const runTask of tasks) {
@@ -39,7 +37,6 @@ async function runTasks(tasks: readonly (() => unknown)[]): Promise<void> {
 
 /** Loads the on-demand modules and builds the content indexes after the first screen, so that no tap waits for them. */
 export async function preloadApp(): Promise<void> {
-  await waitMs(FIRST_PAINT_DELAY_MS);
   try {
     const engine = await engineModule.load();
     const screenTasks = SCREEN_GROUPS.flatMap((screens) => Object.values(screens).map((screen) => screen.preload));

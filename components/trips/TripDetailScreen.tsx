@@ -1,3 +1,7 @@
+// Imports with bindings are evaluated on first use. These are evaluated when this screen is preloaded.
+import 'react-native-gesture-handler';
+import 'react-native-reanimated';
+
 import { useRouter } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';

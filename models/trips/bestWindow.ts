@@ -1,28 +1,50 @@
 import { PASS_DAY_OPTIONS } from '@/constants/tripOptions';
-import { minBy } from '@/utils/collections';
+import { groupBy, minBy, sumBy } from '@/utils/collections';
+import { countDaysBetween, type IsoDate } from '@/utils/dates';
 
 import type { PricedLeg, TripSettings, Verdict, WindowOption } from './types';
 import { calculateVerdict } from './verdict';
 
-const findHighestSaving = (options: WindowOption[]) => minBy(options, ({ verdict }) => -verdict.savingYen);
+interface TravelDay {
+  date: IsoDate;
+  /** Days from the trip's start date. */
+  dayOffset: number;
+  /** The part of the day's fares that a valid pass pays. */
+  coveredYen: number;
+}
+
+function listTravelDays({ startDate }: TripSettings, legs: readonly PricedLeg[]): TravelDay[] {
+  return [...groupBy(legs, ({ leg }) => leg.date)]
+    .map(([date, dayLegs]) => ({
+      date,
+      dayOffset: countDaysBetween(startDate, date),
+      coveredYen: sumBy(dayLegs, (leg) => leg.partyYen - leg.partyOwedYen),
+    }))
+    .sort((first, second) => first.dayOffset - second.dayOffset);
+}
+
+function sumCoveredYen(travelDays: readonly TravelDay[], firstOffset: number, passDays: number): number {
+  const validDays = travelDays.filter(
+    ({ dayOffset }) => dayOffset >= firstOffset && dayOffset < firstOffset + passDays,
+  );
+  return sumBy(validDays, (day) => day.coveredYen);
+}
 
 /** Lists each pass length at its best start date, shortest first. Empty if `legs` is empty. */
 export function listBestWindows(settings: TripSettings, legs: readonly PricedLeg[]): WindowOption[] {
-  // Moving a window forward to its first leg loses no leg, so only leg dates need to be tried.
-  const legDates = [...new Set(legs.map(({ leg }) => leg.date))].sort();
+  const travelDays = listTravelDays(settings, legs);
   return PASS_DAY_OPTIONS.flatMap((passDays) => {
-    const options = legDates.map((passStartDate) => ({
-      passDays,
-      passStartDate,
-      verdict: calculateVerdict({ ...settings, passDays, passStartDate }, legs),
-    }));
-    return findHighestSaving(options) ?? [];
+    // Moving a window forward to its first leg loses no leg, so only travel days need to be tried.
+    const firstDay = minBy(travelDays, ({ dayOffset }) => -sumCoveredYen(travelDays, dayOffset, passDays));
+    if (!firstDay) return [];
+    const window = { passDays, passStartDate: firstDay.date };
+    return { ...window, verdict: calculateVerdict({ ...settings, ...window }, legs) };
   });
 }
 
 /** On a tie, the shorter pass and then the earlier start date wins. */
 export function findBestWindow(settings: TripSettings, legs: readonly PricedLeg[]): WindowOption | undefined {
-  return findHighestSaving(listBestWindows(settings, legs));
+  return minBy(listBestWindows(settings, legs), ({ verdict }) => -verdict.savingYen);
 }
 
 /** Returns the best window if it improves the outcome of `currentVerdict` or, where the pass pays, its saving. */

@@ -1,9 +1,14 @@
 import { findStation } from '@/models/content/network';
 import { getSegment } from '@/models/segments';
+import { priceRoute } from '@/models/segments/buildSegment';
+import type { Segment } from '@/models/segments/types';
 
 import type { Endpoint, LegDraft, Party, PricedLeg, TripSettings, UnpricedLeg } from './types';
 
 type PricingSettings = Party & Pick<TripSettings, 'passClass'>;
+type ChildPrice = Pick<Segment, 'totalYen' | 'passOwedYen'>;
+
+const NO_CHILD_PRICE: ChildPrice = { totalYen: 0, passOwedYen: 0 };
 
 export function sumForParty({ adults, children }: Party, adultYen: number, childYen: number): number {
   return adults * adultYen + children * childYen;
@@ -11,6 +16,11 @@ export function sumForParty({ adults, children }: Party, adultYen: number, child
 
 function toEndpoint(stationId: string): Endpoint {
   return { stationId, name: findStation(stationId)?.nameEn ?? stationId };
+}
+
+function priceForChild({ route, options }: Segment): ChildPrice | null {
+  const result = priceRoute(route, { ...options, traveller: 'child' });
+  return result.kind === 'priced' ? { totalYen: result.totalYen, passOwedYen: result.passCharge.owedYen } : null;
 }
 
 export function priceLeg<Input extends LegDraft>(
@@ -26,12 +36,16 @@ export function priceLeg<Input extends LegDraft>(
 
   const from = toEndpoint(leg.fromStationId);
   const to = toEndpoint(leg.toStationId);
-  const options = { date: leg.date, seat: leg.seat, passClass: settings.passClass };
-  const segment = getSegment(leg.segmentId, { ...options, traveller: 'adult' });
-  const childSegment = settings.children > 0 ? getSegment(leg.segmentId, { ...options, traveller: 'child' }) : segment;
-  if (!segment || !childSegment) return { kind: 'unpriced', leg, from, to };
+  const segment = getSegment(leg.segmentId, {
+    date: leg.date,
+    seat: leg.seat,
+    passClass: settings.passClass,
+    traveller: 'adult',
+  });
+  const childPrice = segment && settings.children > 0 ? priceForChild(segment) : NO_CHILD_PRICE;
+  if (!segment || !childPrice) return { kind: 'unpriced', leg, from, to };
 
-  const partyYen = sumForParty(settings, segment.totalYen, childSegment.totalYen);
-  const partyOwedYen = sumForParty(settings, segment.passOwedYen, childSegment.passOwedYen);
+  const partyYen = sumForParty(settings, segment.totalYen, childPrice.totalYen);
+  const partyOwedYen = sumForParty(settings, segment.passOwedYen, childPrice.passOwedYen);
   return { kind: 'priced', leg, from, to, segment, adultYen: segment.totalYen, partyYen, partyOwedYen };
 }

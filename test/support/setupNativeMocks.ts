@@ -22,3 +22,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // The native picker throws on import without its native module.
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
+// Preloading would transform and evaluate every screen in every test file.
+jest.mock('@/components/navigation/preload', () => ({ preloadApp: async () => {} }));
