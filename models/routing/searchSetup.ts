@@ -37,7 +37,7 @@ export interface SearchSetup extends RunCosts, Pick<CostTable, 'alightCosts' | '
 
 const AVOIDED_END_WALK_COST = convertMinutesToCost(40);
 
-export const getRunCosts = memoizeByIdentity(({ rideCosts, boardCosts }: CostTable): RunCosts => {
+const getRunCosts = memoizeByIdentity(({ rideCosts, boardCosts }: CostTable): RunCosts => {
   const { endsRun } = getGraph();
   const runCosts = new Int32Array(rideCosts.length);
   const boardOffsets = new Int32Array(rideCosts.length);
