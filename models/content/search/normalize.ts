@@ -13,7 +13,8 @@ const TRANSLATED_WORD = new RegExp(
   'g',
 );
 
-const STATION_WORD = /\b(?:station|stn|sta|eki)\b|駅(?=$|[\s,(])/g;
+const STATION_WORD =
+  /\b(?:station|stn|sta|eki|gare(?: de)?|estacion(?: de)?|stazione(?: di)?|bahnhof)\b|駅(?=$|[\s,(])/g;
 
 const WORD_SYNONYMS = new Map([
   ['mount', ['mt']],
@@ -59,7 +60,7 @@ function foldCharacters(text: string): string {
       .replace(/\p{Script=Han}/gu, (character) => JAPANESE_HAN_FORMS[character] ?? character)
       // Optional characters: 市ヶ谷 is 市谷, 関西国際空港 is 関西空港, and 京都市 is 京都.
       .replace(
-        /(?<=\p{Script=Han})[ヶケがツ](?=\p{Script=Han}|$)|国際(?=空港)|(?<=\p{Script=Han}{2})[市区県都府]$/gu,
+        /(?<=\p{Script=Han})[ヶケがッツ](?=\p{Script=Han}|$)|国際(?=空港)|(?<=\p{Script=Han}{2})[市区県都府]$/gu,
         '',
       )
       .replace(/お茶/g, '御茶')

@@ -15,6 +15,9 @@ export interface Phrase {
 const MAX_WORD_COUNT = 8;
 const MIN_PARTIAL_PHRASE_LENGTH = 2;
 
+/** "Station" typed without a space before it, as in "kyotoeki". */
+const JOINED_STATION_WORD = /(?<=.{3})(?:eki|station)$/;
+
 /** Lists every run of consecutive words of `query`. A query too long to be a name has none. */
 export function listPhrases(query: string): Phrase[] {
   const words = splitWords(query);
@@ -34,9 +37,11 @@ export function listPhrases(query: string): Phrase[] {
 
   // Places have no stored reading, so kana is also searched as romaji.
   const joinedWords = words.join('');
-  if (isKana(joinedWords)) {
-    const key = foldSpelling(splitWords(toRomaji(joinedWords.replace(/(?<=.)エキ$/, ''))).join(''));
-    if (key) phrases.push({ key, words: [key], extraWords: [], isAtEnd: true });
+  const romaji = isKana(joinedWords) ? splitWords(toRomaji(joinedWords)).join('') : joinedWords;
+  const name = romaji.replace(JOINED_STATION_WORD, '');
+  if (name && name !== joinedWords) {
+    const key = foldSpelling(name);
+    phrases.push({ key, words: [key], extraWords: [], isAtEnd: true });
   }
   return phrases;
 }
