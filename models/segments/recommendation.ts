@@ -1,5 +1,6 @@
 import { findRoute } from '@/models/routing/findRoute';
 import type { OriginCosts } from '@/models/routing/heuristics';
+import { getPattern } from '@/models/routing/patterns';
 import { sumRideTenthsKm } from '@/models/routing/rides';
 import { countChanges, hasEndWalk, listSurchargeRides, listTurnBackStationIds } from '@/models/routing/routes';
 import type { Route, RouteQuery } from '@/models/routing/types';
@@ -8,11 +9,14 @@ import { minBy } from '@/utils/collections';
 import type { QueryFilters } from './queryFilters';
 
 /** The time that a recommendation gives up against the router's best route, for each preference. */
-const MAX_EXTRA_MINUTES = { direct: 60, surchargeFree: 30, withoutTurningBack: 20, everyFareSystem: 30 };
+const MAX_EXTRA_MINUTES = { direct: 60, frequent: 40, surchargeFree: 30, withoutTurningBack: 20, everyFareSystem: 30 };
 const MAX_DIRECT_TIME_FACTOR = 1.35;
 
 /** A surcharge is not worth paying for less than this. Kyoto to Shin-Osaka is 39 km. */
 const MIN_SURCHARGE_TENTHS_KM = 400;
+
+/** About four trains a day. */
+const MAX_INFREQUENT_TRAINS_PER_HOUR = 0.3;
 
 function sumSurchargeTenthsKm(route: Route): number {
   return sumRideTenthsKm(listSurchargeRides(route));
@@ -52,6 +56,21 @@ function listDirectRoutes(routes: readonly Route[], bestRoute: Route): Route[] {
     .filter((route) => allowsSurcharge || sumSurchargeTenthsKm(route) === 0);
 }
 
+function hasInfrequentRide({ rides }: Route): boolean {
+  return rides.some(({ service }) => {
+    const { record } = getPattern(service);
+    return record !== null && record.trainsPerHour <= MAX_INFREQUENT_TRAINS_PER_HOUR;
+  });
+}
+
+/** A change to or from an infrequent train can mean hours of waiting: Tokyo to Takayama goes by Nagoya, not Toyama. */
+function listFrequentRoutes(routes: readonly Route[], bestRoute: Route): Route[] {
+  if (countChanges(bestRoute) === 0 || !hasInfrequentRide(bestRoute)) return [];
+  return routes
+    .filter((route) => !hasInfrequentRide(route) && countChanges(route) <= countChanges(bestRoute))
+    .filter((route) => sumSurchargeTenthsKm(route) >= sumSurchargeTenthsKm(bestRoute));
+}
+
 /** Applies the preferences that concern a route as a whole, which the router's additive costs cannot express. */
 export function selectRecommendedRoute(
   query: RouteQuery,
@@ -73,6 +92,7 @@ export function selectRecommendedRoute(
     selectFastest([findRouteOnEveryFareSystem(query, filters)], MAX_EXTRA_MINUTES.everyFareSystem) ??
     selectFastest(hasShortSurchargeRide(bestRoute) ? contenders : [], MAX_EXTRA_MINUTES.surchargeFree) ??
     selectFastest(listDirectRoutes(contenders, bestRoute), MAX_EXTRA_MINUTES.direct) ??
+    selectFastest(listFrequentRoutes(contenders, bestRoute), MAX_EXTRA_MINUTES.frequent) ??
     selectFastest([findRouteWithoutTurningBack(query, bestRoute, originCosts)], MAX_EXTRA_MINUTES.withoutTurningBack) ??
     bestRoute
   );
