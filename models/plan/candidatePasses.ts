@@ -40,9 +40,12 @@ function listReaches({ fromStationId, toStationId, route }: Segment, allowsRerou
 
     const isJrPass = pass.scope === 'national' || pass.scope === 'regional';
     const canReroute = allowsRerouting && (isJrPass || reachedEndCount === 2);
-    const riddenShare = sumTenthsKm(sections.filter((section) => all.has(section))) / tenthsKm;
-    const share = reachedEndCount === 2 ? 1 : Math.min(1, riddenShare + MAX_REROUTED_SHARE);
-    return canReroute || riddenShare > 0 ? { pass, canReroute, share } : [];
+    // Between two stations of its area, a pass may cover a parallel line: the Tokaido Line beside the shinkansen.
+    const firstIndex = sections.findIndex((section) => isInArea(section.fromStationId));
+    const lastIndex = sections.map((section) => isInArea(section.toStationId)).lastIndexOf(true);
+    const innerShare = firstIndex < 0 ? 0 : sumTenthsKm(sections.slice(firstIndex, lastIndex + 1)) / tenthsKm;
+    const share = reachedEndCount === 2 ? 1 : Math.min(1, innerShare + MAX_REROUTED_SHARE);
+    return canReroute || sections.some((section) => all.has(section)) ? { pass, canReroute, share } : [];
   });
 }
 

@@ -4,8 +4,8 @@ import { SEATS } from '@/constants/tripOptions';
 import { type Pass, sharesIssuer } from '@/models/passes/catalog';
 import { COVER_LEVELS, getPassFilter, getPassLevels, type SeatOptions } from '@/models/passes/coverage';
 import { findRoute } from '@/models/routing/findRoute';
-import { listBoardings, reverseRoute } from '@/models/routing/routes';
-import type { Route } from '@/models/routing/types';
+import { listBoardings, listSurchargeRides, reverseRoute } from '@/models/routing/routes';
+import type { RideFilter, Route } from '@/models/routing/types';
 import type { Segment } from '@/models/segments/types';
 import { resolveSeat } from '@/models/tariff/seats';
 import { sumBy } from '@/utils/collections';
@@ -15,8 +15,12 @@ import type { Task } from './problem';
 const MAX_ADDED_MINUTES = 45;
 const MAX_ADDED_TIME_SHARE = 1 / 3;
 
-/** A leg that spends longer than this on express trains is not moved to trains without its seat class. */
+/** A leg that spends longer than this in a Green seat or on a limited express keeps a train with its seat class. */
 const MAX_MINUTES_TO_GIVE_UP_SEAT = 30;
+
+/** A limited express may run beside a ride without a surcharge that is this long, and save this share of its time. */
+const MIN_REPLACEABLE_RIDE_MINUTES = 45;
+const MAX_EXPRESS_SAVING_SHARE = 0.3;
 
 export interface Reroute {
   route: Route;
@@ -26,13 +30,16 @@ export interface Reroute {
 
 const routeCache = new QuickLRU<string, Route | null>({ maxSize: 1000 });
 
+const isLimitedExpress: RideFilter = ({ kind }) => kind === 'limited_express';
+
 /** A leg and its return share one search. */
-function findRouteForPass(segment: Segment, pass: Pass): Route | null {
+function findRouteForPass(segment: Segment, pass: Pass, { prefersExpresses = false } = {}): Route | null {
   const [fromStationId, toStationId] = [segment.fromStationId, segment.toStationId].sort() as [string, string];
-  const key = `${pass.id} ${fromStationId} ${toStationId}`;
+  const key = `${pass.id} ${prefersExpresses} ${fromStationId} ${toStationId}`;
   let route = routeCache.get(key);
   if (route === undefined) {
-    route = findRoute({ fromStationId, toStationId, preferredRides: getPassFilter(pass) });
+    const extendedRides = prefersExpresses ? isLimitedExpress : undefined;
+    route = findRoute({ fromStationId, toStationId, preferredRides: getPassFilter(pass), extendedRides });
     routeCache.set(key, route);
   }
   return route && fromStationId !== segment.fromStationId ? reverseRoute(route) : route;
@@ -50,15 +57,41 @@ function getUncoveredTenthsKm({ rides }: Route, pass: Pass, { date }: SeatOption
   return tenthsKm;
 }
 
-function isAcceptable(route: Route, { route: ownRoute, seat, options }: Segment): boolean {
-  if (route.minutes - ownRoute.minutes > Math.max(MAX_ADDED_MINUTES, ownRoute.minutes * MAX_ADDED_TIME_SHARE))
-    return false;
-  const expressMinutes = sumBy(ownRoute.rides, (ride) => (ride.service.trainId === null ? 0 : ride.minutes));
-  if (seat === null || expressMinutes <= MAX_MINUTES_TO_GIVE_UP_SEAT) return true;
+function getMaxMinutes({ route }: Segment): number {
+  return route.minutes + Math.max(MAX_ADDED_MINUTES, route.minutes * MAX_ADDED_TIME_SHARE);
+}
+
+function keepsSeatClass(route: Route, { route: ownRoute, seat, options }: Segment): boolean {
+  const seatRides = listSurchargeRides(ownRoute).filter(
+    ({ service }) => seat === 'green' || service.kind !== 'shinkansen',
+  );
+  if (seat === null || sumBy(seatRides, (ride) => ride.minutes) <= MAX_MINUTES_TO_GIVE_UP_SEAT) return true;
   return route.rides.some((ride) => {
     const rideSeat = resolveSeat(ride, options.seat, options.date);
     return rideSeat !== null && SEATS.indexOf(rideSeat) >= SEATS.indexOf(seat);
   });
+}
+
+function isAcceptable(route: Route, segment: Segment): boolean {
+  return route.minutes <= getMaxMinutes(segment) && keepsSeatClass(route, segment);
+}
+
+/** True if `route` could be fast enough with a limited express in place of its long rides without a surcharge. */
+function canExpressHelp(route: Route, segment: Segment): boolean {
+  const replaceableMinutes = sumBy(route.rides, ({ service, minutes }) =>
+    service.trainId === null && minutes >= MIN_REPLACEABLE_RIDE_MINUTES ? minutes : 0,
+  );
+  return (
+    replaceableMinutes > 0 && route.minutes - replaceableMinutes * MAX_EXPRESS_SAVING_SHARE <= getMaxMinutes(segment)
+  );
+}
+
+/** The router's first choice avoids surcharges that a holder does not pay: it takes a local train, not the Odoriko. */
+function findBestRouteForPass(segment: Segment, pass: Pass): Route | null {
+  const route = findRouteForPass(segment, pass);
+  const includesExpresses = pass.surcharges.onlyTrainIds?.length !== 0;
+  const needsExpress = route && includesExpresses && !isAcceptable(route, segment) && canExpressHelp(route, segment);
+  return needsExpress ? findRouteForPass(segment, pass, { prefersExpresses: true }) : route;
 }
 
 const isSameNetwork = (largerPass: Pass, pass: Pass) =>
@@ -83,7 +116,7 @@ export function* listReroutes(segment: Segment, passes: readonly Pass[], maxSear
         (other.tenthsKm === 0 || isSameNetwork(other.pass, pass)) && measure(other.route, pass) === other.tenthsKm,
     );
     if (isFound) continue;
-    const route = findRouteForPass(segment, pass);
+    const route = findBestRouteForPass(segment, pass);
     if (route) found.push({ route, pass, tenthsKm: measure(route, pass) });
     yield;
   }

@@ -1,5 +1,6 @@
-import type { Ride } from '@/models/routing/types';
 import { sumTenthsKm } from '@/models/content/lineSections';
+import { sliceRide } from '@/models/routing/rides';
+import type { Ride } from '@/models/routing/types';
 import { groupBy } from '@/utils/collections';
 
 import type { DatedLeg, Stretch } from './problem';
@@ -28,14 +29,39 @@ export type Chain = readonly Link[];
 
 const isConnection = (rides: readonly Ride[]) => rides.every((ride) => ride.service.trainId === null);
 
-function listLinks(stretch: Stretch, day: number): Link[] {
+const getPairKey = (fromStationId: string, toStationId: string) => `${fromStationId} ${toStationId}`;
+
+/** Lists the short connections between an end of `stretch` and its express, such as Osaka to Shin-Osaka. */
+function listFeederRides({ rides }: Stretch): Ride[] {
+  if (isConnection(rides)) return [];
+  return [rides[0]!, rides.at(-1)!].filter(
+    (ride) => isConnection([ride]) && sumTenthsKm(ride.sections) < MIN_LINK_TENTHS_KM,
+  );
+}
+
+/**
+ * Splits a ride without a surcharge where another leg's feeder doubles back along it. A ticket from Kyoto to Hiroshima
+ * can then be broken at Shin-Osaka by a traveller who stays on the Special Rapid to Osaka.
+ */
+function splitAtFeeder(ride: Ride, feederKeys: ReadonlySet<string>): Ride[] {
+  if (!isConnection([ride])) return [ride];
+  const isFeederEnd = (stationId: string) =>
+    feederKeys.has(getPairKey(ride.toStationId, stationId)) ||
+    feederKeys.has(getPairKey(stationId, ride.fromStationId));
+  const splitStationId = ride.stopIds.slice(1, -1).find(isFeederEnd);
+  if (!splitStationId) return [ride];
+  const splitIndex = ride.sections.findIndex((section) => section.fromStationId === splitStationId);
+  return [sliceRide(ride, 0, splitIndex), sliceRide(ride, splitIndex, ride.sections.length)];
+}
+
+function listLinks(stretch: Stretch, stretchRides: readonly Ride[], day: number): Link[] {
   const links: Link[] = [];
-  for (let startIndex = 0; startIndex < stretch.rides.length; startIndex++) {
-    for (let endIndex = stretch.rides.length; endIndex > startIndex; endIndex--) {
-      const leadingRides = stretch.rides.slice(0, startIndex);
-      const trailingRides = stretch.rides.slice(endIndex);
+  for (let startIndex = 0; startIndex < stretchRides.length; startIndex++) {
+    for (let endIndex = stretchRides.length; endIndex > startIndex; endIndex--) {
+      const leadingRides = stretchRides.slice(0, startIndex);
+      const trailingRides = stretchRides.slice(endIndex);
       if (!isConnection(leadingRides) || !isConnection(trailingRides)) break;
-      const rides = stretch.rides.slice(startIndex, endIndex);
+      const rides = stretchRides.slice(startIndex, endIndex);
       const sections = rides.flatMap((ride) => ride.sections);
       const tenthsKm = sumTenthsKm(sections);
       if (tenthsKm < MIN_LINK_TENTHS_KM) break;
@@ -55,9 +81,14 @@ function meetsItself(chain: Chain, next: Link): boolean {
 
 /** Returns the links that can start a chain, and a function that lists a chain's extensions by one link. */
 export function createChainGraph(stretches: readonly Stretch[], legs: readonly DatedLeg[]) {
-  const links = stretches.flatMap((stretch) =>
-    stretch.baseFare ? listLinks(stretch, legs[stretch.legIndex]!.day) : [],
+  const jrStretches = stretches.filter(({ baseFare }) => baseFare !== null);
+  const feederKeys = new Set(
+    jrStretches.flatMap(listFeederRides).map((ride) => getPairKey(ride.fromStationId, ride.toStationId)),
   );
+  const links = jrStretches.flatMap((stretch) => {
+    const rides = stretch.rides.flatMap((ride) => splitAtFeeder(ride, feederKeys));
+    return listLinks(stretch, rides, legs[stretch.legIndex]!.day);
+  });
   const linksByStationId = groupBy(links, ({ rides }) => rides[0]!.fromStationId);
 
   function listExtensions(chain: Chain): Chain[] {

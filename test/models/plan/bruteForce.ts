@@ -7,6 +7,7 @@ import { getPasses } from '@/models/passes/catalog';
 import { getPassLevels } from '@/models/passes/coverage';
 import { listOwedParts } from '@/models/passes/owedFare';
 import { findLowestPrice } from '@/models/passes/prices';
+import { sliceRide } from '@/models/routing/rides';
 import { priceBaseFares } from '@/models/tariff/baseFare';
 import { isWeekendOrHoliday } from '@/models/tariff/holidays';
 import { canStopOver, findTicketTerms } from '@/models/tariff/stopovers';
@@ -17,8 +18,20 @@ const MIN_STOPOVER_LEG_TENTHS_KM = 150;
 
 const getBaseFareYen = (rides, options) => sumBy(priceBaseFares(rides, options).parts, (part) => part.yen);
 
+/** Splits a ride without a surcharge at the first of its intermediate stops where one of `runs` changes trains. */
+function splitAtChange(ride, runs) {
+  const changeIds = runs.flatMap(({ rides }) => rides.slice(1).map(({ fromStationId }) => fromStationId));
+  const stationId = ride.stopIds.slice(1, -1).find((id) => changeIds.includes(id));
+  if (ride.service.trainId !== null || !stationId) return [ride];
+  const index = ride.sections.findIndex((section) => section.fromStationId === stationId);
+  return [sliceRide(ride, 0, index), sliceRide(ride, index, ride.sections.length)];
+}
+
 /** Lists each way to put consecutive `rides` on a stopover ticket, leaving off only trains without a surcharge. */
-function listSplits({ rides }, isFirst, isLast) {
+function listSplits(run, runs) {
+  const rides = run.rides.flatMap((ride) => splitAtChange(ride, runs));
+  const isFirst = run === runs[0];
+  const isLast = run === runs.at(-1);
   const splits = [];
   for (let start = 0; start < (isFirst ? 1 : rides.length); start++) {
     for (let end = rides.length; end > (isLast ? rides.length - 1 : start); end--) {
@@ -40,8 +53,7 @@ function listSplits({ rides }, isFirst, isLast) {
 function priceTicket(runs) {
   if (runs.length === 1) return runs[0].yen;
   const splitLists = runs.reduce(
-    (lists, run, index) =>
-      lists.flatMap((list) => listSplits(run, index === 0, index === runs.length - 1).map((split) => [...list, split])),
+    (lists, run) => lists.flatMap((list) => listSplits(run, runs).map((split) => [...list, split])),
     [[]],
   );
   const prices = splitLists.map((splits) => {

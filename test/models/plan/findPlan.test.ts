@@ -214,6 +214,13 @@ describe('stopover tickets', () => {
   });
 
   test.each([
+    ['westbound', ['1 tokyo>kyoto', '2 kyoto>osaka', '3 osaka>hiroshima']],
+    ['eastbound', ['1 hiroshima>osaka', '2 osaka>kyoto', '3 kyoto>tokyo']],
+  ])('a %s ticket is broken at Shin-Osaka for a stay in Osaka', (_name, legTexts) => {
+    expect(planTrip(legTexts, FIXED_ROUTES).totalYen).toBe(11880 + 2 * 180 + 5490 + 4700);
+  });
+
+  test.each([
     ['Tokyo to Hiroshima lasts to day 6', ['1 tokyo>kyoto', '6 kyoto>hiroshima'], [[0, 1]]],
     ['Tokyo to Hiroshima does not last to day 7', ['1 tokyo>kyoto', '7 kyoto>hiroshima'], []],
     [
@@ -240,6 +247,27 @@ describe('reroutes', () => {
       addedChangeCount: 1,
       rides: [{ toName: 'Shin-Osaka' }, { toName: 'Hiroshima' }],
     });
+  });
+
+  const KARUIZAWA_LEGS = ['2 tokyo>karuizawa', '2 karuizawa>tokyo'];
+  const HIMEJI_LEGS = ['1 kyoto>himeji hikari', '1 himeji>kyoto hikari'];
+
+  test('a leg moves to a limited express where the local train is too slow', () => {
+    const plan = planTrip(['1 tokyo>atami kodama', '1 atami>tokyo kodama', ...KARUIZAWA_LEGS]);
+    expect([plan.totalYen, plan.legs[0].reroute.rides[0].trainName]).toEqual([16000, 'Odoriko']);
+  });
+
+  test('a leg that ends outside the area moves to a parallel line inside it', () => {
+    const plan = planTrip(['1 tokyo>hakone-yumoto kodama', '1 hakone-yumoto>tokyo kodama', ...KARUIZAWA_LEGS]);
+    expect(plan.totalYen).toBe(16000 + 2 * 360);
+  });
+
+  test('a short shinkansen ride in an ordinary seat moves to a rapid train', () => {
+    expect(listPurchaseIds(planTrip(HIMEJI_LEGS))).toEqual(['kansai-1']);
+  });
+
+  test('a Green seat is not given up', () => {
+    expect(listPurchaseIds(planTrip(HIMEJI_LEGS, { seat: 'green' }))).toEqual([]);
   });
 
   test('no leg is rerouted when rerouting is off', () => {
