@@ -4,7 +4,7 @@ const SLICE_DURATION_MS = 6;
 
 export type TaskState<Result> = { kind: 'running' } | { kind: 'done'; result: Result } | { kind: 'failed' };
 
-export interface BackgroundTask<Result> {
+interface BackgroundTask<Result> {
   getState(): TaskState<Result>;
   /** Calls `listener` when the task ends. Returns a function that unsubscribes it. */
   subscribe(listener: () => void): () => void;

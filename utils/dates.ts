@@ -2,15 +2,10 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
-import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar date as `YYYY-MM-DD`, with no time zone. Two values compare correctly as strings. */
 export type IsoDate = string;
-
-export function isIsoDate(text: string): boolean {
-  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
-}
 
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function toIsoDate(instant: Date): IsoDate {

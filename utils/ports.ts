@@ -8,7 +8,7 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
-export type LocationPermission = 'undetermined' | 'granted' | 'denied';
+type LocationPermission = 'undetermined' | 'granted' | 'denied';
 
 export type PositionResult =
   { kind: 'found'; coordinates: Coordinates } | { kind: 'services_off' } | { kind: 'timeout' };

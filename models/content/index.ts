@@ -1,5 +1,4 @@
 export { findStation, getStation } from './network';
-export { getCityName } from './search/cities';
 export { listNearestStations } from './search/nearestStations';
 export { searchStations } from './search/searchStations';
 export { listCommonStations } from './search/summaries';

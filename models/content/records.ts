@@ -70,7 +70,6 @@ export interface LineRecord {
   nameJa: string;
   mode: LineMode;
   color: string;
-  letter?: string;
   /** A loop repeats its first station as its last stop. */
   isLoop?: boolean;
   stops: StopRecord[];
@@ -104,7 +103,7 @@ export interface ServiceRecord {
   notes?: ServiceNoteRecord[];
 }
 
-export interface ServiceNoteRecord {
+interface ServiceNoteRecord {
   /** Displayed text. */
   text: string;
   /** Limits the note to a ride that ends at one of these stations. */

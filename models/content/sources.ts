@@ -11,7 +11,7 @@ export interface Source {
   credit?: string;
 }
 
-export interface SourceGroup {
+interface SourceGroup {
   title: string;
   sources: Source[];
 }

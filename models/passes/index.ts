@@ -1,1 +1,1 @@
-export { getNationalPassPrice, getNationalPassPurchaseUrl } from './nationalPass';
+export { getNationalPassPurchaseUrl } from './nationalPass';

@@ -1,7 +1,8 @@
 import { PASS_CLASSES, PASS_DAY_OPTIONS, type PassClass, type PassDays } from '@/constants/tripOptions';
 import type { Ride, RideFilter } from '@/models/routing/types';
+import { sumFareYen } from '@/models/tariff/fareResults';
 import type { FareOptions, FarePart } from '@/models/tariff/types';
-import { getRequired, sumBy } from '@/utils/collections';
+import { getRequired } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 import { formatFare } from '@/utils/money';
 
@@ -58,8 +59,6 @@ function describeOwedParts(parts: readonly FarePart[]): string | null {
   return `Pass holders still pay: ${items.join('; ')}.`;
 }
 
-const sumYen = (parts: readonly FarePart[]) => sumBy(parts, (part) => part.yen);
-
 const listEstimateReasons = (parts: readonly FarePart[]) => [...new Set(parts.flatMap((part) => part.estimateReasons))];
 
 /** Returns what one holder of the national pass pays on `rides`, whose full fare is `fareParts`. */
@@ -71,10 +70,10 @@ export function priceWithNationalPass(
   const levels = getPassLevels(getNationalPass(options.passClass), rides, options);
   const owedParts = listOwedParts(rides, options, fareParts, levels)?.map(({ part }) => part) ?? fareParts;
   // Between neighbouring stations the Nozomi ticket costs more than an ordinary ticket, which the holder buys instead.
-  if (sumYen(owedParts) >= sumYen(fareParts)) {
+  if (sumFareYen(owedParts) >= sumFareYen(fareParts)) {
     return {
       coverage: 'not_covered',
-      owedYen: sumYen(fareParts),
+      owedYen: sumFareYen(fareParts),
       note: null,
       rideCoverages: rides.map(() => 'not_covered'),
       estimateReasons: listEstimateReasons(fareParts),
@@ -82,7 +81,7 @@ export function priceWithNationalPass(
   }
   return {
     coverage: owedParts.every((part) => part.kind === 'tax') ? 'covered' : 'partial',
-    owedYen: sumYen(owedParts),
+    owedYen: sumFareYen(owedParts),
     note: describeOwedParts(owedParts),
     rideCoverages: levels.map(getRideCoverage),
     estimateReasons: listEstimateReasons(owedParts),

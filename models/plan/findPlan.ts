@@ -58,12 +58,12 @@ export function* searchPlan(settings: TripSettings, pricedLegs: readonly PricedL
   // A search that was cut short can miss a runner-up's solution.
   const cheapest = minBy([mixed, withoutPass, singlePass ?? mixed], ({ totalYen }) => totalYen)!;
 
-  const describe = (solution: Solution) => describeSolution(solution, legs, trip);
+  const describeMix = (solution: Solution) => describeSolution(solution, legs, trip);
   return {
-    ...describe(cheapest),
+    ...describeMix(cheapest),
     isExact: limits === EXACT_LIMITS && mixed.isExact,
-    withoutPass: describe(withoutPass),
-    bestSinglePass: singlePass && describe(singlePass),
+    withoutPass: describeMix(withoutPass),
+    bestSinglePass: singlePass && describeMix(singlePass),
     nationalOptions,
   };
 }

@@ -3,11 +3,11 @@ import type { CoverLevels, SeatOptions } from '@/models/passes/coverage';
 import { listOwedParts } from '@/models/passes/owedFare';
 import type { Ride } from '@/models/routing/types';
 import { priceBaseFares } from '@/models/tariff/baseFare';
+import { sumFareYen } from '@/models/tariff/fareResults';
 import { priceRides } from '@/models/tariff/routeFare';
 import type { FareOptions, FarePart, FareResult } from '@/models/tariff/types';
 import { sumForParty } from '@/models/trips/legPricing';
 import type { Party } from '@/models/trips/types';
-import { sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 
 import type { Charge } from './problem';
@@ -47,15 +47,15 @@ export function createChargeLister(
 
 /** Prices one base fare ticket over `rides` for the whole party. Returns null if it has no price. */
 export function priceBaseCharge(rides: readonly Ride[], date: IsoDate, party: Party): Charge | null {
-  const price = (traveller: Traveller) => getParts(priceBaseFares(rides, { date, seat: 'unreserved', traveller }));
-  const adultParts = price('adult');
-  const childParts = party.children > 0 ? price('child') : [];
+  const listBaseParts = (traveller: Traveller) =>
+    getParts(priceBaseFares(rides, { date, seat: 'unreserved', traveller }));
+  const adultParts = listBaseParts('adult');
+  const childParts = party.children > 0 ? listBaseParts('child') : [];
   if (!adultParts?.[0] || !childParts) return null;
-  const sumYen = (parts: readonly FarePart[]) => sumBy(parts, (part) => part.yen);
   return {
     kind: 'base',
     label: adultParts[0].label,
-    yen: sumForParty(party, sumYen(adultParts), sumYen(childParts)),
+    yen: sumForParty(party, sumFareYen(adultParts), sumFareYen(childParts)),
     estimateReasons: adultParts.flatMap((part) => part.estimateReasons),
     rides,
   };

@@ -101,9 +101,9 @@ const getRouteKey = (route: Route) => JSON.stringify(listBoardings(route));
 
 /** Lists the acceptable routes other than the segment's own that make more use of one of `passes`. */
 export function* listReroutes(segment: Segment, passes: readonly Pass[], maxSearchCount: number): Task<Reroute[]> {
-  const measure = (route: Route, pass: Pass) => getUncoveredTenthsKm(route, pass, segment.options);
+  const measureUncovered = (route: Route, pass: Pass) => getUncoveredTenthsKm(route, pass, segment.options);
   const candidates = passes
-    .map((pass) => ({ pass, ownTenthsKm: measure(segment.route, pass) }))
+    .map((pass) => ({ pass, ownTenthsKm: measureUncovered(segment.route, pass) }))
     .filter(({ ownTenthsKm }) => ownTenthsKm > 0)
     .sort((a, b) => b.pass.getSections().unlimited.size - a.pass.getSections().unlimited.size);
 
@@ -113,11 +113,12 @@ export function* listReroutes(segment: Segment, passes: readonly Pass[], maxSear
     // The best route for a larger pass is also the best for a smaller one that covers as much of it.
     const isFound = found.some(
       (other) =>
-        (other.tenthsKm === 0 || isSameNetwork(other.pass, pass)) && measure(other.route, pass) === other.tenthsKm,
+        (other.tenthsKm === 0 || isSameNetwork(other.pass, pass)) &&
+        measureUncovered(other.route, pass) === other.tenthsKm,
     );
     if (isFound) continue;
     const route = findBestRouteForPass(segment, pass);
-    if (route) found.push({ route, pass, tenthsKm: measure(route, pass) });
+    if (route) found.push({ route, pass, tenthsKm: measureUncovered(route, pass) });
     yield;
   }
 
@@ -127,7 +128,9 @@ export function* listReroutes(segment: Segment, passes: readonly Pass[], maxSear
     .filter((route) => isAcceptable(route, segment))
     .map((route) => ({
       route,
-      passes: candidates.filter(({ pass, ownTenthsKm }) => measure(route, pass) < ownTenthsKm).map(({ pass }) => pass),
+      passes: candidates
+        .filter(({ pass, ownTenthsKm }) => measureUncovered(route, pass) < ownTenthsKm)
+        .map(({ pass }) => pass),
     }))
     .filter((reroute) => reroute.passes.length > 0);
 }

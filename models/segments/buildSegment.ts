@@ -2,6 +2,7 @@ import { type Seat, SEATS } from '@/constants/tripOptions';
 import { priceWithNationalPass } from '@/models/passes/nationalPass';
 import type { PassCharge } from '@/models/passes/types';
 import type { Route } from '@/models/routing/types';
+import { sumFareYen } from '@/models/tariff/fareResults';
 import { getPayment } from '@/models/tariff/payment';
 import { priceRides } from '@/models/tariff/routeFare';
 import { listSeats } from '@/models/tariff/seats';
@@ -25,8 +26,6 @@ export interface PricedRoute {
   passCharge: PassCharge;
 }
 
-const sumYen = (fareParts: readonly FarePart[]) => sumBy(fareParts, (part) => part.yen);
-
 export function priceRoute(
   route: Route,
   { date, seat, traveller, passClass }: SegmentOptions,
@@ -35,7 +34,7 @@ export function priceRoute(
   const fare = priceRides(route.rides, options);
   if (fare.kind === 'unpriced') return fare;
   const passCharge = priceWithNationalPass(route.rides, options, fare.parts);
-  return { kind: 'priced', route, options, fareParts: fare.parts, totalYen: sumYen(fare.parts), passCharge };
+  return { kind: 'priced', route, options, fareParts: fare.parts, totalYen: sumFareYen(fare.parts), passCharge };
 }
 
 function priceSeats({
@@ -49,10 +48,10 @@ function priceSeats({
   if (!cheapestSeat) return { seats, seat: null, fareYen: totalYen, reservedSupplementYen: null };
 
   const pricedSeat = minBy(seats, (seat) => Math.abs(SEATS.indexOf(seat) - SEATS.indexOf(options.seat)))!;
-  const seatIndependentYen = sumYen(fareParts.filter(({ kind }) => kind === 'base' || kind === 'tax'));
+  const seatIndependentYen = sumFareYen(fareParts.filter(({ kind }) => kind === 'base' || kind === 'tax'));
   function getSeatYen(seat: Seat): number {
     const surcharges = seat === pricedSeat ? null : priceSurcharges(route.rides, { ...options, seat });
-    return surcharges?.kind === 'priced' ? seatIndependentYen + sumYen(surcharges.parts) : totalYen;
+    return surcharges?.kind === 'priced' ? seatIndependentYen + sumFareYen(surcharges.parts) : totalYen;
   }
   const fareYen = getSeatYen(cheapestSeat);
   const reservedSupplementYen = cheapestSeat === 'unreserved' ? getSeatYen('reserved') - fareYen : 0;

@@ -1,4 +1,5 @@
 import { getStation } from '@/models/content/network';
+import { sumBy } from '@/utils/collections';
 
 import type { Amount } from './records';
 import type { RideGroup } from './rideGroups';
@@ -29,6 +30,10 @@ export function buildUnpriced({ firstRide, lastRide }: RideGroup, chargeName: st
   const fromName = getStation(firstRide.fromStationId).nameEn;
   const toName = getStation(lastRide.toStationId).nameEn;
   return { kind: 'unpriced', reason: `We don’t have the ${chargeName} between ${fromName} and ${toName}.` };
+}
+
+export function sumFareYen(parts: readonly FarePart[]): number {
+  return sumBy(parts, (part) => part.yen);
 }
 
 /** Concatenates the parts of `results`, or returns the first result that is unpriced. */

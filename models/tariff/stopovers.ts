@@ -7,7 +7,7 @@ import { getOperatingTenthsKm } from './jr/track';
 import { isJrRide } from './rideGroups';
 
 /** The conditions of a one-way JR base ticket. */
-export interface TicketTerms {
+interface TicketTerms {
   /** False for a ticket of 100 km or less, or wholly inside one suburban area. */
   allowsStopovers: boolean;
   /** Consecutive days of validity, the first included. */

@@ -42,7 +42,7 @@ export interface Endpoint {
 }
 
 /** A bus, flight or uncovered train, priced by the traveller. */
-export interface OwnFareJourney {
+interface OwnFareJourney {
   kind: 'own_fare';
   from: Endpoint;
   to: Endpoint;

@@ -10,7 +10,7 @@ import { COMMON_STATION_IDS, isShinkansenLine } from './summaries';
 import type { PlaceRecord } from './types';
 
 /** What a name leads to: one station, or the stations of a place. */
-export interface Target {
+interface Target {
   stations: readonly Station[];
   place: PlaceRecord | null;
   /** How likely a visitor is to mean it, from 0 to `MAX_PROMINENCE`. */

@@ -30,7 +30,7 @@ export type CategoryId =
   | 'medical';
 
 /** `en`, `ja` and `romaji` may each contain the slot `{station}`. */
-export interface PhraseRecord extends BilingualText {
+interface PhraseRecord extends BilingualText {
   /** Stored in users' data, so it never changes. */
   id: string;
   romaji: string;
@@ -53,7 +53,7 @@ export interface GuideStep {
   numberId?: string;
 }
 
-export interface GuideRecord {
+interface GuideRecord {
   /** Stored in users' data, so it never changes. */
   id: string;
   title: string;

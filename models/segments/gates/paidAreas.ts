@@ -2,10 +2,10 @@ import sharedGateFile from '@/assets/content/sharedGates.json';
 import { crossesTicketGates, getAlightingPlatforms, getBoardingPlatforms } from '@/models/routing/platforms';
 import type { Ride } from '@/models/routing/types';
 import type { RideStep, Segment } from '@/models/segments/types';
+import { sumFareYen } from '@/models/tariff/fareResults';
 import { listJourneys } from '@/models/tariff/journeys';
 import { getPayment } from '@/models/tariff/payment';
 import { groupRides } from '@/models/tariff/rideGroups';
-import { sumBy } from '@/utils/collections';
 
 import { isOffPass } from './stepTraits';
 import type { FareMedium, PaidArea } from './types';
@@ -60,7 +60,7 @@ export function listPaidAreas({ route, steps, fareParts }: Segment, preferredMed
         spansFareSystems: new Set(rides.map((ride) => getBoardingPlatforms(ride).fareSystemId)).size > 1,
         sharesPreviousTicket: sharesTicketWithPreviousRide(firstRideIndex),
         sharesNextTicket: sharesTicketWithPreviousRide(endIndex),
-        taxYen: sumBy(taxParts, (part) => part.yen),
+        taxYen: sumFareYen(taxParts),
       };
     },
   );

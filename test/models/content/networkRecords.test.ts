@@ -52,7 +52,6 @@ const lineSchema = z.strictObject({
     'ferry',
   ]),
   color: z.string().regex(/^#[0-9A-F]{6}$/i),
-  letter: z.string().min(1).optional(),
   isLoop: z.boolean().optional(),
   stops: z.array(stopSchema).min(2),
 });

@@ -152,7 +152,7 @@ export function findLowestTotalYen(settings, pricedLegs) {
 
   const allWindows = listWindows(settings, legs);
   let lowestYen = Infinity;
-  function visit(windows, nextIndex, parentCoverKey) {
+  function visitWindowSets(windows, nextIndex, parentCoverKey) {
     const passYen = sumBy(windows, ({ yen }) => yen);
     if (passYen >= lowestYen) return;
     const prices = legs.map((leg) => priceLeg(leg, listPasses(windows, leg)));
@@ -169,9 +169,9 @@ export function findLowestTotalYen(settings, pricedLegs) {
         startDay <= next.endDay &&
         next.startDay <= endDay &&
         pass.issuerIds.some((id) => next.pass.issuerIds.includes(id));
-      if (!windows.some(conflictsWithNext)) visit([...windows, next], index + 1, coverKey);
+      if (!windows.some(conflictsWithNext)) visitWindowSets([...windows, next], index + 1, coverKey);
     }
   }
-  visit([], 0, null);
+  visitWindowSets([], 0, null);
   return lowestYen;
 }

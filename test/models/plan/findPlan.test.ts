@@ -170,14 +170,14 @@ describe('limits', () => {
 });
 
 describe('airport tickets', () => {
-  const fromNarita = (day) => `${day} ${NARITA}>shinjuku narita-express`;
-  const toNarita = (day) => `${day} shinjuku>${NARITA} narita-express`;
+  const buildArrivalLeg = (day) => `${day} ${NARITA}>shinjuku narita-express`;
+  const buildDepartureLeg = (day) => `${day} shinjuku>${NARITA} narita-express`;
 
   test.each([
-    ['the N’EX round trip joins two legs', [fromNarita(1), toNarita(11)], 5200],
-    ['the N’EX round trip lasts to day 14', [fromNarita(1), toNarita(14)], 5200],
-    ['the N’EX round trip does not last to day 15', [fromNarita(1), toNarita(15)], 2 * 3330],
-    ['the N’EX round trip must start at the airport', [toNarita(1), fromNarita(3)], 2 * 3330],
+    ['the N’EX round trip joins two legs', [buildArrivalLeg(1), buildDepartureLeg(11)], 5200],
+    ['the N’EX round trip lasts to day 14', [buildArrivalLeg(1), buildDepartureLeg(14)], 5200],
+    ['the N’EX round trip does not last to day 15', [buildArrivalLeg(1), buildDepartureLeg(15)], 2 * 3330],
+    ['the N’EX round trip must start at the airport', [buildDepartureLeg(1), buildArrivalLeg(3)], 2 * 3330],
     ['a single Haruka ride takes the one-way ticket', ['1 kansai-airport>kyoto haruka'], 2700],
     ['the Haruka ticket includes the connection to Kobe', ['1 kansai-airport>kobe haruka'], 2300],
     [
@@ -190,7 +190,7 @@ describe('airport tickets', () => {
   });
 
   test('an airport ticket does not pay for a Green seat', () => {
-    expect(planTrip([fromNarita(1), toNarita(5)], { seat: 'green' }).purchases).toEqual([]);
+    expect(planTrip([buildArrivalLeg(1), buildDepartureLeg(5)], { seat: 'green' }).purchases).toEqual([]);
   });
 
   test('a Skyliner ticket after the announced rise is an estimate', () => {
@@ -216,7 +216,7 @@ describe('stopover tickets', () => {
   test.each([
     ['westbound', ['1 tokyo>kyoto', '2 kyoto>osaka', '3 osaka>hiroshima']],
     ['eastbound', ['1 hiroshima>osaka', '2 osaka>kyoto', '3 kyoto>tokyo']],
-  ])('a %s ticket is broken at Shin-Osaka for a stay in Osaka', (_name, legTexts) => {
+  ])('the %s ticket is broken at Shin-Osaka for a stay in Osaka', (_name, legTexts) => {
     expect(planTrip(legTexts, FIXED_ROUTES).totalYen).toBe(11880 + 2 * 180 + 5490 + 4700);
   });
 

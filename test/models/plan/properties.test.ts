@@ -143,12 +143,12 @@ test('no pass pays for anything outside its area or trains', () => {
 test('passes of one issuer never overlap', () => {
   assertForRandomTrips((plan) => {
     const getIssuerIds = ({ sales }) => getPasses().get(sales.id).issuerIds;
-    const overlaps = (a, b) =>
+    const areOverlapping = (a, b) =>
       a.startDate <= b.endDate &&
       b.startDate <= a.endDate &&
       getIssuerIds(a).some((id) => getIssuerIds(b).includes(id));
     const passes = listPasses(plan);
-    expect(passes.filter((pass) => passes.some((other) => other !== pass && overlaps(pass, other)))).toEqual([]);
+    expect(passes.filter((pass) => passes.some((other) => other !== pass && areOverlapping(pass, other)))).toEqual([]);
   });
 });
 

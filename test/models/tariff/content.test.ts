@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { z } from 'zod';
 
 import calendars from '@/assets/content/calendars/seasons';
 import services from '@/assets/content/services';
@@ -14,9 +15,10 @@ import { findRevisionInForce } from '@/models/content/revisions';
 import { listSourceGroups } from '@/models/content/sources';
 import { priceRides } from '@/models/tariff/routeFare';
 import { buildLineRides, buildRides } from '@/test/support/rides';
-import { isIsoDate } from '@/utils/dates';
 
 import { buildOptions } from './fares';
+
+const isIsoDate = (text) => z.iso.date().safeParse(text).success;
 
 const { lines, operators, stations } = getNetwork();
 

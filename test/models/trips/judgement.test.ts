@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { judgeTrip, priceLeg } from '@/models/trips';
 import { calculateVerdict } from '@/models/trips/verdict';
