@@ -6,8 +6,10 @@ import { getTariff } from './operators/tariffs';
 import { isJrRide, isShinkansenRide, type RideGroup } from './rideGroups';
 import type { Payment } from './types';
 
-const SHINKANSEN_REASON = 'Tapping an IC card does not pay for the shinkansen. Buy a ticket before you board.';
-const EXPRESS_REASON = 'An IC card pays the base fare only. Buy the express ticket as well, before you board.';
+const SHINKANSEN_REASON =
+  'Tapping an IC card does not pay for the bullet train. Without a pass, buy a ticket before you board.';
+const EXPRESS_REASON =
+  'An IC card pays the base fare only. Unless a pass covers this train, also buy its express ticket before you board.';
 
 function findIcRefusal(journey: RideGroup): string | undefined {
   if (isJrRide(journey.firstRide)) return findJrIcRefusal(journey);
@@ -30,7 +32,12 @@ export function getPayment(rides: readonly Ride[]): Payment {
 
   const journeys = listJourneys(rides);
   const refusal = journeys.map(findIcRefusal).find((reason) => reason !== undefined);
-  if (refusal) return { kind: 'ticket', reason: `${refusal} Buy a paper ticket.`, acceptsBankCard: false };
+  if (refusal)
+    return {
+      kind: 'ticket',
+      reason: `${refusal} Unless a pass covers the ride, buy a paper ticket.`,
+      acceptsBankCard: false,
+    };
 
   const hasSurcharge = rides.some((ride) => ride.service.trainId !== null);
   return {

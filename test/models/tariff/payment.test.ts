@@ -35,8 +35,8 @@ test.each([
 });
 
 test.each([
-  ['jr-yamanote shinjuku>shinagawa, nozomi shinagawa>kyoto', /shinkansen/],
-  ['tsubasa yonezawa>yamagata', /shinkansen/],
+  ['jr-yamanote shinjuku>shinagawa, nozomi shinagawa>kyoto', /bullet train/],
+  ['tsubasa yonezawa>yamagata', /bullet train/],
   ['jr-tokaido-east odawara>atami, jr-tokaido-central atami>mishima', /cannot cross/],
   ['jr-tokaido-central nagoya>maibara, jr-biwako maibara>kyoto', /cannot cross/],
   ['shinano nagoya>matsumoto', /cannot cross/],
