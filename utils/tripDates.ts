@@ -68,7 +68,7 @@ export function countTripDays(schedule: TripSchedule, legs: DatedLegs): number {
   return legs.length === 0 ? schedule.passDays : getDayNumber(schedule, getLatestDate(schedule.startDate, legs));
 }
 
-/** Lists the dates from the start date to the later of the pass window's end and the last leg. */
+/** Lists the trip's dates, which run on until both the pass window and the legs have ended. */
 export function listTripDates(schedule: TripSchedule, legs: DatedLegs): IsoDate[] {
   const windowEnd = { date: getPassWindow(schedule).lastDate };
   const lastDate = getLatestDate(schedule.startDate, [windowEnd, ...legs]);

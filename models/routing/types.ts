@@ -12,7 +12,7 @@ export interface Service {
 }
 
 /**
- * Travel on one train within one fare system. A through train is one ride for each operator, except that the six JR
+ * Travel on one train within one fare system. A through train is split where its operator changes, but the six JR
  * railways count as one.
  */
 export interface Ride {

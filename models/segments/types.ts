@@ -12,7 +12,7 @@ export interface SegmentQuery extends SegmentOptions {
   toStationId: string;
   /** Ride only these operators. */
   operatorIds?: readonly string[];
-  /** Ride each of these surcharge trains as far as it usefully goes, and no others. Free trains stay allowed. */
+  /** The route's only surcharge trains. Each covers as much of it as is sensible. Free trains stay allowed. */
   trainIds?: readonly string[];
 }
 
@@ -63,7 +63,7 @@ export interface WalkStep {
 
 export type SegmentStep = RideStep | WalkStep;
 
-/** One priced way from one station to another, changes included, for one traveller. */
+/** A whole route between two stations, priced for one traveller. */
 export interface Segment {
   /** Describes the route by station and service ids, so it survives a content update. Stored in users' trips. */
   id: string;

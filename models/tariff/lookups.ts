@@ -6,7 +6,7 @@ import type { IsoDate } from '@/utils/dates';
 
 import type { AddOn, AddOnStretch, Band, LineRange, PairTable, Period } from './records';
 
-/** Takes integer tenths of a km, because a sum of floats can tip a ride into the next band. */
+/** `tenthsKm` is an integer, so rounding error cannot select the wrong band. */
 export function findBand(bands: readonly Band[], tenthsKm: number): Band | undefined {
   const km = tenthsKm / 10;
   return bands.find(({ upToKm }) => upToKm === undefined || km <= upToKm);

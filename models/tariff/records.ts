@@ -25,7 +25,7 @@ export interface Band extends Amount {
   upToKm?: number;
 }
 
-/** Values by two station ids. Each pair is listed once and holds in both directions. */
+/** Values by two station ids. The order of the two stations is irrelevant. */
 export type PairTable<Value> = Partial<Record<string, Partial<Record<string, Value>>>>;
 
 export interface AddOnStretch {

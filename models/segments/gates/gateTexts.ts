@@ -26,7 +26,7 @@ function getFerryEntryText({ medium, taxYen }: PaidArea): string {
 
 function getRailEntryText({ medium, firstStep, sharesPreviousTicket }: PaidArea): string {
   if (isTram(firstStep)) return 'There is no gate: you pay as you get off.';
-  if (medium === 'ic') return 'Tap your IC card flat on the reader. Never put it in the slot.';
+  if (medium === 'ic') return 'Tap your IC card on the reader. The slot is for paper tickets only.';
   if (medium === 'pass' && !isOffPass(firstStep))
     return `${getPassGateText(firstStep)} Don’t tap an IC card: it would be charged.`;
   if (isShinkansenRide(firstStep.ride)) return SHINKANSEN_TICKETS_TEXT;

@@ -99,7 +99,7 @@ describe('steps', () => {
 describe('notes', () => {
   test.each([
     ['a stop that only some trains make', 'tokyo~hikari-shin-osaka~odawara', 'Only some trains stop at Odawara.'],
-    ['a train that divides', 'osaka~kansai-airport-rapid~kansai-airport', 'only the front cars go to the airport'],
+    ['a train that divides', 'osaka~kansai-airport-rapid~kansai-airport', 'front half for the airport'],
     ['a long change', 'ueno~yamanote~tokyo~local.jr-keiyo~maihama', 'Keiyo Line platforms'],
     ['a very long ride on local trains', 'atami~tokaido-central-local~nagoya', 'expect to change'],
   ])('warn of %s', (_name, id, expected) => {

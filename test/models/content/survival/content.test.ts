@@ -116,7 +116,7 @@ describe('language', () => {
 
 test.each([
   ['lost-paper-ticket', 'only if the first ticket turns up within a year'],
-  ['lost-rail-pass', 'one passport cannot hold two passes for the same dates'],
+  ['lost-rail-pass', 'a second one whose dates overlap the first'],
   ['dropped-on-track', 'Something big? Press the emergency stop button'],
   ['missed-stop', 'Do not just cross the platform'],
   ['nozomi-with-pass', 'must be bought before boarding'],
