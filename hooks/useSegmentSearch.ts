@@ -18,7 +18,7 @@ export interface RouteFilterState {
   onChange: (option: RouteFilterOption) => void;
 }
 
-interface SegmentSearchInput {
+export interface SegmentSearchInput {
   fromStationId: string | null;
   toStationId: string | null;
   date: IsoDate;

@@ -3,14 +3,14 @@ import { useEffect, useState } from 'react';
 
 import { NoSegmentsNotice } from '@/components/segments/NoSegmentsNotice';
 import { RouteFilter } from '@/components/segments/RouteFilter';
+import { SeatField } from '@/components/segments/SeatField';
 import { SegmentCard } from '@/components/segments/SegmentCard';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { ChoiceField } from '@/components/ui/ChoiceField';
 import { Heading } from '@/components/ui/Heading';
 import { Column, Row } from '@/components/ui/Layout';
-import { IC_CARD_EXPLANATION, SEAT_EXPLANATIONS } from '@/constants/terms';
-import { DEFAULT_SEATS, SEAT_LABELS, SEATS } from '@/constants/tripOptions';
+import { IC_CARD_EXPLANATION } from '@/constants/terms';
+import { DEFAULT_SEATS, SEATS } from '@/constants/tripOptions';
 import { useRecentPairs } from '@/hooks/useRecentPairs';
 import { useSegmentSearch } from '@/hooks/useSegmentSearch';
 import { useToday } from '@/hooks/useToday';
@@ -52,11 +52,9 @@ export function CheckerResults({ fromStationId, toStationId }: StationPair) {
   return (
     <>
       {pricedSeat && (
-        <ChoiceField
+        <SeatField
           label="Seat on express and bullet trains"
-          hint={SEAT_EXPLANATIONS[pricedSeat]}
-          options={offeredSeats}
-          getLabel={(option) => SEAT_LABELS[option]}
+          seats={offeredSeats}
           value={pricedSeat}
           onChange={setSeat}
         />

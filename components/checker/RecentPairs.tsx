@@ -17,7 +17,7 @@ export function RecentPairs({ onPick }: { onPick: (pair: StationPair) => void })
       <ListRow
         key={`${from.id} ${to.id}`}
         icon={Clock}
-        title={`${from.nameEn} → ${to.nameEn}`}
+        title={`${from.nameEn} to ${to.nameEn}`}
         onPress={() => onPick(pair)}
       />
     );

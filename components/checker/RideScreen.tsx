@@ -49,7 +49,7 @@ function RideDetails({ params }: { params: z.infer<typeof rideParamsSchema> }) {
     <Screen title="How to ride this">
       <Column gap="sm">
         <Column>
-          <Heading variant="title">{`${from.nameEn} → ${to.nameEn}`}</Heading>
+          <Heading variant="title">{`${from.nameEn} to ${to.nameEn}`}</Heading>
           <AppText isMuted>{`About ${formatJourneySummary(segment)}`}</AppText>
         </Column>
         <SegmentChips chips={segment.chips} />

@@ -36,6 +36,7 @@ export function DayPicker({ label, dates, passWindow, value, onChange }: DayPick
         aria-label={label}
         horizontal
         keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
         contentContainerStyle={styles.strip}
       >
         {dates.map((date) => {
@@ -75,7 +76,9 @@ export function DayPicker({ label, dates, passWindow, value, onChange }: DayPick
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 1, gap: space.xs },
+  // Extends over the screen's padding, where a partly visible day shows that the strip scrolls.
+  scrollView: { marginHorizontal: -space.lg },
+  strip: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.lg },
   day: {
     flexGrow: 1,
     maxWidth: 88,

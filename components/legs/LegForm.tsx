@@ -8,18 +8,20 @@ import { useForm, useWatch } from 'react-hook-form';
 import { DiscardGuard } from '@/components/navigation/DiscardGuard';
 import { NoSegmentsNotice } from '@/components/segments/NoSegmentsNotice';
 import { type EndpointPair, EndpointPairFields, isSameEndpoint } from '@/components/stations/EndpointPairFields';
+import { findEndpoint } from '@/components/stations/findEndpoint';
 import { SaveBar } from '@/components/trips/SaveBar';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useEngine } from '@/hooks/useEngine';
+import { useLegRoutes } from '@/hooks/useLegRoutes';
 import { useShowToast } from '@/hooks/useShowToast';
 import type { EditResult } from '@/models/store/types';
 import type { Trip } from '@/models/trips/types';
 
 import { buildOwnFareDrafts, buildRouteDrafts, type LegDrafts } from './legDrafts';
 import {
-  findEndpoint,
   getKindForEndpoints,
+  getRoutesInput,
   hasTypedName,
   legFormSchema,
   type LegFormValues,
@@ -28,7 +30,6 @@ import {
 import { OwnFareFields } from './OwnFareFields';
 import { RouteFields } from './RouteFields';
 import { ScheduleFields } from './ScheduleFields';
-import { useLegRoutes } from './useLegRoutes';
 
 interface LegFormProps {
   title: string;
@@ -50,7 +51,7 @@ export function LegForm({ title, trip, initialValues, onSave }: LegFormProps) {
     mode: 'onChange',
   });
   const values = useWatch({ control }) as LegFormValues;
-  const routes = useLegRoutes(values, initialValues.segmentId, trip.passClass);
+  const routes = useLegRoutes(getRoutesInput(values, trip), initialValues.segmentId);
   const { kind, from, to } = values;
 
   function changeEndpoints(endpoints: EndpointPair) {

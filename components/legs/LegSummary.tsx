@@ -110,7 +110,7 @@ export function LegSummary({ assessedLeg, isInPassWindow }: { assessedLeg: Asses
       ) : (
         <>
           <PlainStrip label="The route you saved is no longer on offer" />
-          <Badge tone="negative" icon={TriangleAlert} label="Choose a route again" />
+          <Badge tone="caution" icon={TriangleAlert} label="Choose a route again" />
         </>
       )}
       {!isInPassWindow && <Badge tone="caution" icon={CalendarOff} label="Outside the pass window" />}

@@ -1,16 +1,16 @@
 import { StyleSheet } from 'react-native';
 
 import { RouteFilter } from '@/components/segments/RouteFilter';
+import { SeatField } from '@/components/segments/SeatField';
 import { SegmentCard } from '@/components/segments/SegmentCard';
 import { AppText } from '@/components/ui/AppText';
 import { Heading } from '@/components/ui/Heading';
 import { Column, Row } from '@/components/ui/Layout';
 import { IC_CARD_EXPLANATION } from '@/constants/terms';
+import { space } from '@/constants/theme';
 import type { Seat } from '@/constants/tripOptions';
+import type { LegRoutes } from '@/hooks/useLegRoutes';
 import type { RouteFilterOption } from '@/hooks/useSegmentSearch';
-
-import { SeatField } from './SeatField';
-import type { LegRoutes } from './useLegRoutes';
 
 interface RouteFieldsProps {
   routes: LegRoutes;
@@ -18,6 +18,8 @@ interface RouteFieldsProps {
   onSegmentChange: (segmentId: string | null) => void;
   onSeatChange: (seat: Seat) => void;
 }
+
+const ALL_RESERVED_NOTE = 'There are no unreserved seats on this day’s train.';
 
 /** The ways to go, with the seat choice inside the selected one. */
 export function RouteFields({ routes, onSegmentChange, onSeatChange }: RouteFieldsProps) {
@@ -44,7 +46,17 @@ export function RouteFields({ routes, onSegmentChange, onSeatChange }: RouteFiel
               onPress={() => onSegmentChange(segment.id)}
               footer={
                 isSelected &&
-                segment.seat && <SeatField seats={segment.seats} value={segment.seat} onChange={onSeatChange} />
+                segment.seat && (
+                  <Column isFlexible style={styles.seatField}>
+                    <SeatField
+                      label="Seat"
+                      seats={segment.seats}
+                      note={segment.seats.includes('unreserved') ? undefined : ALL_RESERVED_NOTE}
+                      value={segment.seat}
+                      onChange={onSeatChange}
+                    />
+                  </Column>
+                )
               }
             />
           );
@@ -57,4 +69,5 @@ export function RouteFields({ routes, onSegmentChange, onSeatChange }: RouteFiel
 
 const styles = StyleSheet.create({
   header: { rowGap: 0 },
+  seatField: { paddingVertical: space.md },
 });

@@ -4,13 +4,13 @@ import { isTravelDate } from '@/components/trips/isTravelDate';
 import { ListCard } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { LegRoutes } from '@/hooks/useLegRoutes';
 import type { Segment } from '@/models/segments/types';
 import type { Trip } from '@/models/trips/types';
 import { formatFare } from '@/utils/money';
 
 import { LegDateField } from './LegDateField';
 import type { LegFormControl } from './legFormValues';
-import type { LegRoutes } from './useLegRoutes';
 
 interface ScheduleFieldsProps {
   control: LegFormControl;

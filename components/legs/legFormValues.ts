@@ -2,15 +2,18 @@ import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { EndpointPair } from '@/components/stations/EndpointPairFields';
+import { findEndpoint } from '@/components/stations/findEndpoint';
+import { isTravelDate } from '@/components/trips/isTravelDate';
 import { DEFAULT_SEATS, SEATS } from '@/constants/tripOptions';
 import type { Engine } from '@/hooks/useEngine';
+import type { LegRoutesInput } from '@/hooks/useLegRoutes';
 import {
   endpointNameSchema,
   optionalOwnFareSchema,
   ownFareSchema,
   travelDateSchema,
 } from '@/models/store/inputSchemas';
-import type { Endpoint, Leg, Trip } from '@/models/trips/types';
+import type { Leg, Trip } from '@/models/trips/types';
 
 import type { LegPrefill } from './legPrefill';
 
@@ -50,11 +53,6 @@ export type ParsedLegForm = z.output<typeof legFormSchema>;
 export type LegFormControl = Control<LegFormValues, unknown, ParsedLegForm>;
 
 const BLANK_VALUES = { returnDate: null, segmentId: null, fareYen: '', childFareYen: '', isCoveredByPass: false };
-
-export function findEndpoint(engine: Engine, stationId: string | undefined): Endpoint | null {
-  const station = stationId === undefined ? undefined : engine.findStation(stationId);
-  return station ? { stationId: station.id, name: station.nameEn } : null;
-}
 
 export function hasTypedName({ from, to }: EndpointPair): boolean {
   return from?.stationId === null || to?.stationId === null;
@@ -104,5 +102,20 @@ export function getNewLegValues(
     date: lastLeg?.date ?? trip.startDate,
     segmentId: prefill.segmentId ?? null,
     seat: SEATS.find((seat) => seat === prefill.seat) ?? DEFAULT_SEATS[trip.passClass],
+  };
+}
+
+/** An own fare or an invalid date gives a null `fromStationId`, which disables the search. */
+export function getRoutesInput(values: LegFormValues, { passClass }: Trip): LegRoutesInput {
+  const { kind, from, to, date, returnDate, seat, segmentId } = values;
+  const isSearchable = kind === 'route' && isTravelDate(date);
+  return {
+    fromStationId: isSearchable && from ? from.stationId : null,
+    toStationId: to?.stationId ?? null,
+    date,
+    returnDate: isTravelDate(returnDate) ? returnDate : null,
+    seat,
+    passClass,
+    segmentId,
   };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { radius, type Tone } from '@/constants/theme';
+import { useHomeCurrency } from '@/hooks/useHomeCurrency';
 import { usePlan } from '@/hooks/usePlan';
 import { useTheme } from '@/hooks/useTheme';
 import type { Plan } from '@/models/plan/types';
@@ -27,7 +28,11 @@ interface PlanDescription {
   purchaseSummary?: string;
 }
 
-function describePlanState(planState: TaskState<Plan> | null, verdict: Verdict): PlanDescription {
+function describePlanState(
+  planState: TaskState<Plan> | null,
+  verdict: Verdict,
+  formatHomeAmount: (yen: number) => string | null,
+): PlanDescription {
   const subtitle = 'Compare every pass and ticket';
   if (planState?.kind === 'running') return { tone: 'neutral', title: 'Looking for savings…', subtitle };
   if (planState?.kind !== 'done')
@@ -39,7 +44,7 @@ function describePlanState(planState: TaskState<Plan> | null, verdict: Verdict):
     return { tone: 'neutral', title: 'No cheaper plan found', subtitle: 'Other passes would not save more' };
   return {
     tone: 'positive',
-    title: `A cheaper plan: ${formatTotal(plan)}`,
+    title: ['A cheaper plan:', formatTotal(plan), formatHomeAmount(plan.totalYen)].filter(Boolean).join(' '),
     subtitle: `${formatYen(savingYen)} less than ${verdict.savingYen > 0 ? 'with this pass' : 'paying per ride'}`,
     purchaseSummary: summarizePurchases(plan.purchases),
   };
@@ -48,9 +53,11 @@ function describePlanState(planState: TaskState<Plan> | null, verdict: Verdict):
 /** Says whether a plan beats both sides of the verdict. Every state is two lines, so content below does not move. */
 export function CheaperPlanNotice({ settings, judgement, tripId }: CheaperPlanNoticeProps) {
   const router = useRouter();
+  const { formatHomeAmount } = useHomeCurrency();
   const { tone, title, subtitle, purchaseSummary } = describePlanState(
     usePlan(settings, judgement.legs),
     judgement.verdict,
+    formatHomeAmount,
   );
   const { fill, ink } = useTheme().tones[tone];
   return (

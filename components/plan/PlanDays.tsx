@@ -1,6 +1,7 @@
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
 
+import { formatLegName } from '@/components/legs/legText';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -28,7 +29,7 @@ function PlanLegCard({ leg, purchases }: { leg: PlanLeg; purchases: readonly Pur
       <Column gap="sm">
         <AmountRow
           isTotal
-          label={`${pricedLeg.from.name} to ${pricedLeg.to.name}`}
+          label={formatLegName(pricedLeg)}
           hint={formatDate(pricedLeg.leg.date)}
           yen={owedYen}
           isEstimate={isEstimate}

@@ -31,7 +31,7 @@ const NO_PLAN_TEXTS = {
   },
   unpriced_legs: {
     title: 'Choose a route again',
-    message: 'A leg of this trip has no price. Mend it to see the plan.',
+    message: 'A leg of this trip has no fare. Pick a way to go for it to see the plan.',
   },
 };
 
@@ -92,7 +92,7 @@ export function PlanScreen({ tripId }: { tripId: string }) {
 
   if (!trip) return <MissingTripScreen />;
   return (
-    <Screen title="Cheapest plan" actions={<ShareTripButton tripId={tripId} />}>
+    <Screen title="Cheapest plan" actions={<ShareTripButton trip={trip} />}>
       <TripPlan trip={trip} />
     </Screen>
   );

@@ -3,13 +3,13 @@ import Share from 'lucide-react-native/icons/share';
 import { IconButton } from '@/components/ui/IconButton';
 import { useServices } from '@/hooks/useServices';
 import { useShowToast } from '@/hooks/useShowToast';
-import { useTrip } from '@/hooks/useTrip';
 import { useTripPlan } from '@/hooks/useTripPlan';
 import type { Trip } from '@/models/trips/types';
 
 import { buildShareText } from './shareText';
 
-function ShareButton({ trip }: { trip: Trip }) {
+/** A header button that shares the trip and its verdict as text, with the plan once that has been found. */
+export function ShareTripButton({ trip }: { trip: Trip }) {
   const services = useServices();
   const showToast = useShowToast();
   const { legs, result, planState } = useTripPlan(trip);
@@ -23,11 +23,6 @@ function ShareButton({ trip }: { trip: Trip }) {
     }
   }
 
-  return <IconButton icon={Share} label="Share trip" disabled={planState?.kind === 'running'} onPress={shareTrip} />;
-}
-
-/** A header button that shares the trip, its verdict and its plan as text. */
-export function ShareTripButton({ tripId }: { tripId: string }) {
-  const trip = useTrip(tripId);
-  return trip ? <ShareButton trip={trip} /> : null;
+  if (legs.length === 0) return null;
+  return <IconButton icon={Share} label="Share trip" onPress={shareTrip} />;
 }

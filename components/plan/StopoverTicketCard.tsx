@@ -17,7 +17,7 @@ import { buildStopoverRequest } from './stopoverRequest';
 
 export function StopoverTicketCard({ ticket, party }: { ticket: StopoverTicketPurchase; party: Party }) {
   const [isStaffCardOpen, setIsStaffCardOpen] = useState(false);
-  const stopoverNames = ticket.stopovers.map(({ nameEn }) => nameEn).join(', ');
+  const stopoverNames = ticket.stopovers.map(({ nameEn }) => nameEn).join(', then ');
   return (
     <PurchaseCard purchase={ticket}>
       <AppText variant="caption">

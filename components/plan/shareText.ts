@@ -1,3 +1,4 @@
+import { formatLegName } from '@/components/legs/legText';
 import { formatParty, formatPassName, OUTCOME_LABELS } from '@/components/verdict/verdictText';
 import { FARES_AS_OF } from '@/constants/dataVersion';
 import type { Plan, PlanLeg } from '@/models/plan/types';
@@ -11,7 +12,7 @@ import { formatPurchaseDates, formatRerouteCost, formatTotal, listRerouteRides }
 
 type AssessedLeg = PricedLeg | UnpricedLeg;
 
-const formatJourney = ({ leg, from, to }: AssessedLeg) => `${formatDate(leg.date)}: ${from.name} to ${to.name}`;
+const formatJourney = ({ leg, from, to }: AssessedLeg) => `${formatDate(leg.date)}: ${formatLegName({ from, to })}`;
 
 function formatLegLine(leg: AssessedLeg): string {
   if (leg.kind === 'unpriced') return `• ${formatJourney(leg)}, no price`;

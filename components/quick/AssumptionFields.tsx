@@ -1,9 +1,8 @@
-import { ChoiceField } from '@/components/ui/ChoiceField';
+import { SeatField } from '@/components/segments/SeatField';
 import { DateField } from '@/components/ui/DateField';
 import { Column } from '@/components/ui/Layout';
 import { PartyField } from '@/components/verdict/PartyField';
-import { SEAT_EXPLANATIONS } from '@/constants/terms';
-import { DEFAULT_SEATS, PASS_CLASSES, SEAT_LABELS } from '@/constants/tripOptions';
+import { DEFAULT_SEATS } from '@/constants/tripOptions';
 import type { QuickAssumptions } from '@/models/trips/types';
 
 interface AssumptionFieldsProps {
@@ -22,13 +21,11 @@ export function AssumptionFields({ assumptions, startDateError, onChange }: Assu
         onChange={(startDate) => onChange({ startDate })}
       />
       <PartyField party={assumptions} onChange={onChange} />
-      <ChoiceField
+      <SeatField
         label="Seats"
-        hint={SEAT_EXPLANATIONS[DEFAULT_SEATS[assumptions.passClass]]}
-        options={PASS_CLASSES}
-        getLabel={(passClass) => SEAT_LABELS[DEFAULT_SEATS[passClass]]}
-        value={assumptions.passClass}
-        onChange={(passClass) => onChange({ passClass })}
+        seats={Object.values(DEFAULT_SEATS)}
+        value={DEFAULT_SEATS[assumptions.passClass]}
+        onChange={(seat) => onChange({ passClass: seat === 'green' ? 'green' : 'ordinary' })}
       />
     </Column>
   );

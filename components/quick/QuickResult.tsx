@@ -1,3 +1,4 @@
+import { formatLegName } from '@/components/legs/legText';
 import { CheaperPlanNotice } from '@/components/plan/CheaperPlanNotice';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
@@ -23,7 +24,7 @@ export function QuickResult({ settings, judgement }: { settings: TripSettings; j
           {judgement.legs.map(({ leg, from, to, segment, partyYen }, index) => (
             <AmountRow
               key={index}
-              label={`${from.name} → ${to.name}`}
+              label={formatLegName({ from, to })}
               hint={[
                 formatDate(leg.date),
                 segment?.lineName,

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import { DiscardGuard } from '@/components/navigation/DiscardGuard';
-import { Button } from '@/components/ui/Button';
+import { SaveBar } from '@/components/trips/SaveBar';
 import { ListCard } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -65,11 +65,10 @@ export function QuickVerdictScreen() {
   const footer = judgedTrip && (
     <>
       <QuickSummary settings={judgedTrip.settings} judgement={judgedTrip.judgement} />
-      {saveResult?.kind === 'refused' && <Notice tone="negative" message={saveResult.message} />}
-      <Button
+      <SaveBar
         label="Save as a trip"
-        disabled={saveResult?.kind === 'done'}
-        onPress={() => saveTrip(judgedTrip.settings, judgedTrip.legs)}
+        result={saveResult}
+        onSave={() => saveTrip(judgedTrip.settings, judgedTrip.legs)}
       />
     </>
   );

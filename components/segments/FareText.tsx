@@ -2,6 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { HomeAmount } from '@/components/settings/HomeAmount';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
@@ -30,11 +31,12 @@ export function FareText({ yen, icYen, estimateReasons, isStatic, variant = 'hea
   const fare = formatFare(yen, isEstimate);
 
   const amounts = (
-    <Row gap="xs" isWrapping style={styles.bounded}>
+    <Row gap="xs" isWrapping style={[styles.bounded, styles.amounts]}>
       <AppText variant={variant}>{fare}</AppText>
       {typeof icYen === 'number' && icYen !== yen && (
         <AppText variant="caption" isMuted>{`(IC ${formatYen(icYen)})`}</AppText>
       )}
+      <HomeAmount yen={yen} />
       {hasReasonButton && <Icon glyph={Info} size={18} color={theme.accent} />}
     </Row>
   );
@@ -62,4 +64,5 @@ export function FareText({ yen, icYen, estimateReasons, isStatic, variant = 'hea
 
 const styles = StyleSheet.create({
   bounded: { maxWidth: '100%' },
+  amounts: { rowGap: 0 },
 });

@@ -2,10 +2,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
-import { Field, useInputBoxStyle } from '@/components/ui/Field';
+import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
+import { useInputBoxStyle } from '@/hooks/useInputBoxStyle';
 import { findCurrency } from '@/utils/homeCurrency';
 
 import { CurrencyPicker } from './CurrencyPicker';

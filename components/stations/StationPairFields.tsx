@@ -1,7 +1,7 @@
 import { useEngine } from '@/hooks/useEngine';
-import type { Endpoint } from '@/models/trips/types';
 
 import { EndpointPairFields } from './EndpointPairFields';
+import { findEndpoint } from './findEndpoint';
 
 export interface StationPairDraft {
   fromStationId: string | null;
@@ -14,17 +14,11 @@ interface StationPairFieldsProps extends StationPairDraft {
 
 /** From and To as station ids. An unknown id is shown as not chosen. */
 export function StationPairFields({ fromStationId, toStationId, onChange }: StationPairFieldsProps) {
-  const { findStation } = useEngine();
-
-  function findEndpoint(stationId: string | null): Endpoint | null {
-    const station = stationId !== null && findStation(stationId);
-    return station ? { stationId, name: station.nameEn } : null;
-  }
-
+  const engine = useEngine();
   return (
     <EndpointPairFields
-      from={findEndpoint(fromStationId)}
-      to={findEndpoint(toStationId)}
+      from={findEndpoint(engine, fromStationId)}
+      to={findEndpoint(engine, toStationId)}
       onChange={({ from, to }) =>
         onChange({ fromStationId: from?.stationId ?? null, toStationId: to?.stationId ?? null })
       }

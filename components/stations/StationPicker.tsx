@@ -1,5 +1,6 @@
 import { Overlay } from '@/components/ui/Overlay';
 import { Screen } from '@/components/ui/Screen';
+import { useRestoreFocus } from '@/hooks/useRestoreFocus';
 
 import { StationSearch, type StationSearchProps } from './StationSearch';
 
@@ -11,6 +12,7 @@ interface StationPickerProps extends Pick<StationSearchProps, 'onPick' | 'onPick
 
 /** A full-screen station search that is open while it is mounted. */
 export function StationPicker({ title, onClose, ...searchProps }: StationPickerProps) {
+  useRestoreFocus();
   return (
     <Overlay label={title} onClose={onClose}>
       <Screen title={title} onClose={onClose} hasOwnScroll>

@@ -1,11 +1,11 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { MAX_COLUMN_WIDTH, space, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useSafeAreaPadding } from '@/hooks/useSafeAreaPadding';
 import { useTheme } from '@/hooks/useTheme';
 
 interface SaveBannerProps {
@@ -17,18 +17,11 @@ interface SaveBannerProps {
 
 export function SaveBanner({ tone, title, message, action }: SaveBannerProps) {
   const { fill, ink } = useTheme().tones[tone];
-  const { top, left, right } = useSafeAreaInsets();
-
-  // On a phone the alert role alone is not announced.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  const safeAreaPadding = useSafeAreaPadding();
+  useAnnouncement(`${title}. ${message}`);
 
   return (
-    <View
-      role="alert"
-      style={[styles.banner, { backgroundColor: fill, paddingTop: top, paddingLeft: left, paddingRight: right }]}
-    >
+    <View role="alert" style={[styles.banner, { backgroundColor: fill }, safeAreaPadding]}>
       <Row isWrapping style={styles.content}>
         <Column style={styles.text}>
           <AppText variant="label" color={ink}>

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/ui/Layout';
 import { usePreventUnload } from '@/hooks/usePreventUnload';
 import { useSaveProblem } from '@/hooks/useSaveProblem';
+import { ScreenOffsetContext } from '@/hooks/useScreenOffset';
 import type { StoreSession } from '@/models/store/openStore';
 
 import { SaveBanner } from './SaveBanner';
@@ -19,6 +20,7 @@ export function SaveStatusFrame({ session, onDiscardUnsavedEdits, children }: Sa
   const problem = useSaveProblem(session);
   usePreventUnload(problem !== null);
   const insets = useSafeAreaInsets();
+  const [screenOffset, setScreenOffset] = useState(0);
 
   return (
     <Column isFlexible>
@@ -40,8 +42,12 @@ export function SaveStatusFrame({ session, onDiscardUnsavedEdits, children }: Sa
         />
       )}
       {/* The banner and the screens both pad the top inset, so the screens' padding goes under the banner. */}
-      <Column isFlexible style={problem && { marginTop: -insets.top }}>
-        {children}
+      <Column
+        isFlexible
+        style={problem && { marginTop: -insets.top }}
+        onLayout={(event) => setScreenOffset(event.nativeEvent.layout.y)}
+      >
+        <ScreenOffsetContext value={screenOffset}>{children}</ScreenOffsetContext>
       </Column>
     </Column>
   );

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Overlay } from '@/components/ui/Overlay';
 import { space } from '@/constants/theme';
+import { useSafeAreaPadding } from '@/hooks/useSafeAreaPadding';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { useTrack } from '@/hooks/useTrack';
@@ -20,13 +21,14 @@ interface StaffCardProps extends StaffMessage {
 }
 
 /** A message of many lines takes this height for each from the panel below it, up to a fraction of the window. */
-const HEIGHT_PER_LINE = 48;
+const HEIGHT_PER_LINE = 68;
 const MAX_RESERVED_HEIGHT_RATIO = 0.75;
 
 /** The full-screen "Show to staff" view. It is open, and keeps the screen awake, while it is mounted. */
 export function StaffCard({ ja, en, answers = [], onClose }: StaffCardProps) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const safeAreaPadding = useSafeAreaPadding();
   const { width, height } = useWindowDimensions();
   const services = useServices();
   const track = useTrack();
@@ -39,12 +41,7 @@ export function StaffCard({ ja, en, answers = [], onClose }: StaffCardProps) {
   const hasAnswers = answers.length > 0;
   const isSideBySide = hasAnswers && width > height;
   const minHeight = Math.min(ja.split('\n').length * HEIGHT_PER_LINE, height * MAX_RESERVED_HEIGHT_RATIO);
-  const frameStyle = {
-    backgroundColor: theme.surface,
-    paddingTop: insets.top,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-  };
+  const frameStyle = { backgroundColor: theme.surface, ...safeAreaPadding };
   return (
     <Overlay label="Show to staff" onClose={onClose}>
       <View style={[styles.frame, isSideBySide && styles.sideBySide, frameStyle]}>

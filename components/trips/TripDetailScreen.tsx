@@ -20,11 +20,13 @@ import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { VerdictBanner } from '@/components/verdict/VerdictBanner';
 import { formatPassName } from '@/components/verdict/verdictText';
-import { IC_CARD_EXPLANATION } from '@/constants/terms';
+import { IC_CARD_EXPLANATION, SEAT_EXPLANATIONS } from '@/constants/terms';
 import { space } from '@/constants/theme';
+import { SEATS } from '@/constants/tripOptions';
 import { useLegs } from '@/hooks/useLegs';
 import { useTrip } from '@/hooks/useTrip';
 import type { Trip } from '@/models/trips/types';
+import { joinSentences } from '@/utils/sentences';
 import { formatDateRange, getPassWindow } from '@/utils/tripDates';
 
 function TripOverview({ trip }: { trip: Trip }) {
@@ -38,7 +40,9 @@ function TripOverview({ trip }: { trip: Trip }) {
   );
 }
 
-function LegListHelp() {
+function LegListHelp({ tripId }: { tripId: string }) {
+  const legs = useLegs(tripId);
+  const chosenSeats = SEATS.filter((seat) => legs.some((leg) => leg.kind === 'route' && leg.seat === seat));
   return (
     <Column gap="sm" style={styles.inset}>
       <AppText variant="caption" isMuted>
@@ -46,7 +50,7 @@ function LegListHelp() {
         it.
       </AppText>
       <AppText variant="caption" isMuted>
-        {IC_CARD_EXPLANATION}
+        {joinSentences(IC_CARD_EXPLANATION, ...chosenSeats.map((seat) => SEAT_EXPLANATIONS[seat]))}
       </AppText>
     </Column>
   );
@@ -63,7 +67,7 @@ export function TripDetailScreen({ tripId }: { tripId: string }) {
 
   const headerActions = (
     <>
-      {hasLegs && <ShareTripButton tripId={tripId} />}
+      <ShareTripButton trip={trip} />
       <IconButton icon={Pencil} label="Edit trip" onPress={() => openTripScreen('edit')} />
     </>
   );
@@ -83,7 +87,7 @@ export function TripDetailScreen({ tripId }: { tripId: string }) {
               <TripOverview trip={trip} />
             </Column>
           }
-          footer={<LegListHelp />}
+          footer={<LegListHelp tripId={tripId} />}
         />
       ) : (
         <>

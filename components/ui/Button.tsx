@@ -50,9 +50,9 @@ export function Button({ label, variant = 'primary', icon, style, ...props }: Bu
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
   boxed: {
+    minWidth: 80,
     minHeight: 48,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    padding: space.sm,
     borderWidth: 1,
     borderRadius: radius.md,
   },

@@ -5,12 +5,13 @@ import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 import { FIRST_TRAVEL_DATE, LAST_TRAVEL_DATE } from '@/constants/dataVersion';
+import { useInputBoxStyle } from '@/hooks/useInputBoxStyle';
 import { useTheme } from '@/hooks/useTheme';
 import { formatDate, toIsoDate } from '@/utils/dates';
 
 import { AppText } from './AppText';
 import type { DateFieldProps } from './dateFieldProps';
-import { Field, useInputBoxStyle } from './Field';
+import { Field } from './Field';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 

@@ -2,10 +2,11 @@ import { View } from 'react-native';
 
 import { FIRST_TRAVEL_DATE, LAST_TRAVEL_DATE } from '@/constants/dataVersion';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
+import { useInputBoxStyle } from '@/hooks/useInputBoxStyle';
 import { useTheme } from '@/hooks/useTheme';
 
 import type { DateFieldProps } from './dateFieldProps';
-import { Field, useInputBoxStyle } from './Field';
+import { Field } from './Field';
 import { latinTextStyles } from './textStyles';
 
 const { fontFamily, fontSize } = latinTextStyles.body;

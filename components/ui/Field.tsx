@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
 
-import { radius, space } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -17,12 +16,13 @@ export interface FieldProps {
 /** The label above a control, and the hint or error below it. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
   const theme = useTheme();
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       <AppText variant="label">{label}</AppText>
       {children}
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="label" color={theme.tones.negative.ink}>
+        <AppText role="alert" variant="label" color={theme.tones.negative.ink}>
           {error}
         </AppText>
       ) : null}
@@ -33,21 +33,4 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
       ) : null}
     </Column>
   );
-}
-
-/** Returns the outline that every input shares. */
-export function useInputBoxStyle(hasError = false): ViewStyle {
-  const theme = useTheme();
-  return {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: space.sm,
-    minHeight: 48,
-    paddingHorizontal: space.md,
-    borderWidth: 1,
-    borderRadius: radius.md,
-    borderColor: hasError ? theme.tones.negative.ink : theme.borderStrong,
-    backgroundColor: theme.surface,
-  };
 }

@@ -3,9 +3,9 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, space } from '@/constants/theme';
 import { MAX_FONT_SCALE } from '@/constants/typography';
+import { useInputBoxStyle } from '@/hooks/useInputBoxStyle';
 import { useTheme } from '@/hooks/useTheme';
 
-import { useInputBoxStyle } from './Field';
 import { latinTextStyles } from './textStyles';
 
 export interface InputProps extends TextInputProps {

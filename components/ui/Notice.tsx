@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 
 import { radius, space, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -32,9 +33,11 @@ const TONE_ICONS: Record<Tone, LucideIcon> = {
 
 export function Notice({ tone = 'info', icon = TONE_ICONS[tone], title, message, action }: NoticeProps) {
   const { fill, ink } = useTheme().tones[tone];
+  const isAlert = tone === 'negative';
+  useAnnouncement(isAlert ? message : undefined);
   return (
     <Column gap="sm" style={[styles.notice, { backgroundColor: fill }]}>
-      <Row align="flex-start" accessible role={tone === 'negative' ? 'alert' : undefined}>
+      <Row align="flex-start" accessible role={isAlert ? 'alert' : undefined}>
         <Icon glyph={icon} color={ink} />
         <Column gap="xxs" isFlexible>
           {title ? (

@@ -3,6 +3,8 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_COLUMN_WIDTH, space } from '@/constants/theme';
+import { useSafeAreaPadding } from '@/hooks/useSafeAreaPadding';
+import { useScreenOffset } from '@/hooks/useScreenOffset';
 import { useTheme } from '@/hooks/useTheme';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -19,18 +21,17 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({ footer, hasOwnScroll, children, ...headerProps }: ScreenProps) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const safeAreaPadding = useSafeAreaPadding();
+  const screenOffset = useScreenOffset();
+  const isInModal = headerProps.onClose !== undefined;
   // On a root screen the tab bar takes the bottom inset.
   const bottomInset = headerProps.isRoot ? 0 : insets.bottom;
-  const frameStyle = {
-    backgroundColor: theme.background,
-    paddingTop: insets.top,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-  };
+  const frameStyle = { backgroundColor: theme.background, ...safeAreaPadding };
   return (
     <KeyboardAvoidingView
-      role={headerProps.onClose ? undefined : 'main'}
+      role={isInModal ? undefined : 'main'}
       behavior="padding"
+      keyboardVerticalOffset={isInModal ? 0 : screenOffset}
       style={[styles.fill, frameStyle]}
     >
       <View style={styles.column}>

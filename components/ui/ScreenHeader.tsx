@@ -54,7 +54,7 @@ export function ScreenHeader({ title, isRoot, onClose, actions }: ScreenHeaderPr
 const styles = StyleSheet.create({
   bar: { minHeight: 56 },
   rootHeader: { paddingHorizontal: space.lg, paddingTop: space.sm },
-  stackHeader: { paddingHorizontal: space.xs },
+  stackHeader: { padding: space.xs },
   title: { flex: 1 },
   rule: { height: 4 },
 });

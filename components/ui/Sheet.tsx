@@ -27,7 +27,6 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         behavior="padding"
         style={[styles.scrim, { backgroundColor: theme.scrim, paddingTop: insets.top + space.xl }]}
       >
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.panel, { backgroundColor: theme.background, paddingBottom: insets.bottom }]}>
           <Row style={styles.header}>
             <Heading variant="title" numberOfLines={3} style={styles.title}>
@@ -39,6 +38,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             {children}
           </ScrollView>
         </View>
+        {/* Follows the panel, because a browser focuses a dialog's first element. */}
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
     </Overlay>
   );
@@ -47,6 +48,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   panel: {
+    zIndex: 1,
     flexShrink: 1,
     width: '100%',
     maxWidth: MAX_COLUMN_WIDTH,

@@ -2,8 +2,9 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 
+import { useInputBoxStyle } from '@/hooks/useInputBoxStyle';
+
 import { AppText } from './AppText';
-import { useInputBoxStyle } from './Field';
 import { IconButton } from './IconButton';
 
 interface StepperProps {

@@ -2,6 +2,8 @@ import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewSt
 
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 
+import { KEYBOARD_PROPS } from './keyboardProps';
+
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
@@ -10,6 +12,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 export function Touchable({ style, disabled, role = 'button', ...props }: TouchableProps) {
   return (
     <Pressable
+      {...KEYBOARD_PROPS}
       {...props}
       role={role}
       disabled={disabled}

@@ -20,7 +20,7 @@ export function CostBar({ label, yen, maxYen, isEstimate, color }: CostBarProps)
     <Column gap="xs" accessible>
       <Row justify="space-between" isWrapping style={styles.labels}>
         <AppText variant="caption">{label}</AppText>
-        <Row isWrapping style={styles.labels}>
+        <Row justify="flex-end" isWrapping style={[styles.labels, styles.amounts]}>
           <HomeAmount yen={yen} />
           <AppText variant="bodyStrong">{formatFare(yen, isEstimate)}</AppText>
         </Row>
@@ -32,5 +32,6 @@ export function CostBar({ label, yen, maxYen, isEstimate, color }: CostBarProps)
 
 const styles = StyleSheet.create({
   labels: { rowGap: 0, maxWidth: '100%' },
+  amounts: { flexGrow: 1 },
   bar: { height: space.sm, minWidth: space.sm, borderRadius: radius.sm },
 });

@@ -1,14 +1,15 @@
-import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 
+import { formatLegName, formatTripDay } from '@/components/legs/legText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
 import { Row } from '@/components/ui/Layout';
 import { useEngine } from '@/hooks/useEngine';
 import type { PricedLeg, TripSettings } from '@/models/trips/types';
-import { formatDate, type IsoDate } from '@/utils/dates';
+import { type IsoDate } from '@/utils/dates';
 import { formatFare } from '@/utils/money';
-import { getDayNumber, getPassWindow, isInWindow } from '@/utils/tripDates';
+import { getPassWindow, isInWindow } from '@/utils/tripDates';
 
 import { AmountRow } from './AmountRow';
 
@@ -29,19 +30,18 @@ function describeCoverage({ partyYen, segment }: PricedLeg, uncoveredYen: number
 export function DayBreakdown({ settings, date, legs }: DayBreakdownProps) {
   const { getUncoveredYen } = useEngine();
   const passWindow = getPassWindow(settings);
-  const dayNumber = getDayNumber(settings, date);
   return (
     <Card>
       <Row justify="space-between" isWrapping>
         <Heading level={3} variant="label" isMuted>
-          {dayNumber > 0 ? `Day ${dayNumber} · ${formatDate(date)}` : formatDate(date)}
+          {formatTripDay(settings, date)}
         </Heading>
-        {!isInWindow(passWindow, date) && <Badge label="Outside the pass window" tone="caution" icon={CalendarX} />}
+        {!isInWindow(passWindow, date) && <Badge label="Outside the pass window" tone="caution" icon={CalendarOff} />}
       </Row>
       {legs.map((leg, index) => (
         <AmountRow
           key={index}
-          label={`${leg.from.name} → ${leg.to.name}`}
+          label={formatLegName(leg)}
           hint={describeCoverage(leg, getUncoveredYen(leg, passWindow))}
           yen={leg.partyYen}
           isEstimate={Boolean(leg.segment?.estimateReasons.length)}

@@ -1,9 +1,11 @@
+import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { MissingTripScreen } from '@/components/navigation/MissingScreen';
 import { CheaperPlanNotice } from '@/components/plan/CheaperPlanNotice';
 import { ShareTripButton } from '@/components/plan/ShareTripButton';
+import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -57,10 +59,19 @@ function VerdictDetails({ trip, judgement }: { trip: Trip; judgement: Judgement 
 
 function TripVerdict({ trip }: { trip: Trip }) {
   const { result } = useTripAssessment(trip);
-  const isJudged = result.kind === 'judged';
+  const router = useRouter();
+
+  if (result.kind !== 'judged') {
+    return (
+      <Screen title="Verdict">
+        <NoVerdictNotice result={result} />
+        <Button label="Go to the trip" onPress={() => router.dismissTo(`/trips/${trip.id}`)} />
+      </Screen>
+    );
+  }
   return (
-    <Screen title="Verdict" hasOwnScroll={isJudged} actions={<ShareTripButton tripId={trip.id} />}>
-      {isJudged ? <VerdictDetails trip={trip} judgement={result} /> : <NoVerdictNotice result={result} />}
+    <Screen title="Verdict" hasOwnScroll actions={<ShareTripButton trip={trip} />}>
+      <VerdictDetails trip={trip} judgement={result} />
     </Screen>
   );
 }

@@ -2,12 +2,13 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 
 import { FareText } from '@/components/segments/FareText';
-import { HomeAmount } from '@/components/settings/HomeAmount';
 import { AppText } from '@/components/ui/AppText';
 import { Heading } from '@/components/ui/Heading';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { radius, space } from '@/constants/theme';
+import { useFontScale } from '@/hooks/useFontScale';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTheme } from '@/hooks/useTheme';
 import type { Judgement, TripSettings } from '@/models/trips/types';
 
@@ -19,12 +20,20 @@ import { formatParty, formatPassName, OUTCOME_LABELS } from './verdictText';
 interface VerdictTicketProps {
   settings: TripSettings;
   judgement: Judgement;
+  /** Uses a smaller figure, and omits the bars in a short window. */
   isCompact?: boolean;
 }
+
+const MIN_HEIGHT_FOR_BARS = 640;
+/** Above this scale a six-digit figure in the `display` variant breaks across lines on a small phone. */
+const MAX_DISPLAY_FONT_SCALE = 1.3;
 
 /** The verdict as a ticket: the outcome, the difference, and a bar for each way to pay. */
 export function VerdictTicket({ settings, judgement: { verdict, estimateReasons }, isCompact }: VerdictTicketProps) {
   const theme = useTheme();
+  const isShortWindow = useIsShortWindow(MIN_HEIGHT_FOR_BARS);
+  const isTextLarge = useFontScale() > MAX_DISPLAY_FONT_SCALE;
+  const hasBars = !isCompact || !isShortWindow;
   const { tone, icon } = OUTCOME_STYLES[verdict.outcome];
   const { fill, ink } = theme.tones[tone];
 
@@ -40,7 +49,7 @@ export function VerdictTicket({ settings, judgement: { verdict, estimateReasons 
         colors={[fill, fill, theme.surface]}
         start={[0, 0]}
         end={[1.2, 1.2]}
-        style={[styles.part, styles.head, { borderColor: ink }]}
+        style={[styles.part, hasBars && styles.head, { borderColor: ink }]}
       >
         <Row>
           <Icon glyph={icon} size={24} color={ink} />
@@ -48,30 +57,38 @@ export function VerdictTicket({ settings, judgement: { verdict, estimateReasons 
             {OUTCOME_LABELS[verdict.outcome]}
           </Heading>
         </Row>
-        <Row isWrapping>
+        <Row>
           <FareText
             yen={differenceYen}
             estimateReasons={estimateReasons}
-            variant={isCompact ? 'largeTitle' : 'display'}
+            variant={isCompact || isTextLarge ? 'largeTitle' : 'display'}
           />
-          <HomeAmount yen={differenceYen} />
         </Row>
         <AppText variant="caption">
           {`${isPassCheaper ? 'saved' : 'more'} with the ${formatPassName(settings)}, for ${formatParty(settings)}`}
         </AppText>
       </LinearGradient>
-      <Perforation color={ink} />
-      <Column gap="md" style={[styles.part, styles.stub, { backgroundColor: theme.surface, borderColor: ink }]}>
-        <CostBar label="Pay per ride" yen={verdict.payPerRideYen} color={getBarColor(!isPassCheaper)} {...barProps} />
-        <CostBar label="With the pass" yen={withPassYen} color={getBarColor(isPassCheaper)} {...barProps} />
-      </Column>
+      {hasBars && (
+        <>
+          <Perforation color={ink} />
+          <Column gap="md" style={[styles.part, styles.stub, { backgroundColor: theme.surface, borderColor: ink }]}>
+            <CostBar
+              label="Pay per ride"
+              yen={verdict.payPerRideYen}
+              color={getBarColor(!isPassCheaper)}
+              {...barProps}
+            />
+            <CostBar label="With the pass" yen={withPassYen} color={getBarColor(isPassCheaper)} {...barProps} />
+          </Column>
+        </>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   ticket: { overflow: 'hidden' },
-  part: { padding: space.lg, borderWidth: 1 },
-  head: { borderBottomWidth: 0, borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
-  stub: { borderTopWidth: 0, borderBottomLeftRadius: radius.md, borderBottomRightRadius: radius.md },
+  part: { padding: space.lg, borderWidth: 1, borderRadius: radius.md },
+  head: { borderBottomWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  stub: { borderTopWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });

@@ -42,7 +42,7 @@ describe('card checker', () => {
   test('a checked pair is offered as a recent one', async () => {
     await renderApp({ url: '/checker?from=tokyo&to=ueno' });
     await pressFirst('Clear');
-    expect(screen.getByRole('button', { name: 'Tokyo → Ueno' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Tokyo to Ueno' })).toBeOnTheScreen();
   });
 
   test('choosing an unreserved seat reprices the ways to go', async () => {

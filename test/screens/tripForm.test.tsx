@@ -1,4 +1,5 @@
 import { screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildClassicTrip } from '@/test/support/classicTrip';
 import { renderApp } from '@/test/support/renderApp';
@@ -102,4 +103,11 @@ test('a route from the card checker continues to the leg editor', async () => {
   await pressControl('Save leg');
   const { legsByTripId } = await readSavedData();
   expect(Object.values(legsByTripId).flat()).toMatchObject([{ segmentId: 'tokyo~nozomi~kyoto', seat: 'green' }]);
+});
+
+test('a screen reader announces a field’s error', async () => {
+  await renderNewTrip({ name: ' ' });
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await pressControl('Save trip');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Give your trip a name.');
 });

@@ -1,20 +1,22 @@
-import { isTravelDate } from '@/components/trips/isTravelDate';
-import type { PassClass } from '@/constants/tripOptions';
-import { useEngine } from '@/hooks/useEngine';
-import { useSegmentSearch } from '@/hooks/useSegmentSearch';
 import type { SegmentChoice } from '@/models/segments/types';
+import type { IsoDate } from '@/utils/dates';
 
-import type { LegFormValues } from './legFormValues';
+import { useEngine } from './useEngine';
+import { type SegmentSearchInput, useSegmentSearch } from './useSegmentSearch';
+
+export interface LegRoutesInput extends SegmentSearchInput {
+  /** Null selects the first route. */
+  segmentId: string | null;
+  returnDate: IsoDate | null;
+}
 
 export type LegRoutes = ReturnType<typeof useLegRoutes>;
 
-/** Returns the routes that the leg form offers for its `values`, the selected one, and that one in reverse. */
-export function useLegRoutes(values: LegFormValues, initialSegmentId: string | null, passClass: PassClass) {
+/** Returns the routes that the leg form offers, the selected one, and that one in reverse. */
+export function useLegRoutes(input: LegRoutesInput, initialSegmentId: string | null) {
   const { getSegment, reverseSegmentId } = useEngine();
-  const { kind, date, returnDate, seat, segmentId } = values;
-  const fromStationId = (kind === 'route' && isTravelDate(date) && values.from?.stationId) || null;
-  const toStationId = values.to?.stationId ?? null;
-  const { search, filter } = useSegmentSearch({ fromStationId, toStationId, date, seat, passClass });
+  const { fromStationId, toStationId, date, returnDate, seat, passClass, segmentId } = input;
+  const { search, filter } = useSegmentSearch(input);
   const foundChoices = search?.kind === 'found' ? search.choices : [];
   const options = { date, seat, passClass, traveller: 'adult' } as const;
 
@@ -28,10 +30,8 @@ export function useLegRoutes(values: LegFormValues, initialSegmentId: string | n
   const choices = [...[...new Set([initialSegmentId, segmentId])].flatMap(getRetainedChoice), ...foundChoices];
   const segment = (choices.find((choice) => choice.segment.id === segmentId) ?? foundChoices[0])?.segment ?? null;
   const returnSegment =
-    segment && isTravelDate(returnDate)
-      ? getSegment(reverseSegmentId(segment.id), { ...options, date: returnDate })
-      : null;
-  const isReturnUnpriced = segment !== null && isTravelDate(returnDate) && returnSegment === null;
+    segment && returnDate !== null ? getSegment(reverseSegmentId(segment.id), { ...options, date: returnDate }) : null;
+  const isReturnUnpriced = segment !== null && returnDate !== null && returnSegment === null;
 
   return { search, filter, choices, segment, returnSegment, isReturnUnpriced };
 }
