@@ -80,14 +80,4 @@ test.describe('on a trip without legs', () => {
     await expect(page.getByRole('button', { name: 'Save leg' })).toBeDisabled();
     await expect(page.getByRole('button', { name: 'To: Kyoto' })).toBeVisible();
   });
-
-  test('the leg editor has no accessibility violations', async ({ page, expectNoAxeViolations }) => {
-    await page.goto('/trips/trip-1/legs/new?from=tokyo&to=kyoto');
-    await page.getByRole('switch', { name: 'Return journey' }).tap();
-    await expectNoAxeViolations();
-    await tapButton(page, 'Enter the fare myself');
-    await tapButton(page, 'Save leg');
-    await expect(page.getByRole('alert')).toBeVisible();
-    await expectNoAxeViolations();
-  });
 });

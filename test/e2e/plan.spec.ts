@@ -23,12 +23,11 @@ test('the verdict points to the cheaper plan, above the buy link', async ({ page
   await expect(page.getByRole('heading', { name: 'Stopover ticket, Hiroshima to Tokyo' })).toBeVisible();
 });
 
-test('a pass links to its official page', async ({ page, seedSavedData, openedUrls, expectNoAxeViolations }) => {
+test('a pass links to its official page', async ({ page, seedSavedData, openedUrls }) => {
   await seedSavedData(buildTripWithoutAirport());
   await page.goto(PLAN_URL);
   const link = page.getByRole('button', { name: 'Official page: 5-day Kansai-Hiroshima' });
   await expect(link).toBeVisible();
-  await expectNoAxeViolations();
   await link.tap();
   await expect.poll(() => openedUrls).toEqual([expect.stringMatching(/westjr\.co\.jp.*kansai_hiroshima/)]);
 });
@@ -42,20 +41,18 @@ test('switching rerouting off gives the plan on the traveller’s own routes', a
   await expect(page.getByText(/^Another route/)).toHaveCount(0);
 });
 
-test('a stopover ticket has a Japanese counter card', async ({ page, seedSavedData, expectNoAxeViolations }) => {
+test('a stopover ticket has a Japanese counter card', async ({ page, seedSavedData }) => {
   await seedSavedData(buildTripWithStopovers());
   await page.goto(PLAN_URL);
   await page.getByRole('button', { name: 'Ask for it in Japanese: Stopover ticket, Hiroshima to Tokyo' }).tap();
   await expect(page.getByText(/広島→東京/)).toBeVisible();
-  await expectNoAxeViolations();
 });
 
-test('the plan lists what it compared', async ({ page, seedSavedData, expectNoAxeViolations }) => {
+test('the plan lists what it compared', async ({ page, seedSavedData }) => {
   await seedSavedData(buildTripWithStopovers());
   await page.goto(PLAN_URL);
   await page.getByRole('button', { name: 'What was compared' }).tap();
   await expect(page.getByText(/Hakone Freepass/)).toBeVisible();
-  await expectNoAxeViolations();
 });
 
 test('without a share sheet, sharing copies the trip', async ({ page, context, seedSavedData }) => {

@@ -1,40 +1,30 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
-
 import { buildOwnFareLeg, buildTrip } from '@/test/support/savedData';
 
 import { expect, test } from './support/fixtures';
+import { pickBackup } from './support/tripScreens';
 
 const BACKUP_PATH = 'test/fixtures/backup-v1.json';
 
-async function pickBackup(page: Page, path: string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Import a backup' }).tap();
-  await (await fileChooser).setFiles(path);
-}
-
-test('a rate in full-width digits converts the totals', async ({ page, seedSavedData, expectNoAxeViolations }) => {
+test('a rate in full-width digits converts the totals', async ({ page, seedSavedData }) => {
   await seedSavedData({ trips: [buildTrip()], legs: [buildOwnFareLeg({ fareYen: 53_110 })] });
   await page.goto('/settings');
   await page.getByRole('radio', { name: 'Yen and my currency' }).tap();
   await page.getByRole('button', { name: 'My currency' }).tap();
-  await expectNoAxeViolations();
   await page.getByRole('button', { name: 'Euro' }).tap();
   await page.getByLabel('Yen for 1 EUR').fill('１６１．５');
   await expect(page.getByText('1 EUR = ¥161.5')).toBeVisible();
-  await expectNoAxeViolations();
   await page.getByRole('button', { name: 'Save currency' }).tap();
 
   await page.goto('/trips/trip-1/verdict');
   await expect(page.getByText('≈ €329').first()).toBeVisible();
 });
 
-test('an imported backup exports unchanged after a restart', async ({ page, expectNoAxeViolations }) => {
+test('an imported backup exports unchanged after a restart', async ({ page }) => {
   await page.goto('/settings');
   await pickBackup(page, BACKUP_PATH);
   await expect(page.getByText('Autumn ideas')).toBeVisible();
-  await expectNoAxeViolations();
   await page.getByRole('button', { name: 'Add', exact: true }).tap();
   await page.reload();
 
@@ -50,10 +40,9 @@ test('importing an image gets a message', async ({ page }) => {
   await expect(page.getByText('This file is not a Tabifare backup.')).toBeInViewport();
 });
 
-test('the data sources page states the limits of the data', async ({ page, expectNoAxeViolations }) => {
+test('the data sources page states the limits of the data', async ({ page }) => {
   await page.goto('/settings');
   await page.getByRole('button', { name: 'Data sources' }).tap();
   await expect(page.getByText('were not checked directly with the operators')).toBeVisible();
   await expect(page.getByText('The Japanese is model-written').first()).toBeVisible();
-  await expectNoAxeViolations();
 });

@@ -12,34 +12,31 @@ test.beforeEach(async ({ context, seedSavedData }) => {
   await seedSavedData({ trips: [buildTrip()] });
 });
 
-test('the reset screen downloads the damaged data', async ({ page, seedSavedData, expectNoAxeViolations }) => {
+test('the reset screen downloads the damaged data', async ({ page, seedSavedData }) => {
   await seedSavedData(DAMAGED_TEXT);
   await page.goto('/');
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Export the damaged data' }).tap();
   expect(await readFile(await (await download).path(), 'utf8')).toBe(DAMAGED_TEXT);
-  await expectNoAxeViolations();
 });
 
-test('a deep link opens after Retry of a failed read', async ({ page, expectNoAxeViolations }) => {
+test('a deep link opens after Retry of a failed read', async ({ page }) => {
   await setStorageFault(page, 'unreadable');
   await page.goto('/trips/trip-1');
   await expect(page.getByText('Your trips could not be opened')).toBeVisible();
-  await expectNoAxeViolations();
 
   await setStorageFault(page, 'none');
   await page.getByRole('button', { name: 'Retry' }).tap();
   await expect(page.getByRole('heading', { name: 'Spring', level: 1 })).toBeVisible();
 });
 
-test('the "not saved" banner stays on other screens', async ({ page, expectNoAxeViolations }) => {
+test('the "not saved" banner stays on other screens', async ({ page }) => {
   await setStorageFault(page, 'full');
   await page.goto('/');
   await renameTrip(page, 'Spring', 'Summer');
   await page.getByRole('tab', { name: 'Settings' }).tap();
   await expect(page.getByRole('heading', { name: 'Currency' })).toBeVisible();
   await expect(page.getByText('Changes not saved')).toBeVisible();
-  await expectNoAxeViolations();
 });
 
 test('closing a tab with an unsaved edit asks first', async ({ page }) => {

@@ -87,37 +87,3 @@ test('a seat request from "How to ride this" shows the traveller’s own journey
   await page.getByRole('button', { name: 'Reserve seats with a pass' }).tap();
   await expect(getStaffCard(page)).toContainText('1月15日（金）大人1名【ひかり・指定席】東京→京都');
 });
-
-for (const path of [
-  '/kit',
-  '/help/categories/medical',
-  '/help/guides/call-ambulance',
-  '/help/phrases/train-stops-at',
-  '/help/signs',
-  '/help/numbers',
-]) {
-  test(`${path} has no axe violations`, async ({ page, seedSavedData, expectNoAxeViolations }) => {
-    await seedSavedData({
-      starredPhraseIds: ['where-toilet'],
-      guideProgress: { 'call-ambulance': [0] },
-      recentPairs: [{ fromStationId: 'tokyo', toStationId: 'kyoto' }],
-    });
-    await page.goto(path);
-    await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
-    await expectNoAxeViolations();
-  });
-}
-
-test('search results have no axe violations', async ({ page, expectNoAxeViolations }) => {
-  await page.goto('/kit');
-  await page.getByRole('searchbox').fill('refund');
-  await expect(page.getByRole('heading', { name: 'What to say' })).toBeVisible();
-  await expectNoAxeViolations();
-});
-
-test('the staff card has no axe violations', async ({ page, expectNoAxeViolations }) => {
-  await page.goto('/help/numbers');
-  await page.getByRole('button', { name: 'Ask someone to call 119' }).tap();
-  await page.getByRole('radio', { name: 'I’m calling now' }).tap();
-  await expectNoAxeViolations();
-});

@@ -56,8 +56,7 @@ test('tapping a leg opens how to ride it', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'How to ride this' })).toBeVisible();
 });
 
-test('Trip detail and a leg’s menu have no accessibility violations', async ({ page, expectNoAxeViolations }) => {
-  await expectNoAxeViolations();
-  await tapButton(page, 'Options for Tokyo to Kyoto');
-  await expectNoAxeViolations();
+test('on a small phone, the first leg is in view below the verdict', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(getAirportLeg(page).getByText('Narita Airport Terminal 1')).toBeInViewport({ ratio: 1 });
 });

@@ -66,37 +66,3 @@ test.describe('after the browser’s Back button on a form with typed input', ()
     await expect(page.getByText('No trips yet')).toBeVisible();
   });
 });
-
-test('the empty Trips list and the trip form have no accessibility violations', async ({
-  page,
-  expectNoAxeViolations,
-}) => {
-  await page.goto('/');
-  await expect(page.getByText('No trips yet')).toBeVisible();
-  await expectNoAxeViolations();
-  await tapButton(page, 'Create trip');
-  await tapButton(page, 'More adults');
-  await tapButton(page, 'Save trip');
-  await expect(page.getByRole('alert')).toBeVisible();
-  await expectNoAxeViolations();
-  await tapButton(page, 'Back');
-  await expectNoAxeViolations();
-});
-
-test('the Trips list and its dialogs have no accessibility violations', async ({
-  page,
-  seedSavedData,
-  expectNoAxeViolations,
-}) => {
-  await seedSavedData(buildClassicTrip());
-  await page.goto('/');
-  await expect(page.getByText('Buy the pass')).toBeVisible();
-  await expectNoAxeViolations();
-  for (const action of ['Rename', 'Delete']) {
-    await tapButton(page, 'Options for Spring');
-    await expectNoAxeViolations();
-    await tapButton(page, action);
-    await expectNoAxeViolations();
-    await tapButton(page, 'Cancel');
-  }
-});

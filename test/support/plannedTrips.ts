@@ -2,17 +2,9 @@ import { findSegments } from '@/models/segments';
 import { priceLeg } from '@/models/trips/legPricing';
 import { addIsoDays } from '@/utils/dates';
 
-import { buildLeg, buildTrip } from './savedData';
+import { buildLeg, buildTrip, DEFAULT_TRIP_OPTIONS } from './savedData';
 
-const DEFAULT_SETTINGS = {
-  startDate: '2027-03-05',
-  passDays: 7,
-  passClass: 'ordinary',
-  passStartDate: null,
-  adults: 1,
-  children: 0,
-  allowsRerouting: true,
-};
+const DEFAULT_SETTINGS = { ...DEFAULT_TRIP_OPTIONS, startDate: '2027-03-05' };
 
 /** Parses `day from>to [trains]`, where trains are joined by `+`, and `local` means no train with a surcharge. */
 export function buildLegDraft(

@@ -49,3 +49,9 @@ export async function performTouchGesture(target: Locator, { offsetX = 0, offset
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
+
+export async function pickBackup(page: Page, path: string) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Import a backup' }).tap();
+  await (await fileChooser).setFiles(path);
+}

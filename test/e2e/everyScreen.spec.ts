@@ -1,0 +1,67 @@
+import { readdirSync } from 'node:fs';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+import { SAMPLE_DATA, SCREEN_STATES } from './support/screenStates';
+import { installStorageFaults } from './support/storageFaults';
+import { getVisibleText, tapButton } from './support/tripScreens';
+
+/** Converts a path under app/, such as `trips/[tripId]/index.tsx`, to a pattern for the route's URLs. */
+function getUrlPattern(routeFile: string): RegExp {
+  const segments = routeFile
+    .replace(/\.tsx$/, '')
+    .split(/[/\\]/)
+    .filter((segment) => segment !== 'index' && !segment.startsWith('('))
+    .map((segment) => (segment.startsWith('[') ? '[^/]+' : segment.replace('+', '')));
+  return new RegExp(`^/${segments.join('/')}(\\?|$)`);
+}
+
+async function listAxeViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+}
+
+/** Lists the text that extends past a side of the window, except in a strip that scrolls sideways. */
+function listOverflowingText(page: Page): Promise<string[]> {
+  return page.locator('[dir=auto], [lang=ja], input').evaluateAll((elements) => {
+    const isInScrollingStrip = (element) =>
+      element !== null && (getComputedStyle(element).overflowX === 'auto' || isInScrollingStrip(element.parentElement));
+    return elements
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        return (left < 0 || right > document.body.clientWidth) && !isInScrollingStrip(element);
+      })
+      .map((element) => element.textContent || element.outerHTML);
+  });
+}
+
+test('SCREEN_STATES visits every route under app/', () => {
+  const routeFiles = readdirSync('app', { recursive: true }).filter((path) => /(?<!_layout)\.tsx$/.test(path));
+  const unvisitedFiles = routeFiles.filter((file) => !SCREEN_STATES.some(({ url }) => getUrlPattern(file).test(url)));
+  expect(routeFiles).toContain('quick.tsx');
+  expect(unvisitedFiles).toEqual([]);
+});
+
+// The `browserErrors` fixture also fails each test on a console error or a request to another origin.
+for (const { name, url, savedData = SAMPLE_DATA, steps = [], text } of SCREEN_STATES) {
+  test(`${name}: accessible in light, in dark and with 200% text`, async ({ page, context, seedSavedData }) => {
+    await installStorageFaults(context);
+    await seedSavedData(savedData);
+    await page.goto(url);
+    for (const step of steps) await (typeof step === 'string' ? tapButton(page, step) : step(page));
+    await expect(getVisibleText(page, text).first()).toBeVisible();
+    expect.soft(await listAxeViolations(page), 'light theme').toEqual([]);
+
+    // The change of theme renders every component again, so each reads the new text size.
+    await page.addStyleTag({ content: 'html { font-size: 200% }' });
+    await page.setViewportSize({ width: 320, height: 568 });
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await expect.poll(() => listOverflowingText(page)).toEqual([]);
+
+    // axe accepts less contrast in large text, so the dark theme is checked at the default size.
+    await page.addStyleTag({ content: 'html { font-size: 100% }' });
+    expect.soft(await listAxeViolations(page), 'dark theme').toEqual([]);
+  });
+}
