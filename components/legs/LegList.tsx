@@ -4,7 +4,9 @@ import DraggableFlatList, { type DragEndParams, type RenderItemParams } from 're
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { space } from '@/constants/theme';
+import { useDragLayout } from '@/hooks/useDragLayout';
 import { type LegActions, useLegActions } from '@/hooks/useLegActions';
+import { useScrollToAddedItem } from '@/hooks/useScrollToAddedItem';
 import { useTripAssessment } from '@/hooks/useTripAssessment';
 import type { Trip } from '@/models/trips/types';
 import { getPassWindow, isInWindow } from '@/utils/tripDates';
@@ -13,7 +15,6 @@ import { LegDayHeading } from './LegDayHeading';
 import { type AssessedLeg, buildLegListItems, getDropTarget, getItemKey, type LegListItem } from './legListItems';
 import { LegMenu } from './LegMenu';
 import { LegRow } from './LegRow';
-import { useDragLayout } from './useDragLayout';
 
 interface LegListProps {
   trip: Trip;
@@ -33,6 +34,7 @@ const DraggableLegs = memo(function DraggableLegs({ trip, header, footer, action
   const { legs } = useTripAssessment(trip);
   const items = useMemo(() => buildLegListItems(legs), [legs]);
   const { listStyle, cellStyle, onHeaderLayout } = useDragLayout();
+  const scrollProps = useScrollToAddedItem(items, getItemKey);
   const { startDate } = trip;
   const { firstDate, lastDate } = getPassWindow(trip);
 
@@ -66,6 +68,7 @@ const DraggableLegs = memo(function DraggableLegs({ trip, header, footer, action
   return (
     <GestureHandlerRootView style={styles.fill}>
       <DraggableFlatList
+        {...scrollProps}
         data={items}
         keyExtractor={getItemKey}
         renderItem={renderItem}

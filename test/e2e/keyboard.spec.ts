@@ -63,3 +63,12 @@ test('Tab moves through the station picker from top to bottom', async ({ page })
     await expect(page.getByRole('button', { name: new RegExp(`^${stationName} `) })).toBeFocused();
   }
 });
+
+test('Tab skips the controls of an inactive tab', async ({ page }) => {
+  await page.goto('/settings');
+  await expect(page.getByText('Fare data')).toBeVisible();
+  await page.getByRole('tab', { name: 'Trips' }).press('Enter');
+  await expect(page.getByText('No trips yet')).toBeVisible();
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.getByRole('button', { name: 'Create trip' })).toBeFocused();
+});

@@ -1,4 +1,4 @@
-import { buildClassicTrip } from '@/test/support/classicTrip';
+import { buildClassicTrip, buildRouteLeg } from '@/test/support/classicTrip';
 
 import { expect, test } from './support/fixtures';
 import { addLeg, getVisibleText, pickStation, tapButton } from './support/tripScreens';
@@ -81,3 +81,13 @@ test.describe('on a trip without legs', () => {
     await expect(page.getByRole('button', { name: 'To: Kyoto' })).toBeVisible();
   });
 });
+
+for (const legCount of [3, 25]) {
+  test(`a leg added after ${legCount} others is scrolled into view`, async ({ page, seedSavedData }) => {
+    const legs = Array.from({ length: legCount }, () => buildRouteLeg('tokyo~hikari-okayama~kyoto', 1));
+    await seedSavedData({ ...buildClassicTrip([]), legs });
+    await page.goto('/trips/trip-1');
+    await addLeg(page, { to: 'Hiroshima' });
+    await expect(page.getByRole('button', { name: /^Kyoto.*Hiroshima/ })).toBeInViewport({ ratio: 1 });
+  });
+}
