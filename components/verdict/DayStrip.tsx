@@ -8,7 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { formatDate, type IsoDate } from '@/utils/dates';
 import { type DateRange, formatDateRange, isInWindow, listRangeDates, listWeeks } from '@/utils/tripDates';
 
-export interface DayBand extends DateRange {
+interface DayBand extends DateRange {
   label: string;
   tone: Tone;
 }

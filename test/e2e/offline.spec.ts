@@ -1,9 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { buildTrip } from '@/test/support/savedData';
 
 import { createNextBuild, listScriptPaths, startBuildServer } from './support/buildServer';
 import { test as baseTest, expect } from './support/fixtures';
+import { installApp, installAppAndGoOffline } from './support/offline';
 
 const test = baseTest.extend({
   serviceWorkers: 'allow',
@@ -16,17 +15,10 @@ const test = baseTest.extend({
   baseURL: ({ buildServer }, provide) => provide(buildServer.url),
 });
 
-async function installApp(page: Page) {
-  await page.goto('/');
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
-}
-
 test.describe('offline after one visit', () => {
-  test.beforeEach(async ({ page, context, buildServer }) => {
-    await installApp(page);
-    await page.goto('about:blank');
+  test.beforeEach(async ({ page, buildServer }) => {
+    await installAppAndGoOffline(page);
     buildServer.stopServer();
-    await context.setOffline(true);
   });
 
   test('a never-visited deep link opens with its fonts', async ({ page }) => {

@@ -44,9 +44,11 @@ test('closing a tab with an unsaved edit asks first', async ({ page }) => {
   await page.goto('/');
   await renameTrip(page, 'Spring', 'Summer');
   await expect(page.getByText('Changes not saved')).toBeVisible();
-  const dialog = page.waitForEvent('dialog');
+  const dialogEvent = page.waitForEvent('dialog');
   await page.close({ runBeforeUnload: true });
-  expect((await dialog).type()).toBe('beforeunload');
+  const dialog = await dialogEvent;
+  await dialog.dismiss();
+  expect(dialog.type()).toBe('beforeunload');
 });
 
 test('an edit is stored when the page closes before any timer runs', async ({ page, readSavedData }) => {

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { installAppAndGoOffline } from './support/offline';
 
 const LOST_TICKET_JAPANESE = 'きっぷをなくしてしまいました。';
 
@@ -15,12 +16,9 @@ test.describe('with the service worker', () => {
 
   test('acceptance check 1: offline, a fresh install has no trips and the survival kit opens fully', async ({
     page,
-    context,
   }) => {
+    await installAppAndGoOffline(page);
     await page.goto('/');
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
-    await context.setOffline(true);
-    await page.reload();
     await expect(page.getByText('No trips yet')).toBeVisible();
 
     await openLostTicketPhrase(page);

@@ -25,7 +25,9 @@ test('acceptance check 9: deleting a trip removes it and its 4 legs from storage
 }) => {
   await seedSavedData(buildClassicTrip([1, 3, 5, 6]));
   await page.goto('/');
-  await performTouchGesture(page.getByRole('button', { name: /^Spring.*4 legs/ }), { holdMs: 800 });
+  await performTouchGesture(page.getByRole('button', { name: /^Spring.*4 legs/ }), {
+    holdUntilVisible: page.getByRole('dialog'),
+  });
   await tapButton(page, 'Delete');
   await tapButton(page, 'Delete trip');
 

@@ -1,6 +1,7 @@
 import { buildClassicTrip } from '@/test/support/classicTrip';
 
 import { expect, test } from './support/fixtures';
+import { installAppAndGoOffline } from './support/offline';
 
 const VERDICT_URL = '/trips/trip-1/verdict';
 
@@ -28,18 +29,21 @@ test('acceptance check 6: a saving above 5% gives "Buy the pass", and the link o
   await expect.poll(() => openedUrls).toEqual(['https://www.japanrailpass-reservation.net/']);
 });
 
-test('acceptance check 6: offline, the link explains that a connection is needed', async ({
-  page,
-  context,
-  seedSavedData,
-  openedUrls,
-}) => {
-  await seedSavedData(buildClassicTrip());
-  await page.goto(VERDICT_URL, { waitUntil: 'networkidle' });
-  await context.setOffline(true);
-  await getBuyLink(page).tap();
-  await expect(page.getByRole('alert')).toContainText('A connection is needed');
-  expect(openedUrls).toEqual([]);
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('acceptance check 6: offline, the link explains that a connection is needed', async ({
+    page,
+    seedSavedData,
+    openedUrls,
+  }) => {
+    await seedSavedData(buildClassicTrip());
+    await installAppAndGoOffline(page);
+    await page.goto(VERDICT_URL);
+    await getBuyLink(page).tap();
+    await expect(page.getByRole('alert')).toContainText('A connection is needed');
+    expect(openedUrls).toEqual([]);
+  });
 });
 
 test('acceptance check 7: a leg on the day after the window is uncovered and flagged', async ({

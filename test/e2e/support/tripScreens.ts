@@ -31,8 +31,8 @@ export async function addLeg(page: Page, { from, to, day }: { from?: string; to:
 
 const TOUCH_MOVE_COUNT = 20;
 
-/** Touches the centre of `target`, holds for `holdMs`, moves by the offset and releases. */
-export async function performTouchGesture(target: Locator, { offsetX = 0, offsetY = 0, holdMs = 0 }) {
+/** Touches the centre of `target`, holds, moves by the offset and releases. */
+export async function performTouchGesture(target: Locator, { offsetX = 0, offsetY = 0, holdMs = 0, holdUntilVisible }) {
   const page = target.page();
   await target.scrollIntoViewIfNeeded();
   const box = await target.boundingBox();
@@ -42,7 +42,9 @@ export async function performTouchGesture(target: Locator, { offsetX = 0, offset
   ];
 
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(0) });
-  await page.waitForTimeout(holdMs);
+  // Timed in the page, so that a busy main thread cannot shorten the hold.
+  await page.evaluate((durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)), holdMs);
+  await holdUntilVisible?.waitFor();
   for (let moveIndex = 1; moveIndex <= TOUCH_MOVE_COUNT; moveIndex++) {
     const touchPoints = getTouchPoints(moveIndex / TOUCH_MOVE_COUNT);
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
