@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
   bar: { minHeight: 56 },
   rootHeader: { paddingHorizontal: space.lg, paddingTop: space.sm },
   stackHeader: { padding: space.xs },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   rule: { height: 4 },
 });

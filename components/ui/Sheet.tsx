@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.lg,
   },
   header: { paddingTop: space.md, paddingLeft: space.lg, paddingRight: space.xs },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
 });

@@ -89,6 +89,6 @@ export function VerdictTicket({ settings, judgement: { verdict, estimateReasons 
 const styles = StyleSheet.create({
   ticket: { overflow: 'hidden' },
   part: { padding: space.lg, borderWidth: 1, borderRadius: radius.md },
-  head: { borderBottomWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  stub: { borderTopWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  head: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  stub: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
 });

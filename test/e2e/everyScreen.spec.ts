@@ -23,9 +23,9 @@ async function listAxeViolations(page: Page): Promise<string[]> {
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
-/** Lists the text that extends past a side of the window, except in a strip that scrolls sideways. */
-function listOverflowingText(page: Page): Promise<string[]> {
-  return page.locator('[dir=auto], [lang=ja], input').evaluateAll((elements) => {
+/** Lists the text and controls that extend past a side of the window, except in a strip that scrolls sideways. */
+function listOverflowingElements(page: Page): Promise<string[]> {
+  return page.locator('[dir=auto], [lang=ja], button, input').evaluateAll((elements) => {
     const isInScrollingStrip = (element) =>
       element !== null && (getComputedStyle(element).overflowX === 'auto' || isInScrollingStrip(element.parentElement));
     return elements
@@ -58,7 +58,7 @@ for (const { name, url, savedData = SAMPLE_DATA, steps = [], text } of SCREEN_ST
     await page.addStyleTag({ content: 'html { font-size: 200% }' });
     await page.setViewportSize({ width: 320, height: 568 });
     await page.emulateMedia({ colorScheme: 'dark' });
-    await expect.poll(() => listOverflowingText(page)).toEqual([]);
+    await expect.poll(() => listOverflowingElements(page)).toEqual([]);
 
     // axe accepts less contrast in large text, so the dark theme is checked at the default size.
     await page.addStyleTag({ content: 'html { font-size: 100% }' });

@@ -68,3 +68,11 @@ test.describe('after the browser’s Back button on a form with typed input', ()
     await expect(page.getByText('No trips yet')).toBeVisible();
   });
 });
+
+test('a tap outside a trip’s menu closes it', async ({ page, seedSavedData }) => {
+  await seedSavedData(buildClassicTrip());
+  await page.goto('/');
+  await tapButton(page, 'Options for Spring');
+  await page.getByRole('dialog').tap({ position: { x: 200, y: 20 } });
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

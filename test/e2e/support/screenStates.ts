@@ -82,6 +82,7 @@ export const SCREEN_STATES: ScreenState[] = [
   { name: 'Edit leg, own fare', url: '/trips/family/legs/bus', steps: [(page) => page.getByLabel('Adult fare').fill('')], text: 'Your own fare' },
   { name: 'Verdict', url: '/trips/trip-1/verdict', text: 'A cheaper plan' },
   { name: 'Verdict, family', url: '/trips/family/verdict', text: 'A cheaper plan' },
+  { name: 'Approximate fare', url: '/trips/trip-1/verdict', savedData: buildClassicTrip([400, 401]), steps: [(page) => page.getByLabel('Why is this approximate?').tap()], text: 'Why this fare is approximate' },
   { name: 'Verdict, empty', url: '/trips/empty/verdict', text: 'Add legs to see a verdict' },
   { name: 'Plan', url: '/trips/trip-1/plan', text: 'What to buy' },
   { name: 'Plan, family', url: '/trips/family/plan', text: 'What to buy' },
