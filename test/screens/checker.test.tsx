@@ -1,18 +1,13 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
-import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 import { buildTrip } from '@/test/support/savedData';
-
-async function pressFirst(name, role = 'button') {
-  fireEvent.press(screen.getAllByRole(role, { name })[0]);
-  await advanceTime();
-}
+import { pressFirstControl, typeText } from '@/test/support/userEvents';
 
 async function pickStation(fieldName, query, resultName) {
-  await pressFirst(fieldName);
-  fireEvent.changeText(screen.getByLabelText('Search stations'), query);
-  await advanceTime();
-  await pressFirst(resultName);
+  await pressFirstControl(fieldName);
+  await typeText('Search stations', query);
+  await pressFirstControl(resultName);
 }
 
 describe('card checker', () => {
@@ -25,7 +20,7 @@ describe('card checker', () => {
 
   test('swapping reverses the stations', async () => {
     await renderApp({ url: '/checker?from=tokyo&to=ueno' });
-    await pressFirst('Swap stations');
+    await pressFirstControl('Swap stations');
     expect(screen.getByRole('button', { name: 'From: Ueno' })).toBeOnTheScreen();
   });
 
@@ -41,41 +36,41 @@ describe('card checker', () => {
 
   test('a checked pair is offered as a recent one', async () => {
     await renderApp({ url: '/checker?from=tokyo&to=ueno' });
-    await pressFirst('Clear');
+    await pressFirstControl('Clear');
     expect(screen.getByRole('button', { name: 'Tokyo to Ueno' })).toBeOnTheScreen();
   });
 
   test('choosing an unreserved seat reprices the ways to go', async () => {
     await renderApp({ url: '/checker?from=tokyo&to=kyoto' });
-    await pressFirst('Unreserved', 'radio');
+    await pressFirstControl('Unreserved', 'radio');
     expect(screen.getByRole('button', { name: /Recommended/ })).toHaveTextContent(/¥13,320/);
   });
 
   test('the subway filter leaves no way that the pass covers', async () => {
     await renderApp({ url: '/checker?from=tokyo&to=shinjuku' });
-    await pressFirst('Filter: All trains');
-    await pressFirst('Subway only', 'radio');
+    await pressFirstControl('Filter: All trains');
+    await pressFirstControl('Subway only', 'radio');
     expect(screen.getByRole('button', { name: /Recommended/ })).toHaveTextContent(/Marunouchi Line/);
     expect(screen.queryByText('Pass covers')).toBeNull();
   });
 
   test('a destination without fares can be replaced by its nearest covered station', async () => {
     await renderApp({ url: '/checker?from=nagoya&to=shirakawa-go' });
-    await pressFirst('Use Takayama instead');
+    await pressFirstControl('Use Takayama instead');
     expect(screen.getByRole('button', { name: 'To: Takayama' })).toBeOnTheScreen();
   });
 
   test('"Add to trip" opens the leg editor of the chosen trip', async () => {
     const app = await renderApp({ url: '/checker?from=tokyo&to=ueno', savedData: { trips: [buildTrip()] } });
-    await pressFirst('Add to trip');
-    await pressFirst(/Spring/);
+    await pressFirstControl('Add to trip');
+    await pressFirstControl(/Spring/);
     expect(app.getPathname()).toBe('/trips/trip-1/legs/new');
     expect(app.getSearchParams()).toMatchObject({ from: 'tokyo', to: 'ueno', seat: 'reserved' });
   });
 
   test('"Add to trip" starts a new trip when there is none', async () => {
     const app = await renderApp({ url: '/checker?from=tokyo&to=ueno' });
-    await pressFirst('Add to trip');
+    await pressFirstControl('Add to trip');
     expect(app.getPathname()).toBe('/trips/new');
   });
 });
@@ -90,13 +85,13 @@ describe('how to ride this', () => {
 
   test('selecting paper tickets changes the gate instructions', async () => {
     await renderApp({ url: RIDE_URL });
-    await pressFirst('Paper tickets', 'radio');
+    await pressFirstControl('Paper tickets', 'radio');
     expect(screen.getByText(/fare ticket and the express ticket in the slot together/)).toBeOnTheScreen();
   });
 
   test('the guide to a closed gate is one tap away', async () => {
     const app = await renderApp({ url: RIDE_URL });
-    await pressFirst('What if the gate closes?');
+    await pressFirstControl('What if the gate closes?');
     expect(app.getPathname()).toBe('/help/guides/gate-closed');
   });
 

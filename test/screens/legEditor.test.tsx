@@ -1,10 +1,10 @@
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 
 import { buildClassicTrip, buildRouteLeg } from '@/test/support/classicTrip';
 import { renderApp } from '@/test/support/renderApp';
 import { buildOwnFareLeg } from '@/test/support/savedData';
 import { pickDate, turnSwitchOn } from '@/test/support/formEvents';
-import { pressControl, typeText } from '@/test/support/userEvents';
+import { pressControl, pressElement, typeText } from '@/test/support/userEvents';
 
 const TOKYO_TO_KYOTO = 'new?from=tokyo&to=kyoto';
 
@@ -20,7 +20,7 @@ async function renderEditor(path, legs = [], tripOverrides = {}) {
 
 async function pickDay(stripLabel, name) {
   const day = within(screen.getByLabelText(stripLabel)).getByRole('radio', { name });
-  await act(async () => fireEvent.press(day));
+  await pressElement(day);
 }
 
 async function typeDestination(name) {

@@ -1,14 +1,10 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
-import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
+import { pressFirstControl } from '@/test/support/userEvents';
 
 const renderNearby = (location = {}, url = '/nearby') => renderApp({ url, services: { location } });
 const createRefusal = () => ({ requestPermission: jest.fn(async () => 'denied') });
-
-async function pressButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name })[0]);
-  await advanceTime();
-}
 
 test('the card checker does not ask for location', async () => {
   const { services } = await renderApp({ url: '/checker' });
@@ -17,7 +13,7 @@ test('the card checker does not ask for location', async () => {
 
 test('a nearby station becomes the origin in the card checker, which keeps its destination', async () => {
   const app = await renderNearby({}, '/nearby?to=kyoto');
-  await pressButton('Tokyo');
+  await pressFirstControl('Tokyo');
   expect(app.getPathnameWithParams()).toBe('/checker?from=tokyo&to=kyoto');
 });
 
@@ -32,7 +28,7 @@ test('acceptance check 11: after a denial there is manual search and no second p
 
 test('after a denial a button opens the system settings', async () => {
   const { services } = await renderNearby(createRefusal());
-  await pressButton('Open settings');
+  await pressFirstControl('Open settings');
   expect(services.location.openSettings).toHaveBeenCalledTimes(1);
 });
 
@@ -60,12 +56,12 @@ test('trying again after a timeout lists the stations', async () => {
     .mockResolvedValueOnce({ kind: 'timeout' })
     .mockResolvedValue({ kind: 'found', coordinates: { lat: 34.9858, lon: 135.7588 } });
   await renderNearby({ getPosition });
-  await pressButton('Try again');
+  await pressFirstControl('Try again');
   expect(screen.getByText('Which station are you starting from?')).toBeOnTheScreen();
 });
 
 test('a station can be searched for while the position is pending', async () => {
   await renderNearby({ getPosition: () => new Promise(() => {}) });
-  await pressButton('Search by name');
+  await pressFirstControl('Search by name');
   expect(screen.getByLabelText('Search stations')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildSavedTrip } from '@/test/support/plannedTrips';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { pressFirstControl } from '@/test/support/userEvents';
 
 const SEARCH_DURATION_MS = 500;
 
@@ -24,7 +25,7 @@ async function renderPlan(legTexts, { services, ...tripOverrides } = {}) {
 
 /** Presses the first button with `name`, and waits for the search that it may start. */
 async function pressButton(name) {
-  await act(async () => fireEvent.press(screen.getAllByRole('button', { name })[0]));
+  await pressFirstControl(name);
   await advanceTime(SEARCH_DURATION_MS);
 }
 
@@ -112,4 +113,11 @@ test.each([
   await renderApp({ url: '/trips/trip-1/verdict', savedData: buildSavedTrip(legTexts) });
   await advanceTime(SEARCH_DURATION_MS);
   expect(screen.queryAllByRole('button', { name: /A cheaper plan:/ })).toHaveLength(expectedCount);
+});
+
+test('a trip can be shared while its plan is being worked out', async () => {
+  const { services } = await renderApp({ url: '/trips/trip-1/plan', savedData: buildSavedTrip(HIROSHIMA_LEGS) });
+  expect(screen.getByText('Comparing passes and tickets…')).toBeOnTheScreen();
+  await pressFirstControl('Share trip');
+  expect(services.shareText).toHaveBeenCalledWith(expect.stringContaining('Japan Rail Pass verdict'));
 });

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { SAVED_DATA_KEY } from '@/models/store/savedDataFormat';
+import { turnSwitchOn } from '@/test/support/formEvents';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { buildStoredText, buildTrip } from '@/test/support/savedData';
 import { createSeededStorage } from '@/test/support/testStore';
@@ -9,7 +10,7 @@ import { pressControl } from '@/test/support/userEvents';
 const DAMAGED_TEXT = buildStoredText({ trips: [buildTrip()] }).slice(0, -30);
 
 async function enableAnalytics() {
-  await act(async () => fireEvent(screen.getByLabelText('Anonymous analytics'), 'valueChange', true));
+  await turnSwitchOn('Anonymous analytics');
 }
 
 describe('at launch', () => {

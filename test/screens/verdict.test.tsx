@@ -1,18 +1,14 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { buildClassicTrip } from '@/test/support/classicTrip';
-import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
+import { pressControl } from '@/test/support/userEvents';
 
 const url = '/trips/trip-1/verdict';
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 test('the buy link opens the official shop', async () => {
   const { services } = await renderApp({ url, savedData: buildClassicTrip() });
-  await pressButton('Buy on the official site');
+  await pressControl('Buy on the official site');
   expect(services.openUrl).toHaveBeenCalledWith('https://www.japanrailpass-reservation.net/');
 });
 
@@ -22,14 +18,14 @@ test('offline, the buy link explains that a connection is needed', async () => {
     savedData: buildClassicTrip(),
     services: { isOnline: async () => false },
   });
-  await pressButton('Buy on the official site');
+  await pressControl('Buy on the official site');
   expect(screen.getByText(/A connection is needed/)).toBeOnTheScreen();
   expect(services.openUrl).not.toHaveBeenCalled();
 });
 
 test('applying the better window stores its start date', async () => {
   const { readSavedData } = await renderApp({ url, savedData: buildClassicTrip([1, 3, 5, 6, 8]) });
-  await pressButton('Apply to trip');
+  await pressControl('Apply to trip');
   expect((await readSavedData()).trips[0].passStartDate).toBe('2027-03-07');
 });
 
@@ -45,9 +41,9 @@ test('a link to a deleted trip says so', async () => {
 
 test('a quick verdict is saved as a trip with dated legs', async () => {
   const { readSavedData } = await renderApp({ url: '/quick' });
-  await pressButton('Add Tokyo');
-  await pressButton('Add Kyoto');
-  await pressButton('Save as a trip');
+  await pressControl('Add Tokyo');
+  await pressControl('Add Kyoto');
+  await pressControl('Save as a trip');
   const { trips, legsByTripId } = await readSavedData();
   expect(trips).toMatchObject([{ name: 'Tokyo and Kyoto', startDate: '2027-02-12' }]);
   expect(legsByTripId[trips[0].id]).toMatchObject([
@@ -57,7 +53,7 @@ test('a quick verdict is saved as a trip with dated legs', async () => {
 
 test('a quick verdict refuses the same stop twice in a row', async () => {
   await renderApp({ url: '/quick' });
-  await pressButton('Add Tokyo');
-  await pressButton('Add Tokyo');
+  await pressControl('Add Tokyo');
+  await pressControl('Add Tokyo');
   expect(screen.getByText(/Tokyo is already your last stop/)).toBeOnTheScreen();
 });
