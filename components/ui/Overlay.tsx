@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Modal, Platform } from 'react-native';
 
 interface OverlayProps {
   /** The dialog's accessible name. */
@@ -9,14 +9,19 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/**
- * A full-screen modal layer that is open while it is mounted. It has no transition, because iOS cannot present one
- * modal while another is still animating out.
- */
+/** A full-screen modal layer that is open while it is mounted. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
+  // iOS cannot present a modal while another is being dismissed. So none animates, and each waits for the next tick.
+  const [isPresented, setIsPresented] = useState(Platform.OS !== 'ios');
+  useEffect(() => {
+    const timer = setTimeout(() => setIsPresented(true));
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Modal
       aria-label={label}
+      visible={isPresented}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
