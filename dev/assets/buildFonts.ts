@@ -18,6 +18,9 @@ function createCharacterRange(firstCodePoint: number, lastCodePoint: number): st
 const LATIN_CHARACTERS = createCharacterRange(0x20, 0x17f) + createCharacterRange(0x2010, 0x20bf);
 const KANA_CHARACTERS = createCharacterRange(0x3000, 0x30ff);
 
+/** Kerning and tabular figures. Other features would keep hundreds of alternate glyphs. */
+const OPENTYPE_FEATURES = ['kern', 'tnum'];
+
 const FONTS = [
   {
     family: FONT_FAMILIES.latin.regular,
@@ -36,10 +39,10 @@ async function buildFonts() {
   const bundledCharacters = listBundledCharacters().join('');
   for (const { family, path, isJapanese } of FONTS) {
     const characters = bundledCharacters + (isJapanese ? KANA_CHARACTERS : LATIN_CHARACTERS);
-    // The layout closure keeps alternate glyphs. Only the Latin fonts need it, for tabular figures.
     const subset = await subsetFont(readFileSync(path), characters, {
       targetFormat: 'truetype',
-      noLayoutClosure: isJapanese,
+      keepFeatures: OPENTYPE_FEATURES,
+      noHinting: true,
     });
     writeFileSync(`${OUTPUT_DIRECTORY}/${family}.ttf`, subset);
   }
