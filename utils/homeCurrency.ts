@@ -12,7 +12,7 @@ export function formatConvertedYen(amountYen: number, currencyCode: string, rate
   const amount = Math.abs(amountYen) / rateToYen;
   const digits = (amount > 0 && amount < 10 ? twoDecimals : wholeUnits).format(amount);
   const prefix = findCurrency(currencyCode)?.symbol ?? `${currencyCode} `;
-  return `≈ ${amountYen < 0 ? '−' : ''}${prefix}${digits}`;
+  return `≈\u00A0${amountYen < 0 ? '−' : ''}${prefix}${digits}`;
 }
 
 /** Returns the currencies whose code or name, singular or plural, contains `query`. */
