@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
+import { memo, type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type DragEndParams, type RenderItemParams } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -93,6 +93,11 @@ const DraggableLegs = memo(function DraggableLegs({ trip, header, footer, action
 export function LegList(props: LegListProps) {
   const actions = useLegActions(props.trip);
   const [menuLeg, setMenuLeg] = useState<AssessedLeg | null>(null);
+
+  // Mounting the gesture handlers takes several frames, so the header is drawn first.
+  const isListMounted = useDeferredValue(true, false);
+  if (!isListMounted) return props.header;
+
   return (
     <>
       <DraggableLegs {...props} actions={actions} onOpenMenu={setMenuLeg} />

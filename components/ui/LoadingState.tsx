@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
@@ -6,10 +7,20 @@ import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Column } from './Layout';
 
+/** Most loads end sooner than this, and a spinner would only flash. */
+const SPINNER_DELAY_MS = 400;
+
 export function LoadingState({ message }: { message?: string }) {
+  const theme = useTheme();
+  const [isSpinning, setIsSpinning] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSpinning(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Column gap="md" style={styles.container}>
-      <ActivityIndicator aria-label={message ?? 'Loading'} size="large" color={useTheme().accent} />
+      {isSpinning && <ActivityIndicator aria-label={message ?? 'Loading'} size="large" color={theme.accent} />}
       {message ? (
         <AppText isMuted isCentered>
           {message}
