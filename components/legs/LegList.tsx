@@ -1,9 +1,10 @@
-import { memo, type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type DragEndParams, type RenderItemParams } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { space } from '@/constants/theme';
+import { useDeferredMount } from '@/hooks/useDeferredMount';
 import { useDragLayout } from '@/hooks/useDragLayout';
 import { type LegActions, useLegActions } from '@/hooks/useLegActions';
 import { useScrollToAddedItem } from '@/hooks/useScrollToAddedItem';
@@ -95,7 +96,7 @@ export function LegList(props: LegListProps) {
   const [menuLeg, setMenuLeg] = useState<AssessedLeg | null>(null);
 
   // Mounting the gesture handlers takes several frames, so the header is drawn first.
-  const isListMounted = useDeferredValue(true, false);
+  const isListMounted = useDeferredMount();
   if (!isListMounted) return props.header;
 
   return (

@@ -3,7 +3,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -19,6 +19,9 @@ const TABS = [
   { routeName: 'settings', label: 'Settings', icon: Settings },
 ];
 
+// iOS has no accessibility trait for a tab, so VoiceOver would not announce it as a control.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const theme = useTheme();
   const barStyle = { backgroundColor: theme.surface, borderColor: theme.border, paddingBottom: insets.bottom };
@@ -31,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={label}

@@ -10,6 +10,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useDeferredMount } from '@/hooks/useDeferredMount';
 import { useShowToast } from '@/hooks/useShowToast';
 import { useTrack } from '@/hooks/useTrack';
 import { useTrip } from '@/hooks/useTrip';
@@ -40,6 +41,7 @@ function TripPlan({ trip }: { trip: Trip }) {
   const { result, planState } = useTripPlan(trip);
   const { updateTrip } = useTripActions();
   const showToast = useShowToast();
+  const areDetailsMounted = useDeferredMount();
 
   function setRerouting(allowsRerouting: boolean) {
     const update = updateTrip(trip.id, { allowsRerouting });
@@ -73,7 +75,7 @@ function TripPlan({ trip }: { trip: Trip }) {
           onChange={setRerouting}
         />
       </ListCard>
-      {plan && (
+      {plan && areDetailsMounted && (
         <>
           <ShoppingList plan={plan} trip={trip} verdict={result.verdict} />
           <PlanDays plan={plan} />
