@@ -17,8 +17,8 @@ interface ToastProps {
   onHide: () => void;
 }
 
-/** Keeps a toast above a screen's footer or the tab bar. */
-const BOTTOM_OFFSET = 84;
+/** Keeps a toast above both a screen's footer and the tab bar. */
+const BOTTOM_OFFSET = 140;
 
 function Toast({ message, action, onHide }: ToastProps) {
   const theme = useTheme();
