@@ -10,6 +10,7 @@ import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { space } from '@/constants/theme';
+import { useDeferredMount } from '@/hooks/useDeferredMount';
 import { useTrack } from '@/hooks/useTrack';
 import { useTrip } from '@/hooks/useTrip';
 import { useTripAssessment } from '@/hooks/useTripAssessment';
@@ -27,6 +28,7 @@ import { VerdictTicket } from './VerdictTicket';
 
 function VerdictDetails({ trip, judgement }: { trip: Trip; judgement: Judgement }) {
   const track = useTrack();
+  const areDaysMounted = useDeferredMount();
   const { outcome } = judgement.verdict;
   useEffect(() => track({ name: 'verdict_viewed', outcome }), [track, outcome]);
 
@@ -39,7 +41,7 @@ function VerdictDetails({ trip, judgement }: { trip: Trip; judgement: Judgement 
       <BuyPassLink outcome={outcome} />
       <VerdictSums settings={trip} judgement={judgement} />
       <Section title="Day by day">
-        <PassWindowStrip settings={trip} legs={judgement.legs} />
+        {areDaysMounted && <PassWindowStrip settings={trip} legs={judgement.legs} />}
       </Section>
     </Column>
   );
