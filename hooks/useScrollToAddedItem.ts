@@ -5,6 +5,9 @@ import type { FlatList } from 'react-native-gesture-handler';
 const ATTEMPT_INTERVAL_MS = 100;
 const MAX_ATTEMPT_COUNT = 30;
 
+/** Reaching an item renders every item before it, which takes seconds beyond this index. */
+const MAX_TARGET_INDEX = 60;
+
 /** Returns list props that scroll to the last item added to `items`, once the screen has focus. */
 export function useScrollToAddedItem<Item>(items: readonly Item[], getKey: (item: Item) => string) {
   const listRef = useRef<FlatList<Item>>(null);
@@ -16,7 +19,7 @@ export function useScrollToAddedItem<Item>(items: readonly Item[], getKey: (item
       const previousKeys = new Set(previousItemsRef.current.map(getKey));
       previousItemsRef.current = items;
       const index = items.map((item) => previousKeys.has(getKey(item))).lastIndexOf(false);
-      if (index === -1) return;
+      if (index === -1 || index > MAX_TARGET_INDEX) return;
 
       let attemptCount = 0;
       const timer = setInterval(() => {
