@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildClassicTrip } from '@/test/support/classicTrip';
-import { renderApp } from '@/test/support/renderApp';
+import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { buildTrip } from '@/test/support/savedData';
 import { pressControl, typeText } from '@/test/support/userEvents';
 
@@ -31,6 +31,7 @@ test.each([
 test('a long press opens the menu', async () => {
   await renderApp({ savedData: buildClassicTrip() });
   await act(async () => fireEvent(screen.getByText('Spring'), 'longPress'));
+  await advanceTime();
   expect(screen.getByRole('button', { name: 'Rename' })).toBeOnTheScreen();
 });
 
