@@ -83,7 +83,8 @@ export const TripCard = memo(function TripCard({ trip, onOpenMenu }: TripCardPro
 
 const styles = StyleSheet.create({
   card: { padding: 0, marginBottom: space.md },
-  summary: { gap: space.md, padding: space.lg },
+  // The loading placeholders inside can unmount during a press, and a touch that began on one would never end.
+  summary: { gap: space.md, padding: space.lg, pointerEvents: 'box-only' },
   name: { paddingRight: MIN_TOUCH_SIZE - space.lg },
   details: { rowGap: 0 },
   menuButton: { position: 'absolute', top: space.xs, right: 0 },
