@@ -1,6 +1,6 @@
 import { PASS_CLASSES, PASS_DAY_OPTIONS, type PassClass, type PassDays } from '@/constants/tripOptions';
 import type { Ride, RideFilter } from '@/models/routing/types';
-import { sumFareYen } from '@/models/tariff/fareResults';
+import { collectEstimateReasons, sumFareYen } from '@/models/tariff/fareResults';
 import type { FareOptions, FarePart } from '@/models/tariff/types';
 import { getRequired } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
@@ -59,8 +59,6 @@ function describeOwedParts(parts: readonly FarePart[]): string | null {
   return `Pass holders still pay: ${items.join('; ')}.`;
 }
 
-const listEstimateReasons = (parts: readonly FarePart[]) => [...new Set(parts.flatMap((part) => part.estimateReasons))];
-
 /** Returns what one holder of the national pass pays on `rides`, whose full fare is `fareParts`. */
 export function priceWithNationalPass(
   rides: readonly Ride[],
@@ -76,7 +74,7 @@ export function priceWithNationalPass(
       owedYen: sumFareYen(fareParts),
       note: null,
       rideCoverages: rides.map(() => 'not_covered'),
-      estimateReasons: listEstimateReasons(fareParts),
+      estimateReasons: collectEstimateReasons(fareParts),
     };
   }
   return {
@@ -84,6 +82,6 @@ export function priceWithNationalPass(
     owedYen: sumFareYen(owedParts),
     note: describeOwedParts(owedParts),
     rideCoverages: levels.map(getRideCoverage),
-    estimateReasons: listEstimateReasons(owedParts),
+    estimateReasons: collectEstimateReasons(owedParts),
   };
 }

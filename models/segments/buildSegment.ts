@@ -2,7 +2,7 @@ import { type Seat, SEATS } from '@/constants/tripOptions';
 import { priceWithNationalPass } from '@/models/passes/nationalPass';
 import type { PassCharge } from '@/models/passes/types';
 import type { Route } from '@/models/routing/types';
-import { sumFareYen } from '@/models/tariff/fareResults';
+import { collectEstimateReasons, sumFareYen } from '@/models/tariff/fareResults';
 import { getPayment } from '@/models/tariff/payment';
 import { priceRides } from '@/models/tariff/routeFare';
 import { listSeats } from '@/models/tariff/seats';
@@ -81,7 +81,7 @@ export function describePricedRoute(pricedRoute: PricedRoute): Segment {
     totalYen,
     icTotalYen: icAccepted ? sumBy(fareParts, (part) => part.icYen) : null,
     fareParts,
-    estimateReasons: [...new Set(fareParts.flatMap((part) => part.estimateReasons))],
+    estimateReasons: collectEstimateReasons(fareParts),
     seats,
     seat,
     icAccepted,

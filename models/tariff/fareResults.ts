@@ -45,3 +45,8 @@ export function mergeFares(results: readonly FareResult[]): FareResult {
   }
   return { kind: 'priced', parts };
 }
+
+/** Lists the distinct estimate reasons of `parts`. */
+export function collectEstimateReasons(parts: readonly FarePart[]): string[] {
+  return [...new Set(parts.flatMap((part) => part.estimateReasons))];
+}
