@@ -3,8 +3,9 @@ import { readdirSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { SCREEN_STATES } from './states';
 import { expect, test } from './support/fixtures';
-import { SAMPLE_DATA, SCREEN_STATES } from './support/screenStates';
+import { SAMPLE_DATA } from './support/sampleData';
 import { installStorageFaults } from './support/storageFaults';
 import { getVisibleText, tapButton } from './support/tripScreens';
 

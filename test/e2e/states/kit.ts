@@ -1,0 +1,15 @@
+import { fillSearch, type ScreenState } from '../support/screenState';
+
+// prettier-ignore
+export const KIT_STATES: ScreenState[] = [
+  { name: 'Survival kit', url: '/kit', text: 'Starred phrases' },
+  { name: 'Survival kit, results', url: '/kit', steps: [fillSearch('refund')], text: 'What to say' },
+  { name: 'Survival kit, no match', url: '/kit', steps: [fillSearch('qwertyuiop')], text: 'No match' },
+  { name: 'Category', url: '/help/categories/lost-ticket', text: 'What to say' },
+  { name: 'Guide', url: '/help/guides/call-ambulance', text: 'Clear ticks' },
+  { name: 'Phrase', url: '/help/phrases/entered-by-mistake', text: 'How to say it' },
+  { name: 'Phrase with a station', url: '/help/phrases/train-stops-at', text: 'Hiroshima' },
+  { name: 'Signs', url: '/help/signs', text: 'What is it about?' },
+  { name: 'Emergency numbers', url: '/help/numbers', text: 'Call 119' },
+  { name: 'Show to staff', url: '/help/numbers', steps: ['Ask someone to call 119', (page) => page.getByRole('radio').first().tap()], text: 'Please point' },
+];

@@ -1,0 +1,16 @@
+import { buildClassicTrip } from '@/test/support/classicTrip';
+
+import type { ScreenState } from '../support/screenState';
+
+// prettier-ignore
+export const PLAN_STATES: ScreenState[] = [
+  { name: 'Verdict', url: '/trips/trip-1/verdict', text: 'A cheaper plan' },
+  { name: 'Verdict, family', url: '/trips/family/verdict', text: 'A cheaper plan' },
+  { name: 'Approximate fare', url: '/trips/trip-1/verdict', savedData: buildClassicTrip([400, 401]), steps: [(page) => page.getByLabel('Why is this approximate?').tap()], text: 'Why this fare is approximate' },
+  { name: 'Verdict, empty', url: '/trips/empty/verdict', text: 'Add legs to see a verdict' },
+  { name: 'Plan', url: '/trips/trip-1/plan', text: 'What to buy' },
+  { name: 'Plan, family', url: '/trips/family/plan', text: 'What to buy' },
+  { name: 'Plan, empty', url: '/trips/empty/plan', text: 'Add legs to see a plan' },
+  { name: 'Compared products', url: '/trips/trip-1/plan', steps: [(page) => page.getByText('What was compared').tap()], text: 'Hakone Freepass' },
+  { name: 'Stopover request', url: '/trips/trip-1/plan', steps: ['Ask for it in Japanese: Stopover ticket, Hiroshima to Tokyo'], text: 'Please point' },
+];

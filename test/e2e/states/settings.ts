@@ -1,0 +1,18 @@
+import type { ScreenState } from '../support/screenState';
+import { renameTrip, setStorageFault } from '../support/storageFaults';
+import { pickBackup } from '../support/tripScreens';
+
+// prettier-ignore
+export const SETTINGS_STATES: ScreenState[] = [
+  { name: 'Settings', url: '/settings', text: 'Fare data' },
+  { name: 'Currency picker', url: '/settings', steps: ['My currency: Euro'], text: 'US dollar' },
+  { name: 'Import preview', url: '/settings', steps: [(page) => pickBackup(page, 'test/fixtures/backup-v1.json')], text: 'Add from this backup?' },
+  { name: 'Import refused', url: '/settings', savedData: {}, steps: [(page) => pickBackup(page, 'assets/images/icon.png')], text: 'Nothing was imported' },
+  { name: 'Data sources', url: '/sources', text: 'Check the price before you pay' },
+  { name: 'Unknown link', url: '/not-found', text: 'There is no such page' },
+  { name: 'Damaged data', url: '/', savedData: '{"trips":', text: 'Your saved data is damaged' },
+  { name: 'Reset data', url: '/', savedData: '{"trips":', steps: ['Reset my data'], text: 'Reset your data?' },
+  { name: 'Data from a newer version', url: '/', savedData: '{"formatVersion":999}', text: 'Update Tabifare' },
+  { name: 'Unreadable storage', url: '/', steps: [(page) => setStorageFault(page, 'unreadable'), (page) => page.reload()], text: 'could not be opened' },
+  { name: 'Full storage', url: '/', steps: [(page) => setStorageFault(page, 'full'), (page) => renameTrip(page, 'Spring', 'Summer')], text: 'Changes not saved' },
+];
