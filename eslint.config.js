@@ -1,6 +1,17 @@
 const expoConfig = require('eslint-config-expo/flat');
 
-const modelLayers = ['store', 'plan', 'trips', 'segments', 'passes', 'tariff', 'routing', 'content'];
+const modelLayers = [
+  'store',
+  'itinerary',
+  'guidance',
+  'plan',
+  'trips',
+  'segments',
+  'passes',
+  'tariff',
+  'routing',
+  'content',
+];
 const layers = ['app', 'components', 'hooks', ...modelLayers.map((name) => `models/${name}`), 'utils', 'constants'];
 
 // A layer imports only from the layers after it. Device adapters are injected by the entry point.
@@ -27,7 +38,8 @@ module.exports = [
         {
           patterns: [
             {
-              regex: '^@/(models/(plan|trips|segments|passes|tariff|routing|content)|assets/content)',
+              regex:
+                '^@/(models/(itinerary|guidance|plan|trips|segments|passes|tariff|routing|content)|assets/content)',
               allowTypeImports: true,
               message: 'A static import puts bundled content in the start-up script. Use useEngine() or import().',
             },

@@ -12,3 +12,12 @@ export function memoizeByIdentity<Key extends object, Value>(compute: (key: Key)
     return cache.get(key)!;
   };
 }
+
+/** The cache is unbounded, so `Key` must come from a bounded set, such as the ids of the bundled content. */
+export function memoizeByValue<Key extends string | number, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return (key) => {
+    if (!cache.has(key)) cache.set(key, compute(key));
+    return cache.get(key)!;
+  };
+}

@@ -1,3 +1,5 @@
+import { i18n } from './i18n';
+
 const groupedDigits = new Intl.NumberFormat('en-US');
 
 export function formatYen(amountYen: number): string {
@@ -6,5 +8,6 @@ export function formatYen(amountYen: number): string {
 
 /** Formats a fare, prefixed with "about" when it rests on an unconfirmed figure. */
 export function formatFare(amountYen: number, isEstimate: boolean): string {
-  return isEstimate ? `about ${formatYen(amountYen)}` : formatYen(amountYen);
+  const amount = formatYen(amountYen);
+  return isEstimate ? i18n._('about {amount}', { amount }) : amount;
 }

@@ -1,3 +1,5 @@
+import { i18n } from './i18n';
+
 /** Formats a count with its noun: "1 leg", "3 legs", "2 children". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
@@ -7,6 +9,13 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function formatMinutes(totalMinutes: number): string {
   const hours = Math.floor(Math.round(totalMinutes) / 60);
   const minutes = Math.round(totalMinutes) % 60;
-  if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  if (hours === 0) return i18n._('{minutes} min', { minutes });
+  return minutes === 0 ? i18n._('{hours} h', { hours }) : i18n._('{hours} h {minutes} min', { hours, minutes });
+}
+
+/** Formats names as a list: "Tokyo", "Tokyo and Kyoto", "Tokyo, Kyoto and Osaka". Hermes has no Intl.ListFormat. */
+export function formatList(names: readonly string[]): string {
+  if (names.length < 2) return names.join('');
+  const leadingNames = names.slice(0, -1).reduce((first, second) => i18n._('{first}, {second}', { first, second }));
+  return i18n._('{leadingNames} and {lastName}', { leadingNames, lastName: names.at(-1) });
 }

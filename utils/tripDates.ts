@@ -1,4 +1,5 @@
 import { addIsoDays, countDaysBetween, formatDate, type IsoDate } from './dates';
+import { i18n } from './i18n';
 
 /** An inclusive range of dates. */
 export interface DateRange {
@@ -40,7 +41,8 @@ export function getDateSpan(dates: readonly IsoDate[]): DateRange | null {
 }
 
 export function formatDateRange({ firstDate, lastDate }: DateRange): string {
-  return firstDate === lastDate ? formatDate(firstDate) : `${formatDate(firstDate)} to ${formatDate(lastDate)}`;
+  if (firstDate === lastDate) return formatDate(firstDate);
+  return i18n._('{firstDay} to {lastDay}', { firstDay: formatDate(firstDate), lastDay: formatDate(lastDate) });
 }
 
 /** Splits the span of `dates` into runs of seven days from the earliest, and omits the runs that hold none of them. */

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ErrorBoundaryProps, router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
@@ -19,14 +20,14 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
   }
 
   return (
-    <Screen title="Something went wrong">
+    <Screen title={t`Something went wrong`}>
       <EmptyState
         icon={TriangleAlert}
-        title="This screen could not be shown"
-        message="Your saved trips are not affected."
+        title={t`This screen could not be shown`}
+        message={t`Your saved trips are not affected.`}
       >
-        <Button label="Try again" onPress={retryScreen} />
-        <Button variant="secondary" label="Go to my trips" onPress={showTrips} />
+        <Button label={t`Try again`} onPress={retryScreen} />
+        <Button variant="secondary" label={t`Go to my trips`} onPress={showTrips} />
       </EmptyState>
     </Screen>
   );
