@@ -1,14 +1,6 @@
 import type { IsoDate } from '@/utils/dates';
 
-/** The provenance that every tariff, pass price and calendar carries. */
-export interface Revision {
-  validFrom: IsoDate;
-  /** The id of a `Source` under assets/content/sources. */
-  sourceId: string;
-  checkedOn: IsoDate;
-  /** False when an amount is recalled or estimated. Fares that use it are shown as "about ¥…". */
-  isConfirmed: boolean;
-}
+export type { Revision } from './schemas/common';
 
 /** Returns the revision with the latest `validFrom` that is not after `date`. */
 export function findRevisionInForce<Row extends { validFrom: IsoDate }>(
