@@ -1,4 +1,6 @@
 /** The schema of the network's JSON files under assets/content. Distances are integer tenths of a km. */
+import type { IsoDate } from '@/utils/dates';
+import type { ContentText } from '@/utils/i18n';
 
 export interface Operator {
   id: string;
@@ -43,8 +45,12 @@ export interface PrefectureRecord {
   stations: StationRecord[];
 }
 
-export type LineMode =
-  'shinkansen' | 'mini_shinkansen' | 'rail' | 'subway' | 'monorail' | 'guideway' | 'tram' | 'funicular' | 'ferry';
+/** The kind of vehicle, which decides how to board and pay. A `boat` is a fast or sightseeing one. */
+export type ServiceMode =
+  'rail' | 'tram' | 'funicular' | 'ropeway' | 'local_bus' | 'highway_bus' | 'airport_bus' | 'ferry' | 'boat';
+
+/** The modes beyond `ServiceMode` are kinds of `rail`. */
+export type LineMode = ServiceMode | 'shinkansen' | 'mini_shinkansen' | 'subway' | 'monorail' | 'guideway';
 
 /** `operatorId`, `isLocalClass` and `isInOsakaZone` describe the track from the previous stop to this one. */
 export interface StopRecord {
@@ -72,10 +78,37 @@ export interface LineRecord {
   color: string;
   /** A loop repeats its first station as its last stop. */
   isLoop?: boolean;
+  /** Vehicles run only in the order of `stops`. */
+  isOneWay?: boolean;
   stops: StopRecord[];
 }
 
 export type ServiceKind = 'shinkansen' | 'limited_express' | 'rapid' | 'local' | 'ferry';
+
+/** A day of any year, as `MM-DD`. */
+export type MonthDay = string;
+
+/** The inclusive days of each year. It spans New Year if the first is the later one. */
+export type Season = [first: MonthDay, last: MonthDay];
+
+export interface Closure {
+  firstDate: IsoDate;
+  /** Absent while no reopening date is known. */
+  lastDate?: IsoDate;
+  /** A whole sentence. */
+  reason: ContentText;
+}
+
+/** The days on which a service runs. */
+export interface ServiceCalendar {
+  season?: Season;
+  /** Within these days it runs only at weekends and on public holidays. */
+  weekendsOnlySeason?: Season;
+  closures?: Closure[];
+}
+
+/** Whether a seat must be booked apart from paying the fare. A train's reserved seats are part of its surcharge. */
+export type Reservation = 'none' | 'advised' | 'required';
 
 /** A stopping pattern. Trains run in both directions. */
 export interface ServiceRecord {
@@ -96,6 +129,8 @@ export interface ServiceRecord {
   /** Running time from the first stop to intermediate stops, by station id. Other stops are interpolated. */
   timingPoints?: Partial<Record<string, number>>;
   trainsPerHour: number;
+  /** Absent for a service that runs every day. */
+  calendar?: ServiceCalendar;
   /** The stops at either end of the route, terminus included, between which the train carries no passengers. */
   restrictedStopGroups?: string[][];
   /** On a circular route, the stations that platform signs give as the direction. */
@@ -104,8 +139,7 @@ export interface ServiceRecord {
 }
 
 interface ServiceNoteRecord {
-  /** Displayed text. */
-  text: string;
+  text: ContentText;
   /** Limits the note to a ride that ends at one of these stations. */
   toStationIds?: string[];
   /** Limits the note to a ride that starts at, passes or ends at this station. */
@@ -126,6 +160,5 @@ export interface RemotePlatformRecord {
   lineIds?: string[];
   serviceIds?: string[];
   meters: number;
-  /** Displayed text. */
-  note: string;
+  note: ContentText;
 }

@@ -1,7 +1,7 @@
 import serviceFiles from '@/assets/content/services';
 import { listLineSections } from '@/models/content/lineSections';
 import { getNetwork } from '@/models/content/network';
-import type { LineMode, ServiceRecord } from '@/models/content/records';
+import type { LineMode, ServiceMode, ServiceRecord } from '@/models/content/records';
 import type { Line, Section } from '@/models/content/types';
 import { getRequired } from '@/utils/collections';
 import { createLazyGetter } from '@/utils/lazy';
@@ -46,6 +46,41 @@ export interface Pattern {
 const STOPPING_SERVICE_PREFIX = 'local.';
 
 const MODES_WITHOUT_STOPPING_SERVICE: readonly LineMode[] = ['shinkansen', 'mini_shinkansen', 'ferry'];
+
+const SERVICE_HOURS_PER_DAY = 16;
+
+function getServiceMode({ mode }: Line): ServiceMode {
+  switch (mode) {
+    case 'shinkansen':
+    case 'mini_shinkansen':
+    case 'subway':
+    case 'monorail':
+    case 'guideway':
+      return 'rail';
+    default:
+      return mode;
+  }
+}
+
+function createService(
+  record: Pick<ServiceRecord, 'id' | 'nameEn' | 'nameJa' | 'kind' | 'trainId' | 'calendar' | 'trainsPerHour'>,
+  line: Line,
+): Service {
+  const { id, nameEn, nameJa, kind, trainId = null, calendar = null } = record;
+  return {
+    id,
+    nameEn,
+    nameJa,
+    mode: getServiceMode(line),
+    kind,
+    hasSurcharge: trainId !== null,
+    trainId,
+    isOneWay: line.isOneWay ?? false,
+    calendar,
+    reservation: 'none',
+    runsPerDay: Math.round(record.trainsPerHour * SERVICE_HOURS_PER_DAY),
+  };
+}
 
 function reverseSection(section: Section): Section {
   const { forwardSections, backwardSections } = section.line;
@@ -102,17 +137,20 @@ function listRouteSections(record: ServiceRecord): Section[] {
 }
 
 function buildListedPattern(record: ServiceRecord): Pattern {
-  const { id, nameEn, nameJa, kind, trainId = null } = record;
-  const service = { id, nameEn, nameJa, kind, trainId };
   const waitMinutes = estimateWaitMinutes(record.trainsPerHour);
   const sections = listRouteSections(record);
+  const service = createService(record, sections[0]!.line);
   return layOutPattern({ service, record, waitMinutes }, sections, interpolateSectionMinutes(record, sections));
 }
 
 function buildStoppingPattern(line: Line): Pattern {
   const { id, nameEn, nameJa, forwardSections: sections } = line;
-  const service: Service = { id: STOPPING_SERVICE_PREFIX + id, nameEn, nameJa, kind: 'local', trainId: null };
-  const waitMinutes = estimateWaitMinutes(estimateTrainsPerHour(line));
+  const trainsPerHour = estimateTrainsPerHour(line);
+  const service = createService(
+    { id: STOPPING_SERVICE_PREFIX + id, nameEn, nameJa, kind: 'local', trainsPerHour },
+    line,
+  );
+  const waitMinutes = estimateWaitMinutes(trainsPerHour);
   return layOutPattern({ service, record: null, waitMinutes }, sections, sections.map(estimateStoppingMinutes));
 }
 

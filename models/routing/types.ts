@@ -1,4 +1,4 @@
-import type { ServiceKind } from '@/models/content/records';
+import type { Reservation, ServiceCalendar, ServiceKind, ServiceMode } from '@/models/content/records';
 import type { Section } from '@/models/content/types';
 
 /** A stopping pattern: a listed service, or the stopping trains that every ordinary line has. */
@@ -6,9 +6,18 @@ export interface Service {
   id: string;
   nameEn: string;
   nameJa: string;
+  mode: ServiceMode;
   kind: ServiceKind;
-  /** Null for a train without a surcharge. */
+  /** True if an express ticket is needed on top of the base fare. */
+  hasSurcharge: boolean;
+  /** The named train, whose record holds its seats and surcharge tables. Null for any other service. */
   trainId: string | null;
+  isOneWay: boolean;
+  /** Null for a service that runs every day. */
+  calendar: ServiceCalendar | null;
+  reservation: Reservation;
+  /** Departures a day in each direction, on the busiest part of its route. */
+  runsPerDay: number;
 }
 
 /**

@@ -1,17 +1,15 @@
 import { getStation } from '@/models/content/network';
 import type { Line } from '@/models/content/types';
 import type { PassCoverage } from '@/models/passes/types';
-import { getDirectionStationId, listChangeNotes, listServiceNotes } from '@/models/routing/guidance';
+import { getDirectionStationId } from '@/models/routing/guidance';
 import type { Ride, Route } from '@/models/routing/types';
 import { getWalkMinutes } from '@/models/routing/walks';
 import { resolveSeat } from '@/models/tariff/seats';
 import type { FareOptions } from '@/models/tariff/types';
 import { minBy } from '@/utils/collections';
 
+import { listRideNotices } from './rideNotices';
 import type { RideStep, SegmentStep, StepStop, WalkStep } from './types';
-
-const MAX_SINGLE_LOCAL_TRAIN_MINUTES = 120;
-const LONG_LOCAL_RIDE_NOTE = 'Few local trains run this far, so expect to change and wait along the line.';
 
 function buildStop(stationId: string, line?: Line): StepStop {
   const { nameEn, nameJa } = getStation(stationId);
@@ -35,26 +33,6 @@ function getDisplayedLine({ service, sections }: Ride): Line {
   return minBy(distances, ([, tenthsKm]) => -tenthsKm)![0];
 }
 
-function listOccasionalStopNotes(ride: Ride, nextRide: Ride | undefined): string[] {
-  return ride.occasionalStopIds
-    .filter((id) => (id === ride.fromStationId && !ride.isThrough) || (id === ride.toStationId && !nextRide?.isThrough))
-    .map((id) => `Only some trains stop at ${getStation(id).nameEn}.`);
-}
-
-function listBoardingNotes(rides: readonly Ride[], index: number): string[] {
-  const ride = rides[index]!;
-  if (ride.isThrough) return [];
-  let endIndex = index + 1;
-  while (rides[endIndex]?.isThrough) endIndex++;
-  const changeNotes = index > 0 ? listChangeNotes(rides[index - 1]!, ride) : [];
-  const isLongLocalRide = ride.service.kind === 'local' && ride.minutes > MAX_SINGLE_LOCAL_TRAIN_MINUTES;
-  return [
-    ...changeNotes,
-    ...listServiceNotes(ride.service, rides.slice(index, endIndex)),
-    ...(isLongLocalRide ? [LONG_LOCAL_RIDE_NOTE] : []),
-  ];
-}
-
 function buildRideStep(
   rides: readonly Ride[],
   index: number,
@@ -64,6 +42,7 @@ function buildRideStep(
   const ride = rides[index]!;
   const line = getDisplayedLine(ride);
   const firstSection = ride.sections[0]!;
+  const notices = listRideNotices(rides, index);
   return {
     kind: 'ride',
     ride,
@@ -71,13 +50,16 @@ function buildRideStep(
     to: buildStop(ride.toStationId, ride.sections.at(-1)?.line),
     nameEn: ride.service.nameEn,
     nameJa: ride.service.nameJa,
+    line,
+    operator: firstSection.operator,
     lineName: line.nameEn,
     lineColor: line.color,
     operatorName: firstSection.operator.nameEn,
     towards: buildStop(getDirectionStationId(ride), line),
     seat: resolveSeat(ride, options.seat, options.date),
     passCoverage,
-    notes: [...listBoardingNotes(rides, index), ...listOccasionalStopNotes(ride, rides[index + 1])],
+    notices,
+    notes: notices.flatMap((notice) => (notice.kind === 'content' ? notice.text : [])),
   };
 }
 

@@ -1,7 +1,10 @@
 import type { PassClass, Seat } from '@/constants/tripOptions';
+import type { Operator, Reservation, Season } from '@/models/content/records';
+import type { Line } from '@/models/content/types';
 import type { PassCoverage } from '@/models/passes/types';
 import type { Ride, Route } from '@/models/routing/types';
 import type { FareOptions, FarePart, Payment } from '@/models/tariff/types';
+import type { BilingualName, ContentText } from '@/utils/i18n';
 
 export interface SegmentOptions extends FareOptions {
   passClass: PassClass;
@@ -26,31 +29,44 @@ export interface Chip {
   label: string;
 }
 
-export interface StepStop {
+export interface StepStop extends BilingualName {
   stationId: string;
-  nameEn: string;
-  nameJa: string;
   /** The station number on the line ridden, such as "JY17". */
   number: string | null;
 }
 
-export interface RideStep {
+/** Something to know before boarding. */
+export type RideNotice =
+  | { kind: 'content'; text: ContentText }
+  | { kind: 'occasional_stop'; stop: BilingualName }
+  | { kind: 'long_local_ride' }
+  | { kind: 'few_runs'; runsPerDay: number }
+  | { kind: 'reservation'; reservation: Exclude<Reservation, 'none'> }
+  | { kind: 'season'; season: Season }
+  | { kind: 'one_way' };
+
+/** Its name is what to look for on the platform: "Hikari", "Yamanote Line". */
+export interface RideStep extends BilingualName {
   kind: 'ride';
   ride: Ride;
   from: StepStop;
   to: StepStop;
-  /** What to look for on the platform: "Hikari", "Yamanote Line". */
-  nameEn: string;
-  nameJa: string;
+  /** The line whose signs to follow. */
+  line: Line;
+  operator: Operator;
+  /** @deprecated Use `line`. */
   lineName: string;
+  /** @deprecated Use `line`. */
   lineColor: string;
+  /** @deprecated Use `operator`. */
   operatorName: string;
   /** The train's direction: its terminus or, on a loop, the next main station. */
   towards: StepStop;
   /** The seat that was priced. Null on a train without a surcharge. */
   seat: Seat | null;
   passCoverage: PassCoverage;
-  /** Displayed sentences, such as "Only some trains stop at Odawara." */
+  notices: readonly RideNotice[];
+  /** @deprecated Use `notices`. */
   notes: readonly string[];
 }
 

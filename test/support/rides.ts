@@ -3,11 +3,13 @@ import { listLineSections } from '@/models/content/lineSections';
 import { getNetwork } from '@/models/content/network';
 import type { ServiceRecord } from '@/models/content/records';
 import type { Section } from '@/models/content/types';
+import { getPatterns } from '@/models/routing/patterns';
 import { getFareSystemId } from '@/models/routing/platforms';
 import type { Ride, Service } from '@/models/routing/types';
 import { getRequired } from '@/utils/collections';
 
 const getLine = (lineId: string) => getRequired(getNetwork().lines, lineId);
+const getService = (serviceId: string) => getRequired(getPatterns(), serviceId).service;
 
 function listSectionsThrough(lineId: string, stationIds: string[]): Section[] {
   return stationIds.slice(1).flatMap((id, index) => listLineSections(getLine(lineId), stationIds[index], id));
@@ -56,16 +58,14 @@ function splitByFareSystem(service: Service, sections: Section[]): Ride[] {
 
 /** Builds the rides of a stopping train on `lineId` through `stationIds`. */
 export function buildLineRides(lineId: string, stationIds: string[]): Ride[] {
-  const { id, nameEn, nameJa } = getLine(lineId);
-  return splitByFareSystem({ id, nameEn, nameJa, kind: 'local', trainId: null }, listSectionsThrough(id, stationIds));
+  return splitByFareSystem(getService(`local.${lineId}`), listSectionsThrough(lineId, stationIds));
 }
 
 function buildTrainRides(description: string): Ride[] {
   const [id, ...stationIds] = description.trim().split(/[ >]/);
   const record = (serviceFiles as ServiceRecord[]).find((service) => service.id === id);
   if (!record) return buildLineRides(id, stationIds);
-  const { nameEn, nameJa, kind, trainId = null } = record;
-  return splitByFareSystem({ id, nameEn, nameJa, kind, trainId }, listServiceSections(record, stationIds));
+  return splitByFareSystem(getService(id), listServiceSections(record, stationIds));
 }
 
 /**
