@@ -8,19 +8,21 @@ import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
-import type { Endpoint } from '@/models/trips/types';
 
+import { findEndpoint, type PlaceEndpoint } from './findEndpoint';
 import { StationField } from './StationField';
 import { StationPicker } from './StationPicker';
 
 export interface EndpointPair {
-  from: Endpoint | null;
-  to: Endpoint | null;
+  from: PlaceEndpoint | null;
+  to: PlaceEndpoint | null;
 }
 
 interface EndpointPairFieldsProps extends EndpointPair {
   /** Also offers the typed text, for a place that is not in the station list. */
   allowsTypedNames?: boolean;
+  /** The trip's other stops, which rank namesakes. The pair's other end is added to them. */
+  contextStationIds?: readonly string[];
   onChange: (pair: EndpointPair) => void;
 }
 
@@ -31,16 +33,22 @@ const FIELD_TEXTS: Record<PairField, { label: string; pickerTitle: string }> = {
   to: { label: 'To', pickerTitle: 'Where to?' },
 };
 
-export function isSameEndpoint(from: Endpoint, to: Endpoint): boolean {
+export function isSameEndpoint(from: PlaceEndpoint, to: PlaceEndpoint): boolean {
   return from.stationId === to.stationId && (from.stationId !== null || from.name === to.name);
 }
 
-export function EndpointPairFields({ from, to, allowsTypedNames, onChange }: EndpointPairFieldsProps) {
-  const { findStation } = useEngine();
+export function EndpointPairFields({
+  from,
+  to,
+  allowsTypedNames,
+  contextStationIds = [],
+  onChange,
+}: EndpointPairFieldsProps) {
+  const engine = useEngine();
   const [openField, setOpenField] = useState<PairField | null>(null);
   const pair = { from, to };
 
-  function pickEndpoint(field: PairField, endpoint: Endpoint) {
+  function pickEndpoint(field: PairField, endpoint: PlaceEndpoint | null) {
     setOpenField(null);
     onChange({ ...pair, [field]: endpoint });
   }
@@ -51,7 +59,7 @@ export function EndpointPairFields({ from, to, allowsTypedNames, onChange }: End
       <StationField
         label={FIELD_TEXTS[field].label}
         name={endpoint?.name}
-        nameJa={endpoint?.stationId ? findStation(endpoint.stationId)?.nameJa : undefined}
+        nameJa={endpoint?.stationId ? engine.findStation(endpoint.stationId)?.nameJa : undefined}
         onPress={() => setOpenField(field)}
       />
     );
@@ -80,7 +88,8 @@ export function EndpointPairFields({ from, to, allowsTypedNames, onChange }: End
         <StationPicker
           title={FIELD_TEXTS[openField].pickerTitle}
           onClose={() => setOpenField(null)}
-          onPick={(station) => pickEndpoint(openField, { stationId: station.id, name: station.nameEn })}
+          contextStationIds={contextStationIds}
+          onChoose={({ stationId, placeId }) => pickEndpoint(openField, findEndpoint(engine, stationId, placeId))}
           onPickText={allowsTypedNames ? (name) => pickEndpoint(openField, { stationId: null, name }) : undefined}
         />
       )}

@@ -6,6 +6,8 @@ import { findEndpoint } from './findEndpoint';
 export interface StationPairDraft {
   fromStationId: string | null;
   toStationId: string | null;
+  fromPlaceId?: string;
+  toPlaceId?: string;
 }
 
 interface StationPairFieldsProps extends StationPairDraft {
@@ -13,14 +15,25 @@ interface StationPairFieldsProps extends StationPairDraft {
 }
 
 /** From and To as station ids. An unknown id is shown as not chosen. */
-export function StationPairFields({ fromStationId, toStationId, onChange }: StationPairFieldsProps) {
+export function StationPairFields({
+  fromStationId,
+  toStationId,
+  fromPlaceId,
+  toPlaceId,
+  onChange,
+}: StationPairFieldsProps) {
   const engine = useEngine();
   return (
     <EndpointPairFields
-      from={findEndpoint(engine, fromStationId)}
-      to={findEndpoint(engine, toStationId)}
+      from={findEndpoint(engine, fromStationId, fromPlaceId)}
+      to={findEndpoint(engine, toStationId, toPlaceId)}
       onChange={({ from, to }) =>
-        onChange({ fromStationId: from?.stationId ?? null, toStationId: to?.stationId ?? null })
+        onChange({
+          fromStationId: from?.stationId ?? null,
+          toStationId: to?.stationId ?? null,
+          fromPlaceId: from?.placeId,
+          toPlaceId: to?.placeId,
+        })
       }
     />
   );

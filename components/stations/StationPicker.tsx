@@ -4,7 +4,10 @@ import { useRestoreFocus } from '@/hooks/useRestoreFocus';
 
 import { StationSearch, type StationSearchProps } from './StationSearch';
 
-interface StationPickerProps extends Pick<StationSearchProps, 'onPick' | 'onPickText'> {
+interface StationPickerProps extends Pick<
+  StationSearchProps,
+  'onChoose' | 'onPick' | 'onPickText' | 'contextStationIds'
+> {
   title: string;
   /** Called when the traveller cancels. After a pick, the caller unmounts the picker. */
   onClose: () => void;

@@ -12,13 +12,17 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
-import type { StationMatch, StationSummary } from '@/models/content/search/types';
+import type { PlaceChoice, StationMatch, StationSummary } from '@/models/content/search/types';
 import type { Station } from '@/models/content/types';
 
 import { StationRow } from './StationRow';
 
 export interface StationSearchProps {
-  onPick: (station: Station) => void;
+  onChoose?: (choice: PlaceChoice) => void;
+  /** @deprecated Use `onChoose`. */
+  onPick?: (station: Station) => void;
+  /** The trip's other stops. Of two namesakes, the one near them ranks first. */
+  contextStationIds?: readonly string[];
   /** When given, the typed text is offered too, for a place that is not in the station list. */
   onPickText?: (text: string) => void;
   autoFocus?: boolean;
@@ -36,7 +40,7 @@ function getResultsTitle(query: string, firstResult: SearchResult): string {
 }
 
 /** A search field above its results. It fills its parent and scrolls itself. */
-export function StationSearch({ onPick, onPickText, autoFocus, intro }: StationSearchProps) {
+export function StationSearch({ onChoose, onPick, onPickText, autoFocus, intro }: StationSearchProps) {
   const { listCommonStations, prepareStationSearch, searchStations } = useEngine();
   const [text, setText] = useState('');
   const query = text.trim();
@@ -90,7 +94,14 @@ export function StationSearch({ onPick, onPickText, autoFocus, intro }: StationS
         data={results}
         keyExtractor={({ station }) => station.id}
         renderItem={({ item }) => (
-          <StationRow summary={item} sightName={item.sightName} onPress={() => onPick(item.station)} />
+          <StationRow
+            summary={item}
+            sightName={item.sightName}
+            onPress={() => {
+              onChoose?.(item.choice ?? { stationId: item.station.id });
+              onPick?.(item.station);
+            }}
+          />
         )}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={header}

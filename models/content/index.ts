@@ -1,6 +1,8 @@
 export { findStation, getStation } from './network';
+export { findCity, getLocality } from './search/cities';
+export { findLastStretch, findPlace, getChoiceName, isBase } from './search/places';
 export { listNearestStations } from './search/nearestStations';
-export { searchStations } from './search/searchStations';
+export { searchStations, searchStationsByName } from './search/searchStations';
 export { listCommonStations } from './search/summaries';
 export { prepareStationSearch } from './search/terms';
 export { listSourceGroups } from './sources';

@@ -1,27 +1,36 @@
-import cityFile from '@/assets/content/cities.json';
+import prefectureFile from '@/assets/content/cities.json';
 import { getStation } from '@/models/content/network';
 import type { Station } from '@/models/content/types';
-import { groupBy } from '@/utils/collections';
+import { getRequired, groupBy, indexById, minBy } from '@/utils/collections';
 import { getDistanceKm } from '@/utils/distance';
 import { createLazyGetter } from '@/utils/lazy';
 
-import type { CityRecord } from './types';
+import { PLACES } from './places';
+import type { Place, PlaceName } from './types';
 
-export const CITIES: readonly CityRecord[] = cityFile;
-
-/** English never adds "Prefecture" to these two. */
-const UNSUFFIXED_PREFECTURES = ['Tokyo', 'Hokkaido'];
+const PREFECTURES = indexById(prefectureFile);
 
 const getCitiesByPrefecture = createLazyGetter(() =>
-  groupBy(CITIES, (city) => getStation(city.centerStationId).prefecture),
+  groupBy(
+    PLACES.filter((place) => place.radiusKm !== undefined),
+    (city) => getStation(city.stationIds[0]).prefecture,
+  ),
 );
 
-/** Returns the city as a visitor would name it or, outside the listed cities, the prefecture: "Gifu Prefecture". */
-export function getCityName(station: Station): string {
-  const { prefecture } = station;
-  const city = getCitiesByPrefecture()
-    .get(prefecture)
-    ?.find(({ centerStationId, radiusKm }) => getDistanceKm(station, getStation(centerStationId)) <= radiusKm);
-  if (city) return city.nameEn;
-  return UNSUFFIXED_PREFECTURES.includes(prefecture) ? prefecture : `${prefecture} Prefecture`;
+/** Returns the smallest city or resort that contains `station`. */
+export function findCity(station: Station): Place | undefined {
+  const cities = getCitiesByPrefecture().get(station.prefecture) ?? [];
+  const getRadiusKm = (city: Place) => city.radiusKm ?? 0;
+  return minBy(
+    cities.filter((city) => getDistanceKm(station, city) <= getRadiusKm(city)),
+    getRadiusKm,
+  );
 }
+
+/** Returns the city of `station` or, outside every city, its prefecture. Results can be compared with `===`. */
+export function getLocality(station: Station): PlaceName {
+  return findCity(station) ?? getRequired(PREFECTURES, station.prefecture);
+}
+
+/** @deprecated Use `getLocality`. */
+export const getCityName = (station: Station) => getLocality(station).nameEn;

@@ -4,7 +4,7 @@ import { isSameWord } from './editDistance';
 import { foldSpelling, splitWords } from './normalize';
 import { getStationSummary } from './summaries';
 import type { Term } from './terms';
-import type { PlaceRecord } from './types';
+import type { Place } from './types';
 
 const WORD_COSTS = { name: 1, context: 12, generic: 16 };
 
@@ -19,7 +19,7 @@ const GENERIC_WORDS = toFoldedWords(
 ).concat('station');
 
 // These hold at most one entry for each bundled place or station.
-const placeWordCache = new Map<PlaceRecord, string[]>();
+const placeWordCache = new Map<Place, string[]>();
 const stationWordCache = new Map<Station, { nameWords: string[]; contextWords: string[] }>();
 
 function getStationWords(station: Station) {
@@ -33,8 +33,8 @@ function getStationWords(station: Station) {
   return stationWords;
 }
 
-function getPlaceWords(place: PlaceRecord): string[] {
-  const words = placeWordCache.get(place) ?? toFoldedWords([place.names, place.aliases].flat().join(' '));
+function getPlaceWords(place: Place): string[] {
+  const words = placeWordCache.get(place) ?? toFoldedWords([place.nameEn, place.aliases].flat().join(' '));
   placeWordCache.set(place, words);
   return words;
 }

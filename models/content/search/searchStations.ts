@@ -4,11 +4,12 @@ import { joinSentences } from '@/utils/sentences';
 import { getExtraWordsCost } from './extraWords';
 import { hasStationWord } from './normalize';
 import { listPhrases, type Phrase } from './phrases';
+import { isBase } from './places';
 import { listStationsByNumber } from './stationNumbers';
 import { getStationSummary } from './summaries';
 import { listLiteralMatches, listMisspelledMatches, type MatchKind, type TermMatch } from './termMatches';
 import { MAX_PROMINENCE } from './terms';
-import type { OnwardTransport, PlaceRecord, StationMatch } from './types';
+import type { OnwardMode, Place, StationMatch } from './types';
 
 /** A station's best match so far. The lowest `cost` ranks first. `termMatch` is null for a station number. */
 interface Candidate {
@@ -30,20 +31,21 @@ const MISSPELLED_HUB_BONUS = 2;
 const UNFINISHED_PLACE_COSTS = { hub: 1, sight: 5 };
 const PLACE_STATION_ORDER_COSTS = { exact: 0.1, unfinished: 4 };
 
-const ONWARD_LABELS: Record<OnwardTransport, string> = {
+const ONWARD_LABELS: Record<OnwardMode, string> = {
   bus: 'bus',
   tram: 'tram',
   ferry: 'ferry',
   ropeway: 'ropeway',
   train: 'another train',
+  flight: 'air',
 };
 
 function getTermCost({ term, kind, editCount }: TermMatch, prefersStations: boolean): number {
   const { place, prominence } = term.target;
   const matchCost = MATCH_COSTS[kind] + (editCount > 0 ? MISSPELLING_COST + editCount * EDIT_COST : 0);
   if (!place) return matchCost - prominence;
-  if (kind !== 'exact') return matchCost - prominence + UNFINISHED_PLACE_COSTS[place.isHub ? 'hub' : 'sight'];
-  if (editCount > 0) return matchCost - prominence - (place.isHub ? MISSPELLED_HUB_BONUS : 0);
+  if (kind !== 'exact') return matchCost - prominence + UNFINISHED_PLACE_COSTS[isBase(place) ? 'hub' : 'sight'];
+  if (editCount > 0) return matchCost - prominence - (isBase(place) ? MISSPELLED_HUB_BONUS : 0);
   // "Kobe" means the city, whose centre is Sannomiya, but "Kobe Station" means the station of that name.
   return prefersStations ? matchCost : matchCost - MAX_PROMINENCE - prominence / MAX_PROMINENCE;
 }
@@ -75,22 +77,28 @@ function rankCandidates(query: string): Candidate[] {
   return [...candidates.values()].sort((first, second) => first.cost - second.cost);
 }
 
-function getPlaceNote({ onward, note }: PlaceRecord): string {
+function getPlaceNote({ onward, note }: Place): string {
   const onwardNote = onward && `Continue by ${ONWARD_LABELS[onward]}: the fare shown is to the station.`;
   return joinSentences(onwardNote, note);
 }
 
 function toStationMatch({ station, termMatch }: Candidate): StationMatch {
-  const summary = getStationSummary(station);
+  const choice = { stationId: station.id, placeId: termMatch?.term.target.place?.id };
+  const summary = { ...getStationSummary(station), choice };
   const isApproximate = Boolean(termMatch?.editCount);
   const place = termMatch?.term.target.place;
-  if (!place || place.isHub || station.nearestCoveredStationId) return { ...summary, sightName: null, isApproximate };
+  if (!place || isBase(place) || station.nearestCoveredStationId) return { ...summary, sightName: null, isApproximate };
 
-  const sightName = place.names.includes(termMatch.term.name) ? termMatch.term.name : place.names[0];
+  const sightName = place.nameEn;
   return { ...summary, sightName, note: getPlaceNote(place) || null, isApproximate };
 }
 
 /** Ranks the stations for a station name, station number, city, airport or sight, as a visitor would type it. */
 export function searchStations(query: string): StationMatch[] {
   return rankCandidates(query).slice(0, MAX_MATCH_COUNT).map(toStationMatch);
+}
+
+/** Ranks only the stations whose own name or number matches `query`. */
+export function searchStationsByName(query: string): StationMatch[] {
+  return searchStations(`${query} station`).filter(({ choice }) => !choice.placeId);
 }

@@ -1,18 +1,17 @@
-import placeFiles from '@/assets/content/places';
 import { getNetwork, getStation } from '@/models/content/network';
 import type { Station } from '@/models/content/types';
 import { createLazyGetter } from '@/utils/lazy';
 
-import { CITIES } from './cities';
 import { getCharacterMask } from './editDistance';
 import { foldSpelling, isAscii, listSpellings, splitWords } from './normalize';
+import { PLACES } from './places';
 import { COMMON_STATION_IDS, isShinkansenLine } from './summaries';
-import type { PlaceRecord } from './types';
+import type { Place } from './types';
 
 /** What a name leads to: one station, or the stations of a place. */
 interface Target {
   stations: readonly Station[];
-  place: PlaceRecord | null;
+  place: Place | null;
   /** How likely a visitor is to mean it, from 0 to `MAX_PROMINENCE`. */
   prominence: number;
 }
@@ -32,17 +31,13 @@ export const MAX_PROMINENCE = 10;
 /** Breaks ties between like-named stations in favour of the cities with most visitors. */
 const AREA_PROMINENCES: Partial<Record<Station['area'], number>> = { tokyo: 0.4, kyoto: 0.2, osaka: 0.1 };
 
-export const PLACES = (placeFiles as PlaceRecord[][]).flat();
-
 function createProminenceGetter(): (station: Station) => number {
   const gatewayIds = new Set(PLACES.map((place) => place.stationIds[0]));
-  const cityCenterIds = new Set(CITIES.map((city) => city.centerStationId));
   return ({ id, lines, area }) =>
     Math.min(lines.length, 5) / 2 +
     (AREA_PROMINENCES[area] ?? 0) +
     (lines.some(isShinkansenLine) ? 1 : 0) +
     (gatewayIds.has(id) ? 2 : 0) +
-    (cityCenterIds.has(id) ? 1 : 0) +
     (COMMON_STATION_IDS.includes(id) ? 3 : 0);
 }
 
@@ -54,7 +49,7 @@ const getNamedTargets = createLazyGetter((): { names: string[]; target: Target }
       target: { stations: [station], place: null, prominence: getProminence(station) },
     })),
     ...PLACES.map((place) => ({
-      names: [...place.names, ...(place.aliases ?? [])],
+      names: [place.nameEn, place.nameJa, ...(place.aliases ?? [])],
       target: {
         stations: place.stationIds.map(getStation),
         place,

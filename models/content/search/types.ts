@@ -1,28 +1,46 @@
 import type { Station } from '@/models/content/types';
+import type { Coordinates } from '@/utils/distance';
+import type { BilingualName, ContentText } from '@/utils/i18n';
 
-export type OnwardTransport = 'bus' | 'tram' | 'ferry' | 'ropeway' | 'train';
+export type OnwardMode = 'bus' | 'tram' | 'ferry' | 'ropeway' | 'train' | 'flight';
 
-/** A city, airport or sight under assets/content/places. */
-export interface PlaceRecord {
-  /** The place, then other sights that are reached in the same way. The name that matches a query is displayed. */
-  names: [string, ...string[]];
-  /** Nicknames, codes and names in other languages. They are searched, and `names[0]` is displayed. */
-  aliases?: string[];
-  /** The most useful station first. */
-  stationIds: [string, ...string[]];
-  /** True for a city or an airport: its stations are in it, not a way to reach it. */
-  isHub?: boolean;
-  /** How the traveller continues from the station. Absent when it is a walk. */
-  onward?: OnwardTransport;
-  /** Displayed text. */
-  note?: string;
+/** A traveller stays in a city, resort or region, or at an airport. A district or a sight is visited from a base. */
+export type PlaceKind = 'city' | 'resort' | 'region' | 'airport' | 'district' | 'sight';
+
+/** The names of a station, place or prefecture. */
+export interface PlaceName extends BilingualName {
+  /** `nameJa` in hiragana. */
+  reading: string;
 }
 
-/** A city is the stations of its centre's prefecture that lie within `radiusKm` of the centre. */
-export interface CityRecord {
-  nameEn: string;
-  centerStationId: string;
-  radiusKm: number;
+/** A record under assets/content/places. Its position is its own, not its station's. */
+export interface Place extends PlaceName, Coordinates {
+  /** Stored in users' trips, so it never changes. */
+  id: string;
+  kind: PlaceKind;
+  /** The most useful station first. Any of them serves the place. */
+  stationIds: [string, ...string[]];
+  /** Present when the network does not hold the last stretch: the mode that continues from the stations. */
+  onward?: OnwardMode;
+  /** Present on a city or resort that contains the stations of its prefecture within this distance. */
+  radiusKm?: number;
+  /** Nicknames, codes and other spellings. They are searched, never displayed. */
+  aliases?: string[];
+  note?: ContentText;
+}
+
+/** What the traveller chose: a station, and the place if they named one. */
+export interface PlaceChoice {
+  stationId: string;
+  placeId?: string;
+}
+
+/** The part of the way to a place that the network does not hold, and that no fare includes. */
+export interface LastStretch {
+  place: Place;
+  /** Where the priced route ends. */
+  station: Station;
+  mode: OnwardMode;
 }
 
 export interface StationLine {
@@ -46,6 +64,7 @@ export interface StationSummary {
 export interface StationMatch extends StationSummary {
   /** The sight that the query named. Null when it named the station, its city or its airport. */
   sightName: string | null;
+  choice: PlaceChoice;
   /** True when the query matched only as a misspelling. */
   isApproximate: boolean;
 }

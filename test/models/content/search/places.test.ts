@@ -3,11 +3,11 @@ import { findStation, getStation } from '@/models/content/network';
 import { getCityName } from '@/models/content/search/cities';
 import { listNearestStations } from '@/models/content/search/nearestStations';
 import { searchStations } from '@/models/content/search/searchStations';
-import { PLACES } from '@/models/content/search/terms';
+import { PLACES } from '@/models/content/search/places';
 
 test('every name and alias of a place ranks its first station in the top three', () => {
-  const missedNames = PLACES.flatMap(({ names, aliases = [], stationIds }) =>
-    [...names, ...aliases].filter(
+  const missedNames = PLACES.flatMap(({ nameEn, aliases = [], stationIds }) =>
+    [nameEn, ...aliases].filter(
       (name) =>
         !searchStations(name)
           .slice(0, 3)
