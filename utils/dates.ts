@@ -1,5 +1,3 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
@@ -7,18 +5,32 @@ import { parseISO } from 'date-fns/parseISO';
 /** A calendar date as `YYYY-MM-DD`, with no time zone. Two values compare correctly as strings. */
 export type IsoDate = string;
 
+const MS_PER_DAY = 86_400_000;
+
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function toIsoDate(instant: Date): IsoDate {
   return formatISO(instant, { representation: 'date' });
 }
 
+// A date-only ISO string is parsed as UTC, so the arithmetic below does not depend on the device's time zone.
+
 export function addIsoDays(date: IsoDate, dayCount: number): IsoDate {
-  return toIsoDate(addDays(parseISO(date), dayCount));
+  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
 /** Returns `laterDate - earlierDate` in days: 0 for equal dates, negative if they are reversed. */
 export function countDaysBetween(earlierDate: IsoDate, laterDate: IsoDate): number {
-  return differenceInCalendarDays(parseISO(laterDate), parseISO(earlierDate));
+  return (Date.parse(laterDate) - Date.parse(earlierDate)) / MS_PER_DAY;
+}
+
+/** Returns 0 for Sunday to 6 for Saturday. */
+export function getWeekday(date: IsoDate): number {
+  return new Date(date).getUTCDay();
+}
+
+/** Says whether `text` is `YYYY-MM-DD` and a day that exists. */
+export function isIsoDate(text: string): boolean {
+  return /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && addIsoDays(text, 0) === text;
 }
 
 const DATE_PATTERNS = {

@@ -7,16 +7,15 @@ import { IC_CARD_EXPLANATION } from '@/constants/terms';
 import type { Chip } from '@/models/segments/types';
 
 const LEGEND: readonly (Chip & { meaning: string })[] = [
-  { kind: 'ic', label: 'IC card OK', meaning: IC_CARD_EXPLANATION },
+  { kind: 'ic', meaning: IC_CARD_EXPLANATION },
   {
     kind: 'ic_and_express_ticket',
-    label: 'IC + express ticket',
     meaning: 'Tap your card, and also buy a ticket for the express train.',
   },
-  { kind: 'ticket', label: 'Ticket needed', meaning: 'Tapping a card won’t work. Without a pass, buy a ticket.' },
-  { kind: 'covered', label: 'Pass covers', meaning: 'The Japan Rail Pass pays for the whole ride.' },
-  { kind: 'partial', label: 'Pass + ¥…', meaning: 'The pass pays for part, and you pay the amount shown.' },
-  { kind: 'not_covered', label: 'Not on pass', meaning: 'You pay the full fare, even with the pass.' },
+  { kind: 'ticket', meaning: 'Tapping a card won’t work. Without a pass, buy a ticket.' },
+  { kind: 'covered', meaning: 'The Japan Rail Pass pays for the whole ride.' },
+  { kind: 'partial', owedYen: 4960, meaning: 'The pass pays for part, and you pay the amount shown.' },
+  { kind: 'not_covered', meaning: 'You pay the full fare, even with the pass.' },
 ];
 
 export function ChipLegend() {

@@ -2,6 +2,7 @@ import { Card, Divider } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { AmountRow } from '@/components/verdict/AmountRow';
+import { formatEstimateReason, formatFareLabel } from '@/components/wording/fareText';
 import { SEAT_EXPLANATIONS } from '@/constants/terms';
 import type { Segment } from '@/models/segments/types';
 import type { Party } from '@/models/trips/types';
@@ -19,14 +20,19 @@ export function FareBreakdown({ segment, childSegment, party }: FareBreakdownPro
   const { fareParts, totalYen, icTotalYen, estimateReasons, passEstimateReasons, seat, options } = segment;
   const isEstimate = estimateReasons.length > 0;
   const childReasons = party.children > 0 ? childSegment.estimateReasons : [];
-  const reasons = [...new Set([...estimateReasons, ...passEstimateReasons, ...childReasons])];
+  const reasons = [...new Set([...estimateReasons, ...passEstimateReasons, ...childReasons].map(formatEstimateReason))];
   const travellerCount = party.adults + party.children;
   const hint = joinSentences(`On ${formatDate(options.date, 'full')}.`, seat && SEAT_EXPLANATIONS[seat]);
   return (
     <Section title="The fare" hint={hint}>
       <Card>
         {fareParts.map((part, index) => (
-          <AmountRow key={index} label={part.label} yen={part.yen} isEstimate={part.estimateReasons.length > 0} />
+          <AmountRow
+            key={index}
+            label={formatFareLabel(part.label)}
+            yen={part.yen}
+            isEstimate={part.estimateReasons.length > 0}
+          />
         ))}
         <Divider />
         <AmountRow isTotal label="One adult" yen={totalYen} isEstimate={isEstimate} />

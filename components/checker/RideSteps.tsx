@@ -3,11 +3,13 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Nfc from 'lucide-react-native/icons/nfc';
 import { useState } from 'react';
 
+import { formatPassNote } from '@/components/segments/segmentText';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
+import { formatIcRefusal } from '@/components/wording/paymentText';
 import { IC_CARD_EXPLANATION } from '@/constants/terms';
 import { useEngine } from '@/hooks/useEngine';
 import type { FareMedium } from '@/models/segments/gates/types';
@@ -17,10 +19,10 @@ import { InstructionRow } from './InstructionRow';
 
 const MEDIUM_LABELS: Record<FareMedium, string> = { pass: 'Rail pass', ic: 'IC card', ticket: 'Paper tickets' };
 
-function getMediumHint(medium: FareMedium, { passNote, payment }: Segment): string | undefined {
-  if (medium === 'pass') return passNote ?? 'The Japan Rail Pass pays for the whole journey.';
+function getMediumHint(medium: FareMedium, segment: Segment): string | undefined {
+  if (medium === 'pass') return formatPassNote(segment) ?? 'The Japan Rail Pass pays for the whole journey.';
   if (medium === 'ic') return IC_CARD_EXPLANATION;
-  return payment.kind === 'ticket' ? (payment.reason ?? undefined) : undefined;
+  return segment.payment.reason ? formatIcRefusal(segment.payment.reason) : undefined;
 }
 
 function BankCardNotice({ isAccepted }: { isAccepted: boolean }) {

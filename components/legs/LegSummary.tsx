@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { FareText } from '@/components/segments/FareText';
 import { LineStrip } from '@/components/segments/LineStrip';
 import { SegmentChips } from '@/components/segments/SegmentChips';
-import { formatJourneySummary } from '@/components/segments/segmentText';
+import { formatJourneySummary, formatPassNote } from '@/components/segments/segmentText';
 import { HomeAmount } from '@/components/settings/HomeAmount';
 import { LineSwatch } from '@/components/stations/LineSwatch';
 import { AppText } from '@/components/ui/AppText';
@@ -57,9 +57,7 @@ function PlainStrip({ label }: { label: string }) {
 
 function listChips({ leg, segment }: PricedLeg): readonly Chip[] {
   if (segment) return segment.chips;
-  return leg.kind === 'own_fare' && leg.isCoveredByPass
-    ? [{ kind: 'covered', label: 'Pass covers' }]
-    : [{ kind: 'not_covered', label: 'Not on pass' }];
+  return leg.kind === 'own_fare' && leg.isCoveredByPass ? [{ kind: 'covered' }] : [{ kind: 'not_covered' }];
 }
 
 function PricedLegDetails({ pricedLeg }: { pricedLeg: PricedLeg }) {
@@ -89,9 +87,9 @@ function PricedLegDetails({ pricedLeg }: { pricedLeg: PricedLeg }) {
         </Row>
       )}
       <SegmentChips chips={listChips(pricedLeg)} />
-      {segment?.passNote ? (
+      {segment?.passOwedParts.length ? (
         <AppText variant="caption" isMuted>
-          {segment.passNote}
+          {formatPassNote(segment)}
         </AppText>
       ) : null}
     </>

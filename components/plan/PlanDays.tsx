@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { AmountRow } from '@/components/verdict/AmountRow';
 import { DayStrip } from '@/components/verdict/DayStrip';
+import { formatFareLabel } from '@/components/wording/fareText';
 import type { Plan, PlanLeg, Purchase } from '@/models/plan/types';
 import { formatDate } from '@/utils/dates';
 import { formatFare } from '@/utils/money';
@@ -44,12 +45,12 @@ function PlanLegCard({ leg, purchases }: { leg: PlanLeg; purchases: readonly Pur
             message={listRerouteRides(reroute).join('\n')}
           />
         )}
-        {charges.map(({ label, yen, estimateReasons }, index) => (
+        {charges.map(({ label, ends, yen, estimateReasons }, index) => (
           <AppText
             key={index}
             variant="caption"
             isMuted
-          >{`${label}: ${formatFare(yen, estimateReasons.length > 0)}`}</AppText>
+          >{`${formatFareLabel(label)}${ends ? `, ${ends.join(' to ')}` : ''}: ${formatFare(yen, estimateReasons.length > 0)}`}</AppText>
         ))}
       </Column>
     </Card>

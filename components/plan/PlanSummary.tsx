@@ -8,6 +8,7 @@ import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { CostBar } from '@/components/verdict/CostBar';
 import { formatParty } from '@/components/verdict/verdictText';
+import { formatEstimateReason } from '@/components/wording/fareText';
 import { useTheme } from '@/hooks/useTheme';
 import type { Plan } from '@/models/plan/types';
 import type { Judgement, Trip } from '@/models/trips/types';
@@ -62,7 +63,11 @@ export function PlanSummary({ plan, trip, judgement }: PlanSummaryProps) {
           />
         )}
         {plan.estimateReasons.length > 0 && (
-          <Notice tone="neutral" title="Why “about”?" message={plan.estimateReasons.join(' ')} />
+          <Notice
+            tone="neutral"
+            title="Why “about”?"
+            message={plan.estimateReasons.map(formatEstimateReason).join(' ')}
+          />
         )}
       </Column>
     </Card>

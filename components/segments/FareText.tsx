@@ -8,16 +8,18 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
+import { formatEstimateReason } from '@/components/wording/fareText';
 import type { TextVariant } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
+import type { EstimateReason } from '@/models/tariff/types';
 import { formatFare, formatYen } from '@/utils/money';
 
 interface FareTextProps {
   yen: number;
   /** Shown beside `yen` when it differs. */
   icYen?: number | null;
-  /** When non-empty, the fare reads "about ¥…" and is a button that shows these sentences. */
-  estimateReasons: readonly string[];
+  /** When non-empty, the fare reads "about ¥…" and is a button that shows these reasons. */
+  estimateReasons: readonly EstimateReason[];
   /** Set inside another control, where the fare cannot be a button of its own. */
   isStatic?: boolean;
   variant?: TextVariant;
@@ -53,7 +55,7 @@ export function FareText({ yen, icYen, estimateReasons, isStatic, variant = 'hea
       </Touchable>
       {isSheetOpen && (
         <Sheet title="Why this fare is approximate" onClose={() => setIsSheetOpen(false)}>
-          {estimateReasons.map((reason) => (
+          {estimateReasons.map(formatEstimateReason).map((reason) => (
             <AppText key={reason}>{reason}</AppText>
           ))}
         </Sheet>

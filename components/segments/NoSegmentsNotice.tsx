@@ -1,4 +1,5 @@
 import { Notice } from '@/components/ui/Notice';
+import { formatNoRouteReason } from '@/components/wording/noRouteText';
 import { useEngine } from '@/hooks/useEngine';
 import type { SegmentSearch } from '@/models/segments/types';
 
@@ -18,7 +19,7 @@ export function NoSegmentsNotice({ search, onReplaceStation }: NoSegmentsNoticeP
     case 'unknown_station':
       return <Notice tone="caution" title="Station not found" message="Choose the station again." />;
     case 'no_route':
-      return <Notice tone="caution" title="No route found" message={search.reason} />;
+      return <Notice tone="caution" title="No route found" message={formatNoRouteReason(search.reason)} />;
     case 'not_covered': {
       const { stationId, nearestCoveredStationId } = search;
       const nearestName = getStation(nearestCoveredStationId).nameEn;

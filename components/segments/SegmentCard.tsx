@@ -9,6 +9,7 @@ import { Card, Divider } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
+import { formatPaymentReason } from '@/components/wording/paymentText';
 import { space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { Segment, SegmentTag } from '@/models/segments/types';
@@ -16,7 +17,7 @@ import type { Segment, SegmentTag } from '@/models/segments/types';
 import { FareText } from './FareText';
 import { LineStrip } from './LineStrip';
 import { SegmentChips } from './SegmentChips';
-import { formatJourneySummary } from './segmentText';
+import { formatJourneySummary, formatPassNote } from './segmentText';
 
 interface SegmentCardProps {
   segment: Segment;
@@ -69,7 +70,7 @@ export function SegmentCard({ segment, tags = [], isSelected, onPress, footer }:
         </Row>
         <LineStrip steps={segment.steps} />
         <SegmentChips chips={segment.chips} />
-        {[segment.payment.reason, segment.passNote].filter(Boolean).map((note) => (
+        {[formatPaymentReason(segment.payment), formatPassNote(segment)].filter(Boolean).map((note) => (
           <AppText key={note} variant="caption" isMuted>
             {note}
           </AppText>

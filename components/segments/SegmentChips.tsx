@@ -9,6 +9,7 @@ import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Layout';
+import { formatChip } from '@/components/wording/chipText';
 import type { Tone } from '@/constants/theme';
 import type { Chip } from '@/models/segments/types';
 
@@ -25,8 +26,8 @@ const CHIP_STYLES: Record<Chip['kind'], { tone: Tone; icon: LucideIcon }> = {
 export function SegmentChips({ chips }: { chips: readonly Chip[] }) {
   return (
     <Row gap="xs" isWrapping>
-      {chips.map(({ kind, label }) => (
-        <Badge key={kind} label={label} {...CHIP_STYLES[kind]} />
+      {chips.map((chip) => (
+        <Badge key={chip.kind} label={formatChip(chip)} {...CHIP_STYLES[chip.kind]} />
       ))}
     </Row>
   );

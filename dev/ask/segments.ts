@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { formatChip } from '@/components/wording/chipText';
+import { formatEstimateReason, formatFareLabel } from '@/components/wording/fareText';
+import { formatNoRouteReason } from '@/components/wording/noRouteText';
 import { findSegments } from '@/models/segments';
 import type { SegmentChoice } from '@/models/segments/types';
 
@@ -16,7 +19,7 @@ function describeChoice({ segment, tags }: SegmentChoice, prefersIcCard: boolean
   return {
     id: segment.id,
     totalYen: paysByIcCard ? segment.icTotalYen : segment.totalYen,
-    chips: segment.chips.map((chip) => chip.label),
+    chips: segment.chips.map(formatChip),
     minutes: segment.route.minutes,
     tags,
     rides: segment.steps
@@ -27,8 +30,11 @@ function describeChoice({ segment, tags }: SegmentChoice, prefersIcCard: boolean
         from: ride.fromStationId,
         to: ride.toStationId,
       })),
-    fareParts: segment.fareParts.map(({ label, yen, icYen }) => ({ label, yen: paysByIcCard ? icYen : yen })),
-    estimateReasons: segment.estimateReasons,
+    fareParts: segment.fareParts.map(({ label, yen, icYen }) => ({
+      label: formatFareLabel(label),
+      yen: paysByIcCard ? icYen : yen,
+    })),
+    estimateReasons: segment.estimateReasons.map(formatEstimateReason),
   };
 }
 
@@ -46,6 +52,7 @@ export function answerSegments(question: unknown) {
   });
   if (search.kind === 'unknown_station') throw new Error(`Unknown station id "${search.stationId}"`);
   if (search.kind === 'same_station') throw new Error(`"from" and "to" are both "${from}"`);
+  if (search.kind === 'no_route') return { segments: [], ...search, reason: formatNoRouteReason(search.reason) };
   if (search.kind !== 'found') return { segments: [], ...search };
   return { segments: search.choices.map((choice) => describeChoice(choice, payment === 'ic')) };
 }

@@ -4,7 +4,6 @@ import { collectEstimateReasons, sumFareYen } from '@/models/tariff/fareResults'
 import type { FareOptions, FarePart } from '@/models/tariff/types';
 import { getRequired } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
-import { formatFare } from '@/utils/money';
 
 import { getPasses, type Pass } from './catalog';
 import { COVER_LEVELS, getPassFilter, getPassLevels } from './coverage';
@@ -53,12 +52,6 @@ function getRideCoverage(levels: readonly number[]): PassCoverage {
   return levels.every((level) => level === COVER_LEVELS.none) ? 'not_covered' : 'partial';
 }
 
-function describeOwedParts(parts: readonly FarePart[]): string | null {
-  if (parts.length === 0) return null;
-  const items = parts.map((part) => `${part.label} (${formatFare(part.yen, part.estimateReasons.length > 0)})`);
-  return `Pass holders still pay: ${items.join('; ')}.`;
-}
-
 /** Returns what one holder of the national pass pays on `rides`, whose full fare is `fareParts`. */
 export function priceWithNationalPass(
   rides: readonly Ride[],
@@ -72,7 +65,7 @@ export function priceWithNationalPass(
     return {
       coverage: 'not_covered',
       owedYen: sumFareYen(fareParts),
-      note: null,
+      owedParts: [],
       rideCoverages: rides.map(() => 'not_covered'),
       estimateReasons: collectEstimateReasons(fareParts),
     };
@@ -80,7 +73,7 @@ export function priceWithNationalPass(
   return {
     coverage: owedParts.every((part) => part.kind === 'tax') ? 'covered' : 'partial',
     owedYen: sumFareYen(owedParts),
-    note: describeOwedParts(owedParts),
+    owedParts,
     rideCoverages: levels.map(getRideCoverage),
     estimateReasons: collectEstimateReasons(owedParts),
   };

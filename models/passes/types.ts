@@ -1,3 +1,5 @@
+import type { EstimateReason, FarePart } from '@/models/tariff/types';
+
 export type PassCoverage = 'covered' | 'partial' | 'not_covered';
 
 /** What one pass holder still pays for a route. */
@@ -6,11 +8,11 @@ export interface PassCharge {
   coverage: PassCoverage;
   /** Everything the holder pays, the visitor tax included. */
   owedYen: number;
-  /** Displayed text that says what `owedYen` buys. Null when there is nothing to explain. */
-  note: string | null;
+  /** What `owedYen` buys. Empty when the pass pays nothing. */
+  owedParts: readonly FarePart[];
   /** The coverage of each ride, by ride index. */
   rideCoverages: readonly PassCoverage[];
-  estimateReasons: readonly string[];
+  estimateReasons: readonly EstimateReason[];
 }
 
 export type PassSeller = 'official' | 'agency';

@@ -56,7 +56,7 @@ function describePass(
     startDate: addIsoDays(trip.firstDate, startDay),
     endDate: addIsoDays(trip.firstDate, endDay),
     legIndexes,
-    estimateReasons: listEstimateReasons(pass.name, price, trip),
+    estimateReasons: listEstimateReasons(pass.name, price, trip).map((text) => ({ kind: 'stated', text })),
   };
 }
 
@@ -82,7 +82,7 @@ function describeAirportTicket(
     sales: ticket,
     price,
     totalYen: priceYen,
-    estimateReasons: listEstimateReasons(ticket.name, price, party),
+    estimateReasons: listEstimateReasons(ticket.name, price, party).map((text) => ({ kind: 'stated', text })),
   };
 }
 

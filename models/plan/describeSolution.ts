@@ -1,6 +1,7 @@
 import { getStation } from '@/models/content/network';
 import { countChanges, listBoardings } from '@/models/routing/routes';
 import type { Route } from '@/models/routing/types';
+import { listDistinctReasons } from '@/models/tariff/estimates';
 import { sumBy } from '@/utils/collections';
 
 import { describePurchases } from './describePurchases';
@@ -15,8 +16,9 @@ function describeCharge({ kind, label, yen, estimateReasons, rides }: Charge, ro
   const fromStationId = rides[0]?.fromStationId;
   const toStationId = rides.at(-1)?.toStationId;
   const isWholeLeg = fromStationId === route?.fromStationId && toStationId === route?.toStationId;
-  if (!fromStationId || !toStationId || isWholeLeg || kind === 'tax') return { label, yen, estimateReasons };
-  return { label: `${label}, ${getName(fromStationId)} to ${getName(toStationId)}`, yen, estimateReasons };
+  if (!fromStationId || !toStationId || isWholeLeg || kind === 'tax')
+    return { label, ends: null, yen, estimateReasons };
+  return { label, ends: [getName(fromStationId), getName(toStationId)], yen, estimateReasons };
 }
 
 function describeReroute(route: Route, ownRoute: Route): PlanReroute {
@@ -49,5 +51,5 @@ export function describeSolution(solution: Solution, datedLegs: readonly DatedLe
   const legs = solution.choices.map((choice, legIndex) => describeLeg(choice, datedLegs[legIndex]!));
   const purchases = describePurchases(solution, datedLegs, trip);
   const reasons = [...purchases, ...legs.flatMap((leg) => leg.charges)].flatMap((item) => item.estimateReasons);
-  return { totalYen: solution.totalYen, purchases, legs, estimateReasons: [...new Set(reasons)] };
+  return { totalYen: solution.totalYen, purchases, legs, estimateReasons: listDistinctReasons(reasons) };
 }

@@ -21,9 +21,9 @@ interface LegContext {
 function createFeeCharge({ ride, yenPerTraveller }: ReservationFee, { adults, children }: Party): Charge {
   return {
     kind: 'express',
-    label: 'Seat reservation beyond the free ones',
+    label: { kind: 'reservation_fee' },
     yen: yenPerTraveller * (adults + children),
-    estimateReasons: children > 0 ? ['The child price of an extra seat reservation is not known.'] : [],
+    estimateReasons: children > 0 ? [{ kind: 'unconfirmed_amount' }] : [],
     rides: [ride],
   };
 }
@@ -113,7 +113,7 @@ function restrictToPasses(option: LegOption, reroutePasses: readonly Pass[]): Le
 
 /** The traveller's word that "the pass" covers an own-fare leg is about the national pass only. */
 function listOwnFareOptions({ partyYen, partyOwedYen }: PricedLeg, passes: readonly Pass[]): LegOption[] {
-  const charge: Charge = { kind: 'base', label: 'Your own fare', yen: partyYen, estimateReasons: [], rides: [] };
+  const charge: Charge = { kind: 'base', label: { kind: 'own_fare' }, yen: partyYen, estimateReasons: [], rides: [] };
   const fullFare: LegOption = {
     reroute: null,
     requirements: [],

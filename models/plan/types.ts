@@ -1,4 +1,5 @@
 import type { PriceRecord, SalesRecord } from '@/models/passes/records';
+import type { EstimateReason, FareLabel } from '@/models/tariff/types';
 import type { PricedLeg, WindowOption } from '@/models/trips/types';
 import type { PassClass, PassDays } from '@/constants/tripOptions';
 import type { IsoDate } from '@/utils/dates';
@@ -21,7 +22,7 @@ interface PurchaseBase {
   /** The indexes in `Plan.legs` of the legs that it pays for, in whole or in part. */
   legIndexes: readonly number[];
   /** Non-empty when `totalYen` is shown as "about ¥…". */
-  estimateReasons: readonly string[];
+  estimateReasons: readonly EstimateReason[];
 }
 
 interface ProductPurchase extends PurchaseBase {
@@ -55,10 +56,11 @@ export interface StopoverTicketPurchase extends PurchaseBase {
 export type Purchase = PassPurchase | AirportTicketPurchase | StopoverTicketPurchase;
 
 export interface PlanCharge {
-  /** Displayed text. It names its stations when it is for part of the leg. */
-  label: string;
+  label: FareLabel;
+  /** The names of its first and last station. Null when it is for the whole leg. */
+  ends: [string, string] | null;
   yen: number;
-  estimateReasons: readonly string[];
+  estimateReasons: readonly EstimateReason[];
 }
 
 export interface PlanReroute {
@@ -83,7 +85,7 @@ export interface PaymentMix {
   purchases: readonly Purchase[];
   /** In travel order. */
   legs: readonly PlanLeg[];
-  estimateReasons: readonly string[];
+  estimateReasons: readonly EstimateReason[];
 }
 
 export interface Plan extends PaymentMix {

@@ -7,10 +7,10 @@ import { getPayment } from '@/models/tariff/payment';
 import { priceRides } from '@/models/tariff/routeFare';
 import { listSeats } from '@/models/tariff/seats';
 import { priceSurcharges } from '@/models/tariff/surcharges';
-import type { FarePart } from '@/models/tariff/types';
+import type { FarePart, MissingFare } from '@/models/tariff/types';
 import { minBy, sumBy } from '@/utils/collections';
 
-import { listRideChips, listWalkChips } from './chips';
+import { listRideChips } from './chips';
 import { formatSegmentId } from './segmentId';
 import { listSteps } from './steps';
 import { summarizeRides } from './summary';
@@ -29,7 +29,7 @@ export interface PricedRoute {
 export function priceRoute(
   route: Route,
   { date, seat, traveller, passClass }: SegmentOptions,
-): PricedRoute | { kind: 'unpriced'; reason: string } {
+): PricedRoute | { kind: 'unpriced'; reason: MissingFare } {
   const options = { date, seat, traveller, passClass };
   const fare = priceRides(route.rides, options);
   if (fare.kind === 'unpriced') return fare;
@@ -88,9 +88,9 @@ export function describePricedRoute(pricedRoute: PricedRoute): Segment {
     payment,
     passCoverage: passCharge.coverage,
     passOwedYen: passCharge.owedYen,
-    passNote: passCharge.note,
+    passOwedParts: passCharge.owedParts,
     passEstimateReasons: passCharge.estimateReasons,
-    chips: isWalk ? listWalkChips(route.minutes) : listRideChips(payment, passCharge),
+    chips: isWalk ? [{ kind: 'walk', minutes: route.minutes }] : listRideChips(payment, passCharge),
   };
 }
 

@@ -18,12 +18,6 @@ function findStationError({ fromStationId, toStationId }: SegmentQuery): Segment
   return null;
 }
 
-function describeMissingRoute({ operatorIds, trainIds }: SegmentQuery): string {
-  return operatorIds || trainIds
-    ? 'You can’t get between these stations on the trains you chose.'
-    : 'None of the railways in Tabifare links these two stations.';
-}
-
 /** Finds up to six different priced ways between two stations, the recommended one first. */
 export function findSegments(query: SegmentQuery): SegmentSearch {
   const stationError = findStationError(query);
@@ -33,7 +27,8 @@ export function findSegments(query: SegmentQuery): SegmentSearch {
   const [recommended, ...others] = results.filter((result) => result.kind === 'priced');
   if (recommended) return { kind: 'found', choices: selectChoices(recommended, others) };
   const unpriced = results.find((result) => result.kind === 'unpriced');
-  return { kind: 'no_route', reason: unpriced?.reason ?? describeMissingRoute(query) };
+  if (unpriced) return { kind: 'no_route', reason: { kind: 'missing_fare', fare: unpriced.reason } };
+  return { kind: 'no_route', reason: { kind: query.operatorIds || query.trainIds ? 'filtered_out' : 'not_linked' } };
 }
 
 /** Prices a saved segment afresh. Returns null if `segmentId` is malformed, or its route is gone or unpriced. */

@@ -3,7 +3,7 @@ import type { Operator, Reservation, Season } from '@/models/content/records';
 import type { Line } from '@/models/content/types';
 import type { PassCoverage } from '@/models/passes/types';
 import type { Ride, Route } from '@/models/routing/types';
-import type { FareOptions, FarePart, Payment } from '@/models/tariff/types';
+import type { EstimateReason, FareOptions, FarePart, MissingFare, Payment } from '@/models/tariff/types';
 import type { BilingualName, ContentText } from '@/utils/i18n';
 
 export interface SegmentOptions extends FareOptions {
@@ -23,11 +23,10 @@ export type SegmentMode = 'rail' | 'subway' | 'shinkansen' | 'ferry' | 'airport_
 
 export type SegmentTag = 'recommended' | 'fastest' | 'cheapest' | 'best_on_pass';
 
-export interface Chip {
-  kind: Payment['kind'] | PassCoverage | 'walk';
-  /** Displayed text, such as "IC card OK" or "Pass + ¥4,960". */
-  label: string;
-}
+export type Chip =
+  | { kind: Payment['kind'] | 'covered' | 'not_covered' }
+  | { kind: 'partial'; owedYen: number }
+  | { kind: 'walk'; minutes: number };
 
 export interface StepStop extends BilingualName {
   stationId: string;
@@ -103,7 +102,7 @@ export interface Segment {
   icTotalYen: number | null;
   fareParts: readonly FarePart[];
   /** Non-empty when the price is shown as "about ¥…". */
-  estimateReasons: readonly string[];
+  estimateReasons: readonly EstimateReason[];
   /** The seats on offer on that date. Empty when no train has a surcharge. */
   seats: readonly Seat[];
   /** The seat that was priced: the requested one or its nearest. Null when `seats` is empty. */
@@ -113,9 +112,9 @@ export interface Segment {
   passCoverage: PassCoverage;
   /** What a national pass holder still pays, the visitor tax included. */
   passOwedYen: number;
-  passNote: string | null;
+  passOwedParts: readonly FarePart[];
   /** Non-empty when `passOwedYen` is shown as "about ¥…". */
-  passEstimateReasons: readonly string[];
+  passEstimateReasons: readonly EstimateReason[];
   chips: readonly Chip[];
 }
 
@@ -124,14 +123,16 @@ export interface SegmentChoice {
   tags: readonly SegmentTag[];
 }
 
+export type NoRouteReason = { kind: 'filtered_out' | 'not_linked' } | { kind: 'missing_fare'; fare: MissingFare };
+
 export type SegmentSearch =
   /** One to six choices, the recommended one first. */
   | { kind: 'found'; choices: readonly [SegmentChoice, ...SegmentChoice[]] }
   | { kind: 'same_station' }
   | { kind: 'unknown_station'; stationId: string }
   | { kind: 'not_covered'; stationId: string; nearestCoveredStationId: string }
-  /** No priced route exists, or none passes the query's filters. `reason` is displayed text. */
-  | { kind: 'no_route'; reason: string };
+  /** No priced route exists, or none passes the query's filters. */
+  | { kind: 'no_route'; reason: NoRouteReason };
 
 /** A train with a surcharge, as a value for `SegmentQuery.trainIds`. */
 export interface NamedTrain {

@@ -2,11 +2,9 @@ import type { Section } from '@/models/content/types';
 
 import type { Amount, TariffRevision } from './records';
 import type { RideGroup } from './rideGroups';
+import type { EstimateReason } from './types';
 
-const UNCONFIRMED_AMOUNT_REASON = 'We could not confirm this price against a published fare table.';
-
-export const UNCONFIRMED_DISTANCE_REASON =
-  'We could not confirm the exact length of this ride, and it is close to a step in the fare table.';
+export const UNCONFIRMED_DISTANCE_REASON: EstimateReason = { kind: 'unconfirmed_distance' };
 
 const TOLERANCE_TENTHS_KM = { recalled: 1, estimated: 5 };
 
@@ -14,9 +12,16 @@ const TOLERANCE_TENTHS_KM = { recalled: 1, estimated: 5 };
 export function listEstimateReasons(
   revision: TariffRevision,
   amount?: Pick<Amount, 'isConfirmed' | 'estimateReason'>,
-): string[] {
+): EstimateReason[] {
   if (revision.isConfirmed && amount?.isConfirmed !== false) return [];
-  return [amount?.estimateReason ?? revision.estimateReason ?? UNCONFIRMED_AMOUNT_REASON];
+  const text = amount?.estimateReason ?? revision.estimateReason;
+  return [text ? { kind: 'stated', text } : { kind: 'unconfirmed_amount' }];
+}
+
+export function listDistinctReasons(reasons: readonly EstimateReason[]): readonly EstimateReason[] {
+  if (reasons.length < 2) return reasons;
+  const getKey = (reason: EstimateReason) => (reason.kind === 'stated' ? reason.text : reason.kind);
+  return [...new Map(reasons.map((reason) => [getKey(reason), reason])).values()];
 }
 
 function getStopTolerance(section: Section | undefined, stationId: string): number {

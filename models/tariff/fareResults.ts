@@ -1,18 +1,21 @@
 import { getStation } from '@/models/content/network';
 import { sumBy } from '@/utils/collections';
 
+import { listDistinctReasons } from './estimates';
 import type { Amount } from './records';
 import type { RideGroup } from './rideGroups';
-import type { FarePart, FareResult } from './types';
+import type { EstimateReason, FareLabel, FarePart, FareResult } from './types';
 
 export const EMPTY_FARE: FareResult = { kind: 'priced', parts: [] };
 
 interface Charge extends Pick<FarePart, 'kind' | 'label' | 'estimateReasons'> {
   amount: Amount;
+  forecastMarginYen?: number;
 }
 
 /** Builds a result whose one part pays for the rides of `group`. */
-export function buildFare(group: RideGroup, { kind, label, amount, estimateReasons }: Charge): FareResult {
+export function buildFare(group: RideGroup, charge: Charge): FareResult {
+  const { kind, label, amount, estimateReasons, forecastMarginYen = 0 } = charge;
   const part: FarePart = {
     kind,
     label,
@@ -20,16 +23,16 @@ export function buildFare(group: RideGroup, { kind, label, amount, estimateReaso
     lastRideIndex: group.firstRideIndex + group.rides.length - 1,
     yen: amount.yen,
     icYen: amount.icYen ?? amount.yen,
-    estimateReasons: estimateReasons.filter((reason, index) => estimateReasons.indexOf(reason) === index),
+    estimateReasons: listDistinctReasons(estimateReasons),
+    forecastMarginYen,
   };
   return { kind: 'priced', parts: [part] };
 }
 
-/** `chargeName` is displayed text, such as "Keisei fare". */
-export function buildUnpriced({ firstRide, lastRide }: RideGroup, chargeName: string): FareResult {
-  const fromName = getStation(firstRide.fromStationId).nameEn;
-  const toName = getStation(lastRide.toStationId).nameEn;
-  return { kind: 'unpriced', reason: `We don’t have the ${chargeName} between ${fromName} and ${toName}.` };
+export function buildUnpriced({ firstRide, lastRide }: RideGroup, label: FareLabel): FareResult {
+  const from = getStation(firstRide.fromStationId);
+  const to = getStation(lastRide.toStationId);
+  return { kind: 'unpriced', reason: { label, from, to } };
 }
 
 export function sumFareYen(parts: readonly FarePart[]): number {
@@ -47,6 +50,6 @@ export function mergeFares(results: readonly FareResult[]): FareResult {
 }
 
 /** Lists the distinct estimate reasons of `parts`. */
-export function collectEstimateReasons(parts: readonly FarePart[]): string[] {
-  return [...new Set(parts.flatMap((part) => part.estimateReasons))];
+export function collectEstimateReasons(parts: readonly Pick<FarePart, 'estimateReasons'>[]): readonly EstimateReason[] {
+  return listDistinctReasons(parts.flatMap((part) => part.estimateReasons));
 }

@@ -1,15 +1,47 @@
 import holidayFile from '@/assets/content/calendars/public-holidays.json';
-import type { IsoDate } from '@/utils/dates';
+import { addIsoDays, getWeekday, type IsoDate } from '@/utils/dates';
 
 const SUNDAY = 0;
 const SATURDAY = 6;
+const MIN_LONG_WEEKEND_DAYS = 3;
+const LONG_HOLIDAYS = ['golden_week', 'obon', 'new_year'] as const;
+
+/** The days on which trains fill up. */
+export type HolidayPeak = (typeof LONG_HOLIDAYS)[number] | 'long_weekend';
+
+/** The first and last day of a yearly period, inclusive, as `MM-DD`. It may run over the end of the year. */
+export type YearlyPeriod = readonly string[];
 
 const monthDaysByYear: Partial<Record<string, string[]>> = holidayFile.monthDaysByYear;
 
+export function isInYearlyPeriod([first = '', last = '']: YearlyPeriod, date: IsoDate): boolean {
+  const monthDay = date.slice(5);
+  return first <= last ? first <= monthDay && monthDay <= last : first <= monthDay || monthDay <= last;
+}
+
 /** Japan's public holidays are listed for every year from FIRST_TRAVEL_DATE to LAST_TRAVEL_DATE. */
+export function isPublicHoliday(date: IsoDate): boolean {
+  return monthDaysByYear[date.slice(0, 4)]?.includes(date.slice(5)) ?? false;
+}
+
 export function isWeekendOrHoliday(date: IsoDate): boolean {
-  // A date-only ISO string is parsed as UTC, so the weekday does not depend on the device's time zone.
-  const weekday = new Date(date).getUTCDay();
-  const holidays = monthDaysByYear[date.slice(0, 4)] ?? [];
-  return weekday === SATURDAY || weekday === SUNDAY || holidays.includes(date.slice(5));
+  const weekday = getWeekday(date);
+  return weekday === SATURDAY || weekday === SUNDAY || isPublicHoliday(date);
+}
+
+/** Counts the consecutive days off after `date`, or before it if `direction` is -1. */
+function countAdjacentDaysOff(date: IsoDate, direction: 1 | -1): number {
+  let dayCount = 0;
+  while (isWeekendOrHoliday(addIsoDays(date, direction * (dayCount + 1)))) dayCount++;
+  return dayCount;
+}
+
+export function isInLongWeekend(date: IsoDate): boolean {
+  if (!isWeekendOrHoliday(date)) return false;
+  return countAdjacentDaysOff(date, -1) + 1 + countAdjacentDaysOff(date, 1) >= MIN_LONG_WEEKEND_DAYS;
+}
+
+export function findHolidayPeak(date: IsoDate): HolidayPeak | null {
+  const longHoliday = LONG_HOLIDAYS.find((peak) => isInYearlyPeriod(holidayFile.longHolidays[peak], date));
+  return longHoliday ?? (isInLongWeekend(date) ? 'long_weekend' : null);
 }

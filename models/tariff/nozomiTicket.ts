@@ -12,7 +12,7 @@ import type { TariffRevision } from './records';
 import { groupRides, listStretches, type RideGroup } from './rideGroups';
 import type { FareOptions, FareResult } from './types';
 
-const LABEL = 'Nozomi or Mizuho ticket';
+const LABEL = { kind: 'nozomi_ticket' } as const;
 
 interface NozomiTicketRevision extends TariffRevision {
   /** Each side of this station is priced separately. */

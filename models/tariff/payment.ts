@@ -4,17 +4,12 @@ import { listJourneys } from './journeys';
 import { findJrIcRefusal } from './jr/icAreas';
 import { getTariff } from './operators/tariffs';
 import { isJrRide, isShinkansenRide, type RideGroup } from './rideGroups';
-import type { Payment } from './types';
+import type { IcRefusal, Payment } from './types';
 
-const SHINKANSEN_REASON =
-  'Tapping an IC card does not pay for the bullet train. Without a pass, buy a ticket before you board.';
-const EXPRESS_REASON =
-  'An IC card pays the base fare only. Unless a pass covers this train, also buy its express ticket before you board.';
-
-function findIcRefusal(journey: RideGroup): string | undefined {
+function findIcRefusal(journey: RideGroup): IcRefusal | undefined {
   if (isJrRide(journey.firstRide)) return findJrIcRefusal(journey);
   const { acceptsIc, name } = getTariff(journey.firstRide);
-  return acceptsIc ? undefined : `${name} does not take IC cards.`;
+  return acceptsIc ? undefined : { kind: 'operator', tariffName: name };
 }
 
 function acceptsBankCard({ firstRide, lastRide }: RideGroup): boolean {
@@ -28,21 +23,16 @@ function acceptsBankCard({ firstRide, lastRide }: RideGroup): boolean {
 
 /** Says how `rides` can be paid for. One journey that needs a paper ticket decides for the whole route. */
 export function getPayment(rides: readonly Ride[]): Payment {
-  if (rides.some(isShinkansenRide)) return { kind: 'ticket', reason: SHINKANSEN_REASON, acceptsBankCard: false };
+  if (rides.some(isShinkansenRide)) return { kind: 'ticket', reason: { kind: 'shinkansen' }, acceptsBankCard: false };
 
   const journeys = listJourneys(rides);
   const refusal = journeys.map(findIcRefusal).find((reason) => reason !== undefined);
-  if (refusal)
-    return {
-      kind: 'ticket',
-      reason: `${refusal} Unless a pass covers the ride, buy a paper ticket.`,
-      acceptsBankCard: false,
-    };
+  if (refusal) return { kind: 'ticket', reason: refusal, acceptsBankCard: false };
 
   const hasSurcharge = rides.some((ride) => ride.service.trainId !== null);
   return {
     kind: hasSurcharge ? 'ic_and_express_ticket' : 'ic',
-    reason: hasSurcharge ? EXPRESS_REASON : null,
+    reason: null,
     acceptsBankCard: journeys.length > 0 && journeys.every(acceptsBankCard),
   };
 }

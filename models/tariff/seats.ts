@@ -1,8 +1,10 @@
+import { FARES_KNOWN_UNTIL } from '@/constants/dataVersion';
 import { SEATS, type Seat } from '@/constants/tripOptions';
 import type { Ride } from '@/models/routing/types';
 import type { IsoDate } from '@/utils/dates';
 
 import { findTrain } from './express/trains';
+import { findHolidayPeak } from './holidays';
 import { isInPeriods } from './lookups';
 
 /** For each requested seat, every seat from the nearest to the farthest. */
@@ -16,6 +18,14 @@ function hasSeat(ride: Ride, seat: Seat, date: IsoDate): boolean {
   const train = findTrain(ride);
   if (!train?.seats.includes(seat)) return false;
   return seat !== 'unreserved' || !isInPeriods(train.allReservedPeriods ?? [], date);
+}
+
+/** Says whether the train is expected to drop its unreserved cars on a date beyond the published ones. */
+export function isForecastAllReserved(ride: Ride, date: IsoDate): boolean {
+  const peaks = findTrain(ride)?.allReservedPeaks;
+  if (!peaks || date <= FARES_KNOWN_UNTIL) return false;
+  const peak = findHolidayPeak(date);
+  return peak !== null && peaks.includes(peak);
 }
 
 /** Lists the seats that at least one train of `rides` has on `date`, cheapest first. Empty without a surcharge. */

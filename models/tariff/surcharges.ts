@@ -1,4 +1,5 @@
 import type { Ride } from '@/models/routing/types';
+import type { IsoDate } from '@/utils/dates';
 
 import { getTravellerAmount } from './childFares';
 import { findConnectionRate } from './express/connections';
@@ -9,11 +10,11 @@ import { continuesShinkansenTicket, findFastAddOn, findShinkansenRate } from './
 import type { SurchargeRate } from './express/types';
 import { buildFare, buildUnpriced, EMPTY_FARE, mergeFares } from './fareResults';
 import { findSubgroup, groupRides, isShinkansenRide, joinRideGroups, type RideGroup } from './rideGroups';
-import { resolveSeat } from './seats';
+import { isForecastAllReserved, resolveSeat } from './seats';
 import { joinAcrossThroughLines } from './throughLines';
 import type { FareOptions, FareResult } from './types';
 
-const CHARGE_NAME = 'surcharge for this train';
+const MISSING_SURCHARGE = { kind: 'any_surcharge' } as const;
 
 interface SurchargeTicket {
   group: RideGroup;
@@ -42,13 +43,22 @@ function listTickets(rides: readonly Ride[], { date }: FareOptions): SurchargeTi
   return tickets;
 }
 
+/** Returns what a reserved seat costs an adult on top of an unreserved one. */
+function getReservationYen(group: RideGroup, rate: SurchargeRate, date: IsoDate): number {
+  const seasonYen = getSeasonAdjustment(rate.calendarId, date).yen * rate.seatFeeCount;
+  return rate.reservedYen + (findFastAddOn(group, date)?.yen ?? 0) + seasonYen - rate.unreservedYen;
+}
+
 /** An unreserved seat costs the same in every season and on every train. */
-function priceUnreservedTicket(group: RideGroup, rate: SurchargeRate, { traveller }: FareOptions): FareResult {
+function priceUnreservedTicket(group: RideGroup, rate: SurchargeRate, { date, traveller }: FareOptions): FareResult {
+  const getYen = (yen: number) => getTravellerAmount({ yen }, traveller, rate.childRounding).yen;
+  const mayNeedReservation = group.rides.some((ride) => isForecastAllReserved(ride, date));
   return buildFare(group, {
     kind: 'express',
-    label: `${rate.label}, unreserved`,
-    amount: getTravellerAmount({ yen: rate.unreservedYen }, traveller, rate.childRounding),
-    estimateReasons: rate.estimateReasons,
+    label: { kind: 'surcharge', surchargeKind: rate.kind, seat: 'unreserved', season: null },
+    amount: { yen: getYen(rate.unreservedYen) },
+    estimateReasons: rate.estimateReasons.concat(mayNeedReservation ? { kind: 'forecast_all_reserved' } : []),
+    forecastMarginYen: mayNeedReservation ? getYen(getReservationYen(group, rate, date)) : 0,
   });
 }
 
@@ -56,25 +66,31 @@ function priceUnreservedTicket(group: RideGroup, rate: SurchargeRate, { travelle
 function priceReservedTicket(group: RideGroup, rate: SurchargeRate, options: FareOptions): FareResult {
   const { date, seat, traveller } = options;
   const fastAddOn = findFastAddOn(group, date);
-  if (!fastAddOn) return buildUnpriced(group, CHARGE_NAME);
+  if (!fastAddOn) return buildUnpriced(group, MISSING_SURCHARGE);
 
-  const season = getSeasonAdjustment(rate.calendarId, date);
+  const adjustment = getSeasonAdjustment(rate.calendarId, date);
   const greenGroup = findSubgroup(group, (ride) => resolveSeat(ride, seat, date) === 'green');
   const regularYen = greenGroup ? rate.reservedYen - rate.seatFeesYen : rate.reservedYen;
-  const yen = regularYen + fastAddOn.yen + season.yen * rate.seatFeeCount;
-  const label = greenGroup ? rate.label : `${rate.label}, reserved`;
+  const yen = regularYen + fastAddOn.yen + adjustment.yen * rate.seatFeeCount;
+  const margin = { yen: adjustment.marginYen * rate.seatFeeCount };
   const expressFare = buildFare(group, {
     kind: 'express',
-    label: season.name ? `${label} (${season.name} day)` : label,
+    label: {
+      kind: 'surcharge',
+      surchargeKind: rate.kind,
+      seat: greenGroup ? 'green' : 'reserved',
+      season: adjustment.season,
+    },
     amount: getTravellerAmount({ yen }, traveller, rate.childRounding),
-    estimateReasons: rate.estimateReasons.concat(fastAddOn.estimateReasons, season.estimateReasons),
+    estimateReasons: rate.estimateReasons.concat(fastAddOn.estimateReasons, adjustment.estimateReasons),
+    forecastMarginYen: getTravellerAmount(margin, traveller, rate.childRounding).yen,
   });
   if (!greenGroup) return expressFare;
   return mergeFares([expressFare, priceGreenCharge(greenGroup, rate, date)]);
 }
 
 function priceTicket({ group, rate }: SurchargeTicket, options: FareOptions): FareResult {
-  if (!rate) return buildUnpriced(group, CHARGE_NAME);
+  if (!rate) return buildUnpriced(group, MISSING_SURCHARGE);
   const isUnreserved = group.rides.every((ride) => resolveSeat(ride, options.seat, options.date) === 'unreserved');
   return isUnreserved ? priceUnreservedTicket(group, rate, options) : priceReservedTicket(group, rate, options);
 }

@@ -25,7 +25,7 @@ export function priceTaxes(rides: readonly Ride[], { date }: FareOptions): FareR
       if (!revision) return EMPTY_FARE;
       return buildFare(createRideGroup([ride], index), {
         kind: 'tax',
-        label: tax.label,
+        label: { kind: 'named', name: tax.label },
         amount: { yen: revision.yen },
         estimateReasons: listEstimateReasons(revision),
       });

@@ -1,5 +1,6 @@
 import type { Seat, Traveller } from '@/constants/tripOptions';
 import type { IsoDate } from '@/utils/dates';
+import type { BilingualName, ContentText } from '@/utils/i18n';
 
 export interface FareOptions {
   date: IsoDate;
@@ -8,12 +9,30 @@ export interface FareOptions {
   traveller: Traveller;
 }
 
+export type Season = 'off-peak' | 'peak' | 'super-peak';
+
+/** `connection` is a limited express and a shinkansen on one discounted surcharge. */
+export type SurchargeKind = 'shinkansen' | 'limited_express' | 'connection';
+
+/** What a charge is called. `formatFareLabel` puts it into words. */
+export type FareLabel =
+  | { kind: 'jr_base_fare' | 'green_charge' | 'nozomi_ticket' | 'any_surcharge' | 'reservation_fee' | 'own_fare' }
+  | { kind: 'operator_fare'; tariffName: ContentText }
+  /** A transfer ticket or a tax. */
+  | { kind: 'named'; name: ContentText }
+  /** `season` is null in the regular season. */
+  | { kind: 'surcharge'; surchargeKind: SurchargeKind; seat: Seat; season: Season | null };
+
+/** Why an amount reads "about". `formatEstimateReason` puts it into words. */
+export type EstimateReason =
+  | { kind: 'unconfirmed_amount' | 'unconfirmed_distance' | 'forecast_season' | 'forecast_all_reserved' }
+  | { kind: 'stated'; text: ContentText };
+
 /** One line of a fare's breakdown. */
 export interface FarePart {
   /** `express` includes the seat fee, the season adjustment and the Nozomi or Hayabusa add-on. */
   kind: 'base' | 'express' | 'green' | 'tax';
-  /** Displayed text, such as "JR base fare" or "Shinkansen surcharge, reserved". */
-  label: string;
+  label: FareLabel;
   /** The inclusive range of indexes of the rides that this part pays for. */
   firstRideIndex: number;
   lastRideIndex: number;
@@ -21,18 +40,36 @@ export interface FarePart {
   yen: number;
   /** The price when the base fare is paid by IC card. Equals `yen` where they do not differ. */
   icYen: number;
-  /** Displayed sentences that say why the amount is "about". Empty for a confirmed amount. */
-  estimateReasons: readonly string[];
+  /** Empty for a confirmed amount. */
+  estimateReasons: readonly EstimateReason[];
+  /** How far `yen` is likely to move if a `forecast_…` reason proves wrong. The other reasons have no known margin. */
+  forecastMarginYen: number;
 }
 
-/** An unknown fare is never ¥0. `reason` is displayed text. */
-export type FareResult = { kind: 'priced'; parts: readonly FarePart[] } | { kind: 'unpriced'; reason: string };
+/** A charge that the content has no price for. */
+export interface MissingFare {
+  label: FareLabel;
+  from: BilingualName;
+  to: BilingualName;
+}
 
-/** How a whole gate-to-gate journey can be paid for. */
+/** An unknown fare is never ¥0. */
+export type FareResult = { kind: 'priced'; parts: readonly FarePart[] } | { kind: 'unpriced'; reason: MissingFare };
+
+/** Why an IC card cannot pay for a journey. `formatPaymentReason` puts it into words. */
+export type IcRefusal =
+  | { kind: 'shinkansen' }
+  | { kind: 'operator'; tariffName: ContentText }
+  | { kind: 'no_reader' | 'express_only_reader'; station: BilingualName }
+  | { kind: 'area_border'; fromAreaName: ContentText; toAreaName: ContentText }
+  | { kind: 'leaves_area'; areaName: ContentText }
+  | { kind: 'distance_limit'; areaName: ContentText; maxKm: number };
+
+/** How a whole gate-to-gate journey can be paid for without a pass. */
 export interface Payment {
   kind: 'ic' | 'ic_and_express_ticket' | 'ticket';
-  /** Displayed text that says why an IC card alone is not enough. Null when `kind` is `ic`. */
-  reason: string | null;
+  /** Null unless `kind` is `ticket`. */
+  reason: IcRefusal | null;
   /** True only when every gate of the journey is confirmed to take contactless bank cards. */
   acceptsBankCard: boolean;
 }

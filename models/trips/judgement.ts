@@ -1,13 +1,15 @@
+import { listDistinctReasons } from '@/models/tariff/estimates';
+
 import { findBetterWindow } from './bestWindow';
 import { listNotices } from './notices';
 import type { LegDraft, PricedLeg, TripResult, TripSettings, UnpricedLeg } from './types';
 import { calculateVerdict } from './verdict';
 
-function listEstimateReasons(legs: readonly PricedLeg[]): string[] {
+function listEstimateReasons(legs: readonly PricedLeg[]) {
   const reasons = legs.flatMap(({ segment }) =>
     segment ? [...segment.estimateReasons, ...segment.passEstimateReasons] : [],
   );
-  return [...new Set(reasons)];
+  return listDistinctReasons(reasons);
 }
 
 /** Judges the national pass for legs in travel order. One unpriced leg leaves the trip without an outcome. */

@@ -1,5 +1,6 @@
 import type { PassClass, PassDays, Seat } from '@/constants/tripOptions';
 import type { Segment } from '@/models/segments/types';
+import type { EstimateReason } from '@/models/tariff/types';
 import type { IsoDate } from '@/utils/dates';
 
 export interface Party {
@@ -115,7 +116,7 @@ export interface Judgement<Input extends LegDraft = LegDraft> {
   betterWindow: WindowOption | null;
   notices: readonly TripNotice[];
   /** Non-empty when the sums are shown as "about ¥…". */
-  estimateReasons: readonly string[];
+  estimateReasons: readonly EstimateReason[];
 }
 
 export type TripResult<Input extends LegDraft = LegDraft> =

@@ -46,7 +46,7 @@ export function findConnectionRate(first: RideGroup, second: RideGroup, date: Is
     getDiscountedYen(expressRate, revision.percent) + getDiscountedYen(shinkansenRate, revision.percent) + extraYen;
   return {
     ...expressRate,
-    label: 'Limited express and bullet train surcharge',
+    kind: 'connection',
     reservedYen: unreservedYen + expressRate.seatFeesYen,
     unreservedYen,
     greenSplitStationId: connection.stationId,

@@ -15,7 +15,7 @@ import type { GreenChargeRevision, RevisedRecord } from './records';
 import { findTrain } from './trains';
 import type { Supplement, SurchargeRate } from './types';
 
-const LABEL = 'Green car charge';
+const LABEL = { kind: 'green_charge' } as const;
 
 const tables: readonly RevisedRecord<GreenChargeRevision>[] = greenChargeFile;
 

@@ -62,7 +62,7 @@ export function findExpressRate(group: RideGroup, date: IsoDate): SurchargeRate 
 
   const { seatFeeYen = 0, childRounding, flatGreenCharge } = revision;
   return {
-    label: 'Limited express surcharge',
+    kind: 'limited_express',
     reservedYen: band.yen,
     unreservedYen: findStretchBand(revision, group, 'unreserved', tenthsKm)?.yen ?? band.yen - seatFeeYen,
     seatFeesYen: seatFeeYen,

@@ -1,5 +1,6 @@
 /** The schema of assets/content/trains, calendars/seasons and the surcharge files under tariffs. */
 import type { Seat } from '@/constants/tripOptions';
+import type { HolidayPeak, YearlyPeriod } from '@/models/tariff/holidays';
 import type {
   Amount,
   Band,
@@ -9,6 +10,7 @@ import type {
   Provenance,
   TariffRevision,
 } from '@/models/tariff/records';
+import type { Season } from '@/models/tariff/types';
 import type { IsoDate } from '@/utils/dates';
 
 /** `isConfirmed` is false when the choice of the train's surcharge table is recalled. */
@@ -18,6 +20,8 @@ export interface Train extends Provenance {
   seats: Seat[];
   /** Dates on which the train has no unreserved cars. */
   allReservedPeriods?: Period[];
+  /** The holidays in which that is expected again, once the published periods have run out. */
+  allReservedPeaks?: HolidayPeak[];
   /**
    * A limited express's table for each fare system: `jr` or an operator id. A through train omits a fare system whose
    * part is included in another's surcharge. Absent on a shinkansen.
@@ -93,9 +97,27 @@ export interface AnnouncedRise extends TariffRevision {
   estimateReason: string;
 }
 
-export interface CalendarRevision extends TariffRevision {
-  /** The season of a later date is unknown. */
+export interface SeasonRecord {
+  name: Season;
+  adjustmentYen: number;
+}
+
+interface CalendarRevision extends TariffRevision {
   validUntil: IsoDate;
-  /** A date in none of the periods is in the regular season. `name` is displayed. */
-  seasons: { name: string; adjustmentYen: number; isConfirmed?: boolean; periods: Period[] }[];
+  /** A date in none of the periods is in the regular season. */
+  seasons: (SeasonRecord & { isConfirmed?: boolean; periods: Period[] })[];
+}
+
+export interface ForecastRule extends SeasonRecord {
+  days:
+    | 'all'
+    | 'friday_to_sunday_or_long_weekend'
+    | 'long_weekend_or_its_eve'
+    | 'monday_to_thursday_except_holiday_or_its_eve';
+  periods: YearlyPeriod[];
+}
+
+export interface CalendarRecord extends RevisedRecord<CalendarRevision> {
+  /** For a date that no revision holds. The first rule that matches applies, and otherwise the regular season. */
+  forecast?: Provenance & { rules: ForecastRule[] };
 }

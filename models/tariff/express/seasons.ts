@@ -1,33 +1,59 @@
 import calendarFiles from '@/assets/content/calendars/seasons';
 import { findRevisionInForce } from '@/models/content/revisions';
-import { listEstimateReasons } from '@/models/tariff/estimates';
+import { isInLongWeekend, isInYearlyPeriod, isPublicHoliday } from '@/models/tariff/holidays';
 import { isInPeriods } from '@/models/tariff/lookups';
+import type { Season } from '@/models/tariff/types';
 import { getRequired, indexById } from '@/utils/collections';
-import type { IsoDate } from '@/utils/dates';
+import { addIsoDays, getWeekday, type IsoDate } from '@/utils/dates';
 import { createLazyGetter } from '@/utils/lazy';
 
-import type { CalendarRevision, RevisedRecord } from './records';
+import type { CalendarRecord, ForecastRule, SeasonRecord } from './records';
 import type { Supplement } from './types';
 
 interface SeasonAdjustment extends Supplement {
-  /** Displayed text, such as "off-peak". Absent in the regular season. */
-  name?: string;
+  /** Null in the regular season. */
+  season: Season | null;
+  /** How far `yen` may be from the season that is published later. */
+  marginYen: number;
 }
 
-const UNKNOWN_SEASON_REASON =
-  'We don’t have the busy and quiet days for this date. This is the regular price: a seat can cost a few hundred yen more or less.';
+/** The step between two seasons. A forecast is rarely wrong by more than one. */
+const FORECAST_MARGIN_YEN = 200;
+const MONDAY = 1;
+const THURSDAY = 4;
 
-const getCalendarsById = createLazyGetter(() => indexById<RevisedRecord<CalendarRevision>>(calendarFiles));
+const getCalendarsById = createLazyGetter(() => indexById<CalendarRecord>(calendarFiles));
 
-/** Returns the change to one seat fee on `date`. An unknown season is priced as the regular one. */
-export function getSeasonAdjustment(calendarId: string | undefined, date: IsoDate): SeasonAdjustment {
-  if (calendarId === undefined) return { yen: 0, estimateReasons: [] };
-  const revision = findRevisionInForce(getRequired(getCalendarsById(), calendarId).revisions, date);
-  if (!revision || date > revision.validUntil) return { yen: 0, estimateReasons: [UNKNOWN_SEASON_REASON] };
-  const season = revision.seasons.find(({ periods }) => isInPeriods(periods, date));
+const isMondayToThursday = (date: IsoDate) => getWeekday(date) >= MONDAY && getWeekday(date) <= THURSDAY;
+
+const DAY_PREDICATES: Record<ForecastRule['days'], (date: IsoDate) => boolean> = {
+  all: () => true,
+  friday_to_sunday_or_long_weekend: (date) => !isMondayToThursday(date) || isInLongWeekend(date),
+  long_weekend_or_its_eve: (date) => isInLongWeekend(date) || isInLongWeekend(addIsoDays(date, 1)),
+  monday_to_thursday_except_holiday_or_its_eve: (date) =>
+    isMondayToThursday(date) && !isPublicHoliday(date) && !isPublicHoliday(addIsoDays(date, 1)),
+};
+
+function buildAdjustment(record: SeasonRecord | undefined, isForecast: boolean): SeasonAdjustment {
   return {
-    yen: season?.adjustmentYen ?? 0,
-    estimateReasons: listEstimateReasons(revision, season),
-    name: season?.name,
+    yen: record?.adjustmentYen ?? 0,
+    season: record?.name ?? null,
+    estimateReasons: isForecast ? [{ kind: 'forecast_season' }] : [],
+    marginYen: isForecast ? FORECAST_MARGIN_YEN : 0,
   };
+}
+
+/** Returns the change to one seat fee on `date`: from the published calendar, or else from its forecast. */
+export function getSeasonAdjustment(calendarId: string | undefined, date: IsoDate): SeasonAdjustment {
+  if (calendarId === undefined) return buildAdjustment(undefined, false);
+  const { revisions, forecast } = getRequired(getCalendarsById(), calendarId);
+  const revision = findRevisionInForce(revisions, date);
+  if (revision && date <= revision.validUntil) {
+    const season = revision.seasons.find(({ periods }) => isInPeriods(periods, date));
+    return buildAdjustment(season, !revision.isConfirmed || season?.isConfirmed === false);
+  }
+  const rule = forecast?.rules.find(
+    ({ days, periods }) => periods.some((period) => isInYearlyPeriod(period, date)) && DAY_PREDICATES[days](date),
+  );
+  return buildAdjustment(rule, true);
 }

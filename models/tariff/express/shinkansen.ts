@@ -63,7 +63,7 @@ export function findShinkansenRate({ firstRide, lastRide }: RideGroup, date: Iso
   const specialUnreservedYen = findPairValue(revision.specialUnreservedYen, fromStationId, toStationId);
   const isConfirmed = !findPairValue(revision.unconfirmedPairs, fromStationId, toStationId);
   return {
-    label: 'Shinkansen surcharge',
+    kind: 'shinkansen',
     reservedYen,
     unreservedYen: specialUnreservedYen ?? reservedYen - seatFeesYen,
     seatFeesYen,

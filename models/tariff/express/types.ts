@@ -1,9 +1,9 @@
 import type { ChildRounding } from '@/models/tariff/records';
+import type { EstimateReason, SurchargeKind } from '@/models/tariff/types';
 
 /** An adult's regular-season prices for one surcharge ticket. */
 export interface SurchargeRate {
-  /** Displayed text, such as "Shinkansen surcharge". */
-  label: string;
+  kind: SurchargeKind;
   reservedYen: number;
   unreservedYen: number;
   /** The total of the seat fees in `reservedYen`. */
@@ -14,11 +14,11 @@ export interface SurchargeRate {
   greenSplitStationId?: string;
   flatGreenCharge?: Supplement;
   childRounding: ChildRounding;
-  estimateReasons: readonly string[];
+  estimateReasons: readonly EstimateReason[];
 }
 
 /** An amount that is added to a rate. */
 export interface Supplement {
   yen: number;
-  estimateReasons: readonly string[];
+  estimateReasons: readonly EstimateReason[];
 }

@@ -18,7 +18,7 @@ import { findExtendedFareYen, findTableFare, type AdultFare } from './tableFare'
 import { listJrTickets, type JrTicket } from './tickets';
 import { getTrackGraph, type TrackPath } from './track';
 
-const LABEL = 'JR base fare';
+const LABEL = { kind: 'jr_base_fare' } as const;
 
 function findSpecialFare(path: TrackPath, date: IsoDate): AdultFare | undefined {
   const revision = findRevisionInForce<SpecialFareRevision>(specialFareFile, date);

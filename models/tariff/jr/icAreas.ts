@@ -4,6 +4,7 @@ import { getStation } from '@/models/content/network';
 import type { Ride } from '@/models/routing/types';
 import { listRangeSections } from '@/models/tariff/lookups';
 import type { RideGroup } from '@/models/tariff/rideGroups';
+import type { IcRefusal } from '@/models/tariff/types';
 import { sumBy } from '@/utils/collections';
 import { createLazyGetter } from '@/utils/lazy';
 
@@ -30,14 +31,11 @@ function listIcAreas(stationId: string, { service: { trainId } }: Ride): IcArea[
   );
 }
 
-function describeMissingReader(stationId: string): string {
-  const { nameEn } = getStation(stationId);
+function describeMissingReader(stationId: string): IcRefusal {
   const isExpressOnly = getIcAreas().some(({ stationIdsByTrain = {} }) =>
     areStopsOfOneTrain(stationIdsByTrain, [stationId]),
   );
-  return isExpressOnly
-    ? `At ${nameEn}, IC cards are meant for limited express passengers only.`
-    : `JR’s gates at ${nameEn} are not known to take IC cards.`;
+  return { kind: isExpressOnly ? 'express_only_reader' : 'no_reader', station: getStation(stationId) };
 }
 
 function areStopsOfOneTrain(stopIdsByTrain: Record<string, string[]>, stationIds: readonly string[]): boolean {
@@ -61,8 +59,8 @@ function exceedsLimit(limit: IcDistanceLimit, { rides, firstRide, lastRide }: Ri
   return !isExemptFromLimit(limit, [firstRide.fromStationId, lastRide.toStationId]);
 }
 
-/** Returns displayed text that says why an IC card cannot pay for a JR journey, or undefined if it can. */
-export function findJrIcRefusal(journey: RideGroup): string | undefined {
+/** Returns why an IC card cannot pay for a JR journey, or undefined if it can. */
+export function findJrIcRefusal(journey: RideGroup): IcRefusal | undefined {
   const { rides, firstRide, lastRide } = journey;
   const originAreas = listIcAreas(firstRide.fromStationId, firstRide);
   const destinationAreas = listIcAreas(lastRide.toStationId, lastRide);
@@ -71,13 +69,13 @@ export function findJrIcRefusal(journey: RideGroup): string | undefined {
 
   const area = originAreas.find((candidate) => destinationAreas.includes(candidate));
   if (!area) {
-    return `An IC card cannot cross from the ${originAreas[0].name} area into the ${destinationAreas[0].name} area.`;
+    return { kind: 'area_border', fromAreaName: originAreas[0].name, toAreaName: destinationAreas[0].name };
   }
   if (!rides.every((ride) => ride.sections.every(({ operator }) => area.operatorIds.includes(operator.id)))) {
-    return `This route leaves the ${area.name} area on the way, so an IC card cannot pay for it.`;
+    return { kind: 'leaves_area', areaName: area.name };
   }
   if (area.distanceLimit && exceedsLimit(area.distanceLimit, journey)) {
-    return `In the ${area.name} area, an IC card cannot pay for a journey of over ${area.distanceLimit.upToKm} km.`;
+    return { kind: 'distance_limit', areaName: area.name, maxKm: area.distanceLimit.upToKm };
   }
   return undefined;
 }

@@ -3,6 +3,7 @@ import { findRevisionInForce } from '@/models/content/revisions';
 import { listEstimateReasons } from '@/models/tariff/estimates';
 import { findBand } from '@/models/tariff/lookups';
 import type { Amount } from '@/models/tariff/records';
+import type { EstimateReason } from '@/models/tariff/types';
 import { getRequired, indexById } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 import { createLazyGetter } from '@/utils/lazy';
@@ -12,7 +13,7 @@ import type { TrackEdge } from './track';
 
 export interface AdultFare {
   amount: Amount;
-  estimateReasons: string[];
+  estimateReasons: EstimateReason[];
 }
 
 interface Distance {

@@ -6,7 +6,7 @@ import { buildFare, buildUnpriced } from '@/models/tariff/fareResults';
 import { findBand, findPairValue, listAddOnStretches } from '@/models/tariff/lookups';
 import type { AddOnStretch, Amount } from '@/models/tariff/records';
 import { listStretches, type RideGroup, type Stretch } from '@/models/tariff/rideGroups';
-import type { FareOptions, FareResult } from '@/models/tariff/types';
+import type { EstimateReason, FareOptions, FareResult } from '@/models/tariff/types';
 import { sumBy } from '@/utils/collections';
 
 import type { FareScale, OperatorRevision } from './records';
@@ -17,7 +17,7 @@ type FareAmount = Amount & Pick<AddOnStretch, 'childIcYen'>;
 interface StretchFare {
   /** The adult fare and its add-ons. */
   amounts: FareAmount[];
-  estimateReasons: string[];
+  estimateReasons: EstimateReason[];
 }
 
 function listDistanceAddOns({ distanceAddOns = [] }: FareScale, { rides }: RideGroup): Amount[] {
@@ -76,7 +76,7 @@ function getChildAmount(adultAmounts: readonly FareAmount[], revision: OperatorR
 /** Prices a journey on one operator other than JR. */
 export function priceOperatorJourney(journey: RideGroup, { date, traveller }: FareOptions): FareResult {
   const tariff = getTariff(journey.firstRide);
-  const label = `${tariff.name} fare`;
+  const label = { kind: 'operator_fare', tariffName: tariff.name } as const;
   const revision = findRevisionInForce(tariff.revisions, date);
   if (!revision) return buildUnpriced(journey, label);
 
@@ -85,7 +85,7 @@ export function priceOperatorJourney(journey: RideGroup, { date, traveller }: Fa
     (section, stretch) => getScale(revision, section.line) !== getScale(revision, stretch.firstSection.line),
   );
   const amounts: FareAmount[] = [];
-  const estimateReasons: string[] = [];
+  const estimateReasons: EstimateReason[] = [];
   for (const stretch of stretches) {
     const fare = findStretchFare(journey, revision, stretch);
     if (!fare) return buildUnpriced(journey, label);

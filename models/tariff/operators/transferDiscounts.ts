@@ -80,7 +80,7 @@ export function priceTransferTicket(
   const adultAmount = { yen: minYen - revision.discountYen, icYen: minIcYen - revision.discountYen };
   return buildFare(joinRideGroups(first, second), {
     kind: 'base',
-    label: discount.label,
+    label: { kind: 'named', name: discount.label },
     amount: getTravellerAmount(adultAmount, traveller, 'up'),
     estimateReasons: listEstimateReasons(revision),
   });

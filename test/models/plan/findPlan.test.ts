@@ -110,10 +110,7 @@ describe('passes', () => {
       ],
       FIXED_ROUTES,
     );
-    expect(plan.legs[3].charges).toMatchObject([
-      { label: 'JR base fare, Shin-Osaka to Tokyo', yen: 8910 },
-      { yen: 14720 - 8910 },
-    ]);
+    expect(plan.legs[3].charges).toMatchObject([{ ends: ['Shin-Osaka', 'Tokyo'], yen: 8910 }, { yen: 14720 - 8910 }]);
   });
 
   test('a Kyushu pass does not cover the shinkansen from Hakata to Kokura', () => {

@@ -1,3 +1,4 @@
+import { formatChip } from '@/components/wording/chipText';
 import { getSegment } from '@/models/segments';
 
 import { NARITA, OPTIONS } from './ask';
@@ -19,7 +20,7 @@ test.each([
   [MIYAJIMA, ['IC card OK', 'Pass covers']],
   ['osaka~walk~umeda', ['Walk, about 5 minutes']],
 ])('%s has the chips %j', (id, expected) => {
-  expect(resolveId(id).chips.map((chip) => chip.label)).toEqual(expected);
+  expect(resolveId(id).chips.map(formatChip)).toEqual(expected);
 });
 
 test.each([

@@ -39,7 +39,7 @@ describe('operatorIds', () => {
   test('operators that do not link the stations give a reason', () => {
     expect(searchSegments('tokyo', 'kyoto', { operatorIds: listOperatorIds('subway') })).toEqual({
       kind: 'no_route',
-      reason: expect.stringContaining('the trains you chose'),
+      reason: { kind: 'filtered_out' },
     });
   });
 });

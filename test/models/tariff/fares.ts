@@ -1,3 +1,4 @@
+import { formatEstimateReason, formatMissingFare } from '@/components/wording/fareText';
 import type { FareOptions, FareResult } from '@/models/tariff/types';
 import { sumBy } from '@/utils/collections';
 
@@ -9,7 +10,7 @@ export function buildOptions(overrides: Partial<FareOptions> = {}): FareOptions 
 }
 
 export function getParts(result: FareResult) {
-  if (result.kind === 'unpriced') throw new Error(`Fare is unpriced: ${result.reason}`);
+  if (result.kind === 'unpriced') throw new Error(`Fare is unpriced: ${formatMissingFare(result.reason)}`);
   return result.parts;
 }
 
@@ -17,4 +18,5 @@ export const getTotalYen = (result: FareResult) => sumBy(getParts(result), (part
 
 export const getTotalIcYen = (result: FareResult) => sumBy(getParts(result), (part) => part.icYen);
 
-export const listReasons = (result: FareResult) => getParts(result).flatMap((part) => part.estimateReasons);
+export const listReasons = (result: FareResult) =>
+  getParts(result).flatMap((part) => part.estimateReasons.map(formatEstimateReason));

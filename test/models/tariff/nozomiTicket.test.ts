@@ -29,7 +29,9 @@ test.each([
   ['nozomi tokyo>okayama, mizuho okayama>kumamoto', 11030],
   ['nozomi kyoto>shin-osaka', 1760],
 ])('%s is estimated at %i', (route, expectedYen) => {
-  expect(getParts(priceRoute(route))).toMatchObject([{ yen: expectedYen, estimateReasons: [expect.any(String)] }]);
+  expect(getParts(priceRoute(route))).toMatchObject([
+    { yen: expectedYen, estimateReasons: [{ kind: 'unconfirmed_amount' }] },
+  ]);
 });
 
 test.each([{ seat: 'green' }, { seat: 'unreserved' }, { date: '2027-01-03' }])('%j leaves the price', (overrides) => {

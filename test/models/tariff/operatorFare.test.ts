@@ -1,3 +1,4 @@
+import { formatFareLabel } from '@/components/wording/fareText';
 import { priceBaseFares } from '@/models/tariff/baseFare';
 import { buildRides, reverseRides } from '@/test/support/rides';
 
@@ -177,7 +178,10 @@ describe('western Japan', () => {
 
   test('a cable car is a ticket of its own', () => {
     const route = 'nankai-koya namba-nankai>gokurakubashi, nankai-koyasan-cable gokurakubashi>koyasan';
-    expect(getParts(priceRoute(route)).map((part) => part.label)).toEqual(['Nankai fare', 'Koyasan Cable Car fare']);
+    expect(getParts(priceRoute(route)).map((part) => formatFareLabel(part.label))).toEqual([
+      'Nankai fare',
+      'Koyasan Cable Car fare',
+    ]);
   });
 });
 

@@ -1,3 +1,4 @@
+import { formatIcRefusal } from '@/components/wording/paymentText';
 import { getPayment } from '@/models/tariff/payment';
 import { buildRides, reverseRides } from '@/test/support/rides';
 
@@ -51,7 +52,8 @@ test.each([
   ['jr-tokaido-east odawara>atami, jr-tokaido-central atami>kanayama, shinano kanayama>matsumoto', /leaves the/],
 ])('%s needs a paper ticket, for a reason that matches %s', (route, expectedReason) => {
   for (const payment of listPaymentsBothWays(route)) {
-    expect(payment).toEqual({ kind: 'ticket', reason: expect.stringMatching(expectedReason), acceptsBankCard: false });
+    expect(payment).toMatchObject({ kind: 'ticket', acceptsBankCard: false });
+    expect(formatIcRefusal(payment.reason)).toMatch(expectedReason);
   }
 });
 

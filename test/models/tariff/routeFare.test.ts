@@ -1,3 +1,4 @@
+import { formatFareLabel } from '@/components/wording/fareText';
 import { priceRides } from '@/models/tariff/routeFare';
 import { buildRides } from '@/test/support/rides';
 
@@ -60,7 +61,9 @@ test('each part names the rides that it pays for', () => {
     'metro-ginza asakusa>kanda, jr-yamanote kanda>tokyo, nozomi tokyo>hiroshima, ' +
     'jr-sanyo-miyajima hiroshima>miyajimaguchi, jr-miyajima-ferry miyajimaguchi-pier>miyajima-pier';
   const parts = getParts(priceRoute(route, { seat: 'green' }));
-  expect(parts.map((part) => [part.kind, part.label, part.firstRideIndex, part.lastRideIndex])).toEqual([
+  expect(
+    parts.map((part) => [part.kind, formatFareLabel(part.label), part.firstRideIndex, part.lastRideIndex]),
+  ).toEqual([
     ['base', 'Tokyo Metro fare', 0, 0],
     ['base', 'JR base fare', 1, 3],
     ['base', 'JR ferry fare', 4, 4],
@@ -82,8 +85,8 @@ describe.each(['jr-miyajima-ferry', 'matsudai-ferry'])('%s', (serviceId) => {
 });
 
 test('a date before the first revision has no price', () => {
-  expect(priceRoute('jr-yamanote tokyo>ueno', { date: '2020-01-01' })).toEqual({
+  expect(priceRoute('jr-yamanote tokyo>ueno', { date: '2020-01-01' })).toMatchObject({
     kind: 'unpriced',
-    reason: 'We don’t have the JR base fare between Tokyo and Ueno.',
+    reason: { label: { kind: 'jr_base_fare' }, from: { nameEn: 'Tokyo' }, to: { nameEn: 'Ueno' } },
   });
 });

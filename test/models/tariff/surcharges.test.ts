@@ -37,9 +37,9 @@ describe('one shinkansen', () => {
   ]);
 
   test('a fast train that is cut where it does not call has no reserved price', () => {
-    expect(priceRoute('nozomi tokyo>maibara')).toEqual({
+    expect(priceRoute('nozomi tokyo>maibara')).toMatchObject({
       kind: 'unpriced',
-      reason: 'We don’t have the surcharge for this train between Tokyo and Maibara.',
+      reason: { label: { kind: 'any_surcharge' }, from: { nameEn: 'Tokyo' }, to: { nameEn: 'Maibara' } },
     });
   });
 });
