@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { MissingScreen } from '@/components/navigation/MissingScreen';
 import { SegmentChips } from '@/components/segments/SegmentChips';
@@ -17,16 +17,16 @@ import { travelDateSchema, tripInputSchema } from '@/models/store/inputSchemas';
 import { FareBreakdown } from './FareBreakdown';
 import { RideSteps } from './RideSteps';
 
-const rideParamsSchema = z.object({
-  segmentId: z.string(),
-  date: travelDateSchema.optional(),
-  seat: z.enum(SEATS).default(DEFAULT_SEATS.ordinary),
-  passClass: z.enum(PASS_CLASSES).default('ordinary'),
-  adults: z.coerce.number().pipe(tripInputSchema.shape.adults).default(1),
-  children: z.coerce.number().pipe(tripInputSchema.shape.children).default(0),
+const rideParamsSchema = v.object({
+  segmentId: v.string(),
+  date: v.optional(travelDateSchema),
+  seat: v.optional(v.picklist(SEATS), DEFAULT_SEATS.ordinary),
+  passClass: v.optional(v.picklist(PASS_CLASSES), 'ordinary'),
+  adults: v.optional(v.pipe(v.unknown(), v.toNumber(), tripInputSchema.entries.adults), 1),
+  children: v.optional(v.pipe(v.unknown(), v.toNumber(), tripInputSchema.entries.children), 0),
 });
 
-function RideDetails({ params }: { params: z.infer<typeof rideParamsSchema> }) {
+function RideDetails({ params }: { params: v.InferOutput<typeof rideParamsSchema> }) {
   const { getSegment, getStation } = useEngine();
   const today = useToday();
   const { segmentId, date = today, seat, passClass, ...party } = params;
@@ -63,8 +63,8 @@ function RideDetails({ params }: { params: z.infer<typeof rideParamsSchema> }) {
 
 /** `params` are a link's parameters, not yet validated. */
 export function RideScreen({ params }: { params: unknown }) {
-  const { data } = rideParamsSchema.safeParse(params);
-  if (data) return <RideDetails params={data} />;
+  const result = v.safeParse(rideParamsSchema, params);
+  if (result.success) return <RideDetails params={result.output} />;
   return (
     <MissingScreen
       title="This link doesn’t describe a ride"

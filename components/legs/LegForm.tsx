@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useRouter } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import TrainFront from 'lucide-react-native/icons/train-front';
@@ -47,7 +47,7 @@ export function LegForm({ title, trip, initialValues, onSave }: LegFormProps) {
   const [saveResult, setSaveResult] = useState<EditResult | null>(null);
   const { control, formState, handleSubmit, setValue } = useForm<LegFormValues, unknown, ParsedLegForm>({
     defaultValues: initialValues,
-    resolver: zodResolver(legFormSchema),
+    resolver: valibotResolver(legFormSchema),
     mode: 'onChange',
   });
   const values = useWatch({ control }) as LegFormValues;

@@ -1,5 +1,5 @@
 import type { Control } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { EndpointPair } from '@/components/stations/EndpointPairFields';
 import { findEndpoint } from '@/components/stations/findEndpoint';
@@ -17,39 +17,44 @@ import type { Leg, Trip } from '@/models/trips/types';
 
 import type { LegPrefill } from './legPrefill';
 
-const endpointSchema = z.object({ stationId: z.string().nullable(), name: endpointNameSchema }).nullable();
+const endpointSchema = v.nullable(v.object({ stationId: v.nullable(v.string()), name: endpointNameSchema }));
 
-const routeFormSchema = z.object({
-  kind: z.literal('route'),
+const routeFormSchema = v.object({
+  kind: v.literal('route'),
   from: endpointSchema,
   to: endpointSchema,
   date: travelDateSchema,
   /** Null without a return journey. */
-  returnDate: travelDateSchema.nullable(),
+  returnDate: v.nullable(travelDateSchema),
   /** Null until the user picks a route, which selects the first one. */
-  segmentId: z.string().nullable(),
-  seat: z.enum(SEATS),
+  segmentId: v.nullable(v.string()),
+  seat: v.picklist(SEATS),
   // The own-fare fields keep their text, unvalidated, so that switching `kind` loses nothing.
-  fareYen: z.string(),
-  childFareYen: z.string(),
-  isCoveredByPass: z.boolean(),
+  fareYen: v.string(),
+  childFareYen: v.string(),
+  isCoveredByPass: v.boolean(),
 });
 
-const ownFareFormSchema = routeFormSchema.extend({
-  kind: z.literal('own_fare'),
+const ownFareFormSchema = v.object({
+  ...routeFormSchema.entries,
+  kind: v.literal('own_fare'),
   fareYen: ownFareSchema,
   childFareYen: optionalOwnFareSchema,
 });
 
-export const legFormSchema = z
-  .discriminatedUnion('kind', [routeFormSchema, ownFareFormSchema])
-  .refine(({ date, returnDate }) => returnDate === null || returnDate >= date, {
-    path: ['returnDate'],
-    error: 'The return cannot be before the journey out.',
-  });
+export const legFormSchema = v.pipe(
+  v.variant('kind', [routeFormSchema, ownFareFormSchema]),
+  v.forward(
+    v.check(
+      ({ date, returnDate }) => returnDate === null || returnDate >= date,
+      'The return cannot be before the journey out.',
+    ),
+    ['returnDate'],
+  ),
+);
 
-export type LegFormValues = z.input<typeof legFormSchema>;
-export type ParsedLegForm = z.output<typeof legFormSchema>;
+export type LegFormValues = v.InferInput<typeof legFormSchema>;
+export type ParsedLegForm = v.InferOutput<typeof legFormSchema>;
 export type LegFormControl = Control<LegFormValues, unknown, ParsedLegForm>;
 
 const BLANK_VALUES = { returnDate: null, segmentId: null, fareYen: '', childFareYen: '', isCoveredByPass: false };

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useMemo, useState } from 'react';
+import * as v from 'valibot';
 
 import { DiscardGuard } from '@/components/navigation/DiscardGuard';
 import { SaveBar } from '@/components/trips/SaveBar';
@@ -41,7 +42,7 @@ export function QuickVerdictScreen() {
     passClass: 'ordinary',
   });
 
-  const startDateError = travelDateSchema.safeParse(assumptions.startDate).error?.issues[0]?.message;
+  const startDateError = v.safeParse(travelDateSchema, assumptions.startDate).issues?.[0].message;
   const trip = useMemo(
     () => (startDateError ? null : engine.buildQuickTrip(stops, assumptions)),
     [engine, stops, assumptions, startDateError],

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import * as v from 'valibot';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -18,7 +19,8 @@ interface CurrencyPickerProps {
 export function CurrencyPicker({ onPick, onClose }: CurrencyPickerProps) {
   const [query, setQuery] = useState('');
   const currencies = searchCurrencies(query);
-  const typedCode = currencyCodeSchema.safeParse(query.trim().toUpperCase()).data;
+  const parsedCode = v.safeParse(currencyCodeSchema, query.trim().toUpperCase());
+  const typedCode = parsedCode.success ? parsedCode.output : undefined;
   return (
     <Overlay label="My currency" onClose={onClose}>
       <Screen title="My currency" onClose={onClose}>

@@ -1,7 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import * as v from 'valibot';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -22,7 +23,7 @@ export function CurrencySection() {
   const isFormOpen = isAddingCurrency || settings.homeCurrency !== null;
 
   const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(currencyInputSchema),
+    resolver: valibotResolver(currencyInputSchema),
     defaultValues: { homeCurrency: '', rateToYen: '' },
     // Follows an import or another tab. Choosing "Yen only" leaves the fields filled in.
     values: settings.homeCurrency
@@ -32,7 +33,8 @@ export function CurrencySection() {
   const currency = useController({ control, name: 'homeCurrency' });
   const rate = useController({ control, name: 'rateToYen' });
   const currencyCode = currency.field.value;
-  const rateToYen = typedRateSchema.safeParse(rate.field.value).data;
+  const parsedRate = v.safeParse(typedRateSchema, rate.field.value);
+  const rateToYen = parsedRate.success ? parsedRate.output : undefined;
   const isSaved = currencyCode === settings.homeCurrency && rateToYen === settings.rateToYen;
 
   function changeDisplay(showsHomeCurrency: boolean) {

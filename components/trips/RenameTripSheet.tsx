@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import * as v from 'valibot';
 
 import { DiscardDialog } from '@/components/navigation/DiscardGuard';
 import { Button } from '@/components/ui/Button';
@@ -14,12 +15,12 @@ export function RenameTripSheet({ trip, onClose }: { trip: Trip; onClose: () => 
   const [name, setName] = useState(trip.name);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const parsedName = tripNameSchema.safeParse(name);
+  const parsedName = v.safeParse(tripNameSchema, name);
 
   function saveName() {
     setIsSubmitted(true);
     if (!parsedName.success) return;
-    updateTrip(trip.id, { name: parsedName.data });
+    updateTrip(trip.id, { name: parsedName.output });
     onClose();
   }
 
@@ -35,7 +36,7 @@ export function RenameTripSheet({ trip, onClose }: { trip: Trip; onClose: () => 
         label="Trip name"
         value={name}
         onChangeText={setName}
-        error={isSubmitted ? parsedName.error?.issues[0]?.message : undefined}
+        error={isSubmitted ? parsedName.issues?.[0].message : undefined}
         autoFocus
         selectTextOnFocus
         enterKeyHint="done"

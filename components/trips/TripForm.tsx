@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { Controller, useController, useForm } from 'react-hook-form';
 
@@ -27,7 +27,7 @@ interface TripFormProps {
 export function TripForm({ title, initialFields, hasLegs, onSave }: TripFormProps) {
   const { control, formState, handleSubmit, setValue } = useForm<TripFields>({
     defaultValues: initialFields,
-    resolver: zodResolver(tripInputSchema),
+    resolver: valibotResolver(tripInputSchema),
   });
   const { isDirty, touchedFields } = formState;
   const [saveResult, setSaveResult] = useState<EditResult | null>(null);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { getRequired } from '@/utils/collections';
 
@@ -13,14 +13,14 @@ const HANDLERS = new Map<string, (question: unknown) => object>([
   ['trip', answerTrip],
 ]);
 
-const questionSchema = z.object({ ask: z.enum([...HANDLERS.keys()]) });
+const questionSchema = v.object({ ask: v.picklist([...HANDLERS.keys()]) });
 
 /** Answers one line of JSON. A bad question gets `{ error }`. */
 export function answerQuestion(line: string): object {
   try {
     const question: unknown = JSON.parse(line);
-    return getRequired(HANDLERS, questionSchema.parse(question).ask)(question);
+    return getRequired(HANDLERS, v.parse(questionSchema, question).ask)(question);
   } catch (error) {
-    return { error: error instanceof z.ZodError ? z.prettifyError(error) : String(error) };
+    return { error: v.isValiError(error) ? v.summarize(error.issues) : String(error) };
   }
 }

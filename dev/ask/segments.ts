@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { formatChip } from '@/components/wording/chipText';
 import { formatEstimateReason, formatFareLabel } from '@/components/wording/fareText';
@@ -6,12 +6,13 @@ import { formatNoRouteReason } from '@/components/wording/noRouteText';
 import { findSegments } from '@/models/segments';
 import type { SegmentChoice } from '@/models/segments/types';
 
-import { journeySchema } from './fields';
+import { dateSchema, journeySchema } from './fields';
 
-const questionSchema = journeySchema.extend({
-  date: z.iso.date(),
-  traveller: z.enum(['adult', 'child']).default('adult'),
-  payment: z.enum(['ticket', 'ic']).default('ticket'),
+const questionSchema = v.object({
+  ...journeySchema.entries,
+  date: dateSchema,
+  traveller: v.optional(v.picklist(['adult', 'child']), 'adult'),
+  payment: v.optional(v.picklist(['ticket', 'ic']), 'ticket'),
 });
 
 function describeChoice({ segment, tags }: SegmentChoice, prefersIcCard: boolean) {
@@ -39,7 +40,7 @@ function describeChoice({ segment, tags }: SegmentChoice, prefersIcCard: boolean
 }
 
 export function answerSegments(question: unknown) {
-  const { from, to, date, seat, traveller, payment, operators, trains } = questionSchema.parse(question);
+  const { from, to, date, seat, traveller, payment, operators, trains } = v.parse(questionSchema, question);
   const search = findSegments({
     fromStationId: from,
     toStationId: to,

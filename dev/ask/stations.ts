@@ -1,10 +1,10 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { searchStations } from '@/models/content';
 
-const questionSchema = z.object({ query: z.string() });
+const questionSchema = v.object({ query: v.string() });
 
 export function answerStations(question: unknown) {
-  const matches = searchStations(questionSchema.parse(question).query);
+  const matches = searchStations(v.parse(questionSchema, question).query);
   return { stations: matches.map(({ station }) => ({ id: station.id, nameEn: station.nameEn })) };
 }

@@ -1,54 +1,27 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { PASS_CLASSES, PASS_DAY_OPTIONS } from '@/constants/tripOptions';
-import { findStation, searchStations } from '@/models/content';
 import { findPlan } from '@/models/plan/findPlan';
 import type { Plan } from '@/models/plan/types';
-import { findSegments } from '@/models/segments';
 import { judgeTrip, priceLeg } from '@/models/trips';
-import type { PricedLeg, TripSettings } from '@/models/trips/types';
-import { addIsoDays } from '@/utils/dates';
+import type { TripSettings } from '@/models/trips/types';
 
-import { journeySchema } from './fields';
+import { dateSchema } from './fields';
+import { askedLegSchema, routeAskedLegs } from './tripLegs';
 
-const legSchema = journeySchema.extend({ day: z.int().min(1) });
+const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 
-const questionSchema = z
-  .object({
-    startDate: z.iso.date(),
-    passDays: z.literal(PASS_DAY_OPTIONS).default(7),
-    passClass: z.enum(PASS_CLASSES).default('ordinary'),
-    adults: z.int().min(0).default(1),
-    children: z.int().min(0).default(0),
-    legs: z.array(legSchema),
-  })
-  .refine(({ adults, children }) => adults + children > 0, '"adults" and "children" are both 0');
-
-function findStationId(idOrQuery: string): string | undefined {
-  return (findStation(idOrQuery) ?? searchStations(idOrQuery)[0]?.station)?.id;
-}
-
-/** Prices the leg on its recommended segment. Returns null if it has none. */
-function priceAskedLeg(leg: z.infer<typeof legSchema>, settings: TripSettings): PricedLeg | null {
-  const fromStationId = findStationId(leg.from);
-  const toStationId = findStationId(leg.to);
-  if (!fromStationId || !toStationId) return null;
-
-  const journey = { fromStationId, toStationId, seat: leg.seat, date: addIsoDays(settings.startDate, leg.day - 1) };
-  const search = findSegments({
-    ...journey,
-    operatorIds: leg.operators,
-    trainIds: leg.trains,
-    traveller: 'adult',
-    passClass: settings.passClass,
-  });
-  if (search.kind !== 'found') return null;
-  const price = priceLeg(
-    { ...journey, kind: 'route', segmentId: search.choices[0].segment.id, isReturn: false },
-    settings,
-  );
-  return price.kind === 'priced' ? price : null;
-}
+const questionSchema = v.pipe(
+  v.object({
+    startDate: dateSchema,
+    passDays: v.optional(v.picklist(PASS_DAY_OPTIONS), 7),
+    passClass: v.optional(v.picklist(PASS_CLASSES), 'ordinary'),
+    adults: v.optional(countSchema, 1),
+    children: v.optional(countSchema, 0),
+    legs: v.array(askedLegSchema),
+  }),
+  v.check(({ adults, children }) => adults + children > 0, '"adults" and "children" are both 0'),
+);
 
 function summarizePlan({ totalYen, isExact, purchases, legs }: Plan) {
   return {
@@ -63,13 +36,14 @@ function summarizePlan({ totalYen, isExact, purchases, legs }: Plan) {
 }
 
 export function answerTrip(question: unknown) {
-  const { legs, ...fields } = questionSchema.parse(question);
+  const { legs, ...fields } = v.parse(questionSchema, question);
   const settings: TripSettings = { ...fields, passStartDate: null, allowsRerouting: true };
-  const prices = legs.map((leg) => priceAskedLeg(leg, settings));
+  const routedLegs = routeAskedLegs(legs, settings);
+  const prices = routedLegs.map(({ draft }) => draft && priceLeg(draft, settings));
   const result = prices.every((price) => price !== null) ? judgeTrip(settings, prices) : null;
   const judgement = result?.kind === 'judged' ? result : null;
   return {
-    legs: prices.map((price) => ({ totalYen: price?.adultYen ?? null, segmentId: price?.segment?.id ?? null })),
+    legs: routedLegs.map(({ answer }) => answer),
     verdict: judgement && judgement.verdict,
     plan: judgement && summarizePlan(findPlan(settings, judgement.legs)),
   };

@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { MAX_BACKUP_FILE_BYTES, MAX_OWN_FARE_YEN, MAX_TRIP_COUNT } from '@/constants/limits';
 import type { Trip } from '@/models/trips/types';
 import type { PickedFile } from '@/utils/ports';
 
 import { currencyCodeSchema, rateToYenSchema, tripInputSchema } from './inputSchemas';
-import { legDraftSchema, tripFieldsSchema } from './savedDataSchema';
+import { isoDateSchema, legDraftSchema, tripFieldsSchema } from './savedDataSchema';
 import { selectLegs } from './selectors';
 import type { Refusal, SavedData } from './types';
 
@@ -23,36 +23,37 @@ const REFUSAL_MESSAGES = {
 };
 
 /** Wider than the travel dates of any release, so that past trips import, but it rejects a mistyped century. */
-const dateSchema = z.iso.date().refine((date) => date >= '2010-01-01' && date <= '2059-12-31');
+const dateSchema = v.pipe(isoDateSchema, v.minValue('2010-01-01'), v.maxValue('2059-12-31'));
 
-const backupLegSchema = legDraftSchema
-  .refine((leg) => dateSchema.safeParse(leg.date).success)
-  .refine((leg) => leg.kind === 'route' || Math.max(leg.fareYen, leg.childFareYen ?? 0) <= MAX_OWN_FARE_YEN);
+const backupLegSchema = v.pipe(
+  legDraftSchema,
+  v.check((leg) => v.is(dateSchema, leg.date)),
+  v.check((leg) => leg.kind === 'route' || Math.max(leg.fareYen, leg.childFareYen ?? 0) <= MAX_OWN_FARE_YEN),
+);
 
-const backupSchema = z.object({
-  formatVersion: z.literal(FORMAT_VERSION),
-  trips: z
-    .array(
-      tripInputSchema.extend({
-        startDate: dateSchema,
-        passStartDate: dateSchema.nullable(),
-        legs: z.array(backupLegSchema),
-      }),
-    )
-    .max(MAX_TRIP_COUNT),
-  starredPhraseIds: z.array(z.string().max(100)).max(1000),
-  homeCurrency: z.object({ code: currencyCodeSchema, rateToYen: rateToYenSchema }).nullable(),
+const backupTripSchema = v.object({
+  ...tripInputSchema.entries,
+  startDate: dateSchema,
+  passStartDate: v.nullable(dateSchema),
+  legs: v.array(backupLegSchema),
 });
 
-export type Backup = z.infer<typeof backupSchema>;
+const backupSchema = v.object({
+  formatVersion: v.literal(FORMAT_VERSION),
+  trips: v.pipe(v.array(backupTripSchema), v.maxLength(MAX_TRIP_COUNT)),
+  starredPhraseIds: v.pipe(v.array(v.pipe(v.string(), v.maxLength(100))), v.maxLength(1000)),
+  homeCurrency: v.nullable(v.object({ code: currencyCodeSchema, rateToYen: rateToYenSchema })),
+});
+
+export type Backup = v.InferOutput<typeof backupSchema>;
 export type BackupTrip = Backup['trips'][number];
 
 type ReadResult = { kind: 'read'; backup: Backup } | Refusal;
 
 /** Returns the trip and its legs without ids or timestamps, which an import assigns again. */
 export function toBackupTrip(savedData: SavedData, trip: Trip): BackupTrip {
-  const legs = selectLegs(savedData, trip.id).map((leg) => legDraftSchema.parse(leg));
-  return { ...tripFieldsSchema.parse(trip), legs };
+  const legs = selectLegs(savedData, trip.id).map((leg) => v.parse(legDraftSchema, leg));
+  return { ...v.parse(tripFieldsSchema, trip), legs };
 }
 
 export function serializeBackup(savedData: SavedData): string {
@@ -71,7 +72,7 @@ function refuseFile(cause: keyof typeof REFUSAL_MESSAGES): Refusal {
 }
 
 /** Describes a validation issue's path, such as `['trips', 0, 'legs', 2, 'date']`, for the user. */
-function describeIssuePath([field, tripIndex, , legIndex]: readonly PropertyKey[]): string {
+function describeIssuePath([field, tripIndex, , legIndex]: readonly unknown[]): string {
   if (field === 'starredPhraseIds') return 'its starred phrases';
   if (field === 'homeCurrency') return 'its currency';
   if (field === 'formatVersion') return 'its version number';
@@ -90,9 +91,9 @@ function parseBackup(text: string): ReadResult {
   if (json?.format !== FORMAT_NAME) return refuseFile('otherFormat');
   if (json.formatVersion > FORMAT_VERSION) return refuseFile('newer');
 
-  const result = backupSchema.safeParse(json);
-  if (result.success) return { kind: 'read', backup: result.data };
-  const invalidPart = describeIssuePath(result.error.issues[0]?.path ?? []);
+  const result = v.safeParse(backupSchema, json, { abortEarly: true });
+  if (result.success) return { kind: 'read', backup: result.output };
+  const invalidPart = describeIssuePath(result.issues[0].path?.map(({ key }) => key) ?? []);
   return { kind: 'refused', message: `This backup is damaged: ${invalidPart} could not be read. Export a new one.` };
 }
 

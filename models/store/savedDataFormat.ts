@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { DATA_VERSION } from '@/constants/dataVersion';
 
 import { savedDataSchema } from './savedDataSchema';
@@ -20,7 +22,7 @@ export function parseSavedData(text: string): ParseResult {
     const { formatVersion, ...fields } = JSON.parse(text);
     if (Number.isInteger(formatVersion) && formatVersion > FORMAT_VERSION) return { kind: 'newer' };
     if (formatVersion !== FORMAT_VERSION) return { kind: 'corrupt' };
-    return { kind: 'parsed', savedData: savedDataSchema.parse(fields) };
+    return { kind: 'parsed', savedData: v.parse(savedDataSchema, fields) };
   } catch {
     return { kind: 'corrupt' };
   }

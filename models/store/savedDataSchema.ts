@@ -1,68 +1,76 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { PASS_CLASSES, PASS_DAY_OPTIONS, SEATS } from '@/constants/tripOptions';
+import { isIsoDate } from '@/utils/dates';
 
 import type { SavedData } from './types';
 
 // These schemas check structure only. Limits, the range of travel dates and the bundled content change between
 // releases, and data that any release stored must stay valid. Input rules are in inputSchemas.ts.
 
-const nonNegativeInteger = z.int().nonnegative();
+const nonNegativeInteger = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
-export const tripFieldsSchema = z.object({
-  name: z.string(),
-  startDate: z.iso.date(),
-  passDays: z.literal(PASS_DAY_OPTIONS),
-  passClass: z.enum(PASS_CLASSES),
-  passStartDate: z.iso.date().nullable(),
+export const isoDateSchema = v.pipe(v.string(), v.check(isIsoDate));
+
+export const tripFieldsSchema = v.object({
+  name: v.string(),
+  startDate: isoDateSchema,
+  passDays: v.picklist(PASS_DAY_OPTIONS),
+  passClass: v.picklist(PASS_CLASSES),
+  passStartDate: v.nullable(isoDateSchema),
   adults: nonNegativeInteger,
   children: nonNegativeInteger,
-  allowsRerouting: z.boolean(),
+  allowsRerouting: v.boolean(),
 });
 
-const endpointSchema = z.object({ stationId: z.string().nullable(), name: z.string() });
+const endpointSchema = v.object({ stationId: v.nullable(v.string()), name: v.string() });
 
-const routeDraftSchema = z.object({
-  kind: z.literal('route'),
-  date: z.iso.date(),
-  isReturn: z.boolean(),
-  fromStationId: z.string(),
-  toStationId: z.string(),
-  segmentId: z.string(),
-  seat: z.enum(SEATS),
-});
+const commonDraftFields = {
+  date: isoDateSchema,
+  isReturn: v.boolean(),
+};
 
-const ownFareDraftSchema = z.object({
-  kind: z.literal('own_fare'),
-  date: z.iso.date(),
-  isReturn: z.boolean(),
+const routeDraftFields = {
+  kind: v.literal('route'),
+  ...commonDraftFields,
+  fromStationId: v.string(),
+  toStationId: v.string(),
+  segmentId: v.string(),
+  seat: v.picklist(SEATS),
+};
+
+const ownFareDraftFields = {
+  kind: v.literal('own_fare'),
+  ...commonDraftFields,
   from: endpointSchema,
   to: endpointSchema,
   fareYen: nonNegativeInteger,
-  childFareYen: nonNegativeInteger.nullable(),
-  isCoveredByPass: z.boolean(),
-});
+  childFareYen: v.nullable(nonNegativeInteger),
+  isCoveredByPass: v.boolean(),
+};
 
-export const legDraftSchema = z.discriminatedUnion('kind', [routeDraftSchema, ownFareDraftSchema]);
+export const legDraftSchema = v.variant('kind', [v.object(routeDraftFields), v.object(ownFareDraftFields)]);
 
-const storedLegFields = { id: z.string(), tripId: z.string(), order: nonNegativeInteger };
+const storedLegFields = { id: v.string(), tripId: v.string(), order: nonNegativeInteger };
 
-const legSchema = z.discriminatedUnion('kind', [
-  routeDraftSchema.extend(storedLegFields),
-  ownFareDraftSchema.extend(storedLegFields),
+const legSchema = v.variant('kind', [
+  v.object({ ...routeDraftFields, ...storedLegFields }),
+  v.object({ ...ownFareDraftFields, ...storedLegFields }),
 ]);
 
-export const savedDataSchema: z.ZodType<SavedData> = z.object({
-  trips: z.array(tripFieldsSchema.extend({ id: z.string(), createdAt: z.string(), updatedAt: z.string() })),
-  legsByTripId: z.record(z.string(), z.array(legSchema)),
-  starredPhraseIds: z.array(z.string()),
-  guideProgress: z.record(z.string(), z.array(nonNegativeInteger)),
-  settings: z.object({
-    homeCurrency: z.string().nullable(),
-    rateToYen: z.number().positive().nullable(),
-    analyticsOn: z.boolean(),
-    dataVersion: z.string(),
+export const savedDataSchema: v.GenericSchema<SavedData> = v.object({
+  trips: v.array(
+    v.object({ ...tripFieldsSchema.entries, id: v.string(), createdAt: v.string(), updatedAt: v.string() }),
+  ),
+  legsByTripId: v.record(v.string(), v.array(legSchema)),
+  starredPhraseIds: v.array(v.string()),
+  guideProgress: v.record(v.string(), v.array(nonNegativeInteger)),
+  settings: v.object({
+    homeCurrency: v.nullable(v.string()),
+    rateToYen: v.nullable(v.pipe(v.number(), v.gtValue(0))),
+    analyticsOn: v.boolean(),
+    dataVersion: v.string(),
   }),
-  recentPairs: z.array(z.object({ fromStationId: z.string(), toStationId: z.string() })),
-  wasLocationAsked: z.boolean(),
+  recentPairs: v.array(v.object({ fromStationId: v.string(), toStationId: v.string() })),
+  wasLocationAsked: v.boolean(),
 });

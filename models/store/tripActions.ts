@@ -1,4 +1,5 @@
 import type { Store } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import type { Leg, LegDraft } from '@/models/trips/types';
 import { addIsoDays, countDaysBetween, type IsoDate } from '@/utils/dates';
@@ -34,7 +35,7 @@ export function createTripActions(store: Store<RootState>, services: RecordServi
 
     const shiftDays = countDaysBetween(trip.startDate, changes.startDate ?? trip.startDate);
     const passStartDate = trip.passStartDate && addIsoDays(trip.passStartDate, shiftDays);
-    const fields = tripFieldsSchema.parse({ ...trip, passStartDate, ...changes });
+    const fields = v.parse(tripFieldsSchema, { ...trip, passStartDate, ...changes });
     if (fields.passStartDate === fields.startDate) fields.passStartDate = null;
 
     const shiftLeg = (leg: Leg) => ({ ...leg, date: addIsoDays(leg.date, shiftDays) });

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import type { Leg, LegDraft } from '@/models/trips/types';
 import type { Services } from '@/utils/ports';
@@ -13,7 +15,7 @@ export type RecordServices = Pick<Services, 'createId' | 'getNow'>;
 
 /** `orderLegs` assigns the final `order`. */
 export function createLegRecord(draft: LegDraft, id: string, tripId: string): Leg {
-  return { ...legDraftSchema.parse(draft), id, tripId, order: 0 };
+  return { ...v.parse(legDraftSchema, draft), id, tripId, order: 0 };
 }
 
 export function createTripRecord(
@@ -24,7 +26,7 @@ export function createTripRecord(
   const id = services.createId();
   const createdAt = services.getNow().toISOString();
   return {
-    trip: { ...tripFieldsSchema.parse(fields), id, createdAt, updatedAt: createdAt },
+    trip: { ...v.parse(tripFieldsSchema, fields), id, createdAt, updatedAt: createdAt },
     legs: orderLegs(legDrafts.map((draft) => createLegRecord(draft, services.createId(), id))),
   };
 }

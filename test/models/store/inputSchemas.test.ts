@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import {
   optionalOwnFareSchema,
   ownFareSchema,
@@ -8,7 +10,7 @@ import {
 } from '@/models/store/inputSchemas';
 import { buildTrip } from '@/test/support/savedData';
 
-const getMessage = (schema, input) => schema.safeParse(input).error?.issues[0].message;
+const getMessage = (schema, input) => v.safeParse(schema, input).issues?.[0].message;
 
 describe('trip name', () => {
   test.each([
@@ -16,7 +18,7 @@ describe('trip name', () => {
     ['x'.repeat(60), 'x'.repeat(60)],
     ['🚄'.repeat(60), '🚄'.repeat(60)],
   ])('accepts %j', (text, expected) => {
-    expect(tripNameSchema.parse(text)).toBe(expected);
+    expect(v.parse(tripNameSchema, text)).toBe(expected);
   });
 
   test.each([
@@ -59,7 +61,7 @@ describe('own fare', () => {
     '1,200.00',
     '1.200,00',
   ])('reads %j as 1200', (text) => {
-    expect(ownFareSchema.parse(text)).toBe(1200);
+    expect(v.parse(ownFareSchema, text)).toBe(1200);
   });
 
   test.each([
@@ -75,7 +77,7 @@ describe('own fare', () => {
   });
 
   test('a blank optional fare is null', () => {
-    expect(optionalOwnFareSchema.parse(' ')).toBeNull();
+    expect(v.parse(optionalOwnFareSchema, ' ')).toBeNull();
   });
 });
 
@@ -90,7 +92,7 @@ describe('exchange rate', () => {
     ['0,108', 0.108],
     ['.0095', 0.0095],
   ])('reads %j as %d', (text, expected) => {
-    expect(typedRateSchema.parse(text)).toBe(expected);
+    expect(v.parse(typedRateSchema, text)).toBe(expected);
   });
 
   test.each([
