@@ -7,6 +7,12 @@ export type PassClass = (typeof PASS_CLASSES)[number];
 export const SEATS = ['unreserved', 'reserved', 'green'] as const;
 export type Seat = (typeof SEATS)[number];
 
+export const PREFERENCES = ['balanced', 'keep_routes', 'lowest_price'] as const;
+export type Preference = (typeof PREFERENCES)[number];
+
+export const OWN_FARE_MODES = ['flight', 'bus', 'ferry', 'car'] as const;
+export type OwnFareMode = (typeof OWN_FARE_MODES)[number];
+
 export type Traveller = 'adult' | 'child';
 
 export const PASS_CLASS_LABELS: Record<PassClass, string> = { ordinary: 'Ordinary', green: 'Green' };

@@ -24,6 +24,8 @@ const rideParamsSchema = v.object({
   passClass: v.optional(v.picklist(PASS_CLASSES), 'ordinary'),
   adults: v.optional(v.pipe(v.unknown(), v.toNumber(), tripInputSchema.entries.adults), 1),
   children: v.optional(v.pipe(v.unknown(), v.toNumber(), tripInputSchema.entries.children), 0),
+  infants: v.optional(v.pipe(v.unknown(), v.toNumber(), tripInputSchema.entries.infants), 0),
+  seatedInfants: v.optional(v.pipe(v.unknown(), v.toNumber(), tripInputSchema.entries.seatedInfants), 0),
 });
 
 function RideDetails({ params }: { params: v.InferOutput<typeof rideParamsSchema> }) {

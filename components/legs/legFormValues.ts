@@ -83,7 +83,7 @@ export function getSavedLegValues(engine: Engine, trip: Trip, leg: Leg): LegForm
     to: leg.to,
     date,
     seat: DEFAULT_SEATS[trip.passClass],
-    fareYen: String(leg.fareYen),
+    fareYen: String(leg.fareYen ?? ''),
     childFareYen: String(leg.childFareYen ?? ''),
     isCoveredByPass: leg.isCoveredByPass,
   };

@@ -44,7 +44,7 @@ function TripPlan({ trip }: { trip: Trip }) {
   const areDetailsMounted = useDeferredMount();
 
   function setRerouting(allowsRerouting: boolean) {
-    const update = updateTrip(trip.id, { allowsRerouting });
+    const update = updateTrip(trip.id, { preference: allowsRerouting ? 'balanced' : 'keep_routes' });
     if (update.kind === 'refused') showToast(update.message);
   }
 
@@ -71,7 +71,7 @@ function TripPlan({ trip }: { trip: Trip }) {
         <SwitchRow
           label="Change routes to suit a pass"
           hint="Adds at most 45 minutes to a leg, or a third of its time on a long one."
-          value={trip.allowsRerouting}
+          value={trip.preference !== 'keep_routes'}
           onChange={setRerouting}
         />
       </ListCard>

@@ -8,6 +8,7 @@ import { ListCard } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { TRIP_DEFAULTS } from '@/constants/tripDefaults';
 import { useEngine } from '@/hooks/useEngine';
 import { useStopList } from '@/hooks/useStopList';
 import { useToday } from '@/hooks/useToday';
@@ -39,6 +40,8 @@ export function QuickVerdictScreen() {
     startDate: addIsoDays(today, DEFAULT_DAYS_UNTIL_START),
     adults: 1,
     children: 0,
+    infants: 0,
+    seatedInfants: 0,
     passClass: 'ordinary',
   });
 
@@ -51,7 +54,7 @@ export function QuickVerdictScreen() {
     trip?.kind === 'routed' && trip.result.kind === 'judged' ? { ...trip, judgement: trip.result } : null;
 
   function saveTrip(settings: TripSettings, legs: LegDraft[]) {
-    const result = createTrip({ ...settings, name: engine.suggestTripName(stops) }, legs);
+    const result = createTrip({ ...TRIP_DEFAULTS, ...settings, name: engine.suggestTripName(stops) }, legs);
     setSaveResult(result);
     if (result.kind === 'refused') return;
     track({ name: 'trip_created', origin: 'quick_verdict' });

@@ -81,7 +81,7 @@ export function TripForm({ title, initialFields, hasLegs, onSave }: TripFormProp
           />
         )}
       />
-      <PartyField party={{ adults: adults.value, children: children.value }} onChange={changeParty} />
+      <PartyField party={{ ...initialFields, adults: adults.value, children: children.value }} onChange={changeParty} />
       <PassFields control={control} />
       <DiscardGuard hasUnsavedChanges={isDirty && saveResult?.kind !== 'done'} />
     </Screen>

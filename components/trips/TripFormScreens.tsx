@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 
 import type { LegPrefill } from '@/components/legs/legPrefill';
 import { MissingTripScreen } from '@/components/navigation/MissingScreen';
+import { TRIP_DEFAULTS } from '@/constants/tripDefaults';
 import { useLegs } from '@/hooks/useLegs';
 import { useToday } from '@/hooks/useToday';
 import { useTrack } from '@/hooks/useTrack';
@@ -10,16 +11,6 @@ import { useTripActions } from '@/hooks/useTripActions';
 import type { TripFields } from '@/models/store/types';
 
 import { TripForm } from './TripForm';
-
-const DEFAULT_FIELDS: Omit<TripFields, 'startDate'> = {
-  name: '',
-  passDays: 7,
-  passClass: 'ordinary',
-  passStartDate: null,
-  adults: 1,
-  children: 0,
-  allowsRerouting: true,
-};
 
 /** With `legPrefill.from`, saving continues to the leg editor instead of the trip. */
 export function NewTripScreen({ legPrefill }: { legPrefill: LegPrefill }) {
@@ -41,7 +32,9 @@ export function NewTripScreen({ legPrefill }: { legPrefill: LegPrefill }) {
     return result;
   }
 
-  return <TripForm title="New trip" initialFields={{ ...DEFAULT_FIELDS, startDate: today }} onSave={saveTrip} />;
+  return (
+    <TripForm title="New trip" initialFields={{ ...TRIP_DEFAULTS, name: '', startDate: today }} onSave={saveTrip} />
+  );
 }
 
 export function EditTripScreen({ tripId }: { tripId: string }) {

@@ -10,7 +10,8 @@ interface PartyFieldProps {
   onChange: (party: Party) => void;
 }
 
-export function PartyField({ party: { adults, children }, onChange }: PartyFieldProps) {
+export function PartyField({ party, onChange }: PartyFieldProps) {
+  const { adults, children } = party;
   return (
     <Field
       label="Travellers"
@@ -23,7 +24,7 @@ export function PartyField({ party: { adults, children }, onChange }: PartyField
           valueLabel={formatCount(adults, 'adult')}
           min={1}
           max={MAX_ADULT_COUNT}
-          onChange={(adultCount) => onChange({ adults: adultCount, children })}
+          onChange={(adultCount) => onChange({ ...party, adults: adultCount })}
         />
         <Stepper
           noun="children"
@@ -31,7 +32,7 @@ export function PartyField({ party: { adults, children }, onChange }: PartyField
           valueLabel={formatCount(children, 'child', 'children')}
           min={0}
           max={MAX_CHILD_COUNT}
-          onChange={(childCount) => onChange({ adults, children: childCount })}
+          onChange={(childCount) => onChange({ ...party, children: childCount })}
         />
       </ButtonRow>
     </Field>

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { TRIP_DEFAULTS } from '@/constants/tripDefaults';
 import { PASS_CLASSES, PASS_DAY_OPTIONS } from '@/constants/tripOptions';
 import { findPlan } from '@/models/plan/findPlan';
 import type { Plan } from '@/models/plan/types';
@@ -37,7 +38,7 @@ function summarizePlan({ totalYen, isExact, purchases, legs }: Plan) {
 
 export function answerTrip(question: unknown) {
   const { legs, ...fields } = v.parse(questionSchema, question);
-  const settings: TripSettings = { ...fields, passStartDate: null, allowsRerouting: true };
+  const settings: TripSettings = { ...TRIP_DEFAULTS, ...fields };
   const routedLegs = routeAskedLegs(legs, settings);
   const prices = routedLegs.map(({ draft }) => draft && priceLeg(draft, settings));
   const result = prices.every((price) => price !== null) ? judgeTrip(settings, prices) : null;

@@ -58,7 +58,9 @@ function listOwnFareReaches(): Reach[] {
 export function* listCandidatePasses(legs: readonly DatedLeg[], trip: TripContext): Task<LegCandidates[]> {
   const uses = [];
   for (const [legIndex, { pricedLeg, day }] of legs.entries()) {
-    const reaches = pricedLeg.segment ? listReaches(pricedLeg.segment, trip.allowsRerouting) : listOwnFareReaches();
+    const reaches = pricedLeg.segment
+      ? listReaches(pricedLeg.segment, trip.preference !== 'keep_routes')
+      : listOwnFareReaches();
     for (const reach of reaches) uses.push({ reach, legIndex, day, savingYen: pricedLeg.partyYen });
     yield;
   }

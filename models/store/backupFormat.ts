@@ -5,6 +5,7 @@ import type { Trip } from '@/models/trips/types';
 import type { PickedFile } from '@/utils/ports';
 
 import { currencyCodeSchema, rateToYenSchema, tripInputSchema } from './inputSchemas';
+import { migrateBackup } from './migrations';
 import { isoDateSchema, legDraftSchema, tripFieldsSchema } from './savedDataSchema';
 import { selectLegs } from './selectors';
 import type { Refusal, SavedData } from './types';
@@ -12,7 +13,7 @@ import type { Refusal, SavedData } from './types';
 const FORMAT_NAME = 'tabifare-backup';
 
 /** A change to the file's shape increments this, and adds a migration and a fixture: see docs/storage.md. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 const REFUSAL_MESSAGES = {
   tooLarge: `This file is too large to be a Tabifare backup, which is under ${MAX_BACKUP_FILE_BYTES / 1_000_000} MB.`,
@@ -28,7 +29,7 @@ const dateSchema = v.pipe(isoDateSchema, v.minValue('2010-01-01'), v.maxValue('2
 const backupLegSchema = v.pipe(
   legDraftSchema,
   v.check((leg) => v.is(dateSchema, leg.date)),
-  v.check((leg) => leg.kind === 'route' || Math.max(leg.fareYen, leg.childFareYen ?? 0) <= MAX_OWN_FARE_YEN),
+  v.check((leg) => leg.kind === 'route' || Math.max(leg.fareYen ?? 0, leg.childFareYen ?? 0) <= MAX_OWN_FARE_YEN),
 );
 
 const backupTripSchema = v.object({
@@ -91,7 +92,7 @@ function parseBackup(text: string): ReadResult {
   if (json?.format !== FORMAT_NAME) return refuseFile('otherFormat');
   if (json.formatVersion > FORMAT_VERSION) return refuseFile('newer');
 
-  const result = v.safeParse(backupSchema, json, { abortEarly: true });
+  const result = v.safeParse(backupSchema, migrateBackup(json), { abortEarly: true });
   if (result.success) return { kind: 'read', backup: result.output };
   const invalidPart = describeIssuePath(result.issues[0].path?.map(({ key }) => key) ?? []);
   return { kind: 'refused', message: `This backup is damaged: ${invalidPart} could not be read. Export a new one.` };

@@ -2,13 +2,16 @@ import * as v from 'valibot';
 
 import { DATA_VERSION } from '@/constants/dataVersion';
 
+import { migrateSavedData } from './migrations';
 import { savedDataSchema } from './savedDataSchema';
 import type { SavedData } from './types';
 
 export const SAVED_DATA_KEY = 'tabifare:saved-data';
 
 /** A change to the stored shape increments this, and adds a migration and a fixture: see docs/storage.md. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
+
+const versionSchema = v.object({ formatVersion: v.pipe(v.number(), v.integer(), v.minValue(1)) });
 
 type ParseResult = { kind: 'parsed'; savedData: SavedData } | { kind: 'corrupt' } | { kind: 'newer' };
 
@@ -19,10 +22,9 @@ export function serializeSavedData(savedData: SavedData): string {
 
 export function parseSavedData(text: string): ParseResult {
   try {
-    const { formatVersion, ...fields } = JSON.parse(text);
-    if (Number.isInteger(formatVersion) && formatVersion > FORMAT_VERSION) return { kind: 'newer' };
-    if (formatVersion !== FORMAT_VERSION) return { kind: 'corrupt' };
-    return { kind: 'parsed', savedData: v.parse(savedDataSchema, fields) };
+    const json: unknown = JSON.parse(text);
+    if (v.parse(versionSchema, json).formatVersion > FORMAT_VERSION) return { kind: 'newer' };
+    return { kind: 'parsed', savedData: v.parse(savedDataSchema, migrateSavedData(json)) };
   } catch {
     return { kind: 'corrupt' };
   }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { PASS_CLASSES, PASS_DAY_OPTIONS, SEATS } from '@/constants/tripOptions';
+import { OWN_FARE_MODES, PASS_CLASSES, PASS_DAY_OPTIONS, PREFERENCES, SEATS } from '@/constants/tripOptions';
 import { isIsoDate } from '@/utils/dates';
 
 import type { SavedData } from './types';
@@ -12,6 +12,13 @@ const nonNegativeInteger = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
 export const isoDateSchema = v.pipe(v.string(), v.check(isIsoDate));
 
+const purchaseFields = { startDate: isoDateSchema, isBought: v.boolean() };
+
+const purchaseSchema = v.variant('kind', [
+  v.object({ kind: v.picklist(['pass', 'visitor_ticket']), productId: v.string(), ...purchaseFields }),
+  v.object({ kind: v.literal('stopover_ticket'), segmentIds: v.array(v.string()), ...purchaseFields }),
+]);
+
 export const tripFieldsSchema = v.object({
   name: v.string(),
   startDate: isoDateSchema,
@@ -20,7 +27,14 @@ export const tripFieldsSchema = v.object({
   passStartDate: v.nullable(isoDateSchema),
   adults: nonNegativeInteger,
   children: nonNegativeInteger,
-  allowsRerouting: v.boolean(),
+  infants: nonNegativeInteger,
+  seatedInfants: nonNegativeInteger,
+  preference: v.picklist(PREFERENCES),
+  livesInJapan: v.boolean(),
+  purchases: v.array(purchaseSchema),
+  isPlanInUse: v.boolean(),
+  hasLargeSuitcase: v.nullable(v.boolean()),
+  checklistTicks: v.record(v.string(), v.string()),
 });
 
 const endpointSchema = v.object({ stationId: v.nullable(v.string()), name: v.string() });
@@ -28,6 +42,13 @@ const endpointSchema = v.object({ stationId: v.nullable(v.string()), name: v.str
 const commonDraftFields = {
   date: isoDateSchema,
   isReturn: v.boolean(),
+  fromPlaceId: v.optional(v.string()),
+  toPlaceId: v.optional(v.string()),
+  departureTime: v.optional(v.string()),
+  carNumber: v.optional(v.string()),
+  seatNumber: v.optional(v.string()),
+  note: v.optional(v.string()),
+  isRidden: v.optional(v.boolean()),
 };
 
 const routeDraftFields = {
@@ -36,6 +57,7 @@ const routeDraftFields = {
   fromStationId: v.string(),
   toStationId: v.string(),
   segmentId: v.string(),
+  plannedSegmentId: v.optional(v.string()),
   seat: v.picklist(SEATS),
 };
 
@@ -44,7 +66,8 @@ const ownFareDraftFields = {
   ...commonDraftFields,
   from: endpointSchema,
   to: endpointSchema,
-  fareYen: nonNegativeInteger,
+  mode: v.optional(v.picklist(OWN_FARE_MODES)),
+  fareYen: v.nullable(nonNegativeInteger),
   childFareYen: v.nullable(nonNegativeInteger),
   isCoveredByPass: v.boolean(),
 };
@@ -68,6 +91,13 @@ export const savedDataSchema: v.GenericSchema<SavedData> = v.object({
   settings: v.object({
     homeCurrency: v.nullable(v.string()),
     rateToYen: v.nullable(v.pipe(v.number(), v.gtValue(0))),
+    showsHomeCurrency: v.boolean(),
+    language: v.nullable(v.string()),
+    passChoice: v.variant('kind', [
+      v.object({ kind: v.picklist(['from_trips', 'no_pass']) }),
+      v.object({ kind: v.literal('pass'), passId: v.string() }),
+    ]),
+    paysByIcCard: v.boolean(),
     analyticsOn: v.boolean(),
     dataVersion: v.string(),
   }),

@@ -6,7 +6,16 @@ import type { Settings } from './types';
 
 export type SettingsChanges = Partial<Omit<Settings, 'dataVersion'>>;
 
-const initialState: Settings = { homeCurrency: null, rateToYen: null, analyticsOn: false, dataVersion: DATA_VERSION };
+const initialState: Settings = {
+  homeCurrency: null,
+  rateToYen: null,
+  showsHomeCurrency: true,
+  language: null,
+  passChoice: { kind: 'from_trips' },
+  paysByIcCard: true,
+  analyticsOn: false,
+  dataVersion: DATA_VERSION,
+};
 
 export const settingsSlice = createSlice({
   name: 'settings',

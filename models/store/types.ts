@@ -1,10 +1,20 @@
 import type { Leg, Trip } from '@/models/trips/types';
 
+/** The pass that a ride outside a trip is answered for. `from_trips` is whatever the traveller holds on its day. */
+export type PassChoice = { kind: 'from_trips' | 'no_pass' } | { kind: 'pass'; passId: string };
+
 export interface Settings {
-  /** An ISO 4217 code. Null when amounts are shown in yen only. */
+  /** An ISO 4217 code. Null until one is chosen. */
   homeCurrency: string | null;
   /** Yen per unit of `homeCurrency`. */
   rateToYen: number | null;
+  /** False for "Yen only", which keeps the currency and its rate. */
+  showsHomeCurrency: boolean;
+  /** A BCP 47 tag. Null follows the device. */
+  language: string | null;
+  passChoice: PassChoice;
+  /** Whether gate steps use an IC card, where one works, rather than a paper ticket. */
+  paysByIcCard: boolean;
   analyticsOn: boolean;
   /** The version of the bundled content in the release that last wrote the data. */
   dataVersion: string;

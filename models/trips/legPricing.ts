@@ -5,12 +5,16 @@ import type { Segment } from '@/models/segments/types';
 
 import type { Endpoint, LegDraft, Party, PricedLeg, TripSettings, UnpricedLeg } from './types';
 
-type PricingSettings = Party & Pick<TripSettings, 'passClass'>;
+type PricingSettings = Pick<TripSettings, 'adults' | 'children' | 'passClass'>;
 type ChildPrice = Pick<Segment, 'totalYen' | 'passOwedYen'>;
 
 const NO_CHILD_PRICE: ChildPrice = { totalYen: 0, passOwedYen: 0 };
 
-export function sumForParty({ adults, children }: Party, adultYen: number, childYen: number): number {
+export function sumForParty(
+  { adults, children }: Pick<Party, 'adults' | 'children'>,
+  adultYen: number,
+  childYen: number,
+): number {
   return adults * adultYen + children * childYen;
 }
 
@@ -29,6 +33,7 @@ export function priceLeg<Input extends LegDraft>(
 ): PricedLeg<Input> | UnpricedLeg<Input> {
   if (leg.kind === 'own_fare') {
     const { from, to, fareYen } = leg;
+    if (fareYen === null) return { kind: 'unpriced', leg, from, to };
     const partyYen = sumForParty(settings, fareYen, leg.childFareYen ?? fareYen);
     const partyOwedYen = leg.isCoveredByPass ? 0 : partyYen;
     return { kind: 'priced', leg, from, to, segment: null, adultYen: fareYen, partyYen, partyOwedYen };

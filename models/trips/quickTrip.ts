@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH } from '@/constants/limits';
-import { DEFAULT_SEATS, PASS_DAY_OPTIONS } from '@/constants/tripOptions';
+import { TRIP_DEFAULTS } from '@/constants/tripDefaults';
+import { DEFAULT_SEATS } from '@/constants/tripOptions';
 import { getStation } from '@/models/content/network';
 import { getCityName } from '@/models/content/search/cities';
 import { findSegments } from '@/models/segments';
@@ -33,12 +34,7 @@ export function buildQuickTrip(stops: readonly Stop[], assumptions: QuickAssumpt
     legs.push(leg);
   }
 
-  const defaults: TripSettings = {
-    ...assumptions,
-    passDays: PASS_DAY_OPTIONS[0],
-    passStartDate: null,
-    allowsRerouting: true,
-  };
+  const defaults: TripSettings = { ...TRIP_DEFAULTS, ...assumptions };
   const legPrices = legs.map((leg) => priceLeg(leg, assumptions));
   const { passDays, passStartDate } =
     findBestWindow(

@@ -1,62 +1,11 @@
-import type { PassClass, PassDays, Seat } from '@/constants/tripOptions';
+import type { PassDays } from '@/constants/tripOptions';
 import type { Segment } from '@/models/segments/types';
 import type { EstimateReason } from '@/models/tariff/types';
 import type { IsoDate } from '@/utils/dates';
 
-export interface Party {
-  adults: number;
-  /** Ages 6 to 11. */
-  children: number;
-}
+import type { Endpoint, LegDraft, Party, TripSettings } from './records';
 
-/** The fields of a trip that its prices depend on. */
-export interface TripSettings extends Party {
-  startDate: IsoDate;
-  passDays: PassDays;
-  passClass: PassClass;
-  /** Null while the pass starts on `startDate`. */
-  passStartDate: IsoDate | null;
-  /** Whether the cheapest plan may move a leg onto another route that a pass covers. */
-  allowsRerouting: boolean;
-}
-
-export interface Trip extends TripSettings {
-  id: string;
-  name: string;
-  /** ISO 8601 instants. */
-  createdAt: string;
-  updatedAt: string;
-}
-
-export interface RouteJourney {
-  kind: 'route';
-  fromStationId: string;
-  toStationId: string;
-  segmentId: string;
-  seat: Seat;
-}
-
-export interface Endpoint {
-  /** Null when the traveller typed a name that is not in the station list. */
-  stationId: string | null;
-  name: string;
-}
-
-/** A bus, flight or uncovered train, priced by the traveller. */
-interface OwnFareJourney {
-  kind: 'own_fare';
-  from: Endpoint;
-  to: Endpoint;
-  fareYen: number;
-  /** Null when a child pays `fareYen`. */
-  childFareYen: number | null;
-  isCoveredByPass: boolean;
-}
-
-/** A leg before it is stored. */
-export type LegDraft = (RouteJourney | OwnFareJourney) & { date: IsoDate; isReturn: boolean };
-
-export type Leg = LegDraft & { id: string; tripId: string; order: number };
+export type * from './records';
 
 interface PricedLegBase<Input extends LegDraft> {
   leg: Input;

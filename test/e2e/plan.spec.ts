@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures';
 const PLAN_URL = '/trips/trip-1/plan';
 
 /** Without reroutes, the classic route is cheapest on two stopover tickets. */
-const buildTripWithStopovers = () => buildClassicTrip(undefined, { allowsRerouting: false });
+const buildTripWithStopovers = () => buildClassicTrip(undefined, { preference: 'keep_routes' });
 
 /** Without its airport leg, the classic route is cheapest on the Kansai-Hiroshima pass with reroutes. */
 function buildTripWithoutAirport() {

@@ -60,7 +60,7 @@ test('an edit removes the old plan before the new one is ready', async () => {
 });
 
 test('a national pass with another start day has no buy link until it is applied', async () => {
-  await renderPlan(listHakataLegs(4), { allowsRerouting: false });
+  await renderPlan(listHakataLegs(4), { preference: 'keep_routes' });
   expect(queryBuyLink()).toBeNull();
   await pressButton('Apply to trip: 7-day Ordinary pass from Mon 8 Mar');
   expect(queryBuyLink()).toBeOnTheScreen();

@@ -1,10 +1,11 @@
+import { TRIP_DEFAULTS } from '@/constants/tripDefaults';
 import { findSegments } from '@/models/segments';
 import { priceLeg } from '@/models/trips/legPricing';
 import { addIsoDays } from '@/utils/dates';
 
-import { buildLeg, buildTrip, DEFAULT_TRIP_OPTIONS } from './savedData';
+import { buildLeg, buildTrip } from './savedData';
 
-const DEFAULT_SETTINGS = { ...DEFAULT_TRIP_OPTIONS, startDate: '2027-03-05' };
+const DEFAULT_SETTINGS = { ...TRIP_DEFAULTS, startDate: '2027-03-05' };
 
 /** Parses `day from>to [trains]`, where trains are joined by `+`, and `local` means no train with a surcharge. */
 export function buildLegDraft(

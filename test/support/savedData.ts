@@ -1,3 +1,4 @@
+import { TRIP_DEFAULTS } from '@/constants/tripDefaults';
 import { orderLegs } from '@/models/store/legOrder';
 import { serializeSavedData } from '@/models/store/savedDataFormat';
 import { createEmptySavedData } from '@/models/store/savedDataReducer';
@@ -13,15 +14,6 @@ export type SavedDataParts = Partial<Omit<SavedData, 'settings' | 'legsByTripId'
 const DEFAULT_TRIP_ID = 'trip-1';
 const DEFAULT_DATE = '2027-02-05';
 
-export const DEFAULT_TRIP_OPTIONS = {
-  passDays: 7,
-  passClass: 'ordinary',
-  passStartDate: null,
-  adults: 1,
-  children: 0,
-  allowsRerouting: true,
-} as const;
-
 let legCount = 0;
 
 export function buildTrip(overrides: Partial<Trip> = {}): Trip {
@@ -29,7 +21,7 @@ export function buildTrip(overrides: Partial<Trip> = {}): Trip {
     id: DEFAULT_TRIP_ID,
     name: 'Spring',
     startDate: DEFAULT_DATE,
-    ...DEFAULT_TRIP_OPTIONS,
+    ...TRIP_DEFAULTS,
     createdAt: '2027-01-10T09:00:00.000Z',
     updatedAt: '2027-01-10T09:00:00.000Z',
     ...overrides,

@@ -1,7 +1,7 @@
 import { buildClassicTrip, buildRouteLeg } from '@/test/support/classicTrip';
 import { buildOwnFareLeg, buildTrip } from '@/test/support/savedData';
 
-const classicTrip = buildClassicTrip(undefined, { allowsRerouting: false });
+const classicTrip = buildClassicTrip(undefined, { preference: 'keep_routes' });
 const familyTrip = buildClassicTrip([1, 3, 5, 6, 9], {
   id: 'family',
   name: 'Cherry blossom with the grandparents and all of the children',

@@ -5,7 +5,7 @@ import { buildLegDraft, buildPricedTrip } from '@/test/support/plannedTrips';
 const planTrip = (legInputs, overrides) => findPlan(...buildPricedTrip(legInputs, overrides));
 const listPurchaseIds = ({ purchases }) => purchases.map((purchase) => purchase.productId ?? purchase.name);
 
-const FIXED_ROUTES = { allowsRerouting: false };
+const FIXED_ROUTES = { preference: 'keep_routes' };
 const NARITA = 'narita-airport-terminal-1';
 const CLASSIC_LEGS = [
   '3 tokyo>kyoto hikari',

@@ -48,7 +48,7 @@ const settingsArbitrary = fc.record({
   passDays: fc.constantFrom(7, 14, 21),
   passClass: fc.constantFrom('ordinary', 'green'),
   seat: seatArbitrary,
-  allowsRerouting: fc.boolean(),
+  preference: fc.constantFrom('balanced', 'keep_routes'),
 });
 
 /** The properties share a seed, so most of them plan the same trips. */
@@ -76,7 +76,7 @@ test.each(Object.keys(REGIONS))('the plan equals a brute-force search in %s', (r
   const tourOptions =
     region === 'central Tokyo' ? { minLegCount: 4, maxLegCount: 6, maxDayGap: 0 } : { maxLegCount: 5 };
   const property = fc.property(createTourArbitrary(REGIONS[region], tourOptions), seatArbitrary, (legTexts, seat) => {
-    const trip = buildPricedTrip(legTexts, { seat, allowsRerouting: false });
+    const trip = buildPricedTrip(legTexts, { seat, preference: 'keep_routes' });
     expect(findPlan(...trip).totalYen).toBe(findLowestTotalYen(...trip));
   });
   fc.assert(property, { seed: SEED, numRuns: 8, endOnFailure: true });
@@ -137,7 +137,7 @@ test('no pass pays for anything outside its area or trains', () => {
       );
       expect(owedYen).toBeGreaterThanOrEqual(uncoveredYen);
     });
-  assertForRandomTrips(assertPlan, { overrides: { adults: 1, children: 0, allowsRerouting: false } });
+  assertForRandomTrips(assertPlan, { overrides: { adults: 1, children: 0, preference: 'keep_routes' } });
 });
 
 test('passes of one issuer never overlap', () => {
@@ -159,11 +159,11 @@ test('a reroute adds at most 45 minutes or a third of the time, and is on a leg 
       expect(reroute.addedMinutes).toBeLessThanOrEqual(Math.max(45, pricedLeg.segment.route.minutes / 3));
       expect(listPasses(plan).flatMap(({ legIndexes }) => legIndexes)).toContain(legIndex);
     });
-  assertForRandomTrips(assertPlan, { overrides: { allowsRerouting: true } });
+  assertForRandomTrips(assertPlan, { overrides: { preference: 'balanced' } });
 });
 
 test('allowing reroutes never raises the total', () => {
   const assertPlan = (plan, settings, legs) =>
-    expect(plan.totalYen).toBeLessThanOrEqual(findPlan({ ...settings, allowsRerouting: false }, legs).totalYen);
-  assertForRandomTrips(assertPlan, { overrides: { allowsRerouting: true } });
+    expect(plan.totalYen).toBeLessThanOrEqual(findPlan({ ...settings, preference: 'keep_routes' }, legs).totalYen);
+  assertForRandomTrips(assertPlan, { overrides: { preference: 'balanced' } });
 });

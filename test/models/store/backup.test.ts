@@ -1,6 +1,7 @@
 import { readBackupFile, serializeBackup } from '@/models/store/backupFormat';
 import { applyImport, previewImport } from '@/models/store/backupImport';
 import backupV1 from '@/test/fixtures/backup-v1.json';
+import backupV2 from '@/test/fixtures/backup-v2.json';
 import { buildOwnFareLeg, buildTrip } from '@/test/support/savedData';
 import { createTestServices } from '@/test/support/testServices';
 import { buildPickedFile, createSeededStorage, openTestStore } from '@/test/support/testStore';
@@ -51,7 +52,14 @@ describe('importing', () => {
   test('format version 1 imports and exports with every field intact', async () => {
     const session = await openTestStore();
     await importBackup(session);
-    expect(JSON.parse(serializeBackup(session.getSavedData()))).toEqual(backupV1);
+    const trips = backupV1.trips.map(({ allowsRerouting, ...fields }) => fields);
+    expect(JSON.parse(serializeBackup(session.getSavedData()))).toMatchObject({ ...backupV1, formatVersion: 2, trips });
+  });
+
+  test('format version 2 imports and exports with every field intact', async () => {
+    const session = await openTestStore();
+    await importBackup(session, JSON.stringify(backupV2));
+    expect(JSON.parse(serializeBackup(session.getSavedData()))).toEqual(backupV2);
   });
 
   test('a different trip with the same name is added as a copy', async () => {

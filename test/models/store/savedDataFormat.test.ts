@@ -1,13 +1,25 @@
 import { DATA_VERSION } from '@/constants/dataVersion';
 import { parseSavedData, serializeSavedData } from '@/models/store/savedDataFormat';
 import fixtureV1 from '@/test/fixtures/saved-data-v1.json';
+import fixtureV2 from '@/test/fixtures/saved-data-v2.json';
 import { buildLeg, buildSavedData, buildStoredText, buildTrip } from '@/test/support/savedData';
 
 const fixtureText = JSON.stringify(fixtureV1);
 
 test('format version 1 parses with every field intact', () => {
   const { formatVersion, ...savedData } = fixtureV1;
-  expect(parseSavedData(fixtureText)).toEqual({ kind: 'parsed', savedData });
+  const trips = savedData.trips.map(({ allowsRerouting, ...fields }) => fields);
+  expect(parseSavedData(fixtureText)).toMatchObject({ kind: 'parsed', savedData: { ...savedData, trips } });
+});
+
+test('the rerouting switch of format version 1 becomes a preference', () => {
+  const { trips } = parseSavedData(fixtureText).savedData;
+  expect(trips.map(({ preference }) => preference)).toEqual(['keep_routes', 'balanced']);
+});
+
+test('format version 2 parses with every field intact', () => {
+  const { formatVersion, ...savedData } = fixtureV2;
+  expect(parseSavedData(JSON.stringify(fixtureV2))).toEqual({ kind: 'parsed', savedData });
 });
 
 test('data outside the current limits, dates and content still parses', () => {
