@@ -19,9 +19,9 @@ export const i18n = setupI18n({ locale: 'en', messages: { en: {} } });
 // English has no catalogue: its messages are compiled from their source text on first use.
 i18n.setMessagesCompiler(memoizeByValue((message: string) => compileMessage(message)));
 
-/** A content text is its own message id. */
-export function translateContent(text: ContentText): string {
-  return i18n._(/* lingui-extract-ignore */ text);
+/** A content text is its own message id. `values` fill its `{slots}`. */
+export function translateContent(text: ContentText, values?: Record<string, string>): string {
+  return i18n._(/* lingui-extract-ignore */ text, values);
 }
 
 /** Returns the name in the reader's language. */
