@@ -17,6 +17,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,
+    // A control that is sliding in can move from under a tap. The tests of motion opt in.
+    contextOptions: { reducedMotion: 'reduce' },
     // Only the offline tests need the service worker, and they opt in.
     serviceWorkers: 'block',
     launchOptions: getChromiumLaunchOptions(),

@@ -61,6 +61,9 @@ export const darkTheme: Theme = {
   },
 };
 
+/** Android's touch ripple. A translucent mid grey shows on both light and dark fills. */
+export const RIPPLE_COLOR = 'rgba(133, 135, 146, 0.3)';
+
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 4, md: 8, lg: 16, pill: 999 } as const;
 

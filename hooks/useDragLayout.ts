@@ -1,23 +1,12 @@
-import { useReducer } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import type { ViewStyle } from 'react-native';
 
-/**
- * react-native-draggable-flatlist needs each cell's current offset within the scroll content. A phone reports that.
- * A browser needs the returned styles and handler, or a leg drops on the wrong row.
- */
-export function useDragLayout() {
-  const [isCellResized, toggleCellSize] = useReducer((isResized) => !isResized, false);
-  if (Platform.OS !== 'web') return {};
-  return {
-    listStyle: styles.list,
-    cellStyle: isCellResized ? styles.resizedCell : undefined,
-    onHeaderLayout: toggleCellSize,
-  };
+interface DragLayout {
+  listStyle?: ViewStyle;
+  cellStyle?: ViewStyle;
+  onHeaderLayout?: () => void;
 }
 
-const styles = StyleSheet.create({
-  // measureLayout subtracts the scroll position of every offset parent, so the list must not be one.
-  list: { position: 'static', transform: 'none' },
-  // onLayout reports a resize but not a move, so the cells are resized imperceptibly whenever the header moves them.
-  resizedCell: { paddingBottom: 0.05 },
-});
+/** react-native-draggable-flatlist needs each cell's offset within the scroll content, which a phone reports itself. */
+export function useDragLayout(): DragLayout {
+  return {};
+}

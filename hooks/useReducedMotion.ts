@@ -1,7 +1,10 @@
-import { useEffect, useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-export function useReducedMotion(): boolean {
+export const ReducedMotionContext = createContext(false);
+
+/** Follows the system's setting. It is read asynchronously, so the root reads it once and provides it as context. */
+export function useReducedMotionSetting(): boolean {
   const [isReduced, setIsReduced] = useState(false);
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then((isEnabled) => {
@@ -11,4 +14,8 @@ export function useReducedMotion(): boolean {
     return () => subscription.remove();
   }, []);
   return isReduced;
+}
+
+export function useReducedMotion(): boolean {
+  return use(ReducedMotionContext);
 }

@@ -56,6 +56,9 @@ export interface Analytics {
   track(event: AnalyticsEvent): void;
 }
 
+/** A choice changed; an item was picked up or long-pressed; a dragged item was put down. */
+export type HapticKind = 'selection' | 'lift' | 'drop';
+
 export interface Services {
   storage: KeyValueStorage;
   location: LocationService;
@@ -70,6 +73,7 @@ export interface Services {
   copyText(text: string): Promise<void>;
   /** Opens the share sheet or, where there is none, copies `text`. */
   shareText(text: string): Promise<'shared' | 'copied' | 'cancelled'>;
+  playHaptic(kind: HapticKind): void;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): () => void;
   /** Calls `listener` when the app leaves the foreground or its page closes. Returns the unsubscribe function. */

@@ -6,8 +6,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { space } from '@/constants/theme';
 import { useDeferredMount } from '@/hooks/useDeferredMount';
 import { useDragLayout } from '@/hooks/useDragLayout';
+import { useDropKeys } from '@/hooks/useDropKeys';
 import { type LegActions, useLegActions } from '@/hooks/useLegActions';
 import { useScrollToAddedItem } from '@/hooks/useScrollToAddedItem';
+import { useServices } from '@/hooks/useServices';
 import { useTripAssessment } from '@/hooks/useTripAssessment';
 import type { Trip } from '@/models/trips/types';
 import { getPassWindow, isInWindow } from '@/utils/tripDates';
@@ -36,6 +38,8 @@ const DraggableLegs = memo(function DraggableLegs({ trip, header, footer, action
   const items = useMemo(() => buildLegListItems(legs), [legs]);
   const { listStyle, cellStyle, onHeaderLayout } = useDragLayout();
   const scrollProps = useScrollToAddedItem(items, getItemKey);
+  const { keyProps, countDrop } = useDropKeys(getItemKey);
+  const { playHaptic } = useServices();
   const { startDate } = trip;
   const { firstDate, lastDate } = getPassWindow(trip);
 
@@ -60,6 +64,8 @@ const DraggableLegs = memo(function DraggableLegs({ trip, header, footer, action
   );
 
   function dropLeg({ data, from, to }: DragEndParams<LegListItem>) {
+    playHaptic('drop');
+    countDrop(data.slice(Math.min(from, to), Math.max(from, to) + 1));
     const item = data[to];
     if (from === to || !item || item.kind === 'day') return;
     const { legIndex, date } = getDropTarget(data, to);
@@ -70,9 +76,10 @@ const DraggableLegs = memo(function DraggableLegs({ trip, header, footer, action
     <GestureHandlerRootView style={styles.fill}>
       <DraggableFlatList
         {...scrollProps}
+        {...keyProps}
         data={items}
-        keyExtractor={getItemKey}
         renderItem={renderItem}
+        onDragBegin={() => playHaptic('lift')}
         onDragEnd={dropLeg}
         ListHeaderComponent={<View onLayout={onHeaderLayout}>{header}</View>}
         ListFooterComponent={footer}

@@ -4,6 +4,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { darkTheme, lightTheme, type Theme } from '@/constants/theme';
+import { ReducedMotionContext, useReducedMotionSetting } from '@/hooks/useReducedMotion';
 import { ThemeContext } from '@/hooks/useTheme';
 
 function createNavigationTheme(theme: Theme) {
@@ -12,14 +13,17 @@ function createNavigationTheme(theme: Theme) {
   return { ...baseTheme, colors: { ...baseTheme.colors, background, border, card, text, primary } };
 }
 
-/** Provides the theme that matches the system's colour scheme, to the app and to the navigators. */
+/** Provides the system's colour scheme and motion setting, to the app and to the navigators. */
 export function AppTheme({ children }: { children: ReactNode }) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const isMotionReduced = useReducedMotionSetting();
   return (
     <ThemeContext value={theme}>
       <StatusBar style="auto" />
-      <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+      <ReducedMotionContext value={isMotionReduced}>
+        <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+      </ReducedMotionContext>
     </ThemeContext>
   );
 }

@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
+import { radius } from '@/constants/theme';
+
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -21,5 +23,5 @@ export function IconButton({ icon, label, color, isFilled, style, ...props }: Ic
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center' },
+  button: { alignItems: 'center', borderRadius: radius.pill },
 });

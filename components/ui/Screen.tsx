@@ -6,6 +6,7 @@ import { MAX_COLUMN_WIDTH, space } from '@/constants/theme';
 import { useSafeAreaPadding } from '@/hooks/useSafeAreaPadding';
 import { useScreenOffset } from '@/hooks/useScreenOffset';
 import { useTheme } from '@/hooks/useTheme';
+import { useToastArea } from '@/hooks/useToastArea';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -23,6 +24,7 @@ export function Screen({ footer, hasOwnScroll, children, ...headerProps }: Scree
   const insets = useSafeAreaInsets();
   const safeAreaPadding = useSafeAreaPadding();
   const screenOffset = useScreenOffset();
+  const toastAreaProps = useToastArea();
   const isInModal = headerProps.onClose !== undefined;
   // On a root screen the tab bar takes the bottom inset.
   const bottomInset = headerProps.isRoot ? 0 : insets.bottom;
@@ -37,17 +39,19 @@ export function Screen({ footer, hasOwnScroll, children, ...headerProps }: Scree
       <View style={styles.column}>
         <ScreenHeader {...headerProps} />
       </View>
-      {hasOwnScroll ? (
-        <View style={[styles.fill, styles.column]}>{children}</View>
-      ) : (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, styles.content]}
-        >
-          {children}
-        </ScrollView>
-      )}
+      <View {...(!isInModal && toastAreaProps)} style={styles.fill}>
+        {hasOwnScroll ? (
+          <View style={[styles.fill, styles.column]}>{children}</View>
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        )}
+      </View>
       {footer ? (
         <View
           style={[

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'r
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_COLUMN_WIDTH, radius, space } from '@/constants/theme';
+import { useGuardedPress } from '@/hooks/useGuardedPress';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Heading } from './Heading';
@@ -21,6 +22,7 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const handleScrimPress = useGuardedPress(onClose);
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
@@ -39,7 +41,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           </ScrollView>
         </View>
         {/* Follows the panel, because a browser focuses a dialog's first element. */}
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable accessible={false} tabIndex={-1} onPress={handleScrimPress} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
     </Overlay>
   );

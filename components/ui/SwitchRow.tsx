@@ -1,6 +1,8 @@
-import { Platform, Pressable, Switch } from 'react-native';
+import { Platform, Pressable, StyleSheet, Switch, View } from 'react-native';
 
-import { lightTheme } from '@/constants/theme';
+import { lightTheme, RIPPLE_COLOR } from '@/constants/theme';
+import { useGuardedPress } from '@/hooks/useGuardedPress';
+import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 
 import { ListRow } from './ListRow';
@@ -14,29 +16,39 @@ interface SwitchRowProps {
 
 const THUMB_COLOR = lightTheme.surface;
 
-// react-native-web colours the thumb of an enabled switch through a separate prop.
-const platformSwitchProps = Platform.select({ web: { activeThumbColor: THUMB_COLOR } });
-
-/** A row for a ListCard. The whole row is the touch target; assistive technology operates the switch itself. */
+/** A row for a ListCard. The row takes every touch; a keyboard or a screen reader operates the switch itself. */
 export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
   const theme = useTheme();
+  const { playHaptic } = useServices();
+  const toggleValue = useGuardedPress(() => {
+    playHaptic('selection');
+    onChange(!value);
+  });
+
+  const platformProps = Platform.select({
+    // The click on a browser's checkbox bubbles to the row. A separate prop colours the thumb when the switch is on.
+    web: { 'aria-label': label, activeThumbColor: THUMB_COLOR },
+    // The native Switch ignores `aria-label`.
+    default: { accessibilityLabel: label, onValueChange: onChange } as object,
+  });
   const toggle = (
-    // Stops a press on the switch from reaching the row, which would toggle the value a second time.
-    <Pressable accessible={false} tabIndex={-1}>
+    <View style={styles.toggle}>
       <Switch
-        {...platformSwitchProps}
-        aria-label={label}
+        {...platformProps}
         value={value}
-        onValueChange={onChange}
         thumbColor={THUMB_COLOR}
         trackColor={{ false: theme.borderStrong, true: theme.accent }}
         ios_backgroundColor={theme.borderStrong}
       />
-    </Pressable>
+    </View>
   );
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+    <Pressable accessible={false} tabIndex={-1} android_ripple={{ color: RIPPLE_COLOR }} onPress={toggleValue}>
       <ListRow title={label} subtitle={hint} trailing={toggle} />
     </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  toggle: { pointerEvents: Platform.OS === 'web' ? 'auto' : 'none' },
+});

@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { ToastProvider } from 'react-native-toast-notifications';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastContainer from 'react-native-toast-notifications';
 
-import { MIN_TOUCH_SIZE, radius, space } from '@/constants/theme';
+import { MAX_COLUMN_WIDTH, MIN_TOUCH_SIZE, radius, space } from '@/constants/theme';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import type { ToastAction } from '@/hooks/useShowToast';
+import { ShowToastContext, type ToastAction } from '@/hooks/useShowToast';
 import { useTheme } from '@/hooks/useTheme';
+import { SetToastBottomContext } from '@/hooks/useToastArea';
 
 import { AppText } from './AppText';
 import { Row } from './Layout';
@@ -17,13 +19,18 @@ interface ToastProps {
   onHide: () => void;
 }
 
-/** Keeps a toast above both a screen's footer and the tab bar. */
-const BOTTOM_OFFSET = 140;
+const TOAST_DURATION_MS = 3000;
+const ACTION_TOAST_DURATION_MS = 8000;
 
+/** Touches pass through a toast, unless it has an action: a tap that misses Undo must not press what is beneath. */
 function Toast({ message, action, onHide }: ToastProps) {
   const theme = useTheme();
   return (
-    <Row role="status" gap="lg" style={[styles.toast, { backgroundColor: theme.ink }]}>
+    <Row
+      role="status"
+      gap="lg"
+      style={[styles.toast, !action && styles.transparentToTouch, { backgroundColor: theme.ink }]}
+    >
       <AppText color={theme.onInk} style={styles.message}>
         {message}
       </AppText>
@@ -43,27 +50,59 @@ function Toast({ message, action, onHide }: ToastProps) {
   );
 }
 
+/** Draws toasts over `children`, at the bottom of the focused screen's content. */
 export function ToastHost({ children }: { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const isMotionReduced = useReducedMotion();
+  const containerRef = useRef<ToastContainer>(null);
+  const [toastBottom, setToastBottom] = useState(windowHeight - insets.bottom);
+
+  const showToast = useCallback((message: string, action?: ToastAction) => {
+    const duration = action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    containerRef.current?.show(message, { data: { action }, duration });
+    AccessibilityInfo.announceForAccessibility(message);
+  }, []);
+
+  // The library always renders two SafeAreaViews, which take touches. Inside the safe area a phone leaves them empty.
+  const layerFrame = { top: insets.top, height: toastBottom - insets.top };
+  // A browser pads them wherever they are. The transform offsets that, and contains the library's fixed positions.
+  const layerOffset = Platform.OS === 'web' && { transform: [{ translateY: insets.bottom }] };
   return (
-    <ToastProvider
-      offsetBottom={BOTTOM_OFFSET}
-      swipeEnabled={false}
-      animationDuration={useReducedMotion() ? 0 : 150}
-      renderToast={(toast) => <Toast message={toast.message} action={toast.data?.action} onHide={toast.onDestroy} />}
-    >
-      {children}
-    </ToastProvider>
+    <ShowToastContext value={showToast}>
+      <SetToastBottomContext value={setToastBottom}>{children}</SetToastBottomContext>
+      <View style={[styles.layer, layerFrame, layerOffset]}>
+        <ToastContainer
+          ref={containerRef}
+          swipeEnabled={false}
+          animationDuration={isMotionReduced ? 0 : 150}
+          renderToast={({ message, data, onDestroy }) => (
+            <Toast message={message} action={data.action} onHide={onDestroy} />
+          )}
+        />
+      </View>
+    </ShowToastContext>
   );
 }
 
 const styles = StyleSheet.create({
+  // In a browser the layer is hidden and each toast is visible, since a hidden element takes no touches.
+  layer: {
+    position: 'absolute',
+    width: '100%',
+    pointerEvents: 'box-none',
+    ...Platform.select({ web: { visibility: 'hidden' } }),
+  },
   toast: {
-    maxWidth: '92%',
+    width: '92%',
+    maxWidth: MAX_COLUMN_WIDTH,
     minHeight: MIN_TOUCH_SIZE,
     marginTop: space.xs,
     paddingHorizontal: space.lg,
     borderRadius: radius.md,
+    ...Platform.select({ web: { visibility: 'visible' } }),
   },
-  message: { paddingVertical: space.sm },
+  transparentToTouch: { pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: space.sm },
   action: { textDecorationLine: 'underline' },
 });

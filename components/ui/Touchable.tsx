@@ -1,6 +1,8 @@
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { Platform, Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, RIPPLE_COLOR } from '@/constants/theme';
+import { useGuardedPress } from '@/hooks/useGuardedPress';
+import { useServices } from '@/hooks/useServices';
 
 import { KEYBOARD_PROPS } from './keyboardProps';
 
@@ -8,21 +10,48 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a button role by default, the minimum target size, and pressed and disabled states. */
-export function Touchable({ style, disabled, role = 'button', ...props }: TouchableProps) {
+const HAS_RIPPLE = Platform.OS === 'android';
+const RIPPLE = { color: RIPPLE_COLOR, foreground: true };
+
+/**
+ * The base of every control: a button role by default, the minimum target size, the platform's touch feedback, a
+ * disabled state, and the guard against double taps.
+ */
+export function Touchable({ style, disabled, role = 'button', onPress, onLongPress, ...props }: TouchableProps) {
+  const { playHaptic } = useServices();
+
+  const handlePress = useGuardedPress((event) => {
+    if (role === 'radio' || role === 'checkbox') playHaptic('selection');
+    onPress?.(event);
+  });
+
+  const handleLongPress: PressableProps['onLongPress'] = (event) => {
+    playHaptic('lift');
+    onLongPress?.(event);
+  };
+
   return (
     <Pressable
       {...KEYBOARD_PROPS}
       {...props}
       role={role}
       disabled={disabled}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      android_ripple={RIPPLE}
+      onPress={handlePress}
+      onLongPress={onLongPress && handleLongPress}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        HAS_RIPPLE ? styles.rippleBounds : pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  rippleBounds: { overflow: 'hidden' },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 });

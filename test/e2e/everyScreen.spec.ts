@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 
 import { SCREEN_STATES } from './states';
 import { expect, test } from './support/fixtures';
+import { listUnreachableControls } from './support/reachability';
 import { SAMPLE_DATA } from './support/sampleData';
 import { installStorageFaults } from './support/storageFaults';
 import { getVisibleText, tapButton } from './support/tripScreens';
@@ -47,13 +48,18 @@ test('SCREEN_STATES visits every route under app/', () => {
 
 // The `browserErrors` fixture also fails each test on a console error or a request to another origin.
 for (const { name, url, savedData = SAMPLE_DATA, steps = [], text } of SCREEN_STATES) {
-  test(`${name}: accessible in light, in dark and with 200% text`, async ({ page, context, seedSavedData }) => {
+  test(`${name}: within reach, and accessible in light, in dark and with 200% text`, async ({
+    page,
+    context,
+    seedSavedData,
+  }) => {
     await installStorageFaults(context);
     await seedSavedData(savedData);
     await page.goto(url);
     for (const step of steps) await (typeof step === 'string' ? tapButton(page, step) : step(page));
     await expect(getVisibleText(page, text).first()).toBeVisible();
     expect.soft(await listAxeViolations(page), 'light theme').toEqual([]);
+    await expect.poll(() => listUnreachableControls(page)).toEqual([]);
 
     // The change of theme renders every component again, so each reads the new text size.
     await page.addStyleTag({ content: 'html { font-size: 200% }' });

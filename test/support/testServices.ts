@@ -33,6 +33,7 @@ export function createTestServices({ location = {}, speech = {}, files = {}, ...
     openUrl: jest.fn(async () => {}),
     copyText: jest.fn(async () => {}),
     shareText: jest.fn(async () => 'shared'),
+    playHaptic: jest.fn(),
     keepScreenAwake: jest.fn(() => jest.fn()),
     subscribeToBackground: jest.fn(() => () => {}),
     subscribeToExternalWrites: jest.fn(() => () => {}),

@@ -4,8 +4,14 @@ import { advanceTime } from './renderApp';
 
 // A render that calls use() is only flushed by an awaited act(), and fireEvent's own act() is synchronous.
 
-export async function pressElement(element) {
-  await act(async () => fireEvent.press(element));
+const DELIBERATE_TAP_INTERVAL_MS = 1000;
+
+let touchTimeMs = 0;
+
+/** Taps `element`. All taps land on one point, and each is stamped `intervalMs` after the previous one. */
+export async function pressElement(element, { intervalMs = DELIBERATE_TAP_INTERVAL_MS } = {}) {
+  touchTimeMs += intervalMs;
+  await act(async () => fireEvent.press(element, { nativeEvent: { pageX: 200, pageY: 400, timestamp: touchTimeMs } }));
   await advanceTime();
 }
 

@@ -4,6 +4,7 @@ import type { Services } from '@/utils/ports';
 
 import { copyText } from './clipboard';
 import { files } from './files';
+import { playHaptic } from './haptics';
 import { createId } from './ids';
 import { keepScreenAwake } from './keepAwake';
 import { subscribeToBackground, subscribeToExternalWrites } from './lifecycle';
@@ -26,6 +27,7 @@ export const deviceServices: Services = {
   openUrl,
   copyText,
   shareText,
+  playHaptic,
   keepScreenAwake,
   subscribeToBackground,
   subscribeToExternalWrites,

@@ -5,12 +5,16 @@ import type { SavedData } from '@/models/store/types';
 import { buildStoredText, type SavedDataParts } from '@/test/support/savedData';
 import { TEST_NOW } from '@/test/support/testClock';
 
+import { emulateSafeArea, installTapClock } from './phone';
+
 interface Fixtures {
   /** Console errors, page errors and requests to other origins. The test fails unless it is empty at the end. */
   browserErrors: string[];
   /** The URLs that the app opened in a new tab. They are answered locally and never requested. */
   openedUrls: string[];
   fixedDate: void;
+  /** Gives every page a notch and a home bar, and taps a person's pace. */
+  phone: void;
   /** Stores the data. Call it before `page.goto`; a reload keeps later edits. */
   seedSavedData(savedData: SavedDataParts | string): Promise<void>;
   /** Returns the stored data, or null if nothing is stored. */
@@ -46,6 +50,17 @@ export const test = baseTest.extend<Fixtures>({
     async ({ context }, provide) => {
       // Time keeps running from this instant: React Native's animations never finish under a frozen Date.now().
       await context.clock.setSystemTime(TEST_NOW);
+      await provide();
+    },
+    { auto: true },
+  ],
+
+  phone: [
+    async ({ context, page }, provide) => {
+      await installTapClock(context);
+      await emulateSafeArea(page);
+      // A test can end, and close the page, before the emulation has been applied.
+      context.on('page', (newPage) => emulateSafeArea(newPage).catch(() => {}));
       await provide();
     },
     { auto: true },

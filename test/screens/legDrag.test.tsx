@@ -1,0 +1,32 @@
+import { act, screen } from 'expo-router/testing-library';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+
+import { buildClassicTrip } from '@/test/support/classicTrip';
+import { advanceTime, renderApp } from '@/test/support/renderApp';
+
+const getLegMenuButton = (legName) => screen.getByRole('button', { name: `Options for ${legName}` });
+
+// The list is: day 1, Narita to Tokyo, day 3, Tokyo to Kyoto, day 5, Kyoto to Hiroshima.
+const renderTrip = () => renderApp({ url: '/trips/trip-1', savedData: buildClassicTrip([1, 3, 5]) });
+
+/** Drops the only leg of day 3 under the heading of day 5. Its own heading goes, so its frame does not change. */
+async function dropLegUnderNextHeading() {
+  const { data, onDragEnd } = screen.UNSAFE_getByType(DraggableFlatList).props;
+  await act(async () => onDragEnd({ from: 3, to: 4, data: [0, 1, 2, 4, 3, 5].map((index) => data[index]) }));
+  await advanceTime(100);
+}
+
+test('a dropped leg is mounted again, which clears its drag translation', async () => {
+  await renderTrip();
+  const buttonBeforeDrop = getLegMenuButton('Tokyo to Kyoto');
+  await dropLegUnderNextHeading();
+  expect(getLegMenuButton('Tokyo to Kyoto') === buttonBeforeDrop).toBe(false);
+});
+
+test('a leg that the drop did not move stays mounted', async () => {
+  await renderTrip();
+  const getFirstMenuButton = () => screen.getAllByRole('button', { name: /^Options for/ })[0];
+  const buttonBeforeDrop = getFirstMenuButton();
+  await dropLegUnderNextHeading();
+  expect(getFirstMenuButton() === buttonBeforeDrop).toBe(true);
+});
