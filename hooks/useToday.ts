@@ -1,8 +1,24 @@
-import { type IsoDate, toIsoDate } from '@/utils/dates';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { type IsoDate, toJapanDate } from '@/utils/dates';
 
 import { useServices } from './useServices';
 
-/** Returns the date in the device's time zone, as of the current render. */
+const CLOCK_POLL_INTERVAL_MS = 30_000;
+
+/** Timers stop while the app is in the background, so a return to the foreground reads the clock too. */
+function subscribeToClock(listener: () => void): () => void {
+  const timerId = setInterval(listener, CLOCK_POLL_INTERVAL_MS);
+  const subscription = AppState.addEventListener('change', listener);
+  return () => {
+    clearInterval(timerId);
+    subscription.remove();
+  };
+}
+
+/** Returns the date in Japan, and renders again when it changes. */
 export function useToday(): IsoDate {
-  return toIsoDate(useServices().getNow());
+  const { getNow } = useServices();
+  return useSyncExternalStore(subscribeToClock, () => toJapanDate(getNow()));
 }

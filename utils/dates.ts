@@ -7,9 +7,17 @@ export type IsoDate = string;
 
 const MS_PER_DAY = 86_400_000;
 
+/** Japan has one time zone and no daylight saving time. */
+const JAPAN_UTC_OFFSET_MS = 9 * 3_600_000;
+
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function toIsoDate(instant: Date): IsoDate {
   return formatISO(instant, { representation: 'date' });
+}
+
+/** Returns the calendar date of `instant` in Japan. */
+export function toJapanDate(instant: Date): IsoDate {
+  return new Date(instant.getTime() + JAPAN_UTC_OFFSET_MS).toISOString().slice(0, 10);
 }
 
 // A date-only ISO string is parsed as UTC, so the arithmetic below does not depend on the device's time zone.

@@ -1,5 +1,14 @@
-import { addIsoDays } from '@/utils/dates';
+import { addIsoDays, toJapanDate } from '@/utils/dates';
 
 test('adding days crosses a year end', () => {
   expect(addIsoDays('2027-12-30', 3)).toBe('2028-01-02');
+});
+
+test.each([
+  ['the last second before midnight in Tokyo', '2027-01-15T23:59:59+09:00', '2027-01-15'],
+  ['midnight in Tokyo', '2027-01-16T00:00:00+09:00', '2027-01-16'],
+  ['a morning in Los Angeles', '2027-01-15T08:00:00-08:00', '2027-01-16'],
+  ['a summer afternoon in London', '2027-07-15T15:59:00+01:00', '2027-07-15'],
+])('the date in Japan at %s', (_name, instant, expected) => {
+  expect(toJapanDate(new Date(instant))).toBe(expected);
 });
