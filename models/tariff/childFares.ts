@@ -1,6 +1,6 @@
 import type { Traveller } from '@/constants/tripOptions';
-
-import type { Amount, ChildRounding } from './records';
+import type { Amount } from '@/models/content/schemas/fares';
+import type { ChildRounding } from '@/models/content/schemas/surcharges';
 
 /** Returns what `traveller` pays of `adultAmount`. A child's 1-yen IC fare is always rounded down to 1 yen. */
 export function getTravellerAmount(adultAmount: Amount, traveller: Traveller, rounding: ChildRounding): Amount {

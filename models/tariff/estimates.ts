@@ -1,6 +1,6 @@
+import type { Amount, TariffRevision } from '@/models/content/schemas/fares';
 import type { Section } from '@/models/content/types';
 
-import type { Amount, TariffRevision } from './records';
 import type { RideGroup } from './rideGroups';
 import type { EstimateReason } from './types';
 

@@ -1,4 +1,5 @@
 import FlatQueue from 'flatqueue';
+import QuickLRU from 'quick-lru';
 
 import { getRequired } from '@/utils/collections';
 
@@ -15,10 +16,9 @@ interface Node<Edge> {
   index: number;
   /** Sorted by ascending `fareTenthsKm`. */
   neighbors: { node: Node<Edge>; edge: Edge }[];
-  /** The state of Dijkstra's search from this node. It is resumed when a farther target is requested. */
-  search?: Search<Edge>;
 }
 
+/** The state of Dijkstra's search from one node. It is resumed when a farther target is requested. */
 interface Search<Edge> {
   /** Indexed by `Node.index`. */
   distances: Uint16Array;
@@ -28,9 +28,13 @@ interface Search<Edge> {
 /** The maximum of a Uint16, which exceeds any distance by rail in Japan in tenths of a km. */
 const UNREACHED = 0xffff;
 
-/** Shortest fare distances over one fare network. Memory is bounded by 2 bytes for each pair of stations. */
+/** QuickLRU holds up to twice this many searches, each of 2 bytes a station. */
+const SEARCH_CACHE_SIZE = 160;
+
+/** Shortest fare distances over one fare network. */
 export class FareGraph<Edge extends FareEdge> {
   private readonly nodes = new Map<string, Node<Edge>>();
+  private readonly searches = new QuickLRU<Node<Edge>, Search<Edge>>({ maxSize: SEARCH_CACHE_SIZE });
 
   constructor(edges: readonly Edge[]) {
     for (const edge of edges.slice().sort((first, second) => first.fareTenthsKm - second.fareTenthsKm)) {
@@ -45,15 +49,16 @@ export class FareGraph<Edge extends FareEdge> {
     return this.nodes.has(stationId);
   }
 
-  /** Returns the shortest fare distance in tenths of a km. Throws if the stations are not connected. */
+  /** Returns the shortest fare distance in tenths of a km, or Infinity if the stations are not connected. */
   getDistance(fromStationId: string, toStationId: string): number {
     const target = getRequired(this.nodes, toStationId);
-    return this.searchUntil(getRequired(this.nodes, fromStationId), target)[target.index] ?? UNREACHED;
+    const distance = this.searchUntil(getRequired(this.nodes, fromStationId), target)[target.index] ?? UNREACHED;
+    return distance === UNREACHED ? Infinity : distance;
   }
 
   /**
    * Returns the shortest path. Between equally short paths it prefers short edges, so that the result lists every
-   * station on the way. Requires every `fareTenthsKm` to be positive.
+   * station on the way. Requires every `fareTenthsKm` to be positive. Throws if the stations are not connected.
    */
   getPath(fromStationId: string, toStationId: string): Path<Edge> {
     const source = getRequired(this.nodes, fromStationId);
@@ -65,7 +70,7 @@ export class FareGraph<Edge extends FareEdge> {
       const previous = node.neighbors.find(
         (neighbor) => distances[neighbor.node.index] === distance - neighbor.edge.fareTenthsKm,
       );
-      if (!previous) throw new Error(`Station "${node.stationId}" has no predecessor from "${fromStationId}"`);
+      if (!previous) throw new Error(`Fare graph has no path from "${fromStationId}" to "${toStationId}"`);
       node = previous.node;
       path.stationIds.push(node.stationId);
       path.edges.push(previous.edge);
@@ -84,12 +89,14 @@ export class FareGraph<Edge extends FareEdge> {
     const queue = new FlatQueue<Node<Edge>>();
     distances[source.index] = 0;
     queue.push(source, 0);
-    return { distances, queue };
+    const search = { distances, queue };
+    this.searches.set(source, search);
+    return search;
   }
 
   /** Returns the distances from `source`. They are final for `target` and for every nearer node. */
   private searchUntil(source: Node<Edge>, target: Node<Edge>): Uint16Array {
-    const { distances, queue } = (source.search ??= this.startSearch(source));
+    const { distances, queue } = this.searches.get(source) ?? this.startSearch(source);
     for (let node = queue.peek(); node; node = queue.peek()) {
       const nodeDistance = queue.peekValue() ?? UNREACHED;
       if (nodeDistance >= (distances[target.index] ?? UNREACHED)) break;
@@ -100,9 +107,6 @@ export class FareGraph<Edge extends FareEdge> {
         distances[neighbor.node.index] = distance;
         queue.push(neighbor.node, distance);
       }
-    }
-    if (distances[target.index] === UNREACHED) {
-      throw new Error(`Fare graph has no path from "${source.stationId}" to "${target.stationId}"`);
     }
     return distances;
   }

@@ -1,8 +1,8 @@
 import { getStation } from '@/models/content/network';
+import type { Amount } from '@/models/content/schemas/fares';
 import { sumBy } from '@/utils/collections';
 
 import { listDistinctReasons } from './estimates';
-import type { Amount } from './records';
 import type { RideGroup } from './rideGroups';
 import type { EstimateReason, FareLabel, FarePart, FareResult } from './types';
 

@@ -1,4 +1,5 @@
-import holidayFile from '@/assets/content/calendars/public-holidays.json';
+import { holidayCalendar } from '@/models/content/loader/calendars';
+import type { YearlyPeriod } from '@/models/content/schemas/calendars';
 import { addIsoDays, getWeekday, type IsoDate } from '@/utils/dates';
 
 const SUNDAY = 0;
@@ -9,19 +10,14 @@ const LONG_HOLIDAYS = ['golden_week', 'obon', 'new_year'] as const;
 /** The days on which trains fill up. */
 export type HolidayPeak = (typeof LONG_HOLIDAYS)[number] | 'long_weekend';
 
-/** The first and last day of a yearly period, inclusive, as `MM-DD`. It may run over the end of the year. */
-export type YearlyPeriod = readonly string[];
-
-const monthDaysByYear: Partial<Record<string, string[]>> = holidayFile.monthDaysByYear;
-
-export function isInYearlyPeriod([first = '', last = '']: YearlyPeriod, date: IsoDate): boolean {
+export function isInYearlyPeriod([first, last]: YearlyPeriod, date: IsoDate): boolean {
   const monthDay = date.slice(5);
   return first <= last ? first <= monthDay && monthDay <= last : first <= monthDay || monthDay <= last;
 }
 
 /** Japan's public holidays are listed for every year from FIRST_TRAVEL_DATE to LAST_TRAVEL_DATE. */
 export function isPublicHoliday(date: IsoDate): boolean {
-  return monthDaysByYear[date.slice(0, 4)]?.includes(date.slice(5)) ?? false;
+  return holidayCalendar.monthDaysByYear[date.slice(0, 4)]?.includes(date.slice(5)) ?? false;
 }
 
 export function isWeekendOrHoliday(date: IsoDate): boolean {
@@ -42,6 +38,6 @@ export function isInLongWeekend(date: IsoDate): boolean {
 }
 
 export function findHolidayPeak(date: IsoDate): HolidayPeak | null {
-  const longHoliday = LONG_HOLIDAYS.find((peak) => isInYearlyPeriod(holidayFile.longHolidays[peak], date));
+  const longHoliday = LONG_HOLIDAYS.find((peak) => isInYearlyPeriod(holidayCalendar.longHolidays[peak], date));
   return longHoliday ?? (isInLongWeekend(date) ? 'long_weekend' : null);
 }

@@ -1,15 +1,18 @@
 import { listLineSections } from '@/models/content/lineSections';
 import { getNetwork } from '@/models/content/network';
+import type { Period } from '@/models/content/schemas/common';
+import type { AddOn, Band, LineRange, PairTable } from '@/models/content/schemas/fares';
 import type { Section } from '@/models/content/types';
 import { getRequired } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 
-import type { AddOn, AddOnStretch, Band, LineRange, PairTable, Period } from './records';
-
 /** `tenthsKm` is an integer, so rounding error cannot select the wrong band. */
+function isWithinBand({ upToKm }: Band, tenthsKm: number): boolean {
+  return upToKm === undefined || tenthsKm / 10 <= upToKm;
+}
+
 export function findBand(bands: readonly Band[], tenthsKm: number): Band | undefined {
-  const km = tenthsKm / 10;
-  return bands.find(({ upToKm }) => upToKm === undefined || km <= upToKm);
+  return bands.find((band) => isWithinBand(band, tenthsKm));
 }
 
 export function findPairValue<Value>(
@@ -20,13 +23,18 @@ export function findPairValue<Value>(
   return table?.[stationId]?.[otherStationId] ?? table?.[otherStationId]?.[stationId];
 }
 
-/** Lists the add-ons that a route pays. */
-export function listAddOnStretches(
+/** Lists the add-ons that a route of `tenthsKm` pays. */
+export function listAddOnAmounts(
   addOns: readonly AddOn[],
+  tenthsKm: number,
   isOnRoute: (stationId: string) => boolean,
-): AddOnStretch[] {
-  const isRidden = (stretch: AddOnStretch) => stretch.stationIds.every(isOnRoute);
-  return addOns.map(({ stretches }) => stretches.find(isRidden)).filter((stretch) => stretch !== undefined);
+): Band[] {
+  return addOns.flatMap(
+    ({ stretches }) =>
+      stretches.find(
+        (stretch) => isWithinBand(stretch, tenthsKm) && stretch.stationIds.filter(isOnRoute).length >= 2,
+      ) ?? [],
+  );
 }
 
 export function isInPeriods(periods: readonly Period[], date: IsoDate): boolean {

@@ -1,4 +1,4 @@
-import nozomiTicketFile from '@/assets/content/tariffs/nozomi-ticket.json';
+import { nozomiTicket } from '@/models/content/loader/surcharges';
 import { findRevisionInForce } from '@/models/content/revisions';
 import type { Ride } from '@/models/routing/types';
 
@@ -8,25 +8,18 @@ import { continuesShinkansenTicket, findShinkansenPair } from './express/shinkan
 import { isOnTrain } from './express/trains';
 import { buildFare, buildUnpriced, mergeFares } from './fareResults';
 import { findPairValue } from './lookups';
-import type { TariffRevision } from './records';
 import { groupRides, listStretches, type RideGroup } from './rideGroups';
 import type { FareOptions, FareResult } from './types';
 
 const LABEL = { kind: 'nozomi_ticket' } as const;
 
-interface NozomiTicketRevision extends TariffRevision {
-  /** Each side of this station is priced separately. */
-  splitStationId: string;
-  unconfirmedLineIds: string[];
-}
-
 function needsNozomiTicket(ride: Ride): boolean {
-  return isOnTrain(ride, nozomiTicketFile.trainIds);
+  return isOnTrain(ride, nozomiTicket.trainIds);
 }
 
 /** Every published price equals the reserved surcharge less the seat fee. None is published for the shortest rides. */
 function priceTicket(group: RideGroup, { date, traveller }: FareOptions): FareResult {
-  const revision = findRevisionInForce<NozomiTicketRevision>(nozomiTicketFile.revisions, date);
+  const revision = findRevisionInForce(nozomiTicket.revisions, date);
   if (!revision) return buildUnpriced(group, LABEL);
 
   let yen = 0;

@@ -1,20 +1,11 @@
-import taxFile from '@/assets/content/tariffs/taxes.json';
+import { taxes } from '@/models/content/loader/tariffs';
 import { findRevisionInForce } from '@/models/content/revisions';
 import type { Ride } from '@/models/routing/types';
 
 import { listEstimateReasons } from './estimates';
 import { buildFare, EMPTY_FARE, mergeFares } from './fareResults';
-import type { TariffRevision } from './records';
 import { createRideGroup } from './rideGroups';
 import type { FareOptions, FareResult } from './types';
-
-interface TaxRecord {
-  label: string;
-  arrivalStationId: string;
-  revisions: (TariffRevision & { yen: number })[];
-}
-
-const taxes: readonly TaxRecord[] = taxFile;
 
 /** Prices the taxes due on arrival at a station. A child pays them in full. */
 export function priceTaxes(rides: readonly Ride[], { date }: FareOptions): FareResult {

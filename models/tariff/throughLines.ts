@@ -13,8 +13,12 @@ export function joinAcrossThroughLines(
 ): RideGroup[] {
   const joinedGroups: RideGroup[] = [];
   for (const group of groups) {
-    const first = joinedGroups.at(-2);
     const middle = joinedGroups.at(-1);
+    // If the JR group has crossed a through line already, that line's group lies between it and `middle`.
+    const firstIndex = joinedGroups.findIndex(
+      ({ firstRideIndex, rides }) => firstRideIndex + rides.length === middle?.firstRideIndex,
+    );
+    const first = joinedGroups[firstIndex];
     const crossesThroughLine =
       first &&
       middle &&
@@ -24,7 +28,7 @@ export function joinAcrossThroughLines(
       getTariff(middle.firstRide).isJrThroughLine &&
       isConnection(first.lastRide, middle.firstRide) &&
       isConnection(middle.lastRide, group.firstRide);
-    if (crossesThroughLine) joinedGroups[joinedGroups.length - 2] = [middle, group].reduce(joinRideGroups, first);
+    if (crossesThroughLine) joinedGroups[firstIndex] = [middle, group].reduce(joinRideGroups, first);
     else joinedGroups.push(group);
   }
   return joinedGroups;

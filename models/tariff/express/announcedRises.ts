@@ -1,15 +1,13 @@
-import riseFile from '@/assets/content/tariffs/announced-rises.json';
+import { announcedRises } from '@/models/content/loader/surcharges';
+import type { AnnouncedRise } from '@/models/content/schemas/surcharges';
 import type { Ride } from '@/models/routing/types';
 import { listEstimateReasons } from '@/models/tariff/estimates';
 import { findPairValue } from '@/models/tariff/lookups';
 import type { RideGroup } from '@/models/tariff/rideGroups';
 import type { IsoDate } from '@/utils/dates';
 
-import type { AnnouncedRise } from './records';
 import { isOnTrain } from './trains';
 import type { Supplement } from './types';
-
-const rises = riseFile as AnnouncedRise[];
 
 function affectsRide({ trainIds, lineIds }: AnnouncedRise, ride: Ride): boolean {
   return isOnTrain(ride, trainIds) && ride.sections.some(({ line }) => lineIds.includes(line.id));
@@ -17,7 +15,7 @@ function affectsRide({ trainIds, lineIds }: AnnouncedRise, ride: Ride): boolean 
 
 /** Returns the rise in `charge` for the rides of `group`. A rise of unknown size adds 0 yen and a reason. */
 export function getAnnouncedRise(charge: AnnouncedRise['charge'], group: RideGroup, date: IsoDate): Supplement {
-  const rise = rises.find(
+  const rise = announcedRises.find(
     (candidate) =>
       candidate.charge === charge &&
       candidate.validFrom <= date &&

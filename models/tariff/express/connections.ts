@@ -1,17 +1,15 @@
-import connectionFile from '@/assets/content/tariffs/express-connections.json';
+import { expressConnections } from '@/models/content/loader/surcharges';
 import { findRevisionInForce } from '@/models/content/revisions';
+import type { ExpressConnection } from '@/models/content/schemas/surcharges';
 import { listEstimateReasons } from '@/models/tariff/estimates';
 import { findPairValue } from '@/models/tariff/lookups';
 import { isShinkansenRide, type RideGroup } from '@/models/tariff/rideGroups';
 import type { IsoDate } from '@/utils/dates';
 
 import { findExpressRate } from './limitedExpress';
-import type { ExpressConnection } from './records';
 import { findShinkansenRate } from './shinkansen';
 import { isOnTrain } from './trains';
 import type { SurchargeRate } from './types';
-
-const connections: readonly ExpressConnection[] = connectionFile;
 
 /** Takes `percent` of the price without its seat fee, rounded down to 10 yen. */
 function getDiscountedYen({ reservedYen, seatFeesYen }: SurchargeRate, percent: number): number {
@@ -29,7 +27,7 @@ function isEligible(connection: ExpressConnection, express: RideGroup, shinkanse
 
 /** Returns the combined rate of two consecutive tickets that meet at Tsuruga or Takeo-Onsen. */
 export function findConnectionRate(first: RideGroup, second: RideGroup, date: IsoDate): SurchargeRate | undefined {
-  const connection = connections.find(
+  const connection = expressConnections.find(
     ({ stationId }) => stationId === first.lastRide.toStationId && stationId === second.firstRide.fromStationId,
   );
   if (!connection) return undefined;

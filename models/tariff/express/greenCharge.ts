@@ -1,4 +1,4 @@
-import greenChargeFile from '@/assets/content/tariffs/green-charges.json';
+import { greenChargeTables } from '@/models/content/loader/surcharges';
 import { findRevisionInForce } from '@/models/content/revisions';
 import { listEstimateReasons } from '@/models/tariff/estimates';
 import { buildFare, buildUnpriced } from '@/models/tariff/fareResults';
@@ -11,13 +11,10 @@ import { sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 
 import { getAnnouncedRise } from './announcedRises';
-import type { GreenChargeRevision, RevisedRecord } from './records';
 import { findTrain } from './trains';
 import type { Supplement, SurchargeRate } from './types';
 
 const LABEL = { kind: 'green_charge' } as const;
-
-const tables: readonly RevisedRecord<GreenChargeRevision>[] = greenChargeFile;
 
 type GreenStretch = Pick<Stretch, 'ride' | 'tenthsKm'>;
 
@@ -29,7 +26,7 @@ function listGreenStretches(group: RideGroup, splitStationId: string | undefined
 }
 
 function findStretchCharge({ ride, tenthsKm }: GreenStretch, date: IsoDate): Supplement | undefined {
-  const table = tables.find(({ id }) => id === findTrain(ride)?.greenChargeId);
+  const table = greenChargeTables.find(({ id }) => id === findTrain(ride)?.greenChargeId);
   const revision = table && findRevisionInForce(table.revisions, date);
   const band = revision && findBand(revision.bands, tenthsKm);
   return band && { yen: band.yen, estimateReasons: listEstimateReasons(revision, band) };

@@ -1,23 +1,23 @@
-import tableFiles from '@/assets/content/tariffs/expresses';
 import { sumTenthsKm } from '@/models/content/lineSections';
+import { expressTables } from '@/models/content/loader/surcharges';
 import { findRevisionInForce } from '@/models/content/revisions';
+import type { Band } from '@/models/content/schemas/fares';
+import type { ExpressRevision, RevisedRecord } from '@/models/content/schemas/surcharges';
 import { getFareSystemId } from '@/models/routing/platforms';
 import type { Ride } from '@/models/routing/types';
 import { listEstimateReasons } from '@/models/tariff/estimates';
 import { getChargedPath } from '@/models/tariff/jr/routeRules';
 import { getOperatingTenthsKm } from '@/models/tariff/jr/track';
 import { findBand } from '@/models/tariff/lookups';
-import type { Band } from '@/models/tariff/records';
 import { getFirstSection, isJrRide, type RideGroup } from '@/models/tariff/rideGroups';
 import { getRequired, indexById } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 import { createLazyGetter } from '@/utils/lazy';
 
-import type { ExpressRevision, RevisedRecord } from './records';
 import { findTrain } from './trains';
 import type { SurchargeRate } from './types';
 
-const getTablesById = createLazyGetter(() => indexById<RevisedRecord<ExpressRevision>>(tableFiles));
+const getTablesById = createLazyGetter(() => indexById(expressTables));
 
 function findTable(ride: Ride): RevisedRecord<ExpressRevision> | undefined {
   const fareSystemId = getFareSystemId(getFirstSection(ride).operator);

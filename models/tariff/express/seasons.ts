@@ -1,5 +1,6 @@
-import calendarFiles from '@/assets/content/calendars/seasons';
+import { seasonCalendars } from '@/models/content/loader/calendars';
 import { findRevisionInForce } from '@/models/content/revisions';
+import type { ForecastRule, SeasonRecord } from '@/models/content/schemas/calendars';
 import { isInLongWeekend, isInYearlyPeriod, isPublicHoliday } from '@/models/tariff/holidays';
 import { isInPeriods } from '@/models/tariff/lookups';
 import type { Season } from '@/models/tariff/types';
@@ -7,7 +8,6 @@ import { getRequired, indexById } from '@/utils/collections';
 import { addIsoDays, getWeekday, type IsoDate } from '@/utils/dates';
 import { createLazyGetter } from '@/utils/lazy';
 
-import type { CalendarRecord, ForecastRule, SeasonRecord } from './records';
 import type { Supplement } from './types';
 
 interface SeasonAdjustment extends Supplement {
@@ -22,7 +22,7 @@ const FORECAST_MARGIN_YEN = 200;
 const MONDAY = 1;
 const THURSDAY = 4;
 
-const getCalendarsById = createLazyGetter(() => indexById<CalendarRecord>(calendarFiles));
+const getCalendarsById = createLazyGetter(() => indexById(seasonCalendars));
 
 const isMondayToThursday = (date: IsoDate) => getWeekday(date) >= MONDAY && getWeekday(date) <= THURSDAY;
 

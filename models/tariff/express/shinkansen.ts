@@ -1,5 +1,6 @@
-import tableFiles from '@/assets/content/tariffs/shinkansen';
+import { shinkansenTables } from '@/models/content/loader/surcharges';
 import { findRevisionInForce } from '@/models/content/revisions';
+import type { ShinkansenRevision, TriangularMatrix } from '@/models/content/schemas/surcharges';
 import type { Ride } from '@/models/routing/types';
 import { listEstimateReasons } from '@/models/tariff/estimates';
 import { findPairValue } from '@/models/tariff/lookups';
@@ -7,11 +8,8 @@ import { findSubgroup, getFirstSection, isShinkansenRide, type RideGroup } from 
 import type { IsoDate } from '@/utils/dates';
 
 import { getAnnouncedRise } from './announcedRises';
-import type { RevisedRecord, ShinkansenRevision, TriangularMatrix } from './records';
 import { findTrain } from './trains';
 import type { Supplement, SurchargeRate } from './types';
-
-const tables: readonly RevisedRecord<ShinkansenRevision>[] = tableFiles;
 
 function findMatrixValue(matrix: TriangularMatrix, stationId: string, otherStationId: string): number | undefined {
   const { stationIds, rows } = matrix;
@@ -24,7 +22,7 @@ export function findShinkansenPair(
   toStationId: string,
   date: IsoDate,
 ): { revision: ShinkansenRevision; reservedYen: number } | undefined {
-  for (const table of tables) {
+  for (const table of shinkansenTables) {
     const revision = findRevisionInForce(table.revisions, date);
     const reservedYen = revision && findMatrixValue(revision.reservedYen, fromStationId, toStationId);
     if (reservedYen) return { revision, reservedYen };

@@ -1,11 +1,10 @@
-import trainFiles from '@/assets/content/trains';
+import { trains } from '@/models/content/loader/surcharges';
+import type { Train } from '@/models/content/schemas/surcharges';
 import type { Ride } from '@/models/routing/types';
 import { getRequired, indexById } from '@/utils/collections';
 import { createLazyGetter } from '@/utils/lazy';
 
-import type { Train } from './records';
-
-const getTrainsById = createLazyGetter(() => indexById<Train>(trainFiles));
+const getTrainsById = createLazyGetter(() => indexById(trains));
 
 /** Returns undefined for a ride without a surcharge. */
 export function findTrain({ service }: Ride): Train | undefined {

@@ -1,4 +1,4 @@
-import type { ChildRounding } from '@/models/tariff/records';
+import type { ChildRounding } from '@/models/content/schemas/surcharges';
 import type { EstimateReason, SurchargeKind } from '@/models/tariff/types';
 
 /** An adult's regular-season prices for one surcharge ticket. */

@@ -1,9 +1,9 @@
-import cityZoneFile from '@/assets/content/tariffs/jr/city-zones.json';
+import { zonedCityRecords } from '@/models/content/loader/tariffs';
+import type { CityZone, ZonedCityRecord } from '@/models/content/schemas/jrFares';
 import type { FareGraph } from '@/models/tariff/fareGraph';
 import { getPathStationId, joinPaths, reversePath, slicePath } from '@/models/tariff/paths';
 import { createLazyGetter } from '@/utils/lazy';
 
-import type { CityRecord, CityZone } from './records';
 import { getOperatingTenthsKm, getTrackGraph, type TrackEdge, type TrackPath } from './track';
 
 /** A path whose ends have moved to the centers of the city zones (特定都区市内) that apply to it. */
@@ -13,14 +13,14 @@ export interface ZonedPath {
   destinationZone: CityZone | null;
 }
 
-interface City extends CityRecord {
+interface City extends ZonedCityRecord {
   /** The stations that a route may pass without leaving the city. */
   stationIds: ReadonlySet<string>;
 }
 
 const getCitiesByStationId = createLazyGetter(() => {
   const citiesByStationId = new Map<string, City>();
-  for (const record of cityZoneFile.cities as CityRecord[]) {
+  for (const record of zonedCityRecords) {
     const memberIds = record.zones.flatMap((zone) => zone.stationIds);
     const city = { ...record, stationIds: new Set([...memberIds, ...(record.passThroughStationIds ?? [])]) };
     for (const stationId of memberIds) citiesByStationId.set(stationId, city);

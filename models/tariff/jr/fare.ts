@@ -1,27 +1,25 @@
-import addOnFile from '@/assets/content/tariffs/jr/add-ons.json';
-import barrierFreeFile from '@/assets/content/tariffs/jr/barrier-free-charge.json';
-import specialFareFile from '@/assets/content/tariffs/jr/special-fares.json';
+import { addOnRevisions, specialFareRevisions } from '@/models/content/loader/tariffs';
 import { findRevisionInForce } from '@/models/content/revisions';
 import { getTravellerAmount } from '@/models/tariff/childFares';
 import { getToleranceTenthsKm, listEstimateReasons, UNCONFIRMED_DISTANCE_REASON } from '@/models/tariff/estimates';
 import { buildFare, buildUnpriced, mergeFares } from '@/models/tariff/fareResults';
-import { findPairValue, listAddOnStretches } from '@/models/tariff/lookups';
+import { findPairValue, listAddOnAmounts } from '@/models/tariff/lookups';
 import { getPathStationId } from '@/models/tariff/paths';
 import { isShinkansenRide, type RideGroup } from '@/models/tariff/rideGroups';
 import type { FareOptions, FareResult } from '@/models/tariff/types';
 import { sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 
-import type { AddOnRevision, BarrierFreeRevision, SpecialFareRevision } from './records';
+import { getBarrierFreeYen } from './barrierFreeCharge';
 import { findOsakaZonePath } from './suburbanAreas';
 import { findExtendedFareYen, findTableFare, type AdultFare } from './tableFare';
 import { listJrTickets, type JrTicket } from './tickets';
-import { getTrackGraph, type TrackPath } from './track';
+import { getFareTenthsKm, getTrackGraph, type TrackPath } from './track';
 
 const LABEL = { kind: 'jr_base_fare' } as const;
 
 function findSpecialFare(path: TrackPath, date: IsoDate): AdultFare | undefined {
-  const revision = findRevisionInForce<SpecialFareRevision>(specialFareFile, date);
+  const revision = findRevisionInForce(specialFareRevisions, date);
   if (!revision) return undefined;
   const fromStationId = getPathStationId(path, 0);
   const toStationId = getPathStationId(path, -1);
@@ -31,26 +29,14 @@ function findSpecialFare(path: TrackPath, date: IsoDate): AdultFare | undefined 
     findPairValue(revision.fares, fromStationId, toStationId);
   if (!amount) return undefined;
 
-  const fareTenthsKm = sumBy(path.edges, (edge) => edge.fareTenthsKm);
-  const isDirect = fareTenthsKm === getTrackGraph().getDistance(fromStationId, toStationId);
+  const isDirect = getFareTenthsKm(path) === getTrackGraph().getDistance(fromStationId, toStationId);
   return isDirect ? { amount, estimateReasons: listEstimateReasons(revision, amount) } : undefined;
 }
 
 function getLineAddOnYen(path: TrackPath, date: IsoDate): number {
-  const addOns = findRevisionInForce(addOnFile as AddOnRevision[], date)?.addOns ?? [];
-  const stretches = listAddOnStretches(addOns, (stationId) => path.stationIds.includes(stationId));
-  return sumBy(stretches, ({ yen }) => yen);
-}
-
-/** The charge is waived where a ticket to the next station outside the area has the same table fare. */
-function getBarrierFreeYen(path: TrackPath, tableYen: number, date: IsoDate): number {
-  const revision = findRevisionInForce<BarrierFreeRevision>(barrierFreeFile, date);
-  if (!revision || !path.stationIds.every((stationId) => revision.stationIds.includes(stationId))) return 0;
-  const isWaived = [0, -1].some((endIndex) => {
-    const extraTenthsKm = revision.tenthsKmToOutside[getPathStationId(path, endIndex)];
-    return extraTenthsKm !== undefined && findExtendedFareYen(path.edges, endIndex, extraTenthsKm, date) === tableYen;
-  });
-  return isWaived ? 0 : revision.yen;
+  const addOns = findRevisionInForce(addOnRevisions, date)?.addOns ?? [];
+  const amounts = listAddOnAmounts(addOns, getFareTenthsKm(path), (id) => path.stationIds.includes(id));
+  return sumBy(amounts, ({ yen }) => yen);
 }
 
 function findPathFare(path: TrackPath, date: IsoDate): AdultFare | undefined {

@@ -1,6 +1,8 @@
-import icAreaFiles from '@/assets/content/ic-areas';
 import { sumTenthsKm } from '@/models/content/lineSections';
+import { icAreaRecords } from '@/models/content/loader/tariffs';
 import { getStation } from '@/models/content/network';
+import type { LineRange } from '@/models/content/schemas/fares';
+import type { IcAreaRecord, IcDistanceLimit } from '@/models/content/schemas/icAreas';
 import type { Ride } from '@/models/routing/types';
 import { listRangeSections } from '@/models/tariff/lookups';
 import type { RideGroup } from '@/models/tariff/rideGroups';
@@ -8,20 +10,26 @@ import type { IcRefusal } from '@/models/tariff/types';
 import { sumBy } from '@/utils/collections';
 import { createLazyGetter } from '@/utils/lazy';
 
-import type { IcAreaRecord, IcDistanceLimit } from './records';
 import { isInSuburbanArea } from './suburbanAreas';
 import { getOperatingTenthsKm, getTrackGraph } from './track';
 
 interface IcArea extends IcAreaRecord {
   memberIds: ReadonlySet<string>;
+  /** The stations that a route may pass without leaving the area. */
+  passableIds: ReadonlySet<string>;
 }
 
-const getIcAreas = createLazyGetter(() =>
-  (icAreaFiles as IcAreaRecord[]).map((record): IcArea => {
-    const lineStationIds = record.lines.flatMap(listRangeSections).map((section) => section.fromStationId);
-    return { ...record, memberIds: new Set([...lineStationIds, ...(record.stationIds ?? [])]) };
-  }),
-);
+function listRangeStationIds(ranges: readonly LineRange[]): string[] {
+  return ranges.flatMap(listRangeSections).map((section) => section.fromStationId);
+}
+
+function buildIcArea(record: IcAreaRecord): IcArea {
+  const { lines, passThroughLines = [], stationIds = [] } = record;
+  const memberIds = new Set(listRangeStationIds(lines).concat(stationIds));
+  return { ...record, memberIds, passableIds: new Set([...memberIds, ...listRangeStationIds(passThroughLines)]) };
+}
+
+export const getIcAreas = createLazyGetter(() => icAreaRecords.map(buildIcArea));
 
 /** Lists the areas of `stationId` for a passenger of `ride`. A border station is in two areas. */
 function listIcAreas(stationId: string, { service: { trainId } }: Ride): IcArea[] {
@@ -67,13 +75,14 @@ export function findJrIcRefusal(journey: RideGroup): IcRefusal | undefined {
   if (!originAreas[0]) return describeMissingReader(firstRide.fromStationId);
   if (!destinationAreas[0]) return describeMissingReader(lastRide.toStationId);
 
-  const area = originAreas.find((candidate) => destinationAreas.includes(candidate));
-  if (!area) {
+  const sharedAreas = originAreas.filter((candidate) => destinationAreas.includes(candidate));
+  if (!sharedAreas[0]) {
     return { kind: 'area_border', fromAreaName: originAreas[0].name, toAreaName: destinationAreas[0].name };
   }
-  if (!rides.every((ride) => ride.sections.every(({ operator }) => area.operatorIds.includes(operator.id)))) {
-    return { kind: 'leaves_area', areaName: area.name };
-  }
+  const area = sharedAreas.find(({ passableIds }) =>
+    rides.every((ride) => ride.sections.every((section) => passableIds.has(section.toStationId))),
+  );
+  if (!area) return { kind: 'leaves_area', areaName: sharedAreas[0].name };
   if (area.distanceLimit && exceedsLimit(area.distanceLimit, journey)) {
     return { kind: 'distance_limit', areaName: area.name, maxKm: area.distanceLimit.upToKm };
   }

@@ -1,12 +1,9 @@
-import routeRuleFile from '@/assets/content/tariffs/jr/route-rules.json';
+import { routeRules } from '@/models/content/loader/tariffs';
 import { joinPaths, reversePath, slicePath, turnsBackAt } from '@/models/tariff/paths';
 import type { RideGroup } from '@/models/tariff/rideGroups';
 import { createLazyGetter } from '@/utils/lazy';
 
-import type { RouteRules } from './records';
 import { getRiddenPath, getTrackGraph, type TrackPath } from './track';
-
-const routeRules = routeRuleFile as RouteRules;
 
 /** A sequence of stations that is charged as another path. */
 interface Substitution {

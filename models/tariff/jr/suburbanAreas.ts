@@ -1,11 +1,11 @@
-import suburbanAreaFiles from '@/assets/content/tariffs/jr/suburban-areas';
+import { suburbanAreaRecords } from '@/models/content/loader/tariffs';
+import type { SuburbanAreaRecord } from '@/models/content/schemas/jrFares';
 import type { Section } from '@/models/content/types';
 import type { Ride } from '@/models/routing/types';
 import { FareGraph } from '@/models/tariff/fareGraph';
 import { listRangeSections } from '@/models/tariff/lookups';
 import { createLazyGetter } from '@/utils/lazy';
 
-import type { SuburbanAreaRecord } from './records';
 import { buildTrackEdges, type TrackEdge, type TrackPath } from './track';
 
 /** An area (大都市近郊区間) inside which JR charges the cheapest route, whichever is ridden. */
@@ -31,7 +31,7 @@ function buildSuburbanArea({ id, lines, links }: SuburbanAreaRecord): SuburbanAr
   };
 }
 
-const getSuburbanAreas = createLazyGetter(() => (suburbanAreaFiles as SuburbanAreaRecord[]).map(buildSuburbanArea));
+export const getSuburbanAreas = createLazyGetter(() => suburbanAreaRecords.map(buildSuburbanArea));
 
 /** Returns the area that holds every section of `rides`. */
 export function findSuburbanArea(rides: readonly Ride[]): SuburbanArea | undefined {

@@ -1,14 +1,14 @@
-import tableFiles from '@/assets/content/tariffs/jr/tables';
+import { jrTables } from '@/models/content/loader/tariffs';
 import { findRevisionInForce } from '@/models/content/revisions';
+import type { Amount } from '@/models/content/schemas/fares';
+import type { JrTable, JrTableRevision } from '@/models/content/schemas/jrFares';
 import { listEstimateReasons } from '@/models/tariff/estimates';
 import { findBand } from '@/models/tariff/lookups';
-import type { Amount } from '@/models/tariff/records';
 import type { EstimateReason } from '@/models/tariff/types';
 import { getRequired, indexById } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 import { createLazyGetter } from '@/utils/lazy';
 
-import type { JrTable, JrTableRevision } from './records';
 import type { TrackEdge } from './track';
 
 export interface AdultFare {
@@ -24,12 +24,11 @@ interface Distance {
 }
 
 const getTables = createLazyGetter(() => {
-  const tables: readonly JrTable[] = tableFiles;
-  const tablesById = indexById(tables);
+  const tablesById = indexById(jrTables);
   return {
     standard: getRequired(tablesById, 'standard'),
     osakaZone: getRequired(tablesById, 'osaka-zone'),
-    byOperatorId: new Map(tables.flatMap((table) => table.operatorIds.map((id) => [id, table] as const))),
+    byOperatorId: new Map(jrTables.flatMap((table) => table.operatorIds.map((id) => [id, table] as const))),
   };
 });
 

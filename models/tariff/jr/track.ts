@@ -1,14 +1,12 @@
-import routeRuleFile from '@/assets/content/tariffs/jr/route-rules.json';
-import suburbanAreaFiles from '@/assets/content/tariffs/jr/suburban-areas';
+import { routeRules, suburbanAreaRecords } from '@/models/content/loader/tariffs';
 import { getNetwork } from '@/models/content/network';
+import type { JrFareLink } from '@/models/content/schemas/jrFares';
 import type { Section } from '@/models/content/types';
 import { FareGraph, type FareEdge } from '@/models/tariff/fareGraph';
 import type { Path } from '@/models/tariff/paths';
 import type { RideGroup } from '@/models/tariff/rideGroups';
 import { sumBy } from '@/utils/collections';
 import { createLazyGetter } from '@/utils/lazy';
-
-import type { JrLink, RouteRules, SuburbanAreaRecord } from './records';
 
 export interface TrackEdge extends FareEdge {
   tenthsKm: number;
@@ -32,7 +30,7 @@ function convertSection(section: Section): TrackEdge {
   };
 }
 
-function convertLink({ stationIds, tenthsKm, operatorId, isInOsakaZone = false }: JrLink): TrackEdge {
+function convertLink({ stationIds, tenthsKm, operatorId, isInOsakaZone = false }: JrFareLink): TrackEdge {
   return {
     stationIds,
     tenthsKm,
@@ -44,7 +42,7 @@ function convertLink({ stationIds, tenthsKm, operatorId, isInOsakaZone = false }
   };
 }
 
-export function buildTrackEdges(sections: readonly Section[], links: readonly JrLink[]): TrackEdge[] {
+export function buildTrackEdges(sections: readonly Section[], links: readonly JrFareLink[]): TrackEdge[] {
   return [...sections.map(convertSection), ...links.map(convertLink)];
 }
 
@@ -53,13 +51,17 @@ export const getTrackGraph = createLazyGetter(() => {
   const sections = [...getNetwork().lines.values()]
     .flatMap((line) => line.forwardSections)
     .filter((section) => section.operator.group === 'jr');
-  const records = [routeRuleFile as RouteRules, ...(suburbanAreaFiles as SuburbanAreaRecord[])];
+  const records = [routeRules, ...suburbanAreaRecords];
   const links = records.flatMap((record) => record.links);
   return new FareGraph(buildTrackEdges(sections, links));
 });
 
 export function getOperatingTenthsKm(path: TrackPath): number {
   return sumBy(path.edges, (edge) => edge.tenthsKm);
+}
+
+export function getFareTenthsKm(path: TrackPath): number {
+  return sumBy(path.edges, (edge) => edge.fareTenthsKm);
 }
 
 /**

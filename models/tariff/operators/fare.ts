@@ -1,22 +1,20 @@
 import { sumTenthsKm } from '@/models/content/lineSections';
 import { findRevisionInForce } from '@/models/content/revisions';
+import type { Amount, Band } from '@/models/content/schemas/fares';
+import type { FareScale, OperatorRevision } from '@/models/content/schemas/operatorFares';
 import { getTravellerAmount } from '@/models/tariff/childFares';
 import { getToleranceTenthsKm, listEstimateReasons, UNCONFIRMED_DISTANCE_REASON } from '@/models/tariff/estimates';
 import { buildFare, buildUnpriced } from '@/models/tariff/fareResults';
-import { findBand, findPairValue, listAddOnStretches } from '@/models/tariff/lookups';
-import type { AddOnStretch, Amount } from '@/models/tariff/records';
+import { findBand, findPairValue, listAddOnAmounts } from '@/models/tariff/lookups';
 import { listStretches, type RideGroup, type Stretch } from '@/models/tariff/rideGroups';
 import type { EstimateReason, FareOptions, FareResult } from '@/models/tariff/types';
 import { sumBy } from '@/utils/collections';
 
-import type { FareScale, OperatorRevision } from './records';
 import { getScale, getScaleGraph, getTariff } from './tariffs';
-
-type FareAmount = Amount & Pick<AddOnStretch, 'childIcYen'>;
 
 interface StretchFare {
   /** The adult fare and its add-ons. */
-  amounts: FareAmount[];
+  amounts: Band[];
   estimateReasons: EstimateReason[];
 }
 
@@ -51,7 +49,8 @@ function findStretchFare(
   }
   const isOnShortestRoute = (stationId: string) =>
     graph.getDistance(stationId, fromStationId) + graph.getDistance(stationId, toStationId) === tenthsKm;
-  const addOns = listAddOnStretches(scale.addOns ?? [], isOnShortestRoute);
+  const addOns = listAddOnAmounts(scale.addOns ?? [], tenthsKm, isOnShortestRoute);
+  estimateReasons.push(...addOns.flatMap((addOn) => listEstimateReasons(revision, addOn)));
   return { amounts: [band, ...addOns, ...listDistanceAddOns(scale, journey)], estimateReasons };
 }
 
@@ -63,14 +62,22 @@ function sumAmounts(amounts: readonly Amount[]): Amount {
   };
 }
 
+function getAdultAmount(amounts: readonly Band[], { icDiscountYen }: OperatorRevision): Amount {
+  const { yen, icYen } = sumAmounts(amounts);
+  return { yen, icYen: icDiscountYen ? yen - icDiscountYen : icYen };
+}
+
 /** Halves the sum, not each of `adultAmounts`. */
-function getChildAmount(adultAmounts: readonly FareAmount[], revision: OperatorRevision): Amount {
-  const { flatChildYen, flatChildIcYen } = revision;
-  const { yen, icYen } = getTravellerAmount(sumAmounts(adultAmounts), 'child', 'up');
-  return {
-    yen: flatChildYen ?? yen,
-    icYen: flatChildIcYen ? flatChildIcYen + sumBy(adultAmounts, ({ childIcYen }) => childIcYen ?? 0) : icYen,
-  };
+function getChildAmount(adultAmounts: readonly Band[], revision: OperatorRevision): Amount {
+  const { flatChildYen, flatChildIcYen = 0, icDiscountYen } = revision;
+  const halveAmount = (amount: Amount) => getTravellerAmount(amount, 'child', 'up');
+  const adultAmount = sumAmounts(adultAmounts);
+  const half = halveAmount(adultAmount);
+  const yen = flatChildYen ?? half.yen;
+  if (icDiscountYen) return { yen, icYen: halveAmount({ yen: adultAmount.yen - icDiscountYen }).yen };
+
+  const listedIcYen = flatChildIcYen + sumBy(adultAmounts, ({ childIcYen }) => childIcYen ?? 0);
+  return { yen, icYen: listedIcYen > 0 ? listedIcYen : half.icYen };
 }
 
 /** Prices a journey on one operator other than JR. */
@@ -84,7 +91,7 @@ export function priceOperatorJourney(journey: RideGroup, { date, traveller }: Fa
     journey.rides,
     (section, stretch) => getScale(revision, section.line) !== getScale(revision, stretch.firstSection.line),
   );
-  const amounts: FareAmount[] = [];
+  const amounts: Band[] = [];
   const estimateReasons: EstimateReason[] = [];
   for (const stretch of stretches) {
     const fare = findStretchFare(journey, revision, stretch);
@@ -92,6 +99,8 @@ export function priceOperatorJourney(journey: RideGroup, { date, traveller }: Fa
     amounts.push(...fare.amounts);
     estimateReasons.push(...fare.estimateReasons);
   }
-  const amount = traveller === 'child' ? getChildAmount(amounts, revision) : sumAmounts(amounts);
-  return buildFare(journey, { kind: 'base', label, amount, estimateReasons });
+  const { yen, icYen = yen } =
+    traveller === 'child' ? getChildAmount(amounts, revision) : getAdultAmount(amounts, revision);
+  const cashFareCount = tariff.hasIcOnlyTransfers ? journey.rides.length : 1;
+  return buildFare(journey, { kind: 'base', label, amount: { yen: yen * cashFareCount, icYen }, estimateReasons });
 }

@@ -1,23 +1,20 @@
-import tariffFiles from '@/assets/content/tariffs/operators';
+import { operatorTariffs } from '@/models/content/loader/tariffs';
 import { getNetwork } from '@/models/content/network';
+import type { FareLink } from '@/models/content/schemas/fares';
+import type { FareScale, OperatorRevision, OperatorTariff } from '@/models/content/schemas/operatorFares';
 import type { Line } from '@/models/content/types';
 import type { Ride } from '@/models/routing/types';
 import { FareGraph, type FareEdge } from '@/models/tariff/fareGraph';
-import type { Link } from '@/models/tariff/records';
 import { getFirstSection } from '@/models/tariff/rideGroups';
 import { getRequired } from '@/utils/collections';
 import { createLazyGetter } from '@/utils/lazy';
-
-import type { FareScale, OperatorRevision, OperatorTariff } from './records';
-
-const tariffs: readonly OperatorTariff[] = tariffFiles;
 
 const getTariffsByLineId = createLazyGetter(() => {
   const tariffsByLineId = new Map<string, OperatorTariff>();
   for (const line of getNetwork().lines.values()) {
     const tariff =
-      tariffs.find(({ lineIds }) => lineIds?.includes(line.id)) ??
-      tariffs.find(({ lineIds, operatorId }) => !lineIds && operatorId === line.operatorId);
+      operatorTariffs.find(({ lineIds }) => lineIds?.includes(line.id)) ??
+      operatorTariffs.find(({ lineIds, operatorId }) => !lineIds && operatorId === line.operatorId);
     if (tariff) tariffsByLineId.set(line.id, tariff);
   }
   return tariffsByLineId;
@@ -32,7 +29,7 @@ export function getScale(revision: OperatorRevision, line: Line): FareScale {
   return revision.lineScales?.[line.id] ?? revision;
 }
 
-function findLink({ links }: OperatorTariff, stationId: string, otherStationId: string): Link | undefined {
+function findLink({ links }: OperatorTariff, stationId: string, otherStationId: string): FareLink | undefined {
   return links?.find(({ stationIds }) => stationIds.includes(stationId) && stationIds.includes(otherStationId));
 }
 

@@ -1,23 +1,23 @@
-import discountFile from '@/assets/content/tariffs/transfer-discounts.json';
+import { transferDiscounts } from '@/models/content/loader/tariffs';
 import { findRevisionInForce } from '@/models/content/revisions';
+import type { Amount } from '@/models/content/schemas/fares';
+import type { OperatorTariff, TransferDiscount } from '@/models/content/schemas/operatorFares';
 import { getTravellerAmount } from '@/models/tariff/childFares';
 import { listEstimateReasons } from '@/models/tariff/estimates';
 import { buildFare } from '@/models/tariff/fareResults';
 import { findBand, findPairValue } from '@/models/tariff/lookups';
-import type { Amount } from '@/models/tariff/records';
 import { isJrRide, joinRideGroups, type RideGroup } from '@/models/tariff/rideGroups';
 import type { FareOptions, FareResult } from '@/models/tariff/types';
 import type { IsoDate } from '@/utils/dates';
 import { createLazyGetter } from '@/utils/lazy';
 
-import type { OperatorTariff, TransferDiscount } from './records';
 import { getScaleGraph, getTariff } from './tariffs';
 
 const swapPair = ([first, second]: [string, string]): [string, string] => [second, first];
 
 /** Each discount once for each direction of travel. */
 const getDirectedDiscounts = createLazyGetter(() =>
-  (discountFile as TransferDiscount[]).flatMap((discount) => [
+  transferDiscounts.flatMap((discount) => [
     discount,
     { ...discount, tariffIds: swapPair(discount.tariffIds), interchanges: discount.interchanges.map(swapPair) },
   ]),
@@ -52,8 +52,8 @@ function createFareLookup(
 }
 
 /**
- * Prices two consecutive journeys as one transfer ticket: the cheapest sum of the two fares over all interchanges,
- * whichever is used, less the discount. Returns undefined if no discount applies to their change.
+ * Prices two consecutive journeys as one transfer ticket: the sum of the two fares, less the discount. Returns
+ * undefined if no discount applies to their change.
  */
 export function priceTransferTicket(
   first: RideGroup,
@@ -66,18 +66,24 @@ export function priceTransferTicket(
 
   const findFirstFare = createFareLookup(getTariff(first.firstRide), first.firstRide.fromStationId, date);
   const findSecondFare = createFareLookup(getTariff(second.lastRide), second.lastRide.toStationId, date);
+  const interchanges: [string, string][] = discount.usesCheapestInterchange
+    ? discount.interchanges
+    : [[first.lastRide.toStationId, second.firstRide.fromStationId]];
+  let hasIcFare = false;
   let minYen = Infinity;
   let minIcYen = Infinity;
-  for (const stationIds of discount.interchanges) {
+  for (const stationIds of interchanges) {
     const firstFare = findFirstFare(stationIds[0]);
     const secondFare = findSecondFare(stationIds[1]);
     if (!firstFare || !secondFare) continue;
+    hasIcFare ||= firstFare.icYen !== undefined || secondFare.icYen !== undefined;
     minYen = Math.min(minYen, firstFare.yen + secondFare.yen);
     minIcYen = Math.min(minIcYen, (firstFare.icYen ?? firstFare.yen) + (secondFare.icYen ?? secondFare.yen));
   }
   if (minYen === Infinity) return undefined;
 
-  const adultAmount = { yen: minYen - revision.discountYen, icYen: minIcYen - revision.discountYen };
+  const { discountYen } = revision;
+  const adultAmount = { yen: minYen - discountYen, icYen: hasIcFare ? minIcYen - discountYen : undefined };
   return buildFare(joinRideGroups(first, second), {
     kind: 'base',
     label: { kind: 'named', name: discount.label },

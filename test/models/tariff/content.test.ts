@@ -48,7 +48,7 @@ test.each([
     stations,
     listPairIds,
   ],
-  ['keyed station', /^(rows|tenthsKmToOutside)$/, stations, Object.keys],
+  ['keyed station', /^rows$/, stations, Object.keys],
   ['line', /lineIds?$/i, lines, listStrings],
   ['operator', /^operatorIds?$/, operators, listStrings],
   ['train', /^trainIds$/, collectIds(trains), listStrings],
