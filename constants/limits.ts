@@ -3,11 +3,15 @@ export const MAX_TRIP_COUNT = 100;
 export const MAX_LEGS_PER_TRIP = 200;
 export const MAX_ADULT_COUNT = 20;
 export const MAX_CHILD_COUNT = 20;
+export const MAX_INFANT_COUNT = 20;
 export const MAX_OWN_FARE_YEN = 1_000_000;
 export const MAX_RECENT_PAIR_COUNT = 5;
 
-/** The UTF-8 size of all trips and legs. Android cannot read back an AsyncStorage value above 2 MB. */
-export const MAX_TRIP_DATA_BYTES = 1_500_000;
+/**
+ * The UTF-8 size of all trips and legs. It holds the 1.5 MB of format version 1 after migration, and Android cannot
+ * read back an AsyncStorage value above 2 MB.
+ */
+export const MAX_TRIP_DATA_BYTES = 1_600_000;
 
 /** Well above the backup of a store that holds `MAX_TRIP_DATA_BYTES`. */
 export const MAX_BACKUP_FILE_BYTES = 5_000_000;

@@ -3,13 +3,15 @@ import { useStore } from 'react-redux';
 
 import { readBackupFile, serializeBackup } from '@/models/store/backupFormat';
 import { applyImport, type ImportPreview, previewImport } from '@/models/store/backupImport';
-import type { Refusal, RootState } from '@/models/store/types';
+import type { RootState } from '@/models/store/types';
 
+import { describeRefusal } from './refusalText';
 import { useExportFile } from './useExportFile';
 import { useServices } from './useServices';
 import { useShowToast } from './useShowToast';
 
-type ImportState = { kind: 'idle' } | { kind: 'previewing'; preview: ImportPreview } | Refusal;
+type ImportState =
+  { kind: 'idle' } | { kind: 'previewing'; preview: ImportPreview } | { kind: 'refused'; message: string };
 
 export function useBackup() {
   const store = useStore<RootState>();
@@ -32,7 +34,7 @@ export function useBackup() {
 
   function confirmImport(preview: ImportPreview) {
     const result = applyImport(store, preview, services);
-    if (result.kind === 'refused') return setImportState(result);
+    if (result.kind === 'refused') return setImportState({ kind: 'refused', message: describeRefusal(result) });
     setImportState({ kind: 'idle' });
     showToast('Backup imported');
   }

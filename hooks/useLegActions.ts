@@ -1,13 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 
-import { selectLegs } from '@/models/store/selectors';
+import { selectLeg } from '@/models/store/selectors';
 import type { RootState } from '@/models/store/types';
 import type { Leg, Trip } from '@/models/trips/types';
 import { formatDate, type IsoDate } from '@/utils/dates';
 
-import { useShowToast } from './useShowToast';
+import { useReportEdit } from './useReportEdit';
 import { useTripActions } from './useTripActions';
 
 export type LegActions = ReturnType<typeof useLegActions>;
@@ -17,11 +18,9 @@ export function useLegActions({ id: tripId, passClass, adults, children }: Trip)
   const router = useRouter();
   const store = useStore<RootState>();
   const tripActions = useTripActions();
-  const showToast = useShowToast();
+  const reportEdit = useReportEdit();
 
   return useMemo(() => {
-    const getLegs = () => selectLegs(store.getState().savedData, tripId);
-
     function openRideGuide({ segmentId, date, seat }: Leg & { kind: 'route' }) {
       router.navigate({ pathname: '/ride', params: { segmentId, date, seat, passClass, adults, children } });
     }
@@ -30,26 +29,18 @@ export function useLegActions({ id: tripId, passClass, adults, children }: Trip)
       router.navigate({ pathname: '/trips/[tripId]/legs/[legId]', params: { tripId, legId: leg.id } });
     }
 
-    function restoreLeg(leg: Leg) {
-      const result = tripActions.restoreLeg(leg);
-      if (result.kind === 'refused') showToast(result.message);
-    }
-
     function deleteLeg(leg: Leg) {
-      tripActions.deleteLeg(leg.id);
-      showToast('Leg deleted', { label: 'Undo', onPress: () => restoreLeg(leg) });
+      reportEdit(tripActions.deleteLeg(leg.id), t`Leg deleted`);
     }
 
     /** A move that changes the leg's date can change its fare and the verdict, so it is announced. */
     function moveLeg(leg: Leg, toIndex: number, date?: IsoDate) {
-      const fromIndex = getLegs().findIndex(({ id }) => id === leg.id);
-      tripActions.moveLeg(leg.id, toIndex, date);
-      const newDate = getLegs()[toIndex]?.date ?? leg.date;
-      if (newDate === leg.date) return;
-      const undoMove = () => tripActions.moveLeg(leg.id, fromIndex, leg.date);
-      showToast(`Moved to ${formatDate(newDate)}`, { label: 'Undo', onPress: undoMove });
+      const result = tripActions.moveLeg(leg.id, toIndex, date);
+      const newDate = selectLeg(store.getState().savedData, leg.id)?.date ?? leg.date;
+      const day = formatDate(newDate);
+      if (result.kind === 'refused' || newDate !== leg.date) reportEdit(result, t`Moved to ${day}`);
     }
 
     return { openRideGuide, openLegEditor, deleteLeg, moveLeg };
-  }, [router, store, tripActions, showToast, tripId, passClass, adults, children]);
+  }, [router, store, tripActions, reportEdit, tripId, passClass, adults, children]);
 }

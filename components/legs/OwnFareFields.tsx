@@ -1,5 +1,6 @@
 import { useController, useWatch } from 'react-hook-form';
 
+import { describeInputError } from '@/components/trips/inputErrorText';
 import { ListCard } from '@/components/ui/Card';
 import type { FieldProps } from '@/components/ui/Field';
 import type { InputProps } from '@/components/ui/Input';
@@ -20,7 +21,15 @@ function LegTextField({ control, name, ...props }: LegTextFieldProps) {
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
-  return <TextField {...props} ref={ref} value={value} onChangeText={onChange} error={fieldState.error?.message} />;
+  return (
+    <TextField
+      {...props}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      error={describeInputError(fieldState.error)}
+    />
+  );
 }
 
 export function OwnFareFields({ control, hasChildren }: { control: LegFormControl; hasChildren: boolean }) {

@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 
+import { describeInputError } from '@/components/trips/inputErrorText';
 import { isTravelDate } from '@/components/trips/isTravelDate';
 import { ListCard } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -43,7 +44,7 @@ export function ScheduleFields({ control, trip, routes }: ScheduleFieldsProps) {
         trip={trip}
         label="Date"
         value={date.field.value}
-        error={date.fieldState.error?.message}
+        error={describeInputError(date.fieldState.error)}
         onChange={changeDate}
       />
       <ListCard>
@@ -59,7 +60,7 @@ export function ScheduleFields({ control, trip, routes }: ScheduleFieldsProps) {
           trip={trip}
           label="Return date"
           value={returnDate.field.value}
-          error={returnDate.fieldState.error?.message}
+          error={describeInputError(returnDate.fieldState.error)}
           onChange={returnDate.field.onChange}
         />
       )}

@@ -9,6 +9,7 @@ import type { Engine } from '@/hooks/useEngine';
 import type { LegRoutesInput } from '@/hooks/useLegRoutes';
 import {
   endpointNameSchema,
+  INPUT_ERRORS,
   optionalOwnFareSchema,
   ownFareSchema,
   travelDateSchema,
@@ -45,10 +46,7 @@ const ownFareFormSchema = v.object({
 export const legFormSchema = v.pipe(
   v.variant('kind', [routeFormSchema, ownFareFormSchema]),
   v.forward(
-    v.check(
-      ({ date, returnDate }) => returnDate === null || returnDate >= date,
-      'The return cannot be before the journey out.',
-    ),
+    v.check(({ date, returnDate }) => returnDate === null || returnDate >= date, INPUT_ERRORS.returnBeforeOutbound),
     ['returnDate'],
   ),
 );

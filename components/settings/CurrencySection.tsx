@@ -4,6 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import * as v from 'valibot';
 
+import { describeInputError } from '@/components/trips/inputErrorText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/ChoiceField';
@@ -68,13 +69,13 @@ export function CurrencySection() {
           <>
             <CurrencyField
               currencyCode={currencyCode}
-              error={currency.fieldState.error?.message}
+              error={describeInputError(currency.fieldState.error)}
               onChange={changeCurrency}
             />
             <TextField
               label={`Yen for 1 ${currencyCode || 'unit of your currency'}`}
               hint="Use your bank’s or card’s rate. You always pay in yen."
-              error={rate.fieldState.error?.message}
+              error={describeInputError(rate.fieldState.error)}
               inputMode="decimal"
               enterKeyHint="done"
               value={rate.field.value}

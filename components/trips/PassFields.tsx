@@ -12,6 +12,7 @@ import { formatDate } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
 import { getPassWindow } from '@/utils/tripDates';
 
+import { describeInputError } from './inputErrorText';
 import { isTravelDate } from './isTravelDate';
 
 interface PassFieldsProps {
@@ -44,7 +45,7 @@ function PassStartField({ control }: PassFieldsProps) {
         hint={describePassStart({ startDate, passDays, passStartDate: field.value })}
         value={field.value ?? startDate}
         onChange={changePassStart}
-        error={fieldState.error?.message}
+        error={describeInputError(fieldState.error)}
       />
       {field.value !== null && (
         <Button variant="link" label="Start the pass with the trip" onPress={() => changePassStart(null)} />

@@ -10,6 +10,8 @@ import { useTripActions } from '@/hooks/useTripActions';
 import { tripNameSchema } from '@/models/store/inputSchemas';
 import type { Trip } from '@/models/trips/types';
 
+import { describeInputError } from './inputErrorText';
+
 export function RenameTripSheet({ trip, onClose }: { trip: Trip; onClose: () => void }) {
   const { updateTrip } = useTripActions();
   const [name, setName] = useState(trip.name);
@@ -36,7 +38,7 @@ export function RenameTripSheet({ trip, onClose }: { trip: Trip; onClose: () => 
         label="Trip name"
         value={name}
         onChangeText={setName}
-        error={isSubmitted ? parsedName.issues?.[0].message : undefined}
+        error={isSubmitted ? describeInputError(parsedName.issues?.[0]) : undefined}
         autoFocus
         selectTextOnFocus
         enterKeyHint="done"

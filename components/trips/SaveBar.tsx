@@ -1,5 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { describeRefusal } from '@/hooks/refusalText';
 import type { EditResult } from '@/models/store/types';
 
 interface SaveBarProps {
@@ -14,7 +15,7 @@ interface SaveBarProps {
 export function SaveBar({ label, result, isDisabled, onSave }: SaveBarProps) {
   return (
     <>
-      {result?.kind === 'refused' && <Notice tone="negative" message={result.message} />}
+      {result?.kind === 'refused' && <Notice tone="negative" message={describeRefusal(result)} />}
       <Button label={label} disabled={isDisabled || result?.kind === 'done'} onPress={() => onSave()} />
     </>
   );

@@ -12,6 +12,7 @@ import type { EditResult, TripFields } from '@/models/store/types';
 import type { Party } from '@/models/trips/types';
 import { addIsoDays, countDaysBetween } from '@/utils/dates';
 
+import { describeInputError } from './inputErrorText';
 import { isTravelDate } from './isTravelDate';
 import { PassFields } from './PassFields';
 import { SaveBar } from './SaveBar';
@@ -61,7 +62,7 @@ export function TripForm({ title, initialFields, hasLegs, onSave }: TripFormProp
             enterKeyHint="done"
             value={field.value}
             onChangeText={field.onChange}
-            error={fieldState.error?.message}
+            error={describeInputError(fieldState.error)}
           />
         )}
       />
@@ -77,7 +78,7 @@ export function TripForm({ title, initialFields, hasLegs, onSave }: TripFormProp
               shiftPassStart(startDate);
               field.onChange(startDate);
             }}
-            error={fieldState.error?.message}
+            error={describeInputError(fieldState.error)}
           />
         )}
       />

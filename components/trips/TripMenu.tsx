@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { ActionSheet } from '@/components/ui/ActionSheet';
+import { describeRefusal } from '@/hooks/refusalText';
 import { useShowToast } from '@/hooks/useShowToast';
 import { useTrack } from '@/hooks/useTrack';
 import { useTripActions } from '@/hooks/useTripActions';
@@ -26,7 +27,7 @@ export function TripMenu({ trip, onClose }: TripMenuProps) {
 
   function duplicateTrip(tripId: string) {
     const result = tripActions.duplicateTrip(tripId);
-    if (result.kind === 'refused') return showToast(result.message);
+    if (result.kind === 'refused') return showToast(describeRefusal(result));
     track({ name: 'trip_created', origin: 'duplicate' });
     showToast('Copy added at the top');
   }

@@ -8,7 +8,9 @@ import { currencyCodeSchema, rateToYenSchema, tripInputSchema } from './inputSch
 import { migrateBackup } from './migrations';
 import { isoDateSchema, legDraftSchema, tripFieldsSchema } from './savedDataSchema';
 import { selectLegs } from './selectors';
-import type { Refusal, SavedData } from './types';
+import type { SavedData } from './types';
+
+type Refusal = { kind: 'refused'; message: string };
 
 const FORMAT_NAME = 'tabifare-backup';
 

@@ -1,12 +1,13 @@
 import type { Store } from '@reduxjs/toolkit';
 
 import { groupBy } from '@/utils/collections';
+import { createCopyName, removeCopySuffix } from '@/utils/copyNames';
 
 import { type Backup, type BackupTrip, toBackupTrip } from './backupFormat';
 import { checkLimits } from './checkLimits';
 import { settingsChanged } from './settingsSlice';
 import { phrasesStarred } from './starredPhrasesSlice';
-import { createCopyName, createTripRecord, type RecordServices, removeCopySuffix } from './tripRecords';
+import { createTripRecord, type RecordServices } from './tripRecords';
 import { tripsAdded } from './tripsSlice';
 import type { EditResult, RootState, SavedData } from './types';
 

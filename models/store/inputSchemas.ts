@@ -4,45 +4,63 @@ import { FIRST_TRAVEL_DATE, LAST_TRAVEL_DATE } from '@/constants/dataVersion';
 import {
   MAX_ADULT_COUNT,
   MAX_CHILD_COUNT,
+  MAX_INFANT_COUNT,
   MAX_NAME_LENGTH,
   MAX_OWN_FARE_YEN,
   MAX_RATE_TO_YEN,
   MIN_RATE_TO_YEN,
 } from '@/constants/limits';
-import { formatDate, isIsoDate } from '@/utils/dates';
-import { formatYen } from '@/utils/money';
+import { isIsoDate } from '@/utils/dates';
 import { parseTypedNumber } from '@/utils/typedNumber';
 
 import { tripFieldsSchema } from './savedDataSchema';
 
-// The rules for what the user enters. Every message is displayed.
+// The rules for what the user enters.
+
+/** The `message` of a validation issue is one of these codes. `describeInputError` puts it into words. */
+export const INPUT_ERRORS = {
+  tripNameEmpty: 'trip_name_empty',
+  placeNameEmpty: 'place_name_empty',
+  nameTooLong: 'name_too_long',
+  dateInvalid: 'date_invalid',
+  dateOutOfRange: 'date_out_of_range',
+  returnBeforeOutbound: 'return_before_outbound',
+  fareInvalid: 'fare_invalid',
+  fareNegative: 'fare_negative',
+  fareTooHigh: 'fare_too_high',
+  fareFractional: 'fare_fractional',
+  currencyMissing: 'currency_missing',
+  rateInvalid: 'rate_invalid',
+  rateAmbiguous: 'rate_ambiguous',
+  rateNotPositive: 'rate_not_positive',
+  rateOutOfRange: 'rate_out_of_range',
+} as const;
+
+export type InputError = (typeof INPUT_ERRORS)[keyof typeof INPUT_ERRORS];
 
 /** Counts code points, so that a character outside the Basic Multilingual Plane counts once. */
-function createNameSchema(emptyMessage: string) {
+function createNameSchema(emptyError: InputError) {
   return v.pipe(
     v.string(),
     v.trim(),
-    v.regex(/[^\s\p{Cf}]/u, emptyMessage),
-    v.check((name) => [...name].length <= MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
+    v.regex(/[^\s\p{Cf}]/u, emptyError),
+    v.check((name) => [...name].length <= MAX_NAME_LENGTH, INPUT_ERRORS.nameTooLong),
   );
 }
 
-function createCountSchema(min: number, max: number, message: string) {
-  return v.pipe(v.number(message), v.integer(message), v.minValue(min, message), v.maxValue(max, message));
+function createCountSchema(min: number, max: number) {
+  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 }
 
-export const tripNameSchema = createNameSchema('Give your trip a name.');
+export const tripNameSchema = createNameSchema(INPUT_ERRORS.tripNameEmpty);
 
 /** The name of an own-fare leg's origin or destination. */
-export const endpointNameSchema = createNameSchema('Enter the name of the place.');
+export const endpointNameSchema = createNameSchema(INPUT_ERRORS.placeNameEmpty);
 
 export const travelDateSchema = v.pipe(
   v.string(),
-  v.check(isIsoDate, 'Enter a real date, with its day, month and year.'),
-  v.check(
-    (date) => date >= FIRST_TRAVEL_DATE && date <= LAST_TRAVEL_DATE,
-    `Choose a date from ${formatDate(FIRST_TRAVEL_DATE, 'dayMonthYear')} to ${formatDate(LAST_TRAVEL_DATE, 'dayMonthYear')}.`,
-  ),
+  v.check(isIsoDate, INPUT_ERRORS.dateInvalid),
+  v.check((date) => date >= FIRST_TRAVEL_DATE && date <= LAST_TRAVEL_DATE, INPUT_ERRORS.dateOutOfRange),
 );
 
 export const tripInputSchema = v.object({
@@ -50,8 +68,10 @@ export const tripInputSchema = v.object({
   name: tripNameSchema,
   startDate: travelDateSchema,
   passStartDate: v.nullable(travelDateSchema),
-  adults: createCountSchema(1, MAX_ADULT_COUNT, `Choose from 1 to ${MAX_ADULT_COUNT} adults.`),
-  children: createCountSchema(0, MAX_CHILD_COUNT, `Choose from 0 to ${MAX_CHILD_COUNT} children.`),
+  adults: createCountSchema(1, MAX_ADULT_COUNT),
+  children: createCountSchema(0, MAX_CHILD_COUNT),
+  infants: createCountSchema(0, MAX_INFANT_COUNT),
+  seatedInfants: createCountSchema(0, MAX_INFANT_COUNT),
 });
 
 /** Converts a typed fare to whole yen. */
@@ -61,10 +81,10 @@ export const ownFareSchema = v.pipe(
     const result = parseTypedNumber(text, 'integer');
     return result.kind === 'number' ? result.value : NaN;
   }),
-  v.number('Enter the fare in yen, such as 1,200.'),
-  v.minValue(0, 'The fare cannot be below zero.'),
-  v.maxValue(MAX_OWN_FARE_YEN, `Enter a fare of ${formatYen(MAX_OWN_FARE_YEN)} or less.`),
-  v.integer('Enter whole yen, such as 1,200.'),
+  v.number(INPUT_ERRORS.fareInvalid),
+  v.minValue(0, INPUT_ERRORS.fareNegative),
+  v.maxValue(MAX_OWN_FARE_YEN, INPUT_ERRORS.fareTooHigh),
+  v.integer(INPUT_ERRORS.fareFractional),
 );
 
 /** Like `ownFareSchema`, but converts blank text to null. */
@@ -74,15 +94,13 @@ export const optionalOwnFareSchema = v.pipe(
   v.nullable(ownFareSchema),
 );
 
-export const currencyCodeSchema = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/, 'Choose your currency.'));
-
-const RATE_RANGE_MESSAGE = `Enter a rate between ${MIN_RATE_TO_YEN} and ${MAX_RATE_TO_YEN}.`;
+export const currencyCodeSchema = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/, INPUT_ERRORS.currencyMissing));
 
 export const rateToYenSchema = v.pipe(
   v.number(),
-  v.gtValue(0, 'The rate must be more than zero.'),
-  v.minValue(MIN_RATE_TO_YEN, RATE_RANGE_MESSAGE),
-  v.maxValue(MAX_RATE_TO_YEN, RATE_RANGE_MESSAGE),
+  v.gtValue(0, INPUT_ERRORS.rateNotPositive),
+  v.minValue(MIN_RATE_TO_YEN, INPUT_ERRORS.rateOutOfRange),
+  v.maxValue(MAX_RATE_TO_YEN, INPUT_ERRORS.rateOutOfRange),
 );
 
 /** Converts a typed exchange rate to yen per unit of the home currency. */
@@ -91,12 +109,7 @@ export const typedRateSchema = v.pipe(
   v.rawTransform(({ dataset, addIssue, NEVER }) => {
     const result = parseTypedNumber(dataset.value, 'decimal');
     if (result.kind === 'number') return result.value;
-    addIssue({
-      message:
-        result.kind === 'ambiguous'
-          ? `That could mean ${result.values.join(' or ')}. Type the one you mean, without the comma.`
-          : 'Enter the rate as a number, such as 161.5.',
-    });
+    addIssue({ message: result.kind === 'ambiguous' ? INPUT_ERRORS.rateAmbiguous : INPUT_ERRORS.rateInvalid });
     return NEVER;
   }),
   rateToYenSchema,

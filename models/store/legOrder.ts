@@ -9,13 +9,7 @@ export function orderLegs(legs: readonly Leg[]): Leg[] {
 }
 
 function insertLegAtIndex(legs: readonly Leg[], leg: Leg, index: number): Leg[] {
-  return orderLegs([...legs.slice(0, index), leg, ...legs.slice(index)]);
-}
-
-/** Inserts `leg` at the position that its `date` and `order` describe. */
-export function insertLeg(legs: readonly Leg[], leg: Leg): Leg[] {
-  const earlierLegCount = legs.filter(({ date }) => date < leg.date).length;
-  return insertLegAtIndex(legs, leg, earlierLegCount + leg.order);
+  return [...legs.slice(0, index), leg, ...legs.slice(index)];
 }
 
 /** Replaces the leg with the same id. A leg whose date changed becomes the last of its new date. */
@@ -34,5 +28,5 @@ export function moveLegToIndex(legs: readonly Leg[], leg: Leg, toIndex: number):
   let { date } = leg;
   if (previousLeg && date < previousLeg.date) date = previousLeg.date;
   if (nextLeg && date > nextLeg.date) date = nextLeg.date;
-  return insertLegAtIndex(otherLegs, date === leg.date ? leg : { ...leg, date }, index);
+  return insertLegAtIndex(otherLegs, { ...leg, date }, index);
 }

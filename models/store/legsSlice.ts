@@ -1,21 +1,25 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 
-import { tripDeleted, tripEdited, tripsAdded } from './tripsSlice';
-import type { SavedData } from './types';
+import { tripDeleted, tripEdited, tripRestored, tripsAdded } from './tripsSlice';
+import type { SavedData, TripWithLegs } from './types';
+
+type LegsByTripId = SavedData['legsByTripId'];
+
+function setLegs(legsByTripId: LegsByTripId, { trip, legs }: TripWithLegs): void {
+  legsByTripId[trip.id] = legs;
+}
 
 export const legsSlice = createSlice({
   name: 'legsByTripId',
-  initialState: {} as SavedData['legsByTripId'],
+  initialState: {} as LegsByTripId,
   reducers: {},
   extraReducers: (builder) =>
     builder
       .addCase(tripsAdded, (legsByTripId, { payload }) => {
-        for (const { trip, legs } of payload) legsByTripId[trip.id] = legs;
-      })
-      .addCase(tripEdited, (legsByTripId, { payload: { trip, legs } }) => {
-        if (legs) legsByTripId[trip.id] = legs;
+        for (const record of payload) setLegs(legsByTripId, record);
       })
       .addCase(tripDeleted, (legsByTripId, { payload: tripId }) => {
         delete legsByTripId[tripId];
-      }),
+      })
+      .addMatcher(isAnyOf(tripEdited, tripRestored), (legsByTripId, { payload }) => setLegs(legsByTripId, payload)),
 });

@@ -5,7 +5,7 @@ import type { SavedData } from './types';
 const EMPTY_LIST: readonly never[] = [];
 
 /** Keys come from URLs, so inherited properties such as "constructor" must not match. */
-function getOwnList<Item>(lists: Record<string, Item[]>, key: string): readonly Item[] {
+function getOwnList<Item>(lists: Record<string, readonly Item[]>, key: string): readonly Item[] {
   return (Object.hasOwn(lists, key) && lists[key]) || EMPTY_LIST;
 }
 

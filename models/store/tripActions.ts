@@ -1,24 +1,26 @@
 import type { Store } from '@reduxjs/toolkit';
-import * as v from 'valibot';
 
 import type { Leg, LegDraft } from '@/models/trips/types';
-import { addIsoDays, countDaysBetween, type IsoDate } from '@/utils/dates';
+import { createCopyName } from '@/utils/copyNames';
+import type { IsoDate } from '@/utils/dates';
 
-import { checkLimits } from './checkLimits';
-import { insertLeg, moveLegToIndex, orderLegs, replaceLeg } from './legOrder';
-import { tripFieldsSchema } from './savedDataSchema';
+import { checkLimits, refuseEdit } from './checkLimits';
+import { moveLegToIndex, replaceLeg } from './legOrder';
 import { selectLeg, selectLegs, selectTrip } from './selectors';
-import { createCopyName, createLegRecord, createTripRecord, type RecordServices } from './tripRecords';
-import { tripDeleted, tripEdited, tripsAdded } from './tripsSlice';
-import type { EditResult, Refusal, RootState, TripFields } from './types';
+import { applyEdit, buildDuplicate, buildFieldsEdit } from './tripEdits';
+import { createLegRecord, createTripRecord, type RecordServices } from './tripRecords';
+import { tripDeleted, tripEdited, tripRestored, tripsAdded } from './tripsSlice';
+import type { EditResult, RootState, TripEdit, TripFields, TripWithLegs, UndoableResult } from './types';
+import { buildUndoEdit } from './undoEdit';
 
-const TRIP_MISSING: Refusal = { kind: 'refused', message: 'This trip has been deleted.' };
-const LEG_MISSING: Refusal = { kind: 'refused', message: 'This leg has been deleted.' };
-
-/** Returns the operations on trips and legs. Each is synchronous and reads the current state. */
+/** Returns the operations on trips and legs. Each reads the current state, and is stored whole or refused whole. */
 export function createTripActions(store: Store<RootState>, services: RecordServices) {
   const getSavedData = () => store.getState().savedData;
-  const getTimestamp = () => services.getNow().toISOString();
+
+  function findRecord(tripId: string): TripWithLegs | undefined {
+    const trip = selectTrip(getSavedData(), tripId);
+    return trip && { trip, legs: selectLegs(getSavedData(), tripId) };
+  }
 
   function createTrip(fields: TripFields, legDrafts: readonly LegDraft[] = []): EditResult<{ tripId: string }> {
     const record = createTripRecord(fields, legDrafts, services);
@@ -28,78 +30,74 @@ export function createTripActions(store: Store<RootState>, services: RecordServi
     return { kind: 'done', tripId: record.trip.id };
   }
 
-  /** A new `startDate` shifts the legs by the same days, and also the pass start unless `changes` includes it. */
-  function updateTrip(tripId: string, changes: Partial<TripFields>): EditResult {
-    const trip = selectTrip(getSavedData(), tripId);
-    if (!trip) return TRIP_MISSING;
+  /** Stores the fields and legs that `getEdit` returns, as they are: unlike `updateTrip`, it moves no date or seat. */
+  function editTrip(tripId: string, getEdit: (current: TripWithLegs) => TripEdit): UndoableResult {
+    const before = findRecord(tripId);
+    if (!before) return refuseEdit('trip_missing');
+    const after = applyEdit(before, getEdit(before), services);
+    const refusal = checkLimits(getSavedData(), [after]);
+    if (refusal) return refusal;
+    store.dispatch(tripEdited(after));
+    return { kind: 'done', undo: () => editTrip(tripId, (current) => buildUndoEdit(before, after, current)) };
+  }
 
-    const shiftDays = countDaysBetween(trip.startDate, changes.startDate ?? trip.startDate);
-    const passStartDate = trip.passStartDate && addIsoDays(trip.passStartDate, shiftDays);
-    const fields = v.parse(tripFieldsSchema, { ...trip, passStartDate, ...changes });
-    if (fields.passStartDate === fields.startDate) fields.passStartDate = null;
-
-    const shiftLeg = (leg: Leg) => ({ ...leg, date: addIsoDays(leg.date, shiftDays) });
-    const legs = shiftDays === 0 ? undefined : selectLegs(getSavedData(), tripId).map(shiftLeg);
-    store.dispatch(tripEdited({ trip: { ...trip, ...fields, updatedAt: getTimestamp() }, legs }));
-    return { kind: 'done' };
+  /** Dates follow a new `startDate`, except those in `changes` and of bought purchases. Seats follow `passClass`. */
+  function updateTrip(tripId: string, changes: Partial<TripFields>): UndoableResult {
+    return editTrip(tripId, (current) => buildFieldsEdit(current, changes));
   }
 
   function duplicateTrip(tripId: string): EditResult<{ tripId: string }> {
-    const savedData = getSavedData();
-    const trip = selectTrip(savedData, tripId);
-    if (!trip) return TRIP_MISSING;
-    const usedNames = new Set(savedData.trips.map(({ name }) => name));
-    return createTrip({ ...trip, name: createCopyName(trip.name, usedNames) }, selectLegs(savedData, tripId));
+    const record = findRecord(tripId);
+    if (!record) return refuseEdit('trip_missing');
+    const { fields, legs } = buildDuplicate(record);
+    const usedNames = new Set(getSavedData().trips.map(({ name }) => name));
+    return createTrip({ ...fields, name: createCopyName(fields.name, usedNames) }, legs);
   }
 
-  function deleteTrip(tripId: string): void {
-    store.dispatch(tripDeleted(tripId));
-  }
-
-  function editLegs(tripId: string, getNextLegs: (legs: readonly Leg[]) => Leg[], { canGrow = true } = {}): EditResult {
-    const savedData = getSavedData();
-    const trip = selectTrip(savedData, tripId);
-    if (!trip) return TRIP_MISSING;
-    const record = { trip: { ...trip, updatedAt: getTimestamp() }, legs: getNextLegs(selectLegs(savedData, tripId)) };
-    const refusal = canGrow ? checkLimits(savedData, [record]) : null;
+  function restoreTrip(record: TripWithLegs, index: number): EditResult {
+    if (findRecord(record.trip.id)) return { kind: 'done' };
+    const refusal = checkLimits(getSavedData(), [record]);
     if (refusal) return refusal;
-    store.dispatch(tripEdited(record));
+    store.dispatch(tripRestored({ ...record, index }));
     return { kind: 'done' };
   }
 
-  /** Each new leg becomes the last of its date. Either all drafts are added or none is. */
-  function addLegs(tripId: string, drafts: readonly LegDraft[]): EditResult {
+  function deleteTrip(tripId: string): UndoableResult {
+    const record = findRecord(tripId);
+    if (!record) return refuseEdit('trip_missing');
+    const index = getSavedData().trips.indexOf(record.trip);
+    store.dispatch(tripDeleted(tripId));
+    return { kind: 'done', undo: () => restoreTrip(record, index) };
+  }
+
+  /** Each new leg becomes the last of its date. */
+  function addLegs(tripId: string, drafts: readonly LegDraft[]): UndoableResult {
     const newLegs = drafts.map((draft) => createLegRecord(draft, services.createId(), tripId));
-    return editLegs(tripId, (legs) => orderLegs([...legs, ...newLegs]));
+    return editTrip(tripId, ({ legs }) => ({ legs: [...legs, ...newLegs] }));
   }
 
-  function updateLeg(legId: string, draft: LegDraft): EditResult {
+  /** Edits the legs of the trip that holds the leg `legId`. */
+  function editLegs(legId: string, getLegs: (legs: readonly Leg[], leg: Leg) => TripEdit['legs']): UndoableResult {
     const leg = selectLeg(getSavedData(), legId);
-    if (!leg) return LEG_MISSING;
-    return editLegs(leg.tripId, (legs) => replaceLeg(legs, createLegRecord(draft, legId, leg.tripId)));
+    if (!leg) return refuseEdit('leg_missing');
+    return editTrip(leg.tripId, ({ legs }) => ({ legs: getLegs(legs, leg) }));
   }
 
-  function deleteLeg(legId: string): void {
-    const leg = selectLeg(getSavedData(), legId);
-    if (leg) editLegs(leg.tripId, (legs) => orderLegs(legs.filter(({ id }) => id !== legId)), { canGrow: false });
+  function updateLeg(legId: string, draft: LegDraft): UndoableResult {
+    return editLegs(legId, (legs, leg) => replaceLeg(legs, { ...leg, ...draft, id: legId }));
   }
 
-  /** Undoes `deleteLeg`. `leg` is the record as it was before the deletion. */
-  function restoreLeg(leg: Leg): EditResult {
-    if (selectLeg(getSavedData(), leg.id)) return { kind: 'done' };
-    return editLegs(leg.tripId, (legs) => insertLeg(legs, leg));
+  function deleteLeg(legId: string): UndoableResult {
+    return editLegs(legId, (legs) => legs.filter(({ id }) => id !== legId));
   }
 
   /**
    * `toIndex` is the leg's index in the trip after the move. The leg takes `date`, by default its own, or else the
    * nearest date that keeps the legs in date order.
    */
-  function moveLeg(legId: string, toIndex: number, date?: IsoDate): void {
-    const leg = selectLeg(getSavedData(), legId);
-    if (!leg) return;
-    const datedLeg = date ? { ...leg, date } : leg;
-    editLegs(leg.tripId, (legs) => moveLegToIndex(legs, datedLeg, toIndex), { canGrow: false });
+  function moveLeg(legId: string, toIndex: number, date?: IsoDate): UndoableResult {
+    return editLegs(legId, (legs, leg) => moveLegToIndex(legs, { ...leg, date: date ?? leg.date }, toIndex));
   }
 
-  return { createTrip, updateTrip, duplicateTrip, deleteTrip, addLegs, updateLeg, deleteLeg, restoreLeg, moveLeg };
+  return { createTrip, editTrip, updateTrip, duplicateTrip, deleteTrip, addLegs, updateLeg, deleteLeg, moveLeg };
 }

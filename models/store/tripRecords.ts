@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 
-import { MAX_NAME_LENGTH } from '@/constants/limits';
 import type { Leg, LegDraft } from '@/models/trips/types';
 import type { Services } from '@/utils/ports';
 
@@ -29,18 +28,4 @@ export function createTripRecord(
     trip: { ...v.parse(tripFieldsSchema, fields), id, createdAt, updatedAt: createdAt },
     legs: orderLegs(legDrafts.map((draft) => createLegRecord(draft, services.createId(), id))),
   };
-}
-
-export function removeCopySuffix(name: string): string {
-  return name.replace(/ \(copy( \d+)?\)$/, '');
-}
-
-/** Returns "Spring (copy)", "Spring (copy 2)" and so on: the first that is unused, within the name length limit. */
-export function createCopyName(name: string, usedNames: ReadonlySet<string>): string {
-  const characters = [...removeCopySuffix(name)];
-  for (let copyNumber = 1; ; copyNumber++) {
-    const suffix = copyNumber === 1 ? ' (copy)' : ` (copy ${copyNumber})`;
-    const copyName = characters.slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
-    if (!usedNames.has(copyName)) return copyName;
-  }
 }

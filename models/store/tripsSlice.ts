@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Leg, Trip } from '@/models/trips/types';
+import type { Trip } from '@/models/trips/types';
 
 import type { TripWithLegs } from './types';
 
@@ -11,8 +11,10 @@ export const tripsSlice = createSlice({
     tripsAdded(trips, { payload }: PayloadAction<TripWithLegs[]>) {
       trips.unshift(...payload.map(({ trip }) => trip));
     },
-    /** `legs` is absent when the edit leaves the legs unchanged. */
-    tripEdited(trips, { payload }: PayloadAction<{ trip: Trip; legs?: Leg[] }>) {
+    tripRestored(trips, { payload }: PayloadAction<TripWithLegs & { index: number }>) {
+      trips.splice(payload.index, 0, payload.trip);
+    },
+    tripEdited(trips, { payload }: PayloadAction<TripWithLegs>) {
       return trips.map((trip) => (trip.id === payload.trip.id ? payload.trip : trip));
     },
     tripDeleted(trips, { payload: tripId }: PayloadAction<string>) {
@@ -21,4 +23,4 @@ export const tripsSlice = createSlice({
   },
 });
 
-export const { tripsAdded, tripEdited, tripDeleted } = tripsSlice.actions;
+export const { tripsAdded, tripRestored, tripEdited, tripDeleted } = tripsSlice.actions;

@@ -1,4 +1,4 @@
-import type { Leg, Trip } from '@/models/trips/types';
+import type { Leg, LegDraft, Trip } from '@/models/trips/types';
 
 /** The pass that a ride outside a trip is answered for. `from_trips` is whatever the traveller holds on its day. */
 export type PassChoice = { kind: 'from_trips' | 'no_pass' } | { kind: 'pass'; passId: string };
@@ -30,7 +30,7 @@ export interface SavedData {
   /** Newest first. */
   trips: Trip[];
   /** Each list is sorted by date, then by `order`, the leg's index among the legs of its date. */
-  legsByTripId: Record<string, Leg[]>;
+  legsByTripId: Record<string, readonly Leg[]>;
   starredPhraseIds: string[];
   /** The indexes of the completed steps, by guide id. */
   guideProgress: Record<string, number[]>;
@@ -49,13 +49,26 @@ export type TripFields = Omit<Trip, 'id' | 'createdAt' | 'updatedAt'>;
 
 export interface TripWithLegs {
   trip: Trip;
-  legs: Leg[];
+  legs: readonly Leg[];
+}
+
+export interface TripEdit {
+  fields?: Partial<TripFields>;
+  /**
+   * Every leg of the trip after the edit. The legs of one date keep this order. An entry with the `id` of a stored leg
+   * replaces that leg, and an entry without an `id` is new.
+   */
+  legs?: readonly (LegDraft & { id?: string })[];
 }
 
 export interface Refusal {
   kind: 'refused';
-  /** Displayed to the user. */
+  reason: 'trip_missing' | 'leg_missing' | 'too_many_trips' | 'too_many_legs' | 'data_too_large';
+  /** @deprecated Use `describeRefusal`. */
   message: string;
 }
 
 export type EditResult<Details = unknown> = ({ kind: 'done' } & Details) | Refusal;
+
+/** `undo` reverts the edit, and keeps whatever was changed after it. */
+export type UndoableResult = EditResult<{ undo: () => EditResult }>;

@@ -107,7 +107,7 @@ describe('importing', () => {
     const trips = Array.from({ length: 99 }, (_, index) => buildTrip({ id: `trip-${index}` }));
     const session = await openTestStore(createSeededStorage({ trips }));
     const originalData = session.getSavedData();
-    expect((await importBackup(session)).message).toContain('up to 100 trips');
+    expect((await importBackup(session)).reason).toBe('too_many_trips');
     expect(session.getSavedData()).toBe(originalData);
   });
 });

@@ -21,23 +21,23 @@ async function fillStore() {
 test('the 101st trip is refused', async () => {
   const { actions } = await openTestStore();
   const results = Array.from({ length: 101 }, () => actions.createTrip(buildTrip()));
-  expect(results.slice(-2)).toMatchObject([{ kind: 'done' }, { message: expect.stringContaining('up to 100 trips') }]);
+  expect(results.slice(-2)).toMatchObject([{ kind: 'done' }, { reason: 'too_many_trips' }]);
 });
 
 test('the 200th leg is accepted', async () => {
   const { actions } = await openTestStore(createSeededStorage({ trips: [buildTrip()], legs: buildLegs(199) }));
-  expect(actions.addLegs('trip-1', buildLegs(1))).toEqual({ kind: 'done' });
+  expect(actions.addLegs('trip-1', buildLegs(1)).kind).toBe('done');
 });
 
 test('two legs that would make 201 are both refused', async () => {
   const store = await openTestStore(createSeededStorage({ trips: [buildTrip()], legs: buildLegs(199) }));
-  expect(store.actions.addLegs('trip-1', buildLegs(2)).message).toContain('up to 200 legs');
+  expect(store.actions.addLegs('trip-1', buildLegs(2)).reason).toBe('too_many_legs');
   expect(store.getSavedData().legsByTripId['trip-1']).toHaveLength(199);
 });
 
 test('the byte limit is reached before the size that Android cannot read', async () => {
   const { refusal, getSavedData } = await fillStore();
-  expect(refusal.message).toContain('no room');
+  expect(refusal.reason).toBe('data_too_large');
   expect(Buffer.byteLength(serializeSavedData(getSavedData()))).toBeLessThan(ANDROID_VALUE_LIMIT_BYTES);
 });
 

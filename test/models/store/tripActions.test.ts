@@ -1,28 +1,6 @@
 import { buildOwnFareLeg, buildTrip } from '@/test/support/savedData';
-import { createSeededStorage, openTestStore } from '@/test/support/testStore';
 
-async function openTripStore(tripOverrides = {}) {
-  const legs = [
-    buildOwnFareLeg({ id: 'a', date: '2027-02-05' }),
-    buildOwnFareLeg({ id: 'b', date: '2027-02-05' }),
-    buildOwnFareLeg({ id: 'c', date: '2027-02-07' }),
-    buildOwnFareLeg({ id: 'd', date: '2027-02-07' }),
-    buildOwnFareLeg({ id: 'e', tripId: 'trip-2' }),
-  ];
-  const trips = [buildTrip(tripOverrides), buildTrip({ id: 'trip-2', name: 'Autumn' })];
-  const store = await openTestStore(createSeededStorage({ trips, legs }));
-  const getLegs = (tripId = 'trip-1') => store.getSavedData().legsByTripId[tripId];
-  return {
-    ...store,
-    getLegs,
-    getTrip: (tripId = 'trip-1') => store.getSavedData().trips.find(({ id }) => id === tripId),
-    /** Each leg's id and day of the month: "a5 b5 c7 d7". */
-    formatLegs: () =>
-      getLegs()
-        .map(({ id, date }) => `${id}${Number(date.slice(8))}`)
-        .join(' '),
-  };
-}
+import { openTripStore } from './tripStore';
 
 describe('trips', () => {
   test('a new trip is listed first', async () => {
@@ -91,10 +69,7 @@ describe('legs', () => {
 
   test('adding a leg to a deleted trip is refused', async () => {
     const { actions } = await openTripStore();
-    expect(actions.addLegs('deleted', [buildOwnFareLeg()])).toEqual({
-      kind: 'refused',
-      message: 'This trip has been deleted.',
-    });
+    expect(actions.addLegs('deleted', [buildOwnFareLeg()]).reason).toBe('trip_missing');
   });
 
   test('a draft that the next launch would reject throws', async () => {
@@ -114,14 +89,15 @@ describe('legs', () => {
   test.each([0, 1, 2, 3])('the deleted leg at index %i is restored to that index', async (index) => {
     const { actions, getLegs } = await openTripStore();
     const originalLegs = getLegs();
-    actions.deleteLeg(originalLegs[index].id);
-    actions.restoreLeg(originalLegs[index]);
+    actions.deleteLeg(originalLegs[index].id).undo();
     expect(getLegs()).toEqual(originalLegs);
   });
 
-  test('restoring a leg that is present adds nothing', async () => {
-    const { actions, getLegs, formatLegs } = await openTripStore();
-    actions.restoreLeg(getLegs()[0]);
+  test('a second Undo of a deletion adds nothing', async () => {
+    const { actions, formatLegs } = await openTripStore();
+    const { undo } = actions.deleteLeg('a');
+    undo();
+    undo();
     expect(formatLegs()).toBe('a5 b5 c7 d7');
   });
 
