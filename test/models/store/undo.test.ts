@@ -46,8 +46,8 @@ test('a later change to another field is kept', async () => {
 
 test.each([
   ['deletion', (actions) => actions.deleteLeg('d'), 'a5 b5 c7'],
-  ['reordering', (actions) => actions.moveLeg('d', 2), 'a5 b5 d7 c7'],
-  ['change of date', (actions) => actions.moveLeg('b', 1, '2027-02-06'), 'a5 b6 c7 d7'],
+  ['reordering', (actions) => actions.moveLeg('d', 1), 'a5 b5 d7 c7'],
+  ['change of date', (actions) => actions.moveLeg('b', 0, '2027-02-06'), 'a5 b6 c7 d7'],
 ])('a later %s of another leg is kept', async (_name, editTrip, expected) => {
   const { actions, formatLegs } = await openTripStore();
   const { undo } = actions.deleteLeg('a');
