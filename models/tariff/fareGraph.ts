@@ -7,15 +7,22 @@ import { reversePath, type Path } from './paths';
 
 /** An undirected edge, weighted by its fare distance. */
 export interface FareEdge {
-  stationIds: readonly [string, string];
+  fromStationId: string;
+  toStationId: string;
   fareTenthsKm: number;
 }
 
 interface Node<Edge> {
   stationId: string;
   index: number;
-  /** Sorted by ascending `fareTenthsKm`. */
-  neighbors: { node: Node<Edge>; edge: Edge }[];
+  /** The head of a linked list, which is quicker to build and smaller than an array for each station. */
+  firstArc: Arc<Edge> | null;
+}
+
+interface Arc<Edge> {
+  edge: Edge;
+  target: Node<Edge>;
+  next: Arc<Edge> | null;
 }
 
 /** The state of Dijkstra's search from one node. It is resumed when a farther target is requested. */
@@ -31,17 +38,28 @@ const UNREACHED = 0xffff;
 /** QuickLRU holds up to twice this many searches, each of 2 bytes a station. */
 const SEARCH_CACHE_SIZE = 160;
 
+/** Returns the shortest of the arcs by which a shortest path reaches `node`. */
+function findArcToPredecessor<Edge extends FareEdge>(node: Node<Edge>, distances: Uint16Array): Arc<Edge> | undefined {
+  const distance = distances[node.index] ?? UNREACHED;
+  let shortestArc: Arc<Edge> | undefined;
+  for (let arc = node.firstArc; arc; arc = arc.next) {
+    if (distances[arc.target.index] !== distance - arc.edge.fareTenthsKm) continue;
+    if (!shortestArc || arc.edge.fareTenthsKm <= shortestArc.edge.fareTenthsKm) shortestArc = arc;
+  }
+  return shortestArc;
+}
+
 /** Shortest fare distances over one fare network. */
 export class FareGraph<Edge extends FareEdge> {
   private readonly nodes = new Map<string, Node<Edge>>();
   private readonly searches = new QuickLRU<Node<Edge>, Search<Edge>>({ maxSize: SEARCH_CACHE_SIZE });
 
   constructor(edges: readonly Edge[]) {
-    for (const edge of edges.slice().sort((first, second) => first.fareTenthsKm - second.fareTenthsKm)) {
-      const firstNode = this.ensureNode(edge.stationIds[0]);
-      const secondNode = this.ensureNode(edge.stationIds[1]);
-      firstNode.neighbors.push({ node: secondNode, edge });
-      secondNode.neighbors.push({ node: firstNode, edge });
+    for (const edge of edges) {
+      const firstNode = this.ensureNode(edge.fromStationId);
+      const secondNode = this.ensureNode(edge.toStationId);
+      firstNode.firstArc = { edge, target: secondNode, next: firstNode.firstArc };
+      secondNode.firstArc = { edge, target: firstNode, next: secondNode.firstArc };
     }
   }
 
@@ -66,30 +84,28 @@ export class FareGraph<Edge extends FareEdge> {
     const distances = this.searchUntil(source, node);
     const path: Path<Edge> = { stationIds: [toStationId], edges: [] };
     while (node !== source) {
-      const distance = distances[node.index] ?? UNREACHED;
-      const previous = node.neighbors.find(
-        (neighbor) => distances[neighbor.node.index] === distance - neighbor.edge.fareTenthsKm,
-      );
-      if (!previous) throw new Error(`Fare graph has no path from "${fromStationId}" to "${toStationId}"`);
-      node = previous.node;
+      const arc = findArcToPredecessor(node, distances);
+      if (!arc) throw new Error(`Fare graph has no path from "${fromStationId}" to "${toStationId}"`);
+      node = arc.target;
       path.stationIds.push(node.stationId);
-      path.edges.push(previous.edge);
+      path.edges.push(arc.edge);
     }
     return reversePath(path);
   }
 
   private ensureNode(stationId: string): Node<Edge> {
-    const node = this.nodes.get(stationId) ?? { stationId, index: this.nodes.size, neighbors: [] };
-    this.nodes.set(stationId, node);
+    let node = this.nodes.get(stationId);
+    if (!node) {
+      node = { stationId, index: this.nodes.size, firstArc: null };
+      this.nodes.set(stationId, node);
+    }
     return node;
   }
 
   private startSearch(source: Node<Edge>): Search<Edge> {
-    const distances = new Uint16Array(this.nodes.size).fill(UNREACHED);
-    const queue = new FlatQueue<Node<Edge>>();
-    distances[source.index] = 0;
-    queue.push(source, 0);
-    const search = { distances, queue };
+    const search = { distances: new Uint16Array(this.nodes.size).fill(UNREACHED), queue: new FlatQueue<Node<Edge>>() };
+    search.distances[source.index] = 0;
+    search.queue.push(source, 0);
     this.searches.set(source, search);
     return search;
   }
@@ -101,11 +117,11 @@ export class FareGraph<Edge extends FareEdge> {
       const nodeDistance = queue.peekValue() ?? UNREACHED;
       if (nodeDistance >= (distances[target.index] ?? UNREACHED)) break;
       queue.pop();
-      for (const neighbor of node.neighbors) {
-        const distance = nodeDistance + neighbor.edge.fareTenthsKm;
-        if (distance >= (distances[neighbor.node.index] ?? UNREACHED)) continue;
-        distances[neighbor.node.index] = distance;
-        queue.push(neighbor.node, distance);
+      for (let arc = node.firstArc; arc; arc = arc.next) {
+        const distance = nodeDistance + arc.edge.fareTenthsKm;
+        if (distance >= (distances[arc.target.index] ?? UNREACHED)) continue;
+        distances[arc.target.index] = distance;
+        queue.push(arc.target, distance);
       }
     }
     return distances;

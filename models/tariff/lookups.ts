@@ -23,18 +23,15 @@ export function findPairValue<Value>(
   return table?.[stationId]?.[otherStationId] ?? table?.[otherStationId]?.[stationId];
 }
 
-/** Lists the add-ons that a route of `tenthsKm` pays. */
+/** Lists the add-ons that a route pays. `tenthsKm` is its length, needed only for a stretch with `upToKm`. */
 export function listAddOnAmounts(
   addOns: readonly AddOn[],
-  tenthsKm: number,
   isOnRoute: (stationId: string) => boolean,
+  tenthsKm = Infinity,
 ): Band[] {
-  return addOns.flatMap(
-    ({ stretches }) =>
-      stretches.find(
-        (stretch) => isWithinBand(stretch, tenthsKm) && stretch.stationIds.filter(isOnRoute).length >= 2,
-      ) ?? [],
-  );
+  const isDue = (stretch: AddOn['stretches'][number]) =>
+    isWithinBand(stretch, tenthsKm) && stretch.stationIds.filter(isOnRoute).length >= 2;
+  return addOns.map(({ stretches }) => stretches.find(isDue)).filter((stretch) => stretch !== undefined);
 }
 
 export function isInPeriods(periods: readonly Period[], date: IsoDate): boolean {

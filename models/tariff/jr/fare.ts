@@ -35,7 +35,7 @@ function findSpecialFare(path: TrackPath, date: IsoDate): AdultFare | undefined 
 
 function getLineAddOnYen(path: TrackPath, date: IsoDate): number {
   const addOns = findRevisionInForce(addOnRevisions, date)?.addOns ?? [];
-  const amounts = listAddOnAmounts(addOns, getFareTenthsKm(path), (id) => path.stationIds.includes(id));
+  const amounts = listAddOnAmounts(addOns, (id) => path.stationIds.includes(id));
   return sumBy(amounts, ({ yen }) => yen);
 }
 

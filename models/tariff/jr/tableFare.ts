@@ -5,7 +5,7 @@ import type { JrTable, JrTableRevision } from '@/models/content/schemas/jrFares'
 import { listEstimateReasons } from '@/models/tariff/estimates';
 import { findBand } from '@/models/tariff/lookups';
 import type { EstimateReason } from '@/models/tariff/types';
-import { getRequired, indexById } from '@/utils/collections';
+import { getRequired, indexById, sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 import { createLazyGetter } from '@/utils/lazy';
 
@@ -32,14 +32,32 @@ const getTables = createLazyGetter(() => {
   };
 });
 
-function measureEdges(edges: readonly TrackEdge[]): Distance {
-  const distance = { tenthsKm: 0, fareTenthsKm: 0, localTenthsKm: 0 };
+/** Sums the distances of `edges` by their company's table. */
+function measureByTable(edges: readonly TrackEdge[]): Map<JrTable, Distance> {
+  const distances = new Map<JrTable, Distance>();
+  let operatorId: string | undefined;
+  let distance: Distance | undefined;
   for (const edge of edges) {
+    if (edge.tenthsKm === 0) continue;
+    if (!distance || edge.operatorId !== operatorId) {
+      operatorId = edge.operatorId;
+      const table = getRequired(getTables().byOperatorId, operatorId);
+      distance = distances.get(table) ?? { tenthsKm: 0, fareTenthsKm: 0, localTenthsKm: 0 };
+      distances.set(table, distance);
+    }
     distance.tenthsKm += edge.tenthsKm;
     distance.fareTenthsKm += edge.fareTenthsKm;
     if (edge.isLocalClass) distance.localTenthsKm += edge.tenthsKm;
   }
-  return distance;
+  return distances;
+}
+
+function sumDistances(distances: readonly Distance[]): Distance {
+  return {
+    tenthsKm: sumBy(distances, (distance) => distance.tenthsKm),
+    fareTenthsKm: sumBy(distances, (distance) => distance.fareTenthsKm),
+    localTenthsKm: sumBy(distances, (distance) => distance.localTenthsKm),
+  };
 }
 
 /** A mixed trunk and local route of at most this operating distance is priced on the local table. */
@@ -66,21 +84,19 @@ function findConversionFare(revision: JrTableRevision, distance: Distance): Amou
   );
 }
 
-function findSingleTableFare(table: JrTable, edges: readonly TrackEdge[], date: IsoDate): AdultFare | undefined {
+function findSingleTableFare(table: JrTable, distance: Distance, date: IsoDate): AdultFare | undefined {
   const revision = findRevisionInForce(table.revisions, date);
   if (!revision) return undefined;
-  const distance = measureEdges(edges);
   const amount =
     findConversionFare(revision, distance) ?? findTableBand(revision, distance, usesLocalBands(revision, distance));
   return amount && { amount, estimateReasons: listEstimateReasons(revision, amount) };
 }
 
-/** A company's add-on is its fare for its own `edges`, less the standard fare for the same distance. */
-function findCompanyAddOn(table: JrTable, edges: readonly TrackEdge[], date: IsoDate): AdultFare | undefined {
+/** A company's add-on is its fare for its own `distance`, less the standard fare for the same. */
+function findCompanyAddOn(table: JrTable, distance: Distance, date: IsoDate): AdultFare | undefined {
   const revision = findRevisionInForce(table.revisions, date);
   const standardRevision = findRevisionInForce(getTables().standard.revisions, date);
   if (!revision || !standardRevision) return undefined;
-  const distance = measureEdges(edges);
   const isLocal = usesLocalBands(revision, distance);
   const band = findTableBand(revision, distance, isLocal);
   const standardBand = findTableBand(standardRevision, distance, isLocal);
@@ -88,34 +104,23 @@ function findCompanyAddOn(table: JrTable, edges: readonly TrackEdge[], date: Iso
   return { amount: { yen: band.yen - standardBand.yen }, estimateReasons: listEstimateReasons(revision, band) };
 }
 
-function listCompanyTables(edges: readonly TrackEdge[]): JrTable[] {
-  const tables: JrTable[] = [];
-  let operatorId: string | undefined;
-  for (const edge of edges) {
-    if (edge.operatorId === operatorId || edge.tenthsKm === 0) continue;
-    operatorId = edge.operatorId;
-    const table = getRequired(getTables().byOperatorId, operatorId);
-    if (!tables.includes(table)) tables.push(table);
-  }
-  return tables;
-}
-
 /** Returns the fare by distance alone. Across tables, it is the standard fare plus each company's add-on. */
 export function findTableFare(edges: readonly TrackEdge[], date: IsoDate): AdultFare | undefined {
   const { standard, osakaZone } = getTables();
-  if (edges.every((edge) => edge.isInOsakaZone)) return findSingleTableFare(osakaZone, edges, date);
+  const distancesByTable = measureByTable(edges);
+  const distance = sumDistances([...distancesByTable.values()]);
+  if (edges.every((edge) => edge.isInOsakaZone)) return findSingleTableFare(osakaZone, distance, date);
 
-  const tables = listCompanyTables(edges);
-  if (tables.length === 1 && tables[0]) return findSingleTableFare(tables[0], edges, date);
+  const [firstTable, secondTable] = distancesByTable.keys();
+  if (firstTable && !secondTable) return findSingleTableFare(firstTable, distance, date);
 
-  const standardFare = findSingleTableFare(standard, edges, date);
+  const standardFare = findSingleTableFare(standard, distance, date);
   if (!standardFare) return undefined;
   const { estimateReasons } = standardFare;
   let { yen } = standardFare.amount;
-  for (const table of tables) {
+  for (const [table, companyDistance] of distancesByTable) {
     if (table === standard) continue;
-    const companyEdges = edges.filter((edge) => table.operatorIds.includes(edge.operatorId));
-    const addOn = findCompanyAddOn(table, companyEdges, date);
+    const addOn = findCompanyAddOn(table, companyDistance, date);
     if (!addOn) return undefined;
     yen += addOn.amount.yen;
     estimateReasons.push(...addOn.estimateReasons);

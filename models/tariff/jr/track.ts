@@ -6,7 +6,7 @@ import { FareGraph, type FareEdge } from '@/models/tariff/fareGraph';
 import type { Path } from '@/models/tariff/paths';
 import type { RideGroup } from '@/models/tariff/rideGroups';
 import { sumBy } from '@/utils/collections';
-import { createLazyGetter } from '@/utils/lazy';
+import { createLazyGetter, memoizeByIdentity } from '@/utils/lazy';
 
 export interface TrackEdge extends FareEdge {
   tenthsKm: number;
@@ -20,7 +20,8 @@ export type TrackPath = Path<TrackEdge>;
 
 function convertSection(section: Section): TrackEdge {
   return {
-    stationIds: [section.fromStationId, section.toStationId],
+    fromStationId: section.fromStationId,
+    toStationId: section.toStationId,
     tenthsKm: section.tenthsKm,
     fareTenthsKm: section.fareTenthsKm,
     operatorId: section.operator.id,
@@ -32,7 +33,8 @@ function convertSection(section: Section): TrackEdge {
 
 function convertLink({ stationIds, tenthsKm, operatorId, isInOsakaZone = false }: JrFareLink): TrackEdge {
   return {
-    stationIds,
+    fromStationId: stationIds[0],
+    toStationId: stationIds[1],
     tenthsKm,
     fareTenthsKm: tenthsKm,
     operatorId,
@@ -49,8 +51,8 @@ export function buildTrackEdges(sections: readonly Section[], links: readonly Jr
 /** The graph of all JR track. */
 export const getTrackGraph = createLazyGetter(() => {
   const sections = [...getNetwork().lines.values()]
-    .flatMap((line) => line.forwardSections)
-    .filter((section) => section.operator.group === 'jr');
+    .filter((line) => line.forwardSections[0]?.operator.group === 'jr')
+    .flatMap((line) => line.forwardSections);
   const records = [routeRules, ...suburbanAreaRecords];
   const links = records.flatMap((record) => record.links);
   return new FareGraph(buildTrackEdges(sections, links));
@@ -70,40 +72,33 @@ export function getFareTenthsKm(path: TrackPath): number {
  */
 function expandSection(section: Section): TrackPath {
   const edge = convertSection(section);
+  const stationIds = [section.fromStationId, section.toStationId];
   if (section.operator.group !== 'jr') {
     // A through line joins two parts of a JR ticket, and adds nothing to its distance.
-    return { stationIds: [...edge.stationIds], edges: [{ ...edge, tenthsKm: 0, fareTenthsKm: 0 }] };
+    return { stationIds, edges: [{ ...edge, tenthsKm: 0, fareTenthsKm: 0 }] };
   }
   const path = getTrackGraph().getPath(section.fromStationId, section.toStationId);
-  if (getOperatingTenthsKm(path) !== section.tenthsKm) return { stationIds: [...edge.stationIds], edges: [edge] };
+  if (path.edges.length === 1 || getOperatingTenthsKm(path) !== section.tenthsKm) return { stationIds, edges: [edge] };
   return {
     stationIds: path.stationIds,
     edges: path.edges.map((part) => ({ ...part, operatorId: edge.operatorId, isShinkansen: edge.isShinkansen })),
   };
 }
 
-/** Holds at most one path for each section of the bundled network. */
-const pathsBySection = new Map<Section, TrackPath>();
-
-function getSectionPath(section: Section): TrackPath {
-  let path = pathsBySection.get(section);
-  if (!path) {
-    path = expandSection(section);
-    pathsBySection.set(section, path);
-  }
-  return path;
-}
+const getSectionPath = memoizeByIdentity(expandSection);
 
 /** Returns the track of connecting JR rides, with every station that they pass. */
 export function getRiddenPath({ rides, firstRide }: RideGroup): TrackPath {
-  const path: TrackPath = { stationIds: [firstRide.fromStationId], edges: [] };
+  const stationIds = [firstRide.fromStationId];
+  const edges: TrackEdge[] = [];
   for (const ride of rides) {
     for (const section of ride.sections) {
-      const { stationIds, edges } = getSectionPath(section);
-      path.stationIds.pop();
-      for (const stationId of stationIds) path.stationIds.push(stationId);
-      for (const edge of edges) path.edges.push(edge);
+      const path = getSectionPath(section);
+      for (let index = 0; index < path.edges.length; index++) {
+        edges.push(path.edges[index]!);
+        stationIds.push(path.stationIds[index + 1]!);
+      }
     }
   }
-  return path;
+  return { stationIds, edges };
 }

@@ -49,7 +49,7 @@ function findStretchFare(
   }
   const isOnShortestRoute = (stationId: string) =>
     graph.getDistance(stationId, fromStationId) + graph.getDistance(stationId, toStationId) === tenthsKm;
-  const addOns = listAddOnAmounts(scale.addOns ?? [], tenthsKm, isOnShortestRoute);
+  const addOns = listAddOnAmounts(scale.addOns ?? [], isOnShortestRoute, tenthsKm);
   estimateReasons.push(...addOns.flatMap((addOn) => listEstimateReasons(revision, addOn)));
   return { amounts: [band, ...addOns, ...listDistanceAddOns(scale, journey)], estimateReasons };
 }

@@ -41,12 +41,12 @@ function buildScaleGraph(tariff: OperatorTariff, revision: OperatorRevision, sca
   const trackEdges = [...getNetwork().lines.values()]
     .filter((line) => getTariffsByLineId().get(line.id) === tariff && getScale(revision, line) === scale)
     .flatMap((line) => line.forwardSections)
-    .filter((section) => !findLink(tariff, section.fromStationId, section.toStationId))
-    .map(({ fromStationId, toStationId, fareTenthsKm }): FareEdge => ({
-      stationIds: [fromStationId, toStationId],
-      fareTenthsKm,
-    }));
-  const linkEdges = (tariff.links ?? []).map(({ stationIds, tenthsKm }) => ({ stationIds, fareTenthsKm: tenthsKm }));
+    .filter((section) => !findLink(tariff, section.fromStationId, section.toStationId));
+  const linkEdges = (tariff.links ?? []).map(({ stationIds: [fromStationId, toStationId], tenthsKm }): FareEdge => ({
+    fromStationId,
+    toStationId,
+    fareTenthsKm: tenthsKm,
+  }));
   return new FareGraph([...trackEdges, ...linkEdges]);
 }
 
