@@ -67,6 +67,14 @@ export class FareGraph<Edge extends FareEdge> {
     return this.nodes.has(stationId);
   }
 
+  hasPath(fromStationId: string, toStationId: string): boolean {
+    return (
+      this.hasStation(fromStationId) &&
+      this.hasStation(toStationId) &&
+      this.getDistance(fromStationId, toStationId) < Infinity
+    );
+  }
+
   /** Returns the shortest fare distance in tenths of a km, or Infinity if the stations are not connected. */
   getDistance(fromStationId: string, toStationId: string): number {
     const target = getRequired(this.nodes, toStationId);

@@ -2,6 +2,7 @@ import { zonedCityRecords } from '@/models/content/loader/tariffs';
 import type { CityZone, ZonedCityRecord } from '@/models/content/schemas/jrFares';
 import type { FareGraph } from '@/models/tariff/fareGraph';
 import { getPathStationId, joinPaths, reversePath, slicePath } from '@/models/tariff/paths';
+import { getRequired, indexById } from '@/utils/collections';
 import { createLazyGetter } from '@/utils/lazy';
 
 import { getOperatingTenthsKm, getTrackGraph, type TrackEdge, type TrackPath } from './track';
@@ -27,6 +28,12 @@ const getCitiesByStationId = createLazyGetter(() => {
   }
   return citiesByStationId;
 });
+
+const getZonesById = createLazyGetter(() => indexById(zonedCityRecords.flatMap((city) => city.zones)));
+
+export function getCityZone(zoneId: string): CityZone {
+  return getRequired(getZonesById(), zoneId);
+}
 
 function findZone(city: City, stationId: string, tenthsKmFromCenter: number): CityZone | undefined {
   const km = tenthsKmFromCenter / 10;
@@ -96,6 +103,10 @@ export function getShortestZonedPath(
   };
   const origin = resolveEnd(fromStationId, toStationId);
   const destination = resolveEnd(toStationId, fromStationId);
-  const path = graph.getPath(origin.stationId, destination.stationId);
+  // Searching from the same end in both directions of travel makes both take the same one of two equally short paths.
+  const path =
+    origin.stationId < destination.stationId
+      ? graph.getPath(origin.stationId, destination.stationId)
+      : reversePath(graph.getPath(destination.stationId, origin.stationId));
   return { path, originZone: origin.zone, destinationZone: destination.zone };
 }

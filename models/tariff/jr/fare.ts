@@ -7,11 +7,11 @@ import { findPairValue, listAddOnAmounts } from '@/models/tariff/lookups';
 import { getPathStationId } from '@/models/tariff/paths';
 import { isShinkansenRide, type RideGroup } from '@/models/tariff/rideGroups';
 import type { FareOptions, FareResult } from '@/models/tariff/types';
-import { sumBy } from '@/utils/collections';
+import { minBy, sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 
 import { getBarrierFreeYen } from './barrierFreeCharge';
-import { findOsakaZonePath } from './suburbanAreas';
+import { listTablePaths } from './suburbanAreas';
 import { findExtendedFareYen, findTableFare, type AdultFare } from './tableFare';
 import { listJrTickets, type JrTicket } from './tickets';
 import { getFareTenthsKm, getTrackGraph, type TrackPath } from './track';
@@ -56,9 +56,10 @@ function findPathFare(path: TrackPath, date: IsoDate): AdultFare | undefined {
 function findTicketFare({ path, suburbanArea }: JrTicket, date: IsoDate): AdultFare | undefined {
   const fare = findPathFare(path, date);
   if (!fare || !suburbanArea || path.edges.every((edge) => edge.isInOsakaZone)) return fare;
-  const zonePath = findOsakaZonePath(suburbanArea, getPathStationId(path, 0), getPathStationId(path, -1));
-  const zoneFare = zonePath && zonePath.edges.length > 0 ? findPathFare(zonePath, date) : undefined;
-  return zoneFare && zoneFare.amount.yen < fare.amount.yen ? zoneFare : fare;
+  const otherFares = listTablePaths(suburbanArea, getPathStationId(path, 0), getPathStationId(path, -1))
+    .map((otherPath) => findPathFare(otherPath, date))
+    .filter((otherFare) => otherFare !== undefined);
+  return minBy([fare, ...otherFares], ({ amount }) => amount.yen);
 }
 
 function isNearFareStep({ path, group }: JrTicket, date: IsoDate): boolean {
@@ -71,7 +72,7 @@ function isNearFareStep({ path, group }: JrTicket, date: IsoDate): boolean {
   );
 }
 
-function priceTicket(ticket: JrTicket, { date, traveller }: FareOptions): FareResult {
+export function priceJrTicket(ticket: JrTicket, { date, traveller }: FareOptions): FareResult {
   const fare = findTicketFare(ticket, date);
   if (!fare) return buildUnpriced(ticket.group, LABEL);
 
@@ -86,5 +87,5 @@ function priceTicket(ticket: JrTicket, { date, traveller }: FareOptions): FareRe
 }
 
 export function priceJrJourney(journey: RideGroup, options: FareOptions): FareResult {
-  return mergeFares(listJrTickets(journey).map((ticket) => priceTicket(ticket, options)));
+  return mergeFares(listJrTickets(journey).map((ticket) => priceJrTicket(ticket, options)));
 }

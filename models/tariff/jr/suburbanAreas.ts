@@ -13,7 +13,8 @@ export interface SuburbanArea {
   id: string;
   sections: ReadonlySet<Section>;
   getGraph: () => FareGraph<TrackEdge>;
-  getOsakaZoneGraph: () => FareGraph<TrackEdge>;
+  /** The area's track in the Osaka zone, and its local lines. A path within either has a fare table of its own. */
+  getTableGraphs: () => FareGraph<TrackEdge>[];
 }
 
 function buildSuburbanArea({ id, lines, links }: SuburbanAreaRecord): SuburbanArea {
@@ -27,7 +28,10 @@ function buildSuburbanArea({ id, lines, links }: SuburbanAreaRecord): SuburbanAr
     id,
     sections: new Set(sections),
     getGraph: createLazyGetter(() => new FareGraph(getEdges())),
-    getOsakaZoneGraph: createLazyGetter(() => new FareGraph(getEdges().filter((edge) => edge.isInOsakaZone))),
+    getTableGraphs: createLazyGetter(() => [
+      new FareGraph(getEdges().filter((edge) => edge.isInOsakaZone)),
+      new FareGraph(getEdges().filter((edge) => edge.isLocalClass)),
+    ]),
   };
 }
 
@@ -44,13 +48,11 @@ export function isInSuburbanArea(areaId: string, stationId: string): boolean {
   return getSuburbanAreas().some((area) => area.id === areaId && area.getGraph().hasStation(stationId));
 }
 
-/** Returns the shortest path that stays in the Osaka zone, whose lower table can make a longer path the cheapest. */
-export function findOsakaZonePath(
-  area: SuburbanArea,
-  fromStationId: string,
-  toStationId: string,
-): TrackPath | undefined {
-  const graph = area.getOsakaZoneGraph();
-  if (!graph.hasStation(fromStationId) || !graph.hasStation(toStationId)) return undefined;
-  return graph.getPath(fromStationId, toStationId);
+/** Lists the shortest path on each table that can make a longer path cheaper than the area's shortest. */
+export function listTablePaths(area: SuburbanArea, fromStationId: string, toStationId: string): TrackPath[] {
+  if (fromStationId === toStationId) return [];
+  return area
+    .getTableGraphs()
+    .filter((graph) => graph.hasPath(fromStationId, toStationId))
+    .map((graph) => graph.getPath(fromStationId, toStationId));
 }

@@ -12,7 +12,7 @@ export interface JrTicket extends ZonedPath {
   suburbanArea: SuburbanArea | undefined;
 }
 
-function buildTicket(group: RideGroup): JrTicket {
+export function buildJrTicket(group: RideGroup): JrTicket {
   const { fromStationId } = group.firstRide;
   const { toStationId } = group.lastRide;
   const suburbanArea = findSuburbanArea(group.rides);
@@ -69,7 +69,7 @@ function listSplitIndexes(ticket: JrTicket): number[] {
 
 /** Lists the tickets of a JR journey. Each time that its route meets itself, it needs one more. */
 export function listJrTickets(journey: RideGroup): JrTicket[] {
-  const ticket = buildTicket(journey);
+  const ticket = buildJrTicket(journey);
   const splitIndexes = listSplitIndexes(ticket);
   if (splitIndexes.length === 0) return [ticket];
   return [0, ...splitIndexes].flatMap((startIndex, ticketIndex) => {

@@ -34,6 +34,15 @@ test.each([
   ['kintetsu', 'osaka-namba', 'iseshi', 2170],
   ['kintetsu', 'osaka-namba', 'kashikojima', 2770],
   ['kintetsu', 'kintetsu-nagoya', 'iseshi', 1740],
+  ['nishitetsu', 'dazaifu', 'nishitetsu-yanagawa', 780],
+  ['hanshin', 'osaka-namba', 'koshien', 370],
+  ['kobe-kosoku', 'kobe-sannomiya', 'minatogawa', 160],
+  ['nagaden', 'nagano', 'yudanaka', 1660],
+  ['ichibata', 'matsue-shinjiko-onsen', 'izumotaisha-mae', 900],
+  ['kotoden', 'takamatsu-chikko', 'ritsurin-koen', 250],
+  ['hakodate-tram', 'goryokaku-koen-mae', 'jujigai', 290],
+  ['yui-rail', 'naha-airport', 'shuri', 360],
+  ['kyoto-bus', 'demachiyanagi', 'ohara-kyoto-bus', 490],
 ])('the %s fare from %s to %s is %d yen', (operatorId, fromStationId, toStationId, expectedYen) => {
   expect(getTotalYen({ fromStationId, toStationId, operatorIds: [operatorId], trainIds: [] })).toBe(expectedYen);
 });

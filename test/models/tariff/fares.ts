@@ -1,5 +1,7 @@
 import { formatEstimateReason, formatMissingFare } from '@/components/wording/fareText';
+import { priceBaseFares } from '@/models/tariff/baseFare';
 import type { FareOptions, FareResult } from '@/models/tariff/types';
+import { buildRides, reverseRides } from '@/test/support/rides';
 import { sumBy } from '@/utils/collections';
 
 /** A Friday in the regular season of every calendar. */
@@ -20,3 +22,13 @@ export const getTotalIcYen = (result: FareResult) => sumBy(getParts(result), (pa
 
 export const listReasons = (result: FareResult) =>
   getParts(result).flatMap((part) => part.estimateReasons.map(formatEstimateReason));
+
+/** Declares a test for each `[route, expectedYen, expectedIcYen]`, which prices the base fares in both directions. */
+export function testFares(traveller, rows) {
+  test.each(rows)(`%s costs one ${traveller} %i on paper and %i by IC card`, (route, expectedYen, expectedIcYen) => {
+    for (const rides of [buildRides(route), reverseRides(buildRides(route))]) {
+      const result = priceBaseFares(rides, buildOptions({ traveller }));
+      expect([getTotalYen(result), getTotalIcYen(result)]).toEqual([expectedYen, expectedIcYen]);
+    }
+  });
+}

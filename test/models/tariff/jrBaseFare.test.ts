@@ -67,6 +67,8 @@ describe('the Nagoya barrier-free charge', () => {
     ['is waived to Tajimi', 'jr-chuo-west nagoya>tajimi', 680],
     ['is waived from Toyohashi to Mikawa-Anjo', 'kodama-tokaido toyohashi>mikawa-anjo', 770],
     ['is waived from Toyohashi to Gifu-Hashima', 'kodama-tokaido toyohashi>gifu-hashima', 1980],
+    ['is waived short of the border, 62.4 km like 68.9 to Funamachi', 'jr-tokaido-central atsuta>nishikozakai', 1170],
+    ['is added where the first station outside costs more', 'jr-tokaido-central nagoya>nishikozakai', 1170 + 10],
     ['is not added to a ride that leaves the area', 'jr-tokaido-central nagoya>maibara', 1340],
   ])('%s', expectFareBothWays);
 });
@@ -80,6 +82,7 @@ describe('special fares', () => {
     ['special-rapid kyoto>sannomiya', 1110, 1110],
     ['nozomi kyoto>shin-kobe', 1110, 1110],
     ['jr-nara kyoto>nara', 720, 720],
+    ['jr-chuo-rapid shinjuku>tachikawa, jr-ome tachikawa>haijima', 530, 528],
     ['jr-yamatoji tennoji>nara', 510, 510],
     ['jr-yamatoji jr-namba>nara', 580, 580],
     ['jr-tokaido-central nagoya>gifu', 480, 480],
@@ -134,7 +137,7 @@ describe('route rules', () => {
   test.each([
     ['a suburban ride is charged by its shortest route', 'jr-yamanote tokyo>shinagawa>shinjuku', 260],
     [
-      'the cheapest route may use an unlisted line',
+      'the cheapest route may use a line that is not ridden',
       'jr-keiyo maihama>tokyo, narita-rapid tokyo>narita-airport-terminal-1',
       1230,
     ],
@@ -144,6 +147,19 @@ describe('route rules', () => {
       4620,
     ],
     ['Maibara is charged by way of the Kosei Line', 'hikari-shin-osaka kyoto>maibara, shirasagi maibara>tsuruga', 1690],
+    [
+      'the local table can make a route the cheapest',
+      'jr-wakayama kii-ogura>oji-nara, jr-yamatoji oji-nara>nara, jr-sakurai nara>kyobate',
+      1880,
+    ],
+    ['Yanai is charged by way of the Gantoku Line, 51.5 km', 'jr-sanyo-tokuyama iwakuni>tokuyama', 990],
+    ['Shikabe is charged by way of Onuma-Koen, 22.5 km', 'jr-hakodate-sawara onuma>mori', 580],
+    ['Hakodate is charged by the Hokuto’s route, not the shortest', 'hokuto sapporo>hakodate', 6600],
+    [
+      'Soen to Sapporo and back is free, 64.0 km',
+      'rapid-airport otaru>sapporo, jr-gakuentoshi sapporo>hokkaido-iryodaigaku',
+      1590,
+    ],
     ['Nishi-Kokura to Kokura and back is free', 'sonic hakata>oita', 4180],
     ['Yamashina to Kyoto and back is free', 'nozomi nagoya>kyoto, special-rapid-kosei kyoto>hieizan-sakamoto', 2640],
     ['Kanayama to Nagoya and back is free', 'nozomi tokyo>nagoya, shinano nagoya>nakatsugawa', 7150],

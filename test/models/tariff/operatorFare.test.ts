@@ -1,19 +1,10 @@
 import { formatFareLabel } from '@/components/wording/fareText';
 import { priceBaseFares } from '@/models/tariff/baseFare';
-import { buildRides, reverseRides } from '@/test/support/rides';
+import { buildRides } from '@/test/support/rides';
 
-import { buildOptions, getParts, getTotalIcYen, getTotalYen, listReasons } from './fares';
+import { buildOptions, getParts, getTotalIcYen, getTotalYen, listReasons, testFares } from './fares';
 
 const priceRoute = (route) => priceBaseFares(buildRides(route), buildOptions());
-
-function testFares(traveller, rows) {
-  test.each(rows)(`%s costs one ${traveller} %i on paper and %i by IC card`, (route, expectedYen, expectedIcYen) => {
-    for (const rides of [buildRides(route), reverseRides(buildRides(route))]) {
-      const result = priceBaseFares(rides, buildOptions({ traveller }));
-      expect([getTotalYen(result), getTotalIcYen(result)]).toEqual([expectedYen, expectedIcYen]);
-    }
-  });
-}
 
 describe('Tokyo subways', () => {
   testFares('adult', [
@@ -188,15 +179,18 @@ describe('western Japan', () => {
 describe('estimates', () => {
   test.each([
     ['a recalled special fare', 'nankai-airport rinku-town>kansai-airport', /could not confirm this price/],
-    ['a recalled distance at the edge of a band', 'nankai-koya namba-nankai>hashimoto', /exact length/],
+    ['a recalled distance at the edge of a band', 'shintetsu-arima minatogawa>arimaguchi', /exact length/],
+    ['a recalled add-on', 'tokyu-shin-yokohama hiyoshi-kanagawa>shin-yokohama', /could not confirm this price/],
+    ['a part of the Ise Railway', 'ise-railway kawarada>suzuka-circuit-ino', /whole line/],
+    ['a long Kotoden ride', 'kotoden-kotohira kawaramachi-kagawa>kotoden-kotohira', /from 2023/],
     ['a long part of the Sky Access line', 'access-express narita-yukawa>aoto', /whole line/],
   ])('%s is an estimate', (_name, route, expectedReason) => {
     expect(listReasons(priceRoute(route))).toEqual([expect.stringMatching(expectedReason)]);
   });
 
   test.each([
-    ['a recalled distance inside a band', 'hankyu-kyoto osaka-umeda>kyoto-kawaramachi'],
-    ['a published fare over a recalled distance', 'romancecar odawara>hakone-yumoto'],
+    ['a recalled distance inside a band', 'shintetsu-arima minatogawa>hanayama'],
+    ['a published fare over an estimated distance', 'kyoto-bus-17 kyoto>ohara-kyoto-bus'],
     ['a paper fare whose IC fare is recalled', 'keisei-main narita-airport-terminal-1>nippori'],
     ['a flat fare over an estimated distance', 'hiroden-2 hiroshima-station-tram>genbaku-dome-mae'],
   ])('%s is not an estimate', (_name, route) => {
