@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { TRIP_DEFAULTS } from '@/constants/tripDefaults';
 import { PASS_CLASSES, PASS_DAY_OPTIONS } from '@/constants/tripOptions';
-import { findPlan } from '@/models/plan/findPlan';
+import { findPlan } from '@/models/plan/legacy/findPlan';
 import type { Plan } from '@/models/plan/types';
 import { judgeTrip, priceLeg } from '@/models/trips';
 import type { TripSettings } from '@/models/trips/types';

@@ -1,4 +1,3 @@
-import airportTicketFiles from '@/assets/content/airportTickets';
 import passFiles from '@/assets/content/passes';
 import type { Section } from '@/models/content/types';
 import { indexById } from '@/utils/collections';
@@ -47,7 +46,7 @@ export const getPasses = createLazyGetter<ReadonlyMap<string, Pass>>(() =>
 );
 
 export const listAirportTickets = createLazyGetter<readonly AirportTicket[]>(() =>
-  (airportTicketFiles as AirportTicketRecord[]).map((record) => ({ ...record, sections: resolveArea(record.area) })),
+  ([] as AirportTicketRecord[]).map((record) => ({ ...record, sections: resolveArea(record.area) })),
 );
 
 export function sharesIssuer(first: Pass, second: Pass): boolean {

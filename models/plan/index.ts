@@ -1,2 +1,2 @@
-export { listComparedProducts } from './comparedProducts';
-export { searchPlan } from './findPlan';
+export { listComparedProducts } from './legacy/comparedProducts';
+export { searchPlan } from './legacy/findPlan';

@@ -3,7 +3,7 @@ import { groupBy, minBy, sumBy } from '@/utils/collections';
 import { countDaysBetween, type IsoDate } from '@/utils/dates';
 
 import type { PricedLeg, TripSettings, Verdict, WindowOption } from './types';
-import { calculateVerdict } from './verdict';
+import { calculateVerdict } from './legacyVerdict';
 
 interface TravelDay {
   date: IsoDate;

@@ -2,4 +2,4 @@ export { judgeTrip } from './judgement';
 export { priceLeg } from './legPricing';
 export { buildQuickTrip, suggestTripName } from './quickTrip';
 export { createStop } from './stops';
-export { getUncoveredYen } from './verdict';
+export { getUncoveredYen } from './legacyVerdict';

@@ -3,7 +3,7 @@ import { listDistinctReasons } from '@/models/tariff/estimates';
 import { findBetterWindow } from './bestWindow';
 import { listNotices } from './notices';
 import type { LegDraft, PricedLeg, TripResult, TripSettings, UnpricedLeg } from './types';
-import { calculateVerdict } from './verdict';
+import { calculateVerdict } from './legacyVerdict';
 
 function listEstimateReasons(legs: readonly PricedLeg[]) {
   const reasons = legs.flatMap(({ segment }) =>

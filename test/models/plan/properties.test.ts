@@ -4,7 +4,7 @@ import { getPasses } from '@/models/passes/catalog';
 import { getPassLevels } from '@/models/passes/coverage';
 import { listOwedParts } from '@/models/passes/owedFare';
 import { findPlan } from '@/models/plan/findPlan';
-import { calculateVerdict } from '@/models/trips/verdict';
+import { calculateVerdict } from '@/models/trips/legacyVerdict';
 import { sumBy } from '@/utils/collections';
 import { countDaysBetween } from '@/utils/dates';
 

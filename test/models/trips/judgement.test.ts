@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { judgeTrip, priceLeg } from '@/models/trips';
-import { calculateVerdict } from '@/models/trips/verdict';
+import { calculateVerdict } from '@/models/trips/legacyVerdict';
 import { buildClassicTrip, buildRouteLeg } from '@/test/support/classicTrip';
 import { buildOwnFareLeg, buildTrip } from '@/test/support/savedData';
 import { addIsoDays } from '@/utils/dates';

@@ -1,0 +1,82 @@
+import type { PassDays, Seat } from '@/constants/tripOptions';
+import type { Station } from '@/models/content/types';
+import type { EvaluatedPlan, PlanTerms } from '@/models/trips/evaluation/types';
+import type { LegDraft, TripSettings } from '@/models/trips/records';
+
+export type VerdictTerms = TripSettings & PlanTerms;
+
+export type Outcome = 'buy' | 'close' | 'dont_buy';
+
+/** The national pass against single tickets, for the whole party. */
+export interface Verdict {
+  payPerRideYen: number;
+  passPriceYen: number;
+  uncoveredYen: number;
+  /** `passPriceYen` plus `uncoveredYen`. */
+  withPassYen: number;
+  /** Negative when the pass costs more. */
+  savingYen: number;
+  outcome: Outcome;
+}
+
+/** An edit of the trip that one tap applies, with the verdict that it gives. */
+export interface Mend {
+  /** The trip's values after the edit. */
+  settings: Pick<TripSettings, 'passDays' | 'passClass' | 'passStartDate'>;
+  /** The legs that change to `seat`. */
+  seats: { legIndexes: readonly number[]; seat: Seat } | null;
+  verdict: Verdict;
+}
+
+export type VerdictNotice =
+  /** The same pass from another day improves the outcome or, where the pass pays, the saving. */
+  | { kind: 'better_start'; mend: Mend }
+  /** A shorter pass costs less. `gainYen` is how much less the trip costs with it than with the chosen pass. */
+  | { kind: 'shorter_pass'; spanDays: number; gainYen: number; mend: Mend }
+  | {
+      kind: 'longer_than_pass';
+      spanDays: number;
+      passDays: PassDays;
+      /**
+       * The longer pass that costs least, or null if the chosen pass is the longest. `gainYen` is negative when it
+       * makes the trip dearer. It is advised only if it beats both single fares and the chosen length.
+       */
+      longerPass: { gainYen: number; isAdvised: boolean; mend: Mend } | null;
+    }
+  /** `seatMend` moves the seats to the pass's class, and `passMend` the pass to the seats' class. */
+  | {
+      kind: 'green_pass_with_ordinary_seats' | 'ordinary_pass_with_green_seats';
+      legCount: number;
+      seatMend: Mend;
+      passMend: Mend;
+    }
+  /** Travel agents' price gives another outcome. */
+  | { kind: 'agency_price'; verdict: Verdict }
+  /** Own fares that are not entered yet, which every total leaves out. */
+  | { kind: 'missing_fares'; legIndexes: readonly number[] }
+  /** The leg at `legIndex` starts at `start`, in another city than `end`, where the previous leg ended. */
+  | { kind: 'route_gap'; legIndex: number; end: Station; start: Station }
+  | { kind: 'beyond_known_fares' };
+
+/** Both plans ride the traveller's own routes and ignore the trip's purchases. */
+interface ComparedPlans<Input extends LegDraft> {
+  singleFares: EvaluatedPlan<Input>;
+  /** With the trip's national pass in hand from its first day. Its legs' `chips` are those of the specification. */
+  nationalPass: EvaluatedPlan<Input>;
+}
+
+export interface JudgedTrip<Input extends LegDraft = LegDraft> extends ComparedPlans<Input> {
+  kind: 'judged';
+  /** At the official site's price. */
+  verdict: Verdict;
+  agencyVerdict: Verdict;
+  notices: readonly VerdictNotice[];
+}
+
+/** A trip has no outcome without legs, with an `unpriced` leg, or while none of its fares is entered. */
+export interface UnjudgedTrip<Input extends LegDraft = LegDraft> extends ComparedPlans<Input> {
+  kind: 'no_legs' | 'unpriced_legs' | 'no_fares';
+  unpricedLegCount: number;
+}
+
+export type TripAssessment<Input extends LegDraft = LegDraft> = JudgedTrip<Input> | UnjudgedTrip<Input>;
