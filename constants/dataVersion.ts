@@ -1,5 +1,5 @@
 /** Identifies the bundled content. Change it with every edit under assets/content that is released. */
-export const DATA_VERSION = '2027.01';
+export const DATA_VERSION = '2027.01.2';
 
 /** The date on which the bundled fares were in force. */
 export const FARES_AS_OF = '2027-01-07';

@@ -26,8 +26,8 @@ test.each([
 
 test.each([
   ['tokyu-toyoko shibuya>yokohama', true],
-  ['hakone-tozan odawara>hakone-yumoto', true],
-  ['hakone-tozan odawara>kazamatsuri', false],
+  ['romancecar odawara>hakone-yumoto', true],
+  ['romancecar odawara>kazamatsuri', false],
 ])('acceptsBankCard for %s is %s', (route, expected) => {
   expect(acceptsBankCard(buildJourney(route))).toBe(expected);
 });
