@@ -2,21 +2,22 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from './useServices';
 
-/** Returns a function that reads Japanese aloud, or null on a device without a Japanese voice. Unmounting stops it. */
-export function useJapaneseSpeech(): ((text: string) => Promise<void>) | null {
+/** Reads Japanese aloud until unmounted. `isVoiceMissing` is true when the last attempt found no Japanese voice. */
+export function useJapaneseSpeech() {
   const { speech } = useServices();
-  const [hasVoice, setHasVoice] = useState(false);
+  const [isVoiceMissing, setIsVoiceMissing] = useState(false);
 
-  useEffect(() => {
-    speech.hasJapaneseVoice().then(setHasVoice, () => setHasVoice(false));
-    return () => speech.stopSpeaking();
-  }, [speech]);
+  useEffect(() => () => speech.stopSpeaking(), [speech]);
 
-  function speakText(text: string) {
+  async function speakText(text: string) {
+    // Checked on every attempt, because the traveller may have just installed a voice.
+    const hasVoice = await speech.hasJapaneseVoice();
+    setIsVoiceMissing(!hasVoice);
+    if (!hasVoice) return;
     // The system queues utterances, so a repeated tap would otherwise play the phrase twice.
     speech.stopSpeaking();
-    return speech.speakJapanese(text);
+    await speech.speakJapanese(text);
   }
 
-  return hasVoice ? speakText : null;
+  return { speakText, isVoiceMissing };
 }

@@ -6,14 +6,14 @@ interface JapaneseLayout {
   lines: string[];
 }
 
-const MIN_FONT_SIZE = 22;
+const MIN_FONT_SIZE = 16;
 const MAX_FONT_SIZE = 120;
 const LINE_HEIGHT_RATIO = 1.35;
 
 /** An upper bound for digits and most capitals. A Japanese character is exactly one em wide. */
 const ASCII_WIDTH_EM = 0.7;
 
-const AFTER_PUNCTUATION = '(?<=[、。！・→])(?!」)';
+const AFTER_PUNCTUATION = '(?<=[、。！・→ ])(?!」)';
 const AFTER_PARTICLE =
   '(?<=を)(?!、)|(?<=[はがにでへとのもてらなる])(?=[一-龠ァ-ヴA-Z0-9「]|お願い|いつ|どこ|どちら|ありま)';
 const BEFORE_AUXILIARY_VERB = '(?<=て)(?=しま|いただ|くださ)';

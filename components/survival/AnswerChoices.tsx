@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,23 +7,46 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import type { BilingualText } from '@/models/content/survival/types';
+import type { Answer } from '@/models/content/survival/types';
+import { translateContent } from '@/utils/i18n';
+import type { SlotValues } from '@/utils/phraseSlots';
 
-const PROMPT = { ja: '答えを指さしてください。', en: 'Please point to your answer.' };
+import { ResponseChoices } from './lazyScreens';
 
-/** Replies in both languages. The one that staff touch stays highlighted for the traveller to read. */
-export function AnswerChoices({ answers }: { answers: readonly BilingualText[] }) {
+interface AnswerChoicesProps {
+  answers: readonly Answer[];
+  slotValues?: SlotValues;
+  isCompact: boolean;
+}
+
+const JAPANESE_PROMPT = '答えを指さしてください。';
+
+/** Replies in both languages. One that is touched stays highlighted or, if it is a question, offers its responses. */
+export function AnswerChoices({ answers, slotValues, isCompact }: AnswerChoicesProps) {
   const theme = useTheme();
   const [selectedIndex, setSelectedIndex] = useState<number>();
+
+  const selectedAnswer = selectedIndex === undefined ? undefined : answers[selectedIndex];
+  if (selectedAnswer?.responses) {
+    return (
+      <ResponseChoices question={selectedAnswer} slotValues={slotValues} onBack={() => setSelectedIndex(undefined)} />
+    );
+  }
+
+  const prompt = t`Please point to your answer.`;
+  const gap = isCompact ? 'xs' : 'sm';
+  const meaningVariant = isCompact ? 'small' : 'caption';
   return (
-    <Column gap="sm">
+    <Column gap={gap}>
       <Column>
-        <AppText isJapanese>{PROMPT.ja}</AppText>
-        <AppText variant="caption" isMuted>
-          {PROMPT.en}
+        <AppText variant={isCompact ? 'caption' : 'body'} isJapanese>
+          {JAPANESE_PROMPT}
+        </AppText>
+        <AppText variant={meaningVariant} isMuted>
+          {prompt}
         </AppText>
       </Column>
-      <Row role="radiogroup" aria-label={PROMPT.en} align="stretch" isWrapping>
+      <Row role="radiogroup" aria-label={prompt} gap={gap} align="stretch" isWrapping>
         {answers.map((answer, index) => {
           const isSelected = index === selectedIndex;
           const ink = isSelected ? theme.onInk : theme.ink;
@@ -33,13 +57,13 @@ export function AnswerChoices({ answers }: { answers: readonly BilingualText[] }
               role="radio"
               aria-checked={isSelected}
               onPress={() => setSelectedIndex(index)}
-              style={[styles.answer, colors]}
+              style={[styles.answer, isCompact && styles.compactAnswer, colors]}
             >
-              <AppText variant="heading" color={ink} isJapanese>
+              <AppText variant={isCompact ? 'body' : 'heading'} color={ink} isJapanese>
                 {answer.ja}
               </AppText>
-              <AppText variant="caption" color={ink}>
-                {answer.en}
+              <AppText variant={meaningVariant} color={ink}>
+                {translateContent(answer.en)}
               </AppText>
             </Touchable>
           );
@@ -58,4 +82,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.md,
   },
+  compactAnswer: { paddingHorizontal: space.sm, paddingVertical: 1 },
 });

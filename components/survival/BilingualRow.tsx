@@ -11,11 +11,11 @@ import type { BilingualText } from '@/models/content/survival/types';
 
 interface BilingualRowProps {
   text: BilingualText;
-  trailingIcon: LucideIcon;
+  trailingIcon?: LucideIcon;
   onPress: () => void;
 }
 
-/** A row for a ListCard, with English above Japanese. */
+/** A row for a ListCard, with the meaning above the Japanese. */
 export function BilingualRow({ text, trailingIcon, onPress }: BilingualRowProps) {
   const theme = useTheme();
   return (
@@ -26,7 +26,7 @@ export function BilingualRow({ text, trailingIcon, onPress }: BilingualRowProps)
           {text.ja}
         </AppText>
       </Column>
-      <Icon glyph={trailingIcon} color={theme.inkMuted} />
+      {trailingIcon && <Icon glyph={trailingIcon} color={theme.inkMuted} />}
     </Touchable>
   );
 }

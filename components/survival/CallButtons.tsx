@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
@@ -9,10 +10,16 @@ import { useServices } from '@/hooks/useServices';
 import { useSurvivalKit } from '@/hooks/useSurvivalKit';
 import type { EmergencyNumber } from '@/models/content/survival/types';
 
-import { StaffCard } from './StaffCard';
+import { PhraseStaffCard } from './PhraseStaffCard';
+
+interface CallButtonsProps {
+  number: EmergencyNumber;
+  requestPhraseId?: string;
+}
 
 /** A visitor's SIM often cannot make calls, so a number is never offered without the request to someone else. */
-export function CallButtons({ number }: { number: EmergencyNumber }) {
+export function CallButtons({ number, requestPhraseId = number.requestPhraseId }: CallButtonsProps) {
+  const { displayNumber, dialNumber } = number;
   const { getPhrase } = useSurvivalKit();
   const services = useServices();
   const [isRequestOpen, setIsRequestOpen] = useState(false);
@@ -23,19 +30,21 @@ export function CallButtons({ number }: { number: EmergencyNumber }) {
         <Button
           variant="danger"
           icon={Phone}
-          label={`Call ${number.displayNumber}`}
-          onPress={() => services.openUrl(`tel:${number.dialNumber}`).catch(() => setHasDialFailed(true))}
+          label={t`Call ${displayNumber}`}
+          onPress={() => services.openUrl(`tel:${dialNumber}`).catch(() => setHasDialFailed(true))}
         />
         <Button
           variant="secondary"
           icon={Maximize2}
-          label="Ask someone to call"
-          aria-label={`Ask someone to call ${number.displayNumber}`}
+          label={t`Ask someone to call`}
+          aria-label={t`Ask someone to call ${displayNumber}`}
           onPress={() => setIsRequestOpen(true)}
         />
       </ButtonRow>
-      {hasDialFailed && <Notice tone="negative" message="The call was not started. Ask someone to call for you." />}
-      {isRequestOpen && <StaffCard {...getPhrase(number.requestPhraseId)} onClose={() => setIsRequestOpen(false)} />}
+      {hasDialFailed && <Notice tone="negative" message={t`The call was not started. Ask someone to call for you.`} />}
+      {isRequestOpen && (
+        <PhraseStaffCard template={getPhrase(requestPhraseId)} onClose={() => setIsRequestOpen(false)} />
+      )}
     </>
   );
 }

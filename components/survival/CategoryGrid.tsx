@@ -20,6 +20,7 @@ import { useFontScale } from '@/hooks/useFontScale';
 import { useSurvivalKit } from '@/hooks/useSurvivalKit';
 import { useTheme } from '@/hooks/useTheme';
 import type { CategoryId } from '@/models/content/survival/types';
+import { translateContent } from '@/utils/i18n';
 
 const CATEGORY_ICONS: Record<CategoryId, LucideIcon> = {
   'lost-ticket': TicketX,
@@ -53,7 +54,7 @@ export function CategoryGrid() {
             <Icon glyph={CATEGORY_ICONS[id]} size={24} color={theme.onInk} />
           </View>
           <AppText variant="label" isCentered>
-            {title}
+            {translateContent(title)}
           </AppText>
         </Touchable>
       ))}

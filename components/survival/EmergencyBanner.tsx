@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Phone from 'lucide-react-native/icons/phone';
@@ -18,10 +19,10 @@ export function EmergencyBanner() {
       <Icon glyph={Phone} size={24} color={onAccent} />
       <Column isFlexible>
         <AppText variant="heading" color={onAccent}>
-          Emergency numbers
+          {t`Emergency numbers`}
         </AppText>
         <AppText variant="label" color={onAccent}>
-          Ambulance or fire 119 · Police&nbsp;110
+          {t`Ambulance or fire 119 · Police\u00a0110`}
         </AppText>
       </Column>
       <Icon glyph={ChevronRight} color={onAccent} />

@@ -4,7 +4,7 @@ import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native
 import { AppText } from '@/components/ui/AppText';
 import { fitJapaneseText } from '@/utils/japaneseLayout';
 
-/** Fills the available space with `text`, as large as fits. It scrolls if even the smallest size overflows. */
+/** Fills its parent with `text`, as large as fits. It scrolls if even the smallest size overflows. */
 export function FittedJapanese({ text }: { text: string }) {
   const [frame, setFrame] = useState<LayoutRectangle>();
   const layout = frame && fitJapaneseText(text, frame);
@@ -13,7 +13,7 @@ export function FittedJapanese({ text }: { text: string }) {
     <ScrollView
       tabIndex={0}
       onLayout={(event) => setFrame(event.nativeEvent.layout)}
-      style={styles.frame}
+      style={StyleSheet.absoluteFill}
       contentContainerStyle={styles.content}
     >
       <View accessible accessibilityLanguage="ja" style={styles.lines}>
@@ -28,7 +28,6 @@ export function FittedJapanese({ text }: { text: string }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   lines: { maxWidth: '100%' },
   unmeasured: { opacity: 0 },

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect } from 'react';
 
@@ -12,6 +13,7 @@ import { useGuideProgress } from '@/hooks/useGuideProgress';
 import { useSurvivalKit } from '@/hooks/useSurvivalKit';
 import { useTrack } from '@/hooks/useTrack';
 import type { Guide } from '@/models/content/survival/types';
+import { translateContent } from '@/utils/i18n';
 
 import { formatGuideProgress } from './formatGuideProgress';
 import { GuideStepItem } from './GuideStepItem';
@@ -19,7 +21,7 @@ import { MissingHelpScreen } from './MissingHelpScreen';
 import { TermNotes } from './TermNotes';
 
 function GuideView({ guide }: { guide: Guide }) {
-  const { getGuideBodyText } = useSurvivalKit();
+  const { listGuideTexts } = useSurvivalKit();
   const { doneStepIndexes, toggleStep, clearProgress } = useGuideProgress(guide.id);
   const track = useTrack();
   useEffect(() => track({ name: 'guide_opened' }), [track]);
@@ -27,13 +29,13 @@ function GuideView({ guide }: { guide: Guide }) {
   const progressBar = doneStepIndexes.length > 0 && (
     <Row justify="space-between" isWrapping>
       <AppText variant="label">{formatGuideProgress(guide, doneStepIndexes)}</AppText>
-      <Button variant="link" icon={RotateCcw} label="Clear ticks" onPress={clearProgress} />
+      <Button variant="link" icon={RotateCcw} label={t`Clear ticks`} onPress={clearProgress} />
     </Row>
   );
   return (
-    <Screen title="What to do" footer={progressBar}>
-      <Heading variant="title">{guide.title}</Heading>
-      <Notice tone="caution" message={guide.keyPoint} />
+    <Screen title={t`What to do`} footer={progressBar}>
+      <Heading variant="title">{translateContent(guide.title)}</Heading>
+      <Notice tone="caution" message={translateContent(guide.keyPoint)} />
       <Column>
         {guide.steps.map((step, index) => (
           <GuideStepItem
@@ -46,18 +48,18 @@ function GuideView({ guide }: { guide: Guide }) {
         ))}
       </Column>
       {guide.notes.length > 0 && (
-        <Section title="Good to know">
+        <Section title={t`Good to know`}>
           {guide.notes.map((note) => (
-            <AppText key={note}>{note}</AppText>
+            <AppText key={note}>{translateContent(note)}</AppText>
           ))}
         </Section>
       )}
-      <TermNotes text={`${guide.title} ${getGuideBodyText(guide)}`} />
+      <TermNotes texts={[guide.title, ...listGuideTexts(guide)]} />
     </Screen>
   );
 }
 
 export function GuideScreen({ guideId }: { guideId: string }) {
   const guide = useSurvivalKit().findGuide(guideId);
-  return guide ? <GuideView guide={guide} /> : <MissingHelpScreen subject="guide" />;
+  return guide ? <GuideView guide={guide} /> : <MissingHelpScreen title={t`We can’t find this guide`} />;
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +11,7 @@ import { radius, space } from '@/constants/theme';
 import { useSurvivalKit } from '@/hooks/useSurvivalKit';
 import { useTheme } from '@/hooks/useTheme';
 import type { GuideStep } from '@/models/content/survival/types';
+import { translateContent } from '@/utils/i18n';
 
 import { CallButtons } from './CallButtons';
 import { PhraseList } from './PhraseList';
@@ -27,6 +29,7 @@ const LINE_WIDTH = 2;
 export function GuideStepItem({ step, stepNumber, isDone, onToggle }: GuideStepItemProps) {
   const { getPhrase, listEmergencyNumbers } = useSurvivalKit();
   const theme = useTheme();
+  const title = translateContent(step.title);
   const color = isDone ? theme.tones.positive.ink : theme.ink;
   const emergencyNumber = listEmergencyNumbers().find(({ id }) => id === step.numberId);
   return (
@@ -34,7 +37,7 @@ export function GuideStepItem({ step, stepNumber, isDone, onToggle }: GuideStepI
       <Touchable
         role="checkbox"
         aria-checked={isDone}
-        aria-label={`Step ${stepNumber}: ${step.title}`}
+        aria-label={t`Step ${stepNumber}: ${title}`}
         onPress={onToggle}
         style={styles.header}
       >
@@ -44,13 +47,13 @@ export function GuideStepItem({ step, stepNumber, isDone, onToggle }: GuideStepI
           </AppText>
         </View>
         <AppText variant="bodyStrong" color={color} style={styles.title}>
-          {step.title}
+          {title}
         </AppText>
         <Icon glyph={isDone ? SquareCheckBig : Square} size={24} color={isDone ? color : theme.borderStrong} />
       </Touchable>
       <Column gap="sm" style={[styles.body, { borderColor: color }]}>
-        <AppText isMuted={isDone}>{step.text}</AppText>
-        {emergencyNumber && <CallButtons number={emergencyNumber} />}
+        <AppText isMuted={isDone}>{translateContent(step.text)}</AppText>
+        {emergencyNumber && <CallButtons number={emergencyNumber} requestPhraseId={step.requestPhraseId} />}
         {step.phraseIds.length > 0 && <PhraseList phrases={step.phraseIds.map(getPhrase)} />}
       </Column>
     </View>

@@ -1,62 +1,64 @@
+import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { useState } from 'react';
 
+import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { Section } from '@/components/ui/Section';
 import { useStarredPhrases } from '@/hooks/useStarredPhrases';
 import { useSurvivalKit } from '@/hooks/useSurvivalKit';
 
 import { CategoryGrid } from './CategoryGrid';
 import { EmergencyBanner } from './EmergencyBanner';
 import { KitSearchResults } from './KitSearchResults';
-import { PhraseList } from './PhraseList';
+import { StarredPhrases } from './StarredPhrases';
 
 const MAX_QUERY_LENGTH = 120;
 
-function StarredPhrases() {
+function KitContents() {
+  const router = useRouter();
   const { findPhrase } = useSurvivalKit();
-  const phrases = useStarredPhrases().starredPhraseIds.flatMap((phraseId) => findPhrase(phraseId) ?? []);
-  const hasPhrases = phrases.length > 0;
+  const starredPhrases = useStarredPhrases().starredPhraseIds.flatMap((phraseId) => findPhrase(phraseId) ?? []);
   return (
-    <Section title="Starred phrases" hint={hasPhrases ? undefined : 'Star a phrase to keep it here, ready to show.'}>
-      {hasPhrases && <PhraseList phrases={phrases} />}
-    </Section>
+    <>
+      {starredPhrases.length > 0 && <StarredPhrases phrases={starredPhrases} />}
+      <CategoryGrid />
+      <ListCard>
+        <ListRow
+          icon={Signpost}
+          title={t`Signs`}
+          subtitle={t`Read the Japanese on signs and tickets`}
+          onPress={() => router.push('/help/signs')}
+        />
+      </ListCard>
+      {starredPhrases.length === 0 && (
+        <AppText variant="caption" isMuted>
+          {t`Star a phrase to keep it at the top of this screen, ready to show.`}
+        </AppText>
+      )}
+    </>
   );
 }
 
 export function KitScreen() {
-  const router = useRouter();
+  const { prepareKitSearch, searchKit } = useSurvivalKit();
   const [query, setQuery] = useState('');
+  const matches = query === '' ? null : searchKit(query);
   return (
-    <Screen title="Survival kit" isRoot>
+    <Screen title={t`Survival kit`} isRoot>
       <SearchField
-        label="Search guides, phrases and signs"
-        placeholder="Search for help"
+        label={t`Search guides, phrases and signs`}
+        placeholder={t`Search for help`}
         maxLength={MAX_QUERY_LENGTH}
         value={query}
         onChangeText={setQuery}
+        onFocus={prepareKitSearch}
       />
-      {query.trim() === '' ? (
-        <>
-          <EmergencyBanner />
-          <CategoryGrid />
-          <ListCard>
-            <ListRow
-              icon={Signpost}
-              title="Signs"
-              subtitle="Read the Japanese on signs and tickets"
-              onPress={() => router.push('/help/signs')}
-            />
-          </ListCard>
-          <StarredPhrases />
-        </>
-      ) : (
-        <KitSearchResults query={query} onClear={() => setQuery('')} />
-      )}
+      <EmergencyBanner />
+      {matches ? <KitSearchResults {...matches} onClear={() => setQuery('')} /> : <KitContents />}
     </Screen>
   );
 }

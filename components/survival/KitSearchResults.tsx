@@ -1,37 +1,61 @@
+import { t } from '@lingui/core/macro';
+import { useRouter } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 
 import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { useSurvivalKit } from '@/hooks/useSurvivalKit';
+import type { KitEntry, KitMatches } from '@/models/content/survival/search/types';
 
-import { GuideList } from './GuideList';
-import { PhraseList } from './PhraseList';
+import { GuideRow } from './GuideList';
+import { PhraseRow } from './PhraseList';
 import { SignList } from './SignList';
 
-export function KitSearchResults({ query, onClear }: { query: string; onClear: () => void }) {
-  const { guides, phrases, signs } = useSurvivalKit().searchKit(query);
-  if (guides.length + phrases.length + signs.length === 0) {
+function EntryRow({ entry }: { entry: KitEntry }) {
+  const router = useRouter();
+  switch (entry.kind) {
+    case 'guide':
+      return <GuideRow guide={entry.guide} />;
+    case 'phrase':
+      return <PhraseRow phrase={entry.phrase} />;
+    case 'numbers':
+      return (
+        <ListRow
+          title={t`In Japan, call 119 or 110`}
+          subtitle={t`Call now, or ask someone to call for you`}
+          onPress={() => router.push('/help/numbers')}
+        />
+      );
+  }
+}
+
+export function KitSearchResults({ entries, signs, onClear }: KitMatches & { onClear: () => void }) {
+  if (entries.length + signs.length === 0) {
     return (
-      <EmptyState icon={SearchX} title="No match" message="Try a simple word, such as “ticket”, “gate” or “doctor”.">
-        <Button variant="secondary" label="Show all topics" onPress={onClear} />
+      <EmptyState
+        icon={SearchX}
+        title={t`No match`}
+        message={t`Try a simple word, such as “ticket”, “gate” or “doctor”.`}
+      >
+        <Button variant="secondary" label={t`Show all topics`} onPress={onClear} />
       </EmptyState>
     );
   }
   return (
     <>
-      {guides.length > 0 && (
-        <Section title="What to do">
-          <GuideList guides={guides} />
-        </Section>
-      )}
-      {phrases.length > 0 && (
-        <Section title="What to say">
-          <PhraseList phrases={phrases} />
+      {entries.length > 0 && (
+        <Section title={t`Best matches`}>
+          <ListCard>
+            {entries.map((entry) => (
+              <EntryRow key={`${entry.kind}/${entry.id}`} entry={entry} />
+            ))}
+          </ListCard>
         </Section>
       )}
       {signs.length > 0 && (
-        <Section title="Signs">
+        <Section title={t`Signs`}>
           <SignList signs={signs} />
         </Section>
       )}

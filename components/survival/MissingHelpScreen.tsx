@@ -1,10 +1,7 @@
+import { t } from '@lingui/core/macro';
+
 import { MissingScreen } from '@/components/navigation/MissingScreen';
 
-export function MissingHelpScreen({ subject }: { subject: 'topic' | 'guide' | 'phrase' }) {
-  return (
-    <MissingScreen
-      title={`We can’t find this ${subject}`}
-      message="The link may be mistyped. Search for it in the Survival kit tab."
-    />
-  );
+export function MissingHelpScreen({ title }: { title: string }) {
+  return <MissingScreen title={title} message={t`The link may be mistyped. Search for it in the Survival kit tab.`} />;
 }

@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 
-import { StationPicker } from '@/components/stations/StationPicker';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
@@ -11,15 +12,26 @@ import { Heading } from '@/components/ui/Heading';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
+import { useRideContext } from '@/hooks/useRideContext';
 import { useStarredPhrases } from '@/hooks/useStarredPhrases';
 import { useSurvivalKit } from '@/hooks/useSurvivalKit';
 import { useTheme } from '@/hooks/useTheme';
 import type { Phrase } from '@/models/content/survival/types';
+import {
+  fillSlots,
+  isStationSlot,
+  listEmptySlots,
+  listSlots,
+  type Slot,
+  type SlotValue,
+  type SlotValues,
+} from '@/utils/phraseSlots';
 
 import { MissingHelpScreen } from './MissingHelpScreen';
 import { PhraseActions } from './PhraseActions';
-import { StaffCard } from './StaffCard';
-import { type SlotStation, StationSlotField } from './StationSlotField';
+import { PhraseStaffCard } from './PhraseStaffCard';
+import { SlotField } from './SlotField';
+import { SlotPrompt } from './SlotPrompt';
 import { TermNotes } from './TermNotes';
 
 function StarButton({ phraseId }: { phraseId: string }) {
@@ -29,7 +41,7 @@ function StarButton({ phraseId }: { phraseId: string }) {
   return (
     <IconButton
       icon={Star}
-      label={isStarred ? 'Remove star' : 'Star this phrase'}
+      label={isStarred ? t`Remove star` : t`Star this phrase`}
       color={isStarred ? theme.accent : theme.ink}
       isFilled={isStarred}
       onPress={() => toggleStar(phraseId)}
@@ -37,55 +49,78 @@ function StarButton({ phraseId }: { phraseId: string }) {
   );
 }
 
-function PhraseCard({ phrase }: { phrase: Phrase }) {
+function PhraseCard({ en, ja, romaji }: ReturnType<typeof fillSlots>) {
   return (
     <Card>
-      <Heading variant="title">{phrase.en}</Heading>
+      <Heading variant="title">{en}</Heading>
       <AppText variant="largeTitle" isJapanese>
-        {phrase.ja}
+        {ja}
       </AppText>
       <Divider />
       <Column gap="xxs">
         <AppText variant="label" isMuted>
-          How to say it
+          {t`How to say it`}
         </AppText>
-        <AppText>{phrase.romaji}</AppText>
+        <AppText>{romaji}</AppText>
       </Column>
     </Card>
   );
 }
 
-export function PhraseScreen({ phraseId }: { phraseId: string }) {
-  const { fillStationSlot, findPhrase } = useSurvivalKit();
-  const [station, setStation] = useState<SlotStation>();
-  const [overlay, setOverlay] = useState<'picker' | 'staff_card' | null>(null);
+function getMainActionProps(emptySlot: Slot | undefined) {
+  if (!emptySlot) return { icon: Maximize2, label: t`Show to staff` };
+  if (isStationSlot(emptySlot)) return { icon: MapPin, label: t`Choose a station` };
+  return { icon: PencilLine, label: t`Fill in the blank` };
+}
 
-  const template = findPhrase(phraseId);
-  if (!template) return <MissingHelpScreen subject="phrase" />;
+function PhraseView({ phrase }: { phrase: Phrase }) {
+  const [slotValues, setSlotValues] = useState<SlotValues>(useRideContext());
+  const [promptedSlot, setPromptedSlot] = useState<Slot>();
+  const [isShownToStaff, setIsShownToStaff] = useState(false);
 
-  const phrase = fillStationSlot(template, station);
-  const isComplete = !template.hasStationSlot || station !== undefined;
-  const openPicker = () => setOverlay('picker');
-  const closeOverlay = () => setOverlay(null);
+  const text = fillSlots(phrase, slotValues);
+  const [emptySlot] = listEmptySlots(phrase, slotValues);
 
-  function pickStation(pickedStation: SlotStation) {
-    setStation(pickedStation);
-    closeOverlay();
+  function fillSlot(slot: Slot, value: SlotValue) {
+    setSlotValues({ ...slotValues, [slot]: value });
+    setPromptedSlot(undefined);
   }
 
-  const mainAction = isComplete ? (
-    <Button icon={Maximize2} label="Show to staff" onPress={() => setOverlay('staff_card')} />
-  ) : (
-    <Button icon={MapPin} label="Choose a station" onPress={openPicker} />
+  const mainAction = (
+    <Button
+      {...getMainActionProps(emptySlot)}
+      onPress={() => (emptySlot ? setPromptedSlot(emptySlot) : setIsShownToStaff(true))}
+    />
   );
   return (
-    <Screen title="Phrase" actions={<StarButton phraseId={phrase.id} />} footer={mainAction}>
-      <PhraseCard phrase={phrase} />
-      {template.hasStationSlot && <StationSlotField station={station} onChange={setStation} onSearch={openPicker} />}
-      {isComplete && <PhraseActions ja={phrase.ja} />}
-      <TermNotes text={phrase.en} />
-      {overlay === 'picker' && <StationPicker title="Which station?" onPick={pickStation} onClose={closeOverlay} />}
-      {overlay === 'staff_card' && <StaffCard {...phrase} onClose={closeOverlay} />}
+    <Screen title={t`Phrase`} actions={<StarButton phraseId={phrase.id} />} footer={mainAction}>
+      <PhraseCard {...text} />
+      {listSlots(phrase).map((slot) => (
+        <SlotField
+          key={slot}
+          slot={slot}
+          value={slotValues[slot]}
+          onChange={(value) => fillSlot(slot, value)}
+          onSearchStations={() => setPromptedSlot(slot)}
+        />
+      ))}
+      {!emptySlot && <PhraseActions ja={text.ja} />}
+      <TermNotes texts={[phrase.en]} />
+      {promptedSlot && (
+        <SlotPrompt
+          slot={promptedSlot}
+          onSubmit={(value) => fillSlot(promptedSlot, value)}
+          onClose={() => setPromptedSlot(undefined)}
+        />
+      )}
+      {isShownToStaff && (
+        <PhraseStaffCard template={phrase} slotValues={slotValues} onClose={() => setIsShownToStaff(false)} />
+      )}
     </Screen>
   );
+}
+
+export function PhraseScreen({ phraseId }: { phraseId: string }) {
+  const phrase = useSurvivalKit().findPhrase(phraseId);
+  return phrase ? <PhraseView phrase={phrase} /> : <MissingHelpScreen title={t`We can’t find this phrase`} />;
 }

@@ -6,6 +6,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { radius, space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { Sign } from '@/models/content/survival/types';
+import { translateContent } from '@/utils/i18n';
 
 /** The Japanese comes first here, because the traveller is matching its shape against a real sign. */
 export function SignList({ signs }: { signs: readonly Sign[] }) {
@@ -24,13 +25,13 @@ export function SignList({ signs }: { signs: readonly Sign[] }) {
               {ja}
             </AppText>
             <Column style={styles.meaning}>
-              <AppText variant="bodyStrong">{en}</AppText>
+              <AppText variant="bodyStrong">{translateContent(en)}</AppText>
               <AppText variant="caption" isMuted>
                 {romaji}
               </AppText>
             </Column>
           </Row>
-          {note ? <AppText variant="caption">{note}</AppText> : null}
+          {note ? <AppText variant="caption">{translateContent(note)}</AppText> : null}
         </Column>
       ))}
     </ListCard>

@@ -1,8 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { Screen } from '@/components/ui/Screen';
 import { useSurvivalKit } from '@/hooks/useSurvivalKit';
+import { translateContent } from '@/utils/i18n';
 
 import { SignList } from './SignList';
 
@@ -10,11 +12,11 @@ export function SignsScreen() {
   const groups = useSurvivalKit().listSignGroups();
   const [selectedGroup, setSelectedGroup] = useState(groups[0]!);
   return (
-    <Screen title="Signs">
+    <Screen title={t`Signs`}>
       <ChoiceField
-        label="What is it about?"
+        label={t`What is it about?`}
         options={groups}
-        getLabel={(group) => group.title}
+        getLabel={(group) => translateContent(group.title)}
         value={selectedGroup}
         onChange={setSelectedGroup}
       />

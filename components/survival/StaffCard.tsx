@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -5,31 +6,83 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
 import { Overlay } from '@/components/ui/Overlay';
-import { space } from '@/constants/theme';
+import { SCROLL_PROPS } from '@/components/ui/scrollProps';
+import { MIN_TOUCH_SIZE, space } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useSafeAreaPadding } from '@/hooks/useSafeAreaPadding';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { useTrack } from '@/hooks/useTrack';
 import type { StaffMessage } from '@/models/content/survival/types';
+import type { SlotValues } from '@/utils/phraseSlots';
 
 import { AnswerChoices } from './AnswerChoices';
 import { FittedJapanese } from './FittedJapanese';
 
 interface StaffCardProps extends StaffMessage {
+  /** Prefills the traveller's responses to a question from staff. */
+  slotValues?: SlotValues;
   onClose: () => void;
 }
 
-/** A message of many lines takes this height for each from the panel below it, up to a fraction of the window. */
-const HEIGHT_PER_LINE = 68;
-const MAX_RESERVED_HEIGHT_RATIO = 0.75;
+/** In a shorter window the meaning and the replies use smaller type. */
+const MIN_FULL_SIZE_HEIGHT = 740;
 
-/** The full-screen "Show to staff" view. It is open, and keeps the screen awake, while it is mounted. */
-export function StaffCard({ ja, en, answers = [], onClose }: StaffCardProps) {
+/** A meaning that is taller than this fraction of the window scrolls. */
+const MAX_MEANING_HEIGHT_RATIO = 0.135;
+
+/** The replies scroll only if they would leave the Japanese less than this, as they do with very large text. */
+const MIN_JAPANESE_HEIGHT = 96;
+
+/** The replies take the height that they need, and the Japanese is fitted to the rest. */
+function StaffCardContent({ ja, en, answers = [], slotValues, onClose }: StaffCardProps) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const safeAreaPadding = useSafeAreaPadding();
   const { width, height } = useWindowDimensions();
+  const isCompact = useIsShortWindow(MIN_FULL_SIZE_HEIGHT);
+
+  const hasAnswers = answers.length > 0;
+  const isSideBySide = hasAnswers && width > height;
+  const bottomPadding = { paddingBottom: insets.bottom };
+  return (
+    <View style={[styles.fill, isSideBySide && styles.sideBySide, safeAreaPadding, { backgroundColor: theme.surface }]}>
+      <View style={hasAnswers && !isSideBySide ? styles.upperMessage : [styles.fill, bottomPadding]}>
+        <Row gap="xs" align="flex-start" style={styles.header}>
+          <IconButton icon={X} label={t`Close`} onPress={onClose} />
+          <ScrollView
+            tabIndex={0}
+            style={[styles.fill, { maxHeight: height * MAX_MEANING_HEIGHT_RATIO }]}
+            contentContainerStyle={styles.meaning}
+          >
+            <AppText variant={isCompact ? 'caption' : 'body'}>{en}</AppText>
+          </ScrollView>
+        </Row>
+        <View style={styles.japanese}>
+          <FittedJapanese text={ja} />
+        </View>
+      </View>
+      {hasAnswers && (
+        <View
+          style={[
+            isSideBySide ? styles.sidePanel : styles.bottomPanel,
+            bottomPadding,
+            { backgroundColor: theme.background, borderColor: theme.ink },
+          ]}
+        >
+          <ScrollView {...SCROLL_PROPS} contentContainerStyle={{ padding: isCompact ? space.sm : space.lg }}>
+            <AnswerChoices answers={answers} slotValues={slotValues} isCompact={isCompact} />
+          </ScrollView>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** The full-screen "Show to staff" view. It is open, and keeps the screen awake, while it is mounted. */
+export function StaffCard(props: StaffCardProps) {
   const services = useServices();
   const track = useTrack();
 
@@ -38,39 +91,20 @@ export function StaffCard({ ja, en, answers = [], onClose }: StaffCardProps) {
     track({ name: 'phrase_shown_to_staff' });
   }, [track]);
 
-  const hasAnswers = answers.length > 0;
-  const isSideBySide = hasAnswers && width > height;
-  const minHeight = Math.min(ja.split('\n').length * HEIGHT_PER_LINE, height * MAX_RESERVED_HEIGHT_RATIO);
-  const frameStyle = { backgroundColor: theme.surface, ...safeAreaPadding };
   return (
-    <Overlay label="Show to staff" onClose={onClose}>
-      <View style={[styles.frame, isSideBySide && styles.sideBySide, frameStyle]}>
-        <View style={[styles.message, { minHeight }]}>
-          <IconButton icon={X} label="Close" onPress={onClose} style={styles.close} />
-          <FittedJapanese text={ja} />
-        </View>
-        <ScrollView
-          tabIndex={0}
-          style={[
-            isSideBySide ? styles.sidePanel : styles.bottomPanel,
-            { backgroundColor: theme.background, borderColor: theme.ink },
-          ]}
-          contentContainerStyle={[styles.panelContent, { paddingBottom: insets.bottom + space.lg }]}
-        >
-          <AppText variant="bodyStrong">{en}</AppText>
-          {hasAnswers && <AnswerChoices answers={answers} />}
-        </ScrollView>
-      </View>
+    <Overlay label={t`Show to staff`} onClose={props.onClose}>
+      <StaffCardContent {...props} />
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
+  fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
-  message: { flex: 1, paddingHorizontal: space.lg, paddingBottom: space.lg },
-  close: { alignSelf: 'flex-start', marginTop: space.xs, marginLeft: -space.md },
-  bottomPanel: { flexGrow: 0, maxHeight: '50%', borderTopWidth: 4 },
-  sidePanel: { flexGrow: 0, width: '42%', borderLeftWidth: 4 },
-  panelContent: { gap: space.md, padding: space.lg },
+  upperMessage: { flexGrow: 1 },
+  header: { paddingLeft: space.xs, paddingRight: space.md },
+  meaning: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: space.xs },
+  japanese: { flexGrow: 1, minHeight: MIN_JAPANESE_HEIGHT, marginHorizontal: space.md, marginVertical: space.xs },
+  bottomPanel: { flexShrink: 1, borderTopWidth: 4 },
+  sidePanel: { width: '48%', borderLeftWidth: 4 },
 });

@@ -4,4 +4,5 @@ export { GuideScreen } from './GuideScreen';
 export { KitScreen } from './KitScreen';
 export { NumbersScreen } from './NumbersScreen';
 export { PhraseScreen } from './PhraseScreen';
+export { ResponseChoices } from './ResponseChoices';
 export { SignsScreen } from './SignsScreen';

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { installAppAndGoOffline } from './support/offline';
+import { doubleTap } from './support/phone';
 
 const LOST_TICKET_JAPANESE = 'きっぷをなくしてしまいました。';
 
@@ -8,7 +9,7 @@ const getStaffCard = (page) => page.getByRole('dialog', { name: 'Show to staff' 
 async function openLostTicketPhrase(page) {
   await page.getByRole('tab', { name: 'Survival kit' }).tap();
   await page.getByRole('button', { name: 'Lost ticket' }).tap();
-  await page.getByRole('button', { name: 'I have lost my ticket.' }).tap();
+  await page.getByRole('button', { name: /^I have lost my ticket\./ }).tap();
 }
 
 test.describe('with the service worker', () => {
@@ -23,7 +24,7 @@ test.describe('with the service worker', () => {
 
     await openLostTicketPhrase(page);
     await expect(page.getByText('Kippu o nakushite shimaimashita.')).toBeVisible();
-    await page.getByRole('button', { name: 'Show to staff' }).tap();
+    await page.getByRole('button', { name: 'Show to staff', exact: true }).tap();
     await expect(getStaffCard(page).getByText(LOST_TICKET_JAPANESE)).toBeVisible();
 
     await page.goto('/help/guides/gate-closed');
@@ -34,7 +35,7 @@ test.describe('with the service worker', () => {
 test('acceptance check 10: a phrase shows full-screen, and its star survives a restart', async ({ page }) => {
   await page.goto('/kit');
   await openLostTicketPhrase(page);
-  await page.getByRole('button', { name: 'Show to staff' }).tap();
+  await page.getByRole('button', { name: 'Show to staff', exact: true }).tap();
   await expect(getStaffCard(page).getByText(LOST_TICKET_JAPANESE)).toBeVisible();
   expect(await getStaffCard(page).boundingBox()).toEqual({ x: 0, y: 0, ...page.viewportSize() });
 
@@ -43,7 +44,7 @@ test('acceptance check 10: a phrase shows full-screen, and its star survives a r
   await expect(page.getByRole('button', { name: 'Remove star' })).toBeVisible();
 
   await page.goto('/kit');
-  await page.getByRole('button', { name: 'I have lost my ticket.' }).tap();
+  await page.getByRole('button', { name: /^I have lost my ticket\./ }).tap();
   await expect(page.getByRole('button', { name: 'Remove star' })).toBeVisible();
 });
 
@@ -53,7 +54,7 @@ for (const viewport of [
 ]) {
   test(`a long phrase fits the staff card in large type at ${viewport.width}×${viewport.height}`, async ({ page }) => {
     await page.goto('/help/phrases/entered-by-mistake');
-    await page.getByRole('button', { name: 'Show to staff' }).tap();
+    await page.getByRole('button', { name: 'Show to staff', exact: true }).tap();
     await page.setViewportSize(viewport);
 
     const japanese = getStaffCard(page).getByText(/間違えて入りました。.+いただけますか。/);
@@ -75,8 +76,34 @@ test('a searched station fills the phrase that is shown to staff', async ({ page
     .getByRole('button', { name: /^Kyoto/ })
     .first()
     .tap();
-  await page.getByRole('button', { name: 'Show to staff' }).tap();
+  await page.getByRole('button', { name: 'Show to staff', exact: true }).tap();
   await expect(getStaffCard(page).getByText('この電車は京都に止まりますか。')).toBeVisible();
+});
+
+test('the traveller answers "At which station did you get on?" with a station that the app lacks', async ({ page }) => {
+  await page.goto('/help/categories/lost-ticket');
+  await page.getByRole('button', { name: 'Show to staff: I have lost my ticket.' }).tap();
+  await page.getByRole('radio', { name: 'At which station did you get on?' }).tap();
+  await getStaffCard(page).getByRole('button', { name: 'I got on at ____.' }).tap();
+  await page.getByRole('searchbox').fill('Inuboh');
+  await page.getByRole('button', { name: 'Use “Inuboh”' }).tap();
+  await expect(page.getByText('Inubohから乗りました。')).toBeInViewport();
+});
+
+test('a starred phrase is in view on a small phone, one tap from its staff card', async ({ page, seedSavedData }) => {
+  await seedSavedData({ starredPhraseIds: ['lost-ticket'] });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/kit');
+  const showButton = page.getByRole('button', { name: 'Show to staff: I have lost my ticket.' });
+  await expect(showButton).toBeInViewport({ ratio: 1 });
+  await showButton.tap();
+  await expect(getStaffCard(page).getByText(LOST_TICKET_JAPANESE)).toBeVisible();
+});
+
+test('a double tap on a row’s Show button picks no reply', async ({ page }) => {
+  await page.goto('/help/categories/lost-ticket');
+  await doubleTap(page.getByRole('button', { name: /^Show to staff:/ }).last(), page.getByRole('radiogroup'));
+  await expect(page.getByRole('radio', { checked: false })).toHaveCount(3);
 });
 
 test('a seat request from "How to ride this" shows the traveller’s own journey', async ({ page }) => {

@@ -2,6 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { renderApp } from '@/test/support/renderApp';
 import { pressControl, typeText } from '@/test/support/userEvents';
+import { buildRideParams } from '@/utils/rideContext';
 
 describe('the kit tab', () => {
   const SEARCH_LABEL = 'Search guides, phrases and signs';
@@ -10,7 +11,7 @@ describe('the kit tab', () => {
     await renderApp({ url: '/kit' });
     await pressControl('Lost ticket');
     expect(screen.getByRole('button', { name: /I lost my ticket/ })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /I have lost my ticket/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^I have lost my ticket/ })).toBeOnTheScreen();
   });
 
   test('a search shows guides, phrases and signs', async () => {
@@ -19,6 +20,33 @@ describe('the kit tab', () => {
     expect(screen.getByText('My train is delayed or cancelled')).toBeOnTheScreen();
     expect(screen.getByText('Can I get a refund on this ticket?')).toBeOnTheScreen();
     expect(screen.getByText('払い戻し')).toBeOnTheScreen();
+  });
+
+  test.each(['refund', 'asdfgh'])('the emergency banner stays during a search for "%s"', async (query) => {
+    await renderApp({ url: '/kit' });
+    await typeText(SEARCH_LABEL, query);
+    expect(screen.getByRole('button', { name: /^Emergency numbers/ })).toBeOnTheScreen();
+  });
+
+  test('a search for 911 leads to Japan’s numbers', async () => {
+    const { getPathname } = await renderApp({ url: '/kit' });
+    await typeText(SEARCH_LABEL, '911');
+    await pressControl(/In Japan, call 119 or 110/);
+    expect(getPathname()).toBe('/help/numbers');
+  });
+
+  test('a phrase in the search results opens its staff card in one tap', async () => {
+    await renderApp({ url: '/kit' });
+    await typeText(SEARCH_LABEL, 'bathroom');
+    await pressControl('Show to staff: Where is the toilet?');
+    expect(screen.getByRole('radio', { name: /To the left/ })).toBeOnTheScreen();
+  });
+
+  test('the three newest starred phrases are shown, and the others on request', async () => {
+    await renderApp({ url: '/kit', savedData: { starredPhraseIds: ['where-toilet', 'fire', 'how-much', 'fever'] } });
+    expect(screen.queryByText('Where is the toilet?')).toBeNull();
+    await pressControl('See all 4');
+    expect(screen.getByText('Where is the toilet?')).toBeOnTheScreen();
   });
 
   test('a search without a match leads back to the categories', async () => {
@@ -54,8 +82,49 @@ describe('a guide', () => {
 
   test('opens an inline phrase', async () => {
     const { getPathname } = await renderApp({ url });
-    await pressControl(/May I keep this ticket/);
+    await pressControl(/^May I keep this ticket/);
     expect(getPathname()).toBe('/help/phrases/keep-ticket');
+  });
+
+  test('about a collapse asks someone to call an ambulance', async () => {
+    await renderApp({ url: '/help/guides/someone-collapsed' });
+    await pressControl('Ask someone to call 119');
+    expect(screen.getByText('119番に電話して、救急車を呼んでください。')).toBeOnTheScreen();
+  });
+});
+
+describe('a ride’s context', () => {
+  const rideQuery = new URLSearchParams(
+    buildRideParams({
+      train: { nameEn: 'Hikari', nameJa: 'ひかり' },
+      from: { nameEn: 'Tokyo', nameJa: '東京' },
+      to: { nameEn: 'Kyoto', nameJa: '京都' },
+      time: '14:03',
+      car: '7',
+      seat: '12A',
+    }),
+  );
+
+  test('fills the train, stations, time and seat of a guide’s phrases', async () => {
+    await renderApp({ url: `/help/guides/left-on-train?${rideQuery}` });
+    expect(screen.getByText('私の列車は、東京から京都までの「ひかり」です。')).toBeOnTheScreen();
+    expect(screen.getByText('東京を14:03に出る列車です。')).toBeOnTheScreen();
+    expect(screen.getByText('私の席は7号車の12Aです。')).toBeOnTheScreen();
+  });
+
+  test('is carried from a category through a guide to a phrase', async () => {
+    await renderApp({ url: `/help/categories/lost-ticket?${rideQuery}` });
+    await pressControl(/^I lost my ticket/);
+    await pressControl(/^I got on at Tokyo/);
+    expect(screen.getByText('Tokyo kara norimashita.')).toBeOnTheScreen();
+  });
+
+  test('prefills a response to staff, which can still name another station', async () => {
+    await renderApp({ url: `/help/phrases/lost-ticket?${rideQuery}` });
+    await pressControl('Show to staff');
+    await pressControl(/At which station did you get on/, 'radio');
+    expect(screen.getByRole('button', { name: 'I got on at Tokyo.' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'I got on at ____.' })).toBeOnTheScreen();
   });
 });
 
@@ -66,6 +135,12 @@ describe('emergency numbers', () => {
     const { services } = await renderApp({ url });
     await pressControl('Call 119');
     expect(services.openUrl).toHaveBeenCalledWith('tel:119');
+  });
+
+  test('first aid is one tap away', async () => {
+    const { getPathname } = await renderApp({ url });
+    await pressControl(/Someone has collapsed/);
+    expect(getPathname()).toBe('/help/guides/someone-collapsed');
   });
 
   test('a device that cannot dial says to ask someone', async () => {

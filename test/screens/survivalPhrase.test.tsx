@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { renderApp } from '@/test/support/renderApp';
 import { buildOwnFareLeg, buildTrip } from '@/test/support/savedData';
-import { pressControl } from '@/test/support/userEvents';
+import { pressControl, typeText } from '@/test/support/userEvents';
 
 describe('a phrase card', () => {
   const url = '/help/phrases/where-toilet';
@@ -39,10 +39,20 @@ describe('a phrase card', () => {
     expect(services.speech.speakJapanese).toHaveBeenCalledWith(JAPANESE);
   });
 
-  test('offers no speech without a Japanese voice', async () => {
-    await renderApp({ url, services: { speech: { hasJapaneseVoice: async () => false } } });
-    expect(screen.getByRole('button', { name: 'Copy Japanese' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Play aloud' })).toBeNull();
+  test('says why it cannot speak without a Japanese voice', async () => {
+    const { services } = await renderApp({ url, services: { speech: { hasJapaneseVoice: async () => false } } });
+    await pressControl('Play aloud');
+    expect(screen.getByRole('alert')).toHaveTextContent(/This device has no Japanese voice/);
+    expect(services.speech.speakJapanese).not.toHaveBeenCalled();
+  });
+
+  test('speaks once a Japanese voice has been installed', async () => {
+    const hasJapaneseVoice = jest.fn().mockResolvedValueOnce(false).mockResolvedValue(true);
+    const { services } = await renderApp({ url, services: { speech: { hasJapaneseVoice } } });
+    await pressControl('Play aloud');
+    await pressControl('Play aloud');
+    expect(services.speech.speakJapanese).toHaveBeenCalledTimes(1);
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   test('keeps the screen awake only while it is shown to staff', async () => {
@@ -59,6 +69,61 @@ describe('a phrase card', () => {
     await pressControl('Show to staff');
     await pressControl(/左です/, 'radio');
     expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/To the left/);
+  });
+});
+
+describe('a question from staff', () => {
+  async function openQuestion(phraseId, question) {
+    await renderApp({ url: `/help/phrases/${phraseId}` });
+    await pressControl('Show to staff');
+    await pressControl(question, 'radio');
+  }
+
+  test('is answered with a fixed response', async () => {
+    await openQuestion('feel-ill', /Can you walk/);
+    await pressControl('No, I cannot walk.');
+    expect(screen.getByText('いいえ、歩けません。')).toBeOnTheScreen();
+  });
+
+  test('is answered with a typed value', async () => {
+    await openQuestion('left-on-train', /Which car was it/);
+    await pressControl('Car ____.');
+    await typeText('Car number', '7');
+    await pressControl('Continue');
+    expect(screen.getByText('7号車です。')).toBeOnTheScreen();
+  });
+
+  test('leads back to the other replies', async () => {
+    await openQuestion('feel-ill', /Can you walk/);
+    await pressControl('Back to the replies');
+    expect(screen.getByRole('radio', { name: /Please rest here/ })).toBeOnTheScreen();
+  });
+});
+
+describe('"I got on at ____"', () => {
+  async function searchStations(text) {
+    await renderApp({ url: '/help/categories/gate-problem' });
+    await pressControl('Show to staff: I got on at ____.');
+    await typeText('Search stations', text);
+  }
+
+  test('shows staff the typed name', async () => {
+    await searchStations(' Inuboh ');
+    await pressControl(/^Use “Inuboh”/);
+    expect(screen.getByText('Inubohから乗りました。')).toBeOnTheScreen();
+  });
+
+  test('offers Susukino itself, and not Sapporo', async () => {
+    await searchStations('Susukino');
+    expect(await screen.findAllByText('すすきの')).not.toHaveLength(0);
+    expect(screen.queryByText('札幌')).toBeNull();
+  });
+
+  test('does not offer the station that serves a sight', async () => {
+    await searchStations('Maihama');
+    expect(await screen.findByText('舞浜')).toBeOnTheScreen();
+    await typeText('Search stations', 'Disneyland');
+    expect(screen.queryByText('舞浜')).toBeNull();
   });
 });
 

@@ -2,13 +2,16 @@ export {
   findCategory,
   findGuide,
   findPhrase,
-  getGuideBodyText,
   getPhrase,
   listCategories,
   listEmergencyNumbers,
+  listFirstAidGuides,
+  listGuides,
+  listGuideTexts,
+  listPhrases,
   listSignGroups,
 } from './kit';
 export { listBoardingQuestions } from './ridePhrases';
-export { searchKit } from './searchKit';
+export { prepareKitSearch, searchKit } from './search/searchKit';
 export { listSeatRequests } from './seatRequests';
 export { fillStationSlot } from './stationSlot';

@@ -1,17 +1,25 @@
-import answerFile from '@/assets/content/survival/answers.json';
-import categoryFiles from '@/assets/content/survival/categories';
-import numberFile from '@/assets/content/survival/numbers.json';
-import signFile from '@/assets/content/survival/signs.json';
+import {
+  answerRecords,
+  categoryRecords,
+  emergencyNumbers,
+  responseRecords,
+  signGroups,
+} from '@/models/content/loader/survival';
+import type { CategoryRecord } from '@/models/content/schemas/survival';
 import { getRequired, indexById } from '@/utils/collections';
+import type { ContentText } from '@/utils/i18n';
 import { createLazyGetter } from '@/utils/lazy';
 
-import { hasStationSlot } from './stationSlot';
-import type { BilingualText, Category, CategoryRecord, EmergencyNumber, Guide, Phrase, SignGroup } from './types';
+import type { Answer, Category, EmergencyNumber, Guide, Phrase, SignGroup } from './types';
 
-const getAnswerIndex = createLazyGetter(() => new Map(Object.entries(answerFile)));
+const getAnswerIndex = createLazyGetter(() => new Map(Object.entries(answerRecords)));
+const getResponseIndex = createLazyGetter(() => new Map(Object.entries(responseRecords)));
 
-export function getAnswers(answerIds: readonly string[]): BilingualText[] {
-  return answerIds.map((answerId) => getRequired(getAnswerIndex(), answerId));
+export function getAnswers(answerIds: readonly string[]): Answer[] {
+  return answerIds.map((answerId) => {
+    const { en, ja, responseIds } = getRequired(getAnswerIndex(), answerId);
+    return { en, ja, responses: responseIds?.map((responseId) => getRequired(getResponseIndex(), responseId)) };
+  });
 }
 
 function buildCategory(record: CategoryRecord): Category {
@@ -22,15 +30,26 @@ function buildCategory(record: CategoryRecord): Category {
       ...phrase,
       categoryId: record.id,
       answers: getAnswers(phrase.answerIds ?? []),
-      hasStationSlot: hasStationSlot(phrase.ja),
     })),
   };
 }
 
-export const listCategories = createLazyGetter((): readonly Category[] => categoryFiles.map(buildCategory));
+export const listCategories = createLazyGetter((): readonly Category[] => categoryRecords.map(buildCategory));
 
-const getGuideIndex = createLazyGetter(() => indexById(listCategories().flatMap((category) => category.guides)));
-const getPhraseIndex = createLazyGetter(() => indexById(listCategories().flatMap((category) => category.phrases)));
+export function listGuides(): Guide[] {
+  return listCategories().flatMap((category) => category.guides);
+}
+
+export function listFirstAidGuides(): Guide[] {
+  return listGuides().filter((guide) => guide.isFirstAid);
+}
+
+export function listPhrases(): Phrase[] {
+  return listCategories().flatMap((category) => category.phrases);
+}
+
+const getGuideIndex = createLazyGetter(() => indexById(listGuides()));
+const getPhraseIndex = createLazyGetter(() => indexById(listPhrases()));
 
 export function findCategory(categoryId: string): Category | undefined {
   return listCategories().find((category) => category.id === categoryId);
@@ -40,9 +59,9 @@ export function findGuide(guideId: string): Guide | undefined {
   return getGuideIndex().get(guideId);
 }
 
-/** Joins all of a guide's text but its title. */
-export function getGuideBodyText({ keyPoint, steps, notes }: Guide): string {
-  return [keyPoint, ...steps.flatMap((step) => [step.title, step.text]), ...notes].join('\n');
+/** Lists all of a guide's text but its title. */
+export function listGuideTexts({ keyPoint, steps, notes }: Guide): ContentText[] {
+  return [keyPoint, ...steps.flatMap((step) => [step.title, step.text]), ...notes];
 }
 
 /** For ids from user data or a link, which may be unknown. */
@@ -56,9 +75,9 @@ export function getPhrase(phraseId: string): Phrase {
 }
 
 export function listSignGroups(): readonly SignGroup[] {
-  return signFile;
+  return signGroups;
 }
 
 export function listEmergencyNumbers(): readonly EmergencyNumber[] {
-  return numberFile;
+  return emergencyNumbers;
 }

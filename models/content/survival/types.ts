@@ -1,106 +1,44 @@
 import type { Seat } from '@/constants/tripOptions';
 import type { ServiceKind } from '@/models/content/records';
+import type { AnswerRecord, CategoryRecord, GuideRecord, PhraseRecord } from '@/models/content/schemas/survival';
 import type { IsoDate } from '@/utils/dates';
+import type { BilingualName } from '@/utils/i18n';
+import type { PhraseTemplate } from '@/utils/phraseSlots';
 
+export type { BilingualName };
+export type { EmergencyNumber, GuideStep, Sign, SignGroup } from '@/models/content/schemas/survival';
+
+/** `en` is already in the reader's language. */
 export interface BilingualText {
   en: string;
   ja: string;
 }
 
-export interface BilingualName {
-  nameEn: string;
-  nameJa: string;
+/** A reply that staff can point at. */
+export interface Answer extends Omit<AnswerRecord, 'responseIds'> {
+  /** What the traveller can show in return, if the reply is a question. */
+  responses?: readonly PhraseTemplate[];
 }
 
 /** What the full-screen staff card displays. */
 export interface StaffMessage extends BilingualText {
-  /** Likely replies for staff to point at. */
-  answers?: readonly BilingualText[];
+  answers?: readonly Answer[];
 }
 
-export type CategoryId =
-  | 'lost-ticket'
-  | 'gate-problem'
-  | 'wrong-train'
-  | 'missed-stop'
-  | 'lost-belongings'
-  | 'tickets-and-seats'
-  | 'delays-and-disasters'
-  | 'asking-for-help'
-  | 'medical';
+export type CategoryId = CategoryRecord['id'];
 
-/** `en`, `ja` and `romaji` may each contain the slot `{station}`. */
-interface PhraseRecord extends BilingualText {
-  /** Stored in users' data, so it never changes. */
-  id: string;
-  romaji: string;
-  /** Keys of answers.json. */
-  answerIds?: string[];
-  /** Search terms that the displayed text lacks. */
-  keywords?: string;
-}
-
-export interface Phrase extends PhraseRecord, StaffMessage {
+export interface Phrase extends PhraseRecord {
   categoryId: CategoryId;
-  hasStationSlot: boolean;
-}
-
-export interface GuideStep {
-  title: string;
-  text: string;
-  phraseIds: string[];
-  /** The emergency number that the step says to call. */
-  numberId?: string;
-}
-
-interface GuideRecord {
-  /** Stored in users' data, so it never changes. */
-  id: string;
-  title: string;
-  /** The one thing to know before the first step. */
-  keyPoint: string;
-  /** Users' data stores step indexes, so a new step is only ever appended. */
-  steps: GuideStep[];
-  notes: string[];
-  /** Search terms that the title lacks. */
-  keywords: string;
+  answers: readonly Answer[];
 }
 
 export interface Guide extends GuideRecord {
   categoryId: CategoryId;
 }
 
-export interface CategoryRecord {
-  id: CategoryId;
-  title: string;
-  guides: GuideRecord[];
-  phrases: PhraseRecord[];
-}
-
 export interface Category extends CategoryRecord {
   guides: Guide[];
   phrases: Phrase[];
-}
-
-export interface Sign extends BilingualText {
-  romaji: string;
-  note?: string;
-}
-
-export interface SignGroup {
-  title: string;
-  signs: Sign[];
-}
-
-export interface EmergencyNumber {
-  id: string;
-  title: string;
-  displayNumber: string;
-  /** The part of the `tel:` URL after the scheme. */
-  dialNumber: string;
-  description: string;
-  /** The phrase that asks someone else to make the call. */
-  requestPhraseId: string;
 }
 
 /** One ride of the traveller's leg. A segment's ride steps have this shape. */

@@ -1,0 +1,57 @@
+import { createAnalyzer, splitList } from '@/models/content/survival/search/analyzer';
+import { createKitSearch } from '@/models/content/survival/search/createKitSearch';
+import { listDocuments } from '@/models/content/survival/search/documents';
+import { LANGUAGES_BY_LOCALE } from '@/models/content/survival/search/searchKit';
+
+describe.each(Object.entries(LANGUAGES_BY_LOCALE))('the %s vocabulary', (_locale, language) => {
+  const { getExpressionKey } = createAnalyzer(language);
+  const { vocabulary, keywords, emergencies } = language;
+
+  test('names only documents that exist', () => {
+    const documentKeys = listDocuments().map((document) => document.key);
+    expect(Object.keys({ ...keywords, ...emergencies }).filter((key) => !documentKeys.includes(key))).toEqual([]);
+  });
+
+  test('has no expression in two synonym groups, or both in a group and ignored', () => {
+    const keys = [vocabulary.ignored, ...vocabulary.synonyms].flatMap((group) => [
+      ...new Set(splitList(group).map(getExpressionKey)),
+    ]);
+    expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
+  });
+
+  test('has no expression that consists of fillers alone', () => {
+    const lists = [...vocabulary.synonyms, ...Object.values({ ...vocabulary.implications, ...emergencies })];
+    const expressions = lists.flatMap((list) => list.split(/[,+]/));
+    expect(expressions.filter((expression) => getExpressionKey(expression) === '')).toEqual([]);
+  });
+});
+
+describe('a language without reliable spaces', () => {
+  const searchKit = createKitSearch({
+    vocabulary: {
+      fillers: '了, 的, 를',
+      ignored: '我, 어요',
+      people: '媽',
+      wordForms: {},
+      synonyms: ['車票, 票', '遺失, 不見', '분실, 잃어버'],
+      implications: { 東西: '外套' },
+    },
+    keywords: {
+      'guide/lost-paper-ticket': '車票遺失, 승차권 분실',
+      'guide/left-on-train': '東西',
+      'phrase/where-toilet': '洗手間',
+    },
+    emergencies: { 'guide/someone-collapsed': '昏倒, 叫 + 不醒' },
+  });
+
+  test.each([
+    ['synonyms inside a clause', '我的票不見了', 'lost-paper-ticket'],
+    ['a keyword that is in no list', '請問洗手間在哪', 'where-toilet'],
+    ['an implied term', '外套忘了', 'left-on-train'],
+    ['an emergency beside another topic', '車票不見了我媽昏倒了', 'someone-collapsed'],
+    ['an emergency in two parts', '怎麼叫都不醒', 'someone-collapsed'],
+    ['a stem before its ending, and a noun before its particle', '승차권을 잃어버렸어요', 'lost-paper-ticket'],
+  ])('finds %s', (_name, query, expectedId) => {
+    expect(searchKit(query).entries[0].id).toBe(expectedId);
+  });
+});
