@@ -1,5 +1,7 @@
+import { t } from '@lingui/core/macro';
+
 import { MissingScreen } from '@/components/navigation/MissingScreen';
 
 export default function NotFoundRoute() {
-  return <MissingScreen title="There is no such page" message="The link may be mistyped or out of date." />;
+  return <MissingScreen title={t`There is no such page`} message={t`The link may be mistyped or out of date.`} />;
 }

@@ -7,17 +7,20 @@ type PressHandler = (event: GestureResponderEvent) => void;
 
 const doubleTapFilter = createDoubleTapFilter();
 
-/** Wraps a control's `onPress`, so that it ignores the second tap of a double tap that began on another control. */
-export function useGuardedPress(onPress: PressHandler | null | undefined): PressHandler {
-  const controlId = useId();
+/**
+ * Wraps a control's `onPress`, so that it ignores the second tap of a double tap that began on another control. A
+ * control whose `actionKey` has changed counts as another.
+ */
+export function useGuardedPress(onPress: PressHandler | null | undefined, actionKey = ''): PressHandler {
+  const controlId = useId() + actionKey;
   useLayoutEffect(() => {
     doubleTapFilter.recordChange(controlId);
     return () => doubleTapFilter.recordChange(controlId);
   }, [controlId]);
 
   return (event) => {
-    // A phone's touch has `timestamp`, and a browser's click has `timeStamp`.
-    const { pageX, pageY, timestamp = event.timeStamp } = event.nativeEvent;
+    // A phone's touch has `timestamp`, and a browser's click has `timeStamp`. Its Enter key has no `nativeEvent`.
+    const { pageX, pageY, timestamp = event.timeStamp } = event.nativeEvent ?? {};
     // A press by a keyboard or a screen reader has no position.
     const isTap = Boolean(pageX || pageY);
     if (!isTap || doubleTapFilter.acceptTap({ controlId, x: pageX, y: pageY, timeMs: timestamp })) onPress?.(event);

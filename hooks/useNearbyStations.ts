@@ -10,9 +10,19 @@ import { useServices } from './useServices';
 export type NearbyFailure =
   { kind: 'denied' } | { kind: 'services_off' } | { kind: 'timeout' } | { kind: 'too_far'; nearest: NearbyStation };
 
-type NearbyState = { kind: 'locating' } | { kind: 'found'; stations: readonly NearbyStation[] } | NearbyFailure;
+interface NearbyStations {
+  kind: 'found';
+  stations: readonly NearbyStation[];
+  /** How far out an approximate position may be. Null for a precise one. */
+  uncertaintyKm: number | null;
+}
+
+type NearbyState = { kind: 'locating' } | NearbyStations | NearbyFailure;
 
 const MAX_NEARBY_KM = 30;
+
+/** City stations are a few hundred metres apart, so a less accurate position can rank them wrongly. */
+const MAX_PRECISE_ACCURACY_METERS = 100;
 
 /** Locates the device and ranks the stations around it. This is the only place that asks for location permission. */
 export function useNearbyStations() {
@@ -26,7 +36,7 @@ export function useNearbyStations() {
     const permission = await location.getPermission();
     if (permission !== 'undetermined' || wasLocationAsked) return permission === 'granted';
     const isGranted = (await location.requestPermission()) === 'granted';
-    // Only a refusal is recorded: "Allow Once" expires to undetermined, and that traveller expects another prompt.
+    // Only a refusal is recorded: a one-time grant expires, and that traveller expects another prompt.
     if (!isGranted) markLocationAsked();
     return isGranted;
   }
@@ -37,7 +47,9 @@ export function useNearbyStations() {
     if (position.kind !== 'found') return position;
     const nearestStations = listNearestStations(position.coordinates);
     const stations = nearestStations.filter(({ distanceKm }) => distanceKm <= MAX_NEARBY_KM);
-    return stations.length > 0 ? { kind: 'found', stations } : { kind: 'too_far', nearest: nearestStations[0]! };
+    if (stations.length === 0) return { kind: 'too_far', nearest: nearestStations[0]! };
+    const isApproximate = position.accuracyMeters > MAX_PRECISE_ACCURACY_METERS;
+    return { kind: 'found', stations, uncertaintyKm: isApproximate ? position.accuracyMeters / 1000 : null };
   });
 
   useEffect(() => {
@@ -51,7 +63,10 @@ export function useNearbyStations() {
   }, [attemptCount]);
 
   // Tries again when the traveller comes back from the system settings.
-  const dependsOnSettings = state.kind === 'denied' || state.kind === 'services_off';
+  const dependsOnSettings =
+    state.kind === 'denied' ||
+    state.kind === 'services_off' ||
+    (state.kind === 'found' && state.uncertaintyKm !== null);
   useEffect(() => {
     if (!dependsOnSettings) return;
     const subscription = AppState.addEventListener('change', (appState) => {

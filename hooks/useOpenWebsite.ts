@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { useServices } from './useServices';
@@ -11,14 +12,14 @@ export function useOpenWebsite() {
   async function openWebsite(url: string): Promise<boolean> {
     try {
       if (!(await isOnline())) {
-        setFailureMessage('You are offline. A connection is needed to open the site.');
+        setFailureMessage(t`You are offline. A connection is needed to open the site.`);
         return false;
       }
       await openUrl(url);
       setFailureMessage(null);
       return true;
     } catch {
-      setFailureMessage(`Your browser did not open. The address is ${url}`);
+      setFailureMessage(t`Your browser did not open. The address is ${url}`);
       return false;
     }
   }

@@ -17,6 +17,8 @@
       body,
       #root {
         height: 100%;
+        /* A sheet that is swiped down must not reload the page. */
+        overscroll-behavior-y: none;
       }
       body {
         overflow: hidden;

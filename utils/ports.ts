@@ -8,10 +8,11 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
+/** `undetermined` means that the system would show its prompt, as it does again once a one-time grant has expired. */
 type LocationPermission = 'undetermined' | 'granted' | 'denied';
 
 export type PositionResult =
-  { kind: 'found'; coordinates: Coordinates } | { kind: 'services_off' } | { kind: 'timeout' };
+  { kind: 'found'; coordinates: Coordinates; accuracyMeters: number } | { kind: 'services_off' } | { kind: 'timeout' };
 
 export interface LocationService {
   /** Never shows a prompt. */
@@ -35,7 +36,7 @@ export interface PickedFile {
 }
 
 export interface FileService {
-  /** Offers `text` as a file: the share sheet on a phone, a download in a browser. */
+  /** Offers `text` as a file: the share sheet on a phone, a download in a browser. Its extension sets the type. */
   exportTextFile(fileName: string, text: string): Promise<void>;
   /** Resolves to null if the user cancels the picker. */
   pickTextFile(): Promise<PickedFile | null>;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation, usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
@@ -8,10 +9,10 @@ import { usePreventUnload } from '@/hooks/usePreventUnload';
 export function DiscardDialog({ onDiscard, onCancel }: { onDiscard: () => void; onCancel: () => void }) {
   return (
     <ConfirmDialog
-      title="Discard your changes?"
-      message="What you entered has not been saved."
-      cancelLabel="Keep editing"
-      confirmLabel="Discard"
+      title={t`Discard your changes?`}
+      message={t`What you entered has not been saved.`}
+      cancelLabel={t`Keep editing`}
+      confirmLabel={t`Discard`}
       onCancel={onCancel}
       onConfirm={onDiscard}
     />

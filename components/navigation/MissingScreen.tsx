@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
 import SignpostBig from 'lucide-react-native/icons/signpost-big';
 
@@ -14,9 +15,9 @@ interface MissingScreenProps {
 export function MissingScreen({ title, message }: MissingScreenProps) {
   const router = useRouter();
   return (
-    <Screen title="Not found">
+    <Screen title={t`Not found`}>
       <EmptyState icon={SignpostBig} title={title} message={message}>
-        <Button label="Go to my trips" onPress={() => router.dismissTo('/')} />
+        <Button label={t`Go to my trips`} onPress={() => router.dismissTo('/')} />
       </EmptyState>
     </Screen>
   );
@@ -24,6 +25,9 @@ export function MissingScreen({ title, message }: MissingScreenProps) {
 
 export function MissingTripScreen() {
   return (
-    <MissingScreen title="This trip is no longer here" message="It was deleted, or it was saved on another device." />
+    <MissingScreen
+      title={t`This trip is no longer here`}
+      message={t`It was deleted, or it was saved on another device.`}
+    />
   );
 }

@@ -6,6 +6,7 @@ import { StoreGate } from '@/components/storage/StoreGate';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useTheme } from '@/hooks/useTheme';
 
 import { AppTheme } from './AppTheme';
 
@@ -15,9 +16,29 @@ const FONT_SOURCES = {
   [FONT_FAMILIES.japanese]: require('@/assets/fonts/NotoSansJP-Medium.ttf'),
 };
 
+function ScreenStack() {
+  const theme = useTheme();
+  return (
+    <Stack
+      screenOptions={{
+        animation: useReducedMotion() ? 'none' : 'default',
+        // `Screen` sets the title, and draws a header of its own where the system shows none.
+        headerShown: Platform.OS !== 'web',
+        title: '',
+        headerStyle: { backgroundColor: theme.background },
+        headerTitleStyle: { fontFamily: FONT_FAMILIES.latin.bold },
+        headerTintColor: theme.ink,
+        headerShadowVisible: false,
+        headerBackButtonDisplayMode: 'minimal',
+      }}
+    >
+      <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Tabifare' }} />
+    </Stack>
+  );
+}
+
 export function RootNavigator() {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const isMotionReduced = useReducedMotion();
 
   // Native text does not lay out again when its font arrives, so it waits. A browser swaps the font in.
   if (!areFontsLoaded && !fontError && Platform.OS !== 'web') return null;
@@ -26,7 +47,7 @@ export function RootNavigator() {
     <AppTheme>
       <ToastHost>
         <StoreGate>
-          <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }} />
+          <ScreenStack />
         </StoreGate>
       </ToastHost>
     </AppTheme>

@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -12,38 +13,39 @@ import { MAX_COLUMN_WIDTH, space } from '@/constants/theme';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
-const TABS = [
-  { routeName: 'index', label: 'Trips', icon: Route },
-  { routeName: 'checker', label: 'Card checker', icon: CreditCard },
-  { routeName: 'kit', label: 'Survival kit', icon: LifeBuoy },
-  { routeName: 'settings', label: 'Settings', icon: Settings },
-];
+import { TABS } from './tabs';
 
-// iOS has no accessibility trait for a tab, so VoiceOver would not announce it as a control.
-const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const TAB_ICONS = { index: Route, checker: CreditCard, kit: LifeBuoy, settings: Settings };
 
+/** The tab bar of the web app. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const theme = useTheme();
   const barStyle = { backgroundColor: theme.surface, borderColor: theme.border, paddingBottom: insets.bottom };
+
+  function pressTab(routeName: string) {
+    // The selected tab's screen scrolls to the top on this event.
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName, undefined, { merge: true });
+  }
+
   return (
     <View role="navigation" style={[styles.bar, barStyle]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ routeName, label, icon }) => {
+        {TABS.map(({ routeName, label }) => {
           const isSelected = state.routes[state.index]?.name === routeName;
           const color = isSelected ? theme.accent : theme.inkMuted;
           return (
             <Touchable
               key={routeName}
-              role={TAB_ROLE}
+              role="tab"
               aria-selected={isSelected}
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={label}
-              onPress={() => navigation.navigate(routeName, undefined, { merge: true })}
+              onPress={() => pressTab(routeName)}
               style={[styles.tab, { borderColor: isSelected ? color : 'transparent' }]}
             >
-              <Icon glyph={icon} size={24} color={color} />
-              <AppText variant="small" color={color} allowFontScaling={false} style={styles.label}>
-                {label}
+              <Icon glyph={TAB_ICONS[routeName]} size={24} color={color} />
+              <AppText variant="small" color={color} style={styles.label}>
+                {t(label)}
               </AppText>
             </Touchable>
           );

@@ -1,6 +1,7 @@
 import { type ComponentType, createElement, Suspense } from 'react';
 
 import { LoadingState } from '@/components/ui/LoadingState';
+import { useHasBeenFocused } from '@/hooks/useHasBeenFocused';
 import { useLazyModule } from '@/hooks/useLazyModule';
 import { createLazyModule } from '@/utils/lazyModule';
 
@@ -16,6 +17,8 @@ export function createLazyScreen<Props extends object>(importScreen: () => Promi
   }
 
   function LazyScreen(props: Props) {
+    // A phone's tab bar mounts every tab at launch.
+    if (!useHasBeenFocused()) return null;
     return (
       <Suspense fallback={<LoadingState />}>
         <LoadedScreen {...props} />

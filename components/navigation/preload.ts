@@ -1,6 +1,9 @@
+import { useEffect } from 'react';
+
 import * as checkerScreens from '@/components/checker/lazyScreens';
 import * as legScreens from '@/components/legs/lazyScreens';
 import * as planScreens from '@/components/plan/lazyScreens';
+import * as privacyScreens from '@/components/privacy/lazyScreens';
 import * as quickScreens from '@/components/quick/lazyScreens';
 import * as settingsScreens from '@/components/settings/lazyScreens';
 import * as stationScreens from '@/components/stations/lazyScreens';
@@ -25,6 +28,7 @@ const SCREEN_GROUPS = [
   verdictScreens,
   planScreens,
   stationScreens,
+  privacyScreens,
 ];
 
 /** Pauses between tasks, so that input is handled and frames are drawn. */
@@ -36,7 +40,7 @@ async function runTasks(tasks: readonly (() => unknown)[]): Promise<void> {
 }
 
 /** Loads the on-demand modules and builds the content indexes after the first screen, so that no tap waits for them. */
-export async function preloadApp(): Promise<void> {
+async function preloadApp(): Promise<void> {
   try {
     const engine = await engineModule.load();
     const screenTasks = SCREEN_GROUPS.flatMap((screens) => Object.values(screens).map((screen) => screen.preload));
@@ -45,4 +49,11 @@ export async function preloadApp(): Promise<void> {
     // A screen imports what it needs when it opens, and reports its own failure.
     resetFailedImports();
   }
+}
+
+/** Called by the tabs, which mount with the first screen whichever link opened the app. */
+export function usePreloadApp(): void {
+  useEffect(() => {
+    void preloadApp();
+  }, []);
 }

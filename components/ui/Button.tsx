@@ -31,6 +31,7 @@ export function Button({ label, variant = 'primary', icon, style, ...props }: Bu
   const { fill, outline, ink } = getButtonColors(useTheme(), variant);
   return (
     <Touchable
+      actionKey={label}
       {...props}
       style={[
         styles.button,

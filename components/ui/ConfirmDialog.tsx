@@ -1,33 +1,40 @@
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { ButtonRow } from './ButtonRow';
-import { Sheet } from './Sheet';
+import { t } from '@lingui/core/macro';
+import { useEffect, useEffectEvent } from 'react';
+import { Alert } from 'react-native';
 
-interface ConfirmDialogProps {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  onConfirm: () => void;
-  onCancel: () => void;
-}
+import type { ConfirmDialogProps } from './confirmDialogProps';
 
-/** Confirms a destructive action. It replaces `Alert.alert`, which does nothing on the web. */
-export function ConfirmDialog({
-  title,
-  message,
-  confirmLabel,
-  cancelLabel = 'Cancel',
-  onConfirm,
-  onCancel,
-}: ConfirmDialogProps) {
-  return (
-    <Sheet title={title} onClose={onCancel}>
-      <AppText>{message}</AppText>
-      <ButtonRow>
-        <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
-        <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
-      </ButtonRow>
-    </Sheet>
-  );
+/** The app cannot filter a system alert's touches, so the alert waits until a double tap's second touch has begun. */
+export const ALERT_DELAY_MS = 350;
+
+/** Confirms a destructive action in the system's alert. */
+export function ConfirmDialog(props: ConfirmDialogProps) {
+  const { title, message, confirmLabel, cancelLabel = t`Cancel`, onConfirm, onCancel } = props;
+  const reportAnswer = useEffectEvent((isConfirmed: boolean) => (isConfirmed ? onConfirm() : onCancel()));
+
+  useEffect(() => {
+    // An alert cannot be withdrawn, so the answer to an outdated one is ignored.
+    let isCurrent = true;
+    const confirmAction = () => isCurrent && reportAnswer(true);
+    const cancelAction = () => isCurrent && reportAnswer(false);
+
+    const timer = setTimeout(() => {
+      Alert.alert(
+        title,
+        message,
+        [
+          { text: cancelLabel, style: 'cancel', onPress: cancelAction },
+          { text: confirmLabel, style: 'destructive', onPress: confirmAction },
+        ],
+        { cancelable: true, onDismiss: cancelAction },
+      );
+    }, ALERT_DELAY_MS);
+
+    return () => {
+      isCurrent = false;
+      clearTimeout(timer);
+    };
+  }, [title, message, confirmLabel, cancelLabel]);
+
+  return null;
 }

@@ -1,8 +1,10 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { t } from '@lingui/core/macro';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, space } from '@/constants/theme';
 import { MAX_FONT_SCALE } from '@/constants/typography';
+import { useAutoFocus } from '@/hooks/useAutoFocus';
 import { useInputBoxStyle } from '@/hooks/useInputBoxStyle';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -17,17 +19,24 @@ export interface InputProps extends TextInputProps {
 }
 
 /** A text input in an outline that shows focus. */
-export function Input({ hasError, leading, trailing, onFocus, onBlur, ...props }: InputProps) {
+export function Input({ ref, hasError, leading, trailing, autoFocus, onFocus, onBlur, ...props }: InputProps) {
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
+  const isFocusedOnMount = useAutoFocus(inputRef, autoFocus);
   return (
     <View style={[useInputBoxStyle(hasError), isFocused && [styles.focusRing, { outlineColor: theme.ink }]]}>
       {leading}
       <TextInput
+        ref={inputRef}
+        autoFocus={isFocusedOnMount}
         aria-invalid={hasError}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={theme.inkMuted}
         keyboardAppearance={theme.isDark ? 'dark' : 'light'}
+        // iOS adds this button above a number pad, which has no return key.
+        inputAccessoryViewButtonLabel={t`Done`}
         {...props}
         onFocus={(event) => {
           setIsFocused(true);

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -14,13 +16,17 @@ export function LoadingState({ message }: { message?: string }) {
   const theme = useTheme();
   const [isSpinning, setIsSpinning] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setIsSpinning(true), SPINNER_DELAY_MS);
+    const timer = setTimeout(() => {
+      setIsSpinning(true);
+      // A slow launch shows the spinner rather than a splash screen that seems stuck.
+      SplashScreen.hide();
+    }, SPINNER_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
 
   return (
     <Column gap="md" style={styles.container}>
-      {isSpinning && <ActivityIndicator aria-label={message ?? 'Loading'} size="large" color={theme.accent} />}
+      {isSpinning && <ActivityIndicator aria-label={message ?? t`Loading`} size="large" color={theme.accent} />}
       {message ? (
         <AppText isMuted isCentered>
           {message}

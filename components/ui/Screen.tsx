@@ -1,14 +1,19 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { HeaderHeightContext, HeaderShownContext } from 'expo-router/react-navigation';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactNode, use, useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_COLUMN_WIDTH, space } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useSafeAreaPadding } from '@/hooks/useSafeAreaPadding';
 import { useScreenOffset } from '@/hooks/useScreenOffset';
 import { useTheme } from '@/hooks/useTheme';
 import { useToastArea } from '@/hooks/useToastArea';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { SCROLL_PROPS } from './scrollProps';
+import { SystemHeader } from './SystemHeader';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** The main action, fixed above the keyboard and the home indicator. */
@@ -18,39 +23,52 @@ interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
 }
 
+function ScrollingContent({ children }: { children: ReactNode }) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+  return (
+    <ScrollView
+      {...SCROLL_PROPS}
+      ref={scrollViewRef}
+      tabIndex={0}
+      contentContainerStyle={[styles.column, styles.content]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 /** The frame of every screen: safe areas, keyboard avoidance, header, the centred column and the footer. */
 export function Screen({ footer, hasOwnScroll, children, ...headerProps }: ScreenProps) {
   const theme = useTheme();
-  const insets = useSafeAreaInsets();
   const safeAreaPadding = useSafeAreaPadding();
-  const screenOffset = useScreenOffset();
+  const bottomInset = useBottomInset();
   const toastAreaProps = useToastArea();
   const isInModal = headerProps.onClose !== undefined;
-  // On a root screen the tab bar takes the bottom inset.
-  const bottomInset = headerProps.isRoot ? 0 : insets.bottom;
-  const frameStyle = { backgroundColor: theme.background, ...safeAreaPadding };
+  const hasSystemHeader = use(HeaderShownContext) && !isInModal;
+  const topOffset = useScreenOffset() + (use(HeaderHeightContext) ?? 0);
+
+  // The splash screen stays until there is a screen to replace it.
+  useEffect(() => SplashScreen.hide(), []);
+
   return (
     <KeyboardAvoidingView
       role={isInModal ? undefined : 'main'}
       behavior="padding"
-      keyboardVerticalOffset={isInModal ? 0 : screenOffset}
-      style={[styles.fill, frameStyle]}
+      // The keyboard covers the bottom inset, so that is not kept clear above it.
+      keyboardVerticalOffset={(isInModal ? 0 : topOffset) - bottomInset}
+      style={[
+        styles.fill,
+        safeAreaPadding,
+        hasSystemHeader && styles.belowHeader,
+        { backgroundColor: theme.background },
+      ]}
     >
       <View style={styles.column}>
-        <ScreenHeader {...headerProps} />
+        {hasSystemHeader ? <SystemHeader {...headerProps} /> : <ScreenHeader {...headerProps} />}
       </View>
-      <View {...(!isInModal && toastAreaProps)} style={styles.fill}>
-        {hasOwnScroll ? (
-          <View style={[styles.fill, styles.column]}>{children}</View>
-        ) : (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.content]}
-          >
-            {children}
-          </ScrollView>
-        )}
+      <View {...(!isInModal && toastAreaProps)} style={[styles.fill, hasOwnScroll && styles.column]}>
+        {hasOwnScroll ? children : <ScrollingContent>{children}</ScrollingContent>}
       </View>
       {footer ? (
         <View
@@ -70,6 +88,7 @@ export function Screen({ footer, hasOwnScroll, children, ...headerProps }: Scree
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  belowHeader: { paddingTop: 0 },
   column: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingBottom: space.xl },
   footerBar: { borderTopWidth: 1 },

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -17,14 +18,15 @@ export interface ScreenHeaderProps {
   isRoot?: boolean;
   /** Replaces the back button with a close button, for a screen inside a modal. */
   onClose?: () => void;
-  /** Icon buttons at the trailing edge. */
+  /** Icon buttons at the trailing edge. A phone renders them in its navigation bar, outside the screen's contexts. */
   actions?: ReactNode;
 }
 
 function BackButton() {
-  return <IconButton icon={ArrowLeft} label="Back" onPress={useGoBack()} />;
+  return <IconButton icon={ArrowLeft} label={t`Back`} onPress={useGoBack()} />;
 }
 
+/** The header of a screen that has no system navigation bar: a tab, a modal, or any screen in a browser. */
 export function ScreenHeader({ title, isRoot, onClose, actions }: ScreenHeaderProps) {
   const theme = useTheme();
   if (isRoot) {
@@ -42,8 +44,8 @@ export function ScreenHeader({ title, isRoot, onClose, actions }: ScreenHeaderPr
   }
   return (
     <Row gap="xs" style={[styles.bar, styles.stackHeader]}>
-      {onClose ? <IconButton icon={X} label="Close" onPress={onClose} /> : <BackButton />}
-      <Heading level={1} variant="title" numberOfLines={2} style={styles.title}>
+      {onClose ? <IconButton icon={X} label={t`Close`} onPress={onClose} /> : <BackButton />}
+      <Heading level={1} variant="heading" numberOfLines={2} style={styles.title}>
         {title}
       </Heading>
       {actions}
@@ -54,7 +56,7 @@ export function ScreenHeader({ title, isRoot, onClose, actions }: ScreenHeaderPr
 const styles = StyleSheet.create({
   bar: { minHeight: 56 },
   rootHeader: { paddingHorizontal: space.lg, paddingTop: space.sm },
-  stackHeader: { padding: space.xs },
-  title: { flex: 1, minWidth: 0 },
+  stackHeader: { paddingHorizontal: space.xs },
+  title: { flex: 1, minWidth: 0, marginVertical: space.sm },
   rule: { height: 4 },
 });

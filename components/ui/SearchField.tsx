@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
@@ -19,7 +20,7 @@ interface SearchFieldProps extends InputProps {
 export function SearchField({ label, ...inputProps }: SearchFieldProps) {
   const theme = useTheme();
   const clearButton = (
-    <IconButton icon={X} label="Clear search" onPress={() => inputProps.onChangeText('')} style={styles.clear} />
+    <IconButton icon={X} label={t`Clear search`} onPress={() => inputProps.onChangeText('')} style={styles.clear} />
   );
   return (
     <Input

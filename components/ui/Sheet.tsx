@@ -1,16 +1,19 @@
+import { t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_COLUMN_WIDTH, radius, space } from '@/constants/theme';
 import { useGuardedPress } from '@/hooks/useGuardedPress';
+import { useSheetMotion } from '@/hooks/useSheetMotion';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Overlay } from './Overlay';
+import { SCROLL_PROPS } from './scrollProps';
 
 interface SheetProps {
   title: string;
@@ -18,37 +21,69 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A modal panel at the bottom of the screen. It is open while it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+interface SheetContentProps extends Omit<SheetProps, 'onClose'> {
+  motion: ReturnType<typeof useSheetMotion>;
+}
+
+function SheetContent({ title, motion, children }: SheetContentProps) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const handleScrimPress = useGuardedPress(onClose);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const handleScrimPress = useGuardedPress(motion.slideOut);
   return (
-    <Overlay label={title} onClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { backgroundColor: theme.scrim, paddingTop: insets.top + space.xl }]}
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.frame, { paddingTop: insets.top + space.xl }]}
+    >
+      <Animated.View
+        onLayout={motion.onPanelLayout}
+        style={[styles.panel, motion.panelStyle, { backgroundColor: theme.background, paddingBottom: insets.bottom }]}
       >
-        <View style={[styles.panel, { backgroundColor: theme.background, paddingBottom: insets.bottom }]}>
+        <View {...motion.dragHandlers}>
+          <View style={[styles.grabber, { backgroundColor: theme.borderStrong }]} />
           <Row style={styles.header}>
             <Heading variant="title" numberOfLines={3} style={styles.title}>
               {title}
             </Heading>
-            <IconButton icon={X} label="Close" onPress={onClose} />
+            <IconButton icon={X} label={t`Close`} onPress={motion.slideOut} />
           </Row>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
         </View>
-        {/* Follows the panel, because a browser focuses a dialog's first element. */}
+        <ScrollView
+          {...SCROLL_PROPS}
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          scrollEventThrottle={100}
+          onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+        >
+          <View {...(!isScrolled && motion.dragHandlers)} collapsable={false} style={styles.content}>
+            {children}
+          </View>
+        </ScrollView>
+      </Animated.View>
+      {/* Follows the panel, because a browser focuses a dialog's first element. */}
+      <Animated.View
+        testID="sheet-scrim"
+        style={[StyleSheet.absoluteFill, motion.scrimStyle, { backgroundColor: theme.scrim }]}
+      >
         <Pressable accessible={false} tabIndex={-1} onPress={handleScrimPress} style={StyleSheet.absoluteFill} />
-      </KeyboardAvoidingView>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A modal panel that slides up from the bottom of the screen and can be swiped away. It is open while it is mounted. */
+export function Sheet({ onClose, ...contentProps }: SheetProps) {
+  const motion = useSheetMotion(onClose);
+  return (
+    <Overlay label={contentProps.title} onClose={motion.slideOut}>
+      <SheetContent {...contentProps} motion={motion} />
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   panel: {
     zIndex: 1,
     flexShrink: 1,
@@ -57,7 +92,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
   },
-  header: { paddingTop: space.md, paddingLeft: space.lg, paddingRight: space.xs },
-  title: { flex: 1, minWidth: 0 },
+  grabber: { alignSelf: 'center', width: 36, height: 4, marginTop: space.sm, borderRadius: radius.pill },
+  header: { paddingLeft: space.lg, paddingRight: space.xs },
+  title: { flex: 1, minWidth: 0, marginVertical: space.sm },
   content: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
 });

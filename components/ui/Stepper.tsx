@@ -3,13 +3,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 
 import { useInputBoxStyle } from '@/hooks/useInputBoxStyle';
+import { useServices } from '@/hooks/useServices';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { LiveRegion } from './LiveRegion';
 
 interface StepperProps {
-  /** What is counted, for the buttons' accessible names: "Fewer adults", "More adults". */
-  noun: string;
+  /** The buttons' accessible names, such as "Fewer adults" and "More adults". */
+  decreaseLabel?: string;
+  increaseLabel?: string;
+  /** @deprecated Pass `decreaseLabel` and `increaseLabel`. */
+  noun?: string;
   value: number;
   /** The displayed value, such as "2 adults". */
   valueLabel: string;
@@ -18,19 +23,30 @@ interface StepperProps {
   onChange: (value: number) => void;
 }
 
-export function Stepper({ noun, value, valueLabel, min, max, onChange }: StepperProps) {
+export function Stepper(props: StepperProps) {
+  const { decreaseLabel = `Fewer ${props.noun}`, increaseLabel = `More ${props.noun}` } = props;
+  const { value, valueLabel, min, max, onChange } = props;
+  const { playHaptic } = useServices();
+
+  function changeValue(step: number) {
+    playHaptic('selection');
+    onChange(value + step);
+  }
+
   return (
     <View style={[useInputBoxStyle(), styles.stepper]}>
-      <IconButton icon={Minus} label={`Fewer ${noun}`} disabled={value <= min} onPress={() => onChange(value - 1)} />
-      <AppText variant="label" aria-live="polite" isCentered style={styles.value}>
-        {valueLabel}
-      </AppText>
-      <IconButton icon={Plus} label={`More ${noun}`} disabled={value >= max} onPress={() => onChange(value + 1)} />
+      <IconButton icon={Minus} label={decreaseLabel} disabled={value <= min} onPress={() => changeValue(-1)} />
+      <LiveRegion text={valueLabel} style={styles.value}>
+        <AppText variant="label" isCentered>
+          {valueLabel}
+        </AppText>
+      </LiveRegion>
+      <IconButton icon={Plus} label={increaseLabel} disabled={value >= max} onPress={() => changeValue(1)} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   stepper: { gap: 0, minHeight: 0, paddingHorizontal: 0, maxWidth: '100%' },
-  value: { flexGrow: 1, minWidth: 56 },
+  value: { flexGrow: 1, flexShrink: 1, minWidth: 56 },
 });

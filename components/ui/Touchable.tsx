@@ -8,6 +8,8 @@ import { KEYBOARD_PROPS } from './keyboardProps';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Identifies what a press does, for a control where that can change between the two taps of a double tap. */
+  actionKey?: string;
 }
 
 const HAS_RIPPLE = Platform.OS === 'android';
@@ -17,13 +19,21 @@ const RIPPLE = { color: RIPPLE_COLOR, foreground: true };
  * The base of every control: a button role by default, the minimum target size, the platform's touch feedback, a
  * disabled state, and the guard against double taps.
  */
-export function Touchable({ style, disabled, role = 'button', onPress, onLongPress, ...props }: TouchableProps) {
+export function Touchable({
+  style,
+  disabled,
+  role = 'button',
+  actionKey,
+  onPress,
+  onLongPress,
+  ...props
+}: TouchableProps) {
   const { playHaptic } = useServices();
 
   const handlePress = useGuardedPress((event) => {
     if (role === 'radio' || role === 'checkbox') playHaptic('selection');
     onPress?.(event);
-  });
+  }, actionKey);
 
   const handleLongPress: PressableProps['onLongPress'] = (event) => {
     playHaptic('lift');

@@ -6,6 +6,6 @@ const GINZA_CROSSING = { lat: 35.6712, lon: 139.765 };
 export const fixedLocation: LocationService = {
   getPermission: async () => 'granted',
   requestPermission: async () => 'granted',
-  getPosition: async () => ({ kind: 'found', coordinates: GINZA_CROSSING }),
+  getPosition: async () => ({ kind: 'found', coordinates: GINZA_CROSSING, accuracyMeters: 10 }),
   openSettings: null,
 };

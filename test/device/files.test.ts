@@ -1,18 +1,47 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 
+import { closeShareSheet, shareSheet } from '@/test/support/native/fileSharing';
 import { files } from '@/utils/device/files';
 
 // expo-file-system runs on its own in-memory mock, which jest-expo installs.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sharing/build/SharingNativeModule', () => jest.requireActual('@/test/support/native/fileSharing'));
+
+afterEach(closeShareSheet);
+
+test.each([
+  ['backup.json', 'application/json'],
+  ['trip.ics', 'text/calendar'],
+])('%s is shared as %s', (fileName, expectedMimeType) => {
+  void files.exportTextFile(fileName, 'text');
+  expect(shareSheet.request.mimeType).toBe(expectedMimeType);
+});
 
 test('a second export with the same name shares the new text', async () => {
-  await files.exportTextFile('backup.json', 'first export');
-  await files.exportTextFile('backup.json', 'second');
-  const [sharedUri] = shareAsync.mock.lastCall;
-  expect(await new File(sharedUri).text()).toBe('second');
+  void files.exportTextFile('backup.json', 'first export');
+  closeShareSheet();
+  void files.exportTextFile('backup.json', 'second');
+  expect(await new File(shareSheet.request.uri).text()).toBe('second');
+});
+
+test('a cancelled share is not a failure', async () => {
+  const result = files.exportTextFile('backup.json', 'text');
+  closeShareSheet();
+  await expect(result).resolves.toBeUndefined();
+});
+
+test('an export while the share sheet is opening is not a failure', async () => {
+  void files.exportTextFile('backup.json', 'text');
+  await expect(files.exportTextFile('backup.json', 'text')).resolves.toBeUndefined();
+});
+
+test('with full storage an export rejects, and no empty file is shared', async () => {
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    throw new Error('write failed: ENOSPC');
+  });
+  await expect(files.exportTextFile('backup.json', 'text')).rejects.toThrow('ENOSPC');
+  expect(shareSheet.request).toBeNull();
 });
 
 test('a picked file reports its size in bytes and its text', async () => {

@@ -1,7 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
+import { buildKyotoPosition, phoneLocation, resetPhoneLocation } from '@/test/support/native/location';
 import { renderApp } from '@/test/support/renderApp';
 import { pressFirstControl } from '@/test/support/userEvents';
+import { location as locationAdapter } from '@/utils/device/location';
+
+jest.mock('expo-location/build/ExpoLocation', () => jest.requireActual('@/test/support/native/location'));
 
 const renderNearby = (location = {}, url = '/nearby') => renderApp({ url, services: { location } });
 const createRefusal = () => ({ requestPermission: jest.fn(async () => 'denied') });
@@ -64,4 +68,38 @@ test('a station can be searched for while the position is pending', async () => 
   await renderNearby({ getPosition: () => new Promise(() => {}) });
   await pressFirstControl('Search by name');
   expect(screen.getByLabelText('Search stations')).toBeOnTheScreen();
+});
+
+describe('on the phone’s location adapter', () => {
+  /** Opens the screen and closes the app. Returns a function that opens it again after a restart. */
+  async function visitNearby() {
+    const { services, unmount, readSavedData } = await renderNearby(locationAdapter);
+    await readSavedData();
+    unmount();
+    return () => renderApp({ url: '/nearby', services });
+  }
+
+  test('the prompt is shown again after a one-time grant has expired', async () => {
+    resetPhoneLocation({ nextFix: buildKyotoPosition() });
+    const revisitNearby = await visitNearby();
+    phoneLocation.isGranted = false;
+    await revisitNearby();
+    expect(phoneLocation.promptCount).toBe(2);
+    expect(screen.getByText('Which station are you starting from?')).toBeOnTheScreen();
+  });
+
+  test('acceptance check 11: a refused prompt is not shown again, though Android would allow it', async () => {
+    resetPhoneLocation({ isNextPromptAccepted: false });
+    const revisitNearby = await visitNearby();
+    await revisitNearby();
+    expect(phoneLocation.promptCount).toBe(1);
+  });
+
+  test('a position that may be 2 km out gives upper bounds, and no distance in metres', async () => {
+    resetPhoneLocation({ nextFix: buildKyotoPosition({ accuracy: 2000 }) });
+    await renderNearby(locationAdapter);
+    expect(screen.getByText('Your location is approximate')).toBeOnTheScreen();
+    expect(screen.getAllByText(/^Within/)[0]).toHaveTextContent('Within 3 km');
+    expect(screen.queryByText(/\d m$/)).toBeNull();
+  });
 });

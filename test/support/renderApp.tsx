@@ -4,6 +4,7 @@ import { ServicesContext } from '@/hooks/useServices';
 import { SAVED_DATA_KEY } from '@/models/store/savedDataFormat';
 import type { SavedData } from '@/models/store/types';
 
+import { FakeAlertHost } from './native/alerts';
 import { buildStoredText, type SavedDataParts } from './savedData';
 import { createTestServices } from './testServices';
 
@@ -26,7 +27,12 @@ export async function renderApp({ url = '/', savedData, services: overrides }: R
 
   const view = renderRouter('./app', {
     initialUrl: url,
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+    wrapper: ({ children }) => (
+      <ServicesContext value={services}>
+        {children}
+        <FakeAlertHost />
+      </ServicesContext>
+    ),
   });
   // The fonts, the store and the screen's module load in sequence, each after the previous render.
   for (let stepIndex = 0; stepIndex < 3; stepIndex++) await advanceTime();

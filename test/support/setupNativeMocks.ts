@@ -20,8 +20,20 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// The system draws these bars. The fakes import expo-router, which imports these modules, so they load on first use.
+jest.mock('react-native-screens/lib/commonjs/components/ScreenStackHeaderConfig', () => ({
+  ...jest.requireActual('react-native-screens/lib/commonjs/components/ScreenStackHeaderConfig'),
+  ScreenStackHeaderConfig: (props) => jest.requireActual('./native/navigationBars').FakeHeaderConfig(props),
+}));
+jest.mock('react-native-screens/lib/commonjs/components/tabs', () => ({
+  Tabs: {
+    Host: (props) => jest.requireActual('./native/navigationBars').FakeTabsHost(props),
+    Screen: (props) => jest.requireActual('./native/navigationBars').FakeTabsScreen(props),
+  },
+}));
+
 // The native picker throws on import without its native module.
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 // Preloading would transform and evaluate every screen in every test file.
-jest.mock('@/components/navigation/preload', () => ({ preloadApp: async () => {} }));
+jest.mock('@/components/navigation/preload', () => ({ usePreloadApp() {} }));

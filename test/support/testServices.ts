@@ -15,7 +15,7 @@ export function createTestServices({ location = {}, speech = {}, files = {}, ...
     location: {
       getPermission: jest.fn(async () => 'undetermined'),
       requestPermission: jest.fn(async () => 'granted'),
-      getPosition: jest.fn(async () => ({ kind: 'found', coordinates: TOKYO_STATION })),
+      getPosition: jest.fn(async () => ({ kind: 'found', coordinates: TOKYO_STATION, accuracyMeters: 10 })),
       openSettings: jest.fn(async () => {}),
       ...location,
     },

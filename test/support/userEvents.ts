@@ -1,10 +1,15 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { ALERT_DELAY_MS, ConfirmDialog } from '@/components/ui/ConfirmDialog';
+
 import { advanceTime } from './renderApp';
 
 // A render that calls use() is only flushed by an awaited act(), and fireEvent's own act() is synchronous.
 
 const DELIBERATE_TAP_INTERVAL_MS = 1000;
+
+/** Under Jest every native animation, such as a closing sheet's, ends after one frame. */
+const ANIMATION_DURATION_MS = 20;
 
 let touchTimeMs = 0;
 
@@ -12,7 +17,8 @@ let touchTimeMs = 0;
 export async function pressElement(element, { intervalMs = DELIBERATE_TAP_INTERVAL_MS } = {}) {
   touchTimeMs += intervalMs;
   await act(async () => fireEvent.press(element, { nativeEvent: { pageX: 200, pageY: 400, timestamp: touchTimeMs } }));
-  await advanceTime();
+  await advanceTime(ANIMATION_DURATION_MS);
+  if (screen.UNSAFE_queryByType(ConfirmDialog)) await advanceTime(ALERT_DELAY_MS);
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {

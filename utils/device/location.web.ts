@@ -23,7 +23,8 @@ export const location: LocationService = {
   async getPosition() {
     const result = await queryPosition(POSITION_TIMEOUT_MS);
     if ('code' in result) return { kind: result.code === result.TIMEOUT ? 'timeout' : 'services_off' };
-    return { kind: 'found', coordinates: { lat: result.coords.latitude, lon: result.coords.longitude } };
+    const { latitude, longitude, accuracy } = result.coords;
+    return { kind: 'found', coordinates: { lat: latitude, lon: longitude }, accuracyMeters: accuracy };
   },
   openSettings: null,
 };

@@ -16,8 +16,10 @@ const openNearby = (result) => async (page: Page) => {
 // prettier-ignore
 export const NEARBY_STATES: ScreenState[] = [
   { name: 'Nearby', url: '/checker', steps: [openNearby({ coords: { latitude: 35.7148, longitude: 139.7967 } })], text: 'Asakusa' },
+  { name: 'Nearby, approximate', url: '/checker', steps: [openNearby({ coords: { latitude: 35.7148, longitude: 139.7967, accuracy: 2000 } })], text: 'Your location is approximate' },
   { name: 'Nearby, too far', url: '/checker', steps: [openNearby({ coords: { latitude: 51.5, longitude: 0 } })], text: 'No covered station' },
   { name: 'Nearby, denied', url: '/nearby', savedData: { wasLocationAsked: true }, text: 'see your location' },
   { name: 'Nearby, switched off', url: '/checker', steps: [openNearby({ code: 2 })], text: 'Location is switched off' },
   { name: 'Nearby, timeout', url: '/checker', steps: [openNearby({ code: 3 })], text: 'taking too long' },
+  { name: 'Privacy policy', url: '/privacy', text: 'Deleting your data' },
 ];

@@ -1,0 +1,3 @@
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+
+export const PrivacyScreen = createLazyScreen(async () => (await import('./PrivacyScreen')).PrivacyScreen);
