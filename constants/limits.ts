@@ -19,3 +19,18 @@ export const MAX_BACKUP_FILE_BYTES = 5_000_000;
 /** Yen per unit of the home currency. */
 export const MIN_RATE_TO_YEN = 0.0001;
 export const MAX_RATE_TO_YEN = 10_000;
+
+/** The objects, arrays and values in a backup file. The backup of a full store has about a third as many. */
+export const MAX_BACKUP_VALUE_COUNT = 300_000;
+
+// An import leaves out a field that exceeds one of these, so no editor may store more.
+export const MAX_NOTE_LENGTH = 1000;
+/** A leg's car number or seat numbers. */
+export const MAX_BOOKING_FIELD_LENGTH = 100;
+export const MAX_PURCHASES_PER_TRIP = 100;
+export const MAX_TICKS_PER_TRIP = 1000;
+/** The key or the fingerprint of a checklist tick. */
+export const MAX_TICK_TEXT_LENGTH = 4000;
+export const MAX_STARRED_PHRASE_COUNT = 1000;
+export const MAX_ID_LENGTH = 100;
+export const MAX_SEGMENT_ID_LENGTH = 2000;

@@ -1,23 +1,24 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useStore } from 'react-redux';
 
-import { readBackupFile, serializeBackup } from '@/models/store/backupFormat';
+import { serializeBackup } from '@/models/store/backupFormat';
 import { applyImport, type ImportPreview, previewImport } from '@/models/store/backupImport';
-import type { RootState } from '@/models/store/types';
+import { type FileRefusal, readBackupFile } from '@/models/store/readBackupFile';
+import type { Loss, Refusal, RootState } from '@/models/store/types';
 
-import { describeRefusal } from './refusalText';
+import { useConfirmSave } from './useConfirmSave';
 import { useExportFile } from './useExportFile';
 import { useServices } from './useServices';
-import { useShowToast } from './useShowToast';
 
 type ImportState =
-  { kind: 'idle' } | { kind: 'previewing'; preview: ImportPreview } | { kind: 'refused'; message: string };
+  { kind: 'idle' } | { kind: 'previewing'; preview: ImportPreview; losses: Loss[] } | FileRefusal | Refusal;
 
 export function useBackup() {
   const store = useStore<RootState>();
   const services = useServices();
   const exportFile = useExportFile();
-  const showToast = useShowToast();
+  const confirmSave = useConfirmSave();
   const [importState, setImportState] = useState<ImportState>({ kind: 'idle' });
 
   async function pickBackupFile() {
@@ -25,18 +26,19 @@ export function useBackup() {
       const file = await services.files.pickTextFile();
       if (!file) return;
       const result = await readBackupFile(file);
-      if (result.kind === 'refused') setImportState(result);
-      else setImportState({ kind: 'previewing', preview: previewImport(store.getState().savedData, result.backup) });
+      if (result.kind === 'file_refused') return setImportState(result);
+      const preview = previewImport(store.getState().savedData, result.backup);
+      setImportState({ kind: 'previewing', preview, losses: result.losses });
     } catch {
-      setImportState({ kind: 'refused', message: 'The file could not be read. Save it to this device and try again.' });
+      setImportState({ kind: 'file_refused', reason: 'unreadable' });
     }
   }
 
   function confirmImport(preview: ImportPreview) {
     const result = applyImport(store, preview, services);
-    if (result.kind === 'refused') return setImportState({ kind: 'refused', message: describeRefusal(result) });
+    if (result.kind === 'refused') return setImportState(result);
     setImportState({ kind: 'idle' });
-    showToast('Backup imported');
+    void confirmSave(t`Backup imported`);
   }
 
   return {

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { useServices } from './useServices';
 import { useShowToast } from './useShowToast';
 import { useToday } from './useToday';
@@ -10,5 +12,5 @@ export function useExportFile() {
   return (contentType: 'backup' | 'damaged-data', text: string) =>
     files
       .exportTextFile(`tabifare-${contentType}-${today}.json`, text)
-      .catch(() => showToast('The file could not be exported. Free some space and try again.'));
+      .catch(() => showToast(t`The file could not be exported. Free some space and try again.`));
 }

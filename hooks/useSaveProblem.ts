@@ -7,10 +7,11 @@ type SaveProblem = 'slow' | 'failed' | 'conflict';
 const SLOW_SAVE_THRESHOLD_MS = 1000;
 
 /** Returns why the latest edits are not stored. Null when they are, or while a write is within its usual duration. */
-export function useSaveProblem(session: StoreSession): SaveProblem | null {
+export function useSaveProblem(session: StoreSession | null): SaveProblem | null {
   const [problem, setProblem] = useState<SaveProblem | null>(null);
 
   useEffect(() => {
+    if (!session) return;
     let slowSaveTimer: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = session.subscribeToSaveStatus(() => {
       const status = session.getSaveStatus();
@@ -21,6 +22,7 @@ export function useSaveProblem(session: StoreSession): SaveProblem | null {
     return () => {
       clearTimeout(slowSaveTimer);
       unsubscribe();
+      setProblem(null);
     };
   }, [session]);
 

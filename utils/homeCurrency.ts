@@ -22,3 +22,8 @@ export function searchCurrencies(query: string): Currency[] {
     `${code} ${name}s ${symbol}`.toLowerCase().includes(searchText),
   );
 }
+
+/** Formats a rate with its direction: "1 EUR = ¥161.5". */
+export function formatRate(currencyCode: string, rateToYen: number): string {
+  return `1 ${currencyCode} = ¥${rateToYen}`;
+}

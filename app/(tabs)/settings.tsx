@@ -1,1 +1,10 @@
-export { SettingsScreen as default } from '@/components/settings/lazyScreens';
+import { SettingsScreen } from '@/components/settings/lazyScreens';
+import { SavedDataGuard } from '@/components/storage/SavedDataGuard';
+
+export default function SettingsRoute() {
+  return (
+    <SavedDataGuard isRoot>
+      <SettingsScreen />
+    </SavedDataGuard>
+  );
+}

@@ -1,7 +1,9 @@
+import { plural, t } from '@lingui/core/macro';
 import Coins from 'lucide-react-native/icons/coins';
-import Route from 'lucide-react-native/icons/route';
 import Star from 'lucide-react-native/icons/star';
 
+import { BackupTripRow } from '@/components/storage/BackupTripRow';
+import { LossNotice } from '@/components/storage/LossNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -9,54 +11,62 @@ import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import type { ImportPreview } from '@/models/store/backupImport';
-import { formatDate } from '@/utils/dates';
-import { formatCount } from '@/utils/text';
+import type { Loss } from '@/models/store/types';
+import { formatRate } from '@/utils/homeCurrency';
 
 interface ImportPreviewSheetProps {
   preview: ImportPreview;
+  losses: readonly Loss[];
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-export function ImportPreviewSheet({ preview, onConfirm, onCancel }: ImportPreviewSheetProps) {
-  const { newTrips, existingTripCount, newPhraseIds, newHomeCurrency } = preview;
+export function ImportPreviewSheet({ preview, losses, onConfirm, onCancel }: ImportPreviewSheetProps) {
+  const { newTrips, existingTripCount, newHomeCurrency } = preview;
+  const phraseCount = preview.newPhraseIds.length;
 
-  if (newTrips.length === 0 && newPhraseIds.length === 0 && !newHomeCurrency) {
+  if (newTrips.length === 0 && phraseCount === 0 && !newHomeCurrency) {
     return (
-      <Sheet title="Nothing to add" onClose={onCancel}>
-        <AppText>Everything in this backup is already on this device.</AppText>
-        <Button variant="secondary" label="OK" onPress={onCancel} />
+      <Sheet title={t`Nothing to add`} onClose={onCancel}>
+        <AppText>
+          {losses.length === 0
+            ? t`Everything in this backup is already on this device.`
+            : t`Everything that is intact in this file is already on this device.`}
+        </AppText>
+        <LossNotice losses={losses} />
+        <Button variant="secondary" label={t`OK`} onPress={onCancel} />
       </Sheet>
     );
   }
 
   return (
-    <Sheet title="Add from this backup?" onClose={onCancel}>
+    <Sheet title={t`Add from this backup?`} onClose={onCancel}>
       <AppText>
-        Your own trips stay as they are.
-        {existingTripCount > 0 && ` ${formatCount(existingTripCount, 'trip')} that you already have will be skipped.`}
+        {plural(existingTripCount, {
+          0: 'Your own trips stay as they are.',
+          one: 'Your own trips stay as they are. # trip that you already have will be skipped.',
+          other: 'Your own trips stay as they are. # trips that you already have will be skipped.',
+        })}
       </AppText>
+      <LossNotice losses={losses} />
       <ListCard>
-        {newTrips.map(({ name, startDate, legs }, index) => (
-          <ListRow
-            key={index}
-            icon={Route}
-            title={name}
-            subtitle={`${formatDate(startDate, 'dayMonthYear')} · ${formatCount(legs.length, 'leg')}`}
-          />
+        {newTrips.map((trip, index) => (
+          <BackupTripRow key={index} trip={trip} />
         ))}
-        {newPhraseIds.length > 0 && <ListRow icon={Star} title={formatCount(newPhraseIds.length, 'starred phrase')} />}
+        {phraseCount > 0 && (
+          <ListRow icon={Star} title={plural(phraseCount, { one: '# starred phrase', other: '# starred phrases' })} />
+        )}
         {newHomeCurrency && (
           <ListRow
             icon={Coins}
-            title="Currency"
-            subtitle={`1 ${newHomeCurrency.code} = ¥${newHomeCurrency.rateToYen}`}
+            title={t`Currency`}
+            subtitle={formatRate(newHomeCurrency.code, newHomeCurrency.rateToYen)}
           />
         )}
       </ListCard>
       <ButtonRow>
-        <Button variant="secondary" label="Cancel" onPress={onCancel} />
-        <Button label="Add" onPress={onConfirm} />
+        <Button variant="secondary" label={t`Cancel`} onPress={onCancel} />
+        <Button label={t`Add`} onPress={onConfirm} />
       </ButtonRow>
     </Sheet>
   );

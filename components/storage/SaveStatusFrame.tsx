@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactNode, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +11,8 @@ import type { StoreSession } from '@/models/store/openStore';
 import { SaveBanner } from './SaveBanner';
 
 interface SaveStatusFrameProps {
-  session: StoreSession;
+  /** Null while the saved data is unavailable. */
+  session: StoreSession | null;
   onDiscardUnsavedEdits: () => void;
   children: ReactNode;
 }
@@ -24,21 +26,21 @@ export function SaveStatusFrame({ session, onDiscardUnsavedEdits, children }: Sa
 
   return (
     <Column isFlexible>
-      {problem === 'slow' && <SaveBanner tone="caution" title="Still saving" message="Keep Tabifare open." />}
-      {problem === 'failed' && (
+      {problem === 'slow' && <SaveBanner tone="caution" title={t`Still saving`} message={t`Keep Tabifare open.`} />}
+      {problem === 'failed' && session && (
         <SaveBanner
           tone="negative"
-          title="Changes not saved"
-          message="Storage may be full."
-          action={{ label: 'Retry', onPress: session.saveEdits }}
+          title={t`Changes not saved`}
+          message={t`Storage may be full. Free some space, then retry.`}
+          action={{ label: t`Retry`, onPress: session.saveEdits }}
         />
       )}
       {problem === 'conflict' && (
         <SaveBanner
           tone="negative"
-          title="Changes not saved"
-          message="Another tab saved first. Load its version, then redo your changes."
-          action={{ label: 'Load latest', onPress: onDiscardUnsavedEdits }}
+          title={t`Changes not saved`}
+          message={t`Another tab saved first. Load its version, then redo your changes.`}
+          action={{ label: t`Load latest`, onPress: onDiscardUnsavedEdits }}
         />
       )}
       {/* The banner and the screens both pad the top inset, so the screens' padding goes under the banner. */}

@@ -1,39 +1,39 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Provider } from 'react-redux';
 
 import { Column } from '@/components/ui/Layout';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useStoreSession } from '@/hooks/useStoreSession';
+import { StoreStateContext } from '@/hooks/useStoreState';
 import { useTheme } from '@/hooks/useTheme';
+import { createTemporaryStore } from '@/models/store/openStore';
 
-import { CorruptDataScreen } from './CorruptDataScreen';
 import { SaveStatusFrame } from './SaveStatusFrame';
-import { UnavailableDataScreen } from './UnavailableDataScreen';
 
-/** Renders `children` once the saved data is loaded, or the screen that explains why it could not be. */
+/**
+ * Provides the store. While the saved data is unavailable it provides a temporary one, so that the screens that need no
+ * saved data still work. `SavedDataGuard` replaces the others.
+ */
 export function StoreGate({ children }: { children: ReactNode }) {
   const theme = useTheme();
-  const { session, reopenStore, discardUnsavedEdits } = useStoreSession();
+  const { session, isLaunching, reopenStore, discardUnsavedEdits } = useStoreSession();
+  const [temporaryStore] = useState(createTemporaryStore);
+  const readySession = session.kind === 'ready' ? session : null;
 
-  switch (session.kind) {
-    case 'opening':
-      return (
-        <Column isFlexible style={{ backgroundColor: theme.background }}>
-          <LoadingState />
-        </Column>
-      );
-    case 'unreadable':
-    case 'newer':
-      return <UnavailableDataScreen cause={session.kind} onRetry={reopenStore} />;
-    case 'corrupt':
-      return <CorruptDataScreen damagedText={session.text} onReopen={reopenStore} />;
-    case 'ready':
-      return (
-        <Provider store={session.store}>
-          <SaveStatusFrame session={session} onDiscardUnsavedEdits={discardUnsavedEdits}>
-            {children}
-          </SaveStatusFrame>
-        </Provider>
-      );
+  if (isLaunching) {
+    return (
+      <Column isFlexible style={{ backgroundColor: theme.background }}>
+        <LoadingState />
+      </Column>
+    );
   }
+  return (
+    <StoreStateContext value={{ session, reopenStore }}>
+      <Provider store={readySession?.store ?? temporaryStore}>
+        <SaveStatusFrame session={readySession} onDiscardUnsavedEdits={discardUnsavedEdits}>
+          {children}
+        </SaveStatusFrame>
+      </Provider>
+    </StoreStateContext>
+  );
 }

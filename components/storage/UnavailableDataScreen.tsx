@@ -1,37 +1,61 @@
+import { t } from '@lingui/core/macro';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { useStoreState } from '@/hooks/useStoreState';
+import { resetFailedImports } from '@/utils/lazyModule';
 
-const EXPLANATIONS = {
-  unreadable: {
+import { NoDataScreen } from './NoDataScreen';
+
+function describeUnreadableData() {
+  return {
     icon: TriangleAlert,
-    title: 'Your trips could not be opened',
+    title: t`Your trips could not be opened`,
     message:
-      'Tabifare could not reach this device’s storage. Nothing has been deleted. If this keeps happening, restart the device or, in a browser, allow this site to save data.',
-  },
-  newer: {
+      Platform.OS === 'web'
+        ? t`Tabifare could not reach this browser’s storage. Nothing has been deleted. Allow this site to save data, then retry.`
+        : t`Tabifare could not reach this phone’s storage. Nothing has been deleted. If this keeps happening, restart the phone.`,
+  };
+}
+
+function describeNewerData() {
+  return {
     icon: CircleArrowUp,
-    title: 'Update Tabifare to open your trips',
+    title: t`Update Tabifare to open your trips`,
     message:
-      'A newer version saved them, and they are safe. Update the app or, in a browser, go online, close every Tabifare tab and open it again.',
-  },
-};
+      Platform.OS === 'web'
+        ? t`A newer version saved them, and they are safe. Go online, close every Tabifare tab and open it again.`
+        : t`A newer version saved them, and they are safe. Update Tabifare in your app store.`,
+  };
+}
 
 interface UnavailableDataScreenProps {
-  cause: keyof typeof EXPLANATIONS;
-  onRetry: () => void;
+  cause: 'opening' | 'unreadable' | 'newer';
+  isRoot?: boolean;
 }
 
 /** Offers no reset, because the stored data may be intact. */
-export function UnavailableDataScreen({ cause, onRetry }: UnavailableDataScreenProps) {
+export function UnavailableDataScreen({ cause, isRoot }: UnavailableDataScreenProps) {
+  const { reopenStore } = useStoreState();
+
+  function retryOpening() {
+    resetFailedImports();
+    reopenStore();
+  }
+
   return (
-    <Screen title="Tabifare" isRoot>
-      <EmptyState {...EXPLANATIONS[cause]}>
-        <Button label="Retry" onPress={onRetry} />
-      </EmptyState>
-    </Screen>
+    <NoDataScreen isRoot={isRoot}>
+      {cause === 'opening' ? (
+        <LoadingState message={t`Opening your trips`} />
+      ) : (
+        <EmptyState {...(cause === 'newer' ? describeNewerData() : describeUnreadableData())}>
+          <Button label={t`Retry`} onPress={retryOpening} />
+        </EmptyState>
+      )}
+    </NoDataScreen>
   );
 }

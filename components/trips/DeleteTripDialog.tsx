@@ -1,27 +1,31 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useLegs } from '@/hooks/useLegs';
-import { useShowToast } from '@/hooks/useShowToast';
+import { useReportEdit } from '@/hooks/useReportEdit';
 import { useTripActions } from '@/hooks/useTripActions';
 import type { Trip } from '@/models/trips/types';
-import { formatCount } from '@/utils/text';
 
 export function DeleteTripDialog({ trip, onClose }: { trip: Trip; onClose: () => void }) {
   const tripActions = useTripActions();
-  const showToast = useShowToast();
+  const reportEdit = useReportEdit();
   const legCount = useLegs(trip.id).length;
-  const legText = legCount === 0 ? '' : ` and its ${formatCount(legCount, 'leg')}`;
+  const tripName = trip.name;
 
   function deleteTrip() {
     onClose();
-    tripActions.deleteTrip(trip.id);
-    showToast('Trip deleted');
+    reportEdit(tripActions.deleteTrip(trip.id), t`Trip deleted`);
   }
 
   return (
     <ConfirmDialog
-      title="Delete this trip?"
-      message={`“${trip.name}”${legText} will be deleted. You cannot undo this.`}
-      confirmLabel="Delete trip"
+      title={t`Delete this trip?`}
+      message={plural(legCount, {
+        0: `“${tripName}” will be deleted.`,
+        one: `“${tripName}” and its # leg will be deleted.`,
+        other: `“${tripName}” and its # legs will be deleted.`,
+      })}
+      confirmLabel={t`Delete trip`}
       onConfirm={deleteTrip}
       onCancel={onClose}
     />

@@ -1,15 +1,16 @@
 import type { Store } from '@reduxjs/toolkit';
 
 import { groupBy } from '@/utils/collections';
-import { createCopyName, removeCopySuffix } from '@/utils/copyNames';
+import { countDaysBetween } from '@/utils/dates';
+import { createCopyName, isCopyName } from '@/utils/tripNames';
 
-import { type Backup, type BackupTrip, toBackupTrip } from './backupFormat';
+import { toBackupTrip } from './backupFormat';
 import { checkLimits } from './checkLimits';
 import { settingsChanged } from './settingsSlice';
 import { phrasesStarred } from './starredPhrasesSlice';
 import { createTripRecord, type RecordServices } from './tripRecords';
 import { tripsAdded } from './tripsSlice';
-import type { EditResult, RootState, SavedData } from './types';
+import type { Backup, BackupTrip, EditResult, RootState, SavedData } from './types';
 
 /** What a backup holds that the store does not. An import only ever adds. */
 export interface ImportPreview {
@@ -26,26 +27,33 @@ interface TripLists {
   importedTrips: BackupTrip[];
 }
 
-/** Removes each pair of a stored and an imported trip that have the same legs, settings and normalized name. */
+/** Equal for two trips that would be stored with the same legs and settings, whatever their names. */
+function getContentKey({ name, legs, ...fields }: BackupTrip): string {
+  const sortedLegs = [...legs].sort((first, second) => countDaysBetween(second.date, first.date));
+  return JSON.stringify([fields, sortedLegs]);
+}
+
+/** Removes each pair of a stored and an imported trip that have the same content and matching names. */
 function removeMatchingPairs(
   { storedTrips, importedTrips }: TripLists,
-  normalizeName: (name: string) => string,
+  isMatchingName: (storedName: string, importedName: string) => boolean,
 ): TripLists {
-  const getKey = (trip: BackupTrip) => JSON.stringify({ ...trip, name: normalizeName(trip.name) });
-  const storedTripsByKey = groupBy(storedTrips, getKey);
+  const storedTripsByKey = groupBy(storedTrips, getContentKey);
   const unmatchedTrips: BackupTrip[] = [];
   for (const trip of importedTrips) {
-    const matchingTrip = storedTripsByKey.get(getKey(trip))?.pop();
-    if (!matchingTrip) unmatchedTrips.push(trip);
+    const candidates = storedTripsByKey.get(getContentKey(trip)) ?? [];
+    const matchIndex = candidates.findIndex(({ name }) => isMatchingName(name, trip.name));
+    if (matchIndex === -1) unmatchedTrips.push(trip);
+    else candidates.splice(matchIndex, 1);
   }
   return { storedTrips: [...storedTripsByKey.values()].flat(), importedTrips: unmatchedTrips };
 }
 
 function listNewTrips(savedData: SavedData, importedTrips: BackupTrip[]): BackupTrip[] {
   const storedTrips = savedData.trips.map((trip) => toBackupTrip(savedData, trip));
-  const differingTrips = removeMatchingPairs({ storedTrips, importedTrips }, (name) => name);
+  const differingTrips = removeMatchingPairs({ storedTrips, importedTrips }, (first, second) => first === second);
   // An earlier import of the same file may have stored a trip under a copy name.
-  const newTrips = removeMatchingPairs(differingTrips, removeCopySuffix).importedTrips;
+  const newTrips = removeMatchingPairs(differingTrips, isCopyName).importedTrips;
 
   const storedNames = new Set(storedTrips.map(({ name }) => name));
   const usedNames = new Set([...storedNames, ...newTrips.map(({ name }) => name)]);
@@ -76,7 +84,7 @@ export function applyImport(store: Store<RootState>, preview: ImportPreview, ser
   store.dispatch(phrasesStarred(preview.newPhraseIds));
   if (preview.newHomeCurrency) {
     const { code: homeCurrency, rateToYen } = preview.newHomeCurrency;
-    store.dispatch(settingsChanged({ homeCurrency, rateToYen }));
+    store.dispatch(settingsChanged({ homeCurrency, rateToYen, showsHomeCurrency: true }));
   }
   return { kind: 'done' };
 }

@@ -1,10 +1,12 @@
+import { DAMAGED_COPY_KEY_PREFIX, SAVED_DATA_KEY } from '@/constants/storageKeys';
 import type { KeyValueStorage } from '@/utils/ports';
 
-import { SAVED_DATA_KEY } from './savedDataFormat';
+import { serializeSavedData } from './savedDataFormat';
+import type { SavedData } from './types';
 
 /** Each copy has its own key, because two could exceed Android's limit for one value. Indexes are consecutive. */
 function getCopyKey(index: number): string {
-  return `tabifare:damaged-data:${index}`;
+  return `${DAMAGED_COPY_KEY_PREFIX}${index}`;
 }
 
 /** Returns the copies of corrupt stored text, oldest first. */
@@ -27,8 +29,26 @@ export async function deleteDamagedCopies(storage: KeyValueStorage): Promise<voi
   for (let index = copyCount - 1; index >= 0; index--) await storage.removeItem(getCopyKey(index));
 }
 
-/** Removes the saved data if it is still `damagedText`. Rejects, leaving it stored, if the copy cannot be written. */
-export async function resetSavedData(storage: KeyValueStorage, damagedText: string, options: { keepsCopy: boolean }) {
+/** Returns the text of the file that exports `copies`. Stored text holds no line break, so each copy is one line. */
+export function joinDamagedCopies(copies: readonly string[]): string {
+  return copies.join('\n');
+}
+
+/** Reverses `joinDamagedCopies`. Any other text is returned whole. */
+export function splitDamagedCopies(text: string): string[] {
+  return text.split(/\r?\n(?=\{"formatVersion")/);
+}
+
+interface ResetOptions {
+  keepsCopy: boolean;
+  /** Stored in place of the damaged data. */
+  recoveredData?: SavedData;
+}
+
+/** Resets the saved data if it is still `damagedText`. Rejects, leaving it stored, if a write fails. */
+export async function resetSavedData(storage: KeyValueStorage, damagedText: string, options: ResetOptions) {
   if (options.keepsCopy) await keepDamagedCopy(storage, damagedText);
-  if ((await storage.getItem(SAVED_DATA_KEY)) === damagedText) await storage.removeItem(SAVED_DATA_KEY);
+  if ((await storage.getItem(SAVED_DATA_KEY)) !== damagedText) return;
+  if (options.recoveredData) await storage.setItem(SAVED_DATA_KEY, serializeSavedData(options.recoveredData));
+  else await storage.removeItem(SAVED_DATA_KEY);
 }

@@ -1,5 +1,12 @@
 import * as v from 'valibot';
 
+export const versionSchema = v.object({ formatVersion: v.pipe(v.number(), v.integer(), v.minValue(1)) });
+
+/** A damaged version number counts as the first, so that every migration is tried. */
+export function readFormatVersion(json: unknown): number {
+  return v.is(versionSchema, json) ? json.formatVersion : 1;
+}
+
 // A migration holds its own copy of the old shape and of the values that it adds, so that later changes cannot alter
 // it. It returns a value of any other shape unchanged, for the current schema to reject.
 

@@ -20,6 +20,8 @@ export interface StoreSession {
   reloadSavedData(options: { discardsUnsavedEdits: boolean }): Promise<ReadFailure | null>;
 }
 
+const rootReducer = combineReducers({ savedData: reduceSavedData });
+
 /**
  * By default redux-persist treats a failed or slow read as empty storage and overwrites it. Here it rehydrates from
  * `savedData`, which is already validated, and its writes go through `saveEdits`.
@@ -34,7 +36,7 @@ async function createPersistedStore(storage: KeyValueStorage, savedData: SavedDa
     storage: { ...storage, setItem: saveEdits },
   };
   const store = configureStore({
-    reducer: persistReducer(persistConfig, combineReducers({ savedData: reduceSavedData })),
+    reducer: persistReducer(persistConfig, rootReducer),
     // Both development checks traverse the whole state on every action, which is too slow at the storage limit.
     middleware: (getDefaultMiddleware) => getDefaultMiddleware({ serializableCheck: false, immutableCheck: false }),
   });
@@ -66,4 +68,9 @@ export async function openStore(storage: KeyValueStorage): Promise<StoreSession 
         return null;
       }),
   };
+}
+
+/** Returns an empty store that is never read from or written to storage, for use while the saved data is unavailable. */
+export function createTemporaryStore(): Store<RootState> {
+  return configureStore({ reducer: rootReducer });
 }

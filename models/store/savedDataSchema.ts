@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
 import { OWN_FARE_MODES, PASS_CLASSES, PASS_DAY_OPTIONS, PREFERENCES, SEATS } from '@/constants/tripOptions';
+import type { Leg } from '@/models/trips/types';
+import { indexById } from '@/utils/collections';
 import { isIsoDate } from '@/utils/dates';
 
 import type { SavedData } from './types';
@@ -14,10 +16,19 @@ export const isoDateSchema = v.pipe(v.string(), v.check(isIsoDate));
 
 const purchaseFields = { startDate: isoDateSchema, isBought: v.boolean() };
 
-const purchaseSchema = v.variant('kind', [
-  v.object({ kind: v.picklist(['pass', 'visitor_ticket']), productId: v.string(), ...purchaseFields }),
-  v.object({ kind: v.literal('stopover_ticket'), segmentIds: v.array(v.string()), ...purchaseFields }),
-]);
+export const productPurchaseFields = {
+  kind: v.picklist(['pass', 'visitor_ticket']),
+  productId: v.string(),
+  ...purchaseFields,
+};
+
+export const stopoverPurchaseFields = {
+  kind: v.literal('stopover_ticket'),
+  segmentIds: v.array(v.string()),
+  ...purchaseFields,
+};
+
+const purchaseSchema = v.variant('kind', [v.object(productPurchaseFields), v.object(stopoverPurchaseFields)]);
 
 export const tripFieldsSchema = v.object({
   name: v.string(),
@@ -51,7 +62,7 @@ const commonDraftFields = {
   isRidden: v.optional(v.boolean()),
 };
 
-const routeDraftFields = {
+export const routeDraftFields = {
   kind: v.literal('route'),
   ...commonDraftFields,
   fromStationId: v.string(),
@@ -61,7 +72,7 @@ const routeDraftFields = {
   seat: v.picklist(SEATS),
 };
 
-const ownFareDraftFields = {
+export const ownFareDraftFields = {
   kind: v.literal('own_fare'),
   ...commonDraftFields,
   from: endpointSchema,
@@ -81,7 +92,7 @@ const legSchema = v.variant('kind', [
   v.object({ ...ownFareDraftFields, ...storedLegFields }),
 ]);
 
-export const savedDataSchema: v.GenericSchema<SavedData> = v.object({
+export const savedDataFields = {
   trips: v.array(
     v.object({ ...tripFieldsSchema.entries, id: v.string(), createdAt: v.string(), updatedAt: v.string() }),
   ),
@@ -103,4 +114,17 @@ export const savedDataSchema: v.GenericSchema<SavedData> = v.object({
   }),
   recentPairs: v.array(v.object({ fromStationId: v.string(), toStationId: v.string() })),
   wasLocationAsked: v.boolean(),
-});
+};
+
+/** A leg that is not listed under the id of its trip would be stored but never shown. */
+function hasConsistentIds({ trips, legsByTripId }: Pick<SavedData, 'trips' | 'legsByTripId'>): boolean {
+  const tripsById = indexById(trips);
+  const isConsistentList = ([tripId, legs]: [string, readonly Leg[]]) =>
+    indexById(legs).size === legs.length && legs.every((leg) => leg.tripId === tripId && tripsById.has(tripId));
+  return tripsById.size === trips.length && Object.entries(legsByTripId).every(isConsistentList);
+}
+
+export const savedDataSchema: v.GenericSchema<SavedData> = v.pipe(
+  v.object(savedDataFields),
+  v.check((savedData) => hasConsistentIds(savedData)),
+);

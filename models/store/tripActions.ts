@@ -1,7 +1,7 @@
 import type { Store } from '@reduxjs/toolkit';
 
 import type { Leg, LegDraft } from '@/models/trips/types';
-import { createCopyName } from '@/utils/copyNames';
+import { createCopyName } from '@/utils/tripNames';
 import type { IsoDate } from '@/utils/dates';
 
 import { checkLimits, refuseEdit } from './checkLimits';

@@ -52,6 +52,23 @@ export interface TripWithLegs {
   legs: readonly Leg[];
 }
 
+export type BackupTrip = TripFields & { legs: LegDraft[] };
+
+/** What a backup file holds. */
+export interface Backup {
+  trips: BackupTrip[];
+  starredPhraseIds: string[];
+  homeCurrency: { code: string; rateToYen: number } | null;
+}
+
+/** A part of damaged data that cannot be read. */
+export type Loss =
+  | { kind: 'end_of_data' | 'copy' | 'starred_phrases' | 'guide_progress' | 'settings' | 'currency' | 'recent_pairs' }
+  | { kind: 'trips'; tripCount: number }
+  | { kind: 'trip_details' | 'leg_list' | 'leg_details'; tripName: string }
+  /** `legNumbers` count from 1, in the damaged list. */
+  | { kind: 'legs'; tripName: string; legNumbers: number[] };
+
 export interface TripEdit {
   fields?: Partial<TripFields>;
   /**

@@ -86,7 +86,11 @@ const STEPS: Record<string, (context: StepContext) => Promise<unknown>> = {
   },
   launchCorrupt: ({ page }) => launchWithAlteredData(page, (text) => text.slice(0, -9), 'Your saved data is damaged'),
   launchNewer: ({ page }) =>
-    launchWithAlteredData(page, (text) => text.replace('"formatVersion":1', '"formatVersion":999'), 'Update Tabifare'),
+    launchWithAlteredData(
+      page,
+      (text) => text.replace(/"formatVersion":\d+/, '"formatVersion":999'),
+      'Update Tabifare',
+    ),
 };
 
 const STEP_NAMES = Object.keys(STEPS);

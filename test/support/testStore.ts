@@ -3,7 +3,7 @@ import { SAVED_DATA_KEY } from '@/models/store/savedDataFormat';
 import { createTripActions } from '@/models/store/tripActions';
 
 import { createMemoryStorage } from './memoryStorage';
-import { buildStoredText, type SavedDataParts } from './savedData';
+import { buildOwnFareLeg, buildStoredText, buildTrip, type SavedDataParts } from './savedData';
 import { createTestServices } from './testServices';
 
 export function createSeededStorage(savedData: SavedDataParts | string = {}) {
@@ -23,4 +23,14 @@ export async function openTestStore(storage = createMemoryStorage(), services = 
 
 export function buildPickedFile(text: string) {
   return { byteCount: new TextEncoder().encode(text).length, readText: async () => text };
+}
+
+/** Adds trips of three-byte characters until one is refused, and returns that refusal. */
+export function fillStore({ actions }) {
+  const endpoint = { stationId: null, name: '駅'.repeat(60) };
+  const legs = Array(200).fill(buildOwnFareLeg({ from: endpoint, to: endpoint }));
+  let result;
+  do result = actions.createTrip(buildTrip(), legs);
+  while (result.kind === 'done');
+  return result;
 }

@@ -86,7 +86,7 @@ function createSimulation() {
     reload: ({ tabIndex, seed }) => tabs[tabIndex].session?.reloadSavedData({ discardsUnsavedEdits: seed % 2 === 0 }),
     setFault: (step) => (fault = step.fault),
     corruptData: () => changeStoredText((text) => text.slice(0, -1)),
-    upgradeFormat: () => changeStoredText((text) => text.replace('"formatVersion":1,', '"formatVersion":999,')),
+    upgradeFormat: () => changeStoredText((text) => text.replace(/"formatVersion":\d+,/, '"formatVersion":999,')),
   };
 
   function listLostMarkers() {

@@ -12,7 +12,7 @@ function getCopySuffix(name: string): string {
   return [1, lastNumber].map(formatCopySuffix).find((suffix) => name.endsWith(suffix)) ?? '';
 }
 
-export function removeCopySuffix(name: string): string {
+function removeCopySuffix(name: string): string {
   return name.slice(0, name.length - getCopySuffix(name).length);
 }
 
@@ -27,4 +27,14 @@ export function createCopyName(name: string, usedNames: ReadonlySet<string>): st
     const copyName = replaceCopySuffix(name, formatCopySuffix(copyNumber));
     if (!usedNames.has(copyName)) return copyName;
   }
+}
+
+/** Says whether `createCopyName` can give `copyName` for `name`, or `copyName` is `name` without its suffix. */
+export function isCopyName(copyName: string, name: string): boolean {
+  return copyName === replaceCopySuffix(name, getCopySuffix(copyName));
+}
+
+/** Returns the name of a trip whose own name is damaged. */
+export function getRecoveredTripName(): string {
+  return i18n._('Recovered trip');
 }

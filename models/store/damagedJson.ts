@@ -1,0 +1,57 @@
+import * as v from 'valibot';
+
+/** A string, which the end of the text may cut short, or a bracket or comma outside a string. */
+const JSON_TOKEN = /"[^"\\]*(?:\\.[^"\\]*)*"?|[{}[\],]/g;
+
+/** Cuts `text` after its last complete value, and returns it with the brackets that are still open there. */
+function cutAfterLastValue(text: string): { completeText: string; closingBrackets: string } {
+  const closingBrackets: string[] = [];
+  let cut = { index: 0, depth: 0 };
+  for (const { 0: token, index } of text.matchAll(JSON_TOKEN)) {
+    if (token === '{') closingBrackets.push('}');
+    if (token === '[') closingBrackets.push(']');
+    if (token === ',') cut = { index, depth: closingBrackets.length };
+    if (token === '}' || token === ']') {
+      closingBrackets.pop();
+      cut = { index: index + 1, depth: closingBrackets.length };
+    }
+  }
+  return {
+    completeText: text.slice(0, cut.index),
+    closingBrackets: closingBrackets.slice(0, cut.depth).reverse().join(''),
+  };
+}
+
+export interface DamagedJson {
+  json: Record<string, unknown>;
+  isTruncated: boolean;
+}
+
+/** Parses a JSON object whose end may be missing. Returns null for any other syntax error. */
+export function parseDamagedJson(text: string): DamagedJson | null {
+  const { completeText, closingBrackets } = cutAfterLastValue(text);
+  try {
+    return { json: toObject(JSON.parse(completeText + closingBrackets)), isTruncated: closingBrackets !== '' };
+  } catch {
+    return null;
+  }
+}
+
+export function toObject(value: unknown): Record<string, unknown> {
+  return typeof value === 'object' && value !== null ? (value as Record<string, unknown>) : {};
+}
+
+export function toArray(value: unknown): unknown[] {
+  return Array.isArray(value) ? value : [];
+}
+
+export function listValidItems<Item>(itemSchema: v.GenericSchema<Item>, value: unknown): Item[] {
+  return toArray(value).filter((item) => v.is(itemSchema, item));
+}
+
+/** Returns the fields of `value` that are present and match their schema in `fieldSchemas`. */
+export function pickValidFields(fieldSchemas: v.ObjectEntries, value: unknown): Record<string, unknown> {
+  const fields = toObject(value);
+  const validKeys = Object.entries(fieldSchemas).filter(([key, schema]) => key in fields && v.is(schema, fields[key]));
+  return Object.fromEntries(validKeys.map(([key]) => [key, fields[key]]));
+}
