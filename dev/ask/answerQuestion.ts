@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { getRequired } from '@/utils/collections';
 
+import { answerHelp } from './help';
 import { answerSegments } from './segments';
 import { answerStations } from './stations';
 import { answerTrip } from './trip';
@@ -11,6 +12,7 @@ const HANDLERS = new Map<string, (question: unknown) => object>([
   ['stations', answerStations],
   ['segments', answerSegments],
   ['trip', answerTrip],
+  ['help', answerHelp],
 ]);
 
 const questionSchema = v.object({ ask: v.picklist([...HANDLERS.keys()]) });
