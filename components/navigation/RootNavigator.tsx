@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { Platform } from 'react-native';
 
+import { guardStackScreen } from '@/components/storage/SavedDataGuard';
 import { StoreGate } from '@/components/storage/StoreGate';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { FONT_FAMILIES } from '@/constants/typography';
@@ -20,6 +21,7 @@ function ScreenStack() {
   const theme = useTheme();
   return (
     <Stack
+      screenLayout={guardStackScreen}
       screenOptions={{
         animation: useReducedMotion() ? 'none' : 'default',
         // `Screen` sets the title, and draws a header of its own where the system shows none.

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { type ReactNode, useState } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type ReactNode, useMemo, useState } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/ui/Layout';
 import { usePreventUnload } from '@/hooks/usePreventUnload';
@@ -22,6 +22,8 @@ export function SaveStatusFrame({ session, onDiscardUnsavedEdits, children }: Sa
   const problem = useSaveProblem(session);
   usePreventUnload(problem !== null);
   const insets = useSafeAreaInsets();
+  // A banner takes the top inset from the screens.
+  const screenInsets = useMemo(() => (problem ? { ...insets, top: 0 } : insets), [problem, insets]);
   const [screenOffset, setScreenOffset] = useState(0);
 
   return (
@@ -43,13 +45,10 @@ export function SaveStatusFrame({ session, onDiscardUnsavedEdits, children }: Sa
           action={{ label: t`Load latest`, onPress: onDiscardUnsavedEdits }}
         />
       )}
-      {/* The banner and the screens both pad the top inset, so the screens' padding goes under the banner. */}
-      <Column
-        isFlexible
-        style={problem && { marginTop: -insets.top }}
-        onLayout={(event) => setScreenOffset(event.nativeEvent.layout.y)}
-      >
-        <ScreenOffsetContext value={screenOffset}>{children}</ScreenOffsetContext>
+      <Column isFlexible onLayout={(event) => setScreenOffset(event.nativeEvent.layout.y)}>
+        <SafeAreaInsetsContext value={screenInsets}>
+          <ScreenOffsetContext value={screenOffset}>{children}</ScreenOffsetContext>
+        </SafeAreaInsetsContext>
       </Column>
     </Column>
   );

@@ -5,15 +5,24 @@ import { ErrorBoundary } from '@/components/storage/ErrorBoundary';
 import { Notice } from '@/components/ui/Notice';
 import type { Trip } from '@/models/trips/types';
 
-/** Confines a failure in pricing `trip` to `children`, and tries again after each edit of the trip. */
-export function TripPricingBoundary({ trip, children }: { trip: Trip; children: ReactNode }) {
-  const fallback = (
+interface TripPricingBoundaryProps {
+  trip: Trip;
+  fallback?: ReactNode;
+  children: ReactNode;
+}
+
+function PricingFailureNotice() {
+  return (
     <Notice
       tone="caution"
       title={t`This trip could not be priced`}
       message={t`It is still saved. Check its dates in Edit trip.`}
     />
   );
+}
+
+/** Confines a failure in pricing `trip` to `children`, and tries again after each edit of the trip. */
+export function TripPricingBoundary({ trip, fallback = <PricingFailureNotice />, children }: TripPricingBoundaryProps) {
   return (
     <ErrorBoundary fallback={fallback} resetKey={trip}>
       {children}

@@ -1,5 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import type { Services } from '@/utils/ports';
 
 import { copyText } from './clipboard';
@@ -13,9 +11,10 @@ import { location } from './location';
 import { isOnline } from './network';
 import { shareText } from './share';
 import { speech } from './speech';
+import { createStorage } from './storage';
 
 export const deviceServices: Services = {
-  storage: AsyncStorage,
+  storage: createStorage(),
   location,
   speech,
   files,
