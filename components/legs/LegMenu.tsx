@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -6,6 +7,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import type { LegActions } from '@/hooks/useLegActions';
 import { useLegs } from '@/hooks/useLegs';
+import { useTrip } from '@/hooks/useTrip';
+import { findStepTarget } from '@/models/store/legOrder';
+import { formatDate, type IsoDate } from '@/utils/dates';
 
 import type { AssessedLeg } from './legListItems';
 import { formatLegName } from './legText';
@@ -16,20 +20,34 @@ interface LegMenuProps {
   onClose: () => void;
 }
 
+/** `newDate` is null for a move within the day. */
+function formatMove(step: -1 | 1, newDate: IsoDate | null): string {
+  if (newDate === null) return step === -1 ? t`Move up` : t`Move down`;
+  const day = formatDate(newDate);
+  return step === -1 ? t`Move up to ${day}` : t`Move down to ${day}`;
+}
+
 /** The visible alternative to the drag and swipe gestures. */
 export function LegMenu({ assessedLeg, actions, onClose }: LegMenuProps) {
   const { leg } = assessedLeg;
+  const trip = useTrip(leg.tripId);
   const legs = useLegs(leg.tripId);
   const index = legs.findIndex(({ id }) => id === leg.id);
 
-  const menuActions: SheetAction[] = [{ label: 'Edit', icon: Pencil, onPress: () => actions.openLegEditor(leg) }];
-  if (index > 0) {
-    menuActions.push({ label: 'Move up', icon: ArrowUp, onPress: () => actions.moveLeg(leg, index - 1) });
+  function createMoveAction(step: -1 | 1): SheetAction | [] {
+    const target = trip && findStepTarget({ trip, legs }, index, step);
+    if (!target) return [];
+    return {
+      label: formatMove(step, target.date === leg.date ? null : target.date),
+      icon: step === -1 ? ArrowUp : ArrowDown,
+      onPress: () => actions.moveLeg(leg, target.toIndex, target.date),
+    };
   }
-  if (index < legs.length - 1) {
-    menuActions.push({ label: 'Move down', icon: ArrowDown, onPress: () => actions.moveLeg(leg, index + 1) });
-  }
-  menuActions.push({ label: 'Delete', icon: Trash, isDestructive: true, onPress: () => actions.deleteLeg(leg) });
 
+  const menuActions: SheetAction[] = [
+    { label: t`Edit`, icon: Pencil, onPress: () => actions.openLegEditor(leg) },
+    ...([-1, 1] as const).flatMap(createMoveAction),
+    { label: t`Delete`, icon: Trash, isDestructive: true, onPress: () => actions.deleteLeg(leg) },
+  ];
   return <ActionSheet title={formatLegName(assessedLeg)} actions={menuActions} onClose={onClose} />;
 }

@@ -1,5 +1,8 @@
 import type { Leg } from '@/models/trips/types';
 import { groupBy } from '@/utils/collections';
+import { addIsoDays } from '@/utils/dates';
+
+import type { TripWithLegs } from './types';
 
 /** Stably sorts by date and sets each `order` to the index within its date. Unchanged legs keep their identity. */
 export function orderLegs(legs: readonly Leg[]): Leg[] {
@@ -29,4 +32,15 @@ export function moveLegToIndex(legs: readonly Leg[], leg: Leg, toIndex: number):
   if (previousLeg && date < previousLeg.date) date = previousLeg.date;
   if (nextLeg && date > nextLeg.date) date = nextLeg.date;
   return insertLegAtIndex(otherLegs, { ...leg, date }, index);
+}
+
+/**
+ * Returns where one step up (-1) or down (1) takes the leg at `index`: past its neighbour within its day, or else into
+ * the adjacent day. So a step back always restores it. Returns null for a step up from the start of the trip.
+ */
+export function findStepTarget({ trip, legs }: TripWithLegs, index: number, step: -1 | 1) {
+  const leg = legs[index];
+  if (!leg || (step === -1 && index === 0 && leg.date <= trip.startDate)) return null;
+  const isWithinDay = legs[index + step]?.date === leg.date;
+  return isWithinDay ? { toIndex: index + step, date: leg.date } : { toIndex: index, date: addIsoDays(leg.date, step) };
 }
