@@ -1,21 +1,14 @@
+/** Railway terms and their explanations, shown where a first-time visitor meets them. */
+
 import type { PassClass, Seat } from '@/constants/tripOptions';
 import { i18n } from '@/utils/i18n';
-
-// Railway terms, and the explanations that are shown where a first-time visitor meets them.
 
 export function explainIcCard(): string {
   return i18n._('An IC card is a prepaid card, such as Suica, PASMO or ICOCA, that you tap at the ticket gate.');
 }
 
 export function formatSeat(seat: Seat): string {
-  switch (seat) {
-    case 'unreserved':
-      return i18n._('Unreserved');
-    case 'reserved':
-      return i18n._('Reserved');
-    case 'green':
-      return i18n._('Green');
-  }
+  return { unreserved: i18n._('Unreserved'), reserved: i18n._('Reserved'), green: i18n._('Green') }[seat];
 }
 
 export function explainSeat(seat: Seat): string {
