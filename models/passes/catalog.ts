@@ -1,54 +1,55 @@
-import passFiles from '@/assets/content/passes';
-import type { Section } from '@/models/content/types';
-import { indexById } from '@/utils/collections';
-import { createLazyGetter } from '@/utils/lazy';
+import { passRecords, visitorTicketRecords } from '@/models/content/loader/products';
+import { getRequired, groupBy, indexById } from '@/utils/collections';
 
-import { listInboundSections, listOutboundSections, resolveArea } from './areas';
-import type { AirportTicketRecord, PassRecord } from './records';
+import type { Entitlement, Pass, Product, ProductGroup, VisitorTicket } from './types';
 
-interface PassSections {
-  unlimited: ReadonlySet<Section>;
-  throughTrainOnly: ReadonlySet<Section>;
-  /** The two directions of the pass's `roundTrip`. */
-  outbound: ReadonlySet<Section>;
-  inbound: ReadonlySet<Section>;
-  /** The union of the four sets above, and the stations on it. */
-  all: ReadonlySet<Section>;
-  stationIds: ReadonlySet<string>;
-}
+export const PASSES: readonly Pass[] = passRecords;
 
-export interface Pass extends PassRecord {
-  /** Lazy, because a verdict needs only the national pass's area. */
-  getSections: () => PassSections;
-}
-
-export interface AirportTicket extends AirportTicketRecord {
-  sections: ReadonlySet<Section>;
-}
-
-function resolveSections({ area, throughTrainArea = {}, roundTrip = [] }: PassRecord): PassSections {
-  const unlimited = resolveArea(area);
-  const throughTrainOnly = resolveArea(throughTrainArea);
-  const outbound = new Set(roundTrip.flatMap(listOutboundSections));
-  const inbound = new Set(roundTrip.flatMap(listInboundSections));
-  const all = [...unlimited, ...throughTrainOnly, ...outbound, ...inbound];
-  const stationIds = new Set(all.map((section) => section.fromStationId));
-  return { unlimited, throughTrainOnly, outbound, inbound, all: new Set(all), stationIds };
-}
-
-export const getPasses = createLazyGetter<ReadonlyMap<string, Pass>>(() =>
-  indexById(
-    (passFiles as PassRecord[]).map((record) => ({
-      ...record,
-      getSections: createLazyGetter(() => resolveSections(record)),
-    })),
+export const PRODUCTS: readonly Product[] = [
+  ...PASSES.flatMap((family) => family.products.map((record): Product => ({ ...record, kind: 'pass', family }))),
+  ...visitorTicketRecords.flatMap((family) =>
+    family.products.map((record): Product => ({ ...record, kind: 'visitor_ticket', family })),
   ),
-);
+];
 
-export const listAirportTickets = createLazyGetter<readonly AirportTicket[]>(() =>
-  ([] as AirportTicketRecord[]).map((record) => ({ ...record, sections: resolveArea(record.area) })),
-);
+const PASSES_BY_ID = indexById(PASSES);
+const PRODUCTS_BY_ID = indexById(PRODUCTS);
+const PRODUCTS_BY_FAMILY = groupBy(PRODUCTS, (product) => product.family);
 
-export function sharesIssuer(first: Pass, second: Pass): boolean {
-  return first.issuerIds.some((issuerId) => second.issuerIds.includes(issuerId));
+const GROUP_KINDS = ['national', 'regional', 'city', 'private', 'visitor_ticket'] as const;
+
+/** For ids from user data or a link, which may be unknown. */
+export function findPass(passId: string): Pass | undefined {
+  return PASSES_BY_ID.get(passId);
+}
+
+/** For ids from user data or a link, which may be unknown. */
+export function findProduct(productId: string): Product | undefined {
+  return PRODUCTS_BY_ID.get(productId);
+}
+
+export function listProducts(family: Pass | VisitorTicket): readonly Product[] {
+  return getRequired(PRODUCTS_BY_FAMILY, family);
+}
+
+/** Lists everything that a plan compares and that a traveller can say they hold. */
+export function listProductGroups(): ProductGroup[] {
+  const families = [...PRODUCTS_BY_FAMILY]
+    .map(([family, products]) => ({ family, products }))
+    .sort((first, second) => first.family.name.localeCompare(second.family.name, 'en'));
+  const familiesByKind = groupBy(families, ({ family }) => ('scope' in family ? family.scope : 'visitor_ticket'));
+  return GROUP_KINDS.map((kind) => ({ kind, families: getRequired(familiesByKind, kind) }));
+}
+
+export function getEntitlement(product: Product): Entitlement {
+  return product.kind === 'pass' ? product.family : product;
+}
+
+export function isPass(entitlement: Entitlement): entitlement is Pass {
+  return 'scope' in entitlement;
+}
+
+/** True for two passes that cannot be valid on the same day. */
+export function sharesIssuer(first: Entitlement, second: Entitlement): boolean {
+  return isPass(first) && isPass(second) && first.issuerIds.some((issuerId) => second.issuerIds.includes(issuerId));
 }

@@ -1,1 +1,2 @@
-export { getNationalPassPurchaseUrl } from './nationalPass';
+export { findPass, findProduct, listProductGroups } from './catalog';
+export { getNationalPass, getNationalPassPurchaseUrl } from './nationalPass';

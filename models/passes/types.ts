@@ -23,6 +23,9 @@ export interface TicketProduct extends TicketProductRecord {
 
 export type Product = PassProduct | TicketProduct;
 
+/** What decides the rides that a product pays for. All products of one pass pay for the same rides. */
+export type Entitlement = Pass | TicketProduct;
+
 export interface ProductGroup {
   kind: Pass['scope'] | 'visitor_ticket';
   /** In order of name. The products of each are in order of length. */

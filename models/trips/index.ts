@@ -1,5 +1,10 @@
 export { judgeTrip } from './judgement';
 export { priceLeg } from './legPricing';
-export { buildQuickTrip, suggestTripName } from './quickTrip';
+export { buildQuickTrip, listStopCities, suggestTripName } from './quickTrip';
 export { createStop } from './stops';
 export { getUncoveredYen } from './legacyVerdict';
+export { evaluatePlan } from './evaluation/evaluatePlan';
+export { evaluateSegment } from './evaluation/evaluateSegment';
+export { getHeadcount } from './party';
+export { addBoughtProduct, adoptPlan, applyFix, dropPlan, removePurchase, setBought } from './planEdits';
+export { assessTrip } from './verdict/assessTrip';

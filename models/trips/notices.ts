@@ -1,6 +1,6 @@
 import { FARES_KNOWN_UNTIL } from '@/constants/dataVersion';
 import { findStation } from '@/models/content/network';
-import { getCityName } from '@/models/content/search/cities';
+import { getLocality } from '@/models/content/search/cities';
 import { getDistanceKm } from '@/utils/distance';
 import { countRangeDays, getDateSpan } from '@/utils/tripDates';
 
@@ -15,7 +15,7 @@ function areInDifferentCities(first: Endpoint, second: Endpoint): boolean {
   if (!firstStation || !secondStation) return false;
   return (
     getDistanceKm(firstStation, secondStation) > SAME_CITY_RADIUS_KM &&
-    getCityName(firstStation) !== getCityName(secondStation)
+    getLocality(firstStation) !== getLocality(secondStation)
   );
 }
 

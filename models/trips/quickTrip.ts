@@ -2,14 +2,17 @@ import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { TRIP_DEFAULTS } from '@/constants/tripDefaults';
 import { DEFAULT_SEATS } from '@/constants/tripOptions';
 import { getStation } from '@/models/content/network';
-import { getCityName } from '@/models/content/search/cities';
+import { getLocality } from '@/models/content/search/cities';
+import type { PlaceName } from '@/models/content/search/types';
 import { findSegments } from '@/models/segments';
+import { runTask } from '@/utils/task';
 
-import { findBestWindow } from './bestWindow';
+import { evaluatePlan } from './evaluation/evaluatePlan';
 import { judgeTrip } from './judgement';
 import { priceLeg } from './legPricing';
 import { type Journey, listJourneys } from './stops';
 import type { LegDraft, QuickAssumptions, QuickTrip, Stop, TripSettings } from './types';
+import { findCheapestFix, listBestWindows } from './verdict/windows';
 
 /** Returns a leg on the recommended route, or null if `journey` has no priced route. */
 function draftLeg(journey: Journey, { passClass }: QuickAssumptions): LegDraft | null {
@@ -27,6 +30,8 @@ export function buildQuickTrip(stops: readonly Stop[], assumptions: QuickAssumpt
     if (!leg) {
       return {
         kind: 'no_route',
+        from: getStation(journey.fromStationId),
+        to: getStation(journey.toStationId),
         fromName: getStation(journey.fromStationId).nameEn,
         toName: getStation(journey.toStationId).nameEn,
       };
@@ -35,20 +40,22 @@ export function buildQuickTrip(stops: readonly Stop[], assumptions: QuickAssumpt
   }
 
   const defaults: TripSettings = { ...TRIP_DEFAULTS, ...assumptions };
+  const terms = { ...defaults, today: defaults.startDate };
+  const windows = legs.length > 0 ? runTask(listBestWindows(evaluatePlan(legs, [], terms), terms)) : [];
+  const settings = { ...defaults, ...findCheapestFix(windows)?.settings };
   const legPrices = legs.map((leg) => priceLeg(leg, assumptions));
-  const { passDays, passStartDate } =
-    findBestWindow(
-      defaults,
-      legPrices.filter((leg) => leg.kind === 'priced'),
-    ) ?? defaults;
-  const settings = { ...defaults, passDays, passStartDate };
   return { kind: 'routed', settings, legs, result: judgeTrip(settings, legPrices) };
+}
+
+/** Lists the distinct cities of `stops`, which a trip is named after. */
+export function listStopCities(stops: readonly Stop[]): PlaceName[] {
+  const stations = stops.map((stop) => getStation(stop.stationId)).filter((station) => station.area !== 'airports');
+  return [...new Set(stations.map(getLocality))];
 }
 
 /** Names a trip after its first cities: "Tokyo, Kyoto, Hiroshima and Osaka". */
 export function suggestTripName(stops: readonly Stop[]): string {
-  const stations = stops.map((stop) => getStation(stop.stationId)).filter((station) => station.area !== 'airports');
-  const cityNames = [...new Set(stations.map(getCityName))];
+  const cityNames = listStopCities(stops).map(({ nameEn }) => nameEn);
   if (cityNames.length <= 1) return cityNames[0] ?? 'Japan';
 
   const fullName = `${cityNames.slice(0, -1).join(', ')} and ${cityNames.at(-1)}`;

@@ -1,4 +1,5 @@
 import type { PassDays } from '@/constants/tripOptions';
+import type { Station } from '@/models/content/types';
 import type { Segment } from '@/models/segments/types';
 import type { EstimateReason } from '@/models/tariff/types';
 import type { IsoDate } from '@/utils/dates';
@@ -84,4 +85,4 @@ export type QuickAssumptions = Party & Pick<TripSettings, 'startDate' | 'passCla
 
 export type QuickTrip =
   | { kind: 'routed'; settings: TripSettings; legs: LegDraft[]; result: TripResult }
-  | { kind: 'no_route'; fromName: string; toName: string };
+  | { kind: 'no_route'; from: Station; to: Station; fromName: string; toName: string };

@@ -20,7 +20,7 @@ export interface Verdict {
 }
 
 /** An edit of the trip that one tap applies, with the verdict that it gives. */
-export interface Mend {
+export interface Fix {
   /** The trip's values after the edit. */
   settings: Pick<TripSettings, 'passDays' | 'passClass' | 'passStartDate'>;
   /** The legs that change to `seat`. */
@@ -30,9 +30,9 @@ export interface Mend {
 
 export type VerdictNotice =
   /** The same pass from another day improves the outcome or, where the pass pays, the saving. */
-  | { kind: 'better_start'; mend: Mend }
+  | { kind: 'better_start'; fix: Fix }
   /** A shorter pass costs less. `gainYen` is how much less the trip costs with it than with the chosen pass. */
-  | { kind: 'shorter_pass'; spanDays: number; gainYen: number; mend: Mend }
+  | { kind: 'shorter_pass'; spanDays: number; gainYen: number; fix: Fix }
   | {
       kind: 'longer_than_pass';
       spanDays: number;
@@ -41,14 +41,13 @@ export type VerdictNotice =
        * The longer pass that costs least, or null if the chosen pass is the longest. `gainYen` is negative when it
        * makes the trip dearer. It is advised only if it beats both single fares and the chosen length.
        */
-      longerPass: { gainYen: number; isAdvised: boolean; mend: Mend } | null;
+      longerPass: { gainYen: number; isAdvised: boolean; fix: Fix } | null;
     }
-  /** `seatMend` moves the seats to the pass's class, and `passMend` the pass to the seats' class. */
+  /** `fix` moves the seats to the pass's class. */
   | {
       kind: 'green_pass_with_ordinary_seats' | 'ordinary_pass_with_green_seats';
       legCount: number;
-      seatMend: Mend;
-      passMend: Mend;
+      fix: Fix;
     }
   /** Travel agents' price gives another outcome. */
   | { kind: 'agency_price'; verdict: Verdict }
@@ -59,7 +58,7 @@ export type VerdictNotice =
   | { kind: 'beyond_known_fares' };
 
 /** Both plans ride the traveller's own routes and ignore the trip's purchases. */
-interface ComparedPlans<Input extends LegDraft> {
+export interface ComparedPlans<Input extends LegDraft = LegDraft> {
   singleFares: EvaluatedPlan<Input>;
   /** With the trip's national pass in hand from its first day. Its legs' `chips` are those of the specification. */
   nationalPass: EvaluatedPlan<Input>;
@@ -71,6 +70,8 @@ export interface JudgedTrip<Input extends LegDraft = LegDraft> extends ComparedP
   verdict: Verdict;
   agencyVerdict: Verdict;
   notices: readonly VerdictNotice[];
+  /** The subset of `notices` that can change what the traveller should buy. */
+  decisiveNotices: readonly VerdictNotice[];
 }
 
 /** A trip has no outcome without legs, with an `unpriced` leg, or while none of its fares is entered. */

@@ -1,0 +1,70 @@
+import type { Route } from '@/models/routing/types';
+import { groupRides } from '@/models/tariff/rideGroups';
+
+import { COVER_LEVELS, getServiceLevel } from './coverage';
+import type { Cover } from './covers';
+import type { DatedRoute } from './datedRoute';
+import type { Pass } from './types';
+import { DIRECTION_USAGES, NO_USAGE } from './usage';
+
+export function isThroughTrain({ rides }: Route, rideIndex: number): boolean {
+  return rides[rideIndex]!.isThrough || (rides[rideIndex + 1]?.isThrough ?? false);
+}
+
+/** Returns the cover with unlimited reservations, using one `direction` of the pass's round trip or neither. */
+function createCover({ route, spans, seats }: DatedRoute, pass: Pass, direction?: 'outbound' | 'inbound'): Cover {
+  const levels = spans.map(({ rideIndex, validities }) => {
+    const validity = validities.get(pass);
+    if (!validity) return COVER_LEVELS.none;
+    const ride = route.rides[rideIndex]!;
+    const isValid =
+      validity === 'unlimited' ||
+      validity === direction ||
+      (validity === 'through_train' && isThroughTrain(route, rideIndex));
+    return isValid ? getServiceLevel(pass, ride.service, seats[rideIndex]!) : COVER_LEVELS.none;
+  });
+  return { entitlement: pass, levels, usage: direction ? DIRECTION_USAGES[direction] : NO_USAGE, reservations: [] };
+}
+
+/** Lists each choice of the trains of `cover` that take a free reservation, with the others paid for. */
+function listReservationChoices({ route, spans, seats }: DatedRoute, pass: Pass, cover: Cover): Cover[] {
+  const rules = pass.reservations;
+  let covers = [cover];
+  if (!rules) return covers;
+  for (const { rides, firstRide, firstRideIndex } of groupRides(route.rides, (_train, ride) => ride.isThrough)) {
+    const range = { firstRideIndex, lastRideIndex: firstRideIndex + rides.length - 1 };
+    const isReservedSpan = spans.map(
+      ({ rideIndex }, spanIndex) =>
+        rideIndex >= firstRideIndex &&
+        rideIndex <= range.lastRideIndex &&
+        seats[rideIndex] === 'reserved' &&
+        cover.levels[spanIndex] === COVER_LEVELS.full,
+    );
+    if (!isReservedSpan.includes(true)) continue;
+    const feeYen = rules.feeYenByTrainId?.[firstRide.service.trainId!] ?? rules.feeYen;
+    covers = covers.flatMap((base) => [
+      {
+        ...base,
+        usage: { ...base.usage, reservations: base.usage.reservations + 1 },
+        reservations: [...base.reservations, { ...range, feeYen: 0 }],
+      },
+      feeYen
+        ? { ...base, reservations: [...base.reservations, { ...range, feeYen }] }
+        : {
+            ...base,
+            levels: base.levels.map((level, index) => (isReservedSpan[index] ? COVER_LEVELS.baseFare : level)),
+          },
+    ]);
+  }
+  return covers;
+}
+
+export function listPassCovers(datedRoute: DatedRoute, pass: Pass): Cover[] {
+  const directions = (['outbound', 'inbound'] as const).filter((direction) =>
+    datedRoute.spans.some(({ validities }) => validities.get(pass) === direction),
+  );
+  return [undefined, ...directions]
+    .map((direction) => createCover(datedRoute, pass, direction))
+    .filter(({ levels }) => levels.some((level) => level > COVER_LEVELS.none))
+    .flatMap((cover) => listReservationChoices(datedRoute, pass, cover));
+}

@@ -1,0 +1,34 @@
+import { findRevisionInForce } from '@/models/content/revisions';
+import type { PriceRecord } from '@/models/content/schemas/products';
+import { isWeekendOrHoliday } from '@/models/tariff/holidays';
+import { groupBy } from '@/utils/collections';
+import type { IsoDate } from '@/utils/dates';
+
+import type { Product } from './types';
+
+/** Lists each seller's price row in force on `date`, the cheapest first. Empty if `product` is not on sale yet. */
+export function listPricesInForce(product: Product, date: IsoDate): PriceRecord[] {
+  const rowsBySeller = groupBy(product.prices, (price) => price.seller);
+  return [...rowsBySeller.values()]
+    .flatMap((rows) => findRevisionInForce(rows, date) ?? [])
+    .sort((first, second) => first.adultYen - second.adultYen);
+}
+
+export function canStartOn(product: Product, date: IsoDate): boolean {
+  if (product.soldUntil && date > product.soldUntil) return false;
+  if (product.prices.every(({ validFrom }) => validFrom > date)) return false;
+  const dayType = product.kind === 'pass' ? product.dayType : undefined;
+  return !dayType || isWeekendOrHoliday(date) === (dayType === 'weekend_or_holiday');
+}
+
+/** A product that asks only for a foreign passport is sold to foreign residents too. */
+export function isEligible({ family }: Product, livesInJapan: boolean): boolean {
+  return !livesInJapan || family.eligibility !== 'temporary_visitor';
+}
+
+/** Sales open on the same date of the month before. Where that date does not exist, they open on the next that does. */
+export function haveSalesOpened(startDate: IsoDate, today: IsoDate): boolean {
+  const getMonthIndex = (date: IsoDate) => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
+  const monthsAhead = getMonthIndex(startDate) - getMonthIndex(today);
+  return monthsAhead < 1 || (monthsAhead === 1 && startDate.slice(8) <= today.slice(8));
+}

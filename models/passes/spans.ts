@@ -1,0 +1,84 @@
+import { getStation } from '@/models/content/network';
+import type { Section } from '@/models/content/types';
+import { sliceRide } from '@/models/routing/rides';
+import type { Ride, Route } from '@/models/routing/types';
+import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
+
+import { getValidityLookup, type Validity } from './areas';
+import { PASSES } from './catalog';
+import type { Pass } from './types';
+
+/** The passes that hold on some track. Equal maps are one instance, so `===` works. */
+type Validities = ReadonlyMap<Pass, Validity>;
+
+/** Part of a ride that every pass covers whole or not at all: its `sections.slice(startIndex, endIndex)`. */
+export interface Span {
+  rideIndex: number;
+  startIndex: number;
+  endIndex: number;
+  validities: Validities;
+}
+
+/** Bounded by the bundled areas. */
+const validitiesByKey = new Map<string, Validities>();
+
+function internValidities(getValidity: (pass: Pass) => Validity | undefined): Validities {
+  const validities = new Map<Pass, Validity>();
+  let key = '';
+  for (const pass of PASSES) {
+    const validity = getValidity(pass);
+    if (!validity) continue;
+    validities.set(pass, validity);
+    key += `${pass.id} ${validity},`;
+  }
+  if (!validitiesByKey.has(key)) validitiesByKey.set(key, validities);
+  return validitiesByKey.get(key)!;
+}
+
+const getValidities = memoizeByIdentity((section: Section) =>
+  internValidities((pass) => getValidityLookup(pass)(section)),
+);
+
+function intersectValidities(first: Validities, second: Validities): Validities {
+  if (first === second) return first;
+  return internValidities((pass) => {
+    if (!first.has(pass) || !second.has(pass)) return undefined;
+    return first.get(pass) === 'unlimited' ? second.get(pass) : first.get(pass);
+  });
+}
+
+/** A ticket starts only where the train calls, so the track between two stops is covered whole or not at all. */
+function listRideSpans({ sections, stopIds }: Ride, rideIndex: number): Span[] {
+  const callsEverywhere = stopIds.length > sections.length;
+  const spans: Span[] = [];
+  let hopValidities: Validities | undefined;
+  sections.forEach((section, index) => {
+    const validities = intersectValidities(hopValidities ?? getValidities(section), getValidities(section));
+    const endsHop = callsEverywhere || index === sections.length - 1 || stopIds.includes(section.toStationId);
+    hopValidities = endsHop ? undefined : validities;
+    if (!endsHop) return;
+    const lastSpan = spans.at(-1);
+    if (lastSpan?.validities === validities) lastSpan.endIndex = index + 1;
+    else spans.push({ rideIndex, startIndex: lastSpan?.endIndex ?? 0, endIndex: index + 1, validities });
+  });
+  return spans;
+}
+
+export const listSpans = memoizeByIdentity((route: Route): readonly Span[] => route.rides.flatMap(listRideSpans));
+
+/** Returns the rides from the start of `firstSpan` to the end of `lastSpan`, sliced where they go further. */
+export function sliceRoute({ rides }: Route, firstSpan: Span, lastSpan: Span): Ride[] {
+  return rides.slice(firstSpan.rideIndex, lastSpan.rideIndex + 1).map((ride, index, { length }) => {
+    const startIndex = index === 0 ? firstSpan.startIndex : 0;
+    const endIndex = index === length - 1 ? lastSpan.endIndex : ride.sections.length;
+    return endIndex - startIndex === ride.sections.length ? ride : sliceRide(ride, startIndex, endIndex);
+  });
+}
+
+/** Lists the passes whose area includes the station. */
+export const listPassesAt = memoizeByValue((stationId: string): readonly Pass[] => {
+  const sections = getStation(stationId)
+    .lines.flatMap((line) => line.forwardSections)
+    .filter(({ fromStationId, toStationId }) => fromStationId === stationId || toStationId === stationId);
+  return PASSES.filter((pass) => sections.some((section) => getValidities(section).has(pass)));
+});

@@ -1,0 +1,56 @@
+import type { TicketEndRecord } from '@/models/content/schemas/products';
+import type { Ride } from '@/models/routing/types';
+import { getCityZone } from '@/models/tariff/jr/cityZones';
+
+import { getArea } from './areas';
+import { COVER_LEVELS } from './coverage';
+import type { Cover } from './covers';
+import type { DatedRoute } from './datedRoute';
+import type { TicketProduct, VisitorTicket } from './types';
+import { DIRECTION_USAGES } from './usage';
+
+export function isTicketTrain({ trainIds }: VisitorTicket, { service }: Ride): boolean {
+  return service.trainId !== null && trainIds.includes(service.trainId);
+}
+
+function isAtEnd(end: TicketEndRecord | undefined, stationId: string): boolean {
+  if (!end) return true;
+  return ('cityZoneId' in end ? getCityZone(end.cityZoneId) : end).stationIds.includes(stationId);
+}
+
+/** Lists the indexes of the first ride on a train of `ticket` and of the rides that connect with it inside the gates. */
+function listAllowedRideIndexes({ route: { rides }, seats }: DatedRoute, ticket: VisitorTicket): number[] {
+  const isAllowed = rides.map(
+    (ride, index) =>
+      (isTicketTrain(ticket, ride) ? seats[index] !== 'green' : !ride.service.hasSurcharge) &&
+      ride.sections.every(getArea(ticket.area).includes),
+  );
+  const trainIndex = rides.findIndex((ride, index) => isAllowed[index] && isTicketTrain(ticket, ride));
+  if (trainIndex < 0) return [];
+  const connectsToNext = (index: number) =>
+    isAllowed[index] && isAllowed[index + 1] && rides[index]!.toStationId === rides[index + 1]!.fromStationId;
+  const indexes = [trainIndex];
+  while (connectsToNext(indexes[0]! - 1)) indexes.unshift(indexes[0]! - 1);
+  while (connectsToNext(indexes.at(-1)!)) indexes.push(indexes.at(-1)! + 1);
+  return indexes;
+}
+
+/** A visitor ticket pays for whole rides only: the longest run of them from one of its ends to the other. */
+export function listTicketCovers(datedRoute: DatedRoute, product: TicketProduct): Cover[] {
+  const { rides } = datedRoute.route;
+  const { from, to, isRoundTrip, family } = product;
+  const indexes = listAllowedRideIndexes(datedRoute, family);
+  return [
+    { start: from, end: to, usage: DIRECTION_USAGES.outbound },
+    { start: to, end: from, usage: DIRECTION_USAGES[isRoundTrip ? 'inbound' : 'outbound'] },
+  ].flatMap(({ start, end, usage }) => {
+    const firstIndex = indexes.find((index) => isAtEnd(start, rides[index]!.fromStationId));
+    const lastIndex = indexes.filter((index) => isAtEnd(end, rides[index]!.toStationId)).at(-1);
+    if (firstIndex === undefined || lastIndex === undefined) return [];
+    if (!rides.slice(firstIndex, lastIndex + 1).some((ride) => isTicketTrain(family, ride))) return [];
+    const levels = datedRoute.spans.map(({ rideIndex }) =>
+      firstIndex <= rideIndex && rideIndex <= lastIndex ? COVER_LEVELS.full : COVER_LEVELS.none,
+    );
+    return { entitlement: product, levels, usage, reservations: [] };
+  });
+}

@@ -1,0 +1,78 @@
+import { memoizeByIdentity } from '@/utils/lazy';
+
+import { getWholeRange, listCommonRanges, type Track, type TrackRange } from './track';
+
+/**
+ * The route of one ticket through several journeys: the part of each journey's track that the ticket covers. What is
+ * ridden off it, such as Yamashina to Kyoto and back, is a side fare.
+ */
+export interface Chain {
+  ranges: readonly TrackRange[];
+  /** True once the route has met itself, where a one-way ticket has to end. */
+  isClosed: boolean;
+}
+
+interface Meeting {
+  /** Each station that both tracks pass, in the order of the later track. */
+  sharedStations: readonly { earlierIndex: number; laterIndex: number }[];
+  /** Where a ticket goes from the earlier track to the later one. */
+  junction: { earlierIndex: number; laterIndex: number } | undefined;
+}
+
+/** The junction is where the later track parts from the earlier one, after running with it or back along it. */
+function findMeeting(earlier: Track, later: Track): Meeting {
+  const sharedStations: Meeting['sharedStations'][number][] = [];
+  later.stationIds.forEach((stationId, laterIndex) => {
+    const earlierIndex = earlier.indexByStationId.get(stationId);
+    if (earlierIndex !== undefined) sharedStations.push({ earlierIndex, laterIndex });
+  });
+  const first = sharedStations[0];
+  if (!first || sharedStations.length === 1) return { sharedStations, junction: first };
+
+  const retracedStations = sharedStations.filter(
+    ({ earlierIndex, laterIndex }) =>
+      earlier.tenthsKm[first.earlierIndex]! - earlier.tenthsKm[earlierIndex]! ===
+      later.tenthsKm[laterIndex]! - later.tenthsKm[first.laterIndex]!,
+  );
+  if (retracedStations.length > 1) return { sharedStations, junction: retracedStations.at(-1) };
+  const commonRange = listCommonRanges(later, earlier).find(({ firstIndex }) => firstIndex === first.laterIndex);
+  const commonEnd = sharedStations.find(({ laterIndex }) => laterIndex === commonRange?.lastIndex);
+  return { sharedStations, junction: commonEnd ?? first };
+}
+
+const getMeetingFinder = memoizeByIdentity((earlier: Track) =>
+  memoizeByIdentity((later: Track) => findMeeting(earlier, later)),
+);
+
+export function startChain(track: Track): Chain {
+  return { ranges: [getWholeRange(track)], isClosed: false };
+}
+
+/** True if some chain that ends with `earlier` can go on with `later`. */
+export function canFollow(earlier: Track, later: Track): boolean {
+  const { junction } = getMeetingFinder(earlier)(later);
+  return junction !== undefined && junction.earlierIndex > 0 && junction.laterIndex < later.stationIds.length - 1;
+}
+
+/** Returns null if `track` does not lead on from the last track of `chain`. */
+export function extendChain(chain: Chain, track: Track): Chain | null {
+  const lastRange = chain.ranges.at(-1)!;
+  if (chain.isClosed || !canFollow(lastRange.track, track)) return null;
+  const { earlierIndex, laterIndex: firstIndex } = getMeetingFinder(lastRange.track)(track).junction!;
+  if (earlierIndex <= lastRange.firstIndex) return null;
+
+  const ranges = chain.ranges.slice(0, -1);
+  ranges.push({ track: lastRange.track, firstIndex: lastRange.firstIndex, lastIndex: earlierIndex });
+  let closingIndex = Infinity;
+  for (const range of ranges) {
+    const closure = getMeetingFinder(range.track)(track).sharedStations.find(
+      (shared) =>
+        shared.laterIndex > firstIndex &&
+        shared.earlierIndex >= range.firstIndex &&
+        shared.earlierIndex < range.lastIndex,
+    );
+    if (closure) closingIndex = Math.min(closingIndex, closure.laterIndex);
+  }
+  ranges.push({ track, firstIndex, lastIndex: Math.min(closingIndex, track.stationIds.length - 1) });
+  return { ranges, isClosed: closingIndex < Infinity };
+}

@@ -1,0 +1,60 @@
+import type { CityZone } from '@/models/content/schemas/jrFares';
+import { buildJrTicket, type JrTicket } from '@/models/tariff/jr/tickets';
+import { getOperatingTenthsKm } from '@/models/tariff/jr/track';
+import { createRideGroup } from '@/models/tariff/rideGroups';
+
+import type { Chain } from './chain';
+import { sliceTrack } from './track';
+
+/** A one-way JR base ticket on which the holder may leave the gates and go on later. */
+export interface StopoverTicket extends JrTicket {
+  /** Consecutive days of validity, the first included. */
+  validDayCount: number;
+  /** Where each journey of its chain leaves the route. The last one is the ticket's end. */
+  junctionIds: readonly string[];
+}
+
+const MAX_ONE_DAY_TENTHS_KM = 1000;
+const TENTHS_KM_PER_VALID_DAY = 2000;
+
+/** Returns the days on which a ticket of this length allows stopovers: 0 up to 100 km. */
+export function countStopoverDays(tenthsKm: number): number {
+  return tenthsKm > MAX_ONE_DAY_TENTHS_KM ? Math.ceil(tenthsKm / TENTHS_KM_PER_VALID_DAY) + 1 : 0;
+}
+
+export function isInZone(zone: CityZone | null, stationId: string): boolean {
+  return zone !== null && zone.stationIds.includes(stationId);
+}
+
+function isInEndZone({ originZone, destinationZone }: JrTicket, stationId: string): boolean {
+  return isInZone(originZone, stationId) || isInZone(destinationZone, stationId);
+}
+
+/**
+ * Says whether the holder may leave the route at `stationId` and continue later. That excludes the city zones at the
+ * ticket's ends, and a stretch that is doubled back free of charge, such as Yamashina to Kyoto.
+ */
+export function canStopOver(ticket: JrTicket, stationId: string): boolean {
+  return !isInEndZone(ticket, stationId) && ticket.path.stationIds.includes(stationId);
+}
+
+/** The route may end at a station that it has passed. Inside its end zones, it is only measured from the centres. */
+function crossesItself(ticket: JrTicket): boolean {
+  const passedIds = ticket.path.stationIds.slice(0, -1);
+  if (new Set(passedIds).size === passedIds.length) return false;
+  const outerIds = passedIds.filter((stationId) => !isInEndZone(ticket, stationId));
+  return new Set(outerIds).size < outerIds.length;
+}
+
+/** Returns null unless JR sells `chain` as one ticket that allows a stopover at each of its junctions. */
+export function buildStopoverTicket({ ranges }: Chain): StopoverTicket | null {
+  const rides = ranges.flatMap((range) => sliceTrack(range).rides);
+  const ticket = buildJrTicket(createRideGroup(rides, 0));
+  const validDayCount = ticket.suburbanArea ? 0 : countStopoverDays(getOperatingTenthsKm(ticket.path));
+  const junctionIds = ranges.map(({ track, lastIndex }) => track.stationIds[lastIndex]!);
+  const isValid =
+    validDayCount > 0 &&
+    junctionIds.slice(0, -1).every((stationId) => canStopOver(ticket, stationId)) &&
+    !crossesItself(ticket);
+  return isValid ? { ...ticket, validDayCount, junctionIds } : null;
+}

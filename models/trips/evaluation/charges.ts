@@ -1,0 +1,70 @@
+import { getStation } from '@/models/content/network';
+import { COVER_LEVELS } from '@/models/passes/coverage';
+import type { DatedRoute } from '@/models/passes/datedRoute';
+import type { Fare } from '@/models/passes/fares';
+import type { Route } from '@/models/routing/types';
+import { listJourneys } from '@/models/tariff/journeys';
+import { getPayment } from '@/models/tariff/payment';
+import { groupRides } from '@/models/tariff/rideGroups';
+import { getFarePrice, sumForParty } from '@/models/trips/party';
+import type { Party } from '@/models/trips/records';
+import { listSideFares } from '@/models/trips/stopoverFares';
+import { memoizeByIdentity } from '@/utils/lazy';
+
+import type { LegPayment } from './legPayments';
+import type { Charge, ChargePayment, PaperReason } from './types';
+
+export function includesRide({ rides, firstRideIndex }: Pick<Fare, 'rides' | 'firstRideIndex'>, rideIndex: number) {
+  return rideIndex >= firstRideIndex && rideIndex < firstRideIndex + rides.length;
+}
+
+/** Partitions a route into the rides between an entry gate and an exit gate. A through train passes no gate. */
+const listGateToGateGroups = memoizeByIdentity(({ rides }: Route) => {
+  const journeys = listJourneys(rides);
+  return groupRides(
+    rides,
+    ({ lastRide }, ride) =>
+      ride.isThrough || journeys.some((journey) => journey.rides.includes(lastRide) && journey.rides.includes(ride)),
+  ).map((group) => ({ ...group, payment: getPayment(group.rides) }));
+});
+
+function getChargePayment(fare: Fare, { route, spans }: DatedRoute, payment: LegPayment, party: Party): ChargePayment {
+  const requirePaper = (reason: PaperReason): ChargePayment => ({ kind: 'paper', reason });
+  if (fare.kind === 'express' || fare.kind === 'green') return requirePaper({ kind: 'surcharge' });
+
+  const group = listGateToGateGroups(route).find((candidate) => includesRide(candidate, fare.firstRideIndex))!;
+  if (payment.tickets.some((ticket) => includesRide(group, ticket.firstRideIndex))) {
+    return requirePaper({ kind: 'side_fare' });
+  }
+  if (spans.some((span, index) => includesRide(group, span.rideIndex) && payment.levels[index]! > COVER_LEVELS.none)) {
+    return requirePaper({ kind: 'boundary' });
+  }
+  const { reason, acceptsBankCard } = group.payment;
+  if (reason) return requirePaper(reason);
+  return { kind: 'ic', adultIcYen: fare.adult.icYen, partyIcYen: sumForParty(fare, party, 'icYen'), acceptsBankCard };
+}
+
+/** Returns the charge for each fare that `payment` leaves to pay. */
+export function describeCharges(datedRoute: DatedRoute, payment: LegPayment, party: Party): Map<Fare, Charge> {
+  const fares = payment.fares.flatMap((fare) => {
+    const ticket = payment.tickets.find(({ replacedFare }) => replacedFare === fare);
+    return ticket ? listSideFares(ticket) : fare;
+  });
+  return new Map(
+    fares.map((fare) => {
+      const { kind, label, rides, firstRideIndex } = fare;
+      const charge = {
+        ...getFarePrice(fare, party),
+        kind,
+        label,
+        from: getStation(rides[0]!.fromStationId),
+        to: getStation(rides.at(-1)!.toStationId),
+        rides,
+        firstRideIndex,
+        lastRideIndex: firstRideIndex + rides.length - 1,
+        payment: getChargePayment(fare, datedRoute, payment, party),
+      };
+      return [fare, charge];
+    }),
+  );
+}

@@ -1,0 +1,120 @@
+import { NO_USAGE } from '@/models/passes/usage';
+import { listDistinctReasons } from '@/models/tariff/estimates';
+import { findDatedRoute } from '@/models/trips/legRoutes';
+import { getPurchaseKey } from '@/models/trips/purchaseKey';
+import type { LegDraft, Purchase, RouteJourney } from '@/models/trips/records';
+import { sumBy } from '@/utils/collections';
+import { countDaysBetween } from '@/utils/dates';
+import { runTask, type Task } from '@/utils/task';
+
+import { describeLeg, type LegRoutes } from './describeLeg';
+import { describePurchase } from './describePurchases';
+import { type EvaluationContext, type Holding, resolvePurchase } from './holdings';
+import type { HeldPass } from './refusals';
+import type { PlanPurchases } from './rideParts';
+import { type Settlement, settleLegs } from './settlement';
+import type { EvaluatedLeg, EvaluatedPlan, InvalidPurchase, PlanTerms, ValidPurchase } from './types';
+
+export interface PlanInput<Input extends LegDraft> extends EvaluationContext<Input> {
+  purchases: readonly Purchase[];
+  /** By leg index. A leg without one, or whose planned route is gone, rides the traveller's own route. */
+  plannedSegmentIds: readonly (string | undefined)[];
+}
+
+function findLegRoutes(leg: LegDraft & RouteJourney, plannedSegmentId: string | undefined): LegRoutes | null {
+  const own = findDatedRoute(leg.segmentId, leg);
+  const ridden = (plannedSegmentId && findDatedRoute(plannedSegmentId, leg)) || own;
+  return ridden && { ridden, own };
+}
+
+function* describePurchases(
+  holdings: readonly Holding[],
+  settlement: Settlement,
+  context: EvaluationContext,
+): Task<PlanPurchases> {
+  const byHolding = new Map<Holding, ValidPurchase>();
+  const passes: HeldPass[] = [];
+  for (const holding of holdings) {
+    const purchase = describePurchase(holding, holdings, settlement, context);
+    byHolding.set(holding, purchase);
+    if (holding.kind === 'product' && holding.product.kind === 'pass' && purchase.kind === 'pass') {
+      const usage = settlement.wallet.get(holding)?.usage ?? NO_USAGE;
+      passes.push({ pass: holding.product.family, purchase, firstLegIndex: holding.firstLegIndex, usage });
+    }
+    yield;
+  }
+  return { byHolding, passes };
+}
+
+function summarizePlan<Input extends LegDraft>(
+  legs: readonly EvaluatedLeg<Input>[],
+  purchases: ValidPurchase[],
+  invalidPurchases: readonly InvalidPurchase[],
+): EvaluatedPlan<Input> {
+  const getFirstUse = ({ legIndexes }: ValidPurchase) => legIndexes[0] ?? legs.length;
+  purchases.sort((a, b) => countDaysBetween(b.firstDate, a.firstDate) || getFirstUse(a) - getFirstUse(b));
+  const prices = [
+    ...purchases.map(({ price }) => price),
+    ...legs.flatMap((leg) => (leg.kind === 'route' ? leg.charges : [])),
+  ];
+  const purchasesYen = sumBy(purchases, ({ price }) => price.partyYen);
+  const owedYen = sumBy(legs, (leg) => leg.owedYen);
+  return {
+    legs,
+    purchases,
+    invalidPurchases,
+    totalYen: purchasesYen + owedYen,
+    purchasesYen,
+    owedYen,
+    estimateReasons: listDistinctReasons(prices.flatMap((price) => price.estimateReasons)),
+    marginYen: sumBy(prices, (price) => price.marginYen),
+    omittedLegIndexes: legs.flatMap((leg, index) =>
+      leg.kind === 'unpriced' || (leg.kind === 'own_fare' && leg.leg.fareYen === null) ? index : [],
+    ),
+  };
+}
+
+/** `evaluatePlan` in short steps, on any routes. */
+export function* evaluateInSteps<Input extends LegDraft>(input: PlanInput<Input>): Task<EvaluatedPlan<Input>> {
+  const holdings: Holding[] = [];
+  const invalidPurchases: InvalidPurchase[] = [];
+  for (const stored of input.purchases) {
+    const holding = resolvePurchase(stored, input);
+    const reason = stored.kind === 'stopover_ticket' ? 'invalid_route' : 'unknown_product';
+    if (holding) holdings.push(holding);
+    else invalidPurchases.push({ kind: 'invalid', stored, key: getPurchaseKey(stored), reason });
+    yield;
+  }
+
+  const legRoutes: (LegRoutes | null)[] = [];
+  for (const [legIndex, leg] of input.legs.entries()) {
+    legRoutes.push(leg.kind === 'route' ? findLegRoutes(leg, input.plannedSegmentIds[legIndex]) : null);
+    yield;
+  }
+
+  const riddenRoutes = legRoutes.map((routes) => routes && routes.ridden);
+  const settlement = yield* settleLegs(riddenRoutes, holdings, input);
+  const purchases = yield* describePurchases(holdings, settlement, input);
+
+  const legs: EvaluatedLeg<Input>[] = [];
+  for (const [legIndex, leg] of input.legs.entries()) {
+    const context = { legIndex, payment: settlement.payments[legIndex]!, purchases, party: input.terms };
+    legs.push(describeLeg(leg, legRoutes[legIndex] ?? null, context));
+    yield;
+  }
+  return summarizePlan(legs, [...purchases.byHolding.values()], invalidPurchases);
+}
+
+export function listPlannedSegmentIds(legs: readonly LegDraft[]): (string | undefined)[] {
+  return legs.map((leg) => (leg.kind === 'route' ? leg.plannedSegmentId : undefined));
+}
+
+/** Decides what pays for each ride of `legs`, which are in travel order, and what is left to pay. */
+export function evaluatePlan<Input extends LegDraft>(
+  legs: readonly Input[],
+  purchases: readonly Purchase[],
+  terms: PlanTerms,
+): EvaluatedPlan<Input> {
+  const plannedSegmentIds = listPlannedSegmentIds(legs);
+  return runTask(evaluateInSteps({ legs, purchases, terms, plannedSegmentIds, isHypothetical: false }));
+}

@@ -1,0 +1,132 @@
+import { getEntitlement } from '@/models/passes/catalog';
+import { type Combination, type Cover, coversReservedSeat, listCombinations, listCovers } from '@/models/passes/covers';
+import type { DatedRoute } from '@/models/passes/datedRoute';
+import { type Fare, isJrBaseFare } from '@/models/passes/fares';
+import { listOwedFares } from '@/models/passes/owedFares';
+import { addUsage, NO_USAGE, type Usage } from '@/models/passes/usage';
+import { getTrack } from '@/models/tariff/stopovers/track';
+import { listTicketUses } from '@/models/tariff/stopovers/uses';
+import { getOwnFareYen, paysOwnFare } from '@/models/trips/ownFares';
+import { sumFares, sumForParty } from '@/models/trips/party';
+import type { OwnFareJourney, Party } from '@/models/trips/records';
+import { listSideFares, type SplitFare, splitFare } from '@/models/trips/stopoverFares';
+
+import type { Holding, ProductHolding, TicketHolding } from './holdings';
+
+export interface HeldCover extends Cover {
+  holding: ProductHolding;
+}
+
+/** A stopover ticket in place of `replacedFare`. */
+export interface TicketPayment extends SplitFare {
+  holding: TicketHolding;
+  replacedFare: Fare;
+  usedTenthsKm: number;
+}
+
+/** One way to pay for a leg. */
+export interface LegPayment extends Combination<HeldCover> {
+  /** What `covers` leave to pay, the fares that `tickets` replace included. */
+  fares: readonly Fare[];
+  tickets: readonly TicketPayment[];
+  owedYen: number;
+}
+
+/** How much of a purchase the legs so far have used. */
+export interface HoldingState {
+  usage: Usage;
+  usedTenthsKm: number;
+  /** Tracked only for a party with `seatedInfants`. */
+  hasReservedSeat: boolean;
+}
+
+/** A purchase that is absent is unused. */
+export type Wallet = ReadonlyMap<Holding, HoldingState>;
+
+export const UNUSED_STATE: HoldingState = { usage: NO_USAGE, usedTenthsKm: 0, hasReservedSeat: false };
+
+/** Lists the ways to pay with `holdings` alone, single fares first. They ignore what earlier legs have used. */
+export function listProductPayments(
+  datedRoute: DatedRoute,
+  holdings: readonly ProductHolding[],
+  party: Party,
+): LegPayment[] {
+  const covers = holdings.flatMap((holding) =>
+    listCovers(datedRoute, getEntitlement(holding.product)).map((cover) => ({ ...cover, holding })),
+  );
+  return listCombinations(datedRoute, covers, (first, second) => first.holding !== second.holding).flatMap(
+    (combination) => {
+      const fares = listOwedFares(datedRoute, combination);
+      return fares ? { ...combination, fares, tickets: [], owedYen: sumFares(fares, party) } : [];
+    },
+  );
+}
+
+export function createUncoveredPayment(owedYen: number): LegPayment {
+  return { covers: [], levels: [], fares: [], tickets: [], owedYen };
+}
+
+export function listOwnFarePayments(
+  leg: OwnFareJourney,
+  holdings: readonly ProductHolding[],
+  party: Party,
+): LegPayment[] {
+  const holding = holdings.find(({ product }) => paysOwnFare(getEntitlement(product), leg));
+  if (!holding) return [createUncoveredPayment(getOwnFareYen(leg, party))];
+  const cover = {
+    holding,
+    entitlement: getEntitlement(holding.product),
+    levels: [],
+    usage: NO_USAGE,
+    reservations: [],
+  };
+  return [{ ...createUncoveredPayment(0), covers: [cover] }];
+}
+
+/** Lists `payment` and each way to put one of its JR base fares on the stopover ticket `holding`. */
+export function listTicketPayments(
+  payment: LegPayment,
+  holding: TicketHolding,
+  { usedTenthsKm }: HoldingState,
+  datedRoute: DatedRoute,
+  party: Party,
+): LegPayment[] {
+  const payments = [payment];
+  for (const fare of payment.fares) {
+    if (!isJrBaseFare(fare) || payment.tickets.some(({ replacedFare }) => replacedFare === fare)) continue;
+    for (const use of listTicketUses(holding.ticket, getTrack(fare.rides), usedTenthsKm)) {
+      const split = splitFare(fare, use, datedRoute);
+      if (!split) continue;
+      payments.push({
+        ...payment,
+        tickets: [...payment.tickets, { ...split, holding, replacedFare: fare, usedTenthsKm: use.usedTenthsKm }],
+        owedYen: payment.owedYen - sumForParty(fare, party) + sumFares(listSideFares(split), party),
+      });
+    }
+  }
+  return payments;
+}
+
+/** Returns the wallet after `payment`, or null if a purchase has too little left for it. */
+export function applyPayment(
+  wallet: Wallet,
+  { covers, tickets }: LegPayment,
+  datedRoute: DatedRoute | null,
+  party: Party,
+): Wallet | null {
+  const nextWallet = new Map(wallet);
+  const tracksSeats = party.seatedInfants > 0 && datedRoute !== null;
+  for (const cover of covers) {
+    const state = wallet.get(cover.holding) ?? UNUSED_STATE;
+    const usage = addUsage(cover.entitlement, state.usage, cover.usage);
+    if (!usage) return null;
+    const hasReservedSeat = state.hasReservedSeat || (tracksSeats && coversReservedSeat(datedRoute, cover));
+    nextWallet.set(cover.holding, { usage, usedTenthsKm: 0, hasReservedSeat });
+  }
+  for (const ticket of tickets) {
+    const state = wallet.get(ticket.holding) ?? UNUSED_STATE;
+    const hasReservedSeat = state.hasReservedSeat || (tracksSeats && ticket.hasReservedSeat);
+    nextWallet.set(ticket.holding, { usage: NO_USAGE, usedTenthsKm: ticket.usedTenthsKm, hasReservedSeat });
+  }
+  return nextWallet;
+}

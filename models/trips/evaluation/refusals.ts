@@ -1,0 +1,72 @@
+import { includesOperator } from '@/models/passes/areas';
+import { findSurchargeRefusal } from '@/models/passes/coverage';
+import type { DatedRoute } from '@/models/passes/datedRoute';
+import { isThroughTrain } from '@/models/passes/passCovers';
+import type { Span } from '@/models/passes/spans';
+import type { Pass } from '@/models/passes/types';
+import type { Usage } from '@/models/passes/usage';
+import { isInWindow } from '@/utils/tripDates';
+
+import type { EvaluatedProduct, Refusal, RefusalReason } from './types';
+
+/** A pass of the plan, as it stands on one leg. */
+export interface HeldPass {
+  pass: Pass;
+  purchase: EvaluatedProduct;
+  firstLegIndex: number;
+  /** What the whole trip uses of it. */
+  usage: Usage;
+}
+
+/** The most relevant first. */
+const REFUSAL_REASONS: readonly RefusalReason[] = [
+  'excluded_train',
+  'seat_class',
+  'reservations_used',
+  'round_trip_used',
+  'not_collected',
+  'no_saving',
+  'outside_days',
+  'outside_area',
+  'other_operator',
+];
+
+export const rankRefusal = ({ reason }: Refusal) => REFUSAL_REASONS.indexOf(reason);
+
+function findReason(
+  { pass, purchase, firstLegIndex, usage }: HeldPass,
+  { route, seats, date }: DatedRoute,
+  spans: readonly Span[],
+  legIndex: number,
+): RefusalReason | null {
+  const { rideIndex, startIndex } = spans[0]!;
+  const ride = route.rides[rideIndex]!;
+  const validity = spans.find(({ validities }) => validities.has(pass))?.validities.get(pass);
+  if (!isInWindow(purchase, date)) return validity ? 'outside_days' : null;
+  if (!validity) return includesOperator(pass, ride.sections[startIndex]!) ? 'outside_area' : 'other_operator';
+  if (legIndex < firstLegIndex) return 'not_collected';
+  if (validity === 'through_train' && !isThroughTrain(route, rideIndex)) return 'excluded_train';
+
+  const surchargeRefusal = findSurchargeRefusal(pass, ride.service, seats[rideIndex]!);
+  const paysOnLeg = purchase.legIndexes.includes(legIndex);
+  const usedRideCount = { outbound: usage.outboundRides, inbound: usage.inboundRides, unlimited: 0, through_train: 0 };
+  if (usedRideCount[validity] > 0 && !(paysOnLeg && surchargeRefusal)) return 'round_trip_used';
+  if (surchargeRefusal) return surchargeRefusal;
+  const hasNoReservation = seats[rideIndex] === 'reserved' && usage.reservations === pass.reservations?.limit;
+  return hasNoReservation ? 'reservations_used' : 'no_saving';
+}
+
+/** Lists why each of `passes` leaves something to pay on `spans`, which are of one ride. */
+export function listRefusals(
+  passes: readonly HeldPass[],
+  datedRoute: DatedRoute,
+  spans: readonly Span[],
+  legIndex: number,
+): Refusal[] {
+  const refusals: Refusal[] = [];
+  for (const heldPass of passes) {
+    const reason = findReason(heldPass, datedRoute, spans, legIndex);
+    if (reason) refusals.push({ purchase: heldPass.purchase, reason });
+  }
+  return refusals.sort((first, second) => rankRefusal(first) - rankRefusal(second));
+}

@@ -1,0 +1,120 @@
+import type { DatedRoute } from '@/models/passes/datedRoute';
+import { getUsageKey } from '@/models/passes/usage';
+import type { Party } from '@/models/trips/records';
+import { minBy } from '@/utils/collections';
+import type { IsoDate } from '@/utils/dates';
+import type { Task } from '@/utils/task';
+import { isInWindow } from '@/utils/tripDates';
+
+import { type EvaluationContext, getHoldingYen, type Holding } from './holdings';
+import {
+  applyPayment,
+  createUncoveredPayment,
+  type LegPayment,
+  listOwnFarePayments,
+  listProductPayments,
+  listTicketPayments,
+  UNUSED_STATE,
+  type Wallet,
+} from './legPayments';
+
+/** How the legs up to one leg are paid for. */
+interface Progress {
+  previous: Progress | null;
+  payment: LegPayment | null;
+  wallet: Wallet;
+  owedYen: number;
+}
+
+export interface Settlement {
+  /** By leg index. */
+  payments: readonly LegPayment[];
+  wallet: Wallet;
+}
+
+/** Wallets with equal keys have the same cheapest way to pay for the legs from `date` on. */
+function getWalletKey(wallet: Wallet, holdings: readonly Holding[], date: IsoDate): string {
+  let key = '';
+  for (const holding of holdings) {
+    if (!isInWindow(holding, date)) continue;
+    const { usage, usedTenthsKm, hasReservedSeat } = wallet.get(holding) ?? UNUSED_STATE;
+    key += `${getUsageKey(usage)} ${usedTenthsKm} ${hasReservedSeat},`;
+  }
+  return key;
+}
+
+/** Returns what the purchases cost for the under-sixes whose reserved seats they pay for. */
+function sumInfantsYen(wallet: Wallet, party: Party): number {
+  let totalYen = 0;
+  wallet.forEach(({ hasReservedSeat }, holding) => {
+    if (hasReservedSeat) totalYen += getHoldingYen(holding, party, true) - getHoldingYen(holding, party, false);
+  });
+  return totalYen;
+}
+
+/** Returns a function that lists the ways to pay for the leg at `legIndex`, given what earlier legs have used. */
+function createPaymentLister(
+  legIndex: number,
+  datedRoute: DatedRoute | null,
+  holdings: readonly Holding[],
+  { legs, terms }: EvaluationContext,
+): (wallet: Wallet) => LegPayment[] {
+  const leg = legs[legIndex]!;
+  const validHoldings = holdings.filter((holding) => isInWindow(holding, leg.date));
+  const products = validHoldings
+    .filter((holding) => holding.kind === 'product')
+    .filter(({ firstLegIndex }) => firstLegIndex <= legIndex);
+  if (leg.kind === 'own_fare') return () => listOwnFarePayments(leg, products, terms);
+  if (!datedRoute) return () => [createUncoveredPayment(0)];
+
+  const productPayments = listProductPayments(datedRoute, products, terms);
+  const tickets = validHoldings.filter((holding) => holding.kind === 'stopover_ticket');
+  return (wallet) => {
+    let payments = productPayments;
+    for (const ticket of tickets) {
+      const state = wallet.get(ticket) ?? UNUSED_STATE;
+      payments = payments.flatMap((payment) => listTicketPayments(payment, ticket, state, datedRoute, terms));
+    }
+    return payments;
+  };
+}
+
+/**
+ * Finds the cheapest use of `holdings` on the legs, by dynamic programming over what each purchase has left. On a tie,
+ * the earlier leg gets the free reservation.
+ */
+export function* settleLegs(
+  routes: readonly (DatedRoute | null)[],
+  holdings: readonly Holding[],
+  context: EvaluationContext,
+): Task<Settlement> {
+  const { legs, terms, isHypothetical } = context;
+  const countsInfants = terms.seatedInfants > 0 && !isHypothetical;
+  const getYen = ({ owedYen, wallet }: Progress) => owedYen + (countsInfants ? sumInfantsYen(wallet, terms) : 0);
+  const isBetter = (first: Progress, second: Progress) =>
+    (getYen(first) - getYen(second) || first.previous!.owedYen - second.previous!.owedYen) < 0;
+
+  let frontier: Progress[] = [{ previous: null, payment: null, wallet: new Map(), owedYen: 0 }];
+  for (const [legIndex, datedRoute] of routes.entries()) {
+    const listPayments = createPaymentLister(legIndex, datedRoute, holdings, context);
+    const nextDate = legs[legIndex + 1]?.date;
+    const bestByKey = new Map<string, Progress>();
+    for (const previous of frontier) {
+      for (const payment of listPayments(previous.wallet)) {
+        const wallet = applyPayment(previous.wallet, payment, datedRoute, terms);
+        if (!wallet) continue;
+        const progress = { previous, payment, wallet, owedYen: previous.owedYen + payment.owedYen };
+        const key = nextDate ? getWalletKey(wallet, holdings, nextDate) : '';
+        const rival = bestByKey.get(key);
+        if (!rival || isBetter(progress, rival)) bestByKey.set(key, progress);
+      }
+      yield;
+    }
+    frontier = [...bestByKey.values()];
+  }
+
+  const best = minBy(frontier, getYen)!;
+  const payments: LegPayment[] = [];
+  for (let step = best; step.previous; step = step.previous) payments.push(step.payment!);
+  return { payments: payments.reverse(), wallet: best.wallet };
+}

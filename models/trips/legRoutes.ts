@@ -1,0 +1,49 @@
+import QuickLRU from 'quick-lru';
+
+import { listCombinations } from '@/models/passes/covers';
+import { createDatedRoute, type DatedRoute, type SeatOptions } from '@/models/passes/datedRoute';
+import type { Fare } from '@/models/passes/fares';
+import { listOwedFares } from '@/models/passes/owedFares';
+import type { Route } from '@/models/routing/types';
+import { buildSegment } from '@/models/segments/buildSegment';
+import { parseSegmentId } from '@/models/segments/segmentId';
+import type { Segment } from '@/models/segments/types';
+import { memoizeByIdentity } from '@/utils/lazy';
+
+const routeCache = new QuickLRU<string, Route | null>({ maxSize: 1000 });
+const datedRouteCache = new QuickLRU<string, DatedRoute | null>({ maxSize: 1000 });
+
+/** Returns null if the route is gone. `knownRoute` spares parsing `segmentId`. */
+export function findRouteById(segmentId: string, knownRoute?: Route): Route | null {
+  let route = routeCache.get(segmentId);
+  if (route === undefined) {
+    route = knownRoute ?? parseSegmentId(segmentId);
+    routeCache.set(segmentId, route);
+  }
+  return route;
+}
+
+export const listSingleFares = memoizeByIdentity((datedRoute: DatedRoute): readonly Fare[] | null =>
+  listOwedFares(datedRoute, listCombinations(datedRoute, [], () => true)[0]!),
+);
+
+/**
+ * Returns null if the route is gone or has no fare on that date. Equal arguments get the same instance, so the covers
+ * and fares of a leg are kept while other legs are edited.
+ */
+export function findDatedRoute(segmentId: string, options: SeatOptions, knownRoute?: Route): DatedRoute | null {
+  const key = `${options.date} ${options.seat} ${segmentId}`;
+  let datedRoute = datedRouteCache.get(key);
+  if (datedRoute === undefined) {
+    const route = findRouteById(segmentId, knownRoute);
+    datedRoute = route && createDatedRoute(route, options);
+    if (datedRoute && !listSingleFares(datedRoute)) datedRoute = null;
+    datedRouteCache.set(key, datedRoute);
+  }
+  return datedRoute;
+}
+
+export const getAdultSegment = memoizeByIdentity(({ route, date, seat }: DatedRoute): Segment => {
+  const options = { date, seat, traveller: 'adult', passClass: 'ordinary' } as const;
+  return buildSegment(route, options)!;
+});

@@ -1,0 +1,45 @@
+import type { Fare } from '@/models/passes/fares';
+
+import type { Headcount, PartyPrice } from './evaluation/types';
+import type { Party } from './records';
+
+const FREE_INFANTS_PER_TICKET = 2;
+
+/** Each adult or child takes two under-sixes free. A third pays as a child, as does one in a reserved seat. */
+export function getHeadcount({ adults, children, infants, seatedInfants }: Party, hasReservedSeat: boolean): Headcount {
+  const seatedCount = hasReservedSeat ? seatedInfants : 0;
+  const unseatedCount = infants + seatedInfants - seatedCount;
+  const extraCount = Math.max(0, unseatedCount - FREE_INFANTS_PER_TICKET * (adults + children));
+  return { adultCount: adults, childCount: children + seatedCount + extraCount };
+}
+
+/** Under-sixes pay no visitor tax. */
+function getFareHeadcount(fare: Fare, party: Party): Headcount {
+  return fare.kind === 'tax'
+    ? { adultCount: party.adults, childCount: party.children }
+    : getHeadcount(party, fare.hasReservedSeat);
+}
+
+export function sumForParty(fare: Fare, party: Party, field: keyof Fare['adult'] = 'yen'): number {
+  const { adultCount, childCount } = getFareHeadcount(fare, party);
+  return adultCount * fare.adult[field] + (childCount > 0 ? childCount * fare.getChild()[field] : 0);
+}
+
+export function sumFares(fares: readonly Fare[], party: Party): number {
+  let totalYen = 0;
+  for (const fare of fares) totalYen += sumForParty(fare, party);
+  return totalYen;
+}
+
+export function getFarePrice(fare: Fare, party: Party): PartyPrice {
+  const { adultCount, childCount } = getFareHeadcount(fare, party);
+  return {
+    adultCount,
+    childCount,
+    adultYen: fare.adult.yen,
+    childYen: childCount > 0 ? fare.getChild().yen : null,
+    partyYen: sumForParty(fare, party),
+    estimateReasons: fare.estimateReasons,
+    marginYen: sumForParty(fare, party, 'forecastMarginYen'),
+  };
+}

@@ -1,0 +1,79 @@
+import { hasReservedSeat, type SeatOptions } from '@/models/passes/datedRoute';
+import { type Fare, isJrBaseFare, priceFares, type Pricer } from '@/models/passes/fares';
+import { priceBaseFares } from '@/models/tariff/baseFare';
+import { listJourneys } from '@/models/tariff/journeys';
+import { priceJrTicket } from '@/models/tariff/jr/fare';
+import { isJrRide } from '@/models/tariff/rideGroups';
+import { type Chain, extendChain, startChain } from '@/models/tariff/stopovers/chain';
+import { buildStopoverTicket, type StopoverTicket } from '@/models/tariff/stopovers/ticket';
+import { getTrack, sliceTrack, type Track, type TrackRange } from '@/models/tariff/stopovers/track';
+import type { IsoDate } from '@/utils/dates';
+import { memoizeByIdentity } from '@/utils/lazy';
+
+import { findRouteById } from './legRoutes';
+
+/** A JR base fare of one leg, divided into the rides on a stopover ticket and the side fares before and after them. */
+export interface SplitFare extends Pick<Fare, 'rides' | 'firstRideIndex' | 'hasReservedSeat'> {
+  leadingFares: readonly Fare[];
+  trailingFares: readonly Fare[];
+}
+
+/** Returns null unless `segmentId` is one JR journey. */
+export function findJourneyTrack(segmentId: string): Track | null {
+  const rides = findRouteById(segmentId)?.rides;
+  const journey = rides && listJourneys(rides)[0];
+  return journey && isJrRide(journey.firstRide) && journey.rides.length === rides.length ? getTrack(rides) : null;
+}
+
+/** Returns null if a route is gone, or if the routes do not make one ticket that allows stopovers. */
+export function parseStopoverTicket(segmentIds: readonly string[]): StopoverTicket | null {
+  let chain: Chain | null = null;
+  for (const segmentId of segmentIds) {
+    const track = findJourneyTrack(segmentId);
+    chain = track && (chain ? extendChain(chain, track) : startChain(track));
+    if (!chain) return null;
+  }
+  return chain && buildStopoverTicket(chain);
+}
+
+export function priceStopoverTicket(ticket: StopoverTicket, date: IsoDate): Fare | undefined {
+  const price: Pricer = (_rides, options) => priceJrTicket(ticket, options);
+  return priceFares(price, ticket.group.rides, 0, { date, seat: 'unreserved' })?.[0];
+}
+
+function priceSideFares(fare: Fare, range: TrackRange, options: SeatOptions): Fare[] | undefined {
+  if (range.firstIndex === range.lastIndex) return [];
+  const { rides, firstRideIndex } = sliceTrack(range);
+  // A through line's own fare is a charge of its own.
+  return priceFares(priceBaseFares, rides, fare.firstRideIndex + firstRideIndex, options)?.filter(isJrBaseFare);
+}
+
+function createSplitFare(fare: Fare, range: TrackRange, options: SeatOptions): SplitFare | null {
+  const { track, firstIndex, lastIndex } = range;
+  const endIndex = track.stationIds.length - 1;
+  const leadingFares = priceSideFares(fare, { track, firstIndex: 0, lastIndex: firstIndex }, options);
+  const trailingFares = priceSideFares(fare, { track, firstIndex: lastIndex, lastIndex: endIndex }, options);
+  if (!leadingFares || !trailingFares) return null;
+  const { rides, firstRideIndex } = sliceTrack(range);
+  return {
+    rides,
+    firstRideIndex: fare.firstRideIndex + firstRideIndex,
+    hasReservedSeat: rides.some((ride) => hasReservedSeat(ride, options)),
+    leadingFares,
+    trailingFares,
+  };
+}
+
+const getSplitCache = memoizeByIdentity((_fare: Fare) => new Map<string, SplitFare | null>());
+
+/** Puts `range` of the track of `fare` on a ticket. Returns null if a side fare has no price. */
+export function splitFare(fare: Fare, range: TrackRange, options: SeatOptions): SplitFare | null {
+  const cache = getSplitCache(fare);
+  const key = `${range.firstIndex} ${range.lastIndex}`;
+  if (!cache.has(key)) cache.set(key, createSplitFare(fare, range, options));
+  return cache.get(key)!;
+}
+
+export function listSideFares({ leadingFares, trailingFares }: SplitFare): Fare[] {
+  return [...leadingFares, ...trailingFares];
+}

@@ -1,0 +1,12 @@
+/**
+ * A computation that yields between short steps, so that its caller can pause or abandon it. A step may yield an
+ * `Interim` result.
+ */
+export type Task<Result, Interim = never> = Generator<Interim | undefined, Result, void>;
+
+/** Runs `task` to its end without pausing. */
+export function runTask<Result>(task: Task<Result, unknown>): Result {
+  let step = task.next();
+  while (!step.done) step = task.next();
+  return step.value;
+}
