@@ -1,18 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
 
-import type { MonthDay, Season } from '@/models/content/records';
+import { formatSeasonDays } from '@/components/wording/closureText';
 import type { RideNotice } from '@/models/segments/types';
-import { formatDate } from '@/utils/dates';
 import { getLocalName, translateContent } from '@/utils/i18n';
-
-/** Any leap year, so that every `MonthDay` exists in it. */
-const LEAP_YEAR = 2028;
-
-const formatMonthDay = (monthDay: MonthDay) => formatDate(`${LEAP_YEAR}-${monthDay}`, 'dayMonth');
-
-export function formatSeason([first, last]: Season): { firstDay: string; lastDay: string } {
-  return { firstDay: formatMonthDay(first), lastDay: formatMonthDay(last) };
-}
 
 export function describeRideNotice(notice: RideNotice): string {
   switch (notice.kind) {
@@ -36,7 +26,7 @@ export function describeRideNotice(notice: RideNotice): string {
         ? t`You need to book a seat before you travel, even with a pass.`
         : t`Book ahead if you can, as it fills up.`;
     case 'season': {
-      const { firstDay, lastDay } = formatSeason(notice.season);
+      const { firstDay, lastDay } = formatSeasonDays(notice.season);
       return t`Runs only from about ${firstDay} to ${lastDay}.`;
     }
     case 'one_way':

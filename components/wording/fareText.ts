@@ -50,6 +50,8 @@ export function formatFareLabel(label: FareLabel): string {
       return i18n._('Your own fare');
     case 'operator_fare':
       return i18n._('{operator} fare', { operator: translateContent(label.tariffName) });
+    case 'link_fare':
+      return i18n._('{operator} fare', { operator: getLocalName(label.name) });
     case 'named':
       return translateContent(label.name);
     case 'surcharge':

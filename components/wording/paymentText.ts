@@ -7,6 +7,10 @@ export function formatIcRefusal(refusal: IcRefusal): string {
       return i18n._('Tapping an IC card does not pay for the bullet train.');
     case 'operator':
       return i18n._('{operator} does not take IC cards.', { operator: translateContent(refusal.tariffName) });
+    case 'link':
+      return i18n._('{operator} does not take IC cards.', { operator: getLocalName(refusal.name) });
+    case 'unconfirmed_link':
+      return i18n._('{operator} may not take IC cards, so carry cash.', { operator: getLocalName(refusal.name) });
     case 'no_reader':
       return i18n._('The gates at {station} are not known to take IC cards.', {
         station: getLocalName(refusal.station),

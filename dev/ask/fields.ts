@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { SEATS } from '@/constants/tripOptions';
 import { getNetwork } from '@/models/content/network';
 import { MAX_REQUIRED_RIDE_COUNT } from '@/models/routing/findRoute';
+import { TRAVEL_MODES } from '@/models/routing/modes';
 import { getPatterns } from '@/models/routing/patterns';
 import { listOperatorIds } from '@/models/segments';
 import { isIsoDate } from '@/utils/dates';
@@ -44,6 +45,10 @@ export const journeySchema = v.object({
       v.array(operatorNameSchema),
       v.transform((names) => names.flatMap(listOperatorIdsByName)),
     ),
+  ),
+  mode: v.pipe(
+    v.optional(v.picklist([...TRAVEL_MODES, 'flight'])),
+    v.transform((mode) => (mode === 'flight' ? undefined : mode)),
   ),
   trains: v.optional(v.pipe(v.array(trainIdSchema), v.maxLength(MAX_REQUIRED_RIDE_COUNT))),
 });

@@ -1,59 +1,71 @@
-import lineFiles from '@/assets/content/lines';
-import operatorFile from '@/assets/content/operators.json';
-import stationFiles from '@/assets/content/stations';
 import { getRequired, indexById } from '@/utils/collections';
-import { createLazyGetter } from '@/utils/lazy';
+import { createSteppedGetter, type Steps } from '@/utils/steppedGetter';
 
-import type { LineRecord, Operator, PrefectureRecord, StopRecord } from './records';
+import { convertLinkToLine } from './links';
+import { linkRecords } from './loader/links';
+import { lineRecords, operatorRecords, prefectureRecords } from './loader/network';
+import type { LinkRecord } from './schemas/links';
+import type { LineRecord, Operator, StopRecord } from './schemas/network';
 import type { Line, Network, Section, Station } from './types';
 
 const getFareTenthsKm = (stop: StopRecord) => stop.fareTenthsKm ?? stop.tenthsKm;
 
-function buildLine(record: LineRecord, operators: ReadonlyMap<string, Operator>): Line {
-  const line: Line = { ...record, forwardSections: [], backwardSections: [] };
+function buildLine(record: LineRecord, operators: ReadonlyMap<string, Operator>, link: LinkRecord | null): Line {
+  const line: Line = { ...record, link, forwardSections: [], backwardSections: [] };
   record.stops.forEach((stop, index) => {
     const previousStop = record.stops[index - 1];
     if (!previousStop) return;
-    const buildSection = (fromStationId: string, toStationId: string): Section => ({
+    const section: Section = {
       line,
       operator: getRequired(operators, stop.operatorId ?? record.operatorId),
-      fromStationId,
-      toStationId,
+      fromStationId: previousStop.stationId,
+      toStationId: stop.stationId,
       tenthsKm: stop.tenthsKm - previousStop.tenthsKm,
       fareTenthsKm: getFareTenthsKm(stop) - getFareTenthsKm(previousStop),
       isLocalClass: stop.isLocalClass ?? false,
       isInOsakaZone: stop.isInOsakaZone ?? false,
       isKmSourced: !stop.kmBasis && !previousStop.kmBasis,
-    });
-    line.forwardSections.push(buildSection(previousStop.stationId, stop.stationId));
-    line.backwardSections.push(buildSection(stop.stationId, previousStop.stationId));
+    };
+    line.forwardSections.push(section);
+    line.backwardSections.push({ ...section, fromStationId: stop.stationId, toStationId: previousStop.stationId });
   });
   return line;
 }
 
-function buildNetwork(): Network {
-  const operators = indexById(operatorFile as Operator[]);
-  const lines = (lineFiles as LineRecord[]).map((record) => buildLine(record, operators));
-  const stations = indexById(
-    (stationFiles as PrefectureRecord[]).flatMap(({ prefecture, stations }) =>
-      stations.map((record): Station => ({ ...record, prefecture, lines: [] })),
-    ),
-  );
-  for (const line of lines) {
-    const stationIds = new Set(line.stops.map((stop) => stop.stationId));
-    for (const stationId of stationIds) getRequired(stations, stationId).lines.push(line);
+function* buildNetwork(): Steps<Network> {
+  const operators = indexById(operatorRecords);
+  const stations = new Map<string, Station>();
+  for (const { prefecture, stations: records } of prefectureRecords) {
+    for (const { id, nameEn, nameJa, reading, lat, lon, area } of records) {
+      stations.set(id, { id, nameEn, nameJa, reading, lat, lon, area, prefecture, lines: [] });
+    }
+    yield;
   }
-  return { operators, stations, lines: indexById(lines) };
+
+  const lines = new Map<string, Line>();
+  function addLine(line: Line) {
+    lines.set(line.id, line);
+    for (const { stationId } of line.stops) {
+      const station = getRequired(stations, stationId);
+      if (!station.lines.includes(line)) station.lines.push(line);
+    }
+  }
+  for (const record of lineRecords) {
+    addLine(buildLine(record, operators, null));
+    yield;
+  }
+  for (const link of linkRecords) addLine(buildLine(convertLinkToLine(link, stations), operators, link));
+  return { operators, stations, lines };
 }
 
-export const getNetwork = createLazyGetter(buildNetwork);
+export const getNetwork = createSteppedGetter(buildNetwork);
 
 /** For ids from bundled content. Throws if `stationId` is unknown. */
 export function getStation(stationId: string): Station {
   return getRequired(getNetwork().stations, stationId);
 }
 
-/** For ids from user data or a link, which may be unknown. */
+/** For ids from user data or a URL, which may be unknown. */
 export function findStation(stationId: string): Station | undefined {
   return getNetwork().stations.get(stationId);
 }

@@ -1,8 +1,8 @@
-import type { LineRecord, Operator, StationRecord } from './records';
+import type { LinkRecord } from './schemas/links';
+import type { LineRecord, Operator, StationRecord } from './schemas/network';
 
 export interface Station extends StationRecord {
   prefecture: string;
-  /** Empty for a destination without fares. */
   lines: Line[];
 }
 
@@ -23,6 +23,8 @@ export interface Section {
 }
 
 export interface Line extends LineRecord {
+  /** Null unless the line is a link, which is priced by pair of stops. */
+  link: LinkRecord | null;
   /** `forwardSections[i]` runs from `stops[i]` to `stops[i + 1]`. */
   forwardSections: Section[];
   /** `backwardSections[i]` runs from `stops[i + 1]` to `stops[i]`. */

@@ -1,130 +1,159 @@
-import { createLazyGetter } from '@/utils/lazy';
+import type { Section } from '@/models/content/types';
+import { createSteppedGetter, type Steps } from '@/utils/steppedGetter';
 
-import { type Hop, getHops } from './hops';
 import { type Change, describeChange, getPlatformGroup, isSamePlatformGroup, type PlatformGroup } from './platforms';
-import type { Boarding } from './types';
-import { listWalkableStationIds } from './walks';
+import { getRunIndex, type Run, type RunStop } from './runs';
+import { hasWalks, listWalkableStationIds } from './walks';
 
-interface Transfer {
-  fromNode: number;
-  toNode: number;
+/** A group of platforms at an interchange. */
+export interface Node {
+  index: number;
+  platforms: PlatformGroup;
+  /** The calls at which a traveller can board here. */
+  departures: Call[];
+  /** The changes after alighting here, the one to this node itself included. */
+  transfers: Transfer[];
+}
+
+export interface Transfer {
+  index: number;
+  toNode: Node;
   change: Change;
 }
 
-/**
- * The network as flat arrays. A node is a group of platforms. An edge is a hop in one direction: `hops` in order,
- * followed by their opposite directions in reverse order. A run is the consecutive edges of one train.
- */
-interface Graph {
-  hops: readonly Hop[];
-  nodeCount: number;
-  nodePlatforms: readonly PlatformGroup[];
-  nodesByStationId: ReadonlyMap<string, readonly number[]>;
-  edgeFromNodes: Int32Array;
-  edgeToNodes: Int32Array;
-  /** The edges that end at each node. */
-  arrivingEdgeLists: readonly (readonly number[])[];
-  /** 1 for the last edge of a run, otherwise 0. */
-  endsRun: Int32Array;
-  /** By edge: the first edge of its run. */
-  runStartEdges: Int32Array;
-  /** The changes of train at every interchange, those from a node to itself included. */
-  transfers: readonly Transfer[];
+/** A run in one direction. */
+export interface DirectedRun {
+  index: number;
+  run: Run;
+  /** The difference between a stop's index and that of the stop before it. */
+  step: 1 | -1;
+  firstCall: Call | null;
 }
 
-/** Converts values by hop index, one array for each direction, to values by edge index. */
-export function indexByEdge(forwardValues: readonly number[], backwardValues = forwardValues): Int32Array {
-  const values = new Int32Array(forwardValues.length * 2);
-  values.set(backwardValues);
-  values.reverse().set(forwardValues);
-  return values;
+/** A place to board. The stops between it and `nextCall` are not interchanges, so a search skips them. */
+export interface Departure {
+  directedRun: DirectedRun;
+  stopIndex: number;
+  nextCall: Call | null;
 }
 
-export const getNodes = createLazyGetter(() => {
-  const hops = getHops();
-  const nodePlatforms: PlatformGroup[] = [];
-  const nodesByStationId = new Map<string, number[]>();
-  function findOrAddNode(platforms: PlatformGroup): number {
-    const stationNodes = nodesByStationId.get(platforms.stationId) ?? [];
-    const existingNode = stationNodes.find((node) => isSamePlatformGroup(nodePlatforms[node]!, platforms));
-    if (existingNode !== undefined) return existingNode;
-    const node = nodePlatforms.length;
-    nodePlatforms.push(platforms);
-    nodesByStationId.set(platforms.stationId, [...stationNodes, node]);
-    return node;
+/** A stop of a directed run at an interchange. Its nodes differ where a through train enters another fare system. */
+export interface Call extends Departure {
+  index: number;
+  arrivalNode: Node;
+  departureNode: Node;
+}
+
+/** The network contracted to its interchanges. */
+export interface Graph {
+  nodes: Node[];
+  nodesByStationId: Map<string, Node[]>;
+  transfers: Transfer[];
+  /** Each run in the order of its stops, followed by its opposite. */
+  directedRuns: DirectedRun[];
+  callCount: number;
+}
+
+const STATIONS_PER_STEP = 200;
+
+/** Returns the section that leaves a stop towards `stopIndex + step` or, at the end of the run, the one behind it. */
+function getAdjacentSection({ run, stopIndex }: RunStop, step: number): Section {
+  const { offset } = run.stops[stopIndex]!;
+  const isAfterStop = stopIndex === 0 || (step > 0 && stopIndex < run.stops.length - 1);
+  return run.pattern.forwardSections[isAfterStop ? offset : offset - 1]!;
+}
+
+/** Returns the platforms that a run uses at a stop, for the hop between it and `stopIndex + step`. */
+export function getStopPlatforms(stop: RunStop, step: number): PlatformGroup {
+  const { pattern, stops } = stop.run;
+  return getPlatformGroup(pattern.service, getAdjacentSection(stop, step), stops[stop.stopIndex]!.stationId);
+}
+
+/** False where every run goes on between the same two neighbours, since a change can as well be made at those. */
+function isInterchange(stationId: string, stationStops: readonly RunStop[]): boolean {
+  if (hasWalks(stationId)) return true;
+  if (stationStops.length === 1) return false;
+  const neighborIds = new Set<string | undefined>();
+  for (const { run, stopIndex } of stationStops) {
+    neighborIds.add(run.stops[stopIndex - 1]?.stationId).add(run.stops[stopIndex + 1]?.stationId);
   }
-
-  const fromNodes = hops.map(({ pattern, sections, fromStop }) =>
-    findOrAddNode(getPlatformGroup(pattern.service, sections[0]!, fromStop.stationId)),
-  );
-  const toNodes = hops.map(({ pattern, sections, toStop }) =>
-    findOrAddNode(getPlatformGroup(pattern.service, sections.at(-1)!, toStop.stationId)),
-  );
-  const edgeToNodes = indexByEdge(toNodes, fromNodes);
-  const arrivingEdgeLists = nodePlatforms.map((): number[] => []);
-  edgeToNodes.forEach((node, edge) => arrivingEdgeLists[node]!.push(edge));
-  return {
-    nodeCount: nodePlatforms.length,
-    nodePlatforms,
-    nodesByStationId,
-    edgeFromNodes: indexByEdge(fromNodes, toNodes),
-    edgeToNodes,
-    arrivingEdgeLists,
-  };
-});
-
-/** Lists the nodes of `stationId` and of every station within a walk of it. */
-export function listWalkableNodes({ nodesByStationId }: Pick<Graph, 'nodesByStationId'>, stationId: string): number[] {
-  const nodes: number[] = [];
-  for (const walkableId of listWalkableStationIds(stationId)) nodes.push(...(nodesByStationId.get(walkableId) ?? []));
-  return nodes;
+  return neighborIds.size > 2 || neighborIds.has(undefined);
 }
 
-/** Leaves out a node where every train runs on between the same two neighbours: a change can as well be made there. */
-function listTransfers(nodes: ReturnType<typeof getNodes>, endsRun: Int32Array): Transfer[] {
-  const { nodePlatforms, edgeFromNodes, arrivingEdgeLists } = nodes;
-  const isJunction = (edges: readonly number[]) =>
-    edges.length > 2 && new Set(edges.map((edge) => edgeFromNodes[edge])).size > 2;
+function findOrAddNode({ nodes, nodesByStationId }: Graph, platforms: PlatformGroup): Node {
+  const stationNodes = nodesByStationId.get(platforms.stationId)!;
+  let node = stationNodes.find((candidate) => isSamePlatformGroup(candidate.platforms, platforms));
+  if (!node) {
+    node = { index: nodes.length, platforms, departures: [], transfers: [] };
+    nodes.push(node);
+    stationNodes.push(node);
+  }
+  return node;
+}
 
-  const transfers: Transfer[] = [];
-  arrivingEdgeLists.forEach((edges, fromNode) => {
-    const platforms = nodePlatforms[fromNode]!;
-    const toNodes = listWalkableNodes(nodes, platforms.stationId);
-    if (toNodes.length === 1 && !edges.some((edge) => endsRun[edge]) && !isJunction(edges)) return;
-    for (const toNode of toNodes)
-      transfers.push({ fromNode, toNode, change: describeChange(platforms, nodePlatforms[toNode]!) });
+/** Adds a call before the other calls of `directedRun`. */
+function prependCall(graph: Graph, directedRun: DirectedRun, stopIndex: number, arrivalNode: Node, departureNode: Node) {
+  const { run, step, firstCall: nextCall } = directedRun;
+  const call = { directedRun, stopIndex, nextCall, index: graph.callCount++, arrivalNode, departureNode };
+  directedRun.firstCall = call;
+  if (run.stops[stopIndex + step]) departureNode.departures.push(call);
+}
+
+function addRun(graph: Graph, run: Run) {
+  const interchangeStops: { stopIndex: number; nodeBefore: Node; nodeAfter: Node }[] = [];
+  run.stops.forEach(({ stationId }, stopIndex) => {
+    if (!graph.nodesByStationId.has(stationId)) return;
+    const getNode = (step: number) => findOrAddNode(graph, getStopPlatforms({ run, stopIndex }, step));
+    interchangeStops.push({ stopIndex, nodeBefore: getNode(-1), nodeAfter: getNode(1) });
   });
-  return transfers;
-}
 
-export const getGraph = createLazyGetter((): Graph => {
-  const hops = getHops();
-  const nodes = getNodes();
-  const endsRun = indexByEdge(
-    hops.map((hop, index) => Number(hop.toStop !== hops[index + 1]?.fromStop)),
-    hops.map((hop, index) => Number(hop.fromStop !== hops[index - 1]?.toStop)),
-  );
-  const runStartEdges = new Int32Array(endsRun.length);
-  for (let edge = 1; edge < endsRun.length; edge++) {
-    runStartEdges[edge] = endsRun[edge - 1] ? edge : runStartEdges[edge - 1]!;
+  const forward: DirectedRun = { index: graph.directedRuns.length, run, step: 1, firstCall: null };
+  const backward: DirectedRun = { index: forward.index + 1, run, step: -1, firstCall: null };
+  graph.directedRuns.push(forward, backward);
+  for (const { stopIndex, nodeBefore, nodeAfter } of interchangeStops) {
+    prependCall(graph, backward, stopIndex, nodeAfter, nodeBefore);
   }
-  return { hops, ...nodes, endsRun, runStartEdges, transfers: listTransfers(nodes, endsRun) };
-});
-
-export function reverseEdge(edge: number): number {
-  return getGraph().endsRun.length - 1 - edge;
+  for (const { stopIndex, nodeBefore, nodeAfter } of interchangeStops.reverse()) {
+    prependCall(graph, forward, stopIndex, nodeBefore, nodeAfter);
+  }
 }
 
-export function getEdgeStops(hops: readonly Hop[], edge: number): Pick<Hop, 'pattern' | 'fromStop' | 'toStop'> {
-  if (edge < hops.length) return hops[edge]!;
-  const { pattern, fromStop, toStop } = hops[hops.length * 2 - 1 - edge]!;
-  return { pattern, fromStop: toStop, toStop: fromStop };
+function addTransfers({ nodesByStationId, transfers }: Graph, node: Node) {
+  for (const stationId of listWalkableStationIds(node.platforms.stationId)) {
+    for (const toNode of nodesByStationId.get(stationId) ?? []) {
+      const transfer = { index: transfers.length, toNode, change: describeChange(node.platforms, toNode.platforms) };
+      transfers.push(transfer);
+      node.transfers.push(transfer);
+    }
+  }
 }
 
-/** Describes the ride from the start of `firstEdge` to the end of `lastEdge`, which are on the same run. */
-export function createBoarding(firstEdge: number, lastEdge: number): Boarding {
-  const { hops } = getGraph();
-  const { pattern, fromStop } = getEdgeStops(hops, firstEdge);
-  const { toStop } = getEdgeStops(hops, lastEdge);
-  return { serviceId: pattern.service.id, fromStationId: fromStop.stationId, toStationId: toStop.stationId };
+function* buildGraph(): Steps<Graph> {
+  yield* getRunIndex.prepare();
+  const { runs, stopsByStationId } = getRunIndex();
+  const graph: Graph = { nodes: [], nodesByStationId: new Map(), transfers: [], directedRuns: [], callCount: 0 };
+  let stationCount = 0;
+  for (const [stationId, stationStops] of stopsByStationId) {
+    if (isInterchange(stationId, stationStops)) graph.nodesByStationId.set(stationId, []);
+    if (stationCount++ % STATIONS_PER_STEP === 0) yield;
+  }
+  for (const run of runs) {
+    addRun(graph, run);
+    yield;
+  }
+  for (const node of graph.nodes) {
+    addTransfers(graph, node);
+    yield;
+  }
+  return graph;
+}
+
+export const getGraph = createSteppedGetter(buildGraph);
+
+export function getDirectedRun(run: Run, step: number): DirectedRun {
+  return getGraph().directedRuns[run.index * 2 + (step > 0 ? 0 : 1)]!;
+}
+
+export function getOppositeRun({ run, step }: DirectedRun): DirectedRun {
+  return getDirectedRun(run, -step);
 }

@@ -21,7 +21,7 @@ function getDistinctMinutes(ride: Ride, otherRoutes: readonly Route[]): number {
   for (const { rides } of otherRoutes) {
     for (const otherRide of rides) {
       if (otherRide.service.trainId !== ride.service.trainId) continue;
-      if (ride.service.trainId !== null || areParallelRides(ride, otherRide)) return 0;
+      if (ride.service.hasSurcharge || areParallelRides(ride, otherRide)) return 0;
       distinctSections = distinctSections.filter((section) => !otherRide.sections.includes(section));
     }
   }

@@ -1,38 +1,35 @@
-import QuickLRU from 'quick-lru';
-
-import { createBoarding, getGraph, reverseEdge } from './graph';
+import { getDestination, getNearestStationId, getOrigin } from './ends';
 import { buildRides } from './rides';
-import type { SearchResult } from './search';
-import { NONE } from './stateGraph';
-import type { Ride } from './types';
+import { connectRides } from './routes';
+import type { Run } from './runs';
+import type { Path } from './search';
+import type { Direction, Ride, Route, RouteEnds } from './types';
 
-// The routes of one answer have most of their trains in common.
-const recentRides = new QuickLRU<number, Ride[]>({ maxSize: 64 });
+export function getRunRides({ pattern, stops }: Run, fromStopIndex: number, toStopIndex: number): readonly Ride[] {
+  const fromStationId = stops[fromStopIndex]!.stationId;
+  const toStationId = stops[toStopIndex]!.stationId;
+  return buildRides({ serviceId: pattern.service.id, fromStationId, toStationId }) ?? [];
+}
 
-/** Returns the rides of one train, from the start of `firstEdge` to the end of `lastEdge`. A full lap has none. */
-export function getTrainRides(firstEdge: number, lastEdge: number): readonly Ride[] {
-  const cacheKey = firstEdge * getGraph().endsRun.length + lastEdge;
-  let rides = recentRides.get(cacheKey);
-  if (!rides) {
-    rides = buildRides(createBoarding(firstEdge, lastEdge)) ?? [];
-    recentRides.set(cacheKey, rides);
+/** Lists the rides of a path that a search in `direction` found, in the order of travel. */
+export function listPathRides(lastPath: Path | null, direction: Direction): Ride[] {
+  const rides: Ride[] = [];
+  for (let path = lastPath; path; path = path.previous) {
+    const { directedRun, stopIndex } = path.departure;
+    if (direction === 'forward') rides.unshift(...getRunRides(directedRun.run, stopIndex, path.toStopIndex));
+    else rides.push(...getRunRides(directedRun.run, path.toStopIndex, stopIndex));
   }
   return rides;
 }
 
-/** Lists the rides of the search's best path to `lastState`, in the order of travel from the query's origin. */
-export function listPathRides({ setup, labels }: SearchResult, lastState: number): Ride[] {
-  const { direction, stateGraph } = setup;
-  const edgeCount = getGraph().endsRun.length;
-  const rides: Ride[] = [];
-  let state = lastState;
-  while (state !== NONE) {
-    const firstArc = labels.firstArcs[state]!;
-    const firstEdge = firstArc % edgeCount;
-    const lastEdge = labels.lastArcs[state]! % edgeCount;
-    if (direction === 'forward') rides.unshift(...getTrainRides(firstEdge, lastEdge));
-    else rides.push(...getTrainRides(reverseEdge(lastEdge), reverseEdge(firstEdge)));
-    state = labels.previousStates[stateGraph.arcFromStates[firstArc]!]!;
-  }
-  return rides;
+/** Returns the route of `rides` between the nearest stations of the two ends, or null if there are no rides. */
+export function connectEnds(ends: RouteEnds, rides: readonly Ride[]): Route | null {
+  const firstRide = rides[0];
+  const lastRide = rides.at(-1);
+  if (!firstRide || !lastRide) return null;
+  return connectRides(
+    getNearestStationId(getOrigin(ends), firstRide.fromStationId),
+    getNearestStationId(getDestination(ends), lastRide.toStationId),
+    rides,
+  );
 }

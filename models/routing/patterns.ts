@@ -1,18 +1,14 @@
-import serviceFiles from '@/assets/content/services';
-import { listLineSections } from '@/models/content/lineSections';
+import { findLinkFare } from '@/models/content/links';
+import { serviceRecords } from '@/models/content/loader/services';
 import { getNetwork } from '@/models/content/network';
-import type { LineMode, ServiceMode, ServiceRecord } from '@/models/content/records';
+import type { LinkRecord } from '@/models/content/schemas/links';
+import type { LineMode } from '@/models/content/schemas/network';
 import type { Line, Section } from '@/models/content/types';
 import { getRequired } from '@/utils/collections';
-import { createLazyGetter } from '@/utils/lazy';
+import { createSteppedGetter, type Steps } from '@/utils/steppedGetter';
 
 import { getFareSystemId } from './platforms';
-import {
-  estimateStoppingMinutes,
-  estimateTrainsPerHour,
-  estimateWaitMinutes,
-  interpolateSectionMinutes,
-} from './runningTimes';
+import { defineLineService, defineListedService, type ServiceDefinition } from './serviceDefinitions';
 import type { Service } from './types';
 
 export interface PatternStop {
@@ -23,148 +19,111 @@ export interface PatternStop {
 }
 
 /** A service laid out on the track. A loop is laid out twice, so that any ride on it is one contiguous slice. */
-export interface Pattern {
-  service: Service;
-  /** Null for a line's implicit stopping service. */
-  record: ServiceRecord | null;
+export interface Pattern extends Pick<ServiceDefinition, 'service' | 'operation' | 'record'> {
+  link: LinkRecord | null;
   isLoop: boolean;
   forwardSections: readonly Section[];
   /** `backwardSections[i]` is `forwardSections[i]` in the opposite direction. */
   backwardSections: readonly Section[];
-  /** The running time from the start of the pattern, by offset. */
+  /** Departures a day, by section index. */
+  runsPerDay: readonly number[];
+  /** The running time and the distance from the start of the pattern, by offset. */
   elapsedSeconds: readonly number[];
+  elapsedTenthsKm: readonly number[];
   stops: readonly PatternStop[];
   stopIds: readonly string[];
   /** The number of stops before each offset, and lastly the number of all stops. */
   stopCounts: readonly number[];
   /** The offsets at which the train passes into another fare system. */
   fareBoundaryOffsets: readonly number[];
-  waitMinutes: number;
 }
 
-/** Stored in users' trips as part of a `segmentId`, so it never changes. */
-const STOPPING_SERVICE_PREFIX = 'local.';
-
-const MODES_WITHOUT_STOPPING_SERVICE: readonly LineMode[] = ['shinkansen', 'mini_shinkansen', 'ferry'];
-
-const SERVICE_HOURS_PER_DAY = 16;
-
-function getServiceMode({ mode }: Line): ServiceMode {
-  switch (mode) {
-    case 'shinkansen':
-    case 'mini_shinkansen':
-    case 'subway':
-    case 'monorail':
-    case 'guideway':
-      return 'rail';
-    default:
-      return mode;
-  }
-}
-
-function createService(
-  record: Pick<ServiceRecord, 'id' | 'nameEn' | 'nameJa' | 'kind' | 'trainId' | 'calendar' | 'trainsPerHour'>,
-  line: Line,
-): Service {
-  const { id, nameEn, nameJa, kind, trainId = null, calendar = null } = record;
-  return {
-    id,
-    nameEn,
-    nameJa,
-    mode: getServiceMode(line),
-    kind,
-    hasSurcharge: trainId !== null,
-    trainId,
-    isOneWay: line.isOneWay ?? false,
-    calendar,
-    reservation: 'none',
-    runsPerDay: Math.round(record.trainsPerHour * SERVICE_HOURS_PER_DAY),
-  };
-}
+const MODES_WITH_LISTED_SERVICES_ONLY: readonly LineMode[] = ['shinkansen', 'mini_shinkansen', 'ferry'];
 
 function reverseSection(section: Section): Section {
   const { forwardSections, backwardSections } = section.line;
-  return backwardSections[forwardSections.indexOf(section)] ?? forwardSections[backwardSections.indexOf(section)]!;
+  const index = forwardSections.indexOf(section);
+  return index >= 0 ? backwardSections[index]! : forwardSections[backwardSections.indexOf(section)]!;
 }
 
-function layOutPattern(
-  { service, record, waitMinutes }: Pick<Pattern, 'service' | 'record' | 'waitMinutes'>,
-  lapSections: readonly Section[],
-  lapMinutes: readonly number[],
-): Pattern {
-  const firstStationId = lapSections[0]!.fromStationId;
-  const isLoop = firstStationId === lapSections.at(-1)?.toStationId;
-  const forwardSections = isLoop ? [...lapSections, ...lapSections] : lapSections;
-  const elapsedSeconds = [0];
+function listRunsPerDay({ service, operation }: ServiceDefinition, stationIds: readonly string[]): number[] {
+  const runsPerDay = new Array<number>(stationIds.length - 1).fill(service.runsPerDay);
+  for (const part of operation.sparseParts ?? []) {
+    const offsets = part.stationIds.map((stationId) => stationIds.indexOf(stationId));
+    runsPerDay.fill(part.runsPerDay, Math.min(...offsets), Math.max(...offsets));
+  }
+  return runsPerDay;
+}
+
+function layOutStops({ operation, usualStopIds }: ServiceDefinition, stationIds: readonly string[]) {
+  const { occasionalStopIds, passedStationIds } = operation;
   const stops: PatternStop[] = [];
   const stopCounts = [0];
-  const fareBoundaryOffsets: number[] = [];
-  function addStation(stationId: string, offset: number) {
-    const isOccasional = record?.occasionalStopIds?.includes(stationId) ?? false;
-    if (!record || isOccasional || record.usualStopIds.includes(stationId))
-      stops.push({ stationId, offset, isOccasional });
+  stationIds.forEach((stationId, offset) => {
+    const isOccasional = occasionalStopIds?.includes(stationId) ?? false;
+    const isUsual = (usualStopIds?.has(stationId) ?? true) && !passedStationIds?.includes(stationId);
+    if (isOccasional || isUsual) stops.push({ stationId, offset, isOccasional });
     stopCounts.push(stops.length);
-  }
-
-  addStation(firstStationId, 0);
-  forwardSections.forEach(({ operator, toStationId }, offset) => {
-    elapsedSeconds.push(elapsedSeconds[offset]! + Math.round(lapMinutes[offset % lapMinutes.length]! * 60));
-    addStation(toStationId, offset + 1);
-    if (offset > 0 && getFareSystemId(operator) !== getFareSystemId(forwardSections[offset - 1]!.operator)) {
-      fareBoundaryOffsets.push(offset);
-    }
   });
+  return { stops, stopCounts };
+}
+
+function layOutPattern(definition: ServiceDefinition): Pattern {
+  const { service, operation, record, sections, sectionMinutes } = definition;
+  const firstSection = sections[0]!;
+  const isLoop = firstSection.fromStationId === sections.at(-1)?.toStationId;
+  const forwardSections = isLoop ? [...sections, ...sections] : sections;
+  const stationIds = [firstSection.fromStationId];
+  const elapsedSeconds = [0];
+  const elapsedTenthsKm = [0];
+  const fareBoundaryOffsets: number[] = [];
+  let previousOperator = firstSection.operator;
+  forwardSections.forEach(({ operator, toStationId, tenthsKm }, offset) => {
+    stationIds.push(toStationId);
+    elapsedSeconds.push(elapsedSeconds[offset]! + Math.round(sectionMinutes[offset % sections.length]! * 60));
+    elapsedTenthsKm.push(elapsedTenthsKm[offset]! + tenthsKm);
+    if (operator === previousOperator) return;
+    if (getFareSystemId(operator) !== getFareSystemId(previousOperator)) fareBoundaryOffsets.push(offset);
+    previousOperator = operator;
+  });
+  const { stops, stopCounts } = layOutStops(definition, stationIds);
   return {
     service,
+    operation,
     record,
+    link: firstSection.line.link,
     isLoop,
     forwardSections,
     backwardSections: forwardSections.map(reverseSection),
+    runsPerDay: listRunsPerDay(definition, stationIds),
     elapsedSeconds,
+    elapsedTenthsKm,
     stops,
     stopIds: stops.map((stop) => stop.stationId),
     stopCounts,
     fareBoundaryOffsets,
-    waitMinutes,
   };
 }
 
-function listRouteSections(record: ServiceRecord): Section[] {
-  return record.route.flatMap(({ lineId, stationIds }) => {
-    const line = getRequired(getNetwork().lines, lineId);
-    return stationIds.slice(1).flatMap((stationId, index) => listLineSections(line, stationIds[index]!, stationId));
-  });
-}
+const hasOwnService = (line: Line) => line.link !== null || !MODES_WITH_LISTED_SERVICES_ONLY.includes(line.mode);
 
-function buildListedPattern(record: ServiceRecord): Pattern {
-  const waitMinutes = estimateWaitMinutes(record.trainsPerHour);
-  const sections = listRouteSections(record);
-  const service = createService(record, sections[0]!.line);
-  return layOutPattern({ service, record, waitMinutes }, sections, interpolateSectionMinutes(record, sections));
-}
-
-function buildStoppingPattern(line: Line): Pattern {
-  const { id, nameEn, nameJa, forwardSections: sections } = line;
-  const trainsPerHour = estimateTrainsPerHour(line);
-  const service = createService(
-    { id: STOPPING_SERVICE_PREFIX + id, nameEn, nameJa, kind: 'local', trainsPerHour },
-    line,
-  );
-  const waitMinutes = estimateWaitMinutes(trainsPerHour);
-  return layOutPattern({ service, record: null, waitMinutes }, sections, sections.map(estimateStoppingMinutes));
+function* buildPatterns(): Steps<ReadonlyMap<string, Pattern>> {
+  yield* getNetwork.prepare();
+  const patterns = new Map<string, Pattern>();
+  const addPattern = (definition: ServiceDefinition) => patterns.set(definition.service.id, layOutPattern(definition));
+  for (const record of serviceRecords) {
+    addPattern(defineListedService(record));
+    yield;
+  }
+  for (const line of getNetwork().lines.values()) {
+    if (hasOwnService(line)) addPattern(defineLineService(line));
+    yield;
+  }
+  return patterns;
 }
 
 /** Returns every pattern by service id. */
-export const getPatterns = createLazyGetter((): ReadonlyMap<string, Pattern> => {
-  const ordinaryLines = [...getNetwork().lines.values()].filter(
-    (line) => !MODES_WITHOUT_STOPPING_SERVICE.includes(line.mode),
-  );
-  const patterns = [
-    ...(serviceFiles as ServiceRecord[]).map(buildListedPattern),
-    ...ordinaryLines.map(buildStoppingPattern),
-  ];
-  return new Map(patterns.map((pattern) => [pattern.service.id, pattern]));
-});
+export const getPatterns = createSteppedGetter(buildPatterns);
 
 export function getPattern(service: Service): Pattern {
   return getRequired(getPatterns(), service.id);
@@ -181,9 +140,20 @@ export function getRunningSeconds({ elapsedSeconds }: Pattern, fromOffset: numbe
   return Math.abs(elapsedSeconds[toOffset]! - elapsedSeconds[fromOffset]!);
 }
 
-/** True if the train carries no passengers between the two stops. */
-export function isRestrictedRide({ record }: Pattern, fromStationId: string, toStationId: string): boolean {
+export function getRunningTenthsKm({ elapsedTenthsKm }: Pattern, fromOffset: number, toOffset: number): number {
+  return Math.abs(elapsedTenthsKm[toOffset]! - elapsedTenthsKm[fromOffset]!);
+}
+
+/** True if the service carries no passengers between the two stops. */
+export function isRestrictedRide({ record, link }: Pattern, fromStationId: string, toStationId: string): boolean {
+  if (link) return !findLinkFare(link, fromStationId, toStationId);
   return (
     record?.restrictedStopGroups?.some((group) => group.includes(fromStationId) && group.includes(toStationId)) ?? false
   );
+}
+
+/** Returns the departures a day on the least frequent part between two offsets. */
+export function getRunsPerDay({ service, operation, runsPerDay }: Pattern, fromOffset: number, toOffset: number) {
+  if (!operation.sparseParts) return service.runsPerDay;
+  return Math.min(...runsPerDay.slice(Math.min(fromOffset, toOffset), Math.max(fromOffset, toOffset)));
 }

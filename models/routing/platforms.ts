@@ -1,15 +1,18 @@
-import transferFile from '@/assets/content/transfers.json';
-import type { Operator, RemotePlatformRecord } from '@/models/content/records';
-import type { Section } from '@/models/content/types';
+import { isPaidPerRide } from '@/models/content/links';
+import { remotePlatformRecords } from '@/models/content/loader/network';
+import type { Operator, RemotePlatformRecord } from '@/models/content/schemas/network';
+import type { Line, Section } from '@/models/content/types';
 import { groupBy } from '@/utils/collections';
 import { createLazyGetter } from '@/utils/lazy';
 
 import type { Ride, Service } from './types';
 import { getWalkMinutes, hasThroughFare, WALK_METERS_PER_MINUTE } from './walks';
 
-/** The platforms of a station that lie close together behind the same ticket gates. */
+/** The platforms of a station that lie close together behind the same ticket gates, or its stops in the street. */
 export interface PlatformGroup {
   stationId: string;
+  /** One of the lines that use them. */
+  line: Line;
   fareSystemId: string;
   isSubway: boolean;
   isShinkansen: boolean;
@@ -29,9 +32,10 @@ export interface Change {
 export const PLATFORM_CHANGE_MINUTES = 2;
 const TICKET_GATE_MINUTES = 2;
 
-const getRemotePlatformIndex = createLazyGetter(() =>
-  groupBy<RemotePlatformRecord, string>(transferFile.remotePlatforms, (record) => record.stationId),
-);
+/** Groups a station's buses, boats and ropeways, on which each ride has its own fare. */
+const PER_RIDE_FARE_SYSTEM_ID = 'per-ride';
+
+const getRemotePlatformIndex = createLazyGetter(() => groupBy(remotePlatformRecords, (record) => record.stationId));
 
 /** The six JR railways share one fare system. Every other operator has its own. */
 export function getFareSystemId(operator: Operator): string {
@@ -42,7 +46,8 @@ export function getFareSystemId(operator: Operator): string {
 export function getPlatformGroup(service: Service, section: Section, stationId: string): PlatformGroup {
   return {
     stationId,
-    fareSystemId: getFareSystemId(section.operator),
+    line: section.line,
+    fareSystemId: isPaidPerRide(section.line) ? PER_RIDE_FARE_SYSTEM_ID : getFareSystemId(section.operator),
     isSubway: section.operator.group === 'subway',
     isShinkansen: service.kind === 'shinkansen',
     remotePlatform: getRemotePlatformIndex()
@@ -75,6 +80,7 @@ export function crossesTicketGates(from: PlatformGroup, to: PlatformGroup): bool
 
 /** True if a walk between two stations ends a ticket that a change at an interchange would have continued. */
 function splitsFare(from: PlatformGroup, to: PlatformGroup): boolean {
+  if (from.fareSystemId === PER_RIDE_FARE_SYSTEM_ID) return false;
   const sharesTickets = from.fareSystemId === to.fareSystemId || (from.isSubway && to.isSubway);
   return (
     sharesTickets &&

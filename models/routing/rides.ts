@@ -1,7 +1,9 @@
+import QuickLRU from 'quick-lru';
+
 import { sumTenthsKm } from '@/models/content/lineSections';
 import { minBy, sumBy } from '@/utils/collections';
 
-import { getPatterns, getRunningSeconds, isRestrictedRide, listPatternSections, type Pattern } from './patterns';
+import { getPatterns, getRunningSeconds, getRunningTenthsKm, getRunsPerDay, isRestrictedRide, listPatternSections, type Pattern } from './patterns';
 import type { Boarding, Ride } from './types';
 
 type OffsetRange = [fromOffset: number, toOffset: number];
@@ -19,22 +21,24 @@ function findOffsetRange(pattern: Pattern, fromStationId: string, toStationId: s
   if (fromStationId === toStationId) return undefined;
   const ranges: OffsetRange[] = [];
   for (const fromOffset of listStopOffsets(pattern, fromStationId)) {
-    for (const toOffset of listStopOffsets(pattern, toStationId)) ranges.push([fromOffset, toOffset]);
+    for (const toOffset of listStopOffsets(pattern, toStationId)) {
+      if (fromOffset < toOffset || !pattern.service.isOneWay) ranges.push([fromOffset, toOffset]);
+    }
   }
   if (ranges.length <= 1) return ranges[0];
   ranges.sort((first, second) => Math.min(...first) - Math.min(...second));
-  return minBy(ranges, (range) => sumTenthsKm(listPatternSections(pattern, ...range)));
+  return minBy(ranges, (range) => getRunningTenthsKm(pattern, ...range));
 }
 
 function buildRide(pattern: Pattern, fromOffset: number, toOffset: number, isThrough: boolean): Ride {
-  const { record, stopCounts } = pattern;
+  const { operation, stopCounts } = pattern;
   const sections = listPatternSections(pattern, fromOffset, toOffset);
   const stopIds = pattern.stopIds.slice(
     stopCounts[Math.min(fromOffset, toOffset)],
     stopCounts[Math.max(fromOffset, toOffset) + 1],
   );
   if (fromOffset > toOffset) stopIds.reverse();
-  const occasionalIds = record?.occasionalStopIds;
+  const occasionalIds = operation.occasionalStopIds;
   return {
     service: pattern.service,
     fromStationId: sections[0]!.fromStationId,
@@ -43,12 +47,12 @@ function buildRide(pattern: Pattern, fromOffset: number, toOffset: number, isThr
     stopIds,
     occasionalStopIds: occasionalIds ? stopIds.filter((stationId) => occasionalIds.includes(stationId)) : [],
     minutes: Math.max(1, Math.round(getRunningSeconds(pattern, fromOffset, toOffset) / 60)),
+    runsPerDay: getRunsPerDay(pattern, fromOffset, toOffset),
     isThrough,
   };
 }
 
-/** Returns one ride for each fare system that the train runs over, or null if no such train carries passengers. */
-export function buildRides({ serviceId, fromStationId, toStationId }: Boarding): Ride[] | null {
+function splitIntoRides({ serviceId, fromStationId, toStationId }: Boarding): Ride[] | null {
   const pattern = getPatterns().get(serviceId);
   const range = pattern && findOffsetRange(pattern, fromStationId, toStationId);
   if (!range || isRestrictedRide(pattern, fromStationId, toStationId)) return null;
@@ -62,6 +66,17 @@ export function buildRides({ serviceId, fromStationId, toStationId }: Boarding):
   return endOffsets.map((endOffset, index) =>
     buildRide(pattern, index > 0 ? endOffsets[index - 1]! : fromOffset, endOffset, index > 0),
   );
+}
+
+// The routes of one answer have most of their rides in common.
+const recentRides = new QuickLRU<string, readonly Ride[] | null>({ maxSize: 100 });
+
+/** Returns one ride for each fare system that the vehicle runs over, or null if it carries no such passenger. */
+export function buildRides(boarding: Boarding): readonly Ride[] | null {
+  const cacheKey = `${boarding.serviceId} ${boarding.fromStationId} ${boarding.toStationId}`;
+  const rides = recentRides.get(cacheKey) ?? splitIntoRides(boarding);
+  recentRides.set(cacheKey, rides);
+  return rides;
 }
 
 /** Returns the part of `ride` over `sections.slice(startIndex, endIndex)`. The train need not stop at either end. */
@@ -78,6 +93,7 @@ export function sliceRide(ride: Ride, startIndex: number, endIndex: number): Rid
     stopIds: ride.stopIds.filter((stationId) => stationIds.has(stationId)),
     occasionalStopIds: ride.occasionalStopIds.filter((stationId) => stationIds.has(stationId)),
     minutes: Math.round((ride.minutes * sumTenthsKm(sections)) / sumTenthsKm(ride.sections)),
+    runsPerDay: ride.runsPerDay,
     isThrough: ride.isThrough || startIndex > 0,
   };
 }

@@ -1,13 +1,15 @@
-import { getPattern } from './patterns';
 import { describeChange, getAlightingPlatforms, getBoardingPlatforms } from './platforms';
 import { buildRides } from './rides';
+import { estimateWaitMinutes } from './runningTimes';
 import type { Boarding, Ride, Route } from './types';
 import { getWalkMinutes } from './walks';
+
+const getWaitMinutes = ({ service, runsPerDay }: Ride) => estimateWaitMinutes(service, runsPerDay);
 
 function getConnectionMinutes(previousRide: Ride, ride: Ride): number {
   if (ride.isThrough) return 0;
   // The mean of the two waits makes a route take the same time in both directions.
-  const waitMinutes = (getPattern(previousRide.service).waitMinutes + getPattern(ride.service).waitMinutes) / 2;
+  const waitMinutes = (getWaitMinutes(previousRide) + getWaitMinutes(ride)) / 2;
   return (
     describeChange(getAlightingPlatforms(previousRide), getBoardingPlatforms(ride)).minutes + Math.round(waitMinutes)
   );
@@ -59,9 +61,13 @@ function reverseBoardings(boardings: readonly Boarding[]): Boarding[] {
     .reverse();
 }
 
-/** Every train and walk exists in both directions, so every route has a reverse. */
-export function reverseRoute(route: Route): Route {
-  return buildRoute(route.toStationId, route.fromStationId, reverseBoardings(listBoardings(route)))!;
+/** Takes the same services back, going on round a one-way loop. Returns null if one of them has no way back. */
+export function reverseRoute(route: Route): Route | null {
+  return buildRoute(route.toStationId, route.fromStationId, reverseBoardings(listBoardings(route)));
+}
+
+export function hasOneWayRide({ rides }: Route): boolean {
+  return rides.some((ride) => ride.service.isOneWay);
 }
 
 /** True if two routes between the same stations ride the same trains. */
@@ -80,7 +86,7 @@ export function hasEndWalk({ fromStationId, toStationId, rides }: Route): boolea
 }
 
 export function listSurchargeRides({ rides }: Route): Ride[] {
-  return rides.filter((ride) => ride.service.trainId !== null);
+  return rides.filter((ride) => ride.service.hasSurcharge);
 }
 
 export function countChanges(route: Route): number {

@@ -1,7 +1,8 @@
-import type { Reservation, ServiceCalendar, ServiceKind, ServiceMode } from '@/models/content/records';
-import type { Section } from '@/models/content/types';
+import type { ServiceMode } from '@/models/content/schemas/network';
+import type { Reservation, ServiceCalendar, ServiceKind } from '@/models/content/schemas/services';
+import type { Line, Section } from '@/models/content/types';
 
-/** A stopping pattern: a listed service, or the stopping trains that every ordinary line has. */
+/** A stopping pattern: a listed service, or the one that a link or an ordinary line has of its own. */
 export interface Service {
   id: string;
   nameEn: string;
@@ -21,7 +22,7 @@ export interface Service {
 }
 
 /**
- * Travel on one train within one fare system. A through train is split where its operator changes, but the six JR
+ * Travel on one vehicle within one fare system. A through train is split where its operator changes, but the six JR
  * railways count as one.
  */
 export interface Ride {
@@ -36,6 +37,8 @@ export interface Ride {
   occasionalStopIds: readonly string[];
   /** Running time, without the wait. */
   minutes: number;
+  /** Departures a day in each direction, on the least frequent part of the ride. */
+  runsPerDay: number;
   /** True when the traveller stays on board from the previous ride. */
   isThrough: boolean;
 }
@@ -60,14 +63,32 @@ export interface Boarding {
   toStationId: string;
 }
 
-export type RouteGoal = 'recommended' | 'fastest' | 'cheapest';
+export type RouteGoal = 'recommended' | 'fastest' | 'cheapest' | 'shortest';
 
-/** Each filter is compiled once per function identity, so callers should reuse their filter functions. */
-export interface RouteQuery {
+export type Direction = 'forward' | 'backward';
+
+/** A straight line fitted to a tariff. */
+export interface FareRate {
+  entryYen: number;
+  yenPerKm: number;
+}
+
+export type FareRateEstimator = (line: Line) => FareRate;
+
+export interface RouteEnds {
   fromStationId: string;
   toStationId: string;
+  /** The other stations of a place. A route may start or end at one of them instead. */
+  otherFromStationIds?: readonly string[];
+  otherToStationIds?: readonly string[];
+}
+
+/** The results of its functions are cached by their identity, so callers should reuse them. */
+export interface RouteQuery extends RouteEnds {
   /** Defaults to `recommended`. */
   goal?: RouteGoal;
+  /** For the `cheapest` goal. By default, every line has a typical rate. */
+  estimateFareRate?: FareRateEstimator;
   /** The route rides nothing outside this filter. */
   allowedRides?: RideFilter;
   /** The route rides as little as is sensible outside this filter. */
@@ -80,4 +101,8 @@ export interface RouteQuery {
   avoidsEndWalks?: boolean;
   /** The route boards no train at these stations. */
   excludedChangeStationIds?: readonly string[];
+  /** Services with a calendar that the route may not ride. */
+  closedServices?: readonly Service[];
+  /** By default, the links of a scenic route are ridden only if an end of the query lies on it. */
+  allowsScenicRoutes?: boolean;
 }

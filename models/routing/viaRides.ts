@@ -1,66 +1,81 @@
-import { type CostTable, INFINITE_COST } from './costs';
-import { EXTENDED_RIDE_COST_FACTOR } from './filters';
-import { getGraph } from './graph';
-import { getTrainRides, listPathRides } from './paths';
-import type { SearchResult } from './search';
-import type { Ride } from './types';
+import { groupBy } from '@/utils/collections';
+import { memoizeByIdentity } from '@/utils/lazy';
 
-/** A search from each end of one query. Together they give the best route over any one train. */
+import type { CostTable } from './costs';
+import { EXTENDED_RIDE_DISCOUNT } from './filters';
+import { type DirectedRun, getOppositeRun } from './graph';
+import { getRunRides, listPathRides } from './paths';
+import { getRunningSeconds } from './patterns';
+import type { Run } from './runs';
+import type { Path, SearchResult } from './search';
+import type { Ride } from './types';
+import { INFINITE_COST } from './weights';
+
+/** Searches from both ends of a query without `requiredRides`. */
 export interface SearchPair {
   forward: SearchResult;
   backward: SearchResult;
 }
 
-/** A ride on one train, with the cost of the best route that includes it. */
+/** A stop at which a search can board, with its best path there. */
+interface ReachedStop {
+  stopIndex: number;
+  cost: number;
+  path: Path | null;
+}
+
+/** A ride on one run, with the cost of the best route that includes it. */
 export interface ViaRide {
-  firstEdge: number;
-  lastEdge: number;
-  rideCost: number;
+  run: Run;
+  boarding: ReachedStop;
+  alighting: ReachedStop;
+  seconds: number;
   routeCost: number;
   /** `routeCost`, with the ride at the cost of an extended one. */
   extendedRouteCost: number;
 }
 
-/** Finds where to board and leave the run that starts with `startEdge`, riding it as far as it usefully goes. */
-export function findViaRide({ forward, backward }: SearchPair, costs: CostTable, startEdge: number): ViaRide | null {
-  const { boardCosts, rideCosts, alightCosts } = costs;
-  const { edgeFromNodes, edgeToNodes, runStartEdges } = getGraph();
-  const forwardCosts = forward.labels.departureCosts;
-  const backwardCosts = backward.labels.departureCosts;
-  let best: ViaRide | null = null;
-  let firstEdge = startEdge;
-  let boardingCost = INFINITE_COST;
-  let rideCost = 0;
-  for (let edge = startEdge; runStartEdges[edge] === startEdge; edge++) {
-    const forwardCost = forwardCosts[edgeFromNodes[edge]!]!;
-    if (
-      forwardCost < INFINITE_COST &&
-      forwardCost + boardCosts[edge]! < boardingCost + rideCost * EXTENDED_RIDE_COST_FACTOR
-    ) {
-      firstEdge = edge;
-      boardingCost = forwardCost + boardCosts[edge]!;
-      rideCost = 0;
-    }
-    if (boardingCost === INFINITE_COST) continue;
-    rideCost += rideCosts[edge]!;
+const getEntriesByRun = memoizeByIdentity(({ entries }: SearchResult) => groupBy(entries, (entry) => entry.directedRun));
 
-    const backwardCost = backwardCosts[edgeToNodes[edge]!]!;
-    if (backwardCost === INFINITE_COST) continue;
-    const otherCost = boardingCost + alightCosts[edge]! + backwardCost;
-    const extendedRouteCost = otherCost + rideCost * EXTENDED_RIDE_COST_FACTOR;
-    if (!best || extendedRouteCost < best.extendedRouteCost) {
-      best = { firstEdge, lastEdge: edge, rideCost, routeCost: otherCost + rideCost, extendedRouteCost };
+function listReachedStops(search: SearchResult, directedRun: DirectedRun): ReachedStop[] {
+  const entries = getEntriesByRun(search).get(directedRun) ?? [];
+  const stops = entries.map(({ stopIndex, cost }): ReachedStop => ({ stopIndex, cost, path: null }));
+  for (let call = directedRun.firstCall; call; call = call.nextCall) {
+    const { index } = call.departureNode;
+    const cost = search.departureCosts[index]!;
+    if (cost < INFINITE_COST) stops.push({ stopIndex: call.stopIndex, cost, path: search.departurePaths[index]! });
+  }
+  return stops;
+}
+
+/** Finds where to board and leave `directedRun`, riding it as far as it usefully goes, on a route of up to `maxCost`. */
+export function findViaRide(searches: SearchPair, costs: CostTable, directedRun: DirectedRun, maxCost: number) {
+  const runCosts = costs.getRunCosts(directedRun);
+  const boardings = listReachedStops(searches.forward, directedRun);
+  if (!runCosts || boardings.length === 0) return null;
+
+  const { run, step } = directedRun;
+  const alightings = listReachedStops(searches.backward, getOppositeRun(directedRun));
+  let best: ViaRide | null = null;
+  for (const boarding of boardings) {
+    const onBoardCost = boarding.cost + runCosts.boardCosts[boarding.stopIndex]!;
+    for (const alighting of alightings) {
+      const routeCost = onBoardCost + runCosts.alightCosts[alighting.stopIndex]! + alighting.cost;
+      if (routeCost > maxCost || (alighting.stopIndex - boarding.stopIndex) * step <= 0) continue;
+      const fromOffset = run.stops[boarding.stopIndex]!.offset;
+      const seconds = getRunningSeconds(run.pattern, fromOffset, run.stops[alighting.stopIndex]!.offset);
+      const extendedRouteCost = routeCost - seconds * EXTENDED_RIDE_DISCOUNT;
+      if (best && best.extendedRouteCost <= extendedRouteCost) continue;
+      best = { run, boarding, alighting, seconds, routeCost, extendedRouteCost };
     }
   }
   return best;
 }
 
-/** Lists all the rides of the best route that includes `viaRide`. */
-export function listViaRouteRides({ forward, backward }: SearchPair, viaRide: ViaRide): Ride[] {
-  const { edgeFromNodes, edgeToNodes } = getGraph();
-  const { firstEdge, lastEdge } = viaRide;
-  return listPathRides(forward, forward.labels.previousStates[edgeFromNodes[firstEdge]!]!).concat(
-    getTrainRides(firstEdge, lastEdge),
-    listPathRides(backward, backward.labels.previousStates[edgeToNodes[lastEdge]!]!),
+/** Lists all the rides of the best route that includes the ride. */
+export function listViaRouteRides({ run, boarding, alighting }: ViaRide): Ride[] {
+  return listPathRides(boarding.path, 'forward').concat(
+    getRunRides(run, boarding.stopIndex, alighting.stopIndex),
+    listPathRides(alighting.path, 'backward'),
   );
 }

@@ -1,11 +1,8 @@
-import transferFile from '@/assets/content/transfers.json';
-import type { WalkRecord } from '@/models/content/records';
+import { walkRecords } from '@/models/content/loader/network';
 import { createLazyGetter } from '@/utils/lazy';
 
 /** The pace of a traveller with luggage. */
 export const WALK_METERS_PER_MINUTE = 70;
-
-const walkRecords = transferFile.walks as WalkRecord[];
 
 type MetersByStationId = Map<string, number>;
 
@@ -29,6 +26,10 @@ const getWalkIndex = createLazyGetter(() => {
   }
   return index;
 });
+
+export function hasWalks(stationId: string): boolean {
+  return getWalkIndex().has(stationId);
+}
 
 /** Lists the stations that can be reached on foot from `stationId`, itself included. */
 export function listWalkableStationIds(stationId: string): string[] {

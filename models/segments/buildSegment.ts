@@ -11,6 +11,7 @@ import type { FarePart, MissingFare } from '@/models/tariff/types';
 import { minBy, sumBy } from '@/utils/collections';
 
 import { listRideChips } from './chips';
+import { findRouteClosure } from './closures';
 import { formatSegmentId } from './segmentId';
 import { listSteps } from './steps';
 import { summarizeRides } from './summary';
@@ -35,6 +36,11 @@ export function priceRoute(
   if (fare.kind === 'unpriced') return fare;
   const passCharge = priceWithNationalPass(route.rides, options, fare.parts);
   return { kind: 'priced', route, options, fareParts: fare.parts, totalYen: sumFareYen(fare.parts), passCharge };
+}
+
+/** The visitor tax is owed in one direction only, and must not make the two directions' choices differ. */
+export function getUntaxedYen({ fareParts }: PricedRoute): number {
+  return sumBy(fareParts, (part) => (part.kind === 'tax' ? 0 : part.yen));
 }
 
 function priceSeats({
@@ -73,6 +79,7 @@ export function describePricedRoute(pricedRoute: PricedRoute): Segment {
     route,
     steps,
     options,
+    closure: findRouteClosure(route, options.date),
     operator,
     lineName,
     mode,

@@ -1,9 +1,11 @@
 import { isDistinctRoute } from '@/models/routing/overlap';
 import { countChanges } from '@/models/routing/routes';
-import { minBy, sumBy } from '@/utils/collections';
+import { minBy } from '@/utils/collections';
 
-import { describePricedRoute, type PricedRoute } from './buildSegment';
-import type { SegmentChoice, SegmentTag } from './types';
+import { selectBestValue } from './bestValue';
+import { describePricedRoute, getUntaxedYen, type PricedRoute } from './buildSegment';
+import { ridesNozomiOrMizuho } from './nozomi';
+import type { RouteRequest, SegmentChoice, SegmentTag } from './types';
 
 const MAX_CHOICE_COUNT = 6;
 const CHANGE_EFFORT_MINUTES = 10;
@@ -25,11 +27,6 @@ const getMinutes = (candidate: PricedRoute) => candidate.route.minutes;
 const getEffort = ({ route }: PricedRoute) => route.minutes + countChanges(route) * CHANGE_EFFORT_MINUTES;
 const getTotalYen = (candidate: PricedRoute) => candidate.totalYen;
 const getPassOwedYen = (candidate: PricedRoute) => candidate.passCharge.owedYen;
-
-/** The visitor tax is owed in one direction only, and must not make the two directions' choices differ. */
-function getUntaxedYen({ fareParts }: PricedRoute): number {
-  return sumBy(fareParts, (part) => (part.kind === 'tax' ? 0 : part.yen));
-}
 
 function countExtraChanges(candidate: PricedRoute, baseline: PricedRoute): number {
   return countChanges(candidate.route) - countChanges(baseline.route);
@@ -61,8 +58,11 @@ function isComparable(candidate: PricedRoute, recommended: PricedRoute): boolean
 /** Keeps each of `others` that improves on all those kept before it, or is a different way of similar quality. */
 function listWorthwhileCandidates(recommended: PricedRoute, others: readonly PricedRoute[]): PricedRoute[] {
   const kept = [recommended];
+  // The Nozomi is the most frequent train, so a traveller without a pass wants its price even where it saves little.
+  const nozomiCandidate = [recommended, ...others].find(({ route }) => ridesNozomiOrMizuho(route));
   for (const candidate of others) {
     const isWorthwhile =
+      candidate === nozomiCandidate ||
       kept.every((baseline) => isImprovement(candidate, baseline)) ||
       (isComparable(candidate, recommended) && isDistinctRoute(candidate.route.rides, kept.map(getRoute)));
     if (isWorthwhile) kept.push(candidate);
@@ -72,9 +72,12 @@ function listWorthwhileCandidates(recommended: PricedRoute, others: readonly Pri
 
 /** Orders and tags the ways to offer: recommended, fastest, cheapest, best on the pass, then the others. */
 export function selectChoices(
-  recommended: PricedRoute,
-  others: readonly PricedRoute[],
+  request: RouteRequest,
+  routerChoice: PricedRoute,
+  alternatives: readonly PricedRoute[],
 ): [SegmentChoice, ...SegmentChoice[]] {
+  const recommended = selectBestValue(request, routerChoice, alternatives);
+  const others = [routerChoice, ...alternatives].filter((candidate) => candidate !== recommended);
   // On a tie, a tag goes to the recommended way and otherwise to the easier one.
   const candidates = [
     recommended,

@@ -1,34 +1,75 @@
+import { FIRST_TRAVEL_DATE } from '@/constants/dataVersion';
 import { findStation } from '@/models/content/network';
+import { getDestination, getOrigin } from '@/models/routing/ends';
+import { sumRideTenthsKm } from '@/models/routing/rides';
+import type { Route } from '@/models/routing/types';
 
 import { buildSegment, priceRoute } from './buildSegment';
 import { listCandidateRoutes } from './candidates';
 import { selectChoices } from './choices';
+import { findRouteClosure, listClosedServices } from './closures';
+import { getQueryFilters } from './queryFilters';
 import { parseSegmentId } from './segmentId';
-import type { Segment, SegmentOptions, SegmentQuery, SegmentSearch } from './types';
+import type { NoRouteReason, PlaceSegmentQuery, Segment, SegmentOptions, SegmentQuery, SegmentSearch } from './types';
 
-function findStationError({ fromStationId, toStationId }: SegmentQuery): SegmentSearch | null {
-  for (const stationId of [fromStationId, toStationId]) {
-    if (!findStation(stationId)) return { kind: 'unknown_station', stationId };
+/** A route that replaces a closed or unpriced one is a detour if it is more than this multiple of its length. */
+const MAX_REPLACEMENT_DISTANCE_FACTOR = 1.6;
+
+const createNoRoute = (reason: NoRouteReason): SegmentSearch => ({ kind: 'no_route', reason });
+
+function isDetour(route: Route, usualRoute: Route): boolean {
+  return sumRideTenthsKm(route.rides) > sumRideTenthsKm(usualRoute.rides) * MAX_REPLACEMENT_DISTANCE_FACTOR;
+}
+
+/** A station that serves both places would make a journey of no length. */
+function removeSharedStations(query: SegmentQuery): SegmentQuery {
+  return {
+    ...query,
+    otherFromStationIds: query.otherFromStationIds?.filter((id) => !getDestination(query).includes(id)),
+    otherToStationIds: query.otherToStationIds?.filter((id) => !getOrigin(query).includes(id)),
+  };
+}
+
+function priceRoutes(query: SegmentQuery, usualRoute: Route, otherRoutes: readonly Route[]): SegmentSearch {
+  const usual = priceRoute(usualRoute, query);
+  const others = otherRoutes.map((route) => priceRoute(route, query)).filter((result) => result.kind === 'priced');
+  if (usual.kind === 'priced') return { kind: 'found', choices: selectChoices(query, usual, others) };
+  if (query.date < FIRST_TRAVEL_DATE) return createNoRoute({ kind: 'before_fares', firstDate: FIRST_TRAVEL_DATE });
+
+  const [replacement, ...remaining] = others.filter(({ route }) => !isDetour(route, usualRoute));
+  return replacement
+    ? { kind: 'found', choices: selectChoices(query, replacement, remaining) }
+    : createNoRoute({ kind: 'missing_fare', fare: usual.reason });
+}
+
+function searchOpenRoutes(query: SegmentQuery): SegmentSearch {
+  const [usualRoute, ...otherRoutes] = listCandidateRoutes(query);
+  if (!usualRoute) return createNoRoute({ kind: getQueryFilters(query).allowedRides ? 'filtered_out' : 'not_linked' });
+
+  const closure = findRouteClosure(usualRoute, query.date);
+  if (!closure) {
+    const openRoutes = otherRoutes.filter((route) => !findRouteClosure(route, query.date));
+    return priceRoutes(query, usualRoute, openRoutes);
   }
-  if (fromStationId === toStationId) return { kind: 'same_station' };
-  for (const stationId of [fromStationId, toStationId]) {
-    const nearestCoveredStationId = findStation(stationId)?.nearestCoveredStationId;
-    if (nearestCoveredStationId) return { kind: 'not_covered', stationId, nearestCoveredStationId };
-  }
-  return null;
+  const [replacement, ...remaining] = listCandidateRoutes(query, listClosedServices(query.date));
+  return replacement && !isDetour(replacement, usualRoute)
+    ? priceRoutes(query, replacement, remaining)
+    : createNoRoute({ kind: 'not_running', closure });
 }
 
 /** Finds up to six different priced ways between two stations, the recommended one first. */
 export function findSegments(query: SegmentQuery): SegmentSearch {
-  const stationError = findStationError(query);
-  if (stationError) return stationError;
+  const stationId = [query.fromStationId, query.toStationId].find((id) => !findStation(id));
+  if (stationId !== undefined) return { kind: 'unknown_station', stationId };
+  if (query.fromStationId === query.toStationId) return { kind: 'same_station' };
+  return searchOpenRoutes(removeSharedStations(query));
+}
 
-  const results = listCandidateRoutes(query).map((route) => priceRoute(route, query));
-  const [recommended, ...others] = results.filter((result) => result.kind === 'priced');
-  if (recommended) return { kind: 'found', choices: selectChoices(recommended, others) };
-  const unpriced = results.find((result) => result.kind === 'unpriced');
-  if (unpriced) return { kind: 'no_route', reason: { kind: 'missing_fare', fare: unpriced.reason } };
-  return { kind: 'no_route', reason: { kind: query.operatorIds || query.trainIds ? 'filtered_out' : 'not_linked' } };
+/** Like `findSegments`, between two places. Each way uses whichever of their stations suit it. */
+export function findPlaceSegments({ fromStationIds, toStationIds, ...query }: PlaceSegmentQuery): SegmentSearch {
+  const [fromStationId = '', ...otherFromStationIds] = fromStationIds;
+  const [toStationId = '', ...otherToStationIds] = toStationIds;
+  return findSegments({ ...query, fromStationId, toStationId, otherFromStationIds, otherToStationIds });
 }
 
 /** Prices a saved segment afresh. Returns null if `segmentId` is malformed, or its route is gone or unpriced. */

@@ -1,5 +1,5 @@
-export { findSegments, getSegment } from './findSegments';
+export { findPlaceSegments, findSegments, getSegment } from './findSegments';
 export { listOperatorIds } from './queryFilters';
-export { reverseSegmentId } from './segmentId';
+export { reverseSegmentId } from './returnJourney';
 export { listTrainsBetween } from './trains';
-export { listWarmUpTasks } from './warmUp';
+export { listWarmUpTasks, warmUp } from './warmUp';

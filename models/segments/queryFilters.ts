@@ -1,17 +1,17 @@
 import QuickLRU from 'quick-lru';
 
 import { getNetwork } from '@/models/content/network';
-import { getNationalPassFilter } from '@/models/passes/nationalPass';
 import { getFareSystemId } from '@/models/routing/platforms';
-import type { RideFilter } from '@/models/routing/types';
+import type { RideFilter, RouteQuery } from '@/models/routing/types';
 
-import type { SegmentQuery } from './types';
+import { isNozomiOrMizuho } from './nozomi';
+import type { RouteRequest } from './types';
 
-type Restrictions = Pick<SegmentQuery, 'operatorIds' | 'trainIds'>;
+type Restrictions = Pick<RouteRequest, 'operatorIds' | 'trainIds' | 'excludesExpress'>;
 
-/** A query's `operatorIds` and `trainIds`, as the router's filters. */
+/** A request's restrictions, as the router's filters. */
 export interface QueryFilters {
-  /** Undefined if the query has no restriction. */
+  /** Undefined if the request has no restriction. */
   allowedRides: RideFilter | undefined;
   /** `allowedRides` without Nozomi and Mizuho, unless `trainIds` names them. */
   recommendedRides: RideFilter;
@@ -26,26 +26,26 @@ export interface QueryFilters {
 /** More fare systems than this is a group to choose from, such as all the subways, and not an itinerary. */
 const MAX_NAMED_FARE_SYSTEM_COUNT = 3;
 
-// The router compiles a filter once per function identity, so equal restrictions must share their functions.
+// The router caches a filter's results by its identity, so equal restrictions must share their functions.
 const filterCache = new QuickLRU<string, QueryFilters>({ maxSize: 16 });
 
 export function listOperatorIds(group: 'jr' | 'subway'): string[] {
   return [...getNetwork().operators.values()].filter((operator) => operator.group === group).map(({ id }) => id);
 }
 
-function createFilters({ operatorIds, trainIds }: Restrictions): QueryFilters {
+function createFilters({ operatorIds, trainIds, excludesExpress }: Restrictions): QueryFilters {
   const operators = [...getNetwork().operators.values()].filter(({ id }) => operatorIds?.includes(id));
   const fareSystemIds = [...new Set(operators.map(getFareSystemId))];
   const namedFareSystemIds = fareSystemIds.length <= MAX_NAMED_FARE_SYSTEM_COUNT ? fareSystemIds : [];
-  const isOnNationalPass = getNationalPassFilter();
+  const allowsEveryExpress = !trainIds && !excludesExpress;
   const isNamed: RideFilter = ({ trainId }) => trainId !== null && (trainIds?.includes(trainId) ?? false);
   const allowedRides: RideFilter = (service, section) =>
     (!operatorIds || operators.includes(section.operator)) &&
-    (!trainIds || service.trainId === null || isNamed(service, section));
+    (allowsEveryExpress || !service.hasSurcharge || isNamed(service, section));
   const recommendedRides: RideFilter = (service, section) =>
-    allowedRides(service, section) && (service.kind !== 'shinkansen' || isOnNationalPass(service, section));
+    !isNozomiOrMizuho(service) && allowedRides(service, section);
   return {
-    allowedRides: operatorIds || trainIds ? allowedRides : undefined,
+    allowedRides: operatorIds || !allowsEveryExpress ? allowedRides : undefined,
     recommendedRides: trainIds ? allowedRides : recommendedRides,
     namedRides: trainIds?.length ? isNamed : undefined,
     trainFilters: [...new Set(trainIds)].map((trainId) => (service) => service.trainId === trainId),
@@ -53,9 +53,28 @@ function createFilters({ operatorIds, trainIds }: Restrictions): QueryFilters {
   };
 }
 
-export function getQueryFilters({ operatorIds, trainIds }: Restrictions): QueryFilters {
-  const cacheKey = JSON.stringify([operatorIds, trainIds]);
-  const filters = filterCache.get(cacheKey) ?? createFilters({ operatorIds, trainIds: trainIds && [...trainIds] });
+export function getQueryFilters({ operatorIds, trainIds, excludesExpress = false }: Restrictions): QueryFilters {
+  const cacheKey = JSON.stringify([operatorIds, trainIds, excludesExpress]);
+  const filters =
+    filterCache.get(cacheKey) ?? createFilters({ operatorIds, trainIds: trainIds && [...trainIds], excludesExpress });
   filterCache.set(cacheKey, filters);
   return filters;
+}
+
+/** Returns the router's query for the recommended route. */
+export function createRouteQuery(request: RouteRequest): RouteQuery {
+  const { fromStationId, toStationId, otherFromStationIds, otherToStationIds } = request;
+  const filters = getQueryFilters(request);
+  return {
+    fromStationId,
+    toStationId,
+    otherFromStationIds,
+    otherToStationIds,
+    // Naming no train asks for the ordinary fare, so time matters little.
+    goal: request.trainIds?.length === 0 ? 'cheapest' : 'recommended',
+    allowedRides: filters.recommendedRides,
+    requiredRides: filters.trainFilters,
+    extendedRides: filters.namedRides,
+    avoidsEndWalks: filters.fareSystemFilters.length > 0,
+  };
 }

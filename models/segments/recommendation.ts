@@ -1,8 +1,13 @@
+import type { Corridor } from '@/models/routing/corridor';
 import { findRoute } from '@/models/routing/findRoute';
-import type { OriginCosts } from '@/models/routing/heuristics';
-import { getPattern } from '@/models/routing/patterns';
 import { sumRideTenthsKm } from '@/models/routing/rides';
-import { countChanges, hasEndWalk, listSurchargeRides, listTurnBackStationIds } from '@/models/routing/routes';
+import {
+  countChanges,
+  hasEndWalk,
+  listSurchargeRides,
+  listTurnBackStationIds,
+  revisitsStation,
+} from '@/models/routing/routes';
 import type { Route, RouteQuery } from '@/models/routing/types';
 import { minBy } from '@/utils/collections';
 
@@ -15,8 +20,16 @@ const MAX_DIRECT_TIME_FACTOR = 1.35;
 /** A surcharge is not worth paying for less than this. Kyoto to Shin-Osaka is 39 km. */
 const MIN_SURCHARGE_TENTHS_KM = 400;
 
-/** About four trains a day. */
-const MAX_INFREQUENT_TRAINS_PER_HOUR = 0.3;
+const MAX_INFREQUENT_RUNS_PER_DAY = 5;
+
+interface RouteOptions {
+  query: RouteQuery;
+  filters: QueryFilters;
+  /** The route of lowest cost. */
+  bestRoute: Route;
+  otherRoutes: readonly Route[];
+  corridor: Corridor | null;
+}
 
 function sumSurchargeTenthsKm(route: Route): number {
   return sumRideTenthsKm(listSurchargeRides(route));
@@ -36,11 +49,19 @@ function findRouteOnEveryFareSystem(
   return findRoute({ ...query, requiredRides: [...trainFilters, ...fareSystemFilters] });
 }
 
+/** The ordinary fare between two stations is that of the shortest route, however slow. */
+function findShortestRoute(query: RouteQuery): Route | null {
+  const route = query.goal === 'cheapest' ? findRoute({ ...query, goal: 'shortest' }) : null;
+  return route && !revisitsStation(route) ? route : null;
+}
+
 /** Riding an express past a station and returning to it takes a second ticket. */
-function findRouteWithoutTurningBack(query: RouteQuery, bestRoute: Route, originCosts?: OriginCosts): Route | null {
+function findRouteWithoutTurningBack({ query, bestRoute, corridor }: RouteOptions): Route | null {
   const excludedChangeStationIds = listTurnBackStationIds(bestRoute);
   const route =
-    excludedChangeStationIds.length > 0 ? findRoute({ ...query, excludedChangeStationIds }, originCosts) : null;
+    excludedChangeStationIds.length > 0
+      ? findRoute({ ...query, excludedChangeStationIds }, corridor?.lowerBounds)
+      : null;
   return route && listTurnBackStationIds(route).length === 0 && countChanges(route) <= countChanges(bestRoute)
     ? route
     : null;
@@ -56,11 +77,8 @@ function listDirectRoutes(routes: readonly Route[], bestRoute: Route): Route[] {
     .filter((route) => allowsSurcharge || sumSurchargeTenthsKm(route) === 0);
 }
 
-function hasInfrequentRide({ rides }: Route): boolean {
-  return rides.some(({ service }) => {
-    const { record } = getPattern(service);
-    return record !== null && record.trainsPerHour <= MAX_INFREQUENT_TRAINS_PER_HOUR;
-  });
+export function hasInfrequentRide({ rides }: Route): boolean {
+  return rides.some((ride) => ride.runsPerDay <= MAX_INFREQUENT_RUNS_PER_DAY);
 }
 
 /** A change to or from an infrequent train can mean hours of waiting: Tokyo to Takayama goes by Nagoya, not Toyama. */
@@ -72,13 +90,8 @@ function listFrequentRoutes(routes: readonly Route[], bestRoute: Route): Route[]
 }
 
 /** Applies the preferences that concern a route as a whole, which the router's additive costs cannot express. */
-export function selectRecommendedRoute(
-  query: RouteQuery,
-  filters: QueryFilters,
-  bestRoute: Route,
-  otherRoutes: readonly Route[],
-  originCosts?: OriginCosts,
-): Route {
+export function selectRecommendedRoute(options: RouteOptions): Route {
+  const { query, filters, bestRoute, otherRoutes } = options;
   function selectFastest(routes: readonly (Route | null)[], maxExtraMinutes: number): Route | undefined {
     const fastestRoute = minBy(
       routes.filter((route) => route !== null),
@@ -87,13 +100,16 @@ export function selectRecommendedRoute(
     return fastestRoute && fastestRoute.minutes <= bestRoute.minutes + maxExtraMinutes ? fastestRoute : undefined;
   }
 
-  const contenders = otherRoutes.filter((route) => !hasShortSurchargeRide(route));
+  const contenders = [bestRoute, ...otherRoutes].filter(
+    (route) => !hasShortSurchargeRide(route) && !revisitsStation(route),
+  );
   return (
     selectFastest([findRouteOnEveryFareSystem(query, filters)], MAX_EXTRA_MINUTES.everyFareSystem) ??
+    findShortestRoute(query) ??
     selectFastest(hasShortSurchargeRide(bestRoute) ? contenders : [], MAX_EXTRA_MINUTES.surchargeFree) ??
     selectFastest(listDirectRoutes(contenders, bestRoute), MAX_EXTRA_MINUTES.direct) ??
     selectFastest(listFrequentRoutes(contenders, bestRoute), MAX_EXTRA_MINUTES.frequent) ??
-    selectFastest([findRouteWithoutTurningBack(query, bestRoute, originCosts)], MAX_EXTRA_MINUTES.withoutTurningBack) ??
+    selectFastest([findRouteWithoutTurningBack(options)], MAX_EXTRA_MINUTES.withoutTurningBack) ??
     bestRoute
   );
 }

@@ -8,6 +8,9 @@ import type { Boarding, Route } from '@/models/routing/types';
 const SEPARATOR = '~';
 const WALK_TOKEN = 'walk';
 
+/** Rides and walks. It is more than any search gives, and keeps a crafted id from taking seconds to price. */
+const MAX_STEP_COUNT = 40;
+
 export function formatSegmentId(route: Route): string {
   const tokens = [route.fromStationId];
   const addWalkTo = (stationId: string) => {
@@ -23,7 +26,8 @@ export function formatSegmentId(route: Route): string {
 
 /** Returns null if `segmentId` is malformed, or names a station, train or walk that the content lacks. */
 export function parseSegmentId(segmentId: string): Route | null {
-  const tokens = segmentId.split(SEPARATOR);
+  // An id with too many steps is cut to an even number of tokens.
+  const tokens = segmentId.split(SEPARATOR, (MAX_STEP_COUNT + 1) * 2);
   if (tokens.length % 2 === 0 || tokens[0] === tokens.at(-1)) return null;
   const boardings: Boarding[] = [];
   for (let index = 1; index < tokens.length; index += 2) {
@@ -34,7 +38,6 @@ export function parseSegmentId(segmentId: string): Route | null {
   return route && formatSegmentId(route) === segmentId ? route : null;
 }
 
-/** Returns the id of the same trains and walks in the opposite direction. */
-export function reverseSegmentId(segmentId: string): string {
+export function reverseTokens(segmentId: string): string {
   return segmentId.split(SEPARATOR).reverse().join(SEPARATOR);
 }

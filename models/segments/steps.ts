@@ -1,12 +1,13 @@
-import { getStation } from '@/models/content/network';
+import { getNetwork, getStation } from '@/models/content/network';
 import type { Line } from '@/models/content/types';
 import type { PassCoverage } from '@/models/passes/types';
 import { getDirectionStationId } from '@/models/routing/guidance';
+import { getPattern } from '@/models/routing/patterns';
 import type { Ride, Route } from '@/models/routing/types';
 import { getWalkMinutes } from '@/models/routing/walks';
 import { resolveSeat } from '@/models/tariff/seats';
 import type { FareOptions } from '@/models/tariff/types';
-import { minBy } from '@/utils/collections';
+import { getRequired, minBy } from '@/utils/collections';
 
 import { listRideNotices } from './rideNotices';
 import type { RideStep, SegmentStep, StepStop, WalkStep } from './types';
@@ -23,10 +24,12 @@ function buildWalkStep(fromStationId: string, toStationId: string): WalkStep {
 }
 
 /**
- * Returns the line to follow the signs for, which is the first one ridden. A limited express is signed by its own
+ * Returns the line to follow the signs for, by default the first one ridden. A limited express is signed by its own
  * name and may start beside a commuter line, so it takes the line that it runs on for longest.
  */
 function getDisplayedLine({ service, sections }: Ride): Line {
+  const signedLineId = getPattern(service).record?.signedLineId;
+  if (signedLineId) return getRequired(getNetwork().lines, signedLineId);
   if (service.kind !== 'limited_express') return sections[0]!.line;
   const distances = new Map<Line, number>();
   for (const { line, tenthsKm } of sections) distances.set(line, (distances.get(line) ?? 0) + tenthsKm);

@@ -4,7 +4,7 @@ import { listSurchargeRides, revisitsStation } from '@/models/routing/routes';
 import { listSingleTrainRoutes } from '@/models/routing/trainRoutes';
 import type { Route } from '@/models/routing/types';
 
-import { createRouteQuery } from './candidates';
+import { createRouteQuery } from './queryFilters';
 import type { NamedTrain } from './types';
 
 const MIN_TENTHS_KM = 250;
@@ -39,7 +39,7 @@ export function listTrainsBetween(fromStationId: string, toStationId: string): N
   if (maxTenthsKm < MIN_TENTHS_KM) return [];
 
   const maxMinutes = Math.min(bestRoute.minutes * MAX_TIME_FACTOR, bestRoute.minutes + MAX_EXTRA_MINUTES);
-  return listSingleTrainRoutes(fromStationId, toStationId, maxMinutes)
+  return listSingleTrainRoutes({ fromStationId, toStationId }, maxMinutes)
     .filter((route) => isWorthOffering(route, maxTenthsKm))
     .sort((first, second) => first.minutes - second.minutes)
     .map(getNamedTrain);

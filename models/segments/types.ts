@@ -1,25 +1,44 @@
 import type { PassClass, Seat } from '@/constants/tripOptions';
-import type { Operator, Reservation, Season } from '@/models/content/records';
+import type { Operator } from '@/models/content/schemas/network';
+import type { Reservation, ServiceSeason, Suspension } from '@/models/content/schemas/services';
 import type { Line } from '@/models/content/types';
 import type { PassCoverage } from '@/models/passes/types';
-import type { Ride, Route } from '@/models/routing/types';
+import type { TravelMode } from '@/models/routing/modes';
+import type { Ride, Route, RouteEnds, Service } from '@/models/routing/types';
 import type { EstimateReason, FareOptions, FarePart, MissingFare, Payment } from '@/models/tariff/types';
+import type { IsoDate } from '@/utils/dates';
 import type { BilingualName, ContentText } from '@/utils/i18n';
 
 export interface SegmentOptions extends FareOptions {
   passClass: PassClass;
 }
 
-export interface SegmentQuery extends SegmentOptions {
-  fromStationId: string;
-  toStationId: string;
+/** The part of a query that decides which routes are considered. */
+export interface RouteRequest extends RouteEnds {
   /** Ride only these operators. */
   operatorIds?: readonly string[];
   /** The route's only surcharge trains. Each covers as much of it as is sensible. Free trains stay allowed. */
   trainIds?: readonly string[];
+  /** Ride no train with a surcharge. */
+  excludesExpress?: boolean;
+  /** Recommend a way by this mode, if a sensible one exists. */
+  mode?: TravelMode;
 }
 
-export type SegmentMode = 'rail' | 'subway' | 'shinkansen' | 'ferry' | 'airport_express' | 'walk';
+export interface SegmentQuery extends RouteRequest, SegmentOptions {}
+
+export interface PlaceSegmentQuery extends Omit<SegmentQuery, keyof RouteEnds> {
+  /** The stations of each place, its usual one first. */
+  fromStationIds: readonly string[];
+  toStationIds: readonly string[];
+}
+
+/** Why a service does not run on a date. */
+export type Closure =
+  | { kind: 'out_of_season' | 'weekends_only'; service: Service; season: ServiceSeason }
+  | { kind: 'suspended'; service: Service; suspension: Suspension };
+
+export type SegmentMode = TravelMode | 'subway' | 'shinkansen' | 'airport_express' | 'walk';
 
 export type SegmentTag = 'recommended' | 'fastest' | 'cheapest' | 'best_on_pass';
 
@@ -41,7 +60,7 @@ export type RideNotice =
   | { kind: 'long_local_ride' }
   | { kind: 'few_runs'; runsPerDay: number }
   | { kind: 'reservation'; reservation: Exclude<Reservation, 'none'> }
-  | { kind: 'season'; season: Season }
+  | { kind: 'season'; season: ServiceSeason }
   | { kind: 'one_way' };
 
 /** Its name is what to look for on the platform: "Hikari", "Yamanote Line". */
@@ -59,7 +78,7 @@ export interface RideStep extends BilingualName {
   lineColor: string;
   /** @deprecated Use `operator`. */
   operatorName: string;
-  /** The train's direction: its terminus or, on a loop, the next main station. */
+  /** The direction that signs give: a terminus or a main station ahead. */
   towards: StepStop;
   /** The seat that was priced. Null on a train without a surcharge. */
   seat: Seat | null;
@@ -89,6 +108,8 @@ export interface Segment {
   steps: readonly SegmentStep[];
   /** The options that it was priced with. */
   options: SegmentOptions;
+  /** Null if every service runs on that date. A search offers only such ways, but a saved leg may be moved. */
+  closure: Closure | null;
   operator: string;
   lineName: string;
   mode: SegmentMode;
@@ -123,13 +144,18 @@ export interface SegmentChoice {
   tags: readonly SegmentTag[];
 }
 
-export type NoRouteReason = { kind: 'filtered_out' | 'not_linked' } | { kind: 'missing_fare'; fare: MissingFare };
+export type NoRouteReason =
+  | { kind: 'filtered_out' | 'not_linked' }
+  | { kind: 'missing_fare'; fare: MissingFare }
+  | { kind: 'not_running'; closure: Closure }
+  | { kind: 'before_fares'; firstDate: IsoDate };
 
 export type SegmentSearch =
   /** One to six choices, the recommended one first. */
   | { kind: 'found'; choices: readonly [SegmentChoice, ...SegmentChoice[]] }
   | { kind: 'same_station' }
   | { kind: 'unknown_station'; stationId: string }
+  /** @deprecated No search returns it. */
   | { kind: 'not_covered'; stationId: string; nearestCoveredStationId: string }
   /** No priced route exists, or none passes the query's filters. */
   | { kind: 'no_route'; reason: NoRouteReason };

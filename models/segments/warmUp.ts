@@ -1,46 +1,64 @@
-import { FIRST_TRAVEL_DATE } from '@/constants/dataVersion';
+import { FARES_AS_OF } from '@/constants/dataVersion';
 import { getNetwork } from '@/models/content/network';
 import { getNationalPassFilter } from '@/models/passes/nationalPass';
-import { getGoalCosts } from '@/models/routing/costs';
-import { findRoute } from '@/models/routing/findRoute';
-import { getGraph, getNodes } from '@/models/routing/graph';
-import { getHops } from '@/models/routing/hops';
-import { getPatterns } from '@/models/routing/patterns';
-import { getStateGraph } from '@/models/routing/stateGraph';
-import { getTrackGraph } from '@/models/tariff/jr/track';
+import { getQueryCosts } from '@/models/routing/costs';
+import { getGraph } from '@/models/routing/graph';
+import type { RouteQuery } from '@/models/routing/types';
+import { listTariffWarmUpTasks } from '@/models/tariff/warmUp';
+import type { Steps } from '@/utils/steppedGetter';
 
-import { createRouteQuery, listCandidateRoutes } from './candidates';
+import { priceRoute } from './buildSegment';
+import { listCandidateRoutes } from './candidates';
+import { estimateFareRate } from './fareRates';
 import { findSegments } from './findSegments';
-import { listTrainsBetween } from './trains';
+import { getQueryFilters } from './queryFilters';
 import type { SegmentQuery } from './types';
 
 /** Its ways ride JR, a subway, private railways and expresses, so pricing them builds most of the tariff indexes. */
 const SAMPLE_QUERY: SegmentQuery = {
   fromStationId: 'ginza',
   toStationId: 'odawara',
-  date: FIRST_TRAVEL_DATE,
+  date: FARES_AS_OF,
   seat: 'reserved',
   traveller: 'adult',
   passClass: 'ordinary',
 };
 
-/** Lists short tasks that, run in order, build the indexes that the first `findSegments` call would otherwise build. */
+function* prepareCosts(query: Partial<RouteQuery>): Steps {
+  yield;
+  const { getRunCosts } = getQueryCosts(query);
+  for (const directedRun of getGraph().directedRuns) {
+    yield;
+    getRunCosts(directedRun);
+  }
+}
+
+/** Builds, in short steps, the indexes that the first `findSegments` call would otherwise build. */
+export function* warmUp(): Steps {
+  yield* getGraph.prepare();
+  for (const runTask of [...listTariffWarmUpTasks(), getNationalPassFilter]) {
+    runTask();
+    yield;
+  }
+  for (const line of getNetwork().lines.values()) {
+    estimateFareRate(line);
+    yield;
+  }
+
+  const allowedRides = getQueryFilters({}).recommendedRides;
+  yield* prepareCosts({ allowedRides });
+  yield* prepareCosts({ allowedRides, preferredRides: getNationalPassFilter() });
+  yield* prepareCosts({ allowedRides, goal: 'cheapest', estimateFareRate });
+  yield* prepareCosts({ goal: 'fastest' });
+  for (const route of listCandidateRoutes(SAMPLE_QUERY)) {
+    yield;
+    priceRoute(route, SAMPLE_QUERY);
+  }
+  yield;
+  findSegments(SAMPLE_QUERY);
+}
+
+/** @deprecated Use `warmUp`. */
 export function listWarmUpTasks(): (() => void)[] {
-  return [
-    getNetwork,
-    getPatterns,
-    getHops,
-    getNodes,
-    getGraph,
-    getNationalPassFilter,
-    getTrackGraph,
-    () => getStateGraph(),
-    () => getGoalCosts('recommended'),
-    () => getGoalCosts('fastest'),
-    () => findRoute({ ...createRouteQuery(SAMPLE_QUERY), goal: 'cheapest' }),
-    () => findRoute({ ...createRouteQuery(SAMPLE_QUERY), preferredRides: getNationalPassFilter() }),
-    () => listCandidateRoutes(SAMPLE_QUERY),
-    () => findSegments(SAMPLE_QUERY),
-    () => listTrainsBetween(SAMPLE_QUERY.fromStationId, SAMPLE_QUERY.toStationId),
-  ];
+  return [() => [...warmUp()]];
 }

@@ -4,6 +4,7 @@ import { sumBy } from '@/utils/collections';
 import { EMPTY_FARE, mergeFares } from './fareResults';
 import { listJourneys } from './journeys';
 import { priceJrJourney } from './jr/fare';
+import { findRideLink, priceLinkJourney } from './links';
 import { priceOperatorJourney } from './operators/fare';
 import { priceTransferTicket } from './operators/transferDiscounts';
 import { isJrRide, type RideGroup } from './rideGroups';
@@ -18,18 +19,24 @@ function pickCheaperFare(first: FareResult, second: FareResult): FareResult {
   return (getDifference('yen') || getDifference('icYen')) <= 0 ? first : second;
 }
 
+function priceJourney(journey: RideGroup, options: FareOptions): FareResult {
+  if (isJrRide(journey.firstRide)) return priceJrJourney(journey, options);
+  const link = findRideLink(journey.firstRide);
+  return link ? priceLinkJourney(journey, link, options) : priceOperatorJourney(journey, options);
+}
+
 function priceJourneys(journeys: readonly RideGroup[], options: FareOptions): FareResult {
   const journey = journeys[0];
   const nextJourney = journeys[1];
   if (!journey) return EMPTY_FARE;
 
-  const priceJourney = isJrRide(journey.firstRide) ? priceJrJourney : priceOperatorJourney;
   const fare = priceJourney(journey, options);
   if (!nextJourney) return fare;
 
   // A journey shares a transfer ticket with at most one neighbor, so Metro, Toei, Metro has two possible pairings.
   const unpairedFare = mergeFares([fare, priceJourneys(journeys.slice(1), options)]);
-  const transferFare = priceTransferTicket(journey, nextJourney, options);
+  const hasLink = findRideLink(journey.firstRide) ?? findRideLink(nextJourney.firstRide);
+  const transferFare = hasLink ? null : priceTransferTicket(journey, nextJourney, options);
   if (!transferFare) return unpairedFare;
   return pickCheaperFare(mergeFares([transferFare, priceJourneys(journeys.slice(2), options)]), unpairedFare);
 }

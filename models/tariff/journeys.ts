@@ -1,12 +1,14 @@
+import { isPaidPerRide } from '@/models/content/links';
 import type { Ride } from '@/models/routing/types';
 
 import { getTariff, isSameFareStation } from './operators/tariffs';
-import { groupRides, isJrRide, type RideGroup } from './rideGroups';
+import { getFirstSection, groupRides, isJrRide, type RideGroup } from './rideGroups';
 import { joinAcrossThroughLines } from './throughLines';
 
 function continuesJourney({ firstRide, lastRide }: RideGroup, ride: Ride): boolean {
   if (isJrRide(lastRide) !== isJrRide(ride)) return false;
   if (isJrRide(ride)) return lastRide.toStationId === ride.fromStationId;
+  if (isPaidPerRide(getFirstSection(lastRide).line) || isPaidPerRide(getFirstSection(ride).line)) return false;
 
   const tariff = getTariff(ride);
   const isReturn = ride.toStationId === firstRide.fromStationId;

@@ -2,23 +2,19 @@ import type { Ride } from '@/models/routing/types';
 
 import { listJourneys } from './journeys';
 import { findJrIcRefusal } from './jr/icAreas';
-import { getTariff } from './operators/tariffs';
+import { findLinkIcRefusal, findRideLink } from './links';
+import { acceptsBankCard, findOperatorIcRefusal } from './operators/cards';
 import { isJrRide, isShinkansenRide, type RideGroup } from './rideGroups';
 import type { IcRefusal, Payment } from './types';
 
 function findIcRefusal(journey: RideGroup): IcRefusal | undefined {
   if (isJrRide(journey.firstRide)) return findJrIcRefusal(journey);
-  const { acceptsIc, name } = getTariff(journey.firstRide);
-  return acceptsIc ? undefined : { kind: 'operator', tariffName: name };
+  const link = findRideLink(journey.firstRide);
+  return link ? findLinkIcRefusal(link) : findOperatorIcRefusal(journey);
 }
 
-function acceptsBankCard({ firstRide, lastRide }: RideGroup): boolean {
-  const bankCards = isJrRide(firstRide) ? undefined : getTariff(firstRide).bankCards;
-  if (!bankCards) return false;
-  const { onlyStationIds, exceptStationIds } = bankCards;
-  return [firstRide.fromStationId, lastRide.toStationId].every(
-    (stationId) => (onlyStationIds?.includes(stationId) ?? true) && !exceptStationIds?.includes(stationId),
-  );
+function isBankCardJourney(journey: RideGroup): boolean {
+  return !isJrRide(journey.firstRide) && !findRideLink(journey.firstRide) && acceptsBankCard(journey);
 }
 
 /** Says how `rides` can be paid for. One journey that needs a paper ticket decides for the whole route. */
@@ -29,10 +25,10 @@ export function getPayment(rides: readonly Ride[]): Payment {
   const refusal = journeys.map(findIcRefusal).find((reason) => reason !== undefined);
   if (refusal) return { kind: 'ticket', reason: refusal, acceptsBankCard: false };
 
-  const hasSurcharge = rides.some((ride) => ride.service.trainId !== null);
+  const hasSurcharge = rides.some((ride) => ride.service.hasSurcharge);
   return {
     kind: hasSurcharge ? 'ic_and_express_ticket' : 'ic',
     reason: null,
-    acceptsBankCard: journeys.length > 0 && journeys.every(acceptsBankCard),
+    acceptsBankCard: journeys.length > 0 && journeys.every(isBankCardJourney),
   };
 }

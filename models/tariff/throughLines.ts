@@ -1,5 +1,6 @@
 import type { Ride } from '@/models/routing/types';
 
+import { findRideLink } from './links';
 import { getTariff } from './operators/tariffs';
 import { isJrRide, joinRideGroups, type RideGroup } from './rideGroups';
 
@@ -25,6 +26,7 @@ export function joinAcrossThroughLines(
       isJrRide(first.lastRide) &&
       isJrRide(group.firstRide) &&
       !isJrRide(middle.firstRide) &&
+      !findRideLink(middle.firstRide) &&
       getTariff(middle.firstRide).isJrThroughLine &&
       isConnection(first.lastRide, middle.firstRide) &&
       isConnection(middle.lastRide, group.firstRide);

@@ -18,6 +18,7 @@ export type SurchargeKind = 'shinkansen' | 'limited_express' | 'connection';
 export type FareLabel =
   | { kind: 'jr_base_fare' | 'green_charge' | 'nozomi_ticket' | 'any_surcharge' | 'reservation_fee' | 'own_fare' }
   | { kind: 'operator_fare'; tariffName: ContentText }
+  | { kind: 'link_fare'; name: BilingualName }
   /** A transfer ticket or a tax. */
   | { kind: 'named'; name: ContentText }
   /** `season` is null in the regular season. */
@@ -60,6 +61,7 @@ export type FareResult = { kind: 'priced'; parts: readonly FarePart[] } | { kind
 export type IcRefusal =
   | { kind: 'shinkansen' }
   | { kind: 'operator'; tariffName: ContentText }
+  | { kind: 'link' | 'unconfirmed_link'; name: BilingualName }
   | { kind: 'no_reader' | 'express_only_reader'; station: BilingualName }
   | { kind: 'area_border'; fromAreaName: ContentText; toAreaName: ContentText }
   | { kind: 'leaves_area'; areaName: ContentText }

@@ -51,6 +51,7 @@ function splitByFareSystem(service: Service, sections: Section[]): Ride[] {
       stopIds: [fromStationId, toStationId],
       occasionalStopIds: [],
       minutes: run.length,
+      runsPerDay: service.runsPerDay,
       isThrough: index > 0,
     };
   });

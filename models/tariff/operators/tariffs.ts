@@ -12,6 +12,7 @@ import { createLazyGetter } from '@/utils/lazy';
 const getTariffsByLineId = createLazyGetter(() => {
   const tariffsByLineId = new Map<string, OperatorTariff>();
   for (const line of getNetwork().lines.values()) {
+    if (line.link) continue;
     const tariff =
       operatorTariffs.find(({ lineIds }) => lineIds?.includes(line.id)) ??
       operatorTariffs.find(({ lineIds, operatorId }) => !lineIds && operatorId === line.operatorId);

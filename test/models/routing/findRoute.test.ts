@@ -61,11 +61,11 @@ test('changes at Tochomae between the two ends of the Oedo Line’s ring', () =>
   expect(describeRides(route)).toEqual(['oedo>tochomae', 'oedo>higashi-shinjuku']);
 });
 
-test('evaluates a filter only on its first use', () => {
+test('evaluates a filter only once for a section of a service', () => {
   const allowedRides = jest.fn(() => true);
   findRoute({ ...TOKYO_TO_KYOTO, allowedRides });
   allowedRides.mockClear();
-  findRoute({ fromStationId: 'osaka', toStationId: 'nara', goal: 'fastest', allowedRides });
+  findRoute({ ...TOKYO_TO_KYOTO, allowedRides });
   expect(allowedRides).not.toHaveBeenCalled();
 });
 

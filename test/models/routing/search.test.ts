@@ -8,7 +8,7 @@ const stationPair = fc.noBias(fc.uniqueArray(stationId, { minLength: 2, maxLengt
 
 // The two searches scan and prune different parts of the graph, so they agree only if both are optimal.
 test.each(['recommended', 'fastest', 'cheapest'])('the best %s cost is the same from either end', (goal) => {
-  const getBestCost = (fromStationId, toStationId) => searchPaths({ fromStationId, toStationId, goal }).bestCost;
+  const getBestCost = (fromStationId, toStationId) => searchPaths({ fromStationId, toStationId, goal }).bestPath?.cost;
   const property = fc.property(stationPair, ([firstId, secondId]) => {
     expect(getBestCost(firstId, secondId)).toBe(getBestCost(secondId, firstId));
   });

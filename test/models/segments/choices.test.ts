@@ -21,6 +21,7 @@ test('tags no way as best on the pass when the pass covers none', () => {
 
 test.each([
   ['the Skyliner beside the Narita Express', NARITA, 'tokyo', ['skyliner', 'narita-express-shinjuku']],
+  ['the Fuji Excursion beside the bus', 'shinjuku', 'kawaguchiko', ['fuji-excursion']],
   ['both Miyajima ferries', 'hiroshima', 'miyajima-pier', ['jr-miyajima-ferry', 'matsudai-ferry']],
   ['the monorail and Keikyu', HANEDA, 'tokyo', ['monorail-haneda-express', 'keikyu-airport']],
   ['the Hakutaka beside the Kagayaki', 'tokyo', 'kanazawa', ['kagayaki', 'hakutaka']],
@@ -44,7 +45,7 @@ test('does not offer a surcharge that saves no time', () => {
 test.each([
   ['the same station twice', 'tokyo', 'tokyo', { kind: 'same_station' }],
   ['an unknown station', 'tokyo', 'atlantis', { kind: 'unknown_station', stationId: 'atlantis' }],
-  ['a place without fares', 'shirakawa-go', 'tokyo', { kind: 'not_covered', stationId: 'shirakawa-go' }],
+  ['an island that nothing links', 'naha-airport', 'tokyo', { kind: 'no_route', reason: { kind: 'not_linked' } }],
 ])('reports %s', (_name, fromStationId, toStationId, expected) => {
   expect(searchSegments(fromStationId, toStationId)).toMatchObject(expected);
 });

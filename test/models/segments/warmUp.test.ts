@@ -9,11 +9,11 @@ const query = {
 
 function askFreshModules({ isWarmedUp }) {
   jest.resetModules();
-  const { findSegments, listWarmUpTasks } = jest.requireActual('@/models/segments');
-  if (isWarmedUp) listWarmUpTasks().forEach((runTask) => runTask());
+  const { findSegments, warmUp } = jest.requireActual('@/models/segments');
+  if (isWarmedUp) Array.from(warmUp());
   return findSegments(query).choices.map(({ segment, tags }) => [segment.id, segment.totalYen, tags]);
 }
 
-test('the warm-up tasks do not change a later answer', () => {
+test('warming up does not change a later answer', () => {
   expect(askFreshModules({ isWarmedUp: true })).toEqual(askFreshModules({ isWarmedUp: false }));
 });

@@ -118,8 +118,8 @@ test('every line with stopping trains has a base fare from its first stop to eac
 test.each(SEATS)('every train has a %s price between any two of its stops', (seat) => {
   const routes = services
     .filter((service) => service.trainId && service.trainId !== 'jr-tobu-nikko')
-    .flatMap(({ id, usualStopIds, occasionalStopIds = [] }) => {
-      const stopIds = [...usualStopIds, ...occasionalStopIds];
+    .flatMap(({ id }) => {
+      const { stopIds } = getPatterns().get(id);
       return stopIds.flatMap((fromId, index) => stopIds.slice(index + 1).map((toId) => `${id} ${fromId}>${toId}`));
     });
   expect(routes.filter((route) => priceRides(buildRides(route), buildOptions({ seat })).kind === 'unpriced')).toEqual(

@@ -45,7 +45,7 @@ test.each([
   ['hida takayama>toyama', /cannot cross/],
   ['jr-takayama gifu>takayama', /limited express passengers/],
   ['jr-chuo-west nakatsugawa>nagiso', /Nagiso/],
-  ['jr-oito matsumoto>hakuba', /Hakuba/],
+  ['jr-oito matsumoto>minami-otari', /Minami-Otari/],
   ['shiokaze okayama>matsuyama', /Matsuyama/],
   ['special-rapid kyoto>himeji, jr-sanyo himeji>okayama', /200 km/],
   ['special-rapid osaka>himeji, jr-sanyo himeji>hiroshima', /200 km/],

@@ -1,0 +1,48 @@
+import { countChanges } from '@/models/routing/routes';
+import type { Route } from '@/models/routing/types';
+import { minBy } from '@/utils/collections';
+
+import { getUntaxedYen, type PricedRoute } from './buildSegment';
+import { isRouteByMode } from './modeRoutes';
+import { ridesNozomiOrMizuho } from './nozomi';
+import { getQueryFilters } from './queryFilters';
+import { hasInfrequentRide } from './recommendation';
+import type { RouteRequest } from './types';
+
+/** Few visitors would pay more than this to arrive a minute sooner. */
+const MAX_YEN_PER_SAVED_MINUTE = 150;
+
+function ridesUnusualLink({ rides }: Route): boolean {
+  return rides.some((ride) => ride.sections[0]!.line.link?.isUsualWay === false);
+}
+
+/** True if `challenger` costs less than `recommended`, and is no worse except for a few minutes that the saving repays. */
+function isBetterValue(challenger: PricedRoute, recommended: PricedRoute, { mode }: RouteRequest): boolean {
+  const savingYen = getUntaxedYen(recommended) - getUntaxedYen(challenger);
+  const maxExtraMinutes = ridesUnusualLink(challenger.route) ? 0 : savingYen / MAX_YEN_PER_SAVED_MINUTE;
+  const isOffMode = (route: Route) => mode !== undefined && !isRouteByMode(route, mode);
+  const addsDrawback = [ridesNozomiOrMizuho, hasInfrequentRide, isOffMode].some(
+    (hasDrawback) => hasDrawback(challenger.route) && !hasDrawback(recommended.route),
+  );
+  return (
+    savingYen > 0 &&
+    challenger.route.minutes <= recommended.route.minutes + maxExtraMinutes &&
+    countChanges(challenger.route) <= countChanges(recommended.route) &&
+    !addsDrawback
+  );
+}
+
+/** The router chose `recommended` without prices. Returns it, or one of `candidates` that their prices show to be better. */
+export function selectBestValue(
+  request: RouteRequest,
+  recommended: PricedRoute,
+  candidates: readonly PricedRoute[],
+): PricedRoute {
+  const isNamedItinerary = request.trainIds !== undefined || getQueryFilters(request).fareSystemFilters.length > 1;
+  if (isNamedItinerary) return recommended;
+  const challenger = minBy(
+    candidates.filter((candidate) => isBetterValue(candidate, recommended, request)),
+    (candidate) => candidate.route.minutes,
+  );
+  return challenger ? selectBestValue(request, challenger, candidates) : recommended;
+}

@@ -1,0 +1,93 @@
+import { getNationalPassFilter } from '@/models/passes/nationalPass';
+import { listAlternativeRoutes } from '@/models/routing/alternatives';
+import { type Corridor, findCorridor } from '@/models/routing/corridor';
+import { findRoute } from '@/models/routing/findRoute';
+import { sumRideTenthsKm } from '@/models/routing/rides';
+import { buildRoute, hasEndWalk, isSameRoute, revisitsStation } from '@/models/routing/routes';
+import type { Route, RouteQuery, Service } from '@/models/routing/types';
+
+import { estimateFareRate } from './fareRates';
+import { findRouteByMode, isRouteByMode } from './modeRoutes';
+import { ridesNozomiOrMizuho } from './nozomi';
+import { createRouteQuery, getQueryFilters, type QueryFilters } from './queryFilters';
+import { selectRecommendedRoute } from './recommendation';
+import type { RouteRequest } from './types';
+
+const MAX_SHORT_WALK_MINUTES = 10;
+
+/** A route may take this long, or this multiple of the best route's time if that is longer. */
+const MAX_TRAVEL_MINUTES = 600;
+const MAX_TRAVEL_TIME_FACTOR = 1.25;
+
+/** About as far as trains without a surcharge go in MAX_TRAVEL_MINUTES. */
+const MAX_STOPPING_TENTHS_KM = 6500;
+
+function isWhollyOnNationalPass({ rides }: Route): boolean {
+  const isCovered = getNationalPassFilter();
+  return rides.every(({ service, sections }) => sections.every((section) => isCovered(service, section)));
+}
+
+function listDistinctRoutes(routes: readonly (Route | null)[]): Route[] {
+  return routes
+    .filter((route) => route !== null)
+    .filter((route, index, all) => all.findIndex((other) => isSameRoute(route, other)) === index);
+}
+
+/** Lists the routes that are likely to cost least, without and with the national pass. */
+function searchCheaperRoutes({ query, bestRoute, lowerBounds, confinement }: Corridor): (Route | null)[] {
+  const needsExpress = sumRideTenthsKm(bestRoute.rides) > MAX_STOPPING_TENTHS_KM;
+  return [
+    findRoute({ ...query, goal: 'cheapest', estimateFareRate }, needsExpress ? confinement : undefined),
+    isWhollyOnNationalPass(bestRoute)
+      ? null
+      : findRoute({ ...query, preferredRides: getNationalPassFilter() }, lowerBounds),
+  ];
+}
+
+/** Lists the fastest route and, if that rides a Nozomi or Mizuho, the easiest route that may. */
+function searchFasterRoutes(query: RouteQuery, { allowedRides }: QueryFilters, corridor: Corridor | null) {
+  const fastestRoute = findRoute({ ...query, goal: 'fastest', allowedRides }, corridor?.confinement);
+  if (!fastestRoute || !ridesNozomiOrMizuho(fastestRoute)) return [fastestRoute];
+  return [findRoute({ ...query, allowedRides }, corridor?.confinement), fastestRoute];
+}
+
+function searchRideRoutes(query: RouteQuery, filters: QueryFilters): Route[] {
+  // Any other route would leave a named train at its first stop.
+  const corridor = filters.namedRides ? null : findCorridor(query);
+  const bestRoute = filters.namedRides ? findRoute(query) : corridor?.bestRoute;
+  if (!bestRoute) return [];
+  // Riding one stop past the end and back is no way to avoid a walk.
+  if (query.avoidsEndWalks && revisitsStation(bestRoute)) {
+    return searchRideRoutes({ ...query, avoidsEndWalks: false }, filters);
+  }
+
+  const otherRoutes = corridor
+    ? listDistinctRoutes([...searchCheaperRoutes(corridor), ...listAlternativeRoutes(corridor)])
+    : [];
+  const recommendedRoute = selectRecommendedRoute({ query, filters, bestRoute, otherRoutes, corridor });
+  const maxMinutes = Math.max(MAX_TRAVEL_MINUTES, bestRoute.minutes * MAX_TRAVEL_TIME_FACTOR);
+  const sensibleRoutes = [...searchFasterRoutes(query, filters, corridor), ...otherRoutes].filter(
+    (route) => route && route.minutes <= maxMinutes && !revisitsStation(route),
+  );
+  return listDistinctRoutes([recommendedRoute, bestRoute, ...sensibleRoutes]);
+}
+
+function addWalk(query: RouteQuery, rideRoutes: Route[]): Route[] {
+  const walk = query.requiredRides?.length ? null : buildRoute(query.fromStationId, query.toStationId, []);
+  if (!walk) return rideRoutes;
+  const doorToDoorRoutes = rideRoutes.filter((route) => !hasEndWalk(route));
+  if (query.avoidsEndWalks) return [...doorToDoorRoutes, walk];
+  const fasterRoutes = doorToDoorRoutes.filter((route) => route.minutes < walk.minutes);
+  return walk.minutes <= MAX_SHORT_WALK_MINUTES ? [walk, ...fasterRoutes] : [...fasterRoutes, walk];
+}
+
+/** Lists the routes worth pricing, the recommended one first. */
+export function searchRoutes(request: RouteRequest, closedServices: readonly Service[]): Route[] {
+  const query = { ...createRouteQuery(request), closedServices };
+  const filters = getQueryFilters(request);
+  const routes = addWalk(query, searchRideRoutes(query, filters));
+  const { mode } = request;
+  const [recommendedRoute] = routes;
+  if (!mode || !recommendedRoute || filters.namedRides || isRouteByMode(recommendedRoute, mode)) return routes;
+  return listDistinctRoutes([findRouteByMode(query, mode, recommendedRoute), ...routes]);
+}
