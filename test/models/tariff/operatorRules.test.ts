@@ -57,6 +57,11 @@ describe('the add-on north of Senri-Chuo', () => {
   ]);
 });
 
+describe('the Sagano Scenic Railway with its seat fee', () => {
+  testFares('adult', [['sagano-scenic torokko-saga>torokko-kameoka', 1500, 1500]]);
+  testFares('child', [['sagano-scenic torokko-saga>torokko-kameoka', 750, 750]]);
+});
+
 describe('Meitetsu', () => {
   testFares('adult', [
     ['meitetsu-airport tokoname>rinku-tokoname', 180 + 30, 180 + 30],

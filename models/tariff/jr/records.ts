@@ -1,1 +1,0 @@
-export type { CityZone } from '@/models/content/schemas/jrFares';
