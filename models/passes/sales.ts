@@ -22,7 +22,7 @@ export function canStartOn(product: Product, date: IsoDate): boolean {
 }
 
 /** A product that asks only for a foreign passport is sold to foreign residents too. */
-export function isEligible({ family }: Product, livesInJapan: boolean): boolean {
+export function isEligible(family: Product['family'], livesInJapan: boolean): boolean {
   return !livesInJapan || family.eligibility !== 'temporary_visitor';
 }
 

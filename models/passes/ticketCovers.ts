@@ -1,16 +1,22 @@
+import { visitorTicketRecords } from '@/models/content/loader/products';
 import type { TicketEndRecord } from '@/models/content/schemas/products';
-import type { Ride } from '@/models/routing/types';
+import type { Ride, Route } from '@/models/routing/types';
 import { getCityZone } from '@/models/tariff/jr/cityZones';
 
 import { getArea } from './areas';
+import { listProducts } from './catalog';
 import { COVER_LEVELS } from './coverage';
 import type { Cover } from './covers';
 import type { DatedRoute } from './datedRoute';
 import type { TicketProduct, VisitorTicket } from './types';
 import { DIRECTION_USAGES } from './usage';
 
-export function isTicketTrain({ trainIds }: VisitorTicket, { service }: Ride): boolean {
+function isTicketTrain({ trainIds }: VisitorTicket, { service }: Ride): boolean {
   return service.trainId !== null && trainIds.includes(service.trainId);
+}
+
+function isInArea({ area }: VisitorTicket, { sections }: Ride): boolean {
+  return sections.every(getArea(area).includes);
 }
 
 function isAtEnd(end: TicketEndRecord | undefined, stationId: string): boolean {
@@ -22,8 +28,7 @@ function isAtEnd(end: TicketEndRecord | undefined, stationId: string): boolean {
 function listAllowedRideIndexes({ route: { rides }, seats }: DatedRoute, ticket: VisitorTicket): number[] {
   const isAllowed = rides.map(
     (ride, index) =>
-      (isTicketTrain(ticket, ride) ? seats[index] !== 'green' : !ride.service.hasSurcharge) &&
-      ride.sections.every(getArea(ticket.area).includes),
+      (isTicketTrain(ticket, ride) ? seats[index] !== 'green' : !ride.service.hasSurcharge) && isInArea(ticket, ride),
   );
   const trainIndex = rides.findIndex((ride, index) => isAllowed[index] && isTicketTrain(ticket, ride));
   if (trainIndex < 0) return [];
@@ -53,4 +58,13 @@ export function listTicketCovers(datedRoute: DatedRoute, product: TicketProduct)
     );
     return { entitlement: product, levels, usage, reservations: [] };
   });
+}
+
+/** Lists the products of the visitor tickets whose trains one of `routes` rides. */
+export function listTicketProducts(routes: readonly Route[]): TicketProduct[] {
+  const rides = routes.flatMap((route) => route.rides).filter((ride) => ride.service.hasSurcharge);
+  return visitorTicketRecords
+    .filter((ticket) => rides.some((ride) => isTicketTrain(ticket, ride) && isInArea(ticket, ride)))
+    .flatMap(listProducts)
+    .filter((product) => product.kind === 'visitor_ticket');
 }

@@ -50,7 +50,7 @@ function findObstacle(
 ): PurchaseProblem | null {
   const { product, stored, firstLegIndex } = holding;
   if (stored.isBought) return null;
-  if (!isEligible(product, terms.livesInJapan)) return 'not_eligible';
+  if (!isEligible(product.family, terms.livesInJapan)) return 'not_eligible';
   if (!canStartOn(product, stored.startDate)) return 'not_on_sale';
   if (firstLegIndex === Infinity) return 'not_collectable';
   return overlapsOtherPass(holding, holdings) ? 'overlaps_other_pass' : null;

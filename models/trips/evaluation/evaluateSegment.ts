@@ -6,15 +6,14 @@ import { runTask } from '@/utils/task';
 import { evaluateInSteps } from './evaluatePlan';
 import type { EvaluatedRouteLeg } from './types';
 
-/** Evaluates `segment` for a party that has the pass `passId` in hand and valid. An unknown id counts as no pass. */
-export function evaluateSegment(segment: Segment, passId: string | null, party: Party): EvaluatedRouteLeg {
+/** Evaluates `segment` for a party that has the passes `passIds` in hand and valid. Unknown ids are ignored. */
+export function evaluateSegment(segment: Segment, passIds: readonly string[], party: Party): EvaluatedRouteLeg {
   const { id: segmentId, fromStationId, toStationId } = segment;
   const { date, seat } = segment.options;
   const leg: LegDraft = { kind: 'route', segmentId, fromStationId, toStationId, date, seat, isReturn: false };
-  const pass = passId === null ? undefined : findPass(passId);
-  const purchases: Purchase[] = pass
-    ? [{ kind: 'pass', productId: listProducts(pass)[0]!.id, startDate: date, isBought: true }]
-    : [];
+  const purchases = passIds
+    .flatMap((passId) => findPass(passId) ?? [])
+    .map((pass): Purchase => ({ kind: 'pass', productId: listProducts(pass)[0]!.id, startDate: date, isBought: true }));
   const terms = { ...party, startDate: date, today: date, livesInJapan: false };
   const plan = runTask(evaluateInSteps({ legs: [leg], purchases, terms, plannedSegmentIds: [], isHypothetical: true }));
   const [result] = plan.legs;

@@ -1,0 +1,101 @@
+import type { Preference } from '@/constants/tripOptions';
+import { evaluateInSteps } from '@/models/trips/evaluation/evaluatePlan';
+import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
+import { getPurchaseKey } from '@/models/trips/purchaseKey';
+import type { LegDraft, Purchase } from '@/models/trips/records';
+import type { Task } from '@/utils/task';
+
+import type { AdviceTerms } from './adviceTypes';
+import { buildProblem } from './problem/buildProblem';
+import { type PlanLeg, prepareTrip } from './problem/trip';
+import type { Problem } from './problem/types';
+import { allowsChange } from './routeChanges';
+import { solveProblem } from './search/solveProblem';
+
+/** The limits on the work for one trip, whatever its length. A search that reaches one is no longer exact. */
+const MAX_REROUTED_LEG_COUNT = 40;
+const STATE_BUDGET = 4000;
+const CHAIN_BUDGET = 2000;
+
+export interface FoundPlan<Input extends LegDraft> {
+  plan: EvaluatedPlan<Input>;
+  isExact: boolean;
+}
+
+/** Equal for two plans with the same purchases on the same routes. */
+function formatPlanKey(purchases: readonly Purchase[], segmentIds: readonly (string | undefined)[]): string {
+  return `${purchases.map(getPurchaseKey).sort()} ${segmentIds}`;
+}
+
+export function getPlanKey({ purchases, legs }: EvaluatedPlan): string {
+  return formatPlanKey(
+    purchases.map(({ stored }) => stored),
+    legs.map((leg) => (leg.kind === 'route' ? leg.segment.id : undefined)),
+  );
+}
+
+function listDearestLegs(legs: readonly PlanLeg[]): PlanLeg[] {
+  return legs
+    .filter((leg) => leg.canReroute)
+    .sort((first, second) => second.singleFaresYen - first.singleFaresYen)
+    .slice(0, MAX_REROUTED_LEG_COUNT);
+}
+
+/** Returns the operations that the searches of one trip share. `legs` are in travel order. */
+export function* createPlanner<Input extends LegDraft>(legs: readonly Input[], terms: AdviceTerms) {
+  const trip = yield* prepareTrip(legs, terms);
+  const boughtPurchases = terms.purchases.filter(({ isBought }) => isBought);
+  const baseSegmentIds = trip.legs.map(({ baseRoute }) => baseRoute?.segmentId);
+  const plansByKey = new Map<string, EvaluatedPlan<Input>>();
+
+  /** Evaluates `purchases` together with everything that is bought. */
+  function* evaluate(purchases: readonly Purchase[], plannedSegmentIds = baseSegmentIds): Task<EvaluatedPlan<Input>> {
+    const allPurchases = [...boughtPurchases, ...purchases.filter(({ isBought }) => !isBought)];
+    const key = formatPlanKey(allPurchases, plannedSegmentIds);
+    const input = { legs, purchases: allPurchases, terms, plannedSegmentIds, isHypothetical: false };
+    const plan = plansByKey.get(key) ?? (yield* evaluateInSteps(input));
+    plansByKey.set(key, plan);
+    return plan;
+  }
+
+  function* solve(problem: Problem, preference: Preference): Task<FoundPlan<Input>> {
+    const options = problem.options.map((legOptions) =>
+      legOptions.filter(({ routeChange }) => allowsChange(preference, routeChange)),
+    );
+    const solution = yield* solveProblem({ ...problem, options }, preference, Math.ceil(STATE_BUDGET / legs.length));
+    const purchases = solution.offers.map(({ purchase }) => purchase);
+    const segmentIds = solution.options.map(({ segmentId }) => segmentId);
+    let plan = yield* evaluate(purchases, segmentIds);
+    // A search that was cut short can buy something in vain.
+    const usedPurchases = plan.purchases.filter(({ problem }) => problem !== 'unused').map(({ stored }) => stored);
+    if (usedPurchases.length < purchases.length) plan = yield* evaluate(usedPurchases, segmentIds);
+    return { plan, isExact: problem.isComplete && solution.isOptimal };
+  }
+
+  function buildFullProblem(allowsReroutes: boolean): Task<Problem> {
+    const reroutedLegs = new Set(allowsReroutes ? listDearestLegs(trip.legs) : []);
+    return buildProblem(trip, { allowsReroutes, reroutedLegs, chainBudget: CHAIN_BUDGET });
+  }
+
+  /** Leaves out what is slow to list: reroutes and stopover tickets. */
+  function buildQuickProblem(): Task<Problem> {
+    return buildProblem(trip, { allowsReroutes: false, reroutedLegs: new Set(), chainBudget: 0 });
+  }
+
+  return { evaluate, solve, buildFullProblem, buildQuickProblem };
+}
+
+export interface Planner<Input extends LegDraft> {
+  evaluate: (purchases: readonly Purchase[], segmentIds?: (string | undefined)[]) => Task<EvaluatedPlan<Input>>;
+  solve: (problem: Problem, preference: Preference) => Task<FoundPlan<Input>>;
+}
+
+/** Finds only the best plan, for callers that compare many variants of a trip. */
+export function* searchBestPlan<Input extends LegDraft>(
+  legs: readonly Input[],
+  terms: AdviceTerms,
+): Task<FoundPlan<Input>> {
+  const planner = yield* createPlanner(legs, terms);
+  const problem = yield* planner.buildFullProblem(terms.preference !== 'keep_routes');
+  return yield* planner.solve(problem, terms.preference);
+}

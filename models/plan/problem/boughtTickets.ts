@@ -1,0 +1,48 @@
+import type { DatedRoute } from '@/models/passes/datedRoute';
+import type { Fare } from '@/models/passes/fares';
+import { NO_USAGE } from '@/models/passes/usage';
+import { getTrack } from '@/models/tariff/stopovers/track';
+import { listTicketUses } from '@/models/tariff/stopovers/uses';
+import type { TicketHolding } from '@/models/trips/evaluation/holdings';
+import { sumFares } from '@/models/trips/party';
+import { getPurchaseKey } from '@/models/trips/purchaseKey';
+import type { Party } from '@/models/trips/records';
+import { listSideFares, splitFare } from '@/models/trips/stopoverFares';
+import { isInWindow } from '@/utils/tripDates';
+
+import type { TicketChoice } from './legOptions';
+import type { RightRegistry } from './rights';
+import type { PlanLeg } from './trip';
+import { NO_EXCLUSION } from './exclusions';
+import type { Offer, Right } from './types';
+
+/** Collects the uses of a bought stopover ticket. Its `listChoices` must be called in leg order. */
+export function createBoughtTicket(holding: TicketHolding, party: Party, { getRight }: RightRegistry) {
+  const rights = new Set<Right>();
+  const usedDistances = new Set([0]);
+
+  function listChoices(leg: PlanLeg, fare: Fare, datedRoute: DatedRoute): TicketChoice[] {
+    if (!isInWindow(holding, leg.leg.date)) return [];
+    const choices: TicketChoice[] = [];
+    for (const before of [...usedDistances]) {
+      for (const use of listTicketUses(holding.ticket, getTrack(fare.rides), before)) {
+        const split = splitFare(fare, use, datedRoute);
+        if (!split) continue;
+        const right = getRight(leg.index, getPurchaseKey(holding.stored));
+        const need = { rights: [right], usage: NO_USAGE, ticketTenthsKm: { before, after: use.usedTenthsKm } };
+        choices.push({ need, yen: sumFares(listSideFares(split), party) });
+        rights.add(right);
+        usedDistances.add(use.usedTenthsKm);
+      }
+    }
+    return choices;
+  }
+
+  function listOffers(): Offer[] {
+    if (rights.size === 0) return [];
+    const purchase = holding.stored;
+    return [{ purchase, entitlement: null, yen: 0, effortYen: 0, rights: [...rights], exclusion: NO_EXCLUSION }];
+  }
+
+  return { listChoices, listOffers };
+}

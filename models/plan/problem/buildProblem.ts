@@ -1,0 +1,109 @@
+import { getEntitlement, PASSES } from '@/models/passes/catalog';
+import { listTicketProducts } from '@/models/passes/ticketCovers';
+import type { Entitlement, Pass } from '@/models/passes/types';
+import { paysOwnFare } from '@/models/trips/ownFares';
+import { groupBy } from '@/utils/collections';
+import type { Task } from '@/utils/task';
+
+import { createBoughtTicket } from './boughtTickets';
+import { createJourneyCollector } from './journeys';
+import { listOwnFareOptions, listRouteOptions, type OptionContext } from './legOptions';
+import { listProductOffers } from './productOffers';
+import { listPassRoutes, listReachingPasses, listUsualRoutes } from './reroutes';
+import { createRightRegistry } from './rights';
+import { listStopoverOffers } from './stopoverOffers';
+import type { CandidateRoute, PlanLeg, PlanTrip } from './trip';
+import type { Option, Problem } from './types';
+import { createShop, listPayingWindows, listWindows, type Saving, type Shop } from './windows';
+
+export interface ProblemScope {
+  allowsReroutes: boolean;
+  /** The legs for which other routes are sought. */
+  reroutedLegs: ReadonlySet<PlanLeg>;
+  /** The number of stopover tickets that are tried. */
+  chainBudget: number;
+}
+
+/** Lists, by leg index, the passes that are bought or that would pay for themselves if they made their legs free. */
+function* listPossiblePasses(
+  { legs }: PlanTrip,
+  routesByLeg: readonly (readonly CandidateRoute[])[],
+  shop: Shop,
+): Task<Pass[][]> {
+  const savings: (Saving & { pass: Pass })[] = [];
+  for (const leg of legs) {
+    const draft = leg.leg;
+    const passes =
+      draft.kind === 'own_fare'
+        ? PASSES.filter((pass) => paysOwnFare(pass, draft))
+        : listReachingPasses(leg, routesByLeg[leg.index]!);
+    for (const pass of passes) savings.push({ pass, leg, yen: leg.singleFaresYen });
+    yield;
+  }
+
+  const savingsByPass = groupBy(savings, ({ pass }) => pass);
+  const passesByLeg = legs.map((): Pass[] => []);
+  for (const pass of PASSES) {
+    const passSavings = savingsByPass.get(pass) ?? [];
+    const boughtWindows = shop.boughtWindows.filter(({ product }) => product.family === pass);
+    const payingLegs = new Set(listPayingWindows(pass, passSavings, shop).flatMap((window) => window.legs));
+    for (const { leg } of passSavings) {
+      const isBought = boughtWindows.some(({ firstDay, lastDay }) => firstDay <= leg.day && leg.day <= lastDay);
+      if (isBought || payingLegs.has(leg)) passesByLeg[leg.index]!.push(pass);
+    }
+    yield;
+  }
+  return passesByLeg;
+}
+
+/** Lists every way to pay for each leg, and every purchase that one of those ways could justify. */
+export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem> {
+  const { legs, terms: party, boughtHoldings } = trip;
+  const shop = createShop(trip);
+  const routesByLeg: CandidateRoute[][] = [];
+  for (const leg of legs) {
+    const baseRoutes = leg.baseRoute ? [leg.baseRoute] : [];
+    routesByLeg.push(scope.reroutedLegs.has(leg) ? yield* listUsualRoutes(leg, party) : baseRoutes);
+  }
+  const passesByLeg = yield* listPossiblePasses(trip, routesByLeg, shop);
+
+  const registry = createRightRegistry();
+  const collector = createJourneyCollector(party, registry);
+  const boughtTickets = boughtHoldings.flatMap((holding) =>
+    holding.kind === 'stopover_ticket' ? createBoughtTicket(holding, party, registry) : [],
+  );
+  const ticketSources = scope.chainBudget > 0 ? [collector, ...boughtTickets] : boughtTickets;
+  const context: OptionContext = {
+    party,
+    registry,
+    boughtEntitlements: shop.boughtWindows.map(({ product }) => getEntitlement(product)),
+    listTicketChoices: (...args) => ticketSources.flatMap((source) => source.listChoices(...args)),
+  };
+
+  const options: Option[][] = [];
+  const savings: (Saving & { entitlement: Entitlement })[] = [];
+  for (const leg of legs) {
+    const passes = passesByLeg[leg.index]!;
+    const routes = routesByLeg[leg.index]!;
+    if (scope.reroutedLegs.has(leg)) routes.push(...(yield* listPassRoutes(leg, routes, passes, party)));
+    const tickets = listTicketProducts(routes.map(({ datedRoute }) => datedRoute.route));
+    const result = leg.baseRoute
+      ? yield* listRouteOptions(leg, routes, [...passes, ...tickets], context)
+      : listOwnFareOptions(leg, passes, context);
+    options.push(result.options);
+    result.maxSavings.forEach((yen, entitlement) => savings.push({ entitlement, leg, yen }));
+  }
+
+  const savingsByEntitlement = groupBy(savings, ({ entitlement }) => entitlement);
+  const windows = yield* listWindows(savingsByEntitlement, shop);
+  const productOffers = listProductOffers(windows, savingsByEntitlement, shop, party, registry);
+  yield;
+  const stopovers = yield* listStopoverOffers(collector.journeys, party, scope.chainBudget);
+  const omitsReroutes = scope.allowsReroutes && legs.some((leg) => leg.canReroute && !scope.reroutedLegs.has(leg));
+  return {
+    options,
+    offers: [...productOffers, ...boughtTickets.flatMap((ticket) => ticket.listOffers()), ...stopovers.offers],
+    rights: registry.rights,
+    isComplete: stopovers.isComplete && !omitsReroutes,
+  };
+}

@@ -1,0 +1,108 @@
+import { coversReservedSeat } from '@/models/passes/covers';
+import type { DatedRoute } from '@/models/passes/datedRoute';
+import type { Fare } from '@/models/passes/fares';
+import type { Entitlement } from '@/models/passes/types';
+import { NO_USAGE } from '@/models/passes/usage';
+import { sumForParty } from '@/models/trips/party';
+import type { Party } from '@/models/trips/records';
+import type { Task } from '@/utils/task';
+
+import { getProductRightKey, type RightRegistry } from './rights';
+import { listRoutePayments, type SharedCover } from './routePayments';
+import type { CandidateRoute, PlanLeg } from './trip';
+import type { Need, Option } from './types';
+
+/** A way to put a JR base fare on a stopover ticket. `yen` is what that leaves to pay, beyond the ticket's offer. */
+export interface TicketChoice {
+  need: Need;
+  yen: number;
+}
+
+export interface OptionContext {
+  party: Party;
+  registry: RightRegistry;
+  boughtEntitlements: readonly Entitlement[];
+  listTicketChoices: (leg: PlanLeg, fare: Fare, datedRoute: DatedRoute) => readonly TicketChoice[];
+}
+
+interface LegOptions {
+  options: Option[];
+  /** The most that each entitlement can save on the leg. */
+  maxSavings: Map<Entitlement, number>;
+}
+
+function createNeed(
+  leg: PlanLeg,
+  { entitlements, usage }: Pick<SharedCover, 'entitlements' | 'usage'>,
+  hasSeatedInfants: boolean,
+  { party, registry }: OptionContext,
+): Need {
+  const listRights = (includesSeatedInfants: boolean) =>
+    entitlements.map((entitlement) =>
+      registry.getRight(leg.index, getProductRightKey(entitlement, includesSeatedInfants)),
+    );
+  if (party.seatedInfants === 0) return { rights: listRights(false), usage };
+  return { rights: hasSeatedInfants ? listRights(true) : [...listRights(false), ...listRights(true)], usage };
+}
+
+/** For a leg without a route. Each of `entitlements` pays its whole fare. */
+export function listOwnFareOptions(leg: PlanLeg, entitlements: Entitlement[], context: OptionContext): LegOptions {
+  const fullFare: Option = {
+    segmentId: undefined,
+    routeChange: 'none',
+    yen: leg.singleFaresYen,
+    effortYen: 0,
+    needs: [],
+  };
+  const need = createNeed(leg, { entitlements, usage: NO_USAGE }, false, context);
+  return {
+    options: [fullFare, { ...fullFare, yen: 0, needs: [need] }],
+    maxSavings: new Map(entitlements.map((entitlement) => [entitlement, leg.singleFaresYen])),
+  };
+}
+
+/** Lists single fares on the base route, and each way to pay for one of `routes` that leaves less than those to pay. */
+export function* listRouteOptions(
+  leg: PlanLeg,
+  routes: readonly CandidateRoute[],
+  entitlements: readonly Entitlement[],
+  context: OptionContext,
+): Task<LegOptions> {
+  const { party, boughtEntitlements } = context;
+  const options: Option[] = [];
+  const maxSavings = new Map<Entitlement, number>();
+  for (const { segmentId, datedRoute, routeChange, effortYen } of routes) {
+    const payments = yield* listRoutePayments(datedRoute, entitlements, boughtEntitlements, party);
+    for (const { covers, owedYen, jrFares } of payments) {
+      const needs = covers.map(({ cover }) =>
+        createNeed(leg, cover, party.seatedInfants > 0 && coversReservedSeat(datedRoute, cover), context),
+      );
+      const variants: Option[] = [{ segmentId, routeChange, yen: owedYen, effortYen, needs }];
+      for (const fare of jrFares) {
+        const choices = context.listTicketChoices(leg, fare, datedRoute);
+        for (const variant of variants.slice()) {
+          for (const choice of choices) {
+            const yen = variant.yen - sumForParty(fare, party) + choice.yen;
+            variants.push({ segmentId, routeChange, yen, effortYen, needs: [...variant.needs, choice.need] });
+          }
+        }
+      }
+
+      let maxSavingYen = 0;
+      for (const option of variants) {
+        const isBase = routeChange === 'none' && option.needs.length === 0;
+        if (isBase || option.yen < leg.singleFaresYen) options.push(option);
+        maxSavingYen = Math.max(maxSavingYen, leg.singleFaresYen - option.yen);
+      }
+      for (const { cover, savingYen } of covers) {
+        for (const entitlement of cover.entitlements) {
+          const yen = Math.min(savingYen, maxSavingYen);
+          if (yen > (maxSavings.get(entitlement) ?? 0)) maxSavings.set(entitlement, yen);
+        }
+      }
+    }
+    yield;
+  }
+  // Shares that the lower bounds raise for options with one need often suffice for those with several.
+  return { options: options.sort((first, second) => first.needs.length - second.needs.length), maxSavings };
+}

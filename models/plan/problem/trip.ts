@@ -1,0 +1,63 @@
+import type { DatedRoute } from '@/models/passes/datedRoute';
+import type { AdviceTerms } from '@/models/plan/adviceTypes';
+import { isRouteFixed, type RouteChange } from '@/models/plan/routeChanges';
+import { type Holding, resolvePurchase } from '@/models/trips/evaluation/holdings';
+import { findDatedRoute, listSingleFares } from '@/models/trips/legRoutes';
+import { getOwnFareYen } from '@/models/trips/ownFares';
+import { sumFares } from '@/models/trips/party';
+import type { LegDraft } from '@/models/trips/records';
+import { countDaysBetween } from '@/utils/dates';
+import type { Task } from '@/utils/task';
+
+export interface CandidateRoute {
+  segmentId: string;
+  datedRoute: DatedRoute;
+  routeChange: RouteChange;
+  effortYen: number;
+}
+
+export interface PlanLeg {
+  leg: LegDraft;
+  index: number;
+  day: number;
+  /** The route that the leg keeps unless it is rerouted. Null for an own fare, or if that route has no price. */
+  baseRoute: CandidateRoute | null;
+  canReroute: boolean;
+  singleFaresYen: number;
+}
+
+export interface PlanTrip {
+  legs: readonly PlanLeg[];
+  terms: AdviceTerms;
+  boughtHoldings: readonly Holding[];
+}
+
+function findBaseRoute(leg: LegDraft): CandidateRoute | null {
+  if (leg.kind !== 'route') return null;
+  for (const segmentId of [isRouteFixed(leg) ? leg.plannedSegmentId : undefined, leg.segmentId]) {
+    const datedRoute = segmentId && findDatedRoute(segmentId, leg);
+    if (datedRoute) return { segmentId, datedRoute, routeChange: 'none', effortYen: 0 };
+  }
+  return null;
+}
+
+export function* prepareTrip(drafts: readonly LegDraft[], terms: AdviceTerms): Task<PlanTrip> {
+  const legs: PlanLeg[] = [];
+  for (const [index, leg] of drafts.entries()) {
+    const baseRoute = findBaseRoute(leg);
+    const routeYen = baseRoute ? sumFares(listSingleFares(baseRoute.datedRoute)!, terms) : 0;
+    legs.push({
+      leg,
+      index,
+      day: countDaysBetween(terms.startDate, leg.date),
+      baseRoute,
+      canReroute: routeYen > 0 && !isRouteFixed(leg),
+      singleFaresYen: leg.kind === 'own_fare' ? getOwnFareYen(leg, terms) : routeYen,
+    });
+    yield;
+  }
+  const boughtHoldings = terms.purchases
+    .filter(({ isBought }) => isBought)
+    .flatMap((stored) => resolvePurchase(stored, { legs: drafts, terms, isHypothetical: false }) ?? []);
+  return { legs, terms, boughtHoldings };
+}

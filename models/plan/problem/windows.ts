@@ -1,0 +1,138 @@
+import { getEntitlement, isPass, listProducts, sharesIssuer } from '@/models/passes/catalog';
+import { canStartOn, isEligible } from '@/models/passes/sales';
+import type { Entitlement, Product } from '@/models/passes/types';
+import { getFirstLegIndex, iterateChances } from '@/models/trips/collection';
+import { getHeadcount } from '@/models/trips/party';
+import { listPriceRows, sumPriceRow } from '@/models/trips/productPrice';
+import { addIsoDays, countDaysBetween, type IsoDate } from '@/utils/dates';
+import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
+import type { Task } from '@/utils/task';
+
+import type { PlanLeg, PlanTrip } from './trip';
+
+/** The most that a pass or ticket can save on one leg. */
+export interface Saving {
+  leg: PlanLeg;
+  yen: number;
+}
+
+/** A product with its days, and the legs that it can help to pay for. */
+export interface Window {
+  product: Product;
+  firstDay: number;
+  lastDay: number;
+  legs: readonly PlanLeg[];
+  /** Without the under-sixes who take seats. */
+  yen: number;
+}
+
+/** Says what can be bought on one trip. */
+export function createShop({ legs, terms, boughtHoldings }: PlanTrip) {
+  const drafts = legs.map(({ leg }) => leg);
+  const headcount = getHeadcount(terms, false);
+  const getDate = memoizeByValue((day: number): IsoDate => addIsoDays(terms.startDate, day));
+  const boughtWindows = boughtHoldings.flatMap((holding) => {
+    if (holding.kind !== 'product') return [];
+    const firstDay = countDaysBetween(terms.startDate, holding.firstDate);
+    return { holding, product: holding.product, firstDay, lastDay: firstDay + holding.product.days - 1 };
+  });
+
+  /** Returns the first leg and day on which the party can have a new purchase in hand. */
+  const getAvailability = memoizeByIdentity((family: Product['family']) => {
+    const never = { legIndex: Infinity, day: Infinity };
+    if (!isEligible(family, terms.livesInJapan)) return never;
+    const arrivalDay = Math.min(0, legs[0]?.day ?? 0);
+    if (family.delivery.kind !== 'collected') return { legIndex: 0, day: arrivalDay };
+    const chance = iterateChances(family.delivery, drafts, false).next().value;
+    if (!chance) return never;
+    const legIndex = getFirstLegIndex(chance);
+    return { legIndex, day: legIndex === 0 ? arrivalDay : legs[chance.legIndex]!.day };
+  });
+
+  const getPriceRow = (product: Product, firstDay: number) =>
+    listPriceRows(product, getDate(firstDay), terms.startDate)[0]!;
+  const getMinYen = memoizeByIdentity(({ prices }: Product) =>
+    Math.min(...prices.map((row) => sumPriceRow(row, headcount))),
+  );
+
+  /** Returns null unless `product` can start on `firstDay` and then save more than it costs. */
+  function findPayingWindow(product: Product, firstDay: number, savings: readonly Saving[]): Window | null {
+    const availability = getAvailability(product.family);
+    const lastDay = firstDay + product.days - 1;
+    const windowLegs: PlanLeg[] = [];
+    let savingYen = 0;
+    for (const { leg, yen } of savings) {
+      if (leg.day > lastDay) break;
+      if (leg.day < firstDay || leg.index < availability.legIndex) continue;
+      windowLegs.push(leg);
+      savingYen += yen;
+    }
+    if (savingYen <= getMinYen(product) || firstDay < availability.day) return null;
+    const yen = sumPriceRow(getPriceRow(product, firstDay), headcount);
+    const isPaying = savingYen > yen && canStartOn(product, getDate(firstDay));
+    return isPaying ? { product, firstDay, lastDay, legs: windowLegs, yen } : null;
+  }
+
+  return { boughtWindows, getDate, getPriceRow, findPayingWindow };
+}
+
+export type Shop = ReturnType<typeof createShop>;
+
+/** True if `window` pays for the same legs as `other` for no more money, and within its days. */
+function dominates(window: Window, other: Window): boolean {
+  return (
+    window.firstDay >= other.firstDay &&
+    window.lastDay <= other.lastDay &&
+    window.legs.length === other.legs.length &&
+    window.yen <= other.yen
+  );
+}
+
+const listVersions = (entitlement: Entitlement) => (isPass(entitlement) ? listProducts(entitlement) : [entitlement]);
+
+/** Lists the paying windows of `entitlement` that start on a day of `savings`, which are in leg order. */
+export function listPayingWindows(entitlement: Entitlement, savings: readonly Saving[], shop: Shop): Window[] {
+  const windows: Window[] = [];
+  savings.forEach(({ leg: { day } }, index) => {
+    if (day === savings[index - 1]?.leg.day) return;
+    const laterSavings = savings.slice(index);
+    const dayWindows: Window[] = [];
+    for (const product of listVersions(entitlement)) {
+      const window = shop.findPayingWindow(product, day, laterSavings);
+      if (window && !dayWindows.some((shorter) => dominates(shorter, window))) dayWindows.push(window);
+    }
+    windows.push(...dayWindows);
+  });
+  return windows;
+}
+
+/**
+ * Lists every window that a cheapest plan can contain. A pass starts on a day that it is used, unless it has to start
+ * earlier to end before the next pass of its issuer.
+ */
+export function* listWindows(savingsByEntitlement: ReadonlyMap<Entitlement, Saving[]>, shop: Shop): Task<Window[]> {
+  const groups = [];
+  for (const [entitlement, savings] of savingsByEntitlement) {
+    const windows = listPayingWindows(entitlement, savings, shop);
+    if (windows.length > 0) groups.push({ entitlement, savings, windows });
+    yield;
+  }
+
+  const laterWindows = [...shop.boughtWindows, ...groups.flatMap(({ windows }) => windows)];
+  const visitedDays = groups.map(() => new Set<number>());
+  // The loop also visits the windows that it appends.
+  for (const later of laterWindows) {
+    groups.forEach(({ entitlement, savings, windows }, index) => {
+      if (visitedDays[index]!.has(later.firstDay) || !sharesIssuer(entitlement, getEntitlement(later.product))) return;
+      visitedDays[index]!.add(later.firstDay);
+      for (const product of listVersions(entitlement)) {
+        const window = shop.findPayingWindow(product, later.firstDay - product.days, savings);
+        if (!window || windows.some((other) => dominates(other, window))) continue;
+        windows.push(window);
+        laterWindows.push(window);
+      }
+    });
+    yield;
+  }
+  return groups.flatMap(({ windows }) => windows);
+}

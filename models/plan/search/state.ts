@@ -1,0 +1,80 @@
+import { addUsage, getUsageKey, NO_USAGE, type Usage } from '@/models/passes/usage';
+import { areExclusive } from '@/models/plan/problem/exclusions';
+import type { Need, Offer } from '@/models/plan/problem/types';
+
+interface HeldOffer {
+  offer: Offer;
+  /** The index in `offer.rights` of its first right that is not on an earlier leg. */
+  nextRightIndex: number;
+  /** The last leg on which an offer that this one excludes can be bought. */
+  lastExclusionLegIndex: number;
+  usage: Usage;
+  usedTenthsKm: number;
+}
+
+/** The purchases that still matter before a leg. */
+export type State = readonly HeldOffer[];
+
+/** False if `offer` is excluded, or if it is a stopover ticket for track that another one already covers. */
+export function canBuyOffer(state: State, offer: Offer): boolean {
+  const isRedundant = (held: Offer) => held === offer || (!offer.entitlement && held.rights.includes(offer.rights[0]!));
+  return !state.some((held) => isRedundant(held.offer) || areExclusive(held.offer.exclusion, offer.exclusion));
+}
+
+export function buyOffer(state: State, offer: Offer, lastExclusionLegIndex: number): State {
+  return [...state, { offer, nextRightIndex: 0, lastExclusionLegIndex, usage: NO_USAGE, usedTenthsKm: 0 }];
+}
+
+function spendOn(held: HeldOffer, { rights, usage, ticketTenthsKm }: Need): HeldOffer | null {
+  if (!rights.includes(held.offer.rights[held.nextRightIndex]!)) return null;
+  if (ticketTenthsKm) {
+    return held.usedTenthsKm <= ticketTenthsKm.before ? { ...held, usedTenthsKm: ticketTenthsKm.after } : null;
+  }
+  if (usage === NO_USAGE) return held;
+  const totalUsage = addUsage(held.offer.entitlement!, held.usage, usage);
+  return totalUsage && { ...held, usage: totalUsage };
+}
+
+/** Returns the state once each of `needs` is met, or null if one cannot be. */
+export function meetNeeds(state: State, needs: readonly Need[]): State | null {
+  let nextState = state;
+  for (const need of needs) {
+    const held = nextState.find((candidate) => spendOn(candidate, need));
+    if (!held) return null;
+    const spent = spendOn(held, need)!;
+    if (spent !== held) nextState = nextState.map((other) => (other === held ? spent : other));
+  }
+  return nextState;
+}
+
+/** Returns the state after the leg at `legIndex`. */
+export function advanceState(state: State, legIndex: number): State {
+  const nextState: HeldOffer[] = [];
+  for (const held of state) {
+    const { rights } = held.offer;
+    const hadRight = rights[held.nextRightIndex]?.legIndex === legIndex;
+    const next = hadRight ? { ...held, nextRightIndex: held.nextRightIndex + 1 } : held;
+    if (next.nextRightIndex < rights.length || next.lastExclusionLegIndex > legIndex) nextState.push(next);
+  }
+  return nextState;
+}
+
+/** States with equal keys have the same cheapest continuation from the leg at `legIndex`. */
+export function getStateKey(state: State, legIndex: number): string {
+  const keys = state.map(({ offer, nextRightIndex, lastExclusionLegIndex, usage, usedTenthsKm }) => {
+    let key = lastExclusionLegIndex >= legIndex ? `${offer.exclusion.keys} ${offer.exclusion.lastDay}:` : ':';
+    if (nextRightIndex < offer.rights.length) key += `${getUsageKey(usage)} ${usedTenthsKm}:`;
+    for (let index = nextRightIndex; index < offer.rights.length; index++) key += `${offer.rights[index]!.index} `;
+    return key;
+  });
+  return keys.sort().join();
+}
+
+export function sumShares(state: State, legIndex: number, shares: readonly number[]): number {
+  let total = 0;
+  for (const { offer, nextRightIndex } of state) {
+    const right = offer.rights[nextRightIndex];
+    if (right?.legIndex === legIndex) total += shares[right.index]!;
+  }
+  return total;
+}

@@ -1,0 +1,54 @@
+import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
+import type { LegDraft } from '@/models/trips/records';
+import { comparePlans } from '@/models/trips/verdict/verdict';
+import { minBy } from '@/utils/collections';
+import { runTask, type Task } from '@/utils/task';
+
+import type { AdviceTerms, PlanAdvice } from './adviceTypes';
+import { listAlternatives } from './alternatives';
+import { getPlanCost, weighCost } from './costs';
+import { canRecommend, describeAdvice } from './describeAdvice';
+import { createPlanner } from './planner';
+
+/** A shorter trip is planned so quickly that a first answer would only flicker. */
+const MIN_LEG_COUNT_FOR_FIRST_ANSWER = 21;
+
+/** Finds the best plan for `legs`, which are in travel order, and what to compare it with. */
+export function* searchAdvice<Input extends LegDraft>(
+  legs: readonly Input[],
+  terms: AdviceTerms,
+): Task<PlanAdvice<Input>, PlanAdvice<Input>> {
+  const planner = yield* createPlanner(legs, terms);
+  const verdictPlans = yield* comparePlans(legs, terms);
+  const riddenSegmentIds = legs.map((leg) =>
+    leg.kind === 'route' ? (leg.plannedSegmentId ?? leg.segmentId) : undefined,
+  );
+  const planInUse = terms.isPlanInUse ? yield* planner.evaluate(terms.purchases, riddenSegmentIds) : null;
+
+  /** The plan in use wins a tie. Another plan can win only against a search that was cut short. */
+  function selectBest(found: EvaluatedPlan<Input>, others: readonly EvaluatedPlan<Input>[]): EvaluatedPlan<Input> {
+    const plans = [planInUse ?? found, found, ...others].filter((plan) => plan === found || canRecommend(plan, terms));
+    return minBy(plans, (plan) => weighCost(getPlanCost(plan, terms), terms.preference))!;
+  }
+
+  if (legs.length >= MIN_LEG_COUNT_FOR_FIRST_ANSWER) {
+    const { plan } = yield* planner.solve(yield* planner.buildQuickProblem(), terms.preference);
+    const best = selectBest(plan, []);
+    yield describeAdvice({ ...verdictPlans, status: 'searching', best, planInUse, alternatives: [] }, terms);
+  }
+
+  const problem = yield* planner.buildFullProblem(true);
+  const { plan, isExact } = yield* planner.solve(problem, terms.preference);
+  const alternatives = yield* listAlternatives(plan, problem, planner, terms);
+  const best = selectBest(
+    plan,
+    alternatives.map((alternative) => alternative.plan),
+  );
+  const status = isExact ? 'exact' : 'best_found';
+  return describeAdvice({ ...verdictPlans, status, best, planInUse, alternatives }, terms);
+}
+
+/** Runs `searchAdvice` to its end without pausing. */
+export function findAdvice<Input extends LegDraft>(legs: readonly Input[], terms: AdviceTerms): PlanAdvice<Input> {
+  return runTask(searchAdvice(legs, terms));
+}
