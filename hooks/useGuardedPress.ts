@@ -6,6 +6,13 @@ import { createDoubleTapFilter } from '@/utils/doubleTap';
 type PressHandler = (event: GestureResponderEvent) => void;
 
 const doubleTapFilter = createDoubleTapFilter();
+let arePressesSuspended = false;
+
+/** Makes every control ignore presses for `durationMs`, after a tap on a system view whose position is not known. */
+export function suspendPresses(durationMs: number): void {
+  arePressesSuspended = true;
+  setTimeout(() => (arePressesSuspended = false), durationMs);
+}
 
 /**
  * Wraps a control's `onPress`, so that it ignores the second tap of a double tap that began on another control. A
@@ -19,6 +26,7 @@ export function useGuardedPress(onPress: PressHandler | null | undefined, action
   }, [controlId]);
 
   return (event) => {
+    if (arePressesSuspended) return;
     // A phone's touch has `timestamp`, and a browser's click has `timeStamp`. Its Enter key has no `nativeEvent`.
     const { pageX, pageY, timestamp = event.timeStamp } = event.nativeEvent ?? {};
     // A press by a keyboard or a screen reader has no position.

@@ -2,15 +2,24 @@ import { t } from '@lingui/core/macro';
 import { useEffect, useEffectEvent } from 'react';
 import { Alert } from 'react-native';
 
+import { suspendPresses } from '@/hooks/useGuardedPress';
+
 import type { ConfirmDialogProps } from './confirmDialogProps';
 
-/** The app cannot filter a system alert's touches, so the alert waits until a double tap's second touch has begun. */
+/**
+ * A double tap's second touch begins within this time. The app cannot filter a system alert's touches, so the alert
+ * waits this long to open, and the screen waits this long after it has closed.
+ */
 export const ALERT_DELAY_MS = 350;
 
 /** Confirms a destructive action in the system's alert. */
 export function ConfirmDialog(props: ConfirmDialogProps) {
   const { title, message, confirmLabel, cancelLabel = t`Cancel`, onConfirm, onCancel } = props;
-  const reportAnswer = useEffectEvent((isConfirmed: boolean) => (isConfirmed ? onConfirm() : onCancel()));
+  const reportAnswer = useEffectEvent((isConfirmed: boolean) => {
+    suspendPresses(ALERT_DELAY_MS);
+    if (isConfirmed) onConfirm();
+    else onCancel();
+  });
 
   useEffect(() => {
     // An alert cannot be withdrawn, so the answer to an outdated one is ignored.

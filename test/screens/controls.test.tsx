@@ -82,6 +82,7 @@ describe('a confirmation', () => {
   test('is cancelled by a tap outside it', async () => {
     const { options, onCancel } = await showConfirmation();
     options.onDismiss();
+    await advanceTime(ALERT_DELAY_MS);
     expect(onCancel).toHaveBeenCalledTimes(1);
   });
 

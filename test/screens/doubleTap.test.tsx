@@ -87,3 +87,18 @@ test('a system alert is not shown within Android’s double-tap timeout of 300 m
   await advanceTime(100);
   expect(Alert.alert).toHaveBeenCalledTimes(1);
 });
+
+test('a button beneath a system alert ignores a tap that follows the answer at once', async () => {
+  const onPress = jest.fn();
+  await renderComponent(
+    <>
+      <Button label="Target" onPress={onPress} />
+      <ConfirmDialog title="Delete?" confirmLabel="Delete" onConfirm={jest.fn()} />
+    </>,
+  );
+  await advanceTime(1000);
+  const [, , [, confirmButton]] = Alert.alert.mock.lastCall;
+  confirmButton.onPress();
+  await pressControl('Target');
+  expect(onPress).not.toHaveBeenCalled();
+});

@@ -1,7 +1,7 @@
 import { act, renderRouter } from 'expo-router/testing-library';
 
+import { SAVED_DATA_KEY } from '@/constants/storageKeys';
 import { ServicesContext } from '@/hooks/useServices';
-import { SAVED_DATA_KEY } from '@/models/store/savedDataFormat';
 import type { SavedData } from '@/models/store/types';
 
 import { FakeAlertHost } from './native/alerts';

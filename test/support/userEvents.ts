@@ -13,12 +13,15 @@ const ANIMATION_DURATION_MS = 20;
 
 let touchTimeMs = 0;
 
+const isConfirming = () => screen.UNSAFE_queryAllByType(ConfirmDialog).length > 0;
+
 /** Taps `element`. All taps land on one point, and each is stamped `intervalMs` after the previous one. */
 export async function pressElement(element, { intervalMs = DELIBERATE_TAP_INTERVAL_MS } = {}) {
+  const wasConfirming = isConfirming();
   touchTimeMs += intervalMs;
   await act(async () => fireEvent.press(element, { nativeEvent: { pageX: 200, pageY: 400, timestamp: touchTimeMs } }));
   await advanceTime(ANIMATION_DURATION_MS);
-  if (screen.UNSAFE_queryByType(ConfirmDialog)) await advanceTime(ALERT_DELAY_MS);
+  if (wasConfirming || isConfirming()) await advanceTime(ALERT_DELAY_MS);
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {

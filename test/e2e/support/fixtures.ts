@@ -1,6 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { SAVED_DATA_KEY } from '@/models/store/savedDataFormat';
+import { SAVED_DATA_KEY } from '@/constants/storageKeys';
 import type { SavedData } from '@/models/store/types';
 import { buildStoredText, type SavedDataParts } from '@/test/support/savedData';
 import { TEST_NOW } from '@/test/support/testClock';
