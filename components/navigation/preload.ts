@@ -9,6 +9,7 @@ import * as settingsScreens from '@/components/settings/lazyScreens';
 import * as stationScreens from '@/components/stations/lazyScreens';
 import * as survivalScreens from '@/components/survival/lazyScreens';
 import * as tripScreens from '@/components/trips/lazyScreens';
+import { flashListModule } from '@/components/ui/LongList';
 import * as verdictScreens from '@/components/verdict/lazyScreens';
 import { engineModule } from '@/hooks/useEngine';
 import { survivalKitModule } from '@/hooks/useSurvivalKit';
@@ -44,7 +45,13 @@ async function preloadApp(): Promise<void> {
   try {
     const engine = await engineModule.load();
     const screenTasks = SCREEN_GROUPS.flatMap((screens) => Object.values(screens).map((screen) => screen.preload));
-    await runTasks([...screenTasks, survivalKitModule.load, ...engine.listWarmUpTasks(), engine.prepareStationSearch]);
+    await runTasks([
+      ...screenTasks,
+      flashListModule.load,
+      survivalKitModule.load,
+      ...engine.listWarmUpTasks(),
+      engine.prepareStationSearch,
+    ]);
   } catch {
     // A screen imports what it needs when it opens, and reports its own failure.
     resetFailedImports();
