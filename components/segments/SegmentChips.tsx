@@ -1,10 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Ticket from 'lucide-react-native/icons/ticket';
+import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 
 import { Badge } from '@/components/ui/Badge';
@@ -12,22 +14,25 @@ import { Row } from '@/components/ui/Layout';
 import { formatChip } from '@/components/wording/chipText';
 import type { Tone } from '@/constants/theme';
 import type { Chip } from '@/models/segments/types';
+import type { LegChip } from '@/models/trips/evaluation/types';
 
-const CHIP_STYLES: Record<Chip['kind'], { tone: Tone; icon: LucideIcon }> = {
+const CHIP_STYLES: Record<LegChip['kind'], { tone: Tone; icon: LucideIcon }> = {
   ic: { tone: 'info', icon: CreditCard },
   ic_and_express_ticket: { tone: 'info', icon: TicketPlus },
   ticket: { tone: 'neutral', icon: Ticket },
   covered: { tone: 'positive', icon: CircleCheck },
   partial: { tone: 'caution', icon: CirclePlus },
   not_covered: { tone: 'negative', icon: CircleX },
+  outside_window: { tone: 'caution', icon: CalendarX },
+  paid_by: { tone: 'positive', icon: TicketCheck },
   walk: { tone: 'neutral', icon: Footprints },
 };
 
-export function SegmentChips({ chips }: { chips: readonly Chip[] }) {
+export function SegmentChips({ chips }: { chips: readonly (LegChip | Chip)[] }) {
   return (
     <Row gap="xs" isWrapping>
-      {chips.map((chip) => (
-        <Badge key={chip.kind} label={formatChip(chip)} {...CHIP_STYLES[chip.kind]} />
+      {chips.map((chip, index) => (
+        <Badge key={index} label={formatChip(chip)} {...CHIP_STYLES[chip.kind]} />
       ))}
     </Row>
   );
