@@ -5,7 +5,7 @@ import { useStore } from 'react-redux';
 
 import { selectLeg } from '@/models/store/selectors';
 import type { RootState } from '@/models/store/types';
-import type { Leg, Trip } from '@/models/trips/types';
+import type { Leg } from '@/models/trips/records';
 import { formatDate, type IsoDate } from '@/utils/dates';
 
 import { useReportEdit } from './useReportEdit';
@@ -14,15 +14,15 @@ import { useTripActions } from './useTripActions';
 export type LegActions = ReturnType<typeof useLegActions>;
 
 /** Returns the actions on a trip's legs, with their Undo toasts. Editing a leg does not change their identity. */
-export function useLegActions({ id: tripId, passClass, adults, children }: Trip) {
+export function useLegActions(tripId: string) {
   const router = useRouter();
   const store = useStore<RootState>();
   const tripActions = useTripActions();
   const reportEdit = useReportEdit();
 
   return useMemo(() => {
-    function openRideGuide({ segmentId, date, seat }: Leg & { kind: 'route' }) {
-      router.navigate({ pathname: '/ride', params: { segmentId, date, seat, passClass, adults, children } });
+    function openRideGuide(leg: Leg) {
+      router.navigate({ pathname: '/ride', params: { tripId, legId: leg.id } });
     }
 
     function openLegEditor(leg: Leg) {
@@ -42,5 +42,5 @@ export function useLegActions({ id: tripId, passClass, adults, children }: Trip)
     }
 
     return { openRideGuide, openLegEditor, deleteLeg, moveLeg };
-  }, [router, store, tripActions, reportEdit, tripId, passClass, adults, children]);
+  }, [router, store, tripActions, reportEdit, tripId]);
 }

@@ -5,10 +5,7 @@ import type { Stop } from '@/models/trips/types';
 
 import { useEngine } from './useEngine';
 
-export type StopRefusal =
-  | { kind: 'repeated'; stationId: string }
-  | { kind: 'not_covered'; stationId: string; nearestCoveredStationId: string }
-  | { kind: 'limit'; maxStopCount: number };
+export type StopRefusal = { kind: 'repeated'; stationId: string } | { kind: 'limit'; maxStopCount: number };
 
 // A day trip adds two legs.
 const MAX_STOP_COUNT = MAX_LEGS_PER_TRIP / 2;
@@ -25,9 +22,7 @@ export function useStopList() {
   }
 
   function addStop(stationId: string) {
-    const { nearestCoveredStationId } = engine.getStation(stationId);
-    if (nearestCoveredStationId) setRefusal({ kind: 'not_covered', stationId, nearestCoveredStationId });
-    else if (stops.at(-1)?.stationId === stationId) setRefusal({ kind: 'repeated', stationId });
+    if (stops.at(-1)?.stationId === stationId) setRefusal({ kind: 'repeated', stationId });
     else if (stops.length >= MAX_STOP_COUNT) setRefusal({ kind: 'limit', maxStopCount: MAX_STOP_COUNT });
     else replaceStops([...stops, engine.createStop(stationId)]);
   }

@@ -1,22 +1,23 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import type { PassClass } from '@/constants/tripOptions';
-import type { Leg, Trip } from '@/models/trips/types';
+import type { Leg, LegDraft, Trip } from '@/models/trips/records';
+import type { TripAssessment, VerdictTerms } from '@/models/trips/verdict/types';
 
+import { type TripTerms, useAdviceTerms } from './useAdviceTerms';
 import { type Engine, useEngine } from './useEngine';
 import { useLegs } from './useLegs';
 
-// Memoised on object identity: an edit prices only the leg that changed, and screens share one result per trip.
-const priceLeg = weakMapMemoize((engine: Engine, leg: Leg, adults: number, children: number, passClass: PassClass) =>
-  engine.priceLeg(leg, { adults, children, passClass }),
+// Memoised on object identity, so screens share one result for each trip.
+const assessLegs = weakMapMemoize(
+  <Input extends LegDraft>(engine: Engine, legs: readonly Input[], terms: VerdictTerms) =>
+    engine.assessTrip(legs, terms),
 );
 
-const assessTrip = weakMapMemoize((engine: Engine, trip: Trip, storedLegs: readonly Leg[]) => {
-  const legs = storedLegs.map((leg) => priceLeg(engine, leg, trip.adults, trip.children, trip.passClass));
-  return { legs, result: engine.judgeTrip(trip, legs) };
-});
+/** Returns the verdict on `legs` and the two plans that it compares. Suspends until the engine has loaded. */
+export function useAssessment<Input extends LegDraft>(legs: readonly Input[], trip: TripTerms): TripAssessment<Input> {
+  return assessLegs(useEngine(), legs, useAdviceTerms(trip));
+}
 
-/** Returns a trip's priced legs and its verdict. Suspends until the engine has loaded. */
-export function useTripAssessment(trip: Trip) {
-  return assessTrip(useEngine(), trip, useLegs(trip.id));
+export function useTripAssessment(trip: Trip): TripAssessment<Leg> {
+  return useAssessment(useLegs(trip.id), trip);
 }

@@ -8,14 +8,15 @@ import { useDeferredMount } from '@/hooks/useDeferredMount';
 import { useDragLayout } from '@/hooks/useDragLayout';
 import { useDropKeys } from '@/hooks/useDropKeys';
 import { type LegActions, useLegActions } from '@/hooks/useLegActions';
+import { useLegs } from '@/hooks/useLegs';
+import { usePlanInUse } from '@/hooks/usePlanInUse';
 import { useScrollToAddedItem } from '@/hooks/useScrollToAddedItem';
 import { useServices } from '@/hooks/useServices';
-import { useTripAssessment } from '@/hooks/useTripAssessment';
-import type { Trip } from '@/models/trips/types';
-import { getPassWindow, isInWindow } from '@/utils/tripDates';
+import { useTripAdvice } from '@/hooks/useTripAdvice';
+import type { Leg, Trip } from '@/models/trips/records';
 
 import { LegDayHeading } from './LegDayHeading';
-import { type AssessedLeg, buildLegListItems, getDropTarget, getItemKey, type LegListItem } from './legListItems';
+import { buildLegListItems, getDropTarget, getItemKey, type LegListItem } from './legListItems';
 import { LegMenu } from './LegMenu';
 import { LegRow } from './LegRow';
 
@@ -27,21 +28,25 @@ interface LegListProps {
 
 interface DraggableLegsProps extends LegListProps {
   actions: LegActions;
-  onOpenMenu: (assessedLeg: AssessedLeg) => void;
+  onOpenMenu: (leg: Leg) => void;
 }
 
 const DROP_SPRING = { mass: 0.3, damping: 22, stiffness: 500, overshootClamping: true };
 
 /** Memoised, so that opening a leg's menu does not render the list again. */
 const DraggableLegs = memo(function DraggableLegs({ trip, header, footer, actions, onOpenMenu }: DraggableLegsProps) {
-  const { legs } = useTripAssessment(trip);
+  const legs = useLegs(trip.id);
+  const planInUse = usePlanInUse(trip);
+  const { assessment, advice, isSearching } = useTripAdvice(trip);
+  const shownPlan = planInUse ?? assessment.nationalPass;
+  const singleFares = planInUse ? undefined : assessment.singleFares;
+  const bestPlan = planInUse || isSearching ? undefined : advice?.best;
   const items = useMemo(() => buildLegListItems(legs), [legs]);
   const { listStyle, cellStyle, onHeaderLayout } = useDragLayout();
   const scrollProps = useScrollToAddedItem(items, getItemKey);
   const { keyProps, countDrop } = useDropKeys(getItemKey);
   const { playHaptic } = useServices();
   const { startDate } = trip;
-  const { firstDate, lastDate } = getPassWindow(trip);
 
   const renderItem = useCallback(
     ({ item, drag, isActive }: RenderItemParams<LegListItem>) => (
@@ -50,8 +55,9 @@ const DraggableLegs = memo(function DraggableLegs({ trip, header, footer, action
           <LegDayHeading date={item.date} startDate={startDate} />
         ) : (
           <LegRow
-            assessedLeg={item}
-            isInPassWindow={isInWindow({ firstDate, lastDate }, item.leg.date)}
+            evaluatedLeg={shownPlan.legs[item.legIndex]!}
+            singleFareLeg={singleFares?.legs[item.legIndex]}
+            bestLeg={bestPlan?.legs[item.legIndex]}
             isDragging={isActive}
             actions={actions}
             onDragStart={drag}
@@ -60,7 +66,7 @@ const DraggableLegs = memo(function DraggableLegs({ trip, header, footer, action
         )}
       </View>
     ),
-    [cellStyle, startDate, firstDate, lastDate, actions, onOpenMenu],
+    [cellStyle, startDate, shownPlan, singleFares, bestPlan, actions, onOpenMenu],
   );
 
   function dropLeg({ data, from, to }: DragEndParams<LegListItem>) {
@@ -99,8 +105,8 @@ const DraggableLegs = memo(function DraggableLegs({ trip, header, footer, action
 
 /** A trip's legs under their days, with drag to reorder, swipe to delete and a menu for each leg. */
 export function LegList(props: LegListProps) {
-  const actions = useLegActions(props.trip);
-  const [menuLeg, setMenuLeg] = useState<AssessedLeg | null>(null);
+  const actions = useLegActions(props.trip.id);
+  const [menuLeg, setMenuLeg] = useState<Leg | null>(null);
 
   // Mounting the gesture handlers takes several frames, so the header is drawn first.
   const isListMounted = useDeferredMount();
@@ -109,7 +115,7 @@ export function LegList(props: LegListProps) {
   return (
     <>
       <DraggableLegs {...props} actions={actions} onOpenMenu={setMenuLeg} />
-      {menuLeg && <LegMenu assessedLeg={menuLeg} actions={actions} onClose={() => setMenuLeg(null)} />}
+      {menuLeg && <LegMenu leg={menuLeg} actions={actions} onClose={() => setMenuLeg(null)} />}
     </>
   );
 }

@@ -5,17 +5,18 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import { useEngine } from '@/hooks/useEngine';
 import type { LegActions } from '@/hooks/useLegActions';
 import { useLegs } from '@/hooks/useLegs';
 import { useTrip } from '@/hooks/useTrip';
 import { findStepTarget } from '@/models/store/legOrder';
+import type { Leg } from '@/models/trips/records';
 import { formatDate, type IsoDate } from '@/utils/dates';
 
-import type { AssessedLeg } from './legListItems';
 import { formatLegName } from './legText';
 
 interface LegMenuProps {
-  assessedLeg: AssessedLeg;
+  leg: Leg;
   actions: LegActions;
   onClose: () => void;
 }
@@ -28,8 +29,8 @@ function formatMove(step: -1 | 1, newDate: IsoDate | null): string {
 }
 
 /** The visible alternative to the drag and swipe gestures. */
-export function LegMenu({ assessedLeg, actions, onClose }: LegMenuProps) {
-  const { leg } = assessedLeg;
+export function LegMenu({ leg, actions, onClose }: LegMenuProps) {
+  const engine = useEngine();
   const trip = useTrip(leg.tripId);
   const legs = useLegs(leg.tripId);
   const index = legs.findIndex(({ id }) => id === leg.id);
@@ -49,5 +50,5 @@ export function LegMenu({ assessedLeg, actions, onClose }: LegMenuProps) {
     ...([-1, 1] as const).flatMap(createMoveAction),
     { label: t`Delete`, icon: Trash, isDestructive: true, onPress: () => actions.deleteLeg(leg) },
   ];
-  return <ActionSheet title={formatLegName(assessedLeg)} actions={menuActions} onClose={onClose} />;
+  return <ActionSheet title={formatLegName(engine, leg)} actions={menuActions} onClose={onClose} />;
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
@@ -12,20 +13,21 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, radius, space } from '@/constants/theme';
+import { useEngine } from '@/hooks/useEngine';
 import type { LegActions } from '@/hooks/useLegActions';
 import { useTheme } from '@/hooks/useTheme';
+import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
+import type { Leg } from '@/models/trips/records';
 
-import type { AssessedLeg } from './legListItems';
 import { formatLegName } from './legText';
-import { LegSummary } from './LegSummary';
+import { LegSummary, type LegSummaryProps } from './LegSummary';
 
-interface LegRowProps {
-  assessedLeg: AssessedLeg;
-  isInPassWindow: boolean;
+interface LegRowProps extends LegSummaryProps {
+  evaluatedLeg: EvaluatedLeg<Leg>;
   isDragging: boolean;
   actions: LegActions;
   onDragStart: () => void;
-  onOpenMenu: (assessedLeg: AssessedLeg) => void;
+  onOpenMenu: (leg: Leg) => void;
 }
 
 const DELETE_SWIPE_DISTANCE = 110;
@@ -39,7 +41,7 @@ function DeleteBackdrop() {
     <Row aria-hidden justify="flex-end" isFlexible style={[styles.backdrop, { backgroundColor: fill }]}>
       <Icon glyph={Trash} color={ink} />
       <AppText variant="bodyStrong" color={ink}>
-        Delete
+        {t`Delete`}
       </AppText>
     </Row>
   );
@@ -48,15 +50,16 @@ function DeleteBackdrop() {
 const renderDeleteBackdrop = () => <DeleteBackdrop />;
 
 export const LegRow = memo(function LegRow(props: LegRowProps) {
-  const { assessedLeg, isInPassWindow, isDragging, actions, onDragStart, onOpenMenu } = props;
-  const { leg } = assessedLeg;
+  const { isDragging, actions, onDragStart, onOpenMenu, ...summaryProps } = props;
+  const { kind, leg } = props.evaluatedLeg;
+  const name = formatLegName(useEngine(), leg);
   const theme = useTheme();
   const wasSwipedRef = useRef(false);
 
   function openLeg() {
     // With a mouse, the end of a swipe is also a click.
     if (wasSwipedRef.current) return;
-    if (assessedLeg.kind === 'priced' && leg.kind === 'route') actions.openRideGuide(leg);
+    if (kind === 'route') actions.openRideGuide(leg);
     else actions.openLegEditor(leg);
   }
 
@@ -73,14 +76,10 @@ export const LegRow = memo(function LegRow(props: LegRowProps) {
     >
       <Card style={[styles.card, isDragging && { borderColor: theme.accent }]}>
         <Touchable onPress={openLeg} style={styles.summary}>
-          <LegSummary assessedLeg={assessedLeg} isInPassWindow={isInPassWindow} />
+          <LegSummary {...summaryProps} />
         </Touchable>
         <Column style={styles.controls}>
-          <IconButton
-            icon={EllipsisVertical}
-            label={`Options for ${formatLegName(assessedLeg)}`}
-            onPress={() => onOpenMenu(assessedLeg)}
-          />
+          <IconButton icon={EllipsisVertical} label={t`Options for ${name}`} onPress={() => onOpenMenu(leg)} />
           {/* Hidden from screen readers and keyboards, which reorder through the menu. */}
           <Pressable testID="drag-handle" aria-hidden tabIndex={-1} onPressIn={onDragStart} style={styles.dragHandle}>
             <Icon glyph={GripHorizontal} size={22} color={isDragging ? theme.accent : theme.inkMuted} />

@@ -1,44 +1,49 @@
+import { t } from '@lingui/core/macro';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 
-import { FareText } from '@/components/segments/FareText';
 import { LineStrip } from '@/components/segments/LineStrip';
 import { SegmentChips } from '@/components/segments/SegmentChips';
-import { formatJourneySummary, formatPassNote } from '@/components/segments/segmentText';
-import { HomeAmount } from '@/components/settings/HomeAmount';
 import { LineSwatch } from '@/components/stations/LineSwatch';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { formatClosure } from '@/components/wording/closureText';
 import { space } from '@/constants/theme';
-import { SEAT_LABELS } from '@/constants/tripOptions';
 import { useEngine } from '@/hooks/useEngine';
 import { useTheme } from '@/hooks/useTheme';
-import type { Chip } from '@/models/segments/types';
-import type { Endpoint, PricedLeg } from '@/models/trips/types';
-import { formatFare } from '@/utils/money';
+import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
 
-import type { AssessedLeg } from './legListItems';
+import { LegFare } from './LegFare';
+import { LegNotes } from './LegNotes';
+import { getLegEnds, type LegEnd } from './legText';
 
-function EndpointName({ endpoint, isDestination }: { endpoint: Endpoint; isDestination?: boolean }) {
+export interface LegSummaryProps {
+  /** The leg in the plan in use or, without one, on the verdict's national pass. */
+  evaluatedLeg: EvaluatedLeg;
+  /** The same leg on single fares, and in the best plan once that is found. Absent while a plan is in use. */
+  singleFareLeg?: EvaluatedLeg;
+  bestLeg?: EvaluatedLeg;
+}
+
+function EndName({ end: { name, nameJa }, isDestination }: { end: LegEnd; isDestination?: boolean }) {
   const theme = useTheme();
-  const { findStation } = useEngine();
-  const station = endpoint.stationId === null ? undefined : findStation(endpoint.stationId);
   const textAlign = isDestination ? 'right' : 'left';
   return (
     <Column style={styles.endpoint}>
       <Row gap="xs" justify={isDestination ? 'flex-end' : 'flex-start'}>
         {isDestination && <Icon glyph={ArrowRight} size={18} color={theme.inkMuted} />}
         <AppText variant="heading" style={{ textAlign }}>
-          {endpoint.name}
+          {name}
         </AppText>
       </Row>
-      {station && (
+      {nameJa !== null && (
         <AppText variant="caption" isMuted isJapanese style={{ textAlign }}>
-          {station.nameJa}
+          {nameJa}
         </AppText>
       )}
     </Column>
@@ -55,69 +60,53 @@ function PlainStrip({ label }: { label: string }) {
   );
 }
 
-function listChips({ leg, segment }: PricedLeg): readonly Chip[] {
-  if (segment) return segment.chips;
-  return leg.kind === 'own_fare' && leg.isCoveredByPass ? [{ kind: 'covered' }] : [{ kind: 'not_covered' }];
-}
+function LegDetails({ evaluatedLeg, singleFareLeg, bestLeg }: LegSummaryProps) {
+  if (evaluatedLeg.kind === 'unpriced') {
+    return (
+      <>
+        <PlainStrip label={t`The route you saved has no fare on this date`} />
+        <Badge tone="caution" icon={TriangleAlert} label={t`Choose a route again`} />
+      </>
+    );
+  }
+  if (evaluatedLeg.kind === 'own_fare' && evaluatedLeg.leg.fareYen === null) {
+    return <Badge tone="caution" icon={PencilLine} label={t`Enter the fare`} />;
+  }
 
-function PricedLegDetails({ pricedLeg }: { pricedLeg: PricedLeg }) {
-  const { leg, segment, adultYen, partyYen } = pricedLeg;
-  if (segment?.mode === 'walk') return <SegmentChips chips={segment.chips} />;
-
-  const estimateReasons = segment?.estimateReasons ?? [];
-  const details = [
-    leg.isReturn && 'Return',
-    segment?.mode === 'ferry' && 'Ferry',
-    segment?.seat && SEAT_LABELS[segment.seat],
-    segment && formatJourneySummary(segment),
-  ];
+  const chips = singleFareLeg ? evaluatedLeg.chips : evaluatedLeg.planChips;
+  if (evaluatedLeg.kind === 'route' && evaluatedLeg.parts.length === 0) return <SegmentChips chips={chips} />;
   return (
     <>
-      {segment ? <LineStrip steps={segment.steps} /> : <PlainStrip label="Fare entered by you" />}
-      <Row justify="space-between" isWrapping style={styles.figures}>
-        <FareText isStatic yen={adultYen} icYen={segment?.icTotalYen} estimateReasons={estimateReasons} />
-        <AppText variant="caption" isMuted>
-          {details.filter(Boolean).join(' · ')}
-        </AppText>
-      </Row>
-      {partyYen !== adultYen && (
-        <Row isWrapping style={styles.figures}>
-          <AppText variant="caption">{`${formatFare(partyYen, estimateReasons.length > 0)} for all of you`}</AppText>
-          <HomeAmount yen={partyYen} />
-        </Row>
+      {evaluatedLeg.kind === 'route' ? (
+        <LineStrip steps={evaluatedLeg.segment.steps} />
+      ) : (
+        <PlainStrip label={t`Fare entered by you`} />
       )}
-      <SegmentChips chips={listChips(pricedLeg)} />
-      {segment?.passOwedParts.length ? (
-        <AppText variant="caption" isMuted>
-          {formatPassNote(segment)}
-        </AppText>
-      ) : null}
+      <LegFare evaluatedLeg={singleFareLeg ?? evaluatedLeg} />
+      <SegmentChips chips={chips} />
+      {evaluatedLeg.kind === 'route' && evaluatedLeg.segment.closure && (
+        <Notice tone="caution" message={formatClosure(evaluatedLeg.segment.closure)} />
+      )}
+      <LegNotes evaluatedLeg={evaluatedLeg} chips={chips} bestLeg={bestLeg} />
     </>
   );
 }
 
-export function LegSummary({ assessedLeg, isInPassWindow }: { assessedLeg: AssessedLeg; isInPassWindow: boolean }) {
+export function LegSummary(props: LegSummaryProps) {
+  const { from, to } = getLegEnds(useEngine(), props.evaluatedLeg.leg);
   return (
     <Column gap="sm">
-      <Row align="flex-start" isWrapping style={styles.figures}>
-        <EndpointName endpoint={assessedLeg.from} />
-        <EndpointName endpoint={assessedLeg.to} isDestination />
+      <Row align="flex-start" isWrapping style={styles.ends}>
+        <EndName end={from} />
+        <EndName end={to} isDestination />
       </Row>
-      {assessedLeg.kind === 'priced' ? (
-        <PricedLegDetails pricedLeg={assessedLeg} />
-      ) : (
-        <>
-          <PlainStrip label="The route you saved is no longer on offer" />
-          <Badge tone="caution" icon={TriangleAlert} label="Choose a route again" />
-        </>
-      )}
-      {!isInPassWindow && <Badge tone="caution" icon={CalendarOff} label="Outside the pass window" />}
+      <LegDetails {...props} />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   endpoint: { flexGrow: 1, maxWidth: '100%' },
-  figures: { rowGap: 0 },
+  ends: { rowGap: 0 },
   plainBar: { height: space.sm },
 });

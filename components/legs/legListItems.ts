@@ -1,14 +1,13 @@
-import type { Leg, PricedLeg, UnpricedLeg } from '@/models/trips/types';
+import type { Leg } from '@/models/trips/records';
 import { groupBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 
-export type AssessedLeg = PricedLeg<Leg> | UnpricedLeg<Leg>;
-
-export type LegListItem = AssessedLeg | { kind: 'day'; date: IsoDate };
+export type LegListItem = { kind: 'leg'; leg: Leg; legIndex: number } | { kind: 'day'; date: IsoDate };
 
 /** Inserts a day item before the first leg of each date. `legs` is sorted by date. */
-export function buildLegListItems(legs: readonly AssessedLeg[]): LegListItem[] {
-  return [...groupBy(legs, ({ leg }) => leg.date)].flatMap(([date, dayLegs]): LegListItem[] => [
+export function buildLegListItems(legs: readonly Leg[]): LegListItem[] {
+  const legItems = legs.map((leg, legIndex) => ({ kind: 'leg' as const, leg, legIndex }));
+  return [...groupBy(legItems, ({ leg }) => leg.date)].flatMap(([date, dayLegs]): LegListItem[] => [
     { kind: 'day', date },
     ...dayLegs,
   ]);

@@ -1,13 +1,38 @@
-import type { Endpoint, Trip } from '@/models/trips/types';
+import { t } from '@lingui/core/macro';
+
+import type { Engine } from '@/hooks/useEngine';
+import type { Endpoint, LegDraft, Trip } from '@/models/trips/records';
 import { formatDate, type IsoDate } from '@/utils/dates';
+import { getLocalName } from '@/utils/i18n';
 import { getDayNumber } from '@/utils/tripDates';
 
-export function formatLegName({ from, to }: { from: Endpoint; to: Endpoint }): string {
-  return `${from.name} to ${to.name}`;
+export interface LegEnd {
+  name: string;
+  /** Null for a name that the traveller typed. */
+  nameJa: string | null;
+}
+
+function getLegEnd(engine: Engine, { stationId, name }: Endpoint, placeId: string | undefined): LegEnd {
+  const record = engine.findPlace(placeId) ?? (stationId === null ? undefined : engine.findStation(stationId));
+  return record ? { name: getLocalName(record), nameJa: record.nameJa } : { name, nameJa: null };
+}
+
+/** Names each end after the place that the traveller chose or, without one, its station. */
+export function getLegEnds(engine: Engine, leg: LegDraft): { from: LegEnd; to: LegEnd } {
+  const from = leg.kind === 'route' ? { stationId: leg.fromStationId, name: leg.fromStationId } : leg.from;
+  const to = leg.kind === 'route' ? { stationId: leg.toStationId, name: leg.toStationId } : leg.to;
+  return { from: getLegEnd(engine, from, leg.fromPlaceId), to: getLegEnd(engine, to, leg.toPlaceId) };
+}
+
+export function formatLegName(engine: Engine, leg: LegDraft): string {
+  const ends = getLegEnds(engine, leg);
+  const from = ends.from.name;
+  const to = ends.to.name;
+  return t`${from} to ${to}`;
 }
 
 /** Formats a date with its day number: "Day 3 · Sun 7 Mar". */
 export function formatTripDay(trip: Pick<Trip, 'startDate'>, date: IsoDate): string {
   const dayNumber = getDayNumber(trip, date);
-  return `${dayNumber > 0 ? `Day ${dayNumber}` : 'Before the trip'} · ${formatDate(date)}`;
+  return `${dayNumber > 0 ? t`Day ${dayNumber}` : t`Before the trip`} · ${formatDate(date)}`;
 }

@@ -1,89 +1,81 @@
+import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { MissingTripScreen } from '@/components/navigation/MissingScreen';
 import { Button } from '@/components/ui/Button';
-import { ListCard } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { LoadingState } from '@/components/ui/LoadingState';
-import { Notice } from '@/components/ui/Notice';
+import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
-import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Section } from '@/components/ui/Section';
+import { NoVerdictNotice } from '@/components/verdict/NoVerdictNotice';
 import { useDeferredMount } from '@/hooks/useDeferredMount';
-import { useShowToast } from '@/hooks/useShowToast';
+import { usePlanActions } from '@/hooks/usePlanActions';
 import { useTrack } from '@/hooks/useTrack';
 import { useTrip } from '@/hooks/useTrip';
-import { useTripActions } from '@/hooks/useTripActions';
-import { useTripPlan } from '@/hooks/useTripPlan';
-import type { Trip } from '@/models/trips/types';
+import { type AdviceState, useTripAdvice } from '@/hooks/useTripAdvice';
+import type { Leg, Trip } from '@/models/trips/records';
 
-import { ComparedProducts } from './ComparedProducts';
-import { PlanDays } from './PlanDays';
-import { PlanSummary } from './PlanSummary';
+import { ChangedRoutes } from './ChangedRoutes';
+import { PlanBanner } from './PlanBanner';
+import { PlanOfferNotice } from './PlanOfferNotice';
+import { PlanOptions } from './PlanOptions';
+import { PreferenceField } from './PreferenceField';
 import { RunnersUp } from './RunnersUp';
 import { ShareTripButton } from './ShareTripButton';
 import { ShoppingList } from './ShoppingList';
 
-const NO_PLAN_TEXTS = {
-  no_legs: {
-    title: 'Add legs to see a plan',
-    message: 'The plan works out which passes and tickets pay for your own journeys most cheaply.',
-  },
-  unpriced_legs: {
-    title: 'Choose a route again',
-    message: 'A leg of this trip has no fare. Pick a way to go for it to see the plan.',
-  },
-};
+function PlanDetails({ trip, state }: { trip: Trip; state: AdviceState<Leg> }) {
+  // Each control here starts a new search. The last answer stays in place meanwhile, inert, to keep the scroll offset.
+  const [advice, setAdvice] = useState(state.isSearching ? null : state.advice);
+  if (!state.isSearching && state.advice !== advice) setAdvice(state.advice);
+
+  const isMounted = useDeferredMount();
+  if (!advice || !isMounted) return null;
+  return (
+    <Column gap="lg" aria-busy={state.isSearching} style={state.isSearching && styles.inert}>
+      <PlanOfferNotice trip={trip} advice={advice} />
+      <Section title={t`What to buy`}>
+        <ShoppingList trip={trip} plan={advice.followed} isFollowed />
+        <ChangedRoutes plan={advice.followed} />
+      </Section>
+      <PreferenceField trip={trip} advice={advice} />
+      <RunnersUp trip={trip} advice={advice} />
+      <PlanOptions trip={trip} advice={advice} />
+    </Column>
+  );
+}
 
 function TripPlan({ trip }: { trip: Trip }) {
   const router = useRouter();
-  const { result, planState } = useTripPlan(trip);
-  const { updateTrip } = useTripActions();
-  const showToast = useShowToast();
-  const areDetailsMounted = useDeferredMount();
+  const state = useTripAdvice(trip);
+  const { adoptPlan } = usePlanActions(trip.id);
+  const { assessment, advice, isSearching, hasFailed } = state;
 
-  function setRerouting(allowsRerouting: boolean) {
-    const update = updateTrip(trip.id, { preference: allowsRerouting ? 'balanced' : 'keep_routes' });
-    if (update.kind === 'refused') showToast(update.message);
-  }
-
-  if (result.kind !== 'judged') {
-    return (
-      <EmptyState icon={ListChecks} {...NO_PLAN_TEXTS[result.kind]}>
-        <Button label="Go to the trip" onPress={() => router.dismissTo(`/trips/${trip.id}`)} />
-      </EmptyState>
+  const footer =
+    assessment.kind !== 'judged' || trip.isPlanInUse || hasFailed ? (
+      <Button label={t`Go to the trip`} onPress={() => router.dismissTo(`/trips/${trip.id}`)} />
+    ) : (
+      <Button
+        key="adopt"
+        label={t`Use this plan`}
+        disabled={isSearching}
+        onPress={() => advice && adoptPlan(advice.best)}
+      />
     );
-  }
-  const plan = planState?.kind === 'done' ? planState.result : null;
   return (
-    <>
-      {plan && <PlanSummary plan={plan} trip={trip} judgement={result} />}
-      {planState?.kind === 'running' && <LoadingState message="Comparing passes and tickets…" />}
-      {planState?.kind === 'failed' && (
-        <Notice
-          tone="negative"
-          title="The plan could not be worked out"
-          message="Your trip is safe, and its verdict still holds."
-        />
+    <Screen
+      title={trip.isPlanInUse ? t`Your plan` : t`Best plan`}
+      actions={<ShareTripButton trip={trip} />}
+      footer={footer}
+    >
+      {assessment.kind === 'judged' ? (
+        <PlanBanner state={state} verdict={assessment.verdict} settings={trip} />
+      ) : (
+        <NoVerdictNotice assessment={assessment} />
       )}
-      <ListCard>
-        <SwitchRow
-          label="Change routes to suit a pass"
-          hint="Adds at most 45 minutes to a leg, or a third of its time on a long one."
-          value={trip.preference !== 'keep_routes'}
-          onChange={setRerouting}
-        />
-      </ListCard>
-      {plan && areDetailsMounted && (
-        <>
-          <ShoppingList plan={plan} trip={trip} verdict={result.verdict} />
-          <PlanDays plan={plan} />
-          <RunnersUp plan={plan} trip={trip} judgement={result} />
-          <ComparedProducts />
-        </>
-      )}
-    </>
+      <PlanDetails trip={trip} state={state} />
+    </Screen>
   );
 }
 
@@ -91,11 +83,9 @@ export function PlanScreen({ tripId }: { tripId: string }) {
   const trip = useTrip(tripId);
   const track = useTrack();
   useEffect(() => track({ name: 'plan_viewed' }), [track]);
-
-  if (!trip) return <MissingTripScreen />;
-  return (
-    <Screen title="Cheapest plan" actions={<ShareTripButton trip={trip} />}>
-      <TripPlan trip={trip} />
-    </Screen>
-  );
+  return trip ? <TripPlan trip={trip} /> : <MissingTripScreen />;
 }
+
+const styles = StyleSheet.create({
+  inert: { pointerEvents: 'none' },
+});

@@ -1,56 +1,99 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import type { ReactNode } from 'react';
+import { t } from '@lingui/core/macro';
+import JapaneseYen from 'lucide-react-native/icons/japanese-yen';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Route from 'lucide-react-native/icons/route';
+import Store from 'lucide-react-native/icons/store';
+import { StyleSheet } from 'react-native';
 
-import { HomeAmount } from '@/components/settings/HomeAmount';
-import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
-import { Card } from '@/components/ui/Card';
-import { Heading } from '@/components/ui/Heading';
-import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
-import type { Tone } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
-import type { Purchase } from '@/models/plan/types';
+import { StopoverRequestButton } from '@/components/ride/StopoverRequestButton';
+import { ListCard } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { AmountRow } from '@/components/verdict/AmountRow';
+import { formatPurchaseName } from '@/components/wording/productText';
+import { space } from '@/constants/theme';
+import { usePlanActions } from '@/hooks/usePlanActions';
+import type { EvaluatedProduct, EvaluatedStopoverTicket, ValidPurchase } from '@/models/trips/evaluation/types';
+import type { Trip } from '@/models/trips/records';
+import { joinSentences } from '@/utils/sentences';
 
-import { formatPurchaseDates, formatTotal } from './planText';
+import { ProductConditions } from './ProductConditions';
+import { PurchaseDetail } from './PurchaseDetail';
+import {
+  describeCollection,
+  describeOtherSeller,
+  describeProblem,
+  describeSeller,
+  describeStopovers,
+  formatPurchaseDates,
+} from './purchaseText';
+import { SellerLink } from './SellerLink';
 
-export const PURCHASE_TONES: Record<Purchase['kind'], Tone> = {
-  pass: 'positive',
-  stopover_ticket: 'info',
-  airport_ticket: 'neutral',
-};
+interface PurchaseCardProps<Item = ValidPurchase> {
+  trip: Trip;
+  purchase: Item;
+  /** Adds the controls for buying. Set for the plan that the trip follows. */
+  isFollowed?: boolean;
+}
 
-export function PurchaseDetail({ icon, text }: { icon: LucideIcon; text: string }) {
+function ProductDetails({ trip, purchase, isFollowed }: PurchaseCardProps<EvaluatedProduct>) {
+  const { product, collection, price, stored } = purchase;
+  const dearerSellers = purchase.otherSellers.filter(({ partyYen }) => partyYen > price.partyYen);
   return (
-    <Row align="flex-start">
-      <Icon glyph={icon} size={18} color={useTheme().inkMuted} />
-      <Column isFlexible>
-        <AppText variant="caption" isMuted>
-          {text}
-        </AppText>
-      </Column>
-    </Row>
+    <>
+      {!stored.isBought && dearerSellers.length > 0 && (
+        <PurchaseDetail icon={JapaneseYen} text={joinSentences(...dearerSellers.map(describeOtherSeller))} />
+      )}
+      {collection && <PurchaseDetail icon={MapPin} text={describeCollection(collection)} />}
+      <ProductConditions purchase={purchase} />
+      {isFollowed && !stored.isBought && <SellerLink trip={trip} product={product} />}
+    </>
   );
 }
 
-/** The frame of an item of the shopping list: its name, price and dates. */
-export function PurchaseCard({ purchase, children }: { purchase: Purchase; children: ReactNode }) {
+function StopoverDetails({ purchase, isFollowed }: PurchaseCardProps<EvaluatedStopoverTicket>) {
   return (
-    <Card>
-      <Column gap="sm">
-        <Column>
-          <Heading level={3} variant="bodyStrong">
-            {purchase.name}
-          </Heading>
-          <Row align="baseline" isWrapping>
-            <AppText variant="title">{formatTotal(purchase)}</AppText>
-            <HomeAmount yen={purchase.totalYen} />
-          </Row>
-        </Column>
-        <Badge tone={PURCHASE_TONES[purchase.kind]} icon={CalendarDays} label={formatPurchaseDates(purchase)} />
-        {children}
-      </Column>
-    </Card>
+    <>
+      {purchase.stopovers.length > 0 && <PurchaseDetail icon={Route} text={describeStopovers(purchase)} />}
+      {isFollowed && !purchase.stored.isBought && <StopoverRequestButton ticket={purchase} />}
+    </>
   );
 }
+
+/** An item of the shopping list. */
+export function PurchaseCard({ purchase, ...props }: PurchaseCardProps) {
+  const { setBought } = usePlanActions(props.trip.id);
+  const { price, problem, stored } = purchase;
+  return (
+    <ListCard>
+      <Column gap="sm" style={styles.details}>
+        <AmountRow
+          isTotal
+          label={formatPurchaseName(purchase)}
+          hint={formatPurchaseDates(purchase)}
+          yen={price.partyYen}
+          isEstimate={price.estimateReasons.length > 0}
+        />
+        {problem && <Notice tone="caution" message={describeProblem(problem)} />}
+        {!stored.isBought && <PurchaseDetail icon={Store} text={describeSeller(purchase)} />}
+        {purchase.kind === 'stopover_ticket' ? (
+          <StopoverDetails {...props} purchase={purchase} />
+        ) : (
+          <ProductDetails {...props} purchase={purchase} />
+        )}
+      </Column>
+      {props.isFollowed && (
+        <SwitchRow
+          label={t`I've bought this`}
+          value={stored.isBought}
+          onChange={(isBought) => setBought(stored, isBought)}
+        />
+      )}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});

@@ -1,90 +1,74 @@
-import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { t } from '@lingui/core/macro';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
+import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Layout';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
+import { Touchable } from '@/components/ui/Touchable';
 import { AmountRow } from '@/components/verdict/AmountRow';
 import { space } from '@/constants/theme';
-import type { PaymentMix, Plan } from '@/models/plan/types';
-import type { Judgement, Trip } from '@/models/trips/types';
-import { formatDate } from '@/utils/dates';
-import { formatYen } from '@/utils/money';
+import { useTheme } from '@/hooks/useTheme';
+import type { PlanAdvice, RunnerUp } from '@/models/plan/adviceTypes';
+import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
+import type { Leg, Trip } from '@/models/trips/records';
 
-import { ApplyPassButton } from './ApplyPassButton';
-import { summarizePurchases } from './planText';
+import { OtherPlanSheet } from './OtherPlanSheet';
+import { formatPlanName } from './planText';
 
-interface RunnerUpProps {
-  title: string;
-  detail: string;
-  total: Pick<PaymentMix, 'totalYen' | 'estimateReasons'>;
-  planYen: number;
-  children?: ReactNode;
+function formatRunnerUpTitle(kind: RunnerUp['kind']): string {
+  switch (kind) {
+    case 'single_fares':
+      return t`Pay per ride`;
+    case 'national_pass':
+      return t`The national pass`;
+    case 'one_pass':
+      return t`Just one pass`;
+    case 'without_pass':
+      return t`No pass`;
+    case 'own_routes':
+      return t`On your own trains`;
+    case 'lowest_price':
+      return t`Lowest price`;
+  }
 }
 
-function RunnerUp({ title, detail, total: { totalYen, estimateReasons }, planYen, children }: RunnerUpProps) {
-  const difference =
-    totalYen > planYen ? `${formatYen(totalYen - planYen)} more than the plan` : 'The same as the plan';
+function RunnerUpRow({ title, trip, plan }: { title: string; trip: Trip; plan: EvaluatedPlan<Leg> }) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <Column gap="xs" style={styles.row}>
-      <AmountRow
-        label={title}
-        hint={`${detail}. ${difference}.`}
-        yen={totalYen}
-        isEstimate={estimateReasons.length > 0}
-      />
-      {children}
-    </Column>
+    <>
+      <Touchable onPress={() => setIsSheetOpen(true)}>
+        <Row style={styles.row}>
+          <Column isFlexible>
+            <AmountRow label={title} yen={plan.totalYen} />
+            <AppText variant="caption" isMuted>
+              {formatPlanName(plan)}
+            </AppText>
+          </Column>
+          <Icon glyph={ChevronRight} color={useTheme().inkMuted} />
+        </Row>
+      </Touchable>
+      {isSheetOpen && <OtherPlanSheet title={title} trip={trip} plan={plan} onClose={() => setIsSheetOpen(false)} />}
+    </>
   );
 }
 
-function describeSinglePass({ purchases, legs }: PaymentMix): string {
-  const routes = legs.some((leg) => leg.reroute) ? ', with changed routes' : '';
-  return `${summarizePurchases(purchases)}, from ${formatDate(purchases[0]!.startDate)}${routes}`;
-}
-
-export function RunnersUp({ plan, trip, judgement }: { plan: Plan; trip: Trip; judgement: Judgement }) {
-  const { withoutPass, bestSinglePass, nationalOptions, totalYen } = plan;
+export function RunnersUp({ trip, advice: { best, inUse, runnersUp } }: { trip: Trip; advice: PlanAdvice<Leg> }) {
+  const rows = [
+    ...(inUse && !inUse.isBest ? [{ title: t`Best plan`, plan: best }] : []),
+    ...runnersUp
+      .filter(({ isInUse }) => !isInUse)
+      .map(({ kind, plan }) => ({ title: formatRunnerUpTitle(kind), plan })),
+  ];
+  if (rows.length === 0) return null;
   return (
-    <Section
-      title="Other ways to pay"
-      hint={`Each is the cost of the whole trip.${bestSinglePass ? '' : ' No single pass pays for itself.'}`}
-    >
+    <Section title={t`Other ways to pay`} hint={t`Each is the cost of the whole trip.`}>
       <ListCard>
-        <RunnerUp
-          title="No pass"
-          detail={summarizePurchases(withoutPass.purchases)}
-          total={withoutPass}
-          planYen={totalYen}
-        />
-        {bestSinglePass && (
-          <RunnerUp
-            title="Best single pass"
-            detail={describeSinglePass(bestSinglePass)}
-            total={bestSinglePass}
-            planYen={totalYen}
-          />
-        )}
-        {nationalOptions.map(({ passDays, passStartDate, verdict }) => (
-          <RunnerUp
-            key={passDays}
-            title={`${passDays}-day Japan Rail Pass`}
-            detail={`From ${formatDate(passStartDate)}`}
-            total={{
-              totalYen: verdict.passPriceYen + verdict.uncoveredYen,
-              estimateReasons: verdict.uncoveredYen > 0 ? judgement.estimateReasons : [],
-            }}
-            planYen={totalYen}
-          >
-            <ApplyPassButton
-              trip={trip}
-              pass={{ passDays, passStartDate, passClass: trip.passClass }}
-              variant="link"
-              appliedContent={<Badge icon={Check} label="Used in your verdict" />}
-            />
-          </RunnerUp>
+        {rows.map((row, index) => (
+          <RunnerUpRow key={index} trip={trip} {...row} />
         ))}
       </ListCard>
     </Section>
@@ -92,5 +76,5 @@ export function RunnersUp({ plan, trip, judgement }: { plan: Plan; trip: Trip; j
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  row: { paddingLeft: space.lg, paddingRight: space.md, paddingVertical: space.md },
 });

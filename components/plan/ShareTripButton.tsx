@@ -1,28 +1,40 @@
+import { t } from '@lingui/core/macro';
 import Share from 'lucide-react-native/icons/share';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { useEngine } from '@/hooks/useEngine';
 import { useServices } from '@/hooks/useServices';
 import { useShowToast } from '@/hooks/useShowToast';
-import { useTripPlan } from '@/hooks/useTripPlan';
-import type { Trip } from '@/models/trips/types';
+import { useTripAdvice } from '@/hooks/useTripAdvice';
+import type { Trip } from '@/models/trips/records';
 
 import { buildShareText } from './shareText';
 
-/** A header button that shares the trip and its verdict as text, with the plan once that has been found. */
+/** A header button that shares the trip, its plan and its verdict as text. Pressed during the search, it waits. */
 export function ShareTripButton({ trip }: { trip: Trip }) {
+  const engine = useEngine();
   const services = useServices();
   const showToast = useShowToast();
-  const { legs, result, planState } = useTripPlan(trip);
+  const isSharePendingRef = useRef(false);
+  const { assessment, advice, isSearching } = useTripAdvice(trip);
 
   async function shareTrip() {
-    const text = buildShareText(trip, legs, result, planState?.kind === 'done' ? planState.result : null);
+    isSharePendingRef.current = isSearching;
+    if (isSearching) return showToast(t`Finishing your plan first…`);
     try {
-      if ((await services.shareText(text)) === 'copied') showToast('Trip copied. Paste it into a message.');
+      const outcome = await services.shareText(buildShareText(engine, trip, assessment, advice));
+      if (outcome === 'copied') showToast(t`Trip copied. Paste it into a message.`);
     } catch {
-      showToast('The trip could not be shared. Please try again.');
+      showToast(t`The trip could not be shared. Please try again.`);
     }
   }
 
-  if (legs.length === 0) return null;
-  return <IconButton icon={Share} label="Share trip" onPress={shareTrip} />;
+  const sharePendingTrip = useEffectEvent(shareTrip);
+  useEffect(() => {
+    if (!isSearching && isSharePendingRef.current) void sharePendingTrip();
+  }, [isSearching]);
+
+  if (assessment.kind === 'no_legs') return null;
+  return <IconButton icon={Share} label={t`Share trip`} onPress={shareTrip} />;
 }

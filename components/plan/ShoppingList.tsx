@@ -1,50 +1,46 @@
-import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
-import { Section } from '@/components/ui/Section';
-import { AmountRow } from '@/components/verdict/AmountRow';
-import type { Plan } from '@/models/plan/types';
-import type { Trip, Verdict } from '@/models/trips/types';
-import { sumBy } from '@/utils/collections';
+import { t } from '@lingui/core/macro';
 
-import { ProductCard } from './ProductCard';
-import { StopoverTicketCard } from './StopoverTicketCard';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { AmountRow } from '@/components/verdict/AmountRow';
+import { usePlanActions } from '@/hooks/usePlanActions';
+import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
+import type { Trip } from '@/models/trips/records';
+
+import { PurchaseCard } from './PurchaseCard';
 
 interface ShoppingListProps {
-  plan: Plan;
   trip: Trip;
-  verdict: Verdict;
+  plan: EvaluatedPlan;
+  /** Adds the controls for buying. Set for the plan that the trip follows. */
+  isFollowed?: boolean;
 }
 
-export function ShoppingList({ plan, trip, verdict }: ShoppingListProps) {
-  const charges = plan.legs.flatMap((leg) => leg.charges);
-  const isEstimate = charges.some((charge) => charge.estimateReasons.length > 0);
+export function ShoppingList({ trip, plan, isFollowed }: ShoppingListProps) {
+  const { removePurchase } = usePlanActions(trip.id);
+  const { purchases, invalidPurchases, owedYen } = plan;
   return (
-    <Section title="What to buy">
-      {plan.purchases.length === 0 && (
+    <Column gap="sm">
+      {purchases.length === 0 && (
+        <Notice tone="neutral" title={t`No pass or special ticket`} message={t`Pay for each ride as you go.`} />
+      )}
+      {purchases.map((purchase) => (
+        <PurchaseCard key={purchase.key} trip={trip} purchase={purchase} isFollowed={isFollowed} />
+      ))}
+      {invalidPurchases.map(({ key, stored }) => (
         <Notice
-          tone="positive"
-          title="Nothing to buy ahead"
-          message="No pass or special ticket saves money on this trip. Pay for each ride as you go."
+          key={key}
+          tone="caution"
+          message={t`This trip holds a pass or ticket that Tabifare no longer has a price for. It is not counted.`}
+          action={{ label: t`Remove it`, onPress: () => removePurchase(stored) }}
         />
-      )}
-      {plan.purchases.map((purchase) =>
-        purchase.kind === 'stopover_ticket' ? (
-          <StopoverTicketCard key={purchase.key} ticket={purchase} party={trip} />
-        ) : (
-          <ProductCard key={purchase.key} purchase={purchase} trip={trip} verdict={verdict} />
-        ),
-      )}
-      {plan.purchases.length > 0 && charges.length > 0 && (
+      ))}
+      {purchases.length > 0 && owedYen > 0 && (
         <Card>
-          <AmountRow
-            isTotal
-            label="Fares to pay as you go"
-            hint="Each one is listed under its leg, below."
-            yen={sumBy(charges, ({ yen }) => yen)}
-            isEstimate={isEstimate}
-          />
+          <AmountRow isTotal label={t`Fares to pay as you go`} hint={t`Each leg says how.`} yen={owedYen} />
         </Card>
       )}
-    </Section>
+    </Column>
   );
 }

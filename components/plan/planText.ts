@@ -1,41 +1,66 @@
-/** The wording that the Plan screen and the shared text have in common. */
+/** The wording that the banner, the Plan screen and the shared text have in common. */
 
-import type { PaymentMix, PlanReroute, Purchase } from '@/models/plan/types';
-import { formatDate } from '@/utils/dates';
-import { formatFare } from '@/utils/money';
-import { formatCount, formatMinutes } from '@/utils/text';
+import { plural, t } from '@lingui/core/macro';
 
-export function formatTotal({ totalYen, estimateReasons }: Pick<PaymentMix, 'totalYen' | 'estimateReasons'>): string {
+import { formatPurchaseName } from '@/components/wording/productText';
+import type { Segment } from '@/models/segments/types';
+import type { EvaluatedPlan, Reroute } from '@/models/trips/evaluation/types';
+import { getLocalName } from '@/utils/i18n';
+import { formatFare, formatYen } from '@/utils/money';
+import { formatMinutes } from '@/utils/text';
+
+const MAX_NAMED_PURCHASE_COUNT = 2;
+
+export function formatPlanTotal({ totalYen, estimateReasons }: EvaluatedPlan): string {
   return formatFare(totalYen, estimateReasons.length > 0);
 }
 
-export function formatPurchaseDates({ kind, startDate, endDate }: Purchase): string {
-  if (startDate === endDate) return `Use on ${formatDate(startDate)}`;
-  if (kind === 'airport_ticket') return `Use on ${formatDate(startDate)} and ${formatDate(endDate)}`;
-  return `Start on ${formatDate(startDate)}, valid to ${formatDate(endDate)}`;
+/** Says what to buy, the dearest purchase first: "Kansai WIDE Area Pass, 5 days + 2 more". */
+export function formatPlanName({ purchases, legs }: EvaluatedPlan): string {
+  const names = [...purchases]
+    .sort((first, second) => second.price.partyYen - first.price.partyYen)
+    .map(formatPurchaseName);
+  const [name] = names;
+  if (name === undefined) {
+    const hasReroute = legs.some((leg) => leg.kind === 'route' && leg.reroute);
+    return hasReroute ? t`Single fares, on cheaper routes` : t`Single fares`;
+  }
+  const otherCount = names.length - 1;
+  return names.length <= MAX_NAMED_PURCHASE_COUNT ? names.join(' + ') : t`${name} + ${otherCount} more`;
 }
 
-/** Names the passes of a mix and counts its tickets: "5-day Kansai WIDE Area Pass + 2 stopover tickets". */
-export function summarizePurchases(purchases: readonly Purchase[]): string {
-  const countKind = (kind: Purchase['kind'], noun: string) => {
-    const count = purchases.filter((purchase) => purchase.kind === kind).length;
-    return count > 0 ? [formatCount(count, noun)] : [];
-  };
-  const passNames = purchases.filter(({ kind }) => kind === 'pass').map(({ name }) => name);
-  const items = [
-    ...(passNames.length > 3 ? [`${passNames.length} passes`] : passNames),
-    ...countKind('stopover_ticket', 'stopover ticket'),
-    ...countKind('airport_ticket', 'airport ticket'),
-  ];
-  return items.length > 0 ? items.join(' + ') : 'Single fares';
+/** Returns null when the plan costs the same as single fares. */
+export function formatPlanSaving(savingYen: number): string | null {
+  if (savingYen === 0) return null;
+  const amount = formatYen(Math.abs(savingYen));
+  return savingYen > 0 ? t`Saves ${amount} against single fares` : t`Costs ${amount} more than single fares`;
 }
 
-export function formatRerouteCost({ addedMinutes, addedChangeCount }: PlanReroute): string {
-  const time = `about ${formatMinutes(Math.abs(addedMinutes))} ${addedMinutes > 0 ? 'longer' : 'quicker'}`;
-  const changes = formatCount(Math.abs(addedChangeCount), addedChangeCount > 0 ? 'extra change' : 'fewer change');
-  return `${addedMinutes === 0 ? 'no slower' : time}, ${addedChangeCount === 0 ? 'no extra change' : changes} of train`;
+/** Returns null when no reason for "about" has a known margin. */
+export function formatPlanMargin({ marginYen }: EvaluatedPlan): string | null {
+  const amount = formatYen(marginYen);
+  return marginYen > 0 ? t`Prices this far ahead could move the total by ${amount}.` : null;
 }
 
-export function listRerouteRides({ rides }: PlanReroute): string[] {
-  return rides.map(({ trainName, fromName, toName }) => `${trainName}: ${fromName} to ${toName}`);
+/** Names the vehicles of a route in order: "Sonic › Kagoshima Line". */
+export function formatRideNames({ steps }: Segment): string {
+  return steps.flatMap((step) => (step.kind === 'ride' && !step.ride.isThrough ? getLocalName(step) : [])).join(' › ');
+}
+
+function formatAddedTime(addedMinutes: number): string {
+  const time = formatMinutes(Math.abs(addedMinutes));
+  if (addedMinutes === 0) return t`No slower`;
+  return addedMinutes > 0 ? t`About ${time} longer` : t`About ${time} quicker`;
+}
+
+function formatAddedChanges(addedChangeCount: number): string {
+  const changeCount = Math.abs(addedChangeCount);
+  if (addedChangeCount === 0) return t`No extra change`;
+  return addedChangeCount > 0
+    ? plural(changeCount, { one: '# extra change', other: '# extra changes' })
+    : plural(changeCount, { one: '# change fewer', other: '# changes fewer' });
+}
+
+export function formatRerouteCost({ addedMinutes, addedChangeCount }: Reroute): string {
+  return `${formatAddedTime(addedMinutes)} · ${formatAddedChanges(addedChangeCount)}`;
 }

@@ -1,71 +1,112 @@
+import { t } from '@lingui/core/macro';
+
 import { formatLegName } from '@/components/legs/legText';
-import { formatParty, formatPassName, OUTCOME_LABELS } from '@/components/verdict/verdictText';
+import { formatNationalPassName, formatOutcome, formatParty } from '@/components/verdict/verdictText';
+import { formatPurchaseName } from '@/components/wording/productText';
 import { FARES_AS_OF } from '@/constants/dataVersion';
-import type { Plan, PlanLeg } from '@/models/plan/types';
-import type { Judgement, PricedLeg, Trip, TripResult, UnpricedLeg } from '@/models/trips/types';
-import { sumBy } from '@/utils/collections';
+import type { Engine } from '@/hooks/useEngine';
+import type { PlanAdvice } from '@/models/plan/adviceTypes';
+import type { EvaluatedLeg, ValidPurchase } from '@/models/trips/evaluation/types';
+import type { Trip } from '@/models/trips/records';
+import type { JudgedTrip, TripAssessment } from '@/models/trips/verdict/types';
 import { formatDate } from '@/utils/dates';
-import { formatFare, formatYen } from '@/utils/money';
+import { formatFare } from '@/utils/money';
 import { getPassWindow } from '@/utils/tripDates';
 
-import { formatPurchaseDates, formatRerouteCost, formatTotal, listRerouteRides } from './planText';
+import { formatPlanMargin, formatPlanName, formatPlanSaving, formatPlanTotal, formatRideNames } from './planText';
+import {
+  describeCollection,
+  describeSeller,
+  describeStopovers,
+  formatPurchaseDates,
+  formatPurchasePrice,
+} from './purchaseText';
 
-type AssessedLeg = PricedLeg | UnpricedLeg;
+type Lines = (string | null | false)[];
 
-const formatJourney = ({ leg, from, to }: AssessedLeg) => `${formatDate(leg.date)}: ${formatLegName({ from, to })}`;
+const formatItem = (name: string, total: string) => `• ${t`${name}: ${total}`}`;
 
-function formatLegLine(leg: AssessedLeg): string {
-  if (leg.kind === 'unpriced') return `• ${formatJourney(leg)}, no price`;
-  const { segment, partyYen } = leg;
-  const price = formatFare(partyYen, !!segment?.estimateReasons.length);
-  return `• ${formatJourney(leg)}${segment ? ` (${segment.lineName})` : ''}, ${price}`;
+const hasEstimatedCharge = (leg: EvaluatedLeg) =>
+  leg.kind === 'route' && leg.charges.some((charge) => charge.estimateReasons.length > 0);
+
+function formatOwedAmount(evaluatedLeg: EvaluatedLeg): string {
+  const { kind, leg, owedYen, purchases } = evaluatedLeg;
+  if (kind === 'unpriced' || (kind === 'own_fare' && leg.fareYen === null)) return t`No price`;
+  const amount = formatFare(owedYen, hasEstimatedCharge(evaluatedLeg));
+  if (purchases.length === 0) return amount;
+  return owedYen === 0 ? t`Nothing more to pay` : t`${amount} more to pay`;
 }
 
-function listVerdictLines(trip: Trip, { verdict, estimateReasons }: Judgement): string[] {
-  const isEstimate = estimateReasons.length > 0;
-  const pass = `${formatPassName(trip)} from ${formatDate(getPassWindow(trip).firstDate)}`;
+function formatLegLine(engine: Engine, evaluatedLeg: EvaluatedLeg): string {
+  const { leg } = evaluatedLeg;
+  const rideNames = evaluatedLeg.kind === 'route' && formatRideNames(evaluatedLeg.segment);
+  const fields = [formatDate(leg.date), formatLegName(engine, leg), rideNames, formatOwedAmount(evaluatedLeg)];
+  return `• ${fields.filter(Boolean).join(' · ')}`;
+}
+
+function listPurchaseLines(purchase: ValidPurchase): Lines {
+  const details = [
+    formatPurchaseDates(purchase),
+    purchase.stored.isBought ? t`Already bought.` : describeSeller(purchase),
+    purchase.kind === 'stopover_ticket'
+      ? describeStopovers(purchase)
+      : purchase.collection && describeCollection(purchase.collection),
+  ];
   return [
-    `Japan Rail Pass verdict: ${OUTCOME_LABELS[verdict.outcome]}`,
-    `• Paying per ride: ${formatFare(verdict.payPerRideYen, isEstimate)}`,
-    `• With a ${pass}: ${formatFare(verdict.passPriceYen + verdict.uncoveredYen, isEstimate)}`,
+    formatItem(formatPurchaseName(purchase), formatPurchasePrice(purchase)),
+    ...details.map((line) => line && `  ${line}`),
   ];
 }
 
-function listRerouteLines({ pricedLeg, reroute }: PlanLeg): string[] {
-  if (!reroute) return [];
+function formatPlanHeading({ followed, inUse, status }: PlanAdvice): string {
+  const total = formatPlanTotal(followed);
+  if (inUse) return t`Our plan: ${total}`;
+  return status === 'exact' ? t`Best plan: ${total}` : t`Best plan found: ${total}`;
+}
+
+function listPlanLines(advice: PlanAdvice): Lines {
+  const plan = advice.followed;
+  const owedName = plan.purchases.length > 0 ? t`Fares to pay as you go` : formatPlanName(plan);
   return [
-    `• Another route on ${formatJourney(pricedLeg)} (${formatRerouteCost(reroute)}). ${listRerouteRides(reroute).join('; ')}`,
+    formatPlanHeading(advice),
+    formatPlanSaving(advice.followedSavingYen),
+    formatPlanMargin(plan),
+    ...plan.purchases.flatMap(listPurchaseLines),
+    plan.owedYen > 0 && formatItem(owedName, formatFare(plan.owedYen, plan.legs.some(hasEstimatedCharge))),
   ];
 }
 
-function listPlanLines(plan: Plan): string[] {
-  const owedYen = sumBy(plan.legs, (leg) => leg.owedYen);
+function listVerdictLines(trip: Trip, { verdict, singleFares, nationalPass }: JudgedTrip): Lines {
+  const outcome = formatOutcome(verdict.outcome);
+  const pass = formatNationalPassName(trip);
+  const day = formatDate(getPassWindow(trip).firstDate);
   return [
-    `${plan.isExact ? 'Cheapest plan' : 'Best plan found'}: ${formatTotal(plan)}`,
-    ...plan.purchases.map(
-      (purchase) => `• ${purchase.name}: ${formatTotal(purchase)}. ${formatPurchaseDates(purchase)}`,
-    ),
-    ...(owedYen > 0 ? [`• Fares to pay as you go: ${formatYen(owedYen)}`] : []),
-    ...plan.legs.flatMap(listRerouteLines),
+    t`Japan Rail Pass verdict: ${outcome}`,
+    formatItem(t`Pay per ride`, formatPlanTotal(singleFares)),
+    formatItem(t`${pass} from ${day}`, formatPlanTotal(nationalPass)),
   ];
 }
 
-/** Returns the trip, its verdict and its plan as plain text. Amounts are for the whole party. */
+/** Returns the trip as plain text. Its legs are those of the plan that it follows, and amounts are for the party. */
 export function buildShareText(
+  engine: Engine,
   trip: Trip,
-  legs: readonly AssessedLeg[],
-  result: TripResult,
-  plan: Plan | null,
+  assessment: TripAssessment,
+  advice: PlanAdvice | null,
 ): string {
-  const paragraphs = [
-    [trip.name, `From ${formatDate(trip.startDate, 'full')}, for ${formatParty(trip)}`],
-    legs.map(formatLegLine),
-    result.kind === 'judged' ? listVerdictLines(trip, result) : [],
-    plan ? listPlanLines(plan) : [],
-    [`Worked out with Tabifare, on the fares of ${formatDate(FARES_AS_OF, 'dayMonthYear')}.`],
+  const startDay = formatDate(trip.startDate, 'full');
+  const party = formatParty(trip);
+  const faresDay = formatDate(FARES_AS_OF, 'dayMonthYear');
+  const { legs } = advice?.followed ?? assessment.singleFares;
+  const paragraphs: Lines[] = [
+    [trip.name, t`From ${startDay}, for ${party}`],
+    advice ? listPlanLines(advice) : [],
+    legs.map((leg) => formatLegLine(engine, leg)),
+    assessment.kind === 'judged' ? listVerdictLines(trip, assessment) : [],
+    [t`Worked out with Tabifare, on the fares of ${faresDay}.`],
   ];
   return paragraphs
-    .filter((lines) => lines.length > 0)
-    .map((lines) => lines.join('\n'))
+    .map((lines) => lines.filter(Boolean).join('\n'))
+    .filter(Boolean)
     .join('\n\n');
 }

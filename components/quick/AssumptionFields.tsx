@@ -1,5 +1,5 @@
 import { SeatField } from '@/components/segments/SeatField';
-import { DateField } from '@/components/ui/DateField';
+import { StartDateField } from '@/components/trips/StartDateField';
 import { Column } from '@/components/ui/Layout';
 import { PartyField } from '@/components/verdict/PartyField';
 import { DEFAULT_SEATS } from '@/constants/tripOptions';
@@ -14,8 +14,7 @@ interface AssumptionFieldsProps {
 export function AssumptionFields({ assumptions, startDateError, onChange }: AssumptionFieldsProps) {
   return (
     <Column gap="lg">
-      <DateField
-        label="Start date"
+      <StartDateField
         value={assumptions.startDate}
         error={startDateError}
         onChange={(startDate) => onChange({ startDate })}

@@ -1,39 +1,38 @@
+import { t } from '@lingui/core/macro';
+
 import { formatLegName } from '@/components/legs/legText';
-import { CheaperPlanNotice } from '@/components/plan/CheaperPlanNotice';
+import { PlanBanner } from '@/components/plan/PlanBanner';
+import { formatRideNames } from '@/components/plan/planText';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { AmountRow } from '@/components/verdict/AmountRow';
-import { PassWindowStrip } from '@/components/verdict/PassWindowStrip';
-import { TripNotices } from '@/components/verdict/TripNotices';
-import { VerdictTicket } from '@/components/verdict/VerdictTicket';
-import type { Judgement, TripSettings } from '@/models/trips/types';
+import { VerdictNotices } from '@/components/verdict/VerdictNotices';
+import { useEngine } from '@/hooks/useEngine';
+import type { AdviceState } from '@/hooks/useTripAdvice';
+import type { TripSettings } from '@/models/trips/records';
 import { formatDate } from '@/utils/dates';
-import { getPassWindow, isInWindow } from '@/utils/tripDates';
 
-export function QuickResult({ settings, judgement }: { settings: TripSettings; judgement: Judgement }) {
-  const passWindow = getPassWindow(settings);
+export function QuickResult({ settings, state }: { settings: TripSettings; state: AdviceState }) {
+  const engine = useEngine();
+  const { assessment } = state;
+  if (assessment.kind !== 'judged') return null;
   return (
     <>
-      <VerdictTicket settings={settings} judgement={judgement} />
-      <CheaperPlanNotice settings={settings} judgement={judgement} />
-      {/* The best pass length is already chosen, so advice to consider a longer one does not apply. */}
-      <TripNotices notices={judgement.notices.filter((notice) => notice.kind !== 'longer_than_pass')} />
-      <Section title="Your legs" hint="On the recommended trains, with the best pass length and start day.">
-        <PassWindowStrip settings={settings} legs={judgement.legs} />
+      <PlanBanner state={state} verdict={assessment.verdict} settings={settings} />
+      <VerdictNotices notices={assessment.decisiveNotices} />
+      <Section title={t`Your legs`} hint={t`Single fares on the recommended way.`}>
         <Card>
-          {judgement.legs.map(({ leg, from, to, segment, partyYen }, index) => (
+          {assessment.singleFares.legs.map((evaluatedLeg, index) => (
             <AmountRow
               key={index}
-              label={formatLegName({ from, to })}
+              label={formatLegName(engine, evaluatedLeg.leg)}
               hint={[
-                formatDate(leg.date),
-                segment?.lineName,
-                !isInWindow(passWindow, leg.date) && 'outside the pass window',
+                formatDate(evaluatedLeg.leg.date),
+                evaluatedLeg.kind === 'route' && formatRideNames(evaluatedLeg.segment),
               ]
                 .filter(Boolean)
                 .join(' · ')}
-              yen={partyYen}
-              isEstimate={Boolean(segment?.estimateReasons.length)}
+              yen={evaluatedLeg.owedYen}
             />
           ))}
         </Card>

@@ -1,43 +1,44 @@
-import { StyleSheet } from 'react-native';
+import { t } from '@lingui/core/macro';
 
-import { HomeAmount } from '@/components/settings/HomeAmount';
+import { BestBuyLine } from '@/components/plan/BestBuyLine';
+import { formatPlanName } from '@/components/plan/planText';
 import { AppText } from '@/components/ui/AppText';
-import { Column, Row } from '@/components/ui/Layout';
-import { OutcomeBadge } from '@/components/verdict/VerdictBadge';
-import { formatParty, formatSaving } from '@/components/verdict/verdictText';
-import { DEFAULT_SEATS, SEAT_LABELS } from '@/constants/tripOptions';
+import { LiveRegion } from '@/components/ui/LiveRegion';
+import { VerdictLine } from '@/components/verdict/VerdictLine';
+import { formatOutcome, formatParty } from '@/components/verdict/verdictText';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
-import type { Judgement, TripSettings } from '@/models/trips/types';
+import type { AdviceState } from '@/hooks/useTripAdvice';
+import type { TripSettings } from '@/models/trips/records';
+import type { Outcome } from '@/models/trips/verdict/types';
 import { formatDate } from '@/utils/dates';
 
-/** In a shorter window the full summary would cover the stops. */
-const MIN_HEIGHT_FOR_DETAILS = 500;
-
-/** The outcome and its assumptions, which stay in view while stops are tapped. */
-export function QuickSummary({ settings, judgement }: { settings: TripSettings; judgement: Judgement }) {
-  const { verdict, estimateReasons } = judgement;
-  const seatLabel = SEAT_LABELS[DEFAULT_SEATS[settings.passClass]];
-  const hasDetails = !useIsShortWindow(MIN_HEIGHT_FOR_DETAILS);
-  return (
-    <Column gap="xs" role="status" aria-live="polite" accessible>
-      <Row gap="xs" isWrapping>
-        <OutcomeBadge outcome={verdict.outcome} />
-        {hasDetails && (
-          <Row gap="xs" isWrapping style={styles.saving}>
-            <AppText variant="label">{`Pass ${formatSaving(verdict, estimateReasons.length > 0)}`}</AppText>
-            <HomeAmount yen={Math.abs(verdict.savingYen)} />
-          </Row>
-        )}
-      </Row>
-      {hasDetails && (
-        <AppText variant="caption" isMuted>
-          {`From ${formatDate(settings.startDate, 'dayMonth')} · ${formatParty(settings)} · ${seatLabel} seats`}
-        </AppText>
-      )}
-    </Column>
-  );
+interface QuickSummaryProps {
+  settings: TripSettings;
+  state: AdviceState;
+  outcome: Outcome;
 }
 
-const styles = StyleSheet.create({
-  saving: { maxWidth: '100%' },
-});
+/** In a shorter window the full summary would cover the stops. */
+const MIN_HEIGHT_FOR_DETAILS = 640;
+
+/** The best buy, the verdict and their assumptions, which stay in view while stops are tapped. */
+export function QuickSummary({ settings, state, outcome }: QuickSummaryProps) {
+  const hasDetails = !useIsShortWindow(MIN_HEIGHT_FOR_DETAILS);
+  const day = formatDate(settings.startDate, 'dayMonth');
+  const seats = settings.passClass === 'green' ? t`Green seats` : t`Reserved seats`;
+  return (
+    <LiveRegion
+      role="status"
+      accessible
+      text={state.advice && !state.isSearching ? formatPlanName(state.advice.best) : formatOutcome(outcome)}
+    >
+      <BestBuyLine state={state} />
+      <VerdictLine outcome={outcome} />
+      {hasDetails && (
+        <AppText variant="caption" isMuted>
+          {[t`From ${day}`, formatParty(settings), seats].join(' · ')}
+        </AppText>
+      )}
+    </LiveRegion>
+  );
+}

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import * as v from 'valibot';
 
 import { DiscardGuard } from '@/components/navigation/DiscardGuard';
+import { describeInputError } from '@/components/trips/inputErrorText';
 import { SaveBar } from '@/components/trips/SaveBar';
 import { ListCard } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -14,9 +15,10 @@ import { useStopList } from '@/hooks/useStopList';
 import { useToday } from '@/hooks/useToday';
 import { useTrack } from '@/hooks/useTrack';
 import { useTripActions } from '@/hooks/useTripActions';
+import { useAdvice } from '@/hooks/useTripAdvice';
 import { travelDateSchema } from '@/models/store/inputSchemas';
 import type { EditResult } from '@/models/store/types';
-import type { LegDraft, QuickAssumptions, TripSettings } from '@/models/trips/types';
+import type { LegDraft, QuickAssumptions } from '@/models/trips/types';
 import { addIsoDays } from '@/utils/dates';
 
 import { AssumptionFields } from './AssumptionFields';
@@ -25,8 +27,10 @@ import { QuickSummary } from './QuickSummary';
 import { StopChips } from './StopChips';
 import { StopRefusalNotice } from './StopRefusalNotice';
 import { StopRow } from './StopRow';
+import { suggestTripName } from './tripName';
 
 const DEFAULT_DAYS_UNTIL_START = 28;
+const NO_LEGS: readonly LegDraft[] = [];
 
 export function QuickVerdictScreen() {
   const engine = useEngine();
@@ -45,16 +49,17 @@ export function QuickVerdictScreen() {
     passClass: 'ordinary',
   });
 
-  const startDateError = v.safeParse(travelDateSchema, assumptions.startDate).issues?.[0].message;
+  const startDateError = describeInputError(v.safeParse(travelDateSchema, assumptions.startDate).issues?.[0]);
   const trip = useMemo(
     () => (startDateError ? null : engine.buildQuickTrip(stops, assumptions)),
     [engine, stops, assumptions, startDateError],
   );
-  const judgedTrip =
-    trip?.kind === 'routed' && trip.result.kind === 'judged' ? { ...trip, judgement: trip.result } : null;
+  const routedTrip = trip?.kind === 'routed' ? trip : null;
+  const fields = { ...TRIP_DEFAULTS, startDate: today, ...routedTrip?.settings };
+  const state = useAdvice(routedTrip?.legs ?? NO_LEGS, fields);
 
-  function saveTrip(settings: TripSettings, legs: LegDraft[]) {
-    const result = createTrip({ ...TRIP_DEFAULTS, ...settings, name: engine.suggestTripName(stops) }, legs);
+  function saveTrip() {
+    const result = createTrip({ ...fields, name: suggestTripName(engine.listStopCities(stops)) }, routedTrip?.legs);
     setSaveResult(result);
     if (result.kind === 'refused') return;
     track({ name: 'trip_created', origin: 'quick_verdict' });
@@ -66,14 +71,10 @@ export function QuickVerdictScreen() {
     ? `Where next from ${engine.getStation(lastStop.stationId).nameEn}?`
     : 'Start where you land.';
 
-  const footer = judgedTrip && (
+  const footer = state.assessment.kind === 'judged' && (
     <>
-      <QuickSummary settings={judgedTrip.settings} judgement={judgedTrip.judgement} />
-      <SaveBar
-        label="Save as a trip"
-        result={saveResult}
-        onSave={() => saveTrip(judgedTrip.settings, judgedTrip.legs)}
-      />
+      <QuickSummary settings={fields} state={state} outcome={state.assessment.verdict.outcome} />
+      <SaveBar label="Save as a trip" result={saveResult} onSave={saveTrip} />
     </>
   );
 
@@ -81,11 +82,11 @@ export function QuickVerdictScreen() {
     <Screen title="Quick verdict" footer={footer}>
       <Section title="Tap your stops in order" hint={prompt}>
         <StopChips onAdd={addStop} />
-        {refusal && <StopRefusalNotice refusal={refusal} onAdd={addStop} />}
+        {refusal && <StopRefusalNotice refusal={refusal} />}
         {trip?.kind === 'no_route' && (
           <Notice
             tone="negative"
-            title={`We have no fare from ${trip.fromName} to ${trip.toName}`}
+            title={`We have no fare from ${trip.from.nameEn} to ${trip.to.nameEn}`}
             message="Remove one of them to see a verdict. Once you save the trip, you can add that leg and enter its fare yourself."
           />
         )}
@@ -113,7 +114,7 @@ export function QuickVerdictScreen() {
           onChange={(changes) => setAssumptions({ ...assumptions, ...changes })}
         />
       </Section>
-      {judgedTrip && <QuickResult settings={judgedTrip.settings} judgement={judgedTrip.judgement} />}
+      <QuickResult settings={fields} state={state} />
       <DiscardGuard hasUnsavedChanges={stops.length > 1 && saveResult?.kind !== 'done'} />
     </Screen>
   );

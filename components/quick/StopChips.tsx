@@ -27,9 +27,9 @@ export function StopChips({ onAdd }: { onAdd: (stationId: string) => void }) {
         <StationPicker
           title="Add a stop"
           onClose={() => setIsPickerOpen(false)}
-          onPick={(station) => {
+          onChoose={({ stationId }) => {
             setIsPickerOpen(false);
-            onAdd(station.id);
+            onAdd(stationId);
           }}
         />
       )}

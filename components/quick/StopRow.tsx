@@ -62,7 +62,8 @@ export function StopRow({ stop, index, onChange, onMoveUp, onRemove }: StopRowPr
           </AppText>
         ) : (
           <Stepper
-            noun={`nights at ${nameEn}`}
+            decreaseLabel={`Fewer nights at ${nameEn}`}
+            increaseLabel={`More nights at ${nameEn}`}
             value={stop.nights}
             valueLabel={formatCount(stop.nights, 'night')}
             min={0}

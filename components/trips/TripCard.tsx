@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, useRef } from 'react';
@@ -8,14 +9,14 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
-import { VerdictBadge } from '@/components/verdict/VerdictBadge';
 import { MIN_TOUCH_SIZE, space } from '@/constants/theme';
 import { useLegs } from '@/hooks/useLegs';
 import type { Trip } from '@/models/trips/types';
 import { addIsoDays, formatDate, type IsoDate } from '@/utils/dates';
-import { formatCount } from '@/utils/text';
 import { countTripDays } from '@/utils/tripDates';
 
+import { TripAnswer } from './TripAnswer';
+import { TripPricingBoundary } from './TripPricingBoundary';
 import { TripRoutePreview } from './TripRoutePreview';
 
 interface TripCardProps {
@@ -25,14 +26,17 @@ interface TripCardProps {
 
 /** Formats `dayCount` days from `startDate`: "5 Mar to 11 Mar 2027". */
 function formatTripDates(startDate: IsoDate, dayCount: number): string {
-  const lastDateText = formatDate(addIsoDays(startDate, dayCount - 1), 'dayMonthYear');
-  return dayCount === 1 ? lastDateText : `${formatDate(startDate, 'dayMonth')} to ${lastDateText}`;
+  const firstDay = formatDate(startDate, 'dayMonth');
+  const lastDay = formatDate(addIsoDays(startDate, dayCount - 1), 'dayMonthYear');
+  return dayCount === 1 ? lastDay : t`${firstDay} to ${lastDay}`;
 }
 
 export const TripCard = memo(function TripCard({ trip, onOpenMenu }: TripCardProps) {
   const router = useRouter();
   const legs = useLegs(trip.id);
   const dayCount = countTripDays(trip, legs);
+  const legCount = legs.length;
+  const { name } = trip;
   const isLongPressRef = useRef(false);
 
   function openMenuByLongPress() {
@@ -56,7 +60,7 @@ export const TripCard = memo(function TripCard({ trip, onOpenMenu }: TripCardPro
       >
         <Column gap="xxs">
           <AppText variant="title" style={styles.name}>
-            {trip.name}
+            {name}
           </AppText>
           <Row justify="space-between" isWrapping style={styles.details}>
             <AppText variant="caption" isMuted>
@@ -65,15 +69,17 @@ export const TripCard = memo(function TripCard({ trip, onOpenMenu }: TripCardPro
             <AppText
               variant="caption"
               isMuted
-            >{`${formatCount(dayCount, 'day')} · ${formatCount(legs.length, 'leg')}`}</AppText>
+            >{`${plural(dayCount, { one: '# day', other: '# days' })} · ${plural(legCount, { one: '# leg', other: '# legs' })}`}</AppText>
           </Row>
         </Column>
-        {legs.length > 0 && <TripRoutePreview trip={trip} />}
-        <VerdictBadge trip={trip} />
+        <TripPricingBoundary trip={trip}>
+          {legCount > 0 && <TripRoutePreview trip={trip} />}
+          <TripAnswer trip={trip} />
+        </TripPricingBoundary>
       </Touchable>
       <IconButton
         icon={EllipsisVertical}
-        label={`Options for ${trip.name}`}
+        label={t`Options for ${name}`}
         onPress={() => onOpenMenu(trip)}
         style={styles.menuButton}
       />

@@ -2,6 +2,7 @@
 import 'react-native-gesture-handler';
 import 'react-native-reanimated';
 
+import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -11,6 +12,7 @@ import { StyleSheet } from 'react-native';
 import { LegList } from '@/components/legs/LegList';
 import { MissingTripScreen } from '@/components/navigation/MissingScreen';
 import { ShareTripButton } from '@/components/plan/ShareTripButton';
+import { TripBanner } from '@/components/plan/TripBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -18,9 +20,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
-import { VerdictBanner } from '@/components/verdict/VerdictBanner';
-import { formatPassName } from '@/components/verdict/verdictText';
-import { IC_CARD_EXPLANATION, SEAT_EXPLANATIONS } from '@/constants/terms';
+import { formatNationalPassName } from '@/components/verdict/verdictText';
+import { explainIcCard, explainSeat } from '@/components/wording/termText';
 import { space } from '@/constants/theme';
 import { SEATS } from '@/constants/tripOptions';
 import { useLegs } from '@/hooks/useLegs';
@@ -29,14 +30,17 @@ import type { Trip } from '@/models/trips/types';
 import { joinSentences } from '@/utils/sentences';
 import { formatDateRange, getPassWindow } from '@/utils/tripDates';
 
-function TripOverview({ trip }: { trip: Trip }) {
+import { TripPricingBoundary } from './TripPricingBoundary';
+
+/** Says which pass the legs' chips are about. With a plan in use, each chip names its own. */
+function ChipCaption({ trip }: { trip: Trip }) {
+  if (trip.isPlanInUse) return null;
+  const pass = formatNationalPassName(trip);
+  const dates = formatDateRange(getPassWindow(trip));
   return (
-    <Column gap="sm">
-      <VerdictBanner trip={trip} />
-      <AppText variant="caption" isMuted>
-        {`${formatPassName(trip)} · ${formatDateRange(getPassWindow(trip))}`}
-      </AppText>
-    </Column>
+    <AppText variant="caption" isMuted>
+      {t`Until you use a plan, “pass” below means the ${pass}, ${dates}.`}
+    </AppText>
   );
 }
 
@@ -46,14 +50,35 @@ function LegListHelp({ tripId }: { tripId: string }) {
   return (
     <Column gap="sm" style={styles.inset}>
       <AppText variant="caption" isMuted>
-        Fares are for one adult. Tap a leg to see how to ride it, drag its handle to move it, or swipe left to delete
-        it.
+        {t`Fares are for one adult. Tap a leg to see how to ride it, drag its handle to move it, or swipe left to delete it.`}
       </AppText>
       <AppText variant="caption" isMuted>
-        {joinSentences(IC_CARD_EXPLANATION, ...chosenSeats.map((seat) => SEAT_EXPLANATIONS[seat]))}
+        {joinSentences(explainIcCard(), ...chosenSeats.map(explainSeat))}
       </AppText>
     </Column>
   );
+}
+
+function TripContent({ trip }: { trip: Trip }) {
+  if (useLegs(trip.id).length === 0) {
+    return (
+      <>
+        <TripBanner trip={trip} />
+        <EmptyState
+          icon={TrainFront}
+          title={t`No legs yet`}
+          message={t`Start with the ride from the airport, then add each journey in turn.`}
+        />
+      </>
+    );
+  }
+  const header = (
+    <Column gap="sm" style={styles.inset}>
+      <TripBanner trip={trip} />
+      <ChipCaption trip={trip} />
+    </Column>
+  );
+  return <LegList trip={trip} header={header} footer={<LegListHelp tripId={trip.id} />} />;
 }
 
 export function TripDetailScreen({ tripId }: { tripId: string }) {
@@ -67,38 +92,23 @@ export function TripDetailScreen({ tripId }: { tripId: string }) {
 
   const headerActions = (
     <>
-      <ShareTripButton trip={trip} />
-      <IconButton icon={Pencil} label="Edit trip" onPress={() => openTripScreen('edit')} />
+      <TripPricingBoundary trip={trip} fallback={null}>
+        <ShareTripButton trip={trip} />
+      </TripPricingBoundary>
+      <IconButton icon={Pencil} label={t`Edit trip`} onPress={() => openTripScreen('edit')} />
     </>
   );
   const footer = (
     <ButtonRow>
-      {hasLegs && <Button variant="secondary" label="View verdict" onPress={() => openTripScreen('verdict')} />}
-      <Button label="Add leg" icon={Plus} onPress={() => openTripScreen('legs/new')} />
+      {hasLegs && <Button variant="secondary" label={t`View verdict`} onPress={() => openTripScreen('verdict')} />}
+      <Button label={t`Add leg`} icon={Plus} onPress={() => openTripScreen('legs/new')} />
     </ButtonRow>
   );
   return (
     <Screen title={trip.name} actions={headerActions} footer={footer} hasOwnScroll={hasLegs}>
-      {hasLegs ? (
-        <LegList
-          trip={trip}
-          header={
-            <Column style={styles.inset}>
-              <TripOverview trip={trip} />
-            </Column>
-          }
-          footer={<LegListHelp tripId={tripId} />}
-        />
-      ) : (
-        <>
-          <TripOverview trip={trip} />
-          <EmptyState
-            icon={TrainFront}
-            title="No legs yet"
-            message="Start with the ride from the airport, then add each journey in turn."
-          />
-        </>
-      )}
+      <TripPricingBoundary trip={trip}>
+        <TripContent trip={trip} />
+      </TripPricingBoundary>
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
-import { useRouter } from 'expo-router';
+import { t } from '@lingui/core/macro';
+import { useRouter, useScrollToTop } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import Zap from 'lucide-react-native/icons/zap';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -21,17 +22,23 @@ export function TripListScreen() {
   const router = useRouter();
   const trips = useTrips();
   const [menuTrip, setMenuTrip] = useState<Trip | null>(null);
+  const listRef = useRef<FlatList<Trip>>(null);
+  useScrollToTop(listRef);
 
-  const quickVerdictButton = <Button label="Quick verdict" icon={Zap} onPress={() => router.navigate('/quick')} />;
+  const quickVerdictButton = <Button label={t`Quick verdict`} icon={Zap} onPress={() => router.navigate('/quick')} />;
   const createTripButton = (
-    <Button variant="secondary" label="Create trip" icon={Plus} onPress={() => router.navigate('/trips/new')} />
+    <Button variant="secondary" label={t`Create trip`} icon={Plus} onPress={() => router.navigate('/trips/new')} />
   );
 
   if (trips.length === 0) {
     return (
-      <Screen title="Trips" isRoot>
+      <Screen title={t`Trips`} isRoot>
         <WelcomeCard>{quickVerdictButton}</WelcomeCard>
-        <EmptyState icon={Route} title="No trips yet" message="Save a quick verdict, or build a trip ride by ride.">
+        <EmptyState
+          icon={Route}
+          title={t`No trips yet`}
+          message={t`Save a quick verdict, or build a trip ride by ride.`}
+        >
           {createTripButton}
         </EmptyState>
       </Screen>
@@ -45,8 +52,9 @@ export function TripListScreen() {
     </ButtonRow>
   );
   return (
-    <Screen title="Trips" isRoot hasOwnScroll footer={footer}>
+    <Screen title={t`Trips`} isRoot hasOwnScroll footer={footer}>
       <FlatList
+        ref={listRef}
         data={trips}
         renderItem={({ item }) => <TripCard trip={item} onOpenMenu={setMenuTrip} />}
         // Each mounted card prices its whole trip, so few are mounted beyond the viewport.

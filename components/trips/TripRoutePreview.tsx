@@ -1,21 +1,24 @@
 import { Suspense } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { getLegEnds } from '@/components/legs/legText';
 import { LineSwatch } from '@/components/stations/LineSwatch';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
+import { useEngine } from '@/hooks/useEngine';
 import { useTheme } from '@/hooks/useTheme';
 import { useTripAssessment } from '@/hooks/useTripAssessment';
-import type { PricedLeg, Trip, UnpricedLeg } from '@/models/trips/types';
+import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
+import type { Trip } from '@/models/trips/records';
 import { minBy } from '@/utils/collections';
 
 const MAX_PREVIEW_LEG_COUNT = 12;
 
 /** Returns the line colour of the leg's longest ride, or undefined if it has no rides. */
-function findMainLineColor(leg: PricedLeg | UnpricedLeg): string | undefined {
-  const steps = (leg.kind === 'priced' && leg.segment?.steps) || [];
+function findMainLineColor(leg: EvaluatedLeg): string | undefined {
+  const steps = leg.kind === 'route' ? leg.segment.steps : [];
   const rideSteps = steps.filter((step) => step.kind === 'ride');
-  return minBy(rideSteps, ({ ride }) => -ride.minutes)?.lineColor;
+  return minBy(rideSteps, ({ ride }) => -ride.minutes)?.line.color;
 }
 
 function Preview({ colors, text }: { colors: readonly (string | undefined)[]; text: string }) {
@@ -35,8 +38,10 @@ function Preview({ colors, text }: { colors: readonly (string | undefined)[]; te
 }
 
 function AssessedPreview({ trip }: { trip: Trip }) {
-  const legs = useTripAssessment(trip).legs.slice(0, MAX_PREVIEW_LEG_COUNT);
+  const engine = useEngine();
+  const legs = useTripAssessment(trip).singleFares.legs.slice(0, MAX_PREVIEW_LEG_COUNT);
   const stopNames = legs
+    .map(({ leg }) => getLegEnds(engine, leg))
     .flatMap(({ from, to }) => [from.name, to.name])
     .filter((name, index, names) => name !== names[index - 1]);
   return <Preview colors={legs.map(findMainLineColor)} text={stopNames.join(' › ')} />;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
@@ -10,9 +11,9 @@ export function WelcomeCard({ children }: { children: ReactNode }) {
   return (
     <Card>
       <Column gap="xs">
-        <Heading variant="title">Is the Japan Rail Pass worth it?</Heading>
+        <Heading variant="title">{t`Is the Japan Rail Pass worth it?`}</Heading>
         <AppText isMuted>
-          Tap the places you will visit. Tabifare adds up the real fares and compares them with the pass.
+          {t`Tap the places you will visit. Tabifare adds up the real fares, compares every pass and says what to buy.`}
         </AppText>
       </Column>
       {children}

@@ -1,51 +1,57 @@
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { t } from '@lingui/core/macro';
 
 import { formatLegName, formatTripDay } from '@/components/legs/legText';
-import { Badge } from '@/components/ui/Badge';
+import { SegmentChips } from '@/components/segments/SegmentChips';
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
 import { Row } from '@/components/ui/Layout';
 import { useEngine } from '@/hooks/useEngine';
-import type { PricedLeg, TripSettings } from '@/models/trips/types';
-import { type IsoDate } from '@/utils/dates';
-import { formatFare } from '@/utils/money';
+import type { LegDraft, TripSettings } from '@/models/trips/records';
+import type { IsoDate } from '@/utils/dates';
+import { formatYen } from '@/utils/money';
 import { getPassWindow, isInWindow } from '@/utils/tripDates';
 
 import { AmountRow } from './AmountRow';
 
+/** What the party pays for a leg in each of the verdict's two plans. */
+export interface ComparedLeg {
+  leg: LegDraft;
+  fareYen: number;
+  uncoveredYen: number;
+}
+
 interface DayBreakdownProps {
   settings: TripSettings;
   date: IsoDate;
-  legs: readonly PricedLeg[];
+  legs: readonly ComparedLeg[];
 }
 
-function describeCoverage({ partyYen, segment }: PricedLeg, uncoveredYen: number): string {
-  if (partyYen === 0) return 'Nothing to pay';
-  if (uncoveredYen === 0) return 'Free with the pass';
-  if (uncoveredYen === partyYen) return 'Paid in full, even with the pass';
-  return `${formatFare(uncoveredYen, Boolean(segment?.passEstimateReasons.length))} to pay with the pass`;
+function describeCoverage({ fareYen, uncoveredYen }: ComparedLeg): string {
+  const amount = formatYen(uncoveredYen);
+  if (fareYen === 0) return t`Nothing to pay`;
+  if (uncoveredYen === 0) return t`Free with the pass`;
+  return uncoveredYen === fareYen ? t`Paid in full, even with the pass` : t`${amount} to pay with the pass`;
 }
 
-/** One day's legs, with what the party pays for each with and without the pass. */
+function ComparedLegRow({ comparedLeg }: { comparedLeg: ComparedLeg }) {
+  const { leg, fareYen } = comparedLeg;
+  const name = formatLegName(useEngine(), leg);
+  if (leg.kind === 'own_fare' && leg.fareYen === null) return <AppText isMuted>{t`${name}: no fare entered`}</AppText>;
+  return <AmountRow label={name} hint={describeCoverage(comparedLeg)} yen={fareYen} />;
+}
+
 export function DayBreakdown({ settings, date, legs }: DayBreakdownProps) {
-  const { getUncoveredYen } = useEngine();
-  const passWindow = getPassWindow(settings);
   return (
     <Card>
       <Row justify="space-between" isWrapping>
         <Heading level={3} variant="label" isMuted>
           {formatTripDay(settings, date)}
         </Heading>
-        {!isInWindow(passWindow, date) && <Badge label="Outside the pass window" tone="caution" icon={CalendarOff} />}
+        {!isInWindow(getPassWindow(settings), date) && <SegmentChips chips={[{ kind: 'outside_window' }]} />}
       </Row>
       {legs.map((leg, index) => (
-        <AmountRow
-          key={index}
-          label={formatLegName(leg)}
-          hint={describeCoverage(leg, getUncoveredYen(leg, passWindow))}
-          yen={leg.partyYen}
-          isEstimate={Boolean(leg.segment?.estimateReasons.length)}
-        />
+        <ComparedLegRow key={index} comparedLeg={leg} />
       ))}
     </Card>
   );

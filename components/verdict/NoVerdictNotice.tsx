@@ -1,22 +1,37 @@
-import { Notice } from '@/components/ui/Notice';
-import type { Judgement, TripResult } from '@/models/trips/types';
-import { formatCount } from '@/utils/text';
+import { plural, t } from '@lingui/core/macro';
 
-export function NoVerdictNotice({ result }: { result: Exclude<TripResult, Judgement> }) {
-  if (result.kind === 'no_legs') {
-    return (
-      <Notice
-        tone="neutral"
-        title="Add legs to see a verdict"
-        message="A leg is one journey, such as Tokyo to Kyoto."
-      />
-    );
+import { Notice } from '@/components/ui/Notice';
+import type { UnjudgedTrip } from '@/models/trips/verdict/types';
+
+export function NoVerdictNotice({ assessment: { kind, unpricedLegCount } }: { assessment: UnjudgedTrip }) {
+  switch (kind) {
+    case 'no_legs':
+      return (
+        <Notice
+          tone="neutral"
+          title={t`Add legs to see a verdict`}
+          message={t`A leg is one journey, such as Tokyo to Kyoto.`}
+        />
+      );
+    case 'no_fares':
+      return (
+        <Notice
+          tone="neutral"
+          title={t`Enter a fare to see a verdict`}
+          message={t`Tap a leg to enter what it costs.`}
+        />
+      );
+    case 'unpriced_legs':
+      return (
+        <Notice
+          tone="caution"
+          title={t`No verdict until every leg has a fare`}
+          message={plural(unpricedLegCount, {
+            one: 'We have no fare for the saved route of # leg on its date. Change the date, or edit the flagged leg to pick a way to go.',
+            other:
+              'We have no fare for the saved routes of # legs on their dates. Change the dates, or edit each flagged leg to pick a way to go.',
+          })}
+        />
+      );
   }
-  return (
-    <Notice
-      tone="caution"
-      title="No verdict until every leg has a fare"
-      message={`We no longer have the saved route of ${formatCount(result.legCount, 'leg')}. Edit each flagged leg to pick a way to go.`}
-    />
-  );
 }

@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { MissingTripScreen } from '@/components/navigation/MissingScreen';
-import { CheaperPlanNotice } from '@/components/plan/CheaperPlanNotice';
+import { PlanLinkCard } from '@/components/plan/PlanLinkCard';
 import { ShareTripButton } from '@/components/plan/ShareTripButton';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
@@ -11,37 +12,48 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { space } from '@/constants/theme';
 import { useDeferredMount } from '@/hooks/useDeferredMount';
+import { usePlanActions } from '@/hooks/usePlanActions';
 import { useTrack } from '@/hooks/useTrack';
 import { useTrip } from '@/hooks/useTrip';
-import { useTripAssessment } from '@/hooks/useTripAssessment';
-import type { Judgement, Trip } from '@/models/trips/types';
+import { type AdviceState, useTripAdvice } from '@/hooks/useTripAdvice';
+import type { Trip } from '@/models/trips/records';
+import type { JudgedTrip } from '@/models/trips/verdict/types';
 import { groupBy } from '@/utils/collections';
 
-import { BetterWindowNotice } from './BetterWindowNotice';
 import { BuyPassLink } from './BuyPassLink';
-import { DayBreakdown } from './DayBreakdown';
-import { NoVerdictNotice } from './NoVerdictNotice';
+import { type ComparedLeg, DayBreakdown } from './DayBreakdown';
 import { PassWindowStrip } from './PassWindowStrip';
-import { TripNotices } from './TripNotices';
+import { NoVerdictNotice } from './NoVerdictNotice';
+import { VerdictNotices } from './VerdictNotices';
 import { VerdictSums } from './VerdictSums';
 import { VerdictTicket } from './VerdictTicket';
 
-function VerdictDetails({ trip, judgement }: { trip: Trip; judgement: Judgement }) {
+function listComparedLegs({ singleFares, nationalPass }: JudgedTrip): ComparedLeg[] {
+  return singleFares.legs.map(({ leg, owedYen }, index) => ({
+    leg,
+    fareYen: owedYen,
+    uncoveredYen: nationalPass.legs[index]!.owedYen,
+  }));
+}
+
+function VerdictDetails({ trip, assessment, state }: { trip: Trip; assessment: JudgedTrip; state: AdviceState }) {
   const track = useTrack();
+  const { applyFix } = usePlanActions(trip.id);
   const areDaysMounted = useDeferredMount();
-  const { outcome } = judgement.verdict;
+  const { outcome } = assessment.verdict;
   useEffect(() => track({ name: 'verdict_viewed', outcome }), [track, outcome]);
 
+  const legsByDate = groupBy(listComparedLegs(assessment), ({ leg }) => leg.date);
+  const isPassFollowed = state.advice?.comparison[0]?.roles.includes('national_pass');
   const summary = (
     <Column gap="lg">
-      <VerdictTicket settings={trip} judgement={judgement} />
-      <BetterWindowNotice trip={trip} judgement={judgement} />
-      <CheaperPlanNotice settings={trip} judgement={judgement} tripId={trip.id} />
-      <TripNotices notices={judgement.notices} />
-      <BuyPassLink outcome={outcome} />
-      <VerdictSums settings={trip} judgement={judgement} />
-      <Section title="Day by day">
-        {areDaysMounted && <PassWindowStrip settings={trip} legs={judgement.legs} />}
+      <PlanLinkCard trip={trip} state={state} />
+      <VerdictTicket settings={trip} verdict={assessment.verdict} />
+      <VerdictNotices notices={assessment.notices} onFix={applyFix} />
+      <BuyPassLink assessment={assessment} variant={isPassFollowed ? 'primary' : 'secondary'} />
+      <VerdictSums assessment={assessment} />
+      <Section title={t`Day by day`}>
+        {areDaysMounted && <PassWindowStrip settings={trip} legDates={[...legsByDate.keys()]} />}
       </Section>
     </Column>
   );
@@ -49,7 +61,7 @@ function VerdictDetails({ trip, judgement }: { trip: Trip; judgement: Judgement 
   return (
     <FlatList
       tabIndex={0}
-      data={[...groupBy(judgement.legs, ({ leg }) => leg.date)]}
+      data={[...legsByDate]}
       keyExtractor={([date]) => date}
       renderItem={({ item: [date, legs] }) => <DayBreakdown settings={trip} date={date} legs={legs} />}
       initialNumToRender={1}
@@ -60,20 +72,21 @@ function VerdictDetails({ trip, judgement }: { trip: Trip; judgement: Judgement 
 }
 
 function TripVerdict({ trip }: { trip: Trip }) {
-  const { result } = useTripAssessment(trip);
   const router = useRouter();
+  const state = useTripAdvice(trip);
+  const { assessment } = state;
 
-  if (result.kind !== 'judged') {
+  if (assessment.kind !== 'judged') {
     return (
-      <Screen title="Verdict">
-        <NoVerdictNotice result={result} />
-        <Button label="Go to the trip" onPress={() => router.dismissTo(`/trips/${trip.id}`)} />
+      <Screen title={t`Verdict`}>
+        <NoVerdictNotice assessment={assessment} />
+        <Button label={t`Go to the trip`} onPress={() => router.dismissTo(`/trips/${trip.id}`)} />
       </Screen>
     );
   }
   return (
-    <Screen title="Verdict" hasOwnScroll actions={<ShareTripButton trip={trip} />}>
-      <VerdictDetails trip={trip} judgement={result} />
+    <Screen title={t`Verdict`} hasOwnScroll actions={<ShareTripButton trip={trip} />}>
+      <VerdictDetails trip={trip} assessment={assessment} state={state} />
     </Screen>
   );
 }

@@ -1,57 +1,61 @@
+import { t } from '@lingui/core/macro';
+
+import { Disclosure } from '@/components/plan/Disclosure';
+import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import type { Judgement, TripSettings } from '@/models/trips/types';
+import { formatEstimateReason } from '@/components/wording/fareText';
+import type { JudgedTrip } from '@/models/trips/verdict/types';
 import { formatYen } from '@/utils/money';
 
 import { AmountRow } from './AmountRow';
-import { formatSaving, OUTCOME_LABELS } from './verdictText';
 
-function AgencyPriceNotice({ judgement: { verdict, agencyVerdict, estimateReasons } }: { judgement: Judgement }) {
-  const priceText = `Travel agents charge ${formatYen(agencyVerdict.passPriceYen)}.`;
-  if (agencyVerdict.outcome === verdict.outcome) {
-    return <Notice tone="neutral" message={`${priceText} The verdict is the same at that price.`} />;
-  }
-  const saving = formatSaving(agencyVerdict, estimateReasons.length > 0);
+export function VerdictSums({ assessment }: { assessment: JudgedTrip }) {
+  const { verdict, agencyVerdict, singleFares, nationalPass } = assessment;
+  const { payPerRideYen, passPriceYen, uncoveredYen, savingYen } = verdict;
+  const reasons = new Set([...singleFares.estimateReasons, ...nationalPass.estimateReasons].map(formatEstimateReason));
+  const areFaresEstimated = singleFares.estimateReasons.length > 0;
+  const agencyPrice = formatYen(agencyVerdict.passPriceYen);
   return (
-    <Notice
-      tone="caution"
-      title="The seller changes the verdict"
-      message={`${priceText} At that price the pass ${saving}, and the verdict is “${OUTCOME_LABELS[agencyVerdict.outcome]}”.`}
-    />
-  );
-}
-
-export function VerdictSums({ settings, judgement }: { settings: TripSettings; judgement: Judgement }) {
-  const { payPerRideYen, passPriceYen, uncoveredYen, savingYen } = judgement.verdict;
-  const isEstimate = judgement.estimateReasons.length > 0;
-  return (
-    <Section title="The sums" hint="A difference within 5% of the fares is a close call.">
+    <Section title={t`The sums`} hint={t`A difference within 5% of the fares is a close call.`}>
       <Card>
         <AmountRow
-          label="Total fares"
-          hint="A paper ticket for every leg"
+          label={t`Total fares`}
+          hint={t`A paper ticket for every leg`}
           yen={payPerRideYen}
-          isEstimate={isEstimate}
+          isEstimate={areFaresEstimated}
         />
         <Divider />
-        <AmountRow label="Pass price" hint={`${settings.passDays} days, on the official site`} yen={passPriceYen} />
         <AmountRow
-          label="Not covered by the pass"
-          hint="You would still pay this"
+          label={t`Pass price`}
+          hint={t`On the official site. Travel agents charge ${agencyPrice}.`}
+          yen={passPriceYen}
+          isEstimate={nationalPass.purchases.some(({ price }) => price.estimateReasons.length > 0)}
+        />
+        <AmountRow
+          label={t`Not covered by the pass`}
+          hint={t`You would still pay this`}
           yen={uncoveredYen}
-          isEstimate={isEstimate && uncoveredYen > 0}
+          isEstimate={areFaresEstimated && uncoveredYen > 0}
         />
         <Divider />
         <AmountRow
-          label="Difference"
-          hint={savingYen >= 0 ? 'Saved with the pass' : 'Saved by paying per ride'}
+          label={t`Difference`}
+          hint={savingYen >= 0 ? t`Saved with the pass` : t`Saved by paying per ride`}
           yen={Math.abs(savingYen)}
-          isEstimate={isEstimate}
+          isEstimate={reasons.size > 0}
           isTotal
         />
+        {reasons.size > 0 && (
+          <Disclosure label={t`Why “about”?`}>
+            {[...reasons].map((reason) => (
+              <AppText key={reason} variant="caption">
+                {reason}
+              </AppText>
+            ))}
+          </Disclosure>
+        )}
       </Card>
-      <AgencyPriceNotice judgement={judgement} />
     </Section>
   );
 }

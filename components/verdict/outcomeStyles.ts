@@ -4,7 +4,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Scale from 'lucide-react-native/icons/scale';
 
 import type { Tone } from '@/constants/theme';
-import type { Outcome } from '@/models/trips/types';
+import type { Outcome } from '@/models/trips/verdict/types';
 
 export const OUTCOME_STYLES: Record<Outcome, { tone: Tone; icon: LucideIcon }> = {
   buy: { tone: 'positive', icon: CircleCheck },

@@ -1,65 +1,52 @@
-import { buildClassicTrip } from '@/test/support/classicTrip';
+import { buildClassicTrip, buildRouteLeg } from '@/test/support/classicTrip';
 
 import { expect, test } from './support/fixtures';
+import { getVisibleText, tapButton } from './support/tripScreens';
 
 const PLAN_URL = '/trips/trip-1/plan';
 
-/** Without reroutes, the classic route is cheapest on two stopover tickets. */
-const buildTripWithStopovers = () => buildClassicTrip(undefined, { preference: 'keep_routes' });
+const HIROSHIMA_TRIP = {
+  ...buildClassicTrip([]),
+  legs: [buildRouteLeg('shin-osaka~nozomi~hiroshima', 1), buildRouteLeg('hiroshima~nozomi~shin-osaka', 3)],
+};
 
-/** Without its airport leg, the classic route is cheapest on the Kansai-Hiroshima pass with reroutes. */
-function buildTripWithoutAirport() {
-  const savedData = buildClassicTrip();
-  return { ...savedData, legs: savedData.legs.slice(1) };
-}
+test('a traveller reads what to buy, uses the plan, and rides a leg on its pass', async ({ page, seedSavedData }) => {
+  await seedSavedData(HIROSHIMA_TRIP);
+  await page.goto('/trips/trip-1');
+  await expect(page.getByRole('heading', { name: 'Kansai-Hiroshima Area Pass, 5 days' })).toBeVisible();
 
-test('the verdict points to the cheaper plan, above the buy link', async ({ page, seedSavedData }) => {
-  await seedSavedData(buildTripWithStopovers());
+  await tapButton(page, 'What to buy');
+  await tapButton(page, 'Use this plan');
+  await tapButton(page, 'Go to the trip');
+  await page.getByRole('button', { name: /^Shin-Osaka.*Nothing more to pay/ }).tap();
+
+  await expect(page.getByRole('heading', { name: 'How to ride this' })).toBeVisible();
+  await expect(getVisibleText(page, /Kansai-Hiroshima Area Pass/).first()).toBeVisible();
+  await expect(getVisibleText(page, /Japan Rail Pass/)).toHaveCount(0);
+});
+
+test('the verdict names the cheaper plan above the buy link', async ({ page, seedSavedData }) => {
+  await seedSavedData(buildClassicTrip());
   await page.goto('/trips/trip-1/verdict');
-  const planButton = page.getByRole('button', { name: 'A cheaper plan:' });
+
+  const planButton = page.getByRole('button', { name: /Your best buy.*¥4\d,\d{3}/ });
   const buyLink = page.getByRole('button', { name: 'Buy on the official site' });
   expect((await planButton.boundingBox()).y).toBeLessThan((await buyLink.boundingBox()).y);
-  await planButton.tap();
-  await expect(page.getByRole('heading', { name: 'Stopover ticket, Hiroshima to Tokyo' })).toBeVisible();
 });
 
 test('a pass links to its official page', async ({ page, seedSavedData, openedUrls }) => {
-  await seedSavedData(buildTripWithoutAirport());
+  await seedSavedData(HIROSHIMA_TRIP);
   await page.goto(PLAN_URL);
-  const link = page.getByRole('button', { name: 'Official page: 5-day Kansai-Hiroshima' });
-  await expect(link).toBeVisible();
-  await link.tap();
+  await page.getByRole('button', { name: 'Official page: Kansai-Hiroshima' }).tap();
   await expect.poll(() => openedUrls).toEqual([expect.stringMatching(/westjr\.co\.jp.*kansai_hiroshima/)]);
 });
 
-test('switching rerouting off gives the plan on the traveller’s own routes', async ({ page, seedSavedData }) => {
-  await seedSavedData(buildTripWithoutAirport());
-  await page.goto(PLAN_URL);
-  await expect(page.getByText(/^Another route/).first()).toBeVisible();
-  await page.getByRole('switch', { name: 'Change routes to suit a pass' }).tap();
-  await expect(page.getByText('¥44,140').first()).toBeVisible();
-  await expect(page.getByText(/^Another route/)).toHaveCount(0);
-});
-
-test('a stopover ticket has a Japanese counter card', async ({ page, seedSavedData }) => {
-  await seedSavedData(buildTripWithStopovers());
-  await page.goto(PLAN_URL);
-  await page.getByRole('button', { name: 'Ask for it in Japanese: Stopover ticket, Hiroshima to Tokyo' }).tap();
-  await expect(page.getByText(/広島→東京/)).toBeVisible();
-});
-
-test('the plan lists what it compared', async ({ page, seedSavedData }) => {
-  await seedSavedData(buildTripWithStopovers());
-  await page.goto(PLAN_URL);
-  await page.getByRole('button', { name: 'What was compared' }).tap();
-  await expect(page.getByText(/Hakone Freepass/)).toBeVisible();
-});
-
-test('without a share sheet, sharing copies the trip', async ({ page, context, seedSavedData }) => {
+test('without a share sheet, sharing copies the trip and its plan', async ({ page, context, seedSavedData }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await seedSavedData(buildTripWithStopovers());
+  await seedSavedData(HIROSHIMA_TRIP);
   await page.goto(PLAN_URL);
-  await page.getByRole('button', { name: 'Share trip' }).tap();
+  await tapButton(page, 'Share trip');
+
   await expect(page.getByText('Trip copied')).toBeVisible();
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('Paying per ride: ¥53,110');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('Area Pass, 5 days: ¥17,000');
 });

@@ -1,123 +1,155 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildSavedTrip } from '@/test/support/plannedTrips';
-import { advanceTime, renderApp } from '@/test/support/renderApp';
-import { pressFirstControl } from '@/test/support/userEvents';
+import { finishPlanSearch, pressAndReplan, renderTripScreen } from '@/test/support/planScreens';
+import { renderApp } from '@/test/support/renderApp';
+import { pressControl, pressElement, typeText } from '@/test/support/userEvents';
 
-const SEARCH_DURATION_MS = 500;
-
+// Singles are 2 x 10,950 yen, and the Kansai-Hiroshima Area Pass is 17,000.
 const HIROSHIMA_LEGS = ['1 shin-osaka>hiroshima nozomi', '3 hiroshima>shin-osaka nozomi'];
+const PASS_NAME = 'Kansai-Hiroshima Area Pass, 5 days';
+const PASS_PURCHASE = { kind: 'pass', productId: 'kansai-hiroshima', startDate: '2027-03-05', isBought: false };
+
 const STOPOVER_LEGS = ['1 tokyo>kyoto hikari', '3 kyoto>hiroshima hikari+sakura'];
-const listHakataLegs = (firstDay) =>
-  ['tokyo>hakata', 'hakata>hiroshima', 'hiroshima>kyoto', 'kyoto>tokyo'].map(
-    (journey, index) => `${firstDay + 2 * index} ${journey}`,
-  );
+const RESIDENT = { livesInJapan: true, preference: 'keep_routes' };
 
-async function renderPlan(legTexts, { services, ...tripOverrides } = {}) {
-  const view = await renderApp({
-    url: '/trips/trip-1/plan',
-    savedData: buildSavedTrip(legTexts, tripOverrides),
-    services,
+const renderPlan = (legTexts, overrides) => renderTripScreen('/plan', legTexts, overrides);
+
+async function readSharedText(services) {
+  await pressAndReplan('Share trip');
+  return services.shareText.mock.calls[0][0];
+}
+
+describe('the shopping list', () => {
+  test('says on which days a pass is valid', async () => {
+    await renderPlan(HIROSHIMA_LEGS);
+    expect(screen.getByText('Valid Fri 5 Mar to Tue 9 Mar')).toBeOnTheScreen();
   });
-  await advanceTime(SEARCH_DURATION_MS);
-  return view;
-}
 
-/** Presses the first button with `name`, and waits for the search that it may start. */
-async function pressButton(name) {
-  await pressFirstControl(name);
-  await advanceTime(SEARCH_DURATION_MS);
-}
+  test('says where on the trip a pass is collected', async () => {
+    await renderPlan(HIROSHIMA_LEGS);
+    expect(screen.getByText(/^Collect it at Shin-Osaka on Fri 5 Mar/)).toBeOnTheScreen();
+  });
 
-const queryBuyLink = () => screen.queryByRole('button', { name: 'Buy on the official site' });
+  test('does not list the legs again', async () => {
+    await renderPlan(HIROSHIMA_LEGS);
+    expect(screen.queryByText(/Shin-Osaka to Hiroshima/)).toBeNull();
+  });
 
-test('the shopping list gives the pass, its days and the date of its price', async () => {
-  await renderPlan(HIROSHIMA_LEGS);
-  expect(screen.getByRole('heading', { name: '5-day Kansai-Hiroshima Area Pass' })).toBeOnTheScreen();
-  expect(screen.getByText('Start on Fri 5 Mar, valid to Tue 9 Mar')).toBeOnTheScreen();
-  expect(screen.getByText(/¥17,000 an adult.*21 Nov 2026/)).toBeOnTheScreen();
-});
+  test('explains offline that the official page needs a connection', async () => {
+    await renderPlan(HIROSHIMA_LEGS, { services: { isOnline: async () => false } });
+    await pressControl(/Official page/);
+    expect(screen.getByText(/A connection is needed/)).toBeOnTheScreen();
+  });
 
-test('the summary gives the saving against both sides of the verdict', async () => {
-  await renderPlan(HIROSHIMA_LEGS);
-  expect(screen.getByText('This plan saves ¥4,900')).toBeOnTheScreen();
-  expect(screen.getByText('This plan saves ¥41,340')).toBeOnTheScreen();
-});
+  test('has a counter card for a stopover ticket', async () => {
+    await renderPlan(STOPOVER_LEGS, RESIDENT);
+    await pressControl(/Ask for it in Japanese/);
+    expect(screen.getByText(/京都で途中下車/)).toBeOnTheScreen();
+  });
 
-test('offline, the official page explains that a connection is needed', async () => {
-  await renderPlan(HIROSHIMA_LEGS, { services: { isOnline: async () => false } });
-  await pressButton(/Official page/);
-  expect(screen.getByText(/A connection is needed/)).toBeOnTheScreen();
-});
+  test('says so when no product helps', async () => {
+    await renderPlan(['1 tokyo>kyoto']);
+    expect(screen.getByText('No pass or special ticket')).toBeOnTheScreen();
+  });
 
-test('an edit removes the old plan before the new one is ready', async () => {
-  await renderPlan(listHakataLegs(1));
-  expect(screen.getByRole('heading', { name: /Sanyo-San’in/ })).toBeOnTheScreen();
-  await act(async () => fireEvent(screen.getByLabelText('Change routes to suit a pass'), 'valueChange', false));
-  expect(screen.queryByRole('heading', { name: /Sanyo-San’in/ })).toBeNull();
-  await advanceTime(SEARCH_DURATION_MS);
-  expect(screen.getByRole('heading', { name: /Japan Rail Pass/ })).toBeOnTheScreen();
-});
+  test('has no link for a national pass whose verdict is not "Buy the pass"', async () => {
+    const purchases = [{ ...PASS_PURCHASE, productId: 'jrp-ord-7' }];
+    await renderPlan(HIROSHIMA_LEGS, { purchases, isPlanInUse: true });
+    expect(screen.getByText(/^The verdict on the 7-day Japan Rail Pass alone/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /official (site|page)/i })).toBeNull();
+  });
 
-test('a national pass with another start day has no buy link until it is applied', async () => {
-  await renderPlan(listHakataLegs(4), { preference: 'keep_routes' });
-  expect(queryBuyLink()).toBeNull();
-  await pressButton('Apply to trip: 7-day Ordinary pass from Mon 8 Mar');
-  expect(queryBuyLink()).toBeOnTheScreen();
-});
-
-test('one tap applies the length and start day of a runner-up', async () => {
-  const { readSavedData } = await renderPlan(listHakataLegs(4));
-  await pressButton(/Apply to trip: 14-day/);
-  expect((await readSavedData()).trips[0]).toMatchObject({ passDays: 14, passStartDate: '2027-03-08' });
-});
-
-test('the counter card asks for exactly the stopover ticket', async () => {
-  await renderPlan(STOPOVER_LEGS, { adults: 2, children: 1 });
-  await pressButton(/Ask for it in Japanese/);
-  expect(
-    screen.getByText(
-      /東京→広島.*東海道新幹線・新大阪・山陽新幹線.*3月5日（金）から.*大人2名・子ども1名.*京都で途中下車/,
-    ),
-  ).toBeOnTheScreen();
-});
-
-test('the shared text holds the trip, its verdict and its plan', async () => {
-  const { services } = await renderPlan(HIROSHIMA_LEGS);
-  await pressButton('Share trip');
-  expect(services.shareText.mock.calls[0][0].split('\n')).toEqual(
-    expect.arrayContaining([
-      'Spring',
-      expect.stringMatching(/^• Fri 5 Mar: Shin-Osaka to Hiroshima .*¥10,950$/),
-      "Japan Rail Pass verdict: Don't buy: pay per ride",
-      'Cheapest plan: ¥17,000',
-      '• 5-day Kansai-Hiroshima Area Pass: ¥17,000. Start on Fri 5 Mar, valid to Tue 9 Mar',
-    ]),
-  );
-});
-
-test('a trip that no product helps says so', async () => {
-  await renderPlan(['1 tokyo>kyoto']);
-  expect(screen.getByText('Nothing to buy ahead')).toBeOnTheScreen();
+  test('lets a purchase that the content no longer has be removed', async () => {
+    const purchases = [{ ...PASS_PURCHASE, productId: 'withdrawn-pass' }];
+    const { readSavedData } = await renderPlan(HIROSHIMA_LEGS, { purchases, isPlanInUse: true });
+    await pressControl('Remove it');
+    expect((await readSavedData()).trips[0].purchases).toEqual([]);
+  });
 });
 
 test('a trip without legs asks for legs', async () => {
   await renderPlan([]);
-  expect(screen.getByText('Add legs to see a plan')).toBeOnTheScreen();
+  expect(screen.getByText('Add legs to see a verdict')).toBeOnTheScreen();
 });
 
-test.each([
-  ['points to a plan that beats both its sides', HIROSHIMA_LEGS, 1],
-  ['does not point to a plan that only equals one of its sides', ['1 tokyo>kyoto'], 0],
-])('the verdict %s', async (_name, legTexts, expectedCount) => {
-  await renderApp({ url: '/trips/trip-1/verdict', savedData: buildSavedTrip(legTexts) });
-  await advanceTime(SEARCH_DURATION_MS);
-  expect(screen.queryAllByRole('button', { name: /A cheaper plan:/ })).toHaveLength(expectedCount);
+test('"Use this plan" stores its purchases', async () => {
+  const { readSavedData } = await renderPlan(HIROSHIMA_LEGS);
+  await pressControl('Use this plan');
+  expect((await readSavedData()).trips[0]).toMatchObject({ isPlanInUse: true, purchases: [PASS_PURCHASE] });
 });
 
-test('a trip can be shared while its plan is being worked out', async () => {
-  const { services } = await renderApp({ url: '/trips/trip-1/plan', savedData: buildSavedTrip(HIROSHIMA_LEGS) });
-  expect(screen.getByText('Comparing passes and tickets…')).toBeOnTheScreen();
-  await pressFirstControl('Share trip');
-  expect(services.shareText).toHaveBeenCalledWith(expect.stringContaining('Japan Rail Pass verdict'));
+test('"Use this plan" stores a changed route beside the traveller’s own', async () => {
+  const { readSavedData } = await renderPlan(['1 himeji>kyoto hikari'], { preference: 'lowest_price' });
+  await pressControl('Use this plan');
+  expect((await readSavedData()).legsByTripId['trip-1']).toMatchObject([
+    { segmentId: expect.stringContaining('hikari'), plannedSegmentId: expect.stringContaining('special-rapid') },
+  ]);
+});
+
+test('"Stop using this plan" keeps only what is bought', async () => {
+  const { readSavedData } = await renderPlan(HIROSHIMA_LEGS, { purchases: [PASS_PURCHASE], isPlanInUse: true });
+  await pressControl('Stop using this plan');
+  expect((await readSavedData()).trips[0]).toMatchObject({ isPlanInUse: false, purchases: [] });
+});
+
+test('"I\'ve bought this" fixes the purchase', async () => {
+  const { readSavedData } = await renderPlan(HIROSHIMA_LEGS);
+  await act(async () => fireEvent(screen.getByLabelText("I've bought this"), 'valueChange', true));
+  expect((await readSavedData()).trips[0].purchases).toEqual([{ ...PASS_PURCHASE, isBought: true }]);
+});
+
+test('"I already have a pass" plans around any product', async () => {
+  await renderPlan(HIROSHIMA_LEGS);
+  await pressControl('I already have a pass');
+  await typeText('Search passes', 'kansai wide');
+  await pressControl('Kansai WIDE Area Pass');
+  await pressAndReplan('Plan around it');
+  expect(screen.getByRole('heading', { name: /^Kansai WIDE Area Pass, 5 days/ })).toBeOnTheScreen();
+});
+
+test('a runner-up can be used', async () => {
+  const { readSavedData } = await renderPlan(HIROSHIMA_LEGS);
+  await pressControl(/^Pay per ride/);
+  await pressElement(screen.getAllByRole('button', { name: 'Use this plan' })[0]);
+  expect((await readSavedData()).trips[0]).toMatchObject({ isPlanInUse: true, purchases: [] });
+});
+
+test('"Keep my trains" leaves no leg on another route', async () => {
+  await renderPlan(['1 osaka>himeji', '3 himeji>kyoto hikari']);
+  expect(screen.getByText('1 leg takes another route')).toBeOnTheScreen();
+  await pressAndReplan('Keep my trains', 'radio');
+  expect(screen.queryByText('1 leg takes another route')).toBeNull();
+});
+
+describe('the shared text', () => {
+  test('holds the plan, its legs and the verdict', async () => {
+    const { services } = await renderPlan(HIROSHIMA_LEGS);
+    expect((await readSharedText(services)).split('\n')).toEqual(
+      expect.arrayContaining([
+        expect.stringMatching(/^Best plan( found)?: ¥17,000$/),
+        `• ${PASS_NAME}: ¥17,000`,
+        '• Fri 5 Mar · Shin-Osaka to Hiroshima · Nozomi · Nothing more to pay',
+        "Japan Rail Pass verdict: Don't buy: pay per ride",
+      ]),
+    );
+  });
+
+  test('names a ticket’s seller and stops', async () => {
+    const { services } = await renderPlan(STOPOVER_LEGS, RESIDENT);
+    expect(await readSharedText(services)).toMatch(/At a JR ticket office.*\n.*with stops at Kyoto/);
+  });
+
+  test('keeps "about" on a forecast fare', async () => {
+    const { services } = await renderPlan(['200 tokyo>kyoto hikari']);
+    expect(await readSharedText(services)).toMatch(/Best plan( found)?: about ¥13,\d\d0/);
+  });
+
+  test('waits for the plan', async () => {
+    const { services } = await renderApp({ url: '/trips/trip-1/plan', savedData: buildSavedTrip(HIROSHIMA_LEGS) });
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Share trip' }), { nativeEvent: {} }));
+    expect(services.shareText).not.toHaveBeenCalled();
+    await finishPlanSearch();
+    expect(services.shareText).toHaveBeenCalledWith(expect.stringContaining(PASS_NAME));
+  });
 });

@@ -19,15 +19,15 @@ async function chooseMenuAction(action) {
 }
 
 test.each([
-  ['Move up', ['2027-03-05 kyoto', '2027-03-05 tokyo', '2027-03-09 hiroshima']],
-  ['Move down', ['2027-03-05 tokyo', '2027-03-09 hiroshima', '2027-03-09 kyoto']],
+  ['Move up to Sat 6 Mar', ['2027-03-05 tokyo', '2027-03-06 kyoto', '2027-03-09 hiroshima']],
+  ['Move down to Mon 8 Mar', ['2027-03-05 tokyo', '2027-03-08 kyoto', '2027-03-09 hiroshima']],
   ['Delete', ['2027-03-05 tokyo', '2027-03-09 hiroshima']],
 ])('%s in a leg’s menu is stored', async (action, expectedLegs) => {
   const listStoredLegs = await chooseMenuAction(action);
   expect(await listStoredLegs()).toEqual(expectedLegs);
 });
 
-test.each(['Move up', 'Delete'])('Undo reverts %s', async (action) => {
+test.each(['Move up to Sat 6 Mar', 'Delete'])('Undo reverts %s', async (action) => {
   const listStoredLegs = await chooseMenuAction(action);
   await pressControl('Undo');
   expect(await listStoredLegs()).toEqual(['2027-03-05 tokyo', '2027-03-07 kyoto', '2027-03-09 hiroshima']);
@@ -38,7 +38,7 @@ test.each([
   ['at the start of the next day', ['day 1', 'leg', 'day 2', 'dropped', 'leg'], { legIndex: 1, date: 'day 2' }],
   ['above the first day', ['dropped', 'day 1', 'leg', 'day 2'], { legIndex: 0, date: 'day 1' }],
 ])('a leg dropped %s takes that day', (_name, labels, expectedTarget) => {
-  const items = labels.map((label) => (label.startsWith('day') ? { kind: 'day', date: label } : { kind: 'priced' }));
+  const items = labels.map((label) => (label.startsWith('day') ? { kind: 'day', date: label } : { kind: 'leg' }));
   expect(getDropTarget(items, labels.indexOf('dropped'))).toEqual(expectedTarget);
 });
 
@@ -52,17 +52,11 @@ test('a leg shows the whole party’s fare', async () => {
   expect(screen.getByText('¥6,280 for all of you')).toBeOnTheScreen();
 });
 
-test('a tap opens the ride guide with the leg’s route and the trip’s party', async () => {
-  const { getSearchParams } = await renderApp({ url, savedData: buildClassicTrip([1, 3], { adults: 2 }) });
+test('a tap opens the leg’s ride guide', async () => {
+  const savedData = buildClassicTrip([1, 3]);
+  const { getSearchParams } = await renderApp({ url, savedData });
   await pressControl(/Hikari/);
-  expect(getSearchParams()).toEqual({
-    segmentId: 'tokyo~hikari-okayama~kyoto',
-    date: '2027-03-07',
-    seat: 'reserved',
-    passClass: 'ordinary',
-    adults: '2',
-    children: '0',
-  });
+  expect(getSearchParams()).toEqual({ tripId: 'trip-1', legId: savedData.legs[1].id });
 });
 
 test.each([

@@ -1,0 +1,75 @@
+import { t } from '@lingui/core/macro';
+
+import { formatRideNames } from '@/components/plan/planText';
+import { describeLastStretch } from '@/components/stations/LastStretchNotice';
+import { AppText } from '@/components/ui/AppText';
+import { describeRefusalReason } from '@/components/wording/chipText';
+import { formatFareLabel } from '@/components/wording/fareText';
+import { formatPurchaseName } from '@/components/wording/productText';
+import { type Engine, useEngine } from '@/hooks/useEngine';
+import { useTheme } from '@/hooks/useTheme';
+import type { EvaluatedLeg, EvaluatedRouteLeg, LegChip } from '@/models/trips/evaluation/types';
+import { formatYen } from '@/utils/money';
+
+interface LegNotesProps {
+  evaluatedLeg: EvaluatedLeg;
+  chips: readonly LegChip[];
+  bestLeg: EvaluatedLeg | undefined;
+}
+
+/** Itemises what a purchase leaves one adult to pay, such as the Miyajima tax. */
+function listOwedItems({ purchases, charges }: EvaluatedRouteLeg): string[] {
+  if (purchases.length === 0) return [];
+  return charges.map(({ label, adultYen }) => {
+    const charge = formatFareLabel(label);
+    const amount = formatYen(adultYen);
+    return t`Still to pay: ${charge} (${amount})`;
+  });
+}
+
+function listLastStretchNotes(engine: Engine, { leg, segment }: EvaluatedRouteLeg): string[] {
+  return [
+    engine.findLastStretch({ stationId: segment.fromStationId, placeId: leg.fromPlaceId }),
+    engine.findLastStretch({ stationId: segment.toStationId, placeId: leg.toPlaceId }),
+  ].flatMap((lastStretch) => (lastStretch ? describeLastStretch(lastStretch) : []));
+}
+
+/** Returns null where the best plan rides and pays for the leg as `evaluatedLeg` does. */
+function describeBestLeg(evaluatedLeg: EvaluatedLeg, bestLeg: EvaluatedLeg): string | null {
+  const formatPayers = ({ purchases }: EvaluatedLeg) =>
+    purchases.map(formatPurchaseName).join(' + ') || t`a single fare`;
+  const payer = formatPayers(bestLeg);
+  if (bestLeg.kind === 'route' && bestLeg.reroute) {
+    const rides = formatRideNames(bestLeg.segment);
+    return t`Best plan: take ${rides}, on ${payer}`;
+  }
+  return payer === formatPayers(evaluatedLeg) ? null : t`Best plan: ${payer}`;
+}
+
+/** The lines under a leg's chips, which explain them. */
+export function LegNotes({ evaluatedLeg, chips, bestLeg }: LegNotesProps) {
+  const engine = useEngine();
+  const { ink } = useTheme().tones.positive;
+  if (evaluatedLeg.kind !== 'route') return null;
+
+  const bestLegNote = bestLeg && describeBestLeg(evaluatedLeg, bestLeg);
+  const notes = [
+    ...chips.flatMap((chip) => (chip.kind === 'not_covered' ? describeRefusalReason(chip.reason) : [])),
+    ...listOwedItems(evaluatedLeg),
+    ...listLastStretchNotes(engine, evaluatedLeg),
+  ];
+  return (
+    <>
+      {notes.length > 0 && (
+        <AppText variant="caption" isMuted>
+          {notes.join('\n')}
+        </AppText>
+      )}
+      {bestLegNote ? (
+        <AppText variant="label" color={ink}>
+          {bestLegNote}
+        </AppText>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { t } from '@lingui/core/macro';
+import { useRouter } from 'expo-router';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { BuyPassLink } from '@/components/verdict/BuyPassLink';
+import { formatNationalPassName, formatOutcome } from '@/components/verdict/verdictText';
+import { formatProductName } from '@/components/wording/productText';
+import { useOpenWebsite } from '@/hooks/useOpenWebsite';
+import { useTripAssessment } from '@/hooks/useTripAssessment';
+import type { Product } from '@/models/passes/types';
+import type { Trip } from '@/models/trips/records';
+
+/** The national pass has a link only while its verdict is "Buy the pass". */
+function NationalPassLink({ trip }: { trip: Trip }) {
+  const router = useRouter();
+  const assessment = useTripAssessment(trip);
+  if (assessment.kind !== 'judged') return null;
+  if (assessment.verdict.outcome === 'buy') return <BuyPassLink assessment={assessment} variant="secondary" />;
+
+  const pass = formatNationalPassName(trip);
+  const outcome = formatOutcome(assessment.verdict.outcome);
+  return (
+    <Notice
+      tone="neutral"
+      message={t`The verdict on the ${pass} alone, on your own routes and start day, is “${outcome}”.`}
+      action={{ label: t`View verdict`, onPress: () => router.navigate(`/trips/${trip.id}/verdict`) }}
+    />
+  );
+}
+
+export function SellerLink({ trip, product }: { trip: Trip; product: Product }) {
+  const { openWebsite, failureMessage } = useOpenWebsite();
+  if (product.kind === 'pass' && product.family.scope === 'national') return <NationalPassLink trip={trip} />;
+
+  const name = formatProductName(product);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={ExternalLink}
+        label={t`Official page`}
+        aria-label={t`Official page: ${name}`}
+        onPress={() => openWebsite(product.family.url)}
+      />
+      {failureMessage !== null && <Notice tone="negative" message={failureMessage} />}
+    </>
+  );
+}

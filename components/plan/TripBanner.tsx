@@ -1,0 +1,41 @@
+import { t } from '@lingui/core/macro';
+import { useRouter } from 'expo-router';
+
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Column } from '@/components/ui/Layout';
+import { NoVerdictNotice } from '@/components/verdict/NoVerdictNotice';
+import { VerdictNotices } from '@/components/verdict/VerdictNotices';
+import { usePlanActions } from '@/hooks/usePlanActions';
+import { useTripAdvice } from '@/hooks/useTripAdvice';
+import type { Trip } from '@/models/trips/records';
+
+import { PlanBanner } from './PlanBanner';
+import { PlanOfferNotice } from './PlanOfferNotice';
+
+/** The answer at the top of a saved trip, with the way to act on it. */
+export function TripBanner({ trip }: { trip: Trip }) {
+  const state = useTripAdvice(trip);
+  const router = useRouter();
+  const { adoptPlan, applyFix } = usePlanActions(trip.id);
+  const { assessment, advice, isSearching } = state;
+  if (assessment.kind !== 'judged') return <NoVerdictNotice assessment={assessment} />;
+  return (
+    <Column gap="sm">
+      <PlanBanner state={state} verdict={assessment.verdict} settings={trip} />
+      <ButtonRow>
+        <Button variant="secondary" label={t`What to buy`} onPress={() => router.navigate(`/trips/${trip.id}/plan`)} />
+        {!trip.isPlanInUse && (
+          <Button
+            variant="secondary"
+            label={t`Use this plan`}
+            disabled={!advice || isSearching}
+            onPress={() => advice && adoptPlan(advice.best)}
+          />
+        )}
+      </ButtonRow>
+      {advice && <PlanOfferNotice trip={trip} advice={advice} />}
+      <VerdictNotices notices={assessment.decisiveNotices} onFix={applyFix} />
+    </Column>
+  );
+}

@@ -1,0 +1,21 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import type { AdviceTerms } from '@/models/plan/adviceTypes';
+import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
+import type { Leg, Trip } from '@/models/trips/records';
+
+import { useAdviceTerms } from './useAdviceTerms';
+import { type Engine, useEngine } from './useEngine';
+import { useLegs } from './useLegs';
+
+const evaluateStoredPlan = weakMapMemoize((engine: Engine, legs: readonly Leg[], terms: AdviceTerms) =>
+  engine.evaluatePlan(legs, terms.purchases, terms),
+);
+
+/** Returns the plan that the trip stores, which needs no search, or null while none is in use. */
+export function usePlanInUse(trip: Trip): EvaluatedPlan<Leg> | null {
+  const engine = useEngine();
+  const legs = useLegs(trip.id);
+  const terms = useAdviceTerms(trip);
+  return trip.isPlanInUse ? evaluateStoredPlan(engine, legs, terms) : null;
+}
