@@ -6,7 +6,7 @@ interface JapaneseLayout {
   lines: string[];
 }
 
-const MIN_FONT_SIZE = 16;
+const MIN_FONT_SIZE = 14;
 const MAX_FONT_SIZE = 120;
 const LINE_HEIGHT_RATIO = 1.35;
 

@@ -11,19 +11,22 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-export function EmergencyBanner() {
+/** `isCompact` leaves room for search results above the keyboard. */
+export function EmergencyBanner({ isCompact }: { isCompact: boolean }) {
   const router = useRouter();
   const { accent, onAccent } = useTheme();
   return (
     <Touchable onPress={() => router.push('/help/numbers')} style={[styles.banner, { backgroundColor: accent }]}>
       <Icon glyph={Phone} size={24} color={onAccent} />
       <Column isFlexible>
-        <AppText variant="heading" color={onAccent}>
-          {t`Emergency numbers`}
+        <AppText variant={isCompact ? 'label' : 'heading'} color={onAccent}>
+          {isCompact ? t`Emergency numbers: 119, 110` : t`Emergency numbers`}
         </AppText>
-        <AppText variant="label" color={onAccent}>
-          {t`Ambulance or fire 119 · Police\u00a0110`}
-        </AppText>
+        {!isCompact && (
+          <AppText variant="label" color={onAccent}>
+            {t`Ambulance or fire 119 · Police\u00a0110`}
+          </AppText>
+        )}
       </Column>
       <Icon glyph={ChevronRight} color={onAccent} />
     </Touchable>

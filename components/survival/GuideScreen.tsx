@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useGuideProgress } from '@/hooks/useGuideProgress';
+import { useIsStoreTemporary } from '@/hooks/useIsStoreTemporary';
 import { useSurvivalKit } from '@/hooks/useSurvivalKit';
 import { useTrack } from '@/hooks/useTrack';
 import type { Guide } from '@/models/content/survival/types';
@@ -23,12 +24,20 @@ import { TermNotes } from './TermNotes';
 function GuideView({ guide }: { guide: Guide }) {
   const { listGuideTexts } = useSurvivalKit();
   const { doneStepIndexes, toggleStep, clearProgress } = useGuideProgress(guide.id);
+  const isStoreTemporary = useIsStoreTemporary();
   const track = useTrack();
   useEffect(() => track({ name: 'guide_opened' }), [track]);
 
   const progressBar = doneStepIndexes.length > 0 && (
     <Row justify="space-between" isWrapping>
-      <AppText variant="label">{formatGuideProgress(guide, doneStepIndexes)}</AppText>
+      <Column>
+        <AppText variant="label">{formatGuideProgress(guide, doneStepIndexes)}</AppText>
+        {isStoreTemporary && (
+          <AppText variant="caption" isMuted>
+            {t`Ticks are not saved`}
+          </AppText>
+        )}
+      </Column>
       <Button variant="link" icon={RotateCcw} label={t`Clear ticks`} onPress={clearProgress} />
     </Row>
   );

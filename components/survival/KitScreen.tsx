@@ -8,6 +8,7 @@ import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { useIsStoreTemporary } from '@/hooks/useIsStoreTemporary';
 import { useStarredPhrases } from '@/hooks/useStarredPhrases';
 import { useSurvivalKit } from '@/hooks/useSurvivalKit';
 
@@ -21,6 +22,7 @@ const MAX_QUERY_LENGTH = 120;
 function KitContents() {
   const router = useRouter();
   const { findPhrase } = useSurvivalKit();
+  const isStoreTemporary = useIsStoreTemporary();
   const starredPhrases = useStarredPhrases().starredPhraseIds.flatMap((phraseId) => findPhrase(phraseId) ?? []);
   return (
     <>
@@ -34,7 +36,7 @@ function KitContents() {
           onPress={() => router.push('/help/signs')}
         />
       </ListCard>
-      {starredPhrases.length === 0 && (
+      {starredPhrases.length === 0 && !isStoreTemporary && (
         <AppText variant="caption" isMuted>
           {t`Star a phrase to keep it at the top of this screen, ready to show.`}
         </AppText>
@@ -57,7 +59,7 @@ export function KitScreen() {
         onChangeText={setQuery}
         onFocus={prepareKitSearch}
       />
-      <EmergencyBanner />
+      <EmergencyBanner isCompact={query !== ''} />
       {matches ? <KitSearchResults {...matches} onClear={() => setQuery('')} /> : <KitContents />}
     </Screen>
   );

@@ -46,13 +46,11 @@ export function KitSearchResults({ entries, signs, onClear }: KitMatches & { onC
   return (
     <>
       {entries.length > 0 && (
-        <Section title={t`Best matches`}>
-          <ListCard>
-            {entries.map((entry) => (
-              <EntryRow key={`${entry.kind}/${entry.id}`} entry={entry} />
-            ))}
-          </ListCard>
-        </Section>
+        <ListCard>
+          {entries.map((entry) => (
+            <EntryRow key={`${entry.kind}/${entry.id}`} entry={entry} />
+          ))}
+        </ListCard>
       )}
       {signs.length > 0 && (
         <Section title={t`Signs`}>

@@ -2,20 +2,16 @@ import { t } from '@lingui/core/macro';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
-import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { useRideContext } from '@/hooks/useRideContext';
-import { useStarredPhrases } from '@/hooks/useStarredPhrases';
 import { useSurvivalKit } from '@/hooks/useSurvivalKit';
-import { useTheme } from '@/hooks/useTheme';
 import type { Phrase } from '@/models/content/survival/types';
 import {
   fillSlots,
@@ -32,22 +28,8 @@ import { PhraseActions } from './PhraseActions';
 import { PhraseStaffCard } from './PhraseStaffCard';
 import { SlotField } from './SlotField';
 import { SlotPrompt } from './SlotPrompt';
+import { StarButton } from './StarButton';
 import { TermNotes } from './TermNotes';
-
-function StarButton({ phraseId }: { phraseId: string }) {
-  const theme = useTheme();
-  const { starredPhraseIds, toggleStar } = useStarredPhrases();
-  const isStarred = starredPhraseIds.includes(phraseId);
-  return (
-    <IconButton
-      icon={Star}
-      label={isStarred ? t`Remove star` : t`Star this phrase`}
-      color={isStarred ? theme.accent : theme.ink}
-      isFilled={isStarred}
-      onPress={() => toggleStar(phraseId)}
-    />
-  );
-}
 
 function PhraseCard({ en, ja, romaji }: ReturnType<typeof fillSlots>) {
   return (

@@ -50,14 +50,14 @@ function StaffCardContent({ ja, en, answers = [], slotValues, onClose }: StaffCa
   return (
     <View style={[styles.fill, isSideBySide && styles.sideBySide, safeAreaPadding, { backgroundColor: theme.surface }]}>
       <View style={hasAnswers && !isSideBySide ? styles.upperMessage : [styles.fill, bottomPadding]}>
-        <Row gap="xs" align="flex-start" style={styles.header}>
+        <Row gap="xs" align="flex-start" style={[styles.header, { borderColor: theme.border }]}>
           <IconButton icon={X} label={t`Close`} onPress={onClose} />
           <ScrollView
             tabIndex={0}
             style={[styles.fill, { maxHeight: height * MAX_MEANING_HEIGHT_RATIO }]}
             contentContainerStyle={styles.meaning}
           >
-            <AppText variant={isCompact ? 'caption' : 'body'}>{en}</AppText>
+            <AppText variant={isCompact ? 'caption' : 'body'}>{en.replaceAll('\n', ' · ')}</AppText>
           </ScrollView>
         </Row>
         <View style={styles.japanese}>
@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   upperMessage: { flexGrow: 1 },
-  header: { paddingLeft: space.xs, paddingRight: space.md },
+  header: { paddingLeft: space.xs, paddingRight: space.md, borderBottomWidth: 1 },
   meaning: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: space.xs },
   japanese: { flexGrow: 1, minHeight: MIN_JAPANESE_HEIGHT, marginHorizontal: space.md, marginVertical: space.xs },
   bottomPanel: { flexShrink: 1, borderTopWidth: 4 },

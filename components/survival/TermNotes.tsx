@@ -1,13 +1,13 @@
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Layout';
-import { IC_CARD_EXPLANATION, SEAT_EXPLANATIONS } from '@/constants/terms';
-import { type ContentText, translateContent } from '@/utils/i18n';
+import { explainIcCard, explainSeat } from '@/components/wording/termText';
+import type { ContentText } from '@/utils/i18n';
 
 const TERMS = [
-  { pattern: /\bIC card/, explanation: IC_CARD_EXPLANATION },
-  { pattern: /\breserved seat/i, explanation: SEAT_EXPLANATIONS.reserved },
-  { pattern: /\bunreserved/i, explanation: SEAT_EXPLANATIONS.unreserved },
-  { pattern: /\bGreen\b/, explanation: SEAT_EXPLANATIONS.green },
+  { pattern: /\bIC card/, explainTerm: explainIcCard },
+  { pattern: /\breserved seat/i, explainTerm: () => explainSeat('reserved') },
+  { pattern: /\bunreserved/i, explainTerm: () => explainSeat('unreserved') },
+  { pattern: /\bGreen\b/, explainTerm: () => explainSeat('green') },
 ];
 
 /** Explains the railway terms that occur in the English source of `texts`. */
@@ -16,9 +16,9 @@ export function TermNotes({ texts }: { texts: readonly ContentText[] }) {
   if (terms.length === 0) return null;
   return (
     <Column gap="xs">
-      {terms.map(({ explanation }) => (
-        <AppText key={explanation} variant="caption" isMuted>
-          {translateContent(explanation)}
+      {terms.map(({ pattern, explainTerm }) => (
+        <AppText key={pattern.source} variant="caption" isMuted>
+          {explainTerm()}
         </AppText>
       ))}
     </Column>

@@ -156,6 +156,41 @@ describe('emergency numbers', () => {
   });
 });
 
+describe.each([
+  ['damaged', { savedData: '{"trips":' }],
+  ['newer', { savedData: '{"formatVersion":999}' }],
+  ['blocked', { services: { storage: { getItem: () => Promise.reject(new Error('Access denied')) } } }],
+])('with %s saved data', (_name, options) => {
+  test('119 can be dialled from the kit tab', async () => {
+    const { services } = await renderApp({ url: '/kit', ...options });
+    await pressControl(/^Emergency numbers/);
+    await pressControl('Call 119');
+    expect(services.openUrl).toHaveBeenCalledWith('tel:119');
+  });
+
+  test('a phrase with a station reaches its staff card', async () => {
+    await renderApp({ url: '/help/categories/gate-problem', ...options });
+    await pressControl('Show to staff: I got on at ____.');
+    await typeText('Search stations', 'Inuboh');
+    await pressControl(/^Use “Inuboh”/);
+    expect(screen.getByText('Inubohから乗りました。')).toBeOnTheScreen();
+  });
+
+  test('a guide takes a tick and says that it is not saved', async () => {
+    await renderApp({ url: '/help/guides/gate-closed', ...options });
+    await pressControl(/^Step 1/, 'checkbox');
+    expect(screen.getByText('1 of 5 steps done')).toBeOnTheScreen();
+    expect(screen.getByText('Ticks are not saved')).toBeOnTheScreen();
+  });
+
+  test('a star is refused with the reason', async () => {
+    await renderApp({ url: '/help/phrases/where-toilet', ...options });
+    await pressControl('Star this phrase');
+    expect(await screen.findByText(/A star cannot be saved/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Remove star' })).toBeNull();
+  });
+});
+
 test('the signs screen switches between groups', async () => {
   await renderApp({ url: '/help/signs' });
   await pressControl('Cars and seats', 'radio');
