@@ -109,6 +109,7 @@ test('a double tap on a row’s Show button picks no reply', async ({ page }) =>
 test('a seat request from "How to ride this" shows the traveller’s own journey', async ({ page }) => {
   await page.goto('/checker?from=tokyo&to=kyoto');
   await page.getByRole('button', { name: 'How to ride this' }).first().tap();
-  await page.getByRole('button', { name: 'Reserve seats with a pass' }).tap();
-  await expect(getStaffCard(page)).toContainText('1月15日（金）大人1名【ひかり・指定席】東京→京都');
+  await page.getByRole('button', { name: 'Buy the tickets' }).tap();
+  await expect(getStaffCard(page)).toContainText('1月15日（金）大人1名');
+  await expect(getStaffCard(page)).toContainText('【ひかり・指定席】東京→京都');
 });

@@ -3,7 +3,7 @@ import { fillSlots } from '@/utils/phraseSlots';
 
 import { listEmergencyNumbers, listGuides, listGuideTexts, listPhrases, listSignGroups } from '../kit';
 import type { Guide, Phrase, Sign } from '../types';
-import type { KitEntry } from './types';
+import type { KitEntry, SearchLanguage } from './types';
 
 /** Exactly one of `entry` and `sign` is present. */
 export interface SearchDocument {
@@ -12,6 +12,7 @@ export interface SearchDocument {
   entry?: KitEntry;
   sign?: Sign;
   title: string;
+  keywords?: string;
   japanese?: string;
   body?: string;
 }
@@ -59,11 +60,12 @@ function buildSignDocument(sign: Sign): SearchDocument {
 }
 
 /** Lists everything that the search can find, with its text in the active language. */
-export function listDocuments(): SearchDocument[] {
-  return [
+export function listDocuments(keywords: SearchLanguage['keywords']): SearchDocument[] {
+  const documents = [
     buildNumbersDocument(),
     ...listGuides().map(buildGuideDocument),
     ...listPhrases().map(buildPhraseDocument),
     ...listSignGroups().flatMap((group) => group.signs.map(buildSignDocument)),
   ];
+  return documents.map((document) => ({ ...document, keywords: keywords[document.key] }));
 }

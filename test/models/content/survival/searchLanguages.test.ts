@@ -8,7 +8,7 @@ describe.each(Object.entries(LANGUAGES_BY_LOCALE))('the %s vocabulary', (_locale
   const { vocabulary, keywords, emergencies } = language;
 
   test('names only documents that exist', () => {
-    const documentKeys = listDocuments().map((document) => document.key);
+    const documentKeys = listDocuments(keywords).map((document) => document.key);
     expect(Object.keys({ ...keywords, ...emergencies }).filter((key) => !documentKeys.includes(key))).toEqual([]);
   });
 
