@@ -1,6 +1,12 @@
 /** Work that yields wherever it can be paused. */
 export type Steps<Result = void> = Generator<void, Result>;
 
+export function runSteps<Result>(steps: Steps<Result>): Result {
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
 interface SteppedGetter<Value> {
   /** Runs the steps that remain, and returns the cached value. */
   (): Value;

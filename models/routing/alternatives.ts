@@ -1,43 +1,24 @@
-import { listUnavailableRuns } from './availability';
 import type { Corridor } from './corridor';
 import { getQueryCosts } from './costs';
-import { type DirectedRun, getGraph } from './graph';
 import { isDistinctRoute } from './overlap';
 import { connectEnds } from './paths';
 import { revisitsStation } from './routes';
 import type { Route } from './types';
 import { findViaRide, listViaRouteRides, type ViaRide } from './viaRides';
-import { INFINITE_COST } from './weights';
 
 /** The least share of a route's cost that the running time of the ride which defines it must have. */
 const MIN_RIDE_SHARE = 0.09;
 const MAX_ALTERNATIVE_COUNT = 4;
 const MAX_VIA_ROUTE_COUNT = 12;
 
-/** Lists the runs that a route in the corridor can board with at least `minSeconds` left to ride. */
-function listBoardableRuns({ query, forward }: Corridor, minSeconds: number): Set<DirectedRun> {
-  const departures = getGraph()
-    .nodes.filter(({ index }) => forward.departureCosts[index]! < INFINITE_COST)
-    .flatMap((node) => node.departures);
-  const runs = new Set<DirectedRun>();
-  for (const { directedRun, stopIndex } of [...forward.entries, ...departures]) {
-    const { run, step } = directedRun;
-    const { elapsedSeconds } = run.pattern;
-    const secondsBefore = elapsedSeconds[run.stops[stopIndex]!.offset]!;
-    const secondsLeft = step > 0 ? elapsedSeconds[elapsedSeconds.length - 1]! - secondsBefore : secondsBefore;
-    if (secondsLeft >= minSeconds) runs.add(directedRun);
-  }
-  for (const directedRun of listUnavailableRuns(query, 'forward')) runs.delete(directedRun);
-  return runs;
-}
-
 const hasChange = ({ boarding, alighting }: ViaRide) => Number(boarding.path !== null || alighting.path !== null);
 
 /** Lists the rides that define a sensible route: the direct ones, and then the others by that route's cost. */
-function listViaRides(corridor: Corridor): ViaRide[] {
+export function listViaRides(corridor: Corridor): ViaRide[] {
   const costs = getQueryCosts(corridor.query);
-  const minSeconds = corridor.backward.bestPath!.cost * MIN_RIDE_SHARE;
-  return [...listBoardableRuns(corridor, minSeconds)]
+  const minSeconds = corridor.bestCost * MIN_RIDE_SHARE;
+  return [...corridor.runCosts.keys()]
+    .filter(({ run }) => run.pattern.elapsedSeconds.at(-1)! >= minSeconds)
     .map((directedRun) => findViaRide(corridor, costs, directedRun, corridor.maxCost))
     .filter((ride) => ride !== null)
     .filter((ride) => ride.seconds >= minSeconds)

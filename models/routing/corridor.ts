@@ -1,5 +1,9 @@
+import { getOrigin } from './ends';
+import { type DirectedRun, getGraph } from './graph';
+import { findLowerBounds } from './lowerBounds';
 import { connectEnds, listPathRides } from './paths';
-import { searchPaths } from './search';
+import { type Path, searchPaths, type SearchScope } from './search';
+import { createSearchSetup } from './searchSetup';
 import type { Route, RouteQuery } from './types';
 import type { SearchPair } from './viaRides';
 import { convertMinutesToCost, INFINITE_COST } from './weights';
@@ -9,32 +13,76 @@ export type CorridorQuery = Omit<RouteQuery, 'requiredRides' | 'excludedChangeSt
 /** The part of the network that the sensible routes of a query use. */
 export interface Corridor extends SearchPair {
   query: CorridorQuery;
+  /** The corridor's runs, each with the least that a route on it may cost. */
+  runCosts: ReadonlyMap<DirectedRun, number>;
   bestRoute: Route;
+  bestCost: number;
   /** The cost up to which a route is sensible. */
   maxCost: number;
-  /** For `findRoute`. It keeps the search exact, if no ride or change costs less than it does in `query`. */
-  lowerBounds: Int32Array;
-  /** For `findRoute`. It confines the changes of a search with any costs to the corridor. */
-  confinement: Int32Array;
+  /** Lower bounds for any query between the same ends in which no ride or change costs less than in `query`. */
+  remainingCosts: Int32Array;
 }
 
 /** A sensible route may cost a base amount plus a share of the best route's cost more than it, up to a maximum. */
 const BASE_EXTRA_COST = convertMinutesToCost(22);
 const EXTRA_COST_SHARE = 0.3;
-const MAX_EXTRA_COST = convertMinutesToCost(60);
+const MAX_EXTRA_COST = convertMinutesToCost(50);
 
-/** Searches from the destination, and then from the origin as A*. Returns null if there is no route. */
-export function findCorridor(query: CorridorQuery): Corridor | null {
-  const backward = searchPaths(query, { direction: 'backward' });
-  if (!backward.bestPath) return null;
+/** A city has countless slightly worse routes, so a scope allows less for a ride without a surcharge. */
+const MAX_ORDINARY_RIDE_EXTRA_COST = convertMinutesToCost(20);
 
-  // The backward search settled every label below `bestCost`, so the true value of any other is at least that.
-  const bestCost = backward.bestPath.cost;
-  const lowerBounds = backward.departureCosts.map((cost) => (cost < bestCost ? cost : bestCost));
-  const margin = Math.min(BASE_EXTRA_COST + Math.round(bestCost * EXTRA_COST_SHARE), MAX_EXTRA_COST);
-  const maxCost = bestCost + margin;
-  const forward = searchPaths(query, { remainingCosts: lowerBounds, margin, maxCost });
-  const bestRoute = connectEnds(query, listPathRides(forward.bestPath, 'forward'));
-  const confinement = forward.arrivalCosts.map((cost) => (cost < INFINITE_COST ? 0 : INFINITE_COST));
-  return bestRoute && { query, forward, backward, bestRoute, maxCost, lowerBounds, confinement };
+function getMaxSensibleCost({ cost }: Path): number {
+  return cost + Math.min(BASE_EXTRA_COST + Math.round(cost * EXTRA_COST_SHARE), MAX_EXTRA_COST);
+}
+
+/**
+ * Searches from the destination and then from the origin, both as A*. `getMaxCost` is given the best backward path.
+ * Returns null if there is no route.
+ */
+export function findCorridor(query: CorridorQuery, getMaxCost = getMaxSensibleCost): Corridor | null {
+  const originBounds = findLowerBounds(getOrigin(query), query);
+  const backwardOptions = { remainingCosts: originBounds?.departureCosts, getMaxCost };
+  const backward = searchPaths(createSearchSetup(query, 'backward'), backwardOptions);
+  const bestRoute = connectEnds(query, listPathRides(backward.bestPath, 'backward'));
+  if (!backward.bestPath || !bestRoute) return null;
+
+  // A label is exact unless every route through its node costs at least `maxCost`.
+  const maxCost = getMaxCost(backward.bestPath);
+  const remainingCosts = backward.departureCosts.slice();
+  for (let index = 0; index < remainingCosts.length; index++) {
+    const outsideCost = maxCost - (originBounds ? originBounds.arrivalCosts[index]! : 0);
+    if (outsideCost < remainingCosts[index]!) remainingCosts[index] = outsideCost;
+  }
+
+  const runCosts = new Map<DirectedRun, number>();
+  const forward = searchPaths(createSearchSetup(query, 'forward'), {
+    remainingCosts,
+    maxCost,
+    getMaxCost: () => maxCost,
+    onUsefulRide: (directedRun, cost) => {
+      if (cost < (runCosts.get(directedRun) ?? maxCost)) runCosts.set(directedRun, cost);
+    },
+  });
+  return { query, forward, backward, runCosts, bestRoute, bestCost: backward.bestPath.cost, maxCost, remainingCosts };
+}
+
+/** Lists the corridor's expresses, and its other runs that are on or near the best route. */
+export function listMainRuns({ runCosts, bestCost }: Corridor): DirectedRun[] {
+  return [...runCosts]
+    .filter(([{ run }, cost]) => run.pattern.service.hasSurcharge || cost <= bestCost + MAX_ORDINARY_RIDE_EXTRA_COST)
+    .map(([directedRun]) => directedRun);
+}
+
+/** Returns the scope of `runs` and the corridor's interchanges. */
+export function createCorridorScope({ forward }: Corridor, runs: readonly DirectedRun[]): SearchScope {
+  const excludedRuns = new Uint8Array(getGraph().directedRuns.length).fill(1);
+  const initialArrivalCosts = new Int32Array(forward.arrivalCosts.length);
+  for (const { index, firstCall } of runs) {
+    excludedRuns[index] = 0;
+    for (let call = firstCall; call; call = call.nextCall) {
+      const nodeIndex = call.arrivalNode.index;
+      if (forward.arrivalCosts[nodeIndex]! < INFINITE_COST) initialArrivalCosts[nodeIndex] = INFINITE_COST;
+    }
+  }
+  return { initialArrivalCosts, excludedRuns };
 }

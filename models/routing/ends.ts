@@ -1,8 +1,11 @@
+import QuickLRU from 'quick-lru';
+
 import { findStation } from '@/models/content/network';
 import type { Line } from '@/models/content/types';
 import { minBy } from '@/utils/collections';
+import { memoizeByIdentity } from '@/utils/lazy';
 
-import type { CostTable } from './costs';
+import { getGoalCosts, type GoalCosts } from './goalCosts';
 import { type Departure, getDirectedRun, getStopPlatforms } from './graph';
 import { getRunIndex, type RunStop } from './runs';
 import type { RouteEnds, RouteQuery } from './types';
@@ -10,7 +13,7 @@ import { getWalkMinutes, listWalkableStationIds } from './walks';
 import { convertMinutesToCost } from './weights';
 
 /** The stations at which a route may start, or those at which it may end. The first is the usual one. */
-type End = readonly string[];
+export type End = readonly string[];
 
 /** A first boarding, with the cost of reaching it from its end of the route. */
 export interface Access extends Departure {
@@ -30,7 +33,7 @@ export function getDestination({ toStationId, otherToStationIds = [] }: RouteEnd
   return [toStationId, ...otherToStationIds];
 }
 
-function listReachableStationIds(end: End): string[] {
+export function listReachableStationIds(end: End): string[] {
   return [...new Set(end.flatMap(listWalkableStationIds))];
 }
 
@@ -45,30 +48,46 @@ export function listEndLines(ends: RouteEnds): Line[] {
   return stationIds.flatMap((stationId) => findStation(stationId)?.lines ?? []);
 }
 
-function createAccess({ run, stopIndex }: RunStop, step: number, cost: number): Access {
-  const directedRun = getDirectedRun(run, step);
-  let nextCall = directedRun.firstCall;
-  while (nextCall && (nextCall.stopIndex - stopIndex) * step <= 0) nextCall = nextCall.nextCall;
-  return { directedRun, stopIndex, nextCall, cost };
+/** Lists every way to leave a station. `getCost` is given the run's stop there, and its direction. */
+export function listStationAccesses(stationId: string, getCost: (stop: RunStop, step: number) => number): Access[] {
+  const accesses: Access[] = [];
+  for (const stop of getRunIndex().stopsByStationId.get(stationId) ?? []) {
+    const { run, stopIndex } = stop;
+    for (const step of [1, -1]) {
+      if (!run.stops[stopIndex + step]) continue;
+      const directedRun = getDirectedRun(run, step);
+      let nextCall = directedRun.firstCall;
+      while (nextCall && (nextCall.stopIndex - stopIndex) * step <= 0) nextCall = nextCall.nextCall;
+      accesses.push({ directedRun, stopIndex, nextCall, cost: getCost(stop, step) });
+    }
+  }
+  return accesses;
 }
 
-/** Lists every way to leave `end`. Reversed, they are the ways to arrive there. */
-export function listAccesses(end: End, { avoidsEndWalks }: RouteQuery, costs: CostTable): Access[] {
-  const accesses: Access[] = [];
-  for (const stationId of listReachableStationIds(end)) {
+function buildAccesses(end: End, avoidsEndWalks: boolean, costs: GoalCosts): Access[] {
+  return listReachableStationIds(end).flatMap((stationId) => {
     const endStationId = getNearestStationId(end, stationId);
     const walkMinutes = getWalkMinutes(endStationId, stationId);
     const extraCost = convertMinutesToCost(
       (endStationId === end[0] ? 0 : OTHER_STATION_MINUTES) +
         (avoidsEndWalks && walkMinutes > 0 ? AVOIDED_END_WALK_MINUTES : 0),
     );
-    for (const stop of getRunIndex().stopsByStationId.get(stationId) ?? []) {
-      for (const step of [1, -1]) {
-        if (!stop.run.stops[stop.stopIndex + step]) continue;
-        const cost = costs.getAccessCost(getStopPlatforms(stop, step), walkMinutes) + extraCost;
-        accesses.push(createAccess(stop, step, cost));
-      }
-    }
-  }
+    return listStationAccesses(
+      stationId,
+      (stop, step) => costs.getAccessCost(getStopPlatforms(stop, step), walkMinutes) + extraCost,
+    );
+  });
+}
+
+// One answer makes several searches between the same ends.
+const getRecentAccesses = memoizeByIdentity((_costs: GoalCosts) => new QuickLRU<string, Access[]>({ maxSize: 8 }));
+
+/** Lists every way to leave `end`. Reversed, they are the ways to arrive there. */
+export function listAccesses(end: End, query: RouteQuery): readonly Access[] {
+  const { avoidsEndWalks = false } = query;
+  const costs = getGoalCosts(query);
+  const cacheKey = `${end.join()} ${avoidsEndWalks}`;
+  const accesses = getRecentAccesses(costs).get(cacheKey) ?? buildAccesses(end, avoidsEndWalks, costs);
+  getRecentAccesses(costs).set(cacheKey, accesses);
   return accesses;
 }

@@ -12,6 +12,7 @@ export const EXTENDED_RIDE_DISCOUNT = 0.5;
 /** Rough stand-ins for the fare of a ride outside `preferredRides`. */
 const UNPREFERRED_COST_PER_TENTH_KM = convertMinutesToCost(0.15);
 const UNPREFERRED_STOP_COST = convertMinutesToCost(8);
+const UNPREFERRED_SURCHARGE_STOP_COST = convertMinutesToCost(20);
 
 /** What a filter accepts of a run: all of it, none of it, or the tenths of a km of each hop. */
 type Acceptance = 'all' | 'none' | readonly number[];
@@ -37,6 +38,11 @@ const getAcceptances = memoizeByIdentity((filter: RideFilter) =>
   }),
 );
 
+/** Returns equal strings for two filters that treat `run` alike. */
+export function describeAcceptance(filter: RideFilter, run: Run): string {
+  return String(getAcceptances(filter)(run));
+}
+
 /** True if `filter` accepts any section of the ride between two stops of `run`. */
 export function matchesRide(filter: RideFilter, run: Run, stopIndex: number, otherStopIndex: number): boolean {
   const acceptance = getAcceptances(filter)(run);
@@ -49,7 +55,9 @@ export function matchesRide(filter: RideFilter, run: Run, stopIndex: number, oth
 function listRejectedTenthsKm({ pattern, stops }: Run, acceptance: Acceptance): number[] {
   return stops.slice(1).map((stop, hop) => {
     if (acceptance === 'all') return 0;
-    return getRunningTenthsKm(pattern, stops[hop]!.offset, stop.offset) - (acceptance === 'none' ? 0 : acceptance[hop]!);
+    return (
+      getRunningTenthsKm(pattern, stops[hop]!.offset, stop.offset) - (acceptance === 'none' ? 0 : acceptance[hop]!)
+    );
   });
 }
 
@@ -58,15 +66,19 @@ export function applyExtendedRides(costs: HopCosts, run: Run, filter: RideFilter
   if (acceptance === 'none') return costs;
   const rejectedTenthsKm = listRejectedTenthsKm(run, acceptance);
   const getDiscount = (hop: number) =>
-    Math.round(getRunningSeconds(run.pattern, run.stops[hop]!.offset, run.stops[hop + 1]!.offset) * EXTENDED_RIDE_DISCOUNT);
+    Math.round(
+      getRunningSeconds(run.pattern, run.stops[hop]!.offset, run.stops[hop + 1]!.offset) * EXTENDED_RIDE_DISCOUNT,
+    );
   return {
     ...costs,
     rideCosts: costs.rideCosts.map((cost, hop) => (rejectedTenthsKm[hop] ? cost : cost - getDiscount(hop))),
   };
 }
 
-function addUnpreferredCosts(costs: HopCosts, rejectedTenthsKm: readonly number[]): HopCosts {
-  const addStopCost = (cost: number, hop: number) => cost + (rejectedTenthsKm[hop] ? UNPREFERRED_STOP_COST : 0);
+function addUnpreferredCosts(costs: HopCosts, run: Run, acceptance: Acceptance): HopCosts {
+  const rejectedTenthsKm = listRejectedTenthsKm(run, acceptance);
+  const stopCost = run.pattern.service.hasSurcharge ? UNPREFERRED_SURCHARGE_STOP_COST : UNPREFERRED_STOP_COST;
+  const addStopCost = (cost: number, hop: number) => cost + (rejectedTenthsKm[hop] ? stopCost : 0);
   return {
     rideCosts: costs.rideCosts.map((cost, hop) => cost + rejectedTenthsKm[hop]! * UNPREFERRED_COST_PER_TENTH_KM),
     firstStopCosts: costs.firstStopCosts.map(addStopCost),
@@ -80,8 +92,8 @@ const whollyUnpreferredCosts = new WeakMap<HopCosts, HopCosts>();
 export function applyPreferredRides(costs: HopCosts, run: Run, filter: RideFilter): HopCosts {
   const acceptance = getAcceptances(filter)(run);
   if (acceptance === 'all') return costs;
-  if (acceptance !== 'none') return addUnpreferredCosts(costs, listRejectedTenthsKm(run, acceptance));
-  const sharedCosts = whollyUnpreferredCosts.get(costs) ?? addUnpreferredCosts(costs, listRejectedTenthsKm(run, 'none'));
+  if (acceptance !== 'none') return addUnpreferredCosts(costs, run, acceptance);
+  const sharedCosts = whollyUnpreferredCosts.get(costs) ?? addUnpreferredCosts(costs, run, 'none');
   whollyUnpreferredCosts.set(costs, sharedCosts);
   return sharedCosts;
 }

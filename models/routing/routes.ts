@@ -1,7 +1,7 @@
 import { describeChange, getAlightingPlatforms, getBoardingPlatforms } from './platforms';
 import { buildRides } from './rides';
 import { estimateWaitMinutes } from './runningTimes';
-import type { Boarding, Ride, Route } from './types';
+import type { Boarding, Ride, RideFilter, Route } from './types';
 import { getWalkMinutes } from './walks';
 
 const getWaitMinutes = ({ service, runsPerDay }: Ride) => estimateWaitMinutes(service, runsPerDay);
@@ -79,6 +79,10 @@ export function isSameRoute(first: Route, second: Route): boolean {
       return service === other.service && fromStationId === other.fromStationId && toStationId === other.toStationId;
     })
   );
+}
+
+export function isWhollyAccepted({ rides }: Route, filter: RideFilter): boolean {
+  return rides.every(({ service, sections }) => sections.every((section) => filter(service, section)));
 }
 
 export function hasEndWalk({ fromStationId, toStationId, rides }: Route): boolean {

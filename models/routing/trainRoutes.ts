@@ -5,6 +5,7 @@ import { getQueryCosts } from './costs';
 import { getGraph } from './graph';
 import { connectEnds } from './paths';
 import { searchPaths } from './search';
+import { createSearchSetup } from './searchSetup';
 import type { RideFilter, Route, RouteEnds } from './types';
 import { findViaRide, listViaRouteRides } from './viaRides';
 import { convertMinutesToCost, INFINITE_COST } from './weights';
@@ -29,8 +30,8 @@ export function listSingleTrainRoutes(ends: RouteEnds, maxMinutes: number): Rout
   const query = { ...ends, allowedRides: isSurchargeFree };
   const maxCost = convertMinutesToCost(maxMinutes * MAX_COST_FACTOR + MAX_FIXED_COST_MINUTES);
   const searches = {
-    forward: searchPaths(query, { maxCost }),
-    backward: searchPaths(query, { direction: 'backward', maxCost }),
+    forward: searchPaths(createSearchSetup(query, 'forward'), { maxCost }),
+    backward: searchPaths(createSearchSetup(query, 'backward'), { maxCost }),
   };
   const surchargeFreeCost = searches.forward.bestPath?.cost ?? INFINITE_COST;
 

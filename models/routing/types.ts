@@ -63,7 +63,7 @@ export interface Boarding {
   toStationId: string;
 }
 
-export type RouteGoal = 'recommended' | 'fastest' | 'cheapest' | 'shortest';
+export type RouteGoal = 'recommended' | 'easiest' | 'fastest' | 'cheapest' | 'shortest';
 
 export type Direction = 'forward' | 'backward';
 

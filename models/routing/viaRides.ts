@@ -5,8 +5,6 @@ import type { CostTable } from './costs';
 import { EXTENDED_RIDE_DISCOUNT } from './filters';
 import { type DirectedRun, getOppositeRun } from './graph';
 import { getRunRides, listPathRides } from './paths';
-import { getRunningSeconds } from './patterns';
-import type { Run } from './runs';
 import type { Path, SearchResult } from './search';
 import type { Ride } from './types';
 import { INFINITE_COST } from './weights';
@@ -26,7 +24,7 @@ interface ReachedStop {
 
 /** A ride on one run, with the cost of the best route that includes it. */
 export interface ViaRide {
-  run: Run;
+  directedRun: DirectedRun;
   boarding: ReachedStop;
   alighting: ReachedStop;
   seconds: number;
@@ -35,8 +33,11 @@ export interface ViaRide {
   extendedRouteCost: number;
 }
 
-const getEntriesByRun = memoizeByIdentity(({ entries }: SearchResult) => groupBy(entries, (entry) => entry.directedRun));
+const getEntriesByRun = memoizeByIdentity(({ entries }: SearchResult) =>
+  groupBy(entries, (entry) => entry.directedRun),
+);
 
+/** Lists them in travel order. */
 function listReachedStops(search: SearchResult, directedRun: DirectedRun): ReachedStop[] {
   const entries = getEntriesByRun(search).get(directedRun) ?? [];
   const stops = entries.map(({ stopIndex, cost }): ReachedStop => ({ stopIndex, cost, path: null }));
@@ -45,37 +46,57 @@ function listReachedStops(search: SearchResult, directedRun: DirectedRun): Reach
     const cost = search.departureCosts[index]!;
     if (cost < INFINITE_COST) stops.push({ stopIndex: call.stopIndex, cost, path: search.departurePaths[index]! });
   }
-  return stops;
+  return entries.length > 0
+    ? stops.sort((first, second) => (first.stopIndex - second.stopIndex) * directedRun.step)
+    : stops;
 }
 
 /** Finds where to board and leave `directedRun`, riding it as far as it usefully goes, on a route of up to `maxCost`. */
 export function findViaRide(searches: SearchPair, costs: CostTable, directedRun: DirectedRun, maxCost: number) {
   const runCosts = costs.getRunCosts(directedRun);
-  const boardings = listReachedStops(searches.forward, directedRun);
-  if (!runCosts || boardings.length === 0) return null;
+  const alightings = listReachedStops(searches.backward, getOppositeRun(directedRun)).reverse();
+  if (!runCosts || alightings.length === 0) return null;
 
   const { run, step } = directedRun;
-  const alightings = listReachedStops(searches.backward, getOppositeRun(directedRun));
+  const { boardCosts, alightCosts } = runCosts;
+  const getElapsedSeconds = ({ stopIndex }: ReachedStop) =>
+    run.pattern.elapsedSeconds[run.stops[stopIndex]!.offset]! * step;
+  const getBoardingCost = (stop: ReachedStop) =>
+    stop.cost + boardCosts[stop.stopIndex]! + getElapsedSeconds(stop) * EXTENDED_RIDE_DISCOUNT;
+
+  const pendingBoardings = listReachedStops(searches.forward, directedRun);
+  let boarding: ReachedStop | undefined;
   let best: ViaRide | null = null;
-  for (const boarding of boardings) {
-    const onBoardCost = boarding.cost + runCosts.boardCosts[boarding.stopIndex]!;
-    for (const alighting of alightings) {
-      const routeCost = onBoardCost + runCosts.alightCosts[alighting.stopIndex]! + alighting.cost;
-      if (routeCost > maxCost || (alighting.stopIndex - boarding.stopIndex) * step <= 0) continue;
-      const fromOffset = run.stops[boarding.stopIndex]!.offset;
-      const seconds = getRunningSeconds(run.pattern, fromOffset, run.stops[alighting.stopIndex]!.offset);
-      const extendedRouteCost = routeCost - seconds * EXTENDED_RIDE_DISCOUNT;
-      if (best && best.extendedRouteCost <= extendedRouteCost) continue;
-      best = { run, boarding, alighting, seconds, routeCost, extendedRouteCost };
+  for (const alighting of alightings) {
+    while (pendingBoardings[0] && (alighting.stopIndex - pendingBoardings[0].stopIndex) * step > 0) {
+      const stop = pendingBoardings.shift()!;
+      if (!boarding || getBoardingCost(stop) < getBoardingCost(boarding)) boarding = stop;
+    }
+    if (!boarding) continue;
+    const routeCost =
+      boarding.cost + boardCosts[boarding.stopIndex]! + alightCosts[alighting.stopIndex]! + alighting.cost;
+    if (routeCost > maxCost) continue;
+    const seconds = getElapsedSeconds(alighting) - getElapsedSeconds(boarding);
+    const extendedRouteCost = routeCost - seconds * EXTENDED_RIDE_DISCOUNT;
+    if (!best || extendedRouteCost < best.extendedRouteCost) {
+      best = { directedRun, boarding, alighting, seconds, routeCost, extendedRouteCost };
     }
   }
   return best;
 }
 
 /** Lists all the rides of the best route that includes the ride. */
-export function listViaRouteRides({ run, boarding, alighting }: ViaRide): Ride[] {
+export function listViaRouteRides({ directedRun, boarding, alighting }: ViaRide): Ride[] {
   return listPathRides(boarding.path, 'forward').concat(
-    getRunRides(run, boarding.stopIndex, alighting.stopIndex),
+    getRunRides(directedRun.run, boarding.stopIndex, alighting.stopIndex),
     listPathRides(alighting.path, 'backward'),
   );
+}
+
+/** Lists the runs of the best route that includes the ride, in its direction of travel. */
+export function listViaRouteRuns({ directedRun, boarding, alighting }: ViaRide): DirectedRun[] {
+  const runs = [directedRun];
+  for (let path = boarding.path; path; path = path.previous) runs.push(path.departure.directedRun);
+  for (let path = alighting.path; path; path = path.previous) runs.push(getOppositeRun(path.departure.directedRun));
+  return runs;
 }

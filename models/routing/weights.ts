@@ -22,6 +22,22 @@ export interface Weights {
   perOccasionalStop: number;
 }
 
+const RECOMMENDED_WEIGHTS: Weights = {
+  perRide: 8,
+  perLimitedExpress: 15,
+  perShinkansen: 8,
+  perShinkansenJourney: 18,
+  perBus: 5,
+  perUnusualLink: 25,
+  perFare: 4,
+  perSplitFare: 15,
+  perKm: 0.1,
+  perSurchargeKm: 0,
+  perYen: 0,
+  perWalkMinute: 0.8,
+  perOccasionalStop: 12,
+};
+
 const CHEAPEST_WEIGHTS: Weights = {
   perRide: 5,
   perLimitedExpress: 110,
@@ -39,20 +55,16 @@ const CHEAPEST_WEIGHTS: Weights = {
 };
 
 export const WEIGHTS: Record<RouteGoal, Weights> = {
-  recommended: {
-    perRide: 8,
-    perLimitedExpress: 15,
-    perShinkansen: 8,
-    perShinkansenJourney: 18,
-    perBus: 5,
-    perUnusualLink: 25,
-    perFare: 4,
-    perSplitFare: 15,
-    perKm: 0.1,
-    perSurchargeKm: 0,
-    perYen: 0,
-    perWalkMinute: 0.8,
-    perOccasionalStop: 12,
+  recommended: RECOMMENDED_WEIGHTS,
+  // For a pass holder, who pays nothing for a train but still has to reserve a seat or find other gates.
+  // Its costs are lower bounds for `recommended`, so none of its weights may be higher.
+  easiest: {
+    ...RECOMMENDED_WEIGHTS,
+    perLimitedExpress: 4,
+    perShinkansen: 4,
+    perShinkansenJourney: 8,
+    perFare: 0,
+    perSplitFare: 0,
   },
   fastest: {
     perRide: 3,

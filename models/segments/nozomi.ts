@@ -1,4 +1,6 @@
+import { getGraph } from '@/models/routing/graph';
 import type { Route, Service } from '@/models/routing/types';
+import { createLazyGetter } from '@/utils/lazy';
 
 /** The fastest shinkansen west of Tokyo, which the national pass does not cover. */
 export function isNozomiOrMizuho({ trainId }: Service): boolean {
@@ -8,3 +10,7 @@ export function isNozomiOrMizuho({ trainId }: Service): boolean {
 export function ridesNozomiOrMizuho({ rides }: Route): boolean {
   return rides.some((ride) => isNozomiOrMizuho(ride.service));
 }
+
+export const getNozomiAndMizuhoRuns = createLazyGetter(() =>
+  getGraph().directedRuns.filter(({ run }) => isNozomiOrMizuho(run.pattern.service)),
+);

@@ -60,7 +60,7 @@ function findRouteWithoutTurningBack({ query, bestRoute, corridor }: RouteOption
   const excludedChangeStationIds = listTurnBackStationIds(bestRoute);
   const route =
     excludedChangeStationIds.length > 0
-      ? findRoute({ ...query, excludedChangeStationIds }, corridor?.lowerBounds)
+      ? findRoute({ ...query, excludedChangeStationIds }, { remainingCosts: corridor?.remainingCosts })
       : null;
   return route && listTurnBackStationIds(route).length === 0 && countChanges(route) <= countChanges(bestRoute)
     ? route
@@ -100,9 +100,7 @@ export function selectRecommendedRoute(options: RouteOptions): Route {
     return fastestRoute && fastestRoute.minutes <= bestRoute.minutes + maxExtraMinutes ? fastestRoute : undefined;
   }
 
-  const contenders = [bestRoute, ...otherRoutes].filter(
-    (route) => !hasShortSurchargeRide(route) && !revisitsStation(route),
-  );
+  const contenders = otherRoutes.filter((route) => !hasShortSurchargeRide(route));
   return (
     selectFastest([findRouteOnEveryFareSystem(query, filters)], MAX_EXTRA_MINUTES.everyFareSystem) ??
     findShortestRoute(query) ??

@@ -1,14 +1,15 @@
 import { getNationalPassFilter } from '@/models/passes/nationalPass';
 import { listAlternativeRoutes } from '@/models/routing/alternatives';
-import { type Corridor, findCorridor } from '@/models/routing/corridor';
+import { type Corridor, createCorridorScope, findCorridor, listMainRuns } from '@/models/routing/corridor';
 import { findRoute } from '@/models/routing/findRoute';
 import { sumRideTenthsKm } from '@/models/routing/rides';
-import { buildRoute, hasEndWalk, isSameRoute, revisitsStation } from '@/models/routing/routes';
+import { buildRoute, hasEndWalk, isSameRoute, isWhollyAccepted, revisitsStation } from '@/models/routing/routes';
+import type { SearchScope } from '@/models/routing/search';
 import type { Route, RouteQuery, Service } from '@/models/routing/types';
 
 import { estimateFareRate } from './fareRates';
 import { findRouteByMode, isRouteByMode } from './modeRoutes';
-import { ridesNozomiOrMizuho } from './nozomi';
+import { getNozomiAndMizuhoRuns, ridesNozomiOrMizuho } from './nozomi';
 import { createRouteQuery, getQueryFilters, type QueryFilters } from './queryFilters';
 import { selectRecommendedRoute } from './recommendation';
 import type { RouteRequest } from './types';
@@ -20,12 +21,7 @@ const MAX_TRAVEL_MINUTES = 600;
 const MAX_TRAVEL_TIME_FACTOR = 1.25;
 
 /** About as far as trains without a surcharge go in MAX_TRAVEL_MINUTES. */
-const MAX_STOPPING_TENTHS_KM = 6500;
-
-function isWhollyOnNationalPass({ rides }: Route): boolean {
-  const isCovered = getNationalPassFilter();
-  return rides.every(({ service, sections }) => sections.every((section) => isCovered(service, section)));
-}
+const MAX_STOPPING_TENTHS_KM = 6000;
 
 function listDistinctRoutes(routes: readonly (Route | null)[]): Route[] {
   return routes
@@ -34,21 +30,21 @@ function listDistinctRoutes(routes: readonly (Route | null)[]): Route[] {
 }
 
 /** Lists the routes that are likely to cost least, without and with the national pass. */
-function searchCheaperRoutes({ query, bestRoute, lowerBounds, confinement }: Corridor): (Route | null)[] {
+function searchCheaperRoutes({ query, bestRoute, remainingCosts }: Corridor, scope?: SearchScope): (Route | null)[] {
   const needsExpress = sumRideTenthsKm(bestRoute.rides) > MAX_STOPPING_TENTHS_KM;
   return [
-    findRoute({ ...query, goal: 'cheapest', estimateFareRate }, needsExpress ? confinement : undefined),
-    isWhollyOnNationalPass(bestRoute)
+    findRoute({ ...query, goal: 'cheapest', estimateFareRate }, needsExpress ? { scope } : {}),
+    isWhollyAccepted(bestRoute, getNationalPassFilter())
       ? null
-      : findRoute({ ...query, preferredRides: getNationalPassFilter() }, lowerBounds),
+      : findRoute({ ...query, preferredRides: getNationalPassFilter() }, { remainingCosts }),
   ];
 }
 
 /** Lists the fastest route and, if that rides a Nozomi or Mizuho, the easiest route that may. */
-function searchFasterRoutes(query: RouteQuery, { allowedRides }: QueryFilters, corridor: Corridor | null) {
-  const fastestRoute = findRoute({ ...query, goal: 'fastest', allowedRides }, corridor?.confinement);
+function searchFasterRoutes(query: RouteQuery, { allowedRides }: QueryFilters, scope?: SearchScope): (Route | null)[] {
+  const fastestRoute = findRoute({ ...query, goal: 'fastest', allowedRides }, { scope });
   if (!fastestRoute || !ridesNozomiOrMizuho(fastestRoute)) return [fastestRoute];
-  return [findRoute({ ...query, allowedRides }, corridor?.confinement), fastestRoute];
+  return [findRoute({ ...query, allowedRides }, { scope }), fastestRoute];
 }
 
 function searchRideRoutes(query: RouteQuery, filters: QueryFilters): Route[] {
@@ -61,14 +57,18 @@ function searchRideRoutes(query: RouteQuery, filters: QueryFilters): Route[] {
     return searchRideRoutes({ ...query, avoidsEndWalks: false }, filters);
   }
 
-  const otherRoutes = corridor
-    ? listDistinctRoutes([...searchCheaperRoutes(corridor), ...listAlternativeRoutes(corridor)])
-    : [];
+  const scope = corridor
+    ? createCorridorScope(corridor, [...listMainRuns(corridor), ...getNozomiAndMizuhoRuns()])
+    : undefined;
+  const otherRoutes = listDistinctRoutes(
+    corridor ? [...searchCheaperRoutes(corridor, scope), ...listAlternativeRoutes(corridor)] : [],
+  ).filter((route) => !revisitsStation(route));
+  const fasterRoutes = listDistinctRoutes(searchFasterRoutes(query, filters, scope)).filter(
+    (route) => !revisitsStation(route),
+  );
   const recommendedRoute = selectRecommendedRoute({ query, filters, bestRoute, otherRoutes, corridor });
   const maxMinutes = Math.max(MAX_TRAVEL_MINUTES, bestRoute.minutes * MAX_TRAVEL_TIME_FACTOR);
-  const sensibleRoutes = [...searchFasterRoutes(query, filters, corridor), ...otherRoutes].filter(
-    (route) => route && route.minutes <= maxMinutes && !revisitsStation(route),
-  );
+  const sensibleRoutes = [...fasterRoutes, ...otherRoutes].filter((route) => route.minutes <= maxMinutes);
   return listDistinctRoutes([recommendedRoute, bestRoute, ...sensibleRoutes]);
 }
 

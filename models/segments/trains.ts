@@ -24,8 +24,8 @@ function isWorthOffering(route: Route, maxTenthsKm: number): boolean {
 }
 
 function getNamedTrain(route: Route): NamedTrain {
-  const { trainId, nameEn } = listSurchargeRides(route)[0]!.service;
-  return { trainId: trainId!, nameEn };
+  const { trainId, nameEn, nameJa } = listSurchargeRides(route)[0]!.service;
+  return { trainId: trainId!, nameEn, nameJa };
 }
 
 /**

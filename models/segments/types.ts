@@ -161,7 +161,6 @@ export type SegmentSearch =
   | { kind: 'no_route'; reason: NoRouteReason };
 
 /** A train with a surcharge, as a value for `SegmentQuery.trainIds`. */
-export interface NamedTrain {
+export interface NamedTrain extends BilingualName {
   trainId: string;
-  nameEn: string;
 }

@@ -3,6 +3,7 @@ import { getNetwork } from '@/models/content/network';
 import { getNationalPassFilter } from '@/models/passes/nationalPass';
 import { getQueryCosts } from '@/models/routing/costs';
 import { getGraph } from '@/models/routing/graph';
+import { prepareLowerBounds } from '@/models/routing/lowerBounds';
 import type { RouteQuery } from '@/models/routing/types';
 import { listTariffWarmUpTasks } from '@/models/tariff/warmUp';
 import type { Steps } from '@/utils/steppedGetter';
@@ -50,6 +51,8 @@ export function* warmUp(): Steps {
   yield* prepareCosts({ allowedRides, preferredRides: getNationalPassFilter() });
   yield* prepareCosts({ allowedRides, goal: 'cheapest', estimateFareRate });
   yield* prepareCosts({ goal: 'fastest' });
+  yield* prepareCosts({ goal: 'easiest' });
+  yield* prepareLowerBounds();
   for (const route of listCandidateRoutes(SAMPLE_QUERY)) {
     yield;
     priceRoute(route, SAMPLE_QUERY);

@@ -1,0 +1,51 @@
+import { createLazyGetter } from '@/utils/lazy';
+
+import { type CostTable, getQueryCosts } from './costs';
+import { type Access, getDestination, getOrigin, listAccesses, listEndLines } from './ends';
+import { type DirectedRun, getGraph, type Node } from './graph';
+import type { Direction, RideFilter, RouteQuery } from './types';
+
+/** A query in terms of the graph. */
+export interface SearchSetup {
+  costs: CostTable;
+  entries: readonly Access[];
+  /** The ways to leave the target, which a path rides in the opposite direction. */
+  exits: readonly Access[];
+  requiredRides: readonly RideFilter[];
+  excludedRuns: readonly DirectedRun[];
+  excludedChangeNodes: readonly Node[];
+}
+
+const getConditionalRuns = createLazyGetter(() =>
+  getGraph().directedRuns.filter(
+    ({ run: { pattern } }) => pattern.service.isOneWay || pattern.service.calendar || pattern.link?.scenicRouteId,
+  ),
+);
+
+/** Lists the runs that a search may not ride, whatever its filters. A backward search rides against the traffic. */
+function listUnavailableRuns(query: RouteQuery, direction: Direction): DirectedRun[] {
+  const endScenicRouteIds = listEndLines(query).map((line) => line.link?.scenicRouteId);
+  const oneWayStep = direction === 'forward' ? 1 : -1;
+  return getConditionalRuns().filter(({ run, step }) => {
+    const { service, link } = run.pattern;
+    if (service.isOneWay && step !== oneWayStep) return true;
+    if (query.closedServices?.includes(service)) return true;
+    const scenicRouteId = link?.scenicRouteId;
+    return scenicRouteId !== undefined && !query.allowsScenicRoutes && !endScenicRouteIds.includes(scenicRouteId);
+  });
+}
+
+/** A backward search starts at the query's destination. */
+export function createSearchSetup(query: RouteQuery, direction: Direction): SearchSetup {
+  const originAccesses = listAccesses(getOrigin(query), query);
+  const destinationAccesses = listAccesses(getDestination(query), query);
+  const { nodesByStationId } = getGraph();
+  return {
+    costs: getQueryCosts(query),
+    entries: direction === 'forward' ? originAccesses : destinationAccesses,
+    exits: direction === 'forward' ? destinationAccesses : originAccesses,
+    requiredRides: query.requiredRides ?? [],
+    excludedRuns: listUnavailableRuns(query, direction),
+    excludedChangeNodes: query.excludedChangeStationIds?.flatMap((id) => nodesByStationId.get(id) ?? []) ?? [],
+  };
+}
