@@ -1,21 +1,14 @@
-/** Work that yields wherever it can be paused. */
-export type Steps<Result = void> = Generator<void, Result>;
-
-export function runSteps<Result>(steps: Steps<Result>): Result {
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
-}
+import type { Task } from './task';
 
 interface SteppedGetter<Value> {
   /** Runs the steps that remain, and returns the cached value. */
   (): Value;
   /** Runs the steps that remain, and yields after each. A call of the getter in between finishes them. */
-  prepare(): Steps;
+  prepare(): Task<void>;
 }
 
 /** Like `createLazyGetter`, for a value that can also be built ahead of its first use, a step at a time. */
-export function createSteppedGetter<Value extends object>(build: () => Steps<Value>): SteppedGetter<Value> {
+export function createSteppedGetter<Value extends object>(build: () => Task<Value>): SteppedGetter<Value> {
   const steps = build();
   let value: Value | undefined;
 
@@ -32,7 +25,7 @@ export function createSteppedGetter<Value extends object>(build: () => Steps<Val
     return value;
   }
 
-  function* prepare(): Steps {
+  function* prepare(): Task<void> {
     while (!value) {
       runStep();
       yield;

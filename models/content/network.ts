@@ -1,5 +1,6 @@
 import { getRequired, indexById } from '@/utils/collections';
-import { createSteppedGetter, type Steps } from '@/utils/steppedGetter';
+import { createSteppedGetter } from '@/utils/steppedGetter';
+import type { Task } from '@/utils/task';
 
 import { convertLinkToLine } from './links';
 import { linkRecords } from './loader/links';
@@ -32,7 +33,7 @@ function buildLine(record: LineRecord, operators: ReadonlyMap<string, Operator>,
   return line;
 }
 
-function* buildNetwork(): Steps<Network> {
+function* buildNetwork(): Task<Network> {
   const operators = indexById(operatorRecords);
   const stations = new Map<string, Station>();
   for (const { prefecture, stations: records } of prefectureRecords) {

@@ -1,5 +1,6 @@
 import type { Section } from '@/models/content/types';
-import { createSteppedGetter, type Steps } from '@/utils/steppedGetter';
+import { createSteppedGetter } from '@/utils/steppedGetter';
+import type { Task } from '@/utils/task';
 
 import { type Change, describeChange, getPlatformGroup, isSamePlatformGroup, type PlatformGroup } from './platforms';
 import { getRunIndex, type Run, type RunStop } from './runs';
@@ -92,7 +93,13 @@ function findOrAddNode({ nodes, nodesByStationId }: Graph, platforms: PlatformGr
 }
 
 /** Adds a call before the other calls of `directedRun`. */
-function prependCall(graph: Graph, directedRun: DirectedRun, stopIndex: number, arrivalNode: Node, departureNode: Node) {
+function prependCall(
+  graph: Graph,
+  directedRun: DirectedRun,
+  stopIndex: number,
+  arrivalNode: Node,
+  departureNode: Node,
+) {
   const { run, step, firstCall: nextCall } = directedRun;
   const call = { directedRun, stopIndex, nextCall, index: graph.callCount++, arrivalNode, departureNode };
   directedRun.firstCall = call;
@@ -128,7 +135,7 @@ function addTransfers({ nodesByStationId, transfers }: Graph, node: Node) {
   }
 }
 
-function* buildGraph(): Steps<Graph> {
+function* buildGraph(): Task<Graph> {
   yield* getRunIndex.prepare();
   const { runs, stopsByStationId } = getRunIndex();
   const graph: Graph = { nodes: [], nodesByStationId: new Map(), transfers: [], directedRuns: [], callCount: 0 };

@@ -1,7 +1,8 @@
 import { getStation } from '@/models/content/network';
 import { groupBy } from '@/utils/collections';
 import { createLazyGetter, memoizeByValue } from '@/utils/lazy';
-import { createSteppedGetter, type Steps } from '@/utils/steppedGetter';
+import { createSteppedGetter } from '@/utils/steppedGetter';
+import type { Task } from '@/utils/task';
 
 import { getQueryCosts } from './costs';
 import { type End, listReachableStationIds, listStationAccesses } from './ends';
@@ -23,7 +24,7 @@ function getRegion(stationId: string): string {
 
 const getStationIdsByRegion = createLazyGetter(() => groupBy(getRunIndex().stopsByStationId.keys(), getRegion));
 
-function* searchFromRegion(region: string): Steps<LowerBounds> {
+function* searchFromRegion(region: string): Task<LowerBounds> {
   const stationIds = getStationIdsByRegion().get(region) ?? [];
   const entries = stationIds.flatMap((stationId) => listStationAccesses(stationId, () => 0));
   const costs = getQueryCosts({ goal: 'easiest' });
@@ -35,7 +36,7 @@ function* searchFromRegion(region: string): Steps<LowerBounds> {
 
 const getBoundsGetter = memoizeByValue((region: string) => createSteppedGetter(() => searchFromRegion(region)));
 
-export function* prepareLowerBounds(): Steps {
+export function* prepareLowerBounds(): Task<void> {
   const regions = getStationIdsByRegion().keys();
   yield;
   for (const region of regions) yield* getBoundsGetter(region).prepare();

@@ -5,7 +5,8 @@ import type { LinkRecord } from '@/models/content/schemas/links';
 import type { LineMode } from '@/models/content/schemas/network';
 import type { Line, Section } from '@/models/content/types';
 import { getRequired } from '@/utils/collections';
-import { createSteppedGetter, type Steps } from '@/utils/steppedGetter';
+import { createSteppedGetter } from '@/utils/steppedGetter';
+import type { Task } from '@/utils/task';
 
 import { getFareSystemId } from './platforms';
 import { defineLineService, defineListedService, type ServiceDefinition } from './serviceDefinitions';
@@ -107,7 +108,7 @@ function layOutPattern(definition: ServiceDefinition): Pattern {
 
 const hasOwnService = (line: Line) => line.link !== null || !MODES_WITH_LISTED_SERVICES_ONLY.includes(line.mode);
 
-function* buildPatterns(): Steps<ReadonlyMap<string, Pattern>> {
+function* buildPatterns(): Task<ReadonlyMap<string, Pattern>> {
   yield* getNetwork.prepare();
   const patterns = new Map<string, Pattern>();
   const addPattern = (definition: ServiceDefinition) => patterns.set(definition.service.id, layOutPattern(definition));

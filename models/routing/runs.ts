@@ -1,5 +1,6 @@
 import type { Section } from '@/models/content/types';
-import { createSteppedGetter, type Steps } from '@/utils/steppedGetter';
+import { createSteppedGetter } from '@/utils/steppedGetter';
+import type { Task } from '@/utils/task';
 
 import { getPatterns, isRestrictedRide, type Pattern, type PatternStop } from './patterns';
 
@@ -51,7 +52,7 @@ function listRunStops(pattern: Pattern, replacedSections: ReadonlySet<Section>):
   return pattern.record ? [pattern.stops] : splitAtReplacedSections(pattern, replacedSections);
 }
 
-function* buildRunIndex(): Steps<RunIndex> {
+function* buildRunIndex(): Task<RunIndex> {
   yield* getPatterns.prepare();
   const patterns = [...getPatterns().values()];
   const replacedSections = new Set(listReplacedSections(patterns));

@@ -1,5 +1,5 @@
 import { memoizeByIdentity } from '@/utils/lazy';
-import { runSteps, type Steps } from '@/utils/steppedGetter';
+import { runTask, type Task } from '@/utils/task';
 
 import { BucketQueue } from './bucketQueue';
 import type { Access } from './ends';
@@ -70,7 +70,7 @@ const indexExitsByRun = memoizeByIdentity((exits: readonly Access[]) => {
  * Finds the path of lowest cost by Dijkstra's algorithm or A*, in which one step is a whole ride. A state is a node in
  * a layer, and bit `i` of a layer is set once the path has had a ride that matches `requiredRides[i]`.
  */
-export function* searchPathsInSteps(setup: SearchSetup, options: SearchOptions = {}): Steps<SearchResult> {
+export function* searchPathsInSteps(setup: SearchSetup, options: SearchOptions = {}): Task<SearchResult> {
   const { nodes, directedRuns, callCount } = getGraph();
   const nodeCount = nodes.length;
   const { remainingCosts = new Int32Array(nodeCount), scope, getMaxCost, onUsefulRide } = options;
@@ -197,5 +197,5 @@ export function* searchPathsInSteps(setup: SearchSetup, options: SearchOptions =
 }
 
 export function searchPaths(setup: SearchSetup, options?: SearchOptions): SearchResult {
-  return runSteps(searchPathsInSteps(setup, options));
+  return runTask(searchPathsInSteps(setup, options));
 }

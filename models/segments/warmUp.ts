@@ -6,7 +6,7 @@ import { getGraph } from '@/models/routing/graph';
 import { prepareLowerBounds } from '@/models/routing/lowerBounds';
 import type { RouteQuery } from '@/models/routing/types';
 import { listTariffWarmUpTasks } from '@/models/tariff/warmUp';
-import type { Steps } from '@/utils/steppedGetter';
+import type { Task } from '@/utils/task';
 
 import { priceRoute } from './buildSegment';
 import { listCandidateRoutes } from './candidates';
@@ -25,7 +25,7 @@ const SAMPLE_QUERY: SegmentQuery = {
   passClass: 'ordinary',
 };
 
-function* prepareCosts(query: Partial<RouteQuery>): Steps {
+function* prepareCosts(query: Partial<RouteQuery>): Task<void> {
   yield;
   const { getRunCosts } = getQueryCosts(query);
   for (const directedRun of getGraph().directedRuns) {
@@ -35,10 +35,10 @@ function* prepareCosts(query: Partial<RouteQuery>): Steps {
 }
 
 /** Builds, in short steps, the indexes that the first `findSegments` call would otherwise build. */
-export function* warmUp(): Steps {
+export function* warmUp(): Task<void> {
   yield* getGraph.prepare();
-  for (const runTask of [...listTariffWarmUpTasks(), getNationalPassFilter]) {
-    runTask();
+  for (const buildIndex of [...listTariffWarmUpTasks(), getNationalPassFilter]) {
+    buildIndex();
     yield;
   }
   for (const line of getNetwork().lines.values()) {
