@@ -3,7 +3,7 @@ import { getNetwork } from '@/models/content/network';
 import type { JrFareLink } from '@/models/content/schemas/jrFares';
 import type { Section } from '@/models/content/types';
 import { FareGraph, type FareEdge } from '@/models/tariff/fareGraph';
-import type { Path } from '@/models/tariff/paths';
+import { getPathStationId, type Path } from '@/models/tariff/paths';
 import type { RideGroup } from '@/models/tariff/rideGroups';
 import { sumBy } from '@/utils/collections';
 import { createLazyGetter, memoizeByIdentity } from '@/utils/lazy';
@@ -67,38 +67,39 @@ export function getFareTenthsKm(path: TrackPath): number {
 }
 
 /**
- * Several lines list the same track with different stops, and JR treats a shinkansen as the older line beside it. A
- * path of the same length between the ends of `section` is that same track, and reveals the stations that it passes.
+ * Lists the edges of `section`, each in the direction of travel. Several lines list the same track with different
+ * stops, and JR treats a shinkansen as the older line beside it. A path of the same length between the ends of
+ * `section` is that same track, and reveals the stations that it passes.
  */
-function expandSection(section: Section): TrackPath {
+const listSectionEdges = memoizeByIdentity((section: Section): TrackEdge[] => {
   const edge = convertSection(section);
-  const stationIds = [section.fromStationId, section.toStationId];
-  if (section.operator.group !== 'jr') {
-    // A through line joins two parts of a JR ticket, and adds nothing to its distance.
-    return { stationIds, edges: [{ ...edge, tenthsKm: 0, fareTenthsKm: 0 }] };
-  }
-  const path = getTrackGraph().getPath(section.fromStationId, section.toStationId);
-  if (path.edges.length === 1 || getOperatingTenthsKm(path) !== section.tenthsKm) return { stationIds, edges: [edge] };
-  return {
-    stationIds: path.stationIds,
-    edges: path.edges.map((part) => ({ ...part, operatorId: edge.operatorId, isShinkansen: edge.isShinkansen })),
-  };
-}
+  // A through line joins two parts of a JR ticket, and adds nothing to its distance.
+  if (section.operator.group !== 'jr') return [{ ...edge, tenthsKm: 0, fareTenthsKm: 0 }];
 
-const getSectionPath = memoizeByIdentity(expandSection);
+  const path = getTrackGraph().getPath(section.fromStationId, section.toStationId);
+  if (path.edges.length === 1 || getOperatingTenthsKm(path) !== section.tenthsKm) return [edge];
+  return path.edges.map(({ tenthsKm, fareTenthsKm, isLocalClass, isInOsakaZone }, index) => ({
+    fromStationId: getPathStationId(path, index),
+    toStationId: getPathStationId(path, index + 1),
+    tenthsKm,
+    fareTenthsKm,
+    operatorId: edge.operatorId,
+    isLocalClass,
+    isInOsakaZone,
+    isShinkansen: edge.isShinkansen,
+  }));
+});
 
 /** Returns the track of connecting JR rides, with every station that they pass. */
 export function getRiddenPath({ rides, firstRide }: RideGroup): TrackPath {
-  const stationIds = [firstRide.fromStationId];
-  const edges: TrackEdge[] = [];
+  const path: TrackPath = { stationIds: [firstRide.fromStationId], edges: [] };
   for (const ride of rides) {
     for (const section of ride.sections) {
-      const path = getSectionPath(section);
-      for (let index = 0; index < path.edges.length; index++) {
-        edges.push(path.edges[index]!);
-        stationIds.push(path.stationIds[index + 1]!);
+      for (const edge of listSectionEdges(section)) {
+        path.edges.push(edge);
+        path.stationIds.push(edge.toStationId);
       }
     }
   }
-  return { stationIds, edges };
+  return path;
 }

@@ -6,16 +6,16 @@ import type { Line } from '@/models/content/types';
 import type { Ride } from '@/models/routing/types';
 import { FareGraph, type FareEdge } from '@/models/tariff/fareGraph';
 import { getFirstSection } from '@/models/tariff/rideGroups';
-import { getRequired } from '@/utils/collections';
+import { getRequired, groupBy } from '@/utils/collections';
 import { createLazyGetter } from '@/utils/lazy';
 
 const getTariffsByLineId = createLazyGetter(() => {
+  const tariffsByOperatorId = groupBy(operatorTariffs, (tariff) => tariff.operatorId);
   const tariffsByLineId = new Map<string, OperatorTariff>();
   for (const line of getNetwork().lines.values()) {
     if (line.link) continue;
-    const tariff =
-      operatorTariffs.find(({ lineIds }) => lineIds?.includes(line.id)) ??
-      operatorTariffs.find(({ lineIds, operatorId }) => !lineIds && operatorId === line.operatorId);
+    const tariffs = tariffsByOperatorId.get(line.operatorId) ?? [];
+    const tariff = tariffs.find(({ lineIds }) => lineIds?.includes(line.id)) ?? tariffs.find(({ lineIds }) => !lineIds);
     if (tariff) tariffsByLineId.set(line.id, tariff);
   }
   return tariffsByLineId;
