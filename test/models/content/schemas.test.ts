@@ -3,7 +3,7 @@ import { dirname } from 'node:path';
 import * as v from 'valibot';
 
 const fileSchemas = readdirSync('models/content/schemas').flatMap((name) =>
-  Object.entries(require(`@/models/content/schemas/${name}`).fileSchemas ?? {}),
+  Object.entries(jest.requireActual(`@/models/content/schemas/${name}`).fileSchemas ?? {}),
 );
 
 const contentFiles = readdirSync('assets/content', { recursive: true }).filter((file) => file.endsWith('.json'));
@@ -19,4 +19,21 @@ test.each(fileSchemas)('%s matches its schema', (pattern, schema) => {
   const files = listFiles(pattern);
   expect(files).not.toHaveLength(0);
   expect(files.flatMap((file) => listIssues(file, schema))).toEqual([]);
+});
+
+test('every content file has a schema', () => {
+  const checkedFiles = new Set(fileSchemas.flatMap(([pattern]) => listFiles(pattern)));
+  expect(contentFiles.filter((file) => !checkedFiles.has(file))).toEqual([]);
+});
+
+/** Lists the `type` of `schema` and of every schema inside it. */
+function listSchemaTypes(schema) {
+  const { entries = {}, options = [], items = [], item, wrapped, value } = schema;
+  const children = [...Object.values(entries), ...options, ...items, item, wrapped, value];
+  return [schema.type, ...children.filter((child) => child?.kind === 'schema').flatMap(listSchemaTypes)];
+}
+
+test('no schema accepts an unknown key', () => {
+  const isLenient = ([, schema]) => listSchemaTypes(schema).some((type) => ['object', 'loose_object'].includes(type));
+  expect(fileSchemas.filter(isLenient).map(([pattern]) => pattern)).toEqual([]);
 });
