@@ -36,7 +36,7 @@ interface Search<Edge> {
 const UNREACHED = 0xffff;
 
 /** QuickLRU holds up to twice this many searches, each of 2 bytes a station. */
-const SEARCH_CACHE_SIZE = 160;
+const SEARCH_CACHE_SIZE = 48;
 
 /** Returns the shortest of the arcs by which a shortest path reaches `node`. */
 function findArcToPredecessor<Edge extends FareEdge>(node: Node<Edge>, distances: Uint16Array): Arc<Edge> | undefined {
