@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
@@ -42,6 +43,7 @@ export function DayPicker({ label, dates, passWindow, value, onChange }: DayPick
         {dates.map((date) => {
           const isSelected = date === value;
           const isPassDay = isInWindow(passWindow, date);
+          const day = formatDate(date);
           const ink = isSelected ? theme.onInk : theme.ink;
           const fill = isSelected ? theme.ink : theme.surface;
           return (
@@ -49,7 +51,7 @@ export function DayPicker({ label, dates, passWindow, value, onChange }: DayPick
               key={date}
               role="radio"
               aria-checked={isSelected}
-              aria-label={isPassDay ? formatDate(date) : `${formatDate(date)}, outside the pass window`}
+              aria-label={isPassDay ? day : t`${day}, outside the pass window`}
               onLayout={isSelected ? scrollToDay : undefined}
               onPress={() => onChange(date)}
               style={[styles.day, { backgroundColor: fill, borderColor: isSelected ? fill : theme.borderStrong }]}
@@ -68,7 +70,7 @@ export function DayPicker({ label, dates, passWindow, value, onChange }: DayPick
       <Row gap="xs" aria-hidden>
         <Icon glyph={Ticket} size={14} color={theme.tones.positive.ink} />
         <AppText variant="caption" isMuted>
-          Days on the pass
+          {t`Days on the pass`}
         </AppText>
       </Row>
     </Column>

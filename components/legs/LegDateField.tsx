@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,14 +13,15 @@ import { Notice } from '@/components/ui/Notice';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useLegs } from '@/hooks/useLegs';
 import type { Leg, Trip } from '@/models/trips/types';
-import type { IsoDate } from '@/utils/dates';
-import { formatDateRange, getPassWindow, isInWindow, listTripDates } from '@/utils/tripDates';
+import { formatDate, type IsoDate } from '@/utils/dates';
+import { getPassWindow, isInWindow, listTripDates } from '@/utils/tripDates';
 
 import { DayPicker } from './DayPicker';
 import { formatTripDay } from './legText';
 
-interface LegDateFieldProps extends Omit<DateFieldProps, 'hint'> {
+interface LegDateFieldProps extends Omit<DateFieldProps, 'label' | 'hint'> {
   trip: Trip;
+  isReturn?: boolean;
 }
 
 const MAX_STRIP_RADIUS_DAYS = 30;
@@ -31,18 +33,22 @@ function listStripDates(trip: Trip, legs: readonly Leg[], centerDate: IsoDate): 
   return tripDates.slice(Math.max(centerIndex - MAX_STRIP_RADIUS_DAYS, 0), centerIndex + MAX_STRIP_RADIUS_DAYS);
 }
 
-export function LegDateField({ trip, label, value, error, onChange }: LegDateFieldProps) {
+export function LegDateField({ trip, isReturn, value, error, onChange }: LegDateFieldProps) {
   const legs = useLegs(trip.id);
   const [stripDates] = useState(() => listStripDates(trip, legs, value));
   const [isCalendarRequested, setIsCalendarRequested] = useState(!stripDates.includes(value));
   const passWindow = getPassWindow(trip);
   const isValid = isTravelDate(value);
-  const calendarLabel = `Another ${label.toLowerCase()}`;
+  const label = isReturn ? t`Return date` : t`Date`;
+  const calendarLabel = isReturn ? t`Another return date` : t`Another date`;
+  const day = isValid ? formatTripDay(trip, value) : null;
+  const firstDay = formatDate(passWindow.firstDate);
+  const lastDay = formatDate(passWindow.lastDate);
   return (
     <Column gap="sm">
       <Column>
         <Row justify="space-between" isWrapping style={styles.header}>
-          <AppText variant="label">{isValid ? `${label}: ${formatTripDay(trip, value)}` : label}</AppText>
+          <AppText variant="label">{day ? t`${label}: ${day}` : label}</AppText>
           {!isCalendarRequested && (
             <Button variant="link" label={calendarLabel} onPress={() => setIsCalendarRequested(true)} />
           )}
@@ -55,8 +61,8 @@ export function LegDateField({ trip, label, value, error, onChange }: LegDateFie
         <Notice
           tone="caution"
           icon={CalendarOff}
-          title="Outside the pass window"
-          message={`The pass runs from ${formatDateRange(passWindow)}, so you would pay this fare in full.`}
+          title={t`Outside the pass window`}
+          message={t`The Japan Rail Pass runs from ${firstDay} to ${lastDay}, so it would not pay for this leg.`}
         />
       )}
     </Column>

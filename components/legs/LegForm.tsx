@@ -1,118 +1,157 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import TrainFront from 'lucide-react-native/icons/train-front';
-import { useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { DiscardGuard } from '@/components/navigation/DiscardGuard';
 import { NoSegmentsNotice } from '@/components/segments/NoSegmentsNotice';
-import { type EndpointPair, EndpointPairFields, isSameEndpoint } from '@/components/stations/EndpointPairFields';
-import { findEndpoint } from '@/components/stations/findEndpoint';
+import { type EndpointPair, EndpointPairFields } from '@/components/stations/EndpointPairFields';
 import { SaveBar } from '@/components/trips/SaveBar';
 import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
 import { useEngine } from '@/hooks/useEngine';
 import { useLegRoutes } from '@/hooks/useLegRoutes';
-import { useShowToast } from '@/hooks/useShowToast';
+import { useLegs } from '@/hooks/useLegs';
+import type { JourneyDraft, RoundTrip } from '@/models/store/legEdits';
 import type { EditResult } from '@/models/store/types';
-import type { Trip } from '@/models/trips/types';
+import type { Leg, Trip } from '@/models/trips/types';
 
-import { buildOwnFareDrafts, buildRouteDrafts, type LegDrafts } from './legDrafts';
+import { LastStretchField } from './LastStretchField';
+import { buildDrafts } from './legDrafts';
 import {
   getKindForEndpoints,
   getRoutesInput,
+  getStretchFares,
+  hasSameEnds,
   hasTypedName,
   legFormSchema,
   type LegFormValues,
+  listLastStretches,
+  listLegStationIds,
   type ParsedLegForm,
 } from './legFormValues';
+import { OutboundDateField } from './OutboundDateField';
 import { OwnFareFields } from './OwnFareFields';
-import { RouteFields } from './RouteFields';
-import { ScheduleFields } from './ScheduleFields';
+import { ReturnFields } from './ReturnFields';
+import { RouteChangeNotice, RouteFields } from './RouteFields';
 
 interface LegFormProps {
   title: string;
   trip: Trip;
   initialValues: LegFormValues;
-  onSave: (drafts: LegDrafts) => EditResult;
+  /** The return that the edited leg already has. */
+  savedReturn?: Leg | null;
+  /** True when the edited leg is itself the return of another. */
+  isReturn?: boolean;
+  onSave: (drafts: RoundTrip<JourneyDraft>) => EditResult;
 }
 
 const USER_EDIT = { shouldDirty: true, shouldValidate: true };
 
-export function LegForm({ title, trip, initialValues, onSave }: LegFormProps) {
+export function LegForm({ title, trip, initialValues, savedReturn = null, isReturn, onSave }: LegFormProps) {
   const router = useRouter();
   const engine = useEngine();
-  const showToast = useShowToast();
+  const legs = useLegs(trip.id);
+  const contextStationIds = useMemo(() => legs.flatMap(listLegStationIds), [legs]);
   const [saveResult, setSaveResult] = useState<EditResult | null>(null);
-  const { control, formState, handleSubmit, setValue } = useForm<LegFormValues, unknown, ParsedLegForm>({
+  const [isOwnFareRequested, setIsOwnFareRequested] = useState(false);
+  const { control, formState, handleSubmit, setValue, trigger } = useForm<LegFormValues, unknown, ParsedLegForm>({
     defaultValues: initialValues,
     resolver: valibotResolver(legFormSchema),
     mode: 'onChange',
   });
   const values = useWatch({ control }) as LegFormValues;
-  const routes = useLegRoutes(getRoutesInput(values, trip), initialValues.segmentId);
   const { kind, from, to } = values;
+  // A saved return keeps its own train or fare until the ends change.
+  const keptReturn = hasSameEnds(values, initialValues) ? savedReturn : null;
+  const routes = useLegRoutes(getRoutesInput(values, trip, keptReturn), initialValues.segmentId);
+  const stretches = listLastStretches(engine, values);
+
+  // The date of an old trip finds no routes, and its error says why.
+  useEffect(() => void trigger('date'), [trigger]);
 
   function changeEndpoints(endpoints: EndpointPair) {
     setValue('kind', getKindForEndpoints(values, endpoints), USER_EDIT);
     setValue('from', endpoints.from, USER_EDIT);
     setValue('to', endpoints.to, USER_EDIT);
-    setValue('segmentId', null, USER_EDIT);
+    setValue('stretchFares', getStretchFares(values, endpoints), USER_EDIT);
   }
 
-  function replaceStation(oldStationId: string, newStationId: string) {
-    const endpoint = findEndpoint(engine, newStationId);
-    changeEndpoints(from?.stationId === oldStationId ? { from: endpoint, to } : { from, to: endpoint });
+  function changeKind(newKind: LegFormValues['kind']) {
+    setIsOwnFareRequested(newKind === 'own_fare');
+    setValue('kind', newKind, USER_EDIT);
   }
 
   function saveLeg(form: ParsedLegForm) {
-    const drafts =
-      form.kind === 'own_fare'
-        ? buildOwnFareDrafts(form)
-        : routes.segment && buildRouteDrafts(routes.segment, routes.returnSegment);
+    const drafts = buildDrafts(form, { routes, stretches, keptReturn });
     if (!drafts) return;
     const result = onSave(drafts);
     setSaveResult(result);
-    if (result.kind === 'refused') return;
-    showToast(drafts.inbound ? 'Both legs saved' : 'Leg saved');
-    router.dismissTo({ pathname: '/trips/[tripId]', params: { tripId: trip.id } });
+    if (result.kind === 'done') router.dismissTo({ pathname: '/trips/[tripId]', params: { tripId: trip.id } });
   }
 
-  const canSave =
-    kind === 'route' ? routes.segment !== null && !routes.isReturnUnpriced : from && to && !isSameEndpoint(from, to);
-  const footer = <SaveBar label="Save leg" result={saveResult} isDisabled={!canSave} onSave={handleSubmit(saveLeg)} />;
+  const canSave = kind === 'route' ? routes.segment !== null && !routes.isReturnUnpriced : from && to;
+  const footer = (
+    <SaveBar label={t`Save leg`} result={saveResult} isDisabled={!canSave} onSave={handleSubmit(saveLeg)} />
+  );
   const ownFareButton = (
     <Button
       variant="secondary"
-      label="Enter the fare myself"
+      label={t`Enter the fare myself`}
       icon={PencilLine}
-      onPress={() => setValue('kind', 'own_fare', USER_EDIT)}
+      onPress={() => changeKind('own_fare')}
     />
   );
-  const hasNoRoutes = routes.search !== null && routes.search.kind !== 'same_station' && routes.choices.length === 0;
+  const hasRoutes = routes.choices.length > 0;
+  const hasFailedSearch = routes.search !== null && !hasRoutes;
 
   return (
     <Screen title={title} footer={footer}>
-      <EndpointPairFields from={from} to={to} allowsTypedNames onChange={changeEndpoints} />
-      {routes.search && <NoSegmentsNotice search={routes.search} onReplaceStation={replaceStation} />}
-      {hasNoRoutes && ownFareButton}
-      {kind === 'own_fare' && <OwnFareFields control={control} hasChildren={trip.children > 0} />}
-      <ScheduleFields control={control} trip={trip} routes={routes} />
-      {routes.choices.length > 0 && (
+      <EndpointPairFields
+        from={from}
+        to={to}
+        allowsTypedNames
+        allowsSameEndpoint={kind === 'own_fare'}
+        contextStationIds={contextStationIds}
+        onChange={changeEndpoints}
+      />
+      {routes.search && <NoSegmentsNotice search={routes.search} />}
+      {hasFailedSearch && ownFareButton}
+      {hasRoutes && <RouteChangeNotice routes={routes} />}
+      {hasRoutes && stretches.map((props) => <LastStretchField key={props.end} control={control} {...props} />)}
+      {kind === 'own_fare' && (
+        <OwnFareFields
+          control={control}
+          hasChildren={trip.children + trip.seatedInfants > 0}
+          autoFocus={isOwnFareRequested}
+        />
+      )}
+      <OutboundDateField control={control} trip={trip} />
+      {!isReturn && (
+        <ReturnFields
+          control={control}
+          trip={trip}
+          routes={routes}
+          savedReturn={savedReturn}
+          isKept={keptReturn !== null}
+        />
+      )}
+      {hasRoutes && (
         <RouteFields
           routes={routes}
           onSegmentChange={(segmentId) => setValue('segmentId', segmentId, USER_EDIT)}
           onSeatChange={(seat) => setValue('seat', seat, USER_EDIT)}
         />
       )}
-      {kind === 'route' && !hasNoRoutes && ownFareButton}
+      {kind === 'route' && !hasFailedSearch && ownFareButton}
       {kind === 'own_fare' && !hasTypedName(values) && (
         <Button
           variant="secondary"
-          label="Look up trains instead"
+          label={t`Look up trains instead`}
           icon={TrainFront}
-          onPress={() => setValue('kind', 'route', USER_EDIT)}
+          onPress={() => changeKind('route')}
         />
       )}
       <DiscardGuard hasUnsavedChanges={formState.isDirty && saveResult?.kind !== 'done'} />

@@ -1,13 +1,16 @@
+import { t } from '@lingui/core/macro';
 import { useController, useWatch } from 'react-hook-form';
 
 import { describeInputError } from '@/components/trips/inputErrorText';
 import { ListCard } from '@/components/ui/Card';
+import { ChoiceField } from '@/components/ui/ChoiceField';
 import type { FieldProps } from '@/components/ui/Field';
 import type { InputProps } from '@/components/ui/Input';
 import { Column } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
+import { OWN_FARE_MODES, type OwnFareMode } from '@/constants/tripOptions';
 
 import type { LegFormControl } from './legFormValues';
 
@@ -32,34 +35,56 @@ function LegTextField({ control, name, ...props }: LegTextFieldProps) {
   );
 }
 
-export function OwnFareFields({ control, hasChildren }: { control: LegFormControl; hasChildren: boolean }) {
+const MODE_OPTIONS = [...OWN_FARE_MODES, null];
+
+function formatMode(mode: OwnFareMode | null): string {
+  return mode === null ? t`Other` : { flight: t`Flight`, bus: t`Bus`, ferry: t`Ferry`, car: t`Car` }[mode];
+}
+
+interface OwnFareFieldsProps {
+  control: LegFormControl;
+  hasChildren: boolean;
+  /** Focuses the adult fare, which scrolls it into view. */
+  autoFocus: boolean;
+}
+
+export function OwnFareFields({ control, hasChildren, autoFocus }: OwnFareFieldsProps) {
   const [from, to] = useWatch({ control, name: ['from', 'to'] });
+  const mode = useController({ control, name: 'mode' }).field;
   const passCoverage = useController({ control, name: 'isCoveredByPass' }).field;
   return (
-    <Section title="Your own fare" hint="For a bus, a flight, or a train that Tabifare has no fares for.">
+    <Section title={t`Your own fare`} hint={t`For a bus, a flight, or a train that Tabifare has no fares for.`}>
       <Column gap="lg">
-        {from?.stationId === null && <LegTextField control={control} name="from.name" label="Starting point" />}
-        {to?.stationId === null && <LegTextField control={control} name="to.name" label="Destination" />}
+        {from?.stationId === null && <LegTextField control={control} name="from.name" label={t`Starting point`} />}
+        {to?.stationId === null && <LegTextField control={control} name="to.name" label={t`Destination`} />}
         <LegTextField
           control={control}
           name="fareYen"
-          label="Adult fare in yen"
-          hint="One way, for one adult."
+          label={t`Adult fare in yen`}
+          hint={t`One way, for one adult.`}
           inputMode="numeric"
+          autoFocus={autoFocus}
         />
         {hasChildren && (
           <LegTextField
             control={control}
             name="childFareYen"
-            label="Child fare in yen"
-            hint="Leave it blank if children pay the same."
+            label={t`Child fare in yen`}
+            hint={t`Leave it blank if children pay the same.`}
             inputMode="numeric"
           />
         )}
+        <ChoiceField
+          label={t`How you go`}
+          options={MODE_OPTIONS}
+          getLabel={formatMode}
+          value={mode.value}
+          onChange={mode.onChange}
+        />
         <ListCard>
           <SwitchRow
-            label="The Japan Rail Pass covers it"
-            hint="It covers JR trains, but not highway buses or flights."
+            label={t`The Japan Rail Pass covers it`}
+            hint={t`It covers JR trains, but not highway buses or flights.`}
             value={passCoverage.value}
             onChange={passCoverage.onChange}
           />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 
 import { RouteFilter } from '@/components/segments/RouteFilter';
@@ -6,11 +7,14 @@ import { SegmentCard } from '@/components/segments/SegmentCard';
 import { AppText } from '@/components/ui/AppText';
 import { Heading } from '@/components/ui/Heading';
 import { Column, Row } from '@/components/ui/Layout';
-import { IC_CARD_EXPLANATION } from '@/constants/terms';
+import { Notice } from '@/components/ui/Notice';
+import { explainIcCard } from '@/components/wording/termText';
 import { space } from '@/constants/theme';
 import type { Seat } from '@/constants/tripOptions';
 import type { LegRoutes } from '@/hooks/useLegRoutes';
 import type { RouteFilterOption } from '@/hooks/useSegmentSearch';
+import { getLocalName } from '@/utils/i18n';
+import { joinSentences } from '@/utils/sentences';
 
 interface RouteFieldsProps {
   routes: LegRoutes;
@@ -19,7 +23,19 @@ interface RouteFieldsProps {
   onSeatChange: (seat: Seat) => void;
 }
 
-const ALL_RESERVED_NOTE = 'There are no unreserved seats on this day’s train.';
+/** Says what became of a chosen way that does not fit the form's stations. */
+export function RouteChangeNotice({ routes }: { routes: LegRoutes }) {
+  if (routes.isChosenRouteGone) {
+    return <Notice tone="caution" message={t`The way you chose is no longer offered. Check the one selected below.`} />;
+  }
+  if (!routes.earlierTrain) return null;
+  const train = getLocalName(routes.earlierTrain);
+  return routes.isEarlierTrainKept ? (
+    <Notice message={t`You still take the ${train}.`} />
+  ) : (
+    <Notice tone="caution" message={t`The ${train} does not fit this journey. Check the way selected below.`} />
+  );
+}
 
 /** The ways to go, with the seat choice inside the selected one. */
 export function RouteFields({ routes, onSegmentChange, onSeatChange }: RouteFieldsProps) {
@@ -34,9 +50,9 @@ export function RouteFields({ routes, onSegmentChange, onSeatChange }: RouteFiel
         <Heading>Ways to go</Heading>
         <RouteFilter {...routes.filter} onChange={changeFilter} />
       </Row>
-      <Column role="radiogroup" aria-label="Ways to go" gap="sm">
+      <Column role="radiogroup" aria-label={t`Ways to go`} gap="sm">
         {routes.choices.map(({ segment, tags }) => {
-          const isSelected = segment === routes.segment;
+          const isSelected = segment.id === routes.segment?.id;
           return (
             <SegmentCard
               key={segment.id}
@@ -49,9 +65,13 @@ export function RouteFields({ routes, onSegmentChange, onSeatChange }: RouteFiel
                 segment.seat && (
                   <Column isFlexible style={styles.seatField}>
                     <SeatField
-                      label="Seat"
+                      label={t`Seat`}
                       seats={segment.seats}
-                      note={segment.seats.includes('unreserved') ? undefined : ALL_RESERVED_NOTE}
+                      note={
+                        segment.seats.includes('unreserved')
+                          ? undefined
+                          : t`There are no unreserved seats on this day’s train.`
+                      }
                       value={segment.seat}
                       onChange={onSeatChange}
                     />
@@ -62,7 +82,9 @@ export function RouteFields({ routes, onSegmentChange, onSeatChange }: RouteFiel
           );
         })}
       </Column>
-      <AppText variant="caption" isMuted>{`Fares are for one adult. ${IC_CARD_EXPLANATION}`}</AppText>
+      <AppText variant="caption" isMuted>
+        {joinSentences(t`Fares are for one adult.`, explainIcCard())}
+      </AppText>
     </Column>
   );
 }

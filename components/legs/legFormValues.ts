@@ -4,21 +4,18 @@ import * as v from 'valibot';
 import type { EndpointPair } from '@/components/stations/EndpointPairFields';
 import { findEndpoint } from '@/components/stations/findEndpoint';
 import { isTravelDate } from '@/components/trips/isTravelDate';
-import { DEFAULT_SEATS, SEATS } from '@/constants/tripOptions';
+import { DEFAULT_SEATS, OWN_FARE_MODES, SEATS } from '@/constants/tripOptions';
 import type { Engine } from '@/hooks/useEngine';
 import type { LegRoutesInput } from '@/hooks/useLegRoutes';
-import {
-  endpointNameSchema,
-  INPUT_ERRORS,
-  optionalOwnFareSchema,
-  ownFareSchema,
-  travelDateSchema,
-} from '@/models/store/inputSchemas';
+import type { LastStretch } from '@/models/content/search/types';
+import { endpointNameSchema, INPUT_ERRORS, optionalOwnFareSchema, travelDateSchema } from '@/models/store/inputSchemas';
 import type { Leg, Trip } from '@/models/trips/types';
 
 import type { LegPrefill } from './legPrefill';
 
-const endpointSchema = v.nullable(v.object({ stationId: v.nullable(v.string()), name: endpointNameSchema }));
+const endpointSchema = v.nullable(
+  v.object({ stationId: v.nullable(v.string()), name: endpointNameSchema, placeId: v.optional(v.string()) }),
+);
 
 const routeFormSchema = v.object({
   kind: v.literal('route'),
@@ -30,16 +27,22 @@ const routeFormSchema = v.object({
   /** Null until the user picks a route, which selects the first one. */
   segmentId: v.nullable(v.string()),
   seat: v.picklist(SEATS),
-  // The own-fare fields keep their text, unvalidated, so that switching `kind` loses nothing.
+  /** The fare between each end's station and its place. Null until the user asks to enter it. */
+  stretchFares: v.object({ from: v.nullable(optionalOwnFareSchema), to: v.nullable(optionalOwnFareSchema) }),
+  // The fields of the other `kind` keep their text, unvalidated, so that switching loses nothing.
   fareYen: v.string(),
   childFareYen: v.string(),
+  /** True for a leg that was stored without a fare, which may stay so. */
+  isFareOptional: v.boolean(),
+  mode: v.nullable(v.picklist(OWN_FARE_MODES)),
   isCoveredByPass: v.boolean(),
 });
 
 const ownFareFormSchema = v.object({
   ...routeFormSchema.entries,
   kind: v.literal('own_fare'),
-  fareYen: ownFareSchema,
+  stretchFares: v.object({ from: v.nullable(v.string()), to: v.nullable(v.string()) }),
+  fareYen: optionalOwnFareSchema,
   childFareYen: optionalOwnFareSchema,
 });
 
@@ -49,13 +52,63 @@ export const legFormSchema = v.pipe(
     v.check(({ date, returnDate }) => returnDate === null || returnDate >= date, INPUT_ERRORS.returnBeforeOutbound),
     ['returnDate'],
   ),
+  v.forward(
+    v.check(({ fareYen, isFareOptional }) => fareYen !== null || isFareOptional, INPUT_ERRORS.fareInvalid),
+    ['fareYen'],
+  ),
 );
 
 export type LegFormValues = v.InferInput<typeof legFormSchema>;
 export type ParsedLegForm = v.InferOutput<typeof legFormSchema>;
 export type LegFormControl = Control<LegFormValues, unknown, ParsedLegForm>;
 
-const BLANK_VALUES = { returnDate: null, segmentId: null, fareYen: '', childFareYen: '', isCoveredByPass: false };
+export type LegEnd = keyof EndpointPair;
+
+export interface EndStretch {
+  end: LegEnd;
+  stretch: LastStretch;
+}
+
+const LEG_ENDS: readonly LegEnd[] = ['from', 'to'];
+
+const BLANK_VALUES = {
+  returnDate: null,
+  segmentId: null,
+  stretchFares: { from: null, to: null },
+  fareYen: '',
+  childFareYen: '',
+  isFareOptional: false,
+  mode: null,
+  isCoveredByPass: false,
+};
+
+export function listLegStationIds(leg: Leg): string[] {
+  if (leg.kind === 'route') return [leg.fromStationId, leg.toStationId];
+  return [leg.from, leg.to].flatMap(({ stationId }) => stationId ?? []);
+}
+
+export function hasSameEnds(first: EndpointPair, second: EndpointPair): boolean {
+  return LEG_ENDS.every(
+    (end) => first[end]?.stationId === second[end]?.stationId && first[end]?.name === second[end]?.name,
+  );
+}
+
+/** A typed fare stays with its place: it survives a swap, and a change of the other end. */
+export function getStretchFares(values: LegFormValues, newEndpoints: EndpointPair): LegFormValues['stretchFares'] {
+  function findFare(newEnd: LegEnd): string | null {
+    const oldEnd = LEG_ENDS.find((end) => values[end]?.placeId === newEndpoints[newEnd]?.placeId);
+    return oldEnd ? values.stretchFares[oldEnd] : null;
+  }
+  return { from: findFare('from'), to: findFare('to') };
+}
+
+export function listLastStretches(engine: Engine, endpoints: EndpointPair): EndStretch[] {
+  return LEG_ENDS.flatMap((end) => {
+    const { stationId, placeId } = endpoints[end] ?? {};
+    const stretch = stationId ? engine.findLastStretch({ stationId, placeId }) : null;
+    return stretch ? { end, stretch } : [];
+  });
+}
 
 export function hasTypedName({ from, to }: EndpointPair): boolean {
   return from?.stationId === null || to?.stationId === null;
@@ -70,19 +123,21 @@ export function getKindForEndpoints(values: LegFormValues, newEndpoints: Endpoin
 export function getSavedLegValues(engine: Engine, trip: Trip, leg: Leg): LegFormValues {
   const { kind, date } = leg;
   if (kind === 'route') {
-    const from = findEndpoint(engine, leg.fromStationId);
-    const to = findEndpoint(engine, leg.toStationId);
+    const from = findEndpoint(engine, leg.fromStationId, leg.fromPlaceId);
+    const to = findEndpoint(engine, leg.toStationId, leg.toPlaceId);
     return { ...BLANK_VALUES, kind, from, to, date, segmentId: leg.segmentId, seat: leg.seat };
   }
   return {
     ...BLANK_VALUES,
     kind,
-    from: leg.from,
-    to: leg.to,
+    from: { ...leg.from, placeId: leg.fromPlaceId },
+    to: { ...leg.to, placeId: leg.toPlaceId },
     date,
     seat: DEFAULT_SEATS[trip.passClass],
     fareYen: String(leg.fareYen ?? ''),
     childFareYen: String(leg.childFareYen ?? ''),
+    isFareOptional: leg.fareYen === null,
+    mode: leg.mode ?? null,
     isCoveredByPass: leg.isCoveredByPass,
   };
 }
@@ -95,8 +150,8 @@ export function getNewLegValues(
   prefill: LegPrefill,
 ): LegFormValues {
   const lastDestination = lastLeg ? getSavedLegValues(engine, trip, lastLeg).to : null;
-  const from = prefill.from === undefined ? lastDestination : findEndpoint(engine, prefill.from);
-  const to = findEndpoint(engine, prefill.to);
+  const from = prefill.from === undefined ? lastDestination : findEndpoint(engine, prefill.from, prefill.fromPlaceId);
+  const to = findEndpoint(engine, prefill.to, prefill.toPlaceId);
   return {
     ...BLANK_VALUES,
     kind: hasTypedName({ from, to }) ? 'own_fare' : 'route',
@@ -109,14 +164,14 @@ export function getNewLegValues(
 }
 
 /** An own fare or an invalid date gives a null `fromStationId`, which disables the search. */
-export function getRoutesInput(values: LegFormValues, { passClass }: Trip): LegRoutesInput {
+export function getRoutesInput(values: LegFormValues, { passClass }: Trip, keptReturn: Leg | null): LegRoutesInput {
   const { kind, from, to, date, returnDate, seat, segmentId } = values;
   const isSearchable = kind === 'route' && isTravelDate(date);
   return {
     fromStationId: isSearchable && from ? from.stationId : null,
     toStationId: to?.stationId ?? null,
     date,
-    returnDate: isTravelDate(returnDate) ? returnDate : null,
+    returnDate: !keptReturn && isTravelDate(returnDate) ? returnDate : null,
     seat,
     passClass,
     segmentId,

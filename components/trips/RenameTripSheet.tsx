@@ -1,13 +1,17 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import * as v from 'valibot';
 
 import { DiscardDialog } from '@/components/navigation/DiscardGuard';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
+import { describeRefusal } from '@/hooks/refusalText';
 import { useTripActions } from '@/hooks/useTripActions';
 import { tripNameSchema } from '@/models/store/inputSchemas';
+import type { Refusal } from '@/models/store/types';
 import type { Trip } from '@/models/trips/types';
 
 import { describeInputError } from './inputErrorText';
@@ -17,13 +21,15 @@ export function RenameTripSheet({ trip, onClose }: { trip: Trip; onClose: () => 
   const [name, setName] = useState(trip.name);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const [refusal, setRefusal] = useState<Refusal | null>(null);
   const parsedName = v.safeParse(tripNameSchema, name);
 
   function saveName() {
     setIsSubmitted(true);
     if (!parsedName.success) return;
-    updateTrip(trip.id, { name: parsedName.output });
-    onClose();
+    const result = updateTrip(trip.id, { name: parsedName.output });
+    if (result.kind === 'refused') setRefusal(result);
+    else onClose();
   }
 
   function dismissSheet() {
@@ -33,9 +39,9 @@ export function RenameTripSheet({ trip, onClose }: { trip: Trip; onClose: () => 
 
   if (isConfirmingDiscard) return <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />;
   return (
-    <Sheet title="Rename trip" onClose={dismissSheet}>
+    <Sheet title={t`Rename trip`} onClose={dismissSheet}>
       <TextField
-        label="Trip name"
+        label={t`Trip name`}
         value={name}
         onChangeText={setName}
         error={isSubmitted ? describeInputError(parsedName.issues?.[0]) : undefined}
@@ -44,9 +50,10 @@ export function RenameTripSheet({ trip, onClose }: { trip: Trip; onClose: () => 
         enterKeyHint="done"
         onSubmitEditing={saveName}
       />
+      {refusal && <Notice tone="negative" message={describeRefusal(refusal)} />}
       <ButtonRow>
-        <Button variant="secondary" label="Cancel" onPress={onClose} />
-        <Button label="Save name" onPress={saveName} />
+        <Button variant="secondary" label={t`Cancel`} onPress={onClose} />
+        <Button label={t`Save name`} onPress={saveName} />
       </ButtonRow>
     </Sheet>
   );

@@ -1,64 +1,95 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { Controller, useController, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { DiscardGuard } from '@/components/navigation/DiscardGuard';
-import { DateField } from '@/components/ui/DateField';
+import { ListCard } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import { PartyField } from '@/components/verdict/PartyField';
+import { getChanges } from '@/models/store/changes';
 import { tripInputSchema } from '@/models/store/inputSchemas';
 import type { EditResult, TripFields } from '@/models/store/types';
 import type { Party } from '@/models/trips/types';
-import { addIsoDays, countDaysBetween } from '@/utils/dates';
 
+import { followStartDate } from './followStartDate';
 import { describeInputError } from './inputErrorText';
 import { isTravelDate } from './isTravelDate';
 import { PassFields } from './PassFields';
 import { SaveBar } from './SaveBar';
+import { StartDateField } from './StartDateField';
 
 interface TripFormProps {
   title: string;
+  /** Read once, when the form opens. */
   initialFields: TripFields;
   hasLegs?: boolean;
-  /** Stores the fields and, unless that is refused, navigates away. */
-  onSave: (fields: TripFields) => EditResult;
+  /**
+   * Stores `changes` and, unless that is refused, navigates away. They hold only the fields that the user edited, so
+   * that another tab's edits of the other fields are kept.
+   */
+  onSave: (changes: Partial<TripFields>) => EditResult;
 }
 
-export function TripForm({ title, initialFields, hasLegs, onSave }: TripFormProps) {
-  const { control, formState, handleSubmit, setValue } = useForm<TripFields>({
-    defaultValues: initialFields,
+const PARTY_FIELDS = ['adults', 'children', 'infants', 'seatedInfants'] as const;
+
+function describeStartDate({ purchases }: TripFields, hasLegs: boolean): string {
+  if (purchases.some(({ isBought }) => isBought)) {
+    return t`If you change it, every leg moves with it. What you have bought keeps its dates.`;
+  }
+  return hasLegs ? t`If you change it, every leg moves with it.` : t`Your first day in Japan.`;
+}
+
+export function TripForm({ title, initialFields, hasLegs = false, onSave }: TripFormProps) {
+  const [openedFields] = useState(initialFields);
+  const { control, formState, getValues, handleSubmit, setValue } = useForm<TripFields>({
+    defaultValues: openedFields,
     resolver: valibotResolver(tripInputSchema),
   });
-  const { isDirty, touchedFields } = formState;
   const [saveResult, setSaveResult] = useState<EditResult | null>(null);
-  const adults = useController({ control, name: 'adults' }).field;
-  const children = useController({ control, name: 'children' }).field;
-  const submitForm = handleSubmit((fields) => setSaveResult(onSave(fields)));
+  const [passStartChoice, setPassStartChoice] = useState({
+    startDate: openedFields.startDate,
+    passStartDate: openedFields.passStartDate,
+    isSaved: true,
+  });
+  const [adults, children, infants, seatedInfants] = useWatch({ control, name: PARTY_FIELDS });
 
   function changeParty(party: Party) {
-    adults.onChange(party.adults);
-    children.onChange(party.children);
+    for (const name of PARTY_FIELDS) setValue(name, party[name], { shouldDirty: true });
   }
 
-  /** A saved pass start keeps its offset from the start date, as the legs do, until the user edits it. */
-  function shiftPassStart(startDate: string) {
-    if (!initialFields.passStartDate || touchedFields.passStartDate) return;
-    if (!isTravelDate(startDate)) return;
-    const shiftDays = countDaysBetween(initialFields.startDate, startDate);
-    setValue('passStartDate', addIsoDays(initialFields.passStartDate, shiftDays));
+  function recordPassStart(passStartDate: string | null) {
+    const startDate = getValues('startDate');
+    const canFollow = isTravelDate(startDate) && isTravelDate(passStartDate);
+    setPassStartChoice({ startDate, passStartDate: canFollow ? passStartDate : null, isSaved: false });
+  }
+
+  function movePassStart(startDate: string) {
+    const { passStartDate } = passStartChoice;
+    if (passStartDate === null || !isTravelDate(startDate)) return;
+    setValue('passStartDate', followStartDate({ ...passStartChoice, passStartDate }, startDate), {
+      shouldValidate: true,
+    });
+  }
+
+  function saveTrip({ passStartDate, ...otherFields }: TripFields) {
+    const changes = getChanges(openedFields, { ...openedFields, ...otherFields });
+    // The store moves a saved pass start with the trip, as this form has.
+    setSaveResult(onSave(passStartChoice.isSaved ? changes : { ...changes, passStartDate }));
   }
 
   return (
-    <Screen title={title} footer={<SaveBar label="Save trip" result={saveResult} onSave={submitForm} />}>
+    <Screen title={title} footer={<SaveBar label={t`Save trip`} result={saveResult} onSave={handleSubmit(saveTrip)} />}>
       <Controller
         control={control}
         name="name"
         render={({ field, fieldState }) => (
           <TextField
             ref={field.ref}
-            label="Trip name"
-            placeholder="Spring in Japan"
+            label={t`Trip name`}
+            placeholder={t`Spring in Japan`}
             enterKeyHint="done"
             value={field.value}
             onChangeText={field.onChange}
@@ -70,21 +101,39 @@ export function TripForm({ title, initialFields, hasLegs, onSave }: TripFormProp
         control={control}
         name="startDate"
         render={({ field, fieldState }) => (
-          <DateField
-            label="Start date"
-            hint={hasLegs ? 'If you change it, every leg moves with it.' : 'Your first day in Japan.'}
+          <StartDateField
+            savedDate={openedFields.startDate}
+            hint={describeStartDate(openedFields, hasLegs)}
             value={field.value}
             onChange={(startDate) => {
-              shiftPassStart(startDate);
+              movePassStart(startDate);
               field.onChange(startDate);
             }}
             error={describeInputError(fieldState.error)}
           />
         )}
       />
-      <PartyField party={{ ...initialFields, adults: adults.value, children: children.value }} onChange={changeParty} />
-      <PassFields control={control} />
-      <DiscardGuard hasUnsavedChanges={isDirty && saveResult?.kind !== 'done'} />
+      <PartyField party={{ adults, children, infants, seatedInfants }} onChange={changeParty} />
+      <PassFields
+        control={control}
+        seatClass={hasLegs ? openedFields.passClass : null}
+        onPassStartChange={recordPassStart}
+      />
+      <Controller
+        control={control}
+        name="livesInJapan"
+        render={({ field }) => (
+          <ListCard>
+            <SwitchRow
+              label={t`I live in Japan`}
+              hint={t`Your plan then leaves out the passes and tickets that only visitors can buy.`}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </ListCard>
+        )}
+      />
+      <DiscardGuard hasUnsavedChanges={formState.isDirty && saveResult?.kind !== 'done'} />
     </Screen>
   );
 }

@@ -1,4 +1,6 @@
+import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
+import { useState } from 'react';
 
 import type { LegPrefill } from '@/components/legs/legPrefill';
 import { MissingTripScreen } from '@/components/navigation/MissingScreen';
@@ -17,10 +19,10 @@ export function NewTripScreen({ legPrefill }: { legPrefill: LegPrefill }) {
   const router = useRouter();
   const { createTrip } = useTripActions();
   const track = useTrack();
-  const today = useToday();
+  const [initialFields] = useState({ ...TRIP_DEFAULTS, name: '', startDate: useToday() });
 
-  function saveTrip(fields: TripFields) {
-    const result = createTrip(fields);
+  function saveTrip(changes: Partial<TripFields>) {
+    const result = createTrip({ ...initialFields, ...changes });
     if (result.kind === 'refused') return result;
     track({ name: 'trip_created', origin: 'form' });
     const { tripId } = result;
@@ -32,9 +34,7 @@ export function NewTripScreen({ legPrefill }: { legPrefill: LegPrefill }) {
     return result;
   }
 
-  return (
-    <TripForm title="New trip" initialFields={{ ...TRIP_DEFAULTS, name: '', startDate: today }} onSave={saveTrip} />
-  );
+  return <TripForm title={t`New trip`} initialFields={initialFields} onSave={saveTrip} />;
 }
 
 export function EditTripScreen({ tripId }: { tripId: string }) {
@@ -44,11 +44,11 @@ export function EditTripScreen({ tripId }: { tripId: string }) {
   const legs = useLegs(tripId);
   if (!trip) return <MissingTripScreen />;
 
-  function saveTrip(fields: TripFields) {
-    const result = updateTrip(tripId, fields);
+  function saveTrip(changes: Partial<TripFields>) {
+    const result = updateTrip(tripId, changes);
     if (result.kind === 'done') router.dismissTo({ pathname: '/trips/[tripId]', params: { tripId } });
     return result;
   }
 
-  return <TripForm title="Edit trip" initialFields={trip} hasLegs={legs.length > 0} onSave={saveTrip} />;
+  return <TripForm title={t`Edit trip`} initialFields={trip} hasLegs={legs.length > 0} onSave={saveTrip} />;
 }

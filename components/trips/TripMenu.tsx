@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -5,6 +6,7 @@ import { useState } from 'react';
 
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { describeRefusal } from '@/hooks/refusalText';
+import { useConfirmSave } from '@/hooks/useConfirmSave';
 import { useShowToast } from '@/hooks/useShowToast';
 import { useTrack } from '@/hooks/useTrack';
 import { useTripActions } from '@/hooks/useTripActions';
@@ -22,6 +24,7 @@ interface TripMenuProps {
 export function TripMenu({ trip, onClose }: TripMenuProps) {
   const tripActions = useTripActions();
   const showToast = useShowToast();
+  const confirmSave = useConfirmSave();
   const track = useTrack();
   const [dialog, setDialog] = useState<{ kind: 'rename' | 'delete'; trip: Trip } | null>(null);
 
@@ -29,7 +32,7 @@ export function TripMenu({ trip, onClose }: TripMenuProps) {
     const result = tripActions.duplicateTrip(tripId);
     if (result.kind === 'refused') return showToast(describeRefusal(result));
     track({ name: 'trip_created', origin: 'duplicate' });
-    showToast('Copy added at the top');
+    void confirmSave(t`Copy added at the top`);
   }
 
   if (dialog?.kind === 'rename') return <RenameTripSheet trip={dialog.trip} onClose={() => setDialog(null)} />;
@@ -40,9 +43,9 @@ export function TripMenu({ trip, onClose }: TripMenuProps) {
       title={trip.name}
       onClose={onClose}
       actions={[
-        { label: 'Rename', icon: Pencil, onPress: () => setDialog({ kind: 'rename', trip }) },
-        { label: 'Duplicate', icon: Copy, onPress: () => duplicateTrip(trip.id) },
-        { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => setDialog({ kind: 'delete', trip }) },
+        { label: t`Rename`, icon: Pencil, onPress: () => setDialog({ kind: 'rename', trip }) },
+        { label: t`Duplicate`, icon: Copy, onPress: () => duplicateTrip(trip.id) },
+        { label: t`Delete`, icon: Trash, isDestructive: true, onPress: () => setDialog({ kind: 'delete', trip }) },
       ]}
     />
   );

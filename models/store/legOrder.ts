@@ -2,7 +2,7 @@ import type { Leg } from '@/models/trips/types';
 import { groupBy } from '@/utils/collections';
 import { addIsoDays } from '@/utils/dates';
 
-import type { TripWithLegs } from './types';
+import type { LegEntry, TripWithLegs } from './types';
 
 /** Stably sorts by date and sets each `order` to the index within its date. Unchanged legs keep their identity. */
 export function orderLegs(legs: readonly Leg[]): Leg[] {
@@ -11,19 +11,19 @@ export function orderLegs(legs: readonly Leg[]): Leg[] {
     .flatMap(([, dayLegs]) => dayLegs.map((leg, order) => (leg.order === order ? leg : { ...leg, order })));
 }
 
-function insertLegAtIndex(legs: readonly Leg[], leg: Leg, index: number): Leg[] {
+function insertLegAtIndex(legs: readonly LegEntry[], leg: Leg, index: number): LegEntry[] {
   return [...legs.slice(0, index), leg, ...legs.slice(index)];
 }
 
 /** Replaces the leg with the same id. A leg whose date changed becomes the last of its new date. */
-export function replaceLeg(legs: readonly Leg[], leg: Leg): Leg[] {
+export function replaceLeg(legs: readonly LegEntry[], leg: Leg): LegEntry[] {
   const sameDateIndex = legs.findIndex(({ id, date }) => id === leg.id && date === leg.date);
   const otherLegs = legs.filter(({ id }) => id !== leg.id);
   return insertLegAtIndex(otherLegs, leg, sameDateIndex === -1 ? otherLegs.length : sameDateIndex);
 }
 
 /** Moves `leg` to `toIndex`, and clamps its date between the dates of its new neighbours. */
-export function moveLegToIndex(legs: readonly Leg[], leg: Leg, toIndex: number): Leg[] {
+export function moveLegToIndex(legs: readonly Leg[], leg: Leg, toIndex: number): LegEntry[] {
   const otherLegs = legs.filter(({ id }) => id !== leg.id);
   const index = Math.min(Math.max(toIndex, 0), otherLegs.length);
   const previousLeg = otherLegs[index - 1];

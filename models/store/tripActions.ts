@@ -5,12 +5,13 @@ import { createCopyName } from '@/utils/tripNames';
 import type { IsoDate } from '@/utils/dates';
 
 import { checkLimits, refuseEdit } from './checkLimits';
-import { moveLegToIndex, replaceLeg } from './legOrder';
+import { applyRoundTripEdit, type JourneyDraft, type RoundTrip } from './legEdits';
+import { moveLegToIndex } from './legOrder';
 import { selectLeg, selectLegs, selectTrip } from './selectors';
 import { applyEdit, buildDuplicate, buildFieldsEdit } from './tripEdits';
 import { createLegRecord, createTripRecord, type RecordServices } from './tripRecords';
 import { tripDeleted, tripEdited, tripRestored, tripsAdded } from './tripsSlice';
-import type { EditResult, RootState, TripEdit, TripFields, TripWithLegs, UndoableResult } from './types';
+import type { EditResult, LegEntry, RootState, TripEdit, TripFields, TripWithLegs, UndoableResult } from './types';
 import { buildUndoEdit } from './undoEdit';
 
 /** Returns the operations on trips and legs. Each reads the current state, and is stored whole or refused whole. */
@@ -77,14 +78,15 @@ export function createTripActions(store: Store<RootState>, services: RecordServi
   }
 
   /** Edits the legs of the trip that holds the leg `legId`. */
-  function editLegs(legId: string, getLegs: (legs: readonly Leg[], leg: Leg) => TripEdit['legs']): UndoableResult {
+  function editLegs(legId: string, getLegs: (legs: readonly Leg[], leg: Leg) => LegEntry[]): UndoableResult {
     const leg = selectLeg(getSavedData(), legId);
     if (!leg) return refuseEdit('leg_missing');
     return editTrip(leg.tripId, ({ legs }) => ({ legs: getLegs(legs, leg) }));
   }
 
-  function updateLeg(legId: string, draft: LegDraft): UndoableResult {
-    return editLegs(legId, (legs, leg) => replaceLeg(legs, { ...leg, ...draft, id: legId }));
+  /** Saves the leg form, which was opened on `opened`. A leg keeps its id, note and booking. */
+  function updateRoundTrip(opened: RoundTrip<Leg>, drafts: RoundTrip<JourneyDraft>): UndoableResult {
+    return editLegs(opened.outbound.id, (legs) => applyRoundTripEdit(legs, opened, drafts));
   }
 
   function deleteLeg(legId: string): UndoableResult {
@@ -99,5 +101,5 @@ export function createTripActions(store: Store<RootState>, services: RecordServi
     return editLegs(legId, (legs, leg) => moveLegToIndex(legs, { ...leg, date: date ?? leg.date }, toIndex));
   }
 
-  return { createTrip, editTrip, updateTrip, duplicateTrip, deleteTrip, addLegs, updateLeg, deleteLeg, moveLeg };
+  return { createTrip, editTrip, updateTrip, duplicateTrip, deleteTrip, addLegs, updateRoundTrip, deleteLeg, moveLeg };
 }

@@ -9,7 +9,7 @@ import { isSameValue } from './changes';
 import { orderLegs } from './legOrder';
 import { tripFieldsSchema } from './savedDataSchema';
 import { createLegRecord, type RecordServices } from './tripRecords';
-import type { TripEdit, TripFields, TripWithLegs } from './types';
+import type { LegEntry, TripEdit, TripFields, TripWithLegs } from './types';
 
 /** Moves a trip by `shiftDays`, with its legs, its pass start and the purchases that are not bought. */
 export function shiftTrip({ trip, legs }: TripWithLegs, shiftDays: number): TripWithLegs {
@@ -61,7 +61,7 @@ function dropStalePlannedRoute(draft: LegDraft, storedLeg: Leg | undefined): Leg
 }
 
 /** Prices are memoised by identity, so an unchanged leg, and an unchanged list, keep theirs. */
-function buildLegs(current: TripWithLegs, entries: NonNullable<TripEdit['legs']>, services: RecordServices) {
+function buildLegs(current: TripWithLegs, entries: readonly LegEntry[], services: RecordServices) {
   const storedLegsById = indexById(current.legs);
   const legs = orderLegs(
     entries.map((entry) => {

@@ -69,13 +69,15 @@ export type Loss =
   /** `legNumbers` count from 1, in the damaged list. */
   | { kind: 'legs'; tripName: string; legNumbers: number[] };
 
+export type LegEntry = LegDraft & { id?: string };
+
 export interface TripEdit {
   fields?: Partial<TripFields>;
   /**
    * Every leg of the trip after the edit. The legs of one date keep this order. An entry with the `id` of a stored leg
    * replaces that leg, and an entry without an `id` is new.
    */
-  legs?: readonly (LegDraft & { id?: string })[];
+  legs?: readonly LegEntry[];
 }
 
 export interface Refusal {
