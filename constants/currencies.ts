@@ -1,46 +1,58 @@
 export interface Currency {
   /** ISO 4217. */
-  code: string;
-  name: string;
+  code: CurrencyCode;
   /** Precedes the amount. Absent where the code is clearer than the local sign. */
   symbol?: string;
+  /** Yen per unit, model-recalled and rough. It only detects a rate that is several times off, and converts nothing. */
+  typicalRateToYen: number;
+  /** Other words that people search by. */
+  keywords?: string;
 }
 
-export const CURRENCIES: readonly Currency[] = [
-  { code: 'USD', name: 'US dollar', symbol: '$' },
-  { code: 'EUR', name: 'Euro', symbol: '€' },
-  { code: 'GBP', name: 'British pound', symbol: '£' },
-  { code: 'AUD', name: 'Australian dollar', symbol: 'A$' },
-  { code: 'CAD', name: 'Canadian dollar', symbol: 'C$' },
-  { code: 'ARS', name: 'Argentine peso' },
-  { code: 'BRL', name: 'Brazilian real', symbol: 'R$' },
-  { code: 'CLP', name: 'Chilean peso' },
-  { code: 'CNY', name: 'Chinese yuan' },
-  { code: 'COP', name: 'Colombian peso' },
-  { code: 'CZK', name: 'Czech koruna' },
-  { code: 'DKK', name: 'Danish krone' },
-  { code: 'HKD', name: 'Hong Kong dollar', symbol: 'HK$' },
-  { code: 'HUF', name: 'Hungarian forint' },
-  { code: 'INR', name: 'Indian rupee' },
-  { code: 'IDR', name: 'Indonesian rupiah' },
-  { code: 'ILS', name: 'Israeli shekel' },
-  { code: 'MYR', name: 'Malaysian ringgit', symbol: 'RM' },
-  { code: 'MXN', name: 'Mexican peso', symbol: 'MX$' },
-  { code: 'NZD', name: 'New Zealand dollar', symbol: 'NZ$' },
-  { code: 'NOK', name: 'Norwegian krone' },
-  { code: 'PHP', name: 'Philippine peso' },
-  { code: 'PLN', name: 'Polish zloty' },
-  { code: 'RON', name: 'Romanian leu' },
-  { code: 'RUB', name: 'Russian rouble' },
-  { code: 'SAR', name: 'Saudi riyal' },
-  { code: 'SGD', name: 'Singapore dollar', symbol: 'S$' },
-  { code: 'ZAR', name: 'South African rand' },
-  { code: 'KRW', name: 'South Korean won' },
-  { code: 'SEK', name: 'Swedish krona' },
-  { code: 'CHF', name: 'Swiss franc' },
-  { code: 'TWD', name: 'Taiwan dollar', symbol: 'NT$' },
-  { code: 'THB', name: 'Thai baht' },
-  { code: 'TRY', name: 'Turkish lira' },
-  { code: 'AED', name: 'UAE dirham' },
-  { code: 'VND', name: 'Vietnamese dong' },
-];
+export type CurrencyCode = (typeof CURRENCY_ROWS)[number]['code'];
+
+const CURRENCY_ROWS = [
+  { code: 'USD', symbol: '$', typicalRateToYen: 150, keywords: 'united states america american usa' },
+  { code: 'EUR', symbol: '€', typicalRateToYen: 180, keywords: 'europe european eurozone' },
+  {
+    code: 'GBP',
+    symbol: '£',
+    typicalRateToYen: 200,
+    keywords: 'sterling uk united kingdom great britain england english',
+  },
+  { code: 'AUD', symbol: 'A$', typicalRateToYen: 100, keywords: 'aussie' },
+  { code: 'CAD', symbol: 'C$', typicalRateToYen: 110, keywords: 'canada' },
+  { code: 'ARS', typicalRateToYen: 0.1, keywords: 'argentina argentinian' },
+  { code: 'BRL', symbol: 'R$', typicalRateToYen: 28, keywords: 'reais' },
+  { code: 'CLP', typicalRateToYen: 0.16 },
+  { code: 'CNY', typicalRateToYen: 21, keywords: 'china renminbi rmb' },
+  { code: 'COP', typicalRateToYen: 0.04 },
+  { code: 'CZK', typicalRateToYen: 7, keywords: 'czechia republic crown' },
+  { code: 'DKK', typicalRateToYen: 23, keywords: 'denmark kroner crown' },
+  { code: 'HKD', symbol: 'HK$', typicalRateToYen: 20 },
+  { code: 'HUF', typicalRateToYen: 0.45, keywords: 'hungary' },
+  { code: 'INR', typicalRateToYen: 1.7 },
+  { code: 'IDR', typicalRateToYen: 0.009 },
+  { code: 'ILS', typicalRateToYen: 45, keywords: 'new nis sheqel' },
+  { code: 'MYR', symbol: 'RM', typicalRateToYen: 36 },
+  { code: 'MXN', symbol: 'MX$', typicalRateToYen: 8, keywords: 'mexico' },
+  { code: 'NZD', symbol: 'NZ$', typicalRateToYen: 90, keywords: 'kiwi' },
+  { code: 'NOK', typicalRateToYen: 15, keywords: 'norway kroner crown' },
+  { code: 'PHP', typicalRateToYen: 2.6, keywords: 'philippines filipino piso' },
+  { code: 'PLN', typicalRateToYen: 41, keywords: 'poland złoty' },
+  { code: 'RON', typicalRateToYen: 35, keywords: 'lei' },
+  { code: 'RUB', typicalRateToYen: 1.9, keywords: 'ruble' },
+  { code: 'SAR', typicalRateToYen: 40, keywords: 'arabia arabian' },
+  { code: 'SGD', symbol: 'S$', typicalRateToYen: 120, keywords: 'singaporean' },
+  { code: 'ZAR', typicalRateToYen: 9 },
+  { code: 'KRW', typicalRateToYen: 0.11 },
+  { code: 'SEK', typicalRateToYen: 16, keywords: 'sweden kronor crown' },
+  { code: 'CHF', typicalRateToYen: 190, keywords: 'switzerland' },
+  { code: 'TWD', symbol: 'NT$', typicalRateToYen: 5, keywords: 'new taiwanese ntd' },
+  { code: 'THB', typicalRateToYen: 4.7, keywords: 'thailand' },
+  { code: 'TRY', typicalRateToYen: 3.5, keywords: 'turkey türkiye turkiye' },
+  { code: 'AED', typicalRateToYen: 41, keywords: 'united arab emirates emirati dubai' },
+  { code: 'VND', typicalRateToYen: 0.006, keywords: 'viet nam đồng' },
+] as const;
+
+export const CURRENCIES: readonly Currency[] = CURRENCY_ROWS;

@@ -1,5 +1,8 @@
 import { CURRENCIES, type Currency } from '@/constants/currencies';
 
+/** The factor by which a plausible rate may differ from its currency's typical one. */
+const MAX_RATE_FACTOR = 2.5;
+
 const wholeUnits = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
 const twoDecimals = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2, maximumFractionDigits: 2 });
 
@@ -15,15 +18,45 @@ export function formatConvertedYen(amountYen: number, currencyCode: string, rate
   return `≈\u00A0${amountYen < 0 ? '−' : ''}${prefix}${digits}`;
 }
 
-/** Returns the currencies whose code or name, singular or plural, contains `query`. */
-export function searchCurrencies(query: string): Currency[] {
-  const searchText = query.normalize('NFKC').trim().toLowerCase();
-  return CURRENCIES.filter(({ code, name, symbol = '' }) =>
-    `${code} ${name}s ${symbol}`.toLowerCase().includes(searchText),
-  );
+function splitWords(text: string): string[] {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replaceAll('.', '')
+    .split(/[\s,()-]+/);
+}
+
+/** Returns the currencies in whose code, symbol, name or keywords each word of `query` occurs, the best match first. */
+export function searchCurrencies(query: string, getName: (currency: Currency) => string): Currency[] {
+  const queryWords = splitWords(query);
+  const listMatches = (isMatch: (word: string, queryWord: string) => boolean) =>
+    CURRENCIES.filter((currency) => {
+      const words = splitWords([currency.code, currency.symbol, getName(currency), currency.keywords].join(' '));
+      return queryWords.every((queryWord) => words.some((word) => word !== '' && isMatch(word, queryWord)));
+    });
+  const prefixMatches = listMatches((word, queryWord) => `${word}s`.startsWith(queryWord));
+  // A Chinese name has no spaces between its words.
+  return [...new Set([...prefixMatches, ...listMatches((word, queryWord) => word.includes(queryWord))])];
 }
 
 /** Formats a rate with its direction: "1 EUR = ¥161.5". */
 export function formatRate(currencyCode: string, rateToYen: number): string {
   return `1 ${currencyCode} = ¥${rateToYen}`;
+}
+
+/** Converts a rate given as home currency per `quotedYen` yen to yen per unit of the home currency. */
+export function invertRate(rate: number, quotedYen = 1): number {
+  return Number((quotedYen / rate).toPrecision(5));
+}
+
+export type RateCheck = { kind: 'plausible' | 'implausible' } | { kind: 'inverted'; rateToYen: number };
+
+/** Compares `rateToYen` with the currency's typical rate. Any rate of an unlisted currency is plausible. */
+export function checkRate(currencyCode: string, rateToYen: number): RateCheck {
+  const typicalRate = findCurrency(currencyCode)?.typicalRateToYen ?? rateToYen;
+  const isPlausible = (rate: number) => Math.max(rate / typicalRate, typicalRate / rate) <= MAX_RATE_FACTOR;
+  if (isPlausible(rateToYen)) return { kind: 'plausible' };
+  // Banks in Korea, China and Hong Kong quote the price of 100 yen.
+  const invertedRate = [invertRate(rateToYen), invertRate(rateToYen, 100)].find(isPlausible);
+  return invertedRate === undefined ? { kind: 'implausible' } : { kind: 'inverted', rateToYen: invertedRate };
 }

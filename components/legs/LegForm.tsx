@@ -11,6 +11,7 @@ import { NoSegmentsNotice } from '@/components/segments/NoSegmentsNotice';
 import { type EndpointPair, EndpointPairFields } from '@/components/stations/EndpointPairFields';
 import { SaveBar } from '@/components/trips/SaveBar';
 import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
 import { useEngine } from '@/hooks/useEngine';
 import { useLegRoutes } from '@/hooks/useLegRoutes';
 import { useLegs } from '@/hooks/useLegs';

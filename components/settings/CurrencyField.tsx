@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 
@@ -9,6 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useInputBoxStyle } from '@/hooks/useInputBoxStyle';
 import { findCurrency } from '@/utils/homeCurrency';
 
+import { getCurrencyName } from './currencyNames';
 import { CurrencyPicker } from './CurrencyPicker';
 
 interface CurrencyFieldProps {
@@ -21,7 +23,8 @@ interface CurrencyFieldProps {
 export function CurrencyField({ currencyCode, error, onChange }: CurrencyFieldProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const boxStyle = useInputBoxStyle(Boolean(error));
-  const valueText = findCurrency(currencyCode)?.name ?? (currencyCode || 'Choose a currency');
+  const currency = findCurrency(currencyCode);
+  const currencyName = currency ? getCurrencyName(currency) : currencyCode || t`Choose a currency`;
 
   function pickCurrency(pickedCode: string) {
     setIsPickerOpen(false);
@@ -29,10 +32,10 @@ export function CurrencyField({ currencyCode, error, onChange }: CurrencyFieldPr
   }
 
   return (
-    <Field label="My currency" error={error}>
-      <Touchable aria-label={`My currency: ${valueText}`} onPress={() => setIsPickerOpen(true)} style={boxStyle}>
+    <Field label={t`My currency`} error={error}>
+      <Touchable aria-label={t`My currency: ${currencyName}`} onPress={() => setIsPickerOpen(true)} style={boxStyle}>
         <Column isFlexible>
-          <AppText isMuted={currencyCode === ''}>{valueText}</AppText>
+          <AppText isMuted={currencyCode === ''}>{currencyName}</AppText>
         </Column>
         <Icon glyph={ChevronDown} />
       </Touchable>

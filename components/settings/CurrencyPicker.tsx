@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import * as v from 'valibot';
 
@@ -11,6 +12,8 @@ import { SearchField } from '@/components/ui/SearchField';
 import { currencyCodeSchema } from '@/models/store/inputSchemas';
 import { searchCurrencies } from '@/utils/homeCurrency';
 
+import { getCurrencyName } from './currencyNames';
+
 interface CurrencyPickerProps {
   onPick: (currencyCode: string) => void;
   onClose: () => void;
@@ -18,28 +21,30 @@ interface CurrencyPickerProps {
 
 export function CurrencyPicker({ onPick, onClose }: CurrencyPickerProps) {
   const [query, setQuery] = useState('');
-  const currencies = searchCurrencies(query);
+  const currencies = searchCurrencies(query, getCurrencyName);
   const parsedCode = v.safeParse(currencyCodeSchema, query.trim().toUpperCase());
   const typedCode = parsedCode.success ? parsedCode.output : undefined;
   return (
-    <Overlay label="My currency" onClose={onClose}>
-      <Screen title="My currency" onClose={onClose}>
-        <SearchField label="Search currencies" placeholder="Name or code" value={query} onChangeText={setQuery} />
+    <Overlay label={t`My currency`} onClose={onClose}>
+      <Screen title={t`My currency`} onClose={onClose}>
+        <SearchField label={t`Search currencies`} placeholder={t`Name or code`} value={query} onChangeText={setQuery} />
         {currencies.length > 0 ? (
           <ListCard>
-            {currencies.map(({ code, name }) => (
+            {currencies.map((currency) => (
               <ListRow
-                key={code}
-                title={name}
-                trailing={<AppText isMuted>{code}</AppText>}
-                onPress={() => onPick(code)}
+                key={currency.code}
+                title={getCurrencyName(currency)}
+                trailing={<AppText isMuted>{currency.code}</AppText>}
+                onPress={() => onPick(currency.code)}
               />
             ))}
           </ListCard>
         ) : (
           <>
-            <AppText isMuted>That currency is not listed. To use it, type its three-letter code, such as ISK.</AppText>
-            {typedCode && <Button label={`Use ${typedCode}`} onPress={() => onPick(typedCode)} />}
+            <AppText
+              isMuted
+            >{t`That currency is not listed. To use it, type its three-letter code, such as ISK.`}</AppText>
+            {typedCode && <Button label={t`Use ${typedCode}`} onPress={() => onPick(typedCode)} />}
           </>
         )}
       </Screen>

@@ -1,4 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -10,23 +11,26 @@ import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
+import { useConfirmSave } from '@/hooks/useConfirmSave';
 import { useSettings } from '@/hooks/useSettings';
-import { useShowToast } from '@/hooks/useShowToast';
 import { currencyInputSchema, typedRateSchema } from '@/models/store/inputSchemas';
+import { checkRate } from '@/utils/homeCurrency';
 
 import { CurrencyField } from './CurrencyField';
-import { RatePreview } from './RatePreview';
+import { RatePreview, RateQuestion } from './RatePreview';
 
 export function CurrencySection() {
   const { settings, updateSettings } = useSettings();
-  const showToast = useShowToast();
+  const confirmSave = useConfirmSave();
   const [isAddingCurrency, setIsAddingCurrency] = useState(false);
-  const isFormOpen = isAddingCurrency || settings.homeCurrency !== null;
+  const isFormOpen = settings.homeCurrency === null ? isAddingCurrency : settings.showsHomeCurrency;
+  // A rate is questioned once it is submitted or stored, and not while it is being typed.
+  const [submittedRate, setSubmittedRate] = useState(settings.rateToYen);
 
   const { control, handleSubmit, setValue } = useForm({
     resolver: valibotResolver(currencyInputSchema),
     defaultValues: { homeCurrency: '', rateToYen: '' },
-    // Follows an import or another tab. Choosing "Yen only" leaves the fields filled in.
+    // Follows an import or another tab.
     values: settings.homeCurrency
       ? { homeCurrency: settings.homeCurrency, rateToYen: String(settings.rateToYen ?? '') }
       : undefined,
@@ -35,12 +39,13 @@ export function CurrencySection() {
   const rate = useController({ control, name: 'rateToYen' });
   const currencyCode = currency.field.value;
   const parsedRate = v.safeParse(typedRateSchema, rate.field.value);
-  const rateToYen = parsedRate.success ? parsedRate.output : undefined;
+  const rateToYen = parsedRate.success && currencyCode !== '' ? parsedRate.output : undefined;
   const isSaved = currencyCode === settings.homeCurrency && rateToYen === settings.rateToYen;
+  const isQuestioned = rateToYen === submittedRate && checkRate(currencyCode, rateToYen).kind !== 'plausible';
 
   function changeDisplay(showsHomeCurrency: boolean) {
     setIsAddingCurrency(showsHomeCurrency);
-    if (!showsHomeCurrency) updateSettings({ homeCurrency: null, rateToYen: null });
+    if (settings.homeCurrency !== null) updateSettings({ showsHomeCurrency });
   }
 
   function changeCurrency(pickedCode: string) {
@@ -49,19 +54,30 @@ export function CurrencySection() {
     currency.field.onChange(pickedCode);
   }
 
-  const saveCurrency = handleSubmit((values) => {
-    updateSettings(values);
+  function changeRate(newRateToYen: number) {
+    rate.field.onChange(String(newRateToYen));
+  }
+
+  function saveRate(newRateToYen: number) {
+    changeRate(newRateToYen);
+    setSubmittedRate(null);
+    updateSettings({ homeCurrency: currencyCode, rateToYen: newRateToYen, showsHomeCurrency: true });
+    void confirmSave(t`Currency saved`);
+  }
+
+  const submitForm = handleSubmit((values) => {
     Keyboard.dismiss();
-    showToast('Currency saved');
+    if (checkRate(values.homeCurrency, values.rateToYen).kind === 'plausible') saveRate(values.rateToYen);
+    else setSubmittedRate(values.rateToYen);
   });
 
   return (
-    <Section title="Currency">
+    <Section title={t`Currency`}>
       <Card>
         <ChoiceField
-          label="Show totals in"
+          label={t`Show totals in`}
           options={[false, true]}
-          getLabel={(showsHomeCurrency) => (showsHomeCurrency ? 'Yen and my currency' : 'Yen only')}
+          getLabel={(showsHomeCurrency) => (showsHomeCurrency ? t`Yen and my currency` : t`Yen only`)}
           value={isFormOpen}
           onChange={changeDisplay}
         />
@@ -73,19 +89,20 @@ export function CurrencySection() {
               onChange={changeCurrency}
             />
             <TextField
-              label={`Yen for 1 ${currencyCode || 'unit of your currency'}`}
-              hint="Use your bank’s or card’s rate. You always pay in yen."
+              label={currencyCode ? t`Yen for 1 ${currencyCode}` : t`Yen for 1 unit of your currency`}
+              hint={t`Use your bank’s or card’s rate. You always pay in yen.`}
               error={describeInputError(rate.fieldState.error)}
               inputMode="decimal"
               enterKeyHint="done"
               value={rate.field.value}
               onChangeText={rate.field.onChange}
-              onSubmitEditing={() => saveCurrency()}
+              onSubmitEditing={() => submitForm()}
             />
-            {currencyCode !== '' && rateToYen !== undefined && (
-              <RatePreview currencyCode={currencyCode} rateToYen={rateToYen} onChangeRateText={rate.field.onChange} />
+            {isQuestioned && <RateQuestion currencyCode={currencyCode} rateToYen={rateToYen} onSave={saveRate} />}
+            {!isQuestioned && rateToYen !== undefined && (
+              <RatePreview currencyCode={currencyCode} rateToYen={rateToYen} onChangeRate={changeRate} />
             )}
-            {!isSaved && <Button label="Save currency" onPress={() => saveCurrency()} />}
+            {!isQuestioned && !isSaved && <Button label={t`Save currency`} onPress={() => submitForm()} />}
           </>
         )}
       </Card>

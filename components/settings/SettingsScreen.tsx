@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
 
 import { AppText } from '@/components/ui/AppText';
@@ -6,8 +7,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { explainIcCard, explainSeat } from '@/components/wording/termText';
 import { DATA_VERSION, FARES_AS_OF } from '@/constants/dataVersion';
-import { IC_CARD_EXPLANATION, SEAT_EXPLANATIONS } from '@/constants/terms';
+import { SEATS } from '@/constants/tripOptions';
 import { useSettings } from '@/hooks/useSettings';
 import { formatDate } from '@/utils/dates';
 
@@ -15,40 +17,39 @@ import { BackupSection } from './BackupSection';
 import { CurrencySection } from './CurrencySection';
 import { DamagedCopySection } from './DamagedCopySection';
 
-const TERM_EXPLANATIONS = [IC_CARD_EXPLANATION, ...Object.values(SEAT_EXPLANATIONS)];
-
 export function SettingsScreen() {
   const router = useRouter();
   const { settings, updateSettings } = useSettings();
   return (
-    <Screen title="Settings" isRoot>
+    <Screen title={t`Settings`} isRoot>
       <CurrencySection />
       <BackupSection />
       <DamagedCopySection />
-      <Section title="Privacy">
+      <Section title={t`Privacy`}>
         <ListCard>
           <SwitchRow
-            label="Anonymous analytics"
-            hint="Lets Tabifare count which features are used, never names, routes or your location. This version sends nothing, even when this is on."
+            label={t`Anonymous analytics`}
+            hint={t`Lets Tabifare count which features are used, never names, routes or your location. This version sends nothing, even when this is on.`}
             value={settings.analyticsOn}
             onChange={(analyticsOn) => updateSettings({ analyticsOn })}
           />
+          <ListRow title={t`Privacy policy`} onPress={() => router.navigate('/privacy')} />
         </ListCard>
       </Section>
-      <Section title="Fare data">
+      <Section title={t`Fare data`}>
         <ListCard>
-          <ListRow title="Fares as of" subtitle={formatDate(FARES_AS_OF, 'dayMonthYear')} />
-          <ListRow title="Data version" subtitle={DATA_VERSION} />
+          <ListRow title={t`Fares as of`} subtitle={formatDate(FARES_AS_OF, 'dayMonthYear')} />
+          <ListRow title={t`Data version`} subtitle={DATA_VERSION} />
           <ListRow
-            title="Data sources"
-            subtitle="Where the figures come from, and how far to trust them"
-            onPress={() => router.push('/sources')}
+            title={t`Data sources`}
+            subtitle={t`Where the figures come from, and how far to trust them`}
+            onPress={() => router.navigate('/sources')}
           />
         </ListCard>
       </Section>
-      <Section title="Words you will meet">
+      <Section title={t`Words you will meet`}>
         <Card>
-          {TERM_EXPLANATIONS.map((explanation) => (
+          {[explainIcCard(), ...SEATS.map(explainSeat)].map((explanation) => (
             <AppText key={explanation}>{explanation}</AppText>
           ))}
         </Card>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -11,12 +12,13 @@ import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
 import type { Source } from '@/models/content/sources';
 import { formatDate } from '@/utils/dates';
+import { translateContent } from '@/utils/i18n';
 
 function SourceRow({ source }: { source: Source }) {
   return (
     <Column gap="xxs" style={styles.row}>
       <AppText variant="bodyStrong">{source.name}</AppText>
-      <AppText variant="caption">{source.usedFor}</AppText>
+      <AppText variant="caption">{translateContent(source.usedFor)}</AppText>
       {[source.address, source.credit].filter(Boolean).map((detail) => (
         <AppText key={detail} variant="caption" isMuted selectable>
           {detail}
@@ -28,19 +30,20 @@ function SourceRow({ source }: { source: Source }) {
 
 export function SourcesScreen() {
   const sourceGroups = useEngine().listSourceGroups();
+  const day = formatDate(FARES_AS_OF, 'dayMonthYear');
   return (
-    <Screen title="Data sources">
+    <Screen title={t`Data sources`}>
       <Notice
         tone="caution"
-        title="Check the price before you pay"
-        message={`Fares are as of ${formatDate(FARES_AS_OF, 'dayMonthYear')}. They are worked out from the sources below and were not checked directly with the operators. Tabifare is independent of JR and every other operator.`}
+        title={t`Check the price before you pay`}
+        message={t`Fares are as of ${day}. They are worked out from the sources below and were not checked directly with the operators. Tabifare is independent of JR and every other operator.`}
       />
       <Notice
-        title="The Japanese is model-written"
-        message="An AI language model wrote the phrases and cards. No native speaker has reviewed them."
+        title={t`The Japanese is model-written`}
+        message={t`An AI language model wrote the phrases and cards. No native speaker has reviewed them.`}
       />
       {sourceGroups.map(({ title, sources }) => (
-        <Section key={title} title={title}>
+        <Section key={title} title={translateContent(title)}>
           <ListCard>
             {sources.map((source) => (
               <SourceRow key={source.id} source={source} />

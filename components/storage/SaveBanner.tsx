@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -18,7 +19,7 @@ interface SaveBannerProps {
 export function SaveBanner({ tone, title, message, action }: SaveBannerProps) {
   const { fill, ink } = useTheme().tones[tone];
   const safeAreaPadding = useSafeAreaPadding();
-  useAnnouncement(`${title}. ${message}`);
+  useAnnouncement(t`${title}. ${message}`);
 
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: fill }, safeAreaPadding]}>

@@ -37,9 +37,11 @@ function isReverse(first: LegDraft, second: LegDraft): boolean {
 export function listRoundTrips(legs: readonly Leg[]): RoundTrip<Leg>[] {
   const roundTrips: RoundTrip<Leg>[] = [];
   for (const leg of legs) {
-    const openTrip =
-      leg.isReturn && roundTrips.findLast(({ outbound, inbound }) => !inbound && isReverse(outbound, leg));
-    if (openTrip) openTrip.inbound = leg;
+    const openTrips = leg.isReturn
+      ? roundTrips.filter(({ outbound, inbound }) => !inbound && isReverse(outbound, leg))
+      : [];
+    const nearestTrip = openTrips.at(-1);
+    if (nearestTrip) nearestTrip.inbound = leg;
     else roundTrips.push({ outbound: leg, inbound: null });
   }
   return roundTrips;
