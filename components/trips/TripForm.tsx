@@ -13,8 +13,8 @@ import { getChanges } from '@/models/store/changes';
 import { tripInputSchema } from '@/models/store/inputSchemas';
 import type { EditResult, TripFields } from '@/models/store/types';
 import type { Party } from '@/models/trips/types';
+import { followStartDate } from '@/utils/followStartDate';
 
-import { followStartDate } from './followStartDate';
 import { describeInputError } from './inputErrorText';
 import { isTravelDate } from './isTravelDate';
 import { PassFields } from './PassFields';

@@ -1,11 +1,12 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { SAVED_DATA_KEY } from '@/models/store/savedDataFormat';
+import { SAVED_DATA_KEY } from '@/constants/storageKeys';
+import { readDamagedCopies } from '@/models/store/damagedData';
 import { turnSwitchOn } from '@/test/support/formEvents';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
-import { buildStoredText, buildTrip } from '@/test/support/savedData';
+import { buildOwnFareLeg, buildStoredText, buildTrip } from '@/test/support/savedData';
 import { createSeededStorage } from '@/test/support/testStore';
-import { pressControl } from '@/test/support/userEvents';
+import { pressControl, pressFirstControl } from '@/test/support/userEvents';
 
 const DAMAGED_TEXT = buildStoredText({ trips: [buildTrip()] }).slice(0, -30);
 
@@ -54,6 +55,66 @@ describe('at launch', () => {
     await pressControl('Reset');
     expect(await screen.findByText('No trips yet')).toBeOnTheScreen();
   });
+});
+
+describe('recovery', () => {
+  const savedData = { trips: [buildTrip()], legs: [buildOwnFareLeg()], guideProgress: { 'a-guide': [null] } };
+
+  test('says what is intact and what is not before anything is written', async () => {
+    const { services } = await renderApp({ savedData });
+    expect(screen.getByText('5 Feb 2027 · 1 leg')).toBeOnTheScreen();
+    expect(screen.getByText('• Some ticks in the help guides')).toBeOnTheScreen();
+    expect([...services.storage.items.values()]).toEqual([buildStoredText(savedData)]);
+  });
+
+  test('brings back the trips and keeps a copy of the damaged data', async () => {
+    const { services } = await renderApp({ url: '/trips/trip-1', savedData });
+    await pressControl('Recover my data');
+    expect(await screen.findByRole('button', { name: 'Options for Spring' })).toBeOnTheScreen();
+    expect(await readDamagedCopies(services.storage)).toEqual([buildStoredText(savedData)]);
+  });
+
+  test('changes nothing if the copy cannot be kept', async () => {
+    const { services } = await renderApp({ savedData });
+    jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('Quota exceeded'));
+    await pressControl('Recover my data');
+    expect(screen.getByRole('button', { name: 'Recover without a copy' })).toBeOnTheScreen();
+    expect([...services.storage.items.values()]).toEqual([buildStoredText(savedData)]);
+  });
+});
+
+describe.each([
+  ['damaged', async () => DAMAGED_TEXT],
+  ['newer', async () => '{"formatVersion":999}'],
+  ['blocked', () => Promise.reject(new Error('Read failed'))],
+  ['never-answering', () => new Promise(() => {})],
+])('with %s storage', (_name, getItem) => {
+  async function renderWithoutData(url: string) {
+    const storage = { getItem, setItem: jest.fn(), removeItem: jest.fn() };
+    const app = await renderApp({ url, services: { storage } });
+    for (let stepIndex = 0; stepIndex < 2; stepIndex++) await advanceTime(2000);
+    return { ...app, countWrites: () => storage.setItem.mock.calls.length + storage.removeItem.mock.calls.length };
+  }
+
+  test.each(['/', '/settings', '/quick', '/trips/trip-1/edit'])('%s offers the Survival kit', async (url) => {
+    await renderWithoutData(url);
+    await pressFirstControl('Survival kit');
+    expect((await screen.findAllByText(/119/)).length).toBeGreaterThan(0);
+  });
+
+  test('a phone gets no advice about browsers', async () => {
+    await renderWithoutData('/');
+    expect(screen.queryByText(/browser|\btab\b/)).toBeNull();
+  });
+
+  test.each(['/checker?from=tokyo&to=kyoto', '/ride?segmentId=tokyo~nozomi~kyoto'])(
+    '%s works and writes nothing',
+    async (url) => {
+      const { countWrites } = await renderWithoutData(url);
+      expect(screen.getAllByText(/Nozomi/).length).toBeGreaterThan(0);
+      expect(countWrites()).toBe(0);
+    },
+  );
 });
 
 describe('while running', () => {

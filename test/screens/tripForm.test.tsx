@@ -1,10 +1,11 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
+import { SAVED_DATA_KEY } from '@/constants/storageKeys';
 import { buildClassicTrip } from '@/test/support/classicTrip';
 import { renderApp } from '@/test/support/renderApp';
-import { buildTrip } from '@/test/support/savedData';
-import { pickDate } from '@/test/support/formEvents';
+import { buildStoredText, buildTrip } from '@/test/support/savedData';
+import { pickDate, turnSwitchOn } from '@/test/support/formEvents';
 import { pressControl, typeText } from '@/test/support/userEvents';
 
 async function renderNewTrip({ name = 'Spring', url = '/trips/new', savedData = undefined } = {}) {
@@ -20,6 +21,11 @@ test('saving stores every field', async () => {
   await pressControl('Green', 'radio');
   await pressControl('More adults');
   await pressControl('More children');
+  await pressControl('Add children under 6');
+  await pressControl('More under-sixes without a seat');
+  await pressControl('More under-sixes without a seat');
+  await pressControl('More under-sixes with a seat');
+  await turnSwitchOn('I live in Japan');
   await pressControl('Save trip');
   expect((await readSavedData()).trips).toMatchObject([
     {
@@ -29,6 +35,9 @@ test('saving stores every field', async () => {
       passClass: 'green',
       adults: 2,
       children: 1,
+      infants: 2,
+      seatedInfants: 1,
+      livesInJapan: true,
       passStartDate: null,
     },
   ]);
@@ -56,11 +65,60 @@ test('the pass start follows the start date', async () => {
   expect(screen.getByLabelText('First day of the pass, Fri 5 Mar 2027')).toBeOnTheScreen();
 });
 
-test('a changed pass start no longer follows the start date', async () => {
+test('a pass start that was picked before the start date stays', async () => {
   await renderNewTrip();
   await pickDate('First day of the pass', '2027-03-08');
   await pickDate('Start date', '2027-03-05');
   expect(screen.getByLabelText('First day of the pass, Mon 8 Mar 2027')).toBeOnTheScreen();
+});
+
+test('a picked pass start moves with a later change of the start date', async () => {
+  await renderNewTrip();
+  await pickDate('Start date', '2027-03-05');
+  await pickDate('First day of the pass', '2027-03-08');
+  await pickDate('Start date', '2027-04-02');
+  expect(screen.getByLabelText('First day of the pass, Mon 5 Apr 2027')).toBeOnTheScreen();
+});
+
+test('a past start date is pointed out', async () => {
+  await renderNewTrip();
+  await pickDate('Start date', '2027-01-14');
+  expect(screen.getByText('This date has passed')).toBeOnTheScreen();
+});
+
+test('the start date of a trip that is under way is not questioned', async () => {
+  await renderApp({ url: '/trips/trip-1/edit', savedData: { trips: [buildTrip({ startDate: '2027-01-14' })] } });
+  expect(screen.getByLabelText('Trip name')).toBeOnTheScreen();
+  expect(screen.queryByText('This date has passed')).toBeNull();
+});
+
+test('saved under-sixes are shown without a tap', async () => {
+  await renderApp({ url: '/trips/trip-1/edit', savedData: { trips: [buildTrip({ seatedInfants: 1 })] } });
+  expect(screen.getByText('1 with a reserved seat')).toBeOnTheScreen();
+});
+
+test('changing a Green trip to Ordinary says that its seats follow, and they do', async () => {
+  const { trips, legs } = buildClassicTrip([1], { passClass: 'green' });
+  const savedData = { trips, legs: [{ ...legs[0], seat: 'green' }] };
+  const { readSavedData } = await renderApp({ url: '/trips/trip-1/edit', savedData });
+  await pressControl('Ordinary', 'radio');
+  expect(screen.getByText(/Green seats on this trip become ordinary/)).toBeOnTheScreen();
+  await pressControl('Save trip');
+  expect((await readSavedData()).legsByTripId['trip-1']).toMatchObject([{ seat: 'reserved' }]);
+});
+
+test('saving a name keeps the dates and party that another tab saved', async () => {
+  const { services, readSavedData } = await renderApp({
+    url: '/trips/trip-1/edit',
+    savedData: { trips: [buildTrip()] },
+  });
+  const otherChanges = { startDate: '2027-04-01', passStartDate: '2027-04-03', adults: 3 };
+  await services.storage.setItem(SAVED_DATA_KEY, buildStoredText({ trips: [buildTrip(otherChanges)] }));
+  const [, notifyExternalWrite] = services.subscribeToExternalWrites.mock.lastCall;
+  await act(async () => notifyExternalWrite());
+  await typeText('Trip name', 'Renamed');
+  await pressControl('Save trip');
+  expect((await readSavedData()).trips).toMatchObject([{ ...otherChanges, name: 'Renamed' }]);
 });
 
 test('moving a saved trip moves its legs and its pass start alike', async () => {

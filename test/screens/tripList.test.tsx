@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildClassicTrip } from '@/test/support/classicTrip';
+import { pickDate } from '@/test/support/formEvents';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { buildTrip } from '@/test/support/savedData';
 import { pressControl, typeText } from '@/test/support/userEvents';
@@ -76,4 +77,43 @@ test('cancelling Delete keeps the trip', async () => {
   const { readSavedData } = await chooseMenuAction('Delete');
   await pressControl('Cancel');
   expect((await readSavedData()).trips).toHaveLength(1);
+});
+
+test('Undo brings back a deleted trip with its legs', async () => {
+  const savedData = buildClassicTrip();
+  const { readSavedData } = await chooseMenuAction('Delete', savedData);
+  await pressControl('Delete trip');
+  await pressControl('Undo');
+  expect(await readSavedData()).toMatchObject({ trips: savedData.trips, legsByTripId: { 'trip-1': savedData.legs } });
+});
+
+describe('a trip too old to price', () => {
+  function buildOldTrip() {
+    const { trips, legs } = buildClassicTrip([1, 1], { startDate: '2017-02-05' });
+    const oldLegs = legs.map((leg) => ({ ...leg, date: '2017-02-05' }));
+    return { trips: [...trips, buildTrip({ id: 'trip-2', name: 'Autumn' })], legs: oldLegs };
+  }
+
+  test('is listed with the other trips', async () => {
+    await renderApp({ savedData: buildOldTrip() });
+    await advanceTime(1000);
+    expect(screen.getAllByRole('button', { name: /^Options for / })).toHaveLength(2);
+  });
+
+  test('is priced once it is opened and re-dated', async () => {
+    await renderApp({ savedData: buildOldTrip() });
+    await pressControl(/^Spring/);
+    await advanceTime(1000);
+    await pressControl('Edit trip');
+    await pickDate('Start date', '2027-03-05');
+    await pressControl('Save trip');
+    // Narita Airport to Tokyo, ¥3,140, and Tokyo to Kyoto, ¥13,850.
+    expect((await screen.findAllByText(/¥16,990/)).length).toBeGreaterThan(0);
+  });
+
+  test('can be deleted', async () => {
+    const { readSavedData } = await chooseMenuAction('Delete', buildOldTrip());
+    await pressControl('Delete trip');
+    expect((await readSavedData()).trips).toMatchObject([{ name: 'Autumn' }]);
+  });
 });

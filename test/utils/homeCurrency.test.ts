@@ -1,4 +1,5 @@
-import { formatConvertedYen, searchCurrencies } from '@/utils/homeCurrency';
+import { getCurrencyName } from '@/components/settings/currencyNames';
+import { checkRate, formatConvertedYen, searchCurrencies } from '@/utils/homeCurrency';
 
 test.each([
   [53_110, 'EUR', 161.5, '≈\u00A0€329'],
@@ -11,6 +12,39 @@ test.each([
   expect(formatConvertedYen(amountYen, currencyCode, rateToYen)).toBe(expected);
 });
 
-test.each(['eur', ' Euros ', 'ＥＵＲ', '€'])('the query %j finds the euro', (query) => {
-  expect(searchCurrencies(query).map(({ code }) => code)).toEqual(['EUR']);
+test.each([
+  ['eur', 'EUR'],
+  [' Euros ', 'EUR'],
+  ['ＥＵＲ', 'EUR'],
+  ['€', 'EUR'],
+  ['sterling', 'GBP'],
+  ['pounds sterling', 'GBP'],
+  ['new taiwan', 'TWD'],
+  ['New Taiwan Dollars', 'TWD'],
+  ['U.S. dollar', 'USD'],
+  ['dollar canada', 'CAD'],
+  ['rmb', 'CNY'],
+  ['korea', 'KRW'],
+  ['switzerland', 'CHF'],
+  ['złoty', 'PLN'],
+])('the query %j finds %s first', (query, expectedCode) => {
+  expect(searchCurrencies(query, getCurrencyName)[0].code).toBe(expectedCode);
+});
+
+test('a query finds a part of a name that has no spaces', () => {
+  const getName = ({ code }) => (code === 'TWD' ? '新台幣' : '');
+  expect(searchCurrencies('台幣', getName).map(({ code }) => code)).toEqual(['TWD']);
+});
+
+test.each([
+  ['euros per yen', 'EUR', 0.0062, { kind: 'inverted', rateToYen: 161.29 }],
+  ['won per yen', 'KRW', 10, { kind: 'inverted', rateToYen: 0.1 }],
+  ['won per 100 yen', 'KRW', 1000, { kind: 'inverted', rateToYen: 0.1 }],
+  ['yuan per 100 yen', 'CNY', 5, { kind: 'inverted', rateToYen: 20 }],
+  ['a missing decimal point', 'EUR', 1615, { kind: 'implausible' }],
+  ['yen per euro', 'EUR', 161.5, { kind: 'plausible' }],
+  ['yen per dong', 'VND', 0.0062, { kind: 'plausible' }],
+  ['an unlisted currency', 'ISK', 0.0062, { kind: 'plausible' }],
+])('a rate with %s', (_name, currencyCode, rateToYen, expected) => {
+  expect(checkRate(currencyCode, rateToYen)).toEqual(expected);
 });

@@ -20,7 +20,8 @@ const EDITS = {
   duplicateTrip: ({ actions, tripId }) => actions.duplicateTrip(tripId),
   deleteTrip: ({ actions, tripId }) => actions.deleteTrip(tripId),
   addLegs: ({ actions, tripId, seed }) => actions.addLegs(tripId, [buildOwnFareLeg({ date: getDate(seed) })]),
-  updateLeg: ({ actions, legId, seed }) => actions.updateLeg(legId, buildOwnFareLeg({ fareYen: seed })),
+  editTrip: ({ actions, tripId, seed }) =>
+    actions.editTrip(tripId, ({ legs }) => ({ legs: legs.map((leg) => ({ ...leg, fareYen: seed })) })),
   moveLeg: ({ actions, legId, seed }) => actions.moveLeg(legId, seed % 4),
   deleteLeg: ({ actions, legId }) => actions.deleteLeg(legId),
   toggleStep: ({ store, seed }) => store.dispatch(stepToggled({ guideId: 'guide', stepIndex: seed % 3 })),

@@ -70,20 +70,26 @@ describe('an edited leg', () => {
   const openPlannedStore = () => openTripStore({}, buildLeg({ ...ROUTE, ...BOOKING, plannedSegmentId: 'planned' }));
 
   test('keeps its note and booking', async () => {
-    const { actions, getLegs } = await openPlannedStore();
-    actions.updateLeg('a', buildOwnFareLeg());
+    const { updateLeg, getLegs } = await openPlannedStore();
+    updateLeg('a', buildOwnFareLeg());
     expect(getLegs()[0]).toMatchObject({ kind: 'own_fare', ...BOOKING });
   });
 
+  test('loses a place that the draft no longer names', async () => {
+    const { updateLeg, getLegs } = await openTripStore({}, buildLeg({ ...ROUTE, toPlaceId: 'kinkaku-ji' }));
+    updateLeg('a', ROUTE_DRAFT);
+    expect(getLegs()[0]).not.toHaveProperty('toPlaceId');
+  });
+
   test('keeps its planned route when only its seat changes', async () => {
-    const { actions, getLegs } = await openPlannedStore();
-    actions.updateLeg('a', { ...ROUTE_DRAFT, seat: 'green' });
+    const { updateLeg, getLegs } = await openPlannedStore();
+    updateLeg('a', { ...ROUTE_DRAFT, seat: 'green' });
     expect(getLegs()[0].plannedSegmentId).toBe('planned');
   });
 
   test('loses its planned route when its own route changes', async () => {
-    const { actions, getLegs } = await openPlannedStore();
-    actions.updateLeg('a', { ...ROUTE_DRAFT, segmentId: 'other' });
+    const { updateLeg, getLegs } = await openPlannedStore();
+    updateLeg('a', { ...ROUTE_DRAFT, segmentId: 'other' });
     expect(getLegs()[0]).not.toHaveProperty('plannedSegmentId');
   });
 });

@@ -81,8 +81,8 @@ describe('legs', () => {
     ['keeps its index on the same date', '2027-02-05', 'a5 b5 c7 d7'],
     ['becomes the last of a new date', '2027-02-07', 'b5 c7 d7 a7'],
   ])('an edited leg %s', async (_name, date, expected) => {
-    const { actions, formatLegs } = await openTripStore();
-    actions.updateLeg('a', buildOwnFareLeg({ date }));
+    const { updateLeg, formatLegs } = await openTripStore();
+    updateLeg('a', buildOwnFareLeg({ date }));
     expect(formatLegs()).toBe(expected);
   });
 

@@ -1,4 +1,4 @@
-import { addIsoDays, countDaysBetween, type IsoDate } from '@/utils/dates';
+import { addIsoDays, countDaysBetween, type IsoDate } from './dates';
 
 /** A pass that starts later than this was chosen for another start date than the one the form then showed. */
 const MAX_PASS_OFFSET_DAYS = 30;
