@@ -118,7 +118,7 @@ export function LegForm({ title, trip, initialValues, savedReturn = null, isRetu
         contextStationIds={contextStationIds}
         onChange={changeEndpoints}
       />
-      {routes.search && <NoSegmentsNotice search={routes.search} />}
+      {routes.search && !hasRoutes && <NoSegmentsNotice search={routes.search} />}
       {hasFailedSearch && ownFareButton}
       {hasRoutes && <RouteChangeNotice routes={routes} />}
       {hasRoutes && stretches.map((props) => <LastStretchField key={props.end} control={control} {...props} />)}

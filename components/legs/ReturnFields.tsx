@@ -5,6 +5,7 @@ import { describeInputError } from '@/components/trips/inputErrorText';
 import { ListCard } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { formatClosure } from '@/components/wording/closureText';
 import type { LegRoutes } from '@/hooks/useLegRoutes';
 import type { Segment } from '@/models/segments/types';
 import type { Leg, Trip } from '@/models/trips/types';
@@ -65,6 +66,7 @@ export function ReturnFields({ control, trip, routes, savedReturn, isKept }: Ret
           onChange={field.onChange}
         />
       )}
+      {routes.returnSegment?.closure && <Notice tone="caution" message={formatClosure(routes.returnSegment.closure)} />}
       {routes.isReturnUnpriced && (
         <Notice
           tone="negative"

@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Heading } from '@/components/ui/Heading';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
+import { formatClosure } from '@/components/wording/closureText';
 import { explainIcCard } from '@/components/wording/termText';
 import { space } from '@/constants/theme';
 import type { Seat } from '@/constants/tripOptions';
@@ -23,8 +24,9 @@ interface RouteFieldsProps {
   onSeatChange: (seat: Seat) => void;
 }
 
-/** Says what became of a chosen way that does not fit the form's stations. */
+/** Says what became of a chosen way that does not fit the form's stations or date. */
 export function RouteChangeNotice({ routes }: { routes: LegRoutes }) {
+  if (routes.segment?.closure) return <Notice tone="caution" message={formatClosure(routes.segment.closure)} />;
   if (routes.isChosenRouteGone) {
     return <Notice tone="caution" message={t`The way you chose is no longer offered. Check the one selected below.`} />;
   }

@@ -1,7 +1,7 @@
 import { screen, within } from 'expo-router/testing-library';
 
 import { findStation } from '@/models/content/network';
-import { listPlaces } from '@/models/content/search/places';
+import { PLACES } from '@/models/content/search/places';
 import { buildClassicTrip, buildRouteLeg } from '@/test/support/classicTrip';
 import { renderApp } from '@/test/support/renderApp';
 import { buildOwnFareLeg } from '@/test/support/savedData';
@@ -97,19 +97,22 @@ describe('a new leg', () => {
   });
 
   test('stores the chosen place, at the other end on the return', async () => {
-    const saveLeg = await renderEditor('new?from=kyoto&to=inari&toPlaceId=fushimi-inari');
+    const saveLeg = await renderEditor('new?from=kyoto&to=inari&toPlaceId=fushimi-inari-shrine');
     await turnSwitchOn('Return journey');
-    expect(await saveLeg()).toMatchObject([{ toPlaceId: 'fushimi-inari' }, { fromPlaceId: 'fushimi-inari' }]);
+    expect(await saveLeg()).toMatchObject([
+      { toPlaceId: 'fushimi-inari-shrine' },
+      { fromPlaceId: 'fushimi-inari-shrine' },
+    ]);
   });
 
   test('starts at the place where the last leg ended', async () => {
     const lastLeg = buildOwnFareLeg({
       date: '2027-03-05',
       to: { stationId: 'inari', name: 'Fushimi Inari' },
-      toPlaceId: 'fushimi-inari',
+      toPlaceId: 'fushimi-inari-shrine',
     });
     const saveLeg = await renderEditor('new?to=kyoto', [lastLeg]);
-    expect((await saveLeg())[1]).toMatchObject({ kind: 'route', fromPlaceId: 'fushimi-inari' });
+    expect((await saveLeg())[1]).toMatchObject({ kind: 'route', fromPlaceId: 'fushimi-inari-shrine' });
   });
 
   test('is refused as the 201st, and the form is kept', async () => {
@@ -214,7 +217,7 @@ describe('a saved leg with a return', () => {
 });
 
 test('the fare of a last stretch becomes a leg of its own in each direction', async () => {
-  const place = listPlaces().find(({ onward, stationIds }) => onward === 'bus' && findStation(stationIds[0]).lat > 38);
+  const place = PLACES.find(({ onward, stationIds }) => onward === 'bus' && findStation(stationIds[0]).lat > 38);
   const [stationId] = place.stationIds;
   const saveLeg = await renderEditor(`new?from=tokyo&to=${stationId}&toPlaceId=${place.id}`);
   await pressFirstControl('Enter the fare myself');
