@@ -26,9 +26,9 @@ function describeImportRefusal(refusal: FileRefusal | Refusal): string {
     case 'empty':
       return t`This file is empty. Export the backup again.`;
     case 'other_format':
-      return t`This file is not a Tabifare backup. Look for a file whose name begins with “tabifare-backup”, just as it was exported.`;
+      return t`This file is not a Tabifare backup. Look for a file whose name begins with “tabifare-backup”.`;
     case 'damaged':
-      return t`This file is cut off or damaged, and nothing in it can be read. Copy the file over again, or export a new one.`;
+      return t`This file is cut off, damaged or edited, and nothing in it can be read. Copy it over again just as it was exported, or export a new one.`;
     case 'newer':
       return t`This backup was made by a newer version of Tabifare. Update the app, then import it again.`;
     case 'over_limits':

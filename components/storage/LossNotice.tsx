@@ -24,7 +24,7 @@ function describeTripLoss(loss: Loss & { tripName: string }): string {
 function describeLoss(loss: Loss): string {
   switch (loss.kind) {
     case 'end_of_data':
-      return t`The end of the data, which is cut off: check that no trip or leg is missing`;
+      return t`The end of the data, which is cut off or garbled: check that no trip or leg is missing`;
     case 'copy':
       return t`One of the copies in this file`;
     case 'trips': {

@@ -1,19 +1,19 @@
 import * as v from 'valibot';
 
-/** A string, which the end of the text may cut short, or a bracket or comma outside a string. */
-const JSON_TOKEN = /"[^"\\]*(?:\\.[^"\\]*)*"?|[{}[\],]/g;
+/** A string, a punctuation mark, a number or a literal. It is sticky, so matching ends at the first other character. */
+const JSON_TOKEN = /\s*("[^"\\\0-\x1F]*(?:\\.[^"\\\0-\x1F]*)*"|[{}[\],:]|[-+.\deE]+|true|false|null)/gy;
 
 /** Cuts `text` after its last complete value, and returns it with the brackets that are still open there. */
 function cutAfterLastValue(text: string): { completeText: string; closingBrackets: string } {
   const closingBrackets: string[] = [];
   let cut = { index: 0, depth: 0 };
-  for (const { 0: token, index } of text.matchAll(JSON_TOKEN)) {
+  for (const { 0: match, 1: token, index } of text.matchAll(JSON_TOKEN)) {
     if (token === '{') closingBrackets.push('}');
     if (token === '[') closingBrackets.push(']');
     if (token === ',') cut = { index, depth: closingBrackets.length };
     if (token === '}' || token === ']') {
       closingBrackets.pop();
-      cut = { index: index + 1, depth: closingBrackets.length };
+      cut = { index: index + match.length, depth: closingBrackets.length };
     }
   }
   return {
@@ -27,7 +27,7 @@ export interface DamagedJson {
   isTruncated: boolean;
 }
 
-/** Parses a JSON object whose end may be missing. Returns null for any other syntax error. */
+/** Parses a JSON object up to where it is cut off or garbled. Returns null if that part has a syntax error. */
 export function parseDamagedJson(text: string): DamagedJson | null {
   const { completeText, closingBrackets } = cutAfterLastValue(text);
   try {

@@ -118,6 +118,14 @@ test('a damaged setting leaves the other settings', () => {
   expect(otherData.settings).toMatchObject({ analyticsOn: false, homeCurrency: 'EUR', rateToYen: 161.5 });
 });
 
+test.each([
+  ['a block of zero bytes', '\0'.repeat(512)],
+  ['a lost quotation mark', 'settings"'],
+])('%s after the legs leaves every trip', (_name, garbledText) => {
+  const recovery = findRecovery(INTACT_TEXT.replace('"settings"', garbledText));
+  expect([formatTrips(recovery), recovery.losses[0]]).toEqual(['Spring 1 2, Autumn 3', { kind: 'end_of_data' }]);
+});
+
 test('a number that is cut short is not taken for the value', () => {
   const { otherData } = findRecovery(INTACT_TEXT.slice(0, INTACT_TEXT.indexOf('161.5') + 2));
   expect(otherData.settings.rateToYen).toBeNull();
