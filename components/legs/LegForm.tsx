@@ -114,7 +114,6 @@ export function LegForm({ title, trip, initialValues, savedReturn = null, isRetu
         from={from}
         to={to}
         allowsTypedNames
-        allowsSameEndpoint={kind === 'own_fare'}
         contextStationIds={contextStationIds}
         onChange={changeEndpoints}
       />

@@ -19,7 +19,7 @@ function growsPastLimit(oldValue: number, newValue: number, limit: number): bool
 }
 
 export function refuseEdit(reason: Refusal['reason']): Refusal {
-  return { kind: 'refused', reason, message: reason };
+  return { kind: 'refused', reason };
 }
 
 /** Returns a refusal if storing `changedRecords`, each new or replacing the trip with its id, would exceed a limit. */

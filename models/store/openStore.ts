@@ -1,10 +1,10 @@
 import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
 import { type PersistedState, persistReducer, persistStore } from 'redux-persist';
 
+import { SAVED_DATA_KEY } from '@/constants/storageKeys';
 import type { KeyValueStorage } from '@/utils/ports';
 
 import { type ReadFailure, readSavedData } from './readSavedData';
-import { SAVED_DATA_KEY } from './savedDataFormat';
 import { reduceSavedData, savedDataReloaded } from './savedDataReducer';
 import { createSaveQueue, type SaveStatus } from './saveQueue';
 import type { RootState, SavedData } from './types';

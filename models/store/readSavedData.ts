@@ -1,6 +1,7 @@
+import { SAVED_DATA_KEY } from '@/constants/storageKeys';
 import type { KeyValueStorage } from '@/utils/ports';
 
-import { parseSavedData, SAVED_DATA_KEY } from './savedDataFormat';
+import { parseSavedData } from './savedDataFormat';
 import { createEmptySavedData } from './savedDataReducer';
 import type { SavedData } from './types';
 

@@ -1,8 +1,9 @@
+import { SAVED_DATA_KEY } from '@/constants/storageKeys';
 import type { KeyValueStorage } from '@/utils/ports';
 
 import { resetSavedData } from './damagedData';
 import type { Snapshot } from './readSavedData';
-import { parseSavedData, SAVED_DATA_KEY, serializeSavedData } from './savedDataFormat';
+import { parseSavedData, serializeSavedData } from './savedDataFormat';
 import type { SavedData } from './types';
 
 /** `conflict`: another browser tab wrote since this one last read, so writing would erase its edit. */

@@ -83,8 +83,6 @@ export interface TripEdit {
 export interface Refusal {
   kind: 'refused';
   reason: 'trip_missing' | 'leg_missing' | 'too_many_trips' | 'too_many_legs' | 'data_too_large';
-  /** @deprecated Use `describeRefusal`. */
-  message: string;
 }
 
 export type EditResult<Details = unknown> = ({ kind: 'done' } & Details) | Refusal;

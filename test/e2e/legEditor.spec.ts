@@ -71,6 +71,19 @@ test.describe('on a trip without legs', () => {
     await expect(leg).toContainText('Pass covers');
   });
 
+  test('"Enter the fare myself" opens with the adult fare in view', async ({ page }) => {
+    await page.setViewportSize({ width: 375, height: 667 });
+    await page.goto('/trips/trip-1/legs/new?from=tokyo&to=kyoto');
+    await tapButton(page, 'Enter the fare myself');
+    await expect(page.getByLabel('Adult fare in yen')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a way from the card checker opens in view', async ({ page }) => {
+    await page.setViewportSize({ width: 375, height: 667 });
+    await page.goto('/trips/trip-1/legs/new?from=tokyo&to=kyoto&segmentId=tokyo~nozomi~kyoto');
+    await expect(page.getByRole('radio', { name: /Nozomi/, checked: true })).toBeInViewport({ ratio: 1 });
+  });
+
   test('an impossible leg date is reported and the stations are kept', async ({ page }) => {
     await page.goto('/trips/trip-1/legs/new?from=tokyo&to=kyoto');
     await tapButton(page, 'Another date');

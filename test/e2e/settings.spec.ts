@@ -5,7 +5,7 @@ import { buildOwnFareLeg, buildTrip } from '@/test/support/savedData';
 import { expect, test } from './support/fixtures';
 import { pickBackup } from './support/tripScreens';
 
-const BACKUP_PATH = 'test/fixtures/backup-v1.json';
+const BACKUP_PATH = 'test/fixtures/backup-v2.json';
 
 test('a rate in full-width digits converts the totals', async ({ page, seedSavedData }) => {
   await seedSavedData({ trips: [buildTrip()], legs: [buildOwnFareLeg({ fareYen: 53_110 })] });

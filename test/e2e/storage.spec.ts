@@ -3,7 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { buildStoredText, buildTrip } from '@/test/support/savedData';
 
 import { expect, test } from './support/fixtures';
-import { installStorageFaults, renameTrip, setStorageFault } from './support/storageFaults';
+import { installStorageFaults, readStoredText, renameTrip, setStorageFault } from './support/storageFaults';
+import { getVisibleText, pickBackup, tapButton } from './support/tripScreens';
 
 const DAMAGED_TEXT = buildStoredText({ trips: [buildTrip()] }).slice(0, -30);
 
@@ -72,4 +73,53 @@ test('an edit in another tab does not clear a half-filled form', async ({ page, 
 
   await page.getByRole('button', { name: 'Save trip' }).tap();
   await expect.poll(async () => (await readSavedData()).trips.map(({ name }) => name)).toEqual(['Autumn', 'Summer']);
+});
+
+test('a name saved in Edit trip keeps the date and party that another tab saved', async ({
+  page,
+  context,
+  readSavedData,
+}) => {
+  await page.goto('/trips/trip-1/edit');
+  await page.getByLabel('Trip name').fill('Summer');
+  const otherPage = await context.newPage();
+  await otherPage.goto('/trips/trip-1/edit');
+  await otherPage.getByLabel('Start date').fill('2027-07-01');
+  await tapButton(otherPage, 'More adults');
+  await tapButton(otherPage, 'Save trip');
+  await expect.poll(async () => (await readSavedData()).trips[0].adults).toBe(2);
+
+  await tapButton(page, 'Save trip');
+  await expect.poll(readSavedData).toMatchObject({ trips: [{ name: 'Summer', startDate: '2027-07-01', adults: 2 }] });
+});
+
+test('exported damaged data brings its trips back after a reset', async ({ page, seedSavedData }) => {
+  await seedSavedData(DAMAGED_TEXT);
+  await page.goto('/settings');
+  const download = page.waitForEvent('download');
+  await tapButton(page, 'Export the damaged data');
+  await tapButton(page, 'Reset my data');
+  await tapButton(page, 'Reset');
+  await pickBackup(page, await (await download).path());
+  await tapButton(page, 'Add');
+  await page.getByRole('tab', { name: 'Trips' }).tap();
+  await expect(page.getByRole('button', { name: 'Options for Spring' })).toBeVisible();
+});
+
+test('with damaged data the emergency numbers are one tap away, and the data stays untouched', async ({
+  page,
+  seedSavedData,
+}) => {
+  await seedSavedData(DAMAGED_TEXT);
+  await page.goto('/trips/trip-1');
+  await tapButton(page, 'Survival kit');
+  await expect(getVisibleText(page, /119/).first()).toBeInViewport();
+  expect(await readStoredText(page)).toBe(DAMAGED_TEXT);
+});
+
+test('the first edit asks the browser for persistent storage', async ({ page }) => {
+  await page.addInitScript(() => void (navigator.storage.persist = async () => (window.isPersistent = true)));
+  await page.goto('/');
+  await renameTrip(page, 'Spring', 'Summer');
+  await expect.poll(() => page.evaluate(() => window.isPersistent)).toBe(true);
 });

@@ -1,5 +1,5 @@
+import { SAVED_DATA_KEY } from '@/constants/storageKeys';
 import { openStore } from '@/models/store/openStore';
-import { SAVED_DATA_KEY } from '@/models/store/savedDataFormat';
 import { createTripActions } from '@/models/store/tripActions';
 
 import { createMemoryStorage } from './memoryStorage';

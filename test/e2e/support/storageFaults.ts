@@ -1,6 +1,6 @@
 import type { BrowserContext, Page } from '@playwright/test';
 
-import { SAVED_DATA_KEY } from '@/models/store/savedDataFormat';
+import { SAVED_DATA_KEY } from '@/constants/storageKeys';
 
 /** Makes localStorage fail as `setStorageFault` directs, in every page of `context`. */
 export async function installStorageFaults(context: BrowserContext) {

@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 
+import { SAVED_DATA_KEY } from '@/constants/storageKeys';
 import { readDamagedCopies, resetSavedData } from '@/models/store/damagedData';
 import { stepToggled } from '@/models/store/guideProgressSlice';
 import { openStore } from '@/models/store/openStore';
-import { parseSavedData, SAVED_DATA_KEY } from '@/models/store/savedDataFormat';
+import { parseSavedData } from '@/models/store/savedDataFormat';
 import { starToggled } from '@/models/store/starredPhrasesSlice';
 import { createTripActions } from '@/models/store/tripActions';
 import { createMemoryStorage } from '@/test/support/memoryStorage';

@@ -1,6 +1,6 @@
+import { SAVED_DATA_KEY } from '@/constants/storageKeys';
 import { deleteDamagedCopies, readDamagedCopies, resetSavedData } from '@/models/store/damagedData';
 import { openStore } from '@/models/store/openStore';
-import { SAVED_DATA_KEY } from '@/models/store/savedDataFormat';
 import { buildTrip } from '@/test/support/savedData';
 import { createSeededStorage, openTestStore } from '@/test/support/testStore';
 
