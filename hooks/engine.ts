@@ -3,5 +3,5 @@ export * from '@/models/content';
 export * from '@/models/passes';
 export * from '@/models/segments';
 export * from '@/models/trips';
-export * from '@/models/segments/gates';
+export * from '@/models/guidance';
 export * from '@/models/plan';

@@ -20,7 +20,7 @@ function listStationIds(leg: Leg): string[] {
  */
 export function useOwnStationIds(): string[] {
   const legsByTripId = useSavedData((savedData) => savedData.legsByTripId);
-  const [lastPair] = useRecentPairs().recentPairs;
+  const [lastPair] = useRecentPairs();
   const today = useToday();
 
   return useMemo(() => {

@@ -1,15 +1,14 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import type { PassClass, Seat } from '@/constants/tripOptions';
-import type { SegmentQuery } from '@/models/segments/types';
+import type { NamedTrain, SegmentQuery } from '@/models/segments/types';
 import type { IsoDate } from '@/utils/dates';
 
 import { type Engine, useEngine } from './useEngine';
+import { usePairState } from './usePairState';
 
-/** A way to narrow a search. Its `label` is displayed, and identifies it. */
-export interface RouteFilterOption extends Pick<SegmentQuery, 'operatorIds' | 'trainIds'> {
-  label: string;
-}
+/** A way to narrow a search. */
+export type RouteFilterOption = { kind: 'all' | 'no_express' | 'jr' | 'subway' } | { kind: 'train'; train: NamedTrain };
 
 export interface RouteFilterState {
   value: RouteFilterOption;
@@ -26,42 +25,54 @@ export interface SegmentSearchInput {
   passClass: PassClass;
 }
 
-const NO_FILTER: RouteFilterOption = { label: 'All trains' };
+const NO_FILTER: RouteFilterOption = { kind: 'all' };
+
+const GENERAL_FILTERS: readonly RouteFilterOption[] = [{ kind: 'no_express' }, { kind: 'jr' }, { kind: 'subway' }];
+
+function applyFilter(engine: Engine, query: SegmentQuery, option: RouteFilterOption): SegmentQuery {
+  switch (option.kind) {
+    case 'all':
+      return query;
+    case 'no_express':
+      return { ...query, excludesExpress: true };
+    case 'train':
+      return { ...query, trainIds: [option.train.trainId] };
+    default:
+      return { ...query, operatorIds: engine.listOperatorIds(option.kind) };
+  }
+}
 
 /** Lists the filters that leave at least one way to go. */
 function listFilterOptions(engine: Engine, query: SegmentQuery): RouteFilterOption[] {
-  const operatorOptions = [
-    { label: 'JR only', operatorIds: engine.listOperatorIds('jr') },
-    { label: 'Subway only', operatorIds: engine.listOperatorIds('subway') },
-  ].filter(({ operatorIds }) => engine.findSegments({ ...query, operatorIds }).kind === 'found');
+  const generalOptions = GENERAL_FILTERS.filter(
+    (option) => engine.findSegments(applyFilter(engine, query, option)).kind === 'found',
+  );
   const trainOptions = engine
     .listTrainsBetween(query.fromStationId, query.toStationId)
-    .map(({ trainId, nameEn }) => ({ label: nameEn, trainIds: [trainId] }));
-  return [NO_FILTER, ...operatorOptions, ...trainOptions];
+    .map((train): RouteFilterOption => ({ kind: 'train', train }));
+  return [NO_FILTER, ...generalOptions, ...trainOptions];
 }
 
-/** Finds the ways between two stations for one adult. `search` is null until both stations are chosen. */
+/** Finds the ways between two stations for one adult. `search` and `query` are null until both are chosen. */
 export function useSegmentSearch({ fromStationId, toStationId, date, seat, passClass }: SegmentSearchInput) {
   const engine = useEngine();
-  const pairKey = `${fromStationId} ${toStationId}`;
-  const [selection, setSelection] = useState({ pairKey, option: NO_FILTER });
-  const value = selection.pairKey === pairKey ? selection.option : NO_FILTER;
-  const { operatorIds, trainIds } = value;
+  const [option, setOption] = usePairState<RouteFilterOption>({ fromStationId, toStationId }, NO_FILTER);
 
-  const query = useMemo<SegmentQuery | null>(
+  const unfilteredQuery = useMemo<SegmentQuery | null>(
     () =>
       fromStationId && toStationId ? { fromStationId, toStationId, date, seat, passClass, traveller: 'adult' } : null,
     [fromStationId, toStationId, date, seat, passClass],
   );
-  const search = useMemo(
-    () => query && engine.findSegments({ ...query, operatorIds, trainIds }),
-    [engine, query, operatorIds, trainIds],
+  const query = useMemo(
+    () => unfilteredQuery && applyFilter(engine, unfilteredQuery, option),
+    [engine, unfilteredQuery, option],
   );
+  const search = useMemo(() => query && engine.findSegments(query), [engine, query]);
 
   const filter: RouteFilterState = {
-    value,
-    listOptions: () => (query ? listFilterOptions(engine, query) : [NO_FILTER]),
-    onChange: (option) => setSelection({ pairKey, option }),
+    value: option,
+    listOptions: () => (unfilteredQuery ? listFilterOptions(engine, unfilteredQuery) : [NO_FILTER]),
+    onChange: setOption,
   };
-  return { search, filter };
+  return { search, query, filter };
 }

@@ -3,6 +3,18 @@ import { useLocalSearchParams } from 'expo-router';
 import { CheckerScreen } from '@/components/checker/lazyScreens';
 
 export default function CheckerRoute() {
-  const { from, to } = useLocalSearchParams<{ from?: string; to?: string }>();
-  return <CheckerScreen fromStationId={from || null} toStationId={to || null} />;
+  const { from, to, fromPlaceId, toPlaceId } = useLocalSearchParams<{
+    from?: string;
+    to?: string;
+    fromPlaceId?: string;
+    toPlaceId?: string;
+  }>();
+  return (
+    <CheckerScreen
+      fromStationId={from || null}
+      toStationId={to || null}
+      fromPlaceId={fromPlaceId}
+      toPlaceId={toPlaceId}
+    />
+  );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -6,20 +7,35 @@ import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { useIsStoreTemporary } from '@/hooks/useIsStoreTemporary';
 import { useTrips } from '@/hooks/useTrips';
 import type { Segment } from '@/models/segments/types';
-import { formatDate } from '@/utils/dates';
+import { formatDate, type IsoDate } from '@/utils/dates';
+
+/** The places that the traveller chose, where they chose more than a station. */
+export interface PlacePair {
+  fromPlaceId?: string;
+  toPlaceId?: string;
+}
+
+function formatStartDate(startDate: IsoDate): string {
+  const day = formatDate(startDate, 'full');
+  return t`Starts ${day}`;
+}
 
 /** Opens the leg editor with `segment` chosen, in an existing trip or by way of a new one. */
-export function AddToTripButton({ segment }: { segment: Segment }) {
+export function AddToTripButton({ segment, ...places }: PlacePair & { segment: Segment }) {
   const router = useRouter();
   const trips = useTrips();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (useIsStoreTemporary()) return null;
+
   const legParams = {
+    ...places,
     from: segment.fromStationId,
     to: segment.toStationId,
     segmentId: segment.id,
-    seat: segment.options.seat,
+    seat: segment.seat ?? undefined,
   };
 
   function openNewTrip() {
@@ -37,22 +53,22 @@ export function AddToTripButton({ segment }: { segment: Segment }) {
       <Button
         variant="link"
         icon={Plus}
-        label="Add to trip"
+        label={t`Add to trip`}
         onPress={trips.length === 0 ? openNewTrip : () => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Sheet title="Add to which trip?" onClose={() => setIsSheetOpen(false)}>
+        <Sheet title={t`Add to which trip?`} onClose={() => setIsSheetOpen(false)}>
           <ListCard>
             {trips.map((trip) => (
               <ListRow
                 key={trip.id}
                 title={trip.name}
-                subtitle={`Starts ${formatDate(trip.startDate, 'full')}`}
+                subtitle={formatStartDate(trip.startDate)}
                 onPress={() => openLegEditor(trip.id)}
               />
             ))}
           </ListCard>
-          <Button variant="secondary" icon={Plus} label="New trip" onPress={openNewTrip} />
+          <Button variant="secondary" icon={Plus} label={t`New trip`} onPress={openNewTrip} />
         </Sheet>
       )}
     </>

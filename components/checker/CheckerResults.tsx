@@ -1,59 +1,89 @@
+import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 
+import { HeldTicketNotice } from '@/components/ride/HeldTicketNotice';
 import { NoSegmentsNotice } from '@/components/segments/NoSegmentsNotice';
 import { RouteFilter } from '@/components/segments/RouteFilter';
 import { SeatField } from '@/components/segments/SeatField';
 import { SegmentCard } from '@/components/segments/SegmentCard';
+import { LastStretchNotice } from '@/components/stations/LastStretchNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
 import { Column, Row } from '@/components/ui/Layout';
-import { IC_CARD_EXPLANATION } from '@/constants/terms';
+import { explainIcCard } from '@/components/wording/termText';
 import { DEFAULT_SEATS, SEATS } from '@/constants/tripOptions';
-import { useRecentPairs } from '@/hooks/useRecentPairs';
+import { useEngine } from '@/hooks/useEngine';
+import type { HeldPasses } from '@/hooks/useHeldPasses';
+import { usePairState } from '@/hooks/usePairState';
+import { useRecordRecentPair } from '@/hooks/useRecentPairs';
 import { useSegmentSearch } from '@/hooks/useSegmentSearch';
-import { useToday } from '@/hooks/useToday';
 import { useTrack } from '@/hooks/useTrack';
 import type { Segment } from '@/models/segments/types';
 import type { StationPair } from '@/models/store/types';
+import { formatDate, type IsoDate } from '@/utils/dates';
+import { joinSentences } from '@/utils/sentences';
 
-import { AddToTripButton } from './AddToTripButton';
+import { AddToTripButton, type PlacePair } from './AddToTripButton';
 
-export function CheckerResults({ fromStationId, toStationId }: StationPair) {
+interface CheckerResultsProps extends StationPair, PlacePair {
+  date: IsoDate;
+  held: HeldPasses;
+}
+
+export function CheckerResults({
+  fromStationId,
+  toStationId,
+  fromPlaceId,
+  toPlaceId,
+  date,
+  held,
+}: CheckerResultsProps) {
   const router = useRouter();
-  const date = useToday();
   const track = useTrack();
-  const { addRecentPair } = useRecentPairs();
-  const [seat, setSeat] = useState(DEFAULT_SEATS.ordinary);
-  const { search, filter } = useSegmentSearch({ fromStationId, toStationId, date, seat, passClass: 'ordinary' });
+  const { rankWaysForPasses } = useEngine();
+  const pair = { fromStationId, toStationId };
+  const [seat, setSeat] = usePairState(pair, DEFAULT_SEATS.ordinary);
+  const { search, query, filter } = useSegmentSearch({ ...pair, date, seat, passClass: 'ordinary' });
+  const choices = useMemo(() => {
+    if (!query || search?.kind !== 'found') return [];
+    return held.isUnknown ? search.choices : rankWaysForPasses(search.choices, query, held.passes);
+  }, [search, query, held, rankWaysForPasses]);
 
-  const isFound = search?.kind === 'found';
+  const isFound = choices.length > 0;
+  useRecordRecentPair(pair, isFound);
   useEffect(() => {
-    if (!isFound) return;
-    addRecentPair({ fromStationId, toStationId });
-    track({ name: 'card_checked' });
-  }, [isFound, fromStationId, toStationId, addRecentPair, track]);
+    if (isFound) track({ name: 'card_checked' });
+  }, [isFound, fromStationId, toStationId, track]);
 
-  if (!isFound) return search && <NoSegmentsNotice search={search} onReplaceStation={replaceStation} />;
-
-  function replaceStation(stationId: string, newStationId: string) {
-    router.setParams({ [stationId === fromStationId ? 'from' : 'to']: newStationId });
+  if (!choices[0]) {
+    return (
+      <>
+        {search && <NoSegmentsNotice search={search} />}
+        {filter.value.kind !== 'all' && <RouteFilter {...filter} />}
+      </>
+    );
   }
 
+  // The link names no date, so that the ride follows the clock too.
   function openRide(segment: Segment) {
-    router.navigate({ pathname: '/ride', params: { segmentId: segment.id, date, seat } });
+    router.navigate({ pathname: '/ride', params: { segmentId: segment.id, seat } });
   }
 
-  const segments = search.choices.map((choice) => choice.segment);
+  const segments = choices.map((choice) => choice.segment);
   const offeredSeats = SEATS.filter((option) => segments.some((segment) => segment.seats.includes(option)));
   const pricedSeat = offeredSeats.includes(seat) ? seat : segments.find((segment) => segment.seat)?.seat;
+  const day = formatDate(date);
 
   return (
     <>
+      <LastStretchNotice stationId={fromStationId} placeId={fromPlaceId} />
+      <LastStretchNotice stationId={toStationId} placeId={toPlaceId} />
+      <HeldTicketNotice heldPurchases={held.heldPurchases} segment={choices[0].segment} />
       {pricedSeat && (
         <SeatField
-          label="Seat on express and bullet trains"
+          label={t`Seat on express and bullet trains`}
           seats={offeredSeats}
           value={pricedSeat}
           onChange={setSeat}
@@ -61,10 +91,10 @@ export function CheckerResults({ fromStationId, toStationId }: StationPair) {
       )}
       <Column gap="sm">
         <Row justify="space-between" isWrapping>
-          <Heading>Ways to go</Heading>
+          <Heading>{t`Ways to go`}</Heading>
           <RouteFilter {...filter} />
         </Row>
-        {search.choices.map(({ segment, tags }) => (
+        {choices.map(({ segment, tags }) => (
           <SegmentCard
             key={segment.id}
             segment={segment}
@@ -72,15 +102,15 @@ export function CheckerResults({ fromStationId, toStationId }: StationPair) {
             onPress={() => openRide(segment)}
             footer={
               <>
-                <Button variant="link" label="How to ride this" onPress={() => openRide(segment)} />
-                <AddToTripButton segment={segment} />
+                <Button variant="link" label={t`How to ride this`} onPress={() => openRide(segment)} />
+                <AddToTripButton segment={segment} fromPlaceId={fromPlaceId} toPlaceId={toPlaceId} />
               </>
             }
           />
         ))}
       </Column>
       <AppText variant="caption" isMuted>
-        {`Fares are for one adult travelling today. “Pass” is the ordinary Japan Rail Pass. ${IC_CARD_EXPLANATION}`}
+        {joinSentences(t`Fares are for one adult today, ${day} in Japan.`, explainIcCard())}
       </AppText>
     </>
   );

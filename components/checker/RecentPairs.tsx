@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Clock from 'lucide-react-native/icons/clock';
 
 import { ListCard } from '@/components/ui/Card';
@@ -6,25 +7,28 @@ import { Section } from '@/components/ui/Section';
 import { useEngine } from '@/hooks/useEngine';
 import { useRecentPairs } from '@/hooks/useRecentPairs';
 import type { StationPair } from '@/models/store/types';
+import { getLocalName } from '@/utils/i18n';
 
 export function RecentPairs({ onPick }: { onPick: (pair: StationPair) => void }) {
   const { findStation } = useEngine();
-  const rows = useRecentPairs().recentPairs.flatMap((pair) => {
-    const from = findStation(pair.fromStationId);
-    const to = findStation(pair.toStationId);
-    if (!from || !to) return [];
+  const rows = useRecentPairs().flatMap((pair) => {
+    const fromStation = findStation(pair.fromStationId);
+    const toStation = findStation(pair.toStationId);
+    if (!fromStation || !toStation) return [];
+    const from = getLocalName(fromStation);
+    const to = getLocalName(toStation);
     return (
       <ListRow
-        key={`${from.id} ${to.id}`}
+        key={`${fromStation.id} ${toStation.id}`}
         icon={Clock}
-        title={`${from.nameEn} to ${to.nameEn}`}
+        title={t`${from} to ${to}`}
         onPress={() => onPick(pair)}
       />
     );
   });
   if (rows.length === 0) return null;
   return (
-    <Section title="Recent">
+    <Section title={t`Recent`}>
       <ListCard>{rows}</ListCard>
     </Section>
   );

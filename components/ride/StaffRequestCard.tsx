@@ -1,6 +1,7 @@
 import { Suspense } from 'react';
 
 import { StaffCard } from '@/components/survival/StaffCard';
+import { useSurvivalKit } from '@/hooks/useSurvivalKit';
 import type { BilingualText } from '@/models/content/survival/types';
 
 export interface StaffRequest extends BilingualText {
@@ -13,8 +14,9 @@ interface StaffRequestCardProps {
   onClose: () => void;
 }
 
-function LoadedCard({ request: { en, ja }, onClose }: StaffRequestCardProps) {
-  return <StaffCard en={en} ja={ja} onClose={onClose} />;
+function LoadedCard({ request: { en, ja, answerIds }, onClose }: StaffRequestCardProps) {
+  const { getAnswers } = useSurvivalKit();
+  return <StaffCard en={en} ja={ja} answers={getAnswers(answerIds)} onClose={onClose} />;
 }
 
 /** The screen behind it stays in view while the kit's replies load. */

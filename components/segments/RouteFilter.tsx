@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState } from 'react';
 
@@ -6,12 +7,28 @@ import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import type { RouteFilterOption, RouteFilterState } from '@/hooks/useSegmentSearch';
+import { getLocalName } from '@/utils/i18n';
 
-const TITLE = 'Which trains?';
+function formatFilter(option: RouteFilterOption): string {
+  switch (option.kind) {
+    case 'all':
+      return t`All trains`;
+    case 'no_express':
+      return t`No express`;
+    case 'jr':
+      return t`JR only`;
+    case 'subway':
+      return t`Subway only`;
+    case 'train':
+      return getLocalName(option.train);
+  }
+}
 
-/** Narrows the ways to go to JR, to the subways or to a named train. */
+/** Narrows the ways to go to trains without a surcharge, to JR, to the subways or to a named train. */
 export function RouteFilter({ value, listOptions, onChange }: RouteFilterState) {
   const [openOptions, setOpenOptions] = useState<RouteFilterOption[] | null>(null);
+  const title = t`Which trains?`;
+  const filterName = formatFilter(value);
 
   function selectOption(option: RouteFilterOption) {
     setOpenOptions(null);
@@ -23,20 +40,23 @@ export function RouteFilter({ value, listOptions, onChange }: RouteFilterState) 
       <Button
         variant="link"
         icon={ListFilter}
-        label={`Filter: ${value.label}`}
+        label={t`Filter: ${filterName}`}
         onPress={() => setOpenOptions(listOptions())}
       />
       {openOptions && (
-        <Sheet title={TITLE} onClose={() => setOpenOptions(null)}>
-          <Row role="radiogroup" aria-label={TITLE} isWrapping>
-            {openOptions.map((option) => (
-              <ChoiceChip
-                key={option.label}
-                label={option.label}
-                isSelected={option.label === value.label}
-                onPress={() => selectOption(option)}
-              />
-            ))}
+        <Sheet title={title} onClose={() => setOpenOptions(null)}>
+          <Row role="radiogroup" aria-label={title} isWrapping>
+            {openOptions.map((option) => {
+              const label = formatFilter(option);
+              return (
+                <ChoiceChip
+                  key={label}
+                  label={label}
+                  isSelected={label === filterName}
+                  onPress={() => selectOption(option)}
+                />
+              );
+            })}
           </Row>
         </Sheet>
       )}

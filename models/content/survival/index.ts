@@ -2,6 +2,7 @@ export {
   findCategory,
   findGuide,
   findPhrase,
+  getAnswers,
   getPhrase,
   listCategories,
   listEmergencyNumbers,
@@ -11,7 +12,4 @@ export {
   listPhrases,
   listSignGroups,
 } from './kit';
-export { listBoardingQuestions } from './ridePhrases';
 export { prepareKitSearch, searchKit } from './search/searchKit';
-export { listSeatRequests } from './seatRequests';
-export { fillStationSlot } from './stationSlot';

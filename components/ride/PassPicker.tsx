@@ -1,0 +1,33 @@
+import { t } from '@lingui/core/macro';
+
+import { ProductList } from '@/components/plan/ProductList';
+import { ListCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Overlay } from '@/components/ui/Overlay';
+import { Screen } from '@/components/ui/Screen';
+import type { PassChoice } from '@/models/store/types';
+
+interface PassPickerProps {
+  onChoose: (choice: PassChoice) => void;
+  onClose: () => void;
+}
+
+/** A full-screen list of every pass, which is open while it is mounted. */
+export function PassPicker({ onChoose, onClose }: PassPickerProps) {
+  const title = t`Which pass do you hold?`;
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <Screen title={title} onClose={onClose}>
+        <ListCard>
+          <ListRow
+            title={t`Follow my trip`}
+            subtitle={t`Whatever its plan holds on the day`}
+            onPress={() => onChoose({ kind: 'from_trips' })}
+          />
+          <ListRow title={t`No pass`} onPress={() => onChoose({ kind: 'no_pass' })} />
+        </ListCard>
+        <ProductList hasOnlyPasses onChoose={({ family }) => onChoose({ kind: 'pass', passId: family.id })} />
+      </Screen>
+    </Overlay>
+  );
+}

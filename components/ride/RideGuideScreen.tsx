@@ -1,0 +1,85 @@
+import { t } from '@lingui/core/macro';
+import { type ReactNode, useState } from 'react';
+
+import { formatLegName } from '@/components/legs/legText';
+import { SegmentChips } from '@/components/segments/SegmentChips';
+import { formatJourneySummary } from '@/components/segments/segmentText';
+import { AppText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/Card';
+import { Heading } from '@/components/ui/Heading';
+import { Column } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { formatClosure } from '@/components/wording/closureText';
+import { useEngine } from '@/hooks/useEngine';
+import { useSettings } from '@/hooks/useSettings';
+import type { RideGuide } from '@/models/guidance/types';
+import type { EvaluatedLeg, LegChip } from '@/models/trips/evaluation/types';
+import { formatDate } from '@/utils/dates';
+
+import { BoardingQuestions } from './BoardingQuestions';
+import { NozomiSwitch } from './NozomiSwitch';
+import { RideExtras } from './RideExtras';
+import { StepRow } from './StepRow';
+
+interface RideGuideScreenProps {
+  guide: RideGuide;
+  /** Returns the chips of the leg shown, and a line to go under them. */
+  describeCover: (leg: EvaluatedLeg) => { chips: readonly LegChip[]; note: string | null };
+  /** The row that says, and changes, what the steps take the traveller to hold. */
+  passRow: ReactNode;
+  notice?: ReactNode;
+}
+
+export function RideGuideScreen({ guide, describeCover, passRow, notice }: RideGuideScreenProps) {
+  const engine = useEngine();
+  const { settings, updateSettings } = useSettings();
+  const [takesNozomi, setTakesNozomi] = useState(false);
+  const { nozomiOffer } = guide;
+  const { leg, steps, tips, hasIcChoice } = takesNozomi && nozomiOffer ? nozomiOffer.guide : guide;
+  const { chips, note } = describeCover(leg);
+  const segment = leg.kind === 'route' ? leg.segment : null;
+  return (
+    <Screen title={t`How to ride this`}>
+      <Column gap="sm">
+        <Column>
+          <Heading variant="title">{formatLegName(engine, leg.leg)}</Heading>
+          <AppText isMuted>
+            {[formatDate(leg.leg.date), segment && formatJourneySummary(segment)].filter(Boolean).join(' · ')}
+          </AppText>
+        </Column>
+        <SegmentChips chips={chips} />
+        {note ? (
+          <AppText variant="caption" isMuted>
+            {note}
+          </AppText>
+        ) : null}
+      </Column>
+      {segment?.closure && <Notice tone="caution" message={formatClosure(segment.closure)} />}
+      {notice}
+      <ListCard>
+        {passRow}
+        {hasIcChoice && (
+          <SwitchRow
+            label={t`I pay by IC card`}
+            value={settings.paysByIcCard}
+            onChange={(paysByIcCard) => updateSettings({ paysByIcCard })}
+          />
+        )}
+        {nozomiOffer && <NozomiSwitch offer={nozomiOffer} value={takesNozomi} onChange={setTakesNozomi} />}
+      </ListCard>
+      <ListCard>
+        {steps.map((step, index) => (
+          <StepRow key={index} step={step} />
+        ))}
+      </ListCard>
+      {leg.kind === 'route' && leg.parts.length > 0 && (
+        <>
+          <RideExtras leg={leg} tips={tips} />
+          <BoardingQuestions segment={leg.segment} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { SegmentChips } from '@/components/segments/SegmentChips';
+import { AppText } from '@/components/ui/AppText';
+import { formatPaymentReason } from '@/components/wording/paymentText';
+import { useEngine } from '@/hooks/useEngine';
+import type { Segment } from '@/models/segments/types';
+
+import { formatPassRefusal, formatStillToPay } from './coverageText';
+
+/** The chips of `segment` for a holder of `passIds`, and the reasons for them. */
+export function SegmentLabels({ segment, passIds }: { segment: Segment; passIds: readonly string[] }) {
+  const leg = useEngine().labelSegment(segment, passIds);
+  const notes = [formatPaymentReason(segment.payment), formatPassRefusal(leg), formatStillToPay(leg)];
+  return (
+    <>
+      <SegmentChips chips={leg.chips} />
+      {notes.filter(Boolean).map((note) => (
+        <AppText key={note} variant="caption" isMuted>
+          {note}
+        </AppText>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,178 @@
+import { t } from '@lingui/core/macro';
+import type { LucideIcon } from 'lucide-react-native';
+import Coins from 'lucide-react-native/icons/coins';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Footprints from 'lucide-react-native/icons/footprints';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Route from 'lucide-react-native/icons/route';
+import Ticket from 'lucide-react-native/icons/ticket';
+import TicketCheck from 'lucide-react-native/icons/ticket-check';
+import TicketPlus from 'lucide-react-native/icons/ticket-plus';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { AmountRow } from '@/components/verdict/AmountRow';
+import { space } from '@/constants/theme';
+import type { BuyStep, CheckNote, DoorStep, GateStep, Step, WalkInstruction } from '@/models/guidance/types';
+import { getLocalName } from '@/utils/i18n';
+import { formatMinutes } from '@/utils/text';
+
+import { describeBuyStep, describeBuyStopoverTicketStep, describeObtainStep } from './buyText';
+import {
+  formatCheckNote,
+  formatDoorText,
+  formatDoorTitle,
+  formatGateText,
+  formatGateTitle,
+  formatStopoverWarning,
+} from './checkText';
+import { buildOrderRequest, isReservationOnly } from './orderRequest';
+import { describeHeadcount } from './requestLines';
+import { RideRow, STEP_ICON_SIZE } from './RideRow';
+import { StaffRequestButton } from './StaffRequestButton';
+import { StopoverRequestButton } from './StopoverRequestButton';
+import { formatTicket, formatTrains } from './ticketText';
+
+const ACTION_ICONS: Record<(GateStep | DoorStep)['action'], LucideIcon> = {
+  tap: CreditCard,
+  tap_in: CreditCard,
+  insert: Ticket,
+  take_slip: Ticket,
+  scan: QrCode,
+  show: TicketCheck,
+  pay: Coins,
+};
+
+/** Ignoring one of these costs money or a ticket. */
+const WARNING_NOTE_KINDS: readonly CheckNote['kind'][] = ['dont_tap', 'orange_gate', 'keep_return_ticket'];
+
+interface TextRowProps {
+  icon: LucideIcon;
+  title: string;
+  text: string;
+  notes?: readonly CheckNote[];
+  children?: ReactNode;
+}
+
+function TextRow({ icon, title, text, notes = [], children }: TextRowProps) {
+  return (
+    <Row gap="md" align="flex-start" style={styles.row}>
+      <Icon glyph={icon} size={STEP_ICON_SIZE} />
+      <Column gap="sm" isFlexible>
+        <Column gap="xxs" accessible>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {text ? <AppText>{text}</AppText> : null}
+          {notes.map((note, index) => {
+            const isWarning = WARNING_NOTE_KINDS.includes(note.kind);
+            return (
+              <AppText key={index} variant={isWarning ? 'label' : 'caption'} isMuted={!isWarning}>
+                {formatCheckNote(note)}
+              </AppText>
+            );
+          })}
+        </Column>
+        {children}
+      </Column>
+    </Row>
+  );
+}
+
+function BuyRow({ step }: { step: BuyStep }) {
+  const { order } = step;
+  return (
+    <TextRow icon={TicketPlus} {...describeBuyStep(step)}>
+      {order.tickets.map((ticket, index) => (
+        <AmountRow
+          key={index}
+          label={formatTicket(ticket)}
+          hint={[...formatTrains(ticket.trains), describeHeadcount(ticket).en].join('\n')}
+          yen={ticket.partyYen}
+          isEstimate={ticket.isEstimate}
+        />
+      ))}
+      {step.seller !== 'online' && (
+        <StaffRequestButton
+          label={isReservationOnly(order) ? t`Reserve the seats: show to staff` : t`Buy the tickets: show to staff`}
+          request={buildOrderRequest(order)}
+        />
+      )}
+    </TextRow>
+  );
+}
+
+function GateRow({ step }: { step: GateStep }) {
+  const warning = formatStopoverWarning(step);
+  return (
+    <TextRow
+      icon={ACTION_ICONS[step.action]}
+      title={formatGateTitle(step)}
+      text={formatGateText(step)}
+      notes={step.notes}
+    >
+      {warning && <Notice tone="caution" {...warning} />}
+    </TextRow>
+  );
+}
+
+function describeWalk({ operators, isOptional, ...step }: WalkInstruction) {
+  const from = getLocalName(step.from);
+  const to = getLocalName(step.to);
+  const duration = formatMinutes(step.minutes);
+  if (!operators) return { title: t`Walk to ${to}`, text: t`About ${duration} from ${from}.` };
+  const fromOperator = getLocalName(operators.from);
+  const toOperator = getLocalName(operators.to);
+  return isOptional
+    ? {
+        title: t`You are at ${to}`,
+        text: t`The ${toOperator} station of the same name is about ${duration} away on foot.`,
+      }
+    : {
+        title: t`Walk to the ${toOperator} station`,
+        text: t`It is also called ${to}, and is about ${duration} from the ${fromOperator} one.`,
+      };
+}
+
+export function StepRow({ step }: { step: Step }) {
+  switch (step.kind) {
+    case 'obtain':
+      return <TextRow icon={TicketPlus} {...describeObtainStep(step)} />;
+    case 'buy_stopover_ticket':
+      return (
+        <TextRow icon={TicketPlus} {...describeBuyStopoverTicketStep(step)}>
+          <StopoverRequestButton ticket={step.purchase} />
+        </TextRow>
+      );
+    case 'buy':
+      return <BuyRow step={step} />;
+    case 'gate':
+      return <GateRow step={step} />;
+    case 'door':
+      return (
+        <TextRow
+          icon={ACTION_ICONS[step.action]}
+          title={formatDoorTitle(step)}
+          text={formatDoorText(step)}
+          notes={step.notes}
+        />
+      );
+    case 'ride':
+      return <RideRow instruction={step} />;
+    case 'own_way': {
+      const text =
+        step.reason === 'own_fare'
+          ? t`You entered this leg yourself, so Tabifare has no steps for it.`
+          : t`Tabifare no longer has this leg’s route or its fare. Edit the leg and choose a way to go.`;
+      return <TextRow icon={Route} title={t`Make your own way`} text={text} />;
+    }
+    case 'walk':
+      return <TextRow icon={Footprints} {...describeWalk(step)} />;
+  }
+}
+
+const styles = StyleSheet.create({
+  row: { padding: space.lg },
+});

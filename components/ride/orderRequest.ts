@@ -1,0 +1,92 @@
+import { plural, t } from '@lingui/core/macro';
+
+import type { BilingualText } from '@/models/content/survival/types';
+import type { BookedTrain, Ticket, TicketOrder } from '@/models/guidance/types';
+
+import { describeDate, describeHeadcount, joinLines } from './requestLines';
+import type { StaffRequest } from './StaffRequestCard';
+import { formatItems, formatTicket, formatTrains } from './ticketText';
+
+const JAPANESE_SEAT_NAMES = { unreserved: '自由席', reserved: '指定席', green: 'グリーン車' };
+
+const hasKind = ({ tickets }: TicketOrder, kind: Ticket['kind']) => tickets.some((ticket) => ticket.kind === kind);
+
+export const isReservationOnly = ({ tickets }: TicketOrder) => tickets.every(({ kind }) => kind === 'seat');
+
+function describeOpening(order: TicketOrder): BilingualText {
+  const { shownPurchases } = order;
+  if (shownPurchases.length === 0)
+    return { en: t`I would like to buy these tickets.`, ja: '以下のきっぷをお願いします。' };
+  const items = formatItems(shownPurchases);
+  const itemJa = shownPurchases.every(({ kind }) => kind === 'pass') ? 'パス' : 'きっぷ';
+  return isReservationOnly(order)
+    ? { en: t`I would like to reserve with ${items}.`, ja: `この${itemJa}で座席の予約をお願いします。` }
+    : { en: t`I have ${items}, and need only these.`, ja: `この${itemJa}と併用します。以下のみお願いします。` };
+}
+
+function formatJapaneseTrain({ nameJa, seat, from, to }: BookedTrain): string {
+  return `【${seat ? `${nameJa}・${JAPANESE_SEAT_NAMES[seat]}` : nameJa}】\n${from.nameJa}→${to.nameJa}`;
+}
+
+function formatJapaneseTicket({ kind, from, to, trains, isTransfer }: Ticket, order: TicketOrder): string {
+  const trainLines = trains.map(formatJapaneseTrain).join('\n');
+  switch (kind) {
+    case 'fare':
+      return `${isTransfer ? '【連絡乗車券】' : '【乗車券】'}\n${from.nameJa}→${to.nameJa}`;
+    case 'tax':
+      return '【訪問税のみ】';
+    case 'nozomi':
+      return `${trainLines}（のぞみ・みずほ利用券）`;
+    // Beside each other, a reservation and an express ticket have to be told apart.
+    case 'seat':
+      return isReservationOnly(order) ? trainLines : `${trainLines}（座席指定のみ）`;
+    case 'express':
+      return order.shownPurchases.length > 0 ? `${trainLines}（特急券）` : trainLines;
+  }
+}
+
+function listTicketLines(ticket: Ticket, index: number, order: TicketOrder): BilingualText[] {
+  const line = {
+    en: [formatTicket(ticket), ...formatTrains(ticket.trains)].join('\n'),
+    ja: formatJapaneseTicket(ticket, order),
+  };
+  const isNewHeadcount = ticket.childCount !== order.tickets[index - 1]?.childCount;
+  return isNewHeadcount ? [describeHeadcount(ticket), line] : [line];
+}
+
+function listClosingLines(order: TicketOrder): BilingualText[] {
+  const { freeInfantCount, shownPurchases } = order;
+  const lines: BilingualText[] = [];
+  if (shownPurchases.length === 0 && !hasKind(order, 'fare')) {
+    lines.push({ en: t`Express tickets only: an IC card pays the fare.`, ja: '特急券のみ（運賃はICカード）' });
+  }
+  if (freeInfantCount > 0) {
+    lines.push({
+      en: plural(freeInfantCount, {
+        one: '# child under 6 comes without a ticket.',
+        other: '# children under 6 come without tickets.',
+      }),
+      ja: `ほかに幼児${freeInfantCount}名（きっぷなし）`,
+    });
+  }
+  return lines;
+}
+
+/** Returns the request for exactly the tickets of `order`. */
+export function buildOrderRequest(order: TicketOrder): StaffRequest {
+  const { date, tickets } = order;
+  const needsSeat = tickets.some(
+    ({ trains, parts }) =>
+      trains.some(({ seat }) => seat !== 'unreserved') || parts[0]!.ride.service.reservation !== 'none',
+  );
+  const lines = [
+    describeOpening(order),
+    describeDate(date),
+    ...tickets.flatMap((ticket, index) => listTicketLines(ticket, index, order)),
+    ...listClosingLines(order),
+  ];
+  return {
+    ...joinLines(lines),
+    answerIds: needsSeat ? ['what-time', 'window-or-aisle', 'sold-out'] : ['at-machine', 'cash-only'],
+  };
+}

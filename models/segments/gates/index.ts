@@ -1,1 +1,0 @@
-export { listFareMedia, listInstructions } from './instructions';
