@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -31,13 +32,12 @@ export function FareText({ yen, icYen, estimateReasons, isStatic, variant = 'hea
   const isEstimate = estimateReasons.length > 0;
   const hasReasonButton = isEstimate && !isStatic;
   const fare = formatFare(yen, isEstimate);
+  const icFare = typeof icYen === 'number' && icYen !== yen ? formatYen(icYen) : null;
 
   const amounts = (
     <Row gap="xs" isWrapping style={[styles.bounded, styles.amounts]}>
       <AppText variant={variant}>{fare}</AppText>
-      {typeof icYen === 'number' && icYen !== yen && (
-        <AppText variant="caption" isMuted>{`(IC ${formatYen(icYen)})`}</AppText>
-      )}
+      {icFare && <AppText variant="caption" isMuted>{t`(IC ${icFare})`}</AppText>}
       <HomeAmount yen={yen} />
       {hasReasonButton && <Icon glyph={Info} size={18} color={theme.accent} />}
     </Row>
@@ -47,14 +47,14 @@ export function FareText({ yen, icYen, estimateReasons, isStatic, variant = 'hea
   return (
     <>
       <Touchable
-        aria-label={`${fare}. Why is this approximate?`}
+        aria-label={t`${fare}. Why is this approximate?`}
         onPress={() => setIsSheetOpen(true)}
         style={styles.bounded}
       >
         {amounts}
       </Touchable>
       {isSheetOpen && (
-        <Sheet title="Why this fare is approximate" onClose={() => setIsSheetOpen(false)}>
+        <Sheet title={t`Why this fare is approximate`} onClose={() => setIsSheetOpen(false)}>
           {estimateReasons.map(formatEstimateReason).map((reason) => (
             <AppText key={reason}>{reason}</AppText>
           ))}

@@ -1,4 +1,9 @@
+import { t } from '@lingui/core/macro';
+import type { LucideIcon } from 'lucide-react-native';
+import Bus from 'lucide-react-native/icons/bus';
+import CableCar from 'lucide-react-native/icons/cable-car';
 import Footprints from 'lucide-react-native/icons/footprints';
+import Ship from 'lucide-react-native/icons/ship';
 import { StyleSheet } from 'react-native';
 
 import { LineSwatch } from '@/components/stations/LineSwatch';
@@ -6,14 +11,37 @@ import { StationRoundel } from '@/components/stations/StationRoundel';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
-import type { SegmentStep } from '@/models/segments/types';
+import type { ServiceMode } from '@/models/content/schemas/network';
+import type { RideStep, SegmentStep } from '@/models/segments/types';
+import { getLocalName } from '@/utils/i18n';
+
+const MODE_ICONS: Partial<Record<ServiceMode, LucideIcon>> = {
+  local_bus: Bus,
+  highway_bus: Bus,
+  airport_bus: Bus,
+  ferry: Ship,
+  boat: Ship,
+  funicular: CableCar,
+  ropeway: CableCar,
+};
+
+function RideBar({ step: { ride, line } }: { step: RideStep }) {
+  const modeIcon = MODE_ICONS[ride.service.mode];
+  return (
+    <>
+      {modeIcon && <Icon glyph={modeIcon} size={16} />}
+      {/* The square root keeps a short connection visible beside a long ride. */}
+      <LineSwatch color={line.color} style={[styles.bar, { flexGrow: 1 + Math.sqrt(ride.minutes) }]} />
+    </>
+  );
+}
 
 function listStepNames(steps: readonly SegmentStep[]): string[] {
   return steps.flatMap((step, index) => {
-    if (step.kind === 'walk') return 'Walk';
+    if (step.kind === 'walk') return t`Walk`;
     const previousStep = steps[index - 1];
     const isSameTrain = step.ride.isThrough && previousStep?.kind === 'ride' && previousStep.nameEn === step.nameEn;
-    return isSameTrain ? [] : step.nameEn;
+    return isSameTrain ? [] : getLocalName(step);
   });
 }
 
@@ -26,22 +54,17 @@ export function LineStrip({ steps }: { steps: readonly SegmentStep[] }) {
     <Column gap="xs">
       <Row gap="xxs" aria-hidden>
         {firstStep?.kind === 'ride' && firstStep.from.number !== null && (
-          <StationRoundel number={firstStep.from.number} color={firstStep.lineColor} />
+          <StationRoundel number={firstStep.from.number} color={firstStep.line.color} />
         )}
         {steps.map((step, index) =>
           step.kind === 'walk' ? (
             <Icon key={index} glyph={Footprints} size={16} />
           ) : (
-            // The square root keeps a short connection visible beside a long ride.
-            <LineSwatch
-              key={index}
-              color={step.lineColor}
-              style={[styles.bar, { flexGrow: 1 + Math.sqrt(step.ride.minutes) }]}
-            />
+            <RideBar key={index} step={step} />
           ),
         )}
         {lastStep?.kind === 'ride' && lastStep.to.number !== null && (
-          <StationRoundel number={lastStep.to.number} color={lastStep.lineColor} />
+          <StationRoundel number={lastStep.to.number} color={lastStep.line.color} />
         )}
       </Row>
       <AppText variant="label">{listStepNames(steps).join(' › ')}</AppText>

@@ -1,41 +1,32 @@
+import { t } from '@lingui/core/macro';
+
 import { Notice } from '@/components/ui/Notice';
 import { formatNoRouteReason } from '@/components/wording/noRouteText';
-import { useEngine } from '@/hooks/useEngine';
-import type { SegmentSearch } from '@/models/segments/types';
+import type { NoRouteReason, SegmentSearch } from '@/models/segments/types';
 
-interface NoSegmentsNoticeProps {
-  search: SegmentSearch;
-  /** When given, the notice offers to replace a destination without fares with its nearest covered station. */
-  onReplaceStation?: (stationId: string, nearestCoveredStationId: string) => void;
+function formatTitle({ kind }: NoRouteReason): string {
+  switch (kind) {
+    case 'not_linked':
+    case 'missing_fare':
+      return t`This route isn't covered yet`;
+    case 'filtered_out':
+      return t`No route found`;
+    case 'not_running':
+      return t`Not running on this day`;
+    case 'before_fares':
+      return t`No fares for this day`;
+  }
 }
 
-/** Says why a search has no ways to go. StationPairFields reports `same_station`, so that renders nothing here. */
-export function NoSegmentsNotice({ search, onReplaceStation }: NoSegmentsNoticeProps) {
-  const { getStation } = useEngine();
+/** Says why a search has no ways to go. The station fields report `same_station`, so that renders nothing here. */
+export function NoSegmentsNotice({ search }: { search: SegmentSearch }) {
   switch (search.kind) {
     case 'found':
     case 'same_station':
       return null;
     case 'unknown_station':
-      return <Notice tone="caution" title="Station not found" message="Choose the station again." />;
+      return <Notice tone="caution" title={t`Station not found`} message={t`Choose the station again.`} />;
     case 'no_route':
-      return <Notice tone="caution" title="No route found" message={formatNoRouteReason(search.reason)} />;
-    case 'not_covered': {
-      const { stationId, nearestCoveredStationId } = search;
-      const nearestName = getStation(nearestCoveredStationId).nameEn;
-      return (
-        <Notice
-          tone="caution"
-          title="This route isn't covered yet"
-          message={`Tabifare has no fares for ${getStation(stationId).nameEn}. The nearest covered station is ${nearestName}.`}
-          action={
-            onReplaceStation && {
-              label: `Use ${nearestName} instead`,
-              onPress: () => onReplaceStation(stationId, nearestCoveredStationId),
-            }
-          }
-        />
-      );
-    }
+      return <Notice tone="caution" title={formatTitle(search.reason)} message={formatNoRouteReason(search.reason)} />;
   }
 }

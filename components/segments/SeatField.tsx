@@ -1,6 +1,8 @@
+import { t } from '@lingui/core/macro';
+
 import { ChoiceField } from '@/components/ui/ChoiceField';
-import { SEAT_EXPLANATIONS } from '@/constants/terms';
-import { type Seat, SEAT_LABELS } from '@/constants/tripOptions';
+import { explainSeat, formatSeat } from '@/components/wording/termText';
+import type { Seat } from '@/constants/tripOptions';
 import { joinSentences } from '@/utils/sentences';
 
 interface SeatFieldProps {
@@ -18,9 +20,9 @@ export function SeatField({ label, seats, note, value, onChange }: SeatFieldProp
   return (
     <ChoiceField
       label={label}
-      hint={joinSentences(SEAT_EXPLANATIONS[value], hasGreenAlternative && 'Green is first class.', note)}
+      hint={joinSentences(explainSeat(value), hasGreenAlternative && t`Green is first class.`, note)}
       options={seats}
-      getLabel={(seat) => SEAT_LABELS[seat]}
+      getLabel={formatSeat}
       value={value}
       onChange={onChange}
     />

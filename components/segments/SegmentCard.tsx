@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -16,6 +17,7 @@ import type { Segment, SegmentTag } from '@/models/segments/types';
 
 import { FareText } from './FareText';
 import { LineStrip } from './LineStrip';
+import { RideWarnings } from './RideWarnings';
 import { SegmentChips } from './SegmentChips';
 import { formatJourneySummary, formatPassNote } from './segmentText';
 
@@ -29,12 +31,11 @@ interface SegmentCardProps {
   footer?: ReactNode;
 }
 
-const TAG_LABELS: Record<SegmentTag, string> = {
-  recommended: 'Recommended',
-  fastest: 'Fastest',
-  cheapest: 'Cheapest',
-  best_on_pass: 'Best on the pass',
-};
+function formatTag(tag: SegmentTag): string {
+  return { recommended: t`Recommended`, fastest: t`Fastest`, cheapest: t`Cheapest`, best_on_pass: t`Best on the pass` }[
+    tag
+  ];
+}
 
 /** One way to go, with its fare for one traveller. */
 export function SegmentCard({ segment, tags = [], isSelected, onPress, footer }: SegmentCardProps) {
@@ -48,12 +49,12 @@ export function SegmentCard({ segment, tags = [], isSelected, onPress, footer }:
           <Column gap="xxs" isFlexible>
             {tags.length > 0 && (
               <AppText variant="label" color={tags.includes('recommended') ? theme.accent : theme.inkMuted}>
-                {tags.map((tag) => TAG_LABELS[tag]).join(' · ')}
+                {tags.map(formatTag).join(' · ')}
               </AppText>
             )}
             <Row justify="space-between" isWrapping style={styles.figures}>
               {segment.mode === 'walk' ? (
-                <AppText variant="title">No fare</AppText>
+                <AppText variant="title">{t`No fare`}</AppText>
               ) : (
                 <FareText
                   isStatic
@@ -69,6 +70,7 @@ export function SegmentCard({ segment, tags = [], isSelected, onPress, footer }:
           <Icon glyph={isRadio ? radioGlyph : ChevronRight} size={22} color={isSelected ? theme.ink : theme.inkMuted} />
         </Row>
         <LineStrip steps={segment.steps} />
+        <RideWarnings steps={segment.steps} />
         <SegmentChips chips={segment.chips} />
         {[formatPaymentReason(segment.payment), formatPassNote(segment)].filter(Boolean).map((note) => (
           <AppText key={note} variant="caption" isMuted>

@@ -1,16 +1,17 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 
 import { formatFareLabel } from '@/components/wording/fareText';
 import type { Segment } from '@/models/segments/types';
 import { formatFare } from '@/utils/money';
-import { formatCount, formatMinutes } from '@/utils/text';
+import { formatMinutes } from '@/utils/text';
 
 /** Formats a segment's duration and changes: "2 h 40 min · 1 change". */
 export function formatJourneySummary({ route }: Segment): string {
-  const trainCount = route.rides.filter((ride) => !ride.isThrough).length;
   const duration = formatMinutes(route.minutes);
-  if (trainCount === 0) return `${duration} on foot`;
-  return `${duration} · ${trainCount === 1 ? 'direct' : formatCount(trainCount - 1, 'change')}`;
+  if (route.rides.length === 0) return t`${duration} on foot`;
+  const changeCount = route.rides.filter((ride) => !ride.isThrough).length - 1;
+  if (changeCount === 0) return t`${duration} · direct`;
+  return plural(changeCount, { one: `${duration} · # change`, other: `${duration} · # changes` });
 }
 
 export function formatPassNote({ passOwedParts }: Segment): string | null {

@@ -13,8 +13,8 @@ import { minBy, sumBy } from '@/utils/collections';
 import { listRideChips } from './chips';
 import { findRouteClosure } from './closures';
 import { formatSegmentId } from './segmentId';
+import { getSegmentMode } from './segmentMode';
 import { listSteps } from './steps';
-import { summarizeRides } from './summary';
 import type { Segment, SegmentOptions } from './types';
 
 /** A route with the prices that ranking needs. */
@@ -70,7 +70,6 @@ export function describePricedRoute(pricedRoute: PricedRoute): Segment {
   const isWalk = route.rides.length === 0;
   const icAccepted = !isWalk && payment.kind !== 'ticket';
   const steps = listSteps(route, options, passCharge.rideCoverages);
-  const { operator, lineName, mode } = summarizeRides(route.rides, steps);
   const { seats, seat, fareYen, reservedSupplementYen } = priceSeats(pricedRoute);
   return {
     id: formatSegmentId(route),
@@ -80,9 +79,7 @@ export function describePricedRoute(pricedRoute: PricedRoute): Segment {
     steps,
     options,
     closure: findRouteClosure(route, options.date),
-    operator,
-    lineName,
-    mode,
+    mode: getSegmentMode(route.rides),
     fareYen,
     reservedSupplementYen,
     totalYen,

@@ -2,4 +2,5 @@ export { findPlaceSegments, findSegments, getSegment } from './findSegments';
 export { listOperatorIds } from './queryFilters';
 export { reverseSegmentId } from './returnJourney';
 export { listTrainsBetween } from './trains';
+export { listTravelHints } from './travelHints';
 export { listWarmUpTasks, warmUp } from './warmUp';

@@ -45,14 +45,17 @@ function buildRideStep(
   const ride = rides[index]!;
   const line = getDisplayedLine(ride);
   const firstSection = ride.sections[0]!;
+  // A stopping train that runs through onto another railway is signed with the name of the line that it is on.
+  const isThroughLocal = ride.service.kind === 'local' && getPattern(ride.service).fareBoundaryOffsets.length > 0;
+  const { nameEn, nameJa } = isThroughLocal ? line : ride.service;
   const notices = listRideNotices(rides, index);
   return {
     kind: 'ride',
     ride,
     from: buildStop(ride.fromStationId, firstSection.line),
     to: buildStop(ride.toStationId, ride.sections.at(-1)?.line),
-    nameEn: ride.service.nameEn,
-    nameJa: ride.service.nameJa,
+    nameEn,
+    nameJa,
     line,
     operator: firstSection.operator,
     lineName: line.nameEn,

@@ -1,6 +1,7 @@
 import type { PassClass, Seat } from '@/constants/tripOptions';
 import type { Operator } from '@/models/content/schemas/network';
 import type { Reservation, ServiceSeason, Suspension } from '@/models/content/schemas/services';
+import type { TravelHintRecord } from '@/models/content/schemas/travelHints';
 import type { Line } from '@/models/content/types';
 import type { PassCoverage } from '@/models/passes/types';
 import type { TravelMode } from '@/models/routing/modes';
@@ -110,8 +111,6 @@ export interface Segment {
   options: SegmentOptions;
   /** Null if every service runs on that date. A search offers only such ways, but a saved leg may be moved. */
   closure: Closure | null;
-  operator: string;
-  lineName: string;
   mode: SegmentMode;
   /** The price with the cheapest seat on offer. */
   fareYen: number;
@@ -155,12 +154,19 @@ export type SegmentSearch =
   | { kind: 'found'; choices: readonly [SegmentChoice, ...SegmentChoice[]] }
   | { kind: 'same_station' }
   | { kind: 'unknown_station'; stationId: string }
-  /** @deprecated No search returns it. */
-  | { kind: 'not_covered'; stationId: string; nearestCoveredStationId: string }
   /** No priced route exists, or none passes the query's filters. */
   | { kind: 'no_route'; reason: NoRouteReason };
 
 /** A train with a surcharge, as a value for `SegmentQuery.trainIds`. */
 export interface NamedTrain extends BilingualName {
   trainId: string;
+}
+
+/** A flight or long-distance bus, whose price varies too much to count in a total. */
+export interface TravelHint {
+  mode: TravelHintRecord['mode'];
+  /** Null if none is held. `stationIds` stand for the two cities that it holds between, in travel order. */
+  range: Pick<TravelHintRecord, 'stationIds' | 'minYen' | 'maxYen' | 'minHours' | 'maxHours'> | null;
+  /** The middle of the range, as a first value for the traveller's own fare. */
+  typicalYen: number | null;
 }

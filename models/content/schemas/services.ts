@@ -13,7 +13,7 @@ import { namedRecordSchema } from './network';
 const monthDaySchema = v.pipe(v.string(), v.regex(/^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/));
 
 /** The first and last day in each year, as `MM-DD`. It spans New Year if the first is the later one. */
-const seasonSchema = v.strictTuple([monthDaySchema, monthDaySchema]);
+export const seasonSchema = v.strictTuple([monthDaySchema, monthDaySchema]);
 export type ServiceSeason = v.InferOutput<typeof seasonSchema>;
 
 const suspensionSchema = v.strictObject({
