@@ -5,12 +5,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SegmentLabels } from '@/components/ride/SegmentLabels';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
-import { formatPaymentReason } from '@/components/wording/paymentText';
 import { space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { Segment, SegmentTag } from '@/models/segments/types';
@@ -18,11 +18,12 @@ import type { Segment, SegmentTag } from '@/models/segments/types';
 import { FareText } from './FareText';
 import { LineStrip } from './LineStrip';
 import { RideWarnings } from './RideWarnings';
-import { SegmentChips } from './SegmentChips';
-import { formatJourneySummary, formatPassNote } from './segmentText';
+import { formatJourneySummary } from './segmentText';
 
 interface SegmentCardProps {
   segment: Segment;
+  /** The passes for which its chips answer. */
+  passIds?: readonly string[];
   tags?: readonly SegmentTag[];
   /** When defined, the card is a radio button. Otherwise it is a plain button. */
   isSelected?: boolean;
@@ -38,7 +39,14 @@ function formatTag(tag: SegmentTag): string {
 }
 
 /** One way to go, with its fare for one traveller. */
-export function SegmentCard({ segment, tags = [], isSelected, onPress, footer }: SegmentCardProps) {
+export function SegmentCard({
+  segment,
+  passIds = [`japan-rail-pass-${segment.options.passClass}`],
+  tags = [],
+  isSelected,
+  onPress,
+  footer,
+}: SegmentCardProps) {
   const theme = useTheme();
   const isRadio = isSelected !== undefined;
   const radioGlyph = isSelected ? CircleCheck : Circle;
@@ -71,12 +79,7 @@ export function SegmentCard({ segment, tags = [], isSelected, onPress, footer }:
         </Row>
         <LineStrip steps={segment.steps} />
         <RideWarnings steps={segment.steps} />
-        <SegmentChips chips={segment.chips} />
-        {[formatPaymentReason(segment.payment), formatPassNote(segment)].filter(Boolean).map((note) => (
-          <AppText key={note} variant="caption" isMuted>
-            {note}
-          </AppText>
-        ))}
+        <SegmentLabels segment={segment} passIds={passIds} />
       </Touchable>
       {footer ? (
         <>

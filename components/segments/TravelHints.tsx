@@ -43,7 +43,9 @@ function formatTitle({ mode, range }: TravelHint): string {
 
 function describeRange({ range }: TravelHint, { getStation, findCity }: Engine): string {
   if (!range) return t`We hold no air fares for this journey. Check with the airlines.`;
-  const [from, to] = range.stationIds.map(getStation).map((station) => getLocalName(findCity(station) ?? station));
+  const getCityName = (stationId: string) => getLocalName(findCity(getStation(stationId)) ?? getStation(stationId));
+  const from = getCityName(range.stationIds[0]);
+  const to = getCityName(range.stationIds[1]);
   const { minHours, maxHours } = range;
   return minHours === maxHours
     ? t`${from} to ${to} takes about ${maxHours} hours door to door. The price varies by day.`

@@ -1,8 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 
-import { formatFareLabel } from '@/components/wording/fareText';
 import type { Segment } from '@/models/segments/types';
-import { formatFare } from '@/utils/money';
 import { formatMinutes } from '@/utils/text';
 
 /** Formats a segment's duration and changes: "2 h 40 min · 1 change". */
@@ -12,14 +10,4 @@ export function formatJourneySummary({ route }: Segment): string {
   const changeCount = route.rides.filter((ride) => !ride.isThrough).length - 1;
   if (changeCount === 0) return t`${duration} · direct`;
   return plural(changeCount, { one: `${duration} · # change`, other: `${duration} · # changes` });
-}
-
-export function formatPassNote({ passOwedParts }: Segment): string | null {
-  if (passOwedParts.length === 0) return null;
-  const charges = passOwedParts
-    .map(
-      ({ label, yen, estimateReasons }) => `${formatFareLabel(label)} (${formatFare(yen, estimateReasons.length > 0)})`,
-    )
-    .join('; ');
-  return t`Pass holders still pay: ${charges}.`;
 }

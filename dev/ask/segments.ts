@@ -3,6 +3,8 @@ import * as v from 'valibot';
 import { formatChip } from '@/components/wording/chipText';
 import { formatEstimateReason, formatFareLabel } from '@/components/wording/fareText';
 import { formatNoRouteReason } from '@/components/wording/noRouteText';
+import { labelSegment } from '@/models/guidance';
+import { getNationalPass } from '@/models/passes/nationalPass';
 import { findSegments } from '@/models/segments';
 import type { SegmentChoice } from '@/models/segments/types';
 
@@ -20,13 +22,14 @@ function describeChoice({ segment, tags }: SegmentChoice, prefersIcCard: boolean
   return {
     id: segment.id,
     totalYen: paysByIcCard ? segment.icTotalYen : segment.totalYen,
-    chips: segment.chips.map(formatChip),
+    chips: labelSegment(segment, [getNationalPass('ordinary').id]).chips.map(formatChip),
     minutes: segment.route.minutes,
     tags,
     rides: segment.steps
       .filter((step) => step.kind === 'ride')
-      .map(({ operatorName, ride }) => ({
-        operator: operatorName,
+      .map(({ operator, ride }) => ({
+        operator: operator.nameEn,
+        mode: ride.service.mode,
         train: ride.service.trainId,
         from: ride.fromStationId,
         to: ride.toStationId,
@@ -40,12 +43,13 @@ function describeChoice({ segment, tags }: SegmentChoice, prefersIcCard: boolean
 }
 
 export function answerSegments(question: unknown) {
-  const { from, to, date, seat, traveller, payment, operators, trains } = v.parse(questionSchema, question);
+  const { from, to, date, seat, traveller, payment, operators, trains, mode } = v.parse(questionSchema, question);
   const search = findSegments({
     fromStationId: from,
     toStationId: to,
     operatorIds: operators,
     trainIds: trains,
+    mode,
     date,
     seat,
     traveller,
@@ -54,6 +58,5 @@ export function answerSegments(question: unknown) {
   if (search.kind === 'unknown_station') throw new Error(`Unknown station id "${search.stationId}"`);
   if (search.kind === 'same_station') throw new Error(`"from" and "to" are both "${from}"`);
   if (search.kind === 'no_route') return { segments: [], ...search, reason: formatNoRouteReason(search.reason) };
-  if (search.kind !== 'found') return { segments: [], ...search };
   return { segments: search.choices.map((choice) => describeChoice(choice, payment === 'ic')) };
 }

@@ -7,7 +7,7 @@ import { sumBy } from '@/utils/collections';
 import type { Service } from './types';
 
 /** The time lost to braking, standing and accelerating at one stop. */
-const STOP_MINUTES: Record<ServiceKind, number> = { shinkansen: 5, limited_express: 2, rapid: 1, local: 0.8, ferry: 0 };
+const STOP_MINUTES: Record<ServiceKind, number> = { shinkansen: 5, limited_express: 2, rapid: 1, local: 0.8 };
 
 const OCCASIONAL_STOP_SHARE = 0.4;
 

@@ -10,7 +10,6 @@ import { priceSurcharges } from '@/models/tariff/surcharges';
 import type { FarePart, MissingFare } from '@/models/tariff/types';
 import { minBy, sumBy } from '@/utils/collections';
 
-import { listRideChips } from './chips';
 import { findRouteClosure } from './closures';
 import { formatSegmentId } from './segmentId';
 import { getSegmentMode } from './segmentMode';
@@ -29,7 +28,7 @@ export interface PricedRoute {
 
 export function priceRoute(
   route: Route,
-  { date, seat, traveller, passClass }: SegmentOptions,
+  { date, seat, traveller, passClass = 'ordinary' }: SegmentOptions,
 ): PricedRoute | { kind: 'unpriced'; reason: MissingFare } {
   const options = { date, seat, traveller, passClass };
   const fare = priceRides(route.rides, options);
@@ -69,7 +68,7 @@ export function describePricedRoute(pricedRoute: PricedRoute): Segment {
   const payment = getPayment(route.rides);
   const isWalk = route.rides.length === 0;
   const icAccepted = !isWalk && payment.kind !== 'ticket';
-  const steps = listSteps(route, options, passCharge.rideCoverages);
+  const steps = listSteps(route, options);
   const { seats, seat, fareYen, reservedSupplementYen } = priceSeats(pricedRoute);
   return {
     id: formatSegmentId(route),
@@ -90,11 +89,8 @@ export function describePricedRoute(pricedRoute: PricedRoute): Segment {
     seat,
     icAccepted,
     payment,
-    passCoverage: passCharge.coverage,
     passOwedYen: passCharge.owedYen,
-    passOwedParts: passCharge.owedParts,
     passEstimateReasons: passCharge.estimateReasons,
-    chips: isWalk ? [{ kind: 'walk', minutes: route.minutes }] : listRideChips(payment, passCharge),
   };
 }
 

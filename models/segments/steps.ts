@@ -1,6 +1,5 @@
 import { getNetwork, getStation } from '@/models/content/network';
 import type { Line } from '@/models/content/types';
-import type { PassCoverage } from '@/models/passes/types';
 import { getDirectionStationId } from '@/models/routing/guidance';
 import { getPattern } from '@/models/routing/patterns';
 import type { Ride, Route } from '@/models/routing/types';
@@ -36,19 +35,13 @@ function getDisplayedLine({ service, sections }: Ride): Line {
   return minBy(distances, ([, tenthsKm]) => -tenthsKm)![0];
 }
 
-function buildRideStep(
-  rides: readonly Ride[],
-  index: number,
-  options: FareOptions,
-  passCoverage: PassCoverage,
-): RideStep {
+function buildRideStep(rides: readonly Ride[], index: number, options: FareOptions): RideStep {
   const ride = rides[index]!;
   const line = getDisplayedLine(ride);
   const firstSection = ride.sections[0]!;
   // A stopping train that runs through onto another railway is signed with the name of the line that it is on.
   const isThroughLocal = ride.service.kind === 'local' && getPattern(ride.service).fareBoundaryOffsets.length > 0;
   const { nameEn, nameJa } = isThroughLocal ? line : ride.service;
-  const notices = listRideNotices(rides, index);
   return {
     kind: 'ride',
     ride,
@@ -58,19 +51,14 @@ function buildRideStep(
     nameJa,
     line,
     operator: firstSection.operator,
-    lineName: line.nameEn,
-    lineColor: line.color,
-    operatorName: firstSection.operator.nameEn,
     towards: buildStop(getDirectionStationId(ride), line),
     seat: resolveSeat(ride, options.seat, options.date),
-    passCoverage,
-    notices,
-    notes: notices.flatMap((notice) => (notice.kind === 'content' ? notice.text : [])),
+    notices: listRideNotices(rides, index),
   };
 }
 
-/** Lists the rides of `route` and the walks before, between and after them. `rideCoverages` is by ride index. */
-export function listSteps(route: Route, options: FareOptions, rideCoverages: readonly PassCoverage[]): SegmentStep[] {
+/** Lists the rides of `route` and the walks before, between and after them. */
+export function listSteps(route: Route, options: FareOptions): SegmentStep[] {
   const steps: SegmentStep[] = [];
   const addWalkTo = (stationId: string) => {
     const currentStationId = steps.at(-1)?.to.stationId ?? route.fromStationId;
@@ -78,7 +66,7 @@ export function listSteps(route: Route, options: FareOptions, rideCoverages: rea
   };
   route.rides.forEach((ride, index) => {
     addWalkTo(ride.fromStationId);
-    steps.push(buildRideStep(route.rides, index, options, rideCoverages[index]!));
+    steps.push(buildRideStep(route.rides, index, options));
   });
   addWalkTo(route.toStationId);
   return steps;

@@ -3,7 +3,6 @@ import type { Operator } from '@/models/content/schemas/network';
 import type { Reservation, ServiceSeason, Suspension } from '@/models/content/schemas/services';
 import type { TravelHintRecord } from '@/models/content/schemas/travelHints';
 import type { Line } from '@/models/content/types';
-import type { PassCoverage } from '@/models/passes/types';
 import type { TravelMode } from '@/models/routing/modes';
 import type { Ride, Route, RouteEnds, Service } from '@/models/routing/types';
 import type { EstimateReason, FareOptions, FarePart, MissingFare, Payment } from '@/models/tariff/types';
@@ -11,7 +10,8 @@ import type { IsoDate } from '@/utils/dates';
 import type { BilingualName, ContentText } from '@/utils/i18n';
 
 export interface SegmentOptions extends FareOptions {
-  passClass: PassClass;
+  /** @deprecated */
+  passClass?: PassClass;
 }
 
 /** The part of a query that decides which routes are considered. */
@@ -73,20 +73,11 @@ export interface RideStep extends BilingualName {
   /** The line whose signs to follow. */
   line: Line;
   operator: Operator;
-  /** @deprecated Use `line`. */
-  lineName: string;
-  /** @deprecated Use `line`. */
-  lineColor: string;
-  /** @deprecated Use `operator`. */
-  operatorName: string;
   /** The direction that signs give: a terminus or a main station ahead. */
   towards: StepStop;
   /** The seat that was priced. Null on a train without a surcharge. */
   seat: Seat | null;
-  passCoverage: PassCoverage;
   notices: readonly RideNotice[];
-  /** @deprecated Use `notices`. */
-  notes: readonly string[];
 }
 
 export interface WalkStep {
@@ -129,13 +120,10 @@ export interface Segment {
   seat: Seat | null;
   icAccepted: boolean;
   payment: Payment;
-  passCoverage: PassCoverage;
   /** What a national pass holder still pays, the visitor tax included. */
   passOwedYen: number;
-  passOwedParts: readonly FarePart[];
   /** Non-empty when `passOwedYen` is shown as "about ¥…". */
   passEstimateReasons: readonly EstimateReason[];
-  chips: readonly Chip[];
 }
 
 export interface SegmentChoice {

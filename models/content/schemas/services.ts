@@ -66,7 +66,7 @@ export const operationSchema = v.strictObject({
 });
 export type Operation = v.InferOutput<typeof operationSchema>;
 
-const serviceKindSchema = v.picklist(['shinkansen', 'limited_express', 'rapid', 'local', 'ferry']);
+const serviceKindSchema = v.picklist(['shinkansen', 'limited_express', 'rapid', 'local']);
 export type ServiceKind = v.InferOutput<typeof serviceKindSchema>;
 
 const routePieceSchema = v.strictObject({
