@@ -1,21 +1,22 @@
-import prefectureFile from '@/assets/content/cities.json';
-import { getStation } from '@/models/content/network';
+import { places, prefecturesById } from '@/models/content/loader/places';
 import type { Station } from '@/models/content/types';
-import { getRequired, groupBy, indexById, minBy } from '@/utils/collections';
+import { getRequired, groupBy, minBy } from '@/utils/collections';
 import { getDistanceKm } from '@/utils/distance';
 import { createLazyGetter } from '@/utils/lazy';
 
-import { PLACES } from './places';
+import { getMainStation } from './places';
 import type { Place, PlaceName } from './types';
-
-const PREFECTURES = indexById(prefectureFile);
 
 const getCitiesByPrefecture = createLazyGetter(() =>
   groupBy(
-    PLACES.filter((place) => place.radiusKm !== undefined),
-    (city) => getStation(city.stationIds[0]).prefecture,
+    places.filter((place) => place.radiusKm !== undefined),
+    (city) => getMainStation(city).prefecture,
   ),
 );
+
+export function getPrefecture(station: Station): PlaceName {
+  return getRequired(prefecturesById, station.prefecture);
+}
 
 /** Returns the smallest city or resort that contains `station`. */
 export function findCity(station: Station): Place | undefined {
@@ -29,7 +30,7 @@ export function findCity(station: Station): Place | undefined {
 
 /** Returns the city of `station` or, outside every city, its prefecture. Results can be compared with `===`. */
 export function getLocality(station: Station): PlaceName {
-  return findCity(station) ?? getRequired(PREFECTURES, station.prefecture);
+  return findCity(station) ?? getPrefecture(station);
 }
 
 /** @deprecated Use `getLocality`. */

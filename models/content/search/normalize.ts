@@ -1,100 +1,82 @@
-import hanVariantFile from '@/assets/content/searchVariants/hanCharacters.json';
-import translationFile from '@/assets/content/searchVariants/translations.json';
+import { disassemble } from 'es-hangul';
 
-/** Maps simplified and traditional Chinese characters to the forms that Japanese names use. */
-const JAPANESE_HAN_FORMS: Partial<Record<string, string>> = hanVariantFile;
+import { hanVariants, transliterations } from '@/models/content/loader/search';
+import { createLazyGetter, memoizeByValue } from '@/utils/lazy';
 
-/** Maps Korean, Russian and Chinese words to English or Japanese ones. */
-const TRANSLATIONS: Partial<Record<string, string>> = translationFile;
-const TRANSLATED_WORD = new RegExp(
-  Object.keys(TRANSLATIONS)
-    .sort((first, second) => second.length - first.length)
-    .join('|'),
-  'g',
-);
+import { createReplacer } from './replacer';
 
-const STATION_WORD =
-  /\b(?:station|stn|sta|eki|gare(?: de)?|estacion(?: de)?|stazione(?: di)?|bahnhof)\b|駅(?=$|[\s,(])/g;
+/** A word or, in Chinese, Japanese and Korean, whose words run together, one character. */
+export interface Token {
+  /** The result of `foldText`. */
+  text: string;
+  /** The token's range in the source text. */
+  startIndex: number;
+  endIndex: number;
+}
 
-const WORD_SYNONYMS = new Map([
-  ['mount', ['mt']],
-  ...['kuko', 'kuukou', 'aeroport', 'aeroporto', 'aeropuerto', 'flughafen'].map((word): [string, string[]] => [
-    word,
-    ['airport'],
-  ]),
-  ['t1', ['terminal', '1']],
-  ['t2', ['terminal', '2']],
-  ['t3', ['terminal', '3']],
-]);
+/** Han characters and their repetition mark, kana of both widths, Hangul syllables and Hangul letters. */
+const CJK_RANGES =
+  '\\u3005\\u3041-\\u3096\\u30a1-\\u30fa\\u3131-\\u3163\\u4e00-\\u9fff\\uac00-\\ud7a3\\uf900-\\ufaff\\uff66-\\uff9d';
+/** Long-vowel and voicing marks, which belong to the kana before them. */
+const KANA_MARKS = '\\u3099\\u309a\\u30fc\\uff70\\uff9e\\uff9f';
+const TOKEN = new RegExp(`[${CJK_RANGES}][${KANA_MARKS}]*|(?:(?![${CJK_RANGES}])[\\p{L}\\p{N}\\p{M}])+`, 'gu');
 
 /** The distance from each hiragana to its katakana in Unicode. */
 const KATAKANA_OFFSET = 0x60;
 
-const CHOME_READINGS = ['it', 'ni', 'san', 'yon', 'go', 'roku', 'nana', 'hat', 'kyu'];
-const CHOME_NUMERALS = '一二三四五六七八九';
+const transliterate = createReplacer(transliterations);
 
-/** Maps other romanisations to Hepburn, and a spelled-out block number to its digit: "sanchome" is "3-chome". */
-const SPELLING_VARIANTS = new Map([
-  ...Object.entries({ si: 'shi', zi: 'ji', sy: 'sh', ty: 'ch', zy: 'j', jy: 'j' }),
-  ...CHOME_READINGS.map((reading, index) => [`${reading}chome`, `${index + 1}chome`] as const),
-]);
-const SPELLING_VARIANT = new RegExp([...SPELLING_VARIANTS.keys()].join('|'), 'g');
+const getSimplifiedForms = createLazyGetter(() => {
+  const simplifiedForms = new Map<string, string>();
+  for (const [simplifiedForm, variants] of Object.entries(hanVariants)) {
+    for (const variant of variants) simplifiedForms.set(variant, simplifiedForm);
+  }
+  return simplifiedForms;
+});
 
 export const isAscii = (text: string) => !/[^ -~]/.test(text);
 
-function translateWord(word: string): string {
-  const translation = TRANSLATIONS[word] ?? word;
-  return isAscii(translation) ? ` ${translation} ` : translation;
+/** The cache holds at most the 65,536 UTF-16 code units. */
+const foldCharacter = memoizeByValue((character: string) => {
+  if (/[\u3131-\u3163\uac00-\ud7a3]/.test(character)) return disassemble(character);
+  const letters = character
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]|ー/gu, '')
+    .replace(/[\u30a1-\u30f6]/g, (katakana) => String.fromCharCode(katakana.charCodeAt(0) - KATAKANA_OFFSET));
+  return isAscii(letters) ? letters : (getSimplifiedForms().get(letters) ?? letters);
+});
+
+/**
+ * Discards case, width, accents, spaces and punctuation. Katakana becomes hiragana, Han characters become simplified,
+ * and Hangul becomes its letters in typing order, so that a half-typed syllable is a prefix of the finished name.
+ */
+export function foldText(text: string): string {
+  if (isAscii(text)) return text.toLowerCase().replace(/[^a-z0-9]/g, '');
+  // NFKC on the whole text would turn a lone Hangul letter into a conjoining one.
+  const composedText = text.replace(/[\uff66-\uff9f]+/g, (halfWidthKana) => halfWidthKana.normalize('NFKC'));
+  return composedText.normalize('NFC').split('').map(foldCharacter).join('');
 }
 
-/** Discards case, width, accents and the differences between scripts that write the same name. */
-function foldCharacters(text: string): string {
-  if (isAscii(text)) return text.toLowerCase();
-  return (
-    text
-      .normalize('NFKD')
-      .replace(/[\u0300-\u036f]|ー/g, '')
-      .normalize('NFC')
-      .toLowerCase()
-      .replace(TRANSLATED_WORD, translateWord)
-      .replace(/\p{Script=Han}/gu, (character) => JAPANESE_HAN_FORMS[character] ?? character)
-      // Optional characters: 市ヶ谷 is 市谷, 関西国際空港 is 関西空港, and 京都市 is 京都.
-      .replace(
-        /(?<=\p{Script=Han})[ヶケがッツ](?=\p{Script=Han}|$)|国際(?=空港)|(?<=\p{Script=Han}{2})[市区県都府]$/gu,
-        '',
-      )
-      .replace(/お茶/g, '御茶')
-      .replace(/[1-9](?=丁目)/g, (digit) => CHOME_NUMERALS.charAt(Number(digit) - 1))
-      .replace(/(?<=[a-z])(?=[\u3040-\u9fff])/g, ' ')
-      .replace(/[\u3041-\u3096]/g, (hiragana) => String.fromCharCode(hiragana.charCodeAt(0) + KATAKANA_OFFSET))
-  );
+export function splitTokens(text: string): Token[] {
+  const tokens: Token[] = [];
+  for (const { 0: source, index: startIndex } of text.matchAll(TOKEN)) {
+    // One run of Thai letters can hold several words.
+    const words = /[\u0400-\u0e7f]/.test(source) ? transliterate(source.toLowerCase()).split(' ') : [source];
+    for (const word of words) {
+      const foldedText = foldText(word);
+      if (foldedText !== '') tokens.push({ text: foldedText, startIndex, endIndex: startIndex + source.length });
+    }
+  }
+  return tokens;
 }
 
-/** Says whether `text` includes "Station" or a translation of it. */
-export function hasStationWord(text: string): boolean {
-  return foldCharacters(text).search(STATION_WORD) >= 0;
-}
-
-/** Splits `text` into words of folded characters, without punctuation or the word "Station". */
-export function splitWords(text: string): string[] {
-  return foldCharacters(text)
-    .replace(STATION_WORD, '')
-    .split(/[^\p{L}\p{N}]+/u)
-    .filter((word) => word !== '')
-    .flatMap((word) => WORD_SYNONYMS.get(word) ?? word);
-}
-
-/** Gives the usual romanisations of a name one spelling: long vowels, doubled letters, m or n, and "G09" or "G9". */
-export function foldSpelling(text: string): string {
-  return text
-    .replace(/m(?=[bmp])/g, 'n')
-    .replace(/ou|oh(?=[^aeiouy])/g, 'o')
-    .replace(/([a-z])(?:\1+|0(?=\d))/g, '$1')
-    .replace(SPELLING_VARIANT, (spelling) => SPELLING_VARIANTS.get(spelling) ?? spelling);
-}
-
-/** Lists the folded spelling and, if it differs, the original: an unfinished "Nam" begins "namba" but not "nanba". */
-export function listSpellings(text: string): string[] {
-  const foldedText = foldSpelling(text);
-  return foldedText === text ? [text] : [foldedText, text];
+/** Splits a bundled name at spaces and hyphens. It is much faster than `splitTokens`, and gives the same keys. */
+export function splitName(name: string): string[] {
+  return name
+    .split(/[ '’-]/)
+    .map(foldText)
+    .filter((word) => word !== '');
 }

@@ -1,104 +1,65 @@
+import { findStation } from '@/models/content/network';
 import type { Station } from '@/models/content/types';
-import { joinSentences } from '@/utils/sentences';
 
-import { getExtraWordsCost } from './extraWords';
-import { hasStationWord } from './normalize';
-import { listPhrases, type Phrase } from './phrases';
-import { isBase } from './places';
-import { listStationsByNumber } from './stationNumbers';
+import { listCandidates } from './candidates';
+import { getDistanceCost } from './costs';
+import { createChoice, findPlace, isPlace, listStations } from './places';
 import { getStationSummary } from './summaries';
-import { listLiteralMatches, listMisspelledMatches, type MatchKind, type TermMatch } from './termMatches';
-import { MAX_PROMINENCE } from './terms';
-import type { OnwardMode, Place, StationMatch } from './types';
-
-/** A station's best match so far. The lowest `cost` ranks first. `termMatch` is null for a station number. */
-interface Candidate {
-  station: Station;
-  cost: number;
-  termMatch: TermMatch | null;
-}
+import type { Candidate, StationMatch } from './types';
 
 const MAX_MATCH_COUNT = 10;
-/** With fewer literal matches than this, and none exact, misspellings are tried too. */
-const MIN_LITERAL_MATCH_COUNT = 3;
 
-// Prominence is subtracted from these costs, so it reorders only matches that are within MAX_PROMINENCE of each other.
-const MATCH_COSTS: Record<MatchKind, number> = { exact: 0, prefix: 20, word: 26, suffix: 70 };
-const PARTIAL_PHRASE_COST = 30;
-const MISSPELLING_COST = 50;
-const EDIT_COST = 15;
-const MISSPELLED_HUB_BONUS = 2;
-const UNFINISHED_PLACE_COSTS = { hub: 1, sight: 5 };
-const PLACE_STATION_ORDER_COSTS = { exact: 0.1, unfinished: 4 };
-
-const ONWARD_LABELS: Record<OnwardMode, string> = {
-  bus: 'bus',
-  tram: 'tram',
-  ferry: 'ferry',
-  ropeway: 'ropeway',
-  train: 'another train',
-  flight: 'air',
-};
-
-function getTermCost({ term, kind, editCount }: TermMatch, prefersStations: boolean): number {
-  const { place, prominence } = term.target;
-  const matchCost = MATCH_COSTS[kind] + (editCount > 0 ? MISSPELLING_COST + editCount * EDIT_COST : 0);
-  if (!place) return matchCost - prominence;
-  if (kind !== 'exact') return matchCost - prominence + UNFINISHED_PLACE_COSTS[isBase(place) ? 'hub' : 'sight'];
-  if (editCount > 0) return matchCost - prominence - (isBase(place) ? MISSPELLED_HUB_BONUS : 0);
-  // "Kobe" means the city, whose centre is Sannomiya, but "Kobe Station" means the station of that name.
-  return prefersStations ? matchCost : matchCost - MAX_PROMINENCE - prominence / MAX_PROMINENCE;
+/** Reorders the exact matches among themselves, by their distance from the nearest of `contextStations`. */
+function rankNamesakes(candidates: readonly Candidate[], contextStations: readonly Station[]): Candidate[] {
+  const namesakes = candidates
+    .filter(({ quality }) => quality === 'exact')
+    .map((candidate) => {
+      const distanceCosts = contextStations.map((station) => getDistanceCost(station, candidate.target));
+      return { ...candidate, cost: candidate.cost + Math.min(...distanceCosts) };
+    })
+    .sort((first, second) => first.cost - second.cost);
+  return candidates.map((candidate) => (candidate.quality === 'exact' ? namesakes.shift()! : candidate));
 }
 
-function rankCandidates(query: string): Candidate[] {
-  const phrases = listPhrases(query);
-  const prefersStations = hasStationWord(query);
-  const candidates = new Map<Station, Candidate>(
-    listStationsByNumber(query).map((station) => [station, { station, cost: -station.lines.length, termMatch: null }]),
-  );
+function createMatch({ target, quality }: Candidate, station: Station): StationMatch {
+  // A traveller who picks from a list picks their terminal, which no other station of the airport can replace.
+  const isTerminal = isPlace(target) && target.kind === 'airport' && target.stationIds.length > 1;
+  const choice = createChoice(isTerminal ? station : target, station);
+  const place = findPlace(choice.placeId) ?? null;
+  return { ...getStationSummary(station), choice, place, isApproximate: quality === 'approximate' };
+}
 
-  function addCandidates({ extraWords }: Phrase, termMatches: readonly TermMatch[]) {
-    for (const termMatch of termMatches) {
-      const { term } = termMatch;
-      const termCost = getTermCost(termMatch, prefersStations) + (extraWords.length > 0 ? PARTIAL_PHRASE_COST : 0);
-      const orderCost = PLACE_STATION_ORDER_COSTS[termMatch.kind === 'exact' ? 'exact' : 'unfinished'];
-      term.target.stations.forEach((station, index) => {
-        const cost = termCost + index * orderCost + getExtraWordsCost(extraWords, term, station);
-        if (cost < (candidates.get(station)?.cost ?? Infinity)) candidates.set(station, { station, cost, termMatch });
-      });
+/** A later match adds nothing if it is the same station, alone or under the same name. */
+function isRedundant(match: StationMatch, earlierMatch: StationMatch): boolean {
+  const { station, place } = earlierMatch;
+  return match.station === station && (!match.place || match.place.nameJa === (place ?? station).nameJa);
+}
+
+function listMatches(candidates: readonly Candidate[]): StationMatch[] {
+  const matches: StationMatch[] = [];
+  for (const candidate of candidates) {
+    // Only the best candidate shows all its stations, so that it does not crowd out the others.
+    const stations = candidate === candidates[0] ? listStations(candidate.target) : [];
+    for (const station of [candidate.station, ...stations]) {
+      const match = createMatch(candidate, station);
+      if (!matches.some((earlierMatch) => isRedundant(match, earlierMatch))) matches.push(match);
+      if (matches.length === MAX_MATCH_COUNT) return matches;
     }
   }
-
-  for (const phrase of phrases) addCandidates(phrase, listLiteralMatches(phrase));
-  const isExact = ({ termMatch }: Candidate) => !termMatch || termMatch.kind === 'exact';
-  if (candidates.size < MIN_LITERAL_MATCH_COUNT && ![...candidates.values()].some(isExact)) {
-    for (const phrase of phrases) addCandidates(phrase, listMisspelledMatches(phrase));
-  }
-  return [...candidates.values()].sort((first, second) => first.cost - second.cost);
+  return matches;
 }
 
-function getPlaceNote({ onward, note }: Place): string {
-  const onwardNote = onward && `Continue by ${ONWARD_LABELS[onward]}: the fare shown is to the station.`;
-  return joinSentences(onwardNote, note);
-}
-
-function toStationMatch({ station, termMatch }: Candidate): StationMatch {
-  const choice = { stationId: station.id, placeId: termMatch?.term.target.place?.id };
-  const summary = { ...getStationSummary(station), choice };
-  const isApproximate = Boolean(termMatch?.editCount);
-  const place = termMatch?.term.target.place;
-  if (!place || isBase(place) || station.nearestCoveredStationId) return { ...summary, sightName: null, isApproximate };
-
-  const sightName = place.nameEn;
-  return { ...summary, sightName, note: getPlaceNote(place) || null, isApproximate };
-}
-
-/** Ranks the stations for a station name, station number, city, airport or sight, as a visitor would type it. */
-export function searchStations(query: string): StationMatch[] {
-  return rankCandidates(query).slice(0, MAX_MATCH_COUNT).map(toStationMatch);
+/**
+ * Ranks the stations and places for a name or station number, as a visitor would type it. Of namesakes, the one near
+ * `contextStationIds`, the trip's other stops, ranks higher. Unknown ids are ignored.
+ */
+export function searchStations(query: string, contextStationIds: readonly string[] = []): StationMatch[] {
+  const candidates = listCandidates(query);
+  const contextStations = [...new Set(contextStationIds)].flatMap((stationId) => findStation(stationId) ?? []);
+  return listMatches(contextStations.length > 0 ? rankNamesakes(candidates, contextStations) : candidates);
 }
 
 /** Ranks only the stations whose own name or number matches `query`. */
 export function searchStationsByName(query: string): StationMatch[] {
-  return searchStations(`${query} station`).filter(({ choice }) => !choice.placeId);
+  return listMatches(listCandidates(query).filter(({ target }) => !isPlace(target)));
 }

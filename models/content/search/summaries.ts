@@ -1,12 +1,11 @@
-import stationHintFile from '@/assets/content/stationHints.json';
+import { stationHints } from '@/models/content/loader/places';
 import { getNetwork, getStation } from '@/models/content/network';
 import type { Line, Station } from '@/models/content/types';
 import { getRequired } from '@/utils/collections';
+import { memoizeByIdentity } from '@/utils/lazy';
 
-import { getCityName } from './cities';
-import type { StationLine, StationSummary } from './types';
-
-const STATION_HINTS: Partial<Record<string, string>> = stationHintFile;
+import { findCity, getPrefecture } from './cities';
+import type { PlaceName, StationLine, StationSummary } from './types';
 
 export const COMMON_STATION_IDS = [
   'tokyo',
@@ -27,44 +26,42 @@ export const COMMON_STATION_IDS = [
   'kanazawa',
 ];
 
-/** Holds at most one entry for each bundled station. */
-const summaryCache = new Map<Station, StationSummary>();
-
 export const isShinkansenLine = (line: Line) => line.mode === 'shinkansen' || line.mode === 'mini_shinkansen';
 
-/** Adds the operator where the name leaves it out: "JR Nara Line", "Toei Oedo Line". */
-function getQualifiedLineName(line: Line): string {
+/** Returns the operator where the line's name leaves it out: "JR Nara Line", "Toei Oedo Line". */
+function getDisplayedOperator(line: Line): StationLine['operator'] {
   const operator = getRequired(getNetwork().operators, line.operatorId);
-  if (operator.group === 'subway') return `${operator.nameEn} ${line.nameEn}`;
-  const needsPrefix = operator.group === 'jr' && !isShinkansenLine(line) && !line.nameEn.startsWith('JR');
-  return needsPrefix ? `JR ${line.nameEn}` : line.nameEn;
+  if (operator.group === 'subway') return operator;
+  return operator.group === 'jr' && !isShinkansenLine(line) && !line.nameEn.startsWith('JR') ? 'jr' : null;
 }
 
 function listStationLines(station: Station): StationLine[] {
-  return [...station.lines]
+  return station.lines
+    .filter((line, index, lines) => lines.findIndex(({ nameEn }) => nameEn === line.nameEn) === index)
     .sort((first, second) => Number(isShinkansenLine(second)) - Number(isShinkansenLine(first)))
     .map((line) => ({
-      name: getQualifiedLineName(line),
+      line,
+      operator: getDisplayedOperator(line),
       color: line.color,
       number: line.stops.find((stop) => stop.stationId === station.id)?.number ?? null,
-    }))
-    .filter((line, index, lines) => lines.findIndex(({ name }) => name === line.name) === index);
+    }));
 }
 
-export function getStationSummary(station: Station): StationSummary {
-  let summary = summaryCache.get(station);
-  if (!summary) {
-    const cityName = getCityName(station);
-    summary = {
-      station,
-      locality: cityName.startsWith(station.prefecture) ? cityName : `${cityName}, ${station.prefecture}`,
-      lines: listStationLines(station),
-      note: STATION_HINTS[station.id] ?? null,
-    };
-    summaryCache.set(station, summary);
-  }
-  return summary;
+function listLocalities(station: Station): PlaceName[] {
+  const city = findCity(station);
+  const prefecture = getPrefecture(station);
+  if (!city) return [prefecture];
+  return city.nameEn === station.prefecture ? [city] : [city, prefecture];
 }
+
+export const getStationSummary = memoizeByIdentity(
+  (station: Station): StationSummary => ({
+    station,
+    localities: listLocalities(station),
+    lines: listStationLines(station),
+    hint: stationHints[station.id] ?? null,
+  }),
+);
 
 /** Lists the stations to offer before anything is typed. */
 export function listCommonStations(): StationSummary[] {

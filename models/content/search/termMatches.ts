@@ -1,80 +1,99 @@
-import { countEdits, coversMask, getCharacterMask, isSameWord } from './editDistance';
+import { getPlaceBonus, MATCH_COSTS } from './costs';
+import { countEdits, coversMask, getCharacterMask } from './editDistance';
+import { findGenericWord } from './genericWords';
+import type { Keys } from './keys';
 import { isAscii } from './normalize';
-import type { Phrase } from './phrases';
-import { getTerms, type Term } from './terms';
+import { getMainStation } from './places';
+import { WELL_KNOWN_PROMINENCE } from './prominence';
+import { selectLowest } from './selectLowest';
+import { listTermsByInitial, listTermsByKey, listTermsByPrefix } from './termIndex';
+import type { Term } from './terms';
+import type { Candidate, MatchQuality } from './types';
 
-export type MatchKind = 'exact' | 'prefix' | 'word' | 'suffix';
+/** Enough for a page of results after several terms of one target are merged. */
+const MAX_PREFIX_MATCH_COUNT = 24;
+const PREFIX_COSTS = { literal: MATCH_COSTS.prefix, loose: MATCH_COSTS.respelledPrefix, suffix: MATCH_COSTS.suffix };
+/** Breaks ties in favour of the shorter name. */
+const CHARACTER_COST = 0.01;
 
-export interface TermMatch {
-  term: Term;
-  kind: MatchKind;
-  editCount: number;
-}
-
-const MIN_WORD_MATCH_LENGTH = 2;
-const MIN_SUFFIX_MATCH_LENGTH = 5;
+const EDIT_COST = 10;
+const MAX_EDIT_COUNT = 2;
 const MIN_MISSPELLED_LENGTH = 4;
 /** A shorter key is one edit away from too many unrelated names, unless the initial and the length agree. */
 const MIN_LOOSELY_MISSPELLED_LENGTH = 6;
-const MAX_EDIT_COUNT = 2;
-const WELL_KNOWN_PROMINENCE = 2.5;
+const MIN_LENGTHS_FOR_TWO_EDITS = { wellKnown: 7, other: 9 };
+const LATIN_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 
-function getMatchKind(term: Term, { key, words, extraWords, isAtEnd }: Phrase): MatchKind | null {
-  const index = term.key.indexOf(key);
-  if (index < 0) return null;
-  if (term.key === key) return 'exact';
-  if (!isAscii(key)) return index === 0 ? 'prefix' : 'word';
+function createCandidate({ target, prominence }: Term, matchCost: number, quality: MatchQuality): Candidate {
+  return { target, station: getMainStation(target), cost: matchCost - prominence, quality };
+}
 
-  if (extraWords.length > 0) {
-    const isInQuery = (word: string) => words.includes(word) || extraWords.some((extra) => isSameWord(extra, word));
-    // The query has all the term's words, in another order or with others between them.
-    if (term.words.every(isInQuery)) return 'exact';
+const listDistinctKeys = ({ literalKey, looseKey }: Keys) =>
+  looseKey === literalKey || looseKey === '' ? [literalKey] : [literalKey, looseKey];
+
+/** Lists the targets that have a name with one of `keys`. A target can occur twice. */
+export function listExactMatches(keys: Keys): Candidate[] {
+  const candidates: Candidate[] = [];
+  for (const key of listDistinctKeys(keys)) {
+    for (const term of listTermsByKey(key)) {
+      if (term.kind === 'suffix') continue;
+      const matchCost = term.kind === 'literal' && key === keys.literalKey ? MATCH_COSTS.literal : MATCH_COSTS.respelled;
+      candidates.push(createCandidate(term, matchCost - getPlaceBonus(term.target), 'exact'));
+    }
   }
-  // Only the end of a query can be unfinished: the "Ise" of "Ise Shrine" is not the start of "Isehara".
-  if (!isAtEnd && !words.every((word) => term.words.includes(word))) return null;
-  if (index === 0) return 'prefix';
-  if (key.length < MIN_WORD_MATCH_LENGTH) return null;
-  if (term.words.some((word) => word.startsWith(key))) return 'word';
-  return key.length >= MIN_SUFFIX_MATCH_LENGTH && term.key.endsWith(key) ? 'suffix' : null;
+  return candidates;
 }
 
-/** Lists the terms that contain `phrase`. */
-export function listLiteralMatches(phrase: Phrase): TermMatch[] {
-  const keyMask = getCharacterMask(phrase.key);
-  const matches: TermMatch[] = [];
-  for (const term of getTerms(phrase.key)) {
-    const kind = (term.characterMask & keyMask) === keyMask && getMatchKind(term, phrase);
-    if (kind) matches.push({ term, kind, editCount: 0 });
-  }
-  return matches;
+/** Lists the most prominent targets that have one of `keys` at the start of a name, or of a later word of it. */
+export function listPartialMatches(keys: Keys): Candidate[] {
+  return listDistinctKeys(keys).flatMap((key) => {
+    const minCost = key === keys.literalKey ? MATCH_COSTS.prefix : MATCH_COSTS.respelledPrefix;
+    const getMatchCost = (term: Term) => Math.max(minCost, PREFIX_COSTS[term.kind]) + term.key.length * CHARACTER_COST;
+    const terms = listTermsByPrefix(key).concat(listTermsByKey(key).filter((term) => term.kind === 'suffix'));
+    return selectLowest(terms, MAX_PREFIX_MATCH_COUNT, (term) => getMatchCost(term) - term.prominence).map((term) => {
+      const remainder = term.key.slice(key.length);
+      const isAbbreviated = remainder === '' || findGenericWord(remainder) !== undefined;
+      return createCandidate(term, getMatchCost(term), isAbbreviated ? 'abbreviated' : 'unfinished');
+    });
+  });
 }
 
-function getMaxEditCount(term: Term, key: string): number {
-  if (term.key[0] !== key[0]) return key.length >= MIN_LOOSELY_MISSPELLED_LENGTH ? 1 : 0;
-  const minLengthForTwoEdits = term.target.prominence >= WELL_KNOWN_PROMINENCE ? 7 : 9;
-  return key.length >= minLengthForTwoEdits ? MAX_EDIT_COUNT : 1;
+/** Lists the keys that are one edit away from `key`, where the edit changes the initial. */
+function listKeysWithOtherInitial(key: string): string[] {
+  if (!isAscii(key) || key.length < MIN_LOOSELY_MISSPELLED_LENGTH) return [];
+  const tail = key.slice(1);
+  const swappedKey = key.charAt(1) + key.charAt(0) + key.slice(2);
+  return [tail, swappedKey, ...LATIN_LETTERS.flatMap((letter) => [letter + tail, letter + key])];
 }
 
-function findMisspelledMatch(term: Term, key: string, keyMask: number): TermMatch | null {
-  const maxEditCount = getMaxEditCount(term, key);
-  if (!coversMask(term.characterMask, keyMask, maxEditCount) || term.key.startsWith(key)) return null;
+function createMisspelledCandidate(term: Term, editCount: number): Candidate {
+  const cost = MATCH_COSTS.misspelled + editCount * EDIT_COST - getPlaceBonus(term.target) / 2;
+  return createCandidate(term, cost, 'approximate');
+}
 
+function findMisspelledMatch(term: Term, key: string): Candidate | null {
+  const minLength = MIN_LENGTHS_FOR_TWO_EDITS[term.prominence >= WELL_KNOWN_PROMINENCE ? 'wellKnown' : 'other'];
+  const maxEditCount = key.length >= minLength ? MAX_EDIT_COUNT : 1;
   if (Math.abs(term.key.length - key.length) <= maxEditCount) {
     const editCount = countEdits(key, term.key, maxEditCount, 'whole');
-    if (editCount <= maxEditCount) return { term, kind: 'exact', editCount };
+    if (editCount <= maxEditCount) return createMisspelledCandidate(term, editCount);
   }
   const isUnfinished = key.length >= MIN_LOOSELY_MISSPELLED_LENGTH && countEdits(key, term.key, 1, 'prefix') === 1;
-  return isUnfinished ? { term, kind: 'prefix', editCount: 1 } : null;
+  return isUnfinished ? createMisspelledCandidate(term, MAX_EDIT_COUNT + 1) : null;
 }
 
-/** Lists the terms of which the phrase is a misspelling, whole or unfinished. */
-export function listMisspelledMatches({ key }: Phrase): TermMatch[] {
+/** Lists the targets that have a name of which the literal key is a misspelling, whole or unfinished. */
+export function listMisspelledMatches({ literalKey: key }: Keys): Candidate[] {
   if (key.length < MIN_MISSPELLED_LENGTH) return [];
+  const candidates = listKeysWithOtherInitial(key)
+    .flatMap(listTermsByKey)
+    .filter((term) => term.kind !== 'suffix')
+    .map((term) => createMisspelledCandidate(term, 1));
   const keyMask = getCharacterMask(key);
-  const matches: TermMatch[] = [];
-  for (const term of getTerms(key)) {
-    const match = coversMask(term.characterMask, keyMask, MAX_EDIT_COUNT) && findMisspelledMatch(term, key, keyMask);
-    if (match) matches.push(match);
+  for (const term of listTermsByInitial(key)) {
+    if (term.kind === 'suffix' || !coversMask(term.characterMask, keyMask, MAX_EDIT_COUNT)) continue;
+    const candidate = findMisspelledMatch(term, key);
+    if (candidate) candidates.push(candidate);
   }
-  return matches;
+  return candidates;
 }

@@ -1,33 +1,8 @@
+import type { OnwardMode, Place, PlaceName } from '@/models/content/schemas/places';
 import type { Station } from '@/models/content/types';
-import type { Coordinates } from '@/utils/distance';
 import type { BilingualName, ContentText } from '@/utils/i18n';
 
-export type OnwardMode = 'bus' | 'tram' | 'ferry' | 'ropeway' | 'train' | 'flight';
-
-/** A traveller stays in a city, resort or region, or at an airport. A district or a sight is visited from a base. */
-export type PlaceKind = 'city' | 'resort' | 'region' | 'airport' | 'district' | 'sight';
-
-/** The names of a station, place or prefecture. */
-export interface PlaceName extends BilingualName {
-  /** `nameJa` in hiragana. */
-  reading: string;
-}
-
-/** A record under assets/content/places. Its position is its own, not its station's. */
-export interface Place extends PlaceName, Coordinates {
-  /** Stored in users' trips, so it never changes. */
-  id: string;
-  kind: PlaceKind;
-  /** The most useful station first. Any of them serves the place. */
-  stationIds: [string, ...string[]];
-  /** Present when the network does not hold the last stretch: the mode that continues from the stations. */
-  onward?: OnwardMode;
-  /** Present on a city or resort that contains the stations of its prefecture within this distance. */
-  radiusKm?: number;
-  /** Nicknames, codes and other spellings. They are searched, never displayed. */
-  aliases?: string[];
-  note?: ContentText;
-}
+export type { Place, PlaceName };
 
 /** What the traveller chose: a station, and the place if they named one. */
 export interface PlaceChoice {
@@ -43,8 +18,29 @@ export interface LastStretch {
   mode: OnwardMode;
 }
 
+/** What a name can denote. */
+export type Target = Station | Place;
+
+/**
+ * How a query matched. `exact`: it is a name, in any spelling, with no other words than those that the target explains.
+ * `abbreviated`: it omits words of a name. `unfinished`: it ends inside a word. `approximate`: it is misspelled, or has
+ * words that the target does not explain, so it may denote a place that is not covered.
+ */
+export type MatchQuality = 'exact' | 'abbreviated' | 'unfinished' | 'approximate';
+
+/** One interpretation of a query. The lowest `cost` ranks first. */
+export interface Candidate {
+  target: Target;
+  /** The target itself or, for a place, the station that suits the query best. */
+  station: Station;
+  cost: number;
+  quality: MatchQuality;
+}
+
 export interface StationLine {
-  name: string;
+  line: BilingualName;
+  /** Null where the line's name is clear alone. `jr` stands for any JR company. */
+  operator: BilingualName | 'jr' | null;
   color: string;
   /** The station's number on this line, such as "JY17". */
   number: string | null;
@@ -53,19 +49,19 @@ export interface StationLine {
 /** What a list shows to tell a station from others of the same name. */
 export interface StationSummary {
   station: Station;
-  /** The city, followed by its prefecture where the names differ: "Osaka", "Sendai, Miyagi", "Gifu Prefecture". */
-  locality: string;
-  /** Shinkansen lines first. Empty for a destination without fares. */
+  /** The city, then the prefecture unless it is named after the city. */
+  localities: readonly PlaceName[];
+  /** Shinkansen lines first. */
   lines: readonly StationLine[];
-  /** Displayed text: the onward journey to a sight, or a warning about a station that is easily mistaken. */
-  note: string | null;
+  /** A warning about a station that is easily mistaken. */
+  hint: ContentText | null;
 }
 
 export interface StationMatch extends StationSummary {
-  /** The sight that the query named. Null when it named the station, its city or its airport. */
-  sightName: string | null;
   choice: PlaceChoice;
-  /** True when the query matched only as a misspelling. */
+  /** The place of `choice`. */
+  place: Place | null;
+  /** True when the query is not a covered name, but resembles or contains this one. */
   isApproximate: boolean;
 }
 

@@ -1,0 +1,87 @@
+import { getStation } from '@/models/content/network';
+import { minBy } from '@/utils/collections';
+import { getDistanceKm } from '@/utils/distance';
+
+import { listCandidates } from './candidates';
+import { getDistanceCost } from './costs';
+import { createChoice, findPlace } from './places';
+import { getProminence, WELL_KNOWN_PROMINENCE } from './prominence';
+import type { Candidate, PlaceChoice } from './types';
+
+export interface ResolvedName {
+  choice: PlaceChoice;
+  /** True when `choice` is a guess that the traveller should check: the text is not exactly a name of it. */
+  isApproximate: boolean;
+}
+
+/** The cheapest reading of the names up to one candidate. */
+interface Path {
+  index: number;
+  candidate: Candidate;
+  cost: number;
+  previous: Path | undefined;
+}
+
+/** A guess at a little-known station needs a neighbouring name this close. */
+const MAX_GUESS_DISTANCE_KM = 30;
+
+function listReadings(name: string | PlaceChoice): Candidate[] {
+  if (typeof name !== 'string') {
+    const station = getStation(name.stationId);
+    return [{ target: findPlace(name.placeId) ?? station, station, cost: 0, quality: 'exact' }];
+  }
+  // The text is complete, so "Hagi" is not the start of "Hagiwara".
+  const candidates = listCandidates(name).filter(({ quality }) => quality !== 'unfinished');
+  const exactCandidates = candidates.filter(({ quality }) => quality === 'exact');
+  return exactCandidates.length > 0 ? exactCandidates : candidates;
+}
+
+function isPlausible({ target, quality }: Candidate, neighbours: readonly Candidate[]): boolean {
+  if (quality === 'exact' || getProminence(target) >= WELL_KNOWN_PROMINENCE) return true;
+  return neighbours.some(
+    (other) => other.quality === 'exact' && getDistanceKm(other.target, target) <= MAX_GUESS_DISTANCE_KM,
+  );
+}
+
+/** Each move costs its distance and the matches at both its ends. */
+function extendPaths(paths: readonly Path[], index: number, candidate: Candidate): Path {
+  const getCost = (path: Path) =>
+    path.cost + path.candidate.cost + getDistanceCost(path.candidate.target, candidate.target) + candidate.cost;
+  const previous = minBy(paths, getCost);
+  return { index, candidate, cost: previous ? getCost(previous) : 0, previous };
+}
+
+/** Chooses one candidate of each non-empty list, by the Viterbi algorithm. */
+function chooseCandidates(readings: readonly Candidate[][]): (Candidate | undefined)[] {
+  let paths: Path[] = [];
+  readings.forEach((candidates, index) => {
+    const neighbours = [...(readings[index - 1] ?? []), ...(readings[index + 1] ?? [])];
+    const plausibleCandidates = candidates.filter((candidate) => isPlausible(candidate, neighbours));
+    if (plausibleCandidates.length > 0) paths = plausibleCandidates.map((candidate) => extendPaths(paths, index, candidate));
+  });
+
+  const chosenCandidates: (Candidate | undefined)[] = [];
+  for (let path = minBy(paths, ({ cost }) => cost); path; path = path.previous) {
+    chosenCandidates[path.index] = path.candidate;
+  }
+  return chosenCandidates;
+}
+
+/**
+ * Resolves the typed names of a trip, in travel order, choosing among namesakes by their neighbours. A `PlaceChoice`
+ * is a stop that is already settled. The result has an entry for each name: null if it is not covered.
+ */
+export function resolveNames(names: readonly (string | PlaceChoice)[]): (ResolvedName | null)[] {
+  // A leg usually starts where the last one ended, and that stop must count once.
+  const distinctNames: (string | PlaceChoice)[] = [];
+  const distinctIndexes = names.map((name) => {
+    if (name !== distinctNames.at(-1)) distinctNames.push(name);
+    return distinctNames.length - 1;
+  });
+  const candidates = chooseCandidates(distinctNames.map(listReadings));
+  return distinctIndexes.map((index) => {
+    const candidate = candidates[index];
+    if (!candidate) return null;
+    return { choice: createChoice(candidate.target, candidate.station), isApproximate: candidate.quality !== 'exact' };
+  });
+}
