@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,6 +9,7 @@ import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
+import { getLocalName } from '@/utils/i18n';
 
 import { findEndpoint, type PlaceEndpoint } from './findEndpoint';
 import { StationField } from './StationField';
@@ -21,6 +23,8 @@ export interface EndpointPair {
 interface EndpointPairFieldsProps extends EndpointPair {
   /** Also offers the typed text, for a place that is not in the station list. */
   allowsTypedNames?: boolean;
+  /** Accepts a pair whose ends are one station, such as a bus ride within a city. */
+  allowsSameEndpoint?: boolean;
   /** The trip's other stops, which rank namesakes. The pair's other end is added to them. */
   contextStationIds?: readonly string[];
   onChange: (pair: EndpointPair) => void;
@@ -28,13 +32,14 @@ interface EndpointPairFieldsProps extends EndpointPair {
 
 type PairField = keyof EndpointPair;
 
-const FIELD_TEXTS: Record<PairField, { label: string; pickerTitle: string }> = {
-  from: { label: 'From', pickerTitle: 'Where from?' },
-  to: { label: 'To', pickerTitle: 'Where to?' },
-};
-
 export function isSameEndpoint(from: PlaceEndpoint, to: PlaceEndpoint): boolean {
   return from.stationId === to.stationId && (from.stationId !== null || from.name === to.name);
+}
+
+function describeSameEndpoint({ name: fromName }: PlaceEndpoint, { name: toName }: PlaceEndpoint): string {
+  return fromName === toName
+    ? t`From and To are the same station. Change one of them.`
+    : t`${fromName} and ${toName} use the same stop, so we have no fare between them.`;
 }
 
 export function EndpointPairFields({
@@ -47,19 +52,25 @@ export function EndpointPairFields({
   const engine = useEngine();
   const [openField, setOpenField] = useState<PairField | null>(null);
   const pair = { from, to };
+  const otherStationId = (openField === 'from' ? to : from)?.stationId;
 
   function pickEndpoint(field: PairField, endpoint: PlaceEndpoint | null) {
     setOpenField(null);
     onChange({ ...pair, [field]: endpoint });
   }
 
-  function renderField(field: PairField) {
+  function renderField(field: PairField, label: string) {
     const endpoint = pair[field];
+    const station = endpoint?.stationId ? engine.findStation(endpoint.stationId) : undefined;
+    const record = engine.findPlace(endpoint?.placeId) ?? station;
+    const name = record ? getLocalName(record) : endpoint?.name;
+    const stationName = station && getLocalName(station);
     return (
       <StationField
-        label={FIELD_TEXTS[field].label}
-        name={endpoint?.name}
-        nameJa={endpoint?.stationId ? engine.findStation(endpoint.stationId)?.nameJa : undefined}
+        label={label}
+        name={name}
+        nameJa={record?.nameJa}
+        stationName={stationName === name ? undefined : stationName}
         onPress={() => setOpenField(field)}
       />
     );
@@ -69,26 +80,26 @@ export function EndpointPairFields({
     <Column gap="sm">
       <Card style={styles.card}>
         <Column isFlexible>
-          {renderField('from')}
+          {renderField('from', t`From`)}
           <Divider />
-          {renderField('to')}
+          {renderField('to', t`To`)}
         </Column>
         <IconButton
           icon={ArrowUpDown}
-          label="Swap stations"
+          label={t`Swap stations`}
           disabled={!from && !to}
           onPress={() => onChange({ from: to, to: from })}
           style={styles.swap}
         />
       </Card>
       {from && to && isSameEndpoint(from, to) && (
-        <Notice tone="negative" message="From and To are the same station. Change one of them." />
+        <Notice tone="negative" message={describeSameEndpoint(from, to)} />
       )}
       {openField && (
         <StationPicker
-          title={FIELD_TEXTS[openField].pickerTitle}
+          title={openField === 'from' ? t`Where from?` : t`Where to?`}
           onClose={() => setOpenField(null)}
-          contextStationIds={contextStationIds}
+          contextStationIds={otherStationId ? [...contextStationIds, otherStationId] : contextStationIds}
           onChoose={({ stationId, placeId }) => pickEndpoint(openField, findEndpoint(engine, stationId, placeId))}
           onPickText={allowsTypedNames ? (name) => pickEndpoint(openField, { stationId: null, name }) : undefined}
         />

@@ -20,8 +20,6 @@ export function describeLastStretch(lastStretch: LastStretch): string {
   switch (lastStretch.mode) {
     case 'bus':
       return t`The bus between ${station} and ${place} is not in the fare.`;
-    case 'tram':
-      return t`The tram between ${station} and ${place} is not in the fare.`;
     case 'ferry':
       return t`The ferry between ${station} and ${place} is not in the fare.`;
     case 'ropeway':

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -10,27 +11,29 @@ interface StationFieldProps {
   /** Undefined until a station is chosen. */
   name?: string;
   nameJa?: string;
+  /** Given when `name` is a place whose station has another name. */
+  stationName?: string;
   onPress: () => void;
 }
 
-const PLACEHOLDER = 'Choose a station';
-
 /** A row for a card, which shows the chosen station and opens a picker. */
-export function StationField({ label, name, nameJa, onPress }: StationFieldProps) {
+export function StationField({ label, name, nameJa, stationName, onPress }: StationFieldProps) {
   const theme = useTheme();
+  const value = name ?? t`Choose a station`;
   return (
-    <Touchable aria-label={`${label}: ${name ?? PLACEHOLDER}`} onPress={onPress} style={styles.field}>
+    <Touchable aria-label={t`${label}: ${value}`} onPress={onPress} style={styles.field}>
       <AppText variant="small" isMuted>
         {label}
       </AppText>
       <AppText variant="heading" color={name ? theme.ink : theme.accent}>
-        {name ?? PLACEHOLDER}
+        {value}
       </AppText>
       {nameJa ? (
         <AppText variant="caption" isMuted isJapanese>
           {nameJa}
         </AppText>
       ) : null}
+      {stationName ? <AppText variant="caption" isMuted>{t`Stop: ${stationName}`}</AppText> : null}
     </Touchable>
   );
 }

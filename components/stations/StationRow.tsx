@@ -1,71 +1,62 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
-import type { StationLine, StationSummary } from '@/models/content/search/types';
+import { useTheme } from '@/hooks/useTheme';
+import type { Place, StationSummary } from '@/models/content/search/types';
+import { getLocalName, translateContent } from '@/utils/i18n';
 
-import { LineSwatch } from './LineSwatch';
+import { describeLastStretch } from './LastStretchNotice';
+import { StationLines } from './StationLines';
 
 interface StationRowProps {
   summary: StationSummary;
-  /** The sight that led to this station. */
-  sightName?: string | null;
+  /** The place that the station serves. It becomes the row's title. */
+  place?: Place | null;
   /** Shown at the trailing edge, such as a distance. */
   detail?: string;
   onPress: () => void;
 }
 
-const MAX_LINE_COUNT = 2;
-
-function StationLines({ lines }: { lines: readonly StationLine[] }) {
-  if (lines.length === 0) return <Badge label="No fares yet" tone="caution" />;
-  return (
-    <Row isWrapping style={styles.wrappingRow}>
-      {lines.slice(0, MAX_LINE_COUNT).map(({ name, color, number }) => (
-        <Row key={name} gap="xs" style={styles.cell}>
-          <LineSwatch color={color} style={styles.swatch} />
-          <AppText variant="caption" isMuted>
-            {number ? `${name} ${number}` : name}
-          </AppText>
-        </Row>
-      ))}
-      {lines.length > MAX_LINE_COUNT && (
-        <AppText variant="caption" isMuted>{`+${lines.length - MAX_LINE_COUNT} more`}</AppText>
-      )}
-    </Row>
-  );
-}
-
-export function StationRow({ summary, sightName, detail, onPress }: StationRowProps) {
-  const { station, locality, lines, note } = summary;
+export function StationRow({ summary, place, detail, onPress }: StationRowProps) {
+  const theme = useTheme();
+  const { station, lines } = summary;
+  const name = getLocalName(place ?? station);
+  const stationName = getLocalName(station);
+  // A place beyond the network can be far from its station's city.
+  const localities = place?.onward ? [] : summary.localities.filter((locality) => locality !== place);
+  const note = place ? place.note : summary.hint;
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <Row align="flex-start" justify="space-between" isWrapping style={styles.wrappingRow}>
-        <Column style={styles.cell}>
-          <AppText variant="heading">{station.nameEn}</AppText>
+      <Row align="flex-start" justify="space-between" isWrapping style={styles.header}>
+        <Column style={styles.names}>
+          <AppText variant="heading">{name}</AppText>
           <AppText variant="caption" isMuted>
             <AppText variant="caption" isMuted isJapanese>
-              {station.nameJa}
+              {(place ?? station).nameJa}
             </AppText>
-            {` · ${locality}`}
+            {localities.map((locality) => ` · ${getLocalName(locality)}`).join('')}
           </AppText>
         </Column>
         {detail ? <AppText variant="bodyStrong">{detail}</AppText> : null}
       </Row>
+      {stationName !== name && <AppText variant="label">{t`Stop: ${stationName}`}</AppText>}
       <StationLines lines={lines} />
-      {sightName ? <Badge label={`For ${sightName}`} tone="info" icon={MapPin} /> : null}
-      {note ? <AppText variant="caption">{note}</AppText> : null}
+      {place?.onward && (
+        <AppText variant="caption" color={theme.tones.caution.ink}>
+          {describeLastStretch({ place, station, mode: place.onward })}
+        </AppText>
+      )}
+      {note ? <AppText variant="caption">{translateContent(note)}</AppText> : null}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
-  wrappingRow: { rowGap: 0, columnGap: space.md },
-  cell: { maxWidth: '100%' },
-  swatch: { width: 10, height: 10 },
+  header: { rowGap: 0, columnGap: space.md },
+  names: { maxWidth: '100%' },
 });

@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { FlashList } from '@shopify/flash-list';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/ui/Card';
@@ -9,6 +10,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Heading } from '@/components/ui/Heading';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
+import { LiveRegion } from '@/components/ui/LiveRegion';
+import { SCROLL_PROPS } from '@/components/ui/scrollProps';
 import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
@@ -35,33 +38,29 @@ const MAX_QUERY_LENGTH = 200;
 type SearchResult = StationSummary & Partial<StationMatch>;
 
 function getResultsTitle(query: string, firstResult: SearchResult): string {
-  if (query === '') return 'Common stations';
-  return firstResult.isApproximate ? 'No exact match. Did you mean:' : 'Best matches';
+  if (query === '') return t`Common stations`;
+  return firstResult.isApproximate ? t`“${query}” is not covered. Similar names:` : t`Best matches`;
 }
 
 /** A search field above its results. It fills its parent and scrolls itself. */
-export function StationSearch({ onChoose, onPick, onPickText, autoFocus, intro }: StationSearchProps) {
+export function StationSearch({ onChoose, onPick, onPickText, contextStationIds, autoFocus, intro }: StationSearchProps) {
   const { listCommonStations, prepareStationSearch, searchStations } = useEngine();
   const [text, setText] = useState('');
   const query = text.trim();
-  const results = useMemo<SearchResult[]>(
-    () => (query === '' ? listCommonStations() : searchStations(query)),
-    [query, listCommonStations, searchStations],
-  );
+  const results: SearchResult[] = query === '' ? listCommonStations() : searchStations(query, contextStationIds);
 
   useEffect(prepareStationSearch, [prepareStationSearch]);
 
-  const header = results[0] && (
+  const title = results[0] && getResultsTitle(query, results[0]);
+  const header = title !== undefined && (
     <Column gap="lg" style={styles.inset}>
       {query === '' && intro}
-      <Heading variant="label" isMuted aria-live="polite">
-        {getResultsTitle(query, results[0])}
-      </Heading>
+      <LiveRegion text={title}><Heading variant="label" isMuted>{title}</Heading></LiveRegion>
     </Column>
   );
   const noMatch = (
     <View role="status" style={styles.inset}>
-      <EmptyState icon={SearchX} title="No match" message="Check the spelling, or try a city or a well-known sight." />
+      <EmptyState icon={SearchX} title={t`Not covered`} message={t`We have no station or place of that name. Try the nearest station or town.`} />
     </View>
   );
   const typedTextOption = onPickText && query !== '' && (
@@ -69,8 +68,8 @@ export function StationSearch({ onChoose, onPick, onPickText, autoFocus, intro }
       <Divider />
       <ListRow
         icon={PencilLine}
-        title={`Use “${query}”`}
-        subtitle="For a place that is not in the list"
+        title={t`Use “${query}”`}
+        subtitle={t`For a place that is not in the list`}
         onPress={() => onPickText(query)}
       />
     </>
@@ -80,8 +79,8 @@ export function StationSearch({ onChoose, onPick, onPickText, autoFocus, intro }
     <Column isFlexible>
       <View style={styles.inset}>
         <SearchField
-          label="Search stations"
-          placeholder="Station, city or sight"
+          label={t`Search stations`}
+          placeholder={t`Station, city or sight`}
           autoFocus={autoFocus}
           maxLength={MAX_QUERY_LENGTH}
           value={text}
@@ -92,11 +91,11 @@ export function StationSearch({ onChoose, onPick, onPickText, autoFocus, intro }
         // Each query gets a new list: FlashList 2.0 keeps its offset, and throws on a late layout event of a removed row.
         key={query}
         data={results}
-        keyExtractor={({ station }) => station.id}
+        keyExtractor={({ station, place }) => `${station.id} ${place?.id}`}
         renderItem={({ item }) => (
           <StationRow
             summary={item}
-            sightName={item.sightName}
+            place={item.place}
             onPress={() => {
               onChoose?.(item.choice ?? { stationId: item.station.id });
               onPick?.(item.station);
@@ -104,11 +103,11 @@ export function StationSearch({ onChoose, onPick, onPickText, autoFocus, intro }
           />
         )}
         ItemSeparatorComponent={Divider}
-        ListHeaderComponent={header}
+        ListHeaderComponent={header || null}
         ListEmptyComponent={noMatch}
         ListFooterComponent={typedTextOption || null}
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
+        {...SCROLL_PROPS}
       />
     </Column>
   );

@@ -11,9 +11,9 @@ export const MATCH_COSTS = {
   literal: 0,
   respelled: 23,
   amongWords: 25,
-  prefix: 40,
-  respelledPrefix: 44,
-  suffix: 46,
+  namePrefix: 40,
+  /** The start of an alias, of another spelling or of a later word. */
+  otherPrefix: 46,
   misspelled: 70,
   amongUnexplainedWords: 100,
 };

@@ -60,7 +60,7 @@ function findExplainedMatch(query: ParsedQuery, span: NameSpan, candidate: Candi
   const prefersStation = isPlace(target) && asksForStation(query, span);
   const placeCost = prefersStation ? getPlaceBonus(target) + PLACE_COST_BESIDE_STATION_WORD : 0;
   const matches = listStations(target).map((station) => {
-    const remainderCost = getRemainderCost(query, span, createWordCostGetter(target, station));
+    const remainderCost = getRemainderCost(query, span, createWordCostGetter({ ...candidate, station }));
     return { ...candidate, station, cost: candidate.cost + MATCH_COSTS.amongWords + placeCost + remainderCost };
   });
   const bestMatch = minBy(matches, (match) => match.cost);

@@ -2,18 +2,18 @@ import type { GenericWord } from '@/models/content/schemas/search';
 import type { Station } from '@/models/content/types';
 import { getDistanceKm } from '@/utils/distance';
 
-import { findGenericWord, isPlaceType, isUnfinishedGenericWord, listFoldedSpellings } from './genericWords';
+import { findGenericWord, isPlaceType, listFoldedSpellings, listGenericWordsByPrefix } from './genericWords';
 import type { NameSpan, TokenRange } from './nameSpans';
 import { foldText, type Token } from './normalize';
 import { getMainStation, isPlace } from './places';
 import { listContextWords, listNameWords } from './targetWords';
-import type { Target } from './types';
+import type { Candidate, Target, TextState } from './types';
 
 /** Consecutive tokens of a query, as a word that may accompany a name. */
 export interface ExtraWord extends TokenRange {
   text: string;
-  /** True when it ends the query, and so may be unfinished. */
-  isLast: boolean;
+  /** True when it ends a query that is still being typed. */
+  mayBeUnfinished: boolean;
   genericWord: GenericWord | undefined;
   /** What it denotes if it is a name itself. */
   targets: readonly Target[];
@@ -27,7 +27,7 @@ const MAX_NEIGHBOUR_DISTANCE_KM = 10;
 const MAX_SUBURB_DISTANCE_KM = 30;
 
 /** Lists every run of `tokens` that could be an extra word, in order of `start`. */
-export function listExtraWords(tokens: readonly Token[], spans: readonly NameSpan[]): ExtraWord[] {
+export function listExtraWords(tokens: readonly Token[], spans: readonly NameSpan[], state: TextState): ExtraWord[] {
   const words: ExtraWord[] = [];
   for (let start = 0; start < tokens.length; start++) {
     let text = '';
@@ -36,16 +36,17 @@ export function listExtraWords(tokens: readonly Token[], spans: readonly NameSpa
       const span = spans.find((other) => other.start === start && other.end === end);
       if (!span && end - start > MAX_TOKEN_COUNT) continue;
       const targets = span?.candidates.map(({ target }) => target) ?? [];
-      words.push({ start, end, text, isLast: end === tokens.length, genericWord: findGenericWord(text), targets });
+      const mayBeUnfinished = state === 'typing' && end === tokens.length;
+      words.push({ start, end, text, mayBeUnfinished, genericWord: findGenericWord(text), targets });
     }
   }
   return words;
 }
 
-/** "Temple" describes Tofukuji (東福寺) or any sight, but "Okazaki Castle" is not the city of Okazaki. */
-function isOfPlaceType(target: Target, placeType: GenericWord): boolean {
-  const kind = isPlace(target) ? target.kind : 'station';
-  if (kind === 'sight' || (placeType.role === 'area' && (kind === 'resort' || kind === 'region'))) return true;
+/** "Temple" describes Tofukuji (東福寺) or any sight that is named in full, but "Okazaki Zoo" is not the city. */
+function isOfPlaceType({ target, quality }: Candidate, placeType: GenericWord): boolean {
+  const describedKinds = placeType.role === 'area' ? ['sight', 'resort', 'region'] : ['sight'];
+  if (quality === 'exact' && isPlace(target) && describedKinds.includes(target.kind)) return true;
   const nameJa = foldText(target.nameJa);
   return listFoldedSpellings(placeType).some((spelling) => nameJa.endsWith(spelling));
 }
@@ -66,20 +67,24 @@ function getOtherNameCost(other: Target, target: Target): number {
   return isInSamePrefecture || distanceKm <= MAX_SUBURB_DISTANCE_KM ? WORD_COSTS.context : Infinity;
 }
 
-/** Returns a function that gives the cost of a word beside a name of `target`, or Infinity if nothing explains it. */
-export function createWordCostGetter(target: Target, station: Station): (word: ExtraWord) => number {
+/** Returns a function that gives the cost of a word beside `candidate`, or Infinity if nothing explains the word. */
+export function createWordCostGetter(candidate: Candidate): (word: ExtraWord) => number {
+  const { target, station } = candidate;
   const nameWords = target === station ? listNameWords(target) : [...listNameWords(target), ...listNameWords(station)];
   const contextWords = listContextWords(station);
+  const isAllowed = (word: GenericWord) => !isPlaceType(word) || isOfPlaceType(candidate, word);
 
-  return ({ text, isLast, genericWord, targets }) => {
-    const isSameWord = (other: string) => other === genericWord?.word || (isLast ? other.startsWith(text) : other === text);
+  return ({ text, mayBeUnfinished, genericWord, targets }) => {
+    const isSameWord = (other: string) =>
+      other === genericWord?.word || (mayBeUnfinished ? other.startsWith(text) : other === text);
     if (nameWords.some(isSameWord)) return WORD_COSTS.name;
-    if (genericWord && isPlaceType(genericWord)) {
-      return isOfPlaceType(target, genericWord) ? WORD_COSTS.generic : Infinity;
-    }
+    if (genericWord && !isAllowed(genericWord)) return Infinity;
     if (contextWords.some(isSameWord)) return WORD_COSTS.context;
     if (genericWord) return genericWord.role === 'station' ? WORD_COSTS.station : WORD_COSTS.generic;
-    const unfinishedCost = isLast && isUnfinishedGenericWord(text) ? WORD_COSTS.unfinished : Infinity;
-    return targets.reduce((cost, other) => Math.min(cost, getOtherNameCost(other, target)), unfinishedCost);
+    const isUnfinished = mayBeUnfinished && listGenericWordsByPrefix(text).some(isAllowed);
+    return Math.min(
+      isUnfinished ? WORD_COSTS.unfinished : Infinity,
+      ...targets.map((other) => getOtherNameCost(other, target)),
+    );
   };
 }

@@ -27,7 +27,7 @@ export function getScript(foldedText: string): Script {
 
 /** Maps other romanisations to Hepburn, and a spelled-out block number to its digit: "sanchome" is "3-chome". */
 const replaceRomanisation = createReplacer({
-  ...{ si: 'shi', zi: 'ji', sy: 'sh', ty: 'ch', zy: 'j', jy: 'j' },
+  ...{ si: 'shi', zi: 'ji', sy: 'sh', ty: 'ch', zy: 'j', jy: 'j', kio: 'kyo' },
   ...Object.fromEntries(CHOME_READINGS.map((reading, index) => [`${reading}chome`, `${index + 1}chome`])),
 });
 

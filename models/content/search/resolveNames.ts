@@ -30,8 +30,7 @@ function listReadings(name: string | PlaceChoice): Candidate[] {
     const station = getStation(name.stationId);
     return [{ target: findPlace(name.placeId) ?? station, station, cost: 0, quality: 'exact' }];
   }
-  // The text is complete, so "Hagi" is not the start of "Hagiwara".
-  const candidates = listCandidates(name).filter(({ quality }) => quality !== 'unfinished');
+  const candidates = listCandidates(name, 'complete');
   const exactCandidates = candidates.filter(({ quality }) => quality === 'exact');
   return exactCandidates.length > 0 ? exactCandidates : candidates;
 }

@@ -38,8 +38,8 @@ function isRedundant(match: StationMatch, earlierMatch: StationMatch): boolean {
 function listMatches(candidates: readonly Candidate[]): StationMatch[] {
   const matches: StationMatch[] = [];
   for (const candidate of candidates) {
-    // Only the best candidate shows all its stations, so that it does not crowd out the others.
-    const stations = candidate === candidates[0] ? listStations(candidate.target) : [];
+    // Only an exact best candidate shows all its stations, so that they do not crowd out the others.
+    const stations = candidate === candidates[0] && candidate.quality === 'exact' ? listStations(candidate.target) : [];
     for (const station of [candidate.station, ...stations]) {
       const match = createMatch(candidate, station);
       if (!matches.some((earlierMatch) => isRedundant(match, earlierMatch))) matches.push(match);
@@ -54,12 +54,12 @@ function listMatches(candidates: readonly Candidate[]): StationMatch[] {
  * `contextStationIds`, the trip's other stops, ranks higher. Unknown ids are ignored.
  */
 export function searchStations(query: string, contextStationIds: readonly string[] = []): StationMatch[] {
-  const candidates = listCandidates(query);
+  const candidates = listCandidates(query, 'typing');
   const contextStations = [...new Set(contextStationIds)].flatMap((stationId) => findStation(stationId) ?? []);
   return listMatches(contextStations.length > 0 ? rankNamesakes(candidates, contextStations) : candidates);
 }
 
 /** Ranks only the stations whose own name or number matches `query`. */
 export function searchStationsByName(query: string): StationMatch[] {
-  return listMatches(listCandidates(query).filter(({ target }) => !isPlace(target)));
+  return listMatches(listCandidates(query, 'typing').filter(({ target }) => !isPlace(target)));
 }

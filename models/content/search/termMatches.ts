@@ -12,7 +12,6 @@ import type { Candidate, MatchQuality } from './types';
 
 /** Enough for a page of results after several terms of one target are merged. */
 const MAX_PREFIX_MATCH_COUNT = 24;
-const PREFIX_COSTS = { literal: MATCH_COSTS.prefix, loose: MATCH_COSTS.respelledPrefix, suffix: MATCH_COSTS.suffix };
 /** Breaks ties in favour of the shorter name. */
 const CHARACTER_COST = 0.01;
 
@@ -37,7 +36,7 @@ export function listExactMatches(keys: Keys): Candidate[] {
   for (const key of listDistinctKeys(keys)) {
     for (const term of listTermsByKey(key)) {
       if (term.kind === 'suffix') continue;
-      const matchCost = term.kind === 'literal' && key === keys.literalKey ? MATCH_COSTS.literal : MATCH_COSTS.respelled;
+      const matchCost = term.kind !== 'loose' && key === keys.literalKey ? MATCH_COSTS.literal : MATCH_COSTS.respelled;
       candidates.push(createCandidate(term, matchCost - getPlaceBonus(term.target), 'exact'));
     }
   }
@@ -47,8 +46,9 @@ export function listExactMatches(keys: Keys): Candidate[] {
 /** Lists the most prominent targets that have one of `keys` at the start of a name, or of a later word of it. */
 export function listPartialMatches(keys: Keys): Candidate[] {
   return listDistinctKeys(keys).flatMap((key) => {
-    const minCost = key === keys.literalKey ? MATCH_COSTS.prefix : MATCH_COSTS.respelledPrefix;
-    const getMatchCost = (term: Term) => Math.max(minCost, PREFIX_COSTS[term.kind]) + term.key.length * CHARACTER_COST;
+    const nameCost = key === keys.literalKey ? MATCH_COSTS.namePrefix : MATCH_COSTS.otherPrefix;
+    const getMatchCost = (term: Term) =>
+      (term.kind === 'name' ? nameCost : MATCH_COSTS.otherPrefix) + term.key.length * CHARACTER_COST;
     const terms = listTermsByPrefix(key).concat(listTermsByKey(key).filter((term) => term.kind === 'suffix'));
     return selectLowest(terms, MAX_PREFIX_MATCH_COUNT, (term) => getMatchCost(term) - term.prominence).map((term) => {
       const remainder = term.key.slice(key.length);

@@ -11,30 +11,34 @@ import type { Target } from './types';
 /** One key of one name. */
 export interface Term {
   key: string;
-  /** `literal` and `loose` are a name's `Keys`. `suffix` is a name from a later word on: "Umeda" of Higashi-Umeda. */
-  kind: 'literal' | 'loose' | 'suffix';
+  /**
+   * `name` and `alias` are literal keys, and `loose` is the loose key of either. `suffix` is a name from a later word
+   * on: the "Umeda" of Higashi-Umeda.
+   */
+  kind: 'name' | 'alias' | 'loose' | 'suffix';
   characterMask: number;
   target: Target;
   prominence: number;
 }
 
-const listAliases = (target: Target) => (isPlace(target) ? (target.aliases ?? []) : []);
-
 function listNames(target: Target, script: Script): string[] {
   const { nameEn, nameJa, reading } = target;
   switch (script) {
     case 'latin':
-      return isPlace(target)
-        ? [nameEn, toRomaji(reading), ...listAliases(target).filter(isAscii)]
-        : [nameEn, nameEn.replace(/( Station)? \(.*/, '')];
-    case 'han': {
+      return [nameEn, nameEn.replace(/( Station)? \(.*/, '')];
+    case 'han':
       // The tram stop 広島駅 must not be a better match for that text than the station 広島.
-      const names = nameJa.endsWith('駅') ? [nameJa.slice(0, -1)] : [nameJa, ...listChineseNames(target)];
-      return [...names, reading, ...listAliases(target).filter((alias) => !isAscii(alias))];
-    }
+      return nameJa.endsWith('駅') ? [nameJa.slice(0, -1), reading] : [nameJa, reading, ...listChineseNames(target)];
     case 'hangul':
       return listKoreanNames(target);
   }
+}
+
+/** A place's romanised reading is an alias: "Ashinoko" for Lake Ashi. */
+function listAliases(target: Target, script: Script): string[] {
+  if (!isPlace(target) || script === 'hangul') return [];
+  const { aliases = [], reading } = target;
+  return script === 'latin' ? [...aliases.filter(isAscii), toRomaji(reading)] : aliases.filter((alias) => !isAscii(alias));
 }
 
 function listSuffixKeys({ nameEn, nameJa }: Target, script: Script): string[] {
@@ -60,9 +64,12 @@ export function listTerms(target: Target, script: Script): Term[] {
     terms.push({ key, kind, characterMask: getCharacterMask(key), target, prominence });
   }
 
-  const nameKeys = [...new Set(listNames(target, script))].map((name) => getKeys(splitName(name)));
-  for (const { literalKey } of nameKeys) addTerm(literalKey, 'literal');
-  for (const { looseKey } of nameKeys) addTerm(looseKey, 'loose');
+  const listKeys = (names: string[]) => [...new Set(names)].map((name) => getKeys(splitName(name)));
+  const nameKeys = listKeys(listNames(target, script));
+  const aliasKeys = listKeys(listAliases(target, script));
+  for (const { literalKey } of nameKeys) addTerm(literalKey, 'name');
+  for (const { literalKey } of aliasKeys) addTerm(literalKey, 'alias');
+  for (const { looseKey } of [...nameKeys, ...aliasKeys]) addTerm(looseKey, 'loose');
   for (const key of listSuffixKeys(target, script)) addTerm(key, 'suffix');
   return terms;
 }

@@ -21,6 +21,9 @@ export interface LastStretch {
 /** What a name can denote. */
 export type Target = Station | Place;
 
+/** While `typing`, "Hagi" may be the start of "Hagiwara". Once `complete`, it is not. */
+export type TextState = 'typing' | 'complete';
+
 /**
  * How a query matched. `exact`: it is a name, in any spelling, with no other words than those that the target explains.
  * `abbreviated`: it omits words of a name. `unfinished`: it ends inside a word. `approximate`: it is misspelled, or has
