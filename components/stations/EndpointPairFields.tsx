@@ -46,6 +46,7 @@ export function EndpointPairFields({
   from,
   to,
   allowsTypedNames,
+  allowsSameEndpoint,
   contextStationIds = [],
   onChange,
 }: EndpointPairFieldsProps) {
@@ -92,7 +93,7 @@ export function EndpointPairFields({
           style={styles.swap}
         />
       </Card>
-      {from && to && isSameEndpoint(from, to) && (
+      {!allowsSameEndpoint && from && to && isSameEndpoint(from, to) && (
         <Notice tone="negative" message={describeSameEndpoint(from, to)} />
       )}
       {openField && (

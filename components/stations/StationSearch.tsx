@@ -43,7 +43,14 @@ function getResultsTitle(query: string, firstResult: SearchResult): string {
 }
 
 /** A search field above its results. It fills its parent and scrolls itself. */
-export function StationSearch({ onChoose, onPick, onPickText, contextStationIds, autoFocus, intro }: StationSearchProps) {
+export function StationSearch({
+  onChoose,
+  onPick,
+  onPickText,
+  contextStationIds,
+  autoFocus,
+  intro,
+}: StationSearchProps) {
   const { listCommonStations, prepareStationSearch, searchStations } = useEngine();
   const [text, setText] = useState('');
   const query = text.trim();
@@ -55,12 +62,20 @@ export function StationSearch({ onChoose, onPick, onPickText, contextStationIds,
   const header = title !== undefined && (
     <Column gap="lg" style={styles.inset}>
       {query === '' && intro}
-      <LiveRegion text={title}><Heading variant="label" isMuted>{title}</Heading></LiveRegion>
+      <LiveRegion text={title}>
+        <Heading variant="label" isMuted>
+          {title}
+        </Heading>
+      </LiveRegion>
     </Column>
   );
   const noMatch = (
     <View role="status" style={styles.inset}>
-      <EmptyState icon={SearchX} title={t`Not covered`} message={t`We have no station or place of that name. Try the nearest station or town.`} />
+      <EmptyState
+        icon={SearchX}
+        title={t`Not covered`}
+        message={t`We have no station or place of that name. Try the nearest station or town.`}
+      />
     </View>
   );
   const typedTextOption = onPickText && query !== '' && (

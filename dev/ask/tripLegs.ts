@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 
-import { findStation, searchStations } from '@/models/content';
-import { findSegments } from '@/models/segments';
+import { findPlace, findStation, getStation, listChoiceStationIds, resolveNames } from '@/models/content';
+import type { ResolvedName } from '@/models/content/search/resolveNames';
+import { findPlaceSegments } from '@/models/segments';
+import { listTravelModes } from '@/models/segments/modeRoutes';
 import type { LegDraft, TripSettings } from '@/models/trips/types';
 import { addIsoDays } from '@/utils/dates';
 
@@ -21,31 +23,58 @@ interface RoutedLeg {
   answer: object;
 }
 
-const UNROUTED_LEG: RoutedLeg = { draft: null, answer: { totalYen: null, segmentId: null } };
+/** Null for a name that is not covered. */
+type LegEnd = ResolvedName | null;
 
-function findStationId(idOrQuery: string): string | undefined {
-  return (findStation(idOrQuery) ?? searchStations(idOrQuery)[0]?.station)?.id;
+/** `stationId` is where the route ends, which can be another station of the chosen place. */
+function describeEnd(end: LegEnd, stationId?: string) {
+  if (!end) return null;
+  const { id, lat, lon } = getStation(stationId ?? end.choice.stationId);
+  const place = findPlace(end.choice.placeId);
+  return { id, lat, lon, placeId: place?.id, onward: place?.onward, isApproximate: end.isApproximate || undefined };
 }
 
-function routeLeg(leg: AskedLeg, { startDate, passClass }: TripSettings): RoutedLeg {
-  const fromStationId = findStationId(leg.from);
-  const toStationId = findStationId(leg.to);
-  if (!fromStationId || !toStationId) return UNROUTED_LEG;
+function routeLeg(leg: AskedLeg, from: LegEnd, to: LegEnd, { startDate, passClass }: TripSettings): RoutedLeg {
+  const { seat, mode } = leg;
+  const date = addIsoDays(startDate, leg.day - 1);
+  const search =
+    from &&
+    to &&
+    findPlaceSegments({
+      fromStationIds: listChoiceStationIds(from.choice),
+      toStationIds: listChoiceStationIds(to.choice),
+      date,
+      seat,
+      mode,
+      operatorIds: leg.operators,
+      trainIds: leg.trains,
+      traveller: 'adult',
+      passClass,
+    });
+  if (search?.kind !== 'found') {
+    return {
+      draft: null,
+      answer: { totalYen: null, segmentId: null, from: describeEnd(from), to: describeEnd(to), modes: [] },
+    };
+  }
 
-  const journey = { fromStationId, toStationId, seat: leg.seat, date: addIsoDays(startDate, leg.day - 1) };
-  const search = findSegments({
-    ...journey,
-    operatorIds: leg.operators,
-    trainIds: leg.trains,
-    traveller: 'adult',
-    passClass,
-  });
-  if (search.kind !== 'found') return UNROUTED_LEG;
-  const { id: segmentId, totalYen } = search.choices[0].segment;
-  return { draft: { ...journey, kind: 'route', segmentId, isReturn: false }, answer: { totalYen, segmentId } };
+  const { id: segmentId, totalYen, fromStationId, toStationId, route } = search.choices[0].segment;
+  const placeIds = { fromPlaceId: from?.choice.placeId, toPlaceId: to?.choice.placeId };
+  return {
+    draft: { kind: 'route', fromStationId, toStationId, ...placeIds, segmentId, seat, date, isReturn: false },
+    answer: {
+      totalYen,
+      segmentId,
+      from: describeEnd(from, fromStationId),
+      to: describeEnd(to, toStationId),
+      modes: listTravelModes(route),
+    },
+  };
 }
 
-/** Puts each leg on its recommended route. */
+/** Resolves the names of all `legs` together, and puts each leg on its recommended route. */
 export function routeAskedLegs(legs: readonly AskedLeg[], settings: TripSettings): RoutedLeg[] {
-  return legs.map((leg) => routeLeg(leg, settings));
+  const names = legs.flatMap(({ from, to }) => [from, to]);
+  const ends = resolveNames(names.map((name) => (findStation(name) ? { stationId: name } : name)));
+  return legs.map((leg, index) => routeLeg(leg, ends[2 * index] ?? null, ends[2 * index + 1] ?? null, settings));
 }

@@ -1,6 +1,6 @@
 export { findStation, getStation } from './network';
 export { findCity, getLocality } from './search/cities';
-export { findLastStretch, findPlace, getChoiceName, isBase } from './search/places';
+export { findLastStretch, findPlace, getChoiceName, isBase, listChoiceStationIds } from './search/places';
 export { listNearestStations } from './search/nearestStations';
 export { resolveNames } from './search/resolveNames';
 export { searchStations, searchStationsByName } from './search/searchStations';

@@ -45,7 +45,8 @@ function listMatches(tokens: readonly Token[], state: TextState): Candidate[] {
   ];
   const hasExactMatch = () => matches.some(({ quality }) => quality === 'exact');
   if (hasExactMatch() || matches.length >= MANY_PARTIAL_MATCH_COUNT) return matches;
-  if (tokens.length === 1) return matches.length >= FEW_MATCH_COUNT ? matches : [...matches, ...listMisspelledMatches(keys)];
+  if (tokens.length === 1)
+    return matches.length >= FEW_MATCH_COUNT ? matches : [...matches, ...listMisspelledMatches(keys)];
 
   const spans = listNameSpans(tokens);
   const query = { tokens, extraWords: listExtraWords(tokens, spans, state) };

@@ -34,6 +34,12 @@ export function createChoice(target: Target, station: Station): PlaceChoice {
   return keepsPlace ? { stationId: station.id, placeId: target.id } : { stationId: station.id };
 }
 
+/** Lists the stations that a leg to or from `choice` may use, the chosen one first. A terminal has no substitute. */
+export function listChoiceStationIds({ stationId, placeId }: PlaceChoice): string[] {
+  const place = findPlace(placeId);
+  return place && place.kind !== 'airport' ? [...new Set([stationId, ...place.stationIds])] : [stationId];
+}
+
 /** Returns the chosen place or, without one, the station. Throws if it needs `stationId` and that is unknown. */
 export function getChoiceName({ stationId, placeId }: PlaceChoice): PlaceName {
   return findPlace(placeId) ?? getStation(stationId);

@@ -56,7 +56,8 @@ function chooseCandidates(readings: readonly Candidate[][]): (Candidate | undefi
   readings.forEach((candidates, index) => {
     const neighbours = [...(readings[index - 1] ?? []), ...(readings[index + 1] ?? [])];
     const plausibleCandidates = candidates.filter((candidate) => isPlausible(candidate, neighbours));
-    if (plausibleCandidates.length > 0) paths = plausibleCandidates.map((candidate) => extendPaths(paths, index, candidate));
+    if (plausibleCandidates.length > 0)
+      paths = plausibleCandidates.map((candidate) => extendPaths(paths, index, candidate));
   });
 
   const chosenCandidates: (Candidate | undefined)[] = [];

@@ -12,5 +12,10 @@ export function listStationNumberMatches(foldedText: string): Candidate[] {
   return [...getNetwork().lines.values()]
     .flatMap((line) => line.stops.filter(({ number }) => number !== undefined && numbers.includes(number)))
     .map((stop) => getStation(stop.stationId))
-.map((station) => ({ target: station, station, cost: MATCH_COSTS.literal - getProminence(station), quality: 'exact' }));
+    .map((station) => ({
+      target: station,
+      station,
+      cost: MATCH_COSTS.literal - getProminence(station),
+      quality: 'exact',
+    }));
 }

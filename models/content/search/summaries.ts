@@ -54,14 +54,12 @@ function listLocalities(station: Station): PlaceName[] {
   return city.nameEn === station.prefecture ? [city] : [city, prefecture];
 }
 
-export const getStationSummary = memoizeByIdentity(
-  (station: Station): StationSummary => ({
-    station,
-    localities: listLocalities(station),
-    lines: listStationLines(station),
-    hint: stationHints[station.id] ?? null,
-  }),
-);
+export const getStationSummary = memoizeByIdentity((station: Station): StationSummary => ({
+  station,
+  localities: listLocalities(station),
+  lines: listStationLines(station),
+  hint: stationHints[station.id] ?? null,
+}));
 
 /** Lists the stations to offer before anything is typed. */
 export function listCommonStations(): StationSummary[] {

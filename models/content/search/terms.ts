@@ -38,7 +38,9 @@ function listNames(target: Target, script: Script): string[] {
 function listAliases(target: Target, script: Script): string[] {
   if (!isPlace(target) || script === 'hangul') return [];
   const { aliases = [], reading } = target;
-  return script === 'latin' ? [...aliases.filter(isAscii), toRomaji(reading)] : aliases.filter((alias) => !isAscii(alias));
+  return script === 'latin'
+    ? [...aliases.filter(isAscii), toRomaji(reading)]
+    : aliases.filter((alias) => !isAscii(alias));
 }
 
 function listSuffixKeys({ nameEn, nameJa }: Target, script: Script): string[] {
