@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { FlashList } from '@shopify/flash-list';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -11,7 +10,7 @@ import { Heading } from '@/components/ui/Heading';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { LiveRegion } from '@/components/ui/LiveRegion';
-import { SCROLL_PROPS } from '@/components/ui/scrollProps';
+import { LongList } from '@/components/ui/LongList';
 import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
@@ -102,7 +101,7 @@ export function StationSearch({
           onChangeText={setText}
         />
       </View>
-      <FlashList
+      <LongList
         // Each query gets a new list: FlashList 2.0 keeps its offset, and throws on a late layout event of a removed row.
         key={query}
         data={results}
@@ -122,7 +121,6 @@ export function StationSearch({
         ListEmptyComponent={noMatch}
         ListFooterComponent={typedTextOption || null}
         maintainVisibleContentPosition={{ disabled: true }}
-        {...SCROLL_PROPS}
       />
     </Column>
   );

@@ -1,5 +1,6 @@
 import { listExplainedMatches, listUnexplainedMatches, type ParsedQuery } from './embeddedMatches';
 import { type ExtraWord, listExtraWords } from './extraWords';
+import { findGenericWord } from './genericWords';
 import { getKeys } from './keys';
 import { listNameSpans } from './nameSpans';
 import { isAscii, splitTokens, type Token } from './normalize';
@@ -37,7 +38,13 @@ function listKeywordCandidates({ text, mayBeUnfinished }: ExtraWord): Candidate[
 
 /** Tries ever looser readings of the query, and stops at the first that gives a good match. */
 function listMatches(tokens: readonly Token[], state: TextState): Candidate[] {
-  const keys = getKeys(tokens.map((token) => token.text));
+  const words = tokens.map((token) => token.text);
+  const keys = getKeys(words);
+  // Once complete, "the airport" is no particular airport.
+  const isGeneric =
+    findGenericWord(words.join('')) !== undefined || (isAscii(keys.literalKey) && words.every(findGenericWord));
+  if (isGeneric && state === 'complete') return listExactMatches(keys);
+
   const matches = [
     ...listExactMatches(keys),
     ...listStationNumberMatches(keys.literalKey),

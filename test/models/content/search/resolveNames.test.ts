@@ -32,7 +32,7 @@ test('a name that is not covered does not separate its neighbours', () => {
   expect([uncovered, getStation(fushimi.choice.stationId).prefecture]).toEqual([null, 'Aichi']);
 });
 
-test.each(['', 'Seoul', 'Taipei', '上海', '인천', 'Hirosh', 'hotel', 'the airport'])('"%s" is not covered', (name) => {
+test.each(['', 'Seoul', 'Taipei', '上海', '인천', 'Ikeb', 'hotel', 'the airport'])('"%s" is not covered', (name) => {
   expect(resolveNames([name])).toEqual([null]);
 });
 

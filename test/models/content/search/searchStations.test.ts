@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { getNetwork } from '@/models/content/network';
-import { searchStations } from '@/models/content/search/searchStations';
+import { searchStations, searchStationsByName } from '@/models/content/search/searchStations';
 
 const listMatchIds = (query) => searchStations(query).map((match) => match.station.id);
 const stations = [...getNetwork().stations.values()];
