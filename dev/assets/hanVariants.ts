@@ -25,7 +25,7 @@ const OVERRIDES: Partial<Record<string, string>> = {
   琦: '埼',
   枥: '栃',
   综: '总',
-  旷: '荒',
+  旷: '广',
   叉: '差',
   辆: '两',
   联: '连',
