@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
@@ -12,13 +13,16 @@ export function BestBuyLine({ state: { advice, isSearching, hasFailed } }: { sta
     return <AppText isMuted>{hasFailed ? t`No plan could be worked out` : t`Finding your best buy…`}</AppText>;
   }
   return (
-    <Row align="flex-start" gap="md">
-      <Column isFlexible>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {formatPlanName(advice.followed)}
-        </AppText>
+    <Row align="flex-start" gap="md" isWrapping style={styles.row}>
+      <Column style={styles.name}>
+        <AppText variant="bodyStrong">{formatPlanName(advice.followed)}</AppText>
       </Column>
       <AppText variant="heading">{formatPlanTotal(advice.followed)}</AppText>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { rowGap: 0 },
+  name: { flexGrow: 1, flexBasis: 150 },
+});

@@ -4,7 +4,7 @@ import { plural, t } from '@lingui/core/macro';
 
 import { formatPurchaseName } from '@/components/wording/productText';
 import type { Segment } from '@/models/segments/types';
-import type { EvaluatedPlan, Reroute } from '@/models/trips/evaluation/types';
+import type { EvaluatedPlan, EvaluatedStopoverTicket, Reroute } from '@/models/trips/evaluation/types';
 import { getLocalName } from '@/utils/i18n';
 import { formatFare, formatYen } from '@/utils/money';
 import { formatMinutes } from '@/utils/text';
@@ -15,17 +15,26 @@ export function formatPlanTotal({ totalYen, estimateReasons }: EvaluatedPlan): s
   return formatFare(totalYen, estimateReasons.length > 0);
 }
 
-/** Says what to buy, the dearest purchase first: "Kansai WIDE Area Pass, 5 days + 2 more". */
+function formatStopoverTicketCount(tickets: readonly EvaluatedStopoverTicket[]): string {
+  const ticketCount = tickets.length;
+  return tickets.every(({ isCircular }) => isCircular)
+    ? plural(ticketCount, { one: '# circular ticket', other: '# circular tickets' })
+    : plural(ticketCount, { one: '# stopover ticket', other: '# stopover tickets' });
+}
+
+/** Says what to buy, the dearest product first: "Kansai WIDE Area Pass, 5 days + 2 more". */
 export function formatPlanName({ purchases, legs }: EvaluatedPlan): string {
-  const names = [...purchases]
-    .sort((first, second) => second.price.partyYen - first.price.partyYen)
-    .map(formatPurchaseName);
+  const products = purchases.filter(({ kind }) => kind !== 'stopover_ticket');
+  const names = products.sort((first, second) => second.price.partyYen - first.price.partyYen).map(formatPurchaseName);
+  const tickets = purchases.filter((purchase) => purchase.kind === 'stopover_ticket');
+  if (tickets.length > 0) names.push(formatStopoverTicketCount(tickets));
+
   const [name] = names;
   if (name === undefined) {
     const hasReroute = legs.some((leg) => leg.kind === 'route' && leg.reroute);
     return hasReroute ? t`Single fares, on cheaper routes` : t`Single fares`;
   }
-  const otherCount = names.length - 1;
+  const otherCount = purchases.length - 1;
   return names.length <= MAX_NAMED_PURCHASE_COUNT ? names.join(' + ') : t`${name} + ${otherCount} more`;
 }
 

@@ -44,7 +44,7 @@ describe('the shopping list', () => {
 
   test('has a counter card for a stopover ticket', async () => {
     await renderPlan(STOPOVER_LEGS, RESIDENT);
-    await pressControl(/Ask for it in Japanese/);
+    await pressControl('Show at the ticket office');
     expect(screen.getByText(/京都で途中下車/)).toBeOnTheScreen();
   });
 
@@ -141,8 +141,9 @@ describe('the shared text', () => {
   });
 
   test('keeps "about" on a forecast fare', async () => {
+    // Day 200 is in September's long weekend, a forecast peak: 13,850 + 200 yen.
     const { services } = await renderPlan(['200 tokyo>kyoto hikari']);
-    expect(await readSharedText(services)).toMatch(/Best plan( found)?: about ¥13,\d\d0/);
+    expect(await readSharedText(services)).toMatch(/Best plan( found)?: about ¥14,050/);
   });
 
   test('waits for the plan', async () => {

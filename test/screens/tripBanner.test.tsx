@@ -9,7 +9,7 @@ import { pressControl } from '@/test/support/userEvents';
 const HIROSHIMA_LEGS = ['1 shin-osaka>hiroshima nozomi', '3 hiroshima>shin-osaka nozomi'];
 const PASS_NAME = 'Kansai-Hiroshima Area Pass, 5 days';
 
-const KYUSHU_LEGS = ['1 hakata>kumamoto', '2 kumamoto>hakata', '3 hakata>mojiko sakura', '3 mojiko>hakata sakura'];
+const KYUSHU_LEGS = ['1 hakata>mojiko sakura', '1 mojiko>hakata sakura', '2 hakata>kumamoto', '3 kumamoto>hakata'];
 
 const renderTrip = (legTexts, overrides) => renderTripScreen('', legTexts, overrides);
 

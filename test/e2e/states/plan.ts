@@ -14,5 +14,5 @@ export const PLAN_STATES: ScreenState[] = [
   { name: 'Runner-up', url: '/trips/family/plan', steps: [(page) => page.getByText('The national pass', { exact: true }).first().tap()], text: 'The whole trip' },
   { name: 'Pass already held', url: '/trips/trip-1/plan', steps: ['I already have a pass', 'JR East Pass'], text: 'First day of use' },
   { name: 'Compared products', url: '/trips/trip-1/plan', steps: [(page) => page.getByText('What was compared').tap()], text: 'Hakone Freepass' },
-  { name: 'Stopover request', url: '/trips/trip-1/plan', steps: [(page) => page.getByText('Ask for it in Japanese').first().tap()], text: 'Please point' },
+  { name: 'Stopover request', url: '/trips/trip-1/plan', steps: [(page) => page.getByText('Show at the ticket office').first().tap()], text: 'Please point' },
 ];
