@@ -26,9 +26,13 @@ beforeEach(() => {
 test.each([
   ['a tab', '/settings'],
   ['a stacked screen', '/sources'],
-  ['a button in the navigation bar', '/privacy'],
 ])('a crash in %s offers a way back to the trips', async (_name, url) => {
   await renderApp({ url, savedData: { trips: [buildTrip()] } });
   await pressControl('Go to my trips');
   expect(await screen.findByText('Spring')).toBeVisible();
+});
+
+test('a crash in a button of the navigation bar leaves the screen open', async () => {
+  await renderApp({ url: '/privacy' });
+  expect(screen.getByRole('heading', { name: 'Privacy policy' })).toBeVisible();
 });

@@ -7,7 +7,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Stepper } from '@/components/ui/Stepper';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useShowToast } from '@/hooks/useShowToast';
-import { advanceTime } from '@/test/support/renderApp';
+import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { renderComponent } from '@/test/support/renderComponent';
 import { pressControl, pressElement } from '@/test/support/userEvents';
 
@@ -52,6 +52,20 @@ describe.each([
     await pressElement(screen.getByText('Target'));
     expect(handler).toHaveBeenCalledTimes(1);
   });
+});
+
+test('a double tap on the emergency banner does not dial 119', async () => {
+  const { services } = await renderApp({ url: '/kit' });
+  await pressControl(/^Emergency numbers/);
+  await pressElement(screen.getByRole('button', { name: 'Call 119' }), SECOND_TAP);
+  expect(services.openUrl).not.toHaveBeenCalled();
+});
+
+test('a double tap that opens a staff card picks no reply', async () => {
+  await renderApp({ url: '/help/numbers' });
+  await pressControl('Ask someone to call 119');
+  await pressElement(screen.getAllByRole('radio')[0], SECOND_TAP);
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
 });
 
 test('a button that changes its label on the first tap ignores the second', async () => {
