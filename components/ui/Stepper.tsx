@@ -11,10 +11,8 @@ import { LiveRegion } from './LiveRegion';
 
 interface StepperProps {
   /** The buttons' accessible names, such as "Fewer adults" and "More adults". */
-  decreaseLabel?: string;
-  increaseLabel?: string;
-  /** @deprecated Pass `decreaseLabel` and `increaseLabel`. */
-  noun?: string;
+  decreaseLabel: string;
+  increaseLabel: string;
   value: number;
   /** The displayed value, such as "2 adults". */
   valueLabel: string;
@@ -23,9 +21,7 @@ interface StepperProps {
   onChange: (value: number) => void;
 }
 
-export function Stepper(props: StepperProps) {
-  const { decreaseLabel = `Fewer ${props.noun}`, increaseLabel = `More ${props.noun}` } = props;
-  const { value, valueLabel, min, max, onChange } = props;
+export function Stepper({ decreaseLabel, increaseLabel, value, valueLabel, min, max, onChange }: StepperProps) {
   const { playHaptic } = useServices();
 
   function changeValue(step: number) {

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { Suspense, useLayoutEffect } from 'react';
 
-import { ErrorBoundary } from '@/components/storage/ErrorBoundary';
+import { ErrorBoundary } from './ErrorBoundary';
 import { Row } from './Layout';
 import type { ScreenHeaderProps } from './ScreenHeader';
 
