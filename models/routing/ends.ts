@@ -1,7 +1,7 @@
 import QuickLRU from 'quick-lru';
 
 import { findStation } from '@/models/content/network';
-import type { Line } from '@/models/content/types';
+import type { Station } from '@/models/content/types';
 import { minBy } from '@/utils/collections';
 import { memoizeByIdentity } from '@/utils/lazy';
 
@@ -33,6 +33,16 @@ export function getDestination({ toStationId, otherToStationIds = [] }: RouteEnd
   return [toStationId, ...otherToStationIds];
 }
 
+export function swapEnds<Ends extends RouteEnds>(ends: Ends): Ends {
+  return {
+    ...ends,
+    fromStationId: ends.toStationId,
+    toStationId: ends.fromStationId,
+    otherFromStationIds: ends.otherToStationIds,
+    otherToStationIds: ends.otherFromStationIds,
+  };
+}
+
 export function listReachableStationIds(end: End): string[] {
   return [...new Set(end.flatMap(listWalkableStationIds))];
 }
@@ -42,10 +52,10 @@ export function getNearestStationId(end: End, stationId: string): string {
   return minBy(end, (endStationId) => getWalkMinutes(endStationId, stationId))!;
 }
 
-/** Lists the lines that can be reached on foot from either end. */
-export function listEndLines(ends: RouteEnds): Line[] {
+/** Lists the stations that can be reached on foot from either end. */
+export function listEndStations(ends: RouteEnds): Station[] {
   const stationIds = listReachableStationIds([...getOrigin(ends), ...getDestination(ends)]);
-  return stationIds.flatMap((stationId) => findStation(stationId)?.lines ?? []);
+  return stationIds.flatMap((stationId) => findStation(stationId) ?? []);
 }
 
 /** Lists every way to leave a station. `getCost` is given the run's stop there, and its direction. */

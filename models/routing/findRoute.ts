@@ -1,7 +1,7 @@
 import { getDestination } from './ends';
 import { findLowerBounds } from './lowerBounds';
 import { connectEnds, listPathRides } from './paths';
-import { revisitsStation } from './routes';
+import { listTurnBackStationIds, revisitsStation } from './routes';
 import { type SearchOptions, searchPaths } from './search';
 import { createSearchSetup } from './searchSetup';
 import type { Route, RouteQuery } from './types';
@@ -19,6 +19,9 @@ export function findRoute(query: RouteQuery, options?: Pick<SearchOptions, 'rema
   const remainingCosts = options?.remainingCosts ?? findLowerBounds(getDestination(query), query)?.departureCosts;
   const { bestPath } = searchPaths(createSearchSetup(query, 'forward'), { remainingCosts, scope: options?.scope });
   const route = connectEnds(query, listPathRides(bestPath, 'forward'));
-  // A required ride that is not on the way can be reached only by a detour that returns to the direct route.
-  return route && requiredRideCount > 0 && revisitsStation(route) ? null : route;
+  if (!route || requiredRideCount === 0 || !revisitsStation(route)) return route;
+
+  // A route may ride a required train too far and come back. If it still must, that train is not on the way.
+  if (query.excludedChangeStationIds) return null;
+  return findRoute({ ...query, excludedChangeStationIds: listTurnBackStationIds(route) }, options);
 }

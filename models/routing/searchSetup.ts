@@ -1,7 +1,8 @@
+import type { Station } from '@/models/content/types';
 import { createLazyGetter } from '@/utils/lazy';
 
 import { type CostTable, getQueryCosts } from './costs';
-import { type Access, getDestination, getOrigin, listAccesses, listEndLines } from './ends';
+import { type Access, getDestination, getOrigin, listAccesses, listEndStations } from './ends';
 import { type DirectedRun, getGraph, type Node } from './graph';
 import type { Direction, RideFilter, RouteQuery } from './types';
 
@@ -17,21 +18,26 @@ export interface SearchSetup {
 }
 
 const getConditionalRuns = createLazyGetter(() =>
-  getGraph().directedRuns.filter(
-    ({ run: { pattern } }) => pattern.service.isOneWay || pattern.service.calendar || pattern.link?.scenicRouteId,
-  ),
+  getGraph().directedRuns.filter(({ run }) => {
+    const { service, link } = run.pattern;
+    return service.isOneWay || service.calendar || service.mode === 'airport_bus' || link?.scenicRouteId;
+  }),
 );
 
 /** Lists the runs that a search may not ride, whatever its filters. A backward search rides against the traffic. */
 function listUnavailableRuns(query: RouteQuery, direction: Direction): DirectedRun[] {
-  const endScenicRouteIds = listEndLines(query).map((line) => line.link?.scenicRouteId);
+  const endStations = listEndStations(query);
+  const listLinks = ({ lines }: Station) => lines.flatMap((line) => line.link ?? []);
+  const scenicRouteIds = endStations.flatMap(listLinks).map((link) => link.scenicRouteId);
+  const airportLinks = endStations.filter((station) => station.area === 'airports').flatMap(listLinks);
   const oneWayStep = direction === 'forward' ? 1 : -1;
   return getConditionalRuns().filter(({ run, step }) => {
     const { service, link } = run.pattern;
     if (service.isOneWay && step !== oneWayStep) return true;
     if (query.closedServices?.includes(service)) return true;
+    if (link?.mode === 'airport_bus') return !airportLinks.includes(link);
     const scenicRouteId = link?.scenicRouteId;
-    return scenicRouteId !== undefined && !query.allowsScenicRoutes && !endScenicRouteIds.includes(scenicRouteId);
+    return scenicRouteId !== undefined && !query.allowsScenicRoutes && !scenicRouteIds.includes(scenicRouteId);
   });
 }
 

@@ -6,20 +6,24 @@ import { getUntaxedYen, type PricedRoute } from './buildSegment';
 import { isRouteByMode } from './modeRoutes';
 import { ridesNozomiOrMizuho } from './nozomi';
 import { getQueryFilters } from './queryFilters';
-import { hasInfrequentRide } from './recommendation';
+import { hasInfrequentRide, ridesUnusualLink } from './recommendation';
 import type { RouteRequest } from './types';
 
 /** Few visitors would pay more than this to arrive a minute sooner. */
 const MAX_YEN_PER_SAVED_MINUTE = 150;
 
-function ridesUnusualLink({ rides }: Route): boolean {
-  return rides.some((ride) => ride.sections[0]!.line.link?.isUsualWay === false);
+/** Running times are rough, so a saving of at least MIN_SAVING_YEN is worth this many minutes more. */
+const TIME_TOLERANCE_MINUTES = 2;
+const MIN_SAVING_YEN = 50;
+
+function getMaxExtraMinutes(savingYen: number): number {
+  return savingYen / MAX_YEN_PER_SAVED_MINUTE + (savingYen >= MIN_SAVING_YEN ? TIME_TOLERANCE_MINUTES : 0);
 }
 
 /** True if `challenger` costs less than `recommended`, and is no worse except for a few minutes that the saving repays. */
 function isBetterValue(challenger: PricedRoute, recommended: PricedRoute, { mode }: RouteRequest): boolean {
   const savingYen = getUntaxedYen(recommended) - getUntaxedYen(challenger);
-  const maxExtraMinutes = ridesUnusualLink(challenger.route) ? 0 : savingYen / MAX_YEN_PER_SAVED_MINUTE;
+  const maxExtraMinutes = ridesUnusualLink(challenger.route) ? 0 : getMaxExtraMinutes(savingYen);
   const isOffMode = (route: Route) => mode !== undefined && !isRouteByMode(route, mode);
   const addsDrawback = [ridesNozomiOrMizuho, hasInfrequentRide, isOffMode].some(
     (hasDrawback) => hasDrawback(challenger.route) && !hasDrawback(recommended.route),

@@ -1,6 +1,6 @@
 import QuickLRU from 'quick-lru';
 
-import { getDestination, getOrigin, listEndLines } from '@/models/routing/ends';
+import { getDestination, getOrigin, listEndStations, swapEnds } from '@/models/routing/ends';
 import { hasOneWayRide, reverseRoute } from '@/models/routing/routes';
 import type { Route, Service } from '@/models/routing/types';
 
@@ -18,16 +18,6 @@ function searchWithCache(request: RouteRequest, closedServices: readonly Service
   return routes;
 }
 
-function swapEnds(request: RouteRequest): RouteRequest {
-  return {
-    ...request,
-    fromStationId: request.toStationId,
-    toStationId: request.fromStationId,
-    otherFromStationIds: request.otherToStationIds,
-    otherToStationIds: request.otherFromStationIds,
-  };
-}
-
 /**
  * Lists the routes worth pricing, the recommended one first. Each pair is searched in one direction and reversed for
  * the other, so that ties break alike, unless a one-way line makes the two directions differ.
@@ -38,7 +28,7 @@ export function listCandidateRoutes(request: RouteRequest, closedServices: reado
   const oppositeRoutes = searchWithCache(swapEnds(request), closedServices);
   const differsByDirection =
     oppositeRoutes.some(hasOneWayRide) ||
-    (listEndLines(request).some((line) => line.isOneWay) &&
+    (listEndStations(request).some(({ lines }) => lines.some((line) => line.isOneWay)) &&
       searchWithCache(request, closedServices).some(hasOneWayRide));
   return differsByDirection
     ? searchWithCache(request, closedServices)

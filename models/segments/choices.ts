@@ -11,7 +11,7 @@ const MAX_CHOICE_COUNT = 6;
 const CHANGE_EFFORT_MINUTES = 10;
 
 /** What a way must save, in time or money, to be worth offering, and again for each change of train that it adds. */
-const MIN_SAVING_MINUTES = 4;
+const MIN_SAVING_MINUTES = 5;
 const MIN_SAVING_YEN = 30;
 const MIN_PASS_SAVING_YEN = 60;
 const MIN_SAVING_SHARE = 0.04;
@@ -55,6 +55,14 @@ function isComparable(candidate: PricedRoute, recommended: PricedRoute): boolean
   );
 }
 
+/** A route with changes at the price of another is nearly always the same journey on a sister train. */
+function isDifferentWay(candidate: PricedRoute, kept: readonly PricedRoute[]): boolean {
+  const hasNewPrice = kept.every((other) => getUntaxedYen(other) !== getUntaxedYen(candidate));
+  return (
+    (hasNewPrice || countChanges(candidate.route) === 0) && isDistinctRoute(candidate.route.rides, kept.map(getRoute))
+  );
+}
+
 /** Keeps each of `others` that improves on all those kept before it, or is a different way of similar quality. */
 function listWorthwhileCandidates(recommended: PricedRoute, others: readonly PricedRoute[]): PricedRoute[] {
   const kept = [recommended];
@@ -64,7 +72,7 @@ function listWorthwhileCandidates(recommended: PricedRoute, others: readonly Pri
     const isWorthwhile =
       candidate === nozomiCandidate ||
       kept.every((baseline) => isImprovement(candidate, baseline)) ||
-      (isComparable(candidate, recommended) && isDistinctRoute(candidate.route.rides, kept.map(getRoute)));
+      (isComparable(candidate, recommended) && isDifferentWay(candidate, kept));
     if (isWorthwhile) kept.push(candidate);
   }
   return kept.slice(1);

@@ -25,25 +25,29 @@ export function listTravelModes({ rides }: Route): TravelMode[] {
   return [...new Set(rides.map((ride) => getTravelMode(ride.service)))];
 }
 
+const isScenicRopeway: RideFilter = ({ mode }, { line }) =>
+  mode === 'ropeway' && line.link?.scenicRouteId !== undefined;
+
+/** A ropeway is the point of its journey, however short its share. */
 export function isRouteByMode({ rides }: Route, mode: TravelMode): boolean {
   const modeMinutes = sumBy(rides, (ride) => (getTravelMode(ride.service) === mode ? ride.minutes : 0));
-  return modeMinutes > sumBy(rides, (ride) => ride.minutes) * MIN_MODE_SHARE;
+  return modeMinutes > (mode === 'ropeway' ? 0 : sumBy(rides, (ride) => ride.minutes) * MIN_MODE_SHARE);
+}
+
+function searchByMode(query: RouteQuery, mode: TravelMode): Route | null {
+  const filter = getModeFilter(mode);
+  // Nearly every route has a short ride by rail, so requiring one would change nothing.
+  if (mode === 'rail') return findRoute({ ...query, preferredRides: filter });
+  const modeQuery = { ...query, extendedRides: filter, allowsScenicRoutes: mode !== 'bus' };
+  const route = findRoute({ ...modeQuery, requiredRides: [filter] });
+  return route || mode !== 'ropeway' ? route : findRoute({ ...modeQuery, requiredRides: [isScenicRopeway] });
 }
 
 /** Returns null if the mode can be used only by a detour. */
 export function findRouteByMode(query: RouteQuery, mode: TravelMode, recommendedRoute: Route): Route | null {
-  const filter = getModeFilter(mode);
-  // Nearly every route has a short ride by rail, so requiring one would change nothing.
-  const route = findRoute(
-    mode === 'rail'
-      ? { ...query, preferredRides: filter }
-      : { ...query, requiredRides: [filter], extendedRides: filter, allowsScenicRoutes: mode !== 'bus' },
-  );
-  const isSensible =
-    route !== null &&
-    isRouteByMode(route, mode) &&
-    sumRideTenthsKm(route.rides) <=
-      sumRideTenthsKm(recommendedRoute.rides) * MAX_DISTANCE_FACTOR + MAX_EXTRA_TENTHS_KM &&
-    (mode === 'ropeway' || countChanges(route) <= countChanges(recommendedRoute) + MAX_EXTRA_CHANGE_COUNT);
-  return isSensible ? route : null;
+  const route = searchByMode(query, mode);
+  if (!route || !isRouteByMode(route, mode)) return null;
+  const maxTenthsKm = sumRideTenthsKm(recommendedRoute.rides) * MAX_DISTANCE_FACTOR + MAX_EXTRA_TENTHS_KM;
+  const maxChangeCount = mode === 'ropeway' ? Infinity : countChanges(recommendedRoute) + MAX_EXTRA_CHANGE_COUNT;
+  return sumRideTenthsKm(route.rides) <= maxTenthsKm && countChanges(route) <= maxChangeCount ? route : null;
 }

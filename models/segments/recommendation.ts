@@ -67,6 +67,10 @@ function findRouteWithoutTurningBack({ query, bestRoute, corridor }: RouteOption
     : null;
 }
 
+export function ridesUnusualLink({ rides }: Route): boolean {
+  return rides.some((ride) => ride.sections[0]!.line.link?.isUsualWay === false);
+}
+
 /** With luggage, a direct train is worth some time: the Narita Express to Shinjuku, not the Skyliner and a change. */
 function listDirectRoutes(routes: readonly Route[], bestRoute: Route): Route[] {
   if (countChanges(bestRoute) === 0) return [];
@@ -74,7 +78,7 @@ function listDirectRoutes(routes: readonly Route[], bestRoute: Route): Route[] {
   const allowsSurcharge = sumSurchargeTenthsKm(bestRoute) > 0;
   return routes
     .filter((route) => countChanges(route) === 0 && !hasEndWalk(route) && route.minutes <= maxMinutes)
-    .filter((route) => allowsSurcharge || sumSurchargeTenthsKm(route) === 0);
+    .filter((route) => !ridesUnusualLink(route) && (allowsSurcharge || sumSurchargeTenthsKm(route) === 0));
 }
 
 export function hasInfrequentRide({ rides }: Route): boolean {

@@ -3,7 +3,14 @@ import { listAlternativeRoutes } from '@/models/routing/alternatives';
 import { type Corridor, createCorridorScope, findCorridor, listMainRuns } from '@/models/routing/corridor';
 import { findRoute } from '@/models/routing/findRoute';
 import { sumRideTenthsKm } from '@/models/routing/rides';
-import { buildRoute, hasEndWalk, isSameRoute, isWhollyAccepted, revisitsStation } from '@/models/routing/routes';
+import {
+  buildRoute,
+  countChanges,
+  hasEndWalk,
+  isSameRoute,
+  isWhollyAccepted,
+  revisitsStation,
+} from '@/models/routing/routes';
 import type { SearchScope } from '@/models/routing/search';
 import type { Route, RouteQuery, Service } from '@/models/routing/types';
 
@@ -19,6 +26,7 @@ const MAX_SHORT_WALK_MINUTES = 10;
 /** A route may take this long, or this multiple of the best route's time if that is longer. */
 const MAX_TRAVEL_MINUTES = 600;
 const MAX_TRAVEL_TIME_FACTOR = 1.25;
+const MAX_EXTRA_CHANGE_COUNT = 4;
 
 /** About as far as trains without a surcharge go in MAX_TRAVEL_MINUTES. */
 const MAX_STOPPING_TENTHS_KM = 6000;
@@ -68,7 +76,9 @@ function searchRideRoutes(query: RouteQuery, filters: QueryFilters): Route[] {
   );
   const recommendedRoute = selectRecommendedRoute({ query, filters, bestRoute, otherRoutes, corridor });
   const maxMinutes = Math.max(MAX_TRAVEL_MINUTES, bestRoute.minutes * MAX_TRAVEL_TIME_FACTOR);
-  const sensibleRoutes = [...fasterRoutes, ...otherRoutes].filter((route) => route.minutes <= maxMinutes);
+  const sensibleRoutes = [...fasterRoutes, ...otherRoutes].filter(
+    (route) => route.minutes <= maxMinutes && countChanges(route) <= countChanges(bestRoute) + MAX_EXTRA_CHANGE_COUNT,
+  );
   return listDistinctRoutes([recommendedRoute, bestRoute, ...sensibleRoutes]);
 }
 

@@ -34,8 +34,11 @@ function* prepareCosts(query: Partial<RouteQuery>): Task<void> {
   }
 }
 
+let isWarm = false;
+
 /** Builds, in short steps, the indexes that the first `findSegments` call would otherwise build. */
 export function* warmUp(): Task<void> {
+  if (isWarm) return;
   yield* getGraph.prepare();
   for (const buildIndex of [...listTariffWarmUpTasks(), getNationalPassFilter]) {
     buildIndex();
@@ -59,6 +62,7 @@ export function* warmUp(): Task<void> {
   }
   yield;
   findSegments(SAMPLE_QUERY);
+  isWarm = true;
 }
 
 /** @deprecated Use `warmUp`. */
