@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import Bus from 'lucide-react-native/icons/bus';
 import CableCar from 'lucide-react-native/icons/cable-car';
@@ -13,7 +12,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import type { ServiceMode } from '@/models/content/schemas/network';
 import type { RideStep, SegmentStep } from '@/models/segments/types';
-import { getLocalName } from '@/utils/i18n';
+
+import { formatTrainNames } from './segmentText';
 
 const MODE_ICONS: Partial<Record<ServiceMode, LucideIcon>> = {
   local_bus: Bus,
@@ -34,15 +34,6 @@ function RideBar({ step: { ride, line } }: { step: RideStep }) {
       <LineSwatch color={line.color} style={[styles.bar, { flexGrow: 1 + Math.sqrt(ride.minutes) }]} />
     </>
   );
-}
-
-function listStepNames(steps: readonly SegmentStep[]): string[] {
-  return steps.flatMap((step, index) => {
-    if (step.kind === 'walk') return t`Walk`;
-    const previousStep = steps[index - 1];
-    const isSameTrain = step.ride.isThrough && previousStep?.kind === 'ride' && previousStep.nameEn === step.nameEn;
-    return isSameTrain ? [] : getLocalName(step);
-  });
 }
 
 /** A route as one bar for each ride, between the station numbers of its two ends, above the names of its trains. */
@@ -67,7 +58,7 @@ export function LineStrip({ steps }: { steps: readonly SegmentStep[] }) {
           <StationRoundel number={lastStep.to.number} color={lastStep.line.color} />
         )}
       </Row>
-      <AppText variant="label">{listStepNames(steps).join(' › ')}</AppText>
+      <AppText variant="label">{formatTrainNames(steps)}</AppText>
     </Column>
   );
 }

@@ -3,6 +3,7 @@ import Bus from 'lucide-react-native/icons/bus';
 import Plane from 'lucide-react-native/icons/plane';
 
 import { Notice } from '@/components/ui/Notice';
+import type { OwnFareMode } from '@/constants/tripOptions';
 import { type Engine, useEngine } from '@/hooks/useEngine';
 import type { TravelHintQuery } from '@/models/segments/travelHints';
 import type { SegmentSearch, TravelHint } from '@/models/segments/types';
@@ -11,7 +12,7 @@ import { formatYen } from '@/utils/money';
 
 /** The first values of a leg whose fare the traveller enters. */
 export interface OwnFareSuggestion {
-  description: string;
+  mode: OwnFareMode;
   /** Null if no price range is held. */
   adultYen: number | null;
 }
@@ -56,7 +57,7 @@ function describeRange({ range }: TravelHint, { getStation, findCity }: Engine):
 export function TravelHints({ search, onEnterFare, ...query }: TravelHintsProps) {
   const engine = useEngine();
   return engine.listTravelHints(query, search).map((hint) => {
-    const { name, actionLabel } = getModeTexts(hint.mode);
+    const { actionLabel } = getModeTexts(hint.mode);
     return (
       <Notice
         key={hint.mode}
@@ -66,7 +67,7 @@ export function TravelHints({ search, onEnterFare, ...query }: TravelHintsProps)
         action={
           onEnterFare && {
             label: actionLabel,
-            onPress: () => onEnterFare({ description: name, adultYen: hint.typicalYen }),
+            onPress: () => onEnterFare({ mode: hint.mode === 'flight' ? 'flight' : 'bus', adultYen: hint.typicalYen }),
           }
         }
       />

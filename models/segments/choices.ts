@@ -5,6 +5,7 @@ import { minBy } from '@/utils/collections';
 import { selectBestValue } from './bestValue';
 import { describePricedRoute, getUntaxedYen, type PricedRoute } from './buildSegment';
 import { ridesNozomiOrMizuho } from './nozomi';
+import { estimateCoveredYen } from './passShare';
 import type { RouteRequest, SegmentChoice, SegmentTag } from './types';
 
 const MAX_CHOICE_COUNT = 6;
@@ -26,7 +27,7 @@ const getRoute = (candidate: PricedRoute) => candidate.route;
 const getMinutes = (candidate: PricedRoute) => candidate.route.minutes;
 const getEffort = ({ route }: PricedRoute) => route.minutes + countChanges(route) * CHANGE_EFFORT_MINUTES;
 const getTotalYen = (candidate: PricedRoute) => candidate.totalYen;
-const getPassOwedYen = (candidate: PricedRoute) => candidate.passCharge.owedYen;
+const getPassOwedYen = (candidate: PricedRoute) => getUntaxedYen(candidate) - estimateCoveredYen(candidate);
 
 function countExtraChanges(candidate: PricedRoute, baseline: PricedRoute): number {
   return countChanges(candidate.route) - countChanges(baseline.route);
@@ -91,9 +92,7 @@ export function selectChoices(
     recommended,
     ...listWorthwhileCandidates(recommended, others).sort((first, second) => getEffort(first) - getEffort(second)),
   ];
-  const passCandidates = candidates.filter(
-    ({ route, passCharge }) => route.rides.length > 0 && passCharge.coverage !== 'not_covered',
-  );
+  const passCandidates = candidates.filter((candidate) => estimateCoveredYen(candidate) > 0);
   const winners: [SegmentTag, PricedRoute | undefined][] = [
     ['recommended', recommended],
     ['fastest', minBy(candidates, getMinutes)],

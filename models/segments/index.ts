@@ -3,4 +3,4 @@ export { listOperatorIds } from './queryFilters';
 export { reverseSegmentId } from './returnJourney';
 export { listTrainsBetween } from './trains';
 export { listTravelHints } from './travelHints';
-export { listWarmUpTasks, warmUp } from './warmUp';
+export { warmUp } from './warmUp';

@@ -64,8 +64,3 @@ export function* warmUp(): Task<void> {
   findSegments(SAMPLE_QUERY);
   isWarm = true;
 }
-
-/** @deprecated Use `warmUp`. */
-export function listWarmUpTasks(): (() => void)[] {
-  return [() => [...warmUp()]];
-}

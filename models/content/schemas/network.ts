@@ -38,8 +38,6 @@ const stationSchema = v.strictObject({
   lat: v.pipe(v.number(), v.minValue(24), v.maxValue(46)),
   lon: v.pipe(v.number(), v.minValue(122), v.maxValue(146)),
   area: areaSchema,
-  /** @deprecated No station has it. */
-  nearestCoveredStationId: v.optional(idSchema),
 });
 export type StationRecord = v.InferOutput<typeof stationSchema>;
 
