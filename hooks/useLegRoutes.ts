@@ -40,10 +40,10 @@ function findWayByTrain(engine: Engine, choices: readonly SegmentChoice[], train
 /** Returns the routes that the leg form offers, the selected one, and the way back from it. */
 export function useLegRoutes(input: LegRoutesInput, initialSegmentId: string | null) {
   const engine = useEngine();
-  const { fromStationId, toStationId, date, returnDate, seat, passClass, segmentId } = input;
+  const { fromStationId, toStationId, date, returnDate, seat, segmentId } = input;
   const { search, filter } = useSegmentSearch(input);
   const foundChoices = search?.kind === 'found' ? search.choices : NO_CHOICES;
-  const options = { date, seat, passClass, traveller: 'adult' } as const;
+  const options = { date, seat, traveller: 'adult' } as const;
 
   const findSegment = (id: string | null) => (search && id !== null ? engine.getSegment(id, options) : null);
   const hasFormEnds = (segment: Segment | null): segment is Segment =>

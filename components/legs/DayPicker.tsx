@@ -10,19 +10,19 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { formatDate, type IsoDate } from '@/utils/dates';
-import { type DateRange, isInWindow } from '@/utils/tripDates';
 
 interface DayPickerProps {
   label: string;
   dates: readonly IsoDate[];
-  passWindow: DateRange;
+  passDates: readonly IsoDate[];
   value: string;
   onChange: (date: IsoDate) => void;
 }
 
-/** A scrolling strip of days. A ticket icon marks each day on which the pass is valid. */
-export function DayPicker({ label, dates, passWindow, value, onChange }: DayPickerProps) {
+/** A scrolling strip of days. A ticket icon marks each day on which a pass is valid. */
+export function DayPicker({ label, dates, passDates, value, onChange }: DayPickerProps) {
   const theme = useTheme();
+  const hasPass = passDates.length > 0;
   const scrollViewRef = useRef<ScrollView>(null);
 
   function scrollToDay({ nativeEvent: { layout } }: LayoutChangeEvent) {
@@ -42,7 +42,7 @@ export function DayPicker({ label, dates, passWindow, value, onChange }: DayPick
       >
         {dates.map((date) => {
           const isSelected = date === value;
-          const isPassDay = isInWindow(passWindow, date);
+          const isPassDay = passDates.includes(date);
           const day = formatDate(date);
           const ink = isSelected ? theme.onInk : theme.ink;
           const fill = isSelected ? theme.ink : theme.surface;
@@ -51,7 +51,7 @@ export function DayPicker({ label, dates, passWindow, value, onChange }: DayPick
               key={date}
               role="radio"
               aria-checked={isSelected}
-              aria-label={isPassDay ? day : t`${day}, outside the pass window`}
+              aria-label={isPassDay || !hasPass ? day : t`${day}, outside the pass window`}
               onLayout={isSelected ? scrollToDay : undefined}
               onPress={() => onChange(date)}
               style={[styles.day, { backgroundColor: fill, borderColor: isSelected ? fill : theme.borderStrong }]}
@@ -67,12 +67,14 @@ export function DayPicker({ label, dates, passWindow, value, onChange }: DayPick
           );
         })}
       </ScrollView>
-      <Row gap="xs" aria-hidden>
-        <Icon glyph={Ticket} size={14} color={theme.tones.positive.ink} />
-        <AppText variant="caption" isMuted>
-          {t`Days on the pass`}
-        </AppText>
-      </Row>
+      {hasPass && (
+        <Row gap="xs" aria-hidden>
+          <Icon glyph={Ticket} size={14} color={theme.tones.positive.ink} />
+          <AppText variant="caption" isMuted>
+            {t`Days on the pass`}
+          </AppText>
+        </Row>
+      )}
     </Column>
   );
 }

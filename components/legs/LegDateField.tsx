@@ -12,9 +12,10 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useLegs } from '@/hooks/useLegs';
+import { useTripPasses } from '@/hooks/useTripPasses';
 import type { Leg, Trip } from '@/models/trips/types';
 import { formatDate, type IsoDate } from '@/utils/dates';
-import { getPassWindow, isInWindow, listTripDates } from '@/utils/tripDates';
+import { getPassWindow, listTripDates } from '@/utils/tripDates';
 
 import { DayPicker } from './DayPicker';
 import { formatTripDay } from './legText';
@@ -35,6 +36,7 @@ function listStripDates(trip: Trip, legs: readonly Leg[], centerDate: IsoDate): 
 
 export function LegDateField({ trip, isReturn, value, error, onChange }: LegDateFieldProps) {
   const legs = useLegs(trip.id);
+  const { isPassDay } = useTripPasses(trip);
   const [stripDates] = useState(() => listStripDates(trip, legs, value));
   const [isCalendarRequested, setIsCalendarRequested] = useState(!stripDates.includes(value));
   const passWindow = getPassWindow(trip);
@@ -53,11 +55,17 @@ export function LegDateField({ trip, isReturn, value, error, onChange }: LegDate
             <Button variant="link" label={calendarLabel} onPress={() => setIsCalendarRequested(true)} />
           )}
         </Row>
-        <DayPicker label={label} dates={stripDates} passWindow={passWindow} value={value} onChange={onChange} />
+        <DayPicker
+          label={label}
+          dates={stripDates}
+          passDates={stripDates.filter(isPassDay)}
+          value={value}
+          onChange={onChange}
+        />
       </Column>
       {isCalendarRequested && <DateField label={calendarLabel} value={value} error={error} onChange={onChange} />}
       {!isCalendarRequested && error ? <Notice tone="negative" message={error} /> : null}
-      {isValid && !isInWindow(passWindow, value) && (
+      {isValid && !trip.isPlanInUse && !isPassDay(value) && (
         <Notice
           tone="caution"
           icon={CalendarOff}

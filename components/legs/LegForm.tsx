@@ -8,6 +8,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { DiscardGuard } from '@/components/navigation/DiscardGuard';
 import { NoSegmentsNotice } from '@/components/segments/NoSegmentsNotice';
+import { type OwnFareSuggestion, TravelHints } from '@/components/segments/TravelHints';
 import { type EndpointPair, EndpointPairFields } from '@/components/stations/EndpointPairFields';
 import { SaveBar } from '@/components/trips/SaveBar';
 import { Button } from '@/components/ui/Button';
@@ -15,6 +16,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useEngine } from '@/hooks/useEngine';
 import { useLegRoutes } from '@/hooks/useLegRoutes';
 import { useLegs } from '@/hooks/useLegs';
+import { useTripPasses } from '@/hooks/useTripPasses';
 import type { JourneyDraft, RoundTrip } from '@/models/store/legEdits';
 import type { EditResult } from '@/models/store/types';
 import type { Leg, Trip } from '@/models/trips/types';
@@ -36,7 +38,7 @@ import {
 import { OutboundDateField } from './OutboundDateField';
 import { OwnFareFields } from './OwnFareFields';
 import { ReturnFields } from './ReturnFields';
-import { RouteChangeNotice, RouteFields } from './RouteFields';
+import { RouteChangeNotice, RouteFields, SelectedWay } from './RouteFields';
 
 interface LegFormProps {
   title: string;
@@ -55,6 +57,7 @@ export function LegForm({ title, trip, initialValues, savedReturn = null, isRetu
   const router = useRouter();
   const engine = useEngine();
   const legs = useLegs(trip.id);
+  const { listPassIds } = useTripPasses(trip);
   const contextStationIds = useMemo(() => legs.flatMap(listLegStationIds), [legs]);
   const [saveResult, setSaveResult] = useState<EditResult | null>(null);
   const [isOwnFareRequested, setIsOwnFareRequested] = useState(false);
@@ -85,6 +88,12 @@ export function LegForm({ title, trip, initialValues, savedReturn = null, isRetu
     setValue('kind', newKind, USER_EDIT);
   }
 
+  function enterSuggestedFare({ mode, adultYen }: OwnFareSuggestion) {
+    setValue('mode', mode, USER_EDIT);
+    setValue('fareYen', String(adultYen ?? ''), USER_EDIT);
+    changeKind('own_fare');
+  }
+
   function saveLeg(form: ParsedLegForm) {
     const drafts = buildDrafts(form, { routes, stretches, keptReturn });
     if (!drafts) return;
@@ -95,7 +104,10 @@ export function LegForm({ title, trip, initialValues, savedReturn = null, isRetu
 
   const canSave = kind === 'route' ? routes.segment !== null && !routes.isReturnUnpriced : from && to;
   const footer = (
-    <SaveBar label={t`Save leg`} result={saveResult} isDisabled={!canSave} onSave={handleSubmit(saveLeg)} />
+    <>
+      {routes.segment && <SelectedWay segment={routes.segment} />}
+      <SaveBar label={t`Save leg`} result={saveResult} isDisabled={!canSave} onSave={handleSubmit(saveLeg)} />
+    </>
   );
   const ownFareButton = (
     <Button
@@ -103,6 +115,15 @@ export function LegForm({ title, trip, initialValues, savedReturn = null, isRetu
       label={t`Enter the fare myself`}
       icon={PencilLine}
       onPress={() => changeKind('own_fare')}
+    />
+  );
+  const travelHints = routes.search && from?.stationId && to?.stationId && (
+    <TravelHints
+      fromStationId={from.stationId}
+      toStationId={to.stationId}
+      date={values.date}
+      search={routes.search}
+      onEnterFare={enterSuggestedFare}
     />
   );
   const hasRoutes = routes.choices.length > 0;
@@ -114,10 +135,12 @@ export function LegForm({ title, trip, initialValues, savedReturn = null, isRetu
         from={from}
         to={to}
         allowsTypedNames
+        allowsSameEndpoint={kind === 'own_fare'}
         contextStationIds={contextStationIds}
         onChange={changeEndpoints}
       />
       {routes.search && !hasRoutes && <NoSegmentsNotice search={routes.search} />}
+      {hasFailedSearch && travelHints}
       {hasFailedSearch && ownFareButton}
       {hasRoutes && <RouteChangeNotice routes={routes} />}
       {hasRoutes && stretches.map((props) => <LastStretchField key={props.end} control={control} {...props} />)}
@@ -141,10 +164,12 @@ export function LegForm({ title, trip, initialValues, savedReturn = null, isRetu
       {hasRoutes && (
         <RouteFields
           routes={routes}
+          passIds={listPassIds(values.date)}
           onSegmentChange={(segmentId) => setValue('segmentId', segmentId, USER_EDIT)}
           onSeatChange={(seat) => setValue('seat', seat, USER_EDIT)}
         />
       )}
+      {hasRoutes && travelHints}
       {kind === 'route' && !hasFailedSearch && ownFareButton}
       {kind === 'own_fare' && !hasTypedName(values) && (
         <Button

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { RouteFilter } from '@/components/segments/RouteFilter';
 import { SeatField } from '@/components/segments/SeatField';
 import { SegmentCard } from '@/components/segments/SegmentCard';
+import { formatTrainNames } from '@/components/segments/segmentText';
 import { AppText } from '@/components/ui/AppText';
 import { Heading } from '@/components/ui/Heading';
 import { Column, Row } from '@/components/ui/Layout';
@@ -14,11 +15,14 @@ import { space } from '@/constants/theme';
 import type { Seat } from '@/constants/tripOptions';
 import type { LegRoutes } from '@/hooks/useLegRoutes';
 import type { RouteFilterOption } from '@/hooks/useSegmentSearch';
+import type { Segment } from '@/models/segments/types';
 import { getLocalName } from '@/utils/i18n';
+import { formatFare } from '@/utils/money';
 import { joinSentences } from '@/utils/sentences';
 
 interface RouteFieldsProps {
   routes: LegRoutes;
+  passIds: readonly string[];
   /** Null selects the first route. */
   onSegmentChange: (segmentId: string | null) => void;
   onSeatChange: (seat: Seat) => void;
@@ -39,8 +43,18 @@ export function RouteChangeNotice({ routes }: { routes: LegRoutes }) {
   );
 }
 
+/** Names the selected way above the Save button, where it is in view however small the screen. */
+export function SelectedWay({ segment }: { segment: Segment }) {
+  const fare = formatFare(segment.totalYen, segment.estimateReasons.length > 0);
+  return (
+    <AppText variant="label" isCentered numberOfLines={1}>
+      {`${fare} · ${formatTrainNames(segment.steps)}`}
+    </AppText>
+  );
+}
+
 /** The ways to go, with the seat choice inside the selected one. */
-export function RouteFields({ routes, onSegmentChange, onSeatChange }: RouteFieldsProps) {
+export function RouteFields({ routes, passIds, onSegmentChange, onSeatChange }: RouteFieldsProps) {
   function changeFilter(option: RouteFilterOption) {
     routes.filter.onChange(option);
     onSegmentChange(null);
@@ -59,6 +73,7 @@ export function RouteFields({ routes, onSegmentChange, onSeatChange }: RouteFiel
             <SegmentCard
               key={segment.id}
               segment={segment}
+              passIds={passIds}
               tags={tags}
               isSelected={isSelected}
               onPress={() => onSegmentChange(segment.id)}

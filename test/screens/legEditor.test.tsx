@@ -78,6 +78,12 @@ describe('a new leg', () => {
     expect(await saveLeg()).toMatchObject([{ date: '2027-03-12' }]);
   });
 
+  test('claims no pass on a trip whose plan in use has none', async () => {
+    await renderEditor(TOKYO_TO_KYOTO, [], { isPlanInUse: true });
+    expect(screen.getByText('Ways to go')).toBeOnTheScreen();
+    expect(screen.queryByText(/Pass covers|Days on the pass/, { includeHiddenElements: true })).toBeNull();
+  });
+
   test('cannot have the same station twice', async () => {
     await renderEditor('new?from=tokyo&to=tokyo');
     expect(screen.getByText(/From and To are the same/)).toBeOnTheScreen();
@@ -233,19 +239,26 @@ test('the fare of a last stretch becomes a leg of its own in each direction', as
 
 describe('an own fare', () => {
   test('is stored for a destination without fares', async () => {
-    const saveLeg = await renderEditor('new?from=takayama&to=shirakawa-go', [], { children: 1 });
+    const saveLeg = await renderEditor('new?from=tokyo&to=naha-airport', [], { children: 1 });
     await pressControl('Enter the fare myself');
     await typeText('Adult fare in yen', '2,800');
     await typeText('Child fare in yen', '１４００');
     expect(await saveLeg()).toMatchObject([
       {
         kind: 'own_fare',
-        to: { stationId: 'shirakawa-go' },
+        to: { stationId: 'naha-airport' },
         fareYen: 2800,
         childFareYen: 1400,
         isCoveredByPass: false,
       },
     ]);
+  });
+
+  test('is one tap from a flight hint', async () => {
+    const saveLeg = await renderEditor('new?from=tokyo&to=naha-airport');
+    await pressControl('Enter a flight instead');
+    await typeText('Adult fare in yen', '12000');
+    expect(await saveLeg()).toMatchObject([{ kind: 'own_fare', mode: 'flight', fareYen: 12000 }]);
   });
 
   test('opens with the adult fare focused', async () => {
@@ -330,6 +343,13 @@ describe('a saved leg', () => {
     await turnSwitchOn('Return journey');
     expect((await saveLeg())[0]).toEqual(legs[0]);
     expect(screen.getByText(/A trip can have up to 200 legs/)).toBeOnTheScreen();
+  });
+
+  test('says when its bus does not run on its day', async () => {
+    const leg = buildRouteLeg('hirayu-onsen~local.hirayu-onsen-kamikochi-bus~kamikochi', 1);
+    await renderEditor(leg.id, [leg]);
+    expect(screen.getAllByText(/runs on this route only from/).length).toBeGreaterThan(0);
+    expect(screen.getByRole('button', { name: 'Save leg' })).toBeEnabled();
   });
 
   test('that is too old to price names the dates that can be', async () => {

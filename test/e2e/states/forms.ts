@@ -12,6 +12,6 @@ export const FORMS_STATES: ScreenState[] = [
   { name: 'Discard changes', url: '/trips/new', steps: ['More adults', 'Back'], text: 'Discard your changes?' },
   { name: 'Add leg, empty', url: '/trips/empty/legs/new', text: 'Return journey' },
   { name: 'Add leg', url: '/trips/empty/legs/new?from=tokyo&to=kyoto', steps: [(page) => page.getByRole('switch').tap()], text: 'The way back costs' },
-  { name: 'Add leg, not covered', url: '/trips/empty/legs/new?from=kanazawa&to=shirakawa-go', text: 'covered yet' },
+  { name: 'Add leg, not covered', url: '/trips/empty/legs/new?from=tokyo&to=naha-airport', text: 'covered yet' },
   { name: 'Edit leg, own fare', url: '/trips/family/legs/bus', steps: [(page) => page.getByLabel('Adult fare').fill('')], text: 'Your own fare' },
 ];
