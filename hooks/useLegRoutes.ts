@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { Service } from '@/models/routing/types';
 import type { Segment, SegmentChoice } from '@/models/segments/types';
@@ -25,7 +25,7 @@ function findMainTrain({ route }: Segment): Service | undefined {
 }
 
 /** Returns a way on the train `trainId` between the stations of `choices`, if a sensible one exists. */
-function findWayByTrain(engine: Engine, choices: readonly SegmentChoice[], trainId: string): Segment | undefined {
+const findWayByTrain = weakMapMemoize((engine: Engine, choices: readonly SegmentChoice[], trainId: string) => {
   const segments = choices.map(({ segment }) => segment);
   const offeredSegment = segments.find(({ route }) => route.rides.some(({ service }) => service.trainId === trainId));
   if (offeredSegment || !segments[0]) return offeredSegment;
@@ -35,7 +35,7 @@ function findWayByTrain(engine: Engine, choices: readonly SegmentChoice[], train
     return undefined;
   const search = engine.findSegments({ ...options, fromStationId, toStationId, trainIds: [trainId] });
   return search.kind === 'found' ? search.choices[0].segment : undefined;
-}
+});
 
 /** Returns the routes that the leg form offers, the selected one, and the way back from it. */
 export function useLegRoutes(input: LegRoutesInput, initialSegmentId: string | null) {
@@ -53,11 +53,9 @@ export function useLegRoutes(input: LegRoutesInput, initialSegmentId: string | n
   const chosenSegment = findSegment(segmentId);
   const isChoiceCurrent: boolean = hasFormEnds(chosenSegment);
   const earlierTrain = chosenSegment && !isChoiceCurrent ? findMainTrain(chosenSegment) : undefined;
-  const earlierTrainId = earlierTrain?.trainId;
-  const sameTrainSegment = useMemo(
-    () => (earlierTrainId ? findWayByTrain(engine, foundChoices, earlierTrainId) : undefined),
-    [engine, foundChoices, earlierTrainId],
-  );
+  const sameTrainSegment = earlierTrain?.trainId
+    ? findWayByTrain(engine, foundChoices, earlierTrain.trainId)
+    : undefined;
   const segment = (isChoiceCurrent ? chosenSegment : sameTrainSegment) ?? foundChoices[0]?.segment ?? null;
 
   // The route that the form opened with is listed first, where it is in view. So is a selected one that was not found.

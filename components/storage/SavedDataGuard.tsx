@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { CorruptDataScreen } from '@/components/settings/lazyScreens';
+import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { useStoreState } from '@/hooks/useStoreState';
 
-import { ErrorBoundary } from './ErrorBoundary';
 import { UnavailableDataScreen } from './UnavailableDataScreen';
 
 /** The routes of the root stack that work without saved data. A tab that needs it has a guard of its own. */

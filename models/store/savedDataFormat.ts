@@ -6,8 +6,6 @@ import { migrateSavedData, versionSchema } from './migrations';
 import { savedDataSchema } from './savedDataSchema';
 import type { SavedData } from './types';
 
-export { SAVED_DATA_KEY } from '@/constants/storageKeys';
-
 /** A change to the stored shape increments this, and adds a migration and a fixture: see docs/storage.md. */
 export const SAVED_DATA_FORMAT_VERSION = 2;
 
