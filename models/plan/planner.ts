@@ -15,7 +15,6 @@ import { solveProblem } from './search/solveProblem';
 /** The limits on the work for one trip, whatever its length. A search that reaches one is no longer exact. */
 const MAX_REROUTED_LEG_COUNT = 40;
 const STATE_BUDGET = 4000;
-const CHAIN_BUDGET = 2000;
 
 export interface FoundPlan<Input extends LegDraft> {
   plan: EvaluatedPlan<Input>;
@@ -74,12 +73,12 @@ export function* createPlanner<Input extends LegDraft>(legs: readonly Input[], t
 
   function buildFullProblem(allowsReroutes: boolean): Task<Problem> {
     const reroutedLegs = new Set(allowsReroutes ? listDearestLegs(trip.legs) : []);
-    return buildProblem(trip, { allowsReroutes, reroutedLegs, chainBudget: CHAIN_BUDGET });
+    return buildProblem(trip, { allowsReroutes, reroutedLegs, includesStopoverTickets: true });
   }
 
   /** Leaves out what is slow to list: reroutes and stopover tickets. */
   function buildQuickProblem(): Task<Problem> {
-    return buildProblem(trip, { allowsReroutes: false, reroutedLegs: new Set(), chainBudget: 0 });
+    return buildProblem(trip, { allowsReroutes: false, reroutedLegs: new Set(), includesStopoverTickets: false });
   }
 
   return { evaluate, solve, buildFullProblem, buildQuickProblem };

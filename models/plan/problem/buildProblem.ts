@@ -6,7 +6,7 @@ import { groupBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
 
 import { createBoughtTicket } from './boughtTickets';
-import { createJourneyCollector } from './journeys';
+import { createJourneyCollector, listUsableJourneys } from './journeys';
 import { listOwnFareOptions, listRouteOptions, type OptionContext } from './legOptions';
 import { listProductOffers } from './productOffers';
 import { listPassRoutes, listReachingPasses, listUsualRoutes } from './reroutes';
@@ -20,8 +20,7 @@ export interface ProblemScope {
   allowsReroutes: boolean;
   /** The legs for which other routes are sought. */
   reroutedLegs: ReadonlySet<PlanLeg>;
-  /** The number of stopover tickets that are tried. */
-  chainBudget: number;
+  includesStopoverTickets: boolean;
 }
 
 /** Lists, by leg index, the passes that are bought or that would pay for themselves if they made their legs free. */
@@ -72,7 +71,7 @@ export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem
   const boughtTickets = boughtHoldings.flatMap((holding) =>
     holding.kind === 'stopover_ticket' ? createBoughtTicket(holding, party, registry) : [],
   );
-  const ticketSources = scope.chainBudget > 0 ? [collector, ...boughtTickets] : boughtTickets;
+  const ticketSources = scope.includesStopoverTickets ? [collector, ...boughtTickets] : boughtTickets;
   const context: OptionContext = {
     party,
     registry,
@@ -96,13 +95,13 @@ export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem
 
   const savingsByEntitlement = groupBy(savings, ({ entitlement }) => entitlement);
   const windows = yield* listWindows(savingsByEntitlement, shop);
-  const productOffers = listProductOffers(windows, savingsByEntitlement, shop, party, registry);
+  const offers = [...listProductOffers(windows, savingsByEntitlement, shop, party, registry), ...boughtTickets.flatMap((ticket) => ticket.listOffers())];
   yield;
-  const stopovers = yield* listStopoverOffers(collector.journeys, party, scope.chainBudget);
+  const stopovers = yield* listStopoverOffers(listUsableJourneys(collector.journeys, options, offers), party);
   const omitsReroutes = scope.allowsReroutes && legs.some((leg) => leg.canReroute && !scope.reroutedLegs.has(leg));
   return {
     options,
-    offers: [...productOffers, ...boughtTickets.flatMap((ticket) => ticket.listOffers()), ...stopovers.offers],
+    offers: [...offers, ...stopovers.offers],
     rights: registry.rights,
     isComplete: stopovers.isComplete && !omitsReroutes,
   };

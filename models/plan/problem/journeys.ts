@@ -11,7 +11,7 @@ import { memoizeByIdentity } from '@/utils/lazy';
 import type { TicketChoice } from './legOptions';
 import type { RightRegistry } from './rights';
 import type { PlanLeg } from './trip';
-import type { Right } from './types';
+import type { Offer, Option, Right } from './types';
 
 /** A JR base fare of one leg that a new stopover ticket can replace. It stands for every train on its track. */
 export interface JrJourney {
@@ -51,4 +51,18 @@ export function createJourneyCollector(party: Party, { getRight }: RightRegistry
   }
 
   return { journeys, listChoices };
+}
+
+/** Leaves out the journeys that exist only beside a pass or ticket that none of `offers` gives. */
+export function listUsableJourneys(
+  journeys: readonly JrJourney[],
+  options: readonly (readonly Option[])[],
+  offers: readonly Offer[],
+): JrJourney[] {
+  const offeredRights = new Set(journeys.map(({ right }) => right));
+  for (const { rights } of offers) for (const right of rights) offeredRights.add(right);
+  const isUsable = ({ needs }: Option) => needs.every(({ rights }) => rights.some((right) => offeredRights.has(right)));
+  return journeys.filter(({ leg, right }) =>
+    options[leg.index]!.some((option) => option.needs.some(({ rights }) => rights[0] === right) && isUsable(option)),
+  );
 }

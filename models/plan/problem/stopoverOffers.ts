@@ -1,96 +1,131 @@
-import QuickLRU from 'quick-lru';
-
-import type { Fare } from '@/models/passes/fares';
 import { getPurchaseEffortYen } from '@/models/plan/costs';
-import { canFollow, type Chain, extendChain, startChain } from '@/models/tariff/stopovers/chain';
-import { buildStopoverTicket, countStopoverDays } from '@/models/tariff/stopovers/ticket';
-import { getRangeTenthsKm } from '@/models/tariff/stopovers/track';
-import { includeCityZones, MIN_USE_TENTHS_KM } from '@/models/tariff/stopovers/uses';
-import { sumFares, sumForParty } from '@/models/trips/party';
+import type { Chain } from '@/models/tariff/stopovers/chain';
+import { buildStopoverTicket, getMaxValidDayCount } from '@/models/tariff/stopovers/ticket';
+import type { Track, TrackRange } from '@/models/tariff/stopovers/track';
+import { includeCityZones } from '@/models/tariff/stopovers/uses';
+import { getHeadcount, sumFares } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
 import { findJourneyTrack, listSideFares, priceStopoverTicket, splitFare } from '@/models/trips/stopoverFares';
-import { sumBy } from '@/utils/collections';
-import { memoizeByIdentity } from '@/utils/lazy';
+import type { IsoDate } from '@/utils/dates';
+import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
 import { NO_EXCLUSION } from './exclusions';
 import { formatJourneyId, type JrJourney } from './journeys';
+import {
+  findSuccessor,
+  iterateCandidates,
+  MAX_VALID_DAY_COUNT,
+  type Successor,
+  type TicketCandidate,
+} from './ticketCandidates';
 import type { Offer } from './types';
 
-/** The validity of a ticket of 3,200 km, which is longer than Japan. */
-const MAX_VALID_DAY_COUNT = 17;
+/** The limits on the work for one trip: the pairs of journeys that are compared, and the tickets that are priced. */
+const MAX_PAIR_COUNT = 8000;
+const MAX_CANDIDATE_COUNT = 1500;
 
-/** The most that measuring from city centres adds to the distance of a ticket. */
-const MAX_CITY_ZONE_TENTHS_KM = 500;
-
-interface Candidate {
-  chain: Chain;
-  journeys: readonly JrJourney[];
+/** What is kept of a priced ticket. Its route is too large to keep for each candidate. */
+interface Quote {
+  validDayCount: number;
+  adultYen: number;
+  childYen: number;
+  /** The ranges of the chain, with the rides that its city zones include. */
+  ranges: readonly TrackRange[];
 }
 
-export const stats = { chains: 0, priced: 0, journeys: 0, offers: 0 };
-
-function mayBeValid({ chain, journeys }: Candidate): boolean {
-  const maxTenthsKm = sumBy(chain.ranges, getRangeTenthsKm) + MAX_CITY_ZONE_TENTHS_KM;
-  return journeys.at(-1)!.leg.day - journeys[0]!.leg.day < countStopoverDays(maxTenthsKm);
-}
-
-function createOffer({ chain, journeys }: Candidate, party: Party): Offer | null {
-  stats.priced++;
-  const firstLeg = journeys[0]!.leg;
+function quoteChain(chain: Chain, date: IsoDate): Quote | null {
   const ticket = buildStopoverTicket(chain);
-  if (!ticket || journeys.at(-1)!.leg.day - firstLeg.day >= ticket.validDayCount) return null;
-  const fare = priceStopoverTicket(ticket, firstLeg.leg.date);
-  const splits = journeys.map((journey, index) =>
-    splitFare(journey.fare, includeCityZones(ticket, chain.ranges[index]!), journey.datedRoute),
-  );
-  if (!fare || !splits.every((split) => split !== null)) return null;
-  const hasReservedSeat = splits.some((split) => split.hasReservedSeat);
-  const yen = sumForParty({ ...fare, hasReservedSeat }, party) + sumFares(splits.flatMap(listSideFares), party);
-  if (yen >= sumBy(journeys, ({ fareYen }) => fareYen)) return null;
-  const segmentIds = chain.ranges.map(({ track }) => formatJourneyId(track.rides));
-  if (!segmentIds.every(findJourneyTrack)) return null;
-  stats.offers++;
+  const fare = ticket && priceStopoverTicket(ticket, date);
+  if (!fare) return null;
+  const ranges = chain.ranges.map((range) => includeCityZones(ticket, range));
+  return { validDayCount: ticket.validDayCount, adultYen: fare.adult.yen, childYen: fare.getChild().yen, ranges };
+}
+
+const getQuoter = memoizeByIdentity((chain: Chain) => memoizeByValue((date: IsoDate) => quoteChain(chain, date)));
+
+/** Returns null for rides that no segment id describes, such as those that end where the train only changes crew. */
+const findStoredId = memoizeByIdentity(({ rides }: Track) => {
+  const segmentId = formatJourneyId(rides);
+  return findJourneyTrack(segmentId) && segmentId;
+});
+
+/** Returns null if the ticket is invalid, has no price, or costs no less than the fares that it replaces. */
+function createOffer({ chain, journeys }: TicketCandidate, party: Party): Offer | null {
+  const firstLeg = journeys[0]!.leg;
+  const dayCount = journeys.at(-1)!.leg.day - firstLeg.day + 1;
+  const quote = dayCount <= getMaxValidDayCount(chain) && getQuoter(chain)(firstLeg.leg.date);
+  if (!quote || dayCount > quote.validDayCount) return null;
+
+  let sideFaresYen = 0;
+  let replacedYen = 0;
+  let hasReservedSeat = false;
+  for (const [index, journey] of journeys.entries()) {
+    if (!journey) continue;
+    const split = splitFare(journey.fare, quote.ranges[index]!, journey.datedRoute);
+    if (!split) return null;
+    sideFaresYen += sumFares(listSideFares(split), party);
+    replacedYen += journey.fareYen;
+    hasReservedSeat ||= split.hasReservedSeat;
+  }
+  const { adultCount, childCount } = getHeadcount(party, hasReservedSeat);
+  const yen = adultCount * quote.adultYen + childCount * quote.childYen + sideFaresYen;
+  if (yen >= replacedYen) return null;
+
+  const segmentIds = chain.ranges.map(({ track }) => findStoredId(track));
+  if (!segmentIds.every((segmentId) => segmentId !== null)) return null;
   return {
     purchase: { kind: 'stopover_ticket', segmentIds, startDate: firstLeg.leg.date, isBought: false },
     entitlement: null,
     yen,
     effortYen: getPurchaseEffortYen(null),
-    rights: journeys.map(({ right }) => right),
+    rights: journeys.filter((journey) => journey !== null).map(({ right }) => right),
     exclusion: NO_EXCLUSION,
   };
 }
 
-export function* listStopoverOffers(journeys: readonly JrJourney[], party: Party, chainBudget: number) {
-  const maxChainsPerJourney = chainBudget;
-  stats.journeys += journeys.length;
-  const listSuccessors = memoizeByIdentity(({ leg, track }: JrJourney) =>
-    journeys.filter(
-      (next) =>
-        next.leg.index > leg.index && next.leg.day - leg.day < MAX_VALID_DAY_COUNT && canFollow(track, next.track),
-    ),
-  );
-  function listExtensions(candidate: Candidate): Candidate[] {
-    return listSuccessors(candidate.journeys.at(-1)!).flatMap((next) => {
-      const chain =
-        next.leg.day - candidate.journeys[0]!.leg.day < MAX_VALID_DAY_COUNT && extendChain(candidate.chain, next.track);
-      const isUsable = chain && chain.ranges.slice(-2).every((range) => getRangeTenthsKm(range) >= MIN_USE_TENTHS_KM);
-      return isUsable ? { chain, journeys: [...candidate.journeys, next] } : [];
-    });
-  }
-  const offers: Offer[] = [];
+function* listSuccessors(journeys: readonly JrJourney[]) {
+  const maxLaterCount = Math.ceil(MAX_PAIR_COUNT / journeys.length);
+  const successors = new Map<JrJourney, Successor[]>();
   let isComplete = true;
   for (const journey of journeys) {
-    const candidates = listExtensions({ chain: startChain(journey.track), journeys: [journey] });
-    for (let index = 0; index < Math.min(candidates.length, maxChainsPerJourney); index++) {
-      const candidate = candidates[index]!;
-      stats.chains++;
-      candidates.push(...listExtensions(candidate));
-      const offer = mayBeValid(candidate) && createOffer(candidate, party);
-      if (offer) offers.push(offer);
-      yield;
+    const { index, day } = journey.leg;
+    const laterJourneys = journeys.filter(({ leg }) => leg.index > index && leg.day - day < MAX_VALID_DAY_COUNT);
+    isComplete &&= laterJourneys.length <= maxLaterCount;
+    const found: Successor[] = [];
+    for (const later of laterJourneys.slice(0, maxLaterCount)) {
+      const successor = findSuccessor(journey, later);
+      if (successor) found.push(successor);
+      if (successor?.bridge) yield;
     }
-    isComplete &&= candidates.length <= maxChainsPerJourney;
+    successors.set(journey, found);
+    yield;
   }
+  return { successors, isComplete };
+}
+
+/**
+ * Lists each valid JR ticket that joins two or more of `journeys` and saves money. An offer's price includes its side
+ * fares. Other legs, such as day trips, may lie between its journeys.
+ */
+export function* listStopoverOffers(
+  journeys: readonly JrJourney[],
+  party: Party,
+): Task<{ offers: Offer[]; isComplete: boolean }> {
+  const { successors, isComplete } = yield* listSuccessors(journeys);
+  const offers: Offer[] = [];
+  let candidateCount = 0;
+  // Each journey gives one candidate in turn, so that the limit falls evenly on the whole trip.
+  const sources = journeys.map((journey) => iterateCandidates(journey, successors));
+  for (const source of sources) {
+    const candidate = source.next().value;
+    if (!candidate) continue;
+    if (++candidateCount > MAX_CANDIDATE_COUNT) return { offers, isComplete: false };
+    sources.push(source);
+    const offer = createOffer(candidate, party);
+    if (offer) offers.push(offer);
+    yield;
+  }
+  Object.assign((globalThis as any).S ?? {}, { j: journeys.length, c: candidateCount, o: offers.length }); // DEBUG
   return { offers, isComplete };
 }

@@ -44,9 +44,7 @@ const getMeetingFinder = memoizeByIdentity((earlier: Track) =>
   memoizeByIdentity((later: Track) => findMeeting(earlier, later)),
 );
 
-export function startChain(track: Track): Chain {
-  return { ranges: [getWholeRange(track)], isClosed: false };
-}
+export const startChain = memoizeByIdentity((track: Track): Chain => ({ ranges: [getWholeRange(track)], isClosed: false }));
 
 /** True if some chain that ends with `earlier` can go on with `later`. */
 export function canFollow(earlier: Track, later: Track): boolean {
@@ -54,8 +52,7 @@ export function canFollow(earlier: Track, later: Track): boolean {
   return junction !== undefined && junction.earlierIndex > 0 && junction.laterIndex < later.stationIds.length - 1;
 }
 
-/** Returns null if `track` does not lead on from the last track of `chain`. */
-export function extendChain(chain: Chain, track: Track): Chain | null {
+function buildExtension(chain: Chain, track: Track): Chain | null {
   const lastRange = chain.ranges.at(-1)!;
   if (chain.isClosed || !canFollow(lastRange.track, track)) return null;
   const { earlierIndex, laterIndex: firstIndex } = getMeetingFinder(lastRange.track)(track).junction!;
@@ -75,4 +72,11 @@ export function extendChain(chain: Chain, track: Track): Chain | null {
   }
   ranges.push({ track, firstIndex, lastIndex: Math.min(closingIndex, track.stationIds.length - 1) });
   return { ranges, isClosed: closingIndex < Infinity };
+}
+
+const getExtender = memoizeByIdentity((chain: Chain) => memoizeByIdentity((track: Track) => buildExtension(chain, track)));
+
+/** Returns null if `track` does not lead on from the last track of `chain`. The same tracks give the same instance. */
+export function extendChain(chain: Chain, track: Track): Chain | null {
+  return getExtender(chain)(track);
 }

@@ -2,9 +2,10 @@ import type { CityZone } from '@/models/content/schemas/jrFares';
 import { buildJrTicket, type JrTicket } from '@/models/tariff/jr/tickets';
 import { getOperatingTenthsKm } from '@/models/tariff/jr/track';
 import { createRideGroup } from '@/models/tariff/rideGroups';
+import { sumBy } from '@/utils/collections';
 
 import type { Chain } from './chain';
-import { sliceTrack } from './track';
+import { getRangeTenthsKm, sliceTrack } from './track';
 
 /** A one-way JR base ticket on which the holder may leave the gates and go on later. */
 export interface StopoverTicket extends JrTicket {
@@ -17,9 +18,17 @@ export interface StopoverTicket extends JrTicket {
 const MAX_ONE_DAY_TENTHS_KM = 1000;
 const TENTHS_KM_PER_VALID_DAY = 2000;
 
+/** The most that measuring from city centres adds to the distance of a ticket. */
+const MAX_CITY_ZONE_TENTHS_KM = 500;
+
 /** Returns the days on which a ticket of this length allows stopovers: 0 up to 100 km. */
-export function countStopoverDays(tenthsKm: number): number {
+function countStopoverDays(tenthsKm: number): number {
   return tenthsKm > MAX_ONE_DAY_TENTHS_KM ? Math.ceil(tenthsKm / TENTHS_KM_PER_VALID_DAY) + 1 : 0;
+}
+
+/** A quick upper bound on the `validDayCount` of a ticket for `chain`. */
+export function getMaxValidDayCount({ ranges }: Chain): number {
+  return countStopoverDays(sumBy(ranges, getRangeTenthsKm) + MAX_CITY_ZONE_TENTHS_KM);
 }
 
 export function isInZone(zone: CityZone | null, stationId: string): boolean {
