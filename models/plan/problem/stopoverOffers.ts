@@ -1,6 +1,7 @@
 import { getPurchaseEffortYen } from '@/models/plan/costs';
+import { getTravellerAmount } from '@/models/tariff/childFares';
 import type { Chain } from '@/models/tariff/stopovers/chain';
-import { buildStopoverTicket, getMaxValidDayCount } from '@/models/tariff/stopovers/ticket';
+import { buildStopoverTicket, mayBeValid } from '@/models/tariff/stopovers/ticket';
 import type { Track, TrackRange } from '@/models/tariff/stopovers/track';
 import { includeCityZones } from '@/models/tariff/stopovers/uses';
 import { getHeadcount, sumFares } from '@/models/trips/party';
@@ -13,6 +14,8 @@ import type { Task } from '@/utils/task';
 import { NO_EXCLUSION } from './exclusions';
 import { formatJourneyId, type JrJourney } from './journeys';
 import {
+  type Continuation,
+  createContinuation,
   findSuccessor,
   iterateCandidates,
   MAX_VALID_DAY_COUNT,
@@ -39,7 +42,7 @@ function quoteChain(chain: Chain, date: IsoDate): Quote | null {
   const fare = ticket && priceStopoverTicket(ticket, date);
   if (!fare) return null;
   const ranges = chain.ranges.map((range) => includeCityZones(ticket, range));
-  return { validDayCount: ticket.validDayCount, adultYen: fare.adult.yen, childYen: fare.getChild().yen, ranges };
+  return { validDayCount: ticket.validDayCount, adultYen: fare.adult.yen, childYen: getTravellerAmount(fare.adult, 'child', 'down').yen, ranges };
 }
 
 const getQuoter = memoizeByIdentity((chain: Chain) => memoizeByValue((date: IsoDate) => quoteChain(chain, date)));
@@ -54,7 +57,7 @@ const findStoredId = memoizeByIdentity(({ rides }: Track) => {
 function createOffer({ chain, journeys }: TicketCandidate, party: Party): Offer | null {
   const firstLeg = journeys[0]!.leg;
   const dayCount = journeys.at(-1)!.leg.day - firstLeg.day + 1;
-  const quote = dayCount <= getMaxValidDayCount(chain) && getQuoter(chain)(firstLeg.leg.date);
+  const quote = mayBeValid(chain, dayCount) && getQuoter(chain)(firstLeg.leg.date);
   if (!quote || dayCount > quote.validDayCount) return null;
 
   let sideFaresYen = 0;
@@ -84,24 +87,24 @@ function createOffer({ chain, journeys }: TicketCandidate, party: Party): Offer 
   };
 }
 
-function* listSuccessors(journeys: readonly JrJourney[]) {
+function* listContinuations(journeys: readonly JrJourney[]) {
   const maxLaterCount = Math.ceil(MAX_PAIR_COUNT / journeys.length);
-  const successors = new Map<JrJourney, Successor[]>();
+  const continuations = new Map<JrJourney, Continuation>();
   let isComplete = true;
-  for (const journey of journeys) {
+  for (const journey of [...journeys].reverse()) {
     const { index, day } = journey.leg;
     const laterJourneys = journeys.filter(({ leg }) => leg.index > index && leg.day - day < MAX_VALID_DAY_COUNT);
     isComplete &&= laterJourneys.length <= maxLaterCount;
-    const found: Successor[] = [];
+    const successors: Successor[] = [];
     for (const later of laterJourneys.slice(0, maxLaterCount)) {
       const successor = findSuccessor(journey, later);
-      if (successor) found.push(successor);
+      if (successor) successors.push(successor);
       if (successor?.bridge) yield;
     }
-    successors.set(journey, found);
+    continuations.set(journey, createContinuation(journey, successors, continuations));
     yield;
   }
-  return { successors, isComplete };
+  return { continuations, isComplete };
 }
 
 /**
@@ -112,11 +115,11 @@ export function* listStopoverOffers(
   journeys: readonly JrJourney[],
   party: Party,
 ): Task<{ offers: Offer[]; isComplete: boolean }> {
-  const { successors, isComplete } = yield* listSuccessors(journeys);
+  const { continuations, isComplete } = yield* listContinuations(journeys);
   const offers: Offer[] = [];
   let candidateCount = 0;
   // Each journey gives one candidate in turn, so that the limit falls evenly on the whole trip.
-  const sources = journeys.map((journey) => iterateCandidates(journey, successors));
+  const sources = journeys.map((journey) => iterateCandidates(journey, continuations));
   for (const source of sources) {
     const candidate = source.next().value;
     if (!candidate) continue;

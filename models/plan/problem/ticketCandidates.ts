@@ -5,9 +5,11 @@ import { findRoute } from '@/models/routing/findRoute';
 import type { RideFilter } from '@/models/routing/types';
 import { formatSegmentId } from '@/models/segments/segmentId';
 import { canFollow, type Chain, extendChain, startChain } from '@/models/tariff/stopovers/chain';
+import { getMinRiddenTenthsKm, TENTHS_KM_PER_VALID_DAY } from '@/models/tariff/stopovers/ticket';
 import { getRangeTenthsKm, type Track } from '@/models/tariff/stopovers/track';
 import { MIN_USE_TENTHS_KM } from '@/models/tariff/stopovers/uses';
 import { findJourneyTrack } from '@/models/trips/stopoverFares';
+import { getRequired, sumBy } from '@/utils/collections';
 import { getDistanceKm } from '@/utils/distance';
 
 import type { JrJourney } from './journeys';
@@ -25,6 +27,15 @@ export interface Successor {
   /** Track that joins the two journeys and is not ridden, as when a private railway leads from Kyoto to Osaka. */
   bridge: Track | null;
 }
+
+export interface Continuation {
+  /** In leg order. */
+  successors: readonly Successor[];
+  /** The most that further journeys can lengthen a ticket, beyond the length that their days need. */
+  spareTenthsKm: number;
+}
+
+type Continuations = ReadonlyMap<JrJourney, Continuation>;
 
 /** The validity of a ticket of 3,200 km, which is longer than Japan. */
 export const MAX_VALID_DAY_COUNT = 17;
@@ -58,6 +69,20 @@ export function findSuccessor({ track }: JrJourney, journey: JrJourney): Success
   return bridge && canFollow(track, bridge) && canFollow(bridge, journey.track) ? { journey, bridge } : null;
 }
 
+/** `continuations` must hold every journey of `successors`. */
+export function createContinuation(
+  { leg }: JrJourney,
+  successors: readonly Successor[],
+  continuations: Continuations,
+): Continuation {
+  const spares = successors.map(({ journey, bridge }) => {
+    const addedTenthsKm = journey.track.tenthsKm.at(-1)! + (bridge?.tenthsKm.at(-1) ?? 0);
+    const neededTenthsKm = (journey.leg.day - leg.day) * TENTHS_KM_PER_VALID_DAY;
+    return addedTenthsKm - neededTenthsKm + getRequired(continuations, journey).spareTenthsKm;
+  });
+  return { successors, spareTenthsKm: Math.max(0, ...spares) };
+}
+
 function extendCandidate(candidate: TicketCandidate, { journey, bridge }: Successor): TicketCandidate | null {
   const bridgedChain = bridge ? extendChain(candidate.chain, bridge) : candidate.chain;
   const chain = bridgedChain && extendChain(bridgedChain, journey.track);
@@ -73,15 +98,18 @@ function extendCandidate(candidate: TicketCandidate, { journey, bridge }: Succes
  */
 export function* iterateCandidates(
   first: JrJourney,
-  successors: ReadonlyMap<JrJourney, readonly Successor[]>,
+  continuations: Continuations,
 ): Generator<TicketCandidate, undefined> {
   const candidates: TicketCandidate[] = [{ chain: startChain(first.track), journeys: [first] }];
   // The loop also visits the candidates that it appends.
   for (const candidate of candidates) {
-    for (const successor of successors.get(candidate.journeys.at(-1)!) ?? []) {
-      if (successor.journey.leg.day - first.leg.day >= MAX_VALID_DAY_COUNT) break;
+    for (const successor of getRequired(continuations, candidate.journeys.at(-1)!).successors) {
+      const dayCount = successor.journey.leg.day - first.leg.day + 1;
+      if (dayCount > MAX_VALID_DAY_COUNT) break;
       const extension = extendCandidate(candidate, successor);
       if (!extension) continue;
+      const { spareTenthsKm } = getRequired(continuations, successor.journey);
+      if (sumBy(extension.chain.ranges, getRangeTenthsKm) + spareTenthsKm <= getMinRiddenTenthsKm(dayCount)) continue;
       if (!extension.chain.isClosed) candidates.push(extension);
       yield extension;
     }

@@ -16,7 +16,7 @@ export interface StopoverTicket extends JrTicket {
 }
 
 const MAX_ONE_DAY_TENTHS_KM = 1000;
-const TENTHS_KM_PER_VALID_DAY = 2000;
+export const TENTHS_KM_PER_VALID_DAY = 2000;
 
 /** The most that measuring from city centres adds to the distance of a ticket. */
 const MAX_CITY_ZONE_TENTHS_KM = 500;
@@ -26,9 +26,16 @@ function countStopoverDays(tenthsKm: number): number {
   return tenthsKm > MAX_ONE_DAY_TENTHS_KM ? Math.ceil(tenthsKm / TENTHS_KM_PER_VALID_DAY) + 1 : 0;
 }
 
-/** A quick upper bound on the `validDayCount` of a ticket for `chain`. */
-export function getMaxValidDayCount({ ranges }: Chain): number {
-  return countStopoverDays(sumBy(ranges, getRangeTenthsKm) + MAX_CITY_ZONE_TENTHS_KM);
+/** Returns the ridden length that a ticket must exceed to allow stopovers for `dayCount` days. */
+export function getMinRiddenTenthsKm(dayCount: number): number {
+  return (dayCount - 2) * TENTHS_KM_PER_VALID_DAY - MAX_CITY_ZONE_TENTHS_KM;
+}
+
+/** A quick test that every chain passes whose ticket allows stopovers for `dayCount` days. */
+export function mayBeValid({ ranges }: Chain, dayCount: number): boolean {
+  const { suburbanArea } = ranges[0]!.track;
+  if (suburbanArea && ranges.every(({ track }) => track.suburbanArea === suburbanArea)) return false;
+  return countStopoverDays(sumBy(ranges, getRangeTenthsKm) + MAX_CITY_ZONE_TENTHS_KM) >= dayCount;
 }
 
 export function isInZone(zone: CityZone | null, stationId: string): boolean {

@@ -4,6 +4,7 @@ import { sumTenthsKm } from '@/models/content/lineSections';
 import type { Section } from '@/models/content/types';
 import { sliceRide } from '@/models/routing/rides';
 import type { Ride } from '@/models/routing/types';
+import { findSuburbanArea, type SuburbanArea } from '@/models/tariff/jr/suburbanAreas';
 import { getRiddenPath, type TrackPath } from '@/models/tariff/jr/track';
 import { createRideGroup, type RideGroup } from '@/models/tariff/rideGroups';
 
@@ -16,6 +17,7 @@ export interface Track extends TrackPath {
   addOnTenthsKm: readonly number[];
   /** The later index of a station that is passed twice. */
   indexByStationId: ReadonlyMap<string, number>;
+  suburbanArea: SuburbanArea | undefined;
 }
 
 /** The stations of a track from `firstIndex` to `lastIndex`, inclusive. */
@@ -44,7 +46,7 @@ export function buildTrack(rides: readonly Ride[]): Track {
     addOnTenthsKm.push(addOnTenthsKm[index]! + (STANDARD_FARE_OPERATOR_IDS.has(edge.operatorId) ? 0 : edge.tenthsKm));
     indexByStationId.set(stationIds[index + 1]!, index + 1);
   });
-  return { rides, stationIds, edges, tenthsKm, addOnTenthsKm, indexByStationId };
+  return { rides, stationIds, edges, tenthsKm, addOnTenthsKm, indexByStationId, suburbanArea: findSuburbanArea(rides) };
 }
 
 /** Equal rides usually get the same instance, so that results can be cached by its identity. */
