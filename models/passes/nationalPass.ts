@@ -1,11 +1,9 @@
 import type { PassClass, PassDays } from '@/constants/tripOptions';
 import type { RideFilter } from '@/models/routing/types';
-import type { IsoDate } from '@/utils/dates';
 
 import { findPass, listProducts } from './catalog';
 import { getPassFilter } from './coverage';
-import { listPricesInForce } from './sales';
-import type { Pass, PassPrice, PassSeller, Product } from './types';
+import type { Pass, Product } from './types';
 
 export { priceWithNationalPass } from './legacyCharge';
 
@@ -24,14 +22,4 @@ export function getNationalPassPurchaseUrl(): string {
 /** Returns the filter of the rides that cost a holder nothing, which excludes Nozomi and Mizuho. */
 export function getNationalPassFilter(): RideFilter {
   return getPassFilter(getNationalPass('ordinary'));
-}
-
-/** @deprecated */
-export function getNationalPassPrice(query: {
-  passDays: PassDays;
-  passClass: PassClass;
-  seller: PassSeller;
-  date: IsoDate;
-}): PassPrice {
-  return listPricesInForce(getNationalProduct(query), query.date).find((row) => row.seller === query.seller)!;
 }

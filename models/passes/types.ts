@@ -46,10 +46,3 @@ export interface PassCharge {
   rideCoverages: readonly PassCoverage[];
   estimateReasons: readonly EstimateReason[];
 }
-
-export type PassSeller = 'official' | 'agency';
-
-export interface PassPrice {
-  adultYen: number;
-  childYen: number;
-}

@@ -1,4 +1,3 @@
-export { listComparedProducts } from './legacy/comparedProducts';
-export { searchPlan } from './legacy/findPlan';
 export { searchBestPlan } from './planner';
 export { findAdvice, searchAdvice } from './searchAdvice';
+export { listProductGroups as listComparedProducts } from '@/models/passes';

@@ -1,8 +1,5 @@
-export { judgeTrip } from './judgement';
-export { priceLeg } from './legPricing';
-export { buildQuickTrip, listStopCities, suggestTripName } from './quickTrip';
+export { buildQuickTrip, listStopCities } from './quickTrip';
 export { createStop } from './stops';
-export { getUncoveredYen } from './legacyVerdict';
 export { evaluatePlan } from './evaluation/evaluatePlan';
 export { evaluateSegment } from './evaluation/evaluateSegment';
 export { getHeadcount } from './party';

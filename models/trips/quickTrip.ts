@@ -1,4 +1,3 @@
-import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { TRIP_DEFAULTS } from '@/constants/tripDefaults';
 import { DEFAULT_SEATS } from '@/constants/tripOptions';
 import { getStation } from '@/models/content/network';
@@ -8,8 +7,6 @@ import { findSegments } from '@/models/segments';
 import { runTask } from '@/utils/task';
 
 import { evaluatePlan } from './evaluation/evaluatePlan';
-import { judgeTrip } from './judgement';
-import { priceLeg } from './legPricing';
 import { type Journey, listJourneys } from './stops';
 import type { LegDraft, QuickAssumptions, QuickTrip, Stop, TripSettings } from './types';
 import { findCheapestFix, listBestWindows } from './verdict/windows';
@@ -22,7 +19,7 @@ function draftLeg(journey: Journey, { passClass }: QuickAssumptions): LegDraft |
   return search.kind === 'found' ? { ...journey, kind: 'route', segmentId: search.choices[0].segment.id, seat } : null;
 }
 
-/** Routes and judges an itinerary of stops, at its best pass length and start date. */
+/** Routes an itinerary of stops, and picks the national pass's best length and start date. */
 export function buildQuickTrip(stops: readonly Stop[], assumptions: QuickAssumptions): QuickTrip {
   const legs: LegDraft[] = [];
   for (const journey of listJourneys(stops, assumptions.startDate)) {
@@ -32,8 +29,6 @@ export function buildQuickTrip(stops: readonly Stop[], assumptions: QuickAssumpt
         kind: 'no_route',
         from: getStation(journey.fromStationId),
         to: getStation(journey.toStationId),
-        fromName: getStation(journey.fromStationId).nameEn,
-        toName: getStation(journey.toStationId).nameEn,
       };
     }
     legs.push(leg);
@@ -43,23 +38,11 @@ export function buildQuickTrip(stops: readonly Stop[], assumptions: QuickAssumpt
   const terms = { ...defaults, today: defaults.startDate };
   const windows = legs.length > 0 ? runTask(listBestWindows(evaluatePlan(legs, [], terms), terms)) : [];
   const settings = { ...defaults, ...findCheapestFix(windows)?.settings };
-  const legPrices = legs.map((leg) => priceLeg(leg, assumptions));
-  return { kind: 'routed', settings, legs, result: judgeTrip(settings, legPrices) };
+  return { kind: 'routed', settings, legs };
 }
 
 /** Lists the distinct cities of `stops`, which a trip is named after. */
 export function listStopCities(stops: readonly Stop[]): PlaceName[] {
   const stations = stops.map((stop) => getStation(stop.stationId)).filter((station) => station.area !== 'airports');
   return [...new Set(stations.map(getLocality))];
-}
-
-/** Names a trip after its first cities: "Tokyo, Kyoto, Hiroshima and Osaka". */
-export function suggestTripName(stops: readonly Stop[]): string {
-  const cityNames = listStopCities(stops).map(({ nameEn }) => nameEn);
-  if (cityNames.length <= 1) return cityNames[0] ?? 'Japan';
-
-  const fullName = `${cityNames.slice(0, -1).join(', ')} and ${cityNames.at(-1)}`;
-  return fullName.length <= MAX_NAME_LENGTH
-    ? fullName
-    : `${cityNames.slice(0, 2).join(', ')} and ${cityNames.length - 2} more`;
 }

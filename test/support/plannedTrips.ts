@@ -1,6 +1,6 @@
 import { TRIP_DEFAULTS } from '@/constants/tripDefaults';
+import { findProduct } from '@/models/passes';
 import { findSegments } from '@/models/segments';
-import { priceLeg } from '@/models/trips/legPricing';
 import { addIsoDays } from '@/utils/dates';
 
 import { buildLeg, buildTrip } from './savedData';
@@ -21,13 +21,28 @@ export function buildLegDraft(
   return { ...fields, kind: 'route', segmentId: search.choices[0].segment.id, isReturn: false };
 }
 
-/** Each of `legInputs` is a text for `buildLegDraft` or a leg draft. Returns the arguments of `findPlan`. */
-export function buildPricedTrip(legInputs, { seat, operatorIds, ...overrides } = {}) {
-  const settings = { ...DEFAULT_SETTINGS, ...overrides };
+/** Each of `legInputs` is a text for `buildLegDraft` or a leg draft. Returns the arguments of `findAdvice`. */
+export function buildPlanInput(legInputs, { seat, operatorIds, ...overrides } = {}) {
+  const terms = { ...DEFAULT_SETTINGS, today: '2027-02-20', ...overrides };
   const drafts = legInputs.map((input) =>
-    typeof input === 'string' ? buildLegDraft(input, { startDate: settings.startDate, seat, operatorIds }) : input,
+    typeof input === 'string' ? buildLegDraft(input, { startDate: terms.startDate, seat, operatorIds }) : input,
   );
-  return [settings, drafts.map((draft) => priceLeg(draft, settings))];
+  return [drafts, terms];
+}
+
+const getTripDate = (dayNumber: number) => addIsoDays(DEFAULT_SETTINGS.startDate, dayNumber - 1);
+
+/** Builds the purchase of a pass or visitor ticket that starts on the 1-based `dayNumber` of the default trip. */
+export function buildPurchase(productId: string, dayNumber = 1, overrides = {}) {
+  const kind = findProduct(productId)?.kind ?? 'pass';
+  return { kind, productId, startDate: getTripDate(dayNumber), isBought: false, ...overrides };
+}
+
+/** Builds the purchase of one JR ticket for the legs `legTexts`, from the day of the first. */
+export function buildStopoverPurchase(legTexts: string[], overrides = {}) {
+  const legs = legTexts.map((legText) => buildLegDraft(legText));
+  const segmentIds = legs.map(({ segmentId }) => segmentId);
+  return { kind: 'stopover_ticket', segmentIds, startDate: legs[0].date, isBought: false, ...overrides };
 }
 
 /** Returns the saved data of the default trip with one leg for each of `legTexts`. */

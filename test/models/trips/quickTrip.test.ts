@@ -1,11 +1,16 @@
 import { COMMON_STOPS } from '@/constants/commonStops';
-import { buildQuickTrip, createStop, suggestTripName } from '@/models/trips';
+import { assessTrip, buildQuickTrip, createStop, listStopCities } from '@/models/trips';
 import { listJourneys } from '@/models/trips/stops';
 
 const assumptions = { startDate: '2027-03-05', adults: 1, children: 0, passClass: 'ordinary' };
 const classicStops = ['narita-airport-terminal-1', 'tokyo', 'kyoto', 'hiroshima', 'osaka', 'tokyo'].map(createStop);
 
 const createDayTrip = (stationId) => ({ ...createStop(stationId), isDayTrip: true });
+
+function assessStops(stops) {
+  const { legs, settings } = buildQuickTrip(stops, assumptions);
+  return assessTrip(legs, { ...settings, today: settings.startDate });
+}
 
 function describeJourneys(stops) {
   return listJourneys(stops, '2027-03-01').map(
@@ -39,7 +44,7 @@ test('tapping the base again after a day trip adds no journey', () => {
 });
 
 test('the classic stops cost 53,110 yen', () => {
-  expect(buildQuickTrip(classicStops, assumptions).result.verdict.payPerRideYen).toBe(53110);
+  expect(assessStops(classicStops).verdict.payPerRideYen).toBe(53110);
 });
 
 test('the pass starts on the first shinkansen day when it cannot also cover the airport', () => {
@@ -51,15 +56,9 @@ test('the pass starts on the first shinkansen day when it cannot also cover the 
 
 test('a tour of every common stop has a verdict', () => {
   const stops = COMMON_STOPS.map(({ stationId }) => createStop(stationId));
-  expect(buildQuickTrip(stops, assumptions).result.kind).toBe('judged');
+  expect(assessStops(stops).kind).toBe('judged');
 });
 
-test('a trip is named after its cities', () => {
-  expect(suggestTripName(classicStops)).toBe('Tokyo, Kyoto, Hiroshima and Osaka');
-});
-
-test('a long list of cities is shortened to fit a trip name', () => {
-  expect(suggestTripName(COMMON_STOPS.map(({ stationId }) => createStop(stationId)))).toMatch(
-    /^Tokyo, Hakone and \d+ more$/,
-  );
+test('the cities of a trip leave out airports and repeats', () => {
+  expect(listStopCities(classicStops).map(({ nameEn }) => nameEn)).toEqual(['Tokyo', 'Kyoto', 'Hiroshima', 'Osaka']);
 });
