@@ -1,4 +1,5 @@
 import type { Preference } from '@/constants/tripOptions';
+import { warmUp } from '@/models/segments';
 import { evaluateInSteps } from '@/models/trips/evaluation/evaluatePlan';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import { getPurchaseKey } from '@/models/trips/purchaseKey';
@@ -7,6 +8,7 @@ import type { Task } from '@/utils/task';
 
 import type { AdviceTerms } from './adviceTypes';
 import { buildProblem } from './problem/buildProblem';
+import { needsRouteSearch } from './problem/reroutes';
 import { type PlanLeg, prepareTrip } from './problem/trip';
 import type { Problem } from './problem/types';
 import { allowsChange } from './routeChanges';
@@ -16,9 +18,23 @@ import { solveProblem } from './search/solveProblem';
 const MAX_REROUTED_LEG_COUNT = 40;
 const STATE_BUDGET = 4000;
 
+const MAX_QUICK_SEARCH_COUNT = 8;
+
 export interface FoundPlan<Input extends LegDraft> {
   plan: EvaluatedPlan<Input>;
   isExact: boolean;
+}
+
+/** The operations that the searches of one trip share. */
+export interface Planner<Input extends LegDraft> {
+  /** Evaluates `purchases` together with everything that is bought, by default on the legs' base routes. */
+  evaluate: (purchases: readonly Purchase[], segmentIds?: (string | undefined)[]) => Task<EvaluatedPlan<Input>>;
+  solve: (problem: Problem, preference: Preference) => Task<FoundPlan<Input>>;
+  buildFullProblem: (allowsReroutes: boolean) => Task<Problem>;
+  /** Leaves out what is slow to list: reroutes and stopover tickets. */
+  buildQuickProblem: () => Task<Problem>;
+  /** True if the full problem is quick to build too, because the trip is short or its routes are cached. */
+  isQuick: boolean;
 }
 
 /** Equal for two plans with the same purchases on the same routes. */
@@ -40,14 +56,15 @@ function listDearestLegs(legs: readonly PlanLeg[]): PlanLeg[] {
     .slice(0, MAX_REROUTED_LEG_COUNT);
 }
 
-/** Returns the operations that the searches of one trip share. `legs` are in travel order. */
-export function* createPlanner<Input extends LegDraft>(legs: readonly Input[], terms: AdviceTerms) {
+/** `legs` are in travel order. */
+export function* createPlanner<Input extends LegDraft>(legs: readonly Input[], terms: AdviceTerms): Task<Planner<Input>> {
+  yield* warmUp();
   const trip = yield* prepareTrip(legs, terms);
+  const dearestLegs = listDearestLegs(trip.legs);
   const boughtPurchases = terms.purchases.filter(({ isBought }) => isBought);
   const baseSegmentIds = trip.legs.map(({ baseRoute }) => baseRoute?.segmentId);
   const plansByKey = new Map<string, EvaluatedPlan<Input>>();
 
-  /** Evaluates `purchases` together with everything that is bought. */
   function* evaluate(purchases: readonly Purchase[], plannedSegmentIds = baseSegmentIds): Task<EvaluatedPlan<Input>> {
     const allPurchases = [...boughtPurchases, ...purchases.filter(({ isBought }) => !isBought)];
     const key = formatPlanKey(allPurchases, plannedSegmentIds);
@@ -72,21 +89,16 @@ export function* createPlanner<Input extends LegDraft>(legs: readonly Input[], t
   }
 
   function buildFullProblem(allowsReroutes: boolean): Task<Problem> {
-    const reroutedLegs = new Set(allowsReroutes ? listDearestLegs(trip.legs) : []);
+    const reroutedLegs = new Set(allowsReroutes ? dearestLegs : []);
     return buildProblem(trip, { allowsReroutes, reroutedLegs, includesStopoverTickets: true });
   }
 
-  /** Leaves out what is slow to list: reroutes and stopover tickets. */
   function buildQuickProblem(): Task<Problem> {
     return buildProblem(trip, { allowsReroutes: false, reroutedLegs: new Set(), includesStopoverTickets: false });
   }
 
-  return { evaluate, solve, buildFullProblem, buildQuickProblem };
-}
-
-export interface Planner<Input extends LegDraft> {
-  evaluate: (purchases: readonly Purchase[], segmentIds?: (string | undefined)[]) => Task<EvaluatedPlan<Input>>;
-  solve: (problem: Problem, preference: Preference) => Task<FoundPlan<Input>>;
+  const isQuick = legs.length <= MAX_REROUTED_LEG_COUNT && dearestLegs.filter(needsRouteSearch).length <= MAX_QUICK_SEARCH_COUNT;
+  return { evaluate, solve, buildFullProblem, buildQuickProblem, isQuick };
 }
 
 /** Finds only the best plan, for callers that compare many variants of a trip. */

@@ -10,9 +10,6 @@ import { getPlanCost, weighCost } from './costs';
 import { canRecommend, describeAdvice } from './describeAdvice';
 import { createPlanner } from './planner';
 
-/** A shorter trip is planned so quickly that a first answer would only flicker. */
-const MIN_LEG_COUNT_FOR_FIRST_ANSWER = 21;
-
 /** Finds the best plan for `legs`, which are in travel order, and what to compare it with. */
 export function* searchAdvice<Input extends LegDraft>(
   legs: readonly Input[],
@@ -31,7 +28,8 @@ export function* searchAdvice<Input extends LegDraft>(
     return minBy(plans, (plan) => weighCost(getPlanCost(plan, terms), terms.preference))!;
   }
 
-  if (legs.length >= MIN_LEG_COUNT_FOR_FIRST_ANSWER) {
+  // Before a quick search, a first answer would only flicker.
+  if (!planner.isQuick) {
     const { plan } = yield* planner.solve(yield* planner.buildQuickProblem(), terms.preference);
     const best = selectBest(plan, []);
     yield describeAdvice({ ...verdictPlans, status: 'searching', best, planInUse, alternatives: [] }, terms);

@@ -4,6 +4,7 @@ import { listCombinations } from '@/models/passes/covers';
 import { createDatedRoute, type DatedRoute, type SeatOptions } from '@/models/passes/datedRoute';
 import type { Fare } from '@/models/passes/fares';
 import { listOwedFares } from '@/models/passes/owedFares';
+import { countChanges } from '@/models/routing/routes';
 import type { Route } from '@/models/routing/types';
 import { buildSegment } from '@/models/segments/buildSegment';
 import { parseSegmentId } from '@/models/segments/segmentId';
@@ -47,3 +48,7 @@ export const getAdultSegment = memoizeByIdentity(({ route, date, seat }: DatedRo
   const options = { date, seat, traveller: 'adult', passClass: 'ordinary' } as const;
   return buildSegment(route, options)!;
 });
+
+export function compareRoutes(ownRoute: Route, route: Route) {
+  return { addedMinutes: route.minutes - ownRoute.minutes, addedChangeCount: countChanges(route) - countChanges(ownRoute) };
+}

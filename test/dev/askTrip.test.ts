@@ -4,8 +4,8 @@ const askPlan = (fields) => answerQuestion(JSON.stringify({ ask: 'trip', startDa
 
 test('names the passes of each leg, in the order of the question', () => {
   const legs = [
-    { day: 4, from: 'hiroshima', to: 'shin-osaka' },
-    { day: 1, from: 'tokyo', to: 'shin-osaka' },
+    { day: 6, from: 'hiroshima', to: 'shin-osaka' },
+    { day: 1, from: 'namba', to: 'shin-osaka' },
     { day: 2, from: 'shin-osaka', to: 'hiroshima' },
   ];
   expect(askPlan({ legs }).legs.map(({ passIds }) => passIds)).toEqual([['kansai-hiroshima'], [], ['kansai-hiroshima']]);

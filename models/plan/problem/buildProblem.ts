@@ -9,7 +9,7 @@ import { createBoughtTicket } from './boughtTickets';
 import { createJourneyCollector, listUsableJourneys } from './journeys';
 import { listOwnFareOptions, listRouteOptions, type OptionContext } from './legOptions';
 import { listProductOffers } from './productOffers';
-import { listPassRoutes, listReachingPasses, listUsualRoutes } from './reroutes';
+import { listReroutes } from './reroutes';
 import { createRightRegistry } from './rights';
 import { listStopoverOffers } from './stopoverOffers';
 import type { CandidateRoute, PlanLeg, PlanTrip } from './trip';
@@ -32,10 +32,11 @@ function* listPossiblePasses(
   const savings: (Saving & { pass: Pass })[] = [];
   for (const leg of legs) {
     const draft = leg.leg;
-    const passes =
-      draft.kind === 'own_fare'
-        ? PASSES.filter((pass) => paysOwnFare(pass, draft))
-        : listReachingPasses(leg, routesByLeg[leg.index]!);
+    const spans = routesByLeg[leg.index]!.flatMap(({ datedRoute }) => datedRoute.spans);
+    const passes = new Set(draft.kind === 'own_fare' ? PASSES.filter((pass) => paysOwnFare(pass, draft)) : []);
+    for (const validities of new Set(spans.map((span) => span.validities))) {
+      validities.forEach((_validity, pass) => passes.add(pass));
+    }
     for (const pass of passes) savings.push({ pass, leg, yen: leg.singleFaresYen });
     yield;
   }
@@ -61,8 +62,8 @@ export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem
   const shop = createShop(trip);
   const routesByLeg: CandidateRoute[][] = [];
   for (const leg of legs) {
-    const baseRoutes = leg.baseRoute ? [leg.baseRoute] : [];
-    routesByLeg.push(scope.reroutedLegs.has(leg) ? yield* listUsualRoutes(leg, party) : baseRoutes);
+    const reroutes = scope.reroutedLegs.has(leg) ? yield* listReroutes(leg, party) : [];
+    routesByLeg.push(leg.baseRoute ? [leg.baseRoute, ...reroutes] : []);
   }
   const passesByLeg = yield* listPossiblePasses(trip, routesByLeg, shop);
 
@@ -84,7 +85,6 @@ export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem
   for (const leg of legs) {
     const passes = passesByLeg[leg.index]!;
     const routes = routesByLeg[leg.index]!;
-    if (scope.reroutedLegs.has(leg)) routes.push(...(yield* listPassRoutes(leg, routes, passes, party)));
     const tickets = listTicketProducts(routes.map(({ datedRoute }) => datedRoute.route));
     const result = leg.baseRoute
       ? yield* listRouteOptions(leg, routes, [...passes, ...tickets], context)

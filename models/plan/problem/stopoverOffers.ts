@@ -129,6 +129,5 @@ export function* listStopoverOffers(
     if (offer) offers.push(offer);
     yield;
   }
-  Object.assign((globalThis as any).S ?? {}, { j: journeys.length, c: candidateCount, o: offers.length }); // DEBUG
   return { offers, isComplete };
 }

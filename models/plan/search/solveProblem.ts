@@ -92,7 +92,6 @@ export function* solveProblem(problem: Problem, preference: Preference, maxState
   for (;;) {
     const node = queue.pop()!;
     const keys = visitedKeys[node.legIndex];
-    if (!keys && (globalThis as any).S) ((globalThis as any).S.s ??= []).push(`${problem.options.flat().length}/${problem.offers.length}/${visitedKeys.reduce((a, k) => a + k.size, 0)}`); // DEBUG
     if (!keys) return buildSolution(node, isOptimal);
     if (keys.size >= maxStatesPerLeg) {
       isOptimal = false;

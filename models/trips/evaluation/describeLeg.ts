@@ -1,6 +1,5 @@
 import type { DatedRoute } from '@/models/passes/datedRoute';
-import { countChanges } from '@/models/routing/routes';
-import { getAdultSegment } from '@/models/trips/legRoutes';
+import { compareRoutes, getAdultSegment } from '@/models/trips/legRoutes';
 import type { LegDraft, OwnFareJourney, Party, RouteJourney } from '@/models/trips/records';
 import { getRequired, minBy, sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
@@ -60,11 +59,7 @@ function listPurchaseChips({ purchases, extraYen }: LegCover): LegChip[] {
 
 function describeReroute({ ridden, own }: LegRoutes): Reroute | null {
   if (!own || own === ridden) return null;
-  return {
-    ownSegment: getAdultSegment(own),
-    addedMinutes: ridden.route.minutes - own.route.minutes,
-    addedChangeCount: countChanges(ridden.route) - countChanges(own.route),
-  };
+  return { ownSegment: getAdultSegment(own), ...compareRoutes(own.route, ridden.route) };
 }
 
 function describeRouteLeg<Input extends LegDraft>(

@@ -120,7 +120,7 @@ describe('visitor tickets', () => {
     ['the N’EX round trip does not last to day 15', [arriveOn(1), leaveOn(15)], 2 * 3330],
     ['the N’EX round trip must start at the airport', [leaveOn(1), arriveOn(3)], 2 * 3330],
     ['a single Haruka ride takes the one-way ticket', ['1 kansai-airport>kyoto haruka'], 2700],
-    ['the Haruka ticket includes the connection to Kobe', ['1 kansai-airport>kobe haruka'], 2300],
+    ['the Haruka ticket includes the connection to Nara', ['1 kansai-airport>nara haruka'], 2200],
     ['two Skyliner rides take the return ticket', [`1 ${NARITA}>nippori skyliner`, `5 nippori>${NARITA} skyliner`], 4500],
     ['Osaka to Hiroshima takes the Sanyo ticket', ['1 osaka>hiroshima'], 7900],
     ['Kanazawa to Kyoto takes the Hokuriku ticket', ['1 kanazawa>kyoto tsurugi+thunderbird'], 6500],
@@ -230,7 +230,7 @@ describe('reroutes', () => {
   });
 
   test('a leg moves to a limited express that the pass includes', () => {
-    const plan = findBest(['1 tokyo>atami kodama', '1 atami>tokyo kodama', '2 tokyo>karuizawa', '2 karuizawa>tokyo']);
+    const plan = findBest(['1 tokyo>atami kodama', '1 atami>tokyo kodama', '2 tokyo>karuizawa', '2 karuizawa>tokyo'], LOWEST_PRICE);
     expect([plan.totalYen, listTrainIds(plan.legs[0])]).toEqual([16000, ['odoriko']]);
   });
 

@@ -1,0 +1,73 @@
+/** Everything that the rules let a plan contain, listed without any estimate of whether it could pay. */
+import { getStation } from '@/models/content/network';
+import { findCity } from '@/models/content/search/cities';
+import { findProduct, PASSES, PRODUCTS } from '@/models/passes/catalog';
+import { getPassFilter } from '@/models/passes/coverage';
+import { createPreferredRouteFinder } from '@/models/routing/preferredRoutes';
+import { countChanges, reverseRoute } from '@/models/routing/routes';
+import { listCandidateRoutes } from '@/models/segments/candidates';
+import { findRouteClosure } from '@/models/segments/closures';
+import { formatSegmentId, parseSegmentId } from '@/models/segments/segmentId';
+import { isWeekendOrHoliday } from '@/models/tariff/holidays';
+import { addIsoDays } from '@/utils/dates';
+import { listRangeDates } from '@/utils/tripDates';
+
+function listPassRoutes({ fromStationId, toStationId }, maxMinutes) {
+  if (fromStationId > toStationId) {
+    return listPassRoutes({ fromStationId: toStationId, toStationId: fromStationId }, maxMinutes).map(reverseRoute);
+  }
+  const findRoute = createPreferredRouteFinder({ fromStationId, toStationId, maxMinutes });
+  return PASSES.map((pass) => findRoute(getPassFilter(pass))).filter(Boolean);
+}
+
+const ridesAirportExpress = ({ rides }) =>
+  rides.some(({ service }) => ['narita-express', 'skyliner', 'haruka', 'rapit'].includes(service.trainId));
+
+/** Lists the routes of a leg in an ordinary seat, each with its added time and changes in yen for one traveller. */
+export function listRoutes(leg, preference) {
+  const own = parseSegmentId(leg.segmentId);
+  const maxMinutes = own.minutes + Math.max(45, own.minutes / 3);
+  const isAirportLeg = [leg.fromStationId, leg.toStationId].some((id) => id.includes('airport'));
+  const keepsExpress = preference === 'balanced' && isAirportLeg && ridesAirportExpress(own);
+  const others = preference === 'keep_routes' ? [] : [...listCandidateRoutes(leg), ...listPassRoutes(leg, maxMinutes)];
+  const routes = [own, ...others]
+    .filter((route) => route?.rides.length > 0 && route.minutes <= maxMinutes && !findRouteClosure(route, leg.date))
+    .filter((route) => !keepsExpress || ridesAirportExpress(route));
+  return [...new Map(routes.map((route) => [formatSegmentId(route), route]))].map(([segmentId, route]) => ({
+    segmentId,
+    effortYen: 50 * Math.max(0, route.minutes - own.minutes) + 300 * Math.max(0, countChanges(route) - countChanges(own)),
+  }));
+}
+
+/** A product cannot start before the day on which it is collected. */
+function canBeCollectedBy({ delivery }, date, legs) {
+  if (delivery.kind !== 'collected') return true;
+  const getCity = (stationId) => findCity(getStation(stationId)) ?? stationId;
+  const cities = (delivery.stationIds.length > 0 ? delivery.stationIds : delivery.unconfirmedStationIds).map(getCity);
+  const visitedIds = legs.filter((leg) => leg.date <= date).flatMap((leg) => [leg.fromStationId, leg.toStationId]);
+  return [legs[0].fromStationId, ...visitedIds].some((stationId) => cities.includes(getCity(stationId)));
+}
+
+/** Lists every product on every day of the trip on which it can start. */
+export function listProductPurchases(legs, terms) {
+  const dates = listRangeDates({ firstDate: terms.startDate, lastDate: legs.at(-1).date });
+  return PRODUCTS.flatMap(({ id, kind, family, dayType }) =>
+    dates
+      .filter((date) => !dayType || isWeekendOrHoliday(date) === (dayType === 'weekend_or_holiday'))
+      .filter((date) => canBeCollectedBy(family, date, legs))
+      .map((startDate) => ({ kind, productId: id, startDate, isBought: false })),
+  );
+}
+
+export function isValidOn({ productId, startDate }, date) {
+  return startDate <= date && date < addIsoDays(startDate, findProduct(productId).days);
+}
+
+export function canBuyBoth(purchase, otherPurchase) {
+  const [product, other] = [purchase, otherPurchase].map(({ productId }) => findProduct(productId));
+  if (product.kind !== 'pass' || other.kind !== 'pass') {
+    return product.family !== other.family || product.isRoundTrip || other.isRoundTrip;
+  }
+  const overlaps = isValidOn(purchase, otherPurchase.startDate) || isValidOn(otherPurchase, purchase.startDate);
+  return !overlaps || !product.family.issuerIds.some((issuerId) => other.family.issuerIds.includes(issuerId));
+}
