@@ -1,3 +1,5 @@
+import { queueMacrotask } from './queueMacrotask';
+
 /** Lets the edit or screen transition that started a task finish first. */
 const START_DELAY_MS = 120;
 const SLICE_DURATION_MS = 6;
@@ -16,9 +18,12 @@ interface BackgroundTask<Result> {
 export function createBackgroundTask<Result>(steps: Iterator<Result | void, Result>): BackgroundTask<Result> {
   const listeners = new Set<() => void>();
   let state: TaskState<Result> = { kind: 'running' };
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let startTimer: ReturnType<typeof setTimeout> | undefined;
+  let isSliceQueued = false;
 
   function runSlice() {
+    isSliceQueued = false;
+    if (listeners.size === 0) return;
     const deadline = performance.now() + SLICE_DURATION_MS;
     const previousState = state;
     try {
@@ -31,18 +36,20 @@ export function createBackgroundTask<Result>(steps: Iterator<Result | void, Resu
       console.error(error);
       state = { kind: 'failed' };
     }
-    if (state.kind === 'running') timer = setTimeout(runSlice, 0);
+    isSliceQueued = state.kind === 'running';
+    if (isSliceQueued) queueMacrotask(runSlice);
     if (state !== previousState) listeners.forEach((listener) => listener());
   }
 
   return {
     getState: () => state,
     subscribe(listener) {
-      if (listeners.size === 0 && state.kind === 'running') timer = setTimeout(runSlice, START_DELAY_MS);
+      const isPaused = state.kind === 'running' && listeners.size === 0 && !isSliceQueued;
+      if (isPaused) startTimer = setTimeout(runSlice, START_DELAY_MS);
       listeners.add(listener);
       return () => {
         listeners.delete(listener);
-        if (listeners.size === 0) clearTimeout(timer);
+        if (listeners.size === 0) clearTimeout(startTimer);
       };
     },
   };

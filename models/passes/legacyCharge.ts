@@ -11,13 +11,23 @@ import { listOwedFares } from './owedFares';
 import type { PassCharge } from './types';
 
 /** @deprecated Use `evaluateSegment`. */
-export function priceWithNationalPass(rides: readonly Ride[], options: FareOptions & { passClass: PassClass }, fareParts: readonly FarePart[]): PassCharge {
+export function priceWithNationalPass(
+  rides: readonly Ride[],
+  options: FareOptions & { passClass: PassClass },
+  fareParts: readonly FarePart[],
+): PassCharge {
   const route = createDatedRoute({ fromStationId: '', toStationId: '', rides, minutes: 0 }, options);
   const [cover] = listCovers(route, findPass(`japan-rail-pass-${options.passClass}`)!);
   const fares = cover && listOwedFares(route, { covers: [cover], levels: cover.levels });
   const owedParts = fares?.map((fare) => (options.traveller === 'adult' ? fare.adult : fare.getChild()) as FarePart);
   if (!cover || !owedParts || sumFareYen(owedParts) >= sumFareYen(fareParts)) {
-    return { coverage: 'not_covered', owedYen: sumFareYen(fareParts), owedParts: [], rideCoverages: rides.map(() => 'not_covered'), estimateReasons: collectEstimateReasons(fareParts) };
+    return {
+      coverage: 'not_covered',
+      owedYen: sumFareYen(fareParts),
+      owedParts: [],
+      rideCoverages: rides.map(() => 'not_covered'),
+      estimateReasons: collectEstimateReasons(fareParts),
+    };
   }
   return {
     coverage: owedParts.every((part) => part.kind === 'tax') ? 'covered' : 'partial',

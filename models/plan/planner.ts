@@ -57,7 +57,10 @@ function listDearestLegs(legs: readonly PlanLeg[]): PlanLeg[] {
 }
 
 /** `legs` are in travel order. */
-export function* createPlanner<Input extends LegDraft>(legs: readonly Input[], terms: AdviceTerms): Task<Planner<Input>> {
+export function* createPlanner<Input extends LegDraft>(
+  legs: readonly Input[],
+  terms: AdviceTerms,
+): Task<Planner<Input>> {
   yield* warmUp();
   const trip = yield* prepareTrip(legs, terms);
   const dearestLegs = listDearestLegs(trip.legs);
@@ -97,7 +100,8 @@ export function* createPlanner<Input extends LegDraft>(legs: readonly Input[], t
     return buildProblem(trip, { allowsReroutes: false, reroutedLegs: new Set(), includesStopoverTickets: false });
   }
 
-  const isQuick = legs.length <= MAX_REROUTED_LEG_COUNT && dearestLegs.filter(needsRouteSearch).length <= MAX_QUICK_SEARCH_COUNT;
+  const isQuick =
+    legs.length <= MAX_REROUTED_LEG_COUNT && dearestLegs.filter(needsRouteSearch).length <= MAX_QUICK_SEARCH_COUNT;
   return { evaluate, solve, buildFullProblem, buildQuickProblem, isQuick };
 }
 

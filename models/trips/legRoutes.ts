@@ -44,11 +44,13 @@ export function findDatedRoute(segmentId: string, options: SeatOptions, knownRou
   return datedRoute;
 }
 
-export const getAdultSegment = memoizeByIdentity(({ route, date, seat }: DatedRoute): Segment => {
-  const options = { date, seat, traveller: 'adult', passClass: 'ordinary' } as const;
-  return buildSegment(route, options)!;
-});
+export const getAdultSegment = memoizeByIdentity(({ route, date, seat }: DatedRoute): Segment =>
+  buildSegment(route, { date, seat, traveller: 'adult' })!,
+);
 
 export function compareRoutes(ownRoute: Route, route: Route) {
-  return { addedMinutes: route.minutes - ownRoute.minutes, addedChangeCount: countChanges(route) - countChanges(ownRoute) };
+  return {
+    addedMinutes: route.minutes - ownRoute.minutes,
+    addedChangeCount: countChanges(route) - countChanges(ownRoute),
+  };
 }

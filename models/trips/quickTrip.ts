@@ -15,7 +15,7 @@ import { findCheapestFix, listBestWindows } from './verdict/windows';
 function draftLeg(journey: Journey, { passClass }: QuickAssumptions): LegDraft | null {
   const { fromStationId, toStationId, date } = journey;
   const seat = DEFAULT_SEATS[passClass];
-  const search = findSegments({ fromStationId, toStationId, date, seat, passClass, traveller: 'adult' });
+  const search = findSegments({ fromStationId, toStationId, date, seat, traveller: 'adult' });
   return search.kind === 'found' ? { ...journey, kind: 'route', segmentId: search.choices[0].segment.id, seat } : null;
 }
 

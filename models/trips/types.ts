@@ -16,5 +16,4 @@ export interface Stop {
 export type QuickAssumptions = Party & Pick<TripSettings, 'startDate' | 'passClass'>;
 
 export type QuickTrip =
-  | { kind: 'routed'; settings: TripSettings; legs: LegDraft[] }
-  | { kind: 'no_route'; from: Station; to: Station };
+  { kind: 'routed'; settings: TripSettings; legs: LegDraft[] } | { kind: 'no_route'; from: Station; to: Station };

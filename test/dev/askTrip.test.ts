@@ -8,7 +8,11 @@ test('names the passes of each leg, in the order of the question', () => {
     { day: 1, from: 'namba', to: 'shin-osaka' },
     { day: 2, from: 'shin-osaka', to: 'hiroshima' },
   ];
-  expect(askPlan({ legs }).legs.map(({ passIds }) => passIds)).toEqual([['kansai-hiroshima'], [], ['kansai-hiroshima']]);
+  expect(askPlan({ legs }).legs.map(({ passIds }) => passIds)).toEqual([
+    ['kansai-hiroshima'],
+    [],
+    ['kansai-hiroshima'],
+  ]);
 });
 
 test.each([

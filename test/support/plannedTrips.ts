@@ -16,7 +16,7 @@ export function buildLegDraft(
   const [fromStationId, toStationId] = journey.split('>');
   const fields = { fromStationId, toStationId, seat, date: addIsoDays(startDate, Number(day) - 1) };
   const trainIds = trains === 'local' ? [] : trains?.split('+');
-  const search = findSegments({ ...fields, traveller: 'adult', passClass: 'ordinary', trainIds, operatorIds });
+  const search = findSegments({ ...fields, traveller: 'adult', trainIds, operatorIds });
   if (search.kind !== 'found') throw new Error(`No segment for legText "${legText}": ${search.kind}`);
   return { ...fields, kind: 'route', segmentId: search.choices[0].segment.id, isReturn: false };
 }

@@ -95,7 +95,10 @@ export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem
 
   const savingsByEntitlement = groupBy(savings, ({ entitlement }) => entitlement);
   const windows = yield* listWindows(savingsByEntitlement, shop);
-  const offers = [...listProductOffers(windows, savingsByEntitlement, shop, party, registry), ...boughtTickets.flatMap((ticket) => ticket.listOffers())];
+  const offers = [
+    ...listProductOffers(windows, savingsByEntitlement, shop, party, registry),
+    ...boughtTickets.flatMap((ticket) => ticket.listOffers()),
+  ];
   yield;
   const stopovers = yield* listStopoverOffers(listUsableJourneys(collector.journeys, options, offers), party);
   const omitsReroutes = scope.allowsReroutes && legs.some((leg) => leg.canReroute && !scope.reroutedLegs.has(leg));

@@ -1,4 +1,4 @@
-import { findPlace } from '@/models/content/search/places';
+import { listChoiceStationIds } from '@/models/content/search/places';
 import type { DatedRoute } from '@/models/passes/datedRoute';
 import { getRerouteEffortYen } from '@/models/plan/costs';
 import { classifyReroute } from '@/models/plan/routeChanges';
@@ -22,12 +22,8 @@ const MAX_ADDED_MINUTES_WITHOUT_GREEN_SEAT = 30;
 /** A leg to or from a place may use any of its stations, except one that also serves the other end. */
 function createQuery({ leg, baseRoute }: PlanLeg): PreferredRouteQuery {
   const { fromStationId, toStationId, minutes } = baseRoute!.datedRoute.route;
-  const listPlaceStationIds = (placeId: string | undefined, stationId: string): readonly string[] => {
-    const stationIds = findPlace(placeId)?.stationIds;
-    return stationIds?.includes(stationId) ? stationIds : [stationId];
-  };
-  const fromIds = listPlaceStationIds(leg.fromPlaceId, fromStationId);
-  const toIds = listPlaceStationIds(leg.toPlaceId, toStationId);
+  const fromIds = listChoiceStationIds({ stationId: fromStationId, placeId: leg.fromPlaceId });
+  const toIds = listChoiceStationIds({ stationId: toStationId, placeId: leg.toPlaceId });
   return {
     fromStationId,
     toStationId,
@@ -66,7 +62,8 @@ export function* listReroutes(planLeg: PlanLeg, party: Party): Task<CandidateRou
   const { segmentId: baseSegmentId, datedRoute: base } = planLeg.baseRoute!;
   const reroutes: CandidateRoute[] = [];
   for (const [segmentId, route] of yield* searchRoutes(createQuery(planLeg))) {
-    if (segmentId === baseSegmentId || !keepsScenicRides(route, base.route) || findRouteClosure(route, base.date)) continue;
+    if (segmentId === baseSegmentId || !keepsScenicRides(route, base.route) || findRouteClosure(route, base.date))
+      continue;
     const datedRoute = findDatedRoute(segmentId, base, route);
     if (!datedRoute || !keepsSeatClass(datedRoute, base)) continue;
     const effortYen = getRerouteEffortYen(compareRoutes(base.route, route), party);

@@ -4,7 +4,7 @@ import { PASSES } from '@/models/passes/catalog';
 import { getPassFilter } from '@/models/passes/coverage';
 import { listPassesAt, listSpans } from '@/models/passes/spans';
 import type { Pass } from '@/models/passes/types';
-import { getDestination, getOrigin } from '@/models/routing/ends';
+import { getDestination, getOrigin, swapEnds } from '@/models/routing/ends';
 import { createPreferredRouteFinder, type PreferredRouteQuery } from '@/models/routing/preferredRoutes';
 import { reverseRoute } from '@/models/routing/routes';
 import type { Route } from '@/models/routing/types';
@@ -37,7 +37,7 @@ function listNearbyPasses(query: PreferredRouteQuery): Pass[] {
 /** Each pair is searched in one direction only, which the return journey reuses. */
 function* searchPassRoutes(query: PreferredRouteQuery): Task<readonly Route[]> {
   if (query.fromStationId > query.toStationId) {
-    const oppositeRoutes = yield* searchPassRoutes({ fromStationId: query.toStationId, toStationId: query.fromStationId, otherFromStationIds: query.otherToStationIds, otherToStationIds: query.otherFromStationIds, maxMinutes: query.maxMinutes });
+    const oppositeRoutes = yield* searchPassRoutes(swapEnds(query));
     return oppositeRoutes.flatMap((route) => reverseRoute(route) ?? []);
   }
   const cachedRoutes = passRouteCache.get(getKey(query));

@@ -42,7 +42,12 @@ function quoteChain(chain: Chain, date: IsoDate): Quote | null {
   const fare = ticket && priceStopoverTicket(ticket, date);
   if (!fare) return null;
   const ranges = chain.ranges.map((range) => includeCityZones(ticket, range));
-  return { validDayCount: ticket.validDayCount, adultYen: fare.adult.yen, childYen: getTravellerAmount(fare.adult, 'child', 'down').yen, ranges };
+  return {
+    validDayCount: ticket.validDayCount,
+    adultYen: fare.adult.yen,
+    childYen: getTravellerAmount(fare.adult, 'child', 'down').yen,
+    ranges,
+  };
 }
 
 const getQuoter = memoizeByIdentity((chain: Chain) => memoizeByValue((date: IsoDate) => quoteChain(chain, date)));

@@ -44,7 +44,10 @@ const getMeetingFinder = memoizeByIdentity((earlier: Track) =>
   memoizeByIdentity((later: Track) => findMeeting(earlier, later)),
 );
 
-export const startChain = memoizeByIdentity((track: Track): Chain => ({ ranges: [getWholeRange(track)], isClosed: false }));
+export const startChain = memoizeByIdentity((track: Track): Chain => ({
+  ranges: [getWholeRange(track)],
+  isClosed: false,
+}));
 
 /** True if some chain that ends with `earlier` can go on with `later`. */
 export function canFollow(earlier: Track, later: Track): boolean {
@@ -74,7 +77,9 @@ function buildExtension(chain: Chain, track: Track): Chain | null {
   return { ranges, isClosed: closingIndex < Infinity };
 }
 
-const getExtender = memoizeByIdentity((chain: Chain) => memoizeByIdentity((track: Track) => buildExtension(chain, track)));
+const getExtender = memoizeByIdentity((chain: Chain) =>
+  memoizeByIdentity((track: Track) => buildExtension(chain, track)),
+);
 
 /** Returns null if `track` does not lead on from the last track of `chain`. The same tracks give the same instance. */
 export function extendChain(chain: Chain, track: Track): Chain | null {

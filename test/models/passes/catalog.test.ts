@@ -37,7 +37,8 @@ test('the groups list every product', () => {
 
 test('every area includes some track', () => {
   const sections = [...getNetwork().lines.values()].flatMap((line) => line.forwardSections);
-  const includesTrack = (family) => sections.some(family.scope ? getValidityLookup(family) : getArea(family.area).includes);
+  const includesTrack = (family) =>
+    sections.some(family.scope ? getValidityLookup(family) : getArea(family.area).includes);
   expect(FAMILIES.filter((family) => !includesTrack(family))).toEqual([]);
 });
 

@@ -63,7 +63,12 @@ describe('a visitor ticket', () => {
   test.each([
     ['one-way-osaka-hiroshima', 'nozomi shin-osaka>hiroshima', 'reserved', [full]],
     ['one-way-osaka-hiroshima', 'sakura hiroshima>shin-osaka, special-rapid shin-osaka>osaka', 'reserved', [full]],
-    ['one-way-osaka-hiroshima', 'special-rapid kyoto>shin-osaka, sakura shin-osaka>hiroshima', 'reserved', [none, full]],
+    [
+      'one-way-osaka-hiroshima',
+      'special-rapid kyoto>shin-osaka, sakura shin-osaka>hiroshima',
+      'reserved',
+      [none, full],
+    ],
     ['one-way-osaka-hiroshima', 'nozomi kyoto>hiroshima', 'reserved', [none]],
     ['one-way-osaka-hiroshima', 'nozomi shin-osaka>okayama', 'reserved', [none]],
     ['one-way-osaka-hiroshima', 'nozomi shin-osaka>hiroshima', 'green', [none]],

@@ -17,11 +17,13 @@ test.each([
 });
 
 test('the runners-up are distinct plans, the cheapest first', () => {
-  expect(advise(HIROSHIMA_RETURN).runnersUp.map(({ kind, plan, extraYen }) => [kind, plan.totalYen, extraYen])).toEqual([
-    ['without_pass', 7900 + 10420, 1320],
-    ['single_fares', 2 * 10420, 3840],
-    ['national_pass', 50000, 33000],
-  ]);
+  expect(advise(HIROSHIMA_RETURN).runnersUp.map(({ kind, plan, extraYen }) => [kind, plan.totalYen, extraYen])).toEqual(
+    [
+      ['without_pass', 7900 + 10420, 1320],
+      ['single_fares', 2 * 10420, 3840],
+      ['national_pass', 50000, 33000],
+    ],
+  );
 });
 
 test('one pass is a runner-up to a mix of purchases', () => {
@@ -31,7 +33,9 @@ test('one pass is a runner-up to a mix of purchases', () => {
 });
 
 test('the national pass is no runner-up for someone who lives in Japan', () => {
-  expect(advise(HIROSHIMA_RETURN, { livesInJapan: true }).runnersUp.map(({ kind }) => kind)).not.toContain('national_pass');
+  expect(advise(HIROSHIMA_RETURN, { livesInJapan: true }).runnersUp.map(({ kind }) => kind)).not.toContain(
+    'national_pass',
+  );
 });
 
 describe('the hint of a lower price', () => {
@@ -90,7 +94,18 @@ test.each([
 });
 
 test('a long trip that has not been routed gets a first answer', () => {
-  const stationIds = ['kanda', 'akihabara', 'nippori', 'tabata', 'sugamo', 'mejiro', 'yoyogi', 'ebisu', 'meguro', 'osaki'];
+  const stationIds = [
+    'kanda',
+    'akihabara',
+    'nippori',
+    'tabata',
+    'sugamo',
+    'mejiro',
+    'yoyogi',
+    'ebisu',
+    'meguro',
+    'osaki',
+  ];
   const legTexts = stationIds.slice(1).map((stationId, index) => `1 ${stationIds[index]}>${stationId}`);
   const answers = [...searchAdvice(...buildPlanInput(legTexts))].filter(Boolean);
   expect(answers.map(({ status, best }) => [status, best.totalYen])).toEqual([['searching', 870]]);

@@ -3,7 +3,8 @@ import { buildLegDraft, buildPlanInput, buildPurchase, buildStopoverPurchase } f
 import { buildOwnFareLeg } from '@/test/support/savedData';
 
 const findBest = (legInputs, overrides) => findAdvice(...buildPlanInput(legInputs, overrides)).best;
-const listPurchaseIds = ({ purchases }) => purchases.map(({ product, from, to }) => product?.id ?? `${from.id}>${to.id}`);
+const listPurchaseIds = ({ purchases }) =>
+  purchases.map(({ product, from, to }) => product?.id ?? `${from.id}>${to.id}`);
 const summarize = (plan) => [plan.totalYen, listPurchaseIds(plan)];
 const listTrainIds = ({ segment }) => segment.route.rides.flatMap(({ service }) => service.trainId ?? []);
 
@@ -11,16 +12,31 @@ const OWN_ROUTES = { preference: 'keep_routes' };
 const LOWEST_PRICE = { preference: 'lowest_price' };
 const NARITA = 'narita-airport-terminal-1';
 const HIROSHIMA_RETURN = ['1 shin-osaka>hiroshima nozomi', '5 hiroshima>shin-osaka nozomi'];
-const HAKATA_LEGS = ['1 tokyo>hakata hikari+sakura', '3 hakata>hiroshima sakura', '5 hiroshima>kyoto hikari+sakura', '7 kyoto>tokyo hikari'];
+const HAKATA_LEGS = [
+  '1 tokyo>hakata hikari+sakura',
+  '3 hakata>hiroshima sakura',
+  '5 hiroshima>kyoto hikari+sakura',
+  '7 kyoto>tokyo hikari',
+];
 
 describe('passes', () => {
   test.each([
     ['no pass helps to Kyoto and back', ['1 tokyo>kyoto hikari', '5 kyoto>tokyo hikari'], 2 * 13850, []],
     ['a JR West pass includes Nozomi', HIROSHIMA_RETURN, 17000, ['kansai-hiroshima']],
-    ['a pass beats two airport rides', ['1 kansai-airport>kyoto haruka', '2 kyoto>kansai-airport haruka'], 4700, ['kansai-2']],
+    [
+      'a pass beats two airport rides',
+      ['1 kansai-airport>kyoto haruka', '2 kyoto>kansai-airport haruka'],
+      4700,
+      ['kansai-2'],
+    ],
     [
       'only the smaller JR East pass reaches Kawaguchiko',
-      ['1 shinjuku>kawaguchiko fuji-excursion', '1 kawaguchiko>shinjuku fuji-excursion', '2 tokyo>karuizawa asama', '3 karuizawa>tokyo asama'],
+      [
+        '1 shinjuku>kawaguchiko fuji-excursion',
+        '1 kawaguchiko>shinjuku fuji-excursion',
+        '2 tokyo>karuizawa asama',
+        '3 karuizawa>tokyo asama',
+      ],
       16000,
       ['tokyo-wide'],
     ],
@@ -29,13 +45,22 @@ describe('passes', () => {
   });
 
   test('a family in northern Kyushu buys its pass, and reaches Mojiko on a train that it includes', () => {
-    const legTexts = ['2 hakata>kumamoto sakura', '3 kumamoto>hakata sakura', '4 hakata>beppu sonic', '5 beppu>hakata sonic', '6 hakata>mojiko sakura'];
+    const legTexts = [
+      '2 hakata>kumamoto sakura',
+      '3 kumamoto>hakata sakura',
+      '4 hakata>beppu sonic',
+      '5 beppu>hakata sonic',
+      '6 hakata>mojiko sakura',
+    ];
     const plan = findBest(legTexts, { adults: 3, children: 1 });
     expect([...summarize(plan), listTrainIds(plan.legs[4])]).toEqual([3 * 16000 + 8500, ['kyushu-north-5'], ['sonic']]);
   });
 
   test('a pass starts on the day that it is first used', () => {
-    const [{ firstDate, lastDate }] = findBest(['4 shin-osaka>hiroshima nozomi', '6 hiroshima>shin-osaka nozomi']).purchases;
+    const [{ firstDate, lastDate }] = findBest([
+      '4 shin-osaka>hiroshima nozomi',
+      '6 hiroshima>shin-osaka nozomi',
+    ]).purchases;
     expect([firstDate, lastDate]).toEqual(['2027-03-08', '2027-03-12']);
   });
 
@@ -60,14 +85,20 @@ describe('passes', () => {
   });
 
   test('the whole party buys the same pass', () => {
-    expect(summarize(findBest(HAKATA_LEGS, { adults: 2, children: 1, ...OWN_ROUTES }))).toEqual([125000, ['jrp-ord-7']]);
+    expect(summarize(findBest(HAKATA_LEGS, { adults: 2, children: 1, ...OWN_ROUTES }))).toEqual([
+      125000,
+      ['jrp-ord-7'],
+    ]);
   });
 
   test('a subway ticket can lie inside the week of a national pass', () => {
     const subwayLegs = ['ginza>asakusa', 'asakusa>shibuya', 'shibuya>asakusa', 'asakusa>ginza'].map((journey) =>
       buildLegDraft(`7 ${journey}`, { operatorIds: ['tokyo-metro'] }),
     );
-    expect(listPurchaseIds(findBest([...HAKATA_LEGS, ...subwayLegs], OWN_ROUTES))).toEqual(['jrp-ord-7', 'tokyo-metro-24']);
+    expect(listPurchaseIds(findBest([...HAKATA_LEGS, ...subwayLegs], OWN_ROUTES))).toEqual([
+      'jrp-ord-7',
+      'tokyo-metro-24',
+    ]);
   });
 
   test('no JR West pass is used before it is collected at Kanazawa', () => {
@@ -98,7 +129,9 @@ describe('passes', () => {
     ['2027-10-01', false],
   ])('on %s, a pass that is sold until 30 September is bought: %s', (startDate, expected) => {
     const legTexts = Array.from({ length: 6 }, (_, index) => (index % 2 ? '1 yumeshima>namba' : '1 namba>yumeshima'));
-    expect(listPurchaseIds(findBest(legTexts, { startDate, operatorIds: ['osaka-metro'] })).includes('osaka-30h')).toBe(expected);
+    expect(listPurchaseIds(findBest(legTexts, { startDate, operatorIds: ['osaka-metro'] })).includes('osaka-30h')).toBe(
+      expected,
+    );
   });
 
   test.each([
@@ -106,7 +139,12 @@ describe('passes', () => {
     ['no pass pays for any other own fare', 60000, false, []],
     ['on a tie, the plan with fewer purchases wins', 50000, true, []],
   ])('%s', (_name, fareYen, isCoveredByPass, expectedIds) => {
-    const leg = buildOwnFareLeg({ from: { stationId: 'tokyo', name: 'Tokyo' }, fareYen, isCoveredByPass, date: '2027-03-05' });
+    const leg = buildOwnFareLeg({
+      from: { stationId: 'tokyo', name: 'Tokyo' },
+      fareYen,
+      isCoveredByPass,
+      date: '2027-03-05',
+    });
     expect(listPurchaseIds(findBest([leg], LOWEST_PRICE))).toEqual(expectedIds);
   });
 });
@@ -121,7 +159,11 @@ describe('visitor tickets', () => {
     ['the N’EX round trip must start at the airport', [leaveOn(1), arriveOn(3)], 2 * 3330],
     ['a single Haruka ride takes the one-way ticket', ['1 kansai-airport>kyoto haruka'], 2700],
     ['the Haruka ticket includes the connection to Nara', ['1 kansai-airport>nara haruka'], 2200],
-    ['two Skyliner rides take the return ticket', [`1 ${NARITA}>nippori skyliner`, `5 nippori>${NARITA} skyliner`], 4500],
+    [
+      'two Skyliner rides take the return ticket',
+      [`1 ${NARITA}>nippori skyliner`, `5 nippori>${NARITA} skyliner`],
+      4500,
+    ],
     ['Osaka to Hiroshima takes the Sanyo ticket', ['1 osaka>hiroshima'], 7900],
     ['Kanazawa to Kyoto takes the Hokuriku ticket', ['1 kanazawa>kyoto tsurugi+thunderbird'], 6500],
     ['a one-way ticket is bought only once', [HIROSHIMA_RETURN[0], '9 hiroshima>shin-osaka nozomi'], 7900 + 10950],
@@ -151,8 +193,16 @@ describe('visitor tickets', () => {
 
 describe('stopover tickets', () => {
   test('two tickets serve the classic route', () => {
-    const legTexts = ['3 tokyo>kyoto hikari', '5 kyoto>hiroshima hikari+sakura', '6 hiroshima>shin-osaka sakura', '7 shin-osaka>tokyo hikari'];
-    expect(summarize(findBest(legTexts, OWN_ROUTES))).toEqual([2 * 11880 + 20380, ['tokyo>hiroshima', 'hiroshima>tokyo']]);
+    const legTexts = [
+      '3 tokyo>kyoto hikari',
+      '5 kyoto>hiroshima hikari+sakura',
+      '6 hiroshima>shin-osaka sakura',
+      '7 shin-osaka>tokyo hikari',
+    ];
+    expect(summarize(findBest(legTexts, OWN_ROUTES))).toEqual([
+      2 * 11880 + 20380,
+      ['tokyo>hiroshima', 'hiroshima>tokyo'],
+    ]);
   });
 
   test('Tokyo, Kanazawa, Kyoto, Tokyo is one circular ticket through Yamashina', () => {
@@ -177,14 +227,21 @@ describe('stopover tickets', () => {
   });
 
   test('a ticket includes a short gap that is not ridden by JR', () => {
-    const plan = findBest(['1 tokyo>kyoto hikari', '4 shin-osaka>hiroshima sakura'], { livesInJapan: true, ...OWN_ROUTES });
+    const plan = findBest(['1 tokyo>kyoto hikari', '4 shin-osaka>hiroshima sakura'], {
+      livesInJapan: true,
+      ...OWN_ROUTES,
+    });
     expect(summarize(plan)).toEqual([11880 + 5490 + 4700, ['tokyo>hiroshima']]);
   });
 
   test.each([
     ['Tokyo to Hiroshima lasts to day 6', ['1 tokyo>kyoto', '6 kyoto>hiroshima'], [[0, 1]]],
     ['Tokyo to Hiroshima does not last to day 7', ['1 tokyo>kyoto', '7 kyoto>hiroshima'], []],
-    ['a day trip can lie between its legs', ['1 tokyo>kyoto', '2 kyoto>inari', '2 inari>kyoto', '3 kyoto>hiroshima'], [[0, 3]]],
+    [
+      'a day trip can lie between its legs',
+      ['1 tokyo>kyoto', '2 kyoto>inari', '2 inari>kyoto', '3 kyoto>hiroshima'],
+      [[0, 3]],
+    ],
     ['it cannot go back along its route', ['1 tokyo>shin-osaka', '2 shin-osaka>kyoto local'], []],
   ])('%s', (_name, legTexts, expectedLegIndexes) => {
     const { purchases } = findBest(legTexts, { livesInJapan: true, ...OWN_ROUTES });
@@ -230,7 +287,10 @@ describe('reroutes', () => {
   });
 
   test('a leg moves to a limited express that the pass includes', () => {
-    const plan = findBest(['1 tokyo>atami kodama', '1 atami>tokyo kodama', '2 tokyo>karuizawa', '2 karuizawa>tokyo'], LOWEST_PRICE);
+    const plan = findBest(
+      ['1 tokyo>atami kodama', '1 atami>tokyo kodama', '2 tokyo>karuizawa', '2 karuizawa>tokyo'],
+      LOWEST_PRICE,
+    );
     expect([plan.totalYen, listTrainIds(plan.legs[0])]).toEqual([16000, ['odoriko']]);
   });
 

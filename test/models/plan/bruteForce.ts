@@ -79,9 +79,12 @@ function listTickets(journeys, terms) {
 function priceAlone(leg, { segmentId, effortYen }, purchases, terms) {
   const routedLeg = { ...leg, segmentId };
   // A round trip ticket pays for a ride to the airport only after one from it.
-  const isReturn = leg.toStationId.includes('airport') && purchases.some(({ productId }) => findProduct(productId).isRoundTrip);
+  const isReturn =
+    leg.toStationId.includes('airport') && purchases.some(({ productId }) => findProduct(productId).isRoundTrip);
   const { owedYen, charges } = runTask(evaluateHypothetically([routedLeg], purchases, terms)).legs[0];
-  const journeys = charges.filter(({ label }) => label.kind === 'jr_base_fare').map((charge) => convertCharge(charge, leg));
+  const journeys = charges
+    .filter(({ label }) => label.kind === 'jr_base_fare')
+    .map((charge) => convertCharge(charge, leg));
   return { segmentId, journeys, yen: (isReturn ? 0 : owedYen) + getRouteWeight(effortYen, terms) };
 }
 
@@ -92,7 +95,12 @@ export function findLowestWeightedYen(legs, terms) {
     (index, purchases) => `${index} ${purchases.map(({ productId }) => productId).sort()}`,
   );
   const listOutcomesByLeg = (purchases) =>
-    legs.map(({ date }, index) => listOutcomes(index, purchases.filter((purchase) => isValidOn(purchase, date))));
+    legs.map(({ date }, index) =>
+      listOutcomes(
+        index,
+        purchases.filter((purchase) => isValidOn(purchase, date)),
+      ),
+    );
   const getTickets = memoize(
     (journeys) => listTickets(journeys, terms),
     (journeys) => journeys.map(({ date, segmentId }) => `${date} ${segmentId}`).join(),
@@ -127,7 +135,8 @@ export function findLowestWeightedYen(legs, terms) {
     if (priceYen >= lowestYen) continue;
     tryRoutesAndTickets(purchases, priceYen);
     candidates.forEach(({ purchase, yen }, index) => {
-      if (index < nextIndex || priceYen + yen >= lowestYen || !purchases.every((other) => canBuyBoth(purchase, other))) return;
+      if (index < nextIndex || priceYen + yen >= lowestYen || !purchases.every((other) => canBuyBoth(purchase, other)))
+        return;
       sets.push({ purchases: [...purchases, purchase], priceYen: priceYen + yen, nextIndex: index + 1 });
     });
   }

@@ -35,7 +35,8 @@ export function listRoutes(leg, preference) {
     .filter((route) => !keepsExpress || ridesAirportExpress(route));
   return [...new Map(routes.map((route) => [formatSegmentId(route), route]))].map(([segmentId, route]) => ({
     segmentId,
-    effortYen: 50 * Math.max(0, route.minutes - own.minutes) + 300 * Math.max(0, countChanges(route) - countChanges(own)),
+    effortYen:
+      50 * Math.max(0, route.minutes - own.minutes) + 300 * Math.max(0, countChanges(route) - countChanges(own)),
   }));
 }
 

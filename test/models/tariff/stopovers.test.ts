@@ -81,6 +81,7 @@ test.each([
   ['never on JR East’s line to Atami', 'jr-tokaido-east tokyo>atami', 0, []],
 ])('a ticket from Tokyo to Hiroshima is valid %s', (_name, journey, usedTenthsKm, expectedUses) => {
   const uses = listTicketUses(buildTicket(TOKYO_TO_HIROSHIMA), parseTrack(journey), usedTenthsKm);
-  const formatUse = ({ track, firstIndex, lastIndex }) => `${track.stationIds[firstIndex]}>${track.stationIds[lastIndex]}`;
+  const formatUse = ({ track, firstIndex, lastIndex }) =>
+    `${track.stationIds[firstIndex]}>${track.stationIds[lastIndex]}`;
   expect(uses.map(formatUse)).toEqual(expectedUses);
 });

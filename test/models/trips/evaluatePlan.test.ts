@@ -20,7 +20,8 @@ describe('a pass', () => {
   });
 
   test('is named on the chip of a leg that it pays for, with what is left', () => {
-    const [{ kind, purchase, owedYen }] = evaluate(['1 tokyo>kyoto nozomi'], [buildPurchase('jrp-ord-7')]).legs[0].planChips;
+    const [{ kind, purchase, owedYen }] = evaluate(['1 tokyo>kyoto nozomi'], [buildPurchase('jrp-ord-7')]).legs[0]
+      .planChips;
     expect([kind, purchase.product.id, owedYen]).toEqual(['paid_by', 'jrp-ord-7', 4960]);
   });
 
@@ -34,7 +35,9 @@ describe('a pass', () => {
     ['certain once it can', '2027-02-05', false, 0, 0],
     ['certain once it is bought', '2027-02-04', true, 0, 0],
   ])('has a held price that is %s', (_name, today, isBought, expectedReasonCount, expectedMarginYen) => {
-    const { estimateReasons, marginYen } = evaluate(KYOTO_RETURN, [buildPurchase('jrp-ord-7', 1, { isBought })], { today });
+    const { estimateReasons, marginYen } = evaluate(KYOTO_RETURN, [buildPurchase('jrp-ord-7', 1, { isBought })], {
+      today,
+    });
     expect([estimateReasons.length, marginYen]).toEqual([expectedReasonCount, expectedMarginYen]);
   });
 
@@ -90,7 +93,11 @@ describe('collection', () => {
 });
 
 describe('limits', () => {
-  const HARUKA_LEGS = ['1 kansai-airport>tennoji haruka', '1 kyoto>kansai-airport haruka', '1 kansai-airport>kyoto haruka'];
+  const HARUKA_LEGS = [
+    '1 kansai-airport>tennoji haruka',
+    '1 kyoto>kansai-airport haruka',
+    '1 kansai-airport>kyoto haruka',
+  ];
   const listKumamotoLegs = (length) =>
     Array.from({ length }, (_, index) => `1 ${index % 2 ? 'kumamoto>hakata' : 'hakata>kumamoto'} sakura`);
 
@@ -109,7 +116,10 @@ describe('limits', () => {
   });
 
   test('a train over two railways takes one reservation', () => {
-    const legTexts = Array.from({ length: 6 }, (_, index) => `1 ${index % 2 ? 'shingu>nagoya' : 'nagoya>shingu'} nanki`);
+    const legTexts = Array.from(
+      { length: 6 },
+      (_, index) => `1 ${index % 2 ? 'shingu>nagoya' : 'nagoya>shingu'} nanki`,
+    );
     expect(evaluate(legTexts, [buildPurchase('ise-kumano')]).owedYen).toBe(0);
   });
 
@@ -137,7 +147,12 @@ describe('a stopover ticket', () => {
 
   test('is described as it is printed', () => {
     const [{ price, originZone, isCircular, lastDate, stopovers, finalLegIndex }] = evaluateLoop().purchases;
-    expect([price.partyYen, originZone.nameJa, isCircular, lastDate]).toEqual([14300, '東京都区内', true, '2027-03-11']);
+    expect([price.partyYen, originZone.nameJa, isCircular, lastDate]).toEqual([
+      14300,
+      '東京都区内',
+      true,
+      '2027-03-11',
+    ]);
     expect([stopovers.map(({ id }) => id), finalLegIndex]).toEqual([['kanazawa', 'yamashina'], 2]);
   });
 
@@ -174,10 +189,12 @@ describe('a stored plan', () => {
 
   test.each([
     ['unknown_product', buildPurchase('withdrawn')],
-    ...[[], [''], ['tokyo~withdrawn~kyoto'], ['osaka~walk~umeda'], ['umeda~local.osaka-midosuji~namba']].map((segmentIds) => [
-      'invalid_route',
-      { kind: 'stopover_ticket', segmentIds, startDate: '2027-03-05', isBought: true },
-    ]),
+    ...[[], [''], ['tokyo~withdrawn~kyoto'], ['osaka~walk~umeda'], ['umeda~local.osaka-midosuji~namba']].map(
+      (segmentIds) => [
+        'invalid_route',
+        { kind: 'stopover_ticket', segmentIds, startDate: '2027-03-05', isBought: true },
+      ],
+    ),
   ])('sets aside a purchase with an %s', (expectedReason, purchase) => {
     const { invalidPurchases, totalYen } = evaluate(KYOTO_RETURN, [purchase]);
     expect([invalidPurchases.map(({ reason }) => reason), totalYen]).toEqual([[expectedReason], 2 * 13850]);

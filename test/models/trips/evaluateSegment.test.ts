@@ -10,7 +10,7 @@ const SUBWAY = 'umeda~local.osaka-midosuji~namba';
 const FERRY = 'miyajimaguchi-pier~jr-miyajima-ferry~miyajima-pier';
 
 function evaluate(segmentId, passIds, { seat = 'reserved', ...party } = {}) {
-  const segment = getSegment(segmentId, { date: '2027-03-05', seat, traveller: 'adult', passClass: 'ordinary' });
+  const segment = getSegment(segmentId, { date: '2027-03-05', seat, traveller: 'adult' });
   return evaluateSegment(segment, passIds, { ...TRIP_DEFAULTS, ...party });
 }
 
@@ -19,17 +19,45 @@ const formatCharge = ({ from, to, partyYen }) => `${from.id}>${to.id} ${partyYen
 describe('a holder of the national pass', () => {
   test.each([
     ['a JR local train', 'tokyo~yamanote~ueno', ORDINARY, 'reserved', 'covered', 0],
-    ['the Tokyo Monorail', 'monorail-hamamatsucho~monorail-local~haneda-airport-terminal-3', ORDINARY, 'reserved', 'covered', 0],
+    [
+      'the Tokyo Monorail',
+      'monorail-hamamatsucho~monorail-local~haneda-airport-terminal-3',
+      ORDINARY,
+      'reserved',
+      'covered',
+      0,
+    ],
     ['a reserved Hikari seat', HIKARI, ORDINARY, 'reserved', 'covered', 0],
     ['a subway', SUBWAY, ORDINARY, 'reserved', 'not_covered', 240],
     ['a Nozomi', NOZOMI, ORDINARY, 'reserved', 'partial', 4960],
-    ['a Nozomi for part of the way', 'tokyo~hikari-okayama~shin-osaka~nozomi~hiroshima', ORDINARY, 'reserved', 'partial', 4170],
+    [
+      'a Nozomi for part of the way',
+      'tokyo~hikari-okayama~shin-osaka~nozomi~hiroshima',
+      ORDINARY,
+      'reserved',
+      'partial',
+      4170,
+    ],
     ['a Green seat with an ordinary pass', HIKARI, ORDINARY, 'green', 'partial', 10360],
     ['a Green seat with a Green pass', HIKARI, GREEN, 'green', 'covered', 0],
     ['a Green Nozomi seat with a Green pass', NOZOMI, GREEN, 'green', 'partial', 4960],
-    ['a through train onto another railway', 'shinjuku~fuji-excursion~kawaguchiko', ORDINARY, 'reserved', 'partial', 1770],
+    [
+      'a through train onto another railway',
+      'shinjuku~fuji-excursion~kawaguchiko',
+      ORDINARY,
+      'reserved',
+      'partial',
+      1770,
+    ],
     ['the ferry to Miyajima, with its tax', FERRY, ORDINARY, 'reserved', 'covered', 100],
-    ['a Nozomi that is cheaper without the pass', 'kyoto~nozomi~shin-osaka', ORDINARY, 'unreserved', 'not_covered', 580 + 870],
+    [
+      'a Nozomi that is cheaper without the pass',
+      'kyoto~nozomi~shin-osaka',
+      ORDINARY,
+      'unreserved',
+      'not_covered',
+      580 + 870,
+    ],
   ])('on %s', (_name, segmentId, passId, seat, expectedChip, expectedYen) => {
     const { chips, owedYen } = evaluate(segmentId, [passId], { seat });
     expect([chips[1].kind, owedYen]).toEqual([expectedChip, expectedYen]);
@@ -49,7 +77,9 @@ test.each([
   ['seat_class', HIKARI, ORDINARY, 'green'],
   ['no_saving', 'kyoto~nozomi~shin-osaka', ORDINARY, 'unreserved'],
 ])('the reason is %s on %s with %s', (expectedReason, segmentId, passId, seat) => {
-  expect(evaluate(segmentId, [passId], { seat }).parts[0].refusals.map(({ reason }) => reason)).toEqual([expectedReason]);
+  expect(evaluate(segmentId, [passId], { seat }).parts[0].refusals.map(({ reason }) => reason)).toEqual([
+    expectedReason,
+  ]);
 });
 
 test('a ride is divided where it enters the area', () => {
@@ -68,7 +98,10 @@ test('the part outside the area is priced as tickets of its own', () => {
 });
 
 test('cover ends at the last stop inside the area, not at a boundary that the train passes', () => {
-  expect(evaluate('tsuruga~kagayaki~nagano', ['kansai-hokuriku']).parts.map(({ to }) => to.id)).toEqual(['toyama', 'nagano']);
+  expect(evaluate('tsuruga~kagayaki~nagano', ['kansai-hokuriku']).parts.map(({ to }) => to.id)).toEqual([
+    'toyama',
+    'nagano',
+  ]);
 });
 
 test('two passes share a route', () => {
@@ -87,7 +120,9 @@ test.each([
   ['an airport express', 'narita-airport-terminal-1~narita-express-shinjuku~shibuya', [], ['ic', 'surcharge']],
   ['a subway after a covered ride', 'kyoto~special-rapid~shin-osaka~local.osaka-midosuji~namba', [ORDINARY], ['ic']],
 ])('how %s is paid', (_name, segmentId, passIds, expected) => {
-  expect(evaluate(segmentId, passIds).charges.map(({ payment }) => payment.reason?.kind ?? payment.kind)).toEqual(expected);
+  expect(evaluate(segmentId, passIds).charges.map(({ payment }) => payment.reason?.kind ?? payment.kind)).toEqual(
+    expected,
+  );
 });
 
 describe('under-sixes', () => {

@@ -184,7 +184,9 @@ describe('properties', () => {
   const legArbitrary = fc
     .record({ fareYen: fc.nat(40000), dayOffset: fc.nat(25), isCoveredByPass: fc.boolean() })
     .map(({ dayOffset, ...fare }) => buildOwnFareLeg({ ...fare, date: addIsoDays(START_DATE, dayOffset) }));
-  const legsArbitrary = fc.array(legArbitrary, { minLength: 1, maxLength: 10 }).map((legs) => legs.sort((a, b) => a.date.localeCompare(b.date)));
+  const legsArbitrary = fc
+    .array(legArbitrary, { minLength: 1, maxLength: 10 })
+    .map((legs) => legs.sort((a, b) => a.date.localeCompare(b.date)));
   const parameters = { seed: 1, numRuns: 200 };
 
   test("the verdict's sums add up", () => {
@@ -206,7 +208,8 @@ describe('properties', () => {
       const { verdict, notices } = judgeLegs(legs);
       const fixes = notices.flatMap((notice) => notice.fix ?? notice.longerPass?.fix ?? []);
       const ranks = [verdict, ...fixes.map((fix) => fix.verdict)].map(({ outcome }) => outcomes.indexOf(outcome));
-      const otherOutcome = judgeLegs(legs, { passDays, passStartDate: addIsoDays(START_DATE, dayOffset) }).verdict.outcome;
+      const otherOutcome = judgeLegs(legs, { passDays, passStartDate: addIsoDays(START_DATE, dayOffset) }).verdict
+        .outcome;
       expect(outcomes.indexOf(otherOutcome)).toBeLessThanOrEqual(Math.max(...ranks));
     });
     fc.assert(property, parameters);

@@ -1,0 +1,55 @@
+import * as fc from 'fast-check';
+
+import { searchBestPlan } from '@/models/plan';
+import { buildPlanInput } from '@/test/support/plannedTrips';
+import { runTask } from '@/utils/task';
+
+import { findLowestWeightedYen, getWeightedYen } from './bruteForce';
+import { createTourArbitrary } from './tours';
+
+const NARITA = 'narita-airport-terminal-1';
+
+const REGIONS = [
+  ['kansai-airport', 'kyoto', 'nara', 'osaka', 'himeji'],
+  ['kyoto', 'shin-osaka', 'okayama', 'hiroshima', 'hakata'],
+  ['tokyo', 'odawara', 'karuizawa', 'kawaguchiko', 'nikko'],
+  ['kokura', 'hakata', 'kumamoto', 'nagasaki', 'beppu'],
+  ['tokyo', 'nagano', 'kanazawa', 'kyoto', 'nagoya'],
+];
+
+const termsArbitrary = fc.record({
+  adults: fc.integer({ min: 1, max: 2 }),
+  children: fc.nat(2),
+  seat: fc.constantFrom('reserved', 'reserved', 'unreserved'),
+  preference: fc.constantFrom('balanced', 'lowest_price'),
+});
+
+const RANDOM_TRIPS = REGIONS.flatMap((stationIds, seed) => {
+  const tourArbitrary = createTourArbitrary(stationIds, { minLegCount: 3, maxLegCount: 3, maxDayGap: 1 });
+  return fc.sample(fc.tuple(tourArbitrary, termsArbitrary), { seed, numRuns: 4 });
+});
+
+const FAMILY = { adults: 2, children: 1, preference: 'lowest_price' };
+
+/** Each reaches a limit or a kind of ticket that the random trips might miss. */
+const CHOSEN_TRIPS = [
+  [
+    ['1 kansai-airport>kyoto haruka', '1 kyoto>kansai-airport haruka', '2 kansai-airport>kyoto haruka'],
+    { children: 1 },
+  ],
+  [['1 nagasaki>kumamoto', '1 kumamoto>nagasaki', '2 nagasaki>hakata'], FAMILY],
+  [[`1 ${NARITA}>shinjuku narita-express`, `2 shinjuku>${NARITA} narita-express`], { children: 2 }],
+  [['1 osaka>nagano thunderbird+kagayaki', '3 nagano>kyoto kagayaki+thunderbird'], FAMILY],
+  [['1 kansai-airport>osaka haruka', '1 osaka>himeji', '3 himeji>kyoto'], FAMILY],
+  [['1 tokyo>kanazawa', '3 kanazawa>kyoto', '6 kyoto>tokyo'], { seatedInfants: 1 }],
+  [['1 tokyo>kyoto', '2 shin-osaka>okayama'], FAMILY],
+];
+
+test.each([...CHOSEN_TRIPS, ...RANDOM_TRIPS])(
+  'the best plan of %j with %j equals a brute force',
+  (legTexts, overrides) => {
+    const [legs, terms] = buildPlanInput(legTexts, overrides);
+    const { plan, isExact } = runTask(searchBestPlan(legs, terms));
+    expect([getWeightedYen(plan, terms), isExact]).toEqual([findLowestWeightedYen(legs, terms), true]);
+  },
+);
