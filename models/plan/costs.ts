@@ -12,8 +12,8 @@ const MACHINE_PURCHASE_EFFORT_YEN = 100;
 const ADDED_MINUTE_EFFORT_YEN = 50;
 const ADDED_CHANGE_EFFORT_YEN = 300;
 
-/** Under Lowest price, the smallest difference in price outweighs a trip's whole effort, which only breaks ties. */
-const LOWEST_PRICE_YEN_WEIGHT = 1_000_000;
+/** Makes the smallest step of a fare outweigh a trip's whole effort. */
+const TIE_BREAK_SCALE = 1_000_000;
 
 export function countPayingTravellers(party: Party): number {
   const { adultCount, childCount } = getHeadcount(party, false);
@@ -33,9 +33,10 @@ export function getRerouteEffortYen(reroute: Pick<Reroute, 'addedMinutes' | 'add
   return Math.max(1, yenPerTraveller * countPayingTravellers(party));
 }
 
-/** Returns the number that the best plan minimizes. */
+/** Returns the integer that the best plan minimizes. Under any preference, less effort wins a tie. */
 export function weighCost({ yen, effortYen }: Cost, preference: Preference): number {
-  return yen * (preference === 'lowest_price' ? LOWEST_PRICE_YEN_WEIGHT : 1) + effortYen;
+  const countedYen = preference === 'lowest_price' ? yen : yen + effortYen;
+  return countedYen * TIE_BREAK_SCALE + effortYen;
 }
 
 export function getPlanCost({ totalYen, purchases, legs }: EvaluatedPlan, party: Party): Cost {

@@ -49,6 +49,10 @@ export function getPlanKey({ purchases, legs }: EvaluatedPlan): string {
   );
 }
 
+export function listSoundPurchases({ purchases }: EvaluatedPlan): Purchase[] {
+  return purchases.filter(({ problem }) => !problem).map(({ stored }) => stored);
+}
+
 function listDearestLegs(legs: readonly PlanLeg[]): PlanLeg[] {
   return legs
     .filter((leg) => leg.canReroute)
@@ -84,10 +88,8 @@ export function* createPlanner<Input extends LegDraft>(
     const solution = yield* solveProblem({ ...problem, options }, preference, Math.ceil(STATE_BUDGET / legs.length));
     const purchases = solution.offers.map(({ purchase }) => purchase);
     const segmentIds = solution.options.map(({ segmentId }) => segmentId);
-    let plan = yield* evaluate(purchases, segmentIds);
     // A search that was cut short can buy something in vain.
-    const usedPurchases = plan.purchases.filter(({ problem }) => problem !== 'unused').map(({ stored }) => stored);
-    if (usedPurchases.length < purchases.length) plan = yield* evaluate(usedPurchases, segmentIds);
+    const plan = yield* evaluate(listSoundPurchases(yield* evaluate(purchases, segmentIds)), segmentIds);
     return { plan, isExact: problem.isComplete && solution.isOptimal };
   }
 
@@ -113,4 +115,13 @@ export function* searchBestPlan<Input extends LegDraft>(
   const planner = yield* createPlanner(legs, terms);
   const problem = yield* planner.buildFullProblem(terms.preference !== 'keep_routes');
   return yield* planner.solve(problem, terms.preference);
+}
+
+/** Like `searchBestPlan` but several times as fast, because it tries no reroutes or new stopover tickets. */
+export function* estimateBestPlan<Input extends LegDraft>(
+  legs: readonly Input[],
+  terms: AdviceTerms,
+): Task<EvaluatedPlan<Input>> {
+  const planner = yield* createPlanner(legs, terms);
+  return (yield* planner.solve(yield* planner.buildQuickProblem(), terms.preference)).plan;
 }

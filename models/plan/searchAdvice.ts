@@ -1,3 +1,4 @@
+import { listPlannedSegmentIds } from '@/models/trips/evaluation/evaluatePlan';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import type { LegDraft } from '@/models/trips/records';
 import { comparePlans } from '@/models/trips/verdict/verdict';
@@ -8,7 +9,7 @@ import type { AdviceTerms, PlanAdvice } from './adviceTypes';
 import { listAlternatives } from './alternatives';
 import { getPlanCost, weighCost } from './costs';
 import { canRecommend, describeAdvice } from './describeAdvice';
-import { createPlanner } from './planner';
+import { createPlanner, listSoundPurchases } from './planner';
 
 /** Finds the best plan for `legs`, which are in travel order, and what to compare it with. */
 export function* searchAdvice<Input extends LegDraft>(
@@ -17,14 +18,16 @@ export function* searchAdvice<Input extends LegDraft>(
 ): Task<PlanAdvice<Input>, PlanAdvice<Input>> {
   const planner = yield* createPlanner(legs, terms);
   const verdictPlans = yield* comparePlans(legs, terms);
-  const riddenSegmentIds = legs.map((leg) =>
-    leg.kind === 'route' ? (leg.plannedSegmentId ?? leg.segmentId) : undefined,
-  );
+  const riddenSegmentIds = listPlannedSegmentIds(legs);
   const planInUse = terms.isPlanInUse ? yield* planner.evaluate(terms.purchases, riddenSegmentIds) : null;
+  const keptPlans = planInUse ? [yield* planner.evaluate(listSoundPurchases(planInUse), riddenSegmentIds)] : [];
 
-  /** The plan in use wins a tie. Another plan can win only against a search that was cut short. */
+  /**
+   * What is still sound of the plan in use wins a tie. It can also beat `found` with a stopover ticket that is longer
+   * than the remaining legs need. One of `others` can win only against a search that was cut short.
+   */
   function selectBest(found: EvaluatedPlan<Input>, others: readonly EvaluatedPlan<Input>[]): EvaluatedPlan<Input> {
-    const plans = [planInUse ?? found, found, ...others].filter((plan) => plan === found || canRecommend(plan, terms));
+    const plans = [...keptPlans, found, ...others].filter((plan) => plan === found || canRecommend(plan, terms));
     return minBy(plans, (plan) => weighCost(getPlanCost(plan, terms), terms.preference))!;
   }
 

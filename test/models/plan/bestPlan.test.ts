@@ -158,7 +158,7 @@ describe('visitor tickets', () => {
     ['the N’EX round trip does not last to day 15', [arriveOn(1), leaveOn(15)], 2 * 3330],
     ['the N’EX round trip must start at the airport', [leaveOn(1), arriveOn(3)], 2 * 3330],
     ['a single Haruka ride takes the one-way ticket', ['1 kansai-airport>kyoto haruka'], 2700],
-    ['the Haruka ticket includes the connection to Nara', ['1 kansai-airport>nara haruka'], 2200],
+    ['the Haruka ticket includes the connection to Kobe', ['1 kansai-airport>kobe haruka'], 2300],
     [
       'two Skyliner rides take the return ticket',
       [`1 ${NARITA}>nippori skyliner`, `5 nippori>${NARITA} skyliner`],
