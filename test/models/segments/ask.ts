@@ -1,6 +1,6 @@
 import { findSegments } from '@/models/segments';
 
-export const OPTIONS = { date: '2027-03-05', seat: 'reserved', traveller: 'adult', passClass: 'ordinary' } as const;
+export const OPTIONS = { date: '2027-03-05', seat: 'reserved', traveller: 'adult' } as const;
 
 export const NARITA = 'narita-airport-terminal-1';
 export const HANEDA = 'haneda-airport-terminal-3';

@@ -15,6 +15,9 @@ test.each([
   ['the direct Narita Express to Shinjuku, although the Skyliner is faster', NARITA, 'shinjuku', ['narita-express']],
   ['the Skyliner to Ueno', NARITA, 'ueno', ['skyliner']],
   ['the Haruka from the airport to Kyoto', 'kansai-airport', 'kyoto', ['haruka']],
+  ['the Fujikawa along the Minobu Line', 'shizuoka', 'kofu', ['fujikawa']],
+  ['the Ashizuri to Shikoku’s south-west', 'kochi', 'nakamura', ['ashizuri']],
+  ['expresses, not a line with three trains a day', 'niimi', 'hiroshima', ['yakumo', 'sakura']],
   ['the Romancecar to Hakone', 'shinjuku', 'hakone-yumoto', ['romancecar']],
   ['the frequent Hida from Nagoya, not the infrequent one from Toyama', 'tokyo', 'takayama', ['hikari', 'hida']],
   ['an infrequent express rather than a local train', 'toyama', 'takayama', ['hida']],
@@ -52,8 +55,18 @@ test('does not add a surcharge only to save one change', () => {
   expect(listTrainIds(getRecommended('shinjuku', 'katase-enoshima'))).toEqual([]);
 });
 
-test('stays on a through train from Haneda to Asakusa', () => {
-  expect(countChanges(getRecommended(HANEDA, 'asakusa').route)).toBe(0);
+test.each([
+  [HANEDA, 'asakusa'],
+  ['shinjuku', 'tokyo-teleport'],
+  ['nezu', 'kameari'],
+  ['ikebukuro', 'motomachi-chukagai'],
+  ['hakata', 'karatsu'],
+])('stays on a through train from %s to %s', (fromStationId, toStationId) => {
+  expect(countChanges(getRecommended(fromStationId, toStationId).route)).toBe(0);
+});
+
+test('does not recommend two expresses where a way at half the price is as good', () => {
+  expect(getRecommended('nagasaki', 'huis-ten-bosch').totalYen).toBeLessThanOrEqual(3300);
 });
 
 test('recommends the JR ferry to Miyajima', () => {

@@ -44,6 +44,10 @@ describe('operatorIds', () => {
   });
 });
 
+test('excludesExpress gives the best way without a surcharge', () => {
+  expect(getRecommended('kyoto', 'himeji', { excludesExpress: true }).id).toBe('kyoto~special-rapid~himeji');
+});
+
 describe('empty trainIds', () => {
   test('gives both of Keisei’s routes without a surcharge', () => {
     const segments = listSegments(NARITA, 'keisei-ueno', { operatorIds: ['keisei'], trainIds: [] });

@@ -1,7 +1,9 @@
 import * as fc from 'fast-check';
 
+import { FIRST_TRAVEL_DATE, LAST_TRAVEL_DATE } from '@/constants/dataVersion';
 import { getPatterns } from '@/models/routing/patterns';
 import { getSegment, reverseSegmentId } from '@/models/segments';
+import storedServiceStops from '@/test/fixtures/stored-service-stops.json';
 
 import { OPTIONS } from './ask';
 
@@ -21,7 +23,22 @@ test.each([
   expect(getSegment(id, OPTIONS)).toMatchObject({ id, totalYen });
 });
 
+// The fixture holds the stops of each service in a released version. Add to it, but never remove a stop.
+test.each([FIRST_TRAVEL_DATE, '2027-08-11', LAST_TRAVEL_DATE])(
+  'a ride to every stored stop is priced on %s',
+  (date) => {
+    const ids = Object.entries(storedServiceStops).flatMap(([serviceId, stops]) => {
+      const stopIds = stops.split(' ');
+      const getFartherEndId = (index) => stopIds.at(index < stopIds.length / 2 ? -1 : 0);
+      return stopIds.map((stopId, index) => `${getFartherEndId(index)}~${serviceId}~${stopId}`);
+    });
+    expect(ids.filter((id) => !getSegment(id, { ...OPTIONS, date }))).toEqual([]);
+  },
+);
+
 test.each([
+  ['an id that loops 200 times', `${'tokyo~yamanote~ueno~yamanote~'.repeat(200)}shinjuku`],
+  ['a ride against a one-way line', 'naka-koen~local.port-liner-loop~shimin-hiroba'],
   ['an empty id', ''],
   ['a lone station', 'tokyo'],
   ['a missing destination', 'tokyo~nozomi'],

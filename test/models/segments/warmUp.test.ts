@@ -4,7 +4,6 @@ const query = {
   date: '2027-03-05',
   seat: 'reserved',
   traveller: 'adult',
-  passClass: 'ordinary',
 };
 
 function askFreshModules({ isWarmedUp }) {
