@@ -13,10 +13,13 @@ const MAX_VIA_ROUTE_COUNT = 12;
 
 const hasChange = ({ boarding, alighting }: ViaRide) => Number(boarding.path !== null || alighting.path !== null);
 
-/** Lists the rides that define a sensible route: the direct ones, and then the others by that route's cost. */
-export function listViaRides(corridor: Corridor): ViaRide[] {
+export function getMinMainRideSeconds({ bestCost }: Corridor): number {
+  return bestCost * MIN_RIDE_SHARE;
+}
+
+/** Lists each run's ride of at least `minSeconds`: the direct ones, and then the others by their route's cost. */
+export function listViaRides(corridor: Corridor, minSeconds: number): ViaRide[] {
   const costs = getQueryCosts(corridor.query);
-  const minSeconds = corridor.bestCost * MIN_RIDE_SHARE;
   return [...corridor.runCosts.keys()]
     .filter(({ run }) => run.pattern.elapsedSeconds.at(-1)! >= minSeconds)
     .map((directedRun) => findViaRide(corridor, costs, directedRun, corridor.maxCost))
@@ -28,7 +31,7 @@ export function listViaRides(corridor: Corridor): ViaRide[] {
 /** Lists the sensible routes that really differ from the corridor's best route and from each other. */
 export function listAlternativeRoutes(corridor: Corridor): Route[] {
   const routes = [corridor.bestRoute];
-  for (const viaRide of listViaRides(corridor).slice(0, MAX_VIA_ROUTE_COUNT)) {
+  for (const viaRide of listViaRides(corridor, getMinMainRideSeconds(corridor)).slice(0, MAX_VIA_ROUTE_COUNT)) {
     const rides = listViaRouteRides(viaRide);
     const route = isDistinctRoute(rides, routes) && connectEnds(corridor.query, rides);
     if (route && !revisitsStation(route)) routes.push(route);

@@ -1,7 +1,8 @@
-import { listViaRides } from './alternatives';
-import { createCorridorScope, findCorridor } from './corridor';
+import { getMinMainRideSeconds, listViaRides } from './alternatives';
+import { type Corridor, createCorridorScope, findCorridor } from './corridor';
 import { describeAcceptance } from './filters';
 import { findRoute } from './findRoute';
+import type { DirectedRun } from './graph';
 import { connectEnds, listPathRides } from './paths';
 import { isWhollyAccepted, revisitsStation } from './routes';
 import type { RideFilter, Route, RouteEnds, RouteQuery } from './types';
@@ -15,8 +16,18 @@ export interface PreferredRouteQuery extends RouteEnds, Pick<RouteQuery, 'closed
 /** Leaves room for the changes that a route adds, which cost more than their time. */
 const EXTRA_MARGIN_MINUTES = 10;
 
-/** A search combines the runs of this many of the best routes, which leaves out a city’s countless variations. */
-const MAX_VIA_ROUTE_COUNT = 24;
+const MAX_MAIN_RIDE_COUNT = 22;
+const MAX_CONNECTING_RIDE_COUNT = 8;
+const MIN_CONNECTING_RIDE_SECONDS = 600;
+
+/** Lists the runs of the best routes by each main or connecting ride. It leaves out a city's countless variations. */
+function listCandidateRuns(corridor: Corridor): DirectedRun[] {
+  const mainRideSeconds = getMinMainRideSeconds(corridor);
+  const viaRides = listViaRides(corridor, Math.min(mainRideSeconds, MIN_CONNECTING_RIDE_SECONDS));
+  const mainRides = viaRides.filter((ride) => ride.seconds >= mainRideSeconds).slice(0, MAX_MAIN_RIDE_COUNT);
+  const connectingRides = viaRides.filter((ride) => ride.seconds < mainRideSeconds).slice(0, MAX_CONNECTING_RIDE_COUNT);
+  return [...new Set([...mainRides, ...connectingRides].flatMap(listViaRouteRuns))];
+}
 
 /**
  * Returns a function that finds, for any filter, the route that rides as little as is sensible outside it. Rides inside
@@ -31,7 +42,7 @@ export function createPreferredRouteFinder(query: PreferredRouteQuery): (filter:
   });
   if (!corridor) return () => null;
 
-  const directedRuns = [...new Set(listViaRides(corridor).slice(0, MAX_VIA_ROUTE_COUNT).flatMap(listViaRouteRuns))];
+  const directedRuns = listCandidateRuns(corridor);
   const options = { remainingCosts: corridor.remainingCosts, scope: createCorridorScope(corridor, directedRuns) };
   const runs = [...new Set(directedRuns.map(({ run }) => run))];
   // Filters that agree on every run of the corridor share one search.

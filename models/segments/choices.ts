@@ -56,12 +56,14 @@ function isComparable(candidate: PricedRoute, recommended: PricedRoute): boolean
   );
 }
 
-/** A route with changes at the price of another is nearly always the same journey on a sister train. */
+const formatOperatorIds = ({ route }: PricedRoute) => route.rides.map((ride) => ride.sections[0]!.operator.id).join();
+
+/** A way with changes, and with the operators and price of another, is the same journey on a similar train. */
 function isDifferentWay(candidate: PricedRoute, kept: readonly PricedRoute[]): boolean {
-  const hasNewPrice = kept.every((other) => getUntaxedYen(other) !== getUntaxedYen(candidate));
-  return (
-    (hasNewPrice || countChanges(candidate.route) === 0) && isDistinctRoute(candidate.route.rides, kept.map(getRoute))
-  );
+  const isVariant = (other: PricedRoute) =>
+    other.totalYen === candidate.totalYen && formatOperatorIds(other) === formatOperatorIds(candidate);
+  if (countChanges(candidate.route) > 0 && kept.some(isVariant)) return false;
+  return isDistinctRoute(candidate.route.rides, kept.map(getRoute));
 }
 
 /** Keeps each of `others` that improves on all those kept before it, or is a different way of similar quality. */

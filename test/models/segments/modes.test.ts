@@ -12,7 +12,6 @@ test.each([
   ['takayama', 'kamikochi', 1600 + 1500],
   ['tobu-nikko', 'chuzenji-onsen', 1250],
   ['okayama', 'naoshima-miyanoura', 590 + 370],
-  ['kawaguchiko', 'kyoto', 2700 + 11310],
 ])('the usual way from %s to %s costs ¥%i', (fromId, toId, expectedYen) => {
   expect(getRecommended(fromId, toId, SUMMER).totalYen).toBe(expectedYen);
 });

@@ -82,6 +82,7 @@ test.each([
   ['kyoto', 'hiroshima', 11300],
   ['hiroshima', 'shin-osaka', 10420],
   ['shin-osaka', 'tokyo', 14400],
+  ['kawaguchiko', 'kyoto', 2700 + 11310],
 ])('the recommended way from %s to %s costs its published ¥%i', (fromStationId, toStationId, expectedYen) => {
   expect(getRecommended(fromStationId, toStationId).totalYen).toBe(expectedYen);
 });

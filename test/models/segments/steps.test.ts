@@ -61,7 +61,7 @@ test.each([
   ['a very long ride on local trains', 'atami~tokaido-central-local~nagoya', { kind: 'long_local_ride' }],
   ['a train that runs once a day', 'shinjuku~jr-tobu-nikko~tobu-nikko', { kind: 'few_runs', runsPerDay: 1 }],
   ['the sparse end of a frequent train', 'osaka~kuroshio~shingu', { kind: 'few_runs' }],
-  ['a bus that must be booked', 'shirakawa-go~local.shirakawa-go-kanazawa-bus~kanazawa', { reservation: 'required' }],
+  ['a bus that must be booked', 'hakata~local.hakata-yufuin-bus~yufuin', { reservation: 'required' }],
   ['a one-way loop', 'resort-gateway~disney-resort-line~tokyo-disneysea', { kind: 'one_way' }],
 ])('gives notice of %s', (_name, id, expected) => {
   expect(listNotices(id)).toMatchObject([expected]);
