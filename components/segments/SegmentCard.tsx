@@ -41,7 +41,7 @@ function formatTag(tag: SegmentTag): string {
 /** One way to go, with its fare for one traveller. */
 export function SegmentCard({
   segment,
-  passIds = [`japan-rail-pass-${segment.options.passClass}`],
+  passIds = ['japan-rail-pass-ordinary'],
   tags = [],
   isSelected,
   onPress,

@@ -53,7 +53,6 @@ export function answerSegments(question: unknown) {
     date,
     seat,
     traveller,
-    passClass: 'ordinary',
   });
   if (search.kind === 'unknown_station') throw new Error(`Unknown station id "${search.stationId}"`);
   if (search.kind === 'same_station') throw new Error(`"from" and "to" are both "${from}"`);

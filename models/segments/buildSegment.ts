@@ -1,6 +1,4 @@
 import { type Seat, SEATS } from '@/constants/tripOptions';
-import { priceWithNationalPass } from '@/models/passes/nationalPass';
-import type { PassCharge } from '@/models/passes/types';
 import type { Route } from '@/models/routing/types';
 import { collectEstimateReasons, sumFareYen } from '@/models/tariff/fareResults';
 import { getPayment } from '@/models/tariff/payment';
@@ -23,18 +21,16 @@ export interface PricedRoute {
   options: SegmentOptions;
   fareParts: readonly FarePart[];
   totalYen: number;
-  passCharge: PassCharge;
 }
 
 export function priceRoute(
   route: Route,
-  { date, seat, traveller, passClass = 'ordinary' }: SegmentOptions,
+  { date, seat, traveller }: SegmentOptions,
 ): PricedRoute | { kind: 'unpriced'; reason: MissingFare } {
-  const options = { date, seat, traveller, passClass };
+  const options = { date, seat, traveller };
   const fare = priceRides(route.rides, options);
   if (fare.kind === 'unpriced') return fare;
-  const passCharge = priceWithNationalPass(route.rides, options, fare.parts);
-  return { kind: 'priced', route, options, fareParts: fare.parts, totalYen: sumFareYen(fare.parts), passCharge };
+  return { kind: 'priced', route, options, fareParts: fare.parts, totalYen: sumFareYen(fare.parts) };
 }
 
 /** The visitor tax is owed in one direction only, and must not make the two directions' choices differ. */
@@ -64,18 +60,16 @@ function priceSeats({
 }
 
 export function describePricedRoute(pricedRoute: PricedRoute): Segment {
-  const { route, options, fareParts, totalYen, passCharge } = pricedRoute;
+  const { route, options, fareParts, totalYen } = pricedRoute;
   const payment = getPayment(route.rides);
-  const isWalk = route.rides.length === 0;
-  const icAccepted = !isWalk && payment.kind !== 'ticket';
-  const steps = listSteps(route, options);
+  const icAccepted = route.rides.length > 0 && payment.kind !== 'ticket';
   const { seats, seat, fareYen, reservedSupplementYen } = priceSeats(pricedRoute);
   return {
     id: formatSegmentId(route),
     fromStationId: route.fromStationId,
     toStationId: route.toStationId,
     route,
-    steps,
+    steps: listSteps(route, options),
     options,
     closure: findRouteClosure(route, options.date),
     mode: getSegmentMode(route.rides),
@@ -89,8 +83,6 @@ export function describePricedRoute(pricedRoute: PricedRoute): Segment {
     seat,
     icAccepted,
     payment,
-    passOwedYen: passCharge.owedYen,
-    passEstimateReasons: passCharge.estimateReasons,
   };
 }
 

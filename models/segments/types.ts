@@ -120,10 +120,6 @@ export interface Segment {
   seat: Seat | null;
   icAccepted: boolean;
   payment: Payment;
-  /** What a national pass holder still pays, the visitor tax included. */
-  passOwedYen: number;
-  /** Non-empty when `passOwedYen` is shown as "about ¥…". */
-  passEstimateReasons: readonly EstimateReason[];
 }
 
 export interface SegmentChoice {

@@ -22,7 +22,6 @@ const SAMPLE_QUERY: SegmentQuery = {
   date: FARES_AS_OF,
   seat: 'reserved',
   traveller: 'adult',
-  passClass: 'ordinary',
 };
 
 function* prepareCosts(query: Partial<RouteQuery>): Task<void> {
