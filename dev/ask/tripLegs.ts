@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { findPlace, findStation, getStation, listChoiceStationIds, resolveNames } from '@/models/content';
+import { findPlace, findStation, getStation, isBase, listChoiceStationIds, resolveNames } from '@/models/content';
 import type { ResolvedName } from '@/models/content/search/resolveNames';
 import { findPlaceSegments } from '@/models/segments';
 import { listTravelModes } from '@/models/segments/modeRoutes';
@@ -34,6 +34,14 @@ function describeEnd(end: LegEnd, stationId?: string) {
   return { id, lat, lon, placeId: place?.id, onward: place?.onward, isApproximate: end.isApproximate || undefined };
 }
 
+/** A ride between a sight and its own main station, such as Himeji Castle and Himeji, uses another of its stops. */
+function listEndStationIds({ choice }: ResolvedName, otherEnd: ResolvedName): string[] {
+  const stationIds = listChoiceStationIds(choice);
+  const place = findPlace(choice.placeId);
+  const needsOtherStop = place && !isBase(place) && choice.stationId === otherEnd.choice.stationId;
+  return needsOtherStop && stationIds.length > 1 ? stationIds.slice(1) : stationIds;
+}
+
 function routeLeg(leg: AskedLeg, from: LegEnd, to: LegEnd, { startDate, passClass }: TripSettings): RoutedLeg {
   const { seat, mode } = leg;
   const date = addIsoDays(startDate, leg.day - 1);
@@ -41,8 +49,8 @@ function routeLeg(leg: AskedLeg, from: LegEnd, to: LegEnd, { startDate, passClas
     from &&
     to &&
     findPlaceSegments({
-      fromStationIds: listChoiceStationIds(from.choice),
-      toStationIds: listChoiceStationIds(to.choice),
+      fromStationIds: listEndStationIds(from, to),
+      toStationIds: listEndStationIds(to, from),
       date,
       seat,
       mode,

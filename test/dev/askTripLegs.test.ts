@@ -22,6 +22,10 @@ test('a leg keeps the places that it names', () => {
   expect([draft.fromPlaceId, draft.toPlaceId]).toEqual([undefined, 'kinkaku-ji']);
 });
 
+test('a ride from a station to a sight that it serves ends at another stop of the sight', () => {
+  expect(routeLegs({ from: 'Kanazawa', to: 'Omicho Market', mode: 'bus' })[0].answer.totalYen).toBe(220);
+});
+
 test('a name is resolved by the legs around it', () => {
   const [, { answer }] = routeLegs({ from: 'Fukuoka Airport', to: 'Hakata' }, { from: 'Gion', to: 'Akasaka' });
   expect(answer.from.id).toBe('gion');

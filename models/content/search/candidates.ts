@@ -12,7 +12,7 @@ import type { Candidate, Target, TextState } from './types';
 /** Text with more tokens than this is not a name. */
 const MAX_TOKEN_COUNT = 32;
 /** A query that starts this many names is unfinished, rather than a name among other words. */
-const MANY_PARTIAL_MATCH_COUNT = 10;
+const MANY_MATCH_COUNT = 10;
 /** A word with fewer matches than this, and none exact, is also tried as a misspelling. */
 const FEW_MATCH_COUNT = 3;
 const MIN_KEYWORD_LENGTH = 3;
@@ -20,12 +20,12 @@ const MIN_KEYWORD_LENGTH = 3;
 /** "Station" typed without a space before it, as in "kyotoeki". */
 const JOINED_STATION_WORD = /([a-z]{3})(eki|station)$/i;
 
-/** Lists the Latin words of the query that could identify a name by themselves. */
-function listKeywords({ extraWords }: ParsedQuery): ExtraWord[] {
-  return extraWords.filter(
-    ({ start, end, text, genericWord }) =>
-      end - start === 1 && !genericWord && text.length >= MIN_KEYWORD_LENGTH && isAscii(text),
-  );
+/** Lists the candidates of each Latin word that is not generic, where they explain the query's other words. */
+function listKeywordMatches(query: ParsedQuery, listWordCandidates: (keyword: ExtraWord) => Candidate[]): Candidate[] {
+  return query.extraWords
+    .filter(({ start, end, genericWord }) => end - start === 1 && !genericWord)
+    .filter(({ text }) => text.length >= MIN_KEYWORD_LENGTH && isAscii(text))
+    .flatMap((keyword) => listExplainedMatches(query, { ...keyword, candidates: listWordCandidates(keyword) }));
 }
 
 /** Lists the targets with `keyword` in a name, so that "Toyota museum" can omit the words between. */
@@ -36,40 +36,40 @@ function listKeywordCandidates({ text, mayBeUnfinished }: ExtraWord): Candidate[
   });
 }
 
-/** Tries ever looser readings of the query, and stops at the first that gives a good match. */
+/** `partialMatches` are those of the whole query. Each looser reading is tried only if the others found nothing. */
+function listMultiTokenMatches(tokens: readonly Token[], keys: Keys, state: TextState, partialMatches: Candidate[]): Candidate[] {
+  const spans = listNameSpans(tokens);
+  const query = { tokens, extraWords: listExtraWords(tokens, spans, state) };
+  const matches = [...partialMatches, ...spans.flatMap((span) => listExplainedMatches(query, span))];
+  if (matches.length > 0) return matches;
+
+  const keywordMatches = listKeywordMatches(query, listKeywordCandidates);
+  if (keywordMatches.length > 0) return keywordMatches;
+
+  return [
+    ...listMisspelledMatches(keys.literalKey, state),
+    ...listKeywordMatches(query, ({ text, mayBeUnfinished }) => listMisspelledMatches(text, mayBeUnfinished ? 'typing' : 'complete')),
+    ...spans.flatMap((span) => listUnexplainedMatches(query, span)),
+  ];
+}
+
+function isGeneric(words: readonly string[]): boolean {
+  const text = words.join('');
+  return isAscii(text) ? words.every(findGenericWord) : findGenericWord(text) !== undefined;
+}
+
 function listMatches(tokens: readonly Token[], state: TextState): Candidate[] {
   const words = tokens.map((token) => token.text);
   const keys = getKeys(words);
+  const exactMatches = [...listExactMatches(keys), ...listStationNumberMatches(keys.literalKey)];
   // Once complete, "the airport" is no particular airport.
-  const isGeneric =
-    findGenericWord(words.join('')) !== undefined || (isAscii(keys.literalKey) && words.every(findGenericWord));
-  if (isGeneric && state === 'complete') return listExactMatches(keys);
+  if (state === 'complete' && (exactMatches.length > 0 || isGeneric(words))) return exactMatches;
 
-  const matches = [
-    ...listExactMatches(keys),
-    ...listStationNumberMatches(keys.literalKey),
-    ...listPartialMatches(keys).filter(({ quality }) => state === 'typing' || quality !== 'unfinished'),
-  ];
-  const hasExactMatch = () => matches.some(({ quality }) => quality === 'exact');
-  if (hasExactMatch() || matches.length >= MANY_PARTIAL_MATCH_COUNT) return matches;
-  if (tokens.length === 1)
-    return matches.length >= FEW_MATCH_COUNT ? matches : [...matches, ...listMisspelledMatches(keys)];
-
-  const spans = listNameSpans(tokens);
-  const query = { tokens, extraWords: listExtraWords(tokens, spans, state) };
-  const listKeywordMatches = (listWordCandidates: (keyword: ExtraWord) => Candidate[]) =>
-    listKeywords(query).flatMap((keyword) =>
-      listExplainedMatches(query, { ...keyword, candidates: listWordCandidates(keyword) }),
-    );
-  matches.push(...spans.flatMap((span) => listExplainedMatches(query, span)));
-  if (matches.length === 0) matches.push(...listKeywordMatches(listKeywordCandidates));
-  if (matches.length > 0) return matches;
-
-  return [
-    ...listMisspelledMatches(keys),
-    ...listKeywordMatches(({ text }) => listMisspelledMatches(getKeys([text]))),
-    ...spans.flatMap((span) => listUnexplainedMatches(query, span)),
-  ];
+  const partialMatches = listPartialMatches(keys).filter(({ quality }) => state === 'typing' || quality !== 'unfinished');
+  if (exactMatches.length > 0 || partialMatches.length >= MANY_MATCH_COUNT) return [...exactMatches, ...partialMatches];
+  if (tokens.length > 1) return listMultiTokenMatches(tokens, keys, state, partialMatches);
+  if (partialMatches.length >= FEW_MATCH_COUNT) return partialMatches;
+  return [...partialMatches, ...listMisspelledMatches(keys.literalKey, state)];
 }
 
 /** Lists what `text` may denote, best first, with each target once. */

@@ -32,6 +32,3 @@ export function findCity(station: Station): Place | undefined {
 export function getLocality(station: Station): PlaceName {
   return findCity(station) ?? getPrefecture(station);
 }
-
-/** @deprecated Use `getLocality`. */
-export const getCityName = (station: Station) => getLocality(station).nameEn;

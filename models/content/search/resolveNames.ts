@@ -10,7 +10,7 @@ import type { Candidate, PlaceChoice } from './types';
 
 export interface ResolvedName {
   choice: PlaceChoice;
-  /** True when `choice` is a guess that the traveller should check: the text is not exactly a name of it. */
+  /** True when `choice` is a guess that the traveller should check. */
   isApproximate: boolean;
 }
 
@@ -24,6 +24,8 @@ interface Path {
 
 /** A guess at a little-known station needs a neighbouring name this close. */
 const MAX_GUESS_DISTANCE_KM = 30;
+/** Further than this from its neighbours, a little-known station may be the namesake of a place that is not held. */
+const MAX_CERTAIN_DISTANCE_KM = 300;
 
 function listReadings(name: string | PlaceChoice): Candidate[] {
   if (typeof name !== 'string') {
@@ -67,6 +69,12 @@ function chooseCandidates(readings: readonly Candidate[][]): (Candidate | undefi
   return chosenCandidates;
 }
 
+function isCertain({ target, quality }: Candidate, neighbours: readonly Candidate[]): boolean {
+  if (quality !== 'exact') return false;
+  if (neighbours.length === 0 || getProminence(target) >= WELL_KNOWN_PROMINENCE) return true;
+  return neighbours.some((other) => getDistanceKm(other.target, target) <= MAX_CERTAIN_DISTANCE_KM);
+}
+
 /**
  * Resolves the typed names of a trip, in travel order, choosing among namesakes by their neighbours. A `PlaceChoice`
  * is a stop that is already settled. The result has an entry for each name: null if it is not covered.
@@ -82,6 +90,8 @@ export function resolveNames(names: readonly (string | PlaceChoice)[]): (Resolve
   return distinctIndexes.map((index) => {
     const candidate = candidates[index];
     if (!candidate) return null;
-    return { choice: createChoice(candidate.target, candidate.station), isApproximate: candidate.quality !== 'exact' };
+    const neighbours = [candidates[index - 1], candidates[index + 1]].filter((other) => other !== undefined);
+    const isApproximate = typeof distinctNames[index] === 'string' && !isCertain(candidate, neighbours);
+    return { choice: createChoice(candidate.target, candidate.station), isApproximate };
   });
 }

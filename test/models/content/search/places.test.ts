@@ -73,6 +73,11 @@ describe('the content', () => {
     expect(listDistantStations(towns, ({ radiusKm = 0 }) => Math.max(radiusKm, MAX_WALK_KM))).toEqual([]);
   });
 
+  test('gives no onward mode to a place that has a stop of its own', () => {
+    const hasOwnStop = (place) => listNearestStations(place)[0].distanceKm < 0.25;
+    expect(places.filter((place) => place.onward && hasOwnStop(place)).map(({ id }) => id)).toEqual([]);
+  });
+
   test('puts the stations of a region near its position', () => {
     const regions = reachedPlaces.filter(({ kind }) => kind === 'region');
     expect(listDistantStations(regions, () => MAX_REGION_RADIUS_KM)).toEqual([]);

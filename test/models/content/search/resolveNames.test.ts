@@ -58,6 +58,11 @@ test.each([
   expect(resolveNames([name])).toMatchObject([{ choice: { stationId }, isApproximate: true }]);
 });
 
+test('a little-known station far from the rest of the trip is a guess', () => {
+  const isApproximateAfter = (name) => resolveNames([name, 'Biwajima'])[1].isApproximate;
+  expect(['Nagoya', 'Naha'].map(isApproximateAfter)).toEqual([false, true]);
+});
+
 test('any list of texts gives one entry for each', () => {
   const text = fc.oneof(fc.string({ unit: 'grapheme' }), fc.constantFrom('Tokyo', '元町', 'Gion', '니조역'));
   fc.assert(
