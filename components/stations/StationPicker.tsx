@@ -4,10 +4,7 @@ import { useRestoreFocus } from '@/hooks/useRestoreFocus';
 
 import { StationSearch, type StationSearchProps } from './StationSearch';
 
-interface StationPickerProps extends Pick<
-  StationSearchProps,
-  'onChoose' | 'onPick' | 'onPickText' | 'contextStationIds'
-> {
+interface StationPickerProps extends Pick<StationSearchProps, 'onChoose' | 'onPickText' | 'contextStationIds'> {
   title: string;
   /** Called when the traveller cancels. After a pick, the caller unmounts the picker. */
   onClose: () => void;

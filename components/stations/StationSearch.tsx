@@ -15,14 +15,11 @@ import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
 import type { PlaceChoice, StationMatch, StationSummary } from '@/models/content/search/types';
-import type { Station } from '@/models/content/types';
 
 import { StationRow } from './StationRow';
 
 export interface StationSearchProps {
-  onChoose?: (choice: PlaceChoice) => void;
-  /** @deprecated Use `onChoose`. */
-  onPick?: (station: Station) => void;
+  onChoose: (choice: PlaceChoice) => void;
   /** The trip's other stops. Of two namesakes, the one near them ranks first. */
   contextStationIds?: readonly string[];
   /** When given, the typed text is offered too, for a place that is not in the station list. */
@@ -42,14 +39,7 @@ function getResultsTitle(query: string, firstResult: SearchResult): string {
 }
 
 /** A search field above its results. It fills its parent and scrolls itself. */
-export function StationSearch({
-  onChoose,
-  onPick,
-  onPickText,
-  contextStationIds,
-  autoFocus,
-  intro,
-}: StationSearchProps) {
+export function StationSearch({ onChoose, onPickText, contextStationIds, autoFocus, intro }: StationSearchProps) {
   const { listCommonStations, prepareStationSearch, searchStations } = useEngine();
   const [text, setText] = useState('');
   const query = text.trim();
@@ -110,10 +100,7 @@ export function StationSearch({
           <StationRow
             summary={item}
             place={item.place}
-            onPress={() => {
-              onChoose?.(item.choice ?? { stationId: item.station.id });
-              onPick?.(item.station);
-            }}
+            onPress={() => onChoose(item.choice ?? { stationId: item.station.id })}
           />
         )}
         ItemSeparatorComponent={Divider}

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 
 const TEXT_DIRECTORIES = ['assets/content', 'app', 'components', 'constants', 'hooks', 'models', 'utils'];
 
-// Chinese and Korean names are drawn in the system's fonts, and search tables are never displayed.
-const EXCLUDED_DIRECTORY = /^(searchVariants|translatedNames)/;
+// Chinese and Korean names are drawn in the system's fonts, and search and parser tables are never displayed.
+const EXCLUDED_DIRECTORY = /^(searchVariants|translatedNames|itinerary[/\\]text)/;
 const EXCLUDED_CHARACTER = /[\p{C}\p{Script=Hangul}]/u;
 
 /** Lists the distinct printable characters of the bundled content and the app's source, in code point order. */

@@ -1,12 +1,13 @@
 import { listExplainedMatches, listUnexplainedMatches, type ParsedQuery } from './embeddedMatches';
 import { type ExtraWord, listExtraWords } from './extraWords';
 import { findGenericWord } from './genericWords';
-import { getKeys } from './keys';
+import { getKeys, type Keys } from './keys';
+import { listMisspelledMatches } from './misspellings';
 import { listNameSpans } from './nameSpans';
 import { isAscii, splitTokens, type Token } from './normalize';
 import { listStationNumberMatches } from './stationNumbers';
 import { listNameWords } from './targetWords';
-import { listExactMatches, listMisspelledMatches, listPartialMatches } from './termMatches';
+import { listExactMatches, listPartialMatches } from './termMatches';
 import type { Candidate, Target, TextState } from './types';
 
 /** Text with more tokens than this is not a name. */
@@ -37,7 +38,12 @@ function listKeywordCandidates({ text, mayBeUnfinished }: ExtraWord): Candidate[
 }
 
 /** `partialMatches` are those of the whole query. Each looser reading is tried only if the others found nothing. */
-function listMultiTokenMatches(tokens: readonly Token[], keys: Keys, state: TextState, partialMatches: Candidate[]): Candidate[] {
+function listMultiTokenMatches(
+  tokens: readonly Token[],
+  keys: Keys,
+  state: TextState,
+  partialMatches: Candidate[],
+): Candidate[] {
   const spans = listNameSpans(tokens);
   const query = { tokens, extraWords: listExtraWords(tokens, spans, state) };
   const matches = [...partialMatches, ...spans.flatMap((span) => listExplainedMatches(query, span))];
@@ -48,7 +54,9 @@ function listMultiTokenMatches(tokens: readonly Token[], keys: Keys, state: Text
 
   return [
     ...listMisspelledMatches(keys.literalKey, state),
-    ...listKeywordMatches(query, ({ text, mayBeUnfinished }) => listMisspelledMatches(text, mayBeUnfinished ? 'typing' : 'complete')),
+    ...listKeywordMatches(query, ({ text, mayBeUnfinished }) =>
+      listMisspelledMatches(text, mayBeUnfinished ? 'typing' : 'complete'),
+    ),
     ...spans.flatMap((span) => listUnexplainedMatches(query, span)),
   ];
 }
@@ -65,7 +73,9 @@ function listMatches(tokens: readonly Token[], state: TextState): Candidate[] {
   // Once complete, "the airport" is no particular airport.
   if (state === 'complete' && (exactMatches.length > 0 || isGeneric(words))) return exactMatches;
 
-  const partialMatches = listPartialMatches(keys).filter(({ quality }) => state === 'typing' || quality !== 'unfinished');
+  const partialMatches = listPartialMatches(keys).filter(
+    ({ quality }) => state === 'typing' || quality !== 'unfinished',
+  );
   if (exactMatches.length > 0 || partialMatches.length >= MANY_MATCH_COUNT) return [...exactMatches, ...partialMatches];
   if (tokens.length > 1) return listMultiTokenMatches(tokens, keys, state, partialMatches);
   if (partialMatches.length >= FEW_MATCH_COUNT) return partialMatches;

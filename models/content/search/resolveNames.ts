@@ -53,7 +53,7 @@ function extendPaths(paths: readonly Path[], index: number, candidate: Candidate
 }
 
 /** Chooses one candidate of each non-empty list, by the Viterbi algorithm. */
-function chooseCandidates(readings: readonly Candidate[][]): (Candidate | undefined)[] {
+export function chooseCandidates(readings: readonly Candidate[][]): (Candidate | undefined)[] {
   let paths: Path[] = [];
   readings.forEach((candidates, index) => {
     const neighbours = [...(readings[index - 1] ?? []), ...(readings[index + 1] ?? [])];
