@@ -42,7 +42,7 @@ function listEndStationIds({ choice }: ResolvedName, otherEnd: ResolvedName): st
   return needsOtherStop && stationIds.length > 1 ? stationIds.slice(1) : stationIds;
 }
 
-function routeLeg(leg: AskedLeg, from: LegEnd, to: LegEnd, { startDate, passClass }: TripSettings): RoutedLeg {
+function routeLeg(leg: AskedLeg, from: LegEnd, to: LegEnd, { startDate }: TripSettings): RoutedLeg {
   const { seat, mode } = leg;
   const date = addIsoDays(startDate, leg.day - 1);
   const search =
@@ -57,7 +57,6 @@ function routeLeg(leg: AskedLeg, from: LegEnd, to: LegEnd, { startDate, passClas
       operatorIds: leg.operators,
       trainIds: leg.trains,
       traveller: 'adult',
-      passClass,
     });
   if (search?.kind !== 'found') {
     return {

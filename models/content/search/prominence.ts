@@ -6,9 +6,9 @@ import { getMainStation, isBase, isPlace } from './places';
 import { COMMON_STATION_IDS, isShinkansenLine } from './summaries';
 import type { Target } from './types';
 
-/** Every place reaches this, and so do interchanges and the main stations of places. */
+/** Every place reaches this, and so do the larger interchanges. */
 export const WELL_KNOWN_PROMINENCE = 2.5;
-const MAJOR_PLACE_PROMINENCE = 7;
+export const MAJOR_PLACE_PROMINENCE = 7;
 
 const getMainStationIds = createLazyGetter(() => new Set(places.map((place) => place.stationIds[0])));
 
@@ -16,7 +16,7 @@ function getStationProminence({ id, lines }: Station): number {
   return (
     Math.min(lines.length, 5) / 2 +
     (lines.some(isShinkansenLine) ? 1.5 : 0) +
-    (getMainStationIds().has(id) ? 2 : 0) +
+    (getMainStationIds().has(id) ? 1.5 : 0) +
     (COMMON_STATION_IDS.includes(id) ? 3 : 0)
   );
 }

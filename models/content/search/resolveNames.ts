@@ -5,7 +5,7 @@ import { getDistanceKm } from '@/utils/distance';
 import { listCandidates } from './candidates';
 import { getDistanceCost } from './costs';
 import { createChoice, findPlace } from './places';
-import { getProminence, WELL_KNOWN_PROMINENCE } from './prominence';
+import { getProminence, MAJOR_PLACE_PROMINENCE, WELL_KNOWN_PROMINENCE } from './prominence';
 import type { Candidate, PlaceChoice } from './types';
 
 export interface ResolvedName {
@@ -22,8 +22,8 @@ interface Path {
   previous: Path | undefined;
 }
 
-/** A guess at a little-known station needs a neighbouring name this close. */
-const MAX_GUESS_DISTANCE_KM = 30;
+/** A guess at anything but a major place needs a neighbouring name this close. */
+const MAX_GUESS_DISTANCES_KM = { wellKnown: 150, other: 30 };
 /** Further than this from its neighbours, a little-known station may be the namesake of a place that is not held. */
 const MAX_CERTAIN_DISTANCE_KM = 300;
 
@@ -38,10 +38,12 @@ function listReadings(name: string | PlaceChoice): Candidate[] {
 }
 
 function isPlausible({ target, quality }: Candidate, neighbours: readonly Candidate[]): boolean {
-  if (quality === 'exact' || getProminence(target) >= WELL_KNOWN_PROMINENCE) return true;
-  return neighbours.some(
-    (other) => other.quality === 'exact' && getDistanceKm(other.target, target) <= MAX_GUESS_DISTANCE_KM,
-  );
+  const prominence = getProminence(target);
+  if (quality === 'exact' || prominence >= MAJOR_PLACE_PROMINENCE) return true;
+  const isWellKnown = prominence >= WELL_KNOWN_PROMINENCE;
+  if (neighbours.length === 0) return isWellKnown;
+  const maxDistanceKm = MAX_GUESS_DISTANCES_KM[isWellKnown ? 'wellKnown' : 'other'];
+  return neighbours.some((other) => getDistanceKm(other.target, target) <= maxDistanceKm);
 }
 
 /** Each move costs its distance and the matches at both its ends. */

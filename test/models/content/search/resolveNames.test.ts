@@ -63,6 +63,10 @@ test('a little-known station far from the rest of the trip is a guess', () => {
   expect(['Nagoya', 'Naha'].map(isApproximateAfter)).toEqual([false, true]);
 });
 
+test('a name that resembles a minor place far from the trip is not covered', () => {
+  expect(resolveNames(['Tokyo', 'Ichiran'])[1]).toBeNull();
+});
+
 test('any list of texts gives one entry for each', () => {
   const text = fc.oneof(fc.string({ unit: 'grapheme' }), fc.constantFrom('Tokyo', '元町', 'Gion', '니조역'));
   fc.assert(
