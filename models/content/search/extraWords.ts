@@ -1,5 +1,4 @@
 import type { GenericWord } from '@/models/content/schemas/search';
-import type { Station } from '@/models/content/types';
 import { getDistanceKm } from '@/utils/distance';
 
 import { findGenericWord, isPlaceType, listFoldedSpellings, listGenericWordsByPrefix } from './genericWords';

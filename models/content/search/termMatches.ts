@@ -1,7 +1,6 @@
 import { getPlaceBonus, MATCH_COSTS } from './costs';
 import { findGenericWord } from './genericWords';
 import type { Keys } from './keys';
-import { isAscii } from './normalize';
 import { getMainStation } from './places';
 import { selectLowest } from './selectLowest';
 import { listTermsByKey, listTermsByPrefix } from './termIndex';
