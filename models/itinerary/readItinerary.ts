@@ -24,7 +24,11 @@ function listConnections(legs: readonly ItineraryLeg[]): Connection[] {
     const { from, to } = getLegStops(leg);
     const previous = connections.at(-1);
     const previousLeg = previous?.date === leg.date ? previous.legs.at(-1) : undefined;
-    if (previous && previousLeg && (isLastStretch(leg, leg.toPlaceId) || isLastStretch(previousLeg, previousLeg.fromPlaceId))) {
+    if (
+      previous &&
+      previousLeg &&
+      (isLastStretch(leg, leg.toPlaceId) || isLastStretch(previousLeg, previousLeg.fromPlaceId))
+    ) {
       Object.assign(previous, { to, legs: [...previous.legs, leg] });
     } else {
       connections.push({ from, to, date: leg.date, mode: leg.kind === 'own_fare' ? leg.mode : undefined, legs: [leg] });

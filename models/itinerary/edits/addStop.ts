@@ -13,13 +13,13 @@ import {
 import type { Stay, Stop } from '@/models/itinerary/types';
 import { minBy } from '@/utils/collections';
 
-import { spliceItems } from './stayLists';
+import { countNights, mapDays, spliceItems } from './stayLists';
 
 const DEFAULT_NIGHT_COUNT = 2;
 const MAX_DEFAULT_VISITS_PER_DAY = 3;
 
 /** A sight that is further than this from every base gets a base of its own. */
-const MAX_DAY_TRIP_KM = 200;
+export const MAX_DAY_TRIP_KM = 200;
 
 function createStay(base: Stop): Stay {
   const days = isAirport(base) ? [] : Array.from({ length: DEFAULT_NIGHT_COUNT }, () => []);
@@ -78,4 +78,17 @@ export function addStop(stays: readonly Stay[], stop: Stop): readonly Stay[] {
 /** A sight between two stays is a stop on the way. */
 export function insertStop(stays: readonly Stay[], stayIndex: number, stop: Stop): Stay[] {
   return spliceItems(stays, stayIndex, 0, isSight(stop) ? { base: stop, days: [] } : createStay(stop));
+}
+
+/** After the last night, `visit` is a stop on the way to the trip's end or, if the trip ends at a base, a new day. */
+export function addVisit(stays: readonly Stay[], dayIndex: number, visit: Stop): readonly Stay[] {
+  const lastStay = stays.at(-1);
+  if (!lastStay) return addStop(stays, visit);
+  if (dayIndex < countNights(stays)) {
+    return mapDays(stays, (visits, index) => (index === dayIndex ? [...visits, visit] : visits));
+  }
+  if (stays.length > 1 && lastStay.days.length === 0) {
+    return spliceItems(stays, stays.length - 1, 0, { base: visit, days: [] });
+  }
+  return spliceItems(stays, stays.length - 1, 1, { ...lastStay, days: [...lastStay.days, [visit]] });
 }

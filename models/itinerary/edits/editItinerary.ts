@@ -1,10 +1,11 @@
 import { buildItinerary, replaceStays } from '@/models/itinerary/buildItinerary';
 import type { Itinerary, ItineraryEdit, Stay, Stop } from '@/models/itinerary/types';
 
-import { addStop, insertStop } from './addStop';
+import { addStop, addVisit, insertStop } from './addStop';
 import { addNight, makeDayTrip, moveStay, removeNight, removeStay } from './stayEdits';
-import { findStopPosition, mapDays, moveItem, spliceItems } from './stayLists';
+import { findStopPosition, moveItem, spliceItems } from './stayLists';
 
+type StayEdit = Exclude<ItineraryEdit, { kind: 'set_mode' }>;
 type StopEdit = Extract<ItineraryEdit, { stop: Stop }>;
 
 /** Spends the night of the visit's day there, and returns to the base for the stay's later nights. */
@@ -71,18 +72,18 @@ function editBase(stays: readonly Stay[], stay: Stay, edit: StopEdit): readonly 
   }
 }
 
-function addVisit(stays: readonly Stay[], dayIndex: number, visit: Stop): Stay[] {
-  return mapDays(stays, (visits, index) => (index === dayIndex ? [...visits, visit] : visits));
-}
-
 /** Returns `stays` itself if `edit` does not apply, such as a move past either end. */
-export function editStays(stays: readonly Stay[], edit: Exclude<ItineraryEdit, { kind: 'set_mode' }>): readonly Stay[] {
+function editStays(stays: readonly Stay[], edit: StayEdit): readonly Stay[] {
   if (edit.kind === 'add') return addStop(stays, edit.newStop);
   if (edit.kind === 'add_visit') return addVisit(stays, edit.dayIndex, edit.newStop);
   const position = findStopPosition(stays, edit.stop);
   if (!position) return stays;
   const { stay, dayOffset } = position;
   return dayOffset === null ? editBase(stays, stay, edit) : editVisit(stays, stay, dayOffset, edit);
+}
+
+export function canEditItinerary({ stays }: Itinerary, edit: StayEdit): boolean {
+  return editStays(stays, edit) !== stays;
 }
 
 /** Applies `edit`, after which the later legs follow. Returns `itinerary` itself if `edit` does not apply. */

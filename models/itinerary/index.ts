@@ -1,0 +1,13 @@
+export { buildItinerary, changeItinerarySettings, listHops } from './buildItinerary';
+export { isSameStationWalk } from './draftLegs';
+export { canEditItinerary, editItinerary } from './edits/editItinerary';
+export { findDayTripHost } from './edits/stayEdits';
+export { countNights, findStopPosition } from './edits/stayLists';
+export { isWithinDayTrip, listItineraryRows, listVisitDays } from './itineraryRows';
+export { groupPastedStops } from './pastedStays';
+export { readItinerary } from './readItinerary';
+export { createPlaceStop, createStop, findStopRecord, isTown } from './stops';
+export { searchSuggestions } from './suggestions/searchSuggestions';
+export { isLocalLeg, listTripDays } from './tripDays';
+export { buildLegsEdit, buildSuggestionEdit, findCheapestPassWindow, listAffectedLegs } from './tripEdit';
+export { outlineTrip } from './tripOutline';
