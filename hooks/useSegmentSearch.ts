@@ -1,14 +1,19 @@
 import { useMemo } from 'react';
 
-import type { PassClass, Seat } from '@/constants/tripOptions';
+import type { Seat } from '@/constants/tripOptions';
 import type { NamedTrain, SegmentQuery } from '@/models/segments/types';
 import type { IsoDate } from '@/utils/dates';
 
 import { type Engine, useEngine } from './useEngine';
 import { usePairState } from './usePairState';
 
+const FILTER_MODES = ['bus', 'ferry', 'ropeway'] as const;
+
 /** A way to narrow a search. */
-export type RouteFilterOption = { kind: 'all' | 'no_express' | 'jr' | 'subway' } | { kind: 'train'; train: NamedTrain };
+export type RouteFilterOption =
+  | { kind: 'all' | 'no_express' | 'jr' | 'subway' }
+  | { kind: 'mode'; mode: (typeof FILTER_MODES)[number] }
+  | { kind: 'train'; train: NamedTrain };
 
 export interface RouteFilterState {
   value: RouteFilterOption;
@@ -22,7 +27,6 @@ export interface SegmentSearchInput {
   toStationId: string | null;
   date: IsoDate;
   seat: Seat;
-  passClass: PassClass;
 }
 
 const NO_FILTER: RouteFilterOption = { kind: 'all' };
@@ -35,6 +39,8 @@ function applyFilter(engine: Engine, query: SegmentQuery, option: RouteFilterOpt
       return query;
     case 'no_express':
       return { ...query, excludesExpress: true };
+    case 'mode':
+      return { ...query, mode: option.mode };
     case 'train':
       return { ...query, trainIds: [option.train.trainId] };
     default:
@@ -42,26 +48,31 @@ function applyFilter(engine: Engine, query: SegmentQuery, option: RouteFilterOpt
   }
 }
 
-/** Lists the filters that leave at least one way to go. */
+/** Lists the filters that leave at least one way to go, and the modes that change the recommended way. */
 function listFilterOptions(engine: Engine, query: SegmentQuery): RouteFilterOption[] {
-  const generalOptions = GENERAL_FILTERS.filter(
-    (option) => engine.findSegments(applyFilter(engine, query, option)).kind === 'found',
+  function findRecommendedId(option: RouteFilterOption): string | null {
+    const search = engine.findSegments(applyFilter(engine, query, option));
+    return search.kind === 'found' ? search.choices[0].segment.id : null;
+  }
+  const usualId = findRecommendedId(NO_FILTER);
+  const generalOptions = GENERAL_FILTERS.filter((option) => findRecommendedId(option) !== null);
+  const modeOptions = FILTER_MODES.map((mode): RouteFilterOption => ({ kind: 'mode', mode })).filter(
+    (option) => (findRecommendedId(option) ?? usualId) !== usualId,
   );
   const trainOptions = engine
     .listTrainsBetween(query.fromStationId, query.toStationId)
     .map((train): RouteFilterOption => ({ kind: 'train', train }));
-  return [NO_FILTER, ...generalOptions, ...trainOptions];
+  return [NO_FILTER, ...generalOptions, ...modeOptions, ...trainOptions];
 }
 
 /** Finds the ways between two stations for one adult. `search` and `query` are null until both are chosen. */
-export function useSegmentSearch({ fromStationId, toStationId, date, seat, passClass }: SegmentSearchInput) {
+export function useSegmentSearch({ fromStationId, toStationId, date, seat }: SegmentSearchInput) {
   const engine = useEngine();
   const [option, setOption] = usePairState<RouteFilterOption>({ fromStationId, toStationId }, NO_FILTER);
 
   const unfilteredQuery = useMemo<SegmentQuery | null>(
-    () =>
-      fromStationId && toStationId ? { fromStationId, toStationId, date, seat, passClass, traveller: 'adult' } : null,
-    [fromStationId, toStationId, date, seat, passClass],
+    () => (fromStationId && toStationId ? { fromStationId, toStationId, date, seat, traveller: 'adult' } : null),
+    [fromStationId, toStationId, date, seat],
   );
   const query = useMemo(
     () => unfilteredQuery && applyFilter(engine, unfilteredQuery, option),

@@ -7,6 +7,7 @@ import { NoSegmentsNotice } from '@/components/segments/NoSegmentsNotice';
 import { RouteFilter } from '@/components/segments/RouteFilter';
 import { SeatField } from '@/components/segments/SeatField';
 import { SegmentCard } from '@/components/segments/SegmentCard';
+import { TravelHints } from '@/components/segments/TravelHints';
 import { LastStretchNotice } from '@/components/stations/LastStretchNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -45,7 +46,7 @@ export function CheckerResults({
   const { rankWaysForPasses } = useEngine();
   const pair = { fromStationId, toStationId };
   const [seat, setSeat] = usePairState(pair, DEFAULT_SEATS.ordinary);
-  const { search, query, filter } = useSegmentSearch({ ...pair, date, seat, passClass: 'ordinary' });
+  const { search, query, filter } = useSegmentSearch({ ...pair, date, seat });
   const choices = useMemo(() => {
     if (!query || search?.kind !== 'found') return [];
     return held.isUnknown ? search.choices : rankWaysForPasses(search.choices, query, held.passes);
@@ -57,10 +58,12 @@ export function CheckerResults({
     if (isFound) track({ name: 'card_checked' });
   }, [isFound, fromStationId, toStationId, track]);
 
+  const travelHints = search && <TravelHints {...pair} date={date} search={search} />;
   if (!choices[0]) {
     return (
       <>
         {search && <NoSegmentsNotice search={search} />}
+        {travelHints}
         {filter.value.kind !== 'all' && <RouteFilter {...filter} />}
       </>
     );
@@ -98,6 +101,7 @@ export function CheckerResults({
           <SegmentCard
             key={segment.id}
             segment={segment}
+            passIds={held.chipPassIds}
             tags={tags}
             onPress={() => openRide(segment)}
             footer={
@@ -109,6 +113,7 @@ export function CheckerResults({
           />
         ))}
       </Column>
+      {travelHints}
       <AppText variant="caption" isMuted>
         {joinSentences(t`Fares are for one adult today, ${day} in Japan.`, explainIcCard())}
       </AppText>

@@ -70,7 +70,7 @@ export function LegForm({ title, trip, initialValues, savedReturn = null, isRetu
   const { kind, from, to } = values;
   // A saved return keeps its own train or fare until the ends change.
   const keptReturn = hasSameEnds(values, initialValues) ? savedReturn : null;
-  const routes = useLegRoutes(getRoutesInput(values, trip, keptReturn), initialValues.segmentId);
+  const routes = useLegRoutes(getRoutesInput(values, keptReturn), initialValues.segmentId);
   const stretches = listLastStretches(engine, values);
 
   // The date of an old trip finds no routes, and its error says why.

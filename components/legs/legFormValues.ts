@@ -164,7 +164,7 @@ export function getNewLegValues(
 }
 
 /** An own fare or an invalid date gives a null `fromStationId`, which disables the search. */
-export function getRoutesInput(values: LegFormValues, { passClass }: Trip, keptReturn: Leg | null): LegRoutesInput {
+export function getRoutesInput(values: LegFormValues, keptReturn: Leg | null): LegRoutesInput {
   const { kind, from, to, date, returnDate, seat, segmentId } = values;
   const isSearchable = kind === 'route' && isTravelDate(date);
   return {
@@ -173,7 +173,6 @@ export function getRoutesInput(values: LegFormValues, { passClass }: Trip, keptR
     date,
     returnDate: !keptReturn && isTravelDate(returnDate) ? returnDate : null,
     seat,
-    passClass,
     segmentId,
   };
 }

@@ -46,7 +46,7 @@ function LinkedSegment(params: v.InferOutput<typeof segmentParamsSchema>) {
   const today = useToday();
   const { segmentId, date = today, seat, ...party } = params;
   const segment = useMemo(
-    () => getSegment(segmentId, { date, seat, passClass: 'ordinary', traveller: 'adult' }),
+    () => getSegment(segmentId, { date, seat, traveller: 'adult' }),
     [getSegment, segmentId, date, seat],
   );
   if (!segment) {

@@ -19,12 +19,14 @@ function formatFilter(option: RouteFilterOption): string {
       return t`JR only`;
     case 'subway':
       return t`Subway only`;
+    case 'mode':
+      return { bus: t`By bus`, ferry: t`By ferry`, ropeway: t`By ropeway` }[option.mode];
     case 'train':
       return getLocalName(option.train);
   }
 }
 
-/** Narrows the ways to go to trains without a surcharge, to JR, to the subways or to a named train. */
+/** Narrows the ways to go to trains without a surcharge, JR, the subways, a mode or a named train. */
 export function RouteFilter({ value, listOptions, onChange }: RouteFilterState) {
   const [openOptions, setOpenOptions] = useState<RouteFilterOption[] | null>(null);
   const title = t`Which trains?`;

@@ -13,7 +13,6 @@ import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Layout';
 import { formatChip } from '@/components/wording/chipText';
 import type { Tone } from '@/constants/theme';
-import type { Chip } from '@/models/segments/types';
 import type { LegChip } from '@/models/trips/evaluation/types';
 
 const CHIP_STYLES: Record<LegChip['kind'], { tone: Tone; icon: LucideIcon }> = {
@@ -28,7 +27,7 @@ const CHIP_STYLES: Record<LegChip['kind'], { tone: Tone; icon: LucideIcon }> = {
   walk: { tone: 'neutral', icon: Footprints },
 };
 
-export function SegmentChips({ chips }: { chips: readonly (LegChip | Chip)[] }) {
+export function SegmentChips({ chips }: { chips: readonly LegChip[] }) {
   return (
     <Row gap="xs" isWrapping>
       {chips.map((chip, index) => (

@@ -1,4 +1,3 @@
-import type { Chip } from '@/models/segments/types';
 import type { LegChip, RefusalReason, ValidPurchase } from '@/models/trips/evaluation/types';
 import { i18n, translateContent } from '@/utils/i18n';
 import { formatYen } from '@/utils/money';
@@ -9,7 +8,7 @@ export function formatShortPurchaseName(purchase: ValidPurchase): string {
   return purchase.isCircular ? i18n._('Circular ticket') : i18n._('Stopover ticket');
 }
 
-export function formatChip(chip: LegChip | Chip): string {
+export function formatChip(chip: LegChip): string {
   switch (chip.kind) {
     case 'ic':
       return i18n._('IC card OK');

@@ -40,16 +40,15 @@ export function getGateCrossing(previousRide: Ride, ride: Ride): GateCrossing {
   if (ride.isThrough) return 'none';
   const from = getAlightingPlatforms(previousRide);
   const to = getBoardingPlatforms(ride);
+  if (from.fareSystemId === to.fareSystemId && gatesRecord.gatelessChangeStationIds.includes(to.stationId))
+    return 'none';
   const isRailChange = previousRide.service.mode === 'rail' && ride.service.mode === 'rail';
   // A subway's linked stations, such as Akasaka-mitsuke and Nagatacho, count as one. So do two trams on one fare.
   if (!isRailChange || from.stationId !== to.stationId) {
     return isOneJourney(previousRide, ride) ? 'none' : 'exit_and_entry';
   }
   if (!sharesGates(from, to)) return 'exit_and_entry';
-  const hasTransferGate =
-    (from.isShinkansen || to.isShinkansen) &&
-    crossesTicketGates(from, to) &&
-    !gatesRecord.crossPlatformStationIds.includes(to.stationId);
+  const hasTransferGate = (from.isShinkansen || to.isShinkansen) && crossesTicketGates(from, to);
   return hasTransferGate ? 'transfer_gate' : 'none';
 }
 

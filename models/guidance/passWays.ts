@@ -1,6 +1,9 @@
 import { getPassFilter } from '@/models/passes/coverage';
 import type { Pass } from '@/models/passes/types';
+import { getRerouteEffortYen } from '@/models/plan/costs';
 import { findRoute } from '@/models/routing/findRoute';
+import { countChanges } from '@/models/routing/routes';
+import type { Route } from '@/models/routing/types';
 import { buildSegment } from '@/models/segments/buildSegment';
 import { listClosedServices } from '@/models/segments/closures';
 import { createRouteQuery } from '@/models/segments/queryFilters';
@@ -8,7 +11,7 @@ import type { Segment, SegmentChoice, SegmentQuery, SegmentTag } from '@/models/
 import { evaluateSegment } from '@/models/trips/evaluation/evaluateSegment';
 import type { EvaluatedRouteLeg } from '@/models/trips/evaluation/types';
 import type { Party } from '@/models/trips/records';
-import { minBy } from '@/utils/collections';
+import { indexById, minBy } from '@/utils/collections';
 
 const ONE_ADULT: Party = { adults: 1, children: 0, infants: 0, seatedInfants: 0 };
 
@@ -29,9 +32,16 @@ function findPassSegment(query: SegmentQuery, pass: Pass): Segment | null {
   return route && buildSegment(route, query);
 }
 
+/** Weighs what is left to pay against the time and changes that `way` adds, as a Balanced plan does. */
+function weighWay({ segment: { route }, adultOwedYen }: EvaluatedRouteLeg, usualRoute: Route): number {
+  const addedMinutes = route.minutes - usualRoute.minutes;
+  const addedChangeCount = countChanges(route) - countChanges(usualRoute);
+  return adultOwedYen + getRerouteEffortYen({ addedMinutes, addedChangeCount }, ONE_ADULT);
+}
+
 /**
- * Orders and tags the `choices` of `query` for a holder of `passes`, which may be empty. The way that leaves least to
- * pay comes first, and is added if the search lacks it.
+ * Orders and tags the `choices` of `query` for a holder of `passes`, which may be empty. A way on one of the passes is
+ * added if it earns a tag.
  */
 export function rankWaysForPasses(
   choices: readonly SegmentChoice[],
@@ -40,23 +50,28 @@ export function rankWaysForPasses(
 ): SegmentChoice[] {
   const passIds = passes.map(({ id }) => id);
   const usual = labelSegment(choices[0]!.segment, passIds);
-  const { minutes } = usual.segment.route;
+  const usualRoute = usual.segment.route;
   const passSegments = usual.adultOwedYen === 0 ? [] : passes.flatMap((pass) => findPassSegment(query, pass) ?? []);
-  const candidates = [...choices.map(({ segment }) => segment), ...passSegments]
-    .filter(({ route }) => route.minutes <= Math.max(minutes * MAX_TIME_FACTOR, minutes + MAX_ADDED_MINUTES))
-    .map((segment) => labelSegment(segment, passIds))
-    .filter(({ purchases, adultOwedYen }) => purchases.length > 0 && adultOwedYen <= usual.adultOwedYen);
-  const best = minBy(candidates, ({ adultOwedYen }) => adultOwedYen)?.segment;
+  const maxMinutes = Math.max(usualRoute.minutes * MAX_TIME_FACTOR, usualRoute.minutes + MAX_ADDED_MINUTES);
+  const ways = [...choices.map(({ segment }) => segment), ...passSegments]
+    .filter(({ route }) => route.minutes <= maxMinutes)
+    .map((segment) => labelSegment(segment, passIds));
+  const passWays = ways.filter(
+    ({ purchases, adultOwedYen }) => purchases.length > 0 && adultOwedYen <= usual.adultOwedYen,
+  );
 
-  const movedTags: SegmentTag[] = best ? ['recommended', 'best_on_pass'] : ['best_on_pass'];
-  const others = choices.map(({ segment, tags }) => ({
+  const winners = new Map<SegmentTag, Segment | undefined>([
+    ['recommended', minBy([usual, ...passWays], (way) => weighWay(way, usualRoute))?.segment],
+    ['best_on_pass', minBy(passWays, ({ adultOwedYen }) => adultOwedYen)?.segment],
+  ]);
+  for (const { segment, tags } of choices) {
+    for (const tag of tags) if (!winners.has(tag)) winners.set(tag, segment);
+  }
+  const segments = indexById(
+    [...winners.values(), ...choices.map(({ segment }) => segment)].filter((segment) => segment !== undefined),
+  );
+  return [...segments.values()].slice(0, MAX_CHOICE_COUNT).map((segment) => ({
     segment,
-    tags: tags.filter((tag) => !movedTags.includes(tag)),
+    tags: [...winners.keys()].filter((tag) => winners.get(tag)?.id === segment.id),
   }));
-  if (!best) return others;
-  const ownTags = others.find(({ segment }) => segment.id === best.id)?.tags ?? [];
-  return [
-    { segment: best, tags: [...movedTags, ...ownTags] },
-    ...others.filter(({ segment }) => segment.id !== best.id),
-  ].slice(0, MAX_CHOICE_COUNT);
 }

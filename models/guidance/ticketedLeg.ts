@@ -29,7 +29,7 @@ export function getSalePoint({ parts }: PaidArea, part: RidePart): RidePart {
   return boardedParts[isOnOtherRailway.lastIndexOf(true) + 1]!;
 }
 
-/** A fare that starts inside the gates is paid on arrival, unless it is for an express that needs a ticket anyway. */
+/** A fare that starts inside the gates is paid on arrival, unless an express takes the traveller to an office anyway. */
 function findTicketSalePoint({ kind, parts }: Ticket, areas: readonly PaidArea[]): RidePart | null {
   const firstPart = parts[0]!;
   const area = areas.find((candidate) => candidate.parts.includes(firstPart))!;
@@ -40,7 +40,7 @@ function findTicketSalePoint({ kind, parts }: Ticket, areas: readonly PaidArea[]
     firstPart === area.parts[0] ||
     !area.hasGates ||
     parts.some(({ ride }) => isShinkansenRide(ride)) ||
-    (salePoint === area.parts[0] && parts.some(({ ride }) => ride.service.hasSurcharge));
+    (salePoint === area.parts[0] && area.parts.some(({ ride }) => ride.service.hasSurcharge));
   return isBoughtAhead ? salePoint : null;
 }
 

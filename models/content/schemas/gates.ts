@@ -3,8 +3,8 @@ import * as v from 'valibot';
 import { idListSchema, idSchema } from './common';
 
 const gatesSchema = v.strictObject({
-  /** Stations where the shinkansen and an ordinary train share a platform, with no transfer gate between them. */
-  crossPlatformStationIds: idListSchema,
+  /** Stations with no gate between a railway's ordinary trains and its shinkansen or funicular. */
+  gatelessChangeStationIds: idListSchema,
   /** Subways on which some changes lead outside the gates, where only an orange gate returns a paper ticket. */
   orangeGateOperatorIds: idListSchema,
   /** Trams and local buses that take the fare on boarding. The others take it on alighting. */

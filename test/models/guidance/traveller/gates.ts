@@ -4,7 +4,7 @@ import { findSurchargeDocuments, inspectBaseFares } from './conductor';
 import { chargeIcCards } from './icCard';
 import { isAtTicketEnd } from './products';
 import { sellTicket } from './sellers';
-import { check, paysBaseFare, takeOut } from './wallet';
+import { check, listDocuments, paysBaseFare, takeOut } from './wallet';
 
 const getRailwayId = ({ section: { operator } }) => (operator.group === 'jr' ? 'jr' : operator.id);
 const isShinkansen = (hop) => hop?.service.kind === 'shinkansen';
@@ -96,7 +96,9 @@ function keepsDocument(traveller, document, step, hops, nextHop) {
       ['tokyo-metro', 'toei'].includes(getRailwayId(hops.at(-1)));
     return isAtEnd || (step.gate === 'exit' && step.action === 'insert' && !isOrange);
   }
-  if (nextHop && paysBaseFare(document, nextHop)) return false;
+  const nextTicket =
+    nextHop && listDocuments(traveller.wallet).find((other) => other.kind === 'fare' && paysBaseFare(other, nextHop));
+  if (nextHop && !nextTicket && paysBaseFare(document, nextHop)) return false;
   if (document.kind === 'visitor_ticket') {
     endVisitorJourney(document, traveller);
     return true;

@@ -103,7 +103,7 @@ export function buildSeededTrip(seed) {
     }
     date = addIsoDays(date, 1);
     baseIndex += BASE_IDS[baseIndex + baseOffset] ? baseOffset : -baseOffset;
-    addLeg(baseId, BASE_IDS[baseIndex], isFlight);
+    addLeg(baseId, BASE_IDS[baseIndex], isFlight && legs.length > 0);
   }
   date = addIsoDays(date, 1);
   if (returnsToStart) addLeg(BASE_IDS[baseIndex], BASE_IDS[firstBaseIndex]);

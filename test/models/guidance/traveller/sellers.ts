@@ -98,7 +98,16 @@ function listLineRides(line, from, to) {
 function readVia({ from, to, via }) {
   const stations = [from, ...via.filter((_, index) => index % 2 === 1), to];
   const lines = via.filter((_, index) => index % 2 === 0);
-  return lines.flatMap((line, index) => listLineRides(line, stations[index], stations[index + 1]));
+  return lines
+    .flatMap((line, index) => listLineRides(line, stations[index], stations[index + 1]))
+    .flatMap((ride) => {
+      // The tariff closes a loop only at a station where a ride starts.
+      const passesEnd = ride.sections.slice(1).some((section) => section.fromStationId === to.id);
+      const { line } = ride.sections[0];
+      return passesEnd
+        ? [buildLineRide(line, ride.fromStationId, to.id), buildLineRide(line, to.id, ride.toStationId)]
+        : ride;
+    });
 }
 
 /** Joins the parts of each ride that `ticket` names. */
@@ -160,7 +169,7 @@ function reserveSeats({ wallet }, ticket, { shownPurchases }, hops) {
   check(holder, `Nothing shown allows a reservation from ${ticket.from.id}`);
   const { limit = Infinity, feeYen, feeYenByTrainId = {} } = holder.family.reservations ?? {};
   if (ticket.partyYen > 0) {
-    return (feeYenByTrainId[hops[0].service.trainId] ?? feeYen) * (ticket.adultCount + ticket.childCount);
+    return (feeYenByTrainId[hops[0].service.trainId] ?? feeYen) * (ticket.adultCount + ticket.childCount / 2);
   }
   if (hops[0].seat) holder.freeSeatCount += ticket.trains.length;
   check(holder.freeSeatCount <= limit, `${holder.family.id} has no free reservation left`);
