@@ -4,6 +4,7 @@ import { evaluateInSteps } from '@/models/trips/evaluation/evaluatePlan';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import { getPurchaseKey } from '@/models/trips/purchaseKey';
 import type { LegDraft, Purchase } from '@/models/trips/records';
+import { sumBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
 
 import type { AdviceTerms } from './adviceTypes';
@@ -90,7 +91,9 @@ export function* createPlanner<Input extends LegDraft>(
     const segmentIds = solution.options.map(({ segmentId }) => segmentId);
     // A search that was cut short can buy something in vain.
     const plan = yield* evaluate(listSoundPurchases(yield* evaluate(purchases, segmentIds)), segmentIds);
-    return { plan, isExact: problem.isComplete && solution.isOptimal };
+    const boughtYen = sumBy(plan.purchases, ({ stored, price }) => (stored.isBought ? price.partyYen : 0));
+    const isAsSolved = plan.totalYen - boughtYen <= sumBy([...solution.offers, ...solution.options], ({ yen }) => yen);
+    return { plan, isExact: problem.isComplete && solution.isOptimal && isAsSolved };
   }
 
   function buildFullProblem(allowsReroutes: boolean): Task<Problem> {

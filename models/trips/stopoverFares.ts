@@ -25,6 +25,8 @@ export function findJourneyTrack(segmentId: string): Track | null {
   return journey && isJrRide(journey.firstRide) && journey.rides.length === rides.length ? getTrack(rides) : null;
 }
 
+const getTicket = memoizeByIdentity(buildStopoverTicket);
+
 /** Returns null if a route is gone, or if the routes do not make one ticket that allows stopovers. */
 export function parseStopoverTicket(segmentIds: readonly string[]): StopoverTicket | null {
   let chain: Chain | null = null;
@@ -33,7 +35,7 @@ export function parseStopoverTicket(segmentIds: readonly string[]): StopoverTick
     chain = track && (chain ? extendChain(chain, track) : startChain(track));
     if (!chain) return null;
   }
-  return chain && buildStopoverTicket(chain);
+  return chain && getTicket(chain);
 }
 
 export function priceStopoverTicket(ticket: StopoverTicket, date: IsoDate): Fare | undefined {

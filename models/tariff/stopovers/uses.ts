@@ -1,12 +1,21 @@
 import { memoizeByIdentity } from '@/utils/lazy';
 
 import { canStopOver, isInZone, type StopoverTicket } from './ticket';
-import { buildTrack, getRangeTenthsKm, listCommonRanges, type Track, type TrackRange } from './track';
+import { buildTrack, listCommonRanges, type Track, type TrackRange } from './track';
 
 /** The part of one journey that a stopover ticket pays for. */
 export interface TicketUse extends TrackRange {
   /** How far along its route the ticket has been used afterwards. Infinity once a gate has kept it. */
   usedTenthsKm: number;
+  /** True if it is exactly one of the journeys that the ticket was made from. */
+  isAsBought: boolean;
+}
+
+/** A station of a journey's track, with its distance along the ticket. */
+interface CutPoint {
+  index: number;
+  stationId: string;
+  tenthsKm: number;
 }
 
 /** A shorter ride crosses a town. It is paid for on its own, so that the ticket stays in the traveller's pocket. */
@@ -40,27 +49,40 @@ function listCutIndexes({ junctionIds }: StopoverTicket, { rides, stationIds }: 
   return indexes;
 }
 
+/** Lists, for each range of `track` that is on the route of `ticket`, the stations where a use can start or end. */
+function listCutPoints(ticket: StopoverTicket, track: Track): CutPoint[][] {
+  const ticketTrack = getTicketTrack(ticket);
+  return listCommonRanges(track, ticketTrack).map(({ firstIndex, lastIndex, offsetTenthsKm }) =>
+    listCutIndexes(ticket, track)
+      .filter((index) => index >= firstIndex && index <= lastIndex)
+      .map((index) => ({ index, stationId: track.stationIds[index]!, tenthsKm: track.tenthsKm[index]! + offsetTenthsKm }))
+      .filter(({ stationId }) => ticketTrack.indexByStationId.has(stationId)),
+  );
+}
+
+const getCutPointLister = memoizeByIdentity((ticket: StopoverTicket) =>
+  memoizeByIdentity((track: Track) => listCutPoints(ticket, track)),
+);
+
+function createUse(ticket: StopoverTicket, track: Track, entry: CutPoint, exit: CutPoint): TicketUse | null {
+  if (exit.tenthsKm - entry.tenthsKm < MIN_USE_TENTHS_KM) return null;
+  const isEnd = exit.tenthsKm === getTicketTrack(ticket).tenthsKm.at(-1) || isInZone(ticket.destinationZone, exit.stationId);
+  if (!isEnd && !canStopOver(ticket, exit.stationId)) return null;
+  const { group, junctionIds } = ticket;
+  const journeyIndex = [group.firstRide.fromStationId, ...junctionIds].indexOf(entry.stationId);
+  return {
+    ...includeCityZones(ticket, { track, firstIndex: entry.index, lastIndex: exit.index }),
+    usedTenthsKm: isEnd ? Infinity : exit.tenthsKm,
+    isAsBought: junctionIds[journeyIndex] === exit.stationId,
+  };
+}
+
 /** Lists the ways to use `ticket` on `track`. The holder may skip some of its route, but never go back along it. */
 export function listTicketUses(ticket: StopoverTicket, track: Track, usedTenthsKm: number): TicketUse[] {
-  const ticketTrack = getTicketTrack(ticket);
-  return listCommonRanges(track, ticketTrack).flatMap((common) => {
-    const getTicketTenthsKm = (index: number) => track.tenthsKm[index]! + common.offsetTenthsKm;
-    const [firstIndex, ...laterIndexes] = listCutIndexes(ticket, track).filter(
-      (index) =>
-        index >= common.firstIndex &&
-        index <= common.lastIndex &&
-        getTicketTenthsKm(index) >= usedTenthsKm &&
-        ticketTrack.indexByStationId.has(track.stationIds[index]!),
-    );
-    return laterIndexes.flatMap((lastIndex) => {
-      const stationId = track.stationIds[lastIndex]!;
-      const range = { track, firstIndex: firstIndex!, lastIndex };
-      const isExit = lastIndex === laterIndexes.at(-1) || ticket.junctionIds.includes(stationId);
-      if (!isExit || getRangeTenthsKm(range) < MIN_USE_TENTHS_KM) return [];
-      const endsTicket =
-        getTicketTenthsKm(lastIndex) === ticketTrack.tenthsKm.at(-1) || isInZone(ticket.destinationZone, stationId);
-      if (!endsTicket && !canStopOver(ticket, stationId)) return [];
-      return { ...includeCityZones(ticket, range), usedTenthsKm: endsTicket ? Infinity : getTicketTenthsKm(lastIndex) };
-    });
+  return getCutPointLister(ticket)(track).flatMap((points) => {
+    const entry = points.find(({ tenthsKm }) => tenthsKm >= usedTenthsKm);
+    if (!entry) return [];
+    const exits = points.filter((point) => point === points.at(-1) || ticket.junctionIds.includes(point.stationId));
+    return exits.flatMap((exit) => createUse(ticket, track, entry, exit) ?? []);
   });
 }

@@ -120,7 +120,7 @@ function describeTicket(
     validDayCount,
     via: listViaNames(group.rides),
     stopovers: uses.slice(0, -1).map(({ rides }) => getStation(rides.at(-1)!.toStationId)),
-    finalLegIndex: uses.find(({ usedTenthsKm }) => usedTenthsKm === Infinity)?.legIndex ?? null,
+    finalLegIndex: uses.find(({ use }) => use.usedTenthsKm === Infinity)?.legIndex ?? null,
   };
 }
 

@@ -5,7 +5,7 @@ import { type Fare, isJrBaseFare } from '@/models/passes/fares';
 import { listOwedFares } from '@/models/passes/owedFares';
 import { addUsage, NO_USAGE, type Usage } from '@/models/passes/usage';
 import { getTrack } from '@/models/tariff/stopovers/track';
-import { listTicketUses } from '@/models/tariff/stopovers/uses';
+import { listTicketUses, type TicketUse } from '@/models/tariff/stopovers/uses';
 import { getOwnFareYen, paysOwnFare } from '@/models/trips/ownFares';
 import { sumFares, sumForParty } from '@/models/trips/party';
 import type { OwnFareJourney, Party } from '@/models/trips/records';
@@ -21,7 +21,7 @@ export interface HeldCover extends Cover {
 export interface TicketPayment extends SplitFare {
   holding: TicketHolding;
   replacedFare: Fare;
-  usedTenthsKm: number;
+  use: TicketUse;
 }
 
 /** One way to pay for a leg. */
@@ -99,7 +99,7 @@ export function listTicketPayments(
       if (!split) continue;
       payments.push({
         ...payment,
-        tickets: [...payment.tickets, { ...split, holding, replacedFare: fare, usedTenthsKm: use.usedTenthsKm }],
+        tickets: [...payment.tickets, { ...split, holding, replacedFare: fare, use }],
         owedYen: payment.owedYen - sumForParty(fare, party) + sumFares(listSideFares(split), party),
       });
     }
@@ -114,6 +114,7 @@ export function applyPayment(
   datedRoute: DatedRoute | null,
   party: Party,
 ): Wallet | null {
+  if (covers.length === 0 && tickets.length === 0) return wallet;
   const nextWallet = new Map(wallet);
   const tracksSeats = party.seatedInfants > 0 && datedRoute !== null;
   for (const cover of covers) {
@@ -126,7 +127,7 @@ export function applyPayment(
   for (const ticket of tickets) {
     const state = wallet.get(ticket.holding) ?? UNUSED_STATE;
     const hasReservedSeat = state.hasReservedSeat || (tracksSeats && ticket.hasReservedSeat);
-    nextWallet.set(ticket.holding, { usage: NO_USAGE, usedTenthsKm: ticket.usedTenthsKm, hasReservedSeat });
+    nextWallet.set(ticket.holding, { usage: NO_USAGE, usedTenthsKm: ticket.use.usedTenthsKm, hasReservedSeat });
   }
   return nextWallet;
 }

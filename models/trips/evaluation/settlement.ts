@@ -2,7 +2,6 @@ import type { DatedRoute } from '@/models/passes/datedRoute';
 import { getUsageKey } from '@/models/passes/usage';
 import type { Party } from '@/models/trips/records';
 import { minBy } from '@/utils/collections';
-import type { IsoDate } from '@/utils/dates';
 import type { Task } from '@/utils/task';
 import { isInWindow } from '@/utils/tripDates';
 
@@ -18,12 +17,17 @@ import {
   type Wallet,
 } from './legPayments';
 
+/** Only many stopover tickets over the same track and days exceed this. They are then used as they were bought. */
+const MAX_WALLET_COUNT = 24;
+
 /** How the legs up to one leg are paid for. */
 interface Progress {
   previous: Progress | null;
   payment: LegPayment | null;
   wallet: Wallet;
   owedYen: number;
+  /** How often a stopover ticket has paid for a journey other than those that it was made from. */
+  deviationCount: number;
 }
 
 export interface Settlement {
@@ -32,11 +36,10 @@ export interface Settlement {
   wallet: Wallet;
 }
 
-/** Wallets with equal keys have the same cheapest way to pay for the legs from `date` on. */
-function getWalletKey(wallet: Wallet, holdings: readonly Holding[], date: IsoDate): string {
+/** Wallets with equal keys have the same cheapest way to pay for the legs on which only `holdings` are left. */
+function getWalletKey(wallet: Wallet, holdings: readonly Holding[]): string {
   let key = '';
   for (const holding of holdings) {
-    if (!isInWindow(holding, date)) continue;
     const { usage, usedTenthsKm, hasReservedSeat } = wallet.get(holding) ?? UNUSED_STATE;
     key += `${getUsageKey(usage)} ${usedTenthsKm} ${hasReservedSeat},`;
   }
@@ -94,23 +97,25 @@ export function* settleLegs(
   const isBetter = (first: Progress, second: Progress) =>
     (getYen(first) - getYen(second) || first.previous!.owedYen - second.previous!.owedYen) < 0;
 
-  let frontier: Progress[] = [{ previous: null, payment: null, wallet: new Map(), owedYen: 0 }];
+  let frontier: Progress[] = [{ previous: null, payment: null, wallet: new Map(), owedYen: 0, deviationCount: 0 }];
   for (const [legIndex, datedRoute] of routes.entries()) {
     const listPayments = createPaymentLister(legIndex, datedRoute, holdings, context);
-    const nextDate = legs[legIndex + 1]?.date;
+    const nextLeg = legs[legIndex + 1];
+    const remainingHoldings = nextLeg ? holdings.filter((holding) => isInWindow(holding, nextLeg.date)) : [];
     const bestByKey = new Map<string, Progress>();
     for (const previous of frontier) {
       for (const payment of listPayments(previous.wallet)) {
         const wallet = applyPayment(previous.wallet, payment, datedRoute, terms);
         if (!wallet) continue;
-        const progress = { previous, payment, wallet, owedYen: previous.owedYen + payment.owedYen };
-        const key = nextDate ? getWalletKey(wallet, holdings, nextDate) : '';
+        const deviationCount = previous.deviationCount + payment.tickets.filter(({ use }) => !use.isAsBought).length;
+        const progress = { previous, payment, wallet, owedYen: previous.owedYen + payment.owedYen, deviationCount };
+        const key = getWalletKey(wallet, remainingHoldings);
         const rival = bestByKey.get(key);
         if (!rival || isBetter(progress, rival)) bestByKey.set(key, progress);
       }
       yield;
     }
-    frontier = [...bestByKey.values()];
+    frontier = [...bestByKey.values()].sort((a, b) => a.deviationCount - b.deviationCount || a.owedYen - b.owedYen).slice(0, MAX_WALLET_COUNT);
   }
 
   const best = minBy(frontier, getYen)!;
