@@ -5,8 +5,6 @@ import { findPass, listProducts } from './catalog';
 import { getPassFilter } from './coverage';
 import type { Pass, Product } from './types';
 
-export { priceWithNationalPass } from './legacyCharge';
-
 export function getNationalPass(passClass: PassClass): Pass {
   return findPass(`japan-rail-pass-${passClass}`)!;
 }

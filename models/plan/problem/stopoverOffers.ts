@@ -2,11 +2,12 @@ import { getPurchaseEffortYen } from '@/models/plan/costs';
 import { getTravellerAmount } from '@/models/tariff/childFares';
 import type { Chain } from '@/models/tariff/stopovers/chain';
 import { buildStopoverTicket, mayBeValid } from '@/models/tariff/stopovers/ticket';
-import type { Track, TrackRange } from '@/models/tariff/stopovers/track';
+import { getRangeTenthsKm, type Track, type TrackRange } from '@/models/tariff/stopovers/track';
 import { includeCityZones } from '@/models/tariff/stopovers/uses';
 import { getHeadcount, sumFares } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
 import { findJourneyTrack, listSideFares, priceStopoverTicket, splitFare } from '@/models/trips/stopoverFares';
+import { sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
@@ -24,9 +25,9 @@ import {
 } from './ticketCandidates';
 import type { Offer } from './types';
 
-/** The limits on the work for one trip: the pairs of journeys that are compared, and the tickets that are priced. */
+/** The limits on the work for one trip: the pairs of journeys that are compared, and the length of all tickets tried. */
 const MAX_PAIR_COUNT = 8000;
-const MAX_CANDIDATE_COUNT = 1500;
+const MAX_TRIED_TENTHS_KM = 6_000_000;
 
 /** What is kept of a priced ticket. Its route is too large to keep for each candidate. */
 interface Quote {
@@ -122,13 +123,14 @@ export function* listStopoverOffers(
 ): Task<{ offers: Offer[]; isComplete: boolean }> {
   const { continuations, isComplete } = yield* listContinuations(journeys);
   const offers: Offer[] = [];
-  let candidateCount = 0;
+  let triedTenthsKm = 0;
   // Each journey gives one candidate in turn, so that the limit falls evenly on the whole trip.
   const sources = journeys.map((journey) => iterateCandidates(journey, continuations));
   for (const source of sources) {
     const candidate = source.next().value;
     if (!candidate) continue;
-    if (++candidateCount > MAX_CANDIDATE_COUNT) return { offers, isComplete: false };
+    triedTenthsKm += sumBy(candidate.chain.ranges, getRangeTenthsKm);
+    if (triedTenthsKm > MAX_TRIED_TENTHS_KM) return { offers, isComplete: false };
     sources.push(source);
     const offer = createOffer(candidate, party);
     if (offer) offers.push(offer);

@@ -51,7 +51,9 @@ export function buildTrack(rides: readonly Ride[]): Track {
 
 /** Equal rides usually get the same instance, so that results can be cached by its identity. */
 export function getTrack(rides: readonly Ride[]): Track {
-  const key = rides.map((ride) => `${ride.fromStationId} ${ride.service.id} ${ride.toStationId}`).join();
+  const key = rides
+    .map((ride) => `${ride.fromStationId} ${ride.service.id} ${ride.toStationId} ${ride.isThrough}`)
+    .join();
   const track = trackCache.get(key) ?? buildTrack(rides);
   trackCache.set(key, track);
   return track;

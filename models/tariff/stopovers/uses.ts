@@ -55,7 +55,11 @@ function listCutPoints(ticket: StopoverTicket, track: Track): CutPoint[][] {
   return listCommonRanges(track, ticketTrack).map(({ firstIndex, lastIndex, offsetTenthsKm }) =>
     listCutIndexes(ticket, track)
       .filter((index) => index >= firstIndex && index <= lastIndex)
-      .map((index) => ({ index, stationId: track.stationIds[index]!, tenthsKm: track.tenthsKm[index]! + offsetTenthsKm }))
+      .map((index) => ({
+        index,
+        stationId: track.stationIds[index]!,
+        tenthsKm: track.tenthsKm[index]! + offsetTenthsKm,
+      }))
       .filter(({ stationId }) => ticketTrack.indexByStationId.has(stationId)),
   );
 }
@@ -66,7 +70,8 @@ const getCutPointLister = memoizeByIdentity((ticket: StopoverTicket) =>
 
 function createUse(ticket: StopoverTicket, track: Track, entry: CutPoint, exit: CutPoint): TicketUse | null {
   if (exit.tenthsKm - entry.tenthsKm < MIN_USE_TENTHS_KM) return null;
-  const isEnd = exit.tenthsKm === getTicketTrack(ticket).tenthsKm.at(-1) || isInZone(ticket.destinationZone, exit.stationId);
+  const isEnd =
+    exit.tenthsKm === getTicketTrack(ticket).tenthsKm.at(-1) || isInZone(ticket.destinationZone, exit.stationId);
   if (!isEnd && !canStopOver(ticket, exit.stationId)) return null;
   const { group, junctionIds } = ticket;
   const journeyIndex = [group.firstRide.fromStationId, ...junctionIds].indexOf(entry.stationId);

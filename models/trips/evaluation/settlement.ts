@@ -115,7 +115,9 @@ export function* settleLegs(
       }
       yield;
     }
-    frontier = [...bestByKey.values()].sort((a, b) => a.deviationCount - b.deviationCount || a.owedYen - b.owedYen).slice(0, MAX_WALLET_COUNT);
+    frontier = [...bestByKey.values()]
+      .sort((a, b) => a.deviationCount - b.deviationCount || a.owedYen - b.owedYen)
+      .slice(0, MAX_WALLET_COUNT);
   }
 
   const best = minBy(frontier, getYen)!;
