@@ -44,7 +44,7 @@ export interface FileService {
 
 /** Every field is an enumeration, so an event cannot hold a name, free text or a position. */
 export type AnalyticsEvent =
-  | { name: 'trip_created'; origin: 'form' | 'quick_verdict' | 'duplicate' }
+  | { name: 'trip_created'; origin: 'form' | 'quick_verdict' | 'duplicate' | 'paste' }
   | { name: 'leg_added'; kind: 'route' | 'own_fare' }
   | { name: 'verdict_viewed'; outcome: 'buy' | 'dont_buy' | 'close' }
   | { name: 'buy_link_opened' }
@@ -72,6 +72,8 @@ export interface Services {
   /** Opens `url` outside the app: the system browser, or the dialer for `tel:`. */
   openUrl(url: string): Promise<void>;
   copyText(text: string): Promise<void>;
+  /** Resolves to '' without text, and on iOS after a refusal. A browser's refusal rejects. */
+  readClipboardText(): Promise<string>;
   /** Opens the share sheet or, where there is none, copies `text`. */
   shareText(text: string): Promise<'shared' | 'copied' | 'cancelled'>;
   playHaptic(kind: HapticKind): void;

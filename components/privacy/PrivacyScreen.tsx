@@ -15,6 +15,10 @@ const TOPICS = [
     text: msg`Only the Nearby station screen asks for it, to list the stations around you. Tabifare never stores or sends it. You can refuse, or withdraw the permission in your device’s settings, and search by name instead.`,
   },
   {
+    title: msg`What you paste`,
+    text: msg`Tabifare reads your clipboard only when you tap Paste. It keeps the trip that you save, and not the text.`,
+  },
+  {
     title: msg`What you share`,
     text: msg`A file or text that you export or share goes only where you send it. It is not encrypted, so anyone who gets it can read your trips.`,
   },

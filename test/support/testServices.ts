@@ -32,6 +32,7 @@ export function createTestServices({ location = {}, speech = {}, files = {}, ...
     isOnline: jest.fn(async () => true),
     openUrl: jest.fn(async () => {}),
     copyText: jest.fn(async () => {}),
+    readClipboardText: jest.fn(async () => ''),
     shareText: jest.fn(async () => 'shared'),
     playHaptic: jest.fn(),
     keepScreenAwake: jest.fn(() => jest.fn()),

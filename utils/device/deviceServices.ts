@@ -1,6 +1,6 @@
 import type { Services } from '@/utils/ports';
 
-import { copyText } from './clipboard';
+import { copyText, readClipboardText } from './clipboard';
 import { files } from './files';
 import { playHaptic } from './haptics';
 import { createId } from './ids';
@@ -25,6 +25,7 @@ export const deviceServices: Services = {
   isOnline,
   openUrl,
   copyText,
+  readClipboardText,
   shareText,
   playHaptic,
   keepScreenAwake,

@@ -11,12 +11,12 @@ export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true });
 }
 
-/** Searches for `stationName` in the From or To field and picks that station. */
+/** Searches for `stationName` in the From or To field and picks the best match of that name. */
 export async function pickStation(page: Page, field: 'From' | 'To', stationName: string) {
   await page.getByRole('button', { name: new RegExp(`^${field}: `) }).tap();
   await page.getByRole('searchbox').fill(stationName);
   await expect(page.getByText('Best matches')).toBeVisible();
-  await page.getByRole('dialog').getByText(stationName, { exact: true }).tap();
+  await page.getByRole('dialog').getByText(stationName, { exact: true }).first().tap();
 }
 
 /** Adds the recommended route from Trip detail. Without `from` or `day`, the editor's defaults apply. */
