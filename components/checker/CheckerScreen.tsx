@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
+import { useEngine } from '@/hooks/useEngine';
 import { useHeldPasses } from '@/hooks/useHeldPasses';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
@@ -17,12 +18,23 @@ import { ChipLegend } from './ChipLegend';
 import { RecentPairs } from './RecentPairs';
 
 /** The chosen stations live in the route's parameters, so that a link and the Nearby screen can set them. */
-export function CheckerScreen(pair: StationPairDraft) {
+export function CheckerScreen({ fromStationId, toStationId, ...places }: StationPairDraft) {
   const router = useRouter();
+  const { findPlace } = useEngine();
   const today = useToday();
   const { settings, updateSettings } = useSettings();
   const held = useHeldPasses(settings.passChoice, today);
-  const { fromStationId, toStationId } = pair;
+
+  /** The Nearby screen and links set only a station, and may leave another station's place in the parameters. */
+  function findPlaceId(stationId: string | null, placeId: string | undefined) {
+    return stationId !== null && findPlace(placeId)?.stationIds.includes(stationId) ? placeId : undefined;
+  }
+  const pair = {
+    fromStationId,
+    toStationId,
+    fromPlaceId: findPlaceId(fromStationId, places.fromPlaceId),
+    toPlaceId: findPlaceId(toStationId, places.toPlaceId),
+  };
 
   function setPair({ fromPlaceId, toPlaceId, ...stations }: StationPairDraft) {
     router.setParams({

@@ -47,8 +47,14 @@ function formatOwedSummary({ charges, owedYen }: EvaluatedRouteLeg): string {
   return owedYen === 0 ? t`Nothing more to pay` : t`To pay: ${amount}`;
 }
 
+interface RideExtrasProps {
+  leg: EvaluatedRouteLeg;
+  tips: readonly Tip[];
+  hasGates: boolean;
+}
+
 /** The fare and the caveats of a ride, each a tap away. */
-export function RideExtras({ leg, tips }: { leg: EvaluatedRouteLeg; tips: readonly Tip[] }) {
+export function RideExtras({ leg, tips, hasGates }: RideExtrasProps) {
   const router = useRouter();
   const [openSheet, setOpenSheet] = useState<'fare' | 'tips' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -62,11 +68,13 @@ export function RideExtras({ leg, tips }: { leg: EvaluatedRouteLeg; tips: readon
           onPress={() => setOpenSheet('fare')}
         />
         {tips.length > 0 && <ListRow icon={Info} title={t`Good to know`} onPress={() => setOpenSheet('tips')} />}
-        <ListRow
-          icon={LifeBuoy}
-          title={t`What if the gate closes?`}
-          onPress={() => router.navigate('/help/guides/gate-closed')}
-        />
+        {hasGates && (
+          <ListRow
+            icon={LifeBuoy}
+            title={t`What if the gate closes?`}
+            onPress={() => router.navigate('/help/guides/gate-closed')}
+          />
+        )}
       </ListCard>
       {openSheet === 'fare' && (
         <Sheet title={t`The fare`} onClose={closeSheet}>

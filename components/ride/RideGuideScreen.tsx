@@ -76,7 +76,7 @@ export function RideGuideScreen({ guide, describeCover, passRow, notice }: RideG
       </ListCard>
       {leg.kind === 'route' && leg.parts.length > 0 && (
         <>
-          <RideExtras leg={leg} tips={tips} />
+          <RideExtras leg={leg} tips={tips} hasGates={steps.some(({ kind }) => kind === 'gate')} />
           <BoardingQuestions segment={leg.segment} />
         </>
       )}

@@ -19,6 +19,9 @@ import { formatMinutes } from '@/utils/text';
 export const STEP_ICON_SIZE = 22;
 const TRACK_WIDTH = 8;
 
+/** The modes on which a traveller would wonder whether to book. */
+const BOOKABLE_MODES: readonly ServiceMode[] = ['highway_bus', 'airport_bus', 'ferry', 'boat'];
+
 function formatBoardingLabel(mode: ServiceMode): string {
   switch (mode) {
     case 'rail':
@@ -49,12 +52,13 @@ function formatDetails({ ride, line, operator, seat, frequency, nameEn }: RideIn
   const duration = formatMinutes(Math.max(1, ride.minutes));
   const runsPerDay = frequency?.kind === 'daily' ? frequency.runsPerDay : 0;
   const details = [
-    getLocalName(operator),
+    !operator.nameEn.startsWith(nameEn) && getLocalName(operator),
     !nameEn.includes(line.nameEn) && getLocalName(line),
     seat && formatSeatAdvice(seat),
     t`about ${duration}`,
     frequency?.kind === 'frequent' && t`runs several times an hour`,
     runsPerDay > 0 && plural(runsPerDay, { one: 'runs once a day', other: 'runs about # times a day' }),
+    BOOKABLE_MODES.includes(ride.service.mode) && ride.service.reservation === 'none' && t`no booking needed`,
   ];
   return details.filter(Boolean).join(' · ');
 }

@@ -33,6 +33,7 @@ export function SegmentRide({ segment, party, choice, onChoiceChange, notice }: 
   );
 
   function describeCover(leg: EvaluatedLeg) {
+    if (leg.purchases.length > 0) return { chips: leg.planChips, note: null };
     const { chips } = leg.kind === 'route' ? labelSegment(leg.segment, held.chipPassIds) : leg;
     return { chips, note: formatPassRefusal({ chips }) };
   }

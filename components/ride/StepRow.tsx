@@ -30,7 +30,7 @@ import {
   formatGateTitle,
   formatStopoverWarning,
 } from './checkText';
-import { buildOrderRequest, isReservationOnly } from './orderRequest';
+import { buildOrderRequest, startsHeadcount } from './orderRequest';
 import { describeHeadcount } from './requestLines';
 import { RideRow, STEP_ICON_SIZE } from './RideRow';
 import { StaffRequestButton } from './StaffRequestButton';
@@ -83,20 +83,28 @@ function TextRow({ icon, title, text, notes = [], children }: TextRowProps) {
 
 function BuyRow({ step }: { step: BuyStep }) {
   const { order } = step;
+  const { title, text } = describeBuyStep(step);
   return (
-    <TextRow icon={TicketPlus} {...describeBuyStep(step)}>
+    <TextRow icon={TicketPlus} title={title} text={text}>
       {order.tickets.map((ticket, index) => (
-        <AmountRow
-          key={index}
-          label={formatTicket(ticket)}
-          hint={[...formatTrains(ticket.trains), describeHeadcount(ticket).en].join('\n')}
-          yen={ticket.partyYen}
-          isEstimate={ticket.isEstimate}
-        />
+        <Column key={index}>
+          {startsHeadcount(order, index) && (
+            <AppText variant="small" isMuted>
+              {describeHeadcount(ticket).en}
+            </AppText>
+          )}
+          <AmountRow
+            label={formatTicket(ticket)}
+            hint={formatTrains(ticket.trains).join('\n')}
+            yen={ticket.partyYen}
+            isEstimate={ticket.isEstimate}
+          />
+        </Column>
       ))}
       {step.seller !== 'online' && (
         <StaffRequestButton
-          label={isReservationOnly(order) ? t`Reserve the seats: show to staff` : t`Buy the tickets: show to staff`}
+          label={t`Show to staff`}
+          aria-label={t`${title}: Show to staff`}
           request={buildOrderRequest(order)}
         />
       )}

@@ -93,32 +93,27 @@ function formatRailSeller({ seller, ...step }: BuyStep): string {
   const station = getLocalName(step.station);
   switch (seller) {
     case 'machine':
-      return t`${operator} ticket machine at ${station}`;
+      return t`Use the ${operator} ticket machines at ${station}.`;
     case 'office':
-      return t`${operator} ticket office at ${station}`;
+      return t`Go to the ${operator} ticket office at ${station}.`;
     case 'office_or_machine':
-      return t`${operator} ticket office or machine at ${station}`;
+      return t`Use the ${operator} ticket office or machines at ${station}.`;
     case 'online':
-      return t`Reserve online`;
+      return t`Do this online, before you board.`;
   }
 }
 
 function formatSeller(step: BuyStep): string {
   const operator = getLocalName(step.operator);
   const station = getLocalName(step.station);
+  if (step.reservation === 'required') return t`You must book a seat with ${operator} before you travel.`;
+  if (step.reservation === 'advised')
+    return t`Book ahead with ${operator} if you can, as it fills up. Otherwise ask at its ticket window.`;
   if (step.mode === 'rail') return formatRailSeller(step);
-  if (step.reservation !== 'none') return t`Book with ${operator}`;
-  return t`${operator} ticket window or machine at ${station}`;
-}
-
-function formatBookingAdvice({ mode, reservation }: BuyStep): string | null {
-  if (reservation === 'required')
-    return t`You must book a seat before you travel. Booking usually opens a month ahead.`;
-  if (reservation === 'advised') return t`Book ahead if you can, as it fills up. Otherwise ask at the ticket window.`;
-  if (mode === 'rail') return null;
-  return mode.endsWith('_bus')
-    ? t`No booking is needed. If the stop sells no tickets, pay the driver in cash.`
-    : t`No booking is needed.`;
+  return joinSentences(
+    t`Use the ${operator} ticket window or machines at ${station}.`,
+    step.mode.endsWith('_bus') && t`If the stop has none, pay the driver in cash.`,
+  );
 }
 
 function formatOrderAdvice({ order }: BuyStep): string | null {
@@ -137,5 +132,6 @@ function formatOrderAdvice({ order }: BuyStep): string | null {
 }
 
 export function describeBuyStep(step: BuyStep): StepText {
-  return { title: formatSeller(step), text: joinSentences(formatBookingAdvice(step), formatOrderAdvice(step)) };
+  const title = isReservationOnly(step.order) ? t`Reserve the seats` : t`Buy the tickets`;
+  return { title, text: joinSentences(formatOrderAdvice(step), formatSeller(step)) };
 }

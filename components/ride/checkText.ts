@@ -82,14 +82,18 @@ function formatGateAction(step: GateStep): string {
         step.items.length > 0 ? t`Use the staffed gate, and show ${items}.` : t`Use the staffed gate.`,
         ...step.dueTickets.map(formatDueFare),
         step.gate !== 'entry' && step.returnedItems.some(({ kind }) => kind === 'fare') && t`Keep ${returnedItems}.`,
+        step.returnedItems.length === 0 && step.items.length > 0 && t`Staff keep the tickets, which end here.`,
       );
   }
 }
 
 export function formatGateText(step: GateStep): string {
-  const signs = getLocalName(step.signs);
+  if (step.gate !== 'transfer') return formatGateAction(step);
+  const line = getLocalName(step.signs);
   return joinSentences(
-    step.gate === 'transfer' && t`Follow the transfer signs for ${signs}, not the exit.`,
+    step.isShinkansen
+      ? t`Follow the transfer signs to the ${line}, not the exit.`
+      : t`Follow the transfer signs to the other lines, not the exit.`,
     formatGateAction(step),
   );
 }
@@ -109,10 +113,13 @@ export function formatDoorTitle({ door }: DoorStep): string {
   return { boarding: t`As you get on`, changing: t`As you change`, alighting: t`As you get off` }[door];
 }
 
-function formatDoorTap({ door, mode }: DoorStep): string {
+const hasDriver = ({ mode }: DoorStep) => mode === 'tram' || mode.endsWith('_bus');
+
+function formatDoorTap(step: DoorStep): string {
+  const { door } = step;
   if (door === 'changing') return t`Tap as you get off, and as you get on the next one. The card pays only one fare.`;
   if (door === 'alighting') return t`Tap your IC card on the reader by the driver or staff.`;
-  return mode === 'tram' || mode.endsWith('_bus')
+  return hasDriver(step)
     ? t`Tap your IC card on the reader. If the driver asks, tap again as you get off.`
     : t`Pay with your IC card, at the boarding gate or the ticket window.`;
 }
@@ -127,7 +134,7 @@ export function formatDoorText(step: DoorStep): string {
     case 'tap':
       return formatDoorTap(step);
     case 'show':
-      return t`Show ${items} to the driver or staff.`;
+      return hasDriver(step) ? t`Show ${items} to the driver or staff.` : t`Show ${items} at the boarding gate.`;
     case 'pay':
       return joinSentences(
         step.items.length > 0 && t`Show ${items} to the driver or staff.`,

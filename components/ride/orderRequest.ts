@@ -9,9 +9,12 @@ import { formatItems, formatTicket, formatTrains } from './ticketText';
 
 const JAPANESE_SEAT_NAMES = { unreserved: '自由席', reserved: '指定席', green: 'グリーン車' };
 
-const hasKind = ({ tickets }: TicketOrder, kind: Ticket['kind']) => tickets.some((ticket) => ticket.kind === kind);
-
 export const isReservationOnly = ({ tickets }: TicketOrder) => tickets.every(({ kind }) => kind === 'seat');
+
+/** True for the first ticket, and for one that is for other travellers than the ticket before it. */
+export function startsHeadcount({ tickets }: TicketOrder, index: number): boolean {
+  return tickets[index]?.childCount !== tickets[index - 1]?.childCount;
+}
 
 function describeOpening(order: TicketOrder): BilingualText {
   const { shownPurchases } = order;
@@ -41,7 +44,7 @@ function formatJapaneseTicket({ kind, from, to, trains, isTransfer }: Ticket, or
     case 'seat':
       return isReservationOnly(order) ? trainLines : `${trainLines}（座席指定のみ）`;
     case 'express':
-      return order.shownPurchases.length > 0 ? `${trainLines}（特急券）` : trainLines;
+      return order.shownPurchases.length > 0 ? `特急券\n${trainLines}` : trainLines;
   }
 }
 
@@ -50,14 +53,13 @@ function listTicketLines(ticket: Ticket, index: number, order: TicketOrder): Bil
     en: [formatTicket(ticket), ...formatTrains(ticket.trains)].join('\n'),
     ja: formatJapaneseTicket(ticket, order),
   };
-  const isNewHeadcount = ticket.childCount !== order.tickets[index - 1]?.childCount;
-  return isNewHeadcount ? [describeHeadcount(ticket), line] : [line];
+  return startsHeadcount(order, index) ? [describeHeadcount(ticket), line] : [line];
 }
 
 function listClosingLines(order: TicketOrder): BilingualText[] {
   const { freeInfantCount, shownPurchases } = order;
   const lines: BilingualText[] = [];
-  if (shownPurchases.length === 0 && !hasKind(order, 'fare')) {
+  if (shownPurchases.length === 0 && order.tickets.every(({ kind }) => kind === 'express')) {
     lines.push({ en: t`Express tickets only: an IC card pays the fare.`, ja: '特急券のみ（運賃はICカード）' });
   }
   if (freeInfantCount > 0) {

@@ -28,7 +28,10 @@ export function buildStopoverRequest(ticket: EvaluatedStopoverTicket): StaffRequ
     describeHeadcount(ticket.price),
   ];
   if (ticket.stopovers.length > 0) {
-    lines.push({ en: t`I will break the journey at ${stations}.`, ja: `${joinJapaneseNames(ticket.stopovers)}で途中下車します。` });
+    lines.push({
+      en: t`I will break the journey at ${stations}.`,
+      ja: `${joinJapaneseNames(ticket.stopovers)}で途中下車します。`,
+    });
   }
-  return { ...joinLines(lines), answerIds: ['wait', 'ticket-office'] };
+  return { ...joinLines(lines), answerIds: ['can-issue', 'separate-tickets'] };
 }

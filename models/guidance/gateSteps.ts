@@ -13,9 +13,10 @@ export function hasOrangeGates({ ride }: RidePart): boolean {
   return gatesRecord.orangeGateOperatorIds.includes(getFirstSection(ride).operator.id);
 }
 
-function getSigns({ ride }: RidePart) {
+function describeSigns({ ride }: RidePart): Pick<GateStep, 'signs' | 'isShinkansen'> {
   const { line, operator } = getFirstSection(ride);
-  return isShinkansenRide(ride) ? line : operator;
+  const isShinkansen = isShinkansenRide(ride);
+  return { signs: isShinkansen ? line : operator, isShinkansen };
 }
 
 /** Lists what a gate reads for `parts`. A limited express ticket and a seat ticket are for the conductor only. */
@@ -74,7 +75,7 @@ export function buildEntryGate(ticketedLeg: TicketedLeg, area: PaidArea): GateSt
   if (ticketedLeg.paysByIcCard && action !== 'tap' && !isShinkansenRide(part.ride)) {
     notes.push({ kind: 'dont_tap', refusal: findIcRefusal(area) });
   }
-  const location = { station: part.from, signs: getSigns(part) };
+  const location = { station: part.from, ...describeSigns(part) };
   return { kind: 'gate', gate: 'entry', ...location, action, items, returnedItems: items, dueTickets: [], notes };
 }
 
@@ -99,7 +100,7 @@ export function buildTransferGate(
     kind: 'gate',
     gate: 'transfer',
     station: part.from,
-    signs: getSigns(part),
+    ...describeSigns(part),
     action,
     items,
     returnedItems: items.filter((item) => isNeededAfter(item, arrivingParts.at(-1)!, ticketedLeg)),
@@ -132,7 +133,7 @@ export function buildExitGate(ticketedLeg: TicketedLeg, area: PaidArea, arriving
     kind: 'gate',
     gate: 'exit',
     station: part.to,
-    signs: getSigns(part),
+    ...describeSigns(part),
     action,
     items,
     returnedItems,

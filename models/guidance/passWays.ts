@@ -60,8 +60,11 @@ export function rankWaysForPasses(
     ({ purchases, adultOwedYen }) => purchases.length > 0 && adultOwedYen <= usual.adultOwedYen,
   );
 
+  const recommended = minBy([usual, ...passWays], (way) => weighWay(way, usualRoute))!;
+  // On a tie, the recommended way is also the best on the pass.
+  passWays.sort((first, second) => weighWay(first, usualRoute) - weighWay(second, usualRoute));
   const winners = new Map<SegmentTag, Segment | undefined>([
-    ['recommended', minBy([usual, ...passWays], (way) => weighWay(way, usualRoute))?.segment],
+    ['recommended', recommended.segment],
     ['best_on_pass', minBy(passWays, ({ adultOwedYen }) => adultOwedYen)?.segment],
   ]);
   for (const { segment, tags } of choices) {

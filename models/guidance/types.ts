@@ -109,6 +109,8 @@ export interface GateStep extends CheckBase {
   gate: 'entry' | 'transfer' | 'exit';
   /** The operator or shinkansen line whose signs lead to the gate. */
   signs: BilingualName;
+  /** Describes the train that an exit gate follows, or that another gate leads to. */
+  isShinkansen: boolean;
   /** `show` is at the staffed gate. */
   action: 'tap' | 'insert' | 'scan' | 'show';
   /** The items that are needed again. The gate keeps the others. */

@@ -111,6 +111,12 @@ describe('changing the stations', () => {
     expect(app.getSearchParams().seat).toBeUndefined();
   });
 
+  test('a place is carried into "Add to trip", unless it belongs to another station', async () => {
+    const app = await renderApp({ url: '/checker?from=tokyo&fromPlaceId=kinkaku-ji&to=nikko&toPlaceId=nikko' });
+    await pressFirstControl('Add to trip');
+    expect([app.getSearchParams().fromPlaceId, app.getSearchParams().toPlaceId]).toEqual([undefined, 'nikko']);
+  });
+
   test('a half-changed pair is not kept as a recent one', async () => {
     const app = await renderApp({ url: '/checker?from=tokyo&to=ueno' });
     await pickStation(/^From/, 'umeda', 'Umeda');

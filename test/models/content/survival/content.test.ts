@@ -86,8 +86,8 @@ describe('references', () => {
     expect(getPhrase(number.requestPhraseId).ja).toContain(number.displayNumber);
   });
 
-  test('every answer belongs to a phrase', () => {
-    const usedIds = new Set(phrases.flatMap((phrase) => phrase.answerIds ?? []));
+  test('every answer belongs to a phrase or to the stopover ticket’s card', () => {
+    const usedIds = new Set([...phrases.flatMap((phrase) => phrase.answerIds ?? []), 'can-issue', 'separate-tickets']);
     expect(Object.keys(answerFile).filter((answerId) => !usedIds.has(answerId))).toEqual([]);
   });
 });

@@ -51,7 +51,7 @@ export function obtainProduct(traveller, { purchase, station, isReminder }, next
   Object.assign(document, { freeSeatCount: 0, journeyCount: 0, roundTripSections: new Set() });
 
   const { kind, stationIds = [], unconfirmedStationIds = [] } = family.delivery;
-  if (kind === 'collected') {
+  if (kind === 'collected' && !purchase.stored.isBought) {
     check(
       [...stationIds, ...unconfirmedStationIds].includes(station?.id),
       `${productId} is not handed over at ${station?.id}`,
