@@ -9,15 +9,16 @@ interface SteppedGetter<Value> {
 
 /** Like `createLazyGetter`, for a value that can also be built ahead of its first use, a step at a time. */
 export function createSteppedGetter<Value extends object>(build: () => Task<Value>): SteppedGetter<Value> {
-  const steps = build();
+  let steps: Task<Value> | undefined;
   let value: Value | undefined;
 
   function runStep() {
-    const step = steps.next();
-    if (!step.done) return;
-    // A generator that has thrown reports that it is done, with no value.
-    if (!step.value) throw new Error('An earlier step of "build" threw');
-    value = step.value;
+    const pendingSteps = steps ?? build();
+    // A task that has finished or thrown is dropped, with its local variables.
+    steps = undefined;
+    const step = pendingSteps.next();
+    if (step.done) value = step.value;
+    else steps = pendingSteps;
   }
 
   function getValue(): Value {

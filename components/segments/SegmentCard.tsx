@@ -23,7 +23,7 @@ import { formatJourneySummary } from './segmentText';
 interface SegmentCardProps {
   segment: Segment;
   /** The passes for which its chips answer. */
-  passIds?: readonly string[];
+  passIds: readonly string[];
   tags?: readonly SegmentTag[];
   /** When defined, the card is a radio button. Otherwise it is a plain button. */
   isSelected?: boolean;
@@ -39,14 +39,7 @@ function formatTag(tag: SegmentTag): string {
 }
 
 /** One way to go, with its fare for one traveller. */
-export function SegmentCard({
-  segment,
-  passIds = ['japan-rail-pass-ordinary'],
-  tags = [],
-  isSelected,
-  onPress,
-  footer,
-}: SegmentCardProps) {
+export function SegmentCard({ segment, passIds, tags = [], isSelected, onPress, footer }: SegmentCardProps) {
   const theme = useTheme();
   const isRadio = isSelected !== undefined;
   const radioGlyph = isSelected ? CircleCheck : Circle;

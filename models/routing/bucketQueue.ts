@@ -11,7 +11,7 @@ const BUCKET_SHIFT = 7;
  * time where a binary heap would not.
  */
 export class BucketQueue<Item> {
-  private readonly buckets = new Map<number, Entry<Item> | undefined>();
+  private readonly buckets: (Entry<Item> | undefined)[] = [];
   /** Every bucket below this is empty. */
   private minBucket = 0;
   private size = 0;
@@ -19,16 +19,18 @@ export class BucketQueue<Item> {
   /** `cost` must be a non-negative integer. */
   push(item: Item, cost: number): void {
     const bucket = cost >> BUCKET_SHIFT;
-    this.buckets.set(bucket, { item, next: this.buckets.get(bucket) });
+    const { buckets } = this;
+    if (bucket >= buckets.length) buckets.length = bucket * 2 + 1;
+    buckets[bucket] = { item, next: buckets[bucket] };
     if (this.size++ === 0 || bucket < this.minBucket) this.minBucket = bucket;
   }
 
   /** Removes an item of the lowest bucket. Returns undefined if that bucket starts above `maxCost`. */
   pop(maxCost: number): Item | undefined {
     for (; this.size > 0 && this.minBucket <= maxCost >> BUCKET_SHIFT; this.minBucket++) {
-      const entry = this.buckets.get(this.minBucket);
+      const entry = this.buckets[this.minBucket];
       if (!entry) continue;
-      this.buckets.set(this.minBucket, entry.next);
+      this.buckets[this.minBucket] = entry.next;
       this.size--;
       return entry.item;
     }

@@ -2,8 +2,9 @@ import { getDestination } from './ends';
 import { findLowerBounds } from './lowerBounds';
 import { connectEnds, listPathRides } from './paths';
 import { listTurnBackStationIds, revisitsStation } from './routes';
-import { type SearchOptions, searchPaths } from './search';
+import { searchPaths } from './search';
 import { createSearchSetup } from './searchSetup';
+import type { SearchOptions } from './searchTypes';
 import type { Route, RouteQuery } from './types';
 
 /** The search doubles in size with each required ride. */

@@ -62,11 +62,12 @@ function buildHopCosts(model: CostModel, { pattern, stops }: Run): HopCosts {
   const rideMinutes = getRideMinutes(model, pattern);
   const fixedMinutesPerKm = model.perKm + (service.hasSurcharge ? model.perSurchargeKm : 0);
   const isRestricted = (fromId: string, toId: string) => !pattern.link && isRestrictedRide(pattern, fromId, toId);
-  const costs: HopCosts = { rideCosts: [], firstStopCosts: [], secondStopCosts: [] };
+  const createCosts = () => new Array<number>(stops.length - 1).fill(0);
+  const costs = { rideCosts: createCosts(), firstStopCosts: createCosts(), secondStopCosts: createCosts() };
   let previousWaitMinutes: number | undefined;
-  for (let index = 1; index < stops.length; index++) {
-    const first = stops[index - 1]!;
-    const second = stops[index]!;
+  for (let hop = 0; hop < stops.length - 1; hop++) {
+    const first = stops[hop]!;
+    const second = stops[hop + 1]!;
     const section = pattern.forwardSections[first.offset]!;
     const waitMinutes = estimateWaitMinutes(service, getRunsPerDay(pattern, first.offset, second.offset));
     const stopMinutes = (rideMinutes + waitMinutes) / 2;
@@ -81,11 +82,11 @@ function buildHopCosts(model: CostModel, { pattern, stops }: Run): HopCosts {
     const km = getRunningTenthsKm(pattern, first.offset, second.offset) / 10;
     const seconds = getRunningSeconds(pattern, first.offset, second.offset);
 
-    costs.rideCosts.push(seconds + convertMinutesToCost(km * minutesPerKm) + throughCost);
-    costs.firstStopCosts.push(
-      isRestricted(first.stationId, stopIds[stopIds.length - 1]!) ? INFINITE_COST : firstStopCost - throughCost,
-    );
-    costs.secondStopCosts.push(isRestricted(stopIds[0]!, second.stationId) ? INFINITE_COST : secondStopCost);
+    costs.rideCosts[hop] = seconds + convertMinutesToCost(km * minutesPerKm) + throughCost;
+    costs.firstStopCosts[hop] = isRestricted(first.stationId, stopIds[stopIds.length - 1]!)
+      ? INFINITE_COST
+      : firstStopCost - throughCost;
+    costs.secondStopCosts[hop] = isRestricted(stopIds[0]!, second.stationId) ? INFINITE_COST : secondStopCost;
     previousWaitMinutes = waitMinutes;
   }
   return costs;

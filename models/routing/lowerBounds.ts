@@ -7,7 +7,8 @@ import type { Task } from '@/utils/task';
 import { getQueryCosts } from './costs';
 import { type End, listReachableStationIds, listStationAccesses } from './ends';
 import { getRunIndex } from './runs';
-import { searchPathsInSteps, type SearchResult } from './search';
+import { PathSearch } from './search';
+import type { SearchResult } from './searchTypes';
 import type { RouteQuery } from './types';
 
 /**
@@ -15,6 +16,8 @@ import type { RouteQuery } from './types';
  * directions. A route costs the same both ways, so `departureCosts` is also the least cost from alighting to the region.
  */
 export type LowerBounds = Pick<SearchResult, 'arrivalCosts' | 'departureCosts'>;
+
+const ARRIVALS_PER_STEP = 500;
 
 /** A region is a prefecture. Hokkaido is the size of ten, so it is divided by longitude. */
 function getRegion(stationId: string): string {
@@ -30,8 +33,10 @@ function* searchFromRegion(region: string): Task<LowerBounds> {
   const costs = getQueryCosts({ goal: 'easiest' });
   yield;
   const setup = { costs, entries, exits: [], requiredRides: [], excludedRuns: [], excludedChangeNodes: [] };
-  const { arrivalCosts, departureCosts } = yield* searchPathsInSteps(setup);
-  return { arrivalCosts, departureCosts };
+  const search = new PathSearch(setup);
+  do yield;
+  while (!search.advance(ARRIVALS_PER_STEP));
+  return { arrivalCosts: search.arrivalCosts, departureCosts: search.departureCosts };
 }
 
 const getBoundsGetter = memoizeByValue((region: string) => createSteppedGetter(() => searchFromRegion(region)));

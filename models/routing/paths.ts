@@ -2,7 +2,7 @@ import { getDestination, getNearestStationId, getOrigin } from './ends';
 import { buildRides } from './rides';
 import { connectRides } from './routes';
 import type { Run } from './runs';
-import type { Path } from './search';
+import type { Path } from './searchTypes';
 import type { Direction, Ride, Route, RouteEnds } from './types';
 
 export function getRunRides({ pattern, stops }: Run, fromStopIndex: number, toStopIndex: number): readonly Ride[] {

@@ -1,60 +1,21 @@
 import { memoizeByIdentity } from '@/utils/lazy';
-import { runTask, type Task } from '@/utils/task';
 
 import { BucketQueue } from './bucketQueue';
+import type { RunCosts } from './costs';
 import type { Access } from './ends';
 import { matchesRide } from './filters';
-import { type Departure, type DirectedRun, getGraph, getOppositeRun, type Node } from './graph';
+import { type Departure, getGraph, getOppositeRun, type Node } from './graph';
 import { PLATFORM_CHANGE_MINUTES } from './platforms';
 import type { SearchSetup } from './searchSetup';
+import type { Path, SearchOptions, SearchResult } from './searchTypes';
 import { convertMinutesToCost, INFINITE_COST } from './weights';
-
-/** The rides from a search's source, as a list linked from the last one. */
-export interface Path {
-  previous: Path | null;
-  departure: Departure;
-  toStopIndex: number;
-  cost: number;
-}
 
 interface Arrival extends Path {
   node: Node;
   layer: number;
 }
 
-/** A part of the graph, for a query without `requiredRides`. */
-export interface SearchScope {
-  /** By node index: INFINITE_COST inside the scope. Outside it is 0, which no arrival can improve on. */
-  initialArrivalCosts: Int32Array;
-  /** By the index of a directed run: 1 outside the scope. */
-  excludedRuns: Uint8Array;
-}
-
-export interface SearchOptions {
-  /** By node index: a lower bound on the cost from alighting there to the target, as in A*. */
-  remainingCosts?: Int32Array;
-  scope?: SearchScope;
-  /** The search follows no path that must cost this or more. */
-  maxCost?: number;
-  /** Lowers `maxCost` whenever a better path is found. By default it returns that path's cost. */
-  getMaxCost?: (bestPath: Path) => number;
-  /** Is called for each ride of a path whose lowest possible total cost is below `maxCost`. */
-  onUsefulRide?: (directedRun: DirectedRun, totalCost: number) => void;
-}
-
-export interface SearchResult {
-  /** Null if there is no path. Its cost includes reaching the target from its last stop. */
-  bestPath: Path | null;
-  entries: readonly Access[];
-  /** By state: the lowest cost of having alighted there, and of being ready to board there after at least one ride. */
-  arrivalCosts: Int32Array;
-  departureCosts: Int32Array;
-  departurePaths: readonly (Path | undefined)[];
-}
-
 const PLATFORM_CHANGE_COST = convertMinutesToCost(PLATFORM_CHANGE_MINUTES);
-
-const ARRIVALS_PER_STEP = 500;
 
 /** Exceeds any sum of a departure cost and its `boardCosts`. */
 const NOT_ON_BOARD = 2 ** 30 - 1;
@@ -68,134 +29,165 @@ const indexExitsByRun = memoizeByIdentity((exits: readonly Access[]) => {
 
 /**
  * Finds the path of lowest cost by Dijkstra's algorithm or A*, in which one step is a whole ride. A state is a node in
- * a layer, and bit `i` of a layer is set once the path has had a ride that matches `requiredRides[i]`.
+ * a layer, and bit `i` of a layer is set once the path has had a ride that matches `requiredRides[i]`. The inner loops
+ * are indexed because an interpreter allocates an iterator for each `for…of`.
  */
-export function* searchPathsInSteps(setup: SearchSetup, options: SearchOptions = {}): Task<SearchResult> {
-  const { nodes, directedRuns, callCount } = getGraph();
-  const nodeCount = nodes.length;
-  const { remainingCosts = new Int32Array(nodeCount), scope, getMaxCost, onUsefulRide } = options;
-  const { requiredRides } = setup;
-  const { getRunCosts, transferCosts } = setup.costs;
-  const lastLayer = (1 << requiredRides.length) - 1;
-  const createLabels = (count: number, value: number) => new Int32Array((lastLayer + 1) * count).fill(value);
-
-  const arrivalCosts = scope?.initialArrivalCosts.slice() ?? createLabels(nodeCount, INFINITE_COST);
-  const departureCosts = createLabels(nodeCount, INFINITE_COST);
-  const departurePaths = new Array<Path | undefined>(departureCosts.length);
+export class PathSearch implements SearchResult {
+  bestPath: Path | null = null;
+  readonly entries: readonly Access[];
+  readonly arrivalCosts: Int32Array;
+  readonly departureCosts: Int32Array;
+  readonly departurePaths: (Path | undefined)[];
   /** By layer and call: the lowest cost of leaving it on board, as a departure cost plus its `boardCosts`. */
-  const onBoardCosts = createLabels(callCount, NOT_ON_BOARD);
-  const queue = new BucketQueue<Arrival>();
-  let bestPath: Path | null = null;
-  let maxCost = options.maxCost ?? INFINITE_COST;
+  private readonly onBoardCosts: Int32Array;
+  private readonly remainingCosts: Int32Array;
+  private readonly excludedRuns: Uint8Array;
+  private readonly exitsByRun: readonly (readonly Access[] | null)[];
+  private readonly nodeCount = getGraph().nodes.length;
+  private readonly callCount = getGraph().callCount;
+  private readonly lastLayer: number;
+  private readonly queue = new BucketQueue<Arrival>();
+  private readonly setup: SearchSetup;
+  private readonly options: SearchOptions;
+  private maxCost: number;
 
-  const excludedRuns = scope?.excludedRuns.slice() ?? new Uint8Array(directedRuns.length);
-  for (const { index } of setup.excludedRuns) excludedRuns[index] = 1;
-  const entries = setup.entries.filter(({ directedRun }) => !excludedRuns[directedRun.index]);
-  const exitsByRun = indexExitsByRun(setup.exits);
+  constructor(setup: SearchSetup, options: SearchOptions = {}) {
+    const { scope } = options;
+    const layerCount = 1 << setup.requiredRides.length;
+    const createLabels = (count: number, value: number) => new Int32Array(layerCount * count).fill(value);
+    this.setup = setup;
+    this.options = options;
+    this.lastLayer = layerCount - 1;
+    this.maxCost = options.maxCost ?? INFINITE_COST;
+    this.remainingCosts = options.remainingCosts ?? new Int32Array(this.nodeCount);
+    this.arrivalCosts = scope?.initialArrivalCosts.slice() ?? createLabels(this.nodeCount, INFINITE_COST);
+    this.departureCosts = createLabels(this.nodeCount, INFINITE_COST);
+    this.departurePaths = new Array<Path | undefined>(this.departureCosts.length);
+    this.onBoardCosts = createLabels(this.callCount, NOT_ON_BOARD);
+    this.exitsByRun = indexExitsByRun(setup.exits);
+    this.excludedRuns = scope?.excludedRuns.slice() ?? new Uint8Array(getGraph().directedRuns.length);
+    for (const { index } of setup.excludedRuns) this.excludedRuns[index] = 1;
+    for (const { index } of setup.excludedChangeNodes) {
+      // No transfer can improve on a label of 0.
+      for (let layer = 0; layer < layerCount; layer++) this.departureCosts[layer * this.nodeCount + index] = 0;
+    }
 
-  // No transfer can improve on a label of 0.
-  for (const { index } of setup.excludedChangeNodes) {
-    for (let state = index; state < departureCosts.length; state += nodeCount) departureCosts[state] = 0;
+    this.entries = setup.entries.filter(({ directedRun }) => !this.excludedRuns[directedRun.index]);
+    for (const entry of this.entries) {
+      const runCosts = setup.costs.getRunCosts(entry.directedRun);
+      if (runCosts) this.rideFrom(entry, runCosts, entry.cost + runCosts.boardCosts[entry.stopIndex]!, null);
+    }
   }
 
-  function getLayerAfterRide(layer: number, { directedRun, stopIndex }: Departure, toStopIndex: number): number {
-    return requiredRides.reduce(
-      (mask, filter, bit) => (matchesRide(filter, directedRun.run, stopIndex, toStopIndex) ? mask | (1 << bit) : mask),
-      layer,
-    );
+  /** Continues from at most `maxArrivalCount` arrivals. Returns true once the search is complete. */
+  advance(maxArrivalCount = Infinity): boolean {
+    for (let count = 0; count < maxArrivalCount; count++) {
+      const arrival = this.queue.pop(this.maxCost);
+      if (!arrival) return true;
+      const isOutdated = arrival.cost > this.arrivalCosts[arrival.layer * this.nodeCount + arrival.node.index]!;
+      if (!isOutdated) this.changeAfter(arrival);
+    }
+    return false;
   }
 
-  function finishAt(exit: Access, cost: number, departure: Departure, layer: number, previous: Path | null) {
-    const { run, step } = departure.directedRun;
-    const isAhead = (exit.stopIndex - departure.stopIndex) * step > 0;
-    if (!isAhead || cost >= maxCost) return;
-    const isFullLap = run.stops[exit.stopIndex]!.stationId === run.stops[departure.stopIndex]!.stationId;
-    if (isFullLap || getLayerAfterRide(layer, departure, exit.stopIndex) !== lastLayer) return;
-    onUsefulRide?.(departure.directedRun, cost);
-    if (bestPath && bestPath.cost <= cost) return;
-    bestPath = { previous, departure, toStopIndex: exit.stopIndex, cost };
-    maxCost = Math.min(maxCost, getMaxCost?.(bestPath) ?? cost);
+  private changeAfter(arrival: Arrival) {
+    const { departureCosts } = this;
+    const { transferCosts } = this.setup.costs;
+    const { transfers } = arrival.node;
+    const firstState = arrival.layer * this.nodeCount;
+    for (let index = 0; index < transfers.length; index++) {
+      const transfer = transfers[index]!;
+      const state = firstState + transfer.toNode.index;
+      const departureCost = arrival.cost + transferCosts[transfer.index]!;
+      if (departureCost >= departureCosts[state]!) continue;
+      departureCosts[state] = departureCost;
+      this.departurePaths[state] = arrival;
+      this.boardAt(transfer.toNode, departureCost, arrival);
+    }
+  }
+
+  private boardAt({ departures }: Node, departureCost: number, arrival: Arrival) {
+    const { onBoardCosts, excludedRuns } = this;
+    const { getRunCosts } = this.setup.costs;
+    const firstLabel = arrival.layer * this.callCount;
+    for (let index = 0; index < departures.length; index++) {
+      const call = departures[index]!;
+      const { directedRun } = call;
+      const runCosts = excludedRuns[directedRun.index] ? null : getRunCosts(directedRun);
+      if (!runCosts) continue;
+      const label = firstLabel + call.index;
+      const onBoardCost = departureCost + runCosts.boardCosts[call.stopIndex]!;
+      if (onBoardCost >= onBoardCosts[label]!) continue;
+      onBoardCosts[label] = onBoardCost;
+      this.rideFrom(call, runCosts, onBoardCost, arrival);
+    }
   }
 
   /** Rides on from `departure` until another path is on board, or can board, at a lower cost. */
-  function rideFrom(departure: Departure, onBoardCost: number, startLayer: number, previous: Path | null) {
-    const { directedRun } = departure;
-    const { boardCosts, alightCosts } = getRunCosts(directedRun)!;
-    const exits = exitsByRun[directedRun.index];
+  private rideFrom(departure: Departure, runCosts: RunCosts, onBoardCost: number, previous: Arrival | null) {
+    const { boardCosts, alightCosts } = runCosts;
+    const exits = this.exitsByRun[departure.directedRun.index];
     if (exits) {
       for (const exit of exits) {
-        finishAt(exit, onBoardCost + alightCosts[exit.stopIndex]! + exit.cost, departure, startLayer, previous);
+        const cost = onBoardCost + alightCosts[exit.stopIndex]! + exit.cost;
+        if (cost < this.maxCost) this.finishWith({ previous, departure, toStopIndex: exit.stopIndex, cost }, previous);
       }
     }
 
-    let layer = startLayer;
+    const { arrivalCosts, onBoardCosts, remainingCosts, maxCost } = this;
+    let layer = previous ? previous.layer : 0;
     for (let call = departure.nextCall; call; call = call.nextCall) {
       const { stopIndex, arrivalNode: node } = call;
-      if (layer !== lastLayer) layer = getLayerAfterRide(layer, departure, stopIndex);
-      const state = layer * nodeCount + node.index;
+      if (layer !== this.lastLayer) layer = this.getLayerAfterRide(layer, departure, stopIndex);
+      const state = layer * this.nodeCount + node.index;
       const cost = onBoardCost + alightCosts[stopIndex]!;
       const knownCost = arrivalCosts[state]!;
       const remainingCost = remainingCosts[node.index]!;
-      if (cost + remainingCost < maxCost) {
-        onUsefulRide?.(directedRun, cost + remainingCost);
+      const totalCost = cost + remainingCost;
+      if (totalCost < maxCost) {
+        this.options.onUsefulRide?.(departure.directedRun, totalCost);
         if (cost < knownCost) {
           arrivalCosts[state] = cost;
-          queue.push({ previous, departure, toStopIndex: stopIndex, cost, node, layer }, cost + remainingCost);
+          this.queue.push({ previous, departure, toStopIndex: stopIndex, cost, node, layer }, totalCost);
         }
       }
 
-      const label = layer * callCount + call.index;
-      if (onBoardCost >= onBoardCosts[label]!) return;
       if (call.departureNode === node) {
         // Staying on board is worth as much as having alighted here at this cost.
         const equivalentCost = onBoardCost - boardCosts[stopIndex]! - PLATFORM_CHANGE_COST;
-        if ((knownCost > 0 && equivalentCost > knownCost) || equivalentCost + remainingCost >= maxCost) return;
+        if ((equivalentCost > knownCost && knownCost > 0) || equivalentCost + remainingCost >= maxCost) return;
       }
+      const label = layer * this.callCount + call.index;
+      if (onBoardCost >= onBoardCosts[label]!) return;
       onBoardCosts[label] = onBoardCost;
     }
   }
 
-  // The loops below are indexed because an interpreter allocates an iterator for each `for…of`.
-  function boardAt({ departures }: Node, departureCost: number, arrival: Arrival) {
-    const firstLabel = arrival.layer * callCount;
-    for (let index = 0; index < departures.length; index++) {
-      const call = departures[index]!;
-      const runCosts = excludedRuns[call.directedRun.index] ? null : getRunCosts(call.directedRun);
-      if (!runCosts) continue;
-      const onBoardCost = departureCost + runCosts.boardCosts[call.stopIndex]!;
-      if (onBoardCost >= onBoardCosts[firstLabel + call.index]!) continue;
-      onBoardCosts[firstLabel + call.index] = onBoardCost;
-      rideFrom(call, onBoardCost, arrival.layer, arrival);
-    }
+  /** `path` ends at a stop of the target, and `arrival` precedes its last ride. */
+  private finishWith(path: Path, arrival: Arrival | null) {
+    const { departure, toStopIndex, cost } = path;
+    const { run, step } = departure.directedRun;
+    const isAhead = (toStopIndex - departure.stopIndex) * step > 0;
+    const isFullLap = run.stops[toStopIndex]!.stationId === run.stops[departure.stopIndex]!.stationId;
+    if (!isAhead || isFullLap) return;
+    if (this.getLayerAfterRide(arrival?.layer ?? 0, departure, toStopIndex) !== this.lastLayer) return;
+
+    this.options.onUsefulRide?.(departure.directedRun, cost);
+    if (this.bestPath && this.bestPath.cost <= cost) return;
+    this.bestPath = path;
+    this.maxCost = Math.min(this.maxCost, this.options.getMaxCost?.(path) ?? cost);
   }
 
-  function changeAfter(arrival: Arrival) {
-    const { node, cost } = arrival;
-    const firstState = arrival.layer * nodeCount;
-    if (cost > arrivalCosts[firstState + node.index]!) return;
-    for (let index = 0; index < node.transfers.length; index++) {
-      const transfer = node.transfers[index]!;
-      const state = firstState + transfer.toNode.index;
-      const departureCost = cost + transferCosts[transfer.index]!;
-      if (departureCost >= departureCosts[state]!) continue;
-      departureCosts[state] = departureCost;
-      departurePaths[state] = arrival;
-      boardAt(transfer.toNode, departureCost, arrival);
-    }
+  private getLayerAfterRide(layer: number, { directedRun, stopIndex }: Departure, toStopIndex: number): number {
+    return this.setup.requiredRides.reduce(
+      (mask, filter, bit) => (matchesRide(filter, directedRun.run, stopIndex, toStopIndex) ? mask | (1 << bit) : mask),
+      layer,
+    );
   }
-
-  for (const entry of entries) {
-    const runCosts = getRunCosts(entry.directedRun);
-    if (runCosts) rideFrom(entry, entry.cost + runCosts.boardCosts[entry.stopIndex]!, 0, null);
-  }
-  let arrivalCount = 0;
-  for (let arrival = queue.pop(maxCost); arrival; arrival = queue.pop(maxCost)) {
-    if (arrivalCount++ % ARRIVALS_PER_STEP === 0) yield;
-    changeAfter(arrival);
-  }
-  return { bestPath, entries, arrivalCosts, departureCosts, departurePaths };
 }
 
 export function searchPaths(setup: SearchSetup, options?: SearchOptions): SearchResult {
-  return runTask(searchPathsInSteps(setup, options));
+  const search = new PathSearch(setup, options);
+  search.advance();
+  return search;
 }

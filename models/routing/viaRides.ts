@@ -5,7 +5,7 @@ import type { CostTable } from './costs';
 import { EXTENDED_RIDE_DISCOUNT } from './filters';
 import { type DirectedRun, getOppositeRun } from './graph';
 import { getRunRides, listPathRides } from './paths';
-import type { Path, SearchResult } from './search';
+import type { Path, SearchResult } from './searchTypes';
 import type { Ride } from './types';
 import { INFINITE_COST } from './weights';
 

@@ -5,27 +5,27 @@ import { getPayment } from '@/models/tariff/payment';
 import { priceRides } from '@/models/tariff/routeFare';
 import { listSeats } from '@/models/tariff/seats';
 import { priceSurcharges } from '@/models/tariff/surcharges';
-import type { FarePart, MissingFare } from '@/models/tariff/types';
+import type { FareOptions, FarePart, MissingFare } from '@/models/tariff/types';
 import { minBy, sumBy } from '@/utils/collections';
 
 import { findRouteClosure } from './closures';
 import { formatSegmentId } from './segmentId';
 import { getSegmentMode } from './segmentMode';
 import { listSteps } from './steps';
-import type { Segment, SegmentOptions } from './types';
+import type { Segment } from './types';
 
 /** A route with the prices that ranking needs. */
 export interface PricedRoute {
   kind: 'priced';
   route: Route;
-  options: SegmentOptions;
+  options: FareOptions;
   fareParts: readonly FarePart[];
   totalYen: number;
 }
 
 export function priceRoute(
   route: Route,
-  { date, seat, traveller }: SegmentOptions,
+  { date, seat, traveller }: FareOptions,
 ): PricedRoute | { kind: 'unpriced'; reason: MissingFare } {
   const options = { date, seat, traveller };
   const fare = priceRides(route.rides, options);
@@ -87,7 +87,7 @@ export function describePricedRoute(pricedRoute: PricedRoute): Segment {
 }
 
 /** Prices and labels `route`. Returns null if any part of its fare is unknown. */
-export function buildSegment(route: Route, options: SegmentOptions): Segment | null {
+export function buildSegment(route: Route, options: FareOptions): Segment | null {
   const result = priceRoute(route, options);
   return result.kind === 'priced' ? describePricedRoute(result) : null;
 }

@@ -3,6 +3,7 @@ import { findStation } from '@/models/content/network';
 import { getDestination, getOrigin } from '@/models/routing/ends';
 import { sumRideTenthsKm } from '@/models/routing/rides';
 import type { Route } from '@/models/routing/types';
+import type { FareOptions } from '@/models/tariff/types';
 
 import { buildSegment, priceRoute } from './buildSegment';
 import { listCandidateRoutes } from './candidates';
@@ -10,7 +11,7 @@ import { selectChoices } from './choices';
 import { findRouteClosure, listClosedServices } from './closures';
 import { getQueryFilters } from './queryFilters';
 import { parseSegmentId } from './segmentId';
-import type { NoRouteReason, PlaceSegmentQuery, Segment, SegmentOptions, SegmentQuery, SegmentSearch } from './types';
+import type { NoRouteReason, PlaceSegmentQuery, Segment, SegmentQuery, SegmentSearch } from './types';
 
 /** A route that replaces a closed or unpriced one is a detour if it is more than this multiple of its length. */
 const MAX_REPLACEMENT_DISTANCE_FACTOR = 1.6;
@@ -73,7 +74,7 @@ export function findPlaceSegments({ fromStationIds, toStationIds, ...query }: Pl
 }
 
 /** Prices a saved segment afresh. Returns null if `segmentId` is malformed, or its route is gone or unpriced. */
-export function getSegment(segmentId: string, options: SegmentOptions): Segment | null {
+export function getSegment(segmentId: string, options: FareOptions): Segment | null {
   const route = parseSegmentId(segmentId);
   return route && buildSegment(route, options);
 }

@@ -9,9 +9,10 @@ import {
   hasEndWalk,
   isSameRoute,
   isWhollyAccepted,
+  listSurchargeRides,
   revisitsStation,
 } from '@/models/routing/routes';
-import type { SearchScope } from '@/models/routing/search';
+import type { SearchScope } from '@/models/routing/searchTypes';
 import type { Route, RouteQuery, Service } from '@/models/routing/types';
 
 import { estimateFareRate } from './fareRates';
@@ -28,8 +29,8 @@ const MAX_TRAVEL_MINUTES = 600;
 const MAX_TRAVEL_TIME_FACTOR = 1.25;
 const MAX_EXTRA_CHANGE_COUNT = 4;
 
-/** About as far as trains without a surcharge go in MAX_TRAVEL_MINUTES. */
-const MAX_STOPPING_TENTHS_KM = 6000;
+/** About how much longer a km takes without an express. */
+const STOPPING_EXTRA_MINUTES_PER_KM = 0.7;
 
 function listDistinctRoutes(routes: readonly (Route | null)[]): Route[] {
   return routes
@@ -39,7 +40,8 @@ function listDistinctRoutes(routes: readonly (Route | null)[]): Route[] {
 
 /** Lists the routes that are likely to cost least, without and with the national pass. */
 function searchCheaperRoutes({ query, bestRoute, remainingCosts }: Corridor, scope?: SearchScope): (Route | null)[] {
-  const needsExpress = sumRideTenthsKm(bestRoute.rides) > MAX_STOPPING_TENTHS_KM;
+  const expressKm = sumRideTenthsKm(listSurchargeRides(bestRoute)) / 10;
+  const needsExpress = bestRoute.minutes + expressKm * STOPPING_EXTRA_MINUTES_PER_KM > MAX_TRAVEL_MINUTES;
   return [
     findRoute({ ...query, goal: 'cheapest', estimateFareRate }, needsExpress ? { scope } : {}),
     isWhollyAccepted(bestRoute, getNationalPassFilter())

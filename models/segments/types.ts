@@ -1,4 +1,4 @@
-import type { PassClass, Seat } from '@/constants/tripOptions';
+import type { Seat } from '@/constants/tripOptions';
 import type { Operator } from '@/models/content/schemas/network';
 import type { Reservation, ServiceSeason, Suspension } from '@/models/content/schemas/services';
 import type { TravelHintRecord } from '@/models/content/schemas/travelHints';
@@ -8,11 +8,6 @@ import type { Ride, Route, RouteEnds, Service } from '@/models/routing/types';
 import type { EstimateReason, FareOptions, FarePart, MissingFare, Payment } from '@/models/tariff/types';
 import type { IsoDate } from '@/utils/dates';
 import type { BilingualName, ContentText } from '@/utils/i18n';
-
-export interface SegmentOptions extends FareOptions {
-  /** @deprecated */
-  passClass?: PassClass;
-}
 
 /** The part of a query that decides which routes are considered. */
 export interface RouteRequest extends RouteEnds {
@@ -26,7 +21,7 @@ export interface RouteRequest extends RouteEnds {
   mode?: TravelMode;
 }
 
-export interface SegmentQuery extends RouteRequest, SegmentOptions {}
+export interface SegmentQuery extends RouteRequest, FareOptions {}
 
 export interface PlaceSegmentQuery extends Omit<SegmentQuery, keyof RouteEnds> {
   /** The stations of each place, its usual one first. */
@@ -42,11 +37,6 @@ export type Closure =
 export type SegmentMode = TravelMode | 'subway' | 'shinkansen' | 'airport_express' | 'walk';
 
 export type SegmentTag = 'recommended' | 'fastest' | 'cheapest' | 'best_on_pass';
-
-export type Chip =
-  | { kind: Payment['kind'] | 'covered' | 'not_covered' }
-  | { kind: 'partial'; owedYen: number }
-  | { kind: 'walk'; minutes: number };
 
 export interface StepStop extends BilingualName {
   stationId: string;
@@ -99,7 +89,7 @@ export interface Segment {
   /** The rides and walks in travel order. Never empty. */
   steps: readonly SegmentStep[];
   /** The options that it was priced with. */
-  options: SegmentOptions;
+  options: FareOptions;
   /** Null if every service runs on that date. A search offers only such ways, but a saved leg may be moved. */
   closure: Closure | null;
   mode: SegmentMode;

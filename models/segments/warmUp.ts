@@ -15,10 +15,10 @@ import { findSegments } from './findSegments';
 import { getQueryFilters } from './queryFilters';
 import type { SegmentQuery } from './types';
 
-/** Its ways ride JR, a subway, private railways and expresses, so pricing them builds most of the tariff indexes. */
+/** Its ways ride a subway, an express, a shinkansen and a bus, so pricing them builds most of the tariff indexes. */
 const SAMPLE_QUERY: SegmentQuery = {
-  fromStationId: 'ginza',
-  toStationId: 'odawara',
+  fromStationId: 'tenjin',
+  toStationId: 'nagasaki',
   date: FARES_AS_OF,
   seat: 'reserved',
   traveller: 'adult',
