@@ -32,3 +32,9 @@ export function listLineSections(line: Line, fromStationId: string, toStationId:
 export function sumTenthsKm(sections: readonly Section[]): number {
   return sumBy(sections, (section) => section.tenthsKm);
 }
+
+export function reverseSection(section: Section): Section {
+  const { forwardSections, backwardSections } = section.line;
+  const index = forwardSections.indexOf(section);
+  return index >= 0 ? backwardSections[index]! : forwardSections[backwardSections.indexOf(section)]!;
+}

@@ -1,3 +1,4 @@
+import { reverseSection } from '@/models/content/lineSections';
 import { findLinkFare } from '@/models/content/links';
 import { serviceRecords } from '@/models/content/loader/services';
 import { getNetwork } from '@/models/content/network';
@@ -40,12 +41,6 @@ export interface Pattern extends Pick<ServiceDefinition, 'service' | 'operation'
 }
 
 const MODES_WITH_LISTED_SERVICES_ONLY: readonly LineMode[] = ['shinkansen', 'mini_shinkansen', 'ferry'];
-
-function reverseSection(section: Section): Section {
-  const { forwardSections, backwardSections } = section.line;
-  const index = forwardSections.indexOf(section);
-  return index >= 0 ? backwardSections[index]! : forwardSections[backwardSections.indexOf(section)]!;
-}
 
 function listRunsPerDay({ service, operation }: ServiceDefinition, stationIds: readonly string[]): number[] {
   const runsPerDay = new Array<number>(stationIds.length - 1).fill(service.runsPerDay);

@@ -1,7 +1,5 @@
-import serviceFiles from '@/assets/content/services';
-import { listLineSections } from '@/models/content/lineSections';
+import { listLineSections, reverseSection } from '@/models/content/lineSections';
 import { getNetwork } from '@/models/content/network';
-import type { ServiceRecord } from '@/models/content/records';
 import type { Section } from '@/models/content/types';
 import { getPatterns } from '@/models/routing/patterns';
 import { getFareSystemId } from '@/models/routing/platforms';
@@ -15,20 +13,15 @@ function listSectionsThrough(lineId: string, stationIds: string[]): Section[] {
   return stationIds.slice(1).flatMap((id, index) => listLineSections(getLine(lineId), stationIds[index], id));
 }
 
-function reverseSection(section: Section): Section {
-  const { forwardSections, backwardSections } = section.line;
-  return backwardSections[forwardSections.indexOf(section)] ?? forwardSections[backwardSections.indexOf(section)];
-}
-
 const reverseSections = (sections: readonly Section[]) => sections.map(reverseSection).reverse();
 
-function listServiceSections(record: ServiceRecord, [fromStationId, toStationId]: string[]): Section[] {
-  const sections = record.route.flatMap(({ lineId, stationIds }) => listSectionsThrough(lineId, stationIds));
+function listServiceSections(serviceId: string, [fromStationId, toStationId]: string[]): Section[] {
+  const sections = getRequired(getPatterns(), serviceId).forwardSections;
   const stationIds = [sections[0].fromStationId, ...sections.map((section) => section.toStationId)];
   const fromIndex = stationIds.indexOf(fromStationId);
   const toIndex = stationIds.indexOf(toStationId);
   if (fromIndex < 0 || toIndex < 0) {
-    throw new Error(`Service "${record.id}" does not pass both "${fromStationId}" and "${toStationId}"`);
+    throw new Error(`Service "${serviceId}" does not pass both "${fromStationId}" and "${toStationId}"`);
   }
   return fromIndex < toIndex ? sections.slice(fromIndex, toIndex) : reverseSections(sections.slice(toIndex, fromIndex));
 }
@@ -64,9 +57,8 @@ export function buildLineRides(lineId: string, stationIds: string[]): Ride[] {
 
 function buildTrainRides(description: string): Ride[] {
   const [id, ...stationIds] = description.trim().split(/[ >]/);
-  const record = (serviceFiles as ServiceRecord[]).find((service) => service.id === id);
-  if (!record) return buildLineRides(id, stationIds);
-  return splitByFareSystem(getService(id), listServiceSections(record, stationIds));
+  if (!getPatterns().has(id)) return buildLineRides(id, stationIds);
+  return splitByFareSystem(getService(id), listServiceSections(id, stationIds));
 }
 
 /**
