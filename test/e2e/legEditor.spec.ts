@@ -15,7 +15,7 @@ test('the classic trip, entered leg by leg, costs ¥53,110 against the ¥50,000 
   await addLeg(page, { to: 'Shin-Osaka', day: 'Wed 10 Mar' });
   await addLeg(page, { to: 'Tokyo', day: 'Thu 11 Mar' });
 
-  await expect(page.getByRole('heading', { name: 'Buy the pass' })).toBeVisible();
+  await expect(getVisibleText(page, /^Buy the pass$/)).toBeVisible();
   await expect(getVisibleText(page, /^¥53,110$/)).toBeVisible();
   await expect(getVisibleText(page, /^¥50,000$/)).toBeVisible();
 });

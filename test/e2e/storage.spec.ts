@@ -24,7 +24,7 @@ test('the reset screen downloads the damaged data', async ({ page, seedSavedData
 test('a deep link opens after Retry of a failed read', async ({ page }) => {
   await setStorageFault(page, 'unreadable');
   await page.goto('/trips/trip-1');
-  await expect(page.getByText('Your trips could not be opened')).toBeVisible();
+  await expect(getVisibleText(page, 'Your trips could not be opened')).toBeVisible();
 
   await setStorageFault(page, 'none');
   await page.getByRole('button', { name: 'Retry' }).tap();
@@ -45,6 +45,8 @@ test('closing a tab with an unsaved edit asks first', async ({ page }) => {
   await page.goto('/');
   await renameTrip(page, 'Spring', 'Summer');
   await expect(page.getByText('Changes not saved')).toBeVisible();
+  // The listener is added by an effect, after the banner is drawn.
+  await page.waitForFunction(() => !window.dispatchEvent(new Event('beforeunload', { cancelable: true })));
   const dialogEvent = page.waitForEvent('dialog');
   await page.close({ runBeforeUnload: true });
   const dialog = await dialogEvent;

@@ -1,7 +1,5 @@
 import { screen, within } from 'expo-router/testing-library';
 
-import { findStation } from '@/models/content/network';
-import { PLACES } from '@/models/content/search/places';
 import { buildClassicTrip, buildRouteLeg } from '@/test/support/classicTrip';
 import { renderApp } from '@/test/support/renderApp';
 import { buildOwnFareLeg } from '@/test/support/savedData';
@@ -223,16 +221,14 @@ describe('a saved leg with a return', () => {
 });
 
 test('the fare of a last stretch becomes a leg of its own in each direction', async () => {
-  const place = PLACES.find(({ onward, stationIds }) => onward === 'bus' && findStation(stationIds[0]).lat > 38);
-  const [stationId] = place.stationIds;
-  const saveLeg = await renderEditor(`new?from=tokyo&to=${stationId}&toPlaceId=${place.id}`);
+  const saveLeg = await renderEditor('new?from=tokyo&to=shiroishizao&toPlaceId=zao-fox-village');
   await pressFirstControl('Enter the fare myself');
   await typeText(/^Fare in yen between/, '720');
   await turnSwitchOn('Return journey');
   expect((await saveLeg()).map((leg) => [leg.kind, leg.fareYen, leg.fromPlaceId, leg.toPlaceId])).toEqual([
     ['route', undefined, undefined, undefined],
-    ['own_fare', 720, undefined, place.id],
-    ['own_fare', 720, place.id, undefined],
+    ['own_fare', 720, undefined, 'zao-fox-village'],
+    ['own_fare', 720, 'zao-fox-village', undefined],
     ['route', undefined, undefined, undefined],
   ]);
 });
