@@ -1,0 +1,84 @@
+import { addIsoDays, countDaysBetween, getWeekday, type IsoDate } from '@/utils/dates';
+
+import type { Calendar } from './calendar';
+import { type DayLabel, listReferences } from './dayLabels';
+
+/** Days as the text counts them. Its day 1 need not be the first day in Japan. */
+export interface Period {
+  firstDay: number;
+  lastDay: number;
+}
+
+/** Where the text has got to. */
+export interface Progress {
+  day: number;
+  /** The day on which the traveller moves on, which is `day` unless a stay of known length is under way. */
+  checkOutDay: number;
+}
+
+const DAYS_PER_WEEK = 7;
+
+const countDaysUntil = (fromWeekday: number, toWeekday: number) =>
+  (((toWeekday - fromWeekday) % DAYS_PER_WEEK) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+
+const createPeriod = (days: readonly number[]): Period => ({
+  firstDay: days[0]!,
+  lastDay: Math.max(days[0]!, days.at(-1)!),
+});
+
+/** Converts labels to days. The first date and the first weekday that it meets fix those of all other days. */
+export class Timeline {
+  private dateOfDayZero: IsoDate | undefined;
+  private weekdayOfDayZero: number | undefined;
+  private readonly calendar: Calendar;
+
+  constructor(calendar: Calendar) {
+    this.calendar = calendar;
+  }
+
+  listDates(label: DayLabel): IsoDate[] {
+    return listReferences(label, 'date').flatMap((written) => this.calendar.dates.get(written) ?? []);
+  }
+
+  findDate(day: number): IsoDate | undefined {
+    return this.dateOfDayZero && addIsoDays(this.dateOfDayZero, day);
+  }
+
+  /** Returns null if `label` names no day of the trip. */
+  findPeriod(label: DayLabel, progress: Progress): Period | null {
+    const dates = this.listDates(label);
+    const weekdays = listReferences(label, 'weekday').map(({ weekday }) => weekday);
+    const days = this.listDays(label, dates, weekdays, progress);
+    if (days[0] === undefined) return null;
+    if (dates[0] && !this.dateOfDayZero) {
+      this.dateOfDayZero = addIsoDays(dates[0], -days[0]);
+      if (this.calendar.hasMonth && weekdays.length === 0) this.weekdayOfDayZero ??= getWeekday(this.dateOfDayZero);
+    }
+    if (weekdays[0] !== undefined) this.weekdayOfDayZero ??= weekdays[0] - days[0];
+    return createPeriod(days);
+  }
+
+  private listDays(label: DayLabel, dates: IsoDate[], weekdays: number[], progress: Progress): number[] {
+    const { day, checkOutDay } = progress;
+    const dayNumbers = listReferences(label, 'day_number').map(({ dayNumber }) => dayNumber);
+    if (dayNumbers.length > 0) return dayNumbers;
+    if (dates[0]) {
+      const firstDay = this.dateOfDayZero
+        ? countDaysBetween(this.dateOfDayZero, dates[0])
+        : this.findDayOfWeekday(weekdays[0] ?? getWeekday(dates[0]), progress);
+      return dates.map((date) => firstDay + countDaysBetween(dates[0]!, date));
+    }
+    if (weekdays[0] !== undefined) {
+      const firstDay = this.findDayOfWeekday(weekdays[0], progress);
+      return weekdays.map((weekday) => firstDay + countDaysUntil(weekdays[0]!, weekday));
+    }
+    const isRelative = label.references.some(({ kind }) => kind === 'next_day' || kind === 'last_day');
+    return isRelative ? [Math.max(day + 1, checkOutDay)] : [];
+  }
+
+  private findDayOfWeekday(weekday: number, { day, checkOutDay }: Progress): number {
+    if (this.weekdayOfDayZero === undefined) return checkOutDay;
+    const earliestDay = Math.max(day, checkOutDay - DAYS_PER_WEEK + 1);
+    return earliestDay + countDaysUntil(this.weekdayOfDayZero + earliestDay, weekday);
+  }
+}

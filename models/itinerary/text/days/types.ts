@@ -1,0 +1,9 @@
+import type { ResolvedMention } from '../mentions/types';
+
+/** A mention on its day, as the text counts days. */
+export interface ScheduledMention extends ResolvedMention {
+  day: number;
+  isDayAssumed: boolean;
+  /** For a stay whose nights or dates are stated. */
+  checkOutDay: number | null;
+}

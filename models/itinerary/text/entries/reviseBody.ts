@@ -1,0 +1,88 @@
+import { sumBy } from '@/utils/collections';
+
+import { namesDay } from '../days/dayLabels';
+import { isAirport, isTown } from '../geography';
+import { hasTag } from '../lexer/tags';
+import type { ResolvedMention } from '../mentions/types';
+import { listEntryLabels, listEntryMentions } from './listEntries';
+import type { Entry } from './types';
+
+type Body = readonly Entry<ResolvedMention>[];
+
+/** The nights of each town in a route that gives no days. */
+const ASSUMED_NIGHTS = 2;
+
+/** Returns `body` with each mention replaced by the result of `revise`, or removed if that is null. */
+export function mapMentions(
+  body: Body,
+  revise: (mention: ResolvedMention, entryIndex: number, itemIndex: number) => ResolvedMention | null,
+): Entry<ResolvedMention>[] {
+  return body.map((entry, entryIndex) => ({
+    ...entry,
+    items: entry.items
+      .map((item, itemIndex) => (item.kind === 'label' ? item : revise(item, entryIndex, itemIndex)))
+      .filter((item) => item !== null),
+  }));
+}
+
+/** A question is part of the plan if it gives a day or nights, and the next line does not refuse it. */
+function settleQuestions(body: Body): Body {
+  const earlierTargets = new Set<unknown>();
+  return mapMentions(body, (mention, entryIndex, itemIndex) => {
+    const isRepeated = earlierTargets.has(mention.candidate?.target);
+    earlierTargets.add(mention.candidate?.target);
+    const { certainty, nights } = mention;
+    if (certainty === 'optional' && nights !== null) return { ...mention, certainty: 'tentative' };
+    if (certainty !== 'tentative') return mention;
+
+    const reply = body[entryIndex + 1]?.clauses[0];
+    if (hasTag(reply?.lexemes[0], 'negation', 'negationSuffix')) return null;
+    const { label, items } = body[entryIndex]!;
+    const continuesRoute = mention.clause.openingTags.some((tag) => tag === 'then' || tag === 'comma');
+    if (label || items[itemIndex - 1]?.kind === 'label' || continuesRoute || mention.gateway) return mention;
+    if (isRepeated) return null;
+    return nights === null ? { ...mention, certainty: 'optional' } : mention;
+  });
+}
+
+/** In "Tokyo and Kyoto, 7 days: Tokyo 4 nights, Kyoto 2", the first count is the length of the trip. */
+function removeTitle(body: Body): Body {
+  const mentions = body.flatMap(listEntryMentions);
+  const [first, ...others] = mentions.filter(({ nights }) => nights !== null);
+  const firstIndex = first ? mentions.indexOf(first) : -1;
+  const excess = (first?.nights ?? 0) - sumBy(others, ({ nights }) => nights!);
+  const titleMentions = new Set(mentions.slice(0, firstIndex + 1).filter(({ candidate }) => !isAirport(candidate)));
+  const isRepeated = [...titleMentions].some(({ candidate }) => candidate?.target === others[0]?.candidate?.target);
+  const isTitle = others.length >= 2 && (excess === 0 || excess === 1) && isRepeated;
+  return isTitle ? mapMentions(body, (mention) => (titleMentions.has(mention) ? null : mention)) : body;
+}
+
+/** In Chinese, Taipei's Songshan Airport has the name of Matsuyama. Its flights to Japan go to Haneda. */
+function removeSongshan(body: Body): Body {
+  const mentions = body.flatMap(listEntryMentions);
+  const listAtEnd = (orderedMentions: readonly ResolvedMention[]) => {
+    const index = orderedMentions.findIndex(({ lexeme }) => !lexeme.text.startsWith('松山'));
+    return orderedMentions[index]?.candidate?.station.prefecture === 'Tokyo' ? orderedMentions.slice(0, index) : [];
+  };
+  const homeMentions = new Set([...listAtEnd(mentions), ...listAtEnd([...mentions].reverse())]);
+  return mapMentions(body, (mention) => (homeMentions.has(mention) ? null : mention));
+}
+
+/** Applies the rules that need the whole itinerary. */
+export function reviseBody(body: Body): Body {
+  return removeSongshan(removeTitle(settleQuestions(body)));
+}
+
+/** Says whether `body` is a bare route, such as "Tokyo → Hakone → Kyoto", with a start date at most. */
+export function isBareRoute(body: Body): boolean {
+  const hasNights = body.flatMap(listEntryMentions).some(({ nights, overnight }) => nights !== null && overnight);
+  return !hasNights && body.flatMap(listEntryLabels).filter(namesDay).length <= 1;
+}
+
+export function assumeNights(body: Body): Body {
+  return mapMentions(body, (mention) => {
+    const { candidate, isDayTrip, isEnRoute, clause } = mention;
+    const isStay = candidate && isTown(candidate) && !isDayTrip && !isEnRoute && !clause.isParenthetical;
+    return isStay ? { ...mention, nights: ASSUMED_NIGHTS, overnight: 'here' } : mention;
+  });
+}

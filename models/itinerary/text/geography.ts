@@ -1,0 +1,29 @@
+import { findCity } from '@/models/content/search/cities';
+import { isBase, isPlace } from '@/models/content/search/places';
+import type { Candidate, Place } from '@/models/content/search/types';
+import { getDistanceKm } from '@/utils/distance';
+import { memoizeByIdentity } from '@/utils/lazy';
+
+/** Places this close share a base even across a city's boundary. */
+const MAX_LOCAL_DISTANCE_KM = 13;
+
+const findStationCity = memoizeByIdentity(findCity);
+
+export const getSeparationKm = (first: Candidate, second: Candidate) => getDistanceKm(first.target, second.target);
+
+export const hasKind = ({ target }: Candidate, kind: Place['kind']) => isPlace(target) && target.kind === kind;
+
+export const isAirport = (candidate: Candidate | null | undefined) => !!candidate && hasKind(candidate, 'airport');
+
+/** Says whether `candidate` is a town, resort, region or station, rather than a sight, a district or an airport. */
+export const isTown = (candidate: Candidate) =>
+  !isPlace(candidate.target) || (isBase(candidate.target) && !isAirport(candidate));
+
+export const findCityOf = ({ station }: Candidate) => findStationCity(station);
+
+/** Says whether a traveller would see both places from one hotel without leaving town. */
+export function isLocal(first: Candidate, second: Candidate): boolean {
+  if (getSeparationKm(first, second) <= MAX_LOCAL_DISTANCE_KM) return true;
+  const city = findCityOf(first);
+  return city !== undefined && city === findCityOf(second);
+}

@@ -1,0 +1,1 @@
+export { parseItinerary } from './parseItinerary';

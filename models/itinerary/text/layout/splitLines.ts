@@ -1,0 +1,30 @@
+import { cleanText } from './cleanText';
+import { parseTable } from './tables';
+import type { Line } from './types';
+
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+const HEADING = /^#{1,6} |^\*\*[^*]+\*\*[^\p{L}\p{N}]*$|^【[^】]+】$|[:：]$/u;
+
+/** Splits `text` into its lines and table rows, leaving out blank lines, rules and table headers. */
+export function splitLines(text: string): Line[] {
+  const sourceLines = cleanText(text).split('\n');
+  const lines: Line[] = [];
+  let startsParagraph = true;
+  let index = 0;
+  while (index < sourceLines.length) {
+    const table = parseTable(sourceLines, index);
+    if (table) {
+      table.rows.forEach((cells, rowIndex) => lines.push({ cells, startsParagraph: rowIndex === 0, isHeading: false }));
+      startsParagraph = true;
+      index = table.endIndex;
+      continue;
+    }
+    const lineText = sourceLines[index++]!.trim();
+    const hasContent = LETTER_OR_DIGIT.test(lineText);
+    if (hasContent) {
+      lines.push({ cells: [{ text: lineText, column: 'plan' }], startsParagraph, isHeading: HEADING.test(lineText) });
+    }
+    startsParagraph = !hasContent;
+  }
+  return lines;
+}

@@ -1,0 +1,77 @@
+import { parse } from 'papaparse';
+
+import { findColumn } from '../vocabulary';
+import type { Column } from '../vocabulary/types';
+import type { Cell } from './types';
+
+export interface Table {
+  rows: Cell[][];
+  /** The index of the first line after the table. */
+  endIndex: number;
+}
+
+const DELIMITERS = ['\t', '|', '｜', ';', ',', '，'];
+const MIN_KNOWN_HEADER_COUNT = 2;
+const MAX_HEADER_LENGTH = 24;
+/** A quoted cell can hold this many line breaks. Beyond it, the quotation mark is taken to be unpaired. */
+const MAX_CELL_LINE_COUNT = 10;
+
+/** These columns are read first, so that a row reads "day, from, to, the rest" whatever its layout. */
+const LEADING_COLUMNS: readonly Column[] = ['day', 'date', 'origin', 'destination', 'location'];
+
+const splitRow = (row: string, delimiter: string) => parse<string[]>(row, { delimiter, newline: '\r' }).data[0] ?? [];
+
+const isKnownHeader = (header: string) => header.length <= MAX_HEADER_LENGTH && findColumn(header) !== undefined;
+
+/** Returns null unless `line` is a header row. */
+function parseHeader(line: string, delimiter: string): Column[] | null {
+  if (!line.includes(delimiter)) return null;
+  const headers = splitRow(line, delimiter).map((header) => header.trim());
+  const filledHeaders = headers.filter((header) => header !== '');
+  const knownCount = filledHeaders.filter(isKnownHeader).length;
+  const isHeader =
+    knownCount >= MIN_KNOWN_HEADER_COUNT && knownCount > filledHeaders.length / 2 && !/\d/.test(filledHeaders[0]!);
+  return isHeader ? headers.map((header) => (header === '#' ? 'day' : (findColumn(header) ?? 'plan'))) : null;
+}
+
+/** Returns the index after the last line of the row at `startIndex`. */
+function findRowEnd(lines: readonly string[], startIndex: number): number {
+  let quoteCount = 0;
+  for (const [offset, line] of lines.slice(startIndex, startIndex + MAX_CELL_LINE_COUNT).entries()) {
+    quoteCount += line.split('"').length - 1;
+    if (quoteCount % 2 === 0) return startIndex + offset + 1;
+  }
+  return startIndex + 1;
+}
+
+function createCells(texts: readonly string[], columns: readonly Column[]): Cell[] {
+  const cells = texts
+    .map((text, index): Cell => ({ text: text.trim(), column: columns[index] ?? 'notes' }))
+    .filter(({ text, column }) => text !== '' && column !== 'ignored');
+  return [
+    ...LEADING_COLUMNS.flatMap((column) => cells.filter((cell) => cell.column === column)),
+    ...cells.filter((cell) => !LEADING_COLUMNS.includes(cell.column)),
+  ];
+}
+
+/** Reads the table whose header is `lines[headerIndex]`, or returns null. Rows without a header are read as text. */
+export function parseTable(lines: readonly string[], headerIndex: number): Table | null {
+  for (const delimiter of DELIMITERS) {
+    const columns = parseHeader(lines[headerIndex]!, delimiter);
+    if (!columns) continue;
+    const rows: Cell[][] = [];
+    let index = headerIndex + 1;
+    let endIndex = index;
+    while (index < lines.length && (lines[index]!.includes(delimiter) || lines[index]!.trim() === '')) {
+      const rowEnd = findRowEnd(lines, index);
+      const cells = createCells(splitRow(lines.slice(index, rowEnd).join('\n'), delimiter), columns);
+      if (cells.length > 0) {
+        rows.push(cells);
+        endIndex = rowEnd;
+      }
+      index = rowEnd;
+    }
+    if (rows.length > 0) return { rows, endIndex };
+  }
+  return null;
+}

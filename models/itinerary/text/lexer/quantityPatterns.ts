@@ -1,0 +1,52 @@
+import { ENGLISH_NUMBER, HAN_NUMBER, KOREAN_DAY_COUNT, parseNumeral } from './numerals';
+import { createPattern, createTagPattern, type Pattern } from './pattern';
+
+const { raw } = String;
+
+const DAYS_PER_WEEK = 7;
+const AMOUNT = raw`\d{1,7}(?:[,.]\d{1,3}){0,2}`;
+const COUNT = raw`(?<![a-z\d.])(${ENGLISH_NUMBER}|a couple of|a)(?:(?:[-–~]| or | to )\d\d?)?`;
+
+function createDurationPattern(source: string, tag: 'nights' | 'days', factor = 1): Pattern {
+  return createPattern(source, ([, count = '1']) => ({ tags: [tag], count: parseNumeral(count) * factor }));
+}
+
+/** These come first, so that no part of a time of day, a price or a measurement is read as a date. */
+export const QUANTITY_PATTERNS: readonly Pattern[] = [
+  raw`(?<![\d:T])\d\d?:\d\d(?::\d\d)?(?: ?[ap]m\b)?`,
+  raw`[¥￥$€£₩] ?${AMOUNT}k?`,
+  raw`(?<![a-z\d/.]|day )${AMOUNT}(?: ?(?:[ap]m|yen|jpy|usd|km|kg|hours?|hrs?|mins?|minutes)\b|[hk]\b|円|日[元圓幣币]|[万萬엔원]|[個个]?小[時时]|時間|시간|公里)`,
+].map((source) => createTagPattern(source, 'quantity'));
+
+export const DURATION_PATTERNS: readonly Pattern[] = [
+  // 3 days 2 nights, 3D2N, 三天兩夜, 2泊3日, 2박 3일
+  createDurationPattern(raw`(?<![a-z\d])\d\d? ?d(?:ays?)?[ ,/]{0,3}(\d\d?) ?n(?:ights?)?\b`, 'nights'),
+  createDurationPattern(raw`(?<!\d)${HAN_NUMBER} ?[天日] ?(${HAN_NUMBER}) ?[夜晚]`, 'nights'),
+  createDurationPattern(raw`(?<!\d)(${HAN_NUMBER}) ?[連연]?[泊박](?: ?\d\d?[日일])?`, 'nights'),
+  createDurationPattern(raw`(?<!\d)(${HAN_NUMBER}) ?(?:[個个]晚上|晚(?![餐飯饭])|夜(?![景市行]))`, 'nights'),
+  createDurationPattern(
+    raw`${COUNT}[ -]?(?:(?:more|last|final|extra|full) )?(?:nights?|nites?|nts?)\b(?! (?:bus|train|market|view|out|tour|walk))`,
+    'nights',
+  ),
+  createDurationPattern(raw`(?<![a-z\d])(\d\d?) ?n\b(?!['’])`, 'nights'),
+  createDurationPattern('하룻밤', 'nights'),
+  createDurationPattern(raw`${COUNT} (?:(?:more|full|whole) )?days?\b(?![ -](?:trips?|tours?|out|return)\b)`, 'days'),
+  createDurationPattern(raw`(?<![a-z\d])(\d\d?)d(?:ays?)?\b`, 'days'),
+  createDurationPattern(
+    raw`(?<![\d找抽挑選选排有中間间])(${HAN_NUMBER}) ?(?:天(?![神守橋桥王滿满龍龙])|日間|일간)`,
+    'days',
+  ),
+  // After a name, 3일 is a duration. Before one, it is a day of the month.
+  createDurationPattern(raw`(?<=[\u4e00-\ud7a3] ?)(\d)[日일](?= ?(?:[,)→+]|$))`, 'days'),
+  createDurationPattern(raw`(?<!중 )(${KOREAN_DAY_COUNT})(?![카는]| ?종일)`, 'days'),
+  createDurationPattern(raw`${COUNT} weeks?\b`, 'days', DAYS_PER_WEEK),
+];
+
+export const NUMBER_PATTERN = createPattern(
+  raw`(?<![a-z\d])[x×]?(\d\d?)(?: ?[-–~] ?(\d\d?))?(?![a-z\d]|[,.]\d{3})`,
+  ([, first, last]) => ({
+    tags: ['number'],
+    count: Number(first),
+    references: [first, last].flatMap((text) => (text ? { kind: 'day_number', dayNumber: Number(text) } : [])),
+  }),
+);

@@ -1,0 +1,50 @@
+import type { Cell, Line } from '../layout/types';
+import { splitLexemes } from './splitLexemes';
+import { hasTag } from './tags';
+import type { Clause, Lexeme, Tag } from './types';
+
+const SEPARATOR_TAGS: Tag[] = ['comma', 'colon', 'sentenceEnd', 'openParenthesis', 'closeParenthesis', 'then', 'but'];
+
+/** Returns a copy of `clause` that holds `lexemes`. */
+export function replaceLexemes(clause: Omit<Clause, 'lexemes' | 'tags'>, lexemes: Lexeme[]): Clause {
+  return { ...clause, lexemes, tags: new Set(lexemes.flatMap(({ tags }) => tags)) };
+}
+
+export function isSameSentence(first: Clause, second: Clause | undefined): second is Clause {
+  return first.cell === second?.cell && first.sentenceIndex === second.sentenceIndex;
+}
+
+/** A dash between two names is a route. Elsewhere it separates clauses. */
+function isSeparator(lexemes: readonly Lexeme[], index: number): boolean {
+  if (!hasTag(lexemes[index], 'dash')) return hasTag(lexemes[index], ...SEPARATOR_TAGS);
+  return !hasTag(lexemes[index - 1], 'place', 'station', 'abroad') || !hasTag(lexemes[index + 1], 'place', 'abroad');
+}
+
+function splitCell(cell: Cell, line: Line): Clause[] {
+  const lexemes = splitLexemes(cell.text).filter((lexeme) => !hasTag(lexeme, 'quantity'));
+  const clauses: Clause[] = [];
+  let openingTags: Tag[] = [];
+  let depth = 0;
+  let sentenceIndex = 0;
+  let start = 0;
+  for (let end = 0; end <= lexemes.length; end++) {
+    if (end < lexemes.length && !isSeparator(lexemes, end)) continue;
+    const closingTags = lexemes[end]?.tags ?? [];
+    if (end > start) {
+      const context = { openingTags, closingTags, isParenthetical: depth > 0, sentenceIndex, cell, line };
+      clauses.push(replaceLexemes(context, lexemes.slice(start, end)));
+      openingTags = [];
+    }
+    openingTags.push(...closingTags.filter((tag) => !openingTags.includes(tag)));
+    if (closingTags.includes('openParenthesis')) depth++;
+    if (closingTags.includes('closeParenthesis')) depth = Math.max(depth - 1, 0);
+    if (closingTags.includes('sentenceEnd') && depth === 0) sentenceIndex++;
+    start = end + 1;
+  }
+  return clauses;
+}
+
+/** Splits `line` at its punctuation. Times of day and prices are left out. */
+export function splitClauses(line: Line): Clause[] {
+  return line.cells.flatMap((cell) => splitCell(cell, line));
+}

@@ -1,0 +1,95 @@
+import { isPlace } from '@/models/content/search/places';
+
+import { hasTag, isFollowedBy, isPrecededBy, type Position, skipLexemes } from '../lexer/tags';
+import type { Clause, Lexeme, Tag } from '../lexer/types';
+import type { Cue } from './cues';
+import { NAME_EXTENSION_TAGS } from './movement';
+import type { Mention } from './types';
+
+/** A number without a unit is a count of nights only up to this value. */
+const MAX_BARE_NIGHTS = 14;
+
+const STAY_PHRASE_TAGS: Tag[] = [...NAME_EXTENSION_TAGS, 'filler', 'overnight', 'at', 'atSuffix', 'toSuffix', 'on'];
+
+function isAirportName({ lexeme }: Mention): boolean {
+  const target = lexeme.candidates?.[0]?.target;
+  return !!target && isPlace(target) && target.kind === 'airport';
+}
+
+const isAdjacent = ({ lexemes, index }: Position, direction: 1 | -1, lexeme: Lexeme) =>
+  lexemes[skipLexemes(lexemes, index, direction, STAY_PHRASE_TAGS)] === lexeme;
+
+/** Returns the name in the cue's own clause that it describes: "Tokyo 3 nights", "3 nights in Tokyo". */
+function findDescribedMention(cue: Cue, isAvailable: (mention: Mention) => boolean): Mention | undefined {
+  const isCandidate = (mention?: Mention): mention is Mention => mention?.clause === cue.clause && isAvailable(mention);
+  const previous = isCandidate(cue.previous) && isAdjacent(cue, -1, cue.previous.lexeme) ? cue.previous : undefined;
+  const reachesNext = isFollowedBy(cue, ['place'], [...STAY_PHRASE_TAGS, 'unknown', 'nights']);
+  const next = isCandidate(cue.next) && reachesNext ? cue.next : undefined;
+  if (!previous || !next) return previous ?? next;
+  const prefersNext = isFollowedBy(cue, ['at']) || isAirportName(previous) || hasTag(cue.lexeme, 'overnight');
+  return prefersNext ? next : previous;
+}
+
+/** "Kanazawa 2", "Kyoto (4)", "2 in Osaka". */
+function isBareNightCount(cue: Cue): boolean {
+  const { lexeme, lexemes, index, clause, previous } = cue;
+  if (!hasTag(lexeme, 'number') || lexeme.count! < 1 || lexeme.count! > MAX_BARE_NIGHTS) return false;
+  if (clause.cell.column === 'nights') return true;
+  if (isFollowedBy(cue, ['at']) && isFollowedBy(cue, ['place'], ['at'])) return !isPrecededBy(cue, ['at', 'unknown']);
+  if (!previous || isAirportName(previous) || previous.clause.cell !== clause.cell) return false;
+  const endsItem = index === lexemes.length - 1 || isFollowedBy(cue, ['arrow', 'and', 'place']);
+  const followsName =
+    lexemes.length === 1 ? previous.clauses[previous.clauseIndex + 1] === clause : isPrecededBy(cue, ['place']);
+  return endsItem && followsName;
+}
+
+/** "A day in Nara" is a day trip, unless the text counts every stay in days. */
+function isSingleDay({ lexeme, clause }: Cue, countsNights: boolean): boolean {
+  return hasTag(lexeme, 'days') && lexeme.count === 1 && (countsNights || clause.isParenthetical);
+}
+
+function assignDuration(cue: Cue, countsNights: boolean) {
+  const isAvailable = (mention: Mention) => mention.nights === null;
+  const described = findDescribedMention(cue, isAvailable);
+  const startsItem = cue.clause.openingTags.includes('then') || isPrecededBy(cue, ['arrow'], STAY_PHRASE_TAGS);
+  const detached = (startsItem ? [cue.next, cue.previous] : [cue.previous, cue.next]).find(
+    (mention) => mention && isAvailable(mention) && (mention === cue.previous || isIntroducedBy(mention, cue.clause)),
+  );
+  const mention = described ?? detached;
+  if (!mention) return;
+  if (isSingleDay(cue, countsNights)) {
+    mention.isDayTrip = true;
+  } else {
+    mention.nights = cue.lexeme.count!;
+    mention.overnight = described || mention.overnight === 'here' ? 'here' : 'nearby';
+  }
+}
+
+/** "3 nights: Tokyo", but not "10 days: Tokyo, Kyoto", which is the length of the trip. */
+function isIntroducedBy({ clauses, clauseIndex, clause }: Mention, cueClause: Clause): boolean {
+  const hasOwnCount = clause.tags.has('nights') || clause.tags.has('days') || clause.tags.has('number');
+  return (
+    clauses[clauseIndex - 1] === cueClause &&
+    cueClause.lexemes.length === 1 &&
+    !hasOwnCount &&
+    !clause.tags.has('arrow')
+  );
+}
+
+function assignLodging(cue: Cue) {
+  const described = findDescribedMention(cue, (mention) => !mention.isOrigin);
+  if (described) {
+    described.overnight = 'here';
+  } else if (hasTag(cue.lexeme, 'overnight') && cue.previous && !cue.clause.tags.has('flight')) {
+    cue.previous.overnight ??= 'nearby';
+  }
+}
+
+/** Sets `overnight` and `nights` on the mentions that `cues` describe. `countsNights` is true if the text has a count of nights. */
+export function assignOvernights(cues: readonly Cue[], countsNights: boolean) {
+  for (const cue of cues) {
+    if (isPrecededBy(cue, ['negation'], ['filler']) || isFollowedBy(cue, ['pass'], ['rail', 'passQualifier'])) continue;
+    if (hasTag(cue.lexeme, 'nights', 'days') || isBareNightCount(cue)) assignDuration(cue, countsNights);
+    else if (hasTag(cue.lexeme, 'overnight', 'lodging')) assignLodging(cue);
+  }
+}

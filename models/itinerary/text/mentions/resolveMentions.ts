@@ -1,0 +1,85 @@
+import { isPlace } from '@/models/content/search/places';
+import { chooseCandidates } from '@/models/content/search/resolveNames';
+import type { Candidate } from '@/models/content/search/types';
+import { getDistanceKm } from '@/utils/distance';
+
+import { hasTag, isFollowedBy } from '../lexer/tags';
+import { getMaxDistanceKm } from './plausibility';
+import type { Mention, ResolvedMention } from './types';
+import { isLikelyMisspelled } from './unknownNames';
+
+interface Reading {
+  mention: Mention;
+  candidate: Candidate;
+  maxDistanceKm: number;
+}
+
+/** How many mentions on either side can confirm a place. */
+const NEIGHBOUR_COUNT = 6;
+/** A mention that must itself be closer than this to another confirms nothing. */
+const MIN_CONFIRMING_DISTANCE_KM = 60;
+const MAX_CONFIRMED_DISTANCE_KM = 30;
+/** A mention that may be this far from the others is worth reporting when it is rejected. */
+const MIN_REPORTED_DISTANCE_KM = 100;
+
+function listReadings(mention: Mention, isHeadline: boolean): Candidate[] {
+  const candidates = mention.lexeme.candidates!.filter(
+    (candidate, index) =>
+      (candidate.quality === 'exact' || (index === 0 && isLikelyMisspelled(candidate))) &&
+      getMaxDistanceKm(mention, candidate.target, isHeadline) > 0,
+  );
+  // "Kobe Station" is not the main station of Kobe.
+  const stations = isFollowedBy(mention, ['station']) ? candidates.filter(({ target }) => !isPlace(target)) : [];
+  return stations.length > 0 ? stations : candidates;
+}
+
+function listNeighbours(readings: readonly Reading[], index: number): Candidate[] {
+  const { target } = readings[index]!.candidate;
+  return readings
+    .slice(Math.max(index - NEIGHBOUR_COUNT, 0), index + NEIGHBOUR_COUNT + 1)
+    .filter((other) => other.candidate.target !== target && other.maxDistanceKm >= MIN_CONFIRMING_DISTANCE_KM)
+    .map(({ candidate }) => candidate);
+}
+
+/** Returns null for a mention that is not worth reporting. */
+function confirmReading(readings: readonly Reading[], index: number): ResolvedMention | null {
+  const { mention, candidate, maxDistanceKm } = readings[index]!;
+  const { target, station } = candidate;
+  const neighbours = listNeighbours(readings, index);
+  // "Hokkaido" only introduces the places in it.
+  const isRegion = hasTag(mention.lexeme, 'regionName') && isPlace(target) && target.kind === 'region';
+  if (isRegion && neighbours.some((other) => other.station.prefecture === station.prefecture)) return null;
+
+  const distanceKm = Math.min(...neighbours.map((other) => getDistanceKm(other.target, target)));
+  const isReported = maxDistanceKm >= MIN_REPORTED_DISTANCE_KM;
+  const isPlausible = neighbours.length > 0 ? distanceKm <= maxDistanceKm : isReported;
+  if (!isPlausible && !isReported) return null;
+  return { ...mention, candidate: isPlausible ? candidate : null, isIsolated: distanceKm > MAX_CONFIRMED_DISTANCE_KM };
+}
+
+/**
+ * Chooses among namesakes by their neighbours, and rejects a place that is too far from them for the way that it is
+ * named. A mention that is probably not a place has no entry. `headlines` are the first mentions of days and lines.
+ */
+export function resolveMentions(
+  mentions: readonly Mention[],
+  headlines: ReadonlySet<Mention>,
+): Map<Mention, ResolvedMention> {
+  const candidates = chooseCandidates(mentions.map((mention) => listReadings(mention, headlines.has(mention))));
+  const readings = mentions.flatMap((mention, index): Reading | [] => {
+    const candidate = candidates[index];
+    if (!candidate) return [];
+    return { mention, candidate, maxDistanceKm: getMaxDistanceKm(mention, candidate.target, headlines.has(mention)) };
+  });
+
+  const resolvedMentions = new Map<Mention, ResolvedMention>();
+  for (const mention of mentions) {
+    const isUnknown = !mention.lexeme.candidates!.some(({ quality }) => quality === 'exact');
+    if (isUnknown) resolvedMentions.set(mention, { ...mention, candidate: null, isIsolated: true });
+  }
+  readings.forEach(({ mention }, index) => {
+    const resolvedMention = confirmReading(readings, index);
+    if (resolvedMention) resolvedMentions.set(mention, resolvedMention);
+  });
+  return resolvedMentions;
+}

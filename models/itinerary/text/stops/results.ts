@@ -1,0 +1,88 @@
+import { createChoice, isPlace } from '@/models/content/search/places';
+import type { Candidate, PlaceChoice } from '@/models/content/search/types';
+
+import type { ScheduledMention } from '../days/types';
+import { getSeparationKm, isAirport, isLocal } from '../geography';
+import type { Mention } from '../mentions/types';
+import type { Doubt, Omission, ParsedStop, SourceText, StatedMode } from '../types';
+import type { DraftStop } from './types';
+
+const MAX_CONTEXT_LENGTH = 40;
+const MAX_ALTERNATIVE_COUNT = 3;
+/** Nobody flies a shorter way within Japan's main islands. */
+const MIN_FLIGHT_DISTANCE_KM = 200;
+
+/** Markdown's marks, and half of a surrogate pair at a cut. */
+const CONTEXT_DEBRIS = /[*#`]|^[\udc00-\udfff]|[\ud800-\udbff]$/g;
+
+function getSourceText({ lexeme: { startIndex, endIndex }, clause }: Mention): SourceText {
+  const { text } = clause.cell;
+  const tidy = (context: string) => context.replace(CONTEXT_DEBRIS, '').replace(/\s+/g, ' ');
+  return {
+    name: text.slice(startIndex, endIndex),
+    before: tidy(text.slice(Math.max(startIndex - MAX_CONTEXT_LENGTH, 0), startIndex)).trimStart(),
+    after: tidy(text.slice(endIndex, endIndex + MAX_CONTEXT_LENGTH)).trimEnd(),
+  };
+}
+
+function listChoices(candidates: readonly Candidate[]): PlaceChoice[] {
+  return candidates
+    .filter((candidate, index) => candidates.findIndex(({ station }) => station === candidate.station) === index)
+    .slice(0, MAX_ALTERNATIVE_COUNT)
+    .map(({ target, station }) => createChoice(target, station));
+}
+
+function findDoubt(stop: DraftStop): Doubt | null {
+  const { candidate, lexeme } = stop;
+  if (stop.isImplied) return { kind: 'implied' };
+  const alternatives = listChoices(lexeme.candidates!.filter((other) => !isLocal(other, candidate)));
+  if (candidate.quality === 'approximate') return { kind: 'misspelled', alternatives };
+  const isMajor = isPlace(candidate.target) && candidate.target.isMajor;
+  if (stop.isIsolated && !isMajor && alternatives.length > 0) return { kind: 'namesake', alternatives };
+  if (stop.certainty === 'tentative') return { kind: 'tentative' };
+  if (stop.isRoleAssumed) return { kind: 'role_assumed' };
+  return stop.isDayAssumed ? { kind: 'day_assumed' } : null;
+}
+
+/** Two distant airports imply a flight. A flight named with the last stop alone is the flight home. */
+function getMode(stop: DraftStop, previous: DraftStop | undefined): StatedMode | null {
+  if (!previous) return null;
+  const isFar = getSeparationKm(previous.candidate, stop.candidate) >= MIN_FLIGHT_DISTANCE_KM;
+  if (isFar && isAirport(previous.candidate) && isAirport(stop.candidate)) return 'flight';
+  if (stop.mode !== 'flight') return stop.mode;
+  return isFar && stop.role !== 'end' ? 'flight' : null;
+}
+
+export function createStops(stops: readonly DraftStop[], lastDay: number): ParsedStop[] {
+  const stays = stops.filter(({ role }) => role === 'stay');
+  const nightsByStay = new Map(stays.map((stay, index) => [stay, (stays[index + 1]?.day ?? lastDay) - stay.day]));
+  return stops.map((stop, index) => ({
+    choice: createChoice(stop.candidate.target, stop.candidate.station),
+    day: stop.day,
+    role: stop.role,
+    nights: nightsByStay.get(stop) || null,
+    mode: getMode(stop, stops[index - 1]),
+    source: getSourceText(stop),
+    doubt: findDoubt(stop),
+  }));
+}
+
+function getOmissionReason({ candidate, lexeme }: ScheduledMention): Omission['reason'] {
+  if (candidate) return 'optional';
+  return lexeme.candidates!.some(({ quality }) => quality === 'exact') ? 'distant' : 'unrecognized';
+}
+
+/** `mentions` and `stops` are in order of day. An omitted place would be the last stop of its day, but never follow the end. */
+export function createOmissions(mentions: readonly ScheduledMention[], stops: readonly DraftStop[]): Omission[] {
+  const visitedTargets = new Set(stops.map(({ candidate }) => candidate.target));
+  let insertionIndex = 0;
+  return mentions
+    .filter(({ candidate }) => !candidate || !visitedTargets.has(candidate.target))
+    .map((mention) => {
+      const { day, candidate, lexeme } = mention;
+      const precedesMention = (stop: DraftStop | undefined) => !!stop && stop.day <= day && stop.role !== 'end';
+      while (precedesMention(stops[insertionIndex])) insertionIndex++;
+      const candidates = listChoices(candidate ? [candidate] : lexeme.candidates!);
+      return { reason: getOmissionReason(mention), source: getSourceText(mention), candidates, day, insertionIndex };
+    });
+}

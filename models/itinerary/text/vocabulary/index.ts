@@ -1,0 +1,51 @@
+import { splitTokens } from '@/models/content/search/normalize';
+import { createLazyGetter } from '@/utils/lazy';
+
+import { chinese } from './chinese';
+import { english } from './english';
+import { japanese } from './japanese';
+import { korean } from './korean';
+import type { Column, KeywordTag } from './types';
+
+/** People mix languages in one text, so all vocabularies apply at once. */
+const VOCABULARIES = [english, chinese, korean, japanese];
+
+/** A trie whose edges are folded tokens. */
+export interface PhraseNode<Value> {
+  /** The values of the phrase that ends here. */
+  values: Value[];
+  children: Map<string, PhraseNode<Value>>;
+}
+
+function buildTrie<Value extends string>(tables: Partial<Record<Value, string>>[]): PhraseNode<Value> {
+  const root: PhraseNode<Value> = { values: [], children: new Map() };
+  for (const [value, phrases] of tables.flatMap((table) => Object.entries(table) as [Value, string][])) {
+    for (const phrase of phrases.split(',')) {
+      let node = root;
+      for (const { text } of splitTokens(phrase)) {
+        const child = node.children.get(text) ?? { values: [], children: new Map() };
+        node.children.set(text, child);
+        node = child;
+      }
+      node.values.push(value);
+    }
+  }
+  return root;
+}
+
+export const getKeywordTrie = createLazyGetter(() =>
+  buildTrie<KeywordTag>(VOCABULARIES.map(({ keywords }) => keywords)),
+);
+
+const getHeaderTrie = createLazyGetter(() => buildTrie<Column>(VOCABULARIES.map(({ columnHeaders }) => columnHeaders)));
+
+/** Returns the column of the longest known phrase that starts `header`: "Cost (yen)" is "Cost". */
+export function findColumn(header: string): Column | undefined {
+  let node: PhraseNode<Column> | undefined = getHeaderTrie();
+  let column: Column | undefined;
+  for (const { text } of splitTokens(header)) {
+    node = node?.children.get(text);
+    column = node?.values[0] ?? column;
+  }
+  return column;
+}

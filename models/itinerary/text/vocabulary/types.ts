@@ -1,0 +1,87 @@
+/** What a phrase says about the names near it. A tag that ends in `Suffix` follows the name that it describes. */
+export type KeywordTag =
+  /** A word that says nothing about the route, such as "the" or "morning". */
+  | 'filler'
+  | 'and'
+  | 'or'
+  /** Starts a new clause. */
+  | 'then'
+  | 'but'
+  /** Attaches the date after it to the name before it. */
+  | 'on'
+  /** Attaches the date after it to the next name. */
+  | 'until'
+  | 'to'
+  | 'toSuffix'
+  | 'from'
+  | 'fromSuffix'
+  | 'at'
+  | 'atSuffix'
+  | 'arrival'
+  | 'departure'
+  | 'dayTrip'
+  | 'enRoute'
+  | 'transfer'
+  | 'transferSuffix'
+  /** A kind or brand of hotel. */
+  | 'lodging'
+  /** Says that the traveller sleeps at the place, even from another clause. */
+  | 'overnight'
+  | 'rail'
+  | 'bus'
+  | 'ferry'
+  | 'car'
+  | 'flight'
+  | 'station'
+  | 'airport'
+  /** What one sees or does at a place: "Nara deer" is in Nara. */
+  | 'activity'
+  /** Eating or buying. A name with a noun after it is then a dish or a shop. */
+  | 'consumption'
+  /** What is named after a place and found elsewhere: "Kobe beef" is not in Kobe. */
+  | 'productSuffix'
+  | 'pass'
+  /** Can stand between a name and "pass". */
+  | 'passQualifier'
+  /** Excludes the names after it. */
+  | 'negation'
+  | 'negationSuffix'
+  /** Its whole clause is about something other than that day's travel, dates included. */
+  | 'aside'
+  | 'optional'
+  | 'optionalSuffix'
+  /** Makes the rest of its sentence optional. */
+  | 'condition'
+  | 'question'
+  | 'luggage'
+  | 'send'
+  /** Starts a line or section of advice. */
+  | 'advice'
+  /** A place outside Japan. */
+  | 'abroad'
+  /** A brand or a common word that contains or resembles the name of a place. */
+  | 'nonPlace'
+  /** The name of one covered place that describes many others too. */
+  | 'commonName'
+  /** The name of a region that is also that of a covered place. */
+  | 'regionName';
+
+/** What the cells of a table's column hold. `ignored` columns are never read. */
+export type Column =
+  | 'day'
+  | 'date'
+  | 'origin'
+  | 'destination'
+  | 'location'
+  | 'lodging'
+  | 'nights'
+  | 'plan'
+  | 'transport'
+  | 'notes'
+  | 'ignored';
+
+/** Each value is a comma-separated list of phrases. Case, accents, hyphens and the form of Han characters are ignored. */
+export interface Vocabulary {
+  keywords: Partial<Record<KeywordTag, string>>;
+  columnHeaders: Record<Column, string>;
+}
