@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { getRequired } from '@/utils/collections';
 
 import { answerHelp } from './help';
+import { answerImport } from './import';
 import { answerSegments } from './segments';
 import { answerStations } from './stations';
 import { answerTrip } from './trip';
@@ -13,6 +14,7 @@ const HANDLERS = new Map<string, (question: unknown) => object>([
   ['segments', answerSegments],
   ['trip', answerTrip],
   ['help', answerHelp],
+  ['import', answerImport],
 ]);
 
 const questionSchema = v.object({ ask: v.picklist([...HANDLERS.keys()]) });

@@ -7,6 +7,9 @@ import { memoizeByIdentity } from '@/utils/lazy';
 /** Places this close share a base even across a city's boundary. */
 const MAX_LOCAL_DISTANCE_KM = 13;
 
+/** An airport serves the bases within this distance. */
+export const MAX_AIRPORT_DISTANCE_KM = 100;
+
 const findStationCity = memoizeByIdentity(findCity);
 
 export const getSeparationKm = (first: Candidate, second: Candidate) => getDistanceKm(first.target, second.target);

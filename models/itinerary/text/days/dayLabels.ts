@@ -108,6 +108,6 @@ export function listDayLabels(clauses: readonly Clause[]): DayLabel[] {
 /** Returns the label that a line would have if its first number, as in "3. Nara", counted days. */
 export function findListNumber([clause]: readonly Clause[]): DayLabel | null {
   const lexeme = clause?.lexemes[0];
-  if (!clause || !lexeme || !hasTag(lexeme, 'number')) return null;
+  if (!clause || !lexeme || !hasTag(lexeme, 'number') || !/^\d/.test(lexeme.text)) return null;
   return { kind: 'label', references: lexeme.references!, clause, isLeading: true, clauseIndex: 0, index: 0 };
 }

@@ -11,7 +11,7 @@ export interface Schedule {
   /** In the order of the text. */
   mentions: ScheduledMention[];
   /** The first day of each dated line. */
-  daysByEntry: Map<Entry, number>;
+  daysByEntry: Map<Entry<ResolvedMention>, number>;
   lastDay: number;
 }
 
@@ -81,7 +81,7 @@ export function createSchedule(
 ): Schedule {
   const mentions: ScheduledMention[] = [];
   const undatedVisits: UndatedVisit[] = [];
-  const daysByEntry = new Map<Entry, number>();
+  const daysByEntry = new Map<Entry<ResolvedMention>, number>();
   let state: State = { day: 1, period: null, stay: null, dayLabel: null };
   let lastStay: ScheduledMention | undefined;
   let lastDay = 1;

@@ -3,7 +3,7 @@ import type { IsoDate } from '@/utils/dates';
 import { entryHasTag, listEntryLabels, listEntryMentions } from '../entries/listEntries';
 import { assumeNights, isBareRoute, mapMentions, reviseBody } from '../entries/reviseBody';
 import type { Entry, Sections } from '../entries/types';
-import { isAirport } from '../geography';
+import { getSeparationKm, isAirport, MAX_AIRPORT_DISTANCE_KM } from '../geography';
 import type { ResolvedMention } from '../mentions/types';
 import type { Calendar } from './calendar';
 import { listReferences } from './dayLabels';
@@ -18,6 +18,8 @@ export interface TripDays {
   startDate: IsoDate | undefined;
 }
 
+const CLOSING_CLAUSE_COUNT = 4;
+
 /** Lists the departures that precede the itinerary: "Into Narita, out of Kansai. Tokyo 4 nights…". */
 function listEarlyDepartures(body: readonly Entry<ResolvedMention>[]): ResolvedMention[] {
   const mentions = body.flatMap(listEntryMentions);
@@ -26,9 +28,9 @@ function listEarlyDepartures(body: readonly Entry<ResolvedMention>[]): ResolvedM
 }
 
 /** Says whether a dated line is about the journey to Japan: "Day 1: fly London → Tokyo", before "Day 2: land". */
-function isOutboundJourney(entry: Entry, nextEntry: Entry | undefined): boolean {
+function isOutboundJourney(entry: Entry<ResolvedMention>, nextEntry: Entry | undefined): boolean {
   const isJourney = entryHasTag(entry, 'abroad', 'flight', 'departure');
-  const mentionCount = listEntryMentions(entry).length;
+  const mentionCount = listEntryMentions(entry).filter(({ candidate }) => candidate).length;
   if (mentionCount > 0) {
     const [arrival] = nextEntry ? listEntryMentions(nextEntry) : [];
     const landsNextDay = !!nextEntry && entryHasTag(nextEntry, 'arrival') && !arrival?.isOrigin;
@@ -65,6 +67,35 @@ function addAirports(mentions: ScheduledMention[], others: readonly ResolvedMent
   return [...listAirports('arrival', 1), ...mentions, ...listAirports('departure', lastDay)];
 }
 
+/** A last line such as "Day 8: fly home" means the airport of arrival, if the trip has come back near it. */
+function addReturnAirport(mentions: ScheduledMention[], body: readonly Entry[], lastDay: number): ScheduledMention[] {
+  const arrival = mentions.find(({ candidate, day }) => day === 1 && isAirport(candidate));
+  const last = mentions.filter(({ candidate, certainty }) => candidate && certainty !== 'optional').at(-1);
+  if (
+    !arrival ||
+    !last ||
+    lastDay === 1 ||
+    mentions.some(({ candidate, day }) => day === lastDay && isAirport(candidate))
+  )
+    return mentions;
+  const closingClauses = body.flatMap(({ clauses }) => clauses).slice(-CLOSING_CLAUSE_COUNT);
+  const goesHome = closingClauses.some(({ tags }) => tags.has('departure') || tags.has('airport'));
+  if (!goesHome || getSeparationKm(arrival.candidate!, last.candidate!) > MAX_AIRPORT_DISTANCE_KM) return mentions;
+  return [
+    ...mentions,
+    {
+      ...arrival,
+      day: lastDay,
+      gateway: 'departure',
+      isImplied: true,
+      nights: null,
+      overnight: null,
+      checkOutDay: null,
+      mode: null,
+    },
+  ];
+}
+
 /** Returns the date of arrival, or else the first date, in the text around the itinerary. */
 function findMarginDate(margins: readonly Entry[], timeline: Timeline): IsoDate | undefined {
   const labels = margins.flatMap(listEntryLabels).filter((label) => timeline.listDates(label).length > 0);
@@ -99,7 +130,11 @@ export function listTripDays(sections: Sections<ResolvedMention>, calendar: Cale
     .sort((first, second) => first.day - second.day);
   const startDate = timeline.findDate(firstDay) ?? findMarginDate(margins, timeline);
   return {
-    mentions: addAirports(mentions, [...earlyDepartures, ...margins.flatMap(listEntryMentions)], lastDay),
+    mentions: addReturnAirport(
+      addAirports(mentions, [...earlyDepartures, ...margins.flatMap(listEntryMentions)], lastDay),
+      body,
+      lastDay,
+    ),
     lastDay,
     startDate: calendar.hasMonth ? startDate : undefined,
   };

@@ -58,9 +58,14 @@ export function spreadUndatedVisits(
       days,
     );
   }
+  // The day of a sight in town hardly affects the fares, so it is not worth a question.
+  const excursions = new Set(
+    newVisits.filter(({ visit, stay }) => !isLocal(visit.candidate!, stay.candidate!)).map(({ visit }) => visit),
+  );
   return mentions.flatMap((mention) => {
     const day = days.get(mention);
-    if (day !== undefined) return { ...mention, day, isDayAssumed: true, isDayTrip: true, overnight: null };
+    if (day !== undefined)
+      return { ...mention, day, isDayAssumed: excursions.has(mention), isDayTrip: true, overnight: null };
     return undatedMentions.has(mention) ? [] : mention;
   });
 }

@@ -1,7 +1,8 @@
 import { type DayLabel, findListNumber, listDayLabels, namesDay } from '../days/dayLabels';
 import { splitLines } from '../layout/splitLines';
 import { splitClauses } from '../lexer/splitClauses';
-import type { Tag } from '../lexer/types';
+import { hasTag } from '../lexer/tags';
+import type { Clause, Tag } from '../lexer/types';
 import { listMentions } from '../mentions/listMentions';
 import type { Mention } from '../mentions/types';
 import { createUnknownNameMarker } from '../mentions/unknownNames';
@@ -39,14 +40,20 @@ function applyListNumbers(entries: Entry[]): Entry[] {
   });
 }
 
+/** "Tokyo 4 days, Hakone 1 day". */
+function countsStaysInDays(clauses: readonly Clause[]): boolean {
+  const durations = clauses.flatMap(({ lexemes }) => lexemes).filter((lexeme) => hasTag(lexeme, 'days', 'nights'));
+  return durations.length >= MIN_LIST_LENGTH && durations.every((lexeme) => hasTag(lexeme, 'days'));
+}
+
 export function listEntries(text: string): Entry[] {
   const markUnknownNames = createUnknownNameMarker();
   const lines = splitLines(text).map((line) => ({ line, clauses: markUnknownNames(splitClauses(line)) }));
-  const countsNights = lines.some(({ clauses }) => clauses.some(({ tags }) => tags.has('nights')));
+  const countsInDays = countsStaysInDays(lines.flatMap(({ clauses }) => clauses));
   const entries = lines.map(({ line, clauses }): Entry => {
     const labels = listDayLabels(clauses);
     const label = labels[0]?.isLeading && namesDay(labels[0]) ? labels[0] : null;
-    return { line, clauses, label, items: [...labels, ...listMentions(clauses, countsNights)].sort(comparePositions) };
+    return { line, clauses, label, items: [...labels, ...listMentions(clauses, countsInDays)].sort(comparePositions) };
   });
   return applyListNumbers(entries);
 }

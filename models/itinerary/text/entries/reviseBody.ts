@@ -1,7 +1,7 @@
 import { sumBy } from '@/utils/collections';
 
 import { namesDay } from '../days/dayLabels';
-import { isAirport, isTown } from '../geography';
+import { isAirport, isLocal, isTown } from '../geography';
 import { hasTag } from '../lexer/tags';
 import type { ResolvedMention } from '../mentions/types';
 import { listEntryLabels, listEntryMentions } from './listEntries';
@@ -11,6 +11,7 @@ type Body = readonly Entry<ResolvedMention>[];
 
 /** The nights of each town in a route that gives no days. */
 const ASSUMED_NIGHTS = 2;
+const MAX_TITLE_NAME_COUNT = 5;
 
 /** Returns `body` with each mention replaced by the result of `revise`, or removed if that is null. */
 export function mapMentions(
@@ -37,24 +38,38 @@ function settleQuestions(body: Body): Body {
 
     const reply = body[entryIndex + 1]?.clauses[0];
     if (hasTag(reply?.lexemes[0], 'negation', 'negationSuffix')) return null;
+    if ((nights !== null && !isRepeated) || mention.gateway) return { ...mention, certainty: 'planned' };
     const { label, items } = body[entryIndex]!;
     const continuesRoute = mention.clause.openingTags.some((tag) => tag === 'then' || tag === 'comma');
-    if (label || items[itemIndex - 1]?.kind === 'label' || continuesRoute || mention.gateway) return mention;
-    if (isRepeated) return null;
-    return nights === null ? { ...mention, certainty: 'optional' } : mention;
+    if (label || items[itemIndex - 1]?.kind === 'label' || continuesRoute) return mention;
+    return isRepeated ? null : { ...mention, certainty: 'optional' };
   });
 }
 
-/** In "Tokyo and Kyoto, 7 days: Tokyo 4 nights, Kyoto 2", the first count is the length of the trip. */
+/** Removes the names that only announce the trip: "Tokyo and Kyoto in 7 days: Tokyo 4 nights, Kyoto 2". */
 function removeTitle(body: Body): Body {
+  if (isBareRoute(body)) return body;
+  const items = body.flatMap((entry) => entry.items).filter((item) => item.kind === 'mention' || namesDay(item));
   const mentions = body.flatMap(listEntryMentions);
-  const [first, ...others] = mentions.filter(({ nights }) => nights !== null);
-  const firstIndex = first ? mentions.indexOf(first) : -1;
-  const excess = (first?.nights ?? 0) - sumBy(others, ({ nights }) => nights!);
-  const titleMentions = new Set(mentions.slice(0, firstIndex + 1).filter(({ candidate }) => !isAirport(candidate)));
-  const isRepeated = [...titleMentions].some(({ candidate }) => candidate?.target === others[0]?.candidate?.target);
-  const isTitle = others.length >= 2 && (excess === 0 || excess === 1) && isRepeated;
-  return isTitle ? mapMentions(body, (mention) => (titleMentions.has(mention) ? null : mention)) : body;
+  const stays = mentions.filter(({ nights }) => nights !== null);
+  const totalNights = sumBy(stays, ({ nights }) => nights!);
+  const titleMentions = new Set<ResolvedMention>();
+  for (const item of items.slice(0, MAX_TITLE_NAME_COUNT)) {
+    if (item.kind === 'label' || !item.candidate || item.isOrigin || isAirport(item.candidate)) break;
+    const { candidate, nights, clause } = item;
+    const isTripLength =
+      nights !== null &&
+      stays.length > 2 &&
+      [0, 1].includes(2 * nights - totalNights) &&
+      !clause.tags.has('arrow') &&
+      !clause.closingTags.includes('comma');
+    if (nights !== null && !isTripLength) break;
+    const recurs = mentions.some(
+      (other) => other.clause !== clause && other.candidate && isLocal(other.candidate, candidate),
+    );
+    if (recurs) titleMentions.add(item);
+  }
+  return mapMentions(body, (mention) => (titleMentions.has(mention) ? null : mention));
 }
 
 /** In Chinese, Taipei's Songshan Airport has the name of Matsuyama. Its flights to Japan go to Haneda. */

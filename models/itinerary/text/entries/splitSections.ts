@@ -3,15 +3,18 @@ import { hasTag } from '../lexer/tags';
 import { entryHasTag, listEntryLabels, listEntryMentions, MIN_LIST_LENGTH, statesNights } from './listEntries';
 import type { Entry, Sections } from './types';
 
-/** Two labels with the same key start on the same day. */
-function getLabelKey(label: DayLabel): string {
-  const [date] = listReferences(label, 'date');
-  const [dayNumber] = listReferences(label, 'day_number');
-  return JSON.stringify(dayNumber ?? date?.dayOfMonth ?? label.references[0]);
+/** Lists a key for each day that `label` names, in the terms that count most. */
+function listDayKeys(label: DayLabel): string[] {
+  const dayNumbers = listReferences(label, 'day_number').map(({ dayNumber }) => `day ${dayNumber}`);
+  const dates = listReferences(label, 'date').map((date) => date.ambiguousText ?? `date ${date.dayOfMonth}`);
+  return [dayNumbers, dates].find((keys) => keys.length > 0) ?? label.references.map((item) => JSON.stringify(item));
 }
 
-const isRange = (label: DayLabel) =>
-  listReferences(label, 'date').length > 1 || listReferences(label, 'day_number').length > 1;
+const getLabelKey = (label: DayLabel) => listDayKeys(label)[0]!;
+
+const hasDayNumber = ({ label }: Entry) => !!label && listReferences(label, 'day_number').length > 0;
+
+const isRange = (label: DayLabel) => listDayKeys(label).length > 1;
 
 /** "Tip: …", or a heading such as "A few tips". */
 function isAdvice({ clauses: [clause], line, label }: Entry): boolean {
@@ -32,11 +35,16 @@ function removeAdvice(entries: readonly Entry[]): Entry[] {
   });
 }
 
-/** "3–17 April: Tokyo, Kyoto, Osaka" above the days themselves. */
-function isOverview(first: Entry, second: Entry): boolean {
-  if (!first.label || !second.label || !isRange(first.label) || listEntryMentions(first).length === 1) return false;
-  const startsCount = listReferences(second.label, 'day_number').some(({ dayNumber }) => dayNumber <= 1);
-  return startsCount || getLabelKey(first.label) === getLabelKey(second.label);
+/** Returns the first dated line if it is a title, such as "Tokyo and Kyoto, 3–17 April", above the days themselves. */
+function findDatedTitle([first, ...others]: readonly Entry[]): Entry | undefined {
+  if (!first?.label) return undefined;
+  if (!hasDayNumber(first) && others.every(hasDayNumber)) return first;
+  const keys = listDayKeys(first.label);
+  const otherKeys = others.flatMap(({ label }) => listDayKeys(label!));
+  const followsItsText =
+    !hasTag(first.clauses[0]?.lexemes[0], 'time', 'number') && hasTag(others[0]?.clauses[0]?.lexemes[0], 'time');
+  const spansTrip = keys.length > 1 && keys.at(-1) === otherKeys.at(-1);
+  return (spansTrip && others.length > 1) || (followsItsText && keys[0] === otherKeys[0]) ? first : undefined;
 }
 
 /** "KYOTO" or "Kyoto (4 nights)" above dated lines. */
@@ -98,15 +106,15 @@ function selectList(entries: readonly Entry[], isItem: (entry: Entry) => boolean
 
 function selectDatedLines(entries: readonly Entry[]): Entry[] {
   const datedEntries = entries.filter(({ label }) => label);
-  const overview = isOverview(datedEntries[0]!, datedEntries[1]!) ? datedEntries[0] : undefined;
+  const title = findDatedTitle(datedEntries);
   const labels = datedEntries.map(({ label }) => label!);
   const labelKeys = new Set(labels.map(getLabelKey));
-  const hasDayNumbers = labels.some((label) => listReferences(label, 'day_number').length > 0);
+  const hasDayNumbers = datedEntries.some(hasDayNumber);
   // A chat message can name a further day anywhere in its line.
   const addsDay = (label: DayLabel) => namesDay(label) && !isRange(label) && !labelKeys.has(getLabelKey(label));
   const isItem = (entry: Entry) =>
     !!entry.label || (!hasDayNumbers && entryHasTag(entry, 'place') && listEntryLabels(entry).some(addsDay));
-  return selectList(mergeBaseHeadings(entries.filter((entry) => entry !== overview)), isItem);
+  return selectList(mergeBaseHeadings(entries.filter((entry) => entry !== title)), isItem);
 }
 
 /** Separates the itinerary from the text around it. */

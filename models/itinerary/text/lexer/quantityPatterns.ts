@@ -23,7 +23,10 @@ export const DURATION_PATTERNS: readonly Pattern[] = [
   createDurationPattern(raw`(?<![a-z\d])\d\d? ?d(?:ays?)?[ ,/]{0,3}(\d\d?) ?n(?:ights?)?\b`, 'nights'),
   createDurationPattern(raw`(?<!\d)${HAN_NUMBER} ?[天日] ?(${HAN_NUMBER}) ?[夜晚]`, 'nights'),
   createDurationPattern(raw`(?<!\d)(${HAN_NUMBER}) ?[連연]?[泊박](?: ?\d\d?[日일])?`, 'nights'),
-  createDurationPattern(raw`(?<!\d)(${HAN_NUMBER}) ?(?:[個个]晚上|晚(?![餐飯饭])|夜(?![景市行]))`, 'nights'),
+  createDurationPattern(
+    raw`(?<![\d週周期拜])(${HAN_NUMBER}) ?(?:[個个]晚上|晚(?![餐飯饭]|上(?!野|高地))|夜(?![景市行]))`,
+    'nights',
+  ),
   createDurationPattern(
     raw`${COUNT}[ -]?(?:(?:more|last|final|extra|full) )?(?:nights?|nites?|nts?)\b(?! (?:bus|train|market|view|out|tour|walk))`,
     'nights',
@@ -43,10 +46,10 @@ export const DURATION_PATTERNS: readonly Pattern[] = [
 ];
 
 export const NUMBER_PATTERN = createPattern(
-  raw`(?<![a-z\d])[x×]?(\d\d?)(?: ?[-–~] ?(\d\d?))?(?![a-z\d]|[,.]\d{3})`,
+  raw`(?<![a-z\d])[x×]?(${ENGLISH_NUMBER})(?: ?[-–~] ?(\d\d?))?(?![a-z\d]|[,.]\d{3})`,
   ([, first, last]) => ({
     tags: ['number'],
-    count: Number(first),
-    references: [first, last].flatMap((text) => (text ? { kind: 'day_number', dayNumber: Number(text) } : [])),
+    count: parseNumeral(first!),
+    references: [first, last].flatMap((text) => (text ? { kind: 'day_number', dayNumber: parseNumeral(text) } : [])),
   }),
 );

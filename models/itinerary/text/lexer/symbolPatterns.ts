@@ -12,6 +12,7 @@ export const SYMBOL_PATTERNS: readonly Pattern[] = [
   createTagPattern('🚗|🚙', 'car'),
   createTagPattern('🚄|🚅|🚃|🚆', 'rail'),
   createTagPattern('🏨|🛏|💤', 'overnight'),
+  createTagPattern('🍽|🍴|🍜|🍣|🍱|🥩|🍺|🍻|🍛|🥢', 'consumption', 'colon'),
   createTagPattern('📦', 'luggage', 'send'),
   createTagPattern('[❌✗✘]|🚫', 'negation', 'negationSuffix'),
   createTagPattern('💡|[⚠※]', 'advice'),

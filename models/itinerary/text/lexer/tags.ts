@@ -7,39 +7,36 @@ export function hasTag(lexeme: Lexeme | undefined, ...tags: Tag[]): boolean {
   return false;
 }
 
-/** Bounds every search from a lexeme, which keeps the time linear in a clause of any length. */
-const MAX_SKIPPED_COUNT = 12;
-
-/** Returns the index of the nearest lexeme in `direction` that has none of `skippedTags`. It can be out of range. */
-export function skipLexemes(lexemes: readonly Lexeme[], index: number, direction: 1 | -1, skippedTags: Tag[]): number {
-  let offset = 1;
-  while (offset <= MAX_SKIPPED_COUNT && hasTag(lexemes[index + offset * direction], ...skippedTags)) offset++;
-  return index + offset * direction;
-}
-
-function reachesTag(lexemes: readonly Lexeme[], index: number, direction: 1 | -1, tags: Tag[], skippedTags: Tag[]) {
-  for (let offset = 1; offset <= MAX_SKIPPED_COUNT; offset++) {
-    const lexeme = lexemes[index + offset * direction];
-    if (hasTag(lexeme, ...tags)) return true;
-    if (!hasTag(lexeme, ...skippedTags)) return false;
-  }
-  return false;
-}
-
 /** A lexeme of a clause. */
 export interface Position {
   lexemes: readonly Lexeme[];
   index: number;
 }
 
-/** Says whether one of `tags` occurs before `position`, with only `skippedTags` between. */
-export function isPrecededBy({ lexemes, index }: Position, tags: Tag[], skippedTags: Tag[] = []): boolean {
-  return reachesTag(lexemes, index, -1, tags, skippedTags);
+/** Bounds every search from a lexeme, which keeps the time linear in a clause of any length. */
+const MAX_SEARCH_DISTANCE = 12;
+
+/** Returns the nearest lexeme in `direction` that has one of `tags`, if only `skippedTags` lie between. */
+export function findTag(
+  { lexemes, index }: Position,
+  direction: 1 | -1,
+  tags: Tag[],
+  skippedTags: Tag[],
+): Position | null {
+  for (let offset = direction; Math.abs(offset) <= MAX_SEARCH_DISTANCE; offset += direction) {
+    const lexeme = lexemes[index + offset];
+    if (hasTag(lexeme, ...tags)) return { lexemes, index: index + offset };
+    if (!hasTag(lexeme, ...skippedTags)) break;
+  }
+  return null;
 }
 
-/** Says whether one of `tags` occurs after `position`, with only `skippedTags` between. */
-export function isFollowedBy({ lexemes, index }: Position, tags: Tag[], skippedTags: Tag[] = []): boolean {
-  return reachesTag(lexemes, index, 1, tags, skippedTags);
+export function isPrecededBy(position: Position, tags: Tag[], skippedTags: Tag[] = []): boolean {
+  return findTag(position, -1, tags, skippedTags) !== null;
 }
 
-export const MODE_TAGS = ['rail', 'bus', 'ferry', 'car', 'flight'] as const satisfies Tag[];
+export function isFollowedBy(position: Position, tags: Tag[], skippedTags: Tag[] = []): boolean {
+  return findTag(position, 1, tags, skippedTags) !== null;
+}
+
+export const MODE_TAGS: readonly Tag[] = ['rail', 'bus', 'ferry', 'car', 'flight'];

@@ -153,7 +153,7 @@ export const PARTIAL_DATE_PATTERNS: readonly Pattern[] = [
 
 export const WEEKDAY_PATTERNS: readonly Pattern[] = [
   raw`\b((?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri)\b`,
-  raw`(?<!\b(?:the|we|i|some|of|rising|morning|atami) )\b(sat|sun)\b(?![ -](?:route|plaza|hotel|beach|messe|is|sets?)\b)`,
+  raw`(?<!\b(?:the|we|i|some|of|rising|morning|atami) )\b(sat|sun)\b(?![ -](?:route|plaza|hotel|beach|messe|sets?)\b)`,
   raw`(?:星期|禮拜|礼拜|[週周])([一二三四五六日天])`,
   raw`([月火水木金土日])曜日?`,
   raw`([월화수목금토일])요일`,

@@ -1,33 +1,89 @@
-import { isAscii } from '@/models/content/search/normalize';
+import { foldText, isAscii } from '@/models/content/search/normalize';
 import { isBase, isPlace } from '@/models/content/search/places';
 
+import { getSeparationKm, hasKind, isAirport, isTown, MAX_AIRPORT_DISTANCE_KM } from '../geography';
 import { isSameSentence } from '../lexer/splitClauses';
-import { hasTag, isFollowedBy, isPrecededBy, MODE_TAGS } from '../lexer/tags';
-import type { Tag } from '../lexer/types';
-import { isInPrefixScope, isInSuffixScope } from './scope';
+import { findTag, hasTag, isFollowedBy, isPrecededBy, MODE_TAGS } from '../lexer/tags';
+import type { Lexeme, Tag } from '../lexer/types';
+import { findCaption, isInPrefixScope, isInSuffixScope } from './scope';
 import type { Movement, Name } from './types';
 
 type MovedName = Name & Movement;
 
-function isSightOrDistrict({ lexeme }: Name): boolean {
-  const target = lexeme.candidates?.[0]?.target;
+const MAX_MEAL_LIST_LENGTH = 3;
+const MIN_HOTEL_NAMESAKE_DISTANCE_KM = 50;
+
+function isSightOrDistrict(lexeme: Lexeme | undefined): boolean {
+  const target = lexeme?.candidates?.[0]?.target;
   return !!target && isPlace(target) && !isBase(target);
 }
 
-/** "Kobe beef", "the Nara Line", and any name in "buy Imabari towels" that an unknown word follows. */
+/** "Dinner: gyoza, Yamagata cherries", or the same after a food emoji. */
+function isInMealList({ clause, clauses, clauseIndex }: Name): boolean {
+  return clauses
+    .slice(Math.max(clauseIndex - MAX_MEAL_LIST_LENGTH, 0), clauseIndex + 1)
+    .filter((other) => isSameSentence(clause, other))
+    .some(
+      ({ tags, openingTags, closingTags }) =>
+        openingTags.includes('consumption') || (tags.has('consumption') && closingTags.includes('colon')),
+    );
+}
+
+/** "Ryokan Tanabe, Takayama" and "Asuka Hotel in Kyoto" are in the second place. */
+function namesHotel(name: MovedName): boolean {
+  const { lexeme, lexemes, index, clause, clauses, clauseIndex } = name;
+  const isInHotelName =
+    isAscii(lexeme.text) &&
+    /^[A-Z]/.test(
+      (isPrecededBy(name, ['lodging'])
+        ? lexemes[index - 1]
+        : isFollowedBy(name, ['lodging'])
+          ? lexemes[index + 1]
+          : undefined
+      )?.text ?? '',
+    );
+  if (!isInHotelName || name.isOrigin) return false;
+  const address = findTag(name, 1, ['place'], ['lodging', 'at']);
+  const nextClause = clauses[clauseIndex + 1];
+  const hasAddressClause =
+    !address &&
+    nextClause?.lexemes.length === 1 &&
+    isSameSentence(clause, nextClause) &&
+    !nextClause.openingTags.includes('then');
+  const town = (address ? lexemes[address.index] : hasAddressClause ? nextClause.lexemes[0] : undefined)
+    ?.candidates?.[0];
+  return (
+    !!town &&
+    isTown(town) &&
+    !!lexeme.candidates?.every((candidate) => getSeparationKm(candidate, town) > MIN_HOTEL_NAMESAKE_DISTANCE_KM)
+  );
+}
+
+/** "Kobe beef", "Morioka cold noodles", "the Nara Line", and any name that modifies what is eaten or bought. */
 function namesProduct(name: MovedName): boolean {
-  if (isPrecededBy(name, ['to']) || isSightOrDistrict(name)) return false;
-  const { lexemes, lexeme, index, clauses, clauseIndex, clause } = name;
-  const label = clause.openingTags.includes('colon') ? clauses[clauseIndex - 1] : undefined;
+  if (isPrecededBy(name, ['to']) || isSightOrDistrict(name.lexeme)) return false;
+  const { lexemes, lexeme, index, clauseIndex } = name;
+  const isLatin = isAscii(foldText(lexeme.text));
+  const isCompound = isLatin || lexemes[index + 1]?.startIndex === lexeme.endIndex;
   const isConsumed =
-    isPrecededBy(name, ['consumption'], ['filler', 'at', 'atSuffix', 'unknown', 'place']) ||
-    !!label?.tags.has('consumption');
-  // Without a verb, 高松 うどん is a town and what one does there.
-  const isCompound = isAscii(lexeme.text) || lexemes[index + 1]?.startIndex === lexeme.endIndex;
-  const startsEntry = clauseIndex <= 1 && (index === 0 || isPrecededBy(name, ['time', 'arrow'], ['filler']));
-  if (isFollowedBy(name, ['productSuffix'])) return isCompound || isConsumed || !startsEntry;
-  const isPossessive = !isAscii(lexeme.text) && isFollowedBy(name, ['unknown', 'productSuffix'], ['filler']);
-  return isConsumed && isCompound && (isFollowedBy(name, ['unknown', 'nonPlace']) || isPossessive);
+    isPrecededBy(name, ['consumption'], ['filler', 'at', 'atSuffix', 'unknown', 'place']) || isInMealList(name);
+  // At the start of a day, 高松 うどん is a town and what one does there.
+  const startsDay = (clauseIndex <= 1 && index === 0) || isPrecededBy(name, ['time', 'arrow'], ['filler']);
+  if (isFollowedBy(name, ['productSuffix'])) return isCompound || isConsumed || !startsDay;
+  if (isFollowedBy(name, ['unknown']) && hasTag(lexemes[index + 2], 'productSuffix') && (isConsumed || !startsDay))
+    return true;
+  // の and 的 are fillers: 熊本の馬刺し.
+  return (
+    isConsumed && isCompound && isFollowedBy(name, ['unknown', 'nonPlace', 'productSuffix'], isLatin ? [] : ['filler'])
+  );
+}
+
+/** "Osaka" in "Osaka Kansai". */
+function namesAirport({ lexeme, lexemes, index }: MovedName): boolean {
+  const [city, airport] = [lexeme.candidates?.[0], lexemes[index + 1]?.candidates?.[0]];
+  return (
+    !!city && hasKind(city, 'city') && isAirport(airport) && getSeparationKm(city, airport!) <= MAX_AIRPORT_DISTANCE_KM
+  );
 }
 
 /** "Hakone Free Pass", "Kansai-Hiroshima Area Pass". */
@@ -53,7 +109,7 @@ function namesPrefecture(name: MovedName): boolean {
   return (
     prefecture !== undefined &&
     prefecture === lexeme.candidates?.[0]?.target.nameEn &&
-    (isAlone || (!isAscii(lexeme.text) && !isSightOrDistrict({ ...name, lexeme: neighbour! })))
+    (isAlone || (!isAscii(lexeme.text) && !isSightOrDistrict(neighbour)))
   );
 }
 
@@ -114,6 +170,8 @@ function isAside(name: MovedName): boolean {
 
 const EXCLUSION_RULES = [
   namesProduct,
+  namesHotel,
+  namesAirport,
   namesPass,
   namesRegion,
   namesPrefecture,

@@ -17,8 +17,8 @@ function listNames(clauses: readonly Clause[]): Name[] {
   });
 }
 
-/** Lists the places that one line names as part of the trip. `countsNights` is true if the text has a count of nights. */
-export function listMentions(clauses: readonly Clause[], countsNights: boolean): Mention[] {
+/** Lists the places that one line names as part of the trip. `countsInDays` is true if the text gives its stays in days. */
+export function listMentions(clauses: readonly Clause[], countsInDays: boolean): Mention[] {
   const mentions = listNames(clauses)
     .map((name) => ({ ...name, ...readMovement(name) }))
     .filter((name) => !isExcluded(name))
@@ -32,7 +32,7 @@ export function listMentions(clauses: readonly Clause[], countsNights: boolean):
     }));
   if (mentions.length === 0) return [];
   const cues = listCues(clauses, mentions);
-  assignOvernights(cues, countsNights);
+  assignOvernights(cues, countsInDays);
   assignModes(cues, mentions);
   return mentions;
 }

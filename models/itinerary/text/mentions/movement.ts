@@ -1,15 +1,21 @@
 import { isAscii } from '@/models/content/search/normalize';
 
+import { isAirport } from '../geography';
 import { isSameSentence } from '../lexer/splitClauses';
-import { hasTag, isFollowedBy, isPrecededBy, MODE_TAGS, skipLexemes } from '../lexer/tags';
-import type { Clause, Tag } from '../lexer/types';
+import { findTag, isFollowedBy, isPrecededBy, MODE_TAGS } from '../lexer/tags';
+import type { Clause, Lexeme, Tag } from '../lexer/types';
+import { findCaption } from './scope';
 import type { Movement, Name } from './types';
 
 /** Words that extend a name, as in "Kyoto Station hotel". */
 export const NAME_EXTENSION_TAGS: Tag[] = ['station', 'airport', 'lodging', 'activity'];
 const TRAVEL_TAGS: Tag[] = ['filler', 'number', ...MODE_TAGS];
 const ROUTE_TAGS: Tag[] = [...TRAVEL_TAGS, 'airport', 'arrow', 'dash', 'to', 'fromSuffix', 'atSuffix'];
+const GATEWAY_PHRASE_TAGS: Tag[] = [...ROUTE_TAGS, 'at', 'from', 'enRoute', 'toSuffix', 'time'];
 const PHRASE_TAGS: Tag[] = [...TRAVEL_TAGS, ...NAME_EXTENSION_TAGS, 'at', 'atSuffix', 'consumption', 'unknown'];
+
+/** In Korean, every cue follows its name. */
+const HANGUL = /[가-힣]/;
 
 function isDestination(name: Name): boolean {
   return (
@@ -30,15 +36,21 @@ function isOrigin(name: Name): boolean {
 const describesOtherClause = (clause: Clause | undefined, tag: Tag) =>
   !!clause && clause.tags.has(tag) && !clause.tags.has('place');
 
+/** Says whether a `tag` after `name` describes it, and not a later name as in "Kyoto via Nagoya". */
+function isDescribedBySuffix(name: Name, tag: Tag, skippedTags: Tag[], objectTags: Tag[]): boolean {
+  const cue = findTag(name, 1, [tag], skippedTags);
+  return !!cue && !(isFollowedBy(cue, objectTags, ['filler']) && isFollowedBy(cue, ['place'], ['filler', 'to', 'at']));
+}
+
 function isDayTrip(name: Name): boolean {
   const { clauses, clauseIndex, clause } = name;
-  const previousClause = clauses[clauseIndex - 1];
+  const [nextClause, laterClause] = [clauses[clauseIndex + 1], clauses[clauseIndex + 2]];
+  const remark = nextClause?.tags.has('place') || nextClause?.tags.has('dayTrip') ? nextClause : laterClause;
   return (
-    isPrecededBy(name, ['dayTrip'], [...PHRASE_TAGS, 'to', 'from', 'and', 'place']) ||
-    isFollowedBy(name, ['dayTrip'], [...PHRASE_TAGS, 'toSuffix', 'on', 'and', 'place']) ||
-    (describesOtherClause(previousClause, 'dayTrip') && clause.openingTags.includes('colon')) ||
-    describesOtherClause(clauses[clauseIndex + 1], 'dayTrip') ||
-    (!clauses[clauseIndex + 1]?.tags.has('place') && describesOtherClause(clauses[clauseIndex + 2], 'dayTrip'))
+    isPrecededBy(name, ['dayTrip', 'dayTripPrefix'], [...PHRASE_TAGS, 'to', 'from', 'and', 'place']) ||
+    isDescribedBySuffix(name, 'dayTrip', [...PHRASE_TAGS, 'toSuffix', 'on', 'and', 'place'], ['to', 'at']) ||
+    describesOtherClause(findCaption(name), 'dayTrip') ||
+    (describesOtherClause(remark, 'dayTrip') && !remark?.closingTags.includes('colon'))
   );
 }
 
@@ -46,39 +58,48 @@ function isEnRoute(name: Name): boolean {
   const nextClause = name.clauses[name.clauseIndex + 1];
   return (
     isPrecededBy(name, ['enRoute'], PHRASE_TAGS) ||
-    isFollowedBy(name, ['enRoute'], PHRASE_TAGS) ||
+    isDescribedBySuffix(name, 'enRoute', PHRASE_TAGS, HANGUL.test(name.lexeme.text) ? [] : ['at', 'place']) ||
     (isSameSentence(name.clause, nextClause) && describesOtherClause(nextClause, 'enRoute'))
   );
 }
 
 function findGateway(name: Name): Movement['gateway'] {
-  if (isPrecededBy(name, ['abroad'], ROUTE_TAGS)) return 'arrival';
+  // A cue before "Osaka Kansai" describes the airport too.
+  const start = isPrecededBy(name, ['place']) ? { ...name, index: name.index - 1 } : name;
+  if (isPrecededBy(start, ['abroad'], ROUTE_TAGS)) return 'arrival';
   if (isFollowedBy(name, ['abroad'], ROUTE_TAGS)) return 'departure';
   // The cue precedes the name in "into Narita out of Kansai", and follows it in 成田進關西出.
   const directions = isAscii(name.lexeme.text) ? ([-1, 1] as const) : ([1, -1] as const);
   for (const direction of directions) {
-    const isNextTo = direction === 1 ? isFollowedBy : isPrecededBy;
     for (const gateway of ['arrival', 'departure'] as const) {
-      if (isNextTo(name, [gateway], [...ROUTE_TAGS, 'at', 'from', 'enRoute', 'toSuffix', 'time'])) return gateway;
+      if (findTag(direction === 1 ? name : start, direction, [gateway], GATEWAY_PHRASE_TAGS)) return gateway;
     }
   }
-  const label = name.clause.openingTags.includes('colon') ? name.clauses[name.clauseIndex - 1] : undefined;
-  return (['arrival', 'departure'] as const).find((gateway) => describesOtherClause(label, gateway)) ?? null;
+
+  return (
+    (['arrival', 'departure'] as const).find((gateway) => describesOtherClause(findCaption(name), gateway)) ?? null
+  );
+}
+
+export const isAirportName = (lexeme: Lexeme | undefined) => isAirport(lexeme?.candidates?.[0]);
+
+function isAirportCity({ lexeme, lexemes, index, clause, clauses, clauseIndex }: Name): boolean {
+  const isAfterAirport =
+    clause.isParenthetical && lexemes.length === 1 && isAirportName(clauses[clauseIndex - 1]?.lexemes.at(-1));
+  const isBeforeAirport =
+    index === lexemes.length - 1 &&
+    clause.closingTags.includes('openParenthesis') &&
+    isAirportName(clauses[clauseIndex + 1]?.lexemes[0]);
+  return !isAirportName(lexeme) && (isAfterAirport || isBeforeAirport);
 }
 
 export function readMovement(name: Name): Movement {
-  const origin = isOrigin(name);
-  // In "Kyoto via Nagoya", the cue describes the name after it.
-  const cueIndex = skipLexemes(name.lexemes, name.index, 1, PHRASE_TAGS);
-  const precedesWaypoint =
-    hasTag(name.lexemes[cueIndex], 'enRoute') &&
-    isAscii(name.lexemes[cueIndex]!.text) &&
-    isFollowedBy({ ...name, index: cueIndex }, ['place'], ['filler', 'at']);
   return {
-    isOrigin: origin,
+    isOrigin: isOrigin(name),
     isDestination: isDestination(name),
-    isDayTrip: !origin && isDayTrip(name),
-    isEnRoute: !precedesWaypoint && isEnRoute(name),
+    isDayTrip: !isOrigin(name) && isDayTrip(name),
+    isEnRoute: isEnRoute(name),
     gateway: findGateway(name),
+    isAirportCity: isAirportCity(name),
   };
 }

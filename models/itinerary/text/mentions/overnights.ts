@@ -1,9 +1,7 @@
-import { isPlace } from '@/models/content/search/places';
-
-import { hasTag, isFollowedBy, isPrecededBy, type Position, skipLexemes } from '../lexer/tags';
+import { hasTag, isFollowedBy, isPrecededBy } from '../lexer/tags';
 import type { Clause, Lexeme, Tag } from '../lexer/types';
 import type { Cue } from './cues';
-import { NAME_EXTENSION_TAGS } from './movement';
+import { isAirportName, NAME_EXTENSION_TAGS } from './movement';
 import type { Mention } from './types';
 
 /** A number without a unit is a count of nights only up to this value. */
@@ -11,22 +9,15 @@ const MAX_BARE_NIGHTS = 14;
 
 const STAY_PHRASE_TAGS: Tag[] = [...NAME_EXTENSION_TAGS, 'filler', 'overnight', 'at', 'atSuffix', 'toSuffix', 'on'];
 
-function isAirportName({ lexeme }: Mention): boolean {
-  const target = lexeme.candidates?.[0]?.target;
-  return !!target && isPlace(target) && target.kind === 'airport';
-}
-
-const isAdjacent = ({ lexemes, index }: Position, direction: 1 | -1, lexeme: Lexeme) =>
-  lexemes[skipLexemes(lexemes, index, direction, STAY_PHRASE_TAGS)] === lexeme;
-
 /** Returns the name in the cue's own clause that it describes: "Tokyo 3 nights", "3 nights in Tokyo". */
 function findDescribedMention(cue: Cue, isAvailable: (mention: Mention) => boolean): Mention | undefined {
   const isCandidate = (mention?: Mention): mention is Mention => mention?.clause === cue.clause && isAvailable(mention);
-  const previous = isCandidate(cue.previous) && isAdjacent(cue, -1, cue.previous.lexeme) ? cue.previous : undefined;
+  const previous =
+    isCandidate(cue.previous) && isPrecededBy(cue, ['place'], STAY_PHRASE_TAGS) ? cue.previous : undefined;
   const reachesNext = isFollowedBy(cue, ['place'], [...STAY_PHRASE_TAGS, 'unknown', 'nights']);
   const next = isCandidate(cue.next) && reachesNext ? cue.next : undefined;
   if (!previous || !next) return previous ?? next;
-  const prefersNext = isFollowedBy(cue, ['at']) || isAirportName(previous) || hasTag(cue.lexeme, 'overnight');
+  const prefersNext = isFollowedBy(cue, ['at']) || isAirportName(previous.lexeme) || hasTag(cue.lexeme, 'overnight');
   return prefersNext ? next : previous;
 }
 
@@ -35,8 +26,10 @@ function isBareNightCount(cue: Cue): boolean {
   const { lexeme, lexemes, index, clause, previous } = cue;
   if (!hasTag(lexeme, 'number') || lexeme.count! < 1 || lexeme.count! > MAX_BARE_NIGHTS) return false;
   if (clause.cell.column === 'nights') return true;
-  if (isFollowedBy(cue, ['at']) && isFollowedBy(cue, ['place'], ['at'])) return !isPrecededBy(cue, ['at', 'unknown']);
-  if (!previous || isAirportName(previous) || previous.clause.cell !== clause.cell) return false;
+  if (isFollowedBy(cue, ['at']) && isFollowedBy(cue, ['place'], ['at', 'filler']))
+    return !isPrecededBy(cue, ['at', 'unknown']);
+  if (lexemes[index - 1]?.text === 'for' && hasTag(lexemes[index - 2], 'place')) return !isFollowedBy(cue, ['unknown']);
+  if (!previous || isAirportName(previous.lexeme) || previous.clause.cell !== clause.cell) return false;
   const endsItem = index === lexemes.length - 1 || isFollowedBy(cue, ['arrow', 'and', 'place']);
   const followsName =
     lexemes.length === 1 ? previous.clauses[previous.clauseIndex + 1] === clause : isPrecededBy(cue, ['place']);
@@ -44,11 +37,11 @@ function isBareNightCount(cue: Cue): boolean {
 }
 
 /** "A day in Nara" is a day trip, unless the text counts every stay in days. */
-function isSingleDay({ lexeme, clause }: Cue, countsNights: boolean): boolean {
-  return hasTag(lexeme, 'days') && lexeme.count === 1 && (countsNights || clause.isParenthetical);
+function isSingleDay({ lexeme, clause }: Cue, countsInDays: boolean): boolean {
+  return hasTag(lexeme, 'days') && lexeme.count === 1 && (!countsInDays || clause.isParenthetical);
 }
 
-function assignDuration(cue: Cue, countsNights: boolean) {
+function assignDuration(cue: Cue, countsInDays: boolean) {
   const isAvailable = (mention: Mention) => mention.nights === null;
   const described = findDescribedMention(cue, isAvailable);
   const startsItem = cue.clause.openingTags.includes('then') || isPrecededBy(cue, ['arrow'], STAY_PHRASE_TAGS);
@@ -57,7 +50,7 @@ function assignDuration(cue: Cue, countsNights: boolean) {
   );
   const mention = described ?? detached;
   if (!mention) return;
-  if (isSingleDay(cue, countsNights)) {
+  if (isSingleDay(cue, countsInDays)) {
     mention.isDayTrip = true;
   } else {
     mention.nights = cue.lexeme.count!;
@@ -85,11 +78,11 @@ function assignLodging(cue: Cue) {
   }
 }
 
-/** Sets `overnight` and `nights` on the mentions that `cues` describe. `countsNights` is true if the text has a count of nights. */
-export function assignOvernights(cues: readonly Cue[], countsNights: boolean) {
+/** Sets `overnight` and `nights` on the mentions that `cues` describe. `countsInDays` is true if the text gives its stays in days. */
+export function assignOvernights(cues: readonly Cue[], countsInDays: boolean) {
   for (const cue of cues) {
     if (isPrecededBy(cue, ['negation'], ['filler']) || isFollowedBy(cue, ['pass'], ['rail', 'passQualifier'])) continue;
-    if (hasTag(cue.lexeme, 'nights', 'days') || isBareNightCount(cue)) assignDuration(cue, countsNights);
+    if (hasTag(cue.lexeme, 'nights', 'days') || isBareNightCount(cue)) assignDuration(cue, countsInDays);
     else if (hasTag(cue.lexeme, 'overnight', 'lodging')) assignLodging(cue);
   }
 }

@@ -16,12 +16,12 @@ type Fame = 'base' | 'majorSight' | 'sight' | 'localStation';
 
 /** A station this prominent, such as Hakata, stands for its town. */
 const HUB_PROMINENCE = 4.5;
-/** In lower case, a shorter name of a local station is more often an English word. */
-const MIN_LOWER_CASE_LENGTH = 6;
+/** A shorter name of a local station is often an English word or a person's name. */
+const MIN_DISTINCTIVE_LENGTH = 6;
 
 /** How far a place may be from the names around it. At 0, the name is not taken as a place at all. */
 const MAX_DISTANCES_KM: Record<Fame, Record<Evidence, number>> = {
-  base: { stated: Infinity, headline: Infinity, listed: Infinity, prose: 150, compound: 60 },
+  base: { stated: Infinity, headline: Infinity, listed: Infinity, prose: 150, compound: 25 },
   majorSight: { stated: Infinity, headline: Infinity, listed: 150, prose: 150, compound: 60 },
   sight: { stated: 250, headline: 200, listed: 80, prose: 60, compound: 30 },
   localStation: { stated: 200, headline: 100, listed: 20, prose: 10, compound: 0 },
@@ -47,22 +47,26 @@ function isCompound({ lexeme, lexemes, index }: Mention, fame: Fame): boolean {
   return continuesWord || (hasTag(next, 'unknown', 'productSuffix') && next?.startIndex === lexeme.endIndex);
 }
 
+function isStated(mention: Mention, fame: Fame): boolean {
+  const { isOrigin, isDestination, isDayTrip, isEnRoute, overnight, gateway } = mention;
+  if (isOrigin || isDestination || isDayTrip || isEnRoute || gateway !== null) return true;
+  // "Hotel Okura" is not at Okura.
+  if (overnight === 'here') return fame === 'base' || !isPrecededBy(mention, ['lodging']);
+  return isPrecededBy(mention, ['dash']) || isFollowedBy(mention, ['station']);
+}
+
 function getEvidence(mention: Mention, fame: Fame, isHeadline: boolean): Evidence {
-  const { isOrigin, isDestination, isDayTrip, isEnRoute, overnight, gateway, clause } = mention;
-  const isStated =
-    isOrigin ||
-    isDestination ||
-    isDayTrip ||
-    isEnRoute ||
-    gateway !== null ||
-    // "Hotel Okura" is not at Okura.
-    (overnight === 'here' && (fame === 'base' || !isPrecededBy(mention, ['lodging']))) ||
-    isPrecededBy(mention, ['dash']) ||
-    isFollowedBy(mention, ['station']);
-  if (isCompound(mention, fame) && !(fame === 'base' && (isStated || isHeadline))) return 'compound';
-  if (isStated) return 'stated';
-  if (isHeadline) return 'headline';
-  return clause.tags.has('unknown') ? 'prose' : 'listed';
+  const { clause, index, lexeme } = mention;
+  if (!isCompound(mention, fame) || (fame === 'base' && (isStated(mention, fame) || isHeadline))) {
+    if (isStated(mention, fame)) return 'stated';
+    if (isHeadline) return 'headline';
+    return clause.tags.has('unknown') ? 'prose' : 'listed';
+  }
+  const startsClause = index === 0 || isPrecededBy(mention, ['time', 'to']);
+  if (isAscii(lexeme.text))
+    return isHeadline && startsClause && lexeme.text.length >= MIN_DISTINCTIVE_LENGTH ? 'headline' : 'compound';
+  // Without spaces between words, what follows a town is often a verb: 下午奈良餵鹿.
+  return fame === 'base' && isPrecededBy(mention, ['filler', 'at']) ? 'prose' : 'compound';
 }
 
 /** Returns how far `target` may be from the names around `mention` and still be what it means. */
@@ -72,7 +76,7 @@ export function getMaxDistanceKm(mention: Mention, target: Target, isHeadline: b
   const fame = getFame(target, lexeme.text);
   const evidence = getEvidence(mention, fame, isHeadline);
   if (fame === 'localStation' && /^[a-z]/.test(lexeme.text)) {
-    if (lexeme.text.length < MIN_LOWER_CASE_LENGTH || lexeme.text.includes(' ')) return 0;
+    if (lexeme.text.length < MIN_DISTINCTIVE_LENGTH || lexeme.text.includes(' ')) return 0;
   }
   if (
     target.id === LANDMARK_ID &&

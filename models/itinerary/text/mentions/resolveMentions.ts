@@ -3,6 +3,7 @@ import { chooseCandidates } from '@/models/content/search/resolveNames';
 import type { Candidate } from '@/models/content/search/types';
 import { getDistanceKm } from '@/utils/distance';
 
+import { isTown } from '../geography';
 import { hasTag, isFollowedBy } from '../lexer/tags';
 import { getMaxDistanceKm } from './plausibility';
 import type { Mention, ResolvedMention } from './types';
@@ -19,8 +20,8 @@ const NEIGHBOUR_COUNT = 6;
 /** A mention that must itself be closer than this to another confirms nothing. */
 const MIN_CONFIRMING_DISTANCE_KM = 60;
 const MAX_CONFIRMED_DISTANCE_KM = 30;
-/** A mention that may be this far from the others is worth reporting when it is rejected. */
-const MIN_REPORTED_DISTANCE_KM = 100;
+/** A mention that may be this far from the others is clearly meant as a place, so it is reported if rejected. */
+const MIN_STATED_DISTANCE_KM = 200;
 
 function listReadings(mention: Mention, isHeadline: boolean): Candidate[] {
   const candidates = mention.lexeme.candidates!.filter(
@@ -34,11 +35,18 @@ function listReadings(mention: Mention, isHeadline: boolean): Candidate[] {
 }
 
 function listNeighbours(readings: readonly Reading[], index: number): Candidate[] {
-  const { target } = readings[index]!.candidate;
-  return readings
-    .slice(Math.max(index - NEIGHBOUR_COUNT, 0), index + NEIGHBOUR_COUNT + 1)
-    .filter((other) => other.candidate.target !== target && other.maxDistanceKm >= MIN_CONFIRMING_DISTANCE_KM)
-    .map(({ candidate }) => candidate);
+  const { mention, candidate, maxDistanceKm } = readings[index]!;
+  // In "quieter than Osaka's Kaiyukan", the two names must not confirm each other.
+  const getMinDistanceKm = (other: Reading) =>
+    other.mention.clause === mention.clause ? MIN_STATED_DISTANCE_KM : MIN_CONFIRMING_DISTANCE_KM;
+  // A town that is named in passing before the day of its visit is not visited yet.
+  const mayLookAhead = maxDistanceKm >= MIN_STATED_DISTANCE_KM || !isTown(candidate);
+  const laterReadings = readings
+    .slice(index + 1, index + NEIGHBOUR_COUNT + 1)
+    .filter((other) => mayLookAhead || other.mention.clause.line === mention.clause.line);
+  return [...readings.slice(Math.max(index - NEIGHBOUR_COUNT, 0), index), ...laterReadings]
+    .filter((other) => other.candidate.target !== candidate.target && other.maxDistanceKm >= getMinDistanceKm(other))
+    .map((other) => other.candidate);
 }
 
 /** Returns null for a mention that is not worth reporting. */
@@ -51,10 +59,15 @@ function confirmReading(readings: readonly Reading[], index: number): ResolvedMe
   if (isRegion && neighbours.some((other) => other.station.prefecture === station.prefecture)) return null;
 
   const distanceKm = Math.min(...neighbours.map((other) => getDistanceKm(other.target, target)));
-  const isReported = maxDistanceKm >= MIN_REPORTED_DISTANCE_KM;
-  const isPlausible = neighbours.length > 0 ? distanceKm <= maxDistanceKm : isReported;
+  const isReported = maxDistanceKm >= MIN_STATED_DISTANCE_KM;
+  const isPlausible = neighbours.length > 0 ? distanceKm <= maxDistanceKm : maxDistanceKm > MIN_CONFIRMING_DISTANCE_KM;
   if (!isPlausible && !isReported) return null;
-  return { ...mention, candidate: isPlausible ? candidate : null, isIsolated: distanceKm > MAX_CONFIRMED_DISTANCE_KM };
+  return {
+    ...mention,
+    candidate: isPlausible ? candidate : null,
+    isIsolated: distanceKm > MAX_CONFIRMED_DISTANCE_KM,
+    isIncidental: !isReported,
+  };
 }
 
 /**
@@ -75,7 +88,8 @@ export function resolveMentions(
   const resolvedMentions = new Map<Mention, ResolvedMention>();
   for (const mention of mentions) {
     const isUnknown = !mention.lexeme.candidates!.some(({ quality }) => quality === 'exact');
-    if (isUnknown) resolvedMentions.set(mention, { ...mention, candidate: null, isIsolated: true });
+    if (isUnknown)
+      resolvedMentions.set(mention, { ...mention, candidate: null, isIsolated: true, isIncidental: false });
   }
   readings.forEach(({ mention }, index) => {
     const resolvedMention = confirmReading(readings, index);

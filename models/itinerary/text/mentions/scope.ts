@@ -1,5 +1,5 @@
 import { isSameSentence } from '../lexer/splitClauses';
-import { hasTag, isFollowedBy, isPrecededBy, type Position } from '../lexer/tags';
+import { findTag, hasTag, isFollowedBy, isPrecededBy, type Position } from '../lexer/tags';
 import type { Clause, Tag } from '../lexer/types';
 import type { Name } from './types';
 
@@ -36,29 +36,37 @@ export function isInPrefixScope(name: Name, tag: Tag, otherSkippedTags: Tag[] = 
   return false;
 }
 
-/** Returns the position of the first `tag` after `position`, if only `SUFFIX_SCOPE_TAGS` lie between. */
-function findSuffix(position: Position, tag: Tag): Position | null {
-  if (!isFollowedBy(position, [tag], SUFFIX_SCOPE_TAGS)) return null;
-  let index = position.index + 1;
-  while (!hasTag(position.lexemes[index], tag)) index++;
-  return { lexemes: position.lexemes, index };
+/** Returns the clause that introduces that of `name` with a colon, as "Dinner" does in "Dinner: Kobe beef". */
+export function findCaption({ clause, clauses, clauseIndex }: Name): Clause | undefined {
+  return clause.openingTags.includes('colon') ? clauses[clauseIndex - 1] : undefined;
 }
 
-/** Says whether `tag` follows `name` and has no object of its own: "Nikko is out", "Nikko (cancelled)". */
-export function isInSuffixScope(name: Name, tag: Tag): boolean {
-  const hasNoObject = (cue: Position) =>
-    !isFollowedBy(cue, ['activity', 'consumption'], ['filler']) &&
-    !(
-      hasTag(cue.lexemes[cue.index], 'negation', 'optional') &&
-      isFollowedBy(cue, ['place', 'unknown'], ['filler', 'to'])
-    );
-  const nameEnd = hasTag(name.lexemes[name.index + 1], 'activity') ? name.index + 1 : name.index;
-  const cue = findSuffix({ lexemes: name.lexemes, index: nameEnd }, tag);
-  if (cue) return hasNoObject(cue);
+/** In "Nara, skip the museum", the cue is not about Nara. */
+function hasOwnObject(cue: Position): boolean {
+  const canBePrefix = hasTag(cue.lexemes[cue.index], 'negation', 'optional');
+  return isFollowedBy(
+    cue,
+    canBePrefix ? ['activity', 'consumption', 'place', 'unknown', 'luggage', 'condition'] : ['activity'],
+    ['filler', 'to'],
+  );
+}
 
-  const nextClause = name.clauses[name.clauseIndex + 1];
-  if (!nextClause?.tags.has(tag) || nextClause.tags.has('place')) return false;
-  const nextCue = findSuffix({ lexemes: nextClause.lexemes, index: -1 }, tag);
-  const isLastName = !isFollowedBy(name, ['arrow', 'dash', 'to'], SUFFIX_SCOPE_TAGS);
-  return !!nextCue && isLastName && hasNoObject(nextCue) && !isPrecededBy(nextCue, ['unknown'], ['filler']);
+/** Says whether `tag` follows `name` and describes it: "Nikko is out", "Nikko (cancelled)". */
+export function isInSuffixScope(name: Name, tag: Tag): boolean {
+  const { lexemes, index, clause, clauses, clauseIndex } = name;
+  const nameEnd = { lexemes, index: isFollowedBy(name, ['activity']) ? index + 1 : index };
+  const cue = findTag(nameEnd, 1, [tag], SUFFIX_SCOPE_TAGS);
+  if (cue) return !hasOwnObject(cue);
+
+  const remark = clauses[clauseIndex + 1];
+  if (!remark?.tags.has(tag) || remark.tags.has('place') || remark.closingTags.includes('colon')) return false;
+  if (
+    remark.cell === clause.cell &&
+    remark.sentenceIndex > clause.sentenceIndex &&
+    !clause.closingTags.includes('question')
+  )
+    return false;
+  if (isFollowedBy(name, ['arrow', 'dash', 'to', 'nights'], SUFFIX_SCOPE_TAGS)) return false;
+  const remarkCue = findTag({ lexemes: remark.lexemes, index: -1 }, 1, [tag], SUFFIX_SCOPE_TAGS);
+  return !!remarkCue && !hasOwnObject(remarkCue) && !isPrecededBy(remarkCue, ['unknown'], ['filler']);
 }

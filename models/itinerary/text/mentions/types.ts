@@ -24,6 +24,8 @@ export interface Movement {
   isEnRoute: boolean;
   /** Set when the traveller arrives or departs there. At an airport, that is the start or end of the trip. */
   gateway: 'arrival' | 'departure' | null;
+  /** True for the city in "Osaka (KIX)", which may only say where the airport is. */
+  isAirportCity: boolean;
 }
 
 /** A name that the text does not rule out, with what the text says about it. */
@@ -41,4 +43,6 @@ export interface ResolvedMention extends Mention {
   candidate: Candidate | null;
   /** True when no other name of the trip is nearby to confirm `candidate`. */
   isIsolated: boolean;
+  /** True when it is named only in passing, and was accepted because it is near another place. */
+  isIncidental: boolean;
 }

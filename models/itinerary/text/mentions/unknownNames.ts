@@ -16,7 +16,9 @@ const MAX_LATIN_LENGTH = 20;
 const MAX_OTHER_LENGTH = 7;
 
 const PLACE_COLUMNS: readonly Column[] = ['origin', 'destination', 'location'];
-const ROMANISED_JAPANESE = /^(?:(?:[kgnhbpmr]y|ss?h|t?ch|t?ts|kk|ss|tt|pp|[kgsztdnhfbpmyrwj])?[aiueo]|n(?![aiueoy]))+$/;
+/** The syllables of Hepburn romanisation. */
+const ROMANISED_JAPANESE =
+  /^(?:(?:kk|pp|[kgnbpmr])?[aiueo]|(?:[kgnhbpmr]?y|ss?h|t?ch|j)[auo]|(?:ss?h|t?ch|j|h)i|(?:ss?|z)[aueo]|(?:tt?|d|h)[aeo]|t?tsu|fu|wa|n(?![aiueoy]))+$/;
 
 /** Says whether the word stands where only a name does: "→ Foo", "Foo 2 nights", "day trip to Foo". */
 function isInNamePosition(position: Position, clause: Clause, nextClause: Clause | undefined): boolean {

@@ -1,8 +1,16 @@
 import { getMainStation } from '@/models/content/search/places';
 import type { Candidate } from '@/models/content/search/types';
 
-import { findCityOf, getSeparationKm, hasKind, isAirport, isLocal, isTown } from '../geography';
-import { findNight, MAX_AIRPORT_DISTANCE_KM } from './nights';
+import {
+  findCityOf,
+  getSeparationKm,
+  hasKind,
+  isAirport,
+  isLocal,
+  isTown,
+  MAX_AIRPORT_DISTANCE_KM,
+} from '../geography';
+import { findNight } from './nights';
 import type { Day, DraftStop, Visit } from './types';
 
 /** A place further than this from the new base may be on the way to it. A closer one is seen after arriving. */
@@ -35,27 +43,43 @@ function createImpliedStay(source: Visit, day: number): DraftStop {
   return { ...source, day, candidate, role: 'stay', isImplied: true };
 }
 
+/** A day that names only an airport ends in the airport's own city, or else in the one where the next day is spent. */
+function createAirportStay(airport: Visit, { day, next }: Day): DraftStop {
+  if (airport.overnight === 'here') return { ...airport, role: 'stay' };
+  const isNextNearby =
+    !!next &&
+    !next.isDayTrip &&
+    !next.isDestination &&
+    getSeparationKm(airport.candidate, next.candidate) <= MAX_AIRPORT_DISTANCE_KM;
+  const source = isNextNearby && !findCityOf(airport.candidate)?.isMajor ? next : airport;
+  return { ...createImpliedStay(source, day), checkOutDay: airport.checkOutDay, mode: null, isImplied: true };
+}
+
 /** Chooses the stop that stands for a night near `anchor`: the hotel's own area, else a town, else the city around it. */
-function createStay(anchor: Visit, { day, visits, next }: Day): DraftStop {
-  const { checkOutDay } = anchor;
+function createStay(anchor: Visit, day: Day): DraftStop {
+  const visits = day.visits.filter(({ candidate }) => !isAirport(candidate));
   if (isAirport(anchor.candidate)) {
-    if (anchor.overnight === 'here') return { ...anchor, role: 'stay' };
-    const town = [...visits.slice(visits.indexOf(anchor) + 1), next].find(
-      (visit) =>
-        visit &&
-        !visit.isDayTrip &&
-        !isAirport(visit.candidate) &&
-        getSeparationKm(anchor.candidate, visit.candidate) <= MAX_AIRPORT_DISTANCE_KM,
-    );
-    const source = town && !(town.isDestination && town === next) && !findCityOf(anchor.candidate) ? town : anchor;
-    return { ...createImpliedStay(source, day), checkOutDay, mode: null, isImplied: true };
+    const town =
+      anchor.overnight === 'here'
+        ? undefined
+        : visits.find(({ candidate }) => isTown(candidate) && !(day.base && isLocal(candidate, day.base.candidate)));
+    return town ? createStay({ ...town, checkOutDay: anchor.checkOutDay }, day) : createAirportStay(anchor, day);
   }
-  const localVisits = visits.filter(({ candidate }) => isLocal(candidate, anchor.candidate) && !isAirport(candidate));
-  const hotels = localVisits.filter(({ overnight, candidate }) => overnight === 'here' && !hasKind(candidate, 'city'));
-  const towns = localVisits.filter(({ candidate }) => isTown(candidate));
-  const stay = hotels.at(-1) ?? (anchor.overnight && isTown(anchor.candidate) ? anchor : towns[0]);
-  if (!stay) return { ...createImpliedStay(anchor, day), mode: localVisits[0]!.mode };
-  return { ...stay, role: 'stay', checkOutDay, mode: stay.mode ?? towns.find(({ mode }) => mode)?.mode ?? null };
+  const localVisits = visits.filter(({ candidate }) => isLocal(candidate, anchor.candidate));
+  const stay =
+    localVisits.filter(({ overnight, candidate }) => overnight === 'here' && !hasKind(candidate, 'city')).at(-1) ??
+    (anchor.overnight && isTown(anchor.candidate) ? anchor : undefined) ??
+    localVisits.find(({ candidate }) => isTown(candidate)) ??
+    localVisits.find(({ candidate, isDestination }) => isDestination && hasKind(candidate, 'district')) ??
+    visits.find(
+      ({ candidate }) => isTown(candidate) && getSeparationKm(candidate, anchor.candidate) <= MIN_WAYPOINT_DISTANCE_KM,
+    );
+  const mode =
+    stay?.mode ??
+    localVisits[0]!.mode ??
+    localVisits.find(({ candidate, mode }) => mode && isTown(candidate))?.mode ??
+    null;
+  return { ...(stay ?? createImpliedStay(anchor, day.day)), role: 'stay', checkOutDay: anchor.checkOutDay, mode };
 }
 
 /** Orders a day that ends at a new base: what lies on the way, the stay, then what is seen from it. */
@@ -67,7 +91,8 @@ function listMoveStops(anchor: Visit, day: Day): DraftStop[] {
   function isOnTheWay(visit: Visit, index: number): boolean {
     const { candidate } = visit;
     if (isAirport(candidate)) return true;
-    if (isAtStay(visit)) return isTown(candidate) && visit.isDestination && index < day.visits.indexOf(anchor);
+    if (isAtStay(visit))
+      return (visit.isOrigin || (isTown(candidate) && visit.isDestination)) && index < day.visits.indexOf(anchor);
     if (visit.isDayTrip) return index < day.visits.indexOf(anchor) && !!base;
     if (index < arrivalIndex || visit.isOrigin || visit.isEnRoute) return true;
     return (
@@ -77,18 +102,27 @@ function listMoveStops(anchor: Visit, day: Day): DraftStop[] {
     );
   }
   const waypoints = new Set(day.visits.filter(isOnTheWay));
-  const others = day.visits.filter((visit) => !repeatsBase(visit, stay) && !(base && repeatsBase(visit, base)));
+  const others = day.visits.filter(
+    (visit) => !visit.isAirportCity && !repeatsBase(visit, stay) && !(base && repeatsBase(visit, base)),
+  );
   return [
     ...mergeRepeats(others.filter((visit) => waypoints.has(visit))).map(toVisitStop),
     stay,
-    ...mergeRepeats(others.filter((visit) => !waypoints.has(visit))).map(toVisitStop),
+    ...mergeRepeats(others.filter((visit) => !waypoints.has(visit))).map((visit) =>
+      toVisitStop(isAtStay(visit) && visit.mode === stay.mode ? { ...visit, mode: null } : visit),
+    ),
   ];
 }
 
 /** Returns the airport from which the traveller leaves Japan on `day`, if any. */
 function findDepartureAirport({ visits, base, isLast }: Day): Visit | undefined {
   const index = visits.map(({ candidate }) => isAirport(candidate)).lastIndexOf(true);
-  const continues = visits.slice(index + 1).some(({ isDestination, nights }) => isDestination || nights !== null);
+  const continues = visits
+    .slice(index + 1)
+    .some(
+      ({ isDestination, overnight, candidate }) =>
+        isDestination || (overnight !== null && !(base && isLocal(candidate, base.candidate))),
+    );
   return isLast && !continues && (base || index > 0) ? visits[index] : undefined;
 }
 
@@ -107,7 +141,9 @@ export function listDayStops(fullDay: Day): DraftStop[] {
 
   const airport = findDepartureAirport(day);
   if (airport) {
-    const others = newVisits.filter(({ candidate }) => candidate.target !== airport.candidate.target);
+    const others = newVisits.filter(
+      ({ candidate, isAirportCity }) => candidate.target !== airport.candidate.target && !isAirportCity,
+    );
     return [...others.map(toVisitStop), { ...airport, role: 'end' }];
   }
   const night = findNight(day);

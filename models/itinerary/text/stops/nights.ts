@@ -1,4 +1,4 @@
-import { getSeparationKm, hasKind, isAirport, isLocal } from '../geography';
+import { findCityOf, getSeparationKm, hasKind, isAirport, isLocal, isTown } from '../geography';
 import type { Day, Visit } from './types';
 
 /** Where a day ends. */
@@ -11,8 +11,9 @@ export interface Night {
 /** Within this distance, a place is usually seen from the base, and beyond the other one, usually not. */
 const SHORT_DAY_TRIP_KM = 60;
 const LONG_DAY_TRIP_KM = 150;
-/** An airport serves the bases within this distance. */
-export const MAX_AIRPORT_DISTANCE_KM = 100;
+
+/** Places this close to a day trip's destination are part of that day trip. */
+const SAME_OUTING_KM = 25;
 
 const SAME_BASE: Night = { visit: null, isAssumed: false };
 
@@ -27,46 +28,55 @@ function findStatedNight(visits: readonly Visit[]): Visit | undefined {
   return firmVisits.at(-1) ?? statedVisits.at(-1);
 }
 
-/** Guesses from the distances, where the next day is spent neither at `visit` nor at `base`. */
-function isLikelyMove(visit: Visit, base: Visit, next: Visit | undefined): boolean {
+/** Guesses for a day after which the traveller is neither near `visit` nor near `base`. */
+function guessNight(visit: Visit, base: Visit, next: Visit | undefined): Night {
   const distanceKm = getKm(base, visit);
-  if (distanceKm > LONG_DAY_TRIP_KM || (next && next.day > visit.day + 1)) return true;
-  const isTowardsNext = !next || getKm(visit, next) < getKm(base, next);
+  const isFollowedByGap = !!next && next.day > visit.day + 1;
+  if (visit.isDestination || distanceKm > LONG_DAY_TRIP_KM) return { visit, isAssumed: false };
+  // People make day trips from large cities, and tour on from small places.
+  const baseCity = findCityOf(base.candidate);
+  const isTouring = (baseCity?.kind !== 'city' || !baseCity.isMajor) && isTown(visit.candidate);
+  const isTowardsNext = !next || getKm(visit, next) < getKm(base, next) || hasKind(visit.candidate, 'resort');
+  const isMove = isTouring || (distanceKm > SHORT_DAY_TRIP_KM && (isTowardsNext || isFollowedByGap));
+  return { visit: isMove ? visit : null, isAssumed: distanceKm > SHORT_DAY_TRIP_KM ? !isTouring : isMove };
+}
+
+/** Returns the last of `visits` from which the next day is clearly nearer than from `base`. */
+function findVisitNearNext(visits: readonly Visit[], base: Visit, next: Visit): Visit | undefined {
+  const isInNextRegion = (visit: Visit) =>
+    getKm(visit, next) < SHORT_DAY_TRIP_KM && getKm(base, visit) > LONG_DAY_TRIP_KM;
   return (
-    visit.isDestination || (isTowardsNext && (distanceKm > SHORT_DAY_TRIP_KM || hasKind(visit.candidate, 'resort')))
+    visits.filter((visit) => isNear(visit, next) && !isNear(base, next)).at(-1) ?? visits.filter(isInNextRegion).at(-1)
+  );
+}
+
+/** Lists the places away from `base`. On a day with a day trip, only a stated move to somewhere else counts. */
+function listPossibleBases(visits: readonly Visit[], base: Visit): Visit[] {
+  const awayVisits = visits.filter((visit) => !isNear(visit, base));
+  const dayTrip = awayVisits.find(({ isDayTrip }) => isDayTrip);
+  if (!dayTrip) return awayVisits;
+  return awayVisits.filter(
+    (visit) => visit.isDestination && !visit.isDayTrip && getKm(visit, dayTrip) > SAME_OUTING_KM,
   );
 }
 
 function inferNight({ day, visits, next }: Day, base: Visit): Night {
-  const awayVisits = visits.filter((visit) => !isNear(visit, base));
-  const [last, lastAway] = [visits.at(-1)!, awayVisits.at(-1)];
-  if (!lastAway) return SAME_BASE;
-  const returnsToBase = last !== lastAway && (last.isDestination || last.overnight !== null);
-  const isDayTrip = awayVisits.some((visit) => visit.isDayTrip && (!lastAway.isDestination || isNear(visit, lastAway)));
-  if (returnsToBase || isDayTrip) return SAME_BASE;
+  const awayVisits = listPossibleBases(visits, base);
+  const lastAway = awayVisits.filter(({ isIncidental }) => !isIncidental).at(-1) ?? awayVisits.at(-1);
+  const last = visits.at(-1)!;
+  const endsNearBase = isNear(last, base);
+  if (!lastAway || (endsNearBase && (last.isDestination || last.overnight !== null))) return SAME_BASE;
 
   const isBaseBooked = day < (base.checkOutDay ?? 0);
-  const visitNearNext = next && awayVisits.filter((visit) => isNear(visit, next)).at(-1);
+  const visitNearNext = next && findVisitNearNext(awayVisits, base, next);
   if (visitNearNext && (!isBaseBooked || next.isOrigin)) return { visit: visitNearNext, isAssumed: false };
-  if (isBaseBooked) return SAME_BASE;
+  if (isBaseBooked || (endsNearBase && !lastAway.isDestination)) return SAME_BASE;
+  if (!next || !isNear(next, base) || isAirport(next.candidate)) return guessNight(lastAway, base, next);
 
-  if (next && isNear(next, base) && !isAirport(next.candidate)) {
-    if (next.isOrigin) return SAME_BASE;
-    const returnsLater =
-      next.isDestination ||
-      next.overnight !== null ||
-      (next.day > day + 1 && getKm(base, lastAway) > SHORT_DAY_TRIP_KM);
-    return returnsLater
-      ? { visit: lastAway, isAssumed: false }
-      : { visit: null, isAssumed: getKm(base, lastAway) > SHORT_DAY_TRIP_KM || lastAway.isDestination };
-  }
-  const isMove =
-    isLikelyMove(lastAway, base, next) &&
-    (last === lastAway || lastAway.isDestination || getKm(base, lastAway) > LONG_DAY_TRIP_KM);
-  const isClear = isMove
-    ? lastAway.isDestination || getKm(base, lastAway) > LONG_DAY_TRIP_KM
-    : hasKind(lastAway.candidate, 'sight');
-  return { visit: isMove ? lastAway : null, isAssumed: !isClear };
+  if (next.isOrigin) return SAME_BASE;
+  const isFar = getKm(base, lastAway) > SHORT_DAY_TRIP_KM;
+  const returnsLater = next.isDestination || (isFar && (next.overnight !== null || next.day > day + 1));
+  return returnsLater ? { visit: lastAway, isAssumed: false } : { visit: null, isAssumed: isFar };
 }
 
 /** Decides whether the traveller moves on during `day`, from what the text states or else from the days around it. */
@@ -74,7 +84,13 @@ export function findNight(day: Day): Night {
   const { visits, base } = day;
   const statedVisit = findStatedNight(visits);
   if (!base)
-    return { visit: statedVisit ?? visits.filter((visit) => !visit.isDayTrip).at(-1) ?? visits[0]!, isAssumed: false };
+    return {
+      visit:
+        statedVisit ??
+        visits.filter(({ isDayTrip, candidate }) => !isDayTrip && !isAirport(candidate)).at(-1) ??
+        visits.at(-1)!,
+      isAssumed: false,
+    };
   if (!statedVisit) return inferNight(day, base);
   if (!isNear(statedVisit, base) || statedVisit.checkOutDay !== null) return { visit: statedVisit, isAssumed: false };
   // The last hotel is often named in the morning, before a move.

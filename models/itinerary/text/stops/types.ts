@@ -11,8 +11,6 @@ export interface Visit extends ScheduledMention {
 export interface DraftStop extends Visit {
   role: StopRole;
   isRoleAssumed?: boolean;
-  /** True when `candidate` is not what the mention names, but follows from it. */
-  isImplied?: boolean;
 }
 
 /** A day that has visits, and what surrounds it. */

@@ -13,7 +13,7 @@ export const japanese: Vocabulary = {
     atSuffix: 'で, に, にて',
     arrival: '着, 到着, 入国',
     departure: '帰国, 帰宅, 帰る, 帰り, 帰路, 出国',
-    dayTrip: '日帰り, 往復, どこかで, 連泊, ホテルに戻, 帰りに',
+    dayTrip: '日帰り, 往復, 連泊, ホテルに戻',
     enRoute: '経由, 途中, 途中下車, 立ち寄, 寄って, 寄り道, 寄る',
     transferSuffix: '乗り換え, 乗換, 乗換え, 乗り継ぎ, 乗継',
     lodging: 'ホテル, ゲストハウス',
@@ -40,6 +40,7 @@ export const japanese: Vocabulary = {
     send: '発送, 送る',
     advice: 'メモ, 備考, 予算, 持ち物',
     abroad: 'ソウル, シンガポール, バンコク',
+    dayTripPrefix: 'どこかで, 帰りに',
   },
   columnHeaders: {
     day: '日程, 日目, 曜日',

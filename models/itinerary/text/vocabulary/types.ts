@@ -20,6 +20,8 @@ export type KeywordTag =
   | 'arrival'
   | 'departure'
   | 'dayTrip'
+  /** Unlike `dayTrip`, never describes the name before it. */
+  | 'dayTripPrefix'
   | 'enRoute'
   | 'transfer'
   | 'transferSuffix'
