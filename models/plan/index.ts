@@ -1,2 +1,2 @@
-export { estimateBestPlan, searchBestPlan } from './planner';
+export { searchBestPlan } from './planner';
 export { findAdvice, searchAdvice } from './searchAdvice';

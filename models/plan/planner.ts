@@ -17,9 +17,10 @@ import { solveProblem } from './search/solveProblem';
 
 /** The limits on the work for one trip, whatever its length. A search that reaches one is no longer exact. */
 const MAX_REROUTED_LEG_COUNT = 40;
+const MAX_COVERS_PER_ROUTE = { full: 20, quick: 6 };
 const STATE_BUDGET = 4000;
 
-const MAX_QUICK_SEARCH_COUNT = 8;
+const MAX_QUICK_SEARCH_COUNT = 4;
 
 export interface FoundPlan<Input extends LegDraft> {
   plan: EvaluatedPlan<Input>;
@@ -68,6 +69,7 @@ export function* createPlanner<Input extends LegDraft>(
 ): Task<Planner<Input>> {
   yield* warmUp();
   const trip = yield* prepareTrip(legs, terms);
+  const isLong = legs.length > MAX_REROUTED_LEG_COUNT;
   const dearestLegs = listDearestLegs(trip.legs);
   const boughtPurchases = terms.purchases.filter(({ isBought }) => isBought);
   const baseSegmentIds = trip.legs.map(({ baseRoute }) => baseRoute?.segmentId);
@@ -98,15 +100,24 @@ export function* createPlanner<Input extends LegDraft>(
 
   function buildFullProblem(allowsReroutes: boolean): Task<Problem> {
     const reroutedLegs = new Set(allowsReroutes ? dearestLegs : []);
-    return buildProblem(trip, { allowsReroutes, reroutedLegs, includesStopoverTickets: true });
+    return buildProblem(trip, {
+      allowsReroutes,
+      reroutedLegs,
+      includesStopoverTickets: true,
+      maxCoversPerRoute: MAX_COVERS_PER_ROUTE[isLong ? 'quick' : 'full'],
+    });
   }
 
   function buildQuickProblem(): Task<Problem> {
-    return buildProblem(trip, { allowsReroutes: false, reroutedLegs: new Set(), includesStopoverTickets: false });
+    return buildProblem(trip, {
+      allowsReroutes: false,
+      reroutedLegs: new Set(),
+      includesStopoverTickets: false,
+      maxCoversPerRoute: MAX_COVERS_PER_ROUTE.quick,
+    });
   }
 
-  const isQuick =
-    legs.length <= MAX_REROUTED_LEG_COUNT && dearestLegs.filter(needsRouteSearch).length <= MAX_QUICK_SEARCH_COUNT;
+  const isQuick = !isLong && dearestLegs.filter(needsRouteSearch).length <= MAX_QUICK_SEARCH_COUNT;
   return { evaluate, solve, buildFullProblem, buildQuickProblem, isQuick };
 }
 
@@ -118,13 +129,4 @@ export function* searchBestPlan<Input extends LegDraft>(
   const planner = yield* createPlanner(legs, terms);
   const problem = yield* planner.buildFullProblem(terms.preference !== 'keep_routes');
   return yield* planner.solve(problem, terms.preference);
-}
-
-/** Like `searchBestPlan` but several times as fast, because it tries no reroutes or new stopover tickets. */
-export function* estimateBestPlan<Input extends LegDraft>(
-  legs: readonly Input[],
-  terms: AdviceTerms,
-): Task<EvaluatedPlan<Input>> {
-  const planner = yield* createPlanner(legs, terms);
-  return (yield* planner.solve(yield* planner.buildQuickProblem(), terms.preference)).plan;
 }

@@ -21,6 +21,7 @@ export interface ProblemScope {
   /** The legs for which other routes are sought. */
   reroutedLegs: ReadonlySet<PlanLeg>;
   includesStopoverTickets: boolean;
+  maxCoversPerRoute: number;
 }
 
 /** Lists, by leg index, the passes that are bought or that would pay for themselves if they made their legs free. */
@@ -76,10 +77,12 @@ export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem
   const context: OptionContext = {
     party,
     registry,
+    maxCoversPerRoute: scope.maxCoversPerRoute,
     boughtEntitlements: shop.boughtWindows.map(({ product }) => getEntitlement(product)),
     listTicketChoices: (...args) => ticketSources.flatMap((source) => source.listChoices(...args)),
   };
 
+  let isComplete = !scope.allowsReroutes || legs.every((leg) => !leg.canReroute || scope.reroutedLegs.has(leg));
   const options: Option[][] = [];
   const savings: (Saving & { entitlement: Entitlement })[] = [];
   for (const leg of legs) {
@@ -90,6 +93,7 @@ export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem
       ? yield* listRouteOptions(leg, routes, [...passes, ...tickets], context)
       : listOwnFareOptions(leg, passes, context);
     options.push(result.options);
+    isComplete &&= result.isComplete;
     result.maxSavings.forEach((yen, entitlement) => savings.push({ entitlement, leg, yen }));
   }
 
@@ -100,12 +104,11 @@ export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem
     ...boughtTickets.flatMap((ticket) => ticket.listOffers()),
   ];
   yield;
-  const stopovers = yield* listStopoverOffers(listUsableJourneys(collector.journeys, options, offers), party);
-  const omitsReroutes = scope.allowsReroutes && legs.some((leg) => leg.canReroute && !scope.reroutedLegs.has(leg));
+  const stopovers = yield* listStopoverOffers(yield* listUsableJourneys(collector.journeys, options, offers), party);
   return {
     options,
     offers: [...offers, ...stopovers.offers],
     rights: registry.rights,
-    isComplete: stopovers.isComplete && !omitsReroutes,
+    isComplete: isComplete && stopovers.isComplete,
   };
 }

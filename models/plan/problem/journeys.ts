@@ -7,6 +7,7 @@ import { getTrack, type Track } from '@/models/tariff/stopovers/track';
 import { sumForParty } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
 import { memoizeByIdentity } from '@/utils/lazy';
+import type { Task } from '@/utils/task';
 
 import type { TicketChoice } from './legOptions';
 import type { RightRegistry } from './rights';
@@ -54,15 +55,18 @@ export function createJourneyCollector(party: Party, { getRight }: RightRegistry
 }
 
 /** Leaves out the journeys that exist only beside a pass or ticket that none of `offers` gives. */
-export function listUsableJourneys(
+export function* listUsableJourneys(
   journeys: readonly JrJourney[],
   options: readonly (readonly Option[])[],
   offers: readonly Offer[],
-): JrJourney[] {
+): Task<JrJourney[]> {
   const offeredRights = new Set(journeys.map(({ right }) => right));
   for (const { rights } of offers) for (const right of rights) offeredRights.add(right);
   const isUsable = ({ needs }: Option) => needs.every(({ rights }) => rights.some((right) => offeredRights.has(right)));
-  return journeys.filter(({ leg, right }) =>
-    options[leg.index]!.some((option) => option.needs.some(({ rights }) => rights[0] === right) && isUsable(option)),
-  );
+  const usableRights = new Set<Right>();
+  for (const legOptions of options) {
+    for (const { needs } of legOptions.filter(isUsable)) for (const { rights } of needs) usableRights.add(rights[0]!);
+    yield;
+  }
+  return journeys.filter(({ right }) => usableRights.has(right));
 }

@@ -4,11 +4,10 @@ import type { Fare } from '@/models/passes/fares';
 import type { Entitlement } from '@/models/passes/types';
 import { NO_USAGE } from '@/models/passes/usage';
 import { sumForParty } from '@/models/trips/party';
-import type { Party } from '@/models/trips/records';
 import type { Task } from '@/utils/task';
 
 import { getProductRightKey, type RightRegistry } from './rights';
-import { listRoutePayments, type SharedCover } from './routePayments';
+import { listRoutePayments, type PaymentContext, type SharedCover } from './routePayments';
 import type { CandidateRoute, PlanLeg } from './trip';
 import type { Need, Option } from './types';
 
@@ -18,10 +17,8 @@ export interface TicketChoice {
   yen: number;
 }
 
-export interface OptionContext {
-  party: Party;
+export interface OptionContext extends PaymentContext {
   registry: RightRegistry;
-  boughtEntitlements: readonly Entitlement[];
   listTicketChoices: (leg: PlanLeg, fare: Fare, datedRoute: DatedRoute) => readonly TicketChoice[];
 }
 
@@ -29,6 +26,7 @@ interface LegOptions {
   options: Option[];
   /** The most that each entitlement can save on the leg. */
   maxSavings: Map<Entitlement, number>;
+  isComplete: boolean;
 }
 
 function createNeed(
@@ -58,6 +56,7 @@ export function listOwnFareOptions(leg: PlanLeg, entitlements: Entitlement[], co
   return {
     options: [fullFare, { ...fullFare, yen: 0, needs: [need] }],
     maxSavings: new Map(entitlements.map((entitlement) => [entitlement, leg.singleFaresYen])),
+    isComplete: true,
   };
 }
 
@@ -68,12 +67,14 @@ export function* listRouteOptions(
   entitlements: readonly Entitlement[],
   context: OptionContext,
 ): Task<LegOptions> {
-  const { party, boughtEntitlements } = context;
+  const { party } = context;
+  let isComplete = true;
   const options: Option[] = [];
   const maxSavings = new Map<Entitlement, number>();
   for (const { segmentId, datedRoute, routeChange, effortYen } of routes) {
-    const payments = yield* listRoutePayments(datedRoute, entitlements, boughtEntitlements, party);
-    for (const { covers, owedYen, jrFares } of payments) {
+    const result = yield* listRoutePayments(datedRoute, entitlements, context);
+    isComplete &&= result.isComplete;
+    for (const { covers, owedYen, jrFares } of result.payments) {
       const needs = covers.map(({ cover }) =>
         createNeed(leg, cover, party.seatedInfants > 0 && coversReservedSeat(datedRoute, cover), context),
       );
@@ -100,9 +101,9 @@ export function* listRouteOptions(
           if (yen > (maxSavings.get(entitlement) ?? 0)) maxSavings.set(entitlement, yen);
         }
       }
+      yield;
     }
-    yield;
   }
   // Shares that the lower bounds raise for options with one need often suffice for those with several.
-  return { options: options.sort((first, second) => first.needs.length - second.needs.length), maxSavings };
+  return { options: options.sort((first, second) => first.needs.length - second.needs.length), maxSavings, isComplete };
 }

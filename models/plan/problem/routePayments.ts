@@ -1,5 +1,5 @@
 import { sharesIssuer } from '@/models/passes/catalog';
-import { type Combination, type Cover, listCombinations, listCovers } from '@/models/passes/covers';
+import { type Cover, listCombinations, listCovers } from '@/models/passes/covers';
 import type { DatedRoute } from '@/models/passes/datedRoute';
 import { type Fare, isJrBaseFare } from '@/models/passes/fares';
 import { listOwedFares } from '@/models/passes/owedFares';
@@ -9,6 +9,7 @@ import { sumRideTenthsKm } from '@/models/routing/rides';
 import { MIN_USE_TENTHS_KM } from '@/models/tariff/stopovers/uses';
 import { sumFares } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
+import { sumBy } from '@/utils/collections';
 import { memoizeByIdentity } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
@@ -24,6 +25,19 @@ export interface RoutePayment {
   owedYen: number;
   /** The owed fares that a stopover ticket can replace. */
   jrFares: readonly Fare[];
+}
+
+interface RoutePayments {
+  payments: readonly RoutePayment[];
+  /** False if the route has more than `maxCoversPerRoute` distinct covers. */
+  isComplete: boolean;
+}
+
+export interface PaymentContext {
+  party: Party;
+  boughtEntitlements: readonly Entitlement[];
+  /** The combinations of covers grow exponentially on a route across the whole country. */
+  maxCoversPerRoute: number;
 }
 
 function listSharedCovers(datedRoute: DatedRoute, entitlements: readonly Entitlement[]): SharedCover[] {
@@ -43,67 +57,63 @@ const canJoinTicket = memoizeByIdentity(
   (fare: Fare) => isJrBaseFare(fare) && sumRideTenthsKm(fare.rides) >= MIN_USE_TENTHS_KM,
 );
 
+function listWidestCovers(covers: readonly SharedCover[], maxCount: number): readonly SharedCover[] {
+  if (covers.length <= maxCount) return covers;
+  const getWidth = ({ levels }: Cover) => sumBy(levels, (level) => level);
+  return [...covers].sort((first, second) => getWidth(second) - getWidth(first)).slice(0, maxCount);
+}
+
 function* buildPayments(
   datedRoute: DatedRoute,
   entitlements: readonly Entitlement[],
-  boughtEntitlements: readonly Entitlement[],
-  party: Party,
-): Task<RoutePayment[]> {
+  { party, boughtEntitlements, maxCoversPerRoute }: PaymentContext,
+): Task<RoutePayments> {
   const canBeHeldTogether = (first: Entitlement, second: Entitlement) =>
     first !== second &&
     (!sharesIssuer(first, second) || (boughtEntitlements.includes(first) && boughtEntitlements.includes(second)));
-  const combinations = listCombinations(datedRoute, listSharedCovers(datedRoute, entitlements), (first, second) =>
+  const allCovers = listSharedCovers(datedRoute, entitlements);
+  const combinations = listCombinations(datedRoute, listWidestCovers(allCovers, maxCoversPerRoute), (first, second) =>
     first.entitlements.some((entitlement) =>
       second.entitlements.some((other) => canBeHeldTogether(entitlement, other)),
     ),
   );
-  yield;
 
-  // A combination is listed after each of its subsets.
-  const owedYenByCombination = new Map<Combination, number>();
-  function getYenWithout(covers: readonly SharedCover[], omitted: SharedCover): number {
-    const subset = combinations.find(
-      (other) =>
-        other.covers.length === covers.length - 1 &&
-        other.covers.every((cover) => cover !== omitted && covers.includes(cover)),
-    );
-    return owedYenByCombination.get(subset!) ?? Infinity;
-  }
-
+  const getKey = (covers: readonly SharedCover[]) => covers.map((cover) => allCovers.indexOf(cover)).join();
+  const owedYenByKey = new Map<string, number>();
   const payments: RoutePayment[] = [];
   for (const combination of combinations) {
+    yield;
     const fares = listOwedFares(datedRoute, combination);
     if (!fares) continue;
     const owedYen = sumFares(fares, party);
-    owedYenByCombination.set(combination, owedYen);
-    const covers = combination.covers.map((cover) => ({
-      cover,
-      savingYen: getYenWithout(combination.covers, cover) - owedYen,
-    }));
+    owedYenByKey.set(getKey(combination.covers), owedYen);
+    // A combination is listed after each of its subsets.
+    const covers = combination.covers.map((cover) => {
+      const yenWithout = owedYenByKey.get(getKey(combination.covers.filter((other) => other !== cover)));
+      return { cover, savingYen: (yenWithout ?? Infinity) - owedYen };
+    });
     if (covers.every(({ savingYen }) => savingYen > 0)) {
       payments.push({ covers, owedYen, jrFares: fares.filter(canJoinTicket) });
     }
-    yield;
   }
-  return payments;
+  return { payments, isComplete: allCovers.length <= maxCoversPerRoute };
 }
 
 /** The latest payments of each route, which serve again while an edit elsewhere leaves its arguments as they are. */
-const latestPayments = new WeakMap<DatedRoute, { key: string; payments: RoutePayment[] }>();
+const latestPayments = new WeakMap<DatedRoute, { key: string; result: RoutePayments }>();
 
 /** Lists the ways to pay for a route in which every cover saves something, single fares first. */
 export function* listRoutePayments(
   datedRoute: DatedRoute,
   entitlements: readonly Entitlement[],
-  boughtEntitlements: readonly Entitlement[],
-  party: Party,
-): Task<readonly RoutePayment[]> {
-  const { adults, children, infants, seatedInfants } = party;
-  const ids = [...entitlements, ...boughtEntitlements].map(({ id }) => id);
-  const key = `${adults} ${children} ${infants} ${seatedInfants} ${ids}`;
+  context: PaymentContext,
+): Task<RoutePayments> {
+  const { adults, children, infants, seatedInfants } = context.party;
+  const ids = [entitlements, context.boughtEntitlements].map((list) => list.map(({ id }) => id));
+  const key = [adults, children, infants, seatedInfants, context.maxCoversPerRoute, ...ids].join(' ');
   const latest = latestPayments.get(datedRoute);
-  if (latest?.key === key) return latest.payments;
-  const payments = yield* buildPayments(datedRoute, entitlements, boughtEntitlements, party);
-  latestPayments.set(datedRoute, { key, payments });
-  return payments;
+  if (latest?.key === key) return latest.result;
+  const result = yield* buildPayments(datedRoute, entitlements, context);
+  latestPayments.set(datedRoute, { key, result });
+  return result;
 }

@@ -1,3 +1,5 @@
+import { addOnRevisions, jrTables } from '@/models/content/loader/tariffs';
+import { findRevisionInForce } from '@/models/content/revisions';
 import { getPurchaseEffortYen } from '@/models/plan/costs';
 import { getTravellerAmount } from '@/models/tariff/childFares';
 import type { Chain } from '@/models/tariff/stopovers/chain';
@@ -51,6 +53,15 @@ function quoteChain(chain: Chain, date: IsoDate): Quote | null {
   };
 }
 
+const FARE_REVISIONS = [...jrTables.flatMap(({ revisions }) => revisions), ...addOnRevisions].map(({ validFrom }) => ({
+  validFrom,
+}));
+
+/** Returns the first day with the same long-distance fares as `date`, so that a quote outlasts a change of date. */
+function findFareRevisionDate(date: IsoDate): IsoDate {
+  return findRevisionInForce(FARE_REVISIONS, date)?.validFrom ?? date;
+}
+
 const getQuoter = memoizeByIdentity((chain: Chain) => memoizeByValue((date: IsoDate) => quoteChain(chain, date)));
 
 /** Returns null for rides that no segment id describes, such as those that end where the train only changes crew. */
@@ -63,7 +74,7 @@ const findStoredId = memoizeByIdentity(({ rides }: Track) => {
 function createOffer({ chain, journeys }: TicketCandidate, party: Party): Offer | null {
   const firstLeg = journeys[0]!.leg;
   const dayCount = journeys.at(-1)!.leg.day - firstLeg.day + 1;
-  const quote = mayBeValid(chain, dayCount) && getQuoter(chain)(firstLeg.leg.date);
+  const quote = mayBeValid(chain, dayCount) && getQuoter(chain)(findFareRevisionDate(firstLeg.leg.date));
   if (!quote || dayCount > quote.validDayCount) return null;
 
   let sideFaresYen = 0;
@@ -105,7 +116,7 @@ function* listContinuations(journeys: readonly JrJourney[]) {
     for (const later of laterJourneys.slice(0, maxLaterCount)) {
       const successor = findSuccessor(journey, later);
       if (successor) successors.push(successor);
-      if (successor?.bridge) yield;
+      yield;
     }
     continuations.set(journey, createContinuation(journey, successors, continuations));
     yield;

@@ -86,17 +86,17 @@ export function* solveProblem(problem: Problem, preference: Preference, maxState
   }
 
   const visitedKeys = legs.map(() => new Set<string>());
-  let isOptimal = true;
+  let lastFullLegIndex = -1;
   queue.push({ previous: null, option: null, offerIndex: null, legIndex: 0, cost: 0, state: [] }, 0);
   // Every state has an option without needs, so the queue lasts until a node is past the last leg.
   for (;;) {
+    yield;
     const node = queue.pop()!;
     const keys = visitedKeys[node.legIndex];
-    if (!keys) return buildSolution(node, isOptimal);
-    if (keys.size >= maxStatesPerLeg) {
-      isOptimal = false;
-      continue;
-    }
+    if (!keys) return buildSolution(node, lastFullLegIndex < 0);
+    if (keys.size >= maxStatesPerLeg) lastFullLegIndex = Math.max(lastFullLegIndex, node.legIndex);
+    // No path can get past a leg that is full.
+    if (node.legIndex <= lastFullLegIndex) continue;
     if (node.option) node.state = advanceState(node.state, node.legIndex - 1);
     if (node.offerIndex !== null) {
       queuePurchase(node.previous!, node.offerIndex + 1);
@@ -107,6 +107,5 @@ export function* solveProblem(problem: Problem, preference: Preference, maxState
     keys.add(key);
     queuePurchase(node, 0);
     queueOptions(node);
-    yield;
   }
 }

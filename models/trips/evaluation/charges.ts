@@ -44,14 +44,18 @@ function getChargePayment(fare: Fare, { route, spans }: DatedRoute, payment: Leg
   return { kind: 'ic', adultIcYen: fare.adult.icYen, partyIcYen: sumForParty(fare, party, 'icYen'), acceptsBankCard };
 }
 
-/** Returns the charge for each fare that `payment` leaves to pay. */
-export function describeCharges(datedRoute: DatedRoute, payment: LegPayment, party: Party): Map<Fare, Charge> {
-  const fares = payment.fares.flatMap((fare) => {
-    const ticket = payment.tickets.find(({ replacedFare }) => replacedFare === fare);
+export function listChargedFares({ fares, tickets }: LegPayment): readonly Fare[] {
+  if (tickets.length === 0) return fares;
+  return fares.flatMap((fare) => {
+    const ticket = tickets.find(({ replacedFare }) => replacedFare === fare);
     return ticket ? listSideFares(ticket) : fare;
   });
+}
+
+/** Returns the charge for each fare that `payment` leaves to pay. */
+export function describeCharges(datedRoute: DatedRoute, payment: LegPayment, party: Party): Map<Fare, Charge> {
   return new Map(
-    fares.map((fare) => {
+    listChargedFares(payment).map((fare) => {
       const { kind, label, rides, firstRideIndex } = fare;
       const charge = {
         ...getFarePrice(fare, party),

@@ -3,9 +3,10 @@ import { compareRoutes, getAdultSegment } from '@/models/trips/legRoutes';
 import type { LegDraft, OwnFareJourney, Party, RouteJourney } from '@/models/trips/records';
 import { getRequired, minBy, sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
+import { createLazyGetter } from '@/utils/lazy';
 import { isInWindow } from '@/utils/tripDates';
 
-import { describeCharges } from './charges';
+import { describeCharges, listChargedFares } from './charges';
 import type { LegPayment } from './legPayments';
 import { rankRefusal } from './refusals';
 import { listRideParts, type PlanPurchases } from './rideParts';
@@ -62,42 +63,56 @@ function describeReroute({ ridden, own }: LegRoutes): Reroute | null {
   return { ownSegment: getAdultSegment(own), ...compareRoutes(own.route, ridden.route) };
 }
 
-function describeRouteLeg<Input extends LegDraft>(
-  leg: Input & RouteJourney,
-  routes: LegRoutes,
-  { legIndex, payment, purchases: planPurchases, party }: LegContext,
-): EvaluatedRouteLeg<Input> {
-  const datedRoute = routes.ridden;
-  const segment = getAdultSegment(datedRoute);
+function describePayment(datedRoute: DatedRoute, { legIndex, payment, purchases: planPurchases, party }: LegContext) {
   const chargesByFare = describeCharges(datedRoute, payment, party);
   const charges = [...chargesByFare.values()];
   const parts = listRideParts({ legIndex, datedRoute, payment, chargesByFare, purchases: planPurchases });
-  const purchases = [
-    ...new Set(parts.flatMap(({ baseFare }) => (baseFare.kind === 'purchase' ? baseFare.purchase : []))),
-  ];
-  const adultOwedYen = sumBy(charges, ({ adultYen }) => adultYen);
-  const cover = {
-    date: leg.date,
-    purchases,
-    extraYen: charges.every(({ kind }) => kind === 'tax') ? 0 : adultOwedYen,
-    refusals: parts.flatMap((part) => part.refusals),
-  };
+  const payers = parts.flatMap(({ baseFare }) => (baseFare.kind === 'purchase' ? baseFare.purchase : []));
+  const purchases = [...new Set(payers)];
+  const extraYen = charges.every(({ kind }) => kind === 'tax') ? 0 : sumBy(charges, ({ adultYen }) => adultYen);
+  const cover = { date: datedRoute.date, purchases, extraYen, refusals: parts.flatMap((part) => part.refusals) };
   const isWalk = parts.length === 0;
   const paymentChip: LegChip = isWalk
-    ? { kind: 'walk', minutes: segment.route.minutes }
-    : { kind: segment.payment.kind };
+    ? { kind: 'walk', minutes: datedRoute.route.minutes }
+    : { kind: getAdultSegment(datedRoute).payment.kind };
   return {
-    kind: 'route',
-    leg,
-    segment,
-    reroute: describeReroute(routes),
     parts,
     charges,
     purchases,
-    owedYen: payment.owedYen,
-    adultOwedYen,
     chips: isWalk ? [paymentChip] : [paymentChip, ...listPassChips(cover, planPurchases)],
     planChips: purchases.length > 0 ? listPurchaseChips(cover) : [paymentChip],
+  };
+}
+
+function describeRouteLeg<Input extends LegDraft>(
+  leg: Input & RouteJourney,
+  routes: LegRoutes,
+  context: LegContext,
+): EvaluatedRouteLeg<Input> {
+  // Lazy, because most plans are compared by their totals and never shown leg by leg.
+  const getDetails = createLazyGetter(() => describePayment(routes.ridden, context));
+  return {
+    kind: 'route',
+    leg,
+    segment: getAdultSegment(routes.ridden),
+    reroute: describeReroute(routes),
+    owedYen: context.payment.owedYen,
+    adultOwedYen: sumBy(listChargedFares(context.payment), ({ adult }) => adult.yen),
+    get parts() {
+      return getDetails().parts;
+    },
+    get charges() {
+      return getDetails().charges;
+    },
+    get purchases() {
+      return getDetails().purchases;
+    },
+    get chips() {
+      return getDetails().chips;
+    },
+    get planChips() {
+      return getDetails().planChips;
+    },
   };
 }
 

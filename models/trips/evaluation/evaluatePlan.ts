@@ -1,19 +1,21 @@
 import { NO_USAGE } from '@/models/passes/usage';
 import { listDistinctReasons } from '@/models/tariff/estimates';
 import { findDatedRoute } from '@/models/trips/legRoutes';
+import { getFarePrice } from '@/models/trips/party';
 import { getPurchaseKey } from '@/models/trips/purchaseKey';
 import type { LegDraft, Purchase, RouteJourney } from '@/models/trips/records';
 import { sumBy } from '@/utils/collections';
 import { countDaysBetween } from '@/utils/dates';
 import { runTask, type Task } from '@/utils/task';
 
+import { listChargedFares } from './charges';
 import { describeLeg, type LegRoutes } from './describeLeg';
 import { describePurchase } from './describePurchases';
 import { type EvaluationContext, type Holding, resolvePurchase } from './holdings';
 import type { HeldPass } from './refusals';
 import type { PlanPurchases } from './rideParts';
 import { type Settlement, settleLegs } from './settlement';
-import type { EvaluatedLeg, EvaluatedPlan, InvalidPurchase, PlanTerms, ValidPurchase } from './types';
+import type { EvaluatedLeg, EvaluatedPlan, InvalidPurchase, PlanTerms, Uncertainty, ValidPurchase } from './types';
 
 export interface PlanInput<Input extends LegDraft> extends EvaluationContext<Input> {
   purchases: readonly Purchase[];
@@ -50,13 +52,11 @@ function summarizePlan<Input extends LegDraft>(
   legs: readonly EvaluatedLeg<Input>[],
   purchases: ValidPurchase[],
   invalidPurchases: readonly InvalidPurchase[],
+  estimatedCharges: readonly Uncertainty[],
 ): EvaluatedPlan<Input> {
   const getFirstUse = ({ legIndexes }: ValidPurchase) => legIndexes[0] ?? legs.length;
   purchases.sort((a, b) => countDaysBetween(b.firstDate, a.firstDate) || getFirstUse(a) - getFirstUse(b));
-  const prices = [
-    ...purchases.map(({ price }) => price),
-    ...legs.flatMap((leg) => (leg.kind === 'route' ? leg.charges : [])),
-  ];
+  const prices = [...purchases.map(({ price }) => price), ...estimatedCharges];
   const purchasesYen = sumBy(purchases, ({ price }) => price.partyYen);
   const owedYen = sumBy(legs, (leg) => leg.owedYen);
   return {
@@ -102,7 +102,11 @@ export function* evaluateInSteps<Input extends LegDraft>(input: PlanInput<Input>
     legs.push(describeLeg(leg, legRoutes[legIndex] ?? null, context));
     yield;
   }
-  return summarizePlan(legs, [...purchases.byHolding.values()], invalidPurchases);
+  const estimatedCharges = settlement.payments
+    .flatMap(listChargedFares)
+    .filter(({ estimateReasons }) => estimateReasons.length > 0)
+    .map((fare) => getFarePrice(fare, input.terms));
+  return summarizePlan(legs, [...purchases.byHolding.values()], invalidPurchases, estimatedCharges);
 }
 
 export function listPlannedSegmentIds(legs: readonly LegDraft[]): (string | undefined)[] {

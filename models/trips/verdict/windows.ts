@@ -40,7 +40,7 @@ export function* listBestWindows(singleFares: EvaluatedPlan, terms: VerdictTerms
   const savings = covered.legs.map((leg, index) => ({
     date: leg.leg.date,
     yen: singleFares.legs[index]!.owedYen - leg.owedYen,
-    hasReservedSeat: hasReservedSeatOnPass(leg),
+    hasReservedSeat: terms.seatedInfants > 0 && hasReservedSeatOnPass(leg),
   }));
 
   function judgeWindow(passDays: PassDays, firstDate: IsoDate): Fix {
