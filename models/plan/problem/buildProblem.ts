@@ -76,6 +76,7 @@ export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem
   const ticketSources = scope.includesStopoverTickets ? [collector, ...boughtTickets] : boughtTickets;
   const context: OptionContext = {
     party,
+    drafts: legs.map(({ leg }) => leg),
     registry,
     maxCoversPerRoute: scope.maxCoversPerRoute,
     boughtEntitlements: shop.boughtWindows.map(({ product }) => getEntitlement(product)),

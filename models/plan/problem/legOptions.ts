@@ -3,7 +3,9 @@ import type { DatedRoute } from '@/models/passes/datedRoute';
 import type { Fare } from '@/models/passes/fares';
 import type { Entitlement } from '@/models/passes/types';
 import { NO_USAGE } from '@/models/passes/usage';
+import { canBuyInTime } from '@/models/trips/machinePasses';
 import { sumForParty } from '@/models/trips/party';
+import type { LegDraft } from '@/models/trips/records';
 import type { Task } from '@/utils/task';
 
 import { getProductRightKey, type RightRegistry } from './rights';
@@ -18,6 +20,7 @@ export interface TicketChoice {
 }
 
 export interface OptionContext extends PaymentContext {
+  drafts: readonly LegDraft[];
   registry: RightRegistry;
   listTicketChoices: (leg: PlanLeg, fare: Fare, datedRoute: DatedRoute) => readonly TicketChoice[];
 }
@@ -67,12 +70,16 @@ export function* listRouteOptions(
   entitlements: readonly Entitlement[],
   context: OptionContext,
 ): Task<LegOptions> {
-  const { party } = context;
+  const { party, boughtEntitlements, drafts } = context;
   let isComplete = true;
   const options: Option[] = [];
   const maxSavings = new Map<Entitlement, number>();
   for (const { segmentId, datedRoute, routeChange, effortYen } of routes) {
-    const result = yield* listRoutePayments(datedRoute, entitlements, context);
+    const inHand = entitlements.filter(
+      (entitlement) =>
+        boughtEntitlements.includes(entitlement) || canBuyInTime(entitlement, datedRoute, drafts, leg.index),
+    );
+    const result = yield* listRoutePayments(datedRoute, inHand, context);
     isComplete &&= result.isComplete;
     for (const { covers, owedYen, jrFares } of result.payments) {
       const needs = covers.map(({ cover }) =>

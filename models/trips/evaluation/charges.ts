@@ -2,14 +2,10 @@ import { getStation } from '@/models/content/network';
 import { COVER_LEVELS } from '@/models/passes/coverage';
 import type { DatedRoute } from '@/models/passes/datedRoute';
 import type { Fare } from '@/models/passes/fares';
-import type { Route } from '@/models/routing/types';
-import { listJourneys } from '@/models/tariff/journeys';
-import { getPayment } from '@/models/tariff/payment';
-import { groupRides } from '@/models/tariff/rideGroups';
+import { listGateToGateGroups } from '@/models/trips/gateGroups';
 import { getFarePrice, sumForParty } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
 import { listSideFares } from '@/models/trips/stopoverFares';
-import { memoizeByIdentity } from '@/utils/lazy';
 
 import type { LegPayment } from './legPayments';
 import type { Charge, ChargePayment, PaperReason } from './types';
@@ -17,16 +13,6 @@ import type { Charge, ChargePayment, PaperReason } from './types';
 export function includesRide({ rides, firstRideIndex }: Pick<Fare, 'rides' | 'firstRideIndex'>, rideIndex: number) {
   return rideIndex >= firstRideIndex && rideIndex < firstRideIndex + rides.length;
 }
-
-/** Partitions a route into the rides between an entry gate and an exit gate. A through train passes no gate. */
-const listGateToGateGroups = memoizeByIdentity(({ rides }: Route) => {
-  const journeys = listJourneys(rides);
-  return groupRides(
-    rides,
-    ({ lastRide }, ride) =>
-      ride.isThrough || journeys.some((journey) => journey.rides.includes(lastRide) && journey.rides.includes(ride)),
-  ).map((group) => ({ ...group, payment: getPayment(group.rides) }));
-});
 
 function getChargePayment(fare: Fare, { route, spans }: DatedRoute, payment: LegPayment, party: Party): ChargePayment {
   const requirePaper = (reason: PaperReason): ChargePayment => ({ kind: 'paper', reason });

@@ -5,6 +5,7 @@ import { isThroughTrain } from '@/models/passes/passCovers';
 import type { Span } from '@/models/passes/spans';
 import type { Pass } from '@/models/passes/types';
 import type { Usage } from '@/models/passes/usage';
+import { bypassesMachines } from '@/models/trips/machinePasses';
 import { isInWindow } from '@/utils/tripDates';
 
 import type { EvaluatedProduct, Refusal, RefusalReason } from './types';
@@ -35,16 +36,18 @@ export const rankRefusal = ({ reason }: Refusal) => REFUSAL_REASONS.indexOf(reas
 
 function findReason(
   { pass, purchase, firstLegIndex, usage }: HeldPass,
-  { route, seats, date }: DatedRoute,
+  datedRoute: DatedRoute,
   spans: readonly Span[],
   legIndex: number,
 ): RefusalReason | null {
+  const { route, seats, date } = datedRoute;
   const { rideIndex, startIndex } = spans[0]!;
   const ride = route.rides[rideIndex]!;
   const validity = spans.find(({ validities }) => validities.has(pass))?.validities.get(pass);
   if (!isInWindow(purchase, date)) return validity ? 'outside_days' : null;
   if (!validity) return includesOperator(pass, ride.sections[startIndex]!) ? 'outside_area' : 'other_operator';
-  if (legIndex < firstLegIndex) return 'not_collected';
+  const isStillToBuy = !purchase.stored.isBought && legIndex < (purchase.legIndexes[0] ?? Infinity);
+  if (legIndex < firstLegIndex || (isStillToBuy && bypassesMachines(pass, datedRoute))) return 'not_collected';
   if (validity === 'through_train' && !isThroughTrain(route, rideIndex)) return 'excluded_train';
 
   const surchargeRefusal = findSurchargeRefusal(pass, ride.service, seats[rideIndex]!);

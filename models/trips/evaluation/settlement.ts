@@ -1,5 +1,7 @@
+import { getEntitlement } from '@/models/passes/catalog';
 import type { DatedRoute } from '@/models/passes/datedRoute';
 import { getUsageKey } from '@/models/passes/usage';
+import { canBuyInTime } from '@/models/trips/machinePasses';
 import type { Party } from '@/models/trips/records';
 import { minBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
@@ -60,7 +62,7 @@ function createPaymentLister(
   legIndex: number,
   datedRoute: DatedRoute | null,
   holdings: readonly Holding[],
-  { legs, terms }: EvaluationContext,
+  { legs, terms, isHypothetical }: EvaluationContext,
 ): (wallet: Wallet) => LegPayment[] {
   const leg = legs[legIndex]!;
   const validHoldings = holdings.filter((holding) => isInWindow(holding, leg.date));
@@ -70,7 +72,11 @@ function createPaymentLister(
   if (leg.kind === 'own_fare') return () => listOwnFarePayments(leg, products, terms);
   if (!datedRoute) return () => [createUncoveredPayment(0)];
 
-  const productPayments = listProductPayments(datedRoute, products, terms);
+  const productsInHand = products.filter(
+    ({ stored, product }) =>
+      stored.isBought || isHypothetical || canBuyInTime(getEntitlement(product), datedRoute, legs, legIndex),
+  );
+  const productPayments = listProductPayments(datedRoute, productsInHand, terms);
   const tickets = validHoldings.filter((holding) => holding.kind === 'stopover_ticket');
   return (wallet) => {
     let payments = productPayments;

@@ -73,6 +73,11 @@ describe('collection', () => {
     expect([purchase.problem, purchase.collection.kind]).toEqual(['not_collectable', 'off_trip']);
   });
 
+  test('a day ticket from a machine is not used before the traveller has been in its area', () => {
+    const plan = evaluate(['1 maihama>tokyo', '1 tokyo>maihama'], [buildPurchase('tokunai')]);
+    expect([plan.purchases[0].legIndexes, listReasons(plan.legs[0])]).toEqual([[1], ['not_collected']]);
+  });
+
   test('the Shikoku pass is not collected at Okayama', () => {
     const plan = evaluate(['1 okayama>matsuyama shiokaze', '2 matsuyama>takamatsu'], [buildPurchase('shikoku-3')]);
     expect(plan.purchases[0].legIndexes).toEqual([1]);
@@ -174,6 +179,12 @@ describe('a stopover ticket', () => {
   ])('after an edit to %s', (_name, legTexts, expectedYen) => {
     expect(listOwedYen(evaluate(legTexts, [buildStopoverPurchase(WESTBOUND)]))).toEqual(expectedYen);
   });
+});
+
+test('many stopover tickets over the same track are each used as they were bought', () => {
+  const journeys = Array.from({ length: 8 }, () => ['1 tokyo>kyoto hikari', '1 kyoto>hiroshima hikari+sakura']);
+  const purchases = journeys.map((legTexts) => buildStopoverPurchase(legTexts));
+  expect(evaluate(journeys.flat(), purchases).totalYen).toBe(8 * (11880 + 5490 + 4700));
 });
 
 describe('a stored plan', () => {
