@@ -23,7 +23,7 @@ function formatGroupTitle(kind: ProductGroup['kind']): string {
     case 'private':
       return t`Other railways and buses`;
     case 'visitor_ticket':
-      return t`Visitor tickets`;
+      return t`One-way and return tickets`;
   }
 }
 

@@ -54,6 +54,10 @@ export function describeRefusalReason(reason: RefusalReason): string {
       return i18n._('The pass’s free seat reservations are used on other rides.');
     case 'round_trip_used':
       return i18n._('The pass includes this stretch only once each way.');
+    case 'travel_days_used':
+      return i18n._('The pass’s travel days are used on other days.');
+    case 'pass_through_only':
+      return i18n._('On this railway, the pass is valid only for a ride that connects two JR lines.');
     case 'no_saving':
       return i18n._('An ordinary ticket costs no more than the pass’s extra charge here.');
   }

@@ -10,6 +10,8 @@ export function formatProductVariant(product: Product): string {
   }
   const { days, hours, dayType } = product;
   if (dayType) return dayType === 'weekday' ? i18n._('one weekday') : i18n._('one weekend day or holiday');
+  const { maxTravelDays } = product.family;
+  if (maxTravelDays) return i18n._('any {maxTravelDays} of {days} days', { maxTravelDays, days });
   if (hours) return i18n._('{hours} hours', { hours });
   return i18n._('{days, plural, one {# day} other {# days}}', { days });
 }

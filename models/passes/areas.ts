@@ -1,80 +1,112 @@
 import { listLineSections } from '@/models/content/lineSections';
 import { sharedAreaRecords } from '@/models/content/loader/products';
 import { getNetwork } from '@/models/content/network';
-import type { AreaRecord, StretchRecord } from '@/models/content/schemas/products';
-import type { Section } from '@/models/content/types';
-import { getRequired, indexById } from '@/utils/collections';
+import type { AreaRecord, PassThroughRecord, StretchRecord } from '@/models/content/schemas/products';
+import type { Line, Section } from '@/models/content/types';
+import { getRequired, groupBy, indexById } from '@/utils/collections';
 import { memoizeByIdentity } from '@/utils/lazy';
 
 import type { Pass } from './types';
 
+/** Each function gives the same result for both directions of a section. */
 interface Area {
-  /** Holds for both directions of a section. */
+  /** False on a pass-through. */
   includes: (section: Section) => boolean;
-  /** The operators of the area's lines. */
-  operatorIds: readonly string[];
+  findPassThrough: (section: Section) => PassThroughRecord | undefined;
+  /** The operators that it includes whole. */
+  operatorIds: ReadonlySet<string>;
+  /** The lines that it names, whole or in part. */
+  namedLineIds: readonly string[];
 }
 
-/** How a pass holds on a section: always, only on a through train, or once in that direction. */
-export type Validity = 'unlimited' | 'through_train' | 'outbound' | 'inbound';
+/** How a pass holds on a section: always, only on a through train or a pass-through, or once in that direction. */
+export type Validity = 'unlimited' | 'through_train' | 'pass_through' | 'outbound' | 'inbound';
+
+type Stretch = StretchRecord | PassThroughRecord;
 
 const SHARED_AREAS = indexById(sharedAreaRecords);
 
 const getLine = (lineId: string) => getRequired(getNetwork().lines, lineId);
 
-function listOutboundSections({ lineId, stationIds }: StretchRecord): Section[] {
-  return listLineSections(getLine(lineId), stationIds[0], stationIds[1]);
+/** Maps each section of a stretch to its direction. Outbound is from the first of its stations to the last. */
+const getDirections = memoizeByIdentity(({ lineId, stationIds }: Stretch) => {
+  const [line, firstId, lastId] = [getLine(lineId), stationIds[0]!, stationIds.at(-1)!];
+  const directions = new Map<Section, 'outbound' | 'inbound'>();
+  for (const section of listLineSections(line, firstId, lastId)) directions.set(section, 'outbound');
+  for (const section of listLineSections(line, lastId, firstId)) directions.set(section, 'inbound');
+  return directions;
+});
+
+/** Returns a function that finds the one of `stretches` that contains a section. */
+function createStretchFinder<Item extends Stretch>(stretches: readonly Item[]) {
+  const stretchesByLineId = groupBy(stretches, ({ lineId }) => lineId);
+  return (section: Section) =>
+    stretchesByLineId.get(section.line.id)?.find((stretch) => getDirections(stretch).has(section));
 }
 
-function listInboundSections({ lineId, stationIds }: StretchRecord): Section[] {
-  return listLineSections(getLine(lineId), stationIds[1], stationIds[0]);
+/** Lists `record` and every shared area that it includes, directly or not. */
+function listAreaRecords(record: AreaRecord): AreaRecord[] {
+  return [record, ...(record.areaIds ?? []).flatMap((areaId) => listAreaRecords(getRequired(SHARED_AREAS, areaId)))];
 }
 
-function collectSections(stretches: readonly StretchRecord[]): Set<Section> {
-  return new Set([...stretches.flatMap(listOutboundSections), ...stretches.flatMap(listInboundSections)]);
-}
-
-export const getArea: (record: AreaRecord) => Area = memoizeByIdentity((record) => {
-  const { areaIds = [], operatorIds = [], lineIds = [], stretches = [], except = [] } = record;
-  const sharedAreas = areaIds.map((areaId) => getArea(getRequired(SHARED_AREAS, areaId)));
-  const operators = new Set(operatorIds.map((operatorId) => getRequired(getNetwork().operators, operatorId)));
-  const lines = new Set(lineIds.map(getLine));
-  const sections = collectSections(stretches);
-  const exceptedSections = collectSections(except);
+export const getArea = memoizeByIdentity((record: AreaRecord): Area => {
+  const records = listAreaRecords(record);
+  const operatorIds = new Set(records.flatMap((part) => part.operatorIds ?? []));
+  const lineIds = new Set(records.flatMap((part) => part.lineIds ?? []));
+  const stretches = records.flatMap((part) => part.stretches ?? []);
+  const passThroughs = records.flatMap((part) => part.passThroughs ?? []);
+  const findStretch = createStretchFinder(stretches);
+  const findException = createStretchFinder(record.except ?? []);
   return {
     includes: (section) =>
-      (operators.has(section.operator) ||
-        lines.has(section.line) ||
-        sections.has(section) ||
-        sharedAreas.some((area) => area.includes(section))) &&
-      !exceptedSections.has(section),
-    operatorIds: [
-      ...operatorIds,
-      ...[...lineIds, ...stretches.map(({ lineId }) => lineId)].map((lineId) => getLine(lineId).operatorId),
-      ...sharedAreas.flatMap((area) => area.operatorIds),
-    ],
+      (operatorIds.has(section.operator.id) || lineIds.has(section.line.id) || findStretch(section) !== undefined) &&
+      findException(section) === undefined,
+    findPassThrough: createStretchFinder(passThroughs),
+    operatorIds,
+    namedLineIds: [...lineIds, ...[...stretches, ...passThroughs].map(({ lineId }) => lineId)],
   };
 });
 
+const getNamedLineIds = memoizeByIdentity(
+  ({ area, throughTrainArea, roundTrip = [] }: Pass): ReadonlySet<string> =>
+    new Set([
+      ...getArea(area).namedLineIds,
+      ...(throughTrainArea ? getArea(throughTrainArea).namedLineIds : []),
+      ...roundTrip.map(({ lineId }) => lineId),
+    ]),
+);
+
+const listOperatorIds = memoizeByIdentity((line: Line) => [
+  ...new Set(line.forwardSections.map(({ operator }) => operator.id)),
+]);
+
+/** False if `pass` holds on no section of `line`. */
+export function mayHoldOnLine(pass: Pass, line: Line): boolean {
+  const { operatorIds } = getArea(pass.area);
+  return getNamedLineIds(pass).has(line.id) || listOperatorIds(line).some((id) => operatorIds.has(id));
+}
+
 /** Returns a function that says how `pass` holds on a section, or undefined outside its area. */
-export const getValidityLookup = memoizeByIdentity(({ area, throughTrainArea, roundTrip = [] }: Pass) => {
-  const unlimited = getArea(area);
-  const throughTrainOnly = throughTrainArea && getArea(throughTrainArea);
-  const directions = new Map<Section, Validity>([
-    ...roundTrip.flatMap(listOutboundSections).map((section) => [section, 'outbound'] as const),
-    ...roundTrip.flatMap(listInboundSections).map((section) => [section, 'inbound'] as const),
-  ]);
+export const getValidityLookup = memoizeByIdentity((pass: Pass) => {
+  const area = getArea(pass.area);
+  const throughTrainArea = pass.throughTrainArea && getArea(pass.throughTrainArea);
+  const findRoundTripStretch = createStretchFinder(pass.roundTrip ?? []);
+  const namedLineIds = getNamedLineIds(pass);
   return (section: Section): Validity | undefined => {
-    if (unlimited.includes(section)) return 'unlimited';
-    return throughTrainOnly?.includes(section) ? 'through_train' : directions.get(section);
+    if (!namedLineIds.has(section.line.id) && !area.operatorIds.has(section.operator.id)) return undefined;
+    if (area.includes(section)) return 'unlimited';
+    if (area.findPassThrough(section)) return 'pass_through';
+    if (throughTrainArea?.includes(section)) return 'through_train';
+    const roundTripStretch = findRoundTripStretch(section);
+    return roundTripStretch && getDirections(roundTripStretch).get(section);
   };
 });
 
 /** True if `pass` holds on some line of the operator of `section`. The six JR railways count as one. */
 export function includesOperator(pass: Pass, { operator }: Section): boolean {
-  const roundTripOperatorIds = (pass.roundTrip ?? []).map(({ lineId }) => getLine(lineId).operatorId);
+  const lineOperatorIds = [...getNamedLineIds(pass)].map((lineId) => getLine(lineId).operatorId);
   const isJr = (operatorId: string) => getRequired(getNetwork().operators, operatorId).group === 'jr';
-  return [...getArea(pass.area).operatorIds, ...roundTripOperatorIds].some(
+  return [...getArea(pass.area).operatorIds, ...lineOperatorIds].some(
     (operatorId) => operatorId === operator.id || (isJr(operatorId) && isJr(operator.id)),
   );
 }

@@ -25,7 +25,7 @@ const CHARGE_RULES: readonly ChargeRule[] = [
     price: priceSurcharges,
   },
   { name: 'nozomi', isOwed: (level) => level === COVER_LEVELS.allButNozomiTicket, price: priceNozomiTicket },
-  { name: 'tax', isOwed: () => true, price: priceTaxes },
+  { name: 'tax', isOwed: (level) => level < COVER_LEVELS.fullWithTax, price: priceTaxes },
 ];
 
 const getRunCache = memoizeByIdentity((_datedRoute: DatedRoute) => new Map<string, Fare[] | null>());

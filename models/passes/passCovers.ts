@@ -1,9 +1,11 @@
 import type { Route } from '@/models/routing/types';
 import { groupRides } from '@/models/tariff/rideGroups';
 
+import { getArea } from './areas';
 import { COVER_LEVELS, getServiceLevel } from './coverage';
 import type { Cover } from './covers';
 import type { DatedRoute } from './datedRoute';
+import type { Span } from './spans';
 import type { Pass } from './types';
 import { DIRECTION_USAGES, NO_USAGE } from './usage';
 
@@ -11,19 +13,34 @@ export function isThroughTrain({ rides }: Route, rideIndex: number): boolean {
   return rides[rideIndex]!.isThrough || (rides[rideIndex + 1]?.isThrough ?? false);
 }
 
+/** True if the ride of `span`, which lies on a pass-through of `pass`, meets its conditions. */
+export function isPassThroughRide({ rides }: Route, { rideIndex, startIndex }: Span, pass: Pass): boolean {
+  const { sections, fromStationId, toStationId } = rides[rideIndex]!;
+  const passThrough = getArea(pass.area).findPassThrough(sections[startIndex]!);
+  if (!passThrough?.stationIds.includes(fromStationId) || !passThrough.stationIds.includes(toStationId)) return false;
+  const { onwardLineIds } = passThrough;
+  const adjacentSections = [rides[rideIndex - 1]?.sections.at(-1), rides[rideIndex + 1]?.sections[0]];
+  return !onwardLineIds || adjacentSections.some((section) => section && onwardLineIds.includes(section.line.id));
+}
+
 /** Returns the cover with unlimited reservations, using one `direction` of the pass's round trip or neither. */
-function createCover({ route, spans, seats }: DatedRoute, pass: Pass, direction?: 'outbound' | 'inbound'): Cover {
-  const levels = spans.map(({ rideIndex, validities }) => {
+function createCover(datedRoute: DatedRoute, pass: Pass, direction?: 'outbound' | 'inbound'): Cover {
+  const { route, spans, seats, date } = datedRoute;
+  const levels = spans.map((span) => {
+    const { rideIndex, validities } = span;
     const validity = validities.get(pass);
     if (!validity) return COVER_LEVELS.none;
-    const ride = route.rides[rideIndex]!;
     const isValid =
       validity === 'unlimited' ||
       validity === direction ||
-      (validity === 'through_train' && isThroughTrain(route, rideIndex));
-    return isValid ? getServiceLevel(pass, ride.service, seats[rideIndex]!) : COVER_LEVELS.none;
+      (validity === 'through_train' && isThroughTrain(route, rideIndex)) ||
+      (validity === 'pass_through' && isPassThroughRide(route, span, pass));
+    if (!isValid) return COVER_LEVELS.none;
+    return getServiceLevel(pass, route.rides[rideIndex]!.service, seats[rideIndex]!, validity);
   });
-  return { entitlement: pass, levels, usage: direction ? DIRECTION_USAGES[direction] : NO_USAGE, reservations: [] };
+  const rideUsage = direction ? DIRECTION_USAGES[direction] : NO_USAGE;
+  const usage = pass.maxTravelDays ? { ...rideUsage, travelDates: [date] } : rideUsage;
+  return { entitlement: pass, levels, usage, reservations: [] };
 }
 
 /** Lists each choice of the trains of `cover` that take a free reservation, with the others paid for. */

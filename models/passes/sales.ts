@@ -1,10 +1,10 @@
 import { findRevisionInForce } from '@/models/content/revisions';
 import type { PriceRecord } from '@/models/content/schemas/products';
-import { isWeekendOrHoliday } from '@/models/tariff/holidays';
+import { isInYearlyPeriod, isWeekendOrHoliday } from '@/models/tariff/holidays';
 import { groupBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 
-import type { Product } from './types';
+import type { PassProduct, Product } from './types';
 
 /** Lists each seller's price row in force on `date`, the cheapest first. Empty if `product` is not on sale yet. */
 export function listPricesInForce(product: Product, date: IsoDate): PriceRecord[] {
@@ -14,11 +14,16 @@ export function listPricesInForce(product: Product, date: IsoDate): PriceRecord[
     .sort((first, second) => first.adultYen - second.adultYen);
 }
 
+function matchesDayType({ dayType, extraMonthDays }: PassProduct, date: IsoDate): boolean {
+  if (!dayType || extraMonthDays?.includes(date.slice(5))) return true;
+  return isWeekendOrHoliday(date) === (dayType === 'weekend_or_holiday');
+}
+
 export function canStartOn(product: Product, date: IsoDate): boolean {
-  if (product.soldUntil && date > product.soldUntil) return false;
+  if (product.isSaleUnconfirmed || (product.soldUntil && date > product.soldUntil)) return false;
+  if (product.startSeason && !isInYearlyPeriod(product.startSeason, date)) return false;
   if (product.prices.every(({ validFrom }) => validFrom > date)) return false;
-  const dayType = product.kind === 'pass' ? product.dayType : undefined;
-  return !dayType || isWeekendOrHoliday(date) === (dayType === 'weekend_or_holiday');
+  return product.kind !== 'pass' || matchesDayType(product, date);
 }
 
 /** A product that asks only for a foreign passport is sold to foreign residents too. */

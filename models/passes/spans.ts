@@ -1,10 +1,10 @@
 import { getStation } from '@/models/content/network';
-import type { Section } from '@/models/content/types';
+import type { Line, Section } from '@/models/content/types';
 import { sliceRide } from '@/models/routing/rides';
 import type { Ride, Route } from '@/models/routing/types';
 import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 
-import { getValidityLookup, type Validity } from './areas';
+import { getValidityLookup, mayHoldOnLine, type Validity } from './areas';
 import { PASSES } from './catalog';
 import type { Pass } from './types';
 
@@ -22,10 +22,11 @@ export interface Span {
 /** Bounded by the bundled areas. */
 const validitiesByKey = new Map<string, Validities>();
 
-function internValidities(getValidity: (pass: Pass) => Validity | undefined): Validities {
+/** `passes` are in the order of `PASSES`. */
+function internValidities(passes: Iterable<Pass>, getValidity: (pass: Pass) => Validity | undefined): Validities {
   const validities = new Map<Pass, Validity>();
   let key = '';
-  for (const pass of PASSES) {
+  for (const pass of passes) {
     const validity = getValidity(pass);
     if (!validity) continue;
     validities.set(pass, validity);
@@ -35,14 +36,16 @@ function internValidities(getValidity: (pass: Pass) => Validity | undefined): Va
   return validitiesByKey.get(key)!;
 }
 
+const listPassesOnLine = memoizeByIdentity((line: Line) => PASSES.filter((pass) => mayHoldOnLine(pass, line)));
+
 const getValidities = memoizeByIdentity((section: Section) =>
-  internValidities((pass) => getValidityLookup(pass)(section)),
+  internValidities(listPassesOnLine(section.line), (pass) => getValidityLookup(pass)(section)),
 );
 
 function intersectValidities(first: Validities, second: Validities): Validities {
   if (first === second) return first;
-  return internValidities((pass) => {
-    if (!first.has(pass) || !second.has(pass)) return undefined;
+  return internValidities(first.keys(), (pass) => {
+    if (!second.has(pass)) return undefined;
     return first.get(pass) === 'unlimited' ? second.get(pass) : first.get(pass);
   });
 }
@@ -80,5 +83,5 @@ export const listPassesAt = memoizeByValue((stationId: string): readonly Pass[] 
   const sections = getStation(stationId)
     .lines.flatMap((line) => line.forwardSections)
     .filter(({ fromStationId, toStationId }) => fromStationId === stationId || toStationId === stationId);
-  return PASSES.filter((pass) => sections.some((section) => getValidities(section).has(pass)));
+  return [...new Set(sections.flatMap((section) => [...getValidities(section).keys()]))];
 });

@@ -2,6 +2,7 @@ import { visitorTicketRecords } from '@/models/content/loader/products';
 import type { TicketEndRecord } from '@/models/content/schemas/products';
 import type { Ride, Route } from '@/models/routing/types';
 import { getCityZone } from '@/models/tariff/jr/cityZones';
+import { findRideLink } from '@/models/tariff/links';
 
 import { getArea } from './areas';
 import { listProducts } from './catalog';
@@ -11,8 +12,9 @@ import type { DatedRoute } from './datedRoute';
 import type { TicketProduct, VisitorTicket } from './types';
 import { DIRECTION_USAGES } from './usage';
 
-function isTicketTrain({ trainIds }: VisitorTicket, { service }: Ride): boolean {
-  return service.trainId !== null && trainIds.includes(service.trainId);
+/** False for a ride that `ticket` can pay for only as a connection. */
+function isMainRide({ trainIds }: VisitorTicket, { service }: Ride): boolean {
+  return !trainIds || (service.trainId !== null && trainIds.includes(service.trainId));
 }
 
 function isInArea({ area }: VisitorTicket, { sections }: Ride): boolean {
@@ -24,23 +26,26 @@ function isAtEnd(end: TicketEndRecord | undefined, stationId: string): boolean {
   return ('cityZoneId' in end ? getCityZone(end.cityZoneId) : end).stationIds.includes(stationId);
 }
 
-/** Lists the indexes of the first ride on a train of `ticket` and of the rides that connect with it inside the gates. */
+/** Lists the indexes of the first main ride of `ticket` and of the rides that connect with it inside the gates. */
 function listAllowedRideIndexes({ route: { rides }, seats }: DatedRoute, ticket: VisitorTicket): number[] {
   const isAllowed = rides.map(
     (ride, index) =>
-      (isTicketTrain(ticket, ride) ? seats[index] !== 'green' : !ride.service.hasSurcharge) && isInArea(ticket, ride),
+      (isMainRide(ticket, ride) ? seats[index] !== 'green' : !ride.service.hasSurcharge) && isInArea(ticket, ride),
   );
-  const trainIndex = rides.findIndex((ride, index) => isAllowed[index] && isTicketTrain(ticket, ride));
-  if (trainIndex < 0) return [];
+  const mainIndex = rides.findIndex((ride, index) => isAllowed[index] && isMainRide(ticket, ride));
+  if (mainIndex < 0) return [];
   const connectsToNext = (index: number) =>
     isAllowed[index] && isAllowed[index + 1] && rides[index]!.toStationId === rides[index + 1]!.fromStationId;
-  const indexes = [trainIndex];
+  const indexes = [mainIndex];
   while (connectsToNext(indexes[0]! - 1)) indexes.unshift(indexes[0]! - 1);
   while (connectsToNext(indexes.at(-1)!)) indexes.push(indexes.at(-1)! + 1);
   return indexes;
 }
 
-/** A visitor ticket pays for whole rides only: the longest run of them from one of its ends to the other. */
+/**
+ * A visitor ticket pays for whole rides only: the longest run of them from one of its ends to the other. Its main rides
+ * must join the two ends themselves, so a connection can neither make a detour nor double back.
+ */
 export function listTicketCovers(datedRoute: DatedRoute, product: TicketProduct): Cover[] {
   const { rides } = datedRoute.route;
   const { from, to, isRoundTrip, family } = product;
@@ -52,7 +57,9 @@ export function listTicketCovers(datedRoute: DatedRoute, product: TicketProduct)
     const firstIndex = indexes.find((index) => isAtEnd(start, rides[index]!.fromStationId));
     const lastIndex = indexes.filter((index) => isAtEnd(end, rides[index]!.toStationId)).at(-1);
     if (firstIndex === undefined || lastIndex === undefined) return [];
-    if (!rides.slice(firstIndex, lastIndex + 1).some((ride) => isTicketTrain(family, ride))) return [];
+    const mainRides = rides.slice(firstIndex, lastIndex + 1).filter((ride) => isMainRide(family, ride));
+    if (mainRides.length === 0) return [];
+    if (!isAtEnd(start, mainRides[0]!.fromStationId) || !isAtEnd(end, mainRides.at(-1)!.toStationId)) return [];
     const levels = datedRoute.spans.map(({ rideIndex }) =>
       firstIndex <= rideIndex && rideIndex <= lastIndex ? COVER_LEVELS.full : COVER_LEVELS.none,
     );
@@ -60,11 +67,13 @@ export function listTicketCovers(datedRoute: DatedRoute, product: TicketProduct)
   });
 }
 
-/** Lists the products of the visitor tickets whose trains one of `routes` rides. */
+/** Lists the products of the visitor tickets of which one of `routes` has a main ride. */
 export function listTicketProducts(routes: readonly Route[]): TicketProduct[] {
-  const rides = routes.flatMap((route) => route.rides).filter((ride) => ride.service.hasSurcharge);
+  const rides = routes
+    .flatMap((route) => route.rides)
+    .filter((ride) => ride.service.hasSurcharge || findRideLink(ride));
   return visitorTicketRecords
-    .filter((ticket) => rides.some((ride) => isTicketTrain(ticket, ride) && isInArea(ticket, ride)))
+    .filter((ticket) => rides.some((ride) => isMainRide(ticket, ride) && isInArea(ticket, ride)))
     .flatMap(listProducts)
     .filter((product) => product.kind === 'visitor_ticket');
 }

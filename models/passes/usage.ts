@@ -1,32 +1,48 @@
+import type { IsoDate } from '@/utils/dates';
+
 import { isPass } from './catalog';
 import type { Entitlement } from './types';
 
-/** Counts of what a product limits. The one ride of a one-way ticket counts as outbound. */
+/** What has been used of a product's limits. The one ride of a one-way ticket counts as outbound. */
 export interface Usage {
   reservations: number;
   outboundRides: number;
   inboundRides: number;
+  /** Distinct. Recorded only for a pass with `maxTravelDays`. */
+  travelDates: readonly IsoDate[];
 }
 
-export const NO_USAGE: Usage = { reservations: 0, outboundRides: 0, inboundRides: 0 };
+export const NO_USAGE: Usage = { reservations: 0, outboundRides: 0, inboundRides: 0, travelDates: [] };
 
 export const DIRECTION_USAGES = {
   outbound: { ...NO_USAGE, outboundRides: 1 },
   inbound: { ...NO_USAGE, inboundRides: 1 },
 };
 
+/** The holder of a pass may forgo its outbound ride, but the holder of a return ticket may not. */
+function isAllowed(entitlement: Entitlement, { reservations, outboundRides, inboundRides, travelDates }: Usage) {
+  if (outboundRides > 1 || inboundRides > 1) return false;
+  if (!isPass(entitlement)) return inboundRides <= outboundRides;
+  return (
+    reservations <= (entitlement.reservations?.limit ?? Infinity) &&
+    travelDates.length <= (entitlement.maxTravelDays ?? Infinity)
+  );
+}
+
 /** Returns the usage of one purchase after `added`, or null if `entitlement` does not allow it. */
 export function addUsage(entitlement: Entitlement, used: Usage, added: Usage): Usage | null {
   if (added === NO_USAGE) return used;
-  const reservations = used.reservations + added.reservations;
-  const outboundRides = used.outboundRides + added.outboundRides;
-  const inboundRides = used.inboundRides + added.inboundRides;
-  const isAllowed = isPass(entitlement)
-    ? reservations <= (entitlement.reservations?.limit ?? Infinity)
-    : inboundRides <= outboundRides;
-  return isAllowed && outboundRides <= 1 && inboundRides <= 1 ? { reservations, outboundRides, inboundRides } : null;
+  if (added.outboundRides > 0 && used.inboundRides > 0) return null;
+  const usage = {
+    reservations: used.reservations + added.reservations,
+    outboundRides: used.outboundRides + added.outboundRides,
+    inboundRides: used.inboundRides + added.inboundRides,
+    travelDates: used.travelDates.concat(added.travelDates.filter((date) => !used.travelDates.includes(date))),
+  };
+  return isAllowed(entitlement, usage) ? usage : null;
 }
 
 export function getUsageKey(usage: Usage): string {
-  return usage === NO_USAGE ? '' : `${usage.reservations} ${usage.outboundRides} ${usage.inboundRides}`;
+  if (usage === NO_USAGE) return '';
+  return `${usage.reservations} ${usage.outboundRides} ${usage.inboundRides} ${usage.travelDates}`;
 }

@@ -3,10 +3,10 @@ import * as v from 'valibot';
 import { idSchema, isoDateSchema, periodSchema, provenanceSchema } from './common';
 import { tariffRevisionSchema } from './fares';
 
-const monthDaySchema = v.pipe(v.string(), v.regex(/^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/));
+export const monthDaySchema = v.pipe(v.string(), v.regex(/^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/));
 
 /** The first and last day of a yearly period, inclusive, as `MM-DD`. It may run over the end of the year. */
-const yearlyPeriodSchema = v.strictTuple([monthDaySchema, monthDaySchema]);
+export const yearlyPeriodSchema = v.strictTuple([monthDaySchema, monthDaySchema]);
 export type YearlyPeriod = v.InferOutput<typeof yearlyPeriodSchema>;
 
 /** The days on which trains fill up. */

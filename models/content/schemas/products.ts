@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { SEATS } from '@/constants/tripOptions';
 
+import { monthDaySchema, yearlyPeriodSchema } from './calendars';
 import {
   contentTextSchema,
   idListSchema,
@@ -16,6 +17,15 @@ import {
 const stretchSchema = v.strictObject({ lineId: idSchema, stationIds: idPairSchema });
 export type StretchRecord = v.InferOutput<typeof stretchSchema>;
 
+/** Another company's track, free only for a ride that starts and ends at two of `stationIds`, which are in line order. */
+const passThroughSchema = v.strictObject({
+  lineId: idSchema,
+  stationIds: v.pipe(idListSchema, v.minLength(2)),
+  /** Present when the ride must also connect with one of these lines. */
+  onwardLineIds: v.optional(idListSchema),
+});
+export type PassThroughRecord = v.InferOutput<typeof passThroughSchema>;
+
 /** A set of line sections: the union of the first four fields, minus `except`. */
 const areaSchema = v.strictObject({
   /** The ids of shared areas under assets/content/passAreas. */
@@ -25,10 +35,11 @@ const areaSchema = v.strictObject({
   lineIds: v.optional(idListSchema),
   stretches: v.optional(v.array(stretchSchema)),
   except: v.optional(v.array(stretchSchema)),
+  passThroughs: v.optional(v.array(passThroughSchema)),
 });
 export type AreaRecord = v.InferOutput<typeof areaSchema>;
 
-const sharedAreaSchema = v.strictObject({ id: idSchema, ...areaSchema.entries });
+const sharedAreaSchema = v.strictObject({ id: idSchema, ...v.omit(areaSchema, ['except']).entries });
 export type SharedAreaRecord = v.InferOutput<typeof sharedAreaSchema>;
 
 const priceSchema = v.strictObject({
@@ -54,6 +65,10 @@ const productEntries = {
   days: positiveIntegerSchema,
   /** The last day on which it can start. */
   soldUntil: v.optional(isoDateSchema),
+  /** The days of each year on which a seasonal product can start. */
+  startSeason: v.optional(yearlyPeriodSchema),
+  /** Present when it may have been withdrawn. A traveller can hold it, but no plan buys it. */
+  isSaleUnconfirmed: v.optional(v.literal(true)),
   prices: v.pipe(v.array(priceSchema), v.nonEmpty()),
 };
 
@@ -68,7 +83,7 @@ const deliverySchema = v.variant('kind', [
     /** Present when the issuer says that no other station hands it over. */
     isComplete: v.optional(v.literal(true)),
   }),
-  /** Paper, on the day and at the boarding station: sold by a ticket machine, or exchanged at a counter. */
+  /** Paper, on the day and where the ride starts. `machine` includes a ticket window or driver; `counter` takes a voucher. */
   v.strictObject({ kind: v.picklist(['machine', 'counter']) }),
   /** On the phone: a QR code for the gate's reader, or a screen to show to staff. */
   v.strictObject({ kind: v.picklist(['qr', 'screen']) }),
@@ -92,6 +107,8 @@ const passProductSchema = v.strictObject({
   hours: v.optional(positiveIntegerSchema),
   /** Absent when the product can start on any day. */
   dayType: v.optional(v.picklist(['weekday', 'weekend_or_holiday'])),
+  /** Days of each year on which it can start whatever its `dayType`. */
+  extraMonthDays: v.optional(v.array(monthDaySchema)),
 });
 export type PassProductRecord = v.InferOutput<typeof passProductSchema>;
 
@@ -105,6 +122,10 @@ const passSchema = v.strictObject({
   throughTrainArea: v.optional(areaSchema),
   /** Track that can be ridden once in each direction, listed in the outbound direction. */
   roundTrip: v.optional(v.array(stretchSchema)),
+  /** Present when it pays the Miyajima visitor tax on its ferry. */
+  includesVisitorTax: v.optional(v.literal(true)),
+  /** Present when it can be used on only so many of a product's `days`, which need not be consecutive. */
+  maxTravelDays: v.optional(positiveIntegerSchema),
   /** Trains on which the pass pays nothing. */
   excludedTrainIds: v.optional(idListSchema),
   /** On any other train or seat in its area, the pass pays the base fare only. */
@@ -114,6 +135,8 @@ const passSchema = v.strictObject({
     /** Absent when every train is included. */
     onlyTrainIds: v.optional(idListSchema),
     exceptTrainIds: v.optional(idListSchema),
+    /** Present when the inbound ride of `roundTrip` includes no surcharge. */
+    isOutboundOnly: v.optional(v.literal(true)),
     /** Trains that need the pass holders' Nozomi and Mizuho ticket. */
     nozomiTicketTrainIds: v.optional(idListSchema),
   }),
@@ -152,8 +175,11 @@ export type TicketProductRecord = v.InferOutput<typeof ticketProductSchema>;
 
 const visitorTicketSchema = v.strictObject({
   ...salesEntries,
-  /** It pays for ordinary seats on these trains, and for connections without a surcharge inside `area`. */
-  trainIds: idListSchema,
+  /**
+   * It pays for ordinary seats on these trains, and for connections without a surcharge inside `area`. Absent on a
+   * ticket for the bus, boat or ropeway that `area` names.
+   */
+  trainIds: v.optional(idListSchema),
   area: areaSchema,
   products: v.pipe(v.array(ticketProductSchema), v.nonEmpty()),
 });

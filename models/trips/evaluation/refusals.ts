@@ -1,10 +1,10 @@
 import { includesOperator } from '@/models/passes/areas';
 import { findSurchargeRefusal } from '@/models/passes/coverage';
 import type { DatedRoute } from '@/models/passes/datedRoute';
-import { isThroughTrain } from '@/models/passes/passCovers';
+import { isPassThroughRide, isThroughTrain } from '@/models/passes/passCovers';
 import type { Span } from '@/models/passes/spans';
 import type { Pass } from '@/models/passes/types';
-import type { Usage } from '@/models/passes/usage';
+import { addUsage, DIRECTION_USAGES, type Usage } from '@/models/passes/usage';
 import { bypassesMachines } from '@/models/trips/machinePasses';
 import { isInWindow } from '@/utils/tripDates';
 
@@ -25,6 +25,8 @@ const REFUSAL_REASONS: readonly RefusalReason[] = [
   'seat_class',
   'reservations_used',
   'round_trip_used',
+  'travel_days_used',
+  'pass_through_only',
   'not_collected',
   'no_saving',
   'outside_days',
@@ -43,17 +45,21 @@ function findReason(
   const { route, seats, date } = datedRoute;
   const { rideIndex, startIndex } = spans[0]!;
   const ride = route.rides[rideIndex]!;
-  const validity = spans.find(({ validities }) => validities.has(pass))?.validities.get(pass);
+  const validSpan = spans.find(({ validities }) => validities.has(pass));
+  const validity = validSpan?.validities.get(pass);
   if (!isInWindow(purchase, date)) return validity ? 'outside_days' : null;
-  if (!validity) return includesOperator(pass, ride.sections[startIndex]!) ? 'outside_area' : 'other_operator';
+  if (!validSpan) return includesOperator(pass, ride.sections[startIndex]!) ? 'outside_area' : 'other_operator';
   const isStillToBuy = !purchase.stored.isBought && legIndex < (purchase.legIndexes[0] ?? Infinity);
   if (legIndex < firstLegIndex || (isStillToBuy && bypassesMachines(pass, datedRoute))) return 'not_collected';
   if (validity === 'through_train' && !isThroughTrain(route, rideIndex)) return 'excluded_train';
+  if (validity === 'pass_through' && !isPassThroughRide(route, validSpan, pass)) return 'pass_through_only';
+  if (usage.travelDates.length === pass.maxTravelDays && !usage.travelDates.includes(date)) return 'travel_days_used';
 
-  const surchargeRefusal = findSurchargeRefusal(pass, ride.service, seats[rideIndex]!);
+  const surchargeRefusal = findSurchargeRefusal(pass, ride.service, seats[rideIndex]!, validity);
   const paysOnLeg = purchase.legIndexes.includes(legIndex);
-  const usedRideCount = { outbound: usage.outboundRides, inbound: usage.inboundRides, unlimited: 0, through_train: 0 };
-  if (usedRideCount[validity] > 0 && !(paysOnLeg && surchargeRefusal)) return 'round_trip_used';
+  const isRoundTripUsed =
+    (validity === 'outbound' || validity === 'inbound') && !addUsage(pass, usage, DIRECTION_USAGES[validity]);
+  if (isRoundTripUsed && !(paysOnLeg && surchargeRefusal)) return 'round_trip_used';
   if (surchargeRefusal) return surchargeRefusal;
   const hasNoReservation = seats[rideIndex] === 'reserved' && usage.reservations === pass.reservations?.limit;
   return hasNoReservation ? 'reservations_used' : 'no_saving';

@@ -83,6 +83,9 @@ export type RefusalReason =
   | 'seat_class'
   | 'reservations_used'
   | 'round_trip_used'
+  | 'travel_days_used'
+  /** The pass holds on this company's track only for a ride between set stations. */
+  | 'pass_through_only'
   /** The pass is valid here, but the leg costs no more without it. */
   | 'no_saving';
 

@@ -3,8 +3,8 @@ import { visitorTicketRecords } from '@/models/content/loader/products';
 import { findStation, getNetwork } from '@/models/content/network';
 import { listSourceGroups } from '@/models/content/sources';
 import { getArea, getValidityLookup } from '@/models/passes/areas';
-import { listProductGroups, PASSES, PRODUCTS } from '@/models/passes/catalog';
-import { haveSalesOpened, listPricesInForce } from '@/models/passes/sales';
+import { findProduct, listProductGroups, PASSES, PRODUCTS } from '@/models/passes/catalog';
+import { canStartOn, haveSalesOpened, listPricesInForce } from '@/models/passes/sales';
 import { getPatterns } from '@/models/routing/patterns';
 import { getCityZone } from '@/models/tariff/jr/cityZones';
 import releasedProductIds from '@/test/fixtures/product-ids.json';
@@ -77,6 +77,26 @@ test('every collection station and end of a ticket exists', () => {
     ...ends.flatMap((end) => end.stationIds ?? getCityZone(end.cityZoneId).stationIds),
   ];
   expect(stationIds.filter((stationId) => !findStation(stationId))).toEqual([]);
+});
+
+test.each([
+  ['alpine-takayama-matsumoto', '2027-04-14', false],
+  ['alpine-takayama-matsumoto', '2027-04-15', true],
+  ['alpine-takayama-matsumoto', '2027-11-06', true],
+  ['alpine-takayama-matsumoto', '2027-11-07', false],
+  ['snow-monkey', '2026-12-04', false],
+  ['snow-monkey', '2026-12-05', true],
+  ['snow-monkey', '2027-04-01', false],
+  ['kansai-railway-lite-2', '2027-03-30', true],
+  ['kansai-railway-lite-2', '2027-04-01', false],
+  ['sapporo-donichika', '2027-12-28', false],
+  ['sapporo-donichika', '2027-12-29', true],
+  ['sapporo-donichika', '2027-03-06', true],
+  ['nagoya-donichi-eco', '2027-03-08', true],
+  ['nagoya-donichi-eco', '2027-03-09', false],
+  ['kamakura-tegata', '2027-03-05', false],
+])('a new %s can start on %s: %s', (productId, date, expected) => {
+  expect(canStartOn(findProduct(productId), date)).toBe(expected);
 });
 
 test.each([

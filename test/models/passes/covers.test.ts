@@ -7,7 +7,9 @@ import { createDatedRoute } from '@/models/passes/datedRoute';
 import { getNationalPassFilter } from '@/models/passes/nationalPass';
 import { buildRoute } from '@/models/routing/routes';
 
-const { none, baseFare, full } = COVER_LEVELS;
+const { none, baseFare, full, fullWithTax } = COVER_LEVELS;
+
+const NEX_TO_TOKYO = 'narita-express narita-airport-terminal-1>tokyo';
 
 function parseRoute(routeText) {
   const boardings = routeText.split(', ').map((trainText) => {
@@ -48,6 +50,10 @@ describe('a pass', () => {
     ['hokkaido', 'hayabusa shin-aomori>shin-hakodate-hokuto', 'reserved', [none]],
     ['tokunai', 'local.jr-keiyo tokyo>maihama', 'reserved', [full, none]],
     ['osaka-eco', 'local.osaka-chuo bentencho>yumeshima', 'reserved', [full, none]],
+    ['koyasan-namba', 'koya namba-nankai>gokurakubashi', 'reserved', [baseFare]],
+    ['koyasan-namba-express', 'koya namba-nankai>gokurakubashi', 'reserved', [full]],
+    ['koyasan-namba-express', 'koya gokurakubashi>namba-nankai', 'reserved', [baseFare]],
+    ['hiroden-ferry', 'local.ferry-matsudai miyajimaguchi-pier>miyajima-pier', 'reserved', [fullWithTax]],
   ])('%s on %s, %s', (passId, trainText, seat, expectedLevels) => {
     expect(listLevelRuns(passId, trainText, seat)).toEqual(expectedLevels);
   });
@@ -56,6 +62,28 @@ describe('a pass', () => {
     const { forwardSections } = getNetwork().lines.get('shinkansen-tokaido');
     const passes = PASSES.filter((pass) => forwardSections.some(getValidityLookup(pass)));
     expect(passes.map(({ scope }) => scope)).toEqual(['national', 'national']);
+  });
+});
+
+describe('the national pass on another company’s track', () => {
+  test.each([
+    ['local.aoimori hachinohe>aomori', [full]],
+    ['local.aoimori aomori>noheji', [full]],
+    ['local.aoimori aomori>asamushi-onsen', [none]],
+    ['local.aoimori aomori>misawa', [none]],
+    ['local.aoimori sannohe>aomori', [none]],
+    ['noto-kagaribi kanazawa>wakura-onsen', [full]],
+    ['noto-kagaribi wakura-onsen>kanazawa', [full]],
+    ['local.ir-ishikawa kanazawa>morimoto', [none]],
+    ['local.ir-ishikawa kanazawa>kurikara', [none]],
+    ['local.ainokaze toyama>takaoka-toyama, local.jr-himi takaoka-toyama>himi', [full]],
+    ['local.jr-johana johana>takaoka-toyama, local.ainokaze takaoka-toyama>toyama', [full]],
+    ['local.ainokaze toyama>takaoka-toyama', [none]],
+    ['local.ainokaze uozu>takaoka-toyama, local.jr-himi takaoka-toyama>himi', [none, full]],
+    ['local.hapi-line fukui>echizen-hanando, local.jr-kuzuryu echizen-hanando>kuzuryuko', [full]],
+    ['local.hapi-line fukui>tsuruga', [none]],
+  ])('%s', (routeText, expectedLevels) => {
+    expect(listLevelRuns('japan-rail-pass-ordinary', routeText, 'reserved')).toEqual(expectedLevels);
   });
 });
 
@@ -74,6 +102,13 @@ describe('a visitor ticket', () => {
     ['one-way-osaka-hiroshima', 'nozomi shin-osaka>hiroshima', 'green', [none]],
     ['one-way-kyoto-kanazawa', 'thunderbird kyoto>tsuruga, tsurugi tsuruga>kanazawa', 'reserved', [full]],
     ['one-way-kyoto-kanazawa', 'thunderbird osaka>tsuruga, tsurugi tsuruga>kanazawa', 'reserved', [none]],
+    ['one-way-osaka-fukuyama', 'sakura shin-osaka>fukuyama, local.jr-sanyo fukuyama>onomichi', 'reserved', [full]],
+    ['one-way-osaka-fukuyama', 'sakura shin-osaka>hiroshima, local.jr-sanyo hiroshima>onomichi', 'reserved', [none]],
+    ['nex-round-trip', `${NEX_TO_TOKYO}, local.jr-yokosuka tokyo>kurihama`, 'reserved', [full]],
+    ['nex-round-trip', `${NEX_TO_TOKYO}, local.jr-tokaido-east tokyo>odawara`, 'reserved', [full, none]],
+    ['kyoto-airport-bus-return', 'kansai-airport-kyoto-bus kansai-airport>kyoto', 'reserved', [full]],
+    ['kyoto-airport-bus-return', 'haruka kansai-airport>kyoto', 'reserved', [none]],
+    ['tokushima-bus-return-sannomiya', 'osaka-tokushima-bus osaka>tokushima', 'reserved', [none]],
     ['haruka-osaka', 'haruka kansai-airport>kyoto', 'reserved', [none]],
     ['haruka-kyoto', 'haruka tennoji>kyoto', 'reserved', [none]],
     ['rapit-digital', 'rapit namba-nankai>kansai-airport', 'reserved', [full]],
