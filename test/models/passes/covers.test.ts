@@ -9,7 +9,7 @@ import { buildRoute } from '@/models/routing/routes';
 
 const { none, baseFare, full, fullWithTax } = COVER_LEVELS;
 
-const NEX_TO_TOKYO = 'narita-express narita-airport-terminal-1>tokyo';
+const NEX_TO_TOKYO = 'narita-express-ofuna narita-airport-terminal-1>tokyo';
 
 function parseRoute(routeText) {
   const boardings = routeText.split(', ').map((trainText) => {
@@ -53,7 +53,7 @@ describe('a pass', () => {
     ['koyasan-namba', 'koya namba-nankai>gokurakubashi', 'reserved', [baseFare]],
     ['koyasan-namba-express', 'koya namba-nankai>gokurakubashi', 'reserved', [full]],
     ['koyasan-namba-express', 'koya gokurakubashi>namba-nankai', 'reserved', [baseFare]],
-    ['hiroden-ferry', 'local.ferry-matsudai miyajimaguchi-pier>miyajima-pier', 'reserved', [fullWithTax]],
+    ['hiroden-ferry', 'matsudai-ferry miyajimaguchi-pier>miyajima-pier', 'reserved', [fullWithTax]],
   ])('%s on %s, %s', (passId, trainText, seat, expectedLevels) => {
     expect(listLevelRuns(passId, trainText, seat)).toEqual(expectedLevels);
   });
@@ -104,11 +104,11 @@ describe('a visitor ticket', () => {
     ['one-way-kyoto-kanazawa', 'thunderbird osaka>tsuruga, tsurugi tsuruga>kanazawa', 'reserved', [none]],
     ['one-way-osaka-fukuyama', 'sakura shin-osaka>fukuyama, local.jr-sanyo fukuyama>onomichi', 'reserved', [full]],
     ['one-way-osaka-fukuyama', 'sakura shin-osaka>hiroshima, local.jr-sanyo hiroshima>onomichi', 'reserved', [none]],
-    ['nex-round-trip', `${NEX_TO_TOKYO}, local.jr-yokosuka tokyo>kurihama`, 'reserved', [full]],
-    ['nex-round-trip', `${NEX_TO_TOKYO}, local.jr-tokaido-east tokyo>odawara`, 'reserved', [full, none]],
-    ['kyoto-airport-bus-return', 'kansai-airport-kyoto-bus kansai-airport>kyoto', 'reserved', [full]],
+    ['nex-round-trip', `${NEX_TO_TOKYO}, yokosuka-local tokyo>kurihama`, 'reserved', [full]],
+    ['nex-round-trip', `${NEX_TO_TOKYO}, tokaido-local tokyo>odawara`, 'reserved', [full, none]],
+    ['kyoto-airport-bus-return', 'local.kansai-airport-kyoto-bus kansai-airport>kyoto', 'reserved', [full]],
     ['kyoto-airport-bus-return', 'haruka kansai-airport>kyoto', 'reserved', [none]],
-    ['tokushima-bus-return-sannomiya', 'osaka-tokushima-bus osaka>tokushima', 'reserved', [none]],
+    ['tokushima-bus-return-sannomiya', 'local.osaka-tokushima-bus osaka>tokushima', 'reserved', [none]],
     ['haruka-osaka', 'haruka kansai-airport>kyoto', 'reserved', [none]],
     ['haruka-kyoto', 'haruka tennoji>kyoto', 'reserved', [none]],
     ['rapit-digital', 'rapit namba-nankai>kansai-airport', 'reserved', [full]],

@@ -64,6 +64,9 @@ export function inspectBaseFares({ party }, documents, hops) {
       payers.find(({ kind }) => kind === 'fare') ??
       payers.toSorted((first, second) => second.childCount - first.childCount)[0];
     acceptDocument(payer, hop, party);
+    if (payer.family?.maxTravelDays) {
+      check(payer.dates.add(hop.date).size <= payer.family.maxTravelDays, `${payer.family.id} has no day left`);
+    }
     if (
       payer.kind === 'pass' &&
       !isUnlimitedOn(payer.family, hop) &&

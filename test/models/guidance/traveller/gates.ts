@@ -141,8 +141,11 @@ export function payAtDoor(traveller, step, hops) {
   if (step.action === 'tap') return chargeIcCards(traveller, hops);
   const documents = presentDocuments(traveller, step);
   inspectBaseFares(traveller, documents, hops);
+  for (const document of documents) if (document.kind === 'visitor_ticket') endVisitorJourney(document, { hops });
   if (hops.at(-1).section.toStationId !== 'miyajima-pier') return;
-  const taxDocument = documents.find(({ kind }) => kind === 'tax' || kind === 'fare');
+  const taxDocument = documents.find(
+    ({ kind, family }) => kind === 'tax' || kind === 'fare' || family?.includesVisitorTax,
+  );
   check(taxDocument, 'The visitor tax is not paid');
   taxDocument.isUsed = true;
 }

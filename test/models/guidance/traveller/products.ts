@@ -35,6 +35,19 @@ export function isInArea(area, section) {
   );
 }
 
+/** On another company's track, the whole ride lies between named stations, and the leg goes on by the named branch. */
+function isPassingThrough(area, hop) {
+  const { ride, section, legSections } = hop;
+  const isAllowed = ({ lineId, stationIds, onwardLineIds }) =>
+    lineId === section.line.id &&
+    [ride.fromStationId, ride.toStationId].every((stationId) => stationIds.includes(stationId)) &&
+    (!onwardLineIds || legSections.some(({ line }) => onwardLineIds.includes(line.id)));
+  return (
+    (area.passThroughs ?? []).some(isAllowed) ||
+    areaFiles.some((file) => area.areaIds?.includes(file.id) && isPassingThrough(file, hop))
+  );
+}
+
 const isNozomi = ({ trainId }) => trainId === 'nozomi' || trainId === 'mizuho';
 
 /** The issuers' rules that no pass file may override. */
@@ -50,7 +63,11 @@ function isBarred(pass, { section, service }) {
 /** Says whether `pass` pays the base fare of `hop` any number of times. */
 export function isUnlimitedOn(pass, hop) {
   if (isBarred(pass, hop) || pass.excludedTrainIds?.includes(hop.service.trainId)) return false;
-  return isInArea(pass.area, hop.section) || (hop.isThroughTrain && isInArea(pass.throughTrainArea, hop.section));
+  return (
+    isInArea(pass.area, hop.section) ||
+    isPassingThrough(pass.area, hop) ||
+    (hop.isThroughTrain && isInArea(pass.throughTrainArea, hop.section))
+  );
 }
 
 export function needsNozomiTicket(pass, { service }) {
@@ -59,9 +76,10 @@ export function needsNozomiTicket(pass, { service }) {
 
 const SEAT_RANKS = { unreserved: 0, reserved: 1, green: 2 };
 
-export function includesSurcharge(family, { service, seat }) {
+export function includesSurcharge(family, { service, seat, section }) {
   if (family.trainIds) return family.trainIds.includes(service.trainId) && seat !== 'green';
-  const { seat: highestSeat, onlyTrainIds, exceptTrainIds = [] } = family.surcharges;
+  const { seat: highestSeat, onlyTrainIds, exceptTrainIds = [], isOutboundOnly } = family.surcharges;
+  if (isOutboundOnly && getStretchDirection(family.roundTrip, section) < 0) return false;
   return (
     (onlyTrainIds?.includes(service.trainId) ?? true) &&
     !exceptTrainIds.includes(service.trainId) &&

@@ -48,7 +48,7 @@ export function obtainProduct(traveller, { purchase, station, isReminder }, next
   const { adultCount, childCount, partyYen } = purchase.price;
   const lastDate = addIsoDays(startDate, product.days - 1);
   const document = { kind: purchase.kind, family, product, adultCount, childCount, firstDate: startDate, lastDate };
-  Object.assign(document, { freeSeatCount: 0, journeyCount: 0, roundTripSections: new Set() });
+  Object.assign(document, { freeSeatCount: 0, journeyCount: 0, roundTripSections: new Set(), dates: new Set() });
 
   const { kind, stationIds = [], unconfirmedStationIds = [] } = family.delivery;
   if (kind === 'collected' && !purchase.stored.isBought) {
