@@ -43,6 +43,7 @@ const CHOSEN_TRIPS = [
   [['1 kansai-airport>osaka haruka', '1 osaka>himeji', '3 himeji>kyoto'], FAMILY],
   [['1 tokyo>kanazawa', '3 kanazawa>kyoto', '6 kyoto>tokyo'], { seatedInfants: 1 }],
   [['1 maihama>nakano', '1 nakano>kamata', '1 kamata>akabane'], { preference: 'lowest_price' }],
+  [['1 hakata>kagoshima-chuo', '2 kagoshima-chuo>hakata', '5 hakata>kumamoto'], { children: 1 }],
   [['1 tokyo>kyoto', '2 shin-osaka>okayama'], FAMILY],
 ];
 
