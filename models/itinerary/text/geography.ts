@@ -1,6 +1,10 @@
 import { findCity } from '@/models/content/search/cities';
+import { getKeys } from '@/models/content/search/keys';
+import { splitName } from '@/models/content/search/normalize';
 import { isBase, isPlace } from '@/models/content/search/places';
+import { listExactMatches } from '@/models/content/search/termMatches';
 import type { Candidate, Place } from '@/models/content/search/types';
+import { minBy } from '@/utils/collections';
 import { getDistanceKm } from '@/utils/distance';
 import { memoizeByIdentity } from '@/utils/lazy';
 
@@ -29,4 +33,14 @@ export function isLocal(first: Candidate, second: Candidate): boolean {
   if (getSeparationKm(first, second) <= MAX_LOCAL_DISTANCE_KM) return true;
   const city = findCityOf(first);
   return city !== undefined && city === findCityOf(second);
+}
+
+/** Returns the best-known city after which `airport` is named in any of its names: Sapporo for New Chitose. */
+export function findServedCity({ target }: Candidate): Candidate | undefined {
+  const names = [target.nameEn, ...((isPlace(target) && target.aliases) || [])];
+  const cities = names.flatMap((name) => listExactMatches(getKeys(splitName(name).slice(0, 1))));
+  return minBy(
+    cities.filter((city) => hasKind(city, 'city')),
+    ({ cost }) => cost,
+  );
 }

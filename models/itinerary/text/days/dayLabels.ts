@@ -1,4 +1,4 @@
-import { hasTag, isPrecededBy, type Position } from '../lexer/tags';
+import { findTag, hasTag, isFollowedBy, isPrecededBy, MODE_TAGS, type Position } from '../lexer/tags';
 import type { Clause, Lexeme, Tag, TimeReference } from '../lexer/types';
 
 /** Consecutive references to one day or one range of days, such as "Day 1 - Fri, Dec 3". */
@@ -9,6 +9,8 @@ export interface DayLabel {
   clause: Clause;
   /** True when it dates its whole line. */
   isLeading: boolean;
+  /** True for "until Sunday", which ends the stay before it. */
+  isCheckOut?: boolean;
   /** It applies from this lexeme of this clause on. */
   clauseIndex: number;
   index: number;
@@ -24,6 +26,29 @@ interface LinePosition extends Position {
 const JOINING_TAGS: Tag[] = ['filler', 'on', 'to', 'until', 'and', 'arrow', 'fromSuffix', 'number'];
 /** What can precede the label of a line. */
 const INTRODUCTORY_TAGS: Tag[] = [...JOINING_TAGS, 'from', 'arrival', 'overnight', 'flight', 'rail'];
+
+/** What can stand between a place and its date. */
+const PHRASE_TAGS: Tag[] = [
+  'filler',
+  'unknown',
+  'on',
+  'at',
+  'atSuffix',
+  'to',
+  'toSuffix',
+  'from',
+  'nights',
+  'dayTrip',
+  'activity',
+  'lodging',
+  'overnight',
+  'station',
+  'airport',
+  'arrival',
+  'departure',
+  'consumption',
+  ...MODE_TAGS,
+];
 
 const isDayReference = ({ kind }: TimeReference) => kind !== 'month' && kind !== 'year';
 
@@ -62,7 +87,8 @@ function groupReferences(clauses: readonly Clause[]): DayLabel[] {
       openLabel.references.push(...references);
     } else if (clause.cell.column !== 'day' && clause.cell.column !== 'date') {
       if (!hasTag(lexeme, ...JOINING_TAGS) || hasTag(lexeme, 'arrival')) openLabel = undefined;
-      if (!hasTag(lexeme, ...INTRODUCTORY_TAGS) || (labels.length > 0 && !openLabel)) isLeading = false;
+      if (!hasTag(lexeme, ...INTRODUCTORY_TAGS) || hasTag(lexeme, 'copula') || (labels.length > 0 && !openLabel))
+        isLeading = false;
     }
   }
   return labels;
@@ -79,12 +105,14 @@ export function listDayLabels(clauses: readonly Clause[]): DayLabel[] {
   const labels = groupReferences(clauses).filter(({ isLeading, clause }) => isLeading || !clause.tags.has('aside'));
   const hasPlace = clauses.map((clause) => clause.tags.has('place'));
   const [firstPlaceIndex, lastPlaceIndex] = [hasPlace.indexOf(true), hasPlace.lastIndexOf(true)];
+  const hasStay = clauses.some(({ tags }) => tags.has('nights') || tags.has('days'));
   const trailingDateClauses = new Set(clauses.filter(hasTrailingDates));
 
   return labels.map((label, labelIndex) => {
     const { clause, clauseIndex, index } = label;
     const position = { lexemes: clause.lexemes, index };
-    if (label.isLeading || !namesDay(label) || isPrecededBy(position, ['until'], ['filler'])) return label;
+    if (label.isLeading || !namesDay(label)) return label;
+    if (isPrecededBy(position, ['until'], ['filler'])) return { ...label, isCheckOut: true };
     const previousLabel = labels[labelIndex - 1];
     const moveTo = (targetIndex: number): DayLabel => ({
       ...label,
@@ -94,10 +122,19 @@ export function listDayLabels(clauses: readonly Clause[]): DayLabel[] {
     });
 
     if (hasPlace[clauseIndex]) {
-      const followsPlace = trailingDateClauses.has(clause) || isPrecededBy(position, ['on'], ['filler']);
-      return followsPlace ? moveTo(clauseIndex) : label;
+      const place = findTag(position, -1, ['place'], PHRASE_TAGS);
+      const endsClause =
+        labels[labelIndex + 1]?.clause !== clause &&
+        !isFollowedBy(position, ['place'], [...PHRASE_TAGS, 'time', 'arrow', 'and']);
+      const followsPlace = trailingDateClauses.has(clause) || endsClause || isPrecededBy(position, ['on'], ['filler']);
+      if (!place || !followsPlace) return label;
+      const sharesClause =
+        previousLabel?.clause === clause ||
+        (isPrecededBy(place, ['nights'], [...PHRASE_TAGS, 'place', 'and', 'arrow']) &&
+          !isPrecededBy(place, ['nights'], ['at']));
+      return sharesClause ? { ...label, index: place.index } : moveTo(clauseIndex);
     }
-    if (clause.tags.has('departure') || firstPlaceIndex < 0 || firstPlaceIndex > clauseIndex) return label;
+    if ((clause.tags.has('departure') && hasStay) || firstPlaceIndex < 0 || firstPlaceIndex > clauseIndex) return label;
     if (!previousLabel && clauseIndex > lastPlaceIndex) return moveTo(0);
     const opensWith = (tag: Tag) => clause.openingTags.includes(tag);
     const annotatesPlace = opensWith('openParenthesis') || opensWith('colon') || opensWith('dash');

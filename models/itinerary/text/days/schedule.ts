@@ -44,7 +44,10 @@ function getTiming(mention: ResolvedMention, stay: ScheduledMention, precedesSta
     (clause.openingTags.includes('then') ||
       (isPrecededBy(mention, ['arrow', 'dash']) && (isInStayLine || mention.index === 1)));
   if (isAirport(candidate)) {
-    const isArrival = gateway === 'arrival' || (clause.isParenthetical && gateway === null && stay.day === 1);
+    const isArrival =
+      gateway === 'arrival' ||
+      (mention.mode === 'flight' && !precedesStay) ||
+      (clause.isParenthetical && gateway === null && stay.day === 1);
     return isArrival && !isNextItem ? 'on_arrival' : 'on_departure';
   }
   if (!candidate || !stay.candidate) return 'on_arrival';
@@ -90,6 +93,12 @@ export function createSchedule(
     const { day, stay } = state;
     const period = timeline.findPeriod(label, { day, checkOutDay: stay?.checkOutDay ?? day });
     if (!period) return;
+    const previous = mentions.at(-1);
+    if (label.isCheckOut && previous && previous.day < period.firstDay) {
+      mentions.pop();
+      addStay({ ...previous, nights: period.firstDay - previous.day }, previous.day, period.firstDay);
+      return;
+    }
     const isSingleDay = period.firstDay === period.lastDay;
     const isDuringStay = isSingleDay && !label.isLeading && period.firstDay < (stay?.checkOutDay ?? 0);
     state = { day: period.firstDay, period, stay: isDuringStay ? stay : null, dayLabel: isSingleDay ? label : null };
@@ -120,7 +129,7 @@ export function createSchedule(
     if (!isPlanned(mention)) {
       addMention(mention, day);
     } else if (mention.nights !== null) {
-      const followsStay = stay && !restatesStay(mention, stay) && (!dayLabel || stay.day === day);
+      const followsStay = stay?.nights != null && !restatesStay(mention, stay) && (!dayLabel || stay.day === day);
       const checkInDay = followsStay ? stay.checkOutDay! : day;
       addStay(mention, checkInDay, checkInDay + mention.nights);
     } else if (!stay && period && day < period.lastDay && isBaseOfPeriod(mention, lastStay)) {

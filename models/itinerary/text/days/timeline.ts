@@ -61,7 +61,9 @@ export class Timeline {
   private listDays(label: DayLabel, dates: IsoDate[], weekdays: number[], progress: Progress): number[] {
     const { day, checkOutDay } = progress;
     const dayNumbers = listReferences(label, 'day_number').map(({ dayNumber }) => dayNumber);
-    if (dayNumbers.length > 0) return dayNumbers;
+    // Later in a trip, "the second day" counts from the start of the stay.
+    const countsFromStay = !label.isLeading && dayNumbers.length === 1 && dayNumbers[0] === 2 && day > 2;
+    if (dayNumbers.length > 0) return countsFromStay ? [day + 1] : dayNumbers;
     if (dates[0]) {
       const firstDay = this.dateOfDayZero
         ? countDaysBetween(this.dateOfDayZero, dates[0])

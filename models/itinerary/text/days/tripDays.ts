@@ -20,11 +20,20 @@ export interface TripDays {
 
 const CLOSING_CLAUSE_COUNT = 4;
 
-/** Lists the departures that precede the itinerary: "Into Narita, out of Kansai. Tokyo 4 nights…". */
-function listEarlyDepartures(body: readonly Entry<ResolvedMention>[]): ResolvedMention[] {
+/** Lists the ends of the trip that are named out of order: "Into Narita, out of Kansai", before or after the stays. */
+function listMisplacedGateways(body: readonly Entry<ResolvedMention>[]): ResolvedMention[] {
   const mentions = body.flatMap(listEntryMentions);
-  const firstStayIndex = mentions.findIndex(({ nights }) => nights !== null);
-  return mentions.filter(({ gateway }, index) => gateway === 'departure' && index > 0 && index < firstStayIndex);
+  const areStays = mentions.map(({ nights }) => nights !== null);
+  const [firstStayIndex, lastStayIndex] = [areStays.indexOf(true), areStays.lastIndexOf(true)];
+  return mentions.filter(({ gateway }, index) => {
+    if (gateway === 'departure') return index > 0 && index < firstStayIndex;
+    return (
+      gateway === 'arrival' &&
+      lastStayIndex >= 0 &&
+      index > lastStayIndex &&
+      mentions[index + 1]?.gateway === 'departure'
+    );
+  });
 }
 
 /** Says whether a dated line is about the journey to Japan: "Day 1: fly London → Tokyo", before "Day 2: land". */
@@ -109,8 +118,8 @@ export function listTripDays(sections: Sections<ResolvedMention>, calendar: Cale
   const revisedBody = reviseBody(sections.body);
   const areNightsAssumed = isBareRoute(revisedBody);
   const fullBody = areNightsAssumed ? assumeNights(revisedBody) : revisedBody;
-  const earlyDepartures = new Set(isDated ? [] : listEarlyDepartures(fullBody));
-  const body = mapMentions(fullBody, (mention) => (earlyDepartures.has(mention) ? null : mention));
+  const gateways = new Set(isDated ? [] : listMisplacedGateways(fullBody));
+  const body = mapMentions(fullBody, (mention) => (gateways.has(mention) ? null : mention));
 
   const timeline = new Timeline(calendar);
   const schedule = createSchedule(body, isDated, timeline);
@@ -128,10 +137,13 @@ export function listTripDays(sections: Sections<ResolvedMention>, calendar: Cale
       isDayAssumed: mention.isDayAssumed || (areNightsAssumed && mention.day > firstDay),
     }))
     .sort((first, second) => first.day - second.day);
+  const outboundMentions = schedule.mentions
+    .filter(({ day }) => day < firstDay)
+    .map((mention) => ({ ...mention, gateway: 'arrival' as const }));
   const startDate = timeline.findDate(firstDay) ?? findMarginDate(margins, timeline);
   return {
     mentions: addReturnAirport(
-      addAirports(mentions, [...earlyDepartures, ...margins.flatMap(listEntryMentions)], lastDay),
+      addAirports(mentions, [...outboundMentions, ...gateways, ...margins.flatMap(listEntryMentions)], lastDay),
       body,
       lastDay,
     ),

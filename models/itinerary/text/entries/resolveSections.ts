@@ -1,20 +1,34 @@
-import { isPrecededBy } from '../lexer/tags';
+import { getProminence, WELL_KNOWN_PROMINENCE } from '@/models/content/search/prominence';
+
+import { isFollowedBy, isPrecededBy } from '../lexer/tags';
 import { resolveMentions } from '../mentions/resolveMentions';
 import type { Mention, ResolvedMention } from '../mentions/types';
 import { listEntryMentions } from './listEntries';
 import type { Entry, Sections } from './types';
 
-/** Lists the first mention of each day and, outside a list of dated lines, each mention that no unknown word precedes. */
-function listHeadlines(entries: readonly Entry[], isDated: boolean): Set<Mention> {
-  const items = entries.flatMap((entry) => entry.items);
-  return new Set(
-    items.filter(
-      (item, index): item is Mention =>
-        item.kind === 'mention' &&
-        (items[index - 1]?.kind !== 'mention' ||
-          (!isDated && !item.clause.isParenthetical && !isPrecededBy(item, ['unknown']))),
-    ),
+const isWellKnown = ({ lexeme }: Mention) =>
+  lexeme.candidates!.some(
+    ({ target, quality }) => quality === 'exact' && getProminence(target) >= WELL_KNOWN_PROMINENCE,
   );
+
+/**
+ * Lists the mentions of each day up to its first well-known one. In prose, where days are not marked, any mention
+ * counts that is not in parentheses and follows no unknown word.
+ */
+function listHeadlines(entries: readonly Entry[], isDated: boolean): Set<Mention> {
+  const headlines = new Set<Mention>();
+  let startsDay = true;
+  for (const item of entries.flatMap(({ items }) => items)) {
+    if (item.kind === 'label') {
+      startsDay = true;
+      continue;
+    }
+    const isInMainText =
+      !isDated && !item.clause.isParenthetical && !isPrecededBy(item, ['unknown']) && !isFollowedBy(item, ['copula']);
+    if (startsDay || isInMainText) headlines.add(item);
+    startsDay &&= !isWellKnown(item);
+  }
+  return headlines;
 }
 
 function resolveEntries(entries: readonly Entry[], isDated: boolean): Entry<ResolvedMention>[] {

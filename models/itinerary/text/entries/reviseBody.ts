@@ -2,6 +2,7 @@ import { sumBy } from '@/utils/collections';
 
 import { namesDay } from '../days/dayLabels';
 import { isAirport, isLocal, isTown } from '../geography';
+import { isSameSentence } from '../lexer/splitClauses';
 import { hasTag } from '../lexer/tags';
 import type { ResolvedMention } from '../mentions/types';
 import { listEntryLabels, listEntryMentions } from './listEntries';
@@ -12,6 +13,8 @@ type Body = readonly Entry<ResolvedMention>[];
 /** The nights of each town in a route that gives no days. */
 const ASSUMED_NIGHTS = 2;
 const MAX_TITLE_NAME_COUNT = 5;
+/** A sender's name, a reason and the answer. */
+const REPLY_CLAUSE_COUNT = 3;
 
 /** Returns `body` with each mention replaced by the result of `revise`, or removed if that is null. */
 export function mapMentions(
@@ -26,22 +29,39 @@ export function mapMentions(
   }));
 }
 
-/** A question is part of the plan if it gives a day or nights, and the next line does not refuse it. */
+/** "Sam: …" */
+function isMessage({ line, clauses: [clause] }: Entry): boolean {
+  return (
+    line.isMessage ||
+    (!!clause && clause.closingTags.includes('colon') && clause.lexemes.every((lexeme) => hasTag(lexeme, 'unknown')))
+  );
+}
+
+/** Says whether `reply` starts by refusing, as "No way, too far" does. */
+function isRefusal(reply: Entry | undefined): boolean {
+  const clauses = reply?.clauses.slice(0, REPLY_CLAUSE_COUNT) ?? [];
+  return clauses.some(({ tags }) => (tags.has('negation') || tags.has('negationSuffix')) && !tags.has('place'));
+}
+
+/** A question is part of the plan if it gives a day or nights. Neither it nor a chat message is if the next line refuses it. */
 function settleQuestions(body: Body): Body {
+  const isBare = isBareRoute(body);
   const earlierTargets = new Set<unknown>();
   return mapMentions(body, (mention, entryIndex, itemIndex) => {
-    const isRepeated = earlierTargets.has(mention.candidate?.target);
-    earlierTargets.add(mention.candidate?.target);
-    const { certainty, nights } = mention;
-    if (certainty === 'optional' && nights !== null) return { ...mention, certainty: 'tentative' };
-    if (certainty !== 'tentative') return mention;
+    const { certainty, nights, candidate, clause, gateway } = mention;
+    const isRepeated = earlierTargets.has(candidate?.target);
+    earlierTargets.add(candidate?.target);
+    if (certainty === 'optional') return nights === null ? mention : { ...mention, certainty: 'tentative' };
+    if ((nights !== null && !isRepeated) || gateway) return { ...mention, certainty: 'planned' };
 
-    const reply = body[entryIndex + 1]?.clauses[0];
-    if (hasTag(reply?.lexemes[0], 'negation', 'negationSuffix')) return null;
-    if ((nights !== null && !isRepeated) || mention.gateway) return { ...mention, certainty: 'planned' };
-    const { label, items } = body[entryIndex]!;
-    const continuesRoute = mention.clause.openingTags.some((tag) => tag === 'then' || tag === 'comma');
-    if (label || items[itemIndex - 1]?.kind === 'label' || continuesRoute) return mention;
+    const entry = body[entryIndex]!;
+    const previousItem = entry.items[itemIndex - 1];
+    const isDated = !!entry.label || (previousItem?.kind === 'label' && isSameSentence(clause, previousItem.clause));
+    const isProposal = certainty === 'tentative' || (isMessage(entry) && entry.items.length === 1);
+    if (isProposal && !body[entryIndex + 1]?.label && isRefusal(body[entryIndex + 1])) return null;
+
+    const continuesRoute = clause.openingTags.includes('then') || clause.openingTags.includes('comma');
+    if (certainty === 'planned' || isDated || continuesRoute || (isBare && !isRepeated)) return mention;
     return isRepeated ? null : { ...mention, certainty: 'optional' };
   });
 }

@@ -22,15 +22,23 @@ function isAdvice({ clauses: [clause], line, label }: Entry): boolean {
   return line.isHeading || clause.closingTags.includes('colon') || hasTag(clause.lexemes[0], 'advice');
 }
 
-/** Leaves out each line of advice, and each section of advice up to the next new day or heading. */
+/** Leaves out each line of advice, and each section of advice or of earlier days, up to the next new day or heading. */
 function removeAdvice(entries: readonly Entry[]): Entry[] {
-  const labelKeys = new Set<string>();
+  const earlierKeys = new Set<string>();
   let isInAdvice = false;
-  return entries.filter((entry) => {
+  return entries.filter((entry, index) => {
     const { label, line } = entry;
-    if (line.isHeading) isInAdvice = isAdvice(entry) && labelKeys.size > 0;
-    if (label && !labelKeys.has(getLabelKey(label)) && !isRange(label)) isInAdvice = false;
-    if (label) labelKeys.add(getLabelKey(label));
+    const nextLabel = entries[index + 1]?.label;
+    const repeatsDays =
+      !label &&
+      !!nextLabel &&
+      nextLabel.references[0]!.kind !== 'weekday' &&
+      earlierKeys.has(getLabelKey(nextLabel)) &&
+      earlierKeys.size > MIN_LIST_LENGTH &&
+      !entryHasTag(entry, 'place', 'lodging', 'overnight', 'dayTrip', 'flight', 'filler');
+    if (line.isHeading) isInAdvice = repeatsDays || (isAdvice(entry) && earlierKeys.size > 0);
+    if (label && !earlierKeys.has(getLabelKey(label)) && !isRange(label)) isInAdvice = false;
+    if (label) earlierKeys.add(getLabelKey(label));
     return !isInAdvice && !(isAdvice(entry) && !statesNights(entry));
   });
 }
@@ -77,7 +85,11 @@ function mergeBaseHeadings(entries: readonly Entry[]): Entry[] {
 /** "Then back to Tokyo", "→ KIX", "Day trips: Nikko". */
 function continuesList(entry: Entry): boolean {
   const [clause] = entry.clauses;
-  return !!clause && (clause.openingTags.includes('then') || hasTag(clause.lexemes[0], 'arrow', 'to', 'dayTrip'));
+  return (
+    !!clause &&
+    !clause.tags.has('arrival') &&
+    (clause.openingTags.includes('then') || hasTag(clause.lexemes[0], 'arrow', 'to', 'dayTrip'))
+  );
 }
 
 /** Returns the index after the lines of the last item. That item has no more paragraphs than the longest other one. */

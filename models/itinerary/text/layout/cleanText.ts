@@ -7,21 +7,6 @@ const URL = /https?:\/\/[^\s),|]+/g;
 const STRUCK_OUT_TEXT = /~~[^~\n]{1,200}~~/g;
 const HTML_LINE_BREAK = /<br ?\/?>/gi;
 
-const CLOCK = String.raw`(?:(?:오전|오후|上午|下午) ?)?\d\d?:\d\d(?::\d\d)?(?: ?[ap]m)?`;
-const NUMERIC_DATE = String.raw`\d{1,4}[/.-]\d\d?(?:[/.-]\d{1,4})?`;
-const SENDER = String.raw`[^:：\n]{1,24}[:：](?!\d)`;
-
-/** The time and sender that WhatsApp and KakaoTalk put before a copied message. Its date is not a travel date. */
-const MESSAGE_HEADER = new RegExp(
-  [
-    String.raw`^\[(?:${NUMERIC_DATE},? )?${CLOCK}(?:, ${NUMERIC_DATE})?\] ?(?:${SENDER})?`,
-    String.raw`^${NUMERIC_DATE}, ${CLOCK} - ${SENDER}`,
-    String.raw`^\[[^\]\n]{1,24}\] \[${CLOCK}\]`,
-    String.raw`^\d{4}[년.] \d\d?[월.] \d\d?[일.] ${CLOCK}, ${SENDER}`,
-  ].join('|'),
-  'gim',
-);
-
 /** Removes what the writer did not write, or struck out. */
 export function cleanText(text: string): string {
   return text
@@ -31,6 +16,5 @@ export function cleanText(text: string): string {
     .replace(WIDE_SPACE, ' ')
     .replace(URL, '')
     .replace(STRUCK_OUT_TEXT, '')
-    .replace(HTML_LINE_BREAK, ' • ')
-    .replace(MESSAGE_HEADER, '');
+    .replace(HTML_LINE_BREAK, ' • ');
 }

@@ -1,4 +1,5 @@
 import { cleanText } from './cleanText';
+import { MESSAGE_HEADER } from './messageHeader';
 import { parseTable } from './tables';
 import type { Line } from './types';
 
@@ -14,15 +15,23 @@ export function splitLines(text: string): Line[] {
   while (index < sourceLines.length) {
     const table = parseTable(sourceLines, index);
     if (table) {
-      table.rows.forEach((cells, rowIndex) => lines.push({ cells, startsParagraph: rowIndex === 0, isHeading: false }));
+      table.rows.forEach((cells, rowIndex) =>
+        lines.push({ cells, startsParagraph: rowIndex === 0, isHeading: false, isMessage: false }),
+      );
       startsParagraph = true;
       index = table.endIndex;
       continue;
     }
-    const lineText = sourceLines[index++]!.trim();
+    const sourceLine = sourceLines[index++]!.trim();
+    const lineText = sourceLine.replace(MESSAGE_HEADER, '').trim();
     const hasContent = LETTER_OR_DIGIT.test(lineText);
     if (hasContent) {
-      lines.push({ cells: [{ text: lineText, column: 'plan' }], startsParagraph, isHeading: HEADING.test(lineText) });
+      lines.push({
+        cells: [{ text: lineText, column: 'plan' }],
+        startsParagraph,
+        isHeading: HEADING.test(lineText),
+        isMessage: lineText !== sourceLine,
+      });
     }
     startsParagraph = !hasContent;
   }

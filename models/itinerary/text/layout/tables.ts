@@ -1,5 +1,10 @@
 import { parse } from 'papaparse';
 
+import { isPlace } from '@/models/content/search/places';
+
+import { splitLexemes } from '../lexer/splitLexemes';
+import { hasTag } from '../lexer/tags';
+import type { Lexeme } from '../lexer/types';
 import { findColumn } from '../vocabulary';
 import type { Column } from '../vocabulary/types';
 import type { Cell } from './types';
@@ -23,15 +28,25 @@ const splitRow = (row: string, delimiter: string) => parse<string[]>(row, { deli
 
 const isKnownHeader = (header: string) => header.length <= MAX_HEADER_LENGTH && findColumn(header) !== undefined;
 
+const isWellKnownName = ({ candidates }: Lexeme) => !!candidates?.some(({ target }) => isPlace(target));
+
 /** Returns null unless `line` is a header row. */
 function parseHeader(line: string, delimiter: string): Column[] | null {
   if (!line.includes(delimiter)) return null;
   const headers = splitRow(line, delimiter).map((header) => header.trim());
   const filledHeaders = headers.filter((header) => header !== '');
   const knownCount = filledHeaders.filter(isKnownHeader).length;
-  const isHeader =
-    knownCount >= MIN_KNOWN_HEADER_COUNT && knownCount > filledHeaders.length / 2 && !/\d/.test(filledHeaders[0]!);
-  return isHeader ? headers.map((header) => (header === '#' ? 'day' : (findColumn(header) ?? 'plan'))) : null;
+  if (knownCount < MIN_KNOWN_HEADER_COUNT || knownCount < filledHeaders.length / 2) return null;
+  // "Day 1, hotel in Ueno" has the words of a header.
+  if (splitLexemes(line).some((lexeme) => hasTag(lexeme, 'time', 'nights') || isWellKnownName(lexeme))) return null;
+
+  const columns = headers.map((header) => (header === '#' ? 'day' : (findColumn(header) ?? 'plan')));
+  const hasDates = columns.includes('date');
+  return columns.map((column, index) => {
+    if (headers[index] === '#' && (hasDates || columns.includes('nights'))) return 'ignored';
+    if (column === 'time') return hasDates || columns.includes('day') ? 'ignored' : 'date';
+    return column;
+  });
 }
 
 /** Returns the index after the last line of the row at `startIndex`. */

@@ -12,4 +12,6 @@ export interface Line {
   startsParagraph: boolean;
   /** True for a Markdown heading, a line in bold, and a line that ends in a colon. */
   isHeading: boolean;
+  /** True when the line had the header of a chat message. */
+  isMessage: boolean;
 }

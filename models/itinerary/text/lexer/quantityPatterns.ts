@@ -28,7 +28,7 @@ export const DURATION_PATTERNS: readonly Pattern[] = [
     'nights',
   ),
   createDurationPattern(
-    raw`${COUNT}[ -]?(?:(?:more|last|final|extra|full) )?(?:nights?|nites?|nts?)\b(?! (?:bus|train|market|view|out|tour|walk))`,
+    raw`${COUNT}[ -]?(?:(?:more|last|final|extra|full|single) )?(?:nights?|nites?|nts?)\b(?! (?:bus|train|market|view|out|tour|walk))`,
     'nights',
   ),
   createDurationPattern(raw`(?<![a-z\d])(\d\d?) ?n\b(?!['’])`, 'nights'),
@@ -36,7 +36,7 @@ export const DURATION_PATTERNS: readonly Pattern[] = [
   createDurationPattern(raw`${COUNT} (?:(?:more|full|whole) )?days?\b(?![ -](?:trips?|tours?|out|return)\b)`, 'days'),
   createDurationPattern(raw`(?<![a-z\d])(\d\d?)d(?:ays?)?\b`, 'days'),
   createDurationPattern(
-    raw`(?<![\d找抽挑選选排有中間间])(${HAN_NUMBER}) ?(?:天(?![神守橋桥王滿满龍龙])|日間|일간)`,
+    raw`(?<![\d找抽挑選选排有中間间花留拿那這这])(${HAN_NUMBER}) ?(?:天(?![神守橋桥王滿满龍龙])|日間|일간)`,
     'days',
   ),
   // After a name, 3일 is a duration. Before one, it is a day of the month.
@@ -45,8 +45,9 @@ export const DURATION_PATTERNS: readonly Pattern[] = [
   createDurationPattern(raw`${COUNT} weeks?\b`, 'days', DAYS_PER_WEEK),
 ];
 
+/** A number in words counts only where it could count nights, so that "Fuji Five Lakes" stays one name. */
 export const NUMBER_PATTERN = createPattern(
-  raw`(?<![a-z\d])[x×]?(${ENGLISH_NUMBER})(?: ?[-–~] ?(\d\d?))?(?![a-z\d]|[,.]\d{3})`,
+  raw`(?<![a-z\d第]|terminal )[x×]?(\d\d?|(?<=for )${ENGLISH_NUMBER}|${ENGLISH_NUMBER}(?= in ))(?: ?[-–~] ?(\d\d?))?(?![a-z\d]|[,.]\d{3})`,
   ([, first, last]) => ({
     tags: ['number'],
     count: parseNumeral(first!),

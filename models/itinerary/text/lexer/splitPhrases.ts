@@ -1,5 +1,6 @@
 import { listNameSpans, type NameSpan, type TokenRange } from '@/models/content/search/nameSpans';
 import { splitTokens, type Token } from '@/models/content/search/normalize';
+import { isPlace } from '@/models/content/search/places';
 import { getProminence, WELL_KNOWN_PROMINENCE } from '@/models/content/search/prominence';
 import type { Candidate } from '@/models/content/search/types';
 import { groupBy } from '@/utils/collections';
@@ -25,6 +26,8 @@ const PENALTIES = { keyword: 0.35, wellKnownName: 0.4, otherName: 0.9 };
 
 /** These describe a name, and do not compete with it. */
 const NAME_TAGS: readonly Tag[] = ['commonName', 'regionName'];
+
+const FUNCTION_WORD_TAGS: readonly Tag[] = ['filler', 'and', 'to', 'at', 'on'];
 
 /** Below these lengths, in letters for Latin and in characters otherwise, a name occurs by chance in ordinary words. */
 const MIN_NAME_LENGTHS: Record<Script, { literal: number; respelled: number }> = {
@@ -77,7 +80,7 @@ const isLiteral = (candidate: Candidate) => candidate.cost <= 0;
 
 function isFunctionWord({ text }: Word): boolean {
   const tags = getKeywordTrie().children.get(text)?.values ?? [];
-  return tags.includes('filler') || tags.includes('and');
+  return tags.some((tag) => FUNCTION_WORD_TAGS.includes(tag));
 }
 
 /** Search accepts spellings that, in running text, are more often other words. */
@@ -89,11 +92,21 @@ function listPlausibleCandidates(words: readonly Word[], { start, end, candidate
   if (hasSpace && nameWords.every((word) => word.script === 'han')) return [];
 
   const length = script === 'latin' ? last.endIndex - first.startIndex : nameWords.length;
-  if (length < MIN_NAME_LENGTHS[script].literal) return [];
+  if (length < MIN_NAME_LENGTHS[script].literal) {
+    // One character is a name only between punctuation: 山口 → 萩.
+    return words.length === 1 && script === 'han'
+      ? candidates.filter((candidate) => isPlace(candidate.target) && isLiteral(candidate))
+      : [];
+  }
   const endsInsideWord = script === 'hangul' && hasSpace && words[end]?.isAttached;
   const mayBeRespelled =
     length >= MIN_NAME_LENGTHS[script].respelled && !isFunctionWord(first) && !isFunctionWord(last) && !endsInsideWord;
-  return candidates.filter((candidate) => mayBeRespelled || isLiteral(candidate)).sort((a, b) => a.cost - b.cost);
+  // "As a" is not Asa, and "go to" is not Goto.
+  const isPhrase = script === 'latin' && hasSpace && (isFunctionWord(first) || isFunctionWord(last));
+  return candidates
+    .filter((candidate) => mayBeRespelled || isLiteral(candidate))
+    .filter(({ target }) => !isPhrase || isPlace(target) || /[ -]/.test(target.nameEn))
+    .sort((a, b) => a.cost - b.cost);
 }
 
 function listPhrases(words: readonly Word[]): Phrase[] {
@@ -146,14 +159,26 @@ function choosePhrases(words: readonly Word[]): Phrase[] {
 /** Splits text without punctuation into names, keywords and unknown words. `offset` is the index of `text` in its cell. */
 export function splitPhrases(text: string, offset: number): Lexeme[] {
   const words = splitWords(text);
-  return choosePhrases(words).map(({ start, end, tags, candidates }) => {
-    const [startIndex, endIndex] = [words[start]!.startIndex, words[end - 1]!.endIndex];
-    return {
+  const lexemes: Lexeme[] = [];
+  function addLexeme(startIndex: number, endIndex: number, { tags, candidates }: Meaning) {
+    lexemes.push({
       text: text.slice(startIndex, endIndex),
       startIndex: offset + startIndex,
       endIndex: offset + endIndex,
       tags,
       candidates,
-    };
-  });
+    });
+  }
+
+  let nameEndIndex: number | undefined;
+  for (const phrase of choosePhrases(words)) {
+    const [startIndex, endIndex] = [words[phrase.start]!.startIndex, words[phrase.end - 1]!.endIndex];
+    const isName = phrase.tags.includes('place') || phrase.tags.includes('abroad');
+    // A hyphen that is not part of a name, as it is in Hakone-Yumoto, joins the ends of a ride.
+    if (isName && nameEndIndex === startIndex - 1 && text[nameEndIndex] === '-')
+      addLexeme(nameEndIndex, startIndex, { tags: ['dash'] });
+    addLexeme(startIndex, endIndex, phrase);
+    nameEndIndex = isName ? endIndex : undefined;
+  }
+  return lexemes;
 }

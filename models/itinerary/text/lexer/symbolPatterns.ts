@@ -17,6 +17,8 @@ export const SYMBOL_PATTERNS: readonly Pattern[] = [
   createTagPattern('[❌✗✘]|🚫', 'negation', 'negationSuffix'),
   createTagPattern('💡|[⚠※]', 'advice'),
   createTagPattern('@', 'at'),
+  // Korean has a verb ending for "if".
+  createTagPattern('(?<![가-힣])[가-힣]{0,4}[으다되하나오]면', 'condition'),
   createTagPattern('[&+/、]', 'and'),
   createTagPattern(raw`(?<![^ \0])-+|-+(?![^ \0])|[–—―~〜]+`, 'dash'),
   createTagPattern(',', 'comma'),

@@ -7,6 +7,9 @@ export function hasTag(lexeme: Lexeme | undefined, ...tags: Tag[]): boolean {
   return false;
 }
 
+/** Says whether `lexeme` is in a script that puts spaces between words and its prepositions first. */
+export const isLatin = ({ text }: Lexeme) => text.charAt(0) < '\u3005';
+
 /** A lexeme of a clause. */
 export interface Position {
   lexemes: readonly Lexeme[];

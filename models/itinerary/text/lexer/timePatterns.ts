@@ -92,7 +92,7 @@ export const DATE_PATTERNS: readonly Pattern[] = [
   ),
   // 2027年4月5日, 4월 3일~6일
   createPattern(
-    raw`(?<!\d)(?:(\d{2,4}) ?[年년] ?)?(${HAN_NUMBER}) ?[月월] ?(${HAN_NUMBER})(?![\d天泊박晚])(?: ?[日号號일])?(?:${THROUGH}(${HAN_NUMBER})${RANGE_END}(?![点點時시])[日号號일]?)?`,
+    raw`(?<!\d)(?:((?:20)?\d\d) ?[年년] ?)?(${HAN_NUMBER}) ?[月월] ?(${HAN_NUMBER})(?![\d天泊박晚])(?: ?[日号號일])?(?:${THROUGH}(${HAN_NUMBER})${RANGE_END}(?![点點時시])[日号號일]?)?`,
     ([, year, month, firstDay, lastDay]) => createDates(year, parseNumeral(month!), firstDay, lastDay),
   ),
   // 13/02/2027, 5.4.27
@@ -129,7 +129,7 @@ export const DATE_PATTERNS: readonly Pattern[] = [
   ),
   // 6.10 is a date at the start of a line, after another date, and in Chinese or Korean. Elsewhere it is a time.
   createPattern(
-    raw`(?<=^\W{0,6}|\0\W{0,4}|^[a-z]{3} |[^ -~] ?[,(]?)(\d\d?)\.(\d\d?)(?!\d|\.\d)(?:[-–—~〜](\d\d?)${RANGE_END})?[日号號]?`,
+    raw`(?<=^\W{0,6}|\0\W{0,4}|\.\d\d?\.? ?[-–—~〜] ?|^[a-z]{3} |[^ -~] ?[,(]?)(\d\d?)\.(\d\d?)(?!\d|\.\d)(?:[-–—~〜](\d\d?)${RANGE_END})?[日号號]?`,
     ([, first, second, lastDay]) => createNumericDate(`${first}.${second}`, first, second, undefined, lastDay),
   ),
 ];

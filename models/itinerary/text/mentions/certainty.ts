@@ -1,5 +1,5 @@
 import { isSameSentence } from '../lexer/splitClauses';
-import { hasTag, isFollowedBy, isPrecededBy, MODE_TAGS } from '../lexer/tags';
+import { hasTag, isFollowedBy, isLatin, isPrecededBy, MODE_TAGS } from '../lexer/tags';
 import type { Clause, Tag } from '../lexer/types';
 import { isInPrefixScope, isInSuffixScope } from './scope';
 import type { Certainty, Name } from './types';
@@ -18,13 +18,9 @@ function isConditional(name: Name): boolean {
   return (
     followsCondition ||
     isPrecededBy(name, ['condition'], [...PHRASE_TAGS, 'place', 'and', 'or', 'negation', 'enRoute']) ||
-    (isFollowedBy(name, ['condition'], ['activity', 'dayTrip']) &&
-      name.lexemes.length > name.index + 1 &&
-      isEnglish(name))
+    (isFollowedBy(name, ['condition'], ['activity', 'dayTrip']) && isLatin(name.lexeme))
   );
 }
-
-const isEnglish = ({ lexeme }: Name) => /^[a-z]/i.test(lexeme.text);
 
 function isAlternative(name: Name): boolean {
   return isPrecededBy(

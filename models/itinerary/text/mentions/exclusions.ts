@@ -1,10 +1,10 @@
-import { foldText, isAscii } from '@/models/content/search/normalize';
 import { isBase, isPlace } from '@/models/content/search/places';
 
-import { getSeparationKm, hasKind, isAirport, isTown, MAX_AIRPORT_DISTANCE_KM } from '../geography';
+import { getSeparationKm, hasKind, isAirport, isLocal, isTown, MAX_AIRPORT_DISTANCE_KM } from '../geography';
 import { isSameSentence } from '../lexer/splitClauses';
-import { findTag, hasTag, isFollowedBy, isPrecededBy, MODE_TAGS } from '../lexer/tags';
+import { findTag, hasTag, isFollowedBy, isLatin, isPrecededBy, MODE_TAGS } from '../lexer/tags';
 import type { Lexeme, Tag } from '../lexer/types';
+import { isAirportName } from './movement';
 import { findCaption, isInPrefixScope, isInSuffixScope } from './scope';
 import type { Movement, Name } from './types';
 
@@ -33,7 +33,7 @@ function isInMealList({ clause, clauses, clauseIndex }: Name): boolean {
 function namesHotel(name: MovedName): boolean {
   const { lexeme, lexemes, index, clause, clauses, clauseIndex } = name;
   const isInHotelName =
-    isAscii(lexeme.text) &&
+    isLatin(lexeme) &&
     /^[A-Z]/.test(
       (isPrecededBy(name, ['lodging'])
         ? lexemes[index - 1]
@@ -61,21 +61,19 @@ function namesHotel(name: MovedName): boolean {
 
 /** "Kobe beef", "Morioka cold noodles", "the Nara Line", and any name that modifies what is eaten or bought. */
 function namesProduct(name: MovedName): boolean {
-  if (isPrecededBy(name, ['to']) || isSightOrDistrict(name.lexeme)) return false;
   const { lexemes, lexeme, index, clauseIndex } = name;
-  const isLatin = isAscii(foldText(lexeme.text));
-  const isCompound = isLatin || lexemes[index + 1]?.startIndex === lexeme.endIndex;
-  const isConsumed =
-    isPrecededBy(name, ['consumption'], ['filler', 'at', 'atSuffix', 'unknown', 'place']) || isInMealList(name);
+  if (isPrecededBy(name, ['to']) || isSightOrDistrict(lexeme)) return false;
+  const isCompound = isLatin(lexeme) || lexemes[index + 1]?.startIndex === lexeme.endIndex;
   // At the start of a day, 高松 うどん is a town and what one does there.
   const startsDay = (clauseIndex <= 1 && index === 0) || isPrecededBy(name, ['time', 'arrow'], ['filler']);
+  const isConsumed =
+    isPrecededBy(name, ['consumption'], ['filler', 'at', 'atSuffix', 'unknown', 'place']) ||
+    (!startsDay && isFollowedBy(name, ['consumption'], ['filler', 'atSuffix', 'unknown', 'nonPlace'])) ||
+    isInMealList(name);
   if (isFollowedBy(name, ['productSuffix'])) return isCompound || isConsumed || !startsDay;
-  if (isFollowedBy(name, ['unknown']) && hasTag(lexemes[index + 2], 'productSuffix') && (isConsumed || !startsDay))
-    return true;
+  if (isFollowedBy(name, ['unknown']) && hasTag(lexemes[index + 2], 'productSuffix')) return isConsumed || !startsDay;
   // の and 的 are fillers: 熊本の馬刺し.
-  return (
-    isConsumed && isCompound && isFollowedBy(name, ['unknown', 'nonPlace', 'productSuffix'], isLatin ? [] : ['filler'])
-  );
+  return isConsumed && isFollowedBy(name, ['unknown', 'nonPlace', 'productSuffix'], isLatin(lexeme) ? [] : ['filler']);
 }
 
 /** "Osaka" in "Osaka Kansai". */
@@ -84,6 +82,15 @@ function namesAirport({ lexeme, lexemes, index }: MovedName): boolean {
   return (
     !!city && hasKind(city, 'city') && isAirport(airport) && getSeparationKm(city, airport!) <= MAX_AIRPORT_DISTANCE_KM
   );
+}
+
+/** "Crab from Hokkaido", "a friend from Kobe". */
+function namesSource(name: MovedName): boolean {
+  const { lexeme, lexemes, index, clause } = name;
+  if (index < 2 || lexemes[index - 1]!.text !== 'from' || isAirportName(lexeme) || hasTag(lexemes[index - 2], 'time'))
+    return false;
+  const travelTags: Tag[] = [...MODE_TAGS, 'to', 'arrow', 'arrival', 'departure'];
+  return !travelTags.some((tag) => clause.tags.has(tag));
 }
 
 /** "Hakone Free Pass", "Kansai-Hiroshima Area Pass". */
@@ -101,16 +108,12 @@ function namesRegion(name: MovedName): boolean {
 }
 
 /** "Nagano" in "Hakuba (Nagano)" or 長野 白馬. */
-function namesPrefecture(name: MovedName): boolean {
-  const { lexeme, lexemes, index, clause, clauses, clauseIndex } = name;
-  const isAlone = clause.isParenthetical && lexemes.length === 1;
-  const neighbour = isAlone ? clauses[clauseIndex - 1]?.lexemes.at(-1) : lexemes[index + 1];
-  const prefecture = neighbour?.candidates?.[0]?.station.prefecture;
-  return (
-    prefecture !== undefined &&
-    prefecture === lexeme.candidates?.[0]?.target.nameEn &&
-    (isAlone || (!isAscii(lexeme.text) && !isSightOrDistrict(neighbour)))
-  );
+function namesPrefecture({ lexeme, lexemes, index, clause, clauses, clauseIndex }: MovedName): boolean {
+  const isAnnotation = clause.isParenthetical && lexemes.length === 1;
+  if (!isAnnotation && isLatin(lexeme)) return false;
+  const city = lexeme.candidates?.[0];
+  const place = (isAnnotation ? clauses[clauseIndex - 1]?.lexemes.at(-1) : lexemes[index + 1])?.candidates?.[0];
+  return !!city && place?.station.prefecture === city.target.nameEn && !isLocal(city, place);
 }
 
 /** "Send the suitcases on to Kyoto", "Bags: Nagoya → Tokyo", 하카타 호텔로 캐리어 택배. */
@@ -121,7 +124,7 @@ function receivesLuggage(name: MovedName): boolean {
   if (!clause.tags.has('luggage')) return false;
 
   const addressTags: Tag[] = ['filler', 'to', 'from', 'fromSuffix', 'at', 'lodging', 'place', 'unknown'];
-  if (hasTag(clause.lexemes[0], 'luggage') && isAscii(name.lexeme.text)) {
+  if (hasTag(clause.lexemes[0], 'luggage') && isLatin(name.lexeme)) {
     return name.isDestination && isPrecededBy(name, ['luggage', 'send'], [...addressTags, 'arrow']);
   }
   if (!clause.tags.has('send')) return false;
@@ -140,8 +143,10 @@ function receivesLuggage(name: MovedName): boolean {
 function isTransfer(name: MovedName): boolean {
   if (name.isDestination || name.isOrigin || name.gateway) return false;
   const skippedTags: Tag[] = ['place', 'and', 'station', 'at', 'atSuffix'];
+  // "Change to the Marine Liner at Okayama".
+  const trainTags: Tag[] = isPrecededBy(name, ['at']) ? ['to', 'unknown', 'productSuffix'] : [];
   return (
-    isPrecededBy(name, ['transfer'], [...skippedTags, 'filler', ...MODE_TAGS]) ||
+    isInPrefixScope(name, 'transfer', [...MODE_TAGS, ...trainTags]) ||
     isFollowedBy(name, ['transferSuffix'], skippedTags)
   );
 }
@@ -172,6 +177,7 @@ const EXCLUSION_RULES = [
   namesProduct,
   namesHotel,
   namesAirport,
+  namesSource,
   namesPass,
   namesRegion,
   namesPrefecture,

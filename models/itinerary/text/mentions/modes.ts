@@ -1,6 +1,7 @@
 import { hasTag, isFollowedBy, isPrecededBy } from '../lexer/tags';
 import type { StatedMode } from '../types';
 import type { Cue } from './cues';
+import { isAirportName } from './movement';
 import type { Mention } from './types';
 
 const STATED_MODES: readonly StatedMode[] = ['bus', 'ferry', 'car', 'flight'];
@@ -35,12 +36,18 @@ export function assignModes(cues: readonly Cue[], mentions: readonly Mention[]) 
   for (const cue of cues) {
     const mode = STATED_MODES.find((tag) => hasTag(cue.lexeme, tag));
     if (!mode || isFollowedBy(cue, ['pass', 'station', 'airport'], ['passQualifier'])) continue;
-    if (isPrecededBy(cue, ['negation'], ['filler'])) continue;
+    // "Car 7" is a seat.
+    if (isPrecededBy(cue, ['negation'], ['filler']) || (mode === 'car' && isFollowedBy(cue, ['number']))) continue;
     if (isInTransportColumn(cue)) {
       rowMode ??= mode;
     } else {
       const mention = findRideEnd(cue, followers);
-      if (mention) mention.mode ??= mode;
+      // In "to Kansai Airport for the flight", the flight leaves from the place.
+      const leavesMention =
+        mode === 'flight' &&
+        mention === cue.previous &&
+        (isAirportName(mention?.lexeme) || (mention?.clause !== cue.clause && !cue.clause.isParenthetical));
+      if (mention && !leavesMention) mention.mode ??= mode;
     }
   }
 

@@ -1,8 +1,6 @@
-import { isAscii } from '@/models/content/search/normalize';
-
 import { isAirport } from '../geography';
 import { isSameSentence } from '../lexer/splitClauses';
-import { findTag, isFollowedBy, isPrecededBy, MODE_TAGS } from '../lexer/tags';
+import { findTag, isFollowedBy, isLatin, isPrecededBy, MODE_TAGS } from '../lexer/tags';
 import type { Clause, Lexeme, Tag } from '../lexer/types';
 import { findCaption } from './scope';
 import type { Movement, Name } from './types';
@@ -69,7 +67,7 @@ function findGateway(name: Name): Movement['gateway'] {
   if (isPrecededBy(start, ['abroad'], ROUTE_TAGS)) return 'arrival';
   if (isFollowedBy(name, ['abroad'], ROUTE_TAGS)) return 'departure';
   // The cue precedes the name in "into Narita out of Kansai", and follows it in 成田進關西出.
-  const directions = isAscii(name.lexeme.text) ? ([-1, 1] as const) : ([1, -1] as const);
+  const directions = isLatin(name.lexeme) ? ([-1, 1] as const) : ([1, -1] as const);
   for (const direction of directions) {
     for (const gateway of ['arrival', 'departure'] as const) {
       if (findTag(direction === 1 ? name : start, direction, [gateway], GATEWAY_PHRASE_TAGS)) return gateway;

@@ -2,6 +2,7 @@ import { hasTag, isFollowedBy, isPrecededBy } from '../lexer/tags';
 import type { Clause, Lexeme, Tag } from '../lexer/types';
 import type { Cue } from './cues';
 import { isAirportName, NAME_EXTENSION_TAGS } from './movement';
+import { findCaption } from './scope';
 import type { Mention } from './types';
 
 /** A number without a unit is a count of nights only up to this value. */
@@ -26,7 +27,7 @@ function isBareNightCount(cue: Cue): boolean {
   const { lexeme, lexemes, index, clause, previous } = cue;
   if (!hasTag(lexeme, 'number') || lexeme.count! < 1 || lexeme.count! > MAX_BARE_NIGHTS) return false;
   if (clause.cell.column === 'nights') return true;
-  if (isFollowedBy(cue, ['at']) && isFollowedBy(cue, ['place'], ['at', 'filler']))
+  if (isFollowedBy(cue, ['at'], ['filler']) && isFollowedBy(cue, ['place'], ['at', 'filler']))
     return !isPrecededBy(cue, ['at', 'unknown']);
   if (lexemes[index - 1]?.text === 'for' && hasTag(lexemes[index - 2], 'place')) return !isFollowedBy(cue, ['unknown']);
   if (!previous || isAirportName(previous.lexeme) || previous.clause.cell !== clause.cell) return false;
@@ -70,11 +71,16 @@ function isIntroducedBy({ clauses, clauseIndex, clause }: Mention, cueClause: Cl
 }
 
 function assignLodging(cue: Cue) {
-  const described = findDescribedMention(cue, (mention) => !mention.isOrigin);
+  const { clause, previous, next } = cue;
+  const described =
+    findDescribedMention(cue, (mention) => !mention.isOrigin) ??
+    (next && findCaption(next) === clause ? next : undefined);
   if (described) {
     described.overnight = 'here';
-  } else if (hasTag(cue.lexeme, 'overnight') && cue.previous && !cue.clause.tags.has('flight')) {
-    cue.previous.overnight ??= 'nearby';
+  } else if (previous && isAirportName(previous.lexeme) && clause.tags.has('airport') && !clause.tags.has('to')) {
+    previous.overnight = 'here';
+  } else if (previous && hasTag(cue.lexeme, 'overnight') && !clause.tags.has('flight')) {
+    previous.overnight ??= 'nearby';
   }
 }
 

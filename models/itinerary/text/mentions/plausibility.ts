@@ -1,33 +1,37 @@
-import { isAscii } from '@/models/content/search/normalize';
 import { isBase, isPlace } from '@/models/content/search/places';
 import { getProminence, WELL_KNOWN_PROMINENCE } from '@/models/content/search/prominence';
 import type { Target } from '@/models/content/search/types';
 
-import { hasTag, isFollowedBy, isPrecededBy } from '../lexer/tags';
+import { hasTag, isFollowedBy, isLatin, isPrecededBy } from '../lexer/tags';
+import { isAirportName } from './movement';
 import type { Mention } from './types';
 
 /**
- * How surely the text uses a name as a place. `stated`: it travels to or sleeps at it. `headline`: it is the first name of
- * a day or a line. `listed`: its clause has no unknown word. `prose`: it has. `compound`: an unknown word continues it.
+ * How surely the text uses a name as a place, from the strongest.
+ * - `stated`: the traveller goes to it, leaves it or sleeps at it.
+ * - `headline`: it is the first name of a day.
+ * - `listed`: it starts a clause, or an item of a list.
+ * - `located`: something happens "in" or "at" it.
+ * - `embedded`: it stands among other words.
+ * - `modifier`: it describes the unknown word after it, or is the subject of a remark.
  */
-type Evidence = 'stated' | 'headline' | 'listed' | 'prose' | 'compound';
+type Evidence = 'stated' | 'headline' | 'listed' | 'located' | 'embedded' | 'modifier';
 
 type Fame = 'base' | 'majorSight' | 'sight' | 'localStation';
 
-/** A station this prominent, such as Hakata, stands for its town. */
-const HUB_PROMINENCE = 4.5;
-/** A shorter name of a local station is often an English word or a person's name. */
-const MIN_DISTINCTIVE_LENGTH = 6;
-
 /** How far a place may be from the names around it. At 0, the name is not taken as a place at all. */
 const MAX_DISTANCES_KM: Record<Fame, Record<Evidence, number>> = {
-  base: { stated: Infinity, headline: Infinity, listed: Infinity, prose: 150, compound: 25 },
-  majorSight: { stated: Infinity, headline: Infinity, listed: 150, prose: 150, compound: 60 },
-  sight: { stated: 250, headline: 200, listed: 80, prose: 60, compound: 30 },
-  localStation: { stated: 200, headline: 100, listed: 20, prose: 10, compound: 0 },
+  base: { stated: Infinity, headline: Infinity, listed: 200, located: 150, embedded: 80, modifier: 25 },
+  majorSight: { stated: Infinity, headline: Infinity, listed: 150, located: 150, embedded: 80, modifier: 40 },
+  sight: { stated: 250, headline: 200, listed: 80, located: 80, embedded: 40, modifier: 15 },
+  localStation: { stated: 200, headline: 100, listed: 20, located: 20, embedded: 10, modifier: 0 },
 };
 const MAX_COMMON_NAME_DISTANCE_KM = 30;
 
+/** A station this prominent, such as Hakata, stands for its town. */
+const HUB_PROMINENCE = 4.5;
+/** A shorter name of a local station is often an ordinary word or a person's name. */
+const DISTINCTIVE_NAME = /.{7}|[\u4e00-\u9fff]{3}|[가-힣]{4}/;
 /** It is seen from afar more often than it is visited. */
 const LANDMARK_ID = 'mt-fuji';
 
@@ -35,55 +39,89 @@ function getFame(target: Target, text: string): Fame {
   const prominence = getProminence(target);
   if (isPlace(target) && target.isMajor) return isBase(target) ? 'base' : 'majorSight';
   // Most pairs of Hangul syllables are also a Korean word.
-  if (prominence < WELL_KNOWN_PROMINENCE || /^[가-힣]{2}$/.test(text)) return 'localStation';
+  if (/^[가-힣]{2}$/.test(text)) return 'localStation';
+  if (prominence < WELL_KNOWN_PROMINENCE) return DISTINCTIVE_NAME.test(text) ? 'sight' : 'localStation';
   return (isPlace(target) ? isBase(target) : prominence >= HUB_PROMINENCE) ? 'base' : 'sight';
 }
 
-function isCompound({ lexeme, lexemes, index }: Mention, fame: Fame): boolean {
-  const [previous, next] = [lexemes[index - 1], lexemes[index + 1]];
-  if (isAscii(lexeme.text)) return hasTag(next, 'unknown', 'nonPlace', 'productSuffix');
-  const continuesWord =
-    fame === 'localStation' && hasTag(previous, 'unknown') && previous?.endIndex === lexeme.startIndex;
-  return continuesWord || (hasTag(next, 'unknown', 'productSuffix') && next?.startIndex === lexeme.endIndex);
-}
-
-function isStated(mention: Mention, fame: Fame): boolean {
+function isStated(mention: Mention): boolean {
   const { isOrigin, isDestination, isDayTrip, isEnRoute, overnight, gateway } = mention;
   if (isOrigin || isDestination || isDayTrip || isEnRoute || gateway !== null) return true;
-  // "Hotel Okura" is not at Okura.
-  if (overnight === 'here') return fame === 'base' || !isPrecededBy(mention, ['lodging']);
+  // The last name in "Grand Nikko Daiba" is the hotel's place.
+  if (overnight === 'here') return !isFollowedBy(mention, ['place']);
   return isPrecededBy(mention, ['dash']) || isFollowedBy(mention, ['station']);
 }
 
-function getEvidence(mention: Mention, fame: Fame, isHeadline: boolean): Evidence {
-  const { clause, index, lexeme } = mention;
-  if (!isCompound(mention, fame) || (fame === 'base' && (isStated(mention, fame) || isHeadline))) {
-    if (isStated(mention, fame)) return 'stated';
-    if (isHeadline) return 'headline';
-    return clause.tags.has('unknown') ? 'prose' : 'listed';
-  }
-  const startsClause = index === 0 || isPrecededBy(mention, ['time', 'to']);
-  if (isAscii(lexeme.text))
-    return isHeadline && startsClause && lexeme.text.length >= MIN_DISTINCTIVE_LENGTH ? 'headline' : 'compound';
-  // Without spaces between words, what follows a town is often a verb: 下午奈良餵鹿.
-  return fame === 'base' && isPrecededBy(mention, ['filler', 'at']) ? 'prose' : 'compound';
+function isModifier({ lexeme, lexemes, index }: Mention, fame: Fame): boolean {
+  const [previous, next] = [lexemes[index - 1], lexemes[index + 1]];
+  const precedesNoun = !isAirportName(lexeme) && hasTag(next, 'unknown', 'nonPlace', 'productSuffix');
+  if (isLatin(lexeme)) return precedesNoun;
+  const endsWord =
+    fame === 'localStation' && hasTag(previous, 'unknown', 'activity') && previous?.endIndex === lexeme.startIndex;
+  return endsWord || (precedesNoun && next?.startIndex === lexeme.endIndex);
+}
+
+function startsClause({ lexemes, index }: Mention): boolean {
+  const introduction = lexemes.slice(Math.max(index - 2, 0), index);
+  return (
+    hasTag(lexemes[index - 1], 'time', 'and') ||
+    introduction.every((lexeme) => hasTag(lexeme, 'filler', 'time', 'number'))
+  );
+}
+
+/** Says whether nothing but its day precedes `mention` in its cell. */
+function startsCell(mention: Mention): boolean {
+  const { clause, clauses, clauseIndex } = mention;
+  const previous = clauses[clauseIndex - 1];
+  return (
+    startsClause(mention) && (previous?.cell !== clause.cell || previous.tags.has('time') || clause.tags.has('time'))
+  );
+}
+
+function getModifierEvidence(mention: Mention, fame: Fame, isFirstOfDay: boolean): Evidence {
+  if (fame === 'localStation') return 'modifier';
+  if (fame === 'base' && isStated(mention)) return 'stated';
+  if (isLatin(mention.lexeme)) return isFirstOfDay && startsCell(mention) ? 'headline' : 'modifier';
+  // Without spaces between words, what follows a name is often a verb: 下午奈良餵鹿.
+  if (isFirstOfDay && !mention.clause.isParenthetical) return 'headline';
+  return isPrecededBy(mention, ['filler', 'at', 'to', 'arrow']) ? 'embedded' : 'modifier';
+}
+
+/** "Hikone is a quiet afternoon out", "Sam says Kanazawa is lovely". */
+function isRemarkedOn(mention: Mention): boolean {
+  const { openingTags, cell } = mention.clause;
+  const isSubject = startsClause(mention)
+    ? openingTags.includes('sentenceEnd') || cell.column === 'notes'
+    : isPrecededBy(mention, ['unknown']);
+  return isSubject && isFollowedBy(mention, ['copula']);
+}
+
+function getEvidence(mention: Mention, fame: Fame, isFirstOfDay: boolean): Evidence {
+  const { clause, clauses, lexeme } = mention;
+  if (isModifier(mention, fame)) return getModifierEvidence(mention, fame, isFirstOfDay);
+  // "Hotel Okura" is not at Okura.
+  if (fame !== 'base' && isPrecededBy(mention, ['lodging'])) return 'embedded';
+  if (isStated(mention)) return 'stated';
+  if (isFirstOfDay) return 'headline';
+  if (isRemarkedOn(mention)) return 'modifier';
+  if (isPrecededBy(mention, ['at'], ['filler']) || isFollowedBy(mention, ['atSuffix'])) return 'located';
+  if (!startsClause(mention) && (clause.tags.has('unknown') || isLatin(lexeme))) return 'embedded';
+  // "Day 9: Kyoto, Tokyo" can end anywhere.
+  const endsLine = clause === clauses.at(-1) && clause.lexemes.length === 1 && !clause.isParenthetical;
+  return endsLine && fame === 'base' ? 'headline' : 'listed';
 }
 
 /** Returns how far `target` may be from the names around `mention` and still be what it means. */
-export function getMaxDistanceKm(mention: Mention, target: Target, isHeadline: boolean): number {
+export function getMaxDistanceKm(mention: Mention, target: Target, isFirstOfDay: boolean): number {
   const { lexeme, nights, overnight } = mention;
   if (nights !== null && overnight === 'here') return Infinity;
   const fame = getFame(target, lexeme.text);
-  const evidence = getEvidence(mention, fame, isHeadline);
-  if (fame === 'localStation' && /^[a-z]/.test(lexeme.text)) {
-    if (lexeme.text.length < MIN_DISTINCTIVE_LENGTH || lexeme.text.includes(' ')) return 0;
-  }
-  if (
-    target.id === LANDMARK_ID &&
-    evidence !== 'stated' &&
-    (evidence !== 'headline' || mention.clause.tags.has('unknown') || mention.clause.tags.has('activity'))
-  )
-    return 0;
+  const evidence = getEvidence(mention, fame, isFirstOfDay);
+
+  if (fame === 'localStation' && /^[a-z]/.test(lexeme.text)) return 0;
+  const isVisited = evidence === 'stated' || (startsCell(mention) && isFirstOfDay);
+  if (lexeme.candidates?.[0]?.target.id === LANDMARK_ID && !isVisited) return 0;
+
   const maxDistanceKm = MAX_DISTANCES_KM[fame][evidence];
   return hasTag(lexeme, 'commonName') ? Math.min(maxDistanceKm, MAX_COMMON_NAME_DISTANCE_KM) : maxDistanceKm;
 }

@@ -40,7 +40,8 @@ function listNeighbours(readings: readonly Reading[], index: number): Candidate[
   const getMinDistanceKm = (other: Reading) =>
     other.mention.clause === mention.clause ? MIN_STATED_DISTANCE_KM : MIN_CONFIRMING_DISTANCE_KM;
   // A town that is named in passing before the day of its visit is not visited yet.
-  const mayLookAhead = maxDistanceKm >= MIN_STATED_DISTANCE_KM || !isTown(candidate);
+  const mayLookAhead =
+    maxDistanceKm >= MIN_STATED_DISTANCE_KM || !(isTown(candidate) || hasTag(mention.lexeme, 'commonName'));
   const laterReadings = readings
     .slice(index + 1, index + NEIGHBOUR_COUNT + 1)
     .filter((other) => mayLookAhead || other.mention.clause.line === mention.clause.line);

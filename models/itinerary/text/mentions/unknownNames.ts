@@ -66,7 +66,8 @@ export function createUnknownNameMarker(): (clauses: readonly Clause[]) => Claus
     const followsLabel =
       index === 0 ? hasTag(clauses[clauseIndex - 1]?.lexemes.at(-1), 'time') : isPrecededBy(position, ['time', 'to']);
     const isCapitalised = /^[A-Z][a-z]{3}/.test(lexeme.text);
-    if (!isName && !(followsLabel && isCapitalised)) return lexeme;
+    if (!isName && !(followsLabel && isCapitalised && !isFollowedBy(position, ['to', 'arrow', 'number'])))
+      return lexeme;
     const isPlausible = resemblesName(lexeme.text);
     if (!isPlausible && !/^[a-z]{5,}$/i.test(lexeme.text)) return lexeme;
     const candidates = searchName(lexeme.text);

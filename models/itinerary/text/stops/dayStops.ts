@@ -3,6 +3,7 @@ import type { Candidate } from '@/models/content/search/types';
 
 import {
   findCityOf,
+  findServedCity,
   getSeparationKm,
   hasKind,
   isAirport,
@@ -43,16 +44,16 @@ function createImpliedStay(source: Visit, day: number): DraftStop {
   return { ...source, day, candidate, role: 'stay', isImplied: true };
 }
 
-/** A day that names only an airport ends in the airport's own city, or else in the one where the next day is spent. */
+/** A day that names only an airport ends where the next day is spent, or else in the city that the airport serves. */
 function createAirportStay(airport: Visit, { day, next }: Day): DraftStop {
-  if (airport.overnight === 'here') return { ...airport, role: 'stay' };
-  const isNextNearby =
-    !!next &&
-    !next.isDayTrip &&
-    !next.isDestination &&
-    getSeparationKm(airport.candidate, next.candidate) <= MAX_AIRPORT_DISTANCE_KM;
-  const source = isNextNearby && !findCityOf(airport.candidate)?.isMajor ? next : airport;
-  return { ...createImpliedStay(source, day), checkOutDay: airport.checkOutDay, mode: null, isImplied: true };
+  const stay: DraftStop = { ...airport, role: 'stay' };
+  const isNextNearby = !!next && getSeparationKm(airport.candidate, next.candidate) <= MAX_AIRPORT_DISTANCE_KM;
+  const leavesNextDay =
+    isNextNearby && (isAirport(next.candidate) || (next.isDestination && !next.isDayTrip && isTown(next.candidate)));
+  if (airport.overnight === 'here' || leavesNextDay) return stay;
+  const candidate =
+    isNextNearby && !next.isDayTrip ? createImpliedStay(next, day).candidate : findServedCity(airport.candidate);
+  return candidate ? { ...stay, candidate, isImplied: true, mode: null } : stay;
 }
 
 /** Chooses the stop that stands for a night near `anchor`: the hotel's own area, else a town, else the city around it. */
@@ -69,8 +70,12 @@ function createStay(anchor: Visit, day: Day): DraftStop {
   const stay =
     localVisits.filter(({ overnight, candidate }) => overnight === 'here' && !hasKind(candidate, 'city')).at(-1) ??
     (anchor.overnight && isTown(anchor.candidate) ? anchor : undefined) ??
+    localVisits.filter(({ candidate, isDestination }) => isDestination && hasKind(candidate, 'resort')).at(-1) ??
     localVisits.find(({ candidate }) => isTown(candidate)) ??
-    localVisits.find(({ candidate, isDestination }) => isDestination && hasKind(candidate, 'district')) ??
+    localVisits.find(
+      ({ candidate, isDestination, overnight }) =>
+        hasKind(candidate, 'district') && (isDestination || overnight || (day.day === 1 && localVisits.length === 1)),
+    ) ??
     visits.find(
       ({ candidate }) => isTown(candidate) && getSeparationKm(candidate, anchor.candidate) <= MIN_WAYPOINT_DISTANCE_KM,
     );
@@ -79,7 +84,13 @@ function createStay(anchor: Visit, day: Day): DraftStop {
     localVisits[0]!.mode ??
     localVisits.find(({ candidate, mode }) => mode && isTown(candidate))?.mode ??
     null;
-  return { ...(stay ?? createImpliedStay(anchor, day.day)), role: 'stay', checkOutDay: anchor.checkOutDay, mode };
+  return {
+    ...(stay ?? createImpliedStay(anchor, day.day)),
+    role: 'stay',
+    nights: anchor.nights,
+    checkOutDay: anchor.checkOutDay,
+    mode,
+  };
 }
 
 /** Orders a day that ends at a new base: what lies on the way, the stay, then what is seen from it. */
@@ -123,7 +134,7 @@ function findDepartureAirport({ visits, base, isLast }: Day): Visit | undefined 
       ({ isDestination, overnight, candidate }) =>
         isDestination || (overnight !== null && !(base && isLocal(candidate, base.candidate))),
     );
-  return isLast && !continues && (base || index > 0) ? visits[index] : undefined;
+  return isLast && !continues && visits[index]?.overnight !== 'here' && (base || index > 0) ? visits[index] : undefined;
 }
 
 /** Lists the stops of one day in travel order. */
@@ -166,7 +177,7 @@ export function findReturn({ visits: [first], base }: Day, previousStop: DraftSt
     !previousStop.isDayTrip &&
     !isLocal(previousStop.candidate, base.candidate) &&
     first.clause.cell.column !== 'lodging';
-  const arrivesOvernight = first.gateway === 'arrival' && previousStop === base;
+  const arrivesOvernight = previousStop === base && (first.gateway === 'arrival' || !!base.isImplied);
   return wasAway || arrivesOvernight
     ? { ...first, candidate: base.candidate, checkOutDay: base.checkOutDay, role: 'stay' }
     : null;

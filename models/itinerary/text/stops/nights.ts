@@ -31,14 +31,22 @@ function findStatedNight(visits: readonly Visit[]): Visit | undefined {
 /** Guesses for a day after which the traveller is neither near `visit` nor near `base`. */
 function guessNight(visit: Visit, base: Visit, next: Visit | undefined): Night {
   const distanceKm = getKm(base, visit);
-  const isFollowedByGap = !!next && next.day > visit.day + 1;
-  if (visit.isDestination || distanceKm > LONG_DAY_TRIP_KM) return { visit, isAssumed: false };
+  const isFar = distanceKm > SHORT_DAY_TRIP_KM;
+  const isTowardsNext = !next || getKm(visit, next) < getKm(base, next);
+  const isClearMove =
+    (visit.isDestination && distanceKm > SAME_OUTING_KM) ||
+    visit.clause.cell.column === 'location' ||
+    (base.nights !== null && visit.day === base.checkOutDay) ||
+    distanceKm > LONG_DAY_TRIP_KM ||
+    (isFar && isTowardsNext && isTown(visit.candidate));
+  if (isClearMove) return { visit, isAssumed: false };
+
   // People make day trips from large cities, and tour on from small places.
   const baseCity = findCityOf(base.candidate);
   const isTouring = (baseCity?.kind !== 'city' || !baseCity.isMajor) && isTown(visit.candidate);
-  const isTowardsNext = !next || getKm(visit, next) < getKm(base, next) || hasKind(visit.candidate, 'resort');
-  const isMove = isTouring || (distanceKm > SHORT_DAY_TRIP_KM && (isTowardsNext || isFollowedByGap));
-  return { visit: isMove ? visit : null, isAssumed: distanceKm > SHORT_DAY_TRIP_KM ? !isTouring : isMove };
+  const precedesGap = !!next && next.day > visit.day + 1;
+  const isMove = isTouring || (isFar && (isTowardsNext || precedesGap || hasKind(visit.candidate, 'resort')));
+  return { visit: isMove ? visit : null, isAssumed: isMove || isFar };
 }
 
 /** Returns the last of `visits` from which the next day is clearly nearer than from `base`. */
@@ -52,7 +60,9 @@ function findVisitNearNext(visits: readonly Visit[], base: Visit, next: Visit): 
 
 /** Lists the places away from `base`. On a day with a day trip, only a stated move to somewhere else counts. */
 function listPossibleBases(visits: readonly Visit[], base: Visit): Visit[] {
-  const awayVisits = visits.filter((visit) => !isNear(visit, base));
+  const awayVisits = visits.filter(
+    (visit) => !isNear(visit, base) && (!visit.isEnRoute || visit.isDayTrip || visit.isDestination),
+  );
   const dayTrip = awayVisits.find(({ isDayTrip }) => isDayTrip);
   if (!dayTrip) return awayVisits;
   return awayVisits.filter(

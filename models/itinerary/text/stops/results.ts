@@ -9,6 +9,8 @@ import type { DraftStop } from './types';
 
 const MAX_CONTEXT_LENGTH = 40;
 const MAX_ALTERNATIVE_COUNT = 3;
+/** Less than a town's advantage over a station of the same name. */
+const MAX_RIVAL_COST_DIFFERENCE = 10;
 /** Nobody flies a shorter way within Japan's main islands. */
 const MIN_FLIGHT_DISTANCE_KM = 200;
 
@@ -35,22 +37,21 @@ function listChoices(candidates: readonly Candidate[]): PlaceChoice[] {
 function findDoubt(stop: DraftStop): Doubt | null {
   const { candidate, lexeme } = stop;
   if (stop.isImplied) return { kind: 'implied' };
-  const alternatives = listChoices(lexeme.candidates!.filter((other) => !isLocal(other, candidate)));
-  if (candidate.quality === 'approximate') return { kind: 'misspelled', alternatives };
-  const isMajor = isPlace(candidate.target) && candidate.target.isMajor;
-  if (stop.isIsolated && !isMajor && alternatives.length > 0) return { kind: 'namesake', alternatives };
+  const others = lexeme.candidates!.filter((other) => !isLocal(other, candidate));
+  if (candidate.quality === 'approximate') return { kind: 'misspelled', alternatives: listChoices(others) };
+  const rivals = others.filter(({ cost }) => cost - candidate.cost <= MAX_RIVAL_COST_DIFFERENCE);
+  if (stop.isIsolated && rivals.length > 0) return { kind: 'namesake', alternatives: listChoices(rivals) };
   if (stop.certainty === 'tentative') return { kind: 'tentative' };
   if (stop.isRoleAssumed) return { kind: 'role_assumed' };
   return stop.isDayAssumed ? { kind: 'day_assumed' } : null;
 }
 
-/** Two distant airports imply a flight. A flight named with the last stop alone is the flight home. */
+/** Two distant airports imply a flight.  */
 function getMode(stop: DraftStop, previous: DraftStop | undefined): StatedMode | null {
   if (!previous) return null;
   const isFar = getSeparationKm(previous.candidate, stop.candidate) >= MIN_FLIGHT_DISTANCE_KM;
   if (isFar && isAirport(previous.candidate) && isAirport(stop.candidate)) return 'flight';
-  if (stop.mode !== 'flight') return stop.mode;
-  return isFar && stop.role !== 'end' ? 'flight' : null;
+  return stop.mode === 'flight' && !isFar ? null : stop.mode;
 }
 
 export function createStops(stops: readonly DraftStop[], lastDay: number): ParsedStop[] {

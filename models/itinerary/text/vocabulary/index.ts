@@ -39,13 +39,16 @@ export const getKeywordTrie = createLazyGetter(() =>
 
 const getHeaderTrie = createLazyGetter(() => buildTrie<Column>(VOCABULARIES.map(({ columnHeaders }) => columnHeaders)));
 
-/** Returns the column of the longest known phrase that starts `header`: "Cost (yen)" is "Cost". */
+/** Returns the column of the first known phrase in `header`: "Cost (yen)" and "Estimated cost" are "Cost". */
 export function findColumn(header: string): Column | undefined {
-  let node: PhraseNode<Column> | undefined = getHeaderTrie();
+  const tokens = splitTokens(header);
   let column: Column | undefined;
-  for (const { text } of splitTokens(header)) {
-    node = node?.children.get(text);
-    column = node?.values[0] ?? column;
+  for (let start = 0; start < tokens.length && !column; start++) {
+    let node: PhraseNode<Column> | undefined = getHeaderTrie();
+    for (let index = start; node && index < tokens.length; index++) {
+      node = node.children.get(tokens[index]!.text);
+      column = node?.values[0] ?? column;
+    }
   }
   return column;
 }

@@ -2,6 +2,8 @@
 export type KeywordTag =
   /** A word that says nothing about the route, such as "the" or "morning". */
   | 'filler'
+  /** Follows the subject of a remark. */
+  | 'copula'
   | 'and'
   | 'or'
   /** Starts a new clause. */
@@ -9,7 +11,7 @@ export type KeywordTag =
   | 'but'
   /** Attaches the date after it to the name before it. */
   | 'on'
-  /** Attaches the date after it to the next name. */
+  /** Ends a stay on the date after it. */
   | 'until'
   | 'to'
   | 'toSuffix'
@@ -72,6 +74,8 @@ export type KeywordTag =
 export type Column =
   | 'day'
   | 'date'
+  /** Read only in a table that has no other column for the day. */
+  | 'time'
   | 'origin'
   | 'destination'
   | 'location'
