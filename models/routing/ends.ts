@@ -22,8 +22,8 @@ export interface Access extends Departure {
 
 const AVOIDED_END_WALK_MINUTES = 40;
 
-/** What another station of a place must save to be used instead of its usual one. */
-const OTHER_STATION_MINUTES = 6;
+/** What another station of a place must save to be used instead of its usual one: about one change of train. */
+const OTHER_STATION_MINUTES = 16;
 
 export function getOrigin({ fromStationId, otherFromStationIds = [] }: RouteEnds): End {
   return [fromStationId, ...otherFromStationIds];

@@ -64,6 +64,10 @@ describe('places with several stations', () => {
     expect(listDestinationIds([fromId], ['osaka', 'shin-osaka'])[0]).toBe(expectedId);
   });
 
+  test('a train that calls at two stations of a place is left at the usual one', () => {
+    expect(listDestinationIds(['kyoto'], ['tokyo', 'shinagawa'])[0]).toBe('tokyo');
+  });
+
   test('each way ends at its own railway’s station', () => {
     expect(new Set(listDestinationIds(['kyoto'], ['nara', 'kintetsu-nara']))).toEqual(
       new Set(['nara', 'kintetsu-nara']),
