@@ -7,7 +7,7 @@ import { memoizeByIdentity } from '@/utils/lazy';
 
 import { getGoalCosts, type GoalCosts } from './goalCosts';
 import { type Departure, getDirectedRun, getStopPlatforms } from './graph';
-import { getRunIndex, type RunStop } from './runs';
+import { getRunIndex, type Run, type RunStop } from './runs';
 import type { RouteEnds, RouteQuery } from './types';
 import { getWalkMinutes, listWalkableStationIds } from './walks';
 import { convertMinutesToCost } from './weights';
@@ -22,8 +22,8 @@ export interface Access extends Departure {
 
 const AVOIDED_END_WALK_MINUTES = 40;
 
-/** What another station of a place must save to be used instead of its usual one: about one change of train. */
-const OTHER_STATION_MINUTES = 16;
+/** What another station of a place must save to be used instead of the usual one, by how the two are connected. */
+const OTHER_STATION_MINUTES = { onSameService: 20, onFoot: 3, unconnected: 12 };
 
 export function getOrigin({ fromStationId, otherFromStationIds = [] }: RouteEnds): End {
   return [fromStationId, ...otherFromStationIds];
@@ -74,18 +74,24 @@ export function listStationAccesses(stationId: string, getCost: (stop: RunStop, 
   return accesses;
 }
 
+function getOtherStationMinutes(end: End, stationId: string, { pattern }: Run): number {
+  const usualStationId = end[0]!;
+  if (stationId === usualStationId) return 0;
+  if (pattern.stopIds.includes(usualStationId)) return OTHER_STATION_MINUTES.onSameService;
+  return getWalkMinutes(stationId, usualStationId) < Infinity
+    ? OTHER_STATION_MINUTES.onFoot
+    : OTHER_STATION_MINUTES.unconnected;
+}
+
 function buildAccesses(end: End, avoidsEndWalks: boolean, costs: GoalCosts): Access[] {
   return listReachableStationIds(end).flatMap((stationId) => {
     const endStationId = getNearestStationId(end, stationId);
     const walkMinutes = getWalkMinutes(endStationId, stationId);
-    const extraCost = convertMinutesToCost(
-      (endStationId === end[0] ? 0 : OTHER_STATION_MINUTES) +
-        (avoidsEndWalks && walkMinutes > 0 ? AVOIDED_END_WALK_MINUTES : 0),
-    );
-    return listStationAccesses(
-      stationId,
-      (stop, step) => costs.getAccessCost(getStopPlatforms(stop, step), walkMinutes) + extraCost,
-    );
+    const walkPenaltyMinutes = avoidsEndWalks && walkMinutes > 0 ? AVOIDED_END_WALK_MINUTES : 0;
+    return listStationAccesses(stationId, (stop, step) => {
+      const penaltyMinutes = walkPenaltyMinutes + getOtherStationMinutes(end, endStationId, stop.run);
+      return costs.getAccessCost(getStopPlatforms(stop, step), walkMinutes) + convertMinutesToCost(penaltyMinutes);
+    });
   });
 }
 

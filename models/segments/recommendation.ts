@@ -78,6 +78,7 @@ function listDirectRoutes(routes: readonly Route[], bestRoute: Route): Route[] {
   const allowsSurcharge = sumSurchargeTenthsKm(bestRoute) > 0;
   return routes
     .filter((route) => countChanges(route) === 0 && !hasEndWalk(route) && route.minutes <= maxMinutes)
+    .filter(({ rides }) => rides.every((ride) => ride.runsPerDay > 1))
     .filter((route) => !ridesUnusualLink(route) && (allowsSurcharge || sumSurchargeTenthsKm(route) === 0));
 }
 
