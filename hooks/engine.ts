@@ -5,3 +5,4 @@ export * from '@/models/segments';
 export * from '@/models/trips';
 export * from '@/models/guidance';
 export * from '@/models/plan';
+export * from '@/models/itinerary';

@@ -10,11 +10,7 @@ import { formatSeat } from '@/components/wording/termText';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
 import { formatFare } from '@/utils/money';
 
-/** A forecast season touches most legs of a trip, so the trip's total says that once instead. */
-function listOwnEstimateReasons(evaluatedLeg: EvaluatedLeg) {
-  const charges = evaluatedLeg.kind === 'route' ? evaluatedLeg.charges : [];
-  return charges.flatMap((charge) => charge.estimateReasons).filter(({ kind }) => kind !== 'forecast_season');
-}
+import { listOwnEstimateReasons } from './legSummaryText';
 
 function AdultFare({ evaluatedLeg }: { evaluatedLeg: EvaluatedLeg }) {
   const { adultOwedYen, purchases } = evaluatedLeg;

@@ -1,27 +1,31 @@
-import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type DragEndParams, type RenderItemParams } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { space } from '@/constants/theme';
+import type { DayFolding } from '@/hooks/useDayFolding';
 import { useDeferredMount } from '@/hooks/useDeferredMount';
 import { useDragLayout } from '@/hooks/useDragLayout';
 import { useDropKeys } from '@/hooks/useDropKeys';
+import { useEngine } from '@/hooks/useEngine';
 import { type LegActions, useLegActions } from '@/hooks/useLegActions';
 import { useLegs } from '@/hooks/useLegs';
 import { usePlanInUse } from '@/hooks/usePlanInUse';
-import { useScrollToAddedItem } from '@/hooks/useScrollToAddedItem';
+import { useScrollToItem } from '@/hooks/useScrollToItem';
 import { useServices } from '@/hooks/useServices';
+import { useToday } from '@/hooks/useToday';
 import { useTripAdvice } from '@/hooks/useTripAdvice';
 import type { Leg, Trip } from '@/models/trips/records';
 
-import { LegDayHeading } from './LegDayHeading';
 import { buildLegListItems, getDropTarget, getItemKey, type LegListItem } from './legListItems';
 import { LegMenu } from './LegMenu';
 import { LegRow } from './LegRow';
+import { TripDayRow } from './TripDayRow';
 
 interface LegListProps {
   trip: Trip;
+  folding: DayFolding;
   header: ReactElement;
   footer: ReactElement;
 }
@@ -34,25 +38,43 @@ interface DraggableLegsProps extends LegListProps {
 const DROP_SPRING = { mass: 0.3, damping: 22, stiffness: 500, overshootClamping: true };
 
 /** Memoised, so that opening a leg's menu does not render the list again. */
-const DraggableLegs = memo(function DraggableLegs({ trip, header, footer, actions, onOpenMenu }: DraggableLegsProps) {
+const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
+  const { trip, header, footer, actions, onOpenMenu } = props;
+  const { unfoldedDates, addedLeg, toggleDate } = props.folding;
+  const { startDate } = trip;
+  const engine = useEngine();
+  const today = useToday();
   const legs = useLegs(trip.id);
   const planInUse = usePlanInUse(trip);
   const { assessment, advice, isSearching } = useTripAdvice(trip);
   const shownPlan = planInUse ?? assessment.nationalPass;
   const singleFares = planInUse ? undefined : assessment.singleFares;
   const bestPlan = planInUse || isSearching ? undefined : advice?.best;
-  const items = useMemo(() => buildLegListItems(legs), [legs]);
+  const pricedLegs = (singleFares ?? shownPlan).legs;
+
+  const days = useMemo(() => engine.listTripDays(pricedLegs, startDate, today), [engine, pricedLegs, startDate, today]);
+  const items = useMemo(() => buildLegListItems(days, legs, unfoldedDates), [days, legs, unfoldedDates]);
   const { listStyle, cellStyle, onHeaderLayout } = useDragLayout();
-  const scrollProps = useScrollToAddedItem(items, getItemKey);
+  const { listProps, scrollToItem } = useScrollToItem(items, getItemKey);
   const { keyProps, countDrop } = useDropKeys(getItemKey);
   const { playHaptic } = useServices();
-  const { startDate } = trip;
+  const wasTouchedRef = useRef(false);
+
+  useEffect(() => {
+    if (addedLeg) scrollToItem({ key: addedLeg.id, viewPosition: 0.5 });
+  }, [addedLeg, scrollToItem]);
+
+  /** The banner changes height when its plan arrives, so today is kept at the top until the list is touched. */
+  function handleHeaderLayout() {
+    onHeaderLayout?.();
+    if (!wasTouchedRef.current && !addedLeg) scrollToItem({ key: today, viewPosition: 0 });
+  }
 
   const renderItem = useCallback(
     ({ item, drag, isActive }: RenderItemParams<LegListItem>) => (
       <View style={cellStyle}>
         {item.kind === 'day' ? (
-          <LegDayHeading date={item.date} startDate={startDate} />
+          <TripDayRow day={item.day} startDate={startDate} legs={pricedLegs} isToday={item.day.date === today} isUnfolded={item.isUnfolded} onToggle={toggleDate} />
         ) : (
           <LegRow
             evaluatedLeg={shownPlan.legs[item.legIndex]!}
@@ -66,7 +88,7 @@ const DraggableLegs = memo(function DraggableLegs({ trip, header, footer, action
         )}
       </View>
     ),
-    [cellStyle, startDate, shownPlan, singleFares, bestPlan, actions, onOpenMenu],
+    [cellStyle, startDate, today, pricedLegs, toggleDate, shownPlan, singleFares, bestPlan, actions, onOpenMenu],
   );
 
   function dropLeg({ data, from, to }: DragEndParams<LegListItem>) {
@@ -79,21 +101,21 @@ const DraggableLegs = memo(function DraggableLegs({ trip, header, footer, action
   }
 
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureHandlerRootView style={styles.fill} onTouchStart={() => (wasTouchedRef.current = true)}>
       <DraggableFlatList
-        {...scrollProps}
+        {...listProps}
         {...keyProps}
         data={items}
         renderItem={renderItem}
         onDragBegin={() => playHaptic('lift')}
         onDragEnd={dropLeg}
-        ListHeaderComponent={<View onLayout={onHeaderLayout}>{header}</View>}
+        ListHeaderComponent={<View onLayout={handleHeaderLayout}>{header}</View>}
         ListFooterComponent={footer}
         // Lets the list scroll and the rows swipe before the drag gesture activates.
         activationDistance={20}
         animationConfig={DROP_SPRING}
-        initialNumToRender={5}
-        maxToRenderPerBatch={3}
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
         windowSize={5}
         style={listStyle}
         containerStyle={styles.fill}
@@ -103,7 +125,7 @@ const DraggableLegs = memo(function DraggableLegs({ trip, header, footer, action
   );
 });
 
-/** A trip's legs under their days, with drag to reorder, swipe to delete and a menu for each leg. */
+/** A trip's days. An unfolded one lists its legs, with drag to reorder, swipe to delete and a menu for each leg. */
 export function LegList(props: LegListProps) {
   const actions = useLegActions(props.trip.id);
   const [menuLeg, setMenuLeg] = useState<Leg | null>(null);

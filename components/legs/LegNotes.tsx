@@ -34,16 +34,12 @@ function listLastStretchNotes(engine: Engine, { leg, segment }: EvaluatedRouteLe
   ].flatMap((lastStretch) => (lastStretch ? describeLastStretch(lastStretch) : []));
 }
 
-/** Returns null where the best plan rides and pays for the leg as `evaluatedLeg` does. */
-function describeBestLeg(evaluatedLeg: EvaluatedLeg, bestLeg: EvaluatedLeg): string | null {
-  const formatPayers = ({ purchases }: EvaluatedLeg) =>
-    purchases.map(formatPurchaseName).join(' + ') || t`a single fare`;
-  const payer = formatPayers(bestLeg);
-  if (bestLeg.kind === 'route' && bestLeg.reroute) {
-    const rides = formatRideNames(bestLeg.segment);
-    return t`Best plan: take ${rides}, on ${payer}`;
-  }
-  return payer === formatPayers(evaluatedLeg) ? null : t`Best plan: ${payer}`;
+/** Returns null where the best plan keeps the leg's route. */
+function describeBestRoute(bestLeg: EvaluatedLeg): string | null {
+  if (bestLeg.kind !== 'route' || !bestLeg.reroute) return null;
+  const rides = formatRideNames(bestLeg.segment);
+  const payer = bestLeg.purchases.map(formatPurchaseName).join(' + ');
+  return payer ? t`Best plan: take ${rides}, on ${payer}` : t`Best plan: take ${rides}, on a single fare`;
 }
 
 /** The lines under a leg's chips, which explain them. */
@@ -52,7 +48,7 @@ export function LegNotes({ evaluatedLeg, chips, bestLeg }: LegNotesProps) {
   const { ink } = useTheme().tones.positive;
   if (evaluatedLeg.kind !== 'route') return null;
 
-  const bestLegNote = bestLeg && describeBestLeg(evaluatedLeg, bestLeg);
+  const bestLegNote = bestLeg && describeBestRoute(bestLeg);
   const notes = [
     ...chips.flatMap((chip) => (chip.kind === 'not_covered' ? describeRefusalReason(chip.reason) : [])),
     ...listOwedItems(evaluatedLeg),

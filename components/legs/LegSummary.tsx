@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Footprints from 'lucide-react-native/icons/footprints';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
@@ -17,10 +18,13 @@ import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
 import { useTheme } from '@/hooks/useTheme';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
+import type { LegDraft } from '@/models/trips/records';
 
+import { LegBooking } from './LegBooking';
 import { LegFare } from './LegFare';
 import { LegNotes } from './LegNotes';
-import { getLegEnds, type LegEnd } from './legText';
+import { formatTransport } from './legSummaryText';
+import { formatLegName, getLegEnds, type LegEnd } from './legText';
 
 export interface LegSummaryProps {
   /** The leg in the plan in use or, without one, on the verdict's national pass. */
@@ -70,7 +74,12 @@ function LegDetails({ evaluatedLeg, singleFareLeg, bestLeg }: LegSummaryProps) {
     );
   }
   if (evaluatedLeg.kind === 'own_fare' && evaluatedLeg.leg.fareYen === null) {
-    return <Badge tone="caution" icon={PencilLine} label={t`Enter the fare`} />;
+    return (
+      <>
+        {evaluatedLeg.leg.mode && <PlainStrip label={formatTransport(evaluatedLeg)} />}
+        <Badge tone="caution" icon={PencilLine} label={t`Enter the fare`} />
+      </>
+    );
   }
 
   const chips = singleFareLeg ? evaluatedLeg.chips : evaluatedLeg.planChips;
@@ -80,7 +89,7 @@ function LegDetails({ evaluatedLeg, singleFareLeg, bestLeg }: LegSummaryProps) {
       {evaluatedLeg.kind === 'route' ? (
         <LineStrip steps={evaluatedLeg.segment.steps} />
       ) : (
-        <PlainStrip label={t`Fare entered by you`} />
+        <PlainStrip label={formatTransport(evaluatedLeg)} />
       )}
       <LegFare evaluatedLeg={singleFareLeg ?? evaluatedLeg} />
       <SegmentChips chips={chips} />
@@ -92,15 +101,29 @@ function LegDetails({ evaluatedLeg, singleFareLeg, bestLeg }: LegSummaryProps) {
   );
 }
 
+function EndNames({ leg }: { leg: LegDraft }) {
+  const { from, to } = getLegEnds(useEngine(), leg);
+  return (
+    <Row align="flex-start" isWrapping style={styles.ends}>
+      <EndName end={from} />
+      <EndName end={to} isDestination />
+    </Row>
+  );
+}
+
+/** A ride inside a town has a smaller title than a long one. */
 export function LegSummary(props: LegSummaryProps) {
-  const { from, to } = getLegEnds(useEngine(), props.evaluatedLeg.leg);
+  const engine = useEngine();
+  const { leg } = props.evaluatedLeg;
   return (
     <Column gap="sm">
-      <Row align="flex-start" isWrapping style={styles.ends}>
-        <EndName end={from} />
-        <EndName end={to} isDestination />
-      </Row>
-      <LegDetails {...props} />
+      {engine.isLocalLeg(props.evaluatedLeg) ? (
+        <AppText variant="bodyStrong">{formatLegName(engine, leg)}</AppText>
+      ) : (
+        <EndNames leg={leg} />
+      )}
+      <LegBooking leg={leg} />
+      {engine.isSameStationWalk(leg) ? <Badge icon={Footprints} label={t`Walk`} /> : <LegDetails {...props} />}
     </Column>
   );
 }

@@ -1,28 +1,40 @@
+import type { TripDay } from '@/models/itinerary/tripDays';
 import type { Leg } from '@/models/trips/records';
-import { groupBy } from '@/utils/collections';
+import { sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 
-export type LegListItem = { kind: 'leg'; leg: Leg; legIndex: number } | { kind: 'day'; date: IsoDate };
+export type LegListItem = { kind: 'leg'; leg: Leg; legIndex: number } | { kind: 'day'; day: TripDay; isUnfolded: boolean };
 
-/** Inserts a day item before the first leg of each date. `legs` is sorted by date. */
-export function buildLegListItems(legs: readonly Leg[]): LegListItem[] {
-  const legItems = legs.map((leg, legIndex) => ({ kind: 'leg' as const, leg, legIndex }));
-  return [...groupBy(legItems, ({ leg }) => leg.date)].flatMap(([date, dayLegs]): LegListItem[] => [
-    { kind: 'day', date },
-    ...dayLegs,
-  ]);
+/** Lists each of `days`, followed by its legs if it is unfolded. */
+export function buildLegListItems(
+  days: readonly TripDay[],
+  legs: readonly Leg[],
+  unfoldedDates: ReadonlySet<IsoDate>,
+): LegListItem[] {
+  return days.flatMap((day): LegListItem[] => {
+    const legIndexes = day.kind === 'travel_day' && unfoldedDates.has(day.date) ? day.legIndexes : [];
+    return [
+      { kind: 'day', day, isUnfolded: legIndexes.length > 0 },
+      ...legIndexes.map((legIndex) => ({ kind: 'leg' as const, leg: legs[legIndex]!, legIndex })),
+    ];
+  });
 }
 
 export function getItemKey(item: LegListItem): string {
-  return item.kind === 'day' ? item.date : item.leg.id;
+  return item.kind === 'day' ? item.day.date : item.leg.id;
+}
+
+function countItemLegs(item: LegListItem): number {
+  if (item.kind === 'leg') return 1;
+  return item.day.kind === 'travel_day' && !item.isUnfolded ? item.day.legIndexes.length : 0;
 }
 
 /**
- * Returns the leg index and date of the leg that was dropped at `itemIndex` of the reordered `items`. A leg dropped
- * above the first day item joins that day.
+ * Returns the leg index and date of the leg that was dropped at `itemIndex` of the reordered `items`. It ends a folded
+ * day that it was dropped below, and starts the first day if it was dropped above that.
  */
 export function getDropTarget(items: readonly LegListItem[], itemIndex: number) {
-  const days = items.filter((item) => item.kind === 'day');
-  const precedingDayCount = items.slice(0, itemIndex).filter((item) => item.kind === 'day').length;
-  return { legIndex: itemIndex - precedingDayCount, date: days[Math.max(precedingDayCount - 1, 0)]?.date };
+  const precedingItems = items.slice(0, itemIndex);
+  const dayItem = precedingItems.filter((item) => item.kind === 'day').at(-1) ?? items.find((item) => item.kind === 'day');
+  return { legIndex: sumBy(precedingItems, countItemLegs), date: dayItem?.day.date };
 }

@@ -4,11 +4,13 @@ import 'react-native-reanimated';
 
 import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { StyleSheet } from 'react-native';
 
+import { SuggestionsButton } from '@/components/itinerary/SuggestionsButton';
 import { LegList } from '@/components/legs/LegList';
 import { MissingTripScreen } from '@/components/navigation/MissingScreen';
 import { ShareTripButton } from '@/components/plan/ShareTripButton';
@@ -17,16 +19,24 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Heading } from '@/components/ui/Heading';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { formatNationalPassName } from '@/components/verdict/verdictText';
 import { explainIcCard, explainSeat } from '@/components/wording/termText';
 import { space } from '@/constants/theme';
 import { SEATS } from '@/constants/tripOptions';
+import { useDayFolding } from '@/hooks/useDayFolding';
+import { useEngine } from '@/hooks/useEngine';
 import { useLegs } from '@/hooks/useLegs';
+import { useReportEdit } from '@/hooks/useReportEdit';
 import { useTrip } from '@/hooks/useTrip';
-import type { Trip } from '@/models/trips/types';
+import { useTripActions } from '@/hooks/useTripActions';
+import { useTripAdvice } from '@/hooks/useTripAdvice';
+import { useTripItinerary } from '@/hooks/useTripItinerary';
+import type { Suggestion } from '@/models/itinerary/suggestions/types';
+import type { Trip } from '@/models/trips/records';
 import { joinSentences } from '@/utils/sentences';
 import { formatDateRange, getPassWindow } from '@/utils/tripDates';
 
@@ -50,7 +60,7 @@ function LegListHelp({ tripId }: { tripId: string }) {
   return (
     <Column gap="sm" style={styles.inset}>
       <AppText variant="caption" isMuted>
-        {t`Fares are for one adult. Tap a leg to see how to ride it, drag its handle to move it, or swipe left to delete it.`}
+        {t`Fares are for one adult. Tap a day for its legs. Tap a leg to see how to ride it, drag its handle to move it, or swipe left to delete it.`}
       </AppText>
       <AppText variant="caption" isMuted>
         {joinSentences(explainIcCard(), ...chosenSeats.map(explainSeat))}
@@ -59,26 +69,54 @@ function LegListHelp({ tripId }: { tripId: string }) {
   );
 }
 
-function TripContent({ trip }: { trip: Trip }) {
-  if (useLegs(trip.id).length === 0) {
-    return (
-      <>
-        <TripBanner trip={trip} />
-        <EmptyState
-          icon={TrainFront}
-          title={t`No legs yet`}
-          message={t`Start with the ride from the airport, then add each journey in turn.`}
-        />
-      </>
-    );
+function TripSuggestions({ trip }: { trip: Trip }) {
+  const engine = useEngine();
+  const itinerary = useTripItinerary(trip);
+  const { advice, isSearching } = useTripAdvice(trip);
+  const { editTrip } = useTripActions();
+  const reportEdit = useReportEdit();
+  if (!advice || isSearching) return null;
+
+  function applySuggestion(suggestion: Suggestion, message: string) {
+    const result = editTrip(trip.id, (saved) => engine.buildSuggestionEdit(saved, suggestion));
+    reportEdit(result, message);
   }
+
+  return <SuggestionsButton itinerary={itinerary} trip={trip} advice={advice} onApply={applySuggestion} />;
+}
+
+function TripDays({ trip, onEditDays }: { trip: Trip; onEditDays: () => void }) {
+  const folding = useDayFolding(useLegs(trip.id));
   const header = (
     <Column gap="sm" style={styles.inset}>
       <TripBanner trip={trip} />
-      <ChipCaption trip={trip} />
+      <TripSuggestions trip={trip} />
+      <Column style={styles.listTitle}>
+        <Row gap="lg" isWrapping style={styles.titleRow}>
+          <Heading style={styles.heading}>{t`Itinerary`}</Heading>
+          <Button variant="link" label={folding.isAllUnfolded ? t`Fold all` : t`Unfold all`} onPress={folding.toggleAll} />
+          <Button variant="link" icon={CalendarDays} label={t`Edit days`} onPress={onEditDays} />
+        </Row>
+        <ChipCaption trip={trip} />
+      </Column>
     </Column>
   );
-  return <LegList trip={trip} header={header} footer={<LegListHelp tripId={trip.id} />} />;
+  return <LegList trip={trip} folding={folding} header={header} footer={<LegListHelp tripId={trip.id} />} />;
+}
+
+function EmptyTrip({ trip, onEditDays }: { trip: Trip; onEditDays: () => void }) {
+  return (
+    <>
+      <TripBanner trip={trip} />
+      <EmptyState
+        icon={TrainFront}
+        title={t`No legs yet`}
+        message={t`Name the places you will visit and Tabifare adds the legs, or add each leg yourself.`}
+      >
+        <Button variant="secondary" icon={CalendarDays} label={t`Add your stops`} onPress={onEditDays} />
+      </EmptyState>
+    </>
+  );
 }
 
 export function TripDetailScreen({ tripId }: { tripId: string }) {
@@ -87,7 +125,7 @@ export function TripDetailScreen({ tripId }: { tripId: string }) {
   const hasLegs = useLegs(tripId).length > 0;
   if (!trip) return <MissingTripScreen />;
 
-  const openTripScreen = (path: 'edit' | 'verdict' | 'legs/new') =>
+  const openTripScreen = (path: 'edit' | 'days' | 'verdict' | 'legs/new') =>
     router.navigate({ pathname: `/trips/[tripId]/${path}`, params: { tripId } });
 
   const headerActions = (
@@ -104,10 +142,11 @@ export function TripDetailScreen({ tripId }: { tripId: string }) {
       <Button label={t`Add leg`} icon={Plus} onPress={() => openTripScreen('legs/new')} />
     </ButtonRow>
   );
+  const Content = hasLegs ? TripDays : EmptyTrip;
   return (
     <Screen title={trip.name} actions={headerActions} footer={footer} hasOwnScroll={hasLegs}>
       <TripPricingBoundary trip={trip}>
-        <TripContent trip={trip} />
+        <Content trip={trip} onEditDays={() => openTripScreen('days')} />
       </TripPricingBoundary>
     </Screen>
   );
@@ -115,4 +154,7 @@ export function TripDetailScreen({ tripId }: { tripId: string }) {
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  listTitle: { paddingBottom: space.sm },
+  titleRow: { rowGap: 0 },
+  heading: { flexGrow: 1 },
 });

@@ -1,6 +1,7 @@
 import { Suspense } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { findMainLineColor } from '@/components/legs/legSummaryText';
 import { getLegEnds } from '@/components/legs/legText';
 import { LineSwatch } from '@/components/stations/LineSwatch';
 import { AppText } from '@/components/ui/AppText';
@@ -8,18 +9,9 @@ import { Column, Row } from '@/components/ui/Layout';
 import { useEngine } from '@/hooks/useEngine';
 import { useTheme } from '@/hooks/useTheme';
 import { useTripAssessment } from '@/hooks/useTripAssessment';
-import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
 import type { Trip } from '@/models/trips/records';
-import { minBy } from '@/utils/collections';
 
 const MAX_PREVIEW_LEG_COUNT = 12;
-
-/** Returns the line colour of the leg's longest ride, or undefined if it has no rides. */
-function findMainLineColor(leg: EvaluatedLeg): string | undefined {
-  const steps = leg.kind === 'route' ? leg.segment.steps : [];
-  const rideSteps = steps.filter((step) => step.kind === 'ride');
-  return minBy(rideSteps, ({ ride }) => -ride.minutes)?.line.color;
-}
 
 function Preview({ colors, text }: { colors: readonly (string | undefined)[]; text: string }) {
   const theme = useTheme();
@@ -39,7 +31,9 @@ function Preview({ colors, text }: { colors: readonly (string | undefined)[]; te
 
 function AssessedPreview({ trip }: { trip: Trip }) {
   const engine = useEngine();
-  const legs = useTripAssessment(trip).singleFares.legs.slice(0, MAX_PREVIEW_LEG_COUNT);
+  const allLegs = useTripAssessment(trip).singleFares.legs;
+  const mainLegs = allLegs.filter((leg) => !engine.isLocalLeg(leg));
+  const legs = (mainLegs.length > 0 ? mainLegs : allLegs).slice(0, MAX_PREVIEW_LEG_COUNT);
   const stopNames = legs
     .map(({ leg }) => getLegEnds(engine, leg))
     .flatMap(({ from, to }) => [from.name, to.name])
@@ -47,7 +41,7 @@ function AssessedPreview({ trip }: { trip: Trip }) {
   return <Preview colors={legs.map(findMainLineColor)} text={stopNames.join(' › ')} />;
 }
 
-/** A trip's first legs as bars in their lines' colours, above the names of their stops. */
+/** A trip's first legs between towns, as bars in their lines' colours, above the names of their stops. */
 export function TripRoutePreview({ trip }: { trip: Trip }) {
   return (
     // The no-break space keeps the card's height while the engine loads.

@@ -68,8 +68,15 @@ function listDayEntries(legs: readonly EvaluatedLeg[], legIndexes: readonly numb
   return run.length > 0 ? [...entries, createLocalEntry(run)] : entries;
 }
 
+/** Splits the days at `today`, so that a row starts with it. */
+function listFreeDays(date: IsoDate, lastDate: IsoDate, base: Stop, today: IsoDate): FreeDays[] {
+  const days = { kind: 'free_days', date, lastDate, base } as const;
+  if (today <= date || today > lastDate) return [days];
+  return [{ ...days, lastDate: addIsoDays(today, -1) }, { ...days, date: today }];
+}
+
 /** Summarizes each day from `startDate` to the last of `legs`, which are in travel order. */
-export function listTripDays(legs: readonly EvaluatedLeg[], startDate: IsoDate): TripDay[] {
+export function listTripDays(legs: readonly EvaluatedLeg[], startDate: IsoDate, today: IsoDate): TripDay[] {
   const overloadedDays = findOverloadedDays(legs.map(({ leg }) => leg));
   const days: TripDay[] = [];
   let nextDate = startDate;
@@ -77,7 +84,7 @@ export function listTripDays(legs: readonly EvaluatedLeg[], startDate: IsoDate):
     if (nextDate < date) {
       const previousLeg = legs[legIndexes[0]! - 1];
       const base = previousLeg ? getLegStops(previousLeg.leg).to : getLegStops(legs[0]!.leg).from;
-      days.push({ kind: 'free_days', date: nextDate, lastDate: addIsoDays(date, -1), base });
+      days.push(...listFreeDays(nextDate, addIsoDays(date, -1), base, today));
     }
     const overloadMinutes = overloadedDays.get(date) ?? null;
     days.push({ kind: 'travel_day', date, legIndexes, entries: listDayEntries(legs, legIndexes), overloadMinutes });

@@ -1,0 +1,94 @@
+import { plural, t } from '@lingui/core/macro';
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet } from 'react-native';
+
+import { formatStopName } from '@/components/itinerary/stopText';
+import { LineSwatch } from '@/components/stations/LineSwatch';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { space } from '@/constants/theme';
+import { useEngine } from '@/hooks/useEngine';
+import { useTheme } from '@/hooks/useTheme';
+import type { DayEntry } from '@/models/itinerary/tripDays';
+import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
+
+import { describeLegProblem, findMainLineColor, formatAdultTotal, formatTransport } from './legSummaryText';
+import { formatLegName, getLegEnds } from './legText';
+
+function MainLegLine({ evaluatedLeg }: { evaluatedLeg: EvaluatedLeg }) {
+  const theme = useTheme();
+  const { leg } = evaluatedLeg;
+  const problem = describeLegProblem(evaluatedLeg);
+  const details = [leg.departureTime, formatTransport(evaluatedLeg)];
+  return (
+    <Row align="stretch">
+      <LineSwatch color={findMainLineColor(evaluatedLeg) ?? theme.borderStrong} style={styles.swatch} />
+      <Column isFlexible>
+        <Row align="flex-start" isWrapping style={styles.line}>
+          <AppText variant="bodyStrong" style={styles.name}>
+            {formatLegName(useEngine(), leg)}
+          </AppText>
+          <AppText variant="label" style={styles.mainAmount}>
+            {formatAdultTotal([evaluatedLeg])}
+          </AppText>
+        </Row>
+        <Row gap="xs">
+          {leg.isRidden && <Icon glyph={Check} size={16} color={theme.tones.positive.ink} />}
+          {problem !== null && <Icon glyph={TriangleAlert} size={16} color={theme.tones.caution.ink} />}
+          {problem === null ? (
+            <AppText variant="caption" isMuted numberOfLines={1}>
+              {details.filter(Boolean).join(' · ')}
+            </AppText>
+          ) : (
+            <AppText variant="caption" color={theme.tones.caution.ink}>
+              {problem}
+            </AppText>
+          )}
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+function MinorLine({ label, detail, legs }: { label: string; detail?: string; legs: readonly EvaluatedLeg[] }) {
+  return (
+    <Row align="flex-start" isWrapping style={styles.line}>
+      <AppText variant="caption" numberOfLines={2} style={styles.name}>
+        {label}
+        {detail !== undefined && <AppText variant="caption" isMuted>{` · ${detail}`}</AppText>}
+      </AppText>
+      <AppText variant="caption" isMuted>
+        {formatAdultTotal(legs)}
+      </AppText>
+    </Row>
+  );
+}
+
+/** A line of a folded day. `legs` are those of the whole trip. */
+export function DayEntryLine({ entry, legs }: { entry: DayEntry; legs: readonly EvaluatedLeg[] }) {
+  const engine = useEngine();
+  if (entry.kind === 'local_legs') {
+    const localLegs = entry.legIndexes.map((legIndex) => legs[legIndex]!);
+    const legCount = localLegs.length;
+    return (
+      <MinorLine
+        label={entry.stops.map((stop) => formatStopName(engine, stop)).join(' › ')}
+        detail={plural(legCount, { one: '#\u00A0leg', other: '#\u00A0legs' })}
+        legs={localLegs}
+      />
+    );
+  }
+  const evaluatedLeg = legs[entry.legIndex]!;
+  if (entry.kind === 'main_leg') return <MainLegLine evaluatedLeg={evaluatedLeg} />;
+  const place = getLegEnds(engine, evaluatedLeg.leg).to.name;
+  return <MinorLine label={t`Back to ${place}`} detail={evaluatedLeg.leg.departureTime} legs={[evaluatedLeg]} />;
+}
+
+const styles = StyleSheet.create({
+  swatch: { width: space.xs, marginVertical: space.xxs },
+  line: { rowGap: 0 },
+  name: { flexGrow: 1, flexBasis: 100 },
+  mainAmount: { paddingTop: space.xxs },
+});

@@ -1,0 +1,70 @@
+import { t } from '@lingui/core/macro';
+
+import type { OwnFareMode } from '@/constants/tripOptions';
+import type { RideStep } from '@/models/segments/types';
+import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
+import { minBy, sumBy } from '@/utils/collections';
+import { getLocalName } from '@/utils/i18n';
+import { formatFare } from '@/utils/money';
+import { formatMinutes } from '@/utils/text';
+
+/** Returns the leg's longest ride, or undefined if it has no rides. */
+function findMainRide(evaluatedLeg: EvaluatedLeg): RideStep | undefined {
+  const steps = evaluatedLeg.kind === 'route' ? evaluatedLeg.segment.steps : [];
+  const rideSteps = steps.filter((step) => step.kind === 'ride');
+  return minBy(rideSteps, ({ ride }) => -ride.minutes);
+}
+
+export function findMainLineColor(evaluatedLeg: EvaluatedLeg): string | undefined {
+  return findMainRide(evaluatedLeg)?.line.color;
+}
+
+/** A forecast season touches most legs of a trip, so the trip's total says that once instead. */
+export function listOwnEstimateReasons(evaluatedLeg: EvaluatedLeg) {
+  const charges = evaluatedLeg.kind === 'route' ? evaluatedLeg.charges : [];
+  return charges.flatMap((charge) => charge.estimateReasons).filter(({ kind }) => kind !== 'forecast_season');
+}
+
+export function hasNoFare(evaluatedLeg: EvaluatedLeg): boolean {
+  return evaluatedLeg.kind === 'unpriced' || (evaluatedLeg.kind === 'own_fare' && evaluatedLeg.leg.fareYen === null);
+}
+
+/** Formats what one adult has left to pay on `legs`. Returns null if that is nothing and no purchase pays, or unknown. */
+export function formatAdultTotal(legs: readonly EvaluatedLeg[]): string | null {
+  const yen = sumBy(legs, (leg) => leg.adultOwedYen);
+  if (yen > 0) return formatFare(yen, legs.flatMap(listOwnEstimateReasons).length > 0);
+  return legs.some(({ purchases }) => purchases.length > 0) ? t`Covered` : null;
+}
+
+export function formatOwnFareMode(mode: OwnFareMode): string {
+  switch (mode) {
+    case 'flight':
+      return t`Flight`;
+    case 'bus':
+      return t`Bus`;
+    case 'ferry':
+      return t`Ferry`;
+    case 'car':
+      return t`Car`;
+  }
+}
+
+/** Names a leg's main vehicle and its time: "Hikari · 2 h 40 min". */
+export function formatTransport(evaluatedLeg: EvaluatedLeg): string {
+  if (evaluatedLeg.kind === 'unpriced') return t`Choose a route again`;
+  if (evaluatedLeg.kind === 'own_fare') {
+    const { mode } = evaluatedLeg.leg;
+    return mode ? formatOwnFareMode(mode) : t`Fare entered by you`;
+  }
+  const mainRide = findMainRide(evaluatedLeg);
+  return `${mainRide ? getLocalName(mainRide) : t`Walk`} · ${formatMinutes(evaluatedLeg.segment.route.minutes)}`;
+}
+
+/** Returns null if the leg needs nothing from the traveller. */
+export function describeLegProblem(evaluatedLeg: EvaluatedLeg): string | null {
+  if (evaluatedLeg.kind === 'unpriced') return t`Choose a route again`;
+  if (evaluatedLeg.kind === 'route') return evaluatedLeg.segment.closure && t`Not running on this day`;
+  const { fareYen, mode } = evaluatedLeg.leg;
+  if (fareYen !== null) return null;
+  return mode ? `${formatOwnFareMode(mode)} · ${t`No fare yet`}` : t`No fare yet`;
+}
