@@ -1,1 +1,1 @@
-export { QuickVerdictScreen as default } from '@/components/quick/lazyScreens';
+export { QuickVerdictScreen as default } from '@/components/itinerary/lazyScreens';

@@ -3,7 +3,7 @@ import type { ViewStyle } from 'react-native';
 interface DragLayout {
   listStyle?: ViewStyle;
   cellStyle?: ViewStyle;
-  onHeaderLayout?: () => void;
+  remeasureCells?: () => void;
 }
 
 /** react-native-draggable-flatlist needs each cell's offset within the scroll content, which a phone reports itself. */

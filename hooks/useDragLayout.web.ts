@@ -10,13 +10,13 @@ export function useDragLayout() {
   return {
     listStyle: styles.list,
     cellStyle: isCellResized ? styles.resizedCell : undefined,
-    onHeaderLayout: toggleCellSize,
+    remeasureCells: toggleCellSize,
   };
 }
 
 const styles = StyleSheet.create({
   // measureLayout subtracts the scroll position of every offset parent, so the list must not be one.
   list: { position: 'static', transform: 'none' },
-  // onLayout reports a resize but not a move, so the cells are resized imperceptibly whenever the header moves them.
+  // onLayout reports a resize but not a move, so the cells are resized imperceptibly whenever something moves them.
   resizedCell: { paddingBottom: 0.05 },
 });

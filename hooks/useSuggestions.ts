@@ -9,16 +9,20 @@ import { createBackgroundTask } from '@/utils/backgroundTask';
 
 import { type TripTerms, useAdviceTerms } from './useAdviceTerms';
 import { type Engine, useEngine } from './useEngine';
+import type { AdviceState } from './useTripAdvice';
 
 const getSuggestionTask = weakMapMemoize((engine: Engine, itinerary: Itinerary, terms: AdviceTerms, advice: PlanAdvice) =>
-  createBackgroundTask(engine.searchSuggestions(itinerary, terms, advice)),
+  createBackgroundTask<Suggestion[]>(engine.searchSuggestions(itinerary, terms, advice)),
 );
 
-const skipSubscription = () => () => {};
+const NO_TASK = { getState: () => null, subscribe: () => () => {} };
 
-/** Searches in the background for changes that beat `advice`, which is final. The list is empty until the search ends. */
-export function useSuggestions(itinerary: Itinerary, trip: TripTerms, advice: PlanAdvice): readonly Suggestion[] {
-  const task = getSuggestionTask(useEngine(), itinerary, useAdviceTerms(trip), advice);
-  const state = useSyncExternalStore(useIsFocused() ? task.subscribe : skipSubscription, task.getState);
-  return state.kind === 'done' ? state.result : [];
+/** Searches in the background for cheaper changes, once `state` has its final answer. Returns null until then. */
+export function useSuggestions(itinerary: Itinerary, trip: TripTerms, state: AdviceState): readonly Suggestion[] | null {
+  const engine = useEngine();
+  const terms = useAdviceTerms(trip);
+  const task = state.advice && !state.isSearching ? getSuggestionTask(engine, itinerary, terms, state.advice) : NO_TASK;
+  const taskState = useSyncExternalStore(useIsFocused() ? task.subscribe : NO_TASK.subscribe, task.getState);
+  if (state.isSearching || taskState?.kind === 'running') return null;
+  return taskState?.kind === 'done' ? taskState.result : [];
 }

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatPlanName, formatPlanTotal } from '@/components/plan/planText';
 import { AppText } from '@/components/ui/AppText';
@@ -14,14 +14,14 @@ import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
-import { radius, space } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, radius, space } from '@/constants/theme';
 import type { TripTerms } from '@/hooks/useAdviceTerms';
 import { useEngine } from '@/hooks/useEngine';
 import { useSuggestions } from '@/hooks/useSuggestions';
 import { useTheme } from '@/hooks/useTheme';
+import type { AdviceState } from '@/hooks/useTripAdvice';
 import type { Suggestion } from '@/models/itinerary/suggestions/types';
 import type { Itinerary } from '@/models/itinerary/types';
-import type { PlanAdvice } from '@/models/plan/adviceTypes';
 import { formatYen } from '@/utils/money';
 
 import { describeSuggestion } from './suggestionText';
@@ -29,8 +29,8 @@ import { describeSuggestion } from './suggestionText';
 interface SuggestionsButtonProps {
   itinerary: Itinerary;
   trip: TripTerms;
-  /** The final answer for `itinerary`. */
-  advice: PlanAdvice;
+  /** The answer for `itinerary`. */
+  state: AdviceState;
   /** `message` confirms the change. */
   onApply: (suggestion: Suggestion, message: string) => void;
 }
@@ -59,10 +59,15 @@ function SuggestionCard({ suggestion, onApply }: { suggestion: Suggestion; onApp
 }
 
 /** Opens the changes that would make the trip cheaper. Renders nothing until one has been found. */
-export function SuggestionsButton({ itinerary, trip, advice, onApply }: SuggestionsButtonProps) {
+export function SuggestionsButton({ itinerary, trip, state, onApply }: SuggestionsButtonProps) {
   const { fill, ink } = useTheme().tones.positive;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const suggestions = useSuggestions(itinerary, trip, advice);
+  const [hadSuggestions, setHadSuggestions] = useState(false);
+  const suggestions = useSuggestions(itinerary, trip, state);
+  // An edit starts a new search. Holding the button's place keeps the content around it from moving twice.
+  if (!suggestions) return hadSuggestions ? <View style={styles.placeholder} /> : null;
+  const hasSuggestions = suggestions.length > 0;
+  if (hasSuggestions !== hadSuggestions) setHadSuggestions(hasSuggestions);
   if (!suggestions[0]) return null;
 
   const amount = formatYen(suggestions[0].savingYen);
@@ -104,5 +109,6 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
     borderRadius: radius.md,
   },
+  placeholder: { height: MIN_TOUCH_SIZE },
   label: { flexGrow: 1 },
 });

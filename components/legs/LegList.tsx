@@ -54,19 +54,20 @@ const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
 
   const days = useMemo(() => engine.listTripDays(pricedLegs, startDate, today), [engine, pricedLegs, startDate, today]);
   const items = useMemo(() => buildLegListItems(days, legs, unfoldedDates), [days, legs, unfoldedDates]);
-  const { listStyle, cellStyle, onHeaderLayout } = useDragLayout();
+  const { listStyle, cellStyle, remeasureCells } = useDragLayout();
   const { listProps, scrollToItem } = useScrollToItem(items, getItemKey);
   const { keyProps, countDrop } = useDropKeys(getItemKey);
   const { playHaptic } = useServices();
   const wasTouchedRef = useRef(false);
 
+  useEffect(() => remeasureCells?.(), [remeasureCells, unfoldedDates]);
   useEffect(() => {
     if (addedLeg) scrollToItem({ key: addedLeg.id, viewPosition: 0.5 });
   }, [addedLeg, scrollToItem]);
 
   /** The banner changes height when its plan arrives, so today is kept at the top until the list is touched. */
   function handleHeaderLayout() {
-    onHeaderLayout?.();
+    remeasureCells?.();
     if (!wasTouchedRef.current && !addedLeg) scrollToItem({ key: today, viewPosition: 0 });
   }
 

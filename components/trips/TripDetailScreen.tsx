@@ -72,17 +72,16 @@ function LegListHelp({ tripId }: { tripId: string }) {
 function TripSuggestions({ trip }: { trip: Trip }) {
   const engine = useEngine();
   const itinerary = useTripItinerary(trip);
-  const { advice, isSearching } = useTripAdvice(trip);
+  const state = useTripAdvice(trip);
   const { editTrip } = useTripActions();
   const reportEdit = useReportEdit();
-  if (!advice || isSearching) return null;
 
   function applySuggestion(suggestion: Suggestion, message: string) {
     const result = editTrip(trip.id, (saved) => engine.buildSuggestionEdit(saved, suggestion));
     reportEdit(result, message);
   }
 
-  return <SuggestionsButton itinerary={itinerary} trip={trip} advice={advice} onApply={applySuggestion} />;
+  return <SuggestionsButton itinerary={itinerary} trip={trip} state={state} onApply={applySuggestion} />;
 }
 
 function TripDays({ trip, onEditDays }: { trip: Trip; onEditDays: () => void }) {

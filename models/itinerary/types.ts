@@ -1,5 +1,4 @@
 import type { OwnFareMode } from '@/constants/tripOptions';
-import type { TravelMode } from '@/models/routing/modes';
 import type { NoRouteReason } from '@/models/segments/types';
 import type { Endpoint, LegDraft, TripSettings } from '@/models/trips/records';
 import type { IsoDate } from '@/utils/dates';
@@ -22,7 +21,7 @@ export interface Stay {
 }
 
 /** How the traveller has said that they will travel. */
-export type StatedMode = TravelMode | OwnFareMode;
+export type StatedMode = 'rail' | OwnFareMode;
 
 /** What is known about the travel between two stops. */
 export interface ConnectionRecord {

@@ -91,6 +91,7 @@ export function editItinerary(itinerary: Itinerary, edit: ItineraryEdit): Itiner
   const { stays, connections, unusedRecords } = itinerary;
   if (edit.kind === 'set_mode') {
     const { connection, mode } = edit;
+    if (mode === connection.mode && connection.legs.length > 0) return itinerary;
     const record = { from: connection.from, to: connection.to, mode };
     const records = connections.map((other) => (other === connection ? record : other));
     return buildItinerary(stays, itinerary, [...records, ...unusedRecords]);

@@ -1,5 +1,5 @@
 import { areNearby, isAirport, isSamePlace } from '@/models/itinerary/stops';
-import type { Stay } from '@/models/itinerary/types';
+import type { Stay, Stop } from '@/models/itinerary/types';
 
 import { scheduleVisits } from './addStop';
 import { moveItem, removeStays, spliceItems } from './stayLists';
@@ -53,18 +53,16 @@ export function removeNight({ base, days }: Stay): Stay[] {
   return [{ base, days: [...days.slice(0, -2), days.slice(-2).flat()] }];
 }
 
-/** Returns the last overnight stay before `stay`, from which it could be a day trip instead. */
-export function findDayTripHost(stays: readonly Stay[], stay: Stay): Stay | undefined {
-  const host = stays
-    .slice(0, stays.indexOf(stay))
-    .filter(({ days }) => days.length > 0)
-    .at(-1);
-  return host && !isAirport(stay.base) && !isSamePlace(host.base, stay.base) ? host : undefined;
+/** Returns the last overnight stay before that of `base`, from which `base` could be a day trip instead. */
+export function findDayTripHost(stays: readonly Stay[], base: Stop): Stay | undefined {
+  const stayIndex = stays.findIndex((stay) => stay.base === base);
+  const host = stays.filter(({ days }, index) => index < stayIndex && days.length > 0).at(-1);
+  return host && !isAirport(base) && !isSamePlace(host.base, base) ? host : undefined;
 }
 
 /** Nights that the traveller chose move to the host, so that later dates hold. Default nights are dropped. */
 export function makeDayTrip(stays: readonly Stay[], stay: Stay): readonly Stay[] {
-  const host = findDayTripHost(stays, stay);
+  const host = findDayTripHost(stays, stay.base);
   if (!host) return stays;
   const [firstVisits, ...laterDays] = stay.days;
   const newHost =

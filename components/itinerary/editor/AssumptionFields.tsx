@@ -1,14 +1,18 @@
+import { t } from '@lingui/core/macro';
+
 import { SeatField } from '@/components/segments/SeatField';
 import { StartDateField } from '@/components/trips/StartDateField';
 import { Column } from '@/components/ui/Layout';
 import { PartyField } from '@/components/verdict/PartyField';
 import { DEFAULT_SEATS } from '@/constants/tripOptions';
-import type { QuickAssumptions } from '@/models/trips/types';
+import type { Party, TripSettings } from '@/models/trips/records';
+
+export type Assumptions = Party & Pick<TripSettings, 'startDate' | 'passClass'>;
 
 interface AssumptionFieldsProps {
-  assumptions: QuickAssumptions;
+  assumptions: Assumptions;
   startDateError: string | undefined;
-  onChange: (changes: Partial<QuickAssumptions>) => void;
+  onChange: (changes: Partial<Assumptions>) => void;
 }
 
 export function AssumptionFields({ assumptions, startDateError, onChange }: AssumptionFieldsProps) {
@@ -21,7 +25,7 @@ export function AssumptionFields({ assumptions, startDateError, onChange }: Assu
       />
       <PartyField party={assumptions} onChange={onChange} />
       <SeatField
-        label="Seats"
+        label={t`Seats`}
         seats={Object.values(DEFAULT_SEATS)}
         value={DEFAULT_SEATS[assumptions.passClass]}
         onChange={(seat) => onChange({ passClass: seat === 'green' ? 'green' : 'ordinary' })}

@@ -1,0 +1,90 @@
+import { t } from '@lingui/core/macro';
+import { useRouter } from 'expo-router';
+import { useMemo, useState } from 'react';
+
+import { formatLegName } from '@/components/legs/legText';
+import { DiscardGuard } from '@/components/navigation/DiscardGuard';
+import { MissingTripScreen } from '@/components/navigation/MissingScreen';
+import { SaveBar } from '@/components/trips/SaveBar';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { type Engine, useEngine } from '@/hooks/useEngine';
+import { useItineraryDraft } from '@/hooks/useItineraryDraft';
+import { useLegs } from '@/hooks/useLegs';
+import { useReportEdit } from '@/hooks/useReportEdit';
+import { useTrip } from '@/hooks/useTrip';
+import { useTripActions } from '@/hooks/useTripActions';
+import { useTripItinerary } from '@/hooks/useTripItinerary';
+import type { AffectedLeg } from '@/models/itinerary/tripEdit';
+import type { EditResult } from '@/models/store/types';
+import type { Trip } from '@/models/trips/records';
+import { formatDate } from '@/utils/dates';
+
+import { StopEditor } from './editor/StopEditor';
+
+function describeAffectedLeg(engine: Engine, { leg, newDate }: AffectedLeg): string {
+  const name = formatLegName(engine, leg);
+  if (newDate === null) return t`${name} is removed, with what you entered for it.`;
+  const oldDay = formatDate(leg.date);
+  const newDay = formatDate(newDate);
+  return t`${name} moves from ${oldDay} to ${newDay}. Change its booking too.`;
+}
+
+function SavedTripEditor({ trip }: { trip: Trip }) {
+  const engine = useEngine();
+  const router = useRouter();
+  const { editTrip } = useTripActions();
+  const reportEdit = useReportEdit();
+  const savedLegs = useLegs(trip.id);
+  const savedItinerary = useTripItinerary(trip);
+  const [openedLegs] = useState(savedLegs);
+  const draft = useItineraryDraft(() => savedItinerary);
+  const [saveResult, setSaveResult] = useState<EditResult | null>(null);
+  const [warning, setWarning] = useState<string | null>(null);
+  const { legs } = draft.itinerary;
+
+  const editedTrip = useMemo(
+    () => ({ ...trip, ...engine.buildLegsEdit({ trip, legs: savedLegs }, legs).fields }),
+    [engine, trip, savedLegs, legs],
+  );
+
+  function saveLegs() {
+    const result = editTrip(trip.id, (saved) => engine.buildLegsEdit(saved, legs));
+    setWarning(null);
+    setSaveResult(result);
+    if (result.kind === 'refused') return;
+    reportEdit(result, t`Days changed`);
+    router.dismissTo({ pathname: '/trips/[tripId]', params: { tripId: trip.id } });
+  }
+
+  function requestSave() {
+    const warnings = engine.listAffectedLegs(savedLegs, legs).map((leg) => describeAffectedLeg(engine, leg));
+    if (JSON.stringify(savedLegs) !== JSON.stringify(openedLegs)) {
+      warnings.unshift(t`This trip’s legs were changed in another tab. Saving replaces them.`);
+    }
+    if (warnings.length > 0) setWarning(warnings.join('\n'));
+    else saveLegs();
+  }
+
+  const saveBar = <SaveBar label={t`Save changes`} result={saveResult} isDisabled={!draft.canUndo} onSave={requestSave} />;
+  return (
+    <>
+      <StopEditor title={t`Edit days`} draft={draft} trip={editedTrip} saveBar={saveBar} />
+      {warning !== null && (
+        <ConfirmDialog
+          title={t`Save these changes?`}
+          message={warning}
+          cancelLabel={t`Keep editing`}
+          confirmLabel={t`Save`}
+          onCancel={() => setWarning(null)}
+          onConfirm={saveLegs}
+        />
+      )}
+      <DiscardGuard hasUnsavedChanges={draft.canUndo && saveResult?.kind !== 'done'} />
+    </>
+  );
+}
+
+export function EditDaysScreen({ tripId }: { tripId: string }) {
+  const trip = useTrip(tripId);
+  return trip ? <SavedTripEditor trip={trip} /> : <MissingTripScreen />;
+}

@@ -1,0 +1,5 @@
+// One chunk holds both screens, which keeps the components that they share out of the start-up script.
+export { PasteScreen } from '@/components/paste/PasteScreen';
+
+export { EditDaysScreen } from './EditDaysScreen';
+export { QuickVerdictScreen } from './QuickVerdictScreen';
