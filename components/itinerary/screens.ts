@@ -1,4 +1,4 @@
-// One chunk holds both screens, which keeps the components that they share out of the start-up script.
+// One chunk holds these screens, which keeps the components that they share out of the start-up script.
 export { PasteScreen } from '@/components/paste/PasteScreen';
 
 export { EditDaysScreen } from './EditDaysScreen';

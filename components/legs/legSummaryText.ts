@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 
-import type { OwnFareMode } from '@/constants/tripOptions';
+import { formatOwnFareMode } from '@/components/wording/termText';
 import type { RideStep } from '@/models/segments/types';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
 import { minBy, sumBy } from '@/utils/collections';
@@ -34,19 +34,6 @@ export function formatAdultTotal(legs: readonly EvaluatedLeg[]): string | null {
   const yen = sumBy(legs, (leg) => leg.adultOwedYen);
   if (yen > 0) return formatFare(yen, legs.flatMap(listOwnEstimateReasons).length > 0);
   return legs.some(({ purchases }) => purchases.length > 0) ? t`Covered` : null;
-}
-
-export function formatOwnFareMode(mode: OwnFareMode): string {
-  switch (mode) {
-    case 'flight':
-      return t`Flight`;
-    case 'bus':
-      return t`Bus`;
-    case 'ferry':
-      return t`Ferry`;
-    case 'car':
-      return t`Car`;
-  }
 }
 
 /** Names a leg's main vehicle and its time: "Hikari · 2 h 40 min". */

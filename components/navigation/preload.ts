@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
 import * as checkerScreens from '@/components/checker/lazyScreens';
+import * as itineraryScreens from '@/components/itinerary/lazyScreens';
 import * as legScreens from '@/components/legs/lazyScreens';
 import * as planScreens from '@/components/plan/lazyScreens';
 import * as privacyScreens from '@/components/privacy/lazyScreens';
-import * as quickScreens from '@/components/quick/lazyScreens';
 import * as settingsScreens from '@/components/settings/lazyScreens';
 import * as stationScreens from '@/components/stations/lazyScreens';
 import * as survivalScreens from '@/components/survival/lazyScreens';
@@ -22,7 +22,7 @@ const TASK_INTERVAL_MS = 8;
 
 /** In the order in which a new user is likely to open them. */
 const SCREEN_GROUPS = [
-  quickScreens,
+  itineraryScreens,
   tripScreens,
   checkerScreens,
   survivalScreens,

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useRouter, useScrollToTop } from 'expo-router';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import Zap from 'lucide-react-native/icons/zap';
@@ -9,6 +10,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/theme';
 import { useTrips } from '@/hooks/useTrips';
@@ -25,34 +27,32 @@ export function TripListScreen() {
   const listRef = useRef<FlatList<Trip>>(null);
   useScrollToTop(listRef);
 
-  const quickVerdictButton = <Button label={t`Quick verdict`} icon={Zap} onPress={() => router.navigate('/quick')} />;
-  const createTripButton = (
-    <Button variant="secondary" label={t`Create trip`} icon={Plus} onPress={() => router.navigate('/trips/new')} />
+  const createTrip = () => router.navigate('/trips/new');
+  const entryButtons = (
+    <ButtonRow>
+      <Button variant="secondary" label={t`Quick verdict`} icon={Zap} onPress={() => router.navigate('/quick')} />
+      <Button label={t`Paste itinerary`} icon={ClipboardPaste} onPress={() => router.navigate('/paste')} />
+    </ButtonRow>
   );
 
   if (trips.length === 0) {
     return (
       <Screen title={t`Trips`} isRoot>
-        <WelcomeCard>{quickVerdictButton}</WelcomeCard>
+        <WelcomeCard>{entryButtons}</WelcomeCard>
         <EmptyState
           icon={Route}
           title={t`No trips yet`}
-          message={t`Save a quick verdict, or build a trip ride by ride.`}
+          message={t`Save your answer as a trip, or build one ride by ride.`}
         >
-          {createTripButton}
+          <Button variant="secondary" label={t`Create trip`} icon={Plus} onPress={createTrip} />
         </EmptyState>
       </Screen>
     );
   }
 
-  const footer = (
-    <ButtonRow>
-      {createTripButton}
-      {quickVerdictButton}
-    </ButtonRow>
-  );
+  const createTripButton = <IconButton icon={Plus} label={t`Create trip`} onPress={createTrip} />;
   return (
-    <Screen title={t`Trips`} isRoot hasOwnScroll footer={footer}>
+    <Screen title={t`Trips`} isRoot hasOwnScroll actions={createTripButton} footer={entryButtons}>
       <FlatList
         ref={listRef}
         data={trips}

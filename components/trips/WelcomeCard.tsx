@@ -13,7 +13,7 @@ export function WelcomeCard({ children }: { children: ReactNode }) {
       <Column gap="xs">
         <Heading variant="title">{t`Is the Japan Rail Pass worth it?`}</Heading>
         <AppText isMuted>
-          {t`Tap the places you will visit. Tabifare adds up the real fares, compares every pass and says what to buy.`}
+          {t`Paste your itinerary, or tap the places you will visit. Tabifare adds up the real fares, compares every pass and says what to buy.`}
         </AppText>
       </Column>
       {children}

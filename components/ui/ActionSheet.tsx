@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 
 import { useTheme } from '@/hooks/useTheme';
 
@@ -18,12 +19,15 @@ interface ActionSheetProps {
   title: string;
   actions: readonly SheetAction[];
   onClose: () => void;
+  /** Shown above the actions. */
+  children?: ReactNode;
 }
 
-export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
+export function ActionSheet({ title, actions, onClose, children }: ActionSheetProps) {
   const theme = useTheme();
   return (
     <Sheet title={title} onClose={onClose}>
+      {children}
       <ListCard>
         {actions.map((action) => (
           <ListRow

@@ -46,7 +46,7 @@ export function Input({ ref, hasError, leading, trailing, autoFocus, onFocus, on
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, { color: theme.ink }]}
+        style={[styles.input, props.multiline && styles.multiline, { color: theme.ink }]}
       />
       {trailing}
     </View>
@@ -68,4 +68,5 @@ const styles = StyleSheet.create({
     fontFamily,
     fontSize,
   },
+  multiline: { height: 240, paddingVertical: space.md, textAlignVertical: 'top' },
 });

@@ -1,5 +1,3 @@
-export { buildQuickTrip, listStopCities } from './quickTrip';
-export { createStop } from './stops';
 export { evaluatePlan } from './evaluation/evaluatePlan';
 export { evaluateSegment } from './evaluation/evaluateSegment';
 export { getHeadcount } from './party';

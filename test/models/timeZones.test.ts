@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { execSync } from 'node:child_process';
 
-import { COMMON_STOPS } from '@/constants/commonStops';
+import { COMMON_PLACE_IDS } from '@/constants/commonStops';
+import { findPlace } from '@/models/content';
 
 // Each trip spans a change of season and a daylight-saving change in one of the zones below.
 const START_DATES = ['2027-03-12', '2027-03-30', '2027-09-02', '2027-11-03'];
@@ -9,9 +10,9 @@ const START_DATES = ['2027-03-12', '2027-03-30', '2027-09-02', '2027-11-03'];
 const legArbitrary = fc
   .record({
     day: fc.integer({ min: 1, max: 10 }),
-    stops: fc.shuffledSubarray([...COMMON_STOPS], { minLength: 2, maxLength: 2 }),
+    stops: fc.shuffledSubarray([...COMMON_PLACE_IDS], { minLength: 2, maxLength: 2 }),
   })
-  .map(({ day, stops }) => ({ day, from: stops[0].stationId, to: stops[1].stationId }));
+  .map(({ day, stops }) => ({ day, from: findPlace(stops[0]).nameEn, to: findPlace(stops[1]).nameEn }));
 const tripArbitrary = fc.record({
   startDate: fc.constantFrom(...START_DATES),
   legs: fc.array(legArbitrary, { minLength: 3, maxLength: 6 }),
