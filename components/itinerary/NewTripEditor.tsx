@@ -15,6 +15,7 @@ import { useToday } from '@/hooks/useToday';
 import { useTrack } from '@/hooks/useTrack';
 import { useTripActions } from '@/hooks/useTripActions';
 import type { ConnectionRecord, Stay } from '@/models/itinerary/types';
+import { travelDateSchema } from '@/models/store/inputSchemas';
 import type { EditResult } from '@/models/store/types';
 import { addIsoDays, type IsoDate } from '@/utils/dates';
 

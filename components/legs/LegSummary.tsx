@@ -17,7 +17,7 @@ import { formatClosure } from '@/components/wording/closureText';
 import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
 import { useTheme } from '@/hooks/useTheme';
-import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
+import type { EvaluatedLeg, EvaluatedRouteLeg } from '@/models/trips/evaluation/types';
 import type { LegDraft } from '@/models/trips/records';
 
 import { LegBooking } from './LegBooking';
@@ -111,6 +111,15 @@ function EndNames({ leg }: { leg: LegDraft }) {
   );
 }
 
+/** Names the stations of a leg between places, unless they have the places' names. */
+function StationNames({ evaluatedLeg: { leg, segment } }: { evaluatedLeg: EvaluatedRouteLeg }) {
+  const engine = useEngine();
+  const { fromStationId, toStationId } = segment;
+  const stations = formatLegName(engine, { ...leg, fromStationId, toStationId, fromPlaceId: undefined, toPlaceId: undefined });
+  if (stations === formatLegName(engine, leg)) return null;
+  return <AppText variant="caption" isMuted>{t`Stops: ${stations}`}</AppText>;
+}
+
 /** A ride inside a town has a smaller title than a long one. */
 export function LegSummary(props: LegSummaryProps) {
   const engine = useEngine();
@@ -122,6 +131,7 @@ export function LegSummary(props: LegSummaryProps) {
       ) : (
         <EndNames leg={leg} />
       )}
+      {props.evaluatedLeg.kind === 'route' && <StationNames evaluatedLeg={props.evaluatedLeg} />}
       <LegBooking leg={leg} />
       {engine.isSameStationWalk(leg) ? <Badge icon={Footprints} label={t`Walk`} /> : <LegDetails {...props} />}
     </Column>

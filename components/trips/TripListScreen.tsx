@@ -42,7 +42,7 @@ export function TripListScreen() {
         <EmptyState
           icon={Route}
           title={t`No trips yet`}
-          message={t`Save your answer as a trip, or build one ride by ride.`}
+          message={t`Start with your itinerary above, or build a trip leg by leg.`}
         >
           <Button variant="secondary" label={t`Create trip`} icon={Plus} onPress={createTrip} />
         </EmptyState>

@@ -33,18 +33,20 @@ function joinsPlaces(record: ConnectionRecord, from: Stop, to: Stop): boolean {
 
 /** Gives each record to at most one hop: that of its own stops, else of the same places, else of the way back. */
 function matchRecords(hops: readonly Hop[], records: readonly ConnectionRecord[]) {
-  const unusedRecords = [...records];
+  const openRecords = [...records];
   const matches = new Map<Hop, Match>();
 
   function matchHops(isReversed: boolean, isMatch: (record: ConnectionRecord, hop: Hop) => boolean) {
     for (const hop of hops.filter((candidate) => !matches.has(candidate))) {
-      const index = unusedRecords.findIndex((record) => isMatch(record, hop));
-      if (index !== -1) matches.set(hop, { record: unusedRecords.splice(index, 1)[0]!, isReversed });
+      const index = openRecords.findIndex((record) => isMatch(record, hop));
+      if (index !== -1) matches.set(hop, { record: openRecords.splice(index, 1)[0]!, isReversed });
     }
   }
 
   matchHops(false, (record, { from, to }) => record.from === from && record.to === to);
   matchHops(false, (record, { from, to }) => joinsPlaces(record, from, to));
+  // Reversed legs are copies, so their record stays unused.
+  const unusedRecords = [...openRecords];
   matchHops(true, (record, { from, to }) => joinsPlaces(record, to, from));
   return { matches, unusedRecords };
 }

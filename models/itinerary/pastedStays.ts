@@ -18,10 +18,13 @@ export function groupPastedStops(parsedList: readonly ParsedStop[]): PastedStays
   const lastDay = Math.max(...parsedList.map(({ day, nights }) => day + (nights ?? 0)));
 
   const stays: { base: Stop; days: Stop[][] }[] = entries.slice(0, 1).map(({ stop }) => ({ base: stop, days: [] }));
+  const records: ConnectionRecord[] = [];
   for (let day = 1; day <= lastDay; day++) {
     let visits: Stop[] = [];
     for (const entry of entriesByDay.get(day) ?? []) {
       if (entry === entries[0]) continue;
+      const from = visits.at(-1) ?? stays.at(-1)!.base;
+      if (entry.parsed.mode) records.push({ from, to: entry.stop, mode: entry.parsed.mode });
       visits.push(entry.stop);
       if (entry.parsed.role === 'visit') continue;
       stays.push(...visits.map((base) => ({ base, days: [] })));
@@ -30,9 +33,5 @@ export function groupPastedStops(parsedList: readonly ParsedStop[]): PastedStays
     if (day < lastDay || visits.length > 0) stays.at(-1)!.days.push(visits);
   }
 
-  const records = entries.flatMap(({ parsed: { mode }, stop }, index) => {
-    const from = entries[index - 1]?.stop;
-    return from && mode ? { from, to: stop, mode } : [];
-  });
   return { stays, records, parsedStops: new Map(entries.map(({ stop, parsed }) => [stop, parsed])) };
 }

@@ -4,7 +4,7 @@ import { addIsoDays, type IsoDate } from '@/utils/dates';
 
 import { isSameStationWalk } from './draftLegs';
 import { findOverloadedDays } from './overloadedDays';
-import { areNearby, getLegStops, isAirport, isSamePlace } from './stops';
+import { areNearby, getLegStops, isAirport, isSamePlace, isTown } from './stops';
 import type { Stop } from './types';
 
 /** One line of a day's summary. */
@@ -38,7 +38,8 @@ export function isLocalLeg(evaluatedLeg: EvaluatedLeg): boolean {
   if (evaluatedLeg.kind !== 'route') return isSameStationWalk(evaluatedLeg.leg);
   const { from, to } = getLegStops(evaluatedLeg.leg);
   const { closure, mode } = evaluatedLeg.segment;
-  return areNearby(from, to) && !isAirport(from) && !isAirport(to) && !closure && mode !== 'shinkansen';
+  const leavesTown = !areNearby(from, to) || isAirport(from) || isAirport(to) || (isTown(from) && isTown(to));
+  return !leavesTown && !closure && mode !== 'shinkansen';
 }
 
 function listDayEntries(legs: readonly EvaluatedLeg[], legIndexes: readonly number[]): DayEntry[] {

@@ -6,10 +6,10 @@ import { advanceTime, renderApp } from '@/test/support/renderApp';
 
 const getLegMenuButton = (legName) => screen.getByRole('button', { name: `Options for ${legName}` });
 
-// The list is: day 1, Narita to Tokyo, day 3, Tokyo to Kyoto, day 5, Kyoto to Hiroshima.
-const renderTrip = () => renderApp({ url: '/trips/trip-1', savedData: buildClassicTrip([1, 3, 5]) });
+// The list is: day 1, Narita to Tokyo, day 2, Tokyo to Kyoto, day 3, Kyoto to Hiroshima.
+const renderTrip = () => renderApp({ url: '/trips/trip-1', savedData: buildClassicTrip([1, 2, 3]) });
 
-/** Drops the only leg of day 3 under the heading of day 5. Its own heading goes, so its frame does not change. */
+/** Drops the only leg of day 2 under the heading of day 3. Its own heading goes, so its frame does not change. */
 async function dropLegUnderNextHeading() {
   const { data, onDragEnd } = screen.UNSAFE_getByType(DraggableFlatList).props;
   await act(async () => onDragEnd({ from: 3, to: 4, data: [0, 1, 2, 4, 3, 5].map((index) => data[index]) }));

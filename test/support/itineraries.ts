@@ -1,10 +1,11 @@
+import { TRIP_DEFAULTS } from '@/constants/tripDefaults';
 import { findPlace } from '@/models/content';
-import { buildItinerary } from '@/models/itinerary/buildItinerary';
-import { createPlaceStop, createStop } from '@/models/itinerary/stops';
+import { buildItinerary, createPlaceStop, createStop, editItinerary } from '@/models/itinerary';
+import { getDayNumber } from '@/utils/tripDates';
 
 import { buildLeg, buildTrip } from './savedData';
 
-export const ITINERARY_SETTINGS = { startDate: '2027-03-05', passClass: 'ordinary' };
+export const ITINERARY_TERMS = { ...TRIP_DEFAULTS, startDate: '2027-03-05', today: '2027-01-15' };
 
 /** 15 days, 8 bases and 38 legs. */
 export const GRAND_TOUR = [
@@ -43,12 +44,26 @@ export function formatStays({ stays }): string[] {
   });
 }
 
+/** Formats each leg as `day from>to`. */
+export function formatLegs(itinerary): string[] {
+  return itinerary.legs.map((leg) => {
+    const dayNumber = getDayNumber(itinerary, leg.date);
+    return `${dayNumber} ${leg.fromPlaceId ?? leg.fromStationId}>${leg.toPlaceId ?? leg.toStationId}`;
+  });
+}
+
+/** Applies `edit` to the first stop with the place or station `id`. */
+export function editStop(itinerary, id: string, edit) {
+  const stops = itinerary.stays.flatMap(({ base, days }) => [base, ...days.flat()]);
+  return editItinerary(itinerary, { ...edit, stop: stops.find((stop) => (stop.placeId ?? stop.stationId) === id) });
+}
+
 export function parseStays(stayTexts: string[], settings = {}) {
-  return buildItinerary(stayTexts.map(parseStay), { ...ITINERARY_SETTINGS, ...settings });
+  return buildItinerary(stayTexts.map(parseStay), { ...ITINERARY_TERMS, ...settings });
 }
 
 /** Returns the saved data of the default trip with the legs of `stayTexts`. */
 export function buildSavedItinerary(stayTexts: string[], tripOverrides = {}) {
-  const trip = buildTrip({ ...ITINERARY_SETTINGS, ...tripOverrides });
+  const trip = buildTrip({ startDate: ITINERARY_TERMS.startDate, ...tripOverrides });
   return { trips: [trip], legs: parseStays(stayTexts, trip).legs.map((leg) => buildLeg({ ...leg, tripId: trip.id })) };
 }
