@@ -1,3 +1,4 @@
+import { buildSavedItinerary, GRAND_TOUR } from '@/test/support/itineraries';
 import { buildOwnFareLeg, buildTrip } from '@/test/support/savedData';
 
 import { expect, test } from './support/fixtures';
@@ -13,7 +14,7 @@ test('far down a long trip, a drag past one leg moves by one position', async ({
   );
   await seedSavedData({ trips: [buildTrip()], legs });
   await page.goto('/trips/trip-1');
-  await page.getByRole('heading', { name: /^Day 1/ }).hover();
+  await page.getByRole('button', { name: /^Day 1/ }).click();
   const menuButton = page.getByRole('button', { name: 'Options for Hotel to Stop 20' });
   await expect(async () => {
     await page.mouse.wheel(0, 600);
@@ -29,4 +30,41 @@ test('far down a long trip, a drag past one leg moves by one position', async ({
   const getLegIndex = async () =>
     (await readSavedData()).legsByTripId['trip-1'].findIndex(({ id }) => id === legs[20].id);
   await expect.poll(getLegIndex).toBe(21);
+});
+
+test('a 15-day trip of 38 legs fits in three screens, with its banner', async ({ page, seedSavedData }) => {
+  const savedData = buildSavedItinerary(GRAND_TOUR);
+  expect(savedData.legs).toHaveLength(38);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await seedSavedData(savedData);
+  await page.goto('/trips/trip-1');
+  await expect(page.getByRole('button', { name: 'Use this plan' })).toBeEnabled();
+
+  // A screen is only the part between the header and the footer.
+  const screenCount = await page.getByRole('button', { name: /^Day 15/ }).evaluate((row) => {
+    let list = row;
+    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+    return list.scrollHeight / list.clientHeight;
+  });
+  expect(screenCount).toBeLessThanOrEqual(3);
+});
+
+test('a trip that is under way opens at today, unfolded', async ({ page, seedSavedData }) => {
+  await seedSavedData(buildSavedItinerary(GRAND_TOUR, { startDate: '2027-01-05' }));
+  await page.goto('/trips/trip-1');
+  await expect(page.getByRole('button', { name: 'Use this plan' })).toBeEnabled();
+  await expect(page.getByRole('button', { name: /^Today/ })).toBeInViewport({ ratio: 0.9 });
+  await expect(page.getByRole('button', { name: 'Options for Kyoto to Hiroshima' })).toBeInViewport();
+});
+
+test('a leg dragged below a folded day joins that day', async ({ page, seedSavedData, readSavedData }) => {
+  await page.setViewportSize({ width: 390, height: 1400 });
+  await seedSavedData(buildSavedItinerary(GRAND_TOUR));
+  await page.goto('/trips/trip-1');
+  await expect(page.getByRole('button', { name: 'Use this plan' })).toBeEnabled();
+  await page.getByRole('button', { name: /^Day 1 / }).tap();
+  await performTouchGesture(page.getByTestId('drag-handle'), { offsetY: 80, holdMs: 300 });
+
+  await expect(page.getByText('Moved to Sat 6 Mar')).toBeVisible();
+  expect((await readSavedData()).legsByTripId['trip-1'][4]).toMatchObject({ fromPlaceId: 'narita-airport' });
 });
