@@ -41,7 +41,9 @@ export function useDayFolding(legs: readonly Leg[]) {
   }
 
   const toggleDate = useCallback((date: IsoDate) => {
-    setUnfoldedDates((dates) => new Set(dates.has(date) ? [...dates].filter((other) => other !== date) : [...dates, date]));
+    setUnfoldedDates(
+      (dates) => new Set(dates.has(date) ? [...dates].filter((other) => other !== date) : [...dates, date]),
+    );
   }, []);
 
   const isAllUnfolded = legs.every(({ date }) => unfoldedDates.has(date));

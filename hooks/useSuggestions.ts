@@ -11,14 +11,19 @@ import { type TripTerms, useAdviceTerms } from './useAdviceTerms';
 import { type Engine, useEngine } from './useEngine';
 import type { AdviceState } from './useTripAdvice';
 
-const getSuggestionTask = weakMapMemoize((engine: Engine, itinerary: Itinerary, terms: AdviceTerms, advice: PlanAdvice) =>
-  createBackgroundTask<Suggestion[]>(engine.searchSuggestions(itinerary, terms, advice)),
+const getSuggestionTask = weakMapMemoize(
+  (engine: Engine, itinerary: Itinerary, terms: AdviceTerms, advice: PlanAdvice) =>
+    createBackgroundTask<Suggestion[]>(engine.searchSuggestions(itinerary, terms, advice)),
 );
 
 const NO_TASK = { getState: () => null, subscribe: () => () => {} };
 
 /** Searches in the background for cheaper changes, once `state` has its final answer. Returns null until then. */
-export function useSuggestions(itinerary: Itinerary, trip: TripTerms, state: AdviceState): readonly Suggestion[] | null {
+export function useSuggestions(
+  itinerary: Itinerary,
+  trip: TripTerms,
+  state: AdviceState,
+): readonly Suggestion[] | null {
   const engine = useEngine();
   const terms = useAdviceTerms(trip);
   const task = state.advice && !state.isSearching ? getSuggestionTask(engine, itinerary, terms, state.advice) : NO_TASK;

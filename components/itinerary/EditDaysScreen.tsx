@@ -65,7 +65,9 @@ function SavedTripEditor({ trip }: { trip: Trip }) {
     else saveLegs();
   }
 
-  const saveBar = <SaveBar label={t`Save changes`} result={saveResult} isDisabled={!draft.canUndo} onSave={requestSave} />;
+  const saveBar = (
+    <SaveBar label={t`Save changes`} result={saveResult} isDisabled={!draft.canUndo} onSave={requestSave} />
+  );
   return (
     <>
       <StopEditor title={t`Edit days`} draft={draft} trip={editedTrip} saveBar={saveBar} />

@@ -13,14 +13,21 @@ interface ChangeText {
   detail: string;
 }
 
-function describeNightMove(engine: Engine, change: Change & { kind: 'move_nights' }, { stays, startDate }: Itinerary): ChangeText {
+function describeNightMove(
+  engine: Engine,
+  change: Change & { kind: 'move_nights' },
+  { stays, startDate }: Itinerary,
+): ChangeText {
   const target = formatStopName(engine, change.target);
   const sourceTexts = change.sources.map(({ base, nightCount }) => {
     const place = formatStopName(engine, base);
     return plural(nightCount, { one: `# night fewer in ${place}`, other: `# nights fewer in ${place}` });
   });
   const { nightCount } = change;
-  const earlierStays = stays.slice(0, stays.findIndex(({ base }) => base === change.target));
+  const earlierStays = stays.slice(
+    0,
+    stays.findIndex(({ base }) => base === change.target),
+  );
   const arrivalDay = formatDate(addIsoDays(startDate, engine.countNights(earlierStays)));
   const shorterStays = formatList(sourceTexts);
   return {
@@ -29,7 +36,11 @@ function describeNightMove(engine: Engine, change: Change & { kind: 'move_nights
   };
 }
 
-function describeDayTripMove(engine: Engine, change: Change & { kind: 'move_day_trip' }, startDate: IsoDate): ChangeText {
+function describeDayTripMove(
+  engine: Engine,
+  change: Change & { kind: 'move_day_trip' },
+  startDate: IsoDate,
+): ChangeText {
   const place = formatStopName(engine, change.destination);
   const oldDay = formatDate(addIsoDays(startDate, change.fromDayIndex));
   const newDay = formatDate(addIsoDays(startDate, change.toDayIndex));
@@ -45,6 +56,9 @@ export function describeSuggestion(engine: Engine, { change, itinerary }: Sugges
     case 'move_day_trip':
       return describeDayTripMove(engine, change, itinerary.startDate);
     case 'reverse_loop':
-      return { title: t`Go round the other way`, detail: change.bases.map((base) => formatStopName(engine, base)).join(' › ') };
+      return {
+        title: t`Go round the other way`,
+        detail: change.bases.map((base) => formatStopName(engine, base)).join(' › '),
+      };
   }
 }

@@ -13,7 +13,9 @@ const MAX_NOTE_LINE_COUNT = 3;
 
 /** What the traveller has entered for a leg: its time, car, seat and note, and whether it is ridden. */
 export function LegBooking({ leg: { departureTime, carNumber, seatNumber, note, isRidden } }: { leg: LegDraft }) {
-  const booking = [departureTime, carNumber && t`Car ${carNumber}`, seatNumber && t`Seat ${seatNumber}`].filter(Boolean);
+  const booking = [departureTime, carNumber && t`Car ${carNumber}`, seatNumber && t`Seat ${seatNumber}`].filter(
+    Boolean,
+  );
   return (
     <>
       {isRidden && <Badge icon={Check} label={t`Ridden`} />}

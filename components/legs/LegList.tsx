@@ -75,7 +75,14 @@ const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
     ({ item, drag, isActive }: RenderItemParams<LegListItem>) => (
       <View style={cellStyle}>
         {item.kind === 'day' ? (
-          <TripDayRow day={item.day} startDate={startDate} legs={pricedLegs} isToday={item.day.date === today} isUnfolded={item.isUnfolded} onToggle={toggleDate} />
+          <TripDayRow
+            day={item.day}
+            startDate={startDate}
+            legs={pricedLegs}
+            isToday={item.day.date === today}
+            isUnfolded={item.isUnfolded}
+            onToggle={toggleDate}
+          />
         ) : (
           <LegRow
             evaluatedLeg={shownPlan.legs[item.legIndex]!}

@@ -115,7 +115,13 @@ function EndNames({ leg }: { leg: LegDraft }) {
 function StationNames({ evaluatedLeg: { leg, segment } }: { evaluatedLeg: EvaluatedRouteLeg }) {
   const engine = useEngine();
   const { fromStationId, toStationId } = segment;
-  const stations = formatLegName(engine, { ...leg, fromStationId, toStationId, fromPlaceId: undefined, toPlaceId: undefined });
+  const stations = formatLegName(engine, {
+    ...leg,
+    fromStationId,
+    toStationId,
+    fromPlaceId: undefined,
+    toPlaceId: undefined,
+  });
   if (stations === formatLegName(engine, leg)) return null;
   return <AppText variant="caption" isMuted>{t`Stops: ${stations}`}</AppText>;
 }

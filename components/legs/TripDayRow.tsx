@@ -43,7 +43,14 @@ function FreeDaysText({ day: { base, date, lastDate } }: { day: FreeDays }) {
 }
 
 /** A day of Trip detail. Folded, it summarizes its legs. Unfolded, it is their heading. */
-export const TripDayRow = memo(function TripDayRow({ day, startDate, legs, isToday, isUnfolded, onToggle }: TripDayRowProps) {
+export const TripDayRow = memo(function TripDayRow({
+  day,
+  startDate,
+  legs,
+  isToday,
+  isUnfolded,
+  onToggle,
+}: TripDayRowProps) {
   const theme = useTheme();
   const rowStyle = [styles.row, { borderColor: theme.border }];
   const label = <DayLabel startDate={startDate} date={day.date} isToday={isToday} />;

@@ -3,7 +3,8 @@ import type { Leg } from '@/models/trips/records';
 import { sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 
-export type LegListItem = { kind: 'leg'; leg: Leg; legIndex: number } | { kind: 'day'; day: TripDay; isUnfolded: boolean };
+export type LegListItem =
+  { kind: 'leg'; leg: Leg; legIndex: number } | { kind: 'day'; day: TripDay; isUnfolded: boolean };
 
 /** Lists each of `days`, followed by its legs if it is unfolded. */
 export function buildLegListItems(
@@ -35,6 +36,7 @@ function countItemLegs(item: LegListItem): number {
  */
 export function getDropTarget(items: readonly LegListItem[], itemIndex: number) {
   const precedingItems = items.slice(0, itemIndex);
-  const dayItem = precedingItems.filter((item) => item.kind === 'day').at(-1) ?? items.find((item) => item.kind === 'day');
+  const dayItem =
+    precedingItems.filter((item) => item.kind === 'day').at(-1) ?? items.find((item) => item.kind === 'day');
   return { legIndex: sumBy(precedingItems, countItemLegs), date: dayItem?.day.date };
 }

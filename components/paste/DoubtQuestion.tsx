@@ -64,7 +64,13 @@ export function DoubtQuestion({ stop, choice, doubt, controls, onSettle }: Doubt
       return <Question text={t`Do you stay overnight in ${name}?`} answers={[keep, canBeDayTrip ? dayTrip : remove]} />;
     }
     case 'day_assumed': {
-      if (!isVisit) return <Question text={t`We guessed when you reach ${name}. Check the nights before it.`} answers={[{ ...keep, label: t`Looks right` }]} />;
+      if (!isVisit)
+        return (
+          <Question
+            text={t`We guessed when you reach ${name}. Check the nights before it.`}
+            answers={[{ ...keep, label: t`Looks right` }]}
+          />
+        );
       const otherDay = createSettlingAnswer(t`Another day`, () => openStopMenu(stop));
       return <Question text={t`Your text gives no day for ${name}. Is this one right?`} answers={[keep, otherDay]} />;
     }

@@ -39,7 +39,8 @@ export function OmissionQuestion({ omission, controls, onSettle }: OmissionQuest
     const name = formatChoiceName(engine, choice);
     return { label: t`Add ${name}`, onPress: () => addStop(engine.createStop(choice)) };
   });
-  if (omission.reason !== 'optional') answers.push({ label: t`Search`, onPress: () => controls.pickStop(t`Find “${words}”`, addStop) });
+  if (omission.reason !== 'optional')
+    answers.push({ label: t`Search`, onPress: () => controls.pickStop(t`Find “${words}”`, addStop) });
   return (
     <Question text={describeReason(omission)} answers={[...answers, { label: t`Leave out`, onPress: onSettle }]}>
       <SourceQuote source={omission.source} />

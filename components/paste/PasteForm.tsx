@@ -39,7 +39,13 @@ function DateQuestion({ date: { text, dates }, onAnswer, onClose }: DateQuestion
     icon: CalendarDays,
     onPress: () => onAnswer(dateOrder),
   }));
-  return <ActionSheet title={t`“${text}” can be read two ways. When does your trip start?`} actions={actions} onClose={onClose} />;
+  return (
+    <ActionSheet
+      title={t`“${text}” can be read two ways. When does your trip start?`}
+      actions={actions}
+      onClose={onClose}
+    />
+  );
 }
 
 function describeFailure(result: Exclude<ParseResult, ParsedItinerary>): string {
@@ -47,7 +53,9 @@ function describeFailure(result: Exclude<ParseResult, ParsedItinerary>): string 
     return t`We found no places in Japan in this text. Name the cities or sights, such as “Tokyo 3 nights, Kyoto 2”.`;
   }
   const { maxLength } = result;
-  return plural(maxLength, { other: 'This text has over # characters. Paste only the part with your days and places.' });
+  return plural(maxLength, {
+    other: 'This text has over # characters. Paste only the part with your days and places.',
+  });
 }
 
 export function PasteForm({ text, onChangeText, onParse }: PasteFormProps) {
@@ -110,7 +118,9 @@ export function PasteForm({ text, onChangeText, onParse }: PasteFormProps) {
         onChangeText={changeText}
       />
       {hasText && <Button variant="link" icon={Eraser} label={t`Clear`} onPress={() => changeText('')} />}
-      {ambiguousDate && <DateQuestion date={ambiguousDate} onAnswer={parseText} onClose={() => setAmbiguousDate(null)} />}
+      {ambiguousDate && (
+        <DateQuestion date={ambiguousDate} onAnswer={parseText} onClose={() => setAmbiguousDate(null)} />
+      )}
     </Screen>
   );
 }

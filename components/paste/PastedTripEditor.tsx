@@ -51,7 +51,10 @@ function ReadingSummary({ parsed, questionCount, isEdited, onEditText }: Reading
       </Row>
       {questionCount > 0 && (
         <AppText variant="label" color={ink}>
-          {plural(questionCount, { one: '# thing to check is marked below.', other: '# things to check are marked below.' })}
+          {plural(questionCount, {
+            one: '# thing to check is marked below.',
+            other: '# things to check are marked below.',
+          })}
         </AppText>
       )}
       {dateNote !== null && (
@@ -84,7 +87,9 @@ export function PastedTripEditor({ parsed, onEditText }: PastedTripEditorProps) 
     renderIntro({ itinerary, canUndo }) {
       const stops = itinerary.stays.flatMap(({ base, days }) => [base, ...days.flat()]);
       const questionCount = listDoubts(stops).length + omissions.length;
-      return <ReadingSummary parsed={parsed} questionCount={questionCount} isEdited={canUndo} onEditText={onEditText} />;
+      return (
+        <ReadingSummary parsed={parsed} questionCount={questionCount} isEdited={canUndo} onEditText={onEditText} />
+      );
     },
     renderSource(stop) {
       const parsedStop = parsedStops.get(stop);
@@ -100,15 +105,28 @@ export function PastedTripEditor({ parsed, onEditText }: PastedTripEditorProps) 
             <DoubtQuestion key={index} {...doubt} controls={controls} onSettle={() => settleItem(doubt.stop)} />
           ))}
           {dayOmissions.map((omission) => (
-            <OmissionQuestion key={parsed.omissions.indexOf(omission)} omission={omission} controls={controls} onSettle={() => settleItem(omission)} />
+            <OmissionQuestion
+              key={parsed.omissions.indexOf(omission)}
+              omission={omission}
+              controls={controls}
+              onSettle={() => settleItem(omission)}
+            />
           ))}
         </Column>
       );
     },
   };
 
-  const startDate = parsed.startDate.kind === 'known' && isTravelDate(parsed.startDate.date) ? parsed.startDate.date : undefined;
-  return <NewTripEditor title={t`Your itinerary`} origin="paste" initial={{ stays, records, startDate }} annotations={annotations} />;
+  const startDate =
+    parsed.startDate.kind === 'known' && isTravelDate(parsed.startDate.date) ? parsed.startDate.date : undefined;
+  return (
+    <NewTripEditor
+      title={t`Your itinerary`}
+      origin="paste"
+      initial={{ stays, records, startDate }}
+      annotations={annotations}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -8,13 +8,19 @@ const CONTEXT_LENGTH = 18;
 function shortenBefore(text: string): string {
   const characters = [...text.trimStart()];
   if (characters.length <= CONTEXT_LENGTH) return characters.join('');
-  return `…${characters.slice(-CONTEXT_LENGTH).join('').replace(/^\S*\s/, '')}`;
+  return `…${characters
+    .slice(-CONTEXT_LENGTH)
+    .join('')
+    .replace(/^\S*\s/, '')}`;
 }
 
 function shortenAfter(text: string): string {
   const characters = [...text.trimEnd()];
   if (characters.length <= CONTEXT_LENGTH) return characters.join('');
-  return `${characters.slice(0, CONTEXT_LENGTH).join('').replace(/\s\S*$/, '')}…`;
+  return `${characters
+    .slice(0, CONTEXT_LENGTH)
+    .join('')
+    .replace(/\s\S*$/, '')}…`;
 }
 
 /** The pasted words, with the place's name emphasized. */

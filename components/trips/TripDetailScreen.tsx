@@ -93,7 +93,11 @@ function TripDays({ trip, onEditDays }: { trip: Trip; onEditDays: () => void }) 
       <Column style={styles.listTitle}>
         <Row gap="lg" isWrapping style={styles.titleRow}>
           <Heading style={styles.heading}>{t`Itinerary`}</Heading>
-          <Button variant="link" label={folding.isAllUnfolded ? t`Fold all` : t`Unfold all`} onPress={folding.toggleAll} />
+          <Button
+            variant="link"
+            label={folding.isAllUnfolded ? t`Fold all` : t`Unfold all`}
+            onPress={folding.toggleAll}
+          />
           <Button variant="link" icon={CalendarDays} label={t`Edit days`} onPress={onEditDays} />
         </Row>
         <ChipCaption trip={trip} />

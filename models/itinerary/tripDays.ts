@@ -73,7 +73,10 @@ function listDayEntries(legs: readonly EvaluatedLeg[], legIndexes: readonly numb
 function listFreeDays(date: IsoDate, lastDate: IsoDate, base: Stop, today: IsoDate): FreeDays[] {
   const days = { kind: 'free_days', date, lastDate, base } as const;
   if (today <= date || today > lastDate) return [days];
-  return [{ ...days, lastDate: addIsoDays(today, -1) }, { ...days, date: today }];
+  return [
+    { ...days, lastDate: addIsoDays(today, -1) },
+    { ...days, date: today },
+  ];
 }
 
 /** Summarizes each day from `startDate` to the last of `legs`, which are in travel order. */

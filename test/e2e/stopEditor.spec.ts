@@ -4,7 +4,20 @@ import { expect, test } from './support/fixtures';
 import { tapButton } from './support/tripScreens';
 
 const CLASSIC_STOPS = ['Narita Airport', 'Tokyo', 'Kyoto', 'Hiroshima', 'Osaka', 'Tokyo'];
-const SIGHTS = ['Senso-ji', 'Tokyo Skytree', 'Meiji Shrine', 'Shibuya Crossing', 'Owakudani', 'Kenroku-en', 'Kinkaku-ji', 'Arashiyama', 'Nijo Castle', 'Todai-ji', 'Hiroshima Peace Memorial Park', 'Osaka Castle'];
+const SIGHTS = [
+  'Senso-ji',
+  'Tokyo Skytree',
+  'Meiji Shrine',
+  'Shibuya Crossing',
+  'Owakudani',
+  'Kenroku-en',
+  'Kinkaku-ji',
+  'Arashiyama',
+  'Nijo Castle',
+  'Todai-ji',
+  'Hiroshima Peace Memorial Park',
+  'Osaka Castle',
+];
 
 async function tapStops(page, labels) {
   for (const label of labels) await tapButton(page, `Add ${label}`);
@@ -53,7 +66,10 @@ test('the classic route takes 7 taps and no typing from home, and an eighth save
   expect(await readInputCounts()).toEqual({ touchstart: 8, keydown: 0 });
 });
 
-test('a 15-day trip with 8 bases and 12 sights is entered and saved in 45 taps or fewer', async ({ page, readSavedData }) => {
+test('a 15-day trip with 8 bases and 12 sights is entered and saved in 45 taps or fewer', async ({
+  page,
+  readSavedData,
+}) => {
   const readInputCounts = await countInputs(page);
   await page.goto('/');
   await tapButton(page, 'Quick verdict');
@@ -111,7 +127,8 @@ test.describe('a pasted itinerary', () => {
   });
 
   test('leaves its text in no storage, URL or history entry', async ({ page }) => {
-    const readTraces = () => page.evaluate(() => JSON.stringify([localStorage, sessionStorage, location, history.state]));
+    const readTraces = () =>
+      page.evaluate(() => JSON.stringify([localStorage, sessionStorage, location, history.state]));
     await pasteFromHome(page);
     await expect(page.getByRole('heading', { name: 'Hiroshima' })).toBeAttached();
     expect(await readTraces()).not.toContain(BOOKING_REFERENCE);

@@ -25,7 +25,12 @@ export function AddStopsPicker({ contextStationIds, status, onAdd, onClose }: Ad
   useRestoreFocus();
   return (
     <Overlay label={title} onClose={onClose}>
-      <Screen title={title} onClose={onClose} footer={pickCount > 0 && <Button label={t`Done`} onPress={onClose} />} hasOwnScroll>
+      <Screen
+        title={title}
+        onClose={onClose}
+        footer={pickCount > 0 && <Button label={t`Done`} onPress={onClose} />}
+        hasOwnScroll
+      >
         <StationSearch
           // A new search is empty and has the focus.
           key={pickCount}

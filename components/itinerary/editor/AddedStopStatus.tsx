@@ -40,7 +40,10 @@ function describeAddedStop(engine: Engine, stays: readonly Stay[], { stop, isRep
 }
 
 /** Says where the last stop went, and offers to make a town near the previous base a day trip. */
-export function AddedStopStatus({ controls: { itinerary, applyEdit }, ...addedStop }: AddedStop & { controls: EditorControls }) {
+export function AddedStopStatus({
+  controls: { itinerary, applyEdit },
+  ...addedStop
+}: AddedStop & { controls: EditorControls }) {
   const { stop, isRepeated } = addedStop;
   const engine = useEngine();
   const { tones } = useTheme();

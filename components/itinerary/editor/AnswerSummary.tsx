@@ -46,7 +46,11 @@ export function AnswerSummary({ settings, state }: { settings: TripSettings; sta
   const details = [t`From ${day}`, formatParty(settings), seats];
   if (legCount > 0) details.push(plural(legCount, { one: '# fare not counted', other: '# fares not counted' }));
   return (
-    <LiveRegion role="status" accessible text={advice && !isSearching ? formatPlanName(advice.followed) : formatOutcome(outcome)}>
+    <LiveRegion
+      role="status"
+      accessible
+      text={advice && !isSearching ? formatPlanName(advice.followed) : formatOutcome(outcome)}
+    >
       <BestBuyLine state={state} />
       <VerdictLine outcome={outcome} />
       {hasDetails && (

@@ -44,7 +44,9 @@ export function ArrivalItem({ row: { stay, connection }, legs, controls }: Arriv
   const insertLabel = t`Add a stop before ${name}`;
 
   function insertStop() {
-    controls.pickStop(insertLabel, (newStop) => controls.applyEdit({ kind: 'insert_before', stop: stay.base, newStop }));
+    controls.pickStop(insertLabel, (newStop) =>
+      controls.applyEdit({ kind: 'insert_before', stop: stay.base, newStop }),
+    );
   }
 
   return (

@@ -44,7 +44,9 @@ export function BaseItem({ row: { stay, date, overloadMinutes }, controls, annot
       <Row gap="xxs" align="flex-start">
         <Row isWrapping isFlexible style={styles.header}>
           <Row style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
-            <View style={[styles.roundel, { borderColor: theme.ink }, nightCount > 0 && { backgroundColor: theme.ink }]} />
+            <View
+              style={[styles.roundel, { borderColor: theme.ink }, nightCount > 0 && { backgroundColor: theme.ink }]}
+            />
             <Column isFlexible>
               <Heading variant={nightCount > 0 ? 'heading' : 'bodyStrong'}>{name}</Heading>
               {nightCount === 0 && (
@@ -62,11 +64,17 @@ export function BaseItem({ row: { stay, date, overloadMinutes }, controls, annot
               valueLabel={plural(nightCount, { one: '# night', other: '# nights' })}
               min={0}
               max={MAX_NIGHT_COUNT}
-              onChange={(count) => controls.applyEdit({ kind: count > nightCount ? 'add_night' : 'remove_night', stop: base })}
+              onChange={(count) =>
+                controls.applyEdit({ kind: count > nightCount ? 'add_night' : 'remove_night', stop: base })
+              }
             />
           )}
         </Row>
-        <IconButton icon={EllipsisVertical} label={t`Options for ${name}`} onPress={() => controls.openStopMenu(base)} />
+        <IconButton
+          icon={EllipsisVertical}
+          label={t`Options for ${name}`}
+          onPress={() => controls.openStopMenu(base)}
+        />
       </Row>
       {(source || questions || overloadMinutes !== null) && (
         <Column gap="sm" style={styles.notes}>

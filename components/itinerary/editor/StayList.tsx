@@ -40,7 +40,14 @@ export function StayList({ controls, singleFares, annotations, header, children 
       case 'base':
         return <BaseItem row={row} controls={controls} annotations={annotations} />;
       case 'day':
-        return <DayItem row={row} legs={row.connections.flatMap(listEvaluatedLegs)} controls={controls} annotations={annotations} />;
+        return (
+          <DayItem
+            row={row}
+            legs={row.connections.flatMap(listEvaluatedLegs)}
+            controls={controls}
+            annotations={annotations}
+          />
+        );
     }
   }
 

@@ -30,10 +30,22 @@ export function StopChips({ itinerary, status, onAdd, onSearch }: StopChipsProps
           const place = engine.findPlace(placeId)!;
           const name = getLocalName(place);
           return (
-            <ChoiceChip key={placeId} label={name} aria-label={t`Add ${name}`} onPress={() => onAdd(engine.createPlaceStop(place))} isGrowing />
+            <ChoiceChip
+              key={placeId}
+              label={name}
+              aria-label={t`Add ${name}`}
+              onPress={() => onAdd(engine.createPlaceStop(place))}
+              isGrowing
+            />
           );
         })}
-        <ChoiceChip icon={Search} label={t`Search`} aria-label={t`Search for another stop`} onPress={onSearch} isGrowing />
+        <ChoiceChip
+          icon={Search}
+          label={t`Search`}
+          aria-label={t`Search for another stop`}
+          onPress={onSearch}
+          isGrowing
+        />
       </Row>
       {status}
     </Section>

@@ -81,12 +81,21 @@ export function StopEditor({ title, draft, trip, annotations, saveBar, children 
   const footer = (itinerary.stays.length > 0 || saveBar) && (
     <>
       {/* Applying a suggestion replaces a plan in use, which only Trip detail does. */}
-      {!trip.isPlanInUse && <SuggestionsButton itinerary={itinerary} trip={trip} state={state} onApply={applySuggestion} />}
+      {!trip.isPlanInUse && (
+        <SuggestionsButton itinerary={itinerary} trip={trip} state={state} onApply={applySuggestion} />
+      )}
       <AnswerSummary settings={trip} state={state} />
       {saveBar}
     </>
   );
-  const undoButton = <IconButton icon={Undo2} label={t`Undo the last change`} disabled={!draft.canUndo} onPress={() => draft.undoFrom(itinerary)} />;
+  const undoButton = (
+    <IconButton
+      icon={Undo2}
+      label={t`Undo the last change`}
+      disabled={!draft.canUndo}
+      onPress={() => draft.undoFrom(itinerary)}
+    />
+  );
 
   return (
     <Screen title={title} actions={undoButton} footer={footer} hasOwnScroll>
@@ -94,9 +103,17 @@ export function StopEditor({ title, draft, trip, annotations, saveBar, children 
         controls={controls}
         singleFares={assessment.singleFares}
         annotations={annotations}
-        header={hasChips ? <StopChips itinerary={itinerary} status={addedStatus} onAdd={addStop} onSearch={openSearch} /> : annotations?.renderIntro(draft)}
+        header={
+          hasChips ? (
+            <StopChips itinerary={itinerary} status={addedStatus} onAdd={addStop} onSearch={openSearch} />
+          ) : (
+            annotations?.renderIntro(draft)
+          )
+        }
       >
-        {itinerary.stays.length > 0 && <Button variant="secondary" icon={Plus} label={t`Add stops`} onPress={openSearch} />}
+        {itinerary.stays.length > 0 && (
+          <Button variant="secondary" icon={Plus} label={t`Add stops`} onPress={openSearch} />
+        )}
         {children}
         {assessment.kind === 'judged' && (
           <>
@@ -106,7 +123,12 @@ export function StopEditor({ title, draft, trip, annotations, saveBar, children 
         )}
       </StayList>
       {dialog?.kind === 'add_stops' && (
-        <AddStopsPicker contextStationIds={contextStationIds} status={addedStatus} onAdd={addStop} onClose={closeDialog} />
+        <AddStopsPicker
+          contextStationIds={contextStationIds}
+          status={addedStatus}
+          onAdd={addStop}
+          onClose={closeDialog}
+        />
       )}
       {dialog?.kind === 'picker' && (
         <StationPicker
@@ -120,7 +142,9 @@ export function StopEditor({ title, draft, trip, annotations, saveBar, children 
         />
       )}
       {dialog?.kind === 'stop_menu' && <StopMenu stop={dialog.stop} controls={controls} onClose={closeDialog} />}
-      {dialog?.kind === 'mode_menu' && <ModeMenu connection={dialog.connection} controls={controls} onClose={closeDialog} />}
+      {dialog?.kind === 'mode_menu' && (
+        <ModeMenu connection={dialog.connection} controls={controls} onClose={closeDialog} />
+      )}
     </Screen>
   );
 }

@@ -53,8 +53,17 @@ export function StopMenu(props: StopMenuProps) {
   const base = host ? formatStopName(engine, host.base) : '';
 
   const pickerActions: SheetAction[] = [
-    { label: t`Replace`, icon: Replace, onPress: () => pickStop(t`Replace ${name}`, (newStop) => applyEdit({ kind: 'replace', stop, newStop })) },
-    { label: t`Add a stop before`, icon: CirclePlus, onPress: () => pickStop(t`Add a stop before ${name}`, (newStop) => applyEdit({ kind: 'insert_before', stop, newStop })) },
+    {
+      label: t`Replace`,
+      icon: Replace,
+      onPress: () => pickStop(t`Replace ${name}`, (newStop) => applyEdit({ kind: 'replace', stop, newStop })),
+    },
+    {
+      label: t`Add a stop before`,
+      icon: CirclePlus,
+      onPress: () =>
+        pickStop(t`Add a stop before ${name}`, (newStop) => applyEdit({ kind: 'insert_before', stop, newStop })),
+    },
   ];
   const edits = [
     { label: t`Move earlier`, icon: ArrowUp, edit: { kind: 'move', stop, step: -1 } },

@@ -1,7 +1,14 @@
 import { editItinerary, groupPastedStops, buildItinerary, isSameStationWalk } from '@/models/itinerary';
 import { findOverloadedDays } from '@/models/itinerary/overloadedDays';
 import { assessTrip } from '@/models/trips';
-import { buildStop, formatLegs, formatStays, GRAND_TOUR, ITINERARY_TERMS, parseStays } from '@/test/support/itineraries';
+import {
+  buildStop,
+  formatLegs,
+  formatStays,
+  GRAND_TOUR,
+  ITINERARY_TERMS,
+  parseStays,
+} from '@/test/support/itineraries';
 
 function setFirstMode(stayTexts, mode) {
   const itinerary = parseStays(stayTexts);
@@ -98,9 +105,21 @@ describe('pasted stops', () => {
   }
 
   test.each([
-    ['a stay lasts until the next', ['1 start narita-airport', '1 stay tokyo', '3 end haneda-airport'], ['narita-airport', 'tokyo: - | -', 'haneda-airport']],
-    ['a visit before a day’s stay is on the way', ['1 stay osaka', '2 visit himeji', '2 stay hiroshima'], ['osaka: -', 'himeji', 'hiroshima']],
-    ['a visit after it is from the new base', ['1 stay osaka', '2 stay kyoto', '2 visit gion'], ['osaka: -', 'kyoto: gion']],
+    [
+      'a stay lasts until the next',
+      ['1 start narita-airport', '1 stay tokyo', '3 end haneda-airport'],
+      ['narita-airport', 'tokyo: - | -', 'haneda-airport'],
+    ],
+    [
+      'a visit before a day’s stay is on the way',
+      ['1 stay osaka', '2 visit himeji', '2 stay hiroshima'],
+      ['osaka: -', 'himeji', 'hiroshima'],
+    ],
+    [
+      'a visit after it is from the new base',
+      ['1 stay osaka', '2 stay kyoto', '2 visit gion'],
+      ['osaka: -', 'kyoto: gion'],
+    ],
   ])('%s', (_name, stopTexts, expectedStays) => {
     expect(formatStays(groupStops(stopTexts))).toEqual(expectedStays);
   });
@@ -111,6 +130,9 @@ describe('pasted stops', () => {
 
   test('a flight after a day trip starts from the base', () => {
     const { stays, records } = groupStops(['1 stay tokyo', '2 visit nikko', '3 stay sapporo flight']);
-    expect(buildItinerary(stays, ITINERARY_TERMS, records).legs.at(-1)).toMatchObject({ fromPlaceId: 'tokyo', mode: 'flight' });
+    expect(buildItinerary(stays, ITINERARY_TERMS, records).legs.at(-1)).toMatchObject({
+      fromPlaceId: 'tokyo',
+      mode: 'flight',
+    });
   });
 });

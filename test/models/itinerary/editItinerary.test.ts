@@ -3,11 +3,14 @@ import { buildStop, editStop, formatStays, ITINERARY_TERMS, parseStays } from '@
 
 /** Adds each of `ids` in turn. One that ends with `!` is then made a day trip. */
 function addStops(ids) {
-  return ids.reduce((itinerary, id) => {
-    const newStop = buildStop(id.replace('!', ''));
-    const added = editItinerary(itinerary, { kind: 'add', newStop });
-    return id.endsWith('!') ? editItinerary(added, { kind: 'make_day_trip', stop: newStop }) : added;
-  }, buildItinerary([], ITINERARY_TERMS));
+  return ids.reduce(
+    (itinerary, id) => {
+      const newStop = buildStop(id.replace('!', ''));
+      const added = editItinerary(itinerary, { kind: 'add', newStop });
+      return id.endsWith('!') ? editItinerary(added, { kind: 'make_day_trip', stop: newStop }) : added;
+    },
+    buildItinerary([], ITINERARY_TERMS),
+  );
 }
 
 // prettier-ignore
@@ -50,7 +53,9 @@ test.each([
 
 describe('a trip is named after', () => {
   test('the cities of its bases, without airports or day trips', () => {
-    const { towns } = outlineTrip(parseStays(['narita-airport', 'shinjuku: tokyo-disneyland', 'kyoto: -', 'tokyo']).stays);
+    const { towns } = outlineTrip(
+      parseStays(['narita-airport', 'shinjuku: tokyo-disneyland', 'kyoto: -', 'tokyo']).stays,
+    );
     expect(towns.map(({ nameEn }) => nameEn)).toEqual(['Tokyo', 'Kyoto']);
   });
 

@@ -1,6 +1,14 @@
 import { buildLegsEdit, editItinerary, listAffectedLegs, readItinerary } from '@/models/itinerary';
 import { buildClassicTrip, buildRouteLeg } from '@/test/support/classicTrip';
-import { buildSavedItinerary, buildStop, editStop, formatLegs, formatStays, GRAND_TOUR, ITINERARY_TERMS } from '@/test/support/itineraries';
+import {
+  buildSavedItinerary,
+  buildStop,
+  editStop,
+  formatLegs,
+  formatStays,
+  GRAND_TOUR,
+  ITINERARY_TERMS,
+} from '@/test/support/itineraries';
 import { buildSavedTrip } from '@/test/support/plannedTrips';
 import { buildOwnFareLeg, buildTrip } from '@/test/support/savedData';
 
@@ -32,11 +40,19 @@ describe('legs to stays', () => {
 
 describe('an edit by the day', () => {
   const [firstLeg, nozomiLeg] = buildSavedTrip(['1 tokyo>kyoto', '3 kyoto>hiroshima nozomi']).legs;
-  const chosenLeg = { ...nozomiLeg, seat: 'green', note: 'Window seat', plannedSegmentId: 'kyoto~hikari-okayama~shin-osaka~sakura~hiroshima' };
+  const chosenLeg = {
+    ...nozomiLeg,
+    seat: 'green',
+    note: 'Window seat',
+    plannedSegmentId: 'kyoto~hikari-okayama~shin-osaka~sakura~hiroshima',
+  };
   const itinerary = readLegs([firstLeg, chosenLeg]);
 
   test('moves a later leg with its train, seat, note and planned route', () => {
-    expect(editStop(itinerary, 'kyoto', { kind: 'add_night' }).legs).toEqual([firstLeg, { ...chosenLeg, date: '2027-03-08' }]);
+    expect(editStop(itinerary, 'kyoto', { kind: 'add_night' }).legs).toEqual([
+      firstLeg,
+      { ...chosenLeg, date: '2027-03-08' },
+    ]);
   });
 
   test('adds a visit as legs of its day', () => {
@@ -58,7 +74,10 @@ describe('an edit by the day', () => {
 
   test('prices a leg that it moves into season', () => {
     const { legs } = buildSavedItinerary(['matsumoto', 'kamikochi']);
-    const edited = Array.from({ length: 60 }).reduce((current) => editStop(current, 'matsumoto', { kind: 'add_night' }), readLegs(legs));
+    const edited = Array.from({ length: 60 }).reduce(
+      (current) => editStop(current, 'matsumoto', { kind: 'add_night' }),
+      readLegs(legs),
+    );
     expect(edited.legs).toMatchObject([{ kind: 'route', date: '2027-05-04' }]);
   });
 });
@@ -66,7 +85,8 @@ describe('an edit by the day', () => {
 describe('a night added before a pass', () => {
   function addNightInTokyo(tripOverrides) {
     const { trips, legs } = buildClassicTrip([1, 3, 5, 6, 9], tripOverrides);
-    return buildLegsEdit({ trip: trips[0], legs }, editStop(readLegs(legs), 'tokyo', { kind: 'add_night' }).legs).fields;
+    return buildLegsEdit({ trip: trips[0], legs }, editStop(readLegs(legs), 'tokyo', { kind: 'add_night' }).legs)
+      .fields;
   }
 
   test.each([

@@ -49,17 +49,31 @@ test('no more nights are moved than the saving needs', () => {
 
 test('a day trip moves to the nearer base', () => {
   const saved = saveTrip(['nagoya: - | himeji', 'osaka: - | -', 'kansai-airport']);
-  expect(formatStays(findSuggestion(saved, 'move_day_trip').itinerary)).toEqual(['nagoya: - | -', 'osaka: - | himeji', 'kansai-airport']);
+  expect(formatStays(findSuggestion(saved, 'move_day_trip').itinerary)).toEqual([
+    'nagoya: - | -',
+    'osaka: - | himeji',
+    'kansai-airport',
+  ]);
 });
 
 test('a loop is reversed to bring its dear legs together', () => {
-  const saved = saveTrip(['fukuoka: - | nagasaki', 'kumamoto: - | - | - | - | - | - | - | -', 'kagoshima: -', 'fukuoka']);
-  expect(findSuggestion(saved, 'reverse_loop').change.bases).toMatchObject([{ placeId: 'kagoshima' }, { placeId: 'kumamoto' }]);
+  const saved = saveTrip([
+    'fukuoka: - | nagasaki',
+    'kumamoto: - | - | - | - | - | - | - | -',
+    'kagoshima: -',
+    'fukuoka',
+  ]);
+  expect(findSuggestion(saved, 'reverse_loop').change.bases).toMatchObject([
+    { placeId: 'kagoshima' },
+    { placeId: 'kumamoto' },
+  ]);
 });
 
 describe('a tour with a night to move', () => {
   test('gets a suggestion that fits it in an All Kyushu pass', () => {
-    expect(listProductIds(findSuggestion(saveTrip(KYUSHU_TOUR), 'move_nights'))).toEqual([expect.stringMatching(/^kyushu-all-/)]);
+    expect(listProductIds(findSuggestion(saveTrip(KYUSHU_TOUR), 'move_nights'))).toEqual([
+      expect.stringMatching(/^kyushu-all-/),
+    ]);
   });
 
   test('gets none that moves a booked train', () => {
@@ -74,7 +88,16 @@ describe('a tour with a night to move', () => {
 
 describe('for seeded trips, a suggestion', () => {
   // From north to south, each base with a day trip.
-  const BASES = [['sendai', 'matsushima'], ['tokyo', 'nikko'], ['kanazawa', 'toyama'], ['kyoto', 'nara'], ['osaka', 'himeji'], ['hiroshima', 'miyajima'], ['fukuoka', 'nagasaki'], ['kagoshima', 'kumamoto']];
+  const BASES = [
+    ['sendai', 'matsushima'],
+    ['tokyo', 'nikko'],
+    ['kanazawa', 'toyama'],
+    ['kyoto', 'nara'],
+    ['osaka', 'himeji'],
+    ['hiroshima', 'miyajima'],
+    ['fukuoka', 'nagasaki'],
+    ['kagoshima', 'kumamoto'],
+  ];
 
   const stayArbitrary = ([baseId, visitId]) =>
     fc.tuple(fc.integer({ min: 1, max: 4 }), fc.integer({ min: 1, max: 5 })).map(([nightCount, visitOffset]) => {
@@ -83,7 +106,9 @@ describe('for seeded trips, a suggestion', () => {
     });
   const boughtPass = { kind: 'pass', productId: 'kansai-hiroshima', startDate: '2027-03-10', isBought: true };
   const tripArbitrary = fc.record({
-    stayTexts: fc.subarray(BASES, { minLength: 3, maxLength: 5 }).chain((bases) => fc.tuple(...[...bases, bases[0]].map(stayArbitrary))),
+    stayTexts: fc
+      .subarray(BASES, { minLength: 3, maxLength: 5 })
+      .chain((bases) => fc.tuple(...[...bases, bases[0]].map(stayArbitrary))),
     adults: fc.integer({ min: 1, max: 3 }),
     children: fc.integer({ min: 0, max: 1 }),
     preference: fc.constantFrom('balanced', 'keep_routes', 'lowest_price'),
@@ -106,7 +131,8 @@ describe('for seeded trips, a suggestion', () => {
   });
 
   test('gives exactly the promised total once it is stored', () => {
-    for (const { suggestion, after } of cases) expect(getAdvice(after).followed.totalYen).toBe(suggestion.plan.totalYen);
+    for (const { suggestion, after } of cases)
+      expect(getAdvice(after).followed.totalYen).toBe(suggestion.plan.totalYen);
   });
 
   test('gives exactly the promised saving', () => {
