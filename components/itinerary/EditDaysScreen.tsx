@@ -59,7 +59,7 @@ function SavedTripEditor({ trip }: { trip: Trip }) {
   function requestSave() {
     const warnings = engine.listAffectedLegs(savedLegs, legs).map((leg) => describeAffectedLeg(engine, leg));
     if (JSON.stringify(savedLegs) !== JSON.stringify(openedLegs)) {
-      warnings.unshift(t`This trip’s legs were changed in another tab. Saving replaces them.`);
+      warnings.unshift(t`This trip’s legs have changed since you opened this screen. Saving replaces those changes.`);
     }
     if (warnings.length > 0) setWarning(warnings.join('\n'));
     else saveLegs();

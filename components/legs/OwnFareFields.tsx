@@ -10,7 +10,6 @@ import { Column } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
-import { formatOwnFareMode } from '@/components/wording/termText';
 import { OWN_FARE_MODES, type OwnFareMode } from '@/constants/tripOptions';
 
 import type { LegFormControl } from './legFormValues';
@@ -39,7 +38,7 @@ function LegTextField({ control, name, ...props }: LegTextFieldProps) {
 const MODE_OPTIONS = [...OWN_FARE_MODES, null];
 
 function formatMode(mode: OwnFareMode | null): string {
-  return mode === null ? t`Other` : formatOwnFareMode(mode);
+  return mode === null ? t`Other` : { flight: t`Flight`, bus: t`Bus`, ferry: t`Ferry`, car: t`Car` }[mode];
 }
 
 interface OwnFareFieldsProps {

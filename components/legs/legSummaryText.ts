@@ -1,12 +1,13 @@
 import { t } from '@lingui/core/macro';
 
-import { formatOwnFareMode } from '@/components/wording/termText';
 import type { RideStep } from '@/models/segments/types';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
 import { minBy, sumBy } from '@/utils/collections';
 import { getLocalName } from '@/utils/i18n';
 import { formatFare } from '@/utils/money';
 import { formatMinutes } from '@/utils/text';
+
+import { formatOwnFareMode } from './legText';
 
 /** Returns the leg's longest ride, or undefined if it has no rides. */
 function findMainRide(evaluatedLeg: EvaluatedLeg): RideStep | undefined {

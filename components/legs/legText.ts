@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 
+import type { OwnFareMode } from '@/constants/tripOptions';
 import type { Engine } from '@/hooks/useEngine';
 import type { Endpoint, LegDraft, Trip } from '@/models/trips/records';
 import { formatDate, type IsoDate } from '@/utils/dates';
@@ -35,4 +36,8 @@ export function formatLegName(engine: Engine, leg: LegDraft): string {
 export function formatTripDay(trip: Pick<Trip, 'startDate'>, date: IsoDate): string {
   const dayNumber = getDayNumber(trip, date);
   return `${dayNumber > 0 ? t`Day ${dayNumber}` : t`Before the trip`} · ${formatDate(date)}`;
+}
+
+export function formatOwnFareMode(mode: OwnFareMode): string {
+  return { flight: t`Flight`, bus: t`Bus`, ferry: t`Ferry`, car: t`Car` }[mode];
 }

@@ -4,6 +4,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useEffect, useState } from 'react';
 
+import { DiscardGuard } from '@/components/navigation/DiscardGuard';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -121,6 +122,7 @@ export function PasteForm({ text, onChangeText, onParse }: PasteFormProps) {
       {ambiguousDate && (
         <DateQuestion date={ambiguousDate} onAnswer={parseText} onClose={() => setAmbiguousDate(null)} />
       )}
+      <DiscardGuard hasUnsavedChanges={hasText} />
     </Screen>
   );
 }

@@ -1,37 +1,26 @@
 import { AppText } from '@/components/ui/AppText';
 import type { SourceText } from '@/models/itinerary/text/types';
 
-/** The characters shown on either side of the name. */
-const CONTEXT_LENGTH = 18;
+/** The most characters shown before the name, so that the name fits on the line. */
+const MAX_LEAD_LENGTH = 12;
 
-/** Cuts at a space where there is one, so that no word is split. */
-function shortenBefore(text: string): string {
-  const characters = [...text.trimStart()];
-  if (characters.length <= CONTEXT_LENGTH) return characters.join('');
-  return `…${characters
-    .slice(-CONTEXT_LENGTH)
-    .join('')
-    .replace(/^\S*\s/, '')}`;
+/** Drops a bullet or an arrow, and cuts at a space where there is one. */
+function shortenLead(text: string): string {
+  const characters = [...text.replace(/^[^\p{L}\p{N}]+/u, '')];
+  if (characters.length <= MAX_LEAD_LENGTH) return characters.join('');
+  const lead = characters.slice(-MAX_LEAD_LENGTH).join('');
+  return `…${lead.replace(/^\S*\s/, '')}`;
 }
 
-function shortenAfter(text: string): string {
-  const characters = [...text.trimEnd()];
-  if (characters.length <= CONTEXT_LENGTH) return characters.join('');
-  return `${characters
-    .slice(0, CONTEXT_LENGTH)
-    .join('')
-    .replace(/\s\S*$/, '')}…`;
-}
-
-/** The pasted words, with the place's name emphasized. */
+/** One line of the pasted words, with the place's name emphasized. */
 export function SourceQuote({ source: { before, name, after } }: { source: SourceText }) {
   return (
-    <AppText variant="caption" isMuted>
-      “{shortenBefore(before)}
+    <AppText variant="caption" isMuted numberOfLines={1}>
+      “{shortenLead(before)}
       <AppText variant="label" isMuted>
         {name}
       </AppText>
-      {shortenAfter(after)}”
+      {after.trimEnd()}”
     </AppText>
   );
 }

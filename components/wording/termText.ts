@@ -1,6 +1,6 @@
 /** Railway terms and their explanations, shown where a first-time visitor meets them. */
 
-import type { OwnFareMode, PassClass, Seat } from '@/constants/tripOptions';
+import type { PassClass, Seat } from '@/constants/tripOptions';
 import { i18n } from '@/utils/i18n';
 
 export function explainIcCard(): string {
@@ -30,8 +30,4 @@ export function explainPassClass(passClass: PassClass): string {
   return passClass === 'green'
     ? i18n._('Green is first class, with wider seats. The pass costs more.')
     : i18n._('Ordinary is standard class, which most visitors choose. Green is first class.');
-}
-
-export function formatOwnFareMode(mode: OwnFareMode): string {
-  return { flight: i18n._('Flight'), bus: i18n._('Bus'), ferry: i18n._('Ferry'), car: i18n._('Car') }[mode];
 }

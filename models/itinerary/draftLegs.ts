@@ -52,12 +52,6 @@ function draftSameStationLeg(hop: Hop): LegDraft {
   return draftOwnFareLeg(hop, onwardMode ? null : 0, onwardMode);
 }
 
-/** Says whether `leg` is the walk between two places that share a station, which no segment describes. */
-export function isSameStationWalk(leg: LegDraft): boolean {
-  if (leg.kind !== 'own_fare') return false;
-  return leg.fareYen === 0 && !leg.mode && leg.from.stationId !== null && leg.from.stationId === leg.to.stationId;
-}
-
 function isFlight({ from, to }: Hop): boolean {
   return isAirport(from) && isAirport(to) && getStopDistanceKm(from, to) > MAX_AIRPORT_TRANSFER_KM;
 }

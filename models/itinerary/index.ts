@@ -1,5 +1,4 @@
 export { buildItinerary, changeItinerarySettings, listHops } from './buildItinerary';
-export { isSameStationWalk } from './draftLegs';
 export { canEditItinerary, editItinerary } from './edits/editItinerary';
 export { findDayTripHost } from './edits/stayEdits';
 export { countNights, findStopPosition } from './edits/stayLists';

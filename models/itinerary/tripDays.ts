@@ -1,8 +1,8 @@
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
+import { isSameStationWalk } from '@/models/trips/ownFares';
 import { groupBy } from '@/utils/collections';
 import { addIsoDays, type IsoDate } from '@/utils/dates';
 
-import { isSameStationWalk } from './draftLegs';
 import { findOverloadedDays } from './overloadedDays';
 import { areNearby, getLegStops, isAirport, isSamePlace, isTown } from './stops';
 import type { Stop } from './types';

@@ -40,7 +40,6 @@ export function ArrivalItem({ row: { stay, connection }, legs, controls }: Arriv
   const theme = useTheme();
   const name = formatStopName(engine, stay.base);
   const mainLeg = legs.find(({ kind }) => kind === 'route') ?? legs[0];
-  const travel = [describeTravel(engine, mainLeg), formatAdultTotal(legs)].filter(Boolean).join(' · ');
   const insertLabel = t`Add a stop before ${name}`;
 
   function insertStop() {
@@ -50,7 +49,7 @@ export function ArrivalItem({ row: { stay, connection }, legs, controls }: Arriv
   }
 
   return (
-    <Row gap="md">
+    <Row gap="xxs">
       <LineSwatch color={(mainLeg && findMainLineColor(mainLeg)) ?? theme.borderStrong} style={styles.track} />
       <Touchable
         accessibilityHint={t`Changes how you get to ${name}`}
@@ -58,10 +57,13 @@ export function ArrivalItem({ row: { stay, connection }, legs, controls }: Arriv
         style={styles.travel}
       >
         <Row gap="xs">
-          <AppText variant="caption" isMuted>
-            {travel}
+          <AppText variant="caption" isMuted numberOfLines={1}>
+            {describeTravel(engine, mainLeg)}
           </AppText>
           <Icon glyph={ChevronDown} size={14} color={theme.inkMuted} />
+          <AppText variant="caption" style={styles.amount}>
+            {formatAdultTotal(legs)}
+          </AppText>
         </Row>
         <MissingFareNote connections={[connection]} legs={legs} />
       </Touchable>
@@ -73,5 +75,6 @@ export function ArrivalItem({ row: { stay, connection }, legs, controls }: Arriv
 const styles = StyleSheet.create({
   // Centred under the roundel of a base.
   track: { alignSelf: 'stretch', width: 6, marginLeft: 18, borderRadius: 0 },
-  travel: { flex: 1, paddingVertical: space.xs },
+  amount: { flexShrink: 0, marginLeft: 'auto' },
+  travel: { flex: 1, paddingLeft: space.md, paddingVertical: space.xs },
 });

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 
 import { formatStopName } from '@/components/itinerary/stopText';
+import { formatOwnFareMode } from '@/components/legs/legText';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { Sheet } from '@/components/ui/Sheet';
-import { formatOwnFareMode } from '@/components/wording/termText';
 import { OWN_FARE_MODES } from '@/constants/tripOptions';
 import { useEngine } from '@/hooks/useEngine';
 import type { Connection, StatedMode } from '@/models/itinerary/types';
