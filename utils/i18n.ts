@@ -28,3 +28,8 @@ export function translateContent(text: ContentText, values?: Record<string, stri
 export function getLocalName({ nameEn }: BilingualName): string {
   return nameEn;
 }
+
+/** Neither name alone is unique: Sakura is a train and a station, and 大山 is Daisen and Oyama. */
+export function getNameId({ nameEn, nameJa }: BilingualName): string {
+  return `${nameEn} / ${nameJa}`;
+}

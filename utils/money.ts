@@ -1,9 +1,12 @@
 import { i18n } from './i18n';
 
-const groupedDigits = new Intl.NumberFormat('en-US');
+/** Formats a number of yen that is already text, such as a rate with decimals. */
+export function addYenUnit(digits: string): string {
+  return i18n._('¥{digits}', { digits }, { comment: 'Every amount in Japanese yen. It must not be read as yuan.' });
+}
 
 export function formatYen(amountYen: number): string {
-  return `${amountYen < 0 ? '−' : ''}¥${groupedDigits.format(Math.abs(amountYen))}`;
+  return `${amountYen < 0 ? '−' : ''}${addYenUnit(i18n.number(Math.abs(amountYen)))}`;
 }
 
 /** Formats a fare, prefixed with "about" when it rests on an unconfirmed figure. */

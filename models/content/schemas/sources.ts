@@ -10,7 +10,7 @@ const sourceSchema = v.strictObject({
   /** The address without a scheme. It is displayed, never fetched. */
   address: v.optional(nameSchema),
   /** The licence or copyright notice that the source asks for. */
-  credit: v.optional(nameSchema),
+  credit: v.optional(contentTextSchema),
 });
 export type Source = v.InferOutput<typeof sourceSchema>;
 
