@@ -40,15 +40,13 @@ test('the "not saved" banner stays on other screens', async ({ page }) => {
   await expect(page.getByText('Changes not saved')).toBeVisible();
 });
 
-test('closing a tab with an unsaved edit asks first', async ({ page }) => {
+test('leaving a page with an unsaved edit asks first', async ({ page }) => {
   await setStorageFault(page, 'full');
   await page.goto('/');
   await renameTrip(page, 'Spring', 'Summer');
   await expect(page.getByText('Changes not saved')).toBeVisible();
-  // The listener is added by an effect, after the banner is drawn.
-  await page.waitForFunction(() => !window.dispatchEvent(new Event('beforeunload', { cancelable: true })));
   const dialogEvent = page.waitForEvent('dialog');
-  await page.close({ runBeforeUnload: true });
+  await page.evaluate(() => void setTimeout(() => location.reload()));
   const dialog = await dialogEvent;
   await dialog.dismiss();
   expect(dialog.type()).toBe('beforeunload');

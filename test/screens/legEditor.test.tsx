@@ -1,5 +1,6 @@
 import { screen, within } from 'expo-router/testing-library';
 
+import { places } from '@/models/content/loader/places';
 import { buildClassicTrip, buildRouteLeg } from '@/test/support/classicTrip';
 import { renderApp } from '@/test/support/renderApp';
 import { buildOwnFareLeg } from '@/test/support/savedData';
@@ -221,14 +222,16 @@ describe('a saved leg with a return', () => {
 });
 
 test('the fare of a last stretch becomes a leg of its own in each direction', async () => {
-  const saveLeg = await renderEditor('new?from=tokyo&to=shiroishizao&toPlaceId=zao-fox-village');
+  // Any such place north of Tokyo will do. Which ones they are changes as buses are added to the content.
+  const place = places.find(({ onward, lat }) => onward === 'bus' && lat > 37);
+  const saveLeg = await renderEditor(`new?from=tokyo&to=${place.stationIds[0]}&toPlaceId=${place.id}`);
   await pressFirstControl('Enter the fare myself');
   await typeText(/^Fare in yen between/, '720');
   await turnSwitchOn('Return journey');
   expect((await saveLeg()).map((leg) => [leg.kind, leg.fareYen, leg.fromPlaceId, leg.toPlaceId])).toEqual([
     ['route', undefined, undefined, undefined],
-    ['own_fare', 720, undefined, 'zao-fox-village'],
-    ['own_fare', 720, 'zao-fox-village', undefined],
+    ['own_fare', 720, undefined, place.id],
+    ['own_fare', 720, place.id, undefined],
     ['route', undefined, undefined, undefined],
   ]);
 });
