@@ -12,7 +12,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { explainIcCard } from '@/components/wording/termText';
 import type { Tip } from '@/models/guidance/types';
 import type { EvaluatedRouteLeg } from '@/models/trips/evaluation/types';
-import { formatFare } from '@/utils/money';
+import { sumBy } from '@/utils/collections';
+import { formatFare, formatYen } from '@/utils/money';
 
 import { FareBreakdown } from './FareBreakdown';
 
@@ -44,7 +45,10 @@ function formatOwedSummary({ charges, owedYen }: EvaluatedRouteLeg): string {
     owedYen,
     charges.some(({ estimateReasons }) => estimateReasons.length > 0),
   );
-  return owedYen === 0 ? t`Nothing more to pay` : t`To pay: ${amount}`;
+  const icYen = sumBy(charges, ({ payment, partyYen }) => (payment.kind === 'ic' ? payment.partyIcYen : partyYen));
+  const icAmount = formatYen(icYen);
+  if (owedYen === 0) return t`Nothing more to pay`;
+  return icYen === owedYen ? t`To pay: ${amount}` : t`To pay: ${amount}, or ${icAmount} with an IC card`;
 }
 
 interface RideExtrasProps {
