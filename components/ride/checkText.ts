@@ -28,6 +28,10 @@ export function formatCheckNote(note: CheckNote): string {
       return t`If the machine sold no ticket this far, pay the rest at a fare adjustment machine first.`;
     case 'keep_return_ticket':
       return t`Keep the return ticket for the way back.`;
+    case 'before_stopover':
+      return t`Keep the ticket. It also takes you on after your stop.`;
+    case 'after_stopover':
+      return t`This is the ticket that brought you here. Don’t pay again.`;
     case 'includes_tax':
       return t`The visitor tax is included.`;
     case 'transfer_ticket':

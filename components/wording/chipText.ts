@@ -53,7 +53,7 @@ export function describeRefusalReason(reason: RefusalReason): string {
     case 'reservations_used':
       return i18n._('The pass’s free seat reservations are used on other rides.');
     case 'round_trip_used':
-      return i18n._('The pass includes this stretch only once each way.');
+      return i18n._('The pass includes this stretch only once each way, outward first.');
     case 'travel_days_used':
       return i18n._('The pass’s travel days are used on other days.');
     case 'pass_through_only':

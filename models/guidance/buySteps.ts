@@ -5,6 +5,7 @@ import type { Party } from '@/models/trips/records';
 import type { PaidArea } from './paidAreas';
 import { isOnPhone } from './purchaseSteps';
 import type { TicketedLeg } from './ticketedLeg';
+import { findPaperReason } from './tickets';
 import type { BuyStep, Ticket } from './types';
 
 const listPurchases = (parts: readonly RidePart[]): ValidPurchase[] => [
@@ -46,7 +47,10 @@ function buildBuyStep(tickets: Ticket[], salePoint: RidePart, area: PaidArea, { 
 
 /** Lists what to buy or reserve just before `part`. */
 export function listBuySteps(ticketedLeg: TicketedLeg, area: PaidArea, part: RidePart): BuyStep[] {
-  const tickets = ticketedLeg.tickets.filter((ticket) => ticketedLeg.salePoints.get(ticket) === part);
+  const tickets = ticketedLeg.tickets.filter(
+    (ticket) =>
+      ticketedLeg.salePoints.get(ticket) === part && findPaperReason(ticket.charges)?.kind !== 'after_stopover',
+  );
   return [tickets.filter(isReservedOnline), tickets.filter((ticket) => !isReservedOnline(ticket))]
     .filter((order) => order.length > 0)
     .map((order) => buildBuyStep(order, part, area, ticketedLeg));

@@ -3,9 +3,10 @@ import { getTariff } from '@/models/tariff/operators/tariffs';
 import { getFirstSection } from '@/models/tariff/rideGroups';
 import type { RidePart } from '@/models/trips/evaluation/types';
 
-import { findIcRefusal } from './gateSteps';
+import { findIcRefusal, isKeptForReturn } from './gateSteps';
 import type { PaidArea } from './paidAreas';
 import { listBaseItems, listDueTickets, type TicketedLeg } from './ticketedLeg';
+import { findPaperReason } from './tickets';
 import type { CheckNote, DoorStep, FareItem } from './types';
 
 type FareCheck = Pick<DoorStep, 'action' | 'items' | 'dueTickets'>;
@@ -26,9 +27,17 @@ function buildFareCheck(ticketedLeg: TicketedLeg, { parts }: PaidArea): FareChec
   return { action: dueTickets.length > 0 ? 'pay' : 'show', items, dueTickets };
 }
 
-function listBoardingNotes({ leg, paysByIcCard }: TicketedLeg, area: PaidArea, { action }: FareCheck): CheckNote[] {
+/** Lists what to know about an item that another leg uses too. */
+function listSharedItemNotes(item: FareItem, ticketedLeg: TicketedLeg): CheckNote[] {
+  if (isKeptForReturn(item, ticketedLeg)) return [{ kind: 'keep_return_ticket' }];
+  const kind = item.kind === 'fare' && findPaperReason(item.charges)?.kind;
+  return kind === 'before_stopover' || kind === 'after_stopover' ? [{ kind }] : [];
+}
+
+function listBoardingNotes(ticketedLeg: TicketedLeg, area: PaidArea, { action, items }: FareCheck): CheckNote[] {
+  const { leg, paysByIcCard } = ticketedLeg;
   const { parts } = area;
-  const notes: CheckNote[] = [];
+  const notes = items.flatMap((item) => listSharedItemNotes(item, ticketedLeg));
   const isPrepaid = parts[0]!.baseFare.kind === 'purchase';
   if (paysByIcCard && (action === 'pay' || isPrepaid)) notes.push({ kind: 'dont_tap', refusal: findIcRefusal(area) });
   const hasTax = leg.charges.some(

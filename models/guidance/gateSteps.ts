@@ -109,9 +109,13 @@ export function buildTransferGate(
   };
 }
 
-function listExitNotes(items: readonly FareItem[], { legIndex }: TicketedLeg): CheckNote[] {
+export function isKeptForReturn(item: FareItem, { legIndex }: TicketedLeg): boolean {
+  return item.kind === 'visitor_ticket' && item.legIndexes.at(-1) !== legIndex;
+}
+
+function listExitNotes(items: readonly FareItem[], ticketedLeg: TicketedLeg): CheckNote[] {
   return items.flatMap((item): CheckNote | [] => {
-    if (item.kind === 'visitor_ticket' && item.legIndexes.at(-1) !== legIndex) return { kind: 'keep_return_ticket' };
+    if (isKeptForReturn(item, ticketedLeg)) return { kind: 'keep_return_ticket' };
     const isLocalThroughTicket =
       item.kind === 'fare' && item.charges.length > 1 && item.parts.every(({ surcharge }) => !surcharge);
     return isLocalThroughTicket ? { kind: 'may_stop_short' } : [];

@@ -1,4 +1,4 @@
-import type { Charge, EvaluatedRouteLeg, Payer, RidePart } from '@/models/trips/evaluation/types';
+import type { Charge, EvaluatedRouteLeg, PaperReason, Payer, RidePart } from '@/models/trips/evaluation/types';
 import { getHeadcount } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
 import { sumBy } from '@/utils/collections';
@@ -107,12 +107,17 @@ function listTrains(parts: readonly RidePart[]): BookedTrain[] {
   return trains;
 }
 
+export function findPaperReason([charge]: readonly Charge[]): PaperReason | null {
+  return charge?.payment.kind === 'paper' ? charge.payment.reason : null;
+}
+
 function buildTicket({ kind, parts, charges }: TicketDraft, areas: readonly PaidArea[], party: Party): Ticket {
   const { adultCount, childCount } = charges[0] ?? getHeadcount(party, parts[0]!.seat !== null);
+  const paperReason = findPaperReason(charges);
   return {
     kind,
     from: parts[0]!.from,
-    to: parts.at(-1)!.to,
+    to: paperReason?.kind === 'before_stopover' ? paperReason.ticketTo : parts.at(-1)!.to,
     parts,
     trains: kind === 'fare' || kind === 'tax' ? [] : listTrains(parts),
     adultCount,

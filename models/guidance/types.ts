@@ -94,7 +94,9 @@ export type CheckNote =
   | { kind: 'tapped_in'; station: Station }
   | { kind: 'orange_gate' | 'may_be_refused' | 'may_stop_short' | 'keep_return_ticket' | 'includes_tax' }
   /** A cash fare that goes on in another vehicle: the driver gives a transfer ticket, or each takes its own share. */
-  | { kind: 'transfer_ticket' | 'paid_on_each_tram' };
+  | { kind: 'transfer_ticket' | 'paid_on_each_tram' }
+  /** One ticket pays for this ride and for the next or previous leg's. */
+  | { kind: 'before_stopover' | 'after_stopover' };
 
 interface CheckBase {
   station: Station;

@@ -28,6 +28,12 @@ const CHARGE_RULES: readonly ChargeRule[] = [
   { name: 'tax', isOwed: (level) => level < COVER_LEVELS.fullWithTax, price: priceTaxes },
 ];
 
+const createAmount = (yen: number) => ({ yen, icYen: yen, forecastMarginYen: 0 });
+
+function waiveFare(fare: Fare): Fare {
+  return { ...fare, estimateReasons: [], adult: createAmount(0), getChild: () => createAmount(0) };
+}
+
 const getRunCache = memoizeByIdentity((_datedRoute: DatedRoute) => new Map<string, Fare[] | null>());
 
 /** Prices the spans from `firstIndex` to `lastIndex` as a route of their own. */
@@ -45,7 +51,6 @@ function priceRun(datedRoute: DatedRoute, rule: ChargeRule, firstIndex: number, 
 }
 
 function listReservationFees({ route }: DatedRoute, { reservations }: Cover): Fare[] {
-  const createAmount = (yen: number) => ({ yen, icYen: yen, forecastMarginYen: 0 });
   return reservations
     .filter(({ feeYen }) => feeYen > 0)
     .map(({ firstRideIndex, lastRideIndex, feeYen }) => ({
@@ -82,5 +87,7 @@ export function listOwedFares(datedRoute: DatedRoute, { covers, levels }: Combin
     }
   }
   for (const cover of covers) if (cover.reservations.length > 0) fares.push(...listReservationFees(datedRoute, cover));
-  return fares;
+  return datedRoute.startsAtStopover
+    ? fares.map((fare) => (fare.firstRideIndex === 0 ? waiveFare(fare) : fare))
+    : fares;
 }

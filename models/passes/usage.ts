@@ -19,10 +19,15 @@ export const DIRECTION_USAGES = {
   inbound: { ...NO_USAGE, inboundRides: 1 },
 };
 
-/** The holder of a pass may forgo its outbound ride, but the holder of a return ticket may not. */
-function isAllowed(entitlement: Entitlement, { reservations, outboundRides, inboundRides, travelDates }: Usage) {
+/**
+ * A round trip is sold where it starts, so the outbound ride comes first. Only a pass that is already bought may have
+ * forgone it.
+ */
+function isAllowed(entitlement: Entitlement, usage: Usage, isBought: boolean): boolean {
+  const { reservations, outboundRides, inboundRides, travelDates } = usage;
   if (outboundRides > 1 || inboundRides > 1) return false;
-  if (!isPass(entitlement)) return inboundRides <= outboundRides;
+  if (inboundRides > outboundRides && !(isPass(entitlement) && isBought)) return false;
+  if (!isPass(entitlement)) return true;
   return (
     reservations <= (entitlement.reservations?.limit ?? Infinity) &&
     travelDates.length <= (entitlement.maxTravelDays ?? Infinity)
@@ -30,7 +35,12 @@ function isAllowed(entitlement: Entitlement, { reservations, outboundRides, inbo
 }
 
 /** Returns the usage of one purchase after `added`, or null if `entitlement` does not allow it. */
-export function addUsage(entitlement: Entitlement, used: Usage, added: Usage): Usage | null {
+export function addUsage(
+  entitlement: Entitlement,
+  used: Usage,
+  added: Usage,
+  { isBought }: { isBought: boolean },
+): Usage | null {
   if (added === NO_USAGE) return used;
   if (added.outboundRides > 0 && used.inboundRides > 0) return null;
   const usage = {
@@ -39,7 +49,7 @@ export function addUsage(entitlement: Entitlement, used: Usage, added: Usage): U
     inboundRides: used.inboundRides + added.inboundRides,
     travelDates: used.travelDates.concat(added.travelDates.filter((date) => !used.travelDates.includes(date))),
   };
-  return isAllowed(entitlement, usage) ? usage : null;
+  return isAllowed(entitlement, usage, isBought) ? usage : null;
 }
 
 export function getUsageKey(usage: Usage): string {

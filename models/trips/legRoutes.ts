@@ -1,7 +1,7 @@
 import QuickLRU from 'quick-lru';
 
 import { listCombinations } from '@/models/passes/covers';
-import { createDatedRoute, type DatedRoute, type SeatOptions } from '@/models/passes/datedRoute';
+import { createDatedRoute, type DatedRoute, type RouteOptions } from '@/models/passes/datedRoute';
 import type { Fare } from '@/models/passes/fares';
 import { listOwedFares } from '@/models/passes/owedFares';
 import { countChanges } from '@/models/routing/routes';
@@ -32,8 +32,9 @@ export const listSingleFares = memoizeByIdentity((datedRoute: DatedRoute): reado
  * Returns null if the route is gone or has no fare on that date. Equal arguments get the same instance, so the covers
  * and fares of a leg are kept while other legs are edited.
  */
-export function findDatedRoute(segmentId: string, options: SeatOptions, knownRoute?: Route): DatedRoute | null {
-  const key = `${options.date} ${options.seat} ${segmentId}`;
+export function findDatedRoute(segmentId: string, options: RouteOptions, knownRoute?: Route): DatedRoute | null {
+  const { date, seat, startsAtStopover = false, onwardStationId } = options;
+  const key = `${date} ${seat} ${startsAtStopover} ${onwardStationId} ${segmentId}`;
   let datedRoute = datedRouteCache.get(key);
   if (datedRoute === undefined) {
     const route = findRouteById(segmentId, knownRoute);

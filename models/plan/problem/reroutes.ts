@@ -37,7 +37,11 @@ function createQuery({ leg, baseRoute }: PlanLeg): PreferredRouteQuery {
 function keepsScenicRides(route: Route, base: Route): boolean {
   return base.rides
     .filter(({ service }) => service.mode === 'ropeway' || service.mode === 'boat')
-    .every(({ service }) => route.rides.some((ride) => ride.service === service));
+    .every(({ service, fromStationId, toStationId }) =>
+      route.rides.some(
+        (ride) => ride.service === service && ride.fromStationId === fromStationId && ride.toStationId === toStationId,
+      ),
+    );
 }
 
 function keepsSeatClass(candidate: DatedRoute, base: DatedRoute): boolean {

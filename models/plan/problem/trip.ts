@@ -3,6 +3,7 @@ import type { AdviceTerms } from '@/models/plan/adviceTypes';
 import { isRouteFixed, type RouteChange } from '@/models/plan/routeChanges';
 import { type Holding, resolvePurchase } from '@/models/trips/evaluation/holdings';
 import { findDatedRoute, listSingleFares } from '@/models/trips/legRoutes';
+import { getRouteOptions } from '@/models/trips/linkStopovers';
 import { getOwnFareYen } from '@/models/trips/ownFares';
 import { sumFares } from '@/models/trips/party';
 import type { LegDraft } from '@/models/trips/records';
@@ -32,10 +33,11 @@ export interface PlanTrip {
   boughtHoldings: readonly Holding[];
 }
 
-function findBaseRoute(leg: LegDraft): CandidateRoute | null {
+function findBaseRoute(legs: readonly LegDraft[], legIndex: number): CandidateRoute | null {
+  const leg = legs[legIndex]!;
   if (leg.kind !== 'route') return null;
   for (const segmentId of [isRouteFixed(leg) ? leg.plannedSegmentId : undefined, leg.segmentId]) {
-    const datedRoute = segmentId && findDatedRoute(segmentId, leg);
+    const datedRoute = segmentId && findDatedRoute(segmentId, getRouteOptions(leg, legs, legIndex));
     if (datedRoute) return { segmentId, datedRoute, routeChange: 'none', effortYen: 0 };
   }
   return null;
@@ -44,7 +46,7 @@ function findBaseRoute(leg: LegDraft): CandidateRoute | null {
 export function* prepareTrip(drafts: readonly LegDraft[], terms: AdviceTerms): Task<PlanTrip> {
   const legs: PlanLeg[] = [];
   for (const [index, leg] of drafts.entries()) {
-    const baseRoute = findBaseRoute(leg);
+    const baseRoute = findBaseRoute(drafts, index);
     const routeYen = baseRoute ? sumFares(listSingleFares(baseRoute.datedRoute)!, terms) : 0;
     legs.push({
       leg,

@@ -31,7 +31,7 @@ function spendOn(held: HeldOffer, { rights, usage, ticketTenthsKm }: Need): Held
     return held.usedTenthsKm <= ticketTenthsKm.before ? { ...held, usedTenthsKm: ticketTenthsKm.after } : null;
   }
   if (usage === NO_USAGE) return held;
-  const totalUsage = addUsage(held.offer.entitlement!, held.usage, usage);
+  const totalUsage = addUsage(held.offer.entitlement!, held.usage, usage, held.offer.purchase);
   return totalUsage && { ...held, usage: totalUsage };
 }
 

@@ -14,9 +14,14 @@ export function includesRide({ rides, firstRideIndex }: Pick<Fare, 'rides' | 'fi
   return rideIndex >= firstRideIndex && rideIndex < firstRideIndex + rides.length;
 }
 
-function getChargePayment(fare: Fare, { route, spans }: DatedRoute, payment: LegPayment, party: Party): ChargePayment {
+function getChargePayment(fare: Fare, datedRoute: DatedRoute, payment: LegPayment, party: Party): ChargePayment {
+  const { route, spans, startsAtStopover, onwardStationId } = datedRoute;
   const requirePaper = (reason: PaperReason): ChargePayment => ({ kind: 'paper', reason });
   if (fare.kind === 'express' || fare.kind === 'green') return requirePaper({ kind: 'surcharge' });
+  if (startsAtStopover && includesRide(fare, 0)) return requirePaper({ kind: 'after_stopover' });
+  if (onwardStationId && includesRide(fare, route.rides.length - 1)) {
+    return requirePaper({ kind: 'before_stopover', ticketTo: getStation(onwardStationId) });
+  }
 
   const group = listGateToGateGroups(route).find((candidate) => includesRide(candidate, fare.firstRideIndex))!;
   if (payment.tickets.some((ticket) => includesRide(group, ticket.firstRideIndex))) {

@@ -1,9 +1,10 @@
 import { NO_USAGE } from '@/models/passes/usage';
 import { listDistinctReasons } from '@/models/tariff/estimates';
 import { findDatedRoute } from '@/models/trips/legRoutes';
+import { getRouteOptions } from '@/models/trips/linkStopovers';
 import { getFarePrice } from '@/models/trips/party';
 import { getPurchaseKey } from '@/models/trips/purchaseKey';
-import type { LegDraft, Purchase, RouteJourney } from '@/models/trips/records';
+import type { LegDraft, Purchase } from '@/models/trips/records';
 import { sumBy } from '@/utils/collections';
 import { countDaysBetween } from '@/utils/dates';
 import { runTask, type Task } from '@/utils/task';
@@ -23,9 +24,13 @@ export interface PlanInput<Input extends LegDraft> extends EvaluationContext<Inp
   plannedSegmentIds: readonly (string | undefined)[];
 }
 
-function findLegRoutes(leg: LegDraft & RouteJourney, plannedSegmentId: string | undefined): LegRoutes | null {
-  const own = findDatedRoute(leg.segmentId, leg);
-  const ridden = (plannedSegmentId && findDatedRoute(plannedSegmentId, leg)) || own;
+function findLegRoutes({ legs, plannedSegmentIds }: PlanInput<LegDraft>, legIndex: number): LegRoutes | null {
+  const leg = legs[legIndex]!;
+  if (leg.kind !== 'route') return null;
+  const options = getRouteOptions(leg, legs, legIndex);
+  const plannedSegmentId = plannedSegmentIds[legIndex];
+  const own = findDatedRoute(leg.segmentId, options);
+  const ridden = (plannedSegmentId && findDatedRoute(plannedSegmentId, options)) || own;
   return ridden && { ridden, own };
 }
 
@@ -87,8 +92,8 @@ export function* evaluateInSteps<Input extends LegDraft>(input: PlanInput<Input>
   }
 
   const legRoutes: (LegRoutes | null)[] = [];
-  for (const [legIndex, leg] of input.legs.entries()) {
-    legRoutes.push(leg.kind === 'route' ? findLegRoutes(leg, input.plannedSegmentIds[legIndex]) : null);
+  for (const legIndex of input.legs.keys()) {
+    legRoutes.push(findLegRoutes(input, legIndex));
     yield;
   }
 

@@ -1,4 +1,5 @@
-import { getEntitlement } from '@/models/passes/catalog';
+import { getEntitlement, isPass } from '@/models/passes/catalog';
+import { COVER_LEVELS } from '@/models/passes/coverage';
 import { type Combination, type Cover, coversReservedSeat, listCombinations, listCovers } from '@/models/passes/covers';
 import type { DatedRoute } from '@/models/passes/datedRoute';
 import { type Fare, isJrBaseFare } from '@/models/passes/fares';
@@ -54,12 +55,16 @@ export function listProductPayments(
   const covers = holdings.flatMap((holding) =>
     listCovers(datedRoute, getEntitlement(holding.product)).map((cover) => ({ ...cover, holding })),
   );
-  return listCombinations(datedRoute, covers, (first, second) => first.holding !== second.holding).flatMap(
-    (combination) => {
+  const combinations = listCombinations(datedRoute, covers, (first, second) => first.holding !== second.holding);
+  // After a stopover the first ride is free either way, but a pass holder has no ticket to go on with.
+  const continuesOnPass = ({ entitlement, levels }: Cover) => isPass(entitlement) && levels[0]! > COVER_LEVELS.none;
+  const needsPass = datedRoute.startsAtStopover && covers.some(continuesOnPass);
+  return combinations
+    .filter((combination) => !needsPass || combination.covers.some(continuesOnPass))
+    .flatMap((combination) => {
       const fares = listOwedFares(datedRoute, combination);
       return fares ? { ...combination, fares, tickets: [], owedYen: sumFares(fares, party) } : [];
-    },
-  );
+    });
 }
 
 export function createUncoveredPayment(owedYen: number): LegPayment {
@@ -119,7 +124,7 @@ export function applyPayment(
   const tracksSeats = party.seatedInfants > 0 && datedRoute !== null;
   for (const cover of covers) {
     const state = wallet.get(cover.holding) ?? UNUSED_STATE;
-    const usage = addUsage(cover.entitlement, state.usage, cover.usage);
+    const usage = addUsage(cover.entitlement, state.usage, cover.usage, cover.holding.stored);
     if (!usage) return null;
     const hasReservedSeat = state.hasReservedSeat || (tracksSeats && coversReservedSeat(datedRoute, cover));
     nextWallet.set(cover.holding, { usage, usedTenthsKm: 0, hasReservedSeat });

@@ -58,7 +58,8 @@ function findReason(
   const surchargeRefusal = findSurchargeRefusal(pass, ride.service, seats[rideIndex]!, validity);
   const paysOnLeg = purchase.legIndexes.includes(legIndex);
   const isRoundTripUsed =
-    (validity === 'outbound' || validity === 'inbound') && !addUsage(pass, usage, DIRECTION_USAGES[validity]);
+    (validity === 'outbound' || validity === 'inbound') &&
+    !addUsage(pass, usage, DIRECTION_USAGES[validity], purchase.stored);
   if (isRoundTripUsed && !(paysOnLeg && surchargeRefusal)) return 'round_trip_used';
   if (surchargeRefusal) return surchargeRefusal;
   const hasNoReservation = seats[rideIndex] === 'reserved' && usage.reservations === pass.reservations?.limit;

@@ -51,7 +51,11 @@ export type PaperReason =
   /** The fare starts or ends inside the gates, where a pass or visitor ticket takes over. */
   | { kind: 'boundary' }
   /** The fare leads to or from the route of a stopover ticket. */
-  | { kind: 'side_fare' };
+  | { kind: 'side_fare' }
+  /** The ticket is bought as far as `ticketTo`, because the next leg goes on with it. */
+  | { kind: 'before_stopover'; ticketTo: Station }
+  /** The previous leg's ticket pays, so the charge is 0. */
+  | { kind: 'after_stopover' };
 
 export type ChargePayment =
   | { kind: 'ic'; adultIcYen: number; partyIcYen: number; acceptsBankCard: boolean }

@@ -60,6 +60,23 @@ describe.each(PREFERENCES)('a traveller who follows the steps of the %s plan', (
         '5 osaka>kansai-airport',
       ],
     ],
+    ['the Hakone Ropeway with a stop', ['1 gora>owakudani', '1 owakudani>togendai']],
+    ['the Hakone Ropeway with a stop, and back', ['1 sounzan>owakudani', '1 owakudani>togendai', '1 togendai>sounzan']],
+    ['Hakone with a stop on a pass', ['1 odawara>owakudani', '1 owakudani>moto-hakone', '1 moto-hakone>odawara']],
+    ['the Shinhotaka Ropeway', ['1 takayama>nishi-hotakaguchi', '1 nishi-hotakaguchi>takayama']],
+    ['Koyasan', ['1 namba-nankai>koyasan-okunoin koya', '2 koyasan-okunoin>namba-nankai koya']],
+    ['Kyushu by bus', ['1 hakata>kurokawa-onsen', '3 kurokawa-onsen>yufuin', '4 yufuin>beppu', '5 beppu>hakata']],
+    [
+      'Miyajima by tram',
+      [
+        '1 hiroshima-station-tram>genbaku-dome-mae',
+        '1 genbaku-dome-mae>hiroden-miyajimaguchi',
+        '1 miyajimaguchi-pier>miyajima-pier',
+        '1 miyajima-pier>miyajimaguchi-pier',
+        '1 hiroden-miyajimaguchi>genbaku-dome-mae',
+      ],
+    ],
+    ['across the Aoimori Railway', ['1 tokyo>ominato', '2 ominato>aomori', '3 aomori>sapporo', '6 sapporo>tokyo']],
   ])('rides %s for the plan’s total', (_name, legTexts) => {
     expectStepsToWork(buildLegs(legTexts), { preference, adults: 3, children: 1 });
   });

@@ -45,6 +45,15 @@ const CHOSEN_TRIPS = [
   [['1 maihama>nakano', '1 nakano>kamata', '1 kamata>akabane'], { preference: 'lowest_price' }],
   [['1 hakata>kagoshima-chuo', '2 kagoshima-chuo>hakata', '5 hakata>kumamoto'], { children: 1 }],
   [['1 tokyo>kyoto', '2 shin-osaka>okayama'], FAMILY],
+  [['1 shinjuku>owakudani', '1 owakudani>moto-hakone', '2 moto-hakone>shinjuku'], FAMILY],
+  [['1 gora>owakudani', '1 owakudani>togendai', '1 togendai>sounzan'], {}],
+  [['1 asakusa>chuzenji-onsen', '2 chuzenji-onsen>nikko-toshogu', '2 nikko-toshogu>asakusa'], FAMILY],
+  [
+    ['1 namba-nankai>koyasan-okunoin koya', '2 koyasan-okunoin>namba-nankai koya'],
+    { adults: 4, preference: 'keep_routes' },
+  ],
+  [['1 hakata>kurokawa-onsen', '3 kurokawa-onsen>beppu', '5 beppu>hakata'], { adults: 2 }],
+  [['1 osaka>tokushima', '2 tokushima>osaka'], FAMILY],
 ];
 
 test.each([...CHOSEN_TRIPS, ...RANDOM_TRIPS])(

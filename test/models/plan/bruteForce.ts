@@ -75,17 +75,23 @@ function listTickets(journeys, terms) {
   });
 }
 
-/** Returns what a leg costs on a route with `purchases` unused and in hand, and the JR journeys that it still owes. */
+const isRideBack = ({ isRoundTrip, from, to }, part) =>
+  isRoundTrip && from.stationIds.includes(part.to.id) && (!to || to.stationIds.includes(part.from.id));
+
+const getRopewayYen = (charges) => charges.find(({ from }) => from.id === 'owakudani')?.partyYen ?? 0;
+
+/** Returns the least that a leg costs on a route with `purchases` unused and in hand, and the JR journeys that it still owes. */
 function priceAlone(leg, { segmentId, effortYen }, purchases, terms) {
   const routedLeg = { ...leg, segmentId };
-  // A round trip ticket pays for a ride to the airport only after one from it.
-  const isReturn =
-    leg.toStationId.includes('airport') && purchases.some(({ productId }) => findProduct(productId).isRoundTrip);
-  const { owedYen, charges } = runTask(evaluateHypothetically([routedLeg], purchases, terms)).legs[0];
+  const boughtPurchases = purchases.map((purchase) => ({ ...purchase, isBought: true }));
+  const { owedYen, charges, parts } = runTask(evaluateHypothetically([routedLeg], boughtPurchases, terms)).legs[0];
+  // An earlier leg may have begun a return ticket, or a ropeway ticket with a stop, that pays for this one.
+  const isReturn = purchases.some(({ productId }) => parts.some((part) => isRideBack(findProduct(productId), part)));
+  const leastYen = isReturn ? 0 : owedYen - (leg.fromStationId === 'owakudani' ? getRopewayYen(charges) : 0);
   const journeys = charges
     .filter(({ label }) => label.kind === 'jr_base_fare')
     .map((charge) => convertCharge(charge, leg));
-  return { segmentId, journeys, yen: (isReturn ? 0 : owedYen) + getRouteWeight(effortYen, terms) };
+  return { segmentId, journeys, yen: leastYen + getRouteWeight(effortYen, terms) };
 }
 
 export function findLowestWeightedYen(legs, terms) {

@@ -8,7 +8,7 @@ import { countChanges, reverseRoute } from '@/models/routing/routes';
 import { listCandidateRoutes } from '@/models/segments/candidates';
 import { findRouteClosure } from '@/models/segments/closures';
 import { formatSegmentId, parseSegmentId } from '@/models/segments/segmentId';
-import { isWeekendOrHoliday } from '@/models/tariff/holidays';
+import { isInYearlyPeriod, isWeekendOrHoliday } from '@/models/tariff/holidays';
 import { addIsoDays } from '@/utils/dates';
 import { listRangeDates } from '@/utils/tripDates';
 
@@ -23,6 +23,9 @@ function listPassRoutes({ fromStationId, toStationId }, maxMinutes) {
 const ridesAirportExpress = ({ rides }) =>
   rides.some(({ service }) => ['narita-express', 'skyliner', 'haruka', 'rapit'].includes(service.trainId));
 
+const listScenicRides = ({ rides }) =>
+  rides.filter(({ service }) => ['ropeway', 'boat'].includes(service.mode)).map(({ stopIds }) => stopIds.join());
+
 /** Lists the routes of a leg in an ordinary seat, each with its added time and changes in yen for one traveller. */
 export function listRoutes(leg, preference) {
   const own = parseSegmentId(leg.segmentId);
@@ -32,7 +35,8 @@ export function listRoutes(leg, preference) {
   const others = preference === 'keep_routes' ? [] : [...listCandidateRoutes(leg), ...listPassRoutes(leg, maxMinutes)];
   const routes = [own, ...others]
     .filter((route) => route?.rides.length > 0 && route.minutes <= maxMinutes && !findRouteClosure(route, leg.date))
-    .filter((route) => !keepsExpress || ridesAirportExpress(route));
+    .filter((route) => !keepsExpress || ridesAirportExpress(route))
+    .filter((route) => listScenicRides(own).every((ride) => listScenicRides(route).includes(ride)));
   return [...new Map(routes.map((route) => [formatSegmentId(route), route]))].map(([segmentId, route]) => ({
     segmentId,
     effortYen:
@@ -49,14 +53,20 @@ function canBeCollectedBy({ delivery }, date, legs) {
   return [legs[0].fromStationId, ...visitedIds].some((stationId) => cities.includes(getCity(stationId)));
 }
 
+function isOnSale({ dayType, extraMonthDays = [], startSeason, soldUntil, isSaleUnconfirmed }, date) {
+  const isRightDay = !dayType || isWeekendOrHoliday(date) === (dayType === 'weekend_or_holiday');
+  const isInSeason = !startSeason || isInYearlyPeriod(startSeason, date);
+  const isWithdrawn = isSaleUnconfirmed || soldUntil < date;
+  return (isRightDay || extraMonthDays.some((monthDay) => date.endsWith(monthDay))) && isInSeason && !isWithdrawn;
+}
+
 /** Lists every product on every day of the trip on which it can start. */
 export function listProductPurchases(legs, terms) {
   const dates = listRangeDates({ firstDate: terms.startDate, lastDate: legs.at(-1).date });
-  return PRODUCTS.flatMap(({ id, kind, family, dayType }) =>
+  return PRODUCTS.flatMap((product) =>
     dates
-      .filter((date) => !dayType || isWeekendOrHoliday(date) === (dayType === 'weekend_or_holiday'))
-      .filter((date) => canBeCollectedBy(family, date, legs))
-      .map((startDate) => ({ kind, productId: id, startDate, isBought: false })),
+      .filter((date) => isOnSale(product, date) && canBeCollectedBy(product.family, date, legs))
+      .map((startDate) => ({ kind: product.kind, productId: product.id, startDate, isBought: false })),
   );
 }
 

@@ -136,9 +136,20 @@ export function passGate(traveller, step, nextHop) {
   traveller.uncheckedHops = [];
 }
 
+/** Finds the ticket that brought the traveller to a stop on the way, which the steps now call `item`. */
+function takeOutOnwardTicket({ wallet }, item, hop) {
+  const returnTicket = listDocuments(wallet).find((other) => other.journeyCount > 0 && paysBaseFare(other, hop));
+  const document =
+    wallet.onwardTicket ?? (returnTicket && { ...returnTicket, kind: 'fare', sections: [hop.section], trains: [] });
+  check(document, 'No ticket was bought beyond the stop');
+  wallet.documents.set(item, document);
+  wallet.onwardTicket = null;
+}
+
 /** Checks the fare of `hops`, which are all that one fare on a tram, bus or boat is for. */
 export function payAtDoor(traveller, step, hops) {
   if (step.action === 'tap') return chargeIcCards(traveller, hops);
+  if (step.notes.some(({ kind }) => kind === 'after_stopover')) takeOutOnwardTicket(traveller, step.items[0], hops[0]);
   const documents = presentDocuments(traveller, step);
   inspectBaseFares(traveller, documents, hops);
   for (const document of documents) if (document.kind === 'visitor_ticket') endVisitorJourney(document, { hops });

@@ -205,11 +205,14 @@ export function sellTicket(traveller, ticket, order) {
   const { kind, from, to, trains, adultCount, childCount } = ticket;
   const sections = ticket.parts.flatMap((part) => part.ride.sections);
   const hops = traveller.hops.filter((hop) => sections.includes(hop.section));
+  const { line, toStationId } = sections.at(-1);
+  const onwardSections = toStationId === to.id ? [] : listLineSections(line, toStationId, to.id);
   check(
-    sections[0].fromStationId === from.id && sections.at(-1).toStationId === to.id,
+    sections[0].fromStationId === from.id && (onwardSections.length === 0 || line.link?.allowsStopover),
     `The ${kind} ticket names other stations`,
   );
   const document = { kind, sections, trains, adultCount, childCount, firstDate: order.date, lastDate: order.date };
   addDocument(traveller, ticket, document, priceTicket(traveller, ticket, order, hops), ticket.partyYen);
+  if (onwardSections.length > 0) traveller.wallet.onwardTicket = { ...document, sections: onwardSections };
   return document;
 }

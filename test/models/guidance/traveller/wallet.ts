@@ -12,7 +12,7 @@ export function check(condition, message) {
 
 export function createWallet() {
   /** `documents` maps what the steps call each item to the document that was sold for it. */
-  return { documents: new Map(), paperYen: 0, icYen: 0, icPaperYen: 0, icFareCount: 0 };
+  return { documents: new Map(), onwardTicket: null, paperYen: 0, icYen: 0, icPaperYen: 0, icFareCount: 0 };
 }
 
 export function takeOut(wallet, item) {
