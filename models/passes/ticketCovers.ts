@@ -3,6 +3,7 @@ import type { TicketEndRecord } from '@/models/content/schemas/products';
 import type { Ride, Route } from '@/models/routing/types';
 import { getCityZone } from '@/models/tariff/jr/cityZones';
 import { findRideLink } from '@/models/tariff/links';
+import { memoizeByIdentity } from '@/utils/lazy';
 
 import { getArea } from './areas';
 import { listProducts } from './catalog';
@@ -67,13 +68,14 @@ export function listTicketCovers(datedRoute: DatedRoute, product: TicketProduct)
   });
 }
 
+const listRouteTickets = memoizeByIdentity((route: Route): readonly VisitorTicket[] =>
+  route.rides
+    .filter((ride) => ride.service.hasSurcharge || findRideLink(ride))
+    .flatMap((ride) => visitorTicketRecords.filter((ticket) => isMainRide(ticket, ride) && isInArea(ticket, ride))),
+);
+
 /** Lists the products of the visitor tickets of which one of `routes` has a main ride. */
 export function listTicketProducts(routes: readonly Route[]): TicketProduct[] {
-  const rides = routes
-    .flatMap((route) => route.rides)
-    .filter((ride) => ride.service.hasSurcharge || findRideLink(ride));
-  return visitorTicketRecords
-    .filter((ticket) => rides.some((ride) => isMainRide(ticket, ride) && isInArea(ticket, ride)))
-    .flatMap(listProducts)
-    .filter((product) => product.kind === 'visitor_ticket');
+  const tickets = new Set(routes.flatMap(listRouteTickets));
+  return [...tickets].flatMap(listProducts).filter((product) => product.kind === 'visitor_ticket');
 }

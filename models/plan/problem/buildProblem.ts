@@ -45,7 +45,8 @@ function* listPossiblePasses(
   const savingsByPass = groupBy(savings, ({ pass }) => pass);
   const passesByLeg = legs.map((): Pass[] => []);
   for (const pass of PASSES) {
-    const passSavings = savingsByPass.get(pass) ?? [];
+    const passSavings = savingsByPass.get(pass);
+    if (!passSavings) continue;
     const boughtWindows = shop.boughtWindows.filter(({ product }) => product.family === pass);
     const payingLegs = new Set(listPayingWindows(pass, passSavings, shop).flatMap((window) => window.legs));
     for (const { leg } of passSavings) {

@@ -1,7 +1,17 @@
 import { PREFERENCES } from '@/constants/tripOptions';
+import { PASSES } from '@/models/passes/catalog';
 
-import { buildLegs, buildProductPurchase, buildStopoverPurchase, guideRide, guideTrip, listSteps } from './guides';
+import {
+  buildLegs,
+  buildProductPurchase,
+  buildStopoverPurchase,
+  DATE,
+  guideRide,
+  guideTrip,
+  listSteps,
+} from './guides';
 import { followSteps } from './traveller/followSteps';
+import { buildLocalTour } from './traveller/localTours';
 import { buildSeededTrip } from './traveller/seededTrips';
 
 /** `TRAVELLER_SEED_COUNT=500 npx jest traveller` runs many more. */
@@ -89,6 +99,13 @@ describe.each(PREFERENCES)('a traveller who follows the steps of the %s plan', (
     },
   );
 });
+
+test.each(PASSES.filter(({ scope }) => scope === 'city' || scope === 'private'))(
+  'a traveller who follows the steps tours the area of $id for the plan’s total',
+  (pass) => {
+    expectStepsToWork(buildLocalTour(pass, DATE, 1), { preference: 'lowest_price', adults: 2, children: 1 });
+  },
+);
 
 describe('the traveller is stopped by steps that', () => {
   const stopoverLegs = buildLegs(['1 tokyo>kyoto', '3 kyoto>hiroshima']);
