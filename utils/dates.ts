@@ -2,6 +2,10 @@ import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
+import { getActiveLanguage } from './i18n';
+import type { DateStyle } from './languages';
+import { getCatalog } from './translations';
+
 /** A calendar date as `YYYY-MM-DD`, with no time zone. Two values compare correctly as strings. */
 export type IsoDate = string;
 
@@ -41,15 +45,7 @@ export function isIsoDate(text: string): boolean {
   return /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && addIsoDays(text, 0) === text;
 }
 
-const DATE_PATTERNS = {
-  weekday: 'EEE',
-  dayOfMonth: 'd',
-  dayMonth: 'd MMM',
-  weekdayDayMonth: 'EEE d MMM',
-  dayMonthYear: 'd MMM yyyy',
-  full: 'EEE d MMM yyyy',
-} as const;
-
-export function formatDate(date: IsoDate, style: keyof typeof DATE_PATTERNS = 'weekdayDayMonth'): string {
-  return format(parseISO(date), DATE_PATTERNS[style]);
+export function formatDate(date: IsoDate, style: DateStyle = 'weekdayDayMonth'): string {
+  const locale = getCatalog('screens').read()?.dateLocale;
+  return format(parseISO(date), getActiveLanguage().datePatterns[style], { locale });
 }

@@ -29,6 +29,10 @@ export function listSlots({ ja }: PhraseTemplate): Slot[] {
   return SLOTS.filter((slot) => ja.includes(`{${slot}}`));
 }
 
+export function removeSlots(text: string): string {
+  return text.replace(SLOT_PATTERN, '');
+}
+
 export function listEmptySlots(template: PhraseTemplate, values: SlotValues): Slot[] {
   return listSlots(template).filter((slot) => formatSlotValue(values[slot]) === '');
 }

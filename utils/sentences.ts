@@ -1,4 +1,6 @@
-/** Joins the sentences that are present with spaces. */
+import { getActiveLanguage } from './i18n';
+
+/** Joins the sentences that are present. Chinese has no space between sentences. */
 export function joinSentences(...sentences: (string | false | null | undefined)[]): string {
-  return sentences.filter(Boolean).join(' ');
+  return sentences.filter(Boolean).join(getActiveLanguage().script === 'han' ? '' : ' ');
 }

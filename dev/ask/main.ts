@@ -1,7 +1,10 @@
 import { createInterface } from 'node:readline';
 
 import { answerQuestion } from './answerQuestion';
+import { loadHelpLanguages } from './help';
 
-createInterface({ input: process.stdin }).on('line', (line) => {
-  if (line.trim() !== '') console.log(JSON.stringify(answerQuestion(line)));
+void loadHelpLanguages().then(() => {
+  createInterface({ input: process.stdin }).on('line', (line) => {
+    if (line.trim() !== '') console.log(JSON.stringify(answerQuestion(line)));
+  });
 });

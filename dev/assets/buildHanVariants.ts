@@ -1,5 +1,9 @@
 import { writeFileSync } from 'node:fs';
 
+import { buildHanForms } from './hanForms';
 import { buildHanVariants } from './hanVariants';
 
-writeFileSync('assets/content/searchVariants/hanCharacters.json', `${JSON.stringify(buildHanVariants(), null, 2)}\n`);
+const writeJson = (path: string, value: object) => writeFileSync(path, `${JSON.stringify(value, null, 2)}\n`);
+
+writeJson('assets/content/searchVariants/hanCharacters.json', buildHanVariants());
+writeJson('assets/content/translatedNames/rules/hanForms.json', buildHanForms());

@@ -2,7 +2,7 @@ import { relative } from 'node:path';
 
 import type { ExtractedMessage, ExtractorType } from '@lingui/conf';
 
-import { getNameId } from '@/utils/i18n';
+import { getNameId } from '@/utils/nameId';
 
 import { type ContentString, listContentStrings } from './contentStrings';
 

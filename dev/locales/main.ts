@@ -2,6 +2,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 
 import { compileCatalog, getCompiledPath, listCatalogs, TRANSLATED_LOCALES } from './catalogs';
+import { buildLocaleIndexes } from './indexes';
 
 /** Adds new messages to each PO file of `locales`, removes unused ones, and compiles it. */
 async function updateCatalogs(locales: string[]): Promise<void> {
@@ -21,6 +22,8 @@ async function updateCatalogs(locales: string[]): Promise<void> {
     }
   }
 }
+
+for (const [path, source] of buildLocaleIndexes()) writeFileSync(path, source);
 
 const requestedLocales = process.argv.slice(2);
 void updateCatalogs(requestedLocales.length > 0 ? requestedLocales : TRANSLATED_LOCALES);

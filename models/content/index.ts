@@ -1,3 +1,4 @@
+export { translatePlaceName } from './names/translatePlaceName';
 export { findStation, getStation } from './network';
 export { findCity, getLocality } from './search/cities';
 export { findLastStretch, findPlace, getChoiceName, isBase, listChoiceStationIds } from './search/places';

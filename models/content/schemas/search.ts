@@ -28,6 +28,7 @@ export const fileSchemas = {
   'searchVariants/hangulSyllables.json': replacementsSchema,
   'searchVariants/koreanSuffixes.json': v.array(koreanSuffixSchema),
   'searchVariants/transliterations.json': replacementsSchema,
-  /** By `nameJa`: the name to display, then other names to search. */
+  'translatedNames/rules/hanForms.json': v.record(nameSchema, replacementsSchema),
+  /** By `nameJa`, or by name id where that is ambiguous: the name to display, then other names to search. */
   'translatedNames/*.json': v.record(nameSchema, v.tupleWithRest([nameSchema], nameSchema)),
 };

@@ -4,6 +4,8 @@ import { hangulSyllables } from '@/models/content/loader/search';
 
 import { foldText } from './normalize';
 
+const JR_READING = 'じぇいあーる';
+
 /** A kana with the small kana that modifies it. */
 const SYLLABLE = /.[ぁぃぅぇぉゃゅょ]?/g;
 
@@ -29,6 +31,7 @@ function transcribeSyllable(syllable: string): string {
 
 /** Transcribes a hiragana `reading` by South Korea's standard orthography for Japanese: とうきょう is 도쿄. */
 export function transcribeToHangul(reading: string, nameEn: string): string {
+  if (reading.startsWith(JR_READING)) return `JR ${transcribeToHangul(reading.slice(JR_READING.length), nameEn)}`;
   const letters = removeLongVowels(reading, nameEn).replace(SYLLABLE, transcribeSyllable).normalize('NFD');
   const initial = letters.charAt(0);
   return ((PLAIN_INITIALS[initial] ?? initial) + letters.slice(1)).normalize('NFC');

@@ -1,31 +1,36 @@
 import { getRequired } from '@/utils/collections';
 
 import { createAnalyzer } from './analyzer';
-import { listDocuments } from './documents';
+import { listDocuments, type SearchDocument } from './documents';
+import { createHangulCompleter } from './hangulCompletion';
 import { createRanker } from './ranking';
 import { createSpellingCorrector } from './spelling';
-import type { KitMatches, SearchLanguage } from './types';
+import type { SearchLanguage } from './types';
 
-const MAX_ENTRY_COUNT = 12;
-const MAX_SIGN_COUNT = 10;
+interface SearchResult {
+  /** The documents whose emergency patterns match, the most urgent first. */
+  emergencies: SearchDocument[];
+  ranked: SearchDocument[];
+}
 
-/** Indexes the kit's text in the active language. The search returns null for a query that has no term yet ("my"). */
-export function createKitSearch(language: SearchLanguage): (query: string) => KitMatches | null {
-  const { vocabulary, keywords, emergencies } = language;
+/** Indexes the kit's text in `language`. The search returns null for a query that has no term yet ("my"). */
+export function createKitSearch(language: SearchLanguage): (query: string) => SearchResult | null {
+  const { vocabulary, emergencies } = language;
   const analyzer = createAnalyzer(language);
   const { splitTokens, getStem, listConcepts, listTerms, compilePatterns } = analyzer;
-  const documents = listDocuments(keywords);
+  const documents = listDocuments(language);
   const documentsByKey = new Map(documents.map((document) => [document.key, document]));
   const rankKeys = createRanker(documentsByKey, language, analyzer);
 
-  const knownTexts = [
+  const knownText = [
     ...documents.flatMap(({ title, keywords, japanese, body }) => [title, keywords, japanese, body]),
     ...[vocabulary.wordForms, vocabulary.implications, emergencies].flatMap((lists) => Object.values(lists)),
     ...vocabulary.synonyms,
     vocabulary.fillers,
     vocabulary.ignored,
-  ];
-  const correctSpelling = createSpellingCorrector(splitTokens(knownTexts.join('\n')), getStem);
+  ].join('\n');
+  const correctSpelling = createSpellingCorrector(splitTokens(knownText), getStem);
+  const completeHangul = createHangulCompleter(knownText);
 
   const implications = Object.entries(vocabulary.implications).map(([impliedText, patterns]) => ({
     concepts: listConcepts(splitTokens(impliedText)),
@@ -38,7 +43,7 @@ export function createKitSearch(language: SearchLanguage): (query: string) => Ki
 
   /** Returns the concepts of `query`, followed by each sequence of concepts that they imply. */
   function parseQuery(query: string): string[][] {
-    const typedConcepts = listConcepts(correctSpelling(splitTokens(query)));
+    const typedConcepts = listConcepts(correctSpelling(splitTokens(completeHangul(query))));
     const matchingImplications = implications.filter(({ matchesQuery }) => matchesQuery([typedConcepts]));
     return [typedConcepts, ...matchingImplications.map(({ concepts }) => concepts)];
   }
@@ -48,11 +53,7 @@ export function createKitSearch(language: SearchLanguage): (query: string) => Ki
     const emergencyKeys = emergencyRules.filter(({ matchesQuery }) => matchesQuery(sequences)).map(({ key }) => key);
     if (listTerms(sequences).length === 0 && emergencyKeys.length === 0) return null;
 
-    const keys = new Set([...emergencyKeys, ...rankKeys(sequences)]);
-    const matches = [...keys].map((key) => getRequired(documentsByKey, key));
-    return {
-      entries: matches.flatMap(({ entry }) => entry ?? []).slice(0, MAX_ENTRY_COUNT),
-      signs: matches.flatMap(({ sign }) => sign ?? []).slice(0, MAX_SIGN_COUNT),
-    };
+    const getDocument = (key: string) => getRequired(documentsByKey, key);
+    return { emergencies: emergencyKeys.map(getDocument), ranked: rankKeys(sequences).map(getDocument) };
   };
 }

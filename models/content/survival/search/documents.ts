@@ -1,4 +1,3 @@
-import { translateContent } from '@/utils/i18n';
 import { fillSlots } from '@/utils/phraseSlots';
 
 import { listEmergencyNumbers, listGuides, listGuideTexts, listPhrases, listSignGroups } from '../kit';
@@ -19,53 +18,53 @@ export interface SearchDocument {
 
 export const NUMBERS_ID = 'emergency-numbers';
 
-function buildNumbersDocument(): SearchDocument {
+function buildNumbersDocument({ translateText }: SearchLanguage): SearchDocument {
   const numbers = listEmergencyNumbers();
   return {
     key: NUMBERS_ID,
     entry: { kind: 'numbers', id: NUMBERS_ID },
-    title: numbers.map(({ title, displayNumber }) => `${translateContent(title)} ${displayNumber}`).join('\n'),
+    title: numbers.map(({ title, displayNumber }) => `${translateText(title)} ${displayNumber}`).join('\n'),
   };
 }
 
-function buildGuideDocument(guide: Guide): SearchDocument {
+function buildGuideDocument(guide: Guide, { translateText }: SearchLanguage): SearchDocument {
   return {
     key: `guide/${guide.id}`,
     entry: { kind: 'guide', id: guide.id, guide },
-    title: translateContent(guide.title),
+    title: translateText(guide.title),
     body: listGuideTexts(guide)
-      .map((text) => translateContent(text))
+      .map((text) => translateText(text))
       .join('\n'),
   };
 }
 
-function buildPhraseDocument(phrase: Phrase): SearchDocument {
-  const { en, ja, romaji } = fillSlots(phrase);
+function buildPhraseDocument(phrase: Phrase, { translateText }: SearchLanguage): SearchDocument {
+  const { ja, romaji } = fillSlots(phrase);
   return {
     key: `phrase/${phrase.id}`,
     entry: { kind: 'phrase', id: phrase.id, phrase },
-    title: en,
+    title: translateText(phrase.en),
     japanese: `${ja} ${romaji}`,
   };
 }
 
-function buildSignDocument(sign: Sign): SearchDocument {
+function buildSignDocument(sign: Sign, { translateText }: SearchLanguage): SearchDocument {
   return {
     key: `sign/${sign.ja}`,
     sign,
-    title: translateContent(sign.en),
+    title: translateText(sign.en),
     japanese: `${sign.ja} ${sign.romaji}`,
-    body: sign.note && translateContent(sign.note),
+    body: sign.note && translateText(sign.note),
   };
 }
 
-/** Lists everything that the search can find, with its text in the active language. */
-export function listDocuments(keywords: SearchLanguage['keywords']): SearchDocument[] {
+/** Lists everything that the search can find, with its text in `language`. */
+export function listDocuments(language: SearchLanguage): SearchDocument[] {
   const documents = [
-    buildNumbersDocument(),
-    ...listGuides().map(buildGuideDocument),
-    ...listPhrases().map(buildPhraseDocument),
-    ...listSignGroups().flatMap((group) => group.signs.map(buildSignDocument)),
+    buildNumbersDocument(language),
+    ...listGuides().map((guide) => buildGuideDocument(guide, language)),
+    ...listPhrases().map((phrase) => buildPhraseDocument(phrase, language)),
+    ...listSignGroups().flatMap((group) => group.signs.map((sign) => buildSignDocument(sign, language))),
   ];
-  return documents.map((document) => ({ ...document, keywords: keywords[document.key] }));
+  return documents.map((document) => ({ ...document, keywords: language.keywords[document.key] }));
 }

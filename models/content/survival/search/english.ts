@@ -1,4 +1,5 @@
 import { englishSearchContent } from '@/models/content/loader/survival';
+import { removeSlots } from '@/utils/phraseSlots';
 
 import type { SearchLanguage } from './types';
 
@@ -30,4 +31,4 @@ function stemWord(word: string): string {
     .replace(/([ou])u/g, '$1');
 }
 
-export const ENGLISH: SearchLanguage = { ...englishSearchContent, rewriteText, stemWord };
+export const ENGLISH: SearchLanguage = { ...englishSearchContent, translateText: removeSlots, rewriteText, stemWord };

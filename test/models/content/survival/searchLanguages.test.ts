@@ -1,14 +1,22 @@
 import { createAnalyzer, splitList } from '@/models/content/survival/search/analyzer';
 import { createKitSearch } from '@/models/content/survival/search/createKitSearch';
 import { listDocuments } from '@/models/content/survival/search/documents';
-import { LANGUAGES_BY_LOCALE } from '@/models/content/survival/search/searchKit';
+import { getSearchLanguage } from '@/models/content/survival/search/searchKit';
+import { LOCALES } from '@/utils/languages';
+import { loadCatalogs } from '@/utils/translations';
 
-describe.each(Object.entries(LANGUAGES_BY_LOCALE))('the %s vocabulary', (_locale, language) => {
-  const { getExpressionKey } = createAnalyzer(language);
-  const { vocabulary, keywords, emergencies } = language;
+describe.each(LOCALES)('the %s vocabulary', (locale) => {
+  let language, vocabulary, keywords, emergencies, getExpressionKey;
+
+  beforeAll(async () => {
+    await loadCatalogs(locale, ['kit']);
+    language = getSearchLanguage(locale);
+    ({ vocabulary, keywords, emergencies } = language);
+    ({ getExpressionKey } = createAnalyzer(language));
+  });
 
   test('names only documents that exist', () => {
-    const documentKeys = listDocuments(keywords).map((document) => document.key);
+    const documentKeys = listDocuments(language).map((document) => document.key);
     expect(Object.keys({ ...keywords, ...emergencies }).filter((key) => !documentKeys.includes(key))).toEqual([]);
   });
 
@@ -28,6 +36,7 @@ describe.each(Object.entries(LANGUAGES_BY_LOCALE))('the %s vocabulary', (_locale
 
 describe('a language without reliable spaces', () => {
   const searchKit = createKitSearch({
+    translateText: () => '',
     vocabulary: {
       fillers: '了, 的, 를',
       ignored: '我, 어요',
@@ -52,6 +61,7 @@ describe('a language without reliable spaces', () => {
     ['an emergency in two parts', '怎麼叫都不醒', 'someone-collapsed'],
     ['a stem before its ending, and a noun before its particle', '승차권을 잃어버렸어요', 'lost-paper-ticket'],
   ])('finds %s', (_name, query, expectedId) => {
-    expect(searchKit(query).entries[0].id).toBe(expectedId);
+    const { emergencies, ranked } = searchKit(query);
+    expect([...emergencies, ...ranked][0].entry.id).toBe(expectedId);
   });
 });
