@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import {
   AndroidConfig,
@@ -30,4 +33,24 @@ const withAndroidAccent: ConfigPlugin = (config) => {
   });
 };
 
-export default ({ config }: ConfigContext) => withAndroidAccent(config as ExpoConfig);
+/** Declares each directory of assets/locales as a language of the app, with its translation of iOS's permission prompts. */
+function addLanguages(config: ExpoConfig, localesDirectory: string): ExpoConfig {
+  const locales = readdirSync(localesDirectory, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((directory) => directory.name);
+
+  function translatePrompts(locale: string) {
+    const translations = JSON.parse(readFileSync(join(localesDirectory, locale, 'compiled/permissions.json'), 'utf8'));
+    const prompts = Object.entries(config.ios?.infoPlist ?? {}).filter(([, text]) => text in translations);
+    return Object.fromEntries(prompts.map(([key, text]) => [key, translations[text]]));
+  }
+
+  return {
+    ...config,
+    locales: Object.fromEntries(locales.map((locale) => [locale, { ios: translatePrompts(locale) }])),
+    plugins: [...(config.plugins ?? []), ['expo-localization', { supportedLocales: ['en', ...locales] }]],
+  };
+}
+
+export default ({ config, projectRoot }: ConfigContext) =>
+  withAndroidAccent(addLanguages(config as ExpoConfig, join(projectRoot, 'assets/locales')));

@@ -34,6 +34,7 @@ const CURRENCY_ROWS = [
   { code: 'INR', typicalRateToYen: 1.7 },
   { code: 'IDR', typicalRateToYen: 0.009 },
   { code: 'ILS', typicalRateToYen: 45, keywords: 'new nis sheqel' },
+  { code: 'MOP', typicalRateToYen: 19, keywords: 'macao macanese' },
   { code: 'MYR', symbol: 'RM', typicalRateToYen: 36 },
   { code: 'MXN', symbol: 'MX$', typicalRateToYen: 8, keywords: 'mexico' },
   { code: 'NZD', symbol: 'NZ$', typicalRateToYen: 90, keywords: 'kiwi' },

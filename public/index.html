@@ -27,6 +27,13 @@
       #root {
         display: flex;
       }
+      /* Korean breaks between words, and Japanese inside it between characters. */
+      [lang='ko'] {
+        word-break: keep-all;
+      }
+      [lang='ja'] {
+        word-break: normal;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0f1624;

@@ -1,10 +1,10 @@
 import { CURRENCIES, type Currency } from '@/constants/currencies';
 
+import { i18n } from './i18n';
+import { addYenUnit } from './money';
+
 /** The factor by which a plausible rate may differ from its currency's typical one. */
 const MAX_RATE_FACTOR = 2.5;
-
-const wholeUnits = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
-const twoDecimals = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2, maximumFractionDigits: 2 });
 
 export function findCurrency(code: string): Currency | undefined {
   return CURRENCIES.find((currency) => currency.code === code);
@@ -13,7 +13,8 @@ export function findCurrency(code: string): Currency | undefined {
 /** Converts and formats an amount: "≈ €329", or "≈ €1.30" below 10 units, where rounding would mislead. */
 export function formatConvertedYen(amountYen: number, currencyCode: string, rateToYen: number): string {
   const amount = Math.abs(amountYen) / rateToYen;
-  const digits = (amount > 0 && amount < 10 ? twoDecimals : wholeUnits).format(amount);
+  const decimalCount = amount > 0 && amount < 10 ? 2 : 0;
+  const digits = i18n.number(amount, { minimumFractionDigits: decimalCount, maximumFractionDigits: decimalCount });
   const prefix = findCurrency(currencyCode)?.symbol ?? `${currencyCode} `;
   return `≈\u00A0${amountYen < 0 ? '−' : ''}${prefix}${digits}`;
 }
@@ -41,7 +42,7 @@ export function searchCurrencies(query: string, getName: (currency: Currency) =>
 
 /** Formats a rate with its direction: "1 EUR = ¥161.5". */
 export function formatRate(currencyCode: string, rateToYen: number): string {
-  return `1 ${currencyCode} = ¥${rateToYen}`;
+  return `1 ${currencyCode} = ${addYenUnit(String(rateToYen))}`;
 }
 
 /** Converts a rate given as home currency per `quotedYen` yen to yen per unit of the home currency. */

@@ -30,6 +30,13 @@ export interface SpeechService {
   stopSpeaking(): void;
 }
 
+export interface LanguageService {
+  /** The device's languages as BCP 47 tags, the preferred one first. */
+  listTags(): readonly string[];
+  /** Calls `listener` when they may have changed. Returns the unsubscribe function. */
+  subscribe(listener: () => void): () => void;
+}
+
 export interface PickedFile {
   byteCount: number;
   readText(): Promise<string>;
@@ -64,6 +71,7 @@ export interface Services {
   storage: KeyValueStorage;
   location: LocationService;
   speech: SpeechService;
+  languages: LanguageService;
   files: FileService;
   analytics: Analytics;
   createId(): string;

@@ -1,6 +1,6 @@
 type TypedNumber = { kind: 'number'; value: number } | { kind: 'ambiguous'; values: number[] } | { kind: 'invalid' };
 
-const YEN_UNIT = /^(jpy|jp¥|¥)|(jpy|yen|円|¥)$/gi;
+const YEN_UNIT = /^(jpy|jp¥|¥)|(jpy|yen|円|¥|엔|日[圓元])$/gi;
 
 /** An integer part in groups of three, then an optional fraction after a different separator: "1.200,50". */
 const GROUPED_NUMBER = /^(-?[1-9]\d{0,2}([,. '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;

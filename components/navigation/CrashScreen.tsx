@@ -5,10 +5,13 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { useLocale } from '@/hooks/useLocale';
 import { resetFailedImports } from '@/utils/lazyModule';
 
 /** Replaces one screen that threw while rendering. The store and the other screens stay mounted. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  useLocale();
+
   function retryScreen() {
     resetFailedImports();
     void retry();

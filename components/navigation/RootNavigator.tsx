@@ -4,8 +4,10 @@ import { Platform } from 'react-native';
 
 import { guardStackScreen } from '@/components/storage/SavedDataGuard';
 import { StoreGate } from '@/components/storage/StoreGate';
+import { getTextStyles } from '@/components/ui/textStyles';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { FONT_FAMILIES } from '@/constants/typography';
+import { useLocale } from '@/hooks/useLocale';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -19,6 +21,7 @@ const FONT_SOURCES = {
 
 function ScreenStack() {
   const theme = useTheme();
+  const { fontFamily } = getTextStyles(useLocale()).heading;
   return (
     <Stack
       screenLayout={guardStackScreen}
@@ -28,7 +31,7 @@ function ScreenStack() {
         headerShown: Platform.OS !== 'web',
         title: '',
         headerStyle: { backgroundColor: theme.background },
-        headerTitleStyle: { fontFamily: FONT_FAMILIES.latin.bold },
+        headerTitleStyle: { fontFamily },
         headerTintColor: theme.ink,
         headerShadowVisible: false,
         headerBackButtonDisplayMode: 'minimal',

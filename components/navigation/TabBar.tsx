@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_COLUMN_WIDTH, space } from '@/constants/theme';
 import { TEXT_VARIANTS } from '@/constants/typography';
+import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
 
 import { TABS } from './tabs';
@@ -19,6 +20,7 @@ const TAB_ICONS = { index: Route, checker: CreditCard, kit: LifeBuoy, settings: 
 
 /** The tab bar of the web app. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  useLocale();
   const theme = useTheme();
   const barStyle = { backgroundColor: theme.surface, borderColor: theme.border, paddingBottom: insets.bottom };
 

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { RIPPLE_COLOR } from '@/constants/theme';
 import { IsAboveTabBarContext } from '@/hooks/useBottomInset';
+import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
 
 import { usePreloadApp } from './preload';
@@ -24,6 +25,7 @@ function createTabListeners({ route: { params } }: { route: { params?: object } 
 }
 
 export function TabNavigator() {
+  useLocale();
   const theme = useTheme();
   usePreloadApp();
   return (

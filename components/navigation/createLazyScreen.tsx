@@ -3,6 +3,7 @@ import { type ComponentType, createElement, Suspense } from 'react';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useHasBeenFocused } from '@/hooks/useHasBeenFocused';
 import { useLazyModule } from '@/hooks/useLazyModule';
+import { useLocale } from '@/hooks/useLocale';
 import { createLazyModule } from '@/utils/lazyModule';
 
 /**
@@ -17,6 +18,7 @@ export function createLazyScreen<Props extends object>(importScreen: () => Promi
   }
 
   function LazyScreen(props: Props) {
+    useLocale();
     // A phone's tab bar mounts every tab at launch.
     if (!useHasBeenFocused()) return null;
     return (

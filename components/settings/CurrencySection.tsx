@@ -12,15 +12,19 @@ import { ChoiceField } from '@/components/ui/ChoiceField';
 import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
 import { useConfirmSave } from '@/hooks/useConfirmSave';
+import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
 import { currencyInputSchema, typedRateSchema } from '@/models/store/inputSchemas';
 import { checkRate } from '@/utils/homeCurrency';
+import { i18n } from '@/utils/i18n';
+import { suggestCurrencyCode } from '@/utils/languages';
 
 import { CurrencyField } from './CurrencyField';
 import { RatePreview, RateQuestion } from './RatePreview';
 
 export function CurrencySection() {
   const { settings, updateSettings } = useSettings();
+  const { languages } = useServices();
   const confirmSave = useConfirmSave();
   const [isAddingCurrency, setIsAddingCurrency] = useState(false);
   const isFormOpen = settings.homeCurrency === null ? isAddingCurrency : settings.showsHomeCurrency;
@@ -46,6 +50,7 @@ export function CurrencySection() {
   function changeDisplay(showsHomeCurrency: boolean) {
     setIsAddingCurrency(showsHomeCurrency);
     if (settings.homeCurrency !== null) updateSettings({ showsHomeCurrency });
+    if (currencyCode === '') setValue('homeCurrency', suggestCurrencyCode(i18n.locale, languages.listTags()) ?? '');
   }
 
   function changeCurrency(pickedCode: string) {

@@ -16,12 +16,14 @@ import { formatDate } from '@/utils/dates';
 import { BackupSection } from './BackupSection';
 import { CurrencySection } from './CurrencySection';
 import { DamagedCopySection } from './DamagedCopySection';
+import { LanguageSection } from './LanguageSection';
 
 export function SettingsScreen() {
   const router = useRouter();
   const { settings, updateSettings } = useSettings();
   return (
     <Screen title={t`Settings`} isRoot>
+      <LanguageSection />
       <CurrencySection />
       <BackupSection />
       <DamagedCopySection />

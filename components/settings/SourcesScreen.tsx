@@ -17,9 +17,9 @@ import { translateContent } from '@/utils/i18n';
 function SourceRow({ source }: { source: Source }) {
   return (
     <Column gap="xxs" style={styles.row}>
-      <AppText variant="bodyStrong">{source.name}</AppText>
+      <AppText variant="bodyStrong">{translateContent(source.name)}</AppText>
       <AppText variant="caption">{translateContent(source.usedFor)}</AppText>
-      {[source.address, source.credit].filter(Boolean).map((detail) => (
+      {[source.address, source.credit && translateContent(source.credit)].filter(Boolean).map((detail) => (
         <AppText key={detail} variant="caption" isMuted selectable>
           {detail}
         </AppText>

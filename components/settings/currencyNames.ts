@@ -21,6 +21,7 @@ const CURRENCY_NAMES: Record<CurrencyCode, MessageDescriptor> = {
   INR: msg`Indian rupee`,
   IDR: msg`Indonesian rupiah`,
   ILS: msg`Israeli shekel`,
+  MOP: msg`Macau pataca`,
   MYR: msg`Malaysian ringgit`,
   MXN: msg`Mexican peso`,
   NZD: msg`New Zealand dollar`,

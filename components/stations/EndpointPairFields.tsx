@@ -70,7 +70,7 @@ export function EndpointPairFields({
       <StationField
         label={label}
         name={name}
-        nameJa={record?.nameJa}
+        signName={record}
         stationName={stationName === name ? undefined : stationName}
         onPress={() => setOpenField(field)}
       />

@@ -5,19 +5,23 @@ import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import type { BilingualName } from '@/utils/i18n';
+
+import { SignName } from './SignName';
 
 interface StationFieldProps {
   label: string;
   /** Undefined until a station is chosen. */
   name?: string;
-  nameJa?: string;
+  /** Absent for a name that the traveller typed. */
+  signName?: BilingualName;
   /** Given when `name` is a place whose station has another name. */
   stationName?: string;
   onPress: () => void;
 }
 
 /** A row for a card, which shows the chosen station and opens a picker. */
-export function StationField({ label, name, nameJa, stationName, onPress }: StationFieldProps) {
+export function StationField({ label, name, signName, stationName, onPress }: StationFieldProps) {
   const theme = useTheme();
   const value = name ?? t`Choose a station`;
   return (
@@ -28,11 +32,7 @@ export function StationField({ label, name, nameJa, stationName, onPress }: Stat
       <AppText variant="heading" color={name ? theme.ink : theme.accent}>
         {value}
       </AppText>
-      {nameJa ? (
-        <AppText variant="caption" isMuted isJapanese>
-          {nameJa}
-        </AppText>
-      ) : null}
+      {signName && <SignName name={signName} />}
       {stationName ? <AppText variant="caption" isMuted>{t`Stop: ${stationName}`}</AppText> : null}
     </Touchable>
   );

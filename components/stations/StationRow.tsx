@@ -10,6 +10,7 @@ import type { Place, StationSummary } from '@/models/content/search/types';
 import { getLocalName, translateContent } from '@/utils/i18n';
 
 import { describeLastStretch } from './LastStretchNotice';
+import { SignName } from './SignName';
 import { StationLines } from './StationLines';
 
 interface StationRowProps {
@@ -35,15 +36,17 @@ export function StationRow({ summary, place, detail, onPress }: StationRowProps)
         <Column style={styles.names}>
           <AppText variant="heading">{name}</AppText>
           <AppText variant="caption" isMuted>
-            <AppText variant="caption" isMuted isJapanese>
-              {(place ?? station).nameJa}
-            </AppText>
+            <SignName name={place ?? station} />
             {localities.map((locality) => ` · ${getLocalName(locality)}`).join('')}
           </AppText>
         </Column>
         {detail ? <AppText variant="bodyStrong">{detail}</AppText> : null}
       </Row>
-      {stationName !== name && <AppText variant="label">{t`Stop: ${stationName}`}</AppText>}
+      {stationName !== name && (
+        <AppText variant="label">
+          {t`Stop: ${stationName}`} <SignName name={station} />
+        </AppText>
+      )}
       <StationLines lines={lines} />
       {place?.onward && (
         <AppText variant="caption" color={theme.tones.caution.ink}>

@@ -15,6 +15,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
 import type { PlaceChoice, StationMatch, StationSummary } from '@/models/content/search/types';
+import { removeZhuyin } from '@/utils/composingText';
 
 import { StationRow } from './StationRow';
 
@@ -42,7 +43,7 @@ function getResultsTitle(query: string, firstResult: SearchResult): string {
 export function StationSearch({ onChoose, onPickText, contextStationIds, autoFocus, intro }: StationSearchProps) {
   const { listCommonStations, prepareStationSearch, searchStations } = useEngine();
   const [text, setText] = useState('');
-  const query = text.trim();
+  const query = removeZhuyin(text).trim();
   const results: SearchResult[] = query === '' ? listCommonStations() : searchStations(query, contextStationIds);
 
   useEffect(prepareStationSearch, [prepareStationSearch]);

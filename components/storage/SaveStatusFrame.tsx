@@ -3,6 +3,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/ui/Layout';
+import { useLocale } from '@/hooks/useLocale';
 import { usePreventUnload } from '@/hooks/usePreventUnload';
 import { useSaveProblem } from '@/hooks/useSaveProblem';
 import { ScreenOffsetContext } from '@/hooks/useScreenOffset';
@@ -19,6 +20,7 @@ interface SaveStatusFrameProps {
 
 /** Shows a banner above every screen for as long as an edit is not stored. */
 export function SaveStatusFrame({ session, onDiscardUnsavedEdits, children }: SaveStatusFrameProps) {
+  useLocale();
   const problem = useSaveProblem(session);
   usePreventUnload(problem !== null);
   const insets = useSafeAreaInsets();

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Provider } from 'react-redux';
 
+import { LanguageGate } from '@/components/navigation/LanguageGate';
 import { Column } from '@/components/ui/Layout';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useStoreSession } from '@/hooks/useStoreSession';
@@ -20,19 +21,20 @@ export function StoreGate({ children }: { children: ReactNode }) {
   const [temporaryStore] = useState(createTemporaryStore);
   const readySession = session.kind === 'ready' ? session : null;
 
-  if (isLaunching) {
-    return (
-      <Column isFlexible style={{ backgroundColor: theme.background }}>
-        <LoadingState />
-      </Column>
-    );
-  }
+  const launchScreen = (
+    <Column isFlexible style={{ backgroundColor: theme.background }}>
+      <LoadingState />
+    </Column>
+  );
+  if (isLaunching) return launchScreen;
   return (
     <StoreStateContext value={{ session, reopenStore }}>
       <Provider store={readySession?.store ?? temporaryStore}>
-        <SaveStatusFrame session={readySession} onDiscardUnsavedEdits={discardUnsavedEdits}>
-          {children}
-        </SaveStatusFrame>
+        <LanguageGate fallback={launchScreen}>
+          <SaveStatusFrame session={readySession} onDiscardUnsavedEdits={discardUnsavedEdits}>
+            {children}
+          </SaveStatusFrame>
+        </LanguageGate>
       </Provider>
     </StoreStateContext>
   );

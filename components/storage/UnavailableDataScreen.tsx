@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
+import { useLocale } from '@/hooks/useLocale';
 import { useStoreState } from '@/hooks/useStoreState';
 import { resetFailedImports } from '@/utils/lazyModule';
 
@@ -40,6 +41,7 @@ interface UnavailableDataScreenProps {
 
 /** Offers no reset, because the stored data may be intact. */
 export function UnavailableDataScreen({ cause, isRoot }: UnavailableDataScreenProps) {
+  useLocale();
   const { reopenStore } = useStoreState();
 
   function retryOpening() {

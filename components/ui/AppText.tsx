@@ -2,8 +2,10 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { MAX_FONT_SCALE, type TextVariant } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
+import { i18n } from '@/utils/i18n';
+import { getLanguage } from '@/utils/languages';
 
-import { japaneseTextStyles, latinTextStyles } from './textStyles';
+import { getTextStyles, japaneseTextStyles } from './textStyles';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -13,21 +15,33 @@ export interface AppTextProps extends TextProps {
   isCentered?: boolean;
   /** Selects the Japanese font and the Japanese voice of a screen reader. */
   isJapanese?: boolean;
+  /** Selects the font and voice of one of the app's languages other than the active one. */
+  locale?: string;
 }
 
-// iOS reads `accessibilityLanguage`; the web reads `lang`.
-const JAPANESE_LANGUAGE_PROPS = { accessibilityLanguage: 'ja', lang: 'ja' };
-
-export function AppText({ variant = 'body', color, isMuted, isCentered, isJapanese, style, ...props }: AppTextProps) {
+export function AppText({
+  variant = 'body',
+  color,
+  isMuted,
+  isCentered,
+  isJapanese,
+  locale = i18n.locale,
+  style,
+  ...props
+}: AppTextProps) {
   const theme = useTheme();
+  const languageTag = isJapanese ? 'ja' : locale;
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      {...(isJapanese && JAPANESE_LANGUAGE_PROPS)}
+      lineBreakStrategyIOS={getLanguage(locale).script === 'hangul' ? 'hangul-word' : undefined}
+      // iOS reads `accessibilityLanguage`. The web reads `lang`, which other text inherits from the document.
+      accessibilityLanguage={languageTag}
+      {...(languageTag !== i18n.locale && { lang: languageTag })}
       {...props}
       style={[
         styles.text,
-        (isJapanese ? japaneseTextStyles : latinTextStyles)[variant],
+        (isJapanese ? japaneseTextStyles : getTextStyles(locale))[variant],
         isCentered && styles.centered,
         { color: color ?? (isMuted ? theme.inkMuted : theme.ink) },
         style,

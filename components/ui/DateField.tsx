@@ -8,6 +8,7 @@ import { FIRST_TRAVEL_DATE, LAST_TRAVEL_DATE } from '@/constants/dataVersion';
 import { useInputBoxStyle } from '@/hooks/useInputBoxStyle';
 import { useTheme } from '@/hooks/useTheme';
 import { formatDate, toIsoDate } from '@/utils/dates';
+import { i18n } from '@/utils/i18n';
 
 import { AppText } from './AppText';
 import type { DateFieldProps } from './dateFieldProps';
@@ -50,6 +51,7 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {
           value={parseISO(value)}
           minimumDate={parseISO(FIRST_TRAVEL_DATE)}
           maximumDate={parseISO(LAST_TRAVEL_DATE)}
+          locale={i18n.locale}
           accentColor={theme.accent}
           onValueChange={(_event, date) => selectDate(date)}
           onDismiss={() => setIsPickerOpen(false)}

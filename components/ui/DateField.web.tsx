@@ -7,17 +7,14 @@ import { useTheme } from '@/hooks/useTheme';
 
 import type { DateFieldProps } from './dateFieldProps';
 import { Field } from './Field';
-import { latinTextStyles } from './textStyles';
+import { getInputFontStyle } from './textStyles';
 
-const { fontFamily, fontSize } = latinTextStyles.body;
 const inputStyle = {
   flex: 1,
   minWidth: 0,
   minHeight: MIN_TOUCH_SIZE,
   border: 0,
   background: 'none',
-  fontFamily,
-  fontSize,
 };
 
 export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {
@@ -34,7 +31,12 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {
           min={FIRST_TRAVEL_DATE}
           max={LAST_TRAVEL_DATE}
           onChange={(event) => onChange(event.target.value)}
-          style={{ ...inputStyle, color: theme.ink, colorScheme: theme.isDark ? 'dark' : 'light' }}
+          style={{
+            ...inputStyle,
+            ...getInputFontStyle(),
+            color: theme.ink,
+            colorScheme: theme.isDark ? 'dark' : 'light',
+          }}
         />
       </View>
     </Field>

@@ -4,12 +4,13 @@ import { cpSync, existsSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { darkTheme, lightTheme } from '@/constants/theme';
+import { LOCALES, SOURCE_LOCALE } from '@/utils/languages';
 
 // Generates the iOS and Android projects, which needs neither SDK, and checks what a store build would contain.
 
 /** Prebuild edits package.json, so it runs on a copy of its inputs. */
 const PROJECT_DIRECTORY = 'build/native';
-const PREBUILD_INPUTS = ['package.json', 'app.json', 'app.config.ts', 'assets/images'];
+const PREBUILD_INPUTS = ['package.json', 'app.json', 'app.config.ts', 'assets/images', 'assets/locales'];
 
 // docs/privacy.md gives the reason for each.
 const IOS_PERMISSIONS = ['NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription'];
@@ -59,9 +60,25 @@ function checkAndroidAccent() {
   assert.deepEqual(readAccent('values-night/colors.xml'), [darkTheme.accent]);
 }
 
+function checkLanguages() {
+  const [iosLocaleList = ''] = listMatches(
+    readProjectFile('ios/Tabifare/Info.plist'),
+    /CFBundleLocalizations(.*?)<\/array>/gs,
+  );
+  assert.deepEqual(listMatches(iosLocaleList, /<string>(.+?)</g), LOCALES);
+  const androidLocaleList = readProjectFile('android/app/src/main/res/xml/locales_config.xml');
+  assert.deepEqual(listMatches(androidLocaleList, /android:name="(.+?)"/g), LOCALES);
+  for (const locale of LOCALES.filter((candidate) => candidate !== SOURCE_LOCALE)) {
+    const prompts = readProjectFile(`ios/Tabifare/Supporting/${locale}.lproj/InfoPlist.strings`);
+    assert.deepEqual(listMatches(prompts, /(\w+UsageDescription)/g).sort(), IOS_PERMISSIONS);
+  }
+}
+
 generateProjects();
 checkIosProject();
 checkAndroidPermissions();
 checkAndroidAccent();
+checkLanguages();
+console.log(`languages: ${LOCALES.join(', ')}`);
 console.log(`ios: scene life cycle; ${IOS_PERMISSIONS.join(', ')}`);
 console.log(`android: accent colour; ${ANDROID_PERMISSIONS.join(', ')}`);

@@ -25,6 +25,7 @@ export function createTestServices({ location = {}, speech = {}, files = {}, ...
       stopSpeaking: jest.fn(),
       ...speech,
     },
+    languages: { listTags: () => ['en-GB'], subscribe: () => () => {} },
     files: { exportTextFile: jest.fn(async () => {}), pickTextFile: jest.fn(async () => null), ...files },
     analytics: { events, track: (event: AnalyticsEvent) => void events.push(event) },
     createId: () => `id-${++idCount}`,

@@ -5,6 +5,7 @@ import { files } from './files';
 import { playHaptic } from './haptics';
 import { createId } from './ids';
 import { keepScreenAwake } from './keepAwake';
+import { languages } from './languages';
 import { subscribeToBackground, subscribeToExternalWrites } from './lifecycle';
 import { openUrl } from './links';
 import { location } from './location';
@@ -17,6 +18,7 @@ export const deviceServices: Services = {
   storage: createStorage(),
   location,
   speech,
+  languages,
   files,
   // There is no analytics endpoint, so events are neither stored nor sent.
   analytics: { track() {} },

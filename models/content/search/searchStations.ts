@@ -1,5 +1,6 @@
 import { findStation } from '@/models/content/network';
 import type { Station } from '@/models/content/types';
+import { removeTrailingPinyin, removeZhuyin } from '@/utils/composingText';
 
 import { listCandidates } from './candidates';
 import { getDistanceCost } from './costs';
@@ -49,17 +50,26 @@ function listMatches(candidates: readonly Candidate[]): StationMatch[] {
   return matches;
 }
 
+/** Ignores what a Chinese keyboard is still composing. Letters after a Han character may also be part of a name. */
+function listTypedCandidates(query: string): Candidate[] {
+  const text = removeZhuyin(query);
+  const candidates = listCandidates(text, 'typing');
+  const convertedText = removeTrailingPinyin(text);
+  const isMatched = candidates.some(({ quality }) => quality !== 'approximate');
+  return isMatched || convertedText === text ? candidates : listCandidates(convertedText, 'typing');
+}
+
 /**
  * Ranks the stations and places for a name or station number, as a visitor would type it. Of namesakes, the one near
  * `contextStationIds`, the trip's other stops, ranks higher. Unknown ids are ignored.
  */
 export function searchStations(query: string, contextStationIds: readonly string[] = []): StationMatch[] {
-  const candidates = listCandidates(query, 'typing');
+  const candidates = listTypedCandidates(query);
   const contextStations = [...new Set(contextStationIds)].flatMap((stationId) => findStation(stationId) ?? []);
   return listMatches(contextStations.length > 0 ? rankNamesakes(candidates, contextStations) : candidates);
 }
 
 /** Ranks only the stations whose own name or number matches `query`. */
 export function searchStationsByName(query: string): StationMatch[] {
-  return listMatches(listCandidates(query, 'typing').filter(({ target }) => !isPlace(target)));
+  return listMatches(listTypedCandidates(query).filter(({ target }) => !isPlace(target)));
 }

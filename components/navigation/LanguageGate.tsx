@@ -1,0 +1,37 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+
+import { usePreferredLocale } from '@/hooks/usePreferredLocale';
+import { setDocumentLanguage } from '@/utils/documentLanguage';
+import { i18n } from '@/utils/i18n';
+import { resetFailedImports } from '@/utils/lazyModule';
+import { CATALOG_NAMES, loadCatalogs } from '@/utils/translations';
+
+/** Keeps the preferred language active. At launch it renders `fallback` until that language has loaded. */
+export function LanguageGate({ fallback, children }: { fallback: ReactNode; children: ReactNode }) {
+  const locale = usePreferredLocale();
+  const [isLaunching, setIsLaunching] = useState(locale !== i18n.locale);
+
+  // After launch every catalogue loads first, so that no open screen suspends.
+  const loadLanguage = useEffectEvent((newLocale: string) =>
+    loadCatalogs(newLocale, isLaunching ? ['screens'] : CATALOG_NAMES),
+  );
+
+  useEffect(() => {
+    if (locale === undefined) return;
+    let isCurrent = true;
+    void loadLanguage(locale)
+      .then(() => {
+        if (!isCurrent) return;
+        setDocumentLanguage(locale);
+        i18n.activate(locale);
+      })
+      // A browser can be offline before it has cached the language. The app then keeps the one that it has.
+      .catch(resetFailedImports)
+      .then(() => isCurrent && setIsLaunching(false));
+    return () => {
+      isCurrent = false;
+    };
+  }, [locale]);
+
+  return isLaunching ? fallback : children;
+}

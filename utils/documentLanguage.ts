@@ -1,0 +1,2 @@
+/** A phone has no document. */
+export function setDocumentLanguage(_locale: string): void {}
