@@ -48,7 +48,7 @@ function* buildNetwork(): Task<Network> {
     lines.set(line.id, line);
     for (const { stationId } of line.stops) {
       const station = getRequired(stations, stationId);
-      if (!station.lines.includes(line)) station.lines.push(line);
+      if (!station.lines.includes(line)) station.lines = station.lines.concat(line);
     }
   }
   for (const record of lineRecords) {

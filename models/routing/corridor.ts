@@ -9,7 +9,7 @@ import type { Route, RouteQuery } from './types';
 import type { SearchPair } from './viaRides';
 import { convertMinutesToCost, INFINITE_COST } from './weights';
 
-export type CorridorQuery = Omit<RouteQuery, 'requiredRides' | 'excludedChangeStationIds'>;
+type CorridorQuery = Omit<RouteQuery, 'requiredRides' | 'excludedChangeStationIds'>;
 
 /** The part of the network that the sensible routes of a query use. */
 export interface Corridor extends SearchPair {

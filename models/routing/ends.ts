@@ -96,7 +96,7 @@ function buildAccesses(end: End, avoidsEndWalks: boolean, costs: GoalCosts): Acc
 }
 
 // One answer makes several searches between the same ends.
-const getRecentAccesses = memoizeByIdentity((_costs: GoalCosts) => new QuickLRU<string, Access[]>({ maxSize: 8 }));
+const getRecentAccesses = memoizeByIdentity((_costs: GoalCosts) => new QuickLRU<string, Access[]>({ maxSize: 3 }));
 
 /** Lists every way to leave `end`. Reversed, they are the ways to arrive there. */
 export function listAccesses(end: End, query: RouteQuery): readonly Access[] {

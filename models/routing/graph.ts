@@ -46,7 +46,7 @@ export interface Call extends Departure {
 }
 
 /** The network contracted to its interchanges. */
-export interface Graph {
+interface Graph {
   nodes: Node[];
   nodesByStationId: Map<string, Node[]>;
   transfers: Transfer[];

@@ -63,9 +63,7 @@ function* buildRunIndex(): Task<RunIndex> {
       const run = { index: runs.length, pattern, stops };
       runs.push(run);
       stops.forEach(({ stationId }, stopIndex) => {
-        const stationStops = stopsByStationId.get(stationId);
-        if (stationStops) stationStops.push({ run, stopIndex });
-        else stopsByStationId.set(stationId, [{ run, stopIndex }]);
+        stopsByStationId.set(stationId, (stopsByStationId.get(stationId) ?? []).concat({ run, stopIndex }));
       });
     }
     yield;

@@ -18,10 +18,15 @@ export interface SearchSetup {
 }
 
 const getConditionalRuns = createLazyGetter(() =>
-  getGraph().directedRuns.filter(({ run }) => {
-    const { service, link } = run.pattern;
-    return service.isOneWay || service.calendar || service.mode === 'airport_bus' || link?.scenicRouteId;
-  }),
+  getGraph()
+    .directedRuns.map((directedRun) => {
+      const { service, link } = directedRun.run.pattern;
+      const airportLink = service.mode === 'airport_bus' ? link : null;
+      return { directedRun, service, airportLink, scenicRouteId: link?.scenicRouteId };
+    })
+    .filter(
+      ({ service, airportLink, scenicRouteId }) => service.isOneWay || service.calendar || airportLink || scenicRouteId,
+    ),
 );
 
 /** Lists the runs that a search may not ride, whatever its filters. A backward search rides against the traffic. */
@@ -31,14 +36,13 @@ function listUnavailableRuns(query: RouteQuery, direction: Direction): DirectedR
   const scenicRouteIds = endStations.flatMap(listLinks).map((link) => link.scenicRouteId);
   const airportLinks = endStations.filter((station) => station.area === 'airports').flatMap(listLinks);
   const oneWayStep = direction === 'forward' ? 1 : -1;
-  return getConditionalRuns().filter(({ run, step }) => {
-    const { service, link } = run.pattern;
-    if (service.isOneWay && step !== oneWayStep) return true;
-    if (query.closedServices?.includes(service)) return true;
-    if (link?.mode === 'airport_bus') return !airportLinks.includes(link);
-    const scenicRouteId = link?.scenicRouteId;
-    return scenicRouteId !== undefined && !query.allowsScenicRoutes && !scenicRouteIds.includes(scenicRouteId);
-  });
+  return getConditionalRuns()
+    .filter(({ directedRun, service, airportLink, scenicRouteId }) => {
+      if (airportLink && !airportLinks.includes(airportLink)) return true;
+      if (scenicRouteId && !query.allowsScenicRoutes && !scenicRouteIds.includes(scenicRouteId)) return true;
+      return (service.isOneWay && directedRun.step !== oneWayStep) || query.closedServices?.includes(service);
+    })
+    .map(({ directedRun }) => directedRun);
 }
 
 /** A backward search starts at the query's destination. */

@@ -14,7 +14,7 @@ import { convertMinutesToCost, INFINITE_COST } from './weights';
 const MAX_COST_FACTOR = 1.3;
 const MAX_FIXED_COST_MINUTES = 90;
 
-export const isSurchargeFree: RideFilter = (service) => !service.hasSurcharge;
+const isSurchargeFree: RideFilter = (service) => !service.hasSurcharge;
 
 /** One list of runs for each train with a surcharge. */
 const getTrainRuns = createLazyGetter(() => {

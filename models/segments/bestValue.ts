@@ -21,11 +21,13 @@ function getMaxExtraMinutes(savingYen: number): number {
 }
 
 /** True if `challenger` costs less than `recommended`, and is no worse except for a few minutes that the saving repays. */
-function isBetterValue(challenger: PricedRoute, recommended: PricedRoute, { mode }: RouteRequest): boolean {
+function isBetterValue(challenger: PricedRoute, recommended: PricedRoute, request: RouteRequest): boolean {
+  const { mode, fromStationId, toStationId } = request;
   const savingYen = getUntaxedYen(recommended) - getUntaxedYen(challenger);
   const maxExtraMinutes = ridesUnusualLink(challenger.route) ? 0 : getMaxExtraMinutes(savingYen);
   const isOffMode = (route: Route) => mode !== undefined && !isRouteByMode(route, mode);
-  const addsDrawback = [ridesNozomiOrMizuho, hasInfrequentRide, isOffMode].some(
+  const usesOtherStation = (route: Route) => route.fromStationId !== fromStationId || route.toStationId !== toStationId;
+  const addsDrawback = [ridesNozomiOrMizuho, hasInfrequentRide, isOffMode, usesOtherStation].some(
     (hasDrawback) => hasDrawback(challenger.route) && !hasDrawback(recommended.route),
   );
   return (

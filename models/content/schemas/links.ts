@@ -8,9 +8,6 @@ const fareRevisionSchema = v.strictObject({
   ...revisionSchema.entries,
   adultYen: positiveIntegerSchema,
   childYen: positiveIntegerSchema,
-  /** A return ticket. */
-  returnAdultYen: v.optional(positiveIntegerSchema),
-  returnChildYen: v.optional(positiveIntegerSchema),
   /** Why the fare is not confirmed, where more is known than that. */
   estimateReason: v.optional(contentTextSchema),
 });
