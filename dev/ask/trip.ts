@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { formatPurchaseName } from '@/components/wording/productText';
 import { TRIP_DEFAULTS } from '@/constants/tripDefaults';
 import { PASS_CLASSES, PASS_DAY_OPTIONS, PREFERENCES } from '@/constants/tripOptions';
 import { getStation } from '@/models/content/network';
@@ -7,7 +8,7 @@ import { findAdvice } from '@/models/plan';
 import type { AdviceTerms, PlanAdvice } from '@/models/plan/adviceTypes';
 import { listBoardings } from '@/models/routing/routes';
 import { assessTrip } from '@/models/trips';
-import type { EvaluatedLeg, EvaluatedRouteLeg, ValidPurchase } from '@/models/trips/evaluation/types';
+import type { EvaluatedLeg, EvaluatedRouteLeg } from '@/models/trips/evaluation/types';
 import type { LegDraft } from '@/models/trips/records';
 import { countDaysBetween } from '@/utils/dates';
 
@@ -30,13 +31,6 @@ const questionSchema = v.pipe(
   }),
   v.check(({ adults, children }) => adults + children > 0, '"adults" and "children" are both 0'),
 );
-
-function getTicketName(purchase: ValidPurchase): string {
-  if (purchase.kind === 'stopover_ticket') return `Stopover ticket, ${purchase.from.nameEn} to ${purchase.to.nameEn}`;
-  const { product } = purchase;
-  if (product.kind === 'pass' || product.family.products.length === 1) return product.family.name;
-  return `${product.family.name}, ${product.section ?? (product.isRoundTrip ? 'return' : 'one way')}`;
-}
 
 function summarizeReroute({ segment: { route }, reroute }: EvaluatedRouteLeg) {
   if (!reroute) return null;
@@ -67,7 +61,7 @@ function summarizePlan({ best, status }: PlanAdvice, drafts: readonly LegDraft[]
     ),
     tickets: best.purchases
       .filter(({ kind }) => kind !== 'pass')
-      .map((purchase) => ({ name: getTicketName(purchase), startDate: purchase.firstDate })),
+      .map((purchase) => ({ name: formatPurchaseName(purchase), startDate: purchase.firstDate })),
     legs: drafts.map((draft) => summarizeLeg(best.legs.find(({ leg }) => leg === draft)!)),
   };
 }

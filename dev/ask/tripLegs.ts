@@ -1,11 +1,19 @@
 import * as v from 'valibot';
 
-import { findPlace, findStation, getStation, isBase, listChoiceStationIds, resolveNames } from '@/models/content';
+import {
+  findLastStretch,
+  findPlace,
+  findStation,
+  getStation,
+  isBase,
+  listChoiceStationIds,
+  resolveNames,
+} from '@/models/content';
 import type { ResolvedName } from '@/models/content/search/resolveNames';
 import { findPlaceSegments } from '@/models/segments';
 import { listTravelModes } from '@/models/segments/modeRoutes';
 import type { LegDraft, TripSettings } from '@/models/trips/types';
-import { addIsoDays } from '@/utils/dates';
+import { addIsoDays, type IsoDate } from '@/utils/dates';
 
 import { journeySchema } from './fields';
 
@@ -42,6 +50,23 @@ function listEndStationIds({ choice }: ResolvedName, otherEnd: ResolvedName): st
   return needsOtherStop && stationIds.length > 1 ? stationIds.slice(1) : stationIds;
 }
 
+/** Returns a free leg between two places that are a walk from the same stop, or null for any other pair. */
+function draftWalk({ choice: from }: ResolvedName, { choice: to }: ResolvedName, date: IsoDate): LegDraft | null {
+  const sharesStop = from.stationId === to.stationId && from.placeId !== to.placeId;
+  if (!sharesStop || findLastStretch(from) || findLastStretch(to)) return null;
+  const stop = { stationId: from.stationId, name: getStation(from.stationId).nameEn };
+  return {
+    kind: 'own_fare',
+    from: stop,
+    to: stop,
+    fareYen: 0,
+    childFareYen: null,
+    isCoveredByPass: false,
+    date,
+    isReturn: false,
+  };
+}
+
 function routeLeg(leg: AskedLeg, from: LegEnd, to: LegEnd, { startDate }: TripSettings): RoutedLeg {
   const { seat, mode } = leg;
   const date = addIsoDays(startDate, leg.day - 1);
@@ -59,10 +84,9 @@ function routeLeg(leg: AskedLeg, from: LegEnd, to: LegEnd, { startDate }: TripSe
       traveller: 'adult',
     });
   if (search?.kind !== 'found') {
-    return {
-      draft: null,
-      answer: { totalYen: null, segmentId: null, from: describeEnd(from), to: describeEnd(to), modes: [] },
-    };
+    const draft = from && to && draftWalk(from, to, date);
+    const ends = { from: describeEnd(from), to: describeEnd(to) };
+    return { draft, answer: { totalYen: draft ? 0 : null, segmentId: null, ...ends, modes: [] } };
   }
 
   const { id: segmentId, totalYen, fromStationId, toStationId, route } = search.choices[0].segment;

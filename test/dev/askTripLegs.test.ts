@@ -40,3 +40,11 @@ test('an end says when its last stretch is not held', () => {
   const [{ answer }] = routeLegs({ from: 'Shuri Castle', to: 'Ishigaki' });
   expect(answer.to).toMatchObject({ id: 'naha-airport', onward: 'flight' });
 });
+
+test('two places that are a walk from one stop are a free leg', () => {
+  expect(routeLegs({ from: 'Asakusa', to: 'Senso-ji' })[0].answer.totalYen).toBe(0);
+});
+
+test('a place beyond its gateway stop is no free walk from it', () => {
+  expect(routeLegs({ from: 'Kawaguchiko', to: 'Mt Fuji' })[0].answer.totalYen).not.toBe(0);
+});
