@@ -15,8 +15,5 @@ export type OwnFareMode = (typeof OWN_FARE_MODES)[number];
 
 export type Traveller = 'adult' | 'child';
 
-export const PASS_CLASS_LABELS: Record<PassClass, string> = { ordinary: 'Ordinary', green: 'Green' };
-export const SEAT_LABELS: Record<Seat, string> = { unreserved: 'Unreserved', reserved: 'Reserved', green: 'Green' };
-
 /** The seat that a new leg starts with, by the trip's pass class. */
 export const DEFAULT_SEATS: Record<PassClass, Seat> = { ordinary: 'reserved', green: 'green' };

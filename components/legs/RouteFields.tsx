@@ -63,7 +63,7 @@ export function RouteFields({ routes, passIds, onSegmentChange, onSeatChange }: 
   return (
     <Column gap="xs">
       <Row justify="space-between" isWrapping style={styles.header}>
-        <Heading>Ways to go</Heading>
+        <Heading>{t`Ways to go`}</Heading>
         <RouteFilter {...routes.filter} onChange={changeFilter} />
       </Row>
       <Column role="radiogroup" aria-label={t`Ways to go`} gap="sm">

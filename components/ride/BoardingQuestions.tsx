@@ -47,15 +47,16 @@ function buildQuestionRequest(question: BoardingQuestion): StaffRequest {
 
 export function BoardingQuestions({ segment }: { segment: Segment }) {
   const requests = useEngine().listBoardingQuestions(segment).map(buildQuestionRequest);
-  const [shownRequest, setShownRequest] = useState<StaffRequest | null>(null);
+  const [shownIndex, setShownIndex] = useState<number | null>(null);
+  const shownRequest = shownIndex === null ? undefined : requests[shownIndex];
   return (
     <Section title={t`Ask on the way`} hint={t`Tap a question to show it to staff.`}>
       <ListCard>
         {requests.map((request, index) => (
-          <BilingualRow key={index} text={request} trailingIcon={Maximize2} onPress={() => setShownRequest(request)} />
+          <BilingualRow key={index} text={request} trailingIcon={Maximize2} onPress={() => setShownIndex(index)} />
         ))}
       </ListCard>
-      {shownRequest && <StaffRequestCard request={shownRequest} onClose={() => setShownRequest(null)} />}
+      {shownRequest && <StaffRequestCard request={shownRequest} onClose={() => setShownIndex(null)} />}
     </Section>
   );
 }

@@ -27,6 +27,7 @@ function Toast({ message, action, onHide }: ToastProps) {
   const theme = useTheme();
   return (
     <Row
+      testID="toast"
       role="status"
       gap="lg"
       style={[styles.toast, !action && styles.transparentToTouch, { backgroundColor: theme.ink }]}

@@ -1,4 +1,4 @@
-import { answerHelp } from '@/dev/ask/help';
+import { answerHelp, loadHelpLanguages } from '@/dev/ask/help';
 
 test('the numbers screen has the id emergency-numbers', () => {
   expect(answerHelp({ query: '911', language: 'en' })).toEqual({ results: [{ id: 'emergency-numbers' }] });
@@ -10,6 +10,11 @@ test('a sign has its Japanese text as its id', () => {
 
 test('an empty query has no results', () => {
   expect(answerHelp({ query: '' })).toEqual({ results: [] });
+});
+
+test('a query is read in the given language', async () => {
+  await loadHelpLanguages();
+  expect(answerHelp({ query: '車票不見了', language: 'zh-Hant' }).results[0]).toEqual({ id: 'lost-paper-ticket' });
 });
 
 test('an unsupported language is refused', () => {

@@ -5,10 +5,9 @@ import type { Page } from '@playwright/test';
 
 import { SCREEN_STATES } from './states';
 import { expect, test } from './support/fixtures';
+import { listOverflowingElements } from './support/overflow';
 import { listUnreachableControls } from './support/reachability';
-import { SAMPLE_DATA } from './support/sampleData';
-import { installStorageFaults } from './support/storageFaults';
-import { getVisibleText, tapButton } from './support/tripScreens';
+import { reachScreenState } from './support/reachScreenState';
 
 /** Converts a path under app/, such as `trips/[tripId]/index.tsx`, to a pattern for the route's URLs. */
 function getUrlPattern(routeFile: string): RegExp {
@@ -25,20 +24,6 @@ async function listAxeViolations(page: Page): Promise<string[]> {
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
-/** Lists the text and controls that extend past a side of the window, except in a strip that scrolls sideways. */
-function listOverflowingElements(page: Page): Promise<string[]> {
-  return page.locator('[dir=auto], [lang=ja], button, input').evaluateAll((elements) => {
-    const isInScrollingStrip = (element) =>
-      element !== null && (getComputedStyle(element).overflowX === 'auto' || isInScrollingStrip(element.parentElement));
-    return elements
-      .filter((element) => {
-        const { left, right } = element.getBoundingClientRect();
-        return (left < 0 || right > document.body.clientWidth) && !isInScrollingStrip(element);
-      })
-      .map((element) => element.textContent || element.outerHTML);
-  });
-}
-
 test('SCREEN_STATES visits every route under app/', () => {
   const routeFiles = readdirSync('app', { recursive: true }).filter((path) => /(?<!_layout)\.tsx$/.test(path));
   const unvisitedFiles = routeFiles.filter((file) => !SCREEN_STATES.some(({ url }) => getUrlPattern(file).test(url)));
@@ -47,17 +32,12 @@ test('SCREEN_STATES visits every route under app/', () => {
 });
 
 // The `browserErrors` fixture also fails each test on a console error or a request to another origin.
-for (const { name, url, savedData = SAMPLE_DATA, steps = [], text } of SCREEN_STATES) {
-  test(`${name}: within reach, and accessible in light, in dark and with 200% text`, async ({
+for (const state of SCREEN_STATES) {
+  test(`${state.name}: within reach, and accessible in light, in dark and with 200% text`, async ({
     page,
-    context,
     seedSavedData,
   }) => {
-    await installStorageFaults(context);
-    await seedSavedData(savedData);
-    await page.goto(url);
-    for (const step of steps) await (typeof step === 'string' ? tapButton(page, step) : step(page));
-    await expect(getVisibleText(page, text).first()).toBeVisible();
+    await reachScreenState(state, { page, seedSavedData });
     expect.soft(await listAxeViolations(page), 'light theme').toEqual([]);
     await expect.poll(() => listUnreachableControls(page)).toEqual([]);
 

@@ -111,6 +111,13 @@ const vocabularySchema = v.strictObject({
 });
 export type Vocabulary = v.InferOutput<typeof vocabularySchema>;
 
+/** The search.json of a language under assets/locales. English has a file for each entry. */
+export const searchFileSchema = v.strictObject({
+  vocabulary: vocabularySchema,
+  keywords: v.record(nameSchema, expressionListSchema),
+  emergencies: v.record(nameSchema, patternListSchema),
+});
+
 export const fileSchemas = {
   'survival/categories/*.json': categorySchema,
   'survival/answers.json': v.record(idSchema, answerSchema),
@@ -118,6 +125,6 @@ export const fileSchemas = {
   'survival/signs.json': v.array(signGroupSchema),
   'survival/numbers.json': v.array(emergencyNumberSchema),
   'survival/search/en/words.json': vocabularySchema,
-  'survival/search/en/keywords.json': v.record(nameSchema, expressionListSchema),
-  'survival/search/en/emergencies.json': v.record(nameSchema, patternListSchema),
+  'survival/search/en/keywords.json': searchFileSchema.entries.keywords,
+  'survival/search/en/emergencies.json': searchFileSchema.entries.emergencies,
 };

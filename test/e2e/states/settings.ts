@@ -6,6 +6,7 @@ import { pickBackup } from '../support/tripScreens';
 // prettier-ignore
 export const SETTINGS_STATES: ScreenState[] = [
   { name: 'Settings', url: '/settings', text: 'Fare data' },
+  { name: 'Language picker', url: '/settings', steps: [(page) => page.getByText('English').tap()], text: '한국어' },
   { name: 'Currency picker', url: '/settings', steps: ['My currency: Euro'], text: 'US dollar' },
   { name: 'Rate questioned', url: '/settings', steps: [(page) => page.getByLabel('Yen for 1 EUR').fill('0,0062'), 'Save currency'], text: 'the wrong way round' },
   { name: 'Import preview', url: '/settings', steps: [(page) => pickBackup(page, 'test/fixtures/backup-v1.json')], text: 'Add from this backup?' },

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { dirname } from 'node:path';
 import * as v from 'valibot';
+
+import { matchesPattern } from '@/dev/content/fileSchemas';
 
 const fileSchemas = readdirSync('models/content/schemas').flatMap((name) =>
   Object.entries(jest.requireActual(`@/models/content/schemas/${name}`).fileSchemas ?? {}),
@@ -8,7 +9,7 @@ const fileSchemas = readdirSync('models/content/schemas').flatMap((name) =>
 
 const contentFiles = readdirSync('assets/content', { recursive: true }).filter((file) => file.endsWith('.json'));
 
-const listFiles = (pattern) => contentFiles.filter((file) => [file, `${dirname(file)}/*.json`].includes(pattern));
+const listFiles = (pattern) => contentFiles.filter((file) => matchesPattern(file, pattern));
 
 function listIssues(file, schema) {
   const { issues = [] } = v.safeParse(schema, JSON.parse(readFileSync(`assets/content/${file}`, 'utf8')));
