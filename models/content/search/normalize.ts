@@ -54,6 +54,7 @@ const foldCharacter = memoizeByValue((character: string) => {
  * and Hangul becomes its letters in typing order, so that a half-typed syllable is a prefix of the finished name.
  */
 export function foldText(text: string): string {
+  if (text.length === 1) return foldCharacter(text);
   if (isAscii(text)) return text.toLowerCase().replace(/[^a-z0-9]/g, '');
   // NFKC on the whole text would turn a lone Hangul letter into a conjoining one.
   const composedText = text.replace(/[\uff66-\uff9f]+/g, (halfWidthKana) => halfWidthKana.normalize('NFKC'));

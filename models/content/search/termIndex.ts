@@ -57,9 +57,11 @@ export const listTermsByKey = (key: string) => listTermsInRange(key, `${key}\u00
 /** Lists the terms whose keys start with `prefix` and are longer. */
 export const listTermsByPrefix = (prefix: string) => listTermsInRange(`${prefix}!`, `${prefix}\uffff`);
 
-export function isTermPrefix(prefix: string): boolean {
+/** Returns the first key that starts with `prefix`, which is `prefix` itself if that is a key. */
+export function findFirstKey(prefix: string): string | undefined {
   const terms = listTermsByInitial(prefix);
-  return terms[findLowerBound(terms, prefix)]?.key.startsWith(prefix) ?? false;
+  const key = terms[findLowerBound(terms, prefix)]?.key;
+  return key?.startsWith(prefix) ? key : undefined;
 }
 
 /** Builds whatever remains of every script's index, and yields after each station or place. */

@@ -2,6 +2,7 @@ import { findCity } from '@/models/content/search/cities';
 import { getKeys } from '@/models/content/search/keys';
 import { splitName } from '@/models/content/search/normalize';
 import { isBase, isPlace } from '@/models/content/search/places';
+import { getProminence, WELL_KNOWN_PROMINENCE } from '@/models/content/search/prominence';
 import { listExactMatches } from '@/models/content/search/termMatches';
 import type { Candidate, Place } from '@/models/content/search/types';
 import { minBy } from '@/utils/collections';
@@ -18,9 +19,14 @@ const findStationCity = memoizeByIdentity(findCity);
 
 export const getSeparationKm = (first: Candidate, second: Candidate) => getDistanceKm(first.target, second.target);
 
-export const hasKind = ({ target }: Candidate, kind: Place['kind']) => isPlace(target) && target.kind === kind;
+export const hasKind = (candidate: Candidate | null | undefined, kind: Place['kind']) =>
+  !!candidate && isPlace(candidate.target) && candidate.target.kind === kind;
 
-export const isAirport = (candidate: Candidate | null | undefined) => !!candidate && hasKind(candidate, 'airport');
+export const isMajor = ({ target }: Candidate) => isPlace(target) && target.isMajor === true;
+
+export const isWellKnown = ({ target }: Candidate) => isPlace(target) || getProminence(target) >= WELL_KNOWN_PROMINENCE;
+
+export const isAirport = (candidate: Candidate | null | undefined) => hasKind(candidate, 'airport');
 
 /** Says whether `candidate` is a town, resort, region or station, rather than a sight, a district or an airport. */
 export const isTown = (candidate: Candidate) =>

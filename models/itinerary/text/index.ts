@@ -1,1 +1,2 @@
-export { parseItinerary } from './parseItinerary';
+export { MAX_PASTED_TEXT_LENGTH, parseItinerary } from './parseItinerary';
+export { prepareItineraryParser } from './prepareParser';

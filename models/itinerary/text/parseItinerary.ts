@@ -1,16 +1,17 @@
 import { type Calendar, readCalendar } from './days/calendar';
-import { type DayLabel, listReferences } from './days/dayLabels';
 import { listTripDays } from './days/tripDays';
 import type { ScheduledMention } from './days/types';
-import { listEntries, listEntryLabels } from './entries/listEntries';
+import { listEntryLabels } from './entries/entry';
+import { listEntries } from './entries/listEntries';
 import { resolveSections } from './entries/resolveSections';
 import { splitSections } from './entries/splitSections';
+import { type DayLabel, listReferences } from './labels/dayLabel';
 import { listStops } from './stops/listStops';
 import { createOmissions, createStops } from './stops/results';
 import type { Visit } from './stops/types';
 import type { ParseOptions, ParseResult, StartDate } from './types';
 
-const MAX_TEXT_LENGTH = 50_000;
+export const MAX_PASTED_TEXT_LENGTH = 50_000;
 
 const HAN_OR_HANGUL = /[\u4e00-\u9fff\uac00-\ud7a3]/g;
 /** A text with this share of such characters is in a language that writes the month first. */
@@ -39,7 +40,7 @@ function listCalendars(
 
 /** Reads the stops of a trip from free text or a table. See docs/pasting.md. */
 export function parseItinerary(text: string, options: ParseOptions): ParseResult {
-  if (text.length > MAX_TEXT_LENGTH) return { kind: 'too_long', maxLength: MAX_TEXT_LENGTH };
+  if (text.length > MAX_PASTED_TEXT_LENGTH) return { kind: 'too_long', maxLength: MAX_PASTED_TEXT_LENGTH };
 
   const entries = listEntries(text);
   const sections = resolveSections(splitSections(entries));

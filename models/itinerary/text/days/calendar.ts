@@ -1,9 +1,9 @@
 import { minBy, sumBy } from '@/utils/collections';
 import { countDaysBetween, getWeekday, isIsoDate, type IsoDate } from '@/utils/dates';
 
+import { type DayLabel, listReferences } from '../labels/dayLabel';
 import type { WrittenDate } from '../lexer/types';
 import type { DateOrder } from '../types';
-import { type DayLabel, listReferences } from './dayLabels';
 
 /** One reading of all the dates in a text. */
 export interface Calendar {

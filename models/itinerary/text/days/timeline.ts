@@ -1,7 +1,7 @@
 import { addIsoDays, countDaysBetween, getWeekday, type IsoDate } from '@/utils/dates';
 
+import { type DayLabel, isRelative, listReferences } from '../labels/dayLabel';
 import type { Calendar } from './calendar';
-import { type DayLabel, listReferences } from './dayLabels';
 
 /** Days as the text counts them. Its day 1 need not be the first day in Japan. */
 export interface Period {
@@ -74,8 +74,7 @@ export class Timeline {
       const firstDay = this.findDayOfWeekday(weekdays[0], progress);
       return weekdays.map((weekday) => firstDay + countDaysUntil(weekdays[0]!, weekday));
     }
-    const isRelative = label.references.some(({ kind }) => kind === 'next_day' || kind === 'last_day');
-    return isRelative ? [Math.max(day + 1, checkOutDay)] : [];
+    return isRelative(label) ? [Math.max(day + 1, checkOutDay)] : [];
   }
 
   private findDayOfWeekday(weekday: number, { day, checkOutDay }: Progress): number {

@@ -1,26 +1,13 @@
-import { type DayLabel, findListNumber, listDayLabels, namesDay } from '../days/dayLabels';
+import { type DayLabel, namesDay } from '../labels/dayLabel';
+import { findListNumber, listDayLabels } from '../labels/listDayLabels';
 import { splitLines } from '../layout/splitLines';
 import { splitClauses } from '../lexer/splitClauses';
-import { hasTag } from '../lexer/tags';
-import type { Clause, Tag } from '../lexer/types';
+import { containsTag, hasTag } from '../lexer/tags';
+import type { Clause } from '../lexer/types';
 import { listMentions } from '../mentions/listMentions';
 import type { Mention } from '../mentions/types';
-import { createUnknownNameMarker } from '../mentions/unknownNames';
-import type { Entry } from './types';
-
-/** Fewer lines than this are not a list. */
-export const MIN_LIST_LENGTH = 2;
-
-export function listEntryMentions<Item extends Mention>({ items }: Entry<Item>): Item[] {
-  return items.filter((item): item is Item => item.kind === 'mention');
-}
-
-export const listEntryLabels = ({ items }: Entry) => items.filter((item) => item.kind === 'label');
-
-export const entryHasTag = ({ clauses }: Entry, ...tags: Tag[]) =>
-  clauses.some((clause) => tags.some((tag) => clause.tags.has(tag)));
-
-export const statesNights = (entry: Entry) => listEntryMentions(entry).some(({ nights }) => nights !== null);
+import { markUnknownNames } from '../mentions/unknownNames';
+import { type Entry, MIN_LIST_LENGTH, statesNights } from './entry';
 
 function comparePositions(first: DayLabel | Mention, second: DayLabel | Mention): number {
   return first.clauseIndex - second.clauseIndex || first.index - second.index;
@@ -42,15 +29,19 @@ function applyListNumbers(entries: Entry[]): Entry[] {
 
 /** "Tokyo 4 days, Hakone 1 day". */
 function countsStaysInDays(clauses: readonly Clause[]): boolean {
-  const durations = clauses.flatMap(({ lexemes }) => lexemes).filter((lexeme) => hasTag(lexeme, 'days', 'nights'));
+  const durations = clauses
+    .filter((clause) => containsTag(clause, 'days', 'nights'))
+    .flatMap(({ lexemes }) => lexemes)
+    .filter((lexeme) => hasTag(lexeme, 'days', 'nights'));
   return durations.length >= MIN_LIST_LENGTH && durations.every((lexeme) => hasTag(lexeme, 'days'));
 }
 
 export function listEntries(text: string): Entry[] {
-  const markUnknownNames = createUnknownNameMarker();
-  const lines = splitLines(text).map((line) => ({ line, clauses: markUnknownNames(splitClauses(line)) }));
-  const countsInDays = countsStaysInDays(lines.flatMap(({ clauses }) => clauses));
-  const entries = lines.map(({ line, clauses }): Entry => {
+  const lines = splitLines(text);
+  const clausesByLine = markUnknownNames(lines.map(splitClauses));
+  const countsInDays = countsStaysInDays(clausesByLine.flat());
+  const entries = lines.map((line, index): Entry => {
+    const clauses = clausesByLine[index]!;
     const labels = listDayLabels(clauses);
     const label = labels[0]?.isLeading && namesDay(labels[0]) ? labels[0] : null;
     return { line, clauses, label, items: [...labels, ...listMentions(clauses, countsInDays)].sort(comparePositions) };

@@ -1,15 +1,11 @@
-import { getProminence, WELL_KNOWN_PROMINENCE } from '@/models/content/search/prominence';
-
+import { isWellKnown } from '../geography';
 import { isFollowedBy, isPrecededBy } from '../lexer/tags';
 import { resolveMentions } from '../mentions/resolveMentions';
 import type { Mention, ResolvedMention } from '../mentions/types';
-import { listEntryMentions } from './listEntries';
-import type { Entry, Sections } from './types';
+import { type Entry, listEntryMentions, mapMentions, type Sections } from './entry';
 
-const isWellKnown = ({ lexeme }: Mention) =>
-  lexeme.candidates!.some(
-    ({ target, quality }) => quality === 'exact' && getProminence(target) >= WELL_KNOWN_PROMINENCE,
-  );
+const hasWellKnownReading = ({ lexeme }: Mention) =>
+  lexeme.candidates!.some((candidate) => candidate.quality === 'exact' && isWellKnown(candidate));
 
 /**
  * Lists the mentions of each day up to its first well-known one. In prose, where days are not marked, any mention
@@ -26,20 +22,14 @@ function listHeadlines(entries: readonly Entry[], isDated: boolean): Set<Mention
     const isInMainText =
       !isDated && !item.clause.isParenthetical && !isPrecededBy(item, ['unknown']) && !isFollowedBy(item, ['copula']);
     if (startsDay || isInMainText) headlines.add(item);
-    startsDay &&= !isWellKnown(item);
+    startsDay &&= !hasWellKnownReading(item);
   }
   return headlines;
 }
 
 function resolveEntries(entries: readonly Entry[], isDated: boolean): Entry<ResolvedMention>[] {
   const resolvedMentions = resolveMentions(entries.flatMap(listEntryMentions), listHeadlines(entries, isDated));
-  return entries.map((entry) => ({
-    ...entry,
-    items: entry.items.flatMap((item): Entry<ResolvedMention>['items'] => {
-      const resolvedItem = item.kind === 'label' ? item : resolvedMentions.get(item);
-      return resolvedItem ? [resolvedItem] : [];
-    }),
-  }));
+  return mapMentions(entries, (mention) => resolvedMentions.get(mention) ?? null);
 }
 
 export function resolveSections({ body, margins, isDated }: Sections): Sections<ResolvedMention> {

@@ -17,7 +17,8 @@ export interface Table {
 
 const DELIMITERS = ['\t', '|', '｜', ';', ',', '，'];
 const MIN_KNOWN_HEADER_COUNT = 2;
-const MAX_HEADER_LENGTH = 24;
+/** A few Latin words, or a few characters of another script, and then perhaps a unit in parentheses. */
+const SHORT_HEADER = /^(?:[ -~]{1,24}|\**\D{1,5}\**)(?: ?[(（].{1,12})?$/;
 /** A quoted cell can hold this many line breaks. Beyond it, the quotation mark is taken to be unpaired. */
 const MAX_CELL_LINE_COUNT = 10;
 
@@ -26,7 +27,7 @@ const LEADING_COLUMNS: readonly Column[] = ['day', 'date', 'origin', 'destinatio
 
 const splitRow = (row: string, delimiter: string) => parse<string[]>(row, { delimiter, newline: '\r' }).data[0] ?? [];
 
-const isKnownHeader = (header: string) => header.length <= MAX_HEADER_LENGTH && findColumn(header) !== undefined;
+const isKnownHeader = (header: string) => SHORT_HEADER.test(header) && findColumn(header) !== undefined;
 
 const isWellKnownName = ({ candidates }: Lexeme) => !!candidates?.some(({ target }) => isPlace(target));
 

@@ -1,12 +1,15 @@
-import type { Meaning, Tag } from './types';
+import type { Meaning, Tag, TimeReference } from './types';
 
 /** Replaces the characters that an earlier pattern has matched. */
 export const MASK = '\0';
 
+/** The whole match, then each capturing group. */
+export type Groups = readonly (string | undefined)[];
+
 export interface Pattern {
   regExp: RegExp;
-  /** `groups[0]` is the whole match. Returning null leaves the text to later patterns. */
-  read: (groups: readonly (string | undefined)[]) => Meaning | null;
+  /** Returning null leaves the text to later patterns. */
+  read: (groups: Groups) => Meaning | null;
 }
 
 export function createPattern(source: string, read: Pattern['read']): Pattern {
@@ -16,3 +19,5 @@ export function createPattern(source: string, read: Pattern['read']): Pattern {
 export function createTagPattern(source: string, ...tags: Tag[]): Pattern {
   return createPattern(source, () => ({ tags }));
 }
+
+export const createTime = (...references: TimeReference[]): Meaning => ({ tags: ['time'], references });

@@ -5,12 +5,14 @@ import type { Clause, Lexeme, Tag } from './types';
 
 const SEPARATOR_TAGS: Tag[] = ['comma', 'colon', 'sentenceEnd', 'openParenthesis', 'closeParenthesis', 'then', 'but'];
 
-/** Returns a copy of `clause` that holds `lexemes`. */
-export function replaceLexemes(clause: Omit<Clause, 'lexemes' | 'tags'>, lexemes: Lexeme[]): Clause {
-  return { ...clause, lexemes, tags: new Set(lexemes.flatMap(({ tags }) => tags)) };
+export function createClause(lexemes: Lexeme[], context: Omit<Clause, 'lexemes' | 'tags'>): Clause {
+  const tags = new Set<Tag>();
+  for (const lexeme of lexemes) lexeme.tags.forEach((tag) => tags.add(tag));
+  const { openingTags, closingTags, isParenthetical, sentenceIndex, cell, line } = context;
+  return { lexemes, tags, openingTags, closingTags, isParenthetical, sentenceIndex, cell, line };
 }
 
-export function isSameSentence(first: Clause, second: Clause | undefined): second is Clause {
+export function isSameSentence(first: Clause, second: Clause | undefined): boolean {
   return first.cell === second?.cell && first.sentenceIndex === second.sentenceIndex;
 }
 
@@ -32,7 +34,7 @@ function splitCell(cell: Cell, line: Line): Clause[] {
     const closingTags = lexemes[end]?.tags ?? [];
     if (end > start) {
       const context = { openingTags, closingTags, isParenthetical: depth > 0, sentenceIndex, cell, line };
-      clauses.push(replaceLexemes(context, lexemes.slice(start, end)));
+      clauses.push(createClause(lexemes.slice(start, end), context));
       openingTags = [];
     }
     openingTags.push(...closingTags.filter((tag) => !openingTags.includes(tag)));

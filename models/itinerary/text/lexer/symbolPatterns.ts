@@ -1,30 +1,49 @@
-import { createTagPattern, type Pattern } from './pattern';
+import { createPattern, createTagPattern, type Groups, type Pattern } from './pattern';
+import type { Tag } from './types';
 
 const { raw } = String;
 
 /** Full-width punctuation has already been replaced with ASCII. Other symbols are ignored. */
+const SYMBOLS: readonly [symbols: string, ...tags: Tag[]][] = [
+  ['↔⇄⇆⇔⟷⇋⇌🔁', 'arrow', 'dayTrip'],
+  ['→⇒⇨⟶➔➜➝➞➡➤⮕↓⬇»👉', 'arrow'],
+  ['✈🛫🛬', 'flight'],
+  ['🚌🚍', 'bus'],
+  ['⛴🚢', 'ferry'],
+  ['🚗🚙', 'car'],
+  ['🚄🚅🚃🚆', 'rail'],
+  ['🏨🛏💤', 'overnight'],
+  ['🍽🍴🍜🍣🍱🥩🍺🍻🍛🥢', 'consumption', 'colon'],
+  ['📦', 'luggage', 'send'],
+  ['❌✗✘🚫', 'negation', 'negationSuffix'],
+  ['💡⚠※', 'advice'],
+  ['@', 'at'],
+  ['&+/、', 'and'],
+  ['–—―~〜', 'dash'],
+  [',', 'comma'],
+  [':', 'colon'],
+  ['?', 'sentenceEnd', 'question'],
+  ['。!;|\t\n•…', 'sentenceEnd'],
+  ['(', 'openParenthesis'],
+  [')', 'closeParenthesis'],
+];
+
+const TAGS_BY_SYMBOL = new Map(SYMBOLS.flatMap(([symbols, ...tags]) => [...symbols].map((symbol) => [symbol, tags])));
+
+function readSymbol([symbol = '']: Groups) {
+  const tags = TAGS_BY_SYMBOL.get(symbol);
+  return tags ? { tags } : null;
+}
+
 export const SYMBOL_PATTERNS: readonly Pattern[] = [
-  createTagPattern('<[-=]{0,2}>|[↔⇄⇆⇔⟷⇋⇌]|🔁', 'arrow', 'dayTrip'),
-  createTagPattern('(?<!^)[-=–—]{0,3}>{1,3}|[→⇒⇨⟶➔➜➝➞➡➤⮕↓⬇»]|👉', 'arrow'),
-  createTagPattern('✈|🛫|🛬', 'flight'),
-  createTagPattern('🚌|🚍', 'bus'),
-  createTagPattern('⛴|🚢', 'ferry'),
-  createTagPattern('🚗|🚙', 'car'),
-  createTagPattern('🚄|🚅|🚃|🚆', 'rail'),
-  createTagPattern('🏨|🛏|💤', 'overnight'),
-  createTagPattern('🍽|🍴|🍜|🍣|🍱|🥩|🍺|🍻|🍛|🥢', 'consumption', 'colon'),
-  createTagPattern('📦', 'luggage', 'send'),
-  createTagPattern('[❌✗✘]|🚫', 'negation', 'negationSuffix'),
-  createTagPattern('💡|[⚠※]', 'advice'),
-  createTagPattern('@', 'at'),
+  createTagPattern('<[-=]{0,2}>', 'arrow', 'dayTrip'),
+  // At the start of a line, ">" marks a quotation.
+  createTagPattern('[-=–—]{1,3}>|>(?<!^[> ]{1,8})', 'arrow'),
+  // A hyphen inside a word is not a dash, and a full stop after an abbreviation ends no sentence.
+  createTagPattern(raw`-(?:(?<![^ \0]-)|(?![^ \0-]))`, 'dash'),
+  createTagPattern(raw`\.(?<!\b(?:mt|st|incl|approx|arr|dep|vs|[a-z])\.)`, 'sentenceEnd'),
   // Korean has a verb ending for "if".
   createTagPattern('(?<![가-힣])[가-힣]{0,4}[으다되하나오]면', 'condition'),
-  createTagPattern('[&+/、]', 'and'),
-  createTagPattern(raw`(?<![^ \0])-+|-+(?![^ \0])|[–—―~〜]+`, 'dash'),
-  createTagPattern(',', 'comma'),
-  createTagPattern(':', 'colon'),
-  createTagPattern(raw`\?`, 'sentenceEnd', 'question'),
-  createTagPattern(raw`(?<!\b(?:mt|st|incl|approx|arr|dep|vs|[a-z]))\.|[。!;|\t\n•…]`, 'sentenceEnd'),
-  createTagPattern(raw`\(`, 'openParenthesis'),
-  createTagPattern(raw`\)`, 'closeParenthesis'),
+  // A surrogate pair, or any character outside the scripts that the parser reads.
+  createPattern(raw`[\ud800-\udbff][\udc00-\udfff]|[^\w \0\u3041-\ud7a3]`, readSymbol),
 ];

@@ -1,14 +1,13 @@
-import type { Lexeme, Tag } from './types';
+import type { Clause, Lexeme, Tag } from './types';
+import { getScript } from './words';
 
-/** Says whether `lexeme` exists and has any of `tags`. */
-export function hasTag(lexeme: Lexeme | undefined, ...tags: Tag[]): boolean {
-  if (!lexeme) return false;
-  for (const tag of lexeme.tags) if (tags.includes(tag)) return true;
-  return false;
-}
+export const MODE_TAGS: readonly Tag[] = ['rail', 'bus', 'ferry', 'car', 'flight'];
+/** Words that extend a name, as in "Kyoto Station hotel". */
+export const NAME_EXTENSION_TAGS: readonly Tag[] = ['station', 'airport', 'lodging', 'activity'];
+export const PREPOSITION_TAGS: readonly Tag[] = ['at', 'atSuffix', 'to', 'toSuffix'];
 
-/** Says whether `lexeme` is in a script that puts spaces between words and its prepositions first. */
-export const isLatin = ({ text }: Lexeme) => text.charAt(0) < '\u3005';
+/** Bounds every search from a lexeme, which keeps the time linear in a clause of any length. */
+const MAX_SEARCH_DISTANCE = 12;
 
 /** A lexeme of a clause. */
 export interface Position {
@@ -16,30 +15,40 @@ export interface Position {
   index: number;
 }
 
-/** Bounds every search from a lexeme, which keeps the time linear in a clause of any length. */
-const MAX_SEARCH_DISTANCE = 12;
+function sharesTag(lexeme: Lexeme, tags: readonly Tag[]): boolean {
+  for (let index = 0; index < lexeme.tags.length; index++) if (tags.includes(lexeme.tags[index]!)) return true;
+  return false;
+}
+
+/** Says whether `lexeme` exists and has any of `tags`. */
+export const hasTag = (lexeme: Lexeme | undefined, ...tags: Tag[]) => !!lexeme && sharesTag(lexeme, tags);
+
+/** Says whether `clause` exists and a lexeme of it has any of `tags`. */
+export const containsTag = (clause: Clause | undefined, ...tags: Tag[]) => tags.some((tag) => clause?.tags.has(tag));
+
+/** Says whether `lexeme` is in a script that puts spaces between words and its prepositions first. */
+export const isLatin = ({ text }: Lexeme) => getScript(text.charAt(0)) === 'latin';
 
 /** Returns the nearest lexeme in `direction` that has one of `tags`, if only `skippedTags` lie between. */
 export function findTag(
   { lexemes, index }: Position,
   direction: 1 | -1,
-  tags: Tag[],
-  skippedTags: Tag[],
+  tags: readonly Tag[],
+  skippedTags?: readonly Tag[],
 ): Position | null {
-  for (let offset = direction; Math.abs(offset) <= MAX_SEARCH_DISTANCE; offset += direction) {
-    const lexeme = lexemes[index + offset];
-    if (hasTag(lexeme, ...tags)) return { lexemes, index: index + offset };
-    if (!hasTag(lexeme, ...skippedTags)) break;
+  for (let distance = 1; distance <= MAX_SEARCH_DISTANCE; distance++) {
+    const lexeme = lexemes[index + distance * direction];
+    if (!lexeme) break;
+    if (sharesTag(lexeme, tags)) return { lexemes, index: index + distance * direction };
+    if (!skippedTags || !sharesTag(lexeme, skippedTags)) break;
   }
   return null;
 }
 
-export function isPrecededBy(position: Position, tags: Tag[], skippedTags: Tag[] = []): boolean {
+export function isPrecededBy(position: Position, tags: readonly Tag[], skippedTags?: readonly Tag[]): boolean {
   return findTag(position, -1, tags, skippedTags) !== null;
 }
 
-export function isFollowedBy(position: Position, tags: Tag[], skippedTags: Tag[] = []): boolean {
+export function isFollowedBy(position: Position, tags: readonly Tag[], skippedTags?: readonly Tag[]): boolean {
   return findTag(position, 1, tags, skippedTags) !== null;
 }
-
-export const MODE_TAGS: readonly Tag[] = ['rail', 'bus', 'ferry', 'car', 'flight'];

@@ -1,32 +1,22 @@
 import { isSameSentence } from '../lexer/splitClauses';
 import { hasTag, isFollowedBy, isLatin, isPrecededBy, MODE_TAGS } from '../lexer/tags';
 import type { Clause, Tag } from '../lexer/types';
-import { isInPrefixScope, isInSuffixScope } from './scope';
+import { findPreviousClause, isRemarkWith } from './names';
+import { isInPrefixScope, isInSuffixScope, PREFIX_SCOPE_TAGS } from './scope';
 import type { Certainty, Name } from './types';
 
-const PHRASE_TAGS: Tag[] = ['filler', 'unknown', 'activity', 'dayTrip', 'to', 'at', ...MODE_TAGS];
+const ALTERNATIVE_TAGS: Tag[] = ['filler', 'dayTrip', 'to', 'at', ...MODE_TAGS];
+const OPTION_TAGS: Tag[] = [...PREFIX_SCOPE_TAGS, ...MODE_TAGS, 'unknown', 'activity', 'negation', 'dayTripPrefix'];
 
 /** "If it rains, Hikone", "Option B: Yanagawa", "Katsurahama if sunny". */
 function isConditional(name: Name): boolean {
-  const { clause, clauses, clauseIndex } = name;
-  const previousClause = clauses[clauseIndex - 1];
-  const followsCondition =
-    isSameSentence(clause, previousClause) &&
-    previousClause.tags.has('condition') &&
-    !previousClause.tags.has('place') &&
-    !clause.openingTags.includes('closeParenthesis');
+  const { clause, lexeme } = name;
+  const previousClause = findPreviousClause(name);
+  const followsCondition = isSameSentence(clause, previousClause) && isRemarkWith(previousClause, 'condition');
   return (
-    followsCondition ||
-    isPrecededBy(name, ['condition'], [...PHRASE_TAGS, 'place', 'and', 'or', 'negation', 'enRoute']) ||
-    (isFollowedBy(name, ['condition'], ['activity', 'dayTrip']) && isLatin(name.lexeme))
-  );
-}
-
-function isAlternative(name: Name): boolean {
-  return isPrecededBy(
-    name,
-    ['or'],
-    PHRASE_TAGS.filter((tag) => tag !== 'unknown' && tag !== 'activity'),
+    (followsCondition && !clause.openingTags.includes('closeParenthesis')) ||
+    isPrecededBy(name, ['condition'], OPTION_TAGS) ||
+    (isLatin(lexeme) && isFollowedBy(name, ['condition'], ['activity', 'dayTrip']))
   );
 }
 
@@ -36,10 +26,10 @@ function isQuestion({ tags, closingTags, lexemes }: Clause): boolean {
 
 export function getCertainty(name: Name): Certainty {
   const isOptional =
-    isInPrefixScope(name, 'optional', PHRASE_TAGS) ||
+    isInPrefixScope(name, 'optional', OPTION_TAGS) ||
     isInSuffixScope(name, 'optionalSuffix') ||
     isConditional(name) ||
-    isAlternative(name);
+    isPrecededBy(name, ['or'], ALTERNATIVE_TAGS);
   if (isOptional) return 'optional';
   return isQuestion(name.clause) ? 'tentative' : 'planned';
 }

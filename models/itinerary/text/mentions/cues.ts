@@ -1,25 +1,31 @@
-import type { Position } from '../lexer/tags';
-import type { Clause, Lexeme } from '../lexer/types';
+import { MODE_TAGS, type Position } from '../lexer/tags';
+import type { Clause, Lexeme, Tag } from '../lexer/types';
 import type { Mention } from './types';
 
-/** A lexeme that is not a mention, with the mentions on either side of it in its line. */
+/** A duration, a word for lodging or a mode of travel, with the mentions around it in its line. */
 export interface Cue extends Position {
   lexeme: Lexeme;
   clause: Clause;
   previous: Mention | undefined;
   next: Mention | undefined;
+  afterNext: Mention | undefined;
 }
+
+const CUE_TAGS = new Set<Tag>([...MODE_TAGS, 'nights', 'days', 'number', 'overnight', 'lodging']);
+
+const isCueTag = (tag: Tag) => CUE_TAGS.has(tag);
 
 export function listCues(clauses: readonly Clause[], mentions: readonly Mention[]): Cue[] {
   const cues: Cue[] = [];
-  let previous: Mention | undefined;
   let nextIndex = 0;
   for (const clause of clauses) {
     const { lexemes } = clause;
     lexemes.forEach((lexeme, index) => {
       const next = mentions[nextIndex];
-      if (lexeme === next?.lexeme) previous = mentions[nextIndex++];
-      else cues.push({ lexemes, index, lexeme, clause, previous, next });
+      if (lexeme === next?.lexeme) nextIndex++;
+      if (!lexeme.tags.some(isCueTag)) return;
+      const previous = mentions[nextIndex - 1];
+      cues.push({ lexemes, index, lexeme, clause, previous, next, afterNext: mentions[nextIndex + 1] });
     });
   }
   return cues;

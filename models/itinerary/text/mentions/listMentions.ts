@@ -1,35 +1,43 @@
-import { hasTag } from '../lexer/tags';
 import type { Clause } from '../lexer/types';
 import { getCertainty } from './certainty';
+import { namesSomethingElse } from './compounds';
 import { listCues } from './cues';
 import { isExcluded } from './exclusions';
 import { assignModes } from './modes';
-import { readMovement } from './movement';
+import { findGateway, isAirportCity, isDayTrip, isDestination, isEnRoute, isOrigin } from './movement';
+import { listNames } from './names';
 import { assignOvernights } from './overnights';
 import type { Mention, Name } from './types';
 
-function listNames(clauses: readonly Clause[]): Name[] {
-  return clauses.flatMap((clause, clauseIndex) => {
-    const { lexemes } = clause;
-    return lexemes.flatMap((lexeme, index) =>
-      hasTag(lexeme, 'place') ? { lexemes, index, lexeme, clause, clauses, clauseIndex } : [],
-    );
-  });
+function createMention(name: Name): Mention {
+  const startsRide = isOrigin(name);
+  const { lexemes, index, lexeme, clause, clauses, clauseIndex } = name;
+  return {
+    lexemes,
+    index,
+    lexeme,
+    clause,
+    clauses,
+    clauseIndex,
+    kind: 'mention',
+    certainty: getCertainty(name),
+    isOrigin: startsRide,
+    isDestination: isDestination(name),
+    isDayTrip: !startsRide && isDayTrip(name),
+    isEnRoute: isEnRoute(name),
+    gateway: findGateway(name),
+    isAirportCity: isAirportCity(name),
+    overnight: name.clause.cell.column === 'lodging' && !startsRide ? 'here' : null,
+    nights: null,
+    mode: null,
+  };
 }
 
-/** Lists the places that one line names as part of the trip. `countsInDays` is true if the text gives its stays in days. */
+/** Lists the places that one line names as part of the trip. `countsInDays` is true if the text gives stays in days. */
 export function listMentions(clauses: readonly Clause[], countsInDays: boolean): Mention[] {
-  const mentions = listNames(clauses)
-    .map((name) => ({ ...name, ...readMovement(name) }))
-    .filter((name) => !isExcluded(name))
-    .map((name): Mention => ({
-      ...name,
-      kind: 'mention',
-      certainty: getCertainty(name),
-      overnight: name.clause.cell.column === 'lodging' && !name.isOrigin ? 'here' : null,
-      nights: null,
-      mode: null,
-    }));
+  const mentions = listNames(clauses, 'place')
+    .map(createMention)
+    .filter((mention) => !namesSomethingElse(mention) && !isExcluded(mention));
   if (mentions.length === 0) return [];
   const cues = listCues(clauses, mentions);
   assignOvernights(cues, countsInDays);

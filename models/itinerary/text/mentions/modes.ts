@@ -1,58 +1,58 @@
-import { hasTag, isFollowedBy, isPrecededBy } from '../lexer/tags';
+import { containsTag, hasTag, isFollowedBy, isPrecededBy } from '../lexer/tags';
 import type { StatedMode } from '../types';
 import type { Cue } from './cues';
-import { isAirportName } from './movement';
+import { isAirportName } from './names';
 import type { Mention } from './types';
 
 const STATED_MODES: readonly StatedMode[] = ['bus', 'ferry', 'car', 'flight'];
 
-/** Returns the end of the ride: Kyoto in "bus Tokyo → Kyoto", "Kyoto by bus" and "Kyoto (bus)". */
-function findRideEnd(cue: Cue, followers: ReadonlyMap<Mention, Mention | undefined>): Mention | undefined {
-  const { clause, previous, next } = cue;
-  const endsPhrase =
-    previous?.isDestination &&
-    isPrecededBy(cue, ['place'], ['filler', 'station']) &&
-    isPrecededBy(cue, ['filler']) &&
-    !isFollowedBy(cue, ['to']);
-  if (next?.clause === clause && !endsPhrase) {
-    const follower = followers.get(next);
+/** "No car", "car 7", "bus pass" and "bus terminal" state no mode. */
+function findMode(cue: Cue): StatedMode | undefined {
+  const mode = STATED_MODES.find((tag) => hasTag(cue.lexeme, tag));
+  if (!mode || isPrecededBy(cue, ['negation'], ['filler'])) return undefined;
+  const isSeat = mode === 'car' && isFollowedBy(cue, ['number']);
+  return isSeat || isFollowedBy(cue, ['pass', 'station', 'airport'], ['passQualifier']) ? undefined : mode;
+}
+
+/** Returns the end of the ride: Kyoto in "bus Tokyo → Kyoto", "to Kyoto by bus" and "Kyoto (bus)". */
+function findRideEnd(cue: Cue): Mention | undefined {
+  const { lexemes, index, clause, previous, next, afterNext } = cue;
+  const followsDestination = previous?.clause === clause && previous.isDestination && lexemes[index - 1]?.text === 'by';
+  if (next?.clause === clause && !followsDestination) {
     if (!next.isOrigin) return next;
-    return follower?.clause === clause ? follower : previous;
+    return afterNext?.clause === clause ? afterNext : previous;
   }
   if (previous?.clause === clause) return previous;
 
-  // A clause with other words, such as "bus to the hotel", is about another ride.
-  if (isFollowedBy(cue, ['to', 'arrow'], ['filler']) || clause.tags.has('departure') || clause.tags.has('activity'))
-    return undefined;
-  const followsStay = previous?.nights != null && !clause.isParenthetical;
+  // "Bus to the hotel" is another ride.
+  if (isFollowedBy(cue, ['to', 'arrow'], ['filler']) || containsTag(clause, 'departure', 'activity')) return undefined;
+  const followsStay = !!previous && previous.nights !== null && !clause.isParenthetical;
   return followsStay ? next : (previous ?? next);
+}
+
+/** In "to Kansai Airport for the flight" and "Hakata, evening flight", the flight leaves from the place. */
+function isFlightOrigin(mention: Mention, { previous, clause }: Cue): boolean {
+  const isInOtherClause = mention.clause !== clause && !clause.isParenthetical;
+  return mention === previous && (isAirportName(mention.lexeme) || isInOtherClause);
+}
+
+/** The mode in a table's own column applies to each ride of the row. "Train + bus" does not say which is the bus. */
+function assignRowMode(cues: readonly Cue[], mentions: readonly Mention[]) {
+  const mode = cues.map(findMode).find(Boolean);
+  if (!mode || cues.some(({ lexeme }) => hasTag(lexeme, 'rail'))) return;
+  const rideEnds = mentions.filter(
+    ({ isDestination, isEnRoute, overnight }) => isDestination || isEnRoute || overnight,
+  );
+  for (const mention of rideEnds.length > 0 ? rideEnds : mentions.slice(0, 1)) mention.mode ??= mode;
 }
 
 /** Sets `mode` on the mentions that `cues` describe. */
 export function assignModes(cues: readonly Cue[], mentions: readonly Mention[]) {
-  const followers = new Map(mentions.map((mention, index) => [mention, mentions[index + 1]]));
-  const isInTransportColumn = (cue: Cue) => cue.clause.cell.column === 'transport' && !cue.clause.tags.has('place');
-  let rowMode: StatedMode | undefined;
-  for (const cue of cues) {
-    const mode = STATED_MODES.find((tag) => hasTag(cue.lexeme, tag));
-    if (!mode || isFollowedBy(cue, ['pass', 'station', 'airport'], ['passQualifier'])) continue;
-    // "Car 7" is a seat.
-    if (isPrecededBy(cue, ['negation'], ['filler']) || (mode === 'car' && isFollowedBy(cue, ['number']))) continue;
-    if (isInTransportColumn(cue)) {
-      rowMode ??= mode;
-    } else {
-      const mention = findRideEnd(cue, followers);
-      // In "to Kansai Airport for the flight", the flight leaves from the place.
-      const leavesMention =
-        mode === 'flight' &&
-        mention === cue.previous &&
-        (isAirportName(mention?.lexeme) || (mention?.clause !== cue.clause && !cue.clause.isParenthetical));
-      if (mention && !leavesMention) mention.mode ??= mode;
-    }
+  const describesRow = ({ clause }: Cue) => clause.cell.column === 'transport' && !clause.tags.has('place');
+  for (const cue of cues.filter((other) => !describesRow(other))) {
+    const mode = findMode(cue);
+    const mention = mode && findRideEnd(cue);
+    if (mention && !(mode === 'flight' && isFlightOrigin(mention, cue))) mention.mode ??= mode;
   }
-
-  // With "train + bus", the row does not say which ride is the bus.
-  if (!rowMode || cues.some((cue) => isInTransportColumn(cue) && hasTag(cue.lexeme, 'rail'))) return;
-  const rideEnds = mentions.filter((mention) => mention.isDestination || mention.isEnRoute || mention.overnight);
-  for (const mention of rideEnds.length > 0 ? rideEnds : mentions.slice(0, 1)) mention.mode ??= rowMode;
+  assignRowMode(cues.filter(describesRow), mentions);
 }

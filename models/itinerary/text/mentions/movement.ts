@@ -1,21 +1,27 @@
-import { isAirport } from '../geography';
-import { isSameSentence } from '../lexer/splitClauses';
-import { findTag, isFollowedBy, isLatin, isPrecededBy, MODE_TAGS } from '../lexer/tags';
-import type { Clause, Lexeme, Tag } from '../lexer/types';
-import { findCaption } from './scope';
-import type { Movement, Name } from './types';
+import { findTag, isFollowedBy, isLatin, isPrecededBy, MODE_TAGS, NAME_EXTENSION_TAGS } from '../lexer/tags';
+import type { Tag } from '../lexer/types';
+import { getScript } from '../lexer/words';
+import {
+  findAnnotatedLexeme,
+  findCaption,
+  findContinuation,
+  findNextClause,
+  isAirportName,
+  isRemarkWith,
+} from './names';
+import type { Gateway, Name } from './types';
 
-/** Words that extend a name, as in "Kyoto Station hotel". */
-export const NAME_EXTENSION_TAGS: Tag[] = ['station', 'airport', 'lodging', 'activity'];
 const TRAVEL_TAGS: Tag[] = ['filler', 'number', ...MODE_TAGS];
 const ROUTE_TAGS: Tag[] = [...TRAVEL_TAGS, 'airport', 'arrow', 'dash', 'to', 'fromSuffix', 'atSuffix'];
-const GATEWAY_PHRASE_TAGS: Tag[] = [...ROUTE_TAGS, 'at', 'from', 'enRoute', 'toSuffix', 'time'];
+const GATEWAY_TAGS: Tag[] = [...ROUTE_TAGS, 'at', 'from', 'enRoute', 'toSuffix', 'time'];
 const PHRASE_TAGS: Tag[] = [...TRAVEL_TAGS, ...NAME_EXTENSION_TAGS, 'at', 'atSuffix', 'consumption', 'unknown'];
+const DAY_TRIP_PREFIX_TAGS: Tag[] = [...PHRASE_TAGS, 'to', 'from', 'and', 'place'];
+const DAY_TRIP_SUFFIX_TAGS: Tag[] = [...PHRASE_TAGS, 'toSuffix', 'on', 'and', 'place'];
 
-/** In Korean, every cue follows its name. */
-const HANGUL = /[가-힣]/;
+const GATEWAYS = ['arrival', 'departure'] as const;
 
-function isDestination(name: Name): boolean {
+/** "To Kyoto", "→ Kyoto", 京都へ. */
+export function isDestination(name: Name): boolean {
   return (
     name.clause.cell.column === 'destination' ||
     isPrecededBy(name, ['to', 'arrow'], [...TRAVEL_TAGS, 'at']) ||
@@ -23,81 +29,57 @@ function isDestination(name: Name): boolean {
   );
 }
 
-function isOrigin(name: Name): boolean {
+/** "From Tokyo", 東京から, and the first name of "Tokyo → Odawara → Kyoto". */
+export function isOrigin(name: Name): boolean {
   if (name.clause.cell.column === 'origin' || isPrecededBy(name, ['from'], ['filler', 'lodging', 'rail'])) return true;
   if (isFollowedBy(name, ['fromSuffix'], [...NAME_EXTENSION_TAGS, 'atSuffix'])) return true;
   const startsRoute = isFollowedBy(name, ['arrow', 'dash', 'to'], ['station', 'airport', 'lodging', ...TRAVEL_TAGS]);
   return startsRoute && !isDestination(name) && !isPrecededBy(name, ['dash', 'at']);
 }
 
-/** Says whether `clause` has `tag` and no name of its own, so that it describes a name in another clause. */
-const describesOtherClause = (clause: Clause | undefined, tag: Tag) =>
-  !!clause && clause.tags.has(tag) && !clause.tags.has('place');
-
-/** Says whether a `tag` after `name` describes it, and not a later name as in "Kyoto via Nagoya". */
-function isDescribedBySuffix(name: Name, tag: Tag, skippedTags: Tag[], objectTags: Tag[]): boolean {
-  const cue = findTag(name, 1, [tag], skippedTags);
-  return !!cue && !(isFollowedBy(cue, objectTags, ['filler']) && isFollowedBy(cue, ['place'], ['filler', 'to', 'at']));
-}
-
-function isDayTrip(name: Name): boolean {
-  const { clauses, clauseIndex, clause } = name;
-  const [nextClause, laterClause] = [clauses[clauseIndex + 1], clauses[clauseIndex + 2]];
-  const remark = nextClause?.tags.has('place') || nextClause?.tags.has('dayTrip') ? nextClause : laterClause;
-  return (
-    isPrecededBy(name, ['dayTrip', 'dayTripPrefix'], [...PHRASE_TAGS, 'to', 'from', 'and', 'place']) ||
-    isDescribedBySuffix(name, 'dayTrip', [...PHRASE_TAGS, 'toSuffix', 'on', 'and', 'place'], ['to', 'at']) ||
-    describesOtherClause(findCaption(name), 'dayTrip') ||
-    (describesOtherClause(remark, 'dayTrip') && !remark?.closingTags.includes('colon'))
-  );
-}
-
-function isEnRoute(name: Name): boolean {
-  const nextClause = name.clauses[name.clauseIndex + 1];
-  return (
-    isPrecededBy(name, ['enRoute'], PHRASE_TAGS) ||
-    isDescribedBySuffix(name, 'enRoute', PHRASE_TAGS, HANGUL.test(name.lexeme.text) ? [] : ['at', 'place']) ||
-    (isSameSentence(name.clause, nextClause) && describesOtherClause(nextClause, 'enRoute'))
-  );
-}
-
-function findGateway(name: Name): Movement['gateway'] {
-  // A cue before "Osaka Kansai" describes the airport too.
-  const start = isPrecededBy(name, ['place']) ? { ...name, index: name.index - 1 } : name;
-  if (isPrecededBy(start, ['abroad'], ROUTE_TAGS)) return 'arrival';
-  if (isFollowedBy(name, ['abroad'], ROUTE_TAGS)) return 'departure';
-  // The cue precedes the name in "into Narita out of Kansai", and follows it in 成田進關西出.
-  const directions = isLatin(name.lexeme) ? ([-1, 1] as const) : ([1, -1] as const);
-  for (const direction of directions) {
-    for (const gateway of ['arrival', 'departure'] as const) {
-      if (findTag(direction === 1 ? name : start, direction, [gateway], GATEWAY_PHRASE_TAGS)) return gateway;
-    }
+/** "Day trip to Nara", "Nara there and back", "Nara, deer, back by six". */
+export function isDayTrip(name: Name): boolean {
+  if (isPrecededBy(name, ['dayTrip', 'dayTripPrefix'], DAY_TRIP_PREFIX_TAGS)) return true;
+  const cue = findTag(name, 1, ['dayTrip'], DAY_TRIP_SUFFIX_TAGS);
+  if (cue) {
+    // In "Kyoto with a day trip to Nara", the cue describes the later name.
+    const preposition = findTag(cue, 1, ['to', 'at'], ['filler']);
+    return !preposition || !isFollowedBy(preposition, ['place'], ['filler']);
   }
-
-  return (
-    (['arrival', 'departure'] as const).find((gateway) => describesOtherClause(findCaption(name), gateway)) ?? null
-  );
+  const remark = name.clauses
+    .slice(name.clauseIndex + 1, name.clauseIndex + 3)
+    .find(({ tags }) => tags.has('place') || tags.has('dayTrip'));
+  const hasRemark = isRemarkWith(remark, 'dayTrip') && !remark!.closingTags.includes('colon');
+  return hasRemark || isRemarkWith(findCaption(name), 'dayTrip');
 }
 
-export const isAirportName = (lexeme: Lexeme | undefined) => isAirport(lexeme?.candidates?.[0]);
-
-function isAirportCity({ lexeme, lexemes, index, clause, clauses, clauseIndex }: Name): boolean {
-  const isAfterAirport =
-    clause.isParenthetical && lexemes.length === 1 && isAirportName(clauses[clauseIndex - 1]?.lexemes.at(-1));
-  const isBeforeAirport =
-    index === lexemes.length - 1 &&
-    clause.closingTags.includes('openParenthesis') &&
-    isAirportName(clauses[clauseIndex + 1]?.lexemes[0]);
-  return !isAirportName(lexeme) && (isAfterAirport || isBeforeAirport);
+/** "Stop at Himeji", "Himeji on the way". */
+export function isEnRoute(name: Name): boolean {
+  if (isPrecededBy(name, ['enRoute'], PHRASE_TAGS) || isRemarkWith(findContinuation(name), 'enRoute')) return true;
+  const cue = findTag(name, 1, ['enRoute'], PHRASE_TAGS);
+  // In "Kyoto via Nagoya", the cue describes the later name. In Korean, it never does.
+  return !!cue && (getScript(name.lexeme.text) === 'hangul' || !isFollowedBy(cue, ['place'], ['filler', 'at']));
 }
 
-export function readMovement(name: Name): Movement {
-  return {
-    isOrigin: isOrigin(name),
-    isDestination: isDestination(name),
-    isDayTrip: !isOrigin(name) && isDayTrip(name),
-    isEnRoute: isEnRoute(name),
-    gateway: findGateway(name),
-    isAirportCity: isAirportCity(name),
-  };
+export function findGateway(name: Name): Gateway | null {
+  // A cue before "Osaka Kansai" describes the airport too.
+  const nameStart = findTag(name, -1, ['place']) ?? name;
+  if (isPrecededBy(nameStart, ['abroad'], ROUTE_TAGS)) return 'arrival';
+  if (isFollowedBy(name, ['abroad'], ROUTE_TAGS)) return 'departure';
+
+  const prefix = findTag(nameStart, -1, GATEWAYS, GATEWAY_TAGS);
+  const suffix = findTag(name, 1, GATEWAYS, GATEWAY_TAGS);
+  // The cue precedes the name in "into Narita out of Kansai", and follows it in 成田進關西出.
+  const cue = isLatin(name.lexeme) ? (prefix ?? suffix) : (suffix ?? prefix);
+  if (cue) return name.lexemes[cue.index]!.tags.includes('arrival') ? 'arrival' : 'departure';
+  const caption = findCaption(name);
+  return GATEWAYS.find((gateway) => isRemarkWith(caption, gateway)) ?? null;
+}
+
+/** "Osaka (KIX)", "KIX (Osaka)". */
+export function isAirportCity(name: Name): boolean {
+  const { lexeme, lexemes, clause } = name;
+  const isAnnotated = lexeme === lexemes.at(-1) && clause.closingTags.includes('openParenthesis');
+  const other = isAnnotated ? findNextClause(name)?.lexemes[0] : findAnnotatedLexeme(name);
+  return isAirportName(other) && !isAirportName(lexeme);
 }

@@ -3,7 +3,7 @@ import { getProminence, WELL_KNOWN_PROMINENCE } from '@/models/content/search/pr
 import type { Target } from '@/models/content/search/types';
 
 import { hasTag, isFollowedBy, isLatin, isPrecededBy } from '../lexer/tags';
-import { isAirportName } from './movement';
+import { isAirportName } from './names';
 import type { Mention } from './types';
 
 /**

@@ -1,13 +1,11 @@
 import { isPlace } from '@/models/content/search/places';
 import { chooseCandidates } from '@/models/content/search/resolveNames';
 import type { Candidate } from '@/models/content/search/types';
-import { getDistanceKm } from '@/utils/distance';
 
-import { isTown } from '../geography';
+import { getSeparationKm, isAirport, isMajor, isTown } from '../geography';
 import { hasTag, isFollowedBy } from '../lexer/tags';
 import { getMaxDistanceKm } from './plausibility';
 import type { Mention, ResolvedMention } from './types';
-import { isLikelyMisspelled } from './unknownNames';
 
 interface Reading {
   mention: Mention;
@@ -23,18 +21,24 @@ const MAX_CONFIRMED_DISTANCE_KM = 30;
 /** A mention that may be this far from the others is clearly meant as a place, so it is reported if rejected. */
 const MIN_STATED_DISTANCE_KM = 200;
 
-function listReadings(mention: Mention, isHeadline: boolean): Candidate[] {
-  const candidates = mention.lexeme.candidates!.filter(
-    (candidate, index) =>
-      (candidate.quality === 'exact' || (index === 0 && isLikelyMisspelled(candidate))) &&
-      getMaxDistanceKm(mention, candidate.target, isHeadline) > 0,
-  );
+function listReadings(mention: Mention, isHeadline: boolean): Reading[] {
+  // A guess at a misspelled name counts only if it is a major place.
+  const readings = mention.lexeme
+    .candidates!.filter((candidate, index) => candidate.quality === 'exact' || (index === 0 && isMajor(candidate)))
+    .map((candidate) => ({
+      mention,
+      candidate,
+      maxDistanceKm: getMaxDistanceKm(mention, candidate.target, isHeadline),
+    }))
+    .filter(({ maxDistanceKm }) => maxDistanceKm > 0);
   // "Kobe Station" is not the main station of Kobe.
-  const stations = isFollowedBy(mention, ['station']) ? candidates.filter(({ target }) => !isPlace(target)) : [];
-  return stations.length > 0 ? stations : candidates;
+  const stations = isFollowedBy(mention, ['station'])
+    ? readings.filter(({ candidate }) => !isPlace(candidate.target))
+    : [];
+  return stations.length > 0 ? stations : readings;
 }
 
-function listNeighbours(readings: readonly Reading[], index: number): Candidate[] {
+function listNeighbours(readings: readonly Reading[], index: number): Reading[] {
   const { mention, candidate, maxDistanceKm } = readings[index]!;
   // In "quieter than Osaka's Kaiyukan", the two names must not confirm each other.
   const getMinDistanceKm = (other: Reading) =>
@@ -45,21 +49,28 @@ function listNeighbours(readings: readonly Reading[], index: number): Candidate[
   const laterReadings = readings
     .slice(index + 1, index + NEIGHBOUR_COUNT + 1)
     .filter((other) => mayLookAhead || other.mention.clause.line === mention.clause.line);
-  return [...readings.slice(Math.max(index - NEIGHBOUR_COUNT, 0), index), ...laterReadings]
-    .filter((other) => other.candidate.target !== candidate.target && other.maxDistanceKm >= getMinDistanceKm(other))
-    .map((other) => other.candidate);
+  return [...readings.slice(Math.max(index - NEIGHBOUR_COUNT, 0), index), ...laterReadings].filter(
+    (other) => other.candidate.target !== candidate.target && other.maxDistanceKm >= getMinDistanceKm(other),
+  );
+}
+
+/** "Hokkaido" only introduces the places in it, unless it is all that a line says of where the traveller goes. */
+function introducesRegion({ mention, candidate }: Reading, neighbours: readonly Reading[]): boolean {
+  if (!hasTag(mention.lexeme, 'regionName') || isAirport(candidate)) return false;
+  const innerReadings = neighbours.filter(
+    (other) => other.candidate.station.prefecture === candidate.station.prefecture,
+  );
+  return innerReadings.some((other) => !mention.isDestination || other.mention.clause.line === mention.clause.line);
 }
 
 /** Returns null for a mention that is not worth reporting. */
 function confirmReading(readings: readonly Reading[], index: number): ResolvedMention | null {
   const { mention, candidate, maxDistanceKm } = readings[index]!;
-  const { target, station } = candidate;
-  const neighbours = listNeighbours(readings, index);
-  // "Hokkaido" only introduces the places in it.
-  const isRegion = hasTag(mention.lexeme, 'regionName') && isPlace(target) && target.kind === 'region';
-  if (isRegion && neighbours.some((other) => other.station.prefecture === station.prefecture)) return null;
 
-  const distanceKm = Math.min(...neighbours.map((other) => getDistanceKm(other.target, target)));
+  const neighbours = listNeighbours(readings, index);
+  if (introducesRegion(readings[index]!, neighbours)) return null;
+
+  const distanceKm = Math.min(...neighbours.map((other) => getSeparationKm(other.candidate, candidate)));
   const isReported = maxDistanceKm >= MIN_STATED_DISTANCE_KM;
   const isPlausible = neighbours.length > 0 ? distanceKm <= maxDistanceKm : maxDistanceKm > MIN_CONFIRMING_DISTANCE_KM;
   if (!isPlausible && !isReported) return null;
@@ -79,12 +90,11 @@ export function resolveMentions(
   mentions: readonly Mention[],
   headlines: ReadonlySet<Mention>,
 ): Map<Mention, ResolvedMention> {
-  const candidates = chooseCandidates(mentions.map((mention) => listReadings(mention, headlines.has(mention))));
-  const readings = mentions.flatMap((mention, index): Reading | [] => {
-    const candidate = candidates[index];
-    if (!candidate) return [];
-    return { mention, candidate, maxDistanceKm: getMaxDistanceKm(mention, candidate.target, headlines.has(mention)) };
-  });
+  const readingsByMention = mentions.map((mention) => listReadings(mention, headlines.has(mention)));
+  const candidates = chooseCandidates(readingsByMention.map((options) => options.map(({ candidate }) => candidate)));
+  const readings = readingsByMention.flatMap(
+    (options, index) => options.find(({ candidate }) => candidate === candidates[index]) ?? [],
+  );
 
   const resolvedMentions = new Map<Mention, ResolvedMention>();
   for (const mention of mentions) {

@@ -4,7 +4,7 @@ import type { Position } from '../lexer/tags';
 import type { Clause, Lexeme } from '../lexer/types';
 import type { StatedMode } from '../types';
 
-/** A `place` lexeme in its line. */
+/** A lexeme that is, or may be, the name of a place. */
 export interface Name extends Position {
   lexeme: Lexeme;
   clause: Clause;
@@ -16,22 +16,20 @@ export interface Name extends Position {
 /** `tentative` is asked about. `optional` is offered as a possibility or an alternative. */
 export type Certainty = 'planned' | 'tentative' | 'optional';
 
-/** What the words around a name say about travel to it. */
-export interface Movement {
+/** At an airport, these are the start and the end of the trip. */
+export type Gateway = 'arrival' | 'departure';
+
+/** A name, with what the words around it say. */
+export interface Mention extends Name {
+  kind: 'mention';
+  certainty: Certainty;
   isOrigin: boolean;
   isDestination: boolean;
   isDayTrip: boolean;
   isEnRoute: boolean;
-  /** Set when the traveller arrives or departs there. At an airport, that is the start or end of the trip. */
-  gateway: 'arrival' | 'departure' | null;
+  gateway: Gateway | null;
   /** True for the city in "Osaka (KIX)", which may only say where the airport is. */
   isAirportCity: boolean;
-}
-
-/** A name that the text does not rule out, with what the text says about it. */
-export interface Mention extends Name, Movement {
-  kind: 'mention';
-  certainty: Certainty;
   /** `here` for "hotel in Ueno". `nearby` for "Toshogu, then check in". */
   overnight: 'here' | 'nearby' | null;
   nights: number | null;

@@ -1,91 +1,86 @@
 import { listCandidates } from '@/models/content/search/candidates';
-import { foldText, isAscii } from '@/models/content/search/normalize';
-import { isPlace } from '@/models/content/search/places';
+import { foldText } from '@/models/content/search/normalize';
 import type { Candidate } from '@/models/content/search/types';
 
-import { replaceLexemes } from '../lexer/splitClauses';
-import { hasTag, isFollowedBy, isPrecededBy, type Position } from '../lexer/tags';
-import type { Clause, Lexeme } from '../lexer/types';
+import { isMajor } from '../geography';
+import { createClause } from '../lexer/splitClauses';
+import { findTag, hasTag, isFollowedBy, isLatin, isPrecededBy } from '../lexer/tags';
+import type { Clause, Lexeme, Tag } from '../lexer/types';
 import type { Column } from '../vocabulary/types';
+import { findNextClause, findPreviousClause, listNames } from './names';
+import type { Name } from './types';
 
 /** A search for misspellings is slow, so one text gets only this many. */
-const MAX_SEARCH_COUNT = 24;
+const MAX_SEARCH_COUNT = 16;
 const MAX_CANDIDATE_COUNT = 3;
-const MIN_LATIN_LENGTH = 4;
-const MAX_LATIN_LENGTH = 20;
-const MAX_OTHER_LENGTH = 7;
+const MAX_LENGTH_DIFFERENCE = 2;
 
 const PLACE_COLUMNS: readonly Column[] = ['origin', 'destination', 'location'];
-/** The syllables of Hepburn romanisation. */
-const ROMANISED_JAPANESE =
-  /^(?:(?:kk|pp|[kgnbpmr])?[aiueo]|(?:[kgnhbpmr]?y|ss?h|t?ch|j)[auo]|(?:ss?h|t?ch|j|h)i|(?:ss?|z)[aueo]|(?:tt?|d|h)[aeo]|t?tsu|fu|wa|n(?![aiueoy]))+$/;
+/** A flight can go abroad, so it is not among these. */
+const VISIT_TAGS: Tag[] = ['nights', 'dayTrip', 'overnight', 'rail', 'bus', 'ferry', 'car'];
 
-/** Says whether the word stands where only a name does: "→ Foo", "Foo 2 nights", "day trip to Foo". */
-function isInNamePosition(position: Position, clause: Clause, nextClause: Clause | undefined): boolean {
-  return (
-    PLACE_COLUMNS.includes(clause.cell.column) ||
-    isPrecededBy(position, ['arrow']) ||
-    isFollowedBy(position, ['nights', 'dayTrip'], ['activity', 'overnight']) ||
-    (isPrecededBy(position, ['nights', 'dayTrip', 'overnight', 'rail', 'bus', 'ferry', 'car'], ['at', 'to']) &&
-      isPrecededBy(position, ['at', 'to'])) ||
-    (position.index === 0 &&
-      !clause.tags.has('place') &&
-      !!nextClause?.isParenthetical &&
-      hasTag(nextClause.lexemes[0], 'nights'))
-  );
+const HEPBURN_SYLLABLES = [
+  '(?:kk|pp|[kgnbpmr])?[aiueo]',
+  '(?:[kgnhbpmr]?y|ss?h|t?ch|j)[auo]',
+  '(?:ss?h|t?ch|j|h)i',
+  '(?:ss?|z)[aueo]',
+  '(?:tt?|d|h)[aeo]',
+  't?tsu|fu|wa|n(?![aiueoy])',
+];
+const ROMANISED_NAME = new RegExp(`^(?=.{4,20}$)(?:${HEPBURN_SYLLABLES.join('|')})+$`);
+const CJK_NAME = /^.{2,7}$/;
+const SEARCHABLE_WORD = /^[a-z]{5,20}$/i;
+
+/** Says whether the word stands where only a name does: "→ X", "X 2 nights", "X (2 nights)", "day trip to X". */
+function isInNamePosition(word: Name): boolean {
+  const { clause, index } = word;
+  if (PLACE_COLUMNS.includes(clause.cell.column) || isPrecededBy(word, ['arrow'])) return true;
+  if (isFollowedBy(word, index === 0 ? ['nights', 'dayTrip'] : ['nights'], ['activity', 'overnight'])) return true;
+  const preposition = findTag(word, -1, ['at', 'to']);
+  if (preposition) return isPrecededBy(preposition, VISIT_TAGS);
+  const precedesNights = clause.closingTags.includes('openParenthesis') && findNextClause(word)?.tags.has('nights');
+  return index === 0 && !clause.tags.has('place') && !!precedesNights;
 }
 
-function resemblesName(text: string): boolean {
-  const foldedText = foldText(text);
-  if (!isAscii(foldedText)) return text.length >= 2 && text.length <= MAX_OTHER_LENGTH;
-  return foldedText.length >= MIN_LATIN_LENGTH && ROMANISED_JAPANESE.test(foldedText);
+/** "Day 4: X" and "to X", but not "Day 4: X to Kyoto", where X is a train. */
+function isCapitalisedTopic(word: Name): boolean {
+  const previous = word.lexemes[word.index - 1] ?? findPreviousClause(word)?.lexemes.at(-1);
+  if (!hasTag(previous, 'time', 'to')) return false;
+  return /^[A-Z][a-z]/.test(word.lexeme.text) && !isFollowedBy(word, ['to', 'arrow', 'number']);
 }
 
-/** Says whether `candidate` is so well known that a near miss of its name is a misspelling. */
-export const isLikelyMisspelled = ({ target }: Candidate) => isPlace(target) && target.isMajor === true;
+function mayBeName(word: Name): boolean {
+  if (isPrecededBy(word, ['unknown', 'place', 'lodging', 'consumption'])) return false;
+  if (isFollowedBy(word, ['unknown', 'place', 'lodging', 'productSuffix'])) return false;
+  return isInNamePosition(word) || isCapitalisedTopic(word);
+}
 
-/** Returns a function that retags the unknown words of a line as `place` where they seem to be names. */
-export function createUnknownNameMarker(): (clauses: readonly Clause[]) => Clause[] {
+function isMisspelling(text: string, candidate: Candidate | undefined): boolean {
+  if (candidate?.quality !== 'approximate' || !isMajor(candidate)) return false;
+  return Math.abs(candidate.target.nameEn.length - text.length) <= MAX_LENGTH_DIFFERENCE;
+}
+
+/** Returns the clauses of each line, with `place` as the tag of each unknown word that seems to be a name. */
+export function markUnknownNames(lines: readonly Clause[][]): Clause[][] {
   const candidatesByText = new Map<string, Candidate[]>();
-  function searchName(text: string): Candidate[] {
+  const replacements = new Map<Lexeme, Lexeme>();
+  for (const { lexeme } of lines.flatMap((clauses) => listNames(clauses, 'unknown')).filter(mayBeName)) {
+    const { text } = lexeme;
+    const resemblesName = isLatin(lexeme) ? ROMANISED_NAME.test(foldText(text)) : CJK_NAME.test(text);
+    if (!resemblesName && !SEARCHABLE_WORD.test(text)) continue;
     if (!candidatesByText.has(text) && candidatesByText.size < MAX_SEARCH_COUNT) {
       candidatesByText.set(text, listCandidates(text, 'complete').slice(0, MAX_CANDIDATE_COUNT));
     }
-    return candidatesByText.get(text) ?? [];
+    const candidates = candidatesByText.get(text) ?? [];
+    if (resemblesName || isMisspelling(text, candidates[0])) {
+      replacements.set(lexeme, { ...lexeme, tags: ['place'], candidates });
+    }
   }
 
-  function markLexeme(clauses: readonly Clause[], clauseIndex: number, index: number): Lexeme {
-    const clause = clauses[clauseIndex]!;
-    const position = { lexemes: clause.lexemes, index };
-    const lexeme = clause.lexemes[index]!;
-    if (!hasTag(lexeme, 'unknown') || lexeme.text.length > MAX_LATIN_LENGTH) return lexeme;
-    if (isPrecededBy(position, ['unknown', 'place', 'lodging', 'consumption'])) return lexeme;
-    if (isFollowedBy(position, ['unknown', 'place', 'lodging', 'productSuffix'])) return lexeme;
-
-    const isName = isInNamePosition(position, clause, clauses[clauseIndex + 1]);
-    const followsLabel =
-      index === 0 ? hasTag(clauses[clauseIndex - 1]?.lexemes.at(-1), 'time') : isPrecededBy(position, ['time', 'to']);
-    const isCapitalised = /^[A-Z][a-z]{3}/.test(lexeme.text);
-    if (!isName && !(followsLabel && isCapitalised && !isFollowedBy(position, ['to', 'arrow', 'number'])))
-      return lexeme;
-    const isPlausible = resemblesName(lexeme.text);
-    if (!isPlausible && !/^[a-z]{5,}$/i.test(lexeme.text)) return lexeme;
-    const candidates = searchName(lexeme.text);
-    const isMisspelledBase =
-      candidates[0] &&
-      candidates[0].quality === 'approximate' &&
-      isLikelyMisspelled(candidates[0]) &&
-      Math.abs(candidates[0].target.nameEn.length - lexeme.text.length) <= 2;
-    return isPlausible || isMisspelledBase ? { ...lexeme, tags: ['place'], candidates } : lexeme;
+  function markClause(clause: Clause): Clause {
+    if (!clause.lexemes.some((lexeme) => replacements.has(lexeme))) return clause;
+    const lexemes = clause.lexemes.map((lexeme) => replacements.get(lexeme) ?? lexeme);
+    return createClause(lexemes, clause);
   }
-
-  return (clauses) =>
-    clauses.map((clause, clauseIndex) =>
-      clause.tags.has('unknown')
-        ? replaceLexemes(
-            clause,
-            clause.lexemes.map((_lexeme, index) => markLexeme(clauses, clauseIndex, index)),
-          )
-        : clause,
-    );
+  return lines.map((clauses) => clauses.map(markClause));
 }

@@ -1,29 +1,39 @@
 import { groupBy } from '@/utils/collections';
 
-import { getSeparationKm, hasKind, isAirport } from '../geography';
-import { findReturn, listDayStops } from './dayStops';
-import type { DraftStop, Visit } from './types';
+import { hasKind, isAirport } from '../geography';
+import { listDayStops } from './dayStops';
+import type { Day, DraftStop, Visit } from './types';
+import { getKmBetween, isNear, repeatsBase } from './visits';
 
-/** A region is only the setting of a day that names another place this close to it. */
 const MAX_REGION_RADIUS_KM = 60;
 
-function removeRegions(visits: readonly Visit[]): Visit[] {
+/** A region that nobody travels to is only the setting of a day that names another place in it. */
+function removeRegions(visits: readonly Visit[]): readonly Visit[] {
   const spot = visits.filter(({ candidate, isOrigin }) => !hasKind(candidate, 'region') && !isOrigin).at(-1);
+  if (!spot) return visits;
+  const isStop = ({ isDestination, isDayTrip, overnight }: Visit) => isDestination || isDayTrip || overnight === 'here';
   return visits.filter(
-    ({ candidate, isDestination, isDayTrip, overnight }) =>
-      !spot ||
-      !hasKind(candidate, 'region') ||
-      isDestination ||
-      isDayTrip ||
-      overnight === 'here' ||
-      getSeparationKm(candidate, spot.candidate) > MAX_REGION_RADIUS_KM,
+    (visit) => !hasKind(visit.candidate, 'region') || isStop(visit) || getKmBetween(visit, spot) > MAX_REGION_RADIUS_KM,
   );
 }
 
-/** Marks the first stop as the start unless it is a stay, and a last stay from which one leaves Japan as the end. */
+/**
+ * Returns a further stay at the base for a day that starts by naming it after a day away, or by arriving there. If that
+ * day away was a night away after all, this is the way back.
+ */
+function findRepeatedStay({ visits: [first], base }: Day, previousStop: DraftStop | undefined): DraftStop | null {
+  if (!first || !base || !previousStop || first.isOrigin || !repeatsBase(first, base)) return null;
+  const { column } = first.clause.cell;
+  const wasAway = !previousStop.isDayTrip && !isNear(previousStop, base) && column !== 'lodging';
+  const arrives = previousStop === base && (first.gateway === 'arrival' || base.isImplied);
+  if (!wasAway && !arrives) return null;
+  return { ...first, role: 'stay', candidate: base.candidate, checkOutDay: base.checkOutDay };
+}
+
+/** Marks the first stop as the start unless it is a stay, and a last stop from which one leaves Japan as the end. */
 function markEnds(stops: readonly DraftStop[], lastDay: number): DraftStop[] {
   return stops.map((stop, index) => {
-    if (index === 0) return stop.role === 'visit' ? { ...stop, role: 'start' } : stop;
+    if (index === 0) return stop.role === 'stay' ? stop : { ...stop, role: 'start' };
     const isDeparture = stop.gateway === 'departure' && (stop.day === lastDay || isAirport(stop.candidate));
     return index === stops.length - 1 && isDeparture ? { ...stop, role: 'end' } : stop;
   });
@@ -36,12 +46,11 @@ export function listStops(visits: readonly Visit[], lastDay: number): DraftStop[
   let base: DraftStop | undefined;
   days.forEach((dayVisits, index) => {
     const nextVisits = days[index + 1];
-    // The next day starts where the text says that it does, else at its first place that is not that night's hotel.
     const next = nextVisits?.find(({ isOrigin }) => isOrigin) ?? nextVisits?.[0];
     const day = { day: dayVisits[0]!.day, visits: dayVisits, base, next, isLast: !nextVisits };
     const dayStops = listDayStops(day);
-    const returnStop = dayStops.some(({ role }) => role === 'stay') ? null : findReturn(day, stops.at(-1));
-    for (const stop of returnStop ? [returnStop, ...dayStops] : dayStops) {
+    const repeatedStay = dayStops.some(({ role }) => role === 'stay') ? null : findRepeatedStay(day, stops.at(-1));
+    for (const stop of repeatedStay ? [repeatedStay, ...dayStops] : dayStops) {
       stops.push(stop);
       if (stop.role === 'stay') base = stop;
     }

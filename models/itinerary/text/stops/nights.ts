@@ -1,5 +1,6 @@
-import { findCityOf, getSeparationKm, hasKind, isAirport, isLocal, isTown } from '../geography';
+import { findCityOf, hasKind, isAirport, isTown } from '../geography';
 import type { Day, Visit } from './types';
+import { getKmBetween, isNear, SAME_OUTING_KM } from './visits';
 
 /** Where a day ends. */
 export interface Night {
@@ -12,13 +13,7 @@ export interface Night {
 const SHORT_DAY_TRIP_KM = 60;
 const LONG_DAY_TRIP_KM = 150;
 
-/** Places this close to a day trip's destination are part of that day trip. */
-const SAME_OUTING_KM = 25;
-
 const SAME_BASE: Night = { visit: null, isAssumed: false };
-
-const isNear = (first: Visit, second: Visit) => isLocal(first.candidate, second.candidate);
-const getKm = (first: Visit, second: Visit) => getSeparationKm(first.candidate, second.candidate);
 
 function findStatedNight(visits: readonly Visit[]): Visit | undefined {
   const statedVisits = visits.filter(({ overnight }) => overnight !== null);
@@ -30,9 +25,9 @@ function findStatedNight(visits: readonly Visit[]): Visit | undefined {
 
 /** Guesses for a day after which the traveller is neither near `visit` nor near `base`. */
 function guessNight(visit: Visit, base: Visit, next: Visit | undefined): Night {
-  const distanceKm = getKm(base, visit);
+  const distanceKm = getKmBetween(base, visit);
   const isFar = distanceKm > SHORT_DAY_TRIP_KM;
-  const isTowardsNext = !next || getKm(visit, next) < getKm(base, next);
+  const isTowardsNext = !next || getKmBetween(visit, next) < getKmBetween(base, next);
   const isClearMove =
     (visit.isDestination && distanceKm > SAME_OUTING_KM) ||
     visit.clause.cell.column === 'location' ||
@@ -52,7 +47,7 @@ function guessNight(visit: Visit, base: Visit, next: Visit | undefined): Night {
 /** Returns the last of `visits` from which the next day is clearly nearer than from `base`. */
 function findVisitNearNext(visits: readonly Visit[], base: Visit, next: Visit): Visit | undefined {
   const isInNextRegion = (visit: Visit) =>
-    getKm(visit, next) < SHORT_DAY_TRIP_KM && getKm(base, visit) > LONG_DAY_TRIP_KM;
+    getKmBetween(visit, next) < SHORT_DAY_TRIP_KM && getKmBetween(base, visit) > LONG_DAY_TRIP_KM;
   return (
     visits.filter((visit) => isNear(visit, next) && !isNear(base, next)).at(-1) ?? visits.filter(isInNextRegion).at(-1)
   );
@@ -66,7 +61,7 @@ function listPossibleBases(visits: readonly Visit[], base: Visit): Visit[] {
   const dayTrip = awayVisits.find(({ isDayTrip }) => isDayTrip);
   if (!dayTrip) return awayVisits;
   return awayVisits.filter(
-    (visit) => visit.isDestination && !visit.isDayTrip && getKm(visit, dayTrip) > SAME_OUTING_KM,
+    (visit) => visit.isDestination && !visit.isDayTrip && getKmBetween(visit, dayTrip) > SAME_OUTING_KM,
   );
 }
 
@@ -84,7 +79,7 @@ function inferNight({ day, visits, next }: Day, base: Visit): Night {
   if (!next || !isNear(next, base) || isAirport(next.candidate)) return guessNight(lastAway, base, next);
 
   if (next.isOrigin) return SAME_BASE;
-  const isFar = getKm(base, lastAway) > SHORT_DAY_TRIP_KM;
+  const isFar = getKmBetween(base, lastAway) > SHORT_DAY_TRIP_KM;
   const returnsLater = next.isDestination || (isFar && (next.overnight !== null || next.day > day + 1));
   return returnsLater ? { visit: lastAway, isAssumed: false } : { visit: null, isAssumed: isFar };
 }
@@ -93,14 +88,10 @@ function inferNight({ day, visits, next }: Day, base: Visit): Night {
 export function findNight(day: Day): Night {
   const { visits, base } = day;
   const statedVisit = findStatedNight(visits);
-  if (!base)
-    return {
-      visit:
-        statedVisit ??
-        visits.filter(({ isDayTrip, candidate }) => !isDayTrip && !isAirport(candidate)).at(-1) ??
-        visits.at(-1)!,
-      isAssumed: false,
-    };
+  if (!base) {
+    const lastInTown = visits.filter(({ isDayTrip, candidate }) => !isDayTrip && !isAirport(candidate)).at(-1);
+    return { visit: statedVisit ?? lastInTown ?? visits.at(-1)!, isAssumed: false };
+  }
   if (!statedVisit) return inferNight(day, base);
   if (!isNear(statedVisit, base) || statedVisit.checkOutDay !== null) return { visit: statedVisit, isAssumed: false };
   // The last hotel is often named in the morning, before a move.

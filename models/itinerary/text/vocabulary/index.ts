@@ -1,5 +1,6 @@
 import { splitTokens } from '@/models/content/search/normalize';
-import { createLazyGetter } from '@/utils/lazy';
+import { createSteppedGetter } from '@/utils/steppedGetter';
+import type { Task } from '@/utils/task';
 
 import { chinese } from './chinese';
 import { english } from './english';
@@ -17,7 +18,8 @@ export interface PhraseNode<Value> {
   children: Map<string, PhraseNode<Value>>;
 }
 
-function buildTrie<Value extends string>(tables: Partial<Record<Value, string>>[]): PhraseNode<Value> {
+/** Yields after each phrase. */
+function* buildTrie<Value extends string>(tables: Partial<Record<Value, string>>[]): Task<PhraseNode<Value>> {
   const root: PhraseNode<Value> = { values: [], children: new Map() };
   for (const [value, phrases] of tables.flatMap((table) => Object.entries(table) as [Value, string][])) {
     for (const phrase of phrases.split(',')) {
@@ -28,16 +30,19 @@ function buildTrie<Value extends string>(tables: Partial<Record<Value, string>>[
         node = child;
       }
       node.values.push(value);
+      yield;
     }
   }
   return root;
 }
 
-export const getKeywordTrie = createLazyGetter(() =>
+export const getKeywordTrie = createSteppedGetter(() =>
   buildTrie<KeywordTag>(VOCABULARIES.map(({ keywords }) => keywords)),
 );
 
-const getHeaderTrie = createLazyGetter(() => buildTrie<Column>(VOCABULARIES.map(({ columnHeaders }) => columnHeaders)));
+export const getHeaderTrie = createSteppedGetter(() =>
+  buildTrie<Column>(VOCABULARIES.map(({ columnHeaders }) => columnHeaders)),
+);
 
 /** Returns the column of the first known phrase in `header`: "Cost (yen)" and "Estimated cost" are "Cost". */
 export function findColumn(header: string): Column | undefined {

@@ -1,0 +1,66 @@
+import type { Entry } from '../entries/entry';
+import { getSeparationKm, isAirport, MAX_AIRPORT_DISTANCE_KM } from '../geography';
+import { containsTag } from '../lexer/tags';
+import type { Gateway, ResolvedMention } from '../mentions/types';
+import type { ScheduledMention } from './types';
+
+const CLOSING_CLAUSE_COUNT = 4;
+
+const isPlannedAirport = ({ candidate, certainty }: ResolvedMention) =>
+  isAirport(candidate) && certainty !== 'optional';
+
+const findAirportOn = (day: number, mentions: readonly ScheduledMention[]) =>
+  mentions.find((mention) => mention.day === day && isPlannedAirport(mention));
+
+function scheduleAirport(airport: ResolvedMention, gateway: Gateway, day: number): ScheduledMention {
+  return {
+    ...airport,
+    gateway,
+    day,
+    isDayAssumed: false,
+    checkOutDay: null,
+    nights: null,
+    overnight: null,
+    mode: null,
+  };
+}
+
+/** Lists the ends of the trip that are named out of order: "Into Narita, out of Kansai", before or after the stays. */
+export function listMisplacedGateways(mentions: readonly ResolvedMention[]): ResolvedMention[] {
+  const areStays = mentions.map(({ nights }) => nights !== null);
+  const firstStayIndex = areStays.indexOf(true);
+  const lastStayIndex = areStays.lastIndexOf(true);
+  if (firstStayIndex < 0) return [];
+  return mentions.filter(({ gateway }, index) => {
+    if (gateway === 'departure') return index > 0 && index < firstStayIndex;
+    return gateway === 'arrival' && index > lastStayIndex && mentions[index + 1]?.gateway === 'departure';
+  });
+}
+
+/** Adds the airports among `others`, which are named outside the itinerary, unless that day already has one. */
+export function addNamedAirports(
+  mentions: readonly ScheduledMention[],
+  others: readonly ResolvedMention[],
+  lastDay: number,
+): ScheduledMention[] {
+  function listAirports(gateway: Gateway, day: number): ScheduledMention[] {
+    const airport = others.find((other) => other.gateway === gateway && isPlannedAirport(other));
+    return airport && !findAirportOn(day, mentions) ? [scheduleAirport(airport, gateway, day)] : [];
+  }
+  return [...listAirports('arrival', 1), ...mentions, ...listAirports('departure', lastDay)];
+}
+
+/** A last line such as "Day 8: fly home" means the airport of arrival, if the trip has come back near it. */
+export function findReturnAirport(
+  mentions: readonly ScheduledMention[],
+  body: readonly Entry[],
+  lastDay: number,
+): ScheduledMention | null {
+  const arrival = findAirportOn(1, mentions);
+  if (!arrival || findAirportOn(lastDay, mentions)) return null;
+  const closingClauses = body.flatMap(({ clauses }) => clauses).slice(-CLOSING_CLAUSE_COUNT);
+  const goesHome = closingClauses.some((clause) => containsTag(clause, 'departure', 'airport', 'abroad'));
+  const last = mentions.filter(({ candidate, certainty }) => candidate && certainty !== 'optional').at(-1)!;
+  if (!goesHome || getSeparationKm(arrival.candidate!, last.candidate!) > MAX_AIRPORT_DISTANCE_KM) return null;
+  return { ...scheduleAirport(arrival, 'departure', lastDay), isImplied: true };
+}

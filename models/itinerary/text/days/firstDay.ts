@@ -1,0 +1,52 @@
+import { type Entry, entryHasTag, listEntryLabels, listEntryMentions } from '../entries/entry';
+import { isAirport, isLocal } from '../geography';
+import { listReferences } from '../labels/dayLabel';
+import type { ResolvedMention } from '../mentions/types';
+import type { Schedule } from './types';
+
+type Line = Entry<ResolvedMention>;
+
+/** A city and its airport. */
+const MAX_JOURNEY_NAME_COUNT = 2;
+/** The label, and the clause after it. */
+const OPENING_CLAUSE_COUNT = 2;
+
+/** "Lands next morning", "arrives 3 April". */
+const landsLater = (line: Line) =>
+  listEntryLabels(line).some(({ isLeading, clause }) => !isLeading && clause.tags.has('arrival'));
+
+/** Says whether `line` starts with the landing of a flight to `destination`. */
+function startsWithLanding(line: Line, destination: ResolvedMention): boolean {
+  const [first] = listEntryMentions(line);
+  if (first?.candidate && first.gateway === 'arrival') {
+    return isAirport(first.candidate) || isLocal(first.candidate, destination.candidate!);
+  }
+  return line.clauses
+    .slice(0, OPENING_CLAUSE_COUNT)
+    .some(({ tags }) => tags.has('arrival') && !tags.has('place') && !tags.has('unknown'));
+}
+
+/** Says whether a dated line precedes the arrival in Japan: "Day 1: fly London → Tokyo", before "Day 2: land". */
+function isBeforeArrival(line: Line, nextLine: Line | undefined): boolean {
+  const isJourney = entryHasTag(line, 'abroad', 'flight', 'departure');
+  if (isJourney && landsLater(line)) return true;
+  const mentions = listEntryMentions(line).filter(({ candidate }) => candidate);
+  const dayNumber = listReferences(line.label!, 'day_number')[0]?.dayNumber;
+  const hasArrived = entryHasTag(line, 'arrival', 'lodging');
+  if (!mentions[0]) return dayNumber === 0 || (!hasArrived && (isJourney || dayNumber === undefined));
+  const isOnlyJourney = isJourney && !hasArrived && mentions.length <= MAX_JOURNEY_NAME_COUNT;
+  return isOnlyJourney && !!nextLine && startsWithLanding(nextLine, mentions[0]);
+}
+
+/** Returns the first day in Japan, or undefined if the schedule has no place. */
+export function findFirstDay({ mentions, datedLines }: Schedule): number | undefined {
+  const lines = [...datedLines].sort((first, second) => first.day - second.day);
+  const arrivalIndex = lines.findIndex(({ entry }, index) => !isBeforeArrival(entry, lines[index + 1]?.entry));
+  const outboundLines = new Set(lines.slice(0, Math.max(arrivalIndex, 0)).map(({ entry }) => entry.line));
+  // The destination of an overnight flight is reached the next day.
+  const days = mentions
+    .filter(({ certainty, candidate }) => candidate && certainty !== 'optional')
+    .map(({ day, clause }) => (outboundLines.has(clause.line) ? day + 1 : day));
+  if (days.length === 0) return undefined;
+  return days.reduce((first, second) => Math.min(first, second), lines[arrivalIndex]?.day ?? 1);
+}

@@ -1,0 +1,56 @@
+import type { DayLabel } from '../labels/dayLabel';
+import type { Line } from '../layout/types';
+import { containsTag } from '../lexer/tags';
+import type { Clause, Tag } from '../lexer/types';
+import type { Mention } from '../mentions/types';
+
+/** A line with its labels and mentions. */
+export interface Entry<Item extends Mention = Mention> {
+  line: Line;
+  clauses: readonly Clause[];
+  /** The label that dates the whole line. It is also the first of `items`. */
+  label: DayLabel | null;
+  /** Each label precedes the mentions that it dates. */
+  items: (DayLabel | Item)[];
+}
+
+export interface Sections<Item extends Mention = Mention> {
+  /** The itinerary itself. */
+  body: readonly Entry<Item>[];
+  /** The title, introduction, advice and closing remarks. They can give the start date and the airports. */
+  margins: readonly Entry<Item>[];
+  /** True when the body is a list of dated lines, rather than prose or a list of stays. */
+  isDated: boolean;
+}
+
+/** Fewer lines than this are not a list. */
+export const MIN_LIST_LENGTH = 2;
+
+export function listEntryMentions<Item extends Mention>({ items }: Entry<Item>): Item[] {
+  return items.filter((item): item is Item => item.kind === 'mention');
+}
+
+export const listEntryLabels = ({ items }: Entry) => items.filter((item) => item.kind === 'label');
+
+export const entryHasTag = ({ clauses }: Entry, ...tags: Tag[]) =>
+  clauses.some((clause) => containsTag(clause, ...tags));
+
+export const statesNights = (entry: Entry) => listEntryMentions(entry).some(({ nights }) => nights !== null);
+
+/** Returns `entries` with each mention replaced by the result of `replace`, or removed if that is null. */
+export function mapMentions<Item extends Mention, Result extends Mention>(
+  entries: readonly Entry<Item>[],
+  replace: (mention: Item, entryIndex: number, itemIndex: number) => Result | null,
+): Entry<Result>[] {
+  return entries.map((entry, entryIndex) => ({
+    ...entry,
+    items: entry.items
+      .map((item, itemIndex) => (item.kind === 'label' ? item : replace(item, entryIndex, itemIndex)))
+      .filter((item) => item !== null),
+  }));
+}
+
+export function removeMentions<Item extends Mention>(entries: readonly Entry<Item>[], mentions: readonly Item[]) {
+  const removedMentions = new Set(mentions);
+  return mapMentions(entries, (mention) => (removedMentions.has(mention) ? null : mention));
+}

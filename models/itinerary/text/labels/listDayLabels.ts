@@ -1,0 +1,57 @@
+import { hasTag } from '../lexer/tags';
+import type { Clause, Lexeme, Tag, TimeReference } from '../lexer/types';
+import type { Column } from '../vocabulary/types';
+import type { DayLabel } from './dayLabel';
+import { moveTrailingLabels } from './trailingLabels';
+
+/** What can stand between the references of one label. */
+const JOINING_TAGS: Tag[] = ['filler', 'on', 'to', 'until', 'and', 'arrow', 'fromSuffix', 'number'];
+/** What can precede the label of a line. */
+const INTRODUCTORY_TAGS: Tag[] = [...JOINING_TAGS, 'from', 'arrival', 'overnight', 'flight', 'rail'];
+
+const joinsReferences = (lexeme: Lexeme) => hasTag(lexeme, ...JOINING_TAGS) && !hasTag(lexeme, 'arrival');
+
+/** "Is day 4 too much?" is not day 4. */
+const introducesLabel = (lexeme: Lexeme) => hasTag(lexeme, ...INTRODUCTORY_TAGS) && !hasTag(lexeme, 'copula');
+
+function findReferences(lexeme: Lexeme, column: Column): TimeReference[] | undefined {
+  if (!hasTag(lexeme, 'number') || column === 'day') return lexeme.references;
+  return column === 'date' ? [{ kind: 'date', dayOfMonth: lexeme.count! }] : undefined;
+}
+
+/** Groups the references of a line, with each label at the position where it is written. */
+function groupReferences(clauses: readonly Clause[]): DayLabel[] {
+  const labels: DayLabel[] = [];
+  let isLabelOpen = false;
+  let isLeading = true;
+  clauses.forEach((clause, clauseIndex) => {
+    const { column } = clause.cell;
+    // "Nara on Tuesday, Wednesday Kobe" has two labels.
+    if (!isLeading && clause.tags.has('place') && !clause.openingTags.includes('dash')) isLabelOpen = false;
+    clause.lexemes.forEach((lexeme, index) => {
+      const references = lexeme.references && findReferences(lexeme, column);
+      if (references) {
+        if (!isLabelOpen) labels.push({ kind: 'label', references: [], clause, isLeading, clauseIndex, index });
+        labels.at(-1)!.references.push(...references);
+        isLabelOpen = true;
+      } else if (column !== 'day' && column !== 'date') {
+        isLabelOpen &&= joinsReferences(lexeme);
+        isLeading &&= labels.length === 0 ? introducesLabel(lexeme) : isLabelOpen;
+      }
+    });
+  });
+  return labels;
+}
+
+/** Lists the labels of a line, each at the position from which it applies. "Closed on Monday" has none. */
+export function listDayLabels(clauses: readonly Clause[]): DayLabel[] {
+  const labels = groupReferences(clauses).filter(({ isLeading, clause }) => isLeading || !clause.tags.has('aside'));
+  return labels.every(({ isLeading }) => isLeading) ? labels : moveTrailingLabels(labels, clauses);
+}
+
+/** Returns the label that a line would have if its first number, as in "3. Nara", counted days. */
+export function findListNumber([clause]: readonly Clause[]): DayLabel | null {
+  const lexeme = clause?.lexemes[0];
+  if (!clause || !lexeme || !hasTag(lexeme, 'number') || !/^\d/.test(lexeme.text)) return null;
+  return { kind: 'label', references: lexeme.references!, clause, isLeading: true, clauseIndex: 0, index: 0 };
+}

@@ -1,0 +1,101 @@
+import { listNameSpansAt, type NameSpan, type TokenRange } from '@/models/content/search/nameSpans';
+import { isPlace } from '@/models/content/search/places';
+import type { Candidate } from '@/models/content/search/types';
+
+import { isWellKnown } from '../geography';
+import { getKeywordTrie } from '../vocabulary';
+import type { Meaning, Tag } from './types';
+import type { Script, Word } from './words';
+
+/** A keyword, a name or an unknown word. */
+export interface Phrase extends TokenRange, Meaning {
+  /** The number of words that it explains, less one of `PENALTIES`. */
+  score: number;
+}
+
+/** One long phrase beats two short ones, a keyword beats a name, and two of either beat one little-known station. */
+const PENALTIES = { keyword: 0.35, wellKnownName: 0.4, otherName: 0.9 };
+
+const FUNCTION_WORD_TAGS: readonly Tag[] = ['filler', 'and', 'to', 'at', 'on'];
+
+/** Below these lengths, in letters for Latin and in characters otherwise, a name occurs by chance in ordinary words. */
+const MIN_NAME_LENGTHS: Record<Script, { literal: number; respelled: number }> = {
+  latin: { literal: 3, respelled: 4 },
+  han: { literal: 2, respelled: 2 },
+  hiragana: { literal: 4, respelled: 4 },
+  katakana: { literal: 3, respelled: 4 },
+  hangul: { literal: 2, respelled: 3 },
+};
+
+/** A particle follows a word, so the first syllable of a longer word is not one. Neither is a katakana. */
+function canBeParticle({ script, isAttached }: Word, next: Word | undefined): boolean {
+  return script === 'hangul' ? isAttached || !next?.isAttached : script !== 'katakana';
+}
+
+function listKeywordsAt(words: readonly Word[], start: number): Phrase[] {
+  const keywords: Phrase[] = [];
+  let node = getKeywordTrie().children.get(words[start]!.text);
+  for (let end = start + 1; node; end++) {
+    if (node.values.length > 0 && (end - start > 1 || canBeParticle(words[start]!, words[end]))) {
+      keywords.push({ start, end, tags: node.values, score: end - start - PENALTIES.keyword });
+    }
+    node = node.children.get(words[end]?.text ?? '');
+  }
+  return keywords;
+}
+
+/** Only a name that is spelled as in the content has no positive cost. */
+const isLiteral = (candidate: Candidate) => candidate.cost <= 0;
+
+function isFunctionWord({ text }: Word): boolean {
+  const tags = getKeywordTrie().children.get(text)?.values ?? [];
+  return tags.some((tag) => FUNCTION_WORD_TAGS.includes(tag));
+}
+
+/** Station search accepts spellings that, in running text, are more often other words. */
+function listPlausibleCandidates(words: readonly Word[], { start, end, candidates }: NameSpan): Candidate[] {
+  const nameWords = words.slice(start, end);
+  const first = words[start]!;
+  const last = words[end - 1]!;
+  const script = nameWords.some((word) => word.script === 'han') ? 'han' : first.script;
+  const hasSpace = nameWords.some((word, index) => index > 0 && nameWords[index - 1]!.endIndex < word.startIndex);
+  if (hasSpace && nameWords.every((word) => word.script === 'han')) return [];
+
+  // One character is a name only between punctuation: 山口 → 萩.
+  if (words.length === 1 && script === 'han')
+    return candidates.filter((item) => isPlace(item.target) && isLiteral(item));
+  const length = script === 'latin' ? last.endIndex - first.startIndex : nameWords.length;
+  if (length < MIN_NAME_LENGTHS[script].literal) return [];
+
+  const hasFunctionWord = isFunctionWord(first) || isFunctionWord(last);
+  if (hasFunctionWord && hasSpace && script === 'latin') {
+    // "As a" is not Asa, and "go to" is not Goto.
+    return candidates.filter((item) => isLiteral(item) && (isPlace(item.target) || /[ -]/.test(item.target.nameEn)));
+  }
+  const endsInsideWord = script === 'hangul' && hasSpace && words[end]?.isAttached;
+  const mayBeRespelled = length >= MIN_NAME_LENGTHS[script].respelled && !hasFunctionWord && !endsInsideWord;
+  return mayBeRespelled ? candidates : candidates.filter(isLiteral);
+}
+
+/** Such a keyword adds its tag to a name, and does not compete with it. */
+const describesName = ({ tags }: Phrase) => tags.includes('commonName') || tags.includes('regionName');
+
+/** Lists the keywords and names that start at `words[start]`. `texts` are the texts of `words`. */
+export function listPhrasesAt(words: readonly Word[], texts: readonly string[], start: number): Phrase[] {
+  const keywords = listKeywordsAt(words, start);
+  const phrases = keywords.filter((keyword) => !describesName(keyword));
+  // A Japanese particle starts no name.
+  if (start > 0 && words[start]!.script === 'hiragana' && keywords.length > 0) return phrases;
+  // No lookup is spent on one word that is a keyword, or on one character of a longer text.
+  const isKeyword = phrases[0]?.end === start + 1;
+  const minWordCount = !isKeyword && (words[start]!.script === 'latin' || words.length === 1) ? 1 : 2;
+  for (const span of listNameSpansAt(texts, start, minWordCount)) {
+    const candidates = listPlausibleCandidates(words, span).sort((first, second) => first.cost - second.cost);
+    if (candidates.length === 0) continue;
+    const { end } = span;
+    const nameTags = keywords.find((keyword) => keyword.end === end && describesName(keyword))?.tags ?? [];
+    const penalty = candidates.some(isWellKnown) ? PENALTIES.wellKnownName : PENALTIES.otherName;
+    phrases.push({ start, end, tags: ['place', ...nameTags], candidates, score: end - start - penalty });
+  }
+  return phrases;
+}

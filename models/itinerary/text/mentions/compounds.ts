@@ -1,0 +1,88 @@
+import { getSeparationKm, hasKind, isAirport, isLocal, isTown, MAX_AIRPORT_DISTANCE_KM } from '../geography';
+import { isSameSentence } from '../lexer/splitClauses';
+import { containsTag, findTag, hasTag, isFollowedBy, isLatin, isPrecededBy } from '../lexer/tags';
+import type { Clause, Lexeme } from '../lexer/types';
+import { findAnnotatedLexeme, findContinuation, findReading, isAirportName } from './names';
+import type { Mention } from './types';
+
+const MAX_MEAL_LIST_LENGTH = 3;
+const MIN_HOTEL_NAMESAKE_DISTANCE_KM = 50;
+
+const startsMealList = ({ tags, openingTags, closingTags }: Clause) =>
+  openingTags.includes('consumption') || (tags.has('consumption') && closingTags.includes('colon'));
+
+/** "Dinner: gyoza, Yamagata cherries", or the same after a food emoji. */
+function isInMealList({ clause, clauses, clauseIndex }: Mention): boolean {
+  return clauses
+    .slice(Math.max(clauseIndex - MAX_MEAL_LIST_LENGTH, 0), clauseIndex + 1)
+    .some((other) => startsMealList(other) && isSameSentence(clause, other));
+}
+
+/** "Kobe beef", "Morioka cold noodles", "the Nara Line", and any name that modifies what is eaten or bought. */
+function namesProduct(mention: Mention): boolean {
+  const { lexemes, lexeme, index, clauseIndex } = mention;
+  // の and 的 are fillers: 熊本の馬刺し.
+  if (!isFollowedBy(mention, ['unknown', 'nonPlace', 'productSuffix'], isLatin(lexeme) ? [] : ['filler'])) return false;
+  const reading = findReading(lexeme);
+  if (isPrecededBy(mention, ['to']) || hasKind(reading, 'sight') || hasKind(reading, 'district')) return false;
+
+  const startsDay = (clauseIndex <= 1 && index === 0) || isPrecededBy(mention, ['time', 'arrow'], ['filler']);
+  if (isFollowedBy(mention, ['productSuffix'])) {
+    // At the start of a day, 高松 うどん, with its space, is a town and what one does there.
+    if (!startsDay || isLatin(lexeme) || lexemes[index + 1]!.startIndex === lexeme.endIndex) return true;
+  } else if (!startsDay) {
+    if (isFollowedBy(mention, ['unknown']) && hasTag(lexemes[index + 2], 'productSuffix')) return true;
+    if (isFollowedBy(mention, ['consumption'], ['filler', 'atSuffix', 'unknown', 'nonPlace'])) return true;
+  }
+  return (
+    isPrecededBy(mention, ['consumption'], ['filler', 'at', 'atSuffix', 'unknown', 'place']) || isInMealList(mention)
+  );
+}
+
+function findHotelAddress(mention: Mention): Lexeme | undefined {
+  const address = findTag(mention, 1, ['place'], ['lodging', 'at']);
+  if (address) return mention.lexemes[address.index];
+  const continuation = findContinuation(mention);
+  const isAddress = continuation?.lexemes.length === 1 && !continuation.openingTags.includes('then');
+  return isAddress ? continuation.lexemes[0] : undefined;
+}
+
+/** "Ryokan Tanabe, Takayama" and "Asuka Hotel in Kyoto" are in the second place. */
+function namesHotel(mention: Mention): boolean {
+  const hotelWord = findTag(mention, -1, ['lodging']) ?? findTag(mention, 1, ['lodging']);
+  if (!hotelWord || !/^[A-Z]/.test(mention.lexemes[hotelWord.index]!.text) || mention.isOrigin) return false;
+  const town = findReading(findHotelAddress(mention));
+  if (!town || !isTown(town)) return false;
+  return mention.lexeme.candidates!.every((other) => getSeparationKm(other, town) > MIN_HOTEL_NAMESAKE_DISTANCE_KM);
+}
+
+/** "Osaka" in "Osaka Kansai". */
+function namesAirport({ lexeme, lexemes, index }: Mention): boolean {
+  const city = findReading(lexeme);
+  const airport = findReading(lexemes[index + 1]);
+  return isAirport(airport) && hasKind(city, 'city') && getSeparationKm(city!, airport!) <= MAX_AIRPORT_DISTANCE_KM;
+}
+
+/** "Hakone Free Pass", "Kansai-Hiroshima Area Pass". */
+function namesPass(mention: Mention): boolean {
+  if (mention.isDestination) return false;
+  return isFollowedBy(mention, ['pass'], ['passQualifier', 'place', 'dash', 'days', 'number', 'rail']);
+}
+
+/** "Kansai" is the airport only where the text is about flying. */
+function namesRegion({ lexeme, gateway, clause }: Mention): boolean {
+  return hasTag(lexeme, 'regionName') && isAirportName(lexeme) && !gateway && !containsTag(clause, 'flight', 'arrow');
+}
+
+/** "Nagano" in "Hakuba (Nagano)" or 長野 白馬. */
+function namesPrefecture(mention: Mention): boolean {
+  const { lexeme, lexemes, index } = mention;
+  const city = findReading(lexeme);
+  const place = findReading(findAnnotatedLexeme(mention) ?? (isLatin(lexeme) ? undefined : lexemes[index + 1]));
+  return !!city && place?.station.prefecture === city.target.nameEn && !isLocal(city, place);
+}
+
+const COMPOUND_RULES = [namesProduct, namesHotel, namesAirport, namesPass, namesRegion, namesPrefecture];
+
+/** Says whether `mention` is part of the name of something other than that place. */
+export const namesSomethingElse = (mention: Mention) => COMPOUND_RULES.some((appliesTo) => appliesTo(mention));

@@ -1,0 +1,47 @@
+import { isAirport } from '../geography';
+import { isSameSentence } from '../lexer/splitClauses';
+import { hasTag } from '../lexer/tags';
+import type { Clause, Lexeme, Tag } from '../lexer/types';
+import type { Name } from './types';
+
+/** Lists the lexemes of a line that have `tag`. */
+export function listNames(clauses: readonly Clause[], tag: 'place' | 'unknown'): Name[] {
+  const names: Name[] = [];
+  clauses.forEach((clause, clauseIndex) => {
+    const { lexemes } = clause;
+    lexemes.forEach((lexeme, index) => {
+      if (hasTag(lexeme, tag)) names.push({ lexemes, index, lexeme, clause, clauses, clauseIndex });
+    });
+  });
+  return names;
+}
+
+/** Returns the likeliest reading of `lexeme`, whatever the rest of the trip. */
+export const findReading = (lexeme: Lexeme | undefined) => lexeme?.candidates?.[0];
+
+export const isAirportName = (lexeme: Lexeme | undefined) => isAirport(findReading(lexeme));
+
+export const findPreviousClause = ({ clauses, clauseIndex }: Name) => clauses[clauseIndex - 1];
+
+export const findNextClause = ({ clauses, clauseIndex }: Name) => clauses[clauseIndex + 1];
+
+/** Returns the next clause if it is in the same sentence as `name`. */
+export function findContinuation(name: Name): Clause | undefined {
+  const clause = findNextClause(name);
+  return isSameSentence(name.clause, clause) ? clause : undefined;
+}
+
+/** Returns the clause that introduces that of `name` with a colon, as "Dinner" does in "Dinner: Kobe beef". */
+export function findCaption(name: Name): Clause | undefined {
+  return name.clause.openingTags.includes('colon') ? findPreviousClause(name) : undefined;
+}
+
+/** Returns the lexeme that `name` annotates in parentheses: "Hakuba" for "Hakuba (Nagano)". */
+export function findAnnotatedLexeme(name: Name): Lexeme | undefined {
+  const isAnnotation = name.clause.openingTags.includes('openParenthesis') && name.lexemes.length === 1;
+  return isAnnotation ? findPreviousClause(name)?.lexemes.at(-1) : undefined;
+}
+
+/** Says whether `clause` has `tag` and no name of its own, so that it describes a name in another clause. */
+export const isRemarkWith = (clause: Clause | undefined, tag: Tag) =>
+  !!clause && clause.tags.has(tag) && !clause.tags.has('place');

@@ -1,0 +1,31 @@
+import type { Candidate } from '@/models/content/search/types';
+
+import { findCityOf, getSeparationKm, isLocal, isTown } from '../geography';
+import type { Visit } from './types';
+
+/** Places this close are seen in one outing. */
+export const SAME_OUTING_KM = 25;
+
+export const isNear = (first: Visit, second: Visit | undefined) =>
+  !!second && isLocal(first.candidate, second.candidate);
+
+export const getKmBetween = (first: Visit, second: Visit) => getSeparationKm(first.candidate, second.candidate);
+
+/** A town and its main station are one stop. */
+const getStopKey = (candidate: Candidate) => (isTown(candidate) ? candidate.station : candidate.target);
+
+/** Says whether `visit` only names `base` again, or its city. */
+export function repeatsBase({ candidate }: Visit, base: Visit | undefined): boolean {
+  if (!base) return false;
+  return getStopKey(candidate) === getStopKey(base.candidate) || candidate.target === findCityOf(base.candidate);
+}
+
+/** Keeps the first mention of each place, with a mode from any of them. */
+export function mergeRepeats(visits: readonly Visit[]): Visit[] {
+  const visitsByKey = new Map<unknown, Visit>();
+  for (const visit of visits) {
+    const first = visitsByKey.get(getStopKey(visit.candidate));
+    visitsByKey.set(getStopKey(visit.candidate), first ? { ...first, mode: first.mode ?? visit.mode } : visit);
+  }
+  return [...visitsByKey.values()];
+}
