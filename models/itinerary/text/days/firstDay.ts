@@ -1,6 +1,7 @@
 import { type Entry, entryHasTag, listEntryLabels, listEntryMentions } from '../entries/entry';
 import { isAirport, isLocal } from '../geography';
 import { listReferences } from '../labels/dayLabel';
+import { containsTag } from '../lexer/tags';
 import type { ResolvedMention } from '../mentions/types';
 import type { Schedule } from './types';
 
@@ -8,8 +9,6 @@ type Line = Entry<ResolvedMention>;
 
 /** A city and its airport. */
 const MAX_JOURNEY_NAME_COUNT = 2;
-/** The label, and the clause after it. */
-const OPENING_CLAUSE_COUNT = 2;
 
 /** "Lands next morning", "arrives 3 April". */
 const landsLater = (line: Line) =>
@@ -21,9 +20,8 @@ function startsWithLanding(line: Line, destination: ResolvedMention): boolean {
   if (first?.candidate && first.gateway === 'arrival') {
     return isAirport(first.candidate) || isLocal(first.candidate, destination.candidate!);
   }
-  return line.clauses
-    .slice(0, OPENING_CLAUSE_COUNT)
-    .some(({ tags }) => tags.has('arrival') && !tags.has('place') && !tags.has('unknown'));
+  const opening = line.clauses.find(({ tags }) => tags.size > 1 || !tags.has('time'));
+  return containsTag(opening, 'arrival') && !containsTag(opening, 'place', 'unknown');
 }
 
 /** Says whether a dated line precedes the arrival in Japan: "Day 1: fly London → Tokyo", before "Day 2: land". */
@@ -33,7 +31,10 @@ function isBeforeArrival(line: Line, nextLine: Line | undefined): boolean {
   const mentions = listEntryMentions(line).filter(({ candidate }) => candidate);
   const dayNumber = listReferences(line.label!, 'day_number')[0]?.dayNumber;
   const hasArrived = entryHasTag(line, 'arrival', 'lodging');
-  if (!mentions[0]) return dayNumber === 0 || (!hasArrived && (isJourney || dayNumber === undefined));
+  if (!mentions[0]) {
+    const precedesAirport = !!nextLine && isAirport(listEntryMentions(nextLine)[0]?.candidate);
+    return dayNumber === 0 || precedesAirport || (!hasArrived && (isJourney || dayNumber === undefined));
+  }
   const isOnlyJourney = isJourney && !hasArrived && mentions.length <= MAX_JOURNEY_NAME_COUNT;
   return isOnlyJourney && !!nextLine && startsWithLanding(nextLine, mentions[0]);
 }

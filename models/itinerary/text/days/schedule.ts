@@ -17,10 +17,10 @@ interface Cursor {
   dayLabel: DayLabel | null;
 }
 
-/** Within a dated line, a label counts only if it divides that line's range, or starts another day of the same list. */
-function appliesWithinLine(label: DayLabel, lineLabel: DayLabel | null): boolean {
+/** Within a dated line, a label counts only if it divides a range or a stay, or starts another day of the same list. */
+function appliesWithinLine(label: DayLabel, lineLabel: DayLabel | null, { stay }: Cursor): boolean {
   if (isRelative(label)) return false;
-  if (!lineLabel || isRange(lineLabel)) return true;
+  if (!lineLabel || isRange(lineLabel) || (stay && label.clause.tags.has('place'))) return true;
   return !label.clause.isParenthetical && label.references[0]!.kind === lineLabel.references[0]!.kind;
 }
 
@@ -103,7 +103,7 @@ export function createSchedule(
       } else if (item === entry.label) {
         applyLabel(item);
         datedLines.push({ entry, day: cursor.day });
-      } else if (!isDated || appliesWithinLine(item, entry.label)) {
+      } else if (!isDated || appliesWithinLine(item, entry.label, cursor)) {
         lineCursor ??= cursor;
         applyLabel(item);
       }

@@ -30,7 +30,8 @@ export function getTiming(mention: ResolvedMention, stay: ScheduledMention, prec
   if (isLocal(candidate, stay.candidate)) return overnight || isOrigin ? 'on_arrival' : 'during_stay';
   if (mention.isDayTrip) return 'during_stay';
   if (isNextItem(mention, stay) || mention.gateway === 'departure') return 'on_departure';
-  if (precedesStay && !clause.isParenthetical) return 'on_departure';
+  const extendsStay = clause.isParenthetical || (clause === stay.clause && isPrecededBy(mention, ['and']));
+  if (precedesStay && !extendsStay) return 'on_departure';
 
   const isInStayLine = clause.line === stay.clause.line;
   if (mention.isEnRoute) return isInStayLine || stay.nights === null ? 'on_arrival' : 'on_departure';

@@ -13,16 +13,26 @@ function comparePositions(first: DayLabel | Mention, second: DayLabel | Mention)
   return first.clauseIndex - second.clauseIndex || first.index - second.index;
 }
 
-/** The numbers of a list count days, unless its lines are dated or are stays with their nights. */
+function isMonthHeading({ clauses, label }: Entry): boolean {
+  const lexemes = clauses.flatMap((clause) => clause.lexemes);
+  return (
+    !label &&
+    lexemes.every((lexeme) => hasTag(lexeme, 'time')) &&
+    lexemes.some(({ references }) => references![0]!.kind === 'month')
+  );
+}
+
+/** The numbers of a list are days, or under a month its dates, unless its lines are dated or are stays with their nights. */
 function applyListNumbers(entries: Entry[]): Entry[] {
-  const numberedEntries = entries.filter(({ clauses }) => findListNumber(clauses));
+  const column = entries.some(isMonthHeading) ? 'date' : 'day';
+  const numberedEntries = entries.filter(({ clauses }) => findListNumber(clauses, column));
   const countsDays =
     numberedEntries.length >= MIN_LIST_LENGTH &&
     entries.filter(({ label }) => label).length < MIN_LIST_LENGTH &&
     numberedEntries.filter(statesNights).length < numberedEntries.length / 2;
   if (!countsDays) return entries;
   return entries.map((entry) => {
-    const label = findListNumber(entry.clauses);
+    const label = findListNumber(entry.clauses, column);
     return label ? { ...entry, label, items: [label, ...entry.items] } : entry;
   });
 }

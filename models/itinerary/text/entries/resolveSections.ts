@@ -1,4 +1,6 @@
 import { isWellKnown } from '../geography';
+import type { DayLabel } from '../labels/dayLabel';
+import { isSameSentence } from '../lexer/splitClauses';
 import { isFollowedBy, isPrecededBy } from '../lexer/tags';
 import { resolveMentions } from '../mentions/resolveMentions';
 import type { Mention, ResolvedMention } from '../mentions/types';
@@ -14,13 +16,20 @@ const hasWellKnownReading = ({ lexeme }: Mention) =>
 function listHeadlines(entries: readonly Entry[], isDated: boolean): Set<Mention> {
   const headlines = new Set<Mention>();
   let startsDay = true;
+  let inlineLabel: DayLabel | undefined;
   for (const item of entries.flatMap(({ items }) => items)) {
     if (item.kind === 'label') {
       startsDay = true;
+      inlineLabel = item.isLeading ? undefined : item;
       continue;
     }
+    if (inlineLabel && !isSameSentence(item.clause, inlineLabel.clause)) startsDay = false;
+    const startsSentence = item.clause.openingTags.includes('sentenceEnd') || item.clauseIndex === 0;
     const isInMainText =
-      !isDated && !item.clause.isParenthetical && !isPrecededBy(item, ['unknown']) && !isFollowedBy(item, ['copula']);
+      !isDated &&
+      !item.clause.isParenthetical &&
+      !isPrecededBy(item, ['unknown']) &&
+      !(startsSentence && isFollowedBy(item, ['copula', 'unknown']));
     if (startsDay || isInMainText) headlines.add(item);
     startsDay &&= !hasWellKnownReading(item);
   }

@@ -16,7 +16,8 @@ const introducesLabel = (lexeme: Lexeme) => hasTag(lexeme, ...INTRODUCTORY_TAGS)
 
 function findReferences(lexeme: Lexeme, column: Column): TimeReference[] | undefined {
   if (!hasTag(lexeme, 'number') || column === 'day') return lexeme.references;
-  return column === 'date' ? [{ kind: 'date', dayOfMonth: lexeme.count! }] : undefined;
+  if (column !== 'date') return undefined;
+  return lexeme.text.match(/\d+/g)?.map((digits) => ({ kind: 'date', dayOfMonth: Number(digits) }));
 }
 
 /** Groups the references of a line, with each label at the position where it is written. */
@@ -49,9 +50,16 @@ export function listDayLabels(clauses: readonly Clause[]): DayLabel[] {
   return labels.every(({ isLeading }) => isLeading) ? labels : moveTrailingLabels(labels, clauses);
 }
 
-/** Returns the label that a line would have if its first number, as in "3. Nara", counted days. */
-export function findListNumber([clause]: readonly Clause[]): DayLabel | null {
+/** Returns the label that a line would have if its first number, as in "3. Nara", stood in `column`. */
+export function findListNumber([clause]: readonly Clause[], column: 'day' | 'date'): DayLabel | null {
   const lexeme = clause?.lexemes[0];
   if (!clause || !lexeme || !hasTag(lexeme, 'number') || !/^\d/.test(lexeme.text)) return null;
-  return { kind: 'label', references: lexeme.references!, clause, isLeading: true, clauseIndex: 0, index: 0 };
+  return {
+    kind: 'label',
+    references: findReferences(lexeme, column)!,
+    clause,
+    isLeading: true,
+    clauseIndex: 0,
+    index: 0,
+  };
 }

@@ -73,7 +73,8 @@ export function moveTrailingLabels(labels: readonly DayLabel[], clauses: readonl
     const isAnnotation = clause.openingTags.some(
       (tag) => tag === 'openParenthesis' || tag === 'colon' || tag === 'dash',
     );
-    const annotatesPlace = isAnnotation && containsTag(clauses[clauseIndex - 1], 'place');
+    const annotatesPlace =
+      isAnnotation && !containsTag(clause, 'unknown', 'activity') && containsTag(clauses[clauseIndex - 1], 'place');
     return annotatesPlace ? moveToClause(label, clauseIndex - 1, previousLabel) : label;
   });
 }

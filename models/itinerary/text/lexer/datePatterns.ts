@@ -1,3 +1,5 @@
+import { addIsoDays } from '@/utils/dates';
+
 import { HAN_NUMBER, parseNumeral } from './numerals';
 import { createPattern, createTime, type Pattern } from './pattern';
 import { MONTH_NAME, NUMBER_END, RANGE_END, START, THROUGH } from './timeFragments';
@@ -6,6 +8,8 @@ import type { Meaning, TimeReference } from './types';
 const { raw } = String;
 
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+
+const SPREADSHEET_EPOCH = '1899-12-30';
 
 // Each of these has one capturing group.
 const MONTH = `(${MONTH_NAME})`;
@@ -42,6 +46,11 @@ export const DATE_PATTERNS: readonly Pattern[] = [
     raw`(?<!\d)(20\d\d)[-/.] ?(\d\d?)[-/.] ?(\d\d?)(?!\d)(?:T[\d:.]{5,12}Z?|[–~〜-](\d\d?)${RANGE_END})?`,
     ([, year, month, firstDay, lastDay]) => createDates(year, Number(month), firstDay, lastDay),
   ),
+  // A cell that holds 20270405, or a spreadsheet's serial number of a day from 2025 to 2036.
+  createPattern(raw`^(?:(20[23]\d)(\d\d)(\d\d)|4[6-9]\d{3})(?=$|[\t,;])`, ([text, ...parts]) => {
+    const [year, month, day] = parts[0] ? parts : addIsoDays(SPREADSHEET_EPOCH, Number(text)).split('-');
+    return createDates(year, Number(month), day);
+  }),
   // 2027年4月5日, 4월 3일~6일
   createPattern(
     raw`(?<!\d)(?:((?:20)?\d\d) ?[年년] ?)?(${HAN_NUMBER}) ?[月월] ?(${HAN_NUMBER})(?![\d天泊박晚])(?: ?[日号號일])?(?:${THROUGH}(${HAN_NUMBER})${RANGE_END}(?![点點時시])[日号號일]?)?`,

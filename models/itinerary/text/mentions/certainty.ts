@@ -16,7 +16,7 @@ function isConditional(name: Name): boolean {
   return (
     (followsCondition && !clause.openingTags.includes('closeParenthesis')) ||
     isPrecededBy(name, ['condition'], OPTION_TAGS) ||
-    (isLatin(lexeme) && isFollowedBy(name, ['condition'], ['activity', 'dayTrip']))
+    (isLatin(lexeme) && isFollowedBy(name, ['condition'], ['activity', 'dayTrip', 'filler']))
   );
 }
 

@@ -1,6 +1,6 @@
 import { getSeparationKm, hasKind, isAirport, isLocal, isTown, MAX_AIRPORT_DISTANCE_KM } from '../geography';
 import { isSameSentence } from '../lexer/splitClauses';
-import { containsTag, findTag, hasTag, isFollowedBy, isLatin, isPrecededBy } from '../lexer/tags';
+import { findTag, hasTag, isFollowedBy, isLatin, isPrecededBy } from '../lexer/tags';
 import type { Clause, Lexeme } from '../lexer/types';
 import { findAnnotatedLexeme, findContinuation, findReading, isAirportName } from './names';
 import type { Mention } from './types';
@@ -69,9 +69,10 @@ function namesPass(mention: Mention): boolean {
   return isFollowedBy(mention, ['pass'], ['passQualifier', 'place', 'dash', 'days', 'number', 'rail']);
 }
 
-/** "Kansai" is the airport only where the text is about flying. */
-function namesRegion({ lexeme, gateway, clause }: Mention): boolean {
-  return hasTag(lexeme, 'regionName') && isAirportName(lexeme) && !gateway && !containsTag(clause, 'flight', 'arrow');
+/** "Kansai" is the airport only where the text is about getting there or away. */
+function namesRegion({ lexeme, gateway, isOrigin, isDestination, clause }: Mention): boolean {
+  const isTravelled = gateway !== null || isOrigin || isDestination || clause.tags.has('flight');
+  return hasTag(lexeme, 'regionName') && isAirportName(lexeme) && !isTravelled;
 }
 
 /** "Nagano" in "Hakuba (Nagano)" or 長野 白馬. */

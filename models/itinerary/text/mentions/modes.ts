@@ -30,10 +30,10 @@ function findRideEnd(cue: Cue): Mention | undefined {
   return followsStay ? next : (previous ?? next);
 }
 
-/** In "to Kansai Airport for the flight" and "Hakata, evening flight", the flight leaves from the place. */
-function isFlightOrigin(mention: Mention, { previous, clause }: Cue): boolean {
-  const isInOtherClause = mention.clause !== clause && !clause.isParenthetical;
-  return mention === previous && (isAirportName(mention.lexeme) || isInOtherClause);
+/** In "to Kansai Airport for the flight" and "to Hakata and fly on Friday", the flight leaves from the place. */
+function isFlightOrigin(mention: Mention, cue: Cue): boolean {
+  const describesRide = cue.clause.isParenthetical || isPrecededBy(cue, ['place'], ['filler']);
+  return mention === cue.previous && (isAirportName(mention.lexeme) || !describesRide);
 }
 
 /** The mode in a table's own column applies to each ride of the row. "Train + bus" does not say which is the bus. */

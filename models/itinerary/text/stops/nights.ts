@@ -73,7 +73,7 @@ function inferNight({ day, visits, next }: Day, base: Visit): Night {
   if (!lastAway || (endsNearBase && (last.isDestination || last.overnight !== null))) return SAME_BASE;
 
   const isBaseBooked = day < (base.checkOutDay ?? 0);
-  const visitNearNext = next && findVisitNearNext(awayVisits, base, next);
+  const visitNearNext = next && !isAirport(next.candidate) && findVisitNearNext(awayVisits, base, next);
   if (visitNearNext && (!isBaseBooked || next.isOrigin)) return { visit: visitNearNext, isAssumed: false };
   if (isBaseBooked || (endsNearBase && !lastAway.isDestination)) return SAME_BASE;
   if (!next || !isNear(next, base) || isAirport(next.candidate)) return guessNight(lastAway, base, next);

@@ -3,7 +3,7 @@ import type { Candidate } from '@/models/content/search/types';
 
 import { findCityOf, findServedCity, hasKind, isAirport, isTown, MAX_AIRPORT_DISTANCE_KM } from '../geography';
 import type { Day, DraftStop, Visit } from './types';
-import { getKmBetween, isNear, SAME_OUTING_KM } from './visits';
+import { getKmBetween, isNear, repeatsBase, SAME_OUTING_KM } from './visits';
 
 /** Returns the city around a sight or a district, or else `candidate` itself. */
 function getSurroundingTown(candidate: Candidate): Candidate {
@@ -23,7 +23,9 @@ function findTownOfAirport(airport: Visit, next: Visit | undefined): Candidate |
 /** Returns the visit that says best where a night near `anchor` is spent. `localVisits` are those near `anchor`. */
 function findNamedBase(anchor: Visit, localVisits: readonly Visit[], { day, visits }: Day): Visit | undefined {
   const hotel = localVisits
-    .filter(({ overnight, candidate }) => overnight === 'here' && !hasKind(candidate, 'city'))
+    .filter(
+      ({ overnight, candidate }) => overnight === 'here' && !hasKind(candidate, 'city') && !hasKind(candidate, 'sight'),
+    )
     .at(-1);
   const districts = localVisits.filter(({ candidate }) => hasKind(candidate, 'district'));
   // From the airport, one rides to the hotel.
@@ -35,6 +37,7 @@ function findNamedBase(anchor: Visit, localVisits: readonly Visit[], { day, visi
     localVisits.filter(({ candidate, isDestination }) => isDestination && hasKind(candidate, 'resort')).at(-1) ??
     localVisits.find(({ candidate }) => isTown(candidate)) ??
     districts.find(({ isDestination, overnight }) => isDestination || overnight) ??
+    localVisits.find(({ overnight }) => overnight === 'here') ??
     visits.find((visit) => isTown(visit.candidate) && getKmBetween(visit, anchor) <= SAME_OUTING_KM)
   );
 }
@@ -62,5 +65,14 @@ export function createStay(anchor: Visit, day: Day): DraftStop {
   // The ride into town ends at its first place or at a station, and later rides are local.
   const ride = localVisits.find(({ candidate, mode }, index) => mode && (index === 0 || isTown(candidate)));
   const { nights, checkOutDay } = anchor;
-  return { ...base, role: 'stay', nights, checkOutDay, mode: ride?.mode ?? (base.isImplied ? null : base.mode) };
+  // "Days 2–4: Tokyo" keeps the hotel of day 1.
+  const { candidate } = repeatsBase(base, day.base) ? day.base! : base;
+  return {
+    ...base,
+    candidate,
+    role: 'stay',
+    nights,
+    checkOutDay,
+    mode: ride?.mode ?? (base.isImplied ? null : base.mode),
+  };
 }

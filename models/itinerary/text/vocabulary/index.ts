@@ -44,15 +44,16 @@ export const getHeaderTrie = createSteppedGetter(() =>
   buildTrie<Column>(VOCABULARIES.map(({ columnHeaders }) => columnHeaders)),
 );
 
-/** Returns the column of the first known phrase in `header`: "Cost (yen)" and "Estimated cost" are "Cost". */
+/** Returns the column of the last known phrase in `header`, outside parentheses: "Hotel cost (each)" is "Cost". */
 export function findColumn(header: string): Column | undefined {
-  const tokens = splitTokens(header);
+  const tokens = splitTokens(header.split(/[(（]/)[0]!);
   let column: Column | undefined;
-  for (let start = 0; start < tokens.length && !column; start++) {
+  let phraseEnd = 0;
+  for (let start = 0; start < tokens.length; start = Math.max(start + 1, phraseEnd)) {
     let node: PhraseNode<Column> | undefined = getHeaderTrie();
     for (let index = start; node && index < tokens.length; index++) {
       node = node.children.get(tokens[index]!.text);
-      column = node?.values[0] ?? column;
+      if (node?.values[0]) [column, phraseEnd] = [node.values[0], index + 1];
     }
   }
   return column;
