@@ -1,12 +1,11 @@
 import { buildIndexes } from '@/models/content/search/termIndex';
 import { createBackgroundTask } from '@/utils/backgroundTask';
 import { createLazyGetter } from '@/utils/lazy';
-import type { Task } from '@/utils/task';
 
 import { compilePatterns } from './lexer/splitLexemes';
 import { getHeaderTrie, getKeywordTrie } from './vocabulary';
 
-export function* buildParser(): Task<void> {
+export function* buildParser(): Generator<void, void> {
   yield* buildIndexes();
   yield* getKeywordTrie.prepare();
   yield* getHeaderTrie.prepare();

@@ -59,11 +59,13 @@ export const RELATIVE_DAY_PATTERNS: readonly Pattern[] = [
     tags: ['time', 'arrival'],
     references: [{ kind: 'next_day' }],
   })),
-  createPattern('初日|首日', () => createTime({ kind: 'day_number', dayNumber: 1 })),
+  createPattern('arrival day|初日|首日|抵[達达]日', () => createTime({ kind: 'day_number', dayNumber: 1 })),
   createPattern(raw`\b(?:(?:next|following) (?:day|morning)|day after)\b|[隔次翌][天日朝]|次の日|다음 ?날|이튿날`, () =>
     createTime({ kind: 'next_day' }),
   ),
-  createPattern(raw`\b(?:last|final) day\b|最[後后]一[天日]|最終日|마지막 ?날`, () => createTime({ kind: 'last_day' })),
+  createPattern(raw`\b(?:last|final|departure) day\b|最[後后]一[天日]|最終日|마지막 ?날`, () =>
+    createTime({ kind: 'last_day' }),
+  ),
 ];
 
 export const WEEKDAY_PATTERNS: readonly Pattern[] = [

@@ -24,19 +24,19 @@ function namesProduct(mention: Mention): boolean {
   // の and 的 are fillers: 熊本の馬刺し.
   if (!isFollowedBy(mention, ['unknown', 'nonPlace', 'productSuffix'], isLatin(lexeme) ? [] : ['filler'])) return false;
   const reading = findReading(lexeme);
-  if (isPrecededBy(mention, ['to']) || hasKind(reading, 'sight') || hasKind(reading, 'district')) return false;
+  if (isPrecededBy(mention, ['to']) || (reading && !isTown(reading))) return false;
 
+  const isCompound = isLatin(lexeme) || lexemes[index + 1]!.startIndex === lexeme.endIndex;
   const startsDay = (clauseIndex <= 1 && index === 0) || isPrecededBy(mention, ['time', 'arrow'], ['filler']);
   if (isFollowedBy(mention, ['productSuffix'])) {
     // At the start of a day, 高松 うどん, with its space, is a town and what one does there.
-    if (!startsDay || isLatin(lexeme) || lexemes[index + 1]!.startIndex === lexeme.endIndex) return true;
+    if (!startsDay || isCompound) return true;
   } else if (!startsDay) {
     if (isFollowedBy(mention, ['unknown']) && hasTag(lexemes[index + 2], 'productSuffix')) return true;
     if (isFollowedBy(mention, ['consumption'], ['filler', 'atSuffix', 'unknown', 'nonPlace'])) return true;
   }
-  return (
-    isPrecededBy(mention, ['consumption'], ['filler', 'at', 'atSuffix', 'unknown', 'place']) || isInMealList(mention)
-  );
+  const followsMeal = isPrecededBy(mention, ['consumption'], ['filler', 'at', 'atSuffix', 'unknown', 'place']);
+  return (followsMeal && (isCompound || isFollowedBy(mention, ['productSuffix']))) || isInMealList(mention);
 }
 
 function findHotelAddress(mention: Mention): Lexeme | undefined {

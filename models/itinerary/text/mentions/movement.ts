@@ -1,3 +1,4 @@
+import { isTown } from '../geography';
 import { findTag, isFollowedBy, isLatin, isPrecededBy, MODE_TAGS, NAME_EXTENSION_TAGS } from '../lexer/tags';
 import type { Tag } from '../lexer/types';
 import { getScript } from '../lexer/words';
@@ -6,6 +7,7 @@ import {
   findCaption,
   findContinuation,
   findNextClause,
+  findReading,
   isAirportName,
   isRemarkWith,
 } from './names';
@@ -22,7 +24,10 @@ const GATEWAYS = ['arrival', 'departure'] as const;
 
 /** "To Kyoto", "→ Kyoto", 京都へ. */
 export function isDestination(name: Name): boolean {
+  // "Nagoya - Takayama" is a ride, and "Nara - Todai-ji" is not.
+  const reading = findReading(name.lexeme);
   return (
+    (isPrecededBy(name, ['dash']) && !!reading && isTown(reading)) ||
     name.clause.cell.column === 'destination' ||
     isPrecededBy(name, ['to', 'arrow'], [...TRAVEL_TAGS, 'at']) ||
     isFollowedBy(name, ['toSuffix'], NAME_EXTENSION_TAGS)

@@ -44,6 +44,9 @@ function getFame(target: Target, text: string): Fame {
   return (isPlace(target) ? isBase(target) : prominence >= HUB_PROMINENCE) ? 'base' : 'sight';
 }
 
+/** "Hotel Okura" need not be at Okura. */
+const isInHotelName = (mention: Mention) => isPrecededBy(mention, ['lodging']) || isFollowedBy(mention, ['lodging']);
+
 function isStated(mention: Mention): boolean {
   const { isOrigin, isDestination, isDayTrip, isEnRoute, overnight, gateway } = mention;
   if (isOrigin || isDestination || isDayTrip || isEnRoute || gateway !== null) return true;
@@ -99,8 +102,7 @@ function isRemarkedOn(mention: Mention): boolean {
 function getEvidence(mention: Mention, fame: Fame, isFirstOfDay: boolean): Evidence {
   const { clause, clauses, lexeme } = mention;
   if (isModifier(mention, fame)) return getModifierEvidence(mention, fame, isFirstOfDay);
-  // "Hotel Okura" is not at Okura.
-  if (fame !== 'base' && isPrecededBy(mention, ['lodging'])) return 'embedded';
+  if (isInHotelName(mention) && (fame === 'sight' || fame === 'localStation')) return 'located';
   if (isStated(mention)) return 'stated';
   if (isFirstOfDay) return 'headline';
   if (isRemarkedOn(mention)) return 'modifier';
@@ -114,7 +116,7 @@ function getEvidence(mention: Mention, fame: Fame, isFirstOfDay: boolean): Evide
 /** Returns how far `target` may be from the names around `mention` and still be what it means. */
 export function getMaxDistanceKm(mention: Mention, target: Target, isFirstOfDay: boolean): number {
   const { lexeme, nights, overnight } = mention;
-  if (nights !== null && overnight === 'here') return Infinity;
+  if (nights !== null && overnight === 'here' && !isInHotelName(mention)) return Infinity;
   const fame = getFame(target, lexeme.text);
   const evidence = getEvidence(mention, fame, isFirstOfDay);
 

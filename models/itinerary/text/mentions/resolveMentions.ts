@@ -2,7 +2,7 @@ import { isPlace } from '@/models/content/search/places';
 import { chooseCandidates } from '@/models/content/search/resolveNames';
 import type { Candidate } from '@/models/content/search/types';
 
-import { getSeparationKm, isAirport, isMajor, isTown } from '../geography';
+import { getSeparationKm, isAirport, isMajor, isTown, isWellKnown } from '../geography';
 import { hasTag, isFollowedBy } from '../lexer/tags';
 import { getMaxDistanceKm } from './plausibility';
 import type { Mention, ResolvedMention } from './types';
@@ -38,20 +38,23 @@ function listReadings(mention: Mention, isHeadline: boolean): Reading[] {
   return stations.length > 0 ? stations : readings;
 }
 
+/** Lists the readings that can confirm the one at `index`. */
 function listNeighbours(readings: readonly Reading[], index: number): Reading[] {
   const { mention, candidate, maxDistanceKm } = readings[index]!;
   // In "quieter than Osaka's Kaiyukan", the two names must not confirm each other.
-  const getMinDistanceKm = (other: Reading) =>
-    other.mention.clause === mention.clause ? MIN_STATED_DISTANCE_KM : MIN_CONFIRMING_DISTANCE_KM;
-  // A town that is named in passing before the day of its visit is not visited yet.
-  const mayLookAhead =
-    maxDistanceKm >= MIN_STATED_DISTANCE_KM || !(isTown(candidate) || hasTag(mention.lexeme, 'commonName'));
-  const laterReadings = readings
-    .slice(index + 1, index + NEIGHBOUR_COUNT + 1)
-    .filter((other) => mayLookAhead || other.mention.clause.line === mention.clause.line);
-  return [...readings.slice(Math.max(index - NEIGHBOUR_COUNT, 0), index), ...laterReadings].filter(
-    (other) => other.candidate.target !== candidate.target && other.maxDistanceKm >= getMinDistanceKm(other),
-  );
+  const canConfirm = (other: Reading) =>
+    other.candidate.target !== candidate.target &&
+    other.maxDistanceKm >=
+      (other.mention.clause === mention.clause ? MIN_STATED_DISTANCE_KM : MIN_CONFIRMING_DISTANCE_KM);
+  const earlierReadings = readings.slice(Math.max(index - NEIGHBOUR_COUNT, 0), index).filter(canConfirm);
+  const laterReadings = readings.slice(index + 1, index + NEIGHBOUR_COUNT + 1).filter(canConfirm);
+
+  // A later line confirms nothing that is named in passing, and no local station whose own line says where it is.
+  const isInLine = (other: Reading) => other.mention.clause.line === mention.clause.line;
+  const isInPassing =
+    maxDistanceKm < MIN_STATED_DISTANCE_KM && (isTown(candidate) || hasTag(mention.lexeme, 'commonName'));
+  const isLocatedByLine = !isWellKnown(candidate) && earlierReadings.some(isInLine);
+  return [...earlierReadings, ...(isInPassing || isLocatedByLine ? laterReadings.filter(isInLine) : laterReadings)];
 }
 
 /** "Hokkaido" only introduces the places in it, unless it is all that a line says of where the traveller goes. */

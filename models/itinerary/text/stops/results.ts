@@ -2,7 +2,7 @@ import { createChoice, isPlace } from '@/models/content/search/places';
 import type { Candidate, PlaceChoice } from '@/models/content/search/types';
 
 import type { ScheduledMention } from '../days/types';
-import { getSeparationKm, isAirport, isLocal, isMajor } from '../geography';
+import { getSeparationKm, isAirport, isLocal, isMajor, isWellKnown } from '../geography';
 import type { Mention } from '../mentions/types';
 import type { Doubt, Omission, ParsedStop, SourceText, StatedMode } from '../types';
 import type { DraftStop } from './types';
@@ -40,7 +40,7 @@ function findDoubt(stop: DraftStop): Doubt | null {
   const others = lexeme.candidates!.filter((other) => !isLocal(other, candidate));
   if (candidate.quality === 'approximate') return { kind: 'misspelled', alternatives: listChoices(others) };
   const rivals = others.filter(({ cost }) => cost - candidate.cost <= MAX_RIVAL_COST_DIFFERENCE);
-  if (stop.isIsolated && !isMajor(candidate) && rivals.length > 0)
+  if (stop.isIsolated && !isMajor(candidate) && (rivals.length > 0 || !isWellKnown(candidate)))
     return { kind: 'namesake', alternatives: listChoices(rivals) };
   if (stop.certainty === 'tentative') return { kind: 'tentative' };
   if (stop.isRoleAssumed) return { kind: 'role_assumed' };

@@ -1,3 +1,4 @@
+import { isPlace } from '@/models/content/search/places';
 import type { Candidate } from '@/models/content/search/types';
 
 import { findCityOf, getSeparationKm, isLocal, isTown } from '../geography';
@@ -11,8 +12,11 @@ export const isNear = (first: Visit, second: Visit | undefined) =>
 
 export const getKmBetween = (first: Visit, second: Visit) => getSeparationKm(first.candidate, second.candidate);
 
-/** A town and its main station are one stop. */
-const getStopKey = (candidate: Candidate) => (isTown(candidate) ? candidate.station : candidate.target);
+/** A town and its main station are one stop, unless the town lies beyond the network. */
+function getStopKey(candidate: Candidate) {
+  const { target, station } = candidate;
+  return isTown(candidate) && !(isPlace(target) && target.onward) ? station : target;
+}
 
 /** Says whether `visit` only names `base` again, or its city. */
 export function repeatsBase({ candidate }: Visit, base: Visit | undefined): boolean {

@@ -43,6 +43,7 @@ export const japanese: Vocabulary = {
     abroad: 'ソウル, シンガポール, バンコク',
     dayTripPrefix: 'どこかで, 帰りに',
     copula: 'は, が',
+    to: '乗り換えて, 乗り継いで',
   },
   columnHeaders: {
     day: '日程, 日目, 曜日',
