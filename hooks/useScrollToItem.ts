@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FlatList } from 'react-native-gesture-handler';
 
 interface ScrollTarget {
@@ -11,6 +11,9 @@ interface ScrollTarget {
 const ATTEMPT_INTERVAL_MS = 100;
 const MAX_ATTEMPT_COUNT = 50;
 
+/** The first scroll can stop short, because the items after the target are not rendered yet. */
+const REQUIRED_SUCCESS_COUNT = 2;
+
 /** Returns list props, and a function that scrolls to an item, if there is one of that key, once the screen has focus. */
 export function useScrollToItem<Item>(items: readonly Item[], getKey: (item: Item) => string) {
   const [target, scrollToItem] = useState<ScrollTarget | null>(null);
@@ -19,27 +22,27 @@ export function useScrollToItem<Item>(items: readonly Item[], getKey: (item: Ite
   const hasScrollFailedRef = useRef(false);
   const isFocused = useIsFocused();
 
-  const attemptScroll = useEffectEvent(({ key, viewPosition }: ScrollTarget): boolean => {
-    const index = items.findIndex((item) => getKey(item) === key);
-    hasScrollFailedRef.current = false;
-    if (index !== -1) listRef.current?.scrollToIndex({ index, viewPosition, animated: false });
-    return !hasScrollFailedRef.current;
-  });
+  const index = target ? items.findIndex((item) => getKey(item) === target.key) : -1;
 
   useEffect(() => {
     if (!target || !isFocused || target === reachedTargetRef.current) return;
+    if (index === -1) {
+      reachedTargetRef.current = target;
+      return;
+    }
     let attemptCount = 0;
     let successCount = 0;
     const timer = setInterval(() => {
       attemptCount += 1;
-      if (attemptScroll(target)) successCount += 1;
-      // The first success can stop short, because the items after the target are not rendered yet.
-      if (successCount < 2 && attemptCount < MAX_ATTEMPT_COUNT) return;
+      hasScrollFailedRef.current = false;
+      listRef.current?.scrollToIndex({ index, viewPosition: target.viewPosition, animated: false });
+      if (!hasScrollFailedRef.current) successCount += 1;
+      if (successCount < REQUIRED_SUCCESS_COUNT && attemptCount < MAX_ATTEMPT_COUNT) return;
       reachedTargetRef.current = target;
       clearInterval(timer);
     }, ATTEMPT_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [target, isFocused]);
+  }, [target, index, isFocused]);
 
   /** The item has not been measured yet. Scrolling towards it makes the list render more items. */
   function onScrollToIndexFailed() {

@@ -13,6 +13,7 @@ import { TextField } from '@/components/ui/TextField';
 import { OWN_FARE_MODES, type OwnFareMode } from '@/constants/tripOptions';
 
 import type { LegFormControl } from './legFormValues';
+import { formatOwnFareMode } from './legText';
 
 interface LegTextFieldProps extends FieldProps, InputProps {
   control: LegFormControl;
@@ -38,7 +39,7 @@ function LegTextField({ control, name, ...props }: LegTextFieldProps) {
 const MODE_OPTIONS = [...OWN_FARE_MODES, null];
 
 function formatMode(mode: OwnFareMode | null): string {
-  return mode === null ? t`Other` : { flight: t`Flight`, bus: t`Bus`, ferry: t`Ferry`, car: t`Car` }[mode];
+  return mode === null ? t`Other` : formatOwnFareMode(mode);
 }
 
 interface OwnFareFieldsProps {

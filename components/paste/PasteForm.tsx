@@ -15,7 +15,7 @@ import { MAX_LEGS_PER_TRIP } from '@/constants/limits';
 import { useEngine } from '@/hooks/useEngine';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
-import type { DateOrder, ParsedItinerary, ParseResult, StartDate } from '@/models/itinerary/text/types';
+import type { DateOrder, ParsedItinerary, StartDate } from '@/models/itinerary/text/types';
 import { formatDate } from '@/utils/dates';
 
 interface PasteFormProps {
@@ -24,6 +24,7 @@ interface PasteFormProps {
   onParse: (parsed: ParsedItinerary) => void;
 }
 
+type Failure = 'nothing_pasted' | 'no_places' | 'too_long' | 'too_many_legs';
 type AmbiguousDate = StartDate & { kind: 'ambiguous' };
 
 interface DateQuestionProps {
@@ -49,42 +50,48 @@ function DateQuestion({ date: { text, dates }, onAnswer, onClose }: DateQuestion
   );
 }
 
-function describeFailure(result: Exclude<ParseResult, ParsedItinerary>): string {
-  if (result.kind === 'no_places') {
-    return t`We found no places in Japan in this text. Name the cities or sights, such as “Tokyo 3 nights, Kyoto 2”.`;
+function describeFailure(failure: Failure, maxLength: number): string {
+  switch (failure) {
+    case 'nothing_pasted':
+      return t`Nothing was pasted. Copy your itinerary first, or press and hold the box above and choose Paste.`;
+    case 'no_places':
+      return t`We found no places in Japan in this text. Name the cities or sights, such as “Tokyo 3 nights, Kyoto 2”.`;
+    case 'too_long':
+      return plural(maxLength, {
+        other: 'This text has over # characters. Paste only the part with your days and places.',
+      });
+    case 'too_many_legs':
+      return t`This is more than the ${MAX_LEGS_PER_TRIP} legs that a trip can have. Paste it in parts.`;
   }
-  const { maxLength } = result;
-  return plural(maxLength, {
-    other: 'This text has over # characters. Paste only the part with your days and places.',
-  });
 }
 
 export function PasteForm({ text, onChangeText, onParse }: PasteFormProps) {
   const engine = useEngine();
   const today = useToday();
   const { readClipboardText } = useServices();
-  const [error, setError] = useState<string | null>(null);
+  const [failure, setFailure] = useState<Failure | null>(null);
   const [ambiguousDate, setAmbiguousDate] = useState<AmbiguousDate | null>(null);
 
-  useEffect(() => engine.prepareStationSearch(), [engine]);
+  useEffect(() => engine.prepareItineraryParser(), [engine]);
 
   function changeText(newText: string) {
-    setError(null);
+    setFailure(null);
     onChangeText(newText);
   }
 
   async function pasteText() {
     const copiedText = await readClipboardText().catch(() => '');
-    if (copiedText.trim() !== '') changeText(copiedText);
-    else setError(t`Nothing was pasted. Copy your itinerary first, or press and hold the box above and choose Paste.`);
+    if (copiedText.trim() === '') setFailure('nothing_pasted');
+    else if (copiedText.length > engine.MAX_PASTED_TEXT_LENGTH) setFailure('too_long');
+    else changeText(copiedText);
   }
 
   function parseText(dateOrder?: DateOrder) {
     const result = engine.parseItinerary(text, { today, dateOrder });
     if (result.kind !== 'parsed') {
-      setError(describeFailure(result));
+      setFailure(result.kind);
     } else if (engine.listHops(engine.groupPastedStops(result.stops).stays, today).length > MAX_LEGS_PER_TRIP) {
-      setError(t`This is more than the ${MAX_LEGS_PER_TRIP} legs that a trip can have. Paste it in parts.`);
+      setFailure('too_many_legs');
     } else if (result.startDate.kind === 'ambiguous') {
       setAmbiguousDate(result.startDate);
     } else {
@@ -95,7 +102,7 @@ export function PasteForm({ text, onChangeText, onParse }: PasteFormProps) {
   const hasText = text.trim() !== '';
   const footer = (
     <>
-      {error !== null && <Notice tone="negative" message={error} />}
+      {failure && <Notice tone="negative" message={describeFailure(failure, engine.MAX_PASTED_TEXT_LENGTH)} />}
       {hasText ? (
         <Button label={t`Read my itinerary`} onPress={() => parseText()} />
       ) : (

@@ -7,7 +7,7 @@ export { groupPastedStops } from './pastedStays';
 export { readItinerary } from './readItinerary';
 export { createPlaceStop, createStop, findStopRecord, isTown } from './stops';
 export { searchSuggestions } from './suggestions/searchSuggestions';
-export { parseItinerary } from './text';
+export { MAX_PASTED_TEXT_LENGTH, parseItinerary, prepareItineraryParser } from './text';
 export { isLocalLeg, listTripDays } from './tripDays';
 export { buildLegsEdit, buildSuggestionEdit, findCheapestPassWindow, listAffectedLegs } from './tripEdit';
 export { outlineTrip } from './tripOutline';

@@ -1,6 +1,6 @@
-import { editItinerary, groupPastedStops, buildItinerary, isSameStationWalk } from '@/models/itinerary';
+import { editItinerary, groupPastedStops, buildItinerary } from '@/models/itinerary';
 import { findOverloadedDays } from '@/models/itinerary/overloadedDays';
-import { assessTrip } from '@/models/trips';
+import { assessTrip, isSameStationWalk } from '@/models/trips';
 import {
   buildStop,
   formatLegs,
