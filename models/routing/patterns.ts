@@ -27,7 +27,7 @@ export interface Pattern extends Pick<ServiceDefinition, 'service' | 'operation'
   forwardSections: readonly Section[];
   /** `backwardSections[i]` is `forwardSections[i]` in the opposite direction. */
   backwardSections: readonly Section[];
-  /** Departures a day, by section index. */
+  /** Departures a day, by section index. Empty unless the service has sparse parts. */
   runsPerDay: readonly number[];
   /** The running time and the distance from the start of the pattern, by offset. */
   elapsedSeconds: readonly number[];
@@ -43,8 +43,9 @@ export interface Pattern extends Pick<ServiceDefinition, 'service' | 'operation'
 const MODES_WITH_LISTED_SERVICES_ONLY: readonly LineMode[] = ['shinkansen', 'mini_shinkansen', 'ferry'];
 
 function listRunsPerDay({ service, operation }: ServiceDefinition, stationIds: readonly string[]): number[] {
+  if (!operation.sparseParts) return [];
   const runsPerDay = new Array<number>(stationIds.length - 1).fill(service.runsPerDay);
-  for (const part of operation.sparseParts ?? []) {
+  for (const part of operation.sparseParts) {
     const offsets = part.stationIds.map((stationId) => stationIds.indexOf(stationId));
     runsPerDay.fill(part.runsPerDay, Math.min(...offsets), Math.max(...offsets));
   }
@@ -149,7 +150,7 @@ export function isRestrictedRide({ record, link }: Pattern, fromStationId: strin
 }
 
 /** Returns the departures a day on the least frequent part between two offsets. */
-export function getRunsPerDay({ service, operation, runsPerDay }: Pattern, fromOffset: number, toOffset: number) {
-  if (!operation.sparseParts) return service.runsPerDay;
+export function getRunsPerDay({ service, runsPerDay }: Pattern, fromOffset: number, toOffset: number) {
+  if (runsPerDay.length === 0) return service.runsPerDay;
   return Math.min(...runsPerDay.slice(Math.min(fromOffset, toOffset), Math.max(fromOffset, toOffset)));
 }

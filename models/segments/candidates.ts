@@ -7,7 +7,7 @@ import type { Route, Service } from '@/models/routing/types';
 import { searchRoutes } from './routeSearches';
 import type { RouteRequest } from './types';
 
-const candidateCache = new QuickLRU<string, Route[]>({ maxSize: 100 });
+const candidateCache = new QuickLRU<string, Route[]>({ maxSize: 50 });
 
 function searchWithCache(request: RouteRequest, closedServices: readonly Service[]): Route[] {
   const { operatorIds, trainIds, excludesExpress, mode } = request;
