@@ -1,11 +1,7 @@
-import { useMemo } from 'react';
-
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import type { Leg, Trip } from '@/models/trips/records';
 
-import { useAdviceTerms } from './useAdviceTerms';
-import { useEngine } from './useEngine';
-import { useLegs } from './useLegs';
+import { useStoredPlanGetter } from './usePlanInUse';
 import { useTripAdvice } from './useTripAdvice';
 
 export interface FollowedPlan {
@@ -19,13 +15,10 @@ export interface FollowedPlan {
  * the search ends, since a traveller might buy what a first answer says.
  */
 export function useFollowedPlan(trip: Trip): FollowedPlan | null {
-  const { evaluatePlan } = useEngine();
-  const legs = useLegs(trip.id);
-  const terms = useAdviceTerms(trip);
   const { advice, isSearching } = useTripAdvice(trip);
-  const storedPlan = useMemo(() => evaluatePlan(legs, terms.purchases, terms), [evaluatePlan, legs, terms]);
+  const getStoredPlan = useStoredPlanGetter(trip);
 
-  if (trip.isPlanInUse) return { plan: storedPlan, source: 'in_use' };
+  if (trip.isPlanInUse) return { plan: getStoredPlan(), source: 'in_use' };
   if (isSearching) return null;
-  return advice ? { plan: advice.followed, source: 'recommended' } : { plan: storedPlan, source: 'bought_only' };
+  return advice ? { plan: advice.followed, source: 'recommended' } : { plan: getStoredPlan(), source: 'bought_only' };
 }

@@ -1,16 +1,13 @@
 import { t } from '@lingui/core/macro';
 
 import type { Preference } from '@/constants/tripOptions';
-import type { EditResult } from '@/models/store/types';
-import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
+import type { EvaluatedPlan, ValidPurchase } from '@/models/trips/evaluation/types';
 import type { Leg, Purchase } from '@/models/trips/records';
 import type { Fix } from '@/models/trips/verdict/types';
 import type { IsoDate } from '@/utils/dates';
 
-import { describeRefusal } from './refusalText';
 import { useEngine } from './useEngine';
 import { useReportEdit } from './useReportEdit';
-import { useShowToast } from './useShowToast';
 import { useTripActions } from './useTripActions';
 
 /** Returns the edits of a trip's plan and verdict. Those that a second tap cannot revert offer Undo. */
@@ -18,11 +15,6 @@ export function usePlanActions(tripId: string) {
   const engine = useEngine();
   const { editTrip, updateTrip } = useTripActions();
   const reportEdit = useReportEdit();
-  const showToast = useShowToast();
-
-  function reportRefusal(result: EditResult) {
-    if (result.kind === 'refused') showToast(describeRefusal(result));
-  }
 
   return {
     adoptPlan(plan: EvaluatedPlan<Leg>) {
@@ -45,12 +37,12 @@ export function usePlanActions(tripId: string) {
       const result = editTrip(tripId, ({ legs }) => engine.applyFix(legs, fix));
       reportEdit(result, t`Trip changed`);
     },
-    setBought(purchase: Purchase, isBought: boolean) {
-      const result = editTrip(tripId, ({ trip }) => engine.setBought(trip, purchase, isBought));
+    setBought(purchase: ValidPurchase, isBought: boolean) {
+      const result = editTrip(tripId, ({ trip }) => engine.tickPurchase(trip, purchase, isBought));
       reportEdit(result, isBought ? t`Marked as bought` : t`No longer marked as bought`);
     },
     setPreference(preference: Preference) {
-      reportRefusal(updateTrip(tripId, { preference }));
+      reportEdit(updateTrip(tripId, { preference }), null);
     },
   };
 }

@@ -12,10 +12,16 @@ const evaluateStoredPlan = weakMapMemoize((engine: Engine, legs: readonly Leg[],
   engine.evaluatePlan(legs, terms.purchases, terms),
 );
 
-/** Returns the plan that the trip stores, which needs no search, or null while none is in use. */
-export function usePlanInUse(trip: Trip): EvaluatedPlan<Leg> | null {
+/** Returns a function that evaluates the purchases and routes that the trip stores, which needs no search. */
+export function useStoredPlanGetter(trip: Trip): () => EvaluatedPlan<Leg> {
   const engine = useEngine();
   const legs = useLegs(trip.id);
   const terms = useAdviceTerms(trip);
-  return trip.isPlanInUse ? evaluateStoredPlan(engine, legs, terms) : null;
+  return () => evaluateStoredPlan(engine, legs, terms);
+}
+
+/** Returns the plan that the trip stores, or null while none is in use. */
+export function usePlanInUse(trip: Trip): EvaluatedPlan<Leg> | null {
+  const getStoredPlan = useStoredPlanGetter(trip);
+  return trip.isPlanInUse ? getStoredPlan() : null;
 }

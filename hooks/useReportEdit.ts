@@ -6,16 +6,17 @@ import type { EditResult, UndoableResult } from '@/models/store/types';
 import { describeRefusal } from './refusalText';
 import { useShowToast } from './useShowToast';
 
-/** Returns a function that confirms an edit with `message` and Undo, or says why it was refused. */
+/** Returns a function that confirms an edit with `message` and Undo, or says why it was refused. A null `message` confirms nothing. */
 export function useReportEdit() {
   const showToast = useShowToast();
   return useCallback(
-    (result: UndoableResult, message: string) => {
+    (result: UndoableResult, message: string | null) => {
       function reportRefusal(editResult: EditResult) {
         if (editResult.kind === 'refused') showToast(describeRefusal(editResult));
       }
 
-      if (result.kind === 'done') showToast(message, { label: t`Undo`, onPress: () => reportRefusal(result.undo()) });
+      if (result.kind === 'done' && message)
+        showToast(message, { label: t`Undo`, onPress: () => reportRefusal(result.undo()) });
       else reportRefusal(result);
     },
     [showToast],

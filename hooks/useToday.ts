@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { type IsoDate, toJapanDate } from '@/utils/dates';
+import { type IsoDate, toJapanDate, toJapanTime } from '@/utils/dates';
 
 import { useServices } from './useServices';
 
@@ -21,4 +21,10 @@ function subscribeToClock(listener: () => void): () => void {
 export function useToday(): IsoDate {
   const { getNow } = useServices();
   return useSyncExternalStore(subscribeToClock, () => toJapanDate(getNow()));
+}
+
+/** Returns the time in Japan as `HH:MM`, and renders again when it changes. */
+export function useJapanTime(): string {
+  const { getNow } = useServices();
+  return useSyncExternalStore(subscribeToClock, () => toJapanTime(getNow()));
 }

@@ -24,10 +24,41 @@ export function toJapanDate(instant: Date): IsoDate {
   return new Date(instant.getTime() + JAPAN_UTC_OFFSET_MS).toISOString().slice(0, 10);
 }
 
+/** Returns the time of `instant` in Japan, as `HH:MM`. */
+export function toJapanTime(instant: Date): string {
+  return new Date(instant.getTime() + JAPAN_UTC_OFFSET_MS).toISOString().slice(11, 16);
+}
+
+/** Returns the instant at which it is `time`, as `HH:MM`, on `date` in Japan. */
+export function getJapanInstant(date: IsoDate, time: string): Date {
+  return new Date(Date.parse(`${date}T${time}:00Z`) - JAPAN_UTC_OFFSET_MS);
+}
+
+/** Converts a date and time in Japan to those in the device's time zone. */
+export function convertJapanTime(date: IsoDate, time: string): { date: IsoDate; time: string } {
+  const instant = getJapanInstant(date, time);
+  return { date: toIsoDate(instant), time: format(instant, 'HH:mm') };
+}
+
+/** Returns `laterTime - earlierTime` in minutes, for two `HH:MM` times of one day. */
+export function countMinutesBetween(earlierTime: string, laterTime: string): number {
+  const getMinuteOfDay = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  return getMinuteOfDay(laterTime) - getMinuteOfDay(earlierTime);
+}
+
 // A date-only ISO string is parsed as UTC, so the arithmetic below does not depend on the device's time zone.
 
 export function addIsoDays(date: IsoDate, dayCount: number): IsoDate {
   return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+}
+
+/** Returns the same day `monthCount` months before or, where that month lacks it, the 1st of the month after. */
+export function subtractIsoMonths(date: IsoDate, monthCount: number): IsoDate {
+  const instant = new Date(date);
+  const year = instant.getUTCFullYear();
+  const monthIndex = instant.getUTCMonth() - monthCount;
+  const timeMs = Math.min(Date.UTC(year, monthIndex, instant.getUTCDate()), Date.UTC(year, monthIndex + 1, 1));
+  return new Date(timeMs).toISOString().slice(0, 10);
 }
 
 /** Returns `laterDate - earlierDate` in days: 0 for equal dates, negative if they are reversed. */

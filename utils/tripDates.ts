@@ -60,6 +60,11 @@ function getLatestDate(earliestDate: IsoDate, legs: DatedLegs): IsoDate {
   return legs.reduce((latestDate, { date }) => (date > latestDate ? date : latestDate), earliestDate);
 }
 
+/** Returns the days from the trip's start, or an earlier leg, to its last leg. `legs` are in date order. */
+export function getTravelDates({ startDate }: Pick<TripSchedule, 'startDate'>, legs: DatedLegs): DateRange {
+  return getDateSpan([startDate, legs[0]?.date ?? startDate, legs.at(-1)?.date ?? startDate])!;
+}
+
 /** Returns 1 for the trip's start date, and 0 or less for a date before it. */
 export function getDayNumber({ startDate }: Pick<TripSchedule, 'startDate'>, date: IsoDate): number {
   return countDaysBetween(startDate, date) + 1;

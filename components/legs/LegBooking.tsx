@@ -9,20 +9,21 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import type { LegDraft } from '@/models/trips/records';
 
+import { formatLegBooking } from './legText';
+
 const MAX_NOTE_LINE_COUNT = 3;
 
 /** What the traveller has entered for a leg: its time, car, seat and note, and whether it is ridden. */
-export function LegBooking({ leg: { departureTime, carNumber, seatNumber, note, isRidden } }: { leg: LegDraft }) {
-  const booking = [departureTime, carNumber && t`Car ${carNumber}`, seatNumber && t`Seat ${seatNumber}`].filter(
-    Boolean,
-  );
+export function LegBooking({ leg }: { leg: LegDraft }) {
+  const booking = formatLegBooking(leg);
+  const { note, isRidden } = leg;
   return (
     <>
       {isRidden && <Badge icon={Check} label={t`Ridden`} />}
-      {booking.length > 0 && (
+      {booking !== '' && (
         <Row>
           <Icon glyph={Clock} size={16} />
-          <AppText variant="bodyStrong">{booking.join(' · ')}</AppText>
+          <AppText variant="bodyStrong">{booking}</AppText>
         </Row>
       )}
       {note ? (

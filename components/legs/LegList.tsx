@@ -145,7 +145,7 @@ export function LegList(props: LegListProps) {
   return (
     <>
       <DraggableLegs {...props} actions={actions} onOpenMenu={setMenuLeg} />
-      {menuLeg && <LegMenu leg={menuLeg} actions={actions} onClose={() => setMenuLeg(null)} />}
+      <LegMenu trip={props.trip} leg={menuLeg} actions={actions} onClose={() => setMenuLeg(null)} />
     </>
   );
 }

@@ -5,6 +5,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 
+import { BookingNotes } from '@/components/checklist/BookingNotes';
 import { LineStrip } from '@/components/segments/LineStrip';
 import { SegmentChips } from '@/components/segments/SegmentChips';
 import { LineSwatch } from '@/components/stations/LineSwatch';
@@ -18,7 +19,7 @@ import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
 import { useTheme } from '@/hooks/useTheme';
 import type { EvaluatedLeg, EvaluatedRouteLeg } from '@/models/trips/evaluation/types';
-import type { LegDraft } from '@/models/trips/records';
+import type { Leg, LegDraft } from '@/models/trips/records';
 
 import { LegBooking } from './LegBooking';
 import { LegFare } from './LegFare';
@@ -28,7 +29,7 @@ import { formatLegName, getLegEnds, type LegEnd } from './legText';
 
 export interface LegSummaryProps {
   /** The leg in the plan in use or, without one, on the verdict's national pass. */
-  evaluatedLeg: EvaluatedLeg;
+  evaluatedLeg: EvaluatedLeg<Leg>;
   /** The same leg on single fares, and in the best plan once that is found. Absent while a plan is in use. */
   singleFareLeg?: EvaluatedLeg;
   bestLeg?: EvaluatedLeg;
@@ -96,6 +97,7 @@ function LegDetails({ evaluatedLeg, singleFareLeg, bestLeg }: LegSummaryProps) {
       {evaluatedLeg.kind === 'route' && evaluatedLeg.segment.closure && (
         <Notice tone="caution" message={formatClosure(evaluatedLeg.segment.closure)} />
       )}
+      <BookingNotes leg={evaluatedLeg.leg} />
       <LegNotes evaluatedLeg={evaluatedLeg} chips={chips} bestLeg={bestLeg} />
     </>
   );

@@ -41,3 +41,10 @@ export function formatTripDay(trip: Pick<Trip, 'startDate'>, date: IsoDate): str
 export function formatOwnFareMode(mode: OwnFareMode): string {
   return { flight: t`Flight`, bus: t`Bus`, ferry: t`Ferry`, car: t`Car` }[mode];
 }
+
+/** Formats the traveller's own booking: "14:03 · Car 7 · Seat 12A". Returns '' for a leg without one. */
+export function formatLegBooking({ departureTime, carNumber, seatNumber }: LegDraft): string {
+  return [departureTime, carNumber && t`Car ${carNumber}`, seatNumber && t`Seat ${seatNumber}`]
+    .filter(Boolean)
+    .join(' · ');
+}

@@ -1,4 +1,4 @@
-import { type ComponentType, createElement, Suspense } from 'react';
+import { type ComponentType, createElement, type ReactNode, Suspense } from 'react';
 
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useHasBeenFocused } from '@/hooks/useHasBeenFocused';
@@ -10,7 +10,10 @@ import { createLazyModule } from '@/utils/lazyModule';
  * Returns a screen whose code loads on demand. Unlike `React.lazy`, it renders without suspending once `preload` has
  * resolved, so a preloaded screen opens in the same frame as the tap.
  */
-export function createLazyScreen<Props extends object>(importScreen: () => Promise<ComponentType<Props>>) {
+export function createLazyScreen<Props extends object>(
+  importScreen: () => Promise<ComponentType<Props>>,
+  fallback: ReactNode = <LoadingState />,
+) {
   const screenModule = createLazyModule(importScreen);
 
   function LoadedScreen(props: Props) {
@@ -22,7 +25,7 @@ export function createLazyScreen<Props extends object>(importScreen: () => Promi
     // A phone's tab bar mounts every tab at launch.
     if (!useHasBeenFocused()) return null;
     return (
-      <Suspense fallback={<LoadingState />}>
+      <Suspense fallback={fallback}>
         <LoadedScreen {...props} />
       </Suspense>
     );

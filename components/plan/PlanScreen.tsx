@@ -3,8 +3,10 @@ import { useRouter } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ChecklistLinkRow } from '@/components/checklist/ChecklistLinkRow';
 import { MissingTripScreen } from '@/components/navigation/MissingScreen';
 import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -37,6 +39,9 @@ function PlanDetails({ trip, state }: { trip: Trip; state: AdviceState<Leg> }) {
       <PlanOfferNotice trip={trip} advice={advice} />
       <Section title={t`What to buy`}>
         <ShoppingList trip={trip} plan={advice.followed} isFollowed />
+        <ListCard>
+          <ChecklistLinkRow trip={trip} />
+        </ListCard>
         <ChangedRoutes plan={advice.followed} />
       </Section>
       <PreferenceField trip={trip} advice={advice} />

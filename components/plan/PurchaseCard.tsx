@@ -87,7 +87,7 @@ export function PurchaseCard({ purchase, ...props }: PurchaseCardProps) {
         <SwitchRow
           label={t`I've bought this`}
           value={stored.isBought}
-          onChange={(isBought) => setBought(stored, isBought)}
+          onChange={(isBought) => setBought(purchase, isBought)}
         />
       )}
     </ListCard>

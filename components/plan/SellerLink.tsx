@@ -1,13 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { WebsiteButton } from '@/components/ui/WebsiteButton';
 import { BuyPassLink } from '@/components/verdict/BuyPassLink';
 import { formatNationalPassName, formatOutcome } from '@/components/verdict/verdictText';
 import { formatProductName } from '@/components/wording/productText';
-import { useOpenWebsite } from '@/hooks/useOpenWebsite';
 import { useTripAssessment } from '@/hooks/useTripAssessment';
 import type { Product } from '@/models/passes/types';
 import type { Trip } from '@/models/trips/records';
@@ -31,20 +29,8 @@ function NationalPassLink({ trip }: { trip: Trip }) {
 }
 
 export function SellerLink({ trip, product }: { trip: Trip; product: Product }) {
-  const { openWebsite, failureMessage } = useOpenWebsite();
   if (product.kind === 'pass' && product.family.scope === 'national') return <NationalPassLink trip={trip} />;
 
   const name = formatProductName(product);
-  return (
-    <>
-      <Button
-        variant="secondary"
-        icon={ExternalLink}
-        label={t`Official page`}
-        aria-label={t`Official page: ${name}`}
-        onPress={() => openWebsite(product.family.url)}
-      />
-      {failureMessage !== null && <Notice tone="negative" message={failureMessage} />}
-    </>
-  );
+  return <WebsiteButton label={t`Official page`} aria-label={t`Official page: ${name}`} url={product.family.url} />;
 }

@@ -1,13 +1,12 @@
 import { t } from '@lingui/core/macro';
 
-import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
-import { AmountRow } from '@/components/verdict/AmountRow';
 import { usePlanActions } from '@/hooks/usePlanActions';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import type { Trip } from '@/models/trips/records';
 
+import { OwedFares } from './OwedFares';
 import { PurchaseCard } from './PurchaseCard';
 
 interface ShoppingListProps {
@@ -19,7 +18,7 @@ interface ShoppingListProps {
 
 export function ShoppingList({ trip, plan, isFollowed }: ShoppingListProps) {
   const { removePurchase } = usePlanActions(trip.id);
-  const { purchases, invalidPurchases, owedYen } = plan;
+  const { purchases, invalidPurchases } = plan;
   return (
     <Column gap="sm">
       {purchases.length === 0 && (
@@ -36,11 +35,7 @@ export function ShoppingList({ trip, plan, isFollowed }: ShoppingListProps) {
           action={{ label: t`Remove it`, onPress: () => removePurchase(stored) }}
         />
       ))}
-      {purchases.length > 0 && owedYen > 0 && (
-        <Card>
-          <AmountRow isTotal label={t`Fares to pay as you go`} hint={t`Each leg says how.`} yen={owedYen} />
-        </Card>
-      )}
+      <OwedFares trip={trip} plan={plan} />
     </Column>
   );
 }

@@ -1,9 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { type ReactNode, useState } from 'react';
 
+import { RideBooking } from '@/components/checklist/RideBooking';
 import { formatLegName } from '@/components/legs/legText';
 import { SegmentChips } from '@/components/segments/SegmentChips';
 import { formatJourneySummary } from '@/components/segments/segmentText';
+import { TroubleButton } from '@/components/today/TroubleButton';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
@@ -30,18 +32,29 @@ interface RideGuideScreenProps {
   /** The row that says, and changes, what the steps take the traveller to hold. */
   passRow: ReactNode;
   notice?: ReactNode;
+  /** The rows for a trip's leg that hold the traveller's own details. */
+  legRows?: ReactNode;
+  onReserveSeat?: () => void;
 }
 
-export function RideGuideScreen({ guide, describeCover, passRow, notice }: RideGuideScreenProps) {
+export function RideGuideScreen({
+  guide,
+  describeCover,
+  passRow,
+  notice,
+  legRows,
+  onReserveSeat,
+}: RideGuideScreenProps) {
   const engine = useEngine();
   const { settings, updateSettings } = useSettings();
   const [takesNozomi, setTakesNozomi] = useState(false);
   const { nozomiOffer } = guide;
-  const { leg, steps, tips, hasIcChoice } = takesNozomi && nozomiOffer ? nozomiOffer.guide : guide;
+  const { leg, steps, bookings, tips, hasIcChoice } = takesNozomi && nozomiOffer ? nozomiOffer.guide : guide;
   const { chips, note } = describeCover(leg);
   const segment = leg.kind === 'route' ? leg.segment : null;
+  const hasRides = leg.kind === 'route' && leg.parts.length > 0;
   return (
-    <Screen title={t`How to ride this`}>
+    <Screen title={t`How to ride this`} footer={hasRides && <TroubleButton leg={leg} />}>
       <Column gap="sm">
         <Column>
           <Heading variant="title">{formatLegName(engine, leg.leg)}</Heading>
@@ -59,6 +72,7 @@ export function RideGuideScreen({ guide, describeCover, passRow, notice }: RideG
       {segment?.closure && <Notice tone="caution" message={formatClosure(segment.closure)} />}
       {notice}
       <ListCard>
+        {legRows}
         {passRow}
         {hasIcChoice && (
           <SwitchRow
@@ -69,12 +83,15 @@ export function RideGuideScreen({ guide, describeCover, passRow, notice }: RideG
         )}
         {nozomiOffer && <NozomiSwitch offer={nozomiOffer} value={takesNozomi} onChange={setTakesNozomi} />}
       </ListCard>
+      {bookings.map((booking) => (
+        <RideBooking key={booking.firstRideIndex} booking={booking} onReserveSeat={onReserveSeat} />
+      ))}
       <ListCard>
         {steps.map((step, index) => (
           <StepRow key={index} step={step} />
         ))}
       </ListCard>
-      {leg.kind === 'route' && leg.parts.length > 0 && (
+      {hasRides && (
         <>
           <RideExtras leg={leg} tips={tips} hasGates={steps.some(({ kind }) => kind === 'gate')} />
           <BoardingQuestions segment={leg.segment} />

@@ -73,7 +73,7 @@ function formatNotices({ notices, outsideChange }: RideInstruction): string {
   );
 }
 
-function ExcludedServicesNotice({ excludedServices }: Pick<RideInstruction, 'excludedServices'>) {
+export function ExcludedServicesNotice({ excludedServices }: Pick<RideInstruction, 'excludedServices'>) {
   const services = excludedServices.map(getLocalName).reduce((first, second) => t`${first} or ${second}`);
   return (
     <Notice

@@ -15,13 +15,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
-import { AmountRow } from '@/components/verdict/AmountRow';
 import { space } from '@/constants/theme';
 import type { BuyStep, CheckNote, DoorStep, GateStep, Step, WalkInstruction } from '@/models/guidance/types';
 import { getLocalName } from '@/utils/i18n';
 import { formatMinutes } from '@/utils/text';
 
 import { describeBuyStep, describeBuyStopoverTicketStep, describeObtainStep } from './buyText';
+import { CheckNotes } from './CheckNotes';
 import {
   formatCheckNote,
   formatDoorText,
@@ -30,12 +30,11 @@ import {
   formatGateTitle,
   formatStopoverWarning,
 } from './checkText';
-import { buildOrderRequest, startsHeadcount } from './orderRequest';
-import { describeHeadcount } from './requestLines';
+import { OrderLines } from './OrderLines';
+import { buildOrderRequest } from './orderRequest';
 import { RideRow, STEP_ICON_SIZE } from './RideRow';
 import { StaffRequestButton } from './StaffRequestButton';
 import { StopoverRequestButton } from './StopoverRequestButton';
-import { formatTicket, formatTrains } from './ticketText';
 
 const ACTION_ICONS: Record<(GateStep | DoorStep)['action'], LucideIcon> = {
   tap: CreditCard,
@@ -46,9 +45,6 @@ const ACTION_ICONS: Record<(GateStep | DoorStep)['action'], LucideIcon> = {
   show: TicketCheck,
   pay: Coins,
 };
-
-/** Ignoring one of these costs money or a ticket. */
-const WARNING_NOTE_KINDS: readonly CheckNote['kind'][] = ['dont_tap', 'orange_gate', 'keep_return_ticket'];
 
 interface TextRowProps {
   icon: LucideIcon;
@@ -66,14 +62,7 @@ function TextRow({ icon, title, text, notes = [], children }: TextRowProps) {
         <Column gap="xxs" accessible>
           <AppText variant="bodyStrong">{title}</AppText>
           {text ? <AppText>{text}</AppText> : null}
-          {notes.map((note, index) => {
-            const isWarning = WARNING_NOTE_KINDS.includes(note.kind);
-            return (
-              <AppText key={index} variant={isWarning ? 'label' : 'caption'} isMuted={!isWarning}>
-                {formatCheckNote(note)}
-              </AppText>
-            );
-          })}
+          <CheckNotes notes={notes} />
         </Column>
         {children}
       </Column>
@@ -86,22 +75,8 @@ function BuyRow({ step }: { step: BuyStep }) {
   const { title, text } = describeBuyStep(step);
   return (
     <TextRow icon={TicketPlus} title={title} text={text}>
-      {order.tickets.map((ticket, index) => (
-        <Column key={index}>
-          {startsHeadcount(order, index) && (
-            <AppText variant="small" isMuted>
-              {describeHeadcount(ticket).en}
-            </AppText>
-          )}
-          <AmountRow
-            label={formatTicket(ticket)}
-            hint={formatTrains(ticket.trains).join('\n')}
-            yen={ticket.partyYen}
-            isEstimate={ticket.isEstimate}
-          />
-        </Column>
-      ))}
-      {step.seller !== 'online' && (
+      <OrderLines order={order} />
+      {step.seller !== 'online' && !step.isBooked && (
         <StaffRequestButton
           label={t`Show to staff`}
           aria-label={t`${title}: Show to staff`}

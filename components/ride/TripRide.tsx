@@ -1,20 +1,21 @@
 import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { MissingScreen } from '@/components/navigation/MissingScreen';
+import { OwnBookingRows } from '@/components/today/OwnBookingRows';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { describeRefusalReason } from '@/components/wording/chipText';
-import { useAdviceTerms } from '@/hooks/useAdviceTerms';
-import { useEngine } from '@/hooks/useEngine';
-import { type FollowedPlan, useFollowedPlan } from '@/hooks/useFollowedPlan';
+import { type Checklist, useChecklist } from '@/hooks/useChecklist';
+import { useChecklistActions } from '@/hooks/useChecklistActions';
+import type { FollowedPlan } from '@/hooks/useFollowedPlan';
 import { useLegs } from '@/hooks/useLegs';
-import { useSettings } from '@/hooks/useSettings';
+import { useTripGuide } from '@/hooks/useTripGuide';
 import type { PassChoice } from '@/models/store/types';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
-import type { Trip } from '@/models/trips/records';
+import type { Leg, Trip } from '@/models/trips/records';
 import { joinSentences } from '@/utils/sentences';
 
 import { formatPassRefusal } from './coverageText';
@@ -44,21 +45,31 @@ function describeCover(leg: EvaluatedLeg) {
   return { chips: leg.planChips, note };
 }
 
-function PlannedRide({ trip, followed, legIndex }: { trip: Trip; followed: FollowedPlan; legIndex: number }) {
+interface PlannedRideProps {
+  trip: Trip;
+  leg: Leg;
+  checklist: Checklist;
+  legIndex: number;
+}
+
+function PlannedRide({ trip, leg, checklist, legIndex }: PlannedRideProps) {
   const router = useRouter();
-  const { buildTripGuide } = useEngine();
-  const { paysByIcCard } = useSettings().settings;
-  const terms = useAdviceTerms(trip);
   // A remembered choice would let a leg disagree with its trip's plan unnoticed, so this one lasts for the visit only.
   const [choice, setChoice] = useState(PLAN_CHOICE);
-  const guide = useMemo(
-    () => buildTripGuide(followed.plan, legIndex, terms, paysByIcCard),
-    [buildTripGuide, followed.plan, legIndex, terms, paysByIcCard],
-  );
+  const guide = useTripGuide(trip, checklist, legIndex);
+  const { reserveSeat } = useChecklistActions(trip.id);
 
   if (choice.kind === 'from_trips' || guide.leg.kind !== 'route') {
-    const passRow = <PassRow {...describeSource(followed)} onChange={setChoice} />;
-    return <RideGuideScreen guide={guide} describeCover={describeCover} passRow={passRow} />;
+    const passRow = <PassRow {...describeSource(checklist)} onChange={setChoice} />;
+    return (
+      <RideGuideScreen
+        guide={guide}
+        describeCover={describeCover}
+        passRow={passRow}
+        legRows={<OwnBookingRows trip={trip} checklist={checklist} leg={leg} />}
+        onReserveSeat={() => reserveSeat(leg)}
+      />
+    );
   }
   const notice = (
     <Notice
@@ -76,12 +87,14 @@ function PlannedRide({ trip, followed, legIndex }: { trip: Trip; followed: Follo
 
 /** How to ride one leg of `trip`, by the plan that the trip follows. */
 export function TripRide({ trip, legId }: { trip: Trip; legId: string }) {
-  const legIndex = useLegs(trip.id).findIndex(({ id }) => id === legId);
-  const followed = useFollowedPlan(trip);
-  if (legIndex < 0) {
+  const leg = useLegs(trip.id).find(({ id }) => id === legId);
+  const checklist = useChecklist(trip);
+  if (!leg) {
     return <MissingScreen title={t`This leg is no longer here`} message={t`It was deleted from the trip.`} />;
   }
-  if (followed) return <PlannedRide trip={trip} followed={followed} legIndex={legIndex} />;
+  const legIndex = checklist?.plan.legs.findIndex((evaluatedLeg) => evaluatedLeg.leg.id === legId) ?? -1;
+  if (checklist && legIndex >= 0)
+    return <PlannedRide trip={trip} leg={leg} checklist={checklist} legIndex={legIndex} />;
   return (
     <Screen title={t`How to ride this`}>
       <LoadingState message={t`Working out what pays for this leg…`} />

@@ -2,7 +2,7 @@
 import { t } from '@lingui/core/macro';
 
 import { formatProductName } from '@/components/wording/productText';
-import type { BuyStep, BuyStopoverTicketStep, ObtainStep } from '@/models/guidance/types';
+import type { BuyStep, BuyStopoverTicketStep, ObtainStep, TicketOrder } from '@/models/guidance/types';
 import { formatDate } from '@/utils/dates';
 import { getLocalName, translateContent } from '@/utils/i18n';
 import { formatFare } from '@/utils/money';
@@ -116,7 +116,7 @@ function formatSeller(step: BuyStep): string {
   );
 }
 
-function formatOrderAdvice({ order }: BuyStep): string | null {
+export function formatOrderAdvice(order: TicketOrder): string | null {
   const { tickets, shownPurchases } = order;
   const items = formatItems(shownPurchases);
   const hasFare = tickets.some(({ kind }) => kind === 'fare');
@@ -132,6 +132,12 @@ function formatOrderAdvice({ order }: BuyStep): string | null {
 }
 
 export function describeBuyStep(step: BuyStep): StepText {
+  if (step.isBooked) {
+    return {
+      title: t`Already booked`,
+      text: t`Have these ready. If you booked paper tickets online, collect them before you board.`,
+    };
+  }
   const title = isReservationOnly(step.order) ? t`Reserve the seats` : t`Buy the tickets`;
-  return { title, text: joinSentences(formatOrderAdvice(step), formatSeller(step)) };
+  return { title, text: joinSentences(formatOrderAdvice(step.order), formatSeller(step)) };
 }

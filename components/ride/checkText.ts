@@ -2,13 +2,37 @@
 import { t } from '@lingui/core/macro';
 
 import { formatIcRefusal } from '@/components/wording/paymentText';
-import type { CheckNote, DoorStep, GateStep, Ticket } from '@/models/guidance/types';
+import type { CheckNote, DoorStep, ETicketNote, GateStep, Ticket } from '@/models/guidance/types';
 import { getLocalName } from '@/utils/i18n';
 import { formatFare } from '@/utils/money';
 import { joinSentences } from '@/utils/sentences';
 
 import { describeHeadcount } from './requestLines';
 import { formatItems } from './ticketText';
+
+function formatETicketNote(note: ETicketNote): string {
+  switch (note.kind) {
+    case 'e_ticket':
+      return note.acceptsQrCode
+        ? t`With an e-ticket: each traveller scans their QR code or taps their linked IC card. Never insert the printed seat slip.`
+        : t`With an e-ticket: each traveller taps their linked IC card.`;
+    case 'e_ticket_transfer':
+      if (!note.connectsByIcCard) {
+        return joinSentences(
+          t`With an e-ticket: put the other train’s paper ticket in first, then tap your linked IC card.`,
+          note.acceptsQrCode && t`With a QR code, use the staffed gate.`,
+        );
+      }
+      return joinSentences(
+        t`With an e-ticket: tap your linked IC card once.`,
+        note.acceptsQrCode && t`With a QR code, you usually scan it first, then tap your IC card.`,
+      );
+    case 'e_ticket_connection':
+      return note.connectsByIcCard
+        ? t`An e-ticket covers only the bullet train. With one, tap your IC card here: the linked one, if you linked one.`
+        : t`An e-ticket covers only the bullet train. With one, you need a separate paper ticket here.`;
+  }
+}
 
 export function formatCheckNote(note: CheckNote): string {
   switch (note.kind) {
@@ -38,6 +62,8 @@ export function formatCheckNote(note: CheckNote): string {
       return t`Ask for a transfer ticket (“norikae-ken”), so that you pay only once.`;
     case 'paid_on_each_tram':
       return t`In cash, each tram takes its own fare. The amount at the last stop is the total for all of them.`;
+    default:
+      return formatETicketNote(note);
   }
 }
 

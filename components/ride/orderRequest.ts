@@ -2,6 +2,8 @@ import { plural, t } from '@lingui/core/macro';
 
 import type { BilingualText } from '@/models/content/survival/types';
 import type { BookedTrain, Ticket, TicketOrder } from '@/models/guidance/types';
+import type { ValidPurchase } from '@/models/trips/evaluation/types';
+import { getLocalName } from '@/utils/i18n';
 
 import { describeDate, describeHeadcount, joinLines } from './requestLines';
 import type { StaffRequest } from './StaffRequestCard';
@@ -27,8 +29,18 @@ function describeOpening(order: TicketOrder): BilingualText {
     : { en: t`I have ${items}, and need only these.`, ja: `この${itemJa}と併用します。以下のみお願いします。` };
 }
 
-function formatJapaneseTrain({ nameJa, seat, from, to }: BookedTrain): string {
-  return `【${seat ? `${nameJa}・${JAPANESE_SEAT_NAMES[seat]}` : nameJa}】\n${from.nameJa}→${to.nameJa}`;
+/** An oversized bag is not allowed in an unreserved car, so the card asks for a reserved seat. */
+function formatJapaneseTrain({ nameJa, from, to, needsBaggageSeat, ...train }: BookedTrain): string {
+  const seat = needsBaggageSeat && train.seat === 'unreserved' ? 'reserved' : train.seat;
+  const lines = [`【${seat ? `${nameJa}・${JAPANESE_SEAT_NAMES[seat]}` : nameJa}】`, `${from.nameJa}→${to.nameJa}`];
+  return (needsBaggageSeat ? [...lines, '特大荷物スペースつき座席'] : lines).join('\n');
+}
+
+function listDateLines({ date, departure }: TicketOrder): BilingualText[] {
+  if (!departure) return [describeDate(date)];
+  const { time } = departure;
+  const station = getLocalName(departure.station);
+  return [describeDate(date), { en: t`The ${time} from ${station}`, ja: `${departure.station.nameJa} ${time}発` }];
 }
 
 function formatJapaneseTicket({ kind, from, to, trains, isTransfer }: Ticket, order: TicketOrder): string {
@@ -74,21 +86,36 @@ function listClosingLines(order: TicketOrder): BilingualText[] {
   return lines;
 }
 
-/** Returns the request for exactly the tickets of `order`. */
-export function buildOrderRequest(order: TicketOrder): StaffRequest {
-  const { date, tickets } = order;
-  const needsSeat = tickets.some(
-    ({ trains, parts }) =>
-      trains.some(({ seat }) => seat !== 'unreserved') || parts[0]!.ride.service.reservation !== 'none',
-  );
-  const lines = [
-    describeOpening(order),
-    describeDate(date),
-    ...tickets.flatMap((ticket, index) => listTicketLines(ticket, index, order)),
+function listOrderLines(order: TicketOrder): BilingualText[] {
+  return [
+    ...listDateLines(order),
+    ...order.tickets.flatMap((ticket, index) => listTicketLines(ticket, index, order)),
     ...listClosingLines(order),
   ];
+}
+
+/** A visitor's pass or ticket is printed with its English name, so the Japanese uses that. */
+function describeShownPurchase(purchase: ValidPurchase): BilingualText {
+  const item = formatItems([purchase]);
+  const nameJa = purchase.kind === 'stopover_ticket' ? '通しの乗車券' : `「${purchase.product.family.name}」`;
+  return { en: t`Used with ${item}`, ja: `${nameJa}を使用` };
+}
+
+/** Returns `order` as one entry of a longer list, in which it has to name the purchases that it is used with. */
+export function buildOfficeEntry(order: TicketOrder): BilingualText {
+  return joinLines([...listOrderLines(order), ...order.shownPurchases.map(describeShownPurchase)]);
+}
+
+/** Returns the request for exactly the tickets of `order`. */
+export function buildOrderRequest(order: TicketOrder): StaffRequest {
+  const { tickets } = order;
+  const needsSeat = tickets.some(
+    ({ trains, parts }) =>
+      trains.some(({ seat, needsBaggageSeat }) => seat !== 'unreserved' || needsBaggageSeat) ||
+      parts[0]!.ride.service.reservation !== 'none',
+  );
   return {
-    ...joinLines(lines),
+    ...joinLines([describeOpening(order), ...listOrderLines(order)]),
     answerIds: needsSeat ? ['what-time', 'window-or-aisle', 'sold-out'] : ['at-machine', 'cash-only'],
   };
 }

@@ -71,9 +71,17 @@ function formatTrainSeat(train: string, seat: Seat | null): string {
   }
 }
 
+function formatBaggageSeat(bookedTrain: BookedTrain): string {
+  const train = getLocalName(bookedTrain);
+  if (bookedTrain.seat === 'unreserved') return t`${train}, priced as unreserved, but needs an oversized-baggage seat`;
+  return bookedTrain.seat === 'green'
+    ? t`${train}, Green Car, oversized-baggage seat`
+    : t`${train}, oversized-baggage seat`;
+}
+
 export function formatTrains(trains: readonly BookedTrain[]): string[] {
   return trains.map((train) => {
-    const seat = formatTrainSeat(getLocalName(train), train.seat);
+    const seat = train.needsBaggageSeat ? formatBaggageSeat(train) : formatTrainSeat(getLocalName(train), train.seat);
     const to = getLocalName(train.to);
     return trains.length > 1 ? t`${seat}, to ${to}` : seat;
   });

@@ -11,6 +11,7 @@ import TrainFront from 'lucide-react-native/icons/train-front';
 import { StyleSheet } from 'react-native';
 
 import { SuggestionsButton } from '@/components/itinerary/SuggestionsButton';
+import { ChecklistLinkRow } from '@/components/checklist/ChecklistLinkRow';
 import { LegList } from '@/components/legs/LegList';
 import { MissingTripScreen } from '@/components/navigation/MissingScreen';
 import { ShareTripButton } from '@/components/plan/ShareTripButton';
@@ -18,6 +19,7 @@ import { TripBanner } from '@/components/plan/TripBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Heading } from '@/components/ui/Heading';
 import { IconButton } from '@/components/ui/IconButton';
@@ -89,6 +91,9 @@ function TripDays({ trip, onEditDays }: { trip: Trip; onEditDays: () => void }) 
   const header = (
     <Column gap="sm" style={styles.inset}>
       <TripBanner trip={trip} />
+      <ListCard>
+        <ChecklistLinkRow trip={trip} />
+      </ListCard>
       <TripSuggestions trip={trip} />
       <Column style={styles.listTitle}>
         <Row gap="lg" isWrapping style={styles.titleRow}>

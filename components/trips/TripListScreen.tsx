@@ -7,6 +7,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { TodaySection } from '@/components/today/TodaySection';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -56,6 +57,7 @@ export function TripListScreen() {
       <FlatList
         ref={listRef}
         data={trips}
+        ListHeaderComponent={TodaySection}
         renderItem={({ item }) => <TripCard trip={item} onOpenMenu={setMenuTrip} />}
         // Each mounted card prices its whole trip, so few are mounted beyond the viewport.
         initialNumToRender={6}

@@ -1,7 +1,14 @@
 import { t } from '@lingui/core/macro';
 
 import { FIRST_TRAVEL_DATE, LAST_TRAVEL_DATE } from '@/constants/dataVersion';
-import { MAX_NAME_LENGTH, MAX_OWN_FARE_YEN, MAX_RATE_TO_YEN, MIN_RATE_TO_YEN } from '@/constants/limits';
+import {
+  MAX_BOOKING_FIELD_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_OWN_FARE_YEN,
+  MAX_RATE_TO_YEN,
+  MIN_RATE_TO_YEN,
+} from '@/constants/limits';
 import type { InputError } from '@/models/store/inputSchemas';
 import { formatDate } from '@/utils/dates';
 import { formatYen } from '@/utils/money';
@@ -23,6 +30,12 @@ function describeErrorCode(code: InputError): string {
     }
     case 'return_before_outbound':
       return t`The return cannot be before the journey out.`;
+    case 'time_invalid':
+      return t`Enter a time such as 14:03.`;
+    case 'booking_field_too_long':
+      return t`Use ${MAX_BOOKING_FIELD_LENGTH} characters or fewer.`;
+    case 'note_too_long':
+      return t`Use ${MAX_NOTE_LENGTH} characters or fewer.`;
     case 'fare_invalid':
       return t`Enter the fare in yen, such as 1,200.`;
     case 'fare_negative':

@@ -15,18 +15,23 @@ export function Divider() {
   return <View style={[styles.divider, { backgroundColor: useTheme().border }]} />;
 }
 
-/** A card without padding whose children are rows, with a divider between each pair. */
+/** Puts a divider between each pair of rows. */
+export function DividedRows({ children }: { children: ReactNode }) {
+  return Children.toArray(children)
+    .filter(isValidElement)
+    .map((row, index) => (
+      <Fragment key={row.key}>
+        {index > 0 && <Divider />}
+        {row}
+      </Fragment>
+    ));
+}
+
+/** A card without padding whose children are rows. */
 export function ListCard({ children }: { children: ReactNode }) {
   return (
     <Card style={styles.list}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Divider />}
-            {row}
-          </Fragment>
-        ))}
+      <DividedRows>{children}</DividedRows>
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { getFirstSection, isJrRide, isShinkansenRide } from '@/models/tariff/rid
 import type { IcRefusal } from '@/models/tariff/types';
 import type { RidePart } from '@/models/trips/evaluation/types';
 
+import { listETicketNotes } from './booking/eTicketNotes';
 import type { PaidArea } from './paidAreas';
 import { findDeliveryKind, isOnPhone } from './purchaseSteps';
 import { listBaseItems, listDueTickets, type TicketedLeg } from './ticketedLeg';
@@ -75,6 +76,7 @@ export function buildEntryGate(ticketedLeg: TicketedLeg, area: PaidArea): GateSt
   if (ticketedLeg.paysByIcCard && action !== 'tap' && !isShinkansenRide(part.ride)) {
     notes.push({ kind: 'dont_tap', refusal: findIcRefusal(area) });
   }
+  notes.push(...listETicketNotes(area, [part]));
   const location = { station: part.from, ...describeSigns(part) };
   return { kind: 'gate', gate: 'entry', ...location, action, items, returnedItems: items, dueTickets: [], notes };
 }
@@ -96,6 +98,7 @@ export function buildTransferGate(
   if (ticketedLeg.paysByIcCard && mayHaveTapped && action === 'insert') {
     notes.push({ kind: 'tapped_in', station: area.parts[0]!.from });
   }
+  notes.push(...listETicketNotes(area, [arrivingParts.at(-1)!, part]));
   return {
     kind: 'gate',
     gate: 'transfer',
@@ -133,6 +136,7 @@ export function buildExitGate(ticketedLeg: TicketedLeg, area: PaidArea, arriving
     keepsFareTicket && !hasOrangeGates(part) ? 'show' : getAction(items, listBaseItems(ticketedLeg, area.parts), part);
   const notes = listExitNotes(items, ticketedLeg);
   if (keepsFareTicket && action === 'insert') notes.push({ kind: 'orange_gate' });
+  notes.push(...listETicketNotes(area, [part]));
   return {
     kind: 'gate',
     gate: 'exit',

@@ -4,6 +4,7 @@ import { evaluatePlan } from '@/models/trips/evaluation/evaluatePlan';
 import { evaluateSegment } from '@/models/trips/evaluation/evaluateSegment';
 import type { EvaluatedLeg, EvaluatedPlan, PlanTerms, ValidPurchase } from '@/models/trips/evaluation/types';
 
+import { listBookings } from './booking/bookings';
 import { findNozomiRoute } from './nozomiRoute';
 import { listCollectionSteps } from './purchaseSteps';
 import { listRouteSteps } from './routeSteps';
@@ -19,11 +20,11 @@ function buildLegGuide(
   options: GuideOptions,
 ): LegGuide {
   if (leg.kind !== 'route')
-    return { leg, steps: [{ kind: 'own_way', reason: leg.kind }], tips: [], hasIcChoice: false };
+    return { leg, steps: [{ kind: 'own_way', reason: leg.kind }], bookings: [], tips: [], hasIcChoice: false };
   const ticketedLeg = buildTicketedLeg(leg, legIndex, options);
   const steps = listRouteSteps(ticketedLeg, newPurchases);
   const hasIcChoice = listIcAreas(ticketedLeg.areas, options.party).length > 0;
-  return { leg, steps, tips: listTips(ticketedLeg, steps), hasIcChoice };
+  return { leg, steps, bookings: listBookings(ticketedLeg), tips: listTips(ticketedLeg, steps), hasIcChoice };
 }
 
 function buildPlannedLegGuide(plan: EvaluatedPlan, legIndex: number, options: GuideOptions): LegGuide {
@@ -68,9 +69,9 @@ export function buildTripGuide(
   plan: EvaluatedPlan,
   legIndex: number,
   terms: PlanTerms,
-  paysByIcCard: boolean,
+  choices: Omit<GuideOptions, 'party'>,
 ): RideGuide {
-  const options = { party: terms, paysByIcCard };
+  const options = { party: terms, ...choices };
   const guide = buildPlannedLegGuide(plan, legIndex, options);
   const nozomiOffer = findNozomiOffer(guide, (segment) => {
     const legs = plan.legs.map((evaluated, index) =>

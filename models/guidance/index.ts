@@ -1,4 +1,15 @@
+export { listFaresOnSale } from './booking/advanceFares';
+export { getBaggageRules } from './booking/baggage';
+export { itemizeOwedFares } from './booking/bookings';
+export { buildChecklist } from './checklist/buildChecklist';
+export { findNextItem, listBookingItems, listItemUrls, listOfficeOrders, listOpenItems } from './checklist/queries';
+export { applyTicks } from './checklist/tickedSteps';
+export { tickItem, tickPurchase } from './checklist/ticks';
 export { buildSegmentGuide, buildTripGuide } from './guides';
 export { findUsableTicket, listHeldPurchases, listPasses } from './heldPasses';
 export { labelSegment, rankWaysForPasses } from './passWays';
 export { listBoardingQuestions } from './questions';
+export { buildToday } from './today/buildToday';
+export { recordLegDetails } from './today/legDetails';
+export { listRideTroubles } from './today/troubleGuides';
+export { findMainVehicle, getVehicleFrequency } from './today/vehicles';

@@ -1,8 +1,10 @@
+import type { Ride } from '@/models/routing/types';
 import type { Charge, EvaluatedRouteLeg, PaperReason, Payer, RidePart } from '@/models/trips/evaluation/types';
 import { getHeadcount } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
 import { sumBy } from '@/utils/collections';
 
+import { restrictsOversizedBags } from './booking/baggage';
 import type { PaidArea } from './paidAreas';
 import type { BookedTrain, GuideOptions, Ticket } from './types';
 
@@ -97,12 +99,18 @@ function listSeatDrafts(parts: readonly RidePart[]): TicketDraft[] {
   );
 }
 
-function listTrains(parts: readonly RidePart[]): BookedTrain[] {
+export function isBookableRide({ service }: Ride): boolean {
+  return service.hasSurcharge || service.reservation !== 'none';
+}
+
+export function listTrains(parts: readonly RidePart[], { hasLargeSuitcase }: GuideOptions): BookedTrain[] {
   const trains: BookedTrain[] = [];
   for (const { ride, from, to, seat } of parts) {
     const continuedTrain = ride.isThrough ? trains.at(-1) : undefined;
+    const { id, trainId, nameEn, nameJa } = ride.service;
+    const needsBaggageSeat = hasLargeSuitcase === true && restrictsOversizedBags(ride);
     if (continuedTrain) continuedTrain.to = to;
-    else trains.push({ nameEn: ride.service.nameEn, nameJa: ride.service.nameJa, from, to, seat });
+    else trains.push({ id: trainId ?? id, nameEn, nameJa, from, to, seat, needsBaggageSeat });
   }
   return trains;
 }
@@ -111,15 +119,15 @@ export function findPaperReason([charge]: readonly Charge[]): PaperReason | null
   return charge?.payment.kind === 'paper' ? charge.payment.reason : null;
 }
 
-function buildTicket({ kind, parts, charges }: TicketDraft, areas: readonly PaidArea[], party: Party): Ticket {
-  const { adultCount, childCount } = charges[0] ?? getHeadcount(party, parts[0]!.seat !== null);
+function buildTicket({ kind, parts, charges }: TicketDraft, areas: readonly PaidArea[], options: GuideOptions): Ticket {
+  const { adultCount, childCount } = charges[0] ?? getHeadcount(options.party, parts[0]!.seat !== null);
   const paperReason = findPaperReason(charges);
   return {
     kind,
     from: parts[0]!.from,
     to: paperReason?.kind === 'before_stopover' ? paperReason.ticketTo : parts.at(-1)!.to,
     parts,
-    trains: kind === 'fare' || kind === 'tax' ? [] : listTrains(parts),
+    trains: kind === 'fare' || kind === 'tax' ? [] : listTrains(parts, options),
     adultCount,
     childCount,
     charges,
@@ -143,7 +151,5 @@ export function listTickets(leg: EvaluatedRouteLeg, areas: readonly PaidArea[], 
     if (fareDraft) fareDraft.charges.push(tax);
     else if (part) taxDrafts.push({ kind: 'tax', parts: [part], charges: [tax] });
   }
-  return [...fareDrafts, ...listSeatDrafts(leg.parts), ...taxDrafts].map((draft) =>
-    buildTicket(draft, areas, options.party),
-  );
+  return [...fareDrafts, ...listSeatDrafts(leg.parts), ...taxDrafts].map((draft) => buildTicket(draft, areas, options));
 }

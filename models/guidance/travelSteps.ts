@@ -7,15 +7,19 @@ import { listExcludedServices } from './excludedServices';
 import { hasOrangeGates } from './gateSteps';
 import type { PaidArea } from './paidAreas';
 import { listBaseItems, type TicketedLeg } from './ticketedLeg';
-import type { RideInstruction, WalkInstruction } from './types';
+import type { Frequency, RideInstruction, WalkInstruction } from './types';
 
 /** Three an hour over a 16-hour day. */
 const MIN_FREQUENT_RUNS_PER_DAY = 48;
 
+export function classifyFrequency(runsPerDay: number): Frequency {
+  return runsPerDay >= MIN_FREQUENT_RUNS_PER_DAY ? { kind: 'frequent' } : { kind: 'daily', runsPerDay };
+}
+
 function getFrequency({ ride, notices }: RideStep): RideInstruction['frequency'] {
   const { service, runsPerDay } = ride;
   if (service.mode === 'rail' || notices.some(({ kind }) => kind === 'few_runs')) return null;
-  return runsPerDay >= MIN_FREQUENT_RUNS_PER_DAY ? { kind: 'frequent' } : { kind: 'daily', runsPerDay };
+  return classifyFrequency(runsPerDay);
 }
 
 function getOutsideChange(ticketedLeg: TicketedLeg, area: PaidArea, part: RidePart): RideInstruction['outsideChange'] {

@@ -17,17 +17,25 @@ import type { Party } from '@/models/trips/records';
 import type { IsoDate } from '@/utils/dates';
 import type { BilingualName } from '@/utils/i18n';
 
+import type { Booking } from './booking/types';
+
 export interface GuideOptions {
   party: Party;
   /** Taps an IC card wherever one works, rather than buying a paper ticket. */
   paysByIcCard: boolean;
+  /** Absent or null until the traveller has answered. */
+  hasLargeSuitcase?: boolean | null;
 }
 
 /** One train or bus that a ticket names. `seat` is null on a bus or boat. */
 export interface BookedTrain extends BilingualName {
+  /** The id of the named train or, without one, of the service. */
+  id: string;
   from: Station;
   to: Station;
   seat: Seat | null;
+  /** True when the party's large suitcase is allowed on it only with an oversized-baggage seat. */
+  needsBaggageSeat: boolean;
 }
 
 /** One ticket for each traveller that `Headcount` counts. */
@@ -53,6 +61,8 @@ export type FareItem = Ticket | ValidPurchase;
 /** What one visit to a seller is for. A step and its staff card both read it. */
 export interface TicketOrder {
   date: IsoDate;
+  /** The traveller's own departure time, as `HH:MM`, if it is that of one of these trains. */
+  departure: { station: Station; time: string } | null;
   tickets: readonly Ticket[];
   /** The purchases that the tickets are used with, which the seller needs to see. */
   shownPurchases: readonly ValidPurchase[];
@@ -85,6 +95,8 @@ export interface BuyStep {
   /** `office` is for a ticket from another station, which a machine may not sell. */
   seller: 'machine' | 'office_or_machine' | 'office' | 'online';
   reservation: Reservation;
+  /** True when the checklist says that the traveller has the tickets already. */
+  isBooked: boolean;
 }
 
 export type CheckNote =
@@ -96,7 +108,17 @@ export type CheckNote =
   /** A cash fare that goes on in another vehicle: the driver gives a transfer ticket, or each takes its own share. */
   | { kind: 'transfer_ticket' | 'paid_on_each_tram' }
   /** One ticket pays for this ride and for the next or previous leg's. */
-  | { kind: 'before_stopover' | 'after_stopover' };
+  | { kind: 'before_stopover' | 'after_stopover' }
+  | ETicketNote;
+
+/**
+ * For someone who booked the shinkansen as an e-ticket, which a linked IC card or a QR code stands for: at its own gate,
+ * at the transfer gate, and at the gate of a connecting train.
+ */
+export type ETicketNote =
+  | { kind: 'e_ticket'; acceptsQrCode: boolean }
+  | { kind: 'e_ticket_transfer'; acceptsQrCode: boolean; connectsByIcCard: boolean }
+  | { kind: 'e_ticket_connection'; connectsByIcCard: boolean };
 
 interface CheckBase {
   station: Station;
@@ -129,6 +151,8 @@ export interface DoorStep extends CheckBase {
   action: 'tap_in' | 'take_slip' | 'tap' | 'show' | 'pay';
 }
 
+export type Frequency = { kind: 'frequent' } | { kind: 'daily'; runsPerDay: number };
+
 export interface RideInstruction extends RideStep {
   /** True when the train continues onto the next ride's railway. */
   staysOnBoard: boolean;
@@ -137,7 +161,7 @@ export interface RideInstruction extends RideStep {
   /** How to pass the gates if the change to this ride leads outside them. Null if it cannot, or it does not matter. */
   outsideChange: 'tap' | 'orange_gate' | null;
   /** Null on a train, and where a notice already says it. */
-  frequency: { kind: 'frequent' } | { kind: 'daily'; runsPerDay: number } | null;
+  frequency: Frequency | null;
 }
 
 export interface WalkInstruction extends WalkStep {
@@ -171,6 +195,8 @@ export type Tip =
 export interface LegGuide {
   leg: EvaluatedLeg;
   steps: readonly Step[];
+  /** What is still to book. Their tickets are those of the buy steps. */
+  bookings: readonly Booking[];
   tips: readonly Tip[];
   /** True if `paysByIcCard` changes how any fare is paid. */
   hasIcChoice: boolean;

@@ -1,4 +1,5 @@
 import { CHECKER_STATES } from './checker';
+import { CHECKLIST_STATES } from './checklist';
 import { FORMS_STATES } from './forms';
 import { KIT_STATES } from './kit';
 import { NEARBY_STATES } from './nearby';
@@ -12,6 +13,7 @@ export const SCREEN_STATES = [
   ...FORMS_STATES,
   ...PLAN_STATES,
   ...CHECKER_STATES,
+  ...CHECKLIST_STATES,
   ...STATIONS_STATES,
   ...NEARBY_STATES,
   ...KIT_STATES,

@@ -40,7 +40,7 @@ export function buildLegs(legTexts) {
 export function guideTrip(legs, { purchases, paysByIcCard = true, ...overrides } = {}) {
   const terms = { ...TERMS, ...overrides };
   const plan = purchases ? evaluatePlan(legs, purchases, terms) : findAdvice(legs, terms).best;
-  return { plan, terms, guides: legs.map((_, legIndex) => buildTripGuide(plan, legIndex, terms, paysByIcCard)) };
+  return { plan, terms, guides: legs.map((_, legIndex) => buildTripGuide(plan, legIndex, terms, { paysByIcCard })) };
 }
 
 export const buildProductPurchase = (kind, productId, isBought = false) => ({

@@ -1,0 +1,44 @@
+import { t } from '@lingui/core/macro';
+
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { AmountRow } from '@/components/verdict/AmountRow';
+import { useEngine } from '@/hooks/useEngine';
+import { useSettings } from '@/hooks/useSettings';
+import type { Booking } from '@/models/guidance/booking/types';
+import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
+import type { Trip } from '@/models/trips/records';
+import { formatDate } from '@/utils/dates';
+import { getLocalName } from '@/utils/i18n';
+
+function TicketRow({ booking }: { booking: Booking }) {
+  const from = getLocalName(booking.from);
+  const to = getLocalName(booking.to);
+  const day = formatDate(booking.order.date);
+  const hasFare = booking.order.tickets.some(({ kind }) => kind === 'fare');
+  return (
+    <AmountRow
+      label={t`${from} to ${to}`}
+      hint={hasFare ? t`Tickets for ${day}` : t`Express tickets for ${day}`}
+      yen={booking.partyYen}
+      isEstimate={booking.isEstimate}
+    />
+  );
+}
+
+/** What `plan` leaves to pay: each express or bus ticket, and the sum of the other fares. */
+export function OwedFares({ trip, plan }: { trip: Trip; plan: EvaluatedPlan }) {
+  const { paysByIcCard } = useSettings().settings;
+  const { paidBookings, otherYen } = useEngine().itemizeOwedFares(plan, { party: trip, paysByIcCard });
+  if (paidBookings.length === 0 && (otherYen === 0 || plan.purchases.length === 0)) return null;
+  return (
+    <Card>
+      <Column gap="sm">
+        {paidBookings.map((booking, index) => (
+          <TicketRow key={index} booking={booking} />
+        ))}
+        {otherYen > 0 && <AmountRow label={t`Fares to pay as you go`} hint={t`Each leg says how.`} yen={otherYen} />}
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,38 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useState } from 'react';
+
+import type { ChecklistItem } from '@/models/guidance/checklist/types';
+import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
+import type { Leg, Trip } from '@/models/trips/records';
+import type { IsoDate } from '@/utils/dates';
+
+import { type Engine, useEngine } from './useEngine';
+import { type FollowedPlan, useFollowedPlan } from './useFollowedPlan';
+import { useSettings } from './useSettings';
+import { useToday } from './useToday';
+
+export interface Checklist extends FollowedPlan {
+  items: readonly ChecklistItem[];
+}
+
+// Memoised on object identity, so the rows and screens of one trip share a result.
+const listItems = weakMapMemoize(
+  (engine: Engine, plan: EvaluatedPlan<Leg>, trip: Trip, today: IsoDate, paysByIcCard: boolean) =>
+    engine.buildChecklist(plan, trip, today, paysByIcCard),
+);
+
+/**
+ * Returns the checklist of the plan that `trip` follows, or null until that plan is known. Marking a purchase as bought
+ * or a leg as ridden starts a new search, during which the previous plan stays, so that the screen does not go blank.
+ */
+export function useChecklist(trip: Trip): Checklist | null {
+  const engine = useEngine();
+  const today = useToday();
+  const { paysByIcCard } = useSettings().settings;
+  const current = useFollowedPlan(trip);
+  const [previous, setPrevious] = useState(current);
+  if (current && current.plan !== previous?.plan) setPrevious(current);
+
+  const followed = current ?? previous;
+  return followed && { ...followed, items: listItems(engine, followed.plan, trip, today, paysByIcCard) };
+}
