@@ -84,8 +84,8 @@ test.describe('offline', () => {
     await installAppAndGoOffline(page);
     await setJapanTime(page, '2027-03-10T08:00');
     await page.goto('/');
-    await expect(page.getByText('Put the Japan Rail Pass in the slot, and take it back.')).toBeInViewport();
-    await expect(page.getByText('Japan Rail Pass: 5 days left, counting today')).toBeInViewport();
+    await expect(page.getByText('Put the Japan Rail Pass (Ordinary) in the slot, and take it back.')).toBeInViewport();
+    await expect(page.getByText('Japan Rail Pass (Ordinary): 5 days left, counting today')).toBeInViewport();
 
     await page.getByRole('button', { name: /^Next ride/ }).tap();
     await page.getByRole('button', { name: /Show to staff/ }).tap();

@@ -43,8 +43,8 @@ describe('the Trips list', () => {
     const texts = [
       'Kyoto to Hiroshima',
       'The Hikari runs about 32 times a day.',
-      'Put the Japan Rail Pass in the slot, and take it back.',
-      'Japan Rail Pass: 3 days left, counting today',
+      'Put the Japan Rail Pass (Ordinary) in the slot, and take it back.',
+      'Japan Rail Pass (Ordinary): 3 days left, counting today',
       'Reserve Hiroshima to Shin-Osaka',
     ];
     expect(texts.filter((text) => !screen.queryByText(text))).toEqual([]);

@@ -26,7 +26,7 @@ const tapRow = (title) => (page) => page.getByText(title, { exact: true }).tap()
 export const CHECKLIST_STATES: ScreenState[] = [
   { name: 'Checklist', url, savedData: TWO_WEEKS, text: 'Book first' },
   { name: 'Checklist, empty', url: '/trips/empty/checklist', text: 'Nothing to do yet' },
-  { name: 'Checklist, a purchase', url, savedData: TWO_WEEKS, steps: [tapRow('Buy the Japan Rail Pass')], text: 'Sales usually open' },
+  { name: 'Checklist, a purchase', url, savedData: TWO_WEEKS, steps: [tapRow('Buy the Japan Rail Pass (Ordinary)')], text: 'Sales usually open' },
   { name: 'Checklist, a booking', url, savedData: FAMILY_RIDE, steps: [(page) => page.getByText(/^Reserve .* to Kyoto/).tap()], text: 'Advance fares' },
   { name: 'Ticket office card', url, savedData: TWO_WEEKS, steps: ['Ticket office card'], text: 'For the JR ticket office' },
   { name: 'Today', url: '/', savedData: UNDER_WAY, text: 'Next ride' },
