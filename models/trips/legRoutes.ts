@@ -45,9 +45,19 @@ export function findDatedRoute(segmentId: string, options: RouteOptions, knownRo
   return datedRoute;
 }
 
-export const getAdultSegment = memoizeByIdentity(({ route, date, seat }: DatedRoute): Segment =>
-  buildSegment(route, { date, seat, traveller: 'adult' })!,
-);
+/** After a stopover, its fare leaves out the first ride, which the previous leg has paid for. */
+export const getAdultSegment = memoizeByIdentity(({ route, date, seat, startsAtStopover }: DatedRoute): Segment => {
+  const segment = buildSegment(route, { date, seat, traveller: 'adult' })!;
+  if (!startsAtStopover) return segment;
+  const { totalYen, icTotalYen, fareParts } = segment;
+  const { yen, icYen } = fareParts[0]!;
+  return {
+    ...segment,
+    fareParts: fareParts.slice(1),
+    totalYen: totalYen - yen,
+    icTotalYen: icTotalYen === null ? null : icTotalYen - icYen,
+  };
+});
 
 export function compareRoutes(ownRoute: Route, route: Route) {
   return {

@@ -72,9 +72,10 @@ function describePayment(datedRoute: DatedRoute, { legIndex, payment, purchases:
   const extraYen = charges.every(({ kind }) => kind === 'tax') ? 0 : sumBy(charges, ({ adultYen }) => adultYen);
   const cover = { date: datedRoute.date, purchases, extraYen, refusals: parts.flatMap((part) => part.refusals) };
   const isWalk = parts.length === 0;
+  const sharesTicket = datedRoute.startsAtStopover || datedRoute.onwardStationId !== undefined;
   const paymentChip: LegChip = isWalk
     ? { kind: 'walk', minutes: datedRoute.route.minutes }
-    : { kind: getAdultSegment(datedRoute).payment.kind };
+    : { kind: sharesTicket ? 'ticket' : getAdultSegment(datedRoute).payment.kind };
   return {
     parts,
     charges,

@@ -52,6 +52,15 @@ describe('the Hakone Ropeway', () => {
     expect(listOwedYen(evaluate(listDayLegs(1, ...stationIds)))).toEqual([2000, 2000]);
   });
 
+  test('needs a ticket, not a tap, on both sides of the stop', () => {
+    expect(evaluate(ROPEWAY_WITH_STOP).legs.map(({ chips }) => chips[0].kind)).toEqual(['ticket', 'ticket']);
+  });
+
+  test('is not in the full fare of the leg after the stop', () => {
+    const { segment } = evaluate(listDayLegs(1, 'sounzan', 'owakudani', 'moto-hakone')).legs[1];
+    expect([segment.totalYen, segment.icTotalYen]).toEqual([1700, 1700]);
+  });
+
   test('is paid again on another day', () => {
     expect(listOwedYen(evaluate(['1 sounzan>owakudani', '2 owakudani>togendai']))).toEqual([2000, 2000]);
   });
