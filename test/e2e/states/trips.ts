@@ -1,5 +1,5 @@
 import { buildClassicTrip } from '@/test/support/classicTrip';
-import { buildSavedItinerary } from '@/test/support/itineraries';
+import { buildSavedItinerary, GRAND_TOUR } from '@/test/support/itineraries';
 
 import type { ScreenState } from '../support/screenState';
 
