@@ -18,6 +18,15 @@ const layers = ['app', 'components', 'hooks', ...modelLayers.map((name) => `mode
 const zones = [
   ...layers.map((target, index) => ({ target, from: ['dev', 'test', ...layers.slice(0, index)] })),
   { target: ['app', 'components', 'hooks', 'models'], from: 'utils/device' },
+  {
+    target: [
+      ...layers.filter((layer) => layer !== 'models/content'),
+      'models/content/*.ts',
+      'models/content/!(loader)/**',
+    ],
+    from: 'assets/content',
+    message: 'Only models/content/loader imports bundled content.',
+  },
   { target: ['index.tsx', 'Root.tsx'], from: ['dev', 'test'] },
 ];
 
