@@ -4,21 +4,16 @@ import { SOURCE_LOCALE } from '@/utils/languages';
 
 interface SignNameProps extends Pick<AppTextProps, 'variant' | 'style'> {
   name: BilingualName;
-  /** Defaults to true unless the local name is the romanised one. */
-  showsRomanisedName?: boolean;
 }
 
-/** A name as Japan's signs show it, in Japanese and romanised. It goes under the name in the reader's language. */
-export function SignName({
-  name,
-  showsRomanisedName = getLocalName(name) !== name.nameEn,
-  variant = 'caption',
-  style,
-}: SignNameProps) {
+/** A name as Japan's signs show it, to go with `getLocalName`: in Japanese, and romanised unless the local name is. */
+export function SignName({ name, variant = 'caption', style }: SignNameProps) {
   return (
     <AppText variant={variant} isMuted isJapanese style={style}>
       {name.nameJa}
-      {showsRomanisedName && <AppText variant={variant} isMuted locale={SOURCE_LOCALE}>{` ${name.nameEn}`}</AppText>}
+      {getLocalName(name) !== name.nameEn && (
+        <AppText variant={variant} isMuted locale={SOURCE_LOCALE}>{` ${name.nameEn}`}</AppText>
+      )}
     </AppText>
   );
 }

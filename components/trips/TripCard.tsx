@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, space } from '@/constants/theme';
 import { useLegs } from '@/hooks/useLegs';
+import { useLocale } from '@/hooks/useLocale';
 import type { Trip } from '@/models/trips/types';
 import { addIsoDays, formatDate, type IsoDate } from '@/utils/dates';
 import { countTripDays } from '@/utils/tripDates';
@@ -32,6 +33,7 @@ function formatTripDates(startDate: IsoDate, dayCount: number): string {
 }
 
 export const TripCard = memo(function TripCard({ trip, onOpenMenu }: TripCardProps) {
+  useLocale();
   const router = useRouter();
   const legs = useLegs(trip.id);
   const dayCount = countTripDays(trip, legs);
