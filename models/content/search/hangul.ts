@@ -19,7 +19,9 @@ const PLAIN_INITIALS: Partial<Record<string, string>> = { '\u110f': '\u1100', '\
 function removeLongVowels(reading: string, nameEn: string): string {
   const romanisation = foldText(nameEn);
   const hasVowelPair = /ou|oo|uu/.test(romanisation);
-  return reading.replace(/ー/g, '').replace(LONG_VOWEL, (kana) => {
+  // Iidabashi and Niigata have a long i. In Kii, each i is a word of its own.
+  const shortenedReading = /\bii|nii/i.test(nameEn) ? reading.replace(/([いに])い/, '$1') : reading;
+  return shortenedReading.replace(/ー/g, '').replace(LONG_VOWEL, (kana) => {
     const pair = kana.charAt(0) + kana.slice(-1);
     return hasVowelPair && romanisation.includes(toRomaji(pair)) ? pair : kana.charAt(0);
   });
