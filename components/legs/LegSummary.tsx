@@ -9,6 +9,7 @@ import { BookingNotes } from '@/components/checklist/BookingNotes';
 import { LineStrip } from '@/components/segments/LineStrip';
 import { SegmentChips } from '@/components/segments/SegmentChips';
 import { LineSwatch } from '@/components/stations/LineSwatch';
+import { SignName } from '@/components/stations/SignName';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
@@ -35,7 +36,7 @@ export interface LegSummaryProps {
   bestLeg?: EvaluatedLeg;
 }
 
-function EndName({ end: { name, nameJa }, isDestination }: { end: LegEnd; isDestination?: boolean }) {
+function EndName({ end: { name, signName }, isDestination }: { end: LegEnd; isDestination?: boolean }) {
   const theme = useTheme();
   const textAlign = isDestination ? 'right' : 'left';
   return (
@@ -46,11 +47,7 @@ function EndName({ end: { name, nameJa }, isDestination }: { end: LegEnd; isDest
           {name}
         </AppText>
       </Row>
-      {nameJa !== null && (
-        <AppText variant="caption" isMuted isJapanese style={{ textAlign }}>
-          {nameJa}
-        </AppText>
-      )}
+      {signName && <SignName name={signName} style={{ textAlign }} />}
     </Column>
   );
 }

@@ -13,6 +13,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
+import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
 import type { FreeDays, TripDay } from '@/models/itinerary/tripDays';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
@@ -51,6 +52,7 @@ export const TripDayRow = memo(function TripDayRow({
   isUnfolded,
   onToggle,
 }: TripDayRowProps) {
+  useLocale();
   const theme = useTheme();
   const rowStyle = [styles.row, { borderColor: theme.border }];
   const label = <DayLabel startDate={startDate} date={day.date} isToday={isToday} />;

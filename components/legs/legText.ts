@@ -4,18 +4,18 @@ import type { OwnFareMode } from '@/constants/tripOptions';
 import type { Engine } from '@/hooks/useEngine';
 import type { Endpoint, LegDraft, Trip } from '@/models/trips/records';
 import { formatDate, type IsoDate } from '@/utils/dates';
-import { getLocalName } from '@/utils/i18n';
+import { type BilingualName, getLocalName } from '@/utils/i18n';
 import { getDayNumber } from '@/utils/tripDates';
 
 export interface LegEnd {
   name: string;
   /** Null for a name that the traveller typed. */
-  nameJa: string | null;
+  signName: BilingualName | null;
 }
 
 function getLegEnd(engine: Engine, { stationId, name }: Endpoint, placeId: string | undefined): LegEnd {
   const record = engine.findPlace(placeId) ?? (stationId === null ? undefined : engine.findStation(stationId));
-  return record ? { name: getLocalName(record), nameJa: record.nameJa } : { name, nameJa: null };
+  return record ? { name: getLocalName(record), signName: record } : { name, signName: null };
 }
 
 /** Names each end after the place that the traveller chose or, without one, its station. */

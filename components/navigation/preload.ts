@@ -17,6 +17,7 @@ import { createBackgroundTask } from '@/utils/backgroundTask';
 import { resetFailedImports } from '@/utils/lazyModule';
 import { waitMs } from '@/utils/scheduling';
 import type { Task } from '@/utils/task';
+import { getCatalog } from '@/utils/translations';
 
 const TASK_INTERVAL_MS = 8;
 
@@ -50,12 +51,13 @@ function runInBackground(task: Task<void>): Promise<void> {
 /** Loads the on-demand modules and builds the content indexes after the first screen, so that no tap waits for them. */
 async function preloadApp(): Promise<void> {
   try {
-    const engine = await engineModule.load();
+    const [engine] = await Promise.all([engineModule.load(), getCatalog('rail').load()]);
     const screenTasks = SCREEN_GROUPS.flatMap((screens) => Object.values(screens).map((screen) => screen.preload));
     await runTasks([
       ...screenTasks,
       flashListModule.load,
       survivalKitModule.load,
+      getCatalog('kit').load,
       () => runInBackground(engine.warmUp()),
       engine.prepareStationSearch,
     ]);

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { describeRideNotice } from '@/components/segments/rideNoticeText';
 import { LineSwatch } from '@/components/stations/LineSwatch';
+import { SignName } from '@/components/stations/SignName';
 import { StationRoundel } from '@/components/stations/StationRoundel';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
@@ -12,7 +13,8 @@ import type { Seat } from '@/constants/tripOptions';
 import type { ServiceMode } from '@/models/content/schemas/network';
 import type { RideInstruction } from '@/models/guidance/types';
 import type { StepStop } from '@/models/segments/types';
-import { getLocalName } from '@/utils/i18n';
+import { getLocalName, i18n } from '@/utils/i18n';
+import { SOURCE_LOCALE } from '@/utils/languages';
 import { joinSentences } from '@/utils/sentences';
 import { formatMinutes } from '@/utils/text';
 
@@ -84,6 +86,11 @@ export function ExcludedServicesNotice({ excludedServices }: Pick<RideInstructio
   );
 }
 
+/** As the departure boards show it, which is in English whatever the reader's language. */
+function formatEnglishSign({ nameEn, towards }: RideInstruction): string {
+  return `${nameEn} for ${towards.nameEn}`;
+}
+
 function StopName({ label, stop, color }: { label: string; stop: StepStop; color: string }) {
   return (
     <Column accessible>
@@ -94,9 +101,7 @@ function StopName({ label, stop, color }: { label: string; stop: StepStop; color
         <AppText variant="heading">{getLocalName(stop)}</AppText>
         {stop.number !== null && <StationRoundel number={stop.number} color={color} />}
       </Row>
-      <AppText isJapanese isMuted>
-        {stop.nameJa}
-      </AppText>
+      <SignName name={stop} variant="body" />
     </Column>
   );
 }
@@ -114,6 +119,11 @@ export function RideRow({ instruction }: { instruction: RideInstruction }) {
         <Column accessible>
           <AppText variant="bodyStrong">{t`${service} towards ${direction}`}</AppText>
           <AppText isJapanese isMuted>{`${instruction.nameJa} ${instruction.towards.nameJa}方面`}</AppText>
+          {i18n.locale !== SOURCE_LOCALE && (
+            <AppText isMuted locale={SOURCE_LOCALE}>
+              {formatEnglishSign(instruction)}
+            </AppText>
+          )}
           <AppText variant="caption" isMuted>
             {formatDetails(instruction)}
           </AppText>

@@ -27,9 +27,10 @@ interface TripCardProps {
 
 /** Formats `dayCount` days from `startDate`: "5 Mar to 11 Mar 2027". */
 function formatTripDates(startDate: IsoDate, dayCount: number): string {
-  const firstDay = formatDate(startDate, 'dayMonth');
-  const lastDay = formatDate(addIsoDays(startDate, dayCount - 1), 'dayMonthYear');
-  return dayCount === 1 ? lastDay : t`${firstDay} to ${lastDay}`;
+  if (dayCount === 1) return formatDate(startDate, 'dayMonthYear');
+  const firstDay = formatDate(startDate, 'rangeStart');
+  const lastDay = formatDate(addIsoDays(startDate, dayCount - 1), 'rangeEnd');
+  return t`${firstDay} to ${lastDay}`;
 }
 
 export const TripCard = memo(function TripCard({ trip, onOpenMenu }: TripCardProps) {

@@ -8,7 +8,7 @@ import { useAutoFocus } from '@/hooks/useAutoFocus';
 import { useInputBoxStyle } from '@/hooks/useInputBoxStyle';
 import { useTheme } from '@/hooks/useTheme';
 
-import { latinTextStyles } from './textStyles';
+import { getInputFontStyle } from './textStyles';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -46,15 +46,12 @@ export function Input({ ref, hasError, leading, trailing, autoFocus, onFocus, on
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, props.multiline && styles.multiline, { color: theme.ink }]}
+        style={[styles.input, getInputFontStyle(), props.multiline && styles.multiline, { color: theme.ink }]}
       />
       {trailing}
     </View>
   );
 }
-
-// No lineHeight: on iOS it moves the text of a single-line input off centre.
-const { fontFamily, fontSize } = latinTextStyles.body;
 
 const styles = StyleSheet.create({
   focusRing: { outlineStyle: 'solid', outlineWidth: 2 },
@@ -65,8 +62,6 @@ const styles = StyleSheet.create({
     padding: space.xs,
     outlineStyle: 'solid',
     outlineWidth: 0,
-    fontFamily,
-    fontSize,
   },
   multiline: { height: 240, paddingVertical: space.md, textAlignVertical: 'top' },
 });

@@ -15,7 +15,7 @@ function createVariantStyles(createStyle: (metrics: VariantMetrics) => TextStyle
   return StyleSheet.create(Object.fromEntries(entries) as Record<TextVariant, TextStyle>);
 }
 
-export const latinTextStyles = createVariantStyles(({ size, lineHeight, weight }) => ({
+const latinTextStyles = createVariantStyles(({ size, lineHeight, weight }) => ({
   ...createFontStyle(FONT_FAMILIES.latin[weight], size, lineHeight),
   fontVariant: ['tabular-nums'],
 }));
