@@ -12,6 +12,10 @@ import { memoizeByIdentity } from '@/utils/lazy';
 /** Places this close share a base even across a city's boundary. */
 const MAX_LOCAL_DISTANCE_KM = 13;
 
+/** Within the first distance, a place is usually seen from the base, and beyond the second, usually not. */
+export const SHORT_DAY_TRIP_KM = 60;
+export const LONG_DAY_TRIP_KM = 150;
+
 /** An airport serves the bases within this distance. */
 export const MAX_AIRPORT_DISTANCE_KM = 100;
 

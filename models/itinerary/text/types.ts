@@ -24,7 +24,7 @@ export interface SourceText {
 
 /** Why the traveller should check a stop. */
 export type Doubt =
-  /** The name is misspelled, or has a namesake that fits the trip too. `alternatives` is best first, and can be empty. */
+  /** The name is misspelled or shortened, or may be that of another place. `alternatives` is best first, and can be empty. */
   | { kind: 'misspelled' | 'namesake'; alternatives: PlaceChoice[] }
   /** The text asks about the place, or may use its name for something else. */
   | { kind: 'tentative' }

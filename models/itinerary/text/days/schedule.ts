@@ -38,7 +38,7 @@ export function createSchedule(
   let lastDay = 1;
 
   function addMention(mention: ResolvedMention, day: number, checkOutDay: number | null = null): ScheduledMention {
-    const scheduledMention = { ...mention, day, checkOutDay, isDayAssumed: false };
+    const scheduledMention = { ...mention, day, checkOutDay, isDayAssumed: !!mention.areNightsAssumed && day > 1 };
     mentions.push(scheduledMention);
     lastDay = Math.max(lastDay, checkOutDay ?? day);
     return scheduledMention;

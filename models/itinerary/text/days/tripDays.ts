@@ -1,7 +1,7 @@
 import type { IsoDate } from '@/utils/dates';
 
 import { listEntryMentions, removeMentions, type Sections } from '../entries/entry';
-import { isBareRoute, reviseBody } from '../entries/reviseBody';
+import { reviseBody } from '../entries/reviseBody';
 import type { ResolvedMention } from '../mentions/types';
 import { addNamedAirports, findReturnAirport, listMisplacedGateways } from './airports';
 import type { Calendar } from './calendar';
@@ -35,7 +35,6 @@ export function listTripDays({ body, margins, isDated }: Sections<ResolvedMentio
   const lastDay = Math.max(schedule.lastDay - firstDay + 1, 1);
   const shiftedMentions = schedule.mentions.map((mention) => shiftDays(mention, 1 - firstDay));
   const bodyMentions = shiftedMentions.filter(({ day }) => day >= 1);
-  if (isBareRoute(body)) for (const mention of bodyMentions) mention.isDayAssumed = mention.day > 1;
 
   const outboundMentions = shiftedMentions
     .filter(({ day }) => day < 1)

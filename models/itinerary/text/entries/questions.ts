@@ -8,7 +8,7 @@ const REPLY_CLAUSE_COUNT = 3;
 
 /** "Sam: …" */
 function isMessage({ line, clauses: [clause] }: Entry): boolean {
-  return line.isMessage || (!!clause?.closingTags.includes('colon') && hasTag(clause.lexemes[0], 'unknown'));
+  return line.kind === 'message' || (!!clause?.closingTags.includes('colon') && hasTag(clause.lexemes[0], 'unknown'));
 }
 
 /** Says whether `reply` starts by refusing, as "No way, too far" does. */

@@ -1,9 +1,17 @@
 import { sumBy } from '@/utils/collections';
 
-import { isAirport, isLocal, isTown } from '../geography';
+import { getSeparationKm, isAirport, isLocal, isTown, LONG_DAY_TRIP_KM } from '../geography';
 import { namesDay } from '../labels/dayLabel';
 import type { ResolvedMention } from '../mentions/types';
-import { type Entry, listEntryLabels, listEntryMentions, mapMentions, MIN_LIST_LENGTH, removeMentions } from './entry';
+import {
+  type Entry,
+  listEntryLabels,
+  listEntryMentions,
+  mapMentions,
+  MIN_LIST_LENGTH,
+  removeMentions,
+  statesNights,
+} from './entry';
 import { settleQuestions } from './questions';
 
 type Body = readonly Entry<ResolvedMention>[];
@@ -12,18 +20,33 @@ type Body = readonly Entry<ResolvedMention>[];
 const ASSUMED_NIGHTS = 2;
 const MAX_TITLE_NAME_COUNT = 5;
 
+const hasSeveralDays = (body: Body) => body.flatMap(listEntryLabels).filter(namesDay).length > 1;
+
 /** Says whether `body` is a bare route, such as "Tokyo → Hakone → Kyoto", with a start date at most. */
-export function isBareRoute(body: Body): boolean {
-  const hasNights = body.flatMap(listEntryMentions).some(({ nights }) => nights !== null);
-  return !hasNights && body.flatMap(listEntryLabels).filter(namesDay).length <= 1;
+const isBareRoute = (body: Body) => !body.some(statesNights) && !hasSeveralDays(body);
+
+function mayBeStay({ candidate, certainty, isDayTrip, isEnRoute, clause }: ResolvedMention): boolean {
+  const isVisit = isDayTrip || isEnRoute || clause.isParenthetical;
+  return !!candidate && isTown(candidate) && certainty !== 'optional' && !isVisit;
 }
 
-function assumeNights(body: Body): Body {
-  return mapMentions(body, (mention): ResolvedMention => {
-    const { candidate, isDayTrip, isEnRoute, clause } = mention;
-    const isStay = candidate && isTown(candidate) && !isDayTrip && !isEnRoute && !clause.isParenthetical;
-    return isStay ? { ...mention, nights: ASSUMED_NIGHTS, overnight: 'here' } : mention;
-  });
+/** Lists the towns of a route that stops counting nights: "Tokyo 3 nights, Hakone, Kyoto". */
+function listUncountedTowns(body: Body): ResolvedMention[] {
+  const mentions = body.flatMap(listEntryMentions);
+  const stayIndex = mentions.map(({ nights }) => nights !== null).lastIndexOf(true);
+  const base = mentions[stayIndex]?.candidate;
+  const laterMentions = mentions.slice(stayIndex + 1);
+  if (!base || hasSeveralDays(body) || laterMentions.some(({ candidate }) => isAirport(candidate))) return [];
+  const towns = laterMentions.filter((mention) => mayBeStay(mention) && !isLocal(mention.candidate!, base));
+  return towns.some(({ candidate }) => getSeparationKm(candidate!, base) > LONG_DAY_TRIP_KM) ? towns : [];
+}
+
+function assumeNights(body: Body, towns: readonly ResolvedMention[]): Body {
+  // The nights of one town alone would date nothing.
+  const stays = new Set(towns.length > 1 ? towns : []);
+  return mapMentions(body, (mention): ResolvedMention =>
+    stays.has(mention) ? { ...mention, nights: ASSUMED_NIGHTS, overnight: 'here', areNightsAssumed: true } : mention,
+  );
 }
 
 /** Says whether the count of `mention` is the sum of the other stays, in nights or in days, and not one of their list. */
@@ -63,5 +86,7 @@ export function reviseBody(body: Body): Body {
   const homeMentions = [mentions, [...mentions].reverse()].flatMap(listLeadingSongshanMentions);
   const isBare = isBareRoute(body);
   const settledBody = settleQuestions(removeMentions(body, homeMentions), isBare);
-  return isBare ? assumeNights(settledBody) : removeMentions(settledBody, listTitleMentions(settledBody));
+  if (isBare) return assumeNights(settledBody, settledBody.flatMap(listEntryMentions).filter(mayBeStay));
+  const untitledBody = removeMentions(settledBody, listTitleMentions(settledBody));
+  return assumeNights(untitledBody, listUncountedTowns(untitledBody));
 }

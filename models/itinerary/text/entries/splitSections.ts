@@ -17,8 +17,9 @@ function isDatedTitle(first: Entry, others: readonly Entry[]): boolean {
   return spansTrip || (keys[0] === otherKeys[0] && !startsWithLabel(first) && startsWithLabel(others[0]));
 }
 
-/** "Then back to Tokyo", "→ KIX", "Day trips: Nikko". */
-function continuesList({ clauses: [clause] }: Entry): boolean {
+/** A further row of the table, "then back to Tokyo", "→ KIX", "Day trips: Nikko". */
+function continuesList({ line, clauses: [clause] }: Entry): boolean {
+  if (line.kind === 'row' && !line.startsParagraph) return true;
   if (!clause || clause.tags.has('arrival')) return false;
   return clause.openingTags.includes('then') || hasTag(clause.lexemes[0], 'arrow', 'to', 'dayTrip');
 }
@@ -37,7 +38,9 @@ function findListEnd(entries: readonly Entry[], itemIndexes: readonly number[]):
     if (continuesList(entries[index]!)) continue;
     const { startsParagraph, isHeading } = entries[index]!.line;
     if (startsParagraph) paragraphCount++;
-    if (!hasDetails || paragraphCount > maxParagraphCount || (isHeading && !hasSubheadings)) return index;
+    // In a list of single lines, a further line belongs to the last item only if it is as terse as they are.
+    const isRemark = !hasDetails && entryHasTag(entries[index]!, 'unknown', 'copula');
+    if (isRemark || paragraphCount > maxParagraphCount || (isHeading && !hasSubheadings)) return index;
   }
   return entries.length;
 }

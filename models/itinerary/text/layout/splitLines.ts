@@ -16,7 +16,7 @@ export function splitLines(text: string): Line[] {
     const table = parseTable(sourceLines, index);
     if (table) {
       table.rows.forEach((cells, rowIndex) =>
-        lines.push({ cells, startsParagraph: rowIndex === 0, isHeading: false, isMessage: false }),
+        lines.push({ cells, startsParagraph: rowIndex === 0, isHeading: false, kind: 'row' }),
       );
       startsParagraph = true;
       index = table.endIndex;
@@ -30,7 +30,7 @@ export function splitLines(text: string): Line[] {
         cells: [{ text: lineText, column: 'plan' }],
         startsParagraph,
         isHeading: HEADING.test(lineText),
-        isMessage: lineText !== sourceLine,
+        kind: lineText === sourceLine ? 'text' : 'message',
       });
     }
     startsParagraph = !hasContent;

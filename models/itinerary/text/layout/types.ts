@@ -12,6 +12,6 @@ export interface Line {
   startsParagraph: boolean;
   /** True for a Markdown heading, a line in bold, and a line that ends in a colon. */
   isHeading: boolean;
-  /** True when the line had the header of a chat message. */
-  isMessage: boolean;
+  /** A `message` had the header that a chat app adds. */
+  kind: 'text' | 'message' | 'row';
 }

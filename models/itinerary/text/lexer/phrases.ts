@@ -94,7 +94,9 @@ export function listPhrasesAt(words: readonly Word[], texts: readonly string[], 
     if (candidates.length === 0) continue;
     const { end } = span;
     const nameTags = keywords.find((keyword) => keyword.end === end && describesName(keyword))?.tags ?? [];
-    const penalty = candidates.some(isWellKnown) ? PENALTIES.wellKnownName : PENALTIES.otherName;
+    // Minami-Chitose is one station, though Minami and Chitose are better known.
+    const isHyphenated = words[start + 1]?.followsHyphen && end > start + 1;
+    const penalty = isHyphenated || candidates.some(isWellKnown) ? PENALTIES.wellKnownName : PENALTIES.otherName;
     phrases.push({ start, end, tags: ['place', ...nameTags], candidates, score: end - start - penalty });
   }
   return phrases;

@@ -7,6 +7,7 @@ export interface Word extends Token {
   script: Script;
   /** True when it directly follows a character of the same script. */
   isAttached: boolean;
+  followsHyphen: boolean;
 }
 
 export function getScript(character: string): Script {
@@ -21,7 +22,8 @@ export function splitWords(source: string): Word[] {
   return splitTokens(source).map(({ text, startIndex, endIndex }) => {
     const script = getScript(source.charAt(startIndex));
     const isAttached = previous?.endIndex === startIndex && previous.script === script;
-    previous = { text, startIndex, endIndex, script, isAttached };
+    const followsHyphen = script === 'latin' && source[startIndex - 1] === '-';
+    previous = { text, startIndex, endIndex, script, isAttached, followsHyphen };
     return previous;
   });
 }

@@ -29,8 +29,11 @@ function isLuggageAddress(mention: Mention): boolean {
   const { clause, lexeme, lexemes } = mention;
   if (findCaption(mention)?.tags.has('luggage')) return true;
   if (!clause.tags.has('luggage')) return false;
-  if (hasTag(lexemes[0], 'luggage') && isLatin(lexeme)) {
-    return mention.isDestination && isPrecededBy(mention, ['luggage', 'send'], [...ADDRESS_TAGS, 'arrow']);
+  if (hasTag(lexemes[0], 'luggage', 'send') && isLatin(lexeme)) {
+    return (
+      (mention.isDestination || clause.tags.has('send')) &&
+      isPrecededBy(mention, ['luggage', 'send'], [...ADDRESS_TAGS, 'arrow'])
+    );
   }
   if (!clause.tags.has('send')) return false;
   const routeStart = findTag(mention, -1, ['place'], ['arrow']) ?? mention;

@@ -1,7 +1,8 @@
 import { isBase, isPlace } from '@/models/content/search/places';
-import { getProminence, WELL_KNOWN_PROMINENCE } from '@/models/content/search/prominence';
-import type { Target } from '@/models/content/search/types';
+import { getProminence } from '@/models/content/search/prominence';
+import type { Candidate } from '@/models/content/search/types';
 
+import { findCityOf, isMajor, isWellKnown } from '../geography';
 import { hasTag, isFollowedBy, isLatin, isPrecededBy } from '../lexer/tags';
 import { isAirportName } from './names';
 import type { Mention } from './types';
@@ -17,10 +18,10 @@ import type { Mention } from './types';
  */
 type Evidence = 'stated' | 'headline' | 'listed' | 'located' | 'embedded' | 'modifier';
 
-type Fame = 'base' | 'majorSight' | 'sight' | 'localStation';
+type PlaceClass = 'base' | 'majorSight' | 'sight' | 'localStation';
 
 /** How far a place may be from the names around it. At 0, the name is not taken as a place at all. */
-const MAX_DISTANCES_KM: Record<Fame, Record<Evidence, number>> = {
+const MAX_DISTANCES_KM: Record<PlaceClass, Record<Evidence, number>> = {
   base: { stated: Infinity, headline: Infinity, listed: 200, located: 150, embedded: 80, modifier: 25 },
   majorSight: { stated: Infinity, headline: Infinity, listed: 150, located: 150, embedded: 80, modifier: 40 },
   sight: { stated: 250, headline: 200, listed: 80, located: 80, embedded: 40, modifier: 15 },
@@ -28,20 +29,24 @@ const MAX_DISTANCES_KM: Record<Fame, Record<Evidence, number>> = {
 };
 const MAX_COMMON_NAME_DISTANCE_KM = 30;
 
-/** A station this prominent, such as Hakata, stands for its town. */
 const HUB_PROMINENCE = 4.5;
 /** A shorter name of a local station is often an ordinary word or a person's name. */
 const DISTINCTIVE_NAME = /.{7}|[\u4e00-\u9fff]{3}|[가-힣]{4}/;
 /** It is seen from afar more often than it is visited. */
 const LANDMARK_ID = 'mt-fuji';
 
-function getFame(target: Target, text: string): Fame {
-  const prominence = getProminence(target);
-  if (isPlace(target) && target.isMajor) return isBase(target) ? 'base' : 'majorSight';
+function getPlaceClass(candidate: Candidate, text: string): PlaceClass {
+  const { target } = candidate;
+  const isBasePlace = isPlace(target) && isBase(target);
+  if (isMajor(candidate)) return isBasePlace ? 'base' : 'majorSight';
   // Most pairs of Hangul syllables are also a Korean word.
   if (/^[가-힣]{2}$/.test(text)) return 'localStation';
-  if (prominence < WELL_KNOWN_PROMINENCE) return DISTINCTIVE_NAME.test(text) ? 'sight' : 'localStation';
-  return (isPlace(target) ? isBase(target) : prominence >= HUB_PROMINENCE) ? 'base' : 'sight';
+  if (isPlace(target)) return isBasePlace ? 'base' : 'sight';
+
+  // Hakata and Tobu-Nikko stand for their towns.
+  const city = findCityOf(candidate);
+  if (getProminence(target) >= HUB_PROMINENCE || (city?.isMajor && target.nameEn.includes(city.nameEn))) return 'base';
+  return isWellKnown(candidate) || DISTINCTIVE_NAME.test(text) ? 'sight' : 'localStation';
 }
 
 /** "Hotel Okura" need not be at Okura. */
@@ -55,12 +60,14 @@ function isStated(mention: Mention): boolean {
   return isPrecededBy(mention, ['dash']) || isFollowedBy(mention, ['station']);
 }
 
-function isModifier({ lexeme, lexemes, index }: Mention, fame: Fame): boolean {
+function isModifier({ lexeme, lexemes, index }: Mention, placeClass: PlaceClass): boolean {
   const [previous, next] = [lexemes[index - 1], lexemes[index + 1]];
   const precedesNoun = !isAirportName(lexeme) && hasTag(next, 'unknown', 'nonPlace', 'productSuffix');
   if (isLatin(lexeme)) return precedesNoun;
   const endsWord =
-    fame === 'localStation' && hasTag(previous, 'unknown', 'activity') && previous?.endIndex === lexeme.startIndex;
+    placeClass === 'localStation' &&
+    hasTag(previous, 'unknown', 'activity') &&
+    previous?.endIndex === lexeme.startIndex;
   return endsWord || (precedesNoun && next?.startIndex === lexeme.endIndex);
 }
 
@@ -81,9 +88,9 @@ function startsCell(mention: Mention): boolean {
   );
 }
 
-function getModifierEvidence(mention: Mention, fame: Fame, isFirstOfDay: boolean): Evidence {
-  if (fame === 'localStation') return 'modifier';
-  if (fame === 'base' && isStated(mention)) return 'stated';
+function getModifierEvidence(mention: Mention, placeClass: PlaceClass, isFirstOfDay: boolean): Evidence {
+  if (placeClass === 'localStation') return 'modifier';
+  if (placeClass === 'base' && isStated(mention)) return 'stated';
   if (isLatin(mention.lexeme)) return isFirstOfDay && startsCell(mention) ? 'headline' : 'modifier';
   // Without spaces between words, what follows a name is often a verb: 下午奈良餵鹿.
   if (isFirstOfDay && !mention.clause.isParenthetical) return 'headline';
@@ -99,31 +106,32 @@ function isRemarkedOn(mention: Mention): boolean {
   return isSubject && isFollowedBy(mention, ['copula']);
 }
 
-function getEvidence(mention: Mention, fame: Fame, isFirstOfDay: boolean): Evidence {
+function getEvidence(mention: Mention, placeClass: PlaceClass, isFirstOfDay: boolean): Evidence {
   const { clause, clauses, lexeme } = mention;
-  if (isModifier(mention, fame)) return getModifierEvidence(mention, fame, isFirstOfDay);
-  if (isInHotelName(mention) && (fame === 'sight' || fame === 'localStation')) return 'located';
+  if (isModifier(mention, placeClass)) return getModifierEvidence(mention, placeClass, isFirstOfDay);
+  if (isInHotelName(mention) && (placeClass === 'sight' || placeClass === 'localStation')) return 'located';
   if (isStated(mention)) return 'stated';
   if (isFirstOfDay) return 'headline';
+  if (mention.certainty === 'optional') return 'listed';
   if (isRemarkedOn(mention)) return 'modifier';
   if (isPrecededBy(mention, ['at'], ['filler']) || isFollowedBy(mention, ['atSuffix'])) return 'located';
   if (!startsClause(mention) && (clause.tags.has('unknown') || isLatin(lexeme))) return 'embedded';
   // "Day 9: Kyoto, Tokyo" can end anywhere.
   const endsLine = clause === clauses.at(-1) && clause.lexemes.length === 1 && !clause.isParenthetical;
-  return endsLine && fame === 'base' ? 'headline' : 'listed';
+  return endsLine && placeClass === 'base' ? 'headline' : 'listed';
 }
 
-/** Returns how far `target` may be from the names around `mention` and still be what it means. */
-export function getMaxDistanceKm(mention: Mention, target: Target, isFirstOfDay: boolean): number {
+/** Returns how far `candidate` may be from the names around `mention` and still be what it means. */
+export function getMaxDistanceKm(mention: Mention, candidate: Candidate, isFirstOfDay: boolean): number {
   const { lexeme, nights, overnight } = mention;
   if (nights !== null && overnight === 'here' && !isInHotelName(mention)) return Infinity;
-  const fame = getFame(target, lexeme.text);
-  const evidence = getEvidence(mention, fame, isFirstOfDay);
+  const placeClass = getPlaceClass(candidate, lexeme.text);
+  const evidence = getEvidence(mention, placeClass, isFirstOfDay);
 
-  if (fame === 'localStation' && /^[a-z]/.test(lexeme.text)) return 0;
+  if (placeClass === 'localStation' && /^[a-z]/.test(lexeme.text)) return 0;
   const isVisited = evidence === 'stated' || (startsCell(mention) && isFirstOfDay);
   if (lexeme.candidates?.[0]?.target.id === LANDMARK_ID && !isVisited) return 0;
 
-  const maxDistanceKm = MAX_DISTANCES_KM[fame][evidence];
+  const maxDistanceKm = MAX_DISTANCES_KM[placeClass][evidence];
   return hasTag(lexeme, 'commonName') ? Math.min(maxDistanceKm, MAX_COMMON_NAME_DISTANCE_KM) : maxDistanceKm;
 }

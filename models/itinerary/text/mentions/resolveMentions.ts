@@ -21,14 +21,19 @@ const MAX_CONFIRMED_DISTANCE_KM = 30;
 /** A mention that may be this far from the others is clearly meant as a place, so it is reported if rejected. */
 const MIN_STATED_DISTANCE_KM = 200;
 
+/** A shortened name can be that of any place, and a misspelled one only that of a major place. */
+const isAcceptableGuess = (candidate: Candidate) =>
+  candidate.quality === 'abbreviated' ? isPlace(candidate.target) : isMajor(candidate);
+
 function listReadings(mention: Mention, isHeadline: boolean): Reading[] {
-  // A guess at a misspelled name counts only if it is a major place.
   const readings = mention.lexeme
-    .candidates!.filter((candidate, index) => candidate.quality === 'exact' || (index === 0 && isMajor(candidate)))
+    .candidates!.filter(
+      (candidate, index) => candidate.quality === 'exact' || (index === 0 && isAcceptableGuess(candidate)),
+    )
     .map((candidate) => ({
       mention,
       candidate,
-      maxDistanceKm: getMaxDistanceKm(mention, candidate.target, isHeadline),
+      maxDistanceKm: getMaxDistanceKm(mention, candidate, isHeadline),
     }))
     .filter(({ maxDistanceKm }) => maxDistanceKm > 0);
   // "Kobe Station" is not the main station of Kobe.

@@ -43,4 +43,5 @@ export interface ResolvedMention extends Mention {
   isIsolated: boolean;
   /** True when it is named only in passing, and was accepted because it is near another place. */
   isIncidental: boolean;
+  areNightsAssumed?: boolean;
 }

@@ -11,7 +11,8 @@ const MAX_REGION_RADIUS_KM = 60;
 function removeRegions(visits: readonly Visit[]): readonly Visit[] {
   const spot = visits.filter(({ candidate, isOrigin }) => !hasKind(candidate, 'region') && !isOrigin).at(-1);
   if (!spot) return visits;
-  const isStop = ({ isDestination, isDayTrip, overnight }: Visit) => isDestination || isDayTrip || overnight === 'here';
+  const isStop = ({ isDestination, isDayTrip, overnight, mode }: Visit) =>
+    mode !== null || isDestination || isDayTrip || overnight === 'here';
   return visits.filter(
     (visit) => !hasKind(visit.candidate, 'region') || isStop(visit) || getKmBetween(visit, spot) > MAX_REGION_RADIUS_KM,
   );

@@ -1,4 +1,4 @@
-import { findCityOf, hasKind, isAirport, isTown } from '../geography';
+import { findCityOf, hasKind, isAirport, isTown, LONG_DAY_TRIP_KM, SHORT_DAY_TRIP_KM } from '../geography';
 import type { Day, Visit } from './types';
 import { getKmBetween, isNear, SAME_OUTING_KM } from './visits';
 
@@ -8,10 +8,6 @@ export interface Night {
   visit: Visit | null;
   isAssumed: boolean;
 }
-
-/** Within this distance, a place is usually seen from the base, and beyond the other one, usually not. */
-const SHORT_DAY_TRIP_KM = 60;
-const LONG_DAY_TRIP_KM = 150;
 
 const SAME_BASE: Night = { visit: null, isAssumed: false };
 

@@ -38,7 +38,7 @@ function findDoubt(stop: DraftStop): Doubt | null {
   const { candidate, lexeme } = stop;
   if (stop.isImplied) return { kind: 'implied' };
   const others = lexeme.candidates!.filter((other) => !isLocal(other, candidate));
-  if (candidate.quality === 'approximate') return { kind: 'misspelled', alternatives: listChoices(others) };
+  if (candidate.quality !== 'exact') return { kind: 'misspelled', alternatives: listChoices(others) };
   const rivals = others.filter(({ cost }) => cost - candidate.cost <= MAX_RIVAL_COST_DIFFERENCE);
   if (stop.isIsolated && !isMajor(candidate) && (rivals.length > 0 || !isWellKnown(candidate)))
     return { kind: 'namesake', alternatives: listChoices(rivals) };

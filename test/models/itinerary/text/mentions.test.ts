@@ -1,0 +1,122 @@
+import { findStop, getChoiceId, listStops, parse } from './parsing';
+
+const createTrip = (remark) => `Day 1: Tokyo\nDay 2: Ueno, ${remark}\nDay 3: Hiroshima`;
+const TRIP_STOPS = ['1 tokyo', '2 ueno', '3 hiroshima'];
+
+test.each([
+  'Kobe beef',
+  'Nagoya-style wings',
+  'lunch at Osaka Ohsho',
+  'buy Imabari bathrobes',
+  'crab from Hokkaido',
+  'take the Nara Line',
+  'buy the Hakone Free Pass',
+  'the Sakura, ¥1,200, 09:30',
+  'skip Nikko',
+  'skipping Nikko, Kobe and Nara',
+  'Nikko is out',
+  'Nikko (cancelled)',
+  '~~Nikko~~',
+  'we saw Nara last time',
+  'pack for Kyoto tomorrow',
+  'send the suitcases on to Kyoto',
+  'change at Nagoya',
+  '晚餐吃神戶牛',
+  '奈良不去了',
+  '行李寄到京都',
+  '松本清買藥妝',
+  '저녁은 삿포로 라멘',
+  '닛코는 포기',
+  '캐리어는 교토 호텔로 택배',
+  '교통 이동',
+  '夕食は熊本の馬刺し',
+  '日光はなし',
+  '名古屋で乗り換え',
+])('"%s" adds no stop', (remark) => {
+  expect(listStops(createTrip(remark))).toEqual(TRIP_STOPS);
+});
+
+test.each(["don't miss Nikko", 'Nikko, skip the museum', 'send the bags ahead and go to Nikko', 'lunch in Nikko'])(
+  '"%s" is a stop',
+  (remark) => {
+    expect(listStops(createTrip(remark))).toContain('2 nikko');
+  },
+);
+
+test.each(['maybe Nikko', 'Nikko if sunny', 'or Nikko', '如果有時間去日光', '시간 되면 닛코', '日光は未定'])(
+  '"%s" is offered on its day, not added',
+  (remark) => {
+    const { stops, omissions } = parse(createTrip(remark));
+    expect(stops).toHaveLength(TRIP_STOPS.length);
+    expect(omissions).toMatchObject([
+      { reason: 'optional', candidates: [{ placeId: 'nikko' }], day: 2, insertionIndex: 2 },
+    ]);
+  },
+);
+
+test.each([
+  ['a hotel is in the town that ends its name', 'Hotel Nikko Osaka, 2 nights', ['1 osaka']],
+  [
+    "an airport's city is not a stop",
+    'Land at Osaka (KIX), train to Kyoto for 2 nights',
+    ['1 kansai-airport', '1 kyoto'],
+  ],
+  ['Kansai is a region where nobody flies', 'Kansai trip: Kyoto 2 nights', ['1 kyoto']],
+  [
+    'Songshan is not Matsuyama',
+    'D1 松山→羽田，住上野\nD2 羽田→松山',
+    ['1 haneda-airport', '1 ueno', '2 haneda-airport'],
+  ],
+  ['a hyphen joins two names', 'Day 1 Tokyo\nDay 2 Tokyo-Kyoto', ['1 tokyo', '2 kyoto']],
+  ['advice is not read', 'Day 1 Tokyo\nTip: Nikko is best in autumn\nDay 2 Kyoto', ['1 tokyo', '2 kyoto']],
+])('%s', (_name, text, expected) => {
+  expect(listStops(text)).toEqual(expected);
+});
+
+test.each([
+  ['Yokohama', 'yokohama-chinatown'],
+  ['Nagasaki', 'nagasaki-chinatown'],
+])('Chinatown after %s is the one in that city', (city, id) => {
+  expect(listStops(`Day 1: ${city}\nDay 2: Chinatown`)).toContain(`2 ${id}`);
+});
+
+test('a misspelled city is a stop to check', () => {
+  expect(findStop('Tokyo 3 nights, Hiroshma 2 nights', 'hiroshima')).toMatchObject({
+    day: 4,
+    source: { name: 'Hiroshma' },
+    doubt: { kind: 'misspelled' },
+  });
+});
+
+describe('a name that is not covered', () => {
+  const text = 'Tokyo 3 nights, Wakapuzo 2 nights, Kyoto 2 nights';
+
+  test('is reported where it would be inserted', () => {
+    expect(parse(text).omissions).toMatchObject([
+      { reason: 'unrecognized', source: { name: 'Wakapuzo' }, day: 4, insertionIndex: 1 },
+    ]);
+  });
+
+  test('keeps its nights', () => {
+    expect(listStops(text)).toEqual(['1 tokyo', '6 kyoto']);
+  });
+});
+
+test('a minor sight far from the trip is reported, not added', () => {
+  const { stops, omissions } = parse('Day 1: Fukuoka\nDay 2: Nijo Market\nDay 3: Nagasaki');
+  expect(stops.map(({ choice }) => getChoiceId(choice))).toEqual(['fukuoka', 'nagasaki']);
+  expect(omissions).toMatchObject([{ reason: 'distant', candidates: [{ placeId: 'nijo-market' }] }]);
+});
+
+test('a town in the closing remarks is offered beside the nearest stay', () => {
+  const { omissions } = parse('Tokyo 3 nights\nKyoto 3 nights\n\nEveryone tells us to see Nara.');
+  expect(omissions).toMatchObject([{ reason: 'optional', candidates: [{ placeId: 'nara' }], day: 5 }]);
+});
+
+test('a stop keeps its words as written, without Markdown', () => {
+  expect(findStop('**Day 1:** train to KYŌTO, then dinner', 'kyoto').source).toEqual({
+    before: 'Day 1: train to ',
+    name: 'KYŌTO',
+    after: ', then dinner',
+  });
+});
