@@ -24,7 +24,10 @@ export interface SourceText {
 
 /** Why the traveller should check a stop. */
 export type Doubt =
-  /** The name is misspelled or shortened, or may be that of another place. `alternatives` is best first, and can be empty. */
+  /**
+   * The name is misspelled or shortened, or may be that of another place. `alternatives` is best first, and can be
+   * empty.
+   */
   | { kind: 'misspelled' | 'namesake'; alternatives: PlaceChoice[] }
   /** The text asks about the place, or may use its name for something else. */
   | { kind: 'tentative' }
@@ -47,7 +50,10 @@ export interface ParsedStop {
   /** 1 is the first day in Japan. It never decreases along the list. */
   day: number;
   role: StopRole;
-  /** The nights until the next stay or the trip's last day. Null for other roles, and for a last stay of unknown length. */
+  /**
+   * The nights until the next stay or the trip's last day. Null for other roles, and for a last stay of unknown
+   * length.
+   */
   nights: number | null;
   /** How the text says that the traveller reaches this stop. */
   mode: StatedMode | null;

@@ -22,7 +22,10 @@ function isMonthHeading({ clauses, label }: Entry): boolean {
   );
 }
 
-/** The numbers of a list are days, or under a month its dates, unless its lines are dated or are stays with their nights. */
+/**
+ * The numbers of a list are days, or under a month its dates, unless its lines are dated or are stays with their
+ * nights.
+ */
 function applyListNumbers(entries: Entry[]): Entry[] {
   const column = entries.some(isMonthHeading) ? 'date' : 'day';
   const numberedEntries = entries.filter(({ clauses }) => findListNumber(clauses, column));

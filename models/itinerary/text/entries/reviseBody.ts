@@ -49,7 +49,10 @@ function assumeNights(body: Body, towns: readonly ResolvedMention[]): Body {
   );
 }
 
-/** Says whether the count of `mention` is the sum of the other stays, in nights or in days, and not one of their list. */
+/**
+ * Says whether the count of `mention` is the sum of the other stays, in nights or in days, and not one of their
+ * list.
+ */
 function isTripLength({ nights, clause }: ResolvedMention, stays: readonly ResolvedMention[]): boolean {
   const otherNights = sumBy(stays, (stay) => stay.nights!) - nights!;
   const isListItem = clause.tags.has('arrow') || clause.closingTags.includes('comma');

@@ -45,7 +45,9 @@ export interface Meaning {
   tags: readonly Tag[];
   /** For a `place`: what it may denote, best first. Empty if it is not recognized. */
   candidates?: Candidate[];
-  /** For a `time`: one reference, or both ends of a range. For a `number`: the days that it would be in a day column. */
+  /**
+   * For a `time`: one reference, or both ends of a range. For a `number`: the days that it would be in a day column.
+   */
   references?: TimeReference[];
   /** For `nights`, `days` and a `number`. */
   count?: number;

@@ -1,4 +1,4 @@
-import { createChoice, isPlace } from '@/models/content/search/places';
+import { createChoice } from '@/models/content/search/places';
 import type { Candidate, PlaceChoice } from '@/models/content/search/types';
 
 import type { ScheduledMention } from '../days/types';
@@ -74,7 +74,10 @@ function getOmissionReason({ candidate, lexeme }: ScheduledMention): Omission['r
   return lexeme.candidates!.some(({ quality }) => quality === 'exact') ? 'distant' : 'unrecognized';
 }
 
-/** `mentions` and `stops` are in order of day. An omitted place would be the last stop of its day, but never follow the end. */
+/**
+ * `mentions` and `stops` are in order of day. An omitted place would be the last stop of its day, but never follow
+ * the end.
+ */
 export function createOmissions(mentions: readonly ScheduledMention[], stops: readonly DraftStop[]): Omission[] {
   const visitedTargets = new Set(stops.map(({ candidate }) => candidate.target));
   let insertionIndex = 0;

@@ -52,7 +52,10 @@ function createAirportStay(airport: Visit, day: Day): DraftStop {
     : { ...airport, role: 'stay' };
 }
 
-/** Returns the stop that stands for a night near `anchor`: the hotel's own area, else a town, else the city around it. */
+/**
+ * Returns the stop that stands for a night near `anchor`: the hotel's own area, else a town, else the city around
+ * it.
+ */
 export function createStay(anchor: Visit, day: Day): DraftStop {
   if (isAirport(anchor.candidate)) return createAirportStay(anchor, day);
   const localVisits = day.visits.filter((visit) => isNear(visit, anchor) && !isAirport(visit.candidate));

@@ -86,7 +86,10 @@ export type Column =
   | 'notes'
   | 'ignored';
 
-/** Each value is a comma-separated list of phrases. Case, accents, hyphens and the form of Han characters are ignored. */
+/**
+ * Each value is a comma-separated list of phrases. Case, accents, hyphens and the form of Han characters are
+ * ignored.
+ */
 export interface Vocabulary {
   keywords: Partial<Record<KeywordTag, string>>;
   columnHeaders: Record<Column, string>;
