@@ -11,13 +11,15 @@ import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SignName } from '@/components/stations/SignName';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/theme';
 import type { BuyStep, CheckNote, DoorStep, GateStep, Step, WalkInstruction } from '@/models/guidance/types';
-import { getLocalName } from '@/utils/i18n';
+import { type BilingualName, getLocalName, i18n } from '@/utils/i18n';
+import { SOURCE_LOCALE } from '@/utils/languages';
 import { formatMinutes } from '@/utils/text';
 
 import { describeBuyStep, describeBuyStopoverTicketStep, describeObtainStep } from './buyText';
@@ -49,18 +51,21 @@ const ACTION_ICONS: Record<(GateStep | DoorStep)['action'], LucideIcon> = {
 interface TextRowProps {
   icon: LucideIcon;
   title: string;
+  /** A name in `title` that the traveller must find on a sign. An English title already has it as the sign does. */
+  signName?: BilingualName;
   text: string;
   notes?: readonly CheckNote[];
   children?: ReactNode;
 }
 
-function TextRow({ icon, title, text, notes = [], children }: TextRowProps) {
+function TextRow({ icon, title, signName, text, notes = [], children }: TextRowProps) {
   return (
     <Row gap="md" align="flex-start" style={styles.row}>
       <Icon glyph={icon} size={STEP_ICON_SIZE} />
       <Column gap="sm" isFlexible>
         <Column gap="xxs" accessible>
           <AppText variant="bodyStrong">{title}</AppText>
+          {signName && i18n.locale !== SOURCE_LOCALE && <SignName name={signName} />}
           {text ? <AppText>{text}</AppText> : null}
           <CheckNotes notes={notes} />
         </Column>
@@ -93,6 +98,7 @@ function GateRow({ step }: { step: GateStep }) {
     <TextRow
       icon={ACTION_ICONS[step.action]}
       title={formatGateTitle(step)}
+      signName={step.gate === 'entry' ? step.signs : undefined}
       text={formatGateText(step)}
       notes={step.notes}
     >
@@ -152,7 +158,7 @@ export function StepRow({ step }: { step: Step }) {
       return <TextRow icon={Route} title={t`Make your own way`} text={text} />;
     }
     case 'walk':
-      return <TextRow icon={Footprints} {...describeWalk(step)} />;
+      return <TextRow icon={Footprints} signName={step.to} {...describeWalk(step)} />;
   }
 }
 

@@ -3,8 +3,12 @@ import { readdirSync, readFileSync } from 'node:fs';
 import type { BrowserContext, Page } from '@playwright/test';
 
 import { SAVED_DATA_KEY } from '@/constants/storageKeys';
+import * as bookingContent from '@/models/content/loader/booking';
 import { translatedNames } from '@/models/content/loader/search';
 import { memoizeByValue } from '@/utils/lazy';
+
+/** They are shown as the seller's site names them. */
+const ADVANCE_FARE_NAMES = JSON.stringify(bookingContent).match(/(?<="name":")[^"]*Hayatoku[^"]*/g);
 
 interface PageText {
   text: string;
@@ -74,7 +78,8 @@ const getKeptWords = memoizeByValue((locale: string) => {
   const directory = `assets/locales/${locale}/compiled`;
   const catalogs = readdirSync(directory).map((file) => JSON.parse(readFileSync(`${directory}/${file}`, 'utf8')));
   const text = [...catalogs, translatedNames[locale] ?? {}].flatMap(Object.values).join('\n');
-  return new Set(listLatinWords(text.replace(/\{\w+(, \w+,)?|\w+ ?(?=\{)/g, ' ')));
+  const textWithoutPlaceholders = text.replace(/\{\w+(, \w+,)?|\b(one|other) ?(?=\{)/g, ' ');
+  return new Set([textWithoutPlaceholders, ...ADVANCE_FARE_NAMES].flatMap(listLatinWords));
 });
 
 /** Lists the texts in `locale` with a word in Latin letters that neither its translations nor the traveller wrote. */
