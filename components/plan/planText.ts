@@ -10,6 +10,7 @@ import { formatFare, formatYen } from '@/utils/money';
 import { formatMinutes } from '@/utils/text';
 
 const MAX_NAMED_PURCHASE_COUNT = 2;
+const MAX_JOINED_NAME_LENGTH = 56;
 
 export function formatPlanTotal({ totalYen, estimateReasons }: EvaluatedPlan): string {
   return formatFare(totalYen, estimateReasons.length > 0);
@@ -35,7 +36,9 @@ export function formatPlanName({ purchases, legs }: EvaluatedPlan): string {
     return hasReroute ? t`Single fares, on cheaper routes` : t`Single fares`;
   }
   const otherCount = purchases.length - 1;
-  return names.length <= MAX_NAMED_PURCHASE_COUNT ? names.join(' + ') : t`${name} + ${otherCount} more`;
+  const joinedName = names.join(' + ');
+  const isShort = names.length <= MAX_NAMED_PURCHASE_COUNT && joinedName.length <= MAX_JOINED_NAME_LENGTH;
+  return isShort || names.length === 1 ? joinedName : t`${name} + ${otherCount} more`;
 }
 
 /** Returns null when the plan costs the same as single fares. */

@@ -14,10 +14,13 @@ test('far down a long trip, a drag past one leg moves by one position', async ({
   );
   await seedSavedData({ trips: [buildTrip()], legs });
   await page.goto('/trips/trip-1');
-  await page.getByRole('button', { name: /^Day 1/ }).click();
+  await page.getByRole('button', { name: /^Day 1/ }).tap();
   const menuButton = page.getByRole('button', { name: 'Options for Hotel to Stop 20' });
   await expect(async () => {
-    await page.mouse.wheel(0, 600);
+    await page
+      .getByTestId('drag-handle')
+      .last()
+      .evaluate((element) => element.scrollIntoView({ block: 'end' }));
     await expect(menuButton).toBeAttached({ timeout: 500 });
   }).toPass();
   await menuButton.evaluate((element) => element.scrollIntoView({ block: 'center' }));

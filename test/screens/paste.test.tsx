@@ -42,7 +42,6 @@ test('the text is still there to edit', async () => {
 
 test.each([
   ['without places', 'Buy socks and an adaptor', /no places/],
-  ['over the length limit', 'Tokyo, '.repeat(8000), /over 50,000 characters/],
   ['with too many legs', 'Tokyo 1 night\nKyoto 1 night\n'.repeat(110), /more than the 200 legs/],
 ])('a text %s gets a message', async (_name, text, expectedMessage) => {
   await pasteText(text);
@@ -53,4 +52,10 @@ test('a refused clipboard says how to paste by hand', async () => {
   await renderApp({ url: '/paste', services: { readClipboardText: () => Promise.reject(new Error('Denied')) } });
   await pressControl('Paste');
   expect(screen.getByRole('alert')).toHaveTextContent(/press and hold the box/);
+});
+
+test('a clipboard over the length limit is refused as it is pasted', async () => {
+  await renderApp({ url: '/paste', services: { readClipboardText: async () => 'Tokyo, '.repeat(8000) } });
+  await pressControl('Paste');
+  expect(screen.getByRole('alert')).toHaveTextContent(/over 50,000 characters/);
 });

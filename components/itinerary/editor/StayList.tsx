@@ -57,7 +57,11 @@ export function StayList({ controls, singleFares, annotations, header, children 
       {...SCROLL_PROPS}
       data={rows}
       renderItem={({ item }) => renderRow(item)}
-      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+      ListHeaderComponent={
+        <Column gap="sm" style={styles.header}>
+          {header}
+        </Column>
+      }
       ListFooterComponent={
         <Column gap="lg" style={styles.footer}>
           {annotations?.renderQuestions(controls, [], (dayIndex) => dayIndex >= nightCount)}

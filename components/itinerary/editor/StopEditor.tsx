@@ -8,10 +8,12 @@ import { PlanBanner } from '@/components/plan/PlanBanner';
 import { StationPicker } from '@/components/stations/StationPicker';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { VerdictNotices } from '@/components/verdict/VerdictNotices';
 import type { TripTerms } from '@/hooks/useAdviceTerms';
 import { useEngine } from '@/hooks/useEngine';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { ItineraryDraft } from '@/hooks/useItineraryDraft';
 import { useShowToast } from '@/hooks/useShowToast';
 import { useAdvice } from '@/hooks/useTripAdvice';
@@ -44,11 +46,15 @@ type Dialog =
   | { kind: 'stop_menu'; stop: Stop }
   | { kind: 'mode_menu'; connection: Connection };
 
-/** The screen on which a trip is edited by the day, with its answer always in view. */
+/** In a shorter window, or with large text, the answer scrolls with the stops instead of covering them. */
+const MIN_HEIGHT_FOR_FIXED_ANSWER = 520;
+
+/** The screen on which a trip is edited by the day, with its answer in view. */
 export function StopEditor({ title, draft, trip, annotations, saveBar, children }: StopEditorProps) {
   const { itinerary, applyEdit } = draft;
   const engine = useEngine();
   const showToast = useShowToast();
+  const isShortWindow = useIsShortWindow(MIN_HEIGHT_FOR_FIXED_ANSWER);
   const state = useAdvice(itinerary.legs, trip);
   const [hasChips] = useState(itinerary.stays.length === 0);
   const [addedStop, setAddedStop] = useState<AddedStop | null>(null);
@@ -78,15 +84,25 @@ export function StopEditor({ title, draft, trip, annotations, saveBar, children 
   const contextStationIds = itinerary.stays.flatMap(({ base }) => base.stationId ?? []);
   const addedStatus = addedStop && <AddedStopStatus {...addedStop} controls={controls} />;
   const openSearch = () => setDialog({ kind: 'add_stops' });
-  const footer = (itinerary.stays.length > 0 || saveBar) && (
-    <>
+  const answer = (itinerary.stays.length > 0 || saveBar) && (
+    <Column gap="sm">
       {/* Applying a suggestion replaces a plan in use, which only Trip detail does. */}
       {!trip.isPlanInUse && (
         <SuggestionsButton itinerary={itinerary} trip={trip} state={state} onApply={applySuggestion} />
       )}
       <AnswerSummary settings={trip} state={state} />
+    </Column>
+  );
+  const fullFooter = answer && (
+    <>
+      {answer}
       {saveBar}
     </>
+  );
+  const intro = hasChips ? (
+    <StopChips itinerary={itinerary} status={addedStatus} onAdd={addStop} onSearch={openSearch} />
+  ) : (
+    annotations?.renderIntro(draft)
   );
   const undoButton = (
     <IconButton
@@ -98,17 +114,16 @@ export function StopEditor({ title, draft, trip, annotations, saveBar, children 
   );
 
   return (
-    <Screen title={title} actions={undoButton} footer={footer} hasOwnScroll>
+    <Screen title={title} actions={undoButton} footer={isShortWindow ? saveBar : fullFooter} hasOwnScroll>
       <StayList
         controls={controls}
         singleFares={assessment.singleFares}
         annotations={annotations}
         header={
-          hasChips ? (
-            <StopChips itinerary={itinerary} status={addedStatus} onAdd={addStop} onSearch={openSearch} />
-          ) : (
-            annotations?.renderIntro(draft)
-          )
+          <>
+            {intro}
+            {isShortWindow && answer}
+          </>
         }
       >
         {itinerary.stays.length > 0 && (
