@@ -120,9 +120,7 @@ function listIcCardDetails({ note, headcount }: ItemOfKind<'get_ic_card'>): stri
   const party = describeHeadcount(headcount).en;
   return [
     joinSentences(explainIcCard(), t`Any of them works wherever the others do.`),
-    note
-      ? translateContent(note)
-      : t`The ticket machines of a larger station usually sell one, with a ¥500 deposit. Until you have it, pay in cash.`,
+    translateContent(note),
     joinSentences(
       t`Each traveller needs their own: ${party}.`,
       headcount.childCount > 0 && t`A child’s card is usually issued at an office, on seeing a passport.`,

@@ -66,9 +66,10 @@ const counterSchema = v.strictObject({
 });
 export type Counter = v.InferOutput<typeof counterSchema>;
 
+/** The one entry without `stationIds` applies to every other station. */
 const icCardOutletSchema = v.strictObject({
   ...provenanceSchema.entries,
-  stationIds: idListSchema,
+  stationIds: v.optional(idListSchema),
   note: contentTextSchema,
 });
 export type IcCardOutlet = v.InferOutput<typeof icCardOutletSchema>;

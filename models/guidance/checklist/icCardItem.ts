@@ -18,7 +18,7 @@ function listEntries({ legs }: EvaluatedPlan<Leg>, party: Party) {
     const icAreas = listIcAreas(areas, party);
     return areas.map((area) => {
       const { from: station, ride } = area.parts[0]!;
-      const outlet = icCardOutlets.find(({ stationIds }) => stationIds.includes(station.id));
+      const outlet = icCardOutlets.find(({ stationIds }) => stationIds?.includes(station.id));
       const sellsCards = outlet !== undefined || (area.hasGates && getPayment([ride]).kind !== 'ticket');
       return { leg: evaluatedLeg.leg, legIndex, station, outlet, sellsCards, isTapped: icAreas.includes(area) };
     });
@@ -38,7 +38,7 @@ export function draftIcCardItem(plan: EvaluatedPlan<Leg>, { party, paysByIcCard 
     kind: 'get_ic_card',
     station: sale?.station ?? null,
     headcount: getHeadcount(party, false),
-    note: sale?.outlet?.note ?? null,
+    note: (sale?.outlet ?? icCardOutlets.find(({ stationIds }) => !stationIds)!).note,
     leg: firstUse.leg,
     ...scheduleInJapan(leg.date, legIndex),
   };

@@ -29,7 +29,7 @@ export type Action =
   | { kind: 'book'; booking: Booking; station: Station | null }
   | { kind: 'book_flight'; to: BilingualName }
   /** `station` is null when the trip taps only on buses and trams, whose stops sell no card. */
-  | { kind: 'get_ic_card'; station: Station | null; headcount: Headcount; note: ContentText | null };
+  | { kind: 'get_ic_card'; station: Station | null; headcount: Headcount; note: ContentText };
 
 export interface Schedule {
   stage: Stage;
