@@ -6,10 +6,12 @@ import { BestBuyLine } from '@/components/plan/BestBuyLine';
 import { Badge } from '@/components/ui/Badge';
 import { Column } from '@/components/ui/Layout';
 import { VerdictLine } from '@/components/verdict/VerdictLine';
+import { useEngine } from '@/hooks/useEngine';
 import { useTripAdvice } from '@/hooks/useTripAdvice';
 import type { Trip } from '@/models/trips/records';
 
 function AssessedAnswer({ trip }: { trip: Trip }) {
+  const { hasBoughtNationalPass } = useEngine();
   const state = useTripAdvice(trip);
   const { assessment } = state;
   if (assessment.kind === 'unpriced_legs')
@@ -18,7 +20,7 @@ function AssessedAnswer({ trip }: { trip: Trip }) {
   return (
     <Column>
       <BestBuyLine state={state} />
-      <VerdictLine outcome={assessment.verdict.outcome} />
+      <VerdictLine outcome={assessment.verdict.outcome} isBought={hasBoughtNationalPass(trip)} />
     </Column>
   );
 }

@@ -11,11 +11,11 @@ import { OUTCOME_STYLES } from './outcomeStyles';
 import { formatOutcome } from './verdictText';
 
 /** The verdict, labelled as the national pass's so that it is not read as the best plan's. */
-export function VerdictLine({ outcome }: { outcome: Outcome }) {
+export function VerdictLine({ outcome, isBought }: { outcome: Outcome; isBought?: boolean }) {
   return (
     <Row justify="space-between" isWrapping accessible style={styles.row}>
       <AppText variant="label">{t`Japan Rail Pass`}</AppText>
-      <Badge label={formatOutcome(outcome)} {...OUTCOME_STYLES[outcome]} />
+      <Badge label={isBought && outcome === 'buy' ? t`Bought` : formatOutcome(outcome)} {...OUTCOME_STYLES[outcome]} />
     </Row>
   );
 }

@@ -1,4 +1,4 @@
-import { findPass } from '@/models/passes/catalog';
+import { findPass, findProduct } from '@/models/passes/catalog';
 import type { Pass } from '@/models/passes/types';
 import type { Segment } from '@/models/segments/types';
 import { evaluatePlan } from '@/models/trips/evaluation/evaluatePlan';
@@ -42,4 +42,11 @@ export function findUsableTicket(heldPurchases: readonly HeldPurchase[], segment
       evaluatePlan([leg], [{ ...purchase.stored, isBought: true }], { ...trip, today: date }).legs[0]!.purchases
         .length > 0,
   );
+}
+
+export function hasBoughtNationalPass({ purchases }: Trip): boolean {
+  return purchases.some((purchase) => {
+    const product = purchase.kind === 'pass' && purchase.isBought ? findProduct(purchase.productId) : undefined;
+    return product?.kind === 'pass' && product.family.scope === 'national';
+  });
 }

@@ -6,7 +6,7 @@ export { findNextItem, listBookingItems, listItemUrls, listOfficeOrders, listOpe
 export { applyTicks } from './checklist/tickedSteps';
 export { tickItem, tickPurchase } from './checklist/ticks';
 export { buildSegmentGuide, buildTripGuide } from './guides';
-export { findUsableTicket, listHeldPurchases, listPasses } from './heldPasses';
+export { findUsableTicket, hasBoughtNationalPass, listHeldPurchases, listPasses } from './heldPasses';
 export { labelSegment, rankWaysForPasses } from './passWays';
 export { listBoardingQuestions } from './questions';
 export { buildToday } from './today/buildToday';

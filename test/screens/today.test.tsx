@@ -3,6 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { StaffCard } from '@/components/survival/StaffCard';
 import { MAX_NOTE_LENGTH } from '@/constants/limits';
 import { buildChecklistTrip, buildTwoWeekTrip, changeLeg } from '@/test/support/checklistTrips';
+import { buildPurchase } from '@/test/support/plannedTrips';
 import { finishPlanSearch } from '@/test/support/planScreens';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { getRideUrl } from '@/test/support/rideTrips';
@@ -48,6 +49,15 @@ describe('the Trips list', () => {
       'Reserve Hiroshima to Shin-Osaka',
     ];
     expect(texts.filter((text) => !screen.queryByText(text))).toEqual([]);
+  });
+
+  test('does not say to buy a pass that is bought', async () => {
+    await renderAt(
+      '2027-03-10T08:00',
+      buildTwoWeekTrip({ purchases: [buildPurchase('jrp-ord-7', 4, { isBought: true })] }),
+    );
+    expect(screen.getByText('Bought')).toBeOnTheScreen();
+    expect(screen.queryByText('Buy the pass')).toBeNull();
   });
 
   test('has the staff card two taps away', async () => {
