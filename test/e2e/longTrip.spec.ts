@@ -28,6 +28,9 @@ test('far down a long trip, a drag past one leg moves by one position', async ({
   const dragHandle = menuButton.locator('..').getByTestId('drag-handle');
   await dragHandle.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
+  // The rows are measured as they are rendered, so the drag waits for the last batch.
+  await expect(page.getByText('Stop 29')).toBeAttached();
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
   await performTouchGesture(dragHandle, { offsetY: 170, holdMs: 300 });
 
   const getLegIndex = async () =>

@@ -40,6 +40,9 @@ test.describe('with the service worker', () => {
     await seedSavedData(buildClassicTrip());
     await installAppAndGoOffline(page);
     await page.goto(VERDICT_URL);
+    // The emulated navigator.onLine is true again after a navigation.
+    await page.context().setOffline(false);
+    await page.context().setOffline(true);
     await getBuyLink(page).tap();
     await expect(page.getByRole('alert')).toContainText('A connection is needed');
     expect(openedUrls).toEqual([]);
