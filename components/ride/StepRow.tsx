@@ -24,14 +24,7 @@ import { formatMinutes } from '@/utils/text';
 
 import { describeBuyStep, describeBuyStopoverTicketStep, describeObtainStep } from './buyText';
 import { CheckNotes } from './CheckNotes';
-import {
-  formatCheckNote,
-  formatDoorText,
-  formatDoorTitle,
-  formatGateText,
-  formatGateTitle,
-  formatStopoverWarning,
-} from './checkText';
+import { formatDoorText, formatDoorTitle, formatGateText, formatGateTitle, formatStopoverWarning } from './checkText';
 import { OrderLines } from './OrderLines';
 import { buildOrderRequest } from './orderRequest';
 import { RideRow, STEP_ICON_SIZE } from './RideRow';

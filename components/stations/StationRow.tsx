@@ -43,9 +43,10 @@ export function StationRow({ summary, place, detail, onPress }: StationRowProps)
         {detail ? <AppText variant="bodyStrong">{detail}</AppText> : null}
       </Row>
       {stationName !== name && (
-        <AppText variant="label">
-          {t`Stop: ${stationName}`} <SignName name={station} />
-        </AppText>
+        <Row isWrapping style={styles.stop}>
+          <AppText variant="label">{t`Stop: ${stationName}`}</AppText>
+          <SignName name={station} />
+        </Row>
       )}
       <StationLines lines={lines} />
       {place?.onward && (
@@ -61,5 +62,6 @@ export function StationRow({ summary, place, detail, onPress }: StationRowProps)
 const styles = StyleSheet.create({
   row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
   header: { rowGap: 0, columnGap: space.md },
+  stop: { rowGap: 0 },
   names: { maxWidth: '100%' },
 });

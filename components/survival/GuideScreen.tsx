@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -30,7 +31,7 @@ function GuideView({ guide }: { guide: Guide }) {
 
   const progressBar = doneStepIndexes.length > 0 && (
     <Row justify="space-between" isWrapping>
-      <Column>
+      <Column style={styles.progress}>
         <AppText variant="label">{formatGuideProgress(guide, doneStepIndexes)}</AppText>
         {isStoreTemporary && (
           <AppText variant="caption" isMuted>
@@ -72,3 +73,7 @@ export function GuideScreen({ guideId }: { guideId: string }) {
   const guide = useSurvivalKit().findGuide(guideId);
   return guide ? <GuideView guide={guide} /> : <MissingHelpScreen title={t`We can’t find this guide`} />;
 }
+
+const styles = StyleSheet.create({
+  progress: { maxWidth: '100%' },
+});

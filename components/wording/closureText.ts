@@ -12,11 +12,13 @@ export function formatSeasonDays([first, last]: ServiceSeason): { firstDay: stri
   return { firstDay: formatMonthDay(first), lastDay: formatMonthDay(last) };
 }
 
-function formatSuspension(service: string, { firstDate, lastDate, reason }: Suspension): string {
-  const values = { service, reason: translateContent(reason) };
-  if (!lastDate) return i18n._('{service} is not running on this route. {reason}', values);
+function formatSuspension(service: string, suspension: Suspension): string {
+  const { firstDate, lastDate } = suspension;
+  const reason = translateContent(suspension.reason);
+  if (!lastDate) return i18n._('{service} is not running on this route. {reason}', { service, reason });
   return i18n._('{service} does not run from {firstDay} to {lastDay}. {reason}', {
-    ...values,
+    service,
+    reason,
     firstDay: formatDate(firstDate, 'dayMonthYear'),
     lastDay: formatDate(lastDate, 'dayMonthYear'),
   });

@@ -3,12 +3,12 @@ import { readdirSync, readFileSync } from 'node:fs';
 import type { BrowserContext, Page } from '@playwright/test';
 
 import { SAVED_DATA_KEY } from '@/constants/storageKeys';
-import * as bookingContent from '@/models/content/loader/booking';
+import { advanceTariffs } from '@/models/content/loader/booking';
 import { translatedNames } from '@/models/content/loader/search';
 import { memoizeByValue } from '@/utils/lazy';
 
 /** They are shown as the seller's site names them. */
-const ADVANCE_FARE_NAMES = JSON.stringify(bookingContent).match(/(?<="name":")[^"]*Hayatoku[^"]*/g);
+const ADVANCE_FARE_NAMES = advanceTariffs.flatMap(({ products }) => products.map(({ name }) => name));
 
 interface PageText {
   text: string;
