@@ -8,7 +8,7 @@ import { contentTextSchema } from '@/models/content/schemas/common';
 import { createLazyGetter } from '@/utils/lazy';
 
 /** The fields in which valibot's schemas hold other schemas. */
-interface NestedSchema extends v.GenericSchema {
+type NestedSchema = v.GenericSchema & {
   wrapped?: NestedSchema;
   options?: NestedSchema[];
   entries?: Record<string, NestedSchema>;
@@ -16,7 +16,7 @@ interface NestedSchema extends v.GenericSchema {
   item?: NestedSchema;
   rest?: NestedSchema;
   value?: NestedSchema;
-}
+};
 
 /** A string in a content file. */
 export interface ContentString {

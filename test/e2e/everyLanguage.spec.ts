@@ -12,7 +12,7 @@ import { listOverflowingElements } from './support/overflow';
 import { reachScreenState } from './support/reachScreenState';
 
 /** When set, every state is also saved there as a picture, in each language and layout. */
-const { SCREENSHOT_DIRECTORY } = process.env;
+const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
 
 const TRANSLATED_LOCALES = LOCALES.filter((locale) => locale !== SOURCE_LOCALE);
 
