@@ -1,4 +1,4 @@
-export interface Tap {
+interface Tap {
   controlId: string;
   /** The position in the window, in points. */
   x: number;

@@ -4,7 +4,7 @@ import { addIsoDays, countDaysBetween, type IsoDate } from './dates';
 const MAX_PASS_OFFSET_DAYS = 30;
 
 /** A pass start, and the trip's start date when it was saved or picked. */
-export interface PassStartChoice {
+interface PassStartChoice {
   startDate: IsoDate;
   passStartDate: IsoDate;
   isSaved: boolean;

@@ -1,7 +1,5 @@
 import type { IsoDate } from '@/utils/dates';
 
-export type { Revision } from './schemas/common';
-
 /** Returns the revision with the latest `validFrom` that is not after `date`. */
 export function findRevisionInForce<Row extends { validFrom: IsoDate }>(
   revisions: readonly Row[],

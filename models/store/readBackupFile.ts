@@ -25,7 +25,7 @@ export interface FileRefusal {
 }
 
 /** `losses` are the parts of the file that are invalid, and so are not in `backup`. */
-export interface BackupContents {
+interface BackupContents {
   kind: 'read';
   backup: Backup;
   losses: Loss[];

@@ -10,7 +10,7 @@ import { tripsAdded } from './tripsSlice';
 import type { BackupTrip, Loss, SavedData } from './types';
 
 /** The valid parts of damaged saved data. */
-export interface Recovery {
+interface Recovery {
   trips: BackupTrip[];
   otherData: Omit<SavedData, 'trips' | 'legsByTripId'>;
   losses: Loss[];

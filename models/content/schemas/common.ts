@@ -34,8 +34,6 @@ export const provenanceSchema = v.strictObject({
   /** False when a figure is recalled or estimated. Fares that use it are shown as "about ¥…". */
   isConfirmed: v.boolean(),
 });
-export type Provenance = v.InferOutput<typeof provenanceSchema>;
 
 /** The provenance that every tariff, pass price and calendar carries. */
 export const revisionSchema = v.strictObject({ validFrom: isoDateSchema, ...provenanceSchema.entries });
-export type Revision = v.InferOutput<typeof revisionSchema>;

@@ -29,7 +29,7 @@ export const amountSchema = v.strictObject({
 });
 export type Amount = v.InferOutput<typeof amountSchema>;
 
-export const bandSchema = v.strictObject({
+const bandSchema = v.strictObject({
   ...amountSchema.entries,
   /** The inclusive upper limit of the journey's distance. Absent when there is none. */
   upToKm: v.optional(v.number()),

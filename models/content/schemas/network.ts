@@ -29,7 +29,6 @@ const areaSchema = v.picklist([
   'kyushu',
   'okinawa',
 ]);
-export type Area = v.InferOutput<typeof areaSchema>;
 
 const stationSchema = v.strictObject({
   ...namedRecordSchema.entries,

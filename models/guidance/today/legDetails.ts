@@ -4,7 +4,7 @@ import type { ChecklistItem } from '@/models/guidance/checklist/types';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import type { Leg, Trip } from '@/models/trips/records';
 
-export type LegDetails = Pick<Leg, 'departureTime' | 'carNumber' | 'seatNumber' | 'note' | 'isRidden'>;
+type LegDetails = Pick<Leg, 'departureTime' | 'carNumber' | 'seatNumber' | 'note' | 'isRidden'>;
 
 /**
  * Returns the edit that stores `details` on the leg `legId`. They describe the route of the followed plan, which is stored

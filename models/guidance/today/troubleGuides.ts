@@ -6,7 +6,7 @@ import type { RideContext } from '@/utils/rideContext';
 
 import { findMainVehicle, listVehicles, type Vehicle } from './vehicles';
 
-export interface RideTrouble {
+interface RideTrouble {
   ride: RideContext & Required<Pick<RideContext, 'train' | 'from' | 'to'>>;
   /** True for the ride that the leg's own time, car and seat describe. */
   isMain: boolean;

@@ -4,13 +4,13 @@ import { type DayLabel, isRelative, listReferences } from '../labels/dayLabel';
 import type { Calendar } from './calendar';
 
 /** Days as the text counts them. Its day 1 need not be the first day in Japan. */
-export interface Period {
+interface Period {
   firstDay: number;
   lastDay: number;
 }
 
 /** Where the text has got to. */
-export interface Progress {
+interface Progress {
   day: number;
   /** The day on which the traveller moves on, which is `day` unless a stay of known length is under way. */
   checkOutDay: number;

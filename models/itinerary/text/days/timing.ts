@@ -4,7 +4,7 @@ import type { ResolvedMention } from '../mentions/types';
 import type { ScheduledMention } from './types';
 
 /** When a place that is named after a stay, without a day of its own, is reached. */
-export type Timing = 'on_arrival' | 'during_stay' | 'on_departure';
+type Timing = 'on_arrival' | 'during_stay' | 'on_departure';
 
 /** "Kyoto 3 nights, then Himeji", "Kyoto 3 nights → Himeji". */
 function isNextItem(mention: ResolvedMention, stay: ScheduledMention): boolean {

@@ -11,7 +11,7 @@ import { createSchedule } from './schedule';
 import { Timeline } from './timeline';
 import type { ScheduledMention } from './types';
 
-export interface TripDays {
+interface TripDays {
   /** In order of day. Day 1 is the first day in Japan. */
   mentions: ScheduledMention[];
   lastDay: number;

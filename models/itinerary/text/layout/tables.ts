@@ -9,7 +9,7 @@ import { findColumn } from '../vocabulary';
 import type { Column } from '../vocabulary/types';
 import type { Cell } from './types';
 
-export interface Table {
+interface Table {
   rows: Cell[][];
   /** The index of the first line after the table. */
   endIndex: number;

@@ -12,7 +12,7 @@ import type { Column, KeywordTag } from './types';
 const VOCABULARIES = [english, chinese, korean, japanese];
 
 /** A trie whose edges are folded tokens. */
-export interface PhraseNode<Value> {
+interface PhraseNode<Value> {
   /** The values of the phrase that ends here. */
   values: Value[];
   children: Map<string, PhraseNode<Value>>;
