@@ -3,10 +3,10 @@ import { useRouter } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 
 import { MissingTripScreen } from '@/components/navigation/MissingScreen';
-import { Disclosure } from '@/components/plan/Disclosure';
 import { TripPricingBoundary } from '@/components/trips/TripPricingBoundary';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { LoadingState } from '@/components/ui/LoadingState';

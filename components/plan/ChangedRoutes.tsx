@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { formatLegName } from '@/components/legs/legText';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { Column } from '@/components/ui/Layout';
 import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import { formatDate } from '@/utils/dates';
 
-import { Disclosure } from './Disclosure';
 import { formatRerouteCost, formatRideNames } from './planText';
 
 /** The legs on which `plan` leaves the traveller's own route. */

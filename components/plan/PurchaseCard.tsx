@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { StopoverRequestButton } from '@/components/ride/StopoverRequestButton';
 import { ListCard } from '@/components/ui/Card';
+import { IconCaption } from '@/components/ui/IconCaption';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -19,7 +20,6 @@ import type { Trip } from '@/models/trips/records';
 import { joinSentences } from '@/utils/sentences';
 
 import { ProductConditions } from './ProductConditions';
-import { PurchaseDetail } from './PurchaseDetail';
 import {
   describeCollection,
   describeOtherSeller,
@@ -43,9 +43,9 @@ function ProductDetails({ trip, purchase, isFollowed }: PurchaseCardProps<Evalua
   return (
     <>
       {!stored.isBought && dearerSellers.length > 0 && (
-        <PurchaseDetail icon={JapaneseYen} text={joinSentences(...dearerSellers.map(describeOtherSeller))} />
+        <IconCaption icon={JapaneseYen} text={joinSentences(...dearerSellers.map(describeOtherSeller))} />
       )}
-      {collection && <PurchaseDetail icon={MapPin} text={describeCollection(collection)} />}
+      {collection && <IconCaption icon={MapPin} text={describeCollection(collection)} />}
       <ProductConditions purchase={purchase} />
       {isFollowed && !stored.isBought && <SellerLink trip={trip} product={product} />}
     </>
@@ -55,7 +55,7 @@ function ProductDetails({ trip, purchase, isFollowed }: PurchaseCardProps<Evalua
 function StopoverDetails({ purchase, isFollowed }: PurchaseCardProps<EvaluatedStopoverTicket>) {
   return (
     <>
-      {purchase.stopovers.length > 0 && <PurchaseDetail icon={Route} text={describeStopovers(purchase)} />}
+      {purchase.stopovers.length > 0 && <IconCaption icon={Route} text={describeStopovers(purchase)} />}
       {isFollowed && !purchase.stored.isBought && <StopoverRequestButton ticket={purchase} />}
     </>
   );
@@ -76,7 +76,7 @@ export function PurchaseCard({ purchase, ...props }: PurchaseCardProps) {
           isEstimate={price.estimateReasons.length > 0}
         />
         {problem && <Notice tone="caution" message={describeProblem(problem)} />}
-        {!stored.isBought && <PurchaseDetail icon={Store} text={describeSeller(purchase)} />}
+        {!stored.isBought && <IconCaption icon={Store} text={describeSeller(purchase)} />}
         {purchase.kind === 'stopover_ticket' ? (
           <StopoverDetails {...props} purchase={purchase} />
         ) : (

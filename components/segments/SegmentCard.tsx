@@ -5,7 +5,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SegmentLabels } from '@/components/ride/SegmentLabels';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -18,6 +17,7 @@ import type { Segment, SegmentTag } from '@/models/segments/types';
 import { FareText } from './FareText';
 import { LineStrip } from './LineStrip';
 import { RideWarnings } from './RideWarnings';
+import { SegmentLabels } from './SegmentLabels';
 import { formatJourneySummary } from './segmentText';
 
 interface SegmentCardProps {

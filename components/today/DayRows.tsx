@@ -6,12 +6,12 @@ import { StyleSheet } from 'react-native';
 
 import { ChecklistRows } from '@/components/checklist/ChecklistRows';
 import { formatLegName } from '@/components/legs/legText';
-import { PurchaseDetail } from '@/components/plan/PurchaseDetail';
 import { formatTrainNames } from '@/components/segments/segmentText';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { DividedRows } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
+import { IconCaption } from '@/components/ui/IconCaption';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { space } from '@/constants/theme';
@@ -100,7 +100,7 @@ export function DayRows({ trip, checklist }: DayRowsProps) {
       {validities.length > 0 && (
         <Column gap="xs" style={styles.validities}>
           {validities.map((validity) => (
-            <PurchaseDetail key={validity.purchase.key} icon={Ticket} text={describeValidity(validity)} />
+            <IconCaption key={validity.purchase.key} icon={Ticket} text={describeValidity(validity)} />
           ))}
           {isRecommended && (
             <AppText

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 
-import { Disclosure } from '@/components/plan/Disclosure';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { Section } from '@/components/ui/Section';
 import { formatEstimateReason } from '@/components/wording/fareText';
 import type { JudgedTrip } from '@/models/trips/verdict/types';

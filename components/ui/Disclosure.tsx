@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from './Button';
 
 interface DisclosureProps {
   label: string;

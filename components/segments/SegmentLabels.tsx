@@ -1,10 +1,10 @@
-import { SegmentChips } from '@/components/segments/SegmentChips';
+import { formatPassRefusal, formatStillToPay } from '@/components/ride/coverageText';
 import { AppText } from '@/components/ui/AppText';
 import { formatPaymentReason } from '@/components/wording/paymentText';
 import { useEngine } from '@/hooks/useEngine';
 import type { Segment } from '@/models/segments/types';
 
-import { formatPassRefusal, formatStillToPay } from './coverageText';
+import { SegmentChips } from './SegmentChips';
 
 /** The chips of `segment` for a holder of `passIds`, and the reasons for them. */
 export function SegmentLabels({ segment, passIds }: { segment: Segment; passIds: readonly string[] }) {
