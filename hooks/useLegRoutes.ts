@@ -25,7 +25,7 @@ function findMainTrain({ route }: Segment): Service | undefined {
 }
 
 /** Returns a way on the train `trainId` between the stations of `choices`, if a sensible one exists. */
-const findWayByTrain = weakMapMemoize((engine: Engine, choices: readonly SegmentChoice[], trainId: string) => {
+const findSegmentByTrain = weakMapMemoize((engine: Engine, choices: readonly SegmentChoice[], trainId: string) => {
   const segments = choices.map(({ segment }) => segment);
   const offeredSegment = segments.find(({ route }) => route.rides.some(({ service }) => service.trainId === trainId));
   if (offeredSegment || !segments[0]) return offeredSegment;
@@ -54,7 +54,7 @@ export function useLegRoutes(input: LegRoutesInput, initialSegmentId: string | n
   const isChoiceCurrent: boolean = hasFormEnds(chosenSegment);
   const earlierTrain = chosenSegment && !isChoiceCurrent ? findMainTrain(chosenSegment) : undefined;
   const sameTrainSegment = earlierTrain?.trainId
-    ? findWayByTrain(engine, foundChoices, earlierTrain.trainId)
+    ? findSegmentByTrain(engine, foundChoices, earlierTrain.trainId)
     : undefined;
   const segment = (isChoiceCurrent ? chosenSegment : sameTrainSegment) ?? foundChoices[0]?.segment ?? null;
 

@@ -23,7 +23,7 @@ function sharesStation(first: StationPair, second: StationPair): boolean {
  * Adds the displayed pair to the recent ones. A pair that shares a station with the last one added may be half
  * changed, so it is added only if it is still displayed when the traveller clears it or leaves the screen.
  */
-export function useRecordRecentPair({ fromStationId, toStationId }: StationPair, hasWays: boolean): void {
+export function useRecordRecentPair({ fromStationId, toStationId }: StationPair, hasSegments: boolean): void {
   const dispatch = useDispatch();
   const { subscribeToBackground } = useServices();
   const recordedPair = useRef<StationPair | null>(null);
@@ -38,9 +38,9 @@ export function useRecordRecentPair({ fromStationId, toStationId }: StationPair,
 
   useEffect(() => {
     const pair = { fromStationId, toStationId };
-    pendingPair.current = hasWays ? pair : null;
+    pendingPair.current = hasSegments ? pair : null;
     if (!recordedPair.current || !sharesStation(pair, recordedPair.current)) recordPendingPair();
-  }, [fromStationId, toStationId, hasWays, recordPendingPair]);
+  }, [fromStationId, toStationId, hasSegments, recordPendingPair]);
 
   useEffect(() => subscribeToBackground(recordPendingPair), [subscribeToBackground, recordPendingPair]);
   // The cleanup runs when the screen loses focus and when the caller unmounts.

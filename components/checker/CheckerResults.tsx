@@ -43,14 +43,14 @@ export function CheckerResults({
 }: CheckerResultsProps) {
   const router = useRouter();
   const track = useTrack();
-  const { rankWaysForPasses } = useEngine();
+  const { rankChoicesForPasses } = useEngine();
   const pair = { fromStationId, toStationId };
   const [seat, setSeat] = usePairState(pair, DEFAULT_SEATS.ordinary);
   const { search, query, filter } = useSegmentSearch({ ...pair, date, seat });
   const choices = useMemo(() => {
     if (!query || search?.kind !== 'found') return [];
-    return held.isUnknown ? search.choices : rankWaysForPasses(search.choices, query, held.passes);
-  }, [search, query, held, rankWaysForPasses]);
+    return held.isUnknown ? search.choices : rankChoicesForPasses(search.choices, query, held.passes);
+  }, [search, query, held, rankChoicesForPasses]);
 
   const isFound = choices.length > 0;
   useRecordRecentPair(pair, isFound);

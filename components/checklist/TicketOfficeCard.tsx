@@ -31,7 +31,7 @@ export function TicketOfficeCard({ orders, onClose }: { orders: OfficeOrders; on
   useEffect(() => services.keepScreenAwake(), [services]);
 
   const title = t`For the JR ticket office`;
-  const opening = {
+  const introduction = {
     en: t`I would like these tickets. Where there is no time, please show me the trains that have seats.`,
     ja: '以下のきっぷをお願いします。時刻のないものは、空席のある列車を教えてください。',
   };
@@ -39,7 +39,7 @@ export function TicketOfficeCard({ orders, onClose }: { orders: OfficeOrders; on
   return (
     <Overlay label={title} onClose={onClose}>
       <Screen title={title} onClose={onClose}>
-        <BilingualBlock text={opening} />
+        <BilingualBlock text={introduction} />
         {entries.map((entry, index) => (
           <Card key={index}>
             <BilingualBlock text={entry} />

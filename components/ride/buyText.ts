@@ -18,7 +18,7 @@ interface StepText {
   text: string;
 }
 
-function describeCollection({ purchase, ...step }: ObtainStep): StepText {
+function describeCollectionStep({ purchase, ...step }: ObtainStep): StepText {
   const name = formatProductName(purchase.product);
   const day = formatDate(purchase.firstDate);
   if (!step.station) {
@@ -48,7 +48,7 @@ export function describeObtainStep(step: ObtainStep): StepText {
   const buyFirst = !stored.isBought && t`Buy it beforehand.`;
   switch (product.family.delivery.kind) {
     case 'collected':
-      return describeCollection(step);
+      return describeCollectionStep(step);
     case 'counter': {
       const station = getLocalName(step.station!);
       return {

@@ -18,7 +18,7 @@ export function startsHeadcount({ tickets }: TicketOrder, index: number): boolea
   return tickets[index]?.childCount !== tickets[index - 1]?.childCount;
 }
 
-function describeOpening(order: TicketOrder): BilingualText {
+function describeIntroduction(order: TicketOrder): BilingualText {
   const { shownPurchases } = order;
   if (shownPurchases.length === 0)
     return { en: t`I would like to buy these tickets.`, ja: '以下のきっぷをお願いします。' };
@@ -115,7 +115,7 @@ export function buildOrderRequest(order: TicketOrder): StaffRequest {
       parts[0]!.ride.service.reservation !== 'none',
   );
   return {
-    ...joinLines([describeOpening(order), ...listOrderLines(order)]),
+    ...joinLines([describeIntroduction(order), ...listOrderLines(order)]),
     answerIds: needsSeat ? ['what-time', 'window-or-aisle', 'sold-out'] : ['at-machine', 'cash-only'],
   };
 }

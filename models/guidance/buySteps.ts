@@ -12,7 +12,7 @@ const listPurchases = (parts: readonly RidePart[]): ValidPurchase[] => [
   ...new Set(parts.flatMap(({ baseFare }) => (baseFare.kind === 'purchase' ? baseFare.purchase : []))),
 ];
 
-/** A pass on the phone has its seats reserved on its own site. So has a paid seat, lest it use up a free one. */
+/** A pass on the phone has its seats reserved on its own site. So has a paid seat, which preserves the free ones. */
 export function isReservedOnline({ kind, parts, charges }: Ticket): boolean {
   return kind === 'seat' && (charges.length > 0 || listPurchases(parts).every(isOnPhone));
 }

@@ -3,7 +3,7 @@ import { getTariff } from '@/models/tariff/operators/tariffs';
 import { getFirstSection } from '@/models/tariff/rideGroups';
 import type { RidePart } from '@/models/trips/evaluation/types';
 
-import { findIcRefusal, isKeptForReturn } from './gateSteps';
+import { findAreaIcRefusal, isKeptForReturn } from './gateSteps';
 import type { PaidArea } from './paidAreas';
 import { listBaseItems, listDueTickets, type TicketedLeg } from './ticketedLeg';
 import { findPaperReason } from './tickets';
@@ -39,7 +39,8 @@ function listBoardingNotes(ticketedLeg: TicketedLeg, area: PaidArea, { action, i
   const { parts } = area;
   const notes = items.flatMap((item) => listSharedItemNotes(item, ticketedLeg));
   const isPrepaid = parts[0]!.baseFare.kind === 'purchase';
-  if (paysByIcCard && (action === 'pay' || isPrepaid)) notes.push({ kind: 'dont_tap', refusal: findIcRefusal(area) });
+  if (paysByIcCard && (action === 'pay' || isPrepaid))
+    notes.push({ kind: 'dont_tap', refusal: findAreaIcRefusal(area) });
   const hasTax = leg.charges.some(
     ({ kind, lastRideIndex }) => kind === 'tax' && lastRideIndex === parts.at(-1)!.rideIndex,
   );

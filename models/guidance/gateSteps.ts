@@ -62,7 +62,7 @@ function listRefusalNotes(items: readonly FareItem[], action: GateStep['action']
 }
 
 /** Returns why an IC card cannot pay, or null if the ticket or pass in hand is reason enough not to tap. */
-export function findIcRefusal({ parts }: PaidArea): IcRefusal | null {
+export function findAreaIcRefusal({ parts }: PaidArea): IcRefusal | null {
   if (parts.some(({ baseFare }) => baseFare.kind === 'purchase')) return null;
   const { reason } = getPayment(parts.map(({ ride }) => ride));
   return reason?.kind === 'shinkansen' ? null : reason;
@@ -74,7 +74,7 @@ export function buildEntryGate(ticketedLeg: TicketedLeg, area: PaidArea): GateSt
   const action = getAction(items, listBaseItems(ticketedLeg, [part]), part);
   const notes = listRefusalNotes(items, action);
   if (ticketedLeg.paysByIcCard && action !== 'tap' && !isShinkansenRide(part.ride)) {
-    notes.push({ kind: 'dont_tap', refusal: findIcRefusal(area) });
+    notes.push({ kind: 'dont_tap', refusal: findAreaIcRefusal(area) });
   }
   notes.push(...listETicketNotes(area, [part]));
   const location = { station: part.from, ...describeSigns(part) };

@@ -9,7 +9,7 @@ import { findNozomiRoute } from './nozomiRoute';
 import { listCollectionSteps } from './purchaseSteps';
 import { listRouteSteps } from './routeSteps';
 import { buildTicketedLeg } from './ticketedLeg';
-import { listIcAreas } from './tickets';
+import { listIcPaidAreas } from './tickets';
 import { listTips } from './tips';
 import type { GuideOptions, LegGuide, NozomiOffer, RideGuide } from './types';
 
@@ -23,7 +23,7 @@ function buildLegGuide(
     return { leg, steps: [{ kind: 'own_way', reason: leg.kind }], bookings: [], tips: [], hasIcChoice: false };
   const ticketedLeg = buildTicketedLeg(leg, legIndex, options);
   const steps = listRouteSteps(ticketedLeg, newPurchases);
-  const hasIcChoice = listIcAreas(ticketedLeg.areas, options.party).length > 0;
+  const hasIcChoice = listIcPaidAreas(ticketedLeg.areas, options.party).length > 0;
   return { leg, steps, bookings: listBookings(ticketedLeg), tips: listTips(ticketedLeg, steps), hasIcChoice };
 }
 

@@ -7,7 +7,7 @@ export { applyTicks } from './checklist/tickedSteps';
 export { tickItem, tickPurchase } from './checklist/ticks';
 export { buildSegmentGuide, buildTripGuide } from './guides';
 export { findUsableTicket, hasBoughtNationalPass, listHeldPurchases, listPasses } from './heldPasses';
-export { labelSegment, rankWaysForPasses } from './passWays';
+export { labelSegment, rankChoicesForPasses } from './passChoices';
 export { listBoardingQuestions } from './questions';
 export { buildToday } from './today/buildToday';
 export { recordLegDetails } from './today/legDetails';

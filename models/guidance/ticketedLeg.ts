@@ -16,7 +16,7 @@ export interface TicketedLeg extends GuideOptions {
   salePoints: ReadonlyMap<Ticket, RidePart>;
 }
 
-const getFareSystemId = ({ ride }: RidePart) => getBoardingPlatforms(ride).fareSystemId;
+const getPartFareSystemId = ({ ride }: RidePart) => getBoardingPlatforms(ride).fareSystemId;
 
 /**
  * Returns the part before which to buy a ticket that is first needed on `part`: the first one boarded on the railway
@@ -24,8 +24,8 @@ const getFareSystemId = ({ ride }: RidePart) => getBoardingPlatforms(ride).fareS
  */
 export function getSalePoint({ parts }: PaidArea, part: RidePart): RidePart {
   const boardedParts = parts.slice(0, parts.indexOf(part) + 1).filter(({ ride }) => !ride.isThrough);
-  const fareSystemId = getFareSystemId(boardedParts.at(-1)!);
-  const isOnOtherRailway = boardedParts.map((other) => getFareSystemId(other) !== fareSystemId);
+  const fareSystemId = getPartFareSystemId(boardedParts.at(-1)!);
+  const isOnOtherRailway = boardedParts.map((other) => getPartFareSystemId(other) !== fareSystemId);
   return boardedParts[isOnOtherRailway.lastIndexOf(true) + 1]!;
 }
 

@@ -34,7 +34,7 @@ function acceptsIcCard({ parts }: PaidArea, party: Party): boolean {
 }
 
 /** Lists the areas that an IC card can pay for. Areas on one transfer fare are paid for in the same way. */
-export function listIcAreas(areas: readonly PaidArea[], party: Party): PaidArea[] {
+export function listIcPaidAreas(areas: readonly PaidArea[], party: Party): PaidArea[] {
   const paperCharges = areas.filter((area) => !acceptsIcCard(area, party)).flatMap(listBaseCharges);
   return areas.filter((area) => acceptsIcCard(area, party) && !sharesCharge(listBaseCharges(area), paperCharges));
 }
@@ -139,7 +139,7 @@ function buildTicket({ kind, parts, charges }: TicketDraft, areas: readonly Paid
 
 /** Lists the paper tickets and reservations of `leg`. Each charge is on one of them, or else is paid by IC card. */
 export function listTickets(leg: EvaluatedRouteLeg, areas: readonly PaidArea[], options: GuideOptions): Ticket[] {
-  const icAreas = options.paysByIcCard ? listIcAreas(areas, options.party) : [];
+  const icAreas = options.paysByIcCard ? listIcPaidAreas(areas, options.party) : [];
   const paperAreas = areas.filter((area) => !icAreas.includes(area));
   const paperParts = paperAreas.flatMap((area) => area.parts);
   const fareDrafts = listFareDrafts(paperAreas);

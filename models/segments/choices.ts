@@ -59,7 +59,7 @@ function isComparable(candidate: PricedRoute, recommended: PricedRoute): boolean
 const formatOperatorIds = ({ route }: PricedRoute) => route.rides.map((ride) => ride.sections[0]!.operator.id).join();
 
 /** A way with changes, and with the operators and price of another, is the same journey on a similar train. */
-function isDifferentWay(candidate: PricedRoute, kept: readonly PricedRoute[]): boolean {
+function isDistinctCandidate(candidate: PricedRoute, kept: readonly PricedRoute[]): boolean {
   const isVariant = (other: PricedRoute) =>
     other.totalYen === candidate.totalYen && formatOperatorIds(other) === formatOperatorIds(candidate);
   if (countChanges(candidate.route) > 0 && kept.some(isVariant)) return false;
@@ -75,7 +75,7 @@ function listWorthwhileCandidates(recommended: PricedRoute, others: readonly Pri
     const isWorthwhile =
       candidate === nozomiCandidate ||
       kept.every((baseline) => isImprovement(candidate, baseline)) ||
-      (isComparable(candidate, recommended) && isDifferentWay(candidate, kept));
+      (isComparable(candidate, recommended) && isDistinctCandidate(candidate, kept));
     if (isWorthwhile) kept.push(candidate);
   }
   return kept.slice(1);

@@ -73,7 +73,7 @@ export function findPlaceSegments({ fromStationIds, toStationIds, ...query }: Pl
   return findSegments({ ...query, fromStationId, toStationId, otherFromStationIds, otherToStationIds });
 }
 
-/** Prices a saved segment afresh. Returns null if `segmentId` is malformed, or its route is gone or unpriced. */
+/** Reprices a saved segment. Returns null if `segmentId` is malformed, or its route is gone or unpriced. */
 export function getSegment(segmentId: string, options: FareOptions): Segment | null {
   const route = parseSegmentId(segmentId);
   return route && buildSegment(route, options);

@@ -54,10 +54,10 @@ export function listTravelHints(query: TravelHintQuery, search: SegmentSearch): 
   if (!from || !to) return [];
 
   const choices = search.kind === 'found' ? search.choices : [];
-  const longWayIndex = choices.findIndex(({ segment }) => segment.route.minutes > MIN_LONG_JOURNEY_MINUTES);
-  const suitsFlight = longWayIndex === 0 || (search.kind === 'no_route' && search.reason.kind === 'not_linked');
+  const longChoiceIndex = choices.findIndex(({ segment }) => segment.route.minutes > MIN_LONG_JOURNEY_MINUTES);
+  const suitsFlight = longChoiceIndex === 0 || (search.kind === 'no_route' && search.reason.kind === 'not_linked');
   const hints = listNearestRecords(from, to, query.date)
-    .filter(({ mode }) => (mode === 'flight' ? suitsFlight : longWayIndex >= 0))
+    .filter(({ mode }) => (mode === 'flight' ? suitsFlight : longChoiceIndex >= 0))
     .map(createHint);
   const lacksFlight =
     suitsFlight && getDistanceKm(from, to) >= MIN_FLIGHT_KM && !hints.some(({ mode }) => mode === 'flight');

@@ -1,6 +1,6 @@
 import { icCardOutlets } from '@/models/content/loader/booking';
 import { listPaidAreas } from '@/models/guidance/paidAreas';
-import { listIcAreas } from '@/models/guidance/tickets';
+import { listIcPaidAreas } from '@/models/guidance/tickets';
 import type { GuideOptions } from '@/models/guidance/types';
 import { getPayment } from '@/models/tariff/payment';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
@@ -15,7 +15,7 @@ function listEntries({ legs }: EvaluatedPlan<Leg>, party: Party) {
   return legs.flatMap((evaluatedLeg, legIndex) => {
     if (evaluatedLeg.kind !== 'route') return [];
     const areas = listPaidAreas(evaluatedLeg);
-    const icAreas = listIcAreas(areas, party);
+    const icAreas = listIcPaidAreas(areas, party);
     return areas.map((area) => {
       const { from: station, ride } = area.parts[0]!;
       const outlet = icCardOutlets.find(({ stationIds }) => stationIds?.includes(station.id));

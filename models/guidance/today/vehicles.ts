@@ -36,18 +36,18 @@ export function findMainVehicle(segment: Segment): Vehicle | undefined {
   return vehicles.find(({ rides }) => rides.some(isBookableRide)) ?? minBy(vehicles, ({ minutes }) => -minutes);
 }
 
-const getRunsPerDay = (rides: readonly Ride[]) => Math.min(...rides.map(({ runsPerDay }) => runsPerDay));
+const getMinRunsPerDay = (rides: readonly Ride[]) => Math.min(...rides.map(({ runsPerDay }) => runsPerDay));
 
 /** A named train can have several stopping patterns, and each that serves both stations counts. */
 function countDailyRuns({ rides, from, to }: Vehicle): number {
   const { trainId } = rides[0]!.service;
-  if (trainId === null) return getRunsPerDay(rides);
+  if (trainId === null) return getMinRunsPerDay(rides);
   const services = [...getPatterns().values()]
     .map(({ service }) => service)
     .filter((service) => service.trainId === trainId);
   return sumBy(services, ({ id }) => {
     const patternRides = buildRides({ serviceId: id, fromStationId: from.id, toStationId: to.id });
-    return patternRides ? getRunsPerDay(patternRides) : 0;
+    return patternRides ? getMinRunsPerDay(patternRides) : 0;
   });
 }
 

@@ -1,4 +1,4 @@
-import { findUsableTicket, labelSegment, listHeldPurchases, listPasses, rankWaysForPasses } from '@/models/guidance';
+import { findUsableTicket, labelSegment, listHeldPurchases, listPasses, rankChoicesForPasses } from '@/models/guidance';
 import { findPass } from '@/models/passes';
 import { findSegments } from '@/models/segments';
 import { buildTrip } from '@/test/support/savedData';
@@ -109,9 +109,9 @@ describe('a ride on a pass', () => {
 });
 
 describe('the ways for a pass holder', () => {
-  function rankWays(fromStationId, toStationId, passIds) {
+  function rankChoices(fromStationId, toStationId, passIds) {
     const query = { fromStationId, toStationId, date: DATE, seat: 'reserved', traveller: 'adult' };
-    return rankWaysForPasses(findSegments(query).choices, query, passIds.map(findPass));
+    return rankChoicesForPasses(findSegments(query).choices, query, passIds.map(findPass));
   }
 
   test.each([
@@ -119,18 +119,18 @@ describe('the ways for a pass holder', () => {
     ['kyoto', 'hiroshima', 'kansai-hiroshima'],
     ['shinjuku', 'tokyo', 'tokyo-subway'],
   ])('from %s to %s the recommended way is free with %s', (fromStationId, toStationId, passId) => {
-    const [{ segment, tags }] = rankWays(fromStationId, toStationId, [passId]);
+    const [{ segment, tags }] = rankChoices(fromStationId, toStationId, [passId]);
     expect(tags).toContain('recommended');
     expect(labelSegment(segment, [passId]).adultOwedYen).toBe(0);
   });
 
   test('a much slower way that saves little is best on the pass, but not recommended', () => {
-    const [first, second] = rankWays('tokyo', 'kyoto', ['kansai-wide']);
+    const [first, second] = rankChoices('tokyo', 'kyoto', ['kansai-wide']);
     expect([first.segment.route.rides.length, second.tags[0]]).toEqual([1, 'best_on_pass']);
   });
 
   test('without a pass, no way is tagged as best on one', () => {
-    expect(rankWays('tokyo', 'kyoto', []).flatMap(({ tags }) => tags)).not.toContain('best_on_pass');
+    expect(rankChoices('tokyo', 'kyoto', []).flatMap(({ tags }) => tags)).not.toContain('best_on_pass');
   });
 });
 

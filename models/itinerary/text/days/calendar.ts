@@ -12,7 +12,7 @@ export interface Calendar {
   /** False when the text gives only days of the month. `dates` then shows only their intervals. */
   hasMonth: boolean;
   /** Counts what speaks against this reading: dates without an entry, long gaps, and wrong weekdays and years. */
-  faultCount: number;
+  inconsistencyCount: number;
 }
 
 interface MonthAndDay {
@@ -68,7 +68,11 @@ function formatIsoDate(year: number, { month, dayOfMonth }: MonthAndDay): IsoDat
 }
 
 /** Puts `median` in `medianYear`, and each other date at its occurrence nearest to that. */
-function placeDates(dates: readonly MonthAndDay[], median: MonthAndDay, medianYear: number): Map<WrittenDate, IsoDate> {
+function resolveYears(
+  dates: readonly MonthAndDay[],
+  median: MonthAndDay,
+  medianYear: number,
+): Map<WrittenDate, IsoDate> {
   const medianDate = formatIsoDate(medianYear, median);
   const isoDates = new Map<WrittenDate, IsoDate>();
   for (const date of dates) {
@@ -81,7 +85,7 @@ function placeDates(dates: readonly MonthAndDay[], median: MonthAndDay, medianYe
   return isoDates;
 }
 
-function countFaults(labels: readonly DayLabel[], dates: ReadonlyMap<WrittenDate, IsoDate>): number {
+function countInconsistencies(labels: readonly DayLabel[], dates: ReadonlyMap<WrittenDate, IsoDate>): number {
   const sortedDates = [...dates.values()].sort();
   const gapCount = sortedDates.filter(
     (date, index) => countDaysBetween(sortedDates[index - 1] ?? date, date) >= MIN_SUSPICIOUS_GAP_DAYS,
@@ -106,7 +110,7 @@ export function readCalendar(labels: readonly DayLabel[], order: DateOrder, toda
   const createCalendar = (isoDates: Map<WrittenDate, IsoDate>) => ({
     dates: isoDates,
     hasMonth: firstMonth !== undefined,
-    faultCount: countFaults(labels, isoDates),
+    inconsistencyCount: countInconsistencies(labels, isoDates),
   });
   const median = dates[Math.floor(dates.length / 2)];
   if (!median) return createCalendar(new Map());
@@ -115,6 +119,6 @@ export function readCalendar(labels: readonly DayLabel[], order: DateOrder, toda
   const nextYear = formatIsoDate(currentYear, median) >= today ? currentYear : currentYear + 1;
   const writtenYear = median.written.year ?? dates.find(({ written }) => written.year)?.written.year;
   const years = new Set([median.written.year ?? nextYear, writtenYear ?? nextYear, nextYear + 1]);
-  const calendars = [...years].map((year) => createCalendar(placeDates(dates, median, year)));
-  return minBy(calendars, ({ faultCount }) => faultCount)!;
+  const calendars = [...years].map((year) => createCalendar(resolveYears(dates, median, year)));
+  return minBy(calendars, ({ inconsistencyCount }) => inconsistencyCount)!;
 }

@@ -21,9 +21,11 @@ export function listCalendars(
   if (dateOrder || !findAmbiguousText(labels)) return [readCalendar(labels, dateOrder ?? 'month_first', today)];
   const monthFirst = readCalendar(labels, 'month_first', today);
   const dayFirst = readCalendar(labels, 'day_first', today);
-  if (dayFirst.faultCount < monthFirst.faultCount) return [dayFirst];
+  if (dayFirst.inconsistencyCount < monthFirst.inconsistencyCount) return [dayFirst];
   const writesMonthFirst = (text.match(HAN_OR_HANGUL)?.length ?? 0) >= text.length * MIN_MONTH_FIRST_SHARE;
-  return monthFirst.faultCount < dayFirst.faultCount || writesMonthFirst ? [monthFirst] : [monthFirst, dayFirst];
+  return monthFirst.inconsistencyCount < dayFirst.inconsistencyCount || writesMonthFirst
+    ? [monthFirst]
+    : [monthFirst, dayFirst];
 }
 
 /** `date` and `dayFirstDate` are the start dates under the results of `listCalendars`. */

@@ -6,7 +6,7 @@ import type { ResolvedMention } from '../mentions/types';
 import { addNamedAirports, findReturnAirport, listMisplacedGateways } from './airports';
 import type { Calendar } from './calendar';
 import { findFirstDay } from './firstDay';
-import { findMarginDate, listMarginTowns } from './margins';
+import { findOuterDate, listOuterTowns } from './outerEntries';
 import { createSchedule } from './schedule';
 import { Timeline } from './timeline';
 import type { ScheduledMention } from './types';
@@ -24,7 +24,7 @@ function shiftDays(mention: ScheduledMention, dayCount: number): ScheduledMentio
 }
 
 /** Puts the mentions of a text on the days of the trip. */
-export function listTripDays({ body, margins, isDated }: Sections<ResolvedMention>, calendar: Calendar): TripDays {
+export function listTripDays({ body, outerEntries, isDated }: Sections<ResolvedMention>, calendar: Calendar): TripDays {
   const revisedBody = reviseBody(body);
   const misplacedGateways = isDated ? [] : listMisplacedGateways(revisedBody.flatMap(listEntryMentions));
   const timeline = new Timeline(calendar);
@@ -40,15 +40,15 @@ export function listTripDays({ body, margins, isDated }: Sections<ResolvedMentio
     .filter(({ day }) => day < 1)
     .map((mention) => ({ ...mention, gateway: 'arrival' as const }));
   const mentions = addNamedAirports(
-    [...bodyMentions, ...listMarginTowns(margins, bodyMentions, lastDay)].sort(
+    [...bodyMentions, ...listOuterTowns(outerEntries, bodyMentions, lastDay)].sort(
       (first, second) => first.day - second.day,
     ),
-    [...outboundMentions, ...misplacedGateways, ...margins.flatMap(listEntryMentions)],
+    [...outboundMentions, ...misplacedGateways, ...outerEntries.flatMap(listEntryMentions)],
     lastDay,
   );
   const returnAirport = findReturnAirport(mentions, body, lastDay);
   if (returnAirport) mentions.push(returnAirport);
 
-  const startDate = timeline.findDate(firstDay) ?? findMarginDate(margins, timeline);
+  const startDate = timeline.findDate(firstDay) ?? findOuterDate(outerEntries, timeline);
   return { mentions, lastDay, startDate: calendar.hasMonth ? startDate : undefined };
 }

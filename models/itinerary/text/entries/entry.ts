@@ -18,7 +18,7 @@ export interface Sections<Item extends Mention = Mention> {
   /** The itinerary itself. */
   body: readonly Entry<Item>[];
   /** The title, introduction, advice and closing remarks. They can give the start date and the airports. */
-  margins: readonly Entry<Item>[];
+  outerEntries: readonly Entry<Item>[];
   /** True when the body is a list of dated lines, rather than prose or a list of stays. */
   isDated: boolean;
 }

@@ -31,7 +31,7 @@ function isInPlan({ label, items }: Entry, itemIndex: number): boolean {
  * Keeps a place that is asked about if it has a day or nights, and removes one that the next line refuses. Where
  * `acceptsAll` is true, the question is the itinerary: "Is Tokyo, Hakone and Kyoto too much?".
  */
-export function settleQuestions(body: readonly Entry<ResolvedMention>[], acceptsAll: boolean) {
+export function resolveQuestions(body: readonly Entry<ResolvedMention>[], acceptsAll: boolean) {
   const earlierTargets = new Set<unknown>();
   return mapMentions(body, (mention, entryIndex, itemIndex): ResolvedMention | null => {
     const { certainty, nights, candidate, gateway } = mention;

@@ -41,6 +41,6 @@ function resolveEntries(entries: readonly Entry[], isDated: boolean): Entry<Reso
   return mapMentions(entries, (mention) => resolvedMentions.get(mention) ?? null);
 }
 
-export function resolveSections({ body, margins, isDated }: Sections): Sections<ResolvedMention> {
-  return { body: resolveEntries(body, isDated), margins: resolveEntries(margins, false), isDated };
+export function resolveSections({ body, outerEntries, isDated }: Sections): Sections<ResolvedMention> {
+  return { body: resolveEntries(body, isDated), outerEntries: resolveEntries(outerEntries, false), isDated };
 }

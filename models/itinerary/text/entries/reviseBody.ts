@@ -12,7 +12,7 @@ import {
   removeMentions,
   statesNights,
 } from './entry';
-import { settleQuestions } from './questions';
+import { resolveQuestions } from './questions';
 
 type Body = readonly Entry<ResolvedMention>[];
 
@@ -88,8 +88,8 @@ export function reviseBody(body: Body): Body {
   const mentions = body.flatMap(listEntryMentions);
   const homeMentions = [mentions, [...mentions].reverse()].flatMap(listLeadingSongshanMentions);
   const isBare = isBareRoute(body);
-  const settledBody = settleQuestions(removeMentions(body, homeMentions), isBare);
-  if (isBare) return assumeNights(settledBody, settledBody.flatMap(listEntryMentions).filter(mayBeStay));
-  const untitledBody = removeMentions(settledBody, listTitleMentions(settledBody));
+  const resolvedBody = resolveQuestions(removeMentions(body, homeMentions), isBare);
+  if (isBare) return assumeNights(resolvedBody, resolvedBody.flatMap(listEntryMentions).filter(mayBeStay));
+  const untitledBody = removeMentions(resolvedBody, listTitleMentions(resolvedBody));
   return assumeNights(untitledBody, listUncountedTowns(untitledBody));
 }

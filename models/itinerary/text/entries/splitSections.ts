@@ -75,5 +75,5 @@ export function splitSections(entries: readonly Entry[]): Sections {
     ? selectDatedLines(planEntries)
     : selectList(planEntries, (entry) => statesNights(entry) || datesPlace(entry, new Set()));
   const bodyLines = new Set(body.map(({ line }) => line));
-  return { body, margins: entries.filter(({ line }) => !bodyLines.has(line)), isDated };
+  return { body, outerEntries: entries.filter(({ line }) => !bodyLines.has(line)), isDated };
 }

@@ -10,20 +10,20 @@ import type { DraftStop } from './types';
 const MAX_CONTEXT_LENGTH = 40;
 const MAX_ALTERNATIVE_COUNT = 3;
 /** Less than a town's advantage over a station of the same name. */
-const MAX_RIVAL_COST_DIFFERENCE = 10;
+const MAX_NAMESAKE_COST_DIFFERENCE = 10;
 /** Nobody flies a shorter way within Japan's main islands. */
 const MIN_FLIGHT_DISTANCE_KM = 200;
 
 /** Markdown's marks, and half of a surrogate pair at a cut. */
-const CONTEXT_DEBRIS = /[*#`]|^[\udc00-\udfff]|[\ud800-\udbff]$/g;
+const REMOVED_CONTEXT_CHARACTERS = /[*#`]|^[\udc00-\udfff]|[\ud800-\udbff]$/g;
 
 function getSourceText({ lexeme: { startIndex, endIndex }, clause }: Mention): SourceText {
   const { text } = clause.cell;
-  const tidy = (context: string) => context.replace(CONTEXT_DEBRIS, '').replace(/\s+/g, ' ');
+  const cleanContext = (context: string) => context.replace(REMOVED_CONTEXT_CHARACTERS, '').replace(/\s+/g, ' ');
   return {
     name: text.slice(startIndex, endIndex),
-    before: tidy(text.slice(Math.max(startIndex - MAX_CONTEXT_LENGTH, 0), startIndex)).trimStart(),
-    after: tidy(text.slice(endIndex, endIndex + MAX_CONTEXT_LENGTH)).trimEnd(),
+    before: cleanContext(text.slice(Math.max(startIndex - MAX_CONTEXT_LENGTH, 0), startIndex)).trimStart(),
+    after: cleanContext(text.slice(endIndex, endIndex + MAX_CONTEXT_LENGTH)).trimEnd(),
   };
 }
 
@@ -39,9 +39,9 @@ function findDoubt(stop: DraftStop): Doubt | null {
   if (stop.isImplied) return { kind: 'implied' };
   const others = lexeme.candidates!.filter((other) => !isLocal(other, candidate));
   if (candidate.quality !== 'exact') return { kind: 'misspelled', alternatives: listChoices(others) };
-  const rivals = others.filter(({ cost }) => cost - candidate.cost <= MAX_RIVAL_COST_DIFFERENCE);
-  if (stop.isIsolated && !isMajor(candidate) && (rivals.length > 0 || !isWellKnown(candidate)))
-    return { kind: 'namesake', alternatives: listChoices(rivals) };
+  const namesakes = others.filter(({ cost }) => cost - candidate.cost <= MAX_NAMESAKE_COST_DIFFERENCE);
+  if (stop.isIsolated && !isMajor(candidate) && (namesakes.length > 0 || !isWellKnown(candidate)))
+    return { kind: 'namesake', alternatives: listChoices(namesakes) };
   if (stop.certainty === 'tentative') return { kind: 'tentative' };
   if (stop.isRoleAssumed) return { kind: 'role_assumed' };
   return stop.isDayAssumed ? { kind: 'day_assumed' } : null;

@@ -32,8 +32,8 @@ function findPassSegment(query: SegmentQuery, pass: Pass): Segment | null {
   return route && buildSegment(route, query);
 }
 
-/** Weighs what is left to pay against the time and changes that `way` adds, as a Balanced plan does. */
-function weighWay({ segment: { route }, adultOwedYen }: EvaluatedRouteLeg, usualRoute: Route): number {
+/** Weighs what is left to pay against the time and changes that the leg adds, as a Balanced plan does. */
+function getBalancedCostYen({ segment: { route }, adultOwedYen }: EvaluatedRouteLeg, usualRoute: Route): number {
   const addedMinutes = route.minutes - usualRoute.minutes;
   const addedChangeCount = countChanges(route) - countChanges(usualRoute);
   return adultOwedYen + getRerouteEffortYen({ addedMinutes, addedChangeCount }, ONE_ADULT);
@@ -43,7 +43,7 @@ function weighWay({ segment: { route }, adultOwedYen }: EvaluatedRouteLeg, usual
  * Orders and tags the `choices` of `query` for a holder of `passes`, which may be empty. A way on one of the passes is
  * added if it earns a tag.
  */
-export function rankWaysForPasses(
+export function rankChoicesForPasses(
   choices: readonly SegmentChoice[],
   query: SegmentQuery,
   passes: readonly Pass[],
@@ -53,19 +53,19 @@ export function rankWaysForPasses(
   const usualRoute = usual.segment.route;
   const passSegments = usual.adultOwedYen === 0 ? [] : passes.flatMap((pass) => findPassSegment(query, pass) ?? []);
   const maxMinutes = Math.max(usualRoute.minutes * MAX_TIME_FACTOR, usualRoute.minutes + MAX_ADDED_MINUTES);
-  const ways = [...choices.map(({ segment }) => segment), ...passSegments]
+  const legs = [...choices.map(({ segment }) => segment), ...passSegments]
     .filter(({ route }) => route.minutes <= maxMinutes)
     .map((segment) => labelSegment(segment, passIds));
-  const passWays = ways.filter(
+  const passLegs = legs.filter(
     ({ purchases, adultOwedYen }) => purchases.length > 0 && adultOwedYen <= usual.adultOwedYen,
   );
 
-  const recommended = minBy([usual, ...passWays], (way) => weighWay(way, usualRoute))!;
+  const recommended = minBy([usual, ...passLegs], (leg) => getBalancedCostYen(leg, usualRoute))!;
   // On a tie, the recommended way is also the best on the pass.
-  passWays.sort((first, second) => weighWay(first, usualRoute) - weighWay(second, usualRoute));
+  passLegs.sort((first, second) => getBalancedCostYen(first, usualRoute) - getBalancedCostYen(second, usualRoute));
   const winners = new Map<SegmentTag, Segment | undefined>([
     ['recommended', recommended.segment],
-    ['best_on_pass', minBy(passWays, ({ adultOwedYen }) => adultOwedYen)?.segment],
+    ['best_on_pass', minBy(passLegs, ({ adultOwedYen }) => adultOwedYen)?.segment],
   ]);
   for (const { segment, tags } of choices) {
     for (const tag of tags) if (!winners.has(tag)) winners.set(tag, segment);
