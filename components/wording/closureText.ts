@@ -1,4 +1,5 @@
-import type { ServiceSeason, Suspension } from '@/models/content/schemas/services';
+import type { YearlyPeriod } from '@/models/content/schemas/calendars';
+import type { Suspension } from '@/models/content/schemas/services';
 import type { Closure } from '@/models/segments/types';
 import { formatDate } from '@/utils/dates';
 import { getLocalName, i18n, translateContent } from '@/utils/i18n';
@@ -8,7 +9,7 @@ const LEAP_YEAR = 2028;
 
 const formatMonthDay = (monthDay: string) => formatDate(`${LEAP_YEAR}-${monthDay}`, 'dayMonth');
 
-export function formatSeasonDays([first, last]: ServiceSeason): { firstDay: string; lastDay: string } {
+export function formatSeasonDays([first, last]: YearlyPeriod): { firstDay: string; lastDay: string } {
   return { firstDay: formatMonthDay(first), lastDay: formatMonthDay(last) };
 }
 

@@ -1,6 +1,7 @@
 import type { Seat } from '@/constants/tripOptions';
+import type { YearlyPeriod } from '@/models/content/schemas/calendars';
 import type { Operator } from '@/models/content/schemas/network';
-import type { Reservation, ServiceSeason, Suspension } from '@/models/content/schemas/services';
+import type { Reservation, Suspension } from '@/models/content/schemas/services';
 import type { TravelHintRecord } from '@/models/content/schemas/travelHints';
 import type { Line } from '@/models/content/types';
 import type { TravelMode } from '@/models/routing/modes';
@@ -31,7 +32,7 @@ export interface PlaceSegmentQuery extends Omit<SegmentQuery, keyof RouteEnds> {
 
 /** Why a service does not run on a date. */
 export type Closure =
-  | { kind: 'out_of_season' | 'weekends_only'; service: Service; season: ServiceSeason }
+  | { kind: 'out_of_season' | 'weekends_only'; service: Service; season: YearlyPeriod }
   | { kind: 'suspended'; service: Service; suspension: Suspension };
 
 export type SegmentMode = TravelMode | 'subway' | 'shinkansen' | 'airport_express' | 'walk';
@@ -51,7 +52,7 @@ export type RideNotice =
   | { kind: 'long_local_ride' }
   | { kind: 'few_runs'; runsPerDay: number }
   | { kind: 'reservation'; reservation: Exclude<Reservation, 'none'> }
-  | { kind: 'season'; season: ServiceSeason }
+  | { kind: 'season'; season: YearlyPeriod }
   | { kind: 'one_way' };
 
 /** Its name is what to look for on the platform: "Hikari", "Yamanote Line". */

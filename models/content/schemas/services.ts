@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { yearlyPeriodSchema } from './calendars';
 import {
   contentTextSchema,
   idListSchema,
@@ -9,12 +10,6 @@ import {
   positiveIntegerSchema,
 } from './common';
 import { namedRecordSchema } from './network';
-
-const monthDaySchema = v.pipe(v.string(), v.regex(/^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/));
-
-/** The first and last day in each year, as `MM-DD`. It spans New Year if the first is the later one. */
-export const seasonSchema = v.strictTuple([monthDaySchema, monthDaySchema]);
-export type ServiceSeason = v.InferOutput<typeof seasonSchema>;
 
 const suspensionSchema = v.strictObject({
   firstDate: isoDateSchema,
@@ -27,9 +22,9 @@ export type Suspension = v.InferOutput<typeof suspensionSchema>;
 
 /** The days on which a service runs. */
 const calendarSchema = v.strictObject({
-  season: v.optional(seasonSchema),
+  season: v.optional(yearlyPeriodSchema),
   /** Within these days it runs only at weekends and on public holidays. */
-  weekendsOnlySeason: v.optional(seasonSchema),
+  weekendsOnlySeason: v.optional(yearlyPeriodSchema),
   suspensions: v.optional(v.array(suspensionSchema)),
 });
 export type ServiceCalendar = v.InferOutput<typeof calendarSchema>;

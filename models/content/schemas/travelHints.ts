@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
+import { yearlyPeriodSchema } from './calendars';
 import { idPairSchema, positiveIntegerSchema, provenanceSchema } from './common';
-import { seasonSchema } from './services';
 
 const hoursSchema = v.pipe(v.number(), v.gtValue(0));
 
@@ -16,7 +16,7 @@ const travelHintSchema = v.strictObject({
   minHours: hoursSchema,
   maxHours: hoursSchema,
   /** Absent if the range holds all year. */
-  season: v.optional(seasonSchema),
+  season: v.optional(yearlyPeriodSchema),
 });
 export type TravelHintRecord = v.InferOutput<typeof travelHintSchema>;
 
