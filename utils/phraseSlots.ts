@@ -38,7 +38,7 @@ export function listEmptySlots(template: PhraseTemplate, values: SlotValues): Sl
 }
 
 /** Returns `value` as text. A name is given in the reader's language unless `getName` selects another. */
-export function formatSlotValue(value: SlotValue = '', getName = getLocalName): string {
+function formatSlotValue(value: SlotValue = '', getName = getLocalName): string {
   return typeof value === 'string' ? value.trim() : getName(value);
 }
 

@@ -38,7 +38,7 @@ import {
 import { OutboundDateField } from './OutboundDateField';
 import { OwnFareFields } from './OwnFareFields';
 import { ReturnFields } from './ReturnFields';
-import { RouteChangeNotice, RouteFields, SelectedWay } from './RouteFields';
+import { RouteChangeNotice, RouteFields, SelectedSegment } from './RouteFields';
 
 interface LegFormProps {
   title: string;
@@ -105,7 +105,7 @@ export function LegForm({ title, trip, initialValues, savedReturn = null, isRetu
   const canSave = kind === 'route' ? routes.segment !== null && !routes.isReturnUnpriced : from && to;
   const footer = (
     <>
-      {routes.segment && <SelectedWay segment={routes.segment} />}
+      {routes.segment && <SelectedSegment segment={routes.segment} />}
       <SaveBar label={t`Save leg`} result={saveResult} isDisabled={!canSave} onSave={handleSubmit(saveLeg)} />
     </>
   );

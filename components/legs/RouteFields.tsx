@@ -44,7 +44,7 @@ export function RouteChangeNotice({ routes }: { routes: LegRoutes }) {
 }
 
 /** Names the selected way above the Save button, where it is in view however small the screen. */
-export function SelectedWay({ segment }: { segment: Segment }) {
+export function SelectedSegment({ segment }: { segment: Segment }) {
   const fare = formatFare(segment.totalYen, segment.estimateReasons.length > 0);
   return (
     <AppText variant="label" isCentered numberOfLines={1}>

@@ -10,7 +10,7 @@ import { Section } from '@/components/ui/Section';
 import { FARES_AS_OF } from '@/constants/dataVersion';
 import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
-import type { Source } from '@/models/content/sources';
+import type { Source } from '@/models/content/schemas/sources';
 import { formatDate } from '@/utils/dates';
 import { translateContent } from '@/utils/i18n';
 

@@ -32,7 +32,7 @@ interface EndpointPairFieldsProps extends EndpointPair {
 
 type PairField = keyof EndpointPair;
 
-export function isSameEndpoint(from: PlaceEndpoint, to: PlaceEndpoint): boolean {
+function isSameEndpoint(from: PlaceEndpoint, to: PlaceEndpoint): boolean {
   return from.stationId === to.stationId && (from.stationId !== null || from.name === to.name);
 }
 

@@ -1,8 +1,6 @@
 import { sourceGroups } from './loader/sources';
 import type { SourceGroup } from './schemas/sources';
 
-export type { Source } from './schemas/sources';
-
 export function listSourceGroups(): readonly SourceGroup[] {
   return sourceGroups;
 }
