@@ -14,24 +14,19 @@ test('far down a long trip, a drag past one leg moves by one position', async ({
   );
   await seedSavedData({ trips: [buildTrip()], legs });
   await page.goto('/trips/trip-1');
+  await expect(page.getByRole('button', { name: 'Use this plan' })).toBeEnabled();
   await page.getByRole('button', { name: /^Day 1/ }).tap();
-  const menuButton = page.getByRole('button', { name: 'Options for Hotel to Stop 20' });
-  await expect(async () => {
-    await page
-      .getByTestId('drag-handle')
-      .last()
-      .evaluate((element) => element.scrollIntoView({ block: 'end' }));
-    await expect(menuButton).toBeAttached({ timeout: 500 });
-  }).toPass();
-  await menuButton.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await expect(page.getByText('Stop 25')).toBeAttached();
-  const dragHandle = menuButton.locator('..').getByTestId('drag-handle');
-  await dragHandle.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
-  // The rows are measured as they are rendered, so the drag waits for the last batch.
-  await expect(page.getByText('Stop 29')).toBeAttached();
-  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
-  await performTouchGesture(dragHandle, { offsetY: 170, holdMs: 300 });
+  // The list renders and measures its rows in batches, so it is scrolled a screen at a time.
+  const getDragHandle = (index) =>
+    page.getByLabel(`Options for Hotel to Stop ${index}`, { exact: true }).locator('..').getByTestId('drag-handle');
+  for (let index = 4; index <= 20; index += 4) {
+    await getDragHandle(index).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await expect(getDragHandle(index + 8)).toBeAttached();
+    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  }
+
+  await performTouchGesture(getDragHandle(20), { offsetY: 170, holdMs: 300 });
 
   const getLegIndex = async () =>
     (await readSavedData()).legsByTripId['trip-1'].findIndex(({ id }) => id === legs[20].id);
