@@ -6,6 +6,7 @@ import { WebsiteButton } from '@/components/ui/WebsiteButton';
 import { BuyPassLink } from '@/components/verdict/BuyPassLink';
 import { formatNationalPassName, formatOutcome } from '@/components/verdict/verdictText';
 import { formatProductName } from '@/components/wording/productText';
+import { useEngine } from '@/hooks/useEngine';
 import { useTripAssessment } from '@/hooks/useTripAssessment';
 import type { Product } from '@/models/passes/types';
 import type { Trip } from '@/models/trips/records';
@@ -29,7 +30,8 @@ function NationalPassLink({ trip }: { trip: Trip }) {
 }
 
 export function SellerLink({ trip, product }: { trip: Trip; product: Product }) {
-  if (product.kind === 'pass' && product.family.scope === 'national') return <NationalPassLink trip={trip} />;
+  const { isNationalProduct } = useEngine();
+  if (isNationalProduct(product)) return <NationalPassLink trip={trip} />;
 
   const name = formatProductName(product);
   return <WebsiteButton label={t`Official page`} aria-label={t`Official page: ${name}`} url={product.family.url} />;

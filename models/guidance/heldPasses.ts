@@ -1,4 +1,5 @@
 import { findPass, findProduct } from '@/models/passes/catalog';
+import { isNationalProduct } from '@/models/passes/nationalPass';
 import type { Pass } from '@/models/passes/types';
 import type { Segment } from '@/models/segments/types';
 import { evaluatePlan } from '@/models/trips/evaluation/evaluatePlan';
@@ -47,6 +48,6 @@ export function findUsableTicket(heldPurchases: readonly HeldPurchase[], segment
 export function hasBoughtNationalPass({ purchases }: Trip): boolean {
   return purchases.some((purchase) => {
     const product = purchase.kind === 'pass' && purchase.isBought ? findProduct(purchase.productId) : undefined;
-    return product?.kind === 'pass' && product.family.scope === 'national';
+    return product !== undefined && isNationalProduct(product);
   });
 }

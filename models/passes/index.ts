@@ -1,2 +1,2 @@
 export { findPass, findProduct, listProductGroups } from './catalog';
-export { getNationalPass, getNationalPassPurchaseUrl } from './nationalPass';
+export { getNationalPass, getNationalPassPurchaseUrl, isNationalProduct } from './nationalPass';

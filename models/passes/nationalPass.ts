@@ -13,6 +13,10 @@ export function getNationalProduct({ passClass, passDays }: { passClass: PassCla
   return listProducts(getNationalPass(passClass)).find(({ days }) => days === passDays)!;
 }
 
+export function isNationalProduct(product: Product): boolean {
+  return product.kind === 'pass' && product.family.scope === 'national';
+}
+
 export function getNationalPassPurchaseUrl(): string {
   return getNationalPass('ordinary').url;
 }

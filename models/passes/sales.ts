@@ -2,7 +2,7 @@ import { findRevisionInForce } from '@/models/content/revisions';
 import type { PriceRecord } from '@/models/content/schemas/products';
 import { isInYearlyPeriod, isWeekendOrHoliday } from '@/models/tariff/holidays';
 import { groupBy } from '@/utils/collections';
-import type { IsoDate } from '@/utils/dates';
+import { type IsoDate, subtractIsoMonths } from '@/utils/dates';
 
 import type { PassProduct, Product } from './types';
 
@@ -33,7 +33,5 @@ export function isEligible(family: Product['family'], livesInJapan: boolean): bo
 
 /** Sales open on the same date of the month before. Where that date does not exist, they open on the next that does. */
 export function haveSalesOpened(startDate: IsoDate, today: IsoDate): boolean {
-  const getMonthIndex = (date: IsoDate) => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
-  const monthsAhead = getMonthIndex(startDate) - getMonthIndex(today);
-  return monthsAhead < 1 || (monthsAhead === 1 && startDate.slice(8) <= today.slice(8));
+  return today >= subtractIsoMonths(startDate, 1);
 }

@@ -1,6 +1,7 @@
 import { productSalesRecords, sellers } from '@/models/content/loader/booking';
 import type { ProductSales, Seller } from '@/models/content/schemas/booking';
 import { isOnPhone } from '@/models/guidance/purchaseSteps';
+import { isNationalProduct } from '@/models/passes/nationalPass';
 import type { Product } from '@/models/passes/types';
 import { getFirstSection, isShinkansenRide } from '@/models/tariff/rideGroups';
 import type { EvaluatedProduct, PaperReason, RidePart } from '@/models/trips/evaluation/types';
@@ -47,7 +48,7 @@ export function findSeatPurchase({ surcharge, baseFare }: RidePart): EvaluatedPr
 
 /** The national pass's own site also sells the pass, and only its verdict may link to that. */
 export function findProductUrl(product: Product): string | null {
-  return product.kind === 'pass' && product.family.scope === 'national' ? null : product.family.url;
+  return isNationalProduct(product) ? null : product.family.url;
 }
 
 function findTrainSeatSale(purchase: EvaluatedProduct): RemoteSale | null {

@@ -1,4 +1,5 @@
 import { findNozomiRoute } from '@/models/guidance/nozomiRoute';
+import { isNationalProduct } from '@/models/passes/nationalPass';
 import { ridesNozomiOrMizuho } from '@/models/segments/nozomi';
 import { isShinkansenRide } from '@/models/tariff/rideGroups';
 import type { EvaluatedRouteLeg } from '@/models/trips/evaluation/types';
@@ -20,8 +21,7 @@ function listGuideIds({ parts, segment }: EvaluatedRouteLeg, vehicle: Vehicle): 
   const purchase = baseFare.kind === 'purchase' ? baseFare.purchase : null;
   const isTrain = ride.service.mode === 'rail';
   const acceptsIcCard = baseFare.kind === 'charge' && baseFare.charge.payment.kind === 'ic';
-  const hasNationalPass =
-    purchase?.kind === 'pass' && purchase.product.kind === 'pass' && purchase.product.family.scope === 'national';
+  const hasNationalPass = purchase?.kind === 'pass' && isNationalProduct(purchase.product);
   const hasNozomi = ridesNozomiOrMizuho(segment.route) || findNozomiRoute(segment.route) !== null;
   const isRelevant = {
     'gate-closed': isTrain,
