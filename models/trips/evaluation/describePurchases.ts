@@ -59,14 +59,14 @@ function findObstacle(
 function describeProduct(
   holding: ProductHolding,
   holdings: readonly Holding[],
-  { payments, wallet }: Settlement,
+  { payments, holdingStates }: Settlement,
   context: EvaluationContext,
 ): EvaluatedProduct {
   const { stored, product, priceRows, firstDate, lastDate } = holding;
   const legIndexes = payments.flatMap(({ covers }, index) =>
     covers.some((cover) => cover.holding === holding) ? index : [],
   );
-  const headcount = getHeadcount(context.terms, wallet.get(holding)?.hasReservedSeat ?? false);
+  const headcount = getHeadcount(context.terms, holdingStates.get(holding)?.hasReservedSeat ?? false);
   return {
     kind: product.kind,
     stored,
@@ -93,7 +93,7 @@ function listViaNames(rides: readonly Ride[]): BilingualName[] {
 
 function describeTicket(
   holding: TicketHolding,
-  { payments, wallet }: Settlement,
+  { payments, holdingStates }: Settlement,
   { terms }: EvaluationContext,
 ): EvaluatedStopoverTicket {
   const { stored, fare, firstDate, lastDate } = holding;
@@ -107,7 +107,7 @@ function describeTicket(
     kind: 'stopover_ticket',
     stored,
     key: getPurchaseKey(stored),
-    price: getFarePrice({ ...fare, hasReservedSeat: wallet.get(holding)?.hasReservedSeat ?? false }, terms),
+    price: getFarePrice({ ...fare, hasReservedSeat: holdingStates.get(holding)?.hasReservedSeat ?? false }, terms),
     firstDate,
     lastDate,
     legIndexes: uses.map(({ legIndex }) => legIndex),

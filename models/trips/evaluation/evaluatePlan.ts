@@ -45,7 +45,7 @@ function* describePurchases(
     const purchase = describePurchase(holding, holdings, settlement, context);
     byHolding.set(holding, purchase);
     if (holding.kind === 'product' && holding.product.kind === 'pass' && purchase.kind === 'pass') {
-      const usage = settlement.wallet.get(holding)?.usage ?? NO_USAGE;
+      const usage = settlement.holdingStates.get(holding)?.usage ?? NO_USAGE;
       passes.push({ pass: holding.product.family, purchase, firstLegIndex: holding.firstLegIndex, usage });
     }
     yield;

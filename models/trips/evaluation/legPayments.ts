@@ -42,7 +42,7 @@ export interface HoldingState {
 }
 
 /** A purchase that is absent is unused. */
-export type Wallet = ReadonlyMap<Holding, HoldingState>;
+export type HoldingStates = ReadonlyMap<Holding, HoldingState>;
 
 export const UNUSED_STATE: HoldingState = { usage: NO_USAGE, usedTenthsKm: 0, hasReservedSeat: false };
 
@@ -112,27 +112,27 @@ export function listTicketPayments(
   return payments;
 }
 
-/** Returns the wallet after `payment`, or null if a purchase has too little left for it. */
+/** Returns the states after `payment`, or null if a purchase has too little left for it. */
 export function applyPayment(
-  wallet: Wallet,
+  holdingStates: HoldingStates,
   { covers, tickets }: LegPayment,
   datedRoute: DatedRoute | null,
   party: Party,
-): Wallet | null {
-  if (covers.length === 0 && tickets.length === 0) return wallet;
-  const nextWallet = new Map(wallet);
+): HoldingStates | null {
+  if (covers.length === 0 && tickets.length === 0) return holdingStates;
+  const nextStates = new Map(holdingStates);
   const tracksSeats = party.seatedInfants > 0 && datedRoute !== null;
   for (const cover of covers) {
-    const state = wallet.get(cover.holding) ?? UNUSED_STATE;
+    const state = holdingStates.get(cover.holding) ?? UNUSED_STATE;
     const usage = addUsage(cover.entitlement, state.usage, cover.usage, cover.holding.stored);
     if (!usage) return null;
     const hasReservedSeat = state.hasReservedSeat || (tracksSeats && coversReservedSeat(datedRoute, cover));
-    nextWallet.set(cover.holding, { usage, usedTenthsKm: 0, hasReservedSeat });
+    nextStates.set(cover.holding, { usage, usedTenthsKm: 0, hasReservedSeat });
   }
   for (const ticket of tickets) {
-    const state = wallet.get(ticket.holding) ?? UNUSED_STATE;
+    const state = holdingStates.get(ticket.holding) ?? UNUSED_STATE;
     const hasReservedSeat = state.hasReservedSeat || (tracksSeats && ticket.hasReservedSeat);
-    nextWallet.set(ticket.holding, { usage: NO_USAGE, usedTenthsKm: ticket.use.usedTenthsKm, hasReservedSeat });
+    nextStates.set(ticket.holding, { usage: NO_USAGE, usedTenthsKm: ticket.use.usedTenthsKm, hasReservedSeat });
   }
-  return nextWallet;
+  return nextStates;
 }

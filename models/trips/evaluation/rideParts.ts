@@ -95,10 +95,6 @@ function describeGroup({ rideIndex, spans, level, cover }: SpanGroup, leg: PaidL
     seat: datedRoute.seats[rideIndex]!,
     surcharge: (hasSurcharge && surchargePayer) || null,
     extraCharges: seatCharges.filter(({ label }) => label.kind !== 'surcharge'),
-    usesFreeReservation: (cover?.reservations ?? []).some(
-      ({ firstRideIndex, lastRideIndex, feeYen }) =>
-        feeYen === 0 && firstRideIndex <= rideIndex && rideIndex <= lastRideIndex,
-    ),
     refusals: cover && !owesSurcharge ? [] : listRefusals(purchases.passes, datedRoute, spans, legIndex),
   };
 

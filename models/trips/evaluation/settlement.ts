@@ -16,17 +16,17 @@ import {
   listProductPayments,
   listTicketPayments,
   UNUSED_STATE,
-  type Wallet,
+  type HoldingStates,
 } from './legPayments';
 
 /** Only many stopover tickets over the same track and days exceed this. They are then used as they were bought. */
-const MAX_WALLET_COUNT = 24;
+const MAX_FRONTIER_SIZE = 24;
 
 /** How the legs up to one leg are paid for. */
 interface Progress {
   previous: Progress | null;
   payment: LegPayment | null;
-  wallet: Wallet;
+  holdingStates: HoldingStates;
   owedYen: number;
   /** How often a stopover ticket has paid for a journey other than those that it was made from. */
   deviationCount: number;
@@ -35,23 +35,23 @@ interface Progress {
 export interface Settlement {
   /** By leg index. */
   payments: readonly LegPayment[];
-  wallet: Wallet;
+  holdingStates: HoldingStates;
 }
 
-/** Wallets with equal keys have the same cheapest way to pay for the legs on which only `holdings` are left. */
-function getWalletKey(wallet: Wallet, holdings: readonly Holding[]): string {
+/** States with equal keys have the same cheapest way to pay for the legs on which only `holdings` are left. */
+function getStatesKey(holdingStates: HoldingStates, holdings: readonly Holding[]): string {
   let key = '';
   for (const holding of holdings) {
-    const { usage, usedTenthsKm, hasReservedSeat } = wallet.get(holding) ?? UNUSED_STATE;
+    const { usage, usedTenthsKm, hasReservedSeat } = holdingStates.get(holding) ?? UNUSED_STATE;
     key += `${getUsageKey(usage)} ${usedTenthsKm} ${hasReservedSeat},`;
   }
   return key;
 }
 
 /** Returns what the purchases cost for the under-sixes whose reserved seats they pay for. */
-function sumInfantsYen(wallet: Wallet, party: Party): number {
+function sumInfantsYen(holdingStates: HoldingStates, party: Party): number {
   let totalYen = 0;
-  wallet.forEach(({ hasReservedSeat }, holding) => {
+  holdingStates.forEach(({ hasReservedSeat }, holding) => {
     if (hasReservedSeat) totalYen += getHoldingYen(holding, party, true) - getHoldingYen(holding, party, false);
   });
   return totalYen;
@@ -63,7 +63,7 @@ function createPaymentLister(
   datedRoute: DatedRoute | null,
   holdings: readonly Holding[],
   { legs, terms, isHypothetical }: EvaluationContext,
-): (wallet: Wallet) => LegPayment[] {
+): (holdingStates: HoldingStates) => LegPayment[] {
   const leg = legs[legIndex]!;
   const validHoldings = holdings.filter((holding) => isInWindow(holding, leg.date));
   const products = validHoldings
@@ -78,10 +78,10 @@ function createPaymentLister(
   );
   const productPayments = listProductPayments(datedRoute, productsInHand, terms);
   const tickets = validHoldings.filter((holding) => holding.kind === 'stopover_ticket');
-  return (wallet) => {
+  return (holdingStates) => {
     let payments = productPayments;
     for (const ticket of tickets) {
-      const state = wallet.get(ticket) ?? UNUSED_STATE;
+      const state = holdingStates.get(ticket) ?? UNUSED_STATE;
       payments = payments.flatMap((payment) => listTicketPayments(payment, ticket, state, datedRoute, terms));
     }
     return payments;
@@ -99,35 +99,44 @@ export function* settleLegs(
 ): Task<Settlement> {
   const { legs, terms, isHypothetical } = context;
   const countsInfants = terms.seatedInfants > 0 && !isHypothetical;
-  const getYen = ({ owedYen, wallet }: Progress) => owedYen + (countsInfants ? sumInfantsYen(wallet, terms) : 0);
+  const getYen = ({ owedYen, holdingStates }: Progress) =>
+    owedYen + (countsInfants ? sumInfantsYen(holdingStates, terms) : 0);
   const isBetter = (first: Progress, second: Progress) =>
     (getYen(first) - getYen(second) || first.previous!.owedYen - second.previous!.owedYen) < 0;
 
-  let frontier: Progress[] = [{ previous: null, payment: null, wallet: new Map(), owedYen: 0, deviationCount: 0 }];
+  let frontier: Progress[] = [
+    { previous: null, payment: null, holdingStates: new Map(), owedYen: 0, deviationCount: 0 },
+  ];
   for (const [legIndex, datedRoute] of routes.entries()) {
     const listPayments = createPaymentLister(legIndex, datedRoute, holdings, context);
     const nextLeg = legs[legIndex + 1];
     const remainingHoldings = nextLeg ? holdings.filter((holding) => isInWindow(holding, nextLeg.date)) : [];
     const bestByKey = new Map<string, Progress>();
     for (const previous of frontier) {
-      for (const payment of listPayments(previous.wallet)) {
-        const wallet = applyPayment(previous.wallet, payment, datedRoute, terms);
-        if (!wallet) continue;
+      for (const payment of listPayments(previous.holdingStates)) {
+        const holdingStates = applyPayment(previous.holdingStates, payment, datedRoute, terms);
+        if (!holdingStates) continue;
         const deviationCount = previous.deviationCount + payment.tickets.filter(({ use }) => !use.isAsBought).length;
-        const progress = { previous, payment, wallet, owedYen: previous.owedYen + payment.owedYen, deviationCount };
-        const key = getWalletKey(wallet, remainingHoldings);
-        const rival = bestByKey.get(key);
-        if (!rival || isBetter(progress, rival)) bestByKey.set(key, progress);
+        const progress = {
+          previous,
+          payment,
+          holdingStates,
+          owedYen: previous.owedYen + payment.owedYen,
+          deviationCount,
+        };
+        const key = getStatesKey(holdingStates, remainingHoldings);
+        const incumbent = bestByKey.get(key);
+        if (!incumbent || isBetter(progress, incumbent)) bestByKey.set(key, progress);
       }
       yield;
     }
     frontier = [...bestByKey.values()]
       .sort((a, b) => a.deviationCount - b.deviationCount || a.owedYen - b.owedYen)
-      .slice(0, MAX_WALLET_COUNT);
+      .slice(0, MAX_FRONTIER_SIZE);
   }
 
   const best = minBy(frontier, getYen)!;
   const payments: LegPayment[] = [];
   for (let step = best; step.previous; step = step.previous) payments.push(step.payment!);
-  return { payments: payments.reverse(), wallet: best.wallet };
+  return { payments: payments.reverse(), holdingStates: best.holdingStates };
 }

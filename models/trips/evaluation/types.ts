@@ -114,8 +114,6 @@ export interface RidePart {
   surcharge: Payer | null;
   /** Due on top of `surcharge`: the Green charge, the Nozomi ticket or a reservation fee. */
   extraCharges: readonly Charge[];
-  /** True if the seat is one of a limited number of free reservations. */
-  usesFreeReservation: boolean;
   /** The most relevant first. Empty where purchases pay both the base fare and the surcharge. */
   refusals: readonly Refusal[];
 }
