@@ -1,5 +1,5 @@
 import { selectLegs } from '@/models/store/selectors';
-import type { Leg } from '@/models/trips/types';
+import type { Leg } from '@/models/trips/records';
 
 import { useSavedData } from './useSavedData';
 

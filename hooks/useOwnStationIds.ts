@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { Leg } from '@/models/trips/types';
+import type { Leg } from '@/models/trips/records';
 import { groupBy } from '@/utils/collections';
 
 import { useRecentPairs } from './useRecentPairs';

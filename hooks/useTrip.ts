@@ -1,5 +1,5 @@
 import { selectTrip } from '@/models/store/selectors';
-import type { Trip } from '@/models/trips/types';
+import type { Trip } from '@/models/trips/records';
 
 import { useSavedData } from './useSavedData';
 

@@ -1,4 +1,4 @@
-import type { Trip } from '@/models/trips/types';
+import type { Trip } from '@/models/trips/records';
 import type { IsoDate } from '@/utils/dates';
 import { getPassWindow, isInWindow } from '@/utils/tripDates';
 

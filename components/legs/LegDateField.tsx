@@ -13,7 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useLegs } from '@/hooks/useLegs';
 import { useTripPasses } from '@/hooks/useTripPasses';
-import type { Leg, Trip } from '@/models/trips/types';
+import type { Leg, Trip } from '@/models/trips/records';
 import { formatDate, type IsoDate } from '@/utils/dates';
 import { getPassWindow, listTripDates } from '@/utils/tripDates';
 

@@ -10,7 +10,7 @@ import { useTrack } from '@/hooks/useTrack';
 import { useTrip } from '@/hooks/useTrip';
 import { useTripActions } from '@/hooks/useTripActions';
 import { type JourneyDraft, listJourneyLegs, listRoundTrips, type RoundTrip } from '@/models/store/legEdits';
-import type { Leg, Trip } from '@/models/trips/types';
+import type { Leg, Trip } from '@/models/trips/records';
 
 import { LegForm } from './LegForm';
 import { getNewLegValues, getSavedLegValues } from './legFormValues';

@@ -19,7 +19,7 @@ import { useLegs } from '@/hooks/useLegs';
 import { useTripPasses } from '@/hooks/useTripPasses';
 import type { JourneyDraft, RoundTrip } from '@/models/store/legEdits';
 import type { EditResult } from '@/models/store/types';
-import type { Leg, Trip } from '@/models/trips/types';
+import type { Leg, Trip } from '@/models/trips/records';
 
 import { LastStretchField } from './LastStretchField';
 import { buildDrafts } from './legDrafts';

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 
 import { describeInputError } from '@/components/trips/inputErrorText';
 import { isTravelDate } from '@/components/trips/isTravelDate';
-import type { Trip } from '@/models/trips/types';
+import type { Trip } from '@/models/trips/records';
 
 import { LegDateField } from './LegDateField';
 import type { LegFormControl } from './legFormValues';

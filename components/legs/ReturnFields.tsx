@@ -8,7 +8,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { formatClosure } from '@/components/wording/closureText';
 import type { LegRoutes } from '@/hooks/useLegRoutes';
 import type { Segment } from '@/models/segments/types';
-import type { Leg, Trip } from '@/models/trips/types';
+import type { Leg, Trip } from '@/models/trips/records';
 import { formatDate } from '@/utils/dates';
 import { formatFare } from '@/utils/money';
 

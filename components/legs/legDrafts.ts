@@ -3,7 +3,7 @@ import type { LegRoutes } from '@/hooks/useLegRoutes';
 import type { LastStretch } from '@/models/content/search/types';
 import type { Segment } from '@/models/segments/types';
 import type { JourneyDraft, RoundTrip } from '@/models/store/legEdits';
-import type { Leg, LegDraft } from '@/models/trips/types';
+import type { Leg, LegDraft } from '@/models/trips/records';
 import { getLocalName } from '@/utils/i18n';
 
 import type { EndStretch, ParsedLegForm } from './legFormValues';

@@ -9,7 +9,7 @@ import type { Engine } from '@/hooks/useEngine';
 import type { LegRoutesInput } from '@/hooks/useLegRoutes';
 import type { LastStretch } from '@/models/content/search/types';
 import { endpointNameSchema, INPUT_ERRORS, optionalOwnFareSchema, travelDateSchema } from '@/models/store/inputSchemas';
-import type { Leg, Trip } from '@/models/trips/types';
+import type { Leg, Trip } from '@/models/trips/records';
 
 import type { LegPrefill } from './legPrefill';
 

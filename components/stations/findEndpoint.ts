@@ -1,5 +1,5 @@
 import type { Engine } from '@/hooks/useEngine';
-import type { Endpoint } from '@/models/trips/types';
+import type { Endpoint } from '@/models/trips/records';
 import { getLocalName } from '@/utils/i18n';
 
 /** `name` is the place's if the traveller chose one. */

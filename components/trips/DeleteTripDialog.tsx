@@ -4,7 +4,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useLegs } from '@/hooks/useLegs';
 import { useReportEdit } from '@/hooks/useReportEdit';
 import { useTripActions } from '@/hooks/useTripActions';
-import type { Trip } from '@/models/trips/types';
+import type { Trip } from '@/models/trips/records';
 
 export function DeleteTripDialog({ trip, onClose }: { trip: Trip; onClose: () => void }) {
   const tripActions = useTripActions();

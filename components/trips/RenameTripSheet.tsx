@@ -12,7 +12,7 @@ import { describeRefusal } from '@/hooks/refusalText';
 import { useTripActions } from '@/hooks/useTripActions';
 import { tripNameSchema } from '@/models/store/inputSchemas';
 import type { Refusal } from '@/models/store/types';
-import type { Trip } from '@/models/trips/types';
+import type { Trip } from '@/models/trips/records';
 
 import { describeInputError } from './inputErrorText';
 

@@ -12,7 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, space } from '@/constants/theme';
 import { useLegs } from '@/hooks/useLegs';
 import { useLocale } from '@/hooks/useLocale';
-import type { Trip } from '@/models/trips/types';
+import type { Trip } from '@/models/trips/records';
 import { addIsoDays, formatDate, type IsoDate } from '@/utils/dates';
 import { countTripDays } from '@/utils/tripDates';
 

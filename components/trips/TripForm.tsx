@@ -12,7 +12,7 @@ import { PartyField } from '@/components/verdict/PartyField';
 import { getChanges } from '@/models/store/changes';
 import { tripInputSchema } from '@/models/store/inputSchemas';
 import type { EditResult, TripFields } from '@/models/store/types';
-import type { Party } from '@/models/trips/types';
+import type { Party } from '@/models/trips/records';
 import { followStartDate } from '@/utils/followStartDate';
 
 import { describeInputError } from './inputErrorText';

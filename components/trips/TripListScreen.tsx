@@ -15,7 +15,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/theme';
 import { useTrips } from '@/hooks/useTrips';
-import type { Trip } from '@/models/trips/types';
+import type { Trip } from '@/models/trips/records';
 
 import { TripCard } from './TripCard';
 import { TripMenu } from './TripMenu';

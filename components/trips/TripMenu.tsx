@@ -10,7 +10,7 @@ import { useConfirmSave } from '@/hooks/useConfirmSave';
 import { useShowToast } from '@/hooks/useShowToast';
 import { useTrack } from '@/hooks/useTrack';
 import { useTripActions } from '@/hooks/useTripActions';
-import type { Trip } from '@/models/trips/types';
+import type { Trip } from '@/models/trips/records';
 
 import { DeleteTripDialog } from './DeleteTripDialog';
 import { RenameTripSheet } from './RenameTripSheet';

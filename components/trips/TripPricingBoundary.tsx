@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { Notice } from '@/components/ui/Notice';
-import type { Trip } from '@/models/trips/types';
+import type { Trip } from '@/models/trips/records';
 
 interface TripPricingBoundaryProps {
   trip: Trip;

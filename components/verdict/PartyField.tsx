@@ -8,7 +8,7 @@ import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
 import { Stepper } from '@/components/ui/Stepper';
 import { MAX_ADULT_COUNT, MAX_CHILD_COUNT, MAX_INFANT_COUNT } from '@/constants/limits';
-import type { Party } from '@/models/trips/types';
+import type { Party } from '@/models/trips/records';
 
 interface PartyFieldProps {
   party: Party;

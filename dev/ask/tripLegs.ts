@@ -12,7 +12,7 @@ import {
 import type { ResolvedName } from '@/models/content/search/resolveNames';
 import { findPlaceSegments } from '@/models/segments';
 import { listTravelModes } from '@/models/segments/modeRoutes';
-import type { LegDraft, TripSettings } from '@/models/trips/types';
+import type { LegDraft, TripSettings } from '@/models/trips/records';
 import { addIsoDays, type IsoDate } from '@/utils/dates';
 
 import { journeySchema } from './fields';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type { Trip } from '@/models/trips/types';
+import type { Trip } from '@/models/trips/records';
 
 import { legDraftSchema, tripFieldsSchema } from './savedDataSchema';
 import { selectLegs } from './selectors';

@@ -1,4 +1,4 @@
-import type { Endpoint, Leg, LegDraft } from '@/models/trips/types';
+import type { Endpoint, Leg, LegDraft } from '@/models/trips/records';
 
 import { getChanges } from './changes';
 import { replaceLeg } from './legOrder';

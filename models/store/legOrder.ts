@@ -1,4 +1,4 @@
-import type { Leg } from '@/models/trips/types';
+import type { Leg } from '@/models/trips/records';
 import { groupBy } from '@/utils/collections';
 import { addIsoDays } from '@/utils/dates';
 

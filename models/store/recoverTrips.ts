@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { MAX_PURCHASES_PER_TRIP } from '@/constants/limits';
 import { TRIP_DEFAULTS } from '@/constants/tripDefaults';
-import type { LegDraft } from '@/models/trips/types';
+import type { LegDraft } from '@/models/trips/records';
 import { getRecoveredTripName } from '@/utils/tripNames';
 
 import { backupLegFields, backupLegSchema, backupPurchaseSchema, backupTripFieldsSchema } from './backupSchema';

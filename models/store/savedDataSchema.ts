@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { OWN_FARE_MODES, PASS_CLASSES, PASS_DAY_OPTIONS, PREFERENCES, SEATS } from '@/constants/tripOptions';
-import type { Leg } from '@/models/trips/types';
+import type { Leg } from '@/models/trips/records';
 import { indexById } from '@/utils/collections';
 import { isIsoDate } from '@/utils/dates';
 

@@ -1,4 +1,4 @@
-import type { Leg, Trip } from '@/models/trips/types';
+import type { Leg, Trip } from '@/models/trips/records';
 import { countDaysBetween, type IsoDate } from '@/utils/dates';
 import { getTravelDates } from '@/utils/tripDates';
 

@@ -1,6 +1,6 @@
 import type { Store } from '@reduxjs/toolkit';
 
-import type { Leg, LegDraft } from '@/models/trips/types';
+import type { Leg, LegDraft } from '@/models/trips/records';
 import { createCopyName } from '@/utils/tripNames';
 import type { IsoDate } from '@/utils/dates';
 

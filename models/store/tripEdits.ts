@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { DEFAULT_SEATS, type PassClass } from '@/constants/tripOptions';
-import type { Leg, LegDraft, Purchase } from '@/models/trips/types';
+import type { Leg, LegDraft, Purchase } from '@/models/trips/records';
 import { indexById } from '@/utils/collections';
 import { addIsoDays, countDaysBetween } from '@/utils/dates';
 

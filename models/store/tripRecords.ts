@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type { Leg, LegDraft } from '@/models/trips/types';
+import type { Leg, LegDraft } from '@/models/trips/records';
 import type { Services } from '@/utils/ports';
 
 import { orderLegs } from './legOrder';

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Trip } from '@/models/trips/types';
+import type { Trip } from '@/models/trips/records';
 
 import type { TripWithLegs } from './types';
 

@@ -1,4 +1,4 @@
-import type { Leg, LegDraft, Trip } from '@/models/trips/types';
+import type { Leg, LegDraft, Trip } from '@/models/trips/records';
 
 /** The pass that a ride outside a trip is answered for. `from_trips` is whatever the traveller holds on its day. */
 export type PassChoice = { kind: 'from_trips' | 'no_pass' } | { kind: 'pass'; passId: string };

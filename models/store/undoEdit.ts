@@ -1,4 +1,4 @@
-import type { Leg } from '@/models/trips/types';
+import type { Leg } from '@/models/trips/records';
 import { indexById } from '@/utils/collections';
 import { countDaysBetween } from '@/utils/dates';
 

@@ -1,6 +1,5 @@
 export { evaluatePlan } from './evaluation/evaluatePlan';
 export { evaluateSegment } from './evaluation/evaluateSegment';
 export { isSameStationWalk } from './ownFares';
-export { getHeadcount } from './party';
 export { addBoughtProduct, adoptPlan, applyFix, dropPlan, removePurchase, setBought } from './planEdits';
 export { assessTrip } from './verdict/assessTrip';

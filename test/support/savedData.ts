@@ -3,7 +3,7 @@ import { orderLegs } from '@/models/store/legOrder';
 import { serializeSavedData } from '@/models/store/savedDataFormat';
 import { createEmptySavedData } from '@/models/store/savedDataReducer';
 import type { SavedData, Settings } from '@/models/store/types';
-import type { Leg, Trip } from '@/models/trips/types';
+import type { Leg, Trip } from '@/models/trips/records';
 
 /** Any part of the saved data, with the legs of all trips as one list. */
 export type SavedDataParts = Partial<Omit<SavedData, 'settings' | 'legsByTripId'>> & {
