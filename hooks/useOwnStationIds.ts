@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { Leg } from '@/models/trips/records';
+import { listLegStationIds } from '@/models/store/legEdits';
 import { groupBy } from '@/utils/collections';
 
 import { useRecentPairs } from './useRecentPairs';
@@ -8,11 +8,6 @@ import { useSavedData } from './useSavedData';
 import { useToday } from './useToday';
 
 const MAX_STATION_COUNT = 6;
-
-function listStationIds(leg: Leg): string[] {
-  if (leg.kind === 'route') return [leg.toStationId, leg.fromStationId];
-  return [leg.to, leg.from].flatMap((endpoint) => endpoint.stationId ?? []);
-}
 
 /**
  * Lists the stations that the traveller most likely means: those of today's legs, of the last card check, of later
@@ -25,7 +20,8 @@ export function useOwnStationIds(): string[] {
 
   return useMemo(() => {
     const legsByDate = groupBy(Object.values(legsByTripId).flat(), (leg) => leg.date);
-    const listStationIdsOn = (date: string) => legsByDate.get(date)?.flatMap(listStationIds) ?? [];
+    const listStationIdsOn = (date: string) =>
+      legsByDate.get(date)?.flatMap((leg) => listLegStationIds(leg).reverse()) ?? [];
     const dates = [...legsByDate.keys()].sort();
     const stationIds = new Set([
       ...listStationIdsOn(today),

@@ -1,6 +1,4 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { useIsFocused } from 'expo-router';
-import { useSyncExternalStore } from 'react';
 
 import type { Suggestion } from '@/models/itinerary/suggestions/types';
 import type { Itinerary } from '@/models/itinerary/types';
@@ -8,6 +6,7 @@ import type { AdviceTerms, PlanAdvice } from '@/models/plan/adviceTypes';
 import { createBackgroundTask } from '@/utils/backgroundTask';
 
 import { type TripTerms, useAdviceTerms } from './useAdviceTerms';
+import { useBackgroundTask } from './useBackgroundTask';
 import { type Engine, useEngine } from './useEngine';
 import type { AdviceState } from './useTripAdvice';
 
@@ -15,8 +14,6 @@ const getSuggestionTask = weakMapMemoize(
   (engine: Engine, itinerary: Itinerary, terms: AdviceTerms, advice: PlanAdvice) =>
     createBackgroundTask<Suggestion[]>(engine.searchSuggestions(itinerary, terms, advice)),
 );
-
-const NO_TASK = { getState: () => null, subscribe: () => () => {} };
 
 /** Searches in the background for cheaper changes, once `state` has its final answer. Returns null until then. */
 export function useSuggestions(
@@ -26,8 +23,8 @@ export function useSuggestions(
 ): readonly Suggestion[] | null {
   const engine = useEngine();
   const terms = useAdviceTerms(trip);
-  const task = state.advice && !state.isSearching ? getSuggestionTask(engine, itinerary, terms, state.advice) : NO_TASK;
-  const taskState = useSyncExternalStore(useIsFocused() ? task.subscribe : NO_TASK.subscribe, task.getState);
+  const task = state.advice && !state.isSearching ? getSuggestionTask(engine, itinerary, terms, state.advice) : null;
+  const taskState = useBackgroundTask(task);
   if (state.isSearching || taskState?.kind === 'running') return null;
   return taskState?.kind === 'done' ? taskState.result : [];
 }

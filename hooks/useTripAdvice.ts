@@ -1,6 +1,4 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { useIsFocused } from 'expo-router';
-import { useSyncExternalStore } from 'react';
 
 import type { AdviceTerms, PlanAdvice } from '@/models/plan/adviceTypes';
 import type { Leg, LegDraft, Trip } from '@/models/trips/records';
@@ -8,6 +6,7 @@ import type { TripAssessment } from '@/models/trips/verdict/types';
 import { createBackgroundTask } from '@/utils/backgroundTask';
 
 import { type TripTerms, useAdviceTerms } from './useAdviceTerms';
+import { useBackgroundTask } from './useBackgroundTask';
 import { type Engine, useEngine } from './useEngine';
 import { useLegs } from './useLegs';
 import { useAssessment } from './useTripAssessment';
@@ -26,8 +25,6 @@ const getAdviceTask = weakMapMemoize(
     createBackgroundTask<PlanAdvice<Input>>(engine.searchAdvice(legs, terms)),
 );
 
-const NO_TASK = { getState: () => null, subscribe: () => () => {} };
-
 /**
  * Searches for the best plan in the background. Screens that show the same trip share the search, and an edit abandons
  * it, so a stale plan is never returned.
@@ -36,9 +33,8 @@ export function useAdvice<Input extends LegDraft>(legs: readonly Input[], trip: 
   const engine = useEngine();
   const terms = useAdviceTerms(trip);
   const assessment = useAssessment(legs, trip);
-  const task = assessment.kind === 'judged' ? getAdviceTask(engine, legs, terms) : NO_TASK;
-  // Without a subscriber the search pauses, so a covered screen takes no time from the one in use.
-  const state = useSyncExternalStore(useIsFocused() ? task.subscribe : NO_TASK.subscribe, task.getState);
+  const task = assessment.kind === 'judged' ? getAdviceTask(engine, legs, terms) : null;
+  const state = useBackgroundTask(task);
 
   if (state?.kind === 'running')
     return { assessment, advice: state.interim ?? null, isSearching: true, hasFailed: false };

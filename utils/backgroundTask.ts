@@ -8,7 +8,7 @@ const SLICE_DURATION_MS = 6;
 export type TaskState<Result> =
   { kind: 'running'; interim?: Result } | { kind: 'done'; result: Result } | { kind: 'failed' };
 
-interface BackgroundTask<Result> {
+export interface BackgroundTask<Result> {
   getState(): TaskState<Result>;
   /** Calls `listener` when the state changes. Returns a function that unsubscribes it. */
   subscribe(listener: () => void): () => void;

@@ -17,7 +17,7 @@ import { useEngine } from '@/hooks/useEngine';
 import { useLegRoutes } from '@/hooks/useLegRoutes';
 import { useLegs } from '@/hooks/useLegs';
 import { useTripPasses } from '@/hooks/useTripPasses';
-import type { JourneyDraft, RoundTrip } from '@/models/store/legEdits';
+import { type JourneyDraft, listLegStationIds, type RoundTrip } from '@/models/store/legEdits';
 import type { EditResult } from '@/models/store/types';
 import type { Leg, Trip } from '@/models/trips/records';
 
@@ -32,7 +32,6 @@ import {
   legFormSchema,
   type LegFormValues,
   listLastStretches,
-  listLegStationIds,
   type ParsedLegForm,
 } from './legFormValues';
 import { OutboundDateField } from './OutboundDateField';

@@ -1,40 +1,16 @@
 import { t } from '@lingui/core/macro';
 import { useController, useWatch } from 'react-hook-form';
 
-import { describeInputError } from '@/components/trips/inputErrorText';
+import { FormTextField } from '@/components/trips/FormTextField';
 import { ListCard } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/ChoiceField';
-import type { FieldProps } from '@/components/ui/Field';
-import type { InputProps } from '@/components/ui/Input';
 import { Column } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { TextField } from '@/components/ui/TextField';
 import { OWN_FARE_MODES, type OwnFareMode } from '@/constants/tripOptions';
 
 import type { LegFormControl } from './legFormValues';
 import { formatOwnFareMode } from './legText';
-
-interface LegTextFieldProps extends FieldProps, InputProps {
-  control: LegFormControl;
-  name: 'from.name' | 'to.name' | 'fareYen' | 'childFareYen';
-}
-
-function LegTextField({ control, name, ...props }: LegTextFieldProps) {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
-  return (
-    <TextField
-      {...props}
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      error={describeInputError(fieldState.error)}
-    />
-  );
-}
 
 const MODE_OPTIONS = [...OWN_FARE_MODES, null];
 
@@ -56,9 +32,9 @@ export function OwnFareFields({ control, hasChildren, autoFocus }: OwnFareFields
   return (
     <Section title={t`Your own fare`} hint={t`For a bus, a flight, or a train that Tabifare has no fares for.`}>
       <Column gap="lg">
-        {from?.stationId === null && <LegTextField control={control} name="from.name" label={t`Starting point`} />}
-        {to?.stationId === null && <LegTextField control={control} name="to.name" label={t`Destination`} />}
-        <LegTextField
+        {from?.stationId === null && <FormTextField control={control} name="from.name" label={t`Starting point`} />}
+        {to?.stationId === null && <FormTextField control={control} name="to.name" label={t`Destination`} />}
+        <FormTextField
           control={control}
           name="fareYen"
           label={t`Adult fare in yen`}
@@ -67,7 +43,7 @@ export function OwnFareFields({ control, hasChildren, autoFocus }: OwnFareFields
           autoFocus={autoFocus}
         />
         {hasChildren && (
-          <LegTextField
+          <FormTextField
             control={control}
             name="childFareYen"
             label={t`Child fare in yen`}

@@ -82,11 +82,6 @@ const BLANK_VALUES = {
   isCoveredByPass: false,
 };
 
-export function listLegStationIds(leg: Leg): string[] {
-  if (leg.kind === 'route') return [leg.fromStationId, leg.toStationId];
-  return [leg.from, leg.to].flatMap(({ stationId }) => stationId ?? []);
-}
-
 export function hasSameEnds(first: EndpointPair, second: EndpointPair): boolean {
   return LEG_ENDS.every(
     (end) => first[end]?.stationId === second[end]?.stationId && first[end]?.name === second[end]?.name,

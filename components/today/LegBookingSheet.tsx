@@ -1,18 +1,16 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { t } from '@lingui/core/macro';
-import { type ComponentProps, useState } from 'react';
-import { type Control, useController, useForm } from 'react-hook-form';
-import type * as v from 'valibot';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 
 import { formatLegName } from '@/components/legs/legText';
 import { DiscardDialog } from '@/components/navigation/DiscardGuard';
-import { describeInputError } from '@/components/trips/inputErrorText';
+import { FormTextField } from '@/components/trips/FormTextField';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
 import { describeRefusal } from '@/hooks/refusalText';
 import { useChecklist } from '@/hooks/useChecklist';
 import { useEngine } from '@/hooks/useEngine';
@@ -22,30 +20,6 @@ import { legBookingSchema } from '@/models/store/legBookingSchema';
 import type { Refusal } from '@/models/store/types';
 import type { Leg, Trip } from '@/models/trips/records';
 import { getLocalName } from '@/utils/i18n';
-
-type FormValues = v.InferInput<typeof legBookingSchema>;
-type LegBookingDetails = v.InferOutput<typeof legBookingSchema>;
-
-interface BookingFieldProps extends ComponentProps<typeof TextField> {
-  control: Control<FormValues, unknown, LegBookingDetails>;
-  name: keyof FormValues;
-}
-
-function BookingField({ control, name, ...props }: BookingFieldProps) {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
-  return (
-    <TextField
-      {...props}
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      error={describeInputError(fieldState.error)}
-    />
-  );
-}
 
 function formatTimeHint(vehicle: Vehicle | undefined): string {
   if (!vehicle) return t`In Japan time, such as 14:03.`;
@@ -82,7 +56,7 @@ export function LegBookingSheet({ trip, leg, onClose }: { trip: Trip; leg: Leg; 
   const vehicle = plannedLeg?.kind === 'route' ? engine.findMainVehicle(plannedLeg.segment) : undefined;
   return (
     <Sheet title={formatLegName(engine, leg)} onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}>
-      <BookingField
+      <FormTextField
         control={control}
         name="departureTime"
         label={t`Departure time`}
@@ -92,10 +66,10 @@ export function LegBookingSheet({ trip, leg, onClose }: { trip: Trip; leg: Leg; 
       />
       <Row gap="md" align="flex-start">
         <Column isFlexible>
-          <BookingField control={control} name="carNumber" label={t`Car`} keyboardType="numbers-and-punctuation" />
+          <FormTextField control={control} name="carNumber" label={t`Car`} keyboardType="numbers-and-punctuation" />
         </Column>
         <Column isFlexible>
-          <BookingField
+          <FormTextField
             control={control}
             name="seatNumber"
             label={t`Seats`}
@@ -104,7 +78,7 @@ export function LegBookingSheet({ trip, leg, onClose }: { trip: Trip; leg: Leg; 
           />
         </Column>
       </Row>
-      <BookingField control={control} name="note" label={t`Note`} multiline />
+      <FormTextField control={control} name="note" label={t`Note`} multiline />
       {refusal && <Notice tone="negative" message={describeRefusal(refusal)} />}
       <ButtonRow>
         <Button variant="secondary" label={t`Cancel`} onPress={onClose} />

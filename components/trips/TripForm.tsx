@@ -7,7 +7,6 @@ import { DiscardGuard } from '@/components/navigation/DiscardGuard';
 import { ListCard } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { TextField } from '@/components/ui/TextField';
 import { PartyField } from '@/components/verdict/PartyField';
 import { getChanges } from '@/models/store/changes';
 import { tripInputSchema } from '@/models/store/inputSchemas';
@@ -15,6 +14,7 @@ import type { EditResult, TripFields } from '@/models/store/types';
 import type { Party } from '@/models/trips/records';
 import { followStartDate } from '@/utils/followStartDate';
 
+import { FormTextField } from './FormTextField';
 import { describeInputError } from './inputErrorText';
 import { isTravelDate } from './isTravelDate';
 import { PassFields } from './PassFields';
@@ -82,20 +82,12 @@ export function TripForm({ title, initialFields, hasLegs = false, onSave }: Trip
 
   return (
     <Screen title={title} footer={<SaveBar label={t`Save trip`} result={saveResult} onSave={handleSubmit(saveTrip)} />}>
-      <Controller
+      <FormTextField
         control={control}
         name="name"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={t`Trip name`}
-            placeholder={t`Spring in Japan`}
-            enterKeyHint="done"
-            value={field.value}
-            onChangeText={field.onChange}
-            error={describeInputError(fieldState.error)}
-          />
-        )}
+        label={t`Trip name`}
+        placeholder={t`Spring in Japan`}
+        enterKeyHint="done"
       />
       <Controller
         control={control}

@@ -22,6 +22,12 @@ export function listJourneyLegs(journey: JourneyDraft | null): LegDraft[] {
   return journey ? [...journey.precedingLegs, journey.leg, ...journey.followingLegs] : [];
 }
 
+/** Lists the origin and then the destination, without an end that is only a typed name. */
+export function listLegStationIds(leg: Leg): string[] {
+  if (leg.kind === 'route') return [leg.fromStationId, leg.toStationId];
+  return [leg.from, leg.to].flatMap(({ stationId }) => stationId ?? []);
+}
+
 function getEndKeys(leg: LegDraft): [string, string] {
   const getKey = ({ stationId, name }: Endpoint) => stationId ?? name;
   return leg.kind === 'route' ? [leg.fromStationId, leg.toStationId] : [getKey(leg.from), getKey(leg.to)];
