@@ -21,7 +21,7 @@ interface QuestionProps {
   children?: ReactNode;
 }
 
-/** Something to check in a pasted text, with answers that mend it in one tap. */
+/** Something to check in a pasted text, with answers that correct it in one tap. */
 export function Question({ text, answers, children }: QuestionProps) {
   const { fill, ink } = useTheme().tones.caution;
   return (

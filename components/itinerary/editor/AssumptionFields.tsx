@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 
 import { SeatField } from '@/components/segments/SeatField';
+import { PartyField } from '@/components/trips/PartyField';
 import { StartDateField } from '@/components/trips/StartDateField';
 import { Column } from '@/components/ui/Layout';
-import { PartyField } from '@/components/verdict/PartyField';
 import { DEFAULT_SEATS } from '@/constants/tripOptions';
 import type { Party, TripSettings } from '@/models/trips/records';
 
