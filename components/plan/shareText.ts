@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 
+import { hasNoFare } from '@/components/legs/legSummaryText';
 import { formatLegName } from '@/components/legs/legText';
 import { formatNationalPassName, formatOutcome, formatParty } from '@/components/verdict/verdictText';
 import { formatPurchaseName } from '@/components/wording/productText';
@@ -30,8 +31,8 @@ const hasEstimatedCharge = (leg: EvaluatedLeg) =>
   leg.kind === 'route' && leg.charges.some((charge) => charge.estimateReasons.length > 0);
 
 function formatOwedAmount(evaluatedLeg: EvaluatedLeg): string {
-  const { kind, leg, owedYen, purchases } = evaluatedLeg;
-  if (kind === 'unpriced' || (kind === 'own_fare' && leg.fareYen === null)) return t`No price`;
+  const { owedYen, purchases } = evaluatedLeg;
+  if (hasNoFare(evaluatedLeg)) return t`No price`;
   const amount = formatFare(owedYen, hasEstimatedCharge(evaluatedLeg));
   if (purchases.length === 0) return amount;
   return owedYen === 0 ? t`Nothing more to pay` : t`${amount} more to pay`;

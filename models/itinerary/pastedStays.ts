@@ -4,7 +4,7 @@ import { createStop } from './stops';
 import type { ParsedStop } from './text/types';
 import type { ConnectionRecord, Stay, Stop } from './types';
 
-export interface PastedStays {
+interface PastedStays {
   stays: readonly Stay[];
   /** The modes that the text states. */
   records: readonly ConnectionRecord[];

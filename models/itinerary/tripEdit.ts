@@ -37,7 +37,7 @@ function indexDatesById(legs: readonly ItineraryLeg[]): Map<string | undefined, 
 }
 
 /** Moves `date` as far as the first remaining leg from that date has moved. */
-function followLegs(date: IsoDate, oldLegs: readonly Leg[], newLegs: readonly ItineraryLeg[]): IsoDate {
+function shiftDateWithLegs(date: IsoDate, oldLegs: readonly Leg[], newLegs: readonly ItineraryLeg[]): IsoDate {
   const newDatesById = indexDatesById(newLegs);
   const leg = oldLegs.find((candidate) => candidate.date >= date && newDatesById.has(candidate.id));
   return leg ? addIsoDays(date, countDaysBetween(leg.date, newDatesById.get(leg.id)!)) : date;
@@ -50,14 +50,16 @@ function movePassWindow({ trip, legs }: SavedTrip, newLegs: readonly ItineraryLe
   const wasCheapest =
     legs.length > 0 && cheapest.passDays === trip.passDays && cheapest.passStartDate === trip.passStartDate;
   if (wasCheapest) return findCheapestPassWindow(newLegs, trip);
-  const firstDate = followLegs(getPassWindow(trip).firstDate, legs, newLegs);
+  const firstDate = shiftDateWithLegs(getPassWindow(trip).firstDate, legs, newLegs);
   return { passStartDate: trip.passStartDate && firstDate > trip.startDate ? firstDate : null };
 }
 
 /** Returns the edit for the store's `editTrip` that gives `saved` the legs `newLegs`. What is bought keeps its dates. */
 export function buildLegsEdit(saved: SavedTrip, newLegs: readonly ItineraryLeg[]) {
   const purchases = saved.trip.purchases.map((purchase) =>
-    purchase.isBought ? purchase : { ...purchase, startDate: followLegs(purchase.startDate, saved.legs, newLegs) },
+    purchase.isBought
+      ? purchase
+      : { ...purchase, startDate: shiftDateWithLegs(purchase.startDate, saved.legs, newLegs) },
   );
   return { fields: { ...movePassWindow(saved, newLegs), purchases }, legs: newLegs };
 }
@@ -70,14 +72,18 @@ export function buildSuggestionEdit(saved: SavedTrip, { itinerary, plan }: Sugge
   return { fields: { ...edit.fields, ...fields }, legs };
 }
 
+/** A flight counts as booked even without a time or seat. */
+export function isBookedLeg(leg: LegDraft): boolean {
+  return isRouteFixed(leg) || (leg.kind === 'own_fare' && leg.mode === 'flight');
+}
+
 /** Lists the booked trains and the flights that `newLegs` moves, and the traveller's entries that it removes. */
 export function listAffectedLegs(oldLegs: readonly Leg[], newLegs: readonly ItineraryLeg[]): AffectedLeg[] {
   const newDatesById = indexDatesById(newLegs);
   return oldLegs.flatMap((leg) => {
     const newDate = newDatesById.get(leg.id) ?? null;
-    const isBooked = isRouteFixed(leg) || (leg.kind === 'own_fare' && leg.mode === 'flight');
     const losesNote = Boolean(leg.note) && !newLegs.some(({ note }) => note === leg.note);
     const losesFare = leg.kind === 'own_fare' && Boolean(leg.fareYen) && newDate === null;
-    return newDate !== leg.date && (isBooked || losesNote || losesFare) ? { leg, newDate } : [];
+    return newDate !== leg.date && (isBookedLeg(leg) || losesNote || losesFare) ? { leg, newDate } : [];
   });
 }

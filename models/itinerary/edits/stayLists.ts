@@ -3,7 +3,7 @@ import type { Stay, Stop } from '@/models/itinerary/types';
 import { sumBy } from '@/utils/collections';
 
 /** Where a stop is in a list of stays. `dayOffset` counts from the stay's first day, and is null for its base. */
-export interface StopPosition {
+interface StopPosition {
   stay: Stay;
   stayIndex: number;
   dayOffset: number | null;

@@ -13,34 +13,34 @@ function listFreeDayOffsets({ days }: Stay): number[] {
 }
 
 /** Lists the stay of `run` that gives up each night in turn: the one with the most free days left. */
-function listDonors(run: readonly Stay[]): Stay[] {
-  const donors: Stay[] = [];
-  const countFreeDays = (stay: Stay) => listFreeDayOffsets(stay).length - countDonatedNights(donors, stay);
-  while (donors.length < MAX_MOVED_NIGHT_COUNT) {
-    const donor = minBy(run, (stay) => -countFreeDays(stay));
-    if (!donor || countFreeDays(donor) === 0) break;
-    donors.push(donor);
+function listSourceStays(run: readonly Stay[]): Stay[] {
+  const sourceStays: Stay[] = [];
+  const countFreeDays = (stay: Stay) => listFreeDayOffsets(stay).length - countRemovedNights(sourceStays, stay);
+  while (sourceStays.length < MAX_MOVED_NIGHT_COUNT) {
+    const sourceStay = minBy(run, (stay) => -countFreeDays(stay));
+    if (!sourceStay || countFreeDays(sourceStay) === 0) break;
+    sourceStays.push(sourceStay);
   }
-  return donors;
+  return sourceStays;
 }
 
-function countDonatedNights(donors: readonly Stay[], stay: Stay): number {
-  return donors.filter((donor) => donor === stay).length;
+function countRemovedNights(sourceStays: readonly Stay[], stay: Stay): number {
+  return sourceStays.filter((sourceStay) => sourceStay === stay).length;
 }
 
-function moveNights(stays: readonly Stay[], donors: readonly Stay[], target: Stay): Variant {
-  const nightCount = donors.length;
+function moveNights(stays: readonly Stay[], sourceStays: readonly Stay[], target: Stay): Variant {
+  const nightCount = sourceStays.length;
   const sources = stays
-    .map((stay) => ({ base: stay.base, nightCount: countDonatedNights(donors, stay) }))
+    .map((stay) => ({ base: stay.base, nightCount: countRemovedNights(sourceStays, stay) }))
     .filter((source) => source.nightCount > 0);
   // The target's visits keep their dates.
-  const newDayOffset = stays.indexOf(target) < stays.indexOf(donors[0]!) ? target.days.length : 1;
+  const newDayOffset = stays.indexOf(target) < stays.indexOf(sourceStays[0]!) ? target.days.length : 1;
 
   const newStays = stays.map((stay): Stay => {
     const { base, days } = stay;
-    if (stay === target) return { base, days: spliceItems(days, newDayOffset, 0, ...donors.map(() => [])) };
-    if (!donors.includes(stay)) return stay;
-    const removedOffsets = listFreeDayOffsets(stay).slice(-countDonatedNights(donors, stay));
+    if (stay === target) return { base, days: spliceItems(days, newDayOffset, 0, ...sourceStays.map(() => [])) };
+    if (!sourceStays.includes(stay)) return stay;
+    const removedOffsets = listFreeDayOffsets(stay).slice(-countRemovedNights(sourceStays, stay));
     return { base, days: days.filter((_visits, offset) => !removedOffsets.includes(offset)) };
   });
   return { change: { kind: 'move_nights', sources, target: target.base, nightCount }, stays: newStays };
@@ -55,13 +55,13 @@ export function* iterateNightMoves(stays: readonly Stay[]): Generator<Variant> {
   const yieldedKeys = new Set<string>();
   for (let runLength = overnightStays.length - 1; runLength > 0; runLength--) {
     for (let start = 0; start + runLength <= overnightStays.length; start++) {
-      const donors = listDonors(overnightStays.slice(start, start + runLength));
+      const sourceStays = listSourceStays(overnightStays.slice(start, start + runLength));
       for (const target of [overnightStays[start - 1], overnightStays[start + runLength]]) {
-        if (!target || donors.length === 0) continue;
-        const key = [target, ...donors].map((stay) => stays.indexOf(stay)).join();
+        if (!target || sourceStays.length === 0) continue;
+        const key = [target, ...sourceStays].map((stay) => stays.indexOf(stay)).join();
         if (yieldedKeys.has(key)) continue;
         yieldedKeys.add(key);
-        const variants = donors.map((_donor, index) => moveNights(stays, donors.slice(0, index + 1), target));
+        const variants = sourceStays.map((_stay, index) => moveNights(stays, sourceStays.slice(0, index + 1), target));
         yield { ...variants.at(-1)!, smallerVariants: variants.slice(0, -1) };
       }
     }

@@ -1,11 +1,11 @@
 import { replaceStays } from '@/models/itinerary/buildItinerary';
 import { findOverloadedDays } from '@/models/itinerary/overloadedDays';
 import { areNearby, getPlaceKey } from '@/models/itinerary/stops';
+import { isBookedLeg } from '@/models/itinerary/tripEdit';
 import type { Itinerary } from '@/models/itinerary/types';
 import type { AdviceTerms, PlanAdvice } from '@/models/plan/adviceTypes';
 import { countPayingTravellers, getPlanCost, weighCost } from '@/models/plan/costs';
 import { searchBestPlan } from '@/models/plan/planner';
-import { isRouteFixed } from '@/models/plan/routeChanges';
 import { searchAdvice } from '@/models/plan/searchAdvice';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import type { LegDraft } from '@/models/trips/records';
@@ -25,10 +25,7 @@ const SCREENED_LEG_BUDGET = 600;
 function formatCommitments({ connections, legs }: Itinerary): string {
   const commitments = connections.flatMap(({ from, to, date, legs: connectionLegs }) => {
     const placeKeys = [from, to].map(getPlaceKey);
-    const isFixed = connectionLegs.some(
-      (leg) => isRouteFixed(leg) || (leg.kind === 'own_fare' && leg.mode === 'flight'),
-    );
-    if (isFixed) return `${placeKeys} ${date}`;
+    if (connectionLegs.some(isBookedLeg)) return `${placeKeys} ${date}`;
     return connectionLegs.some(({ kind }) => kind === 'own_fare') ? `${placeKeys.sort()}` : [];
   });
   return [legs.at(-1)?.date, ...commitments.sort()].join();
