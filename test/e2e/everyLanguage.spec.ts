@@ -14,11 +14,12 @@ import { reachScreenState } from './support/reachScreenState';
 /** When set, every state is also saved there as a picture, in each language and layout. */
 const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
 
-const TRANSLATED_LOCALES = LOCALES.filter((locale) => locale !== SOURCE_LOCALE);
+/** everyScreen.spec.ts checks the source language, so it is visited here only for its screenshots. */
+const VISITED_LOCALES = SCREENSHOT_DIRECTORY ? LOCALES : LOCALES.filter((locale) => locale !== SOURCE_LOCALE);
 
 const LAYOUTS = [
-  { textPercent: 100, widths: [390, 320] },
-  { textPercent: 200, widths: [320] },
+  { textPercent: 100, colorScheme: 'light', widths: [390, 320] },
+  { textPercent: 200, colorScheme: 'dark', widths: [320] },
 ];
 const WINDOW_HEIGHT = 844;
 const MAX_SCREENSHOT_HEIGHT = 4000;
@@ -61,12 +62,13 @@ for (const state of SCREEN_STATES) {
     await recordUserInput(context);
     await reachScreenState(state, { page, seedSavedData });
 
-    for (const { textPercent, widths } of LAYOUTS) {
+    for (const { textPercent, colorScheme, widths } of LAYOUTS) {
       // The change of language renders every component again, so each reads the new text size.
       await page.addStyleTag({ content: `html { font-size: ${textPercent}% }` });
-      for (const locale of TRANSLATED_LOCALES) {
+      if (SCREENSHOT_DIRECTORY) await page.emulateMedia({ colorScheme });
+      for (const locale of VISITED_LOCALES) {
         await changeDeviceLanguage(page, locale);
-        if (textPercent === 100) {
+        if (textPercent === 100 && locale !== SOURCE_LOCALE) {
           expect.soft(await listUntranslatedTexts(page, locale), `English in ${locale}`).toEqual([]);
           expect.soft(await listMixedFontTexts(page, locale), `fonts in ${locale}`).toEqual([]);
         }
