@@ -50,7 +50,7 @@ export function invertRate(rate: number, quotedYen = 1): number {
   return Number((quotedYen / rate).toPrecision(5));
 }
 
-export type RateCheck = { kind: 'plausible' | 'implausible' } | { kind: 'inverted'; rateToYen: number };
+type RateCheck = { kind: 'plausible' | 'implausible' } | { kind: 'inverted'; rateToYen: number };
 
 /** Compares `rateToYen` with the currency's typical rate. Any rate of an unlisted currency is plausible. */
 export function checkRate(currencyCode: string, rateToYen: number): RateCheck {

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Layout';

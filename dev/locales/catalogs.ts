@@ -3,7 +3,7 @@ import { getConfig } from '@lingui/conf';
 
 import { contentExtractor, permissionExtractor } from './extractors';
 
-export type Catalog = Awaited<ReturnType<typeof getCatalogs>>[number];
+type Catalog = Awaited<ReturnType<typeof getCatalogs>>[number];
 
 const config = getConfig();
 

@@ -1,5 +1,3 @@
-const MIN_MISSPELLED_WORD_LENGTH = 5;
-
 /**
  * Counts the insertions, deletions, substitutions and swaps of adjacent characters that turn `query` into `text` or,
  * with the scope "prefix", into any prefix of `text`. Returns Infinity if that takes more than `maxEditCount`.
@@ -20,12 +18,6 @@ export function countEdits(query: string, text: string, maxEditCount: number, sc
     countEditsAfter(0, 1),
     isSwap ? countEditsAfter(2, 2) : Infinity,
   );
-}
-
-/** Says whether `queryWord` is `word`, allowing one edit after the initial of a long word. */
-export function isSameWord(queryWord: string, word: string): boolean {
-  const maxEditCount = queryWord.length >= MIN_MISSPELLED_WORD_LENGTH ? 1 : 0;
-  return queryWord[0] === word[0] && countEdits(queryWord, word, maxEditCount, 'whole') <= maxEditCount;
 }
 
 /** Hashes the characters of `text` into a 32-bit set, so that most comparisons can be skipped. */

@@ -28,7 +28,6 @@ function buildCategory(record: CategoryRecord): Category {
     guides: record.guides.map((guide) => ({ ...guide, categoryId: record.id })),
     phrases: record.phrases.map((phrase) => ({
       ...phrase,
-      categoryId: record.id,
       answers: getAnswers(phrase.answerIds ?? []),
     })),
   };

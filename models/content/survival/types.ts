@@ -23,7 +23,6 @@ export interface StaffMessage extends BilingualText {
 export type CategoryId = CategoryRecord['id'];
 
 export interface Phrase extends PhraseRecord {
-  categoryId: CategoryId;
   answers: readonly Answer[];
 }
 
