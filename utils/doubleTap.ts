@@ -21,7 +21,7 @@ export function createDoubleTapFilter() {
   let previousTap: Tap | null = null;
   const changedControlIds = new Set<string>();
 
-  function isStrayTap(tap: Tap): boolean {
+  function isUnintendedTap(tap: Tap): boolean {
     if (!previousTap || previousTap.controlId === tap.controlId) return false;
     const hasChanged = changedControlIds.has(tap.controlId) || changedControlIds.has(previousTap.controlId);
     const distance = Math.hypot(tap.x - previousTap.x, tap.y - previousTap.y);
@@ -36,7 +36,7 @@ export function createDoubleTapFilter() {
 
   /** Returns whether `tap` counts. A rejected tap does not restart the timeout, so repeated taps get through. */
   function acceptTap(tap: Tap): boolean {
-    if (isStrayTap(tap)) return false;
+    if (isUnintendedTap(tap)) return false;
     previousTap = tap;
     changedControlIds.clear();
     return true;

@@ -39,11 +39,11 @@ interface PurchaseCardProps<Item = ValidPurchase> {
 
 function ProductDetails({ trip, purchase, isFollowed }: PurchaseCardProps<EvaluatedProduct>) {
   const { product, collection, price, stored } = purchase;
-  const dearerSellers = purchase.otherSellers.filter(({ partyYen }) => partyYen > price.partyYen);
+  const higherPricedSellers = purchase.otherSellers.filter(({ partyYen }) => partyYen > price.partyYen);
   return (
     <>
-      {!stored.isBought && dearerSellers.length > 0 && (
-        <IconCaption icon={JapaneseYen} text={joinSentences(...dearerSellers.map(describeOtherSeller))} />
+      {!stored.isBought && higherPricedSellers.length > 0 && (
+        <IconCaption icon={JapaneseYen} text={joinSentences(...higherPricedSellers.map(describeOtherSeller))} />
       )}
       {collection && <IconCaption icon={MapPin} text={describeCollection(collection)} />}
       <ProductConditions purchase={purchase} />

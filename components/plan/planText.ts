@@ -23,7 +23,7 @@ function formatStopoverTicketCount(tickets: readonly EvaluatedStopoverTicket[]):
     : plural(ticketCount, { one: '# stopover ticket', other: '# stopover tickets' });
 }
 
-/** Says what to buy, the dearest product first: "Kansai WIDE Area Pass, 5 days + 2 more". */
+/** Says what to buy, the most expensive product first: "Kansai WIDE Area Pass, 5 days + 2 more". */
 export function formatPlanName({ purchases, legs }: EvaluatedPlan): string {
   const products = purchases.filter(({ kind }) => kind !== 'stopover_ticket');
   const names = products.sort((first, second) => second.price.partyYen - first.price.partyYen).map(formatPurchaseName);

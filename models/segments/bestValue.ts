@@ -20,20 +20,20 @@ function getMaxExtraMinutes(savingYen: number): number {
   return savingYen / MAX_YEN_PER_SAVED_MINUTE + (savingYen >= MIN_SAVING_YEN ? TIME_TOLERANCE_MINUTES : 0);
 }
 
-/** True if `challenger` costs less than `recommended`, and is no worse except for a few minutes that the saving repays. */
-function isBetterValue(challenger: PricedRoute, recommended: PricedRoute, request: RouteRequest): boolean {
+/** True if `alternative` costs less than `recommended`, and is no worse except for a few minutes that the saving repays. */
+function isBetterValue(alternative: PricedRoute, recommended: PricedRoute, request: RouteRequest): boolean {
   const { mode, fromStationId, toStationId } = request;
-  const savingYen = getUntaxedYen(recommended) - getUntaxedYen(challenger);
-  const maxExtraMinutes = ridesUnusualLink(challenger.route) ? 0 : getMaxExtraMinutes(savingYen);
+  const savingYen = getUntaxedYen(recommended) - getUntaxedYen(alternative);
+  const maxExtraMinutes = ridesUnusualLink(alternative.route) ? 0 : getMaxExtraMinutes(savingYen);
   const isOffMode = (route: Route) => mode !== undefined && !isRouteByMode(route, mode);
   const usesOtherStation = (route: Route) => route.fromStationId !== fromStationId || route.toStationId !== toStationId;
   const addsDrawback = [ridesNozomiOrMizuho, hasInfrequentRide, isOffMode, usesOtherStation].some(
-    (hasDrawback) => hasDrawback(challenger.route) && !hasDrawback(recommended.route),
+    (hasDrawback) => hasDrawback(alternative.route) && !hasDrawback(recommended.route),
   );
   return (
     savingYen > 0 &&
-    challenger.route.minutes <= recommended.route.minutes + maxExtraMinutes &&
-    countChanges(challenger.route) <= countChanges(recommended.route) &&
+    alternative.route.minutes <= recommended.route.minutes + maxExtraMinutes &&
+    countChanges(alternative.route) <= countChanges(recommended.route) &&
     !addsDrawback
   );
 }
@@ -46,9 +46,9 @@ export function selectBestValue(
 ): PricedRoute {
   const isNamedItinerary = request.trainIds !== undefined || getQueryFilters(request).fareSystemFilters.length > 1;
   if (isNamedItinerary) return recommended;
-  const challenger = minBy(
+  const alternative = minBy(
     candidates.filter((candidate) => isBetterValue(candidate, recommended, request)),
     (candidate) => candidate.route.minutes,
   );
-  return challenger ? selectBestValue(request, challenger, candidates) : recommended;
+  return alternative ? selectBestValue(request, alternative, candidates) : recommended;
 }

@@ -105,13 +105,13 @@ export function selectRecommendedRoute(options: RouteOptions): Route {
     return fastestRoute && fastestRoute.minutes <= bestRoute.minutes + maxExtraMinutes ? fastestRoute : undefined;
   }
 
-  const contenders = otherRoutes.filter((route) => !hasShortSurchargeRide(route));
+  const eligibleRoutes = otherRoutes.filter((route) => !hasShortSurchargeRide(route));
   return (
     selectFastest([findRouteOnEveryFareSystem(query, filters)], MAX_EXTRA_MINUTES.everyFareSystem) ??
     findShortestRoute(query) ??
-    selectFastest(hasShortSurchargeRide(bestRoute) ? contenders : [], MAX_EXTRA_MINUTES.surchargeFree) ??
-    selectFastest(listDirectRoutes(contenders, bestRoute), MAX_EXTRA_MINUTES.direct) ??
-    selectFastest(listFrequentRoutes(contenders, bestRoute), MAX_EXTRA_MINUTES.frequent) ??
+    selectFastest(hasShortSurchargeRide(bestRoute) ? eligibleRoutes : [], MAX_EXTRA_MINUTES.surchargeFree) ??
+    selectFastest(listDirectRoutes(eligibleRoutes, bestRoute), MAX_EXTRA_MINUTES.direct) ??
+    selectFastest(listFrequentRoutes(eligibleRoutes, bestRoute), MAX_EXTRA_MINUTES.frequent) ??
     selectFastest([findRouteWithoutTurningBack(options)], MAX_EXTRA_MINUTES.withoutTurningBack) ??
     bestRoute
   );

@@ -60,7 +60,7 @@ export type VerdictNotice =
 /** Both plans ride the traveller's own routes and ignore the trip's purchases. */
 export interface ComparedPlans<Input extends LegDraft = LegDraft> {
   singleFares: EvaluatedPlan<Input>;
-  /** With the trip's national pass in hand from its first day. Its legs' `chips` are those of the specification. */
+  /** With the trip's national pass in hand from its first day. Trip detail shows its legs' `chips`. */
   nationalPass: EvaluatedPlan<Input>;
 }
 
