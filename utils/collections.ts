@@ -1,6 +1,7 @@
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   let total = 0;
-  for (const item of items) total += getValue(item);
+  // Indexed, because an interpreter allocates an iterator for each `for…of`.
+  for (let index = 0; index < items.length; index++) total += getValue(items[index]!);
   return total;
 }
 

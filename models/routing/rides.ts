@@ -3,7 +3,15 @@ import QuickLRU from 'quick-lru';
 import { sumTenthsKm } from '@/models/content/lineSections';
 import { minBy, sumBy } from '@/utils/collections';
 
-import { getPatterns, getRunningSeconds, getRunningTenthsKm, getRunsPerDay, isRestrictedRide, listPatternSections, type Pattern } from './patterns';
+import {
+  getPatterns,
+  getRunningSeconds,
+  getRunningTenthsKm,
+  getRunsPerDay,
+  isRestrictedRide,
+  listPatternSections,
+  type Pattern,
+} from './patterns';
 import type { Boarding, Ride } from './types';
 
 type OffsetRange = [fromOffset: number, toOffset: number];
@@ -96,6 +104,16 @@ export function sliceRide(ride: Ride, startIndex: number, endIndex: number): Rid
     runsPerDay: ride.runsPerDay,
     isThrough: ride.isThrough || startIndex > 0,
   };
+}
+
+/** Returns equal strings for rides, or slices of rides, on the same trains over the same track. */
+export function formatRidesKey(rides: readonly Ride[]): string {
+  return rides
+    .map(
+      (ride) =>
+        `${ride.fromStationId} ${ride.service.id} ${ride.toStationId} ${ride.sections.length} ${ride.isThrough}`,
+    )
+    .join();
 }
 
 export function sumRideTenthsKm(rides: readonly Ride[]): number {

@@ -11,8 +11,16 @@ function isWithinBand({ upToKm }: Band, tenthsKm: number): boolean {
   return upToKm === undefined || tenthsKm / 10 <= upToKm;
 }
 
+/** `bands` are in ascending order. */
 export function findBand(bands: readonly Band[], tenthsKm: number): Band | undefined {
-  return bands.find((band) => isWithinBand(band, tenthsKm));
+  let low = 0;
+  let high = bands.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (isWithinBand(bands[middle]!, tenthsKm)) high = middle;
+    else low = middle + 1;
+  }
+  return bands[low];
 }
 
 export function findPairValue<Value>(

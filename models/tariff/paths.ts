@@ -28,6 +28,12 @@ export function reversePath<Edge>(path: Path<Edge>): Path<Edge> {
   return { stationIds: path.stationIds.slice().reverse(), edges: path.edges.slice().reverse() };
 }
 
+/** True if `path` turns back at any of its stations. */
+export function turnsBack({ stationIds }: Path<unknown>): boolean {
+  for (let index = 2; index < stationIds.length; index++) if (stationIds[index] === stationIds[index - 2]) return true;
+  return false;
+}
+
 /** True if `path` returns to the previous station right after the one at `index`. */
 export function turnsBackAt({ stationIds }: Path<unknown>, index: number): boolean {
   return index > 0 && stationIds[index - 1] === stationIds[index + 1];

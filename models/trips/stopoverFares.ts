@@ -6,9 +6,9 @@ import { priceJrTicket } from '@/models/tariff/jr/fare';
 import { isJrRide } from '@/models/tariff/rideGroups';
 import { type Chain, extendChain, startChain } from '@/models/tariff/stopovers/chain';
 import { buildStopoverTicket, type StopoverTicket } from '@/models/tariff/stopovers/ticket';
-import { getTrack, sliceTrack, type Track, type TrackRange } from '@/models/tariff/stopovers/track';
+import { getRangeKey, getTrack, sliceTrack, type Track, type TrackRange } from '@/models/tariff/stopovers/track';
 import type { IsoDate } from '@/utils/dates';
-import { memoizeByIdentity } from '@/utils/lazy';
+import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 
 import { findRouteById } from './legRoutes';
 
@@ -66,14 +66,11 @@ function createSplitFare(fare: Fare, range: TrackRange, options: SeatOptions): S
   };
 }
 
-const getSplitCache = memoizeByIdentity((_fare: Fare) => new Map<string, SplitFare | null>());
+const getSplitCache = memoizeByIdentity((_fare: Fare) => new Map<number, SplitFare | null>());
 
 /** Puts `range` of the track of `fare` on a ticket. Returns null if a side fare has no price. */
 export function splitFare(fare: Fare, range: TrackRange, options: SeatOptions): SplitFare | null {
-  const cache = getSplitCache(fare);
-  const key = `${range.firstIndex} ${range.lastIndex}`;
-  if (!cache.has(key)) cache.set(key, createSplitFare(fare, range, options));
-  return cache.get(key)!;
+  return getOrInsert(getSplitCache(fare), getRangeKey(range), () => createSplitFare(fare, range, options));
 }
 
 export function listSideFares({ leadingFares, trailingFares }: SplitFare): Fare[] {

@@ -1,14 +1,18 @@
-import { addOnRevisions, specialFareRevisions } from '@/models/content/loader/tariffs';
+import QuickLRU from 'quick-lru';
+
+import { addOnRevisions, barrierFreeRevisions, jrTables, specialFareRevisions } from '@/models/content/loader/tariffs';
 import { findRevisionInForce } from '@/models/content/revisions';
+import { formatRidesKey } from '@/models/routing/rides';
 import { getTravellerAmount } from '@/models/tariff/childFares';
 import { getToleranceTenthsKm, listEstimateReasons, UNCONFIRMED_DISTANCE_REASON } from '@/models/tariff/estimates';
 import { buildFare, buildUnpriced, mergeFares } from '@/models/tariff/fareResults';
 import { findPairValue, listAddOnAmounts } from '@/models/tariff/lookups';
 import { getPathStationId } from '@/models/tariff/paths';
-import { isShinkansenRide, type RideGroup } from '@/models/tariff/rideGroups';
+import { createRideGroup, isShinkansenRide, type RideGroup } from '@/models/tariff/rideGroups';
 import type { FareOptions, FareResult } from '@/models/tariff/types';
 import { minBy, sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
+import { getOrInsert, memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 
 import { getBarrierFreeYen } from './barrierFreeCharge';
 import { listTablePaths } from './suburbanAreas';
@@ -17,6 +21,19 @@ import { listJrTickets, type JrTicket } from './tickets';
 import { getFareTenthsKm, getTrackGraph, type TrackPath } from './track';
 
 const LABEL = { kind: 'jr_base_fare' } as const;
+
+const REVISIONS = [
+  ...jrTables.flatMap(({ revisions }) => revisions),
+  ...addOnRevisions,
+  ...specialFareRevisions,
+  ...barrierFreeRevisions,
+];
+const REVISION_DATES = [...new Set(REVISIONS.map(({ validFrom }) => validFrom))].sort().reverse();
+
+/** Returns the first day with the same JR base fares as `date`, so that a cached fare outlasts a change of date. */
+export function findJrRevisionDate(date: IsoDate): IsoDate | undefined {
+  return REVISION_DATES.find((revisionDate) => revisionDate <= date);
+}
 
 function findSpecialFare(path: TrackPath, date: IsoDate): AdultFare | undefined {
   const revision = findRevisionInForce(specialFareRevisions, date);
@@ -53,7 +70,7 @@ function findPathFare(path: TrackPath, date: IsoDate): AdultFare | undefined {
   };
 }
 
-function findTicketFare({ path, suburbanArea }: JrTicket, date: IsoDate): AdultFare | undefined {
+export function findTicketFare({ path, suburbanArea }: JrTicket, date: IsoDate): AdultFare | undefined {
   const fare = findPathFare(path, date);
   if (!fare || !suburbanArea || path.edges.every((edge) => edge.isInOsakaZone)) return fare;
   const otherFares = listTablePaths(suburbanArea, getPathStationId(path, 0), getPathStationId(path, -1))
@@ -72,20 +89,34 @@ function isNearFareStep({ path, group }: JrTicket, date: IsoDate): boolean {
   );
 }
 
-export function priceJrTicket(ticket: JrTicket, { date, traveller }: FareOptions): FareResult {
+function findAdultFare(ticket: JrTicket, date: IsoDate): AdultFare | undefined {
   const fare = findTicketFare(ticket, date);
-  if (!fare) return buildUnpriced(ticket.group, LABEL);
-
+  if (!fare) return undefined;
   const { amount, estimateReasons } = fare;
-  const adultAmount = ticket.group.rides.some(isShinkansenRide) ? { yen: amount.yen } : amount;
-  return buildFare(ticket.group, {
-    kind: 'base',
-    label: LABEL,
-    amount: getTravellerAmount(adultAmount, traveller, 'down'),
+  return {
+    amount: ticket.group.rides.some(isShinkansenRide) ? { yen: amount.yen } : amount,
     estimateReasons: isNearFareStep(ticket, date) ? [...estimateReasons, UNCONFIRMED_DISTANCE_REASON] : estimateReasons,
-  });
+  };
 }
 
-export function priceJrJourney(journey: RideGroup, options: FareOptions): FareResult {
-  return mergeFares(listJrTickets(journey).map((ticket) => priceJrTicket(ticket, options)));
+const getAdultFareFinder = memoizeByIdentity((ticket: JrTicket) =>
+  memoizeByValue((revisionDate: IsoDate) => findAdultFare(ticket, revisionDate)),
+);
+
+/** `rideIndexOffset` is added to the ride indexes of `ticket`. */
+export function priceJrTicket(ticket: JrTicket, { date, traveller }: FareOptions, rideIndexOffset = 0): FareResult {
+  const group = { ...ticket.group, firstRideIndex: ticket.group.firstRideIndex + rideIndexOffset };
+  const revisionDate = findJrRevisionDate(date);
+  const fare = revisionDate && getAdultFareFinder(ticket)(revisionDate);
+  if (!fare) return buildUnpriced(group, LABEL);
+  const amount = getTravellerAmount(fare.amount, traveller, 'down');
+  return buildFare(group, { kind: 'base', label: LABEL, amount, estimateReasons: fare.estimateReasons });
+}
+
+// The routes between two stations, and what passes leave unpaid of them, have most of their journeys in common.
+const ticketCache = new QuickLRU<string, JrTicket[]>({ maxSize: 500 });
+
+export function priceJrJourney({ rides, firstRideIndex }: RideGroup, options: FareOptions): FareResult {
+  const tickets = getOrInsert(ticketCache, formatRidesKey(rides), () => listJrTickets(createRideGroup(rides, 0)));
+  return mergeFares(tickets.map((ticket) => priceJrTicket(ticket, options, firstRideIndex)));
 }

@@ -1,5 +1,5 @@
 import { routeRules } from '@/models/content/loader/tariffs';
-import { joinPaths, reversePath, slicePath, turnsBackAt } from '@/models/tariff/paths';
+import { joinPaths, reversePath, slicePath, turnsBack, turnsBackAt } from '@/models/tariff/paths';
 import type { RideGroup } from '@/models/tariff/rideGroups';
 import { createLazyGetter } from '@/utils/lazy';
 
@@ -54,8 +54,8 @@ function replaceDetourAt(path: TrackPath, detour: Detour, viaIndex: number): Tra
     if (!detour.appliesAtPathEnd && (firstIndex === 0 || lastIndex === path.edges.length)) continue;
 
     const newPath = joinPaths(joinPaths(slicePath(path, 0, firstIndex), chargedPath), slicePath(path, lastIndex));
-    const turnsBack = turnsBackAt(newPath, firstIndex) || turnsBackAt(newPath, firstIndex + chargedPath.edges.length);
-    if (!turnsBack) return newPath;
+    if (!turnsBackAt(newPath, firstIndex) && !turnsBackAt(newPath, firstIndex + chargedPath.edges.length))
+      return newPath;
   }
   return undefined;
 }
@@ -73,8 +73,7 @@ function removeDetour(path: TrackPath, detour: Detour): TrackPath {
 /** Returns the track of `group` after the fixed routes (経路特定区間) and the free doubling back at junctions. */
 export function getChargedPath(group: RideGroup): TrackPath {
   const path = getRiddenPath(group);
-  const turnsBack = path.edges.some((_edge, index) => turnsBackAt(path, index));
-  return fixedRoutes.reduce(removeDetour, turnsBack ? doubleBacks.reduce(removeDetour, path) : path);
+  return fixedRoutes.reduce(removeDetour, turnsBack(path) ? doubleBacks.reduce(removeDetour, path) : path);
 }
 
 /** Applies the rule that a ticket between Shin-Osaka and Himeji or beyond is measured from Osaka. */

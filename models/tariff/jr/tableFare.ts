@@ -37,7 +37,8 @@ function measureByTable(edges: readonly TrackEdge[]): Map<JrTable, Distance> {
   const distances = new Map<JrTable, Distance>();
   let operatorId: string | undefined;
   let distance: Distance | undefined;
-  for (const edge of edges) {
+  for (let index = 0; index < edges.length; index++) {
+    const edge = edges[index]!;
     if (edge.tenthsKm === 0) continue;
     if (!distance || edge.operatorId !== operatorId) {
       operatorId = edge.operatorId;

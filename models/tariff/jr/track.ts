@@ -2,8 +2,9 @@ import { routeRules, suburbanAreaRecords } from '@/models/content/loader/tariffs
 import { getNetwork } from '@/models/content/network';
 import type { JrFareLink } from '@/models/content/schemas/jrFares';
 import type { Section } from '@/models/content/types';
+import type { Ride } from '@/models/routing/types';
 import { FareGraph, type FareEdge } from '@/models/tariff/fareGraph';
-import { getPathStationId, type Path } from '@/models/tariff/paths';
+import { getPathStationId, joinPaths, type Path } from '@/models/tariff/paths';
 import type { RideGroup } from '@/models/tariff/rideGroups';
 import { sumBy } from '@/utils/collections';
 import { createLazyGetter, memoizeByIdentity } from '@/utils/lazy';
@@ -58,8 +59,10 @@ export const getTrackGraph = createLazyGetter(() => {
   return new FareGraph(buildTrackEdges(sections, links));
 });
 
-export function getOperatingTenthsKm(path: TrackPath): number {
-  return sumBy(path.edges, (edge) => edge.tenthsKm);
+export function getOperatingTenthsKm({ edges }: TrackPath): number {
+  let tenthsKm = 0;
+  for (let index = 0; index < edges.length; index++) tenthsKm += edges[index]!.tenthsKm;
+  return tenthsKm;
 }
 
 export function getFareTenthsKm(path: TrackPath): number {
@@ -90,16 +93,12 @@ const listSectionEdges = memoizeByIdentity((section: Section): TrackEdge[] => {
   }));
 });
 
+const getRidePath = memoizeByIdentity(({ fromStationId, sections }: Ride): TrackPath => {
+  const edges = new Array<TrackEdge>().concat(...sections.map(listSectionEdges));
+  return { stationIds: [fromStationId].concat(edges.map((edge) => edge.toStationId)), edges };
+});
+
 /** Returns the track of connecting JR rides, with every station that they pass. */
-export function getRiddenPath({ rides, firstRide }: RideGroup): TrackPath {
-  const path: TrackPath = { stationIds: [firstRide.fromStationId], edges: [] };
-  for (const ride of rides) {
-    for (const section of ride.sections) {
-      for (const edge of listSectionEdges(section)) {
-        path.edges.push(edge);
-        path.stationIds.push(edge.toStationId);
-      }
-    }
-  }
-  return path;
+export function getRiddenPath({ rides }: RideGroup): TrackPath {
+  return rides.map(getRidePath).reduce(joinPaths);
 }

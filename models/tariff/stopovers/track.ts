@@ -2,11 +2,12 @@ import QuickLRU from 'quick-lru';
 
 import { sumTenthsKm } from '@/models/content/lineSections';
 import type { Section } from '@/models/content/types';
-import { sliceRide } from '@/models/routing/rides';
+import { formatRidesKey, sliceRide } from '@/models/routing/rides';
 import type { Ride } from '@/models/routing/types';
 import { findSuburbanArea, type SuburbanArea } from '@/models/tariff/jr/suburbanAreas';
 import { getRiddenPath, type TrackPath } from '@/models/tariff/jr/track';
 import { createRideGroup, type RideGroup } from '@/models/tariff/rideGroups';
+import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 
 /** Every station that connecting JR rides pass. The arrays are by station index. */
 export interface Track extends TrackPath {
@@ -51,16 +52,16 @@ export function buildTrack(rides: readonly Ride[]): Track {
 
 /** Equal rides usually get the same instance, so that results can be cached by its identity. */
 export function getTrack(rides: readonly Ride[]): Track {
-  const key = rides
-    .map((ride) => `${ride.fromStationId} ${ride.service.id} ${ride.toStationId} ${ride.isThrough}`)
-    .join();
-  const track = trackCache.get(key) ?? buildTrack(rides);
-  trackCache.set(key, track);
-  return track;
+  return getOrInsert(trackCache, formatRidesKey(rides), () => buildTrack(rides));
 }
 
 export function getWholeRange(track: Track): TrackRange {
   return { track, firstIndex: 0, lastIndex: track.stationIds.length - 1 };
+}
+
+/** Distinguishes the ranges of one track. */
+export function getRangeKey({ track, firstIndex, lastIndex }: TrackRange): number {
+  return firstIndex * track.stationIds.length + lastIndex;
 }
 
 export function getRangeTenthsKm({ track, firstIndex, lastIndex }: TrackRange): number {
@@ -99,11 +100,7 @@ function findDepartureIndex(track: Track, stationId: string, nextStationId: stri
   return track.stationIds[nextIndex - 1] === stationId ? nextIndex - 1 : index;
 }
 
-/**
- * Returns the rides over `range`, which must not be empty. An end inside a section, such as Yamashina on the
- * shinkansen, gives a section of its own that no line lists.
- */
-export function sliceTrack({ track, firstIndex, lastIndex }: TrackRange): RideGroup {
+function buildSlice({ track, firstIndex, lastIndex }: TrackRange): RideGroup {
   const { stationIds } = track;
   const rides: Ride[] = [];
   let firstRideIndex = 0;
@@ -134,6 +131,16 @@ export function sliceTrack({ track, firstIndex, lastIndex }: TrackRange): RideGr
     }
   }
   return createRideGroup(rides, firstRideIndex);
+}
+
+const getSliceCache = memoizeByIdentity((_track: Track) => new Map<number, RideGroup>());
+
+/**
+ * Returns the rides over `range`, which must not be empty. An end inside a section, such as Yamashina on the
+ * shinkansen, gives a section of its own that no line lists.
+ */
+export function sliceTrack(range: TrackRange): RideGroup {
+  return getOrInsert(getSliceCache(range.track), getRangeKey(range), () => buildSlice(range));
 }
 
 function cutSection(section: Section, range: TrackRange): Section {
