@@ -1,9 +1,9 @@
 import { getOrigin } from './ends';
-import { type DirectedRun, getGraph } from './graph';
+import type { DirectedRun } from './graph';
 import { findLowerBounds } from './lowerBounds';
 import { connectEnds, listPathRides } from './paths';
 import { searchPaths } from './search';
-import { createSearchSetup } from './searchSetup';
+import { createSearchSetup, markUnavailableRuns } from './searchSetup';
 import type { Path, SearchScope } from './searchTypes';
 import type { Route, RouteQuery } from './types';
 import type { SearchPair } from './viaRides';
@@ -42,7 +42,11 @@ function getMaxSensibleCost({ cost }: Path): number {
  */
 export function findCorridor(query: CorridorQuery, getMaxCost = getMaxSensibleCost): Corridor | null {
   const originBounds = findLowerBounds(getOrigin(query), query);
-  const backwardOptions = { remainingCosts: originBounds?.departureCosts, getMaxCost };
+  const backwardOptions = {
+    remainingCosts: originBounds?.departureCosts,
+    onwardCosts: originBounds?.arrivalCosts,
+    getMaxCost,
+  };
   const backward = searchPaths(createSearchSetup(query, 'backward'), backwardOptions);
   const bestRoute = connectEnds(query, listPathRides(backward.bestPath, 'backward'));
   if (!backward.bestPath || !bestRoute) return null;
@@ -50,14 +54,16 @@ export function findCorridor(query: CorridorQuery, getMaxCost = getMaxSensibleCo
   // A label is exact unless every route through its node costs at least `maxCost`.
   const maxCost = getMaxCost(backward.bestPath);
   const remainingCosts = backward.departureCosts.slice();
-  for (let index = 0; index < remainingCosts.length; index++) {
-    const outsideCost = maxCost - (originBounds ? originBounds.arrivalCosts[index]! : 0);
+  const originCosts = originBounds?.arrivalCosts;
+  for (let index = remainingCosts.length - 1; index >= 0; index--) {
+    const outsideCost = originCosts ? maxCost - originCosts[index]! : maxCost;
     if (outsideCost < remainingCosts[index]!) remainingCosts[index] = outsideCost;
   }
 
   const runCosts = new Map<DirectedRun, number>();
   const forward = searchPaths(createSearchSetup(query, 'forward'), {
     remainingCosts,
+    onwardCosts: backward.arrivalCosts,
     maxCost,
     getMaxCost: () => maxCost,
     onUsefulRide: (directedRun, cost) => {
@@ -75,15 +81,19 @@ export function listMainRuns({ runCosts, bestCost }: Corridor): DirectedRun[] {
 }
 
 /** Returns the scope of `runs` and the corridor's interchanges. */
-export function createCorridorScope({ forward }: Corridor, runs: readonly DirectedRun[]): SearchScope {
-  const excludedRuns = new Uint8Array(getGraph().directedRuns.length).fill(1);
+export function createCorridorScope({ query, forward }: Corridor, runs: readonly DirectedRun[]): SearchScope {
+  const unavailableRuns = markUnavailableRuns(query, 'forward');
+  const excludedRuns = new Uint8Array(unavailableRuns.length).fill(1);
   const initialArrivalCosts = new Int32Array(forward.arrivalCosts.length);
+  const initialDepartureCosts = new Int32Array(forward.departureCosts.length);
   for (const { index, firstCall } of runs) {
+    if (unavailableRuns[index]) continue;
     excludedRuns[index] = 0;
     for (let call = firstCall; call; call = call.nextCall) {
       const nodeIndex = call.arrivalNode.index;
       if (forward.arrivalCosts[nodeIndex]! < INFINITE_COST) initialArrivalCosts[nodeIndex] = INFINITE_COST;
+      initialDepartureCosts[call.departureNode.index] = INFINITE_COST;
     }
   }
-  return { initialArrivalCosts, excludedRuns };
+  return { initialArrivalCosts, initialDepartureCosts, excludedRuns };
 }

@@ -6,6 +6,7 @@ import type { Task } from '@/utils/task';
 
 import { getQueryCosts } from './costs';
 import { type End, listReachableStationIds, listStationAccesses } from './ends';
+import { getGraph } from './graph';
 import { getRunIndex } from './runs';
 import { PathSearch } from './search';
 import type { SearchResult } from './searchTypes';
@@ -32,7 +33,8 @@ function* searchFromRegion(region: string): Task<LowerBounds> {
   const entries = stationIds.flatMap((stationId) => listStationAccesses(stationId, () => 0));
   const costs = getQueryCosts({ goal: 'easiest' });
   yield;
-  const setup = { costs, entries, exits: [], requiredRides: [], excludedRuns: [], excludedChangeNodes: [] };
+  const excludedRuns = new Uint8Array(getGraph().directedRuns.length);
+  const setup = { costs, entries, exits: [], requiredRides: [], excludedRuns, excludedChangeNodes: [] };
   const search = new PathSearch(setup);
   do yield;
   while (!search.advance(ARRIVALS_PER_STEP));

@@ -1,4 +1,4 @@
-import { memoizeByIdentity } from '@/utils/lazy';
+import { createLazyGetter, memoizeByIdentity } from '@/utils/lazy';
 
 import { BucketQueue } from './bucketQueue';
 import type { RunCosts } from './costs';
@@ -19,6 +19,8 @@ const PLATFORM_CHANGE_COST = convertMinutesToCost(PLATFORM_CHANGE_MINUTES);
 
 /** Exceeds any sum of a departure cost and its `boardCosts`. */
 const NOT_ON_BOARD = 2 ** 30 - 1;
+
+const getZeroCosts = createLazyGetter(() => new Int32Array(getGraph().nodes.length));
 
 /** Groups `exits` by the index of the directed run that arrives by them. */
 const indexExitsByRun = memoizeByIdentity((exits: readonly Access[]) => {
@@ -41,6 +43,7 @@ export class PathSearch implements SearchResult {
   /** By layer and call: the lowest cost of leaving it on board, as a departure cost plus its `boardCosts`. */
   private readonly onBoardCosts: Int32Array;
   private readonly remainingCosts: Int32Array;
+  private readonly onwardCosts: Int32Array;
   private readonly excludedRuns: Uint8Array;
   private readonly exitsByRun: readonly (readonly Access[] | null)[];
   private readonly nodeCount = getGraph().nodes.length;
@@ -59,14 +62,14 @@ export class PathSearch implements SearchResult {
     this.options = options;
     this.lastLayer = layerCount - 1;
     this.maxCost = options.maxCost ?? INFINITE_COST;
-    this.remainingCosts = options.remainingCosts ?? new Int32Array(this.nodeCount);
+    this.remainingCosts = options.remainingCosts ?? getZeroCosts();
+    this.onwardCosts = options.onwardCosts ?? getZeroCosts();
     this.arrivalCosts = scope?.initialArrivalCosts.slice() ?? createLabels(this.nodeCount, INFINITE_COST);
-    this.departureCosts = createLabels(this.nodeCount, INFINITE_COST);
+    this.departureCosts = scope?.initialDepartureCosts.slice() ?? createLabels(this.nodeCount, INFINITE_COST);
     this.departurePaths = new Array<Path | undefined>(this.departureCosts.length);
     this.onBoardCosts = createLabels(this.callCount, NOT_ON_BOARD);
     this.exitsByRun = indexExitsByRun(setup.exits);
-    this.excludedRuns = scope?.excludedRuns.slice() ?? new Uint8Array(getGraph().directedRuns.length);
-    for (const { index } of setup.excludedRuns) this.excludedRuns[index] = 1;
+    this.excludedRuns = (scope ?? setup).excludedRuns;
     for (const { index } of setup.excludedChangeNodes) {
       // No transfer can improve on a label of 0.
       for (let layer = 0; layer < layerCount; layer++) this.departureCosts[layer * this.nodeCount + index] = 0;
@@ -91,18 +94,19 @@ export class PathSearch implements SearchResult {
   }
 
   private changeAfter(arrival: Arrival) {
-    const { departureCosts } = this;
+    const { departureCosts, onwardCosts } = this;
     const { transferCosts } = this.setup.costs;
     const { transfers } = arrival.node;
     const firstState = arrival.layer * this.nodeCount;
     for (let index = 0; index < transfers.length; index++) {
       const transfer = transfers[index]!;
-      const state = firstState + transfer.toNode.index;
+      const { toNode } = transfer;
+      const state = firstState + toNode.index;
       const departureCost = arrival.cost + transferCosts[transfer.index]!;
       if (departureCost >= departureCosts[state]!) continue;
       departureCosts[state] = departureCost;
       this.departurePaths[state] = arrival;
-      this.boardAt(transfer.toNode, departureCost, arrival);
+      if (departureCost + onwardCosts[toNode.index]! < this.maxCost) this.boardAt(toNode, departureCost, arrival);
     }
   }
 

@@ -1,9 +1,11 @@
+import QuickLRU from 'quick-lru';
+
 import type { Station } from '@/models/content/types';
-import { createLazyGetter } from '@/utils/lazy';
+import { createLazyGetter, getOrInsert } from '@/utils/lazy';
 
 import { type CostTable, getQueryCosts } from './costs';
 import { type Access, getDestination, getOrigin, listAccesses, listEndStations } from './ends';
-import { type DirectedRun, getGraph, type Node } from './graph';
+import { getGraph, type Node } from './graph';
 import type { Direction, RideFilter, RouteQuery } from './types';
 
 /** A query in terms of the graph. */
@@ -13,7 +15,8 @@ export interface SearchSetup {
   /** The ways to leave the target, which a path rides in the opposite direction. */
   exits: readonly Access[];
   requiredRides: readonly RideFilter[];
-  excludedRuns: readonly DirectedRun[];
+  /** By the index of a directed run: 1 if it is unavailable. */
+  excludedRuns: Uint8Array;
   excludedChangeNodes: readonly Node[];
 }
 
@@ -29,20 +32,33 @@ const getConditionalRuns = createLazyGetter(() =>
     ),
 );
 
-/** Lists the runs that a search may not ride, whatever its filters. A backward search rides against the traffic. */
-function listUnavailableRuns(query: RouteQuery, direction: Direction): DirectedRun[] {
-  const endStations = listEndStations(query);
+// Most queries have the same unavailable runs.
+const maskCache = new QuickLRU<string, Uint8Array>({ maxSize: 8 });
+
+/** Marks the runs that a search may not ride, whatever its filters. A backward search rides against the traffic. */
+export function markUnavailableRuns(query: RouteQuery, direction: Direction): Uint8Array {
+  const { allowsScenicRoutes, closedServices = [] } = query;
+  const endStations = listEndStations(query).filter(({ lines }) => lines.some((line) => line.link));
   const listLinks = ({ lines }: Station) => lines.flatMap((line) => line.link ?? []);
-  const scenicRouteIds = endStations.flatMap(listLinks).map((link) => link.scenicRouteId);
+  const scenicRouteIds = endStations.flatMap(listLinks).flatMap((link) => link.scenicRouteId ?? []);
   const airportLinks = endStations.filter((station) => station.area === 'airports').flatMap(listLinks);
   const oneWayStep = direction === 'forward' ? 1 : -1;
-  return getConditionalRuns()
-    .filter(({ directedRun, service, airportLink, scenicRouteId }) => {
-      if (airportLink && !airportLinks.includes(airportLink)) return true;
-      if (scenicRouteId && !query.allowsScenicRoutes && !scenicRouteIds.includes(scenicRouteId)) return true;
-      return (service.isOneWay && directedRun.step !== oneWayStep) || query.closedServices?.includes(service);
-    })
-    .map(({ directedRun }) => directedRun);
+
+  function buildMask(): Uint8Array {
+    const mask = new Uint8Array(getGraph().directedRuns.length);
+    for (const { directedRun, service, airportLink, scenicRouteId } of getConditionalRuns()) {
+      const isUnavailable =
+        (airportLink && !airportLinks.includes(airportLink)) ||
+        (scenicRouteId && !allowsScenicRoutes && !scenicRouteIds.includes(scenicRouteId)) ||
+        (service.isOneWay && directedRun.step !== oneWayStep) ||
+        closedServices.includes(service);
+      if (isUnavailable) mask[directedRun.index] = 1;
+    }
+    return mask;
+  }
+
+  const ids = [airportLinks, closedServices].map((records) => records.map(({ id }) => id));
+  return getOrInsert(maskCache, [direction, allowsScenicRoutes, scenicRouteIds, ...ids].join(' '), buildMask);
 }
 
 /** A backward search starts at the query's destination. */
@@ -55,7 +71,7 @@ export function createSearchSetup(query: RouteQuery, direction: Direction): Sear
     entries: direction === 'forward' ? originAccesses : destinationAccesses,
     exits: direction === 'forward' ? destinationAccesses : originAccesses,
     requiredRides: query.requiredRides ?? [],
-    excludedRuns: listUnavailableRuns(query, direction),
+    excludedRuns: markUnavailableRuns(query, direction),
     excludedChangeNodes: query.excludedChangeStationIds?.flatMap((id) => nodesByStationId.get(id) ?? []) ?? [],
   };
 }

@@ -11,15 +11,18 @@ export interface Path {
 
 /** A part of the graph, for a query without `requiredRides`. */
 export interface SearchScope {
-  /** By node index: INFINITE_COST inside the scope. Outside it is 0, which no arrival can improve on. */
+  /** By node index: INFINITE_COST inside the scope. Outside it is 0, which no path can improve on. */
   initialArrivalCosts: Int32Array;
-  /** By the index of a directed run: 1 outside the scope. */
+  initialDepartureCosts: Int32Array;
+  /** By the index of a directed run: 1 outside the scope, or if it is unavailable. */
   excludedRuns: Uint8Array;
 }
 
 export interface SearchOptions {
   /** By node index: a lower bound on the cost from alighting there to the target, as in A*. */
   remainingCosts?: Int32Array;
+  /** The same from boarding there. */
+  onwardCosts?: Int32Array;
   scope?: SearchScope;
   /** The search follows no path that must cost this or more. */
   maxCost?: number;

@@ -40,7 +40,7 @@ function findReferenceCost(query) {
       graph.addLink(`${run.index} ${step} ${getHop(stopIndex, -step)}`, toVertex, cost + stopCost);
   }
 
-  for (const { run, step, firstCall } of getGraph().directedRuns.filter((other) => !excludedRuns.includes(other))) {
+  for (const { run, step, firstCall } of getGraph().directedRuns.filter((other) => !excludedRuns[other.index])) {
     run.stops.forEach((_stop, index) => addRide(`${run.index} ${step} ${getHop(index, -step)}`, 0, run, index, step));
     for (let call = firstCall; call; call = call.nextCall) {
       const { stopIndex } = call;
@@ -53,7 +53,7 @@ function findReferenceCost(query) {
       graph.addLink(`alighted ${node.index}`, `ready ${toNode.index}`, transferCosts[index]);
     }
   }
-  for (const { directedRun, stopIndex, cost } of entries.filter((entry) => !excludedRuns.includes(entry.directedRun))) {
+  for (const { directedRun, stopIndex, cost } of entries.filter((entry) => !excludedRuns[entry.directedRun.index])) {
     const { run, step } = directedRun;
     addRide('origin', cost + getStopCost(run, stopIndex, step), run, stopIndex, step);
   }
