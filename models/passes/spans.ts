@@ -69,6 +69,15 @@ function listRideSpans({ sections, stopIds }: Ride, rideIndex: number): Span[] {
 
 export const listSpans = memoizeByIdentity((route: Route): readonly Span[] => route.rides.flatMap(listRideSpans));
 
+/** Returns the passes that hold on any of `spans`. */
+export function collectPasses(spans: readonly Span[]): Set<Pass> {
+  const passes = new Set<Pass>();
+  for (const validities of new Set(spans.map((span) => span.validities))) {
+    validities.forEach((_validity, pass) => passes.add(pass));
+  }
+  return passes;
+}
+
 /** Returns the rides from the start of `firstSpan` to the end of `lastSpan`, sliced where they go further. */
 export function sliceRoute({ rides }: Route, firstSpan: Span, lastSpan: Span): Ride[] {
   return rides.slice(firstSpan.rideIndex, lastSpan.rideIndex + 1).map((ride, index, { length }) => {

@@ -1,3 +1,5 @@
+import type { Task } from '@/utils/task';
+
 import { getOrigin } from './ends';
 import type { DirectedRun } from './graph';
 import { findLowerBounds } from './lowerBounds';
@@ -40,14 +42,14 @@ function getMaxSensibleCost({ cost }: Path): number {
  * Searches from the destination and then from the origin, both as A*. `getMaxCost` is given the best backward path.
  * Returns null if there is no route.
  */
-export function findCorridor(query: CorridorQuery, getMaxCost = getMaxSensibleCost): Corridor | null {
+export function* searchCorridor(query: CorridorQuery, getMaxCost = getMaxSensibleCost): Task<Corridor | null> {
   const originBounds = findLowerBounds(getOrigin(query), query);
   const backwardOptions = {
     remainingCosts: originBounds?.departureCosts,
     onwardCosts: originBounds?.arrivalCosts,
     getMaxCost,
   };
-  const backward = searchPaths(createSearchSetup(query, 'backward'), backwardOptions);
+  const backward = yield* searchPaths(createSearchSetup(query, 'backward'), backwardOptions);
   const bestRoute = connectEnds(query, listPathRides(backward.bestPath, 'backward'));
   if (!backward.bestPath || !bestRoute) return null;
 
@@ -61,7 +63,7 @@ export function findCorridor(query: CorridorQuery, getMaxCost = getMaxSensibleCo
   }
 
   const runCosts = new Map<DirectedRun, number>();
-  const forward = searchPaths(createSearchSetup(query, 'forward'), {
+  const forward = yield* searchPaths(createSearchSetup(query, 'forward'), {
     remainingCosts,
     onwardCosts: backward.arrivalCosts,
     maxCost,

@@ -8,7 +8,7 @@ import { getQueryCosts } from './costs';
 import { type End, listReachableStationIds, listStationAccesses } from './ends';
 import { getGraph } from './graph';
 import { getRunIndex } from './runs';
-import { PathSearch } from './search';
+import { searchPaths } from './search';
 import type { SearchResult } from './searchTypes';
 import type { RouteQuery } from './types';
 
@@ -17,8 +17,6 @@ import type { RouteQuery } from './types';
  * directions. A route costs the same both ways, so `departureCosts` is also the least cost from alighting to the region.
  */
 export type LowerBounds = Pick<SearchResult, 'arrivalCosts' | 'departureCosts'>;
-
-const ARRIVALS_PER_STEP = 500;
 
 /** A region is a prefecture. Hokkaido is the size of ten, so it is divided by longitude. */
 function getRegion(stationId: string): string {
@@ -35,10 +33,8 @@ function* searchFromRegion(region: string): Task<LowerBounds> {
   yield;
   const excludedRuns = new Uint8Array(getGraph().directedRuns.length);
   const setup = { costs, entries, exits: [], requiredRides: [], excludedRuns, excludedChangeNodes: [] };
-  const search = new PathSearch(setup);
-  do yield;
-  while (!search.advance(ARRIVALS_PER_STEP));
-  return { arrivalCosts: search.arrivalCosts, departureCosts: search.departureCosts };
+  const { arrivalCosts, departureCosts } = yield* searchPaths(setup);
+  return { arrivalCosts, departureCosts };
 }
 
 const getBoundsGetter = memoizeByValue((region: string) => createSteppedGetter(() => searchFromRegion(region)));

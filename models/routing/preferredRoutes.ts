@@ -1,5 +1,7 @@
+import type { Task } from '@/utils/task';
+
 import { getMinMainRideSeconds, listViaRides } from './alternatives';
-import { type Corridor, createCorridorScope, findCorridor } from './corridor';
+import { type Corridor, createCorridorScope, searchCorridor } from './corridor';
 import { describeAcceptance } from './filters';
 import { findRoute } from './findRoute';
 import type { DirectedRun } from './graph';
@@ -21,11 +23,14 @@ const MAX_CONNECTING_RIDE_COUNT = 8;
 const MIN_CONNECTING_RIDE_SECONDS = 600;
 
 /** Lists the runs of the best routes by each main or connecting ride. It leaves out a city's countless variations. */
-function listCandidateRuns(corridor: Corridor): DirectedRun[] {
+function* listCandidateRuns(corridor: Corridor): Task<DirectedRun[]> {
   const mainRideSeconds = getMinMainRideSeconds(corridor);
-  const viaRides = listViaRides(corridor, Math.min(mainRideSeconds, MIN_CONNECTING_RIDE_SECONDS));
-  const mainRides = viaRides.filter((ride) => ride.seconds >= mainRideSeconds).slice(0, MAX_MAIN_RIDE_COUNT);
-  const connectingRides = viaRides.filter((ride) => ride.seconds < mainRideSeconds).slice(0, MAX_CONNECTING_RIDE_COUNT);
+  const mainRides = yield* listViaRides(corridor, { minSeconds: mainRideSeconds, maxCount: MAX_MAIN_RIDE_COUNT });
+  const connectingRides = yield* listViaRides(corridor, {
+    minSeconds: MIN_CONNECTING_RIDE_SECONDS,
+    maxSeconds: mainRideSeconds,
+    maxCount: MAX_CONNECTING_RIDE_COUNT,
+  });
   return [...new Set([...mainRides, ...connectingRides].flatMap(listViaRouteRuns))];
 }
 
@@ -34,15 +39,15 @@ function listCandidateRuns(corridor: Corridor): DirectedRun[] {
  * the filter count as free, so it does not avoid their surcharges. The function returns null if the filter is of no use
  * between the query's ends, or if the route would take more than `maxMinutes`.
  */
-export function createPreferredRouteFinder(query: PreferredRouteQuery): (filter: RideFilter) => Route | null {
+export function* createPreferredRouteFinder(query: PreferredRouteQuery): Task<(filter: RideFilter) => Route | null> {
   const { maxMinutes } = query;
-  const corridor = findCorridor({ ...query, goal: 'easiest' }, (bestPath) => {
+  const corridor = yield* searchCorridor({ ...query, goal: 'easiest' }, (bestPath) => {
     const bestMinutes = connectEnds(query, listPathRides(bestPath, 'backward'))?.minutes ?? maxMinutes;
     return bestPath.cost + convertMinutesToCost(Math.max(0, maxMinutes - bestMinutes) + EXTRA_MARGIN_MINUTES);
   });
   if (!corridor) return () => null;
 
-  const directedRuns = listCandidateRuns(corridor);
+  const directedRuns = yield* listCandidateRuns(corridor);
   const options = { remainingCosts: corridor.remainingCosts, scope: createCorridorScope(corridor, directedRuns) };
   const runs = [...new Set(directedRuns.map(({ run }) => run))];
   // Filters that agree on every run of the corridor share one search.

@@ -1,4 +1,5 @@
 import { createLazyGetter, memoizeByIdentity } from '@/utils/lazy';
+import type { Task } from '@/utils/task';
 
 import { BucketQueue } from './bucketQueue';
 import type { RunCosts } from './costs';
@@ -14,6 +15,8 @@ interface Arrival extends Path {
   node: Node;
   layer: number;
 }
+
+const ARRIVALS_PER_STEP = 200;
 
 const PLATFORM_CHANGE_COST = convertMinutesToCost(PLATFORM_CHANGE_MINUTES);
 
@@ -34,7 +37,7 @@ const indexExitsByRun = memoizeByIdentity((exits: readonly Access[]) => {
  * a layer, and bit `i` of a layer is set once the path has had a ride that matches `requiredRides[i]`. The inner loops
  * are indexed because an interpreter allocates an iterator for each `for…of`.
  */
-export class PathSearch implements SearchResult {
+class PathSearch implements SearchResult {
   bestPath: Path | null = null;
   readonly entries: readonly Access[];
   readonly arrivalCosts: Int32Array;
@@ -82,9 +85,9 @@ export class PathSearch implements SearchResult {
     }
   }
 
-  /** Continues from at most `maxArrivalCount` arrivals. Returns true once the search is complete. */
-  advance(maxArrivalCount = Infinity): boolean {
-    for (let count = 0; count < maxArrivalCount; count++) {
+  /** Continues from at most `ARRIVALS_PER_STEP` arrivals. Returns true once the search is complete. */
+  advance(): boolean {
+    for (let count = 0; count < ARRIVALS_PER_STEP; count++) {
       const arrival = this.queue.pop(this.maxCost);
       if (!arrival) return true;
       const isOutdated = arrival.cost > this.arrivalCosts[arrival.layer * this.nodeCount + arrival.node.index]!;
@@ -190,8 +193,9 @@ export class PathSearch implements SearchResult {
   }
 }
 
-export function searchPaths(setup: SearchSetup, options?: SearchOptions): SearchResult {
+export function* searchPaths(setup: SearchSetup, options?: SearchOptions): Task<SearchResult> {
   const search = new PathSearch(setup, options);
-  search.advance();
+  do yield;
+  while (!search.advance());
   return search;
 }

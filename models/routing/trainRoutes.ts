@@ -1,5 +1,6 @@
 import { groupBy, minBy } from '@/utils/collections';
 import { createLazyGetter } from '@/utils/lazy';
+import { runTask } from '@/utils/task';
 
 import { getQueryCosts } from './costs';
 import { getGraph } from './graph';
@@ -30,8 +31,8 @@ export function listSingleTrainRoutes(ends: RouteEnds, maxMinutes: number): Rout
   const query = { ...ends, allowedRides: isSurchargeFree };
   const maxCost = convertMinutesToCost(maxMinutes * MAX_COST_FACTOR + MAX_FIXED_COST_MINUTES);
   const searches = {
-    forward: searchPaths(createSearchSetup(query, 'forward'), { maxCost }),
-    backward: searchPaths(createSearchSetup(query, 'backward'), { maxCost }),
+    forward: runTask(searchPaths(createSearchSetup(query, 'forward'), { maxCost })),
+    backward: runTask(searchPaths(createSearchSetup(query, 'backward'), { maxCost })),
   };
   const surchargeFreeCost = searches.forward.bestPath?.cost ?? INFINITE_COST;
 

@@ -37,6 +37,11 @@ const getEntriesByRun = memoizeByIdentity(({ entries }: SearchResult) =>
   groupBy(entries, (entry) => entry.directedRun),
 );
 
+/** True if `directedRun` can be boarded at the origin and left at the destination. */
+export function servesBothEnds({ forward, backward }: SearchPair, directedRun: DirectedRun): boolean {
+  return getEntriesByRun(forward).has(directedRun) && getEntriesByRun(backward).has(getOppositeRun(directedRun));
+}
+
 /** Lists them in travel order. */
 function listReachedStops(search: SearchResult, directedRun: DirectedRun): ReachedStop[] {
   const entries = getEntriesByRun(search).get(directedRun) ?? [];

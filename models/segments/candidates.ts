@@ -3,17 +3,18 @@ import QuickLRU from 'quick-lru';
 import { getDestination, getOrigin, listEndStations, swapEnds } from '@/models/routing/ends';
 import { hasOneWayRide, reverseRoute } from '@/models/routing/routes';
 import type { Route, Service } from '@/models/routing/types';
+import { runTask, type Task } from '@/utils/task';
 
 import { searchRoutes } from './routeSearches';
 import type { RouteRequest } from './types';
 
 const candidateCache = new QuickLRU<string, Route[]>({ maxSize: 50 });
 
-function searchWithCache(request: RouteRequest, closedServices: readonly Service[]): Route[] {
+function* searchWithCache(request: RouteRequest, closedServices: readonly Service[]): Task<Route[]> {
   const { operatorIds, trainIds, excludesExpress, mode } = request;
   const restrictions = [operatorIds, trainIds, excludesExpress, mode, closedServices.map(({ id }) => id)];
   const cacheKey = JSON.stringify([getOrigin(request), getDestination(request), restrictions]);
-  const routes = candidateCache.get(cacheKey) ?? searchRoutes(request, closedServices);
+  const routes = candidateCache.get(cacheKey) ?? (yield* searchRoutes(request, closedServices));
   candidateCache.set(cacheKey, routes);
   return routes;
 }
@@ -22,15 +23,20 @@ function searchWithCache(request: RouteRequest, closedServices: readonly Service
  * Lists the routes worth pricing, the recommended one first. Each pair is searched in one direction and reversed for
  * the other, so that ties break alike, unless a one-way line makes the two directions differ.
  */
-export function listCandidateRoutes(request: RouteRequest, closedServices: readonly Service[] = []): Route[] {
-  if (request.fromStationId < request.toStationId) return searchWithCache(request, closedServices);
+export function* searchCandidateRoutes(request: RouteRequest, closedServices: readonly Service[] = []): Task<Route[]> {
+  if (request.fromStationId < request.toStationId) return yield* searchWithCache(request, closedServices);
 
-  const oppositeRoutes = searchWithCache(swapEnds(request), closedServices);
+  const oppositeRoutes = yield* searchWithCache(swapEnds(request), closedServices);
   const differsByDirection =
     oppositeRoutes.some(hasOneWayRide) ||
     (listEndStations(request).some(({ lines }) => lines.some((line) => line.isOneWay)) &&
-      searchWithCache(request, closedServices).some(hasOneWayRide));
+      (yield* searchWithCache(request, closedServices)).some(hasOneWayRide));
   return differsByDirection
-    ? searchWithCache(request, closedServices)
+    ? yield* searchWithCache(request, closedServices)
     : oppositeRoutes.flatMap((route) => reverseRoute(route) ?? []);
+}
+
+/** Runs `searchCandidateRoutes` to its end without pausing. */
+export function listCandidateRoutes(request: RouteRequest, closedServices?: readonly Service[]): Route[] {
+  return runTask(searchCandidateRoutes(request, closedServices));
 }

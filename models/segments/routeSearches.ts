@@ -1,7 +1,7 @@
 import { getNationalPassFilter } from '@/models/passes/nationalPass';
 import { listAlternativeRoutes } from '@/models/routing/alternatives';
-import { type Corridor, createCorridorScope, findCorridor, listMainRuns } from '@/models/routing/corridor';
-import { findRoute } from '@/models/routing/findRoute';
+import { type Corridor, createCorridorScope, listMainRuns, searchCorridor } from '@/models/routing/corridor';
+import { searchRoute } from '@/models/routing/findRoute';
 import { sumRideTenthsKm } from '@/models/routing/rides';
 import {
   buildRoute,
@@ -14,6 +14,7 @@ import {
 } from '@/models/routing/routes';
 import type { SearchScope } from '@/models/routing/searchTypes';
 import type { Route, RouteQuery, Service } from '@/models/routing/types';
+import type { Task } from '@/utils/task';
 
 import { estimateFareRate } from './fareRates';
 import { findRouteByMode, isRouteByMode } from './modeRoutes';
@@ -39,41 +40,48 @@ function listDistinctRoutes(routes: readonly (Route | null)[]): Route[] {
 }
 
 /** Lists the routes that are likely to cost least, without and with the national pass. */
-function searchCheaperRoutes({ query, bestRoute, remainingCosts }: Corridor, scope?: SearchScope): (Route | null)[] {
+function* searchCheaperRoutes(
+  { query, bestRoute, remainingCosts }: Corridor,
+  scope?: SearchScope,
+): Task<(Route | null)[]> {
   const expressKm = sumRideTenthsKm(listSurchargeRides(bestRoute)) / 10;
   const needsExpress = bestRoute.minutes + expressKm * STOPPING_EXTRA_MINUTES_PER_KM > MAX_TRAVEL_MINUTES;
   return [
-    findRoute({ ...query, goal: 'cheapest', estimateFareRate }, needsExpress ? { scope } : {}),
+    yield* searchRoute({ ...query, goal: 'cheapest', estimateFareRate }, needsExpress ? { scope } : {}),
     isWhollyAccepted(bestRoute, getNationalPassFilter())
       ? null
-      : findRoute({ ...query, preferredRides: getNationalPassFilter() }, { remainingCosts }),
+      : yield* searchRoute({ ...query, preferredRides: getNationalPassFilter() }, { remainingCosts }),
   ];
 }
 
 /** Lists the fastest route and, if that rides a Nozomi or Mizuho, the easiest route that may. */
-function searchFasterRoutes(query: RouteQuery, { allowedRides }: QueryFilters, scope?: SearchScope): (Route | null)[] {
-  const fastestRoute = findRoute({ ...query, goal: 'fastest', allowedRides }, { scope });
+function* searchFasterRoutes(
+  query: RouteQuery,
+  { allowedRides }: QueryFilters,
+  scope?: SearchScope,
+): Task<(Route | null)[]> {
+  const fastestRoute = yield* searchRoute({ ...query, goal: 'fastest', allowedRides }, { scope });
   if (!fastestRoute || !ridesNozomiOrMizuho(fastestRoute)) return [fastestRoute];
-  return [findRoute({ ...query, allowedRides }, { scope }), fastestRoute];
+  return [yield* searchRoute({ ...query, allowedRides }, { scope }), fastestRoute];
 }
 
-function searchRideRoutes(query: RouteQuery, filters: QueryFilters): Route[] {
+function* searchRideRoutes(query: RouteQuery, filters: QueryFilters): Task<Route[]> {
   // Any other route would leave a named train at its first stop.
-  const corridor = filters.namedRides ? null : findCorridor(query);
-  const bestRoute = filters.namedRides ? findRoute(query) : corridor?.bestRoute;
+  const corridor = filters.namedRides ? null : yield* searchCorridor(query);
+  const bestRoute = filters.namedRides ? yield* searchRoute(query) : corridor?.bestRoute;
   if (!bestRoute) return [];
   // Riding one stop past the end and back is no way to avoid a walk.
   if (query.avoidsEndWalks && revisitsStation(bestRoute)) {
-    return searchRideRoutes({ ...query, avoidsEndWalks: false }, filters);
+    return yield* searchRideRoutes({ ...query, avoidsEndWalks: false }, filters);
   }
 
   const scope = corridor
     ? createCorridorScope(corridor, [...listMainRuns(corridor), ...getNozomiAndMizuhoRuns()])
     : undefined;
   const otherRoutes = listDistinctRoutes(
-    corridor ? [...searchCheaperRoutes(corridor, scope), ...listAlternativeRoutes(corridor)] : [],
+    corridor ? [...(yield* searchCheaperRoutes(corridor, scope)), ...(yield* listAlternativeRoutes(corridor))] : [],
   ).filter((route) => !revisitsStation(route));
-  const fasterRoutes = listDistinctRoutes(searchFasterRoutes(query, filters, scope)).filter(
+  const fasterRoutes = listDistinctRoutes(yield* searchFasterRoutes(query, filters, scope)).filter(
     (route) => !revisitsStation(route),
   );
   const recommendedRoute = selectRecommendedRoute({ query, filters, bestRoute, otherRoutes, corridor });
@@ -94,10 +102,10 @@ function addWalk(query: RouteQuery, rideRoutes: Route[]): Route[] {
 }
 
 /** Lists the routes worth pricing, the recommended one first. */
-export function searchRoutes(request: RouteRequest, closedServices: readonly Service[]): Route[] {
+export function* searchRoutes(request: RouteRequest, closedServices: readonly Service[]): Task<Route[]> {
   const query = { ...createRouteQuery(request), closedServices };
   const filters = getQueryFilters(request);
-  const routes = addWalk(query, searchRideRoutes(query, filters));
+  const routes = addWalk(query, yield* searchRideRoutes(query, filters));
   const { mode } = request;
   const [recommendedRoute] = routes;
   if (!mode || !recommendedRoute || filters.namedRides || isRouteByMode(recommendedRoute, mode)) return routes;

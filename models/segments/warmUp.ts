@@ -9,7 +9,7 @@ import { listTariffWarmUpTasks } from '@/models/tariff/warmUp';
 import type { Task } from '@/utils/task';
 
 import { priceRoute } from './buildSegment';
-import { listCandidateRoutes } from './candidates';
+import { searchCandidateRoutes } from './candidates';
 import { estimateFareRate } from './fareRates';
 import { findSegments } from './findSegments';
 import { getQueryFilters } from './queryFilters';
@@ -55,7 +55,7 @@ export function* warmUp(): Task<void> {
   yield* prepareCosts({ goal: 'fastest' });
   yield* prepareCosts({ goal: 'easiest' });
   yield* prepareLowerBounds();
-  for (const route of listCandidateRoutes(SAMPLE_QUERY)) {
+  for (const route of yield* searchCandidateRoutes(SAMPLE_QUERY)) {
     yield;
     priceRoute(route, SAMPLE_QUERY);
   }

@@ -1,4 +1,5 @@
 import { getEntitlement, PASSES } from '@/models/passes/catalog';
+import { collectPasses } from '@/models/passes/spans';
 import { listTicketProducts } from '@/models/passes/ticketCovers';
 import type { Entitlement, Pass } from '@/models/passes/types';
 import { paysOwnFare } from '@/models/trips/ownFares';
@@ -34,10 +35,7 @@ function* listPossiblePasses(
   for (const leg of legs) {
     const draft = leg.leg;
     const spans = routesByLeg[leg.index]!.flatMap(({ datedRoute }) => datedRoute.spans);
-    const passes = new Set(draft.kind === 'own_fare' ? PASSES.filter((pass) => paysOwnFare(pass, draft)) : []);
-    for (const validities of new Set(spans.map((span) => span.validities))) {
-      validities.forEach((_validity, pass) => passes.add(pass));
-    }
+    const passes = draft.kind === 'own_fare' ? PASSES.filter((pass) => paysOwnFare(pass, draft)) : collectPasses(spans);
     for (const pass of passes) savings.push({ pass, leg, yen: leg.singleFaresYen });
     yield;
   }

@@ -2,16 +2,14 @@ import QuickLRU from 'quick-lru';
 
 import { PASSES } from '@/models/passes/catalog';
 import { getPassFilter } from '@/models/passes/coverage';
-import { listPassesAt, listSpans } from '@/models/passes/spans';
+import { collectPasses, listPassesAt, listSpans } from '@/models/passes/spans';
 import type { Pass } from '@/models/passes/types';
-import { getDestination, getOrigin, swapEnds } from '@/models/routing/ends';
+import { getDestination, getOrigin, listReachableStationIds, swapEnds } from '@/models/routing/ends';
 import { createPreferredRouteFinder, type PreferredRouteQuery } from '@/models/routing/preferredRoutes';
 import { reverseRoute } from '@/models/routing/routes';
 import type { Route } from '@/models/routing/types';
-import { listWalkableStationIds } from '@/models/routing/walks';
-import { listCandidateRoutes } from '@/models/segments/candidates';
+import { searchCandidateRoutes } from '@/models/segments/candidates';
 import { formatSegmentId } from '@/models/segments/segmentId';
-import { createLazyGetter } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
 /** By segment id. */
@@ -22,16 +20,17 @@ const passRouteCache = new QuickLRU<string, readonly Route[]>({ maxSize: 100 });
 
 const getKey = (query: PreferredRouteQuery) => `${getOrigin(query)} ${getDestination(query)} ${query.maxMinutes}`;
 
-function listUsualRoutes(query: PreferredRouteQuery): Route[] {
-  return listCandidateRoutes(query).filter(({ rides, minutes }) => rides.length > 0 && minutes <= query.maxMinutes);
+function* searchUsualRoutes(query: PreferredRouteQuery): Task<Route[]> {
+  const routes = yield* searchCandidateRoutes(query);
+  return routes.filter(({ rides, minutes }) => rides.length > 0 && minutes <= query.maxMinutes);
 }
 
-/** Lists the passes whose area includes an end of `query` or some track of its usual routes. */
-function listNearbyPasses(query: PreferredRouteQuery): Pass[] {
-  const endIds = [...getOrigin(query), ...getDestination(query)].flatMap(listWalkableStationIds);
+/** Lists the passes whose area includes an end of `query` or some track of `usualRoutes`. */
+function listNearbyPasses(query: PreferredRouteQuery, usualRoutes: readonly Route[]): Pass[] {
+  const endIds = listReachableStationIds([...getOrigin(query), ...getDestination(query)]);
   const endPasses = new Set(endIds.flatMap(listPassesAt));
-  const spans = listUsualRoutes(query).flatMap(listSpans);
-  return PASSES.filter((pass) => endPasses.has(pass) || spans.some(({ validities }) => validities.has(pass)));
+  const trackPasses = collectPasses(usualRoutes.flatMap(listSpans));
+  return PASSES.filter((pass) => endPasses.has(pass) || trackPasses.has(pass));
 }
 
 /** Each pair is searched in one direction only, which the return journey reuses. */
@@ -43,11 +42,13 @@ function* searchPassRoutes(query: PreferredRouteQuery): Task<readonly Route[]> {
   const cachedRoutes = passRouteCache.get(getKey(query));
   if (cachedRoutes) return cachedRoutes;
 
-  const getFinder = createLazyGetter(() => createPreferredRouteFinder(query));
+  const passes = listNearbyPasses(query, yield* searchUsualRoutes(query));
+  if (passes.length === 0) return [];
+  const findPreferredRoute = yield* createPreferredRouteFinder(query);
   const routes: Route[] = [];
-  for (const pass of listNearbyPasses(query)) {
+  for (const pass of passes) {
     yield;
-    const route = getFinder()(getPassFilter(pass));
+    const route = findPreferredRoute(getPassFilter(pass));
     if (route && !routes.includes(route)) routes.push(route);
   }
   passRouteCache.set(getKey(query), routes);
@@ -65,8 +66,7 @@ export function hasSearchedRoutes(query: PreferredRouteQuery): boolean {
 export function* searchRoutes(query: PreferredRouteQuery): Task<Routes> {
   const cachedRoutes = routeCache.get(getKey(query));
   if (cachedRoutes) return cachedRoutes;
-  const usualRoutes = listUsualRoutes(query);
-  yield;
+  const usualRoutes = yield* searchUsualRoutes(query);
   const passRoutes = yield* searchPassRoutes(query);
   const routes = new Map([...usualRoutes, ...passRoutes].map((route) => [formatSegmentId(route), route]));
   routeCache.set(getKey(query), routes);

@@ -1,14 +1,13 @@
-import { addOnRevisions, jrTables } from '@/models/content/loader/tariffs';
-import { findRevisionInForce } from '@/models/content/revisions';
 import { getPurchaseEffortYen } from '@/models/plan/costs';
 import { getTravellerAmount } from '@/models/tariff/childFares';
+import { findJrRevisionDate, findTicketFare } from '@/models/tariff/jr/fare';
 import type { Chain } from '@/models/tariff/stopovers/chain';
 import { buildStopoverTicket, mayBeValid } from '@/models/tariff/stopovers/ticket';
 import { getRangeTenthsKm, type Track, type TrackRange } from '@/models/tariff/stopovers/track';
 import { includeCityZones } from '@/models/tariff/stopovers/uses';
 import { getHeadcount, sumFares } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
-import { findJourneyTrack, listSideFares, priceStopoverTicket, splitFare } from '@/models/trips/stopoverFares';
+import { findJourneyTrack, listSideFares, splitFare } from '@/models/trips/stopoverFares';
 import { sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
@@ -42,24 +41,15 @@ interface Quote {
 
 function quoteChain(chain: Chain, date: IsoDate): Quote | null {
   const ticket = buildStopoverTicket(chain);
-  const fare = ticket && priceStopoverTicket(ticket, date);
+  const fare = ticket && findTicketFare(ticket, date);
   if (!fare) return null;
   const ranges = chain.ranges.map((range) => includeCityZones(ticket, range));
   return {
     validDayCount: ticket.validDayCount,
-    adultYen: fare.adult.yen,
-    childYen: getTravellerAmount(fare.adult, 'child', 'down').yen,
+    adultYen: fare.amount.yen,
+    childYen: getTravellerAmount(fare.amount, 'child', 'down').yen,
     ranges,
   };
-}
-
-const FARE_REVISIONS = [...jrTables.flatMap(({ revisions }) => revisions), ...addOnRevisions].map(({ validFrom }) => ({
-  validFrom,
-}));
-
-/** Returns the first day with the same long-distance fares as `date`, so that a quote outlasts a change of date. */
-function findFareRevisionDate(date: IsoDate): IsoDate {
-  return findRevisionInForce(FARE_REVISIONS, date)?.validFrom ?? date;
 }
 
 const getQuoter = memoizeByIdentity((chain: Chain) => memoizeByValue((date: IsoDate) => quoteChain(chain, date)));
@@ -74,7 +64,7 @@ const findStoredId = memoizeByIdentity(({ rides }: Track) => {
 function createOffer({ chain, journeys }: TicketCandidate, party: Party): Offer | null {
   const firstLeg = journeys[0]!.leg;
   const dayCount = journeys.at(-1)!.leg.day - firstLeg.day + 1;
-  const quote = mayBeValid(chain, dayCount) && getQuoter(chain)(findFareRevisionDate(firstLeg.leg.date));
+  const quote = mayBeValid(chain, dayCount) && getQuoter(chain)(findJrRevisionDate(firstLeg.leg.date));
   if (!quote || dayCount > quote.validDayCount) return null;
 
   let sideFaresYen = 0;

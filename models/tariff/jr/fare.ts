@@ -31,8 +31,8 @@ const REVISIONS = [
 const REVISION_DATES = [...new Set(REVISIONS.map(({ validFrom }) => validFrom))].sort().reverse();
 
 /** Returns the first day with the same JR base fares as `date`, so that a cached fare outlasts a change of date. */
-export function findJrRevisionDate(date: IsoDate): IsoDate | undefined {
-  return REVISION_DATES.find((revisionDate) => revisionDate <= date);
+export function findJrRevisionDate(date: IsoDate): IsoDate {
+  return REVISION_DATES.find((revisionDate) => revisionDate <= date) ?? date;
 }
 
 function findSpecialFare(path: TrackPath, date: IsoDate): AdultFare | undefined {
@@ -106,8 +106,7 @@ const getAdultFareFinder = memoizeByIdentity((ticket: JrTicket) =>
 /** `rideIndexOffset` is added to the ride indexes of `ticket`. */
 export function priceJrTicket(ticket: JrTicket, { date, traveller }: FareOptions, rideIndexOffset = 0): FareResult {
   const group = { ...ticket.group, firstRideIndex: ticket.group.firstRideIndex + rideIndexOffset };
-  const revisionDate = findJrRevisionDate(date);
-  const fare = revisionDate && getAdultFareFinder(ticket)(revisionDate);
+  const fare = getAdultFareFinder(ticket)(findJrRevisionDate(date));
   if (!fare) return buildUnpriced(group, LABEL);
   const amount = getTravellerAmount(fare.amount, traveller, 'down');
   return buildFare(group, { kind: 'base', label: LABEL, amount, estimateReasons: fare.estimateReasons });

@@ -11,12 +11,13 @@ import { formatSegmentId, parseSegmentId } from '@/models/segments/segmentId';
 import { isInYearlyPeriod, isWeekendOrHoliday } from '@/models/tariff/holidays';
 import { addIsoDays } from '@/utils/dates';
 import { listRangeDates } from '@/utils/tripDates';
+import { runTask } from '@/utils/task';
 
 function listPassRoutes({ fromStationId, toStationId }, maxMinutes) {
   if (fromStationId > toStationId) {
     return listPassRoutes({ fromStationId: toStationId, toStationId: fromStationId }, maxMinutes).map(reverseRoute);
   }
-  const findRoute = createPreferredRouteFinder({ fromStationId, toStationId, maxMinutes });
+  const findRoute = runTask(createPreferredRouteFinder({ fromStationId, toStationId, maxMinutes }));
   return PASSES.map((pass) => findRoute(getPassFilter(pass))).filter(Boolean);
 }
 

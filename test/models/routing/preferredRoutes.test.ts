@@ -1,14 +1,17 @@
 import { createPreferredRouteFinder } from '@/models/routing/preferredRoutes';
+import { runTask } from '@/utils/task';
 
 const createOperatorFilter = (operatorId) => (_service, section) => section.operator.id === operatorId;
 const listServiceIds = (route) => route.rides.map((ride) => ride.service.id);
 const createNaraFinder = (maxMinutes) =>
-  createPreferredRouteFinder({
-    fromStationId: 'kyoto',
-    toStationId: 'nara',
-    otherToStationIds: ['kintetsu-nara'],
-    maxMinutes,
-  });
+  runTask(
+    createPreferredRouteFinder({
+      fromStationId: 'kyoto',
+      toStationId: 'nara',
+      otherToStationIds: ['kintetsu-nara'],
+      maxMinutes,
+    }),
+  );
 
 test.each([
   ['jr-west', 'miyakoji-rapid'],
@@ -35,6 +38,6 @@ test('replaces several rides of the best route at once', () => {
   const ends = { fromStationId: 'haneda-airport-terminal-3', toStationId: 'hiroshima' };
   const filter = ({ trainId }, { operator }) =>
     (operator.group === 'jr' || operator.id === 'tokyo-monorail') && !['nozomi', 'mizuho'].includes(trainId);
-  const { rides } = createPreferredRouteFinder({ ...ends, maxMinutes: 360 })(filter);
+  const { rides } = runTask(createPreferredRouteFinder({ ...ends, maxMinutes: 360 }))(filter);
   expect(rides.filter((ride) => !filter(ride.service, ride.sections[0]))).toEqual([]);
 });

@@ -3,7 +3,7 @@ import createGraph from 'ngraph.graph';
 import { aStar } from 'ngraph.path';
 
 import { getNationalPassFilter } from '@/models/passes/nationalPass';
-import { findCorridor } from '@/models/routing/corridor';
+import { searchCorridor } from '@/models/routing/corridor';
 import { getGoalCosts } from '@/models/routing/goalCosts';
 import { getGraph } from '@/models/routing/graph';
 import { findLowerBounds } from '@/models/routing/lowerBounds';
@@ -11,6 +11,7 @@ import { getRunIndex } from '@/models/routing/runs';
 import { searchPaths } from '@/models/routing/search';
 import { createSearchSetup } from '@/models/routing/searchSetup';
 import { INFINITE_COST, WEIGHTS } from '@/models/routing/weights';
+import { runTask } from '@/utils/task';
 
 const stationId = fc.constantFrom(...getRunIndex().stopsByStationId.keys());
 const routeEnds = fc
@@ -18,7 +19,7 @@ const routeEnds = fc
   .map(([fromStationId, toStationId]) => ({ fromStationId, toStationId }));
 
 function findBestCost(query, { direction = 'forward', remainingCosts = undefined } = {}) {
-  return searchPaths(createSearchSetup(query, direction), { remainingCosts }).bestPath?.cost;
+  return runTask(searchPaths(createSearchSetup(query, direction), { remainingCosts })).bestPath?.cost;
 }
 
 /** Searches with ngraph.path, on a graph with a vertex for being on board in every hop and no pruning. */
@@ -94,7 +95,7 @@ test('a region’s lower bound exceeds no cost from one of its stations', () => 
   const property = fc.property(stationId, (fromStationId) => {
     // A search for an unknown station labels the whole network.
     const query = { fromStationId, toStationId: 'unknown' };
-    const { departureCosts } = searchPaths(createSearchSetup(query, 'forward'));
+    const { departureCosts } = runTask(searchPaths(createSearchSetup(query, 'forward')));
     const bounds = findLowerBounds([fromStationId], query).departureCosts;
     expect(departureCosts.findIndex((cost, node) => bounds[node] > cost)).toBe(-1);
   });
@@ -104,7 +105,9 @@ test('a region’s lower bound exceeds no cost from one of its stations', () => 
 test('a corridor’s lower bounds do not change the best cost of a dearer query', () => {
   const property = fc.property(routeEnds, (ends) => {
     const query = { ...ends, preferredRides: getNationalPassFilter() };
-    expect(findBestCost(query, { remainingCosts: findCorridor(ends)?.remainingCosts })).toBe(findBestCost(query));
+    expect(findBestCost(query, { remainingCosts: runTask(searchCorridor(ends))?.remainingCosts })).toBe(
+      findBestCost(query),
+    );
   });
   fc.assert(property, { seed: 1, numRuns: 60 });
 });
