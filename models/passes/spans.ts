@@ -17,6 +17,7 @@ export interface Span {
   startIndex: number;
   endIndex: number;
   validities: Validities;
+  hasSurcharge: boolean;
 }
 
 /** Bounded by the bundled areas. */
@@ -51,7 +52,7 @@ function intersectValidities(first: Validities, second: Validities): Validities 
 }
 
 /** A ticket starts only where the train calls, so the track between two stops is covered whole or not at all. */
-function listRideSpans({ sections, stopIds }: Ride, rideIndex: number): Span[] {
+function listRideSpans({ sections, stopIds, service: { hasSurcharge } }: Ride, rideIndex: number): Span[] {
   const callsEverywhere = stopIds.length > sections.length;
   const spans: Span[] = [];
   let hopValidities: Validities | undefined;
@@ -62,7 +63,7 @@ function listRideSpans({ sections, stopIds }: Ride, rideIndex: number): Span[] {
     if (!endsHop) return;
     const lastSpan = spans.at(-1);
     if (lastSpan?.validities === validities) lastSpan.endIndex = index + 1;
-    else spans.push({ rideIndex, startIndex: lastSpan?.endIndex ?? 0, endIndex: index + 1, validities });
+    else spans.push({ rideIndex, startIndex: lastSpan?.endIndex ?? 0, endIndex: index + 1, validities, hasSurcharge });
   });
   return spans;
 }

@@ -16,7 +16,7 @@ export type Alternative<Input extends LegDraft> = Pick<RunnerUp<Input>, 'kind' |
 const isNewPass = ({ purchase }: Pick<Offer, 'purchase'>) => purchase.kind === 'pass' && !purchase.isBought;
 
 /** Returns the pass that gains most with single fares alone, if any gains. It ignores the passes' limits. */
-function findBestSinglePass({ options, offers, rights }: Problem, preference: Preference): Offer | undefined {
+function* findBestSinglePass({ options, offers, rights }: Problem, preference: Preference): Task<Offer | undefined> {
   const gains = rights.map(() => 0);
   for (const allOptions of options) {
     const legOptions = allOptions.filter(({ routeChange }) => allowsChange(preference, routeChange));
@@ -26,6 +26,7 @@ function findBestSinglePass({ options, offers, rights }: Problem, preference: Pr
       const gain = plainCost - weighCost(option, preference);
       for (const { index } of option.needs[0]!.rights) gains[index] = Math.max(gains[index]!, gain);
     }
+    yield;
   }
   const getLoss = (offer: Offer) => weighCost(offer, preference) - sumBy(offer.rights, ({ index }) => gains[index]!);
   const bestOffer = minBy(offers.filter(isNewPass), getLoss);
@@ -50,7 +51,7 @@ export function* listAlternatives<Input extends LegDraft>(
   if (nationalPlan.purchases.every(({ stored, problem: obstacle }) => stored.isBought || !obstacle)) {
     alternatives.push({ kind: 'national_pass', plan: nationalPlan });
   }
-  const singlePass = findBestSinglePass(problem, preference);
+  const singlePass = yield* findBestSinglePass(problem, preference);
   if (singlePass) {
     yield* addSolution('one_pass', [...problem.offers.filter(({ purchase }) => purchase.isBought), singlePass]);
   }

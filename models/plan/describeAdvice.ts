@@ -25,7 +25,7 @@ export interface AdviceSources<Input extends LegDraft> extends ComparedPlans<Inp
 const isSamePlan = (first: EvaluatedPlan, second: EvaluatedPlan) => getPlanKey(first) === getPlanKey(second);
 
 /** True if everything in the plan that is still to buy can be bought and is used. */
-function hasSoundPurchases({ purchases, invalidPurchases }: EvaluatedPlan): boolean {
+function hasUsablePurchases({ purchases, invalidPurchases }: EvaluatedPlan): boolean {
   return (
     purchases.every(({ stored, problem }) => stored.isBought || !problem) &&
     invalidPurchases.every(({ stored }) => stored.isBought)
@@ -40,12 +40,12 @@ function hasAllowedRoutes({ legs }: EvaluatedPlan, preference: Preference): bool
 }
 
 export function canRecommend(plan: EvaluatedPlan, { preference }: AdviceTerms): boolean {
-  return hasSoundPurchases(plan) && hasAllowedRoutes(plan, preference);
+  return hasUsablePurchases(plan) && hasAllowedRoutes(plan, preference);
 }
 
 /** A runner-up that the traveller chose is not outdated by being on routes that only Lowest price recommends. */
 function isOutdated(plan: EvaluatedPlan, { preference }: AdviceTerms): boolean {
-  return !hasSoundPurchases(plan) || (preference === 'keep_routes' && !hasAllowedRoutes(plan, preference));
+  return !hasUsablePurchases(plan) || (preference === 'keep_routes' && !hasAllowedRoutes(plan, preference));
 }
 
 function findOffer(plan: EvaluatedPlan, best: EvaluatedPlan, terms: AdviceTerms): PlanInUse['offer'] {

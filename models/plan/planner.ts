@@ -1,5 +1,5 @@
 import type { Preference } from '@/constants/tripOptions';
-import { warmUp } from '@/models/segments';
+import { preparePricing, warmUp } from '@/models/segments/warmUp';
 import { evaluateInSteps } from '@/models/trips/evaluation/evaluatePlan';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import { getPurchaseKey } from '@/models/trips/purchaseKey';
@@ -51,11 +51,11 @@ export function getPlanKey({ purchases, legs }: EvaluatedPlan): string {
   );
 }
 
-export function listSoundPurchases({ purchases }: EvaluatedPlan): Purchase[] {
+export function listUsablePurchases({ purchases }: EvaluatedPlan): Purchase[] {
   return purchases.filter(({ problem }) => !problem).map(({ stored }) => stored);
 }
 
-function listDearestLegs(legs: readonly PlanLeg[]): PlanLeg[] {
+function listHighestFareLegs(legs: readonly PlanLeg[]): PlanLeg[] {
   return legs
     .filter((leg) => leg.canReroute)
     .sort((first, second) => second.singleFaresYen - first.singleFaresYen)
@@ -67,10 +67,10 @@ export function* createPlanner<Input extends LegDraft>(
   legs: readonly Input[],
   terms: AdviceTerms,
 ): Task<Planner<Input>> {
-  yield* warmUp();
+  yield* preparePricing();
   const trip = yield* prepareTrip(legs, terms);
   const isLong = legs.length > MAX_REROUTED_LEG_COUNT;
-  const dearestLegs = listDearestLegs(trip.legs);
+  const highestFareLegs = listHighestFareLegs(trip.legs);
   const boughtPurchases = terms.purchases.filter(({ isBought }) => isBought);
   const baseSegmentIds = trip.legs.map(({ baseRoute }) => baseRoute?.segmentId);
   const plansByKey = new Map<string, EvaluatedPlan<Input>>();
@@ -92,15 +92,16 @@ export function* createPlanner<Input extends LegDraft>(
     const purchases = solution.offers.map(({ purchase }) => purchase);
     const segmentIds = solution.options.map(({ segmentId }) => segmentId);
     // A search that was cut short can buy something in vain.
-    const plan = yield* evaluate(listSoundPurchases(yield* evaluate(purchases, segmentIds)), segmentIds);
+    const plan = yield* evaluate(listUsablePurchases(yield* evaluate(purchases, segmentIds)), segmentIds);
     const boughtYen = sumBy(plan.purchases, ({ stored, price }) => (stored.isBought ? price.partyYen : 0));
     const isAsSolved = plan.totalYen - boughtYen <= sumBy([...solution.offers, ...solution.options], ({ yen }) => yen);
     return { plan, isExact: problem.isComplete && solution.isOptimal && isAsSolved };
   }
 
-  function buildFullProblem(allowsReroutes: boolean): Task<Problem> {
-    const reroutedLegs = new Set(allowsReroutes ? dearestLegs : []);
-    return buildProblem(trip, {
+  function* buildFullProblem(allowsReroutes: boolean): Task<Problem> {
+    yield* warmUp();
+    const reroutedLegs = new Set(allowsReroutes ? highestFareLegs : []);
+    return yield* buildProblem(trip, {
       allowsReroutes,
       reroutedLegs,
       includesStopoverTickets: true,
@@ -117,7 +118,7 @@ export function* createPlanner<Input extends LegDraft>(
     });
   }
 
-  const isQuick = !isLong && dearestLegs.filter(needsRouteSearch).length <= MAX_QUICK_SEARCH_COUNT;
+  const isQuick = !isLong && highestFareLegs.filter(needsRouteSearch).length <= MAX_QUICK_SEARCH_COUNT;
   return { evaluate, solve, buildFullProblem, buildQuickProblem, isQuick };
 }
 

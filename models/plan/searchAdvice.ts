@@ -9,7 +9,7 @@ import type { AdviceTerms, PlanAdvice } from './adviceTypes';
 import { listAlternatives } from './alternatives';
 import { getPlanCost, weighCost } from './costs';
 import { canRecommend, describeAdvice } from './describeAdvice';
-import { createPlanner, listSoundPurchases } from './planner';
+import { createPlanner, listUsablePurchases } from './planner';
 
 /** Finds the best plan for `legs`, which are in travel order, and what to compare it with. */
 export function* searchAdvice<Input extends LegDraft>(
@@ -20,10 +20,10 @@ export function* searchAdvice<Input extends LegDraft>(
   const verdictPlans = yield* comparePlans(legs, terms);
   const riddenSegmentIds = listPlannedSegmentIds(legs);
   const planInUse = terms.isPlanInUse ? yield* planner.evaluate(terms.purchases, riddenSegmentIds) : null;
-  const keptPlans = planInUse ? [yield* planner.evaluate(listSoundPurchases(planInUse), riddenSegmentIds)] : [];
+  const keptPlans = planInUse ? [yield* planner.evaluate(listUsablePurchases(planInUse), riddenSegmentIds)] : [];
 
   /**
-   * What is still sound of the plan in use wins a tie. It can also beat `found` with a stopover ticket that is longer
+   * What is still usable of the plan in use wins a tie. It can also beat `found` with a stopover ticket that is longer
    * than the remaining legs need. One of `others` can win only against a search that was cut short.
    */
   function selectBest(found: EvaluatedPlan<Input>, others: readonly EvaluatedPlan<Input>[]): EvaluatedPlan<Input> {

@@ -27,10 +27,13 @@ export class BucketQueue<Item> {
 
   /** Removes an item of the lowest bucket. Returns undefined if that bucket starts above `maxCost`. */
   pop(maxCost: number): Item | undefined {
-    for (; this.size > 0 && this.minBucket <= maxCost >> BUCKET_SHIFT; this.minBucket++) {
-      const entry = this.buckets[this.minBucket];
+    const { buckets } = this;
+    const maxBucket = this.size > 0 ? maxCost >> BUCKET_SHIFT : -1;
+    for (let bucket = this.minBucket; bucket <= maxBucket; bucket++) {
+      const entry = buckets[bucket];
       if (!entry) continue;
-      this.buckets[this.minBucket] = entry.next;
+      buckets[bucket] = entry.next;
+      this.minBucket = bucket;
       this.size--;
       return entry.item;
     }

@@ -1,11 +1,13 @@
 import { FARES_AS_OF } from '@/constants/dataVersion';
 import { getNetwork } from '@/models/content/network';
+import { PASSES } from '@/models/passes/catalog';
+import { getPassFilter } from '@/models/passes/coverage';
 import { getNationalPassFilter } from '@/models/passes/nationalPass';
 import { getQueryCosts } from '@/models/routing/costs';
 import { getGraph } from '@/models/routing/graph';
 import { prepareLowerBounds } from '@/models/routing/lowerBounds';
 import type { RouteQuery } from '@/models/routing/types';
-import { listTariffWarmUpTasks } from '@/models/tariff/warmUp';
+import { prepareTariffs } from '@/models/tariff/warmUp';
 import type { Task } from '@/utils/task';
 
 import { priceRoute } from './buildSegment';
@@ -33,16 +35,22 @@ function* prepareCosts(query: Partial<RouteQuery>): Task<void> {
   }
 }
 
+/** Builds, in short steps, the indexes that pricing a saved route with any pass would otherwise build. */
+export function* preparePricing(): Task<void> {
+  yield* getGraph.prepare();
+  yield* prepareTariffs();
+  for (const pass of PASSES) {
+    yield;
+    getPassFilter(pass);
+  }
+}
+
 let isWarm = false;
 
 /** Builds, in short steps, the indexes that the first `findSegments` call would otherwise build. */
 export function* warmUp(): Task<void> {
   if (isWarm) return;
-  yield* getGraph.prepare();
-  for (const buildIndex of [...listTariffWarmUpTasks(), getNationalPassFilter]) {
-    buildIndex();
-    yield;
-  }
+  yield* preparePricing();
   for (const line of getNetwork().lines.values()) {
     estimateFareRate(line);
     yield;

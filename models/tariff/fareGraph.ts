@@ -54,7 +54,12 @@ export class FareGraph<Edge extends FareEdge> {
   private readonly nodes = new Map<string, Node<Edge>>();
   private readonly searches = new QuickLRU<Node<Edge>, Search<Edge>>({ maxSize: SEARCH_CACHE_SIZE });
 
-  constructor(edges: readonly Edge[]) {
+  constructor(edges: readonly Edge[] = []) {
+    this.addEdges(edges);
+  }
+
+  /** Must not be called after the first search, whose state it would outdate. */
+  addEdges(edges: readonly Edge[]): void {
     for (const edge of edges) {
       const firstNode = this.ensureNode(edge.fromStationId);
       const secondNode = this.ensureNode(edge.toStationId);

@@ -1,4 +1,5 @@
 import type { Fare } from '@/models/passes/fares';
+import { sumBy } from '@/utils/collections';
 
 import type { Headcount, PartyPrice } from './evaluation/types';
 import type { Party } from './records';
@@ -26,9 +27,7 @@ export function sumForParty(fare: Fare, party: Party, field: keyof Fare['adult']
 }
 
 export function sumFares(fares: readonly Fare[], party: Party): number {
-  let totalYen = 0;
-  for (const fare of fares) totalYen += sumForParty(fare, party);
-  return totalYen;
+  return sumBy(fares, (fare) => sumForParty(fare, party));
 }
 
 export function getFarePrice(fare: Fare, party: Party): PartyPrice {

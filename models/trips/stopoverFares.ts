@@ -74,5 +74,5 @@ export function splitFare(fare: Fare, range: TrackRange, options: SeatOptions): 
 }
 
 export function listSideFares({ leadingFares, trailingFares }: SplitFare): Fare[] {
-  return [...leadingFares, ...trailingFares];
+  return leadingFares.concat(trailingFares);
 }

@@ -15,7 +15,7 @@ import { createRightRegistry } from './rights';
 import { listStopoverOffers } from './stopoverOffers';
 import type { CandidateRoute, PlanLeg, PlanTrip } from './trip';
 import type { Option, Problem } from './types';
-import { createShop, listPayingWindows, listWindows, type Saving, type Shop } from './windows';
+import { createProductCatalog, listPayingWindows, listWindows, type Saving, type ProductCatalog } from './windows';
 
 export interface ProblemScope {
   allowsReroutes: boolean;
@@ -29,7 +29,7 @@ export interface ProblemScope {
 function* listPossiblePasses(
   { legs }: PlanTrip,
   routesByLeg: readonly (readonly CandidateRoute[])[],
-  shop: Shop,
+  catalog: ProductCatalog,
 ): Task<Pass[][]> {
   const savings: (Saving & { pass: Pass })[] = [];
   for (const leg of legs) {
@@ -45,8 +45,8 @@ function* listPossiblePasses(
   for (const pass of PASSES) {
     const passSavings = savingsByPass.get(pass);
     if (!passSavings) continue;
-    const boughtWindows = shop.boughtWindows.filter(({ product }) => product.family === pass);
-    const payingLegs = new Set(listPayingWindows(pass, passSavings, shop).flatMap((window) => window.legs));
+    const boughtWindows = catalog.boughtWindows.filter(({ product }) => product.family === pass);
+    const payingLegs = new Set(listPayingWindows(pass, passSavings, catalog).flatMap((window) => window.legs));
     for (const { leg } of passSavings) {
       const isBought = boughtWindows.some(({ firstDay, lastDay }) => firstDay <= leg.day && leg.day <= lastDay);
       if (isBought || payingLegs.has(leg)) passesByLeg[leg.index]!.push(pass);
@@ -59,13 +59,13 @@ function* listPossiblePasses(
 /** Lists every way to pay for each leg, and every purchase that one of those ways could justify. */
 export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem> {
   const { legs, terms: party, boughtHoldings } = trip;
-  const shop = createShop(trip);
+  const catalog = createProductCatalog(trip);
   const routesByLeg: CandidateRoute[][] = [];
   for (const leg of legs) {
     const reroutes = scope.reroutedLegs.has(leg) ? yield* listReroutes(leg, party) : [];
     routesByLeg.push(leg.baseRoute ? [leg.baseRoute, ...reroutes] : []);
   }
-  const passesByLeg = yield* listPossiblePasses(trip, routesByLeg, shop);
+  const passesByLeg = yield* listPossiblePasses(trip, routesByLeg, catalog);
 
   const registry = createRightRegistry();
   const collector = createJourneyCollector(party, registry);
@@ -78,7 +78,7 @@ export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem
     drafts: legs.map(({ leg }) => leg),
     registry,
     maxCoversPerRoute: scope.maxCoversPerRoute,
-    boughtEntitlements: shop.boughtWindows.map(({ product }) => getEntitlement(product)),
+    boughtEntitlements: catalog.boughtWindows.map(({ product }) => getEntitlement(product)),
     listTicketChoices: (...args) => ticketSources.flatMap((source) => source.listChoices(...args)),
   };
 
@@ -98,9 +98,9 @@ export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem
   }
 
   const savingsByEntitlement = groupBy(savings, ({ entitlement }) => entitlement);
-  const windows = yield* listWindows(savingsByEntitlement, shop);
+  const windows = yield* listWindows(savingsByEntitlement, catalog);
   const offers = [
-    ...listProductOffers(windows, savingsByEntitlement, shop, party, registry),
+    ...(yield* listProductOffers(windows, savingsByEntitlement, catalog, party, registry)),
     ...boughtTickets.flatMap((ticket) => ticket.listOffers()),
   ];
   yield;

@@ -2,10 +2,11 @@ import { coversReservedSeat } from '@/models/passes/covers';
 import type { DatedRoute } from '@/models/passes/datedRoute';
 import type { Fare } from '@/models/passes/fares';
 import type { Entitlement } from '@/models/passes/types';
-import { NO_USAGE } from '@/models/passes/usage';
+import { getUsageKey, NO_USAGE } from '@/models/passes/usage';
 import { canBuyInTime } from '@/models/trips/machinePasses';
 import { sumForParty } from '@/models/trips/party';
 import type { LegDraft } from '@/models/trips/records';
+import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
 import { getProductRightKey, type RightRegistry } from './rights';
@@ -31,6 +32,10 @@ interface LegOptions {
   maxSavings: Map<Entitlement, number>;
   isComplete: boolean;
 }
+
+const getNeedKey = memoizeByIdentity(
+  ({ entitlements, usage }: SharedCover) => `${entitlements.map(({ id }) => id)} ${getUsageKey(usage)}`,
+);
 
 function createNeed(
   leg: PlanLeg,
@@ -74,6 +79,15 @@ export function* listRouteOptions(
   let isComplete = true;
   const options: Option[] = [];
   const maxSavings = new Map<Entitlement, number>();
+  const needsByKey = new Map<string, Need>();
+
+  /** Returns the same instance for covers that ask the same of the same entitlements. */
+  function getNeed(cover: SharedCover, datedRoute: DatedRoute): Need {
+    const hasSeatedInfants = party.seatedInfants > 0 && coversReservedSeat(datedRoute, cover);
+    const key = hasSeatedInfants ? `${getNeedKey(cover)} with infants` : getNeedKey(cover);
+    return getOrInsert(needsByKey, key, () => createNeed(leg, cover, hasSeatedInfants, context));
+  }
+
   for (const { segmentId, datedRoute, routeChange, effortYen } of routes) {
     const inHand = entitlements.filter(
       (entitlement) =>
@@ -82,9 +96,7 @@ export function* listRouteOptions(
     const result = yield* listRoutePayments(datedRoute, inHand, context);
     isComplete &&= result.isComplete;
     for (const { covers, owedYen, jrFares } of result.payments) {
-      const needs = covers.map(({ cover }) =>
-        createNeed(leg, cover, party.seatedInfants > 0 && coversReservedSeat(datedRoute, cover), context),
-      );
+      const needs = covers.map(({ cover }) => getNeed(cover, datedRoute));
       const variants: Option[] = [{ segmentId, routeChange, yen: owedYen, effortYen, needs }];
       for (const fare of jrFares) {
         const choices = context.listTicketChoices(leg, fare, datedRoute);

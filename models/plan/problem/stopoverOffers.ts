@@ -3,12 +3,11 @@ import { getTravellerAmount } from '@/models/tariff/childFares';
 import { findJrRevisionDate, findTicketFare } from '@/models/tariff/jr/fare';
 import type { Chain } from '@/models/tariff/stopovers/chain';
 import { buildStopoverTicket, mayBeValid } from '@/models/tariff/stopovers/ticket';
-import { getRangeTenthsKm, type Track, type TrackRange } from '@/models/tariff/stopovers/track';
+import type { Track, TrackRange } from '@/models/tariff/stopovers/track';
 import { includeCityZones } from '@/models/tariff/stopovers/uses';
 import { getHeadcount, sumFares } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
 import { findJourneyTrack, listSideFares, splitFare } from '@/models/trips/stopoverFares';
-import { sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
@@ -70,7 +69,8 @@ function createOffer({ chain, journeys }: TicketCandidate, party: Party): Offer 
   let sideFaresYen = 0;
   let replacedYen = 0;
   let hasReservedSeat = false;
-  for (const [index, journey] of journeys.entries()) {
+  for (let index = 0; index < journeys.length; index++) {
+    const journey = journeys[index];
     if (!journey) continue;
     const split = splitFare(journey.fare, quote.ranges[index]!, journey.datedRoute);
     if (!split) return null;
@@ -130,7 +130,7 @@ export function* listStopoverOffers(
   for (const source of sources) {
     const candidate = source.next().value;
     if (!candidate) continue;
-    triedTenthsKm += sumBy(candidate.chain.ranges, getRangeTenthsKm);
+    triedTenthsKm += candidate.chain.tenthsKm;
     if (triedTenthsKm > MAX_TRIED_TENTHS_KM) return { offers, isComplete: false };
     sources.push(source);
     const offer = createOffer(candidate, party);

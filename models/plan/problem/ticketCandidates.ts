@@ -9,7 +9,7 @@ import { getMinRiddenTenthsKm, TENTHS_KM_PER_VALID_DAY } from '@/models/tariff/s
 import { getRangeTenthsKm, type Track } from '@/models/tariff/stopovers/track';
 import { MIN_USE_TENTHS_KM } from '@/models/tariff/stopovers/uses';
 import { findJourneyTrack } from '@/models/trips/stopoverFares';
-import { getRequired, sumBy } from '@/utils/collections';
+import { getRequired } from '@/utils/collections';
 import { getDistanceKm } from '@/utils/distance';
 
 import type { JrJourney } from './journeys';
@@ -87,8 +87,8 @@ function extendCandidate(candidate: TicketCandidate, { journey, bridge }: Succes
   const bridgedChain = bridge ? extendChain(candidate.chain, bridge) : candidate.chain;
   const chain = bridgedChain && extendChain(bridgedChain, journey.track);
   if (!chain) return null;
-  const changedRanges = [chain.ranges[candidate.journeys.length - 1]!, chain.ranges.at(-1)!];
-  if (changedRanges.some((range) => getRangeTenthsKm(range) < MIN_USE_TENTHS_KM)) return null;
+  const cutTenthsKm = getRangeTenthsKm(chain.ranges[candidate.journeys.length - 1]!);
+  if (cutTenthsKm < MIN_USE_TENTHS_KM || getRangeTenthsKm(chain.ranges.at(-1)!) < MIN_USE_TENTHS_KM) return null;
   return { chain, journeys: candidate.journeys.concat(bridge ? [null, journey] : [journey]) };
 }
 
@@ -109,7 +109,7 @@ export function* iterateCandidates(
       const extension = extendCandidate(candidate, successor);
       if (!extension) continue;
       const { spareTenthsKm } = getRequired(continuations, successor.journey);
-      if (sumBy(extension.chain.ranges, getRangeTenthsKm) + spareTenthsKm <= getMinRiddenTenthsKm(dayCount)) continue;
+      if (extension.chain.tenthsKm + spareTenthsKm <= getMinRiddenTenthsKm(dayCount)) continue;
       if (!extension.chain.isClosed) candidates.push(extension);
       yield extension;
     }

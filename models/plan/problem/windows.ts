@@ -27,7 +27,7 @@ export interface Window {
 }
 
 /** Says what can be bought on one trip. */
-export function createShop({ legs, terms, boughtHoldings }: PlanTrip) {
+export function createProductCatalog({ legs, terms, boughtHoldings }: PlanTrip) {
   const drafts = legs.map(({ leg }) => leg);
   const headcount = getHeadcount(terms, false);
   const getDate = memoizeByValue((day: number): IsoDate => addIsoDays(terms.startDate, day));
@@ -76,7 +76,7 @@ export function createShop({ legs, terms, boughtHoldings }: PlanTrip) {
   return { boughtWindows, getDate, getPriceRow, findPayingWindow };
 }
 
-export type Shop = ReturnType<typeof createShop>;
+export type ProductCatalog = ReturnType<typeof createProductCatalog>;
 
 /** True if `window` pays for the same legs as `other` for no more money, and within its days. */
 function dominates(window: Window, other: Window): boolean {
@@ -91,14 +91,18 @@ function dominates(window: Window, other: Window): boolean {
 const listVersions = (entitlement: Entitlement) => (isPass(entitlement) ? listProducts(entitlement) : [entitlement]);
 
 /** Lists the paying windows of `entitlement` that start on a day of `savings`, which are in leg order. */
-export function listPayingWindows(entitlement: Entitlement, savings: readonly Saving[], shop: Shop): Window[] {
+export function listPayingWindows(
+  entitlement: Entitlement,
+  savings: readonly Saving[],
+  catalog: ProductCatalog,
+): Window[] {
   const windows: Window[] = [];
   savings.forEach(({ leg: { day } }, index) => {
     if (day === savings[index - 1]?.leg.day) return;
     const laterSavings = savings.slice(index);
     const dayWindows: Window[] = [];
     for (const product of listVersions(entitlement)) {
-      const window = shop.findPayingWindow(product, day, laterSavings);
+      const window = catalog.findPayingWindow(product, day, laterSavings);
       if (window && !dayWindows.some((shorter) => dominates(shorter, window))) dayWindows.push(window);
     }
     windows.push(...dayWindows);
@@ -110,15 +114,18 @@ export function listPayingWindows(entitlement: Entitlement, savings: readonly Sa
  * Lists every window that a cheapest plan can contain. A pass starts on a day that it is used, unless it has to start
  * earlier to end before the next pass of its issuer.
  */
-export function* listWindows(savingsByEntitlement: ReadonlyMap<Entitlement, Saving[]>, shop: Shop): Task<Window[]> {
+export function* listWindows(
+  savingsByEntitlement: ReadonlyMap<Entitlement, Saving[]>,
+  catalog: ProductCatalog,
+): Task<Window[]> {
   const groups = [];
   for (const [entitlement, savings] of savingsByEntitlement) {
-    const windows = listPayingWindows(entitlement, savings, shop);
+    const windows = listPayingWindows(entitlement, savings, catalog);
     if (windows.length > 0) groups.push({ entitlement, savings, windows });
     yield;
   }
 
-  const laterWindows = [...shop.boughtWindows, ...groups.flatMap(({ windows }) => windows)];
+  const laterWindows = [...catalog.boughtWindows, ...groups.flatMap(({ windows }) => windows)];
   const visitedDays = groups.map(() => new Set<number>());
   // The loop also visits the windows that it appends.
   for (const later of laterWindows) {
@@ -126,7 +133,7 @@ export function* listWindows(savingsByEntitlement: ReadonlyMap<Entitlement, Savi
       if (visitedDays[index]!.has(later.firstDay) || !sharesIssuer(entitlement, getEntitlement(later.product))) return;
       visitedDays[index]!.add(later.firstDay);
       for (const product of listVersions(entitlement)) {
-        const window = shop.findPayingWindow(product, later.firstDay - product.days, savings);
+        const window = catalog.findPayingWindow(product, later.firstDay - product.days, savings);
         if (!window || windows.some((other) => dominates(other, window))) continue;
         windows.push(window);
         laterWindows.push(window);

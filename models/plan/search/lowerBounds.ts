@@ -35,16 +35,27 @@ export interface LowerBounds {
   slacksByRight: readonly (readonly OfferSlack[])[];
 }
 
+// These two are the hottest loops, so they are indexed: an interpreter allocates an iterator for each `for…of`.
+
 function getShare({ rights }: Need, { shares }: LowerBounds): number {
   let minShare = Infinity;
-  for (const { index } of rights) minShare = Math.min(minShare, shares[index]!);
+  for (let index = 0; index < rights.length; index++) {
+    const share = shares[rights[index]!.index]!;
+    if (share < minShare) minShare = share;
+  }
   return minShare;
 }
 
 function getMaxShare({ rights }: Need, { shares, slacksByRight }: LowerBounds): number {
   let maxShare = Infinity;
-  for (const { index } of rights) {
-    for (const { slack } of slacksByRight[index]!) maxShare = Math.min(maxShare, shares[index]! + slack);
+  for (let index = 0; index < rights.length; index++) {
+    const rightIndex = rights[index]!.index;
+    const share = shares[rightIndex]!;
+    const slacks = slacksByRight[rightIndex]!;
+    for (let slackIndex = 0; slackIndex < slacks.length; slackIndex++) {
+      const raisedShare = share + slacks[slackIndex]!.slack;
+      if (raisedShare < maxShare) maxShare = raisedShare;
+    }
   }
   return maxShare;
 }

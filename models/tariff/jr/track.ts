@@ -7,7 +7,9 @@ import { FareGraph, type FareEdge } from '@/models/tariff/fareGraph';
 import { getPathStationId, joinPaths, type Path } from '@/models/tariff/paths';
 import type { RideGroup } from '@/models/tariff/rideGroups';
 import { sumBy } from '@/utils/collections';
-import { createLazyGetter, memoizeByIdentity } from '@/utils/lazy';
+import { memoizeByIdentity } from '@/utils/lazy';
+import { createSteppedGetter } from '@/utils/steppedGetter';
+import type { Task } from '@/utils/task';
 
 export interface TrackEdge extends FareEdge {
   tenthsKm: number;
@@ -49,15 +51,19 @@ export function buildTrackEdges(sections: readonly Section[], links: readonly Jr
   return [...sections.map(convertSection), ...links.map(convertLink)];
 }
 
+function* buildTrackGraph(): Task<FareGraph<TrackEdge>> {
+  const graph = new FareGraph<TrackEdge>();
+  for (const { forwardSections } of getNetwork().lines.values()) {
+    if (forwardSections[0]?.operator.group !== 'jr') continue;
+    graph.addEdges(forwardSections.map(convertSection));
+    yield;
+  }
+  for (const { links } of [routeRules, ...suburbanAreaRecords]) graph.addEdges(links.map(convertLink));
+  return graph;
+}
+
 /** The graph of all JR track. */
-export const getTrackGraph = createLazyGetter(() => {
-  const sections = [...getNetwork().lines.values()]
-    .filter((line) => line.forwardSections[0]?.operator.group === 'jr')
-    .flatMap((line) => line.forwardSections);
-  const records = [routeRules, ...suburbanAreaRecords];
-  const links = records.flatMap((record) => record.links);
-  return new FareGraph(buildTrackEdges(sections, links));
-});
+export const getTrackGraph = createSteppedGetter(buildTrackGraph);
 
 export function getOperatingTenthsKm({ edges }: TrackPath): number {
   let tenthsKm = 0;

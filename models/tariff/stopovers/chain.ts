@@ -1,6 +1,7 @@
+import { sumBy } from '@/utils/collections';
 import { memoizeByIdentity } from '@/utils/lazy';
 
-import { getWholeRange, listCommonRanges, type Track, type TrackRange } from './track';
+import { getRangeTenthsKm, getWholeRange, listCommonRanges, type Track, type TrackRange } from './track';
 
 /**
  * The route of one ticket through several journeys: the part of each journey's track that the ticket covers. What is
@@ -8,6 +9,8 @@ import { getWholeRange, listCommonRanges, type Track, type TrackRange } from './
  */
 export interface Chain {
   ranges: readonly TrackRange[];
+  /** The sum of the lengths of `ranges`. */
+  tenthsKm: number;
   /** True once the route has met itself, where a one-way ticket has to end. */
   isClosed: boolean;
 }
@@ -46,6 +49,7 @@ const getMeetingFinder = memoizeByIdentity((earlier: Track) =>
 
 export const startChain = memoizeByIdentity((track: Track): Chain => ({
   ranges: [getWholeRange(track)],
+  tenthsKm: track.tenthsKm.at(-1)!,
   isClosed: false,
 }));
 
@@ -74,7 +78,7 @@ function buildExtension(chain: Chain, track: Track): Chain | null {
     if (closure) closingIndex = Math.min(closingIndex, closure.laterIndex);
   }
   ranges.push({ track, firstIndex, lastIndex: Math.min(closingIndex, track.stationIds.length - 1) });
-  return { ranges, isClosed: closingIndex < Infinity };
+  return { ranges, tenthsKm: sumBy(ranges, getRangeTenthsKm), isClosed: closingIndex < Infinity };
 }
 
 const getExtender = memoizeByIdentity((chain: Chain) =>

@@ -2,10 +2,9 @@ import type { CityZone } from '@/models/content/schemas/jrFares';
 import { buildJrTicket, type JrTicket } from '@/models/tariff/jr/tickets';
 import { getOperatingTenthsKm } from '@/models/tariff/jr/track';
 import { createRideGroup } from '@/models/tariff/rideGroups';
-import { sumBy } from '@/utils/collections';
 
 import type { Chain } from './chain';
-import { getRangeTenthsKm, sliceTrack } from './track';
+import { sliceTrack } from './track';
 
 /** A one-way JR base ticket on which the holder may leave the gates and go on later. */
 export interface StopoverTicket extends JrTicket {
@@ -32,10 +31,10 @@ export function getMinRiddenTenthsKm(dayCount: number): number {
 }
 
 /** A quick test that every chain passes whose ticket allows stopovers for `dayCount` days. */
-export function mayBeValid({ ranges }: Chain, dayCount: number): boolean {
+export function mayBeValid({ ranges, tenthsKm }: Chain, dayCount: number): boolean {
   const { suburbanArea } = ranges[0]!.track;
   if (suburbanArea && ranges.every(({ track }) => track.suburbanArea === suburbanArea)) return false;
-  return countStopoverDays(sumBy(ranges, getRangeTenthsKm) + MAX_CITY_ZONE_TENTHS_KM) >= dayCount;
+  return countStopoverDays(tenthsKm + MAX_CITY_ZONE_TENTHS_KM) >= dayCount;
 }
 
 export function isInZone(zone: CityZone | null, stationId: string): boolean {
