@@ -5,24 +5,24 @@ import { memoizeByValue } from '@/utils/lazy';
 import type { Collection } from './evaluation/types';
 import type { LegDraft } from './records';
 
-export type CollectionChance = Extract<Collection, { kind: 'on_trip' }>;
+type CollectionPoint = Extract<Collection, { kind: 'on_trip' }>;
 
 /** Null for an end that the traveller typed and that is not in the station list. */
 export function getEndStationIds(leg: LegDraft): [from: string | null, to: string | null] {
   return leg.kind === 'route' ? [leg.fromStationId, leg.toStationId] : [leg.from.stationId, leg.to.stationId];
 }
 
-/** Returns the index of the first leg on which something collected at `chance` can be used. */
-export function getFirstLegIndex({ legIndex, timing }: CollectionChance): number {
+/** Returns the index of the first leg on which something collected at `point` can be used. */
+export function getFirstLegIndex({ legIndex, timing }: CollectionPoint): number {
   return timing === 'before_leg' ? legIndex : legIndex + 1;
 }
 
 /** Yields, in travel order, each start or end of a leg that is at a collection station or in its city. */
-export function* iterateChances(
+export function* iterateCollectionPoints(
   rules: CollectionRules,
   legs: readonly LegDraft[],
   isBought: boolean,
-): Generator<CollectionChance, undefined> {
+): Generator<CollectionPoint, undefined> {
   const stations = listCollectionStations(rules, isBought);
   const findStation = memoizeByValue((stationId: string) => findCollectionStation(stations, stationId));
   for (const [legIndex, leg] of legs.entries()) {
@@ -43,10 +43,10 @@ export function* iterateChances(
 }
 
 /** Prefers a confirmed station, then one that needs no detour, then the latest arrival, which leaves time to queue. */
-export function selectChance(chances: readonly CollectionChance[], firstUseLegIndex: number) {
-  let candidates = chances.filter((chance) => getFirstLegIndex(chance) <= firstUseLegIndex);
+export function selectCollectionPoint(points: readonly CollectionPoint[], firstUseLegIndex: number) {
+  let candidates = points.filter((point) => getFirstLegIndex(point) <= firstUseLegIndex);
   for (const field of ['isConfirmed', 'isAtLegStation'] as const) {
-    if (candidates.some((chance) => chance[field])) candidates = candidates.filter((chance) => chance[field]);
+    if (candidates.some((point) => point[field])) candidates = candidates.filter((point) => point[field]);
   }
-  return minBy(candidates, (chance) => -getFirstLegIndex(chance));
+  return minBy(candidates, (point) => -getFirstLegIndex(point));
 }

@@ -1,7 +1,7 @@
 import { getEntitlement, isPass, listProducts, sharesIssuer } from '@/models/passes/catalog';
 import { canStartOn, isEligible } from '@/models/passes/sales';
 import type { Entitlement, Product } from '@/models/passes/types';
-import { getFirstLegIndex, iterateChances } from '@/models/trips/collection';
+import { getFirstLegIndex, iterateCollectionPoints } from '@/models/trips/collection';
 import { getHeadcount } from '@/models/trips/party';
 import { listPriceRows, sumPriceRow } from '@/models/trips/productPrice';
 import { addIsoDays, countDaysBetween, type IsoDate } from '@/utils/dates';
@@ -43,10 +43,10 @@ export function createProductCatalog({ legs, terms, boughtHoldings }: PlanTrip) 
     if (!isEligible(family, terms.livesInJapan)) return never;
     const arrivalDay = Math.min(0, legs[0]?.day ?? 0);
     if (family.delivery.kind !== 'collected') return { legIndex: 0, day: arrivalDay };
-    const chance = iterateChances(family.delivery, drafts, false).next().value;
-    if (!chance) return never;
-    const legIndex = getFirstLegIndex(chance);
-    return { legIndex, day: legIndex === 0 ? arrivalDay : legs[chance.legIndex]!.day };
+    const point = iterateCollectionPoints(family.delivery, drafts, false).next().value;
+    if (!point) return never;
+    const legIndex = getFirstLegIndex(point);
+    return { legIndex, day: legIndex === 0 ? arrivalDay : legs[point.legIndex]!.day };
   });
 
   const getPriceRow = (product: Product, firstDay: number) =>

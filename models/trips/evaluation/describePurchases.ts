@@ -3,7 +3,7 @@ import { getEntitlement, sharesIssuer } from '@/models/passes/catalog';
 import { listCollectionStations } from '@/models/passes/collection';
 import { canStartOn, isEligible } from '@/models/passes/sales';
 import type { Ride } from '@/models/routing/types';
-import { iterateChances, selectChance } from '@/models/trips/collection';
+import { iterateCollectionPoints, selectCollectionPoint } from '@/models/trips/collection';
 import { getFarePrice, getHeadcount } from '@/models/trips/party';
 import { getProductPrice, sumPriceRow } from '@/models/trips/productPrice';
 import { getPurchaseKey } from '@/models/trips/purchaseKey';
@@ -22,11 +22,11 @@ function describeCollection(
   if (delivery.kind !== 'collected') return null;
   const legCount = firstUseLegIndex === undefined ? legs.length : firstUseLegIndex + 1;
   const earlierLegs = legs.slice(0, legCount).filter(({ date }) => date <= lastDate);
-  const chance = selectChance(
-    [...iterateChances(delivery, earlierLegs, stored.isBought)],
+  const point = selectCollectionPoint(
+    [...iterateCollectionPoints(delivery, earlierLegs, stored.isBought)],
     firstUseLegIndex ?? Infinity,
   );
-  if (chance) return chance;
+  if (point) return point;
   const stations = listCollectionStations(delivery, stored.isBought);
   return { kind: 'off_trip', stations, isComplete: delivery.isComplete ?? false };
 }

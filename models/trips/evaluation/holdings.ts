@@ -3,7 +3,7 @@ import { findProduct } from '@/models/passes/catalog';
 import type { Fare } from '@/models/passes/fares';
 import type { Product } from '@/models/passes/types';
 import type { StopoverTicket } from '@/models/tariff/stopovers/ticket';
-import { getFirstLegIndex, iterateChances } from '@/models/trips/collection';
+import { getFirstLegIndex, iterateCollectionPoints } from '@/models/trips/collection';
 import { getHeadcount, sumForParty } from '@/models/trips/party';
 import { listPriceRows, sumPriceRow } from '@/models/trips/productPrice';
 import type { LegDraft, Party, ProductPurchase, Purchase, StopoverPurchase } from '@/models/trips/records';
@@ -39,12 +39,12 @@ export interface EvaluationContext<Input extends LegDraft = LegDraft> {
   isHypothetical: boolean;
 }
 
-/** A bought pass that the trip gives no chance to collect is taken to be collected off the trip. */
+/** A bought pass with no collection point on the trip is taken to be collected off the trip. */
 function findFirstLegIndex(holding: Omit<ProductHolding, 'firstLegIndex'>, context: EvaluationContext): number {
   const { delivery } = holding.product.family;
   if (delivery.kind !== 'collected' || context.isHypothetical) return 0;
-  const chance = iterateChances(delivery, context.legs, holding.stored.isBought).next().value;
-  if (chance && chance.date <= holding.lastDate) return getFirstLegIndex(chance);
+  const point = iterateCollectionPoints(delivery, context.legs, holding.stored.isBought).next().value;
+  if (point && point.date <= holding.lastDate) return getFirstLegIndex(point);
   return holding.stored.isBought ? 0 : Infinity;
 }
 
