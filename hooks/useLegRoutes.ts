@@ -40,14 +40,18 @@ const findSegmentByTrain = weakMapMemoize((engine: Engine, choices: readonly Seg
 /** Returns the routes that the leg form offers, the selected one, and the way back from it. */
 export function useLegRoutes(input: LegRoutesInput, initialSegmentId: string | null) {
   const engine = useEngine();
-  const { fromStationId, toStationId, date, returnDate, seat, segmentId } = input;
-  const { search, filter } = useSegmentSearch(input);
+  const { date, returnDate, seat, segmentId } = input;
+  const { search, query, filter } = useSegmentSearch(input);
   const foundChoices = search?.kind === 'found' ? search.choices : NO_CHOICES;
   const options = { date, seat, traveller: 'adult' } as const;
 
   const findSegment = (id: string | null) => (search && id !== null ? engine.getSegment(id, options) : null);
+  // A found way may use other stations of the chosen places.
+  const stationPairs = [input, ...foundChoices.map((choice) => choice.segment)];
   const hasFormEnds = (segment: Segment | null): segment is Segment =>
-    segment?.fromStationId === fromStationId && segment.toStationId === toStationId;
+    stationPairs.some(
+      (pair) => segment?.fromStationId === pair.fromStationId && segment.toStationId === pair.toStationId,
+    );
 
   // After a change of station, the chosen train is kept where it still serves.
   const chosenSegment = findSegment(segmentId);
@@ -73,6 +77,7 @@ export function useLegRoutes(input: LegRoutesInput, initialSegmentId: string | n
 
   return {
     search,
+    query,
     filter,
     choices: [...choicesById.values()],
     segment,

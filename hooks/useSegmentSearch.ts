@@ -22,7 +22,13 @@ export interface RouteFilterState {
   onChange: (option: RouteFilterOption) => void;
 }
 
-export interface SegmentSearchInput {
+/** The places that the traveller chose, where they chose more than a station. */
+export interface PlacePair {
+  fromPlaceId?: string;
+  toPlaceId?: string;
+}
+
+export interface SegmentSearchInput extends PlacePair {
   fromStationId: string | null;
   toStationId: string | null;
   date: IsoDate;
@@ -65,15 +71,21 @@ function listFilterOptions(engine: Engine, query: SegmentQuery): RouteFilterOpti
   return [NO_FILTER, ...generalOptions, ...modeOptions, ...trainOptions];
 }
 
-/** Finds the ways between two stations for one adult. `search` and `query` are null until both are chosen. */
-export function useSegmentSearch({ fromStationId, toStationId, date, seat }: SegmentSearchInput) {
+/**
+ * Finds the ways between two ends for one adult, from any station of a chosen place. `search` and `query` are null until
+ * both ends are chosen.
+ */
+export function useSegmentSearch(input: SegmentSearchInput) {
+  const { fromStationId, toStationId, fromPlaceId, toPlaceId, date, seat } = input;
   const engine = useEngine();
   const [option, setOption] = usePairState<RouteFilterOption>({ fromStationId, toStationId }, NO_FILTER);
 
-  const unfilteredQuery = useMemo<SegmentQuery | null>(
-    () => (fromStationId && toStationId ? { fromStationId, toStationId, date, seat, traveller: 'adult' } : null),
-    [fromStationId, toStationId, date, seat],
-  );
+  const unfilteredQuery = useMemo<SegmentQuery | null>(() => {
+    if (!fromStationId || !toStationId) return null;
+    const [, ...otherFromStationIds] = engine.listChoiceStationIds({ stationId: fromStationId, placeId: fromPlaceId });
+    const [, ...otherToStationIds] = engine.listChoiceStationIds({ stationId: toStationId, placeId: toPlaceId });
+    return { fromStationId, toStationId, otherFromStationIds, otherToStationIds, date, seat, traveller: 'adult' };
+  }, [engine, fromStationId, toStationId, fromPlaceId, toPlaceId, date, seat]);
   const query = useMemo(
     () => unfilteredQuery && applyFilter(engine, unfilteredQuery, option),
     [engine, unfilteredQuery, option],

@@ -8,15 +8,10 @@ import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useIsStoreTemporary } from '@/hooks/useIsStoreTemporary';
+import type { PlacePair } from '@/hooks/useSegmentSearch';
 import { useTrips } from '@/hooks/useTrips';
 import type { Segment } from '@/models/segments/types';
 import { formatDate, type IsoDate } from '@/utils/dates';
-
-/** The places that the traveller chose, where they chose more than a station. */
-export interface PlacePair {
-  fromPlaceId?: string;
-  toPlaceId?: string;
-}
 
 function formatStartDate(startDate: IsoDate): string {
   const day = formatDate(startDate, 'full');

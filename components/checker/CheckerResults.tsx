@@ -19,14 +19,14 @@ import { useEngine } from '@/hooks/useEngine';
 import type { HeldPasses } from '@/hooks/useHeldPasses';
 import { usePairState } from '@/hooks/usePairState';
 import { useRecordRecentPair } from '@/hooks/useRecentPairs';
-import { useSegmentSearch } from '@/hooks/useSegmentSearch';
+import { type PlacePair, useSegmentSearch } from '@/hooks/useSegmentSearch';
 import { useTrack } from '@/hooks/useTrack';
 import type { Segment } from '@/models/segments/types';
 import type { StationPair } from '@/models/store/types';
 import { formatDate, type IsoDate } from '@/utils/dates';
 import { joinSentences } from '@/utils/sentences';
 
-import { AddToTripButton, type PlacePair } from './AddToTripButton';
+import { AddToTripButton } from './AddToTripButton';
 
 interface CheckerResultsProps extends StationPair, PlacePair {
   date: IsoDate;
@@ -46,7 +46,7 @@ export function CheckerResults({
   const { rankChoicesForPasses } = useEngine();
   const pair = { fromStationId, toStationId };
   const [seat, setSeat] = usePairState(pair, DEFAULT_SEATS.ordinary);
-  const { search, query, filter } = useSegmentSearch({ ...pair, date, seat });
+  const { search, query, filter } = useSegmentSearch({ ...pair, fromPlaceId, toPlaceId, date, seat });
   const choices = useMemo(() => {
     if (!query || search?.kind !== 'found') return [];
     return held.isUnknown ? search.choices : rankChoicesForPasses(search.choices, query, held.passes);
@@ -81,8 +81,8 @@ export function CheckerResults({
 
   return (
     <>
-      <LastStretchNotice stationId={fromStationId} placeId={fromPlaceId} />
-      <LastStretchNotice stationId={toStationId} placeId={toPlaceId} />
+      <LastStretchNotice stationId={choices[0].segment.fromStationId} placeId={fromPlaceId} />
+      <LastStretchNotice stationId={choices[0].segment.toStationId} placeId={toPlaceId} />
       <HeldTicketNotice heldPurchases={held.heldPurchases} segment={choices[0].segment} />
       {pricedSeat && (
         <SeatField
@@ -101,6 +101,7 @@ export function CheckerResults({
           <SegmentCard
             key={segment.id}
             segment={segment}
+            chosenEnds={pair}
             passIds={held.chipPassIds}
             tags={tags}
             onPress={() => openRide(segment)}

@@ -67,6 +67,7 @@ export function CheckerScreen({ fromStationId, toStationId, ...places }: Station
         <ListCard>
           <PassRow
             {...describeHeldPasses(held, settings.passChoice)}
+            choice={settings.passChoice}
             onChange={(passChoice) => updateSettings({ passChoice })}
           />
         </ListCard>

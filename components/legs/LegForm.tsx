@@ -70,7 +70,7 @@ export function LegForm({ title, trip, initialValues, savedReturn = null, isRetu
   // A saved return keeps its own train or fare until the ends change.
   const keptReturn = hasSameEnds(values, initialValues) ? savedReturn : null;
   const routes = useLegRoutes(getRoutesInput(values, keptReturn), initialValues.segmentId);
-  const stretches = listLastStretches(engine, values);
+  const stretches = routes.segment ? listLastStretches(engine, values, routes.segment) : [];
 
   // The date of an old trip finds no routes, and its error says why.
   useEffect(() => void trigger('date'), [trigger]);

@@ -73,6 +73,7 @@ export function RouteFields({ routes, passIds, onSegmentChange, onSeatChange }: 
             <SegmentCard
               key={segment.id}
               segment={segment}
+              chosenEnds={routes.query ?? segment}
               passIds={passIds}
               tags={tags}
               isSelected={isSelected}

@@ -8,6 +8,7 @@ import { DEFAULT_SEATS, OWN_FARE_MODES, SEATS } from '@/constants/tripOptions';
 import type { Engine } from '@/hooks/useEngine';
 import type { LegRoutesInput } from '@/hooks/useLegRoutes';
 import type { LastStretch } from '@/models/content/search/types';
+import type { Segment } from '@/models/segments/types';
 import { endpointNameSchema, INPUT_ERRORS, optionalOwnFareSchema, travelDateSchema } from '@/models/store/inputSchemas';
 import type { Leg, Trip } from '@/models/trips/records';
 
@@ -97,10 +98,10 @@ export function getStretchFares(values: LegFormValues, newEndpoints: EndpointPai
   return { from: findFare('from'), to: findFare('to') };
 }
 
-export function listLastStretches(engine: Engine, endpoints: EndpointPair): EndStretch[] {
+export function listLastStretches(engine: Engine, endpoints: EndpointPair, segment: Segment): EndStretch[] {
   return LEG_ENDS.flatMap((end) => {
-    const { stationId, placeId } = endpoints[end] ?? {};
-    const stretch = stationId ? engine.findLastStretch({ stationId, placeId }) : null;
+    const stationId = end === 'from' ? segment.fromStationId : segment.toStationId;
+    const stretch = engine.findLastStretch({ stationId, placeId: endpoints[end]?.placeId });
     return stretch ? { end, stretch } : [];
   });
 }
@@ -165,6 +166,8 @@ export function getRoutesInput(values: LegFormValues, keptReturn: Leg | null): L
   return {
     fromStationId: isSearchable && from ? from.stationId : null,
     toStationId: to?.stationId ?? null,
+    fromPlaceId: from?.placeId,
+    toPlaceId: to?.placeId,
     date,
     returnDate: !keptReturn && isTravelDate(returnDate) ? returnDate : null,
     seat,

@@ -38,11 +38,13 @@ function matchesQuery({ family }: ProductFamily, query: string): boolean {
 
 interface ProductListProps {
   hasOnlyPasses?: boolean;
+  /** When given, the rows are radio buttons. */
+  isSelected?: (family: ProductFamily) => boolean;
   onChoose?: (family: ProductFamily) => void;
 }
 
 /** Every pass and visitor ticket, by group, under a search field. */
-export function ProductList({ hasOnlyPasses, onChoose }: ProductListProps) {
+export function ProductList({ hasOnlyPasses, isSelected, onChoose }: ProductListProps) {
   const [query, setQuery] = useState('');
   const groups = useEngine()
     .listProductGroups()
@@ -60,6 +62,7 @@ export function ProductList({ hasOnlyPasses, onChoose }: ProductListProps) {
               <ListRow
                 key={item.family.id}
                 title={translateContent(item.family.name)}
+                isSelected={isSelected?.(item)}
                 onPress={onChoose && (() => onChoose(item))}
               />
             ))}

@@ -12,6 +12,7 @@ import { PassPicker } from './PassPicker';
 interface PassRowProps {
   title: string;
   subtitle?: string;
+  choice: PassChoice;
   onChange: (choice: PassChoice) => void;
 }
 
@@ -26,18 +27,18 @@ export function describeHeldPasses({ passes, isUnknown }: HeldPasses, choice: Pa
 }
 
 /** A row for a ListCard, which opens the list of passes. */
-export function PassRow({ title, subtitle, onChange }: PassRowProps) {
+export function PassRow({ title, subtitle, choice, onChange }: PassRowProps) {
   const [isOpen, setIsOpen] = useState(false);
 
-  function selectChoice(choice: PassChoice) {
+  function selectChoice(newChoice: PassChoice) {
     setIsOpen(false);
-    onChange(choice);
+    onChange(newChoice);
   }
 
   return (
     <>
       <ListRow title={title} subtitle={subtitle} onPress={() => setIsOpen(true)} />
-      {isOpen && <PassPicker onChoose={selectChoice} onClose={() => setIsOpen(false)} />}
+      {isOpen && <PassPicker choice={choice} onChoose={selectChoice} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -42,7 +42,7 @@ export function SegmentRide({ segment, party, choice, onChoiceChange, notice }: 
     <RideGuideScreen
       guide={guide}
       describeCover={describeCover}
-      passRow={<PassRow {...describeHeldPasses(held, choice)} onChange={onChoiceChange} />}
+      passRow={<PassRow {...describeHeldPasses(held, choice)} choice={choice} onChange={onChoiceChange} />}
       notice={notice ?? <HeldTicketNotice heldPurchases={held.heldPurchases} segment={segment} />}
     />
   );

@@ -60,7 +60,7 @@ function PlannedRide({ trip, leg, checklist, legIndex }: PlannedRideProps) {
   const { reserveSeat } = useChecklistActions(trip.id);
 
   if (choice.kind === 'from_trips' || guide.leg.kind !== 'route') {
-    const passRow = <PassRow {...describeSource(checklist)} onChange={setChoice} />;
+    const passRow = <PassRow {...describeSource(checklist)} choice={choice} onChange={setChoice} />;
     return (
       <RideGuideScreen
         guide={guide}

@@ -13,6 +13,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { Segment, SegmentTag } from '@/models/segments/types';
+import type { StationPair } from '@/models/store/types';
+import { getLocalName } from '@/utils/i18n';
 
 import { FareText } from './FareText';
 import { LineStrip } from './LineStrip';
@@ -22,6 +24,8 @@ import { formatJourneySummary } from './segmentText';
 
 interface SegmentCardProps {
   segment: Segment;
+  /** The stations in From and To. The card names its own if they differ. */
+  chosenEnds: StationPair;
   /** The passes for which its chips answer. */
   passIds: readonly string[];
   tags?: readonly SegmentTag[];
@@ -38,10 +42,26 @@ function formatTag(tag: SegmentTag): string {
   ];
 }
 
+function formatEnds({ steps }: Segment): string {
+  const from = getLocalName(steps[0]!.from);
+  const to = getLocalName(steps.at(-1)!.to);
+  return t`${from} to ${to}`;
+}
+
 /** One way to go, with its fare for one traveller. */
-export function SegmentCard({ segment, passIds, tags = [], isSelected, onPress, footer }: SegmentCardProps) {
+export function SegmentCard({
+  segment,
+  chosenEnds,
+  passIds,
+  tags = [],
+  isSelected,
+  onPress,
+  footer,
+}: SegmentCardProps) {
   const theme = useTheme();
   const isRadio = isSelected !== undefined;
+  const usesOtherStation =
+    segment.fromStationId !== chosenEnds.fromStationId || segment.toStationId !== chosenEnds.toStationId;
   const radioGlyph = isSelected ? CircleCheck : Circle;
   return (
     <Card style={[styles.card, isSelected && [styles.selected, { borderColor: theme.ink }]]}>
@@ -70,6 +90,7 @@ export function SegmentCard({ segment, passIds, tags = [], isSelected, onPress, 
           </Column>
           <Icon glyph={isRadio ? radioGlyph : ChevronRight} size={22} color={isSelected ? theme.ink : theme.inkMuted} />
         </Row>
+        {usesOtherStation && <AppText variant="label">{formatEnds(segment)}</AppText>}
         <LineStrip steps={segment.steps} />
         <RideWarnings steps={segment.steps} />
         <SegmentLabels segment={segment} passIds={passIds} />

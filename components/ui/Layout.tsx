@@ -15,9 +15,10 @@ interface RowProps extends ColumnProps {
 }
 
 export function Column({ gap, align, isFlexible, style, ...props }: ColumnProps) {
-  return (
-    <View {...props} style={[{ gap: gap && space[gap], alignItems: align }, isFlexible && styles.flexible, style]} />
-  );
+  const gapSize = gap && space[gap];
+  // On the web, an inline `gap` would override a `rowGap` or `columnGap` from the stylesheet of `style`.
+  const layout = { rowGap: gapSize, columnGap: gapSize, alignItems: align };
+  return <View {...props} style={[layout, isFlexible && styles.flexible, style]} />;
 }
 
 export function Row({ gap = 'sm', align = 'center', justify, isWrapping, style, ...props }: RowProps) {

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,12 +20,15 @@ interface ListRowProps {
   color?: string;
   /** Replaces the chevron that a row with `onPress` shows. Pass null for neither. */
   trailing?: ReactNode;
+  /** When defined, the row is a radio button, with a check mark while it is selected. */
+  isSelected?: boolean;
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, icon, color, trailing, onPress }: ListRowProps) {
+export function ListRow({ title, subtitle, icon, color, trailing, isSelected, onPress }: ListRowProps) {
   const theme = useTheme();
-  const hasChevron = onPress && trailing === undefined;
+  const isRadio = isSelected !== undefined;
+  const hasChevron = onPress && !isRadio && trailing === undefined;
   const content = (
     <View style={styles.row}>
       {icon && <Icon glyph={icon} size={22} color={color} />}
@@ -39,9 +43,15 @@ export function ListRow({ title, subtitle, icon, color, trailing, onPress }: Lis
         ) : null}
       </Column>
       {hasChevron ? <Icon glyph={ChevronRight} color={theme.inkMuted} /> : trailing}
+      {isSelected && <Icon glyph={Check} />}
     </View>
   );
-  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+  if (!onPress) return content;
+  return (
+    <Touchable role={isRadio ? 'radio' : 'button'} aria-checked={isSelected} onPress={onPress}>
+      {content}
+    </Touchable>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -71,6 +71,10 @@ export function ridesUnusualLink({ rides }: Route): boolean {
   return rides.some((ride) => ride.sections[0]!.line.link?.isUsualWay === false);
 }
 
+function hasOnceDailyRide({ rides }: Route): boolean {
+  return rides.some((ride) => ride.runsPerDay <= 1);
+}
+
 /** With luggage, a direct train is worth some time: the Narita Express to Shinjuku, not the Skyliner and a change. */
 function listDirectRoutes(routes: readonly Route[], bestRoute: Route): Route[] {
   if (countChanges(bestRoute) === 0) return [];
@@ -78,7 +82,7 @@ function listDirectRoutes(routes: readonly Route[], bestRoute: Route): Route[] {
   const allowsSurcharge = sumSurchargeTenthsKm(bestRoute) > 0;
   return routes
     .filter((route) => countChanges(route) === 0 && !hasEndWalk(route) && route.minutes <= maxMinutes)
-    .filter(({ rides }) => rides.every((ride) => ride.runsPerDay > 1))
+    .filter((route) => !hasOnceDailyRide(route))
     .filter((route) => !ridesUnusualLink(route) && (allowsSurcharge || sumSurchargeTenthsKm(route) === 0));
 }
 
@@ -92,6 +96,13 @@ function listFrequentRoutes(routes: readonly Route[], bestRoute: Route): Route[]
   return routes
     .filter((route) => !hasInfrequentRide(route) && countChanges(route) <= countChanges(bestRoute))
     .filter((route) => sumSurchargeTenthsKm(route) >= sumSurchargeTenthsKm(bestRoute));
+}
+
+/** A train that runs once a day seldom leaves when the traveller does: Shinjuku to Tobu-Nikko goes with a change. */
+function listOnceDailyReplacements(routes: readonly Route[], bestRoute: Route): Route[] {
+  return hasOnceDailyRide(bestRoute)
+    ? routes.filter((route) => !hasInfrequentRide(route) && !ridesUnusualLink(route))
+    : [];
 }
 
 /** Applies the preferences that concern a route as a whole, which the router's additive costs cannot express. */
@@ -112,6 +123,7 @@ export function selectRecommendedRoute(options: RouteOptions): Route {
     selectFastest(hasShortSurchargeRide(bestRoute) ? eligibleRoutes : [], MAX_EXTRA_MINUTES.surchargeFree) ??
     selectFastest(listDirectRoutes(eligibleRoutes, bestRoute), MAX_EXTRA_MINUTES.direct) ??
     selectFastest(listFrequentRoutes(eligibleRoutes, bestRoute), MAX_EXTRA_MINUTES.frequent) ??
+    selectFastest(listOnceDailyReplacements(eligibleRoutes, bestRoute), MAX_EXTRA_MINUTES.frequent) ??
     selectFastest([findRouteWithoutTurningBack(options)], MAX_EXTRA_MINUTES.withoutTurningBack) ??
     bestRoute
   );

@@ -9,7 +9,7 @@ test('a traveller picks their pass, and both screens answer for it after a resta
   await page.goto('/checker?from=hakata&to=mojiko');
   await page.getByRole('button', { name: /^My pass/ }).tap();
   await page.getByRole('searchbox').fill('northern kyushu');
-  await page.getByRole('button', { name: 'JR Kyushu Rail Pass (Northern Kyushu)' }).tap();
+  await page.getByRole('radio', { name: 'JR Kyushu Rail Pass (Northern Kyushu)' }).tap();
   await expect.poll(async () => (await readSavedData())?.settings.passChoice.passId).toBe('kyushu-north');
 
   await page.reload();

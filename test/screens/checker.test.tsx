@@ -25,6 +25,17 @@ describe('card checker', () => {
     expect(screen.getByRole('button', { name: /Recommended/ })).toHaveTextContent(/IC card OK.*Not on pass/);
   });
 
+  test('a way from another station of a chosen place names that station', async () => {
+    await renderApp({ url: '/checker?from=osaka&fromPlaceId=osaka&to=hiroshima' });
+    expect(getRecommendedWay()).toHaveTextContent(/Shin-Osaka to Hiroshima/);
+  });
+
+  test('the pass picker marks the chosen pass', async () => {
+    await renderApp({ url: '/checker', savedData: { settings: { passChoice: { kind: 'no_pass' } } } });
+    await pressFirstControl(/^My pass/);
+    expect(screen.getByRole('radio', { checked: true })).toHaveTextContent('No pass');
+  });
+
   test('swapping reverses the stations', async () => {
     await renderApp({ url: '/checker?from=tokyo&to=ueno' });
     await pressFirstControl('Swap stations');
@@ -161,7 +172,7 @@ describe('the pass that it answers for', () => {
   test('can be any pass, and is remembered', async () => {
     const app = await renderApp({ url: '/checker?from=tokyo&to=kyoto' });
     await pressFirstControl(/^My pass/);
-    await pressFirstControl('Kansai WIDE Area Pass');
+    await pressFirstControl('Kansai WIDE Area Pass', 'radio');
     expect(getRecommendedWay()).toHaveTextContent(/Not on pass.*outside the pass’s area/);
     expect((await app.readSavedData()).settings.passChoice).toEqual({ kind: 'pass', passId: 'kansai-wide' });
   });
@@ -169,7 +180,7 @@ describe('the pass that it answers for', () => {
   test('can be none, which leaves only the payment chips', async () => {
     await renderApp({ url: '/checker?from=tokyo&to=ueno' });
     await pressFirstControl(/^My pass/);
-    await pressFirstControl('No pass');
+    await pressFirstControl('No pass', 'radio');
     expect(getRecommendedWay()).toHaveTextContent(/IC card OK/);
     expect(screen.queryByText(/Pass covers|Not on pass/)).toBeNull();
   });

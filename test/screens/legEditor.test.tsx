@@ -55,6 +55,12 @@ describe('a new leg', () => {
     expect(await saveLeg()).toMatchObject([{ segmentId: 'tokyo~nozomi~kyoto', date: '2027-03-07' }]);
   });
 
+  test('stores a way from another station of a chosen place', async () => {
+    const saveLeg = await renderEditor('new?from=osaka&fromPlaceId=osaka&to=hiroshima');
+    await pressFirstControl(/Nozomi/, 'radio');
+    expect(await saveLeg()).toMatchObject([{ segmentId: 'shin-osaka~nozomi~hiroshima', fromPlaceId: 'osaka' }]);
+  });
+
   test('takes the first route of a filter', async () => {
     const saveLeg = await renderEditor(TOKYO_TO_KYOTO);
     await pressControl(/Fastest/, 'radio');

@@ -190,7 +190,7 @@ describe('a leg of a trip', () => {
   test('can be shown without the plan’s pass, which changes no setting', async () => {
     const app = await renderLeg(KYUSHU_TRIP, 0);
     await pressControl(/^Following/);
-    await pressControl('No pass');
+    await pressControl('No pass', 'radio');
     expect(screen.getByText('Express ticket, Hakata to Kokura')).toBeOnTheScreen();
     expect((await app.readSavedData()).settings.passChoice).toEqual({ kind: 'from_trips' });
   });

@@ -1,10 +1,11 @@
+import { places } from '@/models/content/loader/places';
 import { findCity } from '@/models/content/search/cities';
 import { getKeys } from '@/models/content/search/keys';
 import { splitName } from '@/models/content/search/normalize';
-import { isBase, isPlace } from '@/models/content/search/places';
+import { getMainStation, isBase, isPlace } from '@/models/content/search/places';
 import { getProminence, WELL_KNOWN_PROMINENCE } from '@/models/content/search/prominence';
 import { listExactMatches } from '@/models/content/search/termMatches';
-import type { Candidate, Place } from '@/models/content/search/types';
+import type { Candidate, Place, Target } from '@/models/content/search/types';
 import { minBy } from '@/utils/collections';
 import { getDistanceKm } from '@/utils/distance';
 import { memoizeByIdentity } from '@/utils/lazy';
@@ -45,12 +46,22 @@ export function isLocal(first: Candidate, second: Candidate): boolean {
   return city !== undefined && city === findCityOf(second);
 }
 
-/** Returns the best-known city after which `airport` is named in any of its names: Sapporo for New Chitose. */
-export function findServedCity({ target }: Candidate): Candidate | undefined {
-  const names = [target.nameEn, ...((isPlace(target) && target.aliases) || [])];
-  const cities = names.flatMap((name) => listExactMatches(getKeys(splitName(name).slice(0, 1))));
-  return minBy(
-    cities.filter((city) => hasKind(city, 'city')),
-    ({ cost }) => cost,
-  );
+/** Lists the cities after which `airport` is named in any of its names. */
+function listServedCities(airport: Target): Candidate[] {
+  const names = [airport.nameEn, ...((isPlace(airport) && airport.aliases) || [])];
+  const candidates = names.flatMap((name) => listExactMatches(getKeys(splitName(name).slice(0, 1))));
+  return candidates.filter((candidate) => hasKind(candidate, 'city'));
+}
+
+/** Returns the best-known city that `airport` serves: Sapporo for New Chitose. */
+export function findServedCity(airport: Candidate): Candidate | undefined {
+  return minBy(listServedCities(airport.target), ({ cost }) => cost);
+}
+
+/** Returns the main airport of `city`, which is the first in the content. */
+export function findCityAirport(city: Candidate): Candidate | undefined {
+  const airport = places
+    .filter((place) => place.kind === 'airport' && getDistanceKm(place, city.target) <= MAX_AIRPORT_DISTANCE_KM)
+    .find((place) => listServedCities(place).some(({ target }) => target === city.target));
+  return airport && { ...city, target: airport, station: getMainStation(airport) };
 }

@@ -39,6 +39,10 @@ test.each([
   expect(listTrainIds(getRecommended(fromStationId, toStationId))).toEqual([]);
 });
 
+test('recommends a change rather than the one direct train a day from Shinjuku to Tobu-Nikko', () => {
+  expect(listServiceIds(getRecommended('shinjuku', 'tobu-nikko'))).not.toContain('jr-tobu-nikko');
+});
+
 test('does not ride one shinkansen across Tokyo to reach another', () => {
   expect(listTrainIds(getRecommended('ueno', 'kyoto'))).toEqual(['hikari']);
 });

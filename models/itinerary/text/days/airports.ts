@@ -1,5 +1,5 @@
 import type { Entry } from '../entries/entry';
-import { getSeparationKm, isAirport, MAX_AIRPORT_DISTANCE_KM } from '../geography';
+import { findCityAirport, getSeparationKm, isAirport, isTown, MAX_AIRPORT_DISTANCE_KM } from '../geography';
 import { containsTag } from '../lexer/tags';
 import type { Gateway, ResolvedMention } from '../mentions/types';
 import type { ScheduledMention } from './types';
@@ -48,6 +48,33 @@ export function addNamedAirports(
     return airport && !findAirportOn(day, mentions) ? [scheduleAirport(airport, gateway, day)] : [];
   }
   return [...listAirports('arrival', 1), ...mentions, ...listAirports('departure', lastDay)];
+}
+
+/** Returns the airport that "land in Sapporo" or "fly home from Osaka" means, unless `day` already has one. */
+function findImpliedAirport(mentions: readonly ScheduledMention[], gateway: Gateway, day: number) {
+  const city = mentions.find(
+    (mention) => mention.day === day && mention.gateway === gateway && containsTag(mention.clause, 'byAir', 'flight'),
+  );
+  const candidate = city?.candidate && !findAirportOn(day, mentions) && findCityAirport(city.candidate);
+  return candidate
+    ? { city, airport: { ...scheduleAirport({ ...city, candidate }, gateway, day), isImplied: true } }
+    : null;
+}
+
+/** Starts the trip at the airport of the city of landing. That city stays a stop if the night is spent there. */
+export function addArrivalAirport(mentions: readonly ScheduledMention[]): ScheduledMention[] {
+  const { city, airport } = findImpliedAirport(mentions, 'arrival', 1) ?? {};
+  if (!city || !airport) return [...mentions];
+  const others = mentions.filter((mention) => mention !== city);
+  const isStay =
+    city.overnight !== null || !others.some(({ day, candidate }) => day === 1 && candidate && isTown(candidate));
+  return [airport, ...(isStay ? mentions : others)];
+}
+
+/** Ends the trip at the airport of the city of departure, in place of that city. */
+export function addDepartureAirport(mentions: readonly ScheduledMention[], lastDay: number): ScheduledMention[] {
+  const { city, airport } = findImpliedAirport(mentions, 'departure', lastDay) ?? {};
+  return airport ? [...mentions.filter((mention) => mention !== city), airport] : [...mentions];
 }
 
 /** A last line such as "Day 8: fly home" means the airport of arrival, if the trip has come back near it. */

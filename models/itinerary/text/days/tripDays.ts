@@ -3,7 +3,13 @@ import type { IsoDate } from '@/utils/dates';
 import { listEntryMentions, removeMentions, type Sections } from '../entries/entry';
 import { reviseBody } from '../entries/reviseBody';
 import type { ResolvedMention } from '../mentions/types';
-import { addNamedAirports, findReturnAirport, listMisplacedGateways } from './airports';
+import {
+  addArrivalAirport,
+  addDepartureAirport,
+  addNamedAirports,
+  findReturnAirport,
+  listMisplacedGateways,
+} from './airports';
 import type { Calendar } from './calendar';
 import { findFirstDay } from './firstDay';
 import { findOuterDate, listOuterTowns } from './outerEntries';
@@ -39,13 +45,14 @@ export function listTripDays({ body, outerEntries, isDated }: Sections<ResolvedM
   const outboundMentions = shiftedMentions
     .filter(({ day }) => day < 1)
     .map((mention) => ({ ...mention, gateway: 'arrival' as const }));
-  const mentions = addNamedAirports(
+  const namedMentions = addNamedAirports(
     [...bodyMentions, ...listOuterTowns(outerEntries, bodyMentions, lastDay)].sort(
       (first, second) => first.day - second.day,
     ),
     [...outboundMentions, ...misplacedGateways, ...outerEntries.flatMap(listEntryMentions)],
     lastDay,
   );
+  const mentions = addDepartureAirport(addArrivalAirport(namedMentions), lastDay);
   const returnAirport = findReturnAirport(mentions, body, lastDay);
   if (returnAirport) mentions.push(returnAirport);
 

@@ -67,8 +67,9 @@ function listTitleMentions(body: Body): ResolvedMention[] {
   const titleMentions: ResolvedMention[] = [];
   for (const item of items.slice(0, MAX_TITLE_NAME_COUNT)) {
     if (item.kind === 'label') break;
-    const { candidate, clause, isOrigin, nights } = item;
-    if (!candidate || isOrigin || isAirport(candidate) || (nights !== null && !isTripLength(item, stays))) break;
+    const { candidate, clause, isOrigin, gateway, nights } = item;
+    if (!candidate || isOrigin || gateway || isAirport(candidate) || (nights !== null && !isTripLength(item, stays)))
+      break;
     const recurs = mentions.some(
       (other) => other.clause !== clause && other.candidate && isLocal(other.candidate, candidate),
     );

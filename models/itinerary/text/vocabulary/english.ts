@@ -34,6 +34,8 @@ export const english: Vocabulary = {
       flying into, into, get in, gets in, inbound`,
     departure: `depart, departs, departing, departure, dep, leave, leaving, home, fly home, flying home, flight home,
       fly out, flying out, flight out, out of, out from, return flight, flight back, sayonara, fly back, flying back`,
+    byAir: `land, lands, landing, touch down, fly in, flying in, fly into, flying into, fly home, flying home,
+      flight home, fly out, flying out, flight out, return flight, flight back, fly back, flying back`,
     dayTrip: `day trip, day trips, daytrip, daytrips, day tripping, side trip, side trips, day tour, day out,
       day return, excursion, round trip, return trip, there and back, and back, out and back, for the day, half day,
       way back, back by, back for dinner, back the same day, same day return, back same day, back in the evening,

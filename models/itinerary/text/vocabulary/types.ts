@@ -21,6 +21,8 @@ export type KeywordTag =
   | 'atSuffix'
   | 'arrival'
   | 'departure'
+  /** An arrival or departure that can only be by air. */
+  | 'byAir'
   | 'dayTrip'
   /** Unlike `dayTrip`, never describes the name before it. */
   | 'dayTripPrefix'

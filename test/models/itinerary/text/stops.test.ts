@@ -56,6 +56,25 @@ test('"fly home" implies the airport of arrival', () => {
   });
 });
 
+test('landing in a city implies its airport', () => {
+  expect(parse('Land in Sapporo\nSapporo 3 nights\nHakodate 2 nights').stops[0]).toMatchObject({
+    choice: { placeId: 'new-chitose-airport' },
+    role: 'start',
+    doubt: { kind: 'implied' },
+  });
+});
+
+test.each([
+  [
+    'Day 1: land in Osaka, train to Kyoto\nDay 4: fly home from Osaka',
+    ['1 kansai-airport', '1 kyoto', '4 kansai-airport'],
+  ],
+  ['Day 1: land in Fukuoka\nDay 3: Hiroshima 2 nights', ['1 fukuoka-airport', '1 fukuoka', '3 hiroshima']],
+  ['Day 1: arrive in Sapporo\nDay 3: Hakodate 2 nights', ['1 sapporo', '3 hakodate']],
+])('%j has an airport only where a flight is stated', (text, expected) => {
+  expect(listStops(text)).toEqual(expected);
+});
+
 test('"fly home" implies no airport that is far away', () => {
   expect(listStops('Day 1: Narita, hotel in Ueno\nDay 2: Kyoto\nDay 4: fly home').at(-1)).toBe('2 kyoto');
 });
