@@ -47,6 +47,7 @@ export function useDayFolding(legs: readonly Leg[]) {
   }, []);
 
   const isAllUnfolded = legs.every(({ date }) => unfoldedDates.has(date));
+  const isAnyUnfolded = legs.some(({ date }) => unfoldedDates.has(date));
   const toggleAll = () => setUnfoldedDates(new Set(isAllUnfolded ? [] : listDates(legs)));
-  return { unfoldedDates, isAllUnfolded, addedLeg, toggleDate, toggleAll };
+  return { unfoldedDates, isAllUnfolded, isAnyUnfolded, addedLeg, toggleDate, toggleAll };
 }

@@ -138,6 +138,12 @@ export function getSavedLegValues(engine: Engine, trip: Trip, leg: Leg): LegForm
   };
 }
 
+/** A town is left from its usual station, whichever of its stations the traveller arrived at. */
+function findNextOrigin(engine: Engine, destination: EndpointPair['to']): EndpointPair['from'] {
+  const place = engine.findPlace(destination?.placeId);
+  return place?.kind === 'city' ? findEndpoint(engine, place.stationIds[0], place.id) : destination;
+}
+
 /** A new leg starts where `lastLeg` ended, on its date, unless `prefill` names its origin. */
 export function getNewLegValues(
   engine: Engine,
@@ -145,7 +151,7 @@ export function getNewLegValues(
   lastLeg: Leg | undefined,
   prefill: LegPrefill,
 ): LegFormValues {
-  const lastDestination = lastLeg ? getSavedLegValues(engine, trip, lastLeg).to : null;
+  const lastDestination = lastLeg ? findNextOrigin(engine, getSavedLegValues(engine, trip, lastLeg).to) : null;
   const from = prefill.from === undefined ? lastDestination : findEndpoint(engine, prefill.from, prefill.fromPlaceId);
   const to = findEndpoint(engine, prefill.to, prefill.toPlaceId);
   return {

@@ -9,11 +9,12 @@ import { formatMinutes } from '@/utils/text';
 
 import { formatOwnFareMode } from './legText';
 
-/** Returns the leg's longest ride, or undefined if it has no rides. */
+/** Returns the leg's longest express ride or, without one, its longest ride. Undefined if it has no rides. */
 function findMainRide(evaluatedLeg: EvaluatedLeg): RideStep | undefined {
   const steps = evaluatedLeg.kind === 'route' ? evaluatedLeg.segment.steps : [];
   const rideSteps = steps.filter((step) => step.kind === 'ride');
-  return minBy(rideSteps, ({ ride }) => -ride.minutes);
+  const expressSteps = rideSteps.filter(({ ride }) => ride.service.hasSurcharge);
+  return minBy(expressSteps.length > 0 ? expressSteps : rideSteps, ({ ride }) => -ride.minutes);
 }
 
 export function findMainLineColor(evaluatedLeg: EvaluatedLeg): string | undefined {

@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { DiscardGuard } from '@/components/navigation/DiscardGuard';
 import { ActionSheet } from '@/components/ui/ActionSheet';
@@ -124,6 +125,7 @@ export function PasteForm({ text, onChangeText, onParse }: PasteFormProps) {
         autoCorrect={false}
         value={text}
         onChangeText={changeText}
+        style={styles.input}
       />
       {hasText && <Button variant="link" icon={Eraser} label={t`Clear`} onPress={() => changeText('')} />}
       {ambiguousDate && (
@@ -133,3 +135,7 @@ export function PasteForm({ text, onChangeText, onParse }: PasteFormProps) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  input: { height: 240 },
+});

@@ -6,20 +6,25 @@ import { AmountRow } from '@/components/verdict/AmountRow';
 import { useEngine } from '@/hooks/useEngine';
 import { useSettings } from '@/hooks/useSettings';
 import type { Booking } from '@/models/guidance/booking/types';
+import type { TicketOrder } from '@/models/guidance/types';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import type { Trip } from '@/models/trips/records';
 import { formatDate } from '@/utils/dates';
 import { getLocalName } from '@/utils/i18n';
 
+function describeOrder(order: TicketOrder): string {
+  const day = formatDate(order.date);
+  if (order.tickets.every(({ kind }) => kind === 'seat')) return t`Seat reservations for ${day}`;
+  return order.tickets.some(({ kind }) => kind === 'fare') ? t`Tickets for ${day}` : t`Express tickets for ${day}`;
+}
+
 function TicketRow({ booking }: { booking: Booking }) {
   const from = getLocalName(booking.from);
   const to = getLocalName(booking.to);
-  const day = formatDate(booking.order.date);
-  const hasFare = booking.order.tickets.some(({ kind }) => kind === 'fare');
   return (
     <AmountRow
       label={t`${from} to ${to}`}
-      hint={hasFare ? t`Tickets for ${day}` : t`Express tickets for ${day}`}
+      hint={describeOrder(booking.order)}
       yen={booking.partyYen}
       isEstimate={booking.isEstimate}
     />

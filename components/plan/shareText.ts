@@ -67,7 +67,7 @@ function formatPlanHeading({ followed, inUse, status }: PlanAdvice): string {
 
 function listPlanLines(advice: PlanAdvice): Lines {
   const plan = advice.followed;
-  const owedName = plan.purchases.length > 0 ? t`Fares to pay as you go` : formatPlanName(plan);
+  const owedName = plan.purchases.length > 0 ? t`Other fares, listed below` : formatPlanName(plan);
   return [
     formatPlanHeading(advice),
     formatPlanSaving(advice.followedSavingYen),

@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
+import { type Engine, useEngine } from '@/hooks/useEngine';
 import { useTheme } from '@/hooks/useTheme';
 import type { Segment, SegmentTag } from '@/models/segments/types';
 import type { StationPair } from '@/models/store/types';
@@ -42,9 +43,9 @@ function formatTag(tag: SegmentTag): string {
   ];
 }
 
-function formatEnds({ steps }: Segment): string {
-  const from = getLocalName(steps[0]!.from);
-  const to = getLocalName(steps.at(-1)!.to);
+function formatEnds({ getStation }: Engine, { fromStationId, toStationId }: StationPair): string {
+  const from = getLocalName(getStation(fromStationId));
+  const to = getLocalName(getStation(toStationId));
   return t`${from} to ${to}`;
 }
 
@@ -58,10 +59,10 @@ export function SegmentCard({
   onPress,
   footer,
 }: SegmentCardProps) {
+  const engine = useEngine();
   const theme = useTheme();
   const isRadio = isSelected !== undefined;
-  const usesOtherStation =
-    segment.fromStationId !== chosenEnds.fromStationId || segment.toStationId !== chosenEnds.toStationId;
+  const ends = formatEnds(engine, segment);
   const radioGlyph = isSelected ? CircleCheck : Circle;
   return (
     <Card style={[styles.card, isSelected && [styles.selected, { borderColor: theme.ink }]]}>
@@ -90,7 +91,7 @@ export function SegmentCard({
           </Column>
           <Icon glyph={isRadio ? radioGlyph : ChevronRight} size={22} color={isSelected ? theme.ink : theme.inkMuted} />
         </Row>
-        {usesOtherStation && <AppText variant="label">{formatEnds(segment)}</AppText>}
+        {ends !== formatEnds(engine, chosenEnds) && <AppText variant="label">{ends}</AppText>}
         <LineStrip steps={segment.steps} />
         <RideWarnings steps={segment.steps} />
         <SegmentLabels segment={segment} passIds={passIds} />

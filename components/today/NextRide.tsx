@@ -7,6 +7,7 @@ import { formatLegName } from '@/components/legs/legText';
 import { CheckNotes } from '@/components/ride/CheckNotes';
 import { formatDoorText, formatDoorTitle, formatGateText, formatGateTitle } from '@/components/ride/checkText';
 import { ExcludedServicesNotice } from '@/components/ride/RideRow';
+import { formatTicket } from '@/components/ride/ticketText';
 import { LineStrip } from '@/components/segments/LineStrip';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -20,7 +21,7 @@ import { useEngine } from '@/hooks/useEngine';
 import { useLegActions } from '@/hooks/useLegActions';
 import { useTheme } from '@/hooks/useTheme';
 import { useTripGuide } from '@/hooks/useTripGuide';
-import type { Step } from '@/models/guidance/types';
+import type { LegGuide } from '@/models/guidance/types';
 import type { Segment } from '@/models/segments/types';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
 import type { Leg, Trip } from '@/models/trips/records';
@@ -46,11 +47,16 @@ function Trains({ segment }: { segment: Segment }) {
   );
 }
 
-function FirstCheck({ steps }: { steps: readonly Step[] }) {
-  const check = steps.find((step) => step.kind === 'gate' || step.kind === 'door');
-  if (!check) return null;
+function FirstCheck({ guide }: { guide: LegGuide }) {
+  const firstCheck = useEngine().findFirstCheck(guide);
+  if (!firstCheck) return null;
+  const { step: check, ticketsToBuy } = firstCheck;
   return (
     <Column gap="xxs">
+      {ticketsToBuy.length > 0 && <AppText variant="label">{t`Buy the tickets`}</AppText>}
+      {ticketsToBuy.map((ticket, index) => (
+        <AppText key={index}>{formatTicket(ticket)}</AppText>
+      ))}
       <AppText variant="label">{check.kind === 'gate' ? formatGateTitle(check) : formatDoorTitle(check)}</AppText>
       <AppText>{check.kind === 'gate' ? formatGateText(check) : formatDoorText(check)}</AppText>
       <CheckNotes notes={check.notes} />
@@ -68,8 +74,10 @@ interface NextRideProps {
 export function NextRide({ trip, checklist, evaluatedLeg }: NextRideProps) {
   const theme = useTheme();
   const { openRideGuide } = useLegActions(trip.id);
-  const { steps } = useTripGuide(trip, checklist, checklist.plan.legs.indexOf(evaluatedLeg));
-  const restrictedRide = steps.filter((step) => step.kind === 'ride').find((step) => step.excludedServices.length > 0);
+  const guide = useTripGuide(trip, checklist, checklist.plan.legs.indexOf(evaluatedLeg));
+  const restrictedRide = guide.steps
+    .filter((step) => step.kind === 'ride')
+    .find((step) => step.excludedServices.length > 0);
   const { leg } = evaluatedLeg;
   return (
     <Touchable onPress={() => openRideGuide(leg)} style={styles.ride}>
@@ -82,7 +90,7 @@ export function NextRide({ trip, checklist, evaluatedLeg }: NextRideProps) {
       </Row>
       <LegBooking leg={leg} />
       {evaluatedLeg.kind === 'route' && <Trains segment={evaluatedLeg.segment} />}
-      <FirstCheck steps={steps} />
+      <FirstCheck guide={guide} />
       {restrictedRide && <ExcludedServicesNotice excludedServices={restrictedRide.excludedServices} />}
     </Touchable>
   );

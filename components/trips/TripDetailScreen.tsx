@@ -105,7 +105,7 @@ function TripDays({ trip, onEditDays }: { trip: Trip; onEditDays: () => void }) 
           />
           <Button variant="link" icon={CalendarDays} label={t`Edit days`} onPress={onEditDays} />
         </Row>
-        <ChipCaption trip={trip} />
+        {folding.isAnyUnfolded && <ChipCaption trip={trip} />}
       </Column>
     </Column>
   );

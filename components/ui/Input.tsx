@@ -19,7 +19,7 @@ export interface InputProps extends TextInputProps {
 }
 
 /** A text input in an outline that shows focus. */
-export function Input({ ref, hasError, leading, trailing, autoFocus, onFocus, onBlur, ...props }: InputProps) {
+export function Input({ ref, hasError, leading, trailing, autoFocus, onFocus, onBlur, style, ...props }: InputProps) {
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
@@ -46,7 +46,7 @@ export function Input({ ref, hasError, leading, trailing, autoFocus, onFocus, on
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, getInputFontStyle(), props.multiline && styles.multiline, { color: theme.ink }]}
+        style={[styles.input, getInputFontStyle(), props.multiline && styles.multiline, { color: theme.ink }, style]}
       />
       {trailing}
     </View>
@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { height: 240, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: { height: 96, paddingVertical: space.md, textAlignVertical: 'top' },
 });

@@ -1,4 +1,5 @@
 import { gatesRecord } from '@/models/content/loader/gates';
+import { getDisplayedLine } from '@/models/segments/steps';
 import { getPayment } from '@/models/tariff/payment';
 import { getFirstSection, isJrRide, isShinkansenRide } from '@/models/tariff/rideGroups';
 import type { IcRefusal } from '@/models/tariff/types';
@@ -15,9 +16,8 @@ export function hasOrangeGates({ ride }: RidePart): boolean {
 }
 
 function describeSigns({ ride }: RidePart): Pick<GateStep, 'signs' | 'isShinkansen'> {
-  const { line, operator } = getFirstSection(ride);
   const isShinkansen = isShinkansenRide(ride);
-  return { signs: isShinkansen ? line : operator, isShinkansen };
+  return { signs: isShinkansen ? getDisplayedLine(ride) : getFirstSection(ride).operator, isShinkansen };
 }
 
 /** Lists what a gate reads for `parts`. A limited express ticket and a seat ticket are for the conductor only. */

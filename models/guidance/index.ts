@@ -10,6 +10,7 @@ export { findUsableTicket, hasBoughtNationalPass, listHeldPurchases, listPasses 
 export { labelSegment, rankChoicesForPasses } from './passChoices';
 export { listBoardingQuestions } from './questions';
 export { buildToday } from './today/buildToday';
+export { findFirstCheck } from './today/firstCheck';
 export { recordLegDetails } from './today/legDetails';
 export { listRideTroubles } from './today/troubleGuides';
 export { findMainVehicle, getVehicleFrequency } from './today/vehicles';

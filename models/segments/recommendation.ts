@@ -100,9 +100,10 @@ function listFrequentRoutes(routes: readonly Route[], bestRoute: Route): Route[]
 
 /** A train that runs once a day seldom leaves when the traveller does: Shinjuku to Tobu-Nikko goes with a change. */
 function listOnceDailyReplacements(routes: readonly Route[], bestRoute: Route): Route[] {
-  return hasOnceDailyRide(bestRoute)
-    ? routes.filter((route) => !hasInfrequentRide(route) && !ridesUnusualLink(route))
-    : [];
+  if (!hasOnceDailyRide(bestRoute)) return [];
+  return routes
+    .filter((route) => !hasInfrequentRide(route) && !ridesUnusualLink(route))
+    .filter((route) => !hasEndWalk(route) || hasEndWalk(bestRoute));
 }
 
 /** Applies the preferences that concern a route as a whole, which the router's additive costs cannot express. */

@@ -26,7 +26,7 @@ function buildWalkStep(fromStationId: string, toStationId: string): WalkStep {
  * Returns the line to follow the signs for, by default the first one ridden. A limited express is signed by its own
  * name and may start beside a commuter line, so it takes the line that it runs on for longest.
  */
-function getDisplayedLine({ service, sections }: Ride): Line {
+export function getDisplayedLine({ service, sections }: Ride): Line {
   const signedLineId = getPattern(service).record?.signedLineId;
   if (signedLineId) return getRequired(getNetwork().lines, signedLineId);
   if (service.kind !== 'limited_express') return sections[0]!.line;

@@ -77,6 +77,21 @@ describe('buying', () => {
     expect(screen.getByText('¥720')).toBeOnTheScreen();
   });
 
+  test('the plan calls a pass holder’s seat fee a reservation', async () => {
+    // The pass includes six reservations.
+    const purchases = [buildPurchase('kyushu-north-3', 1)];
+    await renderScreen(
+      buildChecklistTrip(Array(4).fill(['1 hakata>kokura sonic', '1 kokura>hakata sonic']).flat(), { purchases }),
+      '/trips/trip-1/plan',
+    );
+    expect(screen.getByText('Seat reservations for Fri 5 Mar')).toBeOnTheScreen();
+  });
+
+  test('a bus that the recommended plan takes in place of a train is to be reserved', async () => {
+    await renderScreen(buildChecklistTrip(['1 hakata>yufuin yufu'], { isPlanInUse: false }), '/trips/trip-1/checklist');
+    expect(screen.getByRole('button', { name: /^Reserve Hakata to Yufuin/ })).toHaveTextContent(/Bus.*All reserved/);
+  });
+
   test('a leg shows its advance fare', async () => {
     await renderScreen(buildChecklistTrip(['1 tokyo>hiroshima hikari+sakura']), '/trips/trip-1');
     expect(screen.getByText(/¥15,390 instead of ¥18,910, if booked by 12 Feb/)).toBeOnTheScreen();

@@ -43,6 +43,12 @@ describe('a new leg', () => {
     expect(screen.getByRole('radio', { name: 'Sun 7 Mar' })).toBeChecked();
   });
 
+  test('leaves a city from its usual station after arriving at another station', async () => {
+    const legs = [buildRouteLeg('tokyo~nozomi~shin-osaka', 1, { toPlaceId: 'osaka' })];
+    const saveLeg = await renderEditor('new?to=nara', legs);
+    expect((await saveLeg())[1]).toMatchObject({ fromStationId: 'osaka', fromPlaceId: 'osaka' });
+  });
+
   test('has a Green seat on a Green trip', async () => {
     const saveLeg = await renderEditor(TOKYO_TO_KYOTO, [], { passClass: 'green' });
     expect(await saveLeg()).toMatchObject([{ seat: 'green' }]);

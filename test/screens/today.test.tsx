@@ -34,6 +34,17 @@ describe('the Trips list', () => {
     expect(queryTodayHeading()).toBeOnTheScreen();
   });
 
+  test('names a ticket to buy for the first gate', async () => {
+    await renderAt('2027-03-05T08:00', buildChecklistTrip(['1 takayama>hida-furukawa local']));
+    expect(screen.getByText('Fare ticket, Takayama to Hida-Furukawa')).toBeOnTheScreen();
+  });
+
+  test('does not repeat a ticket that the checklist has', async () => {
+    await renderAt('2027-03-05T08:00');
+    expect(screen.getByText('Reserve Tokyo to Kyoto')).toBeOnTheScreen();
+    expect(screen.queryByText('Buy the tickets')).toBeNull();
+  });
+
   test('after the trip, has no card', async () => {
     await renderAt('2027-03-07T00:00');
     expect([queryTodayHeading(), screen.queryByText('Checklist')]).toEqual([null, null]);

@@ -132,3 +132,18 @@ test.each(['', '/edit', '/days', '/legs/new', '/legs/leg-1'])(
     expect(screen.getByText('This trip is no longer here')).toBeOnTheScreen();
   },
 );
+
+describe('a folded trip', () => {
+  test('names a leg by its express, not by a longer local ride', async () => {
+    await renderLegs([buildRouteLeg('omiya-saitama~yamabiko~utsunomiya~nikko-local~nikko', 1)]);
+    await pressControl('Fold all');
+    expect(screen.getByText(/^Yamabiko · /)).toBeOnTheScreen();
+  });
+
+  test('does not explain chips that are hidden', async () => {
+    await renderApp({ url, savedData: buildClassicTrip([1, 3]) });
+    expect(screen.getByText(/^Until you use a plan/)).toBeOnTheScreen();
+    await pressControl('Fold all');
+    expect(screen.queryByText(/^Until you use a plan/)).toBeNull();
+  });
+});

@@ -145,3 +145,10 @@ test('the questions treat a train over two railways as one', () => {
   const questions = listBoardingQuestions(findSegment('shinjuku>kawaguchiko fuji-excursion'));
   expect(questions.map(({ kind, to }) => `${kind} ${to.nameJa}`)).toEqual(['platform 河口湖', 'stops_at 河口湖']);
 });
+
+test.each([
+  ['tokyo>kanazawa', 'Hokuriku Shinkansen'],
+  ['tokyo>niigata', 'Joetsu Shinkansen'],
+])('the entry gate of %s is signed for the %s', (journey, nameEn) => {
+  expect(listSteps(guideRide(journey), 'gate')[0].signs).toMatchObject({ nameEn });
+});

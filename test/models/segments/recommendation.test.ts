@@ -39,8 +39,8 @@ test.each([
   expect(listTrainIds(getRecommended(fromStationId, toStationId))).toEqual([]);
 });
 
-test('recommends a change rather than the one direct train a day from Shinjuku to Tobu-Nikko', () => {
-  expect(listServiceIds(getRecommended('shinjuku', 'tobu-nikko'))).not.toContain('jr-tobu-nikko');
+test('recommends the hourly Tobu express, not the one direct train a day from Shinjuku to Tobu-Nikko', () => {
+  expect(listServiceIds(getRecommended('shinjuku', 'tobu-nikko'))).toContain('tobu-nikko-express');
 });
 
 test('does not ride one shinkansen across Tokyo to reach another', () => {
