@@ -51,30 +51,39 @@ export function addNamedAirports(
 }
 
 /** Returns the airport that "land in Sapporo" or "fly home from Osaka" means, unless `day` already has one. */
-function findImpliedAirport(mentions: readonly ScheduledMention[], gateway: Gateway, day: number) {
-  const city = mentions.find(
-    (mention) => mention.day === day && mention.gateway === gateway && containsTag(mention.clause, 'byAir', 'flight'),
+function findImpliedAirport(
+  mentions: readonly ScheduledMention[],
+  others: readonly ResolvedMention[],
+  gateway: Gateway,
+  day: number,
+) {
+  const city = [...mentions.filter((mention) => mention.day === day), ...others].find(
+    (mention) => mention.gateway === gateway && containsTag(mention.clause, 'byAir', 'flight'),
   );
-  const candidate = city?.candidate && !findAirportOn(day, mentions) && findCityAirport(city.candidate);
-  return candidate
-    ? { city, airport: { ...scheduleAirport({ ...city, candidate }, gateway, day), isImplied: true } }
-    : null;
+  if (!city?.candidate || findAirportOn(day, mentions)) return undefined;
+  const candidate = findCityAirport(city.candidate);
+  return candidate && { city, airport: { ...scheduleAirport({ ...city, candidate }, gateway, day), isImplied: true } };
 }
 
-/** Starts the trip at the airport of the city of landing. That city stays a stop if the night is spent there. */
-export function addArrivalAirport(mentions: readonly ScheduledMention[]): ScheduledMention[] {
-  const { city, airport } = findImpliedAirport(mentions, 'arrival', 1) ?? {};
-  if (!city || !airport) return [...mentions];
-  const others = mentions.filter((mention) => mention !== city);
-  const isStay =
-    city.overnight !== null || !others.some(({ day, candidate }) => day === 1 && candidate && isTown(candidate));
-  return [airport, ...(isStay ? mentions : others)];
-}
-
-/** Ends the trip at the airport of the city of departure, in place of that city. */
-export function addDepartureAirport(mentions: readonly ScheduledMention[], lastDay: number): ScheduledMention[] {
-  const { city, airport } = findImpliedAirport(mentions, 'departure', lastDay) ?? {};
-  return airport ? [...mentions.filter((mention) => mention !== city), airport] : [...mentions];
+/**
+ * Adds the airports of the cities in which the trip is said to land and take off. An airport replaces its city, unless
+ * the first night is spent there. `others` are named outside the itinerary.
+ */
+export function addImpliedAirports(
+  mentions: readonly ScheduledMention[],
+  others: readonly ResolvedMention[],
+  lastDay: number,
+): ScheduledMention[] {
+  const arrival = findImpliedAirport(mentions, others, 'arrival', 1);
+  const departure = findImpliedAirport(mentions, others, 'departure', lastDay);
+  const firstDayTowns = mentions.filter(({ day, candidate }) => day === 1 && candidate && isTown(candidate));
+  const leavesArrivalCity = arrival?.city.overnight === null && firstDayTowns.length > 1;
+  const replacedCities = [leavesArrivalCity && arrival.city, departure?.city];
+  return [
+    arrival?.airport,
+    ...mentions.filter((mention) => !replacedCities.includes(mention)),
+    departure?.airport,
+  ].filter((mention) => mention !== undefined);
 }
 
 /** A last line such as "Day 8: fly home" means the airport of arrival, if the trip has come back near it. */

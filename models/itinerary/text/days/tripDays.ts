@@ -3,13 +3,7 @@ import type { IsoDate } from '@/utils/dates';
 import { listEntryMentions, removeMentions, type Sections } from '../entries/entry';
 import { reviseBody } from '../entries/reviseBody';
 import type { ResolvedMention } from '../mentions/types';
-import {
-  addArrivalAirport,
-  addDepartureAirport,
-  addNamedAirports,
-  findReturnAirport,
-  listMisplacedGateways,
-} from './airports';
+import { addImpliedAirports, addNamedAirports, findReturnAirport, listMisplacedGateways } from './airports';
 import type { Calendar } from './calendar';
 import { findFirstDay } from './firstDay';
 import { findOuterDate, listOuterTowns } from './outerEntries';
@@ -45,14 +39,15 @@ export function listTripDays({ body, outerEntries, isDated }: Sections<ResolvedM
   const outboundMentions = shiftedMentions
     .filter(({ day }) => day < 1)
     .map((mention) => ({ ...mention, gateway: 'arrival' as const }));
+  const unscheduledMentions = [...outboundMentions, ...misplacedGateways, ...outerEntries.flatMap(listEntryMentions)];
   const namedMentions = addNamedAirports(
     [...bodyMentions, ...listOuterTowns(outerEntries, bodyMentions, lastDay)].sort(
       (first, second) => first.day - second.day,
     ),
-    [...outboundMentions, ...misplacedGateways, ...outerEntries.flatMap(listEntryMentions)],
+    unscheduledMentions,
     lastDay,
   );
-  const mentions = addDepartureAirport(addArrivalAirport(namedMentions), lastDay);
+  const mentions = addImpliedAirports(namedMentions, unscheduledMentions, lastDay);
   const returnAirport = findReturnAirport(mentions, body, lastDay);
   if (returnAirport) mentions.push(returnAirport);
 
