@@ -33,7 +33,9 @@ export function describeSeller(purchase: ValidPurchase): string {
 export function describeCollection(collection: Collection): string {
   if (collection.kind === 'off_trip') {
     const stations = formatList(collection.stations.map(getLocalName));
-    return t`Collect it before your first ride on it. It is handed over at ${stations}.`;
+    return collection.isComplete
+      ? t`Collect it before your first ride on it. It is handed over at ${stations}.`
+      : t`Collect it before your first ride on it. Stations that hand it over include ${stations}.`;
   }
   const station = getLocalName(collection.station);
   const day = formatDate(collection.date);
