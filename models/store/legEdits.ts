@@ -33,10 +33,16 @@ function getEndKeys(leg: LegDraft): [string, string] {
   return leg.kind === 'route' ? [leg.fromStationId, leg.toStationId] : [getKey(leg.from), getKey(leg.to)];
 }
 
+const isSamePlace = (firstId?: string, secondId?: string) => firstId !== undefined && firstId === secondId;
+
+/** The two legs may use different stations of one place. */
 function isReverse(first: LegDraft, second: LegDraft): boolean {
   const [firstFrom, firstTo] = getEndKeys(first);
   const [secondFrom, secondTo] = getEndKeys(second);
-  return firstFrom === secondTo && firstTo === secondFrom;
+  return (
+    (firstFrom === secondTo || isSamePlace(first.fromPlaceId, second.toPlaceId)) &&
+    (firstTo === secondFrom || isSamePlace(first.toPlaceId, second.fromPlaceId))
+  );
 }
 
 /** A return does not name its outbound leg. That is the nearest earlier one, with the reverse ends, that has none. */

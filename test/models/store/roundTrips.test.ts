@@ -1,4 +1,5 @@
 import { listRoundTrips } from '@/models/store/legEdits';
+import { buildRouteLeg } from '@/test/support/classicTrip';
 import { buildOwnFareLeg, buildTrip } from '@/test/support/savedData';
 import { createSeededStorage, openTestStore } from '@/test/support/testStore';
 
@@ -46,4 +47,10 @@ test('a form that changes the date keeps the fare that another tab saved', async
   actions.updateRoundTrip(opened, buildDrafts({ ...outbound, fareYen: 1 }, inbound));
   actions.updateRoundTrip(opened, buildDrafts({ ...outbound, date: '2027-02-06' }, inbound));
   expect(getLegs()[0]).toMatchObject({ date: '2027-02-06', fareYen: 1 });
+});
+
+test('a return to another station of the same place belongs to its outbound leg', () => {
+  const outbound = buildRouteLeg('shinagawa~nozomi~kyoto', 1, { fromPlaceId: 'tokyo' });
+  const inbound = buildRouteLeg('kyoto~nozomi~tokyo', 2, { toPlaceId: 'tokyo', isReturn: true });
+  expect(listRoundTrips([outbound, inbound])).toEqual([{ outbound, inbound }]);
 });
