@@ -2,4 +2,4 @@ export { evaluatePlan } from './evaluation/evaluatePlan';
 export { evaluateSegment } from './evaluation/evaluateSegment';
 export { isSameStationWalk } from './ownFares';
 export { addBoughtProduct, adoptPlan, applyFix, dropPlan, removePurchase, setBought } from './planEdits';
-export { assessTrip } from './verdict/assessTrip';
+export { assessInSteps, assessTrip } from './verdict/assessTrip';

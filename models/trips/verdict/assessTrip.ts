@@ -1,7 +1,7 @@
 import { FARES_KNOWN_UNTIL } from '@/constants/dataVersion';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import type { LegDraft } from '@/models/trips/records';
-import { runTask } from '@/utils/task';
+import { runTask, type Task } from '@/utils/task';
 import { countRangeDays, getDateSpan } from '@/utils/tripDates';
 
 import { listRouteGaps } from './routeGaps';
@@ -22,9 +22,12 @@ function isDecisive(notice: VerdictNotice): boolean {
   return notice.kind !== 'beyond_known_fares';
 }
 
-/** Judges the national pass for `legs`, which are in travel order. */
-export function assessTrip<Input extends LegDraft>(legs: readonly Input[], terms: VerdictTerms): TripAssessment<Input> {
-  const plans = runTask(comparePlans(legs, terms));
+/** `assessTrip` in short steps. */
+export function* assessInSteps<Input extends LegDraft>(
+  legs: readonly Input[],
+  terms: VerdictTerms,
+): Task<TripAssessment<Input>> {
+  const plans = yield* comparePlans(legs, terms);
   const { singleFares, nationalPass } = plans;
   const { omittedLegIndexes } = singleFares;
   const unpricedLegCount = singleFares.legs.filter(({ kind }) => kind === 'unpriced').length;
@@ -35,9 +38,9 @@ export function assessTrip<Input extends LegDraft>(legs: readonly Input[], terms
 
   const verdict = getVerdict(plans);
   const agencyVerdict = getAgencyVerdict(verdict, nationalPass);
-  const windows = runTask(listBestWindows(singleFares, terms));
+  const windows = yield* listBestWindows(singleFares, terms);
   const notices = [
-    ...listSeatNotices(singleFares, terms),
+    ...(yield* listSeatNotices(singleFares, terms)),
     ...listWindowNotices(windows, verdict, countRangeDays(span), terms),
   ];
   if (agencyVerdict.outcome !== verdict.outcome) notices.push({ kind: 'agency_price', verdict: agencyVerdict });
@@ -45,4 +48,9 @@ export function assessTrip<Input extends LegDraft>(legs: readonly Input[], terms
   notices.push(...listRouteGaps(legs));
   if (span.lastDate > FARES_KNOWN_UNTIL) notices.push({ kind: 'beyond_known_fares' });
   return { ...plans, kind: 'judged', verdict, agencyVerdict, notices, decisiveNotices: notices.filter(isDecisive) };
+}
+
+/** Judges the national pass for `legs`, which are in travel order. */
+export function assessTrip<Input extends LegDraft>(legs: readonly Input[], terms: VerdictTerms): TripAssessment<Input> {
+  return runTask(assessInSteps(legs, terms));
 }

@@ -1,12 +1,12 @@
 import { DEFAULT_SEATS } from '@/constants/tripOptions';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
-import { runTask } from '@/utils/task';
+import type { Task } from '@/utils/task';
 
 import type { VerdictNotice, VerdictTerms } from './types';
 import { comparePlans, getVerdict } from './verdict';
 
 /** Reports the legs whose train has a Green car and whose seat is not of the pass's class. */
-export function listSeatNotices(singleFares: EvaluatedPlan, terms: VerdictTerms): VerdictNotice[] {
+export function* listSeatNotices(singleFares: EvaluatedPlan, terms: VerdictTerms): Task<VerdictNotice[]> {
   const { passDays, passClass, passStartDate } = terms;
   const isGreenPass = passClass === 'green';
   const legIndexes = singleFares.legs.flatMap((leg, index) =>
@@ -26,7 +26,7 @@ export function listSeatNotices(singleFares: EvaluatedPlan, terms: VerdictTerms)
       fix: {
         settings: { passDays, passClass, passStartDate },
         seats: { legIndexes, seat },
-        verdict: getVerdict(runTask(comparePlans(reseatedLegs, terms))),
+        verdict: getVerdict(yield* comparePlans(reseatedLegs, terms)),
       },
     },
   ];
