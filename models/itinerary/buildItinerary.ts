@@ -1,4 +1,5 @@
 import { addIsoDays, type IsoDate } from '@/utils/dates';
+import { runTask, type Task } from '@/utils/task';
 
 import { draftLegs, type Hop, isUsableLeg, reverseLeg } from './draftLegs';
 import { getPlaceKey, isSamePlace } from './stops';
@@ -69,11 +70,37 @@ function copyNote(legs: readonly ItineraryLeg[], oldLegs: readonly ItineraryLeg[
   return legs.map((leg, index) => (index === 0 ? { ...leg, note } : leg));
 }
 
-function connectHop(hop: Hop, match: Match | undefined, { passClass }: ItinerarySettings): Connection {
+function* connectHop(hop: Hop, match: Match | undefined, { passClass }: ItinerarySettings): Task<Connection> {
   const { from, to, date } = hop;
   const mode = match?.record.mode;
   const legs = (match && reuseLegs(match, hop)) ?? (isSamePlace(from, to) ? [] : null);
-  return { from, to, date, mode, ...(legs ? { legs } : draftLegs(hop, mode, passClass)) };
+  return { from, to, date, mode, ...(legs ? { legs } : yield* draftLegs(hop, mode, passClass)) };
+}
+
+function* buildInSteps(
+  stays: readonly Stay[],
+  settings: ItinerarySettings,
+  records: readonly ConnectionRecord[],
+): Task<Itinerary> {
+  const { startDate, passClass } = settings;
+  const hops = listHops(stays, startDate);
+  const { matches, unusedRecords } = matchRecords(hops, records);
+
+  const connections: Connection[] = [];
+  for (const hop of hops) {
+    const match = matches.get(hop);
+    const outbound = hop.isReturn ? connections.at(-1) : undefined;
+    const wayBack = outbound?.legs.length ? { record: outbound, isReversed: true } : undefined;
+    const connection = yield* connectHop(hop, match ?? wayBack, settings);
+    const isUnchanged = connection.legs === match?.record.legs;
+    connections.push({
+      ...(isUnchanged && match.record),
+      ...connection,
+      legs: copyNote(connection.legs, match?.record.legs),
+    });
+    yield;
+  }
+  return { startDate, passClass, stays, connections, unusedRecords, legs: connections.flatMap(({ legs }) => legs) };
 }
 
 /**
@@ -85,29 +112,12 @@ export function buildItinerary(
   settings: ItinerarySettings,
   records: readonly ConnectionRecord[] = [],
 ): Itinerary {
-  const { startDate, passClass } = settings;
-  const hops = listHops(stays, startDate);
-  const { matches, unusedRecords } = matchRecords(hops, records);
-
-  const connections: Connection[] = [];
-  for (const hop of hops) {
-    const match = matches.get(hop);
-    const outbound = hop.isReturn ? connections.at(-1) : undefined;
-    const wayBack = outbound?.legs.length ? { record: outbound, isReversed: true } : undefined;
-    const connection = connectHop(hop, match ?? wayBack, settings);
-    const isUnchanged = connection.legs === match?.record.legs;
-    connections.push({
-      ...(isUnchanged && match.record),
-      ...connection,
-      legs: copyNote(connection.legs, match?.record.legs),
-    });
-  }
-  return { startDate, passClass, stays, connections, unusedRecords, legs: connections.flatMap(({ legs }) => legs) };
+  return runTask(buildInSteps(stays, settings, records));
 }
 
 /** Returns `itinerary` with other stays. */
-export function replaceStays(itinerary: Itinerary, stays: readonly Stay[]): Itinerary {
-  return buildItinerary(stays, itinerary, [...itinerary.connections, ...itinerary.unusedRecords]);
+export function replaceStays(itinerary: Itinerary, stays: readonly Stay[]): Task<Itinerary> {
+  return buildInSteps(stays, itinerary, [...itinerary.connections, ...itinerary.unusedRecords]);
 }
 
 /** Routes an unsaved itinerary again for another start date or class, keeping only the stated modes. */

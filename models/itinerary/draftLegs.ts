@@ -1,12 +1,13 @@
 import { DEFAULT_SEATS, OWN_FARE_MODES, type PassClass } from '@/constants/tripOptions';
 import { findPlace, listChoiceStationIds } from '@/models/content/search/places';
 import { findRouteClosure } from '@/models/segments/closures';
-import { findPlaceSegments } from '@/models/segments/findSegments';
+import { searchPlaceSegments } from '@/models/segments/findSegments';
 import { listTravelModes } from '@/models/segments/modeRoutes';
 import { reverseSegmentId } from '@/models/segments/returnJourney';
 import { findDatedRoute } from '@/models/trips/legRoutes';
 import type { LegDraft } from '@/models/trips/records';
 import type { IsoDate } from '@/utils/dates';
+import type { Task } from '@/utils/task';
 
 import { areNearby, getStopDistanceKm, isAirport } from './stops';
 import type { Connection, ItineraryLeg, StatedMode, Stop } from './types';
@@ -57,18 +58,18 @@ function isFlight({ from, to }: Hop): boolean {
 }
 
 /** Puts `hop` on its recommended route. Without one, it becomes a leg whose fare the traveller enters. */
-export function draftLegs(
+export function* draftLegs(
   hop: Hop,
   statedMode: StatedMode | undefined,
   passClass: PassClass,
-): Pick<Connection, 'legs' | 'noRouteReason'> {
+): Task<Pick<Connection, 'legs' | 'noRouteReason'>> {
   const { from, to, date } = hop;
   const mode = statedMode ?? (isFlight(hop) ? 'flight' : undefined);
   const unpricedLegs = [draftOwnFareLeg(hop, null, mode)];
   if (mode === 'flight' || mode === 'car' || !from.stationId || !to.stationId) return { legs: unpricedLegs };
 
   const seat = DEFAULT_SEATS[passClass];
-  const search = findPlaceSegments({
+  const search = yield* searchPlaceSegments({
     fromStationIds: listChoiceStationIds({ stationId: from.stationId, placeId: from.placeId }),
     toStationIds: listChoiceStationIds({ stationId: to.stationId, placeId: to.placeId }),
     date,

@@ -1,5 +1,6 @@
 import QuickLRU from 'quick-lru';
 
+import { MAX_LEGS_PER_TRIP } from '@/constants/limits';
 import { getDestination, getOrigin, listEndStations, swapEnds } from '@/models/routing/ends';
 import { hasOneWayRide, reverseRoute } from '@/models/routing/routes';
 import type { Route, Service } from '@/models/routing/types';
@@ -8,7 +9,8 @@ import { runTask, type Task } from '@/utils/task';
 import { searchRoutes } from './routeSearches';
 import type { RouteRequest } from './types';
 
-const candidateCache = new QuickLRU<string, Route[]>({ maxSize: 50 });
+// Holds the pairs of the longest trip, which its plan and its suggestions ask for again.
+const candidateCache = new QuickLRU<string, Route[]>({ maxSize: MAX_LEGS_PER_TRIP });
 
 function* searchWithCache(request: RouteRequest, closedServices: readonly Service[]): Task<Route[]> {
   const { operatorIds, trainIds, excludesExpress, mode } = request;

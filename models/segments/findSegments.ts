@@ -4,9 +4,10 @@ import { getDestination, getOrigin } from '@/models/routing/ends';
 import { sumRideTenthsKm } from '@/models/routing/rides';
 import type { Route } from '@/models/routing/types';
 import type { FareOptions } from '@/models/tariff/types';
+import { runTask, type Task } from '@/utils/task';
 
 import { buildSegment, priceRoute } from './buildSegment';
-import { listCandidateRoutes } from './candidates';
+import { searchCandidateRoutes } from './candidates';
 import { selectChoices } from './choices';
 import { findRouteClosure, listClosedServices } from './closures';
 import { getQueryFilters } from './queryFilters';
@@ -43,8 +44,8 @@ function priceRoutes(query: SegmentQuery, usualRoute: Route, otherRoutes: readon
     : createNoRoute({ kind: 'missing_fare', fare: usual.reason });
 }
 
-function searchOpenRoutes(query: SegmentQuery): SegmentSearch {
-  const [usualRoute, ...otherRoutes] = listCandidateRoutes(query);
+function* searchOpenRoutes(query: SegmentQuery): Task<SegmentSearch> {
+  const [usualRoute, ...otherRoutes] = yield* searchCandidateRoutes(query);
   if (!usualRoute) return createNoRoute({ kind: getQueryFilters(query).allowedRides ? 'filtered_out' : 'not_linked' });
 
   const closure = findRouteClosure(usualRoute, query.date);
@@ -52,25 +53,38 @@ function searchOpenRoutes(query: SegmentQuery): SegmentSearch {
     const openRoutes = otherRoutes.filter((route) => !findRouteClosure(route, query.date));
     return priceRoutes(query, usualRoute, openRoutes);
   }
-  const [replacement, ...remaining] = listCandidateRoutes(query, listClosedServices(query.date));
+  const [replacement, ...remaining] = yield* searchCandidateRoutes(query, listClosedServices(query.date));
   return replacement && !isDetour(replacement, usualRoute)
     ? priceRoutes(query, replacement, remaining)
     : createNoRoute({ kind: 'not_running', closure });
 }
 
-/** Finds up to six different priced ways between two stations, the recommended one first. */
-export function findSegments(query: SegmentQuery): SegmentSearch {
+function* searchSegments(query: SegmentQuery): Task<SegmentSearch> {
   const stationId = [query.fromStationId, query.toStationId].find((id) => !findStation(id));
   if (stationId !== undefined) return { kind: 'unknown_station', stationId };
   if (query.fromStationId === query.toStationId) return { kind: 'same_station' };
-  return searchOpenRoutes(removeSharedStations(query));
+  return yield* searchOpenRoutes(removeSharedStations(query));
+}
+
+/** Finds up to six different priced ways between two stations, the recommended one first. */
+export function findSegments(query: SegmentQuery): SegmentSearch {
+  return runTask(searchSegments(query));
+}
+
+/** `findPlaceSegments` in short steps. */
+export function searchPlaceSegments({
+  fromStationIds,
+  toStationIds,
+  ...query
+}: PlaceSegmentQuery): Task<SegmentSearch> {
+  const [fromStationId = '', ...otherFromStationIds] = fromStationIds;
+  const [toStationId = '', ...otherToStationIds] = toStationIds;
+  return searchSegments({ ...query, fromStationId, toStationId, otherFromStationIds, otherToStationIds });
 }
 
 /** Like `findSegments`, between two places. Each way uses whichever of their stations suit it. */
-export function findPlaceSegments({ fromStationIds, toStationIds, ...query }: PlaceSegmentQuery): SegmentSearch {
-  const [fromStationId = '', ...otherFromStationIds] = fromStationIds;
-  const [toStationId = '', ...otherToStationIds] = toStationIds;
-  return findSegments({ ...query, fromStationId, toStationId, otherFromStationIds, otherToStationIds });
+export function findPlaceSegments(query: PlaceSegmentQuery): SegmentSearch {
+  return runTask(searchPlaceSegments(query));
 }
 
 /** Reprices a saved segment. Returns null if `segmentId` is malformed, or its route is gone or unpriced. */

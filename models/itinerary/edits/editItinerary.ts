@@ -1,5 +1,6 @@
 import { buildItinerary, replaceStays } from '@/models/itinerary/buildItinerary';
 import type { Itinerary, ItineraryEdit, Stay, Stop } from '@/models/itinerary/types';
+import { runTask } from '@/utils/task';
 
 import { addStop, addVisit, insertStop } from './addStop';
 import { addNight, makeDayTrip, moveStay, removeNight, removeStay } from './stayEdits';
@@ -97,5 +98,5 @@ export function editItinerary(itinerary: Itinerary, edit: ItineraryEdit): Itiner
     return buildItinerary(stays, itinerary, [...records, ...unusedRecords]);
   }
   const newStays = editStays(stays, edit);
-  return newStays === stays ? itinerary : replaceStays(itinerary, newStays);
+  return newStays === stays ? itinerary : runTask(replaceStays(itinerary, newStays));
 }

@@ -58,8 +58,7 @@ function* screenVariants(variants: Iterable<Variant>, itinerary: Itinerary, term
   const currentYen = (yield* searchBestPlan(currentLegs, terms)).plan.totalYen;
 
   function* estimateSavingYen({ stays }: Variant): Task<number> {
-    const changed = replaceStays(itinerary, stays);
-    yield;
+    const changed = yield* replaceStays(itinerary, stays);
     const isAllowed =
       formatCommitments(changed) === commitments && findOverloadedDays(changed.legs).size <= overloadedDayCount;
     return isAllowed ? currentYen - (yield* searchBestPlan(listLegsBetweenTowns(changed), terms)).plan.totalYen : 0;
@@ -102,7 +101,7 @@ export function* searchSuggestions(
   for (const iterateVariants of [iterateNightMoves, iterateDayTripMoves, iterateLoopReversals]) {
     const variant = yield* screenVariants(iterateVariants(itinerary.stays), itinerary, terms);
     if (!variant) continue;
-    const changed = replaceStays(itinerary, variant.stays);
+    const changed = yield* replaceStays(itinerary, variant.stays);
     const plan = yield* findShownPlan(changed.legs, terms);
     const savingYen = currentYen - plan.totalYen;
     if (savingYen >= minSavingYen && weighPlan(plan) < weighPlan(advice.best)) {
