@@ -47,7 +47,7 @@ function formatPlanKey(purchases: readonly Purchase[], segmentIds: readonly (str
 export function getPlanKey({ purchases, legs }: EvaluatedPlan): string {
   return formatPlanKey(
     purchases.map(({ stored }) => stored),
-    legs.map((leg) => (leg.kind === 'route' ? leg.segment.id : undefined)),
+    legs.map((leg) => (leg.kind === 'route' ? leg.segmentId : undefined)),
   );
 }
 

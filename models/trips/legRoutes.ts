@@ -7,22 +7,19 @@ import { listOwedFares } from '@/models/passes/owedFares';
 import { countChanges } from '@/models/routing/routes';
 import type { Route } from '@/models/routing/types';
 import { buildSegment } from '@/models/segments/buildSegment';
-import { parseSegmentId } from '@/models/segments/segmentId';
+import { formatSegmentId, parseSegmentId } from '@/models/segments/segmentId';
 import type { Segment } from '@/models/segments/types';
-import { memoizeByIdentity } from '@/utils/lazy';
+import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 
 const routeCache = new QuickLRU<string, Route | null>({ maxSize: 1000 });
 const datedRouteCache = new QuickLRU<string, DatedRoute | null>({ maxSize: 1000 });
 
 /** Returns null if the route is gone. `knownRoute` spares parsing `segmentId`. */
 export function findRouteById(segmentId: string, knownRoute?: Route): Route | null {
-  let route = routeCache.get(segmentId);
-  if (route === undefined) {
-    route = knownRoute ?? parseSegmentId(segmentId);
-    routeCache.set(segmentId, route);
-  }
-  return route;
+  return getOrInsert(routeCache, segmentId, () => knownRoute ?? parseSegmentId(segmentId));
 }
+
+export const getRouteId = memoizeByIdentity(formatSegmentId);
 
 export const listSingleFares = memoizeByIdentity((datedRoute: DatedRoute): readonly Fare[] | null =>
   listOwedFares(datedRoute, listCombinations(datedRoute, [], () => true)[0]!),
@@ -35,14 +32,11 @@ export const listSingleFares = memoizeByIdentity((datedRoute: DatedRoute): reado
 export function findDatedRoute(segmentId: string, options: RouteOptions, knownRoute?: Route): DatedRoute | null {
   const { date, seat, startsAtStopover = false, onwardStationId } = options;
   const key = `${date} ${seat} ${startsAtStopover} ${onwardStationId} ${segmentId}`;
-  let datedRoute = datedRouteCache.get(key);
-  if (datedRoute === undefined) {
+  return getOrInsert(datedRouteCache, key, () => {
     const route = findRouteById(segmentId, knownRoute);
-    datedRoute = route && createDatedRoute(route, options);
-    if (datedRoute && !listSingleFares(datedRoute)) datedRoute = null;
-    datedRouteCache.set(key, datedRoute);
-  }
-  return datedRoute;
+    const datedRoute = route && createDatedRoute(route, options);
+    return datedRoute && listSingleFares(datedRoute) ? datedRoute : null;
+  });
 }
 
 /** After a stopover, its fare leaves out the first ride, which the previous leg has paid for. */

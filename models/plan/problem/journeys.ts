@@ -6,7 +6,7 @@ import { formatSegmentId } from '@/models/segments/segmentId';
 import { getTrack, type Track } from '@/models/tariff/stopovers/track';
 import { sumForParty } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
-import { memoizeByIdentity } from '@/utils/lazy';
+import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
 import type { TicketChoice } from './legOptions';
@@ -38,19 +38,20 @@ export function createJourneyCollector(party: Party, { getRight }: RightRegistry
   const journeys: JrJourney[] = [];
   const choicesByRight = new Map<Right, TicketChoice[]>();
 
-  function listChoices(leg: PlanLeg, fare: Fare, datedRoute: DatedRoute): TicketChoice[] {
+  const getChoicesByFare = memoizeByIdentity((_leg: PlanLeg) => new Map<Fare, TicketChoice[]>());
+
+  function addFare(leg: PlanLeg, fare: Fare, datedRoute: DatedRoute): TicketChoice[] {
     const track = getTrack(fare.rides);
     // What an under-six with a seat pays depends on the trains, and not only on the track.
     const right = getRight(leg.index, party.seatedInfants > 0 ? formatJourneyId(fare.rides) : getTrackKey(track));
-    let choices = choicesByRight.get(right);
-    if (!choices) {
-      choices = [{ need: { rights: [right], usage: NO_USAGE }, yen: 0 }];
-      choicesByRight.set(right, choices);
+    return getOrInsert(choicesByRight, right, () => {
       journeys.push({ leg, right, track, fare, fareYen: sumForParty(fare, party), datedRoute });
-    }
-    return choices;
+      return [{ need: { rights: [right], usage: NO_USAGE }, yen: 0 }];
+    });
   }
 
+  const listChoices = (leg: PlanLeg, fare: Fare, datedRoute: DatedRoute) =>
+    getOrInsert(getChoicesByFare(leg), fare, () => addFare(leg, fare, datedRoute));
   return { journeys, listChoices };
 }
 

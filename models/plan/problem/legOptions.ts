@@ -120,8 +120,8 @@ export function* listRouteOptions(
           if (yen > (maxSavings.get(entitlement) ?? 0)) maxSavings.set(entitlement, yen);
         }
       }
-      yield;
     }
+    yield;
   }
   // Shares that the lower bounds raise for options with one need often suffice for those with several.
   return { options: options.sort((first, second) => first.needs.length - second.needs.length), maxSavings, isComplete };

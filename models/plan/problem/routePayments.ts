@@ -72,24 +72,26 @@ function* buildPayments(
     first !== second &&
     (!sharesIssuer(first, second) || (boughtEntitlements.includes(first) && boughtEntitlements.includes(second)));
   const allCovers = listSharedCovers(datedRoute, entitlements);
-  const combinations = listCombinations(datedRoute, listWidestCovers(allCovers, maxCoversPerRoute), (first, second) =>
+  const widestCovers = listWidestCovers(allCovers, maxCoversPerRoute);
+  const combinations = listCombinations(datedRoute, widestCovers, (first, second) =>
     first.entitlements.some((entitlement) =>
       second.entitlements.some((other) => canBeHeldTogether(entitlement, other)),
     ),
   );
 
-  const getKey = (covers: readonly SharedCover[]) => covers.map((cover) => allCovers.indexOf(cover)).join();
-  const owedYenByKey = new Map<string, number>();
+  // A combination is listed after each of its subsets. `maxCoversPerRoute` keeps a set of covers within a bit mask.
+  const getBit = (cover: SharedCover) => 1 << widestCovers.indexOf(cover);
+  const owedYenByMask = new Map<number, number>();
   const payments: RoutePayment[] = [];
   for (const combination of combinations) {
     yield;
     const fares = listOwedFares(datedRoute, combination);
     if (!fares) continue;
     const owedYen = sumFares(fares, party);
-    owedYenByKey.set(getKey(combination.covers), owedYen);
-    // A combination is listed after each of its subsets.
+    const mask = sumBy(combination.covers, getBit);
+    owedYenByMask.set(mask, owedYen);
     const covers = combination.covers.map((cover) => {
-      const yenWithout = owedYenByKey.get(getKey(combination.covers.filter((other) => other !== cover)));
+      const yenWithout = owedYenByMask.get(mask - getBit(cover));
       return { cover, savingYen: (yenWithout ?? Infinity) - owedYen };
     });
     if (covers.every(({ savingYen }) => savingYen > 0)) {

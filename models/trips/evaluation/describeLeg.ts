@@ -1,5 +1,5 @@
 import type { DatedRoute } from '@/models/passes/datedRoute';
-import { compareRoutes, getAdultSegment } from '@/models/trips/legRoutes';
+import { compareRoutes, getAdultSegment, getRouteId } from '@/models/trips/legRoutes';
 import type { LegDraft, OwnFareJourney, Party, RouteJourney } from '@/models/trips/records';
 import { getRequired, minBy, sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
@@ -95,7 +95,10 @@ function describeRouteLeg<Input extends LegDraft>(
   return {
     kind: 'route',
     leg,
-    segment: getAdultSegment(routes.ridden),
+    segmentId: getRouteId(routes.ridden.route),
+    get segment() {
+      return getAdultSegment(routes.ridden);
+    },
     reroute: describeReroute(routes),
     owedYen: context.payment.owedYen,
     adultOwedYen: sumBy(listChargedFares(context.payment), ({ adult }) => adult.yen),

@@ -7,6 +7,7 @@ import { listOwedFares } from '@/models/passes/owedFares';
 import { addUsage, NO_USAGE, type Usage } from '@/models/passes/usage';
 import { getTrack } from '@/models/tariff/stopovers/track';
 import { listTicketUses, type TicketUse } from '@/models/tariff/stopovers/uses';
+import { listSingleFares } from '@/models/trips/legRoutes';
 import { getOwnFareYen, paysOwnFare } from '@/models/trips/ownFares';
 import { sumFares, sumForParty } from '@/models/trips/party';
 import type { OwnFareJourney, Party } from '@/models/trips/records';
@@ -62,7 +63,8 @@ export function listProductPayments(
   return combinations
     .filter((combination) => !needsPass || combination.covers.some(continuesOnPass))
     .flatMap((combination) => {
-      const fares = listOwedFares(datedRoute, combination);
+      const fares =
+        combination.covers.length > 0 ? listOwedFares(datedRoute, combination) : listSingleFares(datedRoute);
       return fares ? { ...combination, fares, tickets: [], owedYen: sumFares(fares, party) } : [];
     });
 }

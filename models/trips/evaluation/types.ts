@@ -151,6 +151,8 @@ export interface EvaluatedRouteLeg<Input extends LegDraft = LegDraft> extends Ev
   leg: Input & RouteJourney;
   /** The route ridden, at its full adult fare. */
   segment: Segment;
+  /** `segment.id`, which is known without describing the segment. */
+  segmentId: string;
   reroute: Reroute | null;
   /** In travel order. Empty for a walk. */
   parts: readonly RidePart[];
