@@ -1,4 +1,5 @@
 import { queueMacrotask } from './queueMacrotask';
+import type { Task } from './task';
 
 /** Lets the edit or screen transition that started a task finish first. */
 const START_DELAY_MS = 120;
@@ -53,4 +54,9 @@ export function createBackgroundTask<Result>(steps: Iterator<Result | void, Resu
       };
     },
   };
+}
+
+/** Resolves when `task` has ended, which is the only change of state for a task without interim results. */
+export function runInBackground(task: Task<unknown>): Promise<void> {
+  return new Promise((resolve) => createBackgroundTask(task).subscribe(resolve));
 }

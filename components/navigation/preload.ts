@@ -13,10 +13,9 @@ import { flashListModule } from '@/components/ui/LongList';
 import * as verdictScreens from '@/components/verdict/lazyScreens';
 import { engineModule } from '@/hooks/useEngine';
 import { survivalKitModule } from '@/hooks/useSurvivalKit';
-import { createBackgroundTask } from '@/utils/backgroundTask';
+import { runInBackground } from '@/utils/backgroundTask';
 import { resetFailedImports } from '@/utils/lazyModule';
 import { waitMs } from '@/utils/scheduling';
-import type { Task } from '@/utils/task';
 import { getCatalog } from '@/utils/translations';
 
 const TASK_INTERVAL_MS = 8;
@@ -41,11 +40,6 @@ async function runTasks(tasks: readonly (() => unknown)[]): Promise<void> {
     await runTask();
     await waitMs(TASK_INTERVAL_MS);
   }
-}
-
-/** Resolves when `task` has ended, which is the only change of state for a task without interim results. */
-function runInBackground(task: Task<void>): Promise<void> {
-  return new Promise((resolve) => createBackgroundTask(task).subscribe(resolve));
 }
 
 /** Loads the on-demand modules and builds the content indexes after the first screen, so that no tap waits for them. */

@@ -4,6 +4,7 @@ import { ChecklistLinkRow } from '@/components/checklist/ChecklistLinkRow';
 import { ChecklistRows } from '@/components/checklist/ChecklistRows';
 import { formatTripDay } from '@/components/legs/legText';
 import { ListRow } from '@/components/ui/ListRow';
+import { useBackgroundPricing } from '@/hooks/useBackgroundPricing';
 import { useChecklist } from '@/hooks/useChecklist';
 import { useEngine } from '@/hooks/useEngine';
 import { useLegs } from '@/hooks/useLegs';
@@ -19,6 +20,7 @@ import { DayRows } from './DayRows';
 export function TodayCard({ trip }: { trip: Trip }) {
   const { findNextItem } = useEngine();
   const today = useToday();
+  useBackgroundPricing(trip);
   const checklist = useChecklist(trip);
   const dayCount = countDaysBetween(today, getTravelDates(trip, useLegs(trip.id)).firstDate);
   const { name } = trip;

@@ -6,12 +6,14 @@ import { BestBuyLine } from '@/components/plan/BestBuyLine';
 import { Badge } from '@/components/ui/Badge';
 import { Column } from '@/components/ui/Layout';
 import { VerdictLine } from '@/components/verdict/VerdictLine';
+import { useBackgroundPricing } from '@/hooks/useBackgroundPricing';
 import { useEngine } from '@/hooks/useEngine';
 import { useTripAdvice } from '@/hooks/useTripAdvice';
 import type { Trip } from '@/models/trips/records';
 
 function AssessedAnswer({ trip }: { trip: Trip }) {
   const { hasBoughtNationalPass } = useEngine();
+  useBackgroundPricing(trip);
   const state = useTripAdvice(trip);
   const { assessment } = state;
   if (assessment.kind === 'unpriced_legs')

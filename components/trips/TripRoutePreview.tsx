@@ -6,6 +6,7 @@ import { getLegEnds } from '@/components/legs/legText';
 import { LineSwatch } from '@/components/stations/LineSwatch';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
+import { useBackgroundPricing } from '@/hooks/useBackgroundPricing';
 import { useEngine } from '@/hooks/useEngine';
 import { useTheme } from '@/hooks/useTheme';
 import { useTripAssessment } from '@/hooks/useTripAssessment';
@@ -31,6 +32,7 @@ function Preview({ colors, text }: { colors: readonly (string | undefined)[]; te
 
 function AssessedPreview({ trip }: { trip: Trip }) {
   const engine = useEngine();
+  useBackgroundPricing(trip);
   const allLegs = useTripAssessment(trip).singleFares.legs;
   const mainLegs = allLegs.filter((leg) => !engine.isLocalLeg(leg));
   const legs = (mainLegs.length > 0 ? mainLegs : allLegs).slice(0, MAX_PREVIEW_LEG_COUNT);

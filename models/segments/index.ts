@@ -3,4 +3,4 @@ export { listOperatorIds } from './queryFilters';
 export { reverseSegmentId } from './returnJourney';
 export { listTrainsBetween } from './trains';
 export { listTravelHints } from './travelHints';
-export { warmUp } from './warmUp';
+export { preparePricing, warmUp } from './warmUp';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { buildClassicTrip } from '@/test/support/classicTrip';
+import { buildClassicTrip, buildRouteLeg } from '@/test/support/classicTrip';
 import { pickDate } from '@/test/support/formEvents';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { buildTrip } from '@/test/support/savedData';
@@ -18,6 +18,16 @@ test('a card shows the dates, the day count, the leg count and the verdict', asy
   expect(screen.getByText('5 Mar to 11 Mar 2027')).toBeOnTheScreen();
   expect(screen.getByText('7 days · 5 legs')).toBeOnTheScreen();
   expect(await screen.findByText('Buy the pass')).toBeOnTheScreen();
+});
+
+test('a long trip’s card gets its verdict once its fares are added up in the background', async () => {
+  const { trips } = buildClassicTrip([], { id: 'long-trip' });
+  const legs = Array.from({ length: 41 }, () =>
+    buildRouteLeg('shibuya~local.metro-ginza~ginza', 1, { tripId: 'long-trip' }),
+  );
+  await renderApp({ savedData: { trips, legs } });
+  expect(screen.getByText('Adding up fares…')).toBeOnTheScreen();
+  expect(await screen.findByText("Don't buy: pay per ride")).toBeOnTheScreen();
 });
 
 test.each([
