@@ -4,6 +4,7 @@ import type { Entitlement, Product } from '@/models/passes/types';
 import { getFirstLegIndex, iterateCollectionPoints } from '@/models/trips/collection';
 import { getHeadcount } from '@/models/trips/party';
 import { listPriceRows, sumPriceRow } from '@/models/trips/productPrice';
+import { sumBy } from '@/utils/collections';
 import { addIsoDays, countDaysBetween, type IsoDate } from '@/utils/dates';
 import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
@@ -73,7 +74,7 @@ export function createProductCatalog({ legs, terms, boughtHoldings }: PlanTrip) 
     return isPaying ? { product, firstDay, lastDay, legs: windowLegs, yen } : null;
   }
 
-  return { boughtWindows, getDate, getPriceRow, findPayingWindow };
+  return { boughtWindows, getDate, getPriceRow, getMinYen, findPayingWindow };
 }
 
 export type ProductCatalog = ReturnType<typeof createProductCatalog>;
@@ -96,12 +97,16 @@ export function listPayingWindows(
   savings: readonly Saving[],
   catalog: ProductCatalog,
 ): Window[] {
+  const totalSavingYen = sumBy(savings, ({ yen }) => yen);
+  const products = listVersions(entitlement).filter((product) => catalog.getMinYen(product) < totalSavingYen);
+  if (products.length === 0) return [];
+
   const windows: Window[] = [];
   savings.forEach(({ leg: { day } }, index) => {
     if (day === savings[index - 1]?.leg.day) return;
     const laterSavings = savings.slice(index);
     const dayWindows: Window[] = [];
-    for (const product of listVersions(entitlement)) {
+    for (const product of products) {
       const window = catalog.findPayingWindow(product, day, laterSavings);
       if (window && !dayWindows.some((shorter) => dominates(shorter, window))) dayWindows.push(window);
     }
