@@ -113,7 +113,7 @@ export function priceJrTicket(ticket: JrTicket, { date, traveller }: FareOptions
 }
 
 // The routes between two stations, and what passes leave unpaid of them, have most of their journeys in common.
-const ticketCache = new QuickLRU<string, JrTicket[]>({ maxSize: 500 });
+const ticketCache = new QuickLRU<string, JrTicket[]>({ maxSize: 150 });
 
 export function priceJrJourney({ rides, firstRideIndex }: RideGroup, options: FareOptions): FareResult {
   const tickets = getOrInsert(ticketCache, formatRidesKey(rides), () => listJrTickets(createRideGroup(rides, 0)));
