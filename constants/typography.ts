@@ -4,7 +4,6 @@ export const FONT_FAMILIES = {
 } as const;
 
 export const TEXT_VARIANTS = {
-  display: { size: 38, lineHeight: 46, weight: 'bold' },
   largeTitle: { size: 28, lineHeight: 36, weight: 'bold' },
   title: { size: 21, lineHeight: 28, weight: 'bold' },
   heading: { size: 18, lineHeight: 24, weight: 'bold' },

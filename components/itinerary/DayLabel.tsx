@@ -28,7 +28,7 @@ export function DayLabel({ startDate, date, isToday }: DayLabelProps) {
         {isToday ? t`Today` : dayName}
       </AppText>
       <AppText variant="small" isMuted>
-        {formatDate(date)}
+        {formatDate(date, 'compactWeekdayDayMonth')}
       </AppText>
     </Column>
   );

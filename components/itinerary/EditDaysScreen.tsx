@@ -39,7 +39,7 @@ function SavedTripEditor({ trip }: { trip: Trip }) {
   const [openedLegs] = useState(savedLegs);
   const draft = useItineraryDraft(() => savedItinerary);
   const [saveResult, setSaveResult] = useState<EditResult | null>(null);
-  const [warning, setWarning] = useState<string | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
   const { legs } = draft.itinerary;
 
   const editedTrip = useMemo(
@@ -49,19 +49,23 @@ function SavedTripEditor({ trip }: { trip: Trip }) {
 
   function saveLegs() {
     const result = editTrip(trip.id, (saved) => engine.buildLegsEdit(saved, legs));
-    setWarning(null);
+    setIsConfirming(false);
     setSaveResult(result);
     if (result.kind === 'refused') return;
     reportEdit(result, t`Days changed`);
     router.dismissTo({ pathname: '/trips/[tripId]', params: { tripId: trip.id } });
   }
 
-  function requestSave() {
+  function listWarnings(): string[] {
     const warnings = engine.listAffectedLegs(savedLegs, legs).map((leg) => describeAffectedLeg(engine, leg));
     if (JSON.stringify(savedLegs) !== JSON.stringify(openedLegs)) {
       warnings.unshift(t`This trip’s legs have changed since you opened this screen. Saving replaces those changes.`);
     }
-    if (warnings.length > 0) setWarning(warnings.join('\n'));
+    return warnings;
+  }
+
+  function requestSave() {
+    if (listWarnings().length > 0) setIsConfirming(true);
     else saveLegs();
   }
 
@@ -71,13 +75,13 @@ function SavedTripEditor({ trip }: { trip: Trip }) {
   return (
     <>
       <StopEditor title={t`Edit days`} draft={draft} trip={editedTrip} saveBar={saveBar} />
-      {warning !== null && (
+      {isConfirming && (
         <ConfirmDialog
           title={t`Save these changes?`}
-          message={warning}
+          message={listWarnings().join('\n')}
           cancelLabel={t`Keep editing`}
           confirmLabel={t`Save`}
-          onCancel={() => setWarning(null)}
+          onCancel={() => setIsConfirming(false)}
           onConfirm={saveLegs}
         />
       )}

@@ -23,7 +23,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
   }
 
   return (
-    <Screen title={t`Something went wrong`}>
+    <Screen title={t({ message: 'Something went wrong', context: 'The app has crashed' })}>
       <EmptyState
         icon={TriangleAlert}
         title={t`This screen could not be shown`}

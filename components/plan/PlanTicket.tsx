@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Layout';
 import { CostBars } from '@/components/verdict/CostBars';
 import { TicketFrame } from '@/components/verdict/TicketFrame';
 import { formatNationalPassName, formatParty } from '@/components/verdict/verdictText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { PlanAdvice, PlanRole } from '@/models/plan/adviceTypes';
 import type { TripSettings } from '@/models/trips/records';
 
@@ -37,6 +38,8 @@ function formatBarLabel(roles: readonly PlanRole[], settings: TripSettings): str
 /** The plan to follow and its total, above a bar for each way to pay. */
 export function PlanTicket({ advice, settings, children }: PlanTicketProps) {
   const { followed, followedSavingYen, comparison } = advice;
+  // With large text, a six-digit `largeTitle` total and its unit are wider than a 320-point screen.
+  const totalVariant = useIsLargeText() ? 'title' : 'largeTitle';
   const saving = formatPlanSaving(followedSavingYen);
   const margin = formatPlanMargin(followed);
   const costs = comparison.map(({ roles, plan }, index) => ({
@@ -55,7 +58,7 @@ export function PlanTicket({ advice, settings, children }: PlanTicketProps) {
       <AppText variant="caption">{formatCaption(advice, settings)}</AppText>
       <Heading>{formatPlanName(followed)}</Heading>
       <Row>
-        <FareText yen={followed.totalYen} estimateReasons={followed.estimateReasons} variant="largeTitle" />
+        <FareText yen={followed.totalYen} estimateReasons={followed.estimateReasons} variant={totalVariant} />
       </Row>
       {saving !== null && <AppText variant="caption">{saving}</AppText>}
       {margin !== null && <AppText variant="caption">{margin}</AppText>}

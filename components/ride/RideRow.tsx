@@ -13,7 +13,7 @@ import type { Seat } from '@/constants/tripOptions';
 import type { ServiceMode } from '@/models/content/schemas/network';
 import type { RideInstruction } from '@/models/guidance/types';
 import type { StepStop } from '@/models/segments/types';
-import { getLocalName, i18n } from '@/utils/i18n';
+import { type BilingualName, getLocalName, i18n } from '@/utils/i18n';
 import { SOURCE_LOCALE } from '@/utils/languages';
 import { joinSentences } from '@/utils/sentences';
 import { formatMinutes } from '@/utils/text';
@@ -75,8 +75,15 @@ function formatNotices({ notices, outsideChange }: RideInstruction): string {
   );
 }
 
+/** Adds the romanised name that departure boards show, unless the local name contains it. */
+function formatNameWithSign(service: BilingualName): string {
+  const name = getLocalName(service);
+  const signName = service.nameEn.toUpperCase();
+  return name.toUpperCase().includes(signName) ? name : t`${name} (${signName})`;
+}
+
 export function ExcludedServicesNotice({ excludedServices }: Pick<RideInstruction, 'excludedServices'>) {
-  const services = excludedServices.map(getLocalName).reduce((first, second) => t`${first} or ${second}`);
+  const services = excludedServices.map(formatNameWithSign).reduce((first, second) => t`${first} or ${second}`);
   return (
     <Notice
       tone="caution"

@@ -32,16 +32,16 @@ export function StationRow({ summary, place, detail, onPress }: StationRowProps)
   const note = place ? place.note : summary.hint;
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <Row align="flex-start" justify="space-between" isWrapping style={styles.header}>
-        <Column style={styles.names}>
+      <Column>
+        <Row align="flex-start" justify="space-between" isWrapping style={styles.header}>
           <AppText variant="heading">{name}</AppText>
-          <AppText variant="caption" isMuted>
-            <SignName name={place ?? station} />
-            {localities.map((locality) => ` · ${getLocalName(locality)}`).join('')}
-          </AppText>
-        </Column>
-        {detail ? <AppText variant="bodyStrong">{detail}</AppText> : null}
-      </Row>
+          {detail ? <AppText variant="bodyStrong">{detail}</AppText> : null}
+        </Row>
+        <AppText variant="caption" isMuted>
+          <SignName name={place ?? station} />
+          {localities.map((locality) => ` · ${getLocalName(locality)}`).join('')}
+        </AppText>
+      </Column>
       {stationName !== name && (
         <Row isWrapping style={styles.stop}>
           <AppText variant="label">{t`Stop: ${stationName}`}</AppText>
@@ -63,5 +63,4 @@ const styles = StyleSheet.create({
   row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
   header: { rowGap: 0, columnGap: space.md },
   stop: { rowGap: 0 },
-  names: { maxWidth: '100%' },
 });

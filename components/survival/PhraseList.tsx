@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useRideContext } from '@/hooks/useRideContext';
 import { useTheme } from '@/hooks/useTheme';
 import type { Phrase } from '@/models/content/survival/types';
@@ -23,6 +24,7 @@ import { PhraseStaffCard } from './PhraseStaffCard';
 export function PhraseRow({ phrase }: { phrase: Phrase }) {
   const router = useRouter();
   const theme = useTheme();
+  const isStacked = useIsLargeText();
   const ride = useRideContext();
   const [isShownToStaff, setIsShownToStaff] = useState(false);
   const text = fillSlots(phrase, ride);
@@ -39,14 +41,14 @@ export function PhraseRow({ phrase }: { phrase: Phrase }) {
   }
 
   return (
-    <View style={styles.row}>
-      <Column isFlexible>
+    <View style={!isStacked && styles.row}>
+      <Column isFlexible={!isStacked}>
         <BilingualRow text={text} onPress={openPhrase} />
       </Column>
       <Touchable
         aria-label={t`Show to staff: ${meaning}`}
         onPress={showToStaff}
-        style={[styles.showButton, { borderColor: theme.border }]}
+        style={[isStacked ? styles.buttonBelow : styles.buttonBeside, { borderColor: theme.border }]}
       >
         <Icon glyph={Maximize2} color={theme.accent} />
         <AppText variant="small" color={theme.accent}>
@@ -72,5 +74,12 @@ export function PhraseList({ phrases }: { phrases: readonly Phrase[] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  showButton: { alignItems: 'center', gap: space.xxs, minWidth: 56, padding: space.xs, borderLeftWidth: 1 },
+  buttonBelow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+  },
+  buttonBeside: { alignItems: 'center', gap: space.xxs, minWidth: 56, padding: space.xs, borderLeftWidth: 1 },
 });

@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useRideContext } from '@/hooks/useRideContext';
 import { useSurvivalKit } from '@/hooks/useSurvivalKit';
 import type { Phrase } from '@/models/content/survival/types';
+import { SOURCE_LOCALE } from '@/utils/languages';
 import {
   fillSlots,
   isStationSlot,
@@ -43,7 +44,7 @@ function PhraseCard({ en, ja, romaji }: ReturnType<typeof fillSlots>) {
         <AppText variant="label" isMuted>
           {t`How to say it`}
         </AppText>
-        <AppText>{romaji}</AppText>
+        <AppText locale={SOURCE_LOCALE}>{romaji}</AppText>
       </Column>
     </Card>
   );

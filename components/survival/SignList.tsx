@@ -7,6 +7,7 @@ import { radius, space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { Sign } from '@/models/content/survival/types';
 import { translateContent } from '@/utils/i18n';
+import { SOURCE_LOCALE } from '@/utils/languages';
 
 /** The Japanese comes first here, because the traveller is matching its shape against a real sign. */
 export function SignList({ signs }: { signs: readonly Sign[] }) {
@@ -26,7 +27,7 @@ export function SignList({ signs }: { signs: readonly Sign[] }) {
             </AppText>
             <Column style={styles.meaning}>
               <AppText variant="bodyStrong">{translateContent(en)}</AppText>
-              <AppText variant="caption" isMuted>
+              <AppText variant="caption" isMuted locale={SOURCE_LOCALE}>
                 {romaji}
               </AppText>
             </Column>
