@@ -1,6 +1,6 @@
 import { CURRENCIES, type Currency } from '@/constants/currencies';
 
-import { i18n } from './i18n';
+import { getActiveLanguage, i18n } from './i18n';
 import { addYenUnit } from './money';
 
 /** The factor by which a plausible rate may differ from its currency's typical one. */
@@ -27,11 +27,17 @@ function splitWords(text: string): string[] {
     .split(/[\s,()-]+/);
 }
 
+/** Lists every currency, beginning with those of the active language's readers. */
+function listCurrencies(): Currency[] {
+  const likelyCurrencies = getActiveLanguage().currencyCodes.flatMap((code) => findCurrency(code) ?? []);
+  return [...new Set([...likelyCurrencies, ...CURRENCIES])];
+}
+
 /** Returns the currencies in whose code, symbol, name or keywords each word of `query` occurs, the best match first. */
 export function searchCurrencies(query: string, getName: (currency: Currency) => string): Currency[] {
   const queryWords = splitWords(query);
   const listMatches = (isMatch: (word: string, queryWord: string) => boolean) =>
-    CURRENCIES.filter((currency) => {
+    listCurrencies().filter((currency) => {
       const words = splitWords([currency.code, currency.symbol, getName(currency), currency.keywords].join(' '));
       return queryWords.every((queryWord) => words.some((word) => word !== '' && isMatch(word, queryWord)));
     });

@@ -17,6 +17,7 @@ const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
 /** everyScreen.spec.ts checks the source language, so it is visited here only for its screenshots. */
 const VISITED_LOCALES = SCREENSHOT_DIRECTORY ? LOCALES : LOCALES.filter((locale) => locale !== SOURCE_LOCALE);
 
+/** The theme changes no layout, so `colorScheme` applies to screenshots only. */
 const LAYOUTS = [
   { textPercent: 100, colorScheme: 'light', widths: [390, 320] },
   { textPercent: 200, colorScheme: 'dark', widths: [320] },
@@ -49,6 +50,8 @@ async function saveScreenshot(page: Page, path: string) {
   });
   const height = Math.min(WINDOW_HEIGHT + hiddenHeight, MAX_SCREENSHOT_HEIGHT);
   await page.setViewportSize({ ...page.viewportSize(), height });
+  // A virtualised list takes its new width in the frame after the resize.
+  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
   await page.screenshot({ path });
 }
 

@@ -4,6 +4,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { buildClassicTrip } from '@/test/support/classicTrip';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { TOKYO_TO_KYOTO } from '@/test/support/rideTrips';
 import { pressControl, pressElement, typeText } from '@/test/support/userEvents';
 
 /** A stand-in for the device's languages, which a test can change. */
@@ -91,6 +92,12 @@ test('a ride names its stations in the language, in Japanese and romanised', asy
   await renderOnDevice('ko-KR', { url: '/ride?segmentId=tokyo~nozomi~kyoto' });
   expect(screen.getByText('교토')).toBeVisible();
   expect(screen.getByText('京都 Kyoto')).toBeVisible();
+});
+
+test('a train not to board is named in the language and as its sign shows it', async () => {
+  const savedData = { settings: { passChoice: { kind: 'pass', passId: 'japan-rail-pass-ordinary' } } };
+  await renderOnDevice('ko-KR', { url: `/ride?segmentId=${TOKYO_TO_KYOTO}`, savedData });
+  expect(screen.getByText('노조미(NOZOMI)는 타지 마세요')).toBeVisible();
 });
 
 test.each([

@@ -1,5 +1,8 @@
 import { getCurrencyName } from '@/components/settings/currencyNames';
+import { activateLocale } from '@/test/support/languages';
 import { checkRate, formatConvertedYen, searchCurrencies } from '@/utils/homeCurrency';
+
+afterEach(() => activateLocale('en'));
 
 test.each([
   [53_110, 'EUR', 161.5, '≈\u00A0€329'],
@@ -29,6 +32,12 @@ test.each([
   ['złoty', 'PLN'],
 ])('the query %j finds %s first', (query, expectedCode) => {
   expect(searchCurrencies(query, getCurrencyName)[0].code).toBe(expectedCode);
+});
+
+test('the currencies of the language are listed first', async () => {
+  await activateLocale('zh-Hant');
+  const codes = searchCurrencies('', getCurrencyName).map(({ code }) => code);
+  expect(codes.slice(0, 4)).toEqual(['TWD', 'HKD', 'MOP', 'USD']);
 });
 
 test('a query finds a part of a name that has no spaces', () => {

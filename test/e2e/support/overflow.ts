@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 
 /** Lists the text and controls that extend past a side of the window, except in a strip that scrolls sideways. */
 export function listOverflowingElements(page: Page): Promise<string[]> {
-  return page.locator('[dir=auto], [lang=ja], button, input').evaluateAll((elements) => {
+  return page.evaluate(() => {
     const isInScrollingStrip = (element) =>
       element !== null && (getComputedStyle(element).overflowX === 'auto' || isInScrollingStrip(element.parentElement));
-    return elements
+    return [...document.querySelectorAll('[dir=auto], [lang=ja], button, input')]
       .filter((element) => {
         const { left, right } = element.getBoundingClientRect();
         return (left < 0 || right > document.body.clientWidth) && !isInScrollingStrip(element);
