@@ -12,7 +12,7 @@ import { groupBy } from '@/utils/collections';
 // `npm run messages` extracts and compiles again when one of these fails.
 
 /** The content fields whose words are names, identifiers or search terms. */
-const UNTRANSLATED_FIELD = /(^|\.)(nameEn|nameJa|romaji|aliases\.\d+|addOns\.\d+\.name|address)$/;
+const UNTRANSLATED_FIELD = /(^|\.)(nameEn|nameJa|romaji|aliases\.\d+|(addOns|products)\.\d+\.name|address)$/;
 const SEARCH_TABLE = /^(searchVariants|translatedNames|survival\/search)/;
 
 let catalogs;

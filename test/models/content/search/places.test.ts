@@ -14,6 +14,7 @@ import { translatedNames } from '@/models/content/loader/search';
 import { getNetwork } from '@/models/content/network';
 import placeIds from '@/test/fixtures/place-ids.json';
 import { getDistanceKm } from '@/utils/distance';
+import { getNameId } from '@/utils/nameId';
 
 /** About half an hour on foot. */
 const MAX_WALK_KM = 2;
@@ -47,7 +48,8 @@ describe('the content', () => {
   });
 
   test('translates only names that exist', () => {
-    const names = new Set([...places, ...stations].map(({ nameJa }) => nameJa));
+    const records = [...places, ...stations, ...prefecturesById.values()];
+    const names = new Set(records.flatMap((record) => [record.nameJa, getNameId(record)]));
     expect(
       Object.values(translatedNames)
         .flatMap(Object.keys)
