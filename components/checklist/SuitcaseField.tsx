@@ -9,9 +9,12 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { space } from '@/constants/theme';
 import { useChecklistActions } from '@/hooks/useChecklistActions';
 import { useEngine } from '@/hooks/useEngine';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { Trip } from '@/models/trips/records';
 import { translateContent } from '@/utils/i18n';
 import { joinSentences } from '@/utils/sentences';
+
+const MIN_QUESTION_WIDTH = 140;
 
 function useSizeHint(): string {
   const { overCm } = useEngine().getBaggageRules().oversized;
@@ -20,17 +23,20 @@ function useSizeHint(): string {
 
 export function SuitcaseQuestion({ tripId }: { tripId: string }) {
   const { setLargeSuitcase } = useChecklistActions(tripId);
+  const fontScale = useFontScale();
   return (
     <Card style={styles.card}>
       <Row isWrapping>
-        <Column style={styles.question} accessible>
+        <Column style={[styles.question, { flexBasis: MIN_QUESTION_WIDTH * fontScale }]} accessible>
           <AppText variant="bodyStrong">{t`Any large suitcase?`}</AppText>
           <AppText variant="caption" isMuted>
             {useSizeHint()}
           </AppText>
         </Column>
-        <ChoiceChip label={t`Yes`} aria-label={t`Yes, a large suitcase`} onPress={() => setLargeSuitcase(true)} />
-        <ChoiceChip label={t`No`} aria-label={t`No large suitcase`} onPress={() => setLargeSuitcase(false)} />
+        <Row>
+          <ChoiceChip label={t`Yes`} aria-label={t`Yes, a large suitcase`} onPress={() => setLargeSuitcase(true)} />
+          <ChoiceChip label={t`No`} aria-label={t`No large suitcase`} onPress={() => setLargeSuitcase(false)} />
+        </Row>
       </Row>
     </Card>
   );
@@ -56,5 +62,5 @@ export function SuitcaseSwitch({ trip }: { trip: Trip }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.sm },
-  question: { flexGrow: 1, flexBasis: 150 },
+  question: { flexGrow: 1 },
 });

@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
 import type { DayEntry } from '@/models/itinerary/tripDays';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
@@ -17,8 +18,16 @@ import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
 import { describeLegProblem, findMainLineColor, formatAdultTotal, formatTransport } from './legSummaryText';
 import { formatLegName, getLegEnds } from './legText';
 
+const MIN_NAME_WIDTH = 84;
+
+/** The amount beside a name wraps below it when the name would be narrower than `MIN_NAME_WIDTH`. */
+function useNameStyle() {
+  return { flexGrow: 1, flexBasis: MIN_NAME_WIDTH * useFontScale() };
+}
+
 function MainLegLine({ evaluatedLeg }: { evaluatedLeg: EvaluatedLeg }) {
   const theme = useTheme();
+  const nameStyle = useNameStyle();
   const { leg } = evaluatedLeg;
   const problem = describeLegProblem(evaluatedLeg);
   const details = [leg.departureTime, formatTransport(evaluatedLeg)];
@@ -27,7 +36,7 @@ function MainLegLine({ evaluatedLeg }: { evaluatedLeg: EvaluatedLeg }) {
       <LineSwatch color={findMainLineColor(evaluatedLeg) ?? theme.borderStrong} style={styles.swatch} />
       <Column isFlexible>
         <Row align="flex-start" isWrapping style={styles.line}>
-          <AppText variant="bodyStrong" style={styles.name}>
+          <AppText variant="bodyStrong" style={nameStyle}>
             {formatLegName(useEngine(), leg)}
           </AppText>
           <AppText variant="label" style={styles.mainAmount}>
@@ -38,7 +47,7 @@ function MainLegLine({ evaluatedLeg }: { evaluatedLeg: EvaluatedLeg }) {
           {leg.isRidden && <Icon glyph={Check} size={16} color={theme.tones.positive.ink} />}
           {problem !== null && <Icon glyph={TriangleAlert} size={16} color={theme.tones.caution.ink} />}
           {problem === null ? (
-            <AppText variant="caption" isMuted numberOfLines={1}>
+            <AppText variant="caption" isMuted>
               {details.filter(Boolean).join(' · ')}
             </AppText>
           ) : (
@@ -53,9 +62,10 @@ function MainLegLine({ evaluatedLeg }: { evaluatedLeg: EvaluatedLeg }) {
 }
 
 function MinorLine({ label, detail, legs }: { label: string; detail?: string; legs: readonly EvaluatedLeg[] }) {
+  const nameStyle = useNameStyle();
   return (
     <Row align="flex-start" isWrapping style={styles.line}>
-      <AppText variant="caption" numberOfLines={2} style={styles.name}>
+      <AppText variant="caption" numberOfLines={2} style={nameStyle}>
         {label}
         {detail !== undefined && <AppText variant="caption" isMuted>{` · ${detail}`}</AppText>}
       </AppText>
@@ -89,6 +99,5 @@ export function DayEntryLine({ entry, legs }: { entry: DayEntry; legs: readonly 
 const styles = StyleSheet.create({
   swatch: { width: space.xs, marginVertical: space.xxs },
   line: { rowGap: 0 },
-  name: { flexGrow: 1, flexBasis: 100 },
   mainAmount: { paddingTop: space.xxs },
 });

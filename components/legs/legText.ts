@@ -35,7 +35,7 @@ export function formatLegName(engine: Engine, leg: LegDraft): string {
 /** Formats a date with its day number: "Day 3 · Sun 7 Mar". */
 export function formatTripDay(trip: Pick<Trip, 'startDate'>, date: IsoDate): string {
   const dayNumber = getDayNumber(trip, date);
-  return `${dayNumber > 0 ? t`Day ${dayNumber}` : t`Before the trip`} · ${formatDate(date)}`;
+  return `${dayNumber > 0 ? t`Day ${dayNumber}` : t`Before the trip`} · ${formatDate(date, 'compactWeekdayDayMonth')}`;
 }
 
 export function formatOwnFareMode(mode: OwnFareMode): string {

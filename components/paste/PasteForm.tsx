@@ -43,11 +43,9 @@ function DateQuestion({ date: { text, dates }, onAnswer, onClose }: DateQuestion
     onPress: () => onAnswer(dateOrder),
   }));
   return (
-    <ActionSheet
-      title={t`“${text}” can be read two ways. When does your trip start?`}
-      actions={actions}
-      onClose={onClose}
-    />
+    <ActionSheet title={t`When does your trip start?`} actions={actions} onClose={onClose}>
+      <AppText>{t`“${text}” can be read two ways.`}</AppText>
+    </ActionSheet>
   );
 }
 

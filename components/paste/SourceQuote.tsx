@@ -1,4 +1,5 @@
 import { AppText } from '@/components/ui/AppText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { SourceText } from '@/models/itinerary/text/types';
 
 /** The most characters shown before the name, so that the name fits on the line. */
@@ -12,10 +13,11 @@ function shortenLead(text: string): string {
   return `…${lead.replace(/^\S*\s/, '')}`;
 }
 
-/** One line of the pasted words, with the place's name emphasized. */
+/** An excerpt of the pasted words, with the place's name emphasized. */
 export function SourceQuote({ source: { before, name, after } }: { source: SourceText }) {
+  const lineCount = useIsLargeText() ? 2 : 1;
   return (
-    <AppText variant="caption" isMuted numberOfLines={1}>
+    <AppText variant="caption" isMuted numberOfLines={lineCount}>
       “{shortenLead(before)}
       <AppText variant="label" isMuted>
         {name}

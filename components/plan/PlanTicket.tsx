@@ -38,8 +38,8 @@ function formatBarLabel(roles: readonly PlanRole[], settings: TripSettings): str
 /** The plan to follow and its total, above a bar for each way to pay. */
 export function PlanTicket({ advice, settings, children }: PlanTicketProps) {
   const { followed, followedSavingYen, comparison } = advice;
-  // With large text, a six-digit `largeTitle` total and its unit are wider than a 320-point screen.
-  const totalVariant = useIsLargeText() ? 'title' : 'largeTitle';
+  // With large text, no larger variant fits a six-digit total and its unit on a 320-point screen.
+  const totalVariant = useIsLargeText() ? 'heading' : 'largeTitle';
   const saving = formatPlanSaving(followedSavingYen);
   const margin = formatPlanMargin(followed);
   const costs = comparison.map(({ roles, plan }, index) => ({

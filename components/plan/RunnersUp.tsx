@@ -38,15 +38,18 @@ function formatRunnerUpTitle(kind: RunnerUp['kind']): string {
 
 function RunnerUpRow({ title, trip, plan }: { title: string; trip: Trip; plan: EvaluatedPlan<Leg> }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const planName = formatPlanName(plan);
   return (
     <>
       <Touchable onPress={() => setIsSheetOpen(true)}>
         <Row style={styles.row}>
           <Column isFlexible>
             <AmountRow label={title} yen={plan.totalYen} />
-            <AppText variant="caption" isMuted>
-              {formatPlanName(plan)}
-            </AppText>
+            {planName !== title && (
+              <AppText variant="caption" isMuted>
+                {planName}
+              </AppText>
+            )}
           </Column>
           <Icon glyph={ChevronRight} color={useTheme().inkMuted} />
         </Row>

@@ -8,6 +8,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Ticket from 'lucide-react-native/icons/ticket';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import TicketPlus from 'lucide-react-native/icons/ticket-plus';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Layout';
@@ -29,10 +30,14 @@ const CHIP_STYLES: Record<LegChip['kind'], { tone: Tone; icon: LucideIcon }> = {
 
 export function SegmentChips({ chips }: { chips: readonly LegChip[] }) {
   return (
-    <Row gap="xs" isWrapping>
+    <Row gap="xs" isWrapping style={styles.chips}>
       {chips.map((chip, index) => (
         <Badge key={index} label={formatChip(chip)} {...CHIP_STYLES[chip.kind]} />
       ))}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { maxWidth: '100%' },
+});

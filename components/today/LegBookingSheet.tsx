@@ -66,13 +66,18 @@ export function LegBookingSheet({ trip, leg, onClose }: { trip: Trip; leg: Leg; 
       />
       <Row gap="md" align="flex-start">
         <Column isFlexible>
-          <FormTextField control={control} name="carNumber" label={t`Car`} keyboardType="numbers-and-punctuation" />
+          <FormTextField
+            control={control}
+            name="carNumber"
+            label={t({ message: 'Car', context: 'The number of a train’s car' })}
+            keyboardType="numbers-and-punctuation"
+          />
         </Column>
         <Column isFlexible>
           <FormTextField
             control={control}
             name="seatNumber"
-            label={t`Seats`}
+            label={t({ message: 'Seats', context: 'Seat numbers' })}
             autoCapitalize="characters"
             autoCorrect={false}
           />

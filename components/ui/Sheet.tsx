@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_COLUMN_WIDTH, radius, space } from '@/constants/theme';
 import { useGuardedPress } from '@/hooks/useGuardedPress';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useSheetMotion } from '@/hooks/useSheetMotion';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -28,6 +29,7 @@ interface SheetContentProps extends Omit<SheetProps, 'onClose'> {
 function SheetContent({ title, motion, children }: SheetContentProps) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const titleVariant = useIsLargeText() ? 'heading' : 'title';
   const [isScrolled, setIsScrolled] = useState(false);
   const handleScrimPress = useGuardedPress(motion.slideOut);
   return (
@@ -43,7 +45,7 @@ function SheetContent({ title, motion, children }: SheetContentProps) {
         <View {...motion.dragHandlers}>
           <View style={[styles.grabber, { backgroundColor: theme.borderStrong }]} />
           <Row style={styles.header}>
-            <Heading variant="title" numberOfLines={3} style={styles.title}>
+            <Heading variant={titleVariant} numberOfLines={3} style={styles.title}>
               {title}
             </Heading>
             <IconButton icon={X} label={t`Close`} onPress={motion.slideOut} />

@@ -23,8 +23,10 @@ export function CostBars({ costs }: { costs: readonly Cost[] }) {
         <AppText variant="caption" style={styles.name}>
           {label}
         </AppText>
-        <HomeAmount yen={yen} />
-        <AppText variant="label">{formatYen(yen)}</AppText>
+        <Row isWrapping style={[styles.labels, styles.amounts]}>
+          <HomeAmount yen={yen} />
+          <AppText variant="label">{formatYen(yen)}</AppText>
+        </Row>
       </Row>
       <View
         style={[
@@ -39,5 +41,6 @@ export function CostBars({ costs }: { costs: readonly Cost[] }) {
 const styles = StyleSheet.create({
   labels: { rowGap: 0, justifyContent: 'flex-end' },
   name: { flexGrow: 1 },
+  amounts: { maxWidth: '100%' },
   bar: { height: 6, minWidth: space.sm, borderRadius: radius.sm },
 });

@@ -44,7 +44,9 @@ function VerdictDetails({ trip, assessment, state }: { trip: Trip; assessment: J
   useEffect(() => track({ name: 'verdict_viewed', outcome }), [track, outcome]);
 
   const legsByDate = groupBy(listComparedLegs(assessment), ({ leg }) => leg.date);
-  const isPassFollowed = state.advice?.comparison[0]?.roles.includes('national_pass');
+  const { advice } = state;
+  // The pass can lead an unfinished search and then lose it.
+  const isPassFollowed = advice?.status !== 'searching' && advice?.comparison[0]?.roles.includes('national_pass');
   const summary = (
     <Column gap="lg">
       <PlanLinkCard trip={trip} state={state} />

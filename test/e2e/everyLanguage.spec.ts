@@ -10,6 +10,7 @@ import { expect, test } from './support/fixtures';
 import { changeDeviceLanguage, listPageTexts, listUntranslatedTexts, recordUserInput } from './support/languages';
 import { listOverflowingElements } from './support/overflow';
 import { reachScreenState } from './support/reachScreenState';
+import { getVisibleText } from './support/tripScreens';
 
 /** When set, every state is also saved there as a picture, in each language and layout. */
 const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
@@ -38,6 +39,13 @@ async function listMixedFontTexts(page: Page, locale: string) {
   });
 }
 
+/** Without it, whether a plan's wording or its placeholder is checked would depend on the machine's speed. */
+async function waitForPlans(page: Page) {
+  await getVisibleText(page, /^(Finding your best buy|Still comparing|Working out)/)
+    .first()
+    .waitFor({ state: 'hidden' });
+}
+
 /** Makes the window as tall as its scrolling content, so that the picture shows all of it. */
 async function saveScreenshot(page: Page, path: string) {
   const hiddenHeight = await page.evaluate(() => {
@@ -62,8 +70,10 @@ for (const state of SCREEN_STATES) {
     context,
     seedSavedData,
   }) => {
+    test.slow();
     await recordUserInput(context);
     await reachScreenState(state, { page, seedSavedData });
+    await waitForPlans(page);
 
     for (const { textPercent, colorScheme, widths } of LAYOUTS) {
       // The change of language renders every component again, so each reads the new text size.

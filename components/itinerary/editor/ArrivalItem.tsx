@@ -13,6 +13,7 @@ import { Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { type Engine, useEngine } from '@/hooks/useEngine';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
 import type { ArrivalRow } from '@/models/itinerary/itineraryRows';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
@@ -27,6 +28,8 @@ interface ArrivalItemProps {
   controls: EditorControls;
 }
 
+const MIN_TRANSPORT_WIDTH = 80;
+
 function describeTravel(engine: Engine, mainLeg: EvaluatedLeg | undefined): string {
   if (!mainLeg) return t`No travel counted`;
   if (engine.isSameStationWalk(mainLeg.leg)) return t`Walk`;
@@ -38,6 +41,7 @@ function describeTravel(engine: Engine, mainLeg: EvaluatedLeg | undefined): stri
 export function ArrivalItem({ row: { stay, connection }, legs, controls }: ArrivalItemProps) {
   const engine = useEngine();
   const theme = useTheme();
+  const fontScale = useFontScale();
   const name = formatStopName(engine, stay.base);
   const mainLeg = legs.find(({ kind }) => kind === 'route') ?? legs[0];
   const insertLabel = t`Add a stop before ${name}`;
@@ -56,11 +60,13 @@ export function ArrivalItem({ row: { stay, connection }, legs, controls }: Arriv
         onPress={() => controls.openModeMenu(connection)}
         style={styles.travel}
       >
-        <Row gap="xs">
-          <AppText variant="caption" isMuted numberOfLines={1}>
-            {describeTravel(engine, mainLeg)}
-          </AppText>
-          <Icon glyph={ChevronDown} size={14} color={theme.inkMuted} />
+        <Row gap="xs" isWrapping>
+          <Row gap="xs" style={[styles.transport, { flexBasis: MIN_TRANSPORT_WIDTH * fontScale }]}>
+            <AppText variant="caption" isMuted>
+              {describeTravel(engine, mainLeg)}
+            </AppText>
+            <Icon glyph={ChevronDown} size={14} color={theme.inkMuted} />
+          </Row>
           <AppText variant="caption" style={styles.amount}>
             {formatAdultTotal(legs)}
           </AppText>
@@ -75,6 +81,7 @@ export function ArrivalItem({ row: { stay, connection }, legs, controls }: Arriv
 const styles = StyleSheet.create({
   // Centred under the roundel of a base.
   track: { alignSelf: 'stretch', width: 6, marginLeft: 18, borderRadius: 0 },
+  transport: { flexGrow: 1 },
   amount: { flexShrink: 0, marginLeft: 'auto' },
   travel: { flex: 1, paddingLeft: space.md, paddingVertical: space.xs },
 });
