@@ -84,7 +84,7 @@ describe('buying', () => {
       buildChecklistTrip(Array(4).fill(['1 hakata>kokura sonic', '1 kokura>hakata sonic']).flat(), { purchases }),
       '/trips/trip-1/plan',
     );
-    expect(screen.getByText('Seat reservations for Fri 5 Mar')).toBeOnTheScreen();
+    expect(screen.getAllByText('Seat reservations for Fri 5 Mar')).toHaveLength(2);
   });
 
   test('a bus that the recommended plan takes in place of a train is to be reserved', async () => {
