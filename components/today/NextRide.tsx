@@ -52,15 +52,21 @@ function FirstCheck({ guide }: { guide: LegGuide }) {
   if (!firstCheck) return null;
   const { step: check, ticketsToBuy } = firstCheck;
   return (
-    <Column gap="xxs">
-      {ticketsToBuy.length > 0 && <AppText variant="label">{t`Buy the tickets`}</AppText>}
-      {ticketsToBuy.map((ticket, index) => (
-        <AppText key={index}>{formatTicket(ticket)}</AppText>
-      ))}
-      <AppText variant="label">{check.kind === 'gate' ? formatGateTitle(check) : formatDoorTitle(check)}</AppText>
-      <AppText>{check.kind === 'gate' ? formatGateText(check) : formatDoorText(check)}</AppText>
-      <CheckNotes notes={check.notes} />
-    </Column>
+    <>
+      {ticketsToBuy.length > 0 && (
+        <Column gap="xxs">
+          <AppText variant="label">{t`Buy the tickets`}</AppText>
+          {ticketsToBuy.map((ticket, index) => (
+            <AppText key={index}>{formatTicket(ticket)}</AppText>
+          ))}
+        </Column>
+      )}
+      <Column gap="xxs">
+        <AppText variant="label">{check.kind === 'gate' ? formatGateTitle(check) : formatDoorTitle(check)}</AppText>
+        <AppText>{check.kind === 'gate' ? formatGateText(check) : formatDoorText(check)}</AppText>
+        <CheckNotes notes={check.notes} />
+      </Column>
+    </>
   );
 }
 

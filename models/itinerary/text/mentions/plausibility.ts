@@ -34,6 +34,7 @@ const HUB_PROMINENCE = 4.5;
 const DISTINCTIVE_NAME = /.{7}|[\u4e00-\u9fff]{3}|[가-힣]{4}/;
 /** It is seen from afar more often than it is visited. */
 const LANDMARK_ID = 'mt-fuji';
+const MAX_DAY_TRIP_COUNT = 8;
 
 function getPlaceClass(candidate: Candidate, text: string): PlaceClass {
   const { target } = candidate;
@@ -121,6 +122,17 @@ function getEvidence(mention: Mention, placeClass: PlaceClass, isFirstOfDay: boo
   return endsLine && placeClass === 'base' ? 'headline' : 'listed';
 }
 
+/** A later item of "day trips to Nikko, Mt Fuji and Kamakura". */
+function continuesDayTrips(mention: Mention): boolean {
+  const { clauses, clauseIndex } = mention;
+  if (!startsClause(mention) || !mention.lexemes.every((lexeme) => hasTag(lexeme, 'place', 'and'))) return false;
+  for (let index = clauseIndex - 1; clauses[index]?.closingTags.includes('comma'); index--) {
+    if (clauses[index]!.tags.has('dayTrip')) return true;
+    if (clauseIndex - index >= MAX_DAY_TRIP_COUNT) break;
+  }
+  return false;
+}
+
 /** Returns how far `candidate` may be from the names around `mention` and still be what it means. */
 export function getMaxDistanceKm(mention: Mention, candidate: Candidate, isFirstOfDay: boolean): number {
   const { lexeme, nights, overnight } = mention;
@@ -129,7 +141,7 @@ export function getMaxDistanceKm(mention: Mention, candidate: Candidate, isFirst
   const evidence = getEvidence(mention, placeClass, isFirstOfDay);
 
   if (placeClass === 'localStation' && /^[a-z]/.test(lexeme.text)) return 0;
-  const isVisited = evidence === 'stated' || (startsCell(mention) && isFirstOfDay);
+  const isVisited = evidence === 'stated' || (startsCell(mention) && isFirstOfDay) || continuesDayTrips(mention);
   if (lexeme.candidates?.[0]?.target.id === LANDMARK_ID && !isVisited) return 0;
 
   const maxDistanceKm = MAX_DISTANCES_KM[placeClass][evidence];

@@ -156,3 +156,11 @@ test('a route that stops counting nights goes on, and does not return', () => {
 test('the last day keeps its details when no other day has any', () => {
   expect(listStops('Day 1: Tokyo\nDay 2: Kyoto\n- Gion')).toEqual(['1 tokyo', '2 kyoto', '2 gion']);
 });
+
+test.each([
+  ['Tokyo 6 nights, day trips to Nikko, Mt Fuji and Kamakura', true],
+  ['Tokyo 6 nights, day trip to Hakone, Mt Fuji views', false],
+  ['Tokyo 6 nights, day trip to Hakone (Lake Ashi, Mt Fuji)', false],
+])('%j visits Mt Fuji: %s', (text, expected) => {
+  expect(findStop(text, 'mt-fuji') !== undefined).toBe(expected);
+});
