@@ -1,4 +1,4 @@
-import { editItinerary, groupPastedStops, buildItinerary } from '@/models/itinerary';
+import { editItinerary, groupPastedStops, buildItinerary, parseItinerary } from '@/models/itinerary';
 import { findOverloadedDays } from '@/models/itinerary/overloadedDays';
 import { assessTrip, isSameStationWalk } from '@/models/trips';
 import {
@@ -122,6 +122,20 @@ describe('pasted stops', () => {
     ],
   ])('%s', (_name, stopTexts, expectedStays) => {
     expect(formatStays(groupStops(stopTexts))).toEqual(expectedStays);
+  });
+
+  test('nights grow to fit day trips that the text gives no day', () => {
+    const text = 'Tokyo 2 nights, day trips to Nikko, Kamakura, Hakone and Mt Fuji\nKyoto 1 night';
+    const { stops } = parseItinerary(text, { today: '2027-01-15' });
+    expect(formatStays(groupPastedStops(stops))).toEqual([
+      'tokyo: - | nikko | kamakura | hakone | mt-fuji',
+      'kyoto: -',
+    ]);
+  });
+
+  test('day trips that the text puts on one day stay together', () => {
+    const stopTexts = ['1 stay osaka', '1 visit himeji', '1 visit kobe'];
+    expect(formatStays(groupStops(stopTexts))).toEqual(['osaka: himeji kobe']);
   });
 
   test('the last stay has its stated nights', () => {
