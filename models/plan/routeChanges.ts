@@ -1,15 +1,19 @@
 import type { Preference } from '@/constants/tripOptions';
 import { getStation } from '@/models/content/network';
 import type { Route } from '@/models/routing/types';
+import { hasOnceDailyRide } from '@/models/segments/recommendation';
 import type { LegDraft } from '@/models/trips/records';
 
-/** How a plan's route differs from the leg's own. An airport express has seats and room for luggage. */
-export type RouteChange = 'none' | 'reroute' | 'without_airport_express';
+/**
+ * How a plan's route differs from the leg's own. It is inconvenient if it gives up an airport express, which has seats
+ * and room for luggage, or if it depends on a service that runs once a day.
+ */
+export type RouteChange = 'none' | 'reroute' | 'inconvenient_reroute';
 
 const ALLOWED_CHANGES: Record<Preference, readonly RouteChange[]> = {
   keep_routes: ['none'],
   balanced: ['none', 'reroute'],
-  lowest_price: ['none', 'reroute', 'without_airport_express'],
+  lowest_price: ['none', 'reroute', 'inconvenient_reroute'],
 };
 
 export function allowsChange(preference: Preference, change: RouteChange): boolean {
@@ -25,7 +29,9 @@ function ridesAirportExpress({ rides }: Route): boolean {
 }
 
 export function classifyReroute(ownRoute: Route, route: Route): RouteChange {
-  return ridesAirportExpress(ownRoute) && !ridesAirportExpress(route) ? 'without_airport_express' : 'reroute';
+  const losesAirportExpress = ridesAirportExpress(ownRoute) && !ridesAirportExpress(route);
+  const gainsOnceDailyRide = hasOnceDailyRide(route) && !hasOnceDailyRide(ownRoute);
+  return losesAirportExpress || gainsOnceDailyRide ? 'inconvenient_reroute' : 'reroute';
 }
 
 /** A leg that is ridden, or whose train the traveller has booked, stays on the route that it has now. */
