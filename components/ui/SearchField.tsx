@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
@@ -17,8 +18,9 @@ interface SearchFieldProps extends InputProps {
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, ...inputProps }: SearchFieldProps) {
+export function SearchField({ label, placeholder = label, ...inputProps }: SearchFieldProps) {
   const theme = useTheme();
+  const isLargeText = useIsLargeText();
   const clearButton = (
     <IconButton icon={X} label={t`Clear search`} onPress={() => inputProps.onChangeText('')} style={styles.clear} />
   );
@@ -26,7 +28,8 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
     <Input
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      // A placeholder cannot wrap, so large text would clip a longer one.
+      placeholder={isLargeText ? t`Search` : placeholder}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
