@@ -1,19 +1,15 @@
 import type { Preference } from '@/constants/tripOptions';
 import { getStation } from '@/models/content/network';
 import type { Route } from '@/models/routing/types';
-import { hasOnceDailyRide } from '@/models/segments/recommendation';
 import type { LegDraft } from '@/models/trips/records';
 
-/**
- * How a plan's route differs from the leg's own. It is inconvenient if it gives up an airport express, which has seats
- * and room for luggage, or if it depends on a service that runs once a day.
- */
-export type RouteChange = 'none' | 'reroute' | 'inconvenient_reroute';
+/** How a plan's route differs from the leg's own. An airport express has seats and room for luggage. */
+export type RouteChange = 'none' | 'reroute' | 'without_airport_express';
 
 const ALLOWED_CHANGES: Record<Preference, readonly RouteChange[]> = {
   keep_routes: ['none'],
   balanced: ['none', 'reroute'],
-  lowest_price: ['none', 'reroute', 'inconvenient_reroute'],
+  lowest_price: ['none', 'reroute', 'without_airport_express'],
 };
 
 export function allowsChange(preference: Preference, change: RouteChange): boolean {
@@ -29,9 +25,7 @@ function ridesAirportExpress({ rides }: Route): boolean {
 }
 
 export function classifyReroute(ownRoute: Route, route: Route): RouteChange {
-  const losesAirportExpress = ridesAirportExpress(ownRoute) && !ridesAirportExpress(route);
-  const gainsOnceDailyRide = hasOnceDailyRide(route) && !hasOnceDailyRide(ownRoute);
-  return losesAirportExpress || gainsOnceDailyRide ? 'inconvenient_reroute' : 'reroute';
+  return ridesAirportExpress(ownRoute) && !ridesAirportExpress(route) ? 'without_airport_express' : 'reroute';
 }
 
 /** A leg that is ridden, or whose train the traveller has booked, stays on the route that it has now. */

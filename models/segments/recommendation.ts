@@ -71,7 +71,7 @@ export function ridesUnusualLink({ rides }: Route): boolean {
   return rides.some((ride) => ride.sections[0]!.line.link?.isUsualWay === false);
 }
 
-export function hasOnceDailyRide({ rides }: Route): boolean {
+function hasOnceDailyRide({ rides }: Route): boolean {
   return rides.some((ride) => ride.runsPerDay <= 1);
 }
 
