@@ -45,7 +45,7 @@ test('a nearby station becomes the origin in the card checker', async ({ page, c
   await expect(page.getByText('Which station are you starting from?')).toBeVisible();
 
   await page
-    .getByRole('button', { name: /^Asakusa 浅草/ })
+    .getByRole('button', { name: /^Asakusa \d+ m 浅草/ })
     .first()
     .tap();
   await expect(page.getByRole('button', { name: 'From: Asakusa' })).toBeVisible();
