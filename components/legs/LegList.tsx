@@ -55,7 +55,7 @@ const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
   const days = useMemo(() => engine.listTripDays(pricedLegs, startDate, today), [engine, pricedLegs, startDate, today]);
   const items = useMemo(() => buildLegListItems(days, legs, unfoldedDates), [days, legs, unfoldedDates]);
   const { listStyle, cellStyle, remeasureCells } = useDragLayout();
-  const { listProps, scrollToItem } = useScrollToItem(items, getItemKey);
+  const { listProps, scrollToItem, cancelScroll } = useScrollToItem(items, getItemKey);
   const { keyProps, countDrop } = useDropKeys(getItemKey);
   const { playHaptic } = useServices();
   const wasTouchedRef = useRef(false);
@@ -69,6 +69,11 @@ const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
   function handleHeaderLayout() {
     remeasureCells?.();
     if (!wasTouchedRef.current && !addedLeg) scrollToItem({ key: today, viewPosition: 0 });
+  }
+
+  function handleTouchStart() {
+    wasTouchedRef.current = true;
+    cancelScroll();
   }
 
   const renderItem = useCallback(
@@ -109,7 +114,7 @@ const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
   }
 
   return (
-    <GestureHandlerRootView style={styles.fill} onTouchStart={() => (wasTouchedRef.current = true)}>
+    <GestureHandlerRootView style={styles.fill} onTouchStart={handleTouchStart}>
       <DraggableFlatList
         {...listProps}
         {...keyProps}
