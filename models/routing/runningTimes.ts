@@ -4,7 +4,7 @@ import type { ServiceKind, ServiceRecord } from '@/models/content/schemas/servic
 import type { Section } from '@/models/content/types';
 import { sumBy } from '@/utils/collections';
 
-import type { Service } from './types';
+import type { Route, Service } from './types';
 
 /** The time lost to braking, standing and accelerating at one stop. */
 const STOP_MINUTES: Record<ServiceKind, number> = { shinkansen: 5, limited_express: 2, rapid: 1, local: 0.8 };
@@ -24,6 +24,9 @@ const SERVICE_MINUTES_PER_DAY = 16 * 60;
 /** The share of its headway that a traveller waits for a stopping train, which may or may not be timed to connect. */
 const STOPPING_TRAIN_WAIT_SHARE = 0.3;
 
+/** A day can be planned around a service that runs at least this often. */
+const MAX_CONVENIENT_HEADWAY_MINUTES = 180;
+
 function getStoppingMinutesPerKm(section: Section): number {
   if (section.operator.group !== 'jr') return STOPPING_MINUTES_PER_KM[section.line.mode] ?? 1.15;
   return section.isLocalClass ? 1.3 : 0.95;
@@ -40,6 +43,15 @@ export function estimateWaitMinutes({ kind, mode }: Service, runsPerDay: number)
   const plannedWaitMinutes = 10 * Math.sqrt(headwayMinutes / 60);
   const isStoppingTrain = kind === 'local' && mode === 'rail';
   return Math.max(plannedWaitMinutes, isStoppingTrain ? headwayMinutes * STOPPING_TRAIN_WAIT_SHARE : 0);
+}
+
+/**
+ * Returns the time that a traveller loses by leaving when the route's least frequent service does: half of its headway
+ * beyond three hours. `Route.minutes` does not include it.
+ */
+export function estimateDepartureWaitMinutes({ rides }: Route): number {
+  const headwayMinutes = SERVICE_MINUTES_PER_DAY / Math.min(...rides.map((ride) => ride.runsPerDay));
+  return Math.round(Math.max(0, headwayMinutes - MAX_CONVENIENT_HEADWAY_MINUTES) / 2);
 }
 
 /** Returns the running time of each of the service's `sections`, interpolated between its timing points. */
