@@ -13,6 +13,7 @@ import { listChargedFares } from './charges';
 import { describeLeg, type LegRoutes } from './describeLeg';
 import { describePurchase } from './describePurchases';
 import { type EvaluationContext, type Holding, resolvePurchase } from './holdings';
+import { sumForgoneByReroute } from './icSavings';
 import type { HeldPass } from './refusals';
 import type { PlanPurchases } from './rideParts';
 import { type Settlement, settleLegs } from './settlement';
@@ -58,6 +59,7 @@ function summarizePlan<Input extends LegDraft>(
   purchases: ValidPurchase[],
   invalidPurchases: readonly InvalidPurchase[],
   estimatedCharges: readonly Uncertainty[],
+  forgoneIcSavingYen: number,
 ): EvaluatedPlan<Input> {
   const getFirstUse = ({ legIndexes }: ValidPurchase) => legIndexes[0] ?? legs.length;
   purchases.sort((a, b) => countDaysBetween(b.firstDate, a.firstDate) || getFirstUse(a) - getFirstUse(b));
@@ -71,6 +73,7 @@ function summarizePlan<Input extends LegDraft>(
     totalYen: purchasesYen + owedYen,
     purchasesYen,
     owedYen,
+    forgoneIcSavingYen,
     estimateReasons: listDistinctReasons(prices.flatMap((price) => price.estimateReasons)),
     marginYen: sumBy(prices, (price) => price.marginYen),
     omittedLegIndexes: legs.flatMap((leg, index) =>
@@ -111,7 +114,10 @@ export function* evaluateInSteps<Input extends LegDraft>(input: PlanInput<Input>
     .flatMap(listChargedFares)
     .filter(({ estimateReasons }) => estimateReasons.length > 0)
     .map((fare) => getFarePrice(fare, input.terms));
-  return summarizePlan(legs, [...purchases.byHolding.values()], invalidPurchases, estimatedCharges);
+  const forgoneIcSavingYen =
+    sumBy(settlement.payments, (payment) => payment.forgoneIcSavingYen) +
+    sumBy(legRoutes, (routes) => (routes?.own ? sumForgoneByReroute(routes.own, routes.ridden, input.terms) : 0));
+  return summarizePlan(legs, [...purchases.byHolding.values()], invalidPurchases, estimatedCharges, forgoneIcSavingYen);
 }
 
 export function listPlannedSegmentIds(legs: readonly LegDraft[]): (string | undefined)[] {

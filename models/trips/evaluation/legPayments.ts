@@ -14,6 +14,7 @@ import type { OwnFareJourney, Party } from '@/models/trips/records';
 import { listSideFares, type SplitFare, splitFare } from '@/models/trips/stopoverFares';
 
 import type { Holding, ProductHolding, TicketHolding } from './holdings';
+import { listIcSavings, sumForgoneByCovers } from './icSavings';
 
 export interface HeldCover extends Cover {
   holding: ProductHolding;
@@ -32,6 +33,8 @@ export interface LegPayment extends Combination<HeldCover> {
   fares: readonly Fare[];
   tickets: readonly TicketPayment[];
   owedYen: number;
+  /** What IC cards would have saved on the single fares that `covers` replace. */
+  forgoneIcSavingYen: number;
 }
 
 /** How much of a purchase the legs so far have used. */
@@ -60,17 +63,20 @@ export function listProductPayments(
   // After a stopover the first ride is free either way, but a pass holder has no ticket to go on with.
   const continuesOnPass = ({ entitlement, levels }: Cover) => isPass(entitlement) && levels[0]! > COVER_LEVELS.none;
   const needsPass = datedRoute.startsAtStopover && covers.some(continuesOnPass);
+  const icSavings = covers.length > 0 ? listIcSavings(datedRoute, party) : [];
   return combinations
     .filter((combination) => !needsPass || combination.covers.some(continuesOnPass))
     .flatMap((combination) => {
       const fares =
         combination.covers.length > 0 ? listOwedFares(datedRoute, combination) : listSingleFares(datedRoute);
-      return fares ? { ...combination, fares, tickets: [], owedYen: sumFares(fares, party) } : [];
+      if (!fares) return [];
+      const forgoneIcSavingYen = sumForgoneByCovers(icSavings, combination.levels);
+      return { ...combination, fares, tickets: [], owedYen: sumFares(fares, party), forgoneIcSavingYen };
     });
 }
 
 export function createUncoveredPayment(owedYen: number): LegPayment {
-  return { covers: [], levels: [], fares: [], tickets: [], owedYen };
+  return { covers: [], levels: [], fares: [], tickets: [], owedYen, forgoneIcSavingYen: 0 };
 }
 
 export function listOwnFarePayments(

@@ -27,7 +27,8 @@ interface Progress {
   previous: Progress | null;
   payment: LegPayment | null;
   holdingStates: HoldingStates;
-  owedYen: number;
+  /** What is owed, plus the IC savings that are forgone. */
+  costYen: number;
   /** How often a stopover ticket has paid for a journey other than those that it was made from. */
   deviationCount: number;
 }
@@ -99,13 +100,13 @@ export function* settleLegs(
 ): Task<Settlement> {
   const { legs, terms, isHypothetical } = context;
   const countsInfants = terms.seatedInfants > 0 && !isHypothetical;
-  const getYen = ({ owedYen, holdingStates }: Progress) =>
-    owedYen + (countsInfants ? sumInfantsYen(holdingStates, terms) : 0);
+  const getYen = ({ costYen, holdingStates }: Progress) =>
+    costYen + (countsInfants ? sumInfantsYen(holdingStates, terms) : 0);
   const isBetter = (first: Progress, second: Progress) =>
-    (getYen(first) - getYen(second) || first.previous!.owedYen - second.previous!.owedYen) < 0;
+    (getYen(first) - getYen(second) || first.previous!.costYen - second.previous!.costYen) < 0;
 
   let frontier: Progress[] = [
-    { previous: null, payment: null, holdingStates: new Map(), owedYen: 0, deviationCount: 0 },
+    { previous: null, payment: null, holdingStates: new Map(), costYen: 0, deviationCount: 0 },
   ];
   for (const [legIndex, datedRoute] of routes.entries()) {
     const listPayments = createPaymentLister(legIndex, datedRoute, holdings, context);
@@ -121,7 +122,7 @@ export function* settleLegs(
           previous,
           payment,
           holdingStates,
-          owedYen: previous.owedYen + payment.owedYen,
+          costYen: previous.costYen + payment.owedYen + payment.forgoneIcSavingYen,
           deviationCount,
         };
         const key = getStatesKey(holdingStates, remainingHoldings);
@@ -131,7 +132,7 @@ export function* settleLegs(
       yield;
     }
     frontier = [...bestByKey.values()]
-      .sort((a, b) => a.deviationCount - b.deviationCount || a.owedYen - b.owedYen)
+      .sort((a, b) => a.deviationCount - b.deviationCount || a.costYen - b.costYen)
       .slice(0, MAX_FRONTIER_SIZE);
   }
 

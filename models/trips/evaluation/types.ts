@@ -255,6 +255,8 @@ export interface EvaluatedPlan<Input extends LegDraft = LegDraft> extends Uncert
   totalYen: number;
   purchasesYen: number;
   owedYen: number;
+  /** How much less the plan saves against IC fares than against the paper fares that the totals count. */
+  forgoneIcSavingYen: number;
   /** The legs that the totals leave out: an own fare not entered yet, or an `unpriced` leg. */
   omittedLegIndexes: readonly number[];
 }
