@@ -9,6 +9,7 @@ import {
   idPairSchema,
   idSchema,
   isoDateSchema,
+  nameSchema,
   positiveIntegerSchema,
   revisionSchema,
 } from './common';
@@ -94,6 +95,8 @@ export type Delivery = v.InferOutput<typeof deliverySchema>;
 const salesEntries = {
   id: idSchema,
   name: contentTextSchema,
+  /** For the staff of a JR ticket office. Present when it pays for any part of a train that JR books. */
+  nameJa: v.optional(nameSchema),
   summary: contentTextSchema,
   eligibility: v.picklist(['temporary_visitor', 'foreign_passport', 'anyone']),
   whereSold: contentTextSchema,

@@ -42,6 +42,18 @@ test('every area includes some track', () => {
   expect(FAMILIES.filter((family) => !includesTrack(family))).toEqual([]);
 });
 
+test('every product that is valid on part of a JR train has a Japanese name', () => {
+  const sections = [...getPatterns().values()]
+    .filter(({ link, forwardSections }) => !link && forwardSections.some(({ operator }) => operator.group === 'jr'))
+    .filter(({ service }) => service.hasSurcharge)
+    .flatMap(({ forwardSections }) => forwardSections);
+  const isValidOnJrTrain = (family) =>
+    sections.some(family.scope ? getValidityLookup(family) : getArea(family.area).includes);
+  const families = FAMILIES.filter(isValidOnJrTrain);
+  expect(families.map(({ id }) => id)).toContain('mt-fuji-pass');
+  expect(families.filter(({ nameJa }) => !nameJa).map(({ id }) => id)).toEqual([]);
+});
+
 test('the products of a pass are in order of length', () => {
   const isUnordered = (pass) => pass.products.some(({ days }, index) => days < pass.products[index - 1]?.days);
   expect(PASSES.filter(isUnordered)).toEqual([]);
