@@ -81,6 +81,10 @@ export function formatEstimateReason(reason: EstimateReason): string {
       return i18n._(
         'In this holiday the train will probably have no unreserved cars, so you may have to pay for a reserved seat.',
       );
+    case 'unconfirmed_tram_transfer':
+      return i18n._('We could not confirm that changing trams at this stop is free, so you may have to pay again.');
+    case 'short_transfer_discount':
+      return i18n._('Some railways take ¥10 to ¥20 off a short ride that continues on another railway.');
     case 'stated':
       return translateContent(reason.text);
   }

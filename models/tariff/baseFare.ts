@@ -1,13 +1,14 @@
 import type { Ride } from '@/models/routing/types';
 import { sumBy } from '@/utils/collections';
 
-import { EMPTY_FARE, mergeFares } from './fareResults';
+import { addEstimateReason, EMPTY_FARE, mergeFares } from './fareResults';
 import { listJourneys } from './journeys';
 import { priceJrJourney } from './jr/fare';
 import { findRideLink, priceLinkJourney } from './links';
 import { priceOperatorJourney } from './operators/fare';
 import { priceTransferTicket } from './operators/transferDiscounts';
 import { isJrRide, type RideGroup } from './rideGroups';
+import { mayHaveShortTransferDiscount } from './shortTransfers';
 import type { FareOptions, FareResult } from './types';
 
 /** Compares paper totals, then IC totals. */
@@ -34,7 +35,10 @@ function priceJourneys(journeys: readonly RideGroup[], options: FareOptions): Fa
   if (!nextJourney) return fare;
 
   // A journey shares a transfer ticket with at most one neighbor, so Metro, Toei, Metro has two possible pairings.
-  const unpairedFare = mergeFares([fare, priceJourneys(journeys.slice(1), options)]);
+  const ownFare = mayHaveShortTransferDiscount(journey, nextJourney)
+    ? addEstimateReason(fare, { kind: 'short_transfer_discount' })
+    : fare;
+  const unpairedFare = mergeFares([ownFare, priceJourneys(journeys.slice(1), options)]);
   const hasLink = findRideLink(journey.firstRide) ?? findRideLink(nextJourney.firstRide);
   const transferFare = hasLink ? null : priceTransferTicket(journey, nextJourney, options);
   if (!transferFare) return unpairedFare;

@@ -49,6 +49,12 @@ export function mergeFares(results: readonly FareResult[]): FareResult {
   return { kind: 'priced', parts };
 }
 
+export function addEstimateReason(result: FareResult, reason: EstimateReason): FareResult {
+  if (result.kind === 'unpriced') return result;
+  const parts = result.parts.map((part) => ({ ...part, estimateReasons: [...part.estimateReasons, reason] }));
+  return { kind: 'priced', parts };
+}
+
 /** Lists the distinct estimate reasons of `parts`. */
 export function collectEstimateReasons(parts: readonly Pick<FarePart, 'estimateReasons'>[]): readonly EstimateReason[] {
   return listDistinctReasons(parts.flatMap((part) => part.estimateReasons));

@@ -27,6 +27,7 @@ export type FareLabel =
 /** Why an amount reads "about". `formatEstimateReason` puts it into words. */
 export type EstimateReason =
   | { kind: 'unconfirmed_amount' | 'unconfirmed_distance' | 'forecast_season' | 'forecast_all_reserved' }
+  | { kind: 'unconfirmed_tram_transfer' | 'short_transfer_discount' }
   | { kind: 'stated'; text: ContentText };
 
 /** One line of a fare's breakdown. */

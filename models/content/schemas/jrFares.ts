@@ -89,6 +89,8 @@ const routeRulesSchema = v.strictObject({
       isFreeAtTicketEnd: v.optional(v.boolean()),
     }),
   ),
+  /** On the track of `operatorId` between these stations, the shortest way is charged whichever is ridden. */
+  centralTokyo: v.strictObject({ operatorId: idSchema, stationIds: idListSchema }),
   /** A ticket that ends at `stationId` and reaches `whenReachingStationId` is measured from an adjacent station. */
   endShifts: v.array(
     v.strictObject({ stationId: idSchema, measuredFromStationId: idSchema, whenReachingStationId: idSchema }),

@@ -48,6 +48,10 @@ const operatorTariffSchema = v.strictObject({
   nonIcStationIds: v.optional(idListSchema),
   /** True when a change of vehicle is free only with an IC card, so that cash pays a flat fare for each ride. */
   hasIcOnlyTransfers: v.optional(v.boolean()),
+  /** The stops at which a change of tram is known to be free. Absent if every change is. */
+  transferStationIds: v.optional(idListSchema),
+  /** The stations at which a line has gates of its own, so that a change to or from it passes an exit gate. */
+  separateGates: v.optional(v.array(v.strictObject({ lineId: idSchema, stationIds: idListSchema }))),
   /** Absent unless the gates are confirmed to take contactless bank cards. `{}` means every station. */
   bankCards: v.optional(
     v.strictObject({ onlyStationIds: v.optional(idListSchema), exceptStationIds: v.optional(idListSchema) }),

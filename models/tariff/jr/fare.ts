@@ -70,7 +70,7 @@ function findPathFare(path: TrackPath, date: IsoDate): AdultFare | undefined {
   };
 }
 
-export function findTicketFare({ path, suburbanArea }: JrTicket, date: IsoDate): AdultFare | undefined {
+export function findTicketFare({ chargedPath: path, suburbanArea }: JrTicket, date: IsoDate): AdultFare | undefined {
   const fare = findPathFare(path, date);
   if (!fare || !suburbanArea || path.edges.every((edge) => edge.isInOsakaZone)) return fare;
   const otherFares = listTablePaths(suburbanArea, getPathStationId(path, 0), getPathStationId(path, -1))
@@ -79,7 +79,7 @@ export function findTicketFare({ path, suburbanArea }: JrTicket, date: IsoDate):
   return minBy([fare, ...otherFares], ({ amount }) => amount.yen);
 }
 
-function isNearFareStep({ path, group }: JrTicket, date: IsoDate): boolean {
+function isNearFareStep({ chargedPath: path, group }: JrTicket, date: IsoDate): boolean {
   const toleranceTenthsKm = getToleranceTenthsKm(group);
   if (toleranceTenthsKm === 0) return false;
   return [0, -1].some(

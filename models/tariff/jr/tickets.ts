@@ -2,13 +2,17 @@ import { turnsBackAt } from '@/models/tariff/paths';
 import { createRideGroup, type RideGroup } from '@/models/tariff/rideGroups';
 import { minBy } from '@/utils/collections';
 
+import { shortenInCentralTokyo } from './centralTokyo';
 import { applyCityZones, getShortestZonedPath, type ZonedPath } from './cityZones';
 import { getChargedPath, shiftPathEnds } from './routeRules';
 import { findSuburbanArea, type SuburbanArea } from './suburbanAreas';
+import type { TrackPath } from './track';
 
-/** A one-way JR base ticket. `path` is the route that it charges, which may differ from the route ridden. */
+/** A one-way JR base ticket. `path` is the route that it is valid on, which may differ from the route ridden. */
 export interface JrTicket extends ZonedPath {
   group: RideGroup;
+  /** The route that sets its fare and its days. It differs from `path` only in central Tokyo. */
+  chargedPath: TrackPath;
   suburbanArea: SuburbanArea | undefined;
 }
 
@@ -20,7 +24,8 @@ export function buildJrTicket(group: RideGroup): JrTicket {
     suburbanArea && fromStationId !== toStationId
       ? getShortestZonedPath(suburbanArea.getGraph(), fromStationId, toStationId)
       : applyCityZones(shiftPathEnds(getChargedPath(group)));
-  return { path, originZone, destinationZone, group, suburbanArea };
+  const chargedPath = suburbanArea ? path : shortenInCentralTokyo(path);
+  return { path, chargedPath, originZone, destinationZone, group, suburbanArea };
 }
 
 /** The indexes of two visits to the same station. */

@@ -16,10 +16,21 @@ export interface TrackEdge extends FareEdge {
   operatorId: string;
   isLocalClass: boolean;
   isInOsakaZone: boolean;
+  isInCentralTokyo: boolean;
   isShinkansen: boolean;
 }
 
 export type TrackPath = Path<TrackEdge>;
+
+const CENTRAL_TOKYO_STATION_IDS = new Set(routeRules.centralTokyo.stationIds);
+
+function isCentralTokyoTrack(operatorId: string, fromStationId: string, toStationId: string): boolean {
+  return (
+    operatorId === routeRules.centralTokyo.operatorId &&
+    CENTRAL_TOKYO_STATION_IDS.has(fromStationId) &&
+    CENTRAL_TOKYO_STATION_IDS.has(toStationId)
+  );
+}
 
 function convertSection(section: Section): TrackEdge {
   return {
@@ -30,6 +41,7 @@ function convertSection(section: Section): TrackEdge {
     operatorId: section.operator.id,
     isLocalClass: section.isLocalClass,
     isInOsakaZone: section.isInOsakaZone,
+    isInCentralTokyo: isCentralTokyoTrack(section.operator.id, section.fromStationId, section.toStationId),
     isShinkansen: section.line.mode === 'shinkansen',
   };
 }
@@ -43,6 +55,7 @@ function convertLink({ stationIds, tenthsKm, operatorId, isInOsakaZone = false }
     operatorId,
     isLocalClass: false,
     isInOsakaZone,
+    isInCentralTokyo: false,
     isShinkansen: false,
   };
 }
@@ -95,6 +108,7 @@ const listSectionEdges = memoizeByIdentity((section: Section): TrackEdge[] => {
     operatorId: edge.operatorId,
     isLocalClass,
     isInOsakaZone,
+    isInCentralTokyo: isCentralTokyoTrack(edge.operatorId, path.stationIds[index]!, path.stationIds[index + 1]!),
     isShinkansen: edge.isShinkansen,
   }));
 });

@@ -1,18 +1,25 @@
 import { sumTenthsKm } from '@/models/content/lineSections';
 import { findRevisionInForce } from '@/models/content/revisions';
 import type { Amount, Band } from '@/models/content/schemas/fares';
-import type { FareScale, OperatorRevision } from '@/models/content/schemas/operatorFares';
+import type { FareScale, OperatorRevision, OperatorTariff } from '@/models/content/schemas/operatorFares';
+import type { Ride } from '@/models/routing/types';
 import { getTravellerAmount } from '@/models/tariff/childFares';
 import { getToleranceTenthsKm, listEstimateReasons, UNCONFIRMED_DISTANCE_REASON } from '@/models/tariff/estimates';
 import { buildFare, buildUnpriced } from '@/models/tariff/fareResults';
 import { findBand, findPairValue, listAddOnAmounts } from '@/models/tariff/lookups';
-import { listStretches, type RideGroup, type Stretch } from '@/models/tariff/rideGroups';
+import {
+  createRideGroup,
+  getFirstSection,
+  listStretches,
+  type RideGroup,
+  type Stretch,
+} from '@/models/tariff/rideGroups';
 import type { EstimateReason, FareOptions, FareResult } from '@/models/tariff/types';
 import { sumBy } from '@/utils/collections';
 
 import { getScale, getScaleGraph, getTariff } from './tariffs';
 
-interface StretchFare {
+interface AdultFare {
   /** The adult fare and its add-ons. */
   amounts: Band[];
   estimateReasons: EstimateReason[];
@@ -30,7 +37,7 @@ function findStretchFare(
   journey: RideGroup,
   revision: OperatorRevision,
   { firstSection, fromStationId, toStationId }: Stretch,
-): StretchFare | undefined {
+): AdultFare | undefined {
   const scale = getScale(revision, firstSection.line);
   const specialFare = findPairValue(scale.specialFares, fromStationId, toStationId);
   if (specialFare) {
@@ -80,25 +87,65 @@ function getChildAmount(adultAmounts: readonly Band[], revision: OperatorRevisio
   return { yen, icYen: listedIcYen > 0 ? listedIcYen : half.icYen };
 }
 
+function hasUnconfirmedTransfer({ transferStationIds }: OperatorTariff, { rides }: RideGroup): boolean {
+  if (!transferStationIds) return false;
+  return rides.slice(1).some((ride) => !ride.isThrough && !transferStationIds.includes(ride.fromStationId));
+}
+
+function findJourneyFare(journey: RideGroup, revision: OperatorRevision): AdultFare | undefined {
+  const stretches = listStretches(
+    journey.rides,
+    (section, stretch) => getScale(revision, section.line) !== getScale(revision, stretch.firstSection.line),
+  );
+  const fare: AdultFare = { amounts: [], estimateReasons: [] };
+  for (const stretch of stretches) {
+    const stretchFare = findStretchFare(journey, revision, stretch);
+    if (!stretchFare) return undefined;
+    fare.amounts.push(...stretchFare.amounts);
+    fare.estimateReasons.push(...stretchFare.estimateReasons);
+  }
+  return fare;
+}
+
+function changesOutsideGates({ separateGates = [] }: OperatorTariff, arrival: Ride, departure: Ride): boolean {
+  const arrivalLineId = arrival.sections.at(-1)!.line.id;
+  const departureLineId = getFirstSection(departure).line.id;
+  return (
+    arrivalLineId !== departureLineId &&
+    separateGates.some(
+      ({ lineId, stationIds }) =>
+        (lineId === arrivalLineId && stationIds.includes(arrival.toStationId)) ||
+        (lineId === departureLineId && stationIds.includes(departure.fromStationId)),
+    )
+  );
+}
+
+/** An exit gate on the way takes the fare as far as its station, and no later gate refunds any of it. */
+function findHighestGateFare(
+  journey: RideGroup,
+  tariff: OperatorTariff,
+  revision: OperatorRevision,
+): AdultFare | undefined {
+  const { rides } = journey;
+  let fare = findJourneyFare(journey, revision);
+  for (let index = 1; fare && index < rides.length; index++) {
+    if (!changesOutsideGates(tariff, rides[index - 1]!, rides[index]!)) continue;
+    const gateFare = findJourneyFare(createRideGroup(rides.slice(0, index), 0), revision);
+    if (gateFare && sumAmounts(gateFare.amounts).yen > sumAmounts(fare.amounts).yen) fare = gateFare;
+  }
+  return fare;
+}
+
 /** Prices a journey on one operator other than JR. */
 export function priceOperatorJourney(journey: RideGroup, { date, traveller }: FareOptions): FareResult {
   const tariff = getTariff(journey.firstRide);
   const label = { kind: 'operator_fare', tariffName: tariff.name } as const;
   const revision = findRevisionInForce(tariff.revisions, date);
-  if (!revision) return buildUnpriced(journey, label);
+  const fare = revision && findHighestGateFare(journey, tariff, revision);
+  if (!fare) return buildUnpriced(journey, label);
 
-  const stretches = listStretches(
-    journey.rides,
-    (section, stretch) => getScale(revision, section.line) !== getScale(revision, stretch.firstSection.line),
-  );
-  const amounts: Band[] = [];
-  const estimateReasons: EstimateReason[] = [];
-  for (const stretch of stretches) {
-    const fare = findStretchFare(journey, revision, stretch);
-    if (!fare) return buildUnpriced(journey, label);
-    amounts.push(...fare.amounts);
-    estimateReasons.push(...fare.estimateReasons);
-  }
+  const { amounts, estimateReasons } = fare;
+  if (hasUnconfirmedTransfer(tariff, journey)) estimateReasons.push({ kind: 'unconfirmed_tram_transfer' });
   const { yen, icYen = yen } =
     traveller === 'child' ? getChildAmount(amounts, revision) : getAdultAmount(amounts, revision);
   const cashFareCount = tariff.hasIcOnlyTransfers ? journey.rides.length : 1;

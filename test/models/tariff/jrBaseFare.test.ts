@@ -133,6 +133,21 @@ describe('city zones', () => {
   ])('%s', expectFareBothWays);
 });
 
+describe('central Tokyo', () => {
+  test.each([
+    [
+      'Kinshicho to Akihabara is charged by way of Ryogoku, 298.2 km and not 301.6',
+      'narita-rapid narita-airport-terminal-1>tokyo, kagayaki tokyo>nagano',
+      5390,
+    ],
+    [
+      'Shinjuku to Akabane is charged by way of Ikebukuro, 61.8 km and not 72.4',
+      'jr-chuo-rapid shinjuku>tokyo, toki tokyo>kumagaya',
+      1230,
+    ],
+  ])('%s', expectFareBothWays);
+});
+
 describe('route rules', () => {
   test.each([
     ['a suburban ride is charged by its shortest route', 'jr-yamanote tokyo>shinagawa>shinjuku', 260],
