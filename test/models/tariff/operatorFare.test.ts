@@ -93,6 +93,7 @@ describe('Haneda', () => {
     ['access-express haneda-airport-terminal-3>asakusa', 610, 599],
     ['access-express haneda-airport-terminal-1-2>oshiage', 650, 635],
     ['keikyu-main shinagawa>yokohama', 320, 313],
+    ['keikyu-main kitashinagawa>keikyu-kawasaki', 240, 240],
     ['tokyo-monorail monorail-hamamatsucho>tennozu-isle', 230, 229],
     ['tokyo-monorail monorail-hamamatsucho>haneda-airport-terminal-3', 520, 519],
     ['tokyo-monorail monorail-hamamatsucho>haneda-airport-terminal-2', 520, 519],

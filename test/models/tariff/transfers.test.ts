@@ -53,7 +53,7 @@ describe('a ride across two railways', () => {
   test.each([
     ['it is long on one', 'tobu-oshiage hikifune>oshiage, metro-hanzomon oshiage>shibuya'],
     ['its discount is known', 'metro-ginza ginza>shimbashi, toei-asakusa shimbashi>daimon'],
-    ['JR and a subway have separate gates', 'jr-yamanote harajuku>shibuya, metro-ginza shibuya>omotesando'],
+    ['JR and a subway have separate gates', 'jr-yamanote harajuku>shibuya, metro-ginza shibuya>omote-sando'],
   ])('has a confirmed fare if %s', (_name, route) => {
     expect(listReasonKinds(route)).toEqual([]);
   });
