@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { type ReactNode, useState } from 'react';
 
-import { RideBooking } from '@/components/checklist/RideBooking';
-import { formatLegName } from '@/components/legs/legText';
+import { BookingWarnings } from '@/components/checklist/BookingWarnings';
+import { formatLegBooking, formatLegName } from '@/components/legs/legText';
 import { SegmentChips } from '@/components/segments/SegmentChips';
 import { formatJourneySummary } from '@/components/segments/segmentText';
 import { TroubleButton } from '@/components/today/TroubleButton';
@@ -53,6 +53,7 @@ export function RideGuideScreen({
   const { chips, note } = describeCover(leg);
   const segment = leg.kind === 'route' ? leg.segment : null;
   const hasRides = leg.kind === 'route' && leg.parts.length > 0;
+  const ownBooking = formatLegBooking(leg.leg);
   return (
     <Screen title={t`How to ride this`} footer={hasRides && <TroubleButton leg={leg} />}>
       <Column gap="sm">
@@ -61,6 +62,7 @@ export function RideGuideScreen({
           <AppText isMuted>
             {[formatDate(leg.leg.date), segment && formatJourneySummary(segment)].filter(Boolean).join(' · ')}
           </AppText>
+          {ownBooking ? <AppText variant="bodyStrong">{ownBooking}</AppText> : null}
         </Column>
         <SegmentChips chips={chips} />
         {note ? (
@@ -72,7 +74,6 @@ export function RideGuideScreen({
       {segment?.closure && <Notice tone="caution" message={formatClosure(segment.closure)} />}
       {notice}
       <ListCard>
-        {legRows}
         {passRow}
         {hasIcChoice && (
           <SwitchRow
@@ -84,13 +85,14 @@ export function RideGuideScreen({
         {nozomiOffer && <NozomiSwitch offer={nozomiOffer} value={takesNozomi} onChange={setTakesNozomi} />}
       </ListCard>
       {bookings.map((booking) => (
-        <RideBooking key={booking.firstRideIndex} booking={booking} onReserveSeat={onReserveSeat} />
+        <BookingWarnings key={booking.firstRideIndex} booking={booking} onReserveSeat={onReserveSeat} />
       ))}
       <ListCard>
         {steps.map((step, index) => (
-          <StepRow key={index} step={step} />
+          <StepRow key={index} step={step} bookings={bookings} onReserveSeat={onReserveSeat} />
         ))}
       </ListCard>
+      {legRows && <ListCard>{legRows}</ListCard>}
       {hasRides && (
         <>
           <RideExtras leg={leg} tips={tips} hasGates={steps.some(({ kind }) => kind === 'gate')} />

@@ -11,12 +11,15 @@ import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { BookingProps } from '@/components/checklist/BookingWarnings';
+import { RideBooking } from '@/components/checklist/RideBooking';
 import { SignName } from '@/components/stations/SignName';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/theme';
+import type { Booking } from '@/models/guidance/booking/types';
 import type { BuyStep, CheckNote, DoorStep, GateStep, Step, WalkInstruction } from '@/models/guidance/types';
 import { type BilingualName, getLocalName, i18n } from '@/utils/i18n';
 import { SOURCE_LOCALE } from '@/utils/languages';
@@ -40,6 +43,12 @@ const ACTION_ICONS: Record<(GateStep | DoorStep)['action'], LucideIcon> = {
   show: TicketCheck,
   pay: Coins,
 };
+
+interface StepRowProps<Kind extends Step = Step> extends Pick<BookingProps, 'onReserveSeat'> {
+  step: Kind;
+  /** Those of the whole leg. Each is offered in the step that buys its first ticket. */
+  bookings: readonly Booking[];
+}
 
 interface TextRowProps {
   icon: LucideIcon;
@@ -68,8 +77,11 @@ function TextRow({ icon, title, signName, text, notes = [], children }: TextRowP
   );
 }
 
-function BuyRow({ step }: { step: BuyStep }) {
+function BuyRow({ step, bookings, onReserveSeat }: StepRowProps<BuyStep>) {
   const { order } = step;
+  const stepBookings = bookings.filter((booking) =>
+    order.tickets.some((ticket) => ticket === booking.order.tickets[0]),
+  );
   const { title, text } = describeBuyStep(step);
   return (
     <TextRow icon={TicketPlus} title={title} text={text}>
@@ -81,6 +93,9 @@ function BuyRow({ step }: { step: BuyStep }) {
           request={buildOrderRequest(order)}
         />
       )}
+      {stepBookings.map((booking) => (
+        <RideBooking key={booking.firstRideIndex} booking={booking} onReserveSeat={onReserveSeat} />
+      ))}
     </TextRow>
   );
 }
@@ -118,7 +133,7 @@ function describeWalk({ operators, isOptional, ...step }: WalkInstruction) {
       };
 }
 
-export function StepRow({ step }: { step: Step }) {
+export function StepRow({ step, ...bookingProps }: StepRowProps) {
   switch (step.kind) {
     case 'obtain':
       return <TextRow icon={TicketPlus} {...describeObtainStep(step)} />;
@@ -129,7 +144,7 @@ export function StepRow({ step }: { step: Step }) {
         </TextRow>
       );
     case 'buy':
-      return <BuyRow step={step} />;
+      return <BuyRow step={step} {...bookingProps} />;
     case 'gate':
       return <GateRow step={step} />;
     case 'door':

@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 
-import { formatLegBooking } from '@/components/legs/legText';
 import { Divider } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -20,12 +19,7 @@ export function OwnBookingRows({ trip, checklist, leg }: { trip: Trip; checklist
   const canBeRidden = leg.date <= useToday() || leg.isRidden;
   return (
     <>
-      <ListRow
-        icon={Clock}
-        title={formatLegBooking(leg) || t`Time, seat and note`}
-        subtitle={leg.note}
-        onPress={() => setIsEditing(true)}
-      />
+      <ListRow icon={Clock} title={t`Time, seat and note`} subtitle={leg.note} onPress={() => setIsEditing(true)} />
       {canBeRidden && (
         <>
           <Divider />

@@ -93,9 +93,9 @@ describe('the Trips list', () => {
 });
 
 describe('a leg’s own details', () => {
-  async function openForm(savedData = TRIP, rowName = /^Time, seat and note/) {
+  async function openForm(savedData = TRIP) {
     const app = await renderAt('2027-03-05T08:00', savedData, getRideUrl(0));
-    await pressControl(rowName);
+    await pressControl(/^Time, seat and note/);
     return app;
   }
 
@@ -115,7 +115,7 @@ describe('a leg’s own details', () => {
   });
 
   test('are removed when they are cleared', async () => {
-    const { readLeg } = await openForm(changeLeg(TRIP, 0, { departureTime: '14:03' }), /^14:03/);
+    const { readLeg } = await openForm(changeLeg(TRIP, 0, { departureTime: '14:03' }));
     await typeText('Departure time', '');
     await pressControl('Save');
     expect(await readLeg()).not.toHaveProperty('departureTime');
