@@ -4,7 +4,8 @@ import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatPlanName, formatPlanTotal } from '@/components/plan/planText';
+import { formatPlanName } from '@/components/plan/planName';
+import { formatPlanTotal } from '@/components/plan/planText';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';

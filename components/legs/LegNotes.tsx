@@ -3,9 +3,8 @@ import { t } from '@lingui/core/macro';
 import { formatRideNames } from '@/components/plan/planText';
 import { describeLastStretch } from '@/components/stations/LastStretchNotice';
 import { AppText } from '@/components/ui/AppText';
-import { describeRefusalReason } from '@/components/wording/chipText';
+import { describeRefusalReason, formatChip } from '@/components/wording/chipText';
 import { formatFareLabel } from '@/components/wording/fareText';
-import { formatPurchaseName } from '@/components/wording/productText';
 import { type Engine, useEngine } from '@/hooks/useEngine';
 import { useTheme } from '@/hooks/useTheme';
 import type { EvaluatedLeg, EvaluatedRouteLeg, LegChip } from '@/models/trips/evaluation/types';
@@ -34,12 +33,20 @@ function listLastStretchNotes(engine: Engine, { leg, segment }: EvaluatedRouteLe
   ].flatMap((lastStretch) => (lastStretch ? describeLastStretch(lastStretch) : []));
 }
 
-/** Returns null where the best plan keeps the leg's route. */
-function describeBestRoute(bestLeg: EvaluatedLeg): string | null {
-  if (bestLeg.kind !== 'route' || !bestLeg.reroute) return null;
-  const rides = formatRideNames(bestLeg.segment);
-  const payer = bestLeg.purchases.map(formatPurchaseName).join(' + ');
-  return payer ? t`Best plan: take ${rides}, on ${payer}` : t`Best plan: take ${rides}, on a single fare`;
+/** Names the purchases that pay for a leg, with what they leave to pay. Returns '' for a leg on single fares. */
+function formatPayers({ planChips }: EvaluatedLeg): string {
+  return planChips.flatMap((chip) => (chip.kind === 'paid_by' ? formatChip(chip) : [])).join(' + ');
+}
+
+/** Returns null where the best plan rides and pays as `nationalPassLeg`, which the leg's chips describe. */
+function describeBestLeg(bestLeg: EvaluatedLeg, nationalPassLeg: EvaluatedLeg): string | null {
+  const payer = formatPayers(bestLeg);
+  if (bestLeg.kind === 'route' && bestLeg.reroute) {
+    const rides = formatRideNames(bestLeg.segment);
+    return payer ? t`Best plan: take ${rides}, on ${payer}` : t`Best plan: take ${rides}, on a single fare`;
+  }
+  if (payer === formatPayers(nationalPassLeg)) return null;
+  return payer ? t`Best plan: ${payer}` : t`Best plan: pay the single fare`;
 }
 
 /** The lines under a leg's chips, which explain them. */
@@ -48,7 +55,7 @@ export function LegNotes({ evaluatedLeg, chips, bestLeg }: LegNotesProps) {
   const { ink } = useTheme().tones.positive;
   if (evaluatedLeg.kind !== 'route') return null;
 
-  const bestLegNote = bestLeg && describeBestRoute(bestLeg);
+  const bestLegNote = bestLeg && describeBestLeg(bestLeg, evaluatedLeg);
   const notes = [
     ...chips.flatMap((chip) => (chip.kind === 'not_covered' ? describeRefusalReason(chip.reason) : [])),
     ...listOwedItems(evaluatedLeg),

@@ -5,7 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
 import type { AdviceState } from '@/hooks/useTripAdvice';
 
-import { formatPlanName, formatPlanTotal } from './planText';
+import { formatPlanName } from './planName';
+import { formatPlanTotal } from './planText';
 
 /** What to buy and its total, on one row. An interim best plan is not named, since it may change. */
 export function BestBuyLine({ state: { advice, isSearching, hasFailed } }: { state: AdviceState }) {
@@ -17,7 +18,10 @@ export function BestBuyLine({ state: { advice, isSearching, hasFailed } }: { sta
       <Column style={styles.name}>
         <AppText variant="bodyStrong">{formatPlanName(advice.followed)}</AppText>
       </Column>
-      <AppText variant="heading">{formatPlanTotal(advice.followed)}</AppText>
+      <Column align="flex-end" style={styles.total}>
+        <AppText variant="heading">{formatPlanTotal(advice.followed)}</AppText>
+        <AppText variant="small" isMuted>{t`Whole trip`}</AppText>
+      </Column>
     </Row>
   );
 }
@@ -25,4 +29,5 @@ export function BestBuyLine({ state: { advice, isSearching, hasFailed } }: { sta
 const styles = StyleSheet.create({
   row: { rowGap: 0 },
   name: { flexGrow: 1, flexBasis: 150 },
+  total: { maxWidth: '100%' },
 });

@@ -1,6 +1,7 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 
 import { Card } from '@/components/ui/Card';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { Column } from '@/components/ui/Layout';
 import { AmountRow } from '@/components/verdict/AmountRow';
 import { useEngine } from '@/hooks/useEngine';
@@ -9,8 +10,11 @@ import type { Booking } from '@/models/guidance/booking/types';
 import type { TicketOrder } from '@/models/guidance/types';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import type { Trip } from '@/models/trips/records';
+import { sumBy } from '@/utils/collections';
 import { formatDate } from '@/utils/dates';
 import { getLocalName } from '@/utils/i18n';
+
+const MAX_UNFOLDED_TICKET_COUNT = 2;
 
 function describeOrder(order: TicketOrder): string {
   const day = formatDate(order.date);
@@ -31,7 +35,23 @@ function TicketRow({ booking }: { booking: Booking }) {
   );
 }
 
-/** What `plan` leaves to pay: each express or bus ticket, and the sum of the other fares. */
+function TicketRows({ bookings }: { bookings: readonly Booking[] }) {
+  const rows = bookings.map((booking, index) => <TicketRow key={index} booking={booking} />);
+  const rideCount = bookings.length;
+  if (rideCount <= MAX_UNFOLDED_TICKET_COUNT) return rows;
+  return (
+    <>
+      <AmountRow
+        label={plural(rideCount, { one: 'Tickets for # ride', other: 'Tickets for # rides' })}
+        yen={sumBy(bookings, ({ partyYen }) => partyYen)}
+        isEstimate={bookings.some(({ isEstimate }) => isEstimate)}
+      />
+      <Disclosure label={t`Each ticket’s price`}>{rows}</Disclosure>
+    </>
+  );
+}
+
+/** What `plan` leaves to pay: the express and bus tickets, and the sum of the other fares. */
 export function OwedFares({ trip, plan }: { trip: Trip; plan: EvaluatedPlan }) {
   const { paysByIcCard } = useSettings().settings;
   const { paidBookings, otherYen } = useEngine().itemizeOwedFares(plan, { party: trip, paysByIcCard });
@@ -39,9 +59,7 @@ export function OwedFares({ trip, plan }: { trip: Trip; plan: EvaluatedPlan }) {
   return (
     <Card>
       <Column gap="sm">
-        {paidBookings.map((booking, index) => (
-          <TicketRow key={index} booking={booking} />
-        ))}
+        <TicketRows bookings={paidBookings} />
         {otherYen > 0 && <AmountRow label={t`Fares to pay as you go`} hint={t`Each leg says how.`} yen={otherYen} />}
       </Column>
     </Card>

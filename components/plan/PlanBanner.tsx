@@ -6,11 +6,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Heading } from '@/components/ui/Heading';
 import { TicketFrame } from '@/components/verdict/TicketFrame';
 import { VerdictBars } from '@/components/verdict/VerdictBars';
-import { VerdictLine } from '@/components/verdict/VerdictLine';
 import type { AdviceState } from '@/hooks/useTripAdvice';
 import type { TripSettings } from '@/models/trips/records';
 import type { Verdict } from '@/models/trips/verdict/types';
 
+import { AdviceVerdictLine } from './AdviceVerdictLine';
 import { PlanTicket } from './PlanTicket';
 
 interface PlanBannerProps {
@@ -23,7 +23,7 @@ interface PlanBannerProps {
 export function PlanBanner({ state: { advice, isSearching, hasFailed }, verdict, settings }: PlanBannerProps) {
   // An edit starts a new search. Holding the last height keeps the content below from moving twice.
   const [settledHeight, setSettledHeight] = useState(0);
-  const verdictLine = <VerdictLine outcome={verdict.outcome} />;
+  const verdictLine = <AdviceVerdictLine outcome={verdict.outcome} advice={advice} />;
   const verdictStub = (
     <>
       <VerdictBars verdict={verdict} settings={settings} />

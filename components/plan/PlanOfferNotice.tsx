@@ -8,7 +8,8 @@ import type { Leg, Trip } from '@/models/trips/records';
 import { formatYen } from '@/utils/money';
 
 import { OtherPlanSheet } from './OtherPlanSheet';
-import { formatPlanName, formatPlanTotal } from './planText';
+import { formatPlanName } from './planName';
+import { formatPlanTotal } from './planText';
 
 /** Offers the best plan in place of the one in use, which an edit never replaces by itself. */
 export function PlanOfferNotice({ trip, advice: { inUse, best } }: { trip: Trip; advice: PlanAdvice<Leg> }) {

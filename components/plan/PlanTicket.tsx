@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { FareText } from '@/components/segments/FareText';
 import { AppText } from '@/components/ui/AppText';
@@ -12,7 +13,8 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { PlanAdvice, PlanRole } from '@/models/plan/adviceTypes';
 import type { TripSettings } from '@/models/trips/records';
 
-import { formatPlanMargin, formatPlanName, formatPlanSaving } from './planText';
+import { formatPlanName } from './planName';
+import { formatPlanMargin, formatPlanSaving } from './planText';
 
 interface PlanTicketProps {
   advice: PlanAdvice;
@@ -57,11 +59,16 @@ export function PlanTicket({ advice, settings, children }: PlanTicketProps) {
     <TicketFrame tone={advice.inUse || advice.status !== 'searching' ? 'positive' : 'neutral'} stub={stub}>
       <AppText variant="caption">{formatCaption(advice, settings)}</AppText>
       <Heading>{formatPlanName(followed)}</Heading>
-      <Row>
+      <Row isWrapping style={styles.total}>
         <FareText yen={followed.totalYen} estimateReasons={followed.estimateReasons} variant={totalVariant} />
+        <AppText variant="caption">{t`Whole trip`}</AppText>
       </Row>
       {saving !== null && <AppText variant="caption">{saving}</AppText>}
       {margin !== null && <AppText variant="caption">{margin}</AppText>}
     </TicketFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  total: { rowGap: 0 },
+});

@@ -17,7 +17,7 @@ import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import type { Leg, Trip } from '@/models/trips/records';
 
 import { OtherPlanSheet } from './OtherPlanSheet';
-import { formatPlanName } from './planText';
+import { formatPlanName } from './planName';
 
 function formatRunnerUpTitle(kind: RunnerUp['kind']): string {
   switch (kind) {

@@ -2,43 +2,14 @@
 
 import { plural, t } from '@lingui/core/macro';
 
-import { formatPurchaseName } from '@/components/wording/productText';
 import type { Segment } from '@/models/segments/types';
-import type { EvaluatedPlan, EvaluatedStopoverTicket, Reroute } from '@/models/trips/evaluation/types';
+import type { EvaluatedPlan, Reroute } from '@/models/trips/evaluation/types';
 import { getLocalName } from '@/utils/i18n';
 import { formatFare, formatYen } from '@/utils/money';
 import { formatMinutes } from '@/utils/text';
 
-const MAX_NAMED_PURCHASE_COUNT = 2;
-const MAX_JOINED_NAME_LENGTH = 56;
-
 export function formatPlanTotal({ totalYen, estimateReasons }: EvaluatedPlan): string {
   return formatFare(totalYen, estimateReasons.length > 0);
-}
-
-function formatStopoverTicketCount(tickets: readonly EvaluatedStopoverTicket[]): string {
-  const ticketCount = tickets.length;
-  return tickets.every(({ isCircular }) => isCircular)
-    ? plural(ticketCount, { one: '# circular ticket', other: '# circular tickets' })
-    : plural(ticketCount, { one: '# stopover ticket', other: '# stopover tickets' });
-}
-
-/** Says what to buy, the most expensive product first: "Kansai WIDE Area Pass, 5 days + 2 more". */
-export function formatPlanName({ purchases, legs }: EvaluatedPlan): string {
-  const products = purchases.filter(({ kind }) => kind !== 'stopover_ticket');
-  const names = products.sort((first, second) => second.price.partyYen - first.price.partyYen).map(formatPurchaseName);
-  const tickets = purchases.filter((purchase) => purchase.kind === 'stopover_ticket');
-  if (tickets.length > 0) names.push(formatStopoverTicketCount(tickets));
-
-  const [name] = names;
-  if (name === undefined) {
-    const hasReroute = legs.some((leg) => leg.kind === 'route' && leg.reroute);
-    return hasReroute ? t`Single fares, on cheaper routes` : t`Single fares`;
-  }
-  const otherCount = purchases.length - 1;
-  const joinedName = names.join(' + ');
-  const isShort = names.length <= MAX_NAMED_PURCHASE_COUNT && joinedName.length <= MAX_JOINED_NAME_LENGTH;
-  return isShort || names.length === 1 ? joinedName : t`${name} + ${otherCount} more`;
 }
 
 /** Returns null when the plan costs the same as single fares. */

@@ -14,7 +14,8 @@ import { formatDate } from '@/utils/dates';
 import { formatFare } from '@/utils/money';
 import { getPassWindow } from '@/utils/tripDates';
 
-import { formatPlanMargin, formatPlanName, formatPlanSaving, formatPlanTotal, formatRideNames } from './planText';
+import { formatPlanName } from './planName';
+import { formatPlanMargin, formatPlanSaving, formatPlanTotal, formatRideNames } from './planText';
 import {
   describeCollection,
   describeSeller,

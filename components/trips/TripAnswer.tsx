@@ -2,10 +2,10 @@ import { t } from '@lingui/core/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Suspense } from 'react';
 
+import { AdviceVerdictLine } from '@/components/plan/AdviceVerdictLine';
 import { BestBuyLine } from '@/components/plan/BestBuyLine';
 import { Badge } from '@/components/ui/Badge';
 import { Column } from '@/components/ui/Layout';
-import { VerdictLine } from '@/components/verdict/VerdictLine';
 import { useBackgroundPricing } from '@/hooks/useBackgroundPricing';
 import { useEngine } from '@/hooks/useEngine';
 import { useTripAdvice } from '@/hooks/useTripAdvice';
@@ -22,7 +22,11 @@ function AssessedAnswer({ trip }: { trip: Trip }) {
   return (
     <Column>
       <BestBuyLine state={state} />
-      <VerdictLine outcome={assessment.verdict.outcome} isBought={hasBoughtNationalPass(trip)} />
+      <AdviceVerdictLine
+        outcome={assessment.verdict.outcome}
+        advice={state.advice}
+        isBought={hasBoughtNationalPass(trip)}
+      />
     </Column>
   );
 }

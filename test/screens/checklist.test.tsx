@@ -71,10 +71,24 @@ describe('buying', () => {
     expect(screen.getByText(/A connection is needed/)).toBeOnTheScreen();
   });
 
+  test('a ride’s step to buy tickets opens the ways to book them ahead', async () => {
+    const savedData = buildChecklistTrip(TO_KYOTO);
+    await renderScreen(savedData, `/ride?tripId=trip-1&legId=${savedData.legs[0].id}`);
+    await pressControl('How to book ahead');
+    expect(screen.getByText('Open smartEX')).toBeOnTheScreen();
+  });
+
   test('the plan lists a long ticket apart from the fares to pay as you go', async () => {
     await renderScreen(buildChecklistTrip([...TO_KYOTO, '2 kyoto>nara local']), '/trips/trip-1/plan');
     expect(screen.getByText('Tickets for Fri 5 Mar')).toBeOnTheScreen();
     expect(screen.getByText('¥720')).toBeOnTheScreen();
+  });
+
+  test('the plan adds up three or more tickets in one line', async () => {
+    const legs = ['1 tokyo>kyoto hikari', '2 kyoto>tokyo hikari', '3 tokyo>kyoto hikari'];
+    await renderScreen(buildChecklistTrip(legs), '/trips/trip-1/plan');
+    expect(screen.getByText('Tickets for 3 rides')).toBeOnTheScreen();
+    expect(screen.queryByText('Kyoto to Tokyo')).toBeNull();
   });
 
   test('the plan calls a pass holder’s seat fee a reservation', async () => {

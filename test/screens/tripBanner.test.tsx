@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { buildSavedTrip } from '@/test/support/plannedTrips';
+import { buildClassicTrip } from '@/test/support/classicTrip';
+import { buildPurchase, buildSavedTrip } from '@/test/support/plannedTrips';
 import { finishPlanSearch, pressAndReplan, renderTripScreen } from '@/test/support/planScreens';
 import { renderApp } from '@/test/support/renderApp';
 import { pressControl } from '@/test/support/userEvents';
@@ -22,6 +23,24 @@ describe('the banner', () => {
   test('words the saving as a saving', async () => {
     await renderTrip(HIROSHIMA_LEGS);
     expect(screen.getByText('Saves ¥4,900 against single fares')).toBeOnTheScreen();
+  });
+
+  test('counts the tickets that go with a pass', async () => {
+    const purchases = [buildPurchase('kansai-hiroshima', 1), buildPurchase('haruka-osaka', 6)];
+    await renderTrip([...HIROSHIMA_LEGS, '6 shin-osaka>kansai-airport haruka'], { purchases, isPlanInUse: true });
+    expect(screen.getByRole('heading', { name: `${PASS_NAME} + 1 discount ticket` })).toBeOnTheScreen();
+  });
+
+  test('leads with single fares when a ticket pays for the lesser part', async () => {
+    const purchases = [buildPurchase('haruka-osaka', 6)];
+    await renderTrip([...HIROSHIMA_LEGS, '6 shin-osaka>kansai-airport haruka'], { purchases, isPlanInUse: true });
+    expect(screen.getByRole('heading', { name: /^Single fares \+ .*haruka/i })).toBeOnTheScreen();
+  });
+
+  test('says under "Buy the pass" that a plan without it costs less', async () => {
+    await renderApp({ url: '/trips/trip-1', savedData: buildClassicTrip() });
+    await finishPlanSearch();
+    expect(screen.getByText(/The plan above costs ¥[\d,]+ less, without this pass/)).toBeOnTheScreen();
   });
 
   test('shows the verdict before the plan is found', async () => {
@@ -46,7 +65,7 @@ test('a trip’s card leads with the best buy, above the verdict', async () => {
   await renderApp({ savedData: buildSavedTrip(HIROSHIMA_LEGS) });
   await finishPlanSearch();
   expect(screen.getByRole('button', { name: /2 legs/ })).toHaveTextContent(
-    /Kansai-Hiroshima Area Pass, 5 days¥17,000Japan Rail PassDon't buy/,
+    /Kansai-Hiroshima Area Pass, 5 days¥17,000Whole tripJapan Rail PassDon't buy/,
   );
 });
 
@@ -56,6 +75,18 @@ describe('a leg', () => {
   test('names the best plan’s other train before a plan is in use', async () => {
     await renderTrip(KYUSHU_LEGS, { preference: 'lowest_price' });
     expect(getMojikoLeg()).toHaveTextContent(/Sakura.*Best plan: take .*Northern Kyushu/);
+  });
+
+  test('names the best plan’s pass where the route stays', async () => {
+    await renderTrip(HIROSHIMA_LEGS);
+    expect(screen.getAllByText('Best plan: Kansai-Hiroshima Area Pass')).toHaveLength(2);
+  });
+
+  test('says so where the national pass covers it and the best plan does not', async () => {
+    await renderTrip(['1 tokyo>kyoto hikari']);
+    expect(screen.getAllByRole('button', { name: /東京/ })[0]).toHaveTextContent(
+      /Pass covers.*Best plan: pay the single fare/,
+    );
   });
 
   test('takes the route of the plan in use', async () => {

@@ -1,10 +1,10 @@
 import { plural, t } from '@lingui/core/macro';
 
+import { AdviceVerdictLine } from '@/components/plan/AdviceVerdictLine';
 import { BestBuyLine } from '@/components/plan/BestBuyLine';
-import { formatPlanName } from '@/components/plan/planText';
+import { formatPlanName } from '@/components/plan/planName';
 import { AppText } from '@/components/ui/AppText';
 import { LiveRegion } from '@/components/ui/LiveRegion';
-import { VerdictLine } from '@/components/verdict/VerdictLine';
 import { formatOutcome, formatParty } from '@/components/verdict/verdictText';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { AdviceState } from '@/hooks/useTripAdvice';
@@ -52,7 +52,7 @@ export function AnswerSummary({ settings, state }: { settings: TripSettings; sta
       text={advice && !isSearching ? formatPlanName(advice.followed) : formatOutcome(outcome)}
     >
       <BestBuyLine state={state} />
-      <VerdictLine outcome={outcome} />
+      <AdviceVerdictLine outcome={outcome} advice={advice} />
       {hasDetails && (
         <AppText variant="caption" isMuted>
           {details.join(' · ')}
