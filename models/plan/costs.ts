@@ -1,6 +1,9 @@
 import type { Preference } from '@/constants/tripOptions';
 import type { Product } from '@/models/passes/types';
+import { estimateDepartureWaitMinutes } from '@/models/routing/runningTimes';
+import type { Route } from '@/models/routing/types';
 import type { EvaluatedPlan, Reroute } from '@/models/trips/evaluation/types';
+import { compareRoutes, findRouteById } from '@/models/trips/legRoutes';
 import { getHeadcount } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
 import { sumBy } from '@/utils/collections';
@@ -33,18 +36,27 @@ export function getRerouteEffortYen(reroute: Pick<Reroute, 'addedMinutes' | 'add
   return Math.max(1, yenPerTraveller * countPayingTravellers(party));
 }
 
+/** Also counts the wait that a less frequent service adds. Leaving one earns nothing, because the traveller chose it. */
+export function getRouteChangeEffortYen(ownRoute: Route, route: Route, party: Party): number {
+  const { addedMinutes, addedChangeCount } = compareRoutes(ownRoute, route);
+  const addedWaitMinutes = Math.max(0, estimateDepartureWaitMinutes(route) - estimateDepartureWaitMinutes(ownRoute));
+  return getRerouteEffortYen({ addedMinutes: addedMinutes + addedWaitMinutes, addedChangeCount }, party);
+}
+
 /** Returns the integer that the best plan minimizes. Under any preference, less effort wins a tie. */
 export function weighCost({ yen, effortYen }: Cost, preference: Preference): number {
   const countedYen = preference === 'lowest_price' ? yen : yen + effortYen;
   return countedYen * TIE_BREAK_SCALE + effortYen;
 }
 
-export function getPlanCost({ totalYen, purchases, legs }: EvaluatedPlan, party: Party): Cost {
+export function getPlanCost({ totalYen, forgoneIcSavingYen, purchases, legs }: EvaluatedPlan, party: Party): Cost {
   const purchaseEffortYen = sumBy(purchases, (purchase) =>
     purchase.stored.isBought ? 0 : getPurchaseEffortYen(purchase.kind === 'stopover_ticket' ? null : purchase.product),
   );
   const rerouteEffortYen = sumBy(legs, (leg) =>
-    leg.kind === 'route' && leg.reroute ? getRerouteEffortYen(leg.reroute, party) : 0,
+    leg.kind === 'route' && leg.reroute
+      ? getRouteChangeEffortYen(leg.reroute.ownSegment.route, findRouteById(leg.segmentId)!, party)
+      : 0,
   );
-  return { yen: totalYen, effortYen: purchaseEffortYen + rerouteEffortYen };
+  return { yen: totalYen + forgoneIcSavingYen, effortYen: purchaseEffortYen + rerouteEffortYen };
 }

@@ -94,7 +94,8 @@ export function* createPlanner<Input extends LegDraft>(
     // A search that was cut short can buy something in vain.
     const plan = yield* evaluate(listUsablePurchases(yield* evaluate(purchases, segmentIds)), segmentIds);
     const boughtYen = sumBy(plan.purchases, ({ stored, price }) => (stored.isBought ? price.partyYen : 0));
-    const isAsSolved = plan.totalYen - boughtYen <= sumBy([...solution.offers, ...solution.options], ({ yen }) => yen);
+    const solvedYen = sumBy([...solution.offers, ...solution.options], ({ yen }) => yen);
+    const isAsSolved = plan.totalYen + plan.forgoneIcSavingYen - boughtYen <= solvedYen;
     return { plan, isExact: problem.isComplete && solution.isOptimal && isAsSolved };
   }
 

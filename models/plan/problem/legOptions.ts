@@ -3,6 +3,7 @@ import type { DatedRoute } from '@/models/passes/datedRoute';
 import type { Fare } from '@/models/passes/fares';
 import type { Entitlement } from '@/models/passes/types';
 import { getUsageKey, NO_USAGE } from '@/models/passes/usage';
+import { sumForgoneByReroute } from '@/models/trips/evaluation/icSavings';
 import { canBuyInTime } from '@/models/trips/machinePasses';
 import { sumForParty } from '@/models/trips/party';
 import type { LegDraft } from '@/models/trips/records';
@@ -95,9 +96,10 @@ export function* listRouteOptions(
     );
     const result = yield* listRoutePayments(datedRoute, inHand, context);
     isComplete &&= result.isComplete;
+    const forgoneYen = sumForgoneByReroute(leg.baseRoute!.datedRoute, datedRoute, party);
     for (const { covers, owedYen, jrFares } of result.payments) {
       const needs = covers.map(({ cover }) => getNeed(cover, datedRoute));
-      const variants: Option[] = [{ segmentId, routeChange, yen: owedYen, effortYen, needs }];
+      const variants: Option[] = [{ segmentId, routeChange, yen: owedYen + forgoneYen, effortYen, needs }];
       for (const fare of jrFares) {
         const choices = context.listTicketChoices(leg, fare, datedRoute);
         for (const variant of variants.slice()) {

@@ -1,11 +1,11 @@
 import { listChoiceStationIds } from '@/models/content/search/places';
 import type { DatedRoute } from '@/models/passes/datedRoute';
-import { getRerouteEffortYen } from '@/models/plan/costs';
+import { getRouteChangeEffortYen } from '@/models/plan/costs';
 import { classifyReroute } from '@/models/plan/routeChanges';
 import type { PreferredRouteQuery } from '@/models/routing/preferredRoutes';
 import type { Route } from '@/models/routing/types';
 import { findRouteClosure } from '@/models/segments/closures';
-import { compareRoutes, findDatedRoute } from '@/models/trips/legRoutes';
+import { findDatedRoute } from '@/models/trips/legRoutes';
 import type { Party } from '@/models/trips/records';
 import { sumBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
@@ -70,7 +70,7 @@ export function* listReroutes(planLeg: PlanLeg, party: Party): Task<CandidateRou
       continue;
     const datedRoute = findDatedRoute(segmentId, base, route);
     if (!datedRoute || !keepsSeatClass(datedRoute, base)) continue;
-    const effortYen = getRerouteEffortYen(compareRoutes(base.route, route), party);
+    const effortYen = getRouteChangeEffortYen(base.route, route, party);
     reroutes.push({ segmentId, datedRoute, routeChange: classifyReroute(base.route, route), effortYen });
     yield;
   }

@@ -7,6 +7,7 @@ import type { Entitlement } from '@/models/passes/types';
 import { getUsageKey } from '@/models/passes/usage';
 import { sumRideTenthsKm } from '@/models/routing/rides';
 import { MIN_USE_TENTHS_KM } from '@/models/tariff/stopovers/uses';
+import { listIcSavings, sumForgoneByCovers } from '@/models/trips/evaluation/icSavings';
 import { sumFares } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
 import { sumBy } from '@/utils/collections';
@@ -22,6 +23,7 @@ export interface SharedCover extends Cover {
 export interface RoutePayment {
   /** `savingYen` is how much more the route costs without that cover. */
   covers: readonly { cover: SharedCover; savingYen: number }[];
+  /** With the IC card saving that the covers forgo. */
   owedYen: number;
   /** The owed fares that a stopover ticket can replace. */
   jrFares: readonly Fare[];
@@ -82,12 +84,13 @@ function* buildPayments(
   // A combination is listed after each of its subsets. `maxCoversPerRoute` keeps a set of covers within a bit mask.
   const getBit = (cover: SharedCover) => 1 << widestCovers.indexOf(cover);
   const owedYenByMask = new Map<number, number>();
+  const icSavings = listIcSavings(datedRoute, party);
   const payments: RoutePayment[] = [];
   for (const combination of combinations) {
     yield;
     const fares = listOwedFares(datedRoute, combination);
     if (!fares) continue;
-    const owedYen = sumFares(fares, party);
+    const owedYen = sumFares(fares, party) + sumForgoneByCovers(icSavings, combination.levels);
     const mask = sumBy(combination.covers, getBit);
     owedYenByMask.set(mask, owedYen);
     const covers = combination.covers.map((cover) => {

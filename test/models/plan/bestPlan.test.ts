@@ -111,6 +111,12 @@ describe('passes', () => {
     expect(summarize(findBest(HIROSHIMA_RETURN, { livesInJapan: true, ...OWN_ROUTES }))).toEqual([2 * 10950, []]);
   });
 
+  test('no pass is bought that is cheaper than paper fares but dearer than IC fares', () => {
+    const legTexts = ['1 shinjuku>katase-enoshima local', '1 katase-enoshima>shinjuku local'];
+    const plan = findBest(legTexts, { children: 2, operatorIds: ['odakyu'], ...LOWEST_PRICE });
+    expect(summarize(plan)).toEqual([2 * (650 + 2 * 330), []]);
+  });
+
   test('an under-six with a reserved seat needs a child’s pass', () => {
     expect(findBest(HIROSHIMA_RETURN, { seatedInfants: 1 }).totalYen).toBe(17000 + 8500);
   });
@@ -279,6 +285,11 @@ describe('reroutes', () => {
 
   test('Balanced keeps a Nozomi that costs ¥320 more than a slower Hikari', () => {
     expect(findBest(['1 tokyo>shin-osaka nozomi']).totalYen).toBe(14720);
+  });
+
+  test('Balanced does not move a leg to a train that runs once a day', () => {
+    const [{ segment }] = findBest([{ ...buildLegDraft('1 shinjuku>nikko'), toPlaceId: 'nikko' }]).legs;
+    expect(Math.min(...segment.route.rides.map(({ runsPerDay }) => runsPerDay))).toBeGreaterThan(1);
   });
 
   test('Nozomi legs move to Hikari for the national pass', () => {

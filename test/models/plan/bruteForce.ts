@@ -12,7 +12,7 @@ import { evaluateHypothetically } from '@/models/trips/verdict/verdict';
 import { sumBy } from '@/utils/collections';
 import { runTask } from '@/utils/task';
 
-import { canBuyBoth, isValidOn, listProductPurchases, listRoutes } from './bruteForceChoices';
+import { canBuyBoth, getEffortYen, isValidOn, listProductPurchases, listRoutes } from './bruteForceChoices';
 
 const isJrLocal = (service, { operator }) => operator.group === 'jr' && !service.hasSurcharge;
 
@@ -37,11 +37,12 @@ const getRouteWeight = (effortYen, { preference, adults, children }) =>
   preference === 'lowest_price' ? 0 : effortYen * (adults + children);
 
 /** Returns the total of `plan` plus the weights of the trip's preference. */
-export function getWeightedYen({ totalYen, purchases, legs }, terms) {
-  const getEffortYen = ({ reroute }) =>
-    reroute ? 50 * Math.max(0, reroute.addedMinutes) + 300 * Math.max(0, reroute.addedChangeCount) : 0;
+export function getWeightedYen({ totalYen, forgoneIcSavingYen, purchases, legs }, terms) {
+  const effortYen = sumBy(legs, (leg) =>
+    leg.reroute ? getEffortYen(leg.reroute.ownSegment.route, leg.segment.route) : 0,
+  );
   const purchaseWeight = sumBy(purchases, ({ stored }) => getPurchaseWeight(stored, terms));
-  return totalYen + purchaseWeight + getRouteWeight(sumBy(legs, getEffortYen), terms);
+  return totalYen + forgoneIcSavingYen + purchaseWeight + getRouteWeight(effortYen, terms);
 }
 
 /** Describes an owed JR base fare as a leg of its own. */

@@ -27,6 +27,14 @@ const ridesAirportExpress = ({ rides }) =>
 const listScenicRides = ({ rides }) =>
   rides.filter(({ service }) => ['ropeway', 'boat'].includes(service.mode)).map(({ stopIds }) => stopIds.join());
 
+/** Half of the longest gap between departures beyond three hours, in a day of 16 hours. */
+const getWaitMinutes = ({ rides }) => Math.max(0, ...rides.map(({ runsPerDay }) => Math.round(480 / runsPerDay - 90)));
+
+export function getEffortYen(own, route) {
+  const addedMinutes = route.minutes - own.minutes + Math.max(0, getWaitMinutes(route) - getWaitMinutes(own));
+  return 50 * Math.max(0, addedMinutes) + 300 * Math.max(0, countChanges(route) - countChanges(own));
+}
+
 /** Lists the routes of a leg in an ordinary seat, each with its added time and changes in yen for one traveller. */
 export function listRoutes(leg, preference) {
   const own = parseSegmentId(leg.segmentId);
@@ -40,8 +48,7 @@ export function listRoutes(leg, preference) {
     .filter((route) => listScenicRides(own).every((ride) => listScenicRides(route).includes(ride)));
   return [...new Map(routes.map((route) => [formatSegmentId(route), route]))].map(([segmentId, route]) => ({
     segmentId,
-    effortYen:
-      50 * Math.max(0, route.minutes - own.minutes) + 300 * Math.max(0, countChanges(route) - countChanges(own)),
+    effortYen: getEffortYen(own, route),
   }));
 }
 
