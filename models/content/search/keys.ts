@@ -7,6 +7,7 @@ export type Script = 'latin' | 'han' | 'hangul';
 
 /** The forms under which a name is indexed and a query is looked up. */
 export interface Keys {
+  script: Script;
   /** Keeps every distinction between two names, such as Shinano-Omachi and Shinanomachi. */
   literalKey: string;
   /** The same for all the usual spellings of one name. */
@@ -58,15 +59,19 @@ function toHanNumeral(digits: string): string {
   return `${tens > 1 ? HAN_DIGITS[tens] : ''}${tens > 0 ? '十' : ''}${HAN_DIGITS[Number(digits) % 10]}`;
 }
 
-const replaceHanSpelling = createReplacer({ 阪: '坂', 御: 'お', づ: 'ず', ぢ: 'じ', [INTERNATIONAL_IN_HAN]: '' });
+const HAN_SPELLINGS = { 阪: '坂', 御: 'お', づ: 'ず', ぢ: 'じ', [INTERNATIONAL_IN_HAN]: '' };
+const replaceHanSpelling = createReplacer(HAN_SPELLINGS);
+
+const PARTICLES = '\u3096けがっつの之乃';
+const PARTICLE_AFTER_HAN = new RegExp(`([\u4e00-\u9fff])[${PARTICLES}]`, 'g');
+/** Most keys have none of these, and are their own loose keys. */
+const VARIABLE_HAN_CHARACTER = new RegExp(`[${PARTICLES}${Object.keys(HAN_SPELLINGS).join('')}々0-9]`);
 
 /** Drops the particles that Japanese may omit and Chinese does: 市ヶ谷 is 市谷, and 三ノ宮 is 三之宮 and 三宮. */
 function getLooseHanKey(literalKey: string): string {
+  if (!VARIABLE_HAN_CHARACTER.test(literalKey)) return literalKey;
   return replaceHanSpelling(
-    literalKey
-      .replace(/([\u4e00-\u9fff])[\u3096けがっつの之乃]/g, '$1')
-      .replace(/(.)々/g, '$1$1')
-      .replace(/\d\d?/g, toHanNumeral),
+    literalKey.replace(PARTICLE_AFTER_HAN, '$1').replace(/(.)々/g, '$1$1').replace(/\d\d?/g, toHanNumeral),
   );
 }
 
@@ -96,14 +101,15 @@ function getLooseHangulKey(literalKey: string): string {
 /** `words` are folded. */
 export function getKeys(words: readonly string[]): Keys {
   const text = words.join('');
-  switch (getScript(text)) {
+  const script = getScript(text);
+  switch (script) {
     case 'latin':
-      return { literalKey: text, looseKey: getLooseLatinKey(words) };
+      return { script, literalKey: text, looseKey: getLooseLatinKey(words) };
     case 'han':
-      return { literalKey: text, looseKey: getLooseHanKey(text) };
+      return { script, literalKey: text, looseKey: getLooseHanKey(text) };
     case 'hangul': {
       const literalKey = getLiteralHangulKey(text);
-      return { literalKey, looseKey: getLooseHangulKey(literalKey) };
+      return { script, literalKey, looseKey: getLooseHangulKey(literalKey) };
     }
   }
 }

@@ -28,10 +28,18 @@ function createMisspelledCandidate(term: Term, editCount: number): Candidate {
   return createCandidate(term, cost, 'approximate');
 }
 
-function findMisspelledMatch(term: Term, key: string, state: TextState): Candidate | null {
+function getMaxEditCount(term: Term, key: string): number {
   const minLength = MIN_LENGTHS_FOR_TWO_EDITS[term.prominence >= WELL_KNOWN_PROMINENCE ? 'wellKnown' : 'other'];
-  const maxEditCount = key.length >= minLength ? MAX_EDIT_COUNT : 1;
-  if (Math.abs(term.key.length - key.length) <= maxEditCount) {
+  return key.length >= minLength ? MAX_EDIT_COUNT : 1;
+}
+
+function findMisspelledMatch(term: Term, key: string, keyMask: number, state: TextState): Candidate | null {
+  const maxEditCount = getMaxEditCount(term, key);
+  const isSimilar =
+    Math.abs(term.key.length - key.length) <= maxEditCount &&
+    coversMask(keyMask, term.characterMask, maxEditCount) &&
+    coversMask(term.characterMask, keyMask, maxEditCount);
+  if (isSimilar) {
     const editCount = countEdits(key, term.key, maxEditCount, 'whole');
     if (editCount <= maxEditCount) return createMisspelledCandidate(term, editCount);
   }
@@ -48,9 +56,11 @@ export function listMisspelledMatches(key: string, state: TextState): Candidate[
     .filter((term) => term.kind !== 'suffix')
     .map((term) => createMisspelledCandidate(term, 1));
   const keyMask = getCharacterMask(key);
+  const maxLength = state === 'complete' ? key.length + MAX_EDIT_COUNT : Infinity;
   for (const term of listTermsByInitial(key)) {
+    if (term.key.length > maxLength || term.key.length < key.length - MAX_EDIT_COUNT) continue;
     if (term.kind === 'suffix' || !coversMask(term.characterMask, keyMask, MAX_EDIT_COUNT)) continue;
-    const candidate = findMisspelledMatch(term, key, state);
+    const candidate = findMisspelledMatch(term, key, keyMask, state);
     if (candidate) candidates.push(candidate);
   }
   return candidates;

@@ -1,8 +1,9 @@
+import { getOrInsert } from '@/utils/lazy';
+
 import { findGenericWord } from './genericWords';
 import { getKeys } from './keys';
 import type { Token } from './normalize';
-import { findFirstKey } from './termIndex';
-import { listExactMatches } from './termMatches';
+import { lookUpName } from './termMatches';
 import type { Candidate } from './types';
 
 /** A range of token indexes. `end` is exclusive. */
@@ -19,20 +20,30 @@ export interface NameSpan extends TokenRange {
 /** A name can start with this many generic words, as "Aeropuerto Internacional de Kansai" does. */
 const MAX_LEADING_GENERIC_WORD_COUNT = 3;
 
+/** Looks up consecutive folded words as one name. */
+export type NameLookup = (run: readonly string[]) => ReturnType<typeof lookUpName>;
+
+const lookUpWords: NameLookup = (run) => lookUpName(getKeys(run));
+
+/** The cache is unbounded, and its results are shared, so callers must not change them. */
+export function createCachedNameLookup(): NameLookup {
+  const cache = new Map<string, ReturnType<NameLookup>>();
+  return (run) => getOrInsert(cache, run.join(' '), () => lookUpWords(run));
+}
+
 /** Lists the runs of at least `minWordCount` folded `words` from `start` that are a whole name. */
-export function listNameSpansAt(words: readonly string[], start: number, minWordCount = 1): NameSpan[] {
+export function listNameSpansAt(
+  words: readonly string[],
+  start: number,
+  minWordCount = 1,
+  lookUpRun = lookUpWords,
+): NameSpan[] {
   const spans: NameSpan[] = [];
   for (let end = start + minWordCount; end <= words.length; end++) {
     const run = words.slice(start, end);
-    const keys = getKeys(run);
-    const literalMatch = findFirstKey(keys.literalKey);
-    const looseMatch = keys.looseKey === keys.literalKey ? literalMatch : findFirstKey(keys.looseKey);
-    if (literalMatch === keys.literalKey || looseMatch === keys.looseKey) {
-      const candidates = listExactMatches(keys);
-      if (candidates.length > 0) spans.push({ start, end, candidates });
-    } else if (!literalMatch && !looseMatch) {
-      if (run.length > MAX_LEADING_GENERIC_WORD_COUNT || !run.every(findGenericWord)) break;
-    }
+    const { candidates, isPrefix } = lookUpRun(run);
+    if (candidates.length > 0) spans.push({ start, end, candidates });
+    else if (!isPrefix && (run.length > MAX_LEADING_GENERIC_WORD_COUNT || !run.every(findGenericWord))) break;
   }
   return spans;
 }

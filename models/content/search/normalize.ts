@@ -21,6 +21,8 @@ const CJK_RANGES =
 const KANA_MARKS = '\\u3099\\u309a\\u30fc\\uff70\\uff9e\\uff9f';
 const TOKEN = new RegExp(`[${CJK_RANGES}][${KANA_MARKS}]*|(?:(?![${CJK_RANGES}])[\\p{L}\\p{N}\\p{M}])+`, 'gu');
 
+const CYRILLIC_TO_THAI = /[\u0400-\u0e7f]/;
+
 /** The distance from each hiragana to its katakana in Unicode. */
 const KATAKANA_OFFSET = 0x60;
 
@@ -63,13 +65,17 @@ export function foldText(text: string): string {
 
 export function splitTokens(text: string): Token[] {
   const tokens: Token[] = [];
-  for (const { 0: source, index: startIndex } of text.matchAll(TOKEN)) {
+  function addToken(word: string, { 0: source, index: startIndex }: RegExpExecArray) {
+    const foldedText = foldText(word);
+    if (foldedText !== '') tokens.push({ text: foldedText, startIndex, endIndex: startIndex + source.length });
+  }
+
+  const needsTransliteration = CYRILLIC_TO_THAI.test(text);
+  for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
     // One run of Thai letters can hold several words.
-    const words = /[\u0400-\u0e7f]/.test(source) ? transliterate(source.toLowerCase()).split(' ') : [source];
-    for (const word of words) {
-      const foldedText = foldText(word);
-      if (foldedText !== '') tokens.push({ text: foldedText, startIndex, endIndex: startIndex + source.length });
-    }
+    if (needsTransliteration)
+      for (const word of transliterate(match[0].toLowerCase()).split(' ')) addToken(word, match);
+    else addToken(match[0], match);
   }
   return tokens;
 }

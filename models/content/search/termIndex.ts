@@ -1,15 +1,15 @@
 import { places } from '@/models/content/loader/places';
 import { getNetwork } from '@/models/content/network';
 import { createBackgroundTask } from '@/utils/backgroundTask';
-import { createLazyGetter, memoizeByValue } from '@/utils/lazy';
+import { createLazyGetter } from '@/utils/lazy';
+import { createSteppedGetter } from '@/utils/steppedGetter';
+import type { Task } from '@/utils/task';
 
 import { getScript, type Script } from './keys';
 import { listTerms, type Term } from './terms';
 
 /** Terms by the first character of their keys. Each list is sorted by key. */
 type TermsByInitial = Map<string, Term[]>;
-
-const SCRIPTS: readonly Script[] = ['latin', 'han', 'hangul'];
 
 /** Returns the index of the first of `terms` whose key is not less than `key`. */
 function findLowerBound(terms: readonly Term[], key: string): number {
@@ -24,7 +24,8 @@ function findLowerBound(terms: readonly Term[], key: string): number {
 }
 
 /** Yields after each station or place. */
-function* insertTerms(termsByInitial: TermsByInitial, script: Script): Generator<void, void> {
+function* buildIndex(script: Script): Task<TermsByInitial> {
+  const termsByInitial: TermsByInitial = new Map();
   for (const target of [...places, ...getNetwork().stations.values()]) {
     for (const term of listTerms(target, script)) {
       const terms = termsByInitial.get(term.key.charAt(0));
@@ -33,40 +34,40 @@ function* insertTerms(termsByInitial: TermsByInitial, script: Script): Generator
     }
     yield;
   }
+  return termsByInitial;
 }
 
-const getIndex = memoizeByValue((script: Script) => {
-  const termsByInitial: TermsByInitial = new Map();
-  return { termsByInitial, remainingSteps: insertTerms(termsByInitial, script) };
-});
+const INDEX_GETTERS = {
+  latin: createSteppedGetter(() => buildIndex('latin')),
+  han: createSteppedGetter(() => buildIndex('han')),
+  hangul: createSteppedGetter(() => buildIndex('hangul')),
+};
 
-/** Lists the terms that start with the same character as `key`. It first finishes the index of that script. */
-export function listTermsByInitial(key: string): readonly Term[] {
-  const { termsByInitial, remainingSteps } = getIndex(getScript(key));
-  while (!remainingSteps.next().done);
-  return termsByInitial.get(key.charAt(0)) ?? [];
+/** Lists the terms that start with the same character as `key`. It first finishes the index of `script`. */
+export function listTermsByInitial(key: string, script = getScript(key)): readonly Term[] {
+  return INDEX_GETTERS[script]().get(key.charAt(0)) ?? [];
 }
 
-function listTermsInRange(startKey: string, endKey: string): Term[] {
-  const terms = listTermsByInitial(startKey);
-  return terms.slice(findLowerBound(terms, startKey), findLowerBound(terms, endKey));
+/** Returns the terms whose key is `key`, and whether a longer key starts with it. */
+export function lookUpKey(key: string, script: Script): { terms: Term[]; isPrefix: boolean } {
+  const terms = listTermsByInitial(key, script);
+  const start = findLowerBound(terms, key);
+  let end = start;
+  while (terms[end]?.key === key) end++;
+  return { terms: terms.slice(start, end), isPrefix: !!terms[end]?.key.startsWith(key) };
 }
 
-export const listTermsByKey = (key: string) => listTermsInRange(key, `${key}\u0000`);
+export const listTermsByKey = (key: string) => lookUpKey(key, getScript(key)).terms;
 
 /** Lists the terms whose keys start with `prefix` and are longer. */
-export const listTermsByPrefix = (prefix: string) => listTermsInRange(`${prefix}!`, `${prefix}\uffff`);
-
-/** Returns the first key that starts with `prefix`, which is `prefix` itself if that is a key. */
-export function findFirstKey(prefix: string): string | undefined {
+export function listTermsByPrefix(prefix: string): Term[] {
   const terms = listTermsByInitial(prefix);
-  const key = terms[findLowerBound(terms, prefix)]?.key;
-  return key?.startsWith(prefix) ? key : undefined;
+  return terms.slice(findLowerBound(terms, `${prefix}!`), findLowerBound(terms, `${prefix}\uffff`));
 }
 
 /** Builds whatever remains of every script's index, and yields after each station or place. */
-export function* buildIndexes(): Generator<void, void> {
-  for (const script of SCRIPTS) yield* getIndex(script).remainingSteps;
+export function* buildIndexes(): Task<void> {
+  for (const getIndex of Object.values(INDEX_GETTERS)) yield* getIndex.prepare();
 }
 
 const getIndexTask = createLazyGetter(() => createBackgroundTask(buildIndexes()));

@@ -3,7 +3,7 @@ import { findGenericWord } from './genericWords';
 import type { Keys } from './keys';
 import { getMainStation } from './places';
 import { selectLowest } from './selectLowest';
-import { listTermsByKey, listTermsByPrefix } from './termIndex';
+import { listTermsByKey, listTermsByPrefix, lookUpKey } from './termIndex';
 import type { Term } from './terms';
 import type { Candidate, MatchQuality } from './types';
 
@@ -19,18 +19,26 @@ export function createCandidate({ target, prominence }: Term, matchCost: number,
 const listDistinctKeys = ({ literalKey, looseKey }: Keys) =>
   looseKey === literalKey || looseKey === '' ? [literalKey] : [literalKey, looseKey];
 
-/** Lists the targets that have a name with one of `keys`. A target can occur twice. */
-export function listExactMatches(keys: Keys): Candidate[] {
-  const candidates: Candidate[] = [];
-  for (const key of listDistinctKeys(keys)) {
-    for (const term of listTermsByKey(key)) {
-      if (term.kind === 'suffix') continue;
+/**
+ * Returns the targets that have a name with one of `keys`, best first, and whether a longer name starts with one. A
+ * target can occur twice.
+ */
+export function lookUpName(keys: Keys): { candidates: Candidate[]; isPrefix: boolean } {
+  const result = { candidates: [] as Candidate[], isPrefix: false };
+  listDistinctKeys(keys).forEach((key) => {
+    const { terms, isPrefix } = lookUpKey(key, keys.script);
+    result.isPrefix ||= isPrefix;
+    terms.forEach((term) => {
+      if (term.kind === 'suffix') return;
       const matchCost = term.kind !== 'loose' && key === keys.literalKey ? MATCH_COSTS.literal : MATCH_COSTS.respelled;
-      candidates.push(createCandidate(term, matchCost - getPlaceBonus(term.target), 'exact'));
-    }
-  }
-  return candidates;
+      result.candidates.push(createCandidate(term, matchCost - getPlaceBonus(term.target), 'exact'));
+    });
+  });
+  result.candidates.sort((first, second) => first.cost - second.cost);
+  return result;
 }
+
+export const listExactMatches = (keys: Keys) => lookUpName(keys).candidates;
 
 /** Lists the most prominent targets that have one of `keys` at the start of a name, or of a later word of it. */
 export function listPartialMatches(keys: Keys): Candidate[] {

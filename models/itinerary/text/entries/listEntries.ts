@@ -2,6 +2,7 @@ import { type DayLabel, namesDay } from '../labels/dayLabel';
 import { findListNumber, listDayLabels } from '../labels/listDayLabels';
 import { splitLines } from '../layout/splitLines';
 import { splitClauses } from '../lexer/splitClauses';
+import { createLexer } from '../lexer/splitLexemes';
 import { containsTag, hasTag } from '../lexer/tags';
 import type { Clause } from '../lexer/types';
 import { listMentions } from '../mentions/listMentions';
@@ -50,8 +51,9 @@ function countsStaysInDays(clauses: readonly Clause[]): boolean {
 }
 
 export function listEntries(text: string): Entry[] {
-  const lines = splitLines(text);
-  const clausesByLine = markUnknownNames(lines.map(splitClauses));
+  const splitLexemes = createLexer();
+  const lines = splitLines(text, splitLexemes);
+  const clausesByLine = markUnknownNames(lines.map((line) => splitClauses(line, splitLexemes)));
   const countsInDays = countsStaysInDays(clausesByLine.flat());
   const entries = lines.map((line, index): Entry => {
     const clauses = clausesByLine[index]!;

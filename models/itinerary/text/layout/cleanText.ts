@@ -7,6 +7,8 @@ const URL = /https?:\/\/[^\s),|]+/g;
 const STRUCK_OUT_TEXT = /~~[^~\n]{1,200}~~/g;
 const HTML_LINE_BREAK = /<br ?\/?>/gi;
 
+export const hasLetterOrDigit = (text: string) => /[\p{L}\p{N}]/u.test(text);
+
 /** Removes what the writer did not write, or struck out. */
 export function cleanText(text: string): string {
   return text

@@ -1,19 +1,19 @@
-import { cleanText } from './cleanText';
+import type { Lexer } from '../lexer/types';
+import { cleanText, hasLetterOrDigit } from './cleanText';
 import { MESSAGE_HEADER } from './messageHeader';
 import { parseTable } from './tables';
 import type { Line } from './types';
 
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const HEADING = /^#{1,6} |^\*\*[^*]+\*\*[^\p{L}\p{N}]*$|^【[^】]+】$|[:：]$/u;
 
 /** Splits `text` into its lines and table rows, leaving out blank lines, rules and table headers. */
-export function splitLines(text: string): Line[] {
+export function splitLines(text: string, splitLexemes: Lexer): Line[] {
   const sourceLines = cleanText(text).split('\n');
   const lines: Line[] = [];
   let startsParagraph = true;
   let index = 0;
   while (index < sourceLines.length) {
-    const table = parseTable(sourceLines, index);
+    const table = parseTable(sourceLines, index, splitLexemes);
     if (table) {
       table.rows.forEach((cells, rowIndex) =>
         lines.push({ cells, startsParagraph: rowIndex === 0, isHeading: false, kind: 'row' }),
@@ -24,7 +24,7 @@ export function splitLines(text: string): Line[] {
     }
     const sourceLine = sourceLines[index++]!.trim();
     const lineText = sourceLine.replace(MESSAGE_HEADER, '').trim();
-    const hasContent = LETTER_OR_DIGIT.test(lineText);
+    const hasContent = hasLetterOrDigit(lineText);
     if (hasContent) {
       lines.push({
         cells: [{ text: lineText, column: 'plan' }],

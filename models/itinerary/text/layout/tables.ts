@@ -1,12 +1,10 @@
 import { parse } from 'papaparse';
 
-import { isPlace } from '@/models/content/search/places';
-
-import { splitLexemes } from '../lexer/splitLexemes';
 import { hasTag } from '../lexer/tags';
-import type { Lexeme } from '../lexer/types';
-import { findColumn } from '../vocabulary';
+import type { Lexer } from '../lexer/types';
 import type { Column } from '../vocabulary/types';
+import { hasLetterOrDigit } from './cleanText';
+import { isHeaderRow, isKnownHeader, isRowOfDays, listColumns } from './tableHeaders';
 import type { Cell } from './types';
 
 interface Table {
@@ -15,39 +13,28 @@ interface Table {
   endIndex: number;
 }
 
+interface SourceRow {
+  texts: string[];
+  /** The index of the first line after the row. */
+  endIndex: number;
+}
+
 const DELIMITERS = ['\t', '|', '｜', ';', ',', '，'];
-const MIN_KNOWN_HEADER_COUNT = 2;
-/** A few Latin words, or a few characters of another script, and then perhaps a unit in parentheses. */
-const SHORT_HEADER = /^(?:[ -~]{1,24}|\**\D{1,5}\**)(?: ?[(（].{1,12})?$/;
+/** Sentences have the other delimiters too, as in "Monday Nara, Tuesday Kobe, Wednesday Uji". */
+const GRID_DELIMITERS = ['\t', '|', '｜'];
+const OUTER_BARS = /^ *[|｜]|[|｜] *$/g;
 /** A quoted cell can hold this many line breaks. Beyond it, the quotation mark is taken to be unpaired. */
 const MAX_CELL_LINE_COUNT = 10;
+
+/** Day numbers, dates and weekdays. */
+const MAX_HEADER_ROW_COUNT = 3;
 
 /** These columns are read first, so that a row reads "day, from, to, the rest" whatever its layout. */
 const LEADING_COLUMNS: readonly Column[] = ['day', 'date', 'origin', 'destination', 'location'];
 
-const splitRow = (row: string, delimiter: string) => parse<string[]>(row, { delimiter, newline: '\r' }).data[0] ?? [];
-
-const isKnownHeader = (header: string) => SHORT_HEADER.test(header) && findColumn(header) !== undefined;
-
-const isWellKnownName = ({ candidates }: Lexeme) => !!candidates?.some(({ target }) => isPlace(target));
-
-/** Returns null unless `line` is a header row. */
-function parseHeader(line: string, delimiter: string): Column[] | null {
-  if (!line.includes(delimiter)) return null;
-  const headers = splitRow(line, delimiter).map((header) => header.trim());
-  const filledHeaders = headers.filter((header) => header !== '');
-  const knownCount = filledHeaders.filter(isKnownHeader).length;
-  if (knownCount < MIN_KNOWN_HEADER_COUNT || knownCount < filledHeaders.length / 2) return null;
-  // "Day 1, hotel in Ueno" has the words of a header.
-  if (splitLexemes(line).some((lexeme) => hasTag(lexeme, 'time', 'nights') || isWellKnownName(lexeme))) return null;
-
-  const columns = headers.map((header) => (header === '#' ? 'day' : (findColumn(header) ?? 'plan')));
-  const hasDates = columns.includes('date');
-  return columns.map((column, index) => {
-    if (headers[index] === '#' && (hasDates || columns.includes('nights'))) return 'ignored';
-    if (column === 'time') return hasDates || columns.includes('day') ? 'ignored' : 'date';
-    return column;
-  });
+function splitRow(row: string, delimiter: string): string[] {
+  const [texts = []] = parse<string[]>(row.replace(OUTER_BARS, ''), { delimiter, newline: '\r' }).data;
+  return texts.map((text) => text.trim());
 }
 
 /** Returns the index after the last line of the row at `startIndex`. */
@@ -60,9 +47,20 @@ function findRowEnd(lines: readonly string[], startIndex: number): number {
   return startIndex + 1;
 }
 
+/** Yields the rows from `lines[startIndex]` up to the first line that has text but no `delimiter`. */
+function* iterateRows(lines: readonly string[], startIndex: number, delimiter: string): Generator<SourceRow> {
+  let index = startIndex;
+  while (index < lines.length && (lines[index]!.includes(delimiter) || lines[index]!.trim() === '')) {
+    const endIndex = findRowEnd(lines, index);
+    const texts = splitRow(lines.slice(index, endIndex).join('\n'), delimiter);
+    if (texts.some((text) => text !== '')) yield { texts, endIndex };
+    index = endIndex;
+  }
+}
+
 function createCells(texts: readonly string[], columns: readonly Column[]): Cell[] {
   const cells = texts
-    .map((text, index): Cell => ({ text: text.trim(), column: columns[index] ?? 'notes' }))
+    .map((text, index): Cell => ({ text, column: columns[index] ?? 'notes' }))
     .filter(({ text, column }) => text !== '' && column !== 'ignored');
   return [
     ...LEADING_COLUMNS.flatMap((column) => cells.filter((cell) => cell.column === column)),
@@ -70,24 +68,41 @@ function createCells(texts: readonly string[], columns: readonly Column[]): Cell
   ];
 }
 
-/** Reads the table whose header is `lines[headerIndex]`, or returns null. Rows without a header are read as text. */
-export function parseTable(lines: readonly string[], headerIndex: number): Table | null {
-  for (const delimiter of DELIMITERS) {
-    const columns = parseHeader(lines[headerIndex]!, delimiter);
-    if (!columns) continue;
-    const rows: Cell[][] = [];
-    let index = headerIndex + 1;
-    let endIndex = index;
-    while (index < lines.length && (lines[index]!.includes(delimiter) || lines[index]!.trim() === '')) {
-      const rowEnd = findRowEnd(lines, index);
-      const cells = createCells(splitRow(lines.slice(index, rowEnd).join('\n'), delimiter), columns);
-      if (cells.length > 0) {
-        rows.push(cells);
-        endIndex = rowEnd;
-      }
-      index = rowEnd;
-    }
-    if (rows.length > 0) return { rows, endIndex };
+function createTable(headers: readonly string[], textRows: readonly string[][], endIndex: number): Table | null {
+  const columns = listColumns(headers);
+  const rows = textRows.map((texts) => createCells(texts, columns)).filter((cells) => cells.length > 0);
+  return rows.length > 0 ? { rows, endIndex } : null;
+}
+
+/** Transposes a table whose first row, `dayTexts`, holds its days. It ends where the days of another week begin. */
+function readDaysInColumns(dayTexts: string[], laterRows: Iterable<SourceRow>, splitLexemes: Lexer): Table | null {
+  const grid = [dayTexts];
+  let endIndex: number | undefined;
+  for (const row of laterRows) {
+    const holdsDays = isRowOfDays(row.texts, splitLexemes);
+    if (holdsDays && (endIndex !== undefined || grid.length > MAX_HEADER_ROW_COUNT)) break;
+    grid.push(row.texts);
+    if (!holdsDays && row.texts.some(hasLetterOrDigit)) endIndex = row.endIndex;
   }
-  return null;
+  if (endIndex === undefined) return null;
+
+  const textRows = dayTexts.map((_text, index) => grid.map((texts) => texts[index] ?? ''));
+  const hasHeaders = !hasTag(splitLexemes(dayTexts[0]!)[0], 'time');
+  return createTable(hasHeaders ? textRows.shift()! : grid.map(() => ''), textRows, endIndex);
+}
+
+/** Reads the table whose header is `lines[headerIndex]`, or returns null. Rows without a header are read as text. */
+export function parseTable(lines: readonly string[], headerIndex: number, splitLexemes: Lexer): Table | null {
+  const line = lines[headerIndex]!;
+  const delimiter = DELIMITERS.find((character) => line.includes(character));
+  if (!delimiter) return null;
+  const headers = splitRow(line, delimiter);
+  const laterRows = iterateRows(lines, headerIndex + 1, delimiter);
+  if (isHeaderRow(headers, splitLexemes)) {
+    const rows = [...laterRows];
+    const textRows = rows.map(({ texts }) => texts);
+    return createTable(headers, textRows, rows.at(-1)?.endIndex ?? headerIndex);
+  }
+  const mayBeGrid = GRID_DELIMITERS.includes(delimiter) || headers[0] === '' || isKnownHeader(headers[0]!);
+  return mayBeGrid && isRowOfDays(headers, splitLexemes) ? readDaysInColumns(headers, laterRows, splitLexemes) : null;
 }

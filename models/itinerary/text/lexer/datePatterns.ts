@@ -1,7 +1,7 @@
 import { addIsoDays } from '@/utils/dates';
 
 import { HAN_NUMBER, parseNumeral } from './numerals';
-import { createPattern, createTime, type Pattern } from './pattern';
+import { createGroup, createPattern, createTime } from './pattern';
 import { MONTH_NAME, NUMBER_END, RANGE_END, START, THROUGH } from './timeFragments';
 import type { Meaning, TimeReference } from './types';
 
@@ -40,7 +40,7 @@ function createNumericDate(text: string, first = '', second = '', year?: string,
   );
 }
 
-export const DATE_PATTERNS: readonly Pattern[] = [
+export const DATE_PATTERNS = createGroup(/[\d月월]/, [
   // 2027-04-05, 2027. 4. 5
   createPattern(
     raw`(?<!\d)(20\d\d)[-/.] ?(\d\d?)[-/.] ?(\d\d?)(?!\d)(?:T[\d:.]{5,12}Z?|[–~〜-](\d\d?)${RANGE_END})?`,
@@ -93,10 +93,10 @@ export const DATE_PATTERNS: readonly Pattern[] = [
     raw`(?=\d)(?<=^\W{0,6}|\0\W{0,4}|\.\d\d?\.? ?[-–—~〜] ?|^[a-z]{3} |[^ -~] ?[,(]?)(\d\d?)\.(\d\d?)(?!\d|\.\d)(?:[-–—~〜](\d\d?)${RANGE_END})?[日号號]?`,
     ([, first, second, lastDay]) => createNumericDate(`${first}.${second}`, first, second, undefined, lastDay),
   ),
-];
+]);
 
 /** These follow the patterns of durations, which take the numbers that count days. */
-export const PARTIAL_DATE_PATTERNS: readonly Pattern[] = [
+export const PARTIAL_DATE_PATTERNS = createGroup(new RegExp(raw`[\d月월]|${MONTHS.join('|')}`, 'i'), [
   ...[
     raw`${START}(\d\d?)(?:st|nd|rd|th)?${THROUGH}(?:the )?(\d\d?)(?:st|nd|rd|th)\b`,
     raw`${START}(\d\d?)(?:st|nd|rd|th)\b(?! (?:station|floor|time|trip|visit|century|class|night|week|stop|birthday|anniversary))`,
@@ -110,4 +110,4 @@ export const PARTIAL_DATE_PATTERNS: readonly Pattern[] = [
     createTime({ kind: 'month', month: parseNumeral(month!) }),
   ),
   createPattern(raw`${START}(20[23]\d)(?!\d)[年년]?`, ([, year]) => createTime({ kind: 'year', year: Number(year) })),
-];
+]);

@@ -6,7 +6,7 @@ import {
   KOREAN_ORDINAL,
   parseNumeral,
 } from './numerals';
-import { createPattern, createTime, type Groups, type Pattern } from './pattern';
+import { createGroup, createPattern, createTime, type Groups } from './pattern';
 import { NUMBER_END, RANGE_END, START, THROUGH } from './timeFragments';
 import type { Meaning } from './types';
 
@@ -35,25 +35,28 @@ function readWeekday([, name = '']: Groups): Meaning {
   return createTime({ kind: 'weekday', weekday: WEEKDAYS.findIndex((spellings) => spellings.includes(key)) });
 }
 
-export const DAY_NUMBER_PATTERNS: readonly Pattern[] = [
-  // "Day 1 - 3 temples" is not a range, so a range with spaces needs the plural or punctuation after it.
-  raw`${START}(?:days|nights) ?(\d\d?)${THROUGH}(\d\d?)${RANGE_END}`,
-  raw`${START}(?:day|d) ?(\d\d?)${THROUGH}(\d\d?)(?= ?[:(|)*]|$)${RANGE_END}`,
-  // "Day 3", "Day one", "Day 1-3", but not "half day 2"
-  raw`${START}(?<!(?:\d|half|full|all|same|next|last|free|rest|per|the|a|one)[ -])day ?[#.-]?(${ENGLISH_NUMBER})(?!\d|[:/]\d\d)(?:[-–—~〜&+/](\d\d?)${RANGE_END})?`,
-  // D3, D3-5
-  raw`${START}d-?(\d\d?)(?![\da-z])(?:[-–—~〜&+](\d\d?)${RANGE_END})?`,
-  // "Night 4" at the start of a line
-  raw`night(?<=^\W{0,6}night) (\d\d?)(?:[-–—~](\d\d?))?${NUMBER_END}`,
-  raw`${START}(${ENGLISH_ORDINAL}) day\b(?! trip)`,
-  // 第三天, 3日目, 3일차, 셋째 날, 이틀째
-  raw`第 ?(${HAN_NUMBER})(?:${THROUGH}第?(${HAN_NUMBER}))? ?[天日晚]`,
-  raw`(?<!\d)(${HAN_NUMBER})(?:(?:${THROUGH}|[,・·])(${HAN_NUMBER}))? ?(?:日目|일 ?차|일째)`,
-  raw`(${KOREAN_ORDINAL})(?:째| ?번째)? ?날`,
-  raw`(${KOREAN_DAY_COUNT})째`,
-].map((source) => createPattern(source, readDayNumbers));
+export const DAY_NUMBER_PATTERNS = createGroup(
+  /day|night|d[ -]?\d|[第目차날째]/i,
+  [
+    // "Day 1 - 3 temples" is not a range, so a range with spaces needs the plural or punctuation after it.
+    raw`${START}(?:days|nights) ?(\d\d?)${THROUGH}(\d\d?)${RANGE_END}`,
+    raw`${START}(?:day|d) ?(\d\d?)${THROUGH}(\d\d?)(?= ?[:(|)*]|$)${RANGE_END}`,
+    // "Day 3", "Day one", "Day 1-3", but not "half day 2"
+    raw`${START}(?<!(?:\d|half|full|all|same|next|last|free|rest|per|the|a|one)[ -])day ?[#.-]?(${ENGLISH_NUMBER})(?!\d|[:/]\d\d)(?:[-–—~〜&+/](\d\d?)${RANGE_END})?`,
+    // D3, D3-5
+    raw`${START}d-?(\d\d?)(?![\da-z])(?:[-–—~〜&+](\d\d?)${RANGE_END})?`,
+    // "Night 4" at the start of a line
+    raw`night(?<=^\W{0,6}night) (\d\d?)(?:[-–—~](\d\d?))?${NUMBER_END}`,
+    raw`${START}(${ENGLISH_ORDINAL}) day\b(?! trip)`,
+    // 第三天, 3日目, 3일차, 셋째 날, 이틀째
+    raw`第 ?(${HAN_NUMBER})(?:${THROUGH}第?(${HAN_NUMBER}))? ?[天日晚]`,
+    raw`(?<!\d)(${HAN_NUMBER})(?:(?:${THROUGH}|[,・·])(${HAN_NUMBER}))? ?(?:日目|일 ?차|일째)`,
+    raw`(${KOREAN_ORDINAL})(?:째| ?번째)? ?날`,
+    raw`(${KOREAN_DAY_COUNT})째`,
+  ].map((source) => createPattern(source, readDayNumbers)),
+);
 
-export const RELATIVE_DAY_PATTERNS: readonly Pattern[] = [
+export const RELATIVE_DAY_PATTERNS = createGroup(/day|morning|[+天日朝날]/i, [
   // A timetable's "06:15 (+1)".
   createPattern(raw`\+1(?<=[\0(] ?\+1)\b(?! ?n)`, () => ({
     tags: ['time', 'arrival'],
@@ -66,16 +69,19 @@ export const RELATIVE_DAY_PATTERNS: readonly Pattern[] = [
   createPattern(raw`\b(?:last|final|departure) day\b|最[後后]一[天日]|最終日|마지막 ?날`, () =>
     createTime({ kind: 'last_day' }),
   ),
-];
+]);
 
-export const WEEKDAY_PATTERNS: readonly Pattern[] = [
-  raw`\b((?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri)\b`,
-  // "Sat" and "sun" are English words too.
-  raw`(?<!\b(?:the|we|i|some|of|rising|morning) )\b(sat|sun)\b(?![ -](?:route|plaza|hotel|beach|messe|sets?)\b)`,
-  raw`(?:星期|禮拜|礼拜|[週周])([一二三四五六日天])`,
-  raw`([月火水木金土日])曜日?`,
-  raw`([월화수목금토일])요일`,
-  // One character is a weekday in parentheses, or alone at the start of a line or after a date.
-  raw`\(([一二三四五六日月火水木金土월화수목금토일])(?:・祝)?\)`,
-  raw`(?<=^|\0 ?)([月火水木金土日월화수목금토일])(?=[ :)]|$)`,
-].map((source) => createPattern(source, readWeekday));
+export const WEEKDAY_PATTERNS = createGroup(
+  /mon|tue|wed|thu|fri|sat|sun|[一二三四五六日天月火水木金土월화수목금토일]/i,
+  [
+    raw`\b((?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri)\b`,
+    // "Sat" and "sun" are English words too.
+    raw`(?<!\b(?:the|we|i|some|of|rising|morning) )\b(sat|sun)\b(?![ -](?:route|plaza|hotel|beach|messe|sets?)\b)`,
+    raw`(?:星期|禮拜|礼拜|[週周])([一二三四五六日天])`,
+    raw`([月火水木金土日])曜日?`,
+    raw`([월화수목금토일])요일`,
+    // One character is a weekday in parentheses, or alone at the start of a line or after a date.
+    raw`\(([一二三四五六日月火水木金土월화수목금토일])(?:・祝)?\)`,
+    raw`(?<=^|\0 ?)([月火水木金土日월화수목금토일])(?=[ :)]|$)`,
+  ].map((source) => createPattern(source, readWeekday)),
+);

@@ -16,6 +16,11 @@ export function createPattern(source: string, read: Pattern['read']): Pattern {
   return { regExp: new RegExp(source, 'gi'), read };
 }
 
+/** `trigger` matches a part of every match of `patterns`, so that a text without it needs only one search. */
+export function createGroup(trigger: RegExp, patterns: readonly Pattern[]) {
+  return { trigger, patterns };
+}
+
 export function createTagPattern(source: string, ...tags: Tag[]): Pattern {
   return createPattern(source, () => ({ tags }));
 }

@@ -1,4 +1,4 @@
-import { listNameSpansAt, type NameSpan, type TokenRange } from '@/models/content/search/nameSpans';
+import { listNameSpansAt, type NameLookup, type NameSpan, type TokenRange } from '@/models/content/search/nameSpans';
 import { isPlace } from '@/models/content/search/places';
 import type { Candidate } from '@/models/content/search/types';
 
@@ -81,7 +81,12 @@ function listPlausibleCandidates(words: readonly Word[], { start, end, candidate
 const describesName = ({ tags }: Phrase) => tags.includes('commonName') || tags.includes('regionName');
 
 /** Lists the keywords and names that start at `words[start]`. `texts` are the texts of `words`. */
-export function listPhrasesAt(words: readonly Word[], texts: readonly string[], start: number): Phrase[] {
+export function listPhrasesAt(
+  words: readonly Word[],
+  texts: readonly string[],
+  start: number,
+  lookUpRun: NameLookup,
+): Phrase[] {
   const keywords = listKeywordsAt(words, start);
   const phrases = keywords.filter((keyword) => !describesName(keyword));
   // A Japanese particle starts no name.
@@ -89,8 +94,8 @@ export function listPhrasesAt(words: readonly Word[], texts: readonly string[], 
   // No lookup is spent on one word that is a keyword, or on one character of a longer text.
   const isKeyword = phrases[0]?.end === start + 1;
   const minWordCount = !isKeyword && (words[start]!.script === 'latin' || words.length === 1) ? 1 : 2;
-  for (const span of listNameSpansAt(texts, start, minWordCount)) {
-    const candidates = listPlausibleCandidates(words, span).sort((first, second) => first.cost - second.cost);
+  for (const span of listNameSpansAt(texts, start, minWordCount, lookUpRun)) {
+    const candidates = listPlausibleCandidates(words, span);
     if (candidates.length === 0) continue;
     const { end } = span;
     const nameTags = keywords.find((keyword) => keyword.end === end && describesName(keyword))?.tags ?? [];

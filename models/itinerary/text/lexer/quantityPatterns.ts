@@ -1,5 +1,5 @@
 import { ENGLISH_NUMBER, HAN_NUMBER, KOREAN_DAY_COUNT, parseNumeral } from './numerals';
-import { createPattern, createTagPattern, type Pattern } from './pattern';
+import { createGroup, createPattern, createTagPattern, type Pattern } from './pattern';
 
 const { raw } = String;
 
@@ -12,13 +12,16 @@ function createDurationPattern(source: string, tag: 'nights' | 'days', factor = 
 }
 
 /** These come first, so that no part of a time of day, a price or a measurement is read as a date. */
-export const QUANTITY_PATTERNS: readonly Pattern[] = [
-  raw`(?<![\d:T])\d\d?:\d\d(?::\d\d)?(?: ?[ap]m\b)?`,
-  raw`[¥￥$€£₩] ?${AMOUNT}k?`,
-  raw`(?<![a-z\d/.]|day )${AMOUNT}(?: ?(?:[ap]m|yen|jpy|usd|km|kg|hours?|hrs?|mins?|minutes)\b|[hk]\b|円|日[元圓幣币]|[万萬엔원]|[個个]?小[時时]|時間|시간|公里)`,
-].map((source) => createTagPattern(source, 'quantity'));
+export const QUANTITY_PATTERNS = createGroup(
+  /\d/,
+  [
+    raw`(?<![\d:T])\d\d?:\d\d(?::\d\d)?(?: ?[ap]m\b)?`,
+    raw`[¥￥$€£₩] ?${AMOUNT}k?`,
+    raw`(?<![a-z\d/.]|day )${AMOUNT}(?: ?(?:[ap]m|yen|jpy|usd|km|kg|hours?|hrs?|mins?|minutes)\b|[hk]\b|円|日[元圓幣币]|[万萬엔원]|[個个]?小[時时]|時間|시간|公里)`,
+  ].map((source) => createTagPattern(source, 'quantity')),
+);
 
-export const DURATION_PATTERNS: readonly Pattern[] = [
+export const DURATION_PATTERNS = createGroup(/\d|ni[gt]|nts?\b|day|week|[天夜晚泊間박간밤]|하루|이틀|[사나]흘|닷새/i, [
   // 3 days 2 nights, 3D2N, 三天兩夜, 2泊3日, 2박 3일
   createDurationPattern(raw`(?<![a-z\d])\d\d? ?d(?:ays?)?[ ,/]{0,3}(\d\d?) ?n(?:ights?)?\b`, 'nights'),
   createDurationPattern(raw`(?<!\d)${HAN_NUMBER} ?[天日] ?(${HAN_NUMBER}) ?[夜晚]`, 'nights'),
@@ -43,14 +46,16 @@ export const DURATION_PATTERNS: readonly Pattern[] = [
   createDurationPattern(raw`(?<=[\u4e00-\ud7a3] ?)(\d)[日일](?= ?(?:[,)→+]|$))`, 'days'),
   createDurationPattern(raw`(?<!중 )(${KOREAN_DAY_COUNT})(?![카는]| ?종일)`, 'days'),
   createDurationPattern(raw`${COUNT} weeks?\b`, 'days', DAYS_PER_WEEK),
-];
+]);
 
 /** A number in words counts only where it could count nights, so that "Fuji Five Lakes" stays one name. */
-export const NUMBER_PATTERN = createPattern(
-  raw`(?<![a-z\d第]|terminal )[x×]?(\d\d?|(?<=for )${ENGLISH_NUMBER}|${ENGLISH_NUMBER}(?= in ))(?: ?[-–~] ?(\d\d?))?(?![a-z\d]|[,.]\d{3})`,
-  ([, first, last]) => ({
-    tags: ['number'],
-    count: parseNumeral(first!),
-    references: [first, last].flatMap((text) => (text ? { kind: 'day_number', dayNumber: parseNumeral(text) } : [])),
-  }),
-);
+export const NUMBER_PATTERNS = createGroup(/\d|for | in /i, [
+  createPattern(
+    raw`(?<![a-z\d第]|terminal )[x×]?(\d\d?|(?<=for )${ENGLISH_NUMBER}|${ENGLISH_NUMBER}(?= in ))(?: ?[-–~] ?(\d\d?))?(?![a-z\d]|[,.]\d{3})`,
+    ([, first, last]) => ({
+      tags: ['number'],
+      count: parseNumeral(first!),
+      references: [first, last].flatMap((text) => (text ? { kind: 'day_number', dayNumber: parseNumeral(text) } : [])),
+    }),
+  ),
+]);

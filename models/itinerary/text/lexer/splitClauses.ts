@@ -1,7 +1,6 @@
 import type { Cell, Line } from '../layout/types';
-import { splitLexemes } from './splitLexemes';
 import { hasTag } from './tags';
-import type { Clause, Lexeme, Tag } from './types';
+import type { Clause, Lexeme, Lexer, Tag } from './types';
 
 const SEPARATOR_TAGS: Tag[] = ['comma', 'colon', 'sentenceEnd', 'openParenthesis', 'closeParenthesis', 'then', 'but'];
 
@@ -22,7 +21,7 @@ function isSeparator(lexemes: readonly Lexeme[], index: number): boolean {
   return !hasTag(lexemes[index - 1], 'place', 'station', 'abroad') || !hasTag(lexemes[index + 1], 'place', 'abroad');
 }
 
-function splitCell(cell: Cell, line: Line): Clause[] {
+function splitCell(cell: Cell, line: Line, splitLexemes: Lexer): Clause[] {
   const lexemes = splitLexemes(cell.text).filter((lexeme) => !hasTag(lexeme, 'quantity'));
   const clauses: Clause[] = [];
   let openingTags: Tag[] = [];
@@ -47,6 +46,6 @@ function splitCell(cell: Cell, line: Line): Clause[] {
 }
 
 /** Splits `line` at its punctuation. Times of day and prices are left out. */
-export function splitClauses(line: Line): Clause[] {
-  return line.cells.flatMap((cell) => splitCell(cell, line));
+export function splitClauses(line: Line, splitLexemes: Lexer): Clause[] {
+  return line.cells.flatMap((cell) => splitCell(cell, line, splitLexemes));
 }

@@ -1,24 +1,28 @@
+import { createCachedNameLookup, type NameLookup } from '@/models/content/search/nameSpans';
 import type { Task } from '@/utils/task';
 
 import { DATE_PATTERNS, PARTIAL_DATE_PATTERNS } from './datePatterns';
 import { DAY_NUMBER_PATTERNS, RELATIVE_DAY_PATTERNS, WEEKDAY_PATTERNS } from './dayPatterns';
+import { createLexeme } from './createLexeme';
 import { MASK, type Pattern } from './pattern';
-import { DURATION_PATTERNS, NUMBER_PATTERN, QUANTITY_PATTERNS } from './quantityPatterns';
+import { DURATION_PATTERNS, NUMBER_PATTERNS, QUANTITY_PATTERNS } from './quantityPatterns';
 import { splitPhrases } from './splitPhrases';
-import { SYMBOL_PATTERNS } from './symbolPatterns';
-import type { Lexeme } from './types';
+import { CONDITION_PATTERNS, PUNCTUATION_PATTERNS, SYMBOL_PATTERNS } from './symbolPatterns';
+import type { Lexeme, Lexer } from './types';
 
 /** In order of precedence: "Day 3 Apr 5" is a day number and a date, not 3 April. */
-const PATTERNS = [
-  ...QUANTITY_PATTERNS,
-  ...RELATIVE_DAY_PATTERNS,
-  ...DAY_NUMBER_PATTERNS,
-  ...DATE_PATTERNS,
-  ...DURATION_PATTERNS,
-  ...PARTIAL_DATE_PATTERNS,
-  ...WEEKDAY_PATTERNS,
-  NUMBER_PATTERN,
-  ...SYMBOL_PATTERNS,
+const PATTERN_GROUPS = [
+  QUANTITY_PATTERNS,
+  RELATIVE_DAY_PATTERNS,
+  DAY_NUMBER_PATTERNS,
+  DATE_PATTERNS,
+  DURATION_PATTERNS,
+  PARTIAL_DATE_PATTERNS,
+  WEEKDAY_PATTERNS,
+  NUMBER_PATTERNS,
+  PUNCTUATION_PATTERNS,
+  CONDITION_PATTERNS,
+  SYMBOL_PATTERNS,
 ];
 
 /** Full-width ASCII and the circled digits, each of which has a compatibility form of the same length. */
@@ -27,7 +31,8 @@ const UNMASKED_TEXT = new RegExp(`[^${MASK} ][^${MASK}]*`, 'g');
 
 /** An engine may compile a regular expression on its first use, and again for text outside Latin-1. */
 export function* compilePatterns(): Task<void> {
-  for (const { regExp } of PATTERNS) {
+  const regExps = PATTERN_GROUPS.flatMap(({ trigger, patterns }) => [trigger, ...patterns.map(({ regExp }) => regExp)]);
+  for (const regExp of regExps) {
     for (const text of ['a', 'あ']) text.search(regExp);
     yield;
   }
@@ -39,17 +44,27 @@ function extractMatches(text: string, { regExp, read }: Pattern, lexemes: Lexeme
   for (let match = regExp.exec(text); match; match = regExp.exec(text)) {
     const meaning = read(match);
     if (!meaning) continue;
-    lexemes.push({ ...meaning, text: match[0], startIndex: match.index, endIndex: regExp.lastIndex });
+    lexemes.push(createLexeme(match[0], match.index, meaning));
     maskedText += text.slice(maskedText.length, match.index) + MASK.repeat(match[0].length);
   }
   return maskedText + text.slice(maskedText.length);
 }
 
-/** Splits the text of a cell into lexemes, in order. */
-export function splitLexemes(text: string): Lexeme[] {
+function splitLexemes(text: string, lookUpRun: NameLookup): Lexeme[] {
   const lexemes: Lexeme[] = [];
   let remainder = text.replace(WIDE_CHARACTER, (character) => character.normalize('NFKC'));
-  for (const pattern of PATTERNS) remainder = extractMatches(remainder, pattern, lexemes);
-  const phrases = [...remainder.matchAll(UNMASKED_TEXT)].flatMap((match) => splitPhrases(match[0], match.index));
-  return lexemes.concat(phrases).sort((first, second) => first.startIndex - second.startIndex);
+  for (const { trigger, patterns } of PATTERN_GROUPS) {
+    if (!trigger.test(remainder)) continue;
+    for (const pattern of patterns) remainder = extractMatches(remainder, pattern, lexemes);
+  }
+  for (let match = UNMASKED_TEXT.exec(remainder); match; match = UNMASKED_TEXT.exec(remainder)) {
+    splitPhrases(match[0], match.index, lookUpRun).forEach((lexeme) => lexemes.push(lexeme));
+  }
+  return lexemes.sort((first, second) => first.startIndex - second.startIndex);
+}
+
+/** The words of an itinerary recur, so the lexer of one text looks each run of them up only once. */
+export function createLexer(): Lexer {
+  const lookUpRun = createCachedNameLookup();
+  return (text) => splitLexemes(text, lookUpRun);
 }

@@ -1,3 +1,6 @@
+import type { NameLookup } from '@/models/content/search/nameSpans';
+
+import { createLexeme } from './createLexeme';
 import { listPhrasesAt, type Phrase } from './phrases';
 import type { Lexeme, Meaning } from './types';
 import { splitWords, type Word } from './words';
@@ -22,14 +25,14 @@ function listUnknownWordEnds(words: readonly Word[]): number[] {
 }
 
 /** Covers `words` with the phrases of the highest total score, by dynamic programming. */
-function findBestPath(words: readonly Word[]): Path | undefined {
+function findBestPath(words: readonly Word[], lookUpRun: NameLookup): Path | undefined {
   const texts = words.map(({ text }) => text);
   const unknownWordEnds = listUnknownWordEnds(words);
   const pathsByEnd = new Array<Path | undefined>(words.length + 1);
   for (let start = 0; start < words.length; start++) {
     const previous = pathsByEnd[start];
     if (start > 0 && !previous) continue;
-    const phrases = listPhrasesAt(words, texts, start);
+    const phrases = listPhrasesAt(words, texts, start, lookUpRun);
     phrases.push({ start, end: unknownWordEnds[start]!, tags: UNKNOWN_TAGS, score: 0 });
     for (const phrase of phrases) {
       const score = (previous?.score ?? 0) + phrase.score;
@@ -55,21 +58,15 @@ function listPhrases(lastPath: Path | undefined, words: readonly Word[]): Phrase
 }
 
 /** Splits text without punctuation into names, keywords and unknown words. `offset` is its index in its cell. */
-export function splitPhrases(text: string, offset: number): Lexeme[] {
+export function splitPhrases(text: string, offset: number, lookUpRun: NameLookup): Lexeme[] {
   const words = splitWords(text);
   const lexemes: Lexeme[] = [];
-  function addLexeme(start: number, end: number, { tags, candidates }: Meaning) {
-    lexemes.push({
-      text: text.slice(start, end),
-      startIndex: offset + start,
-      endIndex: offset + end,
-      tags,
-      candidates,
-    });
+  function addLexeme(start: number, end: number, meaning: Meaning) {
+    lexemes.push(createLexeme(text.slice(start, end), offset + start, meaning));
   }
 
   let nameEnd: number | undefined;
-  for (const phrase of listPhrases(findBestPath(words), words)) {
+  for (const phrase of listPhrases(findBestPath(words, lookUpRun), words)) {
     const start = words[phrase.start]!.startIndex;
     const end = words[phrase.end - 1]!.endIndex;
     const isName = phrase.tags.includes('place') || phrase.tags.includes('abroad');

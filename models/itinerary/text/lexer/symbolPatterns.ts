@@ -1,4 +1,4 @@
-import { createPattern, createTagPattern, type Groups, type Pattern } from './pattern';
+import { createGroup, createPattern, createTagPattern, type Groups } from './pattern';
 import type { Tag } from './types';
 
 const { raw } = String;
@@ -35,15 +35,23 @@ function readSymbol([symbol = '']: Groups) {
   return tags ? { tags } : null;
 }
 
-export const SYMBOL_PATTERNS: readonly Pattern[] = [
+export const PUNCTUATION_PATTERNS = createGroup(/[->.]/, [
   createTagPattern('<[-=]{0,2}>', 'arrow', 'dayTrip'),
   // At the start of a line, ">" marks a quotation.
   createTagPattern('[-=–—]{1,3}>|>(?<!^[> ]{1,8})', 'arrow'),
   // A hyphen inside a word is not a dash, and a full stop after an abbreviation ends no sentence.
   createTagPattern(raw`-(?:(?<![^ \0]-)|(?![^ \0-]))`, 'dash'),
   createTagPattern(raw`\.(?<!\b(?:mt|st|incl|approx|arr|dep|vs|[a-z])\.)`, 'sentenceEnd'),
-  // Korean has a verb ending for "if".
+]);
+
+/** Korean has a verb ending for "if". */
+export const CONDITION_PATTERNS = createGroup(/면/, [
   createTagPattern('(?<![가-힣])[가-힣]{0,4}[으다되하나오]면', 'condition'),
-  // A surrogate pair, or any character outside the scripts that the parser reads.
-  createPattern(raw`[\ud800-\udbff][\udc00-\udfff]|[^\w \0\u3041-\ud7a3]`, readSymbol),
-];
+]);
+
+/** Any character outside the scripts that the parser reads. */
+const OTHER_CHARACTER = raw`[^\w \0\u3041-\ud7a3]`;
+
+export const SYMBOL_PATTERNS = createGroup(new RegExp(OTHER_CHARACTER), [
+  createPattern(raw`[\ud800-\udbff][\udc00-\udfff]|${OTHER_CHARACTER}`, readSymbol),
+]);

@@ -60,6 +60,9 @@ export interface Lexeme extends Meaning {
   endIndex: number;
 }
 
+/** Splits the text of a cell into lexemes, in order. */
+export type Lexer = (text: string) => Lexeme[];
+
 /** The lexemes between two separators. */
 export interface Clause {
   lexemes: Lexeme[];

@@ -1,6 +1,7 @@
 import { listCandidates } from '@/models/content/search/candidates';
 import { foldText } from '@/models/content/search/normalize';
 import type { Candidate } from '@/models/content/search/types';
+import { memoizeByValue } from '@/utils/lazy';
 
 import { isMajor } from '../geography';
 import { createClause } from '../lexer/splitClauses';
@@ -10,8 +11,6 @@ import type { Column } from '../vocabulary/types';
 import { findNextClause, findPreviousClause, listNames } from './names';
 import type { Name } from './types';
 
-/** A search for misspellings is slow, so one text gets only this many. */
-const MAX_SEARCH_COUNT = 16;
 const MAX_CANDIDATE_COUNT = 3;
 const MAX_LENGTH_DIFFERENCE = 2;
 
@@ -62,16 +61,13 @@ function isMisspelling(text: string, candidate: Candidate | undefined): boolean 
 
 /** Returns the clauses of each line, with `place` as the tag of each unknown word that seems to be a name. */
 export function markUnknownNames(lines: readonly Clause[][]): Clause[][] {
-  const candidatesByText = new Map<string, Candidate[]>();
+  const listGuesses = memoizeByValue((text: string) => listCandidates(text, 'complete').slice(0, MAX_CANDIDATE_COUNT));
   const replacements = new Map<Lexeme, Lexeme>();
   for (const { lexeme } of lines.flatMap((clauses) => listNames(clauses, 'unknown')).filter(mayBeName)) {
     const { text } = lexeme;
     const resemblesName = isLatin(lexeme) ? ROMANISED_NAME.test(foldText(text)) : CJK_NAME.test(text);
     if (!resemblesName && !SEARCHABLE_WORD.test(text)) continue;
-    if (!candidatesByText.has(text) && candidatesByText.size < MAX_SEARCH_COUNT) {
-      candidatesByText.set(text, listCandidates(text, 'complete').slice(0, MAX_CANDIDATE_COUNT));
-    }
-    const candidates = candidatesByText.get(text) ?? [];
+    const candidates = listGuesses(text);
     if (resemblesName || isMisspelling(text, candidates[0])) {
       replacements.set(lexeme, { ...lexeme, tags: ['place'], candidates });
     }

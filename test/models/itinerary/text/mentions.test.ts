@@ -88,6 +88,12 @@ test('a misspelled city is a stop to check', () => {
   });
 });
 
+test('a misspelled city is found after any number of unknown names', () => {
+  const syllables = ['ka', 'ki', 'ku', 'ke', 'ko', 'ma'];
+  const names = syllables.flatMap((first) => syllables.map((second) => `Wapuzo${first}${second}`));
+  expect(findStop(`Tokyo → ${names.join(' → ')} → Hiroshma`, 'hiroshima')).toBeDefined();
+});
+
 describe('a name that is not covered', () => {
   const text = 'Tokyo 3 nights, Wakapuzo 2 nights, Kyoto 2 nights';
 
