@@ -94,11 +94,15 @@ function listOrderLines(order: TicketOrder): BilingualText[] {
   ];
 }
 
-/** A visitor's pass or ticket is printed with its English name, so the Japanese uses that. */
+function formatJapanesePurchase(purchase: ValidPurchase): string {
+  if (purchase.kind === 'stopover_ticket') return '通しの乗車券';
+  const { name, nameJa = name } = purchase.product.family;
+  return `「${nameJa}」`;
+}
+
 function describeShownPurchase(purchase: ValidPurchase): BilingualText {
   const item = formatItems([purchase]);
-  const nameJa = purchase.kind === 'stopover_ticket' ? '通しの乗車券' : `「${purchase.product.family.name}」`;
-  return { en: t`Used with ${item}`, ja: `${nameJa}を使用` };
+  return { en: t`Used with ${item}`, ja: `${formatJapanesePurchase(purchase)}を使用` };
 }
 
 /** Returns `order` as one entry of a longer list, in which it has to name the purchases that it is used with. */
