@@ -1,4 +1,4 @@
-import { sumBy } from './collections';
+import { estimateWidthEm } from './textWidth';
 
 interface JapaneseLayout {
   fontSize: number;
@@ -10,9 +10,6 @@ const MIN_FONT_SIZE = 14;
 const MAX_FONT_SIZE = 120;
 const LINE_HEIGHT_RATIO = 1.35;
 
-/** An upper bound for digits and most capitals. A Japanese character is exactly one em wide. */
-const ASCII_WIDTH_EM = 0.7;
-
 const AFTER_PUNCTUATION = '(?<=[、。！・→ ])(?!」)';
 const AFTER_PARTICLE =
   '(?<=を)(?!、)|(?<=[はがにでへとのもてらなる])(?=[一-龠ァ-ヴA-Z0-9「]|お願い|いつ|どこ|どちら|ありま)';
@@ -21,15 +18,11 @@ const BEFORE_AUXILIARY_VERB = '(?<=て)(?=しま|いただ|くださ)';
 /** The positions at which a line break does not split a word. Platforms would break between any two characters. */
 const WORD_BOUNDARY = new RegExp([AFTER_PUNCTUATION, AFTER_PARTICLE, BEFORE_AUXILIARY_VERB].join('|'));
 
-function getWidthEm(text: string): number {
-  return sumBy([...text], (character) => (character <= '~' ? ASCII_WIDTH_EM : 1));
-}
-
 function wrapParagraph(paragraph: string, maxWidthEm: number): string[] {
   const lines: string[] = [];
   for (const word of paragraph.split(WORD_BOUNDARY)) {
     const lastLine = lines.at(-1);
-    if (lastLine && getWidthEm(lastLine + word) <= maxWidthEm) lines[lines.length - 1] = lastLine + word;
+    if (lastLine && estimateWidthEm(lastLine + word) <= maxWidthEm) lines[lines.length - 1] = lastLine + word;
     else lines.push(word);
   }
   return lines;
@@ -44,7 +37,7 @@ function layOutText(text: string, fontSize: number, width: number): JapaneseLayo
 export function fitJapaneseText(text: string, { width, height }: { width: number; height: number }): JapaneseLayout {
   for (let fontSize = MAX_FONT_SIZE; fontSize > MIN_FONT_SIZE; fontSize--) {
     const layout = layOutText(text, fontSize, width);
-    const fitsWidth = layout.lines.every((line) => getWidthEm(line) * fontSize < width);
+    const fitsWidth = layout.lines.every((line) => estimateWidthEm(line) * fontSize < width);
     if (fitsWidth && layout.lines.length * layout.lineHeight <= height) return layout;
   }
   return layOutText(text, MIN_FONT_SIZE, width);

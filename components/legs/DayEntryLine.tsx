@@ -15,7 +15,13 @@ import { useTheme } from '@/hooks/useTheme';
 import type { DayEntry } from '@/models/itinerary/tripDays';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
 
-import { describeLegProblem, findMainLineColor, formatAdultTotal, formatTransport } from './legSummaryText';
+import {
+  describeLegProblem,
+  findMainLineColor,
+  formatAdultTotal,
+  formatStopSequence,
+  formatTransport,
+} from './legSummaryText';
 import { formatLegName, getLegEnds } from './legText';
 
 const MIN_NAME_WIDTH = 84;
@@ -65,7 +71,7 @@ function MinorLine({ label, detail, legs }: { label: string; detail?: string; le
   const nameStyle = useNameStyle();
   return (
     <Row align="flex-start" isWrapping style={styles.line}>
-      <AppText variant="caption" numberOfLines={2} style={nameStyle}>
+      <AppText variant="caption" style={nameStyle}>
         {label}
         {detail !== undefined && <AppText variant="caption" isMuted>{` · ${detail}`}</AppText>}
       </AppText>
@@ -84,7 +90,7 @@ export function DayEntryLine({ entry, legs }: { entry: DayEntry; legs: readonly 
     const legCount = localLegs.length;
     return (
       <MinorLine
-        label={entry.stops.map((stop) => formatStopName(engine, stop)).join(' › ')}
+        label={formatStopSequence(entry.stops.map((stop) => formatStopName(engine, stop)))}
         detail={plural(legCount, { one: '#\u00A0leg', other: '#\u00A0legs' })}
         legs={localLegs}
       />

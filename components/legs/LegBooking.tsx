@@ -11,8 +11,6 @@ import type { LegDraft } from '@/models/trips/records';
 
 import { formatLegBooking } from './legText';
 
-const MAX_NOTE_LINE_COUNT = 3;
-
 /** What the traveller has entered for a leg: its time, car, seat and note, and whether it is ridden. */
 export function LegBooking({ leg }: { leg: LegDraft }) {
   const booking = formatLegBooking(leg);
@@ -29,9 +27,7 @@ export function LegBooking({ leg }: { leg: LegDraft }) {
       {note ? (
         <Row>
           <Icon glyph={StickyNote} size={16} />
-          <AppText variant="caption" numberOfLines={MAX_NOTE_LINE_COUNT}>
-            {note}
-          </AppText>
+          <AppText variant="caption">{note}</AppText>
         </Row>
       ) : null}
     </>

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { RouteFilter } from '@/components/segments/RouteFilter';
 import { SeatField } from '@/components/segments/SeatField';
 import { SegmentCard } from '@/components/segments/SegmentCard';
-import { formatTrainNames } from '@/components/segments/segmentText';
 import { AppText } from '@/components/ui/AppText';
 import { Heading } from '@/components/ui/Heading';
 import { Column, Row } from '@/components/ui/Layout';
@@ -19,6 +18,8 @@ import type { Segment } from '@/models/segments/types';
 import { getLocalName } from '@/utils/i18n';
 import { formatFare } from '@/utils/money';
 import { joinSentences } from '@/utils/sentences';
+
+import { formatMainRideName } from './legSummaryText';
 
 interface RouteFieldsProps {
   routes: LegRoutes;
@@ -47,8 +48,8 @@ export function RouteChangeNotice({ routes }: { routes: LegRoutes }) {
 export function SelectedSegment({ segment }: { segment: Segment }) {
   const fare = formatFare(segment.totalYen, segment.estimateReasons.length > 0);
   return (
-    <AppText variant="label" isCentered numberOfLines={1}>
-      {`${fare} · ${formatTrainNames(segment.steps)}`}
+    <AppText variant="label" isCentered>
+      {`${fare} · ${formatMainRideName(segment.steps)}`}
     </AppText>
   );
 }

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 
-import type { RideStep } from '@/models/segments/types';
+import type { RideStep, SegmentStep } from '@/models/segments/types';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
 import { minBy, sumBy } from '@/utils/collections';
 import { getLocalName } from '@/utils/i18n';
@@ -9,16 +9,31 @@ import { formatMinutes } from '@/utils/text';
 
 import { formatOwnFareMode } from './legText';
 
-/** Returns the leg's longest express ride or, without one, its longest ride. Undefined if it has no rides. */
-function findMainRide(evaluatedLeg: EvaluatedLeg): RideStep | undefined {
-  const steps = evaluatedLeg.kind === 'route' ? evaluatedLeg.segment.steps : [];
+const MAX_NAMED_STOP_COUNT = 6;
+
+/** Names stops in order. More than `MAX_NAMED_STOP_COUNT` end in a count of the rest. */
+export function formatStopSequence(names: readonly string[]): string {
+  const separator = '\u00A0› ';
+  if (names.length <= MAX_NAMED_STOP_COUNT) return names.join(separator);
+  const firstNames = names.slice(0, MAX_NAMED_STOP_COUNT - 1);
+  const otherStopCount = names.length - firstNames.length;
+  return [...firstNames, t`${otherStopCount} more stops`].join(separator);
+}
+
+/** Returns the longest express ride of `steps` or, without one, the longest ride. Undefined if there are no rides. */
+function findMainRide(steps: readonly SegmentStep[]): RideStep | undefined {
   const rideSteps = steps.filter((step) => step.kind === 'ride');
   const expressSteps = rideSteps.filter(({ ride }) => ride.service.hasSurcharge);
   return minBy(expressSteps.length > 0 ? expressSteps : rideSteps, ({ ride }) => -ride.minutes);
 }
 
 export function findMainLineColor(evaluatedLeg: EvaluatedLeg): string | undefined {
-  return findMainRide(evaluatedLeg)?.line.color;
+  return evaluatedLeg.kind === 'route' ? findMainRide(evaluatedLeg.segment.steps)?.line.color : undefined;
+}
+
+export function formatMainRideName(steps: readonly SegmentStep[]): string {
+  const mainRide = findMainRide(steps);
+  return mainRide ? getLocalName(mainRide) : t`Walk`;
 }
 
 /** A forecast season touches most legs of a trip, so the trip's total says that once instead. */
@@ -45,8 +60,8 @@ export function formatTransport(evaluatedLeg: EvaluatedLeg): string {
     const { mode } = evaluatedLeg.leg;
     return mode ? formatOwnFareMode(mode) : t`Fare entered by you`;
   }
-  const mainRide = findMainRide(evaluatedLeg);
-  return `${mainRide ? getLocalName(mainRide) : t`Walk`} · ${formatMinutes(evaluatedLeg.segment.route.minutes)}`;
+  const { steps, route } = evaluatedLeg.segment;
+  return `${formatMainRideName(steps)} · ${formatMinutes(route.minutes)}`;
 }
 
 /** Returns null if the leg needs nothing from the traveller. */

@@ -1,28 +1,35 @@
 import { AppText } from '@/components/ui/AppText';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { SourceText } from '@/models/itinerary/text/types';
 
-/** The most characters shown before the name, so that the name fits on the line. */
-const MAX_LEAD_LENGTH = 12;
+/** The most characters shown on each side of the name. */
+const MAX_CONTEXT_LENGTH = 24;
 
-/** Drops a bullet or an arrow, and cuts at a space where there is one. */
-function shortenLead(text: string): string {
-  const characters = [...text.replace(/^[^\p{L}\p{N}]+/u, '')];
-  if (characters.length <= MAX_LEAD_LENGTH) return characters.join('');
-  const lead = characters.slice(-MAX_LEAD_LENGTH).join('');
-  return `…${lead.replace(/^\S*\s/, '')}`;
+/** A full stop or comma that no space follows is part of a figure or a date. */
+const CLAUSE_BOUNDARY = /[,;.!?](?:\s|$)|[，、；。！？→]|\s-?>\s/;
+
+/** Drops a bullet. A clause over `MAX_CONTEXT_LENGTH` is shortened at a space, where it has one. */
+function getClauseStart(before: string): string {
+  const clause = before.split(CLAUSE_BOUNDARY).at(-1)!;
+  const characters = [...clause.replace(/^[^\p{L}\p{N}]+/u, '')];
+  const text = characters.slice(-MAX_CONTEXT_LENGTH).join('');
+  return characters.length > MAX_CONTEXT_LENGTH ? `…${text.replace(/^\S*\s/, '')}` : text;
 }
 
-/** An excerpt of the pasted words, with the place's name emphasized. */
+function getClauseEnd(after: string): string {
+  const characters = [...after.split(CLAUSE_BOUNDARY)[0]!.trimEnd()];
+  const text = characters.slice(0, MAX_CONTEXT_LENGTH).join('');
+  return characters.length > MAX_CONTEXT_LENGTH ? `${text.replace(/\s\S*$/, '')}…` : text;
+}
+
+/** The clause of the pasted text that names a place, with the name emphasized. */
 export function SourceQuote({ source: { before, name, after } }: { source: SourceText }) {
-  const lineCount = useIsLargeText() ? 2 : 1;
   return (
-    <AppText variant="caption" isMuted numberOfLines={lineCount}>
-      “{shortenLead(before)}
+    <AppText variant="caption" isMuted>
+      “{getClauseStart(before)}
       <AppText variant="label" isMuted>
         {name}
       </AppText>
-      {after.trimEnd()}”
+      {getClauseEnd(after)}”
     </AppText>
   );
 }

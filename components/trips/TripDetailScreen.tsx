@@ -8,7 +8,8 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import TrainFront from 'lucide-react-native/icons/train-front';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SuggestionsButton } from '@/components/itinerary/SuggestionsButton';
 import { ChecklistLinkRow } from '@/components/checklist/ChecklistLinkRow';
@@ -27,10 +28,12 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { formatNationalPassName } from '@/components/verdict/verdictText';
 import { explainIcCard, explainSeat } from '@/components/wording/termText';
-import { space } from '@/constants/theme';
+import { MAX_COLUMN_WIDTH, space } from '@/constants/theme';
 import { SEATS } from '@/constants/tripOptions';
+import { TEXT_VARIANTS } from '@/constants/typography';
 import { useDayFolding } from '@/hooks/useDayFolding';
 import { useEngine } from '@/hooks/useEngine';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useLegs } from '@/hooks/useLegs';
 import { useReportEdit } from '@/hooks/useReportEdit';
 import { useTrip } from '@/hooks/useTrip';
@@ -40,9 +43,26 @@ import { useTripItinerary } from '@/hooks/useTripItinerary';
 import type { Suggestion } from '@/models/itinerary/suggestions/types';
 import type { Trip } from '@/models/trips/records';
 import { joinSentences } from '@/utils/sentences';
+import { estimateWidthEm } from '@/utils/textWidth';
 import { formatDateRange, getPassWindow } from '@/utils/tripDates';
 
 import { TripPricingBoundary } from './TripPricingBoundary';
+
+/** The width that the back button and two actions take from the navigation bar. */
+const BAR_BUTTONS_WIDTH = 160;
+
+interface TripContentProps {
+  trip: Trip;
+  nameHeading: ReactNode;
+  onEditDays: () => void;
+}
+
+/** A phone's navigation bar truncates a title that does not fit on one line. */
+function useFitsNavigationBar(title: string): boolean {
+  const barWidth = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH);
+  const fontSize = TEXT_VARIANTS.heading.size * useFontScale();
+  return estimateWidthEm(title) * fontSize <= barWidth - BAR_BUTTONS_WIDTH;
+}
 
 /** Says which pass the legs' chips are about. With a plan in use, each chip names its own. */
 function ChipCaption({ trip }: { trip: Trip }) {
@@ -86,10 +106,11 @@ function TripSuggestions({ trip }: { trip: Trip }) {
   return <SuggestionsButton itinerary={itinerary} trip={trip} state={state} onApply={applySuggestion} />;
 }
 
-function TripDays({ trip, onEditDays }: { trip: Trip; onEditDays: () => void }) {
+function TripDays({ trip, nameHeading, onEditDays }: TripContentProps) {
   const folding = useDayFolding(useLegs(trip.id));
   const header = (
     <Column gap="sm" style={styles.inset}>
+      {nameHeading}
       <TripBanner trip={trip} />
       <ListCard>
         <ChecklistLinkRow trip={trip} />
@@ -112,9 +133,10 @@ function TripDays({ trip, onEditDays }: { trip: Trip; onEditDays: () => void }) 
   return <LegList trip={trip} folding={folding} header={header} footer={<LegListHelp tripId={trip.id} />} />;
 }
 
-function EmptyTrip({ trip, onEditDays }: { trip: Trip; onEditDays: () => void }) {
+function EmptyTrip({ trip, nameHeading, onEditDays }: TripContentProps) {
   return (
     <>
+      {nameHeading}
       <TripBanner trip={trip} />
       <EmptyState
         icon={TrainFront}
@@ -131,6 +153,7 @@ export function TripDetailScreen({ tripId }: { tripId: string }) {
   const router = useRouter();
   const trip = useTrip(tripId);
   const hasLegs = useLegs(tripId).length > 0;
+  const isNameInBar = useFitsNavigationBar(trip?.name ?? '');
   if (!trip) return <MissingTripScreen />;
 
   const openTripScreen = (path: 'edit' | 'days' | 'verdict' | 'legs/new') =>
@@ -151,10 +174,11 @@ export function TripDetailScreen({ tripId }: { tripId: string }) {
     </ButtonRow>
   );
   const Content = hasLegs ? TripDays : EmptyTrip;
+  const nameHeading = !isNameInBar && <Heading>{trip.name}</Heading>;
   return (
-    <Screen title={trip.name} actions={headerActions} footer={footer} hasOwnScroll={hasLegs}>
+    <Screen title={isNameInBar ? trip.name : t`Trip`} actions={headerActions} footer={footer} hasOwnScroll={hasLegs}>
       <TripPricingBoundary trip={trip}>
-        <Content trip={trip} onEditDays={() => openTripScreen('days')} />
+        <Content trip={trip} nameHeading={nameHeading} onEditDays={() => openTripScreen('days')} />
       </TripPricingBoundary>
     </Screen>
   );

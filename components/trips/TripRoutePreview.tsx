@@ -1,7 +1,7 @@
 import { Suspense } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { findMainLineColor } from '@/components/legs/legSummaryText';
+import { findMainLineColor, formatStopSequence } from '@/components/legs/legSummaryText';
 import { getLegEnds } from '@/components/legs/legText';
 import { LineSwatch } from '@/components/stations/LineSwatch';
 import { AppText } from '@/components/ui/AppText';
@@ -12,7 +12,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { useTripAssessment } from '@/hooks/useTripAssessment';
 import type { Trip } from '@/models/trips/records';
 
-const MAX_PREVIEW_LEG_COUNT = 12;
+const MAX_BAR_COUNT = 12;
 
 function Preview({ colors, text }: { colors: readonly (string | undefined)[]; text: string }) {
   const theme = useTheme();
@@ -23,9 +23,7 @@ function Preview({ colors, text }: { colors: readonly (string | undefined)[]; te
           <LineSwatch key={index} color={color ?? theme.border} style={styles.bar} />
         ))}
       </Row>
-      <AppText variant="caption" numberOfLines={1}>
-        {text}
-      </AppText>
+      <AppText variant="caption">{text}</AppText>
     </Column>
   );
 }
@@ -35,12 +33,13 @@ function AssessedPreview({ trip }: { trip: Trip }) {
   useBackgroundPricing(trip);
   const allLegs = useTripAssessment(trip).singleFares.legs;
   const mainLegs = allLegs.filter((leg) => !engine.isLocalLeg(leg));
-  const legs = (mainLegs.length > 0 ? mainLegs : allLegs).slice(0, MAX_PREVIEW_LEG_COUNT);
+  const legs = mainLegs.length > 0 ? mainLegs : allLegs;
   const stopNames = legs
     .map(({ leg }) => getLegEnds(engine, leg))
     .flatMap(({ from, to }) => [from.name, to.name])
     .filter((name, index, names) => name !== names[index - 1]);
-  return <Preview colors={legs.map(findMainLineColor)} text={stopNames.join(' › ')} />;
+  const colors = legs.slice(0, MAX_BAR_COUNT).map(findMainLineColor);
+  return <Preview colors={colors} text={formatStopSequence(stopNames)} />;
 }
 
 /** A trip's first legs between towns, as bars in their lines' colours, above the names of their stops. */

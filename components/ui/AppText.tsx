@@ -1,9 +1,11 @@
+import { Children } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { MAX_FONT_SCALE, type TextVariant } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 import { i18n } from '@/utils/i18n';
 import { getLanguage } from '@/utils/languages';
+import { joinUnits } from '@/utils/lineBreaks';
 
 import { getTextStyles, japaneseTextStyles } from './textStyles';
 
@@ -27,14 +29,17 @@ export function AppText({
   isJapanese,
   locale = i18n.locale,
   style,
+  children,
   ...props
 }: AppTextProps) {
   const theme = useTheme();
   const languageTag = isJapanese ? 'ja' : locale;
+  const { script } = getLanguage(locale);
+  const hasUnspacedUnits = script !== 'latin' && !isJapanese;
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      lineBreakStrategyIOS={getLanguage(locale).script === 'hangul' ? 'hangul-word' : undefined}
+      lineBreakStrategyIOS={script === 'hangul' ? 'hangul-word' : undefined}
       // iOS reads `accessibilityLanguage`. The web reads `lang`, which other text inherits from the document.
       accessibilityLanguage={languageTag}
       {...(languageTag !== i18n.locale && { lang: languageTag })}
@@ -46,7 +51,11 @@ export function AppText({
         { color: color ?? (isMuted ? theme.inkMuted : theme.ink) },
         style,
       ]}
-    />
+    >
+      {hasUnspacedUnits
+        ? Children.map(children, (child) => (typeof child === 'string' ? joinUnits(child, locale) : child))
+        : children}
+    </Text>
   );
 }
 

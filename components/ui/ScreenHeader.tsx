@@ -45,7 +45,7 @@ export function ScreenHeader({ title, isRoot, onClose, actions }: ScreenHeaderPr
   return (
     <Row gap="xs" style={[styles.bar, styles.stackHeader]}>
       {onClose ? <IconButton icon={X} label={t`Close`} onPress={onClose} /> : <BackButton />}
-      <Heading level={1} variant="heading" numberOfLines={2} style={styles.title}>
+      <Heading level={1} variant="heading" style={styles.title}>
         {title}
       </Heading>
       {actions}

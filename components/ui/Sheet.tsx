@@ -29,9 +29,17 @@ interface SheetContentProps extends Omit<SheetProps, 'onClose'> {
 function SheetContent({ title, motion, children }: SheetContentProps) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const titleVariant = useIsLargeText() ? 'heading' : 'title';
+  const isLargeText = useIsLargeText();
   const [isScrolled, setIsScrolled] = useState(false);
   const handleScrimPress = useGuardedPress(motion.slideOut);
+  const header = (
+    <Row style={styles.header}>
+      <Heading variant={isLargeText ? 'heading' : 'title'} style={styles.title}>
+        {title}
+      </Heading>
+      <IconButton icon={X} label={t`Close`} onPress={motion.slideOut} />
+    </Row>
+  );
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -44,12 +52,7 @@ function SheetContent({ title, motion, children }: SheetContentProps) {
       >
         <View {...motion.dragHandlers}>
           <View style={[styles.grabber, { backgroundColor: theme.borderStrong }]} />
-          <Row style={styles.header}>
-            <Heading variant={titleVariant} numberOfLines={3} style={styles.title}>
-              {title}
-            </Heading>
-            <IconButton icon={X} label={t`Close`} onPress={motion.slideOut} />
-          </Row>
+          {!isLargeText && header}
         </View>
         <ScrollView
           {...SCROLL_PROPS}
@@ -58,8 +61,10 @@ function SheetContent({ title, motion, children }: SheetContentProps) {
           scrollEventThrottle={100}
           onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         >
-          <View {...(!isScrolled && motion.dragHandlers)} collapsable={false} style={styles.content}>
-            {children}
+          <View {...(!isScrolled && motion.dragHandlers)} collapsable={false}>
+            {/* In large text a long title could fill the panel, so it scrolls. */}
+            {isLargeText && header}
+            <View style={styles.content}>{children}</View>
           </View>
         </ScrollView>
       </Animated.View>

@@ -2,7 +2,10 @@ import '@/test/support/hermesIntl';
 
 import { act, screen } from 'expo-router/testing-library';
 
+import { buildChecklistTrip } from '@/test/support/checklistTrips';
 import { buildClassicTrip } from '@/test/support/classicTrip';
+import { buildPurchase } from '@/test/support/plannedTrips';
+import { finishPlanSearch } from '@/test/support/planScreens';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { TOKYO_TO_KYOTO } from '@/test/support/rideTrips';
 import { pressControl, pressElement, typeText } from '@/test/support/userEvents';
@@ -100,11 +103,19 @@ test('a train not to board is named in the language and as its sign shows it', a
   expect(screen.getByText('노조미(NOZOMI)는 타지 마세요')).toBeVisible();
 });
 
+test('the ticket office card names the pass in Japanese', async () => {
+  const savedData = buildChecklistTrip(['1 tokyo>kyoto hikari'], { purchases: [buildPurchase('jrp-ord-7', 1)] });
+  await renderOnDevice('en-GB', { url: '/trips/trip-1/checklist', savedData });
+  await finishPlanSearch();
+  await pressControl('Ticket office card');
+  expect(screen.getByText(/「ジャパン・レール・パス（普通車用）」を使用/)).toBeOnTheScreen();
+});
+
 test.each([
   ['en-GB', /for 1 adult/],
-  ['ko-KR', /어른 1명/],
-  ['zh-TW', /\d日圓/],
-  ['zh-CN', /\d日元/],
+  ['ko-KR', /어른 1\u2060명/],
+  ['zh-TW', /\d\u2060日\u2060圓/],
+  ['zh-CN', /\d\u2060日\u2060元/],
 ])('a trip shows its plurals, dates and amounts in %s with only the Intl of Hermes', async (tag, expectedText) => {
   await renderOnDevice(tag, { url: '/trips/trip-1', savedData: buildClassicTrip() });
   await advanceTime(1000);

@@ -15,6 +15,11 @@ test('a stop shows the words that it came from', async () => {
   expect(screen.getByText('“京都 2泊”')).toBeOnTheScreen();
 });
 
+test('a stop quotes only the clause that names it', async () => {
+  await pasteText('Tokyo for 3 nights, then Kyoto for 2 nights. We fly home from Osaka.');
+  expect(screen.getByText('“then Kyoto for 2 nights”')).toBeOnTheScreen();
+});
+
 test('an ambiguous date is asked about', async () => {
   await pasteText('4/5 Tokyo 3 nights, then Kyoto 2 nights');
   await pressControl('Tue 4 May 2027');

@@ -34,6 +34,12 @@ test.each(['Move up to Sat 6 Mar', 'Delete'])('Undo reverts %s', async (action) 
   expect(await listStoredLegs()).toEqual(['2027-03-05 tokyo', '2027-03-07 kyoto', '2027-03-09 hiroshima']);
 });
 
+test('a name that is too long for the navigation bar is shown whole below it', async () => {
+  const name = 'Cherry blossom with the grandparents and all of the children';
+  await renderApp({ url, savedData: buildClassicTrip(undefined, { name }) });
+  expect(screen.getByRole('heading', { name })).toHaveProp('aria-level', 2);
+});
+
 // A folded day holds two legs.
 test.each([
   ['at the end of a day', ['day 1', 'leg', 'dropped', 'day 2', 'leg'], { legIndex: 1, date: 'day 1' }],

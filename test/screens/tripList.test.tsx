@@ -20,6 +20,15 @@ test('a card shows the dates, the day count, the leg count and the verdict', asy
   expect(await screen.findByText('Buy the pass')).toBeOnTheScreen();
 });
 
+test('a card names the first five stops of a long route, and counts the rest', async () => {
+  const savedData = buildClassicTrip();
+  const lastLegs = [buildRouteLeg('tokyo~nozomi~nagoya', 8), buildRouteLeg('nagoya~nozomi~kyoto', 9)];
+  await renderApp({ savedData: { ...savedData, legs: [...savedData.legs, ...lastLegs] } });
+  expect(
+    await screen.findByText(/› Tokyo › Kyoto › Hiroshima › Shin-Osaka › 3 more stops$/, { hidden: true }),
+  ).toBeOnTheScreen();
+});
+
 test('a long trip’s card gets its verdict once its fares are added up in the background', async () => {
   const { trips } = buildClassicTrip([], { id: 'long-trip' });
   const legs = Array.from({ length: 41 }, () =>
