@@ -1,4 +1,4 @@
-import { type BilingualName, type ContentText, getLocalName, translateContent } from './i18n';
+import { type BilingualName, type ContentText, getLocalName, i18n, translateContent } from './i18n';
 
 const STATION_SLOTS = ['from', 'to', 'station'] as const;
 
@@ -16,6 +16,8 @@ export interface PhraseTemplate {
   en: ContentText;
   ja: string;
   romaji?: string;
+  /** Replaces `ja` and `romaji` in a phrase that asks staff for the reader's language. */
+  japaneseByLocale?: Partial<Record<string, { ja: string; romaji: string }>>;
 }
 
 const SLOT_PATTERN = /\{(\w+)\}/g;
@@ -44,12 +46,13 @@ function formatSlotValue(value: SlotValue = '', getName = getLocalName): string 
 
 /** Writes `values` into the slots, and a visible blank into each empty one. The result's `en` is translated. */
 export function fillSlots(template: PhraseTemplate, values: SlotValues = {}) {
+  const { ja, romaji = '' } = template.japaneseByLocale?.[i18n.locale] ?? template;
   const localValues = listSlots(template).map((slot) => [slot, formatSlotValue(values[slot]) || BLANK.latin]);
   const fillText = (text: string, nameField: keyof BilingualName, blank: string) =>
     text.replace(SLOT_PATTERN, (_, slot: Slot) => formatSlotValue(values[slot], (name) => name[nameField]) || blank);
   return {
     en: translateContent(template.en, Object.fromEntries(localValues)),
-    ja: fillText(template.ja, 'nameJa', BLANK.japanese),
-    romaji: fillText(template.romaji ?? '', 'nameEn', BLANK.latin),
+    ja: fillText(ja, 'nameJa', BLANK.japanese),
+    romaji: fillText(romaji, 'nameEn', BLANK.latin),
   };
 }

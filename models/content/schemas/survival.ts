@@ -15,6 +15,13 @@ const phraseSchema = v.strictObject({
 });
 export type PhraseRecord = v.InferOutput<typeof phraseSchema>;
 
+/** One language's Japanese for the phrases that ask staff for a language, by phrase id. */
+const languageRequestsSchema = v.strictObject({
+  locale: nameSchema,
+  phrases: v.record(idSchema, v.pick(phraseSchema, ['ja', 'romaji'])),
+});
+export type LanguageRequestsRecord = v.InferOutput<typeof languageRequestsSchema>;
+
 const answerSchema = v.strictObject({
   ...bilingualTextSchema.entries,
   /** Keys of responses.json. Present when the answer asks the traveller something. */
@@ -120,6 +127,7 @@ export const searchFileSchema = v.strictObject({
 
 export const fileSchemas = {
   'survival/categories/*.json': categorySchema,
+  'survival/languageRequests/*.json': languageRequestsSchema,
   'survival/answers.json': v.record(idSchema, answerSchema),
   'survival/responses.json': v.record(idSchema, bilingualTextSchema),
   'survival/signs.json': v.array(signGroupSchema),

@@ -2,10 +2,11 @@ import {
   answerRecords,
   categoryRecords,
   emergencyNumbers,
+  languageRequestRecords,
   responseRecords,
   signGroups,
 } from '@/models/content/loader/survival';
-import type { CategoryRecord } from '@/models/content/schemas/survival';
+import type { CategoryRecord, PhraseRecord } from '@/models/content/schemas/survival';
 import { getRequired, indexById } from '@/utils/collections';
 import type { ContentText } from '@/utils/i18n';
 import { createLazyGetter } from '@/utils/lazy';
@@ -22,14 +23,21 @@ export function getAnswers(answerIds: readonly string[]): Answer[] {
   });
 }
 
+function buildPhrase(record: PhraseRecord): Phrase {
+  return {
+    ...record,
+    answers: getAnswers(record.answerIds ?? []),
+    japaneseByLocale: Object.fromEntries(
+      languageRequestRecords.map(({ locale, phrases }) => [locale, phrases[record.id]]),
+    ),
+  };
+}
+
 function buildCategory(record: CategoryRecord): Category {
   return {
     ...record,
     guides: record.guides.map((guide) => ({ ...guide, categoryId: record.id })),
-    phrases: record.phrases.map((phrase) => ({
-      ...phrase,
-      answers: getAnswers(phrase.answerIds ?? []),
-    })),
+    phrases: record.phrases.map(buildPhrase),
   };
 }
 

@@ -22,7 +22,7 @@ export interface StaffMessage extends BilingualText {
 
 export type CategoryId = CategoryRecord['id'];
 
-export interface Phrase extends PhraseRecord {
+export interface Phrase extends PhraseRecord, Pick<PhraseTemplate, 'japaneseByLocale'> {
   answers: readonly Answer[];
 }
 
