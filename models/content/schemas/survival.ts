@@ -99,17 +99,20 @@ export type EmergencyNumber = v.InferOutput<typeof emergencyNumberSchema>;
 /** Words or expressions, separated by commas. */
 const expressionListSchema = v.pipe(v.string(), v.regex(/^[^,+]+(, [^,+]+)*$/));
 
-/** Alternatives, separated by commas. Each is one or more expressions joined by " + ", which must all be in the query. */
+/**
+ * Alternatives, separated by commas. Each is one or more expressions joined by " + ", which must all be in the query, or
+ * "=" and an expression, which must be the whole query.
+ */
 const patternListSchema = v.pipe(v.string(), v.regex(/^[^,+]+((, | \+ )[^,+]+)*$/));
 
 const vocabularySchema = v.strictObject({
-  /** Single words that are removed first, so that they may occur inside any expression. */
+  /** Words that are removed first, so that they may occur inside any expression. */
   fillers: expressionListSchema,
   /** Expressions that may be part of a synonym or a pattern, but are not search terms. */
   ignored: expressionListSchema,
   /** Terms that say whom a query is about, which says little of what is wrong. */
   people: expressionListSchema,
-  /** Irregular forms, by their base word. */
+  /** Irregular forms and variant spellings, by the word that replaces them inside any expression. */
   wordForms: v.record(nameSchema, expressionListSchema),
   /** Each list becomes one term. The longest expression wins, so "passed out" never matches "pass". */
   synonyms: v.array(expressionListSchema),

@@ -1,13 +1,12 @@
 import { memoizeByValue } from '@/utils/lazy';
 
+import { createReplacer, isCharacterToken, type Replacement, tokenize } from './tokens';
 import type { SearchLanguage } from './types';
 
 export type Analyzer = ReturnType<typeof createAnalyzer>;
 
-/** A token is a word in Latin letters, a number, or one character of any other script, since those may lack spaces. */
-const TOKEN = /[a-z]+|\d+|\p{L}/gu;
-
-export const isCharacterToken = (token: string) => token.length === 1 && token > 'z';
+/** The concept of a synonym group or an ignored expression starts with "#". */
+export const isListedConcept = (concept: string) => concept.startsWith('#');
 
 export function splitList(list: string): string[] {
   return list.split(',').flatMap((item) => item.trim() || []);
@@ -30,66 +29,38 @@ export function listPairTerms(sequences: readonly string[][]): string[] {
 }
 
 /** Builds the steps that turn text into search terms: tokens, then stems, then concepts, then terms. */
-export function createAnalyzer({
-  vocabulary,
-  rewriteText = (text) => text,
-  stemWord = (word) => word,
-}: SearchLanguage) {
-  /** Discards case, character width, accents and punctuation. */
-  function splitTokens(text: string): string[] {
-    const foldedText = text
-      .normalize('NFKD')
-      .replace(/[\u0300-\u036f]/g, '')
-      .normalize('NFC')
-      .toLowerCase();
-    return rewriteText(foldedText).replace(/['’]/g, '').match(TOKEN) ?? [];
-  }
+export function createAnalyzer({ vocabulary, rewriteText, stemWord = (word) => word }: SearchLanguage) {
+  const splitTokens = (text: string) => tokenize(text, rewriteText);
 
-  const baseWords = new Map(
-    Object.entries(vocabulary.wordForms).flatMap(([base, forms]) => splitList(forms).map((form) => [form, base])),
+  const replaceForms = createReplacer(
+    Object.entries({ ...vocabulary.wordForms, '': vocabulary.fillers }).flatMap(([base, forms]) =>
+      splitList(forms).map((form): Replacement => [splitTokens(form), splitTokens(base)]),
+    ),
   );
   // Beyond the content's own words, the cache grows by at most one short entry for each keystroke.
-  const getStem = memoizeByValue((token: string) => stemWord(baseWords.get(token) ?? token));
-  const fillers = new Set(splitList(vocabulary.fillers));
-  const listStems = (tokens: readonly string[]) => tokens.filter((token) => !fillers.has(token)).map(getStem);
-  const getExpressionKey = (expression: string) => listStems(splitTokens(expression)).join('_');
+  const getStem = memoizeByValue(stemWord);
+  const listStems = (tokens: readonly string[]) => replaceForms(tokens).map(getStem);
+  const joinStems = (stems: readonly string[]) => stems.map((stem) => stem.trim()).join('_');
+  const getExpressionKey = (expression: string) => joinStems(listStems(splitTokens(expression)));
 
-  const ignoredKeys = splitList(vocabulary.ignored).map(getExpressionKey);
-  const synonymKeys = vocabulary.synonyms.map((group) => splitList(group).map(getExpressionKey));
-  const conceptsByKey = new Map(
-    [...ignoredKeys.map((key) => [key]), ...synonymKeys].flatMap((keys) => keys.map((key) => [key, `#${keys[0]}`])),
+  const ignoredExpressions = splitList(vocabulary.ignored);
+  const ignoredConcepts = new Set(ignoredExpressions.map((expression) => `#${getExpressionKey(expression)}`));
+  const replaceSynonyms = createReplacer(
+    [...ignoredExpressions, ...vocabulary.synonyms].flatMap((group) => {
+      const expressions = splitList(group).map((expression) => listStems(splitTokens(expression)));
+      const concept = `#${joinStems(expressions[0]!)}`;
+      return expressions.map((stems): Replacement => [stems, [concept]]);
+    }),
   );
-  const ignoredConcepts = new Set(ignoredKeys.map((key) => `#${key}`));
-  const maxExpressionLength = Math.max(1, ...[...conceptsByKey.keys()].map((key) => key.split('_').length));
 
-  /** Replaces each known expression by its concept, longest first. Any other stem is its own concept. */
+  /** Replaces each known expression by its concept. Any other stem is its own concept. */
   function listConcepts(tokens: readonly string[]): string[] {
-    const stems = listStems(tokens);
-    const concepts: string[] = [];
-    while (stems.length > 0) {
-      let length = Math.min(maxExpressionLength, stems.length);
-      while (length > 1 && !conceptsByKey.has(stems.slice(0, length).join('_'))) length--;
-      const key = stems.splice(0, length).join('_');
-      concepts.push(conceptsByKey.get(key) ?? key);
-    }
-    return concepts;
+    return replaceSynonyms(listStems(tokens)).map((concept) => concept.trim());
   }
 
   function listTerms(sequences: readonly string[][]): string[] {
     return [...new Set(sequences.flatMap(pairCharacters))].filter((term) => !ignoredConcepts.has(term));
   }
 
-  /** Returns a predicate that says whether a query, given as sequences of concepts, matches one of `patterns`. */
-  function compilePatterns(patterns: string) {
-    const joinConcepts = (concepts: readonly string[]) => ` ${concepts.join(' ')} `;
-    const alternatives = splitList(patterns).map((pattern) =>
-      pattern.split('+').map((expression) => joinConcepts(listConcepts(splitTokens(expression)))),
-    );
-    return (sequences: readonly string[][]) => {
-      const text = sequences.map(joinConcepts).join('|');
-      return alternatives.some((expressions) => expressions.every((expression) => text.includes(expression)));
-    };
-  }
-
-  return { splitTokens, getStem, getExpressionKey, listConcepts, listTerms, compilePatterns };
+  return { splitTokens, getStem, getExpressionKey, listConcepts, listTerms };
 }

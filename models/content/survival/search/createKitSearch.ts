@@ -1,8 +1,9 @@
 import { getRequired } from '@/utils/collections';
 
-import { createAnalyzer } from './analyzer';
+import { createAnalyzer, isListedConcept } from './analyzer';
 import { listDocuments, type SearchDocument } from './documents';
-import { createHangulCompleter } from './hangulCompletion';
+import { createHangulSpeller } from './hangulSpelling';
+import { compilePatterns } from './patterns';
 import { createRanker } from './ranking';
 import { createSpellingCorrector } from './spelling';
 import type { SearchLanguage } from './types';
@@ -17,7 +18,7 @@ interface SearchResult {
 export function createKitSearch(language: SearchLanguage): (query: string) => SearchResult | null {
   const { vocabulary, emergencies } = language;
   const analyzer = createAnalyzer(language);
-  const { splitTokens, getStem, listConcepts, listTerms, compilePatterns } = analyzer;
+  const { splitTokens, getStem, listConcepts, listTerms } = analyzer;
   const documents = listDocuments(language);
   const documentsByKey = new Map(documents.map((document) => [document.key, document]));
   const rankKeys = createRanker(documentsByKey, language, analyzer);
@@ -30,20 +31,30 @@ export function createKitSearch(language: SearchLanguage): (query: string) => Se
     vocabulary.ignored,
   ].join('\n');
   const correctSpelling = createSpellingCorrector(splitTokens(knownText), getStem);
-  const completeHangul = createHangulCompleter(knownText);
+  const hangulSpeller = createHangulSpeller(knownText);
 
   const implications = Object.entries(vocabulary.implications).map(([impliedText, patterns]) => ({
     concepts: listConcepts(splitTokens(impliedText)),
-    matchesQuery: compilePatterns(patterns),
+    matchesQuery: compilePatterns(patterns, analyzer),
   }));
   const emergencyRules = Object.entries(emergencies).map(([key, patterns]) => ({
     key,
-    matchesQuery: compilePatterns(patterns),
+    matchesQuery: compilePatterns(patterns, analyzer),
   }));
+
+  /** A Korean correction can change a valid word, so it applies only to a query that has no known concept. */
+  function listTypedConcepts(query: string): string[] {
+    const parseText = (text: string) => listConcepts(correctSpelling(splitTokens(text)));
+    const completedQuery = hangulSpeller.completeLastWord(query.normalize('NFC'));
+    const concepts = parseText(completedQuery);
+    return listTerms([concepts]).some(isListedConcept)
+      ? concepts
+      : parseText(hangulSpeller.correctWords(completedQuery));
+  }
 
   /** Returns the concepts of `query`, followed by each sequence of concepts that they imply. */
   function parseQuery(query: string): string[][] {
-    const typedConcepts = listConcepts(correctSpelling(splitTokens(completeHangul(query))));
+    const typedConcepts = listTypedConcepts(query);
     const matchingImplications = implications.filter(({ matchesQuery }) => matchesQuery([typedConcepts]));
     return [typedConcepts, ...matchingImplications.map(({ concepts }) => concepts)];
   }

@@ -2,8 +2,9 @@ import MiniSearch from 'minisearch';
 
 import { getRequired } from '@/utils/collections';
 
-import { type Analyzer, isCharacterToken, listPairTerms } from './analyzer';
+import { type Analyzer, listPairTerms } from './analyzer';
 import { NUMBERS_ID, type SearchDocument } from './documents';
+import { isCharacterToken } from './tokens';
 import type { SearchLanguage } from './types';
 
 const FIELD_BOOSTS = { title: 1, keywords: 0.8, japanese: 0.8, body: 0.05 };
@@ -21,8 +22,9 @@ const CLAUSE_SEPARATOR = /[,.\n]/;
 /** BM25 with little length normalisation: a long list of keywords does not make each one less relevant. */
 const BM25_PARAMETERS = { k: 1.2, b: 0.2, d: 0.5 };
 
-/** A document is a match if it scores at least this fraction of the best score. */
+/** After the first few, a document is a match if it scores at least this fraction of the best score. */
 const MIN_SCORE_RATIO = 0.3;
+const MIN_RESULT_COUNT = 3;
 
 /** Indexes the documents. Returns a function that ranks their keys for a query, given as sequences of concepts. */
 export function createRanker(
@@ -62,13 +64,15 @@ export function createRanker(
     const terms = listTerms(sequences);
     const pairTerms = listPairTerms(sequences);
     const namesOnlyPeople = terms.every(isPersonTerm);
+    const isWeakTerm = (term: string) => isPersonTerm(term) || pairTerms.includes(term);
     const results = index.search([...terms, ...pairTerms].join(' '), {
-      boostTerm: (term) => (isPersonTerm(term) || pairTerms.includes(term) ? WEAK_TERM_BOOST : 1),
+      boostTerm: (term) => (isWeakTerm(term) ? WEAK_TERM_BOOST : 1),
       filter: ({ queryTerms }) => namesOnlyPeople || !queryTerms.every(isPersonTerm),
     });
-    // A query about a person whose other terms are all unknown may describe an emergency.
-    if (results.length === 0 && terms.some(isPersonTerm)) return [NUMBERS_ID];
     const minScore = (results[0]?.score ?? 0) * MIN_SCORE_RATIO;
-    return results.filter(({ score }) => score >= minScore).map(({ id }) => id);
+    const keys = results.filter(({ score }, rank) => rank < MIN_RESULT_COUNT || score >= minScore).map(({ id }) => id);
+    // A query about a person whose other terms are all unknown may describe an emergency.
+    const isUnrecognized = !namesOnlyPeople && results.every(({ queryTerms }) => queryTerms.every(isWeakTerm));
+    return isUnrecognized && terms.some(isPersonTerm) ? [NUMBERS_ID, ...keys] : keys;
   };
 }

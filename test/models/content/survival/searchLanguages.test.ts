@@ -38,10 +38,10 @@ describe('a language without reliable spaces', () => {
   const searchKit = createKitSearch({
     translateText: () => '',
     vocabulary: {
-      fillers: '了, 的, 를',
+      fillers: '了, 的, 好像, 를',
       ignored: '我, 어요',
       people: '媽',
-      wordForms: {},
+      wordForms: { 不: '唔' },
       synonyms: ['車票, 票', '遺失, 不見', '분실, 잃어버'],
       implications: { 東西: '外套' },
     },
@@ -50,11 +50,13 @@ describe('a language without reliable spaces', () => {
       'guide/left-on-train': '東西',
       'phrase/where-toilet': '洗手間',
     },
-    emergencies: { 'guide/someone-collapsed': '昏倒, 叫 + 不醒' },
+    emergencies: { 'guide/someone-collapsed': '昏倒, 呼吸停, 叫 + 不醒' },
   });
 
   test.each([
     ['synonyms inside a clause', '我的票不見了', 'lost-paper-ticket'],
+    ['an emergency with a variant character', '叫唔醒', 'someone-collapsed'],
+    ['an emergency with a filler inside', '呼吸好像停了', 'someone-collapsed'],
     ['a keyword that is in no list', '請問洗手間在哪', 'where-toilet'],
     ['an implied term', '外套忘了', 'left-on-train'],
     ['an emergency beside another topic', '車票不見了我媽昏倒了', 'someone-collapsed'],

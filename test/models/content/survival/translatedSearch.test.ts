@@ -1,5 +1,5 @@
 import { listGuides, searchKit } from '@/models/content/survival';
-import { createHangulCompleter } from '@/models/content/survival/search/hangulCompletion';
+import { createHangulSpeller } from '@/models/content/survival/search/hangulSpelling';
 import { activateLocale, TRANSLATED_LOCALES } from '@/test/support/languages';
 import { translateContent } from '@/utils/i18n';
 
@@ -36,8 +36,23 @@ test('a half-typed Korean word gives the result of the whole word', async () => 
   expect(listIds('태푸')[0]).toBe('typhoon');
 });
 
+test('a Korean word with one wrong letter is corrected', async () => {
+  await activateLocale('ko');
+  expect(listIds('화잘실')[0]).toBe('where-toilet');
+});
+
+test('a valid Korean word that is one letter from another is not corrected', async () => {
+  await activateLocale('ko');
+  expect(listIds('맞았어요')[0]).toBe('emergency-numbers');
+});
+
+test('a Korean word of two syllables does not match across a space', async () => {
+  await activateLocale('ko');
+  expect(listIds('한 장만 지정석')).not.toContain('harassment');
+});
+
 describe('the Hangul completer', () => {
-  const completeHangul = createHangulCompleter('분실, 표, 열, 열차, 열차, 화장실');
+  const { completeLastWord } = createHangulSpeller('분실, 표, 열, 열차, 열차, 화장실');
 
   test.each([
     ['a lone initial', '분ㅅ', '분실'],
@@ -49,6 +64,6 @@ describe('the Hangul completer', () => {
     ['an unknown word', '초밥', '초밥'],
     ['a word before a space', '분시 ', '분시 '],
   ])('reads %s: "%s" is "%s"', (_name, query, expectedQuery) => {
-    expect(completeHangul(query)).toBe(expectedQuery);
+    expect(completeLastWord(query)).toBe(expectedQuery);
   });
 });

@@ -1,5 +1,6 @@
 import { disassemble, removeLastCharacter } from 'es-hangul';
 
+import { countEdits } from '@/models/content/search/editDistance';
 import { groupBy } from '@/utils/collections';
 
 const HANGUL_WORD = /[가-힣]+/g;
@@ -7,11 +8,10 @@ const HANGUL_WORD = /[가-힣]+/g;
 /** Syllables, and the lone letter that a keyboard shows before it becomes one. */
 const LAST_HANGUL_WORD = /[가-힣]*[가-힣ㄱ-ㅣ]$/;
 
-/**
- * Returns a function that finishes a query's half-typed last word. A Korean keyboard shows 분ㅅ and 분시 on the way to
- * 분실, and 푤 on the way to 표를.
- */
-export function createHangulCompleter(knownText: string): (query: string) => string {
+/** About three syllables. A shorter word is too often one letter away from an unrelated one. */
+const MIN_LETTER_COUNT_FOR_TYPO = 7;
+
+export function createHangulSpeller(knownText: string) {
   const occurrences = groupBy(knownText.match(HANGUL_WORD) ?? [], (word) => word);
   // Sorted by descending frequency, which breaks ties.
   const knownWords = [...occurrences]
@@ -27,5 +27,16 @@ export function createHangulCompleter(knownText: string): (query: string) => str
     return occurrences.has(previousWord) || /[ㄱ-ㅣ]$/.test(typedWord) ? previousWord : typedWord;
   }
 
-  return (query) => query.replace(LAST_HANGUL_WORD, completeWord);
+  function correctWord(typedWord: string): string {
+    const typedLetters = disassemble(typedWord);
+    if (occurrences.has(typedWord) || typedLetters.length < MIN_LETTER_COUNT_FOR_TYPO) return typedWord;
+    return knownWords.find(({ letters }) => countEdits(typedLetters, letters, 1, 'whole') === 1)?.word ?? typedWord;
+  }
+
+  return {
+    /** A Korean keyboard shows 분ㅅ and 분시 on the way to 분실, and 푤 on the way to 표를. */
+    completeLastWord: (query: string) => query.replace(LAST_HANGUL_WORD, completeWord),
+    /** Corrects one wrong letter in each unknown word. */
+    correctWords: (query: string) => query.replace(HANGUL_WORD, correctWord),
+  };
 }
