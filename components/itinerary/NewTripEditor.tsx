@@ -17,6 +17,7 @@ import { useTripActions } from '@/hooks/useTripActions';
 import type { ConnectionRecord, Stay } from '@/models/itinerary/types';
 import { travelDateSchema } from '@/models/store/inputSchemas';
 import type { EditResult } from '@/models/store/types';
+import type { Party } from '@/models/trips/records';
 import { addIsoDays, type IsoDate } from '@/utils/dates';
 
 import { AssumptionFields, type Assumptions } from './editor/AssumptionFields';
@@ -28,7 +29,12 @@ interface NewTripEditorProps {
   title: string;
   origin: 'quick_verdict' | 'paste';
   /** What the editor opens with. */
-  initial?: { stays: readonly Stay[]; records: readonly ConnectionRecord[]; startDate: IsoDate | undefined };
+  initial?: {
+    stays: readonly Stay[];
+    records: readonly ConnectionRecord[];
+    startDate: IsoDate | undefined;
+    party: Partial<Party> | null;
+  };
   annotations?: Annotations;
 }
 
@@ -44,6 +50,7 @@ export function NewTripEditor({ title, origin, initial, annotations }: NewTripEd
   const [saveResult, setSaveResult] = useState<EditResult | null>(null);
   const [assumptions, setAssumptions] = useState<Assumptions>({
     ...TRIP_DEFAULTS,
+    ...initial?.party,
     startDate: initial?.startDate ?? addIsoDays(today, DEFAULT_DAYS_UNTIL_START),
   });
   const draft = useItineraryDraft(() => engine.buildItinerary(initial?.stays ?? [], assumptions, initial?.records));

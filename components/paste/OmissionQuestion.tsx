@@ -23,6 +23,10 @@ function describeReason({ reason }: Omission): string {
       return t`Left out: it sounds optional`;
     case 'distant':
       return t`Left out: it is far from your other stops`;
+    case 'incidental':
+      return t`Left out: it may not be a stop`;
+    case 'cancelled':
+      return t`Left out: your text drops it later`;
   }
 }
 
@@ -39,7 +43,7 @@ export function OmissionQuestion({ omission, controls, onSettle }: OmissionQuest
     const name = formatChoiceName(engine, choice);
     return { label: t`Add ${name}`, onPress: () => addStop(engine.createStop(choice)) };
   });
-  if (omission.reason !== 'optional')
+  if (omission.reason === 'unrecognized' || omission.reason === 'distant')
     answers.push({ label: t`Search`, onPress: () => controls.pickStop(t`Find “${words}”`, addStop) });
   return (
     <Question text={describeReason(omission)} answers={[...answers, { label: t`Leave out`, onPress: onSettle }]}>

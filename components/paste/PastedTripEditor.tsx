@@ -9,6 +9,8 @@ import { isTravelDate } from '@/components/trips/isTravelDate';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
+import { formatParty } from '@/components/verdict/verdictText';
+import { TRIP_DEFAULTS } from '@/constants/tripDefaults';
 import { useEngine } from '@/hooks/useEngine';
 import { useTheme } from '@/hooks/useTheme';
 import type { Omission, ParsedItinerary } from '@/models/itinerary/text/types';
@@ -41,6 +43,7 @@ function ReadingSummary({ parsed, questionCount, isEdited, onEditText }: Reading
   const [isConfirming, setIsConfirming] = useState(false);
   const stopCount = parsed.stops.length;
   const dateNote = describeStartDate(parsed);
+  const party = formatParty({ ...TRIP_DEFAULTS, ...parsed.party });
   return (
     <Column>
       <Row justify="space-between" isWrapping style={styles.title}>
@@ -62,6 +65,9 @@ function ReadingSummary({ parsed, questionCount, isEdited, onEditText }: Reading
           {dateNote}
         </AppText>
       )}
+      <AppText variant="caption" isMuted>
+        {t`Priced for ${party}. You can change that below the stops.`}
+      </AppText>
       {isConfirming && <DiscardDialog onDiscard={onEditText} onCancel={() => setIsConfirming(false)} />}
     </Column>
   );
@@ -123,7 +129,7 @@ export function PastedTripEditor({ parsed, onEditText }: PastedTripEditorProps) 
     <NewTripEditor
       title={t`Your itinerary`}
       origin="paste"
-      initial={{ stays, records, startDate }}
+      initial={{ stays, records, startDate, party: parsed.party }}
       annotations={annotations}
     />
   );

@@ -22,10 +22,11 @@ export function answerImport(question: unknown) {
   const { text, ...options } = v.parse(questionSchema, question);
   const result = parseItinerary(text, options);
   if (result.kind !== 'parsed') return { startDate: null, stops: [], refusal: result.kind };
-  const { startDate, stops, omissions } = result;
+  const { startDate, stops, omissions, party } = result;
   return {
     startDate: startDate.kind === 'known' ? startDate.date : null,
     startDates: startDate.kind === 'ambiguous' ? startDate.dates : undefined,
+    party,
     stops: stops.map(describeStop),
     omissions: omissions.map(({ day, source, reason }) => ({ day, text: source.name, reason })),
   };

@@ -1,6 +1,6 @@
 import { groupBy } from '@/utils/collections';
 
-import { areNearby, createStop } from './stops';
+import { areNearby, createStop, isSamePlace } from './stops';
 import type { ParsedStop } from './text/types';
 import type { ConnectionRecord, Stay, Stop } from './types';
 
@@ -48,7 +48,9 @@ export function groupPastedStops(parsedList: readonly ParsedStop[]): PastedStays
   for (let day = 1; day <= lastDay; day++) {
     let visits: Stop[] = [];
     for (const entry of entriesByDay.get(day) ?? []) {
-      if (entry === entries[0]) continue;
+      const continuesStay =
+        entry.parsed.role === 'stay' && visits.length === 0 && isSamePlace(entry.stop, stays.at(-1)!.base);
+      if (entry === entries[0] || (continuesStay && stays.at(-1)!.days.length > 0)) continue;
       visits.push(entry.stop);
       if (entry.parsed.role === 'visit') continue;
       stays.push(...visits.map((base) => ({ base, days: [] })));

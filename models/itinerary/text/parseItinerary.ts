@@ -5,6 +5,7 @@ import { listEntryLabels } from './entries/entry';
 import { listEntries } from './entries/listEntries';
 import { resolveSections } from './entries/resolveSections';
 import { splitSections } from './entries/splitSections';
+import { findParty } from './party';
 import { listStops } from './stops/listStops';
 import { createOmissions, createStops } from './stops/results';
 import type { Visit } from './stops/types';
@@ -34,5 +35,6 @@ export function parseItinerary(text: string, options: ParseOptions): ParseResult
     stops: createStops(stops, lastDay),
     omissions: createOmissions(omittedMentions, stops),
     startDate: createStartDate(labels, startDate, dayFirstDate),
+    party: findParty(text),
   };
 }

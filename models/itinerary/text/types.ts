@@ -1,4 +1,5 @@
 import type { PlaceChoice } from '@/models/content/search/types';
+import type { Party } from '@/models/trips/records';
 import type { IsoDate } from '@/utils/dates';
 
 /** Whether 4/5 is 5 April or 4 May. */
@@ -17,7 +18,7 @@ export type StatedMode = 'bus' | 'ferry' | 'car' | 'flight';
 export interface SourceText {
   /** The name as it was written. */
   name: string;
-  /** The words on either side of `name` in its line or table cell, about 40 characters each at most. */
+  /** The words on either side of `name` in its line or table cell, cut with an ellipsis at about 40 characters. */
   before: string;
   after: string;
 }
@@ -63,11 +64,17 @@ export interface ParsedStop {
 
 /** Words that seem to name a place, but gave no stop. */
 export interface Omission {
-  /**
-   * `unrecognized`: no covered place has this name. `optional`: the text offers it as a possibility or an alternative.
-   * `distant`: the only places of this name are far from the rest of the trip.
-   */
-  reason: 'unrecognized' | 'optional' | 'distant';
+  reason:
+    /** No covered place has this name. */
+    | 'unrecognized'
+    /** The text offers it as a possibility or an alternative. */
+    | 'optional'
+    /** The only places of this name are far from the rest of the trip. */
+    | 'distant'
+    /** The text names it only in passing, and it is not next to another stop. */
+    | 'incidental'
+    /** A later sentence drops it. */
+    | 'cancelled';
   source: SourceText;
   /** Best first. It can be empty if `unrecognized`. */
   candidates: PlaceChoice[];
@@ -83,6 +90,8 @@ export type StartDate =
   /** `text` is the date as written. Until the caller passes `dateOrder`, the stops' days follow `month_first`. */
   | { kind: 'ambiguous'; text: string; dates: Record<DateOrder, IsoDate> };
 
+export type ParsedParty = Pick<Party, 'adults' | 'children' | 'infants'>;
+
 export interface ParsedItinerary {
   kind: 'parsed';
   /** In travel order, and never empty. Consecutive stays can be at the same place. */
@@ -90,6 +99,8 @@ export interface ParsedItinerary {
   /** In order of `insertionIndex`. */
   omissions: Omission[];
   startDate: StartDate;
+  /** Null if the text does not say who travels. */
+  party: ParsedParty | null;
 }
 
 export type ParseResult = ParsedItinerary | { kind: 'no_places' } | { kind: 'too_long'; maxLength: number };

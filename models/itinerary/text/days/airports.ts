@@ -58,7 +58,10 @@ function findImpliedAirport(
   day: number,
 ) {
   const city = [...mentions.filter((mention) => mention.day === day), ...others].find(
-    (mention) => mention.gateway === gateway && containsTag(mention.clause, 'byAir', 'flight'),
+    (mention) =>
+      mention.gateway === gateway &&
+      containsTag(mention.clause, 'byAir', 'flight', 'abroad') &&
+      !mention.clauses.some(({ tags }) => tags.has('ferry')),
   );
   if (!city?.candidate || findAirportOn(day, mentions)) return undefined;
   const candidate = findCityAirport(city.candidate);

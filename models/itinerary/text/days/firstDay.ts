@@ -10,6 +10,12 @@ type Line = Entry<ResolvedMention>;
 /** A city and its airport. */
 const MAX_JOURNEY_NAME_COUNT = 2;
 
+const joinLines = (lines: readonly Line[]): Line => ({
+  ...lines[0]!,
+  clauses: lines.flatMap(({ clauses }) => clauses),
+  items: lines.flatMap(({ items }) => items),
+});
+
 /** "Lands next morning", "arrives 3 April". */
 const landsLater = (line: Line) =>
   listEntryLabels(line).some(({ isLeading, clause }) => !isLeading && clause.tags.has('arrival'));
@@ -42,8 +48,13 @@ function isBeforeArrival(line: Line, nextLine: Line | undefined): boolean {
 /** Returns the first day in Japan, or undefined if the schedule has no place. */
 export function findFirstDay({ mentions, datedLines }: Schedule): number | undefined {
   const lines = [...datedLines].sort((first, second) => first.day - second.day);
-  const arrivalIndex = lines.findIndex(({ entry }, index) => !isBeforeArrival(entry, lines[index + 1]?.entry));
-  const outboundLines = new Set(lines.slice(0, Math.max(arrivalIndex, 0)).map(({ entry }) => entry.line));
+  const arrivalIndex = lines.findIndex(({ entries }, index) => {
+    const nextLines = lines[index + 1];
+    return !isBeforeArrival(joinLines(entries), nextLines && joinLines(nextLines.entries));
+  });
+  const outboundLines = new Set(
+    lines.slice(0, Math.max(arrivalIndex, 0)).flatMap(({ entries }) => entries.map(({ line }) => line)),
+  );
   // The destination of an overnight flight is reached the next day.
   const days = mentions
     .filter(({ certainty, candidate }) => candidate && certainty !== 'optional')

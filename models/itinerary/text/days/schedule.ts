@@ -19,7 +19,7 @@ interface Cursor {
 
 /** Within a dated line, a label counts only if it divides a range or a stay, or starts another day of the same list. */
 function appliesWithinLine(label: DayLabel, lineLabel: DayLabel | null, { stay }: Cursor): boolean {
-  if (isRelative(label)) return false;
+  if (isRelative(label)) return label.references[0]!.kind === 'next_day' && label.clause.tags.has('place');
   if (!lineLabel || isRange(lineLabel) || (stay && label.clause.tags.has('place'))) return true;
   return !label.clause.isParenthetical && label.references[0]!.kind === lineLabel.references[0]!.kind;
 }
@@ -85,6 +85,7 @@ export function createSchedule(
       const followsStay = stay && stay.nights !== null && !isLaterDayOfStay && !restatesStay(mention, stay);
       const checkInDay = followsStay ? stay.checkOutDay! : day;
       addStay(mention, checkInDay, checkInDay + mention.nights);
+      if (mention.isOnBoard) addMention({ ...mention, gateway: 'arrival', nights: null, mode: null }, checkInDay + 1);
     } else if (!stay && day < periodEnd && canBeBaseOfPeriod(mention, lastStay)) {
       addStay(mention, day, periodEnd);
     } else if (!stay || isLaterDayOfStay || (hasDay && !mention.isDayTrip)) {
@@ -102,12 +103,13 @@ export function createSchedule(
         applyMention(item, index < lastStayIndex);
       } else if (item === entry.label) {
         applyLabel(item);
-        datedLines.push({ entry, day: cursor.day });
+        datedLines.push({ entries: [], day: cursor.day });
       } else if (!isDated || appliesWithinLine(item, entry.label, cursor)) {
         lineCursor ??= cursor;
         applyLabel(item);
       }
     });
+    datedLines.at(-1)?.entries.push(entry);
     // In a list, a label inside a line does not date the lines below it.
     if (isDated && lineCursor) cursor = lineCursor;
   }

@@ -9,15 +9,20 @@ type Timing = 'on_arrival' | 'during_stay' | 'on_departure';
 /** "Kyoto 3 nights, then Himeji", "Kyoto 3 nights → Himeji". */
 function isNextItem(mention: ResolvedMention, stay: ScheduledMention): boolean {
   const { clause, index } = mention;
-  if (clause.isParenthetical) return false;
+  // "Takayama - (Shirakawa-go) Kanazawa".
+  if (clause.isParenthetical)
+    return clause.openingTags.includes('dash') && clause.openingTags.includes('openParenthesis');
   const continuesRoute = isPrecededBy(mention, ['arrow', 'dash']) && (clause.line === stay.clause.line || index === 1);
   return continuesRoute || clause.openingTags.includes('then');
 }
 
 function getAirportTiming(mention: ResolvedMention, stay: ScheduledMention, precedesStay: boolean): Timing {
-  const { gateway, mode, clause } = mention;
-  const annotatesFirstStay = clause.isParenthetical && gateway === null && stay.day === 1;
-  const isArrival = gateway === 'arrival' || (mode === 'flight' && !precedesStay) || annotatesFirstStay;
+  const { gateway, mode, clause, isOrigin } = mention;
+  const annotatesFirstStay =
+    (clause.isParenthetical || (isOrigin && clause.line.kind === 'row')) && gateway === null && stay.day === 1;
+  const annotatesFlight = clause.isParenthetical && gateway === null && clause.tags.has('flight');
+  const isArrival =
+    gateway === 'arrival' || (mode === 'flight' && !precedesStay) || annotatesFlight || annotatesFirstStay;
   return isArrival && !isNextItem(mention, stay) ? 'on_arrival' : 'on_departure';
 }
 
@@ -41,8 +46,8 @@ export function getTiming(mention: ResolvedMention, stay: ScheduledMention, prec
 }
 
 /** "Tokyo 4 nights" and "Shinjuku 4 nights" are one stay. "Shinjuku 2 nights" and "Asakusa 2 nights" are two. */
-export function restatesStay({ candidate }: ResolvedMention, stay: ScheduledMention): boolean {
-  if (!candidate || !stay.candidate) return false;
+export function restatesStay({ candidate, isOnBoard }: ResolvedMention, stay: ScheduledMention): boolean {
+  if (!candidate || !stay.candidate || isOnBoard || stay.isOnBoard) return false;
   return findCityOf(candidate) === stay.candidate.target || findCityOf(stay.candidate) === candidate.target;
 }
 

@@ -15,6 +15,7 @@ export interface ScheduledMention extends ResolvedMention {
 export interface Schedule {
   /** In the order of the text. */
   mentions: ScheduledMention[];
-  datedLines: { entry: Entry<ResolvedMention>; day: number }[];
+  /** Each dated line, with the undated lines below it. */
+  datedLines: { entries: Entry<ResolvedMention>[]; day: number }[];
   lastDay: number;
 }

@@ -37,20 +37,29 @@ export const entryHasTag = ({ clauses }: Entry, ...tags: Tag[]) =>
 
 export const statesNights = (entry: Entry) => listEntryMentions(entry).some(({ nights }) => nights !== null);
 
-/** Returns `entries` with each mention replaced by the result of `replace`, or removed if that is null. */
+/** Returns `entries` with each mention replaced by the result of `replace`, which can be a list or null. */
 export function mapMentions<Item extends Mention, Result extends Mention>(
   entries: readonly Entry<Item>[],
-  replace: (mention: Item, entryIndex: number, itemIndex: number) => Result | null,
+  replace: (mention: Item, entryIndex: number, itemIndex: number) => Result | readonly Result[] | null,
 ): Entry<Result>[] {
-  return entries.map((entry, entryIndex) => ({
-    ...entry,
-    items: entry.items
-      .map((item, itemIndex) => (item.kind === 'label' ? item : replace(item, entryIndex, itemIndex)))
-      .filter((item) => item !== null),
+  return entries.map(({ line, clauses, label, items }, entryIndex) => ({
+    line,
+    clauses,
+    label,
+    items: items.flatMap<DayLabel | Result>((item, itemIndex) =>
+      item.kind === 'label' ? item : (replace(item, entryIndex, itemIndex) ?? []),
+    ),
   }));
 }
 
+/** Returns `entries` with each mention that is a key of `replacements` replaced by its list. */
+export function replaceMentions<Item extends Mention>(
+  entries: readonly Entry<Item>[],
+  replacements: ReadonlyMap<Item, readonly Item[]>,
+): readonly Entry<Item>[] {
+  return replacements.size > 0 ? mapMentions(entries, (mention) => replacements.get(mention) ?? mention) : entries;
+}
+
 export function removeMentions<Item extends Mention>(entries: readonly Entry<Item>[], mentions: readonly Item[]) {
-  const removedMentions = new Set(mentions);
-  return mapMentions(entries, (mention) => (removedMentions.has(mention) ? null : mention));
+  return replaceMentions(entries, new Map(mentions.map((mention) => [mention, []])));
 }

@@ -1,6 +1,7 @@
 import { type DayLabel, namesDay } from '../labels/dayLabel';
 import { findListNumber, listDayLabels } from '../labels/listDayLabels';
 import { splitLines } from '../layout/splitLines';
+import { markBareNumbers } from '../lexer/bareNumbers';
 import { splitClauses } from '../lexer/splitClauses';
 import { createLexer } from '../lexer/splitLexemes';
 import { containsTag, hasTag } from '../lexer/tags';
@@ -8,6 +9,8 @@ import type { Clause } from '../lexer/types';
 import { listMentions } from '../mentions/listMentions';
 import type { Mention } from '../mentions/types';
 import { markUnknownNames } from '../mentions/unknownNames';
+import { mergeBookings } from './bookings';
+import { applyCorrections } from './corrections';
 import { type Entry, MIN_LIST_LENGTH, statesNights } from './entry';
 
 function comparePositions(first: DayLabel | Mention, second: DayLabel | Mention): number {
@@ -50,10 +53,10 @@ function countsStaysInDays(clauses: readonly Clause[]): boolean {
   return durations.length >= MIN_LIST_LENGTH && durations.every((lexeme) => hasTag(lexeme, 'days'));
 }
 
-export function listEntries(text: string): Entry[] {
+export function listEntries(text: string): readonly Entry[] {
   const splitLexemes = createLexer();
   const lines = splitLines(text, splitLexemes);
-  const clausesByLine = markUnknownNames(lines.map((line) => splitClauses(line, splitLexemes)));
+  const clausesByLine = markBareNumbers(markUnknownNames(lines.map((line) => splitClauses(line, splitLexemes))));
   const countsInDays = countsStaysInDays(clausesByLine.flat());
   const entries = lines.map((line, index): Entry => {
     const clauses = clausesByLine[index]!;
@@ -61,5 +64,5 @@ export function listEntries(text: string): Entry[] {
     const label = labels[0]?.isLeading && namesDay(labels[0]) ? labels[0] : null;
     return { line, clauses, label, items: [...labels, ...listMentions(clauses, countsInDays)].sort(comparePositions) };
   });
-  return applyListNumbers(entries);
+  return applyCorrections(applyListNumbers(mergeBookings(entries)));
 }

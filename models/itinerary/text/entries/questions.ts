@@ -24,7 +24,7 @@ function isInPlan({ label, items }: Entry, itemIndex: number): boolean {
   const { clause } = items[itemIndex]!;
   const previousItem = items[itemIndex - 1];
   const isDated = !!label || (previousItem?.kind === 'label' && isSameSentence(clause, previousItem.clause));
-  return isDated || clause.openingTags.includes('then') || clause.openingTags.includes('comma');
+  return isDated || clause.openingTags.some((tag) => tag === 'then' || tag === 'comma' || tag === 'dash');
 }
 
 /**

@@ -12,7 +12,9 @@ import {
   removeMentions,
   statesNights,
 } from './entry';
+import { addNightRides } from './nightRides';
 import { resolveQuestions } from './questions';
+import { attachStayRemarks } from './stayRemarks';
 
 type Body = readonly Entry<ResolvedMention>[];
 
@@ -36,7 +38,7 @@ function listUncountedTowns(body: Body): ResolvedMention[] {
   const stayIndex = mentions.map(({ nights }) => nights !== null).lastIndexOf(true);
   const base = mentions[stayIndex]?.candidate;
   const laterMentions = mentions.slice(stayIndex + 1);
-  if (!base || hasSeveralDays(body) || laterMentions.some(({ candidate }) => isAirport(candidate))) return [];
+  if (!base || laterMentions.some(({ candidate }) => isAirport(candidate))) return [];
   const towns = laterMentions.filter((mention) => mayBeStay(mention) && !isLocal(mention.candidate!, base));
   return towns.some(({ candidate }) => getSeparationKm(candidate!, base) > LONG_DAY_TRIP_KM) ? towns : [];
 }
@@ -91,6 +93,8 @@ export function reviseBody(body: Body): Body {
   const isBare = isBareRoute(body);
   const resolvedBody = resolveQuestions(removeMentions(body, homeMentions), isBare);
   if (isBare) return assumeNights(resolvedBody, resolvedBody.flatMap(listEntryMentions).filter(mayBeStay));
-  const untitledBody = removeMentions(resolvedBody, listTitleMentions(resolvedBody));
-  return assumeNights(untitledBody, listUncountedTowns(untitledBody));
+  const untitledBody = addNightRides(removeMentions(resolvedBody, listTitleMentions(resolvedBody)));
+  if (hasSeveralDays(body)) return untitledBody;
+  const stayList = attachStayRemarks(untitledBody);
+  return assumeNights(stayList, listUncountedTowns(stayList));
 }

@@ -2,7 +2,7 @@ import { listNameSpansAt, type NameLookup, type NameSpan, type TokenRange } from
 import { isPlace } from '@/models/content/search/places';
 import type { Candidate } from '@/models/content/search/types';
 
-import { isWellKnown } from '../geography';
+import { isMajor, isWellKnown } from '../geography';
 import { getKeywordTrie } from '../vocabulary';
 import type { Meaning, Tag } from './types';
 import type { Script, Word } from './words';
@@ -27,16 +27,23 @@ const MIN_NAME_LENGTHS: Record<Script, { literal: number; respelled: number }> =
   hangul: { literal: 2, respelled: 3 },
 };
 
-/** A particle follows a word, so the first syllable of a longer word is not one. Neither is a katakana. */
-function canBeParticle({ script, isAttached }: Word, next: Word | undefined): boolean {
-  return script === 'hangul' ? isAttached || !next?.isAttached : script !== 'katakana';
+/** The first syllable of a Korean word is a keyword only if a particle is the rest. One katakana never is. */
+function canBeKeyword(words: readonly Word[], index: number): boolean {
+  const { script, isAttached } = words[index]!;
+  if (script !== 'hangul') return script !== 'katakana';
+  const next = words[index + 1];
+  return (
+    isAttached ||
+    !next?.isAttached ||
+    (isFunctionWord(next) && !words[index + 2]?.isAttached && !isFunctionWord(words[index]!))
+  );
 }
 
 function listKeywordsAt(words: readonly Word[], start: number): Phrase[] {
   const keywords: Phrase[] = [];
   let node = getKeywordTrie().children.get(words[start]!.text);
   for (let end = start + 1; node; end++) {
-    if (node.values.length > 0 && (end - start > 1 || canBeParticle(words[start]!, words[end]))) {
+    if (node.values.length > 0 && (end - start > 1 || canBeKeyword(words, start))) {
       keywords.push({ start, end, tags: node.values, score: end - start - PENALTIES.keyword });
     }
     node = node.children.get(words[end]?.text ?? '');
@@ -61,11 +68,14 @@ function listPlausibleCandidates(words: readonly Word[], { start, end, candidate
   const hasSpace = nameWords.some((word, index) => index > 0 && nameWords[index - 1]!.endIndex < word.startIndex);
   if (hasSpace && nameWords.every((word) => word.script === 'han')) return [];
 
-  // One character is a name only between punctuation: 山口 → 萩.
-  if (words.length === 1 && script === 'han')
+  if (script === 'han' && nameWords.length === 1)
     return candidates.filter((item) => isPlace(item.target) && isLiteral(item));
   const length = script === 'latin' ? last.endIndex - first.startIndex : nameWords.length;
   if (length < MIN_NAME_LENGTHS[script].literal) return [];
+
+  // Two syllables at the end of a Korean word are usually its ending: 아웃이야.
+  if (script === 'hangul' && first.isAttached && length === 2)
+    return candidates.filter((item) => isMajor(item) && isLiteral(item));
 
   const hasFunctionWord = isFunctionWord(first) || isFunctionWord(last);
   if (hasFunctionWord && hasSpace && script === 'latin') {
@@ -75,6 +85,13 @@ function listPlausibleCandidates(words: readonly Word[], { start, end, candidate
   const endsInsideWord = script === 'hangul' && hasSpace && words[end]?.isAttached;
   const mayBeRespelled = length >= MIN_NAME_LENGTHS[script].respelled && !hasFunctionWord && !endsInsideWord;
   return mayBeRespelled ? candidates : candidates.filter(isLiteral);
+}
+
+/** One Han character is a word only where its neighbours cannot belong to it: バスで萩, 去吳. */
+function isWholeWord(words: readonly Word[], index: number): boolean {
+  const { script, isAttached } = words[index]!;
+  if (script !== 'han') return script === 'latin';
+  return !words[index + 1]?.isAttached && (!isAttached || isFunctionWord(words[index - 1]!));
 }
 
 /** Such a keyword adds its tag to a name, and does not compete with it. */
@@ -91,9 +108,9 @@ export function listPhrasesAt(
   const phrases = keywords.filter((keyword) => !describesName(keyword));
   // A Japanese particle starts no name.
   if (start > 0 && words[start]!.script === 'hiragana' && keywords.length > 0) return phrases;
-  // No lookup is spent on one word that is a keyword, or on one character of a longer text.
+  // No lookup is spent on one word that is a keyword.
   const isKeyword = phrases[0]?.end === start + 1;
-  const minWordCount = !isKeyword && (words[start]!.script === 'latin' || words.length === 1) ? 1 : 2;
+  const minWordCount = !isKeyword && isWholeWord(words, start) ? 1 : 2;
   for (const span of listNameSpansAt(texts, start, minWordCount, lookUpRun)) {
     const candidates = listPlausibleCandidates(words, span);
     if (candidates.length === 0) continue;

@@ -21,6 +21,14 @@ export const QUANTITY_PATTERNS = createGroup(
   ].map((source) => createTagPattern(source, 'quantity')),
 );
 
+/** "NH 212", "7C1691". Unlike the other patterns, it is case-sensitive. */
+export const FLIGHT_NUMBER_PATTERNS = createGroup(/[A-Z]\d? ?\d\d/, [
+  {
+    regExp: /\b(?!AT|IN|OF|ON|TO|[DT]\d|\d[DN])(?:[A-Z][A-Z\d]|\d[A-Z]) ?\d{2,4}\b(?![/.-]\d)/g,
+    read: () => ({ tags: ['quantity'] }),
+  },
+]);
+
 export const DURATION_PATTERNS = createGroup(/\d|ni[gt]|nts?\b|day|week|[天夜晚泊間박간밤]|하루|이틀|[사나]흘|닷새/i, [
   // 3 days 2 nights, 3D2N, 三天兩夜, 2泊3日, 2박 3일
   createDurationPattern(raw`(?<![a-z\d])\d\d? ?d(?:ays?)?[ ,/]{0,3}(\d\d?) ?n(?:ights?)?\b`, 'nights'),
@@ -49,9 +57,9 @@ export const DURATION_PATTERNS = createGroup(/\d|ni[gt]|nts?\b|day|week|[天夜�
 ]);
 
 /** A number in words counts only where it could count nights, so that "Fuji Five Lakes" stays one name. */
-export const NUMBER_PATTERNS = createGroup(/\d|for | in /i, [
+export const NUMBER_PATTERNS = createGroup(/\d|for | (?:in|on|at) /i, [
   createPattern(
-    raw`(?<![a-z\d第]|terminal )[x×]?(\d\d?|(?<=for )${ENGLISH_NUMBER}|${ENGLISH_NUMBER}(?= in ))(?: ?[-–~] ?(\d\d?))?(?![a-z\d]|[,.]\d{3})`,
+    raw`(?<![a-z\d第]|terminal )[x×]?(\d\d?|(?<=for )${ENGLISH_NUMBER}|${ENGLISH_NUMBER}(?= (?:in|on|at) ))(?: ?[-–~] ?(\d\d?))?(?![a-z\d]|[,.]\d{3})`,
     ([, first, last]) => ({
       tags: ['number'],
       count: parseNumeral(first!),

@@ -11,6 +11,16 @@ export function createClause(lexemes: Lexeme[], context: Omit<Clause, 'lexemes' 
   return { lexemes, tags, openingTags, closingTags, isParenthetical, sentenceIndex, cell, line };
 }
 
+/** Returns the clauses of each line, with each lexeme that is a key of `replacements` replaced. */
+export function replaceLexemes(lines: readonly Clause[][], replacements: ReadonlyMap<Lexeme, Lexeme>): Clause[][] {
+  function replaceInClause(clause: Clause): Clause {
+    if (!clause.lexemes.some((lexeme) => replacements.has(lexeme))) return clause;
+    const lexemes = clause.lexemes.map((lexeme) => replacements.get(lexeme) ?? lexeme);
+    return createClause(lexemes, clause);
+  }
+  return lines.map((clauses) => (replacements.size > 0 ? clauses.map(replaceInClause) : clauses));
+}
+
 export function isSameSentence(first: Clause, second: Clause | undefined): boolean {
   return first.cell === second?.cell && first.sentenceIndex === second.sentenceIndex;
 }

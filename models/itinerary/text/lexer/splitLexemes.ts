@@ -5,7 +5,7 @@ import { DATE_PATTERNS, PARTIAL_DATE_PATTERNS } from './datePatterns';
 import { DAY_NUMBER_PATTERNS, RELATIVE_DAY_PATTERNS, WEEKDAY_PATTERNS } from './dayPatterns';
 import { createLexeme } from './createLexeme';
 import { MASK, type Pattern } from './pattern';
-import { DURATION_PATTERNS, NUMBER_PATTERNS, QUANTITY_PATTERNS } from './quantityPatterns';
+import { DURATION_PATTERNS, FLIGHT_NUMBER_PATTERNS, NUMBER_PATTERNS, QUANTITY_PATTERNS } from './quantityPatterns';
 import { splitPhrases } from './splitPhrases';
 import { CONDITION_PATTERNS, PUNCTUATION_PATTERNS, SYMBOL_PATTERNS } from './symbolPatterns';
 import type { Lexeme, Lexer } from './types';
@@ -13,6 +13,7 @@ import type { Lexeme, Lexer } from './types';
 /** In order of precedence: "Day 3 Apr 5" is a day number and a date, not 3 April. */
 const PATTERN_GROUPS = [
   QUANTITY_PATTERNS,
+  FLIGHT_NUMBER_PATTERNS,
   RELATIVE_DAY_PATTERNS,
   DAY_NUMBER_PATTERNS,
   DATE_PATTERNS,

@@ -41,7 +41,7 @@ export const PUNCTUATION_PATTERNS = createGroup(/[->.]/, [
   createTagPattern('[-=–—]{1,3}>|>(?<!^[> ]{1,8})', 'arrow'),
   // A hyphen inside a word is not a dash, and a full stop after an abbreviation ends no sentence.
   createTagPattern(raw`-(?:(?<![^ \0]-)|(?![^ \0-]))`, 'dash'),
-  createTagPattern(raw`\.(?<!\b(?:mt|st|incl|approx|arr|dep|vs|[a-z])\.)`, 'sentenceEnd'),
+  createTagPattern(raw`\.(?<!\b(?:mt|st|mrs?|dr|prof|incl|approx|arr|dep|vs|[a-z])\.)`, 'sentenceEnd'),
 ]);
 
 /** Korean has a verb ending for "if". */

@@ -31,7 +31,7 @@ export type Tag =
   | 'nights'
   | 'days'
   | 'number'
-  /** A time of day, a price or a measurement. */
+  /** A time of day, a price, a measurement or a flight number. */
   | 'quantity'
   | 'arrow'
   | 'dash'

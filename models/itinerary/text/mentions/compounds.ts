@@ -7,6 +7,7 @@ import type { Mention } from './types';
 
 const MAX_MEAL_LIST_LENGTH = 3;
 const MIN_HOTEL_NAMESAKE_DISTANCE_KM = 50;
+const TIME_OF_DAY = /^,? ?\d\d?:\d\d/;
 
 const startsMealList = ({ tags, openingTags, closingTags }: Clause) =>
   openingTags.includes('consumption') || (tags.has('consumption') && closingTags.includes('colon'));
@@ -35,7 +36,7 @@ function namesProduct(mention: Mention): boolean {
     if (isFollowedBy(mention, ['unknown']) && hasTag(lexemes[index + 2], 'productSuffix')) return true;
     if (isFollowedBy(mention, ['consumption'], ['filler', 'atSuffix', 'unknown', 'nonPlace'])) return true;
   }
-  const followsMeal = isPrecededBy(mention, ['consumption'], ['filler', 'at', 'atSuffix', 'unknown', 'place']);
+  const followsMeal = isPrecededBy(mention, ['consumption'], ['filler', 'at', 'atSuffix', 'unknown', 'place', 'and']);
   return (followsMeal && (isCompound || isFollowedBy(mention, ['productSuffix']))) || isInMealList(mention);
 }
 
@@ -56,23 +57,25 @@ function namesHotel(mention: Mention): boolean {
   return mention.lexeme.candidates!.every((other) => getSeparationKm(other, town) > MIN_HOTEL_NAMESAKE_DISTANCE_KM);
 }
 
-/** "Osaka" in "Osaka Kansai". */
+/** "Osaka" in "Osaka Kansai" or "Osaka/Itami". */
 function namesAirport({ lexeme, lexemes, index }: Mention): boolean {
   const city = findReading(lexeme);
-  const airport = findReading(lexemes[index + 1]);
+  const airport = findReading(lexemes[index + (lexemes[index + 1]?.text === '/' ? 2 : 1)]);
   return isAirport(airport) && hasKind(city, 'city') && getSeparationKm(city!, airport!) <= MAX_AIRPORT_DISTANCE_KM;
 }
 
 /** "Hakone Free Pass", "Kansai-Hiroshima Area Pass". */
 function namesPass(mention: Mention): boolean {
-  if (mention.isDestination) return false;
+  if (isPrecededBy(mention, ['to', 'arrow'])) return false;
   return isFollowedBy(mention, ['pass'], ['passQualifier', 'place', 'dash', 'days', 'number', 'rail']);
 }
 
 /** "Kansai" is the airport only where the text is about getting there or away. */
 function namesRegion({ lexeme, gateway, isOrigin, isDestination, clause }: Mention): boolean {
-  const isTravelled = gateway !== null || isOrigin || isDestination || clause.tags.has('flight');
-  return hasTag(lexeme, 'regionName') && isAirportName(lexeme) && !isTravelled;
+  if (!hasTag(lexeme, 'regionName') || !isAirportName(lexeme)) return false;
+  const hasTimeOfDay = TIME_OF_DAY.test(clause.cell.text.slice(lexeme.endIndex));
+  const isTravelled = gateway !== null || isOrigin || isDestination || clause.tags.has('flight') || hasTimeOfDay;
+  return !isTravelled;
 }
 
 /** "Nagano" in "Hakuba (Nagano)" or 長野 白馬. */

@@ -1,3 +1,4 @@
+import { isTown } from '../geography';
 import {
   containsTag,
   findTag,
@@ -9,9 +10,9 @@ import {
   PREPOSITION_TAGS,
 } from '../lexer/tags';
 import type { Tag } from '../lexer/types';
-import { findCaption, isAirportName } from './names';
+import { findCaption, findReading, isAirportName } from './names';
 import { isInPrefixScope, isInSuffixScope, PREFIX_SCOPE_TAGS } from './scope';
-import type { Mention } from './types';
+import type { Mention, Name } from './types';
 
 const ADDRESS_TAGS: Tag[] = ['filler', 'to', 'from', 'fromSuffix', 'at', 'lodging', 'place', 'unknown'];
 const TRANSFER_TAGS: Tag[] = [...PREFIX_SCOPE_TAGS, ...MODE_TAGS];
@@ -29,7 +30,12 @@ function isLuggageAddress(mention: Mention): boolean {
   const { clause, lexeme, lexemes } = mention;
   if (findCaption(mention)?.tags.has('luggage')) return true;
   if (!clause.tags.has('luggage')) return false;
-  if (hasTag(lexemes[0], 'luggage', 'send') && isLatin(lexeme)) {
+  const preposition = findTag(mention, -1, ['to', 'arrow']);
+  const followsLuggage = !!preposition && isPrecededBy(preposition, ['luggage'], ['filler']);
+  if (
+    isLatin(lexeme) &&
+    (hasTag(lexemes[0], 'luggage', 'send') || (followsLuggage && !containsTag(clause, 'and', ...MODE_TAGS)))
+  ) {
     return (
       (mention.isDestination || clause.tags.has('send')) &&
       isPrecededBy(mention, ['luggage', 'send'], [...ADDRESS_TAGS, 'arrow'])
@@ -46,8 +52,8 @@ function isLuggageAddress(mention: Mention): boolean {
 
 /** "Change at Nagoya", 大月换乘. */
 function isTransfer(mention: Mention): boolean {
-  if (mention.isDestination || mention.isOrigin || mention.gateway) return false;
-  if (isFollowedBy(mention, ['transferSuffix'], ['place', 'and', 'station', 'atSuffix'])) return true;
+  if (mention.isDestination || mention.gateway) return false;
+  if (isFollowedBy(mention, ['transferSuffix'], ['place', 'and', 'station', 'atSuffix'])) return !mention.isOrigin;
   // "Change to the Marine Liner at Okayama".
   const namesTrain = isPrecededBy(mention, ['at']);
   return isInPrefixScope(
@@ -57,8 +63,8 @@ function isTransfer(mention: Mention): boolean {
   );
 }
 
-function isNegated(mention: Mention): boolean {
-  return isInPrefixScope(mention, 'negation') || isInSuffixScope(mention, 'negationSuffix');
+export function isNegated(name: Name): boolean {
+  return isInPrefixScope(name, 'negation') || isInSuffixScope(name, 'negationSuffix');
 }
 
 /** "We saw Nara last time", "pack for Kyoto tomorrow". */
@@ -69,7 +75,23 @@ function isAside(mention: Mention): boolean {
   );
 }
 
-const EXCLUSION_RULES = [isSource, isLuggageAddress, isTransfer, isNegated, isAside];
+/** "Buy the tickets to Tokyo". A sight's tickets are bought at its door. */
+function isOnTicket(mention: Mention): boolean {
+  const { clause, lexeme } = mention;
+  const reading = clause.tags.has('ticket') && containsTag(clause, 'consumption', 'aside') && findReading(lexeme);
+  return (
+    !!reading &&
+    isTown(reading) &&
+    (mention.isDestination || mention.isOrigin || isPrecededBy(mention, ['ticket'], ['filler']))
+  );
+}
+
+/** "The Shimoda-bound train", 大分方面. */
+export function isDirection(mention: Mention): boolean {
+  return isPrecededBy(mention, ['towards']) || isFollowedBy(mention, ['towardsSuffix']);
+}
+
+const EXCLUSION_RULES = [isSource, isLuggageAddress, isTransfer, isNegated, isAside, isOnTicket];
 
 /** Says whether the words around `mention` show that the traveller does not stop at that place. */
 export const isExcluded = (mention: Mention) => EXCLUSION_RULES.some((appliesTo) => appliesTo(mention));

@@ -2,7 +2,7 @@ import type { Clause } from '../lexer/types';
 import { getCertainty } from './certainty';
 import { namesSomethingElse } from './compounds';
 import { listCues } from './cues';
-import { isExcluded } from './exclusions';
+import { isDirection, isExcluded } from './exclusions';
 import { assignModes } from './modes';
 import { findGateway, isAirportCity, isDayTrip, isDestination, isEnRoute, isOrigin } from './movement';
 import { listNames } from './names';
@@ -35,10 +35,12 @@ function createMention(name: Name): Mention {
 
 /** Lists the places that one line names as part of the trip. `countsInDays` is true if the text gives stays in days. */
 export function listMentions(clauses: readonly Clause[], countsInDays: boolean): Mention[] {
-  const mentions = listNames(clauses, 'place')
+  const places = listNames(clauses, 'place')
     .map(createMention)
     .filter((mention) => !namesSomethingElse(mention) && !isExcluded(mention));
-  if (mentions.length === 0) return [];
+  if (places.length === 0) return [];
+  const stops = places.filter((mention) => !isDirection(mention));
+  const mentions = stops.some((stop) => stop.isDestination || stop.overnight) ? stops : places;
   const cues = listCues(clauses, mentions);
   assignOvernights(cues, countsInDays);
   assignModes(cues, mentions);

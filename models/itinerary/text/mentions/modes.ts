@@ -4,7 +4,7 @@ import type { Cue } from './cues';
 import { isAirportName } from './names';
 import type { Mention } from './types';
 
-const STATED_MODES: readonly StatedMode[] = ['bus', 'ferry', 'car', 'flight'];
+export const STATED_MODES: readonly StatedMode[] = ['bus', 'ferry', 'car', 'flight'];
 
 /** "No car", "car 7", "bus pass" and "bus terminal" state no mode. */
 function findMode(cue: Cue): StatedMode | undefined {
@@ -20,14 +20,16 @@ function findRideEnd(cue: Cue): Mention | undefined {
   const followsDestination = previous?.clause === clause && previous.isDestination && lexemes[index - 1]?.text === 'by';
   if (next?.clause === clause && !followsDestination) {
     if (!next.isOrigin) return next;
-    return afterNext?.clause === clause ? afterNext : previous;
+    if (afterNext?.clause === clause) return afterNext;
+    return clause.openingTags.includes('then') ? undefined : previous;
   }
   if (previous?.clause === clause) return previous;
 
   // "Bus to the hotel" is another ride.
   if (isFollowedBy(cue, ['to', 'arrow'], ['filler']) || containsTag(clause, 'departure', 'activity')) return undefined;
   const followsStay = !!previous && previous.nights !== null && !clause.isParenthetical;
-  return followsStay ? next : (previous ?? next);
+  const end = followsStay ? next : (previous ?? next);
+  return end === next && containsTag(next?.clause, 'rail') ? undefined : end;
 }
 
 /** In "to Kansai Airport for the flight" and "to Hakata and fly on Friday", the flight leaves from the place. */

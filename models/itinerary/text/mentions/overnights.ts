@@ -1,3 +1,4 @@
+import { isSameSentence } from '../lexer/splitClauses';
 import { containsTag, findTag, hasTag, isFollowedBy, isPrecededBy, NAME_EXTENSION_TAGS } from '../lexer/tags';
 import type { Tag } from '../lexer/types';
 import type { Cue } from './cues';
@@ -25,7 +26,7 @@ function isBareNightCount(cue: Cue): boolean {
   const { lexeme, lexemes, index, clause, previous } = cue;
   if (!hasTag(lexeme, 'number') || lexeme.count! < 1 || lexeme.count! > MAX_BARE_NIGHTS) return false;
   if (clause.cell.column === 'nights') return true;
-  const preposition = findTag(cue, 1, ['at'], ['filler']);
+  const preposition = findTag(cue, 1, ['at', 'on'], ['filler']);
   if (preposition && isFollowedBy(preposition, ['place'], ['filler'])) return !isPrecededBy(cue, ['at', 'unknown']);
 
   if (!previous || isAirportName(previous.lexeme) || previous.clause.cell !== clause.cell) return false;
@@ -39,7 +40,7 @@ const lacksNights = (mention: Mention | undefined) => mention?.nights === null;
 /** "3 nights: Tokyo", but not "10 days: Tokyo 4, Kyoto 6", where the cue is the length of the trip. */
 function introducesNext({ clause, next }: Cue): boolean {
   if (!next || findPreviousClause(next) !== clause || clause.lexemes.length > 1) return false;
-  return !containsTag(next.clause, 'nights', 'days', 'number', 'arrow');
+  return isSameSentence(clause, next.clause) && !containsTag(next.clause, 'nights', 'days', 'number', 'arrow');
 }
 
 /** Returns the mention in another clause that a duration describes: "Yufuin, one night". */

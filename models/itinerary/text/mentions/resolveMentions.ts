@@ -1,16 +1,18 @@
 import { isPlace } from '@/models/content/search/places';
 import { chooseCandidates } from '@/models/content/search/resolveNames';
 import type { Candidate } from '@/models/content/search/types';
+import { createLazyGetter } from '@/utils/lazy';
 
 import { getSeparationKm, isAirport, isMajor, isTown, isWellKnown } from '../geography';
 import { hasTag, isFollowedBy } from '../lexer/tags';
-import { getMaxDistanceKm } from './plausibility';
+import { findPlausibility, isWorthReporting, type Plausibility } from './plausibility';
 import type { Mention, ResolvedMention } from './types';
+import { isAcceptableGuess } from './unknownNames';
 
 interface Reading {
   mention: Mention;
   candidate: Candidate;
-  maxDistanceKm: number;
+  plausibility: Plausibility;
 }
 
 /** How many mentions on either side can confirm a place. */
@@ -18,24 +20,19 @@ const NEIGHBOUR_COUNT = 6;
 /** A mention that must itself be closer than this to another confirms nothing. */
 const MIN_CONFIRMING_DISTANCE_KM = 60;
 const MAX_CONFIRMED_DISTANCE_KM = 30;
-/** A mention that may be this far from the others is clearly meant as a place, so it is reported if rejected. */
+/** A mention that must be closer than this to the others is only named in passing. */
 const MIN_STATED_DISTANCE_KM = 200;
-
-/** A shortened name can be that of any place, and a misspelled one only that of a major place. */
-const isAcceptableGuess = (candidate: Candidate) =>
-  candidate.quality === 'abbreviated' ? isPlace(candidate.target) : isMajor(candidate);
 
 function listReadings(mention: Mention, isHeadline: boolean): Reading[] {
   const readings = mention.lexeme
     .candidates!.filter(
-      (candidate, index) => candidate.quality === 'exact' || (index === 0 && isAcceptableGuess(candidate)),
+      (candidate, index) =>
+        candidate.quality === 'exact' || (index === 0 && isAcceptableGuess(mention.lexeme.text, candidate)),
     )
-    .map((candidate) => ({
-      mention,
-      candidate,
-      maxDistanceKm: getMaxDistanceKm(mention, candidate, isHeadline),
-    }))
-    .filter(({ maxDistanceKm }) => maxDistanceKm > 0);
+    .flatMap((candidate) => {
+      const plausibility = findPlausibility(mention, candidate, isHeadline);
+      return plausibility ? { mention, candidate, plausibility } : [];
+    });
   // "Kobe Station" is not the main station of Kobe.
   const stations = isFollowedBy(mention, ['station'])
     ? readings.filter(({ candidate }) => !isPlace(candidate.target))
@@ -43,50 +40,90 @@ function listReadings(mention: Mention, isHeadline: boolean): Reading[] {
   return stations.length > 0 ? stations : readings;
 }
 
-/** Lists the readings that can confirm the one at `index`. */
-function listNeighbours(readings: readonly Reading[], index: number): Reading[] {
-  const { mention, candidate, maxDistanceKm } = readings[index]!;
+const isNearby = (first: Reading, second: Reading) =>
+  getSeparationKm(first.candidate, second.candidate) <= MAX_CONFIRMED_DISTANCE_KM;
+
+/** Lists the readings after `readings[index]`, up to the end of the next line that says where the traveller goes. */
+function listLaterReadings(readings: readonly Reading[], index: number): Reading[] {
+  const getLine = (reading: Reading | undefined) => reading?.mention.clause.line;
+  const laterReadings = readings.slice(index + 1, index + 1 + NEIGHBOUR_COUNT);
+  const anchor = laterReadings.find(
+    (other) => other.plausibility.isAnchor && getLine(other) !== getLine(readings[index]),
+  );
+  return anchor ? laterReadings.slice(0, laterReadings.map(getLine).lastIndexOf(getLine(anchor)) + 1) : laterReadings;
+}
+
+/** Lists the readings that can confirm `reading`. */
+function listNeighbours(reading: Reading, earlierReadings: Reading[], laterReadings: Reading[]): Reading[] {
+  const { mention, candidate, plausibility } = reading;
   // In "quieter than Osaka's Kaiyukan", the two names must not confirm each other.
   const canConfirm = (other: Reading) =>
-    other.candidate.target !== candidate.target &&
-    other.maxDistanceKm >=
+    (other.candidate.target !== candidate.target || mention.isOrigin || plausibility.isAnchor) &&
+    other.plausibility.maxDistanceKm >=
       (other.mention.clause === mention.clause ? MIN_STATED_DISTANCE_KM : MIN_CONFIRMING_DISTANCE_KM);
-  const earlierReadings = readings.slice(Math.max(index - NEIGHBOUR_COUNT, 0), index).filter(canConfirm);
-  const laterReadings = readings.slice(index + 1, index + NEIGHBOUR_COUNT + 1).filter(canConfirm);
+  const neighbours = earlierReadings.filter(canConfirm).reverse();
 
   // A later line confirms nothing that is named in passing, and no local station whose own line says where it is.
   const isInLine = (other: Reading) => other.mention.clause.line === mention.clause.line;
   const isInPassing =
-    maxDistanceKm < MIN_STATED_DISTANCE_KM && (isTown(candidate) || hasTag(mention.lexeme, 'commonName'));
-  const isLocatedByLine = !isWellKnown(candidate) && earlierReadings.some(isInLine);
-  return [...earlierReadings, ...(isInPassing || isLocatedByLine ? laterReadings.filter(isInLine) : laterReadings)];
+    plausibility.maxDistanceKm < MIN_STATED_DISTANCE_KM && (isTown(candidate) || hasTag(mention.lexeme, 'commonName'));
+  const needsOwnLine = isInPassing || (!isWellKnown(candidate) && neighbours.some(isInLine));
+  const isInSameList = (other: Reading) => other.plausibility.evidence === 'listed' && isNearby(reading, other);
+  const canConfirmLater = (other: Reading) =>
+    (!needsOwnLine || isInLine(other)) && canConfirm(other) && (other.plausibility.isAnchor || isInSameList(other));
+  return neighbours.concat(laterReadings.filter(canConfirmLater));
 }
 
 /** "Hokkaido" only introduces the places in it, unless it is all that a line says of where the traveller goes. */
 function introducesRegion({ mention, candidate }: Reading, neighbours: readonly Reading[]): boolean {
-  if (!hasTag(mention.lexeme, 'regionName') || isAirport(candidate)) return false;
+  if (isAirport(candidate)) return false;
   const innerReadings = neighbours.filter(
     (other) => other.candidate.station.prefecture === candidate.station.prefecture,
   );
   return innerReadings.some((other) => !mention.isDestination || other.mention.clause.line === mention.clause.line);
 }
 
-/** Returns null for a mention that is not worth reporting. */
-function confirmReading(readings: readonly Reading[], index: number): ResolvedMention | null {
-  const { mention, candidate, maxDistanceKm } = readings[index]!;
+/** Says whether `reading` lies so near the way between `previous` and `next` that it need not be near either. */
+function isOnTheWay({ candidate, plausibility }: Reading, previous: Reading | undefined, next: Reading | undefined) {
+  const { evidence, maxDistanceKm } = plausibility;
+  if (evidence === 'embedded' || evidence === 'modifier' || !isWellKnown(candidate)) return false;
+  if (!previous || !next) return evidence === 'topic' && isMajor(candidate);
+  const detourKm =
+    getSeparationKm(previous.candidate, candidate) +
+    getSeparationKm(candidate, next.candidate) -
+    getSeparationKm(previous.candidate, next.candidate);
+  return detourKm <= (evidence === 'topic' ? 2 : 1) * maxDistanceKm;
+}
 
-  const neighbours = listNeighbours(readings, index);
-  if (introducesRegion(readings[index]!, neighbours)) return null;
+/** Returns null for a mention that is not worth reporting. `earlierReadings` have been accepted. */
+function confirmReading(
+  reading: Reading,
+  earlierReadings: Reading[],
+  laterReadings: Reading[],
+): ResolvedMention | null {
+  const { mention, candidate, plausibility } = reading;
+  const { maxDistanceKm } = plausibility;
+  const getNeighbours = createLazyGetter(() => listNeighbours(reading, earlierReadings, laterReadings));
+  if (hasTag(mention.lexeme, 'regionName') && introducesRegion(reading, getNeighbours())) return null;
 
-  const distanceKm = Math.min(...neighbours.map((other) => getSeparationKm(other.candidate, candidate)));
-  const isReported = maxDistanceKm >= MIN_STATED_DISTANCE_KM;
-  const isPlausible = neighbours.length > 0 ? distanceKm <= maxDistanceKm : maxDistanceKm > MIN_CONFIRMING_DISTANCE_KM;
-  if (!isPlausible && !isReported) return null;
+  const hasNeighbourWithin = (km: number) =>
+    getNeighbours().some((other) => getSeparationKm(other.candidate, candidate) <= km);
+  const isPlausible =
+    maxDistanceKm === Infinity ||
+    (getNeighbours().length > 0 ? hasNeighbourWithin(maxDistanceKm) : maxDistanceKm > MIN_CONFIRMING_DISTANCE_KM) ||
+    isOnTheWay(
+      reading,
+      earlierReadings.at(-1),
+      laterReadings.find((other) => other.plausibility.isAnchor),
+    );
+  if (!isPlausible && !isWorthReporting(mention, candidate, plausibility)) return null;
   return {
     ...mention,
     candidate: isPlausible ? candidate : null,
-    isIsolated: distanceKm > MAX_CONFIRMED_DISTANCE_KM,
-    isIncidental: !isReported,
+    certainty: isPlausible || plausibility.isAnchor ? mention.certainty : 'optional',
+    isIsolated: !isMajor(candidate) && !hasNeighbourWithin(MAX_CONFIRMED_DISTANCE_KM),
+    isIncidental: maxDistanceKm < MIN_STATED_DISTANCE_KM,
+    evidence: plausibility.evidence,
   };
 }
 
@@ -108,11 +145,20 @@ export function resolveMentions(
   for (const mention of mentions) {
     const isUnknown = !mention.lexeme.candidates!.some(({ quality }) => quality === 'exact');
     if (isUnknown)
-      resolvedMentions.set(mention, { ...mention, candidate: null, isIsolated: true, isIncidental: false });
+      resolvedMentions.set(mention, {
+        ...mention,
+        candidate: null,
+        isIsolated: true,
+        isIncidental: false,
+        evidence: 'stated',
+      });
   }
-  readings.forEach(({ mention }, index) => {
-    const resolvedMention = confirmReading(readings, index);
-    if (resolvedMention) resolvedMentions.set(mention, resolvedMention);
+  const acceptedReadings: Reading[] = [];
+  readings.forEach((reading, index) => {
+    const laterReadings = listLaterReadings(readings, index);
+    const resolvedMention = confirmReading(reading, acceptedReadings.slice(-NEIGHBOUR_COUNT), laterReadings);
+    if (resolvedMention) resolvedMentions.set(reading.mention, resolvedMention);
+    if (resolvedMention?.candidate) acceptedReadings.push(reading);
   });
   return resolvedMentions;
 }

@@ -41,7 +41,7 @@ export function isInPrefixScope(name: Name, tag: Tag, skippedTags = PREFIX_SCOPE
 
 /** In "Nara, skip the museum", the cue is not about Nara. */
 function hasOwnObject(cue: Position): boolean {
-  const canBePrefix = hasTag(cue.lexemes[cue.index], 'negation', 'optional');
+  const canBePrefix = hasTag(cue.lexemes[cue.index], 'negation', 'optional', 'pass');
   return isFollowedBy(cue, canBePrefix ? OBJECT_TAGS : ['activity'], ['filler', 'to']);
 }
 

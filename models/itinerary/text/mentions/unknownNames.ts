@@ -1,10 +1,12 @@
 import { listCandidates } from '@/models/content/search/candidates';
+import { countEdits } from '@/models/content/search/editDistance';
 import { foldText } from '@/models/content/search/normalize';
+import { isPlace } from '@/models/content/search/places';
 import type { Candidate } from '@/models/content/search/types';
 import { memoizeByValue } from '@/utils/lazy';
 
 import { isMajor } from '../geography';
-import { createClause } from '../lexer/splitClauses';
+import { replaceLexemes } from '../lexer/splitClauses';
 import { findTag, hasTag, isFollowedBy, isLatin, isPrecededBy } from '../lexer/tags';
 import type { Clause, Lexeme, Tag } from '../lexer/types';
 import type { Column } from '../vocabulary/types';
@@ -59,6 +61,17 @@ function isMisspelling(text: string, candidate: Candidate | undefined): boolean 
   return Math.abs(candidate.target.nameEn.length - text.length) <= MAX_LENGTH_DIFFERENCE;
 }
 
+/**
+ * A shortened name can be that of any place, and a misspelled one only that of a major place. A well-formed name that
+ * is two edits away, as Koguchi is from Kochi, is more probably another place.
+ */
+export function isAcceptableGuess(text: string, candidate: Candidate): boolean {
+  if (candidate.quality === 'abbreviated') return isPlace(candidate.target);
+  const name = foldText(text);
+  const isOtherName = ROMANISED_NAME.test(name) && countEdits(name, foldText(candidate.target.nameEn), 1, 'prefix') > 1;
+  return isMajor(candidate) && !isOtherName;
+}
+
 /** Returns the clauses of each line, with `place` as the tag of each unknown word that seems to be a name. */
 export function markUnknownNames(lines: readonly Clause[][]): Clause[][] {
   const listGuesses = memoizeByValue((text: string) => listCandidates(text, 'complete').slice(0, MAX_CANDIDATE_COUNT));
@@ -72,11 +85,5 @@ export function markUnknownNames(lines: readonly Clause[][]): Clause[][] {
       replacements.set(lexeme, { ...lexeme, tags: ['place'], candidates });
     }
   }
-
-  function markClause(clause: Clause): Clause {
-    if (!clause.lexemes.some((lexeme) => replacements.has(lexeme))) return clause;
-    const lexemes = clause.lexemes.map((lexeme) => replacements.get(lexeme) ?? lexeme);
-    return createClause(lexemes, clause);
-  }
-  return lines.map((clauses) => clauses.map(markClause));
+  return replaceLexemes(lines, replacements);
 }

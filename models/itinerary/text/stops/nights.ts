@@ -1,3 +1,5 @@
+import { getProminence } from '@/models/content/search/prominence';
+
 import { findCityOf, hasKind, isAirport, isTown, LONG_DAY_TRIP_KM, SHORT_DAY_TRIP_KM } from '../geography';
 import type { Day, Visit } from './types';
 import { getKmBetween, isNear, SAME_OUTING_KM } from './visits';
@@ -36,7 +38,10 @@ function guessNight(visit: Visit, base: Visit, next: Visit | undefined): Night {
   const baseCity = findCityOf(base.candidate);
   const isTouring = (baseCity?.kind !== 'city' || !baseCity.isMajor) && isTown(visit.candidate);
   const precedesGap = !!next && next.day > visit.day + 1;
-  const isMove = isTouring || (isFar && (isTowardsNext || precedesGap || hasKind(visit.candidate, 'resort')));
+  const isResort = hasKind(visit.candidate, 'resort');
+  const isLarger = getProminence(visit.candidate.target) > getProminence(baseCity ?? base.candidate.target);
+  const isMove =
+    isTouring || (isFar ? isTowardsNext || precedesGap || isResort : precedesGap && (isResort || isLarger));
   return { visit: isMove ? visit : null, isAssumed: isMove || isFar };
 }
 

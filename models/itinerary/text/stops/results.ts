@@ -2,7 +2,8 @@ import { createChoice } from '@/models/content/search/places';
 import type { Candidate, PlaceChoice } from '@/models/content/search/types';
 
 import type { ScheduledMention } from '../days/types';
-import { getSeparationKm, isAirport, isLocal, isMajor, isWellKnown } from '../geography';
+import { getSeparationKm, isAirport, isLocal, isWellKnown } from '../geography';
+import { findReading } from '../mentions/names';
 import type { Mention } from '../mentions/types';
 import type { Doubt, Omission, ParsedStop, SourceText, StatedMode } from '../types';
 import type { DraftStop } from './types';
@@ -17,13 +18,29 @@ const MIN_FLIGHT_DISTANCE_KM = 200;
 /** Markdown's marks, and half of a surrogate pair at a cut. */
 const REMOVED_CONTEXT_CHARACTERS = /[*#`]|^[\udc00-\udfff]|[\ud800-\udbff]$/g;
 
+/** A word that the limit on the context cuts through. */
+const CUT_WORDS = { before: /^[a-z\d]+/i, after: /[a-z\d]+$/i };
+
+const cleanContext = (context: string) => context.replace(REMOVED_CONTEXT_CHARACTERS, '').replace(/\s+/g, ' ');
+
+function getTextBefore(text: string, index: number): string {
+  const context = cleanContext(text.slice(Math.max(index - MAX_CONTEXT_LENGTH, 0), index));
+  return index > MAX_CONTEXT_LENGTH ? `…${context.replace(CUT_WORDS.before, '').trimStart()}` : context.trimStart();
+}
+
+function getTextAfter(text: string, index: number): string {
+  const context = cleanContext(text.slice(index, index + MAX_CONTEXT_LENGTH));
+  return index + MAX_CONTEXT_LENGTH < text.length
+    ? `${context.replace(CUT_WORDS.after, '').trimEnd()}…`
+    : context.trimEnd();
+}
+
 function getSourceText({ lexeme: { startIndex, endIndex }, clause }: Mention): SourceText {
   const { text } = clause.cell;
-  const cleanContext = (context: string) => context.replace(REMOVED_CONTEXT_CHARACTERS, '').replace(/\s+/g, ' ');
   return {
     name: text.slice(startIndex, endIndex),
-    before: cleanContext(text.slice(Math.max(startIndex - MAX_CONTEXT_LENGTH, 0), startIndex)).trimStart(),
-    after: cleanContext(text.slice(endIndex, endIndex + MAX_CONTEXT_LENGTH)).trimEnd(),
+    before: getTextBefore(text, startIndex),
+    after: getTextAfter(text, endIndex),
   };
 }
 
@@ -40,7 +57,7 @@ function findDoubt(stop: DraftStop): Doubt | null {
   const others = lexeme.candidates!.filter((other) => !isLocal(other, candidate));
   if (candidate.quality !== 'exact') return { kind: 'misspelled', alternatives: listChoices(others) };
   const namesakes = others.filter(({ cost }) => cost - candidate.cost <= MAX_NAMESAKE_COST_DIFFERENCE);
-  if (stop.isIsolated && !isMajor(candidate) && (namesakes.length > 0 || !isWellKnown(candidate)))
+  if (stop.isIsolated && (namesakes.length > 0 || !isWellKnown(candidate)))
     return { kind: 'namesake', alternatives: listChoices(namesakes) };
   if (stop.certainty === 'tentative') return { kind: 'tentative' };
   if (stop.isRoleAssumed) return { kind: 'role_assumed' };
@@ -69,9 +86,10 @@ export function createStops(stops: readonly DraftStop[], lastDay: number): Parse
   }));
 }
 
-function getOmissionReason({ candidate, lexeme }: ScheduledMention): Omission['reason'] {
-  if (candidate) return 'optional';
-  return lexeme.candidates!.some(({ quality }) => quality === 'exact') ? 'distant' : 'unrecognized';
+function getOmissionReason({ candidate, lexeme, isCancelled, evidence }: ScheduledMention): Omission['reason'] {
+  if (candidate) return isCancelled ? 'cancelled' : 'optional';
+  if (!lexeme.candidates!.some(({ quality }) => quality === 'exact')) return 'unrecognized';
+  return evidence === 'embedded' || evidence === 'modifier' ? 'incidental' : 'distant';
 }
 
 /**
@@ -80,9 +98,14 @@ function getOmissionReason({ candidate, lexeme }: ScheduledMention): Omission['r
  */
 export function createOmissions(mentions: readonly ScheduledMention[], stops: readonly DraftStop[]): Omission[] {
   const visitedTargets = new Set(stops.map(({ candidate }) => candidate.target));
+  function isVisitedAnyway({ candidate, lexeme, isIncidental }: ScheduledMention): boolean {
+    const reading = candidate ?? (isIncidental ? findReading(lexeme) : undefined);
+    return !!reading && visitedTargets.has(reading.target);
+  }
+
   let insertionIndex = 0;
   return mentions
-    .filter(({ candidate }) => !candidate || !visitedTargets.has(candidate.target))
+    .filter((mention) => !isVisitedAnyway(mention))
     .map((mention) => {
       const { day, candidate, lexeme } = mention;
       const precedesMention = (stop: DraftStop | undefined) => !!stop && stop.day <= day && stop.role !== 'end';

@@ -32,7 +32,8 @@ function findNamedBase(anchor: Visit, localVisits: readonly Visit[], { day, visi
   const arrivalDistrict =
     day === 1 ? districts.find((visit) => visit.isDestination || localVisits.length === 1) : undefined;
   if (hotel || arrivalDistrict) return hotel ?? arrivalDistrict;
-  if (anchor.overnight && isTown(anchor.candidate)) return anchor;
+  if (anchor.overnight ? isTown(anchor.candidate) : anchor.isDestination && hasKind(anchor.candidate, 'city'))
+    return anchor;
   return (
     localVisits.filter(({ candidate, isDestination }) => isDestination && hasKind(candidate, 'resort')).at(-1) ??
     localVisits.find(({ candidate }) => isTown(candidate)) ??

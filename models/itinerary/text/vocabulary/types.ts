@@ -15,6 +15,9 @@ export type KeywordTag =
   | 'until'
   | 'to'
   | 'toSuffix'
+  /** Gives the direction of a train, whose terminus the traveller need not reach. */
+  | 'towards'
+  | 'towardsSuffix'
   | 'from'
   | 'fromSuffix'
   | 'at'
@@ -33,6 +36,11 @@ export type KeywordTag =
   | 'lodging'
   /** Says that the traveller sleeps at the place, even from another clause. */
   | 'overnight'
+  /** Precede the dates of a booking. */
+  | 'checkIn'
+  | 'checkOut'
+  /** The night is spent on board. */
+  | 'nightRide'
   | 'rail'
   | 'bus'
   | 'ferry'
@@ -46,12 +54,19 @@ export type KeywordTag =
   | 'consumption'
   /** What is named after a place and found elsewhere: "Kobe beef" is not in Kobe. */
   | 'productSuffix'
+  | 'ticket'
   | 'pass'
   /** Can stand between a name and "pass". */
   | 'passQualifier'
   /** Excludes the names after it. */
   | 'negation'
   | 'negationSuffix'
+  /** A negation that also undoes what earlier lines say. */
+  | 'cancellation'
+  /** Makes any negation in its line a cancellation. */
+  | 'correction'
+  /** One place is visited instead of another. */
+  | 'replacement'
   /** Its whole clause is about something other than that day's travel, dates included. */
   | 'aside'
   | 'optional'

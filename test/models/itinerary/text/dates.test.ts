@@ -98,3 +98,11 @@ test('an impossible date gives no start date', () => {
 test('"Sun Route Hotel" is not Sunday', () => {
   expect(listStops('Friday Haneda, Sun Route Hotel in Shinjuku. Saturday Kyoto').at(-1)).toBe('2 kyoto');
 });
+
+test.each([', ', '\n'])('a bare number after a date and %j is a later day of that month', (separator) => {
+  expect(listStops(`Apr 17 Hiroshima${separator}18 Miyajima\nApr 19 Osaka`)).toEqual([
+    '1 hiroshima',
+    '2 miyajima',
+    '3 osaka',
+  ]);
+});

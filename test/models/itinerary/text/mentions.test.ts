@@ -114,6 +114,20 @@ test('a minor sight far from the trip is reported, not added', () => {
   expect(omissions).toMatchObject([{ reason: 'distant', candidates: [{ placeId: 'nijo-market' }] }]);
 });
 
+test.each(['Kochi, Ioki', '高知、伊尾木'])('"%s" visits a local station 35 km away', (day) => {
+  expect(listStops(`Day 1: Takamatsu\nDay 2: ${day}`)).toContain('2 ioki');
+});
+
+test.each(['Kochi, Kabe', '高知、可部'])('"%s" reports a local station 150 km away', (day) => {
+  expect(parse(`Day 1: Takamatsu\nDay 2: ${day}`).omissions).toMatchObject([{ reason: 'distant', day: 2 }]);
+});
+
+test('the places that a description compares are not stops', () => {
+  const text =
+    'Day 1: Tokyo\nDay 2: Matsumoto\nIts keep is a national treasure, as are Hikone and Inuyama.\nDay 3: Kyoto';
+  expect(listStops(text)).toEqual(['1 tokyo', '2 matsumoto', '3 kyoto']);
+});
+
 test('a town in the closing remarks is offered beside the nearest stay', () => {
   const { omissions } = parse('Tokyo 3 nights\nKyoto 3 nights\n\nEveryone tells us to see Nara.');
   expect(omissions).toMatchObject([{ reason: 'optional', candidates: [{ placeId: 'nara' }], day: 5 }]);

@@ -7,6 +7,7 @@ test.each([
   '3 nights in Tokyo then two in Kyoto',
   'Tokyo (3N) → Kyoto (2N)',
   'Tokyo x3, Kyoto x2',
+  '3 nights Tokyo, 2 Kyoto',
   'Tokyo: 3 days\nKyoto: 2 days',
   '東京住三晚，京都兩晚',
   '도쿄 3박 교토 2박',
@@ -164,3 +165,26 @@ test.each([
 ])('%j visits Mt Fuji: %s', (text, expected) => {
   expect(findStop(text, 'mt-fuji') !== undefined).toBe(expected);
 });
+
+test.each([
+  'Tokyo 3 nights, night bus to Kyoto, Kyoto 2 nights, Osaka 1 night',
+  'Tokyo 3 nights, then the overnight bus to Kyoto (2 nights), Osaka 1 night',
+  '東京3晚，搭夜巴去京都住2晚，大阪1晚',
+  '도쿄 3박, 야간버스로 교토 2박, 오사카 1박',
+  '東京3泊、夜行バスで京都2泊、大阪1泊',
+])('"%s" leaves on day 4, and counts the night on board', (text) => {
+  expect(findStop(text, 'kyoto')).toMatchObject({ day: 4, mode: 'bus' });
+  expect(findStop(text, 'osaka').day).toBe(7);
+});
+
+test('a night bus ends where the next day starts', () => {
+  const text = 'Day 1: Ueno, then the night bus from Shinjuku\nDay 2: Kyoto';
+  expect(parse(text).stops.filter(({ mode }) => mode)).toMatchObject([{ choice: { placeId: 'kyoto' }, mode: 'bus' }]);
+});
+
+test.each(['From Tokyo we will also see Nikko', 'One of the Tokyo days is Nikko', '東京期間會去日光'])(
+  '"%s" is a day trip from the earlier stay',
+  (remark) => {
+    expect(listStops(`Tokyo 4 nights, Kyoto 3 nights. ${remark}`)).toEqual(['1 tokyo', '2 nikko', '5 kyoto']);
+  },
+);

@@ -1,0 +1,111 @@
+import { memoizeByIdentity } from '@/utils/lazy';
+
+import { isSameSentence } from '../lexer/splitClauses';
+import { containsTag, findTag, hasTag, isFollowedBy, isLatin, isPrecededBy, MODE_TAGS } from '../lexer/tags';
+import type { Clause } from '../lexer/types';
+import { findListStart, isProse, isWholeItem, MAX_LIST_LENGTH, startsCell, startsClause } from './lists';
+import { isAirportName } from './names';
+import type { Evidence, Mention } from './types';
+
+export type PlaceClass = 'base' | 'majorSight' | 'sight' | 'localStation';
+
+/** "Hotel Okura" need not be at Okura. */
+export const isInHotelName = (mention: Mention) =>
+  isPrecededBy(mention, ['lodging']) || isFollowedBy(mention, ['lodging']);
+
+/** Without a destination, as in "a friend flies in from Sapporo", an origin can be that of anyone. */
+const startsRide = ({ isOrigin, clause }: Mention) =>
+  isOrigin && (clause.cell.column === 'origin' || containsTag(clause, 'to', 'toSuffix', 'arrow', 'dash'));
+
+function isStated(mention: Mention): boolean {
+  const { isDestination, isDayTrip, isEnRoute, overnight, gateway } = mention;
+  if (startsRide(mention) || isDestination || isDayTrip || isEnRoute || gateway !== null) return true;
+  // The last name in "Grand Nikko Daiba" is the hotel's place.
+  if (overnight === 'here') return !isFollowedBy(mention, ['place']);
+  // 新幹線で広島.
+  const particle = findTag(mention, -1, ['toSuffix', 'atSuffix']);
+  if (particle && isPrecededBy(particle, MODE_TAGS)) return true;
+  return isPrecededBy(mention, ['dash']) || isFollowedBy(mention, ['station']);
+}
+
+function isModifier({ lexeme, lexemes, index }: Mention, placeClass: PlaceClass): boolean {
+  const previous = lexemes[index - 1];
+  const next = lexemes[index + 1];
+  const precedesNoun = hasTag(next, 'unknown', 'nonPlace', 'productSuffix') && !isAirportName(lexeme);
+  if (isLatin(lexeme)) return precedesNoun;
+  const endsWord =
+    placeClass === 'localStation' &&
+    hasTag(previous, 'unknown', 'activity') &&
+    previous?.endIndex === lexeme.startIndex;
+  return endsWord || (precedesNoun && next?.startIndex === lexeme.endIndex);
+}
+
+function getModifierEvidence(mention: Mention, placeClass: PlaceClass, isFirstOfDay: boolean): Evidence {
+  if (placeClass === 'localStation') return 'modifier';
+  if (placeClass === 'base' && isStated(mention)) return 'stated';
+  const mayBeTopic = isFirstOfDay && !mention.clause.isParenthetical;
+  if (isLatin(mention.lexeme)) return mayBeTopic && startsCell(mention) ? 'topic' : 'modifier';
+  // Without spaces between words, what follows a name is often a verb: 下午奈良餵鹿.
+  if (mayBeTopic) return 'topic';
+  return isPrecededBy(mention, ['filler', 'at', 'to', 'arrow']) ? 'embedded' : 'modifier';
+}
+
+/** "Hikone is a quiet afternoon out", "Sam says Kanazawa is lovely", 神戸は天気次第. */
+function isRemarkedOn(mention: Mention): boolean {
+  const { openingTags, cell, tags } = mention.clause;
+  const mayBeRemark = tags.has('unknown') || openingTags.includes('sentenceEnd') || cell.column === 'notes';
+  return mayBeRemark && isFollowedBy(mention, ['copula']);
+}
+
+/** "Its castle is one of only five" describes something. "Our rough idea is Tokyo" does not. */
+const isDescription = memoizeByIdentity(({ lexemes, tags }: Clause) => {
+  const index = lexemes.findIndex((lexeme) => hasTag(lexeme, 'copula') && isLatin(lexeme) && lexeme.text !== 's');
+  if (index < 0 || !tags.has('unknown')) return false;
+  return !isFollowedBy({ lexemes, index }, ['place', 'nights', 'days', 'to'], ['filler']);
+});
+
+function isInDescription({ clause, clauses, clauseIndex }: Mention): boolean {
+  const minIndex = clauseIndex - MAX_LIST_LENGTH;
+  for (let index = clauseIndex; index > minIndex && isSameSentence(clause, clauses[index]); index--) {
+    const { tags, openingTags } = clauses[index]!;
+    if (tags.has('copula') && isDescription(clauses[index]!)) return true;
+    if (openingTags.includes('colon') || openingTags.includes('then')) break;
+  }
+  return false;
+}
+
+/** "In Nara", "explore historic Nara", 奈良で. */
+function isLocated(mention: Mention): boolean {
+  const phraseStart = (isLatin(mention.lexeme) && findTag(mention, -1, ['unknown'])) || mention;
+  return mention.isOrigin || isPrecededBy(phraseStart, ['at'], ['filler']) || isFollowedBy(mention, ['atSuffix']);
+}
+
+/** "The road that linked Kyoto and Tokyo", "a glass of Sapporo". */
+const followsUnknownWord = (mention: Mention) => isPrecededBy(findListStart(mention), ['unknown'], ['filler']);
+
+function getFirstNameEvidence(mention: Mention): Evidence {
+  const isInRemark = isRemarkedOn(mention) || followsUnknownWord(mention) || isInDescription(mention);
+  const isDoubtful = mention.isOrigin || isInRemark || isFollowedBy(mention, ['unknown']);
+  return isDoubtful ? 'topic' : 'headline';
+}
+
+export function getEvidence(mention: Mention, placeClass: PlaceClass, isFirstOfDay: boolean): Evidence {
+  const { clause, clauses, lexeme } = mention;
+  if (isModifier(mention, placeClass)) return getModifierEvidence(mention, placeClass, isFirstOfDay);
+  if ((placeClass === 'sight' || placeClass === 'localStation') && isInHotelName(mention)) return 'located';
+  if (isStated(mention)) return 'stated';
+  if (isFirstOfDay) return getFirstNameEvidence(mention);
+  if (mention.certainty === 'optional') return 'listed';
+  if (isRemarkedOn(mention)) return 'modifier';
+  if (isLocated(mention)) return 'located';
+
+  const isObject = placeClass === 'base' && isLatin(lexeme) && followsUnknownWord(mention);
+  if (isObject || isInDescription(mention)) return 'modifier';
+  if (clause.tags.has('unknown') && !isWholeItem(mention)) {
+    return clause.cell.column === 'notes' || isProse(clause) ? 'modifier' : 'embedded';
+  }
+  if (!startsClause(mention) && isLatin(lexeme)) return 'embedded';
+  // "Day 9: Kyoto, Tokyo" can end anywhere.
+  const endsLine = clause === clauses.at(-1) && clause.lexemes.length === 1 && !clause.isParenthetical;
+  return endsLine && placeClass === 'base' ? 'headline' : 'listed';
+}

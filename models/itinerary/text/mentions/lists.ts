@@ -1,0 +1,59 @@
+import { memoizeByIdentity } from '@/utils/lazy';
+
+import { hasTag, isFollowedBy, type Position } from '../lexer/tags';
+import type { Clause, Lexeme } from '../lexer/types';
+import type { Name } from './types';
+
+/** Bounds each search along a list, which keeps the time linear. */
+export const MAX_LIST_LENGTH = 8;
+const MIN_PROSE_WORD_COUNT = 3;
+
+/** Says whether `clause` has too many unknown words to be an item of a list. */
+export const isProse = memoizeByIdentity(
+  ({ lexemes }: Clause) => lexemes.filter((lexeme) => hasTag(lexeme, 'unknown')).length >= MIN_PROSE_WORD_COUNT,
+);
+
+/** Returns the first name of the list that holds `name`: Kyoto in "linked Kyoto and Tokyo". */
+export function findListStart(name: Name): Position {
+  const { lexemes } = name;
+  let { index } = name;
+  const minIndex = index - 2 * MAX_LIST_LENGTH;
+  while (index > minIndex && hasTag(lexemes[index - 1], 'and') && hasTag(lexemes[index - 2], 'place')) index -= 2;
+  return { lexemes, index };
+}
+
+export function startsClause(name: Name): boolean {
+  const { lexemes, index } = findListStart(name);
+  const introduction = lexemes.slice(Math.max(index - 2, 0), index);
+  return (
+    hasTag(lexemes[index - 1], 'time', 'and') ||
+    introduction.every((lexeme) => hasTag(lexeme, 'filler', 'time', 'number'))
+  );
+}
+
+/** Says whether nothing but its day precedes `name` in its cell. */
+export function startsCell(name: Name): boolean {
+  const { clause, clauses, clauseIndex } = name;
+  const previous = clauses[clauseIndex - 1];
+  return startsClause(name) && (previous?.cell !== clause.cell || previous.tags.has('time') || clause.tags.has('time'));
+}
+
+const isItemBoundary = (lexeme: Lexeme | undefined) => !lexeme || hasTag(lexeme, 'time', 'and', 'arrow', 'dash');
+
+/** "Susaki" in "Kochi, Susaki and Nakamura". */
+export function isWholeItem(name: Name): boolean {
+  const { lexemes, index, clause } = name;
+  if (!isItemBoundary(lexemes[index + 1]) || !isItemBoundary(lexemes[findListStart(name).index - 1])) return false;
+  return !isProse(clause) && !isFollowedBy(name, ['copula'], ['and', 'place']);
+}
+
+/** A later item of "day trips to Nikko, Mt Fuji and Kamakura". */
+export function continuesDayTrips(name: Name): boolean {
+  const { clauses, clauseIndex } = name;
+  if (!isWholeItem(name)) return false;
+  for (let index = clauseIndex - 1; clauses[index]?.closingTags.includes('comma'); index--) {
+    if (clauses[index]!.tags.has('dayTrip')) return true;
+    if (clauseIndex - index >= MAX_LIST_LENGTH) break;
+  }
+  return false;
+}
