@@ -66,7 +66,7 @@ function ReadingSummary({ parsed, questionCount, isEdited, onEditText }: Reading
         </AppText>
       )}
       <AppText variant="caption" isMuted>
-        {t`Priced for ${party}. You can change that below the stops.`}
+        {t`Read as a trip for ${party}. You can change that below the stops.`}
       </AppText>
       {isConfirming && <DiscardDialog onDiscard={onEditText} onCancel={() => setIsConfirming(false)} />}
     </Column>

@@ -39,6 +39,20 @@ test('a place that was left out is added in one tap', async () => {
   expect(screen.getByText(/^Back to Osaka/)).toBeOnTheScreen();
 });
 
+test('a place that the text drops later can be put back', async () => {
+  await pasteText('Day 1: Osaka\nDay 2: Nara\nDay 3: Kyoto, 1 night\nactually, scrap Nara');
+  expect(screen.getByText('Left out: your text drops it later')).toBeOnTheScreen();
+  await pressControl('Add Nara');
+  expect(screen.getByText(/^Back to Osaka/)).toBeOnTheScreen();
+});
+
+test('the trip is saved for the party in the text', async () => {
+  const { readSavedData } = await pasteText('3 adults and a child\nTokyo 2 nights, Kyoto 2 nights');
+  expect(screen.getByText(/^Read as a trip for 3 adults and 1 child/)).toBeOnTheScreen();
+  await pressControl('Save as a trip');
+  expect((await readSavedData()).trips).toMatchObject([{ adults: 3, children: 1 }]);
+});
+
 test('the text is still there to edit', async () => {
   await pasteText('Tokyo 2 nights, Kyoto 2 nights');
   await pressControl('Edit the text');

@@ -1,7 +1,5 @@
 import { replaceStays } from '@/models/itinerary/buildItinerary';
-import { findOverloadedDays } from '@/models/itinerary/overloadedDays';
-import { areNearby, getPlaceKey } from '@/models/itinerary/stops';
-import { isBookedLeg } from '@/models/itinerary/tripEdit';
+import { areNearby } from '@/models/itinerary/stops';
 import type { Itinerary } from '@/models/itinerary/types';
 import type { AdviceTerms, PlanAdvice } from '@/models/plan/adviceTypes';
 import { countPayingTravellers, getPlanCost, weighCost } from '@/models/plan/costs';
@@ -11,6 +9,7 @@ import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import type { LegDraft } from '@/models/trips/records';
 import type { Task } from '@/utils/task';
 
+import { createVariantBuilder } from './commitments';
 import { iterateDayTripMoves } from './dayTripMoves';
 import { iterateLoopReversals } from './loopReversals';
 import { iterateNightMoves } from './nightMoves';
@@ -21,64 +20,52 @@ const MIN_SAVING_YEN_PER_TRAVELLER = 1000;
 /** The limit on the work for each kind of change: the number of variants tried, times the legs between towns. */
 const SCREENED_LEG_BUDGET = 600;
 
-/** Describes what no suggestion may change: the last day of travel, booked trains, flights and other own fares. */
-function formatCommitments({ connections, legs }: Itinerary): string {
-  const commitments = connections.flatMap(({ from, to, date, legs: connectionLegs }) => {
-    const placeKeys = [from, to].map(getPlaceKey);
-    if (connectionLegs.some(isBookedLeg)) return `${placeKeys} ${date}`;
-    return connectionLegs.some(({ kind }) => kind === 'own_fare') ? `${placeKeys.sort()}` : [];
-  });
-  return [legs.at(-1)?.date, ...commitments.sort()].join();
-}
-
 /** Rides inside a town cost about the same on any day, so variants are screened without them. */
 function listLegsBetweenTowns({ connections }: Itinerary): LegDraft[] {
   return connections.flatMap(({ from, to, legs }) => (areNearby(from, to) ? [] : legs));
 }
 
-/** Returns the plan that the trip's banner will show. Only a search that is not exact can be improved on there. */
+/** Returns the plan that the trip's banner will show. */
 function* findShownPlan<Input extends LegDraft>(
   legs: readonly Input[],
   terms: AdviceTerms,
 ): Task<EvaluatedPlan<Input>> {
-  const { plan, isExact } = yield* searchBestPlan(legs, terms);
-  if (isExact) return plan;
   const adviceTask = searchAdvice(legs, terms);
   let step = adviceTask.next();
   for (; !step.done; step = adviceTask.next()) yield;
   return step.value.best;
 }
 
-/** Returns the variant whose legs between towns cost least, or a smaller form of it that saves nearly as much. */
-function* screenVariants(variants: Iterable<Variant>, itinerary: Itinerary, terms: AdviceTerms): Task<Variant | null> {
-  const minSavingYen = MIN_SAVING_YEN_PER_TRAVELLER * countPayingTravellers(terms);
-  const commitments = formatCommitments(itinerary);
-  const overloadedDayCount = findOverloadedDays(itinerary.legs).size;
+/** Returns a function that finds the variant whose legs between towns cost least, or a smaller one that nearly does. */
+function createScreener(itinerary: Itinerary, terms: AdviceTerms, minSavingYen: number) {
+  const buildVariant = createVariantBuilder(itinerary);
   const currentLegs = listLegsBetweenTowns(itinerary);
-  const currentYen = (yield* searchBestPlan(currentLegs, terms)).plan.totalYen;
+  let currentYen: number | undefined;
 
   function* estimateSavingYen({ stays }: Variant): Task<number> {
-    const changed = yield* replaceStays(itinerary, stays);
-    const isAllowed =
-      formatCommitments(changed) === commitments && findOverloadedDays(changed.legs).size <= overloadedDayCount;
-    return isAllowed ? currentYen - (yield* searchBestPlan(listLegsBetweenTowns(changed), terms)).plan.totalYen : 0;
+    const changed = yield* buildVariant(stays);
+    if (!changed) return 0;
+    currentYen ??= (yield* searchBestPlan(currentLegs, terms)).plan.totalYen;
+    return currentYen - (yield* searchBestPlan(listLegsBetweenTowns(changed), terms)).plan.totalYen;
   }
 
-  let bestVariant: Variant | null = null;
-  let bestSavingYen = 0;
-  let remainingLegCount = SCREENED_LEG_BUDGET;
-  for (const variant of variants) {
-    const savingYen = yield* estimateSavingYen(variant);
-    if (savingYen > bestSavingYen) [bestVariant, bestSavingYen] = [variant, savingYen];
-    remainingLegCount -= currentLegs.length;
-    if (remainingLegCount <= 0) break;
-  }
+  return function* screenVariants(variants: Iterable<Variant>): Task<Variant | null> {
+    let bestVariant: Variant | null = null;
+    let bestSavingYen = 0;
+    let remainingLegCount = SCREENED_LEG_BUDGET;
+    for (const variant of variants) {
+      const savingYen = yield* estimateSavingYen(variant);
+      if (savingYen > bestSavingYen) [bestVariant, bestSavingYen] = [variant, savingYen];
+      remainingLegCount -= currentLegs.length;
+      if (remainingLegCount <= 0) break;
+    }
 
-  for (const variant of bestVariant?.smallerVariants ?? []) {
-    const savingYen = yield* estimateSavingYen(variant);
-    if (savingYen >= minSavingYen && bestSavingYen - savingYen < minSavingYen) return variant;
-  }
-  return bestVariant;
+    for (const variant of bestVariant?.smallerVariants ?? []) {
+      const savingYen = yield* estimateSavingYen(variant);
+      if (savingYen >= minSavingYen && bestSavingYen - savingYen < minSavingYen) return variant;
+    }
+    return bestVariant;
+  };
 }
 
 /**
@@ -97,9 +84,10 @@ export function* searchSuggestions(
   // A change gets no credit for what another plan would save without it.
   const currentYen = Math.min(advice.best.totalYen, advice.followed.totalYen);
 
+  const screenVariants = createScreener(itinerary, terms, minSavingYen);
   const suggestions: Suggestion[] = [];
   for (const iterateVariants of [iterateNightMoves, iterateDayTripMoves, iterateLoopReversals]) {
-    const variant = yield* screenVariants(iterateVariants(itinerary.stays), itinerary, terms);
+    const variant = yield* screenVariants(iterateVariants(itinerary.stays));
     if (!variant) continue;
     const changed = yield* replaceStays(itinerary, variant.stays);
     const plan = yield* findShownPlan(changed.legs, terms);

@@ -32,8 +32,7 @@ function findNamedBase(anchor: Visit, localVisits: readonly Visit[], { day, visi
   const arrivalDistrict =
     day === 1 ? districts.find((visit) => visit.isDestination || localVisits.length === 1) : undefined;
   if (hotel || arrivalDistrict) return hotel ?? arrivalDistrict;
-  if (anchor.overnight ? isTown(anchor.candidate) : anchor.isDestination && hasKind(anchor.candidate, 'city'))
-    return anchor;
+  if ((anchor.overnight || anchor.clause.cell.column === 'destination') && isTown(anchor.candidate)) return anchor;
   return (
     localVisits.filter(({ candidate, isDestination }) => isDestination && hasKind(candidate, 'resort')).at(-1) ??
     localVisits.find(({ candidate }) => isTown(candidate)) ??
