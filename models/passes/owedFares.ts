@@ -1,9 +1,10 @@
+import type { Ride } from '@/models/routing/types';
 import { priceBaseFares } from '@/models/tariff/baseFare';
 import { getTravellerAmount } from '@/models/tariff/childFares';
-import { priceNozomiTicket } from '@/models/tariff/nozomiTicket';
+import { needsNozomiTicket, priceNozomiTicket } from '@/models/tariff/nozomiTicket';
 import { priceSurcharges } from '@/models/tariff/surcharges';
-import { priceTaxes } from '@/models/tariff/taxes';
-import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
+import { isTaxedRide, priceTaxes } from '@/models/tariff/taxes';
+import { memoizeByIdentity } from '@/utils/lazy';
 
 import { COVER_LEVELS } from './coverage';
 import type { Combination, Cover } from './covers';
@@ -12,18 +13,25 @@ import { type Fare, priceFares, type Pricer } from './fares';
 import { sliceRoute, type Span } from './spans';
 
 interface ChargeRule {
+  /** A route owes the charge only if it has such a ride. */
+  appliesTo: (ride: Ride) => boolean;
   isOwed: (level: number, span: Span) => boolean;
   price: Pricer;
 }
 
 const CHARGE_RULES: readonly ChargeRule[] = [
-  { isOwed: (level) => level === COVER_LEVELS.none, price: priceBaseFares },
+  { appliesTo: () => true, isOwed: (level) => level === COVER_LEVELS.none, price: priceBaseFares },
   {
+    appliesTo: ({ service }) => service.hasSurcharge,
     isOwed: (level, { hasSurcharge }) => hasSurcharge && level <= COVER_LEVELS.baseFare,
     price: priceSurcharges,
   },
-  { isOwed: (level) => level === COVER_LEVELS.allButNozomiTicket, price: priceNozomiTicket },
-  { isOwed: (level) => level < COVER_LEVELS.fullWithTax, price: priceTaxes },
+  {
+    appliesTo: needsNozomiTicket,
+    isOwed: (level) => level === COVER_LEVELS.allButNozomiTicket,
+    price: priceNozomiTicket,
+  },
+  { appliesTo: isTaxedRide, isOwed: (level) => level < COVER_LEVELS.fullWithTax, price: priceTaxes },
 ];
 
 const createAmount = (yen: number) => ({ yen, icYen: yen, forecastMarginYen: 0 });
@@ -32,16 +40,32 @@ function waiveFare(fare: Fare): Fare {
   return { ...fare, estimateReasons: [], adult: createAmount(0), getChild: () => createAmount(0) };
 }
 
-/** For each of `CHARGE_RULES`, the fares of the runs of spans that have been priced. */
-const getRunCaches = memoizeByIdentity((_datedRoute: DatedRoute) =>
-  CHARGE_RULES.map((rule) => ({ rule, faresByRun: new Map<number, Fare[] | null>() })),
+/** The fares under one rule, by the run of spans that they pay for. Null for a run without a price. */
+interface RunCache {
+  rule: ChargeRule;
+  faresByRun: Map<number, Fare[] | null>;
+}
+
+const listRunCaches = memoizeByIdentity(({ route }: DatedRoute): RunCache[] =>
+  CHARGE_RULES.filter((rule) => route.rides.some(rule.appliesTo)).map((rule) => ({ rule, faresByRun: new Map() })),
 );
 
-/** Prices the spans from `firstIndex` to `lastIndex` as a route of their own. */
-function priceRun(datedRoute: DatedRoute, rule: ChargeRule, firstIndex: number, lastIndex: number): Fare[] | null {
-  const firstSpan = datedRoute.spans[firstIndex]!;
-  const rides = sliceRoute(datedRoute.route, firstSpan, datedRoute.spans[lastIndex]!);
-  return priceFares(rule.price, rides, firstSpan.rideIndex, datedRoute);
+/** Prices `spans.slice(startIndex, endIndex)` as a route of their own. */
+function priceRun(
+  datedRoute: DatedRoute,
+  { rule, faresByRun }: RunCache,
+  startIndex: number,
+  endIndex: number,
+): Fare[] | null {
+  const { route, spans } = datedRoute;
+  const key = endIndex * spans.length + startIndex;
+  let fares = faresByRun.get(key);
+  if (fares === undefined) {
+    const firstSpan = spans[startIndex]!;
+    fares = priceFares(rule.price, sliceRoute(route, firstSpan, spans[endIndex - 1]!), firstSpan.rideIndex, datedRoute);
+    faresByRun.set(key, fares);
+  }
+  return fares;
 }
 
 function listReservationFees({ route }: DatedRoute, { reservations }: Cover): Fare[] {
@@ -66,17 +90,17 @@ function listReservationFees({ route }: DatedRoute, { reservations }: Cover): Fa
 export function listOwedFares(datedRoute: DatedRoute, { covers, levels }: Combination): Fare[] | null {
   const { spans } = datedRoute;
   const fares: Fare[] = [];
-  for (const { rule, faresByRun } of getRunCaches(datedRoute)) {
-    let firstIndex = 0;
+  for (const cache of listRunCaches(datedRoute)) {
+    const { isOwed } = cache.rule;
+    let startIndex = 0;
     for (let endIndex = 0; endIndex <= spans.length; endIndex++) {
-      if (endIndex < spans.length && rule.isOwed(levels[endIndex]!, spans[endIndex]!)) continue;
-      if (firstIndex < endIndex) {
-        const key = endIndex * spans.length + firstIndex;
-        const runFares = getOrInsert(faresByRun, key, () => priceRun(datedRoute, rule, firstIndex, endIndex - 1));
+      if (endIndex < spans.length && isOwed(levels[endIndex]!, spans[endIndex]!)) continue;
+      if (startIndex < endIndex) {
+        const runFares = priceRun(datedRoute, cache, startIndex, endIndex);
         if (!runFares) return null;
         fares.push(...runFares);
       }
-      firstIndex = endIndex + 1;
+      startIndex = endIndex + 1;
     }
   }
   for (const cover of covers) if (cover.reservations.length > 0) fares.push(...listReservationFees(datedRoute, cover));

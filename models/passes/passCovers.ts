@@ -9,6 +9,8 @@ import type { Span } from './spans';
 import type { Pass } from './types';
 import { DIRECTION_USAGES, NO_USAGE } from './usage';
 
+type Direction = keyof typeof DIRECTION_USAGES;
+
 export function isThroughTrain({ rides }: Route, rideIndex: number): boolean {
   return rides[rideIndex]!.isThrough || (rides[rideIndex + 1]?.isThrough ?? false);
 }
@@ -24,7 +26,7 @@ export function isPassThroughRide({ rides }: Route, { rideIndex, startIndex }: S
 }
 
 /** Returns the cover with unlimited reservations, using one `direction` of the pass's round trip or neither. */
-function createCover(datedRoute: DatedRoute, pass: Pass, direction?: 'outbound' | 'inbound'): Cover {
+function createCover(datedRoute: DatedRoute, pass: Pass, direction?: Direction): Cover {
   const { route, spans, seats, date } = datedRoute;
   const levels = spans.map((span) => {
     const { rideIndex, validities } = span;
@@ -76,12 +78,17 @@ function listReservationChoices({ route, spans, seats }: DatedRoute, pass: Pass,
   return covers;
 }
 
+function listDirectedCovers(datedRoute: DatedRoute, pass: Pass, direction?: Direction): Cover[] {
+  if (direction && !datedRoute.spans.some(({ validities }) => validities.get(pass) === direction)) return [];
+  const cover = createCover(datedRoute, pass, direction);
+  return cover.levels.some((level) => level > COVER_LEVELS.none) ? listReservationChoices(datedRoute, pass, cover) : [];
+}
+
 export function listPassCovers(datedRoute: DatedRoute, pass: Pass): Cover[] {
-  const directions = (['outbound', 'inbound'] as const).filter((direction) =>
-    datedRoute.spans.some(({ validities }) => validities.get(pass) === direction),
+  const covers = listDirectedCovers(datedRoute, pass);
+  if (!pass.roundTrip) return covers;
+  return covers.concat(
+    listDirectedCovers(datedRoute, pass, 'outbound'),
+    listDirectedCovers(datedRoute, pass, 'inbound'),
   );
-  return [undefined, ...directions]
-    .map((direction) => createCover(datedRoute, pass, direction))
-    .filter(({ levels }) => levels.some((level) => level > COVER_LEVELS.none))
-    .flatMap((cover) => listReservationChoices(datedRoute, pass, cover));
 }

@@ -51,24 +51,39 @@ function intersectValidities(first: Validities, second: Validities): Validities 
   });
 }
 
+type RideSpan = Omit<Span, 'rideIndex'>;
+
 /** A ticket starts only where the train calls, so the track between two stops is covered whole or not at all. */
-function listRideSpans({ sections, stopIds, service: { hasSurcharge } }: Ride, rideIndex: number): Span[] {
+const listRideSpans = memoizeByIdentity(({ sections, stopIds, service: { hasSurcharge } }: Ride): RideSpan[] => {
   const callsEverywhere = stopIds.length > sections.length;
-  const spans: Span[] = [];
+  const spans: RideSpan[] = [];
+  let span: RideSpan | undefined;
   let hopValidities: Validities | undefined;
   sections.forEach((section, index) => {
-    const validities = intersectValidities(hopValidities ?? getValidities(section), getValidities(section));
+    const sectionValidities = getValidities(section);
+    const validities = hopValidities ? intersectValidities(hopValidities, sectionValidities) : sectionValidities;
     const endsHop = callsEverywhere || index === sections.length - 1 || stopIds.includes(section.toStationId);
     hopValidities = endsHop ? undefined : validities;
     if (!endsHop) return;
-    const lastSpan = spans.at(-1);
-    if (lastSpan?.validities === validities) lastSpan.endIndex = index + 1;
-    else spans.push({ rideIndex, startIndex: lastSpan?.endIndex ?? 0, endIndex: index + 1, validities, hasSurcharge });
+    if (span?.validities === validities) {
+      span.endIndex = index + 1;
+    } else {
+      span = { startIndex: span?.endIndex ?? 0, endIndex: index + 1, validities, hasSurcharge };
+      spans.push(span);
+    }
   });
   return spans;
-}
+});
 
-export const listSpans = memoizeByIdentity((route: Route): readonly Span[] => route.rides.flatMap(listRideSpans));
+export const listSpans = memoizeByIdentity(({ rides }: Route): readonly Span[] => {
+  const spans: Span[] = [];
+  rides.forEach((ride, rideIndex) => {
+    for (const { startIndex, endIndex, validities, hasSurcharge } of listRideSpans(ride)) {
+      spans.push({ rideIndex, startIndex, endIndex, validities, hasSurcharge });
+    }
+  });
+  return spans;
+});
 
 /** Returns the passes that hold on any of `spans`. */
 export function collectPasses(spans: readonly Span[]): Set<Pass> {

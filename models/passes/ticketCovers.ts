@@ -1,8 +1,10 @@
 import { visitorTicketRecords } from '@/models/content/loader/products';
 import type { TicketEndRecord } from '@/models/content/schemas/products';
+import type { Section } from '@/models/content/types';
 import type { Ride, Route } from '@/models/routing/types';
 import { getCityZone } from '@/models/tariff/jr/cityZones';
 import { findRideLink } from '@/models/tariff/links';
+import { getFirstSection } from '@/models/tariff/rideGroups';
 import { memoizeByIdentity } from '@/utils/lazy';
 
 import { getArea } from './areas';
@@ -51,6 +53,7 @@ export function listTicketCovers(datedRoute: DatedRoute, product: TicketProduct)
   const { rides } = datedRoute.route;
   const { from, to, isRoundTrip, family } = product;
   const indexes = listAllowedRideIndexes(datedRoute, family);
+  if (indexes.length === 0) return [];
   return [
     { start: from, end: to, usage: DIRECTION_USAGES.outbound },
     { start: to, end: from, usage: DIRECTION_USAGES[isRoundTrip ? 'inbound' : 'outbound'] },
@@ -68,14 +71,21 @@ export function listTicketCovers(datedRoute: DatedRoute, product: TicketProduct)
   });
 }
 
-const listRouteTickets = memoizeByIdentity((route: Route): readonly VisitorTicket[] =>
-  route.rides
-    .filter((ride) => ride.service.hasSurcharge || findRideLink(ride))
-    .flatMap((ride) => visitorTicketRecords.filter((ticket) => isMainRide(ticket, ride) && isInArea(ticket, ride))),
+/** Lists the tickets whose area includes `section`. */
+const listTicketsOn = memoizeByIdentity((section: Section) =>
+  visitorTicketRecords.filter(({ area }) => getArea(area).includes(section)),
 );
 
 /** Lists the products of the visitor tickets of which one of `routes` has a main ride. */
 export function listTicketProducts(routes: readonly Route[]): TicketProduct[] {
-  const tickets = new Set(routes.flatMap(listRouteTickets));
+  const tickets = new Set<VisitorTicket>();
+  for (const { rides } of routes) {
+    for (const ride of rides) {
+      if (!ride.service.hasSurcharge && !findRideLink(ride)) continue;
+      for (const ticket of listTicketsOn(getFirstSection(ride))) {
+        if (!tickets.has(ticket) && isMainRide(ticket, ride) && isInArea(ticket, ride)) tickets.add(ticket);
+      }
+    }
+  }
   return [...tickets].flatMap(listProducts).filter((product) => product.kind === 'visitor_ticket');
 }

@@ -72,6 +72,14 @@ export class FareGraph<Edge extends FareEdge> {
     return this.nodes.has(stationId);
   }
 
+  /** Lists the other end of each edge at `stationId`. Parallel edges repeat a station. */
+  listNeighborIds(stationId: string): string[] {
+    const neighborIds: string[] = [];
+    for (let arc = getRequired(this.nodes, stationId).firstArc; arc; arc = arc.next)
+      neighborIds.push(arc.target.stationId);
+    return neighborIds;
+  }
+
   hasPath(fromStationId: string, toStationId: string): boolean {
     return (
       this.hasStation(fromStationId) &&

@@ -41,10 +41,11 @@ export function sumFareYen(parts: readonly FarePart[]): number {
 
 /** Concatenates the parts of `results`, or returns the first result that is unpriced. */
 export function mergeFares(results: readonly FareResult[]): FareResult {
+  if (results.length === 1) return results[0]!;
   const parts: FarePart[] = [];
   for (const result of results) {
     if (result.kind === 'unpriced') return result;
-    for (const part of result.parts) parts.push(part);
+    parts.push(...result.parts);
   }
   return { kind: 'priced', parts };
 }

@@ -37,9 +37,14 @@ export function listAddOnAmounts(
   isOnRoute: (stationId: string) => boolean,
   tenthsKm = Infinity,
 ): Band[] {
-  const isDue = (stretch: AddOn['stretches'][number]) =>
-    isWithinBand(stretch, tenthsKm) && stretch.stationIds.filter(isOnRoute).length >= 2;
-  return addOns.map(({ stretches }) => stretches.find(isDue)).filter((stretch) => stretch !== undefined);
+  const amounts: Band[] = [];
+  for (const { stretches } of addOns) {
+    const stretch = stretches.find(
+      (candidate) => candidate.stationIds.filter(isOnRoute).length >= 2 && isWithinBand(candidate, tenthsKm),
+    );
+    if (stretch) amounts.push(stretch);
+  }
+  return amounts;
 }
 
 export function isInPeriods(periods: readonly Period[], date: IsoDate): boolean {

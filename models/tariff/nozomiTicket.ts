@@ -13,7 +13,7 @@ import type { FareOptions, FareResult } from './types';
 
 const LABEL = { kind: 'nozomi_ticket' } as const;
 
-function needsNozomiTicket(ride: Ride): boolean {
+export function needsNozomiTicket(ride: Ride): boolean {
   return isOnTrain(ride, nozomiTicket.trainIds);
 }
 

@@ -28,10 +28,9 @@ export function reversePath<Edge>(path: Path<Edge>): Path<Edge> {
   return { stationIds: path.stationIds.slice().reverse(), edges: path.edges.slice().reverse() };
 }
 
-/** True if `path` turns back at any of its stations. */
-export function turnsBack({ stationIds }: Path<unknown>): boolean {
-  for (let index = 2; index < stationIds.length; index++) if (stationIds[index] === stationIds[index - 2]) return true;
-  return false;
+/** Lists the stations at which `path` turns back. */
+export function listTurnStationIds({ stationIds }: Path<unknown>): string[] {
+  return stationIds.slice(1, -1).filter((_stationId, index) => stationIds[index] === stationIds[index + 2]);
 }
 
 /** True if `path` returns to the previous station right after the one at `index`. */

@@ -27,12 +27,14 @@ export function groupRides(
   continuesGroup: (group: RideGroup, ride: Ride) => boolean,
 ): RideGroup[] {
   const groups: RideGroup[] = [];
+  let group: RideGroup | undefined;
   rides.forEach((ride, index) => {
-    const group = groups.at(-1);
     if (group && continuesGroup(group, ride)) {
-      groups[groups.length - 1] = createRideGroup(rides.slice(group.firstRideIndex, index + 1), group.firstRideIndex);
+      group.rides = rides.slice(group.firstRideIndex, index + 1);
+      group.lastRide = ride;
     } else {
-      groups.push(createRideGroup([ride], index));
+      group = { rides: [ride], firstRide: ride, lastRide: ride, firstRideIndex: index };
+      groups.push(group);
     }
   });
   return groups;

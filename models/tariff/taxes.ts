@@ -1,20 +1,27 @@
 import { taxes } from '@/models/content/loader/tariffs';
 import { findRevisionInForce } from '@/models/content/revisions';
 import type { Ride } from '@/models/routing/types';
+import { getRequired } from '@/utils/collections';
 
 import { listEstimateReasons } from './estimates';
 import { buildFare, EMPTY_FARE, mergeFares } from './fareResults';
 import { createRideGroup } from './rideGroups';
 import type { FareOptions, FareResult } from './types';
 
+const TAXES_BY_STATION_ID = new Map(taxes.map((tax) => [tax.arrivalStationId, tax]));
+
+export function isTaxedRide({ toStationId }: Ride): boolean {
+  return TAXES_BY_STATION_ID.has(toStationId);
+}
+
 /** Prices the taxes due on arrival at a station. A child pays them in full. */
 export function priceTaxes(rides: readonly Ride[], { date }: FareOptions): FareResult {
   return mergeFares(
-    rides.map((ride, index) => {
-      const tax = taxes.find(({ arrivalStationId }) => arrivalStationId === ride.toStationId);
-      const revision = tax && findRevisionInForce(tax.revisions, date);
+    rides.filter(isTaxedRide).map((ride) => {
+      const tax = getRequired(TAXES_BY_STATION_ID, ride.toStationId);
+      const revision = findRevisionInForce(tax.revisions, date);
       if (!revision) return EMPTY_FARE;
-      return buildFare(createRideGroup([ride], index), {
+      return buildFare(createRideGroup([ride], rides.indexOf(ride)), {
         kind: 'tax',
         label: { kind: 'named', name: tax.label },
         amount: { yen: revision.yen },

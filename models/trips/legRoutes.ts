@@ -11,8 +11,11 @@ import { formatSegmentId, parseSegmentId } from '@/models/segments/segmentId';
 import type { Segment } from '@/models/segments/types';
 import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 
-const routeCache = new QuickLRU<string, Route | null>({ maxSize: 1000 });
-const datedRouteCache = new QuickLRU<string, DatedRoute | null>({ maxSize: 1000 });
+/** Enough for every leg of the longest trip, or for all the routes that a plan of 40 legs usually compares. */
+const CACHE_SIZE = 300;
+
+const routeCache = new QuickLRU<string, Route | null>({ maxSize: CACHE_SIZE });
+const datedRouteCache = new QuickLRU<string, DatedRoute | null>({ maxSize: CACHE_SIZE });
 
 /** Returns null if the route is gone. `knownRoute` spares parsing `segmentId`. */
 export function findRouteById(segmentId: string, knownRoute?: Route): Route | null {

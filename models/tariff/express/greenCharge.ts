@@ -2,8 +2,7 @@ import { greenChargeTables } from '@/models/content/loader/surcharges';
 import { findRevisionInForce } from '@/models/content/revisions';
 import { listEstimateReasons } from '@/models/tariff/estimates';
 import { buildFare, buildUnpriced } from '@/models/tariff/fareResults';
-import { getChargedPath } from '@/models/tariff/jr/routeRules';
-import { getOperatingTenthsKm } from '@/models/tariff/jr/track';
+import { getChargedTenthsKm } from '@/models/tariff/jr/routeRules';
 import { findBand } from '@/models/tariff/lookups';
 import { isJrRide, isShinkansenRide, listStretches, type RideGroup, type Stretch } from '@/models/tariff/rideGroups';
 import type { FareResult } from '@/models/tariff/types';
@@ -22,7 +21,7 @@ type GreenStretch = Pick<Stretch, 'ride' | 'tenthsKm'>;
 function listGreenStretches(group: RideGroup, splitStationId: string | undefined): GreenStretch[] {
   return group.rides.some(isShinkansenRide)
     ? listStretches(group.rides, (section) => section.fromStationId === splitStationId)
-    : [{ ride: group.firstRide, tenthsKm: getOperatingTenthsKm(getChargedPath(group)) }];
+    : [{ ride: group.firstRide, tenthsKm: getChargedTenthsKm(group) }];
 }
 
 function findStretchCharge({ ride, tenthsKm }: GreenStretch, date: IsoDate): Supplement | undefined {

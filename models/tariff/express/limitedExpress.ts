@@ -6,8 +6,7 @@ import type { ExpressRevision, RevisedRecord } from '@/models/content/schemas/su
 import { getFareSystemId } from '@/models/routing/platforms';
 import type { Ride } from '@/models/routing/types';
 import { listEstimateReasons } from '@/models/tariff/estimates';
-import { getChargedPath } from '@/models/tariff/jr/routeRules';
-import { getOperatingTenthsKm } from '@/models/tariff/jr/track';
+import { getChargedTenthsKm } from '@/models/tariff/jr/routeRules';
 import { findBand } from '@/models/tariff/lookups';
 import { getFirstSection, isJrRide, type RideGroup } from '@/models/tariff/rideGroups';
 import { getRequired, indexById } from '@/utils/collections';
@@ -54,9 +53,7 @@ export function findExpressRate(group: RideGroup, date: IsoDate): SurchargeRate 
   if (!train || !revision) return undefined;
 
   const tenthsKm =
-    isJrRide(group.firstRide) && isJrRide(group.lastRide)
-      ? getOperatingTenthsKm(getChargedPath(group))
-      : sumTenthsKm(ride.sections);
+    isJrRide(group.firstRide) && isJrRide(group.lastRide) ? getChargedTenthsKm(group) : sumTenthsKm(ride.sections);
   const band = findStretchBand(revision, group, 'reserved', tenthsKm) ?? findBand(revision.bands, tenthsKm);
   if (!band) return undefined;
 

@@ -1,3 +1,5 @@
+import QuickLRU from 'quick-lru';
+
 import { seasonCalendars } from '@/models/content/loader/calendars';
 import { findRevisionInForce } from '@/models/content/revisions';
 import type { ForecastRule, SeasonRecord } from '@/models/content/schemas/calendars';
@@ -6,7 +8,7 @@ import { isInPeriods } from '@/models/tariff/lookups';
 import type { Season } from '@/models/tariff/types';
 import { getRequired, indexById } from '@/utils/collections';
 import { addIsoDays, getWeekday, type IsoDate } from '@/utils/dates';
-import { createLazyGetter } from '@/utils/lazy';
+import { createLazyGetter, getOrInsert } from '@/utils/lazy';
 
 import type { Supplement } from './types';
 
@@ -43,9 +45,7 @@ function buildAdjustment(record: SeasonRecord | undefined, isForecast: boolean):
   };
 }
 
-/** Returns the change to one seat fee on `date`: from the published calendar, or else from its forecast. */
-export function getSeasonAdjustment(calendarId: string | undefined, date: IsoDate): SeasonAdjustment {
-  if (calendarId === undefined) return buildAdjustment(undefined, false);
+function findAdjustment(calendarId: string, date: IsoDate): SeasonAdjustment {
   const { revisions, forecast } = getRequired(getCalendarsById(), calendarId);
   const revision = findRevisionInForce(revisions, date);
   if (revision && date <= revision.validUntil) {
@@ -56,4 +56,14 @@ export function getSeasonAdjustment(calendarId: string | undefined, date: IsoDat
     ({ days, periods }) => periods.some((period) => isInYearlyPeriod(period, date)) && DAY_PREDICATES[days](date),
   );
   return buildAdjustment(rule, true);
+}
+
+const REGULAR_ADJUSTMENT = buildAdjustment(undefined, false);
+
+const adjustmentCache = new QuickLRU<string, SeasonAdjustment>({ maxSize: 100 });
+
+/** Returns the change to one seat fee on `date`: from the published calendar, or else from its forecast. */
+export function getSeasonAdjustment(calendarId: string | undefined, date: IsoDate): SeasonAdjustment {
+  if (calendarId === undefined) return REGULAR_ADJUSTMENT;
+  return getOrInsert(adjustmentCache, `${calendarId} ${date}`, () => findAdjustment(calendarId, date));
 }

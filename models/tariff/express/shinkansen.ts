@@ -6,6 +6,7 @@ import { listEstimateReasons } from '@/models/tariff/estimates';
 import { findPairValue } from '@/models/tariff/lookups';
 import { findSubgroup, getFirstSection, isShinkansenRide, type RideGroup } from '@/models/tariff/rideGroups';
 import type { IsoDate } from '@/utils/dates';
+import { memoizeByValue } from '@/utils/lazy';
 
 import { getAnnouncedRise } from './announcedRises';
 import { findTrain } from './trains';
@@ -16,13 +17,19 @@ function findMatrixValue(matrix: TriangularMatrix, stationId: string, otherStati
   return rows[stationId]?.[stationIds.indexOf(otherStationId)] ?? rows[otherStationId]?.[stationIds.indexOf(stationId)];
 }
 
+const listTablesAt = memoizeByValue((stationId: string) =>
+  shinkansenTables.filter(({ revisions }) =>
+    revisions.some(({ reservedYen }) => reservedYen.stationIds.includes(stationId)),
+  ),
+);
+
 /** Returns the reserved surcharge between two stations, and the revision of the table that lists them. */
 export function findShinkansenPair(
   fromStationId: string,
   toStationId: string,
   date: IsoDate,
 ): { revision: ShinkansenRevision; reservedYen: number } | undefined {
-  for (const table of shinkansenTables) {
+  for (const table of listTablesAt(fromStationId)) {
     const revision = findRevisionInForce(table.revisions, date);
     const reservedYen = revision && findMatrixValue(revision.reservedYen, fromStationId, toStationId);
     if (reservedYen) return { revision, reservedYen };

@@ -3,7 +3,7 @@ import type { CityZone, ZonedCityRecord } from '@/models/content/schemas/jrFares
 import type { FareGraph } from '@/models/tariff/fareGraph';
 import { getPathStationId, joinPaths, reversePath, slicePath } from '@/models/tariff/paths';
 import { getRequired, indexById } from '@/utils/collections';
-import { createLazyGetter } from '@/utils/lazy';
+import { createLazyGetter, getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 
 import { getOperatingTenthsKm, getTrackGraph, type TrackEdge, type TrackPath } from './track';
 
@@ -18,6 +18,10 @@ interface City extends ZonedCityRecord {
   /** The stations that a route may pass without leaving the city. */
   stationIds: ReadonlySet<string>;
 }
+
+/** All distances beyond this one select the same zone. */
+const MAX_THRESHOLD_TENTHS_KM =
+  10 * Math.max(...zonedCityRecords.flatMap(({ zones }) => zones.map((zone) => zone.upToKm ?? zone.overKm)));
 
 const getCitiesByStationId = createLazyGetter(() => {
   const citiesByStationId = new Map<string, City>();
@@ -42,12 +46,34 @@ function findZone(city: City, stationId: string, tenthsKmFromCenter: number): Ci
   );
 }
 
+/** Bounded by the stations at which a line leaves a city. */
+const pathsFromCenter = new Map<string, TrackPath>();
+
 /** The track from the center counts as that of the company by which the route leaves the city. */
-function buildPathFromCenter(city: City, exitStationId: string, exitEdge: TrackEdge): TrackPath {
-  const isShinkansenCenter = exitEdge.isShinkansen && exitStationId === city.shinkansenCenterStationId;
+function getPathFromCenter(city: City, exitStationId: string, { operatorId, isShinkansen }: TrackEdge): TrackPath {
+  const isShinkansenCenter = isShinkansen && exitStationId === city.shinkansenCenterStationId;
   const centerStationId = isShinkansenCenter ? exitStationId : city.centerStationId;
-  const { stationIds, edges } = getTrackGraph().getPath(centerStationId, exitStationId);
-  return { stationIds, edges: edges.map((edge) => ({ ...edge, operatorId: exitEdge.operatorId })) };
+  return getOrInsert(pathsFromCenter, `${centerStationId} ${exitStationId} ${operatorId}`, () => {
+    const { stationIds, edges } = getTrackGraph().getPath(centerStationId, exitStationId);
+    return { stationIds, edges: edges.map((edge) => ({ ...edge, operatorId })) };
+  });
+}
+
+/** Lists the stations of a city that are next to one outside it. */
+const listBoundaryIds = memoizeByIdentity(({ stationIds }: City) =>
+  [...stationIds].filter((stationId) =>
+    getTrackGraph()
+      .listNeighborIds(stationId)
+      .some((id) => !stationIds.has(id)),
+  ),
+);
+
+/** True if `path`, after leaving `city` at `exitIndex`, enters it and leaves it again. */
+function passesCityAgain({ stationIds }: TrackPath, city: City, exitIndex: number): boolean {
+  return listBoundaryIds(city).some((boundaryId) => {
+    const reentryIndex = stationIds.indexOf(boundaryId, exitIndex + 1);
+    return reentryIndex >= 0 && stationIds.slice(reentryIndex).some((id) => !city.stationIds.has(id));
+  });
 }
 
 interface ZoneExit {
@@ -63,15 +89,15 @@ function findZoneExit(path: TrackPath): ZoneExit | undefined {
   const city = getCitiesByStationId().get(stationId);
   if (!city) return undefined;
 
-  const isInCity = path.stationIds.map((id) => city.stationIds.has(id));
-  const exitIndex = isInCity.indexOf(false) - 1;
+  const exitIndex = path.stationIds.findIndex((id) => !city.stationIds.has(id)) - 1;
   const exitEdge = path.edges[exitIndex];
-  if (!exitEdge) return undefined;
-  const reentryIndex = isInCity.indexOf(true, exitIndex + 1);
-  if (reentryIndex >= 0 && isInCity.includes(false, reentryIndex)) return undefined;
+  if (!exitEdge || passesCityAgain(path, city, exitIndex)) return undefined;
 
-  const pathFromCenter = buildPathFromCenter(city, getPathStationId(path, exitIndex), exitEdge);
-  const tenthsKm = getOperatingTenthsKm(pathFromCenter) + getOperatingTenthsKm(slicePath(path, exitIndex));
+  const pathFromCenter = getPathFromCenter(city, getPathStationId(path, exitIndex), exitEdge);
+  let tenthsKm = getOperatingTenthsKm(pathFromCenter);
+  for (let index = exitIndex; index < path.edges.length && tenthsKm <= MAX_THRESHOLD_TENTHS_KM; index++) {
+    tenthsKm += path.edges[index]!.tenthsKm;
+  }
   const zone = findZone(city, stationId, tenthsKm);
   return zone && { zone, exitIndex, pathFromCenter };
 }

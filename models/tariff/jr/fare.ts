@@ -1,8 +1,10 @@
 import QuickLRU from 'quick-lru';
 
+import type { Traveller } from '@/constants/tripOptions';
 import { addOnRevisions, barrierFreeRevisions, jrTables, specialFareRevisions } from '@/models/content/loader/tariffs';
 import { findRevisionInForce } from '@/models/content/revisions';
 import { formatRidesKey } from '@/models/routing/rides';
+import type { Ride } from '@/models/routing/types';
 import { getTravellerAmount } from '@/models/tariff/childFares';
 import { getToleranceTenthsKm, listEstimateReasons, UNCONFIRMED_DISTANCE_REASON } from '@/models/tariff/estimates';
 import { buildFare, buildUnpriced, mergeFares } from '@/models/tariff/fareResults';
@@ -12,7 +14,7 @@ import { createRideGroup, isShinkansenRide, type RideGroup } from '@/models/tari
 import type { FareOptions, FareResult } from '@/models/tariff/types';
 import { minBy, sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
-import { getOrInsert, memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
+import { getOrInsert } from '@/utils/lazy';
 
 import { getBarrierFreeYen } from './barrierFreeCharge';
 import { listTablePaths } from './suburbanAreas';
@@ -99,23 +101,40 @@ function findAdultFare(ticket: JrTicket, date: IsoDate): AdultFare | undefined {
   };
 }
 
-const getAdultFareFinder = memoizeByIdentity((ticket: JrTicket) =>
-  memoizeByValue((revisionDate: IsoDate) => findAdultFare(ticket, revisionDate)),
-);
-
-/** `rideIndexOffset` is added to the ride indexes of `ticket`. */
-export function priceJrTicket(ticket: JrTicket, { date, traveller }: FareOptions, rideIndexOffset = 0): FareResult {
-  const group = { ...ticket.group, firstRideIndex: ticket.group.firstRideIndex + rideIndexOffset };
-  const fare = getAdultFareFinder(ticket)(findJrRevisionDate(date));
+function buildTicketFare(group: RideGroup, fare: AdultFare | undefined, traveller: Traveller): FareResult {
   if (!fare) return buildUnpriced(group, LABEL);
   const amount = getTravellerAmount(fare.amount, traveller, 'down');
   return buildFare(group, { kind: 'base', label: LABEL, amount, estimateReasons: fare.estimateReasons });
 }
 
-// The routes between two stations, and what passes leave unpaid of them, have most of their journeys in common.
-const ticketCache = new QuickLRU<string, JrTicket[]>({ maxSize: 150 });
+export function priceJrTicket(ticket: JrTicket, { date, traveller }: FareOptions): FareResult {
+  return buildTicketFare(ticket.group, findAdultFare(ticket, date), traveller);
+}
 
-export function priceJrJourney({ rides, firstRideIndex }: RideGroup, options: FareOptions): FareResult {
-  const tickets = getOrInsert(ticketCache, formatRidesKey(rides), () => listJrTickets(createRideGroup(rides, 0)));
-  return mergeFares(tickets.map((ticket) => priceJrTicket(ticket, options, firstRideIndex)));
+/** The ticket for `rides.slice(startIndex, endIndex)` of a journey. */
+interface TicketFare {
+  startIndex: number;
+  endIndex: number;
+  fare: AdultFare | undefined;
+}
+
+function listTicketFares(rides: readonly Ride[], date: IsoDate): TicketFare[] {
+  return listJrTickets(createRideGroup(rides, 0)).map((ticket) => ({
+    startIndex: ticket.group.firstRideIndex,
+    endIndex: ticket.group.firstRideIndex + ticket.group.rides.length,
+    fare: findAdultFare(ticket, date),
+  }));
+}
+
+// The routes between two stations, and what passes leave unpaid of them, have most of their journeys in common.
+const ticketFareCache = new QuickLRU<string, TicketFare[]>({ maxSize: 500 });
+
+export function priceJrJourney({ rides, firstRideIndex }: RideGroup, { date, traveller }: FareOptions): FareResult {
+  const key = `${findJrRevisionDate(date)} ${formatRidesKey(rides)}`;
+  const ticketFares = getOrInsert(ticketFareCache, key, () => listTicketFares(rides, date));
+  return mergeFares(
+    ticketFares.map(({ startIndex, endIndex, fare }) =>
+      buildTicketFare(createRideGroup(rides.slice(startIndex, endIndex), firstRideIndex + startIndex), fare, traveller),
+    ),
+  );
 }

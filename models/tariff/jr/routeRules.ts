@@ -1,9 +1,10 @@
 import { routeRules } from '@/models/content/loader/tariffs';
-import { joinPaths, reversePath, slicePath, turnsBack, turnsBackAt } from '@/models/tariff/paths';
-import type { RideGroup } from '@/models/tariff/rideGroups';
-import { createLazyGetter } from '@/utils/lazy';
+import type { Ride } from '@/models/routing/types';
+import { joinPaths, listTurnStationIds, reversePath, slicePath, turnsBackAt } from '@/models/tariff/paths';
+import { createRideGroup, type RideGroup } from '@/models/tariff/rideGroups';
+import { createLazyGetter, memoizeByIdentity } from '@/utils/lazy';
 
-import { getRiddenPath, getTrackGraph, type TrackPath } from './track';
+import { getOperatingTenthsKm, getRiddenPath, getTrackGraph, type TrackPath } from './track';
 
 /** A sequence of stations that is charged as another path. */
 interface Substitution {
@@ -71,9 +72,21 @@ function removeDetour(path: TrackPath, detour: Detour): TrackPath {
 }
 
 /** Returns the track of `group` after the fixed routes (経路特定区間) and the free doubling back at junctions. */
-export function getChargedPath(group: RideGroup): TrackPath {
+export function applyRouteRules(group: RideGroup): TrackPath {
   const path = getRiddenPath(group);
-  return fixedRoutes.reduce(removeDetour, turnsBack(path) ? doubleBacks.reduce(removeDetour, path) : path);
+  const turnStationIds = listTurnStationIds(path);
+  const turns =
+    turnStationIds.length > 0 ? doubleBacks.filter(({ viaStationId }) => turnStationIds.includes(viaStationId)) : [];
+  return fixedRoutes.reduce(removeDetour, turns.reduce(removeDetour, path));
+}
+
+const getRideTenthsKm = memoizeByIdentity((ride: Ride) =>
+  getOperatingTenthsKm(applyRouteRules(createRideGroup([ride], 0))),
+);
+
+/** Returns the operating distance by which a limited express is charged. */
+export function getChargedTenthsKm(group: RideGroup): number {
+  return group.rides.length === 1 ? getRideTenthsKm(group.firstRide) : getOperatingTenthsKm(applyRouteRules(group));
 }
 
 /** Applies the rule that a ticket between Shin-Osaka and Himeji or beyond is measured from Osaka. */

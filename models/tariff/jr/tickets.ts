@@ -4,7 +4,7 @@ import { minBy } from '@/utils/collections';
 
 import { shortenInCentralTokyo } from './centralTokyo';
 import { applyCityZones, getShortestZonedPath, type ZonedPath } from './cityZones';
-import { getChargedPath, shiftPathEnds } from './routeRules';
+import { applyRouteRules, shiftPathEnds } from './routeRules';
 import { findSuburbanArea, type SuburbanArea } from './suburbanAreas';
 import type { TrackPath } from './track';
 
@@ -23,7 +23,7 @@ export function buildJrTicket(group: RideGroup): JrTicket {
   const { path, originZone, destinationZone } =
     suburbanArea && fromStationId !== toStationId
       ? getShortestZonedPath(suburbanArea.getGraph(), fromStationId, toStationId)
-      : applyCityZones(shiftPathEnds(getChargedPath(group)));
+      : applyCityZones(shiftPathEnds(applyRouteRules(group)));
   const chargedPath = suburbanArea ? path : shortenInCentralTokyo(path);
   return { path, chargedPath, originZone, destinationZone, group, suburbanArea };
 }

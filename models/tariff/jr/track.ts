@@ -88,6 +88,10 @@ export function getFareTenthsKm(path: TrackPath): number {
   return sumBy(path.edges, (edge) => edge.fareTenthsKm);
 }
 
+function isJunction(stationId: string): boolean {
+  return getTrackGraph().listNeighborIds(stationId).length > 2;
+}
+
 /**
  * Lists the edges of `section`, each in the direction of travel. Several lines list the same track with different
  * stops, and JR treats a shinkansen as the older line beside it. A path of the same length between the ends of
@@ -97,6 +101,7 @@ const listSectionEdges = memoizeByIdentity((section: Section): TrackEdge[] => {
   const edge = convertSection(section);
   // A through line joins two parts of a JR ticket, and adds nothing to its distance.
   if (section.operator.group !== 'jr') return [{ ...edge, tenthsKm: 0, fareTenthsKm: 0 }];
+  if (!isJunction(section.fromStationId) && !isJunction(section.toStationId)) return [edge];
 
   const path = getTrackGraph().getPath(section.fromStationId, section.toStationId);
   if (path.edges.length === 1 || getOperatingTenthsKm(path) !== section.tenthsKm) return [edge];

@@ -7,13 +7,7 @@ import { getTravellerAmount } from '@/models/tariff/childFares';
 import { getToleranceTenthsKm, listEstimateReasons, UNCONFIRMED_DISTANCE_REASON } from '@/models/tariff/estimates';
 import { buildFare, buildUnpriced } from '@/models/tariff/fareResults';
 import { findBand, findPairValue, listAddOnAmounts } from '@/models/tariff/lookups';
-import {
-  createRideGroup,
-  getFirstSection,
-  listStretches,
-  type RideGroup,
-  type Stretch,
-} from '@/models/tariff/rideGroups';
+import { createRideGroup, getFirstSection, listStretches, type RideGroup } from '@/models/tariff/rideGroups';
 import type { EstimateReason, FareOptions, FareResult } from '@/models/tariff/types';
 import { sumBy } from '@/utils/collections';
 
@@ -32,13 +26,14 @@ function listDistanceAddOns({ distanceAddOns = [] }: FareScale, { rides }: RideG
   });
 }
 
-/** The gates charge the shortest route between the ends of `stretch`, whichever route is ridden. */
+/** The gates charge the shortest route between the two stations, whichever route is ridden. */
 function findStretchFare(
   journey: RideGroup,
   revision: OperatorRevision,
-  { firstSection, fromStationId, toStationId }: Stretch,
+  scale: FareScale,
+  fromStationId: string,
+  toStationId: string,
 ): AdultFare | undefined {
-  const scale = getScale(revision, firstSection.line);
   const specialFare = findPairValue(scale.specialFares, fromStationId, toStationId);
   if (specialFare) {
     return { amounts: [specialFare], estimateReasons: listEstimateReasons(revision, specialFare) };
@@ -51,9 +46,14 @@ function findStretchFare(
 
   const estimateReasons = listEstimateReasons(revision, band);
   const toleranceTenthsKm = getToleranceTenthsKm(journey);
-  if (findBand(scale.bands, tenthsKm - toleranceTenthsKm) !== findBand(scale.bands, tenthsKm + toleranceTenthsKm)) {
+  if (
+    toleranceTenthsKm > 0 &&
+    findBand(scale.bands, tenthsKm - toleranceTenthsKm) !== findBand(scale.bands, tenthsKm + toleranceTenthsKm)
+  ) {
     estimateReasons.push(UNCONFIRMED_DISTANCE_REASON);
   }
+  if (!scale.addOns && !scale.distanceAddOns) return { amounts: [band], estimateReasons };
+
   const isOnShortestRoute = (stationId: string) =>
     graph.getDistance(stationId, fromStationId) + graph.getDistance(stationId, toStationId) === tenthsKm;
   const addOns = listAddOnAmounts(scale.addOns ?? [], isOnShortestRoute, tenthsKm);
@@ -93,13 +93,17 @@ function hasUnconfirmedTransfer({ transferStationIds }: OperatorTariff, { rides 
 }
 
 function findJourneyFare(journey: RideGroup, revision: OperatorRevision): AdultFare | undefined {
+  if (!revision.lineScales) {
+    return findStretchFare(journey, revision, revision, journey.firstRide.fromStationId, journey.lastRide.toStationId);
+  }
   const stretches = listStretches(
     journey.rides,
     (section, stretch) => getScale(revision, section.line) !== getScale(revision, stretch.firstSection.line),
   );
   const fare: AdultFare = { amounts: [], estimateReasons: [] };
-  for (const stretch of stretches) {
-    const stretchFare = findStretchFare(journey, revision, stretch);
+  for (const { firstSection, fromStationId, toStationId } of stretches) {
+    const scale = getScale(revision, firstSection.line);
+    const stretchFare = findStretchFare(journey, revision, scale, fromStationId, toStationId);
     if (!stretchFare) return undefined;
     fare.amounts.push(...stretchFare.amounts);
     fare.estimateReasons.push(...stretchFare.estimateReasons);

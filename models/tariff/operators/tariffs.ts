@@ -21,6 +21,10 @@ const getTariffsByLineId = createLazyGetter(() => {
   return tariffsByLineId;
 });
 
+const getLinesByTariff = createLazyGetter(() =>
+  groupBy(getNetwork().lines.values(), (line) => getTariffsByLineId().get(line.id)),
+);
+
 /** Returns the tariff of a ride that is not on JR. */
 export function getTariff(ride: Ride): OperatorTariff {
   return getRequired(getTariffsByLineId(), getFirstSection(ride).line.id);
@@ -39,8 +43,8 @@ export function isSameFareStation(tariff: OperatorTariff, stationId: string, oth
 }
 
 function buildScaleGraph(tariff: OperatorTariff, revision: OperatorRevision, scale: FareScale): FareGraph<FareEdge> {
-  const trackEdges = [...getNetwork().lines.values()]
-    .filter((line) => getTariffsByLineId().get(line.id) === tariff && getScale(revision, line) === scale)
+  const trackEdges = getRequired(getLinesByTariff(), tariff)
+    .filter((line) => getScale(revision, line) === scale)
     .flatMap((line) => line.forwardSections)
     .filter((section) => !findLink(tariff, section.fromStationId, section.toStationId));
   const linkEdges = (tariff.links ?? []).map(({ stationIds: [fromStationId, toStationId], tenthsKm }): FareEdge => ({
