@@ -1,10 +1,10 @@
 import { listLineSections } from '@/models/content/lineSections';
-import { sharedAreaRecords } from '@/models/content/loader/products';
+import { passRecords, sharedAreaRecords } from '@/models/content/loader/products';
 import { getNetwork } from '@/models/content/network';
 import type { AreaRecord, PassThroughRecord, StretchRecord } from '@/models/content/schemas/products';
 import type { Line, Section } from '@/models/content/types';
 import { getRequired, groupBy, indexById } from '@/utils/collections';
-import { memoizeByIdentity } from '@/utils/lazy';
+import { createLazyGetter, memoizeByIdentity } from '@/utils/lazy';
 
 import type { Pass } from './types';
 
@@ -48,6 +48,23 @@ function createStretchFinder<Item extends Stretch>(stretches: readonly Item[]) {
 function listAreaRecords(record: AreaRecord): AreaRecord[] {
   return [record, ...(record.areaIds ?? []).flatMap((areaId) => listAreaRecords(getRequired(SHARED_AREAS, areaId)))];
 }
+
+/** The stations at which the area of some pass can end inside a line. */
+export const getStretchEndIds = createLazyGetter((): ReadonlySet<string> => {
+  const records = [
+    ...sharedAreaRecords,
+    ...passRecords.flatMap(({ area, throughTrainArea = {} }) => [area, throughTrainArea]),
+  ];
+  const stretches = [
+    ...records.flatMap(({ stretches = [], except = [], passThroughs = [] }: AreaRecord) => [
+      ...stretches,
+      ...except,
+      ...passThroughs,
+    ]),
+    ...passRecords.flatMap(({ roundTrip = [] }) => roundTrip),
+  ];
+  return new Set(stretches.flatMap(({ stationIds }) => stationIds));
+});
 
 export const getArea = memoizeByIdentity((record: AreaRecord): Area => {
   const records = listAreaRecords(record);

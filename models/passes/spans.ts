@@ -2,9 +2,10 @@ import { getStation } from '@/models/content/network';
 import type { Line, Section } from '@/models/content/types';
 import { sliceRide } from '@/models/routing/rides';
 import type { Ride, Route } from '@/models/routing/types';
+import { getRequired } from '@/utils/collections';
 import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 
-import { getValidityLookup, mayHoldOnLine, type Validity } from './areas';
+import { getStretchEndIds, getValidityLookup, mayHoldOnLine, type Validity } from './areas';
 import { PASSES } from './catalog';
 import type { Pass } from './types';
 
@@ -37,11 +38,33 @@ function internValidities(passes: Iterable<Pass>, getValidity: (pass: Pass) => V
   return validitiesByKey.get(key)!;
 }
 
-const listPassesOnLine = memoizeByIdentity((line: Line) => PASSES.filter((pass) => mayHoldOnLine(pass, line)));
+const validitiesBySection = new Map<Section, Validities>();
 
-const getValidities = memoizeByIdentity((section: Section) =>
-  internValidities(listPassesOnLine(section.line), (pass) => getValidityLookup(pass)(section)),
-);
+/** Indexes each section of `line`. Its passes can change only where its operator does, or where a stretch of an area ends. */
+function indexLine(line: Line): void {
+  const passes = PASSES.filter((pass) => mayHoldOnLine(pass, line));
+  const stretchEndIds = getStretchEndIds();
+  for (const sections of [line.forwardSections, [...line.backwardSections].reverse()]) {
+    let validities: Validities | undefined;
+    sections.forEach((section, index) => {
+      if (
+        !validities ||
+        stretchEndIds.has(section.fromStationId) ||
+        section.operator !== sections[index - 1]!.operator
+      ) {
+        validities = internValidities(passes, (pass) => getValidityLookup(pass)(section));
+      }
+      validitiesBySection.set(section, validities);
+    });
+  }
+}
+
+function getValidities(section: Section): Validities {
+  const validities = validitiesBySection.get(section);
+  if (validities) return validities;
+  indexLine(section.line);
+  return getRequired(validitiesBySection, section);
+}
 
 function intersectValidities(first: Validities, second: Validities): Validities {
   if (first === second) return first;
@@ -105,8 +128,10 @@ export function sliceRoute({ rides }: Route, firstSpan: Span, lastSpan: Span): R
 
 /** Lists the passes whose area includes the station. */
 export const listPassesAt = memoizeByValue((stationId: string): readonly Pass[] => {
-  const sections = getStation(stationId)
-    .lines.flatMap((line) => line.forwardSections)
-    .filter(({ fromStationId, toStationId }) => fromStationId === stationId || toStationId === stationId);
+  const sections = getStation(stationId).lines.flatMap((line) =>
+    line.forwardSections.filter(
+      ({ fromStationId, toStationId }) => fromStationId === stationId || toStationId === stationId,
+    ),
+  );
   return [...new Set(sections.flatMap((section) => [...getValidities(section).keys()]))];
 });

@@ -36,7 +36,7 @@ interface Search<Edge> {
 const UNREACHED = 0xffff;
 
 /** QuickLRU holds up to twice this many searches, each of 2 bytes a station. */
-const SEARCH_CACHE_SIZE = 48;
+const SEARCH_CACHE_SIZE = 24;
 
 /** Returns the shortest of the arcs by which a shortest path reaches `node`. */
 function findArcToPredecessor<Edge extends FareEdge>(node: Node<Edge>, distances: Uint16Array): Arc<Edge> | undefined {
@@ -90,8 +90,11 @@ export class FareGraph<Edge extends FareEdge> {
 
   /** Returns the shortest fare distance in tenths of a km, or Infinity if the stations are not connected. */
   getDistance(fromStationId: string, toStationId: string): number {
-    const target = getRequired(this.nodes, toStationId);
-    const distance = this.searchUntil(getRequired(this.nodes, fromStationId), target)[target.index] ?? UNREACHED;
+    let source = getRequired(this.nodes, fromStationId);
+    let target = getRequired(this.nodes, toStationId);
+    // The graph is undirected, so a search that has started from either end serves.
+    if (!this.searches.has(source) && this.searches.has(target)) [source, target] = [target, source];
+    const distance = this.searchUntil(source, target)[target.index] ?? UNREACHED;
     return distance === UNREACHED ? Infinity : distance;
   }
 

@@ -1,5 +1,6 @@
 import { FARES_KNOWN_UNTIL } from '@/constants/dataVersion';
 import { SEATS, type Seat } from '@/constants/tripOptions';
+import type { Train } from '@/models/content/schemas/surcharges';
 import type { Ride } from '@/models/routing/types';
 import type { IsoDate } from '@/utils/dates';
 
@@ -14,8 +15,7 @@ const SEAT_PREFERENCES: Record<Seat, readonly Seat[]> = {
   green: ['green', 'reserved', 'unreserved'],
 };
 
-function hasSeat(ride: Ride, seat: Seat, date: IsoDate): boolean {
-  const train = findTrain(ride);
+function hasSeat(train: Train | undefined, seat: Seat, date: IsoDate): boolean {
   if (!train?.seats.includes(seat)) return false;
   return seat !== 'unreserved' || !isInPeriods(train.allReservedPeriods ?? [], date);
 }
@@ -30,10 +30,11 @@ export function isForecastAllReserved(ride: Ride, date: IsoDate): boolean {
 
 /** Lists the seats that at least one train of `rides` has on `date`, cheapest first. Empty without a surcharge. */
 export function listSeats(rides: readonly Ride[], date: IsoDate): Seat[] {
-  return SEATS.filter((seat) => rides.some((ride) => hasSeat(ride, seat, date)));
+  return SEATS.filter((seat) => rides.some((ride) => hasSeat(findTrain(ride), seat, date)));
 }
 
 /** Returns `seat` or the nearest seat that the train has on `date`. Returns null for a ride without a surcharge. */
 export function resolveSeat(ride: Ride, seat: Seat, date: IsoDate): Seat | null {
-  return SEAT_PREFERENCES[seat].find((candidate) => hasSeat(ride, candidate, date)) ?? null;
+  const train = findTrain(ride);
+  return (train && SEAT_PREFERENCES[seat].find((candidate) => hasSeat(train, candidate, date))) ?? null;
 }

@@ -15,15 +15,14 @@ export function getHeadcount({ adults, children, infants, seatedInfants }: Party
 }
 
 /** Under-sixes pay no visitor tax. */
-function getFareHeadcount(fare: Fare, party: Party): Headcount {
-  return fare.kind === 'tax'
-    ? { adultCount: party.adults, childCount: party.children }
-    : getHeadcount(party, fare.hasReservedSeat);
+function countChildFares(fare: Fare, party: Party): number {
+  const hasInfants = party.infants + party.seatedInfants > 0;
+  return hasInfants && fare.kind !== 'tax' ? getHeadcount(party, fare.hasReservedSeat).childCount : party.children;
 }
 
 export function sumForParty(fare: Fare, party: Party, field: keyof Fare['adult'] = 'yen'): number {
-  const { adultCount, childCount } = getFareHeadcount(fare, party);
-  return adultCount * fare.adult[field] + (childCount > 0 ? childCount * fare.getChild()[field] : 0);
+  const childCount = countChildFares(fare, party);
+  return party.adults * fare.adult[field] + (childCount > 0 ? childCount * fare.getChild()[field] : 0);
 }
 
 export function sumFares(fares: readonly Fare[], party: Party): number {
@@ -31,9 +30,9 @@ export function sumFares(fares: readonly Fare[], party: Party): number {
 }
 
 export function getFarePrice(fare: Fare, party: Party): PartyPrice {
-  const { adultCount, childCount } = getFareHeadcount(fare, party);
+  const childCount = countChildFares(fare, party);
   return {
-    adultCount,
+    adultCount: party.adults,
     childCount,
     adultYen: fare.adult.yen,
     childYen: childCount > 0 ? fare.getChild().yen : null,

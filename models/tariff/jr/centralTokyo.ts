@@ -1,13 +1,24 @@
+import { routeRules } from '@/models/content/loader/tariffs';
 import { getPathStationId, joinPaths, slicePath } from '@/models/tariff/paths';
 
-import { getFareTenthsKm, getTrackGraph, type TrackPath } from './track';
+import { getFareTenthsKm, getTrackGraph, listBoundaryIds, type TrackEdge, type TrackPath } from './track';
+
+const STATION_IDS = new Set(routeRules.centralTokyo.stationIds);
+
+function isInCentralTokyo({ fromStationId, toStationId, operator }: TrackEdge): boolean {
+  return (
+    STATION_IDS.has(fromStationId) && STATION_IDS.has(toStationId) && operator.id === routeRules.centralTokyo.operatorId
+  );
+}
 
 /**
  * Replaces the part of `path` in central Tokyo (第70条区間) with the shortest way between the same stations. A route
  * that enters the area twice is charged as it is ridden.
  */
 export function shortenInCentralTokyo(path: TrackPath): TrackPath {
-  const isInArea = path.edges.map((edge) => edge.isInCentralTokyo);
+  if (!listBoundaryIds(STATION_IDS).some((stationId) => path.stationIds.includes(stationId))) return path;
+
+  const isInArea = path.edges.map(isInCentralTokyo);
   const firstIndex = isInArea.indexOf(true);
   const lastIndex = isInArea.lastIndexOf(true) + 1;
   if (firstIndex < 0 || isInArea.slice(firstIndex, lastIndex).includes(false)) return path;

@@ -3,9 +3,16 @@ import type { CityZone, ZonedCityRecord } from '@/models/content/schemas/jrFares
 import type { FareGraph } from '@/models/tariff/fareGraph';
 import { getPathStationId, joinPaths, reversePath, slicePath } from '@/models/tariff/paths';
 import { getRequired, indexById } from '@/utils/collections';
-import { createLazyGetter, getOrInsert, memoizeByIdentity } from '@/utils/lazy';
+import { createLazyGetter, getOrInsert } from '@/utils/lazy';
 
-import { getOperatingTenthsKm, getTrackGraph, type TrackEdge, type TrackPath } from './track';
+import {
+  getOperatingTenthsKm,
+  getTrackGraph,
+  isShinkansenEdge,
+  listBoundaryIds,
+  type TrackEdge,
+  type TrackPath,
+} from './track';
 
 /** A path whose ends have moved to the centers of the city zones (特定都区市内) that apply to it. */
 export interface ZonedPath {
@@ -50,27 +57,19 @@ function findZone(city: City, stationId: string, tenthsKmFromCenter: number): Ci
 const pathsFromCenter = new Map<string, TrackPath>();
 
 /** The track from the center counts as that of the company by which the route leaves the city. */
-function getPathFromCenter(city: City, exitStationId: string, { operatorId, isShinkansen }: TrackEdge): TrackPath {
-  const isShinkansenCenter = isShinkansen && exitStationId === city.shinkansenCenterStationId;
+function getPathFromCenter(city: City, exitStationId: string, exitEdge: TrackEdge): TrackPath {
+  const { operator } = exitEdge;
+  const isShinkansenCenter = isShinkansenEdge(exitEdge) && exitStationId === city.shinkansenCenterStationId;
   const centerStationId = isShinkansenCenter ? exitStationId : city.centerStationId;
-  return getOrInsert(pathsFromCenter, `${centerStationId} ${exitStationId} ${operatorId}`, () => {
+  return getOrInsert(pathsFromCenter, `${centerStationId} ${exitStationId} ${operator.id}`, () => {
     const { stationIds, edges } = getTrackGraph().getPath(centerStationId, exitStationId);
-    return { stationIds, edges: edges.map((edge) => ({ ...edge, operatorId })) };
+    return { stationIds, edges: edges.map((edge) => ({ ...edge, operator })) };
   });
 }
 
-/** Lists the stations of a city that are next to one outside it. */
-const listBoundaryIds = memoizeByIdentity(({ stationIds }: City) =>
-  [...stationIds].filter((stationId) =>
-    getTrackGraph()
-      .listNeighborIds(stationId)
-      .some((id) => !stationIds.has(id)),
-  ),
-);
-
 /** True if `path`, after leaving `city` at `exitIndex`, enters it and leaves it again. */
 function passesCityAgain({ stationIds }: TrackPath, city: City, exitIndex: number): boolean {
-  return listBoundaryIds(city).some((boundaryId) => {
+  return listBoundaryIds(city.stationIds).some((boundaryId) => {
     const reentryIndex = stationIds.indexOf(boundaryId, exitIndex + 1);
     return reentryIndex >= 0 && stationIds.slice(reentryIndex).some((id) => !city.stationIds.has(id));
   });
@@ -124,7 +123,9 @@ export function getShortestZonedPath(
   const resolveEnd = (stationId: string, otherStationId: string) => {
     const city = getCitiesByStationId().get(stationId);
     const zone =
-      city && findZone(city, stationId, getOperatingTenthsKm(graph.getPath(city.centerStationId, otherStationId)));
+      city &&
+      !city.stationIds.has(otherStationId) &&
+      findZone(city, stationId, getOperatingTenthsKm(graph.getPath(city.centerStationId, otherStationId)));
     return zone ? { zone, stationId: city.centerStationId } : { zone: null, stationId };
   };
   const origin = resolveEnd(fromStationId, toStationId);

@@ -20,7 +20,7 @@ import { getBarrierFreeYen } from './barrierFreeCharge';
 import { listTablePaths } from './suburbanAreas';
 import { findExtendedFareYen, findTableFare, type AdultFare } from './tableFare';
 import { listJrTickets, type JrTicket } from './tickets';
-import { getFareTenthsKm, getTrackGraph, type TrackPath } from './track';
+import { getFareTenthsKm, getTrackGraph, isShinkansenEdge, type TrackPath } from './track';
 
 const LABEL = { kind: 'jr_base_fare' } as const;
 
@@ -42,10 +42,11 @@ function findSpecialFare(path: TrackPath, date: IsoDate): AdultFare | undefined 
   if (!revision) return undefined;
   const fromStationId = getPathStationId(path, 0);
   const toStationId = getPathStationId(path, -1);
-  const shinkansenFares = path.edges.every((edge) => edge.isShinkansen) ? revision.shinkansenFares : undefined;
+  const shinkansenAmount = findPairValue(revision.shinkansenFares, fromStationId, toStationId);
   const amount =
-    findPairValue(shinkansenFares, fromStationId, toStationId) ??
-    findPairValue(revision.fares, fromStationId, toStationId);
+    shinkansenAmount && path.edges.every(isShinkansenEdge)
+      ? shinkansenAmount
+      : findPairValue(revision.fares, fromStationId, toStationId);
   if (!amount) return undefined;
 
   const isDirect = getFareTenthsKm(path) === getTrackGraph().getDistance(fromStationId, toStationId);

@@ -6,7 +6,7 @@ import { FareGraph } from '@/models/tariff/fareGraph';
 import { listRangeSections } from '@/models/tariff/lookups';
 import { createLazyGetter } from '@/utils/lazy';
 
-import { buildTrackEdges, type TrackEdge, type TrackPath } from './track';
+import { convertLink, type TrackEdge, type TrackPath } from './track';
 
 /** An area (大都市近郊区間) inside which JR charges the cheapest route, whichever is ridden. */
 export interface SuburbanArea {
@@ -18,19 +18,19 @@ export interface SuburbanArea {
 }
 
 function buildSuburbanArea({ id, lines, links }: SuburbanAreaRecord): SuburbanArea {
-  const sections = lines.flatMap(listRangeSections);
-  const getEdges = createLazyGetter(() => {
-    // Edges are undirected, so one direction of each section is enough.
-    const oneWaySections = sections.filter((section) => section.fromStationId < section.toStationId);
-    return buildTrackEdges(oneWaySections, links);
-  });
+  const sections = new Set(lines.flatMap(listRangeSections));
+  // Edges are undirected, so one direction of each section is enough.
+  const listEdges = () => [
+    ...[...sections].filter((section) => section.fromStationId < section.toStationId),
+    ...links.map(convertLink),
+  ];
   return {
     id,
-    sections: new Set(sections),
-    getGraph: createLazyGetter(() => new FareGraph(getEdges())),
+    sections,
+    getGraph: createLazyGetter(() => new FareGraph(listEdges())),
     getTableGraphs: createLazyGetter(() => [
-      new FareGraph(getEdges().filter((edge) => edge.isInOsakaZone)),
-      new FareGraph(getEdges().filter((edge) => edge.isLocalClass)),
+      new FareGraph(listEdges().filter((edge) => edge.isInOsakaZone)),
+      new FareGraph(listEdges().filter((edge) => edge.isLocalClass)),
     ]),
   };
 }

@@ -5,7 +5,7 @@ import type { JrTable, JrTableRevision } from '@/models/content/schemas/jrFares'
 import { listEstimateReasons } from '@/models/tariff/estimates';
 import { findBand } from '@/models/tariff/lookups';
 import type { EstimateReason } from '@/models/tariff/types';
-import { getRequired, indexById, sumBy } from '@/utils/collections';
+import { getRequired, indexById } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 import { createLazyGetter } from '@/utils/lazy';
 
@@ -23,6 +23,8 @@ interface Distance {
   localTenthsKm: number;
 }
 
+const ZERO_DISTANCE: Distance = { tenthsKm: 0, fareTenthsKm: 0, localTenthsKm: 0 };
+
 const getTables = createLazyGetter(() => {
   const tablesById = indexById(jrTables);
   return {
@@ -35,29 +37,27 @@ const getTables = createLazyGetter(() => {
 /** Sums the distances of `edges` by their company's table. */
 function measureByTable(edges: readonly TrackEdge[]): Map<JrTable, Distance> {
   const distances = new Map<JrTable, Distance>();
-  let operatorId: string | undefined;
-  let distance: Distance | undefined;
-  for (let index = 0; index < edges.length; index++) {
-    const edge = edges[index]!;
-    if (edge.tenthsKm === 0) continue;
-    if (!distance || edge.operatorId !== operatorId) {
-      operatorId = edge.operatorId;
-      const table = getRequired(getTables().byOperatorId, operatorId);
-      distance = distances.get(table) ?? { tenthsKm: 0, fareTenthsKm: 0, localTenthsKm: 0 };
-      distances.set(table, distance);
+  let index = 0;
+  while (index < edges.length) {
+    const { operator } = edges[index]!;
+    const table = getTables().byOperatorId.get(operator.id);
+    let { tenthsKm, fareTenthsKm, localTenthsKm } = (table && distances.get(table)) ?? ZERO_DISTANCE;
+    for (let edge = edges[index]; edge?.operator === operator; edge = edges[++index]) {
+      tenthsKm += edge.tenthsKm;
+      fareTenthsKm += edge.fareTenthsKm;
+      if (edge.isLocalClass) localTenthsKm += edge.tenthsKm;
     }
-    distance.tenthsKm += edge.tenthsKm;
-    distance.fareTenthsKm += edge.fareTenthsKm;
-    if (edge.isLocalClass) distance.localTenthsKm += edge.tenthsKm;
+    // A through line has no table.
+    if (table) distances.set(table, { tenthsKm, fareTenthsKm, localTenthsKm });
   }
   return distances;
 }
 
-function sumDistances(distances: readonly Distance[]): Distance {
+function addDistances(first: Distance, second: Distance): Distance {
   return {
-    tenthsKm: sumBy(distances, (distance) => distance.tenthsKm),
-    fareTenthsKm: sumBy(distances, (distance) => distance.fareTenthsKm),
-    localTenthsKm: sumBy(distances, (distance) => distance.localTenthsKm),
+    tenthsKm: first.tenthsKm + second.tenthsKm,
+    fareTenthsKm: first.fareTenthsKm + second.fareTenthsKm,
+    localTenthsKm: first.localTenthsKm + second.localTenthsKm,
   };
 }
 
@@ -109,7 +109,7 @@ function findCompanyAddOn(table: JrTable, distance: Distance, date: IsoDate): Ad
 export function findTableFare(edges: readonly TrackEdge[], date: IsoDate): AdultFare | undefined {
   const { standard, osakaZone } = getTables();
   const distancesByTable = measureByTable(edges);
-  const distance = sumDistances([...distancesByTable.values()]);
+  const distance = [...distancesByTable.values()].reduce(addDistances, ZERO_DISTANCE);
   if (edges.every((edge) => edge.isInOsakaZone)) return findSingleTableFare(osakaZone, distance, date);
 
   const [firstTable, secondTable] = distancesByTable.keys();

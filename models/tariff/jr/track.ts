@@ -1,74 +1,46 @@
 import { routeRules, suburbanAreaRecords } from '@/models/content/loader/tariffs';
 import { getNetwork } from '@/models/content/network';
 import type { JrFareLink } from '@/models/content/schemas/jrFares';
-import type { Section } from '@/models/content/types';
+import type { Line, Section } from '@/models/content/types';
 import type { Ride } from '@/models/routing/types';
-import { FareGraph, type FareEdge } from '@/models/tariff/fareGraph';
+import { FareGraph } from '@/models/tariff/fareGraph';
 import { getPathStationId, joinPaths, type Path } from '@/models/tariff/paths';
 import type { RideGroup } from '@/models/tariff/rideGroups';
-import { sumBy } from '@/utils/collections';
+import { getRequired, sumBy } from '@/utils/collections';
 import { memoizeByIdentity } from '@/utils/lazy';
 import { createSteppedGetter } from '@/utils/steppedGetter';
 import type { Task } from '@/utils/task';
 
-export interface TrackEdge extends FareEdge {
-  tenthsKm: number;
-  operatorId: string;
-  isLocalClass: boolean;
-  isInOsakaZone: boolean;
-  isInCentralTokyo: boolean;
-  isShinkansen: boolean;
+/** A section, the part of one between two stations that it passes, or a fare link, which has no `line`. */
+export interface TrackEdge extends Omit<Section, 'line'> {
+  line: Line | null;
 }
 
 export type TrackPath = Path<TrackEdge>;
 
-const CENTRAL_TOKYO_STATION_IDS = new Set(routeRules.centralTokyo.stationIds);
-
-function isCentralTokyoTrack(operatorId: string, fromStationId: string, toStationId: string): boolean {
-  return (
-    operatorId === routeRules.centralTokyo.operatorId &&
-    CENTRAL_TOKYO_STATION_IDS.has(fromStationId) &&
-    CENTRAL_TOKYO_STATION_IDS.has(toStationId)
-  );
+export function isShinkansenEdge({ line }: TrackEdge): boolean {
+  return line?.mode === 'shinkansen';
 }
 
-function convertSection(section: Section): TrackEdge {
+export function convertLink({ stationIds, tenthsKm, operatorId, isInOsakaZone = false }: JrFareLink): TrackEdge {
   return {
-    fromStationId: section.fromStationId,
-    toStationId: section.toStationId,
-    tenthsKm: section.tenthsKm,
-    fareTenthsKm: section.fareTenthsKm,
-    operatorId: section.operator.id,
-    isLocalClass: section.isLocalClass,
-    isInOsakaZone: section.isInOsakaZone,
-    isInCentralTokyo: isCentralTokyoTrack(section.operator.id, section.fromStationId, section.toStationId),
-    isShinkansen: section.line.mode === 'shinkansen',
-  };
-}
-
-function convertLink({ stationIds, tenthsKm, operatorId, isInOsakaZone = false }: JrFareLink): TrackEdge {
-  return {
+    line: null,
+    operator: getRequired(getNetwork().operators, operatorId),
     fromStationId: stationIds[0],
     toStationId: stationIds[1],
     tenthsKm,
     fareTenthsKm: tenthsKm,
-    operatorId,
     isLocalClass: false,
     isInOsakaZone,
-    isInCentralTokyo: false,
-    isShinkansen: false,
+    isKmSourced: true,
   };
-}
-
-export function buildTrackEdges(sections: readonly Section[], links: readonly JrFareLink[]): TrackEdge[] {
-  return [...sections.map(convertSection), ...links.map(convertLink)];
 }
 
 function* buildTrackGraph(): Task<FareGraph<TrackEdge>> {
   const graph = new FareGraph<TrackEdge>();
   for (const { forwardSections } of getNetwork().lines.values()) {
     if (forwardSections[0]?.operator.group !== 'jr') continue;
-    graph.addEdges(forwardSections.map(convertSection));
+    graph.addEdges(forwardSections);
     yield;
   }
   for (const { links } of [routeRules, ...suburbanAreaRecords]) graph.addEdges(links.map(convertLink));
@@ -88,38 +60,42 @@ export function getFareTenthsKm(path: TrackPath): number {
   return sumBy(path.edges, (edge) => edge.fareTenthsKm);
 }
 
+/** Lists those of `stationIds` that JR track joins to a station outside them. */
+export const listBoundaryIds = memoizeByIdentity((stationIds: ReadonlySet<string>) =>
+  [...stationIds].filter((stationId) =>
+    getTrackGraph()
+      .listNeighborIds(stationId)
+      .some((id) => !stationIds.has(id)),
+  ),
+);
+
 function isJunction(stationId: string): boolean {
   return getTrackGraph().listNeighborIds(stationId).length > 2;
 }
 
 /**
- * Lists the edges of `section`, each in the direction of travel. Several lines list the same track with different
+ * Returns the edge or edges of `section`, in the direction of travel. Several lines list the same track with different
  * stops, and JR treats a shinkansen as the older line beside it. A path of the same length between the ends of
  * `section` is that same track, and reveals the stations that it passes.
  */
-const listSectionEdges = memoizeByIdentity((section: Section): TrackEdge[] => {
-  const edge = convertSection(section);
+const expandSection = memoizeByIdentity((section: Section): TrackEdge | TrackEdge[] => {
   // A through line joins two parts of a JR ticket, and adds nothing to its distance.
-  if (section.operator.group !== 'jr') return [{ ...edge, tenthsKm: 0, fareTenthsKm: 0 }];
-  if (!isJunction(section.fromStationId) && !isJunction(section.toStationId)) return [edge];
+  if (section.operator.group !== 'jr') return { ...section, tenthsKm: 0, fareTenthsKm: 0 };
+  if (!isJunction(section.fromStationId) && !isJunction(section.toStationId)) return section;
 
   const path = getTrackGraph().getPath(section.fromStationId, section.toStationId);
-  if (path.edges.length === 1 || getOperatingTenthsKm(path) !== section.tenthsKm) return [edge];
-  return path.edges.map(({ tenthsKm, fareTenthsKm, isLocalClass, isInOsakaZone }, index) => ({
+  if (path.edges.length === 1 || getOperatingTenthsKm(path) !== section.tenthsKm) return section;
+  return path.edges.map((edge, index) => ({
+    ...edge,
+    line: section.line,
+    operator: section.operator,
     fromStationId: getPathStationId(path, index),
     toStationId: getPathStationId(path, index + 1),
-    tenthsKm,
-    fareTenthsKm,
-    operatorId: edge.operatorId,
-    isLocalClass,
-    isInOsakaZone,
-    isInCentralTokyo: isCentralTokyoTrack(edge.operatorId, path.stationIds[index]!, path.stationIds[index + 1]!),
-    isShinkansen: edge.isShinkansen,
   }));
 });
 
 const getRidePath = memoizeByIdentity(({ fromStationId, sections }: Ride): TrackPath => {
-  const edges = new Array<TrackEdge>().concat(...sections.map(listSectionEdges));
+  const edges = new Array<TrackEdge>().concat(...sections.map(expandSection));
   return { stationIds: [fromStationId].concat(edges.map((edge) => edge.toStationId)), edges };
 });
 

@@ -27,10 +27,12 @@ function findDiscount(first: RideGroup, second: RideGroup): TransferDiscount | u
   const arrival = first.lastRide;
   const departure = second.firstRide;
   if (isJrRide(arrival) || isJrRide(departure)) return undefined;
+  const arrivalTariffId = getTariff(arrival).id;
+  const departureTariffId = getTariff(departure).id;
   return getDirectedDiscounts().find(
     ({ tariffIds, interchanges }) =>
-      tariffIds[0] === getTariff(arrival).id &&
-      tariffIds[1] === getTariff(departure).id &&
+      tariffIds[0] === arrivalTariffId &&
+      tariffIds[1] === departureTariffId &&
       interchanges.some((ids) => ids[0] === arrival.toStationId && ids[1] === departure.fromStationId),
   );
 }

@@ -44,7 +44,7 @@ export function buildTrack(rides: readonly Ride[]): Track {
   const indexByStationId = new Map([[stationIds[0]!, 0]]);
   edges.forEach((edge, index) => {
     tenthsKm.push(tenthsKm[index]! + edge.tenthsKm);
-    addOnTenthsKm.push(addOnTenthsKm[index]! + (STANDARD_FARE_OPERATOR_IDS.has(edge.operatorId) ? 0 : edge.tenthsKm));
+    addOnTenthsKm.push(addOnTenthsKm[index]! + (STANDARD_FARE_OPERATOR_IDS.has(edge.operator.id) ? 0 : edge.tenthsKm));
     indexByStationId.set(stationIds[index + 1]!, index + 1);
   });
   return { rides, stationIds, edges, tenthsKm, addOnTenthsKm, indexByStationId, suburbanArea: findSuburbanArea(rides) };

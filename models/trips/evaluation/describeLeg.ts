@@ -60,7 +60,13 @@ function listPurchaseChips({ purchases, extraYen }: LegCover): LegChip[] {
 
 function describeReroute({ ridden, own }: LegRoutes): Reroute | null {
   if (!own || own === ridden) return null;
-  return { ownSegment: getAdultSegment(own), ...compareRoutes(own.route, ridden.route) };
+  return {
+    ...compareRoutes(own.route, ridden.route),
+    ownRoute: own.route,
+    get ownSegment() {
+      return getAdultSegment(own);
+    },
+  };
 }
 
 function describePayment(datedRoute: DatedRoute, { legIndex, payment, purchases: planPurchases, party }: LegContext) {

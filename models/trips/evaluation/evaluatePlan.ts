@@ -104,12 +104,11 @@ export function* evaluateInSteps<Input extends LegDraft>(input: PlanInput<Input>
   const settlement = yield* settleLegs(riddenRoutes, holdings, input);
   const purchases = yield* describePurchases(holdings, settlement, input);
 
-  const legs: EvaluatedLeg<Input>[] = [];
-  for (const [legIndex, leg] of input.legs.entries()) {
+  const legs = input.legs.map((leg, legIndex) => {
     const context = { legIndex, payment: settlement.payments[legIndex]!, purchases, party: input.terms };
-    legs.push(describeLeg(leg, legRoutes[legIndex] ?? null, context));
-    yield;
-  }
+    return describeLeg(leg, legRoutes[legIndex] ?? null, context);
+  });
+  yield;
   const estimatedCharges = settlement.payments
     .flatMap(listChargedFares)
     .filter(({ estimateReasons }) => estimateReasons.length > 0)

@@ -20,7 +20,7 @@ export interface IcSaving {
   spanIndexes: readonly number[];
 }
 
-export function listIcSavings(datedRoute: DatedRoute, party: Party): IcSaving[] {
+function findIcSavings(datedRoute: DatedRoute, party: Party): IcSaving[] {
   const savings: IcSaving[] = [];
   for (const fare of listSingleFares(datedRoute)!) {
     const yen = sumForParty(fare, party) - sumForParty(fare, party, 'icYen');
@@ -34,6 +34,17 @@ export function listIcSavings(datedRoute: DatedRoute, party: Party): IcSaving[] 
     );
     savings.push({ yen, spanIndexes });
   }
+  return savings;
+}
+
+/** The savings of each route for the latest party, which all the plans of one search share. */
+const latestSavings = new WeakMap<DatedRoute, { party: Party; savings: readonly IcSaving[] }>();
+
+export function listIcSavings(datedRoute: DatedRoute, party: Party): readonly IcSaving[] {
+  const latest = latestSavings.get(datedRoute);
+  if (latest?.party === party) return latest.savings;
+  const savings = findIcSavings(datedRoute, party);
+  latestSavings.set(datedRoute, { party, savings });
   return savings;
 }
 

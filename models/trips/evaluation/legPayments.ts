@@ -56,23 +56,30 @@ export function listProductPayments(
   holdings: readonly ProductHolding[],
   party: Party,
 ): LegPayment[] {
-  const covers = holdings.flatMap((holding) =>
-    listCovers(datedRoute, getEntitlement(holding.product)).map((cover) => ({ ...cover, holding })),
-  );
+  const covers: HeldCover[] = [];
+  for (const holding of holdings) {
+    for (const cover of listCovers(datedRoute, getEntitlement(holding.product))) covers.push({ ...cover, holding });
+  }
   const combinations = listCombinations(datedRoute, covers, (first, second) => first.holding !== second.holding);
   // After a stopover the first ride is free either way, but a pass holder has no ticket to go on with.
   const continuesOnPass = ({ entitlement, levels }: Cover) => isPass(entitlement) && levels[0]! > COVER_LEVELS.none;
   const needsPass = datedRoute.startsAtStopover && covers.some(continuesOnPass);
   const icSavings = covers.length > 0 ? listIcSavings(datedRoute, party) : [];
-  return combinations
-    .filter((combination) => !needsPass || combination.covers.some(continuesOnPass))
-    .flatMap((combination) => {
-      const fares =
-        combination.covers.length > 0 ? listOwedFares(datedRoute, combination) : listSingleFares(datedRoute);
-      if (!fares) return [];
-      const forgoneIcSavingYen = sumForgoneByCovers(icSavings, combination.levels);
-      return { ...combination, fares, tickets: [], owedYen: sumFares(fares, party), forgoneIcSavingYen };
+  const payments: LegPayment[] = [];
+  for (const combination of combinations) {
+    if (needsPass && !combination.covers.some(continuesOnPass)) continue;
+    const fares = combination.covers.length > 0 ? listOwedFares(datedRoute, combination) : listSingleFares(datedRoute);
+    if (!fares) continue;
+    payments.push({
+      covers: combination.covers,
+      levels: combination.levels,
+      fares,
+      tickets: [],
+      owedYen: sumFares(fares, party),
+      forgoneIcSavingYen: sumForgoneByCovers(icSavings, combination.levels),
     });
+  }
+  return payments;
 }
 
 export function createUncoveredPayment(owedYen: number): LegPayment {

@@ -2,7 +2,7 @@ import type { Seat } from '@/constants/tripOptions';
 import type { PriceRecord } from '@/models/content/schemas/products';
 import type { Station } from '@/models/content/types';
 import type { Product } from '@/models/passes/types';
-import type { Ride } from '@/models/routing/types';
+import type { Ride, Route } from '@/models/routing/types';
 import type { Segment } from '@/models/segments/types';
 import type { EstimateReason, FareLabel, FarePart, IcRefusal, Payment } from '@/models/tariff/types';
 import type {
@@ -141,7 +141,9 @@ interface EvaluatedLegBase {
 
 /** Against the traveller's own route. Either number can be negative. */
 export interface Reroute {
-  ownSegment: Segment;
+  ownRoute: Route;
+  /** Built on first use. */
+  readonly ownSegment: Segment;
   addedMinutes: number;
   addedChangeCount: number;
 }

@@ -120,3 +120,9 @@ test.each([
 ])('sales for %s have opened by %s: %s', (startDate, today, expected) => {
   expect(haveSalesOpened(startDate, today)).toBe(expected);
 });
+
+test('a ticket sold by the hour lasts to the end of its last counted day, however early its first ride is', () => {
+  const hourProducts = PRODUCTS.filter(({ hours }) => hours);
+  expect(hourProducts).not.toEqual([]);
+  expect(hourProducts.filter(({ hours, days }) => days * 24 > hours)).toEqual([]);
+});
