@@ -32,6 +32,18 @@ describe('the Hanshin Namba Line’s add-on', () => {
   ]);
 });
 
+describe('the Kintetsu Yoshino Line’s add-on', () => {
+  const buildRoute = (destinationId) =>
+    `kintetsu-kashihara family-koenmae>kashiharajingu-mae, kashiharajingu-mae-yoshino-nara-rail kashiharajingu-mae>${destinationId}`;
+
+  testFares('adult', [
+    [buildRoute('asuka'), 450, 450],
+    [buildRoute('yoshinoguchi'), 550, 550],
+    [buildRoute('kusurimizu'), 560, 560],
+    [buildRoute('yoshino-nara'), 790, 790],
+  ]);
+});
+
 describe('around Kobe', () => {
   testFares('adult', [
     ['hanshin-main kobe-sannomiya-hanshin>motomachi', 140, 140],
