@@ -5,7 +5,7 @@ import { renderApp } from '@/test/support/renderApp';
 describe('ways to go', () => {
   test.each([
     ['a train that runs once a day', 'from=shinjuku&to=tobu-nikko', 'Nikko Limited Express: only 1 a day'],
-    ['a bus that must be booked', 'from=shirakawa-go&to=kanazawa', 'Nohi/Hokutetsu bus: booking required'],
+    ['a bus that must be booked', 'from=shirakawa-go&to=kanazawa', 'Nohi or Hokutetsu bus: booking required'],
   ])('a card warns of %s', async (_name, query, expected) => {
     await renderApp({ url: `/checker?${query}` });
     expect(screen.getByText(expected)).toBeOnTheScreen();
