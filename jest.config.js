@@ -1,11 +1,15 @@
 const ES_MODULE_PACKAGES = 'immer|react-redux|@reduxjs|@shopify/flash-list|lucide-react-native|quick-lru|flatqueue';
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
+// Looking up a global is slow in Jest's sandbox, so these are passed to each module as parameters.
+const sandboxInjectedGlobals = ['Array', 'Error', 'Infinity', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'];
+
 const modelsProject = {
   displayName: 'models',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/test/{models,utils,dev}/**/*.test.ts'],
   moduleNameMapper,
+  sandboxInjectedGlobals,
   transformIgnorePatterns: [`/node_modules/(?!(expo/virtual|${ES_MODULE_PACKAGES}))`],
 };
 
@@ -15,7 +19,12 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      '^@expo/ui/jetpack-compose$': '<rootDir>/test/support/native/jetpackCompose.ts',
+    },
+    sandboxInjectedGlobals,
+    setupFiles: ['<rootDir>/test/support/hermesIntl.ts', '<rootDir>/test/support/shortStackTraces.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeMocks.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [modulesPattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`), ...otherPatterns],
@@ -23,6 +32,7 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 120000,
   projects: [modelsProject, createPlatformProject('ios'), createPlatformProject('android')],
 };

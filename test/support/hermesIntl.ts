@@ -1,4 +1,4 @@
-// Importing this before any source module leaves only the parts of Intl that Hermes has.
+// Leaves only the parts of Intl that Hermes has.
 
 const HERMES_INTL_PARTS = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
 
