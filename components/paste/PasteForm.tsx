@@ -3,21 +3,23 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { DiscardGuard } from '@/components/navigation/DiscardGuard';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { FooterError } from '@/components/ui/FooterError';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_LEGS_PER_TRIP } from '@/constants/limits';
 import { useEngine } from '@/hooks/useEngine';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import type { DateOrder, ParsedItinerary, StartDate } from '@/models/itinerary/text/types';
 import { formatDate } from '@/utils/dates';
+
+const INPUT_HEIGHT = 240;
 
 interface PasteFormProps {
   text: string;
@@ -67,6 +69,7 @@ function describeFailure(failure: Failure, maxLength: number): string {
 export function PasteForm({ text, onChangeText, onParse }: PasteFormProps) {
   const engine = useEngine();
   const today = useToday();
+  const fontScale = useFontScale();
   const { readClipboardText } = useServices();
   const [failure, setFailure] = useState<Failure | null>(null);
   const [ambiguousDate, setAmbiguousDate] = useState<AmbiguousDate | null>(null);
@@ -101,7 +104,7 @@ export function PasteForm({ text, onChangeText, onParse }: PasteFormProps) {
   const hasText = text.trim() !== '';
   const footer = (
     <>
-      {failure && <Notice tone="negative" message={describeFailure(failure, engine.MAX_PASTED_TEXT_LENGTH)} />}
+      {failure && <FooterError message={describeFailure(failure, engine.MAX_PASTED_TEXT_LENGTH)} />}
       {hasText ? (
         <Button label={t`Read my itinerary`} onPress={() => parseText()} />
       ) : (
@@ -123,7 +126,8 @@ export function PasteForm({ text, onChangeText, onParse }: PasteFormProps) {
         autoCorrect={false}
         value={text}
         onChangeText={changeText}
-        style={styles.input}
+        // A placeholder cannot scroll, so the empty box grows with the text size.
+        style={{ height: hasText ? INPUT_HEIGHT : INPUT_HEIGHT * fontScale }}
       />
       {hasText && <Button variant="link" icon={Eraser} label={t`Clear`} onPress={() => changeText('')} />}
       {ambiguousDate && (
@@ -133,7 +137,3 @@ export function PasteForm({ text, onChangeText, onParse }: PasteFormProps) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { height: 240 },
-});

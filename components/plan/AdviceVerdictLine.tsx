@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 
 import { AppText } from '@/components/ui/AppText';
+import { Column } from '@/components/ui/Layout';
 import { VerdictLine } from '@/components/verdict/VerdictLine';
 import { type Engine, useEngine } from '@/hooks/useEngine';
 import type { PlanAdvice } from '@/models/plan/adviceTypes';
@@ -29,9 +30,9 @@ export function AdviceVerdictLine({ outcome, advice, isBought }: AdviceVerdictLi
   const engine = useEngine();
   const note = advice && outcome !== 'dont_buy' ? describeCheaperPlan(engine, advice) : null;
   return (
-    <>
+    <Column gap="xs">
       <VerdictLine outcome={outcome} isBought={isBought} />
       {note !== null && <AppText variant="caption">{note}</AppText>}
-    </>
+    </Column>
   );
 }

@@ -28,6 +28,6 @@ export function BestBuyLine({ state: { advice, isSearching, hasFailed } }: { sta
 
 const styles = StyleSheet.create({
   row: { rowGap: 0 },
-  name: { flexGrow: 1, flexBasis: 150 },
-  total: { maxWidth: '100%' },
+  name: { flexGrow: 1, flexBasis: 120 },
+  total: { maxWidth: '100%', marginLeft: 'auto' },
 });

@@ -1,5 +1,5 @@
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { FooterError } from '@/components/ui/FooterError';
 import { describeRefusal } from '@/hooks/refusalText';
 import type { EditResult } from '@/models/store/types';
 
@@ -15,7 +15,7 @@ interface SaveBarProps {
 export function SaveBar({ label, result, isDisabled, onSave }: SaveBarProps) {
   return (
     <>
-      {result?.kind === 'refused' && <Notice tone="negative" message={describeRefusal(result)} />}
+      {result?.kind === 'refused' && <FooterError message={describeRefusal(result)} />}
       <Button label={label} disabled={isDisabled || result?.kind === 'done'} onPress={() => onSave()} />
     </>
   );
