@@ -15,8 +15,8 @@ export interface Language {
   deviceTags: string[];
   /** The home currencies of its readers, the most likely first. */
   currencyCodes: string[];
-  /** The units of several characters, such as the yen's name, inside which a platform might break a line. */
-  longUnits: string[];
+  /** Regular expressions for the text inside which a line must not break, such as a figure and its unit. */
+  unbrokenPatterns: string[];
   dateFnsLocale: string;
   datePatterns: Record<DateStyle, string>;
 }

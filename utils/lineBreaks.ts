@@ -1,18 +1,24 @@
 import { getLanguage } from './languages';
 import { memoizeByValue } from './lazy';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** U+2060 has no width, and forbids a line break on either side of it. */
 const WORD_JOINER = '\u2060';
 
-/** A digit before a Han or Hangul character. Chinese and Korean put no space between a figure and its unit. */
-const DIGIT_AND_SHORT_UNIT = '\\d[\\u4E00-\\u9FFF\\uAC00-\\uD7A3]';
+/** A line can break on either side of a Han or Hangul character. */
+const UNSPACED_BREAK = /(?<=.)(?=[\u4E00-\uD7A3])|(?<=[\u4E00-\uD7A3])(?=.)/g;
 
-const getUnitPattern = memoizeByValue((locale: string) => {
-  const longUnits = getLanguage(locale).longUnits.map((unit) => `\\d?${unit}`);
-  return new RegExp([...longUnits, DIGIT_AND_SHORT_UNIT].join('|'), 'g');
-});
+/** The space before a separator, which would otherwise start a line. */
+const BEFORE_SEPARATOR = ' (?=[·›])';
 
-/** Prevents a line break between a figure and its unit, and inside the unit. */
-export function joinUnits(text: string, locale: string): string {
-  return text.replace(getUnitPattern(locale), (match) => [...match].join(WORD_JOINER));
+const getUnbrokenPattern = memoizeByValue(
+  (locale: string) => new RegExp([BEFORE_SEPARATOR, ...getLanguage(locale).unbrokenPatterns].join('|'), 'g'),
+);
+
+/** Forbids a line break inside each part of `text` that matches one of the language's `unbrokenPatterns`. */
+export function restrictLineBreaks(text: string, locale: string): string {
+  return text.replace(getUnbrokenPattern(locale), (match) =>
+    match.replaceAll(' ', NO_BREAK_SPACE).replace(UNSPACED_BREAK, WORD_JOINER),
+  );
 }

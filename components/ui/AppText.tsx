@@ -1,11 +1,11 @@
-import { Children } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { MAX_FONT_SCALE, type TextVariant } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 import { i18n } from '@/utils/i18n';
 import { getLanguage } from '@/utils/languages';
-import { joinUnits } from '@/utils/lineBreaks';
+import { restrictLineBreaks } from '@/utils/lineBreaks';
 
 import { getTextStyles, japaneseTextStyles } from './textStyles';
 
@@ -34,12 +34,12 @@ export function AppText({
 }: AppTextProps) {
   const theme = useTheme();
   const languageTag = isJapanese ? 'ja' : locale;
-  const { script } = getLanguage(locale);
-  const hasUnspacedUnits = script !== 'latin' && !isJapanese;
+  const formatChild = (child: ReactNode) =>
+    typeof child === 'string' && !isJapanese ? restrictLineBreaks(child, locale) : child;
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      lineBreakStrategyIOS={script === 'hangul' ? 'hangul-word' : undefined}
+      lineBreakStrategyIOS={getLanguage(locale).script === 'hangul' ? 'hangul-word' : undefined}
       // iOS reads `accessibilityLanguage`. The web reads `lang`, which other text inherits from the document.
       accessibilityLanguage={languageTag}
       {...(languageTag !== i18n.locale && { lang: languageTag })}
@@ -52,9 +52,7 @@ export function AppText({
         style,
       ]}
     >
-      {hasUnspacedUnits
-        ? Children.map(children, (child) => (typeof child === 'string' ? joinUnits(child, locale) : child))
-        : children}
+      {Children.map(children, formatChild)}
     </Text>
   );
 }

@@ -67,7 +67,7 @@ test.describe('on a trip without legs', () => {
     await addLeg(page, { from: 'Hiroshima', to: 'Miyajima Pier' });
 
     const leg = page.getByRole('button', { name: /^Hiroshima.*Miyajima/ });
-    await expect(leg.getByText(/^Ferry · /)).toBeVisible();
+    await expect(leg.getByText(/^Ferry\s· /)).toBeVisible();
     await expect(leg).toContainText('Pass covers');
   });
 

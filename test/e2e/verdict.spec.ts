@@ -56,7 +56,7 @@ test('acceptance check 7: a leg on the day after the window is uncovered and fla
   await seedSavedData(buildClassicTrip([1, 3, 5, 6, 8]));
   await page.goto(VERDICT_URL);
   await expect(page.getByRole('main')).toContainText(/Not covered by the pass\D*¥14,400/);
-  await expect(page.getByRole('main')).toContainText(/Fri 12 Mar\s*Outside the pass window\s*Shin-Osaka to Tokyo/);
+  await expect(page.getByRole('main')).toContainText(/Fri 12\sMar\s*Outside the pass window\s*Shin-Osaka to Tokyo/);
 });
 
 test('one tap applies the better window', async ({ page, seedSavedData }) => {
