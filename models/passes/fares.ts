@@ -5,7 +5,7 @@ import { createLazyGetter } from '@/utils/lazy';
 
 import { hasReservedSeat, type SeatOptions } from './datedRoute';
 
-export type FareAmount = Pick<FarePart, 'yen' | 'icYen' | 'forecastMarginYen'>;
+type FareAmount = Pick<FarePart, 'yen' | 'icYen' | 'forecastMarginYen'>;
 
 /** One ticket or charge on a route, for an adult and for a child. */
 export interface Fare extends Pick<FarePart, 'kind' | 'label' | 'estimateReasons'> {

@@ -11,7 +11,9 @@ import { formatSegmentId, parseSegmentId } from '@/models/segments/segmentId';
 import type { Segment } from '@/models/segments/types';
 import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 
-/** Enough for every leg of the longest trip, or for all the routes that a plan of 40 legs usually compares. */
+import type { LegDraft } from './records';
+
+/** Enough for all the routes that a plan of 40 legs usually compares. */
 const CACHE_SIZE = 300;
 
 const routeCache = new QuickLRU<string, Route | null>({ maxSize: CACHE_SIZE });
@@ -28,18 +30,31 @@ export const listSingleFares = memoizeByIdentity((datedRoute: DatedRoute): reado
   listOwedFares(datedRoute, listCombinations(datedRoute, [], () => true)[0]!),
 );
 
+function formatCacheKey(segmentId: string, options: RouteOptions): string {
+  const { date, seat, startsAtStopover = false, onwardStationId } = options;
+  return `${date} ${seat} ${startsAtStopover} ${onwardStationId} ${segmentId}`;
+}
+
 /**
  * Returns null if the route is gone or has no fare on that date. Equal arguments get the same instance, so the covers
  * and fares of a leg are kept while other legs are edited.
  */
 export function findDatedRoute(segmentId: string, options: RouteOptions, knownRoute?: Route): DatedRoute | null {
-  const { date, seat, startsAtStopover = false, onwardStationId } = options;
-  const key = `${date} ${seat} ${startsAtStopover} ${onwardStationId} ${segmentId}`;
-  return getOrInsert(datedRouteCache, key, () => {
+  return getOrInsert(datedRouteCache, formatCacheKey(segmentId, options), () => {
     const route = findRouteById(segmentId, knownRoute);
     const datedRoute = route && createDatedRoute(route, options);
     return datedRoute && listSingleFares(datedRoute) ? datedRoute : null;
   });
+}
+
+const getRetainedRoutes = memoizeByIdentity<LegDraft, Map<string, DatedRoute | null>>(() => new Map());
+
+/** Like `findDatedRoute`, but retains the result for the lifetime of `leg`, so that a plan search cannot evict it. */
+export function findLegRoute(leg: LegDraft, segmentId: string, options: RouteOptions): DatedRoute | null {
+  const key = formatCacheKey(segmentId, options);
+  const datedRoute = getOrInsert(getRetainedRoutes(leg), key, () => findDatedRoute(segmentId, options));
+  datedRouteCache.set(key, datedRoute);
+  return datedRoute;
 }
 
 /** After a stopover, its fare leaves out the first ride, which the previous leg has paid for. */

@@ -54,7 +54,6 @@ export function describeCharges(datedRoute: DatedRoute, payment: LegPayment, par
         label,
         from: getStation(rides[0]!.fromStationId),
         to: getStation(rides.at(-1)!.toStationId),
-        rides,
         firstRideIndex,
         lastRideIndex: firstRideIndex + rides.length - 1,
         payment: getChargePayment(fare, datedRoute, payment, party),

@@ -15,7 +15,7 @@ import type {
   EvaluatedOwnFareLeg,
   EvaluatedRouteLeg,
   LegChip,
-  Refusal,
+  RefusalReason,
   Reroute,
   ValidPurchase,
 } from './types';
@@ -38,14 +38,14 @@ interface LegCover {
   purchases: readonly ValidPurchase[];
   /** What one adult still owes, or 0 if that is only a tax. */
   extraYen: number;
-  refusals: readonly Refusal[];
+  refusals: readonly RefusalReason[];
 }
 
 function listPassChips({ date, purchases, extraYen, refusals }: LegCover, { passes }: PlanPurchases): LegChip[] {
   if (passes.length === 0) return [];
   if (!passes.some(({ purchase }) => isInWindow(purchase, date))) return [{ kind: 'outside_window' }];
   if (!purchases.some(({ kind }) => kind === 'pass')) {
-    return [{ kind: 'not_covered', reason: minBy(refusals, rankRefusal)?.reason ?? 'other_operator' }];
+    return [{ kind: 'not_covered', reason: minBy(refusals, rankRefusal) ?? 'other_operator' }];
   }
   return [extraYen > 0 ? { kind: 'partial', owedYen: extraYen } : { kind: 'covered' }];
 }

@@ -1,6 +1,6 @@
 import { NO_USAGE } from '@/models/passes/usage';
 import { listDistinctReasons } from '@/models/tariff/estimates';
-import { findDatedRoute } from '@/models/trips/legRoutes';
+import { findLegRoute } from '@/models/trips/legRoutes';
 import { getRouteOptions } from '@/models/trips/linkStopovers';
 import { getFarePrice } from '@/models/trips/party';
 import { getPurchaseKey } from '@/models/trips/purchaseKey';
@@ -19,7 +19,7 @@ import type { PlanPurchases } from './rideParts';
 import { type Settlement, settleLegs } from './settlement';
 import type { EvaluatedLeg, EvaluatedPlan, InvalidPurchase, PlanTerms, Uncertainty, ValidPurchase } from './types';
 
-export interface PlanInput<Input extends LegDraft> extends EvaluationContext<Input> {
+interface PlanInput<Input extends LegDraft> extends EvaluationContext<Input> {
   purchases: readonly Purchase[];
   /** By leg index. A leg without one, or whose planned route is gone, rides the traveller's own route. */
   plannedSegmentIds: readonly (string | undefined)[];
@@ -30,8 +30,8 @@ function findLegRoutes({ legs, plannedSegmentIds }: PlanInput<LegDraft>, legInde
   if (leg.kind !== 'route') return null;
   const options = getRouteOptions(leg, legs, legIndex);
   const plannedSegmentId = plannedSegmentIds[legIndex];
-  const own = findDatedRoute(leg.segmentId, options);
-  const ridden = (plannedSegmentId && findDatedRoute(plannedSegmentId, options)) || own;
+  const own = findLegRoute(leg, leg.segmentId, options);
+  const ridden = (plannedSegmentId && findLegRoute(leg, plannedSegmentId, options)) || own;
   return ridden && { ridden, own };
 }
 
@@ -88,9 +88,8 @@ export function* evaluateInSteps<Input extends LegDraft>(input: PlanInput<Input>
   const invalidPurchases: InvalidPurchase[] = [];
   for (const stored of input.purchases) {
     const holding = resolvePurchase(stored, input);
-    const reason = stored.kind === 'stopover_ticket' ? 'invalid_route' : 'unknown_product';
     if (holding) holdings.push(holding);
-    else invalidPurchases.push({ kind: 'invalid', stored, key: getPurchaseKey(stored), reason });
+    else invalidPurchases.push({ kind: 'invalid', stored, key: getPurchaseKey(stored) });
     yield;
   }
 

@@ -14,7 +14,7 @@ import { sumBy } from '@/utils/collections';
 import { includesRide } from './charges';
 
 /** What the party saves on one single fare by paying with IC cards. */
-export interface IcSaving {
+interface IcSaving {
   yen: number;
   /** The spans between the entry gate and the exit gate. A cover of any of them leaves only paper tickets to buy. */
   spanIndexes: readonly number[];

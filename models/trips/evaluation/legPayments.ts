@@ -21,7 +21,7 @@ export interface HeldCover extends Cover {
 }
 
 /** A stopover ticket in place of `replacedFare`. */
-export interface TicketPayment extends SplitFare {
+interface TicketPayment extends SplitFare {
   holding: TicketHolding;
   replacedFare: Fare;
   use: TicketUse;
@@ -38,7 +38,7 @@ export interface LegPayment extends Combination<HeldCover> {
 }
 
 /** How much of a purchase the legs so far have used. */
-export interface HoldingState {
+interface HoldingState {
   usage: Usage;
   usedTenthsKm: number;
   /** Tracked only for a party with `seatedInfants`. */

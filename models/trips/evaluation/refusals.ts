@@ -8,7 +8,7 @@ import { addUsage, DIRECTION_USAGES, type Usage } from '@/models/passes/usage';
 import { bypassesMachines } from '@/models/trips/machinePasses';
 import { isInWindow } from '@/utils/tripDates';
 
-import type { EvaluatedProduct, Refusal, RefusalReason } from './types';
+import type { EvaluatedProduct, RefusalReason } from './types';
 
 /** A pass of the plan, as it stands on one leg. */
 export interface HeldPass {
@@ -34,7 +34,7 @@ const REFUSAL_REASONS: readonly RefusalReason[] = [
   'other_operator',
 ];
 
-export const rankRefusal = ({ reason }: Refusal) => REFUSAL_REASONS.indexOf(reason);
+export const rankRefusal = (reason: RefusalReason) => REFUSAL_REASONS.indexOf(reason);
 
 function findReason(
   { pass, purchase, firstLegIndex, usage }: HeldPass,
@@ -72,11 +72,8 @@ export function listRefusals(
   datedRoute: DatedRoute,
   spans: readonly Span[],
   legIndex: number,
-): Refusal[] {
-  const refusals: Refusal[] = [];
-  for (const heldPass of passes) {
-    const reason = findReason(heldPass, datedRoute, spans, legIndex);
-    if (reason) refusals.push({ purchase: heldPass.purchase, reason });
-  }
-  return refusals.sort((first, second) => rankRefusal(first) - rankRefusal(second));
+): RefusalReason[] {
+  return passes
+    .flatMap((heldPass) => findReason(heldPass, datedRoute, spans, legIndex) ?? [])
+    .sort((first, second) => rankRefusal(first) - rankRefusal(second));
 }

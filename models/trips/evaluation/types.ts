@@ -68,8 +68,7 @@ export interface Charge extends PartyPrice {
   label: FareLabel;
   from: Station;
   to: Station;
-  /** What it pays for: one whole ride or part of one for each index from `firstRideIndex` to `lastRideIndex`. */
-  rides: readonly Ride[];
+  /** It pays for all or part of each ride from `firstRideIndex` to `lastRideIndex`. */
   firstRideIndex: number;
   lastRideIndex: number;
   payment: ChargePayment;
@@ -77,6 +76,7 @@ export interface Charge extends PartyPrice {
 
 export type Payer = { kind: 'purchase'; purchase: ValidPurchase } | { kind: 'charge'; charge: Charge };
 
+/** Why a held pass does not pay. */
 export type RefusalReason =
   | 'other_operator'
   | 'outside_area'
@@ -92,12 +92,6 @@ export type RefusalReason =
   | 'pass_through_only'
   /** The pass is valid here, but the leg costs no more without it. */
   | 'no_saving';
-
-/** Why a held pass does not pay. */
-export interface Refusal {
-  purchase: EvaluatedProduct;
-  reason: RefusalReason;
-}
 
 /** A whole ride, or a part of one that is paid for differently from the rest. */
 export interface RidePart {
@@ -115,7 +109,7 @@ export interface RidePart {
   /** Due on top of `surcharge`: the Green charge, the Nozomi ticket or a reservation fee. */
   extraCharges: readonly Charge[];
   /** The most relevant first. Empty where purchases pay both the base fare and the surcharge. */
-  refusals: readonly Refusal[];
+  refusals: readonly RefusalReason[];
 }
 
 /** `owedYen` is for one adult. */
@@ -168,7 +162,7 @@ export interface EvaluatedOwnFareLeg<Input extends LegDraft = LegDraft> extends 
 }
 
 /** A leg whose route is gone or has no fare on its date. */
-export interface UnpricedRouteLeg<Input extends LegDraft = LegDraft> extends EvaluatedLegBase {
+interface UnpricedRouteLeg<Input extends LegDraft = LegDraft> extends EvaluatedLegBase {
   kind: 'unpriced';
   leg: Input & RouteJourney;
 }
@@ -244,7 +238,6 @@ export type ValidPurchase = EvaluatedProduct | EvaluatedStopoverTicket;
 /** A stored purchase that the content no longer describes. It has no price and pays for nothing. */
 export interface InvalidPurchase extends EvaluatedPurchaseBase<Purchase> {
   kind: 'invalid';
-  reason: 'unknown_product' | 'invalid_route';
 }
 
 export interface EvaluatedPlan<Input extends LegDraft = LegDraft> extends Uncertainty {

@@ -19,7 +19,7 @@ const listDayLegs = (day, ...stationIds) =>
   stationIds.slice(1).map((stationId, index) => `${day} ${stationIds[index]}>${stationId} local`);
 
 const listOwedYen = ({ legs }) => legs.map(({ owedYen }) => owedYen);
-const listReasons = ({ parts }) => parts.flatMap(({ refusals }) => refusals.map(({ reason }) => reason));
+const listReasons = ({ parts }) => parts.flatMap(({ refusals }) => refusals);
 
 const HAKONE_STOPS = ['hakone-yumoto', 'gora', 'sounzan', 'owakudani', 'togendai', 'moto-hakone', 'hakone-yumoto'];
 const HAKONE_FROM_SHINJUKU = listDayLegs(1, 'shinjuku', ...HAKONE_STOPS, 'shinjuku');

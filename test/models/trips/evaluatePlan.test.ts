@@ -11,7 +11,7 @@ function evaluate(legInputs, purchases, overrides) {
 }
 
 const listOwedYen = ({ legs }) => legs.map(({ owedYen }) => owedYen);
-const listReasons = ({ parts }) => parts.flatMap(({ refusals }) => refusals.map(({ reason }) => reason));
+const listReasons = ({ parts }) => parts.flatMap(({ refusals }) => refusals);
 
 describe('a pass', () => {
   test('pays nothing after its last day', () => {
@@ -199,16 +199,13 @@ describe('a stored plan', () => {
   });
 
   test.each([
-    ['unknown_product', buildPurchase('withdrawn')],
+    buildPurchase('withdrawn'),
     ...[[], [''], ['tokyo~withdrawn~kyoto'], ['osaka~walk~umeda'], ['umeda~local.osaka-midosuji~namba']].map(
-      (segmentIds) => [
-        'invalid_route',
-        { kind: 'stopover_ticket', segmentIds, startDate: '2027-03-05', isBought: true },
-      ],
+      (segmentIds) => ({ kind: 'stopover_ticket', segmentIds, startDate: '2027-03-05', isBought: true }),
     ),
-  ])('sets aside a purchase with an %s', (expectedReason, purchase) => {
+  ])('sets aside the invalid purchase %j', (purchase) => {
     const { invalidPurchases, totalYen } = evaluate(KYOTO_RETURN, [purchase]);
-    expect([invalidPurchases.map(({ reason }) => reason), totalYen]).toEqual([[expectedReason], 2 * 13850]);
+    expect([invalidPurchases.map(({ stored }) => stored), totalYen]).toEqual([[purchase], 2 * 13850]);
   });
 
   test.each([

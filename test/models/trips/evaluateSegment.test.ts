@@ -77,9 +77,7 @@ test.each([
   ['seat_class', HIKARI, ORDINARY, 'green'],
   ['no_saving', 'kyoto~nozomi~shin-osaka', ORDINARY, 'unreserved'],
 ])('the reason is %s on %s with %s', (expectedReason, segmentId, passId, seat) => {
-  expect(evaluate(segmentId, [passId], { seat }).parts[0].refusals.map(({ reason }) => reason)).toEqual([
-    expectedReason,
-  ]);
+  expect(evaluate(segmentId, [passId], { seat }).parts[0].refusals).toEqual([expectedReason]);
 });
 
 test('a ride is divided where it enters the area', () => {
