@@ -26,6 +26,18 @@ export function memoizeByIdentity<Key extends object, Value>(compute: (key: Key)
   return (key) => cache.get(key) ?? getOrInsert(cache, key, compute);
 }
 
+/** For each of `keys`, which is at its own `index`. The cache is an array, which is smaller and faster than a map. */
+export function memoizeByIndex<Key extends { index: number }, Value>(
+  keys: readonly Key[],
+  compute: (key: Key) => Value,
+): (key: Key) => Value {
+  const cache = new Array<Value | undefined>(keys.length).fill(undefined);
+  return (key) => {
+    const value = cache[key.index];
+    return value === undefined ? (cache[key.index] = compute(key)) : value;
+  };
+}
+
 /** The cache is unbounded, so `Key` must come from a bounded set, such as the ids of the bundled content. */
 export function memoizeByValue<Key extends string | number, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const cache = new Map<Key, Value>();

@@ -66,6 +66,10 @@ export function getStation(stationId: string): Station {
   return getRequired(getNetwork().stations, stationId);
 }
 
+export function isAirport(station: Station): boolean {
+  return station.area === 'airports';
+}
+
 /** For ids from user data or a URL, which may be unknown. */
 export function findStation(stationId: string): Station | undefined {
   return getNetwork().stations.get(stationId);

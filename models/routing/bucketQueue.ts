@@ -1,42 +1,38 @@
-interface Entry<Item> {
-  item: Item;
-  next: Entry<Item> | undefined;
-}
-
-/** A bucket spans 128 seconds of cost, which is less than any change and ride together. */
-const BUCKET_SHIFT = 7;
+/** A bucket spans 256 seconds of cost, which is less than any change and ride together. */
+const BUCKET_SHIFT = 8;
 
 /**
  * An approximate priority queue (Dial, 1969). It orders the buckets but not the items within one, and so takes constant
  * time where a binary heap would not.
  */
 export class BucketQueue<Item> {
-  private readonly buckets: (Entry<Item> | undefined)[] = [];
+  size = 0;
+  private readonly buckets: (Item[] | undefined)[] = [];
   /** Every bucket below this is empty. */
-  private minBucket = 0;
-  private size = 0;
+  private minIndex = 0;
 
   /** `cost` must be a non-negative integer. */
   push(item: Item, cost: number): void {
-    const bucket = cost >> BUCKET_SHIFT;
+    const index = cost >> BUCKET_SHIFT;
     const { buckets } = this;
-    if (bucket >= buckets.length) buckets.length = bucket * 2 + 1;
-    buckets[bucket] = { item, next: buckets[bucket] };
-    if (this.size++ === 0 || bucket < this.minBucket) this.minBucket = bucket;
+    if (index >= buckets.length) buckets.length = index * 2 + 1;
+    (buckets[index] ??= []).push(item);
+    if (this.size++ === 0 || index < this.minIndex) this.minIndex = index;
   }
 
-  /** Removes an item of the lowest bucket. Returns undefined if that bucket starts above `maxCost`. */
-  pop(maxCost: number): Item | undefined {
-    const { buckets } = this;
-    const maxBucket = this.size > 0 ? maxCost >> BUCKET_SHIFT : -1;
-    for (let bucket = this.minBucket; bucket <= maxBucket; bucket++) {
-      const entry = buckets[bucket];
-      if (!entry) continue;
-      buckets[bucket] = entry.next;
-      this.minBucket = bucket;
-      this.size--;
-      return entry.item;
-    }
-    return undefined;
+  /** Returns the cost at which the lowest bucket starts, or Infinity if the queue is empty. */
+  peekCost(): number {
+    if (this.size === 0) return Infinity;
+    while (!this.buckets[this.minIndex]) this.minIndex++;
+    return this.minIndex << BUCKET_SHIFT;
+  }
+
+  /** Removes the items of the lowest bucket. */
+  popBucket(): Item[] {
+    if (this.peekCost() === Infinity) return [];
+    const items = this.buckets[this.minIndex]!;
+    this.buckets[this.minIndex] = undefined;
+    this.size -= items.length;
+    return items;
   }
 }

@@ -1,6 +1,6 @@
-import { memoizeByIdentity } from '@/utils/lazy';
+import { memoizeByIdentity, memoizeByIndex } from '@/utils/lazy';
 
-import { applyAllowedRides, applyExtendedRides, applyPreferredRides } from './filters';
+import { acceptAll, acceptNone, applyAllowedRides, applyExtendedRides, applyPreferredRides } from './filters';
 import { getGoalCosts, type GoalCosts, type HopCosts } from './goalCosts';
 import { type DirectedRun, getGraph } from './graph';
 import type { RideFilter, RouteQuery } from './types';
@@ -16,9 +16,6 @@ export interface CostTable extends Omit<GoalCosts, 'getHopCosts'> {
   /** Returns null if no ride on the run is allowed. */
   getRunCosts: (directedRun: DirectedRun) => RunCosts | null;
 }
-
-const acceptAll: RideFilter = () => true;
-const acceptNone: RideFilter = () => false;
 
 const sumHopCosts = memoizeByIdentity(({ rideCosts, firstStopCosts, secondStopCosts }: HopCosts) => {
   // The lower end of a ride is the one with the lower stop index. The unused values at the run's ends are 0.
@@ -45,14 +42,8 @@ function createCostTable(goal: GoalCosts, extended: RideFilter, preferred: RideF
     return costs && sumHopCosts(costs)[step > 0 ? 'forward' : 'backward'];
   }
 
-  const cache = new Array<RunCosts | null | undefined>(getGraph().directedRuns.length).fill(undefined);
-  return {
-    ...goal,
-    getRunCosts(directedRun) {
-      const costs = cache[directedRun.index];
-      return costs === undefined ? (cache[directedRun.index] = buildRunCosts(directedRun)) : costs;
-    },
-  };
+  const getRunCosts = memoizeByIndex(getGraph().directedRuns, buildRunCosts);
+  return { getAccessCost: goal.getAccessCost, transferCosts: goal.transferCosts, getRunCosts };
 }
 
 const getCostTable = memoizeByIdentity((goal: GoalCosts) =>

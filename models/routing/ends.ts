@@ -3,21 +3,22 @@ import QuickLRU from 'quick-lru';
 import { findStation } from '@/models/content/network';
 import type { Station } from '@/models/content/types';
 import { minBy } from '@/utils/collections';
-import { memoizeByIdentity } from '@/utils/lazy';
+import { getOrInsert } from '@/utils/lazy';
 
-import { getGoalCosts, type GoalCosts } from './goalCosts';
-import { type Departure, getDirectedRun, getStopPlatforms } from './graph';
-import { getRunIndex, type Run, type RunStop } from './runs';
-import type { RouteEnds, RouteQuery } from './types';
+import { type Departure, findNextCall, getDirectedRun, getStopPlatforms } from './graph';
+import type { PlatformGroup } from './platforms';
+import { getRunIndex, type Run } from './runs';
+import type { RouteEnds } from './types';
 import { getWalkMinutes, listWalkableStationIds } from './walks';
-import { convertMinutesToCost } from './weights';
 
 /** The stations at which a route may start, or those at which it may end. The first is the usual one. */
 export type End = readonly string[];
 
-/** A first boarding, with the cost of reaching it from its end of the route. */
+/** A first boarding, with what it takes to reach it from its end of the route. */
 export interface Access extends Departure {
-  cost: number;
+  platforms: PlatformGroup;
+  walkMinutes: number;
+  penaltyMinutes: number;
 }
 
 const AVOIDED_END_WALK_MINUTES = 40;
@@ -58,17 +59,18 @@ export function listEndStations(ends: RouteEnds): Station[] {
   return stationIds.flatMap((stationId) => findStation(stationId) ?? []);
 }
 
-/** Lists every way to leave a station. `getCost` is given the run's stop there, and its direction. */
-export function listStationAccesses(stationId: string, getCost: (stop: RunStop, step: number) => number): Access[] {
+/** Lists every way to leave a station that is `walkMinutes` from an end. */
+export function listStationAccesses(stationId: string, walkMinutes: number, getPenaltyMinutes: (run: Run) => number) {
   const accesses: Access[] = [];
   for (const stop of getRunIndex().stopsByStationId.get(stationId) ?? []) {
     const { run, stopIndex } = stop;
+    const penaltyMinutes = getPenaltyMinutes(run);
     for (const step of [1, -1]) {
       if (!run.stops[stopIndex + step]) continue;
       const directedRun = getDirectedRun(run, step);
-      let nextCall = directedRun.firstCall;
-      while (nextCall && (nextCall.stopIndex - stopIndex) * step <= 0) nextCall = nextCall.nextCall;
-      accesses.push({ directedRun, stopIndex, nextCall, cost: getCost(stop, step) });
+      const nextCall = findNextCall(directedRun.firstCall, stopIndex);
+      const platforms = getStopPlatforms(stop, step);
+      accesses.push({ directedRun, stopIndex, nextCall, platforms, walkMinutes, penaltyMinutes });
     }
   }
   return accesses;
@@ -83,27 +85,20 @@ function getOtherStationMinutes(end: End, stationId: string, { pattern }: Run): 
     : OTHER_STATION_MINUTES.unconnected;
 }
 
-function buildAccesses(end: End, avoidsEndWalks: boolean, costs: GoalCosts): Access[] {
+function buildAccesses(end: End, avoidsEndWalks: boolean): Access[] {
   return listReachableStationIds(end).flatMap((stationId) => {
     const endStationId = getNearestStationId(end, stationId);
     const walkMinutes = getWalkMinutes(endStationId, stationId);
     const walkPenaltyMinutes = avoidsEndWalks && walkMinutes > 0 ? AVOIDED_END_WALK_MINUTES : 0;
-    return listStationAccesses(stationId, (stop, step) => {
-      const penaltyMinutes = walkPenaltyMinutes + getOtherStationMinutes(end, endStationId, stop.run);
-      return costs.getAccessCost(getStopPlatforms(stop, step), walkMinutes) + convertMinutesToCost(penaltyMinutes);
-    });
+    const getPenaltyMinutes = (run: Run) => walkPenaltyMinutes + getOtherStationMinutes(end, endStationId, run);
+    return listStationAccesses(stationId, walkMinutes, getPenaltyMinutes);
   });
 }
 
-// One answer makes several searches between the same ends.
-const getRecentAccesses = memoizeByIdentity((_costs: GoalCosts) => new QuickLRU<string, Access[]>({ maxSize: 3 }));
+// One answer makes several searches between the same ends, and the next leg starts at one of them.
+const recentAccesses = new QuickLRU<string, Access[]>({ maxSize: 4 });
 
 /** Lists every way to leave `end`. Reversed, they are the ways to arrive there. */
-export function listAccesses(end: End, query: RouteQuery): readonly Access[] {
-  const { avoidsEndWalks = false } = query;
-  const costs = getGoalCosts(query);
-  const cacheKey = `${end.join()} ${avoidsEndWalks}`;
-  const accesses = getRecentAccesses(costs).get(cacheKey) ?? buildAccesses(end, avoidsEndWalks, costs);
-  getRecentAccesses(costs).set(cacheKey, accesses);
-  return accesses;
+export function listAccesses(end: End, avoidsEndWalks: boolean): readonly Access[] {
+  return getOrInsert(recentAccesses, `${end.join()} ${avoidsEndWalks}`, () => buildAccesses(end, avoidsEndWalks));
 }

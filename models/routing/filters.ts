@@ -1,10 +1,15 @@
-import { memoizeByIdentity } from '@/utils/lazy';
+import { sumBy } from '@/utils/collections';
+import { memoizeByIdentity, memoizeByIndex } from '@/utils/lazy';
 
 import type { HopCosts } from './goalCosts';
 import { getRunningSeconds, getRunningTenthsKm } from './patterns';
-import type { Run } from './runs';
+import type { ReachedRun } from './reachedRuns';
+import { getRunIndex, type Run } from './runs';
 import type { RideFilter } from './types';
 import { convertMinutesToCost, INFINITE_COST } from './weights';
+
+export const acceptAll: RideFilter = () => true;
+export const acceptNone: RideFilter = () => false;
 
 /** The share of its running time that is not counted for a ride that is to be taken as far as it usefully goes. */
 export const EXTENDED_RIDE_DISCOUNT = 0.5;
@@ -14,51 +19,62 @@ const UNPREFERRED_COST_PER_TENTH_KM = convertMinutesToCost(0.15);
 const UNPREFERRED_STOP_COST = convertMinutesToCost(8);
 const UNPREFERRED_SURCHARGE_STOP_COST = convertMinutesToCost(20);
 
-/** What a filter accepts of a run: all of it, none of it, or the tenths of a km of each hop. */
+/** What a filter accepts of a run: all of it, none of it, or all but these tenths of a km of each hop. */
 type Acceptance = 'all' | 'none' | readonly number[];
+
+function evaluateFilter(filter: RideFilter, { pattern, stops }: Run): Acceptance {
+  const { service, forwardSections } = pattern;
+  const rejectedTenthsKm = new Array<number>(stops.length - 1).fill(0);
+  let acceptsAny = false;
+  let rejectsAny = false;
+  for (let hop = 0, offset = stops[0]!.offset; hop < rejectedTenthsKm.length; hop++) {
+    for (const endOffset = stops[hop + 1]!.offset; offset < endOffset; offset++) {
+      const section = forwardSections[offset]!;
+      if (filter(service, section)) acceptsAny = true;
+      else {
+        rejectsAny = true;
+        rejectedTenthsKm[hop]! += section.tenthsKm;
+      }
+    }
+  }
+  if (!rejectsAny) return 'all';
+  return acceptsAny ? rejectedTenthsKm : 'none';
+}
 
 /** Evaluates a filter once for each run, when a search first reaches that run. */
 const getAcceptances = memoizeByIdentity((filter: RideFilter) =>
-  memoizeByIdentity(({ pattern, stops }: Run): Acceptance => {
-    const { service, forwardSections } = pattern;
-    const acceptedTenthsKm: number[] = [];
-    let acceptsAll = true;
-    let offset = stops[0]!.offset;
-    for (let index = 1; index < stops.length; index++) {
-      let tenthsKm = 0;
-      for (const endOffset = stops[index]!.offset; offset < endOffset; offset++) {
-        const section = forwardSections[offset]!;
-        if (filter(service, section)) tenthsKm += section.tenthsKm;
-        else acceptsAll = false;
-      }
-      acceptedTenthsKm.push(tenthsKm);
-    }
-    if (acceptsAll) return 'all';
-    return Math.max(...acceptedTenthsKm) === 0 ? 'none' : acceptedTenthsKm;
-  }),
+  memoizeByIndex(getRunIndex().runs, (run) => evaluateFilter(filter, run)),
 );
 
-/** Returns equal strings for two filters that treat `run` alike. */
-export function describeAcceptance(filter: RideFilter, run: Run): string {
-  return String(getAcceptances(filter)(run));
+function narrowAcceptance(acceptance: Acceptance, run: Run, stopIndex: number, otherStopIndex: number): Acceptance {
+  if (typeof acceptance === 'string') return acceptance;
+  const hopTenthsKm = acceptance.slice(Math.min(stopIndex, otherStopIndex), Math.max(stopIndex, otherStopIndex));
+  const rejectedTenthsKm = sumBy(hopTenthsKm, (tenthsKm) => tenthsKm);
+  if (rejectedTenthsKm === 0) return 'all';
+  const tenthsKm = getRunningTenthsKm(run.pattern, run.stops[stopIndex]!.offset, run.stops[otherStopIndex]!.offset);
+  return rejectedTenthsKm === tenthsKm ? 'none' : hopTenthsKm;
+}
+
+/** Returns equal strings for two filters that agree on each of `runs`, from its first reached stop to its last. */
+export function describeAcceptance(filter: RideFilter, runs: readonly ReachedRun[]): string {
+  const getAcceptance = getAcceptances(filter);
+  return runs
+    .map(({ directedRun: { run }, stops }) =>
+      narrowAcceptance(getAcceptance(run), run, stops[0]!.stopIndex, stops[stops.length - 1]!.stopIndex),
+    )
+    .join(' ');
 }
 
 /** True if `filter` accepts any section of the ride between two stops of `run`. */
 export function matchesRide(filter: RideFilter, run: Run, stopIndex: number, otherStopIndex: number): boolean {
-  const acceptance = getAcceptances(filter)(run);
-  if (typeof acceptance === 'string') return acceptance === 'all';
-  return acceptance
-    .slice(Math.min(stopIndex, otherStopIndex), Math.max(stopIndex, otherStopIndex))
-    .some((tenthsKm) => tenthsKm > 0);
+  return narrowAcceptance(getAcceptances(filter)(run), run, stopIndex, otherStopIndex) !== 'none';
 }
 
-function listRejectedTenthsKm({ pattern, stops }: Run, acceptance: Acceptance): number[] {
-  return stops.slice(1).map((stop, hop) => {
-    if (acceptance === 'all') return 0;
-    return (
-      getRunningTenthsKm(pattern, stops[hop]!.offset, stop.offset) - (acceptance === 'none' ? 0 : acceptance[hop]!)
-    );
-  });
+function listRejectedTenthsKm({ pattern, stops }: Run, acceptance: Acceptance): readonly number[] {
+  if (typeof acceptance !== 'string') return acceptance;
+  return stops
+    .slice(1)
+    .map((stop, hop) => (acceptance === 'all' ? 0 : getRunningTenthsKm(pattern, stops[hop]!.offset, stop.offset)));
 }
 
 export function applyExtendedRides(costs: HopCosts, run: Run, filter: RideFilter): HopCosts {

@@ -1,12 +1,13 @@
 import { isPaidPerRide } from '@/models/content/links';
-import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
+import { memoizeByIdentity, memoizeByIndex, memoizeByValue } from '@/utils/lazy';
 
+import type { Access } from './ends';
 import { getGraph } from './graph';
 import { getTravelMode } from './modes';
 import { getRunningSeconds, getRunningTenthsKm, getRunsPerDay, isRestrictedRide, type Pattern } from './patterns';
 import type { Change, PlatformGroup } from './platforms';
 import { estimateWaitMinutes } from './runningTimes';
-import type { Run } from './runs';
+import { getRunIndex, type Run } from './runs';
 import type { FareRate, FareRateEstimator, RouteGoal, RouteQuery } from './types';
 import { convertMinutesToCost, INFINITE_COST, WEIGHTS, type Weights } from './weights';
 
@@ -21,8 +22,8 @@ export interface HopCosts {
 /** The costs of a goal, before any filter. */
 export interface GoalCosts {
   getHopCosts: (run: Run) => HopCosts;
-  /** Returns the cost between an end of the route and `platforms`, which are `walkMinutes` away from it. */
-  getAccessCost: (platforms: PlatformGroup, walkMinutes: number) => number;
+  /** Returns the cost between an end of the route and the platforms of `access`. */
+  getAccessCost: (access: Access) => number;
   /** By transfer index. */
   transferCosts: readonly number[];
 }
@@ -108,9 +109,11 @@ const getCostsByGoal = memoizeByIdentity((estimateFareRate: FareRateEstimator) =
   memoizeByValue((goal: RouteGoal): GoalCosts => {
     const model = { ...WEIGHTS[goal], estimateFareRate };
     return {
-      getHopCosts: memoizeByIdentity((run) => buildHopCosts(model, run)),
-      getAccessCost: (platforms, walkMinutes) =>
-        convertMinutesToCost(walkMinutes * (1 + model.perWalkMinute) + getGateMinutes(model, platforms)),
+      getHopCosts: memoizeByIndex(getRunIndex().runs, (run) => buildHopCosts(model, run)),
+      getAccessCost: ({ platforms, walkMinutes, penaltyMinutes }) =>
+        convertMinutesToCost(
+          walkMinutes * (1 + model.perWalkMinute) + getGateMinutes(model, platforms) + penaltyMinutes,
+        ),
       transferCosts: getGraph().transfers.map(({ change }) => getTransferCost(model, change)),
     };
   }),

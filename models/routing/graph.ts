@@ -2,21 +2,28 @@ import type { Section } from '@/models/content/types';
 import { createSteppedGetter } from '@/utils/steppedGetter';
 import type { Task } from '@/utils/task';
 
+import { isConditionalRun } from './availability';
 import { type Change, describeChange, getPlatformGroup, isSamePlatformGroup, type PlatformGroup } from './platforms';
 import { getRunIndex, type Run, type RunStop } from './runs';
 import { hasWalks, listWalkableStationIds } from './walks';
+
+/** The nodes that changes on foot connect. */
+export type Interchange = readonly Node[];
 
 /** A group of platforms at an interchange. */
 export interface Node {
   index: number;
   platforms: PlatformGroup;
+  interchange: Interchange;
   /** The calls at which a traveller can board here. */
   departures: Call[];
+  /** Those of `departures` that are on a conditional run. */
+  conditionalDepartures: Call[];
   /** The changes after alighting here, the one to this node itself included. */
   transfers: Transfer[];
 }
 
-export interface Transfer {
+interface Transfer {
   index: number;
   toNode: Node;
   change: Change;
@@ -29,6 +36,7 @@ export interface DirectedRun {
   /** The difference between a stop's index and that of the stop before it. */
   step: 1 | -1;
   firstCall: Call | null;
+  isConditional: boolean;
 }
 
 /** A place to board. The stops between it and `nextCall` are not interchanges, so a search skips them. */
@@ -40,7 +48,6 @@ export interface Departure {
 
 /** A stop of a directed run at an interchange. Its nodes differ where a through train enters another fare system. */
 export interface Call extends Departure {
-  index: number;
   arrivalNode: Node;
   departureNode: Node;
 }
@@ -52,7 +59,6 @@ interface Graph {
   transfers: Transfer[];
   /** Each run in the order of its stops, followed by its opposite. */
   directedRuns: DirectedRun[];
-  callCount: number;
 }
 
 const STATIONS_PER_STEP = 200;
@@ -85,7 +91,14 @@ function findOrAddNode({ nodes, nodesByStationId }: Graph, platforms: PlatformGr
   const stationNodes = nodesByStationId.get(platforms.stationId)!;
   let node = stationNodes.find((candidate) => isSamePlatformGroup(candidate.platforms, platforms));
   if (!node) {
-    node = { index: nodes.length, platforms, departures: [], transfers: [] };
+    node = {
+      index: nodes.length,
+      platforms,
+      interchange: [],
+      departures: [],
+      conditionalDepartures: [],
+      transfers: [],
+    };
     nodes.push(node);
     stationNodes.push(node);
   }
@@ -93,17 +106,13 @@ function findOrAddNode({ nodes, nodesByStationId }: Graph, platforms: PlatformGr
 }
 
 /** Adds a call before the other calls of `directedRun`. */
-function prependCall(
-  graph: Graph,
-  directedRun: DirectedRun,
-  stopIndex: number,
-  arrivalNode: Node,
-  departureNode: Node,
-) {
+function prependCall(directedRun: DirectedRun, stopIndex: number, arrivalNode: Node, departureNode: Node) {
   const { run, step, firstCall: nextCall } = directedRun;
-  const call = { directedRun, stopIndex, nextCall, index: graph.callCount++, arrivalNode, departureNode };
+  const call = { directedRun, stopIndex, nextCall, arrivalNode, departureNode };
   directedRun.firstCall = call;
-  if (run.stops[stopIndex + step]) departureNode.departures.push(call);
+  if (!run.stops[stopIndex + step]) return;
+  departureNode.departures.push(call);
+  if (directedRun.isConditional) departureNode.conditionalDepartures.push(call);
 }
 
 function addRun(graph: Graph, run: Run) {
@@ -114,31 +123,32 @@ function addRun(graph: Graph, run: Run) {
     interchangeStops.push({ stopIndex, nodeBefore: getNode(-1), nodeAfter: getNode(1) });
   });
 
-  const forward: DirectedRun = { index: graph.directedRuns.length, run, step: 1, firstCall: null };
-  const backward: DirectedRun = { index: forward.index + 1, run, step: -1, firstCall: null };
+  const isConditional = isConditionalRun(run);
+  const forward: DirectedRun = { index: graph.directedRuns.length, run, step: 1, firstCall: null, isConditional };
+  const backward: DirectedRun = { index: forward.index + 1, run, step: -1, firstCall: null, isConditional };
   graph.directedRuns.push(forward, backward);
   for (const { stopIndex, nodeBefore, nodeAfter } of interchangeStops) {
-    prependCall(graph, backward, stopIndex, nodeAfter, nodeBefore);
+    prependCall(backward, stopIndex, nodeAfter, nodeBefore);
   }
   for (const { stopIndex, nodeBefore, nodeAfter } of interchangeStops.reverse()) {
-    prependCall(graph, forward, stopIndex, nodeBefore, nodeAfter);
+    prependCall(forward, stopIndex, nodeBefore, nodeAfter);
   }
 }
 
 function addTransfers({ nodesByStationId, transfers }: Graph, node: Node) {
-  for (const stationId of listWalkableStationIds(node.platforms.stationId)) {
-    for (const toNode of nodesByStationId.get(stationId) ?? []) {
-      const transfer = { index: transfers.length, toNode, change: describeChange(node.platforms, toNode.platforms) };
-      transfers.push(transfer);
-      node.transfers.push(transfer);
-    }
+  const toNodes = listWalkableStationIds(node.platforms.stationId).flatMap((id) => nodesByStationId.get(id) ?? []);
+  for (const toNode of toNodes) {
+    const transfer = { index: transfers.length, toNode, change: describeChange(node.platforms, toNode.platforms) };
+    transfers.push(transfer);
+    node.transfers.push(transfer);
+    toNode.interchange = toNodes;
   }
 }
 
 function* buildGraph(): Task<Graph> {
   yield* getRunIndex.prepare();
   const { runs, stopsByStationId } = getRunIndex();
-  const graph: Graph = { nodes: [], nodesByStationId: new Map(), transfers: [], directedRuns: [], callCount: 0 };
+  const graph: Graph = { nodes: [], nodesByStationId: new Map(), transfers: [], directedRuns: [] };
   let stationCount = 0;
   for (const [stationId, stationStops] of stopsByStationId) {
     if (isInterchange(stationId, stationStops)) graph.nodesByStationId.set(stationId, []);
@@ -163,4 +173,11 @@ export function getDirectedRun(run: Run, step: number): DirectedRun {
 
 export function getOppositeRun({ run, step }: DirectedRun): DirectedRun {
   return getDirectedRun(run, -step);
+}
+
+/** Returns the first of the calls from `firstCall` on that comes after `stopIndex`. */
+export function findNextCall(firstCall: Call | null, stopIndex: number): Call | null {
+  let call = firstCall;
+  while (call && (call.stopIndex - stopIndex) * call.directedRun.step <= 0) call = call.nextCall;
+  return call;
 }

@@ -1,25 +1,64 @@
 import { getDestination, getNearestStationId, getOrigin } from './ends';
+import { type DirectedRun, getGraph, getOppositeRun } from './graph';
 import { buildRides } from './rides';
 import { connectRides } from './routes';
-import type { Run } from './runs';
-import type { Path } from './searchTypes';
-import type { Direction, Ride, Route, RouteEnds } from './types';
+import { ROOT_STATE, type SearchTree } from './searchTree';
+import type { Ride, Route, RouteEnds } from './types';
 
-export function getRunRides({ pattern, stops }: Run, fromStopIndex: number, toStopIndex: number): readonly Ride[] {
-  const fromStationId = stops[fromStopIndex]!.stationId;
-  const toStationId = stops[toStopIndex]!.stationId;
-  return buildRides({ serviceId: pattern.service.id, fromStationId, toStationId }) ?? [];
+/** A ride in terms of the graph. */
+export interface RunRide {
+  directedRun: DirectedRun;
+  fromStopIndex: number;
+  toStopIndex: number;
 }
 
-/** Lists the rides of a path that a search in `direction` found, in the order of travel. */
-export function listPathRides(lastPath: Path | null, direction: Direction): Ride[] {
-  const rides: Ride[] = [];
-  for (let path = lastPath; path; path = path.previous) {
-    const { directedRun, stopIndex } = path.departure;
-    if (direction === 'forward') rides.unshift(...getRunRides(directedRun.run, stopIndex, path.toStopIndex));
-    else rides.push(...getRunRides(directedRun.run, path.toStopIndex, stopIndex));
+export type Path = RunRide[];
+
+/** Finds the ride behind the arrival cost of `state`, which a connection does not record. */
+function findLastRide({ setup, rideStarts }: SearchTree, state: number): RunRide {
+  const { nodes } = getGraph();
+  const node = nodes[state % nodes.length];
+  let bestRide: RunRide | undefined;
+  let bestCost = Infinity;
+  for (const { directedRun, stopIndex, nextCall } of rideStarts[state]!.departures) {
+    let call = nextCall;
+    while (call && call.arrivalNode !== node) call = call.nextCall;
+    if (!call) continue;
+    const { boardCosts, alightCosts } = setup.costs.getRunCosts(directedRun)!;
+    const cost = boardCosts[stopIndex]! + alightCosts[call.stopIndex]!;
+    if (cost >= bestCost) continue;
+    bestCost = cost;
+    bestRide = { directedRun, fromStopIndex: stopIndex, toStopIndex: call.stopIndex };
   }
-  return rides;
+  return bestRide!;
+}
+
+/** Lists the rides from the root of `tree` until alighting at `state`. */
+export function listRidesToArrival(tree: SearchTree, state: number): Path {
+  return [...listRidesToDeparture(tree, tree.rideStarts[state]!.state), findLastRide(tree, state)];
+}
+
+/** Lists the rides from the root of `tree` before boarding at `state`. */
+export function listRidesToDeparture(tree: SearchTree, state: number): Path {
+  return state === ROOT_STATE ? [] : listRidesToArrival(tree, tree.transferStarts[state]!);
+}
+
+export function reversePath(path: Path): Path {
+  return path
+    .map(({ directedRun, fromStopIndex, toStopIndex }) => ({
+      directedRun: getOppositeRun(directedRun),
+      fromStopIndex: toStopIndex,
+      toStopIndex: fromStopIndex,
+    }))
+    .reverse();
+}
+
+export function listPathRides(path: Path): Ride[] {
+  return path.flatMap(({ directedRun: { run }, fromStopIndex, toStopIndex }) => {
+    const fromStationId = run.stops[fromStopIndex]!.stationId;
+    const toStationId = run.stops[toStopIndex]!.stationId;
+    return buildRides({ serviceId: run.pattern.service.id, fromStationId, toStationId }) ?? [];
+  });
 }
 
 /** Returns the route of `rides` between the nearest stations of the two ends, or null if there are no rides. */

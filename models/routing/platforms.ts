@@ -1,5 +1,6 @@
 import { isPaidPerRide } from '@/models/content/links';
 import { remotePlatformRecords } from '@/models/content/loader/network';
+import { operatorTariffs } from '@/models/content/loader/tariffs';
 import type { Operator, RemotePlatformRecord } from '@/models/content/schemas/network';
 import type { Line, Section } from '@/models/content/types';
 import { groupBy } from '@/utils/collections';
@@ -36,6 +37,12 @@ const TICKET_GATE_MINUTES = 2;
 const PER_RIDE_FARE_SYSTEM_ID = 'per-ride';
 
 const getRemotePlatformIndex = createLazyGetter(() => groupBy(remotePlatformRecords, (record) => record.stationId));
+
+/** By operator id, for the trams on which a change is free only at these stops. */
+const getTramTransferStopIds = createLazyGetter(() => {
+  const tariffs = operatorTariffs.filter((tariff) => tariff.transferStationIds);
+  return new Map(tariffs.map((tariff) => [tariff.operatorId, tariff.transferStationIds]));
+});
 
 /** The six JR railways share one fare system. Every other operator has its own. */
 export function getFareSystemId(operator: Operator): string {
@@ -78,9 +85,12 @@ export function crossesTicketGates(from: PlatformGroup, to: PlatformGroup): bool
   return from.fareSystemId !== to.fareSystemId || from.isShinkansen !== to.isShinkansen;
 }
 
-/** True if a walk between two stations ends a ticket that a change at an interchange would have continued. */
+/** True if the change ends a ticket that a change elsewhere would have continued. */
 function splitsFare(from: PlatformGroup, to: PlatformGroup): boolean {
   if (from.fareSystemId === PER_RIDE_FARE_SYSTEM_ID) return false;
+  if (from.line.mode === 'tram' && to.line.mode === 'tram' && from.stationId === to.stationId) {
+    return getTramTransferStopIds().get(from.fareSystemId)?.includes(from.stationId) === false;
+  }
   const sharesTickets = from.fareSystemId === to.fareSystemId || (from.isSubway && to.isSubway);
   return (
     sharesTickets &&

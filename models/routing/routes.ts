@@ -71,7 +71,7 @@ export function hasOneWayRide({ rides }: Route): boolean {
 }
 
 /** True if two routes between the same stations ride the same trains. */
-export function isSameRoute(first: Route, second: Route): boolean {
+function isSameRoute(first: Route, second: Route): boolean {
   return (
     first.rides.length === second.rides.length &&
     first.rides.every(({ service, fromStationId, toStationId }, index) => {
@@ -79,6 +79,13 @@ export function isSameRoute(first: Route, second: Route): boolean {
       return service === other.service && fromStationId === other.fromStationId && toStationId === other.toStationId;
     })
   );
+}
+
+/** Keeps the first of each group of routes that ride the same trains, and no nulls. */
+export function listDistinctRoutes(routes: readonly (Route | null)[]): Route[] {
+  return routes
+    .filter((route) => route !== null)
+    .filter((route, index, all) => all.findIndex((other) => isSameRoute(route, other)) === index);
 }
 
 export function isWhollyAccepted({ rides }: Route, filter: RideFilter): boolean {

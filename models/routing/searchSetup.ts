@@ -1,77 +1,87 @@
-import QuickLRU from 'quick-lru';
+import { createLazyGetter } from '@/utils/lazy';
 
-import type { Station } from '@/models/content/types';
-import { createLazyGetter, getOrInsert } from '@/utils/lazy';
-
+import { createAvailabilityTest } from './availability';
+import { type Connections, getConnectionLookup } from './connections';
 import { type CostTable, getQueryCosts } from './costs';
-import { type Access, getDestination, getOrigin, listAccesses, listEndStations } from './ends';
-import { getGraph, type Node } from './graph';
+import { type Access, type End, getDestination, getOrigin, listAccesses, listEndStations } from './ends';
+import { matchesRide } from './filters';
+import { type Departure, type DirectedRun, getGraph, type Node } from './graph';
 import type { Direction, RideFilter, RouteQuery } from './types';
+import { INFINITE_COST } from './weights';
 
-/** A query in terms of the graph. */
-export interface SearchSetup {
-  costs: CostTable;
-  entries: readonly Access[];
-  /** The ways to leave the target, which a path rides in the opposite direction. */
-  exits: readonly Access[];
-  requiredRides: readonly RideFilter[];
-  /** By the index of a directed run: 1 if it is unavailable. */
-  excludedRuns: Uint8Array;
-  excludedChangeNodes: readonly Node[];
+/** By node index: the cost from an end until having alighted there, and until being ready to board there again. */
+export interface NodeCosts {
+  arrivalCosts: Int32Array;
+  departureCosts: Int32Array;
 }
 
-const getConditionalRuns = createLazyGetter(() =>
-  getGraph()
-    .directedRuns.map((directedRun) => {
-      const { service, link } = directedRun.run.pattern;
-      const airportLink = service.mode === 'airport_bus' ? link : null;
-      return { directedRun, service, airportLink, scenicRouteId: link?.scenicRouteId };
-    })
-    .filter(
-      ({ service, airportLink, scenicRouteId }) => service.isOneWay || service.calendar || airportLink || scenicRouteId,
-    ),
-);
+/** What the search from one end of a query may ride. */
+export interface SearchSide {
+  entries: readonly Access[];
+  /** No cost from this end is below these. */
+  lowerBounds: NodeCosts;
+  /** By transfer index. */
+  transferCosts: readonly number[];
+  isAvailable: (directedRun: DirectedRun) => boolean;
+  /** Lists the departures that are followed stop by stop, in addition to the node's connections. */
+  listDepartures: (node: Node) => readonly Departure[];
+}
 
-// Most queries have the same unavailable runs.
-const maskCache = new QuickLRU<string, Uint8Array>({ maxSize: 8 });
+/** A query in terms of the graph. The backward side starts at its destination. */
+export interface SearchSetup extends Record<Direction, SearchSide> {
+  costs: CostTable;
+  getConnections: (node: Node) => Connections;
+  requiredRides: readonly RideFilter[];
+}
 
-/** Marks the runs that a search may not ride, whatever its filters. A backward search rides against the traffic. */
-export function markUnavailableRuns(query: RouteQuery, direction: Direction): Uint8Array {
-  const { allowsScenicRoutes, closedServices = [] } = query;
-  const endStations = listEndStations(query).filter(({ lines }) => lines.some((line) => line.link));
-  const listLinks = ({ lines }: Station) => lines.flatMap((line) => line.link ?? []);
-  const scenicRouteIds = endStations.flatMap(listLinks).flatMap((link) => link.scenicRouteId ?? []);
-  const airportLinks = endStations.filter((station) => station.area === 'airports').flatMap(listLinks);
-  const oneWayStep = direction === 'forward' ? 1 : -1;
+export const getZeroBounds = createLazyGetter((): NodeCosts => {
+  const zeros = new Int32Array(getGraph().nodes.length);
+  return { arrivalCosts: zeros, departureCosts: zeros };
+});
 
-  function buildMask(): Uint8Array {
-    const mask = new Uint8Array(getGraph().directedRuns.length);
-    for (const { directedRun, service, airportLink, scenicRouteId } of getConditionalRuns()) {
-      const isUnavailable =
-        (airportLink && !airportLinks.includes(airportLink)) ||
-        (scenicRouteId && !allowsScenicRoutes && !scenicRouteIds.includes(scenicRouteId)) ||
-        (service.isOneWay && directedRun.step !== oneWayStep) ||
-        closedServices.includes(service);
-      if (isUnavailable) mask[directedRun.index] = 1;
+/** Returns `transferCosts` without the changes that board at one of `stationIds`. */
+function excludeChanges(transferCosts: readonly number[], stationIds: readonly string[], direction: Direction) {
+  const { nodesByStationId } = getGraph();
+  const costs = transferCosts.slice();
+  for (const node of stationIds.flatMap((stationId) => nodesByStationId.get(stationId) ?? [])) {
+    for (const transfer of node.transfers) {
+      const oppositeTransfer = transfer.toNode.transfers.find(({ toNode }) => toNode === node)!;
+      costs[(direction === 'forward' ? oppositeTransfer : transfer).index] = INFINITE_COST;
     }
-    return mask;
+  }
+  return costs;
+}
+
+export function createSearchSetup(
+  query: RouteQuery,
+  getLowerBounds: (end: End, query: RouteQuery) => NodeCosts = getZeroBounds,
+): SearchSetup {
+  const { requiredRides = [], excludedChangeStationIds, avoidsEndWalks = false } = query;
+  const costs = getQueryCosts(query);
+  const isAvailable = createAvailabilityTest(query, listEndStations(query));
+  // A connection does not say which required rides it matches.
+  const needsOwnRide = ({ directedRun: { run, isConditional } }: Departure) =>
+    isConditional || requiredRides.some((filter) => matchesRide(filter, run, 0, run.stops.length - 1));
+
+  function createSide(end: End, direction: Direction): SearchSide {
+    const canBoard = ({ directedRun }: Departure) => isAvailable(directedRun, direction);
+    return {
+      entries: listAccesses(end, avoidsEndWalks).filter(canBoard),
+      lowerBounds: getLowerBounds(end, query),
+      transferCosts: excludedChangeStationIds
+        ? excludeChanges(costs.transferCosts, excludedChangeStationIds, direction)
+        : costs.transferCosts,
+      isAvailable: (directedRun) => isAvailable(directedRun, direction),
+      listDepartures: ({ departures, conditionalDepartures }) =>
+        (requiredRides.length > 0 ? departures.filter(needsOwnRide) : conditionalDepartures).filter(canBoard),
+    };
   }
 
-  const ids = [airportLinks, closedServices].map((records) => records.map(({ id }) => id));
-  return getOrInsert(maskCache, [direction, allowsScenicRoutes, scenicRouteIds, ...ids].join(' '), buildMask);
-}
-
-/** A backward search starts at the query's destination. */
-export function createSearchSetup(query: RouteQuery, direction: Direction): SearchSetup {
-  const originAccesses = listAccesses(getOrigin(query), query);
-  const destinationAccesses = listAccesses(getDestination(query), query);
-  const { nodesByStationId } = getGraph();
   return {
-    costs: getQueryCosts(query),
-    entries: direction === 'forward' ? originAccesses : destinationAccesses,
-    exits: direction === 'forward' ? destinationAccesses : originAccesses,
-    requiredRides: query.requiredRides ?? [],
-    excludedRuns: markUnavailableRuns(query, direction),
-    excludedChangeNodes: query.excludedChangeStationIds?.flatMap((id) => nodesByStationId.get(id) ?? []) ?? [],
+    costs,
+    getConnections: getConnectionLookup(costs),
+    requiredRides,
+    forward: createSide(getOrigin(query), 'forward'),
+    backward: createSide(getDestination(query), 'backward'),
   };
 }

@@ -1,26 +1,12 @@
-import { groupBy } from '@/utils/collections';
-import { memoizeByIdentity } from '@/utils/lazy';
-
 import type { CostTable } from './costs';
 import { EXTENDED_RIDE_DISCOUNT } from './filters';
-import { type DirectedRun, getOppositeRun } from './graph';
-import { getRunRides, listPathRides } from './paths';
-import type { Path, SearchResult } from './searchTypes';
-import type { Ride } from './types';
-import { INFINITE_COST } from './weights';
+import type { DirectedRun } from './graph';
+import { listRidesToDeparture, type Path, reversePath } from './paths';
+import type { ReachedRun, ReachedStop } from './reachedRuns';
+import type { SearchResult } from './search';
 
-/** Searches from both ends of a query without `requiredRides`. */
-export interface SearchPair {
-  forward: SearchResult;
-  backward: SearchResult;
-}
-
-/** A stop at which a search can board, with its best path there. */
-interface ReachedStop {
-  stopIndex: number;
-  cost: number;
-  path: Path | null;
-}
+/** The trees of a query without `requiredRides`. */
+type TreePair = Pick<SearchResult, 'forward' | 'backward'>;
 
 /** A ride on one run, with the cost of the best route that includes it. */
 export interface ViaRide {
@@ -33,75 +19,68 @@ export interface ViaRide {
   extendedRouteCost: number;
 }
 
-const getEntriesByRun = memoizeByIdentity(({ entries }: SearchResult) =>
-  groupBy(entries, (entry) => entry.directedRun),
-);
-
-/** True if `directedRun` can be boarded at the origin and left at the destination. */
-export function servesBothEnds({ forward, backward }: SearchPair, directedRun: DirectedRun): boolean {
-  return getEntriesByRun(forward).has(directedRun) && getEntriesByRun(backward).has(getOppositeRun(directedRun));
+export interface RunUse {
+  directedRun: DirectedRun;
+  /** The lowest cost of a route with any ride on the run. */
+  minRouteCost: number;
+  /** The ride that takes the run as far as it usefully goes. */
+  viaRide: ViaRide | null;
 }
 
-/** Lists them in travel order. */
-function listReachedStops(search: SearchResult, directedRun: DirectedRun): ReachedStop[] {
-  const entries = getEntriesByRun(search).get(directedRun) ?? [];
-  const stops = entries.map(({ stopIndex, cost }): ReachedStop => ({ stopIndex, cost, path: null }));
-  for (let call = directedRun.firstCall; call; call = call.nextCall) {
-    const { index } = call.departureNode;
-    const cost = search.departureCosts[index]!;
-    if (cost < INFINITE_COST) stops.push({ stopIndex: call.stopIndex, cost, path: search.departurePaths[index]! });
-  }
-  return entries.length > 0
-    ? stops.sort((first, second) => (first.stopIndex - second.stopIndex) * directedRun.step)
-    : stops;
-}
-
-/** Finds where to board and leave `directedRun`, riding it as far as it usefully goes, on a route of up to `maxCost`. */
-export function findViaRide(searches: SearchPair, costs: CostTable, directedRun: DirectedRun, maxCost: number) {
+/** Finds where a route below `maxCost` would board and leave a run. */
+export function findRunUse(
+  { forward, backward }: TreePair,
+  costs: CostTable,
+  reachedRun: ReachedRun,
+  maxCost: number,
+): RunUse {
+  const { directedRun, stops } = reachedRun;
   const runCosts = costs.getRunCosts(directedRun);
-  const alightings = listReachedStops(searches.backward, getOppositeRun(directedRun)).reverse();
-  if (!runCosts || alightings.length === 0) return null;
-
-  const { run, step } = directedRun;
+  if (!runCosts) return { directedRun, minRouteCost: maxCost, viaRide: null };
   const { boardCosts, alightCosts } = runCosts;
-  const getElapsedSeconds = ({ stopIndex }: ReachedStop) =>
-    run.pattern.elapsedSeconds[run.stops[stopIndex]!.offset]! * step;
-  const getBoardingCost = (stop: ReachedStop) =>
-    stop.cost + boardCosts[stop.stopIndex]! + getElapsedSeconds(stop) * EXTENDED_RIDE_DISCOUNT;
+  const { run, step } = directedRun;
+  const { elapsedSeconds } = run.pattern;
 
-  const pendingBoardings = listReachedStops(searches.forward, directedRun);
   let boarding: ReachedStop | undefined;
+  let boardingSeconds = 0;
+  let onBoardCost = 0;
+  let minOnBoardCost = Infinity;
+  let minRouteCost = maxCost;
   let best: ViaRide | null = null;
-  for (const alighting of alightings) {
-    while (pendingBoardings[0] && (alighting.stopIndex - pendingBoardings[0].stopIndex) * step > 0) {
-      const stop = pendingBoardings.shift()!;
-      if (!boarding || getBoardingCost(stop) < getBoardingCost(boarding)) boarding = stop;
-    }
-    if (!boarding) continue;
-    const routeCost =
-      boarding.cost + boardCosts[boarding.stopIndex]! + alightCosts[alighting.stopIndex]! + alighting.cost;
-    if (routeCost > maxCost) continue;
-    const seconds = getElapsedSeconds(alighting) - getElapsedSeconds(boarding);
-    const extendedRouteCost = routeCost - seconds * EXTENDED_RIDE_DISCOUNT;
-    if (!best || extendedRouteCost < best.extendedRouteCost) {
-      best = { directedRun, boarding, alighting, seconds, routeCost, extendedRouteCost };
+  for (let index = 0; index < stops.length; index++) {
+    const stop = stops[index]!;
+    const { isBoarding, stopIndex, node, access } = stop;
+    const cost = node ? (isBoarding ? forward : backward).departureCosts[node.index]! : costs.getAccessCost(access);
+    const seconds = elapsedSeconds[run.stops[stopIndex]!.offset]! * step - boardingSeconds;
+    if (isBoarding) {
+      const laterOnBoardCost = cost + boardCosts[stopIndex]!;
+      if (laterOnBoardCost < minOnBoardCost) minOnBoardCost = laterOnBoardCost;
+      if (boarding && laterOnBoardCost + seconds * EXTENDED_RIDE_DISCOUNT >= onBoardCost) continue;
+      boarding = stop;
+      boardingSeconds += seconds;
+      onBoardCost = laterOnBoardCost;
+    } else if (boarding) {
+      const remainingCost = alightCosts[stopIndex]! + cost;
+      if (minOnBoardCost + remainingCost < minRouteCost) minRouteCost = minOnBoardCost + remainingCost;
+      const routeCost = onBoardCost + remainingCost;
+      if (routeCost >= maxCost) continue;
+      const extendedRouteCost = routeCost - seconds * EXTENDED_RIDE_DISCOUNT;
+      if (best && extendedRouteCost >= best.extendedRouteCost) continue;
+      best = { directedRun, boarding, alighting: stop, seconds, routeCost, extendedRouteCost };
     }
   }
-  return best;
+  return { directedRun, minRouteCost, viaRide: best };
 }
 
-/** Lists all the rides of the best route that includes the ride. */
-export function listViaRouteRides({ directedRun, boarding, alighting }: ViaRide): Ride[] {
-  return listPathRides(boarding.path, 'forward').concat(
-    getRunRides(directedRun.run, boarding.stopIndex, alighting.stopIndex),
-    listPathRides(alighting.path, 'backward'),
+export function isDirectRide({ boarding, alighting }: ViaRide): boolean {
+  return !boarding.node && !alighting.node;
+}
+
+/** Returns the best path that includes the ride. */
+export function getViaPath({ forward, backward }: TreePair, { directedRun, boarding, alighting }: ViaRide): Path {
+  const earlierRides = boarding.node ? listRidesToDeparture(forward, boarding.node.index) : [];
+  return earlierRides.concat(
+    { directedRun, fromStopIndex: boarding.stopIndex, toStopIndex: alighting.stopIndex },
+    alighting.node ? reversePath(listRidesToDeparture(backward, alighting.node.index)) : [],
   );
-}
-
-/** Lists the runs of the best route that includes the ride, in its direction of travel. */
-export function listViaRouteRuns({ directedRun, boarding, alighting }: ViaRide): DirectedRun[] {
-  const runs = [directedRun];
-  for (let path = boarding.path; path; path = path.previous) runs.push(path.departure.directedRun);
-  for (let path = alighting.path; path; path = path.previous) runs.push(getOppositeRun(path.departure.directedRun));
-  return runs;
 }

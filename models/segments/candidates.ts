@@ -6,19 +6,20 @@ import { hasOneWayRide, reverseRoute } from '@/models/routing/routes';
 import type { Route, Service } from '@/models/routing/types';
 import { runTask, type Task } from '@/utils/task';
 
-import { searchRoutes } from './routeSearches';
+import { type Candidates, searchRoutes } from './routeSearches';
 import type { RouteRequest } from './types';
 
 // Holds the pairs of the longest trip, which its plan and its suggestions ask for again.
-const candidateCache = new QuickLRU<string, Route[]>({ maxSize: MAX_LEGS_PER_TRIP });
+const candidateCache = new QuickLRU<string, Candidates>({ maxSize: MAX_LEGS_PER_TRIP });
 
-function* searchWithCache(request: RouteRequest, closedServices: readonly Service[]): Task<Route[]> {
+/** Searches in the direction of `request`. */
+export function* searchCandidates(request: RouteRequest, closedServices: readonly Service[] = []): Task<Candidates> {
   const { operatorIds, trainIds, excludesExpress, mode } = request;
   const restrictions = [operatorIds, trainIds, excludesExpress, mode, closedServices.map(({ id }) => id)];
   const cacheKey = JSON.stringify([getOrigin(request), getDestination(request), restrictions]);
-  const routes = candidateCache.get(cacheKey) ?? (yield* searchRoutes(request, closedServices));
-  candidateCache.set(cacheKey, routes);
-  return routes;
+  const candidates = candidateCache.get(cacheKey) ?? (yield* searchRoutes(request, closedServices));
+  candidateCache.set(cacheKey, candidates);
+  return candidates;
 }
 
 /**
@@ -26,19 +27,19 @@ function* searchWithCache(request: RouteRequest, closedServices: readonly Servic
  * the other, so that ties break alike, unless a one-way line makes the two directions differ.
  */
 export function* searchCandidateRoutes(request: RouteRequest, closedServices: readonly Service[] = []): Task<Route[]> {
-  if (request.fromStationId < request.toStationId) return yield* searchWithCache(request, closedServices);
+  if (request.fromStationId < request.toStationId) return (yield* searchCandidates(request, closedServices)).routes;
 
-  const oppositeRoutes = yield* searchWithCache(swapEnds(request), closedServices);
+  const oppositeRoutes = (yield* searchCandidates(swapEnds(request), closedServices)).routes;
   const differsByDirection =
     oppositeRoutes.some(hasOneWayRide) ||
     (listEndStations(request).some(({ lines }) => lines.some((line) => line.isOneWay)) &&
-      (yield* searchWithCache(request, closedServices)).some(hasOneWayRide));
+      (yield* searchCandidates(request, closedServices)).routes.some(hasOneWayRide));
   return differsByDirection
-    ? yield* searchWithCache(request, closedServices)
+    ? (yield* searchCandidates(request, closedServices)).routes
     : oppositeRoutes.flatMap((route) => reverseRoute(route) ?? []);
 }
 
 /** Runs `searchCandidateRoutes` to its end without pausing. */
-export function listCandidateRoutes(request: RouteRequest, closedServices?: readonly Service[]): Route[] {
-  return runTask(searchCandidateRoutes(request, closedServices));
+export function listCandidateRoutes(request: RouteRequest): Route[] {
+  return runTask(searchCandidateRoutes(request));
 }

@@ -1,4 +1,3 @@
-import type { Corridor } from '@/models/routing/corridor';
 import { findRoute } from '@/models/routing/findRoute';
 import { sumRideTenthsKm } from '@/models/routing/rides';
 import {
@@ -28,7 +27,6 @@ interface RouteOptions {
   /** The route of lowest cost. */
   bestRoute: Route;
   otherRoutes: readonly Route[];
-  corridor: Corridor | null;
 }
 
 function sumSurchargeTenthsKm(route: Route): number {
@@ -56,12 +54,9 @@ function findShortestRoute(query: RouteQuery): Route | null {
 }
 
 /** Riding an express past a station and returning to it takes a second ticket. */
-function findRouteWithoutTurningBack({ query, bestRoute, corridor }: RouteOptions): Route | null {
+function findRouteWithoutTurningBack({ query, bestRoute }: RouteOptions): Route | null {
   const excludedChangeStationIds = listTurnBackStationIds(bestRoute);
-  const route =
-    excludedChangeStationIds.length > 0
-      ? findRoute({ ...query, excludedChangeStationIds }, { remainingCosts: corridor?.remainingCosts })
-      : null;
+  const route = excludedChangeStationIds.length > 0 ? findRoute({ ...query, excludedChangeStationIds }) : null;
   return route && listTurnBackStationIds(route).length === 0 && countChanges(route) <= countChanges(bestRoute)
     ? route
     : null;

@@ -1,18 +1,20 @@
 import { getNationalPassFilter } from '@/models/passes/nationalPass';
 import { listAlternativeRoutes } from '@/models/routing/alternatives';
-import { type Corridor, createCorridorScope, listMainRuns, searchCorridor } from '@/models/routing/corridor';
-import { searchRoute } from '@/models/routing/findRoute';
+import { type Corridor, listMainRuns, searchCorridor } from '@/models/routing/corridor';
+import { findRoute, searchRoute } from '@/models/routing/findRoute';
+import { findFullScope } from '@/models/routing/preferredRoutes';
 import { sumRideTenthsKm } from '@/models/routing/rides';
 import {
   buildRoute,
   countChanges,
   hasEndWalk,
-  isSameRoute,
   isWhollyAccepted,
+  listDistinctRoutes,
   listSurchargeRides,
   revisitsStation,
 } from '@/models/routing/routes';
-import type { SearchScope } from '@/models/routing/searchTypes';
+import { createScope, type Scope } from '@/models/routing/scope';
+import { findRouteInScope } from '@/models/routing/scopeSearch';
 import type { Route, RouteQuery, Service } from '@/models/routing/types';
 import type { Task } from '@/utils/task';
 
@@ -22,6 +24,13 @@ import { getNozomiAndMizuhoRuns, ridesNozomiOrMizuho } from './nozomi';
 import { createRouteQuery, getQueryFilters, type QueryFilters } from './queryFilters';
 import { selectRecommendedRoute } from './recommendation';
 import type { RouteRequest } from './types';
+
+export interface Candidates {
+  /** The routes worth pricing, the recommended one first. */
+  routes: Route[];
+  /** The scope in which to find each pass's route. Null if that needs a wider search. */
+  passScope: Scope | null;
+}
 
 const MAX_SHORT_WALK_MINUTES = 10;
 
@@ -33,63 +42,52 @@ const MAX_EXTRA_CHANGE_COUNT = 4;
 /** About how much longer a km takes without an express. */
 const STOPPING_EXTRA_MINUTES_PER_KM = 0.7;
 
-function listDistinctRoutes(routes: readonly (Route | null)[]): Route[] {
-  return routes
-    .filter((route) => route !== null)
-    .filter((route, index, all) => all.findIndex((other) => isSameRoute(route, other)) === index);
-}
-
 /** Lists the routes that are likely to cost least, without and with the national pass. */
-function* searchCheaperRoutes(
-  { query, bestRoute, remainingCosts }: Corridor,
-  scope?: SearchScope,
-): Task<(Route | null)[]> {
+function* searchCheaperRoutes({ query, bestRoute }: Corridor, scope: Scope): Task<(Route | null)[]> {
   const expressKm = sumRideTenthsKm(listSurchargeRides(bestRoute)) / 10;
   const needsExpress = bestRoute.minutes + expressKm * STOPPING_EXTRA_MINUTES_PER_KM > MAX_TRAVEL_MINUTES;
+  const cheapestQuery: RouteQuery = { ...query, goal: 'cheapest', estimateFareRate };
+  const preferredRides = getNationalPassFilter();
   return [
-    yield* searchRoute({ ...query, goal: 'cheapest', estimateFareRate }, needsExpress ? { scope } : {}),
-    isWhollyAccepted(bestRoute, getNationalPassFilter())
-      ? null
-      : yield* searchRoute({ ...query, preferredRides: getNationalPassFilter() }, { remainingCosts }),
+    needsExpress ? findRouteInScope(cheapestQuery, scope) : yield* searchRoute(cheapestQuery),
+    isWhollyAccepted(bestRoute, preferredRides) ? null : yield* searchRoute({ ...query, preferredRides }),
   ];
 }
 
 /** Lists the fastest route and, if that rides a Nozomi or Mizuho, the easiest route that may. */
-function* searchFasterRoutes(
-  query: RouteQuery,
-  { allowedRides }: QueryFilters,
-  scope?: SearchScope,
-): Task<(Route | null)[]> {
-  const fastestRoute = yield* searchRoute({ ...query, goal: 'fastest', allowedRides }, { scope });
-  if (!fastestRoute || !ridesNozomiOrMizuho(fastestRoute)) return [fastestRoute];
-  return [yield* searchRoute({ ...query, allowedRides }, { scope }), fastestRoute];
+function listFasterRoutes(query: RouteQuery, findBestRoute: (query: RouteQuery) => Route | null): (Route | null)[] {
+  const fastestRoute = findBestRoute({ ...query, goal: 'fastest' });
+  return fastestRoute && ridesNozomiOrMizuho(fastestRoute) ? [findBestRoute(query), fastestRoute] : [fastestRoute];
 }
 
-function* searchRideRoutes(query: RouteQuery, filters: QueryFilters): Task<Route[]> {
+function* searchRideRoutes(query: RouteQuery, filters: QueryFilters): Task<Candidates> {
   // Any other route would leave a named train at its first stop.
   const corridor = filters.namedRides ? null : yield* searchCorridor(query);
   const bestRoute = filters.namedRides ? yield* searchRoute(query) : corridor?.bestRoute;
-  if (!bestRoute) return [];
+  if (!bestRoute) return { routes: [], passScope: null };
   // Riding one stop past the end and back is no way to avoid a walk.
   if (query.avoidsEndWalks && revisitsStation(bestRoute)) {
     return yield* searchRideRoutes({ ...query, avoidsEndWalks: false }, filters);
   }
 
-  const scope = corridor
-    ? createCorridorScope(corridor, [...listMainRuns(corridor), ...getNozomiAndMizuhoRuns()])
-    : undefined;
+  const scope = corridor ? createScope(corridor, [...listMainRuns(corridor), ...getNozomiAndMizuhoRuns()]) : [];
   const otherRoutes = listDistinctRoutes(
-    corridor ? [...(yield* searchCheaperRoutes(corridor, scope)), ...(yield* listAlternativeRoutes(corridor))] : [],
+    corridor ? [...(yield* searchCheaperRoutes(corridor, scope)), ...listAlternativeRoutes(corridor)] : [],
   ).filter((route) => !revisitsStation(route));
-  const fasterRoutes = listDistinctRoutes(yield* searchFasterRoutes(query, filters, scope)).filter(
-    (route) => !revisitsStation(route),
-  );
-  const recommendedRoute = selectRecommendedRoute({ query, filters, bestRoute, otherRoutes, corridor });
+  yield;
+  const fasterRoutes = listDistinctRoutes(
+    listFasterRoutes({ ...query, allowedRides: filters.allowedRides }, (fasterQuery) =>
+      corridor ? findRouteInScope(fasterQuery, scope) : findRoute(fasterQuery),
+    ),
+  ).filter((route) => !revisitsStation(route));
+  const recommendedRoute = selectRecommendedRoute({ query, filters, bestRoute, otherRoutes });
   const maxMinutes = Math.max(MAX_TRAVEL_MINUTES, bestRoute.minutes * MAX_TRAVEL_TIME_FACTOR);
   const sensibleRoutes = [...fasterRoutes, ...otherRoutes].filter(
     (route) => route.minutes <= maxMinutes && countChanges(route) <= countChanges(bestRoute) + MAX_EXTRA_CHANGE_COUNT,
   );
-  return listDistinctRoutes([recommendedRoute, bestRoute, ...sensibleRoutes]);
+  // The corridor leaves out Nozomi and Mizuho, which some passes include.
+  const passScope = corridor && !fasterRoutes.some(ridesNozomiOrMizuho) ? findFullScope(corridor) : null;
+  return { routes: listDistinctRoutes([recommendedRoute, bestRoute, ...sensibleRoutes]), passScope };
 }
 
 function addWalk(query: RouteQuery, rideRoutes: Route[]): Route[] {
@@ -101,13 +99,14 @@ function addWalk(query: RouteQuery, rideRoutes: Route[]): Route[] {
   return walk.minutes <= MAX_SHORT_WALK_MINUTES ? [walk, ...fasterRoutes] : [...fasterRoutes, walk];
 }
 
-/** Lists the routes worth pricing, the recommended one first. */
-export function* searchRoutes(request: RouteRequest, closedServices: readonly Service[]): Task<Route[]> {
+export function* searchRoutes(request: RouteRequest, closedServices: readonly Service[]): Task<Candidates> {
   const query = { ...createRouteQuery(request), closedServices };
   const filters = getQueryFilters(request);
-  const routes = addWalk(query, yield* searchRideRoutes(query, filters));
+  const { routes: rideRoutes, passScope } = yield* searchRideRoutes(query, filters);
+  const routes = addWalk(query, rideRoutes);
   const { mode } = request;
   const [recommendedRoute] = routes;
-  if (!mode || !recommendedRoute || filters.namedRides || isRouteByMode(recommendedRoute, mode)) return routes;
-  return listDistinctRoutes([findRouteByMode(query, mode, recommendedRoute), ...routes]);
+  const needsModeRoute = mode && recommendedRoute && !filters.namedRides && !isRouteByMode(recommendedRoute, mode);
+  if (!needsModeRoute) return { routes, passScope };
+  return { routes: listDistinctRoutes([findRouteByMode(query, mode, recommendedRoute), ...routes]), passScope };
 }

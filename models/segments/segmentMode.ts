@@ -1,12 +1,12 @@
-import { getStation } from '@/models/content/network';
+import { getStation, isAirport } from '@/models/content/network';
 import { getTravelMode } from '@/models/routing/modes';
 import type { Ride } from '@/models/routing/types';
 import { minBy } from '@/utils/collections';
 
 import type { SegmentMode } from './types';
 
-function isAirportExpress({ service, fromStationId, toStationId }: Ride): boolean {
-  return service.hasSurcharge && [fromStationId, toStationId].some((id) => getStation(id).area === 'airports');
+export function isAirportExpress({ service, fromStationId, toStationId }: Ride): boolean {
+  return service.hasSurcharge && [fromStationId, toStationId].map(getStation).some(isAirport);
 }
 
 /** Returns the mode of the most notable ride or else of the longest one. */

@@ -3,6 +3,7 @@ import { getNetwork } from '@/models/content/network';
 import { PASSES } from '@/models/passes/catalog';
 import { getPassFilter } from '@/models/passes/coverage';
 import { getNationalPassFilter } from '@/models/passes/nationalPass';
+import { getConnectionLookup } from '@/models/routing/connections';
 import { getQueryCosts } from '@/models/routing/costs';
 import { getGraph } from '@/models/routing/graph';
 import { prepareLowerBounds } from '@/models/routing/lowerBounds';
@@ -28,10 +29,10 @@ const SAMPLE_QUERY: SegmentQuery = {
 
 function* prepareCosts(query: Partial<RouteQuery>): Task<void> {
   yield;
-  const { getRunCosts } = getQueryCosts(query);
-  for (const directedRun of getGraph().directedRuns) {
+  const getConnections = getConnectionLookup(getQueryCosts(query));
+  for (const node of getGraph().nodes) {
     yield;
-    getRunCosts(directedRun);
+    getConnections(node);
   }
 }
 

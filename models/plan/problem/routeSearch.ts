@@ -1,14 +1,11 @@
 import QuickLRU from 'quick-lru';
 
-import { PASSES } from '@/models/passes/catalog';
-import { getPassFilter } from '@/models/passes/coverage';
-import { collectPasses, listPassesAt, listSpans } from '@/models/passes/spans';
-import type { Pass } from '@/models/passes/types';
-import { getDestination, getOrigin, listReachableStationIds, swapEnds } from '@/models/routing/ends';
-import { createPreferredRouteFinder, type PreferredRouteQuery } from '@/models/routing/preferredRoutes';
+import { getDestination, getOrigin, swapEnds } from '@/models/routing/ends';
+import type { PreferredRouteQuery } from '@/models/routing/preferredRoutes';
 import { reverseRoute } from '@/models/routing/routes';
 import type { Route } from '@/models/routing/types';
-import { searchCandidateRoutes } from '@/models/segments/candidates';
+import { searchCandidateRoutes, searchCandidates } from '@/models/segments/candidates';
+import { searchPassRoutes } from '@/models/segments/passRoutes';
 import { formatSegmentId } from '@/models/segments/segmentId';
 import type { Task } from '@/utils/task';
 
@@ -25,32 +22,13 @@ function* searchUsualRoutes(query: PreferredRouteQuery): Task<Route[]> {
   return routes.filter(({ rides, minutes }) => rides.length > 0 && minutes <= query.maxMinutes);
 }
 
-/** Lists the passes whose area includes an end of `query` or some track of `usualRoutes`. */
-function listNearbyPasses(query: PreferredRouteQuery, usualRoutes: readonly Route[]): Pass[] {
-  const endIds = listReachableStationIds([...getOrigin(query), ...getDestination(query)]);
-  const endPasses = new Set(endIds.flatMap(listPassesAt));
-  const trackPasses = collectPasses(usualRoutes.flatMap(listSpans));
-  return PASSES.filter((pass) => endPasses.has(pass) || trackPasses.has(pass));
-}
-
 /** Each pair is searched in one direction only, which the return journey reuses. */
-function* searchPassRoutes(query: PreferredRouteQuery): Task<readonly Route[]> {
+function* searchCachedPassRoutes(query: PreferredRouteQuery): Task<readonly Route[]> {
   if (query.fromStationId > query.toStationId) {
-    const oppositeRoutes = yield* searchPassRoutes(swapEnds(query));
+    const oppositeRoutes = yield* searchCachedPassRoutes(swapEnds(query));
     return oppositeRoutes.flatMap((route) => reverseRoute(route) ?? []);
   }
-  const cachedRoutes = passRouteCache.get(getKey(query));
-  if (cachedRoutes) return cachedRoutes;
-
-  const passes = listNearbyPasses(query, yield* searchUsualRoutes(query));
-  if (passes.length === 0) return [];
-  const findPreferredRoute = yield* createPreferredRouteFinder(query);
-  const routes: Route[] = [];
-  for (const pass of passes) {
-    yield;
-    const route = findPreferredRoute(getPassFilter(pass));
-    if (route && !routes.includes(route)) routes.push(route);
-  }
+  const routes = passRouteCache.get(getKey(query)) ?? (yield* searchPassRoutes(query));
   passRouteCache.set(getKey(query), routes);
   return routes;
 }
@@ -67,7 +45,7 @@ export function* searchRoutes(query: PreferredRouteQuery): Task<Routes> {
   const cachedRoutes = routeCache.get(getKey(query));
   if (cachedRoutes) return cachedRoutes;
   const usualRoutes = yield* searchUsualRoutes(query);
-  const passRoutes = yield* searchPassRoutes(query);
+  const passRoutes = yield* searchCachedPassRoutes(query);
   const routes = new Map([...usualRoutes, ...passRoutes].map((route) => [formatSegmentId(route), route]));
   routeCache.set(getKey(query), routes);
   return routes;

@@ -73,3 +73,12 @@ test('changes where two lines meet end to end', () => {
   const { rides } = findRoute({ fromStationId: 'namba-nankai', toStationId: 'koyasan' });
   expect(rides.map((ride) => ride.toStationId)).toEqual(['gokurakubashi', 'koyasan']);
 });
+
+test('boards no train at an excluded station', () => {
+  const route = findRoute({
+    fromStationId: 'tokyo',
+    toStationId: 'takayama',
+    excludedChangeStationIds: ['nagoya', 'toyama'],
+  });
+  expect(route.rides.map((ride) => ride.fromStationId).filter((id) => id === 'nagoya' || id === 'toyama')).toEqual([]);
+});
