@@ -1,4 +1,5 @@
 import { isDistinctRoute } from '@/models/routing/overlap';
+import { getFareSystemId } from '@/models/routing/platforms';
 import { countChanges } from '@/models/routing/routes';
 import { minBy } from '@/utils/collections';
 
@@ -56,12 +57,13 @@ function isComparable(candidate: PricedRoute, recommended: PricedRoute): boolean
   );
 }
 
-const formatOperatorIds = ({ route }: PricedRoute) => route.rides.map((ride) => ride.sections[0]!.operator.id).join();
+const formatFareSystemIds = ({ route }: PricedRoute) =>
+  route.rides.map((ride) => getFareSystemId(ride.sections[0]!.operator)).join();
 
 /** A way with changes, and with the operators and price of another, is the same journey on a similar train. */
 function isDistinctCandidate(candidate: PricedRoute, kept: readonly PricedRoute[]): boolean {
   const isVariant = (other: PricedRoute) =>
-    other.totalYen === candidate.totalYen && formatOperatorIds(other) === formatOperatorIds(candidate);
+    other.totalYen === candidate.totalYen && formatFareSystemIds(other) === formatFareSystemIds(candidate);
   if (countChanges(candidate.route) > 0 && kept.some(isVariant)) return false;
   return isDistinctRoute(candidate.route.rides, kept.map(getRoute));
 }

@@ -22,7 +22,8 @@ const routeEnds = fc
 const search = (query, options) => runTask(searchPaths(createSearchSetup(query, getLowerBounds), options));
 
 /** Uses no lower bounds, and neither tree prunes the other. */
-const searchExhaustively = (query) => runTask(searchPaths(createSearchSetup(query), { isExhaustive: true }));
+const searchExhaustively = (query, getMaxCost) =>
+  runTask(searchPaths(createSearchSetup(query), { isExhaustive: true, getMaxCost }));
 
 /** Searches with ngraph.path, on a graph with a vertex for being on board in every hop and no pruning. */
 function findReferenceCost(query) {
@@ -99,7 +100,7 @@ test('pruning does not change the best cost with required rides', () => {
 test('a corridor has exactly the nodes at which a route below its maximum cost alights', () => {
   const getMaxCost = ({ bestCost }) => bestCost + 3000;
   const property = fc.property(routeEnds, (ends) => {
-    const exact = searchExhaustively(ends);
+    const exact = searchExhaustively(ends, getMaxCost);
     const maxCost = Math.min(getMaxCost(exact), INFINITE_COST);
     const alightingNodes = runTask(searchCorridor(ends, getMaxCost))?.alightingNodes ?? new Set();
     const isExpected = ({ index }) =>
