@@ -1,5 +1,6 @@
+import { mayHoldOnLine } from '@/models/passes/areas';
+import { PASSES } from '@/models/passes/catalog';
 import { getPassFilter } from '@/models/passes/coverage';
-import { listPassesOnLine } from '@/models/passes/spans';
 import { acceptNone } from '@/models/routing/filters';
 import type { Pattern } from '@/models/routing/patterns';
 import {
@@ -17,7 +18,7 @@ import { searchCandidates } from './candidates';
 
 const listPassFilters = memoizeByIdentity(({ forwardSections }: Pattern) => {
   const lines = [...new Set(forwardSections.map((section) => section.line))];
-  return [...new Set(lines.flatMap(listPassesOnLine))].map(getPassFilter);
+  return PASSES.filter((pass) => lines.some((line) => mayHoldOnLine(pass, line))).map(getPassFilter);
 });
 
 /** Returns the scope in which each pass's route is sought. In a city, the search for the usual ways has found it. */
