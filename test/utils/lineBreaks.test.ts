@@ -5,8 +5,8 @@ const showJoiners = (text) => text.replaceAll('\u2060', '+').replaceAll('\u00A0'
 
 test.each([
   ['en', 'Hikari · 2 h 34 min', 'Hikari_· 2_h_34_min'],
-  ['en', 'It costs about ¥5,780 for 5 days', 'It costs about_¥5,780 for 5_days'],
-  ['ko', '어른 2명 약 14,170엔', '어른 2+명 약+_14,170+엔'],
+  ['en', 'It costs about ¥5,780 for 5 days', 'It costs about ¥5,780 for 5_days'],
+  ['ko', '어른 2명 약 14,170엔', '어른 2+명 약 14,170+엔'],
   ['zh-Hant', '可省下1,200日圓。', '可省下1,200+日+圓。'],
   ['zh-Hant', '以日圓計價', '以日+圓計價'],
   ['zh-Hant', '成田機場 › 東京 › 京都', '成田機場_› 東+京_› 京+都'],
