@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { radius, space, type Tone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -35,11 +36,13 @@ export function Notice({ tone = 'info', icon = TONE_ICONS[tone], title, message,
   const { fill, ink } = useTheme().tones[tone];
   const isAlert = tone === 'negative';
   useAnnouncement(isAlert ? message : undefined);
+  const isLargeText = useIsLargeText();
+  const Body = isLargeText ? Column : Row;
   return (
     <Column gap="sm" style={[styles.notice, { backgroundColor: fill }]}>
-      <Row align="flex-start" accessible role={isAlert ? 'alert' : undefined}>
+      <Body gap="sm" align={isLargeText ? 'stretch' : 'flex-start'} accessible role={isAlert ? 'alert' : undefined}>
         <Icon glyph={icon} color={ink} />
-        <Column gap="xxs" isFlexible>
+        <Column gap="xxs" isFlexible={!isLargeText}>
           {title ? (
             <AppText variant="label" color={ink}>
               {title}
@@ -47,7 +50,7 @@ export function Notice({ tone = 'info', icon = TONE_ICONS[tone], title, message,
           ) : null}
           <AppText variant="caption">{message}</AppText>
         </Column>
-      </Row>
+      </Body>
       {action && <Button variant="secondary" label={action.label} onPress={action.onPress} />}
     </Column>
   );

@@ -45,7 +45,7 @@ export function ScreenHeader({ title, isRoot, onClose, actions }: ScreenHeaderPr
   return (
     <Row gap="xs" style={[styles.bar, styles.stackHeader]}>
       {onClose ? <IconButton icon={X} label={t`Close`} onPress={onClose} /> : <BackButton />}
-      <Heading level={1} variant="heading" style={styles.title}>
+      <Heading level={1} variant="heading" style={[styles.title, !actions && styles.lastItem]}>
         {title}
       </Heading>
       {actions}
@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
   rootHeader: { paddingHorizontal: space.lg, paddingTop: space.sm },
   stackHeader: { paddingHorizontal: space.xs },
   title: { flex: 1, minWidth: 0, marginVertical: space.sm },
+  lastItem: { marginRight: space.md },
   rule: { height: 4 },
 });

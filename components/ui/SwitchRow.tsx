@@ -1,10 +1,12 @@
 import { Platform, Pressable, StyleSheet, Switch, View } from 'react-native';
 
-import { lightTheme, RIPPLE_COLOR } from '@/constants/theme';
+import { lightTheme, RIPPLE_COLOR, space } from '@/constants/theme';
 import { useGuardedPress } from '@/hooks/useGuardedPress';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 
+import { AppText } from './AppText';
 import { ListRow } from './ListRow';
 
 interface SwitchRowProps {
@@ -19,6 +21,7 @@ const THUMB_COLOR = lightTheme.surface;
 /** A row for a ListCard. The row takes every touch; a keyboard or a screen reader operates the switch itself. */
 export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
   const theme = useTheme();
+  const isHintBelow = useIsLargeText() && hint !== undefined;
   const { playHaptic } = useServices();
   const toggleValue = useGuardedPress(() => {
     playHaptic('selection');
@@ -44,11 +47,17 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
   );
   return (
     <Pressable accessible={false} tabIndex={-1} android_ripple={{ color: RIPPLE_COLOR }} onPress={toggleValue}>
-      <ListRow title={label} subtitle={hint} trailing={toggle} />
+      <ListRow title={label} subtitle={isHintBelow ? undefined : hint} trailing={toggle} />
+      {isHintBelow && (
+        <AppText variant="caption" isMuted style={styles.hint}>
+          {hint}
+        </AppText>
+      )}
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
+  hint: { marginTop: -space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
   toggle: { pointerEvents: Platform.OS === 'web' ? 'auto' : 'none' },
 });
