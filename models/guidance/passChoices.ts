@@ -2,7 +2,6 @@ import { getPassFilter } from '@/models/passes/coverage';
 import type { Pass } from '@/models/passes/types';
 import { getRerouteEffortYen } from '@/models/plan/costs';
 import { findRoute } from '@/models/routing/findRoute';
-import { countChanges } from '@/models/routing/routes';
 import type { Route } from '@/models/routing/types';
 import { buildSegment } from '@/models/segments/buildSegment';
 import { listClosedServices } from '@/models/segments/closures';
@@ -34,9 +33,7 @@ function findPassSegment(query: SegmentQuery, pass: Pass): Segment | null {
 
 /** Weighs what is left to pay against the time and changes that the leg adds, as a Balanced plan does. */
 function getBalancedCostYen({ segment: { route }, adultOwedYen }: EvaluatedRouteLeg, usualRoute: Route): number {
-  const addedMinutes = route.minutes - usualRoute.minutes;
-  const addedChangeCount = countChanges(route) - countChanges(usualRoute);
-  return adultOwedYen + getRerouteEffortYen({ addedMinutes, addedChangeCount }, ONE_ADULT);
+  return adultOwedYen + getRerouteEffortYen(usualRoute, route, ONE_ADULT);
 }
 
 /**

@@ -16,8 +16,6 @@ export interface ComparedPlan<Input extends LegDraft = LegDraft> {
 export interface RunnerUp<Input extends LegDraft = LegDraft> {
   kind: 'single_fares' | 'national_pass' | 'one_pass' | 'without_pass' | 'own_routes' | 'lowest_price';
   plan: EvaluatedPlan<Input>;
-  /** Against the best plan. Negative when it is cheaper, but slower or with more to buy. */
-  extraYen: number;
   isInUse: boolean;
 }
 
@@ -39,13 +37,12 @@ export interface PlanAdvice<Input extends LegDraft = LegDraft> {
   inUse: PlanInUse<Input> | null;
   /** The plan that the banner and each leg's steps follow: the one in use or, without one, the best. */
   followed: EvaluatedPlan<Input>;
-  /** What `best` and `followed` save against single fares. Only a purchase that is fixed can make one negative. */
-  bestSavingYen: number;
+  /** What `followed` saves against single fares. Only a purchase that is fixed can make it negative. */
   followedSavingYen: number;
   /** In the order of `PlanRole`. `single_fares` and `national_pass` are the two plans of the verdict. */
   comparison: readonly ComparedPlan<Input>[];
   /** Distinct from `best` and from each other, cheapest first. */
   runnersUp: readonly RunnerUp<Input>[];
   /** Present when Lowest price saves at least ¥1,000 a traveller more. `savingYen` is for the party. */
-  lowestPriceHint: { plan: EvaluatedPlan<Input>; savingYen: number } | null;
+  lowestPriceHint: { savingYen: number } | null;
 }

@@ -42,8 +42,8 @@ export function* listAlternatives<Input extends LegDraft>(
 ): Task<Alternative<Input>[]> {
   const { preference } = terms;
   const alternatives: Alternative<Input>[] = [{ kind: 'single_fares', plan: yield* planner.evaluate([]) }];
-  function* addSolution(kind: RunnerUp['kind'], offers: readonly Offer[], solvedPreference = preference): Task<void> {
-    const { plan } = yield* planner.solve({ ...problem, offers }, solvedPreference);
+  function* addSolution(kind: RunnerUp['kind'], changes: Partial<Problem>, solvedPreference = preference): Task<void> {
+    const { plan } = yield* planner.solve({ ...problem, ...changes }, solvedPreference, 'runner_up');
     alternatives.push({ kind, plan });
   }
 
@@ -53,17 +53,15 @@ export function* listAlternatives<Input extends LegDraft>(
   }
   const singlePass = yield* findBestSinglePass(problem, preference);
   if (singlePass) {
-    yield* addSolution('one_pass', [...problem.offers.filter(({ purchase }) => purchase.isBought), singlePass]);
+    const offers = [...problem.offers.filter(({ purchase }) => purchase.isBought), singlePass];
+    yield* addSolution('one_pass', { offers, tickets: null });
   }
   if (best.purchases.some(({ stored }) => isNewPass({ purchase: stored }))) {
-    yield* addSolution(
-      'without_pass',
-      problem.offers.filter((offer) => !isNewPass(offer)),
-    );
+    yield* addSolution('without_pass', { offers: problem.offers.filter((offer) => !isNewPass(offer)) });
   }
   if (preference !== 'keep_routes' && best.legs.some((leg) => leg.kind === 'route' && leg.reroute)) {
-    yield* addSolution('own_routes', problem.offers, 'keep_routes');
+    yield* addSolution('own_routes', {}, 'keep_routes');
   }
-  if (preference !== 'lowest_price') yield* addSolution('lowest_price', problem.offers, 'lowest_price');
+  if (preference !== 'lowest_price') yield* addSolution('lowest_price', {}, 'lowest_price');
   return alternatives;
 }

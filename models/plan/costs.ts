@@ -2,7 +2,7 @@ import type { Preference } from '@/constants/tripOptions';
 import type { Product } from '@/models/passes/types';
 import { estimateDepartureWaitMinutes } from '@/models/routing/runningTimes';
 import type { Route } from '@/models/routing/types';
-import type { EvaluatedPlan, Reroute } from '@/models/trips/evaluation/types';
+import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import { compareRoutes, findRouteById } from '@/models/trips/legRoutes';
 import { getHeadcount } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
@@ -28,19 +28,17 @@ export function getPurchaseEffortYen(product: Product | null): number {
   return product?.family.delivery.kind === 'machine' ? MACHINE_PURCHASE_EFFORT_YEN : PURCHASE_EFFORT_YEN;
 }
 
-/** At least ¥1, so that a leg keeps its route on a tie. */
-export function getRerouteEffortYen(reroute: Pick<Reroute, 'addedMinutes' | 'addedChangeCount'>, party: Party): number {
-  const yenPerTraveller =
-    Math.max(0, reroute.addedMinutes) * ADDED_MINUTE_EFFORT_YEN +
-    Math.max(0, reroute.addedChangeCount) * ADDED_CHANGE_EFFORT_YEN;
-  return Math.max(1, yenPerTraveller * countPayingTravellers(party));
-}
-
-/** Also counts the wait that a less frequent service adds. Leaving one earns nothing, because the traveller chose it. */
-export function getRouteChangeEffortYen(ownRoute: Route, route: Route, party: Party): number {
+/**
+ * At least ¥1, so that a leg keeps its route on a tie. The wait for a less frequent service counts as added time. Leaving
+ * such a service earns nothing, because the traveller chose it.
+ */
+export function getRerouteEffortYen(ownRoute: Route, route: Route, party: Party): number {
   const { addedMinutes, addedChangeCount } = compareRoutes(ownRoute, route);
   const addedWaitMinutes = Math.max(0, estimateDepartureWaitMinutes(route) - estimateDepartureWaitMinutes(ownRoute));
-  return getRerouteEffortYen({ addedMinutes: addedMinutes + addedWaitMinutes, addedChangeCount }, party);
+  const yenPerTraveller =
+    Math.max(0, addedMinutes + addedWaitMinutes) * ADDED_MINUTE_EFFORT_YEN +
+    Math.max(0, addedChangeCount) * ADDED_CHANGE_EFFORT_YEN;
+  return Math.max(1, yenPerTraveller * countPayingTravellers(party));
 }
 
 /** Returns the integer that the best plan minimizes. Under any preference, less effort wins a tie. */
@@ -55,7 +53,7 @@ export function getPlanCost({ totalYen, forgoneIcSavingYen, purchases, legs }: E
   );
   const rerouteEffortYen = sumBy(legs, (leg) =>
     leg.kind === 'route' && leg.reroute
-      ? getRouteChangeEffortYen(leg.reroute.ownSegment.route, findRouteById(leg.segmentId)!, party)
+      ? getRerouteEffortYen(leg.reroute.ownRoute, findRouteById(leg.segmentId)!, party)
       : 0,
   );
   return { yen: totalYen + forgoneIcSavingYen, effortYen: purchaseEffortYen + rerouteEffortYen };

@@ -35,7 +35,7 @@ function hasUsablePurchases({ purchases, invalidPurchases }: EvaluatedPlan): boo
 function hasAllowedRoutes({ legs }: EvaluatedPlan, preference: Preference): boolean {
   return legs.every((leg) => {
     if (leg.kind !== 'route' || !leg.reroute || isRouteFixed(leg.leg)) return true;
-    return allowsChange(preference, classifyReroute(leg.reroute.ownSegment.route, leg.segment.route));
+    return allowsChange(preference, classifyReroute(leg.reroute.ownRoute, leg.segment.route));
   });
 }
 
@@ -83,16 +83,15 @@ function listRunnersUp<Input extends LegDraft>({
     .map(({ kind, plan }) => ({
       kind,
       plan,
-      extraYen: plan.totalYen - best.totalYen,
       isInUse: planInUse !== null && isSamePlan(plan, planInUse),
     }))
-    .sort((first, second) => first.extraYen - second.extraYen);
+    .sort((first, second) => first.plan.totalYen - second.plan.totalYen);
 }
 
 function findLowestPriceHint<Input extends LegDraft>({ alternatives, best }: AdviceSources<Input>, terms: AdviceTerms) {
   const plan = minBy(alternatives, (alternative) => alternative.plan.totalYen)?.plan ?? best;
   const savingYen = best.totalYen - plan.totalYen;
-  return savingYen >= MIN_HINTED_YEN_PER_TRAVELLER * countPayingTravellers(terms) ? { plan, savingYen } : null;
+  return savingYen >= MIN_HINTED_YEN_PER_TRAVELLER * countPayingTravellers(terms) ? { savingYen } : null;
 }
 
 export function describeAdvice<Input extends LegDraft>(
@@ -110,7 +109,6 @@ export function describeAdvice<Input extends LegDraft>(
       offer: status === 'searching' ? null : findOffer(planInUse, best, terms),
     },
     followed,
-    bestSavingYen: singleFares.totalYen - best.totalYen,
     followedSavingYen: singleFares.totalYen - followed.totalYen,
     comparison: listComparedPlans(sources),
     runnersUp: listRunnersUp(sources),

@@ -12,13 +12,15 @@ import { buildProblem } from './problem/buildProblem';
 import { needsRouteSearch } from './problem/reroutes';
 import { type PlanLeg, prepareTrip } from './problem/trip';
 import type { Problem } from './problem/types';
-import { allowsChange } from './routeChanges';
 import { solveProblem } from './search/solveProblem';
 
 /** The limits on the work for one trip, whatever its length. A search that reaches one is no longer exact. */
 const MAX_REROUTED_LEG_COUNT = 40;
 const MAX_COVERS_PER_ROUTE = { full: 20, quick: 6 };
 const STATE_BUDGET = 4000;
+const MAX_PATH_COUNTS = { best: 1500, runner_up: 300 };
+
+type PlanRank = keyof typeof MAX_PATH_COUNTS;
 
 const MAX_QUICK_SEARCH_COUNT = 4;
 
@@ -31,7 +33,7 @@ export interface FoundPlan<Input extends LegDraft> {
 export interface Planner<Input extends LegDraft> {
   /** Evaluates `purchases` together with everything that is bought, by default on the legs' base routes. */
   evaluate: (purchases: readonly Purchase[], segmentIds?: (string | undefined)[]) => Task<EvaluatedPlan<Input>>;
-  solve: (problem: Problem, preference: Preference) => Task<FoundPlan<Input>>;
+  solve: (problem: Problem, preference: Preference, rank?: PlanRank) => Task<FoundPlan<Input>>;
   buildFullProblem: (allowsReroutes: boolean) => Task<Problem>;
   /** Leaves out what is slow to list: reroutes and stopover tickets. */
   buildQuickProblem: () => Task<Problem>;
@@ -84,11 +86,9 @@ export function* createPlanner<Input extends LegDraft>(
     return plan;
   }
 
-  function* solve(problem: Problem, preference: Preference): Task<FoundPlan<Input>> {
-    const options = problem.options.map((legOptions) =>
-      legOptions.filter(({ routeChange }) => allowsChange(preference, routeChange)),
-    );
-    const solution = yield* solveProblem({ ...problem, options }, preference, Math.ceil(STATE_BUDGET / legs.length));
+  function* solve(problem: Problem, preference: Preference, rank: PlanRank = 'best'): Task<FoundPlan<Input>> {
+    const limits = { maxStatesPerLeg: Math.ceil(STATE_BUDGET / legs.length), maxPathCount: MAX_PATH_COUNTS[rank] };
+    const solution = yield* solveProblem(problem, preference, limits);
     const purchases = solution.offers.map(({ purchase }) => purchase);
     const segmentIds = solution.options.map(({ segmentId }) => segmentId);
     // A search that was cut short can buy something in vain.

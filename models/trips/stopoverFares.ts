@@ -43,11 +43,16 @@ export function priceStopoverTicket(ticket: StopoverTicket, date: IsoDate): Fare
   return priceFares(price, ticket.group.rides, 0, { date, seat: 'unreserved' })?.[0];
 }
 
-function priceSideFares(fare: Fare, range: TrackRange, options: SeatOptions): Fare[] | undefined {
+const getSideFareCache = memoizeByIdentity((_fare: Fare) => new Map<number, Fare[] | undefined>());
+
+/** Prices `range` of the track of `fare` on its own. */
+export function priceSideFares(fare: Fare, range: TrackRange, options: SeatOptions): Fare[] | undefined {
   if (range.firstIndex === range.lastIndex) return [];
-  const { rides, firstRideIndex } = sliceTrack(range);
-  // A through line's own fare is a charge of its own.
-  return priceFares(priceBaseFares, rides, fare.firstRideIndex + firstRideIndex, options)?.filter(isJrBaseFare);
+  return getOrInsert(getSideFareCache(fare), getRangeKey(range), () => {
+    const { rides, firstRideIndex } = sliceTrack(range);
+    // A through line's own fare is a charge of its own.
+    return priceFares(priceBaseFares, rides, fare.firstRideIndex + firstRideIndex, options)?.filter(isJrBaseFare);
+  });
 }
 
 function createSplitFare(fare: Fare, range: TrackRange, options: SeatOptions): SplitFare | null {

@@ -1,21 +1,21 @@
-import { getEntitlement, PASSES } from '@/models/passes/catalog';
-import { collectPasses } from '@/models/passes/spans';
+import { getEntitlement } from '@/models/passes/catalog';
 import { listTicketProducts } from '@/models/passes/ticketCovers';
-import type { Entitlement, Pass } from '@/models/passes/types';
-import { paysOwnFare } from '@/models/trips/ownFares';
+import type { Entitlement } from '@/models/passes/types';
+import { createBoughtTicket } from '@/models/plan/tickets/boughtTickets';
+import { buildJourneyGraph } from '@/models/plan/tickets/journeyGraph';
+import { createJourneyCollector } from '@/models/plan/tickets/journeys';
 import { groupBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
 
-import { createBoughtTicket } from './boughtTickets';
-import { createJourneyCollector, listUsableJourneys } from './journeys';
-import { listOwnFareOptions, listRouteOptions, type OptionContext } from './legOptions';
+import { listLegOptions, type OptionContext } from './legOptions';
+import { type LegPayments, listLegPayments } from './legPayments';
+import { listPossiblePasses } from './possiblePasses';
 import { listProductOffers } from './productOffers';
 import { listReroutes } from './reroutes';
 import { createRightRegistry } from './rights';
-import { listStopoverOffers } from './stopoverOffers';
 import type { CandidateRoute, PlanLeg, PlanTrip } from './trip';
-import type { Option, Problem } from './types';
-import { createProductCatalog, listPayingWindows, listWindows, type Saving, type ProductCatalog } from './windows';
+import type { Offer, Option, Problem } from './types';
+import { createProductCatalog, listWindows, type ProductCatalog, type Saving } from './windows';
 
 export interface ProblemScope {
   allowsReroutes: boolean;
@@ -25,41 +25,9 @@ export interface ProblemScope {
   maxCoversPerRoute: number;
 }
 
-/** Lists, by leg index, the passes that are bought or that would pay for themselves if they made their legs free. */
-function* listPossiblePasses(
-  { legs }: PlanTrip,
-  routesByLeg: readonly (readonly CandidateRoute[])[],
-  catalog: ProductCatalog,
-): Task<Pass[][]> {
-  const savings: (Saving & { pass: Pass })[] = [];
-  for (const leg of legs) {
-    const draft = leg.leg;
-    const spans = routesByLeg[leg.index]!.flatMap(({ datedRoute }) => datedRoute.spans);
-    const passes = draft.kind === 'own_fare' ? PASSES.filter((pass) => paysOwnFare(pass, draft)) : collectPasses(spans);
-    for (const pass of passes) savings.push({ pass, leg, yen: leg.singleFaresYen });
-    yield;
-  }
-
-  const savingsByPass = groupBy(savings, ({ pass }) => pass);
-  const passesByLeg = legs.map((): Pass[] => []);
-  for (const pass of PASSES) {
-    const passSavings = savingsByPass.get(pass);
-    if (!passSavings) continue;
-    const boughtWindows = catalog.boughtWindows.filter(({ product }) => product.family === pass);
-    const payingLegs = new Set(listPayingWindows(pass, passSavings, catalog).flatMap((window) => window.legs));
-    for (const { leg } of passSavings) {
-      const isBought = boughtWindows.some(({ firstDay, lastDay }) => firstDay <= leg.day && leg.day <= lastDay);
-      if (isBought || payingLegs.has(leg)) passesByLeg[leg.index]!.push(pass);
-    }
-    yield;
-  }
-  return passesByLeg;
-}
-
-/** Lists every way to pay for each leg, and every purchase that one of those ways could justify. */
-export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem> {
-  const { legs, terms: party, boughtHoldings } = trip;
-  const catalog = createProductCatalog(trip);
+/** Prices each leg's routes with the passes and tickets that may pay. The result is by leg index. */
+function* priceLegs(trip: PlanTrip, scope: ProblemScope, catalog: ProductCatalog): Task<LegPayments[]> {
+  const { legs, terms: party } = trip;
   const routesByLeg: CandidateRoute[][] = [];
   for (const leg of legs) {
     const reroutes = scope.reroutedLegs.has(leg) ? yield* listReroutes(leg, party) : [];
@@ -67,7 +35,36 @@ export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem
   }
   const passesByLeg = yield* listPossiblePasses(trip, routesByLeg, catalog);
 
+  const context = {
+    party,
+    drafts: legs.map(({ leg }) => leg),
+    maxCoversPerRoute: scope.maxCoversPerRoute,
+    boughtEntitlements: catalog.boughtWindows.map(({ product }) => getEntitlement(product)),
+  };
+  const paymentsByLeg: LegPayments[] = [];
+  for (const leg of legs) {
+    const routes = routesByLeg[leg.index]!;
+    const tickets = listTicketProducts(routes.map(({ datedRoute }) => datedRoute.route));
+    paymentsByLeg.push(yield* listLegPayments(leg, routes, [...passesByLeg[leg.index]!, ...tickets], context));
+  }
+  return paymentsByLeg;
+}
+
+/** Lists every purchase that could pay, and every way to pay for each leg with those. */
+export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem> {
+  const { legs, terms: party, boughtHoldings } = trip;
+  const catalog = createProductCatalog(trip);
+  const paymentsByLeg = yield* priceLegs(trip, scope, catalog);
+
+  const savings: (Saving & { entitlement: Entitlement })[] = [];
+  for (const leg of legs) {
+    paymentsByLeg[leg.index]!.maxSavings.forEach((yen, entitlement) => savings.push({ entitlement, leg, yen }));
+  }
+  const savingsByEntitlement = groupBy(savings, ({ entitlement }) => entitlement);
+  const windows = yield* listWindows(savingsByEntitlement, catalog);
   const registry = createRightRegistry();
+  const productOffers = yield* listProductOffers(windows, savingsByEntitlement, catalog, party, registry);
+
   const collector = createJourneyCollector(party, registry);
   const boughtTickets = boughtHoldings.flatMap((holding) =>
     holding.kind === 'stopover_ticket' ? createBoughtTicket(holding, party, registry) : [],
@@ -75,40 +72,19 @@ export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem
   const ticketSources = scope.includesStopoverTickets ? [collector, ...boughtTickets] : boughtTickets;
   const context: OptionContext = {
     party,
-    drafts: legs.map(({ leg }) => leg),
     registry,
-    maxCoversPerRoute: scope.maxCoversPerRoute,
-    boughtEntitlements: catalog.boughtWindows.map(({ product }) => getEntitlement(product)),
     listTicketChoices: (...args) => ticketSources.flatMap((source) => source.listChoices(...args)),
   };
-
-  let isComplete = !scope.allowsReroutes || legs.every((leg) => !leg.canReroute || scope.reroutedLegs.has(leg));
   const options: Option[][] = [];
-  const savings: (Saving & { entitlement: Entitlement })[] = [];
-  for (const leg of legs) {
-    const passes = passesByLeg[leg.index]!;
-    const routes = routesByLeg[leg.index]!;
-    const tickets = listTicketProducts(routes.map(({ datedRoute }) => datedRoute.route));
-    const result = leg.baseRoute
-      ? yield* listRouteOptions(leg, routes, [...passes, ...tickets], context)
-      : listOwnFareOptions(leg, passes, context);
-    options.push(result.options);
-    isComplete &&= result.isComplete;
-    result.maxSavings.forEach((yen, entitlement) => savings.push({ entitlement, leg, yen }));
-  }
+  for (const leg of legs) options.push(yield* listLegOptions(leg, paymentsByLeg[leg.index]!, context));
 
-  const savingsByEntitlement = groupBy(savings, ({ entitlement }) => entitlement);
-  const windows = yield* listWindows(savingsByEntitlement, catalog);
-  const offers = [
-    ...(yield* listProductOffers(windows, savingsByEntitlement, catalog, party, registry)),
-    ...boughtTickets.flatMap((ticket) => ticket.listOffers()),
-  ];
-  yield;
-  const stopovers = yield* listStopoverOffers(yield* listUsableJourneys(collector.journeys, options, offers), party);
+  const graph = collector.journeys.length > 1 ? yield* buildJourneyGraph(collector.journeys) : null;
+  const hasAllRoutes = !scope.allowsReroutes || legs.every((leg) => !leg.canReroute || scope.reroutedLegs.has(leg));
   return {
     options,
-    offers: [...offers, ...stopovers.offers],
+    offers: [...productOffers, ...boughtTickets.flatMap((ticket) => ticket.listOffers())],
     rights: registry.rights,
-    isComplete: isComplete && stopovers.isComplete,
+    tickets: graph && { graph, party, offers: new Set<Offer>() },
+    isComplete: hasAllRoutes && paymentsByLeg.every(({ isComplete }) => isComplete),
   };
 }

@@ -1,6 +1,6 @@
 import { listChoiceStationIds } from '@/models/content/search/places';
 import type { DatedRoute } from '@/models/passes/datedRoute';
-import { getRouteChangeEffortYen } from '@/models/plan/costs';
+import { getRerouteEffortYen } from '@/models/plan/costs';
 import { classifyReroute } from '@/models/plan/routeChanges';
 import type { PreferredRouteQuery } from '@/models/routing/preferredRoutes';
 import type { Route } from '@/models/routing/types';
@@ -70,7 +70,7 @@ export function* listReroutes(planLeg: PlanLeg, party: Party): Task<CandidateRou
       continue;
     const datedRoute = findDatedRoute(segmentId, base, route);
     if (!datedRoute || !keepsSeatClass(datedRoute, base)) continue;
-    const effortYen = getRouteChangeEffortYen(base.route, route, party);
+    const effortYen = getRerouteEffortYen(base.route, route, party);
     reroutes.push({ segmentId, datedRoute, routeChange: classifyReroute(base.route, route), effortYen });
     yield;
   }

@@ -6,6 +6,8 @@ export interface RightRegistry {
   rights: readonly Right[];
   /** Returns the same right for the same arguments. */
   getRight: (legIndex: number, key: string) => Right;
+  /** Returns undefined unless `getRight` has had these arguments. */
+  findRight: (legIndex: number, key: string) => Right | undefined;
 }
 
 export function createRightRegistry(): RightRegistry {
@@ -21,7 +23,7 @@ export function createRightRegistry(): RightRegistry {
     }
     return right;
   }
-  return { rights, getRight };
+  return { rights, getRight, findRight: (legIndex, key) => rightsByLeg[legIndex]?.get(key) };
 }
 
 /** A product bought for the under-sixes too is a right of its own, because only it pays for reserved seats. */

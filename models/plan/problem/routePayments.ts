@@ -21,12 +21,13 @@ export interface SharedCover extends Cover {
 
 /** One way to pay for a route with passes and visitor tickets. */
 export interface RoutePayment {
-  /** `savingYen` is how much more the route costs without that cover. */
-  covers: readonly { cover: SharedCover; savingYen: number }[];
+  /** `maxSavingYen` is the most that the route can cost more without that cover, whatever is on a stopover ticket. */
+  covers: readonly { cover: SharedCover; maxSavingYen: number }[];
   /** With the IC card saving that the covers forgo. */
   owedYen: number;
   /** The owed fares that a stopover ticket can replace. */
   jrFares: readonly Fare[];
+  jrFaresYen: number;
 }
 
 interface RoutePayments {
@@ -83,7 +84,7 @@ function* buildPayments(
 
   // A combination is listed after each of its subsets. `maxCoversPerRoute` keeps a set of covers within a bit mask.
   const getBit = (cover: SharedCover) => 1 << widestCovers.indexOf(cover);
-  const owedYenByMask = new Map<number, number>();
+  const owedByMask = new Map<number, Pick<RoutePayment, 'owedYen' | 'jrFares'>>();
   const icSavings = listIcSavings(datedRoute, party);
   const payments: RoutePayment[] = [];
   for (const combination of combinations) {
@@ -92,13 +93,17 @@ function* buildPayments(
     if (!fares) continue;
     const owedYen = sumFares(fares, party) + sumForgoneByCovers(icSavings, combination.levels);
     const mask = sumBy(combination.covers, getBit);
-    owedYenByMask.set(mask, owedYen);
+    const jrFares = fares.filter(canJoinTicket);
+    owedByMask.set(mask, { owedYen, jrFares });
     const covers = combination.covers.map((cover) => {
-      const yenWithout = owedYenByMask.get(mask - getBit(cover));
-      return { cover, savingYen: (yenWithout ?? Infinity) - owedYen };
+      const without = owedByMask.get(mask - getBit(cover));
+      if (!without) return { cover, maxSavingYen: Infinity };
+      // A fare from the edge of the cover can be on a ticket that the whole journey does not fit.
+      const edgeFares = jrFares.filter((fare) => !without.jrFares.includes(fare));
+      return { cover, maxSavingYen: without.owedYen - owedYen + sumFares(edgeFares, party) };
     });
-    if (covers.every(({ savingYen }) => savingYen > 0)) {
-      payments.push({ covers, owedYen, jrFares: fares.filter(canJoinTicket) });
+    if (covers.every(({ maxSavingYen }) => maxSavingYen > 0)) {
+      payments.push({ covers, owedYen, jrFares, jrFaresYen: sumFares(jrFares, party) });
     }
   }
   return { payments, isComplete: allCovers.length <= maxCoversPerRoute };

@@ -2,7 +2,7 @@ import type { DatedRoute } from '@/models/passes/datedRoute';
 import type { AdviceTerms } from '@/models/plan/adviceTypes';
 import { isRouteFixed, type RouteChange } from '@/models/plan/routeChanges';
 import { type Holding, resolvePurchase } from '@/models/trips/evaluation/holdings';
-import { findDatedRoute, listSingleFares } from '@/models/trips/legRoutes';
+import { findLegRoute, listSingleFares } from '@/models/trips/legRoutes';
 import { getRouteOptions } from '@/models/trips/linkStopovers';
 import { getOwnFareYen } from '@/models/trips/ownFares';
 import { sumFares } from '@/models/trips/party';
@@ -37,7 +37,7 @@ function findBaseRoute(legs: readonly LegDraft[], legIndex: number): CandidateRo
   const leg = legs[legIndex]!;
   if (leg.kind !== 'route') return null;
   for (const segmentId of [isRouteFixed(leg) ? leg.plannedSegmentId : undefined, leg.segmentId]) {
-    const datedRoute = segmentId && findDatedRoute(segmentId, getRouteOptions(leg, legs, legIndex));
+    const datedRoute = segmentId && findLegRoute(leg, segmentId, getRouteOptions(leg, legs, legIndex));
     if (datedRoute) return { segmentId, datedRoute, routeChange: 'none', effortYen: 0 };
   }
   return null;

@@ -3,7 +3,8 @@
 import type { Entitlement } from '@/models/passes/types';
 import type { Usage } from '@/models/passes/usage';
 import type { RouteChange } from '@/models/plan/routeChanges';
-import type { Purchase } from '@/models/trips/records';
+import type { JourneyGraph } from '@/models/plan/tickets/journeyGraph';
+import type { Party, Purchase } from '@/models/trips/records';
 
 /** What a choice costs. `effortYen` weighs its added time, changes and purchases, and is never paid. */
 export interface Cost {
@@ -51,12 +52,21 @@ export interface Offer extends Cost {
   exclusion: Exclusion;
 }
 
+/** New stopover tickets are too many to list, so each search adds to `offers` those that it could use. */
+export interface TicketSource {
+  graph: JourneyGraph;
+  party: Party;
+  offers: Set<Offer>;
+}
+
 export interface Problem {
-  /** By leg index. Each leg has an option without needs on its own route. */
+  /** By leg index, those with fewer needs first. Each leg has an option without needs on its own route. */
   options: readonly (readonly Option[])[];
   offers: readonly Offer[];
   rights: readonly Right[];
-  /** False if a limit on the work left out a route or a ticket. */
+  /** Null if no new stopover ticket may be bought. */
+  tickets: TicketSource | null;
+  /** False if a limit on the work left out a route or a cover. */
   isComplete: boolean;
 }
 
@@ -64,6 +74,8 @@ export interface Solution {
   /** By leg index. */
   options: readonly Option[];
   offers: readonly Offer[];
-  /** False if the limit on states may have hidden a cheaper solution. */
+  /** How much more it costs than the lower bound. */
+  gap: number;
+  /** False if a limit on the work may have hidden a cheaper solution. */
   isOptimal: boolean;
 }

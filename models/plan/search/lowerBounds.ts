@@ -4,8 +4,12 @@
  * facility location (Erlenkotter, 1978). The split affects only the speed of the search.
  */
 
-import type { Cost, Need, Offer, Option, Problem } from '@/models/plan/problem/types';
+import type { Preference } from '@/constants/tripOptions';
+import { weighCost } from '@/models/plan/costs';
+import type { Need, Offer, Problem } from '@/models/plan/problem/types';
 import type { Task } from '@/utils/task';
+
+import type { WeighedOption } from './weighedOptions';
 
 /** Bounds rise in several rounds, so that the first legs do not take the whole cost of a pass. */
 const ROUND_COUNT = 3;
@@ -14,11 +18,6 @@ export interface OfferSlack {
   offer: Offer;
   /** The part of the offer's cost that is no right's share. */
   slack: number;
-}
-
-export interface WeighedOption {
-  option: Option;
-  cost: number;
 }
 
 interface BoundedLeg {
@@ -35,7 +34,7 @@ export interface LowerBounds {
   slacksByRight: readonly (readonly OfferSlack[])[];
 }
 
-// These two are the hottest loops, so they are indexed: an interpreter allocates an iterator for each `for…of`.
+// These are the hottest loops, so they are indexed: an interpreter allocates an iterator for each `for…of`.
 
 function getShare({ rights }: Need, { shares }: LowerBounds): number {
   let minShare = Infinity;
@@ -60,6 +59,12 @@ function getMaxShare({ rights }: Need, { shares, slacksByRight }: LowerBounds): 
   return maxShare;
 }
 
+export function sumNeedShares(needs: readonly Need[], bounds: LowerBounds): number {
+  let total = 0;
+  for (let index = 0; index < needs.length; index++) total += getShare(needs[index]!, bounds);
+  return total;
+}
+
 function raiseShare({ rights }: Need, share: number, { shares, slacksByRight }: LowerBounds) {
   for (const { index } of rights) {
     const increase = share - shares[index]!;
@@ -69,21 +74,14 @@ function raiseShare({ rights }: Need, share: number, { shares, slacksByRight }: 
   }
 }
 
-/** Raises the bound of `leg` by `fraction` of what the offers' slacks allow. */
-function raiseBound(leg: BoundedLeg, fraction: number, bounds: LowerBounds) {
-  let maxBound = Infinity;
-  for (const { option, cost } of leg.options) {
-    let optionBound = cost;
-    for (const need of option.needs) if (optionBound < maxBound) optionBound += getMaxShare(need, bounds);
-    maxBound = Math.min(maxBound, optionBound);
-  }
-  leg.bound += Math.floor((maxBound - leg.bound) * fraction);
-
-  for (const { option, cost } of leg.options) {
-    let deficit = leg.bound - cost;
-    for (const need of option.needs) if (deficit > 0) deficit -= getShare(need, bounds);
-    for (const need of option.needs) {
-      if (deficit <= 0) break;
+/** Raises shares until none of `options` costs less than `bound` with them. */
+export function raiseShares(options: readonly WeighedOption[], bound: number, bounds: LowerBounds) {
+  for (let optionIndex = 0; optionIndex < options.length; optionIndex++) {
+    const { option, cost } = options[optionIndex]!;
+    if (cost >= bound) continue;
+    let deficit = bound - cost - sumNeedShares(option.needs, bounds);
+    for (let needIndex = 0; deficit > 0 && needIndex < option.needs.length; needIndex++) {
+      const need = option.needs[needIndex]!;
       const share = getShare(need, bounds);
       const raisedShare = Math.min(getMaxShare(need, bounds), share + deficit);
       raiseShare(need, raisedShare, bounds);
@@ -92,8 +90,28 @@ function raiseBound(leg: BoundedLeg, fraction: number, bounds: LowerBounds) {
   }
 }
 
-export function* computeLowerBounds(problem: Problem, weigh: (cost: Cost) => number): Task<LowerBounds> {
-  const offerSlacks = problem.offers.map((offer) => ({ offer, slack: weigh(offer) }));
+/** Raises the bound of `leg` by `fraction` of what the offers' slacks allow. */
+function raiseBound(leg: BoundedLeg, fraction: number, bounds: LowerBounds) {
+  let maxBound = Infinity;
+  for (let optionIndex = 0; optionIndex < leg.options.length; optionIndex++) {
+    const { option, cost } = leg.options[optionIndex]!;
+    let optionBound = cost;
+    for (let needIndex = 0; optionBound < maxBound && needIndex < option.needs.length; needIndex++) {
+      optionBound += getMaxShare(option.needs[needIndex]!, bounds);
+    }
+    if (optionBound < maxBound) maxBound = optionBound;
+  }
+  if (maxBound === leg.bound) return;
+  leg.bound += Math.floor((maxBound - leg.bound) * fraction);
+  raiseShares(leg.options, leg.bound, bounds);
+}
+
+interface WeighedProblem extends Pick<Problem, 'offers' | 'rights'> {
+  legs: readonly (readonly WeighedOption[])[];
+}
+
+export function* computeLowerBounds(problem: WeighedProblem, preference: Preference): Task<LowerBounds> {
+  const offerSlacks = problem.offers.map((offer) => ({ offer, slack: weighCost(offer, preference) }));
   const slacksByRight = problem.rights.map((): OfferSlack[] => []);
   for (const offerSlack of offerSlacks) {
     for (const { index } of offerSlack.offer.rights) slacksByRight[index]!.push(offerSlack);
@@ -101,20 +119,15 @@ export function* computeLowerBounds(problem: Problem, weigh: (cost: Cost) => num
   const legs: BoundedLeg[] = [];
   const shares = slacksByRight.map((slacks) => (slacks.length > 0 ? 0 : Infinity));
   const bounds = { legs, offerSlacks, shares, slacksByRight };
-  yield;
 
-  for (const legOptions of problem.options) {
-    const weighedOptions = legOptions.map((option) => ({ option, cost: weigh(option) }));
-    const plainCosts = weighedOptions.filter(({ option }) => option.needs.length === 0).map(({ cost }) => cost);
-    const plainCost = Math.min(...plainCosts);
-    const options = weighedOptions.filter(
-      ({ option, cost }) => cost <= plainCost && option.needs.every((need) => getShare(need, bounds) === 0),
-    );
-    legs.push({ options, bound: Math.min(...options.map(({ cost }) => cost)) });
+  for (const legOptions of problem.legs) {
     yield;
+    const options = legOptions.filter(({ option }) => sumNeedShares(option.needs, bounds) === 0);
+    legs.push({ options, bound: Math.min(...options.map(({ cost }) => cost)) });
   }
+  const legsWithChoices = legs.filter(({ options }) => options.length > 1);
   for (let roundsLeft = ROUND_COUNT; roundsLeft > 0; roundsLeft--) {
-    for (const leg of legs) {
+    for (const leg of legsWithChoices) {
       raiseBound(leg, 1 / roundsLeft, bounds);
       yield;
     }

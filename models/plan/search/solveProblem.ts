@@ -1,111 +1,45 @@
 /**
- * Dijkstra's algorithm over states of (next leg, purchases held). An edge buys an offer or pays for a leg. Edge costs
- * are reduced by the lower bounds, so the search visits only states close to the cheapest plan.
+ * A trip allows too many stopover tickets to list, so they are added by column generation. Any plan costs at least the
+ * lower bound plus the slacks of its purchases. A solution is therefore optimal once every ticket that the search has not
+ * seen has a slack of at least the solution's gap to that bound.
  */
 
-import FlatQueue from 'flatqueue';
-
 import type { Preference } from '@/constants/tripOptions';
-import { weighCost } from '@/models/plan/costs';
-import type { Offer, Option, Problem, Solution } from '@/models/plan/problem/types';
-import { groupBy } from '@/utils/collections';
-import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
+import type { Problem, Solution } from '@/models/plan/problem/types';
+import { searchTickets } from '@/models/plan/tickets/ticketSearch';
 import type { Task } from '@/utils/task';
 
+import { computeWorths } from './journeyWorths';
 import { computeLowerBounds } from './lowerBounds';
-import { advanceState, buyOffer, canBuyOffer, getStateKey, meetNeeds, type State, sumShares } from './state';
+import { findShortestPath } from './shortestPath';
+import { listWeighedLegs } from './weighedOptions';
 
-interface SearchNode {
-  previous: SearchNode | null;
-  /** The edge from `previous`: an option, or the purchase of the offer with this index among those of the leg. */
-  option: Option | null;
-  offerIndex: number | null;
-  legIndex: number;
-  cost: number;
-  /** After an option, it is advanced to the next leg only if the node is visited. */
-  state: State;
+interface SearchLimits {
+  maxStatesPerLeg: number;
+  /** No round of the search for stopover tickets starts once this many paths have been followed. */
+  maxPathCount: number;
 }
 
-const getFirstLegIndex = ({ rights }: Offer) => rights[0]!.legIndex;
+export function* solveProblem(problem: Problem, preference: Preference, limits: SearchLimits): Task<Solution> {
+  const { tickets, rights } = problem;
+  const legs = yield* listWeighedLegs(problem, preference);
 
-/** Returns a function that gives the last leg on which something that an offer excludes can be bought, or -1. */
-function createExclusionLookup(offers: readonly Offer[]) {
-  const listLatestFirst = memoizeByValue((key: string) =>
-    offers
-      .filter(({ exclusion }) => exclusion.keys.includes(key))
-      .sort((first, second) => getFirstLegIndex(second) - getFirstLegIndex(first)),
-  );
-  return memoizeByIdentity(({ exclusion: { keys, lastDay } }: Offer) => {
-    const rivals = keys.map((key) => listLatestFirst(key).find(({ exclusion }) => exclusion.firstDay <= lastDay)!);
-    return Math.max(-1, ...rivals.map(getFirstLegIndex));
-  });
-}
-
-/** Finds the cheapest solution. It is not optimal if a leg had more than `maxStatesPerLeg` states to visit. */
-export function* solveProblem(problem: Problem, preference: Preference, maxStatesPerLeg: number): Task<Solution> {
-  const { legs, offerSlacks, shares } = yield* computeLowerBounds(problem, (cost) => weighCost(cost, preference));
-  const slacksByLegIndex = groupBy(offerSlacks, ({ offer }) => getFirstLegIndex(offer));
-  for (const slacks of slacksByLegIndex.values()) slacks.sort((first, second) => first.slack - second.slack);
-  const getLastExclusionLegIndex = createExclusionLookup(problem.offers);
-  const queue = new FlatQueue<SearchNode>();
-
-  /** Queues the cheapest purchase from `firstOfferIndex` on. The next one is queued when that one is visited. */
-  function queuePurchase(previous: SearchNode, firstOfferIndex: number) {
-    const { legIndex } = previous;
-    const slacks = slacksByLegIndex.get(legIndex) ?? [];
-    for (let offerIndex = firstOfferIndex; offerIndex < slacks.length; offerIndex++) {
-      const { offer, slack } = slacks[offerIndex]!;
-      if (!canBuyOffer(previous.state, offer)) continue;
-      const cost = previous.cost + slack;
-      queue.push({ previous, option: null, offerIndex, legIndex, cost, state: previous.state }, cost);
-      return;
-    }
+  function* solveWithKnownTickets() {
+    const offers = problem.offers.concat([...(tickets?.offers ?? [])]);
+    const bounds = yield* computeLowerBounds({ legs, offers, rights }, preference);
+    const solution = yield* findShortestPath(bounds, limits.maxStatesPerLeg);
+    return { solution, worths: tickets ? yield* computeWorths(legs, tickets.graph, bounds) : [] };
   }
 
-  function queueOptions(previous: SearchNode) {
-    const { legIndex } = previous;
-    const { options, bound } = legs[legIndex]!;
-    const baseCost = previous.cost + sumShares(previous.state, legIndex, shares) - bound;
-    for (const { option, cost: optionCost } of options) {
-      const state = meetNeeds(previous.state, option.needs);
-      const cost = baseCost + optionCost;
-      if (state) queue.push({ previous, option, offerIndex: null, legIndex: legIndex + 1, cost, state }, cost);
-    }
+  let { solution, worths } = yield* solveWithKnownTickets();
+  if (!tickets) return solution;
+  let pathCount = 0;
+  for (let beamWidth = 2; pathCount < limits.maxPathCount; beamWidth *= 2) {
+    const found = yield* searchTickets(tickets, { preference, worths, maxSlack: solution.gap, beamWidth });
+    for (const offer of found.offers) tickets.offers.add(offer);
+    if (found.offers.length > 0) ({ solution, worths } = yield* solveWithKnownTickets());
+    if (found.isConclusive) return { ...solution, isOptimal: solution.isOptimal && tickets.graph.isComplete };
+    pathCount += found.pathCount;
   }
-
-  const getOffer = ({ legIndex, offerIndex }: SearchNode) => slacksByLegIndex.get(legIndex)![offerIndex!]!.offer;
-
-  function buildSolution(lastNode: SearchNode, isOptimal: boolean): Solution {
-    const options: Option[] = [];
-    const offers: Offer[] = [];
-    for (let node = lastNode; node.previous; node = node.previous) {
-      if (node.option) options.push(node.option);
-      else offers.push(getOffer(node));
-    }
-    return { options: options.reverse(), offers: offers.reverse(), isOptimal };
-  }
-
-  const visitedKeys = legs.map(() => new Set<string>());
-  let lastFullLegIndex = -1;
-  queue.push({ previous: null, option: null, offerIndex: null, legIndex: 0, cost: 0, state: [] }, 0);
-  // Every state has an option without needs, so the queue lasts until a node is past the last leg.
-  for (;;) {
-    yield;
-    const node = queue.pop()!;
-    const keys = visitedKeys[node.legIndex];
-    if (!keys) return buildSolution(node, lastFullLegIndex < 0);
-    if (keys.size >= maxStatesPerLeg) lastFullLegIndex = Math.max(lastFullLegIndex, node.legIndex);
-    // No path can get past a leg that is full.
-    if (node.legIndex <= lastFullLegIndex) continue;
-    if (node.option) node.state = advanceState(node.state, node.legIndex - 1);
-    if (node.offerIndex !== null) {
-      queuePurchase(node.previous!, node.offerIndex + 1);
-      node.state = buyOffer(node.state, getOffer(node), getLastExclusionLegIndex(getOffer(node)));
-    }
-    const key = getStateKey(node.state, node.legIndex);
-    if (keys.has(key)) continue;
-    keys.add(key);
-    queuePurchase(node, 0);
-    queueOptions(node);
-  }
+  return { ...solution, isOptimal: false };
 }

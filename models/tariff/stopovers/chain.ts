@@ -53,16 +53,17 @@ export const startChain = memoizeByIdentity((track: Track): Chain => ({
   isClosed: false,
 }));
 
-/** True if some chain that ends with `earlier` can go on with `later`. */
-export function canFollow(earlier: Track, later: Track): boolean {
+/** Returns undefined unless some chain that ends with `earlier` can go on with `later`. */
+export function findJunction(earlier: Track, later: Track): Meeting['junction'] {
   const { junction } = getMeetingFinder(earlier)(later);
-  return junction !== undefined && junction.earlierIndex > 0 && junction.laterIndex < later.stationIds.length - 1;
+  return junction && junction.earlierIndex > 0 && junction.laterIndex < later.edges.length ? junction : undefined;
 }
 
 function buildExtension(chain: Chain, track: Track): Chain | null {
   const lastRange = chain.ranges.at(-1)!;
-  if (chain.isClosed || !canFollow(lastRange.track, track)) return null;
-  const { earlierIndex, laterIndex: firstIndex } = getMeetingFinder(lastRange.track)(track).junction!;
+  const junction = !chain.isClosed && findJunction(lastRange.track, track);
+  if (!junction) return null;
+  const { earlierIndex, laterIndex: firstIndex } = junction;
   if (earlierIndex <= lastRange.firstIndex) return null;
 
   const ranges = chain.ranges.slice(0, -1);

@@ -14,14 +14,17 @@ export interface StopoverTicket extends JrTicket {
   junctionIds: readonly string[];
 }
 
-const MAX_ONE_DAY_TENTHS_KM = 1000;
+/** The validity of the longest ticket in the fare table, of 3,400 km. */
+export const MAX_VALID_DAY_COUNT = 18;
+
+export const MAX_ONE_DAY_TENTHS_KM = 1000;
 export const TENTHS_KM_PER_VALID_DAY = 2000;
 
-/** The most that measuring from city centres adds to the distance of a ticket. */
-const MAX_CITY_ZONE_TENTHS_KM = 500;
+/** The most that measuring from city centres changes the distance of a ticket. */
+export const MAX_CITY_ZONE_TENTHS_KM = 500;
 
 /** Returns the days on which a ticket of this length allows stopovers: 0 up to 100 km. */
-function countStopoverDays(tenthsKm: number): number {
+export function countStopoverDays(tenthsKm: number): number {
   return tenthsKm > MAX_ONE_DAY_TENTHS_KM ? Math.ceil(tenthsKm / TENTHS_KM_PER_VALID_DAY) + 1 : 0;
 }
 
@@ -65,7 +68,7 @@ function crossesItself(ticket: JrTicket): boolean {
 export function buildStopoverTicket({ ranges }: Chain): StopoverTicket | null {
   const rides = ranges.flatMap((range) => sliceTrack(range).rides);
   const ticket = buildJrTicket(createRideGroup(rides, 0));
-  const validDayCount = ticket.suburbanArea ? 0 : countStopoverDays(getOperatingTenthsKm(ticket.path));
+  const validDayCount = ticket.suburbanArea ? 0 : countStopoverDays(getOperatingTenthsKm(ticket.chargedPath));
   const junctionIds = ranges.map(({ track, lastIndex }) => track.stationIds[lastIndex]!);
   const isValid =
     validDayCount > 0 &&

@@ -241,6 +241,15 @@ describe('stopover tickets', () => {
   });
 
   test.each([
+    ['a gap of 131 km', ['1 tokyo>kyoto hikari', '3 himeji>hakata sakura'], 14080],
+    ['a gap that only the shinkansen crosses', ['1 tokyo>kyoto hikari', '3 shin-kobe>hiroshima sakura'], 11880],
+    ['the gap in a loop', ['1 tokyo>kanazawa kagayaki', '5 kyoto>tokyo hikari'], 14300],
+  ])('a ticket includes %s', (_name, legTexts, expectedYen) => {
+    const { purchases } = findBest(legTexts, { livesInJapan: true, ...OWN_ROUTES });
+    expect(purchases.map(({ price, legIndexes }) => [price.partyYen, legIndexes])).toEqual([[expectedYen, [0, 1]]]);
+  });
+
+  test.each([
     ['Tokyo to Hiroshima lasts to day 6', ['1 tokyo>kyoto', '6 kyoto>hiroshima'], [[0, 1]]],
     ['Tokyo to Hiroshima does not last to day 7', ['1 tokyo>kyoto', '7 kyoto>hiroshima'], []],
     [

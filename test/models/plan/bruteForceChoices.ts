@@ -1,14 +1,17 @@
 /** Everything that the rules let a plan contain, listed without any estimate of whether it could pay. */
 import { getStation } from '@/models/content/network';
 import { findCity } from '@/models/content/search/cities';
-import { findProduct, PASSES, PRODUCTS } from '@/models/passes/catalog';
+import { findProduct, getEntitlement, PASSES, PRODUCTS } from '@/models/passes/catalog';
 import { getPassFilter } from '@/models/passes/coverage';
+import { listCovers } from '@/models/passes/covers';
 import { createPreferredRouteFinder } from '@/models/routing/preferredRoutes';
 import { countChanges, reverseRoute } from '@/models/routing/routes';
 import { listCandidateRoutes } from '@/models/segments/candidates';
 import { findRouteClosure } from '@/models/segments/closures';
+import { searchPassScope } from '@/models/segments/passRoutes';
 import { formatSegmentId, parseSegmentId } from '@/models/segments/segmentId';
 import { isInYearlyPeriod, isWeekendOrHoliday } from '@/models/tariff/holidays';
+import { findDatedRoute } from '@/models/trips/legRoutes';
 import { addIsoDays } from '@/utils/dates';
 import { listRangeDates } from '@/utils/tripDates';
 import { runTask } from '@/utils/task';
@@ -17,7 +20,8 @@ function listPassRoutes({ fromStationId, toStationId }, maxMinutes) {
   if (fromStationId > toStationId) {
     return listPassRoutes({ fromStationId: toStationId, toStationId: fromStationId }, maxMinutes).map(reverseRoute);
   }
-  const findRoute = runTask(createPreferredRouteFinder({ fromStationId, toStationId, maxMinutes }));
+  const query = { fromStationId, toStationId, maxMinutes };
+  const findRoute = createPreferredRouteFinder(query, runTask(searchPassScope(query)));
   return PASSES.map((pass) => findRoute(getPassFilter(pass))).filter(Boolean);
 }
 
@@ -80,6 +84,11 @@ export function listProductPurchases(legs, terms) {
 
 export function isValidOn({ productId, startDate }, date) {
   return startDate <= date && date < addIsoDays(startDate, findProduct(productId).days);
+}
+
+export function isValidOnRoute(purchase, segmentId, leg) {
+  const entitlement = getEntitlement(findProduct(purchase.productId));
+  return isValidOn(purchase, leg.date) && listCovers(findDatedRoute(segmentId, leg), entitlement).length > 0;
 }
 
 export function canBuyBoth(purchase, otherPurchase) {

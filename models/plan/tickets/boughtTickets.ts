@@ -10,11 +10,11 @@ import type { Party } from '@/models/trips/records';
 import { listSideFares, splitFare } from '@/models/trips/stopoverFares';
 import { isInWindow } from '@/utils/tripDates';
 
-import type { TicketChoice } from './legOptions';
-import type { RightRegistry } from './rights';
-import type { PlanLeg } from './trip';
-import { NO_EXCLUSION } from './exclusions';
-import type { Offer, Right } from './types';
+import type { TicketChoice } from '@/models/plan/problem/legOptions';
+import type { RightRegistry } from '@/models/plan/problem/rights';
+import type { PlanLeg } from '@/models/plan/problem/trip';
+import { NO_EXCLUSION } from '@/models/plan/problem/exclusions';
+import type { Offer, Right } from '@/models/plan/problem/types';
 
 /** Collects the uses of a bought stopover ticket. Its `listChoices` must be called in leg order. */
 export function createBoughtTicket(holding: TicketHolding, party: Party, { getRight }: RightRegistry) {

@@ -9,25 +9,12 @@ import { getHeadcount, sumFares } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
 import { findJourneyTrack, listSideFares, splitFare } from '@/models/trips/stopoverFares';
 import type { IsoDate } from '@/utils/dates';
-import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
-import type { Task } from '@/utils/task';
+import { getOrInsert, memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 
-import { NO_EXCLUSION } from './exclusions';
-import { formatJourneyId, type JrJourney } from './journeys';
-import {
-  type Continuation,
-  createContinuation,
-  findSuccessor,
-  iterateCandidates,
-  MAX_VALID_DAY_COUNT,
-  type Successor,
-  type TicketCandidate,
-} from './ticketCandidates';
-import type { Offer } from './types';
-
-/** The limits on the work for one trip: the pairs of journeys that are compared, and the length of all tickets tried. */
-const MAX_PAIR_COUNT = 8000;
-const MAX_TRIED_TENTHS_KM = 6_000_000;
+import { NO_EXCLUSION } from '@/models/plan/problem/exclusions';
+import type { Offer } from '@/models/plan/problem/types';
+import type { TicketCandidate } from './candidates';
+import { formatJourneyId } from './journeys';
 
 /** What is kept of a priced ticket. Its route is too large to keep for each candidate. */
 interface Quote {
@@ -94,48 +81,9 @@ function createOffer({ chain, journeys }: TicketCandidate, party: Party): Offer 
   };
 }
 
-function* listContinuations(journeys: readonly JrJourney[]) {
-  const maxLaterCount = Math.ceil(MAX_PAIR_COUNT / journeys.length);
-  const continuations = new Map<JrJourney, Continuation>();
-  let isComplete = true;
-  for (const journey of [...journeys].reverse()) {
-    const { index, day } = journey.leg;
-    const laterJourneys = journeys.filter(({ leg }) => leg.index > index && leg.day - day < MAX_VALID_DAY_COUNT);
-    isComplete &&= laterJourneys.length <= maxLaterCount;
-    const successors: Successor[] = [];
-    for (const later of laterJourneys.slice(0, maxLaterCount)) {
-      const successor = findSuccessor(journey, later);
-      if (successor) successors.push(successor);
-      yield;
-    }
-    continuations.set(journey, createContinuation(journey, successors, continuations));
-    yield;
-  }
-  return { continuations, isComplete };
-}
+const offerCache = new WeakMap<TicketCandidate, Offer | null>();
 
-/**
- * Lists each valid JR ticket that joins two or more of `journeys` and saves money. An offer's price includes its side
- * fares. Other legs, such as day trips, may lie between its journeys.
- */
-export function* listStopoverOffers(
-  journeys: readonly JrJourney[],
-  party: Party,
-): Task<{ offers: Offer[]; isComplete: boolean }> {
-  const { continuations, isComplete } = yield* listContinuations(journeys);
-  const offers: Offer[] = [];
-  let triedTenthsKm = 0;
-  // Each journey gives one candidate in turn, so that the limit falls evenly on the whole trip.
-  const sources = journeys.map((journey) => iterateCandidates(journey, continuations));
-  for (const source of sources) {
-    const candidate = source.next().value;
-    if (!candidate) continue;
-    triedTenthsKm += candidate.chain.tenthsKm;
-    if (triedTenthsKm > MAX_TRIED_TENTHS_KM) return { offers, isComplete: false };
-    sources.push(source);
-    const offer = createOffer(candidate, party);
-    if (offer) offers.push(offer);
-    yield;
-  }
-  return { offers, isComplete };
+/** A candidate belongs to one trip, so `party` is the same on each call for it. The offer's price includes side fares. */
+export function findOffer(candidate: TicketCandidate, party: Party): Offer | null {
+  return getOrInsert(offerCache, candidate, () => createOffer(candidate, party));
 }
