@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first, because it builds no browser window for each test. */
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(delimiter);
@@ -13,5 +14,6 @@ function findChromium(): string {
 
 /** Returns Playwright's launch options for the system's Chromium. */
 export function getChromiumLaunchOptions() {
-  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+  // The headless shell hints fonts by default, which rounds each glyph's width and makes text wider.
+  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'] };
 }
