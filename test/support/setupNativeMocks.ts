@@ -37,3 +37,13 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 // Preloading would transform and evaluate every screen in every test file.
 jest.mock('@/components/navigation/preload', () => ({ usePreloadApp() {} }));
+
+// React Native's preset makes this a jest.fn, which would record each of React's many calls.
+performance.now = Date.now;
+
+// The toast and drag libraries use these two APIs, so each test file would print the same warnings.
+const LIBRARY_WARNING = /^(SafeAreaView|InteractionManager) has been deprecated/;
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!LIBRARY_WARNING.test(message)) printWarning(message, ...details);
+};
