@@ -60,7 +60,7 @@ export type AnalyticsEvent =
   | { name: 'phrase_shown_to_staff' }
   | { name: 'guide_opened' };
 
-export interface Analytics {
+interface Analytics {
   track(event: AnalyticsEvent): void;
 }
 

@@ -11,6 +11,7 @@ import {
   setStorageFault,
   writeStoredText,
 } from './support/storageFaults';
+import { tapButton } from './support/tripScreens';
 
 /** `savedNames` is the model: the trip names that the app has shown as saved, in list order. */
 interface StepContext {
@@ -19,8 +20,6 @@ interface StepContext {
   savedNames: string[];
   newName: string;
 }
-
-const tapButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).tap();
 
 async function renameWhileFull({ page, savedNames }: StepContext, newName: string) {
   await setStorageFault(page, 'full');

@@ -29,7 +29,7 @@ export function buildStop(id: string) {
 }
 
 /** Parses `base: visits | visits`, with one list of visits for each night, where `-` is a free day. */
-export function parseStay(stayText: string) {
+function parseStay(stayText: string) {
   const [baseId, daysText] = stayText.split(': ');
   const days = daysText?.split(' | ').map((dayText) => (dayText === '-' ? [] : dayText.split(' ').map(buildStop)));
   return { base: buildStop(baseId), days: days ?? [] };
