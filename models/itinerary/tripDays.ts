@@ -14,7 +14,7 @@ export type DayEntry =
   /** Consecutive short rides. `stops` are the places reached, without the way back to where they or the day began. */
   | { kind: 'local_legs'; legIndexes: readonly number[]; stops: readonly Stop[] };
 
-export interface TravelDay {
+interface TravelDay {
   kind: 'travel_day';
   date: IsoDate;
   legIndexes: readonly number[];

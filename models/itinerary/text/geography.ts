@@ -3,7 +3,7 @@ import { findCity } from '@/models/content/search/cities';
 import { getKeys } from '@/models/content/search/keys';
 import { splitName } from '@/models/content/search/normalize';
 import { getMainStation, isBase, isPlace } from '@/models/content/search/places';
-import { getProminence, WELL_KNOWN_PROMINENCE } from '@/models/content/search/prominence';
+import { getProminence, MAJOR_PLACE_PROMINENCE, WELL_KNOWN_PROMINENCE } from '@/models/content/search/prominence';
 import { listExactMatches } from '@/models/content/search/termMatches';
 import type { Candidate, Place, Target } from '@/models/content/search/types';
 import { minBy } from '@/utils/collections';
@@ -13,9 +13,14 @@ import { memoizeByIdentity } from '@/utils/lazy';
 /** Places this close share a base even across a city's boundary. */
 const MAX_LOCAL_DISTANCE_KM = 13;
 
+/** Places this close are seen in one outing. */
+export const SAME_OUTING_KM = 25;
+
 /** Within the first distance, a place is usually seen from the base, and beyond the second, usually not. */
 export const SHORT_DAY_TRIP_KM = 60;
 export const LONG_DAY_TRIP_KM = 150;
+
+const MIN_METROPOLIS_RADIUS_KM = 10;
 
 /** An airport serves the bases within this distance. */
 export const MAX_AIRPORT_DISTANCE_KM = 100;
@@ -30,6 +35,12 @@ export const hasKind = (candidate: Candidate | null | undefined, kind: Place['ki
 export const isMajor = ({ target }: Candidate) => isPlace(target) && target.isMajor === true;
 
 export const isWellKnown = ({ target }: Candidate) => isPlace(target) || getProminence(target) >= WELL_KNOWN_PROMINENCE;
+
+/** Says whether `candidate` is one of the large cities that travellers more often stay in than visit for a day. */
+export const isMetropolis = ({ target }: Candidate) =>
+  isPlace(target) &&
+  (target.radiusKm ?? 0) >= MIN_METROPOLIS_RADIUS_KM &&
+  getProminence(target) > MAJOR_PLACE_PROMINENCE;
 
 export const isAirport = (candidate: Candidate | null | undefined) => hasKind(candidate, 'airport');
 

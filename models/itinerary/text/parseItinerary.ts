@@ -18,7 +18,7 @@ const isVisit = (mention: ScheduledMention): mention is Visit =>
 
 /** Reads the stops of a trip from free text or a table. See docs/pasting.md. */
 export function parseItinerary(text: string, options: ParseOptions): ParseResult {
-  if (text.length > MAX_PASTED_TEXT_LENGTH) return { kind: 'too_long', maxLength: MAX_PASTED_TEXT_LENGTH };
+  if (text.length > MAX_PASTED_TEXT_LENGTH) return { kind: 'too_long' };
 
   const entries = listEntries(text);
   const sections = resolveSections(splitSections(entries));

@@ -79,8 +79,6 @@ export interface Omission {
   /** Best first. It can be empty if `unrecognized`. */
   candidates: PlaceChoice[];
   day: number;
-  /** The index in `stops` at which its stop would be inserted. */
-  insertionIndex: number;
 }
 
 /** The date of day 1. */
@@ -96,11 +94,11 @@ export interface ParsedItinerary {
   kind: 'parsed';
   /** In travel order, and never empty. Consecutive stays can be at the same place. */
   stops: ParsedStop[];
-  /** In order of `insertionIndex`. */
+  /** In order of day. */
   omissions: Omission[];
   startDate: StartDate;
   /** Null if the text does not say who travels. */
   party: ParsedParty | null;
 }
 
-export type ParseResult = ParsedItinerary | { kind: 'no_places' } | { kind: 'too_long'; maxLength: number };
+export type ParseResult = ParsedItinerary | { kind: 'no_places' | 'too_long' };

@@ -1,4 +1,4 @@
-import type { Entry } from '../entries/entry';
+import { type Entry, listEntryMentions } from '../entries/entry';
 import { findCityAirport, getSeparationKm, isAirport, isTown, MAX_AIRPORT_DISTANCE_KM } from '../geography';
 import { containsTag } from '../lexer/tags';
 import type { Gateway, ResolvedMention } from '../mentions/types';
@@ -25,14 +25,18 @@ function scheduleAirport(airport: ResolvedMention, gateway: Gateway, day: number
   };
 }
 
-/** Lists the ends of the trip that are named out of order: "Into Narita, out of Kansai", before or after the stays. */
-export function listMisplacedGateways(mentions: readonly ResolvedMention[]): ResolvedMention[] {
+/** Lists the undated ends of the trip that are out of order: "Into Narita, out of Kansai", before or after the stays. */
+export function listMisplacedGateways(body: readonly Entry<ResolvedMention>[]): ResolvedMention[] {
+  const items = body.flatMap((entry) => entry.items);
+  const datedItems = new Set(items.filter((_item, index) => items[index - 1]?.kind === 'label'));
+  const mentions = body.flatMap(listEntryMentions);
   const areStays = mentions.map(({ nights }) => nights !== null);
   const firstStayIndex = areStays.indexOf(true);
   const lastStayIndex = areStays.lastIndexOf(true);
   if (firstStayIndex < 0) return [];
-  return mentions.filter(({ gateway }, index) => {
-    if (gateway === 'departure') return index > 0 && index < firstStayIndex;
+  return mentions.filter((mention, index) => {
+    const { gateway } = mention;
+    if (gateway === 'departure') return index > 0 && index < firstStayIndex && !datedItems.has(mention);
     return gateway === 'arrival' && index > lastStayIndex && mentions[index + 1]?.gateway === 'departure';
   });
 }
@@ -43,8 +47,13 @@ export function addNamedAirports(
   others: readonly ResolvedMention[],
   lastDay: number,
 ): ScheduledMention[] {
+  const airports = others.filter(isPlannedAirport);
+  // "Flights: NRT, KIX".
+  const isPair = airports.length === 2 && airports.every(({ gateway }) => !gateway);
   function listAirports(gateway: Gateway, day: number): ScheduledMention[] {
-    const airport = others.find((other) => other.gateway === gateway && isPlannedAirport(other));
+    const airport =
+      airports.find((other) => other.gateway === gateway) ??
+      (isPair ? airports[gateway === 'arrival' ? 0 : 1] : undefined);
     return airport && !findAirportOn(day, mentions) ? [scheduleAirport(airport, gateway, day)] : [];
   }
   return [...listAirports('arrival', 1), ...mentions, ...listAirports('departure', lastDay)];

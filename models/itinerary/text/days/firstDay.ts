@@ -1,6 +1,6 @@
 import { type Entry, entryHasTag, listEntryLabels, listEntryMentions } from '../entries/entry';
 import { isAirport, isLocal } from '../geography';
-import { listReferences } from '../labels/dayLabel';
+import { isRange, listReferences } from '../labels/dayLabel';
 import { containsTag } from '../lexer/tags';
 import type { ResolvedMention } from '../mentions/types';
 import type { Schedule } from './types';
@@ -9,6 +9,7 @@ type Line = Entry<ResolvedMention>;
 
 /** A city and its airport. */
 const MAX_JOURNEY_NAME_COUNT = 2;
+const MAX_UNDATED_DAY_COUNT = 14;
 
 const joinLines = (lines: readonly Line[]): Line => ({
   ...lines[0]!,
@@ -23,9 +24,8 @@ const landsLater = (line: Line) =>
 /** Says whether `line` starts with the landing of a flight to `destination`. */
 function startsWithLanding(line: Line, destination: ResolvedMention): boolean {
   const [first] = listEntryMentions(line);
-  if (first?.candidate && first.gateway === 'arrival') {
-    return isAirport(first.candidate) || isLocal(first.candidate, destination.candidate!);
-  }
+  if (isAirport(first?.candidate)) return first!.gateway === 'arrival' || !isAirport(destination.candidate);
+  if (first?.candidate && first.gateway === 'arrival') return isLocal(first.candidate, destination.candidate!);
   const opening = line.clauses.find(({ tags }) => tags.size > 1 || !tags.has('time'));
   return containsTag(opening, 'arrival') && !containsTag(opening, 'place', 'unknown');
 }
@@ -42,15 +42,32 @@ function isBeforeArrival(line: Line, nextLine: Line | undefined): boolean {
     return dayNumber === 0 || precedesAirport || (!hasArrived && (isJourney || dayNumber === undefined));
   }
   const isOnlyJourney = isJourney && !hasArrived && mentions.length <= MAX_JOURNEY_NAME_COUNT;
-  return isOnlyJourney && !!nextLine && startsWithLanding(nextLine, mentions[0]);
+  const isOvernight =
+    entryHasTag(line, 'nightRide') || (isRange(line.label!) && mentions.every(({ candidate }) => isAirport(candidate)));
+  return isOnlyJourney && !!nextLine && (isOvernight || startsWithLanding(nextLine, mentions[0]));
+}
+
+/** Returns the index of the first of `lines` after any that date the preparations, such as the sale of tickets. */
+function findTripIndex(lines: Schedule['datedLines']): number {
+  const index = lines.findIndex(
+    ({ day }, lineIndex) => day - (lines[lineIndex - 1]?.day ?? day) > MAX_UNDATED_DAY_COUNT,
+  );
+  const earlierMentions = lines
+    .slice(0, Math.max(index, 0))
+    .flatMap(({ entries }) => entries.flatMap(listEntryMentions));
+  const startsTrip = earlierMentions.some(
+    ({ gateway, overnight, clause }) => gateway || overnight || !containsTag(clause, 'ticket', 'unknown'),
+  );
+  return startsTrip ? 0 : index;
 }
 
 /** Returns the first day in Japan, or undefined if the schedule has no place. */
 export function findFirstDay({ mentions, datedLines }: Schedule): number | undefined {
   const lines = [...datedLines].sort((first, second) => first.day - second.day);
+  const tripIndex = findTripIndex(lines);
   const arrivalIndex = lines.findIndex(({ entries }, index) => {
     const nextLines = lines[index + 1];
-    return !isBeforeArrival(joinLines(entries), nextLines && joinLines(nextLines.entries));
+    return index >= tripIndex && !isBeforeArrival(joinLines(entries), nextLines && joinLines(nextLines.entries));
   });
   const outboundLines = new Set(
     lines.slice(0, Math.max(arrivalIndex, 0)).flatMap(({ entries }) => entries.map(({ line }) => line)),
@@ -60,5 +77,7 @@ export function findFirstDay({ mentions, datedLines }: Schedule): number | undef
     .filter(({ certainty, candidate }) => candidate && certainty !== 'optional')
     .map(({ day, clause }) => (outboundLines.has(clause.line) ? day + 1 : day));
   if (days.length === 0) return undefined;
-  return days.reduce((first, second) => Math.min(first, second), lines[arrivalIndex]?.day ?? 1);
+  // In prose, the days before a first airport are those of the journey to it.
+  const firstLineDay = lines[arrivalIndex]?.day ?? (isAirport(mentions[0]!.candidate) ? Infinity : 1);
+  return days.reduce((first, second) => Math.min(first, second), firstLineDay);
 }

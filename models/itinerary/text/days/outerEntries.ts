@@ -1,14 +1,12 @@
-import { minBy } from '@/utils/collections';
-import type { IsoDate } from '@/utils/dates';
+import { groupBy, minBy } from '@/utils/collections';
+import { countDaysBetween, type IsoDate } from '@/utils/dates';
 
 import { isAdvice } from '../entries/advice';
 import { type Entry, listEntryLabels, listEntryMentions } from '../entries/entry';
-import { getSeparationKm, hasKind, isLocal, isTown, isWellKnown } from '../geography';
+import { getSeparationKm, hasKind, isAirport, isLocal, isTown, isWellKnown, LONG_DAY_TRIP_KM } from '../geography';
 import type { ResolvedMention } from '../mentions/types';
 import type { Timeline } from './timeline';
 import type { ScheduledMention } from './types';
-
-const MAX_OUTER_TOWN_COUNT = 8;
 
 /** Returns the date of arrival, or else the first date, in the text around the itinerary. */
 export function findOuterDate(outerEntries: readonly Entry[], timeline: Timeline): IsoDate | undefined {
@@ -17,29 +15,65 @@ export function findOuterDate(outerEntries: readonly Entry[], timeline: Timeline
   return label && timeline.listDates(label)[0];
 }
 
-function namesTown({ candidate, isOrigin }: ResolvedMention): boolean {
-  return !!candidate && isTown(candidate) && isWellKnown(candidate) && !hasKind(candidate, 'region') && !isOrigin;
+/** Returns the day of a flight home that the text around the itinerary dates, if `startDate` is day 1. */
+export function findDepartureDay(
+  outerEntries: readonly Entry[],
+  timeline: Timeline,
+  startDate: IsoDate | undefined,
+): number | undefined {
+  const items = outerEntries.flatMap((entry) => entry.items);
+  const index = items.findIndex((item) => item.kind === 'mention' && item.gateway === 'departure');
+  const label = items[index - 1];
+  const date =
+    label?.kind === 'label' && label.clause.line === items[index]!.clause.line && timeline.listDates(label).at(-1);
+  return startDate && date && date > startDate ? countDaysBetween(startDate, date) + 1 : undefined;
 }
 
+/** Returns the hotel of "we stay in Hakata throughout", if the days name none and are all within its reach. */
+export function findOuterBase(
+  outerEntries: readonly Entry<ResolvedMention>[],
+  mentions: readonly ScheduledMention[],
+  lastDay: number,
+): ScheduledMention | null {
+  const [hotel, otherHotel] = outerEntries.flatMap(listEntryMentions).filter(({ overnight }) => overnight === 'here');
+  if (!hotel?.candidate || otherHotel || hotel.nights !== null || hotel.certainty !== 'planned') return null;
+  const isSeenFromHotel = ({ candidate, overnight }: ScheduledMention) =>
+    !overnight && (!candidate || getSeparationKm(candidate, hotel.candidate!) <= LONG_DAY_TRIP_KM);
+  return mentions.every(isSeenFromHotel) ? { ...hotel, day: 1, isDayAssumed: false, checkOutDay: lastDay } : null;
+}
+
+function namesDestination({ candidate, isOrigin, gateway }: ResolvedMention): boolean {
+  if (!candidate || isOrigin || gateway) return false;
+  return isWellKnown(candidate) && !isAirport(candidate) && !hasKind(candidate, 'region');
+}
+
+const listDistinctPlaces = <Item extends ResolvedMention>(mentions: readonly Item[]) =>
+  [...groupBy(mentions, ({ candidate }) => candidate!.target).values()].map(([first]) => first!);
+
 /**
- * Lists the towns that only the text around the itinerary names, each on a day when the trip is near it. "We also want
- * a day in Nara" is a stop to check, and any other town is optional.
+ * Lists the places that only the text around the itinerary names, each on a day when the trip is near it. "We also want
+ * a day in Nara" is a stop to check, and any other place is optional.
  */
-export function listOuterTowns(
+export function listOuterPlaces(
   outerEntries: readonly Entry<ResolvedMention>[],
   mentions: readonly ScheduledMention[],
   lastDay: number,
 ): ScheduledMention[] {
-  const visits = mentions.filter(({ candidate }) => candidate);
-  const towns = outerEntries
+  const places = outerEntries
     .filter((entry) => !isAdvice(entry))
     .flatMap(listEntryMentions)
-    .filter(namesTown);
-  return towns.slice(-MAX_OUTER_TOWN_COUNT).flatMap((town): ScheduledMention | [] => {
-    const nearest = minBy(visits, ({ candidate }) => getSeparationKm(candidate!, town.candidate!));
-    if (!nearest || isLocal(nearest.candidate!, town.candidate!)) return [];
-    const day = Math.min(nearest.day + 1, lastDay);
-    const certainty = town.certainty === 'planned' && town.isDayTrip ? 'tentative' : 'optional';
-    return { ...town, certainty, day, isDayAssumed: true, checkOutDay: null, nights: null, overnight: null };
-  });
+    .filter(namesDestination);
+  if (places.length === 0) return [];
+  const visits = listDistinctPlaces(mentions.filter(({ candidate }) => candidate));
+  return listDistinctPlaces(places.reverse())
+    .reverse()
+    .flatMap((place): ScheduledMention | [] => {
+      const candidate = place.candidate!;
+      const nearest = minBy(visits, (visit) => getSeparationKm(visit.candidate!, candidate));
+      if (!nearest || (!hasKind(candidate, 'sight') && isLocal(nearest.candidate!, candidate))) return [];
+      const day = Math.min(nearest.day + 1, lastDay);
+      const certainty =
+        place.certainty === 'planned' && place.isDayTrip && isTown(candidate) ? 'tentative' : 'optional';
+      return { ...place, certainty, day, isDayAssumed: true, checkOutDay: null, nights: null, overnight: null };
+    });
 }

@@ -2,7 +2,7 @@ import type { Entry } from '../entries/entry';
 import { type DayLabel, isRange, isRelative } from '../labels/dayLabel';
 import type { ResolvedMention } from '../mentions/types';
 import type { Timeline } from './timeline';
-import { canBeBaseOfPeriod, getTiming, restatesStay } from './timing';
+import { canBeBaseOfPeriod, followsNightElsewhere, getTiming, restatesStay } from './timing';
 import type { Schedule, ScheduledMention } from './types';
 import { spreadUndatedVisits, type UndatedVisit } from './undatedVisits';
 
@@ -15,6 +15,8 @@ interface Cursor {
   stay: ScheduledMention | null;
   /** The label that gives `day` to the next mention, if one does. */
   dayLabel: DayLabel | null;
+  /** Where the night of `day` is spent, if the text says so without counting nights. */
+  night?: ResolvedMention;
 }
 
 /** Within a dated line, a label counts only if it divides a range or a stay, or starts another day of the same list. */
@@ -22,6 +24,19 @@ function appliesWithinLine(label: DayLabel, lineLabel: DayLabel | null, { stay }
   if (isRelative(label)) return label.references[0]!.kind === 'next_day' && label.clause.tags.has('place');
   if (!lineLabel || isRange(lineLabel) || (stay && label.clause.tags.has('place'))) return true;
   return !label.clause.isParenthetical && label.references[0]!.kind === lineLabel.references[0]!.kind;
+}
+
+function getCheckInDay(
+  mention: ResolvedMention,
+  { day, stay, dayLabel, night }: Cursor,
+  isLaterDayOfStay: boolean,
+): number {
+  if (!stay) return followsNightElsewhere(mention, night) ? day + 1 : day;
+  // In "Hiroshima 2 nights, Miyajima on day 2, Matsuyama 2 nights", the label dates only Miyajima.
+  const datesOtherPlace =
+    !!dayLabel && !dayLabel.isLeading && dayLabel.clause !== mention.clause && dayLabel.clause.tags.has('place');
+  const followsStay = stay.nights !== null && (!isLaterDayOfStay || datesOtherPlace) && !restatesStay(mention, stay);
+  return followsStay ? stay.checkOutDay! : day;
 }
 
 /** Gives each mention of the body its day. `isDated` is true for a list of dated lines. */
@@ -47,7 +62,7 @@ export function createSchedule(
   function addStay(mention: ResolvedMention, day: number, checkOutDay: number) {
     lastStay = addMention({ ...mention, overnight: mention.overnight ?? 'nearby' }, day, checkOutDay);
     // In prose, a stay ends the reach of a label: "Friday, Osaka 2 nights, then Kyoto".
-    cursor = { ...cursor, day, stay: lastStay, dayLabel: isDated ? cursor.dayLabel : null };
+    cursor = { ...cursor, day, stay: lastStay, night: undefined, dayLabel: isDated ? cursor.dayLabel : null };
   }
 
   function addUndatedMention(mention: ResolvedMention, stay: ScheduledMention, precedesStay: boolean) {
@@ -64,7 +79,9 @@ export function createSchedule(
     const day = period.firstDay;
     if (label.isCheckOut && day > (mentions.at(-1)?.day ?? Infinity)) {
       const mention = mentions.pop()!;
-      addStay({ ...mention, nights: day - mention.day }, mention.day, day);
+      const checkInDay =
+        mention !== cursor.stay && checkOutDay < day ? Math.max(checkOutDay, mention.day) : mention.day;
+      addStay({ ...mention, nights: day - checkInDay }, checkInDay, day);
       return;
     }
     const dayLabel = day === period.lastDay ? label : null;
@@ -82,8 +99,9 @@ export function createSchedule(
     if (mention.certainty === 'optional') {
       addMention(mention, day);
     } else if (mention.nights !== null) {
-      const followsStay = stay && stay.nights !== null && !isLaterDayOfStay && !restatesStay(mention, stay);
-      const checkInDay = followsStay ? stay.checkOutDay! : day;
+      // Both flights are often given first, and the stays are then counted from the arrival.
+      const followsFlights = mentions.at(-1)?.gateway === 'departure' && mentions.every(({ gateway }) => gateway);
+      const checkInDay = followsFlights ? mentions[0]!.day : getCheckInDay(mention, cursor, isLaterDayOfStay);
       addStay(mention, checkInDay, checkInDay + mention.nights);
       if (mention.isOnBoard) addMention({ ...mention, gateway: 'arrival', nights: null, mode: null }, checkInDay + 1);
     } else if (!stay && day < periodEnd && canBeBaseOfPeriod(mention, lastStay)) {
@@ -93,6 +111,7 @@ export function createSchedule(
     } else {
       addUndatedMention(mention, stay, precedesStay);
     }
+    if (!isDated && !cursor.stay && mention.overnight && mention.certainty !== 'optional') cursor.night = mention;
   }
 
   for (const entry of body) {

@@ -1,6 +1,7 @@
 import { addIsoDays, countDaysBetween, getWeekday, type IsoDate } from '@/utils/dates';
 
 import { type DayLabel, isRelative, listReferences } from '../labels/dayLabel';
+import { DAYS_PER_WEEK } from '../lexer/numerals';
 import type { Calendar } from './calendar';
 
 /** Days as the text counts them. Its day 1 need not be the first day in Japan. */
@@ -15,8 +16,6 @@ interface Progress {
   /** The day on which the traveller moves on, which is `day` unless a stay of known length is under way. */
   checkOutDay: number;
 }
-
-const DAYS_PER_WEEK = 7;
 
 const countDaysUntil = (fromWeekday: number, toWeekday: number) =>
   (((toWeekday - fromWeekday) % DAYS_PER_WEEK) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
@@ -37,7 +36,9 @@ export class Timeline {
   }
 
   listDates(label: DayLabel): IsoDate[] {
-    return listReferences(label, 'date').flatMap((written) => this.calendar.dates.get(written) ?? []);
+    const dates = listReferences(label, 'date').flatMap((written) => this.calendar.dates.get(written) ?? []);
+    // The cells of a row are not read in their written order.
+    return label.clause.line.kind === 'row' ? dates.sort() : dates;
   }
 
   findDate(day: number): IsoDate | undefined {

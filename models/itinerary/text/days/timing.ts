@@ -18,8 +18,7 @@ function isNextItem(mention: ResolvedMention, stay: ScheduledMention): boolean {
 
 function getAirportTiming(mention: ResolvedMention, stay: ScheduledMention, precedesStay: boolean): Timing {
   const { gateway, mode, clause, isOrigin } = mention;
-  const annotatesFirstStay =
-    (clause.isParenthetical || (isOrigin && clause.line.kind === 'row')) && gateway === null && stay.day === 1;
+  const annotatesFirstStay = (clause.isParenthetical || isOrigin) && gateway === null && stay.day === 1;
   const annotatesFlight = clause.isParenthetical && gateway === null && clause.tags.has('flight');
   const isArrival =
     gateway === 'arrival' || (mode === 'flight' && !precedesStay) || annotatesFlight || annotatesFirstStay;
@@ -49,6 +48,11 @@ export function getTiming(mention: ResolvedMention, stay: ScheduledMention, prec
 export function restatesStay({ candidate, isOnBoard }: ResolvedMention, stay: ScheduledMention): boolean {
   if (!candidate || !stay.candidate || isOnBoard || stay.isOnBoard) return false;
   return findCityOf(candidate) === stay.candidate.target || findCityOf(stay.candidate) === candidate.target;
+}
+
+/** "Overnight in Hakone, Kyoto 3 nights": the two cannot share a night. */
+export function followsNightElsewhere({ candidate }: ResolvedMention, previous: ResolvedMention | undefined): boolean {
+  return !!candidate && !!previous?.candidate && !isLocal(candidate, previous.candidate);
 }
 
 /** Says whether `mention` can be the base that a range of days, such as "Days 5–8", is spent at. */

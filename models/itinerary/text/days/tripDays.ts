@@ -6,7 +6,7 @@ import type { ResolvedMention } from '../mentions/types';
 import { addImpliedAirports, addNamedAirports, findReturnAirport, listMisplacedGateways } from './airports';
 import type { Calendar } from './calendar';
 import { findFirstDay } from './firstDay';
-import { findOuterDate, listOuterTowns } from './outerEntries';
+import { findDepartureDay, findOuterBase, findOuterDate, listOuterPlaces } from './outerEntries';
 import { createSchedule } from './schedule';
 import { Timeline } from './timeline';
 import type { ScheduledMention } from './types';
@@ -26,13 +26,14 @@ function shiftDays(mention: ScheduledMention, dayCount: number): ScheduledMentio
 /** Puts the mentions of a text on the days of the trip. */
 export function listTripDays({ body, outerEntries, isDated }: Sections<ResolvedMention>, calendar: Calendar): TripDays {
   const revisedBody = reviseBody(body);
-  const misplacedGateways = isDated ? [] : listMisplacedGateways(revisedBody.flatMap(listEntryMentions));
+  const misplacedGateways = isDated ? [] : listMisplacedGateways(revisedBody);
   const timeline = new Timeline(calendar);
   const schedule = createSchedule(removeMentions(revisedBody, misplacedGateways), isDated, timeline);
   const firstDay = findFirstDay(schedule);
   if (firstDay === undefined) return { mentions: [], lastDay: 1, startDate: undefined };
 
-  const lastDay = Math.max(schedule.lastDay - firstDay + 1, 1);
+  const startDate = timeline.findDate(firstDay) ?? findOuterDate(outerEntries, timeline);
+  const lastDay = Math.max(schedule.lastDay - firstDay + 1, findDepartureDay(outerEntries, timeline, startDate) ?? 1);
   const shiftedMentions = schedule.mentions.map((mention) => shiftDays(mention, 1 - firstDay));
   const bodyMentions = shiftedMentions.filter(({ day }) => day >= 1);
 
@@ -40,10 +41,10 @@ export function listTripDays({ body, outerEntries, isDated }: Sections<ResolvedM
     .filter(({ day }) => day < 1)
     .map((mention) => ({ ...mention, gateway: 'arrival' as const }));
   const unscheduledMentions = [...outboundMentions, ...misplacedGateways, ...outerEntries.flatMap(listEntryMentions)];
+  const outerBase = findOuterBase(outerEntries, bodyMentions, lastDay);
+  const outerMentions = listOuterPlaces(outerEntries, bodyMentions, lastDay).concat(outerBase ?? []);
   const namedMentions = addNamedAirports(
-    [...bodyMentions, ...listOuterTowns(outerEntries, bodyMentions, lastDay)].sort(
-      (first, second) => first.day - second.day,
-    ),
+    [...bodyMentions, ...outerMentions].sort((first, second) => first.day - second.day),
     unscheduledMentions,
     lastDay,
   );
@@ -51,6 +52,5 @@ export function listTripDays({ body, outerEntries, isDated }: Sections<ResolvedM
   const returnAirport = findReturnAirport(mentions, body, lastDay);
   if (returnAirport) mentions.push(returnAirport);
 
-  const startDate = timeline.findDate(firstDay) ?? findOuterDate(outerEntries, timeline);
   return { mentions, lastDay, startDate: calendar.hasMonth ? startDate : undefined };
 }

@@ -1,4 +1,4 @@
-import { getFirstDayKey, isRange } from '../labels/dayLabel';
+import { getFirstDayKey, isRange, isWeekday } from '../labels/dayLabel';
 import { hasTag } from '../lexer/tags';
 import { type Entry, entryHasTag, MIN_LIST_LENGTH, statesNights } from './entry';
 
@@ -13,7 +13,7 @@ function startsReview(heading: Entry, next: Entry | undefined, earlierKeys: Read
   const label = next?.label;
   if (heading.label || !label || earlierKeys.size <= MIN_LIST_LENGTH) return false;
   // A weekday recurs in the second week.
-  const repeatsDay = earlierKeys.has(getFirstDayKey(label)) && label.references.some(({ kind }) => kind !== 'weekday');
+  const repeatsDay = earlierKeys.has(getFirstDayKey(label)) && !isWeekday(label);
   return repeatsDay && !entryHasTag(heading, 'place', 'lodging', 'overnight', 'dayTrip', 'flight', 'filler');
 }
 

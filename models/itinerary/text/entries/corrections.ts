@@ -48,7 +48,7 @@ function findCorrection(entry: Entry): Correction | null {
 
   const isReplacement = entryHasTag(entry, 'replacement');
   const oldNames =
-    negatedNames.length === 0 && isReplacement && otherNames.length > 1 ? [otherNames.shift()!] : negatedNames;
+    negatedNames.length === 0 && isReplacement && otherNames.length === 2 ? [otherNames.shift()!] : negatedNames;
   const newLexemes = new Set(isReplacement ? otherNames.map(({ lexeme }) => lexeme) : []);
   const newMentions = listEntryMentions(entry).filter(({ lexeme }) => newLexemes.has(lexeme));
   return oldNames.length + newMentions.length > 0 ? { clauseIndex: cueIndex, oldNames, newMentions } : null;

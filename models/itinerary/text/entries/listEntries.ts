@@ -1,4 +1,4 @@
-import { type DayLabel, namesDay } from '../labels/dayLabel';
+import { type DayLabel, isWeekday, namesDay } from '../labels/dayLabel';
 import { findListNumber, listDayLabels } from '../labels/listDayLabels';
 import { splitLines } from '../layout/splitLines';
 import { markBareNumbers } from '../lexer/bareNumbers';
@@ -7,15 +7,20 @@ import { createLexer } from '../lexer/splitLexemes';
 import { containsTag, hasTag } from '../lexer/tags';
 import type { Clause } from '../lexer/types';
 import { listMentions } from '../mentions/listMentions';
+import { isAirportName } from '../mentions/names';
 import type { Mention } from '../mentions/types';
 import { markUnknownNames } from '../mentions/unknownNames';
 import { mergeBookings } from './bookings';
 import { applyCorrections } from './corrections';
-import { type Entry, MIN_LIST_LENGTH, statesNights } from './entry';
+import { type Entry, MIN_LIST_LENGTH, replaceMentions, statesNights } from './entry';
 
 function comparePositions(first: DayLabel | Mention, second: DayLabel | Mention): number {
   return first.clauseIndex - second.clauseIndex || first.index - second.index;
 }
+
+const isAboutLodging = (clause: Clause) =>
+  clause.tags.has('overnight') &&
+  !containsTag(clause, 'flight', 'negation', 'optional', 'condition', 'question', 'luggage');
 
 function isMonthHeading({ clauses, label }: Entry): boolean {
   const lexemes = clauses.flatMap((clause) => clause.lexemes);
@@ -35,13 +40,33 @@ function applyListNumbers(entries: Entry[]): Entry[] {
   const numberedEntries = entries.filter(({ clauses }) => findListNumber(clauses, column));
   const countsDays =
     numberedEntries.length >= MIN_LIST_LENGTH &&
-    entries.filter(({ label }) => label).length < MIN_LIST_LENGTH &&
+    entries.filter(({ label }) => label && (column === 'day' || !isWeekday(label))).length < MIN_LIST_LENGTH &&
     numberedEntries.filter(statesNights).length < numberedEntries.length / 2;
   if (!countsDays) return entries;
   return entries.map((entry) => {
     const label = findListNumber(entry.clauses, column);
     return label ? { ...entry, label, items: [label, ...entry.items] } : entry;
   });
+}
+
+/** "Check in at the ryokan", on a line of its own, says that the night is spent near the day's latest place. */
+function applyLodgingLines(entries: readonly Entry[]): readonly Entry[] {
+  const replacements = new Map<Mention, Mention[]>();
+  let latest: Mention | undefined;
+  for (const { items, clauses } of entries) {
+    const lastItem = items.at(-1);
+    if (lastItem) latest = lastItem.kind === 'mention' ? lastItem : undefined;
+    else if (
+      latest &&
+      !latest.overnight &&
+      !latest.isDayTrip &&
+      !isAirportName(latest.lexeme) &&
+      clauses.some(isAboutLodging)
+    ) {
+      replacements.set(latest, [{ ...latest, overnight: 'nearby' }]);
+    }
+  }
+  return replaceMentions(entries, replacements);
 }
 
 /** "Tokyo 4 days, Hakone 1 day". */
@@ -53,16 +78,28 @@ function countsStaysInDays(clauses: readonly Clause[]): boolean {
   return durations.length >= MIN_LIST_LENGTH && durations.every((lexeme) => hasTag(lexeme, 'days'));
 }
 
+/** Appends each line that holds only a duration to the line of its place. Lines without clauses are left out. */
+function joinDurationLines(lines: readonly Clause[][]): Clause[][] {
+  const isDuration = ({ lexemes }: Clause) => lexemes.every((lexeme) => hasTag(lexeme, 'nights', 'days'));
+  const continuesLine = (index: number) =>
+    lines[index]?.length === 1 &&
+    isDuration(lines[index][0]!) &&
+    !!lines[index - 1]?.some(({ tags }) => tags.has('place'));
+  return lines
+    .map((clauses, index) => (continuesLine(index + 1) ? [...clauses, ...lines[index + 1]!] : clauses))
+    .filter((clauses, index) => clauses.length > 0 && !continuesLine(index));
+}
+
 export function listEntries(text: string): readonly Entry[] {
   const splitLexemes = createLexer();
-  const lines = splitLines(text, splitLexemes);
-  const clausesByLine = markBareNumbers(markUnknownNames(lines.map((line) => splitClauses(line, splitLexemes))));
+  const lines = splitLines(text, splitLexemes).map((line) => splitClauses(line, splitLexemes));
+  const clausesByLine = joinDurationLines(markBareNumbers(markUnknownNames(lines)));
   const countsInDays = countsStaysInDays(clausesByLine.flat());
-  const entries = lines.map((line, index): Entry => {
-    const clauses = clausesByLine[index]!;
+  const entries = clausesByLine.map((clauses): Entry => {
+    const { line } = clauses[0]!;
     const labels = listDayLabels(clauses);
     const label = labels[0]?.isLeading && namesDay(labels[0]) ? labels[0] : null;
     return { line, clauses, label, items: [...labels, ...listMentions(clauses, countsInDays)].sort(comparePositions) };
   });
-  return applyCorrections(applyListNumbers(mergeBookings(entries)));
+  return applyCorrections(applyLodgingLines(applyListNumbers(mergeBookings(entries))));
 }

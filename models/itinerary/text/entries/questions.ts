@@ -1,5 +1,6 @@
 import { isSameSentence } from '../lexer/splitClauses';
 import { containsTag, hasTag } from '../lexer/tags';
+import type { Clause } from '../lexer/types';
 import type { ResolvedMention } from '../mentions/types';
 import { type Entry, mapMentions } from './entry';
 
@@ -24,7 +25,7 @@ function isInPlan({ label, items }: Entry, itemIndex: number): boolean {
   const { clause } = items[itemIndex]!;
   const previousItem = items[itemIndex - 1];
   const isDated = !!label || (previousItem?.kind === 'label' && isSameSentence(clause, previousItem.clause));
-  return isDated || clause.openingTags.some((tag) => tag === 'then' || tag === 'comma' || tag === 'dash');
+  return isDated || clause.openingTags.includes('then') || clause.openingTags.includes('comma');
 }
 
 /**
@@ -33,12 +34,15 @@ function isInPlan({ label, items }: Entry, itemIndex: number): boolean {
  */
 export function resolveQuestions(body: readonly Entry<ResolvedMention>[], acceptsAll: boolean) {
   const earlierTargets = new Set<unknown>();
+  let lastStayClause: Clause | undefined;
   return mapMentions(body, (mention, entryIndex, itemIndex): ResolvedMention | null => {
     const { certainty, nights, candidate, gateway } = mention;
     const isRepeated = earlierTargets.has(candidate?.target);
     earlierTargets.add(candidate?.target);
     if (certainty === 'optional') return nights === null ? mention : { ...mention, certainty: 'tentative' };
-    if ((nights !== null && !isRepeated) || gateway) return { ...mention, certainty: 'planned' };
+    const isNewStay = nights !== null && (!isRepeated || isSameSentence(mention.clause, lastStayClause));
+    if (isNewStay) lastStayClause = mention.clause;
+    if (isNewStay || gateway) return { ...mention, certainty: 'planned' };
 
     const entry = body[entryIndex]!;
     const isProposal = certainty === 'tentative' || (entry.items.length === 1 && isMessage(entry));

@@ -7,9 +7,9 @@ import {
   type Entry,
   listEntryLabels,
   listEntryMentions,
-  mapMentions,
   MIN_LIST_LENGTH,
   removeMentions,
+  replaceMentions,
   statesNights,
 } from './entry';
 import { addNightRides } from './nightRides';
@@ -43,12 +43,23 @@ function listUncountedTowns(body: Body): ResolvedMention[] {
   return towns.some(({ candidate }) => getSeparationKm(candidate!, base) > LONG_DAY_TRIP_KM) ? towns : [];
 }
 
+/** A list that repeats its towns, as a spreadsheet's column of hotels does, has one name for each night. */
 function assumeNights(body: Body, towns: readonly ResolvedMention[]): Body {
+  const runs: ResolvedMention[][] = [];
+  for (const town of towns) {
+    if (town.candidate!.target === runs.at(-1)?.[0]!.candidate!.target) runs.at(-1)!.push(town);
+    else runs.push([town]);
+  }
   // The nights of one town alone would date nothing.
-  const stays = new Set(towns.length > 1 ? towns : []);
-  return mapMentions(body, (mention): ResolvedMention =>
-    stays.has(mention) ? { ...mention, nights: ASSUMED_NIGHTS, overnight: 'here', areNightsAssumed: true } : mention,
-  );
+  if (runs.length < MIN_LIST_LENGTH) return body;
+  const listsNights = runs.length < towns.length && towns.every(({ clause }) => clause.lexemes.length === 1);
+  const createStay = (run: readonly ResolvedMention[]): ResolvedMention => ({
+    ...run[0]!,
+    nights: listsNights ? run.length : ASSUMED_NIGHTS,
+    overnight: 'here',
+    areNightsAssumed: !listsNights,
+  });
+  return replaceMentions(body, new Map(runs.map((run) => [run[0]!, [createStay(run)]])));
 }
 
 /**

@@ -18,6 +18,8 @@ export interface DayLabel {
 /** "April 2027" names no day. */
 export const namesDay = (label: DayLabel) => label.references.some(({ kind }) => kind !== 'month' && kind !== 'year');
 
+export const isWeekday = (label: DayLabel) => label.references.every(({ kind }) => kind === 'weekday');
+
 export const isRelative = (label: DayLabel) =>
   label.references.some(({ kind }) => kind === 'next_day' || kind === 'last_day');
 

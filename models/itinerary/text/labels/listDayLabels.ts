@@ -12,7 +12,8 @@ const INTRODUCTORY_TAGS: Tag[] = [...JOINING_TAGS, 'from', 'arrival', 'overnight
 const joinsReferences = (lexeme: Lexeme) => hasTag(lexeme, ...JOINING_TAGS) && !hasTag(lexeme, 'arrival');
 
 /** "Is day 4 too much?" is not day 4. */
-const introducesLabel = (lexeme: Lexeme) => hasTag(lexeme, ...INTRODUCTORY_TAGS) && !hasTag(lexeme, 'copula');
+const introducesLabel = (lexeme: Lexeme, clause: Clause) =>
+  hasTag(lexeme, ...INTRODUCTORY_TAGS) && !hasTag(lexeme, 'copula') && !clause.closingTags.includes('question');
 
 function findReferences(lexeme: Lexeme, column: Column): TimeReference[] | undefined {
   if (!hasTag(lexeme, 'number') || column === 'day') return lexeme.references;
@@ -37,7 +38,7 @@ function groupReferences(clauses: readonly Clause[]): DayLabel[] {
         isLabelOpen = true;
       } else if (column !== 'day' && column !== 'date') {
         isLabelOpen &&= joinsReferences(lexeme);
-        isLeading &&= labels.length === 0 ? introducesLabel(lexeme) : isLabelOpen;
+        isLeading &&= labels.length === 0 ? introducesLabel(lexeme, clause) : isLabelOpen;
       }
     });
   });

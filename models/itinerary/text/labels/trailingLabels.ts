@@ -9,7 +9,7 @@ import {
   PREPOSITION_TAGS,
 } from '../lexer/tags';
 import type { Clause, Tag } from '../lexer/types';
-import { type DayLabel, namesDay } from './dayLabel';
+import { type DayLabel, isWeekday, namesDay } from './dayLabel';
 
 const EVENT_TAGS: Tag[] = ['nights', 'dayTrip', 'overnight', 'arrival', 'departure', 'consumption', ...MODE_TAGS];
 /** What can stand between a place and its date. */
@@ -69,6 +69,8 @@ export function moveTrailingLabels(labels: readonly DayLabel[], clauses: readonl
     }
     // In "Tokyo 3 nights, Kyoto 3. Home on 11 April", the date is that of the end.
     if (clause.tags.has('departure') && hasStay) return label;
+    // "Nishiki (shut on Sunday)".
+    if (isWeekday(label) && containsTag(clause, 'unknown', 'abroad', 'activity', 'negation')) return label;
     if (!previousLabel && clauseIndex > lastPlaceIndex) return moveToClause(label, 0, previousLabel);
     const isAnnotation = clause.openingTags.some(
       (tag) => tag === 'openParenthesis' || tag === 'colon' || tag === 'dash',

@@ -1,5 +1,6 @@
 import { parse } from 'papaparse';
 
+import { MAX_BARE_NIGHTS } from '../lexer/numerals';
 import { hasTag } from '../lexer/tags';
 import type { Lexer } from '../lexer/types';
 import type { Column } from '../vocabulary/types';
@@ -68,8 +69,16 @@ function createCells(texts: readonly string[], columns: readonly Column[]): Cell
   ];
 }
 
+/** Under "Days", small numbers that do not ascend are the lengths of stays. */
+function areDurations(texts: readonly string[]): boolean {
+  const counts = texts.filter(hasLetterOrDigit).map(Number);
+  return counts.every((count) => count <= MAX_BARE_NIGHTS) && counts.some((count, index) => count < counts[index - 1]!);
+}
+
 function createTable(headers: readonly string[], textRows: readonly string[][], endIndex: number): Table | null {
-  const columns = listColumns(headers);
+  const columns = listColumns(headers).map((column, index) =>
+    column === 'day' && areDurations(textRows.map((texts) => texts[index] ?? '')) ? 'nights' : column,
+  );
   const rows = textRows.map((texts) => createCells(texts, columns)).filter((cells) => cells.length > 0);
   return rows.length > 0 ? { rows, endIndex } : null;
 }

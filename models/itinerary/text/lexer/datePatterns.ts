@@ -41,9 +41,9 @@ function createNumericDate(text: string, first = '', second = '', year?: string,
 }
 
 export const DATE_PATTERNS = createGroup(/[\d月월]/, [
-  // 2027-04-05, 2027. 4. 5
+  // 2027-04-05, 2027. 4. 5, and in Korean 27.04.05
   createPattern(
-    raw`(?<!\d)(20\d\d)[-/.] ?(\d\d?)[-/.] ?(\d\d?)(?!\d)(?:T[\d:.]{5,12}Z?|[–~〜-](\d\d?)${RANGE_END})?`,
+    raw`(?<!\d)(20\d\d|[23]\d(?=\.\d\d\.\d\d\W{0,3}[가-힣]))[-/.] ?(\d\d?)[-/.] ?(\d\d?)(?!\d)(?:T[\d:.]{5,12}Z?|[–~〜-](\d\d?)${RANGE_END})?`,
     ([, year, month, firstDay, lastDay]) => createDates(year, Number(month), firstDay, lastDay),
   ),
   // A cell that holds 20270405, or a spreadsheet's serial number of a day from 2025 to 2036.
@@ -65,9 +65,9 @@ export const DATE_PATTERNS = createGroup(/[\d月월]/, [
     raw`${START}(\d\d?)([-/]?)${MONTH}(?:\2((?:20)?\d\d)(?![\d:]|-?[a-z]))?(?! \d\d?\b(?![:.]\d))`,
     ([, day, , month, year]) => createDates(year, parseMonth(month), day),
   ),
-  // 3–6 April, 5th of April 2027
+  // 3–6 April, 5th of April 2027, 5. April
   createPattern(
-    raw`${START}(?<![:/]|(?:${MONTHS.join('|')}) )${DAY_OF_MONTH}(?:${THROUGH}${DAY_OF_MONTH})?(?: of)? ${MONTH}${YEAR}`,
+    raw`${START}(?<![:/]|(?:${MONTHS.join('|')}) )${DAY_OF_MONTH}(?:${THROUGH}${DAY_OF_MONTH})?(?: of|\.(?! \w+ \d\d?\b))? ${MONTH}${YEAR}`,
     ([, firstDay, lastDay, monthName, year]) => {
       const startsInPreviousMonth = Number(firstDay) > Number(lastDay);
       const month = startsInPreviousMonth ? parseMonth(monthName) - 1 || 12 : parseMonth(monthName);

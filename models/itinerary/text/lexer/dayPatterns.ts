@@ -23,11 +23,12 @@ const WEEKDAYS = [
   'sat 土 六 토',
 ];
 
-function readDayNumbers([, first, last]: Groups): Meaning {
+function readDayNumbers([text, first, last]: Groups): Meaning {
   const firstNumber = parseNumeral(first!);
   const lastNumber = parseNumeral(last ?? first!);
   const dayNumbers = lastNumber > firstNumber ? [firstNumber, lastNumber] : [firstNumber];
-  return createTime(...dayNumbers.map((dayNumber) => ({ kind: 'day_number' as const, dayNumber })));
+  const time = createTime(...dayNumbers.map((dayNumber) => ({ kind: 'day_number' as const, dayNumber })));
+  return /night|[晚泊]/i.test(text!) ? { ...time, tags: ['time', 'overnight'] } : time;
 }
 
 function readWeekday([, name = '']: Groups): Meaning {
@@ -42,7 +43,7 @@ export const DAY_NUMBER_PATTERNS = createGroup(
     raw`${START}(?:days|nights) ?(\d\d?)${THROUGH}(\d\d?)${RANGE_END}`,
     raw`${START}(?:day|d) ?(\d\d?)${THROUGH}(\d\d?)(?= ?[:(|)*]|$)${RANGE_END}`,
     // "Day 3", "Day one", "Day 1-3", but not "half day 2"
-    raw`${START}(?<!(?:\d|half|full|all|same|next|last|free|rest|per|the|a|one)[ -])day ?[#.-]?(${ENGLISH_NUMBER})(?!\d|[:/]\d\d)(?:[-–—~〜&+/](\d\d?)${RANGE_END})?`,
+    raw`${START}(?<!\b(?:\d\d?|half|full|all|same|next|last|free|rest|per|the|a|one)[ -])day ?[#.-]?(${ENGLISH_NUMBER})(?!\d|[:/]\d\d)(?:[-–—~〜&+/](\d\d?)${RANGE_END})?`,
     // D3, D3-5
     raw`${START}d-?(\d\d?)(?![\da-z])(?:[-–—~〜&+](\d\d?)${RANGE_END})?`,
     // "Night 4" at the start of a line
@@ -50,7 +51,7 @@ export const DAY_NUMBER_PATTERNS = createGroup(
     raw`${START}(${ENGLISH_ORDINAL}) day\b(?! trip)`,
     // 第三天, 3日目, 3일차, 셋째 날, 이틀째
     raw`第 ?(${HAN_NUMBER})(?:${THROUGH}第?(${HAN_NUMBER}))? ?[天日晚]`,
-    raw`(?<!\d)(${HAN_NUMBER})(?:(?:${THROUGH}|[,・·])(${HAN_NUMBER}))? ?(?:日目|일 ?차|일째)`,
+    raw`(?<!\d)(${HAN_NUMBER})(?:(?:${THROUGH}|[,・·])(${HAN_NUMBER}))? ?(?:[日泊]目|일 ?차|일째)`,
     raw`(${KOREAN_ORDINAL})(?:째| ?번째)? ?날`,
     raw`(${KOREAN_DAY_COUNT})째`,
   ].map((source) => createPattern(source, readDayNumbers)),
@@ -82,6 +83,6 @@ export const WEEKDAY_PATTERNS = createGroup(
     raw`([월화수목금토일])요일`,
     // One character is a weekday in parentheses, or alone at the start of a line or after a date.
     raw`\(([一二三四五六日月火水木金土월화수목금토일])(?:・祝)?\)`,
-    raw`(?<=^|\0 ?)([月火水木金土日월화수목금토일])(?=[ :)]|$)`,
+    raw`(?<=^|\0 ?)([月火水木金土日월화수목금토일])(?=[\s:)|,]|$)`,
   ].map((source) => createPattern(source, readWeekday)),
 );

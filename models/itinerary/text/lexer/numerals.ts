@@ -12,6 +12,11 @@ const VALUES = new Map<string, number>([
   ...Object.entries({ a: 1, 'a couple of': 2, 兩: 2, 两: 2 }),
 ]);
 
+export const DAYS_PER_WEEK = 7;
+
+/** A number without a unit is a count of nights only up to this value. */
+export const MAX_BARE_NIGHTS = 14;
+
 // Sources of regular expressions, without capturing groups.
 export const ENGLISH_NUMBER = String.raw`(?:\d\d?|(?:${ENGLISH_CARDINALS.join('|')})\b)`;
 export const ENGLISH_ORDINAL = String.raw`(?:\d\d?(?:st|nd|rd|th)|${ENGLISH_ORDINALS.join('|')})`;

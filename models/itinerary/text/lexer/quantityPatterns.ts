@@ -1,9 +1,8 @@
-import { ENGLISH_NUMBER, HAN_NUMBER, KOREAN_DAY_COUNT, parseNumeral } from './numerals';
+import { DAYS_PER_WEEK, ENGLISH_NUMBER, HAN_NUMBER, KOREAN_DAY_COUNT, parseNumeral } from './numerals';
 import { createGroup, createPattern, createTagPattern, type Pattern } from './pattern';
 
 const { raw } = String;
 
-const DAYS_PER_WEEK = 7;
 const AMOUNT = raw`\d{1,7}(?:[,.]\d{1,3}){0,2}`;
 const COUNT = raw`(?<![a-z\d.])(${ENGLISH_NUMBER}|a couple of|a)(?:(?:[-–~]| or | to )\d\d?)?`;
 
@@ -57,9 +56,9 @@ export const DURATION_PATTERNS = createGroup(/\d|ni[gt]|nts?\b|day|week|[天夜�
 ]);
 
 /** A number in words counts only where it could count nights, so that "Fuji Five Lakes" stays one name. */
-export const NUMBER_PATTERNS = createGroup(/\d|for | (?:in|on|at) /i, [
+export const NUMBER_PATTERNS = createGroup(new RegExp(raw`\d|\b${ENGLISH_NUMBER}`, 'i'), [
   createPattern(
-    raw`(?<![a-z\d第]|terminal )[x×]?(\d\d?|(?<=for )${ENGLISH_NUMBER}|${ENGLISH_NUMBER}(?= (?:in|on|at) ))(?: ?[-–~] ?(\d\d?))?(?![a-z\d]|[,.]\d{3})`,
+    raw`(?<![a-z\d第]|terminal )[x×]?(\d\d?|${ENGLISH_NUMBER}(?:(?<=for \w+)|(?= (?:more )?(?:in|on|at) )|(?<=(?:^|[-–—:,(] ?|is )\w+)(?=[.,;)]|$)))(?: ?[-–~] ?(\d\d?)|[x×])?(?![a-z\d]|[,.]\d{3})`,
     ([, first, last]) => ({
       tags: ['number'],
       count: parseNumeral(first!),

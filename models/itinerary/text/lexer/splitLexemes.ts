@@ -7,7 +7,7 @@ import { createLexeme } from './createLexeme';
 import { MASK, type Pattern } from './pattern';
 import { DURATION_PATTERNS, FLIGHT_NUMBER_PATTERNS, NUMBER_PATTERNS, QUANTITY_PATTERNS } from './quantityPatterns';
 import { splitPhrases } from './splitPhrases';
-import { CONDITION_PATTERNS, PUNCTUATION_PATTERNS, SYMBOL_PATTERNS } from './symbolPatterns';
+import { CONDITION_PATTERNS, GATEWAY_PATTERNS, PUNCTUATION_PATTERNS, SYMBOL_PATTERNS } from './symbolPatterns';
 import type { Lexeme, Lexer } from './types';
 
 /** In order of precedence: "Day 3 Apr 5" is a day number and a date, not 3 April. */
@@ -23,6 +23,7 @@ const PATTERN_GROUPS = [
   NUMBER_PATTERNS,
   PUNCTUATION_PATTERNS,
   CONDITION_PATTERNS,
+  GATEWAY_PATTERNS,
   SYMBOL_PATTERNS,
 ];
 

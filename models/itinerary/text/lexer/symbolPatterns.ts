@@ -49,6 +49,12 @@ export const CONDITION_PATTERNS = createGroup(/면/, [
   createTagPattern('(?<![가-힣])[가-힣]{0,4}[으다되하나오]면', 'condition'),
 ]);
 
+/** 나리타 IN 간사이 OUT. */
+export const GATEWAY_PATTERNS = createGroup(/[\u3041-\ud7a3] ?(?:in|out)\b/i, [
+  createTagPattern(raw`in\b(?<=[\u3041-\ud7a3] ?in)`, 'arrival'),
+  createTagPattern(raw`out\b(?<=[\u3041-\ud7a3] ?out)`, 'departure'),
+]);
+
 /** Any character outside the scripts that the parser reads. */
 const OTHER_CHARACTER = raw`[^\w \0\u3041-\ud7a3]`;
 

@@ -1,7 +1,8 @@
 import { getSeparationKm, hasKind, isAirport, isLocal, isTown, MAX_AIRPORT_DISTANCE_KM } from '../geography';
 import { isSameSentence } from '../lexer/splitClauses';
-import { findTag, hasTag, isFollowedBy, isLatin, isPrecededBy } from '../lexer/tags';
+import { containsTag, findTag, hasTag, isFollowedBy, isLatin, isPrecededBy } from '../lexer/tags';
 import type { Clause, Lexeme } from '../lexer/types';
+import { startsCell } from './lists';
 import { findAnnotatedLexeme, findContinuation, findReading, isAirportName } from './names';
 import type { Mention } from './types';
 
@@ -66,7 +67,10 @@ function namesAirport({ lexeme, lexemes, index }: Mention): boolean {
 
 /** "Hakone Free Pass", "Kansai-Hiroshima Area Pass". */
 function namesPass(mention: Mention): boolean {
-  if (isPrecededBy(mention, ['to', 'arrow'])) return false;
+  if (!mention.clause.tags.has('pass') || isPrecededBy(mention, ['to', 'arrow'])) return false;
+  // "Day 4: Hakone Free Pass" is a day in Hakone.
+  if (mention.clauses[0]!.tags.has('time') && startsCell(mention) && !containsTag(mention.clause, 'unknown', 'dash'))
+    return false;
   return isFollowedBy(mention, ['pass'], ['passQualifier', 'place', 'dash', 'days', 'number', 'rail']);
 }
 

@@ -6,6 +6,7 @@ import type { Mention } from './types';
 export interface Cue extends Position {
   lexeme: Lexeme;
   clause: Clause;
+  beforePrevious: Mention | undefined;
   previous: Mention | undefined;
   next: Mention | undefined;
   afterNext: Mention | undefined;
@@ -24,8 +25,8 @@ export function listCues(clauses: readonly Clause[], mentions: readonly Mention[
       const next = mentions[nextIndex];
       if (lexeme === next?.lexeme) nextIndex++;
       if (!lexeme.tags.some(isCueTag)) return;
-      const previous = mentions[nextIndex - 1];
-      cues.push({ lexemes, index, lexeme, clause, previous, next, afterNext: mentions[nextIndex + 1] });
+      const [beforePrevious, previous, afterNext] = [-2, -1, 1].map((offset) => mentions[nextIndex + offset]);
+      cues.push({ lexemes, index, lexeme, clause, beforePrevious, previous, next, afterNext });
     });
   }
   return cues;

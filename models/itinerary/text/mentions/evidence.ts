@@ -28,6 +28,19 @@ function isStated(mention: Mention): boolean {
   return isPrecededBy(mention, ['dash']) || isFollowedBy(mention, ['station']);
 }
 
+/** Says whether more than a preposition shows that the traveller goes there. */
+function isInRoute({ clause, overnight, isDayTrip, gateway, lexeme }: Mention): boolean {
+  if (overnight || isDayTrip || gateway || isAirportName(lexeme) || clause.cell.column === 'destination') return true;
+  return (
+    !clause.tags.has('unknown') ||
+    clause.openingTags.includes('then') ||
+    containsTag(clause, 'arrow', 'dash', ...MODE_TAGS)
+  );
+}
+
+const getStatedEvidence = (mention: Mention, isFirstOfDay: boolean): Evidence =>
+  isFirstOfDay || isInRoute(mention) ? 'stated' : 'topic';
+
 function isModifier({ lexeme, lexemes, index }: Mention, placeClass: PlaceClass): boolean {
   const previous = lexemes[index - 1];
   const next = lexemes[index + 1];
@@ -42,7 +55,7 @@ function isModifier({ lexeme, lexemes, index }: Mention, placeClass: PlaceClass)
 
 function getModifierEvidence(mention: Mention, placeClass: PlaceClass, isFirstOfDay: boolean): Evidence {
   if (placeClass === 'localStation') return 'modifier';
-  if (placeClass === 'base' && isStated(mention)) return 'stated';
+  if (placeClass === 'base' && isStated(mention)) return getStatedEvidence(mention, isFirstOfDay);
   const mayBeTopic = isFirstOfDay && !mention.clause.isParenthetical;
   if (isLatin(mention.lexeme)) return mayBeTopic && startsCell(mention) ? 'topic' : 'modifier';
   // Without spaces between words, what follows a name is often a verb: 下午奈良餵鹿.
@@ -93,10 +106,11 @@ export function getEvidence(mention: Mention, placeClass: PlaceClass, isFirstOfD
   const { clause, clauses, lexeme } = mention;
   if (isModifier(mention, placeClass)) return getModifierEvidence(mention, placeClass, isFirstOfDay);
   if ((placeClass === 'sight' || placeClass === 'localStation') && isInHotelName(mention)) return 'located';
-  if (isStated(mention)) return 'stated';
+  if (isStated(mention)) return getStatedEvidence(mention, isFirstOfDay);
   if (isFirstOfDay) return getFirstNameEvidence(mention);
   if (mention.certainty === 'optional') return 'listed';
   if (isRemarkedOn(mention)) return 'modifier';
+  if (isAirportName(lexeme) && !isProse(clause)) return 'headline';
   if (isLocated(mention)) return 'located';
 
   const isObject = placeClass === 'base' && isLatin(lexeme) && followsUnknownWord(mention);

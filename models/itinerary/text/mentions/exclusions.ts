@@ -19,10 +19,17 @@ const TRANSFER_TAGS: Tag[] = [...PREFIX_SCOPE_TAGS, ...MODE_TAGS];
 const ASIDE_TAGS: Tag[] = [...PREPOSITION_TAGS, 'filler', 'unknown', 'place', 'and', 'or', 'activity'];
 
 /** "Crab from Hokkaido", "a friend from Kobe". */
-function isSource({ lexeme, lexemes, index, clause }: Mention): boolean {
+function isSource(mention: Mention): boolean {
+  const { lexeme, lexemes, index, clause } = mention;
   const followsFrom = index >= 2 && lexemes[index - 1]!.text === 'from' && !hasTag(lexemes[index - 2], 'time');
   if (!followsFrom || isAirportName(lexeme)) return false;
-  return !containsTag(clause, ...MODE_TAGS, 'to', 'arrow', 'arrival', 'departure');
+  const goesOn = isFollowedBy(mention, ['place', 'abroad'], ['to', 'arrow', 'filler', 'station', 'unknown']);
+  if (goesOn || containsTag(clause, ...MODE_TAGS)) return false;
+  return (
+    hasTag(lexemes[index - 2], 'unknown') ||
+    clause.tags.has('luggage') ||
+    !containsTag(clause, 'to', 'arrow', 'arrival', 'departure')
+  );
 }
 
 /** "Send the suitcases on to Kyoto", "Bags: Nagoya → Tokyo", 하카타 호텔로 캐리어 택배. */

@@ -35,7 +35,10 @@ export function startsClause(name: Name): boolean {
 export function startsCell(name: Name): boolean {
   const { clause, clauses, clauseIndex } = name;
   const previous = clauses[clauseIndex - 1];
-  return startsClause(name) && (previous?.cell !== clause.cell || previous.tags.has('time') || clause.tags.has('time'));
+  return (
+    startsClause(name) &&
+    (previous?.cell !== clause.cell || hasTag(previous.lexemes.at(-1), 'time', 'number') || clause.tags.has('time'))
+  );
 }
 
 const isItemBoundary = (lexeme: Lexeme | undefined) => !lexeme || hasTag(lexeme, 'time', 'and', 'arrow', 'dash');

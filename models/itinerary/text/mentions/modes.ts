@@ -1,7 +1,8 @@
+import { getSeparationKm, SAME_OUTING_KM } from '../geography';
 import { containsTag, hasTag, isFollowedBy, isPrecededBy } from '../lexer/tags';
 import type { StatedMode } from '../types';
 import type { Cue } from './cues';
-import { isAirportName } from './names';
+import { findReading, isAirportName } from './names';
 import type { Mention } from './types';
 
 export const STATED_MODES: readonly StatedMode[] = ['bus', 'ferry', 'car', 'flight'];
@@ -21,7 +22,9 @@ function findRideEnd(cue: Cue): Mention | undefined {
   if (next?.clause === clause && !followsDestination) {
     if (!next.isOrigin) return next;
     if (afterNext?.clause === clause) return afterNext;
-    return clause.openingTags.includes('then') ? undefined : previous;
+    // "Hakuba, bus from Tokyo" tells how one got there. "Okayama, ferry from Uno" tells how one goes on.
+    const [end, origin] = [previous, next].map((mention) => findReading(mention?.lexeme));
+    return end && origin && getSeparationKm(end, origin) > SAME_OUTING_KM ? previous : undefined;
   }
   if (previous?.clause === clause) return previous;
 

@@ -1,22 +1,26 @@
+import { getSeparationKm, hasKind, isLocal, isTown, SHORT_DAY_TRIP_KM } from '../geography';
+import { MAX_BARE_NIGHTS } from '../lexer/numerals';
 import { isSameSentence } from '../lexer/splitClauses';
 import { containsTag, findTag, hasTag, isFollowedBy, isPrecededBy, NAME_EXTENSION_TAGS } from '../lexer/tags';
 import type { Tag } from '../lexer/types';
 import type { Cue } from './cues';
-import { findCaption, findNextClause, findPreviousClause, isAirportName } from './names';
+import { findCaption, findNextClause, findPreviousClause, findReading, isAirportName } from './names';
 import type { Mention } from './types';
 
-/** A number without a unit is a count of nights only up to this value. */
-const MAX_BARE_NIGHTS = 14;
-
 const STAY_PHRASE_TAGS: Tag[] = [...NAME_EXTENSION_TAGS, 'filler', 'overnight', 'at', 'atSuffix', 'toSuffix', 'on'];
+const HOTEL_PHRASE_TAGS: Tag[] = [...STAY_PHRASE_TAGS, 'unknown', 'nights'];
 
 /** Returns the mention in the cue's own clause that it describes: "Tokyo 3 nights", "3 nights in Tokyo". */
 function findDescribedMention(cue: Cue, isAvailable: (mention: Mention) => boolean): Mention | undefined {
   const isCandidate = (mention: Mention | undefined) => mention?.clause === cue.clause && isAvailable(mention);
   const reachesPrevious = isCandidate(cue.previous) && isPrecededBy(cue, ['place'], STAY_PHRASE_TAGS);
-  const reachesNext = isCandidate(cue.next) && isFollowedBy(cue, ['place'], [...STAY_PHRASE_TAGS, 'unknown', 'nights']);
+  const hasOwnCount = !!cue.next && isFollowedBy(cue.next, ['nights', 'days']);
+  const reachesNext =
+    isCandidate(cue.next) && isFollowedBy(cue, ['place'], hasOwnCount ? STAY_PHRASE_TAGS : HOTEL_PHRASE_TAGS);
   const prefersNext =
-    isFollowedBy(cue, ['at']) || isAirportName(cue.previous?.lexeme) || hasTag(cue.lexeme, 'overnight');
+    (isFollowedBy(cue, ['at']) && cue.lexemes[cue.index - 1]?.text !== 'for') ||
+    isAirportName(cue.previous?.lexeme) ||
+    hasTag(cue.lexeme, 'overnight');
   if (reachesNext && (prefersNext || !reachesPrevious)) return cue.next;
   return reachesPrevious ? cue.previous : undefined;
 }
@@ -32,15 +36,26 @@ function isBareNightCount(cue: Cue): boolean {
   if (!previous || isAirportName(previous.lexeme) || previous.clause.cell !== clause.cell) return false;
   if (lexemes.length === 1) return findNextClause(previous) === clause;
   if (lexemes[index - 1]?.text === 'for') return hasTag(lexemes[index - 2], 'place') && !isFollowedBy(cue, ['unknown']);
-  return isPrecededBy(cue, ['place']) && (lexeme === lexemes.at(-1) || isFollowedBy(cue, ['arrow', 'and', 'place']));
+  return (
+    isPrecededBy(cue, ['place'], ['copula']) &&
+    (lexeme === lexemes.at(-1) || isFollowedBy(cue, ['arrow', 'and', 'place']))
+  );
 }
 
 const lacksNights = (mention: Mention | undefined) => mention?.nights === null;
 
+function startsNextStay({ lexeme, isDayTrip, clause }: Mention): boolean {
+  const reading = findReading(lexeme);
+  return !!reading && isTown(reading) && !isDayTrip && !clause.isParenthetical;
+}
+
 /** "3 nights: Tokyo", but not "10 days: Tokyo 4, Kyoto 6", where the cue is the length of the trip. */
-function introducesNext({ clause, next }: Cue): boolean {
+function introducesNext({ clause, next, afterNext }: Cue): boolean {
   if (!next || findPreviousClause(next) !== clause || clause.lexemes.length > 1) return false;
-  return isSameSentence(clause, next.clause) && !containsTag(next.clause, 'nights', 'days', 'number', 'arrow');
+  const listsTowns = !!afterNext && startsNextStay(afterNext) && !containsTag(findCaption(afterNext), 'nights', 'days');
+  return (
+    !listsTowns && isSameSentence(clause, next.clause) && !containsTag(next.clause, 'nights', 'days', 'number', 'arrow')
+  );
 }
 
 /** Returns the mention in another clause that a duration describes: "Yufuin, one night". */
@@ -48,6 +63,17 @@ function findDetachedMention(cue: Cue): Mention | undefined {
   const next = introducesNext(cue) ? cue.next : undefined;
   const startsItem = cue.clause.openingTags.includes('then');
   return (startsItem ? [next, cue.previous] : [cue.previous, next]).find(lacksNights);
+}
+
+/** Returns the first name of "Kyoto/Nara 3 nights" or "Kyoto (Nara) 3 nights", from which the second is visited. */
+function findHost({ beforePrevious: host, previous: visit, clause }: Cue): Mention | undefined {
+  const [base, other] = [findReading(host?.lexeme), findReading(visit?.lexeme)];
+  if (!base || !other || !lacksNights(host) || host!.isOrigin || !isTown(base) || isLocal(base, other))
+    return undefined;
+  if (visit!.clause.isParenthetical)
+    return clause.isParenthetical || findPreviousClause(visit!) !== host!.clause ? undefined : host;
+  const isPair = isPrecededBy(visit!, ['place'], ['and']) && getSeparationKm(base, other) <= SHORT_DAY_TRIP_KM;
+  return isPair && base.cost <= other.cost && (hasKind(base, 'city') || !hasKind(other, 'city')) ? host : undefined;
 }
 
 function assignDuration(cue: Cue, countsInDays: boolean) {
@@ -58,10 +84,13 @@ function assignDuration(cue: Cue, countsInDays: boolean) {
   // "A day in Nara" is a day trip, unless the text counts every stay in days.
   if (hasTag(lexeme, 'days') && lexeme.count === 1 && (!countsInDays || clause.isParenthetical)) {
     mention.isDayTrip = true;
-  } else {
-    mention.nights = lexeme.count!;
-    mention.overnight = describedMention ? 'here' : (mention.overnight ?? 'nearby');
+    return;
   }
+  const host = mention === cue.previous ? findHost(cue) : undefined;
+  if (host) mention.isDayTrip = true;
+  const stay = host ?? mention;
+  stay.nights = lexeme.count!;
+  stay.overnight = describedMention ? 'here' : (stay.overnight ?? 'nearby');
 }
 
 function assignLodging(cue: Cue) {

@@ -5,6 +5,7 @@ import { createLazyGetter } from '@/utils/lazy';
 
 import { getSeparationKm, isAirport, isMajor, isTown, isWellKnown } from '../geography';
 import { hasTag, isFollowedBy } from '../lexer/tags';
+import { startsClause } from './lists';
 import { findPlausibility, isWorthReporting, type Plausibility } from './plausibility';
 import type { Mention, ResolvedMention } from './types';
 import { isAcceptableGuess } from './unknownNames';
@@ -20,6 +21,8 @@ const NEIGHBOUR_COUNT = 6;
 /** A mention that must itself be closer than this to another confirms nothing. */
 const MIN_CONFIRMING_DISTANCE_KM = 60;
 const MAX_CONFIRMED_DISTANCE_KM = 30;
+/** Further than any usual day trip. */
+const MIN_LONG_MOVE_KM = 350;
 /** A mention that must be closer than this to the others is only named in passing. */
 const MIN_STATED_DISTANCE_KM = 200;
 
@@ -84,10 +87,15 @@ function introducesRegion({ mention, candidate }: Reading, neighbours: readonly 
 }
 
 /** Says whether `reading` lies so near the way between `previous` and `next` that it need not be near either. */
-function isOnTheWay({ candidate, plausibility }: Reading, previous: Reading | undefined, next: Reading | undefined) {
+function isOnTheWay(
+  { mention, candidate, plausibility }: Reading,
+  previous: Reading | undefined,
+  next: Reading | undefined,
+) {
   const { evidence, maxDistanceKm } = plausibility;
   if (evidence === 'embedded' || evidence === 'modifier' || !isWellKnown(candidate)) return false;
-  if (!previous || !next) return evidence === 'topic' && isMajor(candidate);
+  if (!previous || !next)
+    return evidence === 'topic' && isMajor(candidate) && (mention.isDestination || startsClause(mention));
   const detourKm =
     getSeparationKm(previous.candidate, candidate) +
     getSeparationKm(candidate, next.candidate) -
@@ -106,11 +114,12 @@ function confirmReading(
   const getNeighbours = createLazyGetter(() => listNeighbours(reading, earlierReadings, laterReadings));
   if (hasTag(mention.lexeme, 'regionName') && introducesRegion(reading, getNeighbours())) return null;
 
-  const hasNeighbourWithin = (km: number) =>
-    getNeighbours().some((other) => getSeparationKm(other.candidate, candidate) <= km);
+  const isWithinReach = (other: Reading) => getSeparationKm(other.candidate, candidate) <= maxDistanceKm;
+  const isOtherPlaceNearby = (other: Reading) =>
+    other.candidate.target !== candidate.target && isNearby(reading, other);
   const isPlausible =
     maxDistanceKm === Infinity ||
-    (getNeighbours().length > 0 ? hasNeighbourWithin(maxDistanceKm) : maxDistanceKm > MIN_CONFIRMING_DISTANCE_KM) ||
+    (getNeighbours().length > 0 ? getNeighbours().some(isWithinReach) : maxDistanceKm > MIN_CONFIRMING_DISTANCE_KM) ||
     isOnTheWay(
       reading,
       earlierReadings.at(-1),
@@ -121,7 +130,7 @@ function confirmReading(
     ...mention,
     candidate: isPlausible ? candidate : null,
     certainty: isPlausible || plausibility.isAnchor ? mention.certainty : 'optional',
-    isIsolated: !isMajor(candidate) && !hasNeighbourWithin(MAX_CONFIRMED_DISTANCE_KM),
+    isIsolated: !isMajor(candidate) && ![...earlierReadings, ...laterReadings].some(isOtherPlaceNearby),
     isIncidental: maxDistanceKm < MIN_STATED_DISTANCE_KM,
     evidence: plausibility.evidence,
   };
@@ -153,12 +162,19 @@ export function resolveMentions(
         evidence: 'stated',
       });
   }
-  const acceptedReadings: Reading[] = [];
+  let acceptedReadings: Reading[] = [];
   readings.forEach((reading, index) => {
     const laterReadings = listLaterReadings(readings, index);
-    const resolvedMention = confirmReading(reading, acceptedReadings.slice(-NEIGHBOUR_COUNT), laterReadings);
+    const resolvedMention = confirmReading(reading, acceptedReadings, laterReadings);
     if (resolvedMention) resolvedMentions.set(reading.mention, resolvedMention);
-    if (resolvedMention?.candidate) acceptedReadings.push(reading);
+    if (!resolvedMention?.candidate) return;
+    // After a long move, the places before it say nothing of where the traveller is.
+    const previous = acceptedReadings.at(-1);
+    const hasMoved =
+      !!previous &&
+      !reading.mention.isDayTrip &&
+      getSeparationKm(previous.candidate, reading.candidate) > MIN_LONG_MOVE_KM;
+    acceptedReadings = hasMoved ? [reading] : [...acceptedReadings.slice(1 - NEIGHBOUR_COUNT), reading];
   });
   return resolvedMentions;
 }

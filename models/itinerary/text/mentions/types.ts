@@ -20,7 +20,7 @@ export type Certainty = 'planned' | 'tentative' | 'optional';
  * How surely the text uses a name as a place, from the strongest.
  * - `stated`: the traveller goes to it, leaves it or sleeps at it.
  * - `headline`: it is the first name of a day.
- * - `topic`: it is the first name of a day, but among words that may give it another sense.
+ * - `topic`: it is one of those, but among words that may give it another sense.
  * - `listed`: it starts a clause, or an item of a list.
  * - `located`: something happens "in" or "at" it, or comes from it.
  * - `embedded`: it stands among other words.

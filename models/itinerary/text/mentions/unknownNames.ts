@@ -37,6 +37,11 @@ function isInNamePosition(word: Name): boolean {
   const { clause, index } = word;
   if (PLACE_COLUMNS.includes(clause.cell.column) || isPrecededBy(word, ['arrow'])) return true;
   if (isFollowedBy(word, index === 0 ? ['nights', 'dayTrip'] : ['nights'], ['activity', 'overnight'])) return true;
+  // "Kyoto 3, X 2".
+  const endsInCount = (other: Clause | undefined) =>
+    other?.lexemes.length === 2 && hasTag(other.lexemes[1], 'number', 'nights');
+  if (endsInCount(clause) && endsInCount(findPreviousClause(word)) && findPreviousClause(word)!.tags.has('place'))
+    return true;
   const preposition = findTag(word, -1, ['at', 'to']);
   if (preposition) return isPrecededBy(preposition, VISIT_TAGS);
   const precedesNights = clause.closingTags.includes('openParenthesis') && findNextClause(word)?.tags.has('nights');

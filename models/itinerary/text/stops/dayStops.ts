@@ -1,8 +1,8 @@
-import { isAirport, isTown } from '../geography';
+import { isAirport, isTown, SAME_OUTING_KM } from '../geography';
 import { findNight, type Night } from './nights';
 import { createStay } from './stays';
 import type { Day, DraftStop, Visit } from './types';
-import { getKmBetween, isNear, mergeRepeats, repeatsBase, SAME_OUTING_KM } from './visits';
+import { getKmBetween, isNear, mergeRepeats, repeatsBase } from './visits';
 
 const createVisitStop = (visit: Visit): DraftStop => ({ ...visit, role: 'visit' });
 

@@ -1,8 +1,15 @@
-import { getProminence } from '@/models/content/search/prominence';
-
-import { findCityOf, hasKind, isAirport, isTown, LONG_DAY_TRIP_KM, SHORT_DAY_TRIP_KM } from '../geography';
+import {
+  findCityOf,
+  hasKind,
+  isAirport,
+  isMetropolis,
+  isTown,
+  LONG_DAY_TRIP_KM,
+  SHORT_DAY_TRIP_KM,
+  SAME_OUTING_KM,
+} from '../geography';
 import type { Day, Visit } from './types';
-import { getKmBetween, isNear, SAME_OUTING_KM } from './visits';
+import { getKmBetween, isNear } from './visits';
 
 /** Where a day ends. */
 export interface Night {
@@ -39,9 +46,14 @@ function guessNight(visit: Visit, base: Visit, next: Visit | undefined): Night {
   const isTouring = (baseCity?.kind !== 'city' || !baseCity.isMajor) && isTown(visit.candidate);
   const precedesGap = !!next && next.day > visit.day + 1;
   const isResort = hasKind(visit.candidate, 'resort');
-  const isLarger = getProminence(visit.candidate.target) > getProminence(baseCity ?? base.candidate.target);
+  const leadsOn =
+    isTowardsNext &&
+    (!next || findCityOf(visit.candidate)?.isMajor === true || getKmBetween(base, next) > LONG_DAY_TRIP_KM);
   const isMove =
-    isTouring || (isFar ? isTowardsNext || precedesGap || isResort : precedesGap && (isResort || isLarger));
+    isTouring ||
+    (isFar
+      ? leadsOn || precedesGap || isResort
+      : (precedesGap && isResort) || (isMetropolis(visit.candidate) && (precedesGap || isTowardsNext)));
   return { visit: isMove ? visit : null, isAssumed: isMove || isFar };
 }
 

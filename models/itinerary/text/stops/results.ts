@@ -92,10 +92,6 @@ function getOmissionReason({ candidate, lexeme, isCancelled, evidence }: Schedul
   return evidence === 'embedded' || evidence === 'modifier' ? 'incidental' : 'distant';
 }
 
-/**
- * `mentions` and `stops` are in order of day. An omitted place would be the last stop of its day, but never follow
- * the end.
- */
 export function createOmissions(mentions: readonly ScheduledMention[], stops: readonly DraftStop[]): Omission[] {
   const visitedTargets = new Set(stops.map(({ candidate }) => candidate.target));
   function isVisitedAnyway({ candidate, lexeme, isIncidental }: ScheduledMention): boolean {
@@ -103,14 +99,11 @@ export function createOmissions(mentions: readonly ScheduledMention[], stops: re
     return !!reading && visitedTargets.has(reading.target);
   }
 
-  let insertionIndex = 0;
   return mentions
     .filter((mention) => !isVisitedAnyway(mention))
     .map((mention) => {
       const { day, candidate, lexeme } = mention;
-      const precedesMention = (stop: DraftStop | undefined) => !!stop && stop.day <= day && stop.role !== 'end';
-      while (precedesMention(stops[insertionIndex])) insertionIndex++;
       const candidates = listChoices(candidate ? [candidate] : lexeme.candidates!);
-      return { reason: getOmissionReason(mention), source: getSourceText(mention), candidates, day, insertionIndex };
+      return { reason: getOmissionReason(mention), source: getSourceText(mention), candidates, day };
     });
 }

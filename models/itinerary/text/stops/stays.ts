@@ -1,9 +1,19 @@
 import { getMainStation } from '@/models/content/search/places';
 import type { Candidate } from '@/models/content/search/types';
 
-import { findCityOf, findServedCity, hasKind, isAirport, isTown, MAX_AIRPORT_DISTANCE_KM } from '../geography';
+import {
+  findCityOf,
+  findServedCity,
+  getSeparationKm,
+  hasKind,
+  isAirport,
+  isTown,
+  MAX_AIRPORT_DISTANCE_KM,
+  SAME_OUTING_KM,
+  SHORT_DAY_TRIP_KM,
+} from '../geography';
 import type { Day, DraftStop, Visit } from './types';
-import { getKmBetween, isNear, repeatsBase, SAME_OUTING_KM } from './visits';
+import { getKmBetween, isNear, repeatsBase } from './visits';
 
 /** Returns the city around a sight or a district, or else `candidate` itself. */
 function getSurroundingTown(candidate: Candidate): Candidate {
@@ -13,11 +23,12 @@ function getSurroundingTown(candidate: Candidate): Candidate {
 
 /** A day that names only an airport ends where the next day is spent, or else in the city that the airport serves. */
 function findTownOfAirport(airport: Visit, next: Visit | undefined): Candidate | undefined {
-  if (!next || next.isDayTrip || getKmBetween(airport, next) > MAX_AIRPORT_DISTANCE_KM) {
-    return findServedCity(airport.candidate);
-  }
+  const city = findServedCity(airport.candidate);
+  if (!next || next.isDayTrip || getKmBetween(airport, next) > MAX_AIRPORT_DISTANCE_KM) return city;
+  const town = getSurroundingTown(next.candidate);
+  if (city && !hasKind(town, 'city') && getSeparationKm(city, town) <= SHORT_DAY_TRIP_KM) return city;
   const leavesNextDay = isAirport(next.candidate) || (next.isDestination && isTown(next.candidate));
-  return leavesNextDay ? undefined : getSurroundingTown(next.candidate);
+  return leavesNextDay ? undefined : town;
 }
 
 /** Returns the visit that says best where a night near `anchor` is spent. `localVisits` are those near `anchor`. */

@@ -4,9 +4,6 @@ import type { Candidate } from '@/models/content/search/types';
 import { findCityOf, getSeparationKm, isLocal, isTown } from '../geography';
 import type { Visit } from './types';
 
-/** Places this close are seen in one outing. */
-export const SAME_OUTING_KM = 25;
-
 export const isNear = (first: Visit, second: Visit | undefined) =>
   !!second && isLocal(first.candidate, second.candidate);
 
