@@ -74,7 +74,10 @@ export function findFirstDay({ mentions, datedLines }: Schedule): number | undef
   );
   // The destination of an overnight flight is reached the next day.
   const days = mentions
-    .filter(({ certainty, candidate }) => candidate && certainty !== 'optional')
+    .filter(
+      ({ certainty, candidate, day }) =>
+        candidate && certainty !== 'optional' && (tripIndex <= 0 || day >= lines[tripIndex]!.day),
+    )
     .map(({ day, clause }) => (outboundLines.has(clause.line) ? day + 1 : day));
   if (days.length === 0) return undefined;
   // In prose, the days before a first airport are those of the journey to it.

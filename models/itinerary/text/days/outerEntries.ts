@@ -39,7 +39,7 @@ export function findOuterBase(
   if (!hotel?.candidate || otherHotel || hotel.nights !== null || hotel.certainty !== 'planned') return null;
   const isSeenFromHotel = ({ candidate, overnight }: ScheduledMention) =>
     !overnight && (!candidate || getSeparationKm(candidate, hotel.candidate!) <= LONG_DAY_TRIP_KM);
-  return mentions.every(isSeenFromHotel) ? { ...hotel, day: 1, isDayAssumed: false, checkOutDay: lastDay } : null;
+  return mentions.every(isSeenFromHotel) ? { ...hotel, day: 1, isDayAssumed: false, checkOutDay: lastDay + 1 } : null;
 }
 
 function namesDestination({ candidate, isOrigin, gateway }: ResolvedMention): boolean {
