@@ -1,7 +1,7 @@
 import { getPlaceBonus, MATCH_COSTS } from './costs';
 import { countEdits, coversMask, getCharacterMask } from './editDistance';
 import { isAscii } from './normalize';
-import { WELL_KNOWN_PROMINENCE } from './prominence';
+import { getProminence, WELL_KNOWN_PROMINENCE } from './prominence';
 import { listTermsByInitial, listTermsByKey } from './termIndex';
 import { createCandidate } from './termMatches';
 import type { Term } from './terms';
@@ -29,7 +29,8 @@ function createMisspelledCandidate(term: Term, editCount: number): Candidate {
 }
 
 function getMaxEditCount(term: Term, key: string): number {
-  const minLength = MIN_LENGTHS_FOR_TWO_EDITS[term.prominence >= WELL_KNOWN_PROMINENCE ? 'wellKnown' : 'other'];
+  const minLength =
+    MIN_LENGTHS_FOR_TWO_EDITS[getProminence(term.target) >= WELL_KNOWN_PROMINENCE ? 'wellKnown' : 'other'];
   return key.length >= minLength ? MAX_EDIT_COUNT : 1;
 }
 

@@ -1,6 +1,6 @@
 import { places } from '@/models/content/loader/places';
 import type { Station } from '@/models/content/types';
-import { createLazyGetter } from '@/utils/lazy';
+import { createLazyGetter, memoizeByIdentity } from '@/utils/lazy';
 
 import { getMainStation, isBase, isPlace } from './places';
 import { COMMON_STATION_IDS, isShinkansenLine } from './summaries';
@@ -22,11 +22,11 @@ function getStationProminence({ id, lines }: Station): number {
 }
 
 /** Estimates how likely a visitor is to mean `target`, from 0 to 10. */
-export function getProminence(target: Target): number {
+export const getProminence = memoizeByIdentity((target: Target): number => {
   if (!isPlace(target)) return getStationProminence(target);
   const ownProminence = target.isMajor ? MAJOR_PLACE_PROMINENCE : WELL_KNOWN_PROMINENCE;
   const mainStation = getMainStation(target);
   // A town or district ranks just ahead of its own station. A sight gains nothing from a large station nearby.
   const ownsStation = target.nameJa === mainStation.nameJa || (isBase(target) && target.isMajor);
   return ownsStation ? Math.max(ownProminence, getStationProminence(mainStation) + 1) : ownProminence;
-}
+});

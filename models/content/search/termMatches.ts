@@ -2,6 +2,7 @@ import { getPlaceBonus, MATCH_COSTS } from './costs';
 import { findGenericWord } from './genericWords';
 import type { Keys } from './keys';
 import { getMainStation } from './places';
+import { getProminence } from './prominence';
 import { selectLowest } from './selectLowest';
 import { listTermsByKey, listTermsByPrefix, lookUpKey } from './termIndex';
 import type { Term } from './terms';
@@ -12,8 +13,8 @@ const MAX_PREFIX_MATCH_COUNT = 24;
 /** Breaks ties in favour of the shorter name. */
 const CHARACTER_COST = 0.01;
 
-export function createCandidate({ target, prominence }: Term, matchCost: number, quality: MatchQuality): Candidate {
-  return { target, station: getMainStation(target), cost: matchCost - prominence, quality };
+export function createCandidate({ target }: Term, matchCost: number, quality: MatchQuality): Candidate {
+  return { target, station: getMainStation(target), cost: matchCost - getProminence(target), quality };
 }
 
 const listDistinctKeys = ({ literalKey, looseKey }: Keys) =>
@@ -47,10 +48,12 @@ export function listPartialMatches(keys: Keys): Candidate[] {
     const getMatchCost = (term: Term) =>
       (term.kind === 'name' ? nameCost : MATCH_COSTS.otherPrefix) + term.key.length * CHARACTER_COST;
     const terms = listTermsByPrefix(key).concat(listTermsByKey(key).filter((term) => term.kind === 'suffix'));
-    return selectLowest(terms, MAX_PREFIX_MATCH_COUNT, (term) => getMatchCost(term) - term.prominence).map((term) => {
-      const remainder = term.key.slice(key.length);
-      const isAbbreviated = remainder === '' || findGenericWord(remainder) !== undefined;
-      return createCandidate(term, getMatchCost(term), isAbbreviated ? 'abbreviated' : 'unfinished');
-    });
+    return selectLowest(terms, MAX_PREFIX_MATCH_COUNT, (term) => getMatchCost(term) - getProminence(term.target)).map(
+      (term) => {
+        const remainder = term.key.slice(key.length);
+        const isAbbreviated = remainder === '' || findGenericWord(remainder) !== undefined;
+        return createCandidate(term, getMatchCost(term), isAbbreviated ? 'abbreviated' : 'unfinished');
+      },
+    );
   });
 }

@@ -5,7 +5,6 @@ import { listChineseNames, listKoreanNames } from './foreignNames';
 import { foldRomanisation, getKeys, type Script } from './keys';
 import { foldText, isAscii, splitName } from './normalize';
 import { isPlace } from './places';
-import { getProminence } from './prominence';
 import type { Target } from './types';
 
 /** One key of one name. */
@@ -18,7 +17,6 @@ export interface Term {
   kind: 'name' | 'alias' | 'loose' | 'suffix';
   characterMask: number;
   target: Target;
-  prominence: number;
 }
 
 function listNames(target: Target, script: Script): string[] {
@@ -59,11 +57,10 @@ function listSuffixKeys({ nameEn, nameJa }: Target, script: Script): string[] {
 }
 
 export function listTerms(target: Target, script: Script): Term[] {
-  const prominence = getProminence(target);
   const terms: Term[] = [];
   function addTerm(key: string, kind: Term['kind']) {
     if (terms.some((term) => term.key === key)) return;
-    terms.push({ key, kind, characterMask: getCharacterMask(key), target, prominence });
+    terms.push({ key, kind, characterMask: getCharacterMask(key), target });
   }
 
   const listKeys = (names: string[]) => [...new Set(names)].map((name) => getKeys(splitName(name)));
