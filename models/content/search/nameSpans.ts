@@ -1,5 +1,3 @@
-import { getOrInsert } from '@/utils/lazy';
-
 import { findGenericWord } from './genericWords';
 import { getKeys } from './keys';
 import type { Token } from './normalize';
@@ -20,30 +18,34 @@ export interface NameSpan extends TokenRange {
 /** A name can start with this many generic words, as "Aeropuerto Internacional de Kansai" does. */
 const MAX_LEADING_GENERIC_WORD_COUNT = 3;
 
-/** Looks up consecutive folded words as one name. */
-export type NameLookup = (run: readonly string[]) => ReturnType<typeof lookUpName>;
+/** The results of `lookUpRun` in one text, by its words. They are shared, so callers must not change them. */
+export type NameCache = Map<string, Candidate[] | null>;
 
-const lookUpWords: NameLookup = (run) => lookUpName(getKeys(run));
-
-/** The cache is unbounded, and its results are shared, so callers must not change them. */
-export function createCachedNameLookup(): NameLookup {
-  const cache = new Map<string, ReturnType<NameLookup>>();
-  return (run) => getOrInsert(cache, run.join(' '), () => lookUpWords(run));
+/** Returns null if no name starts with `run`. */
+function lookUpRun(run: readonly string[]): Candidate[] | null {
+  const isGeneric = () => run.length <= MAX_LEADING_GENERIC_WORD_COUNT && run.every(findGenericWord);
+  return lookUpName(getKeys(run)) ?? (isGeneric() ? [] : null);
 }
 
 /** Lists the runs of at least `minWordCount` folded `words` from `start` that are a whole name. */
 export function listNameSpansAt(
   words: readonly string[],
   start: number,
-  minWordCount = 1,
-  lookUpRun = lookUpWords,
+  minWordCount: number,
+  cache: NameCache,
 ): NameSpan[] {
   const spans: NameSpan[] = [];
-  for (let end = start + minWordCount; end <= words.length; end++) {
-    const run = words.slice(start, end);
-    const { candidates, isPrefix } = lookUpRun(run);
+  let cacheKey = '';
+  for (let end = start + 1; end <= words.length; end++) {
+    cacheKey += `${words[end - 1]} `;
+    if (end - start < minWordCount) continue;
+    let candidates = cache.get(cacheKey);
+    if (candidates === undefined) {
+      candidates = lookUpRun(words.slice(start, end));
+      cache.set(cacheKey, candidates);
+    }
+    if (!candidates) break;
     if (candidates.length > 0) spans.push({ start, end, candidates });
-    else if (!isPrefix && (run.length > MAX_LEADING_GENERIC_WORD_COUNT || !run.every(findGenericWord))) break;
   }
   return spans;
 }
@@ -51,5 +53,6 @@ export function listNameSpansAt(
 /** Lists every run of `tokens` that is a whole name, overlapping runs included. The time is linear in `tokens`. */
 export function listNameSpans(tokens: readonly Token[]): NameSpan[] {
   const words = tokens.map((token) => token.text);
-  return words.flatMap((_word, start) => listNameSpansAt(words, start));
+  const cache: NameCache = new Map();
+  return words.flatMap((_word, start) => listNameSpansAt(words, start, 1, cache));
 }

@@ -48,16 +48,17 @@ export function listTermsByInitial(key: string, script = getScript(key)): readon
   return INDEX_GETTERS[script]().get(key.charAt(0)) ?? [];
 }
 
-/** Returns the terms whose key is `key`, and whether a longer key starts with it. */
-export function lookUpKey(key: string, script: Script): { terms: Term[]; isPrefix: boolean } {
+/** Returns the terms whose key is `key`, or null if no key even starts with it. */
+export function lookUpKey(key: string, script: Script): Term[] | null {
   const terms = listTermsByInitial(key, script);
   const start = findLowerBound(terms, key);
+  if (!terms[start]?.key.startsWith(key)) return null;
   let end = start;
   while (terms[end]?.key === key) end++;
-  return { terms: terms.slice(start, end), isPrefix: !!terms[end]?.key.startsWith(key) };
+  return terms.slice(start, end);
 }
 
-export const listTermsByKey = (key: string) => lookUpKey(key, getScript(key)).terms;
+export const listTermsByKey = (key: string) => lookUpKey(key, getScript(key)) ?? [];
 
 /** Lists the terms whose keys start with `prefix` and are longer. */
 export function listTermsByPrefix(prefix: string): Term[] {

@@ -20,26 +20,29 @@ export function createCandidate({ target }: Term, matchCost: number, quality: Ma
 const listDistinctKeys = ({ literalKey, looseKey }: Keys) =>
   looseKey === literalKey || looseKey === '' ? [literalKey] : [literalKey, looseKey];
 
-/**
- * Returns the targets that have a name with one of `keys`, best first, and whether a longer name starts with one. A
- * target can occur twice.
- */
-export function lookUpName(keys: Keys): { candidates: Candidate[]; isPrefix: boolean } {
-  const result = { candidates: [] as Candidate[], isPrefix: false };
-  listDistinctKeys(keys).forEach((key) => {
-    const { terms, isPrefix } = lookUpKey(key, keys.script);
-    result.isPrefix ||= isPrefix;
-    terms.forEach((term) => {
-      if (term.kind === 'suffix') return;
-      const matchCost = term.kind !== 'loose' && key === keys.literalKey ? MATCH_COSTS.literal : MATCH_COSTS.respelled;
-      result.candidates.push(createCandidate(term, matchCost - getPlaceBonus(term.target), 'exact'));
-    });
+function addExactMatches(terms: readonly Term[] | null, isLiteralKey: boolean, candidates: Candidate[]) {
+  terms?.forEach((term) => {
+    if (term.kind === 'suffix') return;
+    const matchCost = isLiteralKey && term.kind !== 'loose' ? MATCH_COSTS.literal : MATCH_COSTS.respelled;
+    candidates.push(createCandidate(term, matchCost - getPlaceBonus(term.target), 'exact'));
   });
-  result.candidates.sort((first, second) => first.cost - second.cost);
-  return result;
 }
 
-export const listExactMatches = (keys: Keys) => lookUpName(keys).candidates;
+/**
+ * Lists the targets that have a name with one of `keys`, best first. A target can occur twice. Returns null if no name
+ * even starts with one of them.
+ */
+export function lookUpName({ script, literalKey, looseKey }: Keys): Candidate[] | null {
+  const literalTerms = lookUpKey(literalKey, script);
+  const looseTerms = looseKey === literalKey ? null : lookUpKey(looseKey, script);
+  if (!literalTerms && !looseTerms) return null;
+  const candidates: Candidate[] = [];
+  addExactMatches(literalTerms, true, candidates);
+  addExactMatches(looseTerms, false, candidates);
+  return candidates.sort((first, second) => first.cost - second.cost);
+}
+
+export const listExactMatches = (keys: Keys) => lookUpName(keys) ?? [];
 
 /** Lists the most prominent targets that have one of `keys` at the start of a name, or of a later word of it. */
 export function listPartialMatches(keys: Keys): Candidate[] {

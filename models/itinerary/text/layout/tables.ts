@@ -104,7 +104,9 @@ function readDaysInColumns(dayTexts: string[], laterRows: Iterable<SourceRow>, s
 export function parseTable(lines: readonly string[], headerIndex: number, splitLexemes: Lexer): Table | null {
   const line = lines[headerIndex]!;
   const delimiter = DELIMITERS.find((character) => line.includes(character));
-  if (!delimiter) return null;
+  // Most lines with a comma start with their day, as no header does.
+  if (!delimiter || (!GRID_DELIMITERS.includes(delimiter) && /\d/.test(line.slice(0, line.indexOf(delimiter)))))
+    return null;
   const headers = splitRow(line, delimiter);
   const laterRows = iterateRows(lines, headerIndex + 1, delimiter);
   if (isHeaderRow(headers, splitLexemes)) {

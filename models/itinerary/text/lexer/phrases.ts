@@ -1,4 +1,4 @@
-import { listNameSpansAt, type NameLookup, type NameSpan, type TokenRange } from '@/models/content/search/nameSpans';
+import { listNameSpansAt, type NameCache, type NameSpan, type TokenRange } from '@/models/content/search/nameSpans';
 import { isPlace } from '@/models/content/search/places';
 import type { Candidate } from '@/models/content/search/types';
 
@@ -102,7 +102,7 @@ export function listPhrasesAt(
   words: readonly Word[],
   texts: readonly string[],
   start: number,
-  lookUpRun: NameLookup,
+  nameCache: NameCache,
 ): Phrase[] {
   const keywords = listKeywordsAt(words, start);
   const phrases = keywords.filter((keyword) => !describesName(keyword));
@@ -111,7 +111,7 @@ export function listPhrasesAt(
   // No lookup is spent on one word that is a keyword.
   const isKeyword = phrases[0]?.end === start + 1;
   const minWordCount = !isKeyword && isWholeWord(words, start) ? 1 : 2;
-  for (const span of listNameSpansAt(texts, start, minWordCount, lookUpRun)) {
+  for (const span of listNameSpansAt(texts, start, minWordCount, nameCache)) {
     const candidates = listPlausibleCandidates(words, span);
     if (candidates.length === 0) continue;
     const { end } = span;

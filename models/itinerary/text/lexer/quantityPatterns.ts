@@ -56,7 +56,7 @@ export const DURATION_PATTERNS = createGroup(/\d|ni[gt]|nts?\b|day|week|[天夜�
 ]);
 
 /** A number in words counts only where it could count nights, so that "Fuji Five Lakes" stays one name. */
-export const NUMBER_PATTERNS = createGroup(new RegExp(raw`\d|\b${ENGLISH_NUMBER}`, 'i'), [
+export const NUMBER_PATTERNS = createGroup(/[\da-z]/i, [
   createPattern(
     raw`(?<![a-z\d第]|terminal )[x×]?(\d\d?|${ENGLISH_NUMBER}(?:(?<=for \w+)|(?= (?:more )?(?:in|on|at) )|(?<=(?:^|[-–—:,(] ?|is )\w+)(?=[.,;)]|$)))(?: ?[-–~] ?(\d\d?)|[x×])?(?![a-z\d]|[,.]\d{3})`,
     ([, first, last]) => ({

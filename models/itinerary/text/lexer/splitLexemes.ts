@@ -1,4 +1,5 @@
-import { createCachedNameLookup, type NameLookup } from '@/models/content/search/nameSpans';
+import type { NameCache } from '@/models/content/search/nameSpans';
+import { memoizeByValue } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
 import { DATE_PATTERNS, PARTIAL_DATE_PATTERNS } from './datePatterns';
@@ -52,7 +53,7 @@ function extractMatches(text: string, { regExp, read }: Pattern, lexemes: Lexeme
   return maskedText + text.slice(maskedText.length);
 }
 
-function splitLexemes(text: string, lookUpRun: NameLookup): Lexeme[] {
+function splitLexemes(text: string, splitFragment: Lexer): Lexeme[] {
   const lexemes: Lexeme[] = [];
   let remainder = text.replace(WIDE_CHARACTER, (character) => character.normalize('NFKC'));
   for (const { trigger, patterns } of PATTERN_GROUPS) {
@@ -60,13 +61,17 @@ function splitLexemes(text: string, lookUpRun: NameLookup): Lexeme[] {
     for (const pattern of patterns) remainder = extractMatches(remainder, pattern, lexemes);
   }
   for (let match = UNMASKED_TEXT.exec(remainder); match; match = UNMASKED_TEXT.exec(remainder)) {
-    splitPhrases(match[0], match.index, lookUpRun).forEach((lexeme) => lexemes.push(lexeme));
+    const offset = match.index;
+    splitFragment(match[0].trimEnd()).forEach((phrase) =>
+      lexemes.push(createLexeme(phrase.text, offset + phrase.startIndex, phrase)),
+    );
   }
   return lexemes.sort((first, second) => first.startIndex - second.startIndex);
 }
 
-/** The words of an itinerary recur, so the lexer of one text looks each run of them up only once. */
+/** The names and phrases of an itinerary recur, so the lexer of one text reads each of them only once. */
 export function createLexer(): Lexer {
-  const lookUpRun = createCachedNameLookup();
-  return (text) => splitLexemes(text, lookUpRun);
+  const nameCache: NameCache = new Map();
+  const splitFragment = memoizeByValue((fragment: string) => splitPhrases(fragment, nameCache));
+  return (text) => splitLexemes(text, splitFragment);
 }

@@ -1,4 +1,4 @@
-import type { NameLookup } from '@/models/content/search/nameSpans';
+import type { NameCache } from '@/models/content/search/nameSpans';
 
 import { createLexeme } from './createLexeme';
 import { listPhrasesAt, type Phrase } from './phrases';
@@ -25,19 +25,20 @@ function listUnknownWordEnds(words: readonly Word[]): number[] {
 }
 
 /** Covers `words` with the phrases of the highest total score, by dynamic programming. */
-function findBestPath(words: readonly Word[], lookUpRun: NameLookup): Path | undefined {
+function findBestPath(words: readonly Word[], nameCache: NameCache): Path | undefined {
   const texts = words.map(({ text }) => text);
   const unknownWordEnds = listUnknownWordEnds(words);
   const pathsByEnd = new Array<Path | undefined>(words.length + 1);
+  function addPhrase(phrase: Phrase) {
+    const previous = pathsByEnd[phrase.start];
+    const score = (previous?.score ?? 0) + phrase.score;
+    if (score > (pathsByEnd[phrase.end]?.score ?? -1)) pathsByEnd[phrase.end] = { phrase, score, previous };
+  }
+
   for (let start = 0; start < words.length; start++) {
-    const previous = pathsByEnd[start];
-    if (start > 0 && !previous) continue;
-    const phrases = listPhrasesAt(words, texts, start, lookUpRun);
-    phrases.push({ start, end: unknownWordEnds[start]!, tags: UNKNOWN_TAGS, score: 0 });
-    for (const phrase of phrases) {
-      const score = (previous?.score ?? 0) + phrase.score;
-      if (score > (pathsByEnd[phrase.end]?.score ?? -1)) pathsByEnd[phrase.end] = { phrase, score, previous };
-    }
+    if (start > 0 && !pathsByEnd[start]) continue;
+    listPhrasesAt(words, texts, start, nameCache).forEach(addPhrase);
+    addPhrase({ start, end: unknownWordEnds[start]!, tags: UNKNOWN_TAGS, score: 0 });
   }
   return pathsByEnd[words.length];
 }
@@ -57,16 +58,16 @@ function listPhrases(lastPath: Path | undefined, words: readonly Word[]): Phrase
   return phrases.reverse();
 }
 
-/** Splits text without punctuation into names, keywords and unknown words. `offset` is its index in its cell. */
-export function splitPhrases(text: string, offset: number, lookUpRun: NameLookup): Lexeme[] {
+/** Splits text without punctuation into names, keywords and unknown words. */
+export function splitPhrases(text: string, nameCache: NameCache): Lexeme[] {
   const words = splitWords(text);
   const lexemes: Lexeme[] = [];
   function addLexeme(start: number, end: number, meaning: Meaning) {
-    lexemes.push(createLexeme(text.slice(start, end), offset + start, meaning));
+    lexemes.push(createLexeme(text.slice(start, end), start, meaning));
   }
 
   let nameEnd: number | undefined;
-  for (const phrase of listPhrases(findBestPath(words, lookUpRun), words)) {
+  for (const phrase of listPhrases(findBestPath(words, nameCache), words)) {
     const start = words[phrase.start]!.startIndex;
     const end = words[phrase.end - 1]!.endIndex;
     const isName = phrase.tags.includes('place') || phrase.tags.includes('abroad');

@@ -50,7 +50,7 @@ export const CONDITION_PATTERNS = createGroup(/면/, [
 ]);
 
 /** 나리타 IN 간사이 OUT. */
-export const GATEWAY_PATTERNS = createGroup(/[\u3041-\ud7a3] ?(?:in|out)\b/i, [
+export const GATEWAY_PATTERNS = createGroup(/in|out/i, [
   createTagPattern(raw`in\b(?<=[\u3041-\ud7a3] ?in)`, 'arrival'),
   createTagPattern(raw`out\b(?<=[\u3041-\ud7a3] ?out)`, 'departure'),
 ]);

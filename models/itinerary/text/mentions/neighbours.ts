@@ -1,0 +1,101 @@
+import type { Candidate } from '@/models/content/search/types';
+
+import { getSeparationKm, isAirport, isMajor, isTown, isWellKnown } from '../geography';
+import { hasTag } from '../lexer/tags';
+import { startsClause } from './lists';
+import type { Plausibility } from './plausibility';
+import type { Mention } from './types';
+
+/** A mention with the candidate that was chosen for it. */
+export interface Reading {
+  mention: Mention;
+  candidate: Candidate;
+  plausibility: Plausibility;
+}
+
+/** The readings around another. `earlier` have been accepted. */
+export interface Context {
+  earlier: readonly Reading[];
+  later: readonly Reading[];
+}
+
+/** How many mentions on either side can confirm a place. */
+export const NEIGHBOUR_COUNT = 6;
+/** A mention that must itself be closer than this to another confirms nothing. */
+const MIN_CONFIRMING_DISTANCE_KM = 60;
+const MAX_NEARBY_KM = 30;
+/** A mention that must be closer than this to the others is only named in passing. */
+const MIN_STATED_DISTANCE_KM = 200;
+
+const getLine = (reading: Reading) => reading.mention.clause.line;
+
+export const getGapKm = (first: Reading, second: Reading) => getSeparationKm(first.candidate, second.candidate);
+
+export const isIncidental = ({ plausibility }: Reading) => plausibility.maxDistanceKm < MIN_STATED_DISTANCE_KM;
+
+/** Lists `later` up to the end of the next line that says where the traveller goes. */
+function listUpToNextMove(reading: Reading, later: readonly Reading[]): readonly Reading[] {
+  const anchor = later.find((other) => other.plausibility.isAnchor && getLine(other) !== getLine(reading));
+  return anchor ? later.slice(0, later.map(getLine).lastIndexOf(getLine(anchor)) + 1) : later;
+}
+
+/** Lists the readings that can confirm `reading`, the likeliest first. */
+function listNeighbours(reading: Reading, { earlier, later }: Context): Reading[] {
+  const { mention, candidate, plausibility } = reading;
+  // In "quieter than Osaka's Kaiyukan", the two names must not confirm each other.
+  const canConfirm = (other: Reading) =>
+    (other.candidate.target !== candidate.target || mention.isOrigin || plausibility.isAnchor) &&
+    other.plausibility.maxDistanceKm >=
+      (other.mention.clause === mention.clause ? MIN_STATED_DISTANCE_KM : MIN_CONFIRMING_DISTANCE_KM);
+  const neighbours = earlier.filter(canConfirm).reverse();
+
+  // A later line confirms nothing that is named in passing, and no local station whose own line says where it is.
+  const isInLine = (other: Reading) => getLine(other) === getLine(reading);
+  const isInPassing = isIncidental(reading) && (isTown(candidate) || hasTag(mention.lexeme, 'commonName'));
+  const needsOwnLine = isInPassing || (!isWellKnown(candidate) && neighbours.some(isInLine));
+  const isInSameList = (other: Reading) =>
+    other.plausibility.evidence === 'listed' && getGapKm(reading, other) <= MAX_NEARBY_KM;
+  const canConfirmLater = (other: Reading) =>
+    (!needsOwnLine || isInLine(other)) && canConfirm(other) && (other.plausibility.isAnchor || isInSameList(other));
+  return neighbours.concat(listUpToNextMove(reading, later).filter(canConfirmLater));
+}
+
+/** "Hokkaido" only introduces the places in it, unless it is all that a line says of where the traveller goes. */
+export function introducesRegion(reading: Reading, context: Context): boolean {
+  const { mention, candidate } = reading;
+  if (!hasTag(mention.lexeme, 'regionName') || isAirport(candidate)) return false;
+  return listNeighbours(reading, context)
+    .filter((other) => other.candidate.station.prefecture === candidate.station.prefecture)
+    .some((other) => !mention.isDestination || getLine(other) === getLine(reading));
+}
+
+/** Says whether `reading` lies so near the way between the places before and after it that it need be near neither. */
+function isOnTheWay(reading: Reading, { earlier, later }: Context): boolean {
+  const { mention, candidate } = reading;
+  const { evidence, maxDistanceKm } = reading.plausibility;
+  if (evidence === 'embedded' || evidence === 'modifier' || !isWellKnown(candidate)) return false;
+
+  const previous = earlier.at(-1);
+  const next = later.find((other) => other.plausibility.isAnchor);
+  if (!previous || !next) {
+    return evidence === 'topic' && isMajor(candidate) && (mention.isDestination || startsClause(mention));
+  }
+  const detourKm = getGapKm(previous, reading) + getGapKm(reading, next) - getGapKm(previous, next);
+  // The topic of a day is worth the way there and back.
+  return detourKm <= (evidence === 'topic' ? 2 : 1) * maxDistanceKm;
+}
+
+export function isPlausible(reading: Reading, context: Context): boolean {
+  const { maxDistanceKm } = reading.plausibility;
+  if (maxDistanceKm === Infinity) return true;
+  const neighbours = listNeighbours(reading, context);
+  if (neighbours.length === 0 && maxDistanceKm > MIN_CONFIRMING_DISTANCE_KM) return true;
+  return neighbours.some((other) => getGapKm(other, reading) <= maxDistanceKm) || isOnTheWay(reading, context);
+}
+
+/** Says whether `reading` is a minor place with no other name of the trip nearby. */
+export function isIsolated(reading: Reading, { earlier, later }: Context): boolean {
+  const isNearby = (other: Reading) =>
+    other.candidate.target !== reading.candidate.target && getGapKm(reading, other) <= MAX_NEARBY_KM;
+  return !isMajor(reading.candidate) && !later.some(isNearby) && !earlier.some(isNearby);
+}
