@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useStore } from 'react-redux';
 
 import * as checkerScreens from '@/components/checker/lazyScreens';
 import * as itineraryScreens from '@/components/itinerary/lazyScreens';
@@ -13,9 +14,11 @@ import { flashListModule } from '@/components/ui/LongList';
 import * as verdictScreens from '@/components/verdict/lazyScreens';
 import { engineModule } from '@/hooks/useEngine';
 import { survivalKitModule } from '@/hooks/useSurvivalKit';
+import { prepareEdits } from '@/models/store/prepareEdits';
+import type { RootState } from '@/models/store/types';
 import { runInBackground } from '@/utils/backgroundTask';
 import { resetFailedImports } from '@/utils/lazyModule';
-import { waitMs } from '@/utils/scheduling';
+import { waitForPaint, waitMs } from '@/utils/scheduling';
 import { getCatalog } from '@/utils/translations';
 
 const TASK_INTERVAL_MS = 8;
@@ -44,6 +47,7 @@ async function runTasks(tasks: readonly (() => unknown)[]): Promise<void> {
 
 /** Loads the on-demand modules and builds the content indexes after the first screen, so that no tap waits for them. */
 async function preloadApp(): Promise<void> {
+  await waitForPaint();
   try {
     const [engine] = await Promise.all([engineModule.load(), getCatalog('rail').load()]);
     const screenTasks = SCREEN_GROUPS.flatMap((screens) => Object.values(screens).map((screen) => screen.preload));
@@ -66,4 +70,9 @@ export function usePreloadApp(): void {
   useEffect(() => {
     void preloadApp();
   }, []);
+
+  const store = useStore<RootState>();
+  useEffect(() => {
+    void runInBackground(prepareEdits(store.getState().savedData));
+  }, [store]);
 }

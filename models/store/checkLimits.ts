@@ -1,15 +1,15 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-
 import { MAX_LEGS_PER_TRIP, MAX_TRIP_COUNT, MAX_TRIP_DATA_BYTES } from '@/constants/limits';
 import { indexById, sumBy } from '@/utils/collections';
+import { memoizeByIdentity } from '@/utils/lazy';
 
+import { getRecordJson } from './recordJson';
 import { selectLegs } from './selectors';
 import type { Refusal, SavedData, TripWithLegs } from './types';
 
 /** Memoised by identity, so an edit measures only the trip that it changes. */
-const countJsonBytes = weakMapMemoize((value: object) => new TextEncoder().encode(JSON.stringify(value)).length);
+const countJsonBytes = memoizeByIdentity((record: object) => new TextEncoder().encode(getRecordJson(record)).length);
 
-function countBytes(records: readonly TripWithLegs[]): number {
+export function countBytes(records: readonly TripWithLegs[]): number {
   return sumBy(records, ({ trip, legs }) => countJsonBytes(trip) + countJsonBytes(legs));
 }
 

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { DATA_VERSION } from '@/constants/dataVersion';
 
 import { migrateSavedData, versionSchema } from './migrations';
+import { getRecordJson } from './recordJson';
 import { savedDataSchema } from './savedDataSchema';
 import type { SavedData } from './types';
 
@@ -11,9 +12,19 @@ export const SAVED_DATA_FORMAT_VERSION = 2;
 
 type ParseResult = { kind: 'parsed'; savedData: SavedData } | { kind: 'corrupt' } | { kind: 'newer' };
 
+/** Returns the JSON of an object, given a function that returns the JSON of each value. */
+function serializeObject<Value>(object: Record<string, Value>, serializeValue: (value: Value) => string): string {
+  const members = Object.entries(object).map(([key, value]) => `${JSON.stringify(key)}:${serializeValue(value)}`);
+  return `{${members.join(',')}}`;
+}
+
+/** Legs are nearly all of the text, so the JSON of each trip's legs is cached. */
 export function serializeSavedData(savedData: SavedData): string {
   const settings = { ...savedData.settings, dataVersion: DATA_VERSION };
-  return JSON.stringify({ formatVersion: SAVED_DATA_FORMAT_VERSION, ...savedData, settings });
+  const { legsByTripId } = savedData;
+  return serializeObject({ formatVersion: SAVED_DATA_FORMAT_VERSION, ...savedData, settings }, (value) =>
+    value === legsByTripId ? serializeObject(legsByTripId, getRecordJson) : JSON.stringify(value),
+  );
 }
 
 export function parseSavedData(text: string): ParseResult {

@@ -21,8 +21,8 @@ export function selectLegs(savedData: SavedData, tripId: string): readonly Leg[]
 
 export function selectLeg(savedData: SavedData, legId: string): Leg | undefined {
   return Object.values(savedData.legsByTripId)
-    .flat()
-    .find((leg) => leg.id === legId);
+    .map((legs) => legs.find((leg) => leg.id === legId))
+    .find((leg) => leg !== undefined);
 }
 
 const isCommitted = ({ isPlanInUse, purchases, checklistTicks }: Trip) =>

@@ -1,8 +1,10 @@
+import fc from 'fast-check';
+
 import { DATA_VERSION } from '@/constants/dataVersion';
 import { parseSavedData, serializeSavedData } from '@/models/store/savedDataFormat';
 import fixtureV1 from '@/test/fixtures/saved-data-v1.json';
 import fixtureV2 from '@/test/fixtures/saved-data-v2.json';
-import { buildLeg, buildSavedData, buildStoredText, buildTrip } from '@/test/support/savedData';
+import { buildLeg, buildOwnFareLeg, buildSavedData, buildStoredText, buildTrip } from '@/test/support/savedData';
 
 const fixtureText = JSON.stringify(fixtureV1);
 
@@ -32,6 +34,21 @@ test('data outside the current limits, dates and content still parses', () => {
     seat: 'green',
   });
   expect(parseSavedData(buildStoredText({ trips: [trip], legs: [leg] })).kind).toBe('parsed');
+});
+
+test('the serialized text is the plain JSON of the data, whatever its ids and names hold', () => {
+  const textArbitrary = fc.string({ unit: 'binary', minLength: 1 });
+  fc.assert(
+    fc.property(fc.oneof(textArbitrary, fc.constant('"\\')), textArbitrary, (id, name) => {
+      const savedData = buildSavedData({
+        trips: [buildTrip({ id, name }), buildTrip()],
+        legs: [buildOwnFareLeg({ tripId: id, note: name })],
+        settings: { dataVersion: DATA_VERSION },
+      });
+      expect(serializeSavedData(savedData)).toBe(JSON.stringify({ formatVersion: 2, ...savedData }));
+    }),
+    { seed: 16 },
+  );
 });
 
 test('serializing records the current data version', () => {
