@@ -32,8 +32,12 @@ export const i18n: I18n = new ParticleAwareI18n({
   messages: Object.fromEntries(LOCALES.map((locale) => [locale, {}])),
 });
 
-// English has no catalogue, so messages are compiled on first use instead of at build time.
-i18n.setMessagesCompiler(memoizeByValue((message: string) => compileMessage(message)));
+const ICU_SYNTAX_PATTERN = /[{}']/;
+
+// English has no catalogue, so messages are compiled on first use instead of at build time. Most are plain text.
+i18n.setMessagesCompiler(
+  memoizeByValue((message: string) => (ICU_SYNTAX_PATTERN.test(message) ? compileMessage(message) : [message])),
+);
 
 export function getActiveLanguage(): Language {
   return getLanguage(i18n.locale);

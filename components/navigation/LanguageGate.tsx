@@ -3,8 +3,15 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { usePreferredLocale } from '@/hooks/usePreferredLocale';
 import { setDocumentLanguage } from '@/utils/documentLanguage';
 import { i18n } from '@/utils/i18n';
+import { selectLocale } from '@/utils/languages';
 import { resetFailedImports } from '@/utils/lazyModule';
 import { CATALOG_NAMES, loadCatalogs } from '@/utils/translations';
+
+/** Starts loading the device's language while the saved data, which may select another, is still being read. */
+export function preloadLanguage(deviceTags: readonly string[]): void {
+  // `LanguageGate` gets the same promise, and handles its failure.
+  loadCatalogs(selectLocale(deviceTags), ['screens']).catch(() => {});
+}
 
 /** Keeps the preferred language active. At launch it renders `fallback` until that language has loaded. */
 export function LanguageGate({ fallback, children }: { fallback: ReactNode; children: ReactNode }) {

@@ -1,5 +1,6 @@
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { guardStackScreen } from '@/components/storage/SavedDataGuard';
@@ -42,19 +43,22 @@ function ScreenStack() {
   );
 }
 
-export function RootNavigator() {
+/** Native text does not lay out again when its font arrives, so it waits. A browser swaps the font in. */
+function FontGate({ children }: { children: ReactNode }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  return areFontsLoaded || fontError || Platform.OS === 'web' ? children : null;
+}
 
-  // Native text does not lay out again when its font arrives, so it waits. A browser swaps the font in.
-  if (!areFontsLoaded && !fontError && Platform.OS !== 'web') return null;
-
+export function RootNavigator() {
   return (
-    <AppTheme>
-      <ToastHost>
-        <StoreGate>
-          <ScreenStack />
-        </StoreGate>
-      </ToastHost>
-    </AppTheme>
+    <FontGate>
+      <AppTheme>
+        <ToastHost>
+          <StoreGate>
+            <ScreenStack />
+          </StoreGate>
+        </ToastHost>
+      </AppTheme>
+    </FontGate>
   );
 }
