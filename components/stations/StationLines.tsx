@@ -13,7 +13,9 @@ const MAX_LINE_COUNT = 2;
 
 function describeLine({ line, operator, number }: StationLine): string {
   const operatorName = operator && (operator === 'jr' ? 'JR' : getLocalName(operator));
-  return [operatorName, getLocalName(line), number].filter(Boolean).join(' ');
+  const lineName = getLocalName(line);
+  const name = operatorName ? t`${operatorName} ${lineName}` : lineName;
+  return [name, number].filter(Boolean).join(' ');
 }
 
 export function StationLines({ lines }: { lines: readonly StationLine[] }) {

@@ -14,8 +14,8 @@ interface StationRoundelProps {
 export function StationRoundel({ number, color }: StationRoundelProps) {
   return (
     <View style={[styles.roundel, { borderColor: color }]}>
-      <AppText variant="small" color={lightTheme.ink} numberOfLines={1}>
-        {number.replace(/^(\D+)/, '$1 ')}
+      <AppText variant="small" color={lightTheme.ink}>
+        {number.replace(/^(\D+)/, '$1\u00A0')}
       </AppText>
     </View>
   );

@@ -28,7 +28,7 @@ export function StationRow({ summary, place, detail, onPress }: StationRowProps)
   const name = getLocalName(place ?? station);
   const stationName = getLocalName(station);
   // A place beyond the network can be far from its station's city.
-  const localities = place?.onward ? [] : summary.localities.filter((locality) => locality !== place);
+  const localities = place?.onward ? [] : summary.localities.filter((locality) => getLocalName(locality) !== name);
   const note = place ? place.note : summary.hint;
   return (
     <Touchable onPress={onPress} style={styles.row}>

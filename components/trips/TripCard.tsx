@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, space } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLegs } from '@/hooks/useLegs';
 import { useLocale } from '@/hooks/useLocale';
 import type { Trip } from '@/models/trips/records';
@@ -40,6 +41,7 @@ export const TripCard = memo(function TripCard({ trip, onOpenMenu }: TripCardPro
   const dayCount = countTripDays(trip, legs);
   const legCount = legs.length;
   const { name } = trip;
+  const nameVariant = useIsLargeText() ? 'bodyStrong' : 'title';
   const isLongPressRef = useRef(false);
 
   function openMenuByLongPress() {
@@ -62,7 +64,7 @@ export const TripCard = memo(function TripCard({ trip, onOpenMenu }: TripCardPro
         style={styles.summary}
       >
         <Column gap="xxs">
-          <AppText variant="title" style={styles.name}>
+          <AppText variant={nameVariant} style={styles.name}>
             {name}
           </AppText>
           <Row justify="space-between" isWrapping style={styles.details}>
