@@ -1,13 +1,9 @@
-import { lruMemoize } from '@reduxjs/toolkit';
-
-import { MAX_TRIP_COUNT } from '@/constants/limits';
 import type { AdviceTerms } from '@/models/plan/adviceTypes';
 
+import { internValue } from './internValue';
 import { useToday } from './useToday';
 
 export type TripTerms = Omit<AdviceTerms, 'today'>;
-
-const parseTerms = lruMemoize((json: string): AdviceTerms => JSON.parse(json), { maxSize: MAX_TRIP_COUNT });
 
 /**
  * Returns the fields of `trip` that its verdict and plan depend on. Equal values give the same object, so an edit of
@@ -29,5 +25,5 @@ export function useAdviceTerms(trip: TripTerms): AdviceTerms {
     purchases: trip.purchases,
     isPlanInUse: trip.isPlanInUse,
   };
-  return parseTerms(JSON.stringify(terms));
+  return internValue(terms);
 }

@@ -1,11 +1,12 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useState } from 'react';
 
-import type { ChecklistItem } from '@/models/guidance/checklist/types';
+import type { ChecklistItem, ChecklistTerms } from '@/models/guidance/checklist/types';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import type { Leg, Trip } from '@/models/trips/records';
 import type { IsoDate } from '@/utils/dates';
 
+import { internValue } from './internValue';
 import { type Engine, useEngine } from './useEngine';
 import { type FollowedPlan, useFollowedPlan } from './useFollowedPlan';
 import { useSettings } from './useSettings';
@@ -17,8 +18,8 @@ export interface Checklist extends FollowedPlan {
 
 // Memoised on object identity, so the rows and screens of one trip share a result.
 const listItems = weakMapMemoize(
-  (engine: Engine, plan: EvaluatedPlan<Leg>, trip: Trip, today: IsoDate, paysByIcCard: boolean) =>
-    engine.buildChecklist(plan, trip, today, paysByIcCard),
+  (engine: Engine, plan: EvaluatedPlan<Leg>, terms: ChecklistTerms, today: IsoDate, paysByIcCard: boolean) =>
+    engine.buildChecklist(plan, terms, today, paysByIcCard),
 );
 
 /**
@@ -34,5 +35,6 @@ export function useChecklist(trip: Trip): Checklist | null {
   if (current && current.plan !== previous?.plan) setPrevious(current);
 
   const followed = current ?? previous;
-  return followed && { ...followed, items: listItems(engine, followed.plan, trip, today, paysByIcCard) };
+  const { name, updatedAt, ...terms } = trip;
+  return followed && { ...followed, items: listItems(engine, followed.plan, internValue(terms), today, paysByIcCard) };
 }

@@ -1,5 +1,5 @@
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
-import type { Leg, Trip } from '@/models/trips/records';
+import type { Leg } from '@/models/trips/records';
 import type { IsoDate } from '@/utils/dates';
 
 import { draftBookingItems } from './bookingItems';
@@ -7,7 +7,7 @@ import { draftIcCardItem } from './icCardItem';
 import { draftBuyItem, draftCollectItem } from './purchaseItems';
 import { compareItems } from './schedules';
 import { readTicks } from './ticks';
-import type { ChecklistItem } from './types';
+import type { ChecklistItem, ChecklistTerms } from './types';
 
 /**
  * Lists what the traveller does to follow `plan`, in the order in which to do it. A purchase that has a problem pays for
@@ -15,7 +15,7 @@ import type { ChecklistItem } from './types';
  */
 export function buildChecklist(
   plan: EvaluatedPlan<Leg>,
-  trip: Trip,
+  trip: ChecklistTerms,
   today: IsoDate,
   paysByIcCard: boolean,
 ): ChecklistItem[] {

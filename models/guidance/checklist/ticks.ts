@@ -10,7 +10,7 @@ import { setBought } from '@/models/trips/planEdits';
 import { getPurchaseKey } from '@/models/trips/purchaseKey';
 import type { Trip } from '@/models/trips/records';
 
-import type { ChecklistItem, ItemDraft } from './types';
+import type { ChecklistItem, ChecklistTerms, ItemDraft } from './types';
 
 type Ticks = Trip['checklistTicks'];
 
@@ -70,7 +70,7 @@ function isMovedKey(key: string, otherKey: string): boolean {
 }
 
 /** Adds to each draft the state of its tick. An item without one takes over that of a similar item that is gone. */
-export function readTicks(drafts: readonly ItemDraft[], { checklistTicks, purchases }: Trip) {
+export function readTicks(drafts: readonly ItemDraft[], { checklistTicks, purchases }: ChecklistTerms) {
   const items = identifyItems(drafts);
   const itemKeys = new Set(items.map(({ key }) => key));
   const orphanedKeys = Object.keys(checklistTicks).filter((key) => !itemKeys.has(key));

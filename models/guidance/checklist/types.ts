@@ -7,9 +7,12 @@ import type {
   Headcount,
   ValidPurchase,
 } from '@/models/trips/evaluation/types';
-import type { Leg } from '@/models/trips/records';
+import type { Leg, Trip } from '@/models/trips/records';
 import type { IsoDate } from '@/utils/dates';
 import type { BilingualName, ContentText } from '@/utils/i18n';
+
+/** A trip without the fields that change while its checklist stays the same. */
+export type ChecklistTerms = Omit<Trip, 'name' | 'updatedAt'>;
 
 /** `first` is for seats that can sell out, and for what must be bought to book them. */
 export type Stage = 'first' | 'ahead' | 'in_japan';

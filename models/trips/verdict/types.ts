@@ -32,7 +32,7 @@ export type VerdictNotice =
   /** The same pass from another day improves the outcome or, where the pass pays, the saving. */
   | { kind: 'better_start'; fix: Fix }
   /** A shorter pass costs less. `gainYen` is how much less the trip costs with it than with the chosen pass. */
-  | { kind: 'shorter_pass'; spanDays: number; gainYen: number; fix: Fix }
+  | { kind: 'shorter_pass'; gainYen: number; fix: Fix }
   | {
       kind: 'longer_than_pass';
       spanDays: number;

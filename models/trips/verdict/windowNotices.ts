@@ -26,7 +26,7 @@ export function listWindowNotices(
     ),
   );
   if (shorter && beatsSameLength(shorter)) {
-    notices.push({ kind: 'shorter_pass', spanDays, gainYen: getGainYen(shorter), fix: shorter });
+    notices.push({ kind: 'shorter_pass', gainYen: getGainYen(shorter), fix: shorter });
   }
 
   if (spanDays > passDays) {
