@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 
 import type { Leg } from '@/models/trips/records';
 import type { IsoDate } from '@/utils/dates';
@@ -30,6 +30,7 @@ export function useDayFolding(legs: readonly Leg[]) {
   );
   const [previousLegs, setPreviousLegs] = useState(legs);
   const [addedLeg, setAddedLeg] = useState<Leg | null>(null);
+  const [deferredLegs, setDeferredLegs] = useState<readonly Leg[]>([]);
 
   if (legs !== previousLegs) {
     const editedLegs = listEditedLegs(previousLegs, legs);
@@ -40,14 +41,29 @@ export function useDayFolding(legs: readonly Leg[]) {
     if (newLeg) setAddedLeg(newLeg);
   }
 
-  const toggleDate = useCallback((date: IsoDate) => {
-    setUnfoldedDates(
-      (dates) => new Set(dates.has(date) ? [...dates].filter((other) => other !== date) : [...dates, date]),
-    );
+  /** A leg's row is slow to mount, so a tap shows the first of `revealedLegs`, and a background render the rest. */
+  const deferLaterLegs = useCallback((revealedLegs: readonly Leg[]) => {
+    setDeferredLegs(revealedLegs.slice(1));
+    startTransition(() => setDeferredLegs([]));
   }, []);
+
+  const toggleDate = useCallback(
+    (date: IsoDate) => {
+      deferLaterLegs(legs.filter((leg) => leg.date === date));
+      setUnfoldedDates(
+        (dates) => new Set(dates.has(date) ? [...dates].filter((other) => other !== date) : [...dates, date]),
+      );
+    },
+    [legs, deferLaterLegs],
+  );
 
   const isAllUnfolded = legs.every(({ date }) => unfoldedDates.has(date));
   const isAnyUnfolded = legs.some(({ date }) => unfoldedDates.has(date));
-  const toggleAll = () => setUnfoldedDates(new Set(isAllUnfolded ? [] : listDates(legs)));
-  return { unfoldedDates, isAllUnfolded, isAnyUnfolded, addedLeg, toggleDate, toggleAll };
+
+  function toggleAll() {
+    deferLaterLegs(legs.filter(({ date }) => !unfoldedDates.has(date)));
+    setUnfoldedDates(new Set(isAllUnfolded ? [] : listDates(legs)));
+  }
+
+  return { unfoldedDates, deferredLegs, isAllUnfolded, isAnyUnfolded, addedLeg, toggleDate, toggleAll };
 }

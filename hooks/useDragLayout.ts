@@ -2,7 +2,7 @@ import type { ViewStyle } from 'react-native';
 
 interface DragLayout {
   listStyle?: ViewStyle;
-  cellStyle?: ViewStyle;
+  cellPadding?: number;
   remeasureCells?: () => void;
 }
 

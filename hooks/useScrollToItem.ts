@@ -1,65 +1,69 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+import type { View } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
 
-interface ScrollTarget {
+import { type RowPosition, scrollToRow } from './scrollToRow';
+
+interface ScrollTarget extends Pick<RowPosition, 'alignment'> {
   key: string;
-  /** 0 puts the item at the top of the list, and 0.5 in its middle. */
-  viewPosition: number;
 }
 
 const ATTEMPT_INTERVAL_MS = 100;
-const MAX_ATTEMPT_COUNT = 50;
+const MAX_ATTEMPT_COUNT = 100;
 
-/** The first scrolls can miss, because the items around the target are not rendered and measured yet. */
+/** A mounted target still moves while the items above it are rendered and measured. */
 const REQUIRED_SUCCESS_COUNT = 8;
 
 /**
- * Returns list props, a function that scrolls to an item, if there is one of that key, once the screen has focus, and a
- * function that cancels that scroll.
+ * `scrollToItem` scrolls to an item, if there is one of that key, once the screen has focus, and then calls
+ * `onScrollEnd`. The list takes `listProps`, and each item's view takes the result of `getItemRef`.
  */
-export function useScrollToItem<Item>(items: readonly Item[], getKey: (item: Item) => string) {
+export function useScrollToItem<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+  onScrollEnd?: () => void,
+) {
   const [target, scrollToItem] = useState<ScrollTarget | null>(null);
   const listRef = useRef<FlatList<Item>>(null);
+  const targetViewRef = useRef<View>(null);
   const finishedTargetRef = useRef<ScrollTarget | null>(null);
-  const hasScrollFailedRef = useRef(false);
-  const isFocused = useIsFocused();
 
   const index = target ? items.findIndex((item) => getKey(item) === target.key) : -1;
 
-  useEffect(() => {
-    if (!target || !isFocused || target === finishedTargetRef.current) return;
-    if (index === -1) {
-      finishedTargetRef.current = target;
-      return;
-    }
-    let attemptCount = 0;
-    let successCount = 0;
-    const timer = setInterval(() => {
-      if (target === finishedTargetRef.current) return clearInterval(timer);
-      attemptCount += 1;
-      hasScrollFailedRef.current = false;
-      listRef.current?.scrollToIndex({ index, viewPosition: target.viewPosition, animated: false });
-      if (!hasScrollFailedRef.current) successCount += 1;
-      if (successCount < REQUIRED_SUCCESS_COUNT && attemptCount < MAX_ATTEMPT_COUNT) return;
-      finishedTargetRef.current = target;
-      clearInterval(timer);
-    }, ATTEMPT_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [target, index, isFocused]);
+  const endScroll = useCallback(() => {
+    if (target === finishedTargetRef.current) return;
+    finishedTargetRef.current = target;
+    onScrollEnd?.();
+  }, [target, onScrollEnd]);
 
-  /**
-   * The item has not been measured yet. Scrolling to the last measured one makes the list render the next items.
-   * Scrolling further would skip some, and the target's offset would include their estimated heights.
-   */
+  useFocusEffect(
+    useCallback(() => {
+      if (!target || index === -1) return endScroll();
+      let attemptCount = 0;
+      let successCount = 0;
+      const timer = setInterval(() => {
+        if (target === finishedTargetRef.current || !listRef.current) return clearInterval(timer);
+        const view = targetViewRef.current;
+        scrollToRow(listRef.current, { index, view, alignment: target.alignment });
+        attemptCount += 1;
+        if (view) successCount += 1;
+        if (successCount === REQUIRED_SUCCESS_COUNT || attemptCount === MAX_ATTEMPT_COUNT) endScroll();
+      }, ATTEMPT_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, [target, index, endScroll]),
+  );
+
+  /** The item has not been measured yet. Scrolling to the last measured one makes the list render the next items. */
   function onScrollToIndexFailed({ highestMeasuredFrameIndex }: { highestMeasuredFrameIndex: number }) {
-    hasScrollFailedRef.current = true;
     listRef.current?.scrollToIndex({ index: highestMeasuredFrameIndex, animated: false });
   }
 
-  function cancelScroll() {
-    finishedTargetRef.current = target;
-  }
+  const targetKey = target?.key;
+  const getItemRef = useCallback(
+    (item: Item) => (getKey(item) === targetKey ? targetViewRef : undefined),
+    [getKey, targetKey],
+  );
 
-  return { listProps: { ref: listRef, onScrollToIndexFailed }, scrollToItem, cancelScroll };
+  return { listProps: { ref: listRef, onScrollToIndexFailed }, getItemRef, scrollToItem, endScroll };
 }

@@ -17,13 +17,14 @@ const getSuggestionTask = weakMapMemoize(
 
 /** Searches in the background for cheaper changes, once `state` has its final answer. Returns null until then. */
 export function useSuggestions(
-  itinerary: Itinerary,
+  getItinerary: () => Itinerary,
   trip: TripTerms,
   state: AdviceState,
 ): readonly Suggestion[] | null {
   const engine = useEngine();
   const terms = useAdviceTerms(trip);
-  const task = state.advice && !state.isSearching ? getSuggestionTask(engine, itinerary, terms, state.advice) : null;
+  const task =
+    state.advice && !state.isSearching ? getSuggestionTask(engine, getItinerary(), terms, state.advice) : null;
   const taskState = useBackgroundTask(task);
   if (state.isSearching || taskState?.kind === 'running') return null;
   return taskState?.kind === 'done' ? taskState.result : [];

@@ -12,7 +12,14 @@ const readItinerary = weakMapMemoize((engine: Engine, legs: readonly Leg[], star
   engine.readItinerary(legs, { startDate, passClass }),
 );
 
-/** Returns the stays that the legs of `trip` describe. */
+/** Returns a function that reads the stays that the legs of `trip` describe. */
+export function useItineraryGetter(trip: Trip): () => Itinerary {
+  const engine = useEngine();
+  const legs = useLegs(trip.id);
+  return () => readItinerary(engine, legs, trip.startDate, trip.passClass);
+}
+
 export function useTripItinerary(trip: Trip): Itinerary {
-  return readItinerary(useEngine(), useLegs(trip.id), trip.startDate, trip.passClass);
+  const getItinerary = useItineraryGetter(trip);
+  return getItinerary();
 }

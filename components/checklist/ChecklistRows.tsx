@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { Fragment, useState } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 
 import { Divider } from '@/components/ui/Card';
 import { useChecklistActions } from '@/hooks/useChecklistActions';
@@ -17,13 +17,17 @@ interface ChecklistRowsProps {
   offersUndo?: boolean;
 }
 
+/** A sheet would cover any screen that one of its buttons opens. */
+function WhileFocused({ children }: { children: ReactNode }) {
+  return useIsFocused() ? children : null;
+}
+
 /** Rows for a ListCard. Each can be ticked, and opens a sheet that says how to do it. */
 export function ChecklistRows({ trip, items, offersUndo }: ChecklistRowsProps) {
   const today = useToday();
   const { setItemDone } = useChecklistActions(trip.id);
   const [openKey, setOpenKey] = useState<string | null>(null);
-  // A sheet would cover any screen that one of its buttons opens.
-  const openItem = useIsFocused() && items.find(({ key }) => key === openKey);
+  const openItem = items.find(({ key }) => key === openKey);
   return (
     <>
       {items.map((item, index) => (
@@ -37,7 +41,11 @@ export function ChecklistRows({ trip, items, offersUndo }: ChecklistRowsProps) {
           />
         </Fragment>
       ))}
-      {openItem && <ChecklistItemSheet trip={trip} item={openItem} onClose={() => setOpenKey(null)} />}
+      {openItem && (
+        <WhileFocused>
+          <ChecklistItemSheet trip={trip} item={openItem} onClose={() => setOpenKey(null)} />
+        </WhileFocused>
+      )}
     </>
   );
 }

@@ -1,8 +1,10 @@
 import { t } from '@lingui/core/macro';
+import { memo } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Layout';
 import { useFontScale } from '@/hooks/useFontScale';
+import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
 import { formatDate, type IsoDate } from '@/utils/dates';
 import { getDayNumber } from '@/utils/tripDates';
@@ -18,7 +20,8 @@ interface DayLabelProps {
 const LABEL_WIDTH = 68;
 
 /** A day's number above its date, as the first column of the day's row. */
-export function DayLabel({ startDate, date, isToday }: DayLabelProps) {
+export const DayLabel = memo(function DayLabel({ startDate, date, isToday }: DayLabelProps) {
+  useLocale();
   const theme = useTheme();
   const dayNumber = getDayNumber({ startDate }, date);
   const dayName = dayNumber > 0 ? t`Day ${dayNumber}` : t`Before the trip`;
@@ -32,4 +35,4 @@ export function DayLabel({ startDate, date, isToday }: DayLabelProps) {
       </AppText>
     </Column>
   );
-}
+});

@@ -28,9 +28,10 @@ import { formatYen } from '@/utils/money';
 import { describeSuggestion } from './suggestionText';
 
 interface SuggestionsButtonProps {
-  itinerary: Itinerary;
+  /** Called only once `state` is final, since reading a long trip's itinerary would delay its screen. */
+  getItinerary: () => Itinerary;
   trip: TripTerms;
-  /** The answer for `itinerary`. */
+  /** The answer for that itinerary. */
   state: AdviceState;
   /** `message` confirms the change. */
   onApply: (suggestion: Suggestion, message: string) => void;
@@ -60,11 +61,11 @@ function SuggestionCard({ suggestion, onApply }: { suggestion: Suggestion; onApp
 }
 
 /** Opens the changes that would make the trip cheaper. Renders nothing until one has been found. */
-export function SuggestionsButton({ itinerary, trip, state, onApply }: SuggestionsButtonProps) {
+export function SuggestionsButton({ getItinerary, trip, state, onApply }: SuggestionsButtonProps) {
   const { fill, ink } = useTheme().tones.positive;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [hadSuggestions, setHadSuggestions] = useState(false);
-  const suggestions = useSuggestions(itinerary, trip, state);
+  const suggestions = useSuggestions(getItinerary, trip, state);
   // An edit starts a new search. Holding the button's place keeps the content around it from moving twice.
   if (!suggestions) return hadSuggestions ? <View style={styles.placeholder} /> : null;
   const hasSuggestions = suggestions.length > 0;

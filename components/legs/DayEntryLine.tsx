@@ -1,6 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatStopName } from '@/components/itinerary/stopText';
@@ -11,6 +12,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
 import { useFontScale } from '@/hooks/useFontScale';
+import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
 import type { DayEntry } from '@/models/itinerary/tripDays';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
@@ -31,30 +33,52 @@ function useNameStyle() {
   return { flexGrow: 1, flexBasis: MIN_NAME_WIDTH * useFontScale() };
 }
 
-function MainLegLine({ evaluatedLeg }: { evaluatedLeg: EvaluatedLeg }) {
+interface MainLegLineProps {
+  name: string;
+  amount: string | null;
+  details: string;
+  /** Replaces `details`. */
+  problem: string | null;
+  lineColor: string | undefined;
+  isRidden: boolean | undefined;
+}
+
+interface MinorLineProps {
+  label: string;
+  detail?: string;
+  amount: string | null;
+}
+
+// An edit evaluates every leg again. The lines take strings, so those that it has not changed are not rendered again.
+const MainLegLine = memo(function MainLegLine({
+  name,
+  amount,
+  details,
+  problem,
+  lineColor,
+  isRidden,
+}: MainLegLineProps) {
+  useLocale();
   const theme = useTheme();
   const nameStyle = useNameStyle();
-  const { leg } = evaluatedLeg;
-  const problem = describeLegProblem(evaluatedLeg);
-  const details = [leg.departureTime, formatTransport(evaluatedLeg)];
   return (
     <Row align="stretch">
-      <LineSwatch color={findMainLineColor(evaluatedLeg) ?? theme.borderStrong} style={styles.swatch} />
+      <LineSwatch color={lineColor ?? theme.borderStrong} style={styles.swatch} />
       <Column isFlexible>
         <Row align="flex-start" isWrapping style={styles.line}>
           <AppText variant="bodyStrong" style={nameStyle}>
-            {formatLegName(useEngine(), leg)}
+            {name}
           </AppText>
           <AppText variant="label" style={styles.mainAmount}>
-            {formatAdultTotal([evaluatedLeg])}
+            {amount}
           </AppText>
         </Row>
         <Row gap="xs">
-          {leg.isRidden && <Icon glyph={Check} size={16} color={theme.tones.positive.ink} />}
+          {isRidden && <Icon glyph={Check} size={16} color={theme.tones.positive.ink} />}
           {problem !== null && <Icon glyph={TriangleAlert} size={16} color={theme.tones.caution.ink} />}
           {problem === null ? (
             <AppText variant="caption" isMuted>
-              {details.filter(Boolean).join(' · ')}
+              {details}
             </AppText>
           ) : (
             <AppText variant="caption" color={theme.tones.caution.ink}>
@@ -65,9 +89,10 @@ function MainLegLine({ evaluatedLeg }: { evaluatedLeg: EvaluatedLeg }) {
       </Column>
     </Row>
   );
-}
+});
 
-function MinorLine({ label, detail, legs }: { label: string; detail?: string; legs: readonly EvaluatedLeg[] }) {
+const MinorLine = memo(function MinorLine({ label, detail, amount }: MinorLineProps) {
+  useLocale();
   const nameStyle = useNameStyle();
   return (
     <Row align="flex-start" isWrapping style={styles.line}>
@@ -76,11 +101,11 @@ function MinorLine({ label, detail, legs }: { label: string; detail?: string; le
         {detail !== undefined && <AppText variant="caption" isMuted>{` · ${detail}`}</AppText>}
       </AppText>
       <AppText variant="caption" isMuted>
-        {formatAdultTotal(legs)}
+        {amount}
       </AppText>
     </Row>
   );
-}
+});
 
 /** A line of a folded day. `legs` are those of the whole trip. */
 export function DayEntryLine({ entry, legs }: { entry: DayEntry; legs: readonly EvaluatedLeg[] }) {
@@ -92,14 +117,27 @@ export function DayEntryLine({ entry, legs }: { entry: DayEntry; legs: readonly 
       <MinorLine
         label={formatStopSequence(entry.stops.map((stop) => formatStopName(engine, stop)))}
         detail={plural(legCount, { one: '#\u00A0leg', other: '#\u00A0legs' })}
-        legs={localLegs}
+        amount={formatAdultTotal(localLegs)}
       />
     );
   }
   const evaluatedLeg = legs[entry.legIndex]!;
-  if (entry.kind === 'main_leg') return <MainLegLine evaluatedLeg={evaluatedLeg} />;
-  const place = getLegEnds(engine, evaluatedLeg.leg).to.name;
-  return <MinorLine label={t`Back to ${place}`} detail={evaluatedLeg.leg.departureTime} legs={[evaluatedLeg]} />;
+  const { leg } = evaluatedLeg;
+  const amount = formatAdultTotal([evaluatedLeg]);
+  if (entry.kind === 'main_leg') {
+    return (
+      <MainLegLine
+        name={formatLegName(engine, leg)}
+        amount={amount}
+        details={[leg.departureTime, formatTransport(evaluatedLeg)].filter(Boolean).join(' · ')}
+        problem={describeLegProblem(evaluatedLeg)}
+        lineColor={findMainLineColor(evaluatedLeg)}
+        isRidden={leg.isRidden}
+      />
+    );
+  }
+  const place = getLegEnds(engine, leg).to.name;
+  return <MinorLine label={t`Back to ${place}`} detail={leg.departureTime} amount={amount} />;
 }
 
 const styles = StyleSheet.create({

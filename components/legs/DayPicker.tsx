@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,6 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/theme';
+import { useDeferredMount } from '@/hooks/useDeferredMount';
+import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
 import { formatDate, type IsoDate } from '@/utils/dates';
 
@@ -19,11 +21,41 @@ interface DayPickerProps {
   onChange: (date: IsoDate) => void;
 }
 
+interface DayFaceProps {
+  date: IsoDate;
+  isSelected: boolean;
+  isPassDay: boolean;
+}
+
+/** Enough to fill the width of a phone. */
+const INITIAL_DAY_COUNT = 9;
+
+const DayFace = memo(function DayFace({ date, isSelected, isPassDay }: DayFaceProps) {
+  useLocale();
+  const theme = useTheme();
+  const ink = isSelected ? theme.onInk : theme.ink;
+  return (
+    <>
+      <AppText variant="small" color={ink}>
+        {formatDate(date, 'weekday')}
+      </AppText>
+      <AppText variant="heading" color={ink}>
+        {formatDate(date, 'dayOfMonth')}
+      </AppText>
+      {isPassDay && <Icon glyph={Ticket} size={14} color={isSelected ? ink : theme.tones.positive.ink} />}
+    </>
+  );
+});
+
 /** A scrolling strip of days. A ticket icon marks each day on which a pass is valid. */
 export function DayPicker({ label, dates, passDates, value, onChange }: DayPickerProps) {
   const theme = useTheme();
   const hasPass = passDates.length > 0;
   const scrollViewRef = useRef<ScrollView>(null);
+
+  // The strip scrolls to a later day only after its layout, so the first frame needs just the days at its start.
+  const needsAllDates = useDeferredMount() || dates.indexOf(value) < INITIAL_DAY_COUNT;
+  const mountedDates = needsAllDates ? dates : dates.slice(0, INITIAL_DAY_COUNT);
 
   function scrollToDay({ nativeEvent: { layout } }: LayoutChangeEvent) {
     scrollViewRef.current?.scrollTo({ x: Math.max(layout.x - 2 * layout.width, 0), animated: false });
@@ -40,11 +72,10 @@ export function DayPicker({ label, dates, passDates, value, onChange }: DayPicke
         style={styles.scrollView}
         contentContainerStyle={styles.strip}
       >
-        {dates.map((date) => {
+        {mountedDates.map((date) => {
           const isSelected = date === value;
           const isPassDay = passDates.includes(date);
           const day = formatDate(date);
-          const ink = isSelected ? theme.onInk : theme.ink;
           const fill = isSelected ? theme.ink : theme.surface;
           return (
             <Touchable
@@ -56,13 +87,7 @@ export function DayPicker({ label, dates, passDates, value, onChange }: DayPicke
               onPress={() => onChange(date)}
               style={[styles.day, { backgroundColor: fill, borderColor: isSelected ? fill : theme.borderStrong }]}
             >
-              <AppText variant="small" color={ink}>
-                {formatDate(date, 'weekday')}
-              </AppText>
-              <AppText variant="heading" color={ink}>
-                {formatDate(date, 'dayOfMonth')}
-              </AppText>
-              {isPassDay && <Icon glyph={Ticket} size={14} color={isSelected ? ink : theme.tones.positive.ink} />}
+              <DayFace date={date} isSelected={isSelected} isPassDay={isPassDay} />
             </Touchable>
           );
         })}

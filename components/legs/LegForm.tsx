@@ -3,13 +3,14 @@ import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import TrainFront from 'lucide-react-native/icons/train-front';
-import { useEffect, useMemo, useState } from 'react';
+import { memo, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { DiscardGuard } from '@/components/navigation/DiscardGuard';
 import { NoSegmentsNotice } from '@/components/segments/NoSegmentsNotice';
 import { type OwnFareSuggestion, TravelHints } from '@/components/segments/TravelHints';
 import { type EndpointPair, EndpointPairFields } from '@/components/stations/EndpointPairFields';
+import { isTravelDate } from '@/components/trips/isTravelDate';
 import { SaveBar } from '@/components/trips/SaveBar';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -52,6 +53,14 @@ interface LegFormProps {
 
 const USER_EDIT = { shouldDirty: true, shouldValidate: true };
 
+/** A form that has been saved is about to close, so rendering its fields again would only delay the trip's screen. */
+const FormFields = memo(
+  function FormFields({ children }: { isSaved: boolean; children: ReactNode }) {
+    return children;
+  },
+  (_previousProps, { isSaved }) => isSaved,
+);
+
 export function LegForm({ title, trip, initialValues, savedReturn = null, isReturn, onSave }: LegFormProps) {
   const router = useRouter();
   const engine = useEngine();
@@ -73,7 +82,10 @@ export function LegForm({ title, trip, initialValues, savedReturn = null, isRetu
   const stretches = routes.segment ? listLastStretches(engine, values, routes.segment) : [];
 
   // The date of an old trip finds no routes, and its error says why.
-  useEffect(() => void trigger('date'), [trigger]);
+  const isInitialDateValid = isTravelDate(initialValues.date);
+  useEffect(() => {
+    if (!isInitialDateValid) void trigger('date');
+  }, [isInitialDateValid, trigger]);
 
   function changeEndpoints(endpoints: EndpointPair) {
     setValue('kind', getKindForEndpoints(values, endpoints), USER_EDIT);
@@ -125,60 +137,63 @@ export function LegForm({ title, trip, initialValues, savedReturn = null, isRetu
       onEnterFare={enterSuggestedFare}
     />
   );
+  const isSaved = saveResult?.kind === 'done';
   const hasRoutes = routes.choices.length > 0;
   const hasFailedSearch = routes.search !== null && !hasRoutes;
 
   return (
     <Screen title={title} footer={footer}>
-      <EndpointPairFields
-        from={from}
-        to={to}
-        allowsTypedNames
-        allowsSameEndpoint={kind === 'own_fare'}
-        contextStationIds={contextStationIds}
-        onChange={changeEndpoints}
-      />
-      {routes.search && !hasRoutes && <NoSegmentsNotice search={routes.search} />}
-      {hasFailedSearch && travelHints}
-      {hasFailedSearch && ownFareButton}
-      {hasRoutes && <RouteChangeNotice routes={routes} />}
-      {hasRoutes && stretches.map((props) => <LastStretchField key={props.end} control={control} {...props} />)}
-      {kind === 'own_fare' && (
-        <OwnFareFields
-          control={control}
-          hasChildren={trip.children + trip.seatedInfants > 0}
-          autoFocus={isOwnFareRequested}
+      <FormFields isSaved={isSaved}>
+        <EndpointPairFields
+          from={from}
+          to={to}
+          allowsTypedNames
+          allowsSameEndpoint={kind === 'own_fare'}
+          contextStationIds={contextStationIds}
+          onChange={changeEndpoints}
         />
-      )}
-      <OutboundDateField control={control} trip={trip} />
-      {!isReturn && (
-        <ReturnFields
-          control={control}
-          trip={trip}
-          routes={routes}
-          savedReturn={savedReturn}
-          isKept={keptReturn !== null}
-        />
-      )}
-      {hasRoutes && (
-        <RouteFields
-          routes={routes}
-          passIds={listPassIds(values.date)}
-          onSegmentChange={(segmentId) => setValue('segmentId', segmentId, USER_EDIT)}
-          onSeatChange={(seat) => setValue('seat', seat, USER_EDIT)}
-        />
-      )}
-      {hasRoutes && travelHints}
-      {kind === 'route' && !hasFailedSearch && ownFareButton}
-      {kind === 'own_fare' && !hasTypedName(values) && (
-        <Button
-          variant="secondary"
-          label={t`Look up trains instead`}
-          icon={TrainFront}
-          onPress={() => changeKind('route')}
-        />
-      )}
-      <DiscardGuard hasUnsavedChanges={formState.isDirty && saveResult?.kind !== 'done'} />
+        {routes.search && !hasRoutes && <NoSegmentsNotice search={routes.search} />}
+        {hasFailedSearch && travelHints}
+        {hasFailedSearch && ownFareButton}
+        {hasRoutes && <RouteChangeNotice routes={routes} />}
+        {hasRoutes && stretches.map((props) => <LastStretchField key={props.end} control={control} {...props} />)}
+        {kind === 'own_fare' && (
+          <OwnFareFields
+            control={control}
+            hasChildren={trip.children + trip.seatedInfants > 0}
+            autoFocus={isOwnFareRequested}
+          />
+        )}
+        <OutboundDateField control={control} trip={trip} />
+        {!isReturn && (
+          <ReturnFields
+            control={control}
+            trip={trip}
+            routes={routes}
+            savedReturn={savedReturn}
+            isKept={keptReturn !== null}
+          />
+        )}
+        {hasRoutes && (
+          <RouteFields
+            routes={routes}
+            passIds={listPassIds(values.date)}
+            onSegmentChange={(segmentId) => setValue('segmentId', segmentId, USER_EDIT)}
+            onSeatChange={(seat) => setValue('seat', seat, USER_EDIT)}
+          />
+        )}
+        {hasRoutes && travelHints}
+        {kind === 'route' && !hasFailedSearch && ownFareButton}
+        {kind === 'own_fare' && !hasTypedName(values) && (
+          <Button
+            variant="secondary"
+            label={t`Look up trains instead`}
+            icon={TrainFront}
+            onPress={() => changeKind('route')}
+          />
+        )}
+      </FormFields>
+      <DiscardGuard hasUnsavedChanges={formState.isDirty && !isSaved} />
     </Screen>
   );
 }

@@ -15,11 +15,12 @@ import { usePlanInUse } from '@/hooks/usePlanInUse';
 import { useScrollToItem } from '@/hooks/useScrollToItem';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
-import { useTripAdvice } from '@/hooks/useTripAdvice';
+import { useTripAssessment } from '@/hooks/useTripAssessment';
 import type { Leg, Trip } from '@/models/trips/records';
 
 import { buildLegListItems, getDropTarget, getItemKey, type LegListItem } from './legListItems';
 import { LegMenu } from './LegMenu';
+import { LegPlansProvider } from './LegPlans';
 import { LegRow } from './LegRow';
 import { TripDayRow } from './TripDayRow';
 
@@ -40,45 +41,49 @@ const DROP_SPRING = { mass: 0.3, damping: 22, stiffness: 500, overshootClamping:
 /** Memoised, so that opening a leg's menu does not render the list again. */
 const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
   const { trip, header, footer, actions, onOpenMenu } = props;
-  const { unfoldedDates, addedLeg, toggleDate } = props.folding;
+  const { unfoldedDates, deferredLegs, addedLeg, toggleDate } = props.folding;
   const { startDate } = trip;
   const engine = useEngine();
   const today = useToday();
   const legs = useLegs(trip.id);
   const planInUse = usePlanInUse(trip);
-  const { assessment, advice, isSearching } = useTripAdvice(trip);
-  const shownPlan = planInUse ?? assessment.nationalPass;
-  const singleFares = planInUse ? undefined : assessment.singleFares;
-  const bestPlan = planInUse || isSearching ? undefined : advice?.best;
-  const pricedLegs = (singleFares ?? shownPlan).legs;
+  const { singleFares } = useTripAssessment(trip);
+  const pricedLegs = (planInUse ?? singleFares).legs;
 
   const days = useMemo(() => engine.listTripDays(pricedLegs, startDate, today), [engine, pricedLegs, startDate, today]);
-  const items = useMemo(() => buildLegListItems(days, legs, unfoldedDates), [days, legs, unfoldedDates]);
-  const { listStyle, cellStyle, remeasureCells } = useDragLayout();
-  const { listProps, scrollToItem, cancelScroll } = useScrollToItem(items, getItemKey);
+  const items = useMemo(
+    () =>
+      buildLegListItems(days, legs, unfoldedDates).filter(
+        (item) => item.kind === 'day' || !deferredLegs.includes(item.leg),
+      ),
+    [days, legs, unfoldedDates, deferredLegs],
+  );
+  const { listStyle, cellPadding, remeasureCells } = useDragLayout();
+  const { listProps, getItemRef, scrollToItem, endScroll } = useScrollToItem(items, getItemKey, remeasureCells);
   const { keyProps, countDrop } = useDropKeys(getItemKey);
   const { playHaptic } = useServices();
   const wasTouchedRef = useRef(false);
 
-  useEffect(() => remeasureCells?.(), [remeasureCells, unfoldedDates]);
+  useEffect(() => remeasureCells?.(), [remeasureCells, items]);
   useEffect(() => {
-    if (addedLeg) scrollToItem({ key: addedLeg.id, viewPosition: 0.5 });
+    if (addedLeg) scrollToItem({ key: addedLeg.id, alignment: 'center' });
   }, [addedLeg, scrollToItem]);
 
   /** The banner changes height when its plan arrives, so today is kept at the top until the list is touched. */
   function handleHeaderLayout() {
     remeasureCells?.();
-    if (!wasTouchedRef.current && !addedLeg) scrollToItem({ key: today, viewPosition: 0 });
+    const hasToday = days.some(({ date }) => date === today);
+    if (hasToday && !wasTouchedRef.current && !addedLeg) scrollToItem({ key: today, alignment: 'start' });
   }
 
   function handleTouchStart() {
     wasTouchedRef.current = true;
-    cancelScroll();
+    endScroll();
   }
 
   const renderItem = useCallback(
     ({ item, drag, isActive }: RenderItemParams<LegListItem>) => (
-      <View style={cellStyle}>
+      <View ref={getItemRef(item)} style={{ paddingBottom: cellPadding }}>
         {item.kind === 'day' ? (
           <TripDayRow
             day={item.day}
@@ -89,19 +94,11 @@ const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
             onToggle={toggleDate}
           />
         ) : (
-          <LegRow
-            evaluatedLeg={shownPlan.legs[item.legIndex]!}
-            singleFareLeg={singleFares?.legs[item.legIndex]}
-            bestLeg={bestPlan?.legs[item.legIndex]}
-            isDragging={isActive}
-            actions={actions}
-            onDragStart={drag}
-            onOpenMenu={onOpenMenu}
-          />
+          <LegRow leg={item.leg} isDragging={isActive} actions={actions} onDragStart={drag} onOpenMenu={onOpenMenu} />
         )}
       </View>
     ),
-    [cellStyle, startDate, today, pricedLegs, toggleDate, shownPlan, singleFares, bestPlan, actions, onOpenMenu],
+    [cellPadding, getItemRef, startDate, today, pricedLegs, toggleDate, actions, onOpenMenu],
   );
 
   function dropLeg({ data, from, to }: DragEndParams<LegListItem>) {
@@ -129,7 +126,8 @@ const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
         animationConfig={DROP_SPRING}
         initialNumToRender={6}
         maxToRenderPerBatch={4}
-        windowSize={5}
+        // Each mounted cell has animated values, and renders again after any edit.
+        windowSize={3}
         style={listStyle}
         containerStyle={styles.fill}
         contentContainerStyle={styles.content}
@@ -149,7 +147,9 @@ export function LegList(props: LegListProps) {
 
   return (
     <>
-      <DraggableLegs {...props} actions={actions} onOpenMenu={setMenuLeg} />
+      <LegPlansProvider trip={props.trip}>
+        <DraggableLegs {...props} actions={actions} onOpenMenu={setMenuLeg} />
+      </LegPlansProvider>
       <LegMenu trip={props.trip} leg={menuLeg} actions={actions} onClose={() => setMenuLeg(null)} />
     </>
   );

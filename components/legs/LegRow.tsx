@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useRef } from 'react';
+import { memo, useCallback, useRef } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -15,15 +15,17 @@ import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, radius, space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
 import type { LegActions } from '@/hooks/useLegActions';
+import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
 import type { Leg } from '@/models/trips/records';
 
+import { useLegEvaluations } from './LegPlans';
 import { formatLegName } from './legText';
-import { LegSummary, type LegSummaryProps } from './LegSummary';
+import { LegSummary } from './LegSummary';
 
-interface LegRowProps extends LegSummaryProps {
-  evaluatedLeg: EvaluatedLeg<Leg>;
+interface LegRowProps {
+  leg: Leg;
   isDragging: boolean;
   actions: LegActions;
   onDragStart: () => void;
@@ -35,7 +37,8 @@ const DELETE_SWIPE_DISTANCE = 110;
 // The default spring takes most of a second to settle, and the leg is deleted only once it has.
 const SWIPE_SPRING = { mass: 0.5, damping: 30, stiffness: 600 };
 
-function DeleteBackdrop() {
+const DeleteBackdrop = memo(function DeleteBackdrop() {
+  useLocale();
   const { fill, ink } = useTheme().tones.negative;
   return (
     <Row aria-hidden justify="flex-end" isFlexible style={[styles.backdrop, { backgroundColor: fill }]}>
@@ -45,18 +48,30 @@ function DeleteBackdrop() {
       </AppText>
     </Row>
   );
-}
+});
 
 const renderDeleteBackdrop = () => <DeleteBackdrop />;
 
-export const LegRow = memo(function LegRow(props: LegRowProps) {
-  const { isDragging, actions, onDragStart, onOpenMenu, ...summaryProps } = props;
-  const { kind, leg } = props.evaluatedLeg;
+function SummaryButton({ leg, onPress }: { leg: Leg; onPress: (evaluatedLeg: EvaluatedLeg) => void }) {
+  const evaluations = useLegEvaluations(leg);
+  return (
+    <Touchable onPress={() => onPress(evaluations.evaluatedLeg)} style={styles.summary}>
+      <LegSummary {...evaluations} />
+    </Touchable>
+  );
+}
+
+export const LegRow = memo(function LegRow({ leg, isDragging, actions, onDragStart, onOpenMenu }: LegRowProps) {
   const name = formatLegName(useEngine(), leg);
   const theme = useTheme();
   const wasSwipedRef = useRef(false);
 
-  function openLeg() {
+  // Swipeable rebuilds its gestures and worklets when one of these changes.
+  const deleteLeg = useCallback(() => actions.deleteLeg(leg), [actions, leg]);
+  const handleSwipeStart = useCallback(() => (wasSwipedRef.current = true), []);
+  const handleSwipeClose = useCallback(() => (wasSwipedRef.current = false), []);
+
+  function openLeg({ kind }: EvaluatedLeg) {
     // With a mouse, the end of a swipe is also a click.
     if (wasSwipedRef.current) return;
     if (kind === 'route') actions.openRideGuide(leg);
@@ -68,16 +83,14 @@ export const LegRow = memo(function LegRow(props: LegRowProps) {
       renderRightActions={renderDeleteBackdrop}
       rightThreshold={DELETE_SWIPE_DISTANCE}
       animationOptions={SWIPE_SPRING}
-      onSwipeableOpen={() => actions.deleteLeg(leg)}
-      onSwipeableOpenStartDrag={() => (wasSwipedRef.current = true)}
-      onSwipeableClose={() => (wasSwipedRef.current = false)}
+      onSwipeableOpen={deleteLeg}
+      onSwipeableOpenStartDrag={handleSwipeStart}
+      onSwipeableClose={handleSwipeClose}
       enabled={!isDragging}
       containerStyle={styles.row}
     >
       <Card style={[styles.card, isDragging && { borderColor: theme.accent }]}>
-        <Touchable onPress={openLeg} style={styles.summary}>
-          <LegSummary {...summaryProps} />
-        </Touchable>
+        <SummaryButton leg={leg} onPress={openLeg} />
         <Column style={styles.controls}>
           <IconButton icon={EllipsisVertical} label={t`Options for ${name}`} onPress={() => onOpenMenu(leg)} />
           {/* Hidden from screen readers and keyboards, which reorder through the menu. */}

@@ -3,6 +3,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Footprints from 'lucide-react-native/icons/footprints';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BookingNotes } from '@/components/checklist/BookingNotes';
@@ -100,7 +101,7 @@ function LegDetails({ evaluatedLeg, singleFareLeg, bestLeg }: LegSummaryProps) {
   );
 }
 
-function EndNames({ leg }: { leg: LegDraft }) {
+const EndNames = memo(function EndNames({ leg }: { leg: LegDraft }) {
   const { from, to } = getLegEnds(useEngine(), leg);
   return (
     <Row align="flex-start" isWrapping style={styles.ends}>
@@ -108,7 +109,7 @@ function EndNames({ leg }: { leg: LegDraft }) {
       <EndName end={to} isDestination />
     </Row>
   );
-}
+});
 
 /** Names the stations of a leg between places, unless they have the places' names. */
 function StationNames({ evaluatedLeg: { leg, segment } }: { evaluatedLeg: EvaluatedRouteLeg }) {

@@ -1,13 +1,22 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 
 import { describeInputError } from '@/components/trips/inputErrorText';
 import { isTravelDate } from '@/components/trips/isTravelDate';
+import { useLocale } from '@/hooks/useLocale';
 import type { Trip } from '@/models/trips/records';
 
 import { LegDateField } from './LegDateField';
 import type { LegFormControl } from './legFormValues';
 
-export function OutboundDateField({ control, trip }: { control: LegFormControl; trip: Trip }) {
+export const OutboundDateField = memo(function OutboundDateField({
+  control,
+  trip,
+}: {
+  control: LegFormControl;
+  trip: Trip;
+}) {
+  useLocale();
   const date = useController({ control, name: 'date', rules: { deps: 'returnDate' } });
   const returnDate = useController({ control, name: 'returnDate' }).field;
 
@@ -27,4 +36,4 @@ export function OutboundDateField({ control, trip }: { control: LegFormControl; 
       onChange={changeDate}
     />
   );
-}
+});

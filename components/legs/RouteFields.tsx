@@ -12,6 +12,7 @@ import { formatClosure } from '@/components/wording/closureText';
 import { explainIcCard } from '@/components/wording/termText';
 import { space } from '@/constants/theme';
 import type { Seat } from '@/constants/tripOptions';
+import { useDeferredMount } from '@/hooks/useDeferredMount';
 import type { LegRoutes } from '@/hooks/useLegRoutes';
 import type { RouteFilterOption } from '@/hooks/useSegmentSearch';
 import type { Segment } from '@/models/segments/types';
@@ -56,6 +57,9 @@ export function SelectedSegment({ segment }: { segment: Segment }) {
 
 /** The ways to go, with the seat choice inside the selected one. */
 export function RouteFields({ routes, passIds, onSegmentChange, onSeatChange }: RouteFieldsProps) {
+  // The form's other fields leave room for one card, so the rest are mounted after the first frame.
+  const choices = useDeferredMount() ? routes.choices : routes.choices.slice(0, 1);
+
   function changeFilter(option: RouteFilterOption) {
     routes.filter.onChange(option);
     onSegmentChange(null);
@@ -68,7 +72,7 @@ export function RouteFields({ routes, passIds, onSegmentChange, onSeatChange }: 
         <RouteFilter {...routes.filter} onChange={changeFilter} />
       </Row>
       <Column role="radiogroup" aria-label={t`Ways to go`} gap="sm">
-        {routes.choices.map(({ segment, tags }) => {
+        {choices.map(({ segment, tags }) => {
           const isSelected = segment.id === routes.segment?.id;
           return (
             <SegmentCard

@@ -3,8 +3,7 @@ import type { Leg } from '@/models/trips/records';
 import { sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 
-export type LegListItem =
-  { kind: 'leg'; leg: Leg; legIndex: number } | { kind: 'day'; day: TripDay; isUnfolded: boolean };
+export type LegListItem = { kind: 'leg'; leg: Leg } | { kind: 'day'; day: TripDay; isUnfolded: boolean };
 
 /** Lists each of `days`, followed by its legs if it is unfolded. */
 export function buildLegListItems(
@@ -16,7 +15,7 @@ export function buildLegListItems(
     const legIndexes = day.kind === 'travel_day' && unfoldedDates.has(day.date) ? day.legIndexes : [];
     return [
       { kind: 'day', day, isUnfolded: legIndexes.length > 0 },
-      ...legIndexes.map((legIndex) => ({ kind: 'leg' as const, leg: legs[legIndex]!, legIndex })),
+      ...legIndexes.map((legIndex) => ({ kind: 'leg' as const, leg: legs[legIndex]! })),
     ];
   });
 }

@@ -1,4 +1,4 @@
-import { type ComponentType, createElement, type ReactNode, Suspense } from 'react';
+import { type ComponentType, createElement, memo, type ReactNode, Suspense } from 'react';
 
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useHasBeenFocused } from '@/hooks/useHasBeenFocused';
@@ -31,5 +31,6 @@ export function createLazyScreen<Props extends object>(
     );
   }
 
-  return Object.assign(LazyScreen, { preload: screenModule.load });
+  // A route renders again when it is returned to, with the same parameters.
+  return Object.assign(memo(LazyScreen), { preload: screenModule.load });
 }

@@ -1,11 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
+import { memo } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Column } from '@/components/ui/Layout';
 import { NoVerdictNotice } from '@/components/verdict/NoVerdictNotice';
 import { VerdictNotices } from '@/components/verdict/VerdictNotices';
+import { useLocale } from '@/hooks/useLocale';
 import { usePlanActions } from '@/hooks/usePlanActions';
 import { useTripAdvice } from '@/hooks/useTripAdvice';
 import type { Trip } from '@/models/trips/records';
@@ -14,7 +16,8 @@ import { PlanBanner } from './PlanBanner';
 import { PlanOfferNotice } from './PlanOfferNotice';
 
 /** The answer at the top of a saved trip, with the way to act on it. */
-export function TripBanner({ trip }: { trip: Trip }) {
+export const TripBanner = memo(function TripBanner({ trip }: { trip: Trip }) {
+  useLocale();
   const state = useTripAdvice(trip);
   const router = useRouter();
   const { adoptPlan, applyFix } = usePlanActions(trip.id);
@@ -38,4 +41,4 @@ export function TripBanner({ trip }: { trip: Trip }) {
       <VerdictNotices notices={assessment.decisiveNotices} onFix={applyFix} />
     </Column>
   );
-}
+});

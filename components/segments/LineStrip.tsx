@@ -3,6 +3,7 @@ import Bus from 'lucide-react-native/icons/bus';
 import CableCar from 'lucide-react-native/icons/cable-car';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Ship from 'lucide-react-native/icons/ship';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LineSwatch } from '@/components/stations/LineSwatch';
@@ -10,6 +11,7 @@ import { StationRoundel } from '@/components/stations/StationRoundel';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
+import { useLocale } from '@/hooks/useLocale';
 import type { ServiceMode } from '@/models/content/schemas/network';
 import type { RideStep, SegmentStep } from '@/models/segments/types';
 
@@ -37,7 +39,8 @@ function RideBar({ step: { ride, line } }: { step: RideStep }) {
 }
 
 /** A route as one bar for each ride, between the station numbers of its two ends, above the names of its trains. */
-export function LineStrip({ steps }: { steps: readonly SegmentStep[] }) {
+export const LineStrip = memo(function LineStrip({ steps }: { steps: readonly SegmentStep[] }) {
+  useLocale();
   const firstStep = steps[0];
   const lastStep = steps.at(-1);
   if (steps.every((step) => step.kind === 'walk')) return null;
@@ -61,7 +64,7 @@ export function LineStrip({ steps }: { steps: readonly SegmentStep[] }) {
       <AppText variant="label">{formatTrainNames(steps)}</AppText>
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { height: 8 },

@@ -1,14 +1,20 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { formatPassRefusal, formatStillToPay } from '@/components/ride/coverageText';
 import { AppText } from '@/components/ui/AppText';
 import { formatPaymentReason } from '@/components/wording/paymentText';
-import { useEngine } from '@/hooks/useEngine';
+import { type Engine, useEngine } from '@/hooks/useEngine';
 import type { Segment } from '@/models/segments/types';
 
 import { SegmentChips } from './SegmentChips';
 
+const labelSegment = weakMapMemoize((engine: Engine, segment: Segment, ...passIds: string[]) =>
+  engine.labelSegment(segment, passIds),
+);
+
 /** The chips of `segment` for a holder of `passIds`, and the reasons for them. */
 export function SegmentLabels({ segment, passIds }: { segment: Segment; passIds: readonly string[] }) {
-  const leg = useEngine().labelSegment(segment, passIds);
+  const leg = labelSegment(useEngine(), segment, ...passIds);
   const notes = [formatPaymentReason(segment.payment), formatPassRefusal(leg), formatStillToPay(leg)];
   return (
     <>

@@ -16,6 +16,7 @@ import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
 import type { PlaceChoice, StationMatch, StationSummary } from '@/models/content/search/types';
 import { removeZhuyin } from '@/utils/composingText';
+import { waitForPaint } from '@/utils/scheduling';
 
 import { StationRow } from './StationRow';
 
@@ -32,6 +33,12 @@ export interface StationSearchProps {
 
 const MAX_QUERY_LENGTH = 200;
 
+/** The rows that fit above the keyboard. The rest are mounted after the first frame. */
+const INITIAL_ROW_COUNT = 3;
+
+/** About one row. FlashList mounts this much beyond the viewport before the first frame of each query. */
+const DRAW_DISTANCE = 100;
+
 type SearchResult = StationSummary & Partial<StationMatch>;
 
 function getResultsTitle(query: string, firstResult: SearchResult): string {
@@ -45,6 +52,10 @@ export function StationSearch({ onChoose, onPickText, contextStationIds, autoFoc
   const [text, setText] = useState('');
   const query = removeZhuyin(text).trim();
   const results: SearchResult[] = query === '' ? listCommonStations() : searchStations(query, contextStationIds);
+
+  // FlashList 2.0 mutates its state while it renders, so it cannot take the interruptible render of `useDeferredMount`.
+  const [areAllRowsMounted, setAreAllRowsMounted] = useState(false);
+  useEffect(() => void waitForPaint().then(() => setAreAllRowsMounted(true)), []);
 
   useEffect(prepareStationSearch, [prepareStationSearch]);
 
@@ -95,7 +106,7 @@ export function StationSearch({ onChoose, onPickText, contextStationIds, autoFoc
       <LongList
         // Each query gets a new list: FlashList 2.0 keeps its offset, and throws on a late layout event of a removed row.
         key={query}
-        data={results}
+        data={areAllRowsMounted ? results : results.slice(0, INITIAL_ROW_COUNT)}
         keyExtractor={({ station, place }) => `${station.id} ${place?.id}`}
         renderItem={({ item }) => (
           <StationRow
@@ -104,6 +115,7 @@ export function StationSearch({ onChoose, onPickText, contextStationIds, autoFoc
             onPress={() => onChoose(item.choice ?? { stationId: item.station.id })}
           />
         )}
+        drawDistance={DRAW_DISTANCE}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={header || null}
         ListEmptyComponent={noMatch}

@@ -1,5 +1,7 @@
 // Imports with bindings are evaluated on first use. These are evaluated when this screen is preloaded.
+import 'react-native-draggable-flatlist';
 import 'react-native-gesture-handler';
+import 'react-native-gesture-handler/ReanimatedSwipeable';
 import 'react-native-reanimated';
 
 import { t } from '@lingui/core/macro';
@@ -39,7 +41,7 @@ import { useReportEdit } from '@/hooks/useReportEdit';
 import { useTrip } from '@/hooks/useTrip';
 import { useTripActions } from '@/hooks/useTripActions';
 import { useTripAdvice } from '@/hooks/useTripAdvice';
-import { useTripItinerary } from '@/hooks/useTripItinerary';
+import { useItineraryGetter } from '@/hooks/useTripItinerary';
 import type { Suggestion } from '@/models/itinerary/suggestions/types';
 import type { Trip } from '@/models/trips/records';
 import { joinSentences } from '@/utils/sentences';
@@ -93,7 +95,7 @@ function LegListHelp({ tripId }: { tripId: string }) {
 
 function TripSuggestions({ trip }: { trip: Trip }) {
   const engine = useEngine();
-  const itinerary = useTripItinerary(trip);
+  const getItinerary = useItineraryGetter(trip);
   const state = useTripAdvice(trip);
   const { editTrip } = useTripActions();
   const reportEdit = useReportEdit();
@@ -103,7 +105,7 @@ function TripSuggestions({ trip }: { trip: Trip }) {
     reportEdit(result, message);
   }
 
-  return <SuggestionsButton itinerary={itinerary} trip={trip} state={state} onApply={applySuggestion} />;
+  return <SuggestionsButton getItinerary={getItinerary} trip={trip} state={state} onApply={applySuggestion} />;
 }
 
 function TripDays({ trip, nameHeading, onEditDays }: TripContentProps) {

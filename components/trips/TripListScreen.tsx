@@ -4,7 +4,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import Zap from 'lucide-react-native/icons/zap';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { TodaySection } from '@/components/today/TodaySection';
@@ -14,6 +14,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import { useSavedData } from '@/hooks/useSavedData';
 import { useTrips } from '@/hooks/useTrips';
 import type { Trip } from '@/models/trips/records';
 
@@ -21,12 +23,40 @@ import { TripCard } from './TripCard';
 import { TripMenu } from './TripMenu';
 import { WelcomeCard } from './WelcomeCard';
 
-export function TripListScreen() {
-  const router = useRouter();
+/** Memoised, so that opening a trip's menu does not render the list again. */
+const TripCards = memo(function TripCards({ onOpenMenu }: { onOpenMenu: (trip: Trip) => void }) {
+  useLocale();
   const trips = useTrips();
-  const [menuTrip, setMenuTrip] = useState<Trip | null>(null);
   const listRef = useRef<FlatList<Trip>>(null);
   useScrollToTop(listRef);
+  return (
+    <FlatList
+      ref={listRef}
+      data={trips}
+      ListHeaderComponent={TodaySection}
+      renderItem={({ item }) => <TripCard trip={item} onOpenMenu={onOpenMenu} />}
+      // Each mounted card prices its whole trip, so few are mounted beyond the viewport.
+      initialNumToRender={6}
+      maxToRenderPerBatch={3}
+      windowSize={3}
+      contentContainerStyle={styles.list}
+    />
+  );
+});
+
+function TripList() {
+  const [menuTrip, setMenuTrip] = useState<Trip | null>(null);
+  return (
+    <>
+      <TripCards onOpenMenu={setMenuTrip} />
+      <TripMenu trip={menuTrip} onClose={() => setMenuTrip(null)} />
+    </>
+  );
+}
+
+export function TripListScreen() {
+  const router = useRouter();
+  const hasTrips = useSavedData(({ trips }) => trips.length > 0);
 
   const createTrip = () => router.navigate('/trips/new');
   const entryButtons = (
@@ -36,7 +66,7 @@ export function TripListScreen() {
     </ButtonRow>
   );
 
-  if (trips.length === 0) {
+  if (!hasTrips) {
     return (
       <Screen title={t`Trips`} isRoot>
         <WelcomeCard>{entryButtons}</WelcomeCard>
@@ -54,18 +84,7 @@ export function TripListScreen() {
   const createTripButton = <IconButton icon={Plus} label={t`Create trip`} onPress={createTrip} />;
   return (
     <Screen title={t`Trips`} isRoot hasOwnScroll actions={createTripButton} footer={entryButtons}>
-      <FlatList
-        ref={listRef}
-        data={trips}
-        ListHeaderComponent={TodaySection}
-        renderItem={({ item }) => <TripCard trip={item} onOpenMenu={setMenuTrip} />}
-        // Each mounted card prices its whole trip, so few are mounted beyond the viewport.
-        initialNumToRender={6}
-        maxToRenderPerBatch={3}
-        windowSize={3}
-        contentContainerStyle={styles.list}
-      />
-      <TripMenu trip={menuTrip} onClose={() => setMenuTrip(null)} />
+      <TripList />
     </Screen>
   );
 }

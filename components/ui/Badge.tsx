@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, space, type Tone } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -14,7 +16,8 @@ interface BadgeProps {
 }
 
 /** A read-only label. For one that can be pressed, see ChoiceChip. */
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+  useLocale();
   const { fill, ink } = useTheme().tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: fill }]}>
@@ -24,7 +27,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

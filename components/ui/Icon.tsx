@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -11,8 +12,8 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-/** A decorative icon, hidden from screen readers. */
-export function Icon({ glyph: Glyph, size = 20, color, isFilled }: IconProps) {
+/** A decorative icon, hidden from screen readers. Memoised, because each of its strokes is a component. */
+export const Icon = memo(function Icon({ glyph: Glyph, size = 20, color, isFilled }: IconProps) {
   const theme = useTheme();
   const strokeColor = color ?? theme.ink;
   return (
@@ -20,4 +21,4 @@ export function Icon({ glyph: Glyph, size = 20, color, isFilled }: IconProps) {
       <Glyph size={size} color={strokeColor} fill={isFilled ? strokeColor : 'none'} />
     </View>
   );
-}
+});

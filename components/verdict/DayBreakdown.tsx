@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { memo } from 'react';
 
 import { formatLegName, formatTripDay } from '@/components/legs/legText';
 import { SegmentChips } from '@/components/segments/SegmentChips';
@@ -7,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
 import { Row } from '@/components/ui/Layout';
 import { useEngine } from '@/hooks/useEngine';
+import { useLocale } from '@/hooks/useLocale';
 import type { LegDraft, TripSettings } from '@/models/trips/records';
 import type { IsoDate } from '@/utils/dates';
 import { formatYen } from '@/utils/money';
@@ -41,7 +43,8 @@ function ComparedLegRow({ comparedLeg }: { comparedLeg: ComparedLeg }) {
   return <AmountRow label={name} hint={describeCoverage(comparedLeg)} yen={fareYen} />;
 }
 
-export function DayBreakdown({ settings, date, legs }: DayBreakdownProps) {
+export const DayBreakdown = memo(function DayBreakdown({ settings, date, legs }: DayBreakdownProps) {
+  useLocale();
   return (
     <Card>
       <Row justify="space-between" isWrapping>
@@ -55,4 +58,4 @@ export function DayBreakdown({ settings, date, legs }: DayBreakdownProps) {
       ))}
     </Card>
   );
-}
+});

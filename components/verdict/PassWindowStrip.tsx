@@ -1,10 +1,12 @@
 import { t } from '@lingui/core/macro';
+import { memo } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { radius, space } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
 import type { TripSettings } from '@/models/trips/records';
 import { formatDate, type IsoDate } from '@/utils/dates';
@@ -63,7 +65,14 @@ function Week({ dates, legDates, passWindow }: WeekProps) {
 }
 
 /** The trip's days in rows of seven, with the national pass laid under the days that it is valid. */
-export function PassWindowStrip({ settings, legDates }: { settings: TripSettings; legDates: readonly IsoDate[] }) {
+export const PassWindowStrip = memo(function PassWindowStrip({
+  settings,
+  legDates,
+}: {
+  settings: TripSettings;
+  legDates: readonly IsoDate[];
+}) {
+  useLocale();
   const passWindow = getPassWindow(settings);
   return (
     <Card style={styles.card}>
@@ -86,7 +95,7 @@ export function PassWindowStrip({ settings, legDates }: { settings: TripSettings
       </Column>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: space.md },

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { MissingTripScreen } from '@/components/navigation/MissingScreen';
@@ -43,7 +43,8 @@ function VerdictDetails({ trip, assessment, state }: { trip: Trip; assessment: J
   const { outcome } = assessment.verdict;
   useEffect(() => track({ name: 'verdict_viewed', outcome }), [track, outcome]);
 
-  const legsByDate = groupBy(listComparedLegs(assessment), ({ leg }) => leg.date);
+  const days = useMemo(() => [...groupBy(listComparedLegs(assessment), ({ leg }) => leg.date)], [assessment]);
+  const legDates = useMemo(() => days.map(([date]) => date), [days]);
   const { advice } = state;
   // The pass can lead an unfinished search and then lose it.
   const isPassFollowed = advice?.status !== 'searching' && advice?.comparison[0]?.roles.includes('national_pass');
@@ -55,7 +56,7 @@ function VerdictDetails({ trip, assessment, state }: { trip: Trip; assessment: J
       <BuyPassLink assessment={assessment} variant={isPassFollowed ? 'primary' : 'secondary'} />
       <VerdictSums assessment={assessment} />
       <Section title={t`Day by day`}>
-        {areDaysMounted && <PassWindowStrip settings={trip} legDates={[...legsByDate.keys()]} />}
+        {areDaysMounted && <PassWindowStrip settings={trip} legDates={legDates} />}
       </Section>
     </Column>
   );
@@ -63,10 +64,12 @@ function VerdictDetails({ trip, assessment, state }: { trip: Trip; assessment: J
   return (
     <FlatList
       tabIndex={0}
-      data={[...legsByDate]}
+      data={areDaysMounted ? days : []}
       keyExtractor={([date]) => date}
       renderItem={({ item: [date, legs] }) => <DayBreakdown settings={trip} date={date} legs={legs} />}
       initialNumToRender={1}
+      maxToRenderPerBatch={4}
+      windowSize={7}
       ListHeaderComponent={summary}
       contentContainerStyle={styles.content}
     />

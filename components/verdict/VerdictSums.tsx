@@ -1,16 +1,19 @@
 import { t } from '@lingui/core/macro';
+import { memo } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Section } from '@/components/ui/Section';
 import { formatEstimateReason } from '@/components/wording/fareText';
+import { useLocale } from '@/hooks/useLocale';
 import type { JudgedTrip } from '@/models/trips/verdict/types';
 import { formatYen } from '@/utils/money';
 
 import { AmountRow } from './AmountRow';
 
-export function VerdictSums({ assessment }: { assessment: JudgedTrip }) {
+export const VerdictSums = memo(function VerdictSums({ assessment }: { assessment: JudgedTrip }) {
+  useLocale();
   const { verdict, agencyVerdict, singleFares, nationalPass } = assessment;
   const { payPerRideYen, passPriceYen, uncoveredYen, savingYen } = verdict;
   const reasons = new Set([...singleFares.estimateReasons, ...nationalPass.estimateReasons].map(formatEstimateReason));
@@ -58,4 +61,4 @@ export function VerdictSums({ assessment }: { assessment: JudgedTrip }) {
       </Card>
     </Section>
   );
-}
+});

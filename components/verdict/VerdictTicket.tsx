@@ -1,9 +1,11 @@
 import { t } from '@lingui/core/macro';
+import { memo } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Heading } from '@/components/ui/Heading';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
+import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
 import type { TripSettings } from '@/models/trips/records';
 import type { Verdict } from '@/models/trips/verdict/types';
@@ -14,7 +16,14 @@ import { VerdictBars } from './VerdictBars';
 import { describePassSaving, formatOutcome, formatParty } from './verdictText';
 
 /** The verdict as a ticket: the outcome, the difference, and a bar for each way to pay. */
-export function VerdictTicket({ settings, verdict }: { settings: TripSettings; verdict: Verdict }) {
+export const VerdictTicket = memo(function VerdictTicket({
+  settings,
+  verdict,
+}: {
+  settings: TripSettings;
+  verdict: Verdict;
+}) {
+  useLocale();
   const { tone, icon } = OUTCOME_STYLES[verdict.outcome];
   const { ink } = useTheme().tones[tone];
   const party = formatParty(settings);
@@ -30,4 +39,4 @@ export function VerdictTicket({ settings, verdict }: { settings: TripSettings; v
       <AppText>{describePassSaving(verdict)}</AppText>
     </TicketFrame>
   );
-}
+});

@@ -22,7 +22,7 @@ test('far down a long trip, a drag past one leg moves by one position', async ({
     page.getByLabel(`Options for Hotel to Stop ${index}`, { exact: true }).locator('..').getByTestId('drag-handle');
   for (let index = 4; index <= 20; index += 4) {
     await getDragHandle(index).evaluate((element) => element.scrollIntoView({ block: 'center' }));
-    await expect(getDragHandle(index + 8)).toBeAttached();
+    await expect(getDragHandle(index + 4)).toBeAttached();
     await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
   }
 
@@ -40,6 +40,11 @@ test('a 15-day trip of 38 legs fits in three screens, with its banner', async ({
   await seedSavedData(savedData);
   await page.goto('/trips/trip-1');
   await expect(page.getByRole('button', { name: 'Use this plan' })).toBeEnabled();
+
+  // The list mounts rows only near the viewport.
+  for (const name of [/^Day 6 /, /^Day 11 /]) {
+    await page.getByRole('button', { name }).evaluate((row) => row.scrollIntoView());
+  }
 
   // A screen is only the part between the header and the footer.
   const screenCount = await page.getByRole('button', { name: /^Day 15/ }).evaluate((row) => {

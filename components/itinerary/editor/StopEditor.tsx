@@ -88,7 +88,7 @@ export function StopEditor({ title, draft, trip, annotations, saveBar, children 
     <Column gap="sm">
       {/* Applying a suggestion replaces a plan in use, which only Trip detail does. */}
       {!trip.isPlanInUse && (
-        <SuggestionsButton itinerary={itinerary} trip={trip} state={state} onApply={applySuggestion} />
+        <SuggestionsButton getItinerary={() => itinerary} trip={trip} state={state} onApply={applySuggestion} />
       )}
       <AnswerSummary settings={trip} state={state} />
     </Column>
