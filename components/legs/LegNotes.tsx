@@ -17,12 +17,13 @@ interface LegNotesProps {
 }
 
 /** Itemises what a purchase leaves one adult to pay, such as the Miyajima tax. */
-function listOwedItems({ purchases, charges }: EvaluatedRouteLeg): string[] {
+function listOwedItems({ purchases, charges }: EvaluatedRouteLeg, isTotalShown: boolean): string[] {
   if (purchases.length === 0) return [];
+  const isAmountShown = isTotalShown && charges.length === 1;
   return charges.map(({ label, adultYen }) => {
     const charge = formatFareLabel(label);
     const amount = formatYen(adultYen);
-    return t`Still to pay: ${charge} (${amount})`;
+    return isAmountShown ? t`Still to pay: ${charge}` : t`Still to pay: ${charge} (${amount})`;
   });
 }
 
@@ -58,7 +59,10 @@ export function LegNotes({ evaluatedLeg, chips, bestLeg }: LegNotesProps) {
   const bestLegNote = bestLeg && describeBestLeg(bestLeg, evaluatedLeg);
   const notes = [
     ...chips.flatMap((chip) => (chip.kind === 'not_covered' ? describeRefusalReason(chip.reason) : [])),
-    ...listOwedItems(evaluatedLeg),
+    ...listOwedItems(
+      evaluatedLeg,
+      chips.some(({ kind }) => kind === 'paid_by'),
+    ),
     ...listLastStretchNotes(engine, evaluatedLeg),
   ];
   return (

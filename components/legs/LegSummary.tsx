@@ -20,7 +20,7 @@ import { formatClosure } from '@/components/wording/closureText';
 import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
 import { useTheme } from '@/hooks/useTheme';
-import type { EvaluatedLeg, EvaluatedRouteLeg } from '@/models/trips/evaluation/types';
+import type { EvaluatedLeg, EvaluatedRouteLeg, LegChip } from '@/models/trips/evaluation/types';
 import type { Leg, LegDraft } from '@/models/trips/records';
 
 import { LegBooking } from './LegBooking';
@@ -63,6 +63,9 @@ function PlainStrip({ label }: { label: string }) {
   );
 }
 
+/** LegFare states the amount, just above the chips. */
+const omitOwedAmount = (chip: LegChip): LegChip => (chip.kind === 'paid_by' ? { ...chip, owedYen: 0 } : chip);
+
 function LegDetails({ evaluatedLeg, singleFareLeg, bestLeg }: LegSummaryProps) {
   if (evaluatedLeg.kind === 'unpriced') {
     return (
@@ -81,7 +84,7 @@ function LegDetails({ evaluatedLeg, singleFareLeg, bestLeg }: LegSummaryProps) {
     );
   }
 
-  const chips = singleFareLeg ? evaluatedLeg.chips : evaluatedLeg.planChips;
+  const chips = singleFareLeg ? evaluatedLeg.chips : evaluatedLeg.planChips.map(omitOwedAmount);
   if (evaluatedLeg.kind === 'route' && evaluatedLeg.parts.length === 0) return <SegmentChips chips={chips} />;
   return (
     <>

@@ -11,9 +11,18 @@ import { useLocale } from '@/hooks/useLocale';
 import { usePlanActions } from '@/hooks/usePlanActions';
 import { useTripAdvice } from '@/hooks/useTripAdvice';
 import type { Trip } from '@/models/trips/records';
+import type { VerdictNotice } from '@/models/trips/verdict/types';
 
 import { PlanBanner } from './PlanBanner';
 import { PlanOfferNotice } from './PlanOfferNotice';
+
+/** These only tune the verdict's pass. A plan in use does not depend on it, so they stay on the Verdict screen then. */
+const VERDICT_PASS_NOTICE_KINDS: readonly VerdictNotice['kind'][] = [
+  'better_start',
+  'shorter_pass',
+  'longer_than_pass',
+  'agency_price',
+];
 
 /** The answer at the top of a saved trip, with the way to act on it. */
 export const TripBanner = memo(function TripBanner({ trip }: { trip: Trip }) {
@@ -23,6 +32,9 @@ export const TripBanner = memo(function TripBanner({ trip }: { trip: Trip }) {
   const { adoptPlan, applyFix } = usePlanActions(trip.id);
   const { assessment, advice, isSearching } = state;
   if (assessment.kind !== 'judged') return <NoVerdictNotice assessment={assessment} />;
+  const notices = assessment.decisiveNotices.filter(
+    ({ kind }) => !trip.isPlanInUse || !VERDICT_PASS_NOTICE_KINDS.includes(kind),
+  );
   return (
     <Column gap="sm">
       <PlanBanner state={state} verdict={assessment.verdict} settings={trip} />
@@ -38,7 +50,7 @@ export const TripBanner = memo(function TripBanner({ trip }: { trip: Trip }) {
         )}
       </ButtonRow>
       {advice && <PlanOfferNotice trip={trip} advice={advice} />}
-      <VerdictNotices notices={assessment.decisiveNotices} onFix={applyFix} />
+      <VerdictNotices notices={notices} onFix={applyFix} />
     </Column>
   );
 });

@@ -15,7 +15,11 @@ export function VerdictLine({ outcome, isBought }: { outcome: Outcome; isBought?
   return (
     <Row justify="space-between" isWrapping accessible style={styles.row}>
       <AppText variant="label">{t`Japan Rail Pass`}</AppText>
-      <Badge label={isBought && outcome === 'buy' ? t`Bought` : formatOutcome(outcome)} {...OUTCOME_STYLES[outcome]} />
+      {isBought ? (
+        <Badge label={t`Bought`} {...OUTCOME_STYLES.buy} />
+      ) : (
+        <Badge label={formatOutcome(outcome)} {...OUTCOME_STYLES[outcome]} />
+      )}
     </Row>
   );
 }

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { buildClassicTrip } from '@/test/support/classicTrip';
-import { buildPurchase, buildSavedTrip } from '@/test/support/plannedTrips';
+import { buildPurchase, buildSavedTrip, buildStopoverPurchase } from '@/test/support/plannedTrips';
 import { finishPlanSearch, pressAndReplan, renderTripScreen } from '@/test/support/planScreens';
 import { renderApp } from '@/test/support/renderApp';
 import { pressControl } from '@/test/support/userEvents';
@@ -99,6 +99,12 @@ describe('a leg', () => {
     await renderTrip(KYUSHU_LEGS, { preference: 'lowest_price' });
     await pressAndReplan('Use this plan');
     expect(getMojikoLeg()).toHaveTextContent(/Nothing more to pay.*Northern Kyushu/);
+  });
+
+  test('states once what its purchase leaves to pay', async () => {
+    const legs = ['1 tokyo>kyoto hikari', '3 kyoto>hiroshima nozomi'];
+    await renderTrip(legs, { purchases: [buildStopoverPurchase(legs)], isPlanInUse: true });
+    expect(screen.getAllByText(/¥5,490/)).toHaveLength(1);
   });
 
   test('notes the tax on a covered ferry', async () => {
