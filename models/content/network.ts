@@ -13,23 +13,24 @@ const getFareTenthsKm = (stop: StopRecord) => stop.fareTenthsKm ?? stop.tenthsKm
 
 function buildLine(record: LineRecord, operators: ReadonlyMap<string, Operator>, link: LinkRecord | null): Line {
   const line: Line = { ...record, link, forwardSections: [], backwardSections: [] };
-  record.stops.forEach((stop, index) => {
-    const previousStop = record.stops[index - 1];
-    if (!previousStop) return;
-    const section: Section = {
+  function createSection(index: number, isForward: boolean): Section {
+    const previousStop = record.stops[index]!;
+    const stop = record.stops[index + 1]!;
+    return {
       line,
       operator: getRequired(operators, stop.operatorId ?? record.operatorId),
-      fromStationId: previousStop.stationId,
-      toStationId: stop.stationId,
+      fromStationId: (isForward ? previousStop : stop).stationId,
+      toStationId: (isForward ? stop : previousStop).stationId,
       tenthsKm: stop.tenthsKm - previousStop.tenthsKm,
       fareTenthsKm: getFareTenthsKm(stop) - getFareTenthsKm(previousStop),
       isLocalClass: stop.isLocalClass ?? false,
       isInOsakaZone: stop.isInOsakaZone ?? false,
       isKmSourced: !stop.kmBasis && !previousStop.kmBasis,
     };
-    line.forwardSections.push(section);
-    line.backwardSections.push({ ...section, fromStationId: stop.stationId, toStationId: previousStop.stationId });
-  });
+  }
+  const laterStops = record.stops.slice(1);
+  line.forwardSections = laterStops.map((_stop, index) => createSection(index, true));
+  line.backwardSections = laterStops.map((_stop, index) => createSection(index, false));
   return line;
 }
 

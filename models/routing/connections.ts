@@ -1,37 +1,58 @@
-import { memoizeByIdentity, memoizeByIndex } from '@/utils/lazy';
+import { createLazyGetter, memoizeByIdentity } from '@/utils/lazy';
 
 import type { CostTable } from './costs';
-import { type Call, getGraph, type Node } from './graph';
+import { getGraph, type Node } from './graph';
 import { INFINITE_COST } from './weights';
 
-/** Where one ride from a node can end, with the lowest cost of such a ride. */
+/**
+ * For each node, the nodes that one ride on a regular run reaches, with the lowest cost of such a ride. They lie
+ * between the node's `connectionStart` and `connectionEnd`, in ascending order of cost.
+ */
 export interface Connections {
-  /** The departures that were compared. */
-  departures: readonly Call[];
-  nodeIndexes: readonly number[];
-  /** In ascending order, as `nodeIndexes` are listed. */
-  costs: readonly number[];
+  nodeIndexes: Uint16Array;
+  costs: Int32Array;
+  /** Fills in the connections of `node`, on the first call for it. */
+  prepare: (node: Node) => void;
 }
 
-/** Leaves out the conditional runs, so that the result holds for every query with these costs. */
-function buildConnections(node: Node, { getRunCosts }: CostTable): Connections {
-  const departures = node.departures.filter(
-    ({ directedRun }) => !directedRun.isConditional && getRunCosts(directedRun),
-  );
-  const costsByNodeIndex = new Map<number, number>();
-  for (const { directedRun, stopIndex, nextCall } of departures) {
-    const { boardCosts, alightCosts } = getRunCosts(directedRun)!;
+/** By node index. Every value is INFINITE_COST between two calls of `fillConnections`. */
+const getScratchCosts = createLazyGetter(() => new Int32Array(getGraph().nodes.length).fill(INFINITE_COST));
+
+function fillConnections(connections: Connections, node: Node, { getRunCosts }: CostTable) {
+  const minCosts = getScratchCosts();
+  const nodeIndexes: number[] = [];
+  node.regularDepartures.forEach(({ directedRun, stopIndex, nextCall }) => {
+    const runCosts = getRunCosts(directedRun);
+    if (!runCosts) return;
+    const boardCost = runCosts.boardCosts[stopIndex]!;
     for (let call = nextCall; call; call = call.nextCall) {
       const { index } = call.arrivalNode;
-      const cost = boardCosts[stopIndex]! + alightCosts[call.stopIndex]!;
-      if (cost < (costsByNodeIndex.get(index) ?? INFINITE_COST)) costsByNodeIndex.set(index, cost);
+      const cost = boardCost + runCosts.alightCosts[call.stopIndex]!;
+      if (cost >= minCosts[index]!) continue;
+      if (minCosts[index] === INFINITE_COST) nodeIndexes.push(index);
+      minCosts[index] = cost;
     }
-  }
-  const getCost = (nodeIndex: number) => costsByNodeIndex.get(nodeIndex)!;
-  const nodeIndexes = [...costsByNodeIndex.keys()].sort((first, second) => getCost(first) - getCost(second));
-  return { departures, nodeIndexes, costs: nodeIndexes.map(getCost) };
+  });
+  nodeIndexes.sort((first, second) => minCosts[first]! - minCosts[second]!);
+  connections.nodeIndexes.set(nodeIndexes, node.connectionStart);
+  nodeIndexes.forEach((nodeIndex, offset) => {
+    connections.costs[node.connectionStart + offset] = minCosts[nodeIndex]!;
+    minCosts[nodeIndex] = INFINITE_COST;
+  });
 }
 
-export const getConnectionLookup = memoizeByIdentity((costs: CostTable) =>
-  memoizeByIndex(getGraph().nodes, (node) => buildConnections(node, costs)),
-);
+export const getConnections = memoizeByIdentity((costTable: CostTable): Connections => {
+  const { nodes } = getGraph();
+  const connectionCount = nodes.at(-1)!.connectionEnd;
+  const isPrepared = new Uint8Array(nodes.length);
+  const connections = {
+    nodeIndexes: new Uint16Array(connectionCount),
+    costs: new Int32Array(connectionCount).fill(INFINITE_COST),
+    prepare(node: Node) {
+      if (isPrepared[node.index]) return;
+      fillConnections(connections, node, costTable);
+      isPrepared[node.index] = 1;
+    },
+  };
+  return connections;
+});

@@ -1,11 +1,10 @@
 import type { Task } from '@/utils/task';
 
 import type { DirectedRun, Node } from './graph';
-import { getLowerBounds } from './lowerBounds';
+import { createBoundedSetup } from './lowerBounds';
 import { connectEnds, listPathRides } from './paths';
 import { listReachedRuns } from './reachedRuns';
 import { searchPaths, type SearchResult } from './search';
-import { createSearchSetup } from './searchSetup';
 import type { SearchTree } from './searchTree';
 import type { Route, RouteQuery } from './types';
 import { findRunUse, type RunUse, type ViaRide } from './viaRides';
@@ -37,7 +36,7 @@ function getMaxSensibleCost({ bestCost: cost }: SearchResult): number {
 
 /** `getMaxCost` is given the best route's cost. Returns null if there is no route. */
 export function* searchCorridor(query: CorridorQuery, getMaxCost = getMaxSensibleCost): Task<Corridor | null> {
-  const setup = createSearchSetup(query, getLowerBounds);
+  const setup = yield* createBoundedSetup(query);
   const search = yield* searchPaths(setup, { getMaxCost });
   const { forward, backward, bestCost, maxCost } = search;
   const bestRoute = connectEnds(query, listPathRides(search.getBestPath()));
@@ -49,7 +48,9 @@ export function* searchCorridor(query: CorridorQuery, getMaxCost = getMaxSensibl
       .filter(({ index }) => tree.departureCosts[index]! + opposite.arrivalCosts[index]! < maxCost);
   yield;
   const alightingNodes = listSensibleNodes(backward, forward);
-  const runUses = listReachedRuns(setup, listSensibleNodes(forward, backward), alightingNodes)
+  const reachedRuns = listReachedRuns(setup, listSensibleNodes(forward, backward), alightingNodes);
+  yield;
+  const runUses = reachedRuns
     .map((run) => findRunUse(search, setup.costs, run, maxCost))
     .filter((use) => use.minRouteCost < maxCost);
   const viaRides = runUses.map((use) => use.viaRide).filter((ride) => ride !== null);

@@ -2,7 +2,8 @@ import { memoizeByIdentity, memoizeByIndex } from '@/utils/lazy';
 
 import { acceptAll, acceptNone, applyAllowedRides, applyExtendedRides, applyPreferredRides } from './filters';
 import { getGoalCosts, type GoalCosts, type HopCosts } from './goalCosts';
-import { type DirectedRun, getGraph } from './graph';
+import { type DirectedRun, getGraph, getOppositeRun } from './graph';
+import { getRunIndex, type Run } from './runs';
 import type { RideFilter, RouteQuery } from './types';
 
 /** By stop index, as prefix sums: a ride costs `boardCosts[fromStopIndex] + alightCosts[toStopIndex]`. */
@@ -17,32 +18,36 @@ export interface CostTable extends Omit<GoalCosts, 'getHopCosts'> {
   getRunCosts: (directedRun: DirectedRun) => RunCosts | null;
 }
 
-const sumHopCosts = memoizeByIdentity(({ rideCosts, firstStopCosts, secondStopCosts }: HopCosts) => {
-  // The lower end of a ride is the one with the lower stop index. The unused values at the run's ends are 0.
-  const lowerEndCosts = new Array<number>(rideCosts.length + 1).fill(0);
-  const upperEndCosts = lowerEndCosts.slice();
+/** Returns the costs of riding in the order of the stops. The unused values at the run's ends are 0. */
+function sumHopCosts({ rideCosts, firstStopCosts, secondStopCosts }: HopCosts): RunCosts {
+  const boardCosts = new Array<number>(rideCosts.length + 1).fill(0);
+  const alightCosts = boardCosts.slice();
   let elapsedCost = 0;
   for (let hop = 0; hop < rideCosts.length; hop++) {
-    lowerEndCosts[hop] = firstStopCosts[hop]! - elapsedCost;
+    boardCosts[hop] = firstStopCosts[hop]! - elapsedCost;
     elapsedCost += rideCosts[hop]!;
-    upperEndCosts[hop + 1] = secondStopCosts[hop]! + elapsedCost;
+    alightCosts[hop + 1] = secondStopCosts[hop]! + elapsedCost;
   }
-  return {
-    forward: { boardCosts: lowerEndCosts, alightCosts: upperEndCosts },
-    backward: { boardCosts: upperEndCosts, alightCosts: lowerEndCosts },
-  };
-});
+  return { boardCosts, alightCosts };
+}
+
+const getUnfilteredCosts = memoizeByIdentity((goal: GoalCosts) =>
+  memoizeByIndex(getRunIndex().runs, (run) => sumHopCosts(goal.getHopCosts(run))),
+);
 
 function createCostTable(goal: GoalCosts, extended: RideFilter, preferred: RideFilter, allowed: RideFilter): CostTable {
-  function buildRunCosts({ run, step }: DirectedRun): RunCosts | null {
-    let costs: HopCosts | null = goal.getHopCosts(run);
+  function buildForwardCosts(run: Run): RunCosts | null {
+    let costs = getUnfilteredCosts(goal)(run);
     if (extended !== acceptNone) costs = applyExtendedRides(costs, run, extended);
     if (preferred !== acceptAll) costs = applyPreferredRides(costs, run, preferred);
-    if (allowed !== acceptAll) costs = applyAllowedRides(costs, run, allowed);
-    return costs && sumHopCosts(costs)[step > 0 ? 'forward' : 'backward'];
+    return allowed === acceptAll ? costs : applyAllowedRides(costs, run, allowed);
   }
 
-  const getRunCosts = memoizeByIndex(getGraph().directedRuns, buildRunCosts);
+  const getRunCosts = memoizeByIndex(getGraph().directedRuns, (directedRun): RunCosts | null => {
+    if (directedRun.step > 0) return buildForwardCosts(directedRun.run);
+    const costs = getRunCosts(getOppositeRun(directedRun));
+    return costs && { boardCosts: costs.alightCosts, alightCosts: costs.boardCosts };
+  });
   return { getAccessCost: goal.getAccessCost, transferCosts: goal.transferCosts, getRunCosts };
 }
 

@@ -1,7 +1,7 @@
 import { sumBy } from '@/utils/collections';
 import { memoizeByIdentity, memoizeByIndex } from '@/utils/lazy';
 
-import type { HopCosts } from './goalCosts';
+import type { RunCosts } from './costs';
 import { getRunningSeconds, getRunningTenthsKm } from './patterns';
 import type { ReachedRun } from './reachedRuns';
 import { getRunIndex, type Run } from './runs';
@@ -23,7 +23,8 @@ const UNPREFERRED_SURCHARGE_STOP_COST = convertMinutesToCost(20);
 type Acceptance = 'all' | 'none' | readonly number[];
 
 function evaluateFilter(filter: RideFilter, { pattern, stops }: Run): Acceptance {
-  const { service, forwardSections } = pattern;
+  const { service, lines, forwardSections } = pattern;
+  if (filter.mayAcceptLine && !lines.some(filter.mayAcceptLine)) return 'none';
   const rejectedTenthsKm = new Array<number>(stops.length - 1).fill(0);
   let acceptsAny = false;
   let rejectsAny = false;
@@ -70,6 +71,20 @@ export function matchesRide(filter: RideFilter, run: Run, stopIndex: number, oth
   return narrowAcceptance(getAcceptances(filter)(run), run, stopIndex, otherStopIndex) !== 'none';
 }
 
+/** Adds `rideCosts[hop]` for riding over each hop, and `stopCosts[hop]` for starting or ending a ride with it. */
+function addHopCosts(costs: RunCosts, rideCosts: readonly number[], stopCosts?: readonly number[]): RunCosts {
+  const boardCosts = costs.boardCosts.slice();
+  const alightCosts = costs.alightCosts.slice();
+  let elapsedCost = 0;
+  for (let hop = 0; hop < rideCosts.length; hop++) {
+    const stopCost = stopCosts?.[hop] ?? 0;
+    boardCosts[hop]! += stopCost - elapsedCost;
+    elapsedCost += rideCosts[hop]!;
+    alightCosts[hop + 1]! += stopCost + elapsedCost;
+  }
+  return { boardCosts, alightCosts };
+}
+
 function listRejectedTenthsKm({ pattern, stops }: Run, acceptance: Acceptance): readonly number[] {
   if (typeof acceptance !== 'string') return acceptance;
   return stops
@@ -77,35 +92,31 @@ function listRejectedTenthsKm({ pattern, stops }: Run, acceptance: Acceptance): 
     .map((stop, hop) => (acceptance === 'all' ? 0 : getRunningTenthsKm(pattern, stops[hop]!.offset, stop.offset)));
 }
 
-export function applyExtendedRides(costs: HopCosts, run: Run, filter: RideFilter): HopCosts {
+export function applyExtendedRides(costs: RunCosts, run: Run, filter: RideFilter): RunCosts {
   const acceptance = getAcceptances(filter)(run);
   if (acceptance === 'none') return costs;
-  const rejectedTenthsKm = listRejectedTenthsKm(run, acceptance);
-  const getDiscount = (hop: number) =>
-    Math.round(
-      getRunningSeconds(run.pattern, run.stops[hop]!.offset, run.stops[hop + 1]!.offset) * EXTENDED_RIDE_DISCOUNT,
-    );
-  return {
-    ...costs,
-    rideCosts: costs.rideCosts.map((cost, hop) => (rejectedTenthsKm[hop] ? cost : cost - getDiscount(hop))),
-  };
+  const getSeconds = (hop: number) =>
+    getRunningSeconds(run.pattern, run.stops[hop]!.offset, run.stops[hop + 1]!.offset);
+  const rideCosts = listRejectedTenthsKm(run, acceptance).map((tenthsKm, hop) =>
+    tenthsKm > 0 ? 0 : -Math.round(getSeconds(hop) * EXTENDED_RIDE_DISCOUNT),
+  );
+  return addHopCosts(costs, rideCosts);
 }
 
-function addUnpreferredCosts(costs: HopCosts, run: Run, acceptance: Acceptance): HopCosts {
+function addUnpreferredCosts(costs: RunCosts, run: Run, acceptance: Acceptance): RunCosts {
   const rejectedTenthsKm = listRejectedTenthsKm(run, acceptance);
   const stopCost = run.pattern.service.hasSurcharge ? UNPREFERRED_SURCHARGE_STOP_COST : UNPREFERRED_STOP_COST;
-  const addStopCost = (cost: number, hop: number) => cost + (rejectedTenthsKm[hop] ? stopCost : 0);
-  return {
-    rideCosts: costs.rideCosts.map((cost, hop) => cost + rejectedTenthsKm[hop]! * UNPREFERRED_COST_PER_TENTH_KM),
-    firstStopCosts: costs.firstStopCosts.map(addStopCost),
-    secondStopCosts: costs.secondStopCosts.map(addStopCost),
-  };
+  return addHopCosts(
+    costs,
+    rejectedTenthsKm.map((tenthsKm) => tenthsKm * UNPREFERRED_COST_PER_TENTH_KM),
+    rejectedTenthsKm.map((tenthsKm) => (tenthsKm > 0 ? stopCost : 0)),
+  );
 }
 
 // Most runs lie wholly outside most filters, so the filters share these costs.
-const whollyUnpreferredCosts = new WeakMap<HopCosts, HopCosts>();
+const whollyUnpreferredCosts = new WeakMap<RunCosts, RunCosts>();
 
-export function applyPreferredRides(costs: HopCosts, run: Run, filter: RideFilter): HopCosts {
+export function applyPreferredRides(costs: RunCosts, run: Run, filter: RideFilter): RunCosts {
   const acceptance = getAcceptances(filter)(run);
   if (acceptance === 'all') return costs;
   if (acceptance !== 'none') return addUnpreferredCosts(costs, run, acceptance);
@@ -115,10 +126,12 @@ export function applyPreferredRides(costs: HopCosts, run: Run, filter: RideFilte
 }
 
 /** Returns null if `filter` allows no part of `run`. */
-export function applyAllowedRides(costs: HopCosts, run: Run, filter: RideFilter): HopCosts | null {
+export function applyAllowedRides(costs: RunCosts, run: Run, filter: RideFilter): RunCosts | null {
   const acceptance = getAcceptances(filter)(run);
   if (acceptance === 'all') return costs;
   if (acceptance === 'none') return null;
-  const rejectedTenthsKm = listRejectedTenthsKm(run, acceptance);
-  return { ...costs, rideCosts: costs.rideCosts.map((cost, hop) => (rejectedTenthsKm[hop] ? INFINITE_COST : cost)) };
+  return addHopCosts(
+    costs,
+    acceptance.map((tenthsKm) => (tenthsKm > 0 ? INFINITE_COST : 0)),
+  );
 }

@@ -1,10 +1,9 @@
 import { runTask, type Task } from '@/utils/task';
 
-import { getLowerBounds } from './lowerBounds';
+import { createBoundedSetup } from './lowerBounds';
 import { connectEnds, listPathRides } from './paths';
 import { listTurnBackStationIds, revisitsStation } from './routes';
 import { searchPaths } from './search';
-import { createSearchSetup } from './searchSetup';
 import type { Route, RouteQuery } from './types';
 
 /** The search doubles in size with each required ride. */
@@ -14,7 +13,7 @@ export const MAX_REQUIRED_RIDE_COUNT = 5;
 export function* searchRoute(query: RouteQuery): Task<Route | null> {
   const requiredRideCount = query.requiredRides?.length ?? 0;
   if (query.fromStationId === query.toStationId || requiredRideCount > MAX_REQUIRED_RIDE_COUNT) return null;
-  const { getBestPath } = yield* searchPaths(createSearchSetup(query, getLowerBounds));
+  const { getBestPath } = yield* searchPaths(yield* createBoundedSetup(query));
   const route = connectEnds(query, listPathRides(getBestPath()));
   if (!route || requiredRideCount === 0 || !revisitsStation(route)) return route;
 

@@ -1,5 +1,5 @@
 import { isPaidPerRide } from '@/models/content/links';
-import { memoizeByIdentity, memoizeByIndex, memoizeByValue } from '@/utils/lazy';
+import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 
 import type { Access } from './ends';
 import { getGraph } from './graph';
@@ -7,7 +7,7 @@ import { getTravelMode } from './modes';
 import { getRunningSeconds, getRunningTenthsKm, getRunsPerDay, isRestrictedRide, type Pattern } from './patterns';
 import type { Change, PlatformGroup } from './platforms';
 import { estimateWaitMinutes } from './runningTimes';
-import { getRunIndex, type Run } from './runs';
+import type { Run } from './runs';
 import type { FareRate, FareRateEstimator, RouteGoal, RouteQuery } from './types';
 import { convertMinutesToCost, INFINITE_COST, WEIGHTS, type Weights } from './weights';
 
@@ -109,7 +109,7 @@ const getCostsByGoal = memoizeByIdentity((estimateFareRate: FareRateEstimator) =
   memoizeByValue((goal: RouteGoal): GoalCosts => {
     const model = { ...WEIGHTS[goal], estimateFareRate };
     return {
-      getHopCosts: memoizeByIndex(getRunIndex().runs, (run) => buildHopCosts(model, run)),
+      getHopCosts: (run) => buildHopCosts(model, run),
       getAccessCost: ({ platforms, walkMinutes, penaltyMinutes }) =>
         convertMinutesToCost(
           walkMinutes * (1 + model.perWalkMinute) + getGateMinutes(model, platforms) + penaltyMinutes,

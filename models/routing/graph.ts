@@ -17,8 +17,12 @@ export interface Node {
   interchange: Interchange;
   /** The calls at which a traveller can board here. */
   departures: Call[];
-  /** Those of `departures` that are on a conditional run. */
-  conditionalDepartures: Call[];
+  /** `departures`, divided by whether their run is conditional. */
+  regularDepartures: readonly Call[];
+  conditionalDepartures: readonly Call[];
+  /** The range of its connections: one for each node that a regular departure reaches. */
+  connectionStart: number;
+  connectionEnd: number;
   /** The changes after alighting here, the one to this node itself included. */
   transfers: Transfer[];
 }
@@ -96,11 +100,14 @@ function findOrAddNode({ nodes, nodesByStationId }: Graph, platforms: PlatformGr
       platforms,
       interchange: [],
       departures: [],
+      regularDepartures: [],
       conditionalDepartures: [],
+      connectionStart: 0,
+      connectionEnd: 0,
       transfers: [],
     };
     nodes.push(node);
-    stationNodes.push(node);
+    nodesByStationId.set(platforms.stationId, stationNodes.concat(node));
   }
   return node;
 }
@@ -110,9 +117,8 @@ function prependCall(directedRun: DirectedRun, stopIndex: number, arrivalNode: N
   const { run, step, firstCall: nextCall } = directedRun;
   const call = { directedRun, stopIndex, nextCall, arrivalNode, departureNode };
   directedRun.firstCall = call;
-  if (!run.stops[stopIndex + step]) return;
-  departureNode.departures.push(call);
-  if (directedRun.isConditional) departureNode.conditionalDepartures.push(call);
+  // Unlike `push`, `concat` reserves no spare capacity.
+  if (run.stops[stopIndex + step]) departureNode.departures = departureNode.departures.concat(call);
 }
 
 function addRun(graph: Graph, run: Run) {
@@ -137,12 +143,29 @@ function addRun(graph: Graph, run: Run) {
 
 function addTransfers({ nodesByStationId, transfers }: Graph, node: Node) {
   const toNodes = listWalkableStationIds(node.platforms.stationId).flatMap((id) => nodesByStationId.get(id) ?? []);
-  for (const toNode of toNodes) {
-    const transfer = { index: transfers.length, toNode, change: describeChange(node.platforms, toNode.platforms) };
-    transfers.push(transfer);
-    node.transfers.push(transfer);
-    toNode.interchange = toNodes;
+  node.transfers = toNodes.map((toNode, offset) => ({
+    index: transfers.length + offset,
+    toNode,
+    change: describeChange(node.platforms, toNode.platforms),
+  }));
+  transfers.push(...node.transfers);
+  for (const toNode of toNodes) toNode.interchange = toNodes;
+}
+
+function divideDepartures(node: Node) {
+  const isConditional = (call: Call) => call.directedRun.isConditional;
+  node.conditionalDepartures = node.departures.filter(isConditional);
+  node.regularDepartures =
+    node.conditionalDepartures.length > 0 ? node.departures.filter((call) => !isConditional(call)) : node.departures;
+}
+
+function reserveConnections({ nodes }: Graph, node: Node) {
+  const reachedNodes = new Set<Node>();
+  for (const { nextCall } of node.regularDepartures) {
+    for (let call = nextCall; call; call = call.nextCall) reachedNodes.add(call.arrivalNode);
   }
+  node.connectionStart = nodes[node.index - 1]?.connectionEnd ?? 0;
+  node.connectionEnd = node.connectionStart + reachedNodes.size;
 }
 
 function* buildGraph(): Task<Graph> {
@@ -160,6 +183,8 @@ function* buildGraph(): Task<Graph> {
   }
   for (const node of graph.nodes) {
     addTransfers(graph, node);
+    divideDepartures(node);
+    reserveConnections(graph, node);
     yield;
   }
   return graph;

@@ -4,10 +4,10 @@ import { createLazyGetter, memoizeByValue } from '@/utils/lazy';
 import { createSteppedGetter } from '@/utils/steppedGetter';
 import type { Task } from '@/utils/task';
 
-import { type End, listReachableStationIds, listStationAccesses } from './ends';
+import { type End, getDestination, getOrigin, listReachableStationIds, listStationAccesses } from './ends';
 import { getRunIndex } from './runs';
 import { searchPaths } from './search';
-import { createSearchSetup, getZeroBounds, type NodeCosts, type SearchSide } from './searchSetup';
+import { createSearchSetup, getZeroBounds, type NodeCosts, type SearchSetup, type SearchSide } from './searchSetup';
 import type { RouteQuery } from './types';
 
 /** A region is a prefecture. Hokkaido is the size of ten, so it is divided by longitude. */
@@ -18,7 +18,7 @@ function getRegion(stationId: string): string {
 
 const getStationIdsByRegion = createLazyGetter(() => groupBy(getRunIndex().stopsByStationId.keys(), getRegion));
 
-/** Finds the lowest costs from any station of a region, with every service open in both directions. */
+/** Finds the lowest costs from any station of a region, for the `easiest` goal with every service open both ways. */
 function* searchFromRegion(region: string): Task<NodeCosts> {
   const setup = createSearchSetup({ fromStationId: '', toStationId: '', goal: 'easiest' });
   const side: SearchSide = {
@@ -48,10 +48,17 @@ function takeLowerCosts(first: NodeCosts, second: NodeCosts): NodeCosts {
   };
 }
 
-/** Returns lower bounds on the costs between `end` and every node, unless the query's costs can be below them. */
-export function getLowerBounds(end: End, { goal = 'recommended', extendedRides }: RouteQuery): NodeCosts {
+/** Finds lower bounds on the costs between `end` and every node, unless the query's costs can be below them. */
+function* searchLowerBounds(end: End, { goal = 'recommended', extendedRides }: RouteQuery): Task<NodeCosts> {
+  if (extendedRides || (goal !== 'recommended' && goal !== 'easiest')) return getZeroBounds();
   const stationIds = listReachableStationIds(end).filter((id) => getRunIndex().stopsByStationId.has(id));
-  if (stationIds.length === 0 || extendedRides || (goal !== 'recommended' && goal !== 'easiest'))
-    return getZeroBounds();
-  return [...new Set(stationIds.map(getRegion))].map((region) => getBoundsGetter(region)()).reduce(takeLowerCosts);
+  const getters = [...new Set(stationIds.map(getRegion))].map(getBoundsGetter);
+  for (const getBounds of getters) yield* getBounds.prepare();
+  return getters.length > 0 ? getters.map((getBounds) => getBounds()).reduce(takeLowerCosts) : getZeroBounds();
+}
+
+/** Like `createSearchSetup`, with lower bounds. The first query from a region has to search for them. */
+export function* createBoundedSetup(query: RouteQuery): Task<SearchSetup> {
+  const originBounds = yield* searchLowerBounds(getOrigin(query), query);
+  return createSearchSetup(query, originBounds, yield* searchLowerBounds(getDestination(query), query));
 }

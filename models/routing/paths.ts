@@ -23,9 +23,9 @@ function findLastRide({ setup, rideStarts }: SearchTree, state: number): RunRide
   for (const { directedRun, stopIndex, nextCall } of rideStarts[state]!.departures) {
     let call = nextCall;
     while (call && call.arrivalNode !== node) call = call.nextCall;
-    if (!call) continue;
-    const { boardCosts, alightCosts } = setup.costs.getRunCosts(directedRun)!;
-    const cost = boardCosts[stopIndex]! + alightCosts[call.stopIndex]!;
+    const runCosts = call && setup.costs.getRunCosts(directedRun);
+    if (!call || !runCosts) continue;
+    const cost = runCosts.boardCosts[stopIndex]! + runCosts.alightCosts[call.stopIndex]!;
     if (cost >= bestCost) continue;
     bestCost = cost;
     bestRide = { directedRun, fromStopIndex: stopIndex, toStopIndex: call.stopIndex };

@@ -24,6 +24,7 @@ export interface PatternStop {
 export interface Pattern extends Pick<ServiceDefinition, 'service' | 'operation' | 'record'> {
   link: LinkRecord | null;
   isLoop: boolean;
+  lines: readonly Line[];
   forwardSections: readonly Section[];
   /** `backwardSections[i]` is `forwardSections[i]` in the opposite direction. */
   backwardSections: readonly Section[];
@@ -62,11 +63,12 @@ function layOutStops({ operation, usualStopIds }: ServiceDefinition, stationIds:
     if (isOccasional || isUsual) stops.push({ stationId, offset, isOccasional });
     stopCounts.push(stops.length);
   });
-  return { stops, stopCounts };
+  // `slice` drops the spare capacity that `push` reserves.
+  return { stops: stops.slice(), stopCounts: stopCounts.slice() };
 }
 
 function layOutPattern(definition: ServiceDefinition): Pattern {
-  const { service, operation, record, sections, sectionMinutes } = definition;
+  const { service, operation, record, lines, sections, sectionMinutes } = definition;
   const firstSection = sections[0]!;
   const isLoop = firstSection.fromStationId === sections.at(-1)?.toStationId;
   const forwardSections = isLoop ? [...sections, ...sections] : sections;
@@ -90,11 +92,12 @@ function layOutPattern(definition: ServiceDefinition): Pattern {
     record,
     link: firstSection.line.link,
     isLoop,
+    lines,
     forwardSections,
     backwardSections: forwardSections.map(reverseSection),
     runsPerDay: listRunsPerDay(definition, stationIds),
-    elapsedSeconds,
-    elapsedTenthsKm,
+    elapsedSeconds: elapsedSeconds.slice(),
+    elapsedTenthsKm: elapsedTenthsKm.slice(),
     stops,
     stopIds: stops.map((stop) => stop.stationId),
     stopCounts,

@@ -29,7 +29,7 @@ export interface SearchResult {
   getBestPath: () => Path;
 }
 
-const BOARDINGS_PER_STEP = 300;
+const BOARDINGS_PER_STEP = 100;
 
 /** A bidirectional A* search, in which each tree prunes the other (Pijls and Post, 2009). */
 class PathSearch implements SearchResult, Meeting {

@@ -1,7 +1,7 @@
 import { createLazyGetter } from '@/utils/lazy';
 
 import { createAvailabilityTest } from './availability';
-import { type Connections, getConnectionLookup } from './connections';
+import { type Connections, getConnections } from './connections';
 import { type CostTable, getQueryCosts } from './costs';
 import { type Access, type End, getDestination, getOrigin, listAccesses, listEndStations } from './ends';
 import { matchesRide } from './filters';
@@ -30,7 +30,7 @@ export interface SearchSide {
 /** A query in terms of the graph. The backward side starts at its destination. */
 export interface SearchSetup extends Record<Direction, SearchSide> {
   costs: CostTable;
-  getConnections: (node: Node) => Connections;
+  connections: Connections;
   requiredRides: readonly RideFilter[];
 }
 
@@ -54,7 +54,8 @@ function excludeChanges(transferCosts: readonly number[], stationIds: readonly s
 
 export function createSearchSetup(
   query: RouteQuery,
-  getLowerBounds: (end: End, query: RouteQuery) => NodeCosts = getZeroBounds,
+  originBounds = getZeroBounds(),
+  destinationBounds = getZeroBounds(),
 ): SearchSetup {
   const { requiredRides = [], excludedChangeStationIds, avoidsEndWalks = false } = query;
   const costs = getQueryCosts(query);
@@ -63,11 +64,11 @@ export function createSearchSetup(
   const needsOwnRide = ({ directedRun: { run, isConditional } }: Departure) =>
     isConditional || requiredRides.some((filter) => matchesRide(filter, run, 0, run.stops.length - 1));
 
-  function createSide(end: End, direction: Direction): SearchSide {
+  function createSide(end: End, direction: Direction, lowerBounds: NodeCosts): SearchSide {
     const canBoard = ({ directedRun }: Departure) => isAvailable(directedRun, direction);
     return {
       entries: listAccesses(end, avoidsEndWalks).filter(canBoard),
-      lowerBounds: getLowerBounds(end, query),
+      lowerBounds,
       transferCosts: excludedChangeStationIds
         ? excludeChanges(costs.transferCosts, excludedChangeStationIds, direction)
         : costs.transferCosts,
@@ -79,9 +80,9 @@ export function createSearchSetup(
 
   return {
     costs,
-    getConnections: getConnectionLookup(costs),
+    connections: getConnections(costs),
     requiredRides,
-    forward: createSide(getOrigin(query), 'forward'),
-    backward: createSide(getDestination(query), 'backward'),
+    forward: createSide(getOrigin(query), 'forward', originBounds),
+    backward: createSide(getDestination(query), 'backward', destinationBounds),
   };
 }

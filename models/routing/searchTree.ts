@@ -1,5 +1,4 @@
 import { BucketQueue } from './bucketQueue';
-import type { Connections } from './connections';
 import { matchesRide } from './filters';
 import { type Departure, getGraph, type Node } from './graph';
 import type { NodeCosts, SearchSetup, SearchSide } from './searchSetup';
@@ -112,30 +111,24 @@ export class SearchTree implements NodeCosts {
   private boardAt(node: Node, layerStart: number, cost: number, maxRideCost: number) {
     const state = layerStart + node.index;
     this.boardedStates.push(state);
-    this.followConnections(this.setup.getConnections(node), state, layerStart, cost, maxRideCost);
+    this.followConnections(node, layerStart, cost, maxRideCost);
     const departures = this.side.listDepartures(node);
     for (let index = 0; index < departures.length; index++) {
       this.followDeparture(departures[index]!, state, layerStart, cost);
     }
   }
 
-  private followConnections(
-    connections: Connections,
-    state: number,
-    layerStart: number,
-    departureCost: number,
-    maxRideCost: number,
-  ) {
+  private followConnections(node: Node, layerStart: number, departureCost: number, maxRideCost: number) {
     const { arrivalCosts } = this;
-    const { departures, nodeIndexes, costs } = connections;
-    const start = { state, departures };
-    for (let index = 0, count = costs.length; index < count; index++) {
+    const { nodeIndexes, costs, prepare } = this.setup.connections;
+    prepare(node);
+    const start = { state: layerStart + node.index, departures: node.regularDepartures };
+    for (let index = node.connectionStart, endIndex = node.connectionEnd; index < endIndex; index++) {
       const rideCost = costs[index]!;
       if (rideCost >= maxRideCost) return;
       const cost = departureCost + rideCost;
-      if (cost < arrivalCosts[layerStart + nodeIndexes[index]!]!) {
-        this.recordArrival(nodeIndexes[index]!, layerStart, cost, start);
-      }
+      const nodeIndex = nodeIndexes[index]!;
+      if (cost < arrivalCosts[layerStart + nodeIndex]!) this.recordArrival(nodeIndex, layerStart, cost, start);
     }
   }
 

@@ -16,6 +16,7 @@ export interface ServiceDefinition {
   operation: Operation;
   /** Null for the service of a link or a line. */
   record: ServiceRecord | null;
+  lines: readonly Line[];
   sections: readonly Section[];
   sectionMinutes: readonly number[];
   /** Null if it stops everywhere. */
@@ -25,7 +26,12 @@ export interface ServiceDefinition {
 /** Stored in users' trips as part of a `segmentId`, so it never changes. */
 const LINE_SERVICE_PREFIX = 'local.';
 
-const DEFAULT_RUNS_PER_DAY: Partial<Record<LineMode, number>> = { subway: 190, monorail: 130, guideway: 130, tram: 100 };
+const DEFAULT_RUNS_PER_DAY: Partial<Record<LineMode, number>> = {
+  subway: 190,
+  monorail: 130,
+  guideway: 130,
+  tram: 100,
+};
 const FALLBACK_RUNS_PER_DAY = 64;
 
 function getServiceMode({ mode }: Line): ServiceMode {
@@ -78,6 +84,7 @@ export function defineListedService(record: ServiceRecord): ServiceDefinition {
     service: createService(record, record, lines),
     operation: record,
     record,
+    lines,
     sections,
     sectionMinutes: interpolateSectionMinutes(record, sections, usualStopIds),
     usualStopIds,
@@ -100,6 +107,7 @@ export function defineLineService(line: Line): ServiceDefinition {
     service: createService({ id: getLineServiceId(line), nameEn, nameJa, kind: 'local' }, operation, [line]),
     operation,
     record: null,
+    lines: [line],
     sections,
     sectionMinutes: link ? listLinkSectionMinutes(link) : sections.map(estimateStoppingMinutes),
     usualStopIds: null,

@@ -54,7 +54,11 @@ export interface Route {
 }
 
 /** Says whether a search may ride `service` over `section`. Both directions must get the same answer. */
-export type RideFilter = (service: Service, section: Section) => boolean;
+export interface RideFilter {
+  (service: Service, section: Section): boolean;
+  /** False spares asking about each section of `line`. */
+  mayAcceptLine?: (line: Line) => boolean;
+}
 
 /** One train from boarding to alighting, whichever operators it runs over. A list of these determines a route. */
 export interface Boarding {

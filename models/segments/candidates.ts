@@ -9,8 +9,8 @@ import { runTask, type Task } from '@/utils/task';
 import { type Candidates, searchRoutes } from './routeSearches';
 import type { RouteRequest } from './types';
 
-// Holds the pairs of the longest trip, which its plan and its suggestions ask for again.
-const candidateCache = new QuickLRU<string, Candidates>({ maxSize: MAX_LEGS_PER_TRIP });
+// A plan and its suggestions ask for a trip's pairs again. QuickLRU holds up to twice `maxSize`.
+const candidateCache = new QuickLRU<string, Candidates>({ maxSize: MAX_LEGS_PER_TRIP / 2 });
 
 /** Searches in the direction of `request`. */
 export function* searchCandidates(request: RouteRequest, closedServices: readonly Service[] = []): Task<Candidates> {

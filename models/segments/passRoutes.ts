@@ -1,8 +1,9 @@
+import type { Line } from '@/models/content/types';
 import { mayHoldOnLine } from '@/models/passes/areas';
 import { PASSES } from '@/models/passes/catalog';
 import { getPassFilter } from '@/models/passes/coverage';
+import type { Pass } from '@/models/passes/types';
 import { acceptNone } from '@/models/routing/filters';
-import type { Pattern } from '@/models/routing/patterns';
 import {
   createPreferredRouteFinder,
   type PreferredRouteQuery,
@@ -10,16 +11,22 @@ import {
 } from '@/models/routing/preferredRoutes';
 import { listDistinctRoutes } from '@/models/routing/routes';
 import type { Scope } from '@/models/routing/scope';
-import type { Route } from '@/models/routing/types';
+import type { RideFilter, Route } from '@/models/routing/types';
 import { memoizeByIdentity } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
 import { searchCandidates } from './candidates';
 
-const listPassFilters = memoizeByIdentity(({ forwardSections }: Pattern) => {
-  const lines = [...new Set(forwardSections.map((section) => section.line))];
-  return PASSES.filter((pass) => lines.some((line) => mayHoldOnLine(pass, line))).map(getPassFilter);
+const getFilter = memoizeByIdentity((pass: Pass): RideFilter => {
+  const isFree = getPassFilter(pass);
+  const filter: RideFilter = (service, section) => isFree(service, section);
+  filter.mayAcceptLine = (line) => mayHoldOnLine(pass, line);
+  return filter;
 });
+
+const listLineFilters = memoizeByIdentity((line: Line) =>
+  PASSES.filter((pass) => mayHoldOnLine(pass, line)).map(getFilter),
+);
 
 /** Returns the scope in which each pass's route is sought. In a city, the search for the usual ways has found it. */
 export function* searchPassScope(query: PreferredRouteQuery): Task<Scope> {
@@ -32,10 +39,9 @@ export function* searchPassRoutes(query: PreferredRouteQuery): Task<Route[]> {
   const scope = yield* searchPassScope(query);
   yield;
   const findPreferredRoute = createPreferredRouteFinder(query, scope);
+  const lines = new Set(scope.flatMap(({ directedRun }) => directedRun.run.pattern.lines));
   // `acceptNone` stands for all the passes that hold nowhere in the scope.
-  const filters = new Set([acceptNone]);
-  for (const { directedRun } of scope)
-    listPassFilters(directedRun.run.pattern).forEach((filter) => filters.add(filter));
+  const filters = new Set([acceptNone].concat(...[...lines].map(listLineFilters)));
   const routes = new Set<Route | null>();
   for (const filter of filters) {
     yield;

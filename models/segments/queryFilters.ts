@@ -27,7 +27,7 @@ export interface QueryFilters {
 const MAX_NAMED_FARE_SYSTEM_COUNT = 3;
 
 // The router caches a filter's results by its identity, so equal restrictions must share their functions.
-const filterCache = new QuickLRU<string, QueryFilters>({ maxSize: 16 });
+const filterCache = new QuickLRU<string, QueryFilters>({ maxSize: 4 });
 
 export function listOperatorIds(group: 'jr' | 'subway'): string[] {
   return [...getNetwork().operators.values()].filter((operator) => operator.group === group).map(({ id }) => id);

@@ -3,8 +3,9 @@ import { getNetwork } from '@/models/content/network';
 import { PASSES } from '@/models/passes/catalog';
 import { getPassFilter } from '@/models/passes/coverage';
 import { getNationalPassFilter } from '@/models/passes/nationalPass';
-import { getConnectionLookup } from '@/models/routing/connections';
+import { getConnections } from '@/models/routing/connections';
 import { getQueryCosts } from '@/models/routing/costs';
+import { getGoalCosts } from '@/models/routing/goalCosts';
 import { getGraph } from '@/models/routing/graph';
 import { prepareLowerBounds } from '@/models/routing/lowerBounds';
 import type { RouteQuery } from '@/models/routing/types';
@@ -27,12 +28,30 @@ const SAMPLE_QUERY: SegmentQuery = {
   traveller: 'adult',
 };
 
+const GOAL_QUERIES: readonly Partial<RouteQuery>[] = [
+  { goal: 'recommended' },
+  { goal: 'easiest' },
+  { goal: 'fastest' },
+  { goal: 'cheapest', estimateFareRate },
+];
+
+const ITEMS_PER_STEP = 20;
+
 function* prepareCosts(query: Partial<RouteQuery>): Task<void> {
   yield;
-  const getConnections = getConnectionLookup(getQueryCosts(query));
+  const { getRunCosts } = getQueryCosts(query);
+  for (const directedRun of getGraph().directedRuns) {
+    if (directedRun.index % ITEMS_PER_STEP === 0) yield;
+    getRunCosts(directedRun);
+  }
+}
+
+function* prepareConnections(query: Partial<RouteQuery>): Task<void> {
+  yield* prepareCosts(query);
+  const connections = getConnections(getQueryCosts(query));
   for (const node of getGraph().nodes) {
-    yield;
-    getConnections(node);
+    if (node.index % ITEMS_PER_STEP === 0) yield;
+    connections.prepare(node);
   }
 }
 
@@ -46,23 +65,35 @@ export function* preparePricing(): Task<void> {
   }
 }
 
-let isWarm = false;
+let isRoutingPrepared = false;
 
-/** Builds, in short steps, the indexes that the first `findSegments` call would otherwise build. */
-export function* warmUp(): Task<void> {
-  if (isWarm) return;
+/** Builds, in short steps, the indexes that a route search cannot build in short steps itself. */
+export function* prepareRouting(): Task<void> {
+  if (isRoutingPrepared) return;
   yield* preparePricing();
   for (const line of getNetwork().lines.values()) {
     estimateFareRate(line);
     yield;
   }
+  for (const query of GOAL_QUERIES) {
+    getGoalCosts(query);
+    yield;
+  }
+  isRoutingPrepared = true;
+}
 
+let isWarm = false;
+
+/** Builds, in short steps, the indexes of the whole country, so that no `findSegments` call has to build any. */
+export function* warmUp(): Task<void> {
+  if (isWarm) return;
+  yield* prepareRouting();
   const allowedRides = getQueryFilters({}).recommendedRides;
-  yield* prepareCosts({ allowedRides });
-  yield* prepareCosts({ allowedRides, preferredRides: getNationalPassFilter() });
-  yield* prepareCosts({ allowedRides, goal: 'cheapest', estimateFareRate });
+  yield* prepareConnections({ allowedRides });
+  yield* prepareConnections({ allowedRides, preferredRides: getNationalPassFilter() });
+  yield* prepareConnections({ allowedRides, goal: 'cheapest', estimateFareRate });
   yield* prepareCosts({ goal: 'fastest' });
-  yield* prepareCosts({ goal: 'easiest' });
+  yield* prepareConnections({ goal: 'easiest' });
   yield* prepareLowerBounds();
   for (const route of yield* searchCandidateRoutes(SAMPLE_QUERY)) {
     yield;

@@ -12,8 +12,8 @@ import type { Task } from '@/utils/task';
 /** By segment id. */
 type Routes = ReadonlyMap<string, Route>;
 
-const routeCache = new QuickLRU<string, Routes>({ maxSize: 200 });
-const passRouteCache = new QuickLRU<string, readonly Route[]>({ maxSize: 100 });
+const routeCache = new QuickLRU<string, Routes>({ maxSize: 100 });
+const passRouteCache = new QuickLRU<string, readonly Route[]>({ maxSize: 50 });
 
 const getKey = (query: PreferredRouteQuery) => `${getOrigin(query)} ${getDestination(query)} ${query.maxMinutes}`;
 

@@ -5,13 +5,14 @@ import { aStar } from 'ngraph.path';
 import { searchCorridor } from '@/models/routing/corridor';
 import { getGoalCosts } from '@/models/routing/goalCosts';
 import { getGraph } from '@/models/routing/graph';
-import { getLowerBounds } from '@/models/routing/lowerBounds';
+import { createBoundedSetup } from '@/models/routing/lowerBounds';
 import { getRunIndex } from '@/models/routing/runs';
 import { createScope } from '@/models/routing/scope';
 import { findRouteInScope } from '@/models/routing/scopeSearch';
 import { searchPaths } from '@/models/routing/search';
 import { createSearchSetup } from '@/models/routing/searchSetup';
 import { INFINITE_COST, WEIGHTS } from '@/models/routing/weights';
+import { memoizeByIdentity } from '@/utils/lazy';
 import { runTask } from '@/utils/task';
 
 const stationId = fc.constantFrom(...getRunIndex().stopsByStationId.keys());
@@ -19,7 +20,7 @@ const routeEnds = fc
   .noBias(fc.uniqueArray(stationId, { minLength: 2, maxLength: 2 }))
   .map(([fromStationId, toStationId]) => ({ fromStationId, toStationId }));
 
-const search = (query, options) => runTask(searchPaths(createSearchSetup(query, getLowerBounds), options));
+const search = (query, options) => runTask(searchPaths(runTask(createBoundedSetup(query)), options));
 
 /** Uses no lower bounds, and neither tree prunes the other. */
 const searchExhaustively = (query, getMaxCost) =>
@@ -28,7 +29,8 @@ const searchExhaustively = (query, getMaxCost) =>
 /** Searches with ngraph.path, on a graph with a vertex for being on board in every hop and no pruning. */
 function findReferenceCost(query) {
   const { forward, backward } = createSearchSetup(query);
-  const { getHopCosts, getAccessCost, transferCosts } = getGoalCosts(query);
+  const { getAccessCost, transferCosts } = getGoalCosts(query);
+  const getHopCosts = memoizeByIdentity(getGoalCosts(query).getHopCosts);
   const graph = createGraph({ multigraph: true });
   const getHop = (stopIndex, step) => (step > 0 ? stopIndex : stopIndex - 1);
   const getStopCost = (run, stopIndex, step) =>
@@ -120,7 +122,7 @@ test('a region’s lower bound exceeds no cost from one of its stations', () => 
     // A search for an unknown station labels the whole network.
     const query = { fromStationId, toStationId: 'unknown' };
     const { departureCosts } = searchExhaustively(query).forward;
-    const bounds = getLowerBounds([fromStationId], query).departureCosts;
+    const bounds = runTask(createBoundedSetup(query)).forward.lowerBounds.departureCosts;
     expect(departureCosts.findIndex((cost, node) => bounds[node] > cost)).toBe(-1);
   });
   fc.assert(property, { seed: 1, numRuns: 60 });
