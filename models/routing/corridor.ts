@@ -3,7 +3,7 @@ import type { Task } from '@/utils/task';
 import type { DirectedRun, Node } from './graph';
 import { createBoundedSetup } from './lowerBounds';
 import { connectEnds, listPathRides } from './paths';
-import { listReachedRuns } from './reachedRuns';
+import { createStopLister } from './reachedRuns';
 import { searchPaths, type SearchResult } from './search';
 import type { SearchTree } from './searchTree';
 import type { Route, RouteQuery } from './types';
@@ -30,11 +30,19 @@ const MAX_EXTRA_COST = convertMinutesToCost(50);
 /** A city has countless slightly worse routes, so a scope allows less for a ride without a surcharge. */
 const MAX_ORDINARY_RIDE_EXTRA_COST = convertMinutesToCost(20);
 
+const RUNS_PER_STEP = 100;
+
 function getMaxSensibleCost({ bestCost: cost }: SearchResult): number {
   return cost + Math.min(BASE_EXTRA_COST + Math.round(cost * EXTRA_COST_SHARE), MAX_EXTRA_COST);
 }
 
-/** `getMaxCost` is given the best route's cost. Returns null if there is no route. */
+/** Finds the nodes at which `tree` boards on a route below `maxCost`. */
+function findSensibleNodes(tree: SearchTree, opposite: SearchTree, maxCost: number): Set<Node> {
+  const isSensible = ({ index }: Node) => tree.departureCosts[index]! + opposite.arrivalCosts[index]! < maxCost;
+  return new Set(tree.listBoardedNodes().filter(isSensible));
+}
+
+/** `getMaxCost` is called whenever the search finds a better route. Returns null if there is no route. */
 export function* searchCorridor(query: CorridorQuery, getMaxCost = getMaxSensibleCost): Task<Corridor | null> {
   const setup = yield* createBoundedSetup(query);
   const search = yield* searchPaths(setup, { getMaxCost });
@@ -42,19 +50,21 @@ export function* searchCorridor(query: CorridorQuery, getMaxCost = getMaxSensibl
   const bestRoute = connectEnds(query, listPathRides(search.getBestPath()));
   if (!bestRoute) return null;
 
-  const listSensibleNodes = (tree: SearchTree, opposite: SearchTree) =>
-    tree
-      .listBoardedNodes()
-      .filter(({ index }) => tree.departureCosts[index]! + opposite.arrivalCosts[index]! < maxCost);
+  const boardingNodes = findSensibleNodes(forward, backward, maxCost);
+  const alightingNodes = findSensibleNodes(backward, forward, maxCost);
+  const directedRuns = new Set(setup.forward.entries.map((entry) => entry.directedRun));
+  boardingNodes.forEach((node) => node.departures.forEach((call) => directedRuns.add(call.directedRun)));
+  const listStops = createStopLister(setup, boardingNodes, alightingNodes);
+  const runUses: RunUse[] = [];
+  let runCount = 0;
+  for (const directedRun of directedRuns) {
+    if (runCount++ % RUNS_PER_STEP === 0) yield;
+    const use = findRunUse(search, setup.costs, listStops(directedRun), maxCost);
+    if (use.minRouteCost < maxCost && setup.forward.isAvailable(directedRun)) runUses.push(use);
+  }
   yield;
-  const alightingNodes = listSensibleNodes(backward, forward);
-  const reachedRuns = listReachedRuns(setup, listSensibleNodes(forward, backward), alightingNodes);
-  yield;
-  const runUses = reachedRuns
-    .map((run) => findRunUse(search, setup.costs, run, maxCost))
-    .filter((use) => use.minRouteCost < maxCost);
   const viaRides = runUses.map((use) => use.viaRide).filter((ride) => ride !== null);
-  return { query, forward, backward, bestRoute, bestCost, alightingNodes: new Set(alightingNodes), runUses, viaRides };
+  return { query, forward, backward, bestRoute, bestCost, alightingNodes, runUses, viaRides };
 }
 
 /** Lists the corridor's expresses, and its other runs that are on or near the best route. */

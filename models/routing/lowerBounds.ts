@@ -1,10 +1,9 @@
 import { getStation } from '@/models/content/network';
-import { groupBy } from '@/utils/collections';
-import { createLazyGetter, memoizeByValue } from '@/utils/lazy';
+import { getOrInsert, memoizeByValue } from '@/utils/lazy';
 import { createSteppedGetter } from '@/utils/steppedGetter';
 import type { Task } from '@/utils/task';
 
-import { type End, getDestination, getOrigin, listReachableStationIds, listStationAccesses } from './ends';
+import { type Access, type End, getDestination, getOrigin, listReachableStationIds, listStationAccesses } from './ends';
 import { getRunIndex } from './runs';
 import { searchPaths } from './search';
 import { createSearchSetup, getZeroBounds, type NodeCosts, type SearchSetup, type SearchSide } from './searchSetup';
@@ -16,19 +15,31 @@ function getRegion(stationId: string): string {
   return area === 'hokkaido' ? `${prefecture} ${Math.floor(lon)}` : prefecture;
 }
 
-const getStationIdsByRegion = createLazyGetter(() => groupBy(getRunIndex().stopsByStationId.keys(), getRegion));
+const STATIONS_PER_STEP = 200;
+
+function* groupStationIds(): Task<Map<string, string[]>> {
+  const stationIdsByRegion = new Map<string, string[]>();
+  let stationCount = 0;
+  for (const stationId of getRunIndex().stopsByStationId.keys()) {
+    getOrInsert(stationIdsByRegion, getRegion(stationId), (): string[] => []).push(stationId);
+    if (++stationCount % STATIONS_PER_STEP === 0) yield;
+  }
+  return stationIdsByRegion;
+}
+
+const getStationIdsByRegion = createSteppedGetter(groupStationIds);
 
 /** Finds the lowest costs from any station of a region, for the `easiest` goal with every service open both ways. */
 function* searchFromRegion(region: string): Task<NodeCosts> {
   const setup = createSearchSetup({ fromStationId: '', toStationId: '', goal: 'easiest' });
-  const side: SearchSide = {
-    ...setup.forward,
-    entries: getStationIdsByRegion()
-      .get(region)!
-      .flatMap((stationId) => listStationAccesses(stationId, 0, () => 0)),
-    listDepartures: (node) => node.conditionalDepartures,
-  };
+  yield* getStationIdsByRegion.prepare();
+  const entries: Access[] = [];
+  for (const [index, stationId] of getStationIdsByRegion().get(region)!.entries()) {
+    if (index % STATIONS_PER_STEP === 0) yield;
+    entries.push(...listStationAccesses(stationId, 0, () => 0));
+  }
   yield;
+  const side: SearchSide = { ...setup.forward, entries, listDepartures: (node) => node.conditionalDepartures };
   const { forward } = yield* searchPaths({ ...setup, forward: side }, { isExhaustive: true });
   return { arrivalCosts: forward.arrivalCosts, departureCosts: forward.departureCosts };
 }
@@ -36,9 +47,8 @@ function* searchFromRegion(region: string): Task<NodeCosts> {
 const getBoundsGetter = memoizeByValue((region: string) => createSteppedGetter(() => searchFromRegion(region)));
 
 export function* prepareLowerBounds(): Task<void> {
-  const regions = getStationIdsByRegion().keys();
-  yield;
-  for (const region of regions) yield* getBoundsGetter(region).prepare();
+  yield* getStationIdsByRegion.prepare();
+  for (const region of getStationIdsByRegion().keys()) yield* getBoundsGetter(region).prepare();
 }
 
 function takeLowerCosts(first: NodeCosts, second: NodeCosts): NodeCosts {

@@ -1,5 +1,7 @@
+import { groupBy } from '@/utils/collections';
+
 import type { Access } from './ends';
-import { type DirectedRun, getGraph, getOppositeRun, type Node } from './graph';
+import { type DirectedRun, getOppositeRun, type Node } from './graph';
 import type { SearchSetup } from './searchSetup';
 
 /** A stop at which a route boards or leaves a run: after or before a change at `node`, or else at one of its ends. */
@@ -13,52 +15,32 @@ export interface ReachedRun {
   stops: ReachedStop[];
 }
 
-const compareForwardStops = (first: ReachedStop, second: ReachedStop) => first.stopIndex - second.stopIndex;
-const compareBackwardStops = (first: ReachedStop, second: ReachedStop) => second.stopIndex - first.stopIndex;
-
-/** Sorts in place. The sort is stable, so the alightings must have been added first. */
-export function sortStops(run: ReachedRun): ReachedRun {
-  run.stops.sort(run.directedRun.step > 0 ? compareForwardStops : compareBackwardStops);
-  return run;
-}
-
-/** Lists the available runs that serve the origin or `boardingNodes`, and also the destination or `alightingNodes`. */
-export function listReachedRuns(
+/** Returns a function that lists a run's stops at the ends of `setup`, at `boardingNodes` and at `alightingNodes`. */
+export function createStopLister(
   { forward, backward }: SearchSetup,
-  boardingNodes: readonly Node[],
-  alightingNodes: readonly Node[],
-): ReachedRun[] {
-  const runs: ReachedRun[] = [];
-  const stopsByRun = new Array<ReachedStop[] | undefined>(getGraph().directedRuns.length);
-  function addAlighting(directedRun: DirectedRun, stop: ReachedStop) {
-    const stops = stopsByRun[directedRun.index];
-    if (stops) stops.push(stop);
-    else runs.push({ directedRun, stops: (stopsByRun[directedRun.index] = [stop]) });
-  }
-
+  boardingNodes: ReadonlySet<Node>,
+  alightingNodes: ReadonlySet<Node>,
+): (directedRun: DirectedRun) => ReachedRun {
+  const entriesByRun = groupBy(forward.entries, (entry) => entry.directedRun);
   // To leave a run is to board its opposite.
-  for (const access of backward.entries) {
-    addAlighting(getOppositeRun(access.directedRun), {
-      isBoarding: false,
-      stopIndex: access.stopIndex,
-      node: null,
-      access,
-    });
-  }
-  for (const node of alightingNodes) {
-    node.departures.forEach(({ directedRun, stopIndex }) => {
-      addAlighting(getOppositeRun(directedRun), { isBoarding: false, stopIndex, node, access: null });
-    });
-  }
-  for (const access of forward.entries) {
-    stopsByRun[access.directedRun.index]?.push({ isBoarding: true, stopIndex: access.stopIndex, node: null, access });
-  }
-  for (const node of boardingNodes) {
-    node.departures.forEach(({ directedRun, stopIndex }) => {
-      stopsByRun[directedRun.index]?.push({ isBoarding: true, stopIndex, node, access: null });
-    });
-  }
+  const exitsByRun = groupBy(backward.entries, (exit) => getOppositeRun(exit.directedRun));
+  const listEndStops = (isBoarding: boolean, accesses: readonly Access[] = []) =>
+    accesses.map((access): ReachedStop => ({ isBoarding, stopIndex: access.stopIndex, node: null, access }));
 
-  const hasTwoStations = ({ stops }: ReachedRun) => stops.some(({ stopIndex }) => stopIndex !== stops[0]!.stopIndex);
-  return runs.filter((run) => hasTwoStations(run) && forward.isAvailable(run.directedRun)).map(sortStops);
+  return (directedRun) => {
+    const stops: ReachedStop[] = [];
+    for (let call = directedRun.firstCall; call; call = call.nextCall) {
+      const { stopIndex, arrivalNode, departureNode } = call;
+      if (alightingNodes.has(arrivalNode))
+        stops.push({ isBoarding: false, stopIndex, node: arrivalNode, access: null });
+      if (boardingNodes.has(departureNode))
+        stops.push({ isBoarding: true, stopIndex, node: departureNode, access: null });
+    }
+    const entries = entriesByRun.get(directedRun);
+    const exits = exitsByRun.get(directedRun);
+    if (!entries && !exits) return { directedRun, stops };
+    const allStops = listEndStops(false, exits).concat(stops, listEndStops(true, entries));
+    allStops.sort((first, second) => (first.stopIndex - second.stopIndex) * directedRun.step);
+    return { directedRun, stops: allStops };
+  };
 }

@@ -103,9 +103,9 @@ export class SearchTree implements NodeCosts {
     }
   }
 
-  /** Lists the nodes at which a path without required rides has changed trains. */
+  /** Lists the nodes at which a path without required rides has changed trains. One can be listed twice. */
   listBoardedNodes(): Node[] {
-    return [...new Set(this.boardedStates)].map((state) => this.nodes[state]!);
+    return this.boardedStates.map((state) => this.nodes[state]!);
   }
 
   private boardAt(node: Node, layerStart: number, cost: number, maxRideCost: number) {

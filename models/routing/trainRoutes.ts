@@ -1,9 +1,11 @@
 import { groupBy, minBy } from '@/utils/collections';
+import { createLazyGetter } from '@/utils/lazy';
 import { runTask } from '@/utils/task';
 
 import { getQueryCosts } from './costs';
+import { getGraph } from './graph';
 import { connectEnds, listPathRides } from './paths';
-import { listReachedRuns } from './reachedRuns';
+import { createStopLister } from './reachedRuns';
 import { searchPaths } from './search';
 import { createSearchSetup } from './searchSetup';
 import type { RideFilter, Route, RouteEnds } from './types';
@@ -16,6 +18,12 @@ const MAX_FIXED_COST_MINUTES = 90;
 
 const isSurchargeFree: RideFilter = (service) => !service.hasSurcharge;
 
+/** One list of runs for each train with a surcharge. */
+const getTrainRuns = createLazyGetter(() => {
+  const surchargeRuns = getGraph().directedRuns.filter(({ run }) => run.pattern.service.hasSurcharge);
+  return [...groupBy(surchargeRuns, ({ run }) => run.pattern.service.trainId).values()];
+});
+
 /**
  * Lists, for each surcharge train, the best route that rides it once, as far as it usefully goes, and no other
  * surcharge train. Leaves out a route of over `maxMinutes`, and one that is no better than paying no surcharge.
@@ -25,14 +33,13 @@ export function listSingleTrainRoutes(ends: RouteEnds, maxMinutes: number): Rout
   const maxCost = convertMinutesToCost(maxMinutes * MAX_COST_FACTOR + MAX_FIXED_COST_MINUTES);
   const setup = createSearchSetup(query);
   const search = runTask(searchPaths(setup, { maxCost, isExhaustive: true }));
-  const reachedRuns = listReachedRuns(setup, search.forward.listBoardedNodes(), search.backward.listBoardedNodes());
-  const runsByTrainId = groupBy(reachedRuns, ({ directedRun }) => directedRun.run.pattern.service.trainId);
-  runsByTrainId.delete(null);
+  const { forward, backward } = search;
+  const listStops = createStopLister(setup, new Set(forward.listBoardedNodes()), new Set(backward.listBoardedNodes()));
 
   const costs = getQueryCosts({});
   const routes: Route[] = [];
-  for (const runs of runsByTrainId.values()) {
-    const viaRides = runs.flatMap((run) => findRunUse(search, costs, run, maxCost).viaRide ?? []);
+  for (const runs of getTrainRuns()) {
+    const viaRides = runs.flatMap((run) => findRunUse(search, costs, listStops(run), maxCost).viaRide ?? []);
     const viaRide = minBy(viaRides, (ride) => ride.extendedRouteCost);
     if (!viaRide || viaRide.extendedRouteCost >= search.bestCost) continue;
     const route = connectEnds(ends, listPathRides(getViaPath(search, viaRide)));
