@@ -35,7 +35,7 @@ describe('mode', () => {
   });
 
   test.each(['bus', 'ferry', 'tram', 'ropeway'])('keeps the usual way where %s would be a detour', (mode) => {
-    expect(getRecommended('tokyo', 'osaka', { mode }).id).toBe(getRecommended('tokyo', 'osaka').id);
+    expect(getRecommended('tokyo', 'niigata', { mode }).id).toBe(getRecommended('tokyo', 'niigata').id);
   });
 });
 
