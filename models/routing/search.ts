@@ -92,13 +92,12 @@ class PathSearch implements SearchResult, Meeting {
     const exitsByRun = groupBy(backward.entries, (exit) => getOppositeRun(exit.directedRun));
     for (const entry of forward.entries) {
       const { directedRun, stopIndex: fromStopIndex } = entry;
-      const { run, step } = directedRun;
       const exits = exitsByRun.get(directedRun);
       const runCosts = exits && costs.getRunCosts(directedRun);
       if (!runCosts) continue;
       for (const exit of exits) {
         const toStopIndex = exit.stopIndex;
-        const isAhead = (toStopIndex - fromStopIndex) * step > 0;
+        const isAhead = (toStopIndex - fromStopIndex) * directedRun.step > 0;
         if (!isAhead || entry.platforms.stationId === exit.platforms.stationId) continue;
         if (getRideLayer(setup, entry, toStopIndex) !== (1 << requiredRides.length) - 1) continue;
         const rideCost = runCosts.boardCosts[fromStopIndex]! + runCosts.alightCosts[toStopIndex]!;

@@ -58,7 +58,10 @@ export class SearchTree implements NodeCosts {
     for (const entry of side.entries) this.followDeparture(entry, ROOT_STATE, 0, setup.costs.getAccessCost(entry));
   }
 
-  /** Continues from the queue's lowest bucket. `opposite` has expanded every state that it queued below `oppositeCost`. */
+  /**
+   * Continues from the queue's lowest bucket. `opposite` has expanded every state that it queued below `oppositeCost`.
+   * A connection is skipped if it leaves no more than `minRemainingCost` below the maximum cost.
+   */
   expandBucket(opposite: SearchTree, oppositeCost: number, minRemainingCost: number) {
     const { arrivalCosts, departureCosts, isQueued, nodes, meeting } = this;
     const { transferCosts, lowerBounds } = this.side;
@@ -97,8 +100,9 @@ export class SearchTree implements NodeCosts {
         const mayImprove =
           cost + onwardBounds[toIndex]! < maxCost &&
           cost + oppositeCost - lowerBounds.departureCosts[toIndex]! < maxCost;
-        if (mayImprove || pathCost < maxCost)
+        if (mayImprove || pathCost < maxCost) {
           this.boardAt(transfer.toNode, layerStart, cost, maxCost - cost - minRemainingCost);
+        }
       }
     }
   }
@@ -172,10 +176,8 @@ export class SearchTree implements NodeCosts {
 
 /** Returns the bits of the required rides that a ride matches. A full lap of a loop matches none. */
 export function getRideLayer({ requiredRides }: SearchSetup, departure: Departure, toStopIndex: number): number {
-  const {
-    directedRun: { run },
-    stopIndex,
-  } = departure;
+  const { stopIndex } = departure;
+  const { run } = departure.directedRun;
   if (run.stops[toStopIndex]!.stationId === run.stops[stopIndex]!.stationId) return 0;
   return requiredRides.reduce(
     (layer, filter, bit) => (matchesRide(filter, run, stopIndex, toStopIndex) ? layer | (1 << bit) : layer),

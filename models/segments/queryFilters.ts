@@ -3,6 +3,7 @@ import QuickLRU from 'quick-lru';
 import { getNetwork } from '@/models/content/network';
 import { getFareSystemId } from '@/models/routing/platforms';
 import type { RideFilter, RouteQuery } from '@/models/routing/types';
+import { createLazyGetter } from '@/utils/lazy';
 
 import { isNozomiOrMizuho } from './nozomi';
 import type { RouteRequest } from './types';
@@ -53,7 +54,11 @@ function createFilters({ operatorIds, trainIds, excludesExpress }: Restrictions)
   };
 }
 
+// Outside `filterCache`, so that the costs which `warmUp` has built for them are never evicted.
+const getUnrestrictedFilters = createLazyGetter(() => createFilters({}));
+
 export function getQueryFilters({ operatorIds, trainIds, excludesExpress = false }: Restrictions): QueryFilters {
+  if (!operatorIds && !trainIds && !excludesExpress) return getUnrestrictedFilters();
   const cacheKey = JSON.stringify([operatorIds, trainIds, excludesExpress]);
   const filters =
     filterCache.get(cacheKey) ?? createFilters({ operatorIds, trainIds: trainIds && [...trainIds], excludesExpress });

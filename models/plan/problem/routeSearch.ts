@@ -4,7 +4,7 @@ import { getDestination, getOrigin, swapEnds } from '@/models/routing/ends';
 import type { PreferredRouteQuery } from '@/models/routing/preferredRoutes';
 import { reverseRoute } from '@/models/routing/routes';
 import type { Route } from '@/models/routing/types';
-import { searchCandidateRoutes, searchCandidates } from '@/models/segments/candidates';
+import { searchCandidateRoutes } from '@/models/segments/candidates';
 import { searchPassRoutes } from '@/models/segments/passRoutes';
 import { formatSegmentId } from '@/models/segments/segmentId';
 import type { Task } from '@/utils/task';

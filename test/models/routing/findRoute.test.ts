@@ -82,3 +82,8 @@ test('boards no train at an excluded station', () => {
   });
   expect(route.rides.map((ride) => ride.fromStationId).filter((id) => id === 'nagoya' || id === 'toyama')).toEqual([]);
 });
+
+test('changes trams at a stop where Hiroden gives a free transfer', () => {
+  const { rides } = findRoute({ fromStationId: 'hiroshima-station-tram', toStationId: 'tera-machi' });
+  expect(['kamiya-cho-nishi', 'tokaichi-machi']).toContain(rides[1].fromStationId);
+});
