@@ -12,8 +12,11 @@ const UNSPACED_BREAK = /(?<=.)(?=[\u4E00-\uD7A3])|(?<=[\u4E00-\uD7A3])(?=.)/g;
 /** The space before a separator, which would otherwise start a line. */
 const BEFORE_SEPARATOR = ' (?=[·›])';
 
+const TELEPHONE_NUMBER = '\\+\\d+(?: \\d+)+';
+
 const getUnbrokenPattern = memoizeByValue(
-  (locale: string) => new RegExp([BEFORE_SEPARATOR, ...getLanguage(locale).unbrokenPatterns].join('|'), 'g'),
+  (locale: string) =>
+    new RegExp([BEFORE_SEPARATOR, TELEPHONE_NUMBER, ...getLanguage(locale).unbrokenPatterns].join('|'), 'g'),
 );
 
 /** Forbids a line break inside each part of `text` that matches one of the language's `unbrokenPatterns`. */

@@ -62,5 +62,5 @@ export function SuitcaseSwitch({ trip }: { trip: Trip }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.sm },
-  question: { flexGrow: 1 },
+  question: { flexGrow: 1, flexShrink: 1 },
 });

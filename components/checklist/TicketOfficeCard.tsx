@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { Overlay } from '@/components/ui/Overlay';
 import { Screen } from '@/components/ui/Screen';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useServices } from '@/hooks/useServices';
 import type { BilingualText } from '@/models/content/survival/types';
 import type { OfficeOrders } from '@/models/guidance/checklist/types';
@@ -15,7 +16,7 @@ import type { OfficeOrders } from '@/models/guidance/checklist/types';
 function BilingualBlock({ text: { ja, en } }: { text: BilingualText }) {
   return (
     <Column gap="xs">
-      <AppText variant="title" isJapanese>
+      <AppText variant={useIsLargeText() ? 'small' : 'title'} isJapanese>
         {ja}
       </AppText>
       <AppText variant="caption" isMuted>

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import type { Answer } from '@/models/content/survival/types';
 import { translateContent } from '@/utils/i18n';
@@ -21,9 +22,17 @@ interface AnswerChoicesProps {
 
 const JAPANESE_PROMPT = '答えを指さしてください。';
 
+/** The Japanese is for staff, so smaller variants offset the traveller's large text. */
+const JAPANESE_VARIANTS = {
+  regular: { prompt: 'body', answer: 'heading' },
+  compact: { prompt: 'caption', answer: 'body' },
+  largeText: { prompt: 'small', answer: 'small' },
+} as const;
+
 /** Replies in both languages. One that is touched stays highlighted or, if it is a question, offers its responses. */
 export function AnswerChoices({ answers, slotValues, isCompact }: AnswerChoicesProps) {
   const theme = useTheme();
+  const isLargeText = useIsLargeText();
   const [selectedIndex, setSelectedIndex] = useState<number>();
 
   const selectedAnswer = selectedIndex === undefined ? undefined : answers[selectedIndex];
@@ -36,10 +45,11 @@ export function AnswerChoices({ answers, slotValues, isCompact }: AnswerChoicesP
   const prompt = t`Please point to your answer.`;
   const gap = isCompact ? 'xs' : 'sm';
   const meaningVariant = isCompact ? 'small' : 'caption';
+  const japaneseVariants = JAPANESE_VARIANTS[isLargeText ? 'largeText' : isCompact ? 'compact' : 'regular'];
   return (
     <Column gap={gap}>
       <Column>
-        <AppText variant={isCompact ? 'caption' : 'body'} isJapanese>
+        <AppText variant={japaneseVariants.prompt} isJapanese>
           {JAPANESE_PROMPT}
         </AppText>
         <AppText variant={meaningVariant} isMuted>
@@ -59,7 +69,7 @@ export function AnswerChoices({ answers, slotValues, isCompact }: AnswerChoicesP
               onPress={() => setSelectedIndex(index)}
               style={[styles.answer, isCompact && styles.compactAnswer, colors]}
             >
-              <AppText variant={isCompact ? 'body' : 'heading'} color={ink} isJapanese>
+              <AppText variant={japaneseVariants.answer} color={ink} isJapanese>
                 {answer.ja}
               </AppText>
               <AppText variant={meaningVariant} color={ink}>

@@ -9,7 +9,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { Overlay } from '@/components/ui/Overlay';
 import { SCROLL_PROPS } from '@/components/ui/scrollProps';
-import { MIN_TOUCH_SIZE, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useSafeAreaPadding } from '@/hooks/useSafeAreaPadding';
 import { useServices } from '@/hooks/useServices';
@@ -19,6 +20,7 @@ import type { StaffMessage } from '@/models/content/survival/types';
 import type { SlotValues } from '@/utils/phraseSlots';
 
 import { AnswerChoices } from './AnswerChoices';
+import { CardMeaning } from './CardMeaning';
 import { FittedJapanese } from './FittedJapanese';
 
 interface StaffCardProps extends StaffMessage {
@@ -30,9 +32,6 @@ interface StaffCardProps extends StaffMessage {
 /** In a shorter window the meaning and the replies use smaller type. */
 const MIN_FULL_SIZE_HEIGHT = 740;
 
-/** A meaning that is taller than this fraction of the window scrolls. */
-const MAX_MEANING_HEIGHT_RATIO = 0.135;
-
 /** The replies scroll only if they would leave the Japanese less than this, as they do with very large text. */
 const MIN_JAPANESE_HEIGHT = 96;
 
@@ -42,6 +41,7 @@ function StaffCardContent({ ja, en, answers = [], slotValues, onClose }: StaffCa
   const insets = useSafeAreaInsets();
   const safeAreaPadding = useSafeAreaPadding();
   const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isCompact = useIsShortWindow(MIN_FULL_SIZE_HEIGHT);
 
   const hasAnswers = answers.length > 0;
@@ -52,15 +52,9 @@ function StaffCardContent({ ja, en, answers = [], slotValues, onClose }: StaffCa
       <View style={hasAnswers && !isSideBySide ? styles.upperMessage : [styles.fill, bottomPadding]}>
         <Row gap="xs" align="flex-start" style={[styles.header, { borderColor: theme.border }]}>
           <IconButton icon={X} label={t`Close`} onPress={onClose} />
-          <ScrollView
-            tabIndex={0}
-            style={[styles.fill, { maxHeight: height * MAX_MEANING_HEIGHT_RATIO }]}
-            contentContainerStyle={styles.meaning}
-          >
-            <AppText variant={isCompact ? 'caption' : 'body'}>{en.replaceAll('\n', ' · ')}</AppText>
-          </ScrollView>
+          <CardMeaning text={en} isCompact={isCompact} />
         </Row>
-        <View style={styles.japanese}>
+        <View style={[styles.japanese, { minHeight: MIN_JAPANESE_HEIGHT * fontScale }]}>
           <FittedJapanese text={ja} />
         </View>
       </View>
@@ -103,8 +97,7 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   upperMessage: { flexGrow: 1 },
   header: { paddingLeft: space.xs, paddingRight: space.md, borderBottomWidth: 1 },
-  meaning: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: space.xs },
-  japanese: { flexGrow: 1, minHeight: MIN_JAPANESE_HEIGHT, marginHorizontal: space.md, marginVertical: space.xs },
+  japanese: { flexGrow: 1, marginHorizontal: space.md, marginVertical: space.xs },
   bottomPanel: { flexShrink: 1, borderTopWidth: 4 },
   sidePanel: { width: '48%', borderLeftWidth: 4 },
 });

@@ -1,5 +1,3 @@
-import '@/test/support/hermesIntl';
-
 import { act, screen } from 'expo-router/testing-library';
 
 import { buildChecklistTrip } from '@/test/support/checklistTrips';
