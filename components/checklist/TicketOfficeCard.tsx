@@ -14,9 +14,11 @@ import type { BilingualText } from '@/models/content/survival/types';
 import type { OfficeOrders } from '@/models/guidance/checklist/types';
 
 function BilingualBlock({ text: { ja, en } }: { text: BilingualText }) {
+  // The Japanese is for staff, so a smaller variant offsets the traveller's large text.
+  const japaneseVariant = useIsLargeText() ? 'small' : 'title';
   return (
     <Column gap="xs">
-      <AppText variant={useIsLargeText() ? 'small' : 'title'} isJapanese>
+      <AppText variant={japaneseVariant} isJapanese>
         {ja}
       </AppText>
       <AppText variant="caption" isMuted>

@@ -9,7 +9,8 @@ import { restrictLineBreaks } from '@/utils/lineBreaks';
 
 import { getTextStyles, japaneseTextStyles } from './textStyles';
 
-export interface AppTextProps extends TextProps {
+/** Text wraps and is never truncated, so there is no `numberOfLines`. */
+export interface AppTextProps extends Omit<TextProps, 'numberOfLines'> {
   variant?: TextVariant;
   /** Overrides the theme's text colour. */
   color?: string;

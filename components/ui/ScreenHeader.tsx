@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Heading } from './Heading';
@@ -29,11 +30,12 @@ function BackButton() {
 /** The header of a screen that has no system navigation bar: a tab, a modal, or any screen in a browser. */
 export function ScreenHeader({ title, isRoot, onClose, actions }: ScreenHeaderProps) {
   const theme = useTheme();
+  const isLargeText = useIsLargeText();
   if (isRoot) {
     return (
       <View style={styles.rootHeader}>
         <Row gap="xs" style={styles.bar}>
-          <Heading level={1} variant="largeTitle" style={styles.title}>
+          <Heading level={1} variant={isLargeText ? 'heading' : 'largeTitle'} style={styles.title}>
             {title}
           </Heading>
           {actions}
