@@ -89,8 +89,7 @@ function listReservationFees({ route }: DatedRoute, { reservations }: Cover): Fa
  */
 export function listOwedFares(datedRoute: DatedRoute, { covers, levels }: Combination): Fare[] | null {
   const { spans } = datedRoute;
-  // A plan retains thousands of these lists, and `push` would reserve spare capacity in each.
-  let fares: Fare[] = [];
+  const fares: Fare[] = [];
   for (const cache of listRunCaches(datedRoute)) {
     const { isOwed } = cache.rule;
     let startIndex = 0;
@@ -99,14 +98,12 @@ export function listOwedFares(datedRoute: DatedRoute, { covers, levels }: Combin
       if (startIndex < endIndex) {
         const runFares = priceRun(datedRoute, cache, startIndex, endIndex);
         if (!runFares) return null;
-        fares = fares.concat(runFares);
+        fares.push(...runFares);
       }
       startIndex = endIndex + 1;
     }
   }
-  for (const cover of covers) {
-    if (cover.reservations.length > 0) fares = fares.concat(listReservationFees(datedRoute, cover));
-  }
+  for (const cover of covers) if (cover.reservations.length > 0) fares.push(...listReservationFees(datedRoute, cover));
   return datedRoute.startsAtStopover
     ? fares.map((fare) => (fare.firstRideIndex === 0 ? waiveFare(fare) : fare))
     : fares;
