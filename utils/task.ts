@@ -10,3 +10,13 @@ export function runTask<Result>(task: Task<Result, unknown>): Result {
   while (!step.done) step = task.next();
   return step.value;
 }
+
+/** `Array.prototype.map`, with a step for each item. */
+export function* mapInSteps<Item, Result>(items: Iterable<Item>, convert: (item: Item) => Result): Task<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(convert(item));
+    yield;
+  }
+  return results;
+}

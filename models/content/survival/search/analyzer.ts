@@ -1,9 +1,17 @@
 import { memoizeByValue } from '@/utils/lazy';
+import { mapInSteps, type Task } from '@/utils/task';
 
 import { createReplacer, isCharacterToken, type Replacement, tokenize } from './tokens';
 import type { SearchLanguage } from './types';
 
-export type Analyzer = ReturnType<typeof createAnalyzer>;
+export interface Analyzer {
+  splitTokens: (text: string) => string[];
+  getStem: (token: string) => string;
+  getExpressionKey: (expression: string) => string;
+  /** Replaces each known expression by its concept. Any other stem is its own concept. */
+  listConcepts: (tokens: readonly string[]) => string[];
+  listTerms: (sequences: readonly string[][]) => string[];
+}
 
 /** The concept of a synonym group or an ignored expression starts with "#". */
 export const isListedConcept = (concept: string) => concept.startsWith('#');
@@ -29,7 +37,11 @@ export function listPairTerms(sequences: readonly string[][]): string[] {
 }
 
 /** Builds the steps that turn text into search terms: tokens, then stems, then concepts, then terms. */
-export function createAnalyzer({ vocabulary, rewriteText, stemWord = (word) => word }: SearchLanguage) {
+export function* createAnalyzer({
+  vocabulary,
+  rewriteText,
+  stemWord = (word) => word,
+}: SearchLanguage): Task<Analyzer> {
   const splitTokens = (text: string) => tokenize(text, rewriteText);
 
   const replaceForms = createReplacer(
@@ -45,15 +57,13 @@ export function createAnalyzer({ vocabulary, rewriteText, stemWord = (word) => w
 
   const ignoredExpressions = splitList(vocabulary.ignored);
   const ignoredConcepts = new Set(ignoredExpressions.map((expression) => `#${getExpressionKey(expression)}`));
-  const replaceSynonyms = createReplacer(
-    [...ignoredExpressions, ...vocabulary.synonyms].flatMap((group) => {
-      const expressions = splitList(group).map((expression) => listStems(splitTokens(expression)));
-      const concept = `#${joinStems(expressions[0]!)}`;
-      return expressions.map((stems): Replacement => [stems, [concept]]);
-    }),
-  );
+  const synonymGroups = yield* mapInSteps([...ignoredExpressions, ...vocabulary.synonyms], (group) => {
+    const expressions = splitList(group).map((expression) => listStems(splitTokens(expression)));
+    const concept = `#${joinStems(expressions[0]!)}`;
+    return expressions.map((stems): Replacement => [stems, [concept]]);
+  });
+  const replaceSynonyms = createReplacer(synonymGroups.flat());
 
-  /** Replaces each known expression by its concept. Any other stem is its own concept. */
   function listConcepts(tokens: readonly string[]): string[] {
     return replaceSynonyms(listStems(tokens)).map((concept) => concept.trim());
   }

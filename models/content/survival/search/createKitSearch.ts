@@ -1,4 +1,5 @@
 import { getRequired } from '@/utils/collections';
+import { mapInSteps, type Task } from '@/utils/task';
 
 import { createAnalyzer, isListedConcept } from './analyzer';
 import { listDocuments, type SearchDocument } from './documents';
@@ -15,29 +16,31 @@ interface SearchResult {
 }
 
 /** Indexes the kit's text in `language`. The search returns null for a query that has no term yet ("my"). */
-export function createKitSearch(language: SearchLanguage): (query: string) => SearchResult | null {
+export function* createKitSearch(language: SearchLanguage): Task<(query: string) => SearchResult | null> {
   const { vocabulary, emergencies } = language;
-  const analyzer = createAnalyzer(language);
+  const analyzer = yield* createAnalyzer(language);
   const { splitTokens, getStem, listConcepts, listTerms } = analyzer;
   const documents = listDocuments(language);
   const documentsByKey = new Map(documents.map((document) => [document.key, document]));
-  const rankKeys = createRanker(documentsByKey, language, analyzer);
+  const rankKeys = yield* createRanker(documentsByKey, language, analyzer);
 
-  const knownText = [
+  const knownTexts = [
     ...documents.flatMap(({ title, keywords, japanese, body }) => [title, keywords, japanese, body]),
     ...[vocabulary.wordForms, vocabulary.implications, emergencies].flatMap((lists) => Object.values(lists)),
     ...vocabulary.synonyms,
     vocabulary.fillers,
     vocabulary.ignored,
-  ].join('\n');
-  const correctSpelling = createSpellingCorrector(splitTokens(knownText), getStem);
-  const hangulSpeller = createHangulSpeller(knownText);
+  ].filter((text) => text !== undefined);
+  const knownTokens = yield* mapInSteps(knownTexts, splitTokens);
+  const correctSpelling = createSpellingCorrector(knownTokens.flat(), getStem);
+  yield;
+  const hangulSpeller = yield* createHangulSpeller(knownTexts.join('\n'));
 
-  const implications = Object.entries(vocabulary.implications).map(([impliedText, patterns]) => ({
+  const implications = yield* mapInSteps(Object.entries(vocabulary.implications), ([impliedText, patterns]) => ({
     concepts: listConcepts(splitTokens(impliedText)),
     matchesQuery: compilePatterns(patterns, analyzer),
   }));
-  const emergencyRules = Object.entries(emergencies).map(([key, patterns]) => ({
+  const emergencyRules = yield* mapInSteps(Object.entries(emergencies), ([key, patterns]) => ({
     key,
     matchesQuery: compilePatterns(patterns, analyzer),
   }));

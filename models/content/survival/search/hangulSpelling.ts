@@ -2,6 +2,7 @@ import { disassemble, removeLastCharacter } from 'es-hangul';
 
 import { countEdits } from '@/models/content/search/editDistance';
 import { groupBy } from '@/utils/collections';
+import { mapInSteps, type Task } from '@/utils/task';
 
 const HANGUL_WORD = /[가-힣]+/g;
 
@@ -11,12 +12,18 @@ const LAST_HANGUL_WORD = /[가-힣]*[가-힣ㄱ-ㅣ]$/;
 /** About three syllables. A shorter word is too often one letter away from an unrelated one. */
 const MIN_LETTER_COUNT_FOR_TYPO = 7;
 
-export function createHangulSpeller(knownText: string) {
+interface HangulSpeller {
+  /** A Korean keyboard shows 분ㅅ and 분시 on the way to 분실, and 푤 on the way to 표를. */
+  completeLastWord: (query: string) => string;
+  /** Corrects one wrong letter in each unknown word. */
+  correctWords: (query: string) => string;
+}
+
+export function* createHangulSpeller(knownText: string): Task<HangulSpeller> {
   const occurrences = groupBy(knownText.match(HANGUL_WORD) ?? [], (word) => word);
   // Sorted by descending frequency, which breaks ties.
-  const knownWords = [...occurrences]
-    .sort(([, first], [, second]) => second.length - first.length)
-    .map(([word]) => ({ word, letters: disassemble(word) }));
+  const entries = [...occurrences].sort(([, first], [, second]) => second.length - first.length);
+  const knownWords = yield* mapInSteps(entries, ([word]) => ({ word, letters: disassemble(word) }));
 
   function completeWord(typedWord: string): string {
     if (occurrences.has(typedWord)) return typedWord;
@@ -34,9 +41,7 @@ export function createHangulSpeller(knownText: string) {
   }
 
   return {
-    /** A Korean keyboard shows 분ㅅ and 분시 on the way to 분실, and 푤 on the way to 표를. */
     completeLastWord: (query: string) => query.replace(LAST_HANGUL_WORD, completeWord),
-    /** Corrects one wrong letter in each unknown word. */
     correctWords: (query: string) => query.replace(HANGUL_WORD, correctWord),
   };
 }

@@ -1,6 +1,7 @@
 import MiniSearch from 'minisearch';
 
 import { getRequired } from '@/utils/collections';
+import type { Task } from '@/utils/task';
 
 import { type Analyzer, listPairTerms } from './analyzer';
 import { NUMBERS_ID, type SearchDocument } from './documents';
@@ -27,11 +28,11 @@ const MIN_SCORE_RATIO = 0.3;
 const MIN_RESULT_COUNT = 3;
 
 /** Indexes the documents. Returns a function that ranks their keys for a query, given as sequences of concepts. */
-export function createRanker(
+export function* createRanker(
   documentsByKey: ReadonlyMap<string, SearchDocument>,
   { vocabulary, emergencies }: SearchLanguage,
   { splitTokens, listConcepts, listTerms }: Analyzer,
-) {
+): Task<(sequences: readonly string[][]) => string[]> {
   const parseText = (text: string) => text.split(CLAUSE_SEPARATOR).map((clause) => listConcepts(splitTokens(clause)));
   const personTerms = new Set(listTerms(parseText(vocabulary.people)));
   const isPersonTerm = (term: string) => personTerms.has(term);
@@ -58,9 +59,12 @@ export function createRanker(
       bm25: BM25_PARAMETERS,
     },
   });
-  index.addAll([...documentsByKey.values()]);
+  for (const document of documentsByKey.values()) {
+    index.add(document);
+    yield;
+  }
 
-  return (sequences: readonly string[][]): string[] => {
+  return (sequences) => {
     const terms = listTerms(sequences);
     const pairTerms = listPairTerms(sequences);
     const namesOnlyPeople = terms.every(isPersonTerm);

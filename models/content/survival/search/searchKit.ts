@@ -1,7 +1,9 @@
+import { runInBackground } from '@/utils/backgroundTask';
 import { removeZhuyin } from '@/utils/composingText';
 import { getActiveLanguage, i18n, translateContent } from '@/utils/i18n';
 import { SOURCE_LOCALE } from '@/utils/languages';
 import { memoizeByValue } from '@/utils/lazy';
+import { createSteppedGetter } from '@/utils/steppedGetter';
 import { getCatalog } from '@/utils/translations';
 
 import { createKitSearch } from './createKitSearch';
@@ -19,11 +21,15 @@ export function getSearchLanguage(locale: string): SearchLanguage {
   return { ...(searchFile as SearchLanguage), translateText: translateContent };
 }
 
-const getKitSearch = memoizeByValue((locale: string) => createKitSearch(getSearchLanguage(locale)));
+const getSearchGetter = memoizeByValue((locale: string) =>
+  createSteppedGetter(() => createKitSearch(getSearchLanguage(locale))),
+);
 
-/** Builds the index ahead of the first query. */
-export function prepareKitSearch(): void {
-  getKitSearch(i18n.locale);
+const getKitSearch = (locale: string) => getSearchGetter(locale)();
+
+/** Builds the index in the background, ahead of the first query. */
+export function prepareKitSearch(): Promise<void> {
+  return runInBackground(getSearchGetter(i18n.locale).prepare());
 }
 
 /** Lists the languages in which to search for `query`, in the order of their results. */

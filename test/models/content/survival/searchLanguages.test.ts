@@ -3,6 +3,7 @@ import { createKitSearch } from '@/models/content/survival/search/createKitSearc
 import { listDocuments } from '@/models/content/survival/search/documents';
 import { getSearchLanguage } from '@/models/content/survival/search/searchKit';
 import { LOCALES } from '@/utils/languages';
+import { runTask } from '@/utils/task';
 import { loadCatalogs } from '@/utils/translations';
 
 describe.each(LOCALES)('the %s vocabulary', (locale) => {
@@ -12,7 +13,7 @@ describe.each(LOCALES)('the %s vocabulary', (locale) => {
     await loadCatalogs(locale, ['kit']);
     language = getSearchLanguage(locale);
     ({ vocabulary, keywords, emergencies } = language);
-    ({ getExpressionKey } = createAnalyzer(language));
+    ({ getExpressionKey } = runTask(createAnalyzer(language)));
   });
 
   test('names only documents that exist', () => {
@@ -35,23 +36,25 @@ describe.each(LOCALES)('the %s vocabulary', (locale) => {
 });
 
 describe('a language without reliable spaces', () => {
-  const searchKit = createKitSearch({
-    translateText: () => '',
-    vocabulary: {
-      fillers: '了, 的, 好像, 를',
-      ignored: '我, 어요',
-      people: '媽',
-      wordForms: { 不: '唔' },
-      synonyms: ['車票, 票', '遺失, 不見', '분실, 잃어버'],
-      implications: { 東西: '外套' },
-    },
-    keywords: {
-      'guide/lost-paper-ticket': '車票遺失, 승차권 분실',
-      'guide/left-on-train': '東西',
-      'phrase/where-toilet': '洗手間',
-    },
-    emergencies: { 'guide/someone-collapsed': '昏倒, 呼吸停, 叫 + 不醒' },
-  });
+  const searchKit = runTask(
+    createKitSearch({
+      translateText: () => '',
+      vocabulary: {
+        fillers: '了, 的, 好像, 를',
+        ignored: '我, 어요',
+        people: '媽',
+        wordForms: { 不: '唔' },
+        synonyms: ['車票, 票', '遺失, 不見', '분실, 잃어버'],
+        implications: { 東西: '外套' },
+      },
+      keywords: {
+        'guide/lost-paper-ticket': '車票遺失, 승차권 분실',
+        'guide/left-on-train': '東西',
+        'phrase/where-toilet': '洗手間',
+      },
+      emergencies: { 'guide/someone-collapsed': '昏倒, 呼吸停, 叫 + 不醒' },
+    }),
+  );
 
   test.each([
     ['synonyms inside a clause', '我的票不見了', 'lost-paper-ticket'],
