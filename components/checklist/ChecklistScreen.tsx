@@ -36,7 +36,10 @@ function OutdatedPlanNotice({ trip, checklist }: { trip: Trip; checklist: Checkl
     <Notice
       tone="caution"
       message={t`Your plan holds a pass or ticket that no longer fits the trip. This list leaves it out.`}
-      action={{ label: t`Open the plan`, onPress: () => router.navigate(`/trips/${trip.id}/plan`) }}
+      action={{
+        label: t`Open the plan`,
+        onPress: () => router.navigate({ pathname: '/trips/[tripId]/plan', params: { tripId: trip.id } }),
+      }}
     />
   );
 }

@@ -39,7 +39,11 @@ export const TripBanner = memo(function TripBanner({ trip }: { trip: Trip }) {
     <Column gap="sm">
       <PlanBanner state={state} verdict={assessment.verdict} settings={trip} />
       <ButtonRow>
-        <Button variant="secondary" label={t`What to buy`} onPress={() => router.navigate(`/trips/${trip.id}/plan`)} />
+        <Button
+          variant="secondary"
+          label={t`What to buy`}
+          onPress={() => router.navigate({ pathname: '/trips/[tripId]/plan', params: { tripId: trip.id } })}
+        />
         {!trip.isPlanInUse && (
           <Button
             variant="secondary"

@@ -85,7 +85,10 @@ function TripVerdict({ trip }: { trip: Trip }) {
     return (
       <Screen title={t`Verdict`}>
         <NoVerdictNotice assessment={assessment} />
-        <Button label={t`Go to the trip`} onPress={() => router.dismissTo(`/trips/${trip.id}`)} />
+        <Button
+          label={t`Go to the trip`}
+          onPress={() => router.dismissTo({ pathname: '/trips/[tripId]', params: { tripId: trip.id } })}
+        />
       </Screen>
     );
   }
