@@ -7,6 +7,11 @@ export function findDeliveryKind(item: FareItem) {
   return 'product' in item ? item.product.family.delivery.kind : null;
 }
 
+/** Returns the first of `parts` whose base fare `purchase` pays. */
+export function findFirstUsePart(purchase: ValidPurchase, parts: readonly RidePart[]): RidePart | undefined {
+  return parts.find(({ baseFare }) => baseFare.kind === 'purchase' && baseFare.purchase === purchase);
+}
+
 export function isOnPhone(item: FareItem): boolean {
   const deliveryKind = findDeliveryKind(item);
   return deliveryKind === 'qr' || deliveryKind === 'screen';

@@ -5,7 +5,7 @@ import { listBuySteps } from './buySteps';
 import { buildAlightingStep, buildBoardingStep } from './doorSteps';
 import { buildEntryGate, buildExitGate, buildTransferGate } from './gateSteps';
 import { getGateCrossing, type PaidArea } from './paidAreas';
-import { listSameDaySteps } from './purchaseSteps';
+import { findFirstUsePart, listSameDaySteps } from './purchaseSteps';
 import { getSalePoint, type TicketedLeg } from './ticketedLeg';
 import { buildRideInstruction, buildWalkInstruction } from './travelSteps';
 import type { Step } from './types';
@@ -30,7 +30,7 @@ function listNewPurchaseSteps(
   part: RidePart,
 ) {
   return newPurchases.flatMap((purchase) => {
-    const firstPart = leg.parts.find(({ baseFare }) => baseFare.kind === 'purchase' && baseFare.purchase === purchase)!;
+    const firstPart = findFirstUsePart(purchase, leg.parts)!;
     const isSoldHere = area.parts.includes(firstPart) && getSalePoint(area, firstPart) === part;
     return isSoldHere ? listSameDaySteps(purchase, part) : [];
   });

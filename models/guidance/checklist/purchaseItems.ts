@@ -1,7 +1,7 @@
 import { counters } from '@/models/content/loader/booking';
 import { getOpening } from '@/models/guidance/booking/openings';
 import { findProductSales } from '@/models/guidance/booking/sellers';
-import { findDeliveryKind } from '@/models/guidance/purchaseSteps';
+import { findDeliveryKind, findFirstUsePart } from '@/models/guidance/purchaseSteps';
 import { getFirstLegIndex } from '@/models/trips/collection';
 import type { EvaluatedLeg, EvaluatedProduct, ValidPurchase } from '@/models/trips/evaluation/types';
 import type { Leg } from '@/models/trips/records';
@@ -12,7 +12,7 @@ import type { ItemDraft } from './types';
 /** Returns the station where `purchase` first pays on `leg`. */
 export function findFirstUseStation(purchase: ValidPurchase, leg: EvaluatedLeg) {
   const parts = leg.kind === 'route' ? leg.parts : [];
-  return parts.find(({ baseFare }) => baseFare.kind === 'purchase' && baseFare.purchase === purchase)?.from ?? null;
+  return findFirstUsePart(purchase, parts)?.from ?? null;
 }
 
 /** A bus's return ticket is bought with its seat. A day pass from a machine cannot be bought before the day. */
