@@ -35,11 +35,8 @@ jest.mock('react-native-screens/lib/commonjs/components/tabs', () => ({
 // The native picker throws on import without its native module.
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
-// Only icons use these shapes, which are slow to render and which no test can see.
-jest.mock('react-native-svg', () => {
-  const shapeNames = ['Circle', 'Ellipse', 'Line', 'Path', 'Polygon', 'Polyline', 'Rect'];
-  return { ...Object.fromEntries(shapeNames.map((name) => [name, name])), Svg: () => null };
-});
+// Only icons use SVG. Their shapes are slow to render, and no test can see them.
+jest.mock('react-native-svg', () => ({ Svg: () => null }));
 
 // Preloading would transform and evaluate every screen in every test file.
 jest.mock('@/components/navigation/preload', () => ({ usePreloadApp() {} }));
