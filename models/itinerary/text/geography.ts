@@ -48,7 +48,11 @@ export const isAirport = (candidate: Candidate | null | undefined) => hasKind(ca
 export const isTown = (candidate: Candidate) =>
   !isPlace(candidate.target) || (isBase(candidate.target) && !isAirport(candidate));
 
-export const findCityOf = ({ station }: Candidate) => findStationCity(station);
+/** An island is not in the city from which its ferry or flight leaves. */
+export function findCityOf({ target, station }: Candidate): Place | undefined {
+  const isBeyondNetwork = isPlace(target) && !!target.onward && getDistanceKm(target, station) > SAME_OUTING_KM;
+  return isBeyondNetwork ? undefined : findStationCity(station);
+}
 
 /** Says whether a traveller would see both places from one hotel without leaving town. */
 export function isLocal(first: Candidate, second: Candidate): boolean {

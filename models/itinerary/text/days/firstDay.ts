@@ -1,7 +1,7 @@
 import { type Entry, entryHasTag, listEntryLabels, listEntryMentions } from '../entries/entry';
 import { isAirport, isLocal } from '../geography';
 import { isRange, listReferences } from '../labels/dayLabel';
-import { containsTag } from '../lexer/tags';
+import { containsTag, isOnlyTime } from '../lexer/tags';
 import type { ResolvedMention } from '../mentions/types';
 import type { Schedule } from './types';
 
@@ -26,7 +26,7 @@ function startsWithLanding(line: Line, destination: ResolvedMention): boolean {
   const [first] = listEntryMentions(line);
   if (isAirport(first?.candidate)) return first!.gateway === 'arrival' || !isAirport(destination.candidate);
   if (first?.candidate && first.gateway === 'arrival') return isLocal(first.candidate, destination.candidate!);
-  const opening = line.clauses.find(({ tags }) => tags.size > 1 || !tags.has('time'));
+  const opening = line.clauses.find((clause) => !isOnlyTime(clause));
   return containsTag(opening, 'arrival') && !containsTag(opening, 'place', 'unknown');
 }
 

@@ -73,7 +73,9 @@ export function listOuterPlaces(
       if (!nearest || (!hasKind(candidate, 'sight') && isLocal(nearest.candidate!, candidate))) return [];
       const day = Math.min(nearest.day + 1, lastDay);
       const certainty =
-        place.certainty === 'planned' && place.isDayTrip && isTown(candidate) ? 'tentative' : 'optional';
+        place.certainty === 'planned' && place.isDayTrip && isTown(candidate) && !place.clause.tags.has('condition')
+          ? 'tentative'
+          : 'optional';
       return { ...place, certainty, day, isDayAssumed: true, checkOutDay: null, nights: null, overnight: null };
     });
 }

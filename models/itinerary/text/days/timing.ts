@@ -1,4 +1,4 @@
-import { findCityOf, isAirport, isLocal } from '../geography';
+import { findCityOf, isAirport, isLocal, isMetropolis, isTown } from '../geography';
 import { isPrecededBy } from '../lexer/tags';
 import type { ResolvedMention } from '../mentions/types';
 import type { ScheduledMention } from './types';
@@ -34,8 +34,10 @@ export function getTiming(mention: ResolvedMention, stay: ScheduledMention, prec
   if (isLocal(candidate, stay.candidate)) return overnight || isOrigin ? 'on_arrival' : 'during_stay';
   if (mention.isDayTrip) return 'during_stay';
   if (isNextItem(mention, stay) || mention.gateway === 'departure') return 'on_departure';
-  const extendsStay = clause.isParenthetical || (clause === stay.clause && isPrecededBy(mention, ['and']));
-  if (precedesStay && !extendsStay) return 'on_departure';
+  const extendsStay =
+    clause.isParenthetical || (clause === stay.clause && (!isTown(candidate) || isPrecededBy(mention, ['and'])));
+  const endsList = isMetropolis(candidate) && clause.openingTags.includes('comma') && mention.index === 0;
+  if ((precedesStay || (endsList && stay.nights !== null)) && !extendsStay) return 'on_departure';
 
   const isInStayLine = clause.line === stay.clause.line;
   if (mention.isEnRoute) return isInStayLine || stay.nights === null ? 'on_arrival' : 'on_departure';

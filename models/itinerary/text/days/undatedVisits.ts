@@ -1,6 +1,7 @@
 import { groupBy, minBy } from '@/utils/collections';
 
-import { getSeparationKm, isLocal } from '../geography';
+import { getSeparationKm, isLocal, LONG_DAY_TRIP_KM } from '../geography';
+import { isWholeItem } from '../mentions/lists';
 import type { ScheduledMention } from './types';
 
 /** A visit on some day of a stay, such as "Kyoto 4 nights (day trip to Nara)". Both have a `candidate`. */
@@ -21,6 +22,13 @@ function chooseStay({ visit, stay }: UndatedVisit, stays: readonly ScheduledMent
     (other) => getSeparationKm(visit.candidate!, other.candidate!) + (other === stay ? 0 : MIN_REASSIGNMENT_GAIN_KM),
   )!;
 }
+
+/** Unless the text calls it a day trip, a place this far from its stay is more probably just talked about. */
+const isOutOfReach = (visit: ScheduledMention, stay: ScheduledMention) =>
+  !visit.isDayTrip &&
+  visit.clause.line !== stay.clause.line &&
+  !isWholeItem(visit) &&
+  getSeparationKm(visit.candidate!, stay.candidate!) > LONG_DAY_TRIP_KM;
 
 /** Gives each group of nearby visits a full day of the stay, in turn. A stay of one night has only its first day. */
 function assignDays(stay: ScheduledMention, visits: readonly ScheduledMention[], days: Map<ScheduledMention, number>) {
@@ -51,7 +59,9 @@ export function spreadUndatedVisits(
 
   const days = new Map<ScheduledMention, number>();
   const newVisits = undatedVisits.filter(({ visit }) => visit.isDayTrip || !datedTargets.has(visit.candidate!.target));
+  const distantVisits = new Set<ScheduledMention>();
   for (const [stay, group] of groupBy(newVisits, (undatedVisit) => chooseStay(undatedVisit, stays))) {
+    for (const { visit } of group) if (isOutOfReach(visit, stay)) distantVisits.add(visit);
     assignDays(
       stay,
       group.map(({ visit }) => visit),
@@ -64,6 +74,7 @@ export function spreadUndatedVisits(
   );
   return mentions.flatMap((mention) => {
     const day = days.get(mention);
+    if (distantVisits.has(mention)) return { ...mention, certainty: 'optional' };
     if (day !== undefined)
       return { ...mention, day, isDayAssumed: excursions.has(mention), isDayTrip: true, overnight: null };
     return undatedMentions.has(mention) ? [] : mention;

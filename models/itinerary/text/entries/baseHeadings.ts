@@ -1,10 +1,14 @@
 import { isRange, listReferences } from '../labels/dayLabel';
+import { isOnlyTime } from '../lexer/tags';
 import { type Entry, entryHasTag, listEntryMentions, statesNights } from './entry';
 
 /** A base and its district. */
 const MAX_NAME_COUNT = 2;
 /** Capitals, or the word for "chapter". */
 const HEADING_STYLE = /^[A-Z ]+$|[篇編편]$/;
+
+/** The line below such a label is its day's plan. */
+const isBareLabel = (entry: Entry | undefined) => !!entry?.clauses.every(isOnlyTime) && !!entry.label;
 
 /** "KYOTO" or "Kyoto (4 nights)" above dated lines. */
 function isBaseHeading(entry: Entry, next: Entry | undefined, hasDatesBelow: boolean): boolean {
@@ -13,8 +17,7 @@ function isBaseHeading(entry: Entry, next: Entry | undefined, hasDatesBelow: boo
   if (label || !next?.label || mentions.length === 0 || mentions.length > MAX_NAME_COUNT) return false;
   if (mentions.some(({ isOrigin, gateway }) => isOrigin || gateway)) return false;
   const isBareStay = statesNights(entry) && !entryHasTag(entry, 'unknown', 'overnight', 'lodging');
-  const isMarked =
-    HEADING_STYLE.test(line.cells[0]!.text) && next.clauses.some(({ tags }) => tags.size > 1 || !tags.has('time'));
+  const isMarked = HEADING_STYLE.test(line.cells[0]!.text) && !isBareLabel(next);
   return (
     hasDatesBelow || isMarked || line.isHeading || (line.startsParagraph && (!next.line.startsParagraph || isBareStay))
   );
@@ -46,7 +49,10 @@ function continueDayNumbers(entries: readonly Entry[], areHeadings: readonly boo
 /** Moves the base of each heading into the dated line below it. One such line alone, at the top, is a title. */
 export function mergeBaseHeadings(entries: readonly Entry[]): readonly Entry[] {
   const hasDatesBelow = putsDatesBelowPlaces(entries);
-  const areHeadings = entries.map((entry, index) => isBaseHeading(entry, entries[index + 1], hasDatesBelow));
+  const areHeadings = entries.map(
+    (entry, index) =>
+      isBaseHeading(entry, entries[index + 1], hasDatesBelow) && (hasDatesBelow || !isBareLabel(entries[index - 1])),
+  );
   if (areHeadings.lastIndexOf(true) < entries.findIndex(({ label }) => label)) return entries;
   return continueDayNumbers(entries, areHeadings).flatMap((entry, index) => {
     if (areHeadings[index]) return [];

@@ -10,6 +10,7 @@ import { listMentions } from '../mentions/listMentions';
 import { isAirportName } from '../mentions/names';
 import type { Mention } from '../mentions/types';
 import { markUnknownNames } from '../mentions/unknownNames';
+import { removePlanningDates } from './advice';
 import { mergeBookings } from './bookings';
 import { applyCorrections } from './corrections';
 import { type Entry, MIN_LIST_LENGTH, replaceMentions, statesNights } from './entry';
@@ -37,7 +38,9 @@ function isMonthHeading({ clauses, label }: Entry): boolean {
  */
 function applyListNumbers(entries: Entry[]): Entry[] {
   const column = entries.some(isMonthHeading) ? 'date' : 'day';
-  const numberedEntries = entries.filter(({ clauses }) => findListNumber(clauses, column));
+  const numberedEntries = entries.filter(
+    ({ clauses }) => findListNumber(clauses, column) && !clauses.at(-1)!.closingTags.includes('question'),
+  );
   const countsDays =
     numberedEntries.length >= MIN_LIST_LENGTH &&
     entries.filter(({ label }) => label && (column === 'day' || !isWeekday(label))).length < MIN_LIST_LENGTH &&
@@ -72,7 +75,7 @@ function applyLodgingLines(entries: readonly Entry[]): readonly Entry[] {
 /** "Tokyo 4 days, Hakone 1 day". */
 function countsStaysInDays(clauses: readonly Clause[]): boolean {
   const durations = clauses
-    .filter((clause) => containsTag(clause, 'days', 'nights'))
+    .filter((clause) => containsTag(clause, 'days', 'nights') && !clause.tags.has('pass'))
     .flatMap(({ lexemes }) => lexemes)
     .filter((lexeme) => hasTag(lexeme, 'days', 'nights'));
   return durations.length >= MIN_LIST_LENGTH && durations.every((lexeme) => hasTag(lexeme, 'days'));
@@ -101,5 +104,6 @@ export function listEntries(text: string): readonly Entry[] {
     const label = labels[0]?.isLeading && namesDay(labels[0]) ? labels[0] : null;
     return { line, clauses, label, items: [...labels, ...listMentions(clauses, countsInDays)].sort(comparePositions) };
   });
-  return applyCorrections(applyLodgingLines(applyListNumbers(mergeBookings(entries))));
+  const datedEntries = applyListNumbers(mergeBookings(removePlanningDates(entries)));
+  return applyCorrections(applyLodgingLines(datedEntries));
 }

@@ -1,7 +1,8 @@
 import { sumBy } from '@/utils/collections';
 
-import { getSeparationKm, isAirport, isLocal, isTown, LONG_DAY_TRIP_KM } from '../geography';
+import { getSeparationKm, hasKind, isAirport, isLocal, isTown, LONG_DAY_TRIP_KM } from '../geography';
 import { namesDay } from '../labels/dayLabel';
+import { findReading } from '../mentions/names';
 import type { ResolvedMention } from '../mentions/types';
 import {
   type Entry,
@@ -62,14 +63,16 @@ function assumeNights(body: Body, towns: readonly ResolvedMention[]): Body {
   return replaceMentions(body, new Map(runs.map((run) => [run[0]!, [createStay(run)]])));
 }
 
-/**
- * Says whether the count of `mention` is the sum of the other stays, in nights or in days, and not one of their
- * list.
- */
-function isTripLength({ nights, clause }: ResolvedMention, stays: readonly ResolvedMention[]): boolean {
+/** Says whether the count of `mention` is the sum of the later stays, in nights or in days, and announces the first. */
+function isTripLength(
+  { nights, lexemes, index, candidate }: ResolvedMention,
+  stays: readonly ResolvedMention[],
+): boolean {
   const otherNights = sumBy(stays, (stay) => stay.nights!) - nights!;
-  const isListItem = clause.tags.has('arrow') || clause.closingTags.includes('comma');
-  return stays.length > MIN_LIST_LENGTH && (nights === otherNights || nights === otherNights + 1) && !isListItem;
+  if (stays.length <= MIN_LIST_LENGTH || (nights !== otherNights && nights !== otherNights + 1)) return false;
+  const firstBase = stays[1]!.candidate;
+  const titlePlaces = lexemes.slice(0, index + 1).flatMap((lexeme) => findReading(lexeme) ?? []);
+  return hasKind(candidate, 'region') || titlePlaces.some((place) => !!firstBase && isLocal(place, firstBase));
 }
 
 /** Lists the names that only announce the trip: "Tokyo and Kyoto in 7 days: Tokyo 4 nights, Kyoto 2". */

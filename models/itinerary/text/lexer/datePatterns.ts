@@ -1,7 +1,7 @@
 import { addIsoDays } from '@/utils/dates';
 
 import { HAN_NUMBER, parseNumeral } from './numerals';
-import { createGroup, createPattern, createTime } from './pattern';
+import { createGroup, createPattern, createTagPattern, createTime } from './pattern';
 import { MONTH_NAME, NUMBER_END, RANGE_END, START, THROUGH } from './timeFragments';
 import type { Meaning, TimeReference } from './types';
 
@@ -90,7 +90,7 @@ export const DATE_PATTERNS = createGroup(/[\d月월]/, [
   ),
   // 6.10 is a date at the start of a line, after another date, and in Chinese or Korean. Elsewhere it is a time.
   createPattern(
-    raw`(?=\d)(?<=^\W{0,6}|\0\W{0,4}|\.\d\d?\.? ?[-–—~〜] ?|^[a-z]{3} |[^ -~] ?[,(]?)(\d\d?)\.(\d\d?)(?!\d|\.\d)(?:[-–—~〜](\d\d?)${RANGE_END})?[日号號]?`,
+    raw`(?=\d)(?<=^\W{0,6}|\0\W{0,4}|\.\d\d?\.? ?[-–—~〜] ?|^[a-z]{3} |[^ -~] ?[,(]?)(\d\d?)\.(\d\d?)(?!\d|\.\d)(?:[-–—~〜](\d\d?)${RANGE_END})?(?:[号號]|日(?![\u4e00-\u9fff]))?`,
     ([, first, second, lastDay]) => createNumericDate(`${first}.${second}`, first, second, undefined, lastDay),
   ),
 ]);
@@ -101,7 +101,7 @@ export const PARTIAL_DATE_PATTERNS = createGroup(new RegExp(raw`[\d月월]|${MON
     raw`${START}(\d\d?)(?:st|nd|rd|th)?${THROUGH}(?:the )?(\d\d?)(?:st|nd|rd|th)\b`,
     raw`${START}(\d\d?)(?:st|nd|rd|th)\b(?! (?:station|floor|time|trip|visit|century|class|night|week|stop|birthday|anniversary))`,
     raw`(?<=\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)? )(\d\d?)${RANGE_END}`,
-    raw`(?<![\dA-Z])(\d\d?)[日号號일]?(?:${THROUGH}(\d\d?))?[日号號일](?![線线館馆車车券권遊游]|出口|月台)`,
+    raw`(?<![\dA-Z])(\d\d?)[日号號일]?(?:${THROUGH}(\d\d?))?[日号號일](?![線线館馆車车券권遊游]|出口|月台| ?패스)`,
   ].map((source) => createPattern(source, ([, first, last]) => createDates(undefined, undefined, first, last))),
   createPattern(raw`(?<![a-z])(?!(?<!in |of )may (?!20))${MONTH}`, ([, month]) =>
     createTime({ kind: 'month', month: parseMonth(month) }),
@@ -109,5 +109,7 @@ export const PARTIAL_DATE_PATTERNS = createGroup(new RegExp(raw`[\d月월]|${MON
   createPattern(raw`(?<!\d)(1[0-2]|0?[1-9]|十[一二]?|[一二三四五六七八九])[月월]`, ([, month]) =>
     createTime({ kind: 'month', month: parseNumeral(month!) }),
   ),
+  // These years are those of an earlier trip.
+  createTagPattern(raw`\bin 20(?:[01]\d|2[0-5])\b`, 'aside'),
   createPattern(raw`${START}(20[23]\d)(?!\d)[年년]?`, ([, year]) => createTime({ kind: 'year', year: Number(year) })),
 ]);

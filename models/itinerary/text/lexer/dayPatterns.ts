@@ -51,7 +51,7 @@ export const DAY_NUMBER_PATTERNS = createGroup(
     raw`${START}(${ENGLISH_ORDINAL}) day\b(?! trip)`,
     // 第三天, 3日目, 3일차, 셋째 날, 이틀째
     raw`第 ?(${HAN_NUMBER})(?:${THROUGH}第?(${HAN_NUMBER}))? ?[天日晚]`,
-    raw`(?<!\d)(${HAN_NUMBER})(?:(?:${THROUGH}|[,・·])(${HAN_NUMBER}))? ?(?:[日泊]目|일 ?차|일째)`,
+    raw`(?<!\d)(${HAN_NUMBER})(?:(?:${THROUGH}|[,・·])(${HAN_NUMBER}))? ?(?:[日泊]目(?![黑黒白])|일 ?차|일째)`,
     raw`(${KOREAN_ORDINAL})(?:째| ?번째)? ?날`,
     raw`(${KOREAN_DAY_COUNT})째`,
   ].map((source) => createPattern(source, readDayNumbers)),

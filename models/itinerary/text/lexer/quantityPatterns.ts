@@ -43,7 +43,10 @@ export const DURATION_PATTERNS = createGroup(/\d|ni[gt]|nts?\b|day|week|[天夜�
   ),
   createDurationPattern(raw`(?<![a-z\d])(\d\d?) ?n\b(?!['’])`, 'nights'),
   createDurationPattern('하룻밤', 'nights'),
-  createDurationPattern(raw`${COUNT} (?:(?:more|full|whole) )?days?\b(?![ -](?:trips?|tours?|out|return)\b)`, 'days'),
+  createDurationPattern(
+    raw`(?<!half )${COUNT} (?:(?:more|full|whole) )?days?\b(?![ -](?:trips?|tours?|out|return)\b)`,
+    'days',
+  ),
   createDurationPattern(raw`(?<![a-z\d])(\d\d?)d(?:ays?)?\b`, 'days'),
   createDurationPattern(
     raw`(?<![\d找抽挑選选排有中間间花留拿那這这])(${HAN_NUMBER}) ?(?:天(?![神守橋桥王滿满龍龙])|日間|일간)`,

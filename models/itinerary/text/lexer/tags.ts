@@ -23,8 +23,13 @@ function sharesTag(lexeme: Lexeme, tags: readonly Tag[]): boolean {
 /** Says whether `lexeme` exists and has any of `tags`. */
 export const hasTag = (lexeme: Lexeme | undefined, ...tags: Tag[]) => !!lexeme && sharesTag(lexeme, tags);
 
+/** Says whether `lexeme` exists and is the lower-case `word`, in any case. */
+export const isWord = (lexeme: Lexeme | undefined, word: string) => lexeme?.text.toLowerCase() === word;
+
 /** Says whether `clause` exists and a lexeme of it has any of `tags`. */
 export const containsTag = (clause: Clause | undefined, ...tags: Tag[]) => tags.some((tag) => clause?.tags.has(tag));
+
+export const isOnlyTime = ({ tags }: Clause) => tags.size === 1 && tags.has('time');
 
 /** Says whether `lexeme` is in a script that puts spaces between words and its prepositions first. */
 export const isLatin = ({ text }: Lexeme) => getScript(text.charAt(0)) === 'latin';

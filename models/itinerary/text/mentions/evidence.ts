@@ -1,7 +1,7 @@
 import { memoizeByIdentity } from '@/utils/lazy';
 
 import { isSameSentence } from '../lexer/splitClauses';
-import { containsTag, findTag, hasTag, isFollowedBy, isLatin, isPrecededBy, MODE_TAGS } from '../lexer/tags';
+import { containsTag, findTag, hasTag, isFollowedBy, isLatin, isPrecededBy, isWord, MODE_TAGS } from '../lexer/tags';
 import type { Clause } from '../lexer/types';
 import { findListStart, isProse, isWholeItem, MAX_LIST_LENGTH, startsCell, startsClause } from './lists';
 import { isAirportName } from './names';
@@ -72,7 +72,7 @@ function isRemarkedOn(mention: Mention): boolean {
 
 /** "Its castle is one of only five" describes something. "Our rough idea is Tokyo" does not. */
 const isDescription = memoizeByIdentity(({ lexemes, tags }: Clause) => {
-  const index = lexemes.findIndex((lexeme) => hasTag(lexeme, 'copula') && isLatin(lexeme) && lexeme.text !== 's');
+  const index = lexemes.findIndex((lexeme) => hasTag(lexeme, 'copula') && isLatin(lexeme) && !isWord(lexeme, 's'));
   if (index < 0 || !tags.has('unknown')) return false;
   return !isFollowedBy({ lexemes, index }, ['place', 'nights', 'days', 'to'], ['filler']);
 });
@@ -110,7 +110,7 @@ export function getEvidence(mention: Mention, placeClass: PlaceClass, isFirstOfD
   if (isFirstOfDay) return getFirstNameEvidence(mention);
   if (mention.certainty === 'optional') return 'listed';
   if (isRemarkedOn(mention)) return 'modifier';
-  if (isAirportName(lexeme) && !isProse(clause)) return 'headline';
+  if (isAirportName(lexeme) && !isProse(clause) && !mention.isOrigin) return 'headline';
   if (isLocated(mention)) return 'located';
 
   const isObject = placeClass === 'base' && isLatin(lexeme) && followsUnknownWord(mention);

@@ -6,6 +6,7 @@ import {
   isFollowedBy,
   isLatin,
   isPrecededBy,
+  isWord,
   MODE_TAGS,
   PREPOSITION_TAGS,
 } from '../lexer/tags';
@@ -21,7 +22,7 @@ const ASIDE_TAGS: Tag[] = [...PREPOSITION_TAGS, 'filler', 'unknown', 'place', 'a
 /** "Crab from Hokkaido", "a friend from Kobe". */
 function isSource(mention: Mention): boolean {
   const { lexeme, lexemes, index, clause } = mention;
-  const followsFrom = index >= 2 && lexemes[index - 1]!.text === 'from' && !hasTag(lexemes[index - 2], 'time');
+  const followsFrom = index >= 2 && isWord(lexemes[index - 1], 'from') && !hasTag(lexemes[index - 2], 'time');
   if (!followsFrom || isAirportName(lexeme)) return false;
   const goesOn = isFollowedBy(mention, ['place', 'abroad'], ['to', 'arrow', 'filler', 'station', 'unknown']);
   if (goesOn || containsTag(clause, ...MODE_TAGS)) return false;

@@ -1,3 +1,4 @@
+import { hasTag } from '../lexer/tags';
 import type { Clause } from '../lexer/types';
 import { getCertainty } from './certainty';
 import { namesSomethingElse } from './compounds';
@@ -44,5 +45,5 @@ export function listMentions(clauses: readonly Clause[], countsInDays: boolean):
   const cues = listCues(clauses, mentions);
   assignOvernights(cues, countsInDays);
   assignModes(cues, mentions);
-  return mentions;
+  return mentions.filter(({ lexeme, nights }) => nights !== null || !hasTag(lexeme, 'filler'));
 }

@@ -1,5 +1,5 @@
 import { getSeparationKm, SAME_OUTING_KM } from '../geography';
-import { containsTag, hasTag, isFollowedBy, isPrecededBy } from '../lexer/tags';
+import { containsTag, hasTag, isFollowedBy, isPrecededBy, isWord } from '../lexer/tags';
 import type { StatedMode } from '../types';
 import type { Cue } from './cues';
 import { findReading, isAirportName } from './names';
@@ -11,6 +11,8 @@ export const STATED_MODES: readonly StatedMode[] = ['bus', 'ferry', 'car', 'flig
 function findMode(cue: Cue): StatedMode | undefined {
   const mode = STATED_MODES.find((tag) => hasTag(cue.lexeme, tag));
   if (!mode || isPrecededBy(cue, ['negation'], ['filler'])) return undefined;
+  // "Bus + shinkansen" is not a bus all the way.
+  if (isFollowedBy(cue, ['and']) && isFollowedBy(cue, ['rail'], ['and', 'filler'])) return undefined;
   const isSeat = mode === 'car' && isFollowedBy(cue, ['number']);
   return isSeat || isFollowedBy(cue, ['pass', 'station', 'airport'], ['passQualifier']) ? undefined : mode;
 }
@@ -18,7 +20,7 @@ function findMode(cue: Cue): StatedMode | undefined {
 /** Returns the end of the ride: Kyoto in "bus Tokyo → Kyoto", "to Kyoto by bus" and "Kyoto (bus)". */
 function findRideEnd(cue: Cue): Mention | undefined {
   const { lexemes, index, clause, previous, next, afterNext } = cue;
-  const followsDestination = previous?.clause === clause && previous.isDestination && lexemes[index - 1]?.text === 'by';
+  const followsDestination = previous?.clause === clause && previous.isDestination && isWord(lexemes[index - 1], 'by');
   if (next?.clause === clause && !followsDestination) {
     if (!next.isOrigin) return next;
     if (afterNext?.clause === clause) return afterNext;
@@ -29,7 +31,8 @@ function findRideEnd(cue: Cue): Mention | undefined {
   if (previous?.clause === clause) return previous;
 
   // "Bus to the hotel" is another ride.
-  if (isFollowedBy(cue, ['to', 'arrow'], ['filler']) || containsTag(clause, 'departure', 'activity')) return undefined;
+  if (isFollowedBy(cue, ['to', 'arrow'], ['filler']) || containsTag(clause, 'departure', 'activity', 'nightRide'))
+    return undefined;
   const followsStay = !!previous && previous.nights !== null && !clause.isParenthetical;
   const end = followsStay ? next : (previous ?? next);
   return end === next && containsTag(next?.clause, 'rail') ? undefined : end;

@@ -1,5 +1,14 @@
 import { isTown } from '../geography';
-import { findTag, isFollowedBy, isLatin, isPrecededBy, MODE_TAGS, NAME_EXTENSION_TAGS } from '../lexer/tags';
+import {
+  containsTag,
+  findTag,
+  hasTag,
+  isFollowedBy,
+  isLatin,
+  isPrecededBy,
+  MODE_TAGS,
+  NAME_EXTENSION_TAGS,
+} from '../lexer/tags';
 import type { Tag } from '../lexer/types';
 import { getScript } from '../lexer/words';
 import {
@@ -54,7 +63,11 @@ export function isDayTrip(name: Name): boolean {
   const remark = name.clauses
     .slice(name.clauseIndex + 1, name.clauseIndex + 3)
     .find(({ tags }) => tags.has('place') || tags.has('dayTrip'));
-  const hasRemark = isRemarkWith(remark, 'dayTrip') && !remark!.closingTags.includes('colon');
+  // "Nara, a day trip from Kyoto".
+  const namesOnlyOrigin = remark?.lexemes.every(
+    (lexeme, index) => !hasTag(lexeme, 'place') || hasTag(remark.lexemes[index - 1], 'from'),
+  );
+  const hasRemark = containsTag(remark, 'dayTrip') && namesOnlyOrigin && !remark!.closingTags.includes('colon');
   return hasRemark || isRemarkWith(findCaption(name), 'dayTrip');
 }
 

@@ -24,6 +24,7 @@ export const NEIGHBOUR_COUNT = 6;
 /** A mention that must itself be closer than this to another confirms nothing. */
 const MIN_CONFIRMING_DISTANCE_KM = 60;
 const MAX_NEARBY_KM = 30;
+const MAX_REGION_RADIUS_KM = 200;
 /** A mention that must be closer than this to the others is only named in passing. */
 const MIN_STATED_DISTANCE_KM = 200;
 
@@ -47,11 +48,16 @@ function listNeighbours(reading: Reading, { earlier, later }: Context): Reading[
     (other.candidate.target !== candidate.target || mention.isOrigin || plausibility.isAnchor) &&
     other.plausibility.maxDistanceKm >=
       (other.mention.clause === mention.clause ? MIN_STATED_DISTANCE_KM : MIN_CONFIRMING_DISTANCE_KM);
-  const neighbours = earlier.filter(canConfirm).reverse();
+  // Many towns have a railway museum, and the one meant is where the traveller has just arrived.
+  const isCommonName = hasTag(mention.lexeme, 'commonName');
+  const neighbours = earlier
+    .filter(canConfirm)
+    .slice(isCommonName ? -1 : 0)
+    .reverse();
 
   // A later line confirms nothing that is named in passing, and no local station whose own line says where it is.
   const isInLine = (other: Reading) => getLine(other) === getLine(reading);
-  const isInPassing = isIncidental(reading) && (isTown(candidate) || hasTag(mention.lexeme, 'commonName'));
+  const isInPassing = isIncidental(reading) && (isTown(candidate) || isCommonName);
   const needsOwnLine = isInPassing || (!isWellKnown(candidate) && neighbours.some(isInLine));
   const isInSameList = (other: Reading) =>
     other.plausibility.evidence === 'listed' && getGapKm(reading, other) <= MAX_NEARBY_KM;
@@ -60,12 +66,22 @@ function listNeighbours(reading: Reading, { earlier, later }: Context): Reading[
   return neighbours.concat(listUpToNextMove(reading, later).filter(canConfirmLater));
 }
 
-/** "Hokkaido" only introduces the places in it, unless it is all that a line says of where the traveller goes. */
+/** "Kyushu 5 nights (Fukuoka 2, Beppu 3)". */
+function isDividedStay({ clause }: Mention, next: Mention | undefined): boolean {
+  if (!next || next.nights === null) return false;
+  return clause.line.isHeading || next.clause.isParenthetical || next.clause.openingTags.includes('colon');
+}
+
+/** "Hokkaido" only introduces the places in it, unless it is a stay, or all that its line says of where one goes. */
 export function introducesRegion(reading: Reading, context: Context): boolean {
   const { mention, candidate } = reading;
   if (!hasTag(mention.lexeme, 'regionName') || isAirport(candidate)) return false;
+  if (mention.nights !== null && context.earlier.length > 0) return isDividedStay(mention, context.later[0]?.mention);
+  const isInRegion = (other: Reading) =>
+    other.candidate.station.prefecture === candidate.station.prefecture ||
+    getGapKm(reading, other) <= MAX_REGION_RADIUS_KM;
   return listNeighbours(reading, context)
-    .filter((other) => other.candidate.station.prefecture === candidate.station.prefecture)
+    .filter(isInRegion)
     .some((other) => !mention.isDestination || getLine(other) === getLine(reading));
 }
 

@@ -1,7 +1,7 @@
 import { getSeparationKm, hasKind, isLocal, isTown, SHORT_DAY_TRIP_KM } from '../geography';
 import { MAX_BARE_NIGHTS } from '../lexer/numerals';
 import { isSameSentence } from '../lexer/splitClauses';
-import { containsTag, findTag, hasTag, isFollowedBy, isPrecededBy, NAME_EXTENSION_TAGS } from '../lexer/tags';
+import { containsTag, findTag, hasTag, isFollowedBy, isPrecededBy, isWord, NAME_EXTENSION_TAGS } from '../lexer/tags';
 import type { Tag } from '../lexer/types';
 import type { Cue } from './cues';
 import { findCaption, findNextClause, findPreviousClause, findReading, isAirportName } from './names';
@@ -18,7 +18,7 @@ function findDescribedMention(cue: Cue, isAvailable: (mention: Mention) => boole
   const reachesNext =
     isCandidate(cue.next) && isFollowedBy(cue, ['place'], hasOwnCount ? STAY_PHRASE_TAGS : HOTEL_PHRASE_TAGS);
   const prefersNext =
-    (isFollowedBy(cue, ['at']) && cue.lexemes[cue.index - 1]?.text !== 'for') ||
+    (isFollowedBy(cue, ['at']) && !isWord(cue.lexemes[cue.index - 1], 'for')) ||
     isAirportName(cue.previous?.lexeme) ||
     hasTag(cue.lexeme, 'overnight');
   if (reachesNext && (prefersNext || !reachesPrevious)) return cue.next;
@@ -35,7 +35,7 @@ function isBareNightCount(cue: Cue): boolean {
 
   if (!previous || isAirportName(previous.lexeme) || previous.clause.cell !== clause.cell) return false;
   if (lexemes.length === 1) return findNextClause(previous) === clause;
-  if (lexemes[index - 1]?.text === 'for') return hasTag(lexemes[index - 2], 'place') && !isFollowedBy(cue, ['unknown']);
+  if (isWord(lexemes[index - 1], 'for')) return hasTag(lexemes[index - 2], 'place') && !isFollowedBy(cue, ['unknown']);
   return (
     isPrecededBy(cue, ['place'], ['copula']) &&
     (lexeme === lexemes.at(-1) || isFollowedBy(cue, ['arrow', 'and', 'place']))

@@ -29,7 +29,8 @@ const HEPBURN_SYLLABLES = [
   't?tsu|fu|wa|n(?![aiueoy])',
 ];
 const ROMANISED_NAME = new RegExp(`^(?=.{4,20}$)(?:${HEPBURN_SYLLABLES.join('|')})+$`);
-const CJK_NAME = /^.{2,7}$/;
+/** The excluded syllables end Korean verbs. */
+const CJK_NAME = /^.{1,6}[^서며요해는은]$/;
 const SEARCHABLE_WORD = /^[a-z]{5,20}$/i;
 
 /** Says whether the word stands where only a name does: "→ X", "X 2 nights", "X (2 nights)", "day trip to X". */

@@ -49,11 +49,8 @@ function guessNight(visit: Visit, base: Visit, next: Visit | undefined): Night {
   const leadsOn =
     isTowardsNext &&
     (!next || findCityOf(visit.candidate)?.isMajor === true || getKmBetween(base, next) > LONG_DAY_TRIP_KM);
-  const isMove =
-    isTouring ||
-    (isFar
-      ? leadsOn || precedesGap || isResort
-      : (precedesGap && isResort) || (isMetropolis(visit.candidate) && (precedesGap || isTowardsNext)));
+  const isStayedAt = isMetropolis(visit.candidate) ? precedesGap || isTowardsNext : isResort && precedesGap;
+  const isMove = isTouring || isStayedAt || (isFar && (leadsOn || precedesGap || isResort));
   return { visit: isMove ? visit : null, isAssumed: isMove || isFar };
 }
 

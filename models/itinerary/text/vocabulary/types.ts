@@ -84,7 +84,7 @@ export type KeywordTag =
   | 'nonPlace'
   /** The name of one covered place that describes many others too. */
   | 'commonName'
-  /** The name of a region that is also that of a covered place. */
+  /** The name of a region that is also that of a covered place. If it is a `filler` too, only a stay can be there. */
   | 'regionName';
 
 /** What the cells of a table's column hold. `ignored` columns are never read. */

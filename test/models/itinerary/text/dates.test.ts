@@ -117,3 +117,17 @@ test.each([', ', '\n'])('a bare number after a date and %j is a later day of tha
     '3 osaka',
   ]);
 });
+
+test.each([
+  ['4.13东京\n4.14日光', '2 nikko'],
+  ['4月13日东京\n4月14日目黑川', '2 meguro-river'],
+])('the date in %j leaves the name after it whole', (text, expected) => {
+  expect(listStops(text)).toContain(expected);
+});
+
+test.each(['Buy Ghibli tickets on 10 March!', '3/10 記得搶吉卜力門票', '3월 10일 지브리 티켓 예매'])(
+  '"%s" gives no start date',
+  (errand) => {
+    expect(parse(`Day 1: Tokyo\nDay 2: Kyoto\n${errand}`).startDate).toEqual({ kind: 'absent' });
+  },
+);

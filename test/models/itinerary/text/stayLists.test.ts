@@ -54,3 +54,21 @@ test('a hotel that only the introduction names is the base of every day', () => 
     '1 hakata',
   ]);
 });
+
+test.each([
+  ['a region', 'Tokyo 3 nights, Kyushu 5 nights, Osaka 2', ['1 tokyo', '4 kyushu', '9 osaka']],
+  [
+    'the towns of a region',
+    'Tokyo 3 nights, Kyushu 5 nights (Fukuoka 2, Beppu 3)',
+    ['1 tokyo', '4 fukuoka', '6 beppu'],
+  ],
+  ['an island beyond the network', 'Naha 2 nights, Ishigaki 3 nights', ['1 naha', '3 ishigaki-island']],
+  [
+    'a town as long as the others together',
+    'Tokyo 4 nights\nKyoto 2 nights\nOsaka 2 nights',
+    ['1 tokyo', '5 kyoto', '7 osaka'],
+  ],
+  ['a last city without nights', 'Sendai 2 nights, Nikko 1, Tokyo the rest', ['1 sendai', '3 nikko', '4 tokyo']],
+])('a list of stays keeps %s', (_name, text, expected) => {
+  expect(listStays(text)).toEqual(expected);
+});
