@@ -54,11 +54,7 @@ function selectList(entries: readonly Entry[], isItem: (entry: Entry) => boolean
 
 /** A chat message can name a place and its day anywhere in its line. */
 function datesPlace(entry: Entry, earlierKeys: ReadonlySet<string>): boolean {
-  const addsDay = (label: DayLabel) =>
-    namesDay(label) &&
-    !isRange(label) &&
-    !label.clause.closingTags.includes('question') &&
-    !earlierKeys.has(getFirstDayKey(label));
+  const addsDay = (label: DayLabel) => namesDay(label) && !isRange(label) && !earlierKeys.has(getFirstDayKey(label));
   return !!entry.label || (entryHasTag(entry, 'place') && listEntryLabels(entry).some(addsDay));
 }
 

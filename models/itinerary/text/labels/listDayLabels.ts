@@ -1,4 +1,4 @@
-import { hasTag } from '../lexer/tags';
+import { containsTag, hasTag } from '../lexer/tags';
 import type { Clause, Lexeme, Tag, TimeReference } from '../lexer/types';
 import type { Column } from '../vocabulary/types';
 import type { DayLabel } from './dayLabel';
@@ -11,9 +11,13 @@ const INTRODUCTORY_TAGS: Tag[] = [...JOINING_TAGS, 'from', 'arrival', 'overnight
 
 const joinsReferences = (lexeme: Lexeme) => hasTag(lexeme, ...JOINING_TAGS) && !hasTag(lexeme, 'arrival');
 
-/** "Is day 4 too much?" is not day 4. */
-const introducesLabel = (lexeme: Lexeme, clause: Clause) =>
-  hasTag(lexeme, ...INTRODUCTORY_TAGS) && !hasTag(lexeme, 'copula') && !clause.closingTags.includes('question');
+const introducesLabel = (lexeme: Lexeme) => hasTag(lexeme, ...INTRODUCTORY_TAGS) && !hasTag(lexeme, 'copula');
+
+/** "Is day 4 too much?" dates nothing, but "Day 4 Nara?" does. */
+function isAskedAbout({ clause, index }: DayLabel): boolean {
+  if (!clause.closingTags.includes('question') || containsTag(clause, 'nights', 'arrival')) return false;
+  return index > 0 || containsTag(clause, 'question', 'unknown');
+}
 
 function findReferences(lexeme: Lexeme, column: Column): TimeReference[] | undefined {
   if (!hasTag(lexeme, 'number') || column === 'day') return lexeme.references;
@@ -38,7 +42,7 @@ function groupReferences(clauses: readonly Clause[]): DayLabel[] {
         isLabelOpen = true;
       } else if (column !== 'day' && column !== 'date') {
         isLabelOpen &&= joinsReferences(lexeme);
-        isLeading &&= labels.length === 0 ? introducesLabel(lexeme, clause) : isLabelOpen;
+        isLeading &&= labels.length === 0 ? introducesLabel(lexeme) : isLabelOpen;
       }
     });
   });
@@ -47,7 +51,9 @@ function groupReferences(clauses: readonly Clause[]): DayLabel[] {
 
 /** Lists the labels of a line, each at the position from which it applies. "Closed on Monday" has none. */
 export function listDayLabels(clauses: readonly Clause[]): DayLabel[] {
-  const labels = groupReferences(clauses).filter(({ isLeading, clause }) => isLeading || !clause.tags.has('aside'));
+  const labels = groupReferences(clauses).filter(
+    (label) => (label.isLeading || !label.clause.tags.has('aside')) && !isAskedAbout(label),
+  );
   return labels.every(({ isLeading }) => isLeading) ? labels : moveTrailingLabels(labels, clauses);
 }
 

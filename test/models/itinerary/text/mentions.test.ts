@@ -158,3 +158,10 @@ test('a stop keeps its words as written, without Markdown', () => {
     after: ', then dinner',
   });
 });
+
+test.each(['1. Is day 2 too full?\n2. Should we add Kochi on day 3?', '1. 第2天會不會太趕？\n2. 第3天要加高知嗎？'])(
+  'the questions %j add no stop',
+  (questions) => {
+    expect(listStops(`Tokyo 3 nights, Kyoto 2 nights\n\n${questions}`)).toEqual(['1 tokyo', '4 kyoto']);
+  },
+);
