@@ -1,5 +1,5 @@
 import type { Preference } from '@/constants/tripOptions';
-import { preparePricing, warmUp } from '@/models/segments/warmUp';
+import { preparePricing, prepareRouting } from '@/models/segments/warmUp';
 import { evaluateInSteps } from '@/models/trips/evaluation/evaluatePlan';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import { getPurchaseKey } from '@/models/trips/purchaseKey';
@@ -18,9 +18,9 @@ import { solveProblem } from './search/solveProblem';
 const MAX_REROUTED_LEG_COUNT = 40;
 const MAX_COVERS_PER_ROUTE = { full: 20, quick: 6 };
 const STATE_BUDGET = 4000;
-const MAX_PATH_COUNTS = { best: 1500, runner_up: 300 };
+const MAX_TICKET_WORK_COUNTS = { best: 2000, runner_up: 800 };
 
-type PlanRank = keyof typeof MAX_PATH_COUNTS;
+type PlanRank = keyof typeof MAX_TICKET_WORK_COUNTS;
 
 const MAX_QUICK_SEARCH_COUNT = 4;
 
@@ -87,7 +87,11 @@ export function* createPlanner<Input extends LegDraft>(
   }
 
   function* solve(problem: Problem, preference: Preference, rank: PlanRank = 'best'): Task<FoundPlan<Input>> {
-    const limits = { maxStatesPerLeg: Math.ceil(STATE_BUDGET / legs.length), maxPathCount: MAX_PATH_COUNTS[rank] };
+    const limits = {
+      maxStatesPerLeg: Math.ceil(STATE_BUDGET / legs.length),
+      maxWorkCount: MAX_TICKET_WORK_COUNTS[rank],
+      needsProof: rank === 'best' && problem.isComplete,
+    };
     const solution = yield* solveProblem(problem, preference, limits);
     const purchases = solution.offers.map(({ purchase }) => purchase);
     const segmentIds = solution.options.map(({ segmentId }) => segmentId);
@@ -100,7 +104,7 @@ export function* createPlanner<Input extends LegDraft>(
   }
 
   function* buildFullProblem(allowsReroutes: boolean): Task<Problem> {
-    yield* warmUp();
+    yield* prepareRouting();
     const reroutedLegs = new Set(allowsReroutes ? highestFareLegs : []);
     return yield* buildProblem(trip, {
       allowsReroutes,

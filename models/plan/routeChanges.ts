@@ -1,6 +1,6 @@
 import type { Preference } from '@/constants/tripOptions';
-import { getStation } from '@/models/content/network';
 import type { Route } from '@/models/routing/types';
+import { isAirportExpress } from '@/models/segments/segmentMode';
 import type { LegDraft } from '@/models/trips/records';
 
 /** How a plan's route differs from the leg's own. An airport express has seats and room for luggage. */
@@ -16,13 +16,7 @@ export function allowsChange(preference: Preference, change: RouteChange): boole
   return ALLOWED_CHANGES[preference].includes(change);
 }
 
-function ridesAirportExpress({ rides }: Route): boolean {
-  const isAirport = (stationId: string) => getStation(stationId).area === 'airports';
-  return rides.some(
-    ({ service, fromStationId, toStationId }) =>
-      service.hasSurcharge && (isAirport(fromStationId) || isAirport(toStationId)),
-  );
-}
+const ridesAirportExpress = ({ rides }: Route) => rides.some(isAirportExpress);
 
 export function classifyReroute(ownRoute: Route, route: Route): RouteChange {
   return ridesAirportExpress(ownRoute) && !ridesAirportExpress(route) ? 'without_airport_express' : 'reroute';

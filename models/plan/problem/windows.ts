@@ -123,28 +123,30 @@ export function* listWindows(
   savingsByEntitlement: ReadonlyMap<Entitlement, Saving[]>,
   catalog: ProductCatalog,
 ): Task<Window[]> {
-  const groups = [];
+  const groups: { entitlement: Entitlement; savings: Saving[]; windows: Window[]; visitedDays: Set<number> }[] = [];
   for (const [entitlement, savings] of savingsByEntitlement) {
     const windows = listPayingWindows(entitlement, savings, catalog);
-    if (windows.length > 0) groups.push({ entitlement, savings, windows });
+    if (windows.length > 0) groups.push({ entitlement, savings, windows, visitedDays: new Set() });
     yield;
   }
 
   const laterWindows = [...catalog.boughtWindows, ...groups.flatMap(({ windows }) => windows)];
-  const visitedDays = groups.map(() => new Set<number>());
+  const listRivalGroups = memoizeByIdentity((entitlement: Entitlement) =>
+    groups.filter((group) => sharesIssuer(group.entitlement, entitlement)),
+  );
   // The loop also visits the windows that it appends.
   for (const later of laterWindows) {
-    groups.forEach(({ entitlement, savings, windows }, index) => {
-      if (visitedDays[index]!.has(later.firstDay) || !sharesIssuer(entitlement, getEntitlement(later.product))) return;
-      visitedDays[index]!.add(later.firstDay);
+    for (const { entitlement, savings, windows, visitedDays } of listRivalGroups(getEntitlement(later.product))) {
+      if (visitedDays.has(later.firstDay)) continue;
+      visitedDays.add(later.firstDay);
       for (const product of listVersions(entitlement)) {
         const window = catalog.findPayingWindow(product, later.firstDay - product.days, savings);
         if (!window || windows.some((other) => dominates(other, window))) continue;
         windows.push(window);
         laterWindows.push(window);
       }
-    });
-    yield;
+      yield;
+    }
   }
   return groups.flatMap(({ windows }) => windows);
 }

@@ -12,6 +12,7 @@ import type { Task } from '@/utils/task';
 
 import type { LowerBounds } from './lowerBounds';
 import { advanceState, buyOffer, canBuyOffer, getStateKey, meetNeeds, type State, sumShares } from './state';
+import type { WeighedOption } from './weighedOptions';
 
 interface SearchNode {
   previous: SearchNode | null;
@@ -63,11 +64,20 @@ export function* findShortestPath({ legs, offerSlacks, shares }: LowerBounds, ma
     const { legIndex } = previous;
     const { options, bound } = legs[legIndex]!;
     const baseCost = previous.cost + sumShares(previous.state, legIndex, shares) - bound;
-    for (const { option, cost: optionCost } of options) {
-      const state = meetNeeds(previous.state, option.needs);
+    const queueOption = ({ option, cost: optionCost }: WeighedOption, state: State) => {
       const cost = baseCost + optionCost;
-      if (state) queue.push({ previous, option, offerIndex: null, legIndex: legIndex + 1, cost, state }, cost);
+      queue.push({ previous, option, offerIndex: null, legIndex: legIndex + 1, cost, state }, cost);
+    };
+    // Options that use up nothing lead to the same state, so only the cheapest of them is queued.
+    let cheapest = options[0]!;
+    for (let index = 1; index < options.length; index++) {
+      const weighedOption = options[index]!;
+      const state = meetNeeds(previous.state, weighedOption.option.needs);
+      if (!state) continue;
+      if (state !== previous.state) queueOption(weighedOption, state);
+      else if (weighedOption.cost < cheapest.cost) cheapest = weighedOption;
     }
+    queueOption(cheapest, previous.state);
   }
 
   const getOffer = ({ legIndex, offerIndex }: SearchNode) => slacksByLegIndex.get(legIndex)![offerIndex!]!.offer;

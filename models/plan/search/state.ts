@@ -25,8 +25,7 @@ export function buyOffer(state: State, offer: Offer, lastExclusionLegIndex: numb
   return [...state, { offer, nextRightIndex: 0, lastExclusionLegIndex, usage: NO_USAGE, usedTenthsKm: 0 }];
 }
 
-function spendOn(held: HeldOffer, { rights, usage, ticketTenthsKm }: Need): HeldOffer | null {
-  if (!rights.includes(held.offer.rights[held.nextRightIndex]!)) return null;
+function spendOn(held: HeldOffer, { usage, ticketTenthsKm }: Need): HeldOffer | null {
   if (ticketTenthsKm) {
     return held.usedTenthsKm <= ticketTenthsKm.before ? { ...held, usedTenthsKm: ticketTenthsKm.after } : null;
   }
@@ -35,15 +34,19 @@ function spendOn(held: HeldOffer, { rights, usage, ticketTenthsKm }: Need): Held
   return totalUsage && { ...held, usage: totalUsage };
 }
 
+function meetNeed(state: State, need: Need): State | null {
+  for (let index = 0; index < state.length; index++) {
+    const held = state[index]!;
+    const spent = need.rights.includes(held.offer.rights[held.nextRightIndex]!) && spendOn(held, need);
+    if (spent) return spent === held ? state : state.map((other) => (other === held ? spent : other));
+  }
+  return null;
+}
+
 /** Returns the state once each of `needs` is met, or null if one cannot be. */
 export function meetNeeds(state: State, needs: readonly Need[]): State | null {
-  let nextState = state;
-  for (const need of needs) {
-    const held = nextState.find((candidate) => spendOn(candidate, need));
-    if (!held) return null;
-    const spent = spendOn(held, need)!;
-    if (spent !== held) nextState = nextState.map((other) => (other === held ? spent : other));
-  }
+  let nextState: State | null = state;
+  for (let index = 0; nextState && index < needs.length; index++) nextState = meetNeed(nextState, needs[index]!);
   return nextState;
 }
 

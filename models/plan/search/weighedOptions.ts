@@ -9,7 +9,10 @@ export interface WeighedOption {
   cost: number;
 }
 
-/** Lists, by leg index, the options that `preference` allows and that something on offer can make the cheapest. */
+/**
+ * Lists, by leg index, the options that `preference` allows: the cheapest without needs, and then each cheaper one whose
+ * needs something on offer can meet.
+ */
 export function* listWeighedLegs(problem: Problem, preference: Preference): Task<WeighedOption[][]> {
   const isOffered = new Array<boolean>(problem.rights.length).fill(false);
   for (const { rights } of problem.offers) for (const { index } of rights) isOffered[index] = true;

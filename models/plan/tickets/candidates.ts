@@ -4,7 +4,7 @@ import { getRangeTenthsKm } from '@/models/tariff/stopovers/track';
 import { MIN_USE_TENTHS_KM } from '@/models/tariff/stopovers/uses';
 import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 
-import type { JointCost } from './joints';
+import { getLeadingFaresYen, type JointCost } from './joints';
 import { getJoint, type JourneyEdge, type JourneyNode } from './journeyGraph';
 import type { JrJourney } from './journeys';
 
@@ -24,7 +24,7 @@ export const startCandidate = memoizeByIdentity((node: JourneyNode): TicketCandi
     journeys: [node.journey],
     lastNode: node,
     chargedTenthsKm: tenthsKm - getMaxUnchargedTenthsKm(track) - getMaxZoneTenthsKm(track, 'origin'),
-    sideFaresYen: 0,
+    sideFaresYen: getLeadingFaresYen(node.journey, 0),
     extensions: new Map(),
   };
 });

@@ -1,5 +1,5 @@
 import { type Bridge, getBridgeTrack } from '@/models/tariff/stopovers/bridges';
-import { findJunction } from '@/models/tariff/stopovers/chain';
+import { findJunction, listSharedStations } from '@/models/tariff/stopovers/chain';
 import {
   getMaxUnchargedTenthsKm,
   getMinFareYen,
@@ -41,23 +41,41 @@ export function findJoint(earlier: JrJourney, bridge: Bridge | null, later: JrJo
     chargedTenthsKm += Math.max(0, bridgeTenthsKm - getMaxUnchargedTenthsKm(bridgeTrack));
   }
 
-  const lastIndex = earlier.track.edges.length;
-  const sideFaresYen =
-    getSideFaresYen(earlier, exit.earlierIndex, lastIndex) + getSideFaresYen(later, 0, entry.laterIndex);
-  return { bridgeTrack, chargedTenthsKm, sideFaresYen };
+  const trailingYen = getSideFaresYen(earlier, earlier.entryIndex + exit.earlierIndex, earlier.fareTrack.edges.length);
+  return { bridgeTrack, chargedTenthsKm, sideFaresYen: trailingYen + getLeadingFaresYen(later, entry.laterIndex) };
 }
 
-function getSideFaresYen({ fare, track, datedRoute }: JrJourney, firstIndex: number, lastIndex: number): number {
-  const fares = priceSideFares(fare, { track, firstIndex, lastIndex }, datedRoute);
+function getSideFaresYen({ fare, fareTrack, datedRoute }: JrJourney, firstIndex: number, lastIndex: number): number {
+  const fares = priceSideFares(fare, { track: fareTrack, firstIndex, lastIndex }, datedRoute);
   return fares ? sumBy(fares, ({ adult }) => adult.yen) : Infinity;
+}
+
+/** Returns what an adult pays to reach the station at `index` of the journey's `track`. */
+export function getLeadingFaresYen(journey: JrJourney, index: number): number {
+  return getSideFaresYen(journey, 0, journey.entryIndex + index);
+}
+
+/** True if `bridge` is as long as the way back to where the two journeys meet, so that it adds nothing to a ticket. */
+export function onlyRetraces(earlier: JrJourney, bridge: Bridge, later: JrJourney): boolean {
+  return listSharedStations(earlier.track, later.track).some(
+    ({ earlierIndex, laterIndex }) =>
+      earlier.tenthsKm - earlier.track.tenthsKm[earlierIndex]! + later.track.tenthsKm[laterIndex]! === bridge.tenthsKm,
+  );
 }
 
 /**
  * Returns a cost that the joint over `bridge` does not undercut in any tier, without laying out its track. The cheapest
  * case is that the bridge runs back along the two journeys: that part is then not on the ticket, and is a side fare.
+ * What is left is at least `spanTenthsKm`, the shortest route from the start of `earlier` to the end of `later`.
  */
-export function getMinJointCost(earlier: JrJourney, bridge: Bridge, later: JrJourney): JointCost {
-  const sideTenthsKm = Math.min(bridge.tenthsKm, earlier.tenthsKm + later.tenthsKm - 2 * MIN_USE_TENTHS_KM);
+export function getMinJointCost(earlier: JrJourney, bridge: Bridge, later: JrJourney, spanTenthsKm: number): JointCost {
+  const riddenTenthsKm = earlier.tenthsKm + later.tenthsKm;
+  const minLeftTenthsKm = earlier.track.hasThroughLine || later.track.hasThroughLine ? 0 : spanTenthsKm;
+  const sideTenthsKm = Math.min(
+    bridge.tenthsKm,
+    riddenTenthsKm - 2 * MIN_USE_TENTHS_KM,
+    Math.max(0, riddenTenthsKm + bridge.tenthsKm - minLeftTenthsKm) / 2,
+  );
   const bridgeTenthsKm = Math.max(0, bridge.tenthsKm - sideTenthsKm - MAX_UNCHARGED_BRIDGE_TENTHS_KM);
   return {
     chargedTenthsKm: bridgeTenthsKm + later.tenthsKm - sideTenthsKm - getMaxUnchargedTenthsKm(later.track),

@@ -1,23 +1,24 @@
 /** A trip's journeys and the ways from each to the later ones. Every new stopover ticket is a path in this graph. */
 
-import { type Bridge, findBridge } from '@/models/tariff/stopovers/bridges';
+import { type Bridge, type BridgeFinder, getBridgeFinder } from '@/models/tariff/stopovers/bridges';
 import { getMaxZoneTenthsKm } from '@/models/tariff/stopovers/fareBounds';
 import { getJunctionGraph } from '@/models/tariff/stopovers/junctionGraph';
 import { MAX_VALID_DAY_COUNT, TENTHS_KM_PER_VALID_DAY } from '@/models/tariff/stopovers/ticket';
-import { memoizeByValue } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
-import { findJoint, getMinJointCost, type Joint, type JointCost } from './joints';
+import { findJoint, getMinJointCost, type Joint, type JointCost, onlyRetraces } from './joints';
 import type { JrJourney } from './journeys';
+import { listLateEntries } from './lateEntries';
 
 /** The limit on the work for one trip: the pairs of journeys that are compared. */
-const MAX_PAIR_COUNT = 12_000;
+const MAX_PAIR_COUNT = 8000;
 
 export interface JourneyNode {
   /** Its index in `JourneyGraph.nodes`. */
   index: number;
   journey: JrJourney;
-  /** Those without a bridge first. */
+  /** From the journey's end. */
+  findBridgeTo: BridgeFinder;
   edges: JourneyEdge[];
   /** The most that a city zone leaves uncharged on a ticket that ends with the journey. */
   endZoneTenthsKm: number;
@@ -51,33 +52,61 @@ function getSpareTenthsKm({ source, bridge, target }: JourneyEdge): number {
   return (bridge?.tenthsKm ?? 0) + target.journey.tenthsKm - neededTenthsKm + target.spareTenthsKm;
 }
 
-export function* buildJourneyGraph(journeys: readonly JrJourney[]): Task<JourneyGraph> {
+function canPrecede({ leg: earlierLeg }: JrJourney, { leg }: JrJourney): boolean {
+  return leg.day - earlierLeg.day < MAX_VALID_DAY_COUNT;
+}
+
+/** Returns with how many of its neighbours in one direction each of `journeyCount` journeys is compared. */
+function getMaxNeighborCount(journeyCount: number): number {
+  return journeyCount ** 2 / 2 <= MAX_PAIR_COUNT ? journeyCount : Math.ceil(MAX_PAIR_COUNT / journeyCount);
+}
+
+function* addLateEntries(wholeJourneys: readonly JrJourney[]): Task<JrJourney[]> {
+  const maxCount = getMaxNeighborCount(wholeJourneys.length);
+  const journeys: JrJourney[] = [];
+  let legStartIndex = 0;
+  for (const [index, journey] of wholeJourneys.entries()) {
+    if (journey.leg !== wholeJourneys[legStartIndex]!.leg) legStartIndex = index;
+    const earlierJourneys = wholeJourneys
+      .slice(Math.max(0, legStartIndex - maxCount), legStartIndex)
+      .filter((earlier) => canPrecede(earlier, journey));
+    journeys.push(journey, ...listLateEntries(journey, earlierJourneys));
+    yield;
+  }
+  return journeys;
+}
+
+function addEdges(source: JourneyNode, target: JourneyNode) {
+  const earlier = source.journey;
+  const later = target.journey;
+  const joint = findJoint(earlier, null, later);
+  if (joint) source.edges.push({ source, target, bridge: null, minCost: joint, joint });
+  const bridge = source.findBridgeTo(later.track.stationIds[0]!);
+  if (!bridge || onlyRetraces(earlier, bridge, later)) return;
+  const span = target.findBridgeTo(earlier.track.stationIds[0]!);
+  const minCost = getMinJointCost(earlier, bridge, later, span?.tenthsKm ?? 0);
+  source.edges.push({ source, target, bridge, minCost, joint: undefined });
+}
+
+/** `wholeJourneys` are in leg order. */
+export function* buildJourneyGraph(wholeJourneys: readonly JrJourney[]): Task<JourneyGraph> {
   yield* getJunctionGraph.prepare();
-  const getBridgeFinder = memoizeByValue((fromId: string) =>
-    memoizeByValue((toId: string) => findBridge(fromId, toId)),
-  );
-  const nodes = journeys.map((journey, index): JourneyNode => {
+  const nodes = (yield* addLateEntries(wholeJourneys)).map((journey, index): JourneyNode => {
     const endZoneTenthsKm = getMaxZoneTenthsKm(journey.track, 'destination');
-    return { index, journey, edges: [], endZoneTenthsKm, spareTenthsKm: 0 };
+    const findBridgeTo = getBridgeFinder(journey.track.stationIds.at(-1)!);
+    return { index, journey, findBridgeTo, edges: [], endZoneTenthsKm, spareTenthsKm: 0 };
   });
 
-  const maxTargetCount = Math.ceil(MAX_PAIR_COUNT / nodes.length);
+  const maxCount = getMaxNeighborCount(nodes.length);
   let isComplete = true;
+  let legEndIndex = nodes.length;
   for (const source of [...nodes].reverse()) {
-    const { leg, track } = source.journey;
-    const targets = nodes.filter(
-      ({ journey }) => journey.leg.index > leg.index && journey.leg.day - leg.day < MAX_VALID_DAY_COUNT,
-    );
-    isComplete &&= targets.length <= maxTargetCount;
-    const findBridgeTo = getBridgeFinder(track.stationIds.at(-1)!);
-    for (const target of targets.slice(0, maxTargetCount)) {
-      const joint = findJoint(source.journey, null, target.journey);
-      if (joint) source.edges.unshift({ source, target, bridge: null, minCost: joint, joint });
-      const bridge = findBridgeTo(target.journey.track.stationIds[0]!);
-      if (!bridge) continue;
-      const minCost = getMinJointCost(source.journey, bridge, target.journey);
-      source.edges.push({ source, target, bridge, minCost, joint: undefined });
-    }
+    if (source.journey.leg !== nodes[legEndIndex - 1]!.journey.leg) legEndIndex = source.index + 1;
+    const targets = nodes
+      .slice(legEndIndex, legEndIndex + maxCount + 1)
+      .filter(({ journey }) => canPrecede(source.journey, journey));
+    isComplete &&= targets.length <= maxCount;
+    for (const target of targets.slice(0, maxCount)) addEdges(source, target);
     source.spareTenthsKm = Math.max(0, ...source.edges.map(getSpareTenthsKm));
     yield;
   }

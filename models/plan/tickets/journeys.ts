@@ -17,12 +17,17 @@ import type { Right } from '@/models/plan/problem/types';
 export interface JrJourney {
   leg: PlanLeg;
   right: Right;
+  /** The track that a ticket may include: `fareTrack` from the station at `entryIndex`. */
   track: Track;
   tenthsKm: number;
+  fareTrack: Track;
+  entryIndex: number;
   fare: Fare;
   fareYen: number;
   datedRoute: DatedRoute;
 }
+
+const getFareTrack = memoizeByIdentity(({ rides }: Fare) => getTrack(rides));
 
 const getTrackKey = memoizeByIdentity(
   ({ stationIds, addOnTenthsKm }: Track) => `${addOnTenthsKm.at(-1)} ${stationIds.join()}`,
@@ -39,7 +44,7 @@ export function createJourneyCollector(party: Party, { getRight }: RightRegistry
   const choicesByRight = new Map<Right, TicketChoice[]>();
 
   function listChoices(leg: PlanLeg, fare: Fare, datedRoute: DatedRoute): TicketChoice[] {
-    const track = getTrack(fare.rides);
+    const track = getFareTrack(fare);
     // What an under-six with a seat pays depends on the trains, and not only on the track.
     const right = getRight(leg.index, party.seatedInfants > 0 ? formatJourneyId(fare.rides) : getTrackKey(track));
     return getOrInsert(choicesByRight, right, () => {
@@ -48,6 +53,8 @@ export function createJourneyCollector(party: Party, { getRight }: RightRegistry
         right,
         track,
         tenthsKm: track.tenthsKm.at(-1)!,
+        fareTrack: track,
+        entryIndex: 0,
         fare,
         fareYen: sumForParty(fare, party),
         datedRoute,

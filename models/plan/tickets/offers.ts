@@ -59,7 +59,10 @@ function createOffer({ chain, journeys }: TicketCandidate, party: Party): Offer 
   for (let index = 0; index < journeys.length; index++) {
     const journey = journeys[index];
     if (!journey) continue;
-    const split = splitFare(journey.fare, quote.ranges[index]!, journey.datedRoute);
+    const { fare, fareTrack, entryIndex, datedRoute } = journey;
+    const { firstIndex, lastIndex } = quote.ranges[index]!;
+    const range = { track: fareTrack, firstIndex: entryIndex + firstIndex, lastIndex: entryIndex + lastIndex };
+    const split = splitFare(fare, range, datedRoute);
     if (!split) return null;
     sideFaresYen += sumFares(listSideFares(split), party);
     replacedYen += journey.fareYen;

@@ -9,7 +9,7 @@ import type { Task } from '@/utils/task';
 
 import type { TicketCandidate } from './candidates';
 import type { JointCost } from './joints';
-import { getJoint, type JourneyGraph, type JourneyNode } from './journeyGraph';
+import type { JourneyGraph, JourneyNode } from './journeyGraph';
 
 export interface TierBounds {
   tier: FareTier;
@@ -33,9 +33,9 @@ function getMinOnwardYen(node: JourneyNode, { tier, remainingYen }: TierBounds):
   for (let index = 0; index < edges.length; index++) {
     const edge = edges[index]!;
     const targetYen = remainingYen[edge.target.index]!;
-    if (targetYen === Infinity || getTierYen(edge.minCost, tier) + targetYen >= minYen) continue;
-    const joint = edge.target.journey.leg.day - journey.leg.day < tier.maxDayCount && getJoint(edge);
-    if (joint) minYen = Math.min(minYen, getTierYen(joint, tier) + targetYen);
+    if (targetYen === Infinity || edge.joint === null) continue;
+    const yen = getTierYen(edge.joint ?? edge.minCost, tier) + targetYen;
+    if (yen < minYen && edge.target.journey.leg.day - journey.leg.day < tier.maxDayCount) minYen = yen;
   }
   return minYen;
 }

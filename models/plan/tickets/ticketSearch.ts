@@ -19,19 +19,20 @@ interface TicketQuery {
   /** A ticket's slack is its cost less the worths of its journeys, all as `weighCost` gives them. */
   maxSlack: number;
   beamWidth: number;
+  maxWorkCount: number;
 }
 
 interface FoundTickets {
   offers: Offer[];
   /** True if no other ticket of the graph is within `maxSlack`, and none has a negative slack. */
   isConclusive: boolean;
-  pathCount: number;
+  workCount: number;
 }
 
 /** Finds tickets within `maxSlack` that `source` does not offer yet. Only those whose bounds are within it are priced. */
 export function* searchTickets(source: TicketSource, query: TicketQuery): Task<FoundTickets> {
   const { graph, party } = source;
-  const { preference, worths, maxSlack, beamWidth } = query;
+  const { preference, worths, maxSlack, beamWidth, maxWorkCount } = query;
   const { adultCount, childCount } = getHeadcount(party, false);
   const weighYen = (yen: number) => weighCost({ yen, effortYen: 0 }, preference);
   const adultYenWeight = weighYen(adultCount + childCount / 2);
@@ -39,7 +40,7 @@ export function* searchTickets(source: TicketSource, query: TicketQuery): Task<F
   const effort = weighCost({ yen: 0, effortYen: getPurchaseEffortYen(null) }, preference);
   const maxLossYen = (maxSlack - effort) / adultYenWeight;
   const worthYen = graph.nodes.map(({ journey }) => (worths[journey.right.index]! + rounding) / adultYenWeight);
-  const { paths, isComplete } = yield* listPaths(graph, { worthYen, maxLossYen, beamWidth });
+  const { paths, isComplete, workCount } = yield* listPaths(graph, { worthYen, maxLossYen, beamWidth, maxWorkCount });
 
   const tickets = paths
     .map((path) => ({ candidate: path.candidate, minLossYen: getMinCandidateYen(path.candidate) - path.worthYen }))
@@ -63,5 +64,5 @@ export function* searchTickets(source: TicketSource, query: TicketQuery): Task<F
       if (slack < 0) isConclusive = false;
     }
   }
-  return { offers, isConclusive, pathCount: paths.length };
+  return { offers, isConclusive, workCount };
 }

@@ -8,7 +8,7 @@ import { getRequired } from '@/utils/collections';
 import { getOrInsert, memoizeByValue } from '@/utils/lazy';
 
 import { getJunctionGraph, listEdgesToNodes } from './junctionGraph';
-import { getTrack, type Track } from './track';
+import { buildTrack, type Track } from './track';
 
 /**
  * The shortest JR route from the end of one journey to the start of another. A ticket for both includes it although it
@@ -52,6 +52,17 @@ export function findBridge(fromStationId: string, toStationId: string): Bridge |
     }
   }
   return tenthsKm < Infinity ? { fromStationId, toStationId, tenthsKm, endEdges } : null;
+}
+
+export type BridgeFinder = (toStationId: string) => Bridge | null;
+
+const finderCache = new QuickLRU<string, BridgeFinder>({ maxSize: 100 });
+
+/** Returns `findBridge` for one first station, with its results kept between edits. */
+export function getBridgeFinder(fromStationId: string): BridgeFinder {
+  return getOrInsert(finderCache, fromStationId, () =>
+    memoizeByValue((toId: string) => findBridge(fromStationId, toId)),
+  );
 }
 
 /** A station of a bridge, with its distance from the bridge's start. */
@@ -101,10 +112,10 @@ function listRidesFrom(from: Waypoint, waypoints: readonly Waypoint[]): Ride[] {
 }
 
 function buildBridgeTrack(bridge: Bridge): Track {
-  return getTrack(listRidesFrom({ stationId: bridge.fromStationId, tenthsKm: 0 }, listWaypoints(bridge)));
+  return buildTrack(listRidesFrom({ stationId: bridge.fromStationId, tenthsKm: 0 }, listWaypoints(bridge)));
 }
 
-const trackCache = new QuickLRU<string, Track>({ maxSize: 100 });
+const trackCache = new QuickLRU<string, Track>({ maxSize: 300 });
 
 export function getBridgeTrack(bridge: Bridge): Track {
   return getOrInsert(trackCache, `${bridge.fromStationId} ${bridge.toStationId}`, () => buildBridgeTrack(bridge));

@@ -22,8 +22,16 @@ interface Meeting {
   junction: { earlierIndex: number; laterIndex: number } | undefined;
 }
 
+const NO_MEETING: Meeting = { sharedStations: [], junction: undefined };
+
+function sharesStation(first: Track, second: Track): boolean {
+  if (first.stationIds.length > second.stationIds.length) return sharesStation(second, first);
+  return first.stationIds.some((stationId) => second.indexByStationId.has(stationId));
+}
+
 /** The junction is where the later track parts from the earlier one, after running with it or back along it. */
 function findMeeting(earlier: Track, later: Track): Meeting {
+  if (!sharesStation(earlier, later)) return NO_MEETING;
   const sharedStations: Meeting['sharedStations'][number][] = [];
   later.stationIds.forEach((stationId, laterIndex) => {
     const earlierIndex = earlier.indexByStationId.get(stationId);
@@ -57,6 +65,16 @@ export const startChain = memoizeByIdentity((track: Track): Chain => ({
 export function findJunction(earlier: Track, later: Track): Meeting['junction'] {
   const { junction } = getMeetingFinder(earlier)(later);
   return junction && junction.earlierIndex > 0 && junction.laterIndex < later.edges.length ? junction : undefined;
+}
+
+export function listSharedStations(earlier: Track, later: Track): Meeting['sharedStations'] {
+  return getMeetingFinder(earlier)(later).sharedStations;
+}
+
+/** Lists the indexes in `later` of the stations beyond its junction with `earlier` that `earlier` passes too. */
+export function listLaterMeetingIndexes(earlier: Track, later: Track): number[] {
+  const { junction, sharedStations } = getMeetingFinder(earlier)(later);
+  return junction ? sharedStations.slice(sharedStations.indexOf(junction) + 1).map(({ laterIndex }) => laterIndex) : [];
 }
 
 function buildExtension(chain: Chain, track: Track): Chain | null {

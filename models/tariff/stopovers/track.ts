@@ -6,7 +6,7 @@ import { formatRidesKey, sliceRide } from '@/models/routing/rides';
 import type { Ride } from '@/models/routing/types';
 import { findSuburbanArea, type SuburbanArea } from '@/models/tariff/jr/suburbanAreas';
 import { getRiddenPath, type TrackPath } from '@/models/tariff/jr/track';
-import { createRideGroup, type RideGroup } from '@/models/tariff/rideGroups';
+import { createRideGroup, isJrRide, type RideGroup } from '@/models/tariff/rideGroups';
 import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 
 /** Every station that connecting JR rides pass. The arrays are by station index. */
@@ -19,6 +19,8 @@ export interface Track extends TrackPath {
   /** The later index of a station that is passed twice. */
   indexByStationId: ReadonlyMap<string, number>;
   suburbanArea: SuburbanArea | undefined;
+  /** Another company's line between two JR parts, which adds nothing to `tenthsKm`. */
+  hasThroughLine: boolean;
 }
 
 /** The stations of a track from `firstIndex` to `lastIndex`, inclusive. */
@@ -47,7 +49,16 @@ export function buildTrack(rides: readonly Ride[]): Track {
     addOnTenthsKm.push(addOnTenthsKm[index]! + (STANDARD_FARE_OPERATOR_IDS.has(edge.operator.id) ? 0 : edge.tenthsKm));
     indexByStationId.set(stationIds[index + 1]!, index + 1);
   });
-  return { rides, stationIds, edges, tenthsKm, addOnTenthsKm, indexByStationId, suburbanArea: findSuburbanArea(rides) };
+  return {
+    rides,
+    stationIds,
+    edges,
+    tenthsKm,
+    addOnTenthsKm,
+    indexByStationId,
+    suburbanArea: findSuburbanArea(rides),
+    hasThroughLine: !rides.every(isJrRide),
+  };
 }
 
 /** Equal rides usually get the same instance, so that results can be cached by its identity. */

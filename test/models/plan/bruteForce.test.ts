@@ -67,6 +67,7 @@ const CHOSEN_TRIPS = [
   [['1 hakata>kurokawa-onsen', '3 kurokawa-onsen>beppu', '5 beppu>hakata'], { adults: 2 }],
   [['1 osaka>tokushima', '2 tokushima>osaka'], FAMILY],
   [['1 tokyo>kyoto', '3 himeji>hakata'], { preference: 'lowest_price' }],
+  [['1 fukui>kanazawa', '3 kanazawa>shinjuku', '3 shinjuku>hiraizumi'], { preference: 'keep_routes' }],
   [['1 tokyo>kanazawa', '5 kyoto>tokyo'], FAMILY],
   [['1 tokyo>nagoya', '2 nagoya>okayama', '4 okayama>kyoto', '5 maibara>tokyo'], { children: 1 }],
   [

@@ -48,7 +48,8 @@ test.each(TRIPS.map((legTexts) => [legTexts]))('the bounds lose no ticket of %j'
 
   const maxSlacks = [...new Set(slacks)].map((slack) => slack + 1);
   const countFound = (maxSlack) =>
-    runTask(searchTickets(tickets, { preference, worths, maxSlack, beamWidth: Infinity })).offers.length;
+    runTask(searchTickets(tickets, { preference, worths, maxSlack, beamWidth: Infinity, maxWorkCount: Infinity }))
+      .offers.length;
   expect(maxSlacks.map(countFound)).toEqual(maxSlacks.map((max) => slacks.filter((slack) => slack < max).length));
 });
 
