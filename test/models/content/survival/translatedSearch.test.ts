@@ -2,6 +2,7 @@ import { listGuides, searchKit } from '@/models/content/survival';
 import { createHangulSpeller } from '@/models/content/survival/search/hangulSpelling';
 import { activateLocale, TRANSLATED_LOCALES } from '@/test/support/languages';
 import { translateContent } from '@/utils/i18n';
+import { runTask } from '@/utils/task';
 
 const listIds = (query) => searchKit(query).entries.map((entry) => entry.id);
 
@@ -52,7 +53,7 @@ test('a Korean word of two syllables does not match across a space', async () =>
 });
 
 describe('the Hangul completer', () => {
-  const { completeLastWord } = createHangulSpeller('분실, 표, 열, 열차, 열차, 화장실');
+  const { completeLastWord } = runTask(createHangulSpeller('분실, 표, 열, 열차, 열차, 화장실'));
 
   test.each([
     ['a lone initial', '분ㅅ', '분실'],
