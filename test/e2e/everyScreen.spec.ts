@@ -1,13 +1,25 @@
 import { readdirSync } from 'node:fs';
 
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { LOCALES, SOURCE_LOCALE } from '@/utils/languages';
+
 import { SCREEN_STATES } from './states';
+import { listAxeViolations } from './support/axe';
 import { expect, test } from './support/fixtures';
-import { listOverflowingElements } from './support/overflow';
+import { changeDeviceLanguage, listMixedFontTexts, listUntranslatedTexts, recordUserInput } from './support/languages';
+import { listLayoutFaults } from './support/layoutFaults';
 import { listUnreachableControls } from './support/reachability';
 import { reachScreenState } from './support/reachScreenState';
+import { saveFullScreenshot } from './support/screenshots';
+import { getVisibleText } from './support/tripScreens';
+
+/** When set, every state is also saved there as a picture, in each language and layout. */
+const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
+
+const TRANSLATED_LOCALES = LOCALES.filter((locale) => locale !== SOURCE_LOCALE);
+const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 /** Converts a path under app/, such as `trips/[tripId]/index.tsx`, to a pattern for the route's URLs. */
 function getUrlPattern(routeFile: string): RegExp {
@@ -19,9 +31,24 @@ function getUrlPattern(routeFile: string): RegExp {
   return new RegExp(`^/${segments.join('/')}(\\?|$)`);
 }
 
-async function listAxeViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+/** Without it, whether a plan's wording or its placeholder is checked would depend on the machine's speed. */
+async function waitForPlans(page: Page) {
+  await getVisibleText(page, /^(Finding your best buy|Still comparing|Working out)/)
+    .first()
+    .waitFor({ state: 'hidden' });
+}
+
+async function checkLayout(page: Page, stateName: string, locale: string, textPercent: number) {
+  const layoutName = `${locale}/${page.viewportSize().width}-${textPercent}`;
+  await expect.soft.poll(() => listLayoutFaults(page), layoutName).toEqual([]);
+  if (SCREENSHOT_DIRECTORY) await saveFullScreenshot(page, `${SCREENSHOT_DIRECTORY}/${layoutName}/${stateName}.png`);
+}
+
+/** Checks the current viewport and then the other, so that each language costs one resize. */
+async function checkBothViewports(page: Page, stateName: string, locale: string) {
+  await checkLayout(page, stateName, locale, 100);
+  await page.setViewportSize(page.viewportSize().width === SMALL_VIEWPORT.width ? DEFAULT_VIEWPORT : SMALL_VIEWPORT);
+  await checkLayout(page, stateName, locale, 100);
 }
 
 test('SCREEN_STATES visits every route under app/', () => {
@@ -31,24 +58,43 @@ test('SCREEN_STATES visits every route under app/', () => {
   expect(unvisitedFiles).toEqual([]);
 });
 
+// Each state is reached once, in English. A change of language keeps it, so text that fails to follow is found too.
 // The `browserErrors` fixture also fails each test on a console error or a request to another origin.
 for (const state of SCREEN_STATES) {
-  test(`${state.name}: within reach, and accessible in light, in dark and with 200% text`, async ({
-    page,
-    seedSavedData,
-  }) => {
+  test(`${state.name}: accessible, translated and unclipped`, async ({ page, context, seedSavedData }) => {
+    await recordUserInput(context);
     await reachScreenState(state, { page, seedSavedData });
-    expect.soft(await listAxeViolations(page), 'light theme').toEqual([]);
-    await expect.poll(() => listUnreachableControls(page)).toEqual([]);
+    await waitForPlans(page);
 
-    // The change of theme renders every component again, so each reads the new text size.
-    await page.addStyleTag({ content: 'html { font-size: 200% }' });
-    await page.setViewportSize({ width: 320, height: 568 });
-    await page.emulateMedia({ colorScheme: 'dark' });
-    await expect.poll(() => listOverflowingElements(page)).toEqual([]);
+    await test.step('English', async () => {
+      expect.soft(await listAxeViolations(page), 'light theme').toEqual([]);
+      await expect.soft.poll(() => listUnreachableControls(page)).toEqual([]);
+      await checkBothViewports(page, state.name, SOURCE_LOCALE);
+    });
+
+    for (const locale of TRANSLATED_LOCALES) {
+      await test.step(locale, async () => {
+        await changeDeviceLanguage(page, locale);
+        expect.soft(await listUntranslatedTexts(page, locale), 'untranslated text').toEqual([]);
+        expect.soft(await listMixedFontTexts(page, locale), 'mixed fonts').toEqual([]);
+        await checkBothViewports(page, state.name, locale);
+      });
+    }
 
     // axe accepts less contrast in large text, so the dark theme is checked at the default size.
-    await page.addStyleTag({ content: 'html { font-size: 100% }' });
-    expect.soft(await listAxeViolations(page), 'dark theme').toEqual([]);
+    await test.step('Dark theme', async () => {
+      await page.setViewportSize(SMALL_VIEWPORT);
+      await page.emulateMedia({ colorScheme: 'dark' });
+      expect.soft(await listAxeViolations(page), 'dark theme').toEqual([]);
+    });
+
+    await test.step('200% text', async () => {
+      await page.addStyleTag({ content: 'html { font-size: 200% }' });
+      for (const locale of LOCALES) {
+        // The change of language renders every component again, so each reads the new text size.
+        await changeDeviceLanguage(page, locale);
+        await checkLayout(page, state.name, locale, 200);
+      }
+    });
   });
 }

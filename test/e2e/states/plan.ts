@@ -15,4 +15,5 @@ export const PLAN_STATES: ScreenState[] = [
   { name: 'Pass already held', url: '/trips/trip-1/plan', steps: ['I already have a pass', 'JR East Pass'], text: 'First day of use' },
   { name: 'Compared products', url: '/trips/trip-1/plan', steps: [(page) => page.getByText('What was compared').tap()], text: 'Hakone Freepass' },
   { name: 'Stopover request', url: '/trips/trip-1/plan', steps: [(page) => page.getByText('Show at the ticket office').first().tap()], text: 'Please point' },
+  { name: 'Stopover request, its meaning', url: '/trips/trip-1/plan', steps: [(page) => page.getByText('Show at the ticket office').first().tap(), 'What this says'], text: 'I will break the journey' },
 ];

@@ -3,9 +3,11 @@ import { readdirSync, readFileSync } from 'node:fs';
 import type { BrowserContext, Page } from '@playwright/test';
 
 import { SAVED_DATA_KEY } from '@/constants/storageKeys';
+import { FONT_FAMILIES } from '@/constants/typography';
+import { listBundledCharacters } from '@/dev/assets/fontCharacters';
 import { advanceTariffs } from '@/models/content/loader/booking';
 import { translatedNames } from '@/models/content/loader/search';
-import { memoizeByValue } from '@/utils/lazy';
+import { createLazyGetter, memoizeByValue } from '@/utils/lazy';
 
 /** They are shown as the seller's site names them. */
 const ADVANCE_FARE_NAMES = advanceTariffs.flatMap(({ products }) => products.map(({ name }) => name));
@@ -21,9 +23,12 @@ interface PageText {
 export async function changeDeviceLanguage(page: Page, locale: string) {
   await page.evaluate((languageTag) => {
     Object.defineProperty(navigator, 'languages', { value: [languageTag], configurable: true });
-    window.dispatchEvent(new Event('languagechange'));
+    return new Promise((resolve) => {
+      const root = document.documentElement;
+      new MutationObserver(() => root.lang === languageTag && resolve()).observe(root, { attributeFilter: ['lang'] });
+      window.dispatchEvent(new Event('languagechange'));
+    });
   }, locale);
-  await page.waitForFunction((languageTag) => document.documentElement.lang === languageTag, locale);
 }
 
 /** Collects everything that the test types or picks as a file, which the app may show as it is. */
@@ -48,7 +53,7 @@ function readUserText(page: Page): Promise<string> {
 }
 
 /** Lists the rendered text, the placeholders and the screen-reader labels. */
-export function listPageTexts(page: Page): Promise<PageText[]> {
+function listPageTexts(page: Page): Promise<PageText[]> {
   return page.evaluate(() =>
     [...document.body.querySelectorAll('*')]
       .filter((element) => element.checkVisibility({ visibilityProperty: true }))
@@ -88,4 +93,17 @@ export async function listUntranslatedTexts(page: Page, locale: string): Promise
   const isUntranslated = (word: string) => !getKeptWords(locale).has(word) && !userWords.has(word);
   const texts = (await listPageTexts(page)).filter(({ language }) => language === locale).map(({ text }) => text);
   return [...new Set(texts)].filter((text) => listLatinWords(text).some(isUntranslated));
+}
+
+const getBundledCharacters = createLazyGetter(() => new Set(listBundledCharacters()));
+
+/** Lists the texts that a bundled font would draw only in part, and the Japanese that is not in the Japanese font. */
+export async function listMixedFontTexts(page: Page, locale: string): Promise<PageText[]> {
+  const bundledFonts = [FONT_FAMILIES.japanese, ...Object.values(FONT_FAMILIES.latin)];
+  return (await listPageTexts(page)).filter(({ text, language, fontFamily }) => {
+    if (!fontFamily) return false;
+    if (language !== 'ja') return language === locale && bundledFonts.some((font) => fontFamily.includes(font));
+    const isBundled = [...text.replace(/\s|\p{C}/gu, '')].every((character) => getBundledCharacters().has(character));
+    return !isBundled || !fontFamily.startsWith(FONT_FAMILIES.japanese);
+  });
 }
