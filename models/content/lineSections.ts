@@ -2,10 +2,15 @@ import { minBy, sumBy } from '@/utils/collections';
 
 import type { Line, Section } from './types';
 
-function sliceSections(line: Line, fromIndex: number, toIndex: number): Section[] {
+/** Lists the sections between two stations, given by their indexes along a line or a service, in travel order. */
+export function sliceSections(
+  { forwardSections, backwardSections }: Record<'forwardSections' | 'backwardSections', readonly Section[]>,
+  fromIndex: number,
+  toIndex: number,
+): Section[] {
   return fromIndex <= toIndex
-    ? line.forwardSections.slice(fromIndex, toIndex)
-    : line.backwardSections.slice(toIndex, fromIndex).reverse();
+    ? forwardSections.slice(fromIndex, toIndex)
+    : backwardSections.slice(toIndex, fromIndex).reverse();
 }
 
 function getStopIndex(line: Line, stationId: string): number {

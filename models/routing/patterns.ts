@@ -129,13 +129,6 @@ export function getPattern(service: Service): Pattern {
   return getRequired(getPatterns(), service.id);
 }
 
-/** Lists the sections between two offsets, in travel order. */
-export function listPatternSections(pattern: Pattern, fromOffset: number, toOffset: number): Section[] {
-  return fromOffset <= toOffset
-    ? pattern.forwardSections.slice(fromOffset, toOffset)
-    : pattern.backwardSections.slice(toOffset, fromOffset).reverse();
-}
-
 export function getRunningSeconds({ elapsedSeconds }: Pattern, fromOffset: number, toOffset: number): number {
   return Math.abs(elapsedSeconds[toOffset]! - elapsedSeconds[fromOffset]!);
 }

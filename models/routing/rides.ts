@@ -1,6 +1,6 @@
 import QuickLRU from 'quick-lru';
 
-import { sumTenthsKm } from '@/models/content/lineSections';
+import { sliceSections, sumTenthsKm } from '@/models/content/lineSections';
 import { minBy, sumBy } from '@/utils/collections';
 
 import {
@@ -9,7 +9,6 @@ import {
   getRunningTenthsKm,
   getRunsPerDay,
   isRestrictedRide,
-  listPatternSections,
   type Pattern,
 } from './patterns';
 import type { Boarding, Ride } from './types';
@@ -40,7 +39,7 @@ function findOffsetRange(pattern: Pattern, fromStationId: string, toStationId: s
 
 function buildRide(pattern: Pattern, fromOffset: number, toOffset: number, isThrough: boolean): Ride {
   const { operation, stopCounts } = pattern;
-  const sections = listPatternSections(pattern, fromOffset, toOffset);
+  const sections = sliceSections(pattern, fromOffset, toOffset);
   const stopIds = pattern.stopIds.slice(
     stopCounts[Math.min(fromOffset, toOffset)],
     stopCounts[Math.max(fromOffset, toOffset) + 1],

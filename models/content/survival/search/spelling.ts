@@ -16,6 +16,7 @@ export function createSpellingCorrector(knownTokens: readonly string[], getStem:
   const knownWords = [...occurrences]
     .sort(([, first], [, second]) => second.length - first.length)
     .map(([word]) => ({ word, stem: getStem(word) }));
+  const knownSpellings = new Set(occurrences.keys());
   const knownStems = new Set(knownWords.map(({ stem }) => stem));
 
   function findCompletion(prefix: string): string | undefined {
@@ -40,7 +41,7 @@ export function createSpellingCorrector(knownTokens: readonly string[], getStem:
   function findJoinedWords(typedWord: string): string[] | undefined {
     for (let index = MIN_JOINED_WORD_LENGTH; index <= typedWord.length - MIN_JOINED_WORD_LENGTH; index++) {
       const words = [typedWord.slice(0, index), typedWord.slice(index)];
-      if (words.every((word) => occurrences.has(word))) return words;
+      if (words.every((word) => knownSpellings.has(word))) return words;
     }
     return undefined;
   }
