@@ -18,7 +18,7 @@ export function PlanLinkCard({ trip, state }: { trip: Trip; state: AdviceState }
   const router = useRouter();
   const { fill, ink } = useTheme().tones.positive;
   return (
-    <Touchable onPress={() => router.navigate(`/trips/${trip.id}/plan`)}>
+    <Touchable onPress={() => router.navigate({ pathname: '/trips/[tripId]/plan', params: { tripId: trip.id } })}>
       <Card style={{ backgroundColor: fill, borderColor: ink }}>
         <Row>
           <Column isFlexible>

@@ -59,7 +59,10 @@ function TripPlan({ trip }: { trip: Trip }) {
 
   const footer =
     assessment.kind !== 'judged' || trip.isPlanInUse || hasFailed ? (
-      <Button label={t`Go to the trip`} onPress={() => router.dismissTo(`/trips/${trip.id}`)} />
+      <Button
+        label={t`Go to the trip`}
+        onPress={() => router.dismissTo({ pathname: '/trips/[tripId]', params: { tripId: trip.id } })}
+      />
     ) : (
       <Button
         key="adopt"

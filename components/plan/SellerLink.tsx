@@ -24,7 +24,10 @@ function NationalPassLink({ trip }: { trip: Trip }) {
     <Notice
       tone="neutral"
       message={t`The verdict on the ${pass} alone, on your own routes and start day, is “${outcome}”.`}
-      action={{ label: t`View verdict`, onPress: () => router.navigate(`/trips/${trip.id}/verdict`) }}
+      action={{
+        label: t`View verdict`,
+        onPress: () => router.navigate({ pathname: '/trips/[tripId]/verdict', params: { tripId: trip.id } }),
+      }}
     />
   );
 }
