@@ -172,7 +172,7 @@ export interface WalkInstruction extends WalkStep {
 }
 
 /** A whole leg that has no route: the traveller entered its fare, or its route is gone. */
-export interface OwnWayStep {
+interface OwnWayStep {
   kind: 'own_way';
   reason: 'own_fare' | 'unpriced';
 }
