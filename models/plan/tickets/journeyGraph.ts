@@ -8,7 +8,7 @@ import type { Task } from '@/utils/task';
 
 import { findJoint, getMinJointCost, type Joint, type JointCost, onlyRetraces } from './joints';
 import type { JrJourney } from './journeys';
-import { listLateEntries } from './lateEntries';
+import { listJourneyParts } from './journeyParts';
 
 /** The limit on the work for one trip: the pairs of journeys that are compared. */
 const MAX_PAIR_COUNT = 8000;
@@ -61,7 +61,7 @@ function getMaxNeighborCount(journeyCount: number): number {
   return journeyCount ** 2 / 2 <= MAX_PAIR_COUNT ? journeyCount : Math.ceil(MAX_PAIR_COUNT / journeyCount);
 }
 
-function* addLateEntries(wholeJourneys: readonly JrJourney[]): Task<JrJourney[]> {
+function* addJourneyParts(wholeJourneys: readonly JrJourney[]): Task<JrJourney[]> {
   const maxCount = getMaxNeighborCount(wholeJourneys.length);
   const journeys: JrJourney[] = [];
   let legStartIndex = 0;
@@ -70,7 +70,7 @@ function* addLateEntries(wholeJourneys: readonly JrJourney[]): Task<JrJourney[]>
     const earlierJourneys = wholeJourneys
       .slice(Math.max(0, legStartIndex - maxCount), legStartIndex)
       .filter((earlier) => canPrecede(earlier, journey));
-    journeys.push(journey, ...listLateEntries(journey, earlierJourneys));
+    journeys.push(...listJourneyParts(journey, earlierJourneys));
     yield;
   }
   return journeys;
@@ -91,7 +91,7 @@ function addEdges(source: JourneyNode, target: JourneyNode) {
 /** `wholeJourneys` are in leg order. */
 export function* buildJourneyGraph(wholeJourneys: readonly JrJourney[]): Task<JourneyGraph> {
   yield* getJunctionGraph.prepare();
-  const nodes = (yield* addLateEntries(wholeJourneys)).map((journey, index): JourneyNode => {
+  const nodes = (yield* addJourneyParts(wholeJourneys)).map((journey, index): JourneyNode => {
     const endZoneTenthsKm = getMaxZoneTenthsKm(journey.track, 'destination');
     const findBridgeTo = getBridgeFinder(journey.track.stationIds.at(-1)!);
     return { index, journey, findBridgeTo, edges: [], endZoneTenthsKm, spareTenthsKm: 0 };

@@ -17,7 +17,7 @@ import type { Right } from '@/models/plan/problem/types';
 export interface JrJourney {
   leg: PlanLeg;
   right: Right;
-  /** The track that a ticket may include: `fareTrack` from the station at `entryIndex`. */
+  /** The part of `fareTrack` that a ticket may include. It starts at the station with `entryIndex`. */
   track: Track;
   tenthsKm: number;
   fareTrack: Track;

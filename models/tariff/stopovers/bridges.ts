@@ -111,8 +111,12 @@ function listRidesFrom(from: Waypoint, waypoints: readonly Waypoint[]): Ride[] {
   return [];
 }
 
+/** The fare to Shin-Kobe is measured through Osaka, so a bridge between them leaves out the ride to Shin-Osaka. */
 function buildBridgeTrack(bridge: Bridge): Track {
-  return buildTrack(listRidesFrom({ stationId: bridge.fromStationId, tenthsKm: 0 }, listWaypoints(bridge)));
+  const track = buildTrack(listRidesFrom({ stationId: bridge.fromStationId, tenthsKm: 0 }, listWaypoints(bridge)));
+  const { stationIds, rides } = track;
+  if (stationIds[2] === bridge.fromStationId) return buildTrack(rides.slice(1));
+  return stationIds.at(-3) === bridge.toStationId ? buildTrack(rides.slice(0, -1)) : track;
 }
 
 const trackCache = new QuickLRU<string, Track>({ maxSize: 300 });

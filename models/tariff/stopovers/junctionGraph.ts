@@ -19,7 +19,7 @@ function* buildJunctionGraph() {
   yield* getPatterns.prepare();
   const patterns = [...getPatterns().values()]
     .filter(isLinePattern)
-    .sort((first, second) => Number(first.service.hasSurcharge) - Number(second.service.hasSurcharge));
+    .sort((first, second) => Number(second.service.hasSurcharge) - Number(first.service.hasSurcharge));
   const patternsByStationId = new Map<string, Pattern[]>();
   const nodeIds = new Set<string>();
   for (const pattern of patterns) {
@@ -41,7 +41,7 @@ function* buildJunctionGraph() {
   return { graph, patternsByStationId };
 }
 
-/** In `patternsByStationId`, the shinkansen come last. */
+/** In `patternsByStationId`, the shinkansen come first: where the older line is another company's, it costs more. */
 export const getJunctionGraph = createSteppedGetter(buildJunctionGraph);
 
 /** Lists the edges from a station to the nearest node in each direction. A node has one edge, to itself. */

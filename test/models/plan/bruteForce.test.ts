@@ -68,6 +68,8 @@ const CHOSEN_TRIPS = [
   [['1 osaka>tokushima', '2 tokushima>osaka'], FAMILY],
   [['1 tokyo>kyoto', '3 himeji>hakata'], { preference: 'lowest_price' }],
   [['1 fukui>kanazawa', '3 kanazawa>shinjuku', '3 shinjuku>hiraizumi'], { preference: 'keep_routes' }],
+  [['1 aomori>ueno', '3 ueno>matsumoto', '5 matsumoto>kanazawa'], { preference: 'keep_routes' }],
+  [['1 nagoya>kyoto', '3 kyoto>osaka', '3 shin-kobe>hiroshima'], { livesInJapan: true, preference: 'keep_routes' }],
   [['1 tokyo>kanazawa', '5 kyoto>tokyo'], FAMILY],
   [['1 tokyo>nagoya', '2 nagoya>okayama', '4 okayama>kyoto', '5 maibara>tokyo'], { children: 1 }],
   [

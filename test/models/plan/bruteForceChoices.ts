@@ -75,7 +75,8 @@ function isOnSale({ dayType, extraMonthDays = [], startSeason, soldUntil, isSale
 /** Lists every product on every day of the trip on which it can start. */
 export function listProductPurchases(legs, terms) {
   const dates = listRangeDates({ firstDate: terms.startDate, lastDate: legs.at(-1).date });
-  return PRODUCTS.flatMap((product) =>
+  const products = PRODUCTS.filter(({ family }) => !terms.livesInJapan || family.eligibility !== 'temporary_visitor');
+  return products.flatMap((product) =>
     dates
       .filter((date) => isOnSale(product, date) && canBeCollectedBy(product.family, date, legs))
       .map((startDate) => ({ kind: product.kind, productId: product.id, startDate, isBought: false })),
