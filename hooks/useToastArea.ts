@@ -1,5 +1,5 @@
-import { useFocusEffect, useNavigation } from 'expo-router';
-import { createContext, use, useCallback, useRef } from 'react';
+import { useNavigation } from 'expo-router';
+import { createContext, use, useCallback, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 
 /** Sets the y coordinate in the window above which toasts are drawn. */
@@ -18,6 +18,7 @@ export function useToastArea() {
     });
   }, [navigation, setToastBottom]);
 
-  useFocusEffect(measureArea);
+  // `useFocusEffect` would render every screen a second time when it mounts.
+  useEffect(() => navigation.addListener('focus', measureArea), [navigation, measureArea]);
   return { ref, onLayout: measureArea };
 }
