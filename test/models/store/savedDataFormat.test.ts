@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DATA_VERSION } from '@/constants/dataVersion';
 import { parseSavedData, serializeSavedData } from '@/models/store/savedDataFormat';
