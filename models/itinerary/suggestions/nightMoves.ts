@@ -48,7 +48,8 @@ function moveNights(stays: readonly Stay[], sourceStays: readonly Stay[], target
 
 /**
  * A pass or ticket pays for more legs when they span fewer days. So each variant shortens one run of consecutive stays,
- * and gives the nights to the stay before or after it. The longest runs come first.
+ * and gives the nights to the stay before or after it. The longest runs come first, so the first target of any nights
+ * is the one where they part the fewest legs.
  */
 export function* iterateNightMoves(stays: readonly Stay[]): Generator<Variant> {
   const overnightStays = stays.filter(({ base, days }) => days.length > 0 && !isAirport(base));
@@ -56,13 +57,14 @@ export function* iterateNightMoves(stays: readonly Stay[]): Generator<Variant> {
   for (let runLength = overnightStays.length - 1; runLength > 0; runLength--) {
     for (let start = 0; start + runLength <= overnightStays.length; start++) {
       const sourceStays = listSourceStays(overnightStays.slice(start, start + runLength));
-      for (const target of [overnightStays[start - 1], overnightStays[start + runLength]]) {
+      for (const [side, target] of [overnightStays[start - 1], overnightStays[start + runLength]].entries()) {
         if (!target || sourceStays.length === 0) continue;
-        const key = [target, ...sourceStays].map((stay) => stays.indexOf(stay)).join();
+        const groupKey = [side, ...sourceStays.map((stay) => stays.indexOf(stay))].join();
+        const key = `${groupKey} ${stays.indexOf(target)}`;
         if (yieldedKeys.has(key)) continue;
         yieldedKeys.add(key);
         const variants = sourceStays.map((_stay, index) => moveNights(stays, sourceStays.slice(0, index + 1), target));
-        yield { ...variants.at(-1)!, smallerVariants: variants.slice(0, -1) };
+        yield { ...variants.at(-1)!, smallerVariants: variants.slice(0, -1), groupKey };
       }
     }
   }

@@ -1,9 +1,7 @@
 import { replaceStays } from '@/models/itinerary/buildItinerary';
-import { areNearby } from '@/models/itinerary/stops';
 import type { Itinerary } from '@/models/itinerary/types';
 import type { AdviceTerms, PlanAdvice } from '@/models/plan/adviceTypes';
 import { countPayingTravellers, getPlanCost, weighCost } from '@/models/plan/costs';
-import { searchBestPlan } from '@/models/plan/planner';
 import { searchAdvice } from '@/models/plan/searchAdvice';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import type { LegDraft } from '@/models/trips/records';
@@ -13,17 +11,10 @@ import { createVariantBuilder } from './commitments';
 import { iterateDayTripMoves } from './dayTripMoves';
 import { iterateLoopReversals } from './loopReversals';
 import { iterateNightMoves } from './nightMoves';
-import type { Suggestion, Variant } from './types';
+import { createScreener, listLegsBetweenTowns } from './screener';
+import type { Suggestion } from './types';
 
 const MIN_SAVING_YEN_PER_TRAVELLER = 1000;
-
-/** The limit on the work for each kind of change: the number of variants tried, times the legs between towns. */
-const SCREENED_LEG_BUDGET = 600;
-
-/** Rides inside a town cost about the same on any day, so variants are screened without them. */
-function listLegsBetweenTowns({ connections }: Itinerary): LegDraft[] {
-  return connections.flatMap(({ from, to, legs }) => (areNearby(from, to) ? [] : legs));
-}
 
 /** Returns the plan that the trip's banner will show. */
 function* findShownPlan<Input extends LegDraft>(
@@ -34,38 +25,6 @@ function* findShownPlan<Input extends LegDraft>(
   let step = adviceTask.next();
   for (; !step.done; step = adviceTask.next()) yield;
   return step.value.best;
-}
-
-/** Returns a function that finds the variant whose legs between towns cost least, or a smaller one that nearly does. */
-function createScreener(itinerary: Itinerary, terms: AdviceTerms, minSavingYen: number) {
-  const buildVariant = createVariantBuilder(itinerary);
-  const currentLegs = listLegsBetweenTowns(itinerary);
-  let currentYen: number | undefined;
-
-  function* estimateSavingYen({ stays }: Variant): Task<number> {
-    const changed = yield* buildVariant(stays);
-    if (!changed) return 0;
-    currentYen ??= (yield* searchBestPlan(currentLegs, terms)).plan.totalYen;
-    return currentYen - (yield* searchBestPlan(listLegsBetweenTowns(changed), terms)).plan.totalYen;
-  }
-
-  return function* screenVariants(variants: Iterable<Variant>): Task<Variant | null> {
-    let bestVariant: Variant | null = null;
-    let bestSavingYen = 0;
-    let remainingLegCount = SCREENED_LEG_BUDGET;
-    for (const variant of variants) {
-      const savingYen = yield* estimateSavingYen(variant);
-      if (savingYen > bestSavingYen) [bestVariant, bestSavingYen] = [variant, savingYen];
-      remainingLegCount -= currentLegs.length;
-      if (remainingLegCount <= 0) break;
-    }
-
-    for (const variant of bestVariant?.smallerVariants ?? []) {
-      const savingYen = yield* estimateSavingYen(variant);
-      if (savingYen >= minSavingYen && bestSavingYen - savingYen < minSavingYen) return variant;
-    }
-    return bestVariant;
-  };
 }
 
 /**
@@ -84,10 +43,12 @@ export function* searchSuggestions(
   // A change gets no credit for what another plan would save without it.
   const currentYen = Math.min(advice.best.totalYen, advice.followed.totalYen);
 
-  const screenVariants = createScreener(itinerary, terms, minSavingYen);
+  const { stays } = itinerary;
+  const screener = createScreener(itinerary, terms, minSavingYen);
+  const loopReversals = yield* screener.selectCheapestRoutes(iterateLoopReversals(stays));
   const suggestions: Suggestion[] = [];
-  for (const iterateVariants of [iterateNightMoves, iterateDayTripMoves, iterateLoopReversals]) {
-    const variant = yield* screenVariants(iterateVariants(itinerary.stays));
+  for (const variants of [iterateNightMoves(stays), iterateDayTripMoves(stays), loopReversals]) {
+    const variant = yield* screener.findBestVariant(variants);
     if (!variant) continue;
     const changed = yield* replaceStays(itinerary, variant.stays);
     const plan = yield* findShownPlan(changed.legs, terms);
