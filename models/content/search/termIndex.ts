@@ -34,6 +34,8 @@ function* buildIndex(script: Script): Task<TermsByInitial> {
     }
     yield;
   }
+  // `slice` drops the spare capacity that `splice` reserves.
+  termsByInitial.forEach((terms, initial) => termsByInitial.set(initial, terms.slice()));
   return termsByInitial;
 }
 

@@ -41,12 +41,14 @@ function canBeKeyword(words: readonly Word[], index: number): boolean {
 
 function listKeywordsAt(words: readonly Word[], start: number): Phrase[] {
   const keywords: Phrase[] = [];
-  let node = getKeywordTrie().children.get(words[start]!.text);
-  for (let end = start + 1; node; end++) {
-    if (node.values.length > 0 && (end - start > 1 || canBeKeyword(words, start))) {
-      keywords.push({ start, end, tags: node.values, score: end - start - PENALTIES.keyword });
+  let key = words[start]!.text;
+  let tags = getKeywordTrie().get(key);
+  for (let end = start + 1; tags; end++) {
+    if (tags.length > 0 && (end - start > 1 || canBeKeyword(words, start))) {
+      keywords.push({ start, end, tags, score: end - start - PENALTIES.keyword });
     }
-    node = node.children.get(words[end]?.text ?? '');
+    key += ` ${words[end]?.text ?? ''}`;
+    tags = getKeywordTrie().get(key);
   }
   return keywords;
 }
@@ -55,7 +57,7 @@ function listKeywordsAt(words: readonly Word[], start: number): Phrase[] {
 const isLiteral = (candidate: Candidate) => candidate.cost <= 0;
 
 function isFunctionWord({ text }: Word): boolean {
-  const tags = getKeywordTrie().children.get(text)?.values ?? [];
+  const tags = getKeywordTrie().get(text) ?? [];
   return tags.some((tag) => FUNCTION_WORD_TAGS.includes(tag));
 }
 

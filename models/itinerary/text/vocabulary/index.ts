@@ -11,29 +11,24 @@ import type { Column, KeywordTag } from './types';
 /** People mix languages in one text, so all vocabularies apply at once. */
 const VOCABULARIES = [english, chinese, korean, japanese];
 
-/** A trie whose edges are folded tokens. */
-interface PhraseNode<Value> {
-  /** The values of the phrase that ends here. */
-  values: Value[];
-  children: Map<string, PhraseNode<Value>>;
-}
+/** The values of each phrase, by its folded tokens joined with spaces. A mere prefix of a phrase has an empty list. */
+type PhraseTrie<Value> = ReadonlyMap<string, readonly Value[]>;
 
 /** Yields after each phrase. */
-function* buildTrie<Value extends string>(tables: Partial<Record<Value, string>>[]): Task<PhraseNode<Value>> {
-  const root: PhraseNode<Value> = { values: [], children: new Map() };
+function* buildTrie<Value extends string>(tables: Partial<Record<Value, string>>[]): Task<PhraseTrie<Value>> {
+  const trie = new Map<string, readonly Value[]>();
   for (const [value, phrases] of tables.flatMap((table) => Object.entries(table) as [Value, string][])) {
     for (const phrase of phrases.split(',')) {
-      let node = root;
+      let key = '';
       for (const { text } of splitTokens(phrase)) {
-        const child = node.children.get(text) ?? { values: [], children: new Map() };
-        node.children.set(text, child);
-        node = child;
+        key = key ? `${key} ${text}` : text;
+        if (!trie.has(key)) trie.set(key, []);
       }
-      node.values.push(value);
+      trie.set(key, (trie.get(key) ?? []).concat(value));
       yield;
     }
   }
-  return root;
+  return trie;
 }
 
 export const getKeywordTrie = createSteppedGetter(() =>
@@ -50,10 +45,11 @@ export function findColumn(header: string): Column | undefined {
   let column: Column | undefined;
   let phraseEnd = 0;
   for (let start = 0; start < tokens.length; start = Math.max(start + 1, phraseEnd)) {
-    let node: PhraseNode<Column> | undefined = getHeaderTrie();
-    for (let index = start; node && index < tokens.length; index++) {
-      node = node.children.get(tokens[index]!.text);
-      if (node?.values[0]) [column, phraseEnd] = [node.values[0], index + 1];
+    let key = tokens[start]!.text;
+    for (let end = start + 1; getHeaderTrie().has(key); end++) {
+      const [phraseColumn] = getHeaderTrie().get(key)!;
+      if (phraseColumn) [column, phraseEnd] = [phraseColumn, end];
+      key += ` ${tokens[end]?.text ?? ''}`;
     }
   }
   return column;
