@@ -32,11 +32,13 @@ export function listLegsBetweenTowns({ connections }: Itinerary): LegDraft[] {
   return connections.flatMap(({ from, to, legs }) => (areNearby(from, to) ? [] : legs));
 }
 
-/** Compares variants of `itinerary`, which has legs between towns. A difference below `minSavingYen` does not count. */
+/** Compares variants of `itinerary`, which has legs between towns. A suggestion has to save `minSavingYen`. */
 export function createScreener(itinerary: Itinerary, terms: AdviceTerms, minSavingYen: number) {
   const buildVariant = createVariantBuilder(itinerary);
   const currentLegs = listLegsBetweenTowns(itinerary);
   const countVariants = (legBudget: number) => Math.ceil(legBudget / currentLegs.length);
+  // The rides in town, which are left out, do not make up the other half.
+  const toleranceYen = minSavingYen / 2;
   let currentYen: number | undefined;
 
   /** Returns -Infinity for a variant that is not allowed. */
@@ -65,14 +67,14 @@ export function createScreener(itinerary: Itinerary, terms: AdviceTerms, minSavi
   /** Returns the variant with the cheapest plan, or a smaller form of it that saves nearly as much. */
   function* findBestVariant(variants: Iterable<Variant>): Task<Variant | null> {
     let bestVariant: Variant | null = null;
-    let bestSavingYen = 0;
+    let bestSavingYen = toleranceYen;
     const idleGroupKeys = new Set<string>();
     for (const variant of takeFirst(variants, countVariants(SCREENED_LEG_BUDGET))) {
       const { groupKey } = variant;
       if (groupKey && idleGroupKeys.has(groupKey)) continue;
       const savingYen = yield* estimateSavingYen(variant);
       if (savingYen > bestSavingYen) [bestVariant, bestSavingYen] = [variant, savingYen];
-      if (groupKey && savingYen <= 0 && savingYen > -minSavingYen) idleGroupKeys.add(groupKey);
+      if (groupKey && Math.abs(savingYen) <= toleranceYen) idleGroupKeys.add(groupKey);
     }
 
     for (const variant of bestVariant?.smallerVariants ?? []) {
