@@ -15,7 +15,7 @@ const MIN_HINTED_YEN_PER_TRAVELLER = 1000;
 /** Unless the traveller asks for the lowest price, a smaller saving is not worth changing their plan for. */
 const MIN_OFFERED_SAVING_YEN = 500;
 
-export interface AdviceSources<Input extends LegDraft> extends ComparedPlans<Input> {
+interface AdviceSources<Input extends LegDraft> extends ComparedPlans<Input> {
   status: PlanAdvice['status'];
   best: EvaluatedPlan<Input>;
   planInUse: EvaluatedPlan<Input> | null;

@@ -24,7 +24,7 @@ type PlanRank = keyof typeof MAX_TICKET_WORK_COUNTS;
 
 const MAX_QUICK_SEARCH_COUNT = 4;
 
-export interface FoundPlan<Input extends LegDraft> {
+interface FoundPlan<Input extends LegDraft> {
   plan: EvaluatedPlan<Input>;
   isExact: boolean;
 }

@@ -17,7 +17,7 @@ import type { CandidateRoute, PlanLeg, PlanTrip } from './trip';
 import type { Offer, Option, Problem } from './types';
 import { createProductCatalog, listWindows, type ProductCatalog, type Saving } from './windows';
 
-export interface ProblemScope {
+interface ProblemScope {
   allowsReroutes: boolean;
   /** The legs for which other routes are sought. */
   reroutedLegs: ReadonlySet<PlanLeg>;

@@ -7,7 +7,7 @@ import type { Task } from '@/utils/task';
 import { listRoutePayments, type PaymentContext, type RoutePayment } from './routePayments';
 import type { CandidateRoute, PlanLeg } from './trip';
 
-export interface PricedRoute extends CandidateRoute {
+interface PricedRoute extends CandidateRoute {
   /** The IC card saving that the route gives up against the base route. */
   forgoneYen: number;
   payments: readonly RoutePayment[];

@@ -14,7 +14,7 @@ import type { WeighedOption } from './weighedOptions';
 /** Bounds rise in several rounds, so that the first legs do not take the whole cost of a pass. */
 const ROUND_COUNT = 3;
 
-export interface OfferSlack {
+interface OfferSlack {
   offer: Offer;
   /** The part of the offer's cost that is no right's share. */
   slack: number;

@@ -5,13 +5,13 @@
 
 import FlatQueue from 'flatqueue';
 
-import type { Offer, Option, Solution } from '@/models/plan/problem/types';
-import { groupBy } from '@/utils/collections';
+import type { Offer, Option, Right, Solution } from '@/models/plan/problem/types';
+import { groupBy, sumBy } from '@/utils/collections';
 import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
 import type { LowerBounds } from './lowerBounds';
-import { advanceState, buyOffer, canBuyOffer, getStateKey, meetNeeds, type State, sumShares } from './state';
+import { advanceState, buyOffer, canBuyOffer, getStateKey, listHeldRights, meetNeeds, type State } from './state';
 import type { WeighedOption } from './weighedOptions';
 
 interface SearchNode {
@@ -60,22 +60,29 @@ export function* findShortestPath({ legs, offerSlacks, shares }: LowerBounds, ma
     }
   }
 
+  /** Lists the options whose last need `right` meets. */
+  const listOptionsFor = memoizeByIdentity((right: Right) =>
+    legs[right.legIndex]!.options.filter(({ option }) => option.needs.at(-1)?.rights.includes(right)),
+  );
+
   function queueOptions(previous: SearchNode) {
     const { legIndex } = previous;
     const { options, bound } = legs[legIndex]!;
-    const baseCost = previous.cost + sumShares(previous.state, legIndex, shares) - bound;
+    const heldRights = listHeldRights(previous.state, legIndex);
+    const baseCost = previous.cost + sumBy(heldRights, ({ index }) => shares[index]!) - bound;
     const queueOption = ({ option, cost: optionCost }: WeighedOption, state: State) => {
       const cost = baseCost + optionCost;
       queue.push({ previous, option, offerIndex: null, legIndex: legIndex + 1, cost, state }, cost);
     };
     // Options that use up nothing lead to the same state, so only the cheapest of them is queued.
     let cheapest = options[0]!;
-    for (let index = 1; index < options.length; index++) {
-      const weighedOption = options[index]!;
-      const state = meetNeeds(previous.state, weighedOption.option.needs);
-      if (!state) continue;
-      if (state !== previous.state) queueOption(weighedOption, state);
-      else if (weighedOption.cost < cheapest.cost) cheapest = weighedOption;
+    for (const right of heldRights) {
+      listOptionsFor(right).forEach((weighedOption) => {
+        const state = meetNeeds(previous.state, weighedOption.option.needs);
+        if (!state) return;
+        if (state !== previous.state) queueOption(weighedOption, state);
+        else if (weighedOption.cost < cheapest.cost) cheapest = weighedOption;
+      });
     }
     queueOption(cheapest, previous.state);
   }

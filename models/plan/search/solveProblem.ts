@@ -7,6 +7,7 @@
 import type { Preference } from '@/constants/tripOptions';
 import { weighCost } from '@/models/plan/costs';
 import type { Problem, Solution } from '@/models/plan/problem/types';
+import type { JourneyGraph } from '@/models/plan/tickets/journeyGraph';
 import { searchTickets } from '@/models/plan/tickets/ticketSearch';
 import { sumBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
@@ -24,10 +25,12 @@ interface SearchLimits {
   needsProof: boolean;
 }
 
-const FIRST_BEAM_WIDTH = 4;
+const MAX_FIRST_BEAM_WIDTH = 4;
 
-function weighSolution({ offers, options }: Solution, preference: Preference): number {
-  return sumBy([...offers, ...options], (cost) => weighCost(cost, preference));
+/** Returns the widest beam with which a round is sure to reach the end of the trip within `maxWorkCount`. */
+function getFirstBeamWidth({ nodes }: JourneyGraph, maxWorkCount: number): number {
+  // Each unit of width allows a path and a bridge to each node.
+  return Math.max(1, Math.min(MAX_FIRST_BEAM_WIDTH, Math.floor(maxWorkCount / (2 * nodes.length))));
 }
 
 export function* solveProblem(problem: Problem, preference: Preference, limits: SearchLimits): Task<Solution> {
@@ -38,31 +41,30 @@ export function* solveProblem(problem: Problem, preference: Preference, limits: 
     const offers = problem.offers.concat([...(tickets?.offers ?? [])]);
     const bounds = yield* computeLowerBounds({ legs, offers, rights }, preference);
     const solution = yield* findShortestPath(bounds, limits.maxStatesPerLeg);
-    return { solution, worths: tickets ? yield* computeWorths(legs, tickets.graph, bounds) : [] };
+    const cost = sumBy([...solution.offers, ...solution.options], (choice) => weighCost(choice, preference));
+    return { solution, cost, worths: tickets ? yield* computeWorths(legs, tickets.graph, bounds) : [] };
   }
 
-  let { solution, worths } = yield* solveWithKnownTickets();
-  if (!tickets) return solution;
-  // The first round has to reach the end of the trip, even with a path and a bridge to each node for each unit of width.
-  const workPerWidth = 2 * tickets.graph.nodes.length;
-  let maxWorkCount = Math.max(limits.maxWorkCount, workPerWidth);
-  let beamWidth = Math.min(FIRST_BEAM_WIDTH, Math.floor(maxWorkCount / workPerWidth));
-  while (maxWorkCount > 0) {
-    const previousCost = weighSolution(solution, preference);
-    const found = yield* searchTickets(tickets, {
-      preference,
-      worths,
-      maxSlack: solution.gap,
-      beamWidth,
-      maxWorkCount,
-    });
-    for (const offer of found.offers) tickets.offers.add(offer);
-    if (found.offers.length > 0) ({ solution, worths } = yield* solveWithKnownTickets());
-    const canProve = limits.needsProof && solution.isOptimal && tickets.graph.isComplete;
-    if (found.isConclusive) return { ...solution, isOptimal: canProve };
-    if (!canProve && weighSolution(solution, preference) >= previousCost) break;
-    maxWorkCount -= found.workCount;
-    beamWidth *= found.offers.length > 0 ? 2 : 8;
+  let latest = yield* solveWithKnownTickets();
+  if (!tickets) return latest.solution;
+  // With more tickets, the limit on states can make a solution worse.
+  let best = latest;
+  let round = { beamWidth: getFirstBeamWidth(tickets.graph, limits.maxWorkCount), maxWorkCount: Infinity };
+  let remainingWorkCount = limits.maxWorkCount;
+  while (remainingWorkCount > 0) {
+    const query = { ...round, preference, worths: latest.worths, maxSlack: latest.solution.gap };
+    const { offers, isConclusive, workCount } = yield* searchTickets(tickets, query);
+    for (const offer of offers) tickets.offers.add(offer);
+    if (offers.length > 0) latest = yield* solveWithKnownTickets();
+
+    const canProve = limits.needsProof && latest.solution.isOptimal && tickets.graph.isComplete;
+    if (canProve && isConclusive) return latest.solution;
+    const isImproved = latest.cost < best.cost;
+    if (isImproved) best = latest;
+    if (isConclusive || !(canProve || isImproved)) break;
+    remainingWorkCount -= workCount;
+    // Without new tickets the worths are the same, so only a much wider beam can find more.
+    round = { beamWidth: round.beamWidth * (offers.length > 0 ? 2 : 8), maxWorkCount: remainingWorkCount };
   }
-  return { ...solution, isOptimal: false };
+  return { ...best.solution, isOptimal: false };
 }

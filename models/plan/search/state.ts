@@ -1,6 +1,7 @@
 import { addUsage, getUsageKey, NO_USAGE, type Usage } from '@/models/passes/usage';
 import { areExclusive } from '@/models/plan/problem/exclusions';
-import type { Need, Offer } from '@/models/plan/problem/types';
+import type { Exclusion, Need, Offer, Right } from '@/models/plan/problem/types';
+import { memoizeByIdentity } from '@/utils/lazy';
 
 interface HeldOffer {
   offer: Offer;
@@ -62,22 +63,26 @@ export function advanceState(state: State, legIndex: number): State {
   return nextState;
 }
 
+/** By the index of a right of the offer: equal for offers with the same rights from there on. */
+const listRightsKeys = memoizeByIdentity(({ rights }: Offer) => {
+  const indexes = rights.map(({ index }) => index);
+  return indexes.map((_index, start) => indexes.slice(start).join(' '));
+});
+
+const getExclusionKey = memoizeByIdentity(({ keys, lastDay }: Exclusion) => `${keys} ${lastDay}`);
+
 /** States with equal keys have the same cheapest continuation from the leg at `legIndex`. */
 export function getStateKey(state: State, legIndex: number): string {
   const keys = state.map(({ offer, nextRightIndex, lastExclusionLegIndex, usage, usedTenthsKm }) => {
-    let key = lastExclusionLegIndex >= legIndex ? `${offer.exclusion.keys} ${offer.exclusion.lastDay}:` : ':';
-    if (nextRightIndex < offer.rights.length) key += `${getUsageKey(usage)} ${usedTenthsKm}:`;
-    for (let index = nextRightIndex; index < offer.rights.length; index++) key += `${offer.rights[index]!.index} `;
-    return key;
+    const exclusionKey = lastExclusionLegIndex >= legIndex ? getExclusionKey(offer.exclusion) : '';
+    const rightsKey = listRightsKeys(offer)[nextRightIndex];
+    return rightsKey ? `${exclusionKey}:${getUsageKey(usage)} ${usedTenthsKm}:${rightsKey}` : exclusionKey;
   });
   return keys.sort().join();
 }
 
-export function sumShares(state: State, legIndex: number, shares: readonly number[]): number {
-  let total = 0;
-  for (const { offer, nextRightIndex } of state) {
-    const right = offer.rights[nextRightIndex];
-    if (right?.legIndex === legIndex) total += shares[right.index]!;
-  }
-  return total;
+export function listHeldRights(state: State, legIndex: number): Right[] {
+  return state
+    .map(({ offer, nextRightIndex }) => offer.rights[nextRightIndex])
+    .filter((right): right is Right => right?.legIndex === legIndex);
 }

@@ -1,6 +1,11 @@
 import type { DatedRoute } from '@/models/passes/datedRoute';
 import type { Fare } from '@/models/passes/fares';
 import { NO_USAGE } from '@/models/passes/usage';
+import { NO_EXCLUSION } from '@/models/plan/problem/exclusions';
+import type { TicketChoice } from '@/models/plan/problem/legOptions';
+import type { RightRegistry } from '@/models/plan/problem/rights';
+import type { PlanLeg } from '@/models/plan/problem/trip';
+import type { Offer, Right } from '@/models/plan/problem/types';
 import { getTrack } from '@/models/tariff/stopovers/track';
 import { listTicketUses } from '@/models/tariff/stopovers/uses';
 import type { TicketHolding } from '@/models/trips/evaluation/holdings';
@@ -9,12 +14,6 @@ import { getPurchaseKey } from '@/models/trips/purchaseKey';
 import type { Party } from '@/models/trips/records';
 import { listSideFares, splitFare } from '@/models/trips/stopoverFares';
 import { isInWindow } from '@/utils/tripDates';
-
-import type { TicketChoice } from '@/models/plan/problem/legOptions';
-import type { RightRegistry } from '@/models/plan/problem/rights';
-import type { PlanLeg } from '@/models/plan/problem/trip';
-import { NO_EXCLUSION } from '@/models/plan/problem/exclusions';
-import type { Offer, Right } from '@/models/plan/problem/types';
 
 /** Collects the uses of a bought stopover ticket. Its `listChoices` must be called in leg order. */
 export function createBoughtTicket(holding: TicketHolding, party: Party, { getRight }: RightRegistry) {

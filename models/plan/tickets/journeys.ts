@@ -1,17 +1,16 @@
 import type { DatedRoute } from '@/models/passes/datedRoute';
 import type { Fare } from '@/models/passes/fares';
 import { NO_USAGE } from '@/models/passes/usage';
+import type { TicketChoice } from '@/models/plan/problem/legOptions';
+import type { RightRegistry } from '@/models/plan/problem/rights';
+import type { PlanLeg } from '@/models/plan/problem/trip';
+import type { Right } from '@/models/plan/problem/types';
 import type { Ride } from '@/models/routing/types';
 import { formatSegmentId } from '@/models/segments/segmentId';
 import { getTrack, type Track } from '@/models/tariff/stopovers/track';
 import { sumForParty } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
 import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
-
-import type { TicketChoice } from '@/models/plan/problem/legOptions';
-import type { RightRegistry } from '@/models/plan/problem/rights';
-import type { PlanLeg } from '@/models/plan/problem/trip';
-import type { Right } from '@/models/plan/problem/types';
 
 /** A JR base fare of one leg that a new stopover ticket can replace. It stands for every train on its track. */
 export interface JrJourney {

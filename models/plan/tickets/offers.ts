@@ -1,4 +1,6 @@
 import { getPurchaseEffortYen } from '@/models/plan/costs';
+import { NO_EXCLUSION } from '@/models/plan/problem/exclusions';
+import type { Offer } from '@/models/plan/problem/types';
 import { getTravellerAmount } from '@/models/tariff/childFares';
 import { findJrRevisionDate, findTicketFare } from '@/models/tariff/jr/fare';
 import type { Chain } from '@/models/tariff/stopovers/chain';
@@ -11,8 +13,6 @@ import { findJourneyTrack, listSideFares, splitFare } from '@/models/trips/stopo
 import type { IsoDate } from '@/utils/dates';
 import { getOrInsert, memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 
-import { NO_EXCLUSION } from '@/models/plan/problem/exclusions';
-import type { Offer } from '@/models/plan/problem/types';
 import type { TicketCandidate } from './candidates';
 import { formatJourneyId } from './journeys';
 

@@ -65,7 +65,7 @@ export function getMinFareYen(tenthsKm: number): number {
   return (tenthsKm - longTenthsKm) * MIN_YEN_PER_TENTH_KM + longTenthsKm * LONG_DISTANCE_YEN_PER_TENTH_KM;
 }
 
-/** The longest of the shortest routes through central Tokyo is shorter than this. */
+/** Only central Tokyo can be uncharged on a bridge, and no shortest route through it is this long. */
 export const MAX_UNCHARGED_BRIDGE_TENTHS_KM = 250;
 
 const CENTRAL_TOKYO_IDS = new Set(routeRules.centralTokyo.stationIds);

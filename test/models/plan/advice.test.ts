@@ -1,5 +1,5 @@
 import { findAdvice, searchAdvice } from '@/models/plan';
-import { buildLegDraft, buildPlanInput, buildPurchase } from '@/test/support/plannedTrips';
+import { buildLegDraft, buildPlanInput, buildPurchase, buildStopoverPurchase } from '@/test/support/plannedTrips';
 
 const advise = (legInputs, overrides) => findAdvice(...buildPlanInput(legInputs, overrides));
 const withPlanInUse = (...purchases) => ({ purchases, isPlanInUse: true });
@@ -57,6 +57,12 @@ describe('a plan in use', () => {
   test('stays the best against a plan that is only as good', () => {
     const legTexts = ['2 shin-osaka>hiroshima sakura', '3 hiroshima>shin-osaka sakura'];
     expect(advise(legTexts, withPlanInUse(buildPurchase('kansai-hiroshima'))).inUse.isBest).toBe(true);
+  });
+
+  test('stays the best once a leg is removed, if the longer ticket is the one that lasts', () => {
+    const legTexts = ['1 tokyo>kyoto hikari', '7 kyoto>hiroshima hikari+sakura', '7 hiroshima>hakata sakura'];
+    const terms = { ...withPlanInUse(buildStopoverPurchase(legTexts)), livesInJapan: true, preference: 'lowest_price' };
+    expect(advise(legTexts.slice(0, 2), terms).best.totalYen).toBeLessThanOrEqual(14080 + 5490 + 4700);
   });
 
   test('is still followed while a cheaper plan is offered', () => {

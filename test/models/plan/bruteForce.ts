@@ -10,14 +10,7 @@ import { evaluateHypothetically } from '@/models/trips/verdict/verdict';
 import { sumBy } from '@/utils/collections';
 import { runTask } from '@/utils/task';
 
-import {
-  canBuyBoth,
-  getEffortYen,
-  isValidOn,
-  isValidOnRoute,
-  listProductPurchases,
-  listRoutes,
-} from './bruteForceChoices';
+import { canBuyBoth, getEffortYen, isValidOnRoute, listProductPurchases, listRoutes } from './bruteForceChoices';
 import { createTicketLister } from './bruteForceTickets';
 import { listTuples, memoize } from './enumeration';
 
