@@ -1,12 +1,14 @@
 import { t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { Overlay } from '@/components/ui/Overlay';
+import { Screen } from '@/components/ui/Screen';
 import { SCROLL_PROPS } from '@/components/ui/scrollProps';
 import { space } from '@/constants/theme';
 import { useFontScale } from '@/hooks/useFontScale';
@@ -42,6 +44,15 @@ function StaffCardContent({ ja, en, answers = [], slotValues, onClose }: StaffCa
   const { width, height } = useWindowDimensions();
   const fontScale = useFontScale();
   const isCompact = useIsShortWindow(MIN_FULL_SIZE_HEIGHT);
+  const [isMeaningOpen, setIsMeaningOpen] = useState(false);
+
+  if (isMeaningOpen) {
+    return (
+      <Screen title={t`What this says`} onClose={() => setIsMeaningOpen(false)}>
+        <AppText>{en}</AppText>
+      </Screen>
+    );
+  }
 
   const hasAnswers = answers.length > 0;
   const isSideBySide = hasAnswers && width > height;
@@ -51,7 +62,7 @@ function StaffCardContent({ ja, en, answers = [], slotValues, onClose }: StaffCa
       <View style={hasAnswers && !isSideBySide ? styles.upperMessage : [styles.fill, bottomPadding]}>
         <Row gap="xs" align="flex-start" style={[styles.header, { borderColor: theme.border }]}>
           <IconButton icon={X} label={t`Close`} onPress={onClose} />
-          <CardMeaning text={en} isCompact={isCompact} />
+          <CardMeaning key={`${width}:${en}`} text={en} isCompact={isCompact} onOpen={() => setIsMeaningOpen(true)} />
         </Row>
         <View style={[styles.japanese, { minHeight: MIN_JAPANESE_HEIGHT * fontScale }]}>
           <FittedJapanese text={ja} />
