@@ -97,7 +97,7 @@ function describeTicket(
   { terms }: EvaluationContext,
 ): EvaluatedStopoverTicket {
   const { stored, fare, firstDate, lastDate } = holding;
-  const { group, originZone, destinationZone, validDayCount } = holding.ticket;
+  const { group, originZone, destinationZone } = holding.ticket;
   const uses = payments.flatMap(({ tickets }, legIndex) =>
     tickets.filter((ticket) => ticket.holding === holding).map((ticket) => ({ ...ticket, legIndex })),
   );
@@ -117,7 +117,6 @@ function describeTicket(
     originZone,
     destinationZone,
     isCircular: from === to || (originZone !== null && originZone === destinationZone),
-    validDayCount,
     via: listViaNames(group.rides),
     stopovers: uses.slice(0, -1).map(({ rides }) => getStation(rides.at(-1)!.toStationId)),
     finalLegIndex: uses.find(({ use }) => use.usedTenthsKm === Infinity)?.legIndex ?? null,

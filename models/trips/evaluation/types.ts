@@ -224,7 +224,6 @@ export interface EvaluatedStopoverTicket extends ValidPurchaseBase<StopoverPurch
   destinationZone: BilingualName | null;
   /** True if it ends at the station or city zone where it starts. */
   isCircular: boolean;
-  validDayCount: number;
   /** The lines ridden and the stations where one leads to the next, in order. */
   via: readonly BilingualName[];
   /** Where the traveller leaves the ticket's route, at the end of each of `legIndexes` but the last. */

@@ -1,6 +1,6 @@
 import { TRIP_DEFAULTS } from '@/constants/tripDefaults';
 import { getSegment } from '@/models/segments';
-import { evaluateSegment } from '@/models/trips';
+import { evaluateSegment } from '@/models/trips/evaluation/evaluateSegment';
 
 const ORDINARY = 'japan-rail-pass-ordinary';
 const GREEN = 'japan-rail-pass-green';

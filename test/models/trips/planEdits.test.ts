@@ -1,4 +1,5 @@
-import { addBoughtProduct, adoptPlan, dropPlan, evaluatePlan, removePurchase, setBought } from '@/models/trips';
+import { evaluatePlan } from '@/models/trips';
+import { addBoughtProduct, adoptPlan, dropPlan, removePurchase, setBought } from '@/models/trips/planEdits';
 import { buildPlanInput, buildPurchase } from '@/test/support/plannedTrips';
 
 const PASS = buildPurchase('jrp-ord-7');
