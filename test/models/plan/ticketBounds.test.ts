@@ -21,9 +21,14 @@ const REGIONS = [
   ['okayama', 'kurashiki', 'takehara', 'kure', 'miyajimaguchi', 'yanai', 'orio', 'hakata', 'takamatsu'],
 ];
 
-const TRIPS = REGIONS.flatMap((stationIds, seed) =>
+const RANDOM_TRIPS = REGIONS.flatMap((stationIds, seed) =>
   fc.sample(createGappedTourArbitrary(stationIds, { legCount: 5, gapCount: 2, maxDayGap: 1 }), { seed, numRuns: 2 }),
 );
+
+/** Kyoto to Tsuruga by way of Maibara is charged as the shorter Kosei Line. */
+const FIXED_ROUTE_TRIP = ['1 okayama>kyoto', '1 kyoto>tsuruga hikari+shirasagi', '2 tsuruga>kanazawa'];
+
+const TRIPS = [FIXED_ROUTE_TRIP, ...RANDOM_TRIPS];
 
 /** Prices every path of the graph, with no bound. */
 function listAllOffers({ graph, party }) {
