@@ -9,13 +9,12 @@ import type { Task } from '@/utils/task';
 
 import type { AdviceTerms } from './adviceTypes';
 import { buildProblem } from './problem/buildProblem';
-import { needsRouteSearch } from './problem/reroutes';
+import { MAX_REROUTED_LEG_COUNT, needsRouteSearch } from './problem/reroutes';
 import { type PlanLeg, prepareTrip } from './problem/trip';
 import type { Problem } from './problem/types';
 import { solveProblem } from './search/solveProblem';
 
 /** The limits on the work for one trip, whatever its length. A search that reaches one is no longer exact. */
-const MAX_REROUTED_LEG_COUNT = 40;
 const MAX_COVERS_PER_ROUTE = { full: 20, quick: 6 };
 const STATE_BUDGET = 4000;
 const MAX_TICKET_WORK_COUNTS = { best: 2000, runner_up: 800 };

@@ -52,9 +52,10 @@ function findArcToPredecessor<Edge extends FareEdge>(node: Node<Edge>, distances
 /** Shortest fare distances over one fare network. */
 export class FareGraph<Edge extends FareEdge> {
   private readonly nodes = new Map<string, Node<Edge>>();
-  private readonly searches = new QuickLRU<Node<Edge>, Search<Edge>>({ maxSize: SEARCH_CACHE_SIZE });
+  private readonly searches: QuickLRU<Node<Edge>, Search<Edge>>;
 
-  constructor(edges: readonly Edge[] = []) {
+  constructor(edges: readonly Edge[] = [], searchCacheSize = SEARCH_CACHE_SIZE) {
+    this.searches = new QuickLRU({ maxSize: searchCacheSize });
     this.addEdges(edges);
   }
 

@@ -1,3 +1,5 @@
+import QuickLRU from 'quick-lru';
+
 import { listChoiceStationIds } from '@/models/content/search/places';
 import type { DatedRoute } from '@/models/passes/datedRoute';
 import { getRerouteEffortYen } from '@/models/plan/costs';
@@ -8,10 +10,14 @@ import { findRouteClosure } from '@/models/segments/closures';
 import { findDatedRoute } from '@/models/trips/legRoutes';
 import type { Party } from '@/models/trips/records';
 import { sumBy } from '@/utils/collections';
+import { getOrInsert } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
 import { hasSearchedRoutes, searchRoutes } from './routeSearch';
 import type { CandidateRoute, PlanLeg } from './trip';
+
+/** The limit on the work for one trip. */
+export const MAX_REROUTED_LEG_COUNT = 40;
 
 const MAX_ADDED_MINUTES = 45;
 const MAX_ADDED_TIME_SHARE = 1 / 3;
@@ -61,14 +67,18 @@ export function needsRouteSearch(leg: PlanLeg): boolean {
   return !hasSearchedRoutes(createQuery(leg));
 }
 
+/** By base route and segment id. Keeps the reroutes of the latest search, which a long trip would otherwise evict. */
+const rerouteCache = new QuickLRU<DatedRoute, Map<string, DatedRoute | null>>({ maxSize: MAX_REROUTED_LEG_COUNT });
+
 /** Lists the routes that a plan may put in place of the base route of `planLeg`. */
 export function* listReroutes(planLeg: PlanLeg, party: Party): Task<CandidateRoute[]> {
   const { segmentId: baseSegmentId, datedRoute: base } = planLeg.baseRoute!;
+  const datedRoutes = getOrInsert(rerouteCache, base, () => new Map<string, DatedRoute | null>());
   const reroutes: CandidateRoute[] = [];
   for (const [segmentId, route] of yield* searchRoutes(createQuery(planLeg))) {
     if (segmentId === baseSegmentId || !keepsScenicRides(route, base.route) || findRouteClosure(route, base.date))
       continue;
-    const datedRoute = findDatedRoute(segmentId, base, route);
+    const datedRoute = getOrInsert(datedRoutes, segmentId, () => findDatedRoute(segmentId, base, route));
     if (!datedRoute || !keepsSeatClass(datedRoute, base)) continue;
     const effortYen = getRerouteEffortYen(base.route, route, party);
     reroutes.push({ segmentId, datedRoute, routeChange: classifyReroute(base.route, route), effortYen });

@@ -119,7 +119,7 @@ function buildBridgeTrack(bridge: Bridge): Track {
   return stationIds.at(-3) === bridge.toStationId ? buildTrack(rides.slice(0, -1)) : track;
 }
 
-const trackCache = new QuickLRU<string, Track>({ maxSize: 300 });
+const trackCache = new QuickLRU<string, Track>({ maxSize: 200 });
 
 export function getBridgeTrack(bridge: Bridge): Track {
   return getOrInsert(trackCache, `${bridge.fromStationId} ${bridge.toStationId}`, () => buildBridgeTrack(bridge));

@@ -32,7 +32,8 @@ function* buildJunctionGraph() {
     }
   }
 
-  const graph = new FareGraph<FareEdge>();
+  // It is small enough to keep the search from every node.
+  const graph = new FareGraph<FareEdge>([], nodeIds.size);
   for (const pattern of patterns) {
     yield;
     const stops = pattern.stops.filter(({ stationId }) => nodeIds.has(stationId));
