@@ -1,11 +1,12 @@
 import { t } from '@lingui/core/macro';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { MAX_COLUMN_WIDTH, space, type Tone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useSafeAreaPadding } from '@/hooks/useSafeAreaPadding';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -16,20 +17,24 @@ interface SaveBannerProps {
   action?: { label: string; onPress: () => void };
 }
 
+/** In a shorter window the text scrolls, so that the banner does not push the screen's buttons out of view. */
+const MIN_HEIGHT_FOR_WHOLE_TEXT = 360;
+
 export function SaveBanner({ tone, title, message, action }: SaveBannerProps) {
   const { fill, ink } = useTheme().tones[tone];
   const safeAreaPadding = useSafeAreaPadding();
+  const isShortWindow = useIsShortWindow(MIN_HEIGHT_FOR_WHOLE_TEXT);
   useAnnouncement(t`${title}. ${message}`);
 
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: fill }, safeAreaPadding]}>
       <Row isWrapping style={styles.content}>
-        <Column style={styles.text}>
+        <ScrollView scrollEnabled={isShortWindow} style={[styles.text, isShortWindow && styles.scrollingText]}>
           <AppText variant="label" color={ink}>
             {title}
           </AppText>
           <AppText variant="caption">{message}</AppText>
-        </Column>
+        </ScrollView>
         {action && <Button variant="secondary" {...action} />}
       </Row>
     </View>
@@ -46,4 +51,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   text: { flexGrow: 1, flexBasis: 180 },
+  scrollingText: { maxHeight: 88 },
 });
