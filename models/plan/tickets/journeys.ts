@@ -26,8 +26,6 @@ export interface JrJourney {
   datedRoute: DatedRoute;
 }
 
-const getFareTrack = memoizeByIdentity(({ rides }: Fare) => getTrack(rides));
-
 const getTrackKey = memoizeByIdentity(
   ({ stationIds, addOnTenthsKm }: Track) => `${addOnTenthsKm.at(-1)} ${stationIds.join()}`,
 );
@@ -43,7 +41,7 @@ export function createJourneyCollector(party: Party, { getRight }: RightRegistry
   const choicesByRight = new Map<Right, TicketChoice[]>();
 
   function listChoices(leg: PlanLeg, fare: Fare, datedRoute: DatedRoute): TicketChoice[] {
-    const track = getFareTrack(fare);
+    const track = getTrack(fare.rides);
     // What an under-six with a seat pays depends on the trains, and not only on the track.
     const right = getRight(leg.index, party.seatedInfants > 0 ? formatJourneyId(fare.rides) : getTrackKey(track));
     return getOrInsert(choicesByRight, right, () => {
