@@ -53,7 +53,7 @@ export function* solveProblem(problem: Problem, preference: Preference, limits: 
   let remainingWorkCount = limits.maxWorkCount;
   while (remainingWorkCount > 0) {
     const query = { ...round, preference, worths: latest.worths, maxSlack: latest.solution.gap };
-    const { offers, isConclusive, workCount } = yield* searchTickets(tickets, query);
+    const { offers, isConclusive, workCount, skippedCount } = yield* searchTickets(tickets, query);
     for (const offer of offers) tickets.offers.add(offer);
     if (offers.length > 0) latest = yield* solveWithKnownTickets();
 
@@ -61,8 +61,9 @@ export function* solveProblem(problem: Problem, preference: Preference, limits: 
     if (canProve && isConclusive) return latest.solution;
     const isImproved = latest.cost < best.cost;
     if (isImproved) best = latest;
-    if (isConclusive || !(canProve || isImproved)) break;
     remainingWorkCount -= workCount;
+    const isProofInReach = canProve && workCount + skippedCount <= remainingWorkCount;
+    if (isConclusive || !(isImproved || isProofInReach)) break;
     // Without new tickets the worths are the same, so only a much wider beam can find more.
     round = { beamWidth: round.beamWidth * (offers.length > 0 ? 2 : 8), maxWorkCount: remainingWorkCount };
   }

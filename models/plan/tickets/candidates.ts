@@ -1,3 +1,4 @@
+import { getBridgeTrack } from '@/models/tariff/stopovers/bridges';
 import { type Chain, extendChain, startChain } from '@/models/tariff/stopovers/chain';
 import { getMaxUnchargedTenthsKm, getMaxZoneTenthsKm } from '@/models/tariff/stopovers/fareBounds';
 import { getRangeTenthsKm } from '@/models/tariff/stopovers/track';
@@ -33,14 +34,14 @@ function buildExtension(candidate: TicketCandidate, edge: JourneyEdge): TicketCa
   const joint = getJoint(edge);
   if (!joint) return null;
   const { journey } = edge.target;
-  const bridgedChain = joint.bridgeTrack ? extendChain(candidate.chain, joint.bridgeTrack) : candidate.chain;
+  const bridgedChain = edge.bridge ? extendChain(candidate.chain, getBridgeTrack(edge.bridge)) : candidate.chain;
   const chain = bridgedChain && extendChain(bridgedChain, journey.track);
   if (!chain) return null;
   const cutTenthsKm = getRangeTenthsKm(chain.ranges[candidate.journeys.length - 1]!);
   if (cutTenthsKm < MIN_USE_TENTHS_KM || getRangeTenthsKm(chain.ranges.at(-1)!) < MIN_USE_TENTHS_KM) return null;
   return {
     chain,
-    journeys: candidate.journeys.concat(joint.bridgeTrack ? [null, journey] : [journey]),
+    journeys: candidate.journeys.concat(edge.bridge ? [null, journey] : [journey]),
     lastNode: edge.target,
     chargedTenthsKm: candidate.chargedTenthsKm + joint.chargedTenthsKm,
     sideFaresYen: candidate.sideFaresYen + joint.sideFaresYen,

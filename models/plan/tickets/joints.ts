@@ -9,6 +9,7 @@ import type { Track } from '@/models/tariff/stopovers/track';
 import { MIN_USE_TENTHS_KM } from '@/models/tariff/stopovers/uses';
 import { priceSideFares } from '@/models/trips/stopoverFares';
 import { sumBy } from '@/utils/collections';
+import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 
 import type { JrJourney } from './journeys';
 
@@ -19,30 +20,45 @@ export interface JointCost {
   sideFaresYen: number;
 }
 
-/** How a ticket goes from one journey to a later one. */
-export interface Joint extends JointCost {
-  bridgeTrack: Track | null;
+/** Where a ticket leaves one track and enters another, and the least that is charged in between. */
+interface Crossing {
+  earlierIndex: number;
+  laterIndex: number;
+  bridgeTenthsKm?: number;
 }
 
+function findBridgeCrossing(earlier: Track, bridge: Bridge, later: Track): Crossing | null {
+  const track = getBridgeTrack(bridge);
+  const exit = findJunction(earlier, track);
+  const entry = exit && findJunction(track, later);
+  if (!entry || entry.earlierIndex <= exit.laterIndex) return null;
+  const tenthsKm = track.tenthsKm[entry.earlierIndex]! - track.tenthsKm[exit.laterIndex]!;
+  const bridgeTenthsKm = Math.max(0, tenthsKm - getMaxUnchargedTenthsKm(track));
+  return { earlierIndex: exit.earlierIndex, laterIndex: entry.laterIndex, bridgeTenthsKm };
+}
+
+/** By the earlier track and then the later one. It outlasts the bridges' tracks, which are too large to keep. */
+const getCrossingCache = memoizeByIdentity((_earlier: Track) => new WeakMap<Track, Crossing | null>());
+
 /** Returns null unless a ticket can go from `earlier` to `later`, over `bridge` if there is one. */
-export function findJoint(earlier: JrJourney, bridge: Bridge | null, later: JrJourney): Joint | null {
-  const bridgeTrack = bridge && getBridgeTrack(bridge);
-  const exit = findJunction(earlier.track, bridgeTrack ?? later.track);
-  const entry = bridgeTrack ? findJunction(bridgeTrack, later.track) : exit;
-  if (!exit || !entry) return null;
+export function findJoint(earlier: JrJourney, bridge: Bridge | null, later: JrJourney): JointCost | null {
+  const crossing: Crossing | null | undefined = bridge
+    ? getOrInsert(getCrossingCache(earlier.track), later.track, () =>
+        findBridgeCrossing(earlier.track, bridge, later.track),
+      )
+    : findJunction(earlier.track, later.track);
+  if (!crossing) return null;
 
-  const earlierTenthsKm = earlier.track.tenthsKm[exit.earlierIndex]!;
-  const laterTenthsKm = later.tenthsKm - later.track.tenthsKm[entry.laterIndex]!;
+  const { earlierIndex, laterIndex, bridgeTenthsKm = 0 } = crossing;
+  const earlierTenthsKm = earlier.track.tenthsKm[earlierIndex]!;
+  const laterTenthsKm = later.tenthsKm - later.track.tenthsKm[laterIndex]!;
   if (Math.min(earlierTenthsKm, laterTenthsKm) < MIN_USE_TENTHS_KM) return null;
-  let chargedTenthsKm = earlierTenthsKm - earlier.tenthsKm + laterTenthsKm - getMaxUnchargedTenthsKm(later.track);
-  if (bridgeTrack) {
-    if (entry.earlierIndex <= exit.laterIndex) return null;
-    const bridgeTenthsKm = bridgeTrack.tenthsKm[entry.earlierIndex]! - bridgeTrack.tenthsKm[exit.laterIndex]!;
-    chargedTenthsKm += Math.max(0, bridgeTenthsKm - getMaxUnchargedTenthsKm(bridgeTrack));
-  }
-
-  const trailingYen = getSideFaresYen(earlier, earlier.entryIndex + exit.earlierIndex, earlier.fareTrack.edges.length);
-  return { bridgeTrack, chargedTenthsKm, sideFaresYen: trailingYen + getLeadingFaresYen(later, entry.laterIndex) };
+  const addedTenthsKm = earlierTenthsKm - earlier.tenthsKm + bridgeTenthsKm + laterTenthsKm;
+  const trailingYen = getSideFaresYen(earlier, earlier.entryIndex + earlierIndex, earlier.fareTrack.edges.length);
+  return {
+    chargedTenthsKm: addedTenthsKm - getMaxUnchargedTenthsKm(later.track),
+    sideFaresYen: trailingYen + getLeadingFaresYen(later, laterIndex),
+  };
 }
 
 function getSideFaresYen({ fare, fareTrack, datedRoute }: JrJourney, firstIndex: number, lastIndex: number): number {

@@ -6,7 +6,7 @@ import { getJunctionGraph } from '@/models/tariff/stopovers/junctionGraph';
 import { MAX_VALID_DAY_COUNT, TENTHS_KM_PER_VALID_DAY } from '@/models/tariff/stopovers/ticket';
 import type { Task } from '@/utils/task';
 
-import { findJoint, getMinJointCost, type Joint, type JointCost, onlyRetraces } from './joints';
+import { findJoint, getMinJointCost, type JointCost, onlyRetraces } from './joints';
 import type { JrJourney } from './journeys';
 import { listJourneyParts } from './journeyParts';
 
@@ -32,7 +32,7 @@ export interface JourneyEdge {
   bridge: Bridge | null;
   minCost: JointCost;
   /** Undefined until `getJoint` is called. */
-  joint: Joint | null | undefined;
+  joint: JointCost | null | undefined;
 }
 
 export interface JourneyGraph {
@@ -42,7 +42,7 @@ export interface JourneyGraph {
   isComplete: boolean;
 }
 
-export function getJoint(edge: JourneyEdge): Joint | null {
+export function getJoint(edge: JourneyEdge): JointCost | null {
   if (edge.joint === undefined) edge.joint = findJoint(edge.source.journey, edge.bridge, edge.target.journey);
   return edge.joint;
 }

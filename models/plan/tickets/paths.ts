@@ -55,16 +55,16 @@ function prependPath(path: Path, next: PathList | null, bounds: readonly TierBou
 }
 
 /**
- * Lists the paths of two or more journeys that may lose less than `maxLossYen`, as they are or when extended. The list
- * is complete unless more than `beamWidth` of them reach one node, where those with the lowest bounds are kept.
+ * Lists the paths of two or more journeys that may lose less than `maxLossYen`, as they are or when extended. Those
+ * with the lowest bounds are followed first. The list is complete if no step had to be skipped.
  */
 export function* listPaths(
   graph: JourneyGraph,
   { worthYen, maxLossYen, beamWidth, maxWorkCount }: PathQuery,
-): Task<{ paths: Path[]; isComplete: boolean; workCount: number }> {
+): Task<{ paths: Path[]; workCount: number; skippedCount: number }> {
   const bounds = yield* computePathBounds(graph, worthYen);
   const queues: FlatQueue<Step>[] = [];
-  let isComplete = true;
+  let skippedCount = 0;
   let workCount = 0;
 
   function queueStep(paths: PathList, edge: JourneyEdge, isFirstOnly: boolean) {
@@ -93,8 +93,10 @@ export function* listPaths(
         continue;
       }
       if (edge.joint === undefined) {
-        isComplete &&= bridgeCount < beamWidth;
-        if (bridgeCount >= beamWidth) continue;
+        if (bridgeCount >= beamWidth) {
+          skippedCount++;
+          continue;
+        }
         bridgeCount++;
         yield;
       }
@@ -102,7 +104,7 @@ export function* listPaths(
       if (mayLastUntil(path.candidate, edge)) queueStep(paths, edge, true);
       if (next) queueStep(next, edge, false);
     }
-    isComplete &&= queue.length === 0;
+    skippedCount += queue.length;
     workCount += nodePaths.length + bridgeCount;
     return nodePaths;
   }
@@ -125,12 +127,12 @@ export function* listPaths(
 
   const paths: Path[] = [];
   for (const node of graph.nodes.filter(({ index }) => worthYen[index] !== -Infinity)) {
-    if (workCount > maxWorkCount) return { paths, isComplete: false, workCount };
+    if (workCount > maxWorkCount) return { paths, workCount, skippedCount: Infinity };
     const queue = queues[node.index];
     const nodePaths = queue ? yield* listPathsTo(node, queue) : [];
     paths.push(...nodePaths);
     queueEdges(node, nodePaths);
     yield;
   }
-  return { paths, isComplete, workCount };
+  return { paths, workCount, skippedCount };
 }

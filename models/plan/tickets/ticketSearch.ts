@@ -27,6 +27,8 @@ interface FoundTickets {
   /** True if no other ticket of the graph is within `maxSlack`, and none has a negative slack. */
   isConclusive: boolean;
   workCount: number;
+  /** The work that the beam was too narrow for. */
+  skippedCount: number;
 }
 
 /** Finds tickets within `maxSlack` that `source` does not offer yet. Only those whose bounds are within it are priced. */
@@ -40,14 +42,14 @@ export function* searchTickets(source: TicketSource, query: TicketQuery): Task<F
   const effort = weighCost({ yen: 0, effortYen: getPurchaseEffortYen(null) }, preference);
   const maxLossYen = (maxSlack - effort) / adultYenWeight;
   const worthYen = graph.nodes.map(({ journey }) => (worths[journey.right.index]! + rounding) / adultYenWeight);
-  const { paths, isComplete, workCount } = yield* listPaths(graph, { worthYen, maxLossYen, beamWidth, maxWorkCount });
+  const { paths, workCount, skippedCount } = yield* listPaths(graph, { worthYen, maxLossYen, beamWidth, maxWorkCount });
 
   const tickets = paths
     .map((path) => ({ candidate: path.candidate, minLossYen: getMinCandidateYen(path.candidate) - path.worthYen }))
     .filter(({ minLossYen }) => minLossYen < maxLossYen)
     .sort((first, second) => first.minLossYen - second.minLossYen);
   const offers: Offer[] = [];
-  let isConclusive = isComplete;
+  let isConclusive = skippedCount === 0;
   // The limit is for each last leg, so that it falls evenly on the whole trip.
   for (const legTickets of groupBy(tickets, ({ candidate }) => candidate.lastNode.journey.leg).values()) {
     const maxOfferCount = offers.length + beamWidth / 2;
@@ -64,5 +66,5 @@ export function* searchTickets(source: TicketSource, query: TicketQuery): Task<F
       if (slack < 0) isConclusive = false;
     }
   }
-  return { offers, isConclusive, workCount };
+  return { offers, isConclusive, workCount, skippedCount };
 }
