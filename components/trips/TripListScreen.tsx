@@ -36,7 +36,7 @@ const TripCards = memo(function TripCards({ onOpenMenu }: { onOpenMenu: (trip: T
       ListHeaderComponent={TodaySection}
       renderItem={({ item }) => <TripCard trip={item} onOpenMenu={onOpenMenu} />}
       // Each mounted card prices its whole trip, so few are mounted beyond the viewport.
-      initialNumToRender={6}
+      initialNumToRender={4}
       maxToRenderPerBatch={3}
       windowSize={3}
       contentContainerStyle={styles.list}

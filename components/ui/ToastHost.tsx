@@ -57,7 +57,8 @@ export function ToastHost({ children }: { children: ReactNode }) {
   const windowHeight = useWindowDimensions().height;
   const isMotionReduced = useReducedMotion();
   const containerRef = useRef<ToastContainer>(null);
-  const [toastBottom, setToastBottom] = useState(windowHeight - insets.bottom);
+  const [measuredToastBottom, setToastBottom] = useState<number | null>(null);
+  const toastBottom = measuredToastBottom ?? windowHeight - insets.bottom;
 
   const showToast = useCallback((message: string, action?: ToastAction) => {
     const duration = action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;

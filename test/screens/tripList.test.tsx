@@ -30,10 +30,8 @@ test('a card names the first five stops of a long route, and counts the rest', a
 });
 
 test('a long trip’s card gets its verdict once its fares are added up in the background', async () => {
-  const { trips } = buildClassicTrip([], { id: 'long-trip' });
-  const legs = Array.from({ length: 41 }, () =>
-    buildRouteLeg('shibuya~local.metro-ginza~ginza', 1, { tripId: 'long-trip' }),
-  );
+  const { trips } = buildClassicTrip();
+  const legs = Array.from({ length: 41 }, () => buildRouteLeg('shibuya~local.metro-ginza~ginza', 1));
   await renderApp({ savedData: { trips, legs } });
   expect(screen.getByText('Adding up fares…')).toBeOnTheScreen();
   expect(await screen.findByText("Don't buy: pay per ride")).toBeOnTheScreen();
