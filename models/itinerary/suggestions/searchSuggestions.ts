@@ -7,7 +7,6 @@ import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import type { LegDraft } from '@/models/trips/records';
 import type { Task } from '@/utils/task';
 
-import { createVariantBuilder } from './commitments';
 import { iterateDayTripMoves } from './dayTripMoves';
 import { iterateLoopReversals } from './loopReversals';
 import { iterateNightMoves } from './nightMoves';

@@ -1,10 +1,12 @@
 import { type Entry, listEntryMentions } from '../entries/entry';
 import { findCityAirport, getSeparationKm, isAirport, isTown, MAX_AIRPORT_DISTANCE_KM } from '../geography';
 import { containsTag } from '../lexer/tags';
+import type { Tag } from '../lexer/types';
 import type { Gateway, ResolvedMention } from '../mentions/types';
 import type { ScheduledMention } from './types';
 
-const CLOSING_CLAUSE_COUNT = 4;
+const CLOSING_CLAUSE_COUNT = 3;
+const HOMEWARD_TAGS: Tag[] = ['departure', 'airport', 'abroad'];
 
 const isPlannedAirport = ({ candidate, certainty }: ResolvedMention) =>
   isAirport(candidate) && certainty !== 'optional';
@@ -106,8 +108,11 @@ export function findReturnAirport(
 ): ScheduledMention | null {
   const arrival = findAirportOn(1, mentions);
   if (!arrival || findAirportOn(lastDay, mentions)) return null;
-  const closingClauses = body.flatMap(({ clauses }) => clauses).slice(-CLOSING_CLAUSE_COUNT);
-  const goesHome = closingClauses.some((clause) => containsTag(clause, 'departure', 'airport', 'abroad'));
+  const closingClauses = body
+    .flatMap(({ clauses }) => clauses)
+    .filter((clause) => containsTag(clause, 'place', 'time', ...HOMEWARD_TAGS))
+    .slice(-CLOSING_CLAUSE_COUNT);
+  const goesHome = closingClauses.some((clause) => containsTag(clause, ...HOMEWARD_TAGS));
   const last = mentions.filter(({ candidate, certainty }) => candidate && certainty !== 'optional').at(-1)!;
   if (!goesHome || getSeparationKm(arrival.candidate!, last.candidate!) > MAX_AIRPORT_DISTANCE_KM) return null;
   return { ...scheduleAirport(arrival, 'departure', lastDay), isImplied: true };

@@ -13,10 +13,10 @@ const joinsReferences = (lexeme: Lexeme) => hasTag(lexeme, ...JOINING_TAGS) && !
 
 const introducesLabel = (lexeme: Lexeme) => hasTag(lexeme, ...INTRODUCTORY_TAGS) && !hasTag(lexeme, 'copula');
 
-/** "Is day 4 too much?" dates nothing, but "Day 4 Nara?" does. */
+/** "Is day 4 too much?" dates nothing, but "Day 4 Nara?" and "Nara on the 15th?" do. */
 function isAskedAbout({ clause, index }: DayLabel): boolean {
   if (!clause.closingTags.includes('question') || containsTag(clause, 'nights', 'arrival')) return false;
-  return index > 0 || containsTag(clause, 'question', 'unknown');
+  return (index > 0 && !hasTag(clause.lexemes[0], 'place')) || containsTag(clause, 'question', 'unknown');
 }
 
 function findReferences(lexeme: Lexeme, column: Column): TimeReference[] | undefined {

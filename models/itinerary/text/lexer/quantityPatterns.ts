@@ -15,6 +15,7 @@ export const QUANTITY_PATTERNS = createGroup(
   /\d/,
   [
     raw`(?<![\d:T])\d\d?:\d\d(?::\d\d)?(?: ?[ap]m\b)?`,
+    raw`(?<![a-z\d/.]|day )\d\d?(?:[點点時](?![間计計])|시(?=[에경쯤반]|[^가-힣]|$))(?: ?(?:[半반]|\d\d?[分분]))?`,
     raw`[¥￥$€£₩] ?${AMOUNT}k?`,
     raw`(?<![a-z\d/.]|day )${AMOUNT}(?: ?(?:[ap]m|yen|jpy|usd|km|kg|hours?|hrs?|mins?|minutes)\b|[hk]\b|円|日[元圓幣币]|[万萬엔원]|[個个]?小[時时]|時間|시간|公里)`,
   ].map((source) => createTagPattern(source, 'quantity')),

@@ -8,15 +8,18 @@ import type { Certainty, Name } from './types';
 const ALTERNATIVE_TAGS: Tag[] = ['filler', 'dayTrip', 'to', 'at', ...MODE_TAGS];
 const OPTION_TAGS: Tag[] = [...PREFIX_SCOPE_TAGS, ...MODE_TAGS, 'unknown', 'activity', 'negation', 'dayTripPrefix'];
 
-/** "If it rains, Hikone", "Option B: Yanagawa", "Katsurahama if sunny". */
+/** "If it rains, Hikone", "Option B: Yanagawa", "Katsurahama if sunny", 우지는 시간 되면. */
 function isConditional(name: Name): boolean {
   const { clause, lexeme } = name;
   const previousClause = findPreviousClause(name);
   const followsCondition = isSameSentence(clause, previousClause) && isRemarkWith(previousClause, 'condition');
+  const precedesCondition = isLatin(lexeme)
+    ? isFollowedBy(name, ['condition'], ['activity', 'dayTrip', 'filler'])
+    : isFollowedBy(name, ['copula']) && hasTag(clause.lexemes.at(-1), 'condition');
   return (
     (followsCondition && !clause.openingTags.includes('closeParenthesis')) ||
     isPrecededBy(name, ['condition'], OPTION_TAGS) ||
-    (isLatin(lexeme) && isFollowedBy(name, ['condition'], ['activity', 'dayTrip', 'filler']))
+    precedesCondition
   );
 }
 

@@ -8,7 +8,7 @@ import type { Name } from './types';
 const LIST_TAGS: Tag[] = ['place', 'and', 'or', 'filler', 'dayTrip', 'nights', 'days'];
 export const PREFIX_SCOPE_TAGS: readonly Tag[] = [...LIST_TAGS, 'to', 'at', 'on', 'enRoute', 'ticket'];
 /** A cue after a name often follows a reason: 나오시마는 휴관일이라 포기. */
-const SUFFIX_SCOPE_TAGS: Tag[] = [...LIST_TAGS, 'unknown', 'aside', 'negation', 'atSuffix'];
+const SUFFIX_SCOPE_TAGS: Tag[] = [...LIST_TAGS, 'unknown', 'aside', 'negation', 'atSuffix', 'station', 'time'];
 const OBJECT_TAGS: Tag[] = ['activity', 'consumption', 'place', 'unknown', 'luggage', 'condition'];
 
 const MAX_LIST_CLAUSE_COUNT = 5;

@@ -110,7 +110,7 @@ export const english: Vocabulary = {
       closer to, prefer, ve done, can see, for later, as in, feels like, forecast, edited`,
     optional: `maybe, perhaps, possibly, possible, potentially, might, could, optional, optionally, consider,
       considering, considered, tempted, unsure, not sure, undecided, debating, feel free, can skip, can drop, can swap,
-      can replace, weather permitting`,
+      can replace, weather permitting, looked at, thought about, thought of`,
     optionalSuffix: `maybe, optional, tbd, tbc, undecided, not sure, unconfirmed, if time, if we have time,
       if there's time, if there is time, time permitting, is an option, is a maybe, weather permitting,
       weather dependent, another option`,

@@ -28,10 +28,12 @@ test.each([
   '買去仙台的車票',
   '晚餐吃神戶牛',
   '奈良不去了',
+  '直島週一休館所以沒排',
   '行李寄到京都',
   '松本清買藥妝',
   '저녁은 삿포로 라멘',
   '닛코는 포기',
+  '요코하마는 시간 되면',
   '캐리어는 교토 호텔로 택배',
   '교통 이동',
   '夕食は熊本の馬刺し',
@@ -165,3 +167,12 @@ test.each(['1. Is day 2 too full?\n2. Should we add Kochi on day 3?', '1. 第2�
     expect(listStops(`Tokyo 3 nights, Kyoto 2 nights\n\n${questions}`)).toEqual(['1 tokyo', '4 kyoto']);
   },
 );
+
+test('a place that is proposed for a date is a tentative stop on that date', () => {
+  const stop = findStop('14 May Osaka\nHimeji on the 15th?\n16 May Kyoto', 'himeji');
+  expect(stop).toMatchObject({ day: 2, doubt: { kind: 'tentative' } });
+});
+
+test.each(['간사이 11시 도착', '關西 11點半 抵達'])('the time of day in "%s" does not hide the arrival', (arrival) => {
+  expect(listStops(`D1 ${arrival}, Kyoto\nD2 Nara`)[0]).toBe('1 kansai-airport');
+});
