@@ -21,6 +21,13 @@ interface StepContext {
   newName: string;
 }
 
+/** The cards move while their answers arrive, and a tap at that moment would miss. */
+async function openTripMenu(page, name) {
+  await expect(page.getByRole('button', { name: `Options for ${name}`, exact: true })).toBeVisible();
+  await expect(page.getByText(/Adding up fares|Finding your best buy/)).toHaveCount(0);
+  await tapButton(page, `Options for ${name}`);
+}
+
 async function renameWhileFull({ page, savedNames }: StepContext, newName: string) {
   await setStorageFault(page, 'full');
   await renameTrip(page, savedNames[0], newName);
@@ -50,9 +57,9 @@ const STEPS: Record<string, (context: StepContext) => Promise<unknown>> = {
     savedNames.unshift(newName);
   },
   async duplicateThenDeleteOriginal({ page, savedNames }) {
-    await tapButton(page, `Options for ${savedNames[0]}`);
+    await openTripMenu(page, savedNames[0]);
     await tapButton(page, 'Duplicate');
-    await tapButton(page, `Options for ${savedNames[0]}`);
+    await openTripMenu(page, savedNames[0]);
     await tapButton(page, 'Delete');
     await tapButton(page, 'Delete trip');
     await page.reload();
