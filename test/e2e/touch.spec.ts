@@ -77,9 +77,11 @@ test('the reachability check reports a control under an invisible layer', async 
 });
 
 test('a two-line title keeps a margin below the notch', async ({ page }) => {
-  await page.goto('/trips/long');
-  const titleBox = await page.getByRole('heading', { name: LONG_NAME, level: 1 }).boundingBox();
-  expect(titleBox.height).toBeGreaterThan(40);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/paste');
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  const titleBox = await page.getByRole('heading', { name: 'Paste your itinerary', level: 1 }).boundingBox();
+  expect(titleBox.height).toBeGreaterThan(80);
   expect(titleBox.y).toBeGreaterThanOrEqual(SAFE_AREA_INSETS.top + 8);
 });
 
