@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastContainer from 'react-native-toast-notifications';
 
 import { MAX_COLUMN_WIDTH, MIN_TOUCH_SIZE, radius, space } from '@/constants/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { ShowToastContext, type ToastAction } from '@/hooks/useShowToast';
 import { useTheme } from '@/hooks/useTheme';
@@ -22,17 +23,23 @@ interface ToastProps {
 const TOAST_DURATION_MS = 3000;
 const ACTION_TOAST_DURATION_MS = 8000;
 
+/** The action wraps below a message that would otherwise be narrower. */
+const MIN_MESSAGE_WIDTH = 120;
+
 /** Touches pass through a toast, unless it has an action: a tap that misses Undo must not press what is beneath. */
 function Toast({ message, action, onHide }: ToastProps) {
   const theme = useTheme();
+  const fontScale = useFontScale();
   return (
     <Row
       testID="toast"
       role="status"
       gap="lg"
+      justify="flex-end"
+      isWrapping
       style={[styles.toast, !action && styles.transparentToTouch, { backgroundColor: theme.ink }]}
     >
-      <AppText color={theme.onInk} style={styles.message}>
+      <AppText color={theme.onInk} style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
         {message}
       </AppText>
       {action && (
@@ -100,11 +107,12 @@ const styles = StyleSheet.create({
     maxWidth: MAX_COLUMN_WIDTH,
     minHeight: MIN_TOUCH_SIZE,
     marginTop: space.xs,
+    rowGap: 0,
     paddingHorizontal: space.lg,
     borderRadius: radius.md,
     ...Platform.select({ web: { visibility: 'visible' } }),
   },
   transparentToTouch: { pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: space.sm },
+  message: { flexGrow: 1, paddingVertical: space.sm },
   action: { textDecorationLine: 'underline' },
 });
