@@ -74,11 +74,16 @@ export class FareGraph<Edge extends FareEdge> {
   }
 
   /** Lists the other end of each edge at `stationId`. Parallel edges repeat a station. */
+  listNeighbors(stationId: string): { stationId: string; edge: Edge }[] {
+    const neighbors = [];
+    for (let arc = getRequired(this.nodes, stationId).firstArc; arc; arc = arc.next) {
+      neighbors.push({ stationId: arc.target.stationId, edge: arc.edge });
+    }
+    return neighbors;
+  }
+
   listNeighborIds(stationId: string): string[] {
-    const neighborIds: string[] = [];
-    for (let arc = getRequired(this.nodes, stationId).firstArc; arc; arc = arc.next)
-      neighborIds.push(arc.target.stationId);
-    return neighborIds;
+    return this.listNeighbors(stationId).map((neighbor) => neighbor.stationId);
   }
 
   hasPath(fromStationId: string, toStationId: string): boolean {

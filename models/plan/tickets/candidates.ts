@@ -14,6 +14,7 @@ export interface TicketCandidate extends JointCost {
   chain: Chain;
   /** The journey on each range of `chain`. Null for a bridge, which is never first or last. */
   journeys: readonly (JrJourney | null)[];
+  edges: readonly JourneyEdge[];
   lastNode: JourneyNode;
   extensions: Map<JourneyEdge, TicketCandidate | null>;
 }
@@ -23,6 +24,7 @@ export const startCandidate = memoizeByIdentity((node: JourneyNode): TicketCandi
   return {
     chain: startChain(track),
     journeys: [node.journey],
+    edges: [],
     lastNode: node,
     chargedTenthsKm: tenthsKm - getMaxUnchargedTenthsKm(track) - getMaxZoneTenthsKm(track, 'origin'),
     sideFaresYen: getLeadingFaresYen(node.journey, 0),
@@ -42,6 +44,7 @@ function buildExtension(candidate: TicketCandidate, edge: JourneyEdge): TicketCa
   return {
     chain,
     journeys: candidate.journeys.concat(edge.bridge ? [null, journey] : [journey]),
+    edges: candidate.edges.concat(edge),
     lastNode: edge.target,
     chargedTenthsKm: candidate.chargedTenthsKm + joint.chargedTenthsKm,
     sideFaresYen: candidate.sideFaresYen + joint.sideFaresYen,

@@ -37,16 +37,18 @@ function findBridgeCrossing(earlier: Track, bridge: Bridge, later: Track): Cross
   return { earlierIndex: exit.earlierIndex, laterIndex: entry.laterIndex, bridgeTenthsKm };
 }
 
-/** By the earlier track and then the later one. It outlasts the bridges' tracks, which are too large to keep. */
+/** For shortest bridges, by the earlier track and then the later one. Their own tracks are too large to keep. */
 const getCrossingCache = memoizeByIdentity((_earlier: Track) => new WeakMap<Track, Crossing | null>());
+
+function findCrossing(earlier: Track, bridge: Bridge | null, later: Track): Crossing | null {
+  if (!bridge) return findJunction(earlier, later) ?? null;
+  if (bridge.waypoints) return findBridgeCrossing(earlier, bridge, later);
+  return getOrInsert(getCrossingCache(earlier), later, () => findBridgeCrossing(earlier, bridge, later));
+}
 
 /** Returns null unless a ticket can go from `earlier` to `later`, over `bridge` if there is one. */
 export function findJoint(earlier: JrJourney, bridge: Bridge | null, later: JrJourney): JointCost | null {
-  const crossing: Crossing | null | undefined = bridge
-    ? getOrInsert(getCrossingCache(earlier.track), later.track, () =>
-        findBridgeCrossing(earlier.track, bridge, later.track),
-      )
-    : findJunction(earlier.track, later.track);
+  const crossing = findCrossing(earlier.track, bridge, later.track);
   if (!crossing) return null;
 
   const { earlierIndex, laterIndex, bridgeTenthsKm = 0 } = crossing;

@@ -1,6 +1,7 @@
 /** A trip's journeys and the ways from each to the later ones. Every new stopover ticket is a path in this graph. */
 
 import { type Bridge, type BridgeFinder, getBridgeFinder } from '@/models/tariff/stopovers/bridges';
+import { findBypass } from '@/models/tariff/stopovers/bypasses';
 import { getMaxZoneTenthsKm } from '@/models/tariff/stopovers/fareBounds';
 import { getJunctionGraph } from '@/models/tariff/stopovers/junctionGraph';
 import { MAX_VALID_DAY_COUNT, TENTHS_KM_PER_VALID_DAY } from '@/models/tariff/stopovers/ticket';
@@ -33,6 +34,7 @@ export interface JourneyEdge {
   minCost: JointCost;
   /** Undefined until `getJoint` is called. */
   joint: JointCost | null | undefined;
+  isBypassSearched?: boolean;
 }
 
 export interface JourneyGraph {
@@ -45,6 +47,16 @@ export interface JourneyGraph {
 export function getJoint(edge: JourneyEdge): JointCost | null {
   if (edge.joint === undefined) edge.joint = findJoint(edge.source.journey, edge.bridge, edge.target.journey);
   return edge.joint;
+}
+
+/** Adds an edge over the bypass of the bridge of `edge`. Returns false if it has none, or if that was added before. */
+export function addBypassEdge(edge: JourneyEdge): boolean {
+  const { source, bridge, target } = edge;
+  if (!bridge || edge.isBypassSearched) return false;
+  edge.isBypassSearched = true;
+  const bypass = findBypass(source.journey.track, bridge, target.journey.track);
+  if (bypass) source.edges.push({ ...edge, bridge: bypass, joint: undefined });
+  return bypass !== null;
 }
 
 function getSpareTenthsKm({ source, bridge, target }: JourneyEdge): number {

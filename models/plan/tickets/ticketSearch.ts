@@ -5,6 +5,7 @@ import { getHeadcount } from '@/models/trips/party';
 import { groupBy, sumBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
 
+import { addBypassEdge } from './journeyGraph';
 import { findOffer } from './offers';
 import { getMinCandidateYen } from './pathBounds';
 import { listPaths } from './paths';
@@ -62,8 +63,11 @@ export function* searchTickets(source: TicketSource, query: TicketQuery): Task<F
       const offer = findOffer(candidate, party);
       if (!offer || source.offers.has(offer)) continue;
       const slack = weighCost(offer, preference) - sumBy(offer.rights, ({ index }) => worths[index]!);
-      if (slack < maxSlack) offers.push(offer);
-      if (slack < 0) isConclusive = false;
+      if (slack >= maxSlack) continue;
+      offers.push(offer);
+      // Bypasses are slow to find, so only the bridges of tickets that may pay get one.
+      const bypassCount = candidate.edges.filter(addBypassEdge).length;
+      if (slack < 0 || bypassCount > 0) isConclusive = false;
     }
   }
   return { offers, isConclusive, workCount, skippedCount };

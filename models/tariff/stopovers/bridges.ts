@@ -11,8 +11,8 @@ import { getJunctionGraph, listEdgesToNodes } from './junctionGraph';
 import { buildTrack, type Track } from './track';
 
 /**
- * The shortest JR route from the end of one journey to the start of another. A ticket for both includes it although it
- * is not ridden, as when a private railway leads from Kyoto to Osaka.
+ * A JR route from the end of one journey to the start of another. A ticket for both includes it although it is not
+ * ridden, as when a private railway leads from Kyoto to Osaka.
  */
 export interface Bridge {
   fromStationId: string;
@@ -20,9 +20,11 @@ export interface Bridge {
   tenthsKm: number;
   /** The edges from its two stations to its first and its last node. Null if it passes no node. */
   endEdges: readonly [FareEdge, FareEdge] | null;
+  /** Absent for the shortest route, which `endEdges` determine. */
+  waypoints?: readonly Waypoint[];
 }
 
-const getEdgesToNodes = memoizeByValue(listEdgesToNodes);
+export const getEdgesToNodes = memoizeByValue(listEdgesToNodes);
 
 /** Returns Infinity unless the two stations lie between the same two adjacent nodes of one line. */
 function measureBetweenNodes(fromStationId: string, toStationId: string): number {
@@ -36,7 +38,7 @@ function measureBetweenNodes(fromStationId: string, toStationId: string): number
   return areNeighbors ? Math.abs(origin.fareTenthsKm - destination.fareTenthsKm) : Infinity;
 }
 
-/** Returns null if the two stations are the same, or if no JR track joins them. */
+/** Returns the shortest bridge. Null if the two stations are the same, or if no JR track joins them. */
 export function findBridge(fromStationId: string, toStationId: string): Bridge | null {
   if (fromStationId === toStationId) return null;
   const { graph } = getJunctionGraph();
@@ -66,7 +68,7 @@ export function getBridgeFinder(fromStationId: string): BridgeFinder {
 }
 
 /** A station of a bridge, with its distance from the bridge's start. */
-interface Waypoint {
+export interface Waypoint {
   stationId: string;
   tenthsKm: number;
 }
@@ -113,14 +115,20 @@ function listRidesFrom(from: Waypoint, waypoints: readonly Waypoint[]): Ride[] {
 
 /** The fare to Shin-Kobe is measured through Osaka, so a bridge between them leaves out the ride to Shin-Osaka. */
 function buildBridgeTrack(bridge: Bridge): Track {
-  const track = buildTrack(listRidesFrom({ stationId: bridge.fromStationId, tenthsKm: 0 }, listWaypoints(bridge)));
+  const track = buildTrack(
+    listRidesFrom({ stationId: bridge.fromStationId, tenthsKm: 0 }, bridge.waypoints ?? listWaypoints(bridge)),
+  );
   const { stationIds, rides } = track;
   if (stationIds[2] === bridge.fromStationId) return buildTrack(rides.slice(1));
-  return stationIds.at(-3) === bridge.toStationId ? buildTrack(rides.slice(0, -1)) : track;
+  if (stationIds.at(-3) !== bridge.toStationId) return track;
+  // The shinkansen still ends at Shin-Osaka. Without that station in the index, the next journey joins it at Osaka.
+  const shorterTrack = buildTrack(rides.slice(0, -1));
+  return { ...shorterTrack, indexByStationId: new Map([...shorterTrack.indexByStationId].slice(0, -1)) };
 }
 
 const trackCache = new QuickLRU<string, Track>({ maxSize: 200 });
 
 export function getBridgeTrack(bridge: Bridge): Track {
-  return getOrInsert(trackCache, `${bridge.fromStationId} ${bridge.toStationId}`, () => buildBridgeTrack(bridge));
+  const laterIds = bridge.waypoints?.map(({ stationId }) => stationId) ?? [bridge.toStationId];
+  return getOrInsert(trackCache, `${bridge.fromStationId} ${laterIds}`, () => buildBridgeTrack(bridge));
 }

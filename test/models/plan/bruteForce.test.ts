@@ -68,6 +68,14 @@ const CHOSEN_TRIPS = [
   [['1 osaka>tokushima', '2 tokushima>osaka'], FAMILY],
   [['1 tokyo>kyoto', '3 himeji>hakata'], { preference: 'lowest_price' }],
   [['1 fukui>kanazawa', '3 kanazawa>shinjuku', '3 shinjuku>hiraizumi'], { preference: 'keep_routes' }],
+  [
+    ['1 toyama>kofu', '1 kofu>ueno', '3 morioka>hakodate', '5 hakodate>sapporo'],
+    { children: 1, seat: 'unreserved', preference: 'keep_routes' },
+  ],
+  [
+    ['1 kyoto>kanazawa', '3 kanazawa>matsumoto', '4 nikko>sendai-miyagi', '4 sendai-miyagi>sapporo'],
+    { seat: 'unreserved', preference: 'keep_routes' },
+  ],
   [['1 aomori>ueno', '3 ueno>matsumoto', '5 matsumoto>kanazawa'], { preference: 'keep_routes' }],
   [['1 nagoya>kyoto', '3 kyoto>osaka', '3 shin-kobe>hiroshima'], { livesInJapan: true, preference: 'keep_routes' }],
   [['1 tokyo>kanazawa', '5 kyoto>tokyo'], FAMILY],

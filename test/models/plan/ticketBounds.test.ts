@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { specialFareRevisions } from '@/models/content/loader/tariffs';
 import { createPlanner } from '@/models/plan/planner';
 import { extendCandidate, startCandidate } from '@/models/plan/tickets/candidates';
+import { addBypassEdge } from '@/models/plan/tickets/journeyGraph';
 import { findOffer } from '@/models/plan/tickets/offers';
 import { searchTickets } from '@/models/plan/tickets/ticketSearch';
 import { weighCost } from '@/models/plan/costs';
@@ -30,8 +31,9 @@ const FIXED_ROUTE_TRIP = ['1 okayama>kyoto', '1 kyoto>tsuruga hikari+shirasagi',
 
 const TRIPS = [FIXED_ROUTE_TRIP, ...RANDOM_TRIPS];
 
-/** Prices every path of the graph, with no bound. */
+/** Prices every path of the graph, over every bypass too, with no bound. */
 function listAllOffers({ graph, party }) {
+  graph.nodes.flatMap(({ edges }) => edges).forEach(addBypassEdge);
   const candidates = graph.nodes.map(startCandidate);
   // The loop also visits the candidates that it appends.
   for (const candidate of candidates) {
