@@ -13,6 +13,7 @@ import { MAX_REROUTED_LEG_COUNT, needsRouteSearch } from './problem/reroutes';
 import { type PlanLeg, prepareTrip } from './problem/trip';
 import type { Problem } from './problem/types';
 import { solveProblem } from './search/solveProblem';
+import { hasLongGap } from './tickets/journeyGraph';
 
 /** The limits on the work for one trip, whatever its length. A search that reaches one is no longer exact. */
 const MAX_COVERS_PER_ROUTE = { full: 20, quick: 6 };
@@ -99,7 +100,8 @@ export function* createPlanner<Input extends LegDraft>(
     const boughtYen = sumBy(plan.purchases, ({ stored, price }) => (stored.isBought ? price.partyYen : 0));
     const solvedYen = sumBy([...solution.offers, ...solution.options], ({ yen }) => yen);
     const isAsSolved = plan.totalYen + plan.forgoneIcSavingYen - boughtYen <= solvedYen;
-    return { plan, isExact: problem.isComplete && solution.isOptimal && isAsSolved };
+    const hasAllChoices = problem.isComplete && !(problem.tickets && hasLongGap(problem.tickets.graph));
+    return { plan, isExact: hasAllChoices && solution.isOptimal && isAsSolved };
   }
 
   function* buildFullProblem(allowsReroutes: boolean): Task<Problem> {

@@ -4,7 +4,8 @@ import { type Bridge, type BridgeFinder, getBridgeFinder } from '@/models/tariff
 import { findBypass } from '@/models/tariff/stopovers/bypasses';
 import { getMaxZoneTenthsKm } from '@/models/tariff/stopovers/fareBounds';
 import { getJunctionGraph } from '@/models/tariff/stopovers/junctionGraph';
-import { MAX_VALID_DAY_COUNT, TENTHS_KM_PER_VALID_DAY } from '@/models/tariff/stopovers/ticket';
+import { MAX_ONE_DAY_TENTHS_KM, MAX_VALID_DAY_COUNT, TENTHS_KM_PER_VALID_DAY } from '@/models/tariff/stopovers/ticket';
+import { groupBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
 
 import { findJoint, getMinJointCost, type JointCost, onlyRetraces } from './joints';
@@ -123,4 +124,17 @@ export function* buildJourneyGraph(wholeJourneys: readonly JrJourney[]): Task<Jo
     yield;
   }
   return { nodes, isComplete };
+}
+
+/**
+ * True if over 100 km lie between the journeys of one leg and those of the next leg that has any. JR has many routes
+ * across such a gap, and the graph holds at most two.
+ */
+export function hasLongGap({ nodes }: JourneyGraph): boolean {
+  const isFar = (source: JourneyNode, target: JourneyNode) =>
+    (source.findBridgeTo(target.journey.track.stationIds[0]!)?.tenthsKm ?? 0) > MAX_ONE_DAY_TENTHS_KM;
+  const nodesByLeg = [...groupBy(nodes, ({ journey }) => journey.leg).values()];
+  return nodesByLeg
+    .slice(1)
+    .some((targets, index) => nodesByLeg[index]!.every((source) => targets.every((target) => isFar(source, target))));
 }
