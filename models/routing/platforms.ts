@@ -30,7 +30,7 @@ export interface Change {
   splitsFare: boolean;
 }
 
-export const PLATFORM_CHANGE_MINUTES = 2;
+const PLATFORM_CHANGE_MINUTES = 2;
 const TICKET_GATE_MINUTES = 2;
 
 /** Groups a station's buses, boats and ropeways, on which each ride has its own fare. */

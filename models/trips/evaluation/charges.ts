@@ -30,9 +30,9 @@ function getChargePayment(fare: Fare, datedRoute: DatedRoute, payment: LegPaymen
   if (spans.some((span, index) => includesRide(group, span.rideIndex) && payment.levels[index]! > COVER_LEVELS.none)) {
     return requirePaper({ kind: 'boundary' });
   }
-  const { reason, acceptsBankCard } = group.payment;
+  const { reason } = group.payment;
   if (reason) return requirePaper(reason);
-  return { kind: 'ic', adultIcYen: fare.adult.icYen, partyIcYen: sumForParty(fare, party, 'icYen'), acceptsBankCard };
+  return { kind: 'ic', adultIcYen: fare.adult.icYen, partyIcYen: sumForParty(fare, party, 'icYen') };
 }
 
 export function listChargedFares({ fares, tickets }: LegPayment): readonly Fare[] {

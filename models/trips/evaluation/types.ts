@@ -58,8 +58,7 @@ export type PaperReason =
   | { kind: 'after_stopover' };
 
 export type ChargePayment =
-  | { kind: 'ic'; adultIcYen: number; partyIcYen: number; acceptsBankCard: boolean }
-  | { kind: 'paper'; reason: PaperReason };
+  { kind: 'ic'; adultIcYen: number; partyIcYen: number } | { kind: 'paper'; reason: PaperReason };
 
 /** One ticket or fare that is still to pay, at its paper price. A `green` charge is printed on its `express` ticket. */
 export interface Charge extends PartyPrice {

@@ -4,7 +4,7 @@ import type { Clause, Lexeme, Lexer, Tag } from './types';
 
 const SEPARATOR_TAGS: Tag[] = ['comma', 'colon', 'sentenceEnd', 'openParenthesis', 'closeParenthesis', 'then', 'but'];
 
-export function createClause(lexemes: Lexeme[], context: Omit<Clause, 'lexemes' | 'tags'>): Clause {
+function createClause(lexemes: Lexeme[], context: Omit<Clause, 'lexemes' | 'tags'>): Clause {
   const tags = new Set<Tag>();
   for (const lexeme of lexemes) lexeme.tags.forEach((tag) => tags.add(tag));
   const { openingTags, closingTags, isParenthetical, sentenceIndex, cell, line } = context;
