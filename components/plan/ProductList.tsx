@@ -8,7 +8,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
 import { useEngine } from '@/hooks/useEngine';
 import type { ProductGroup } from '@/models/passes/types';
-import { translateContent } from '@/utils/i18n';
+import { i18n, translateContent } from '@/utils/i18n';
 
 export type ProductFamily = ProductGroup['families'][number];
 
@@ -36,6 +36,12 @@ function matchesQuery({ family }: ProductFamily, query: string): boolean {
     .every((word) => names.includes(word));
 }
 
+function sortByName(families: readonly ProductFamily[]): ProductFamily[] {
+  const collator = new Intl.Collator(i18n.locale);
+  const getName = ({ family }: ProductFamily) => translateContent(family.name);
+  return [...families].sort((first, second) => collator.compare(getName(first), getName(second)));
+}
+
 interface ProductListProps {
   hasOnlyPasses?: boolean;
   /** When given, the rows are radio buttons. */
@@ -58,7 +64,7 @@ export function ProductList({ hasOnlyPasses, isSelected, onChoose }: ProductList
       {groups.map(({ kind, families }) => (
         <Section key={kind} title={formatGroupTitle(kind)}>
           <ListCard>
-            {families.map((item) => (
+            {(kind === 'national' ? families : sortByName(families)).map((item) => (
               <ListRow
                 key={item.family.id}
                 title={translateContent(item.family.name)}

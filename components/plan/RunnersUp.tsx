@@ -22,7 +22,7 @@ import { formatPlanName } from './planName';
 function formatRunnerUpTitle(kind: RunnerUp['kind']): string {
   switch (kind) {
     case 'single_fares':
-      return t`Pay per ride`;
+      return t`Single fares`;
     case 'national_pass':
       return t`The national pass`;
     case 'one_pass':

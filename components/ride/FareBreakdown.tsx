@@ -30,6 +30,7 @@ export function FareBreakdown({ leg }: { leg: EvaluatedRouteLeg }) {
   const isEstimate = reasons.length > 0;
   const items = formatItems(purchases);
   const fullFare = formatFare(segment.totalYen, segment.estimateReasons.length > 0);
+  const hasTotals = charges.length !== 1 || owedYen !== adultOwedYen;
   return (
     <>
       <Card>
@@ -42,8 +43,8 @@ export function FareBreakdown({ leg }: { leg: EvaluatedRouteLeg }) {
             isEstimate={charge.estimateReasons.length > 0}
           />
         ))}
-        {charges.length > 0 && <Divider />}
-        <AmountRow isTotal label={t`One adult`} yen={adultOwedYen} isEstimate={isEstimate} />
+        {hasTotals && charges.length > 0 && <Divider />}
+        {hasTotals && <AmountRow isTotal label={t`One adult`} yen={adultOwedYen} isEstimate={isEstimate} />}
         {owedYen !== adultOwedYen && (
           <AmountRow isTotal label={t`Your whole party`} yen={owedYen} isEstimate={isEstimate} />
         )}
