@@ -10,6 +10,7 @@ const { raw } = String;
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
 const SPREADSHEET_EPOCH = '1899-12-30';
+const MINGUO_EPOCH_YEAR = 1911;
 
 // Each of these has one capturing group.
 const MONTH = `(${MONTH_NAME})`;
@@ -45,6 +46,10 @@ export const DATE_PATTERNS = createGroup(/[\d月월]/, [
   createPattern(
     raw`(?<!\d)(20\d\d|[23]\d(?=\.\d\d\.\d\d\W{0,3}[가-힣]))[-/.] ?(\d\d?)[-/.] ?(\d\d?)(?!\d)(?:T[\d:.]{5,12}Z?|[–~〜-](\d\d?)${RANGE_END})?`,
     ([, year, month, firstDay, lastDay]) => createDates(year, Number(month), firstDay, lastDay),
+  ),
+  // 116/4/5, in Taiwan's Minguo calendar
+  createPattern(raw`(?<![\d,.-])(11[5-9]|12\d)([/.])(\d\d?)\2(\d\d?)(?!\d)`, ([, year, , month, day]) =>
+    createDates(String(MINGUO_EPOCH_YEAR + Number(year)), Number(month), day),
   ),
   // A cell that holds 20270405, or a spreadsheet's serial number of a day from 2025 to 2036.
   createPattern(raw`^(?:(20[23]\d)(\d\d)(\d\d)|4[6-9]\d{3})(?=$|[\t,;])`, ([text, ...parts]) => {
