@@ -122,7 +122,7 @@ test.describe('a pasted itinerary', () => {
   test('has its answer three taps from home', async ({ page }) => {
     const readInputCounts = await countInputs(page);
     await pasteFromHome(page);
-    await expect(page.getByRole('status').filter({ hasText: /¥[\d,]+Japan Rail Pass/ })).toBeInViewport();
+    await expect(page.getByRole('status').filter({ hasText: /¥[\d,]+Whole tripJapan Rail Pass/ })).toBeInViewport();
     expect(await readInputCounts()).toEqual({ touchstart: 3, keydown: 0 });
   });
 

@@ -110,7 +110,7 @@ test('"I already have a pass" plans around any product', async () => {
 
 test('a runner-up can be used', async () => {
   const { readSavedData } = await renderPlan(HIROSHIMA_LEGS);
-  await pressControl(/^Single fares/);
+  await pressControl('Single fares');
   await pressElement(screen.getAllByRole('button', { name: 'Use this plan' })[0]);
   expect((await readSavedData()).trips[0]).toMatchObject({ isPlanInUse: true, purchases: [] });
 });

@@ -16,7 +16,7 @@ export const CHECKER_STATES: ScreenState[] = [
   { name: 'Add to trip', url: CHECKER_URL, steps: [(page) => page.getByText('Add to trip').first().tap()], text: 'Add to which trip?' },
   { name: 'How to ride', url: '/ride?segmentId=kyoto~hikari-okayama~shin-osaka~sakura~hiroshima&children=1', text: 'Ask on the way' },
   { name: 'Pass picker', url: CHECKER_URL, steps: [(page) => page.getByText('My pass').tap()], text: 'JR regional passes' },
-  { name: 'How to ride, fare', url: BUS_URL, steps: [(page) => page.getByText('The fare', { exact: true }).tap()], text: 'One adult' },
+  { name: 'How to ride, fare', url: `${BUS_URL}&adults=2`, steps: [(page) => page.getByText('The fare', { exact: true }).tap()], text: 'One adult' },
   { name: 'How to ride, highway bus', url: BUS_URL, text: 'You must book a seat' },
   { name: 'How to ride, stopover ticket', url: getRideUrl(0), savedData: STOPOVER_TRIP, text: 'Keep the stopover ticket' },
   { name: 'How to ride, recommended plan', url: getRideUrl(0), savedData: KYUSHU_TRIP, text: 'Following the recommended plan' },

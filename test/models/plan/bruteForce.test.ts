@@ -66,6 +66,10 @@ const CHOSEN_TRIPS = [
   ],
   [['1 hakata>kurokawa-onsen', '3 kurokawa-onsen>beppu', '5 beppu>hakata'], { adults: 2 }],
   [['1 osaka>tokushima', '2 tokushima>osaka'], FAMILY],
+];
+
+/** Each needs a stopover ticket that crosses a gap or leaves out a loop. */
+const TICKET_TRIPS = [
   [['1 tokyo>kyoto', '3 himeji>hakata'], { preference: 'lowest_price' }],
   [['1 fukui>kanazawa', '3 kanazawa>shinjuku', '3 shinjuku>hiraizumi'], { preference: 'keep_routes' }],
   [
@@ -87,7 +91,7 @@ const CHOSEN_TRIPS = [
   ],
 ];
 
-test.each([...CHOSEN_TRIPS, ...RANDOM_TRIPS, ...GAPPED_TRIPS, ...ONE_WAY_TRIPS])(
+test.each([...CHOSEN_TRIPS, ...TICKET_TRIPS, ...RANDOM_TRIPS, ...GAPPED_TRIPS, ...ONE_WAY_TRIPS])(
   'the best plan of %j with %j equals a brute force',
   (legTexts, overrides) => {
     const [legs, terms] = buildPlanInput(legTexts, overrides);
@@ -97,7 +101,7 @@ test.each([...CHOSEN_TRIPS, ...RANDOM_TRIPS, ...GAPPED_TRIPS, ...ONE_WAY_TRIPS])
   },
 );
 
-test.each(RANDOM_TRIPS)('the best plan of %j with %j is labelled exact', (legTexts, overrides) => {
+test.each(CHOSEN_TRIPS)('the best plan of %j with %j is labelled exact', (legTexts, overrides) => {
   expect(runTask(searchBestPlan(...buildPlanInput(legTexts, overrides))).isExact).toBe(true);
 });
 
