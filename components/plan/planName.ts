@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 
 import { formatPurchaseName } from '@/components/wording/productText';
 import type { EvaluatedPlan, ValidPurchase } from '@/models/trips/evaluation/types';
-import { minBy } from '@/utils/collections';
+import { minBy, sumBy } from '@/utils/collections';
 
 const MAX_JOINED_NAME_LENGTH = 56;
 
@@ -29,7 +29,7 @@ function formatPasses(passes: readonly ValidPurchase[]): string {
   return `${name} + ${plural(passCount, { one: '# other pass', other: '# other passes' })}`;
 }
 
-function formatPlanWithoutPass({ purchases, legs, owedYen, purchasesYen }: EvaluatedPlan): string {
+function formatPlanWithoutPass({ purchases, legs, purchasesYen }: EvaluatedPlan): string {
   const [ticket] = purchases;
   if (!ticket) {
     const hasReroute = legs.some((leg) => leg.kind === 'route' && leg.reroute);
@@ -37,7 +37,8 @@ function formatPlanWithoutPass({ purchases, legs, owedYen, purchasesYen }: Evalu
   }
   const isOneProduct = purchases.length === 1 && ticket.kind === 'visitor_ticket';
   const tickets = isOneProduct ? formatPurchaseName(ticket) : formatTickets(purchases);
-  return owedYen > purchasesYen ? `${t`Single fares`} + ${tickets}` : tickets;
+  const singleFaresYen = sumBy(legs, (leg) => (leg.purchases.length === 0 ? leg.owedYen : 0));
+  return singleFaresYen > purchasesYen ? `${t`Single fares`} + ${tickets}` : tickets;
 }
 
 /** Says what to buy, beginning with what pays for most: "Kansai WIDE Area Pass, 5 days + 2 discount tickets". */

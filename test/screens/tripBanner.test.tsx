@@ -37,6 +37,11 @@ describe('the banner', () => {
     expect(screen.getByRole('heading', { name: /^Single fares \+ .*haruka/i })).toBeOnTheScreen();
   });
 
+  test('does not call the express tickets of a circular ticket single fares', async () => {
+    await renderTrip(['1 tokyo>kanazawa', '3 kanazawa>kyoto', '6 kyoto>tokyo']);
+    expect(screen.getByRole('heading', { name: '1 circular ticket' })).toBeOnTheScreen();
+  });
+
   test('says under "Buy the pass" that a plan without it costs less', async () => {
     await renderApp({ url: '/trips/trip-1', savedData: buildClassicTrip() });
     await finishPlanSearch();
