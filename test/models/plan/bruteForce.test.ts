@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 
 import { searchBestPlan } from '@/models/plan';
+import { createPlanner } from '@/models/plan/planner';
+import { hasLongGap } from '@/models/plan/tickets/journeyGraph';
 import { buildPlanInput } from '@/test/support/plannedTrips';
 import { runTask } from '@/utils/task';
 
@@ -104,6 +106,16 @@ test.each([...CHOSEN_TRIPS, ...TICKET_TRIPS, ...RANDOM_TRIPS, ...GAPPED_TRIPS, .
 test.each(CHOSEN_TRIPS)('the best plan of %j with %j is labelled exact', (legTexts, overrides) => {
   expect(runTask(searchBestPlan(...buildPlanInput(legTexts, overrides))).isExact).toBe(true);
 });
+
+test.each([...TICKET_TRIPS, ...RANDOM_TRIPS, ...GAPPED_TRIPS, ...ONE_WAY_TRIPS])(
+  'the best plan of %j with %j is labelled exact unless it has a long gap',
+  (legTexts, overrides) => {
+    const input = buildPlanInput(legTexts, overrides);
+    const planner = runTask(createPlanner(...input));
+    const { tickets } = runTask(planner.buildFullProblem(overrides.preference !== 'keep_routes'));
+    expect(runTask(searchBestPlan(...input)).isExact).toBe(!tickets || !hasLongGap(tickets.graph));
+  },
+);
 
 test('a plan across a gap of over 100 km is not labelled exact', () => {
   const input = buildPlanInput(['1 sapporo>sendai-miyagi', '3 matsumoto>kyoto']);
