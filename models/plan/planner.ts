@@ -100,8 +100,8 @@ export function* createPlanner<Input extends LegDraft>(
     const boughtYen = sumBy(plan.purchases, ({ stored, price }) => (stored.isBought ? price.partyYen : 0));
     const solvedYen = sumBy([...solution.offers, ...solution.options], ({ yen }) => yen);
     const isAsSolved = plan.totalYen + plan.forgoneIcSavingYen - boughtYen <= solvedYen;
-    const hasAllChoices = problem.isComplete && !(problem.tickets && hasLongGap(problem.tickets.graph));
-    return { plan, isExact: hasAllChoices && solution.isOptimal && isAsSolved };
+    const isProven = problem.isComplete && solution.isOptimal && isAsSolved;
+    return { plan, isExact: isProven && !(problem.tickets && hasLongGap(problem.tickets.graph)) };
   }
 
   function* buildFullProblem(allowsReroutes: boolean): Task<Problem> {

@@ -15,6 +15,10 @@ export function isMainRide({ bestCost }: Corridor, ride: ViaRide): boolean {
   return ride.seconds >= bestCost * MIN_RIDE_SHARE;
 }
 
+export function listMainRides(corridor: Corridor): ViaRide[] {
+  return corridor.viaRides.filter((ride) => isMainRide(corridor, ride));
+}
+
 /** Selects the direct rides, and then the others by their route's cost. */
 export function selectBestRides(rides: readonly ViaRide[], maxCount: number): ViaRide[] {
   const sortedRides = [...rides].sort((first, second) => first.routeCost - second.routeCost);
@@ -24,8 +28,7 @@ export function selectBestRides(rides: readonly ViaRide[], maxCount: number): Vi
 /** Lists the sensible routes that really differ from the corridor's best route and from each other. */
 export function listAlternativeRoutes(corridor: Corridor): Route[] {
   const routes = [corridor.bestRoute];
-  const mainRides = corridor.viaRides.filter((ride) => isMainRide(corridor, ride));
-  for (const viaRide of selectBestRides(mainRides, MAX_VIA_ROUTE_COUNT)) {
+  for (const viaRide of selectBestRides(listMainRides(corridor), MAX_VIA_ROUTE_COUNT)) {
     const rides = listPathRides(getViaPath(corridor, viaRide));
     const route = isDistinctRoute(rides, routes) && connectEnds(corridor.query, rides);
     if (route && !revisitsStation(route)) routes.push(route);

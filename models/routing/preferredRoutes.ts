@@ -1,7 +1,7 @@
 import { getOrInsert } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
-import { isMainRide, selectBestRides } from './alternatives';
+import { isMainRide, listMainRides, selectBestRides } from './alternatives';
 import { type Corridor, searchCorridor } from './corridor';
 import { describeAcceptance } from './filters';
 import { connectEnds, listPathRides } from './paths';
@@ -22,8 +22,6 @@ const EXTRA_MARGIN_MINUTES = 10;
 const MAX_VIA_RIDE_COUNT = 30;
 const MAX_CONNECTING_RIDE_COUNT = 8;
 const MIN_CONNECTING_RIDE_SECONDS = 600;
-
-const listMainRides = (corridor: Corridor) => corridor.viaRides.filter((ride) => isMainRide(corridor, ride));
 
 /** Keeps the runs of the best routes by each main or connecting ride. It leaves out a city's countless variations. */
 function createCandidateScope(corridor: Corridor): Scope {

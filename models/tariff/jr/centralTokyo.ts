@@ -5,10 +5,12 @@ import { getFareTenthsKm, getTrackGraph, listBoundaryIds, type TrackEdge, type T
 
 const STATION_IDS = new Set(routeRules.centralTokyo.stationIds);
 
-function isInCentralTokyo({ fromStationId, toStationId, operator }: TrackEdge): boolean {
-  return (
-    STATION_IDS.has(fromStationId) && STATION_IDS.has(toStationId) && operator.id === routeRules.centralTokyo.operatorId
-  );
+export function joinsCentralStations({ fromStationId, toStationId }: TrackEdge): boolean {
+  return STATION_IDS.has(fromStationId) && STATION_IDS.has(toStationId);
+}
+
+function isInCentralTokyo(edge: TrackEdge): boolean {
+  return joinsCentralStations(edge) && edge.operator.id === routeRules.centralTokyo.operatorId;
 }
 
 /**

@@ -1,8 +1,8 @@
 /** Lower bounds on JR base fares, which are far quicker to compute than the fares. */
 
-import { jrTables, routeRules, zonedCityRecords } from '@/models/content/loader/tariffs';
+import { jrTables, zonedCityRecords } from '@/models/content/loader/tariffs';
+import { joinsCentralStations } from '@/models/tariff/jr/centralTokyo';
 import { getChargedTenthsKm } from '@/models/tariff/jr/routeRules';
-import type { TrackEdge } from '@/models/tariff/jr/track';
 import { findBand } from '@/models/tariff/lookups';
 import { createRideGroup } from '@/models/tariff/rideGroups';
 import { sumBy } from '@/utils/collections';
@@ -67,12 +67,6 @@ export function getMinFareYen(tenthsKm: number): number {
 
 /** Only central Tokyo can be uncharged on a bridge, and no shortest route through it is this long. */
 export const MAX_UNCHARGED_BRIDGE_TENTHS_KM = 250;
-
-const CENTRAL_TOKYO_IDS = new Set(routeRules.centralTokyo.stationIds);
-
-function joinsCentralStations({ fromStationId, toStationId }: TrackEdge): boolean {
-  return CENTRAL_TOKYO_IDS.has(fromStationId) && CENTRAL_TOKYO_IDS.has(toStationId);
-}
 
 /** Returns the most of `track` that fixed routes, free doubling back and the rule for central Tokyo leave uncharged. */
 export const getMaxUnchargedTenthsKm = memoizeByIdentity((track: Track): number => {

@@ -1,5 +1,6 @@
 /** JR's network by operating distance, with a node only where lines meet or end. That is an eighth of its stations. */
 
+import { sliceSections } from '@/models/content/lineSections';
 import { getPatterns, getRunningTenthsKm, type Pattern, type PatternStop } from '@/models/routing/patterns';
 import { type FareEdge, FareGraph } from '@/models/tariff/fareGraph';
 import { sumBy } from '@/utils/collections';
@@ -17,7 +18,7 @@ export interface JunctionEdge extends FareEdge {
 }
 
 function createEdge(pattern: Pattern, from: PatternStop, to: PatternStop): JunctionEdge {
-  const sections = pattern.forwardSections.slice(Math.min(from.offset, to.offset), Math.max(from.offset, to.offset));
+  const sections = sliceSections(pattern, from.offset, to.offset);
   return {
     fromStationId: from.stationId,
     toStationId: to.stationId,
