@@ -7,16 +7,20 @@ const MAX_CONTEXT_LENGTH = 24;
 /** A full stop or comma that no space follows is part of a figure or a date. */
 const CLAUSE_BOUNDARY = /[,;.!?](?:\s|$)|[，、；。！？→]|\s-?>\s/;
 
+const MARKDOWN_MARK = /[*#`]/g;
+
+const splitClauses = (text: string) => text.replace(MARKDOWN_MARK, '').replace(/\s+/g, ' ').split(CLAUSE_BOUNDARY);
+
 /** Drops a bullet. A clause over `MAX_CONTEXT_LENGTH` is shortened at a space, where it has one. */
 function getClauseStart(before: string): string {
-  const clause = before.split(CLAUSE_BOUNDARY).at(-1)!;
+  const clause = splitClauses(before).at(-1)!;
   const characters = [...clause.replace(/^[^\p{L}\p{N}]+/u, '')];
   const text = characters.slice(-MAX_CONTEXT_LENGTH).join('');
   return characters.length > MAX_CONTEXT_LENGTH ? `…${text.replace(/^\S*\s/, '')}` : text;
 }
 
 function getClauseEnd(after: string): string {
-  const characters = [...after.split(CLAUSE_BOUNDARY)[0]!.trimEnd()];
+  const characters = [...splitClauses(after)[0]!.trimEnd()];
   const text = characters.slice(0, MAX_CONTEXT_LENGTH).join('');
   return characters.length > MAX_CONTEXT_LENGTH ? `${text.replace(/\s\S*$/, '')}…` : text;
 }

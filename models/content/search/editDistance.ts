@@ -27,9 +27,8 @@ export function getCharacterMask(text: string): number {
   return mask;
 }
 
-/** Says whether `textMask` lacks at most `maxMissingCount` of the bits of `queryMask`. Each missing bit costs an edit. */
-export function coversMask(textMask: number, queryMask: number, maxMissingCount: number): boolean {
-  let missingBits = queryMask & ~textMask;
-  for (let count = 0; count < maxMissingCount; count++) missingBits &= missingBits - 1;
-  return missingBits === 0;
+export function countBits(mask: number): number {
+  let count = 0;
+  for (let bits = mask; bits !== 0; bits &= bits - 1) count++;
+  return count;
 }

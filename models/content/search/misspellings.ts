@@ -1,8 +1,10 @@
+import { memoizeByIdentity } from '@/utils/lazy';
+
 import { getPlaceBonus, MATCH_COSTS } from './costs';
-import { countEdits, coversMask, getCharacterMask } from './editDistance';
+import { countBits, countEdits, getCharacterMask } from './editDistance';
 import { isAscii } from './normalize';
 import { getProminence, WELL_KNOWN_PROMINENCE } from './prominence';
-import { listTermsByInitial, listTermsByKey } from './termIndex';
+import { getTerm, getTermTable, listTermsByKey, type TermTable } from './termIndex';
 import { createCandidate } from './termMatches';
 import type { Term } from './terms';
 import type { Candidate, TextState } from './types';
@@ -14,6 +16,8 @@ const MIN_MISSPELLED_LENGTH = 4;
 const MIN_LOOSELY_MISSPELLED_LENGTH = 6;
 const MIN_LENGTHS_FOR_TWO_EDITS = { wellKnown: 7, other: 9 };
 const LATIN_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
+
+const listCharacterMasks = memoizeByIdentity(({ keys }: TermTable) => Int32Array.from(keys, getCharacterMask));
 
 /** Lists the keys that are one edit away from `key`, where the edit changes the initial. */
 function listKeysWithOtherInitial(key: string): string[] {
@@ -34,19 +38,14 @@ function getMaxEditCount(term: Term, key: string): number {
   return key.length >= minLength ? MAX_EDIT_COUNT : 1;
 }
 
-function findMisspelledMatch(term: Term, key: string, keyMask: number, state: TextState): Candidate | null {
+function findWholeMatch(term: Term, key: string, minEditCount: number): Candidate | null {
   const maxEditCount = getMaxEditCount(term, key);
-  const isSimilar =
-    Math.abs(term.key.length - key.length) <= maxEditCount &&
-    coversMask(keyMask, term.characterMask, maxEditCount) &&
-    coversMask(term.characterMask, keyMask, maxEditCount);
-  if (isSimilar) {
-    const editCount = countEdits(key, term.key, maxEditCount, 'whole');
-    if (editCount <= maxEditCount) return createMisspelledCandidate(term, editCount);
-  }
-  if (state === 'complete' || key.length < MIN_LOOSELY_MISSPELLED_LENGTH) return null;
-  const isUnfinished = countEdits(key, term.key, 1, 'prefix') === 1;
-  return isUnfinished ? createMisspelledCandidate(term, MAX_EDIT_COUNT + 1) : null;
+  const editCount = minEditCount <= maxEditCount ? countEdits(key, term.key, maxEditCount, 'whole') : Infinity;
+  return editCount <= maxEditCount ? createMisspelledCandidate(term, editCount) : null;
+}
+
+function findUnfinishedMatch(term: Term, key: string): Candidate | null {
+  return countEdits(key, term.key, 1, 'prefix') === 1 ? createMisspelledCandidate(term, MAX_EDIT_COUNT + 1) : null;
 }
 
 /** Lists the targets that have a name of which `key` is a misspelling, whole or unfinished. */
@@ -56,12 +55,21 @@ export function listMisspelledMatches(key: string, state: TextState): Candidate[
     .flatMap(listTermsByKey)
     .filter((term) => term.kind !== 'suffix')
     .map((term) => createMisspelledCandidate(term, 1));
+  const mayBeUnfinished = state === 'typing' && key.length >= MIN_LOOSELY_MISSPELLED_LENGTH;
+  const maxLength = mayBeUnfinished ? Infinity : key.length + MAX_EDIT_COUNT;
   const keyMask = getCharacterMask(key);
-  const maxLength = state === 'complete' ? key.length + MAX_EDIT_COUNT : Infinity;
-  for (const term of listTermsByInitial(key)) {
-    if (term.key.length > maxLength || term.key.length < key.length - MAX_EDIT_COUNT) continue;
-    if (term.kind === 'suffix' || !coversMask(term.characterMask, keyMask, MAX_EDIT_COUNT)) continue;
-    const candidate = findMisspelledMatch(term, key, keyMask, state);
+  const table = getTermTable(key);
+  const masks = listCharacterMasks(table);
+  for (let index = 0; index < masks.length; index++) {
+    const { length } = table.keys[index]!;
+    if (length > maxLength || length < key.length - MAX_EDIT_COUNT || table.kinds[index] === 'suffix') continue;
+    const missingCount = countBits(keyMask & ~masks[index]!);
+    if (missingCount > MAX_EDIT_COUNT) continue;
+
+    // Each character that only one of the two keys has costs an edit.
+    const minEditCount = Math.max(missingCount, countBits(masks[index]! & ~keyMask), Math.abs(length - key.length));
+    const term = getTerm(table, index);
+    const candidate = findWholeMatch(term, key, minEditCount) ?? (mayBeUnfinished && findUnfinishedMatch(term, key));
     if (candidate) candidates.push(candidate);
   }
   return candidates;

@@ -1,3 +1,5 @@
+import { memoizeByValue } from '@/utils/lazy';
+
 import { findGenericWord } from './genericWords';
 import { getKeys } from './keys';
 import type { Token } from './normalize';
@@ -18,32 +20,35 @@ export interface NameSpan extends TokenRange {
 /** A name can start with this many generic words, as "Aeropuerto Internacional de Kansai" does. */
 const MAX_LEADING_GENERIC_WORD_COUNT = 3;
 
-/** The results of `lookUpRun` in one text, by its words. They are shared, so callers must not change them. */
-export type NameCache = Map<string, Candidate[] | null>;
+/**
+ * Returns what the folded words of `run`, joined with spaces, denote, or null if no name starts with them. Results are
+ * shared, so callers must not change them.
+ */
+export type NameLookup = (run: string) => Candidate[] | null;
 
-/** Returns null if no name starts with `run`. */
-function lookUpRun(run: readonly string[]): Candidate[] | null {
-  const isGeneric = () => run.length <= MAX_LEADING_GENERIC_WORD_COUNT && run.every(findGenericWord);
-  return lookUpName(getKeys(run)) ?? (isGeneric() ? [] : null);
+function lookUpRun(run: string): Candidate[] | null {
+  const words = run.split(' ');
+  const candidates = lookUpName(getKeys(words));
+  if (candidates) return candidates;
+  return words.length <= MAX_LEADING_GENERIC_WORD_COUNT && words.every(findGenericWord) ? [] : null;
 }
 
-/** Lists the runs of at least `minWordCount` folded `words` from `start` that are a whole name. */
+/** The cache is unbounded, so a lookup must serve only one text. */
+export const createNameLookup = (): NameLookup => memoizeByValue(lookUpRun);
+
+/** Lists the runs of at least `minWordCount` of `tokens` from `start` that are a whole name. */
 export function listNameSpansAt(
-  words: readonly string[],
+  tokens: readonly Token[],
   start: number,
   minWordCount: number,
-  cache: NameCache,
+  lookUp: NameLookup,
 ): NameSpan[] {
   const spans: NameSpan[] = [];
-  let cacheKey = '';
-  for (let end = start + 1; end <= words.length; end++) {
-    cacheKey += `${words[end - 1]} `;
+  let run = tokens[start]!.text;
+  for (let end = start + 1; end <= tokens.length; end++) {
+    if (end > start + 1) run += ` ${tokens[end - 1]!.text}`;
     if (end - start < minWordCount) continue;
-    let candidates = cache.get(cacheKey);
-    if (candidates === undefined) {
-      candidates = lookUpRun(words.slice(start, end));
-      cache.set(cacheKey, candidates);
-    }
+    const candidates = lookUp(run);
     if (!candidates) break;
     if (candidates.length > 0) spans.push({ start, end, candidates });
   }
@@ -52,7 +57,6 @@ export function listNameSpansAt(
 
 /** Lists every run of `tokens` that is a whole name, overlapping runs included. The time is linear in `tokens`. */
 export function listNameSpans(tokens: readonly Token[]): NameSpan[] {
-  const words = tokens.map((token) => token.text);
-  const cache: NameCache = new Map();
-  return words.flatMap((_word, start) => listNameSpansAt(words, start, 1, cache));
+  const lookUp = createNameLookup();
+  return tokens.flatMap((_token, start) => listNameSpansAt(tokens, start, 1, lookUp));
 }

@@ -1,42 +1,62 @@
 import { places } from '@/models/content/loader/places';
 import { getNetwork } from '@/models/content/network';
 import { createBackgroundTask } from '@/utils/backgroundTask';
-import { createLazyGetter } from '@/utils/lazy';
+import { createLazyGetter, getOrInsert } from '@/utils/lazy';
 import { createSteppedGetter } from '@/utils/steppedGetter';
 import type { Task } from '@/utils/task';
 
 import { getScript, type Script } from './keys';
 import { listTerms, type Term } from './terms';
+import type { Target } from './types';
 
-/** Terms by the first character of their keys. Each list is sorted by key. */
-type TermsByInitial = Map<string, Term[]>;
+/** Terms in order of key, with an array for each field. That takes less than half the memory of an object for each. */
+export interface TermTable {
+  keys: string[];
+  kinds: Term['kind'][];
+  targets: Target[];
+}
 
-/** Returns the index of the first of `terms` whose key is not less than `key`. */
-function findLowerBound(terms: readonly Term[], key: string): number {
+/** The terms of one script, by the first character of their keys. */
+type TermIndex = Map<string, TermTable>;
+
+const createTable = (): TermTable => ({ keys: [], kinds: [], targets: [] });
+
+const EMPTY_TABLE = createTable();
+
+/** Returns the index of the first of the sorted `keys` that is not less than `key`. */
+function findLowerBound(keys: readonly string[], key: string): number {
   let low = 0;
-  let high = terms.length;
+  let high = keys.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (terms[middle]!.key < key) low = middle + 1;
+    if (keys[middle]! < key) low = middle + 1;
     else high = middle;
   }
   return low;
 }
 
-/** Yields after each station or place. */
-function* buildIndex(script: Script): Task<TermsByInitial> {
-  const termsByInitial: TermsByInitial = new Map();
+function insertTerm({ keys, kinds, targets }: TermTable, { key, kind, target }: Term) {
+  const index = findLowerBound(keys, key);
+  // Namesakes share one string.
+  keys.splice(index, 0, keys[index] === key ? keys[index] : key);
+  kinds.splice(index, 0, kind);
+  targets.splice(index, 0, target);
+}
+
+function* buildIndex(script: Script): Task<TermIndex> {
+  yield* getNetwork.prepare();
+  const tables: TermIndex = new Map();
   for (const target of [...places, ...getNetwork().stations.values()]) {
-    for (const term of listTerms(target, script)) {
-      const terms = termsByInitial.get(term.key.charAt(0));
-      if (terms) terms.splice(findLowerBound(terms, term.key), 0, term);
-      else termsByInitial.set(term.key.charAt(0), [term]);
-    }
+    for (const term of listTerms(target, script))
+      insertTerm(getOrInsert(tables, term.key.charAt(0), createTable), term);
     yield;
   }
-  // `slice` drops the spare capacity that `splice` reserves.
-  termsByInitial.forEach((terms, initial) => termsByInitial.set(initial, terms.slice()));
-  return termsByInitial;
+  for (const [initial, { keys, kinds, targets }] of tables) {
+    // `slice` drops the spare capacity that `splice` reserves.
+    tables.set(initial, { keys: keys.slice(), kinds: kinds.slice(), targets: targets.slice() });
+    yield;
+  }
+  return tables;
 }
 
 const INDEX_GETTERS = {
@@ -45,27 +65,37 @@ const INDEX_GETTERS = {
   hangul: createSteppedGetter(() => buildIndex('hangul')),
 };
 
-/** Lists the terms that start with the same character as `key`. It first finishes the index of `script`. */
-export function listTermsByInitial(key: string, script = getScript(key)): readonly Term[] {
-  return INDEX_GETTERS[script]().get(key.charAt(0)) ?? [];
+/** Returns the terms that start with the same character as `key`. It first finishes the index of `script`. */
+export function getTermTable(key: string, script = getScript(key)): TermTable {
+  return INDEX_GETTERS[script]().get(key.charAt(0)) ?? EMPTY_TABLE;
+}
+
+export function getTerm({ keys, kinds, targets }: TermTable, index: number): Term {
+  return { key: keys[index]!, kind: kinds[index]!, target: targets[index]! };
+}
+
+function sliceTerms(table: TermTable, start: number, end: number): Term[] {
+  const terms: Term[] = [];
+  for (let index = start; index < end; index++) terms.push(getTerm(table, index));
+  return terms;
 }
 
 /** Returns the terms whose key is `key`, or null if no key even starts with it. */
 export function lookUpKey(key: string, script: Script): Term[] | null {
-  const terms = listTermsByInitial(key, script);
-  const start = findLowerBound(terms, key);
-  if (!terms[start]?.key.startsWith(key)) return null;
+  const table = getTermTable(key, script);
+  const start = findLowerBound(table.keys, key);
+  if (!table.keys[start]?.startsWith(key)) return null;
   let end = start;
-  while (terms[end]?.key === key) end++;
-  return terms.slice(start, end);
+  while (table.keys[end] === key) end++;
+  return sliceTerms(table, start, end);
 }
 
 export const listTermsByKey = (key: string) => lookUpKey(key, getScript(key)) ?? [];
 
 /** Lists the terms whose keys start with `prefix` and are longer. */
 export function listTermsByPrefix(prefix: string): Term[] {
-  const terms = listTermsByInitial(prefix);
-  return terms.slice(findLowerBound(terms, `${prefix}!`), findLowerBound(terms, `${prefix}\uffff`));
+  const table = getTermTable(prefix);
+  return sliceTerms(table, findLowerBound(table.keys, `${prefix}!`), findLowerBound(table.keys, `${prefix}\uffff`));
 }
 
 /** Builds whatever remains of every script's index, and yields after each station or place. */

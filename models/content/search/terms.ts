@@ -1,6 +1,5 @@
 import { toRomaji } from 'wanakana';
 
-import { getCharacterMask } from './editDistance';
 import { listChineseNames, listKoreanNames } from './foreignNames';
 import { foldRomanisation, getKeys, type Script } from './keys';
 import { foldText, isAscii, splitName } from './normalize';
@@ -15,7 +14,6 @@ export interface Term {
    * on: the "Umeda" of Higashi-Umeda.
    */
   kind: 'name' | 'alias' | 'loose' | 'suffix';
-  characterMask: number;
   target: Target;
 }
 
@@ -59,8 +57,7 @@ function listSuffixKeys({ nameEn, nameJa }: Target, script: Script): string[] {
 export function listTerms(target: Target, script: Script): Term[] {
   const terms: Term[] = [];
   function addTerm(key: string, kind: Term['kind']) {
-    if (terms.some((term) => term.key === key)) return;
-    terms.push({ key, kind, characterMask: getCharacterMask(key), target });
+    if (!terms.some((term) => term.key === key)) terms.push({ key, kind, target });
   }
 
   const listKeys = (names: string[]) => [...new Set(names)].map((name) => getKeys(splitName(name)));

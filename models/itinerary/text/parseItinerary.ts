@@ -1,3 +1,5 @@
+import { runTask, type Task } from '@/utils/task';
+
 import { createStartDate, listCalendars } from './days/dateOrder';
 import { listTripDays } from './days/tripDays';
 import type { ScheduledMention } from './days/types';
@@ -16,17 +18,21 @@ export const MAX_PASTED_TEXT_LENGTH = 50_000;
 const isVisit = (mention: ScheduledMention): mention is Visit =>
   mention.candidate !== null && mention.certainty !== 'optional';
 
-/** Reads the stops of a trip from free text or a table. See docs/pasting.md. */
-export function parseItinerary(text: string, options: ParseOptions): ParseResult {
+/** `parseItinerary`, with a step for each line and stage. */
+export function* parseInSteps(text: string, options: ParseOptions): Task<ParseResult> {
   if (text.length > MAX_PASTED_TEXT_LENGTH) return { kind: 'too_long' };
 
-  const entries = listEntries(text);
+  const entries = yield* listEntries(text);
+  yield;
   const sections = resolveSections(splitSections(entries));
+  yield;
   const labels = entries.flatMap(listEntryLabels);
   const [calendar, dayFirstCalendar] = listCalendars(text, labels, options);
   const { mentions, lastDay, startDate } = listTripDays(sections, calendar);
+  yield;
   const stops = listStops(mentions.filter(isVisit), lastDay);
   if (stops.length === 0) return { kind: 'no_places' };
+  yield;
 
   const omittedMentions = mentions.filter((mention) => !isVisit(mention));
   const dayFirstDate = dayFirstCalendar && listTripDays(sections, dayFirstCalendar).startDate;
@@ -38,3 +44,6 @@ export function parseItinerary(text: string, options: ParseOptions): ParseResult
     party: findParty(text),
   };
 }
+
+/** Reads the stops of a trip from free text or a table. See docs/pasting.md. */
+export const parseItinerary = (text: string, options: ParseOptions) => runTask(parseInSteps(text, options));

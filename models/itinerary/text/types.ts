@@ -18,7 +18,7 @@ export type StatedMode = 'bus' | 'ferry' | 'car' | 'flight';
 export interface SourceText {
   /** The name as it was written. */
   name: string;
-  /** The words on either side of `name` in its line or table cell, cut with an ellipsis at about 40 characters. */
+  /** The text on either side of `name` in its line or table cell, up to 200 characters. */
   before: string;
   after: string;
 }

@@ -1,3 +1,5 @@
+import { mapInSteps, type Task } from '@/utils/task';
+
 import { type DayLabel, isWeekday, namesDay } from '../labels/dayLabel';
 import { findListNumber, listDayLabels } from '../labels/listDayLabels';
 import { splitLines } from '../layout/splitLines';
@@ -93,17 +95,19 @@ function joinDurationLines(lines: readonly Clause[][]): Clause[][] {
     .filter((clauses, index) => clauses.length > 0 && !continuesLine(index));
 }
 
-export function listEntries(text: string): readonly Entry[] {
+function createEntry(clauses: readonly Clause[], countsInDays: boolean): Entry {
+  const labels = listDayLabels(clauses);
+  const label = labels[0]?.isLeading && namesDay(labels[0]) ? labels[0] : null;
+  const items = [...labels, ...listMentions(clauses, countsInDays)].sort(comparePositions);
+  return { line: clauses[0]!.line, clauses, label, items };
+}
+
+export function* listEntries(text: string): Task<readonly Entry[]> {
   const splitLexemes = createLexer();
-  const lines = splitLines(text, splitLexemes).map((line) => splitClauses(line, splitLexemes));
+  const lines = yield* mapInSteps(splitLines(text, splitLexemes), (line) => splitClauses(line, splitLexemes));
   const clausesByLine = joinDurationLines(markBareNumbers(markUnknownNames(lines)));
   const countsInDays = countsStaysInDays(clausesByLine.flat());
-  const entries = clausesByLine.map((clauses): Entry => {
-    const { line } = clauses[0]!;
-    const labels = listDayLabels(clauses);
-    const label = labels[0]?.isLeading && namesDay(labels[0]) ? labels[0] : null;
-    return { line, clauses, label, items: [...labels, ...listMentions(clauses, countsInDays)].sort(comparePositions) };
-  });
+  const entries = yield* mapInSteps(clausesByLine, (clauses) => createEntry(clauses, countsInDays));
   const datedEntries = applyListNumbers(mergeBookings(removePlanningDates(entries)));
   return applyCorrections(applyLodgingLines(datedEntries));
 }

@@ -1,4 +1,4 @@
-import { listNameSpansAt, type NameCache, type NameSpan, type TokenRange } from '@/models/content/search/nameSpans';
+import { listNameSpansAt, type NameLookup, type NameSpan, type TokenRange } from '@/models/content/search/nameSpans';
 import { isPlace } from '@/models/content/search/places';
 import type { Candidate } from '@/models/content/search/types';
 
@@ -99,13 +99,8 @@ function isWholeWord(words: readonly Word[], index: number): boolean {
 /** Such a keyword adds its tag to a name, and does not compete with it. */
 const describesName = ({ tags }: Phrase) => tags.includes('commonName') || tags.includes('regionName');
 
-/** Lists the keywords and names that start at `words[start]`. `texts` are the texts of `words`. */
-export function listPhrasesAt(
-  words: readonly Word[],
-  texts: readonly string[],
-  start: number,
-  nameCache: NameCache,
-): Phrase[] {
+/** Lists the keywords and names that start at `words[start]`. */
+export function listPhrasesAt(words: readonly Word[], start: number, lookUpName: NameLookup): Phrase[] {
   const keywords = listKeywordsAt(words, start);
   const phrases = keywords.filter((keyword) => !describesName(keyword));
   // A Japanese particle starts no name.
@@ -113,7 +108,7 @@ export function listPhrasesAt(
   // No lookup is spent on one word that is a keyword.
   const isKeyword = phrases[0]?.end === start + 1;
   const minWordCount = !isKeyword && isWholeWord(words, start) ? 1 : 2;
-  for (const span of listNameSpansAt(texts, start, minWordCount, nameCache)) {
+  for (const span of listNameSpansAt(words, start, minWordCount, lookUpName)) {
     const candidates = listPlausibleCandidates(words, span);
     if (candidates.length === 0) continue;
     const { end } = span;

@@ -8,39 +8,19 @@ import type { Mention } from '../mentions/types';
 import type { Doubt, Omission, ParsedStop, SourceText, StatedMode } from '../types';
 import type { DraftStop } from './types';
 
-const MAX_CONTEXT_LENGTH = 40;
+const MAX_CONTEXT_LENGTH = 200;
 const MAX_ALTERNATIVE_COUNT = 3;
 /** Less than a town's advantage over a station of the same name. */
 const MAX_NAMESAKE_COST_DIFFERENCE = 10;
 /** Nobody flies a shorter way within Japan's main islands. */
 const MIN_FLIGHT_DISTANCE_KM = 200;
 
-/** Markdown's marks, and half of a surrogate pair at a cut. */
-const REMOVED_CONTEXT_CHARACTERS = /[*#`]|^[\udc00-\udfff]|[\ud800-\udbff]$/g;
-
-/** A word that the limit on the context cuts through. */
-const CUT_WORDS = { before: /^[a-z\d]+/i, after: /[a-z\d]+$/i };
-
-const cleanContext = (context: string) => context.replace(REMOVED_CONTEXT_CHARACTERS, '').replace(/\s+/g, ' ');
-
-function getTextBefore(text: string, index: number): string {
-  const context = cleanContext(text.slice(Math.max(index - MAX_CONTEXT_LENGTH, 0), index));
-  return index > MAX_CONTEXT_LENGTH ? `…${context.replace(CUT_WORDS.before, '').trimStart()}` : context.trimStart();
-}
-
-function getTextAfter(text: string, index: number): string {
-  const context = cleanContext(text.slice(index, index + MAX_CONTEXT_LENGTH));
-  return index + MAX_CONTEXT_LENGTH < text.length
-    ? `${context.replace(CUT_WORDS.after, '').trimEnd()}…`
-    : context.trimEnd();
-}
-
 function getSourceText({ lexeme: { startIndex, endIndex }, clause }: Mention): SourceText {
   const { text } = clause.cell;
   return {
     name: text.slice(startIndex, endIndex),
-    before: getTextBefore(text, startIndex),
-    after: getTextAfter(text, endIndex),
+    before: text.slice(Math.max(startIndex - MAX_CONTEXT_LENGTH, 0), startIndex),
+    after: text.slice(endIndex, endIndex + MAX_CONTEXT_LENGTH),
   };
 }
 
