@@ -52,6 +52,8 @@ const operatorTariffSchema = v.strictObject({
   transferStationIds: v.optional(idListSchema),
   /** The stations at which a line has gates of its own, so that a change to or from it passes an exit gate. */
   separateGates: v.optional(v.array(v.strictObject({ lineId: idSchema, stationIds: idListSchema }))),
+  /** Present if no source confirms that one of `separateGates` keeps a fare that exceeds the destination's. */
+  gateFareEstimateReason: v.optional(contentTextSchema),
   /** Absent unless the gates are confirmed to take contactless bank cards. `{}` means every station. */
   bankCards: v.optional(
     v.strictObject({ onlyStationIds: v.optional(idListSchema), exceptStationIds: v.optional(idListSchema) }),

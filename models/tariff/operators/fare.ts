@@ -135,7 +135,10 @@ function findHighestGateFare(
   for (let index = 1; fare && index < rides.length; index++) {
     if (!changesOutsideGates(tariff, rides[index - 1]!, rides[index]!)) continue;
     const gateFare = findJourneyFare(createRideGroup(rides.slice(0, index), 0), revision);
-    if (gateFare && sumAmounts(gateFare.amounts).yen > sumAmounts(fare.amounts).yen) fare = gateFare;
+    if (!gateFare || sumAmounts(gateFare.amounts).yen <= sumAmounts(fare.amounts).yen) continue;
+    fare = gateFare;
+    const text = tariff.gateFareEstimateReason;
+    if (text) fare.estimateReasons.push({ kind: 'stated', text });
   }
   return fare;
 }

@@ -54,8 +54,8 @@ function createFareLookup(
 }
 
 /**
- * Prices two consecutive journeys as one transfer ticket: the sum of the two fares, less the discount. Returns
- * undefined if no discount applies to their change.
+ * Prices two consecutive journeys as one transfer ticket: the sum of the two fares, less the discount, but at least
+ * the fare to the change. Returns undefined if no discount applies to their change.
  */
 export function priceTransferTicket(
   first: RideGroup,
@@ -85,7 +85,11 @@ export function priceTransferTicket(
   if (minYen === Infinity) return undefined;
 
   const { discountYen } = revision;
-  const adultAmount = { yen: minYen - discountYen, icYen: hasIcFare ? minIcYen - discountYen : undefined };
+  const { yen: changeYen = 0, icYen: changeIcYen = changeYen } = findFirstFare(first.lastRide.toStationId) ?? {};
+  const adultAmount = {
+    yen: Math.max(minYen - discountYen, changeYen),
+    icYen: hasIcFare ? Math.max(minIcYen - discountYen, changeIcYen) : undefined,
+  };
   return buildFare(joinRideGroups(first, second), {
     kind: 'base',
     label: { kind: 'named', name: discount.label },

@@ -33,6 +33,23 @@ describe('a change on Tokyo Metro at a station that costs more than the destinat
   });
 });
 
+describe('a change outside the gates on Toei', () => {
+  test('pays an estimate of the higher fare if its station costs more than the destination', () => {
+    const route = 'toei-asakusa takanawadai>kuramae, toei-oedo kuramae>tsukishima';
+    expect([getTotalYen(priceRoute(route)), listReasonKinds(route)]).toEqual([280, ['stated']]);
+  });
+
+  test('pays the destination’s confirmed fare otherwise', () => {
+    const route = 'toei-asakusa oshiage>kuramae, toei-oedo kuramae>tsukishima';
+    expect([getTotalYen(priceRoute(route)), listReasonKinds(route)]).toEqual([220, []]);
+  });
+});
+
+test('a transfer ticket for Toei and Tokyo Metro costs at least the fare to the change', () => {
+  const fare = priceRoute('toei-oedo nakai>daimon, toei-asakusa daimon>oshiage, metro-hanzomon oshiage>shibuya');
+  expect([getTotalYen(fare), getTotalIcYen(fare)]).toEqual([330, 325]);
+});
+
 describe('a change of tram', () => {
   test('has a confirmed fare at a transfer stop', () => {
     expect(listReasonKinds('hiroden-7 yokogawa-eki>tokaichi-machi, hiroden-6 tokaichi-machi>tate-machi')).toEqual([]);
