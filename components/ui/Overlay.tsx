@@ -1,9 +1,11 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { IsModalShownContext } from '@/hooks/useAutoFocus';
 import { IsAboveTabBarContext } from '@/hooks/useBottomInset';
+
+import { StackedModal } from './StackedModal';
 
 interface OverlayProps {
   /** The dialog's accessible name. */
@@ -26,7 +28,7 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
   }, []);
 
   return (
-    <Modal
+    <StackedModal
       aria-label={label}
       visible={isPresented}
       transparent
@@ -41,6 +43,6 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
           <IsModalShownContext value={isShown}>{children}</IsModalShownContext>
         </IsAboveTabBarContext>
       </SafeAreaProvider>
-    </Modal>
+    </StackedModal>
   );
 }
