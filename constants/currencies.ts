@@ -57,3 +57,5 @@ const CURRENCY_ROWS = [
 ] as const;
 
 export const CURRENCIES: readonly Currency[] = CURRENCY_ROWS;
+
+export const MAJOR_CURRENCY_CODES: readonly CurrencyCode[] = ['USD', 'EUR', 'GBP', 'AUD', 'CAD'];

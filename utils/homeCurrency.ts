@@ -1,4 +1,4 @@
-import { CURRENCIES, type Currency } from '@/constants/currencies';
+import { CURRENCIES, type Currency, MAJOR_CURRENCY_CODES } from '@/constants/currencies';
 
 import { getActiveLanguage, i18n } from './i18n';
 import { addYenUnit } from './money';
@@ -27,17 +27,21 @@ function splitWords(text: string): string[] {
     .split(/[\s,()-]+/);
 }
 
-/** Lists every currency, beginning with those of the active language's readers. */
-function listCurrencies(): Currency[] {
-  const likelyCurrencies = getActiveLanguage().currencyCodes.flatMap((code) => findCurrency(code) ?? []);
-  return [...new Set([...likelyCurrencies, ...CURRENCIES])];
+/** Lists the currencies of the active language's readers, then the major ones, then the others by name. */
+function listCurrencies(getName: (currency: Currency) => string): Currency[] {
+  const likelyCodes = [...getActiveLanguage().currencyCodes, ...MAJOR_CURRENCY_CODES];
+  const likelyCurrencies = likelyCodes.flatMap((code) => findCurrency(code) ?? []);
+  const collator = new Intl.Collator(i18n.locale);
+  const sortedCurrencies = [...CURRENCIES].sort((first, second) => collator.compare(getName(first), getName(second)));
+  return [...new Set([...likelyCurrencies, ...sortedCurrencies])];
 }
 
 /** Returns the currencies in whose code, symbol, name or keywords each word of `query` occurs, the best match first. */
 export function searchCurrencies(query: string, getName: (currency: Currency) => string): Currency[] {
   const queryWords = splitWords(query);
+  const currencies = listCurrencies(getName);
   const listMatches = (isMatch: (word: string, queryWord: string) => boolean) =>
-    listCurrencies().filter((currency) => {
+    currencies.filter((currency) => {
       const words = splitWords([currency.code, currency.symbol, getName(currency), currency.keywords].join(' '));
       return queryWords.every((queryWord) => words.some((word) => word !== '' && isMatch(word, queryWord)));
     });

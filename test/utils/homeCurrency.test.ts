@@ -40,6 +40,14 @@ test('the currencies of the language are listed first', async () => {
   expect(codes.slice(0, 4)).toEqual(['TWD', 'HKD', 'MOP', 'USD']);
 });
 
+test('the minor currencies are in the order of their translated names', async () => {
+  await activateLocale('ko');
+  const codes = searchCurrencies('', getCurrencyName).map(({ code }) => code);
+  // 남아프리카, 베트남, 아르헨티나, 홍콩
+  const expectedCodes = ['ZAR', 'VND', 'ARS', 'HKD'];
+  expect(codes.filter((code) => expectedCodes.includes(code))).toEqual(expectedCodes);
+});
+
 test('a query finds a part of a name that has no spaces', () => {
   const getName = ({ code }) => (code === 'TWD' ? '新台幣' : '');
   expect(searchCurrencies('台幣', getName).map(({ code }) => code)).toEqual(['TWD']);
