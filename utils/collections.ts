@@ -19,6 +19,15 @@ export function minBy<Item>(items: Iterable<Item>, getValue: (item: Item) => num
   return minItem;
 }
 
+/** Lists the index of each item that matches `predicate`. */
+export function listIndexes<Item>(items: readonly Item[], predicate: (item: Item) => boolean): number[] {
+  const indexes: number[] = [];
+  items.forEach((item, index) => {
+    if (predicate(item)) indexes.push(index);
+  });
+  return indexes;
+}
+
 /** Equivalent to `Map.groupBy`, which Hermes lacks. */
 export function groupBy<Item, Key>(items: Iterable<Item>, getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();

@@ -7,10 +7,11 @@ import { getStation } from '@/models/content/network';
 import { findAdvice } from '@/models/plan';
 import type { AdviceTerms, PlanAdvice } from '@/models/plan/adviceTypes';
 import { listBoardings } from '@/models/routing/routes';
-import { assessTrip } from '@/models/trips';
+import { assessInSteps } from '@/models/trips';
 import type { EvaluatedLeg, EvaluatedRouteLeg } from '@/models/trips/evaluation/types';
 import type { LegDraft } from '@/models/trips/records';
 import { countDaysBetween } from '@/utils/dates';
+import { runTask } from '@/utils/task';
 
 import { dateSchema } from './fields';
 import { askedLegSchema, routeAskedLegs } from './tripLegs';
@@ -68,7 +69,7 @@ function summarizePlan({ best, status }: PlanAdvice, drafts: readonly LegDraft[]
 
 function judgeDrafts(drafts: readonly LegDraft[], terms: AdviceTerms) {
   const legs = [...drafts].sort((first, second) => countDaysBetween(second.date, first.date));
-  const assessment = assessTrip(legs, terms);
+  const assessment = runTask(assessInSteps(legs, terms));
   if (assessment.kind !== 'judged') return NO_ANSWER;
   const { payPerRideYen, passPriceYen, uncoveredYen, savingYen, outcome } = assessment.verdict;
   return {

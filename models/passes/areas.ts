@@ -4,7 +4,7 @@ import { getNetwork } from '@/models/content/network';
 import type { AreaRecord, PassThroughRecord, StretchRecord } from '@/models/content/schemas/products';
 import type { Line, Section } from '@/models/content/types';
 import { getRequired, groupBy, indexById } from '@/utils/collections';
-import { createLazyGetter, memoizeByIdentity } from '@/utils/lazy';
+import { createLazyGetter, getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 
 import type { Pass } from './types';
 
@@ -93,14 +93,28 @@ const getNamedLineIds = memoizeByIdentity(
     ]),
 );
 
-const listOperatorIds = memoizeByIdentity((line: Line) => [
-  ...new Set(line.forwardSections.map(({ operator }) => operator.id)),
-]);
+/** The passes whose areas name each line, and those that include each operator whole. */
+const getPassIndex = createLazyGetter(() => {
+  const byLineId = new Map<string, Pass[]>();
+  const byOperatorId = new Map<string, Pass[]>();
+  for (const pass of passRecords) {
+    getNamedLineIds(pass).forEach((lineId) => getOrInsert(byLineId, lineId, () => []).push(pass));
+    getArea(pass.area).operatorIds.forEach((operatorId) => getOrInsert(byOperatorId, operatorId, () => []).push(pass));
+  }
+  return { byLineId, byOperatorId };
+});
+
+/** Lists, in the order of the catalog, the passes that may hold on a section of `line`. No other pass does. */
+export const listLinePasses = memoizeByIdentity((line: Line): readonly Pass[] => {
+  const { byLineId, byOperatorId } = getPassIndex();
+  const operatorIds = [...new Set(line.forwardSections.map(({ operator }) => operator.id))];
+  const passes = operatorIds.flatMap((id) => byOperatorId.get(id) ?? []).concat(byLineId.get(line.id) ?? []);
+  return [...new Set(passes)].sort((first, second) => passRecords.indexOf(first) - passRecords.indexOf(second));
+});
 
 /** False if `pass` holds on no section of `line`. */
 export function mayHoldOnLine(pass: Pass, line: Line): boolean {
-  const { operatorIds } = getArea(pass.area);
-  return getNamedLineIds(pass).has(line.id) || listOperatorIds(line).some((id) => operatorIds.has(id));
+  return listLinePasses(line).includes(pass);
 }
 
 /** Returns a function that says how `pass` holds on a section, or undefined outside its area. */

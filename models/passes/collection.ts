@@ -2,29 +2,51 @@ import { findStation, getStation } from '@/models/content/network';
 import type { Delivery } from '@/models/content/schemas/products';
 import { findCity } from '@/models/content/search/cities';
 import type { Station } from '@/models/content/types';
-import { getWalkMinutes } from '@/models/routing/walks';
-import { minBy } from '@/utils/collections';
+import { listWalkableStationIds } from '@/models/routing/walks';
+import { groupBy, minBy } from '@/utils/collections';
 import { getDistanceKm } from '@/utils/distance';
-import { memoizeByIdentity } from '@/utils/lazy';
+import { getOrInsert, memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 
 export type CollectionRules = Extract<Delivery, { kind: 'collected' }>;
 
-const getCity = memoizeByIdentity(findCity);
+/** Null outside every city, and for an unknown station. */
+const getCity = memoizeByValue((stationId: string) => {
+  const station = findStation(stationId);
+  return (station && findCity(station)) ?? null;
+});
 
 /** A plan relies on an unconfirmed station only if no other is known, or if the purchase is already bought. */
-export function listCollectionStations(rules: CollectionRules, isBought: boolean): Station[] {
-  const { stationIds, unconfirmedStationIds = [] } = rules;
-  const usesUnconfirmed = isBought || stationIds.length === 0;
-  return (usesUnconfirmed ? [...stationIds, ...unconfirmedStationIds] : stationIds).map(getStation);
+function isReliable({ stationIds }: CollectionRules, isBought: boolean, station: Station): boolean {
+  return isBought || stationIds.length === 0 || stationIds.includes(station.id);
 }
 
-/** Returns the nearest of `stations` that is `stationId`, a walk from it or in its city. */
-export function findCollectionStation(stations: readonly Station[], stationId: string): Station | undefined {
-  const origin = findStation(stationId);
-  if (!origin) return undefined;
-  const city = getCity(origin);
-  const nearbyStations = stations.filter(
-    (station) => (city && getCity(station) === city) || Number.isFinite(getWalkMinutes(stationId, station.id)),
+const getStationIndex = memoizeByIdentity(({ stationIds, unconfirmedStationIds = [] }: CollectionRules) => {
+  const stations = [...stationIds, ...unconfirmedStationIds].map(getStation);
+  const byWalkStartId = new Map<string, Station[]>();
+  for (const station of stations) {
+    for (const id of listWalkableStationIds(station.id)) getOrInsert(byWalkStartId, id, () => []).push(station);
+  }
+  return { stations, byWalkStartId, byCity: groupBy(stations, ({ id }) => getCity(id)) };
+});
+
+export function listCollectionStations(rules: CollectionRules, isBought: boolean): Station[] {
+  return getStationIndex(rules).stations.filter((station) => isReliable(rules, isBought, station));
+}
+
+/** Returns the nearest collection station that is `stationId`, a walk from it or in its city. */
+export function findCollectionStation(
+  rules: CollectionRules,
+  isBought: boolean,
+  stationId: string,
+): Station | undefined {
+  const { byWalkStartId, byCity } = getStationIndex(rules);
+  const city = getCity(stationId);
+  const cityStations = city && byCity.get(city);
+  const walkableStations = byWalkStartId.get(stationId);
+  if (!cityStations && !walkableStations) return undefined;
+  const stations = [...(cityStations ?? []), ...(walkableStations ?? [])];
+  return minBy(
+    stations.filter((station) => isReliable(rules, isBought, station)),
+    (station) => getDistanceKm(getStation(stationId), station),
   );
-  return minBy(nearbyStations, (station) => getDistanceKm(origin, station));
 }

@@ -1,4 +1,4 @@
-import { memoizeByIdentity } from '@/utils/lazy';
+import type { IsoDate } from '@/utils/dates';
 
 import { isPass } from './catalog';
 import { COVER_LEVELS } from './coverage';
@@ -20,7 +20,9 @@ export interface Cover {
   entitlement: Entitlement;
   /** One of `COVER_LEVELS` for each span of the route. */
   levels: readonly number[];
+  /** Without the travel day, which `getUsageOn` adds. */
   usage: Usage;
+  usesTravelDay: boolean;
   reservations: readonly Reservation[];
 }
 
@@ -30,15 +32,13 @@ export interface Combination<Member extends Cover = Cover> {
   levels: readonly number[];
 }
 
-const getCoverLister = memoizeByIdentity((datedRoute: DatedRoute) =>
-  memoizeByIdentity((entitlement: Entitlement) =>
-    isPass(entitlement) ? listPassCovers(datedRoute, entitlement) : listTicketCovers(datedRoute, entitlement),
-  ),
-);
-
 /** Empty if `entitlement` pays for none of the route. */
 export function listCovers(datedRoute: DatedRoute, entitlement: Entitlement): readonly Cover[] {
-  return getCoverLister(datedRoute)(entitlement);
+  return isPass(entitlement) ? listPassCovers(datedRoute, entitlement) : listTicketCovers(datedRoute, entitlement);
+}
+
+export function getUsageOn({ usage, usesTravelDay }: Pick<Cover, 'usage' | 'usesTravelDay'>, date: IsoDate): Usage {
+  return usesTravelDay ? { ...usage, travelDates: [date] } : usage;
 }
 
 export function coversReservedSeat(datedRoute: DatedRoute, { levels }: Cover): boolean {
@@ -56,21 +56,27 @@ function isNeeded(cover: Cover, covers: readonly Cover[]): boolean {
   );
 }
 
+export function createEmptyCombination({ spans }: DatedRoute): Combination<never> {
+  return { covers: [], levels: spans.map(() => COVER_LEVELS.none) };
+}
+
 /** Lists every set of compatible `covers` in which each one is needed, the empty set first. */
 export function listCombinations<Member extends Cover>(
-  { spans }: DatedRoute,
+  datedRoute: DatedRoute,
   covers: readonly Member[],
   areCompatible: (first: Member, second: Member) => boolean,
 ): Combination<Member>[] {
-  const combinations: Combination<Member>[] = [{ covers: [], levels: spans.map(() => COVER_LEVELS.none) }];
+  const combinations: Combination<Member>[] = [createEmptyCombination(datedRoute)];
   for (const cover of covers) {
-    for (const base of combinations.slice()) {
-      if (!base.covers.every((other) => areCompatible(cover, other))) continue;
-      const members = base.covers.concat(cover);
-      if (!members.every((member) => isNeeded(member, members))) continue;
+    // `forEach` does not visit the combinations that are appended.
+    combinations.forEach((base) => {
+      const addsCover = cover.levels.some((level, index) => level > base.levels[index]!);
+      if (!addsCover) return;
+      const members = [...base.covers, cover];
+      if (!base.covers.every((other) => isNeeded(other, members) && areCompatible(cover, other))) return;
       const levels = base.levels.map((level, index) => Math.max(level, cover.levels[index]!));
       combinations.push({ covers: members, levels });
-    }
+    });
   }
   return combinations;
 }

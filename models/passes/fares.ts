@@ -1,9 +1,9 @@
 import type { Traveller } from '@/constants/tripOptions';
 import type { Ride } from '@/models/routing/types';
-import type { FareOptions, FarePart, FareResult } from '@/models/tariff/types';
+import type { FareOptions, FarePart, FareResult, SeatOptions } from '@/models/tariff/types';
 import { createLazyGetter } from '@/utils/lazy';
 
-import { hasReservedSeat, type SeatOptions } from './datedRoute';
+import { hasReservedSeat } from './datedRoute';
 
 type FareAmount = Pick<FarePart, 'yen' | 'icYen' | 'forecastMarginYen'>;
 

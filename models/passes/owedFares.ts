@@ -4,11 +4,11 @@ import { getTravellerAmount } from '@/models/tariff/childFares';
 import { needsNozomiTicket, priceNozomiTicket } from '@/models/tariff/nozomiTicket';
 import { priceSurcharges } from '@/models/tariff/surcharges';
 import { isTaxedRide, priceTaxes } from '@/models/tariff/taxes';
-import { memoizeByIdentity } from '@/utils/lazy';
+import { getOrInsert } from '@/utils/lazy';
 
 import { COVER_LEVELS } from './coverage';
-import type { Combination, Cover } from './covers';
-import type { DatedRoute } from './datedRoute';
+import { type Combination, type Cover, createEmptyCombination } from './covers';
+import { type DatedRoute, memoizeByFares } from './datedRoute';
 import { type Fare, priceFares, type Pricer } from './fares';
 import { sliceRoute, type Span } from './spans';
 
@@ -46,7 +46,7 @@ interface RunCache {
   faresByRun: Map<number, Fare[] | null>;
 }
 
-const listRunCaches = memoizeByIdentity(({ route }: DatedRoute): RunCache[] =>
+const listRunCaches = memoizeByFares(({ route }: DatedRoute): RunCache[] =>
   CHARGE_RULES.filter((rule) => route.rides.some(rule.appliesTo)).map((rule) => ({ rule, faresByRun: new Map() })),
 );
 
@@ -58,14 +58,10 @@ function priceRun(
   endIndex: number,
 ): Fare[] | null {
   const { route, spans } = datedRoute;
-  const key = endIndex * spans.length + startIndex;
-  let fares = faresByRun.get(key);
-  if (fares === undefined) {
+  return getOrInsert(faresByRun, endIndex * spans.length + startIndex, () => {
     const firstSpan = spans[startIndex]!;
-    fares = priceFares(rule.price, sliceRoute(route, firstSpan, spans[endIndex - 1]!), firstSpan.rideIndex, datedRoute);
-    faresByRun.set(key, fares);
-  }
-  return fares;
+    return priceFares(rule.price, sliceRoute(route, firstSpan, spans[endIndex - 1]!), firstSpan.rideIndex, datedRoute);
+  });
 }
 
 function listReservationFees({ route }: DatedRoute, { reservations }: Cover): Fare[] {
@@ -108,3 +104,8 @@ export function listOwedFares(datedRoute: DatedRoute, { covers, levels }: Combin
     ? fares.map((fare) => (fare.firstRideIndex === 0 ? waiveFare(fare) : fare))
     : fares;
 }
+
+/** Lists what a traveller without a pass pays. Returns null if a ticket has no price. */
+export const listSingleFares = memoizeByFares((datedRoute): readonly Fare[] | null =>
+  listOwedFares(datedRoute, createEmptyCombination(datedRoute)),
+);

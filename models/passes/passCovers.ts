@@ -27,7 +27,7 @@ export function isPassThroughRide({ rides }: Route, { rideIndex, startIndex }: S
 
 /** Returns the cover with unlimited reservations, using one `direction` of the pass's round trip or neither. */
 function createCover(datedRoute: DatedRoute, pass: Pass, direction?: Direction): Cover {
-  const { route, spans, seats, date } = datedRoute;
+  const { route, spans, seats } = datedRoute;
   const levels = spans.map((span) => {
     const { rideIndex, validities } = span;
     const validity = validities.get(pass);
@@ -40,16 +40,15 @@ function createCover(datedRoute: DatedRoute, pass: Pass, direction?: Direction):
     if (!isValid) return COVER_LEVELS.none;
     return getServiceLevel(pass, route.rides[rideIndex]!.service, seats[rideIndex]!, validity);
   });
-  const rideUsage = direction ? DIRECTION_USAGES[direction] : NO_USAGE;
-  const usage = pass.maxTravelDays ? { ...rideUsage, travelDates: [date] } : rideUsage;
-  return { entitlement: pass, levels, usage, reservations: [] };
+  const usage = direction ? DIRECTION_USAGES[direction] : NO_USAGE;
+  return { entitlement: pass, levels, usage, usesTravelDay: pass.maxTravelDays !== undefined, reservations: [] };
 }
 
 /** Lists each choice of the trains of `cover` that take a free reservation, with the others paid for. */
 function listReservationChoices({ route, spans, seats }: DatedRoute, pass: Pass, cover: Cover): Cover[] {
   const rules = pass.reservations;
   let covers = [cover];
-  if (!rules) return covers;
+  if (!rules || !seats.includes('reserved')) return covers;
   for (const { rides, firstRide, firstRideIndex } of groupRides(route.rides, (_train, ride) => ride.isThrough)) {
     const range = { firstRideIndex, lastRideIndex: firstRideIndex + rides.length - 1 };
     const isReservedSpan = spans.map(

@@ -3,10 +3,9 @@ import type { Line, Section } from '@/models/content/types';
 import { sliceRide } from '@/models/routing/rides';
 import type { Ride, Route } from '@/models/routing/types';
 import { getRequired } from '@/utils/collections';
-import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
+import { getOrInsert, memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 
-import { getStretchEndIds, getValidityLookup, mayHoldOnLine, type Validity } from './areas';
-import { PASSES } from './catalog';
+import { getStretchEndIds, getValidityLookup, listLinePasses, type Validity } from './areas';
 import type { Pass } from './types';
 
 /** The passes that hold on some track. Equal maps are one instance, so `===` works. */
@@ -24,7 +23,7 @@ export interface Span {
 /** Bounded by the bundled areas. */
 const validitiesByKey = new Map<string, Validities>();
 
-/** `passes` are in the order of `PASSES`. */
+/** `passes` are in the order of the catalog. */
 function internValidities(passes: Iterable<Pass>, getValidity: (pass: Pass) => Validity | undefined): Validities {
   const validities = new Map<Pass, Validity>();
   let key = '';
@@ -42,7 +41,7 @@ const validitiesBySection = new Map<Section, Validities>();
 
 /** Indexes each section of `line`. Its passes can change only where its operator does, or where a stretch of an area ends. */
 function indexLine(line: Line): void {
-  const passes = PASSES.filter((pass) => mayHoldOnLine(pass, line));
+  const passes = listLinePasses(line);
   const stretchEndIds = getStretchEndIds();
   for (const sections of [line.forwardSections, [...line.backwardSections].reverse()]) {
     let validities: Validities | undefined;
@@ -98,7 +97,7 @@ const listRideSpans = memoizeByIdentity(({ sections, stopIds, service: { hasSurc
   return spans;
 });
 
-export const listSpans = memoizeByIdentity(({ rides }: Route): readonly Span[] => {
+export function listSpans({ rides }: Route): Span[] {
   const spans: Span[] = [];
   rides.forEach((ride, rideIndex) => {
     for (const { startIndex, endIndex, validities, hasSurcharge } of listRideSpans(ride)) {
@@ -106,15 +105,16 @@ export const listSpans = memoizeByIdentity(({ rides }: Route): readonly Span[] =
     }
   });
   return spans;
-});
+}
 
-/** Returns the passes that hold on any of `spans`. */
-export function collectPasses(spans: readonly Span[]): Set<Pass> {
-  const passes = new Set<Pass>();
-  for (const validities of new Set(spans.map((span) => span.validities))) {
-    validities.forEach((_validity, pass) => passes.add(pass));
-  }
-  return passes;
+const getSliceCache = memoizeByIdentity((_ride: Ride) => new Map<number, Ride>());
+
+/** Equal arguments get the same instance, by whose identity the tariff caches its track. */
+function getRideSlice(ride: Ride, startIndex: number, endIndex: number): Ride {
+  const sectionCount = ride.sections.length;
+  if (endIndex - startIndex === sectionCount) return ride;
+  const key = endIndex * sectionCount + startIndex;
+  return getOrInsert(getSliceCache(ride), key, () => sliceRide(ride, startIndex, endIndex));
 }
 
 /** Returns the rides from the start of `firstSpan` to the end of `lastSpan`, sliced where they go further. */
@@ -122,7 +122,7 @@ export function sliceRoute({ rides }: Route, firstSpan: Span, lastSpan: Span): R
   return rides.slice(firstSpan.rideIndex, lastSpan.rideIndex + 1).map((ride, index, { length }) => {
     const startIndex = index === 0 ? firstSpan.startIndex : 0;
     const endIndex = index === length - 1 ? lastSpan.endIndex : ride.sections.length;
-    return endIndex - startIndex === ride.sections.length ? ride : sliceRide(ride, startIndex, endIndex);
+    return getRideSlice(ride, startIndex, endIndex);
   });
 }
 

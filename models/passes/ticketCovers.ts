@@ -1,7 +1,6 @@
 import { visitorTicketRecords } from '@/models/content/loader/products';
 import type { TicketEndRecord } from '@/models/content/schemas/products';
-import type { Section } from '@/models/content/types';
-import type { Ride, Route } from '@/models/routing/types';
+import type { Ride, Service } from '@/models/routing/types';
 import { getCityZone } from '@/models/tariff/jr/cityZones';
 import { findRideLink } from '@/models/tariff/links';
 import { getFirstSection } from '@/models/tariff/rideGroups';
@@ -11,13 +10,13 @@ import { getArea } from './areas';
 import { listProducts } from './catalog';
 import { COVER_LEVELS } from './coverage';
 import type { Cover } from './covers';
-import type { DatedRoute } from './datedRoute';
+import { type DatedRoute, memoizeByFares } from './datedRoute';
 import type { TicketProduct, VisitorTicket } from './types';
 import { DIRECTION_USAGES } from './usage';
 
 /** False for a ride that `ticket` can pay for only as a connection. */
-function isMainRide({ trainIds }: VisitorTicket, { service }: Ride): boolean {
-  return !trainIds || (service.trainId !== null && trainIds.includes(service.trainId));
+function isMainRide({ trainIds }: VisitorTicket, { service: { trainId } }: Pick<Ride, 'service'>): boolean {
+  return trainId === null ? !trainIds : (trainIds?.includes(trainId) ?? false);
 }
 
 function isInArea({ area }: VisitorTicket, { sections }: Ride): boolean {
@@ -45,6 +44,11 @@ function listAllowedRideIndexes({ route: { rides }, seats }: DatedRoute, ticket:
   return indexes;
 }
 
+/** All the products of a ticket share the result. */
+const getAllowedRideLister = memoizeByIdentity((ticket: VisitorTicket) =>
+  memoizeByFares((datedRoute) => listAllowedRideIndexes(datedRoute, ticket)),
+);
+
 /**
  * A visitor ticket pays for whole rides only: the longest run of them from one of its ends to the other. Its main rides
  * must join the two ends themselves, so a connection can neither make a detour nor double back.
@@ -52,7 +56,7 @@ function listAllowedRideIndexes({ route: { rides }, seats }: DatedRoute, ticket:
 export function listTicketCovers(datedRoute: DatedRoute, product: TicketProduct): Cover[] {
   const { rides } = datedRoute.route;
   const { from, to, isRoundTrip, family } = product;
-  const indexes = listAllowedRideIndexes(datedRoute, family);
+  const indexes = getAllowedRideLister(family)(datedRoute);
   if (indexes.length === 0) return [];
   return [
     { start: from, end: to, usage: DIRECTION_USAGES.outbound },
@@ -67,25 +71,23 @@ export function listTicketCovers(datedRoute: DatedRoute, product: TicketProduct)
     const levels = datedRoute.spans.map(({ rideIndex }) =>
       firstIndex <= rideIndex && rideIndex <= lastIndex ? COVER_LEVELS.full : COVER_LEVELS.none,
     );
-    return { entitlement: product, levels, usage, reservations: [] };
+    return { entitlement: product, levels, usage, usesTravelDay: false, reservations: [] };
   });
 }
 
-/** Lists the tickets whose area includes `section`. */
-const listTicketsOn = memoizeByIdentity((section: Section) =>
-  visitorTicketRecords.filter(({ area }) => getArea(area).includes(section)),
+/** Lists the tickets of which a ride on `service` may be a main ride. */
+const listServiceTickets = memoizeByIdentity((service: Service) =>
+  visitorTicketRecords.filter((ticket) => isMainRide(ticket, { service })),
 );
 
-/** Lists the products of the visitor tickets of which one of `routes` has a main ride. */
-export function listTicketProducts(routes: readonly Route[]): TicketProduct[] {
-  const tickets = new Set<VisitorTicket>();
-  for (const { rides } of routes) {
-    for (const ride of rides) {
-      if (!ride.service.hasSurcharge && !findRideLink(ride)) continue;
-      for (const ticket of listTicketsOn(getFirstSection(ride))) {
-        if (!tickets.has(ticket) && isMainRide(ticket, ride) && isInArea(ticket, ride)) tickets.add(ticket);
-      }
-    }
-  }
-  return [...tickets].flatMap(listProducts).filter((product) => product.kind === 'visitor_ticket');
-}
+/** Lists the products of the visitor tickets that pay for some of a route. */
+export const listTicketProducts = memoizeByFares((datedRoute): readonly TicketProduct[] => {
+  const tickets = datedRoute.route.rides
+    .filter((ride) => ride.service.hasSurcharge || findRideLink(ride))
+    .flatMap((ride) => listServiceTickets(ride.service).filter((ticket) => isInArea(ticket, ride)));
+  if (tickets.length === 0) return [];
+  return [...new Set(tickets)]
+    .flatMap(listProducts)
+    .filter((product) => product.kind === 'visitor_ticket')
+    .filter((product) => listTicketCovers(datedRoute, product).length > 0);
+});

@@ -30,7 +30,7 @@ export interface PlanInUse<Input extends LegDraft = LegDraft> {
 }
 
 export interface PlanAdvice<Input extends LegDraft = LegDraft> {
-  /** `searching` marks a first answer, which has no runners-up, hint or offer yet. */
+  /** `searching` marks an interim answer, which has no runners-up, hint or offer yet. */
   status: 'searching' | 'exact' | 'best_found';
   best: EvaluatedPlan<Input>;
   /** Null while no plan is in use. */

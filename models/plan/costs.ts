@@ -3,7 +3,7 @@ import type { Product } from '@/models/passes/types';
 import { estimateDepartureWaitMinutes } from '@/models/routing/runningTimes';
 import type { Route } from '@/models/routing/types';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
-import { compareRoutes, findRouteById } from '@/models/trips/legRoutes';
+import { compareRoutes } from '@/models/trips/legRoutes';
 import { getHeadcount } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
 import { sumBy } from '@/utils/collections';
@@ -52,9 +52,7 @@ export function getPlanCost({ totalYen, forgoneIcSavingYen, purchases, legs }: E
     purchase.stored.isBought ? 0 : getPurchaseEffortYen(purchase.kind === 'stopover_ticket' ? null : purchase.product),
   );
   const rerouteEffortYen = sumBy(legs, (leg) =>
-    leg.kind === 'route' && leg.reroute
-      ? getRerouteEffortYen(leg.reroute.ownRoute, findRouteById(leg.segmentId)!, party)
-      : 0,
+    leg.kind === 'route' && leg.reroute ? getRerouteEffortYen(leg.reroute.ownRoute, leg.route, party) : 0,
   );
   return { yen: totalYen + forgoneIcSavingYen, effortYen: purchaseEffortYen + rerouteEffortYen };
 }

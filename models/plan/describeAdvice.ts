@@ -35,7 +35,7 @@ function hasUsablePurchases({ purchases, invalidPurchases }: EvaluatedPlan): boo
 function hasAllowedRoutes({ legs }: EvaluatedPlan, preference: Preference): boolean {
   return legs.every((leg) => {
     if (leg.kind !== 'route' || !leg.reroute || isRouteFixed(leg.leg)) return true;
-    return allowsChange(preference, classifyReroute(leg.reroute.ownRoute, leg.segment.route));
+    return allowsChange(preference, classifyReroute(leg.reroute.ownRoute, leg.route));
   });
 }
 

@@ -31,15 +31,20 @@ export function* searchAdvice<Input extends LegDraft>(
     return minBy(plans, (plan) => weighCost(getPlanCost(plan, terms), terms.preference))!;
   }
 
-  // Before a quick search, a first answer would only flicker.
+  function describeInterim(plan: EvaluatedPlan<Input>): PlanAdvice<Input> {
+    const best = selectBest(plan, []);
+    return describeAdvice({ ...verdictPlans, status: 'searching', best, planInUse, alternatives: [] }, terms);
+  }
+
+  // Before a quick search, an interim answer would only flicker.
   if (!planner.isQuick) {
     const { plan } = yield* planner.solve(yield* planner.buildQuickProblem(), terms.preference);
-    const best = selectBest(plan, []);
-    yield describeAdvice({ ...verdictPlans, status: 'searching', best, planInUse, alternatives: [] }, terms);
+    yield describeInterim(plan);
   }
 
   const problem = yield* planner.buildFullProblem(true);
   const { plan, isExact } = yield* planner.solve(problem, terms.preference);
+  if (!planner.isQuick) yield describeInterim(plan);
   const alternatives = yield* listAlternatives(plan, problem, planner, terms);
   const best = selectBest(
     plan,

@@ -2,10 +2,13 @@ import type { Seat, Traveller } from '@/constants/tripOptions';
 import type { IsoDate } from '@/utils/dates';
 import type { BilingualName, ContentText } from '@/utils/i18n';
 
-export interface FareOptions {
+export interface SeatOptions {
   date: IsoDate;
   /** A train that lacks this seat on `date` is priced with its nearest seat. */
   seat: Seat;
+}
+
+export interface FareOptions extends SeatOptions {
   traveller: Traveller;
 }
 

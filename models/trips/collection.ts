@@ -1,6 +1,5 @@
-import { type CollectionRules, findCollectionStation, listCollectionStations } from '@/models/passes/collection';
+import { type CollectionRules, findCollectionStation } from '@/models/passes/collection';
 import { minBy } from '@/utils/collections';
-import { memoizeByValue } from '@/utils/lazy';
 
 import type { Collection } from './evaluation/types';
 import type { LegDraft } from './records';
@@ -23,11 +22,12 @@ export function* iterateCollectionPoints(
   legs: readonly LegDraft[],
   isBought: boolean,
 ): Generator<CollectionPoint, undefined> {
-  const stations = listCollectionStations(rules, isBought);
-  const findStation = memoizeByValue((stationId: string) => findCollectionStation(stations, stationId));
-  for (const [legIndex, leg] of legs.entries()) {
-    for (const [endIndex, stationId] of getEndStationIds(leg).entries()) {
-      const station = stationId && findStation(stationId);
+  for (let legIndex = 0; legIndex < legs.length; legIndex++) {
+    const leg = legs[legIndex]!;
+    const stationIds = getEndStationIds(leg);
+    for (let endIndex = 0; endIndex < stationIds.length; endIndex++) {
+      const stationId = stationIds[endIndex];
+      const station = stationId && findCollectionStation(rules, isBought, stationId);
       if (!station) continue;
       yield {
         kind: 'on_trip',

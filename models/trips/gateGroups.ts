@@ -1,6 +1,5 @@
 import type { Route } from '@/models/routing/types';
 import { listJourneys } from '@/models/tariff/journeys';
-import { getPayment } from '@/models/tariff/payment';
 import { groupRides } from '@/models/tariff/rideGroups';
 import { memoizeByIdentity } from '@/utils/lazy';
 
@@ -11,5 +10,5 @@ export const listGateToGateGroups = memoizeByIdentity(({ rides }: Route) => {
     rides,
     ({ lastRide }, ride) =>
       ride.isThrough || journeys.some((journey) => journey.rides.includes(lastRide) && journey.rides.includes(ride)),
-  ).map((group) => ({ ...group, payment: getPayment(group.rides) }));
+  );
 });

@@ -1,4 +1,4 @@
 export { evaluatePlan } from './evaluation/evaluatePlan';
 export { isSameStationWalk } from './ownFares';
 export { addBoughtProduct, adoptPlan, applyFix, dropPlan, removePurchase } from './planEdits';
-export { assessInSteps, assessTrip } from './verdict/assessTrip';
+export { assessInSteps } from './verdict/assessTrip';

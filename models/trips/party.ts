@@ -1,5 +1,7 @@
+import { type DatedRoute, memoizeByFares } from '@/models/passes/datedRoute';
 import type { Fare } from '@/models/passes/fares';
 import { sumBy } from '@/utils/collections';
+import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 
 import type { Headcount, PartyPrice } from './evaluation/types';
 import type { Party } from './records';
@@ -40,4 +42,17 @@ export function getFarePrice(fare: Fare, party: Party): PartyPrice {
     estimateReasons: fare.estimateReasons,
     marginYen: sumForParty(fare, party, 'forecastMarginYen'),
   };
+}
+
+function getPartyKey({ adults, children, infants, seatedInfants }: Party): string {
+  return `${adults} ${children} ${infants} ${seatedInfants}`;
+}
+
+/** Like `memoizeByFares`, for each make-up of the party. */
+export function memoizeByPartyFares<Value extends object>(compute: (datedRoute: DatedRoute, party: Party) => Value) {
+  const gettersByKey = new Map<string, (datedRoute: DatedRoute) => Value>();
+  const getGetter = memoizeByIdentity((party: Party) =>
+    getOrInsert(gettersByKey, getPartyKey(party), () => memoizeByFares((datedRoute) => compute(datedRoute, party))),
+  );
+  return (datedRoute: DatedRoute, party: Party) => getGetter(party)(datedRoute);
 }

@@ -1,10 +1,8 @@
 import { getEntitlement } from '@/models/passes/catalog';
-import { listTicketProducts } from '@/models/passes/ticketCovers';
 import type { Entitlement } from '@/models/passes/types';
 import { createBoughtTicket } from '@/models/plan/tickets/boughtTickets';
 import { buildJourneyGraph } from '@/models/plan/tickets/journeyGraph';
 import { createJourneyCollector } from '@/models/plan/tickets/journeys';
-import { groupBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
 
 import { listLegOptions, type OptionContext } from './legOptions';
@@ -15,7 +13,7 @@ import { listReroutes } from './reroutes';
 import { createRightRegistry } from './rights';
 import type { CandidateRoute, PlanLeg, PlanTrip } from './trip';
 import type { Offer, Option, Problem } from './types';
-import { createProductCatalog, listWindows, type ProductCatalog, type Saving } from './windows';
+import { addSaving, createProductCatalog, listWindows, type ProductCatalog, type Saving } from './windows';
 
 interface ProblemScope {
   allowsReroutes: boolean;
@@ -43,9 +41,7 @@ function* priceLegs(trip: PlanTrip, scope: ProblemScope, catalog: ProductCatalog
   };
   const paymentsByLeg: LegPayments[] = [];
   for (const leg of legs) {
-    const routes = routesByLeg[leg.index]!;
-    const tickets = listTicketProducts(routes.map(({ datedRoute }) => datedRoute.route));
-    paymentsByLeg.push(yield* listLegPayments(leg, routes, [...passesByLeg[leg.index]!, ...tickets], context));
+    paymentsByLeg.push(yield* listLegPayments(leg, routesByLeg[leg.index]!, passesByLeg[leg.index]!, context));
   }
   return paymentsByLeg;
 }
@@ -56,11 +52,11 @@ export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem
   const catalog = createProductCatalog(trip);
   const paymentsByLeg = yield* priceLegs(trip, scope, catalog);
 
-  const savings: (Saving & { entitlement: Entitlement })[] = [];
+  const savingsByEntitlement = new Map<Entitlement, Saving[]>();
   for (const leg of legs) {
-    paymentsByLeg[leg.index]!.maxSavings.forEach((yen, entitlement) => savings.push({ entitlement, leg, yen }));
+    const { maxSavings } = paymentsByLeg[leg.index]!;
+    maxSavings.forEach((yen, entitlement) => addSaving(savingsByEntitlement, entitlement, leg, yen));
   }
-  const savingsByEntitlement = groupBy(savings, ({ entitlement }) => entitlement);
   const windows = yield* listWindows(savingsByEntitlement, catalog);
   const registry = createRightRegistry();
   const productOffers = yield* listProductOffers(windows, savingsByEntitlement, catalog, party, registry);

@@ -1,17 +1,18 @@
-import { coversReservedSeat } from '@/models/passes/covers';
+import { coversReservedSeat, getUsageOn } from '@/models/passes/covers';
 import type { DatedRoute } from '@/models/passes/datedRoute';
 import type { Fare } from '@/models/passes/fares';
-import { getUsageKey, NO_USAGE } from '@/models/passes/usage';
+import type { Entitlement } from '@/models/passes/types';
+import { NO_USAGE, type Usage } from '@/models/passes/usage';
 import { sumForParty } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
-import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
+import { getOrInsert } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
 import type { LegPayments } from './legPayments';
 import { getProductRightKey, type RightRegistry } from './rights';
 import type { SharedCover } from './routePayments';
 import type { PlanLeg } from './trip';
-import type { Need, Option } from './types';
+import type { Need, Option, Right } from './types';
 
 /** A way to put a JR base fare on a stopover ticket. `yen` is what that leaves to pay, beyond the ticket's offer. */
 export interface TicketChoice {
@@ -26,22 +27,23 @@ export interface OptionContext {
   listTicketChoices: (leg: PlanLeg, fare: Fare, datedRoute: DatedRoute) => readonly TicketChoice[];
 }
 
-const getNeedKey = memoizeByIdentity(
-  ({ entitlements, usage }: SharedCover) => `${entitlements.map(({ id }) => id)} ${getUsageKey(usage)}`,
-);
-
 /** Returns null if nothing on offer gives one of `entitlements` on `leg`. */
 function createNeed(
   leg: PlanLeg,
-  { entitlements, usage }: Pick<SharedCover, 'entitlements' | 'usage'>,
+  entitlements: readonly Entitlement[],
+  usage: Usage,
   hasSeatedInfants: boolean,
   { party, registry }: OptionContext,
 ): Need | null {
-  const listRights = (includesSeatedInfants: boolean) =>
-    entitlements.flatMap(
-      (entitlement) => registry.findRight(leg.index, getProductRightKey(entitlement, includesSeatedInfants)) ?? [],
-    );
-  const rights = (hasSeatedInfants ? [] : listRights(false)).concat(party.seatedInfants > 0 ? listRights(true) : []);
+  const rights: Right[] = [];
+  function addRights(includesSeatedInfants: boolean) {
+    for (const entitlement of entitlements) {
+      const right = registry.findRight(leg.index, getProductRightKey(entitlement, includesSeatedInfants));
+      if (right) rights.push(right);
+    }
+  }
+  if (!hasSeatedInfants) addRights(false);
+  if (party.seatedInfants > 0) addRights(true);
   return rights.length > 0 ? { rights, usage } : null;
 }
 
@@ -53,7 +55,7 @@ function listOwnFareOptions(leg: PlanLeg, { maxSavings }: LegPayments, context: 
     effortYen: 0,
     needs: [],
   };
-  const need = createNeed(leg, { entitlements: [...maxSavings.keys()], usage: NO_USAGE }, false, context);
+  const need = createNeed(leg, [...maxSavings.keys()], NO_USAGE, false, context);
   return need ? [fullFare, { ...fullFare, yen: 0, needs: [need] }] : [fullFare];
 }
 
@@ -68,8 +70,10 @@ export function* listLegOptions(leg: PlanLeg, legPayments: LegPayments, context:
   /** Returns the same instance for covers that ask the same of the same entitlements. */
   function getNeed(cover: SharedCover, datedRoute: DatedRoute): Need | null {
     const hasSeatedInfants = party.seatedInfants > 0 && coversReservedSeat(datedRoute, cover);
-    const key = hasSeatedInfants ? `${getNeedKey(cover)} with infants` : getNeedKey(cover);
-    return getOrInsert(needsByKey, key, () => createNeed(leg, cover, hasSeatedInfants, context));
+    const key = hasSeatedInfants ? `${cover.needKey} with infants` : cover.needKey;
+    return getOrInsert(needsByKey, key, () =>
+      createNeed(leg, cover.entitlements, getUsageOn(cover, datedRoute.date), hasSeatedInfants, context),
+    );
   }
 
   for (const { segmentId, datedRoute, routeChange, effortYen, forgoneYen, payments } of legPayments.routes) {
@@ -82,12 +86,14 @@ export function* listLegOptions(leg: PlanLeg, legPayments: LegPayments, context:
       const variants: Option[] = [{ segmentId, routeChange, yen: owedYen + forgoneYen, effortYen, needs }];
       for (const fare of jrFares) {
         const choices = getOrInsert(choicesByFare, fare, () => context.listTicketChoices(leg, fare, datedRoute));
-        for (const variant of variants.slice()) {
+        const fareYen = sumForParty(fare, party);
+        // `forEach` does not visit the variants that are appended.
+        variants.forEach((variant) => {
           for (const choice of choices) {
-            const yen = variant.yen - sumForParty(fare, party) + choice.yen;
-            variants.push({ segmentId, routeChange, yen, effortYen, needs: variant.needs.concat(choice.need) });
+            const yen = variant.yen - fareYen + choice.yen;
+            variants.push({ segmentId, routeChange, yen, effortYen, needs: [...variant.needs, choice.need] });
           }
-        }
+        });
       }
       if (isBase) options.push(variants[0]!);
       options.push(...variants.filter(({ yen }) => yen < leg.singleFaresYen));

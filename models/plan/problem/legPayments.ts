@@ -1,9 +1,11 @@
-import type { Entitlement } from '@/models/passes/types';
+import { listTicketProducts } from '@/models/passes/ticketCovers';
+import type { Entitlement, Pass } from '@/models/passes/types';
 import { sumForgoneByReroute } from '@/models/trips/evaluation/icSavings';
 import { canBuyInTime } from '@/models/trips/machinePasses';
 import type { LegDraft } from '@/models/trips/records';
 import type { Task } from '@/utils/task';
 
+import { boundPassSavings } from './possiblePasses';
 import { listRoutePayments, type PaymentContext, type RoutePayment } from './routePayments';
 import type { CandidateRoute, PlanLeg } from './trip';
 
@@ -32,31 +34,34 @@ function addMaxSavings(maxSavings: Map<Entitlement, number>, { payments, forgone
   }
 }
 
-/** Prices each of `candidates` with those of `entitlements` that the party can have in hand on it. */
+/** Prices each of `candidates` with its visitor tickets, and with those of `passes` that can be in hand on it. */
 export function* listLegPayments(
   leg: PlanLeg,
   candidates: readonly CandidateRoute[],
-  entitlements: readonly Entitlement[],
+  passes: readonly Pass[],
   context: PaymentContext & { drafts: readonly LegDraft[] },
 ): Task<LegPayments> {
   const routes: PricedRoute[] = [];
-  // Without a route, each of `entitlements` pays the whole fare.
-  const maxSavings = new Map(leg.baseRoute ? [] : entitlements.map((entitlement) => [entitlement, leg.singleFaresYen]));
+  const { party, boughtEntitlements, drafts } = context;
+  // Without a route, each of `passes` pays the whole fare.
+  const maxSavings = new Map<Entitlement, number>(
+    leg.baseRoute ? [] : passes.map((pass) => [pass, leg.singleFaresYen]),
+  );
   let isComplete = true;
-  for (const candidate of candidates) {
-    const { datedRoute } = candidate;
-    const inHand = entitlements.filter(
-      (entitlement) =>
-        context.boughtEntitlements.includes(entitlement) ||
-        canBuyInTime(entitlement, datedRoute, context.drafts, leg.index),
+  for (const { segmentId, datedRoute, routeChange, effortYen } of candidates) {
+    const passSavings = boundPassSavings(datedRoute, party);
+    const passesInHand = passes.filter(
+      (pass) =>
+        passSavings.has(pass) &&
+        (boughtEntitlements.includes(pass) || canBuyInTime(pass, datedRoute, drafts, leg.index)),
     );
-    const result = yield* listRoutePayments(datedRoute, inHand, context);
-    const forgoneYen = sumForgoneByReroute(leg.baseRoute!.datedRoute, datedRoute, context.party);
-    const route = { ...candidate, forgoneYen, payments: result.payments };
+    const result = yield* listRoutePayments(datedRoute, [...passesInHand, ...listTicketProducts(datedRoute)], context);
+    const forgoneYen = sumForgoneByReroute(leg.baseRoute!.datedRoute, datedRoute, party);
+    const route = { segmentId, datedRoute, routeChange, effortYen, forgoneYen, payments: result.payments };
     routes.push(route);
     addMaxSavings(maxSavings, route, leg);
     isComplete &&= result.isComplete;
-    yield;
   }
+  yield;
   return { routes, maxSavings, isComplete };
 }

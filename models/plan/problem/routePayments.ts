@@ -8,7 +8,7 @@ import { getUsageKey } from '@/models/passes/usage';
 import { sumRideTenthsKm } from '@/models/routing/rides';
 import { MIN_USE_TENTHS_KM } from '@/models/tariff/stopovers/uses';
 import { listIcSavings, sumForgoneByCovers } from '@/models/trips/evaluation/icSavings';
-import { sumFares } from '@/models/trips/party';
+import { memoizeByPartyFares, sumFares } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
 import { sumBy } from '@/utils/collections';
 import { memoizeByIdentity } from '@/utils/lazy';
@@ -17,6 +17,8 @@ import type { Task } from '@/utils/task';
 /** The same cover from any one of `entitlements`. */
 export interface SharedCover extends Cover {
   entitlements: Entitlement[];
+  /** Equal for covers that ask the same of the same entitlements. */
+  needKey: string;
 }
 
 /** One way to pay for a route with passes and visitor tickets. */
@@ -32,7 +34,9 @@ export interface RoutePayment {
 
 interface RoutePayments {
   payments: readonly RoutePayment[];
-  /** False if the route has more than `maxCoversPerRoute` distinct covers. */
+  /** How many distinct covers they combine. */
+  coverCount: number;
+  /** False if the route has more distinct covers than that. */
   isComplete: boolean;
 }
 
@@ -43,22 +47,38 @@ export interface PaymentContext {
   maxCoversPerRoute: number;
 }
 
-function listSharedCovers(datedRoute: DatedRoute, entitlements: readonly Entitlement[]): SharedCover[] {
-  const coversByKey = new Map<string, SharedCover>();
-  for (const entitlement of entitlements) {
-    for (const cover of listCovers(datedRoute, entitlement)) {
-      const key = `${cover.levels} ${getUsageKey(cover.usage)} ${cover.reservations.map(({ feeYen }) => feeYen)}`;
-      const sharedCover = coversByKey.get(key);
-      if (sharedCover) sharedCover.entitlements.push(entitlement);
-      else coversByKey.set(key, { ...cover, entitlements: [entitlement] });
-    }
-  }
-  return [...coversByKey.values()];
+/** A route across the whole country has hundreds of combinations, and each may need a fare of its own. */
+const COMBINATIONS_PER_STEP = 8;
+
+function isSameCover(first: Cover, second: Cover): boolean {
+  const formatFees = ({ reservations }: Cover) => reservations.map(({ feeYen }) => feeYen).join();
+  return (
+    first.levels.every((level, index) => level === second.levels[index]) &&
+    first.usesTravelDay === second.usesTravelDay &&
+    getUsageKey(first.usage) === getUsageKey(second.usage) &&
+    formatFees(first) === formatFees(second)
+  );
 }
 
-const canJoinTicket = memoizeByIdentity(
-  (fare: Fare) => isJrBaseFare(fare) && sumRideTenthsKm(fare.rides) >= MIN_USE_TENTHS_KM,
-);
+function listSharedCovers(datedRoute: DatedRoute, entitlements: readonly Entitlement[]): SharedCover[] {
+  const sharedCovers: SharedCover[] = [];
+  for (const entitlement of entitlements) {
+    for (const cover of listCovers(datedRoute, entitlement)) {
+      let sharedCover = sharedCovers.find((other) => isSameCover(cover, other));
+      if (!sharedCover) {
+        const { levels, usage, usesTravelDay, reservations } = cover;
+        const needKey = getUsageKey(usage);
+        sharedCover = { entitlement, levels, usage, usesTravelDay, reservations, entitlements: [], needKey };
+        sharedCovers.push(sharedCover);
+      }
+      sharedCover.entitlements.push(entitlement);
+      sharedCover.needKey += `,${entitlement.id}`;
+    }
+  }
+  return sharedCovers;
+}
+
+const canJoinTicket = memoizeByIdentity((fare: Fare) => sumRideTenthsKm(fare.rides) >= MIN_USE_TENTHS_KM);
 
 function listWidestCovers(covers: readonly SharedCover[], maxCount: number): readonly SharedCover[] {
   if (covers.length <= maxCount) return covers;
@@ -87,13 +107,14 @@ function* buildPayments(
   const owedByMask = new Map<number, Pick<RoutePayment, 'owedYen' | 'jrFares'>>();
   const icSavings = listIcSavings(datedRoute, party);
   const payments: RoutePayment[] = [];
-  for (const combination of combinations) {
-    yield;
+  for (let index = 0; index < combinations.length; index++) {
+    if (index % COMBINATIONS_PER_STEP === 1) yield;
+    const combination = combinations[index]!;
     const fares = listOwedFares(datedRoute, combination);
     if (!fares) continue;
     const owedYen = sumFares(fares, party) + sumForgoneByCovers(icSavings, combination.levels);
     const mask = sumBy(combination.covers, getBit);
-    const jrFares = fares.filter(canJoinTicket);
+    const jrFares = fares.filter((fare) => isJrBaseFare(fare) && canJoinTicket(fare));
     owedByMask.set(mask, { owedYen, jrFares });
     const covers = combination.covers.map((cover) => {
       const without = owedByMask.get(mask - getBit(cover));
@@ -106,11 +127,11 @@ function* buildPayments(
       payments.push({ covers, owedYen, jrFares, jrFaresYen: sumFares(jrFares, party) });
     }
   }
-  return { payments, isComplete: allCovers.length <= maxCoversPerRoute };
+  return { payments, coverCount: widestCovers.length, isComplete: allCovers.length <= maxCoversPerRoute };
 }
 
-/** The latest payments of each route, which serve again while an edit elsewhere leaves its arguments as they are. */
-const latestPayments = new WeakMap<DatedRoute, { key: string; result: RoutePayments }>();
+/** By the ids of the entitlements. */
+const getPaymentCache = memoizeByPartyFares(() => new Map<string, RoutePayments>());
 
 /** Lists the ways to pay for a route in which every cover saves something, single fares first. */
 export function* listRoutePayments(
@@ -118,12 +139,14 @@ export function* listRoutePayments(
   entitlements: readonly Entitlement[],
   context: PaymentContext,
 ): Task<RoutePayments> {
-  const { adults, children, infants, seatedInfants } = context.party;
-  const ids = [entitlements, context.boughtEntitlements].map((list) => list.map(({ id }) => id));
-  const key = [adults, children, infants, seatedInfants, context.maxCoversPerRoute, ...ids].join(' ');
-  const latest = latestPayments.get(datedRoute);
-  if (latest?.key === key) return latest.result;
+  const { party, boughtEntitlements, maxCoversPerRoute } = context;
+  const cache = getPaymentCache(datedRoute, party);
+  const key = entitlements.map((item) => (boughtEntitlements.includes(item) ? `bought ${item.id}` : item.id)).join();
+  const cached = cache.get(key);
+  const isSameResult = ({ coverCount, isComplete }: RoutePayments) =>
+    isComplete ? coverCount <= maxCoversPerRoute : coverCount === maxCoversPerRoute;
+  if (cached && isSameResult(cached)) return cached;
   const result = yield* buildPayments(datedRoute, entitlements, context);
-  latestPayments.set(datedRoute, { key, result });
+  cache.set(key, result);
   return result;
 }

@@ -1,9 +1,9 @@
 import type { DatedRoute } from '@/models/passes/datedRoute';
+import { listSingleFares } from '@/models/passes/owedFares';
 import type { AdviceTerms } from '@/models/plan/adviceTypes';
 import { isRouteFixed, type RouteChange } from '@/models/plan/routeChanges';
+import { findLegRoute } from '@/models/trips/datedLegs';
 import { type Holding, resolvePurchase } from '@/models/trips/evaluation/holdings';
-import { findLegRoute, listSingleFares } from '@/models/trips/legRoutes';
-import { getRouteOptions } from '@/models/trips/linkStopovers';
 import { getOwnFareYen } from '@/models/trips/ownFares';
 import { sumFares } from '@/models/trips/party';
 import type { LegDraft } from '@/models/trips/records';
@@ -37,7 +37,7 @@ function findBaseRoute(legs: readonly LegDraft[], legIndex: number): CandidateRo
   const leg = legs[legIndex]!;
   if (leg.kind !== 'route') return null;
   for (const segmentId of [isRouteFixed(leg) ? leg.plannedSegmentId : undefined, leg.segmentId]) {
-    const datedRoute = segmentId && findLegRoute(leg, segmentId, getRouteOptions(leg, legs, legIndex));
+    const datedRoute = segmentId && findLegRoute(legs, legIndex, segmentId);
     if (datedRoute) return { segmentId, datedRoute, routeChange: 'none', effortYen: 0 };
   }
   return null;

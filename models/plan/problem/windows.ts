@@ -17,6 +17,15 @@ export interface Saving {
   yen: number;
 }
 
+/** Records that `key` can save `yen` on `leg`, unless it can save more there. It must be called in leg order. */
+export function addSaving<Key>(savingsByKey: Map<Key, Saving[]>, key: Key, leg: PlanLeg, yen: number): void {
+  const savings = savingsByKey.get(key);
+  const last = savings?.[savings.length - 1];
+  if (!savings) savingsByKey.set(key, [{ leg, yen }]);
+  else if (last?.leg !== leg) savings.push({ leg, yen });
+  else if (yen > last.yen) last.yen = yen;
+}
+
 /** A product with its days, and the legs that it can help to pay for. */
 export interface Window {
   product: Product;

@@ -2,6 +2,7 @@ import { getStation } from '@/models/content/network';
 import { COVER_LEVELS } from '@/models/passes/coverage';
 import type { DatedRoute } from '@/models/passes/datedRoute';
 import type { Fare } from '@/models/passes/fares';
+import { getPayment } from '@/models/tariff/payment';
 import { listGateToGateGroups } from '@/models/trips/gateGroups';
 import { getFarePrice, sumForParty } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
@@ -30,7 +31,7 @@ function getChargePayment(fare: Fare, datedRoute: DatedRoute, payment: LegPaymen
   if (spans.some((span, index) => includesRide(group, span.rideIndex) && payment.levels[index]! > COVER_LEVELS.none)) {
     return requirePaper({ kind: 'boundary' });
   }
-  const { reason } = group.payment;
+  const { reason } = getPayment(group.rides);
   if (reason) return requirePaper(reason);
   return { kind: 'ic', adultIcYen: fare.adult.icYen, partyIcYen: sumForParty(fare, party, 'icYen') };
 }

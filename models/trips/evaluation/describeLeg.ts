@@ -102,12 +102,13 @@ function describeRouteLeg<Input extends LegDraft>(
     kind: 'route',
     leg,
     segmentId: getRouteId(routes.ridden.route),
-    get segment() {
-      return getAdultSegment(routes.ridden);
-    },
+    route: routes.ridden.route,
     reroute: describeReroute(routes),
     owedYen: context.payment.owedYen,
     adultOwedYen: sumBy(listChargedFares(context.payment), ({ adult }) => adult.yen),
+    get segment() {
+      return getAdultSegment(routes.ridden);
+    },
     get parts() {
       return getDetails().parts;
     },

@@ -3,10 +3,12 @@ import { getEntitlement, sharesIssuer } from '@/models/passes/catalog';
 import { listCollectionStations } from '@/models/passes/collection';
 import { canStartOn, isEligible } from '@/models/passes/sales';
 import type { Ride } from '@/models/routing/types';
+import { listStretches } from '@/models/tariff/rideGroups';
 import { iterateCollectionPoints, selectCollectionPoint } from '@/models/trips/collection';
 import { getFarePrice, getHeadcount } from '@/models/trips/party';
 import { getProductPrice, sumPriceRow } from '@/models/trips/productPrice';
 import { getPurchaseKey } from '@/models/trips/purchaseKey';
+import { listIndexes } from '@/utils/collections';
 import type { BilingualName } from '@/utils/i18n';
 
 import type { EvaluationContext, Holding, ProductHolding, TicketHolding } from './holdings';
@@ -63,9 +65,7 @@ function describeProduct(
   context: EvaluationContext,
 ): EvaluatedProduct {
   const { stored, product, priceRows, firstDate, lastDate } = holding;
-  const legIndexes = payments.flatMap(({ covers }, index) =>
-    covers.some((cover) => cover.holding === holding) ? index : [],
-  );
+  const legIndexes = listIndexes(payments, ({ covers }) => covers.some((cover) => cover.holding === holding));
   const headcount = getHeadcount(context.terms, holdingStates.get(holding)?.hasReservedSeat ?? false);
   return {
     kind: product.kind,
@@ -84,11 +84,9 @@ function describeProduct(
 }
 
 function listViaNames(rides: readonly Ride[]): BilingualName[] {
-  const sections = rides.flatMap((ride) => ride.sections);
-  return sections.flatMap<BilingualName>(({ line, fromStationId }, index) => {
-    if (index === 0) return [line];
-    return line === sections[index - 1]!.line ? [] : [getStation(fromStationId), line];
-  });
+  return listStretches(rides, ({ line }, { firstSection }) => line !== firstSection.line)
+    .flatMap<BilingualName>(({ fromStationId, firstSection }) => [getStation(fromStationId), firstSection.line])
+    .slice(1);
 }
 
 function describeTicket(

@@ -1,11 +1,10 @@
 import { NO_USAGE } from '@/models/passes/usage';
 import { listDistinctReasons } from '@/models/tariff/estimates';
-import { findLegRoute } from '@/models/trips/legRoutes';
-import { getRouteOptions } from '@/models/trips/linkStopovers';
+import { findLegRoute } from '@/models/trips/datedLegs';
 import { getFarePrice } from '@/models/trips/party';
 import { getPurchaseKey } from '@/models/trips/purchaseKey';
 import type { LegDraft, Purchase } from '@/models/trips/records';
-import { sumBy } from '@/utils/collections';
+import { listIndexes, sumBy } from '@/utils/collections';
 import { countDaysBetween } from '@/utils/dates';
 import { runTask, type Task } from '@/utils/task';
 
@@ -16,7 +15,7 @@ import { type EvaluationContext, type Holding, resolvePurchase } from './holding
 import { sumForgoneByReroute } from './icSavings';
 import type { HeldPass } from './refusals';
 import type { PlanPurchases } from './rideParts';
-import { type Settlement, settleLegs } from './settlement';
+import { LEGS_PER_STEP, type Settlement, settleLegs } from './settlement';
 import type { EvaluatedLeg, EvaluatedPlan, InvalidPurchase, PlanTerms, Uncertainty, ValidPurchase } from './types';
 
 interface PlanInput<Input extends LegDraft> extends EvaluationContext<Input> {
@@ -26,13 +25,22 @@ interface PlanInput<Input extends LegDraft> extends EvaluationContext<Input> {
 }
 
 function findLegRoutes({ legs, plannedSegmentIds }: PlanInput<LegDraft>, legIndex: number): LegRoutes | null {
-  const leg = legs[legIndex]!;
-  if (leg.kind !== 'route') return null;
-  const options = getRouteOptions(leg, legs, legIndex);
   const plannedSegmentId = plannedSegmentIds[legIndex];
-  const own = findLegRoute(leg, leg.segmentId, options);
-  const ridden = (plannedSegmentId && findLegRoute(leg, plannedSegmentId, options)) || own;
+  const own = findLegRoute(legs, legIndex);
+  const ridden = (plannedSegmentId && findLegRoute(legs, legIndex, plannedSegmentId)) || own;
   return ridden && { ridden, own };
+}
+
+function* mapLegsInSteps<Input, Result>(
+  legs: readonly Input[],
+  convert: (leg: Input, legIndex: number) => Result,
+): Task<Result[]> {
+  const results: Result[] = [];
+  for (let legIndex = 0; legIndex < legs.length; legIndex++) {
+    if (legIndex % LEGS_PER_STEP === 0) yield;
+    results.push(convert(legs[legIndex]!, legIndex));
+  }
+  return results;
 }
 
 function* describePurchases(
@@ -76,8 +84,9 @@ function summarizePlan<Input extends LegDraft>(
     forgoneIcSavingYen,
     estimateReasons: listDistinctReasons(prices.flatMap((price) => price.estimateReasons)),
     marginYen: sumBy(prices, (price) => price.marginYen),
-    omittedLegIndexes: legs.flatMap((leg, index) =>
-      leg.kind === 'unpriced' || (leg.kind === 'own_fare' && leg.leg.fareYen === null) ? index : [],
+    omittedLegIndexes: listIndexes(
+      legs,
+      (leg) => leg.kind === 'unpriced' || (leg.kind === 'own_fare' && leg.leg.fareYen === null),
     ),
   };
 }
@@ -93,25 +102,21 @@ export function* evaluateInSteps<Input extends LegDraft>(input: PlanInput<Input>
     yield;
   }
 
-  const legRoutes: (LegRoutes | null)[] = [];
-  for (const legIndex of input.legs.keys()) {
-    legRoutes.push(findLegRoutes(input, legIndex));
-    yield;
-  }
-
+  const legRoutes = yield* mapLegsInSteps(input.legs, (_leg, legIndex) => findLegRoutes(input, legIndex));
   const riddenRoutes = legRoutes.map((routes) => routes && routes.ridden);
   const settlement = yield* settleLegs(riddenRoutes, holdings, input);
   const purchases = yield* describePurchases(holdings, settlement, input);
 
-  const legs = input.legs.map((leg, legIndex) => {
+  const legs = yield* mapLegsInSteps(input.legs, (leg, legIndex) => {
     const context = { legIndex, payment: settlement.payments[legIndex]!, purchases, party: input.terms };
     return describeLeg(leg, legRoutes[legIndex] ?? null, context);
   });
-  yield;
-  const estimatedCharges = settlement.payments
-    .flatMap(listChargedFares)
-    .filter(({ estimateReasons }) => estimateReasons.length > 0)
-    .map((fare) => getFarePrice(fare, input.terms));
+  const estimatedCharges: Uncertainty[] = [];
+  for (const payment of settlement.payments) {
+    for (const fare of listChargedFares(payment)) {
+      if (fare.estimateReasons.length > 0) estimatedCharges.push(getFarePrice(fare, input.terms));
+    }
+  }
   const forgoneIcSavingYen =
     sumBy(settlement.payments, (payment) => payment.forgoneIcSavingYen) +
     sumBy(legRoutes, (routes) => (routes?.own ? sumForgoneByReroute(routes.own, routes.ridden, input.terms) : 0));

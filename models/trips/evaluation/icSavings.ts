@@ -5,11 +5,12 @@
 
 import { COVER_LEVELS } from '@/models/passes/coverage';
 import type { DatedRoute } from '@/models/passes/datedRoute';
+import { listSingleFares } from '@/models/passes/owedFares';
+import { getPayment } from '@/models/tariff/payment';
 import { listGateToGateGroups } from '@/models/trips/gateGroups';
-import { listSingleFares } from '@/models/trips/legRoutes';
-import { sumForParty } from '@/models/trips/party';
+import { memoizeByPartyFares, sumForParty } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
-import { sumBy } from '@/utils/collections';
+import { listIndexes, sumBy } from '@/utils/collections';
 
 import { includesRide } from './charges';
 
@@ -20,7 +21,7 @@ interface IcSaving {
   spanIndexes: readonly number[];
 }
 
-function findIcSavings(datedRoute: DatedRoute, party: Party): IcSaving[] {
+export const listIcSavings = memoizeByPartyFares((datedRoute, party): readonly IcSaving[] => {
   const savings: IcSaving[] = [];
   for (const fare of listSingleFares(datedRoute)!) {
     const yen = sumForParty(fare, party) - sumForParty(fare, party, 'icYen');
@@ -28,25 +29,14 @@ function findIcSavings(datedRoute: DatedRoute, party: Party): IcSaving[] {
     const groups = listGateToGateGroups(datedRoute.route).filter(
       (group) => includesRide(group, fare.firstRideIndex) || includesRide(fare, group.firstRideIndex),
     );
-    if (groups.some(({ payment }) => payment.kind === 'ticket')) continue;
-    const spanIndexes = datedRoute.spans.flatMap(({ rideIndex }, spanIndex) =>
-      groups.some((group) => includesRide(group, rideIndex)) ? spanIndex : [],
+    if (groups.some(({ rides }) => getPayment(rides).kind === 'ticket')) continue;
+    const spanIndexes = listIndexes(datedRoute.spans, ({ rideIndex }) =>
+      groups.some((group) => includesRide(group, rideIndex)),
     );
     savings.push({ yen, spanIndexes });
   }
   return savings;
-}
-
-/** The savings of each route for the latest party, which all the plans of one search share. */
-const latestSavings = new WeakMap<DatedRoute, { party: Party; savings: readonly IcSaving[] }>();
-
-export function listIcSavings(datedRoute: DatedRoute, party: Party): readonly IcSaving[] {
-  const latest = latestSavings.get(datedRoute);
-  if (latest?.party === party) return latest.savings;
-  const savings = findIcSavings(datedRoute, party);
-  latestSavings.set(datedRoute, { party, savings });
-  return savings;
-}
+});
 
 /** Sums those of a route's `savings` that covers with `levels` rule out. */
 export function sumForgoneByCovers(savings: readonly IcSaving[], levels: readonly number[]): number {

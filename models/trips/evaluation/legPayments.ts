@@ -1,15 +1,22 @@
 import { getEntitlement, isPass } from '@/models/passes/catalog';
 import { COVER_LEVELS } from '@/models/passes/coverage';
-import { type Combination, type Cover, coversReservedSeat, listCombinations, listCovers } from '@/models/passes/covers';
+import {
+  type Combination,
+  type Cover,
+  coversReservedSeat,
+  createEmptyCombination,
+  getUsageOn,
+  listCombinations,
+  listCovers,
+} from '@/models/passes/covers';
 import type { DatedRoute } from '@/models/passes/datedRoute';
 import { type Fare, isJrBaseFare } from '@/models/passes/fares';
-import { listOwedFares } from '@/models/passes/owedFares';
+import { listOwedFares, listSingleFares } from '@/models/passes/owedFares';
 import { addUsage, NO_USAGE, type Usage } from '@/models/passes/usage';
 import { getTrack } from '@/models/tariff/stopovers/track';
 import { listTicketUses, type TicketUse } from '@/models/tariff/stopovers/uses';
-import { listSingleFares } from '@/models/trips/legRoutes';
 import { getOwnFareYen, paysOwnFare } from '@/models/trips/ownFares';
-import { sumFares, sumForParty } from '@/models/trips/party';
+import { memoizeByPartyFares, sumFares, sumForParty } from '@/models/trips/party';
 import type { OwnFareJourney, Party } from '@/models/trips/records';
 import { listSideFares, type SplitFare, splitFare } from '@/models/trips/stopoverFares';
 
@@ -50,6 +57,12 @@ export type HoldingStates = ReadonlyMap<Holding, HoldingState>;
 
 export const UNUSED_STATE: HoldingState = { usage: NO_USAGE, usedTenthsKm: 0, hasReservedSeat: false };
 
+const getSingleFaresPayment = memoizeByPartyFares((datedRoute, party): LegPayment => {
+  const fares = listSingleFares(datedRoute)!;
+  const { covers, levels } = createEmptyCombination(datedRoute);
+  return { covers, levels, fares, tickets: [], owedYen: sumFares(fares, party), forgoneIcSavingYen: 0 };
+});
+
 /** Lists the ways to pay with `holdings` alone, single fares first. They ignore what earlier legs have used. */
 export function listProductPayments(
   datedRoute: DatedRoute,
@@ -60,11 +73,13 @@ export function listProductPayments(
   for (const holding of holdings) {
     for (const cover of listCovers(datedRoute, getEntitlement(holding.product))) covers.push({ ...cover, holding });
   }
+  if (covers.length === 0) return [getSingleFaresPayment(datedRoute, party)];
+
   const combinations = listCombinations(datedRoute, covers, (first, second) => first.holding !== second.holding);
   // After a stopover the first ride is free either way, but a pass holder has no ticket to go on with.
   const continuesOnPass = ({ entitlement, levels }: Cover) => isPass(entitlement) && levels[0]! > COVER_LEVELS.none;
   const needsPass = datedRoute.startsAtStopover && covers.some(continuesOnPass);
-  const icSavings = covers.length > 0 ? listIcSavings(datedRoute, party) : [];
+  const icSavings = listIcSavings(datedRoute, party);
   const payments: LegPayment[] = [];
   for (const combination of combinations) {
     if (needsPass && !combination.covers.some(continuesOnPass)) continue;
@@ -98,6 +113,7 @@ export function listOwnFarePayments(
     entitlement: getEntitlement(holding.product),
     levels: [],
     usage: NO_USAGE,
+    usesTravelDay: false,
     reservations: [],
   };
   return [{ ...createUncoveredPayment(0), covers: [cover] }];
@@ -134,20 +150,23 @@ export function applyPayment(
   datedRoute: DatedRoute | null,
   party: Party,
 ): HoldingStates | null {
-  if (covers.length === 0 && tickets.length === 0) return holdingStates;
-  const nextStates = new Map(holdingStates);
-  const tracksSeats = party.seatedInfants > 0 && datedRoute !== null;
+  // An own fare uses up nothing.
+  if (!datedRoute || covers.length + tickets.length === 0) return holdingStates;
+  const tracksSeats = party.seatedInfants > 0;
+  let nextStates = holdingStates;
   for (const cover of covers) {
     const state = holdingStates.get(cover.holding) ?? UNUSED_STATE;
-    const usage = addUsage(cover.entitlement, state.usage, cover.usage, cover.holding.stored);
+    const usage = addUsage(cover.entitlement, state.usage, getUsageOn(cover, datedRoute.date), cover.holding.stored);
     if (!usage) return null;
     const hasReservedSeat = state.hasReservedSeat || (tracksSeats && coversReservedSeat(datedRoute, cover));
-    nextStates.set(cover.holding, { usage, usedTenthsKm: 0, hasReservedSeat });
+    if (usage === state.usage && hasReservedSeat === state.hasReservedSeat) continue;
+    nextStates = new Map(nextStates).set(cover.holding, { usage, usedTenthsKm: 0, hasReservedSeat });
   }
   for (const ticket of tickets) {
     const state = holdingStates.get(ticket.holding) ?? UNUSED_STATE;
     const hasReservedSeat = state.hasReservedSeat || (tracksSeats && ticket.hasReservedSeat);
-    nextStates.set(ticket.holding, { usage: NO_USAGE, usedTenthsKm: ticket.use.usedTenthsKm, hasReservedSeat });
+    const { usedTenthsKm } = ticket.use;
+    nextStates = new Map(nextStates).set(ticket.holding, { usage: NO_USAGE, usedTenthsKm, hasReservedSeat });
   }
   return nextStates;
 }

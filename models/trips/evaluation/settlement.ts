@@ -2,8 +2,8 @@ import { getEntitlement } from '@/models/passes/catalog';
 import type { DatedRoute } from '@/models/passes/datedRoute';
 import { getUsageKey } from '@/models/passes/usage';
 import { canBuyInTime } from '@/models/trips/machinePasses';
-import type { Party } from '@/models/trips/records';
-import { minBy } from '@/utils/collections';
+import type { LegDraft, Party } from '@/models/trips/records';
+import { minBy, sumBy } from '@/utils/collections';
 import type { Task } from '@/utils/task';
 import { isInWindow } from '@/utils/tripDates';
 
@@ -21,6 +21,9 @@ import {
 
 /** Only many stopover tickets over the same track and days exceed this. They are then used as they were bought. */
 const MAX_FRONTIER_SIZE = 24;
+
+/** Pricing this many legs across the whole country takes a few milliseconds. */
+export const LEGS_PER_STEP = 4;
 
 /** How the legs up to one leg are paid for. */
 interface Progress {
@@ -58,7 +61,10 @@ function sumInfantsYen(holdingStates: HoldingStates, party: Party): number {
   return totalYen;
 }
 
-/** Returns a function that lists the ways to pay for the leg at `legIndex`, given what earlier legs have used. */
+/**
+ * Returns a function that lists the ways to pay for the leg at `legIndex`, given what earlier legs have used.
+ * `holdings` are valid on its date.
+ */
 function createPaymentLister(
   legIndex: number,
   datedRoute: DatedRoute | null,
@@ -66,8 +72,7 @@ function createPaymentLister(
   { legs, terms, isHypothetical }: EvaluationContext,
 ): (holdingStates: HoldingStates) => LegPayment[] {
   const leg = legs[legIndex]!;
-  const validHoldings = holdings.filter((holding) => isInWindow(holding, leg.date));
-  const products = validHoldings
+  const products = holdings
     .filter((holding) => holding.kind === 'product')
     .filter(({ firstLegIndex }) => firstLegIndex <= legIndex);
   if (leg.kind === 'own_fare') return () => listOwnFarePayments(leg, products, terms);
@@ -78,14 +83,21 @@ function createPaymentLister(
       stored.isBought || isHypothetical || canBuyInTime(getEntitlement(product), datedRoute, legs, legIndex),
   );
   const productPayments = listProductPayments(datedRoute, productsInHand, terms);
-  const tickets = validHoldings.filter((holding) => holding.kind === 'stopover_ticket');
-  return (holdingStates) => {
-    let payments = productPayments;
-    for (const ticket of tickets) {
+  const tickets = holdings.filter((holding) => holding.kind === 'stopover_ticket');
+  return (holdingStates) =>
+    tickets.reduce((payments, ticket) => {
       const state = holdingStates.get(ticket) ?? UNUSED_STATE;
-      payments = payments.flatMap((payment) => listTicketPayments(payment, ticket, state, datedRoute, terms));
-    }
-    return payments;
+      return payments.flatMap((payment) => listTicketPayments(payment, ticket, state, datedRoute, terms));
+    }, productPayments);
+}
+
+function advanceProgress(previous: Progress, payment: LegPayment, holdingStates: HoldingStates): Progress {
+  return {
+    previous,
+    payment,
+    holdingStates,
+    costYen: previous.costYen + payment.owedYen + payment.forgoneIcSavingYen,
+    deviationCount: previous.deviationCount + sumBy(payment.tickets, ({ use }) => (use.isAsBought ? 0 : 1)),
   };
 }
 
@@ -104,32 +116,35 @@ export function* settleLegs(
     costYen + (countsInfants ? sumInfantsYen(holdingStates, terms) : 0);
   const isBetter = (first: Progress, second: Progress) =>
     (getYen(first) - getYen(second) || first.previous!.costYen - second.previous!.costYen) < 0;
+  const listValidHoldings = (leg?: LegDraft) => holdings.filter((holding) => leg && isInWindow(holding, leg.date));
 
   let frontier: Progress[] = [
     { previous: null, payment: null, holdingStates: new Map(), costYen: 0, deviationCount: 0 },
   ];
-  for (const [legIndex, datedRoute] of routes.entries()) {
-    const listPayments = createPaymentLister(legIndex, datedRoute, holdings, context);
-    const nextLeg = legs[legIndex + 1];
-    const remainingHoldings = nextLeg ? holdings.filter((holding) => isInWindow(holding, nextLeg.date)) : [];
+  for (let legIndex = 0; legIndex < legs.length; legIndex++) {
+    if (legIndex % LEGS_PER_STEP === 0) yield;
+    const datedRoute = routes[legIndex] ?? null;
+    const validHoldings = listValidHoldings(legs[legIndex]);
+    const listPayments = createPaymentLister(legIndex, datedRoute, validHoldings, context);
+    if (validHoldings.length === 0) {
+      // The previous leg has left one state, and there is one way to pay.
+      const previous = frontier[0]!;
+      frontier = [advanceProgress(previous, listPayments(previous.holdingStates)[0]!, previous.holdingStates)];
+      continue;
+    }
+
+    const remainingHoldings = listValidHoldings(legs[legIndex + 1]);
     const bestByKey = new Map<string, Progress>();
     for (const previous of frontier) {
+      if (frontier.length > 1) yield;
       for (const payment of listPayments(previous.holdingStates)) {
         const holdingStates = applyPayment(previous.holdingStates, payment, datedRoute, terms);
         if (!holdingStates) continue;
-        const deviationCount = previous.deviationCount + payment.tickets.filter(({ use }) => !use.isAsBought).length;
-        const progress = {
-          previous,
-          payment,
-          holdingStates,
-          costYen: previous.costYen + payment.owedYen + payment.forgoneIcSavingYen,
-          deviationCount,
-        };
+        const progress = advanceProgress(previous, payment, holdingStates);
         const key = getStatesKey(holdingStates, remainingHoldings);
         const incumbent = bestByKey.get(key);
         if (!incumbent || isBetter(progress, incumbent)) bestByKey.set(key, progress);
       }
-      yield;
     }
     frontier = [...bestByKey.values()]
       .sort((a, b) => a.deviationCount - b.deviationCount || a.costYen - b.costYen)

@@ -146,8 +146,9 @@ export interface EvaluatedRouteLeg<Input extends LegDraft = LegDraft> extends Ev
   leg: Input & RouteJourney;
   /** The route ridden, at its full adult fare. */
   segment: Segment;
-  /** `segment.id`, which is known without describing the segment. */
+  /** `segment.id` and `segment.route`, which are known without describing the segment. */
   segmentId: string;
+  route: Route;
   reroute: Reroute | null;
   /** In travel order. Empty for a walk. */
   parts: readonly RidePart[];

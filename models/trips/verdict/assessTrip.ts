@@ -1,7 +1,7 @@
 import { FARES_KNOWN_UNTIL } from '@/constants/dataVersion';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import type { LegDraft } from '@/models/trips/records';
-import { runTask, type Task } from '@/utils/task';
+import type { Task } from '@/utils/task';
 import { countRangeDays, getDateSpan } from '@/utils/tripDates';
 
 import { listRouteGaps } from './routeGaps';
@@ -22,7 +22,7 @@ function isDecisive(notice: VerdictNotice): boolean {
   return notice.kind !== 'beyond_known_fares';
 }
 
-/** `assessTrip` in short steps. */
+/** Judges the national pass for `legs`, which are in travel order. */
 export function* assessInSteps<Input extends LegDraft>(
   legs: readonly Input[],
   terms: VerdictTerms,
@@ -48,9 +48,4 @@ export function* assessInSteps<Input extends LegDraft>(
   notices.push(...listRouteGaps(legs));
   if (span.lastDate > FARES_KNOWN_UNTIL) notices.push({ kind: 'beyond_known_fares' });
   return { ...plans, kind: 'judged', verdict, agencyVerdict, notices, decisiveNotices: notices.filter(isDecisive) };
-}
-
-/** Judges the national pass for `legs`, which are in travel order. */
-export function assessTrip<Input extends LegDraft>(legs: readonly Input[], terms: VerdictTerms): TripAssessment<Input> {
-  return runTask(assessInSteps(legs, terms));
 }

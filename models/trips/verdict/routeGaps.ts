@@ -16,7 +16,11 @@ export function listRouteGaps(legs: readonly LegDraft[]): VerdictNotice[] {
     const end = findStation(getEndStationIds(previousLeg)[1] ?? '');
     const start = findStation(getEndStationIds(leg)[0] ?? '');
     const isGap =
-      end && start && getDistanceKm(end, start) > SAME_CITY_RADIUS_KM && getLocality(end) !== getLocality(start);
-    return isGap ? { kind: 'route_gap', legIndex, end, start } : [];
+      end &&
+      start &&
+      end !== start &&
+      getDistanceKm(end, start) > SAME_CITY_RADIUS_KM &&
+      getLocality(end) !== getLocality(start);
+    return isGap ? { kind: 'route_gap', end, start } : [];
   });
 }

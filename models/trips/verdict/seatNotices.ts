@@ -1,5 +1,7 @@
 import { DEFAULT_SEATS } from '@/constants/tripOptions';
+import { listSeats } from '@/models/tariff/seats';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
+import { listIndexes } from '@/utils/collections';
 import type { Task } from '@/utils/task';
 
 import type { VerdictNotice, VerdictTerms } from './types';
@@ -9,10 +11,12 @@ import { comparePlans, getVerdict } from './verdict';
 export function* listSeatNotices(singleFares: EvaluatedPlan, terms: VerdictTerms): Task<VerdictNotice[]> {
   const { passDays, passClass, passStartDate } = terms;
   const isGreenPass = passClass === 'green';
-  const legIndexes = singleFares.legs.flatMap((leg, index) =>
-    leg.kind === 'route' && leg.segment.seats.includes('green') && (leg.leg.seat === 'green') !== isGreenPass
-      ? index
-      : [],
+  const legIndexes = listIndexes(
+    singleFares.legs,
+    (leg) =>
+      leg.kind === 'route' &&
+      (leg.leg.seat === 'green') !== isGreenPass &&
+      listSeats(leg.route.rides, leg.leg.date).includes('green'),
   );
   if (legIndexes.length === 0) return [];
 

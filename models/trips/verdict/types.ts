@@ -53,8 +53,8 @@ export type VerdictNotice =
   | { kind: 'agency_price'; verdict: Verdict }
   /** Own fares that are not entered yet, which every total leaves out. */
   | { kind: 'missing_fares'; legIndexes: readonly number[] }
-  /** The leg at `legIndex` starts at `start`, in another city than `end`, where the previous leg ended. */
-  | { kind: 'route_gap'; legIndex: number; end: Station; start: Station }
+  /** A leg starts at `start`, in another city than `end`, where the previous leg ended. */
+  | { kind: 'route_gap'; end: Station; start: Station }
   | { kind: 'beyond_known_fares' };
 
 /** Both plans ride the traveller's own routes and ignore the trip's purchases. */

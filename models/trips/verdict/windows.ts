@@ -4,7 +4,7 @@ import type { EvaluatedLeg, EvaluatedPlan } from '@/models/trips/evaluation/type
 import { getHeadcount } from '@/models/trips/party';
 import { listPriceRows, sumPriceRow } from '@/models/trips/productPrice';
 import type { LegDraft, Purchase } from '@/models/trips/records';
-import { minBy, sumBy } from '@/utils/collections';
+import { groupBy, minBy, sumBy } from '@/utils/collections';
 import { addIsoDays, type IsoDate } from '@/utils/dates';
 import type { Task } from '@/utils/task';
 
@@ -37,16 +37,18 @@ function hasReservedSeatOnPass(leg: EvaluatedLeg): boolean {
 export function* listBestWindows(singleFares: EvaluatedPlan, terms: VerdictTerms): Task<Fix[]> {
   const legs = singleFares.legs.map(({ leg }) => leg);
   const covered = yield* evaluateHypothetically(legs, listCoveringPasses(legs, terms), terms);
-  const savings = covered.legs.map((leg, index) => ({
-    date: leg.leg.date,
-    yen: singleFares.legs[index]!.owedYen - leg.owedYen,
-    hasReservedSeat: terms.seatedInfants > 0 && hasReservedSeatOnPass(leg),
+  const legIndexesByDate = groupBy(legs.keys(), (index) => legs[index]!.date);
+  const savings = [...legIndexesByDate].map(([date, indexes]) => ({
+    date,
+    yen: sumBy(indexes, (index) => singleFares.legs[index]!.owedYen - covered.legs[index]!.owedYen),
+    hasReservedSeat: terms.seatedInfants > 0 && indexes.some((index) => hasReservedSeatOnPass(covered.legs[index]!)),
   }));
 
-  function judgeWindow(passDays: PassDays, firstDate: IsoDate): Fix {
+  function judgeWindow(passDays: PassDays, firstDayIndex: number): Fix {
     const { passClass, startDate } = terms;
+    const firstDate = savings[firstDayIndex]!.date;
     const lastDate = addIsoDays(firstDate, passDays - 1);
-    const validSavings = savings.filter(({ date }) => firstDate <= date && date <= lastDate);
+    const validSavings = savings.slice(firstDayIndex, firstDayIndex + passDays).filter(({ date }) => date <= lastDate);
     const hasReservedSeat = validSavings.some((saving) => saving.hasReservedSeat);
     const [priceRow] = listPriceRows(getNationalProduct({ passDays, passClass }), firstDate, startDate);
     const passPriceYen = sumPriceRow(priceRow!, getHeadcount(terms, hasReservedSeat));
@@ -59,10 +61,9 @@ export function* listBestWindows(singleFares: EvaluatedPlan, terms: VerdictTerms
   }
 
   // Moving a window forward to its first leg loses no leg, so only travel days need to be tried.
-  const dates = [...new Set(legs.map(({ date }) => date))];
   const windows: Fix[] = [];
   for (const passDays of PASS_DAY_OPTIONS) {
-    windows.push(findCheapestFix(dates.map((date) => judgeWindow(passDays, date)))!);
+    windows.push(findCheapestFix(savings.map((_saving, dayIndex) => judgeWindow(passDays, dayIndex)))!);
     yield;
   }
   return windows;

@@ -1,6 +1,6 @@
 import { editItinerary, groupPastedStops, buildItinerary, parseItinerary } from '@/models/itinerary';
 import { findOverloadedDays } from '@/models/itinerary/overloadedDays';
-import { assessTrip, isSameStationWalk } from '@/models/trips';
+import { assessInSteps, isSameStationWalk } from '@/models/trips';
 import {
   buildStop,
   formatLegs,
@@ -9,6 +9,7 @@ import {
   ITINERARY_TERMS,
   parseStays,
 } from '@/test/support/itineraries';
+import { runTask } from '@/utils/task';
 
 function setFirstMode(stayTexts, mode) {
   const itinerary = parseStays(stayTexts);
@@ -73,7 +74,8 @@ describe('a leg without a fare', () => {
   });
 
   test('leaves the rest of the trip its verdict', () => {
-    expect(assessTrip(parseStays(['tokyo: -', 'osaka: -', 'naha']).legs, ITINERARY_TERMS).kind).toBe('judged');
+    const { legs } = parseStays(['tokyo: -', 'osaka: -', 'naha']);
+    expect(runTask(assessInSteps(legs, ITINERARY_TERMS)).kind).toBe('judged');
   });
 });
 
