@@ -97,7 +97,7 @@ test.each([
   expect(advise(new Array(legCount).fill(buildLegDraft('1 tokyo>ueno'))).status).toBe(expectedStatus);
 });
 
-test('a long trip that has not been routed gets a first answer', () => {
+test('a long trip that has not been routed gets a first answer, and then its best plan ahead of the runners-up', () => {
   const stationIds = [
     'kanda',
     'akihabara',
@@ -112,5 +112,8 @@ test('a long trip that has not been routed gets a first answer', () => {
   ];
   const legTexts = stationIds.slice(1).map((stationId, index) => `1 ${stationIds[index]}>${stationId}`);
   const answers = [...searchAdvice(...buildPlanInput(legTexts))].filter(Boolean);
-  expect(answers.map(({ status, best }) => [status, best.totalYen])).toEqual([['searching', 870]]);
+  expect(answers.map(({ status, best }) => [status, best.totalYen])).toEqual([
+    ['searching', 870],
+    ['searching', 870],
+  ]);
 });
