@@ -22,7 +22,7 @@ export function formatPlanSaving(savingYen: number): string | null {
 /** Returns null when no reason for "about" has a known margin. */
 export function formatPlanMargin({ marginYen }: EvaluatedPlan): string | null {
   const amount = formatYen(marginYen);
-  return marginYen > 0 ? t`Prices this far ahead could move the total by ${amount}.` : null;
+  return marginYen > 0 ? t`Seasonal seat prices could move the total by ${amount}.` : null;
 }
 
 /** Names the vehicles of a route in order: "Sonic › Kagoshima Line". */

@@ -50,11 +50,12 @@ function formatSeatAdvice(seat: Seat): string {
   return { unreserved: t`Unreserved cars only`, reserved: t`Reserved seat`, green: t`Green Car` }[seat];
 }
 
-function formatDetails({ ride, line, operator, seat, frequency, nameEn }: RideInstruction): string {
+function formatDetails({ ride, line, operator, seat, frequency, nameEn, nameJa }: RideInstruction): string {
+  const isNamedAfterOperator = operator.nameEn.startsWith(nameEn) || operator.nameJa === nameJa;
   const duration = formatMinutes(Math.max(1, ride.minutes));
   const runsPerDay = frequency?.kind === 'daily' ? frequency.runsPerDay : 0;
   const details = [
-    !operator.nameEn.startsWith(nameEn) && getLocalName(operator),
+    !isNamedAfterOperator && getLocalName(operator),
     !nameEn.includes(line.nameEn) && getLocalName(line),
     seat && formatSeatAdvice(seat),
     t`about ${duration}`,

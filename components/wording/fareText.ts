@@ -75,7 +75,7 @@ export function formatEstimateReason(reason: EstimateReason): string {
       return i18n._('We could not confirm the exact length of this ride, and it is close to a step in the fare table.');
     case 'forecast_season':
       return i18n._(
-        'The busy and quiet days are not confirmed this far ahead, so a reserved seat may cost about ¥200 more or less.',
+        'We could not confirm whether this is a busy or quiet day, so a reserved seat may cost about ¥200 more or less.',
       );
     case 'forecast_all_reserved':
       return i18n._(

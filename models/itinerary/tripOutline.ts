@@ -11,7 +11,7 @@ import type { Stay, Stop } from './types';
 /** The places that a trip is named after. */
 export type TripOutline =
   | { kind: 'towns'; towns: readonly BilingualName[] }
-  /** `to` is the town furthest from the first, and `via` the longest of the other stays. */
+  /** `via` and `to` are the town furthest from the first and the longest other stay, in the order of travel. */
   | { kind: 'tour'; from: BilingualName; to: BilingualName; via: BilingualName };
 
 const MAX_LISTED_TOWN_COUNT = 4;
@@ -28,7 +28,9 @@ export function outlineTrip(stays: readonly Stay[]): TripOutline {
   const [from, ...laterTowns] = towns;
   if (!from || towns.length <= MAX_LISTED_TOWN_COUNT) return { kind: 'towns', towns };
 
-  const to = minBy(laterTowns, (town) => -getDistanceKm(from, town))!;
-  const otherTowns = laterTowns.filter((town) => town !== to);
-  return { kind: 'tour', from, to, via: minBy(otherTowns, (town) => -countNights(staysByTown.get(town)!))! };
+  const furthestTown = minBy(laterTowns, (town) => -getDistanceKm(from, town));
+  const otherTowns = laterTowns.filter((town) => town !== furthestTown);
+  const longestStayTown = minBy(otherTowns, (town) => -countNights(staysByTown.get(town)!));
+  const [via, to] = laterTowns.filter((town) => town === furthestTown || town === longestStayTown);
+  return { kind: 'tour', from, to: to!, via: via! };
 }

@@ -3,7 +3,6 @@ import type { ChecklistItem } from '@/models/guidance/checklist/types';
 import type { EvaluatedLeg, EvaluatedPlan, ValidPurchase } from '@/models/trips/evaluation/types';
 import { isSameStationWalk } from '@/models/trips/ownFares';
 import type { Leg } from '@/models/trips/records';
-import { minBy } from '@/utils/collections';
 import { addIsoDays, countDaysBetween, countMinutesBetween, type IsoDate } from '@/utils/dates';
 import { isInWindow } from '@/utils/tripDates';
 
@@ -18,7 +17,7 @@ export interface Today {
   validities: readonly { purchase: ValidPurchase; dayCount: number }[];
   todayItems: readonly ChecklistItem[];
   tomorrowItems: readonly ChecklistItem[];
-  /** The longest of tomorrow's rides. */
+  /** The first of tomorrow's main rides. */
   tomorrowLeg: EvaluatedLeg<Leg> | undefined;
 }
 
@@ -27,6 +26,12 @@ function isRide(evaluatedLeg: EvaluatedLeg): boolean {
 }
 
 const getMinutes = (leg: EvaluatedLeg) => (leg.kind === 'route' ? leg.segment.route.minutes : 0);
+
+/** A main ride is at least half as long as the longest. One with the traveller's own fare outranks any route. */
+function findFirstMainRide(rides: readonly EvaluatedLeg<Leg>[]): EvaluatedLeg<Leg> | undefined {
+  const maxMinutes = Math.max(...rides.map(getMinutes));
+  return rides.find(({ kind }) => kind !== 'route') ?? rides.find((ride) => getMinutes(ride) >= maxMinutes / 2);
+}
 
 function isOver(evaluatedLeg: EvaluatedLeg, time: string): boolean {
   const { isRidden, departureTime } = evaluatedLeg.leg;
@@ -77,6 +82,6 @@ export function buildToday(
       .filter(({ dayCount }) => dayCount > 0),
     todayItems: openItems.filter((item) => isDueBy(item, today)),
     tomorrowItems: openItems.filter((item) => !isDueBy(item, today) && isDueBy(item, tomorrow)),
-    tomorrowLeg: minBy(listRides(tomorrow), (leg) => (leg.kind === 'route' ? -getMinutes(leg) : -Infinity)),
+    tomorrowLeg: findFirstMainRide(listRides(tomorrow)),
   };
 }

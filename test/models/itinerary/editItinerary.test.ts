@@ -63,4 +63,9 @@ describe('a trip is named after', () => {
     const { stays } = parseStays(['tokyo: -', 'hakone: -', 'kyoto: - | -', 'fukuoka: -', 'osaka: -']);
     expect(outlineTrip(stays)).toMatchObject({ from: { id: 'tokyo' }, to: { id: 'fukuoka' }, via: { id: 'kyoto' } });
   });
+
+  test('those stays in the order of travel', () => {
+    const { stays } = parseStays(['tokyo: -', 'hakone: -', 'fukuoka: -', 'osaka: -', 'kyoto: - | -']);
+    expect(outlineTrip(stays)).toMatchObject({ via: { id: 'fukuoka' }, to: { id: 'kyoto' } });
+  });
 });

@@ -86,6 +86,14 @@ test('the day before a pass starts, tomorrow needs it bought, collected and its 
   ]);
 });
 
+test.each([
+  ['the first of two buses', ['1 takayama>shirakawa-go', '1 shirakawa-go>kanazawa'], 'shirakawa-go'],
+  ['a long ride after a short one', ['1 shibuya>shinagawa', '1 shinagawa>kyoto'], 'kyoto'],
+])('tomorrow’s ride is %s', (_name, legs, expectedStationId) => {
+  const savedData = buildChecklistTrip(legs, { startDate: '2027-03-08' });
+  expect(readDay(savedData, '2027-03-07').tomorrowLeg.leg.toStationId).toBe(expectedStationId);
+});
+
 test('a pass in use for days is not asked for, even if it was never ticked', () => {
   expect(readDay(TRIP, '2027-03-10').todayItems.map(({ kind }) => kind)).toEqual(['book']);
 });
