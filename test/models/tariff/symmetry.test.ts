@@ -31,12 +31,20 @@ function expectSameFareBothWays(tokens) {
   expect(getTotalYen(priceTokens([...tokens].reverse()))).toBe(getTotalYen(priceTokens(tokens)));
 }
 
+const isTokyoSubway = ({ operator }) => ['tokyo-metro', 'toei'].includes(operator.id);
+
+/** Such a change may pass an exit gate, which keeps the fare as far as its station. That depends on the direction. */
+const changesOnTokyoSubway = (rides) =>
+  rides.slice(1).some((ride, index) => isTokyoSubway(rides[index].sections.at(-1)) && isTokyoSubway(ride.sections[0]));
+
 test('trains that call at no station twice have the same base fare both ways', () => {
   const choice = fc.noBias(fc.nat());
   const tokensArbitrary = fc.tuple(choice, fc.array(fc.tuple(choice, choice), { minLength: 2, maxLength: 4 }));
   const property = fc.property(tokensArbitrary.map(buildTokens), (tokens) => {
-    const stopIds = parseSegmentId(tokens.join('~'))?.rides.flatMap((ride) => ride.stopIds.slice(1));
-    fc.pre(stopIds !== undefined && new Set([tokens[0], ...stopIds]).size > stopIds.length);
+    const rides = parseSegmentId(tokens.join('~'))?.rides;
+    fc.pre(rides !== undefined && !changesOnTokyoSubway(rides));
+    const stopIds = rides.flatMap((ride) => ride.stopIds.slice(1));
+    fc.pre(new Set([tokens[0], ...stopIds]).size > stopIds.length);
     expectSameFareBothWays(tokens);
   });
   fc.assert(property, { seed: 2027, numRuns: 1000 });
