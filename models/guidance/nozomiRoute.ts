@@ -2,7 +2,7 @@ import { getPatterns } from '@/models/routing/patterns';
 import { buildRides } from '@/models/routing/rides';
 import { connectRides } from '@/models/routing/routes';
 import type { Ride, Route, Service } from '@/models/routing/types';
-import { isNozomiOrMizuho, ridesNozomiOrMizuho } from '@/models/segments/nozomi';
+import { isNozomiOrMizuho, ridesNozomiOrMizuho } from '@/models/routing/nozomi';
 import { groupRides, isShinkansenRide, type RideGroup } from '@/models/tariff/rideGroups';
 
 import { getGateCrossing } from './paidAreas';

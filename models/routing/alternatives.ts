@@ -3,24 +3,23 @@ import { isDistinctRoute } from './overlap';
 import { connectEnds, listPathRides } from './paths';
 import { revisitsStation } from './routes';
 import type { Route } from './types';
-import { getViaPath, isDirectRide, type ViaRide } from './viaRides';
+import { findViaRide, getViaPath, isDirectRide, type ViaRide } from './viaRides';
 
 /** The least share of a route's cost that the running time of the ride which defines it must have. */
 const MIN_RIDE_SHARE = 0.09;
 const MAX_ALTERNATIVE_COUNT = 4;
 const MAX_VIA_ROUTE_COUNT = 12;
 
-/** True if `ride` is long enough to make its route another way. */
-export function isMainRide({ bestCost }: Corridor, ride: ViaRide): boolean {
-  return ride.seconds >= bestCost * MIN_RIDE_SHARE;
-}
-
-export function listMainRides(corridor: Corridor): ViaRide[] {
-  return corridor.viaRides.filter((ride) => isMainRide(corridor, ride));
+/** Lists the rides that are long enough to make their route another way. */
+function listMainRides({ forward, runs, bestCost, maxCost }: Corridor): ViaRide[] {
+  return runs
+    .map((run) => findViaRide(forward.setup.costs, run, maxCost))
+    .filter((ride) => ride !== null)
+    .filter((ride) => ride.seconds >= bestCost * MIN_RIDE_SHARE);
 }
 
 /** Selects the direct rides, and then the others by their route's cost. */
-export function selectBestRides(rides: readonly ViaRide[], maxCount: number): ViaRide[] {
+function selectBestRides(rides: readonly ViaRide[], maxCount: number): ViaRide[] {
   const sortedRides = [...rides].sort((first, second) => first.routeCost - second.routeCost);
   return [...sortedRides.filter(isDirectRide), ...sortedRides.filter((ride) => !isDirectRide(ride))].slice(0, maxCount);
 }

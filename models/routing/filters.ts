@@ -3,7 +3,6 @@ import { memoizeByIdentity, memoizeByIndex } from '@/utils/lazy';
 
 import type { RunCosts } from './costs';
 import { getRunningSeconds, getRunningTenthsKm } from './patterns';
-import type { ReachedRun } from './reachedRuns';
 import { getRunIndex, type Run } from './runs';
 import type { RideFilter } from './types';
 import { convertMinutesToCost, INFINITE_COST } from './weights';
@@ -23,8 +22,7 @@ const UNPREFERRED_SURCHARGE_STOP_COST = convertMinutesToCost(20);
 type Acceptance = 'all' | 'none' | readonly number[];
 
 function evaluateFilter(filter: RideFilter, { pattern, stops }: Run): Acceptance {
-  const { service, lines, forwardSections } = pattern;
-  if (filter.mayAcceptLine && !lines.some(filter.mayAcceptLine)) return 'none';
+  const { service, forwardSections } = pattern;
   const rejectedTenthsKm = new Array<number>(stops.length - 1).fill(0);
   let acceptsAny = false;
   let rejectsAny = false;
@@ -54,16 +52,6 @@ function narrowAcceptance(acceptance: Acceptance, run: Run, stopIndex: number, o
   if (rejectedTenthsKm === 0) return 'all';
   const tenthsKm = getRunningTenthsKm(run.pattern, run.stops[stopIndex]!.offset, run.stops[otherStopIndex]!.offset);
   return rejectedTenthsKm === tenthsKm ? 'none' : hopTenthsKm;
-}
-
-/** Returns equal strings for two filters that agree on each of `runs`, from its first reached stop to its last. */
-export function describeAcceptance(filter: RideFilter, runs: readonly ReachedRun[]): string {
-  const getAcceptance = getAcceptances(filter);
-  return runs
-    .map(({ directedRun: { run }, stops }) =>
-      narrowAcceptance(getAcceptance(run), run, stops[0]!.stopIndex, stops[stops.length - 1]!.stopIndex),
-    )
-    .join(' ');
 }
 
 /** True if `filter` accepts any section of the ride between two stops of `run`. */
@@ -103,7 +91,9 @@ export function applyExtendedRides(costs: RunCosts, run: Run, filter: RideFilter
   return addHopCosts(costs, rideCosts);
 }
 
-function addUnpreferredCosts(costs: RunCosts, run: Run, acceptance: Acceptance): RunCosts {
+export function applyPreferredRides(costs: RunCosts, run: Run, filter: RideFilter): RunCosts {
+  const acceptance = getAcceptances(filter)(run);
+  if (acceptance === 'all') return costs;
   const rejectedTenthsKm = listRejectedTenthsKm(run, acceptance);
   const stopCost = run.pattern.service.hasSurcharge ? UNPREFERRED_SURCHARGE_STOP_COST : UNPREFERRED_STOP_COST;
   return addHopCosts(
@@ -111,18 +101,6 @@ function addUnpreferredCosts(costs: RunCosts, run: Run, acceptance: Acceptance):
     rejectedTenthsKm.map((tenthsKm) => tenthsKm * UNPREFERRED_COST_PER_TENTH_KM),
     rejectedTenthsKm.map((tenthsKm) => (tenthsKm > 0 ? stopCost : 0)),
   );
-}
-
-// Most runs lie wholly outside most filters, so the filters share these costs.
-const whollyUnpreferredCosts = new WeakMap<RunCosts, RunCosts>();
-
-export function applyPreferredRides(costs: RunCosts, run: Run, filter: RideFilter): RunCosts {
-  const acceptance = getAcceptances(filter)(run);
-  if (acceptance === 'all') return costs;
-  if (acceptance !== 'none') return addUnpreferredCosts(costs, run, acceptance);
-  const sharedCosts = whollyUnpreferredCosts.get(costs) ?? addUnpreferredCosts(costs, run, 'none');
-  whollyUnpreferredCosts.set(costs, sharedCosts);
-  return sharedCosts;
 }
 
 /** Returns null if `filter` allows no part of `run`. */

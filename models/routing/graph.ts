@@ -3,6 +3,7 @@ import { createSteppedGetter } from '@/utils/steppedGetter';
 import type { Task } from '@/utils/task';
 
 import { isConditionalRun } from './availability';
+import { listMinorCityNodes } from './cities';
 import { type Change, describeChange, getPlatformGroup, isSamePlatformGroup, type PlatformGroup } from './platforms';
 import { getRunIndex, type Run, type RunStop } from './runs';
 import { hasWalks, listWalkableStationIds } from './walks';
@@ -15,6 +16,8 @@ export interface Node {
   index: number;
   platforms: PlatformGroup;
   interchange: Interchange;
+  /** True in a city, unless an express calls at the interchange. */
+  isMinor: boolean;
   /** The calls at which a traveller can board here. */
   departures: Call[];
   /** `departures`, divided by whether their run is conditional. */
@@ -27,7 +30,7 @@ export interface Node {
   transfers: Transfer[];
 }
 
-interface Transfer {
+export interface Transfer {
   index: number;
   toNode: Node;
   change: Change;
@@ -99,6 +102,7 @@ function findOrAddNode({ nodes, nodesByStationId }: Graph, platforms: PlatformGr
       index: nodes.length,
       platforms,
       interchange: [],
+      isMinor: false,
       departures: [],
       regularDepartures: [],
       conditionalDepartures: [],
@@ -187,6 +191,7 @@ function* buildGraph(): Task<Graph> {
     reserveConnections(graph, node);
     yield;
   }
+  for (const node of listMinorCityNodes(graph.nodes)) node.isMinor = true;
   return graph;
 }
 

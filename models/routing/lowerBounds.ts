@@ -4,6 +4,8 @@ import { createSteppedGetter } from '@/utils/steppedGetter';
 import type { Task } from '@/utils/task';
 
 import { type Access, type End, getDestination, getOrigin, listReachableStationIds, listStationAccesses } from './ends';
+import { getQueryCosts } from './costs';
+import { getNozomiAndMizuhoRuns, isUsualService } from './nozomi';
 import { getRunIndex } from './runs';
 import { searchPaths } from './search';
 import { createSearchSetup, getZeroBounds, type NodeCosts, type SearchSetup, type SearchSide } from './searchSetup';
@@ -29,9 +31,9 @@ function* groupStationIds(): Task<Map<string, string[]>> {
 
 const getStationIdsByRegion = createSteppedGetter(groupStationIds);
 
-/** Finds the lowest costs from any station of a region, for the `easiest` goal with every service open both ways. */
+/** Finds the lowest costs from any station of a region, with every service but Nozomi and Mizuho open both ways. */
 function* searchFromRegion(region: string): Task<NodeCosts> {
-  const setup = createSearchSetup({ fromStationId: '', toStationId: '', goal: 'easiest' });
+  const setup = createSearchSetup({ fromStationId: '', toStationId: '', allowedRides: isUsualService });
   yield* getStationIdsByRegion.prepare();
   const entries: Access[] = [];
   for (const [index, stationId] of getStationIdsByRegion().get(region)!.entries()) {
@@ -59,8 +61,10 @@ function takeLowerCosts(first: NodeCosts, second: NodeCosts): NodeCosts {
 }
 
 /** Finds lower bounds on the costs between `end` and every node, unless the query's costs can be below them. */
-function* searchLowerBounds(end: End, { goal = 'recommended', extendedRides }: RouteQuery): Task<NodeCosts> {
-  if (extendedRides || (goal !== 'recommended' && goal !== 'easiest')) return getZeroBounds();
+function* searchLowerBounds(end: End, query: RouteQuery): Task<NodeCosts> {
+  const { goal = 'recommended', extendedRides } = query;
+  const allowsNozomi = getNozomiAndMizuhoRuns().some(getQueryCosts(query).getRunCosts);
+  if (goal !== 'recommended' || extendedRides || allowsNozomi) return getZeroBounds();
   const stationIds = listReachableStationIds(end).filter((id) => getRunIndex().stopsByStationId.has(id));
   const getters = [...new Set(stationIds.map(getRegion))].map(getBoundsGetter);
   for (const getBounds of getters) yield* getBounds.prepare();

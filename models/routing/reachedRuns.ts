@@ -2,12 +2,18 @@ import { groupBy } from '@/utils/collections';
 
 import type { Access } from './ends';
 import { type DirectedRun, getOppositeRun, type Node } from './graph';
-import type { SearchSetup } from './searchSetup';
+import type { SearchResult } from './search';
+
+/** The trees of a query without `requiredRides`. */
+export type TreePair = Pick<SearchResult, 'forward' | 'backward'>;
 
 /** A stop at which a route boards or leaves a run: after or before a change at `node`, or else at one of its ends. */
-export type ReachedStop = { isBoarding: boolean; stopIndex: number } & (
-  { node: Node; access: null } | { node: null; access: Access }
-);
+export type ReachedStop = {
+  isBoarding: boolean;
+  stopIndex: number;
+  /** From the origin until boarding, or from alighting to the destination. */
+  cost: number;
+} & ({ node: Node; access: null } | { node: null; access: Access });
 
 export interface ReachedRun {
   directedRun: DirectedRun;
@@ -15,26 +21,33 @@ export interface ReachedRun {
   stops: ReachedStop[];
 }
 
-/** Returns a function that lists a run's stops at the ends of `setup`, at `boardingNodes` and at `alightingNodes`. */
+/** Returns a function that lists a run's stops at the ends of a search, at `boardingNodes` and at `alightingNodes`. */
 export function createStopLister(
-  { forward, backward }: SearchSetup,
+  { forward, backward }: TreePair,
   boardingNodes: ReadonlySet<Node>,
   alightingNodes: ReadonlySet<Node>,
 ): (directedRun: DirectedRun) => ReachedRun {
-  const entriesByRun = groupBy(forward.entries, (entry) => entry.directedRun);
+  const { getAccessCost } = forward.setup.costs;
+  const entriesByRun = groupBy(forward.side.entries, (entry) => entry.directedRun);
   // To leave a run is to board its opposite.
-  const exitsByRun = groupBy(backward.entries, (exit) => getOppositeRun(exit.directedRun));
+  const exitsByRun = groupBy(backward.side.entries, (exit) => getOppositeRun(exit.directedRun));
   const listEndStops = (isBoarding: boolean, accesses: readonly Access[] = []) =>
-    accesses.map((access): ReachedStop => ({ isBoarding, stopIndex: access.stopIndex, node: null, access }));
+    accesses.map((access): ReachedStop => {
+      return { isBoarding, stopIndex: access.stopIndex, cost: getAccessCost(access), node: null, access };
+    });
 
   return (directedRun) => {
     const stops: ReachedStop[] = [];
     for (let call = directedRun.firstCall; call; call = call.nextCall) {
       const { stopIndex, arrivalNode, departureNode } = call;
-      if (alightingNodes.has(arrivalNode))
-        stops.push({ isBoarding: false, stopIndex, node: arrivalNode, access: null });
-      if (boardingNodes.has(departureNode))
-        stops.push({ isBoarding: true, stopIndex, node: departureNode, access: null });
+      if (alightingNodes.has(arrivalNode)) {
+        const cost = backward.departureCosts[arrivalNode.index]!;
+        stops.push({ isBoarding: false, stopIndex, cost, node: arrivalNode, access: null });
+      }
+      if (boardingNodes.has(departureNode)) {
+        const cost = forward.departureCosts[departureNode.index]!;
+        stops.push({ isBoarding: true, stopIndex, cost, node: departureNode, access: null });
+      }
     }
     const entries = entriesByRun.get(directedRun);
     const exits = exitsByRun.get(directedRun);

@@ -45,13 +45,14 @@ export function estimateWaitMinutes({ kind, mode }: Service, runsPerDay: number)
   return Math.max(plannedWaitMinutes, isStoppingTrain ? headwayMinutes * STOPPING_TRAIN_WAIT_SHARE : 0);
 }
 
-/**
- * Returns the time that a traveller loses by leaving when the route's least frequent service does: half of its headway
- * beyond three hours. `Route.minutes` does not include it.
- */
+/** Returns the time that a traveller loses by leaving when a service does: half of its headway beyond three hours. */
+export function estimateDepartureWait(runsPerDay: number): number {
+  return Math.round(Math.max(0, SERVICE_MINUTES_PER_DAY / runsPerDay - MAX_CONVENIENT_HEADWAY_MINUTES) / 2);
+}
+
+/** Returns that wait for the route's least frequent service. `Route.minutes` does not include it. */
 export function estimateDepartureWaitMinutes({ rides }: Route): number {
-  const headwayMinutes = SERVICE_MINUTES_PER_DAY / Math.min(...rides.map((ride) => ride.runsPerDay));
-  return Math.round(Math.max(0, headwayMinutes - MAX_CONVENIENT_HEADWAY_MINUTES) / 2);
+  return estimateDepartureWait(Math.min(...rides.map((ride) => ride.runsPerDay)));
 }
 
 /** Returns the running time of each of the service's `sections`, interpolated between its timing points. */

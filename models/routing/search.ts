@@ -5,7 +5,7 @@ import { getOppositeRun } from './graph';
 import { listRidesToArrival, listRidesToDeparture, type Path, reversePath } from './paths';
 import { getZeroBounds, type SearchSetup } from './searchSetup';
 import { getRideLayer, type Meeting, SearchTree } from './searchTree';
-import { INFINITE_COST } from './weights';
+import { convertMinutesToCost, INFINITE_COST } from './weights';
 
 interface SearchOptions {
   /** The search follows no path that must cost this or more. */
@@ -14,7 +14,7 @@ interface SearchOptions {
    * Returns the cost, above the best one, up to which paths are needed. Both trees are then exact at every node of
    * those paths. By default the search ends once the best path is known.
    */
-  getMaxCost?: (search: SearchResult) => number;
+  getMaxCost?: (bestCost: number) => number;
   /** Makes each tree exact at every node within the maximum cost of its own end, on a path between the ends or not. */
   isExhaustive?: boolean;
 }
@@ -25,19 +25,29 @@ export interface SearchResult {
   /** INFINITE_COST if there is no path. */
   bestCost: number;
   maxCost: number;
+  maxMinorCost: number;
   /** Returns no rides if there is no path. */
   getBestPath: () => Path;
 }
 
 const BOARDINGS_PER_STEP = 100;
 
+/**
+ * A city has countless slightly worse paths. So the extra cost allowed for one that changes at a minor node is a budget
+ * divided by the boardings made so far, down to a minimum.
+ */
+const MINOR_EXTRA_COST_BUDGET = convertMinutesToCost(3500);
+const MIN_MINOR_EXTRA_COST = convertMinutesToCost(25);
+
 /** A bidirectional A* search, in which each tree prunes the other (Pijls and Post, 2009). */
 class PathSearch implements SearchResult, Meeting {
   bestCost = INFINITE_COST;
   maxCost: number;
+  maxMinorCost: number;
   getBestPath = (): Path => [];
   readonly forward: SearchTree;
   readonly backward: SearchTree;
+  private boardingCount = 0;
   private readonly options: SearchOptions;
   private readonly needsBothTrees: boolean;
   private readonly hasLowerBounds: boolean;
@@ -47,6 +57,7 @@ class PathSearch implements SearchResult, Meeting {
     this.needsBothTrees = Boolean(options.getMaxCost ?? options.isExhaustive);
     this.hasLowerBounds = [setup.forward, setup.backward].some(({ lowerBounds }) => lowerBounds !== getZeroBounds());
     this.maxCost = options.maxCost ?? INFINITE_COST;
+    this.maxMinorCost = this.maxCost;
     this.recordDirectRides(setup);
     this.forward = new SearchTree(setup, setup.forward, setup.backward, this);
     this.backward = new SearchTree(setup, setup.backward, setup.forward, this);
@@ -55,8 +66,8 @@ class PathSearch implements SearchResult, Meeting {
   /** Does one short step. Returns true once the search is complete. */
   advance(): boolean {
     const { forward, backward } = this;
-    const maxBoardingCount = forward.boardedStates.length + backward.boardedStates.length + BOARDINGS_PER_STEP;
-    while (forward.boardedStates.length + backward.boardedStates.length < maxBoardingCount) {
+    const maxBoardingCount = this.boardingCount + BOARDINGS_PER_STEP;
+    while (this.boardingCount < maxBoardingCount) {
       const forwardCost = forward.queue.peekCost();
       const backwardCost = backward.queue.peekCost();
       const isForwardDone = forwardCost >= this.maxCost;
@@ -75,6 +86,8 @@ class PathSearch implements SearchResult, Meeting {
     // Without lower bounds, `opposite` has already met this tree by every ride that ends within `oppositeCost` of it.
     const minRemainingCost = this.needsBothTrees || this.hasLowerBounds ? 0 : oppositeCost;
     tree.expandBucket(opposite, oppositeCost, minRemainingCost);
+    this.boardingCount = tree.boardedStates.length + opposite.boardedStates.length;
+    this.lowerMaxMinorCost();
   }
 
   recordPath(tree: SearchTree, state: number, oppositeState: number, cost: number) {
@@ -112,7 +125,13 @@ class PathSearch implements SearchResult, Meeting {
   private setBestPath(cost: number, getPath: () => Path) {
     this.bestCost = cost;
     this.getBestPath = getPath;
-    this.maxCost = Math.min(this.maxCost, this.options.getMaxCost?.(this) ?? cost);
+    this.maxCost = Math.min(this.maxCost, this.options.getMaxCost?.(cost) ?? cost);
+    this.lowerMaxMinorCost();
+  }
+
+  private lowerMaxMinorCost() {
+    const extraCost = Math.max(MIN_MINOR_EXTRA_COST, Math.round(MINOR_EXTRA_COST_BUDGET / (this.boardingCount + 1)));
+    this.maxMinorCost = this.options.isExhaustive ? this.maxCost : Math.min(this.maxCost, this.bestCost + extraCost);
   }
 }
 

@@ -17,6 +17,8 @@ interface RideStart {
 export interface Meeting {
   /** No path that must cost this or more is followed. */
   readonly maxCost: number;
+  /** The same for a path that changes at a minor node. */
+  readonly maxMinorCost: number;
   /** Is called for each whole path below `maxCost`, which boards at `state` and goes on as the other tree came. */
   recordPath(tree: SearchTree, state: number, oppositeState: number, cost: number): void;
 }
@@ -71,12 +73,13 @@ export class SearchTree implements NodeCosts {
       const arrivalState = states[stateIndex]!;
       if (!isQueued[arrivalState]) continue;
       isQueued[arrivalState] = 0;
-      const { index, transfers } = nodes[arrivalState % nodes.length]!;
+      const { index, transfers, isMinor } = nodes[arrivalState % nodes.length]!;
       const layerStart = arrivalState - index;
       // The other tree's path must have had the other required rides.
       const oppositeLayerStart = arrivalCosts.length - nodes.length - layerStart;
       const arrivalCost = arrivalCosts[arrivalState]!;
-      const maxRemainingCost = meeting.maxCost - arrivalCost;
+      const maxRemainingCost = (isMinor ? meeting.maxMinorCost : meeting.maxCost) - arrivalCost;
+      if (this.remainingCosts[index]! >= maxRemainingCost) continue;
       // A cost in `opposite` is exact, or else the true one is at least `oppositeCost` less this side's lower bound.
       if (
         oppositeCost - lowerBounds.arrivalCosts[index]! >= maxRemainingCost &&
@@ -96,12 +99,12 @@ export class SearchTree implements NodeCosts {
         const pathCost = cost + opposite.arrivalCosts[oppositeLayerStart + toIndex]!;
         if (pathCost < meeting.maxCost) meeting.recordPath(this, state, oppositeLayerStart + toIndex, pathCost);
 
-        const { maxCost } = meeting;
+        const maxCost = isMinor ? meeting.maxMinorCost : meeting.maxCost;
         const mayImprove =
           cost + onwardBounds[toIndex]! < maxCost &&
           cost + oppositeCost - lowerBounds.departureCosts[toIndex]! < maxCost;
         if (mayImprove || pathCost < maxCost) {
-          this.boardAt(transfer.toNode, layerStart, cost, maxCost - cost - minRemainingCost);
+          this.boardAt(transfer.toNode, layerStart, cost, meeting.maxCost - cost - minRemainingCost);
         }
       }
     }
@@ -110,6 +113,19 @@ export class SearchTree implements NodeCosts {
   /** Lists the nodes at which a path without required rides has changed trains. One can be listed twice. */
   listBoardedNodes(): Node[] {
     return this.boardedStates.map((state) => this.nodes[state]!);
+  }
+
+  /** Lists the nodes at which the path to `state` alights, from the last to the first. */
+  listArrivalNodes(state: number): Node[] {
+    const node = this.nodes[state % this.nodes.length]!;
+    const startState = this.rideStarts[state]!.state;
+    return startState === ROOT_STATE ? [node] : [node, ...this.listArrivalNodes(this.transferStarts[startState]!)];
+  }
+
+  /** Returns the cost of the ride that arrives at `state`. That of a first ride includes its access. */
+  getLastRideCost(state: number): number {
+    const startState = this.rideStarts[state]!.state;
+    return this.arrivalCosts[state]! - (startState === ROOT_STATE ? 0 : this.departureCosts[startState]!);
   }
 
   private boardAt(node: Node, layerStart: number, cost: number, maxRideCost: number) {

@@ -9,7 +9,7 @@ import { createStopLister } from './reachedRuns';
 import { searchPaths } from './search';
 import { createSearchSetup } from './searchSetup';
 import type { RideFilter, Route, RouteEnds } from './types';
-import { findRunUse, getViaPath } from './viaRides';
+import { findViaRide, getViaPath } from './viaRides';
 import { convertMinutesToCost } from './weights';
 
 /** No sensible route costs more than this multiple of its time, plus these minutes. */
@@ -31,15 +31,14 @@ const getTrainRuns = createLazyGetter(() => {
 export function listSingleTrainRoutes(ends: RouteEnds, maxMinutes: number): Route[] {
   const query = { ...ends, allowedRides: isSurchargeFree };
   const maxCost = convertMinutesToCost(maxMinutes * MAX_COST_FACTOR + MAX_FIXED_COST_MINUTES);
-  const setup = createSearchSetup(query);
-  const search = runTask(searchPaths(setup, { maxCost, isExhaustive: true }));
+  const search = runTask(searchPaths(createSearchSetup(query), { maxCost, isExhaustive: true }));
   const { forward, backward } = search;
-  const listStops = createStopLister(setup, new Set(forward.listBoardedNodes()), new Set(backward.listBoardedNodes()));
+  const listStops = createStopLister(search, new Set(forward.listBoardedNodes()), new Set(backward.listBoardedNodes()));
 
   const costs = getQueryCosts({});
   const routes: Route[] = [];
   for (const runs of getTrainRuns()) {
-    const viaRides = runs.flatMap((run) => findRunUse(search, costs, listStops(run), maxCost).viaRide ?? []);
+    const viaRides = runs.flatMap((run) => findViaRide(costs, listStops(run), maxCost) ?? []);
     const viaRide = minBy(viaRides, (ride) => ride.extendedRouteCost);
     if (!viaRide || viaRide.extendedRouteCost >= search.bestCost) continue;
     const route = connectEnds(ends, listPathRides(getViaPath(search, viaRide)));

@@ -54,11 +54,7 @@ export interface Route {
 }
 
 /** Says whether a search may ride `service` over `section`. Both directions must get the same answer. */
-export interface RideFilter {
-  (service: Service, section: Section): boolean;
-  /** False spares asking about each section of `line`. */
-  mayAcceptLine?: (line: Line) => boolean;
-}
+export type RideFilter = (service: Service, section: Section) => boolean;
 
 /** One train from boarding to alighting, whichever operators it runs over. A list of these determines a route. */
 export interface Boarding {
@@ -67,7 +63,7 @@ export interface Boarding {
   toStationId: string;
 }
 
-export type RouteGoal = 'recommended' | 'easiest' | 'fastest' | 'cheapest' | 'shortest';
+export type RouteGoal = 'recommended' | 'fastest' | 'cheapest' | 'shortest';
 
 export type Direction = 'forward' | 'backward';
 

@@ -2,11 +2,7 @@ import type { CostTable } from './costs';
 import { EXTENDED_RIDE_DISCOUNT } from './filters';
 import type { DirectedRun } from './graph';
 import { listRidesToDeparture, type Path, reversePath } from './paths';
-import type { ReachedRun, ReachedStop } from './reachedRuns';
-import type { SearchResult } from './search';
-
-/** The trees of a query without `requiredRides`. */
-type TreePair = Pick<SearchResult, 'forward' | 'backward'>;
+import type { ReachedRun, ReachedStop, TreePair } from './reachedRuns';
 
 /** A ride on one run, with the cost of the best route that includes it. */
 export interface ViaRide {
@@ -19,24 +15,10 @@ export interface ViaRide {
   extendedRouteCost: number;
 }
 
-export interface RunUse {
-  directedRun: DirectedRun;
-  /** The lowest cost of a route with any ride on the run. */
-  minRouteCost: number;
-  /** The ride that takes the run as far as it usefully goes. */
-  viaRide: ViaRide | null;
-}
-
-/** Finds where a route below `maxCost` would board and leave a run. */
-export function findRunUse(
-  { forward, backward }: TreePair,
-  costs: CostTable,
-  reachedRun: ReachedRun,
-  maxCost: number,
-): RunUse {
-  const { directedRun, stops } = reachedRun;
+/** Finds the ride that takes a run as far as it usefully goes, on a route below `maxCost`. */
+export function findViaRide(costs: CostTable, { directedRun, stops }: ReachedRun, maxCost: number): ViaRide | null {
   const runCosts = costs.getRunCosts(directedRun);
-  if (!runCosts) return { directedRun, minRouteCost: maxCost, viaRide: null };
+  if (!runCosts) return null;
   const { boardCosts, alightCosts } = runCosts;
   const { run, step } = directedRun;
   const { elapsedSeconds } = run.pattern;
@@ -44,32 +26,26 @@ export function findRunUse(
   let boarding: ReachedStop | undefined;
   let boardingSeconds = 0;
   let onBoardCost = 0;
-  let minOnBoardCost = Infinity;
-  let minRouteCost = maxCost;
   let best: ViaRide | null = null;
   for (let index = 0; index < stops.length; index++) {
     const stop = stops[index]!;
-    const { isBoarding, stopIndex, node, access } = stop;
-    const cost = node ? (isBoarding ? forward : backward).departureCosts[node.index]! : costs.getAccessCost(access);
+    const { isBoarding, stopIndex, cost } = stop;
     const seconds = elapsedSeconds[run.stops[stopIndex]!.offset]! * step - boardingSeconds;
     if (isBoarding) {
       const laterOnBoardCost = cost + boardCosts[stopIndex]!;
-      if (laterOnBoardCost < minOnBoardCost) minOnBoardCost = laterOnBoardCost;
       if (boarding && laterOnBoardCost + seconds * EXTENDED_RIDE_DISCOUNT >= onBoardCost) continue;
       boarding = stop;
       boardingSeconds += seconds;
       onBoardCost = laterOnBoardCost;
     } else if (boarding) {
-      const remainingCost = alightCosts[stopIndex]! + cost;
-      if (minOnBoardCost + remainingCost < minRouteCost) minRouteCost = minOnBoardCost + remainingCost;
-      const routeCost = onBoardCost + remainingCost;
+      const routeCost = onBoardCost + alightCosts[stopIndex]! + cost;
       if (routeCost >= maxCost) continue;
       const extendedRouteCost = routeCost - seconds * EXTENDED_RIDE_DISCOUNT;
       if (best && extendedRouteCost >= best.extendedRouteCost) continue;
       best = { directedRun, boarding, alighting: stop, seconds, routeCost, extendedRouteCost };
     }
   }
-  return { directedRun, minRouteCost, viaRide: best };
+  return best;
 }
 
 export function isDirectRide({ boarding, alighting }: ViaRide): boolean {

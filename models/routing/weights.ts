@@ -56,16 +56,6 @@ const CHEAPEST_WEIGHTS: Weights = {
 
 export const WEIGHTS: Record<RouteGoal, Weights> = {
   recommended: RECOMMENDED_WEIGHTS,
-  // For a pass holder, who pays nothing for a train but still has to reserve a seat or find other gates.
-  // Its costs are lower bounds for `recommended`, so none of its weights may be higher.
-  easiest: {
-    ...RECOMMENDED_WEIGHTS,
-    perLimitedExpress: 4,
-    perShinkansen: 4,
-    perShinkansenJourney: 8,
-    perFare: 0,
-    perSplitFare: 0,
-  },
   fastest: {
     perRide: 3,
     perLimitedExpress: 4,

@@ -4,7 +4,7 @@ import { minBy } from '@/utils/collections';
 
 import { getUntaxedYen, type PricedRoute } from './buildSegment';
 import { isRouteByMode } from './modeRoutes';
-import { ridesNozomiOrMizuho } from './nozomi';
+import { ridesNozomiOrMizuho } from '@/models/routing/nozomi';
 import { getQueryFilters } from './queryFilters';
 import { hasInfrequentRide, ridesUnusualLink } from './recommendation';
 import type { RouteRequest } from './types';

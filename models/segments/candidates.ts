@@ -3,17 +3,21 @@ import QuickLRU from 'quick-lru';
 import { MAX_LEGS_PER_TRIP } from '@/constants/limits';
 import { getDestination, getOrigin, listEndStations, swapEnds } from '@/models/routing/ends';
 import { hasOneWayRide, reverseRoute } from '@/models/routing/routes';
-import type { Route, Service } from '@/models/routing/types';
+import type { Route, RouteEnds, Service } from '@/models/routing/types';
 import { runTask, type Task } from '@/utils/task';
 
-import { type Candidates, searchRoutes } from './routeSearches';
+import { searchRoutes } from './routeSearches';
 import type { RouteRequest } from './types';
 
 // A plan and its suggestions ask for a trip's pairs again. QuickLRU holds up to twice `maxSize`.
-const candidateCache = new QuickLRU<string, Candidates>({ maxSize: MAX_LEGS_PER_TRIP / 2 });
+const candidateCache = new QuickLRU<string, Route[]>({ maxSize: MAX_LEGS_PER_TRIP / 2 });
+
+export function hasOneWayEnd(ends: RouteEnds): boolean {
+  return listEndStations(ends).some(({ lines }) => lines.some((line) => line.isOneWay));
+}
 
 /** Searches in the direction of `request`. */
-export function* searchCandidates(request: RouteRequest, closedServices: readonly Service[] = []): Task<Candidates> {
+function* searchCandidates(request: RouteRequest, closedServices: readonly Service[] = []): Task<Route[]> {
   const { operatorIds, trainIds, excludesExpress, mode } = request;
   const restrictions = [operatorIds, trainIds, excludesExpress, mode, closedServices.map(({ id }) => id)];
   const cacheKey = JSON.stringify([getOrigin(request), getDestination(request), restrictions]);
@@ -27,15 +31,14 @@ export function* searchCandidates(request: RouteRequest, closedServices: readonl
  * the other, so that ties break alike, unless a one-way line makes the two directions differ.
  */
 export function* searchCandidateRoutes(request: RouteRequest, closedServices: readonly Service[] = []): Task<Route[]> {
-  if (request.fromStationId < request.toStationId) return (yield* searchCandidates(request, closedServices)).routes;
+  if (request.fromStationId < request.toStationId) return yield* searchCandidates(request, closedServices);
 
-  const oppositeRoutes = (yield* searchCandidates(swapEnds(request), closedServices)).routes;
+  const oppositeRoutes = yield* searchCandidates(swapEnds(request), closedServices);
   const differsByDirection =
     oppositeRoutes.some(hasOneWayRide) ||
-    (listEndStations(request).some(({ lines }) => lines.some((line) => line.isOneWay)) &&
-      (yield* searchCandidates(request, closedServices)).routes.some(hasOneWayRide));
+    (hasOneWayEnd(request) && (yield* searchCandidates(request, closedServices)).some(hasOneWayRide));
   return differsByDirection
-    ? (yield* searchCandidates(request, closedServices)).routes
+    ? yield* searchCandidates(request, closedServices)
     : oppositeRoutes.flatMap((route) => reverseRoute(route) ?? []);
 }
 

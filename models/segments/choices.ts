@@ -5,7 +5,7 @@ import { minBy } from '@/utils/collections';
 
 import { selectBestValue } from './bestValue';
 import { describePricedRoute, getUntaxedYen, type PricedRoute } from './buildSegment';
-import { ridesNozomiOrMizuho } from './nozomi';
+import { ridesNozomiOrMizuho } from '@/models/routing/nozomi';
 import { estimateCoveredYen } from './passShare';
 import type { RouteRequest, SegmentChoice, SegmentTag } from './types';
 

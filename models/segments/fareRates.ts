@@ -1,17 +1,16 @@
 import { FARES_AS_OF } from '@/constants/dataVersion';
-import { isPaidPerRide } from '@/models/content/links';
+import { findLinkFare, isPaidPerRide } from '@/models/content/links';
 import type { StopRecord } from '@/models/content/schemas/network';
 import type { Line } from '@/models/content/types';
 import { TYPICAL_FARE_RATE } from '@/models/routing/goalCosts';
+import type { Pattern } from '@/models/routing/patterns';
+import type { Run } from '@/models/routing/runs';
 import { buildRides } from '@/models/routing/rides';
 import { getLineServiceId } from '@/models/routing/serviceDefinitions';
 import type { FareRateEstimator } from '@/models/routing/types';
 import { priceBaseFares } from '@/models/tariff/baseFare';
 import { sumFareYen } from '@/models/tariff/fareResults';
 import { memoizeByIdentity } from '@/utils/lazy';
-
-/** About the lowest fare of a subway or private railway. */
-const RAILWAY_ENTRY_YEN = 160;
 
 /** Returns the adult fare from the first stop of `line` to `stop`. */
 function findFareYen(line: Line, stop: StopRecord): number | null {
@@ -29,6 +28,30 @@ export const estimateFareRate: FareRateEstimator = memoizeByIdentity((line: Line
   const farthestStop = line.stops.at(line.isLoop ? Math.floor(line.stops.length / 2) : -1)!;
   const yen = findFareYen(line, farthestStop);
   if (yen === null) return TYPICAL_FARE_RATE;
-  const entryYen = isPaidPerRide(line) ? yen : Math.min(yen, RAILWAY_ENTRY_YEN);
+  const entryYen = isPaidPerRide(line) ? yen : Math.min(yen, findFareYen(line, line.stops[1]!) ?? yen);
   return { entryYen, yenPerKm: (yen - entryYen) / (farthestStop.tenthsKm / 10) };
 });
+
+/** Returns the fare of a run on which each boarding is paid for. A link has a run for each pair of its stops. */
+export function estimateRideYen({ pattern: { link, lines }, stops }: Run): number {
+  if (!link) return estimateFareRate(lines[0]!).entryYen;
+  return findLinkFare(link, stops[0]!.stationId, stops[1]!.stationId)!.revisions[0]!.adultYen;
+}
+
+/** Typical reserved-seat surcharges. `entryYen` is paid once for trains that share a ticket, and `rideYen` for each. */
+const SURCHARGE_RATES = {
+  none: { entryYen: 0, rideYen: 0, yenPerKm: 0 },
+  shinkansen: { entryYen: 1900, rideYen: 0, yenPerKm: 7 },
+  fastShinkansen: { entryYen: 1900, rideYen: 300, yenPerKm: 7 },
+  jrExpress: { entryYen: 0, rideYen: 1000, yenPerKm: 8 },
+  privateExpress: { entryYen: 0, rideYen: 450, yenPerKm: 8 },
+};
+
+const FAST_SHINKANSEN_TRAIN_IDS = ['nozomi', 'mizuho', 'hayabusa', 'komachi'];
+
+export function estimateSurchargeRate({ service: { kind, trainId }, forwardSections }: Pattern) {
+  if (trainId === null) return SURCHARGE_RATES.none;
+  if (FAST_SHINKANSEN_TRAIN_IDS.includes(trainId)) return SURCHARGE_RATES.fastShinkansen;
+  if (kind === 'shinkansen') return SURCHARGE_RATES.shinkansen;
+  return forwardSections[0]!.operator.group === 'jr' ? SURCHARGE_RATES.jrExpress : SURCHARGE_RATES.privateExpress;
+}

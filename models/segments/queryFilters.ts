@@ -5,7 +5,7 @@ import { getFareSystemId } from '@/models/routing/platforms';
 import type { RideFilter, RouteQuery } from '@/models/routing/types';
 import { createLazyGetter } from '@/utils/lazy';
 
-import { isNozomiOrMizuho } from './nozomi';
+import { isUsualService } from '@/models/routing/nozomi';
 import type { RouteRequest } from './types';
 
 type Restrictions = Pick<RouteRequest, 'operatorIds' | 'trainIds' | 'excludesExpress'>;
@@ -44,7 +44,7 @@ function createFilters({ operatorIds, trainIds, excludesExpress }: Restrictions)
     (!operatorIds || operators.includes(section.operator)) &&
     (allowsEveryExpress || !service.hasSurcharge || isNamed(service, section));
   const recommendedRides: RideFilter = (service, section) =>
-    !isNozomiOrMizuho(service) && allowedRides(service, section);
+    isUsualService(service, section) && allowedRides(service, section);
   return {
     allowedRides: operatorIds || !allowsEveryExpress ? allowedRides : undefined,
     recommendedRides: trainIds ? allowedRides : recommendedRides,
@@ -55,7 +55,7 @@ function createFilters({ operatorIds, trainIds, excludesExpress }: Restrictions)
 }
 
 // Outside `filterCache`, so that the costs which `warmUp` has built for them are never evicted.
-const getUnrestrictedFilters = createLazyGetter(() => createFilters({}));
+const getUnrestrictedFilters = createLazyGetter(() => ({ ...createFilters({}), recommendedRides: isUsualService }));
 
 export function getQueryFilters({ operatorIds, trainIds, excludesExpress = false }: Restrictions): QueryFilters {
   if (!operatorIds && !trainIds && !excludesExpress) return getUnrestrictedFilters();

@@ -1,8 +1,7 @@
 import { getNationalPassFilter } from '@/models/passes/nationalPass';
 import { listAlternativeRoutes } from '@/models/routing/alternatives';
-import { type Corridor, listMainRuns, searchCorridor } from '@/models/routing/corridor';
+import { type Corridor, searchCorridor } from '@/models/routing/corridor';
 import { findRoute, searchRoute } from '@/models/routing/findRoute';
-import { findFullScope } from '@/models/routing/preferredRoutes';
 import { sumRideTenthsKm } from '@/models/routing/rides';
 import {
   buildRoute,
@@ -20,17 +19,10 @@ import type { Task } from '@/utils/task';
 
 import { estimateFareRate } from './fareRates';
 import { findRouteByMode, isRouteByMode } from './modeRoutes';
-import { getNozomiAndMizuhoRuns, ridesNozomiOrMizuho } from './nozomi';
+import { ridesNozomiOrMizuho } from '@/models/routing/nozomi';
 import { createRouteQuery, getQueryFilters, type QueryFilters } from './queryFilters';
 import { selectRecommendedRoute } from './recommendation';
 import type { RouteRequest } from './types';
-
-export interface Candidates {
-  /** The routes worth pricing, the recommended one first. */
-  routes: Route[];
-  /** The scope in which to find each pass's route. Null if that needs a wider search. */
-  passScope: Scope | null;
-}
 
 const MAX_SHORT_WALK_MINUTES = 10;
 
@@ -60,17 +52,17 @@ function listFasterRoutes(query: RouteQuery, findBestRoute: (query: RouteQuery) 
   return fastestRoute && ridesNozomiOrMizuho(fastestRoute) ? [findBestRoute(query), fastestRoute] : [fastestRoute];
 }
 
-function* searchRideRoutes(query: RouteQuery, filters: QueryFilters): Task<Candidates> {
+function* searchRideRoutes(query: RouteQuery, filters: QueryFilters): Task<Route[]> {
   // Any other route would leave a named train at its first stop.
   const corridor = filters.namedRides ? null : yield* searchCorridor(query);
   const bestRoute = filters.namedRides ? yield* searchRoute(query) : corridor?.bestRoute;
-  if (!bestRoute) return { routes: [], passScope: null };
+  if (!bestRoute) return [];
   // Riding one stop past the end and back is no way to avoid a walk.
   if (query.avoidsEndWalks && revisitsStation(bestRoute)) {
     return yield* searchRideRoutes({ ...query, avoidsEndWalks: false }, filters);
   }
 
-  const scope = corridor ? createScope(corridor, [...listMainRuns(corridor), ...getNozomiAndMizuhoRuns()]) : [];
+  const scope = corridor ? createScope(corridor, filters.allowedRides) : [];
   const otherRoutes = listDistinctRoutes(
     corridor ? [...(yield* searchCheaperRoutes(corridor, scope)), ...listAlternativeRoutes(corridor)] : [],
   ).filter((route) => !revisitsStation(route));
@@ -85,9 +77,7 @@ function* searchRideRoutes(query: RouteQuery, filters: QueryFilters): Task<Candi
   const sensibleRoutes = [...fasterRoutes, ...otherRoutes].filter(
     (route) => route.minutes <= maxMinutes && countChanges(route) <= countChanges(bestRoute) + MAX_EXTRA_CHANGE_COUNT,
   );
-  // The corridor leaves out Nozomi and Mizuho, which some passes include.
-  const passScope = corridor && !fasterRoutes.some(ridesNozomiOrMizuho) ? findFullScope(corridor) : null;
-  return { routes: listDistinctRoutes([recommendedRoute, bestRoute, ...sensibleRoutes]), passScope };
+  return listDistinctRoutes([recommendedRoute, bestRoute, ...sensibleRoutes]);
 }
 
 function addWalk(query: RouteQuery, rideRoutes: Route[]): Route[] {
@@ -99,14 +89,13 @@ function addWalk(query: RouteQuery, rideRoutes: Route[]): Route[] {
   return walk.minutes <= MAX_SHORT_WALK_MINUTES ? [walk, ...fasterRoutes] : [...fasterRoutes, walk];
 }
 
-export function* searchRoutes(request: RouteRequest, closedServices: readonly Service[]): Task<Candidates> {
+/** Lists the routes worth pricing, the recommended one first. */
+export function* searchRoutes(request: RouteRequest, closedServices: readonly Service[]): Task<Route[]> {
   const query = { ...createRouteQuery(request), closedServices };
   const filters = getQueryFilters(request);
-  const { routes: rideRoutes, passScope } = yield* searchRideRoutes(query, filters);
-  const routes = addWalk(query, rideRoutes);
+  const routes = addWalk(query, yield* searchRideRoutes(query, filters));
   const { mode } = request;
   const [recommendedRoute] = routes;
   const needsModeRoute = mode && recommendedRoute && !filters.namedRides && !isRouteByMode(recommendedRoute, mode);
-  if (!needsModeRoute) return { routes, passScope };
-  return { routes: listDistinctRoutes([findRouteByMode(query, mode, recommendedRoute), ...routes]), passScope };
+  return needsModeRoute ? listDistinctRoutes([findRouteByMode(query, mode, recommendedRoute), ...routes]) : routes;
 }

@@ -30,7 +30,6 @@ const SAMPLE_QUERY: SegmentQuery = {
 
 const GOAL_QUERIES: readonly Partial<RouteQuery>[] = [
   { goal: 'recommended' },
-  { goal: 'easiest' },
   { goal: 'fastest' },
   { goal: 'cheapest', estimateFareRate },
 ];
@@ -93,7 +92,6 @@ export function* warmUp(): Task<void> {
   yield* prepareConnections({ allowedRides, preferredRides: getNationalPassFilter() });
   yield* prepareConnections({ allowedRides, goal: 'cheapest', estimateFareRate });
   yield* prepareCosts({ goal: 'fastest' });
-  yield* prepareConnections({ goal: 'easiest' });
   yield* prepareLowerBounds();
   for (const route of yield* searchCandidateRoutes(SAMPLE_QUERY)) {
     yield;

@@ -1,6 +1,6 @@
 import { findNozomiRoute } from '@/models/guidance/nozomiRoute';
 import { isNationalProduct } from '@/models/passes/nationalPass';
-import { ridesNozomiOrMizuho } from '@/models/segments/nozomi';
+import { ridesNozomiOrMizuho } from '@/models/routing/nozomi';
 import { isShinkansenRide } from '@/models/tariff/rideGroups';
 import type { EvaluatedRouteLeg } from '@/models/trips/evaluation/types';
 import type { RideContext } from '@/utils/rideContext';

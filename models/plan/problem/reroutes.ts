@@ -1,16 +1,15 @@
-import QuickLRU from 'quick-lru';
-
 import { listChoiceStationIds } from '@/models/content/search/places';
 import type { DatedRoute } from '@/models/passes/datedRoute';
 import { getRerouteEffortYen } from '@/models/plan/costs';
 import { classifyReroute } from '@/models/plan/routeChanges';
-import type { PreferredRouteQuery } from '@/models/routing/preferredRoutes';
 import type { Route } from '@/models/routing/types';
-import { findRouteClosure } from '@/models/segments/closures';
+import { findRouteClosure, listClosedServices } from '@/models/segments/closures';
+import type { PlanRouteQuery } from '@/models/segments/planRoutes';
+import { isAirportExpress } from '@/models/segments/segmentMode';
 import { findDatedRoute } from '@/models/trips/legRoutes';
 import type { Party } from '@/models/trips/records';
 import { sumBy } from '@/utils/collections';
-import { getOrInsert } from '@/utils/lazy';
+import type { IsoDate } from '@/utils/dates';
 import type { Task } from '@/utils/task';
 
 import { hasSearchedRoutes, searchRoutes } from './routeSearch';
@@ -26,8 +25,8 @@ const MAX_ADDED_TIME_SHARE = 1 / 3;
 const MAX_ADDED_MINUTES_WITHOUT_GREEN_SEAT = 30;
 
 /** A leg to or from a place may use any of its stations, except one that also serves the other end. */
-function createQuery({ leg, baseRoute }: PlanLeg): PreferredRouteQuery {
-  const { fromStationId, toStationId, minutes } = baseRoute!.datedRoute.route;
+function createQuery({ leg, baseRoute }: PlanLeg): PlanRouteQuery {
+  const { fromStationId, toStationId, rides, minutes } = baseRoute!.datedRoute.route;
   const fromIds = listChoiceStationIds({ stationId: fromStationId, placeId: leg.fromPlaceId });
   const toIds = listChoiceStationIds({ stationId: toStationId, placeId: leg.toPlaceId });
   return {
@@ -35,7 +34,9 @@ function createQuery({ leg, baseRoute }: PlanLeg): PreferredRouteQuery {
     toStationId,
     otherFromStationIds: fromIds.filter((id) => id !== fromStationId && !toIds.includes(id)),
     otherToStationIds: toIds.filter((id) => id !== toStationId && !fromIds.includes(id)),
+    ownMinutes: minutes,
     maxMinutes: minutes + Math.max(MAX_ADDED_MINUTES, minutes * MAX_ADDED_TIME_SHARE),
+    hasAirportExpress: rides.some(isAirportExpress),
   };
 }
 
@@ -67,18 +68,20 @@ export function needsRouteSearch(leg: PlanLeg): boolean {
   return !hasSearchedRoutes(createQuery(leg));
 }
 
-/** By base route and segment id. Keeps the reroutes of the latest search, which a long trip would otherwise evict. */
-const rerouteCache = new QuickLRU<DatedRoute, Map<string, DatedRoute | null>>({ maxSize: MAX_REROUTED_LEG_COUNT });
+/** A route that does not run on `date` may hide the best one that does, so that takes a second search. */
+function* searchOpenRoutes(query: PlanRouteQuery, date: IsoDate): Task<ReadonlyMap<string, Route>> {
+  const routes = yield* searchRoutes(query);
+  const hasClosure = [...routes.values()].some((route) => findRouteClosure(route, date));
+  return hasClosure ? yield* searchRoutes({ ...query, closedServices: listClosedServices(date) }) : routes;
+}
 
 /** Lists the routes that a plan may put in place of the base route of `planLeg`. */
 export function* listReroutes(planLeg: PlanLeg, party: Party): Task<CandidateRoute[]> {
   const { segmentId: baseSegmentId, datedRoute: base } = planLeg.baseRoute!;
-  const datedRoutes = getOrInsert(rerouteCache, base, () => new Map<string, DatedRoute | null>());
   const reroutes: CandidateRoute[] = [];
-  for (const [segmentId, route] of yield* searchRoutes(createQuery(planLeg))) {
-    if (segmentId === baseSegmentId || !keepsScenicRides(route, base.route) || findRouteClosure(route, base.date))
-      continue;
-    const datedRoute = getOrInsert(datedRoutes, segmentId, () => findDatedRoute(segmentId, base, route));
+  for (const [segmentId, route] of yield* searchOpenRoutes(createQuery(planLeg), base.date)) {
+    if (segmentId === baseSegmentId || !keepsScenicRides(route, base.route)) continue;
+    const datedRoute = findDatedRoute(segmentId, base, route);
     if (!datedRoute || !keepsSeatClass(datedRoute, base)) continue;
     const effortYen = getRerouteEffortYen(base.route, route, party);
     reroutes.push({ segmentId, datedRoute, routeChange: classifyReroute(base.route, route), effortYen });

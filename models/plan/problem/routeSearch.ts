@@ -1,11 +1,10 @@
 import QuickLRU from 'quick-lru';
 
 import { getDestination, getOrigin, swapEnds } from '@/models/routing/ends';
-import type { PreferredRouteQuery } from '@/models/routing/preferredRoutes';
-import { reverseRoute } from '@/models/routing/routes';
+import { hasOneWayRide, reverseRoute } from '@/models/routing/routes';
 import type { Route } from '@/models/routing/types';
-import { searchCandidateRoutes } from '@/models/segments/candidates';
-import { searchPassRoutes } from '@/models/segments/passRoutes';
+import { hasOneWayEnd } from '@/models/segments/candidates';
+import { type PlanRouteQuery, searchPlanRoutes } from '@/models/segments/planRoutes';
 import { formatSegmentId } from '@/models/segments/segmentId';
 import type { Task } from '@/utils/task';
 
@@ -13,40 +12,32 @@ import type { Task } from '@/utils/task';
 type Routes = ReadonlyMap<string, Route>;
 
 const routeCache = new QuickLRU<string, Routes>({ maxSize: 100 });
-const passRouteCache = new QuickLRU<string, readonly Route[]>({ maxSize: 50 });
 
-const getKey = (query: PreferredRouteQuery) => `${getOrigin(query)} ${getDestination(query)} ${query.maxMinutes}`;
-
-function* searchUsualRoutes(query: PreferredRouteQuery): Task<Route[]> {
-  const routes = yield* searchCandidateRoutes(query);
-  return routes.filter(({ rides, minutes }) => rides.length > 0 && minutes <= query.maxMinutes);
+function formatCacheKey(query: PlanRouteQuery): string {
+  const { ownMinutes, hasAirportExpress, closedServices = [] } = query;
+  const closedIds = closedServices.map(({ id }) => id);
+  return `${getOrigin(query)} ${getDestination(query)} ${ownMinutes} ${hasAirportExpress} ${closedIds}`;
 }
 
-/** Each pair is searched in one direction only, which the return journey reuses. */
-function* searchCachedPassRoutes(query: PreferredRouteQuery): Task<readonly Route[]> {
-  if (query.fromStationId > query.toStationId) {
-    const oppositeRoutes = yield* searchCachedPassRoutes(swapEnds(query));
-    return oppositeRoutes.flatMap((route) => reverseRoute(route) ?? []);
-  }
-  const routes = passRouteCache.get(getKey(query)) ?? (yield* searchPassRoutes(query));
-  passRouteCache.set(getKey(query), routes);
-  return routes;
+/** Each pair is searched in one direction, which the return journey reuses unless a one-way line is involved. */
+function* searchEitherWay(query: PlanRouteQuery): Task<Route[]> {
+  if (query.fromStationId < query.toStationId || hasOneWayEnd(query)) return yield* searchPlanRoutes(query);
+  const oppositeRoutes = [...(yield* searchRoutes(swapEnds(query))).values()];
+  return oppositeRoutes.some(hasOneWayRide)
+    ? yield* searchPlanRoutes(query)
+    : oppositeRoutes.flatMap((route) => reverseRoute(route) ?? []);
 }
 
-export function hasSearchedRoutes(query: PreferredRouteQuery): boolean {
-  return routeCache.has(getKey(query));
+export function hasSearchedRoutes(query: PlanRouteQuery): boolean {
+  return routeCache.has(formatCacheKey(query));
 }
 
-/**
- * Lists the routes that a plan compares: the ways that the app offers, and the one that makes the most of each pass.
- * They depend on neither the date nor the rest of the trip, so they are kept between edits.
- */
-export function* searchRoutes(query: PreferredRouteQuery): Task<Routes> {
-  const cachedRoutes = routeCache.get(getKey(query));
+/** Lists the routes that a plan compares. They do not depend on the rest of the trip, so they are kept between edits. */
+export function* searchRoutes(query: PlanRouteQuery): Task<Routes> {
+  const cacheKey = formatCacheKey(query);
+  const cachedRoutes = routeCache.get(cacheKey);
   if (cachedRoutes) return cachedRoutes;
-  const usualRoutes = yield* searchUsualRoutes(query);
-  const passRoutes = yield* searchCachedPassRoutes(query);
-  const routes = new Map([...usualRoutes, ...passRoutes].map((route) => [formatSegmentId(route), route]));
-  routeCache.set(getKey(query), routes);
+  const routes = new Map((yield* searchEitherWay(query)).map((route) => [formatSegmentId(route), route]));
+  routeCache.set(cacheKey, routes);
   return routes;
 }

@@ -1,14 +1,13 @@
 /** Everything that the rules let a plan contain, listed without any estimate of whether it could pay. */
 import { getStation } from '@/models/content/network';
 import { findCity } from '@/models/content/search/cities';
-import { findProduct, getEntitlement, PASSES, PRODUCTS } from '@/models/passes/catalog';
-import { getPassFilter } from '@/models/passes/coverage';
+import { findProduct, getEntitlement, PRODUCTS } from '@/models/passes/catalog';
 import { listCovers } from '@/models/passes/covers';
-import { createPreferredRouteFinder } from '@/models/routing/preferredRoutes';
+import { swapEnds } from '@/models/routing/ends';
 import { countChanges, reverseRoute } from '@/models/routing/routes';
 import { listCandidateRoutes } from '@/models/segments/candidates';
 import { findRouteClosure } from '@/models/segments/closures';
-import { searchPassScope } from '@/models/segments/passRoutes';
+import { searchPlanRoutes } from '@/models/segments/planRoutes';
 import { formatSegmentId, parseSegmentId } from '@/models/segments/segmentId';
 import { isInYearlyPeriod, isWeekendOrHoliday } from '@/models/tariff/holidays';
 import { findDatedRoute } from '@/models/trips/legRoutes';
@@ -16,13 +15,9 @@ import { addIsoDays } from '@/utils/dates';
 import { listRangeDates } from '@/utils/tripDates';
 import { runTask } from '@/utils/task';
 
-function listPassRoutes({ fromStationId, toStationId }, maxMinutes) {
-  if (fromStationId > toStationId) {
-    return listPassRoutes({ fromStationId: toStationId, toStationId: fromStationId }, maxMinutes).map(reverseRoute);
-  }
-  const query = { fromStationId, toStationId, maxMinutes };
-  const findRoute = createPreferredRouteFinder(query, runTask(searchPassScope(query)));
-  return PASSES.map((pass) => findRoute(getPassFilter(pass))).filter(Boolean);
+function listPassRoutes(query) {
+  if (query.fromStationId > query.toStationId) return listPassRoutes(swapEnds(query)).map(reverseRoute);
+  return runTask(searchPlanRoutes(query));
 }
 
 const ridesAirportExpress = ({ rides }) =>
@@ -45,7 +40,9 @@ export function listRoutes(leg, preference) {
   const maxMinutes = own.minutes + Math.max(45, own.minutes / 3);
   const isAirportLeg = [leg.fromStationId, leg.toStationId].some((id) => id.includes('airport'));
   const keepsExpress = preference === 'balanced' && isAirportLeg && ridesAirportExpress(own);
-  const others = preference === 'keep_routes' ? [] : [...listCandidateRoutes(leg), ...listPassRoutes(leg, maxMinutes)];
+  const { fromStationId, toStationId, minutes: ownMinutes } = own;
+  const query = { fromStationId, toStationId, ownMinutes, maxMinutes, hasAirportExpress: keepsExpress };
+  const others = preference === 'keep_routes' ? [] : [...listCandidateRoutes(leg), ...listPassRoutes(query)];
   const routes = [own, ...others]
     .filter((route) => route?.rides.length > 0 && route.minutes <= maxMinutes && !findRouteClosure(route, leg.date))
     .filter((route) => !keepsExpress || ridesAirportExpress(route))

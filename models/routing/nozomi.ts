@@ -1,11 +1,13 @@
-import { getGraph } from '@/models/routing/graph';
-import type { Route, Service } from '@/models/routing/types';
+import { getGraph } from './graph';
+import type { RideFilter, Route, Service } from './types';
 import { createLazyGetter } from '@/utils/lazy';
 
 /** The fastest shinkansen west of Tokyo, which the national pass does not cover. */
 export function isNozomiOrMizuho({ trainId }: Service): boolean {
   return trainId === 'nozomi' || trainId === 'mizuho';
 }
+
+export const isUsualService: RideFilter = (service) => !isNozomiOrMizuho(service);
 
 export function ridesNozomiOrMizuho({ rides }: Route): boolean {
   return rides.some((ride) => isNozomiOrMizuho(ride.service));

@@ -1,0 +1,122 @@
+import { getStation, isAirport } from '@/models/content/network';
+import { getNationalPassFilter } from '@/models/passes/nationalPass';
+import { type Corridor, searchCorridor } from '@/models/routing/corridor';
+import { searchRoute } from '@/models/routing/findRoute';
+import type { ReachedStop } from '@/models/routing/reachedRuns';
+import { listDistinctRoutes } from '@/models/routing/routes';
+import { createScope, type ScopeRide } from '@/models/routing/scope';
+import type { SearchTree } from '@/models/routing/searchTree';
+import { createTimedScope, type TimedScope } from '@/models/routing/timedScope';
+import { createTradeOffFinder, type TradeOff } from '@/models/routing/tradeOffs';
+import type { Route, RouteEnds, RouteQuery } from '@/models/routing/types';
+import { convertMinutesToCost } from '@/models/routing/weights';
+import { sumBy } from '@/utils/collections';
+import type { Task } from '@/utils/task';
+
+import { createRouteQuery } from './queryFilters';
+import { getPrepaidFares, getSingleFares, type Prepayment } from './runFares';
+
+export interface PlanRouteQuery extends RouteEnds, Pick<RouteQuery, 'closedServices'> {
+  /** The time of the route that the leg has now. A plan counts no gain for being faster. */
+  ownMinutes: number;
+  maxMinutes: number;
+  /** Also lists the best routes that keep to an airport express. */
+  hasAirportExpress?: boolean;
+}
+
+/** Leaves room for the changes and express tickets that a route adds, which cost more than their time. */
+const CORRIDOR_MARGIN_MINUTES = 20;
+
+/** What a Balanced plan counts for added time. */
+const YEN_PER_SECOND = 50 / 60;
+
+/** Fares are only estimated, so a route that comes this near to the best value may turn out to be better. */
+const ESTIMATE_MARGIN_YEN = 300;
+
+/** Up to this long, a ride outside the national pass is taken to be the way to a station that the pass does not reach. */
+const MAX_CONNECTION_MINUTES = 45;
+
+function getBalancedYen({ yen, seconds, effortSeconds }: TradeOff, { ownMinutes }: PlanRouteQuery): number {
+  return yen + (effortSeconds + Math.max(0, ownMinutes * 60 - seconds)) * YEN_PER_SECOND;
+}
+
+/** Selects the routes of the cheapest of `tradeOffs`, of the best value, and of any within `marginYen` of that. */
+function selectRoutes(tradeOffs: readonly TradeOff[], query: PlanRouteQuery, marginYen: number): (Route | null)[] {
+  const getValueYen = (tradeOff: TradeOff) => getBalancedYen(tradeOff, query);
+  const hasRoute = ({ getRoute }: TradeOff) => getRoute() !== null;
+  const cheapest = [...tradeOffs].reverse().find(hasRoute);
+  if (!cheapest) return [];
+  const bestValue = [...tradeOffs].sort((first, second) => getValueYen(first) - getValueYen(second)).find(hasRoute)!;
+  return tradeOffs
+    .filter((tradeOff) => tradeOff === cheapest || getValueYen(tradeOff) <= getValueYen(bestValue) + marginYen)
+    .map(({ getRoute }) => getRoute());
+}
+
+/** Lists one of each group of prepayments that pay for the same rides of `scope`, and none that pays for no ride. */
+function listDistinctPrepayments(scope: TimedScope): Prepayment[] {
+  const keys = new Map<Prepayment, string>();
+  scope.runs.forEach(({ run, edges }) => {
+    const stopIndexes = edges.flatMap(({ ride }) => [ride!.fromStopIndex, ride!.toStopIndex]);
+    const firstIndex = Math.min(...stopIndexes);
+    const lastIndex = Math.max(...stopIndexes);
+    const singleFares = getSingleFares(run);
+    const singleYen = singleFares.startYen[firstIndex]! + singleFares.endYen[lastIndex]!;
+    getPrepaidFares(run).forEach(({ startYen, endYen }, prepayment) => {
+      const yen = startYen[firstIndex]! + endYen[lastIndex]!;
+      if (yen !== singleYen) keys.set(prepayment, `${keys.get(prepayment) ?? ''} ${run.index}:${yen}`);
+    });
+  });
+  return [...new Map(Array.from(keys, ([prepayment, key]) => [key, prepayment])).values()];
+}
+
+function* searchScopeRoutes(query: PlanRouteQuery, scope: TimedScope): Task<(Route | null)[]> {
+  const listTradeOffs = createTradeOffFinder(query, scope);
+  const routes = selectRoutes(listTradeOffs(getSingleFares), query, ESTIMATE_MARGIN_YEN);
+  for (const prepayment of listDistinctPrepayments(scope)) {
+    yield;
+    const tradeOffs = listTradeOffs((run) => getPrepaidFares(run).get(prepayment) ?? getSingleFares(run));
+    routes.push(...selectRoutes(tradeOffs, query, 0));
+  }
+  return routes;
+}
+
+/** The national pass's best route can lie outside the corridor, as from Kobe to Tokushima without the bus. */
+function* searchNationalPassRoute(
+  { query, forward, backward }: Corridor,
+  routes: readonly Route[],
+): Task<Route | null> {
+  const isCovered = getNationalPassFilter();
+  const sumUncoveredMinutes = ({ rides }: Route) =>
+    sumBy(rides, ({ service, sections, minutes }) => (isCovered(service, sections[0]!) ? 0 : minutes));
+  const uncoveredMinutes = Math.min(...routes.map(sumUncoveredMinutes));
+  const startsOnPass = ({ side }: SearchTree) =>
+    side.entries.some(({ directedRun, platforms }) =>
+      isCovered(directedRun.run.pattern.service, platforms.line.forwardSections[0]!),
+    );
+  const mayCoverMore =
+    uncoveredMinutes > MAX_CONNECTION_MINUTES || (uncoveredMinutes > 0 && [forward, backward].every(startsOnPass));
+  return mayCoverMore ? yield* searchRoute({ ...query, preferredRides: isCovered }) : null;
+}
+
+/** Lists the routes that a plan compares: the cheapest and the best value, at single fares and with each prepayment. */
+export function* searchPlanRoutes(query: PlanRouteQuery): Task<Route[]> {
+  const { ownMinutes, maxMinutes, closedServices } = query;
+  const extraCost = convertMinutesToCost(maxMinutes - ownMinutes + CORRIDOR_MARGIN_MINUTES);
+  const getMaxCost = (bestCost: number) => Math.max(bestCost, convertMinutesToCost(ownMinutes)) + extraCost;
+  const corridor = yield* searchCorridor({ ...createRouteQuery(query), closedServices }, getMaxCost);
+  if (!corridor) return [];
+  yield;
+  const scope = createScope(corridor);
+  yield;
+  const routes = yield* searchScopeRoutes(query, createTimedScope(scope, maxMinutes));
+  if (query.hasAirportExpress) {
+    const isAtAirport = ({ access }: ReachedStop) =>
+      access !== null && isAirport(getStation(access.platforms.stationId));
+    const keepsExpress = ({ directedRun, boarding, alighting }: ScopeRide) =>
+      directedRun.run.pattern.service.hasSurcharge || !(isAtAirport(boarding) || isAtAirport(alighting));
+    routes.push(...(yield* searchScopeRoutes(query, createTimedScope(scope, maxMinutes, keepsExpress))));
+  }
+  const scopeRoutes = listDistinctRoutes([...new Set(routes), corridor.bestRoute]);
+  const nationalPassRoute = yield* searchNationalPassRoute(corridor, scopeRoutes);
+  return listDistinctRoutes([...scopeRoutes, nationalPassRoute]).filter((route) => route.minutes <= maxMinutes);
+}
