@@ -1,9 +1,10 @@
 import { buildTrip } from '@/test/support/savedData';
 
 import { expect, test } from './support/fixtures';
+import { openApp, warmTest } from './support/warmTest';
 
-test('a traveller looks up two stations and reads how to ride', async ({ page }) => {
-  await page.goto('/checker');
+warmTest('a traveller looks up two stations and reads how to ride', async ({ page }) => {
+  await openApp(page, '/checker');
   await expect(page.getByText('Which card works?')).toBeVisible();
 
   await page.getByRole('button', { name: /^From/ }).tap();
@@ -23,10 +24,10 @@ test('a traveller looks up two stations and reads how to ride', async ({ page })
   await expect(page.getByText('Transfer gate at Kyoto')).toBeVisible();
 });
 
-test('a way on a named train is saved to a trip', async ({ page, seedSavedData, readSavedData }) => {
+warmTest('a way on a named train is saved to a trip', async ({ page, seedSavedData, readSavedData }) => {
   await seedSavedData({ trips: [buildTrip()] });
-  await page.goto('/checker?from=tokyo&to=kyoto');
-  await page.getByRole('button', { name: 'Filter: All trains' }).tap();
+  await openApp(page, '/checker?from=tokyo&to=kyoto');
+  await page.getByRole('button', { name: /^Filter: All/ }).tap();
   await page.getByRole('radio', { name: 'Nozomi' }).tap();
   await page.getByRole('button', { name: 'Add to trip' }).first().tap();
   await page.getByRole('button', { name: /^Spring/ }).tap();
@@ -37,10 +38,10 @@ test('a way on a named train is saved to a trip', async ({ page, seedSavedData, 
     .toMatchObject([{ segmentId: 'tokyo~nozomi~kyoto', seat: 'reserved' }]);
 });
 
-test('a nearby station becomes the origin in the card checker', async ({ page, context }) => {
+warmTest('a nearby station becomes the origin in the card checker', async ({ page, context }) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 35.7148, longitude: 139.7967 });
-  await page.goto('/checker?from=tokyo&to=ueno');
+  await openApp(page, '/checker?from=tokyo&to=ueno');
   await page.getByRole('button', { name: 'Nearby station' }).tap();
   await expect(page.getByText('Which station are you starting from?')).toBeVisible();
 

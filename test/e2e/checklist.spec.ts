@@ -4,6 +4,7 @@ import { buildTwoWeekTrip } from '@/test/support/checklistTrips';
 
 import { expect, test } from './support/fixtures';
 import { installAppAndGoOffline } from './support/offline';
+import { openApp, warmTest } from './support/warmTest';
 
 // The trip runs from 5 to 18 March, and its pass from 8 to 14 March.
 test.beforeEach(({ seedSavedData }) => seedSavedData(buildTwoWeekTrip()));
@@ -18,8 +19,8 @@ async function setJapanTime(page, japanTime) {
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 }
 
-test('a two-week trip’s checklist fits on two screens', async ({ page }) => {
-  await page.goto(CHECKLIST_URL);
+warmTest('a two-week trip’s checklist fits on two screens', async ({ page }) => {
+  await openApp(page, CHECKLIST_URL);
   await expect(page.getByRole('checkbox')).toHaveCount(13);
 
   // A screen is only the part below the header.

@@ -6,13 +6,15 @@ import { LOCALES, SOURCE_LOCALE } from '@/utils/languages';
 
 import { SCREEN_STATES } from './states';
 import { listAxeViolations } from './support/axe';
-import { expect, test } from './support/fixtures';
-import { changeDeviceLanguage, listMixedFontTexts, listUntranslatedTexts, recordUserInput } from './support/languages';
+import { expect } from './support/fixtures';
+import { changeDeviceLanguage, findLanguageFaults } from './support/languages';
 import { listLayoutFaults } from './support/layoutFaults';
+import { doubleTextSize } from './support/phone';
 import { listUnreachableControls } from './support/reachability';
 import { reachScreenState } from './support/reachScreenState';
 import { saveFullScreenshot } from './support/screenshots';
 import { getVisibleText } from './support/tripScreens';
+import { warmTest as test } from './support/warmTest';
 
 /** When set, every state is also saved there as a picture, in each language and layout. */
 const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
@@ -61,8 +63,7 @@ test('SCREEN_STATES visits every route under app/', () => {
 // Each state is reached once, in English. A change of language keeps it, so text that fails to follow is found too.
 // The `browserErrors` fixture also fails each test on a console error or a request to another origin.
 for (const state of SCREEN_STATES) {
-  test(`${state.name}: accessible, translated and unclipped`, async ({ page, context, seedSavedData }) => {
-    await recordUserInput(context);
+  test(`${state.name}: accessible, translated and unclipped`, async ({ page, seedSavedData }) => {
     await reachScreenState(state, { page, seedSavedData });
     await waitForPlans(page);
 
@@ -75,8 +76,7 @@ for (const state of SCREEN_STATES) {
     for (const locale of TRANSLATED_LOCALES) {
       await test.step(locale, async () => {
         await changeDeviceLanguage(page, locale);
-        expect.soft(await listUntranslatedTexts(page, locale), 'untranslated text').toEqual([]);
-        expect.soft(await listMixedFontTexts(page, locale), 'mixed fonts').toEqual([]);
+        expect.soft(await findLanguageFaults(page, locale)).toEqual({ untranslatedTexts: [], mixedFontTexts: [] });
         await checkBothViewports(page, state.name, locale);
       });
     }
@@ -89,8 +89,8 @@ for (const state of SCREEN_STATES) {
     });
 
     await test.step('200% text', async () => {
-      await page.addStyleTag({ content: 'html { font-size: 200% }' });
-      for (const locale of LOCALES) {
+      await doubleTextSize(page);
+      for (const locale of [...TRANSLATED_LOCALES, SOURCE_LOCALE]) {
         // The change of language renders every component again, so each reads the new text size.
         await changeDeviceLanguage(page, locale);
         await checkLayout(page, state.name, locale, 200);

@@ -2,9 +2,10 @@ import { buildClassicTrip, buildRouteLeg } from '@/test/support/classicTrip';
 
 import { expect, test } from './support/fixtures';
 import { addLeg, getVisibleText, pickStation, tapButton } from './support/tripScreens';
+import { openApp, warmTest } from './support/warmTest';
 
-test('the classic trip, entered leg by leg, costs ¥53,110 against the ¥50,000 pass', async ({ page }) => {
-  await page.goto('/');
+warmTest('the classic trip, entered leg by leg, costs ¥53,110 against the ¥50,000 pass', async ({ page }) => {
+  await openApp(page, '/');
   await tapButton(page, 'Create trip');
   await page.getByLabel('Trip name').fill('Classic');
   await page.getByLabel('Start date').fill('2027-03-05');
@@ -70,27 +71,31 @@ test.describe('on a trip without legs', () => {
     await expect(leg.getByText(/^Ferry\s· /)).toBeVisible();
     await expect(leg).toContainText('Pass covers');
   });
+});
 
-  test('"Enter the fare myself" opens with the adult fare in view', async ({ page }) => {
+test.describe('the leg editor, opened by a link', () => {
+  test.beforeEach(({ seedSavedData }) => seedSavedData(buildClassicTrip([])));
+
+  warmTest('"Enter the fare myself" opens with the adult fare in view', async ({ page }) => {
     await page.setViewportSize({ width: 375, height: 667 });
-    await page.goto('/trips/trip-1/legs/new?from=tokyo&to=kyoto');
+    await openApp(page, '/trips/trip-1/legs/new?from=tokyo&to=kyoto');
     await tapButton(page, 'Enter the fare myself');
     await expect(page.getByLabel('Adult fare in yen')).toBeInViewport({ ratio: 1 });
   });
 
-  test('a way from the card checker opens in view', async ({ page }) => {
-    await page.goto('/trips/trip-1/legs/new?from=tokyo&to=kyoto&segmentId=tokyo~nozomi~kyoto');
+  warmTest('a way from the card checker opens in view', async ({ page }) => {
+    await openApp(page, '/trips/trip-1/legs/new?from=tokyo&to=kyoto&segmentId=tokyo~nozomi~kyoto');
     await expect(page.getByRole('radio', { checked: true }).getByText('Nozomi', { exact: true })).toBeInViewport();
   });
 
-  test('a small phone names the selected way above Save', async ({ page }) => {
+  warmTest('a small phone names the selected way above Save', async ({ page }) => {
     await page.setViewportSize({ width: 320, height: 568 });
-    await page.goto('/trips/trip-1/legs/new?from=tokyo&to=kyoto&segmentId=tokyo~nozomi~kyoto');
+    await openApp(page, '/trips/trip-1/legs/new?from=tokyo&to=kyoto&segmentId=tokyo~nozomi~kyoto');
     await expect(page.getByText('¥14,170 · Nozomi')).toBeInViewport({ ratio: 1 });
   });
 
-  test('an impossible leg date is reported and the stations are kept', async ({ page }) => {
-    await page.goto('/trips/trip-1/legs/new?from=tokyo&to=kyoto');
+  warmTest('an impossible leg date is reported and the stations are kept', async ({ page }) => {
+    await openApp(page, '/trips/trip-1/legs/new?from=tokyo&to=kyoto');
     await tapButton(page, 'Another date');
     await page.getByLabel('Another date').fill('');
 
@@ -101,10 +106,10 @@ test.describe('on a trip without legs', () => {
 });
 
 for (const legCount of [3, 25]) {
-  test(`a leg added after ${legCount} others is scrolled into view`, async ({ page, seedSavedData }) => {
+  warmTest(`a leg added after ${legCount} others is scrolled into view`, async ({ page, seedSavedData }) => {
     const legs = Array.from({ length: legCount }, () => buildRouteLeg('tokyo~hikari-okayama~kyoto', 1));
     await seedSavedData({ ...buildClassicTrip([]), legs });
-    await page.goto('/trips/trip-1');
+    await openApp(page, '/trips/trip-1');
     await addLeg(page, { to: 'Hiroshima' });
     await expect(page.getByRole('button', { name: /^Kyoto.*Hiroshima/ })).toBeInViewport({ ratio: 1 });
   });

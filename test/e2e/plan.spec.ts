@@ -2,6 +2,7 @@ import { buildClassicTrip, buildRouteLeg } from '@/test/support/classicTrip';
 
 import { expect, test } from './support/fixtures';
 import { getVisibleText, tapButton } from './support/tripScreens';
+import { openApp, warmTest } from './support/warmTest';
 
 const PLAN_URL = '/trips/trip-1/plan';
 
@@ -10,9 +11,9 @@ const HIROSHIMA_TRIP = {
   legs: [buildRouteLeg('shin-osaka~nozomi~hiroshima', 1), buildRouteLeg('hiroshima~nozomi~shin-osaka', 3)],
 };
 
-test('a traveller reads what to buy, uses the plan, and rides a leg on its pass', async ({ page, seedSavedData }) => {
+warmTest('a traveller reads the plan, uses it, and rides a leg on its pass', async ({ page, seedSavedData }) => {
   await seedSavedData(HIROSHIMA_TRIP);
-  await page.goto('/trips/trip-1');
+  await openApp(page, '/trips/trip-1');
   await expect(page.getByRole('heading', { name: 'Kansai-Hiroshima Area Pass, 5 days' })).toBeVisible();
 
   await tapButton(page, 'What to buy');
@@ -25,9 +26,9 @@ test('a traveller reads what to buy, uses the plan, and rides a leg on its pass'
   await expect(getVisibleText(page, /Japan Rail Pass/)).toHaveCount(0);
 });
 
-test('the verdict names the cheaper plan above the buy link', async ({ page, seedSavedData }) => {
+warmTest('the verdict names the cheaper plan above the buy link', async ({ page, seedSavedData }) => {
   await seedSavedData(buildClassicTrip());
-  await page.goto('/trips/trip-1/verdict');
+  await openApp(page, '/trips/trip-1/verdict');
 
   const planButton = page.getByRole('button', { name: /Your best buy.*¥4\d,\d{3}/ });
   const buyLink = page.getByRole('button', { name: 'Buy on the official site' });
@@ -41,10 +42,10 @@ test('a pass links to its official page', async ({ page, seedSavedData, openedUr
   await expect.poll(() => openedUrls).toEqual([expect.stringMatching(/westjr\.co\.jp.*kansai_hiroshima/)]);
 });
 
-test('without a share sheet, sharing copies the trip and its plan', async ({ page, context, seedSavedData }) => {
+warmTest('without a share sheet, sharing copies the trip and its plan', async ({ page, context, seedSavedData }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await seedSavedData(HIROSHIMA_TRIP);
-  await page.goto(PLAN_URL);
+  await openApp(page, PLAN_URL);
   await tapButton(page, 'Share trip');
 
   await expect(page.getByText('Trip copied')).toBeVisible();

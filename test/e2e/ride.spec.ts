@@ -1,6 +1,7 @@
 import { getRideUrl, KYUSHU_TRIP, STOPOVER_TRIP } from '@/test/support/rideTrips';
 
 import { expect, test } from './support/fixtures';
+import { openApp, warmTest } from './support/warmTest';
 
 test('a traveller picks their pass, and both screens answer for it after a restart', async ({
   page,
@@ -17,12 +18,9 @@ test('a traveller picks their pass, and both screens answer for it after a resta
   await expect(page.getByText('Don’t board the Sanyo Shinkansen')).toBeVisible();
 });
 
-test('the card for a later leg of a stopover ticket orders only the express ticket', async ({
-  page,
-  seedSavedData,
-}) => {
+warmTest('on a stopover ticket, a later leg’s card orders only the express ticket', async ({ page, seedSavedData }) => {
   await seedSavedData(STOPOVER_TRIP);
-  await page.goto(getRideUrl(1));
+  await openApp(page, getRideUrl(1));
   await page.getByRole('button', { name: 'Buy the tickets' }).tap();
 
   const staffCard = page.getByRole('dialog', { name: 'Show to staff' });

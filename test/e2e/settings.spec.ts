@@ -4,12 +4,13 @@ import { buildOwnFareLeg, buildTrip } from '@/test/support/savedData';
 
 import { expect, test } from './support/fixtures';
 import { pickBackup } from './support/tripScreens';
+import { openApp, warmTest } from './support/warmTest';
 
 const BACKUP_PATH = 'test/fixtures/backup-v2.json';
 
-test('a rate in full-width digits converts the totals', async ({ page, seedSavedData }) => {
+warmTest('a rate in full-width digits converts the totals', async ({ page, seedSavedData }) => {
   await seedSavedData({ trips: [buildTrip()], legs: [buildOwnFareLeg({ fareYen: 53_110 })] });
-  await page.goto('/settings');
+  await openApp(page, '/settings');
   await page.getByRole('radio', { name: 'Yen and my currency' }).tap();
   await page.getByRole('button', { name: 'My currency' }).tap();
   await page.getByRole('button', { name: 'Euro' }).tap();
@@ -17,7 +18,7 @@ test('a rate in full-width digits converts the totals', async ({ page, seedSaved
   await expect(page.getByText('1 EUR = ¥161.5')).toBeVisible();
   await page.getByRole('button', { name: 'Save currency' }).tap();
 
-  await page.goto('/trips/trip-1/verdict');
+  await openApp(page, '/trips/trip-1/verdict');
   await expect(page.getByText('≈ €329').first()).toBeVisible();
 });
 
@@ -34,14 +35,14 @@ test('an imported backup exports unchanged after a restart', async ({ page }) =>
   expect(JSON.parse(exportedText)).toEqual(JSON.parse(await readFile(BACKUP_PATH, 'utf8')));
 });
 
-test('importing an image gets a message', async ({ page }) => {
-  await page.goto('/settings');
+warmTest('importing an image gets a message', async ({ page }) => {
+  await openApp(page, '/settings');
   await pickBackup(page, 'assets/images/icon.png');
   await expect(page.getByText('This file is not a Tabifare backup.')).toBeInViewport();
 });
 
-test('the data sources page states the limits of the data', async ({ page }) => {
-  await page.goto('/settings');
+warmTest('the data sources page states the limits of the data', async ({ page }) => {
+  await openApp(page, '/settings');
   await page.getByRole('button', { name: 'Data sources' }).tap();
   await expect(page.getByText('were not checked directly with the operators')).toBeVisible();
   await expect(page.getByText('The Japanese is model-written').first()).toBeVisible();

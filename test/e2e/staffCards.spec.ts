@@ -1,8 +1,9 @@
 import { listCategories } from '@/models/content/survival/kit';
 import { buildRideParams } from '@/utils/rideContext';
 
-import { expect, test } from './support/fixtures';
+import { expect } from './support/fixtures';
 import { SAFE_AREA_INSETS } from './support/phone';
+import { openApp, warmTest as test } from './support/warmTest';
 
 const PHONE_SIZES = [
   { width: 320, height: 568 },
@@ -51,7 +52,7 @@ async function expectCardToFit(page, name: string) {
 
 for (const { id, phrases } of listCategories()) {
   test(`the Japanese and every reply are in view on each card of ${id}`, async ({ page }) => {
-    await page.goto(`/help/categories/${id}?${RIDE_QUERY}`);
+    await openApp(page, `/help/categories/${id}?${RIDE_QUERY}`);
     const showButtons = page.locator('[aria-label^="Show to staff:"]');
     await expect(showButtons).toHaveCount(phrases.length);
 
@@ -69,7 +70,7 @@ for (const { id, phrases } of listCategories()) {
 }
 
 test('the Japanese and every reply are in view on "Buy the tickets" for two trains', async ({ page }) => {
-  await page.goto('/checker?from=tokyo&to=takayama');
+  await openApp(page, '/checker?from=tokyo&to=takayama');
   await page.getByRole('button', { name: 'How to ride this' }).first().tap();
   await page.getByRole('button', { name: 'Buy the tickets' }).first().tap();
   await expect(getStaffCard(page)).toContainText('ひだ');

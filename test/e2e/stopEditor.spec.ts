@@ -1,7 +1,8 @@
 import { countTripDays } from '@/utils/tripDates';
 
-import { expect, test } from './support/fixtures';
+import { expect } from './support/fixtures';
 import { tapButton } from './support/tripScreens';
+import { openApp, warmTest as test } from './support/warmTest';
 
 const CLASSIC_STOPS = ['Narita Airport', 'Tokyo', 'Kyoto', 'Hiroshima', 'Osaka', 'Tokyo'];
 const SIGHTS = [
@@ -39,13 +40,14 @@ async function searchStops(page, names) {
   await tapButton(page, 'Done');
 }
 
-/** Returns a function that reads the number of taps and key presses since the page loaded. */
+/** Returns a function that reads the number of taps and key presses since this call. */
 async function countInputs(page) {
-  await page.addInitScript(() => {
-    window.inputCounts = { touchstart: 0, keydown: 0 };
-    for (const type of Object.keys(window.inputCounts)) addEventListener(type, () => window.inputCounts[type]++, true);
+  const countsHandle = await page.evaluateHandle(() => {
+    const counts = { touchstart: 0, keydown: 0 };
+    for (const type of Object.keys(counts)) addEventListener(type, () => counts[type]++, true);
+    return counts;
   });
-  return () => page.evaluate(() => window.inputCounts);
+  return () => countsHandle.jsonValue();
 }
 
 test('the classic route takes 7 taps and no typing from home, and an eighth saves it', async ({
@@ -53,7 +55,7 @@ test('the classic route takes 7 taps and no typing from home, and an eighth save
   readSavedData,
 }) => {
   const readInputCounts = await countInputs(page);
-  await page.goto('/');
+  await openApp(page, '/');
 
   await page.getByRole('button', { name: 'Quick verdict' }).tap();
   await tapStops(page, CLASSIC_STOPS);
@@ -71,7 +73,7 @@ test('a 15-day trip with 8 bases and 12 sights is entered and saved in 45 taps o
   readSavedData,
 }) => {
   const readInputCounts = await countInputs(page);
-  await page.goto('/');
+  await openApp(page, '/');
   await tapButton(page, 'Quick verdict');
   await tapStops(page, ['Narita Airport', 'Tokyo', 'Hakone', 'Kanazawa']);
   await searchStops(page, ['Takayama']);
@@ -90,7 +92,7 @@ test('a 15-day trip with 8 bases and 12 sights is entered and saved in 45 taps o
 });
 
 test('a stop is replaced in three taps', async ({ page }) => {
-  await page.goto('/quick');
+  await openApp(page, '/quick');
   await tapStops(page, ['Tokyo', 'Hiroshima']);
   await tapButton(page, 'Options for Hiroshima');
   await tapButton(page, 'Replace');
@@ -100,7 +102,7 @@ test('a stop is replaced in three taps', async ({ page }) => {
 });
 
 test('an impossible date gets a message and keeps the stops', async ({ page }) => {
-  await page.goto('/quick');
+  await openApp(page, '/quick');
   await tapStops(page, ['Tokyo', 'Kyoto']);
   await page.getByLabel('Start date').fill('');
   await expect(page.getByRole('alert')).toContainText('Enter a real date');
@@ -110,10 +112,9 @@ test('an impossible date gets a message and keeps the stops', async ({ page }) =
 test.describe('a pasted itinerary', () => {
   const BOOKING_REFERENCE = 'QX7K2P';
 
-  test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
-
   async function pasteFromHome(page) {
-    await page.goto('/');
+    await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+    await openApp(page, '/');
     const text = `Land at Narita, booking ${BOOKING_REFERENCE}\nTokyo 3 nights\nKyoto 2 nights\nHiroshima 1 night`;
     await page.evaluate((copiedText) => navigator.clipboard.writeText(copiedText), text);
     for (const name of ['Paste itinerary', 'Paste', 'Read my itinerary']) await tapButton(page, name);

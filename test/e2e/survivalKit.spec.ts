@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { installAppAndGoOffline } from './support/offline';
 import { doubleTap } from './support/phone';
+import { openApp, warmTest } from './support/warmTest';
 
 const LOST_TICKET_JAPANESE = 'きっぷをなくしてしまいました。';
 
@@ -52,8 +53,8 @@ for (const viewport of [
   { width: 320, height: 568 },
   { width: 844, height: 390 },
 ]) {
-  test(`a long phrase fits the staff card in large type at ${viewport.width}×${viewport.height}`, async ({ page }) => {
-    await page.goto('/help/phrases/entered-by-mistake');
+  warmTest(`a long phrase fits its card in large type at ${viewport.width}×${viewport.height}`, async ({ page }) => {
+    await openApp(page, '/help/phrases/entered-by-mistake');
     await page.getByRole('button', { name: 'Show to staff', exact: true }).tap();
     await page.setViewportSize(viewport);
 
@@ -68,8 +69,8 @@ for (const viewport of [
   });
 }
 
-test('a searched station fills the phrase that is shown to staff', async ({ page }) => {
-  await page.goto('/help/phrases/train-stops-at');
+warmTest('a searched station fills the phrase that is shown to staff', async ({ page }) => {
+  await openApp(page, '/help/phrases/train-stops-at');
   await page.getByRole('button', { name: 'Choose a station' }).tap();
   await page.getByRole('searchbox', { name: 'Search stations' }).fill('kyoto');
   await page
@@ -80,8 +81,8 @@ test('a searched station fills the phrase that is shown to staff', async ({ page
   await expect(getStaffCard(page).getByText('この電車は京都に止まりますか。')).toBeVisible();
 });
 
-test('the traveller answers "At which station did you get on?" with a station that the app lacks', async ({ page }) => {
-  await page.goto('/help/categories/lost-ticket');
+warmTest('"At which station did you get on?" is answered with a station that the app lacks', async ({ page }) => {
+  await openApp(page, '/help/categories/lost-ticket');
   await page.getByRole('button', { name: 'Show to staff: I have lost my ticket.' }).tap();
   await page.getByRole('radio', { name: 'At which station did you get on?' }).tap();
   await getStaffCard(page).getByRole('button', { name: 'I got on at ____.' }).tap();
@@ -90,24 +91,24 @@ test('the traveller answers "At which station did you get on?" with a station th
   await expect(page.getByText('Inubohから乗りました。')).toBeInViewport();
 });
 
-test('a starred phrase is in view on a small phone, one tap from its staff card', async ({ page, seedSavedData }) => {
+warmTest('a starred phrase is in view on a small phone, one tap from its card', async ({ page, seedSavedData }) => {
   await seedSavedData({ starredPhraseIds: ['lost-ticket'] });
   await page.setViewportSize({ width: 320, height: 568 });
-  await page.goto('/kit');
+  await openApp(page, '/kit');
   const showButton = page.getByRole('button', { name: 'Show to staff: I have lost my ticket.' });
   await expect(showButton).toBeInViewport({ ratio: 1 });
   await showButton.tap();
   await expect(getStaffCard(page).getByText(LOST_TICKET_JAPANESE)).toBeVisible();
 });
 
-test('a double tap on a row’s Show button picks no reply', async ({ page }) => {
-  await page.goto('/help/categories/lost-ticket');
+warmTest('a double tap on a row’s Show button picks no reply', async ({ page }) => {
+  await openApp(page, '/help/categories/lost-ticket');
   await doubleTap(page.getByRole('button', { name: /^Show to staff:/ }).last(), page.getByRole('radiogroup'));
   await expect(page.getByRole('radio', { checked: false })).toHaveCount(3);
 });
 
-test('a seat request from "How to ride this" shows the traveller’s own journey', async ({ page }) => {
-  await page.goto('/checker?from=tokyo&to=kyoto');
+warmTest('a seat request from "How to ride this" shows the traveller’s own journey', async ({ page }) => {
+  await openApp(page, '/checker?from=tokyo&to=kyoto');
   await page.getByRole('button', { name: 'How to ride this' }).first().tap();
   await page.getByRole('button', { name: 'Buy the tickets' }).tap();
   await expect(getStaffCard(page)).toContainText('1月15日（金）大人1名');

@@ -1,9 +1,10 @@
 import { buildTrip } from '@/test/support/savedData';
 
-import { expect, test } from './support/fixtures';
-import { doubleTap, SAFE_AREA_INSETS } from './support/phone';
+import { expect } from './support/fixtures';
+import { doubleTap, doubleTextSize, SAFE_AREA_INSETS } from './support/phone';
 import { listUnreachableControls } from './support/reachability';
 import { performTouchGesture, tapButton } from './support/tripScreens';
+import { openApp, warmTest as test } from './support/warmTest';
 
 const LONG_NAME = 'Cherry blossom with the whole family, from Tokyo to Kyushu';
 
@@ -11,7 +12,7 @@ const getButton = (page, name) => page.getByRole('button', { name, exact: true }
 
 test.beforeEach(async ({ page, seedSavedData }) => {
   await seedSavedData({ trips: [buildTrip(), buildTrip({ id: 'long', name: LONG_NAME })] });
-  await page.goto('/');
+  await openApp(page, '/');
 });
 
 test.describe('a double tap', () => {
@@ -29,7 +30,7 @@ test.describe('a double tap', () => {
   });
 
   test('on Save trip does not press the next screen’s button', async ({ page }) => {
-    await page.goto('/trips/new');
+    await openApp(page, '/trips/new');
     await page.getByLabel('Trip name').fill('Autumn');
     await doubleTap(getButton(page, 'Save trip'), getButton(page, 'Add leg'));
     await tapButton(page, 'Edit trip');
@@ -37,16 +38,15 @@ test.describe('a double tap', () => {
   });
 
   test('on a stepper counts twice', async ({ page }) => {
-    await page.goto('/trips/new');
+    await openApp(page, '/trips/new');
     await doubleTap(getButton(page, 'More adults'), page.getByText('2 adults'));
     await expect(page.getByText('3 adults')).toBeVisible();
   });
 });
 
 test.describe('a sheet', () => {
-  test.use({ contextOptions: { reducedMotion: 'no-preference' } });
-
   test.beforeEach(async ({ page }) => {
+    await page.emulateMedia({ reducedMotion: 'no-preference' });
     await tapButton(page, 'Options for Spring');
     await expect(page.getByTestId('sheet-scrim')).toHaveCSS('opacity', '1');
   });
@@ -72,14 +72,15 @@ test('a toast is above the footer, and takes no touch from a control', async ({ 
 
 test('the reachability check reports a control under an invisible layer', async ({ page }) => {
   await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();
-  await page.addStyleTag({ content: 'body::after { content: ""; position: fixed; inset: 90% 0 0 75% }' });
+  const style = await page.addStyleTag({ content: 'body::after { content: ""; position: fixed; inset: 90% 0 0 75% }' });
   expect(await listUnreachableControls(page)).toEqual([expect.stringMatching(/^"Settings" is under/)]);
+  await style.evaluate((element) => element.remove());
 });
 
 test('a two-line title keeps a margin below the notch', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await page.goto('/paste');
-  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await openApp(page, '/paste');
+  await doubleTextSize(page);
   const titleBox = await page.getByRole('heading', { name: 'Paste your itinerary', level: 1 }).boundingBox();
   expect(titleBox.height).toBeGreaterThan(80);
   expect(titleBox.y).toBeGreaterThanOrEqual(SAFE_AREA_INSETS.top + 8);

@@ -1,7 +1,8 @@
 import { buildClassicTrip } from '@/test/support/classicTrip';
 
-import { expect, test } from './support/fixtures';
+import { expect } from './support/fixtures';
 import { performTouchGesture, tapButton } from './support/tripScreens';
+import { openApp, warmTest as test } from './support/warmTest';
 
 // Tall enough for the verdict and the first two legs.
 test.use({ viewport: { width: 390, height: 1400 } });
@@ -10,7 +11,7 @@ const getAirportLeg = (page) => page.getByRole('button', { name: /^Narita Airpor
 
 test.beforeEach(async ({ page, seedSavedData }) => {
   await seedSavedData(buildClassicTrip());
-  await page.goto('/trips/trip-1');
+  await openApp(page, '/trips/trip-1');
   await expect(page.getByRole('button', { name: 'Use this plan' })).toBeEnabled();
 });
 
@@ -41,6 +42,8 @@ test('swiping a leg with a mouse does not also open it', async ({ page }) => {
   await page.mouse.down();
   await page.mouse.move(x + 5, y + height / 2, { steps: 10 });
   await page.mouse.up();
+  // The pointer leaves the window, so that it hovers over nothing in later tests.
+  await page.mouse.move(-1, -1);
 
   await expect(page.getByText('Leg deleted')).toBeVisible();
   await expect(page).toHaveURL('/trips/trip-1');

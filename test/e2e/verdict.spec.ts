@@ -2,6 +2,7 @@ import { buildClassicTrip } from '@/test/support/classicTrip';
 
 import { expect, test } from './support/fixtures';
 import { installAppAndGoOffline } from './support/offline';
+import { openApp, warmTest } from './support/warmTest';
 
 const VERDICT_URL = '/trips/trip-1/verdict';
 
@@ -59,9 +60,9 @@ test('acceptance check 7: a leg on the day after the window is uncovered and fla
   await expect(page.getByRole('main')).toContainText(/Fri 12\sMar\s*Outside the pass window\s*Shin-Osaka to Tokyo/);
 });
 
-test('one tap applies the better window', async ({ page, seedSavedData }) => {
+warmTest('one tap applies the better window', async ({ page, seedSavedData }) => {
   await seedSavedData(buildClassicTrip([1, 3, 5, 6, 8]));
-  await page.goto(VERDICT_URL);
+  await openApp(page, VERDICT_URL);
   await page.getByRole('button', { name: 'Apply to trip' }).tap();
   await expect(page.getByRole('heading', { name: 'Close call' })).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { SAMPLE_DATA } from '../support/sampleData';
 import type { ScreenState } from '../support/screenState';
 import { renameTrip, setStorageFault } from '../support/storageFaults';
 import { pickBackup } from '../support/tripScreens';
+import { openApp } from '../support/warmTest';
 
 // prettier-ignore
 export const SETTINGS_STATES: ScreenState[] = [
@@ -17,6 +18,6 @@ export const SETTINGS_STATES: ScreenState[] = [
   { name: 'Damaged data, recoverable', url: '/trips/family', savedData: { ...SAMPLE_DATA, guideProgress: { 'lost-ticket': [null] } }, text: 'Recover my data' },
   { name: 'Reset data', url: '/', savedData: '{"trips":', steps: ['Reset my data'], text: 'Reset your data?' },
   { name: 'Data from a newer version', url: '/', savedData: '{"formatVersion":999}', text: 'Update Tabifare' },
-  { name: 'Unreadable storage', url: '/', steps: [(page) => setStorageFault(page, 'unreadable'), (page) => page.reload()], text: 'could not be opened' },
+  { name: 'Unreadable storage', url: '/kit', steps: [(page) => setStorageFault(page, 'unreadable'), (page) => openApp(page, '/')], text: 'could not be opened' },
   { name: 'Full storage', url: '/', steps: [(page) => setStorageFault(page, 'full'), (page) => renameTrip(page, 'Spring', 'Summer')], text: 'Changes not saved' },
 ];

@@ -5,7 +5,8 @@ import type { SavedData } from '@/models/store/types';
 import { buildStoredText, type SavedDataParts } from '@/test/support/savedData';
 import { TEST_NOW } from '@/test/support/testClock';
 
-import { emulateSafeArea, installTapClock } from './phone';
+import { emulatePhone } from './phone';
+import { writeStoredText } from './storageFaults';
 
 interface Fixtures {
   /** Console errors, page errors and requests to other origins. The test fails unless it is empty at the end. */
@@ -13,9 +14,7 @@ interface Fixtures {
   /** The URLs that the app opened in a new tab. They are answered locally and never requested. */
   openedUrls: string[];
   fixedDate: void;
-  /** Gives every page a notch and a home bar, and taps a person's pace. */
-  phone: void;
-  /** Stores the data. Call it before `page.goto`; a reload keeps later edits. */
+  /** Stores the data. Call it before the app opens; a reload keeps later edits. */
   seedSavedData(savedData: SavedDataParts | string): Promise<void>;
   /** Returns the stored data, or null if nothing is stored. */
   readSavedData(): Promise<SavedData | null>;
@@ -28,10 +27,9 @@ export const test = baseTest.extend<Fixtures>({
   browserErrors: [
     async ({ context, baseURL, openedUrls }, provide) => {
       const errors: string[] = [];
-      context.on('console', (message) => {
-        if (message.type() === 'error') errors.push(`Console error: ${message.text()}`);
-      });
-      context.on('weberror', (webError) => errors.push(`Page error: ${webError.error().stack}`));
+      const recordMessage = (message) => message.type() === 'error' && errors.push(`Console error: ${message.text()}`);
+      const recordPageError = (webError) => errors.push(`Page error: ${webError.error().stack}`);
+      context.on('console', recordMessage).on('weberror', recordPageError);
       await context.route(
         (url) => url.origin !== baseURL,
         (route, request) => {
@@ -41,6 +39,8 @@ export const test = baseTest.extend<Fixtures>({
         },
       );
       await provide(errors);
+      context.off('console', recordMessage).off('weberror', recordPageError);
+      await context.unrouteAll();
       expect(errors).toEqual([]);
     },
     { auto: true },
@@ -55,16 +55,10 @@ export const test = baseTest.extend<Fixtures>({
     { auto: true },
   ],
 
-  phone: [
-    async ({ context, page }, provide) => {
-      await installTapClock(context);
-      await emulateSafeArea(page);
-      // A test can end, and close the page, before the emulation has been applied.
-      context.on('page', (newPage) => emulateSafeArea(newPage).catch(() => {}));
-      await provide();
-    },
-    { auto: true },
-  ],
+  page: async ({ page }, provide) => {
+    await emulatePhone(page);
+    await provide(page);
+  },
 
   seedSavedData: ({ page }, provide) =>
     provide(async (savedData) => {
@@ -73,10 +67,7 @@ export const test = baseTest.extend<Fixtures>({
         route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
       );
       await page.goto('/blank');
-      await page.evaluate(
-        ([key, text]) => localStorage.setItem(key, text),
-        [SAVED_DATA_KEY, buildStoredText(savedData)],
-      );
+      await writeStoredText(page, buildStoredText(savedData));
     }),
 
   readSavedData: ({ page }, provide) =>

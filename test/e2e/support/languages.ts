@@ -88,22 +88,30 @@ const getKeptWords = memoizeByValue((locale: string) => {
 });
 
 /** Lists the texts in `locale` with a word in Latin letters that neither its translations nor the traveller wrote. */
-export async function listUntranslatedTexts(page: Page, locale: string): Promise<string[]> {
-  const userWords = new Set(listLatinWords(await readUserText(page)));
+function listUntranslatedTexts(pageTexts: PageText[], userText: string, locale: string): string[] {
+  const userWords = new Set(listLatinWords(userText));
   const isUntranslated = (word: string) => !getKeptWords(locale).has(word) && !userWords.has(word);
-  const texts = (await listPageTexts(page)).filter(({ language }) => language === locale).map(({ text }) => text);
+  const texts = pageTexts.filter(({ language }) => language === locale).map(({ text }) => text);
   return [...new Set(texts)].filter((text) => listLatinWords(text).some(isUntranslated));
 }
 
 const getBundledCharacters = createLazyGetter(() => new Set(listBundledCharacters()));
 
 /** Lists the texts that a bundled font would draw only in part, and the Japanese that is not in the Japanese font. */
-export async function listMixedFontTexts(page: Page, locale: string): Promise<PageText[]> {
+function listMixedFontTexts(pageTexts: PageText[], locale: string): PageText[] {
   const bundledFonts = [FONT_FAMILIES.japanese, ...Object.values(FONT_FAMILIES.latin)];
-  return (await listPageTexts(page)).filter(({ text, language, fontFamily }) => {
+  return pageTexts.filter(({ text, language, fontFamily }) => {
     if (!fontFamily) return false;
     if (language !== 'ja') return language === locale && bundledFonts.some((font) => fontFamily.includes(font));
     const isBundled = [...text.replace(/\s|\p{C}/gu, '')].every((character) => getBundledCharacters().has(character));
     return !isBundled || !fontFamily.startsWith(FONT_FAMILIES.japanese);
   });
+}
+
+export async function findLanguageFaults(page: Page, locale: string) {
+  const pageTexts = await listPageTexts(page);
+  return {
+    untranslatedTexts: listUntranslatedTexts(pageTexts, await readUserText(page), locale),
+    mixedFontTexts: listMixedFontTexts(pageTexts, locale),
+  };
 }
