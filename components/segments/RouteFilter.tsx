@@ -12,7 +12,7 @@ import { getLocalName } from '@/utils/i18n';
 function formatFilter(option: RouteFilterOption): string {
   switch (option.kind) {
     case 'all':
-      return t`All trains`;
+      return t`All ways`;
     case 'no_express':
       return t`No express`;
     case 'jr':
@@ -29,7 +29,7 @@ function formatFilter(option: RouteFilterOption): string {
 /** Narrows the ways to go to trains without a surcharge, JR, the subways, a mode or a named train. */
 export function RouteFilter({ value, listOptions, onChange }: RouteFilterState) {
   const [openOptions, setOpenOptions] = useState<RouteFilterOption[] | null>(null);
-  const title = t`Which trains?`;
+  const title = t`Which ways?`;
   const filterName = formatFilter(value);
 
   function selectOption(option: RouteFilterOption) {

@@ -66,7 +66,7 @@ describe('card checker', () => {
 
   test('the subway filter leaves no way that the pass covers', async () => {
     await renderApp({ url: '/checker?from=tokyo&to=shinjuku' });
-    await pressFirstControl('Filter: All trains');
+    await pressFirstControl('Filter: All ways');
     await pressFirstControl('Subway only', 'radio');
     expect(screen.getByRole('button', { name: /Recommended/ })).toHaveTextContent(/Marunouchi Line/);
     expect(screen.queryByText('Pass covers')).toBeNull();

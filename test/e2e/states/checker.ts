@@ -12,7 +12,7 @@ export const CHECKER_STATES: ScreenState[] = [
   { name: 'Card checker, across the sea', url: '/checker?from=tokyo&to=naha-airport', text: 'Flight:' },
   { name: 'Card checker, out of season', url: '/checker?from=takayama&to=kamikochi', text: 'Not running on this day' },
   { name: 'Card checker, by bus', url: '/checker?from=kyoto&to=shirakawa-go', text: 'booking required' },
-  { name: 'Route filter', url: CHECKER_URL, steps: ['Filter: All trains'], text: 'Which trains?' },
+  { name: 'Route filter', url: CHECKER_URL, steps: ['Filter: All ways'], text: 'Which ways?' },
   { name: 'Add to trip', url: CHECKER_URL, steps: [(page) => page.getByText('Add to trip').first().tap()], text: 'Add to which trip?' },
   { name: 'How to ride', url: '/ride?segmentId=kyoto~hikari-okayama~shin-osaka~sakura~hiroshima&children=1', text: 'Ask on the way' },
   { name: 'Pass picker', url: CHECKER_URL, steps: [(page) => page.getByText('My pass').tap()], text: 'JR regional passes' },
