@@ -1,6 +1,7 @@
 import type { Ride } from '@/models/routing/types';
 import { priceBaseFares } from '@/models/tariff/baseFare';
-import { getTravellerAmount } from '@/models/tariff/childFares';
+import { halveAmount } from '@/models/tariff/childFares';
+import { toFareAmount } from '@/models/tariff/fareResults';
 import { needsNozomiTicket, priceNozomiTicket } from '@/models/tariff/nozomiTicket';
 import { priceSurcharges } from '@/models/tariff/surcharges';
 import { isTaxedRide, priceTaxes } from '@/models/tariff/taxes';
@@ -34,10 +35,9 @@ const CHARGE_RULES: readonly ChargeRule[] = [
   { appliesTo: isTaxedRide, isOwed: (level) => level < COVER_LEVELS.fullWithTax, price: priceTaxes },
 ];
 
-const createAmount = (yen: number) => ({ yen, icYen: yen, forecastMarginYen: 0 });
-
 function waiveFare(fare: Fare): Fare {
-  return { ...fare, estimateReasons: [], adult: createAmount(0), getChild: () => createAmount(0) };
+  const amount = toFareAmount({ yen: 0 });
+  return { ...fare, estimateReasons: [], adult: amount, child: amount };
 }
 
 /** The fares under one rule, by the run of spans that they pay for. Null for a run without a price. */
@@ -71,8 +71,8 @@ function listReservationFees({ route }: DatedRoute, { reservations }: Cover): Fa
       kind: 'express',
       label: { kind: 'reservation_fee' },
       estimateReasons: [],
-      adult: createAmount(feeYen),
-      getChild: () => createAmount(getTravellerAmount({ yen: feeYen }, 'child', 'down').yen),
+      adult: toFareAmount({ yen: feeYen }),
+      child: toFareAmount(halveAmount({ yen: feeYen }, 'down')),
       rides: route.rides.slice(firstRideIndex, lastRideIndex + 1),
       firstRideIndex,
       hasReservedSeat: true,

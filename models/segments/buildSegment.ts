@@ -51,8 +51,9 @@ function priceSeats({
   const pricedSeat = minBy(seats, (seat) => Math.abs(SEATS.indexOf(seat) - SEATS.indexOf(options.seat)))!;
   const seatIndependentYen = sumFareYen(fareParts.filter(({ kind }) => kind === 'base' || kind === 'tax'));
   function getSeatYen(seat: Seat): number {
-    const surcharges = seat === pricedSeat ? null : priceSurcharges(route.rides, { ...options, seat });
-    return surcharges?.kind === 'priced' ? seatIndependentYen + sumFareYen(surcharges.parts) : totalYen;
+    const surcharges = seat === pricedSeat ? null : priceSurcharges(route.rides, { date: options.date, seat });
+    if (surcharges?.kind !== 'priced') return totalYen;
+    return seatIndependentYen + sumBy(surcharges.parts, (part) => part[options.traveller].yen);
   }
   const fareYen = getSeatYen(cheapestSeat);
   const reservedSupplementYen = cheapestSeat === 'unreserved' ? getSeatYen('reserved') - fareYen : 0;

@@ -9,15 +9,15 @@ import { buildRides } from '@/models/routing/rides';
 import { getLineServiceId } from '@/models/routing/serviceDefinitions';
 import type { FareRateEstimator } from '@/models/routing/types';
 import { priceBaseFares } from '@/models/tariff/baseFare';
-import { sumFareYen } from '@/models/tariff/fareResults';
+import { sumBy } from '@/utils/collections';
 import { memoizeByIdentity } from '@/utils/lazy';
 
 /** Returns the adult fare from the first stop of `line` to `stop`. */
 function findFareYen(line: Line, stop: StopRecord): number | null {
   const fromStationId = line.stops[0]!.stationId;
   const rides = buildRides({ serviceId: getLineServiceId(line), fromStationId, toStationId: stop.stationId });
-  const fare = rides && priceBaseFares(rides, { date: FARES_AS_OF, seat: 'unreserved', traveller: 'adult' });
-  return fare?.kind === 'priced' ? sumFareYen(fare.parts) : null;
+  const fare = rides && priceBaseFares(rides, { date: FARES_AS_OF, seat: 'unreserved' });
+  return fare?.kind === 'priced' ? sumBy(fare.parts, ({ adult }) => adult.yen) : null;
 }
 
 /** Fits a rate to the fare of the longest ride on the line. It only guides the search for a cheap route. */

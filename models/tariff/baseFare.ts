@@ -3,30 +3,30 @@ import { sumBy } from '@/utils/collections';
 
 import { addEstimateReason, EMPTY_FARE, mergeFares } from './fareResults';
 import { listJourneys } from './journeys';
-import { priceJrJourney } from './jr/fare';
+import { priceJrJourney } from './jr/journeyFare';
 import { findRideLink, priceLinkJourney } from './links';
 import { priceOperatorJourney } from './operators/fare';
 import { priceTransferTicket } from './operators/transferDiscounts';
 import { isJrRide, type RideGroup } from './rideGroups';
 import { mayHaveShortTransferDiscount } from './shortTransfers';
-import type { FareOptions, FareResult } from './types';
+import type { FareResult, SeatOptions } from './types';
 
-/** Compares paper totals, then IC totals. */
+/** Compares an adult's paper totals, then IC totals. */
 function pickCheaperFare(first: FareResult, second: FareResult): FareResult {
   if (first.kind === 'unpriced') return second;
   if (second.kind === 'unpriced') return first;
   const getDifference = (field: 'yen' | 'icYen') =>
-    sumBy(first.parts, (part) => part[field]) - sumBy(second.parts, (part) => part[field]);
+    sumBy(first.parts, (part) => part.adult[field]) - sumBy(second.parts, (part) => part.adult[field]);
   return (getDifference('yen') || getDifference('icYen')) <= 0 ? first : second;
 }
 
-function priceJourney(journey: RideGroup, options: FareOptions): FareResult {
+function priceJourney(journey: RideGroup, options: SeatOptions): FareResult {
   if (isJrRide(journey.firstRide)) return priceJrJourney(journey, options);
   const link = findRideLink(journey.firstRide);
   return link ? priceLinkJourney(journey, link, options) : priceOperatorJourney(journey, options);
 }
 
-function priceJourneys(journeys: readonly RideGroup[], options: FareOptions): FareResult {
+function priceJourneys(journeys: readonly RideGroup[], options: SeatOptions): FareResult {
   const journey = journeys[0];
   const nextJourney = journeys[1];
   if (!journey) return EMPTY_FARE;
@@ -46,6 +46,6 @@ function priceJourneys(journeys: readonly RideGroup[], options: FareOptions): Fa
 }
 
 /** Prices the base tickets of `rides`, without surcharges or taxes. Connecting JR rides share one ticket. */
-export function priceBaseFares(rides: readonly Ride[], options: FareOptions): FareResult {
+export function priceBaseFares(rides: readonly Ride[], options: SeatOptions): FareResult {
   return priceJourneys(listJourneys(rides), options);
 }

@@ -1,11 +1,20 @@
-import type { Traveller } from '@/constants/tripOptions';
-import type { Amount } from '@/models/content/schemas/fares';
 import type { ChildRounding } from '@/models/content/schemas/surcharges';
 
-/** Returns what `traveller` pays of `adultAmount`. A child's 1-yen IC fare is always rounded down to 1 yen. */
-export function getTravellerAmount(adultAmount: Amount, traveller: Traveller, rounding: ChildRounding): Amount {
-  if (traveller === 'adult') return adultAmount;
+import type { FareAmount } from './types';
+
+/** `icYen` is absent where an IC card pays the paper fare. */
+export type TariffAmount = Pick<FareAmount, 'yen'> & Partial<FareAmount>;
+
+/** Returns a child's half of `adultAmount`. A 1-yen IC fare is always rounded down to 1 yen. */
+export function halveAmount(adultAmount: TariffAmount, rounding: ChildRounding): TariffAmount {
   const round = rounding === 'up' ? Math.ceil : Math.floor;
-  const { yen, icYen } = adultAmount;
-  return { yen: round(yen / 2 / 10) * 10, icYen: icYen === undefined ? undefined : Math.floor(icYen / 2) };
+  const { yen, icYen, forecastMarginYen = 0 } = adultAmount;
+  return {
+    yen: round(yen / 2 / 10) * 10,
+    icYen: icYen === undefined ? undefined : Math.floor(icYen / 2),
+    forecastMarginYen: round(forecastMarginYen / 2 / 10) * 10,
+  };
 }
+
+export const getTravellerAmount = (amount: TariffAmount, _traveller: 'child', rounding: ChildRounding) =>
+  halveAmount(amount, rounding);

@@ -1,32 +1,43 @@
+import type { Traveller } from '@/constants/tripOptions';
 import { getStation } from '@/models/content/network';
-import type { Amount } from '@/models/content/schemas/fares';
+
 import { sumBy } from '@/utils/collections';
 
+import type { TariffAmount } from './childFares';
 import { listDistinctReasons } from './estimates';
 import type { RideGroup } from './rideGroups';
-import type { EstimateReason, FareLabel, FarePart, FareResult } from './types';
+import type { EstimateReason, FareAmount, FareLabel, FarePart, FareResult, TariffPart } from './types';
 
 export const EMPTY_FARE: FareResult = { kind: 'priced', parts: [] };
 
-interface Charge extends Pick<FarePart, 'kind' | 'label' | 'estimateReasons'> {
-  amount: Amount;
-  forecastMarginYen?: number;
+type Charge = Pick<TariffPart, 'kind' | 'label' | 'estimateReasons'> & Record<Traveller, TariffAmount>;
+
+export function toFareAmount({ yen, icYen = yen, forecastMarginYen = 0 }: TariffAmount): FareAmount {
+  return { yen, icYen, forecastMarginYen };
 }
 
 /** Builds a result whose one part pays for the rides of `group`. */
-export function buildFare(group: RideGroup, charge: Charge): FareResult {
-  const { kind, label, amount, estimateReasons, forecastMarginYen = 0 } = charge;
-  const part: FarePart = {
+export function buildFare(group: RideGroup, { kind, label, adult, child, estimateReasons }: Charge): FareResult {
+  const part: TariffPart = {
     kind,
     label,
     firstRideIndex: group.firstRideIndex,
     lastRideIndex: group.firstRideIndex + group.rides.length - 1,
-    yen: amount.yen,
-    icYen: amount.icYen ?? amount.yen,
     estimateReasons: listDistinctReasons(estimateReasons),
-    forecastMarginYen,
+    adult: toFareAmount(adult),
+    child: toFareAmount(child),
   };
   return { kind: 'priced', parts: [part] };
+}
+
+export function getTravellerFare(result: FareResult, traveller: Traveller): FareResult<FarePart> {
+  if (result.kind === 'unpriced') return result;
+  const parts = result.parts.map((part): FarePart => {
+    const { kind, label, firstRideIndex, lastRideIndex, estimateReasons } = part;
+    const { yen, icYen, forecastMarginYen } = part[traveller];
+    return { kind, label, firstRideIndex, lastRideIndex, yen, icYen, estimateReasons, forecastMarginYen };
+  });
+  return { kind: 'priced', parts };
 }
 
 export function buildUnpriced({ firstRide, lastRide }: RideGroup, label: FareLabel): FareResult {
@@ -42,7 +53,7 @@ export function sumFareYen(parts: readonly FarePart[]): number {
 /** Concatenates the parts of `results`, or returns the first result that is unpriced. */
 export function mergeFares(results: readonly FareResult[]): FareResult {
   if (results.length === 1) return results[0]!;
-  const parts: FarePart[] = [];
+  const parts: TariffPart[] = [];
   for (const result of results) {
     if (result.kind === 'unpriced') return result;
     parts.push(...result.parts);

@@ -6,13 +6,13 @@ import type { Ride } from '@/models/routing/types';
 import { listEstimateReasons } from './estimates';
 import { buildFare, buildUnpriced } from './fareResults';
 import { getFirstSection, type RideGroup } from './rideGroups';
-import type { FareLabel, FareOptions, FareResult, IcRefusal } from './types';
+import type { FareLabel, FareResult, SeatOptions, IcRefusal } from './types';
 
 export function findRideLink(ride: Ride): LinkRecord | null {
   return getFirstSection(ride).line.link;
 }
 
-export function priceLinkJourney(journey: RideGroup, link: LinkRecord, { date, traveller }: FareOptions): FareResult {
+export function priceLinkJourney(journey: RideGroup, link: LinkRecord, { date }: SeatOptions): FareResult {
   const { firstRide, lastRide } = journey;
   const label: FareLabel = { kind: 'link_fare', name: firstRide.service };
   const fare = findLinkFare(link, firstRide.fromStationId, lastRide.toStationId);
@@ -21,7 +21,8 @@ export function priceLinkJourney(journey: RideGroup, link: LinkRecord, { date, t
   return buildFare(journey, {
     kind: 'base',
     label,
-    amount: { yen: traveller === 'child' ? revision.childYen : revision.adultYen },
+    adult: { yen: revision.adultYen },
+    child: { yen: revision.childYen },
     estimateReasons: listEstimateReasons(revision),
   });
 }

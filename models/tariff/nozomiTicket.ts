@@ -2,14 +2,14 @@ import { nozomiTicket } from '@/models/content/loader/surcharges';
 import { findRevisionInForce } from '@/models/content/revisions';
 import type { Ride } from '@/models/routing/types';
 
-import { getTravellerAmount } from './childFares';
+import { halveAmount } from './childFares';
 import { listEstimateReasons } from './estimates';
 import { continuesShinkansenTicket, findShinkansenPair } from './express/shinkansen';
 import { isOnTrain } from './express/trains';
 import { buildFare, buildUnpriced, mergeFares } from './fareResults';
 import { findPairValue } from './lookups';
 import { groupRides, listStretches, type RideGroup } from './rideGroups';
-import type { FareOptions, FareResult } from './types';
+import type { FareResult, SeatOptions } from './types';
 
 const LABEL = { kind: 'nozomi_ticket' } as const;
 
@@ -18,7 +18,7 @@ export function needsNozomiTicket(ride: Ride): boolean {
 }
 
 /** Every published price equals the reserved surcharge less the seat fee. None is published for the shortest rides. */
-function priceTicket(group: RideGroup, { date, traveller }: FareOptions): FareResult {
+function priceTicket(group: RideGroup, { date }: SeatOptions): FareResult {
   const revision = findRevisionInForce(nozomiTicket.revisions, date);
   if (!revision) return buildUnpriced(group, LABEL);
 
@@ -35,7 +35,8 @@ function priceTicket(group: RideGroup, { date, traveller }: FareOptions): FareRe
   return buildFare(group, {
     kind: 'express',
     label: LABEL,
-    amount: getTravellerAmount({ yen }, traveller, 'down'),
+    adult: { yen },
+    child: halveAmount({ yen }, 'down'),
     estimateReasons: listEstimateReasons(revision, { isConfirmed }),
   });
 }
@@ -44,7 +45,7 @@ function priceTicket(group: RideGroup, { date, traveller }: FareOptions): FareRe
  * Prices the tickets that a Japan Rail Pass holder buys for the Nozomi and Mizuho rides among `rides`. Other rides add
  * no part. The price is the same for every seat and season.
  */
-export function priceNozomiTicket(rides: readonly Ride[], options: FareOptions): FareResult {
+export function priceNozomiTicket(rides: readonly Ride[], options: SeatOptions): FareResult {
   const continuesTicket = (group: RideGroup, ride: Ride) =>
     needsNozomiTicket(group.lastRide) &&
     needsNozomiTicket(ride) &&

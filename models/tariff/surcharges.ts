@@ -1,7 +1,7 @@
 import type { Ride } from '@/models/routing/types';
 import type { IsoDate } from '@/utils/dates';
 
-import { getTravellerAmount } from './childFares';
+import { halveAmount } from './childFares';
 import { findConnectionRate } from './express/connections';
 import { priceGreenCharge } from './express/greenCharge';
 import { continuesExpressTicket, findExpressRate } from './express/limitedExpress';
@@ -12,7 +12,7 @@ import { buildFare, buildUnpriced, EMPTY_FARE, mergeFares } from './fareResults'
 import { findSubgroup, groupRides, isShinkansenRide, joinRideGroups, type RideGroup } from './rideGroups';
 import { isForecastAllReserved, resolveSeat } from './seats';
 import { joinAcrossThroughLines } from './throughLines';
-import type { FareOptions, FareResult } from './types';
+import type { FareResult, SeatOptions } from './types';
 
 const MISSING_SURCHARGE = { kind: 'any_surcharge' } as const;
 
@@ -21,7 +21,7 @@ interface SurchargeTicket {
   rate: SurchargeRate | undefined;
 }
 
-function listTickets(rides: readonly Ride[], { date }: FareOptions): SurchargeTicket[] {
+function listTickets(rides: readonly Ride[], { date }: SeatOptions): SurchargeTicket[] {
   const trainGroups = groupRides(
     rides,
     (group, ride) => continuesShinkansenTicket(group, ride, date) || continuesExpressTicket(group, ride),
@@ -50,21 +50,22 @@ function getReservationYen(group: RideGroup, rate: SurchargeRate, date: IsoDate)
 }
 
 /** An unreserved seat costs the same in every season and on every train. */
-function priceUnreservedTicket(group: RideGroup, rate: SurchargeRate, { date, traveller }: FareOptions): FareResult {
-  const getYen = (yen: number) => getTravellerAmount({ yen }, traveller, rate.childRounding).yen;
+function priceUnreservedTicket(group: RideGroup, rate: SurchargeRate, { date }: SeatOptions): FareResult {
   const mayNeedReservation = group.rides.some((ride) => isForecastAllReserved(ride, date));
+  const forecastMarginYen = mayNeedReservation ? getReservationYen(group, rate, date) : 0;
+  const adult = { yen: rate.unreservedYen, forecastMarginYen };
   return buildFare(group, {
     kind: 'express',
     label: { kind: 'surcharge', surchargeKind: rate.kind, seat: 'unreserved', season: null },
-    amount: { yen: getYen(rate.unreservedYen) },
+    adult,
+    child: halveAmount(adult, rate.childRounding),
     estimateReasons: rate.estimateReasons.concat(mayNeedReservation ? { kind: 'forecast_all_reserved' } : []),
-    forecastMarginYen: mayNeedReservation ? getYen(getReservationYen(group, rate, date)) : 0,
   });
 }
 
 /** With a Green seat on any of the rides, the Green charge replaces the seat fees. */
-function priceReservedTicket(group: RideGroup, rate: SurchargeRate, options: FareOptions): FareResult {
-  const { date, seat, traveller } = options;
+function priceReservedTicket(group: RideGroup, rate: SurchargeRate, options: SeatOptions): FareResult {
+  const { date, seat } = options;
   const fastAddOn = findFastAddOn(group, date);
   if (!fastAddOn) return buildUnpriced(group, MISSING_SURCHARGE);
 
@@ -72,7 +73,7 @@ function priceReservedTicket(group: RideGroup, rate: SurchargeRate, options: Far
   const greenGroup = findSubgroup(group, (ride) => resolveSeat(ride, seat, date) === 'green');
   const regularYen = greenGroup ? rate.reservedYen - rate.seatFeesYen : rate.reservedYen;
   const yen = regularYen + fastAddOn.yen + adjustment.yen * rate.seatFeeCount;
-  const margin = { yen: adjustment.marginYen * rate.seatFeeCount };
+  const adult = { yen, forecastMarginYen: adjustment.marginYen * rate.seatFeeCount };
   const expressFare = buildFare(group, {
     kind: 'express',
     label: {
@@ -81,15 +82,15 @@ function priceReservedTicket(group: RideGroup, rate: SurchargeRate, options: Far
       seat: greenGroup ? 'green' : 'reserved',
       season: adjustment.season,
     },
-    amount: getTravellerAmount({ yen }, traveller, rate.childRounding),
+    adult,
+    child: halveAmount(adult, rate.childRounding),
     estimateReasons: rate.estimateReasons.concat(fastAddOn.estimateReasons, adjustment.estimateReasons),
-    forecastMarginYen: getTravellerAmount(margin, traveller, rate.childRounding).yen,
   });
   if (!greenGroup) return expressFare;
   return mergeFares([expressFare, priceGreenCharge(greenGroup, rate, date)]);
 }
 
-function priceTicket({ group, rate }: SurchargeTicket, options: FareOptions): FareResult {
+function priceTicket({ group, rate }: SurchargeTicket, options: SeatOptions): FareResult {
   if (!rate) return buildUnpriced(group, MISSING_SURCHARGE);
   const isUnreserved = group.rides.every((ride) => resolveSeat(ride, options.seat, options.date) === 'unreserved');
   return isUnreserved ? priceUnreservedTicket(group, rate, options) : priceReservedTicket(group, rate, options);
@@ -99,7 +100,7 @@ function priceTicket({ group, rate }: SurchargeTicket, options: FareOptions): Fa
  * Prices the express and Green tickets of `rides`. It assumes that the traveller stays inside the gates at each change,
  * so the legs of a stopover ticket need one call each.
  */
-export function priceSurcharges(rides: readonly Ride[], options: FareOptions): FareResult {
+export function priceSurcharges(rides: readonly Ride[], options: SeatOptions): FareResult {
   if (rides.every((ride) => ride.service.trainId === null)) return EMPTY_FARE;
   return mergeFares(listTickets(rides, options).map((ticket) => priceTicket(ticket, options)));
 }

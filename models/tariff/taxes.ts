@@ -6,7 +6,7 @@ import { getRequired } from '@/utils/collections';
 import { listEstimateReasons } from './estimates';
 import { buildFare, EMPTY_FARE, mergeFares } from './fareResults';
 import { createRideGroup } from './rideGroups';
-import type { FareOptions, FareResult } from './types';
+import type { FareResult, SeatOptions } from './types';
 
 const TAXES_BY_STATION_ID = new Map(taxes.map((tax) => [tax.arrivalStationId, tax]));
 
@@ -15,7 +15,7 @@ export function isTaxedRide({ toStationId }: Ride): boolean {
 }
 
 /** Prices the taxes due on arrival at a station. A child pays them in full. */
-export function priceTaxes(rides: readonly Ride[], { date }: FareOptions): FareResult {
+export function priceTaxes(rides: readonly Ride[], { date }: SeatOptions): FareResult {
   return mergeFares(
     rides.filter(isTaxedRide).map((ride) => {
       const tax = getRequired(TAXES_BY_STATION_ID, ride.toStationId);
@@ -24,7 +24,8 @@ export function priceTaxes(rides: readonly Ride[], { date }: FareOptions): FareR
       return buildFare(createRideGroup([ride], rides.indexOf(ride)), {
         kind: 'tax',
         label: { kind: 'named', name: tax.label },
-        amount: { yen: revision.yen },
+        adult: { yen: revision.yen },
+        child: { yen: revision.yen },
         estimateReasons: listEstimateReasons(revision),
       });
     }),

@@ -33,23 +33,31 @@ export type EstimateReason =
   | { kind: 'unconfirmed_tram_transfer' | 'short_transfer_discount' }
   | { kind: 'stated'; text: ContentText };
 
-/** One line of a fare's breakdown. */
-export interface FarePart {
+export interface FareAmount {
+  /** The paper-ticket price. */
+  yen: number;
+  /** The price when the base fare is paid by IC card. Equals `yen` where they do not differ. */
+  icYen: number;
+  /** How far `yen` is likely to move if a `forecast_…` reason proves wrong. The other reasons have no known margin. */
+  forecastMarginYen: number;
+}
+
+interface PartDescription {
   /** `express` includes the seat fee, the season adjustment and the Nozomi or Hayabusa add-on. */
   kind: 'base' | 'express' | 'green' | 'tax';
   label: FareLabel;
   /** The inclusive range of indexes of the rides that this part pays for. */
   firstRideIndex: number;
   lastRideIndex: number;
-  /** The paper-ticket price. */
-  yen: number;
-  /** The price when the base fare is paid by IC card. Equals `yen` where they do not differ. */
-  icYen: number;
   /** Empty for a confirmed amount. */
   estimateReasons: readonly EstimateReason[];
-  /** How far `yen` is likely to move if a `forecast_…` reason proves wrong. The other reasons have no known margin. */
-  forecastMarginYen: number;
 }
+
+/** One line of a fare's breakdown, for an adult and for a child. */
+export interface TariffPart extends PartDescription, Record<Traveller, FareAmount> {}
+
+/** One line of a fare's breakdown, for one traveller. */
+export interface FarePart extends PartDescription, FareAmount {}
 
 /** A charge that the content has no price for. */
 export interface MissingFare {
@@ -59,7 +67,8 @@ export interface MissingFare {
 }
 
 /** An unknown fare is never ¥0. */
-export type FareResult = { kind: 'priced'; parts: readonly FarePart[] } | { kind: 'unpriced'; reason: MissingFare };
+export type FareResult<Part = TariffPart> =
+  { kind: 'priced'; parts: readonly Part[] } | { kind: 'unpriced'; reason: MissingFare };
 
 /** Why an IC card cannot pay for a journey. `formatPaymentReason` puts it into words. */
 export type IcRefusal =

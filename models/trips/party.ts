@@ -23,8 +23,7 @@ function countChildFares(fare: Fare, party: Party): number {
 }
 
 export function sumForParty(fare: Fare, party: Party, field: keyof Fare['adult'] = 'yen'): number {
-  const childCount = countChildFares(fare, party);
-  return party.adults * fare.adult[field] + (childCount > 0 ? childCount * fare.getChild()[field] : 0);
+  return party.adults * fare.adult[field] + countChildFares(fare, party) * fare.child[field];
 }
 
 export function sumFares(fares: readonly Fare[], party: Party): number {
@@ -37,7 +36,7 @@ export function getFarePrice(fare: Fare, party: Party): PartyPrice {
     adultCount: party.adults,
     childCount,
     adultYen: fare.adult.yen,
-    childYen: childCount > 0 ? fare.getChild().yen : null,
+    childYen: childCount > 0 ? fare.child.yen : null,
     partyYen: sumForParty(fare, party),
     estimateReasons: fare.estimateReasons,
     marginYen: sumForParty(fare, party, 'forecastMarginYen'),

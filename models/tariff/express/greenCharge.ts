@@ -48,10 +48,12 @@ export function priceGreenCharge(group: RideGroup, rate: SurchargeRate, date: Is
     : [rate.flatGreenCharge];
   if (!charges.every((charge) => charge !== undefined)) return buildUnpriced(group, LABEL);
 
+  const amount = { yen: sumBy(charges, ({ yen }) => yen) };
   return buildFare(group, {
     kind: 'green',
     label: LABEL,
-    amount: { yen: sumBy(charges, ({ yen }) => yen) },
+    adult: amount,
+    child: amount,
     estimateReasons: charges.flatMap(({ estimateReasons }) => estimateReasons),
   });
 }

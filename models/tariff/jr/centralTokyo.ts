@@ -10,7 +10,7 @@ export function joinsCentralStations({ fromStationId, toStationId }: TrackEdge):
 }
 
 function isInCentralTokyo(edge: TrackEdge): boolean {
-  return joinsCentralStations(edge) && edge.operator.id === routeRules.centralTokyo.operatorId;
+  return edge.operator.id === routeRules.centralTokyo.operatorId && joinsCentralStations(edge);
 }
 
 /**

@@ -1,25 +1,19 @@
-import QuickLRU from 'quick-lru';
-
-import type { Traveller } from '@/constants/tripOptions';
 import { addOnRevisions, barrierFreeRevisions, jrTables, specialFareRevisions } from '@/models/content/loader/tariffs';
 import { findRevisionInForce } from '@/models/content/revisions';
-import { formatRidesKey } from '@/models/routing/rides';
-import type { Ride } from '@/models/routing/types';
-import { getTravellerAmount } from '@/models/tariff/childFares';
+import { halveAmount } from '@/models/tariff/childFares';
 import { getToleranceTenthsKm, listEstimateReasons, UNCONFIRMED_DISTANCE_REASON } from '@/models/tariff/estimates';
-import { buildFare, buildUnpriced, mergeFares } from '@/models/tariff/fareResults';
+import { buildFare, buildUnpriced } from '@/models/tariff/fareResults';
 import { findPairValue, listAddOnAmounts } from '@/models/tariff/lookups';
 import { getPathStationId } from '@/models/tariff/paths';
-import { createRideGroup, isShinkansenRide, type RideGroup } from '@/models/tariff/rideGroups';
-import type { FareOptions, FareResult } from '@/models/tariff/types';
+import { isShinkansenRide, type RideGroup } from '@/models/tariff/rideGroups';
+import type { FareResult, SeatOptions } from '@/models/tariff/types';
 import { minBy, sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
-import { getOrInsert } from '@/utils/lazy';
 
 import { getBarrierFreeYen } from './barrierFreeCharge';
 import { listTablePaths } from './suburbanAreas';
 import { findExtendedFareYen, findTableFare, type AdultFare } from './tableFare';
-import { listJrTickets, type JrTicket } from './tickets';
+import type { JrTicket } from './tickets';
 import { getFareTenthsKm, getTrackGraph, isShinkansenEdge, type TrackPath } from './track';
 
 const LABEL = { kind: 'jr_base_fare' } as const;
@@ -92,50 +86,20 @@ function isNearFareStep({ chargedPath: path, group }: JrTicket, date: IsoDate): 
   );
 }
 
-function findAdultFare(ticket: JrTicket, date: IsoDate): AdultFare | undefined {
+export function findAdultFare(ticket: JrTicket, date: IsoDate): AdultFare | undefined {
   const fare = findTicketFare(ticket, date);
-  if (!fare) return undefined;
-  const { amount, estimateReasons } = fare;
-  return {
-    amount: ticket.group.rides.some(isShinkansenRide) ? { yen: amount.yen } : amount,
-    estimateReasons: isNearFareStep(ticket, date) ? [...estimateReasons, UNCONFIRMED_DISTANCE_REASON] : estimateReasons,
-  };
+  return fare && isNearFareStep(ticket, date)
+    ? { amount: fare.amount, estimateReasons: [...fare.estimateReasons, UNCONFIRMED_DISTANCE_REASON] }
+    : fare;
 }
 
-function buildTicketFare(group: RideGroup, fare: AdultFare | undefined, traveller: Traveller): FareResult {
+export function buildTicketFare(group: RideGroup, fare: AdultFare | undefined): FareResult {
   if (!fare) return buildUnpriced(group, LABEL);
-  const amount = getTravellerAmount(fare.amount, traveller, 'down');
-  return buildFare(group, { kind: 'base', label: LABEL, amount, estimateReasons: fare.estimateReasons });
+  const { amount, estimateReasons } = fare;
+  const adult = group.rides.some(isShinkansenRide) ? { yen: amount.yen } : amount;
+  return buildFare(group, { kind: 'base', label: LABEL, adult, child: halveAmount(adult, 'down'), estimateReasons });
 }
 
-export function priceJrTicket(ticket: JrTicket, { date, traveller }: FareOptions): FareResult {
-  return buildTicketFare(ticket.group, findAdultFare(ticket, date), traveller);
-}
-
-/** The ticket for `rides.slice(startIndex, endIndex)` of a journey. */
-interface TicketFare {
-  startIndex: number;
-  endIndex: number;
-  fare: AdultFare | undefined;
-}
-
-function listTicketFares(rides: readonly Ride[], date: IsoDate): TicketFare[] {
-  return listJrTickets(createRideGroup(rides, 0)).map((ticket) => ({
-    startIndex: ticket.group.firstRideIndex,
-    endIndex: ticket.group.firstRideIndex + ticket.group.rides.length,
-    fare: findAdultFare(ticket, date),
-  }));
-}
-
-// The routes between two stations, and what passes leave unpaid of them, have most of their journeys in common.
-const ticketFareCache = new QuickLRU<string, TicketFare[]>({ maxSize: 500 });
-
-export function priceJrJourney({ rides, firstRideIndex }: RideGroup, { date, traveller }: FareOptions): FareResult {
-  const key = `${findJrRevisionDate(date)} ${formatRidesKey(rides)}`;
-  const ticketFares = getOrInsert(ticketFareCache, key, () => listTicketFares(rides, date));
-  return mergeFares(
-    ticketFares.map(({ startIndex, endIndex, fare }) =>
-      buildTicketFare(createRideGroup(rides.slice(startIndex, endIndex), firstRideIndex + startIndex), fare, traveller),
-    ),
-  );
+export function priceJrTicket(ticket: JrTicket, { date }: SeatOptions): FareResult {
+  return buildTicketFare(ticket.group, findAdultFare(ticket, date));
 }

@@ -4,7 +4,7 @@ import type { Section } from '@/models/content/types';
 import type { Ride } from '@/models/routing/types';
 import { FareGraph } from '@/models/tariff/fareGraph';
 import { listRangeSections } from '@/models/tariff/lookups';
-import { createLazyGetter } from '@/utils/lazy';
+import { createLazyGetter, memoizeByIdentity } from '@/utils/lazy';
 
 import { convertLink, type TrackEdge, type TrackPath } from './track';
 
@@ -37,11 +37,15 @@ function buildSuburbanArea({ id, lines, links }: SuburbanAreaRecord): SuburbanAr
 
 export const getSuburbanAreas = createLazyGetter(() => suburbanAreaRecords.map(buildSuburbanArea));
 
-/** Returns the area that holds every section of `rides`. */
+const findRideArea = memoizeByIdentity(
+  ({ sections }: Ride) =>
+    getSuburbanAreas().find((area) => sections.every((section) => area.sections.has(section))) ?? null,
+);
+
+/** Returns the area that holds every section of `rides`, which must not be empty. No section is in two areas. */
 export function findSuburbanArea(rides: readonly Ride[]): SuburbanArea | undefined {
-  return getSuburbanAreas().find((area) =>
-    rides.every((ride) => ride.sections.every((section) => area.sections.has(section))),
-  );
+  const area = findRideArea(rides[0]!);
+  return area && rides.every((ride) => findRideArea(ride) === area) ? area : undefined;
 }
 
 export function isInSuburbanArea(areaId: string, stationId: string): boolean {
@@ -51,8 +55,10 @@ export function isInSuburbanArea(areaId: string, stationId: string): boolean {
 /** Lists the shortest path on each table that can make a longer path cheaper than the area's shortest. */
 export function listTablePaths(area: SuburbanArea, fromStationId: string, toStationId: string): TrackPath[] {
   if (fromStationId === toStationId) return [];
+  // Both directions of travel take the same one of two equally short paths.
+  const [firstId, lastId] = fromStationId < toStationId ? [fromStationId, toStationId] : [toStationId, fromStationId];
   return area
     .getTableGraphs()
-    .filter((graph) => graph.hasPath(fromStationId, toStationId))
-    .map((graph) => graph.getPath(fromStationId, toStationId));
+    .filter((graph) => graph.hasPath(firstId, lastId))
+    .map((graph) => graph.getPath(firstId, lastId));
 }

@@ -57,14 +57,18 @@ function findSplitStationId({ path, group }: JrTicket, [startIndex, endIndex]: L
   return minBy(changeIds.sort(), (id) => Math.abs(innerIds.indexOf(id) - (innerIds.length - 1) / 2));
 }
 
+/** True if the route of `ticket` meets itself. */
+export function mayNeedSplit({ path: { stationIds } }: JrTicket): boolean {
+  return stationIds.length === 1 || new Set(stationIds).size < stationIds.length;
+}
+
 /** Lists the indexes of the rides of `ticket`, after the first, that have to start a new ticket. */
 function listSplitIndexes(ticket: JrTicket): number[] {
   const { stationIds } = ticket.path;
   const { rides } = ticket.group;
-  if (rides.length === 1) return [];
+  if (rides.length === 1 || !mayNeedSplit(ticket)) return [];
   // Free doubling back leaves only one station of a return journey over the doubled stretch.
   if (stationIds.length === 1) return [1];
-  if (new Set(stationIds).size === stationIds.length) return [];
 
   const splitStationIds = listInnermostLoops(stationIds)
     .filter((loop) => !isClosingLoop(ticket, loop))
@@ -72,13 +76,13 @@ function listSplitIndexes(ticket: JrTicket): number[] {
   return rides.flatMap((ride, index) => (index > 0 && splitStationIds.includes(ride.fromStationId) ? index : []));
 }
 
-/** Lists the tickets of a JR journey. Each time that its route meets itself, it needs one more. */
-export function listJrTickets(journey: RideGroup): JrTicket[] {
-  const ticket = buildJrTicket(journey);
+/** Lists the tickets that the rides of `ticket` need: one more each time that its route meets itself. */
+export function splitJrTicket(ticket: JrTicket): JrTicket[] {
+  const { group } = ticket;
   const splitIndexes = listSplitIndexes(ticket);
   if (splitIndexes.length === 0) return [ticket];
   return [0, ...splitIndexes].flatMap((startIndex, ticketIndex) => {
-    const rides = journey.rides.slice(startIndex, splitIndexes[ticketIndex]);
-    return listJrTickets(createRideGroup(rides, journey.firstRideIndex + startIndex));
+    const rides = group.rides.slice(startIndex, splitIndexes[ticketIndex]);
+    return splitJrTicket(buildJrTicket(createRideGroup(rides, group.firstRideIndex + startIndex)));
   });
 }

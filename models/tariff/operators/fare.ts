@@ -1,15 +1,21 @@
+import QuickLRU from 'quick-lru';
+
 import { sumTenthsKm } from '@/models/content/lineSections';
 import { findRevisionInForce } from '@/models/content/revisions';
 import type { Amount, Band } from '@/models/content/schemas/fares';
 import type { FareScale, OperatorRevision, OperatorTariff } from '@/models/content/schemas/operatorFares';
+import { formatRidesKey } from '@/models/routing/rides';
 import type { Ride } from '@/models/routing/types';
-import { getTravellerAmount } from '@/models/tariff/childFares';
+import { halveAmount } from '@/models/tariff/childFares';
 import { getToleranceTenthsKm, listEstimateReasons, UNCONFIRMED_DISTANCE_REASON } from '@/models/tariff/estimates';
+import { findRevisionDate } from '@/models/tariff/fareConditions';
 import { buildFare, buildUnpriced } from '@/models/tariff/fareResults';
 import { findBand, findPairValue, listAddOnAmounts } from '@/models/tariff/lookups';
 import { createRideGroup, getFirstSection, listStretches, type RideGroup } from '@/models/tariff/rideGroups';
-import type { EstimateReason, FareOptions, FareResult } from '@/models/tariff/types';
+import type { EstimateReason, FareResult, SeatOptions } from '@/models/tariff/types';
 import { sumBy } from '@/utils/collections';
+import type { IsoDate } from '@/utils/dates';
+import { getOrInsert } from '@/utils/lazy';
 
 import { getScale, getScaleGraph, getTariff } from './tariffs';
 
@@ -62,6 +68,7 @@ function findStretchFare(
 }
 
 function sumAmounts(amounts: readonly Amount[]): Amount {
+  if (amounts.length === 1) return amounts[0]!;
   const hasIcFare = amounts.some(({ icYen }) => icYen !== undefined);
   return {
     yen: sumBy(amounts, ({ yen }) => yen),
@@ -77,11 +84,10 @@ function getAdultAmount(amounts: readonly Band[], { icDiscountYen }: OperatorRev
 /** Halves the sum, not each of `adultAmounts`. */
 function getChildAmount(adultAmounts: readonly Band[], revision: OperatorRevision): Amount {
   const { flatChildYen, flatChildIcYen = 0, icDiscountYen } = revision;
-  const halveAmount = (amount: Amount) => getTravellerAmount(amount, 'child', 'up');
   const adultAmount = sumAmounts(adultAmounts);
-  const half = halveAmount(adultAmount);
+  const half = halveAmount(adultAmount, 'up');
   const yen = flatChildYen ?? half.yen;
-  if (icDiscountYen) return { yen, icYen: halveAmount({ yen: adultAmount.yen - icDiscountYen }).yen };
+  if (icDiscountYen) return { yen, icYen: halveAmount({ yen: adultAmount.yen - icDiscountYen }, 'up').yen };
 
   const listedIcYen = flatChildIcYen + sumBy(adultAmounts, ({ childIcYen }) => childIcYen ?? 0);
   return { yen, icYen: listedIcYen > 0 ? listedIcYen : half.icYen };
@@ -143,8 +149,7 @@ function findHighestGateFare(
   return fare;
 }
 
-/** Prices a journey on one operator other than JR. */
-export function priceOperatorJourney(journey: RideGroup, { date, traveller }: FareOptions): FareResult {
+function buildJourneyFare(journey: RideGroup, date: IsoDate): FareResult {
   const tariff = getTariff(journey.firstRide);
   const label = { kind: 'operator_fare', tariffName: tariff.name } as const;
   const revision = findRevisionInForce(tariff.revisions, date);
@@ -153,8 +158,18 @@ export function priceOperatorJourney(journey: RideGroup, { date, traveller }: Fa
 
   const { amounts, estimateReasons } = fare;
   if (hasUnconfirmedTransfer(tariff, journey)) estimateReasons.push({ kind: 'unconfirmed_tram_transfer' });
-  const { yen, icYen = yen } =
-    traveller === 'child' ? getChildAmount(amounts, revision) : getAdultAmount(amounts, revision);
   const cashFareCount = tariff.hasIcOnlyTransfers ? journey.rides.length : 1;
-  return buildFare(journey, { kind: 'base', label, amount: { yen: yen * cashFareCount, icYen }, estimateReasons });
+  const multiplyCashFare = ({ yen, icYen = yen }: Amount) => ({ yen: yen * cashFareCount, icYen });
+  const adult = multiplyCashFare(getAdultAmount(amounts, revision));
+  const child = multiplyCashFare(getChildAmount(amounts, revision));
+  return buildFare(journey, { kind: 'base', label, adult, child, estimateReasons });
+}
+
+// The routes between two stations, and what passes leave unpaid of them, have most of their journeys in common.
+const fareCache = new QuickLRU<string, FareResult>({ maxSize: 100 });
+
+/** Prices a journey on one operator other than JR. */
+export function priceOperatorJourney(journey: RideGroup, { date }: SeatOptions): FareResult {
+  const key = `${findRevisionDate(date)} ${journey.firstRideIndex} ${formatRidesKey(journey.rides)}`;
+  return getOrInsert(fareCache, key, () => buildJourneyFare(journey, date));
 }

@@ -2,12 +2,12 @@ import { transferDiscounts } from '@/models/content/loader/tariffs';
 import { findRevisionInForce } from '@/models/content/revisions';
 import type { Amount } from '@/models/content/schemas/fares';
 import type { OperatorTariff, TransferDiscount } from '@/models/content/schemas/operatorFares';
-import { getTravellerAmount } from '@/models/tariff/childFares';
+import { halveAmount } from '@/models/tariff/childFares';
 import { listEstimateReasons } from '@/models/tariff/estimates';
 import { buildFare } from '@/models/tariff/fareResults';
 import { findBand, findPairValue } from '@/models/tariff/lookups';
 import { isJrRide, joinRideGroups, type RideGroup } from '@/models/tariff/rideGroups';
-import type { FareOptions, FareResult } from '@/models/tariff/types';
+import type { FareResult, SeatOptions } from '@/models/tariff/types';
 import type { IsoDate } from '@/utils/dates';
 import { createLazyGetter } from '@/utils/lazy';
 
@@ -60,7 +60,7 @@ function createFareLookup(
 export function priceTransferTicket(
   first: RideGroup,
   second: RideGroup,
-  { date, traveller }: FareOptions,
+  { date }: SeatOptions,
 ): FareResult | undefined {
   const discount = findDiscount(first, second);
   const revision = discount && findRevisionInForce(discount.revisions, date);
@@ -93,7 +93,8 @@ export function priceTransferTicket(
   return buildFare(joinRideGroups(first, second), {
     kind: 'base',
     label: { kind: 'named', name: discount.label },
-    amount: getTravellerAmount(adultAmount, traveller, 'up'),
+    adult: adultAmount,
+    child: halveAmount(adultAmount, 'up'),
     estimateReasons: listEstimateReasons(revision),
   });
 }

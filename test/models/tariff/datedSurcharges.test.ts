@@ -2,9 +2,9 @@ import { formatFareLabel } from '@/components/wording/fareText';
 import { priceSurcharges } from '@/models/tariff/surcharges';
 import { buildRides } from '@/test/support/rides';
 
-import { buildOptions, getParts, getTotalYen, listReasons } from './fares';
+import { getParts, getTotalYen, listReasons, priceWith } from './fares';
 
-const priceRoute = (route, seat, date) => priceSurcharges(buildRides(route), buildOptions({ seat, date }));
+const priceRoute = (route, seat, date) => priceWith(priceSurcharges, buildRides(route), { seat, date });
 
 const HIKARI = 'hikari-okayama tokyo>kyoto';
 const KAGAYAKI = 'kagayaki tokyo>kanazawa';

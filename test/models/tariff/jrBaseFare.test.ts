@@ -1,13 +1,13 @@
 import { priceBaseFares } from '@/models/tariff/baseFare';
 import { buildRides, reverseRides } from '@/test/support/rides';
 
-import { buildOptions, getParts, getTotalIcYen, getTotalYen } from './fares';
+import { getParts, getTotalIcYen, getTotalYen, priceWith } from './fares';
 
-const priceRoute = (route, overrides = {}) => priceBaseFares(buildRides(route), buildOptions(overrides));
+const priceRoute = (route, overrides = {}) => priceWith(priceBaseFares, buildRides(route), overrides);
 
 function expectFareBothWays(_name, route, expectedYen) {
   expect(getTotalYen(priceRoute(route))).toBe(expectedYen);
-  expect(getTotalYen(priceBaseFares(reverseRides(buildRides(route)), buildOptions()))).toBe(expectedYen);
+  expect(getTotalYen(priceWith(priceBaseFares, reverseRides(buildRides(route))))).toBe(expectedYen);
 }
 
 describe('tables', () => {

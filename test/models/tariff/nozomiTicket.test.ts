@@ -1,9 +1,9 @@
 import { priceNozomiTicket } from '@/models/tariff/nozomiTicket';
 import { buildRides } from '@/test/support/rides';
 
-import { buildOptions, getParts, getTotalYen, listReasons } from './fares';
+import { getParts, getTotalYen, listReasons, priceWith } from './fares';
 
-const priceRoute = (route, overrides = {}) => priceNozomiTicket(buildRides(route), buildOptions(overrides));
+const priceRoute = (route, overrides = {}) => priceWith(priceNozomiTicket, buildRides(route), overrides);
 
 test.each([
   ['tokyo>nagoya', 4180],

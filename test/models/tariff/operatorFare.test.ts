@@ -2,9 +2,9 @@ import { formatFareLabel } from '@/components/wording/fareText';
 import { priceBaseFares } from '@/models/tariff/baseFare';
 import { buildRides } from '@/test/support/rides';
 
-import { buildOptions, getParts, getTotalIcYen, getTotalYen, listReasons, testFares } from './fares';
+import { getParts, getTotalIcYen, getTotalYen, listReasons, priceWith, testFares } from './fares';
 
-const priceRoute = (route) => priceBaseFares(buildRides(route), buildOptions());
+const priceRoute = (route) => priceWith(priceBaseFares, buildRides(route));
 
 describe('Tokyo subways', () => {
   testFares('adult', [

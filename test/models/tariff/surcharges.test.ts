@@ -1,14 +1,14 @@
 import { priceSurcharges } from '@/models/tariff/surcharges';
 import { buildRides, reverseRides } from '@/test/support/rides';
 
-import { buildOptions, getParts, getTotalYen, listReasons } from './fares';
+import { getParts, getTotalYen, listReasons, priceWith } from './fares';
 
-const priceRoute = (route, overrides = {}) => priceSurcharges(buildRides(route), buildOptions(overrides));
+const priceRoute = (route, overrides = {}) => priceWith(priceSurcharges, buildRides(route), overrides);
 
 function testSurcharges(rows, traveller = 'adult') {
   test.each(rows)(`%s, %s, costs one ${traveller} %i`, (route, seat, expectedYen) => {
     for (const rides of [buildRides(route), reverseRides(buildRides(route))]) {
-      expect(getTotalYen(priceSurcharges(rides, buildOptions({ seat, traveller })))).toBe(expectedYen);
+      expect(getTotalYen(priceWith(priceSurcharges, rides, { seat, traveller }))).toBe(expectedYen);
     }
   });
 }

@@ -5,7 +5,7 @@ import { parseSegmentId } from '@/models/segments/segmentId';
 import { priceBaseFares } from '@/models/tariff/baseFare';
 import { groupBy } from '@/utils/collections';
 
-import { buildOptions, getParts, getTotalYen } from './fares';
+import { getParts, getTotalYen, priceWith } from './fares';
 
 const calls = [...getPatterns().values()]
   .filter(({ service }) => service.mode === 'rail' && !service.isOneWay)
@@ -25,7 +25,7 @@ function buildTokens([startChoice, rideChoices]) {
   return tokens;
 }
 
-const priceTokens = (tokens) => priceBaseFares(parseSegmentId(tokens.join('~')).rides, buildOptions());
+const priceTokens = (tokens) => priceWith(priceBaseFares, parseSegmentId(tokens.join('~')).rides);
 
 function expectSameFareBothWays(tokens) {
   expect(getTotalYen(priceTokens([...tokens].reverse()))).toBe(getTotalYen(priceTokens(tokens)));

@@ -1,9 +1,9 @@
 import { priceBaseFares } from '@/models/tariff/baseFare';
 import { buildRides } from '@/test/support/rides';
 
-import { buildOptions, getParts, getTotalIcYen, getTotalYen } from './fares';
+import { getParts, getTotalIcYen, getTotalYen, priceWith } from './fares';
 
-const priceRoute = (route) => priceBaseFares(buildRides(route), buildOptions());
+const priceRoute = (route) => priceWith(priceBaseFares, buildRides(route));
 
 const listReasonKinds = (route) =>
   getParts(priceRoute(route)).flatMap((part) => part.estimateReasons.map(({ kind }) => kind));

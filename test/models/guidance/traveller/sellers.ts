@@ -19,8 +19,8 @@ const MAX_WALK_KM = 1.5;
 const MAX_ZONE_KM = 25;
 
 export function priceForParty(price, rides, options, { adultCount, childCount }, field = 'yen') {
-  const priceOne = (traveller) =>
-    sumBy(price(rides, { seat: 'unreserved', ...options, traveller }).parts, (part) => part[field]);
+  const { parts } = price(rides, { seat: 'unreserved', ...options });
+  const priceOne = (traveller) => sumBy(parts, (part) => part[traveller][field]);
   return adultCount * priceOne('adult') + childCount * priceOne('child');
 }
 
