@@ -3,15 +3,22 @@ import type { PriceRecord } from '@/models/content/schemas/products';
 import { isInYearlyPeriod, isWeekendOrHoliday } from '@/models/tariff/holidays';
 import { groupBy } from '@/utils/collections';
 import { type IsoDate, subtractIsoMonths } from '@/utils/dates';
+import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 
 import type { PassProduct, Product } from './types';
 
+const getPriceLister = memoizeByIdentity(({ prices }: Product) => {
+  const rowsBySeller = [...groupBy(prices, (price) => price.seller).values()];
+  return memoizeByValue((date: IsoDate) =>
+    rowsBySeller
+      .flatMap((rows) => findRevisionInForce(rows, date) ?? [])
+      .sort((first, second) => first.adultYen - second.adultYen),
+  );
+});
+
 /** Lists each seller's price row in force on `date`, the cheapest first. Empty if `product` is not on sale yet. */
-export function listPricesInForce(product: Product, date: IsoDate): PriceRecord[] {
-  const rowsBySeller = groupBy(product.prices, (price) => price.seller);
-  return [...rowsBySeller.values()]
-    .flatMap((rows) => findRevisionInForce(rows, date) ?? [])
-    .sort((first, second) => first.adultYen - second.adultYen);
+export function listPricesInForce(product: Product, date: IsoDate): readonly PriceRecord[] {
+  return getPriceLister(product)(date);
 }
 
 function matchesDayType({ dayType, extraMonthDays }: PassProduct, date: IsoDate): boolean {

@@ -10,7 +10,7 @@ import type { Headcount, PartyPrice } from './evaluation/types';
  * Lists each seller's price, the cheapest first. A price follows the day of purchase. For a pass, the trip's start
  * stands in for that day, as the verdict requires. A product that is not on sale by its own start gets its first row.
  */
-export function listPriceRows(product: Product, startDate: IsoDate, tripStartDate: IsoDate): PriceRecord[] {
+export function listPriceRows(product: Product, startDate: IsoDate, tripStartDate: IsoDate): readonly PriceRecord[] {
   for (const date of product.kind === 'pass' ? [tripStartDate, startDate] : [startDate]) {
     const rows = listPricesInForce(product, date);
     if (rows.length > 0) return rows;

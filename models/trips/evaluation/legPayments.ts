@@ -35,13 +35,17 @@ interface TicketPayment extends SplitFare {
 }
 
 /** One way to pay for a leg. */
-export interface LegPayment extends Combination<HeldCover> {
+export interface LegPayment<Member extends Cover = HeldCover> extends Combination<Member> {
   /** What `covers` leave to pay, the fares that `tickets` replace included. */
   fares: readonly Fare[];
   tickets: readonly TicketPayment[];
   owedYen: number;
   /** What IC cards would have saved on the single fares that `covers` replace. */
   forgoneIcSavingYen: number;
+}
+
+export function getCostYen({ owedYen, forgoneIcSavingYen }: LegPayment<Cover>): number {
+  return owedYen + forgoneIcSavingYen;
 }
 
 /** How much of a purchase the legs so far have used. */
@@ -57,31 +61,26 @@ export type HoldingStates = ReadonlyMap<Holding, HoldingState>;
 
 export const UNUSED_STATE: HoldingState = { usage: NO_USAGE, usedTenthsKm: 0, hasReservedSeat: false };
 
-const getSingleFaresPayment = memoizeByPartyFares((datedRoute, party): LegPayment => {
+const getSingleFaresPayment = memoizeByPartyFares((datedRoute, party): LegPayment<never> => {
   const fares = listSingleFares(datedRoute)!;
   const { covers, levels } = createEmptyCombination(datedRoute);
   return { covers, levels, fares, tickets: [], owedYen: sumFares(fares, party), forgoneIcSavingYen: 0 };
 });
 
-/** Lists the ways to pay with `holdings` alone, single fares first. They ignore what earlier legs have used. */
-export function listProductPayments(
+/** Lists the ways to pay with compatible `covers`, single fares first. They ignore what earlier legs have used. */
+export function listCoverPayments<Member extends Cover>(
   datedRoute: DatedRoute,
-  holdings: readonly ProductHolding[],
+  covers: readonly Member[],
+  areCompatible: (first: Member, second: Member) => boolean,
   party: Party,
-): LegPayment[] {
-  const covers: HeldCover[] = [];
-  for (const holding of holdings) {
-    for (const cover of listCovers(datedRoute, getEntitlement(holding.product))) covers.push({ ...cover, holding });
-  }
+): LegPayment<Member>[] {
   if (covers.length === 0) return [getSingleFaresPayment(datedRoute, party)];
-
-  const combinations = listCombinations(datedRoute, covers, (first, second) => first.holding !== second.holding);
   // After a stopover the first ride is free either way, but a pass holder has no ticket to go on with.
   const continuesOnPass = ({ entitlement, levels }: Cover) => isPass(entitlement) && levels[0]! > COVER_LEVELS.none;
   const needsPass = datedRoute.startsAtStopover && covers.some(continuesOnPass);
   const icSavings = listIcSavings(datedRoute, party);
-  const payments: LegPayment[] = [];
-  for (const combination of combinations) {
+  const payments: LegPayment<Member>[] = [];
+  for (const combination of listCombinations(datedRoute, covers, areCompatible)) {
     if (needsPass && !combination.covers.some(continuesOnPass)) continue;
     const fares = combination.covers.length > 0 ? listOwedFares(datedRoute, combination) : listSingleFares(datedRoute);
     if (!fares) continue;
@@ -95,6 +94,18 @@ export function listProductPayments(
     });
   }
   return payments;
+}
+
+export function listProductPayments(
+  datedRoute: DatedRoute,
+  holdings: readonly ProductHolding[],
+  party: Party,
+): LegPayment[] {
+  const covers: HeldCover[] = [];
+  for (const holding of holdings) {
+    for (const cover of listCovers(datedRoute, getEntitlement(holding.product))) covers.push({ holding, ...cover });
+  }
+  return listCoverPayments(datedRoute, covers, (first, second) => first.holding !== second.holding, party);
 }
 
 export function createUncoveredPayment(owedYen: number): LegPayment {

@@ -11,6 +11,7 @@ import { type EvaluationContext, getHoldingYen, type Holding } from './holdings'
 import {
   applyPayment,
   createUncoveredPayment,
+  getCostYen,
   type LegPayment,
   listOwnFarePayments,
   listProductPayments,
@@ -96,7 +97,7 @@ function advanceProgress(previous: Progress, payment: LegPayment, holdingStates:
     previous,
     payment,
     holdingStates,
-    costYen: previous.costYen + payment.owedYen + payment.forgoneIcSavingYen,
+    costYen: previous.costYen + getCostYen(payment),
     deviationCount: previous.deviationCount + sumBy(payment.tickets, ({ use }) => (use.isAsBought ? 0 : 1)),
   };
 }

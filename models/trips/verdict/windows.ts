@@ -1,48 +1,32 @@
 import { PASS_DAY_OPTIONS, type PassDays } from '@/constants/tripOptions';
-import { getNationalProduct } from '@/models/passes/nationalPass';
-import type { EvaluatedLeg, EvaluatedPlan } from '@/models/trips/evaluation/types';
+import { getNationalPass, getNationalProduct } from '@/models/passes/nationalPass';
+import { getPassSaving } from '@/models/trips/evaluation/passSavings';
+import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import { getHeadcount } from '@/models/trips/party';
 import { listPriceRows, sumPriceRow } from '@/models/trips/productPrice';
-import type { LegDraft, Purchase } from '@/models/trips/records';
+import type { LegDraft } from '@/models/trips/records';
 import { groupBy, minBy, sumBy } from '@/utils/collections';
-import { addIsoDays, type IsoDate } from '@/utils/dates';
-import type { Task } from '@/utils/task';
+import { addIsoDays } from '@/utils/dates';
+import { mapInSteps, type Task } from '@/utils/task';
 
 import type { Fix, VerdictTerms } from './types';
-import { createNationalPurchase, createVerdict, evaluateHypothetically } from './verdict';
+import { createVerdict } from './verdict';
 
-const LONGEST_PASS_DAYS = PASS_DAY_OPTIONS.at(-1)!;
-
-/** Lists back-to-back passes that are valid on the day of every leg. */
-function listCoveringPasses(legs: readonly LegDraft[], terms: VerdictTerms): Purchase[] {
-  const purchases: Purchase[] = [];
-  let lastDate = '';
-  for (const { date } of legs) {
-    if (date <= lastDate) continue;
-    purchases.push(createNationalPurchase({ ...terms, passDays: LONGEST_PASS_DAYS, passStartDate: date }));
-    lastDate = addIsoDays(date, LONGEST_PASS_DAYS - 1);
-  }
-  return purchases;
+/** Lists what the national pass would save on each day of travel. */
+function listDaySavings(legs: readonly LegDraft[], terms: VerdictTerms) {
+  const pass = getNationalPass(terms.passClass);
+  const legIndexesByDate = groupBy(legs.keys(), (legIndex) => legs[legIndex]!.date);
+  return mapInSteps(legIndexesByDate, ([date, legIndexes]) => {
+    const savings = legIndexes.map((legIndex) => getPassSaving(pass, legs, legIndex, terms));
+    const hasReservedSeat = savings.some((saving) => saving.hasReservedSeat);
+    return { date, yen: sumBy(savings, ({ yen }) => yen), hasReservedSeat };
+  });
 }
 
-function hasReservedSeatOnPass(leg: EvaluatedLeg): boolean {
-  const parts = leg.kind === 'route' ? leg.parts : [];
-  return parts.some(({ baseFare, seat }) => baseFare.kind === 'purchase' && (seat === 'reserved' || seat === 'green'));
-}
-
-/**
- * Lists each length of the national pass at its best start date, shortest first. The pass has no limits, so what it
- * saves on a leg does not depend on the other legs, and one evaluation serves every window. `singleFares` has legs.
- */
+/** Lists each length of the national pass at its best start date, shortest first. `singleFares` has legs. */
 export function* listBestWindows(singleFares: EvaluatedPlan, terms: VerdictTerms): Task<Fix[]> {
   const legs = singleFares.legs.map(({ leg }) => leg);
-  const covered = yield* evaluateHypothetically(legs, listCoveringPasses(legs, terms), terms);
-  const legIndexesByDate = groupBy(legs.keys(), (index) => legs[index]!.date);
-  const savings = [...legIndexesByDate].map(([date, indexes]) => ({
-    date,
-    yen: sumBy(indexes, (index) => singleFares.legs[index]!.owedYen - covered.legs[index]!.owedYen),
-    hasReservedSeat: terms.seatedInfants > 0 && indexes.some((index) => hasReservedSeatOnPass(covered.legs[index]!)),
-  }));
+  const savings = yield* listDaySavings(legs, terms);
 
   function judgeWindow(passDays: PassDays, firstDayIndex: number): Fix {
     const { passClass, startDate } = terms;
