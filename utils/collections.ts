@@ -28,6 +28,21 @@ export function listIndexes<Item>(items: readonly Item[], predicate: (item: Item
   return indexes;
 }
 
+/**
+ * Returns the index of the first item that matches `predicate`, or `items.length`. It is a binary search, so every later
+ * item must match too.
+ */
+export function findPartitionIndex<Item>(items: readonly Item[], predicate: (item: Item) => boolean): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (predicate(items[middle]!)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
 /** Equivalent to `Map.groupBy`, which Hermes lacks. */
 export function groupBy<Item, Key>(items: Iterable<Item>, getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();

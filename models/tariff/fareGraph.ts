@@ -17,6 +17,7 @@ interface Node<Edge> {
   index: number;
   /** The head of a linked list, which is quicker to build and smaller than an array for each station. */
   firstArc: Arc<Edge> | null;
+  arcCount: number;
 }
 
 interface Arc<Edge> {
@@ -37,6 +38,24 @@ const UNREACHED = 0xffff;
 
 /** QuickLRU holds up to twice this many searches, each of 2 bytes a station. */
 const SEARCH_CACHE_SIZE = 24;
+
+function addArc<Edge>(source: Node<Edge>, target: Node<Edge>, edge: Edge): void {
+  source.firstArc = { edge, target, next: source.firstArc };
+  source.arcCount++;
+}
+
+/** Queues only junctions. A node with one way on is relaxed at once, which spares the queue most stations. */
+function relaxArcs<Edge extends FareEdge>(node: Node<Edge>, nodeDistance: number, search: Search<Edge>): void {
+  const { distances, queue } = search;
+  for (let arc = node.firstArc; arc; arc = arc.next) {
+    const { target } = arc;
+    const distance = nodeDistance + arc.edge.fareTenthsKm;
+    if (distance >= distances[target.index]!) continue;
+    distances[target.index] = distance;
+    if (target.arcCount > 2) queue.push(target, distance);
+    else relaxArcs(target, distance, search);
+  }
+}
 
 /** Returns the shortest of the arcs by which a shortest path reaches `node`. */
 function findArcToPredecessor<Edge extends FareEdge>(node: Node<Edge>, distances: Uint16Array): Arc<Edge> | undefined {
@@ -64,8 +83,8 @@ export class FareGraph<Edge extends FareEdge> {
     for (const edge of edges) {
       const firstNode = this.ensureNode(edge.fromStationId);
       const secondNode = this.ensureNode(edge.toStationId);
-      firstNode.firstArc = { edge, target: secondNode, next: firstNode.firstArc };
-      secondNode.firstArc = { edge, target: firstNode, next: secondNode.firstArc };
+      addArc(firstNode, secondNode, edge);
+      addArc(secondNode, firstNode, edge);
     }
   }
 
@@ -80,6 +99,11 @@ export class FareGraph<Edge extends FareEdge> {
       neighbors.push({ stationId: arc.target.stationId, edge: arc.edge });
     }
     return neighbors;
+  }
+
+  /** True if more than two edges, parallel ones included, meet at `stationId`. */
+  isJunction(stationId: string): boolean {
+    return getRequired(this.nodes, stationId).arcCount > 2;
   }
 
   listNeighborIds(stationId: string): string[] {
@@ -126,7 +150,7 @@ export class FareGraph<Edge extends FareEdge> {
   private ensureNode(stationId: string): Node<Edge> {
     let node = this.nodes.get(stationId);
     if (!node) {
-      node = { stationId, index: this.nodes.size, firstArc: null };
+      node = { stationId, index: this.nodes.size, firstArc: null, arcCount: 0 };
       this.nodes.set(stationId, node);
     }
     return node;
@@ -142,17 +166,11 @@ export class FareGraph<Edge extends FareEdge> {
 
   /** Returns the distances from `source`. They are final for `target` and for every nearer node. */
   private searchUntil(source: Node<Edge>, target: Node<Edge>): Uint16Array {
-    const { distances, queue } = this.searches.get(source) ?? this.startSearch(source);
-    for (let node = queue.peek(); node; node = queue.peek()) {
-      const nodeDistance = queue.peekValue() ?? UNREACHED;
-      if (nodeDistance >= (distances[target.index] ?? UNREACHED)) break;
-      queue.pop();
-      for (let arc = node.firstArc; arc; arc = arc.next) {
-        const distance = nodeDistance + arc.edge.fareTenthsKm;
-        if (distance >= (distances[arc.target.index] ?? UNREACHED)) continue;
-        distances[arc.target.index] = distance;
-        queue.push(arc.target, distance);
-      }
+    const search = this.searches.get(source) ?? this.startSearch(source);
+    const { distances, queue } = search;
+    while ((queue.peekValue() ?? UNREACHED) < distances[target.index]!) {
+      const node = queue.pop()!;
+      relaxArcs(node, distances[node.index]!, search);
     }
     return distances;
   }

@@ -3,24 +3,17 @@ import { getNetwork } from '@/models/content/network';
 import type { Period } from '@/models/content/schemas/common';
 import type { AddOn, Band, LineRange, PairTable } from '@/models/content/schemas/fares';
 import type { Section } from '@/models/content/types';
-import { getRequired } from '@/utils/collections';
+import { findPartitionIndex, getRequired } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 
-/** `tenthsKm` is an integer, so rounding error cannot select the wrong band. */
-function isWithinBand({ upToKm }: Band, tenthsKm: number): boolean {
-  return upToKm === undefined || tenthsKm / 10 <= upToKm;
+/** Matches the bands that reach `tenthsKm`. It is an integer, so rounding error cannot select the wrong band. */
+function createBandTest(tenthsKm: number): (band: Band) => boolean {
+  return ({ upToKm }) => upToKm === undefined || tenthsKm / 10 <= upToKm;
 }
 
 /** `bands` are in ascending order. */
 export function findBand(bands: readonly Band[], tenthsKm: number): Band | undefined {
-  let low = 0;
-  let high = bands.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (isWithinBand(bands[middle]!, tenthsKm)) high = middle;
-    else low = middle + 1;
-  }
-  return bands[low];
+  return bands[findPartitionIndex(bands, createBandTest(tenthsKm))];
 }
 
 export function findPairValue<Value>(
@@ -37,10 +30,11 @@ export function listAddOnAmounts(
   isOnRoute: (stationId: string) => boolean,
   tenthsKm = Infinity,
 ): Band[] {
+  const isWithinBand = createBandTest(tenthsKm);
   const amounts: Band[] = [];
   for (const { stretches } of addOns) {
     const stretch = stretches.find(
-      (candidate) => candidate.stationIds.filter(isOnRoute).length >= 2 && isWithinBand(candidate, tenthsKm),
+      (candidate) => candidate.stationIds.filter(isOnRoute).length >= 2 && isWithinBand(candidate),
     );
     if (stretch) amounts.push(stretch);
   }

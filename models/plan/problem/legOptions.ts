@@ -9,6 +9,7 @@ import { getOrInsert } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
 import type { LegPayments } from './legPayments';
+import { createOptionSet } from './optionSet';
 import { getProductRightKey, type RightRegistry } from './rights';
 import type { SharedCover } from './routePayments';
 import type { PlanLeg } from './trip';
@@ -63,7 +64,7 @@ function listOwnFareOptions(leg: PlanLeg, { maxSavings }: LegPayments, context: 
 export function* listLegOptions(leg: PlanLeg, legPayments: LegPayments, context: OptionContext): Task<Option[]> {
   if (!leg.baseRoute) return listOwnFareOptions(leg, legPayments, context);
   const { party } = context;
-  const options: Option[] = [];
+  const { addOption, listOptions } = createOptionSet();
   const needsByKey = new Map<string, Need | null>();
   const choicesByFare = new Map<Fare, readonly TicketChoice[]>();
 
@@ -95,11 +96,11 @@ export function* listLegOptions(leg: PlanLeg, legPayments: LegPayments, context:
           }
         });
       }
-      if (isBase) options.push(variants[0]!);
-      options.push(...variants.filter(({ yen }) => yen < leg.singleFaresYen));
+      if (isBase) addOption(variants[0]!);
+      for (const variant of variants) if (variant.yen < leg.singleFaresYen) addOption(variant);
     }
     yield;
   }
   // Shares that the lower bounds raise for options with one need often suffice for those with several.
-  return options.sort((first, second) => first.needs.length - second.needs.length);
+  return listOptions().sort((first, second) => first.needs.length - second.needs.length);
 }

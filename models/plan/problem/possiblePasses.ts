@@ -6,7 +6,7 @@ import { paysOwnFare } from '@/models/trips/ownFares';
 import { memoizeByPartyFares, sumForParty } from '@/models/trips/party';
 import type { Task } from '@/utils/task';
 
-import type { CandidateRoute, PlanTrip } from './trip';
+import type { CandidateRoute, PlanLeg, PlanTrip } from './trip';
 import { addSaving, listPayingWindows, type ProductCatalog, type Saving } from './windows';
 
 /** Maps each pass that holds on a route to the most that it can save: the whole of the fares that it pays some of. */
@@ -48,9 +48,11 @@ export function* listPossiblePasses(
     const boughtWindows = catalog.boughtWindows.filter(({ product }) => product.family === pass);
     const payingWindows = listPayingWindows(pass, passSavings, catalog);
     if (boughtWindows.length + payingWindows.length === 0) continue;
+    const payingLegs = new Set<PlanLeg>();
+    for (const window of payingWindows) window.legs.forEach((leg) => payingLegs.add(leg));
     for (const { leg } of passSavings) {
       const isBought = boughtWindows.some(({ firstDay, lastDay }) => firstDay <= leg.day && leg.day <= lastDay);
-      if (isBought || payingWindows.some((window) => window.legs.includes(leg))) passesByLeg[leg.index]!.push(pass);
+      if (isBought || payingLegs.has(leg)) passesByLeg[leg.index]!.push(pass);
     }
     yield;
   }

@@ -4,7 +4,7 @@ import type { Entitlement, Product } from '@/models/passes/types';
 import { getFirstLegIndex, iterateCollectionPoints } from '@/models/trips/collection';
 import { getHeadcount } from '@/models/trips/party';
 import { listPriceRows, sumPriceRow } from '@/models/trips/productPrice';
-import { sumBy } from '@/utils/collections';
+import { findPartitionIndex, sumBy } from '@/utils/collections';
 import { addIsoDays, countDaysBetween, type IsoDate } from '@/utils/dates';
 import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
@@ -68,16 +68,21 @@ export function createProductCatalog({ legs, terms, boughtHoldings }: PlanTrip) 
   /** Returns null unless `product` can start on `firstDay` and then save more than it costs. */
   function findPayingWindow(product: Product, firstDay: number, savings: readonly Saving[]): Window | null {
     const availability = getAvailability(product.family);
+    if (firstDay < availability.day) return null;
     const lastDay = firstDay + product.days - 1;
     const windowLegs: PlanLeg[] = [];
     let savingYen = 0;
-    for (const { leg, yen } of savings) {
+    const firstIndex = findPartitionIndex(
+      savings,
+      ({ leg }) => leg.day >= firstDay && leg.index >= availability.legIndex,
+    );
+    for (let index = firstIndex; index < savings.length; index++) {
+      const { leg, yen } = savings[index]!;
       if (leg.day > lastDay) break;
-      if (leg.day < firstDay || leg.index < availability.legIndex) continue;
       windowLegs.push(leg);
       savingYen += yen;
     }
-    if (savingYen <= getMinYen(product) || firstDay < availability.day) return null;
+    if (savingYen <= getMinYen(product)) return null;
     const yen = sumPriceRow(getPriceRow(product, firstDay), headcount);
     const isPaying = savingYen > yen && canStartOn(product, getDate(firstDay));
     return isPaying ? { product, firstDay, lastDay, legs: windowLegs, yen } : null;
@@ -113,10 +118,9 @@ export function listPayingWindows(
   const windows: Window[] = [];
   savings.forEach(({ leg: { day } }, index) => {
     if (day === savings[index - 1]?.leg.day) return;
-    const laterSavings = savings.slice(index);
     const dayWindows: Window[] = [];
     for (const product of products) {
-      const window = catalog.findPayingWindow(product, day, laterSavings);
+      const window = catalog.findPayingWindow(product, day, savings);
       if (window && !dayWindows.some((shorter) => dominates(shorter, window))) dayWindows.push(window);
     }
     windows.push(...dayWindows);

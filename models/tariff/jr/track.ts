@@ -69,10 +69,6 @@ export const listBoundaryIds = memoizeByIdentity((stationIds: ReadonlySet<string
   ),
 );
 
-function isJunction(stationId: string): boolean {
-  return getTrackGraph().listNeighborIds(stationId).length > 2;
-}
-
 /**
  * Returns the edge or edges of `section`, in the direction of travel. Several lines list the same track with different
  * stops, and JR treats a shinkansen as the older line beside it. A path of the same length between the ends of
@@ -81,9 +77,10 @@ function isJunction(stationId: string): boolean {
 const expandSection = memoizeByIdentity((section: Section): TrackEdge | TrackEdge[] => {
   // A through line joins two parts of a JR ticket, and adds nothing to its distance.
   if (section.operator.group !== 'jr') return { ...section, tenthsKm: 0, fareTenthsKm: 0 };
-  if (!isJunction(section.fromStationId) && !isJunction(section.toStationId)) return section;
+  const graph = getTrackGraph();
+  if (!graph.isJunction(section.fromStationId) && !graph.isJunction(section.toStationId)) return section;
 
-  const path = getTrackGraph().getPath(section.fromStationId, section.toStationId);
+  const path = graph.getPath(section.fromStationId, section.toStationId);
   if (path.edges.length === 1 || getOperatingTenthsKm(path) !== section.tenthsKm) return section;
   return path.edges.map((edge, index) => ({
     ...edge,

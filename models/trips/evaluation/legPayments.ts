@@ -19,6 +19,7 @@ import { getOwnFareYen, paysOwnFare } from '@/models/trips/ownFares';
 import { memoizeByPartyFares, sumFares, sumForParty } from '@/models/trips/party';
 import type { OwnFareJourney, Party } from '@/models/trips/records';
 import { listSideFares, type SplitFare, splitFare } from '@/models/trips/stopoverFares';
+import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 
 import type { Holding, ProductHolding, TicketHolding } from './holdings';
 import { listIcSavings, sumForgoneByCovers } from './icSavings';
@@ -130,28 +131,36 @@ export function listOwnFarePayments(
   return [{ ...createUncoveredPayment(0), covers: [cover] }];
 }
 
-/** Lists `payment` and each way to put one of its JR base fares on the stopover ticket `holding`. */
-export function listTicketPayments(
-  payment: LegPayment,
-  holding: TicketHolding,
-  { usedTenthsKm }: HoldingState,
-  datedRoute: DatedRoute,
-  party: Party,
-): LegPayment[] {
-  const payments = [payment];
-  for (const fare of payment.fares) {
-    if (!isJrBaseFare(fare) || payment.tickets.some(({ replacedFare }) => replacedFare === fare)) continue;
-    for (const use of listTicketUses(holding.ticket, getTrack(fare.rides), usedTenthsKm)) {
-      const split = splitFare(fare, use, datedRoute);
-      if (!split) continue;
-      payments.push({
-        ...payment,
-        tickets: [...payment.tickets, { ...split, holding, replacedFare: fare, use }],
-        owedYen: payment.owedYen - sumForParty(fare, party) + sumFares(listSideFares(split), party),
-      });
+function listFareReplacements(fare: Fare, holding: TicketHolding, usedTenthsKm: number, datedRoute: DatedRoute) {
+  return listTicketUses(holding.ticket, getTrack(fare.rides), usedTenthsKm).flatMap((use): TicketPayment[] => {
+    const split = splitFare(fare, use, datedRoute);
+    return split ? [{ holding, replacedFare: fare, use, ...split }] : [];
+  });
+}
+
+/**
+ * Returns a function that lists each of `payments`, followed by each way to put one of its JR base fares on what is left
+ * of the stopover ticket `holding`.
+ */
+export function createTicketPaymentLister(holding: TicketHolding, datedRoute: DatedRoute, party: Party) {
+  const getReplacementLister = memoizeByValue((usedTenthsKm: number) =>
+    memoizeByIdentity((fare: Fare) => listFareReplacements(fare, holding, usedTenthsKm, datedRoute)),
+  );
+  return (payments: readonly LegPayment[], holdingStates: HoldingStates): LegPayment[] => {
+    const listReplacements = getReplacementLister((holdingStates.get(holding) ?? UNUSED_STATE).usedTenthsKm);
+    const allPayments: LegPayment[] = [];
+    for (const payment of payments) {
+      allPayments.push(payment);
+      for (const fare of payment.fares) {
+        if (!isJrBaseFare(fare) || payment.tickets.some(({ replacedFare }) => replacedFare === fare)) continue;
+        for (const replacement of listReplacements(fare)) {
+          const owedYen = payment.owedYen - sumForParty(fare, party) + sumFares(listSideFares(replacement), party);
+          allPayments.push({ ...payment, tickets: [...payment.tickets, replacement], owedYen });
+        }
+      }
     }
-  }
-  return payments;
+    return allPayments;
+  };
 }
 
 /** Returns the states after `payment`, or null if a purchase has too little left for it. */

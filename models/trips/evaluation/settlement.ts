@@ -10,12 +10,12 @@ import { isInWindow } from '@/utils/tripDates';
 import { type EvaluationContext, getHoldingYen, type Holding } from './holdings';
 import {
   applyPayment,
+  createTicketPaymentLister,
   createUncoveredPayment,
   getCostYen,
   type LegPayment,
   listOwnFarePayments,
   listProductPayments,
-  listTicketPayments,
   UNUSED_STATE,
   type HoldingStates,
 } from './legPayments';
@@ -84,12 +84,11 @@ function createPaymentLister(
       stored.isBought || isHypothetical || canBuyInTime(getEntitlement(product), datedRoute, legs, legIndex),
   );
   const productPayments = listProductPayments(datedRoute, productsInHand, terms);
-  const tickets = holdings.filter((holding) => holding.kind === 'stopover_ticket');
+  const ticketListers = holdings
+    .filter((holding) => holding.kind === 'stopover_ticket')
+    .map((holding) => createTicketPaymentLister(holding, datedRoute, terms));
   return (holdingStates) =>
-    tickets.reduce((payments, ticket) => {
-      const state = holdingStates.get(ticket) ?? UNUSED_STATE;
-      return payments.flatMap((payment) => listTicketPayments(payment, ticket, state, datedRoute, terms));
-    }, productPayments);
+    ticketListers.reduce((payments, listWithTicket) => listWithTicket(payments, holdingStates), productPayments);
 }
 
 function advanceProgress(previous: Progress, payment: LegPayment, holdingStates: HoldingStates): Progress {

@@ -2,6 +2,7 @@ import { getNationalProduct } from '@/models/passes/nationalPass';
 import { evaluateInSteps } from '@/models/trips/evaluation/evaluatePlan';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import type { LegDraft, Purchase, TripSettings } from '@/models/trips/records';
+import { memoizeByIdentity } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 import { getPassWindow } from '@/utils/tripDates';
 
@@ -40,11 +41,18 @@ export function evaluateHypothetically<Input extends LegDraft>(
   return evaluateInSteps({ legs, purchases, terms, plannedSegmentIds: [], isHypothetical: true });
 }
 
+/** By the identity of the legs and the terms, which a trip's verdict and its plan search share. */
+const getPlanCache = memoizeByIdentity((_legs: readonly LegDraft[]) => new WeakMap<VerdictTerms, ComparedPlans>());
+
 export function* comparePlans<Input extends LegDraft>(
   legs: readonly Input[],
   terms: VerdictTerms,
 ): Task<ComparedPlans<Input>> {
+  const cachedPlans = getPlanCache(legs).get(terms);
+  if (cachedPlans) return cachedPlans as ComparedPlans<Input>;
   const singleFares = yield* evaluateHypothetically(legs, [], terms);
   const nationalPass = yield* evaluateHypothetically(legs, [createNationalPurchase(terms)], terms);
-  return { singleFares, nationalPass };
+  const plans = { singleFares, nationalPass };
+  getPlanCache(legs).set(terms, plans);
+  return plans;
 }
