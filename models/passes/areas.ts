@@ -112,11 +112,6 @@ export const listLinePasses = memoizeByIdentity((line: Line): readonly Pass[] =>
   return [...new Set(passes)].sort((first, second) => passRecords.indexOf(first) - passRecords.indexOf(second));
 });
 
-/** False if `pass` holds on no section of `line`. */
-export function mayHoldOnLine(pass: Pass, line: Line): boolean {
-  return listLinePasses(line).includes(pass);
-}
-
 /** Returns a function that says how `pass` holds on a section, or undefined outside its area. */
 export const getValidityLookup = memoizeByIdentity((pass: Pass) => {
   const area = getArea(pass.area);

@@ -3,7 +3,6 @@ import type { TicketEndRecord } from '@/models/content/schemas/products';
 import type { Ride, Service } from '@/models/routing/types';
 import { getCityZone } from '@/models/tariff/jr/cityZones';
 import { findRideLink } from '@/models/tariff/links';
-import { getFirstSection } from '@/models/tariff/rideGroups';
 import { memoizeByIdentity } from '@/utils/lazy';
 
 import { getArea } from './areas';
