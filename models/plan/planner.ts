@@ -5,13 +5,14 @@ import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import { getPurchaseKey } from '@/models/trips/purchaseKey';
 import type { LegDraft, Purchase } from '@/models/trips/records';
 import { sumBy } from '@/utils/collections';
+import { memoizeByIdentity } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
 import type { AdviceTerms } from './adviceTypes';
 import { buildProblem } from './problem/buildProblem';
 import { MAX_REROUTED_LEG_COUNT, needsRouteSearch } from './problem/reroutes';
 import { type PlanLeg, prepareTrip } from './problem/trip';
-import type { Problem } from './problem/types';
+import type { Cost, Problem, Solution } from './problem/types';
 import { solveProblem } from './search/solveProblem';
 import { hasLongGap } from './tickets/journeyGraph';
 
@@ -34,6 +35,8 @@ export interface Planner<Input extends LegDraft> {
   /** Evaluates `purchases` together with everything that is bought, by default on the legs' base routes. */
   evaluate: (purchases: readonly Purchase[], segmentIds?: (string | undefined)[]) => Task<EvaluatedPlan<Input>>;
   solve: (problem: Problem, preference: Preference, rank?: PlanRank) => Task<FoundPlan<Input>>;
+  /** Returns what a plan of rank `runner_up` costs beyond the bought purchases, without evaluating it. */
+  estimateCost: (problem: Problem) => Task<Cost>;
   buildFullProblem: (allowsReroutes: boolean) => Task<Problem>;
   /** Leaves out what is slow to list: reroutes and stopover tickets. */
   buildQuickProblem: () => Task<Problem>;
@@ -46,15 +49,20 @@ function formatPlanKey(purchases: readonly Purchase[], segmentIds: readonly (str
   return `${purchases.map(getPurchaseKey).sort()} ${segmentIds}`;
 }
 
-export function getPlanKey({ purchases, legs }: EvaluatedPlan): string {
-  return formatPlanKey(
+export const getPlanKey = memoizeByIdentity(({ purchases, legs }: EvaluatedPlan) =>
+  formatPlanKey(
     purchases.map(({ stored }) => stored),
     legs.map((leg) => (leg.kind === 'route' ? leg.segmentId : undefined)),
-  );
-}
+  ),
+);
 
 export function listUsablePurchases({ purchases }: EvaluatedPlan): Purchase[] {
   return purchases.filter(({ problem }) => !problem).map(({ stored }) => stored);
+}
+
+function getSolutionCost({ offers, options }: Solution): Cost {
+  const choices = [...offers, ...options];
+  return { yen: sumBy(choices, ({ yen }) => yen), effortYen: sumBy(choices, ({ effortYen }) => effortYen) };
 }
 
 function listHighestFareLegs(legs: readonly PlanLeg[]): PlanLeg[] {
@@ -86,20 +94,27 @@ export function* createPlanner<Input extends LegDraft>(
     return plan;
   }
 
-  function* solve(problem: Problem, preference: Preference, rank: PlanRank = 'best'): Task<FoundPlan<Input>> {
+  function findSolution(problem: Problem, preference: Preference, rank: PlanRank): Task<Solution> {
     const limits = {
       maxStatesPerLeg: Math.ceil(STATE_BUDGET / legs.length),
       maxWorkCount: MAX_TICKET_WORK_COUNTS[rank],
       needsProof: rank === 'best' && problem.isComplete,
     };
-    const solution = yield* solveProblem(problem, preference, limits);
+    return solveProblem(problem, preference, limits);
+  }
+
+  function* estimateCost(problem: Problem): Task<Cost> {
+    return getSolutionCost(yield* findSolution(problem, terms.preference, 'runner_up'));
+  }
+
+  function* solve(problem: Problem, preference: Preference, rank: PlanRank = 'best'): Task<FoundPlan<Input>> {
+    const solution = yield* findSolution(problem, preference, rank);
     const purchases = solution.offers.map(({ purchase }) => purchase);
     const segmentIds = solution.options.map(({ segmentId }) => segmentId);
     // A search that was cut short can buy something in vain.
     const plan = yield* evaluate(listUsablePurchases(yield* evaluate(purchases, segmentIds)), segmentIds);
     const boughtYen = sumBy(plan.purchases, ({ stored, price }) => (stored.isBought ? price.partyYen : 0));
-    const solvedYen = sumBy([...solution.offers, ...solution.options], ({ yen }) => yen);
-    const isAsSolved = plan.totalYen + plan.forgoneIcSavingYen - boughtYen <= solvedYen;
+    const isAsSolved = plan.totalYen + plan.forgoneIcSavingYen - boughtYen <= getSolutionCost(solution).yen;
     const isProven = problem.isComplete && solution.isOptimal && isAsSolved;
     return { plan, isExact: isProven && !(problem.tickets && hasLongGap(problem.tickets.graph)) };
   }
@@ -125,7 +140,7 @@ export function* createPlanner<Input extends LegDraft>(
   }
 
   const isQuick = !isLong && highestFareLegs.filter(needsRouteSearch).length <= MAX_QUICK_SEARCH_COUNT;
-  return { evaluate, solve, buildFullProblem, buildQuickProblem, isQuick };
+  return { evaluate, solve, estimateCost, buildFullProblem, buildQuickProblem, isQuick };
 }
 
 /** Finds only the best plan, for callers that compare many variants of a trip. */

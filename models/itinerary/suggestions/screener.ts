@@ -24,7 +24,7 @@ function* takeFirst<Item>(items: Iterable<Item>, count: number): Generator<Item>
 function* estimateTotalYen(legs: readonly LegDraft[], terms: AdviceTerms): Task<number> {
   const planner = yield* createPlanner(legs, terms);
   const problem = yield* planner.buildFullProblem(terms.preference !== 'keep_routes');
-  return (yield* planner.solve(problem, terms.preference, 'runner_up')).plan.totalYen;
+  return (yield* planner.estimateCost(problem)).yen;
 }
 
 /** Rides inside a town cost about the same on any day, so variants are compared without them. */
