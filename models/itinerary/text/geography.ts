@@ -73,10 +73,13 @@ export function findServedCity(airport: Candidate): Candidate | undefined {
   return minBy(listServedCities(airport.target), ({ cost }) => cost);
 }
 
-/** Returns the main airport of `city`, which is the first in the content. */
+/** Returns the nearest airport that serves `city`, of the major ones if it has any. */
 export function findCityAirport(city: Candidate): Candidate | undefined {
-  const airport = places
-    .filter((place) => place.kind === 'airport' && getDistanceKm(place, city.target) <= MAX_AIRPORT_DISTANCE_KM)
-    .find((place) => listServedCities(place).some(({ target }) => target === city.target));
+  const getKm = (airport: Place) => getDistanceKm(airport, city.target);
+  const airports = places
+    .filter((place) => place.kind === 'airport' && getKm(place) <= MAX_AIRPORT_DISTANCE_KM)
+    .filter((place) => listServedCities(place).some(({ target }) => target === city.target));
+  const majorAirports = airports.filter((place) => place.isMajor);
+  const airport = minBy(majorAirports.length > 0 ? majorAirports : airports, getKm);
   return airport && { ...city, target: airport, station: getMainStation(airport) };
 }

@@ -2,6 +2,7 @@ import { type Entry, listEntryMentions } from '../entries/entry';
 import { findCityAirport, getSeparationKm, isAirport, isTown, MAX_AIRPORT_DISTANCE_KM } from '../geography';
 import { containsTag } from '../lexer/tags';
 import type { Tag } from '../lexer/types';
+import { GATEWAYS } from '../mentions/movement';
 import type { Gateway, ResolvedMention } from '../mentions/types';
 import type { ScheduledMention } from './types';
 
@@ -51,11 +52,10 @@ export function addNamedAirports(
 ): ScheduledMention[] {
   const airports = others.filter(isPlannedAirport);
   // "Flights: NRT, KIX".
-  const isPair = airports.length === 2 && airports.every(({ gateway }) => !gateway);
+  const getGateway = ({ gateway }: ResolvedMention, index: number) => gateway ?? (airports.length === 2 && GATEWAYS[index]);
   function listAirports(gateway: Gateway, day: number): ScheduledMention[] {
     const airport =
-      airports.find((other) => other.gateway === gateway) ??
-      (isPair ? airports[gateway === 'arrival' ? 0 : 1] : undefined);
+airports.find((other, index) => getGateway(other, index) === gateway);
     return airport && !findAirportOn(day, mentions) ? [scheduleAirport(airport, gateway, day)] : [];
   }
   return [...listAirports('arrival', 1), ...mentions, ...listAirports('departure', lastDay)];

@@ -2,13 +2,15 @@ import { type Entry, entryHasTag, listEntryLabels, listEntryMentions } from '../
 import { isAirport, isLocal } from '../geography';
 import { isRange, listReferences } from '../labels/dayLabel';
 import { containsTag, isOnlyTime } from '../lexer/tags';
+import type { Tag } from '../lexer/types';
 import type { ResolvedMention } from '../mentions/types';
 import type { Schedule } from './types';
 
 type Line = Entry<ResolvedMention>;
 
-/** A city and its airport. */
-const MAX_JOURNEY_NAME_COUNT = 2;
+/** What a day holds only after the landing. */
+const IN_JAPAN_TAGS: Tag[] = ['lodging', 'checkIn', 'nights', 'rail', 'bus'];
+const TIME_OF_DAY = /\d\d?:\d\d(?! ?[ap]m)/gi;
 const MAX_UNDATED_DAY_COUNT = 14;
 
 const joinLines = (lines: readonly Line[]): Line => ({
@@ -21,30 +23,43 @@ const joinLines = (lines: readonly Line[]): Line => ({
 const landsLater = (line: Line) =>
   listEntryLabels(line).some(({ isLeading, clause }) => !isLeading && clause.tags.has('arrival'));
 
-/** Says whether `line` starts with the landing of a flight to `destination`. */
-function startsWithLanding(line: Line, destination: ResolvedMention): boolean {
-  const [first] = listEntryMentions(line);
-  if (isAirport(first?.candidate)) return first!.gateway === 'arrival' || !isAirport(destination.candidate);
+/** "Dep 23:55, arr 07:30". */
+function endsEarlierInDay({ line }: Line): boolean {
+  const times = line.cells.flatMap(({ text }) => text.match(TIME_OF_DAY) ?? []).map((time) => time.padStart(5, '0'));
+  return times.length === 2 && times[1]! < times[0]!;
+}
+
+/** "LHR → HND 06:50". */
+const hasLandingTime = ({ clause, lexeme }: ResolvedMention) =>
+  clause.cell.text.slice(lexeme.endIndex).search(TIME_OF_DAY) === 1;
+
+/** Says whether `line` has the landing of a flight to `destination`. */
+function hasLanding(line: Line, destination: ResolvedMention): boolean {
+  const mentions = listEntryMentions(line);
+  const [first] = mentions;
+  if (mentions.some(({ candidate, gateway }) => gateway === 'arrival' && isAirport(candidate))) return true;
+  if (isAirport(first?.candidate)) return !isAirport(destination.candidate);
   if (first?.candidate && first.gateway === 'arrival') return isLocal(first.candidate, destination.candidate!);
   const opening = line.clauses.find((clause) => !isOnlyTime(clause));
   return containsTag(opening, 'arrival') && !containsTag(opening, 'place', 'unknown');
 }
 
-/** Says whether a dated line precedes the arrival in Japan: "Day 1: fly London → Tokyo", before "Day 2: land". */
+/** Says whether a dated line precedes the arrival in Japan: "Day 1: fly London → Tokyo". */
 function isBeforeArrival(line: Line, nextLine: Line | undefined): boolean {
   const isJourney = entryHasTag(line, 'abroad', 'flight', 'departure');
   if (isJourney && landsLater(line)) return true;
-  const mentions = listEntryMentions(line).filter(({ candidate }) => candidate);
+  const mentions = listEntryMentions(line).filter(({ candidate, isAirportCity }) => candidate && !isAirportCity);
   const dayNumber = listReferences(line.label!, 'day_number')[0]?.dayNumber;
   const hasArrived = entryHasTag(line, 'arrival', 'lodging');
   if (!mentions[0]) {
     const precedesAirport = !!nextLine && isAirport(listEntryMentions(nextLine)[0]?.candidate);
     return dayNumber === 0 || precedesAirport || (!hasArrived && (isJourney || dayNumber === undefined));
   }
-  const isOnlyJourney = isJourney && !hasArrived && mentions.length <= MAX_JOURNEY_NAME_COUNT;
+  if (!isJourney || !nextLine || mentions.length > 1 || entryHasTag(line, ...IN_JAPAN_TAGS)) return false;
+  if (endsEarlierInDay(line)) return true;
   const isOvernight =
-    entryHasTag(line, 'nightRide') || (isRange(line.label!) && mentions.every(({ candidate }) => isAirport(candidate)));
-  return isOnlyJourney && !!nextLine && (isOvernight || startsWithLanding(nextLine, mentions[0]));
+    entryHasTag(line, 'nightRide') || (entryHasTag(line, 'longHaul') && !hasLandingTime(mentions[0])) || (isRange(line.label!) && isAirport(mentions[0].candidate));
+  return !hasArrived && (isOvernight || hasLanding(nextLine, mentions[0]));
 }
 
 /** Returns the index of the first of `lines` after any that date the preparations, such as the sale of tickets. */
@@ -80,7 +95,5 @@ export function findFirstDay({ mentions, datedLines }: Schedule): number | undef
     )
     .map(({ day, clause }) => (outboundLines.has(clause.line) ? day + 1 : day));
   if (days.length === 0) return undefined;
-  // In prose, the days before a first airport are those of the journey to it.
-  const firstLineDay = lines[arrivalIndex]?.day ?? (isAirport(mentions[0]!.candidate) ? Infinity : 1);
-  return days.reduce((first, second) => Math.min(first, second), firstLineDay);
+  return days.reduce((first, second) => Math.min(first, second), lines[arrivalIndex]?.day ?? Infinity);
 }

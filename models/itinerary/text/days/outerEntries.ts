@@ -1,9 +1,10 @@
 import { groupBy, minBy } from '@/utils/collections';
-import { countDaysBetween, type IsoDate } from '@/utils/dates';
+import { addIsoDays, countDaysBetween, type IsoDate } from '@/utils/dates';
 
 import { isAdvice } from '../entries/advice';
 import { type Entry, listEntryLabels, listEntryMentions } from '../entries/entry';
 import { getSeparationKm, hasKind, isAirport, isLocal, isTown, isWellKnown, LONG_DAY_TRIP_KM } from '../geography';
+import { countNightsInFlight } from '../labels/dayLabel';
 import type { ResolvedMention } from '../mentions/types';
 import type { Timeline } from './timeline';
 import type { ScheduledMention } from './types';
@@ -12,7 +13,7 @@ import type { ScheduledMention } from './types';
 export function findOuterDate(outerEntries: readonly Entry[], timeline: Timeline): IsoDate | undefined {
   const labels = outerEntries.flatMap(listEntryLabels).filter((label) => timeline.listDates(label).length > 0);
   const label = labels.find(({ clause }) => clause.tags.has('arrival')) ?? labels[0];
-  return label && timeline.listDates(label)[0];
+  return label && addIsoDays(timeline.listDates(label)[0]!, countNightsInFlight(label));
 }
 
 /** Returns the day of a flight home that the text around the itinerary dates, if `startDate` is day 1. */

@@ -1,5 +1,5 @@
 import type { Entry } from '../entries/entry';
-import { type DayLabel, isRange, isRelative } from '../labels/dayLabel';
+import { countNightsInFlight, type DayLabel, isRange, isRelative } from '../labels/dayLabel';
 import type { ResolvedMention } from '../mentions/types';
 import type { Timeline } from './timeline';
 import { canBeBaseOfPeriod, followsNightElsewhere, getTiming, restatesStay } from './timing';
@@ -76,7 +76,8 @@ export function createSchedule(
     const checkOutDay = cursor.stay?.checkOutDay ?? cursor.day;
     const period = timeline.findPeriod(label, { day: cursor.day, checkOutDay });
     if (!period) return;
-    const day = period.firstDay;
+    // In a list of dated lines, `findFirstDay` skips the day of the flight.
+    const day = period.firstDay + (isDated || mentions.length > 0 ? 0 : countNightsInFlight(label));
     if (label.isCheckOut && day > (mentions.at(-1)?.day ?? Infinity)) {
       const mention = mentions.pop()!;
       const checkInDay =
@@ -84,7 +85,7 @@ export function createSchedule(
       addStay({ ...mention, nights: day - checkInDay }, checkInDay, day);
       return;
     }
-    const dayLabel = day === period.lastDay ? label : null;
+    const dayLabel = day >= period.lastDay ? label : null;
     const isDuringStay = !!dayLabel && !label.isLeading && day < checkOutDay;
     cursor = { day, periodEnd: period.lastDay, stay: isDuringStay ? cursor.stay : null, dayLabel };
     lastDay = Math.max(lastDay, period.lastDay);
@@ -105,7 +106,7 @@ export function createSchedule(
       addStay(mention, checkInDay, checkInDay + mention.nights);
       if (mention.isOnBoard) addMention({ ...mention, gateway: 'arrival', nights: null, mode: null }, checkInDay + 1);
     } else if (!stay && day < periodEnd && canBeBaseOfPeriod(mention, lastStay)) {
-      addStay(mention, day, periodEnd);
+      addStay(isDated ? mention : { ...mention, nights: periodEnd - day }, day, periodEnd);
     } else if (!stay || isLaterDayOfStay || (hasDay && !mention.isDayTrip)) {
       addMention(mention, day);
     } else {

@@ -1,14 +1,10 @@
 import { isRange, listReferences } from '../labels/dayLabel';
-import { isOnlyTime } from '../lexer/tags';
-import { type Entry, entryHasTag, listEntryMentions, statesNights } from './entry';
+import { type Entry, entryHasTag, isBareLabel, listEntryMentions, statesNights } from './entry';
 
 /** A base and its district. */
 const MAX_NAME_COUNT = 2;
 /** Capitals, or the word for "chapter". */
 const HEADING_STYLE = /^[A-Z ]+$|[篇編편]$/;
-
-/** The line below such a label is its day's plan. */
-const isBareLabel = (entry: Entry | undefined) => !!entry?.clauses.every(isOnlyTime) && !!entry.label;
 
 /** "KYOTO" or "Kyoto (4 nights)" above dated lines. */
 function isBaseHeading(entry: Entry, next: Entry | undefined, hasDatesBelow: boolean): boolean {

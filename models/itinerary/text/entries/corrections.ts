@@ -2,7 +2,7 @@ import { getOrInsert } from '@/utils/lazy';
 
 import { findCityOf, isAirport } from '../geography';
 import { getFirstDayKey, namesDay } from '../labels/dayLabel';
-import { containsTag, isFollowedBy, isLatin, isPrecededBy, MODE_TAGS } from '../lexer/tags';
+import { containsTag, isFollowedBy, isLatin, isPrecededBy, isQuestion, MODE_TAGS } from '../lexer/tags';
 import type { Clause, Tag } from '../lexer/types';
 import { isNegated } from '../mentions/exclusions';
 import { findReading, listNames } from '../mentions/names';
@@ -25,7 +25,7 @@ const BULLET = /^[-*•] |^・/;
 
 /** "If it rains, skip Nara" and "Should we skip Nara?" decide nothing. */
 const isHedged = (clause: Clause) =>
-  containsTag(clause, 'condition', 'optional', 'optionalSuffix', 'question') || clause.closingTags.includes('question');
+  containsTag(clause, 'condition', 'optional', 'optionalSuffix') || isQuestion(clause);
 
 function isWholeObject(name: Name): boolean {
   if (isPrecededBy(name, ['at']) || containsTag(name.clause, ...RIDE_TAGS)) return false;

@@ -1,6 +1,6 @@
 import type { DayLabel } from '../labels/dayLabel';
 import type { Line } from '../layout/types';
-import { containsTag } from '../lexer/tags';
+import { containsTag, isOnlyTime } from '../lexer/tags';
 import type { Clause, Tag } from '../lexer/types';
 import type { Mention } from '../mentions/types';
 
@@ -34,6 +34,9 @@ export const listEntryLabels = ({ items }: Entry) => items.filter((item) => item
 
 export const entryHasTag = ({ clauses }: Entry, ...tags: Tag[]) =>
   clauses.some((clause) => containsTag(clause, ...tags));
+
+/** The line below such a label is its day's plan. */
+export const isBareLabel = (entry: Entry | undefined) => !!entry?.label && entry.clauses.every(isOnlyTime);
 
 export const statesNights = (entry: Entry) => listEntryMentions(entry).some(({ nights }) => nights !== null);
 

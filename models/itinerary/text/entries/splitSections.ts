@@ -2,7 +2,7 @@ import { type DayLabel, getFirstDayKey, isRange, listDayKeys, listReferences, na
 import { hasTag } from '../lexer/tags';
 import { removeAdvice } from './advice';
 import { mergeBaseHeadings } from './baseHeadings';
-import { type Entry, entryHasTag, listEntryLabels, MIN_LIST_LENGTH, type Sections, statesNights } from './entry';
+import { type Entry, entryHasTag, isBareLabel, listEntryLabels, MIN_LIST_LENGTH, type Sections, statesNights } from './entry';
 
 const hasDayNumber = ({ label }: Entry) => !!label && listReferences(label, 'day_number').length > 0;
 
@@ -35,7 +35,7 @@ function findListEnd(entries: readonly Entry[], itemIndexes: readonly number[]):
 
   let paragraphCount = 0;
   for (let index = itemIndexes.at(-1)! + 1; index < entries.length; index++) {
-    if (continuesList(entries[index]!)) continue;
+    if (continuesList(entries[index]!) || isBareLabel(entries[index - 1])) continue;
     const { startsParagraph, isHeading } = entries[index]!.line;
     if (startsParagraph) paragraphCount++;
     // In a list of single lines, a further line belongs to the last item only if it is as terse as they are.

@@ -1,3 +1,4 @@
+import { hasTag, isFollowedBy, isPrecededBy } from '../lexer/tags';
 import type { Clause, TimeReference } from '../lexer/types';
 
 /** Consecutive references to one day or one range of days, such as "Day 1 - Fri, Dec 3". */
@@ -37,3 +38,12 @@ export function listDayKeys(label: DayLabel): string[] {
 export const getFirstDayKey = (label: DayLabel) => listDayKeys(label)[0]!;
 
 export const isRange = (label: DayLabel) => listDayKeys(label).length > 1;
+
+/** Returns 1 for the date in "we leave London on 2 May", which is the day before the landing, and otherwise 0. */
+export function countNightsInFlight(label: DayLabel): number {
+  const { lexemes, tags } = label.clause;
+  if (!tags.has('longHaul') || tags.has('arrival') || isRange(label)) return 0;
+  const home = { lexemes, index: lexemes.findIndex((lexeme) => hasTag(lexeme, 'longHaul')) };
+  const isFirstDate = lexemes.find(({ references }) => references)?.references![0] === label.references[0];
+  return Number(isFirstDate && (isPrecededBy(home, ['from']) || isFollowedBy(home, ['to', 'arrow', 'dash'])));
+}

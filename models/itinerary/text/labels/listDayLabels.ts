@@ -1,4 +1,4 @@
-import { containsTag, hasTag } from '../lexer/tags';
+import { containsTag, hasTag, isQuestion } from '../lexer/tags';
 import type { Clause, Lexeme, Tag, TimeReference } from '../lexer/types';
 import type { Column } from '../vocabulary/types';
 import type { DayLabel } from './dayLabel';
@@ -15,7 +15,7 @@ const introducesLabel = (lexeme: Lexeme) => hasTag(lexeme, ...INTRODUCTORY_TAGS)
 
 /** "Is day 4 too much?" dates nothing, but "Day 4 Nara?" and "Nara on the 15th?" do. */
 function isAskedAbout({ clause, index }: DayLabel): boolean {
-  if (!clause.closingTags.includes('question') || containsTag(clause, 'nights', 'arrival')) return false;
+  if (!isQuestion(clause) || containsTag(clause, 'nights', 'arrival')) return false;
   return (index > 0 && !hasTag(clause.lexemes[0], 'place')) || containsTag(clause, 'question', 'unknown');
 }
 

@@ -6,6 +6,8 @@ const WIDE_SPACE = /[\u00a0\u2000-\u200a\u202f\u3000]/g;
 const URL = /https?:\/\/[^\s),|]+/g;
 const STRUCK_OUT_TEXT = /~~[^~\n]{1,200}~~/g;
 const HTML_LINE_BREAK = /<br ?\/?>/gi;
+/** No line ends in one of these words, unless a page's margin has wrapped it. */
+const WRAPPED_LINE_END = /([a-z] (?:to|the|an?|of|and|or|from|than|with|for|via|your)) ?\n(?=[A-Za-z])/g;
 
 export const hasLetterOrDigit = (text: string) => /[\p{L}\p{N}]/u.test(text);
 
@@ -16,6 +18,7 @@ export function cleanText(text: string): string {
     .replace(INVISIBLE_CHARACTER, '')
     .replace(LINE_BREAK, '\n')
     .replace(WIDE_SPACE, ' ')
+    .replace(WRAPPED_LINE_END, '$1 ')
     .replace(URL, '')
     .replace(STRUCK_OUT_TEXT, '')
     .replace(HTML_LINE_BREAK, ' • ');

@@ -1,6 +1,7 @@
 import type { Lexer } from '../lexer/types';
 import { cleanText, hasLetterOrDigit } from './cleanText';
-import { MESSAGE_HEADER } from './messageHeader';
+import { expandCompactDates } from './compactDates';
+import { getMessageHeader } from './messageHeader';
 import { parseTable } from './tables';
 import type { Line } from './types';
 
@@ -8,7 +9,8 @@ const HEADING = /^#{1,6} |^\*\*[^*]+\*\*[^\p{L}\p{N}]*$|^【[^】]+】$|[:：]$/
 
 /** Splits `text` into its lines and table rows, leaving out blank lines, rules and table headers. */
 export function splitLines(text: string, splitLexemes: Lexer): Line[] {
-  const sourceLines = cleanText(text).split('\n');
+  const sourceLines = expandCompactDates(cleanText(text)).split('\n');
+  const messageHeader = getMessageHeader(sourceLines);
   const lines: Line[] = [];
   let startsParagraph = true;
   let index = 0;
@@ -23,7 +25,7 @@ export function splitLines(text: string, splitLexemes: Lexer): Line[] {
       continue;
     }
     const sourceLine = sourceLines[index++]!.trim();
-    const lineText = sourceLine.replace(MESSAGE_HEADER, '').trim();
+    const lineText = sourceLine.replace(messageHeader, '').trim();
     const hasContent = hasLetterOrDigit(lineText);
     if (hasContent) {
       lines.push({

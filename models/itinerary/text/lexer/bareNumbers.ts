@@ -34,7 +34,7 @@ function findMeaning(position: Position, startsLine: boolean, model: Lexeme | un
     return isDuration ? { tags: ['days'], count: parseInt(text, 10), references: undefined } : null;
   }
 
-  const startsItem = position.index === 0 && precedesPlace(position);
+  const startsItem = (position.index === 0 || isPrecededBy(position, ['and', 'arrow'])) && precedesPlace(position);
   if (startsItem && MULTIPLIER.test(text)) return { tags: ['nights'], references: undefined };
   if (startsItem && hasTag(model, 'nights', 'days')) return { tags: model!.tags, references: undefined };
   const isTrailingRange = references!.length > 1 && isPrecededBy(position, ['place']);

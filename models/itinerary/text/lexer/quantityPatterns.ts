@@ -4,6 +4,7 @@ import { createGroup, createPattern, createTagPattern, type Pattern } from './pa
 const { raw } = String;
 
 const AMOUNT = raw`\d{1,7}(?:[,.]\d{1,3}){0,2}`;
+const UNIT = raw`(?:[ap]m|yen|jpy|usd|km|kg|hours?|hrs?|mins?|minutes)\b|日?[円圓]|日[元幣币]|[万萬만엔원倍]|[個个]?小[時时]|時間|시간|分[鐘钟]|公[里尺斤]`;
 const COUNT = raw`(?<![a-z\d.])(${ENGLISH_NUMBER}|a couple of|a)(?:(?:[-–~]| or | to )\d\d?)?`;
 
 function createDurationPattern(source: string, tag: 'nights' | 'days', factor = 1): Pattern {
@@ -17,7 +18,7 @@ export const QUANTITY_PATTERNS = createGroup(
     raw`(?<![\d:T])\d\d?:\d\d(?::\d\d)?(?: ?[ap]m\b)?`,
     raw`(?<![a-z\d/.]|day )\d\d?(?:[點点時](?![間计計])|시(?=[에경쯤반]|[^가-힣]|$))(?: ?(?:[半반]|\d\d?[分분]))?`,
     raw`[¥￥$€£₩] ?${AMOUNT}k?`,
-    raw`(?<![a-z\d/.]|day )${AMOUNT}(?: ?(?:[ap]m|yen|jpy|usd|km|kg|hours?|hrs?|mins?|minutes)\b|[hk]\b|円|日[元圓幣币]|[万萬엔원]|[個个]?小[時时]|時間|시간|公里)`,
+    raw`(?<![a-z\d/.]|day )${AMOUNT}(?:[hk]\b| ?(?:${UNIT}))`,
   ].map((source) => createTagPattern(source, 'quantity')),
 );
 

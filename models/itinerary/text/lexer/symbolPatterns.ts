@@ -49,10 +49,10 @@ export const CONDITION_PATTERNS = createGroup(/면/, [
   createTagPattern('(?<![가-힣])[가-힣]{0,4}[으다되하나오려]면', 'condition'),
 ]);
 
-/** 나리타 IN 간사이 OUT. */
+/** 나리타 IN 간사이 OUT, "in NRT, out KIX". */
 export const GATEWAY_PATTERNS = createGroup(/in|out/i, [
   createTagPattern(raw`in\b(?<=[\u3041-\ud7a3] ?in)`, 'arrival'),
-  createTagPattern(raw`out\b(?<=[\u3041-\ud7a3] ?out)`, 'departure'),
+  createTagPattern(raw`out\b(?! of)(?<=(?:[\u3041-\ud7a3] ?|^in:? \w+,? | in,? \w+ )out)`, 'departure'),
 ]);
 
 /** Any character outside the scripts that the parser reads. */

@@ -1,3 +1,4 @@
+import { hasLetterOrDigit } from '../layout/cleanText';
 import type { Clause, Lexeme, Tag } from './types';
 import { getScript } from './words';
 
@@ -29,7 +30,10 @@ export const isWord = (lexeme: Lexeme | undefined, word: string) => lexeme?.text
 /** Says whether `clause` exists and a lexeme of it has any of `tags`. */
 export const containsTag = (clause: Clause | undefined, ...tags: Tag[]) => tags.some((tag) => clause?.tags.has(tag));
 
-export const isOnlyTime = ({ tags }: Clause) => tags.size === 1 && tags.has('time');
+export const isOnlyTime = ({ lexemes }: Clause) =>
+  lexemes.every((lexeme) => hasTag(lexeme, 'time') || !hasLetterOrDigit(lexeme.text));
+
+export const isQuestion = ({ tags, closingTags }: Clause) => tags.has('question') || closingTags.includes('question');
 
 /** Says whether `lexeme` is in a script that puts spaces between words and its prepositions first. */
 export const isLatin = ({ text }: Lexeme) => getScript(text.charAt(0)) === 'latin';

@@ -1,6 +1,6 @@
 import { isSameSentence } from '../lexer/splitClauses';
-import { hasTag, isFollowedBy, isLatin, isPrecededBy, MODE_TAGS } from '../lexer/tags';
-import type { Clause, Tag } from '../lexer/types';
+import { hasTag, isFollowedBy, isLatin, isPrecededBy, isQuestion, MODE_TAGS } from '../lexer/tags';
+import type { Tag } from '../lexer/types';
 import { findPreviousClause, isRemarkWith } from './names';
 import { isInPrefixScope, isInSuffixScope, PREFIX_SCOPE_TAGS } from './scope';
 import type { Certainty, Name } from './types';
@@ -23,10 +23,6 @@ function isConditional(name: Name): boolean {
   );
 }
 
-function isQuestion({ tags, closingTags, lexemes }: Clause): boolean {
-  return (tags.has('question') || closingTags.includes('question')) && !tags.has('arrow') && !hasTag(lexemes[0], 'to');
-}
-
 export function getCertainty(name: Name): Certainty {
   const isOptional =
     isInPrefixScope(name, 'optional', OPTION_TAGS) ||
@@ -34,5 +30,6 @@ export function getCertainty(name: Name): Certainty {
     isConditional(name) ||
     isPrecededBy(name, ['or'], ALTERNATIVE_TAGS);
   if (isOptional) return 'optional';
-  return isQuestion(name.clause) ? 'tentative' : 'planned';
+  const isRoute = name.clause.tags.has('arrow') || hasTag(name.lexemes[0], 'to');
+  return isQuestion(name.clause) && !isRoute ? 'tentative' : 'planned';
 }

@@ -4,7 +4,7 @@ import { isSameSentence } from '../lexer/splitClauses';
 import { containsTag, findTag, hasTag, isFollowedBy, isLatin, isPrecededBy, isWord, MODE_TAGS } from '../lexer/tags';
 import type { Clause } from '../lexer/types';
 import { findListStart, isProse, isWholeItem, MAX_LIST_LENGTH, startsCell, startsClause } from './lists';
-import { isAirportName } from './names';
+import { findPreviousClause, isAirportName } from './names';
 import type { Evidence, Mention } from './types';
 
 export type PlaceClass = 'base' | 'majorSight' | 'sight' | 'localStation';
@@ -87,6 +87,15 @@ function isInDescription({ clause, clauses, clauseIndex }: Mention): boolean {
   return false;
 }
 
+/** "My cousin in Nagoya", 広島の叔母. After "visit", "then" or a day, such a person is the reason for a stop. */
+export function isSomeoneElsesPlace(mention: Mention): boolean {
+  const { clause, lexemes, lexeme } = mention;
+  if (!clause.tags.has('person') || containsTag(clause, 'arrow', 'time') || mention.gateway) return false;
+  if (clause.openingTags.includes('then') || hasTag(findPreviousClause(mention)?.lexemes.at(-1), 'time')) return false;
+  const subject = lexemes.find((other) => !hasTag(other, 'filler'));
+  return hasTag(subject, 'person') || (!isLatin(lexeme) && isFollowedBy(mention, ['person'], ['filler']));
+}
+
 /** "In Nara", "explore historic Nara", 奈良で. */
 function isLocated(mention: Mention): boolean {
   const phraseStart = (isLatin(mention.lexeme) && findTag(mention, -1, ['unknown'])) || mention;
@@ -104,6 +113,7 @@ function getFirstNameEvidence(mention: Mention): Evidence {
 
 export function getEvidence(mention: Mention, placeClass: PlaceClass, isFirstOfDay: boolean): Evidence {
   const { clause, clauses, lexeme } = mention;
+  if (isSomeoneElsesPlace(mention)) return 'modifier';
   if (isModifier(mention, placeClass)) return getModifierEvidence(mention, placeClass, isFirstOfDay);
   if ((placeClass === 'sight' || placeClass === 'localStation') && isInHotelName(mention)) return 'located';
   if (isStated(mention)) return getStatedEvidence(mention, isFirstOfDay);

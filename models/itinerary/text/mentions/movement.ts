@@ -29,7 +29,7 @@ const PHRASE_TAGS: Tag[] = [...TRAVEL_TAGS, ...NAME_EXTENSION_TAGS, 'at', 'atSuf
 const DAY_TRIP_PREFIX_TAGS: Tag[] = [...PHRASE_TAGS, 'to', 'from', 'and', 'place'];
 const DAY_TRIP_SUFFIX_TAGS: Tag[] = [...PHRASE_TAGS, 'toSuffix', 'on', 'and', 'place'];
 
-const GATEWAYS = ['arrival', 'departure'] as const;
+export const GATEWAYS = ['arrival', 'departure'] as const;
 
 /** "To Kyoto", "→ Kyoto", 京都へ. */
 export function isDestination(name: Name): boolean {

@@ -17,8 +17,8 @@ type PhraseTrie<Value> = ReadonlyMap<string, readonly Value[]>;
 /** Yields after each phrase. */
 function* buildTrie<Value extends string>(tables: Partial<Record<Value, string>>[]): Task<PhraseTrie<Value>> {
   const trie = new Map<string, readonly Value[]>();
-  for (const [value, phrases] of tables.flatMap((table) => Object.entries(table) as [Value, string][])) {
-    for (const phrase of phrases.split(',')) {
+  for (const [value, phrases] of tables.flatMap((table) => Object.entries(table) as [Value, string?][])) {
+    for (const phrase of phrases?.split(',') ?? []) {
       let key = '';
       for (const { text } of splitTokens(phrase)) {
         key = key ? `${key} ${text}` : text;
@@ -31,8 +31,13 @@ function* buildTrie<Value extends string>(tables: Partial<Record<Value, string>>
   return trie;
 }
 
+/** Returns the wider tags that some keywords have too. */
+function getImpliedKeywords({ copula, longHaul, person }: Vocabulary['keywords']) {
+  return { filler: copula, abroad: longHaul, unknown: person };
+}
+
 export const getKeywordTrie = createSteppedGetter(() =>
-  buildTrie<KeywordTag>(VOCABULARIES.map(({ keywords }) => keywords)),
+  buildTrie<KeywordTag | 'unknown'>(VOCABULARIES.flatMap(({ keywords }) => [keywords, getImpliedKeywords(keywords)])),
 );
 
 export const getHeaderTrie = createSteppedGetter(() =>

@@ -80,6 +80,10 @@ export type KeywordTag =
   | 'advice'
   /** A place outside Japan. */
   | 'abroad'
+  /** A place in Europe or the Americas, from which a flight reaches Japan on the next day. */
+  | 'longHaul'
+  /** A relative or an acquaintance. */
+  | 'person'
   /** A brand or a common word that contains or resembles the name of a place. */
   | 'nonPlace'
   /** The name of one covered place that describes many others too. */
