@@ -38,12 +38,16 @@ const TOTAL = new RegExp(
   'i',
 );
 const COUPLE =
-  /\b(?:wife|husband|partner|girlfriend|boyfriend) and I\b|\bhoneymoon|夫[妻婦](?!岩)|蜜月|新婚|부부|신혼/i;
+  /\b(?:my|the) (?:wife|husband|partner|girlfriend|boyfriend)\b|\bhoneymoon|夫[妻婦](?!岩)|蜜月|新婚|부부|신혼/i;
+/** "Our 8 year old", but not "a 12-year-old whisky". */
+const OWN_CHILD = /\b(?:our|my) ((?:\d\d?\W+(?:and )?){1,4})(?:years?|yrs?)[ -]old/i;
 
 function getAgeGroup(age: number): Group {
   if (age >= MIN_AGES.adults) return 'adults';
   return age >= MIN_AGES.children ? 'children' : 'infants';
 }
+
+const listNumbers = (match: RegExpExecArray | null) => (match?.slice(1).join().match(/\d+/g) ?? []).map(Number);
 
 /** Returns the first count that `text` gives for each group, and the ages that follow that of the children. */
 function findCounts(text: string) {
@@ -60,9 +64,11 @@ function findCounts(text: string) {
     if (count === undefined || group in counts) continue;
     putsCountFirst = countBefore !== undefined;
     counts[group] = parseNumeral(count);
-    if (group === 'children') ages = (AGE_LIST.exec(after)?.slice(1).join().match(/\d+/g) ?? []).map(Number);
+    if (group === 'children') ages = listNumbers(AGE_LIST.exec(after));
   }
-  return { counts, ages };
+  if (counts.children !== undefined) return { counts, ages };
+  ages = listNumbers(OWN_CHILD.exec(text));
+  return { counts: { ...counts, children: ages.length }, ages };
 }
 
 function findTotal(text: string): number | undefined {

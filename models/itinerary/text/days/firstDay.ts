@@ -11,6 +11,8 @@ type Line = Entry<ResolvedMention>;
 /** What a day holds only after the landing. */
 const IN_JAPAN_TAGS: Tag[] = ['lodging', 'checkIn', 'nights', 'rail', 'bus'];
 const TIME_OF_DAY = /\d\d?:\d\d(?! ?[ap]m)/gi;
+/** From this time of day, even the shortest flights land after midnight. */
+const LATE_TAKE_OFF_TIME = '21:30';
 const MAX_UNDATED_DAY_COUNT = 14;
 
 const joinLines = (lines: readonly Line[]): Line => ({
@@ -23,22 +25,25 @@ const joinLines = (lines: readonly Line[]): Line => ({
 const landsLater = (line: Line) =>
   listEntryLabels(line).some(({ isLeading, clause }) => !isLeading && clause.tags.has('arrival'));
 
-/** "Dep 23:55, arr 07:30". */
-function endsEarlierInDay({ line }: Line): boolean {
-  const times = line.cells.flatMap(({ text }) => text.match(TIME_OF_DAY) ?? []).map((time) => time.padStart(5, '0'));
-  return times.length === 2 && times[1]! < times[0]!;
+/** Says whether the flight of `line` to `destination` lands on the next day, by its words, its times or its origin. */
+function isOvernightFlight(line: Line, { clause, lexeme }: ResolvedMention): boolean {
+  const times = line.line.cells.flatMap(({ text }) => text.match(TIME_OF_DAY) ?? []);
+  const [firstTime = '', secondTime] = times.map((time) => time.padStart(5, '0'));
+  if (secondTime && secondTime < firstTime) return true;
+  if (entryHasTag(line, 'arrival')) return false;
+  const isNightOnBoard = line.clauses.some(
+    ({ tags, cell }) => tags.has('nightRide') || (cell.column === 'lodging' && tags.has('flight')),
+  );
+  // In "LHR → HND 06:50", the date and the time are those of the landing.
+  if (clause.cell.text.slice(lexeme.endIndex).search(TIME_OF_DAY) === 1 && !secondTime) return isNightOnBoard;
+  const isTakeOffTime = entryHasTag(line, 'departure') || clause.cell.text.indexOf(times[0]!) < lexeme.startIndex;
+  return isNightOnBoard || entryHasTag(line, 'longHaul') || (isTakeOffTime && firstTime >= LATE_TAKE_OFF_TIME);
 }
-
-/** "LHR → HND 06:50". */
-const hasLandingTime = ({ clause, lexeme }: ResolvedMention) =>
-  clause.cell.text.slice(lexeme.endIndex).search(TIME_OF_DAY) === 1;
 
 /** Says whether `line` has the landing of a flight to `destination`. */
 function hasLanding(line: Line, destination: ResolvedMention): boolean {
-  const mentions = listEntryMentions(line);
-  const [first] = mentions;
-  if (mentions.some(({ candidate, gateway }) => gateway === 'arrival' && isAirport(candidate))) return true;
-  if (isAirport(first?.candidate)) return !isAirport(destination.candidate);
+  const [first] = listEntryMentions(line);
+  if (isAirport(first?.candidate)) return first!.gateway === 'arrival' || !isAirport(destination.candidate);
   if (first?.candidate && first.gateway === 'arrival') return isLocal(first.candidate, destination.candidate!);
   const opening = line.clauses.find((clause) => !isOnlyTime(clause));
   return containsTag(opening, 'arrival') && !containsTag(opening, 'place', 'unknown');
@@ -49,17 +54,15 @@ function isBeforeArrival(line: Line, nextLine: Line | undefined): boolean {
   const isJourney = entryHasTag(line, 'abroad', 'flight', 'departure');
   if (isJourney && landsLater(line)) return true;
   const mentions = listEntryMentions(line).filter(({ candidate, isAirportCity }) => candidate && !isAirportCity);
-  const dayNumber = listReferences(line.label!, 'day_number')[0]?.dayNumber;
-  const hasArrived = entryHasTag(line, 'arrival', 'lodging');
-  if (!mentions[0]) {
+  const [destination] = mentions;
+  if (!destination) {
     const precedesAirport = !!nextLine && isAirport(listEntryMentions(nextLine)[0]?.candidate);
-    return dayNumber === 0 || precedesAirport || (!hasArrived && (isJourney || dayNumber === undefined));
+    const hasArrived = entryHasTag(line, 'arrival') || (entryHasTag(line, 'lodging') && !entryHasTag(line, 'abroad'));
+    return precedesAirport || (!hasArrived && (isJourney || !listReferences(line.label!, 'day_number')[0]?.dayNumber));
   }
   if (!isJourney || !nextLine || mentions.length > 1 || entryHasTag(line, ...IN_JAPAN_TAGS)) return false;
-  if (endsEarlierInDay(line)) return true;
-  const isOvernight =
-    entryHasTag(line, 'nightRide') || (entryHasTag(line, 'longHaul') && !hasLandingTime(mentions[0])) || (isRange(line.label!) && isAirport(mentions[0].candidate));
-  return !hasArrived && (isOvernight || hasLanding(nextLine, mentions[0]));
+  if (isRange(line.label!)) return isAirport(destination.candidate);
+  return isOvernightFlight(line, destination) || (!entryHasTag(line, 'arrival') && hasLanding(nextLine, destination));
 }
 
 /** Returns the index of the first of `lines` after any that date the preparations, such as the sale of tickets. */

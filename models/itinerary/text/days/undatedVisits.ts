@@ -1,5 +1,6 @@
 import { groupBy, minBy } from '@/utils/collections';
 
+import { MAX_COMPARED_STAY_COUNT } from '../entries/stayRemarks';
 import { getSeparationKm, isLocal, LONG_DAY_TRIP_KM } from '../geography';
 import { isWholeItem } from '../mentions/lists';
 import type { ScheduledMention } from './types';
@@ -13,7 +14,6 @@ export interface UndatedVisit {
 const MAX_VISITS_PER_DAY = 3;
 /** A visit belongs to the stay that it is written after, unless another stay is this much closer. */
 const MIN_REASSIGNMENT_GAIN_KM = 200;
-const MAX_COMPARED_STAY_COUNT = 20;
 
 function chooseStay({ visit, stay }: UndatedVisit, stays: readonly ScheduledMention[]): ScheduledMention {
   if (visit.clause.isParenthetical) return stay;

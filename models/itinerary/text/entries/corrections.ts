@@ -2,7 +2,7 @@ import { getOrInsert } from '@/utils/lazy';
 
 import { findCityOf, isAirport } from '../geography';
 import { getFirstDayKey, namesDay } from '../labels/dayLabel';
-import { containsTag, isFollowedBy, isLatin, isPrecededBy, isQuestion, MODE_TAGS } from '../lexer/tags';
+import { containsTag, isFollowedBy, isLatin, isPrecededBy, isQuestion, MODE_TAGS, NOUN_TAGS } from '../lexer/tags';
 import type { Clause, Tag } from '../lexer/types';
 import { isNegated } from '../mentions/exclusions';
 import { findReading, listNames } from '../mentions/names';
@@ -17,8 +17,6 @@ interface Correction {
   newMentions: Mention[];
 }
 
-/** In "scrap the Kobe beef", the object is not Kobe. */
-const NOUN_TAGS: Tag[] = ['unknown', 'activity', 'productSuffix', 'lodging', 'consumption', 'nonPlace', 'pass'];
 /** "Fly out of Osaka instead of Tokyo" changes a ride, and no stop. */
 const RIDE_TAGS: Tag[] = [...MODE_TAGS, 'arrival', 'departure', 'from'];
 const BULLET = /^[-*•] |^・/;
@@ -27,6 +25,7 @@ const BULLET = /^[-*•] |^・/;
 const isHedged = (clause: Clause) =>
   containsTag(clause, 'condition', 'optional', 'optionalSuffix') || isQuestion(clause);
 
+/** In "scrap the Kobe beef", the object is not Kobe. */
 function isWholeObject(name: Name): boolean {
   if (isPrecededBy(name, ['at']) || containsTag(name.clause, ...RIDE_TAGS)) return false;
   return isFollowedBy(name, ['copula']) || !isFollowedBy(name, NOUN_TAGS, isLatin(name.lexeme) ? [] : ['filler']);

@@ -1,24 +1,7 @@
 import { isSameSentence } from '../lexer/splitClauses';
-import { containsTag, hasTag } from '../lexer/tags';
 import type { Clause } from '../lexer/types';
 import type { ResolvedMention } from '../mentions/types';
 import { type Entry, mapMentions } from './entry';
-
-/** A sender's name, a reason and the answer. */
-const REPLY_CLAUSE_COUNT = 3;
-
-/** "Sam: …" */
-function isMessage({ line, clauses: [clause] }: Entry): boolean {
-  return line.kind === 'message' || (!!clause?.closingTags.includes('colon') && hasTag(clause.lexemes[0], 'unknown'));
-}
-
-/** Says whether `reply` starts by refusing, as "No way, too far" does. */
-function isRefusal(reply: Entry | undefined): boolean {
-  if (!reply || reply.label) return false;
-  return reply.clauses
-    .slice(0, REPLY_CLAUSE_COUNT)
-    .some((clause) => containsTag(clause, 'negation', 'negationSuffix') && !clause.tags.has('place'));
-}
 
 /** Says whether the mention at `itemIndex` has a day, or continues a route. */
 function isInPlan({ label, items }: Entry, itemIndex: number): boolean {
@@ -29,8 +12,8 @@ function isInPlan({ label, items }: Entry, itemIndex: number): boolean {
 }
 
 /**
- * Keeps a place that is asked about if it has a day or nights, and removes one that the next line refuses. Where
- * `acceptsAll` is true, the question is the itinerary: "Is Tokyo, Hakone and Kyoto too much?".
+ * Keeps a place that is asked about if it has a day or nights, and makes any other optional. Where `acceptsAll` is
+ * true, the question is the itinerary: "Is Tokyo, Hakone and Kyoto too much?".
  */
 export function resolveQuestions(body: readonly Entry<ResolvedMention>[], acceptsAll: boolean) {
   const earlierTargets = new Set<unknown>();
@@ -43,11 +26,7 @@ export function resolveQuestions(body: readonly Entry<ResolvedMention>[], accept
     const isNewStay = nights !== null && (!isRepeated || isSameSentence(mention.clause, lastStayClause));
     if (isNewStay) lastStayClause = mention.clause;
     if (isNewStay || gateway) return { ...mention, certainty: 'planned' };
-
-    const entry = body[entryIndex]!;
-    const isProposal = certainty === 'tentative' || (entry.items.length === 1 && isMessage(entry));
-    if (isProposal && isRefusal(body[entryIndex + 1])) return null;
-    if (certainty === 'planned' || isInPlan(entry, itemIndex)) return mention;
+    if (certainty === 'planned' || isInPlan(body[entryIndex]!, itemIndex)) return mention;
     if (isRepeated) return null;
     return acceptsAll ? mention : { ...mention, certainty: 'optional' };
   });

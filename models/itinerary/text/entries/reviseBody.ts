@@ -1,8 +1,8 @@
 import { sumBy } from '@/utils/collections';
 
-import { getSeparationKm, hasKind, isAirport, isLocal, isTown, LONG_DAY_TRIP_KM } from '../geography';
+import { getSeparationKm, isAirport, isLocal, LONG_DAY_TRIP_KM } from '../geography';
 import { namesDay } from '../labels/dayLabel';
-import { findReading } from '../mentions/names';
+import { mayBeStay } from '../mentions/names';
 import type { ResolvedMention } from '../mentions/types';
 import {
   type Entry,
@@ -28,10 +28,7 @@ const hasSeveralDays = (body: Body) => body.flatMap(listEntryLabels).filter(name
 /** Says whether `body` is a bare route, such as "Tokyo → Hakone → Kyoto", with a start date at most. */
 const isBareRoute = (body: Body) => !body.some(statesNights) && !hasSeveralDays(body);
 
-function mayBeStay({ candidate, certainty, isDayTrip, isEnRoute, clause }: ResolvedMention): boolean {
-  const isVisit = isDayTrip || isEnRoute || clause.isParenthetical;
-  return !!candidate && isTown(candidate) && certainty !== 'optional' && !isVisit;
-}
+const isCoveredTown = (mention: ResolvedMention) => !!mention.candidate && mayBeStay(mention);
 
 /** Lists the towns of a route that stops counting nights: "Tokyo 3 nights, Hakone, Kyoto". */
 function listUncountedTowns(body: Body): ResolvedMention[] {
@@ -40,7 +37,7 @@ function listUncountedTowns(body: Body): ResolvedMention[] {
   const base = mentions[stayIndex]?.candidate;
   const laterMentions = mentions.slice(stayIndex + 1);
   if (!base || laterMentions.some(({ candidate }) => isAirport(candidate))) return [];
-  const towns = laterMentions.filter((mention) => mayBeStay(mention) && !isLocal(mention.candidate!, base));
+  const towns = laterMentions.filter((mention) => isCoveredTown(mention) && !isLocal(mention.candidate!, base));
   return towns.some(({ candidate }) => getSeparationKm(candidate!, base) > LONG_DAY_TRIP_KM) ? towns : [];
 }
 
@@ -63,35 +60,26 @@ function assumeNights(body: Body, towns: readonly ResolvedMention[]): Body {
   return replaceMentions(body, new Map(runs.map((run) => [run[0]!, [createStay(run)]])));
 }
 
-/** Says whether the count of `mention` is the sum of the later stays, in nights or in days, and announces the first. */
-function isTripLength(
-  { nights, lexemes, index, candidate }: ResolvedMention,
-  stays: readonly ResolvedMention[],
-): boolean {
-  const otherNights = sumBy(stays, (stay) => stay.nights!) - nights!;
-  if (stays.length <= MIN_LIST_LENGTH || (nights !== otherNights && nights !== otherNights + 1)) return false;
-  const firstBase = stays[1]!.candidate;
-  const titlePlaces = lexemes.slice(0, index + 1).flatMap((lexeme) => findReading(lexeme) ?? []);
-  return hasKind(candidate, 'region') || titlePlaces.some((place) => !!firstBase && isLocal(place, firstBase));
-}
-
 /** Lists the names that only announce the trip: "Tokyo and Kyoto in 7 days: Tokyo 4 nights, Kyoto 2". */
 function listTitleMentions(body: Body): ResolvedMention[] {
-  const items = body.flatMap((entry) => entry.items).filter((item) => item.kind === 'mention' || namesDay(item));
   const mentions = body.flatMap(listEntryMentions);
-  const stays = mentions.filter(({ nights }) => nights !== null);
-  const titleMentions: ResolvedMention[] = [];
-  for (const item of items.slice(0, MAX_TITLE_NAME_COUNT)) {
-    if (item.kind === 'label') break;
-    const { candidate, clause, isOrigin, gateway, nights } = item;
-    if (!candidate || isOrigin || gateway || isAirport(candidate) || (nights !== null && !isTripLength(item, stays)))
-      break;
-    const recurs = mentions.some(
-      (other) => other.clause !== clause && other.candidate && isLocal(other.candidate, candidate),
-    );
-    if (recurs) titleMentions.push(item);
-  }
-  return titleMentions;
+  const totalNights = sumBy(mentions, ({ nights }) => nights ?? 0);
+  // The length of the trip, in nights or in days, is the sum of the stays after it.
+  const isTripLength = (count: number) => [0, 1].includes(2 * count - totalNights);
+  const startsTrip = ({ candidate, isOrigin, gateway, nights }: ResolvedMention) =>
+    isOrigin || !!gateway || isAirport(candidate) || (nights !== null && !isTripLength(nights));
+  const titleLength = body
+    .flatMap(({ items }) => items)
+    .filter((item) => item.kind === 'mention' || namesDay(item))
+    .findIndex((item) => item.kind === 'label' || startsTrip(item));
+  const title = mentions.slice(0, Math.min(Math.max(titleLength, 0), MAX_TITLE_NAME_COUNT));
+
+  const isSameTown = ({ candidate }: ResolvedMention, other: ResolvedMention | undefined) =>
+    !!candidate && !!other?.candidate && isLocal(candidate, other.candidate);
+  const nextStay = mentions.slice(title.length).find(({ nights }) => nights !== null);
+  const isFirstStay = title.some(({ nights }) => nights) && !title.some((mention) => isSameTown(mention, nextStay));
+  if (isFirstStay) return [];
+  return title.filter((mention) => mentions.slice(title.length).some((other) => isSameTown(mention, other)));
 }
 
 /** In Chinese, Taipei's Songshan Airport has the name of Matsuyama. Its flights to Japan go to Tokyo. */
@@ -106,7 +94,7 @@ export function reviseBody(body: Body): Body {
   const homeMentions = [mentions, [...mentions].reverse()].flatMap(listLeadingSongshanMentions);
   const isBare = isBareRoute(body);
   const resolvedBody = resolveQuestions(removeMentions(body, homeMentions), isBare);
-  if (isBare) return assumeNights(resolvedBody, resolvedBody.flatMap(listEntryMentions).filter(mayBeStay));
+  if (isBare) return assumeNights(resolvedBody, resolvedBody.flatMap(listEntryMentions).filter(isCoveredTown));
   const untitledBody = addNightRides(removeMentions(resolvedBody, listTitleMentions(resolvedBody)));
   if (hasSeveralDays(body)) return untitledBody;
   const stayList = attachStayRemarks(untitledBody);

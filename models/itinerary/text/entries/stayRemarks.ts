@@ -1,23 +1,12 @@
+import { getOrInsert } from '@/utils/lazy';
+
 import { isAirport, isLocal } from '../geography';
 import { isSameSentence } from '../lexer/splitClauses';
 import type { ResolvedMention } from '../mentions/types';
 import { type Entry, listEntryMentions, replaceMentions } from './entry';
 
-/** Only this many stays before a remark are compared with it, which keeps the time linear. */
-const MAX_COMPARED_STAY_COUNT = 20;
-
-/** Splits `mentions` into stays of known length, and the runs of other mentions in one sentence. */
-function splitRuns(mentions: readonly ResolvedMention[]): ResolvedMention[][] {
-  const runs: ResolvedMention[][] = [];
-  mentions.forEach((mention, index) => {
-    const previous = mentions[index - 1];
-    const continuesRun =
-      mention.nights === null && previous?.nights === null && isSameSentence(mention.clause, previous.clause);
-    if (continuesRun) runs.at(-1)!.push(mention);
-    else runs.push([mention]);
-  });
-  return runs;
-}
+/** A place is compared with only this many stays, which keeps the time linear. */
+export const MAX_COMPARED_STAY_COUNT = 20;
 
 /** "Back to Tokyo" and "then Tokyo" continue the route. */
 function mayReferToStay({ isDestination, gateway, overnight, clause }: ResolvedMention): boolean {
@@ -27,30 +16,32 @@ function mayReferToStay({ isDestination, gateway, overnight, clause }: ResolvedM
 
 /** Moves the places of a remark on an earlier stay, such as "from Tokyo we will also see Nikko", to that stay. */
 export function attachStayRemarks(body: readonly Entry<ResolvedMention>[]) {
-  const mentions = body.flatMap(listEntryMentions).filter(({ candidate }) => candidate && !isAirport(candidate));
   const replacements = new Map<ResolvedMention, ResolvedMention[]>();
   const stays: ResolvedMention[] = [];
   const findStay = ({ candidate }: ResolvedMention) =>
-    stays
-      .slice(-MAX_COMPARED_STAY_COUNT)
-      .reverse()
-      .find((stay) => isLocal(stay.candidate!, candidate!));
+    stays.slice(0, MAX_COMPARED_STAY_COUNT).find((stay) => isLocal(stay.candidate!, candidate!));
 
-  for (const run of splitRuns(mentions)) {
-    if (run[0]!.nights !== null) {
-      stays.push(run[0]!);
-      continue;
-    }
-    const references = run.filter((mention) => findStay(mention) && mayReferToStay(mention));
-    if (references.length === 0 || run.every(findStay)) continue;
-    let host = findStay(references[0]!)!;
-    for (const mention of run) {
-      if (references.includes(mention)) host = findStay(mention)!;
-      if (host === stays.at(-1) && host === findStay(references[0]!)) continue;
-      replacements.set(mention, []);
-      if (findStay(mention)) continue;
-      replacements.set(host, [...(replacements.get(host) ?? [host]), { ...mention, isDayTrip: !mention.isEnRoute }]);
-    }
+  function attachRemark(remark: readonly ResolvedMention[]) {
+    const host = remark.filter(mayReferToStay).map(findStay).find(Boolean);
+    if (!host || host === stays[0]) return;
+    const dayTrips = remark
+      .filter((mention) => !findStay(mention))
+      .map((mention) => ({ ...mention, isDayTrip: !mention.isEnRoute }));
+    for (const mention of dayTrips.length > 0 ? remark : []) replacements.set(mention, []);
+    getOrInsert(replacements, host, () => [host]).push(...dayTrips);
   }
+
+  // A remark is the mentions of one sentence that have no nights.
+  let remark: ResolvedMention[] = [];
+  for (const mention of body.flatMap(listEntryMentions)) {
+    if (!mention.candidate || isAirport(mention.candidate)) continue;
+    if (mention.nights !== null || !isSameSentence(mention.clause, remark[0]?.clause)) {
+      attachRemark(remark);
+      remark = [];
+    }
+    if (mention.nights === null) remark.push(mention);
+    else stays.unshift(mention);
+  }
+  attachRemark(remark);
   return replaceMentions(body, replacements);
 }

@@ -36,8 +36,11 @@ function readWeekday([, name = '']: Groups): Meaning {
   return createTime({ kind: 'weekday', weekday: WEEKDAYS.findIndex((spellings) => spellings.includes(key)) });
 }
 
-export const DAY_NUMBER_PATTERNS = createGroup(
-  /day|night|d[ -]?\d|[第目차날째]/i,
+const createDayNumberPattern = (source: string) => createPattern(source, readDayNumbers);
+const createWeekdayPattern = (source: string) => createPattern(source, readWeekday);
+
+export const ENGLISH_DAY_NUMBER_PATTERNS = createGroup(
+  /day|night|d[ -]?\d/i,
   [
     // "Day 1 - 3 temples" is not a range, so a range with spaces needs the plural or punctuation after it.
     raw`${START}(?:days|nights) ?(\d\d?)${THROUGH}(\d\d?)${RANGE_END}`,
@@ -46,15 +49,21 @@ export const DAY_NUMBER_PATTERNS = createGroup(
     raw`${START}(?<!\b(?:\d\d?|half|full|all|same|next|last|free|rest|per|the|a|one)[ -])day ?[#.-]?(${ENGLISH_NUMBER})(?!\d|[:/]\d\d)(?:[-–—~〜&+/](\d\d?)${RANGE_END})?`,
     // D3, D3-5
     raw`${START}d-?(\d\d?)(?![\da-z])(?:[-–—~〜&+](\d\d?)${RANGE_END})?`,
-    // "Night 4" at the start of a line
-    raw`night(?<=^\W{0,6}night) (\d\d?)(?:[-–—~](\d\d?))?${NUMBER_END}`,
+    // "Night 4" at the start of a clause
+    raw`night(?<=(?:^\W{0,6}|, )night) (\d\d?)(?:[-–—~](\d\d?))?${NUMBER_END}`,
     raw`${START}(${ENGLISH_ORDINAL}) day\b(?! trip)`,
-    // 第三天, 3日目, 3일차, 셋째 날, 이틀째
+  ].map(createDayNumberPattern),
+);
+
+/** 第三天, 3日目, 3일차, 셋째 날, 이틀째. */
+export const CJK_DAY_NUMBER_PATTERNS = createGroup(
+  /[第目차날째]/,
+  [
     raw`第 ?(${HAN_NUMBER})(?:${THROUGH}第?(${HAN_NUMBER}))? ?[天日晚]`,
     raw`(?<!\d)(${HAN_NUMBER})(?:(?:${THROUGH}|[,・·])(${HAN_NUMBER}))? ?(?:[日泊]目(?![黑黒白])|일 ?차|일째)`,
     raw`(${KOREAN_ORDINAL})(?:째| ?번째)? ?날`,
     raw`(${KOREAN_DAY_COUNT})째`,
-  ].map((source) => createPattern(source, readDayNumbers)),
+  ].map(createDayNumberPattern),
 );
 
 export const RELATIVE_DAY_PATTERNS = createGroup(/day|morning|[+天日朝날]/i, [
@@ -72,17 +81,22 @@ export const RELATIVE_DAY_PATTERNS = createGroup(/day|morning|[+天日朝날]/i,
   ),
 ]);
 
-export const WEEKDAY_PATTERNS = createGroup(
-  /mon|tue|wed|thu|fri|sat|sun|[一二三四五六日天月火水木金土월화수목금토일]/i,
+export const ENGLISH_WEEKDAY_PATTERNS = createGroup(
+  /\b(?:mon|tue|wed|thu|fri|sat|sun)/i,
   [
     raw`\b((?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri)\b`,
     // "Sat" and "sun" are English words too.
     raw`(?<!\b(?:the|we|i|some|of|rising|morning) )\b(sat|sun)\b(?![ -](?:route|plaza|hotel|beach|messe|sets?)\b)`,
+  ].map(createWeekdayPattern),
+);
+
+export const CJK_WEEKDAY_PATTERNS = createGroup(
+  /[一二三四五六日天月火水木金土월화수목금토일]/,
+  [
     raw`(?:星期|禮拜|礼拜|[週周])([一二三四五六日天])`,
-    raw`([月火水木金土日])曜日?`,
-    raw`([월화수목금토일])요일`,
+    raw`([月火水木金土日월화수목금토일])(?:曜日?|요일)`,
     // One character is a weekday in parentheses, or alone at the start of a line or after a date.
     raw`\(([一二三四五六日月火水木金土월화수목금토일])(?:・祝)?\)`,
-    raw`(?<=^|\0 ?)([月火水木金土日월화수목금토일])(?=[\s:)|,]|$)`,
-  ].map((source) => createPattern(source, readWeekday)),
+    raw`([月火水木金土日월화수목금토일])(?<=(?:^|\0 ?).)(?=[\s:)|,]|$)`,
+  ].map(createWeekdayPattern),
 );

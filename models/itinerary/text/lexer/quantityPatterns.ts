@@ -30,26 +30,33 @@ export const FLIGHT_NUMBER_PATTERNS = createGroup(/[A-Z]\d? ?\d\d/, [
   },
 ]);
 
-export const DURATION_PATTERNS = createGroup(/\d|ni[gt]|nts?\b|day|week|[天夜晚泊間박간밤]|하루|이틀|[사나]흘|닷새/i, [
-  // 3 days 2 nights, 3D2N, 三天兩夜, 2泊3日, 2박 3일
+export const ENGLISH_DURATION_PATTERNS = createGroup(/\d ?[dn]|ni[gt]|nts?\b|sleep|day|week/i, [
+  // 3 days 2 nights, 3D2N
   createDurationPattern(raw`(?<![a-z\d])\d\d? ?d(?:ays?)?[ ,/]{0,3}(\d\d?) ?n(?:ights?)?\b`, 'nights'),
-  createDurationPattern(raw`(?<!\d)${HAN_NUMBER} ?[天日] ?(${HAN_NUMBER}) ?[夜晚]`, 'nights'),
-  createDurationPattern(raw`(?<!\d)(${HAN_NUMBER}) ?[連연]?[泊박](?: ?\d\d?[日일])?`, 'nights'),
   createDurationPattern(
-    raw`(?<![\d週周期拜])(${HAN_NUMBER}) ?(?:[個个]晚上|晚(?![餐飯饭]|上(?!野|高地))|夜(?![景市行]))`,
-    'nights',
-  ),
-  createDurationPattern(
-    raw`${COUNT}[ -]?(?:(?:more|last|final|extra|full|single) )?(?:nights?|nites?|nts?)\b(?! (?:bus|train|market|view|out|tour|walk))`,
+    raw`${COUNT}[ -]?(?:(?:more|last|final|extra|full|single) )?(?:nights?|nites?|nts?|sleeps?)\b(?! (?:bus|train|market|view|out|tour|walk))`,
     'nights',
   ),
   createDurationPattern(raw`(?<![a-z\d])(\d\d?) ?n\b(?!['’])`, 'nights'),
-  createDurationPattern('하룻밤', 'nights'),
   createDurationPattern(
     raw`(?<!half )${COUNT} (?:(?:more|full|whole) )?days?\b(?![ -](?:trips?|tours?|out|return)\b)`,
     'days',
   ),
   createDurationPattern(raw`(?<![a-z\d])(\d\d?)d(?:ays?)?\b`, 'days'),
+  createDurationPattern(raw`${COUNT} weeks?\b`, 'days', DAYS_PER_WEEK),
+]);
+
+export const CJK_NIGHT_COUNT_PATTERNS = createGroup(/[泊박夜晚밤]/, [
+  // 三天兩夜, 2泊3日, 2박 3일
+  createDurationPattern(raw`(?<!\d)${HAN_NUMBER} ?[天日] ?(${HAN_NUMBER}) ?[夜晚]`, 'nights'),
+  createDurationPattern(raw`(?<!\d)(${HAN_NUMBER}) ?[連연]?[泊박](?: ?\d\d?[日일])?`, 'nights'),
+  createDurationPattern(
+    raw`(?<![\d週周期拜])(${HAN_NUMBER}) ?(?:[個个]晚上|晚(?![餐飯饭]|上(?!野|高地))|夜(?![景市行]))|하룻밤`,
+    'nights',
+  ),
+]);
+
+export const CJK_DAY_COUNT_PATTERNS = createGroup(/[天日일]|하루|이틀|[사나]흘|닷새/, [
   createDurationPattern(
     raw`(?<![\d找抽挑選选排有中間间花留拿那這这])(${HAN_NUMBER}) ?(?:天(?![神守橋桥王滿满龍龙])|日間|일간)`,
     'days',
@@ -57,11 +64,10 @@ export const DURATION_PATTERNS = createGroup(/\d|ni[gt]|nts?\b|day|week|[天夜�
   // After a name, 3일 is a duration. Before one, it is a day of the month.
   createDurationPattern(raw`(?<=[\u4e00-\ud7a3] ?)(\d)[日일](?= ?(?:[,)→+]|$))`, 'days'),
   createDurationPattern(raw`(?<!중 )(${KOREAN_DAY_COUNT})(?![카는]| ?종일)`, 'days'),
-  createDurationPattern(raw`${COUNT} weeks?\b`, 'days', DAYS_PER_WEEK),
 ]);
 
 /** A number in words counts only where it could count nights, so that "Fuji Five Lakes" stays one name. */
-export const NUMBER_PATTERNS = createGroup(/[\da-z]/i, [
+export const NUMBER_PATTERNS = createGroup(new RegExp(ENGLISH_NUMBER, 'i'), [
   createPattern(
     raw`(?<![a-z\d第]|terminal )[x×]?(\d\d?|${ENGLISH_NUMBER}(?:(?<=for \w+)|(?= (?:more )?(?:in|on|at) )|(?<=(?:^|[-–—:,(] ?|is )\w+)(?=[.,;)]|$)))(?: ?[-–~] ?(\d\d?)|[x×])?(?![a-z\d]|[,.]\d{3})`,
     ([, first, last]) => ({

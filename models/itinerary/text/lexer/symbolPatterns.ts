@@ -46,7 +46,7 @@ export const PUNCTUATION_PATTERNS = createGroup(/[->.]/, [
 
 /** Korean has a verb ending for "if". */
 export const CONDITION_PATTERNS = createGroup(/면/, [
-  createTagPattern('(?<![가-힣])[가-힣]{0,4}[으다되하나오려]면', 'condition'),
+  createTagPattern('(?<![가-힣])[가-힣]{0,4}[으다되하나오려시]면', 'condition'),
 ]);
 
 /** 나리타 IN 간사이 OUT, "in NRT, out KIX". */

@@ -1,5 +1,14 @@
 import { isSameSentence } from '../lexer/splitClauses';
-import { hasTag, isFollowedBy, isLatin, isPrecededBy, isQuestion, MODE_TAGS } from '../lexer/tags';
+import {
+  containsTag,
+  findTag,
+  hasTag,
+  isFollowedBy,
+  isLatin,
+  isPrecededBy,
+  isQuestion,
+  MODE_TAGS,
+} from '../lexer/tags';
 import type { Tag } from '../lexer/types';
 import { findPreviousClause, isRemarkWith } from './names';
 import { isInPrefixScope, isInSuffixScope, PREFIX_SCOPE_TAGS } from './scope';
@@ -23,11 +32,23 @@ function isConditional(name: Name): boolean {
   );
 }
 
+/** "My cousin in Nagoya", 広島の叔母. After "visit", "then" or a day, such a person is the reason for a stop. */
+function isSomeoneElsesPlace(name: Name): boolean {
+  const { clause, lexemes, lexeme } = name;
+  if (!clause.tags.has('person') || containsTag(clause, 'arrow', 'time', 'arrival')) return false;
+  if (clause.openingTags.includes('then') || hasTag(findPreviousClause(name)?.lexemes.at(-1), 'time')) return false;
+  const subject = findTag({ lexemes, index: -1 }, 1, ['person'], ['filler']);
+  // In "my sister and I" and "take Mum to", the person travels too.
+  if (subject) return !isFollowedBy(subject, ['and', 'to']);
+  return !isLatin(lexeme) && isFollowedBy(name, ['person'], ['filler']);
+}
+
 export function getCertainty(name: Name): Certainty {
   const isOptional =
     isInPrefixScope(name, 'optional', OPTION_TAGS) ||
     isInSuffixScope(name, 'optionalSuffix') ||
     isConditional(name) ||
+    isSomeoneElsesPlace(name) ||
     isPrecededBy(name, ['or'], ALTERNATIVE_TAGS);
   if (isOptional) return 'optional';
   const isRoute = name.clause.tags.has('arrow') || hasTag(name.lexemes[0], 'to');

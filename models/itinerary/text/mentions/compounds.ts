@@ -1,9 +1,18 @@
-import { getSeparationKm, hasKind, isAirport, isLocal, isTown, MAX_AIRPORT_DISTANCE_KM } from '../geography';
+import type { Candidate } from '@/models/content/search/types';
+
+import { getSeparationKm, hasKind, isAirport, isLocal, MAX_AIRPORT_DISTANCE_KM } from '../geography';
 import { isSameSentence } from '../lexer/splitClauses';
 import { containsTag, findTag, hasTag, isFollowedBy, isLatin, isPrecededBy } from '../lexer/tags';
-import type { Clause, Lexeme } from '../lexer/types';
-import { startsCell } from './lists';
-import { findAnnotatedLexeme, findContinuation, findReading, isAirportName } from './names';
+import type { Clause } from '../lexer/types';
+import { findListStart } from './lists';
+import {
+  findAnnotatedLexeme,
+  findContinuation,
+  findPreviousLexeme,
+  findReading,
+  isAirportName,
+  isTownName,
+} from './names';
 import type { Mention } from './types';
 
 const MAX_MEAL_LIST_LENGTH = 3;
@@ -25,8 +34,7 @@ function namesProduct(mention: Mention): boolean {
   const { lexemes, lexeme, index, clauseIndex } = mention;
   // の and 的 are fillers: 熊本の馬刺し.
   if (!isFollowedBy(mention, ['unknown', 'nonPlace', 'productSuffix'], isLatin(lexeme) ? [] : ['filler'])) return false;
-  const reading = findReading(lexeme);
-  if (isPrecededBy(mention, ['to']) || (reading && !isTown(reading))) return false;
+  if (isPrecededBy(mention, ['to']) || !isTownName(lexeme)) return false;
 
   const isCompound = isLatin(lexeme) || lexemes[index + 1]!.startIndex === lexeme.endIndex;
   const startsDay = (clauseIndex <= 1 && index === 0) || isPrecededBy(mention, ['time', 'arrow'], ['filler']);
@@ -38,24 +46,19 @@ function namesProduct(mention: Mention): boolean {
     if (isFollowedBy(mention, ['consumption'], ['filler', 'atSuffix', 'unknown', 'nonPlace'])) return true;
   }
   const followsMeal = isPrecededBy(mention, ['consumption'], ['filler', 'at', 'atSuffix', 'unknown', 'place', 'and']);
-  return (followsMeal && (isCompound || isFollowedBy(mention, ['productSuffix']))) || isInMealList(mention);
-}
-
-function findHotelAddress(mention: Mention): Lexeme | undefined {
-  const address = findTag(mention, 1, ['place'], ['lodging', 'at']);
-  if (address) return mention.lexemes[address.index];
-  const continuation = findContinuation(mention);
-  const isAddress = continuation?.lexemes.length === 1 && !continuation.openingTags.includes('then');
-  return isAddress ? continuation.lexemes[0] : undefined;
+  return (followsMeal && isCompound) || isInMealList(mention);
 }
 
 /** "Ryokan Tanabe, Takayama" and "Asuka Hotel in Kyoto" are in the second place. */
 function namesHotel(mention: Mention): boolean {
+  const { lexemes, lexeme } = mention;
   const hotelWord = findTag(mention, -1, ['lodging']) ?? findTag(mention, 1, ['lodging']);
-  if (!hotelWord || !/^[A-Z]/.test(mention.lexemes[hotelWord.index]!.text) || mention.isOrigin) return false;
-  const town = findReading(findHotelAddress(mention));
-  if (!town || !isTown(town)) return false;
-  return mention.lexeme.candidates!.every((other) => getSeparationKm(other, town) > MIN_HOTEL_NAMESAKE_DISTANCE_KM);
+  if (!hotelWord || !/^[A-Z]/.test(lexemes[hotelWord.index]!.text)) return false;
+  const position = findTag(mention, 1, ['place'], ['lodging', 'at']);
+  const address = position ? lexemes[position.index] : findContinuation(mention)?.lexemes[0];
+  const isElsewhere = (other: Candidate) =>
+    getSeparationKm(other, findReading(address)!) > MIN_HOTEL_NAMESAKE_DISTANCE_KM;
+  return isTownName(address) && lexeme.candidates!.every(isElsewhere);
 }
 
 /** "Osaka" in "Osaka Kansai" or "Osaka/Itami". */
@@ -67,11 +70,12 @@ function namesAirport({ lexeme, lexemes, index }: Mention): boolean {
 
 /** "Hakone Free Pass", "Kansai-Hiroshima Area Pass". */
 function namesPass(mention: Mention): boolean {
-  if (!mention.clause.tags.has('pass') || isPrecededBy(mention, ['to', 'arrow'])) return false;
+  if (!isFollowedBy(mention, ['pass'], ['passQualifier', 'place', 'dash', 'days', 'number', 'rail'])) return false;
   // "Day 4: Hakone Free Pass" is a day in Hakone.
-  if (mention.clauses[0]!.tags.has('time') && startsCell(mention) && !containsTag(mention.clause, 'unknown', 'dash'))
-    return false;
-  return isFollowedBy(mention, ['pass'], ['passQualifier', 'place', 'dash', 'days', 'number', 'rail']);
+  return (
+    !hasTag(findPreviousLexeme({ ...mention, ...findListStart(mention) }), 'time', 'to', 'arrow') ||
+    containsTag(mention.clause, 'unknown', 'dash')
+  );
 }
 
 /** "Kansai" is the airport only where the text is about getting there or away. */

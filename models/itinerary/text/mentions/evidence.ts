@@ -4,7 +4,7 @@ import { isSameSentence } from '../lexer/splitClauses';
 import { containsTag, findTag, hasTag, isFollowedBy, isLatin, isPrecededBy, isWord, MODE_TAGS } from '../lexer/tags';
 import type { Clause } from '../lexer/types';
 import { findListStart, isProse, isWholeItem, MAX_LIST_LENGTH, startsCell, startsClause } from './lists';
-import { findPreviousClause, isAirportName } from './names';
+import { isAirportName } from './names';
 import type { Evidence, Mention } from './types';
 
 export type PlaceClass = 'base' | 'majorSight' | 'sight' | 'localStation';
@@ -28,18 +28,13 @@ function isStated(mention: Mention): boolean {
   return isPrecededBy(mention, ['dash']) || isFollowedBy(mention, ['station']);
 }
 
-/** Says whether more than a preposition shows that the traveller goes there. */
-function isInRoute({ clause, overnight, isDayTrip, gateway, lexeme }: Mention): boolean {
-  if (overnight || isDayTrip || gateway || isAirportName(lexeme) || clause.cell.column === 'destination') return true;
-  return (
-    !clause.tags.has('unknown') ||
-    clause.openingTags.includes('then') ||
-    containsTag(clause, 'arrow', 'dash', ...MODE_TAGS)
-  );
+/** Among unknown words, as in "the capital moved to Tokyo", a preposition alone does not show a move. */
+function getStatedEvidence({ clause, overnight, isDayTrip, lexeme }: Mention, isFirstOfDay: boolean): Evidence {
+  const isInRoute =
+    clause.openingTags.includes('then') || containsTag(clause, 'arrow', 'dash', 'arrival', ...MODE_TAGS);
+  const isStop = isFirstOfDay || overnight || isDayTrip || isInRoute || isAirportName(lexeme);
+  return isStop || !clause.tags.has('unknown') ? 'stated' : 'topic';
 }
-
-const getStatedEvidence = (mention: Mention, isFirstOfDay: boolean): Evidence =>
-  isFirstOfDay || isInRoute(mention) ? 'stated' : 'topic';
 
 function isModifier({ lexeme, lexemes, index }: Mention, placeClass: PlaceClass): boolean {
   const previous = lexemes[index - 1];
@@ -65,9 +60,8 @@ function getModifierEvidence(mention: Mention, placeClass: PlaceClass, isFirstOf
 
 /** "Hikone is a quiet afternoon out", "Sam says Kanazawa is lovely", 神戸は天気次第. */
 function isRemarkedOn(mention: Mention): boolean {
-  const { openingTags, cell, tags } = mention.clause;
-  const mayBeRemark = tags.has('unknown') || openingTags.includes('sentenceEnd') || cell.column === 'notes';
-  return mayBeRemark && isFollowedBy(mention, ['copula']);
+  const { openingTags, tags } = mention.clause;
+  return (tags.has('unknown') || openingTags.includes('sentenceEnd')) && isFollowedBy(mention, ['copula']);
 }
 
 /** "Its castle is one of only five" describes something. "Our rough idea is Tokyo" does not. */
@@ -87,15 +81,6 @@ function isInDescription({ clause, clauses, clauseIndex }: Mention): boolean {
   return false;
 }
 
-/** "My cousin in Nagoya", 広島の叔母. After "visit", "then" or a day, such a person is the reason for a stop. */
-export function isSomeoneElsesPlace(mention: Mention): boolean {
-  const { clause, lexemes, lexeme } = mention;
-  if (!clause.tags.has('person') || containsTag(clause, 'arrow', 'time') || mention.gateway) return false;
-  if (clause.openingTags.includes('then') || hasTag(findPreviousClause(mention)?.lexemes.at(-1), 'time')) return false;
-  const subject = lexemes.find((other) => !hasTag(other, 'filler'));
-  return hasTag(subject, 'person') || (!isLatin(lexeme) && isFollowedBy(mention, ['person'], ['filler']));
-}
-
 /** "In Nara", "explore historic Nara", 奈良で. */
 function isLocated(mention: Mention): boolean {
   const phraseStart = (isLatin(mention.lexeme) && findTag(mention, -1, ['unknown'])) || mention;
@@ -105,19 +90,13 @@ function isLocated(mention: Mention): boolean {
 /** "The road that linked Kyoto and Tokyo", "a glass of Sapporo". */
 const followsUnknownWord = (mention: Mention) => isPrecededBy(findListStart(mention), ['unknown'], ['filler']);
 
-function getFirstNameEvidence(mention: Mention): Evidence {
-  const isInRemark = isRemarkedOn(mention) || followsUnknownWord(mention) || isInDescription(mention);
-  const isDoubtful = mention.isOrigin || isInRemark || isFollowedBy(mention, ['unknown']);
-  return isDoubtful ? 'topic' : 'headline';
-}
-
 export function getEvidence(mention: Mention, placeClass: PlaceClass, isFirstOfDay: boolean): Evidence {
   const { clause, clauses, lexeme } = mention;
-  if (isSomeoneElsesPlace(mention)) return 'modifier';
   if (isModifier(mention, placeClass)) return getModifierEvidence(mention, placeClass, isFirstOfDay);
   if ((placeClass === 'sight' || placeClass === 'localStation') && isInHotelName(mention)) return 'located';
   if (isStated(mention)) return getStatedEvidence(mention, isFirstOfDay);
-  if (isFirstOfDay) return getFirstNameEvidence(mention);
+  if (isFirstOfDay)
+    return mention.isOrigin || isRemarkedOn(mention) || followsUnknownWord(mention) ? 'topic' : 'headline';
   if (mention.certainty === 'optional') return 'listed';
   if (isRemarkedOn(mention)) return 'modifier';
   if (isAirportName(lexeme) && !isProse(clause) && !mention.isOrigin) return 'headline';

@@ -1,3 +1,4 @@
+import { hasKind } from '../geography';
 import { hasTag } from '../lexer/tags';
 import type { Clause } from '../lexer/types';
 import { getCertainty } from './certainty';
@@ -6,9 +7,18 @@ import { listCues } from './cues';
 import { isDirection, isExcluded } from './exclusions';
 import { assignModes } from './modes';
 import { findGateway, isAirportCity, isDayTrip, isDestination, isEnRoute, isOrigin } from './movement';
-import { listNames } from './names';
+import { findReading, listNames } from './names';
 import { assignOvernights } from './overnights';
 import type { Mention, Name } from './types';
+
+/** "Osaka (Namba) 2 nights". */
+function isHotelDistrict({ lexeme, lexemes, clause, clauses }: Name): boolean {
+  const isAlone =
+    lexemes.length === 1 &&
+    clause.openingTags.includes('openParenthesis') &&
+    clause.closingTags.includes('closeParenthesis');
+  return isAlone && hasKind(findReading(lexeme), 'district') && clauses.some(({ tags }) => tags.has('nights'));
+}
 
 function createMention(name: Name): Mention {
   const startsRide = isOrigin(name);
@@ -28,7 +38,7 @@ function createMention(name: Name): Mention {
     isEnRoute: isEnRoute(name),
     gateway: findGateway(name),
     isAirportCity: isAirportCity(name),
-    overnight: name.clause.cell.column === 'lodging' && !startsRide ? 'here' : null,
+    overnight: (clause.cell.column === 'lodging' && !startsRide) || isHotelDistrict(name) ? 'here' : null,
     nights: null,
     mode: null,
   };

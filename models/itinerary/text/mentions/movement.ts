@@ -1,4 +1,3 @@
-import { isTown } from '../geography';
 import {
   containsTag,
   findTag,
@@ -16,9 +15,9 @@ import {
   findCaption,
   findContinuation,
   findNextClause,
-  findReading,
   isAirportName,
   isRemarkWith,
+  isTownName,
 } from './names';
 import type { Gateway, Name } from './types';
 
@@ -34,9 +33,8 @@ export const GATEWAYS = ['arrival', 'departure'] as const;
 /** "To Kyoto", "→ Kyoto", 京都へ. */
 export function isDestination(name: Name): boolean {
   // "Nagoya - Takayama" is a ride, and "Nara - Todai-ji" is not.
-  const reading = findReading(name.lexeme);
   return (
-    (isPrecededBy(name, ['dash']) && !!reading && isTown(reading)) ||
+    (isPrecededBy(name, ['dash']) && isTownName(name.lexeme)) ||
     name.clause.cell.column === 'destination' ||
     isPrecededBy(name, ['to', 'arrow'], [...TRAVEL_TAGS, 'at']) ||
     isFollowedBy(name, ['toSuffix'], NAME_EXTENSION_TAGS)
@@ -55,11 +53,8 @@ export function isOrigin(name: Name): boolean {
 export function isDayTrip(name: Name): boolean {
   if (isPrecededBy(name, ['dayTrip', 'dayTripPrefix'], DAY_TRIP_PREFIX_TAGS)) return true;
   const cue = findTag(name, 1, ['dayTrip'], DAY_TRIP_SUFFIX_TAGS);
-  if (cue) {
-    // In "Kyoto with a day trip to Nara", the cue describes the later name.
-    const preposition = findTag(cue, 1, ['to', 'at'], ['filler']);
-    return !preposition || !isFollowedBy(preposition, ['place'], ['filler']);
-  }
+  // In "Kyoto with a day trip to Nara", the cue describes the later name.
+  if (cue) return !isFollowedBy(cue, ['to', 'at'], ['filler']);
   const remark = name.clauses
     .slice(name.clauseIndex + 1, name.clauseIndex + 3)
     .find(({ tags }) => tags.has('place') || tags.has('dayTrip'));

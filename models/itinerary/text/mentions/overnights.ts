@@ -1,10 +1,10 @@
-import { getSeparationKm, hasKind, isLocal, isTown, SHORT_DAY_TRIP_KM } from '../geography';
+import { getSeparationKm, isLocal, isTown, SHORT_DAY_TRIP_KM } from '../geography';
 import { MAX_BARE_NIGHTS } from '../lexer/numerals';
 import { isSameSentence } from '../lexer/splitClauses';
 import { containsTag, findTag, hasTag, isFollowedBy, isPrecededBy, isWord, NAME_EXTENSION_TAGS } from '../lexer/tags';
 import type { Tag } from '../lexer/types';
 import type { Cue } from './cues';
-import { findCaption, findNextClause, findPreviousClause, findReading, isAirportName } from './names';
+import { findCaption, findNextClause, findPreviousClause, findReading, isAirportName, mayBeStay } from './names';
 import type { Mention } from './types';
 
 const STAY_PHRASE_TAGS: Tag[] = [...NAME_EXTENSION_TAGS, 'filler', 'overnight', 'at', 'atSuffix', 'toSuffix', 'on'];
@@ -30,32 +30,22 @@ function isBareNightCount(cue: Cue): boolean {
   const { lexeme, lexemes, index, clause, previous } = cue;
   if (!hasTag(lexeme, 'number') || lexeme.count! < 1 || lexeme.count! > MAX_BARE_NIGHTS) return false;
   if (clause.cell.column === 'nights') return true;
-  const preposition = findTag(cue, 1, ['at', 'on'], ['filler']);
-  if (preposition && isFollowedBy(preposition, ['place'], ['filler'])) return !isPrecededBy(cue, ['at', 'unknown']);
+  if (isPrecededBy(cue, ['at', 'unknown']) || isWord(lexemes[index - 1], 'by')) return false;
+  if (isFollowedBy(cue, ['at', 'on'], ['filler'])) return isFollowedBy(cue, ['place'], STAY_PHRASE_TAGS);
 
-  if (!previous || isAirportName(previous.lexeme) || previous.clause.cell !== clause.cell) return false;
+  if (previous?.clause.cell !== clause.cell || isAirportName(previous.lexeme)) return false;
   if (lexemes.length === 1) return findNextClause(previous) === clause;
-  if (isWord(lexemes[index - 1], 'for')) return hasTag(lexemes[index - 2], 'place') && !isFollowedBy(cue, ['unknown']);
-  return (
-    isPrecededBy(cue, ['place'], ['copula']) &&
-    (lexeme === lexemes.at(-1) || isFollowedBy(cue, ['arrow', 'and', 'place']))
-  );
+  const endsItem = index === lexemes.length - 1 || isFollowedBy(cue, ['arrow', 'and', 'place']);
+  return endsItem && isPrecededBy(cue, ['place'], ['filler']);
 }
 
 const lacksNights = (mention: Mention | undefined) => mention?.nights === null;
 
-function startsNextStay({ lexeme, isDayTrip, clause }: Mention): boolean {
-  const reading = findReading(lexeme);
-  return !!reading && isTown(reading) && !isDayTrip && !clause.isParenthetical;
-}
-
-/** "3 nights: Tokyo", but not "10 days: Tokyo 4, Kyoto 6", where the cue is the length of the trip. */
+/** "3 nights: Tokyo", but not "10 days: Tokyo, Kyoto", where the cue is the length of the trip. */
 function introducesNext({ clause, next, afterNext }: Cue): boolean {
   if (!next || findPreviousClause(next) !== clause || clause.lexemes.length > 1) return false;
-  const listsTowns = !!afterNext && startsNextStay(afterNext) && !containsTag(findCaption(afterNext), 'nights', 'days');
-  return (
-    !listsTowns && isSameSentence(clause, next.clause) && !containsTag(next.clause, 'nights', 'days', 'number', 'arrow')
-  );
+  const listsTowns = !!afterNext && mayBeStay(afterNext) && !containsTag(findCaption(afterNext), 'nights', 'days');
+  return !listsTowns && isSameSentence(clause, next.clause);
 }
 
 /** Returns the mention in another clause that a duration describes: "Yufuin, one night". */
@@ -70,10 +60,10 @@ function findHost({ beforePrevious: host, previous: visit, clause }: Cue): Menti
   const [base, other] = [findReading(host?.lexeme), findReading(visit?.lexeme)];
   if (!base || !other || !lacksNights(host) || host!.isOrigin || !isTown(base) || isLocal(base, other))
     return undefined;
-  if (visit!.clause.isParenthetical)
-    return clause.isParenthetical || findPreviousClause(visit!) !== host!.clause ? undefined : host;
+  const isAnnotation =
+    findPreviousClause(visit!) === host!.clause && visit!.clause.isParenthetical && !clause.isParenthetical;
   const isPair = isPrecededBy(visit!, ['place'], ['and']) && getSeparationKm(base, other) <= SHORT_DAY_TRIP_KM;
-  return isPair && base.cost <= other.cost && (hasKind(base, 'city') || !hasKind(other, 'city')) ? host : undefined;
+  return isAnnotation || (isPair && base.cost <= other.cost) ? host : undefined;
 }
 
 function assignDuration(cue: Cue, countsInDays: boolean) {

@@ -4,7 +4,7 @@ import type { Candidate } from '@/models/content/search/types';
 
 import { findCityOf, isMajor, isWellKnown } from '../geography';
 import { hasTag } from '../lexer/tags';
-import { getEvidence, isInHotelName, isSomeoneElsesPlace, type PlaceClass } from './evidence';
+import { getEvidence, isInHotelName, type PlaceClass } from './evidence';
 import { continuesDayTrips, isProse, isWholeItem, startsCell, startsClause } from './lists';
 import type { Evidence, Mention } from './types';
 
@@ -87,7 +87,7 @@ export function isWorthReporting(
   { evidence, isAnchor }: Plausibility,
 ): boolean {
   const { lexeme, clause } = mention;
-  if (isAnchor || isSomeoneElsesPlace(mention)) return true;
+  if (isAnchor) return true;
   if (hasTag(lexeme, 'commonName', 'regionName')) return false;
   if (getPlaceClass(candidate, lexeme.text) === 'localStation')
     return isWholeItem(mention) && !KOREAN_WORD.test(lexeme.text);

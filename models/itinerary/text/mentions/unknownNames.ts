@@ -10,7 +10,7 @@ import { replaceLexemes } from '../lexer/splitClauses';
 import { findTag, hasTag, isFollowedBy, isLatin, isPrecededBy } from '../lexer/tags';
 import type { Clause, Lexeme, Tag } from '../lexer/types';
 import type { Column } from '../vocabulary/types';
-import { findNextClause, findPreviousClause, listNames } from './names';
+import { findNextClause, findPreviousLexeme, listNames } from './names';
 import type { Name } from './types';
 
 const MAX_CANDIDATE_COUNT = 3;
@@ -39,10 +39,7 @@ function isInNamePosition(word: Name): boolean {
   if (PLACE_COLUMNS.includes(clause.cell.column) || isPrecededBy(word, ['arrow'])) return true;
   if (isFollowedBy(word, index === 0 ? ['nights', 'dayTrip'] : ['nights'], ['activity', 'overnight'])) return true;
   // "Kyoto 3, X 2".
-  const endsInCount = (other: Clause | undefined) =>
-    other?.lexemes.length === 2 && hasTag(other.lexemes[1], 'number', 'nights');
-  if (endsInCount(clause) && endsInCount(findPreviousClause(word)) && findPreviousClause(word)!.tags.has('place'))
-    return true;
+  if (isFollowedBy(word, ['number']) && hasTag(findPreviousLexeme(word), 'number', 'nights')) return index === 0;
   const preposition = findTag(word, -1, ['at', 'to']);
   if (preposition) return isPrecededBy(preposition, VISIT_TAGS);
   const precedesNights = clause.closingTags.includes('openParenthesis') && findNextClause(word)?.tags.has('nights');
@@ -51,8 +48,7 @@ function isInNamePosition(word: Name): boolean {
 
 /** "Day 4: X" and "to X", but not "Day 4: X to Kyoto", where X is a train. */
 function isCapitalisedTopic(word: Name): boolean {
-  const previous = word.lexemes[word.index - 1] ?? findPreviousClause(word)?.lexemes.at(-1);
-  if (!hasTag(previous, 'time', 'to')) return false;
+  if (!hasTag(findPreviousLexeme(word), 'time', 'to')) return false;
   return /^[A-Z][a-z]/.test(word.lexeme.text) && !isFollowedBy(word, ['to', 'arrow', 'number']);
 }
 

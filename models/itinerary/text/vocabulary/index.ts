@@ -6,7 +6,7 @@ import { chinese } from './chinese';
 import { english } from './english';
 import { japanese } from './japanese';
 import { korean } from './korean';
-import type { Column, KeywordTag } from './types';
+import type { Column, KeywordTag, Vocabulary } from './types';
 
 /** People mix languages in one text, so all vocabularies apply at once. */
 const VOCABULARIES = [english, chinese, korean, japanese];
@@ -17,7 +17,7 @@ type PhraseTrie<Value> = ReadonlyMap<string, readonly Value[]>;
 /** Yields after each phrase. */
 function* buildTrie<Value extends string>(tables: Partial<Record<Value, string>>[]): Task<PhraseTrie<Value>> {
   const trie = new Map<string, readonly Value[]>();
-  for (const [value, phrases] of tables.flatMap((table) => Object.entries(table) as [Value, string?][])) {
+  for (const [value, phrases] of tables.flatMap((table) => Object.entries(table) as [Value, string | undefined][])) {
     for (const phrase of phrases?.split(',') ?? []) {
       let key = '';
       for (const { text } of splitTokens(phrase)) {
