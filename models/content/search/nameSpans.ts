@@ -1,4 +1,4 @@
-import { memoizeByValue } from '@/utils/lazy';
+import { getOrInsert } from '@/utils/lazy';
 
 import { findGenericWord } from './genericWords';
 import { getKeys } from './keys';
@@ -20,35 +20,33 @@ export interface NameSpan extends TokenRange {
 /** A name can start with this many generic words, as "Aeropuerto Internacional de Kansai" does. */
 const MAX_LEADING_GENERIC_WORD_COUNT = 3;
 
-/**
- * Returns what the folded words of `run`, joined with spaces, denote, or null if no name starts with them. Results are
- * shared, so callers must not change them.
- */
-export type NameLookup = (run: string) => Candidate[] | null;
+/** What each run of words in one text denotes. The lists are shared, so callers must not change them. */
+export type NameCache = Map<string, Candidate[] | null>;
 
-function lookUpRun(run: string): Candidate[] | null {
-  const words = run.split(' ');
+/** Returns null if no name starts with the folded `words`. */
+function lookUpRun(words: readonly string[]): Candidate[] | null {
   const candidates = lookUpName(getKeys(words));
   if (candidates) return candidates;
   return words.length <= MAX_LEADING_GENERIC_WORD_COUNT && words.every(findGenericWord) ? [] : null;
 }
-
-/** The cache is unbounded, so a lookup must serve only one text. */
-export const createNameLookup = (): NameLookup => memoizeByValue(lookUpRun);
 
 /** Lists the runs of at least `minWordCount` of `tokens` from `start` that are a whole name. */
 export function listNameSpansAt(
   tokens: readonly Token[],
   start: number,
   minWordCount: number,
-  lookUp: NameLookup,
+  cache: NameCache,
 ): NameSpan[] {
   const spans: NameSpan[] = [];
-  let run = tokens[start]!.text;
+  const words: string[] = [];
+  const lookUpWords = () => lookUpRun(words);
+  let cacheKey = '';
   for (let end = start + 1; end <= tokens.length; end++) {
-    if (end > start + 1) run += ` ${tokens[end - 1]!.text}`;
-    if (end - start < minWordCount) continue;
-    const candidates = lookUp(run);
+    const { text } = tokens[end - 1]!;
+    words.push(text);
+    cacheKey += `${text} `;
+    if (words.length < minWordCount) continue;
+    const candidates = getOrInsert(cache, cacheKey, lookUpWords);
     if (!candidates) break;
     if (candidates.length > 0) spans.push({ start, end, candidates });
   }
@@ -57,6 +55,6 @@ export function listNameSpansAt(
 
 /** Lists every run of `tokens` that is a whole name, overlapping runs included. The time is linear in `tokens`. */
 export function listNameSpans(tokens: readonly Token[]): NameSpan[] {
-  const lookUp = createNameLookup();
-  return tokens.flatMap((_token, start) => listNameSpansAt(tokens, start, 1, lookUp));
+  const cache: NameCache = new Map();
+  return tokens.flatMap((_token, start) => listNameSpansAt(tokens, start, 1, cache));
 }

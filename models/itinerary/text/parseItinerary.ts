@@ -2,21 +2,17 @@ import { runTask, type Task } from '@/utils/task';
 
 import { createStartDate, listCalendars } from './days/dateOrder';
 import { listTripDays } from './days/tripDays';
-import type { ScheduledMention } from './days/types';
 import { listEntryLabels } from './entries/entry';
 import { listEntries } from './entries/listEntries';
 import { resolveSections } from './entries/resolveSections';
 import { splitSections } from './entries/splitSections';
+import { isVisit } from './mentions/names';
 import { findParty } from './party';
 import { listStops } from './stops/listStops';
 import { createOmissions, createStops } from './stops/results';
-import type { Visit } from './stops/types';
 import type { ParseOptions, ParseResult } from './types';
 
 export const MAX_PASTED_TEXT_LENGTH = 50_000;
-
-const isVisit = (mention: ScheduledMention): mention is Visit =>
-  mention.candidate !== null && mention.certainty !== 'optional';
 
 /** `parseItinerary`, with a step for each line and stage. */
 export function* parseInSteps(text: string, options: ParseOptions): Task<ParseResult> {

@@ -3,6 +3,7 @@ import { findCityAirport, getSeparationKm, isAirport, isTown, MAX_AIRPORT_DISTAN
 import { containsTag } from '../lexer/tags';
 import type { Tag } from '../lexer/types';
 import { GATEWAYS } from '../mentions/movement';
+import { isVisit } from '../mentions/names';
 import type { Gateway, ResolvedMention } from '../mentions/types';
 import type { ScheduledMention } from './types';
 
@@ -16,16 +17,7 @@ const findAirportOn = (day: number, mentions: readonly ScheduledMention[]) =>
   mentions.find((mention) => mention.day === day && isPlannedAirport(mention));
 
 function scheduleAirport(airport: ResolvedMention, gateway: Gateway, day: number): ScheduledMention {
-  return {
-    ...airport,
-    gateway,
-    day,
-    isDayAssumed: false,
-    checkOutDay: null,
-    nights: null,
-    overnight: null,
-    mode: null,
-  };
+  return { ...airport, gateway, day, isDayAssumed: false, checkOutDay: null, overnight: null, mode: null };
 }
 
 /** Lists the undated ends of the trip that are out of order: "Into Narita, out of Kansai", before or after the stays. */
@@ -52,10 +44,10 @@ export function addNamedAirports(
 ): ScheduledMention[] {
   const airports = others.filter(isPlannedAirport);
   // "Flights: NRT, KIX".
-  const getGateway = ({ gateway }: ResolvedMention, index: number) => gateway ?? (airports.length === 2 && GATEWAYS[index]);
+  const getGateway = ({ gateway }: ResolvedMention, index: number) =>
+    gateway ?? (airports.length === 2 && GATEWAYS[index]);
   function listAirports(gateway: Gateway, day: number): ScheduledMention[] {
-    const airport =
-airports.find((other, index) => getGateway(other, index) === gateway);
+    const airport = airports.find((other, index) => getGateway(other, index) === gateway);
     return airport && !findAirportOn(day, mentions) ? [scheduleAirport(airport, gateway, day)] : [];
   }
   return [...listAirports('arrival', 1), ...mentions, ...listAirports('departure', lastDay)];
@@ -113,7 +105,7 @@ export function findReturnAirport(
     .filter((clause) => containsTag(clause, 'place', 'time', ...HOMEWARD_TAGS))
     .slice(-CLOSING_CLAUSE_COUNT);
   const goesHome = closingClauses.some((clause) => containsTag(clause, ...HOMEWARD_TAGS));
-  const last = mentions.filter(({ candidate, certainty }) => candidate && certainty !== 'optional').at(-1)!;
-  if (!goesHome || getSeparationKm(arrival.candidate!, last.candidate!) > MAX_AIRPORT_DISTANCE_KM) return null;
+  const last = mentions.filter(isVisit).at(-1)!;
+  if (!goesHome || getSeparationKm(arrival.candidate!, last.candidate) > MAX_AIRPORT_DISTANCE_KM) return null;
   return { ...scheduleAirport(arrival, 'departure', lastDay), isImplied: true };
 }

@@ -3,6 +3,7 @@ import { isAirport, isLocal } from '../geography';
 import { isRange, listReferences } from '../labels/dayLabel';
 import { containsTag, isOnlyTime } from '../lexer/tags';
 import type { Tag } from '../lexer/types';
+import { isVisit } from '../mentions/names';
 import type { ResolvedMention } from '../mentions/types';
 import type { Schedule } from './types';
 
@@ -92,10 +93,7 @@ export function findFirstDay({ mentions, datedLines }: Schedule): number | undef
   );
   // The destination of an overnight flight is reached the next day.
   const days = mentions
-    .filter(
-      ({ certainty, candidate, day }) =>
-        candidate && certainty !== 'optional' && (tripIndex <= 0 || day >= lines[tripIndex]!.day),
-    )
+    .filter((mention) => isVisit(mention) && (tripIndex <= 0 || mention.day >= lines[tripIndex]!.day))
     .map(({ day, clause }) => (outboundLines.has(clause.line) ? day + 1 : day));
   if (days.length === 0) return undefined;
   return days.reduce((first, second) => Math.min(first, second), lines[arrivalIndex]?.day ?? Infinity);

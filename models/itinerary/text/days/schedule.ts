@@ -1,6 +1,7 @@
 import type { Entry } from '../entries/entry';
+import { isAirport } from '../geography';
 import { countNightsInFlight, type DayLabel, isRange, isRelative } from '../labels/dayLabel';
-import type { ResolvedMention } from '../mentions/types';
+import type { Gateway, ResolvedMention } from '../mentions/types';
 import type { Timeline } from './timeline';
 import { canBeBaseOfPeriod, followsNightElsewhere, getTiming, restatesStay } from './timing';
 import type { Schedule, ScheduledMention } from './types';
@@ -39,6 +40,10 @@ function getCheckInDay(
   return followsStay ? stay.checkOutDay! : day;
 }
 
+function scheduleMention(mention: ResolvedMention, day: number, checkOutDay: number | null = null): ScheduledMention {
+  return { ...mention, day, checkOutDay, isDayAssumed: !!mention.areNightsAssumed && day > 1 };
+}
+
 /** Gives each mention of the body its day. `isDated` is true for a list of dated lines. */
 export function createSchedule(
   body: readonly Entry<ResolvedMention>[],
@@ -50,10 +55,11 @@ export function createSchedule(
   const datedLines: Schedule['datedLines'] = [];
   let cursor: Cursor = { day: 1, periodEnd: 1, stay: null, dayLabel: null };
   let lastStay: ScheduledMention | undefined;
+  let lastGateway: Gateway | null = null;
   let lastDay = 1;
 
   function addMention(mention: ResolvedMention, day: number, checkOutDay: number | null = null): ScheduledMention {
-    const scheduledMention = { ...mention, day, checkOutDay, isDayAssumed: !!mention.areNightsAssumed && day > 1 };
+    const scheduledMention = scheduleMention(mention, day, checkOutDay);
     mentions.push(scheduledMention);
     lastDay = Math.max(lastDay, checkOutDay ?? day);
     return scheduledMention;
@@ -68,8 +74,8 @@ export function createSchedule(
   function addUndatedMention(mention: ResolvedMention, stay: ScheduledMention, precedesStay: boolean) {
     const timing = getTiming(mention, stay, precedesStay);
     if (timing === 'on_departure') cursor = { ...cursor, day: stay.checkOutDay!, stay: null };
-    const visit = addMention(mention, timing === 'on_departure' ? stay.checkOutDay! : stay.day);
-    if (timing === 'during_stay') undatedVisits.push({ visit, stay });
+    if (timing === 'during_stay') undatedVisits.push({ visit: scheduleMention(mention, stay.day), stay });
+    else addMention(mention, timing === 'on_departure' ? stay.checkOutDay! : stay.day);
   }
 
   function applyLabel(label: DayLabel) {
@@ -80,9 +86,7 @@ export function createSchedule(
     const day = period.firstDay + (isDated || mentions.length > 0 ? 0 : countNightsInFlight(label));
     if (label.isCheckOut && day > (mentions.at(-1)?.day ?? Infinity)) {
       const mention = mentions.pop()!;
-      const checkInDay =
-        mention !== cursor.stay && checkOutDay < day ? Math.max(checkOutDay, mention.day) : mention.day;
-      addStay({ ...mention, nights: day - checkInDay }, checkInDay, day);
+      addStay({ ...mention, nights: day - mention.day }, mention.day, day);
       return;
     }
     const dayLabel = day >= period.lastDay ? label : null;
@@ -97,6 +101,8 @@ export function createSchedule(
     const hasDay =
       !!dayLabel && (dayLabel.isLeading || !dayLabel.clause.isParenthetical || mention.clause.isParenthetical);
     const isLaterDayOfStay = hasDay && stay?.day !== day;
+    const hasLeft = !isDated && !stay && !!lastStay && lastGateway === 'departure';
+    if (isAirport(mention.candidate)) lastGateway = mention.gateway;
     if (mention.certainty === 'optional') {
       addMention(mention, day);
     } else if (mention.nights !== null) {
@@ -105,6 +111,10 @@ export function createSchedule(
       const checkInDay = followsFlights ? mentions[0]!.day : getCheckInDay(mention, cursor, isLaterDayOfStay);
       addStay(mention, checkInDay, checkInDay + mention.nights);
       if (mention.isOnBoard) addMention({ ...mention, gateway: 'arrival', nights: null, mode: null }, checkInDay + 1);
+    } else if (hasLeft && !hasDay && !isAirport(mention.candidate) && (mention.isDayTrip || !mention.isDestination)) {
+      // What follows the flight home is an afterthought.
+      if (mention.isDayTrip) addUndatedMention(mention, lastStay!, false);
+      else addMention({ ...mention, certainty: 'optional' }, day);
     } else if (!stay && day < periodEnd && canBeBaseOfPeriod(mention, lastStay)) {
       addStay(isDated ? mention : { ...mention, nights: periodEnd - day }, day, periodEnd);
     } else if (!stay || isLaterDayOfStay || (hasDay && !mention.isDayTrip)) {
@@ -116,7 +126,9 @@ export function createSchedule(
   }
 
   for (const entry of body) {
-    const lastStayIndex = entry.items.map((item) => item.kind === 'mention' && item.nights !== null).lastIndexOf(true);
+    const lastStayIndex = entry.items
+      .map((item) => (item.kind === 'mention' ? item.nights !== null : !!item.isCheckOut))
+      .lastIndexOf(true);
     let lineCursor: Cursor | undefined;
     entry.items.forEach((item, index) => {
       if (item.kind === 'mention') {
@@ -133,5 +145,5 @@ export function createSchedule(
     // In a list, a label inside a line does not date the lines below it.
     if (isDated && lineCursor) cursor = lineCursor;
   }
-  return { mentions: spreadUndatedVisits(mentions, undatedVisits), datedLines, lastDay };
+  return { mentions: [...mentions, ...spreadUndatedVisits(undatedVisits, mentions)], datedLines, lastDay };
 }

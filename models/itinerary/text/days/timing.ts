@@ -6,44 +6,41 @@ import type { ScheduledMention } from './types';
 /** When a place that is named after a stay, without a day of its own, is reached. */
 type Timing = 'on_arrival' | 'during_stay' | 'on_departure';
 
-/** "Kyoto 3 nights, then Himeji", "Kyoto 3 nights → Himeji". */
+/** "Kyoto 3 nights, then Himeji", "Kyoto 3 nights → Himeji", "Takayama - (Shirakawa-go) Kanazawa". */
 function isNextItem(mention: ResolvedMention, stay: ScheduledMention): boolean {
-  const { clause, index } = mention;
-  // "Takayama - (Shirakawa-go) Kanazawa".
-  if (clause.isParenthetical)
-    return clause.openingTags.includes('dash') && clause.openingTags.includes('openParenthesis');
-  const continuesRoute = isPrecededBy(mention, ['arrow', 'dash']) && (clause.line === stay.clause.line || index === 1);
-  return continuesRoute || clause.openingTags.includes('then');
+  const { isParenthetical, openingTags, line } = mention.clause;
+  if (isParenthetical) return openingTags.includes('dash') && openingTags.includes('openParenthesis');
+  const continuesRoute = isPrecededBy(mention, ['arrow', 'dash']) && (line === stay.clause.line || mention.index === 1);
+  return continuesRoute || openingTags.includes('then');
 }
 
-function getAirportTiming(mention: ResolvedMention, stay: ScheduledMention, precedesStay: boolean): Timing {
-  const { gateway, mode, clause, isOrigin } = mention;
-  const annotatesFirstStay = (clause.isParenthetical || isOrigin) && gateway === null && stay.day === 1;
-  const annotatesFlight = clause.isParenthetical && gateway === null && clause.tags.has('flight');
-  const isArrival =
-    gateway === 'arrival' || (mode === 'flight' && !precedesStay) || annotatesFlight || annotatesFirstStay;
-  return isArrival && !isNextItem(mention, stay) ? 'on_arrival' : 'on_departure';
+/** "Land at Narita", "Sapporo 3 nights (fly from Haneda)". Any other airport after a stay ends it. */
+function isAirportOfArrival({ gateway, clause, isOrigin }: ResolvedMention, stay: ScheduledMention): boolean {
+  if (gateway) return gateway === 'arrival';
+  return stay.day === 1 ? clause.isParenthetical || isOrigin : clause.isParenthetical && clause.tags.has('flight');
 }
 
 /** `precedesStay` is true if a later stay follows `mention` in its line. */
 export function getTiming(mention: ResolvedMention, stay: ScheduledMention, precedesStay: boolean): Timing {
   const { candidate, clause, overnight, isOrigin } = mention;
-
-  if (isAirport(candidate)) return getAirportTiming(mention, stay, precedesStay);
+  if (isAirport(candidate)) return isAirportOfArrival(mention, stay) ? 'on_arrival' : 'on_departure';
   if (!candidate || !stay.candidate) return 'on_arrival';
   if (isLocal(candidate, stay.candidate)) return overnight || isOrigin ? 'on_arrival' : 'during_stay';
   if (mention.isDayTrip) return 'during_stay';
   if (isNextItem(mention, stay) || mention.gateway === 'departure') return 'on_departure';
-  const extendsStay =
-    clause.isParenthetical || (clause === stay.clause && (!isTown(candidate) || isPrecededBy(mention, ['and'])));
-  const endsList = isMetropolis(candidate) && clause.openingTags.includes('comma') && mention.index === 0;
-  if ((precedesStay || (endsList && stay.nights !== null)) && !extendsStay) return 'on_departure';
+  if (clause.isParenthetical) return mention.isEnRoute || isOrigin ? 'on_arrival' : 'during_stay';
+  // "3 nights in Kyoto and Nara".
+  if (clause === stay.clause && !overnight && (!isTown(candidate) || isPrecededBy(mention, ['and'])))
+    return 'during_stay';
+  if (precedesStay) return 'on_departure';
 
+  // A range of days covers all that is written under it.
+  const isRange = stay.nights === null;
   const isInStayLine = clause.line === stay.clause.line;
-  if (mention.isEnRoute) return isInStayLine || stay.nights === null ? 'on_arrival' : 'on_departure';
+  if (mention.isEnRoute) return isRange || isInStayLine ? 'on_arrival' : 'on_departure';
   if (isOrigin) return 'on_arrival';
-  const movesOn = overnight !== null || (mention.isDestination && isInStayLine);
-  return movesOn && stay.nights !== null && !clause.isParenthetical ? 'on_departure' : 'during_stay';
+  const isNextBase = isInStayLine && (mention.isDestination || (isMetropolis(candidate) && mention.index === 0));
+  return !isRange && (overnight || isNextBase) ? 'on_departure' : 'during_stay';
 }
 
 /** "Tokyo 4 nights" and "Shinjuku 4 nights" are one stay. "Shinjuku 2 nights" and "Asakusa 2 nights" are two. */

@@ -3,6 +3,7 @@ import { groupBy, minBy } from '@/utils/collections';
 import { MAX_COMPARED_STAY_COUNT } from '../entries/stayRemarks';
 import { getSeparationKm, isLocal, LONG_DAY_TRIP_KM } from '../geography';
 import { isWholeItem } from '../mentions/lists';
+import { isVisit } from '../mentions/names';
 import type { ScheduledMention } from './types';
 
 /** A visit on some day of a stay, such as "Kyoto 4 nights (day trip to Nara)". Both have a `candidate`. */
@@ -30,53 +31,37 @@ const isOutOfReach = (visit: ScheduledMention, stay: ScheduledMention) =>
   !isWholeItem(visit) &&
   getSeparationKm(visit.candidate!, stay.candidate!) > LONG_DAY_TRIP_KM;
 
-/** Gives each group of nearby visits a full day of the stay, in turn. A stay of one night has only its first day. */
-function assignDays(stay: ScheduledMention, visits: readonly ScheduledMention[], days: Map<ScheduledMention, number>) {
+/** Lists a full day of `stay` for each of `visits`. Nearby visits share one. A stay of one night has only its first. */
+function listVisitDays(stay: ScheduledMention, visits: readonly ScheduledMention[]): number[] {
   const fullDayCount = stay.checkOutDay! - stay.day - 1;
-  let group: ScheduledMention[] = [];
+  let groupStart = 0;
   let groupIndex = 0;
-  for (const visit of visits) {
-    if (group[0] && (group.length === MAX_VISITS_PER_DAY || !isLocal(group[0].candidate!, visit.candidate!))) {
-      group = [];
+  return visits.map((visit, index) => {
+    if (index - groupStart === MAX_VISITS_PER_DAY || !isLocal(visits[groupStart]!.candidate!, visit.candidate!)) {
+      groupStart = index;
       groupIndex++;
     }
-    group.push(visit);
-    days.set(visit, fullDayCount > 0 ? stay.day + 1 + (groupIndex % fullDayCount) : stay.day);
-  }
+    return fullDayCount > 0 ? stay.day + 1 + (groupIndex % fullDayCount) : stay.day;
+  });
 }
 
-/** Returns `mentions` with `undatedVisits` spread over their stays, less those that the text dates elsewhere. */
-export function spreadUndatedVisits(
-  mentions: readonly ScheduledMention[],
-  undatedVisits: readonly UndatedVisit[],
-): ScheduledMention[] {
-  const undatedMentions = new Set(undatedVisits.map(({ visit }) => visit));
-  const datedMentions = mentions.filter((mention) => !undatedMentions.has(mention) && mention.certainty !== 'optional');
-  const datedTargets = new Set(datedMentions.map(({ candidate }) => candidate?.target));
-  const stays = datedMentions
-    .filter(({ candidate, checkOutDay }) => candidate && checkOutDay !== null)
-    .slice(0, MAX_COMPARED_STAY_COUNT);
-
-  const days = new Map<ScheduledMention, number>();
-  const newVisits = undatedVisits.filter(({ visit }) => visit.isDayTrip || !datedTargets.has(visit.candidate!.target));
-  const distantVisits = new Set<ScheduledMention>();
-  for (const [stay, group] of groupBy(newVisits, (undatedVisit) => chooseStay(undatedVisit, stays))) {
-    for (const { visit } of group) if (isOutOfReach(visit, stay)) distantVisits.add(visit);
-    assignDays(
-      stay,
-      group.map(({ visit }) => visit),
-      days,
-    );
-  }
+function createDayTrip(visit: ScheduledMention, stay: ScheduledMention, day: number): ScheduledMention {
+  if (isOutOfReach(visit, stay)) return { ...visit, certainty: 'optional' };
   // The day of a sight in town hardly affects the fares, so it is not worth a question.
-  const excursions = new Set(
-    newVisits.filter(({ visit, stay }) => !isLocal(visit.candidate!, stay.candidate!)).map(({ visit }) => visit),
-  );
-  return mentions.flatMap((mention) => {
-    const day = days.get(mention);
-    if (distantVisits.has(mention)) return { ...mention, certainty: 'optional' };
-    if (day !== undefined)
-      return { ...mention, day, isDayAssumed: excursions.has(mention), isDayTrip: true, overnight: null };
-    return undatedMentions.has(mention) ? [] : mention;
+  return { ...visit, day, isDayAssumed: !isLocal(visit.candidate!, stay.candidate!), isDayTrip: true, overnight: null };
+}
+
+/** Spreads `undatedVisits` over their stays, less those that `mentions` already date. */
+export function spreadUndatedVisits(
+  undatedVisits: readonly UndatedVisit[],
+  mentions: readonly ScheduledMention[],
+): ScheduledMention[] {
+  const datedMentions = mentions.filter(isVisit);
+  const datedTargets = new Set(datedMentions.map(({ candidate }) => candidate.target));
+  const stays = datedMentions.filter(({ checkOutDay }) => checkOutDay !== null).slice(0, MAX_COMPARED_STAY_COUNT);
+  const newVisits = undatedVisits.filter(({ visit }) => visit.isDayTrip || !datedTargets.has(visit.candidate!.target));
+  return [...groupBy(newVisits, (undatedVisit) => chooseStay(undatedVisit, stays))].flatMap(([stay, group]) => {
+    const visits = group.map(({ visit }) => visit);
+    return listVisitDays(stay, visits).map((day, index) => createDayTrip(visits[index]!, stay, day));
   });
 }

@@ -13,10 +13,8 @@ function isBaseHeading(entry: Entry, next: Entry | undefined, hasDatesBelow: boo
   if (label || !next?.label || mentions.length === 0 || mentions.length > MAX_NAME_COUNT) return false;
   if (mentions.some(({ isOrigin, gateway }) => isOrigin || gateway)) return false;
   const isBareStay = statesNights(entry) && !entryHasTag(entry, 'unknown', 'overnight', 'lodging');
-  const isMarked = HEADING_STYLE.test(line.cells[0]!.text) && !isBareLabel(next);
-  return (
-    hasDatesBelow || isMarked || line.isHeading || (line.startsParagraph && (!next.line.startsParagraph || isBareStay))
-  );
+  const startsSection = line.startsParagraph && (!next.line.startsParagraph || isBareStay);
+  return hasDatesBelow || line.isHeading || startsSection || HEADING_STYLE.test(line.cells[0]!.text);
 }
 
 /** Says whether each date has a line of its own, below that of its place. */

@@ -1,10 +1,7 @@
-import { isPlace } from '@/models/content/search/places';
-
-import { isAirport } from '../geography';
-import type { DayLabel } from '../labels/dayLabel';
+import { createLineLabel, type DayLabel } from '../labels/dayLabel';
 import { hasTag } from '../lexer/tags';
 import type { Lexeme } from '../lexer/types';
-import { findReading } from '../mentions/names';
+import { isAirportName, isPlaceName } from '../mentions/names';
 import type { Mention } from '../mentions/types';
 import { type Entry, entryHasTag, listEntryMentions } from './entry';
 
@@ -37,11 +34,7 @@ function findBookedDates(entries: readonly Entry[], start: number): BookedDates 
     const times = [listTimesAfter(lexemes, 'checkIn'), listTimesAfter(lexemes, 'checkOut')];
     if (times.some((list) => list.length === 0)) continue;
     const references = times.flat().flatMap((time) => time.references!);
-    return {
-      label: { kind: 'label', references, clause: clauses[0]!, isLeading: true, clauseIndex: 0, index: 0 },
-      start,
-      end: start + offset + 1,
-    };
+    return { label: createLineLabel(references, clauses[0]!), start, end: start + offset + 1 };
   }
   return null;
 }
@@ -58,9 +51,7 @@ function listUndatedLines(entries: readonly Entry[], index: number, direction: 1
 
 /** A hotel's name and address go from the narrowest place to the widest, and hold namesakes of small stations. */
 function findHotelPlace(mentions: readonly Mention[]): Mention | undefined {
-  const namesPlace = ({ lexeme }: Mention) =>
-    lexeme.candidates!.some(({ target, quality }) => quality === 'exact' && isPlace(target));
-  return mentions.find((mention) => namesPlace(mention) && !isAirport(findReading(mention.lexeme))) ?? mentions[0];
+  return mentions.find(({ lexeme }) => isPlaceName(lexeme) && !isAirportName(lexeme)) ?? mentions[0];
 }
 
 /** Makes one dated line of each hotel confirmation, which names the hotel above, beside or below its dates. */

@@ -6,7 +6,7 @@ import { splitLines } from '../layout/splitLines';
 import { markBareNumbers } from '../lexer/bareNumbers';
 import { splitClauses } from '../lexer/splitClauses';
 import { createLexer } from '../lexer/splitLexemes';
-import { containsTag, hasTag } from '../lexer/tags';
+import { containsTag, hasTag, isOnlyTime } from '../lexer/tags';
 import type { Clause } from '../lexer/types';
 import { listMentions } from '../mentions/listMentions';
 import { isAirportName } from '../mentions/names';
@@ -25,14 +25,10 @@ const isAboutLodging = (clause: Clause) =>
   clause.tags.has('overnight') &&
   !containsTag(clause, 'flight', 'negation', 'optional', 'condition', 'question', 'luggage');
 
-function isMonthHeading({ clauses, label }: Entry): boolean {
-  const lexemes = clauses.flatMap((clause) => clause.lexemes);
-  return (
-    !label &&
-    lexemes.every((lexeme) => hasTag(lexeme, 'time')) &&
-    lexemes.some(({ references }) => references![0]!.kind === 'month')
-  );
-}
+const isMonthHeading = ({ clauses, label }: Entry) =>
+  !label &&
+  clauses.every(isOnlyTime) &&
+  clauses[0]!.lexemes.some(({ references }) => references?.[0]!.kind === 'month');
 
 /**
  * The numbers of a list are days, or under a month its dates, unless its lines are dated or are stays with their
@@ -61,15 +57,9 @@ function applyLodgingLines(entries: readonly Entry[]): readonly Entry[] {
   for (const { items, clauses } of entries) {
     const lastItem = items.at(-1);
     if (lastItem) latest = lastItem.kind === 'mention' ? lastItem : undefined;
-    else if (
-      latest &&
-      !latest.overnight &&
-      !latest.isDayTrip &&
-      !isAirportName(latest.lexeme) &&
-      clauses.some(isAboutLodging)
-    ) {
-      replacements.set(latest, [{ ...latest, overnight: 'nearby' }]);
-    }
+    if (lastItem || !latest || latest.isDayTrip || isAirportName(latest.lexeme)) continue;
+    if (clauses.some(isAboutLodging))
+      replacements.set(latest, [{ ...latest, overnight: latest.overnight ?? 'nearby' }]);
   }
   return replaceMentions(entries, replacements);
 }

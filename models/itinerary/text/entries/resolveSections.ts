@@ -2,12 +2,10 @@ import { isWellKnown } from '../geography';
 import type { DayLabel } from '../labels/dayLabel';
 import { isSameSentence } from '../lexer/splitClauses';
 import { isFollowedBy, isPrecededBy } from '../lexer/tags';
+import { findReading, isKnownName } from '../mentions/names';
 import { resolveMentions } from '../mentions/resolveMentions';
 import type { Mention, ResolvedMention } from '../mentions/types';
 import { type Entry, listEntryMentions, mapMentions, type Sections } from './entry';
-
-const hasWellKnownReading = ({ lexeme }: Mention) =>
-  lexeme.candidates!.some((candidate) => candidate.quality === 'exact' && isWellKnown(candidate));
 
 /**
  * Lists the mentions of each day up to its first well-known one. In prose, where days are not marked, any mention
@@ -29,9 +27,9 @@ function listHeadlines(entries: readonly Entry[], isDated: boolean): Set<Mention
       !isDated &&
       !item.clause.isParenthetical &&
       !isPrecededBy(item, ['unknown']) &&
-      !(startsSentence && isFollowedBy(item, ['copula', 'unknown']));
+      !isFollowedBy(item, startsSentence ? ['copula', 'unknown'] : ['copula']);
     if (startsDay || isInMainText) headlines.add(item);
-    startsDay &&= !hasWellKnownReading(item);
+    startsDay &&= !isKnownName(item.lexeme) || !isWellKnown(findReading(item.lexeme)!);
   }
   return headlines;
 }

@@ -2,7 +2,15 @@ import { type DayLabel, getFirstDayKey, isRange, listDayKeys, listReferences, na
 import { hasTag } from '../lexer/tags';
 import { removeAdvice } from './advice';
 import { mergeBaseHeadings } from './baseHeadings';
-import { type Entry, entryHasTag, isBareLabel, listEntryLabels, MIN_LIST_LENGTH, type Sections, statesNights } from './entry';
+import {
+  type Entry,
+  entryHasTag,
+  isBareLabel,
+  listEntryLabels,
+  MIN_LIST_LENGTH,
+  type Sections,
+  statesNights,
+} from './entry';
 
 const hasDayNumber = ({ label }: Entry) => !!label && listReferences(label, 'day_number').length > 0;
 
@@ -18,10 +26,10 @@ function isDatedTitle(first: Entry, others: readonly Entry[]): boolean {
 }
 
 /** A further row of the table, "then back to Tokyo", "→ KIX", "Day trips: Nikko". */
-function continuesList({ line, clauses: [clause] }: Entry): boolean {
-  if (line.kind === 'row' && !line.startsParagraph) return true;
-  if (!clause || clause.tags.has('arrival')) return false;
-  return clause.openingTags.includes('then') || hasTag(clause.lexemes[0], 'arrow', 'to', 'dayTrip');
+function continuesList({ line, clauses }: Entry): boolean {
+  const { openingTags, lexemes } = clauses[0]!;
+  if (line.kind === 'row') return !line.startsParagraph;
+  return openingTags.includes('then') || hasTag(lexemes[0], 'arrow', 'dayTrip');
 }
 
 /** Returns the index after the lines of the last item. That item has no more paragraphs than the longest other one. */

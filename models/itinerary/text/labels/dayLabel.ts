@@ -47,3 +47,7 @@ export function countNightsInFlight(label: DayLabel): number {
   const isFirstDate = lexemes.find(({ references }) => references)?.references![0] === label.references[0];
   return Number(isFirstDate && (isPrecededBy(home, ['from']) || isFollowedBy(home, ['to', 'arrow', 'dash'])));
 }
+
+export function createLineLabel(references: TimeReference[], clause: Clause): DayLabel {
+  return { kind: 'label', references, clause, isLeading: true, clauseIndex: 0, index: 0 };
+}

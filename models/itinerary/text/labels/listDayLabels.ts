@@ -1,7 +1,7 @@
 import { containsTag, hasTag, isQuestion } from '../lexer/tags';
 import type { Clause, Lexeme, Tag, TimeReference } from '../lexer/types';
 import type { Column } from '../vocabulary/types';
-import type { DayLabel } from './dayLabel';
+import { createLineLabel, type DayLabel } from './dayLabel';
 import { moveTrailingLabels } from './trailingLabels';
 
 /** What can stand between the references of one label. */
@@ -59,14 +59,7 @@ export function listDayLabels(clauses: readonly Clause[]): DayLabel[] {
 
 /** Returns the label that a line would have if its first number, as in "3. Nara", stood in `column`. */
 export function findListNumber([clause]: readonly Clause[], column: 'day' | 'date'): DayLabel | null {
-  const lexeme = clause?.lexemes[0];
-  if (!clause || !lexeme || !hasTag(lexeme, 'number') || !/^\d/.test(lexeme.text)) return null;
-  return {
-    kind: 'label',
-    references: findReferences(lexeme, column)!,
-    clause,
-    isLeading: true,
-    clauseIndex: 0,
-    index: 0,
-  };
+  const lexeme = clause!.lexemes[0]!;
+  const isNumbered = hasTag(lexeme, 'number') && /^\d/.test(lexeme.text);
+  return isNumbered ? createLineLabel(findReferences(lexeme, column)!, clause!) : null;
 }

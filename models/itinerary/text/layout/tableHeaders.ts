@@ -1,7 +1,6 @@
-import { isPlace } from '@/models/content/search/places';
-
 import { hasTag } from '../lexer/tags';
-import type { Lexeme, Lexer } from '../lexer/types';
+import type { Lexer } from '../lexer/types';
+import { isPlaceName } from '../mentions/names';
 import { findColumn } from '../vocabulary';
 import type { Column } from '../vocabulary/types';
 
@@ -13,32 +12,27 @@ const SHORT_HEADER = /^(?:[ -~]{1,24}|\**\D{1,5}\**)(?: ?[(（].{1,12})?$/;
 
 export const isKnownHeader = (header: string) => SHORT_HEADER.test(header) && findColumn(header) !== undefined;
 
-const isWellKnownName = ({ candidates }: Lexeme) => !!candidates?.some(({ target }) => isPlace(target));
-
 export function isHeaderRow(cells: readonly string[], splitLexemes: Lexer): boolean {
   const headers = cells.filter((header) => header !== '');
   const knownCount = headers.filter(isKnownHeader).length;
   if (knownCount < MIN_KNOWN_HEADER_COUNT || knownCount < headers.length / 2) return false;
   // "Day 1, hotel in Ueno" has the words of a header.
-  return !splitLexemes(headers.join('\t')).some(
-    (lexeme) => hasTag(lexeme, 'time', 'nights') || isWellKnownName(lexeme),
-  );
+  return !splitLexemes(headers.join('\t')).some((lexeme) => hasTag(lexeme, 'time', 'nights') || isPlaceName(lexeme));
 }
 
 /** Says whether `cells` are days that are written alike. The first can be empty, or a header such as "Date". */
 export function isRowOfDays(cells: readonly string[], splitLexemes: Lexer): boolean {
-  const filledCells = cells.filter((cell) => cell !== '');
-  if (filledCells.length < MIN_DAY_ROW_LENGTH) return false;
-  const kind = splitLexemes(filledCells.at(-1)!)[0]?.references?.[0]?.kind;
-  if (!kind) return false;
-
-  const [first, ...others] = filledCells.map((cell) => splitLexemes(cell)[0]);
-  const isAlike = (lexeme: Lexeme | undefined) => lexeme?.references?.[0]?.kind === kind;
-  if (!others.every(isAlike)) return false;
-  if (first?.references) return isAlike(first) && others.every((lexeme) => hasTag(lexeme, 'time'));
+  const [first, ...others] = cells.filter((cell) => cell !== '');
+  if (others.length < MIN_DAY_ROW_LENGTH - 1) return false;
+  const hasDayHeader = isKnownHeader(first!) && !/\d/.test(first!) && DAY_COLUMNS.includes(findColumn(first!)!);
+  const findKind = (cell: string) => {
+    const [lexeme] = splitLexemes(cell);
+    return hasDayHeader || hasTag(lexeme, 'time') ? lexeme?.references?.[0]?.kind : undefined;
+  };
+  const kind = findKind(others.at(-1)!);
+  if (!kind || others.some((cell) => findKind(cell) !== kind)) return false;
   // Two dates after a name are a check-in and a check-out.
-  const hasDayHeader = DAY_COLUMNS.includes(findColumn(filledCells[0]!) ?? 'plan');
-  return hasDayHeader || (others.length >= MIN_DAY_ROW_LENGTH && others.every((lexeme) => hasTag(lexeme, 'time')));
+  return hasDayHeader || others.length >= MIN_DAY_ROW_LENGTH || findKind(first!) === kind;
 }
 
 export function listColumns(headers: readonly string[]): Column[] {

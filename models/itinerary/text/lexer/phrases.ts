@@ -1,9 +1,9 @@
-import { listNameSpansAt, type NameLookup, type NameSpan, type TokenRange } from '@/models/content/search/nameSpans';
+import { listNameSpansAt, type NameCache, type NameSpan, type TokenRange } from '@/models/content/search/nameSpans';
 import { isPlace } from '@/models/content/search/places';
 import type { Candidate } from '@/models/content/search/types';
 
 import { isMajor, isWellKnown } from '../geography';
-import { getKeywordTrie } from '../vocabulary';
+import { getKeywordTrie, listTrieMatches } from '../vocabulary';
 import type { Meaning, Tag } from './types';
 import type { Script, Word } from './words';
 
@@ -40,17 +40,9 @@ function canBeKeyword(words: readonly Word[], index: number): boolean {
 }
 
 function listKeywordsAt(words: readonly Word[], start: number): Phrase[] {
-  const keywords: Phrase[] = [];
-  let key = words[start]!.text;
-  let tags = getKeywordTrie().get(key);
-  for (let end = start + 1; tags; end++) {
-    if (tags.length > 0 && (end - start > 1 || canBeKeyword(words, start))) {
-      keywords.push({ start, end, tags, score: end - start - PENALTIES.keyword });
-    }
-    key += ` ${words[end]?.text ?? ''}`;
-    tags = getKeywordTrie().get(key);
-  }
-  return keywords;
+  return listTrieMatches(getKeywordTrie(), words, start)
+    .filter(({ end }) => end - start > 1 || canBeKeyword(words, start))
+    .map(({ end, values }) => ({ start, end, tags: values, score: end - start - PENALTIES.keyword }));
 }
 
 /** Only a name that is spelled as in the content has no positive cost. */
@@ -100,7 +92,7 @@ function isWholeWord(words: readonly Word[], index: number): boolean {
 const describesName = ({ tags }: Phrase) => tags.includes('commonName') || tags.includes('regionName');
 
 /** Lists the keywords and names that start at `words[start]`. */
-export function listPhrasesAt(words: readonly Word[], start: number, lookUpName: NameLookup): Phrase[] {
+export function listPhrasesAt(words: readonly Word[], start: number, nameCache: NameCache): Phrase[] {
   const keywords = listKeywordsAt(words, start);
   const phrases = keywords.filter((keyword) => !describesName(keyword));
   // A Japanese particle starts no name.
@@ -108,7 +100,7 @@ export function listPhrasesAt(words: readonly Word[], start: number, lookUpName:
   // No lookup is spent on one word that is a keyword.
   const isKeyword = phrases[0]?.end === start + 1;
   const minWordCount = !isKeyword && isWholeWord(words, start) ? 1 : 2;
-  for (const span of listNameSpansAt(words, start, minWordCount, lookUpName)) {
+  for (const span of listNameSpansAt(words, start, minWordCount, nameCache)) {
     const candidates = listPlausibleCandidates(words, span);
     if (candidates.length === 0) continue;
     const { end } = span;

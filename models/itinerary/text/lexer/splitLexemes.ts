@@ -1,4 +1,4 @@
-import { createNameLookup } from '@/models/content/search/nameSpans';
+import type { NameCache } from '@/models/content/search/nameSpans';
 import { memoizeByValue } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
@@ -88,7 +88,7 @@ function splitLexemes(text: string, splitFragment: Lexer): Lexeme[] {
 
 /** The names and phrases of an itinerary recur, so the lexer of one text reads each of them only once. */
 export function createLexer(): Lexer {
-  const lookUpName = createNameLookup();
-  const splitFragment = memoizeByValue((fragment: string) => splitPhrases(fragment, lookUpName));
+  const nameCache: NameCache = new Map();
+  const splitFragment = memoizeByValue((fragment: string) => splitPhrases(fragment, nameCache));
   return (text) => splitLexemes(text, splitFragment);
 }

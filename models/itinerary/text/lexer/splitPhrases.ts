@@ -1,4 +1,4 @@
-import type { NameLookup } from '@/models/content/search/nameSpans';
+import type { NameCache } from '@/models/content/search/nameSpans';
 
 import { createLexeme } from './createLexeme';
 import { listPhrasesAt, type Phrase } from './phrases';
@@ -25,7 +25,7 @@ function listUnknownWordEnds(words: readonly Word[]): number[] {
 }
 
 /** Covers `words` with the phrases of the highest total score, by dynamic programming. */
-function findBestPath(words: readonly Word[], lookUpName: NameLookup): Path | undefined {
+function findBestPath(words: readonly Word[], nameCache: NameCache): Path | undefined {
   const unknownWordEnds = listUnknownWordEnds(words);
   const pathsByEnd = new Array<Path | undefined>(words.length + 1);
   function addPhrase(phrase: Phrase) {
@@ -36,7 +36,7 @@ function findBestPath(words: readonly Word[], lookUpName: NameLookup): Path | un
 
   for (let start = 0; start < words.length; start++) {
     if (start > 0 && !pathsByEnd[start]) continue;
-    listPhrasesAt(words, start, lookUpName).forEach(addPhrase);
+    listPhrasesAt(words, start, nameCache).forEach(addPhrase);
     addPhrase({ start, end: unknownWordEnds[start]!, tags: UNKNOWN_TAGS, score: 0 });
   }
   return pathsByEnd[words.length];
@@ -58,7 +58,7 @@ function listPhrases(lastPath: Path | undefined, words: readonly Word[]): Phrase
 }
 
 /** Splits text without punctuation into names, keywords and unknown words. */
-export function splitPhrases(text: string, lookUpName: NameLookup): Lexeme[] {
+export function splitPhrases(text: string, nameCache: NameCache): Lexeme[] {
   const words = splitWords(text);
   const lexemes: Lexeme[] = [];
   function addLexeme(start: number, end: number, meaning: Meaning) {
@@ -66,7 +66,7 @@ export function splitPhrases(text: string, lookUpName: NameLookup): Lexeme[] {
   }
 
   let nameEnd: number | undefined;
-  for (const phrase of listPhrases(findBestPath(words, lookUpName), words)) {
+  for (const phrase of listPhrases(findBestPath(words, nameCache), words)) {
     const start = words[phrase.start]!.startIndex;
     const end = words[phrase.end - 1]!.endIndex;
     const isName = phrase.tags.includes('place') || phrase.tags.includes('abroad');

@@ -10,6 +10,7 @@ import {
   MODE_TAGS,
 } from '../lexer/tags';
 import type { Tag } from '../lexer/types';
+import { isDayTrip } from './movement';
 import { findPreviousClause, isRemarkWith } from './names';
 import { isInPrefixScope, isInSuffixScope, PREFIX_SCOPE_TAGS } from './scope';
 import type { Certainty, Name } from './types';
@@ -47,6 +48,7 @@ export function getCertainty(name: Name): Certainty {
   const isOptional =
     isInPrefixScope(name, 'optional', OPTION_TAGS) ||
     isInSuffixScope(name, 'optionalSuffix') ||
+    (isInSuffixScope(name, 'dependency') && !isDayTrip(name)) ||
     isConditional(name) ||
     isSomeoneElsesPlace(name) ||
     isPrecededBy(name, ['or'], ALTERNATIVE_TAGS);

@@ -19,6 +19,7 @@ const ADDRESS_TAGS: Tag[] = ['filler', 'to', 'from', 'fromSuffix', 'at', 'lodgin
 const TRANSFER_TAGS: Tag[] = [...PREFIX_SCOPE_TAGS, ...MODE_TAGS];
 /** "Change to the Marine Liner at Okayama". */
 const TRAIN_NAME_TAGS: Tag[] = [...TRANSFER_TAGS, 'unknown', 'productSuffix'];
+const VERB_TAGS: Tag[] = ['to', 'at', 'overnight', 'filler'];
 const ASIDE_TAGS: Tag[] = [...PREPOSITION_TAGS, ...MODE_TAGS, 'filler', 'unknown', 'place', 'and', 'or', 'activity'];
 
 /** "Crab from Hokkaido", "a friend from Kobe". */
@@ -51,6 +52,10 @@ function isTransfer(mention: Mention): boolean {
 }
 
 export function isNegated(name: Name): boolean {
+  // Chinese negates the verb after its topic: 大阪就不住了.
+  const isTopic = !isLatin(name.lexeme) && !isPrecededBy(name, ['to', 'overnight']);
+  const negation = isTopic && findTag(name, 1, ['negation'], ['filler']);
+  if (negation && isFollowedBy(negation, VERB_TAGS)) return !isFollowedBy(negation, [...NOUN_TAGS, 'place'], VERB_TAGS);
   return isInPrefixScope(name, 'negation') || isInSuffixScope(name, 'negationSuffix');
 }
 

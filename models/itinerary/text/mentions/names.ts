@@ -1,8 +1,11 @@
+import { isPlace } from '@/models/content/search/places';
+import type { Candidate } from '@/models/content/search/types';
+
 import { isAirport, isTown } from '../geography';
 import { isSameSentence } from '../lexer/splitClauses';
 import { hasTag } from '../lexer/tags';
 import type { Clause, Lexeme, Tag } from '../lexer/types';
-import type { Mention, Name } from './types';
+import type { Mention, Name, ResolvedMention } from './types';
 
 /** Lists the lexemes of a line that have `tag`. */
 export function listNames(clauses: readonly Clause[], tag: 'place' | 'unknown'): Name[] {
@@ -18,6 +21,12 @@ export function listNames(clauses: readonly Clause[], tag: 'place' | 'unknown'):
 
 /** Returns the likeliest reading of `lexeme`, whatever the rest of the trip. */
 export const findReading = (lexeme: Lexeme | undefined) => lexeme?.candidates?.[0];
+
+export const isKnownName = ({ candidates }: Lexeme) => !!candidates?.some(({ quality }) => quality === 'exact');
+
+/** Says whether `lexeme` names a place, and not only a station. */
+export const isPlaceName = ({ candidates }: Lexeme) =>
+  !!candidates?.some(({ target, quality }) => quality === 'exact' && isPlace(target));
 
 export const isAirportName = (lexeme: Lexeme | undefined) => isAirport(findReading(lexeme));
 
@@ -58,4 +67,9 @@ export const isRemarkWith = (clause: Clause | undefined, tag: Tag) =>
 /** Says whether `mention` is of a town, and nothing shows that the traveller only visits it. */
 export function mayBeStay({ lexeme, certainty, isDayTrip, isEnRoute, clause }: Mention): boolean {
   return isTownName(lexeme) && certainty !== 'optional' && !isDayTrip && !isEnRoute && !clause.isParenthetical;
+}
+
+/** Says whether `mention` is of a covered place that the traveller goes to. */
+export function isVisit<Item extends ResolvedMention>(mention: Item): mention is Item & { candidate: Candidate } {
+  return mention.candidate !== null && mention.certainty !== 'optional';
 }

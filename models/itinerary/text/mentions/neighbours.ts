@@ -34,12 +34,6 @@ export const getGapKm = (first: Reading, second: Reading) => getSeparationKm(fir
 
 export const isIncidental = ({ plausibility }: Reading) => plausibility.maxDistanceKm < MIN_STATED_DISTANCE_KM;
 
-/** Lists `later` up to the end of the next line that says where the traveller goes. */
-function listUpToNextMove(reading: Reading, later: readonly Reading[]): readonly Reading[] {
-  const anchor = later.find((other) => other.plausibility.isAnchor && getLine(other) !== getLine(reading));
-  return anchor ? later.slice(0, later.map(getLine).lastIndexOf(getLine(anchor)) + 1) : later;
-}
-
 /** Lists the readings that can confirm `reading`, the likeliest first. */
 function listNeighbours(reading: Reading, { earlier, later }: Context): Reading[] {
   const { mention, candidate, plausibility } = reading;
@@ -55,33 +49,26 @@ function listNeighbours(reading: Reading, { earlier, later }: Context): Reading[
     .slice(isCommonName ? -1 : 0)
     .reverse();
 
-  // A later line confirms nothing that is named in passing, and no local station whose own line says where it is.
-  const isInLine = (other: Reading) => getLine(other) === getLine(reading);
-  const isInPassing = isIncidental(reading) && (isTown(candidate) || isCommonName);
-  const needsOwnLine = isInPassing || (!isWellKnown(candidate) && neighbours.some(isInLine));
-  const isInSameList = (other: Reading) =>
-    other.plausibility.evidence === 'listed' && getGapKm(reading, other) <= MAX_NEARBY_KM;
-  const canConfirmLater = (other: Reading) =>
-    (!needsOwnLine || isInLine(other)) && canConfirm(other) && (other.plausibility.isAnchor || isInSameList(other));
-  return neighbours.concat(listUpToNextMove(reading, later).filter(canConfirmLater));
-}
-
-/** "Kyushu 5 nights (Fukuoka 2, Beppu 3)". */
-function isDividedStay({ clause }: Mention, next: Mention | undefined): boolean {
-  if (!next || next.nights === null) return false;
-  return clause.line.isHeading || next.clause.isParenthetical || next.clause.openingTags.includes('colon');
+  // A later line confirms nothing that is named in passing.
+  const needsOwnLine = isIncidental(reading) && (isTown(candidate) || isCommonName);
+  const anchors = later.filter((other) => other.plausibility.isAnchor && canConfirm(other));
+  const nextLine = needsOwnLine ? undefined : anchors.map(getLine).find((line) => line !== getLine(reading));
+  return neighbours.concat(
+    anchors.filter((other) => getLine(other) === getLine(reading) || getLine(other) === nextLine),
+  );
 }
 
 /** "Hokkaido" only introduces the places in it, unless it is a stay, or all that its line says of where one goes. */
 export function introducesRegion(reading: Reading, context: Context): boolean {
   const { mention, candidate } = reading;
   if (!hasTag(mention.lexeme, 'regionName') || isAirport(candidate)) return false;
-  if (mention.nights !== null && context.earlier.length > 0) return isDividedStay(mention, context.later[0]?.mention);
-  const isInRegion = (other: Reading) =>
-    other.candidate.station.prefecture === candidate.station.prefecture ||
-    getGapKm(reading, other) <= MAX_REGION_RADIUS_KM;
+  if (mention.nights !== null && context.earlier.length > 0) {
+    // "Kyushu 5 nights (Fukuoka 2, Beppu 3)".
+    const next = context.later[0];
+    return !!next?.mention.nights && getGapKm(reading, next) <= MAX_REGION_RADIUS_KM;
+  }
   return listNeighbours(reading, context)
-    .filter(isInRegion)
+    .filter((other) => getGapKm(reading, other) <= MAX_REGION_RADIUS_KM)
     .some((other) => !mention.isDestination || getLine(other) === getLine(reading));
 }
 

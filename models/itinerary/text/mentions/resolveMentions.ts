@@ -3,6 +3,7 @@ import { chooseCandidates } from '@/models/content/search/resolveNames';
 import type { Candidate } from '@/models/content/search/types';
 
 import { isFollowedBy } from '../lexer/tags';
+import { isKnownName } from './names';
 import {
   type Context,
   getGapKm,
@@ -17,8 +18,9 @@ import { findPlausibility, isWorthReporting } from './plausibility';
 import type { Mention, ResolvedMention } from './types';
 import { isAcceptableGuess } from './unknownNames';
 
-/** Further than any usual day trip. */
 const MIN_LONG_MOVE_KM = 350;
+
+const UNRECOGNIZED = { candidate: null, isIsolated: true, isIncidental: false, evidence: 'stated' } as const;
 
 /** A place hides its own station of the same name, but "Kobe Station" is not the main station of Kobe. */
 function listCandidates(mention: Mention): Candidate[] {
@@ -55,10 +57,9 @@ function confirmReading(reading: Reading, context: Context): ResolvedMention | n
   };
 }
 
-/** After a long move, the places before it say nothing of where the traveller is. */
+/** After a move beyond any usual day trip, the places before it say nothing of where the traveller is. */
 function addEarlierReading(earlier: readonly Reading[], reading: Reading): Reading[] {
-  const previous = earlier.at(-1);
-  const hasMoved = !!previous && !reading.mention.isDayTrip && getGapKm(previous, reading) > MIN_LONG_MOVE_KM;
+  const hasMoved = earlier.length > 0 && getGapKm(earlier.at(-1)!, reading) > MIN_LONG_MOVE_KM;
   return hasMoved ? [reading] : earlier.slice(1 - NEIGHBOUR_COUNT).concat(reading);
 }
 
@@ -78,14 +79,7 @@ export function resolveMentions(
 
   const resolvedMentions = new Map<Mention, ResolvedMention>();
   for (const mention of mentions) {
-    if (mention.lexeme.candidates!.some(({ quality }) => quality === 'exact')) continue;
-    resolvedMentions.set(mention, {
-      ...mention,
-      candidate: null,
-      isIsolated: true,
-      isIncidental: false,
-      evidence: 'stated',
-    });
+    if (!isKnownName(mention.lexeme)) resolvedMentions.set(mention, { ...mention, ...UNRECOGNIZED });
   }
   let earlier: Reading[] = [];
   readings.forEach((reading, index) => {

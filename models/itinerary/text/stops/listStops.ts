@@ -24,8 +24,7 @@ function removeRegions(visits: readonly Visit[]): readonly Visit[] {
  */
 function findRepeatedStay({ visits: [first], base }: Day, previousStop: DraftStop | undefined): DraftStop | null {
   if (!first || !base || !previousStop || first.isOrigin || !repeatsBase(first, base)) return null;
-  const { column } = first.clause.cell;
-  const wasAway = !previousStop.isDayTrip && !isNear(previousStop, base) && column !== 'lodging';
+  const wasAway = !previousStop.isDayTrip && !isNear(previousStop, base);
   const arrives = previousStop === base && (first.gateway === 'arrival' || base.isImplied);
   if (!wasAway && !arrives) return null;
   return { ...first, role: 'stay', candidate: base.candidate, checkOutDay: base.checkOutDay };

@@ -3,7 +3,7 @@ import type { Candidate, PlaceChoice } from '@/models/content/search/types';
 
 import type { ScheduledMention } from '../days/types';
 import { getSeparationKm, isAirport, isLocal, isWellKnown } from '../geography';
-import { findReading } from '../mentions/names';
+import { findReading, isKnownName } from '../mentions/names';
 import type { Mention } from '../mentions/types';
 import type { Doubt, Omission, ParsedStop, SourceText, StatedMode } from '../types';
 import type { DraftStop } from './types';
@@ -44,7 +44,7 @@ function findDoubt(stop: DraftStop): Doubt | null {
   return stop.isDayAssumed ? { kind: 'day_assumed' } : null;
 }
 
-/** Two distant airports imply a flight.  */
+/** Two distant airports imply a flight. */
 function getMode(stop: DraftStop, previous: DraftStop | undefined): StatedMode | null {
   if (!previous) return null;
   const isFar = getSeparationKm(previous.candidate, stop.candidate) >= MIN_FLIGHT_DISTANCE_KM;
@@ -68,7 +68,7 @@ export function createStops(stops: readonly DraftStop[], lastDay: number): Parse
 
 function getOmissionReason({ candidate, lexeme, isCancelled, evidence }: ScheduledMention): Omission['reason'] {
   if (candidate) return isCancelled ? 'cancelled' : 'optional';
-  if (!lexeme.candidates!.some(({ quality }) => quality === 'exact')) return 'unrecognized';
+  if (!isKnownName(lexeme)) return 'unrecognized';
   return evidence === 'embedded' || evidence === 'modifier' ? 'incidental' : 'distant';
 }
 

@@ -1,4 +1,5 @@
-import { splitTokens } from '@/models/content/search/normalize';
+import { splitTokens, type Token } from '@/models/content/search/normalize';
+import { getOrInsert } from '@/utils/lazy';
 import { createSteppedGetter } from '@/utils/steppedGetter';
 import type { Task } from '@/utils/task';
 
@@ -11,24 +12,40 @@ import type { Column, KeywordTag, Vocabulary } from './types';
 /** People mix languages in one text, so all vocabularies apply at once. */
 const VOCABULARIES = [english, chinese, korean, japanese];
 
-/** The values of each phrase, by its folded tokens joined with spaces. A mere prefix of a phrase has an empty list. */
+/** The values of each phrase, by its folded tokens joined with spaces. A mere prefix of a phrase has no values. */
 type PhraseTrie<Value> = ReadonlyMap<string, readonly Value[]>;
+
+const NO_VALUES = [] as const;
 
 /** Yields after each phrase. */
 function* buildTrie<Value extends string>(tables: Partial<Record<Value, string>>[]): Task<PhraseTrie<Value>> {
   const trie = new Map<string, readonly Value[]>();
   for (const [value, phrases] of tables.flatMap((table) => Object.entries(table) as [Value, string | undefined][])) {
+    // Most phrases have one value, and share this list.
+    const onlyValue = [value];
     for (const phrase of phrases?.split(',') ?? []) {
       let key = '';
       for (const { text } of splitTokens(phrase)) {
         key = key ? `${key} ${text}` : text;
-        if (!trie.has(key)) trie.set(key, []);
+        if (!trie.has(key)) trie.set(key, NO_VALUES);
       }
-      trie.set(key, (trie.get(key) ?? []).concat(value));
+      const values = trie.get(key)!;
+      trie.set(key, values.length > 0 ? values.concat(value) : onlyValue);
       yield;
     }
   }
   return trie;
+}
+
+/** Lists the phrases of `trie` that start at `tokens[start]`, shortest first. `end` is exclusive. */
+export function listTrieMatches<Value>(trie: PhraseTrie<Value>, tokens: readonly Token[], start: number) {
+  const matches: { end: number; values: readonly Value[] }[] = [];
+  let key = tokens[start]!.text;
+  for (let end = start + 1, values = trie.get(key); values; end++, values = trie.get(key)) {
+    if (values.length > 0) matches.push({ end, values });
+    key += ` ${tokens[end]?.text ?? ''}`;
+  }
+  return matches;
 }
 
 /** Returns the wider tags that some keywords have too. */
@@ -48,14 +65,11 @@ export const getHeaderTrie = createSteppedGetter(() =>
 export function findColumn(header: string): Column | undefined {
   const tokens = splitTokens(header.split(/[(（]/)[0]!);
   let column: Column | undefined;
-  let phraseEnd = 0;
-  for (let start = 0; start < tokens.length; start = Math.max(start + 1, phraseEnd)) {
-    let key = tokens[start]!.text;
-    for (let end = start + 1; getHeaderTrie().has(key); end++) {
-      const [phraseColumn] = getHeaderTrie().get(key)!;
-      if (phraseColumn) [column, phraseEnd] = [phraseColumn, end];
-      key += ` ${tokens[end]?.text ?? ''}`;
-    }
+  let start = 0;
+  while (start < tokens.length) {
+    const match = listTrieMatches(getHeaderTrie(), tokens, start).at(-1);
+    column = match?.values[0] ?? column;
+    start = match?.end ?? start + 1;
   }
   return column;
 }

@@ -71,6 +71,8 @@ export type KeywordTag =
   | 'aside'
   | 'optional'
   | 'optionalSuffix'
+  /** Follows a place that is optional, or a day trip whose day is still open. */
+  | 'dependency'
   /** Makes the rest of its sentence optional. */
   | 'condition'
   | 'question'
