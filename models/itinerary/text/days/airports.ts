@@ -1,5 +1,6 @@
 import { type Entry, listEntryMentions } from '../entries/entry';
-import { findCityAirport, getSeparationKm, isAirport, isTown, MAX_AIRPORT_DISTANCE_KM } from '../geography';
+import { findCityAirport, getSeparationKm, isAirport, isLocal, isTown, MAX_AIRPORT_DISTANCE_KM } from '../geography';
+import { isSameSentence } from '../lexer/splitClauses';
 import { containsTag } from '../lexer/tags';
 import type { Tag } from '../lexer/types';
 import { GATEWAYS } from '../mentions/movement';
@@ -8,6 +9,7 @@ import type { Gateway, ResolvedMention } from '../mentions/types';
 import type { ScheduledMention } from './types';
 
 const CLOSING_CLAUSE_COUNT = 3;
+const LAST_TOWN_MENTION_COUNT = 6;
 const HOMEWARD_TAGS: Tag[] = ['departure', 'airport', 'abroad'];
 
 const isPlannedAirport = ({ candidate, certainty }: ResolvedMention) =>
@@ -108,4 +110,20 @@ export function findReturnAirport(
   const last = mentions.filter(isVisit).at(-1)!;
   if (!goesHome || getSeparationKm(arrival.candidate!, last.candidate) > MAX_AIRPORT_DISTANCE_KM) return null;
   return { ...scheduleAirport(arrival, 'departure', lastDay), isImplied: true };
+}
+
+/** Makes the places optional that a remark names after the trip's last airport, unless they are in the last town. */
+export function markClosingRemarks(mentions: readonly ScheduledMention[], lastDay: number): ScheduledMention[] {
+  const index = mentions.map((mention) => mention.day === lastDay && isPlannedAirport(mention)).lastIndexOf(true);
+  const airport = mentions[index];
+  const earlierVisits = mentions.slice(Math.max(index - LAST_TOWN_MENTION_COUNT, 0), index + 1).filter(isVisit);
+  function isRemark({ candidate, clause, day, overnight, isDestination }: ScheduledMention): boolean {
+    if (!candidate || day < lastDay || overnight || !clause.tags.has('unknown')) return false;
+    const goesOn = isDestination && isSameSentence(clause, airport!.clause);
+    return !goesOn && !earlierVisits.some((visit) => isLocal(visit.candidate, candidate));
+  }
+  const hasLeft = !!airport && lastDay > 1 && airport.gateway !== 'arrival';
+  return mentions.map((mention, mentionIndex) =>
+    hasLeft && mentionIndex > index && isRemark(mention) ? { ...mention, certainty: 'optional' } : mention,
+  );
 }

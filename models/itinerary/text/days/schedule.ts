@@ -1,7 +1,7 @@
 import type { Entry } from '../entries/entry';
 import { isAirport } from '../geography';
 import { countNightsInFlight, type DayLabel, isRange, isRelative } from '../labels/dayLabel';
-import type { Gateway, ResolvedMention } from '../mentions/types';
+import type { ResolvedMention } from '../mentions/types';
 import type { Timeline } from './timeline';
 import { canBeBaseOfPeriod, followsNightElsewhere, getTiming, restatesStay } from './timing';
 import type { Schedule, ScheduledMention } from './types';
@@ -24,7 +24,7 @@ interface Cursor {
 function appliesWithinLine(label: DayLabel, lineLabel: DayLabel | null, { stay }: Cursor): boolean {
   if (isRelative(label)) return label.references[0]!.kind === 'next_day' && label.clause.tags.has('place');
   if (!lineLabel || isRange(lineLabel) || (stay && label.clause.tags.has('place'))) return true;
-  return !label.clause.isParenthetical && label.references[0]!.kind === lineLabel.references[0]!.kind;
+  return !label.clause.isParenthetical && lineLabel.references.some(({ kind }) => kind === label.references[0]!.kind);
 }
 
 function getCheckInDay(
@@ -55,7 +55,6 @@ export function createSchedule(
   const datedLines: Schedule['datedLines'] = [];
   let cursor: Cursor = { day: 1, periodEnd: 1, stay: null, dayLabel: null };
   let lastStay: ScheduledMention | undefined;
-  let lastGateway: Gateway | null = null;
   let lastDay = 1;
 
   function addMention(mention: ResolvedMention, day: number, checkOutDay: number | null = null): ScheduledMention {
@@ -71,9 +70,13 @@ export function createSchedule(
     cursor = { ...cursor, day, stay: lastStay, night: undefined, dayLabel: isDated ? cursor.dayLabel : null };
   }
 
+  function endStay() {
+    cursor = { ...cursor, day: cursor.stay?.checkOutDay ?? cursor.day, stay: null };
+  }
+
   function addUndatedMention(mention: ResolvedMention, stay: ScheduledMention, precedesStay: boolean) {
     const timing = getTiming(mention, stay, precedesStay);
-    if (timing === 'on_departure') cursor = { ...cursor, day: stay.checkOutDay!, stay: null };
+    if (timing === 'on_departure') endStay();
     if (timing === 'during_stay') undatedVisits.push({ visit: scheduleMention(mention, stay.day), stay });
     else addMention(mention, timing === 'on_departure' ? stay.checkOutDay! : stay.day);
   }
@@ -101,8 +104,6 @@ export function createSchedule(
     const hasDay =
       !!dayLabel && (dayLabel.isLeading || !dayLabel.clause.isParenthetical || mention.clause.isParenthetical);
     const isLaterDayOfStay = hasDay && stay?.day !== day;
-    const hasLeft = !isDated && !stay && !!lastStay && lastGateway === 'departure';
-    if (isAirport(mention.candidate)) lastGateway = mention.gateway;
     if (mention.certainty === 'optional') {
       addMention(mention, day);
     } else if (mention.nights !== null) {
@@ -111,10 +112,9 @@ export function createSchedule(
       const checkInDay = followsFlights ? mentions[0]!.day : getCheckInDay(mention, cursor, isLaterDayOfStay);
       addStay(mention, checkInDay, checkInDay + mention.nights);
       if (mention.isOnBoard) addMention({ ...mention, gateway: 'arrival', nights: null, mode: null }, checkInDay + 1);
-    } else if (hasLeft && !hasDay && !isAirport(mention.candidate) && (mention.isDayTrip || !mention.isDestination)) {
-      // What follows the flight home is an afterthought.
-      if (mention.isDayTrip) addUndatedMention(mention, lastStay!, false);
-      else addMention({ ...mention, certainty: 'optional' }, day);
+    } else if (!hasDay && lastStay && mention.isDayTrip && isAirport(mentions.at(-1)?.candidate)) {
+      // A day trip that is written after the flight home is from one of the stays.
+      addUndatedMention(mention, lastStay, false);
     } else if (!stay && day < periodEnd && canBeBaseOfPeriod(mention, lastStay)) {
       addStay(isDated ? mention : { ...mention, nights: periodEnd - day }, day, periodEnd);
     } else if (!stay || isLaterDayOfStay || (hasDay && !mention.isDayTrip)) {
@@ -126,12 +126,12 @@ export function createSchedule(
   }
 
   for (const entry of body) {
-    const lastStayIndex = entry.items
-      .map((item) => (item.kind === 'mention' ? item.nights !== null : !!item.isCheckOut))
-      .lastIndexOf(true);
+    const lastStayIndex = entry.items.map((item) => item.kind === 'mention' && item.nights !== null).lastIndexOf(true);
     let lineCursor: Cursor | undefined;
     entry.items.forEach((item, index) => {
       if (item.kind === 'mention') {
+        const next = entry.items[index + 1];
+        if (next?.kind === 'label' && next.isCheckOut) endStay();
         applyMention(item, index < lastStayIndex);
       } else if (item === entry.label) {
         applyLabel(item);

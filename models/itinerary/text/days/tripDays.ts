@@ -3,7 +3,13 @@ import type { IsoDate } from '@/utils/dates';
 import { listEntryMentions, removeMentions, type Sections } from '../entries/entry';
 import { reviseBody } from '../entries/reviseBody';
 import type { ResolvedMention } from '../mentions/types';
-import { addImpliedAirports, addNamedAirports, findReturnAirport, listMisplacedGateways } from './airports';
+import {
+  addImpliedAirports,
+  addNamedAirports,
+  findReturnAirport,
+  listMisplacedGateways,
+  markClosingRemarks,
+} from './airports';
 import type { Calendar } from './calendar';
 import { findFirstDay } from './firstDay';
 import { findDepartureDay, findOuterBase, findOuterDate, listOuterPlaces } from './outerEntries';
@@ -35,7 +41,10 @@ export function listTripDays({ body, outerEntries, isDated }: Sections<ResolvedM
   const startDate = timeline.findDate(firstDay) ?? findOuterDate(outerEntries, timeline);
   const lastDay = Math.max(schedule.lastDay - firstDay + 1, findDepartureDay(outerEntries, timeline, startDate) ?? 1);
   const shiftedMentions = schedule.mentions.map((mention) => shiftDays(mention, 1 - firstDay));
-  const bodyMentions = shiftedMentions.filter(({ day }) => day >= 1);
+  const bodyMentions = markClosingRemarks(
+    shiftedMentions.filter(({ day }) => day >= 1),
+    lastDay,
+  );
 
   const outboundMentions = shiftedMentions
     .filter(({ day }) => day < 1)

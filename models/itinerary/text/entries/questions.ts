@@ -1,7 +1,11 @@
 import { isSameSentence } from '../lexer/splitClauses';
 import type { Clause } from '../lexer/types';
 import type { ResolvedMention } from '../mentions/types';
-import { type Entry, mapMentions } from './entry';
+import { type Entry, entryHasTag, mapMentions } from './entry';
+
+/** "No way, too far". */
+const isRefusal = (reply: Entry | undefined) =>
+  reply?.items.length === 0 && entryHasTag(reply, 'negation', 'negationSuffix');
 
 /** Says whether the mention at `itemIndex` has a day, or continues a route. */
 function isInPlan({ label, items }: Entry, itemIndex: number): boolean {
@@ -12,8 +16,8 @@ function isInPlan({ label, items }: Entry, itemIndex: number): boolean {
 }
 
 /**
- * Keeps a place that is asked about if it has a day or nights, and makes any other optional. Where `acceptsAll` is
- * true, the question is the itinerary: "Is Tokyo, Hakone and Kyoto too much?".
+ * Keeps a place that is asked about if it has a day or nights, and removes one that the next line refuses. Where
+ * `acceptsAll` is true, the question is the itinerary: "Is Tokyo, Hakone and Kyoto too much?".
  */
 export function resolveQuestions(body: readonly Entry<ResolvedMention>[], acceptsAll: boolean) {
   const earlierTargets = new Set<unknown>();
@@ -26,7 +30,11 @@ export function resolveQuestions(body: readonly Entry<ResolvedMention>[], accept
     const isNewStay = nights !== null && (!isRepeated || isSameSentence(mention.clause, lastStayClause));
     if (isNewStay) lastStayClause = mention.clause;
     if (isNewStay || gateway) return { ...mention, certainty: 'planned' };
-    if (certainty === 'planned' || isInPlan(body[entryIndex]!, itemIndex)) return mention;
+
+    const entry = body[entryIndex]!;
+    const isProposal = certainty === 'tentative' || (entry.line.kind === 'message' && entry.items.length === 1);
+    if (isProposal && isRefusal(body[entryIndex + 1])) return null;
+    if (certainty === 'planned' || isInPlan(entry, itemIndex)) return mention;
     if (isRepeated) return null;
     return acceptsAll ? mention : { ...mention, certainty: 'optional' };
   });

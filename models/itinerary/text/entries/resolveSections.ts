@@ -1,5 +1,5 @@
 import { isWellKnown } from '../geography';
-import type { DayLabel } from '../labels/dayLabel';
+import { type DayLabel, listDayKeys } from '../labels/dayLabel';
 import { isSameSentence } from '../lexer/splitClauses';
 import { isFollowedBy, isPrecededBy } from '../lexer/tags';
 import { findReading, isKnownName } from '../mentions/names';
@@ -14,10 +14,13 @@ import { type Entry, listEntryMentions, mapMentions, type Sections } from './ent
 function listHeadlines(entries: readonly Entry[], isDated: boolean): Set<Mention> {
   const headlines = new Set<Mention>();
   let startsDay = true;
+  let dayKey: string | undefined;
   let inlineLabel: DayLabel | undefined;
   for (const item of entries.flatMap(({ items }) => items)) {
     if (item.kind === 'label') {
-      startsDay = true;
+      // A spreadsheet repeats the date on each row of a day.
+      startsDay ||= listDayKeys(item).join() !== dayKey;
+      dayKey = listDayKeys(item).join();
       inlineLabel = item.isLeading ? undefined : item;
       continue;
     }

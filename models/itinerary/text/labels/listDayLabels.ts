@@ -1,7 +1,8 @@
+import { parseNumeral } from '../lexer/numerals';
 import { containsTag, hasTag, isQuestion } from '../lexer/tags';
 import type { Clause, Lexeme, Tag, TimeReference } from '../lexer/types';
 import type { Column } from '../vocabulary/types';
-import { createLineLabel, type DayLabel } from './dayLabel';
+import { createLineLabel, type DayLabel, isWeekday } from './dayLabel';
 import { moveTrailingLabels } from './trailingLabels';
 
 /** What can stand between the references of one label. */
@@ -14,13 +15,16 @@ const joinsReferences = (lexeme: Lexeme) => hasTag(lexeme, ...JOINING_TAGS) && !
 const introducesLabel = (lexeme: Lexeme) => hasTag(lexeme, ...INTRODUCTORY_TAGS) && !hasTag(lexeme, 'copula');
 
 /** "Is day 4 too much?" dates nothing, but "Day 4 Nara?" and "Nara on the 15th?" do. */
-function isAskedAbout({ clause, index }: DayLabel): boolean {
+function isAskedAbout(label: DayLabel): boolean {
+  const { clause, index } = label;
   if (!isQuestion(clause) || containsTag(clause, 'nights', 'arrival')) return false;
-  return (index > 0 && !hasTag(clause.lexemes[0], 'place')) || containsTag(clause, 'question', 'unknown');
+  const proposesDay = index === 0 || (hasTag(clause.lexemes[0], 'place') && !isWeekday(label));
+  return !proposesDay || containsTag(clause, 'question', 'unknown');
 }
 
 function findReferences(lexeme: Lexeme, column: Column): TimeReference[] | undefined {
-  if (!hasTag(lexeme, 'number') || column === 'day') return lexeme.references;
+  if (!hasTag(lexeme, 'number')) return lexeme.references;
+  if (column === 'day') return lexeme.references ?? [{ kind: 'day_number', dayNumber: parseNumeral(lexeme.text) }];
   if (column !== 'date') return undefined;
   return lexeme.text.match(/\d+/g)?.map((digits) => ({ kind: 'date', dayOfMonth: Number(digits) }));
 }
@@ -35,7 +39,7 @@ function groupReferences(clauses: readonly Clause[]): DayLabel[] {
     // "Nara on Tuesday, Wednesday Kobe" has two labels.
     if (!isLeading && clause.tags.has('place') && !clause.openingTags.includes('dash')) isLabelOpen = false;
     clause.lexemes.forEach((lexeme, index) => {
-      const references = lexeme.references && findReferences(lexeme, column);
+      const references = (lexeme.references || column === 'day') && findReferences(lexeme, column);
       if (references) {
         if (!isLabelOpen) labels.push({ kind: 'label', references: [], clause, isLeading, clauseIndex, index });
         labels.at(-1)!.references.push(...references);

@@ -1,7 +1,7 @@
 import { DAYS_PER_WEEK } from './numerals';
 import { replaceLexemes } from './splitClauses';
 import { containsTag, hasTag, isFollowedBy, isPrecededBy, type Position } from './tags';
-import type { Clause, Lexeme, Meaning } from './types';
+import type { Clause, Lexeme, Meaning, Tag } from './types';
 
 const MULTIPLIER = /^\d+[x×]$/i;
 /** In Korean and Japanese, both "the 3rd" and "3 days". */
@@ -26,17 +26,18 @@ function findDates(text: string, model: Lexeme | undefined): Meaning | null {
 function findMeaning(position: Position, startsLine: boolean, model: Lexeme | undefined): Meaning | null {
   const { text, tags, references } = position.lexemes[position.index]!;
   if (!/^\d/.test(text)) return null;
+  const createDuration = (units: readonly Tag[]) => ({ tags: units, count: parseInt(text, 10), references: undefined });
   if (tags.includes('time')) {
     const isDuration =
       DAY_OR_DAY_COUNT.test(text) &&
       isPrecededBy(position, ['place'], ['atSuffix', 'toSuffix']) &&
       !hasTag(model, 'time');
-    return isDuration ? { tags: ['days'], count: parseInt(text, 10), references: undefined } : null;
+    return isDuration ? createDuration(['days']) : null;
   }
 
   const startsItem = (position.index === 0 || isPrecededBy(position, ['and', 'arrow'])) && precedesPlace(position);
-  if (startsItem && MULTIPLIER.test(text)) return { tags: ['nights'], references: undefined };
-  if (startsItem && hasTag(model, 'nights', 'days')) return { tags: model!.tags, references: undefined };
+  if (startsItem && MULTIPLIER.test(text)) return createDuration(['nights']);
+  if (startsItem && hasTag(model, 'nights', 'days')) return createDuration(model!.tags);
   const isTrailingRange = references!.length > 1 && isPrecededBy(position, ['place']);
   return startsItem || startsLine || isTrailingRange ? findDates(text, model) : null;
 }

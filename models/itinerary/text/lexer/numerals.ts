@@ -26,7 +26,8 @@ export const HAN_NUMBER = String.raw`(?:\d\d?|[${HAN_DIGITS.join('')}十兩两]{
 
 /** Returns the value of text that matches one of this module's patterns. */
 export function parseNumeral(text: string): number {
-  if (/^\d/.test(text)) return parseInt(text, 10);
+  const digits = /\d+/.exec(text);
+  if (digits) return Number(digits[0]);
   const [tens = '', units] = text.toLowerCase().split('十');
   if (units === undefined) return VALUES.get(tens) ?? VALUES.get(tens.charAt(0)) ?? 1;
   return (VALUES.get(tens) ?? 1) * 10 + (VALUES.get(units) ?? 0);

@@ -66,13 +66,11 @@ export const CJK_DAY_COUNT_PATTERNS = createGroup(/[天日일]|하루|이틀|[�
   createDurationPattern(raw`(?<!중 )(${KOREAN_DAY_COUNT})(?![카는]| ?종일)`, 'days'),
 ]);
 
-/** A number in words counts only where it could count nights, so that "Fuji Five Lakes" stays one name. */
-export const NUMBER_PATTERNS = createGroup(new RegExp(ENGLISH_NUMBER, 'i'), [
+export const NUMBER_PATTERNS = createGroup(/\d/, [
   createPattern(
-    raw`(?<![a-z\d第]|terminal )[x×]?(\d\d?|${ENGLISH_NUMBER}(?:(?<=for \w+)|(?= (?:more )?(?:in|on|at) )|(?<=(?:^|[-–—:,(] ?|is )\w+)(?=[.,;)]|$)))(?: ?[-–~] ?(\d\d?)|[x×])?(?![a-z\d]|[,.]\d{3})`,
+    raw`(?<![a-z\d第]|terminal )[x×]?(\d\d?)(?: ?[-–~] ?(\d\d?)|[x×])?(?![a-z\d]|[,.]\d{3})`,
     ([, first, last]) => ({
       tags: ['number'],
-      count: parseNumeral(first!),
       references: [first, last].flatMap((text) => (text ? { kind: 'day_number', dayNumber: parseNumeral(text) } : [])),
     }),
   ),

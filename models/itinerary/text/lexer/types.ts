@@ -30,7 +30,6 @@ export type Tag =
   | 'time'
   | 'nights'
   | 'days'
-  | 'number'
   /** A time of day, a price, a measurement or a flight number. */
   | 'quantity'
   | 'arrow'
@@ -49,7 +48,7 @@ export interface Meaning {
    * For a `time`: one reference, or both ends of a range. For a `number`: the days that it would be in a day column.
    */
   references?: TimeReference[];
-  /** For `nights`, `days` and a `number`. */
+  /** For `nights` and `days`. */
   count?: number;
 }
 

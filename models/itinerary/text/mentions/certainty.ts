@@ -45,10 +45,11 @@ function isSomeoneElsesPlace(name: Name): boolean {
 }
 
 export function getCertainty(name: Name): Certainty {
+  const isDependent = isPrecededBy(name, ['dependency'], OPTION_TAGS) || isInSuffixScope(name, 'dependency');
   const isOptional =
     isInPrefixScope(name, 'optional', OPTION_TAGS) ||
     isInSuffixScope(name, 'optionalSuffix') ||
-    (isInSuffixScope(name, 'dependency') && !isDayTrip(name)) ||
+    (isDependent && !isDayTrip(name)) ||
     isConditional(name) ||
     isSomeoneElsesPlace(name) ||
     isPrecededBy(name, ['or'], ALTERNATIVE_TAGS);

@@ -9,9 +9,12 @@ import type { Evidence, Mention } from './types';
 
 export type PlaceClass = 'base' | 'majorSight' | 'sight' | 'localStation';
 
-/** "Hotel Okura" need not be at Okura. */
-export const isInHotelName = (mention: Mention) =>
-  isPrecededBy(mention, ['lodging']) || isFollowedBy(mention, ['lodging']);
+/** "Hotel Okura" need not be at Okura, and nor need "Okura" in a row that has a cell for its town. */
+export function isInHotelName(mention: Mention): boolean {
+  const { cell, line } = mention.clause;
+  if (cell.column === 'lodging' && line.cells.some(({ column }) => column === 'location')) return true;
+  return isPrecededBy(mention, ['lodging']) || isFollowedBy(mention, ['lodging']);
+}
 
 /** Without a destination, as in "a friend flies in from Sapporo", an origin can be that of anyone. */
 const startsRide = ({ isOrigin, clause }: Mention) =>
@@ -84,7 +87,9 @@ function isInDescription({ clause, clauses, clauseIndex }: Mention): boolean {
 /** "In Nara", "explore historic Nara", 奈良で. */
 function isLocated(mention: Mention): boolean {
   const phraseStart = (isLatin(mention.lexeme) && findTag(mention, -1, ['unknown'])) || mention;
-  return mention.isOrigin || isPrecededBy(phraseStart, ['at'], ['filler']) || isFollowedBy(mention, ['atSuffix']);
+  return (
+    mention.isOrigin || isPrecededBy(phraseStart, ['at', 'until'], ['filler']) || isFollowedBy(mention, ['atSuffix'])
+  );
 }
 
 /** "The road that linked Kyoto and Tokyo", "a glass of Sapporo". */
@@ -95,8 +100,10 @@ export function getEvidence(mention: Mention, placeClass: PlaceClass, isFirstOfD
   if (isModifier(mention, placeClass)) return getModifierEvidence(mention, placeClass, isFirstOfDay);
   if ((placeClass === 'sight' || placeClass === 'localStation') && isInHotelName(mention)) return 'located';
   if (isStated(mention)) return getStatedEvidence(mention, isFirstOfDay);
-  if (isFirstOfDay)
-    return mention.isOrigin || isRemarkedOn(mention) || followsUnknownWord(mention) ? 'topic' : 'headline';
+  const isInSentence = isRemarkedOn(mention) || followsUnknownWord(mention);
+  if (isFirstOfDay && !isInSentence) return mention.isOrigin ? 'topic' : 'headline';
+  // A subordinate clause, as in "which locals rate above Kobe", does not hold the topic.
+  if (isFirstOfDay && !clause.openingTags.includes('but')) return 'topic';
   if (mention.certainty === 'optional') return 'listed';
   if (isRemarkedOn(mention)) return 'modifier';
   if (isAirportName(lexeme) && !isProse(clause) && !mention.isOrigin) return 'headline';

@@ -1,6 +1,6 @@
 import { memoizeByIdentity } from '@/utils/lazy';
 
-import { hasTag, isFollowedBy, type Position } from '../lexer/tags';
+import { hasTag, isFollowedBy, isWord, type Position } from '../lexer/tags';
 import type { Clause, Lexeme } from '../lexer/types';
 import type { Name } from './types';
 
@@ -43,10 +43,11 @@ export function startsCell(name: Name): boolean {
 
 const isItemBoundary = (lexeme: Lexeme | undefined) => !lexeme || hasTag(lexeme, 'time', 'and', 'arrow', 'dash');
 
-/** "Susaki" in "Kochi, Susaki and Nakamura". */
+/** "Susaki" in "Kochi, Susaki and Nakamura", or in "Susaki by bicycle". */
 export function isWholeItem(name: Name): boolean {
   const { lexemes, index, clause } = name;
-  if (!isItemBoundary(lexemes[index + 1]) || !isItemBoundary(lexemes[findListStart(name).index - 1])) return false;
+  const endsItem = isItemBoundary(lexemes[index + 1]) || ['by', 'for'].some((word) => isWord(lexemes[index + 1], word));
+  if (!endsItem || !isItemBoundary(lexemes[findListStart(name).index - 1])) return false;
   return !isProse(clause) && !isFollowedBy(name, ['copula'], ['and', 'place']);
 }
 

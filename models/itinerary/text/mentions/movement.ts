@@ -25,7 +25,7 @@ const TRAVEL_TAGS: Tag[] = ['filler', 'number', ...MODE_TAGS];
 const ROUTE_TAGS: Tag[] = [...TRAVEL_TAGS, 'airport', 'arrow', 'dash', 'to', 'fromSuffix', 'atSuffix'];
 const GATEWAY_TAGS: Tag[] = [...ROUTE_TAGS, 'at', 'from', 'enRoute', 'toSuffix', 'time'];
 const PHRASE_TAGS: Tag[] = [...TRAVEL_TAGS, ...NAME_EXTENSION_TAGS, 'at', 'atSuffix', 'consumption', 'unknown'];
-const DAY_TRIP_PREFIX_TAGS: Tag[] = [...PHRASE_TAGS, 'to', 'from', 'and', 'place'];
+const DAY_TRIP_PREFIX_TAGS: Tag[] = [...PHRASE_TAGS, 'to', 'from', 'and', 'place', 'dependency'];
 const DAY_TRIP_SUFFIX_TAGS: Tag[] = [...PHRASE_TAGS, 'toSuffix', 'on', 'and', 'place'];
 
 export const GATEWAYS = ['arrival', 'departure'] as const;

@@ -1,8 +1,8 @@
 import { getSeparationKm, isLocal, isTown, SHORT_DAY_TRIP_KM } from '../geography';
-import { MAX_BARE_NIGHTS } from '../lexer/numerals';
+import { MAX_BARE_NIGHTS, parseNumeral } from '../lexer/numerals';
 import { isSameSentence } from '../lexer/splitClauses';
 import { containsTag, findTag, hasTag, isFollowedBy, isPrecededBy, isWord, NAME_EXTENSION_TAGS } from '../lexer/tags';
-import type { Tag } from '../lexer/types';
+import type { Lexeme, Tag } from '../lexer/types';
 import type { Cue } from './cues';
 import { findCaption, findNextClause, findPreviousClause, findReading, isAirportName, mayBeStay } from './names';
 import type { Mention } from './types';
@@ -25,13 +25,15 @@ function findDescribedMention(cue: Cue, isAvailable: (mention: Mention) => boole
   return reachesPrevious ? cue.previous : undefined;
 }
 
+const getCount = ({ count, text }: Lexeme) => count ?? parseNumeral(text);
+
 /** "Kanazawa 2", "Kyoto (4)", "2 in Osaka", "Sendai for 2". */
 function isBareNightCount(cue: Cue): boolean {
   const { lexeme, lexemes, index, clause, previous } = cue;
-  if (!hasTag(lexeme, 'number') || lexeme.count! < 1 || lexeme.count! > MAX_BARE_NIGHTS) return false;
+  if (!hasTag(lexeme, 'number') || getCount(lexeme) < 1 || getCount(lexeme) > MAX_BARE_NIGHTS) return false;
   if (clause.cell.column === 'nights') return true;
   if (isPrecededBy(cue, ['at', 'unknown']) || isWord(lexemes[index - 1], 'by')) return false;
-  if (isFollowedBy(cue, ['at', 'on'], ['filler'])) return isFollowedBy(cue, ['place'], STAY_PHRASE_TAGS);
+  if (isFollowedBy(cue, ['at', 'on'])) return isFollowedBy(cue, ['place'], STAY_PHRASE_TAGS);
 
   if (previous?.clause.cell !== clause.cell || isAirportName(previous.lexeme)) return false;
   if (lexemes.length === 1) return findNextClause(previous) === clause;
@@ -79,7 +81,7 @@ function assignDuration(cue: Cue, countsInDays: boolean) {
   const host = mention === cue.previous ? findHost(cue) : undefined;
   if (host) mention.isDayTrip = true;
   const stay = host ?? mention;
-  stay.nights = lexeme.count!;
+  stay.nights = getCount(lexeme);
   stay.overnight = describedMention ? 'here' : (stay.overnight ?? 'nearby');
 }
 

@@ -77,7 +77,10 @@ function listPossibleBases(visits: readonly Visit[], base: Visit): Visit[] {
 
 function inferNight({ day, visits, next }: Day, base: Visit): Night {
   const awayVisits = listPossibleBases(visits, base);
-  const lastAway = awayVisits.filter(({ isIncidental }) => !isIncidental).at(-1) ?? awayVisits.at(-1);
+  const lastAway =
+    awayVisits.filter(({ clause }) => clause.cell.column === 'location').at(-1) ??
+    awayVisits.filter(({ isIncidental }) => !isIncidental).at(-1) ??
+    awayVisits.at(-1);
   const last = visits.at(-1)!;
   const endsNearBase = isNear(last, base);
   if (!lastAway || (endsNearBase && (last.isDestination || last.overnight !== null))) return SAME_BASE;

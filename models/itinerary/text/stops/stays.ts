@@ -54,7 +54,10 @@ function findNamedBase(anchor: Visit, localVisits: readonly Visit[], { day, visi
 }
 
 function createAirportStay(airport: Visit, day: Day): DraftStop {
-  const candidate = airport.overnight === 'here' ? undefined : findTownOfAirport(airport, day.next);
+  if (airport.overnight === 'here') return { ...airport, role: 'stay' };
+  const town = day.visits.find((visit) => isTown(visit.candidate) && !isNear(visit, day.base));
+  if (town) return createStay({ ...town, checkOutDay: airport.checkOutDay }, day);
+  const candidate = findTownOfAirport(airport, day.next);
   return candidate
     ? { ...airport, role: 'stay', candidate, isImplied: true, mode: null }
     : { ...airport, role: 'stay' };

@@ -49,12 +49,14 @@ export function listTrieMatches<Value>(trie: PhraseTrie<Value>, tokens: readonly
 }
 
 /** Returns the wider tags that some keywords have too. */
-function getImpliedKeywords({ copula, longHaul, person }: Vocabulary['keywords']) {
-  return { filler: copula, abroad: longHaul, unknown: person };
+function listImpliedKeywords({ copula, number, longHaul, person }: Vocabulary['keywords']) {
+  return [{ filler: copula }, { filler: number }, { abroad: longHaul }, { unknown: person }];
 }
 
 export const getKeywordTrie = createSteppedGetter(() =>
-  buildTrie<KeywordTag | 'unknown'>(VOCABULARIES.flatMap(({ keywords }) => [keywords, getImpliedKeywords(keywords)])),
+  buildTrie<KeywordTag | 'unknown'>(
+    VOCABULARIES.flatMap(({ keywords }) => [keywords, ...listImpliedKeywords(keywords)]),
+  ),
 );
 
 export const getHeaderTrie = createSteppedGetter(() =>

@@ -4,6 +4,7 @@ export type KeywordTag =
   | 'filler'
   /** Follows the subject of a remark. */
   | 'copula'
+  | 'number'
   | 'and'
   | 'or'
   /** Starts a new clause. */
@@ -71,7 +72,7 @@ export type KeywordTag =
   | 'aside'
   | 'optional'
   | 'optionalSuffix'
-  /** Follows a place that is optional, or a day trip whose day is still open. */
+  /** Makes a place optional, but leaves open only the day of a day trip. */
   | 'dependency'
   /** Makes the rest of its sentence optional. */
   | 'condition'

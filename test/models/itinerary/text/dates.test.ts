@@ -132,3 +132,26 @@ test.each(['Buy Ghibli tickets on 10 March!', '3/10 記得搶吉卜力門票', '
     expect(parse(`Day 1: Tokyo\nDay 2: Kyoto\n${errand}`).startDate).toEqual({ kind: 'absent' });
   },
 );
+
+const listLines = (labels) =>
+  ['Tokyo', 'Kyoto', 'Hiroshima'].map((town, index) => `${labels[index]} ${town}`).join('\n');
+
+test.each([
+  ['0429', '0501', '0503'],
+  ['04-29', '05-01', '05-03'],
+  ['29-4', '1-5', '3-5'],
+])('%s, %s and %s are dates', (...labels) => {
+  expect(parse(listLines(labels)).startDate).toEqual({ kind: 'known', date: '2027-04-29' });
+  expect(listStops(listLines(labels))).toEqual(['1 tokyo', '3 kyoto', '5 hiroshima']);
+});
+
+test.each([
+  ['0815', '1030', '1215'],
+  ['1-3', '4-6', '7-9'],
+])('%s, %s and %s are not dates', (...labels) => {
+  expect(parse(listLines(labels)).startDate).toEqual({ kind: 'absent' });
+});
+
+test.each(['約 2.5 小時', '约 1.2 万元'])('the quantity "%s" is not a date', (quantity) => {
+  expect(parse(`D1 東京\nD2 京都，${quantity}`).startDate).toEqual({ kind: 'absent' });
+});

@@ -21,6 +21,12 @@ test.each([
   'pack for Kyoto tomorrow',
   'send the suitcases on to Kyoto',
   'change at Nagoya',
+  'my cousin in Nagoya',
+  'our friends in Yokohama recommend it',
+  'the train calls at Nagoya and Kyoto',
+  '橫濱就不住了',
+  '橫濱的朋友推薦的店',
+  '요코하마 사는 친구',
   'big bags off to Kanazawa',
   'buy the tickets to Sendai',
   'the train does not stop at Nagoya',
@@ -43,21 +49,32 @@ test.each([
   expect(listStops(createTrip(remark))).toEqual(TRIP_STOPS);
 });
 
-test.each(["don't miss Nikko", 'Nikko, skip the museum', 'send the bags ahead and go to Nikko', 'lunch in Nikko'])(
-  '"%s" is a stop',
-  (remark) => {
-    expect(listStops(createTrip(remark))).toContain('2 nikko');
-  },
-);
+test.each([
+  "don't miss Nikko",
+  'Nikko, skip the museum',
+  'send the bags ahead and go to Nikko',
+  'lunch in Nikko',
+  'visit my cousin in Nikko',
+  'my sister and I go to Nikko',
+  'collect bags → Nikko',
+])('"%s" is a stop', (remark) => {
+  expect(listStops(createTrip(remark))).toContain('2 nikko');
+});
 
-test.each(['maybe Nikko', 'Nikko if sunny', 'or Nikko', '如果有時間去日光', '시간 되면 닛코', '日光は未定'])(
-  '"%s" is offered on its day, not added',
-  (remark) => {
-    const { stops, omissions } = parse(createTrip(remark));
-    expect(stops).toHaveLength(TRIP_STOPS.length);
-    expect(omissions).toMatchObject([{ reason: 'optional', candidates: [{ placeId: 'nikko' }], day: 2 }]);
-  },
-);
+test.each([
+  'maybe Nikko',
+  'Nikko if sunny',
+  'Nikko depending on the weather',
+  'my boss loved Nikko',
+  'or Nikko',
+  '如果有時間去日光',
+  '시간 되면 닛코',
+  '日光は未定',
+])('"%s" is offered on its day, not added', (remark) => {
+  const { stops, omissions } = parse(createTrip(remark));
+  expect(stops).toHaveLength(TRIP_STOPS.length);
+  expect(omissions).toMatchObject([{ reason: 'optional', candidates: [{ placeId: 'nikko' }], day: 2 }]);
+});
 
 test.each([
   ['a hotel is in the town that ends its name', 'Hotel Nikko Osaka, 2 nights', ['1 osaka']],
@@ -175,4 +192,29 @@ test('a place that is proposed for a date is a tentative stop on that date', () 
 
 test.each(['간사이 11시 도착', '關西 11點半 抵達'])('the time of day in "%s" does not hide the arrival', (arrival) => {
   expect(listStops(`D1 ${arrival}, Kyoto\nD2 Nara`)[0]).toBe('1 kansai-airport');
+});
+
+test('a relative who is all that a day names is visited', () => {
+  expect(listStops('Day 1: Tokyo\nDay 2: my cousin in Nagoya')).toContain('2 nagoya');
+});
+
+test('the weather decides only the day of a day trip', () => {
+  expect(listStops('Tokyo 3 nights (day trip to Nikko, depending on the weather)')).toContain('2 nikko');
+});
+
+test('a sight that gives a view is visited', () => {
+  expect(listStops('Day 1: Hakodate, night view from Mt Hakodate')).toContain('1 mt-hakodate');
+});
+
+test('a line that a page has wrapped continues its sentence', () => {
+  const text = 'Day 1: Kyoto\nYour luggage will be sent ahead to\nTokyo.\nDay 2: Hakone';
+  expect(listStops(text)).toEqual(['1 kyoto', '2 hakone']);
+});
+
+test('the sender above a copied message is not a place', () => {
+  expect(listStops('小林 21:02\n5月1号 熊本\n小林 21:03\n5月3号 福冈')).toEqual(['1 kumamoto', '3 fukuoka']);
+});
+
+test("a day's second row is not its headline", () => {
+  expect(listStops('21 Feb: to Toyama\n21 Feb: Kanazawa Maimon Sushi')).toEqual(['1 toyama']);
 });

@@ -8,6 +8,9 @@ const listStays = (text) =>
 test.each([
   'Tokyo 3 nights, overnight in Hakone, Kyoto 3 nights',
   'After 3 nights in Tokyo we go to Hakone for the night, then three more in Kyoto',
+  '3 nights tokyo / 1 hakone / 3 kyoto',
+  'tokyo three nights, hakone one, kyoto three',
+  '3 in Tokyo, 1 at a ryokan in Hakone, Kyoto next for 3',
   '3x Tokyo, 1x Hakone, 3x Kyoto',
   'Tokyo – three nights. Hakone – one. Kyoto – three.',
   '7 nights: Tokyo (3), Hakone (1), Kyoto (3)',
@@ -39,6 +42,7 @@ test.each([
   'Flying into Narita on April 13th and out of KIX on the 18th.',
   'Arrive: NRT 13 April\nDepart: KIX 18 April',
   '去程 4/13 桃園→成田\n回程 4/18 關西→桃園',
+  'In NRT, out KIX.',
   '나리타 IN 간사이 OUT',
 ])('the stays after the flights %j are counted from the arrival', (flights) => {
   expect(listStops(`${flights}\nTokyo 3 nights, Kyoto 2 nights`)).toEqual([
@@ -68,6 +72,7 @@ test.each([
     'Tokyo 4 nights\nKyoto 2 nights\nOsaka 2 nights',
     ['1 tokyo', '5 kyoto', '7 osaka'],
   ],
+  ['the district of a hotel', 'Osaka (Namba) 2n\nKoyasan 1n', ['1 namba', '3 mt-koya']],
   ['a last city without nights', 'Sendai 2 nights, Nikko 1, Tokyo the rest', ['1 sendai', '3 nikko', '4 tokyo']],
 ])('a list of stays keeps %s', (_name, text, expected) => {
   expect(listStays(text)).toEqual(expected);
