@@ -1,7 +1,6 @@
 import {
   containsTag,
   findTag,
-  hasTag,
   isFollowedBy,
   isLatin,
   isPrecededBy,

@@ -1,7 +1,7 @@
 import { getSeparationKm, isLocal, isTown, SHORT_DAY_TRIP_KM } from '../geography';
 import { MAX_BARE_NIGHTS, parseNumeral } from '../lexer/numerals';
 import { isSameSentence } from '../lexer/splitClauses';
-import { containsTag, findTag, hasTag, isFollowedBy, isPrecededBy, isWord, NAME_EXTENSION_TAGS } from '../lexer/tags';
+import { containsTag, hasTag, isFollowedBy, isPrecededBy, isWord, NAME_EXTENSION_TAGS } from '../lexer/tags';
 import type { Lexeme, Tag } from '../lexer/types';
 import type { Cue } from './cues';
 import { findCaption, findNextClause, findPreviousClause, findReading, isAirportName, mayBeStay } from './names';

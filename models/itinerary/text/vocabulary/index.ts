@@ -1,5 +1,4 @@
 import { splitTokens, type Token } from '@/models/content/search/normalize';
-import { getOrInsert } from '@/utils/lazy';
 import { createSteppedGetter } from '@/utils/steppedGetter';
 import type { Task } from '@/utils/task';
 
