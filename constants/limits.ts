@@ -27,7 +27,8 @@ export const MAX_BACKUP_VALUE_COUNT = 300_000;
 export const MAX_NOTE_LENGTH = 1000;
 /** A leg's car number or seat numbers. */
 export const MAX_BOOKING_FIELD_LENGTH = 100;
-export const MAX_PURCHASES_PER_TRIP = 100;
+/** A plan can buy several tickets for each leg. */
+export const MAX_PURCHASES_PER_TRIP = 5 * MAX_LEGS_PER_TRIP;
 export const MAX_TICKS_PER_TRIP = 1000;
 /** The key or the fingerprint of a checklist tick. */
 export const MAX_TICK_TEXT_LENGTH = 4000;

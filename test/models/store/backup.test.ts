@@ -31,6 +31,15 @@ describe('importing', () => {
     expect(JSON.parse(serializeBackup(session.getSavedData()))).toEqual(backupV2);
   });
 
+  test('a plan with two tickets for each of 200 legs keeps them all', async () => {
+    const ticket = { kind: 'visitor_ticket', productId: 'haruka-one-way', startDate: '2027-03-05', isBought: true };
+    const purchases = Array(400).fill(ticket);
+    const oldSession = await openTestStore(createSeededStorage({ trips: [buildTrip({ purchases })] }));
+    const session = await openTestStore();
+    await importBackup(session, serializeBackup(oldSession.getSavedData()));
+    expect(session.getSavedData().trips[0].purchases).toHaveLength(400);
+  });
+
   test('a different trip with the same name is added as a copy', async () => {
     const storedTrip = buildTrip({ name: 'Autumn ideas' });
     const session = await openTestStore(createSeededStorage({ trips: [storedTrip], legs: [buildOwnFareLeg()] }));

@@ -94,7 +94,7 @@ describe('an invalid part is left out and listed', () => {
   });
 
   test.each([
-    ['101 purchases', { purchases: Array(101).fill(PASS) }],
+    ['1,001 purchases', { purchases: Array(1001).fill(PASS) }],
     ['a purchase in another century', { purchases: [{ ...PASS, startDate: '2207-02-05' }] }],
     [
       'a ticket that loops 200 times',
