@@ -1,10 +1,22 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// Evaluates each module on first use instead of at launch, which shortens the time to the first screen.
+const LAUNCH_COMPONENT_PATTERN = /^(navigation|storage|ui)\b|TripListScreen/;
+
+const featureComponentPaths = readdirSync(join(__dirname, 'components'), { recursive: true })
+  .filter((path) => path.endsWith('.tsx') && !LAUNCH_COMPONENT_PATTERN.test(path))
+  .map((path) => join(__dirname, 'components', path));
+
+// Inline requires evaluate each module on first use instead of at launch, which shortens the time to the first screen.
+// The features' components are exempt, so that preloading a screen evaluates its imports, and its first tap does not.
+const inlineRequires = { blockList: Object.fromEntries(featureComponentPaths.map((path) => [path, true])) };
+
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires },
 });
 
 module.exports = config;

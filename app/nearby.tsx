@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { NearbyScreen } from '@/components/stations/lazyScreens';
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+
+const NearbyScreen = createLazyScreen('NearbyScreen');
 
 export default function NearbyRoute() {
   const { to } = useLocalSearchParams<{ to?: string }>();

@@ -1,1 +1,3 @@
-export { PasteScreen as default } from '@/components/itinerary/lazyScreens';
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+
+export default createLazyScreen('PasteScreen');

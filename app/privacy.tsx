@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/components/privacy/lazyScreens';
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+
+export default createLazyScreen('PrivacyScreen');

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { RideScreen } from '@/components/checker/lazyScreens';
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+
+const RideScreen = createLazyScreen('RideScreen');
 
 export default function RideRoute() {
   return <RideScreen params={useLocalSearchParams()} />;

@@ -1,1 +1,3 @@
-export { SourcesScreen as default } from '@/components/settings/lazyScreens';
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+
+export default createLazyScreen('SourcesScreen');

@@ -8,7 +8,6 @@ import type { Task } from '@/utils/task';
 
 import { useAdviceTerms } from './useAdviceTerms';
 import { type Engine, useEngine } from './useEngine';
-import { useLegs } from './useLegs';
 import { getAssessmentGetter } from './useTripAssessment';
 
 /** A shorter trip is priced before a loading state could be read. */
@@ -29,9 +28,8 @@ const startPricing = weakMapMemoize((engine: Engine, legs: readonly Leg[], terms
  * Suspends the mount of a component until a long trip has been assessed in the background, so that its verdict does not
  * block input. An edit never suspends a mounted component.
  */
-export function useBackgroundPricing(trip: Trip): void {
+export function useBackgroundPricing(legs: readonly Leg[], trip: Trip): void {
   const engine = useEngine();
-  const legs = useLegs(trip.id);
   const terms = useAdviceTerms(trip);
   const [pricing] = useState(() => startPricing(engine, legs, terms));
   if (pricing) use(pricing);

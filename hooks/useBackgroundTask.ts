@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router/react-navigation';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import type { BackgroundTask, TaskState } from '@/utils/backgroundTask';

@@ -1,4 +1,4 @@
-import { startTransition, useCallback, useState } from 'react';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 
 import type { Leg } from '@/models/trips/records';
 import type { IsoDate } from '@/utils/dates';
@@ -30,6 +30,8 @@ export function useDayFolding(legs: readonly Leg[]) {
   );
   const [previousLegs, setPreviousLegs] = useState(legs);
   const [addedLeg, setAddedLeg] = useState<Leg | null>(null);
+  // The days before it are hidden. Null shows them all.
+  const [firstShownDate, setFirstShownDate] = useState<IsoDate | null>(null);
   const [deferredLegs, setDeferredLegs] = useState<readonly Leg[]>([]);
 
   if (legs !== previousLegs) {
@@ -38,32 +40,46 @@ export function useDayFolding(legs: readonly Leg[]) {
     const shownLegs = previousLegs.every(({ date }) => unfoldedDates.has(date)) ? legs : editedLegs;
     setPreviousLegs(legs);
     setUnfoldedDates(new Set([...unfoldedDates, ...listDates(shownLegs)]));
-    if (newLeg) setAddedLeg(newLeg);
+    if (newLeg) {
+      setAddedLeg(newLeg);
+      setDeferredLegs(legs.filter((leg) => leg === newLeg || !unfoldedDates.has(leg.date)));
+    }
+    const hiddenLeg = firstShownDate && editedLegs.find(({ date }) => date < firstShownDate);
+    if (hiddenLeg) setFirstShownDate(hiddenLeg.date);
   }
 
-  /** A leg's row is slow to mount, so a tap shows the first of `revealedLegs`, and a background render the rest. */
-  const deferLaterLegs = useCallback((revealedLegs: readonly Leg[]) => {
-    setDeferredLegs(revealedLegs.slice(1));
-    startTransition(() => setDeferredLegs([]));
-  }, []);
+  // A leg's row is slow to mount, so new rows wait for a background render, except the first that a tap unfolds.
+  useEffect(() => {
+    if (deferredLegs.length > 0) startTransition(() => setDeferredLegs([]));
+  }, [deferredLegs]);
 
   const toggleDate = useCallback(
     (date: IsoDate) => {
-      deferLaterLegs(legs.filter((leg) => leg.date === date));
+      setDeferredLegs(legs.filter((leg) => leg.date === date).slice(1));
       setUnfoldedDates(
         (dates) => new Set(dates.has(date) ? [...dates].filter((other) => other !== date) : [...dates, date]),
       );
     },
-    [legs, deferLaterLegs],
+    [legs],
   );
 
   const isAllUnfolded = legs.every(({ date }) => unfoldedDates.has(date));
   const isAnyUnfolded = legs.some(({ date }) => unfoldedDates.has(date));
 
   function toggleAll() {
-    deferLaterLegs(legs.filter(({ date }) => !unfoldedDates.has(date)));
+    setDeferredLegs(legs.filter(({ date }) => !unfoldedDates.has(date)).slice(1));
     setUnfoldedDates(new Set(isAllUnfolded ? [] : listDates(legs)));
   }
 
-  return { unfoldedDates, deferredLegs, isAllUnfolded, isAnyUnfolded, addedLeg, toggleDate, toggleAll };
+  return {
+    unfoldedDates,
+    deferredLegs,
+    isAllUnfolded,
+    isAnyUnfolded,
+    addedLeg,
+    firstShownDate,
+    setFirstShownDate,
+    toggleDate,
+    toggleAll,
+  };
 }

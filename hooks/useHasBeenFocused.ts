@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 
 /** Returns whether the screen has had focus. Unlike `useIsFocused`, it causes no render when the screen loses focus. */

@@ -29,8 +29,8 @@ export function useLegActions(tripId: string) {
       router.navigate({ pathname: '/trips/[tripId]/legs/[legId]', params: { tripId, legId: leg.id } });
     }
 
-    function deleteLeg(leg: Leg) {
-      reportEdit(tripActions.deleteLeg(leg.id), t`Leg deleted`);
+    function deleteLeg(legId: string) {
+      reportEdit(tripActions.deleteLeg(legId), t`Leg deleted`);
     }
 
     /** A move that changes the leg's date can change its fare and the verdict, so it is announced. */

@@ -1,13 +1,24 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useFocusEffect } from 'expo-router/react-navigation';
+import { useCallback, useRef } from 'react';
 import type { View } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
 
 import { type RowPosition, scrollToRow } from './scrollToRow';
 
-interface ScrollTarget extends Pick<RowPosition, 'alignment'> {
+export interface ScrollTarget extends Pick<RowPosition<unknown>, 'alignment'> {
   key: string;
 }
+
+interface ScrollOptions<Item> {
+  /** Each new object starts a scroll. */
+  target: ScrollTarget | null;
+  /** A list reaches an item only by rendering all that precede it. For a distant one, the caller should remove those. */
+  onDistantItem: (item: Item) => void;
+  onScrollEnd?: () => void;
+}
+
+/** An item is distant if more than this many before it have not been rendered. */
+const MAX_UNRENDERED_ITEM_COUNT = 12;
 
 const ATTEMPT_INTERVAL_MS = 100;
 const MAX_ATTEMPT_COUNT = 100;
@@ -16,20 +27,19 @@ const MAX_ATTEMPT_COUNT = 100;
 const REQUIRED_SUCCESS_COUNT = 8;
 
 /**
- * `scrollToItem` scrolls to an item, if there is one of that key, once the screen has focus, and then calls
- * `onScrollEnd`. The list takes `listProps`, and each item's view takes the result of `getItemRef`.
+ * Scrolls to `target`, if an item has its key, once the screen has focus, and then calls `onScrollEnd`.
+ * The list takes `listProps`, and each item's view takes the result of `getItemRef`.
  */
 export function useScrollToItem<Item>(
   items: readonly Item[],
   getKey: (item: Item) => string,
-  onScrollEnd?: () => void,
+  { target, onDistantItem, onScrollEnd }: ScrollOptions<Item>,
 ) {
-  const [target, scrollToItem] = useState<ScrollTarget | null>(null);
   const listRef = useRef<FlatList<Item>>(null);
   const targetViewRef = useRef<View>(null);
   const finishedTargetRef = useRef<ScrollTarget | null>(null);
 
-  const index = target ? items.findIndex((item) => getKey(item) === target.key) : -1;
+  const targetItem = items.find((item) => getKey(item) === target?.key);
 
   const endScroll = useCallback(() => {
     if (target === finishedTargetRef.current) return;
@@ -39,23 +49,25 @@ export function useScrollToItem<Item>(
 
   useFocusEffect(
     useCallback(() => {
-      if (!target || index === -1) return endScroll();
+      if (!target || !targetItem) return;
       let attemptCount = 0;
       let successCount = 0;
       const timer = setInterval(() => {
         if (target === finishedTargetRef.current || !listRef.current) return clearInterval(timer);
         const view = targetViewRef.current;
-        scrollToRow(listRef.current, { index, view, alignment: target.alignment });
+        scrollToRow(listRef.current, { item: targetItem, view, alignment: target.alignment });
         attemptCount += 1;
         if (view) successCount += 1;
         if (successCount === REQUIRED_SUCCESS_COUNT || attemptCount === MAX_ATTEMPT_COUNT) endScroll();
       }, ATTEMPT_INTERVAL_MS);
       return () => clearInterval(timer);
-    }, [target, index, endScroll]),
+    }, [target, targetItem, endScroll]),
   );
 
   /** The item has not been measured yet. Scrolling to the last measured one makes the list render the next items. */
-  function onScrollToIndexFailed({ highestMeasuredFrameIndex }: { highestMeasuredFrameIndex: number }) {
+  function onScrollToIndexFailed(failure: { index: number; highestMeasuredFrameIndex: number }) {
+    const { index, highestMeasuredFrameIndex } = failure;
+    if (index - highestMeasuredFrameIndex > MAX_UNRENDERED_ITEM_COUNT) onDistantItem(items[index]!);
     listRef.current?.scrollToIndex({ index: highestMeasuredFrameIndex, animated: false });
   }
 
@@ -65,5 +77,5 @@ export function useScrollToItem<Item>(
     [getKey, targetKey],
   );
 
-  return { listProps: { ref: listRef, onScrollToIndexFailed }, getItemRef, scrollToItem, endScroll };
+  return { listProps: { ref: listRef, onScrollToIndexFailed }, getItemRef, endScroll };
 }

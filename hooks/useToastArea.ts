@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router/react-navigation';
 import { createContext, use, useCallback, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 
@@ -18,7 +18,6 @@ export function useToastArea() {
     });
   }, [navigation, setToastBottom]);
 
-  // `useFocusEffect` would render every screen a second time when it mounts.
   useEffect(() => navigation.addListener('focus', measureArea), [navigation, measureArea]);
   return { ref, onLayout: measureArea };
 }

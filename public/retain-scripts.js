@@ -4,7 +4,7 @@
 const RETAINED_SCRIPTS_CACHE = 'retained-scripts';
 
 /** The scripts of about three versions. */
-const MAX_RETAINED_SCRIPT_COUNT = 110;
+const MAX_RETAINED_SCRIPT_COUNT = 80;
 
 async function retainPrecachedScripts() {
   const precacheName = (await caches.keys()).find((name) => name.startsWith('workbox-precache'));

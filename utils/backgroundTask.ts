@@ -5,6 +5,22 @@ import type { Task } from './task';
 const START_DELAY_MS = 120;
 const SLICE_DURATION_MS = 6;
 
+/** Covers a tap, from the start of its touch to the frame that answers it. */
+const TOUCH_PAUSE_MS = 250;
+
+let resumeTimeMs = 0;
+
+/** Pauses every task briefly, so that no slice delays the answer to a touch. */
+export function pauseTasksForTouch(): void {
+  resumeTimeMs = performance.now() + TOUCH_PAUSE_MS;
+}
+
+function queueSlice(runSlice: () => void): void {
+  const pauseMs = resumeTimeMs - performance.now();
+  if (pauseMs > 0) setTimeout(runSlice, pauseMs);
+  else queueMacrotask(runSlice);
+}
+
 /** `interim` is the latest result that a step has yielded. */
 export type TaskState<Result> =
   { kind: 'running'; interim?: Result } | { kind: 'done'; result: Result } | { kind: 'failed' };
@@ -38,7 +54,7 @@ export function createBackgroundTask<Result>(steps: Iterator<Result | void, Resu
       state = { kind: 'failed' };
     }
     isSliceQueued = state.kind === 'running';
-    if (isSliceQueued) queueMacrotask(runSlice);
+    if (isSliceQueued) queueSlice(runSlice);
     if (state !== previousState) listeners.forEach((listener) => listener());
   }
 

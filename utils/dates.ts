@@ -77,6 +77,6 @@ export function isIsoDate(text: string): boolean {
 }
 
 export function formatDate(date: IsoDate, style: DateStyle = 'weekdayDayMonth'): string {
-  const locale = getCatalog('screens').read()?.dateLocale;
+  const locale = getCatalog('launch').read()?.dateLocale;
   return format(parseISO(date), getActiveLanguage().datePatterns[style], { locale });
 }

@@ -7,8 +7,8 @@ import { SOURCE_LOCALE } from './languages';
 import { memoizeByValue } from './lazy';
 import { createLazyModule, type LazyModule } from './lazyModule';
 
-/** `screens` loads at launch, `rail` with the engine, and `kit` with the survival kit. */
-export type CatalogName = 'screens' | 'rail' | 'kit';
+/** `launch` is the first screen's part of `screens`. `rail` loads with the engine, and `kit` with the survival kit. */
+export type CatalogName = 'launch' | 'screens' | 'rail' | 'kit';
 
 /** What loads with a catalogue, besides its messages. */
 interface CatalogResources {
@@ -17,7 +17,7 @@ interface CatalogResources {
   kitSearch?: object;
 }
 
-export const CATALOG_NAMES: readonly CatalogName[] = ['screens', 'rail', 'kit'];
+export const CATALOG_NAMES: readonly CatalogName[] = ['launch', 'screens', 'rail', 'kit'];
 
 const NO_RESOURCES: CatalogResources = {};
 const NO_RESOURCES_PROMISE = Promise.resolve(NO_RESOURCES);
@@ -29,9 +29,13 @@ const getCatalogs = memoizeByValue((locale: string): Record<CatalogName, LazyMod
   const files = translatedLocales[locale as keyof typeof translatedLocales];
   const addMessages = ({ default: messages }: { default: Record<string, string> }) => i18n.load(locale, messages);
   return {
-    screens: createLazyModule(async () => {
-      const [dateLocale] = await Promise.all([files.importDateLocale(), files.importScreens().then(addMessages)]);
+    launch: createLazyModule(async () => {
+      const [dateLocale] = await Promise.all([files.importDateLocale(), files.importLaunch().then(addMessages)]);
       return { dateLocale };
+    }),
+    screens: createLazyModule(async () => {
+      addMessages(await files.importScreens());
+      return NO_RESOURCES;
     }),
     rail: createLazyModule(async () => {
       addMessages(await files.importRail());

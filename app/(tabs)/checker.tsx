@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { CheckerScreen } from '@/components/checker/lazyScreens';
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+
+const CheckerScreen = createLazyScreen('CheckerScreen');
 
 export default function CheckerRoute() {
   const { from, to, fromPlaceId, toPlaceId } = useLocalSearchParams<{

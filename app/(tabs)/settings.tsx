@@ -1,5 +1,7 @@
-import { SettingsScreen } from '@/components/settings/lazyScreens';
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
 import { SavedDataGuard } from '@/components/storage/SavedDataGuard';
+
+const SettingsScreen = createLazyScreen('SettingsScreen');
 
 export default function SettingsRoute() {
   return (

@@ -1,1 +1,3 @@
-export { SignsScreen as default } from '@/components/survival/lazyScreens';
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+
+export default createLazyScreen('SignsScreen');

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import type { LegPrefill } from '@/components/legs/legPrefill';
-import { NewTripScreen } from '@/components/trips/lazyScreens';
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+
+const NewTripScreen = createLazyScreen('NewTripScreen');
 
 export default function NewTripRoute() {
   return <NewTripScreen legPrefill={useLocalSearchParams<LegPrefill>()} />;

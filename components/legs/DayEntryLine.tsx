@@ -12,7 +12,6 @@ import { Column, Row } from '@/components/ui/Layout';
 import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
 import { useFontScale } from '@/hooks/useFontScale';
-import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
 import type { DayEntry } from '@/models/itinerary/tripDays';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
@@ -58,7 +57,6 @@ const MainLegLine = memo(function MainLegLine({
   lineColor,
   isRidden,
 }: MainLegLineProps) {
-  useLocale();
   const theme = useTheme();
   const nameStyle = useNameStyle();
   return (
@@ -92,7 +90,6 @@ const MainLegLine = memo(function MainLegLine({
 });
 
 const MinorLine = memo(function MinorLine({ label, detail, amount }: MinorLineProps) {
-  useLocale();
   const nameStyle = useNameStyle();
   return (
     <Row align="flex-start" isWrapping style={styles.line}>

@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'react-redux';
 
 import { isTravelDate } from '@/components/trips/isTravelDate';
 import { AppText } from '@/components/ui/AppText';
@@ -11,8 +12,10 @@ import type { DateFieldProps } from '@/components/ui/dateFieldProps';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
-import { useLegs } from '@/hooks/useLegs';
+import { useLocale } from '@/hooks/useLocale';
 import { useTripPasses } from '@/hooks/useTripPasses';
+import { selectLegs } from '@/models/store/selectors';
+import type { RootState } from '@/models/store/types';
 import type { Leg, Trip } from '@/models/trips/records';
 import { formatDate, type IsoDate } from '@/utils/dates';
 import { getPassWindow, listTripDates } from '@/utils/tripDates';
@@ -34,10 +37,11 @@ function listStripDates(trip: Trip, legs: readonly Leg[], centerDate: IsoDate): 
   return tripDates.slice(Math.max(centerIndex - MAX_STRIP_RADIUS_DAYS, 0), centerIndex + MAX_STRIP_RADIUS_DAYS);
 }
 
-export function LegDateField({ trip, isReturn, value, error, onChange }: LegDateFieldProps) {
-  const legs = useLegs(trip.id);
+export const LegDateField = memo(function LegDateField({ trip, isReturn, value, error, onChange }: LegDateFieldProps) {
+  useLocale();
+  const store = useStore<RootState>();
   const { isPassDay } = useTripPasses(trip);
-  const [stripDates] = useState(() => listStripDates(trip, legs, value));
+  const [stripDates] = useState(() => listStripDates(trip, selectLegs(store.getState().savedData, trip.id), value));
   const [isCalendarRequested, setIsCalendarRequested] = useState(!stripDates.includes(value));
   const passWindow = getPassWindow(trip);
   const isValid = isTravelDate(value);
@@ -75,7 +79,7 @@ export function LegDateField({ trip, isReturn, value, error, onChange }: LegDate
       )}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { minHeight: MIN_TOUCH_SIZE, rowGap: 0 },

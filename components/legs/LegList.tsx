@@ -1,24 +1,27 @@
-import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { t } from '@lingui/core/macro';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import { memo, type ReactElement, startTransition, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type DragEndParams, type RenderItemParams } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { Button } from '@/components/ui/Button';
 import { space } from '@/constants/theme';
 import type { DayFolding } from '@/hooks/useDayFolding';
-import { useDeferredMount } from '@/hooks/useDeferredMount';
 import { useDragLayout } from '@/hooks/useDragLayout';
 import { useDropKeys } from '@/hooks/useDropKeys';
 import { useEngine } from '@/hooks/useEngine';
 import { type LegActions, useLegActions } from '@/hooks/useLegActions';
 import { useLegs } from '@/hooks/useLegs';
 import { usePlanInUse } from '@/hooks/usePlanInUse';
-import { useScrollToItem } from '@/hooks/useScrollToItem';
+import { type ScrollTarget, useScrollToItem } from '@/hooks/useScrollToItem';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import { useTripAssessment } from '@/hooks/useTripAssessment';
-import type { Leg, Trip } from '@/models/trips/records';
+import type { Trip } from '@/models/trips/records';
+import { addIsoDays } from '@/utils/dates';
 
-import { buildLegListItems, getDropTarget, getItemKey, type LegListItem } from './legListItems';
+import { buildLegListItems, getDropTarget, getItemDate, getItemKey, type LegListItem } from './legListItems';
 import { LegMenu } from './LegMenu';
 import { LegPlansProvider } from './LegPlans';
 import { LegRow } from './LegRow';
@@ -33,7 +36,7 @@ interface LegListProps {
 
 interface DraggableLegsProps extends LegListProps {
   actions: LegActions;
-  onOpenMenu: (leg: Leg) => void;
+  onOpenMenu: (legId: string) => void;
 }
 
 const DROP_SPRING = { mass: 0.3, damping: 22, stiffness: 500, overshootClamping: true };
@@ -41,7 +44,7 @@ const DROP_SPRING = { mass: 0.3, damping: 22, stiffness: 500, overshootClamping:
 /** Memoised, so that opening a leg's menu does not render the list again. */
 const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
   const { trip, header, footer, actions, onOpenMenu } = props;
-  const { unfoldedDates, deferredLegs, addedLeg, toggleDate } = props.folding;
+  const { unfoldedDates, deferredLegs, addedLeg, firstShownDate, setFirstShownDate, toggleDate } = props.folding;
   const { startDate } = trip;
   const engine = useEngine();
   const today = useToday();
@@ -51,29 +54,36 @@ const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
   const pricedLegs = (planInUse ?? singleFares).legs;
 
   const days = useMemo(() => engine.listTripDays(pricedLegs, startDate, today), [engine, pricedLegs, startDate, today]);
+  const hiddenDayCount = Math.max(
+    days.findIndex(({ date }) => date >= (firstShownDate ?? date)),
+    0,
+  );
   const items = useMemo(
     () =>
-      buildLegListItems(days, legs, unfoldedDates).filter(
+      buildLegListItems(days.slice(hiddenDayCount), legs, unfoldedDates).filter(
         (item) => item.kind === 'day' || !deferredLegs.includes(item.leg),
       ),
-    [days, legs, unfoldedDates, deferredLegs],
+    [days, hiddenDayCount, legs, unfoldedDates, deferredLegs],
   );
   const { listStyle, cellPadding, remeasureCells } = useDragLayout();
-  const { listProps, getItemRef, scrollToItem, endScroll } = useScrollToItem(items, getItemKey, remeasureCells);
+  const [todayTarget, setTodayTarget] = useState<ScrollTarget | null>(null);
+  const addedTarget = useMemo(() => addedLeg && ({ key: addedLeg.id, alignment: 'center' } as const), [addedLeg]);
+  const { listProps, getItemRef, endScroll } = useScrollToItem(items, getItemKey, {
+    target: addedTarget ?? todayTarget,
+    onDistantItem: (item) => startTransition(() => setFirstShownDate(addIsoDays(getItemDate(item), -1))),
+    onScrollEnd: remeasureCells,
+  });
   const { keyProps, countDrop } = useDropKeys(getItemKey);
   const { playHaptic } = useServices();
   const wasTouchedRef = useRef(false);
 
   useEffect(() => remeasureCells?.(), [remeasureCells, items]);
-  useEffect(() => {
-    if (addedLeg) scrollToItem({ key: addedLeg.id, alignment: 'center' });
-  }, [addedLeg, scrollToItem]);
 
   /** The banner changes height when its plan arrives, so today is kept at the top until the list is touched. */
   function handleHeaderLayout() {
     remeasureCells?.();
     const hasToday = days.some(({ date }) => date === today);
-    if (hasToday && !wasTouchedRef.current && !addedLeg) scrollToItem({ key: today, alignment: 'start' });
+    if (hasToday && !wasTouchedRef.current && !addedLeg) setTodayTarget({ key: today, alignment: 'start' });
   }
 
   function handleTouchStart() {
@@ -94,7 +104,13 @@ const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
             onToggle={toggleDate}
           />
         ) : (
-          <LegRow leg={item.leg} isDragging={isActive} actions={actions} onDragStart={drag} onOpenMenu={onOpenMenu} />
+          <LegRow
+            legId={item.leg.id}
+            isDragging={isActive}
+            actions={actions}
+            onDragStart={drag}
+            onOpenMenu={onOpenMenu}
+          />
         )}
       </View>
     ),
@@ -106,7 +122,8 @@ const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
     countDrop(data.slice(Math.min(from, to), Math.max(from, to) + 1));
     const item = data[to];
     if (from === to || !item || item.kind === 'day') return;
-    const { legIndex, date } = getDropTarget(data, to);
+    const hiddenItems = buildLegListItems(days.slice(0, hiddenDayCount), legs, unfoldedDates);
+    const { legIndex, date } = getDropTarget([...hiddenItems, ...data], hiddenItems.length + to);
     actions.moveLeg(item.leg, legIndex, date);
   }
 
@@ -119,13 +136,26 @@ const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
         renderItem={renderItem}
         onDragBegin={() => playHaptic('lift')}
         onDragEnd={dropLeg}
-        ListHeaderComponent={<View onLayout={handleHeaderLayout}>{header}</View>}
+        ListHeaderComponent={
+          <View onLayout={handleHeaderLayout}>
+            {header}
+            {hiddenDayCount > 0 && (
+              <Button
+                variant="link"
+                icon={ChevronsUp}
+                label={t`Show earlier days`}
+                onPress={() => setFirstShownDate(null)}
+                style={styles.earlierDays}
+              />
+            )}
+          </View>
+        }
         ListFooterComponent={footer}
         // Lets the list scroll and the rows swipe before the drag gesture activates.
         activationDistance={20}
         animationConfig={DROP_SPRING}
         initialNumToRender={6}
-        maxToRenderPerBatch={4}
+        maxToRenderPerBatch={2}
         // Each mounted cell has animated values, and renders again after any edit.
         windowSize={3}
         style={listStyle}
@@ -139,23 +169,20 @@ const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
 /** A trip's days. An unfolded one lists its legs, with drag to reorder, swipe to delete and a menu for each leg. */
 export function LegList(props: LegListProps) {
   const actions = useLegActions(props.trip.id);
-  const [menuLeg, setMenuLeg] = useState<Leg | null>(null);
-
-  // Mounting the gesture handlers takes several frames, so the header is drawn first.
-  const isListMounted = useDeferredMount();
-  if (!isListMounted) return props.header;
-
+  const [menuLegId, setMenuLegId] = useState<string | null>(null);
+  const menuLeg = useLegs(props.trip.id).find(({ id }) => id === menuLegId) ?? null;
   return (
     <>
       <LegPlansProvider trip={props.trip}>
-        <DraggableLegs {...props} actions={actions} onOpenMenu={setMenuLeg} />
+        <DraggableLegs {...props} actions={actions} onOpenMenu={setMenuLegId} />
       </LegPlansProvider>
-      <LegMenu trip={props.trip} leg={menuLeg} actions={actions} onClose={() => setMenuLeg(null)} />
+      <LegMenu trip={props.trip} leg={menuLeg} actions={actions} onClose={() => setMenuLegId(null)} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  earlierDays: { marginHorizontal: space.lg },
   content: { paddingBottom: space.xl },
 });

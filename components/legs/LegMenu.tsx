@@ -7,7 +7,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import { LegBookingSheet } from '@/components/checker/lazyScreens';
+import { LegBookingSheet } from '@/components/today/LegBookingSheet';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { useChecklist } from '@/hooks/useChecklist';
 import { useChecklistActions } from '@/hooks/useChecklistActions';
@@ -66,7 +66,7 @@ function LegActionSheet({ trip, leg, actions, onClose, onEditBooking }: LegActio
       onPress: () => setRidden(checklist, leg, !leg.isRidden),
     },
     ...([-1, 1] as const).flatMap(createMoveAction),
-    { label: t`Delete`, icon: Trash, isDestructive: true, onPress: () => actions.deleteLeg(leg) },
+    { label: t`Delete`, icon: Trash, isDestructive: true, onPress: () => actions.deleteLeg(leg.id) },
   ];
   return <ActionSheet title={formatLegName(engine, leg)} actions={menuActions} onClose={onClose} />;
 }

@@ -28,11 +28,11 @@ export function LegPlansProvider({ trip, children }: { trip: Trip; children: Rea
   return <LegPlansContext value={plans}>{children}</LegPlansContext>;
 }
 
-/** Returns `leg` as each of the provided plans evaluates it. */
-export function useLegEvaluations(leg: Leg): LegSummaryProps {
+/** Returns the leg `legId` as each of the provided plans evaluates it. */
+export function useLegEvaluations(legId: string): LegSummaryProps {
   const plans = use(LegPlansContext);
   if (!plans) throw new Error('useLegEvaluations was called outside LegPlansProvider');
-  const legIndex = plans.shownPlan.legs.findIndex((evaluatedLeg) => evaluatedLeg.leg.id === leg.id);
+  const legIndex = plans.shownPlan.legs.findIndex(({ leg }) => leg.id === legId);
   return {
     evaluatedLeg: plans.shownPlan.legs[legIndex]!,
     singleFareLeg: plans.singleFares?.legs[legIndex],

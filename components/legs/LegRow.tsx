@@ -25,11 +25,11 @@ import { formatLegName } from './legText';
 import { LegSummary } from './LegSummary';
 
 interface LegRowProps {
-  leg: Leg;
+  legId: string;
   isDragging: boolean;
   actions: LegActions;
   onDragStart: () => void;
-  onOpenMenu: (leg: Leg) => void;
+  onOpenMenu: (legId: string) => void;
 }
 
 const DELETE_SWIPE_DISTANCE = 110;
@@ -52,8 +52,8 @@ const DeleteBackdrop = memo(function DeleteBackdrop() {
 
 const renderDeleteBackdrop = () => <DeleteBackdrop />;
 
-function SummaryButton({ leg, onPress }: { leg: Leg; onPress: (evaluatedLeg: EvaluatedLeg) => void }) {
-  const evaluations = useLegEvaluations(leg);
+function SummaryButton({ legId, onPress }: { legId: string; onPress: (evaluatedLeg: EvaluatedLeg<Leg>) => void }) {
+  const evaluations = useLegEvaluations(legId);
   return (
     <Touchable onPress={() => onPress(evaluations.evaluatedLeg)} style={styles.summary}>
       <LegSummary {...evaluations} />
@@ -61,17 +61,22 @@ function SummaryButton({ leg, onPress }: { leg: Leg; onPress: (evaluatedLeg: Eva
   );
 }
 
-export const LegRow = memo(function LegRow({ leg, isDragging, actions, onDragStart, onOpenMenu }: LegRowProps) {
-  const name = formatLegName(useEngine(), leg);
+function MenuButton({ legId, onPress }: { legId: string; onPress: () => void }) {
+  const name = formatLegName(useEngine(), useLegEvaluations(legId).evaluatedLeg.leg);
+  return <IconButton icon={EllipsisVertical} label={t`Options for ${name}`} onPress={onPress} />;
+}
+
+/** Takes only the leg's id, so that an edit does not render its gesture handlers again. */
+export const LegRow = memo(function LegRow({ legId, isDragging, actions, onDragStart, onOpenMenu }: LegRowProps) {
   const theme = useTheme();
   const wasSwipedRef = useRef(false);
 
   // Swipeable rebuilds its gestures and worklets when one of these changes.
-  const deleteLeg = useCallback(() => actions.deleteLeg(leg), [actions, leg]);
+  const deleteLeg = useCallback(() => actions.deleteLeg(legId), [actions, legId]);
   const handleSwipeStart = useCallback(() => (wasSwipedRef.current = true), []);
   const handleSwipeClose = useCallback(() => (wasSwipedRef.current = false), []);
 
-  function openLeg({ kind }: EvaluatedLeg) {
+  function openLeg({ kind, leg }: EvaluatedLeg<Leg>) {
     // With a mouse, the end of a swipe is also a click.
     if (wasSwipedRef.current) return;
     if (kind === 'route') actions.openRideGuide(leg);
@@ -90,9 +95,9 @@ export const LegRow = memo(function LegRow({ leg, isDragging, actions, onDragSta
       containerStyle={styles.row}
     >
       <Card style={[styles.card, isDragging && { borderColor: theme.accent }]}>
-        <SummaryButton leg={leg} onPress={openLeg} />
+        <SummaryButton legId={legId} onPress={openLeg} />
         <Column style={styles.controls}>
-          <IconButton icon={EllipsisVertical} label={t`Options for ${name}`} onPress={() => onOpenMenu(leg)} />
+          <MenuButton legId={legId} onPress={() => onOpenMenu(legId)} />
           {/* Hidden from screen readers and keyboards, which reorder through the menu. */}
           <Pressable testID="drag-handle" aria-hidden tabIndex={-1} onPressIn={onDragStart} style={styles.dragHandle}>
             <Icon glyph={GripHorizontal} size={22} color={isDragging ? theme.accent : theme.inkMuted} />

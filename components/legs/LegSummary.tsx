@@ -37,7 +37,7 @@ export interface LegSummaryProps {
   bestLeg?: EvaluatedLeg;
 }
 
-function EndName({ end: { name, signName }, isDestination }: { end: LegEnd; isDestination?: boolean }) {
+const EndName = memo(function EndName({ name, signName, isDestination }: LegEnd & { isDestination?: boolean }) {
   const theme = useTheme();
   const textAlign = isDestination ? 'right' : 'left';
   return (
@@ -51,7 +51,7 @@ function EndName({ end: { name, signName }, isDestination }: { end: LegEnd; isDe
       {signName && <SignName name={signName} style={{ textAlign }} />}
     </Column>
   );
-}
+});
 
 /** The strip of a leg that has no route, and so no line colours. */
 function PlainStrip({ label }: { label: string }) {
@@ -104,15 +104,15 @@ function LegDetails({ evaluatedLeg, singleFareLeg, bestLeg }: LegSummaryProps) {
   );
 }
 
-const EndNames = memo(function EndNames({ leg }: { leg: LegDraft }) {
+function EndNames({ leg }: { leg: LegDraft }) {
   const { from, to } = getLegEnds(useEngine(), leg);
   return (
     <Row align="flex-start" isWrapping style={styles.ends}>
-      <EndName end={from} />
-      <EndName end={to} isDestination />
+      <EndName {...from} />
+      <EndName {...to} isDestination />
     </Row>
   );
-});
+}
 
 /** Names the stations of a leg between places, unless they have the places' names. */
 function StationNames({ evaluatedLeg: { leg, segment } }: { evaluatedLeg: EvaluatedRouteLeg }) {

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { useController } from 'react-hook-form';
 
 import { describeInputError } from '@/components/trips/inputErrorText';
@@ -17,23 +17,21 @@ export const OutboundDateField = memo(function OutboundDateField({
   trip: Trip;
 }) {
   useLocale();
-  const date = useController({ control, name: 'date', rules: { deps: 'returnDate' } });
-  const returnDate = useController({ control, name: 'returnDate' }).field;
+  const { field: date, fieldState } = useController({ control, name: 'date', rules: { deps: 'returnDate' } });
+  const { field: returnDate } = useController({ control, name: 'returnDate' });
 
   /** A same-day return stays on the same day, and a later one never falls before the journey out. */
-  function changeDate(newDate: string) {
-    const isSameDayReturn = returnDate.value === date.field.value;
-    date.field.onChange(newDate);
-    if (returnDate.value === null || !isTravelDate(newDate)) return;
-    if (isSameDayReturn || returnDate.value < newDate) returnDate.onChange(newDate);
-  }
+  const changeDate = useCallback(
+    (newDate: string) => {
+      const isSameDayReturn = returnDate.value === date.value;
+      date.onChange(newDate);
+      if (returnDate.value === null || !isTravelDate(newDate)) return;
+      if (isSameDayReturn || returnDate.value < newDate) returnDate.onChange(newDate);
+    },
+    [date, returnDate],
+  );
 
   return (
-    <LegDateField
-      trip={trip}
-      value={date.field.value}
-      error={describeInputError(date.fieldState.error)}
-      onChange={changeDate}
-    />
+    <LegDateField trip={trip} value={date.value} error={describeInputError(fieldState.error)} onChange={changeDate} />
   );
 });

@@ -1,10 +1,10 @@
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 
-import { JAPANESE_FONT_SOURCES, LATIN_FONT_SOURCES } from './fontSources';
+import { FONT_SOURCES } from './fontSources';
 
 /** Native text does not lay out again when its font arrives, so `children` wait for the fonts. */
 export function FontGate({ children }: { children: ReactNode }) {
-  const [areFontsLoaded, fontError] = useFonts({ ...LATIN_FONT_SOURCES, ...JAPANESE_FONT_SOURCES });
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   return areFontsLoaded || fontError ? children : null;
 }

@@ -1,18 +1,17 @@
-import { loadAsync, useFonts } from 'expo-font';
+import { loadAsync } from 'expo-font';
 import { type ReactNode, useEffect } from 'react';
 
-import { waitForPaint } from '@/utils/scheduling';
+import { useDeviceLocale } from '@/hooks/usePreferredLocale';
+import { getLanguage } from '@/utils/languages';
 
-import { JAPANESE_FONT_SOURCES, LATIN_FONT_SOURCES } from './fontSources';
+import { LATIN_FONT_SOURCES } from './fontSources';
 
-/** A browser swaps each font in when it arrives. The Japanese one is large, and the Trips list does not use it. */
+/** A browser swaps each font in when it arrives, so only those of the first screen load at launch. */
 export function FontGate({ children }: { children: ReactNode }) {
-  useFonts(LATIN_FONT_SOURCES);
+  const { script } = getLanguage(useDeviceLocale());
   useEffect(() => {
-    waitForPaint()
-      .then(() => loadAsync(JAPANESE_FONT_SOURCES))
-      // The text keeps the system's font.
-      .catch(() => {});
-  }, []);
+    // After a failure the text keeps the system's font.
+    if (script === 'latin') loadAsync(LATIN_FONT_SOURCES).catch(() => {});
+  }, [script]);
   return children;
 }

@@ -10,7 +10,7 @@ import { CATALOG_NAMES, loadCatalogs } from '@/utils/translations';
 /** Starts loading the device's language while the saved data, which may select another, is still being read. */
 export function preloadLanguage(deviceTags: readonly string[]): void {
   // `LanguageGate` gets the same promise, and handles its failure.
-  loadCatalogs(selectLocale(deviceTags), ['screens']).catch(() => {});
+  loadCatalogs(selectLocale(deviceTags), ['launch']).catch(() => {});
 }
 
 /** Keeps the preferred language active. At launch it renders `fallback` until that language has loaded. */
@@ -20,7 +20,7 @@ export function LanguageGate({ fallback, children }: { fallback: ReactNode; chil
 
   // After launch every catalogue loads first, so that no open screen suspends.
   const loadLanguage = useEffectEvent((newLocale: string) =>
-    loadCatalogs(newLocale, isLaunching ? ['screens'] : CATALOG_NAMES),
+    loadCatalogs(newLocale, isLaunching ? ['launch'] : CATALOG_NAMES),
   );
 
   useEffect(() => {

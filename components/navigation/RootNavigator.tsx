@@ -5,7 +5,7 @@ import { guardStackScreen } from '@/components/storage/SavedDataGuard';
 import { StoreGate } from '@/components/storage/StoreGate';
 import { getTextStyles } from '@/components/ui/textStyles';
 import { ToastHost } from '@/components/ui/ToastHost';
-import { useLocale } from '@/hooks/useLocale';
+import { LocaleContext, useLocale, useLocaleSubscription } from '@/hooks/useLocale';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -37,14 +37,16 @@ function ScreenStack() {
 
 export function RootNavigator() {
   return (
-    <FontGate>
-      <AppTheme>
-        <ToastHost>
-          <StoreGate>
-            <ScreenStack />
-          </StoreGate>
-        </ToastHost>
-      </AppTheme>
-    </FontGate>
+    <LocaleContext value={useLocaleSubscription()}>
+      <FontGate>
+        <AppTheme>
+          <ToastHost>
+            <StoreGate>
+              <ScreenStack />
+            </StoreGate>
+          </ToastHost>
+        </AppTheme>
+      </FontGate>
+    </LocaleContext>
   );
 }

@@ -1,36 +1,33 @@
-import { type ComponentType, createElement, memo, type ReactNode, Suspense } from 'react';
+import { type ComponentProps, type ComponentType, createElement, memo, type ReactNode, Suspense } from 'react';
 
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useHasBeenFocused } from '@/hooks/useHasBeenFocused';
 import { useLazyModule } from '@/hooks/useLazyModule';
-import { useLocale } from '@/hooks/useLocale';
+import { useCatalog } from '@/hooks/useLocale';
 import { createLazyModule } from '@/utils/lazyModule';
 
+export type Screens = typeof import('@/components/screens');
+
+export const screensModule = createLazyModule(() => import('@/components/screens'));
+
 /**
- * Returns a screen whose code loads on demand. Unlike `React.lazy`, it renders without suspending once `preload` has
- * resolved, so a preloaded screen opens in the same frame as the tap.
+ * Returns the export `name` of components/screens.ts, which loads on demand. Unlike `React.lazy`, it renders without
+ * suspending once that has been preloaded, so a screen opens in the same frame as the tap.
  */
-export function createLazyScreen<Props extends object>(
-  importScreen: () => Promise<ComponentType<Props>>,
-  fallback: ReactNode = <LoadingState />,
-) {
-  const screenModule = createLazyModule(importScreen);
+export function createLazyScreen<Name extends keyof Screens>(name: Name, fallback: ReactNode = <LoadingState />) {
+  type Props = ComponentProps<Screens[Name]> & object;
 
   function LoadedScreen(props: Props) {
-    return createElement(useLazyModule(screenModule), props);
+    useCatalog('screens');
+    return createElement(useLazyModule(screensModule)[name] as ComponentType<Props>, props);
   }
 
   function LazyScreen(props: Props) {
-    useLocale();
     // A phone's tab bar mounts every tab at launch.
     if (!useHasBeenFocused()) return null;
-    return (
-      <Suspense fallback={fallback}>
-        <LoadedScreen {...props} />
-      </Suspense>
-    );
+    return <Suspense fallback={fallback}>{createElement(LoadedScreen, props)}</Suspense>;
   }
 
   // A route renders again when it is returned to, with the same parameters.
-  return Object.assign(memo(LazyScreen), { preload: screenModule.load });
+  return memo(LazyScreen);
 }

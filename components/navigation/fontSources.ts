@@ -5,4 +5,7 @@ export const LATIN_FONT_SOURCES = {
   [FONT_FAMILIES.latin.bold]: require('@/assets/fonts/FiraSans-SemiBold.ttf'),
 };
 
-export const JAPANESE_FONT_SOURCES = { [FONT_FAMILIES.japanese]: require('@/assets/fonts/NotoSansJP-Medium.ttf') };
+export const FONT_SOURCES = {
+  ...LATIN_FONT_SOURCES,
+  [FONT_FAMILIES.japanese]: require('@/assets/fonts/NotoSansJP-Medium.ttf'),
+};

@@ -1,41 +1,21 @@
+import { loadAsync } from 'expo-font';
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
 
-import * as checkerScreens from '@/components/checker/lazyScreens';
-import * as itineraryScreens from '@/components/itinerary/lazyScreens';
-import * as legScreens from '@/components/legs/lazyScreens';
-import * as planScreens from '@/components/plan/lazyScreens';
-import * as privacyScreens from '@/components/privacy/lazyScreens';
-import * as settingsScreens from '@/components/settings/lazyScreens';
-import * as stationScreens from '@/components/stations/lazyScreens';
-import * as survivalScreens from '@/components/survival/lazyScreens';
-import * as tripScreens from '@/components/trips/lazyScreens';
-import { flashListModule } from '@/components/ui/LongList';
-import * as verdictScreens from '@/components/verdict/lazyScreens';
 import { engineModule } from '@/hooks/useEngine';
 import { survivalKitModule } from '@/hooks/useSurvivalKit';
 import { prepareEdits } from '@/models/store/prepareEdits';
 import type { RootState } from '@/models/store/types';
 import { runInBackground } from '@/utils/backgroundTask';
+import { i18n } from '@/utils/i18n';
 import { resetFailedImports } from '@/utils/lazyModule';
 import { waitForPaint, waitMs } from '@/utils/scheduling';
-import { getCatalog } from '@/utils/translations';
+import { getCatalog, loadCatalogs } from '@/utils/translations';
+
+import { type Screens, screensModule } from './createLazyScreen';
+import { FONT_SOURCES } from './fontSources';
 
 const TASK_INTERVAL_MS = 8;
-
-/** In the order in which a new user is likely to open them. */
-const SCREEN_GROUPS = [
-  itineraryScreens,
-  tripScreens,
-  checkerScreens,
-  survivalScreens,
-  settingsScreens,
-  legScreens,
-  verdictScreens,
-  planScreens,
-  stationScreens,
-  privacyScreens,
-];
 
 /** Pauses between tasks, so that input is handled and frames are drawn. */
 async function runTasks(tasks: readonly (() => unknown)[]): Promise<void> {
@@ -48,12 +28,18 @@ async function runTasks(tasks: readonly (() => unknown)[]): Promise<void> {
 /** Loads the on-demand modules and builds the content indexes after the first screen, so that no tap waits for them. */
 async function preloadApp(): Promise<void> {
   await waitForPaint();
+  // A phone has loaded every font already. If a browser cannot, the text keeps the system's font.
+  loadAsync(FONT_SOURCES).catch(() => {});
   try {
-    const [engine] = await Promise.all([engineModule.load(), getCatalog('rail').load()]);
-    const screenTasks = SCREEN_GROUPS.flatMap((screens) => Object.values(screens).map((screen) => screen.preload));
+    const [engine, screens] = await Promise.all([
+      engineModule.load(),
+      screensModule.load(),
+      loadCatalogs(i18n.locale, ['screens', 'rail']),
+    ]);
+    // Reading an export evaluates its module, with the modules that it imports: see metro.config.js.
+    const screenTasks = Object.keys(screens).map((name) => () => screens[name as keyof Screens]);
     await runTasks([
       ...screenTasks,
-      flashListModule.load,
       survivalKitModule.load,
       getCatalog('kit').load,
       () => runInBackground(engine.warmUp()),

@@ -11,28 +11,33 @@ import { formatYen } from '@/utils/money';
 interface AdviceVerdictLineProps {
   outcome: Outcome;
   advice: PlanAdvice | null;
-  isBought?: boolean;
 }
 
-/** Returns null unless the plan to follow is settled, holds no national pass, and costs less than the verdict's. */
-function describeCheaperPlan(engine: Engine, { followed, inUse, status, comparison }: PlanAdvice): string | null {
+/**
+ * Returns what the plan to follow saves over a national pass that the verdict does not reject. Null unless that plan is
+ * settled, holds no national pass, and costs less.
+ */
+export function findSavingOverPassYen(engine: Engine, outcome: Outcome, advice: PlanAdvice | null): number | null {
+  if (!advice || outcome === 'dont_buy') return null;
+  const { followed, inUse, status, comparison } = advice;
   if (status === 'searching' && !inUse) return null;
   if (followed.purchases.some((purchase) => purchase.kind === 'pass' && engine.isNationalProduct(purchase.product)))
     return null;
   const nationalPass = comparison.find(({ roles }) => roles.includes('national_pass'))!.plan;
   const savingYen = nationalPass.totalYen - followed.totalYen;
-  const amount = formatYen(savingYen);
-  return savingYen > 0 ? t`Only against single fares. The plan above costs ${amount} less, without this pass.` : null;
+  return savingYen > 0 ? savingYen : null;
 }
 
 /** The verdict under a plan. It compares the national pass only with single fares, so a cheaper plan is pointed out. */
-export function AdviceVerdictLine({ outcome, advice, isBought }: AdviceVerdictLineProps) {
-  const engine = useEngine();
-  const note = advice && outcome !== 'dont_buy' ? describeCheaperPlan(engine, advice) : null;
+export function AdviceVerdictLine({ outcome, advice }: AdviceVerdictLineProps) {
+  const savingYen = findSavingOverPassYen(useEngine(), outcome, advice);
+  const amount = savingYen === null ? null : formatYen(savingYen);
   return (
     <Column gap="xs">
-      <VerdictLine outcome={outcome} isBought={isBought} />
-      {note !== null && <AppText variant="caption">{note}</AppText>}
+      <VerdictLine outcome={outcome} />
+      {amount !== null && (
+        <AppText variant="caption">{t`Only against single fares. The plan above costs ${amount} less, without this pass.`}</AppText>
+      )}
     </Column>
   );
 }

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { FlashList } from '@shopify/flash-list';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -10,7 +11,7 @@ import { Heading } from '@/components/ui/Heading';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { LiveRegion } from '@/components/ui/LiveRegion';
-import { LongList } from '@/components/ui/LongList';
+import { SCROLL_PROPS } from '@/components/ui/scrollProps';
 import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/theme';
 import { useEngine } from '@/hooks/useEngine';
@@ -103,9 +104,10 @@ export function StationSearch({ onChoose, onPickText, contextStationIds, autoFoc
           onChangeText={setText}
         />
       </View>
-      <LongList
+      <FlashList
         // Each query gets a new list: FlashList 2.0 keeps its offset, and throws on a late layout event of a removed row.
         key={query}
+        {...SCROLL_PROPS}
         data={areAllRowsMounted ? results : results.slice(0, INITIAL_ROW_COUNT)}
         keyExtractor={({ station, place }) => `${station.id} ${place?.id}`}
         renderItem={({ item }) => (

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { CorruptDataScreen } from '@/components/settings/lazyScreens';
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { useStoreState } from '@/hooks/useStoreState';
 
 import { UnavailableDataScreen } from './UnavailableDataScreen';
+
+const CorruptDataScreen = createLazyScreen('CorruptDataScreen');
 
 /** The routes of the root stack that work without saved data. A tab that needs it has a guard of its own. */
 const UNGUARDED_ROUTE_NAME = /^(\(tabs\)|help\/.+|ride|nearby|sources|privacy|\+not-found)$/;

@@ -8,6 +8,7 @@ import { useStoreSession } from '@/hooks/useStoreSession';
 import { StoreStateContext } from '@/hooks/useStoreState';
 import { useTheme } from '@/hooks/useTheme';
 import { createTemporaryStore } from '@/models/store/openStore';
+import { createLazyGetter } from '@/utils/lazy';
 
 import { SaveStatusFrame } from './SaveStatusFrame';
 
@@ -18,7 +19,7 @@ import { SaveStatusFrame } from './SaveStatusFrame';
 export function StoreGate({ children }: { children: ReactNode }) {
   const theme = useTheme();
   const { session, isLaunching, reopenStore, discardUnsavedEdits } = useStoreSession();
-  const [temporaryStore] = useState(createTemporaryStore);
+  const [getTemporaryStore] = useState(() => createLazyGetter(createTemporaryStore));
   const readySession = session.kind === 'ready' ? session : null;
 
   const launchScreen = (
@@ -29,7 +30,7 @@ export function StoreGate({ children }: { children: ReactNode }) {
   if (isLaunching) return launchScreen;
   return (
     <StoreStateContext value={{ session, reopenStore }}>
-      <Provider store={readySession?.store ?? temporaryStore}>
+      <Provider store={readySession?.store ?? getTemporaryStore()}>
         <LanguageGate fallback={launchScreen}>
           <SaveStatusFrame session={readySession} onDiscardUnsavedEdits={discardUnsavedEdits}>
             {children}

@@ -12,7 +12,7 @@ import type { Answer } from '@/models/content/survival/types';
 import { translateContent } from '@/utils/i18n';
 import type { SlotValues } from '@/utils/phraseSlots';
 
-import { ResponseChoices } from './lazyScreens';
+import { ResponseChoices } from './ResponseChoices';
 
 interface AnswerChoicesProps {
   answers: readonly Answer[];

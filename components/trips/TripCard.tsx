@@ -4,26 +4,56 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet } from 'react-native';
 
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
 import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, space } from '@/constants/theme';
+import { type ParagraphSize, useCardTextHeight } from '@/hooks/useCardTextHeight';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useLegs } from '@/hooks/useLegs';
 import { useLocale } from '@/hooks/useLocale';
+import type { TripWithLegs } from '@/models/store/types';
 import type { Trip } from '@/models/trips/records';
 import { addIsoDays, formatDate, type IsoDate } from '@/utils/dates';
 import { countTripDays } from '@/utils/tripDates';
 
-import { TripAnswer } from './TripAnswer';
 import { TripPricingBoundary } from './TripPricingBoundary';
-import { TripRoutePreview } from './TripRoutePreview';
 
-interface TripCardProps {
-  trip: Trip;
+interface TripCardProps extends TripWithLegs {
   onOpenMenu: (trip: Trip) => void;
+}
+
+/** A long answer's route, plan name, total, verdict and note. */
+const ANSWER_PARAGRAPHS: readonly ParagraphSize[] = [
+  { variant: 'caption', widthEm: 36 },
+  { variant: 'bodyStrong', widthEm: 36 },
+  { variant: 'heading', widthEm: 11 },
+  { variant: 'label', widthEm: 21 },
+  { variant: 'caption', widthEm: 17 },
+];
+
+/** The route's bars, the verdict badge's padding, and the gaps. */
+const ANSWER_SPACING_HEIGHT = 36;
+
+function PendingAnswer() {
+  return <Badge label={t`Adding up fares…`} />;
+}
+
+const TripAnswer = createLazyScreen('TripAnswer', <PendingAnswer />);
+
+/** Has its height from the first frame, so that the cards below do not move as the answer arrives. */
+function AnswerArea({ trip, legs }: TripWithLegs) {
+  const minHeight = useCardTextHeight(ANSWER_PARAGRAPHS) + ANSWER_SPACING_HEIGHT;
+  return (
+    <Column gap="sm" style={[styles.answer, { minHeight }]}>
+      <TripPricingBoundary trip={trip}>
+        <TripAnswer trip={trip} legs={legs} />
+      </TripPricingBoundary>
+    </Column>
+  );
 }
 
 /** Formats `dayCount` days from `startDate`: "5 Mar to 11 Mar 2027". */
@@ -34,10 +64,9 @@ function formatTripDates(startDate: IsoDate, dayCount: number): string {
   return t`${firstDay} to ${lastDay}`;
 }
 
-export const TripCard = memo(function TripCard({ trip, onOpenMenu }: TripCardProps) {
+export const TripCard = memo(function TripCard({ trip, legs, onOpenMenu }: TripCardProps) {
   useLocale();
   const router = useRouter();
-  const legs = useLegs(trip.id);
   const dayCount = countTripDays(trip, legs);
   const legCount = legs.length;
   const { name } = trip;
@@ -77,10 +106,7 @@ export const TripCard = memo(function TripCard({ trip, onOpenMenu }: TripCardPro
             >{`${plural(dayCount, { one: '# day', other: '# days' })} · ${plural(legCount, { one: '# leg', other: '# legs' })}`}</AppText>
           </Row>
         </Column>
-        <TripPricingBoundary trip={trip}>
-          {legCount > 0 && <TripRoutePreview trip={trip} />}
-          <TripAnswer trip={trip} />
-        </TripPricingBoundary>
+        {legCount > 0 ? <AnswerArea trip={trip} legs={legs} /> : <Badge label={t`No verdict yet`} />}
       </Touchable>
       <IconButton
         icon={EllipsisVertical}
@@ -98,5 +124,6 @@ const styles = StyleSheet.create({
   summary: { gap: space.md, padding: space.lg, pointerEvents: 'box-only' },
   name: { paddingRight: MIN_TOUCH_SIZE - space.lg },
   details: { rowGap: 0 },
+  answer: { justifyContent: 'space-between' },
   menuButton: { position: 'absolute', top: space.xs, right: 0 },
 });

@@ -1,9 +1,3 @@
-// Imports with bindings are evaluated on first use. These are evaluated when this screen is preloaded.
-import 'react-native-draggable-flatlist';
-import 'react-native-gesture-handler';
-import 'react-native-gesture-handler/ReanimatedSwipeable';
-import 'react-native-reanimated';
-
 import { t } from '@lingui/core/macro';
 import { useRouter } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -11,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SuggestionsButton } from '@/components/itinerary/SuggestionsButton';
@@ -34,15 +29,19 @@ import { MAX_COLUMN_WIDTH, space } from '@/constants/theme';
 import { SEATS } from '@/constants/tripOptions';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { useDayFolding } from '@/hooks/useDayFolding';
+import { useDeferredMount } from '@/hooks/useDeferredMount';
 import { useEngine } from '@/hooks/useEngine';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useLegs } from '@/hooks/useLegs';
+import { useLocale } from '@/hooks/useLocale';
 import { useReportEdit } from '@/hooks/useReportEdit';
+import { useSavedData } from '@/hooks/useSavedData';
 import { useTrip } from '@/hooks/useTrip';
 import { useTripActions } from '@/hooks/useTripActions';
 import { useTripAdvice } from '@/hooks/useTripAdvice';
 import { useItineraryGetter } from '@/hooks/useTripItinerary';
 import type { Suggestion } from '@/models/itinerary/suggestions/types';
+import { selectLegs, selectTrip } from '@/models/store/selectors';
 import type { Trip } from '@/models/trips/records';
 import { joinSentences } from '@/utils/sentences';
 import { estimateWidthEm } from '@/utils/textWidth';
@@ -78,7 +77,8 @@ function ChipCaption({ trip }: { trip: Trip }) {
   );
 }
 
-function LegListHelp({ tripId }: { tripId: string }) {
+const LegListHelp = memo(function LegListHelp({ tripId }: { tripId: string }) {
+  useLocale();
   const legs = useLegs(tripId);
   const chosenSeats = SEATS.filter((seat) => legs.some((leg) => leg.kind === 'route' && leg.seat === seat));
   return (
@@ -91,7 +91,7 @@ function LegListHelp({ tripId }: { tripId: string }) {
       </AppText>
     </Column>
   );
-}
+});
 
 function TripSuggestions({ trip }: { trip: Trip }) {
   const engine = useEngine();
@@ -108,16 +108,36 @@ function TripSuggestions({ trip }: { trip: Trip }) {
   return <SuggestionsButton getItinerary={getItinerary} trip={trip} state={state} onApply={applySuggestion} />;
 }
 
-function TripDays({ trip, nameHeading, onEditDays }: TripContentProps) {
-  const folding = useDayFolding(useLegs(trip.id));
-  const header = (
-    <Column gap="sm" style={styles.inset}>
-      {nameHeading}
-      <TripBanner trip={trip} />
+/** Memoised, so that folding a day does not render them again. */
+const TripLinks = memo(function TripLinks({ trip }: { trip: Trip }) {
+  return (
+    <>
       <ListCard>
         <ChecklistLinkRow trip={trip} />
       </ListCard>
       <TripSuggestions trip={trip} />
+    </>
+  );
+});
+
+function TripDays({ trip, nameHeading, onEditDays }: TripContentProps) {
+  const folding = useDayFolding(useLegs(trip.id));
+
+  // The checklist and the list's gesture handlers take several frames, so the banner is drawn first.
+  if (!useDeferredMount()) {
+    return (
+      <Column gap="sm" style={styles.inset}>
+        {nameHeading}
+        <TripBanner trip={trip} />
+      </Column>
+    );
+  }
+
+  const header = (
+    <Column gap="sm" style={styles.inset}>
+      {nameHeading}
+      <TripBanner trip={trip} />
+      <TripLinks trip={trip} />
       <Column style={styles.listTitle}>
         <Row gap="lg" isWrapping style={styles.titleRow}>
           <Heading style={styles.heading}>{t`Itinerary`}</Heading>
@@ -151,21 +171,32 @@ function EmptyTrip({ trip, nameHeading, onEditDays }: TripContentProps) {
   );
 }
 
+/** Subscribes to the trip, so that an edit renders neither the screen's frame nor the navigation bar again. */
+function WithTrip({ tripId, render }: { tripId: string; render: (trip: Trip) => ReactNode }) {
+  const trip = useTrip(tripId);
+  return trip && render(trip);
+}
+
 export function TripDetailScreen({ tripId }: { tripId: string }) {
   const router = useRouter();
-  const trip = useTrip(tripId);
-  const hasLegs = useLegs(tripId).length > 0;
-  const isNameInBar = useFitsNavigationBar(trip?.name ?? '');
-  if (!trip) return <MissingTripScreen />;
+  const name = useSavedData((savedData) => selectTrip(savedData, tripId)?.name);
+  const hasLegs = useSavedData((savedData) => selectLegs(savedData, tripId).length > 0);
+  const isNameInBar = useFitsNavigationBar(name ?? '');
+  if (name === undefined) return <MissingTripScreen />;
 
   const openTripScreen = (path: 'edit' | 'days' | 'verdict' | 'legs/new') =>
     router.navigate({ pathname: `/trips/[tripId]/${path}`, params: { tripId } });
 
   const headerActions = (
     <>
-      <TripPricingBoundary trip={trip} fallback={null}>
-        <ShareTripButton trip={trip} />
-      </TripPricingBoundary>
+      <WithTrip
+        tripId={tripId}
+        render={(trip) => (
+          <TripPricingBoundary trip={trip} fallback={null}>
+            <ShareTripButton trip={trip} />
+          </TripPricingBoundary>
+        )}
+      />
       <IconButton icon={Pencil} label={t`Edit trip`} onPress={() => openTripScreen('edit')} />
     </>
   );
@@ -176,12 +207,17 @@ export function TripDetailScreen({ tripId }: { tripId: string }) {
     </ButtonRow>
   );
   const Content = hasLegs ? TripDays : EmptyTrip;
-  const nameHeading = !isNameInBar && <Heading>{trip.name}</Heading>;
+  const nameHeading = !isNameInBar && <Heading>{name}</Heading>;
   return (
-    <Screen title={isNameInBar ? trip.name : t`Trip`} actions={headerActions} footer={footer} hasOwnScroll={hasLegs}>
-      <TripPricingBoundary trip={trip}>
-        <Content trip={trip} nameHeading={nameHeading} onEditDays={() => openTripScreen('days')} />
-      </TripPricingBoundary>
+    <Screen title={isNameInBar ? name : t`Trip`} actions={headerActions} footer={footer} hasOwnScroll={hasLegs}>
+      <WithTrip
+        tripId={tripId}
+        render={(trip) => (
+          <TripPricingBoundary trip={trip}>
+            <Content trip={trip} nameHeading={nameHeading} onEditDays={() => openTripScreen('days')} />
+          </TripPricingBoundary>
+        )}
+      />
     </Screen>
   );
 }

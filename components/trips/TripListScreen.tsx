@@ -14,27 +14,32 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/theme';
+import { useDeferredWhileCovered } from '@/hooks/useDeferredWhileCovered';
 import { useLocale } from '@/hooks/useLocale';
 import { useSavedData } from '@/hooks/useSavedData';
-import { useTrips } from '@/hooks/useTrips';
+import { selectLegs } from '@/models/store/selectors';
+import type { SavedData } from '@/models/store/types';
 import type { Trip } from '@/models/trips/records';
 
 import { TripCard } from './TripCard';
 import { TripMenu } from './TripMenu';
 import { WelcomeCard } from './WelcomeCard';
 
-/** Memoised, so that opening a trip's menu does not render the list again. */
-const TripCards = memo(function TripCards({ onOpenMenu }: { onOpenMenu: (trip: Trip) => void }) {
+interface TripCardsProps {
+  savedData: SavedData;
+  onOpenMenu: (trip: Trip) => void;
+}
+
+const TripCards = memo(function TripCards({ savedData, onOpenMenu }: TripCardsProps) {
   useLocale();
-  const trips = useTrips();
   const listRef = useRef<FlatList<Trip>>(null);
   useScrollToTop(listRef);
   return (
     <FlatList
       ref={listRef}
-      data={trips}
+      data={savedData.trips}
       ListHeaderComponent={TodaySection}
-      renderItem={({ item }) => <TripCard trip={item} onOpenMenu={onOpenMenu} />}
+      renderItem={({ item }) => <TripCard trip={item} legs={selectLegs(savedData, item.id)} onOpenMenu={onOpenMenu} />}
       // Each mounted card prices its whole trip, so few are mounted beyond the viewport.
       initialNumToRender={4}
       maxToRenderPerBatch={3}
@@ -45,10 +50,11 @@ const TripCards = memo(function TripCards({ onOpenMenu }: { onOpenMenu: (trip: T
 });
 
 function TripList() {
+  const savedData = useDeferredWhileCovered(useSavedData((allData) => allData));
   const [menuTrip, setMenuTrip] = useState<Trip | null>(null);
   return (
     <>
-      <TripCards onOpenMenu={setMenuTrip} />
+      <TripCards savedData={savedData} onOpenMenu={setMenuTrip} />
       <TripMenu trip={menuTrip} onClose={() => setMenuTrip(null)} />
     </>
   );

@@ -1,9 +1,9 @@
-import { Children, type ReactNode } from 'react';
+import { Children, memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { MAX_FONT_SCALE, type TextVariant } from '@/constants/typography';
+import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
-import { i18n } from '@/utils/i18n';
 import { getLanguage } from '@/utils/languages';
 import { restrictLineBreaks } from '@/utils/lineBreaks';
 
@@ -22,18 +22,20 @@ export interface AppTextProps extends Omit<TextProps, 'numberOfLines'> {
   locale?: string;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color,
   isMuted,
   isCentered,
   isJapanese,
-  locale = i18n.locale,
+  locale: ownLocale,
   style,
   children,
   ...props
 }: AppTextProps) {
   const theme = useTheme();
+  const activeLocale = useLocale();
+  const locale = ownLocale ?? activeLocale;
   const languageTag = isJapanese ? 'ja' : locale;
   const formatChild = (child: ReactNode) =>
     typeof child === 'string' && !isJapanese ? restrictLineBreaks(child, locale) : child;
@@ -43,7 +45,7 @@ export function AppText({
       lineBreakStrategyIOS={getLanguage(locale).script === 'hangul' ? 'hangul-word' : undefined}
       // iOS reads `accessibilityLanguage`. The web reads `lang`, which other text inherits from the document.
       accessibilityLanguage={languageTag}
-      {...(languageTag !== i18n.locale && { lang: languageTag })}
+      {...(languageTag !== activeLocale && { lang: languageTag })}
       {...props}
       style={[
         styles.text,
@@ -56,7 +58,7 @@ export function AppText({
       {Children.map(children, formatChild)}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, maxWidth: '100%' },

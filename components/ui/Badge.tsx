@@ -3,7 +3,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, space, type Tone } from '@/constants/theme';
-import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -17,7 +16,6 @@ interface BadgeProps {
 
 /** A read-only label. For one that can be pressed, see ChoiceChip. */
 export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
-  useLocale();
   const { fill, ink } = useTheme().tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: fill }]}>

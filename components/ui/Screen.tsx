@@ -10,6 +10,7 @@ import { useSafeAreaPadding } from '@/hooks/useSafeAreaPadding';
 import { useScreenOffset } from '@/hooks/useScreenOffset';
 import { useTheme } from '@/hooks/useTheme';
 import { useToastArea } from '@/hooks/useToastArea';
+import { pauseTasksForTouch } from '@/utils/backgroundTask';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SCROLL_PROPS } from './scrollProps';
@@ -55,6 +56,7 @@ export function Screen({ footer, hasOwnScroll, children, ...headerProps }: Scree
     <KeyboardAvoidingView
       role={isInModal ? undefined : 'main'}
       behavior="padding"
+      onTouchStart={pauseTasksForTouch}
       // The keyboard covers the bottom inset, so that is not kept clear above it.
       keyboardVerticalOffset={(isInModal ? 0 : topOffset) - bottomInset}
       style={[

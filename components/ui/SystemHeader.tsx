@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router/react-navigation';
 import { Suspense, useLayoutEffect } from 'react';
 
 import { ErrorBoundary } from './ErrorBoundary';

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { memo, type ReactNode, type Ref, useCallback, useRef, useState } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastContainer from 'react-native-toast-notifications';
@@ -58,11 +58,24 @@ function Toast({ message, action, onHide }: ToastProps) {
   );
 }
 
+/** Memoised, because its layer moves with every change of screen. */
+const Toasts = memo(function Toasts({ ref }: { ref: Ref<ToastContainer> }) {
+  return (
+    <ToastContainer
+      ref={ref}
+      swipeEnabled={false}
+      animationDuration={useReducedMotion() ? 0 : 150}
+      renderToast={({ message, data, onDestroy }) => (
+        <Toast message={message} action={data.action} onHide={onDestroy} />
+      )}
+    />
+  );
+});
+
 /** Draws toasts over `children`, at the bottom of the focused screen's content. */
 export function ToastHost({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
-  const isMotionReduced = useReducedMotion();
   const containerRef = useRef<ToastContainer>(null);
   const [measuredToastBottom, setToastBottom] = useState<number | null>(null);
   const toastBottom = measuredToastBottom ?? windowHeight - insets.bottom;
@@ -81,14 +94,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
     <ShowToastContext value={showToast}>
       <SetToastBottomContext value={setToastBottom}>{children}</SetToastBottomContext>
       <View style={[styles.layer, layerFrame, layerOffset]}>
-        <ToastContainer
-          ref={containerRef}
-          swipeEnabled={false}
-          animationDuration={isMotionReduced ? 0 : 150}
-          renderToast={({ message, data, onDestroy }) => (
-            <Toast message={message} action={data.action} onHide={onDestroy} />
-          )}
-        />
+        <Toasts ref={containerRef} />
       </View>
     </ShowToastContext>
   );

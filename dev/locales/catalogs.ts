@@ -29,10 +29,13 @@ export function getCompiledPath(catalog: Catalog, locale: string): string {
   return `assets/locales/${locale}/compiled/${catalog.name}.json`;
 }
 
-/** Returns the JSON that the app loads: translations by message id. A message without one is omitted. */
-export async function compileCatalog(catalog: Catalog, locale: string): Promise<string> {
+/**
+ * Returns the JSON that the app loads: translations by message id. A message without one is omitted. `ids`
+ * restricts it to those messages.
+ */
+export async function compileCatalog(catalog: Catalog, locale: string, ids?: readonly string[]): Promise<string> {
   const translations = Object.entries(await catalog.read(locale))
-    .filter(([, { translation }]) => translation)
+    .filter(([id, { translation }]) => translation && (ids?.includes(id) ?? true))
     .map(([id, { translation }]) => [id, translation]);
   return `${JSON.stringify(Object.fromEntries(translations), null, 2)}\n`;
 }

@@ -11,6 +11,7 @@ function buildLocaleEntry(locale: string): string {
   return `  '${locale}': {
     language: require('./${locale}/language.json'),
     importDateLocale: async () => (await import('date-fns/locale/${dateFnsLocale}')).${dateFnsLocale.replace('-', '')},
+    importLaunch: () => import('./${locale}/compiled/launch.json'),
     importScreens: () => import('./${locale}/compiled/screens.json'),
     importRail: () => import('./${locale}/compiled/rail.json'),
     importKit: () => import('./${locale}/compiled/kit.json'),

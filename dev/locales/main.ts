@@ -3,6 +3,7 @@ import { dirname } from 'node:path';
 
 import { compileCatalog, getCompiledPath, listCatalogs, TRANSLATED_LOCALES } from './catalogs';
 import { buildLocaleIndexes } from './indexes';
+import { buildLaunchCatalogs } from './launchMessages';
 
 /** Adds new messages to each PO file of `locales`, removes unused ones, and compiles it. */
 async function updateCatalogs(locales: string[]): Promise<void> {
@@ -21,6 +22,7 @@ async function updateCatalogs(locales: string[]): Promise<void> {
       console.log(`${locale}/${catalog.name}.po: ${missingCount} of ${messages.length} messages to translate`);
     }
   }
+  for (const { path, json } of await buildLaunchCatalogs()) writeFileSync(path, json);
 }
 
 for (const [path, source] of buildLocaleIndexes()) writeFileSync(path, source);

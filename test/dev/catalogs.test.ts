@@ -6,6 +6,7 @@ import * as v from 'valibot';
 import { compileCatalog, getCompiledPath, listCatalogs, TRANSLATED_LOCALES } from '@/dev/locales/catalogs';
 import { listContentStrings } from '@/dev/locales/contentStrings';
 import { buildLocaleIndexes } from '@/dev/locales/indexes';
+import { buildLaunchCatalogs } from '@/dev/locales/launchMessages';
 import { searchFileSchema } from '@/models/content/schemas/survival';
 import { groupBy } from '@/utils/collections';
 
@@ -105,6 +106,10 @@ test.each([
   const phrases = (await listMessages(locale)).filter(({ comments }) => comments.join().includes('英語'));
   expect(phrases).toHaveLength(4);
   expect(phrases.filter(({ translation }) => !expectedWord.test(translation))).toEqual([]);
+});
+
+test('the launch catalogues hold the messages of the start-up script', async () => {
+  for (const { path, json } of await buildLaunchCatalogs()) expect(readFileSync(path, 'utf8')).toBe(json);
 });
 
 test.each(buildLocaleIndexes())('%s lists every language', (path, expectedSource) => {

@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 
+import { generateMessageId } from '@lingui/message-utils/generateMessageId';
+
 import { listStartUpScripts } from '@/dev/web/startUpScripts';
 import { sumBy } from '@/utils/collections';
 
@@ -11,14 +13,15 @@ import { getVisibleText } from './support/tripScreens';
 const HANGUL = /[가-힣]/;
 const SCRIPT_DIRECTORY = '/_expo/static/js/web';
 
-/** Returns the path of the chunk that holds a language's `screens` catalogue. Metro escapes what is not ASCII. */
-function findScreensChunk(locale: string): string {
-  const translations = JSON.parse(readFileSync(`assets/locales/${locale}/compiled/screens.json`, 'utf8'));
-  const escapedText = translations['¥{digits}'].replace(
+/** Returns the path of the chunk that holds a language's `launch` catalogue. Metro escapes what is not ASCII. */
+function findLaunchChunk(locale: string): string {
+  const translations = JSON.parse(readFileSync(`assets/locales/${locale}/compiled/launch.json`, 'utf8'));
+  const escapedText = translations[generateMessageId('No trips yet')].replace(
     /[^ -~]/g,
     (letter) => `\\u${letter.charCodeAt(0).toString(16)}`,
   );
   return readdirSync(`dist${SCRIPT_DIRECTORY}`)
+    .filter((file) => file.startsWith('launch-'))
     .map((file) => `${SCRIPT_DIRECTORY}/${file}`)
     .find((path) => readFileSync(`dist${path}`, 'utf8').includes(escapedText));
 }
@@ -34,7 +37,7 @@ test.describe('on a Korean device', () => {
 
   test('no English shows while the language is loading', async ({ page }) => {
     let resumeRequest;
-    await page.route(`**${findScreensChunk('ko')}`, (route) => (resumeRequest = () => route.continue()));
+    await page.route(`**${findLaunchChunk('ko')}`, (route) => (resumeRequest = () => route.continue()));
     await page.goto('/', { waitUntil: 'domcontentloaded' });
     await expect(page.getByRole('progressbar')).toBeVisible();
     await expect.poll(() => resumeRequest).toBeDefined();
@@ -47,7 +50,7 @@ test.describe('on a Korean device', () => {
     const dateChunk = readdirSync(`dist${SCRIPT_DIRECTORY}`).find((file) => file.startsWith('ko-'));
     const paths = [
       ...listStartUpScripts().map(({ path }) => path),
-      findScreensChunk('ko'),
+      findLaunchChunk('ko'),
       `${SCRIPT_DIRECTORY}/${dateChunk}`,
     ];
     await page.route(
@@ -60,7 +63,7 @@ test.describe('on a Korean device', () => {
   });
 
   test('the app opens in English if its language cannot be loaded', async ({ page, browserErrors }) => {
-    await page.route(`**${findScreensChunk('ko')}`, (route) => route.abort());
+    await page.route(`**${findLaunchChunk('ko')}`, (route) => route.abort());
     await page.goto('/');
     await expect(page.getByText('No trips yet')).toBeVisible();
     expect(browserErrors.splice(0)).toEqual([expect.stringContaining('ERR_FAILED')]);

@@ -1,8 +1,9 @@
 import { buildSavedItinerary, GRAND_TOUR } from '@/test/support/itineraries';
 import { buildOwnFareLeg, buildTrip } from '@/test/support/savedData';
+import { addIsoDays } from '@/utils/dates';
 
 import { expect, test } from './support/fixtures';
-import { performTouchGesture } from './support/tripScreens';
+import { addLeg, performTouchGesture } from './support/tripScreens';
 
 test('far down a long trip, a drag past one leg moves by one position', async ({
   page,
@@ -73,4 +74,27 @@ test('a leg dragged below a folded day joins that day', async ({ page, seedSaved
 
   await expect(page.getByText('Moved to Sat 6 Mar')).toBeVisible();
   expect((await readSavedData()).legsByTripId['trip-1'][4]).toMatchObject({ fromPlaceId: 'narita-airport' });
+});
+
+test.describe('after a leg is added to the last of 100 days', () => {
+  const getAddedLeg = (page) => page.getByRole('button', { name: 'Options for Kyoto to Nara' });
+
+  test.beforeEach(async ({ page, seedSavedData }) => {
+    const trip = buildTrip();
+    const legs = Array.from({ length: 100 }, (_, index) =>
+      buildOwnFareLeg({ date: addIsoDays(trip.startDate, index) }),
+    );
+    await seedSavedData({ trips: [trip], legs });
+    await page.goto('/trips/trip-1');
+    await addLeg(page, { from: 'Kyoto', to: 'Nara' });
+  });
+
+  test('it is scrolled into view', async ({ page }) => {
+    await expect(getAddedLeg(page)).toBeInViewport();
+  });
+
+  test('the earlier days are one tap away', async ({ page }) => {
+    await page.getByRole('button', { name: 'Show earlier days' }).press('Enter');
+    await expect(page.getByRole('button', { name: /^Day 1 / })).toBeVisible();
+  });
 });

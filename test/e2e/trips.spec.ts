@@ -1,4 +1,5 @@
 import { buildClassicTrip } from '@/test/support/classicTrip';
+import { buildTrip } from '@/test/support/savedData';
 
 import { expect, test } from './support/fixtures';
 import { getVisibleText, performTouchGesture, tapButton } from './support/tripScreens';
@@ -75,4 +76,18 @@ test('a tap outside a trip’s menu closes it', async ({ page, seedSavedData }) 
   await tapButton(page, 'Options for Spring');
   await page.getByRole('dialog').tap({ position: { x: 200, y: 20 } });
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('the cards do not move while their answers arrive', async ({ page, seedSavedData }) => {
+  const { trips, legs } = buildClassicTrip();
+  await seedSavedData({ trips: [...trips, buildTrip({ id: 'trip-2', name: 'Autumn' })], legs });
+  const engineRoute = new Promise((resolve) => void page.route('**/engine-*.js', resolve));
+  await page.goto('/', { waitUntil: 'domcontentloaded' });
+  const lowerCardMenu = page.getByRole('button', { name: 'Options for Autumn' });
+  const initialBox = await lowerCardMenu.boundingBox();
+
+  await (await engineRoute).continue();
+  await expect(page.getByText('Whole trip')).toBeVisible();
+  await expect(page.getByRole('checkbox')).toBeVisible();
+  expect(await lowerCardMenu.boundingBox()).toEqual(initialBox);
 });

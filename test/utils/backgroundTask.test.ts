@@ -1,4 +1,4 @@
-import { createBackgroundTask } from '@/utils/backgroundTask';
+import { createBackgroundTask, pauseTasksForTouch } from '@/utils/backgroundTask';
 
 let nowMs;
 
@@ -92,4 +92,21 @@ test('a step that throws fails the task', () => {
   task.subscribe(() => {});
   jest.runAllTimers();
   expect(task.getState()).toEqual({ kind: 'failed' });
+});
+
+test('a task runs no further slice while a touch is being answered', () => {
+  createCountingTask(100).subscribe(() => {});
+  pauseTasksForTouch();
+  jest.runOnlyPendingTimers();
+  const firstSliceEndMs = nowMs;
+  jest.advanceTimersByTime(100);
+  expect(nowMs).toBe(firstSliceEndMs);
+});
+
+test('a task goes on after a touch', () => {
+  const task = createCountingTask(100);
+  task.subscribe(() => {});
+  pauseTasksForTouch();
+  jest.runAllTimers();
+  expect(task.getState()).toEqual({ kind: 'done', result: 'result' });
 });

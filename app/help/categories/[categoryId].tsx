@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { CategoryScreen } from '@/components/survival/lazyScreens';
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+
+const CategoryScreen = createLazyScreen('CategoryScreen');
 
 export default function CategoryRoute() {
   const { categoryId } = useLocalSearchParams<{ categoryId: string }>();

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { GuideScreen } from '@/components/survival/lazyScreens';
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+
+const GuideScreen = createLazyScreen('GuideScreen');
 
 export default function GuideRoute() {
   const { guideId } = useLocalSearchParams<{ guideId: string }>();

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { PhraseScreen } from '@/components/survival/lazyScreens';
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+
+const PhraseScreen = createLazyScreen('PhraseScreen');
 
 export default function PhraseRoute() {
   const { phraseId } = useLocalSearchParams<{ phraseId: string }>();

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { EditLegScreen } from '@/components/legs/lazyScreens';
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+
+const EditLegScreen = createLazyScreen('EditLegScreen');
 
 export default function EditLegRoute() {
   const { tripId, legId } = useLocalSearchParams<{ tripId: string; legId: string }>();

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { NewLegScreen } from '@/components/legs/lazyScreens';
 import type { LegPrefill } from '@/components/legs/legPrefill';
+import { createLazyScreen } from '@/components/navigation/createLazyScreen';
+
+const NewLegScreen = createLazyScreen('NewLegScreen');
 
 export default function NewLegRoute() {
   const { tripId, ...prefill } = useLocalSearchParams<{ tripId: string } & LegPrefill>();

@@ -1,0 +1,25 @@
+// All that the first frame of the Trips list does not need. createLazyScreen() loads this on demand.
+export { CheckerScreen } from './checker/CheckerScreen';
+export { ChecklistScreen } from './checklist/ChecklistScreen';
+export { EditDaysScreen } from './itinerary/EditDaysScreen';
+export { QuickVerdictScreen } from './itinerary/QuickVerdictScreen';
+export { EditLegScreen, NewLegScreen } from './legs/LegEditorScreens';
+export { PasteScreen } from './paste/PasteScreen';
+export { PlanScreen } from './plan/PlanScreen';
+export { PrivacyScreen } from './privacy/PrivacyScreen';
+export { RideScreen } from './ride/RideScreen';
+export { SettingsScreen } from './settings/SettingsScreen';
+export { SourcesScreen } from './settings/SourcesScreen';
+export { NearbyScreen } from './stations/NearbyScreen';
+export { CorruptDataScreen } from './storage/CorruptDataScreen';
+export { CategoryScreen } from './survival/CategoryScreen';
+export { GuideScreen } from './survival/GuideScreen';
+export { KitScreen } from './survival/KitScreen';
+export { NumbersScreen } from './survival/NumbersScreen';
+export { PhraseScreen } from './survival/PhraseScreen';
+export { SignsScreen } from './survival/SignsScreen';
+export { NextItemRows, TodayRows } from './today/TodayRows';
+export { TripAnswer } from './trips/TripAnswer';
+export { TripDetailScreen } from './trips/TripDetailScreen';
+export { EditTripScreen, NewTripScreen } from './trips/TripFormScreens';
+export { VerdictScreen } from './verdict/VerdictScreen';

@@ -1,3 +1,0 @@
-import { createLazyScreen } from '@/components/navigation/createLazyScreen';
-
-export const NearbyScreen = createLazyScreen(async () => (await import('./NearbyScreen')).NearbyScreen);
