@@ -13,12 +13,12 @@ const modelsProject = {
   transformIgnorePatterns: [`/node_modules/(?!(expo/virtual|${ES_MODULE_PACKAGES}))`],
 };
 
-function createPlatformProject(platform) {
+function createPlatformProject(platform, directories) {
   const [modulesPattern, ...otherPatterns] = require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns;
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
+    testMatch: [`<rootDir>/test/{${directories}}/**/*.test.{ts,tsx}`],
     moduleNameMapper: {
       ...moduleNameMapper,
       '^@expo/ui/jetpack-compose$': '<rootDir>/test/support/native/jetpackCompose.ts',
@@ -35,5 +35,10 @@ module.exports = {
   maxWorkers: '100%',
   // With an empty cache, the first screen test also compiles the app and its libraries.
   testTimeout: 300000,
-  projects: [modelsProject, createPlatformProject('ios'), createPlatformProject('android')],
+  projects: [
+    modelsProject,
+    // Nothing under test/screens depends on the platform, so it runs once.
+    createPlatformProject('ios', ['platforms', 'device', 'screens']),
+    createPlatformProject('android', ['platforms', 'device']),
+  ],
 };

@@ -1,6 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 import { useState } from 'react';
-import { AccessibilityInfo, Alert, Modal } from 'react-native';
+import { AccessibilityInfo, Alert, Modal, Platform } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
@@ -22,6 +22,11 @@ function NightsStepper() {
 test('a switch has the name that a phone’s screen reader reads', async () => {
   await renderComponent(<SwitchRow label="Return journey" value={false} />);
   expect(screen.getByLabelText('Return journey')).toHaveProp('accessibilityLabel', 'Return journey');
+});
+
+test.each([true, false])('a switch passes the value %s to its native view', async (value) => {
+  await renderComponent(<SwitchRow label="Return journey" value={value} />);
+  expect(screen.getByLabelText('Return journey')).toHaveProp(Platform.OS === 'android' ? 'on' : 'value', value);
 });
 
 testOnIos('a stepper announces its new value, and not its first', async () => {
