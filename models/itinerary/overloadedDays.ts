@@ -28,6 +28,8 @@ export function findOverloadedDays(legs: readonly LegDraft[]): Map<IsoDate, numb
   const travelMinutesByDate = new Map<IsoDate, number>();
   for (const [date, dayLegs] of groupBy(legs, (leg) => leg.date)) {
     const travelMinutes = sumBy(dayLegs, getTravelMinutes);
+    // Most days fit even if every stop is a town, which is slow to look up.
+    if (travelMinutes + (dayLegs.length - 1) * TOWN_VISIT_MINUTES <= MAX_DAY_MINUTES) continue;
     const visitMinutes = sumBy(dayLegs.slice(0, -1), (leg) => getVisitMinutes(leg, dayLegs.at(-1)!));
     if (travelMinutes + visitMinutes > MAX_DAY_MINUTES) travelMinutesByDate.set(date, travelMinutes);
   }

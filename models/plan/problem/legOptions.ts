@@ -11,7 +11,7 @@ import type { Task } from '@/utils/task';
 import type { LegPayments } from './legPayments';
 import { createOptionSet } from './optionSet';
 import { getProductRightKey, type RightRegistry } from './rights';
-import type { SharedCover } from './routePayments';
+import type { SharedCover } from './sharedCovers';
 import type { PlanLeg } from './trip';
 import type { Need, Option, Right } from './types';
 

@@ -1,10 +1,9 @@
 import { sharesIssuer } from '@/models/passes/catalog';
-import { type Cover, listCombinations, listCovers } from '@/models/passes/covers';
+import { listCombinations } from '@/models/passes/covers';
 import type { DatedRoute } from '@/models/passes/datedRoute';
 import { type Fare, isJrBaseFare } from '@/models/passes/fares';
 import { listOwedFares } from '@/models/passes/owedFares';
 import type { Entitlement } from '@/models/passes/types';
-import { getUsageKey } from '@/models/passes/usage';
 import { sumRideTenthsKm } from '@/models/routing/rides';
 import { MIN_USE_TENTHS_KM } from '@/models/tariff/stopovers/uses';
 import { listIcSavings, sumForgoneByCovers } from '@/models/trips/evaluation/icSavings';
@@ -14,12 +13,7 @@ import { sumBy } from '@/utils/collections';
 import { memoizeByIdentity } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
-/** The same cover from any one of `entitlements`. */
-export interface SharedCover extends Cover {
-  entitlements: Entitlement[];
-  /** Equal for covers that ask the same of the same entitlements. */
-  needKey: string;
-}
+import { listSharedCovers, listWidestCovers, type SharedCover } from './sharedCovers';
 
 /** One way to pay for a route with passes and visitor tickets. */
 export interface RoutePayment {
@@ -50,41 +44,7 @@ export interface PaymentContext {
 /** A route across the whole country has hundreds of combinations, and each may need a fare of its own. */
 const COMBINATIONS_PER_STEP = 8;
 
-function isSameCover(first: Cover, second: Cover): boolean {
-  const formatFees = ({ reservations }: Cover) => reservations.map(({ feeYen }) => feeYen).join();
-  return (
-    first.levels.every((level, index) => level === second.levels[index]) &&
-    first.usesTravelDay === second.usesTravelDay &&
-    getUsageKey(first.usage) === getUsageKey(second.usage) &&
-    formatFees(first) === formatFees(second)
-  );
-}
-
-function listSharedCovers(datedRoute: DatedRoute, entitlements: readonly Entitlement[]): SharedCover[] {
-  const sharedCovers: SharedCover[] = [];
-  for (const entitlement of entitlements) {
-    for (const cover of listCovers(datedRoute, entitlement)) {
-      let sharedCover = sharedCovers.find((other) => isSameCover(cover, other));
-      if (!sharedCover) {
-        const { levels, usage, usesTravelDay, reservations } = cover;
-        const needKey = getUsageKey(usage);
-        sharedCover = { entitlement, levels, usage, usesTravelDay, reservations, entitlements: [], needKey };
-        sharedCovers.push(sharedCover);
-      }
-      sharedCover.entitlements.push(entitlement);
-      sharedCover.needKey += `,${entitlement.id}`;
-    }
-  }
-  return sharedCovers;
-}
-
 const canJoinTicket = memoizeByIdentity((fare: Fare) => sumRideTenthsKm(fare.rides) >= MIN_USE_TENTHS_KM);
-
-function listWidestCovers(covers: readonly SharedCover[], maxCount: number): readonly SharedCover[] {
-  if (covers.length <= maxCount) return covers;
-  const getWidth = ({ levels }: Cover) => sumBy(levels, (level) => level);
-  return [...covers].sort((first, second) => getWidth(second) - getWidth(first)).slice(0, maxCount);
-}
 
 function* buildPayments(
   datedRoute: DatedRoute,

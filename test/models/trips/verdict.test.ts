@@ -1,10 +1,12 @@
 import * as fc from 'fast-check';
-import { runTask } from '@/utils/task';
 
+import { PASS_CLASSES, SEATS } from '@/constants/tripOptions';
 import { applyFix, assessInSteps } from '@/models/trips';
+import { listBestWindows } from '@/models/trips/verdict/windows';
 import { buildClassicTrip, buildRouteLeg } from '@/test/support/classicTrip';
 import { buildOwnFareLeg, buildTrip } from '@/test/support/savedData';
 import { addIsoDays } from '@/utils/dates';
+import { runTask } from '@/utils/task';
 
 const START_DATE = '2027-03-05';
 
@@ -214,5 +216,29 @@ describe('properties', () => {
       expect(outcomes.indexOf(otherOutcome)).toBeLessThanOrEqual(Math.max(...ranks));
     });
     fc.assert(property, parameters);
+  });
+
+  test('each window offered has the verdict that the trip gets with it', () => {
+    const segmentIdArbitrary = fc.constantFrom(
+      'tokyo~nozomi~kyoto',
+      'tokyo~hikari-okayama~kyoto',
+      'shinjuku~azusa~matsumoto',
+      'shinagawa~yokosuka-local~shimbashi',
+    );
+    const routeLegsArbitrary = fc
+      .array(fc.tuple(segmentIdArbitrary, fc.integer({ min: 1, max: 25 }), fc.constantFrom(...SEATS)), { minLength: 1 })
+      .map((rows) => rows.sort((a, b) => a[1] - b[1]).map(([id, day, seat]) => buildRouteLeg(id, day, { seat })));
+    const fieldsArbitrary = fc.record({
+      passClass: fc.constantFrom(...PASS_CLASSES),
+      children: fc.nat(1),
+      seatedInfants: fc.nat(1),
+    });
+    const property = fc.property(routeLegsArbitrary, fieldsArbitrary, (legs, fields) => {
+      const trip = buildTrip({ startDate: START_DATE, ...fields });
+      for (const { settings, verdict } of runTask(listBestWindows(judgeLegs(legs, fields).singleFares, trip))) {
+        expect(verdict).toEqual(judgeLegs(legs, { ...fields, ...settings }).verdict);
+      }
+    });
+    fc.assert(property, { seed: 1, numRuns: 50 });
   });
 });
