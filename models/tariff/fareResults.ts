@@ -1,6 +1,5 @@
 import type { Traveller } from '@/constants/tripOptions';
 import { getStation } from '@/models/content/network';
-
 import { sumBy } from '@/utils/collections';
 
 import type { TariffAmount } from './childFares';

@@ -57,14 +57,13 @@ export function* iterateNightMoves(stays: readonly Stay[]): Generator<Variant> {
   for (let runLength = overnightStays.length - 1; runLength > 0; runLength--) {
     for (let start = 0; start + runLength <= overnightStays.length; start++) {
       const sourceStays = listSourceStays(overnightStays.slice(start, start + runLength));
-      for (const [side, target] of [overnightStays[start - 1], overnightStays[start + runLength]].entries()) {
+      for (const target of [overnightStays[start - 1], overnightStays[start + runLength]]) {
         if (!target || sourceStays.length === 0) continue;
-        const groupKey = [side, ...sourceStays.map((stay) => stays.indexOf(stay))].join();
-        const key = `${groupKey} ${stays.indexOf(target)}`;
+        const key = [target, ...sourceStays].map((stay) => stays.indexOf(stay)).join();
         if (yieldedKeys.has(key)) continue;
         yieldedKeys.add(key);
         const variants = sourceStays.map((_stay, index) => moveNights(stays, sourceStays.slice(0, index + 1), target));
-        yield { ...variants.at(-1)!, smallerVariants: variants.slice(0, -1), groupKey };
+        yield { ...variants.at(-1)!, smallerVariants: variants.slice(0, -1) };
       }
     }
   }

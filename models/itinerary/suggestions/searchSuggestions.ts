@@ -10,7 +10,7 @@ import type { Task } from '@/utils/task';
 import { iterateDayTripMoves } from './dayTripMoves';
 import { iterateLoopReversals } from './loopReversals';
 import { iterateNightMoves } from './nightMoves';
-import { createScreener, listLegsBetweenTowns } from './screener';
+import { createScreener } from './screener';
 import type { Suggestion } from './types';
 
 const MIN_SAVING_YEN_PER_TRAVELLER = 1000;
@@ -35,7 +35,7 @@ export function* searchSuggestions(
   tripTerms: AdviceTerms,
   advice: PlanAdvice,
 ): Task<Suggestion[]> {
-  if (itinerary.startDate <= tripTerms.today || listLegsBetweenTowns(itinerary).length === 0) return [];
+  if (itinerary.startDate <= tripTerms.today || itinerary.legs.length === 0) return [];
   const terms = { ...tripTerms, isPlanInUse: false, purchases: tripTerms.purchases.filter(({ isBought }) => isBought) };
   const minSavingYen = MIN_SAVING_YEN_PER_TRAVELLER * countPayingTravellers(terms);
   const weighPlan = (plan: EvaluatedPlan) => weighCost(getPlanCost(plan, terms), terms.preference);
@@ -43,11 +43,10 @@ export function* searchSuggestions(
   const currentYen = Math.min(advice.best.totalYen, advice.followed.totalYen);
 
   const { stays } = itinerary;
-  const screener = createScreener(itinerary, terms, minSavingYen);
-  const loopReversals = yield* screener.selectCheapestRoutes(iterateLoopReversals(stays));
+  const findBestVariant = createScreener(itinerary, terms, minSavingYen);
   const suggestions: Suggestion[] = [];
-  for (const variants of [iterateNightMoves(stays), iterateDayTripMoves(stays), loopReversals]) {
-    const variant = yield* screener.findBestVariant(variants);
+  for (const variants of [iterateNightMoves(stays), iterateDayTripMoves(stays), iterateLoopReversals(stays)]) {
+    const variant = yield* findBestVariant(variants);
     if (!variant) continue;
     const changed = yield* replaceStays(itinerary, variant.stays);
     const plan = yield* findShownPlan(changed.legs, terms);

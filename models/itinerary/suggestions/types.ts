@@ -15,8 +15,6 @@ export interface Variant {
   stays: readonly Stay[];
   /** Smaller forms of the same change, the smallest first. They are tried only if this one saves money. */
   smallerVariants?: readonly Variant[];
-  /** Shared by the forms of one change. If the first of them makes no difference to the total, the others are not tried. */
-  groupKey?: string;
 }
 
 export interface Suggestion {

@@ -1,6 +1,9 @@
 import * as fc from 'fast-check';
 
 import { buildSuggestionEdit, countNights, readItinerary, searchSuggestions } from '@/models/itinerary';
+import { replaceStays } from '@/models/itinerary/buildItinerary';
+import { iterateLoopReversals } from '@/models/itinerary/suggestions/loopReversals';
+import { iterateNightMoves } from '@/models/itinerary/suggestions/nightMoves';
 import { findAdvice } from '@/models/plan';
 import { applyEdit } from '@/models/store/tripEdits';
 import { adoptPlan } from '@/models/trips';
@@ -67,6 +70,26 @@ test('a loop is reversed to bring its dear legs together', () => {
     { placeId: 'kagoshima' },
     { placeId: 'kumamoto' },
   ]);
+});
+
+test.each([
+  ['move_nights', iterateNightMoves],
+  ['reverse_loop', iterateLoopReversals],
+])('no other change of kind %s saves ¥1,000 a traveller more than the one suggested', (kind, iterateVariants) => {
+  const saved = saveTrip([
+    'fukuoka: - | nagasaki',
+    'kumamoto: - | - | - | - | - | -',
+    'kagoshima: - | -',
+    'fukuoka: -',
+    'hiroshima: -',
+    'beppu: -',
+    'fukuoka',
+  ]);
+  const itinerary = readItinerary(saved.legs, saved.trip);
+  const totals = [...iterateVariants(itinerary.stays)].map(
+    ({ stays }) => getAdvice({ ...saved, legs: runTask(replaceStays(itinerary, stays)).legs }).best.totalYen,
+  );
+  expect(findSuggestion(saved, kind).plan.totalYen).toBeLessThan(Math.min(...totals) + 1000 * saved.trip.adults);
 });
 
 describe('a tour with a night to move', () => {
