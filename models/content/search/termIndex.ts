@@ -1,12 +1,12 @@
 import { places } from '@/models/content/loader/places';
 import { getNetwork } from '@/models/content/network';
 import { createBackgroundTask } from '@/utils/backgroundTask';
-import { createLazyGetter, getOrInsert } from '@/utils/lazy';
+import { createLazyGetter, getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 import { createSteppedGetter } from '@/utils/steppedGetter';
 import type { Task } from '@/utils/task';
 
 import { getScript, type Script } from './keys';
-import { listTerms, type Term } from './terms';
+import { listTerms, type Term, TERM_KINDS } from './terms';
 import type { Target } from './types';
 
 /** Terms in order of key, with an array for each field. That takes less than half the memory of an object for each. */
@@ -16,12 +16,33 @@ export interface TermTable {
   targets: Target[];
 }
 
+/** A table until its first use, with its keys and its kinds each in one string. A user needs few of the tables. */
+interface PackedTable {
+  joinedKeys: string;
+  /** A digit for each term: the index of its kind in `TERM_KINDS`. */
+  kindDigits: string;
+  targets: Target[];
+}
+
 /** The terms of one script, by the first character of their keys. */
-type TermIndex = Map<string, TermTable>;
+type TermIndex = Map<string, PackedTable>;
 
 const createTable = (): TermTable => ({ keys: [], kinds: [], targets: [] });
 
 const EMPTY_TABLE = createTable();
+
+const packTable = ({ keys, kinds, targets }: TermTable): PackedTable => ({
+  joinedKeys: keys.join(' '),
+  kindDigits: kinds.map((kind) => TERM_KINDS.indexOf(kind)).join(''),
+  // `slice` drops the spare capacity that `splice` reserves.
+  targets: targets.slice(),
+});
+
+const unpackTable = memoizeByIdentity(({ joinedKeys, kindDigits, targets }: PackedTable): TermTable => ({
+  keys: joinedKeys.split(' '),
+  kinds: kindDigits.split('').map((digit) => TERM_KINDS[Number(digit)]!),
+  targets,
+}));
 
 /** Returns the index of the first of the sorted `keys` that is not less than `key`. */
 function findLowerBound(keys: readonly string[], key: string): number {
@@ -45,18 +66,18 @@ function insertTerm({ keys, kinds, targets }: TermTable, { key, kind, target }: 
 
 function* buildIndex(script: Script): Task<TermIndex> {
   yield* getNetwork.prepare();
-  const tables: TermIndex = new Map();
+  const tables = new Map<string, TermTable>();
   for (const target of [...places, ...getNetwork().stations.values()]) {
     for (const term of listTerms(target, script))
       insertTerm(getOrInsert(tables, term.key.charAt(0), createTable), term);
     yield;
   }
-  for (const [initial, { keys, kinds, targets }] of tables) {
-    // `slice` drops the spare capacity that `splice` reserves.
-    tables.set(initial, { keys: keys.slice(), kinds: kinds.slice(), targets: targets.slice() });
+  const index: TermIndex = new Map();
+  for (const [initial, table] of tables) {
+    index.set(initial, packTable(table));
     yield;
   }
-  return tables;
+  return index;
 }
 
 const INDEX_GETTERS = {
@@ -67,7 +88,8 @@ const INDEX_GETTERS = {
 
 /** Returns the terms that start with the same character as `key`. It first finishes the index of `script`. */
 export function getTermTable(key: string, script = getScript(key)): TermTable {
-  return INDEX_GETTERS[script]().get(key.charAt(0)) ?? EMPTY_TABLE;
+  const table = INDEX_GETTERS[script]().get(key.charAt(0));
+  return table ? unpackTable(table) : EMPTY_TABLE;
 }
 
 export function getTerm({ keys, kinds, targets }: TermTable, index: number): Term {

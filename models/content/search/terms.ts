@@ -6,6 +6,8 @@ import { foldText, isAscii, splitName } from './normalize';
 import { isPlace } from './places';
 import type { Target } from './types';
 
+export const TERM_KINDS = ['name', 'alias', 'loose', 'suffix'] as const;
+
 /** One key of one name. */
 export interface Term {
   key: string;
@@ -13,7 +15,7 @@ export interface Term {
    * `name` and `alias` are literal keys, and `loose` is the loose key of either. `suffix` is a name from a later word
    * on: the "Umeda" of Higashi-Umeda.
    */
-  kind: 'name' | 'alias' | 'loose' | 'suffix';
+  kind: (typeof TERM_KINDS)[number];
   target: Target;
 }
 

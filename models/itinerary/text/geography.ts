@@ -61,6 +61,18 @@ export function isLocal(first: Candidate, second: Candidate): boolean {
   return city !== undefined && city === findCityOf(second);
 }
 
+/** A mention or a reading. */
+interface Located {
+  candidate: Candidate | null;
+}
+
+/** `isLocal`, and false if either is absent or not covered. */
+export const isNear = (first: Located, second: Located | undefined) =>
+  !!first.candidate && !!second?.candidate && isLocal(first.candidate, second.candidate);
+
+/** Both must have a candidate. */
+export const getKmBetween = (first: Located, second: Located) => getSeparationKm(first.candidate!, second.candidate!);
+
 /** Lists the cities after which `airport` is named in any of its names. */
 function listServedCities(airport: Target): Candidate[] {
   const names = [airport.nameEn, ...((isPlace(airport) && airport.aliases) || [])];

@@ -1,15 +1,14 @@
 import { type Entry, listEntryMentions } from '../entries/entry';
-import { findCityAirport, getSeparationKm, isAirport, isLocal, isTown, MAX_AIRPORT_DISTANCE_KM } from '../geography';
+import { findCityAirport, getKmBetween, isAirport, isTown, MAX_AIRPORT_DISTANCE_KM } from '../geography';
 import { isSameSentence } from '../lexer/splitClauses';
 import { containsTag } from '../lexer/tags';
 import type { Tag } from '../lexer/types';
 import { GATEWAYS } from '../mentions/movement';
-import { isVisit } from '../mentions/names';
+import { isTownName, isVisit } from '../mentions/names';
 import type { Gateway, ResolvedMention } from '../mentions/types';
 import type { ScheduledMention } from './types';
 
 const CLOSING_CLAUSE_COUNT = 3;
-const LAST_TOWN_MENTION_COUNT = 6;
 const HOMEWARD_TAGS: Tag[] = ['departure', 'airport', 'abroad'];
 
 const isPlannedAirport = ({ candidate, certainty }: ResolvedMention) =>
@@ -38,92 +37,73 @@ export function listMisplacedGateways(body: readonly Entry<ResolvedMention>[]): 
   });
 }
 
-/** Adds the airports among `others`, which are named outside the itinerary, unless that day already has one. */
-export function addNamedAirports(
-  mentions: readonly ScheduledMention[],
-  others: readonly ResolvedMention[],
-  lastDay: number,
-): ScheduledMention[] {
-  const airports = others.filter(isPlannedAirport);
-  // "Flights: NRT, KIX".
-  const getGateway = ({ gateway }: ResolvedMention, index: number) =>
-    gateway ?? (airports.length === 2 && GATEWAYS[index]);
-  function listAirports(gateway: Gateway, day: number): ScheduledMention[] {
-    const airport = airports.find((other, index) => getGateway(other, index) === gateway);
-    return airport && !findAirportOn(day, mentions) ? [scheduleAirport(airport, gateway, day)] : [];
-  }
-  return [...listAirports('arrival', 1), ...mentions, ...listAirports('departure', lastDay)];
+/** Returns the airport among `mentions` at the `gateway` of the trip. In "Flights: NRT, KIX", the order decides. */
+function findNamedAirport(mentions: readonly ResolvedMention[], gateway: Gateway): ResolvedMention | undefined {
+  const airports = mentions.filter(isPlannedAirport);
+  return airports.find((airport, index) => (airport.gateway ?? (airports.length === 2 && GATEWAYS[index])) === gateway);
 }
 
-/** Returns the airport that "land in Sapporo" or "fly home from Osaka" means, unless `day` already has one. */
-function findImpliedAirport(
-  mentions: readonly ScheduledMention[],
-  others: readonly ResolvedMention[],
-  gateway: Gateway,
-  day: number,
-) {
-  const city = [...mentions.filter((mention) => mention.day === day), ...others].find(
-    (mention) =>
-      mention.gateway === gateway &&
-      containsTag(mention.clause, 'byAir', 'flight', 'abroad') &&
-      !mention.clauses.some(({ tags }) => tags.has('ferry')),
-  );
-  if (!city?.candidate || findAirportOn(day, mentions)) return undefined;
-  const candidate = findCityAirport(city.candidate);
-  return candidate && { city, airport: { ...scheduleAirport({ ...city, candidate }, gateway, day), isImplied: true } };
-}
-
-/**
- * Adds the airports of the cities in which the trip is said to land and take off. An airport replaces its city, unless
- * the first night is spent there. `others` are named outside the itinerary.
- */
-export function addImpliedAirports(
-  mentions: readonly ScheduledMention[],
-  others: readonly ResolvedMention[],
-  lastDay: number,
-): ScheduledMention[] {
-  const arrival = findImpliedAirport(mentions, others, 'arrival', 1);
-  const departure = findImpliedAirport(mentions, others, 'departure', lastDay);
-  const firstDayTowns = mentions.filter(({ day, candidate }) => day === 1 && candidate && isTown(candidate));
-  const leavesArrivalCity = arrival?.city.overnight === null && firstDayTowns.length > 1;
-  const replacedCities = [leavesArrivalCity && arrival.city, departure?.city];
-  return [
-    arrival?.airport,
-    ...mentions.filter((mention) => !replacedCities.includes(mention)),
-    departure?.airport,
-  ].filter((mention) => mention !== undefined);
+/** Returns the airport that "land in Sapporo" or "fly home from Osaka" means. */
+function findImpliedAirport(mentions: readonly ResolvedMention[], gateway: Gateway): ResolvedMention | undefined {
+  const isByAir = ({ clause }: ResolvedMention) =>
+    containsTag(clause, 'byAir', 'flight', 'abroad') && !clause.tags.has('ferry');
+  const city = mentions.find((mention) => mention.gateway === gateway && isByAir(mention));
+  const candidate = city?.candidate && findCityAirport(city.candidate);
+  return candidate ? { ...city, candidate, isImplied: true } : undefined;
 }
 
 /** A last line such as "Day 8: fly home" means the airport of arrival, if the trip has come back near it. */
-export function findReturnAirport(
-  mentions: readonly ScheduledMention[],
-  body: readonly Entry[],
-  lastDay: number,
-): ScheduledMention | null {
+function findReturnAirport(mentions: readonly ScheduledMention[], body: readonly Entry[]): ResolvedMention | undefined {
   const arrival = findAirportOn(1, mentions);
-  if (!arrival || findAirportOn(lastDay, mentions)) return null;
-  const closingClauses = body
+  if (!arrival || getKmBetween(arrival, mentions.filter(isVisit).at(-1)!) > MAX_AIRPORT_DISTANCE_KM) return undefined;
+  const goesHome = body
     .flatMap(({ clauses }) => clauses)
     .filter((clause) => containsTag(clause, 'place', 'time', ...HOMEWARD_TAGS))
-    .slice(-CLOSING_CLAUSE_COUNT);
-  const goesHome = closingClauses.some((clause) => containsTag(clause, ...HOMEWARD_TAGS));
-  const last = mentions.filter(isVisit).at(-1)!;
-  if (!goesHome || getSeparationKm(arrival.candidate!, last.candidate) > MAX_AIRPORT_DISTANCE_KM) return null;
-  return { ...scheduleAirport(arrival, 'departure', lastDay), isImplied: true };
+    .slice(-CLOSING_CLAUSE_COUNT)
+    .some((clause) => containsTag(clause, ...HOMEWARD_TAGS));
+  return goesHome ? { ...arrival, isImplied: true } : undefined;
 }
 
-/** Makes the places optional that a remark names after the trip's last airport, unless they are in the last town. */
-export function markClosingRemarks(mentions: readonly ScheduledMention[], lastDay: number): ScheduledMention[] {
-  const index = mentions.map((mention) => mention.day === lastDay && isPlannedAirport(mention)).lastIndexOf(true);
-  const airport = mentions[index];
-  const earlierVisits = mentions.slice(Math.max(index - LAST_TOWN_MENTION_COUNT, 0), index + 1).filter(isVisit);
-  function isRemark({ candidate, clause, day, overnight, isDestination }: ScheduledMention): boolean {
-    if (!candidate || day < lastDay || overnight || !clause.tags.has('unknown')) return false;
-    const goesOn = isDestination && isSameSentence(clause, airport!.clause);
-    return !goesOn && !earlierVisits.some((visit) => isLocal(visit.candidate, candidate));
-  }
-  const hasLeft = !!airport && lastDay > 1 && airport.gateway !== 'arrival';
-  return mentions.map((mention, mentionIndex) =>
-    hasLeft && mentionIndex > index && isRemark(mention) ? { ...mention, certainty: 'optional' } : mention,
-  );
+/** Adds an airport to day 1 if it has none. `others` are named outside the itinerary. */
+export function addArrivalAirport(
+  mentions: ScheduledMention[],
+  others: readonly ResolvedMention[],
+): ScheduledMention[] {
+  const firstMentions = mentions.filter(({ day }) => day === 1);
+  const airport = findNamedAirport(others, 'arrival') ?? findImpliedAirport([...firstMentions, ...others], 'arrival');
+  if (!airport || findAirportOn(1, mentions)) return mentions;
+  // In "land in Osaka, train to Kyoto", the airport replaces its city.
+  const movesOn = firstMentions.filter(({ candidate }) => candidate && isTown(candidate)).length > 1;
+  const isReplaced = ({ lexeme, overnight }: ScheduledMention) => lexeme === airport.lexeme && movesOn && !overnight;
+  return [scheduleAirport(airport, 'arrival', 1), ...mentions.filter((mention) => !isReplaced(mention))];
+}
+
+/** Adds an airport to `lastDay` if it has none. */
+export function addDepartureAirport(
+  mentions: ScheduledMention[],
+  others: readonly ResolvedMention[],
+  body: readonly Entry[],
+  lastDay: number,
+) {
+  const airport =
+    findNamedAirport(others, 'departure') ??
+    findImpliedAirport([...mentions.filter(({ day }) => day === lastDay), ...others], 'departure') ??
+    findReturnAirport(mentions, body);
+  if (!airport || findAirportOn(lastDay, mentions)) return mentions;
+  const isReplaced = ({ lexeme, day }: ScheduledMention) => lexeme === airport.lexeme && day === lastDay;
+  return [...mentions.filter((mention) => !isReplaced(mention)), scheduleAirport(airport, 'departure', lastDay)];
+}
+
+/** Makes the towns optional that a remark names after the trip's last airport. */
+export function markClosingRemarks(mentions: ScheduledMention[], lastDay: number): ScheduledMention[] {
+  const airport = mentions.filter((mention) => mention.day === lastDay && isPlannedAirport(mention)).at(-1);
+  if (!airport || lastDay === 1 || airport.gateway === 'arrival') return mentions;
+  const isRemark = ({ lexeme, clause, day, overnight, isDestination }: ScheduledMention) =>
+    day === lastDay &&
+    isTownName(lexeme) &&
+    clause.tags.has('unknown') &&
+    !overnight &&
+    !(isDestination && isSameSentence(clause, airport.clause));
+  const remarks = new Set(mentions.slice(mentions.indexOf(airport)).filter(isRemark));
+  return mentions.map((mention) => (remarks.has(mention) ? { ...mention, certainty: 'optional' } : mention));
 }

@@ -1,5 +1,7 @@
+import { minBy } from '@/utils/collections';
+
 import { type Entry, entryHasTag, listEntryLabels, listEntryMentions } from '../entries/entry';
-import { isAirport, isLocal } from '../geography';
+import { isAirport, isNear } from '../geography';
 import { isRange, listReferences } from '../labels/dayLabel';
 import { containsTag, isOnlyTime } from '../lexer/tags';
 import type { Tag } from '../lexer/types';
@@ -21,6 +23,8 @@ const joinLines = (lines: readonly Line[]): Line => ({
   clauses: lines.flatMap(({ clauses }) => clauses),
   items: lines.flatMap(({ items }) => items),
 });
+
+const isJourney = (line: Line) => entryHasTag(line, 'abroad', 'flight', 'departure');
 
 /** "Lands next morning", "arrives 3 April". */
 const landsLater = (line: Line) =>
@@ -45,56 +49,50 @@ function isOvernightFlight(line: Line, { clause, lexeme }: ResolvedMention): boo
 function hasLanding(line: Line, destination: ResolvedMention): boolean {
   const [first] = listEntryMentions(line);
   if (isAirport(first?.candidate)) return first!.gateway === 'arrival' || !isAirport(destination.candidate);
-  if (first?.candidate && first.gateway === 'arrival') return isLocal(first.candidate, destination.candidate!);
+  if (first?.gateway === 'arrival') return isNear(first, destination);
   const opening = line.clauses.find((clause) => !isOnlyTime(clause));
   return containsTag(opening, 'arrival') && !containsTag(opening, 'place', 'unknown');
 }
 
 /** Says whether a dated line precedes the arrival in Japan: "Day 1: fly London → Tokyo". */
 function isBeforeArrival(line: Line, nextLine: Line | undefined): boolean {
-  const isJourney = entryHasTag(line, 'abroad', 'flight', 'departure');
-  if (isJourney && landsLater(line)) return true;
-  const mentions = listEntryMentions(line).filter(({ candidate, isAirportCity }) => candidate && !isAirportCity);
+  if (isJourney(line) && landsLater(line)) return true;
+  const mentions = listEntryMentions(line).filter(({ candidate }) => candidate);
   const [destination] = mentions;
   if (!destination) {
     const precedesAirport = !!nextLine && isAirport(listEntryMentions(nextLine)[0]?.candidate);
     const hasArrived = entryHasTag(line, 'arrival') || (entryHasTag(line, 'lodging') && !entryHasTag(line, 'abroad'));
-    return precedesAirport || (!hasArrived && (isJourney || !listReferences(line.label!, 'day_number')[0]?.dayNumber));
+    return (
+      precedesAirport || (!hasArrived && (isJourney(line) || !listReferences(line.label!, 'day_number')[0]?.dayNumber))
+    );
   }
-  if (!isJourney || !nextLine || mentions.length > 1 || entryHasTag(line, ...IN_JAPAN_TAGS)) return false;
+  if (!isJourney(line) || !nextLine || mentions.length > 1 || entryHasTag(line, ...IN_JAPAN_TAGS)) return false;
   if (isRange(line.label!)) return isAirport(destination.candidate);
   return isOvernightFlight(line, destination) || (!entryHasTag(line, 'arrival') && hasLanding(nextLine, destination));
 }
 
-/** Returns the index of the first of `lines` after any that date the preparations, such as the sale of tickets. */
-function findTripIndex(lines: Schedule['datedLines']): number {
-  const index = lines.findIndex(
-    ({ day }, lineIndex) => day - (lines[lineIndex - 1]?.day ?? day) > MAX_UNDATED_DAY_COUNT,
-  );
-  const earlierMentions = lines
-    .slice(0, Math.max(index, 0))
-    .flatMap(({ entries }) => entries.flatMap(listEntryMentions));
-  const startsTrip = earlierMentions.some(
-    ({ gateway, overnight, clause }) => gateway || overnight || !containsTag(clause, 'ticket', 'unknown'),
-  );
-  return startsTrip ? 0 : index;
-}
+/** Says whether `line` may date a preparation, such as a sale of tickets. */
+const mayBePreparation = (line: Line) =>
+  entryHasTag(line, 'ticket', 'unknown') &&
+  !listEntryMentions(line).some(({ gateway, overnight }) => gateway || overnight);
 
 /** Returns the first day in Japan, or undefined if the schedule has no place. */
 export function findFirstDay({ mentions, datedLines }: Schedule): number | undefined {
-  const lines = [...datedLines].sort((first, second) => first.day - second.day);
-  const tripIndex = findTripIndex(lines);
-  const arrivalIndex = lines.findIndex(({ entries }, index) => {
-    const nextLines = lines[index + 1];
-    return index >= tripIndex && !isBeforeArrival(joinLines(entries), nextLines && joinLines(nextLines.entries));
-  });
-  const outboundLines = new Set(
-    lines.slice(0, Math.max(arrivalIndex, 0)).flatMap(({ entries }) => entries.map(({ line }) => line)),
+  if (!mentions.some(isVisit)) return undefined;
+  const lines = datedLines
+    .map(({ entries, day }) => ({ ...joinLines(entries), day }))
+    .sort((first, second) => first.day - second.day);
+  const gapIndex = lines.findIndex(({ day }, index) => day - (lines[index - 1]?.day ?? day) > MAX_UNDATED_DAY_COUNT);
+  const arrivalIndex = lines.findIndex(
+    (line, index) => !isBeforeArrival(line, lines[index + 1]) && !(index < gapIndex && mayBePreparation(line)),
   );
-  // The destination of an overnight flight is reached the next day.
-  const days = mentions
-    .filter((mention) => isVisit(mention) && (tripIndex <= 0 || mention.day >= lines[tripIndex]!.day))
-    .map(({ day, clause }) => (outboundLines.has(clause.line) ? day + 1 : day));
-  if (days.length === 0) return undefined;
-  return days.reduce((first, second) => Math.min(first, second), lines[arrivalIndex]?.day ?? Infinity);
+  const earlierLines = lines.slice(0, Math.max(arrivalIndex, 0));
+  const earlierClauses = new Set(earlierLines.flatMap(({ clauses }) => clauses));
+  const laterMentions = mentions.filter(
+    ({ clause, certainty }) => certainty !== 'optional' && !earlierClauses.has(clause),
+  );
+  const landings = earlierLines
+    .filter((line) => isJourney(line) && entryHasTag(line, 'place'))
+    .map(({ day }) => ({ day: day + 1 }));
+  return minBy([...landings, ...laterMentions, lines[arrivalIndex] ?? { day: Infinity }], ({ day }) => day)!.day;
 }

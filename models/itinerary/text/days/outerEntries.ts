@@ -3,7 +3,7 @@ import { addIsoDays, countDaysBetween, type IsoDate } from '@/utils/dates';
 
 import { isAdvice } from '../entries/advice';
 import { type Entry, listEntryLabels, listEntryMentions } from '../entries/entry';
-import { getSeparationKm, hasKind, isAirport, isLocal, isTown, isWellKnown, LONG_DAY_TRIP_KM } from '../geography';
+import { getKmBetween, getSeparationKm, hasKind, isAirport, isNear, isWellKnown, LONG_DAY_TRIP_KM } from '../geography';
 import { countNightsInFlight } from '../labels/dayLabel';
 import type { ResolvedMention } from '../mentions/types';
 import type { Timeline } from './timeline';
@@ -48,8 +48,9 @@ function namesDestination({ candidate, isOrigin, gateway }: ResolvedMention): bo
   return isWellKnown(candidate) && !isAirport(candidate) && !hasKind(candidate, 'region');
 }
 
-const listDistinctPlaces = <Item extends ResolvedMention>(mentions: readonly Item[]) =>
-  [...groupBy(mentions, ({ candidate }) => candidate!.target).values()].map(([first]) => first!);
+const groupByPlace = <Item extends ResolvedMention>(mentions: readonly Item[]) => [
+  ...groupBy(mentions, ({ candidate }) => candidate!.target).values(),
+];
 
 /**
  * Lists the places that only the text around the itinerary names, each on a day when the trip is near it. "We also want
@@ -60,23 +61,17 @@ export function listOuterPlaces(
   mentions: readonly ScheduledMention[],
   lastDay: number,
 ): ScheduledMention[] {
-  const places = outerEntries
-    .filter((entry) => !isAdvice(entry))
-    .flatMap(listEntryMentions)
-    .filter(namesDestination);
-  if (places.length === 0) return [];
-  const visits = listDistinctPlaces(mentions.filter(({ candidate }) => candidate));
-  return listDistinctPlaces(places.reverse())
-    .reverse()
-    .flatMap((place): ScheduledMention | [] => {
-      const candidate = place.candidate!;
-      const nearest = minBy(visits, (visit) => getSeparationKm(visit.candidate!, candidate));
-      if (!nearest || (!hasKind(candidate, 'sight') && isLocal(nearest.candidate!, candidate))) return [];
-      const day = Math.min(nearest.day + 1, lastDay);
-      const certainty =
-        place.certainty === 'planned' && place.isDayTrip && isTown(candidate) && !place.clause.tags.has('condition')
-          ? 'tentative'
-          : 'optional';
-      return { ...place, certainty, day, isDayAssumed: true, checkOutDay: null, nights: null, overnight: null };
-    });
+  const places = outerEntries.flatMap((entry) =>
+    isAdvice(entry) ? [] : listEntryMentions(entry).filter(namesDestination),
+  );
+  const visits = groupByPlace(mentions.filter(({ candidate }) => candidate)).map(([first]) => first!);
+  return groupByPlace(places).flatMap((group): ScheduledMention | [] => {
+    const place = group.at(-1)!;
+    const nearest = minBy(visits, (visit) => getKmBetween(visit, place));
+    if (!nearest || (!hasKind(place.candidate, 'sight') && isNear(place, nearest))) return [];
+    const isIntended = place.certainty === 'planned' && place.isDayTrip && !place.clause.tags.has('condition');
+    const certainty = isIntended ? 'tentative' : 'optional';
+    const day = Math.min(nearest.day + 1, lastDay);
+    return { ...place, certainty, day, isDayAssumed: true, checkOutDay: null, nights: null, overnight: null };
+  });
 }

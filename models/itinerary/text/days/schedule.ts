@@ -1,9 +1,9 @@
 import type { Entry } from '../entries/entry';
-import { isAirport } from '../geography';
+import { isAirport, isNear } from '../geography';
 import { countNightsInFlight, type DayLabel, isRange, isRelative } from '../labels/dayLabel';
 import type { ResolvedMention } from '../mentions/types';
 import type { Timeline } from './timeline';
-import { canBeBaseOfPeriod, followsNightElsewhere, getTiming, restatesStay } from './timing';
+import { canBeBaseOfPeriod, getTiming, restatesStay } from './timing';
 import type { Schedule, ScheduledMention } from './types';
 import { spreadUndatedVisits, type UndatedVisit } from './undatedVisits';
 
@@ -27,17 +27,13 @@ function appliesWithinLine(label: DayLabel, lineLabel: DayLabel | null, { stay }
   return !label.clause.isParenthetical && lineLabel.references.some(({ kind }) => kind === label.references[0]!.kind);
 }
 
-function getCheckInDay(
-  mention: ResolvedMention,
-  { day, stay, dayLabel, night }: Cursor,
-  isLaterDayOfStay: boolean,
-): number {
-  if (!stay) return followsNightElsewhere(mention, night) ? day + 1 : day;
+function getCheckInDay(mention: ResolvedMention, { day, stay, dayLabel, night }: Cursor): number {
+  // In "overnight in Hakone, Kyoto 3 nights", the two cannot share a night.
+  if (!stay) return night && !isNear(mention, night) ? day + 1 : day;
   // In "Hiroshima 2 nights, Miyajima on day 2, Matsuyama 2 nights", the label dates only Miyajima.
-  const datesOtherPlace =
-    !!dayLabel && !dayLabel.isLeading && dayLabel.clause !== mention.clause && dayLabel.clause.tags.has('place');
-  const followsStay = stay.nights !== null && (!isLaterDayOfStay || datesOtherPlace) && !restatesStay(mention, stay);
-  return followsStay ? stay.checkOutDay! : day;
+  const hasOwnDay =
+    dayLabel && day !== stay.day && (dayLabel.clause === mention.clause || !dayLabel.clause.tags.has('place'));
+  return hasOwnDay || stay.nights === null || restatesStay(mention, stay) ? day : stay.checkOutDay!;
 }
 
 function scheduleMention(mention: ResolvedMention, day: number, checkOutDay: number | null = null): ScheduledMention {
@@ -83,19 +79,20 @@ export function createSchedule(
 
   function applyLabel(label: DayLabel) {
     const checkOutDay = cursor.stay?.checkOutDay ?? cursor.day;
-    const period = timeline.findPeriod(label, { day: cursor.day, checkOutDay });
-    if (!period) return;
+    const days = timeline.readDays(label, { day: cursor.day, checkOutDay });
+    if (days[0] === undefined) return;
+    const periodEnd = days.at(-1)!;
     // In a list of dated lines, `findFirstDay` skips the day of the flight.
-    const day = period.firstDay + (isDated || mentions.length > 0 ? 0 : countNightsInFlight(label));
+    const day = days[0] + (isDated || mentions.length > 0 ? 0 : countNightsInFlight(label));
     if (label.isCheckOut && day > (mentions.at(-1)?.day ?? Infinity)) {
       const mention = mentions.pop()!;
       addStay({ ...mention, nights: day - mention.day }, mention.day, day);
       return;
     }
-    const dayLabel = day >= period.lastDay ? label : null;
+    const dayLabel = day >= periodEnd ? label : null;
     const isDuringStay = !!dayLabel && !label.isLeading && day < checkOutDay;
-    cursor = { day, periodEnd: period.lastDay, stay: isDuringStay ? cursor.stay : null, dayLabel };
-    lastDay = Math.max(lastDay, period.lastDay);
+    cursor = { day, periodEnd, stay: isDuringStay ? cursor.stay : null, dayLabel };
+    lastDay = Math.max(lastDay, day, periodEnd);
   }
 
   function applyMention(mention: ResolvedMention, precedesStay: boolean) {
@@ -103,13 +100,12 @@ export function createSchedule(
     // The label in "Kyoto 4 nights (Nara on Tuesday), Osaka" ends with its parentheses.
     const hasDay =
       !!dayLabel && (dayLabel.isLeading || !dayLabel.clause.isParenthetical || mention.clause.isParenthetical);
-    const isLaterDayOfStay = hasDay && stay?.day !== day;
     if (mention.certainty === 'optional') {
       addMention(mention, day);
     } else if (mention.nights !== null) {
       // Both flights are often given first, and the stays are then counted from the arrival.
       const followsFlights = mentions.at(-1)?.gateway === 'departure' && mentions.every(({ gateway }) => gateway);
-      const checkInDay = followsFlights ? mentions[0]!.day : getCheckInDay(mention, cursor, isLaterDayOfStay);
+      const checkInDay = followsFlights ? mentions[0]!.day : getCheckInDay(mention, cursor);
       addStay(mention, checkInDay, checkInDay + mention.nights);
       if (mention.isOnBoard) addMention({ ...mention, gateway: 'arrival', nights: null, mode: null }, checkInDay + 1);
     } else if (!hasDay && lastStay && mention.isDayTrip && isAirport(mentions.at(-1)?.candidate)) {
@@ -117,7 +113,7 @@ export function createSchedule(
       addUndatedMention(mention, lastStay, false);
     } else if (!stay && day < periodEnd && canBeBaseOfPeriod(mention, lastStay)) {
       addStay(isDated ? mention : { ...mention, nights: periodEnd - day }, day, periodEnd);
-    } else if (!stay || isLaterDayOfStay || (hasDay && !mention.isDayTrip)) {
+    } else if (!stay || (hasDay && (day !== stay.day || !mention.isDayTrip))) {
       addMention(mention, day);
     } else {
       addUndatedMention(mention, stay, precedesStay);

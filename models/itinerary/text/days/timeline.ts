@@ -4,12 +4,6 @@ import { type DayLabel, isRelative, listReferences } from '../labels/dayLabel';
 import { DAYS_PER_WEEK } from '../lexer/numerals';
 import type { Calendar } from './calendar';
 
-/** Days as the text counts them. Its day 1 need not be the first day in Japan. */
-interface Period {
-  firstDay: number;
-  lastDay: number;
-}
-
 /** Where the text has got to. */
 interface Progress {
   day: number;
@@ -19,11 +13,6 @@ interface Progress {
 
 const countDaysUntil = (fromWeekday: number, toWeekday: number) =>
   (((toWeekday - fromWeekday) % DAYS_PER_WEEK) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-
-const createPeriod = (days: readonly number[]): Period => ({
-  firstDay: days[0]!,
-  lastDay: Math.max(days[0]!, days.at(-1)!),
-});
 
 /** Converts labels to days. The first date and the first weekday that it meets fix those of all other days. */
 export class Timeline {
@@ -45,18 +34,18 @@ export class Timeline {
     return this.dateOfDayZero && addIsoDays(this.dateOfDayZero, day);
   }
 
-  /** Returns null if `label` names no day of the trip. */
-  findPeriod(label: DayLabel, progress: Progress): Period | null {
+  /** Lists the days that `label` names, as the text counts them: its day 1 need not be the first day in Japan. */
+  readDays(label: DayLabel, progress: Progress): number[] {
     const dates = this.listDates(label);
     const weekdays = listReferences(label, 'weekday').map(({ weekday }) => weekday);
     const days = this.listDays(label, dates, weekdays, progress);
-    if (days[0] === undefined) return null;
+    if (days[0] === undefined) return [];
     if (dates[0] && !this.dateOfDayZero) {
       this.dateOfDayZero = addIsoDays(dates[0], -days[0]);
       if (this.calendar.hasMonth && weekdays.length === 0) this.weekdayOfDayZero ??= getWeekday(this.dateOfDayZero);
     }
     if (weekdays[0] !== undefined) this.weekdayOfDayZero ??= weekdays[0] - days[0];
-    return createPeriod(days);
+    return days;
   }
 
   private listDays(label: DayLabel, dates: IsoDate[], weekdays: number[], progress: Progress): number[] {

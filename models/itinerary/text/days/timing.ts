@@ -1,4 +1,4 @@
-import { findCityOf, isAirport, isLocal, isMetropolis, isTown } from '../geography';
+import { findCityOf, isAirport, isLocal, isMetropolis, isNear, isTown } from '../geography';
 import { isPrecededBy } from '../lexer/tags';
 import type { ResolvedMention } from '../mentions/types';
 import type { ScheduledMention } from './types';
@@ -49,15 +49,8 @@ export function restatesStay({ candidate, isOnBoard }: ResolvedMention, stay: Sc
   return findCityOf(candidate) === stay.candidate.target || findCityOf(stay.candidate) === candidate.target;
 }
 
-/** "Overnight in Hakone, Kyoto 3 nights": the two cannot share a night. */
-export function followsNightElsewhere({ candidate }: ResolvedMention, previous: ResolvedMention | undefined): boolean {
-  return !!candidate && !!previous?.candidate && !isLocal(candidate, previous.candidate);
-}
-
 /** Says whether `mention` can be the base that a range of days, such as "Days 5–8", is spent at. */
 export function canBeBaseOfPeriod(mention: ResolvedMention, previousStay: ResolvedMention | undefined): boolean {
   const { candidate, isDayTrip, isEnRoute, isOrigin } = mention;
-  const leavesLastBase =
-    isOrigin && !!candidate && !!previousStay?.candidate && isLocal(candidate, previousStay.candidate);
-  return !isAirport(candidate) && !isDayTrip && !isEnRoute && !leavesLastBase;
+  return !isAirport(candidate) && !isDayTrip && !isEnRoute && !(isOrigin && isNear(mention, previousStay));
 }

@@ -3,13 +3,7 @@ import type { IsoDate } from '@/utils/dates';
 import { listEntryMentions, removeMentions, type Sections } from '../entries/entry';
 import { reviseBody } from '../entries/reviseBody';
 import type { ResolvedMention } from '../mentions/types';
-import {
-  addImpliedAirports,
-  addNamedAirports,
-  findReturnAirport,
-  listMisplacedGateways,
-  markClosingRemarks,
-} from './airports';
+import { addArrivalAirport, addDepartureAirport, listMisplacedGateways, markClosingRemarks } from './airports';
 import type { Calendar } from './calendar';
 import { findFirstDay } from './firstDay';
 import { findDepartureDay, findOuterBase, findOuterDate, listOuterPlaces } from './outerEntries';
@@ -24,9 +18,12 @@ interface TripDays {
   startDate: IsoDate | undefined;
 }
 
-function shiftDays(mention: ScheduledMention, dayCount: number): ScheduledMention {
-  const { day, checkOutDay } = mention;
-  return { ...mention, day: day + dayCount, checkOutDay: checkOutDay === null ? null : checkOutDay + dayCount };
+function shiftDays(mentions: ScheduledMention[], dayCount: number): ScheduledMention[] {
+  if (dayCount === 0) return mentions;
+  return mentions.map((mention) => {
+    const { day, checkOutDay } = mention;
+    return { ...mention, day: day + dayCount, checkOutDay: checkOutDay === null ? null : checkOutDay + dayCount };
+  });
 }
 
 /** Puts the mentions of a text on the days of the trip. */
@@ -40,26 +37,20 @@ export function listTripDays({ body, outerEntries, isDated }: Sections<ResolvedM
 
   const startDate = timeline.findDate(firstDay) ?? findOuterDate(outerEntries, timeline);
   const lastDay = Math.max(schedule.lastDay - firstDay + 1, findDepartureDay(outerEntries, timeline, startDate) ?? 1);
-  const shiftedMentions = schedule.mentions.map((mention) => shiftDays(mention, 1 - firstDay));
-  const bodyMentions = markClosingRemarks(
-    shiftedMentions.filter(({ day }) => day >= 1),
-    lastDay,
-  );
+  const shiftedMentions = markClosingRemarks(shiftDays(schedule.mentions, 1 - firstDay), lastDay);
+  const bodyMentions = shiftedMentions.filter(({ day }) => day >= 1);
+  const outerMentions = listOuterPlaces(outerEntries, bodyMentions, lastDay);
+  const mentions = bodyMentions
+    .concat(outerMentions, findOuterBase(outerEntries, bodyMentions, lastDay) ?? [])
+    .sort((first, second) => first.day - second.day);
 
   const outboundMentions = shiftedMentions
     .filter(({ day }) => day < 1)
     .map((mention) => ({ ...mention, gateway: 'arrival' as const }));
-  const unscheduledMentions = [...outboundMentions, ...misplacedGateways, ...outerEntries.flatMap(listEntryMentions)];
-  const outerBase = findOuterBase(outerEntries, bodyMentions, lastDay);
-  const outerMentions = listOuterPlaces(outerEntries, bodyMentions, lastDay).concat(outerBase ?? []);
-  const namedMentions = addNamedAirports(
-    [...bodyMentions, ...outerMentions].sort((first, second) => first.day - second.day),
-    unscheduledMentions,
+  const others = [...outboundMentions, ...misplacedGateways, ...outerEntries.flatMap(listEntryMentions)];
+  return {
+    mentions: addDepartureAirport(addArrivalAirport(mentions, others), others, body, lastDay),
     lastDay,
-  );
-  const mentions = addImpliedAirports(namedMentions, unscheduledMentions, lastDay);
-  const returnAirport = findReturnAirport(mentions, body, lastDay);
-  if (returnAirport) mentions.push(returnAirport);
-
-  return { mentions, lastDay, startDate: calendar.hasMonth ? startDate : undefined };
+    startDate: calendar.hasMonth ? startDate : undefined,
+  };
 }

@@ -1,7 +1,7 @@
 import { groupBy, minBy } from '@/utils/collections';
 
 import { MAX_COMPARED_STAY_COUNT } from '../entries/stayRemarks';
-import { getSeparationKm, isLocal, LONG_DAY_TRIP_KM } from '../geography';
+import { getKmBetween, isNear, LONG_DAY_TRIP_KM } from '../geography';
 import { isWholeItem } from '../mentions/lists';
 import { isVisit } from '../mentions/names';
 import type { ScheduledMention } from './types';
@@ -20,7 +20,7 @@ function chooseStay({ visit, stay }: UndatedVisit, stays: readonly ScheduledMent
   if (visit.clause.isParenthetical) return stay;
   return minBy(
     [stay, ...stays],
-    (other) => getSeparationKm(visit.candidate!, other.candidate!) + (other === stay ? 0 : MIN_REASSIGNMENT_GAIN_KM),
+    (other) => getKmBetween(visit, other) + (other === stay ? 0 : MIN_REASSIGNMENT_GAIN_KM),
   )!;
 }
 
@@ -29,7 +29,7 @@ const isOutOfReach = (visit: ScheduledMention, stay: ScheduledMention) =>
   !visit.isDayTrip &&
   visit.clause.line !== stay.clause.line &&
   !isWholeItem(visit) &&
-  getSeparationKm(visit.candidate!, stay.candidate!) > LONG_DAY_TRIP_KM;
+  getKmBetween(visit, stay) > LONG_DAY_TRIP_KM;
 
 /** Lists a full day of `stay` for each of `visits`. Nearby visits share one. A stay of one night has only its first. */
 function listVisitDays(stay: ScheduledMention, visits: readonly ScheduledMention[]): number[] {
@@ -37,7 +37,7 @@ function listVisitDays(stay: ScheduledMention, visits: readonly ScheduledMention
   let groupStart = 0;
   let groupIndex = 0;
   return visits.map((visit, index) => {
-    if (index - groupStart === MAX_VISITS_PER_DAY || !isLocal(visits[groupStart]!.candidate!, visit.candidate!)) {
+    if (index - groupStart === MAX_VISITS_PER_DAY || !isNear(visits[groupStart]!, visit)) {
       groupStart = index;
       groupIndex++;
     }
@@ -48,7 +48,7 @@ function listVisitDays(stay: ScheduledMention, visits: readonly ScheduledMention
 function createDayTrip(visit: ScheduledMention, stay: ScheduledMention, day: number): ScheduledMention {
   if (isOutOfReach(visit, stay)) return { ...visit, certainty: 'optional' };
   // The day of a sight in town hardly affects the fares, so it is not worth a question.
-  return { ...visit, day, isDayAssumed: !isLocal(visit.candidate!, stay.candidate!), isDayTrip: true, overnight: null };
+  return { ...visit, day, isDayAssumed: !isNear(visit, stay), isDayTrip: true, overnight: null };
 }
 
 /** Spreads `undatedVisits` over their stays, less those that `mentions` already date. */

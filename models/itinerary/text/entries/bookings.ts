@@ -41,12 +41,9 @@ function findBookedDates(entries: readonly Entry[], start: number): BookedDates 
 
 /** Lists the lines from `entries[index]` on in `direction`, up to the next one with a date of its own. */
 function listUndatedLines(entries: readonly Entry[], index: number, direction: 1 | -1): Entry[] {
-  const lines: Entry[] = [];
-  for (let entry = entries[index]; entry; entry = entries[(index += direction)]) {
-    if (entry.label || entryHasTag(entry, 'checkIn', 'checkOut')) break;
-    lines.push(entry);
-  }
-  return direction === 1 ? lines : lines.reverse();
+  let end = index;
+  while (entries[end] && !entries[end]!.label && !entryHasTag(entries[end]!, 'checkIn', 'checkOut')) end += direction;
+  return direction === 1 ? entries.slice(index, end) : entries.slice(end + 1, index + 1);
 }
 
 /** A hotel's name and address go from the narrowest place to the widest, and hold namesakes of small stations. */

@@ -28,7 +28,10 @@ const isHedged = (clause: Clause) =>
 /** In "scrap the Kobe beef", the object is not Kobe. */
 function isWholeObject(name: Name): boolean {
   if (isPrecededBy(name, ['at']) || containsTag(name.clause, ...RIDE_TAGS)) return false;
-  return isFollowedBy(name, ['copula']) || !isFollowedBy(name, NOUN_TAGS, isLatin(name.lexeme) ? [] : ['filler']);
+  return (
+    isFollowedBy(name, ['copula']) ||
+    !isFollowedBy(name, [...NOUN_TAGS, 'pass'], isLatin(name.lexeme) ? [] : ['filler'])
+  );
 }
 
 /** Reads "actually, scrap Nara", "Kobe instead of Nara", "swap Nara for Kobe" and "Day 3 is now Kobe". */
@@ -74,8 +77,7 @@ export function applyCorrections(entries: readonly Entry[]): readonly Entry[] {
   }
 
   function applyCorrection(entry: Entry, { clauseIndex, oldNames, newMentions }: Correction) {
-    const label =
-      entry.label ?? listEntryLabels(entry).find((other) => namesDay(other) && other.clauseIndex >= clauseIndex);
+    const label = entry.label ?? listEntryLabels(entry).find((other) => other.clauseIndex >= clauseIndex);
     const ownDayKey = label && getFirstDayKey(label);
     const keys = oldNames.length > 0 ? oldNames.map(({ lexeme }) => findReading(lexeme)?.target) : [ownDayKey];
     const oldMentions = keys
@@ -91,9 +93,8 @@ export function applyCorrections(entries: readonly Entry[]): readonly Entry[] {
     if (!first || label) return;
     const { isDestination, isDayTrip, isEnRoute, overnight, nights } = first;
     const role = { isDestination, isDayTrip, isEnRoute, overnight, nights };
-    replacements
-      .get(first)!
-      .unshift(...newMentions.map((mention, index) => (index === 0 ? { ...mention, ...role } : mention)));
+    const substitutes = newMentions.map((mention, index) => (index === 0 ? { ...mention, ...role } : mention));
+    replacements.get(first)!.unshift(...substitutes);
     for (const mention of newMentions) replacements.set(mention, []);
   }
 

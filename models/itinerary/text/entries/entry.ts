@@ -45,11 +45,9 @@ export function mapMentions<Item extends Mention, Result extends Mention>(
   entries: readonly Entry<Item>[],
   replace: (mention: Item, entryIndex: number, itemIndex: number) => Result | readonly Result[] | null,
 ): Entry<Result>[] {
-  return entries.map(({ line, clauses, label, items }, entryIndex) => ({
-    line,
-    clauses,
-    label,
-    items: items.flatMap<DayLabel | Result>((item, itemIndex) =>
+  return entries.map((entry, entryIndex) => ({
+    ...entry,
+    items: entry.items.flatMap<DayLabel | Result>((item, itemIndex) =>
       item.kind === 'label' ? item : (replace(item, entryIndex, itemIndex) ?? []),
     ),
   }));

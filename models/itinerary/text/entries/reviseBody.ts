@@ -1,6 +1,6 @@
 import { sumBy } from '@/utils/collections';
 
-import { getSeparationKm, isAirport, isLocal, LONG_DAY_TRIP_KM } from '../geography';
+import { getKmBetween, isAirport, isNear, LONG_DAY_TRIP_KM } from '../geography';
 import { namesDay } from '../labels/dayLabel';
 import { mayBeStay } from '../mentions/names';
 import type { ResolvedMention } from '../mentions/types';
@@ -25,20 +25,17 @@ const MAX_TITLE_NAME_COUNT = 5;
 
 const hasSeveralDays = (body: Body) => body.flatMap(listEntryLabels).filter(namesDay).length > 1;
 
-/** Says whether `body` is a bare route, such as "Tokyo → Hakone → Kyoto", with a start date at most. */
-const isBareRoute = (body: Body) => !body.some(statesNights) && !hasSeveralDays(body);
-
 const isCoveredTown = (mention: ResolvedMention) => !!mention.candidate && mayBeStay(mention);
 
 /** Lists the towns of a route that stops counting nights: "Tokyo 3 nights, Hakone, Kyoto". */
 function listUncountedTowns(body: Body): ResolvedMention[] {
   const mentions = body.flatMap(listEntryMentions);
   const stayIndex = mentions.map(({ nights }) => nights !== null).lastIndexOf(true);
-  const base = mentions[stayIndex]?.candidate;
+  const base = mentions[stayIndex];
   const laterMentions = mentions.slice(stayIndex + 1);
-  if (!base || laterMentions.some(({ candidate }) => isAirport(candidate))) return [];
-  const towns = laterMentions.filter((mention) => isCoveredTown(mention) && !isLocal(mention.candidate!, base));
-  return towns.some(({ candidate }) => getSeparationKm(candidate!, base) > LONG_DAY_TRIP_KM) ? towns : [];
+  if (!base?.candidate || laterMentions.some(({ candidate }) => isAirport(candidate))) return [];
+  const towns = laterMentions.filter((mention) => isCoveredTown(mention) && !isNear(mention, base));
+  return towns.some((town) => getKmBetween(town, base) > LONG_DAY_TRIP_KM) ? towns : [];
 }
 
 /** A list that repeats its towns, as a spreadsheet's column of hotels does, has one name for each night. */
@@ -63,23 +60,23 @@ function assumeNights(body: Body, towns: readonly ResolvedMention[]): Body {
 /** Lists the names that only announce the trip: "Tokyo and Kyoto in 7 days: Tokyo 4 nights, Kyoto 2". */
 function listTitleMentions(body: Body): ResolvedMention[] {
   const mentions = body.flatMap(listEntryMentions);
-  const totalNights = sumBy(mentions, ({ nights }) => nights ?? 0);
-  // The length of the trip, in nights or in days, is the sum of the stays after it.
-  const isTripLength = (count: number) => [0, 1].includes(2 * count - totalNights);
-  const startsTrip = ({ candidate, isOrigin, gateway, nights }: ResolvedMention) =>
-    isOrigin || !!gateway || isAirport(candidate) || (nights !== null && !isTripLength(nights));
-  const titleLength = body
+  const [firstStay, ...laterStays] = mentions.filter(({ nights }) => nights !== null);
+  // The length of the trip, in nights or in days, is the sum of the stays after it, and its line names the first.
+  const hasTripLength =
+    laterStays.length >= MIN_LIST_LENGTH &&
+    [0, 1].includes(firstStay!.nights! - sumBy(laterStays, ({ nights }) => nights!)) &&
+    mentions
+      .slice(0, mentions.indexOf(firstStay!) + 1)
+      .some((other) => isCoveredTown(other) && isNear(other, laterStays[0]));
+  const title: ResolvedMention[] = [];
+  for (const item of body
     .flatMap(({ items }) => items)
-    .filter((item) => item.kind === 'mention' || namesDay(item))
-    .findIndex((item) => item.kind === 'label' || startsTrip(item));
-  const title = mentions.slice(0, Math.min(Math.max(titleLength, 0), MAX_TITLE_NAME_COUNT));
-
-  const isSameTown = ({ candidate }: ResolvedMention, other: ResolvedMention | undefined) =>
-    !!candidate && !!other?.candidate && isLocal(candidate, other.candidate);
-  const nextStay = mentions.slice(title.length).find(({ nights }) => nights !== null);
-  const isFirstStay = title.some(({ nights }) => nights) && !title.some((mention) => isSameTown(mention, nextStay));
-  if (isFirstStay) return [];
-  return title.filter((mention) => mentions.slice(title.length).some((other) => isSameTown(mention, other)));
+    .filter((other) => other.kind === 'mention' || namesDay(other))) {
+    if (item.kind === 'label' || item.isOrigin || item.gateway || isAirport(item.candidate)) break;
+    if (item === (hasTripLength ? laterStays[0] : firstStay) || title.length === MAX_TITLE_NAME_COUNT) break;
+    title.push(item);
+  }
+  return title.filter((mention) => mentions.slice(title.length).some((other) => isNear(mention, other)));
 }
 
 /** In Chinese, Taipei's Songshan Airport has the name of Matsuyama. Its flights to Japan go to Tokyo. */
@@ -92,7 +89,8 @@ function listLeadingSongshanMentions(mentions: readonly ResolvedMention[]): Reso
 export function reviseBody(body: Body): Body {
   const mentions = body.flatMap(listEntryMentions);
   const homeMentions = [mentions, [...mentions].reverse()].flatMap(listLeadingSongshanMentions);
-  const isBare = isBareRoute(body);
+  // A bare route, such as "Tokyo → Hakone → Kyoto", has a start date at most.
+  const isBare = !body.some(statesNights) && !hasSeveralDays(body);
   const resolvedBody = resolveQuestions(removeMentions(body, homeMentions), isBare);
   if (isBare) return assumeNights(resolvedBody, resolvedBody.flatMap(listEntryMentions).filter(isCoveredTown));
   const untitledBody = addNightRides(removeMentions(resolvedBody, listTitleMentions(resolvedBody)));

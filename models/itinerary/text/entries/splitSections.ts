@@ -37,9 +37,9 @@ function findListEnd(entries: readonly Entry[], itemIndexes: readonly number[]):
   const details = itemIndexes.slice(1).map((endIndex, index) => entries.slice(itemIndexes[index]! + 1, endIndex));
   const hasDetails = details.some((lines) => lines.length > 0);
   const hasSubheadings = details.flat().some(({ line }) => line.isHeading);
-  const maxParagraphCount = details
-    .map((lines) => lines.filter(({ line }) => line.startsParagraph).length)
-    .reduce((first, second) => Math.max(first, second));
+  const maxParagraphCount = Math.max(
+    ...details.map((lines) => lines.filter(({ line }) => line.startsParagraph).length),
+  );
 
   let paragraphCount = 0;
   for (let index = itemIndexes.at(-1)! + 1; index < entries.length; index++) {

@@ -1,6 +1,6 @@
 import { getOrInsert } from '@/utils/lazy';
 
-import { isAirport, isLocal } from '../geography';
+import { isAirport, isNear } from '../geography';
 import { isSameSentence } from '../lexer/splitClauses';
 import type { ResolvedMention } from '../mentions/types';
 import { type Entry, listEntryMentions, replaceMentions } from './entry';
@@ -18,8 +18,8 @@ function mayReferToStay({ isDestination, gateway, overnight, clause }: ResolvedM
 export function attachStayRemarks(body: readonly Entry<ResolvedMention>[]) {
   const replacements = new Map<ResolvedMention, ResolvedMention[]>();
   const stays: ResolvedMention[] = [];
-  const findStay = ({ candidate }: ResolvedMention) =>
-    stays.slice(0, MAX_COMPARED_STAY_COUNT).find((stay) => isLocal(stay.candidate!, candidate!));
+  const findStay = (mention: ResolvedMention) =>
+    stays.slice(0, MAX_COMPARED_STAY_COUNT).find((stay) => isNear(stay, mention));
 
   function attachRemark(remark: readonly ResolvedMention[]) {
     const host = remark.filter(mayReferToStay).map(findStay).find(Boolean);

@@ -12,16 +12,10 @@ import type { Clause, Tag } from '../lexer/types';
 import { type DayLabel, isWeekday, namesDay } from './dayLabel';
 
 const EVENT_TAGS: Tag[] = ['nights', 'dayTrip', 'overnight', 'arrival', 'departure', 'consumption', ...MODE_TAGS];
+const LINKING_TAGS: Tag[] = [...PREPOSITION_TAGS, 'filler', 'on', 'from'];
 /** What can stand between a place and its date. */
-const PHRASE_TAGS: Tag[] = [
-  ...EVENT_TAGS,
-  ...NAME_EXTENSION_TAGS,
-  ...PREPOSITION_TAGS,
-  'filler',
-  'unknown',
-  'on',
-  'from',
-];
+const PHRASE_TAGS: Tag[] = [...EVENT_TAGS, ...NAME_EXTENSION_TAGS, ...LINKING_TAGS, 'unknown'];
+const ANNOTATION_TAGS: Tag[] = ['openParenthesis', 'colon', 'dash'];
 
 /** Says whether each date follows its place, as in "Tokyo 4/3–4/7 Kyoto 4/7–4/10". */
 function hasTrailingDates({ lexemes }: Clause): boolean {
@@ -60,9 +54,7 @@ export function moveTrailingLabels(labels: readonly DayLabel[], clauses: readonl
 
     const previousLabel = labels[labelIndex - 1];
     if (clause.tags.has('place')) {
-      const precedesPlace =
-        labels[labelIndex + 1]?.clause === clause ||
-        isFollowedBy(position, ['place'], [...PHRASE_TAGS, 'time', 'arrow', 'and']);
+      const precedesPlace = isFollowedBy(position, ['place'], [...PHRASE_TAGS, 'time', 'arrow', 'and']);
       const isTrailing =
         !precedesPlace || trailingDateClauses.has(clause) || isPrecededBy(position, ['on'], ['filler']);
       return isTrailing ? moveWithinClause(label, previousLabel) : label;
@@ -72,9 +64,7 @@ export function moveTrailingLabels(labels: readonly DayLabel[], clauses: readonl
     // "Nishiki (shut on Sunday)".
     if (isWeekday(label) && containsTag(clause, 'unknown', 'abroad', 'activity', 'negation')) return label;
     if (!previousLabel && clauseIndex > lastPlaceIndex) return moveToClause(label, 0, previousLabel);
-    const isAnnotation = clause.openingTags.some(
-      (tag) => tag === 'openParenthesis' || tag === 'colon' || tag === 'dash',
-    );
+    const isAnnotation = ANNOTATION_TAGS.some((tag) => clause.openingTags.includes(tag));
     const annotatesPlace =
       isAnnotation && !containsTag(clause, 'unknown', 'activity') && containsTag(clauses[clauseIndex - 1], 'place');
     return annotatesPlace ? moveToClause(label, clauseIndex - 1, previousLabel) : label;

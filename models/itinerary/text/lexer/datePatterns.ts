@@ -1,8 +1,17 @@
 import { addIsoDays } from '@/utils/dates';
 
 import { HAN_NUMBER, parseNumeral } from './numerals';
-import { createGroup, createPattern, createTagPattern, createTime } from './pattern';
-import { MONTH_NAME, NUMBER_END, RANGE_END, START, THROUGH } from './timeFragments';
+import {
+  createGroup,
+  createPattern,
+  createTagPattern,
+  createTime,
+  MONTH_NAME,
+  NUMBER_END,
+  RANGE_END,
+  START,
+  THROUGH,
+} from './pattern';
 import type { Meaning, TimeReference } from './types';
 
 const { raw } = String;

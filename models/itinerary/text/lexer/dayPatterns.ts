@@ -6,8 +6,7 @@ import {
   KOREAN_ORDINAL,
   parseNumeral,
 } from './numerals';
-import { createGroup, createPattern, createTime, type Groups } from './pattern';
-import { NUMBER_END, RANGE_END, START, THROUGH } from './timeFragments';
+import { createGroup, createPattern, createTime, type Groups, NUMBER_END, RANGE_END, START, THROUGH } from './pattern';
 import type { Meaning } from './types';
 
 const { raw } = String;
@@ -39,7 +38,7 @@ function readWeekday([, name = '']: Groups): Meaning {
 const createDayNumberPattern = (source: string) => createPattern(source, readDayNumbers);
 const createWeekdayPattern = (source: string) => createPattern(source, readWeekday);
 
-export const ENGLISH_DAY_NUMBER_PATTERNS = createGroup(
+const ENGLISH_DAY_NUMBER_PATTERNS = createGroup(
   /day|night|d[ -]?\d/i,
   [
     // "Day 1 - 3 temples" is not a range, so a range with spaces needs the plural or punctuation after it.
@@ -56,7 +55,7 @@ export const ENGLISH_DAY_NUMBER_PATTERNS = createGroup(
 );
 
 /** 第三天, 3日目, 3일차, 셋째 날, 이틀째. */
-export const CJK_DAY_NUMBER_PATTERNS = createGroup(
+const CJK_DAY_NUMBER_PATTERNS = createGroup(
   /[第目차날째]/,
   [
     raw`第 ?(${HAN_NUMBER})(?:${THROUGH}第?(${HAN_NUMBER}))? ?[天日晚]`,
@@ -66,7 +65,7 @@ export const CJK_DAY_NUMBER_PATTERNS = createGroup(
   ].map(createDayNumberPattern),
 );
 
-export const RELATIVE_DAY_PATTERNS = createGroup(/day|morning|[+天日朝날]/i, [
+const RELATIVE_DAY_PATTERNS = createGroup(/day|morning|[+天日朝날]/i, [
   // A timetable's "06:15 (+1)".
   createPattern(raw`\+1(?<=[\0(] ?\+1)\b(?! ?n)`, () => ({
     tags: ['time', 'arrival'],
@@ -100,3 +99,5 @@ export const CJK_WEEKDAY_PATTERNS = createGroup(
     raw`([月火水木金土日월화수목금토일])(?<=(?:^|\0 ?).)(?=[\s:)|,]|$)`,
   ].map(createWeekdayPattern),
 );
+
+export const DAY_GROUPS = [RELATIVE_DAY_PATTERNS, ENGLISH_DAY_NUMBER_PATTERNS, CJK_DAY_NUMBER_PATTERNS];

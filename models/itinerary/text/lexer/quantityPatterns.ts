@@ -30,7 +30,7 @@ export const FLIGHT_NUMBER_PATTERNS = createGroup(/[A-Z]\d? ?\d\d/, [
   },
 ]);
 
-export const ENGLISH_DURATION_PATTERNS = createGroup(/\d ?[dn]|ni[gt]|nts?\b|sleep|day|week/i, [
+const ENGLISH_DURATION_PATTERNS = createGroup(/\d ?[dn]|ni[gt]|nts?\b|sleep|day|week/i, [
   // 3 days 2 nights, 3D2N
   createDurationPattern(raw`(?<![a-z\d])\d\d? ?d(?:ays?)?[ ,/]{0,3}(\d\d?) ?n(?:ights?)?\b`, 'nights'),
   createDurationPattern(
@@ -46,7 +46,7 @@ export const ENGLISH_DURATION_PATTERNS = createGroup(/\d ?[dn]|ni[gt]|nts?\b|sle
   createDurationPattern(raw`${COUNT} weeks?\b`, 'days', DAYS_PER_WEEK),
 ]);
 
-export const CJK_NIGHT_COUNT_PATTERNS = createGroup(/[泊박夜晚밤]/, [
+const CJK_NIGHT_COUNT_PATTERNS = createGroup(/[泊박夜晚밤]/, [
   // 三天兩夜, 2泊3日, 2박 3일
   createDurationPattern(raw`(?<!\d)${HAN_NUMBER} ?[天日] ?(${HAN_NUMBER}) ?[夜晚]`, 'nights'),
   createDurationPattern(raw`(?<!\d)(${HAN_NUMBER}) ?[連연]?[泊박](?: ?\d\d?[日일])?`, 'nights'),
@@ -56,13 +56,11 @@ export const CJK_NIGHT_COUNT_PATTERNS = createGroup(/[泊박夜晚밤]/, [
   ),
 ]);
 
-export const CJK_DAY_COUNT_PATTERNS = createGroup(/[天日일]|하루|이틀|[사나]흘|닷새/, [
+const CJK_DAY_COUNT_PATTERNS = createGroup(/[天日일]|하루|이틀|[사나]흘|닷새/, [
   createDurationPattern(
     raw`(?<![\d找抽挑選选排有中間间花留拿那這这])(${HAN_NUMBER}) ?(?:天(?![神守橋桥王滿满龍龙])|日間|일간)`,
     'days',
   ),
-  // After a name, 3일 is a duration. Before one, it is a day of the month.
-  createDurationPattern(raw`(?<=[\u4e00-\ud7a3] ?)(\d)[日일](?= ?(?:[,)→+]|$))`, 'days'),
   createDurationPattern(raw`(?<!중 )(${KOREAN_DAY_COUNT})(?![카는]| ?종일)`, 'days'),
 ]);
 
@@ -75,3 +73,5 @@ export const NUMBER_PATTERNS = createGroup(/\d/, [
     }),
   ),
 ]);
+
+export const DURATION_GROUPS = [ENGLISH_DURATION_PATTERNS, CJK_NIGHT_COUNT_PATTERNS, CJK_DAY_COUNT_PATTERNS];

@@ -3,24 +3,10 @@ import { memoizeByValue } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
 import { DATE_PATTERNS, PARTIAL_DATE_PATTERNS } from './datePatterns';
-import {
-  ENGLISH_DAY_NUMBER_PATTERNS,
-  CJK_DAY_NUMBER_PATTERNS,
-  RELATIVE_DAY_PATTERNS,
-  ENGLISH_WEEKDAY_PATTERNS,
-  CJK_WEEKDAY_PATTERNS,
-} from './dayPatterns';
-import { createLexeme } from './createLexeme';
+import { CJK_WEEKDAY_PATTERNS, DAY_GROUPS, ENGLISH_WEEKDAY_PATTERNS } from './dayPatterns';
 import { MASK, type Pattern } from './pattern';
-import {
-  ENGLISH_DURATION_PATTERNS,
-  CJK_NIGHT_COUNT_PATTERNS,
-  CJK_DAY_COUNT_PATTERNS,
-  FLIGHT_NUMBER_PATTERNS,
-  NUMBER_PATTERNS,
-  QUANTITY_PATTERNS,
-} from './quantityPatterns';
-import { splitPhrases } from './splitPhrases';
+import { DURATION_GROUPS, FLIGHT_NUMBER_PATTERNS, NUMBER_PATTERNS, QUANTITY_PATTERNS } from './quantityPatterns';
+import { createLexeme, splitPhrases } from './splitPhrases';
 import { CONDITION_PATTERNS, GATEWAY_PATTERNS, PUNCTUATION_PATTERNS, SYMBOL_PATTERNS } from './symbolPatterns';
 import type { Lexeme, Lexer } from './types';
 
@@ -28,13 +14,9 @@ import type { Lexeme, Lexer } from './types';
 const PATTERN_GROUPS = [
   QUANTITY_PATTERNS,
   FLIGHT_NUMBER_PATTERNS,
-  RELATIVE_DAY_PATTERNS,
-  ENGLISH_DAY_NUMBER_PATTERNS,
-  CJK_DAY_NUMBER_PATTERNS,
+  ...DAY_GROUPS,
   DATE_PATTERNS,
-  ENGLISH_DURATION_PATTERNS,
-  CJK_NIGHT_COUNT_PATTERNS,
-  CJK_DAY_COUNT_PATTERNS,
+  ...DURATION_GROUPS,
   PARTIAL_DATE_PATTERNS,
   ENGLISH_WEEKDAY_PATTERNS,
   CJK_WEEKDAY_PATTERNS,

@@ -1,6 +1,5 @@
 import type { NameCache } from '@/models/content/search/nameSpans';
 
-import { createLexeme } from './createLexeme';
 import { listPhrasesAt, type Phrase } from './phrases';
 import type { Lexeme, Meaning } from './types';
 import { splitWords, type Word } from './words';
@@ -76,4 +75,12 @@ export function splitPhrases(text: string, nameCache: NameCache): Lexeme[] {
     nameEnd = isName ? end : undefined;
   }
   return lexemes;
+}
+
+export function createLexeme(
+  text: string,
+  startIndex: number,
+  { tags, candidates, references, count }: Meaning,
+): Lexeme {
+  return { text, startIndex, endIndex: startIndex + text.length, tags, candidates, references, count };
 }

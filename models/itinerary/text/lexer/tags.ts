@@ -5,17 +5,7 @@ import { getScript } from './words';
 export const MODE_TAGS: readonly Tag[] = ['rail', 'bus', 'ferry', 'car', 'flight'];
 /** Words that extend a name, as in "Kyoto Station hotel". */
 export const NAME_EXTENSION_TAGS: readonly Tag[] = ['station', 'airport', 'lodging', 'activity'];
-export const NOUN_TAGS: readonly Tag[] = [
-  'unknown',
-  'nonPlace',
-  'productSuffix',
-  'consumption',
-  'activity',
-  'lodging',
-  'luggage',
-  'send',
-  'pass',
-];
+export const NOUN_TAGS: readonly Tag[] = ['unknown', 'nonPlace', 'productSuffix', 'consumption', 'activity', 'lodging'];
 export const PREPOSITION_TAGS: readonly Tag[] = ['at', 'atSuffix', 'to', 'toSuffix'];
 
 /** Bounds every search from a lexeme, which keeps the time linear in a clause of any length. */

@@ -1,13 +1,13 @@
 import type { Candidate } from '@/models/content/search/types';
 
 import { getSeparationKm, hasKind, isAirport, isLocal, MAX_AIRPORT_DISTANCE_KM } from '../geography';
-import { isSameSentence } from '../lexer/splitClauses';
 import { containsTag, findTag, hasTag, isFollowedBy, isLatin, isPrecededBy } from '../lexer/tags';
 import type { Clause } from '../lexer/types';
-import { findListStart } from './lists';
+import { findListStart, listClausesUpTo } from './lists';
 import {
   findAnnotatedLexeme,
   findContinuation,
+  findNextClause,
   findPreviousLexeme,
   findReading,
   isAirportName,
@@ -15,19 +15,12 @@ import {
 } from './names';
 import type { Mention } from './types';
 
-const MAX_MEAL_LIST_LENGTH = 3;
 const MIN_HOTEL_NAMESAKE_DISTANCE_KM = 50;
 const TIME_OF_DAY = /^,? ?\d\d?:\d\d/;
 
+/** "Dinner: gyoza, Yamagata cherries", or the same after a food emoji. */
 const startsMealList = ({ tags, openingTags, closingTags }: Clause) =>
   openingTags.includes('consumption') || (tags.has('consumption') && closingTags.includes('colon'));
-
-/** "Dinner: gyoza, Yamagata cherries", or the same after a food emoji. */
-function isInMealList({ clause, clauses, clauseIndex }: Mention): boolean {
-  return clauses
-    .slice(Math.max(clauseIndex - MAX_MEAL_LIST_LENGTH, 0), clauseIndex + 1)
-    .some((other) => startsMealList(other) && isSameSentence(clause, other));
-}
 
 /** "Kobe beef", "Morioka cold noodles", "the Nara Line", and any name that modifies what is eaten or bought. */
 function namesProduct(mention: Mention): boolean {
@@ -46,7 +39,7 @@ function namesProduct(mention: Mention): boolean {
     if (isFollowedBy(mention, ['consumption'], ['filler', 'atSuffix', 'unknown', 'nonPlace'])) return true;
   }
   const followsMeal = isPrecededBy(mention, ['consumption'], ['filler', 'at', 'atSuffix', 'unknown', 'place', 'and']);
-  return (followsMeal && isCompound) || isInMealList(mention);
+  return (followsMeal && isCompound) || listClausesUpTo(mention).some(startsMealList);
 }
 
 /** "Ryokan Tanabe, Takayama" and "Asuka Hotel in Kyoto" are in the second place. */
@@ -61,11 +54,20 @@ function namesHotel(mention: Mention): boolean {
   return isTownName(address) && lexeme.candidates!.every(isElsewhere);
 }
 
-/** "Osaka" in "Osaka Kansai" or "Osaka/Itami". */
-function namesAirport({ lexeme, lexemes, index }: Mention): boolean {
+/** "Osaka" in "Osaka Kansai", "Osaka/Itami", "Osaka (KIX)" or "KIX (Osaka)". */
+function namesAirport(mention: Mention): boolean {
+  const { lexeme, lexemes, index, clause } = mention;
   const city = findReading(lexeme);
-  const airport = findReading(lexemes[index + (lexemes[index + 1]?.text === '/' ? 2 : 1)]);
-  return isAirport(airport) && hasKind(city, 'city') && getSeparationKm(city!, airport!) <= MAX_AIRPORT_DISTANCE_KM;
+  if (!hasKind(city, 'city')) return false;
+  const isAnnotated =
+    clause.closingTags.includes('openParenthesis') &&
+    findNextClause(mention)?.lexemes.length === 1 &&
+    !clause.tags.has('nights');
+  const next = lexemes[index + (lexemes[index + 1]?.text === '/' ? 2 : 1)];
+  const airport = findReading(
+    next ?? (isAnnotated ? findNextClause(mention)?.lexemes[0] : findAnnotatedLexeme(mention)),
+  );
+  return isAirport(airport) && getSeparationKm(city!, airport!) <= MAX_AIRPORT_DISTANCE_KM;
 }
 
 /** "Hakone Free Pass", "Kansai-Hiroshima Area Pass". */

@@ -1,9 +1,8 @@
 import { memoizeByIdentity } from '@/utils/lazy';
 
-import { isSameSentence } from '../lexer/splitClauses';
 import { containsTag, findTag, hasTag, isFollowedBy, isLatin, isPrecededBy, isWord, MODE_TAGS } from '../lexer/tags';
 import type { Clause } from '../lexer/types';
-import { findListStart, isProse, isWholeItem, MAX_LIST_LENGTH, startsCell, startsClause } from './lists';
+import { findListStart, isProse, isWholeItem, listClausesUpTo, startsCell, startsClause } from './lists';
 import { isAirportName } from './names';
 import type { Evidence, Mention } from './types';
 
@@ -68,21 +67,11 @@ function isRemarkedOn(mention: Mention): boolean {
 }
 
 /** "Its castle is one of only five" describes something. "Our rough idea is Tokyo" does not. */
-const isDescription = memoizeByIdentity(({ lexemes, tags }: Clause) => {
+const isDescription = memoizeByIdentity(({ lexemes, tags, closingTags }: Clause) => {
   const index = lexemes.findIndex((lexeme) => hasTag(lexeme, 'copula') && isLatin(lexeme) && !isWord(lexeme, 's'));
-  if (index < 0 || !tags.has('unknown')) return false;
+  if (index < 0 || !tags.has('unknown') || closingTags.includes('colon')) return false;
   return !isFollowedBy({ lexemes, index }, ['place', 'nights', 'days', 'to'], ['filler']);
 });
-
-function isInDescription({ clause, clauses, clauseIndex }: Mention): boolean {
-  const minIndex = clauseIndex - MAX_LIST_LENGTH;
-  for (let index = clauseIndex; index > minIndex && isSameSentence(clause, clauses[index]); index--) {
-    const { tags, openingTags } = clauses[index]!;
-    if (tags.has('copula') && isDescription(clauses[index]!)) return true;
-    if (openingTags.includes('colon') || openingTags.includes('then')) break;
-  }
-  return false;
-}
 
 /** "In Nara", "explore historic Nara", 奈良で. */
 function isLocated(mention: Mention): boolean {
@@ -110,7 +99,7 @@ export function getEvidence(mention: Mention, placeClass: PlaceClass, isFirstOfD
   if (isLocated(mention)) return 'located';
 
   const isObject = placeClass === 'base' && isLatin(lexeme) && followsUnknownWord(mention);
-  if (isObject || isInDescription(mention)) return 'modifier';
+  if (isObject || listClausesUpTo(mention).some(isDescription)) return 'modifier';
   if (clause.tags.has('unknown') && !isWholeItem(mention)) {
     return clause.cell.column === 'notes' || isProse(clause) ? 'modifier' : 'embedded';
   }

@@ -18,6 +18,7 @@ const ADDRESS_TAGS: Tag[] = ['filler', 'to', 'from', 'fromSuffix', 'at', 'lodgin
 const TRANSFER_TAGS: Tag[] = [...PREFIX_SCOPE_TAGS, ...MODE_TAGS];
 /** "Change to the Marine Liner at Okayama". */
 const TRAIN_NAME_TAGS: Tag[] = [...TRANSFER_TAGS, 'unknown', 'productSuffix'];
+const SOURCED_TAGS: Tag[] = [...NOUN_TAGS, 'luggage', 'send', 'transfer'];
 const VERB_TAGS: Tag[] = ['to', 'at', 'overnight', 'filler'];
 const ASIDE_TAGS: Tag[] = [...PREPOSITION_TAGS, ...MODE_TAGS, 'filler', 'unknown', 'place', 'and', 'or', 'activity'];
 
@@ -25,7 +26,7 @@ const ASIDE_TAGS: Tag[] = [...PREPOSITION_TAGS, ...MODE_TAGS, 'filler', 'unknown
 function isSource({ lexeme, lexemes, index, clause }: Mention): boolean {
   if (!isWord(lexemes[index - 1], 'from') || !isTownName(lexeme) || containsTag(clause, ...MODE_TAGS)) return false;
   const goesOn = isFollowedBy({ lexemes, index }, ['place', 'abroad'], ['to', 'arrow', 'filler', 'station']);
-  return !goesOn && isPrecededBy({ lexemes, index: index - 1 }, [...NOUN_TAGS, 'transfer'], ['filler', 'arrival']);
+  return !goesOn && isPrecededBy({ lexemes, index: index - 1 }, SOURCED_TAGS, ['filler', 'arrival']);
 }
 
 /** "Send the suitcases on to Kyoto", "Bags: Nagoya → Tokyo", 하카타 호텔로 캐리어 택배. */

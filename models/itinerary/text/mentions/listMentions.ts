@@ -6,7 +6,7 @@ import { namesSomethingElse } from './compounds';
 import { listCues } from './cues';
 import { isDirection, isExcluded } from './exclusions';
 import { assignModes } from './modes';
-import { findGateway, isAirportCity, isDayTrip, isDestination, isEnRoute, isOrigin } from './movement';
+import { findGateway, isDayTrip, isDestination, isEnRoute, isOrigin } from './movement';
 import { findReading, listNames } from './names';
 import { assignOvernights } from './overnights';
 import type { Mention, Name } from './types';
@@ -37,7 +37,6 @@ function createMention(name: Name): Mention {
     isDayTrip: !startsRide && isDayTrip(name),
     isEnRoute: isEnRoute(name),
     gateway: findGateway(name),
-    isAirportCity: isAirportCity(name),
     overnight: (clause.cell.column === 'lodging' && !startsRide) || isHotelDistrict(name) ? 'here' : null,
     nights: null,
     mode: null,

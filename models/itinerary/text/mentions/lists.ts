@@ -1,11 +1,12 @@
 import { memoizeByIdentity } from '@/utils/lazy';
 
+import { isSameSentence } from '../lexer/splitClauses';
 import { hasTag, isFollowedBy, isWord, type Position } from '../lexer/tags';
 import type { Clause, Lexeme } from '../lexer/types';
 import type { Name } from './types';
 
 /** Bounds each search along a list, which keeps the time linear. */
-export const MAX_LIST_LENGTH = 8;
+const MAX_LIST_LENGTH = 6;
 const MIN_PROSE_WORD_COUNT = 3;
 
 /** Says whether `clause` has too many unknown words to be an item of a list. */
@@ -51,13 +52,13 @@ export function isWholeItem(name: Name): boolean {
   return !isProse(clause) && !isFollowedBy(name, ['copula'], ['and', 'place']);
 }
 
-/** A later item of "day trips to Nikko, Mt Fuji and Kamakura". */
-export function continuesDayTrips(name: Name): boolean {
-  const { clauses, clauseIndex } = name;
-  if (!isWholeItem(name)) return false;
-  for (let index = clauseIndex - 1; clauses[index]?.closingTags.includes('comma'); index--) {
-    if (clauses[index]!.tags.has('dayTrip')) return true;
-    if (clauseIndex - index >= MAX_LIST_LENGTH) break;
+/** Lists the clause of `name`, then those before it, back to the start of its sentence or to a "then". */
+export function listClausesUpTo({ clause, clauses, clauseIndex }: Name): Clause[] {
+  const list = [clause];
+  while (list.length < MAX_LIST_LENGTH && !list.at(-1)!.openingTags.includes('then')) {
+    const previous = clauses[clauseIndex - list.length];
+    if (!isSameSentence(clause, previous)) break;
+    list.push(previous!);
   }
-  return false;
+  return list;
 }

@@ -10,15 +10,7 @@ import {
 } from '../lexer/tags';
 import type { Tag } from '../lexer/types';
 import { getScript } from '../lexer/words';
-import {
-  findAnnotatedLexeme,
-  findCaption,
-  findContinuation,
-  findNextClause,
-  isAirportName,
-  isRemarkWith,
-  isTownName,
-} from './names';
+import { findCaption, findContinuation, isRemarkWith, isTownName } from './names';
 import type { Gateway, Name } from './types';
 
 const TRAVEL_TAGS: Tag[] = ['filler', 'number', ...MODE_TAGS];
@@ -87,12 +79,4 @@ export function findGateway(name: Name): Gateway | null {
   if (cue) return name.lexemes[cue.index]!.tags.includes('arrival') ? 'arrival' : 'departure';
   const caption = findCaption(name);
   return GATEWAYS.find((gateway) => isRemarkWith(caption, gateway)) ?? null;
-}
-
-/** "Osaka (KIX)", "KIX (Osaka)". */
-export function isAirportCity(name: Name): boolean {
-  const { lexeme, lexemes, clause } = name;
-  const isAnnotated = lexeme === lexemes.at(-1) && clause.closingTags.includes('openParenthesis');
-  const other = isAnnotated ? findNextClause(name)?.lexemes[0] : findAnnotatedLexeme(name);
-  return isAirportName(other) && !isAirportName(lexeme);
 }

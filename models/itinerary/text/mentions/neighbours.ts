@@ -1,6 +1,6 @@
 import type { Candidate } from '@/models/content/search/types';
 
-import { getSeparationKm, isAirport, isMajor, isTown, isWellKnown } from '../geography';
+import { getKmBetween, isAirport, isMajor, isTown, isWellKnown } from '../geography';
 import { hasTag } from '../lexer/tags';
 import { startsClause } from './lists';
 import type { Plausibility } from './plausibility';
@@ -30,11 +30,9 @@ const MIN_STATED_DISTANCE_KM = 200;
 
 const getLine = (reading: Reading) => reading.mention.clause.line;
 
-export const getGapKm = (first: Reading, second: Reading) => getSeparationKm(first.candidate, second.candidate);
-
 export const isIncidental = ({ plausibility }: Reading) => plausibility.maxDistanceKm < MIN_STATED_DISTANCE_KM;
 
-/** Lists the readings that can confirm `reading`, the likeliest first. */
+/** Lists the readings that can confirm `reading`. */
 function listNeighbours(reading: Reading, { earlier, later }: Context): Reading[] {
   const { mention, candidate, plausibility } = reading;
   // In "quieter than Osaka's Kaiyukan", the two names must not confirm each other.
@@ -44,10 +42,7 @@ function listNeighbours(reading: Reading, { earlier, later }: Context): Reading[
       (other.mention.clause === mention.clause ? MIN_STATED_DISTANCE_KM : MIN_CONFIRMING_DISTANCE_KM);
   // Many towns have a railway museum, and the one meant is where the traveller has just arrived.
   const isCommonName = hasTag(mention.lexeme, 'commonName');
-  const neighbours = earlier
-    .filter(canConfirm)
-    .slice(isCommonName ? -1 : 0)
-    .reverse();
+  const neighbours = earlier.filter(canConfirm).slice(isCommonName ? -1 : 0);
 
   // A later line confirms nothing that is named in passing.
   const needsOwnLine = isIncidental(reading) && (isTown(candidate) || isCommonName);
@@ -65,10 +60,10 @@ export function introducesRegion(reading: Reading, context: Context): boolean {
   if (mention.nights !== null && context.earlier.length > 0) {
     // "Kyushu 5 nights (Fukuoka 2, Beppu 3)".
     const next = context.later[0];
-    return !!next?.mention.nights && getGapKm(reading, next) <= MAX_REGION_RADIUS_KM;
+    return !!next?.mention.nights && getKmBetween(reading, next) <= MAX_REGION_RADIUS_KM;
   }
   return listNeighbours(reading, context)
-    .filter((other) => getGapKm(reading, other) <= MAX_REGION_RADIUS_KM)
+    .filter((other) => getKmBetween(reading, other) <= MAX_REGION_RADIUS_KM)
     .some((other) => !mention.isDestination || getLine(other) === getLine(reading));
 }
 
@@ -83,7 +78,7 @@ function isOnTheWay(reading: Reading, { earlier, later }: Context): boolean {
   if (!previous || !next) {
     return evidence === 'topic' && isMajor(candidate) && (mention.isDestination || startsClause(mention));
   }
-  const detourKm = getGapKm(previous, reading) + getGapKm(reading, next) - getGapKm(previous, next);
+  const detourKm = getKmBetween(previous, reading) + getKmBetween(reading, next) - getKmBetween(previous, next);
   // The topic of a day is worth the way there and back.
   return detourKm <= (evidence === 'topic' ? 2 : 1) * maxDistanceKm;
 }
@@ -93,12 +88,12 @@ export function isPlausible(reading: Reading, context: Context): boolean {
   if (maxDistanceKm === Infinity) return true;
   const neighbours = listNeighbours(reading, context);
   if (neighbours.length === 0 && maxDistanceKm > MIN_CONFIRMING_DISTANCE_KM) return true;
-  return neighbours.some((other) => getGapKm(other, reading) <= maxDistanceKm) || isOnTheWay(reading, context);
+  return neighbours.some((other) => getKmBetween(other, reading) <= maxDistanceKm) || isOnTheWay(reading, context);
 }
 
 /** Says whether `reading` is a minor place with no other name of the trip nearby. */
 export function isIsolated(reading: Reading, { earlier, later }: Context): boolean {
   const isNearby = (other: Reading) =>
-    other.candidate.target !== reading.candidate.target && getGapKm(reading, other) <= MAX_NEARBY_KM;
+    other.candidate.target !== reading.candidate.target && getKmBetween(reading, other) <= MAX_NEARBY_KM;
   return !isMajor(reading.candidate) && !later.some(isNearby) && !earlier.some(isNearby);
 }

@@ -5,7 +5,8 @@ import type { Candidate } from '@/models/content/search/types';
 import { findCityOf, isMajor, isWellKnown } from '../geography';
 import { hasTag } from '../lexer/tags';
 import { getEvidence, isInHotelName, type PlaceClass } from './evidence';
-import { continuesDayTrips, isProse, isWholeItem, startsCell, startsClause } from './lists';
+import { isProse, isWholeItem, startsCell, startsClause } from './lists';
+import { isInPrefixScope } from './scope';
 import type { Evidence, Mention } from './types';
 
 export interface Plausibility {
@@ -16,23 +17,17 @@ export interface Plausibility {
   isAnchor: boolean;
 }
 
+const ANY = Infinity;
+
 /** At 0, the name is not taken as a place at all. */
 const MAX_DISTANCES_KM: Record<PlaceClass, Record<Evidence, number>> = {
-  base: { stated: Infinity, headline: Infinity, topic: 200, listed: 200, located: 150, embedded: 80, modifier: 25 },
-  majorSight: {
-    stated: Infinity,
-    headline: Infinity,
-    topic: 400,
-    listed: 150,
-    located: 150,
-    embedded: 80,
-    modifier: 40,
-  },
+  base: { stated: ANY, headline: ANY, topic: 200, listed: 200, located: 150, embedded: 80, modifier: 25 },
+  majorSight: { stated: ANY, headline: ANY, topic: 400, listed: 150, located: 150, embedded: 80, modifier: 40 },
   sight: { stated: 250, headline: 200, topic: 200, listed: 80, located: 80, embedded: 40, modifier: 15 },
   localStation: { stated: 200, headline: 100, topic: 40, listed: 40, located: 20, embedded: 10, modifier: 0 },
 };
-const MAX_COMMON_NAME_DISTANCE_KM = 30;
 
+const COMMON_NAME: Plausibility = { evidence: 'embedded', maxDistanceKm: 30, isAnchor: false };
 const STATED_STAY: Plausibility = { evidence: 'stated', maxDistanceKm: Infinity, isAnchor: true };
 
 const HUB_PROMINENCE = 4.5;
@@ -66,16 +61,11 @@ export function findPlausibility(mention: Mention, candidate: Candidate, isFirst
 
   if (maxDistanceKm === 0 || (placeClass === 'localStation' && /^[a-z]/.test(lexeme.text))) return null;
   if (lexeme.candidates![0]!.target.id === LANDMARK_ID) {
-    const isVisited = evidence === 'stated' || (startsCell(mention) && isFirstOfDay) || continuesDayTrips(mention);
+    const isVisited =
+      evidence === 'stated' || (startsCell(mention) && isFirstOfDay) || isInPrefixScope(mention, 'dayTrip');
     if (!isVisited) return null;
   }
-  if (hasTag(lexeme, 'commonName')) {
-    return {
-      evidence: 'embedded',
-      maxDistanceKm: Math.min(maxDistanceKm, MAX_COMMON_NAME_DISTANCE_KM),
-      isAnchor: false,
-    };
-  }
+  if (hasTag(lexeme, 'commonName')) return COMMON_NAME;
   const startsDay = evidence === 'headline' || evidence === 'topic';
   return { evidence, maxDistanceKm, isAnchor: evidence === 'stated' || (startsDay && placeClass !== 'localStation') };
 }

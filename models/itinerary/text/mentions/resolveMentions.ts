@@ -2,11 +2,11 @@ import { isPlace } from '@/models/content/search/places';
 import { chooseCandidates } from '@/models/content/search/resolveNames';
 import type { Candidate } from '@/models/content/search/types';
 
+import { getKmBetween } from '../geography';
 import { isFollowedBy } from '../lexer/tags';
 import { isKnownName } from './names';
 import {
   type Context,
-  getGapKm,
   introducesRegion,
   isIncidental,
   isIsolated,
@@ -59,7 +59,7 @@ function confirmReading(reading: Reading, context: Context): ResolvedMention | n
 
 /** After a move beyond any usual day trip, the places before it say nothing of where the traveller is. */
 function addEarlierReading(earlier: readonly Reading[], reading: Reading): Reading[] {
-  const hasMoved = earlier.length > 0 && getGapKm(earlier.at(-1)!, reading) > MIN_LONG_MOVE_KM;
+  const hasMoved = earlier.length > 0 && getKmBetween(earlier.at(-1)!, reading) > MIN_LONG_MOVE_KM;
   return hasMoved ? [reading] : earlier.slice(1 - NEIGHBOUR_COUNT).concat(reading);
 }
 

@@ -40,8 +40,6 @@ export interface Mention extends Name {
   isDayTrip: boolean;
   isEnRoute: boolean;
   gateway: Gateway | null;
-  /** True for the city in "Osaka (KIX)", which may only say where the airport is. */
-  isAirportCity: boolean;
   /** `here` for "hotel in Ueno". `nearby` for "Toshogu, then check in". */
   overnight: 'here' | 'nearby' | null;
   nights: number | null;
@@ -58,6 +56,8 @@ export interface ResolvedMention extends Mention {
   /** True when it is named only in passing, and was accepted because it is near another place. */
   isIncidental: boolean;
   evidence: Evidence;
+  /** True when the text does not name `candidate` on this day, but the mention implies it. */
+  isImplied?: boolean;
   areNightsAssumed?: boolean;
   /** True when its one night is spent on the way there. */
   isOnBoard?: boolean;

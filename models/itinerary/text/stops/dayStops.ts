@@ -1,8 +1,8 @@
-import { isAirport, isTown, SAME_OUTING_KM } from '../geography';
+import { getKmBetween, isAirport, isNear, isTown, SAME_OUTING_KM } from '../geography';
 import { findNight, type Night } from './nights';
 import { createStay } from './stays';
 import type { Day, DraftStop, Visit } from './types';
-import { getKmBetween, isNear, mergeRepeats, repeatsBase } from './visits';
+import { mergeRepeats, repeatsBase } from './visits';
 
 const createVisitStop = (visit: Visit): DraftStop => ({ ...visit, role: 'visit' });
 
@@ -28,9 +28,7 @@ function listWaypoints(stay: DraftStop, { visits, base }: Day): Visit[] {
 function listMoveStops(anchor: Visit, night: Night, day: Day): DraftStop[] {
   const stay = { ...createStay(anchor, day), isRoleAssumed: night.isAssumed };
   const waypoints = new Set(listWaypoints(stay, day));
-  const visits = day.visits.filter(
-    (visit) => !visit.isAirportCity && !repeatsBase(visit, stay) && !repeatsBase(visit, day.base),
-  );
+  const visits = day.visits.filter((visit) => !repeatsBase(visit, stay) && !repeatsBase(visit, day.base));
   const laterVisits = mergeRepeats(visits.filter((visit) => !waypoints.has(visit)));
   return [
     ...mergeRepeats(visits.filter((visit) => waypoints.has(visit))).map(createVisitStop),
@@ -64,9 +62,7 @@ export function listDayStops(writtenDay: Day): DraftStop[] {
   const newVisits = mergeRepeats(day.visits.filter((visit) => !repeatsBase(visit, day.base)));
   const airport = findDepartureAirport(day);
   if (airport) {
-    const others = newVisits.filter(
-      ({ candidate, isAirportCity }) => candidate.target !== airport.candidate.target && !isAirportCity,
-    );
+    const others = newVisits.filter(({ candidate }) => candidate.target !== airport.candidate.target);
     return [...others.map(createVisitStop), { ...airport, role: 'end' }];
   }
   const night = findNight(day);

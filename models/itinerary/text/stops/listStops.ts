@@ -1,9 +1,9 @@
 import { groupBy } from '@/utils/collections';
 
-import { hasKind, isAirport } from '../geography';
+import { getKmBetween, hasKind, isAirport, isNear } from '../geography';
 import { listDayStops } from './dayStops';
 import type { Day, DraftStop, Visit } from './types';
-import { getKmBetween, isNear, repeatsBase } from './visits';
+import { repeatsBase } from './visits';
 
 const MAX_REGION_RADIUS_KM = 60;
 

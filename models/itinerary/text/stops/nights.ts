@@ -1,15 +1,16 @@
 import {
   findCityOf,
+  getKmBetween,
   hasKind,
   isAirport,
   isMetropolis,
+  isNear,
   isTown,
   LONG_DAY_TRIP_KM,
-  SHORT_DAY_TRIP_KM,
   SAME_OUTING_KM,
+  SHORT_DAY_TRIP_KM,
 } from '../geography';
 import type { Day, Visit } from './types';
-import { getKmBetween, isNear } from './visits';
 
 /** Where a day ends. */
 export interface Night {

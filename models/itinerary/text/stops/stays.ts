@@ -4,16 +4,18 @@ import type { Candidate } from '@/models/content/search/types';
 import {
   findCityOf,
   findServedCity,
+  getKmBetween,
   getSeparationKm,
   hasKind,
   isAirport,
+  isNear,
   isTown,
   MAX_AIRPORT_DISTANCE_KM,
   SAME_OUTING_KM,
   SHORT_DAY_TRIP_KM,
 } from '../geography';
 import type { Day, DraftStop, Visit } from './types';
-import { getKmBetween, isNear, repeatsBase } from './visits';
+import { repeatsBase } from './visits';
 
 /** Returns the city around a sight or a district, or else `candidate` itself. */
 function getSurroundingTown(candidate: Candidate): Candidate {
@@ -33,11 +35,9 @@ function findTownOfAirport(airport: Visit, next: Visit | undefined): Candidate |
 
 /** Returns the visit that says best where a night near `anchor` is spent. `localVisits` are those near `anchor`. */
 function findNamedBase(anchor: Visit, localVisits: readonly Visit[], { day, visits }: Day): Visit | undefined {
-  const hotel = localVisits
-    .filter(
-      ({ overnight, candidate }) => overnight === 'here' && !hasKind(candidate, 'city') && !hasKind(candidate, 'sight'),
-    )
-    .at(-1);
+  const isHotelArea = ({ overnight, candidate }: Visit) =>
+    overnight === 'here' && !hasKind(candidate, 'city') && !hasKind(candidate, 'sight');
+  const hotel = localVisits.filter(isHotelArea).at(-1);
   const districts = localVisits.filter(({ candidate }) => hasKind(candidate, 'district'));
   // From the airport, one rides to the hotel.
   const arrivalDistrict =
@@ -58,35 +58,21 @@ function createAirportStay(airport: Visit, day: Day): DraftStop {
   const town = day.visits.find((visit) => isTown(visit.candidate) && !isNear(visit, day.base));
   if (town) return createStay({ ...town, checkOutDay: airport.checkOutDay }, day);
   const candidate = findTownOfAirport(airport, day.next);
-  return candidate
-    ? { ...airport, role: 'stay', candidate, isImplied: true, mode: null }
-    : { ...airport, role: 'stay' };
+  return { ...airport, role: 'stay', ...(candidate && { candidate, isImplied: true, mode: null }) };
 }
 
-/**
- * Returns the stop that stands for a night near `anchor`: the hotel's own area, else a town, else the city around
- * it.
- */
+/** Returns the stop for a night near `anchor`: the hotel's own area, else a town, else the city around it. */
 export function createStay(anchor: Visit, day: Day): DraftStop {
   if (isAirport(anchor.candidate)) return createAirportStay(anchor, day);
   const localVisits = day.visits.filter((visit) => isNear(visit, anchor) && !isAirport(visit.candidate));
   const town = getSurroundingTown(anchor.candidate);
-  const base = findNamedBase(anchor, localVisits, day) ?? {
-    ...anchor,
-    candidate: town,
-    isImplied: town !== anchor.candidate,
-  };
+  const impliedBase = { ...anchor, candidate: town, isImplied: town !== anchor.candidate };
+  const base = findNamedBase(anchor, localVisits, day) ?? impliedBase;
   // The ride into town ends at its first place or at a station, and later rides are local.
   const ride = localVisits.find(({ candidate, mode }, index) => mode && (index === 0 || isTown(candidate)));
   const { nights, checkOutDay } = anchor;
   // "Days 2–4: Tokyo" keeps the hotel of day 1.
   const { candidate } = repeatsBase(base, day.base) ? day.base! : base;
-  return {
-    ...base,
-    candidate,
-    role: 'stay',
-    nights,
-    checkOutDay,
-    mode: ride?.mode ?? (base.isImplied ? null : base.mode),
-  };
+  const mode = ride?.mode ?? (base.isImplied ? null : base.mode);
+  return { ...base, candidate, role: 'stay', nights, checkOutDay, mode };
 }

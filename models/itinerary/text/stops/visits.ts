@@ -1,13 +1,8 @@
 import { isPlace } from '@/models/content/search/places';
 import type { Candidate } from '@/models/content/search/types';
 
-import { findCityOf, getSeparationKm, isLocal, isTown } from '../geography';
+import { findCityOf, isTown } from '../geography';
 import type { Visit } from './types';
-
-export const isNear = (first: Visit, second: Visit | undefined) =>
-  !!second && isLocal(first.candidate, second.candidate);
-
-export const getKmBetween = (first: Visit, second: Visit) => getSeparationKm(first.candidate, second.candidate);
 
 /** A town and its main station are one stop, unless the town lies beyond the network. */
 function getStopKey(candidate: Candidate) {
