@@ -5,12 +5,18 @@ import { getOrInsert } from '@/utils/lazy';
 
 import type { Need, Option } from './types';
 
-/** True if `option` has the needs of `other`, and is at least as good under every preference that allows `other`. */
+/** A trie of options by their needs. */
+interface OptionGroup {
+  options: Option[];
+  groupsByNextNeed: Map<Need, OptionGroup>;
+}
+
+const createGroup = (): OptionGroup => ({ options: [], groupsByNextNeed: new Map() });
+
+/** True if `option` is at least as good as `other` under every preference that allows `other`. */
 function dominates(option: Option, other: Option): boolean {
   return (
     option.yen <= other.yen &&
-    option.needs.length === other.needs.length &&
-    option.needs.every((need) => other.needs.includes(need)) &&
     PREFERENCES.every(
       (preference) =>
         !allowsChange(preference, other.routeChange) ||
@@ -19,13 +25,16 @@ function dominates(option: Option, other: Option): boolean {
   );
 }
 
-/** Holds the options of one leg that no other dominates. Of two equal options, the first is kept. */
+/** Holds the options of one leg that none with the same needs dominates. Of two equal options, the first is kept. */
 export function createOptionSet() {
   const options = new Set<Option>();
-  const optionsByLastNeed = new Map<Need | undefined, Option[]>();
+  const rootGroup = createGroup();
 
   function addOption(option: Option): void {
-    const rivals = getOrInsert(optionsByLastNeed, option.needs.at(-1), () => []);
+    const { options: rivals } = option.needs.reduce(
+      (group, need) => getOrInsert(group.groupsByNextNeed, need, createGroup),
+      rootGroup,
+    );
     if (rivals.some((rival) => dominates(rival, option))) return;
     for (const rival of rivals) if (dominates(option, rival)) options.delete(rival);
     rivals.push(option);

@@ -43,7 +43,7 @@ function formatTrackKey({ rides, firstRide: { fromStationId }, lastRide: { toSta
 }
 
 // The routes between two stations, and what passes leave unpaid of them, have most of their track in common.
-const fareCache = new QuickLRU<string, AdultFare | undefined>({ maxSize: 500 });
+const fareCache = new QuickLRU<string, AdultFare | undefined>({ maxSize: 250 });
 
 export function priceJrJourney(journey: RideGroup, options: SeatOptions): FareResult {
   const key = `${findRevisionDate(options.date)} ${getToleranceTenthsKm(journey)} ${formatTrackKey(journey)}`;

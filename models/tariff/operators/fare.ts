@@ -61,7 +61,7 @@ function findStretchFare(
   if (!scale.addOns && !scale.distanceAddOns) return { amounts: [band], estimateReasons };
 
   const isOnShortestRoute = (stationId: string) =>
-    graph.getDistance(stationId, fromStationId) + graph.getDistance(stationId, toStationId) === tenthsKm;
+    graph.getDistance(fromStationId, stationId) + graph.getDistance(toStationId, stationId) === tenthsKm;
   const addOns = listAddOnAmounts(scale.addOns ?? [], isOnShortestRoute, tenthsKm);
   estimateReasons.push(...addOns.flatMap((addOn) => listEstimateReasons(revision, addOn)));
   return { amounts: [band, ...addOns, ...listDistanceAddOns(scale, journey)], estimateReasons };

@@ -7,7 +7,7 @@ import type { Ride } from '@/models/routing/types';
 import { FareGraph, type FareEdge } from '@/models/tariff/fareGraph';
 import { getFirstSection } from '@/models/tariff/rideGroups';
 import { getRequired, groupBy } from '@/utils/collections';
-import { createLazyGetter } from '@/utils/lazy';
+import { createLazyGetter, getOrInsert } from '@/utils/lazy';
 
 const getTariffsByLineId = createLazyGetter(() => {
   const tariffsByOperatorId = groupBy(operatorTariffs, (tariff) => tariff.operatorId);
@@ -42,6 +42,9 @@ export function isSameFareStation(tariff: OperatorTariff, stationId: string, oth
   return stationId === otherStationId || findLink(tariff, stationId, otherStationId)?.tenthsKm === 0;
 }
 
+/** Most networks are so small that a search is hardly worth keeping. */
+const EDGES_PER_CACHED_SEARCH = 25;
+
 function buildScaleGraph(tariff: OperatorTariff, revision: OperatorRevision, scale: FareScale): FareGraph<FareEdge> {
   const trackEdges = getRequired(getLinesByTariff(), tariff)
     .filter((line) => getScale(revision, line) === scale)
@@ -52,7 +55,8 @@ function buildScaleGraph(tariff: OperatorTariff, revision: OperatorRevision, sca
     toStationId,
     fareTenthsKm: tenthsKm,
   }));
-  return new FareGraph([...trackEdges, ...linkEdges]);
+  const searchCacheSize = Math.max(2, Math.ceil(trackEdges.length / EDGES_PER_CACHED_SEARCH));
+  return new FareGraph([...trackEdges, ...linkEdges], searchCacheSize);
 }
 
 /** Holds at most one graph for each scale of the bundled content. */
@@ -64,6 +68,5 @@ export function getScaleGraph(
   revision: OperatorRevision,
   scale: FareScale,
 ): FareGraph<FareEdge> {
-  if (!graphsByScale.has(scale)) graphsByScale.set(scale, buildScaleGraph(tariff, revision, scale));
-  return getRequired(graphsByScale, scale);
+  return getOrInsert(graphsByScale, scale, () => buildScaleGraph(tariff, revision, scale));
 }
