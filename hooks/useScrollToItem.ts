@@ -9,17 +9,6 @@ export interface ScrollTarget extends Pick<RowPosition<unknown>, 'alignment'> {
   key: string;
 }
 
-interface ScrollOptions<Item> {
-  /** Each new object starts a scroll. */
-  target: ScrollTarget | null;
-  /** A list reaches an item only by rendering all that precede it. For a distant one, the caller should remove those. */
-  onDistantItem: (item: Item) => void;
-  onScrollEnd?: () => void;
-}
-
-/** An item is distant if more than this many before it have not been rendered. */
-const MAX_UNRENDERED_ITEM_COUNT = 12;
-
 const ATTEMPT_INTERVAL_MS = 100;
 const MAX_ATTEMPT_COUNT = 100;
 
@@ -27,13 +16,14 @@ const MAX_ATTEMPT_COUNT = 100;
 const REQUIRED_SUCCESS_COUNT = 8;
 
 /**
- * Scrolls to `target`, if an item has its key, once the screen has focus, and then calls `onScrollEnd`.
+ * Scrolls to each new `target`, if an item has its key, once the screen has focus, and then calls `onScrollEnd`.
  * The list takes `listProps`, and each item's view takes the result of `getItemRef`.
  */
 export function useScrollToItem<Item>(
   items: readonly Item[],
   getKey: (item: Item) => string,
-  { target, onDistantItem, onScrollEnd }: ScrollOptions<Item>,
+  target: ScrollTarget | null,
+  onScrollEnd?: () => void,
 ) {
   const listRef = useRef<FlatList<Item>>(null);
   const targetViewRef = useRef<View>(null);
@@ -65,9 +55,7 @@ export function useScrollToItem<Item>(
   );
 
   /** The item has not been measured yet. Scrolling to the last measured one makes the list render the next items. */
-  function onScrollToIndexFailed(failure: { index: number; highestMeasuredFrameIndex: number }) {
-    const { index, highestMeasuredFrameIndex } = failure;
-    if (index - highestMeasuredFrameIndex > MAX_UNRENDERED_ITEM_COUNT) onDistantItem(items[index]!);
+  function onScrollToIndexFailed({ highestMeasuredFrameIndex }: { highestMeasuredFrameIndex: number }) {
     listRef.current?.scrollToIndex({ index: highestMeasuredFrameIndex, animated: false });
   }
 

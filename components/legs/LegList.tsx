@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
-import { memo, type ReactElement, startTransition, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type DragEndParams, type RenderItemParams } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -19,9 +19,8 @@ import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import { useTripAssessment } from '@/hooks/useTripAssessment';
 import type { Trip } from '@/models/trips/records';
-import { addIsoDays } from '@/utils/dates';
 
-import { buildLegListItems, getDropTarget, getItemDate, getItemKey, type LegListItem } from './legListItems';
+import { buildLegListItems, getDropTarget, getItemKey, type LegListItem } from './legListItems';
 import { LegMenu } from './LegMenu';
 import { LegPlansProvider } from './LegPlans';
 import { LegRow } from './LegRow';
@@ -44,7 +43,7 @@ const DROP_SPRING = { mass: 0.3, damping: 22, stiffness: 500, overshootClamping:
 /** Memoised, so that opening a leg's menu does not render the list again. */
 const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
   const { trip, header, footer, actions, onOpenMenu } = props;
-  const { unfoldedDates, deferredLegs, addedLeg, firstShownDate, setFirstShownDate, toggleDate } = props.folding;
+  const { unfoldedDates, deferredLegs, addedLeg, firstShownDate, showEarlierDays, toggleDate } = props.folding;
   const { startDate } = trip;
   const engine = useEngine();
   const today = useToday();
@@ -67,12 +66,11 @@ const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
   );
   const { listStyle, cellPadding, remeasureCells } = useDragLayout();
   const [todayTarget, setTodayTarget] = useState<ScrollTarget | null>(null);
-  const addedTarget = useMemo(() => addedLeg && ({ key: addedLeg.id, alignment: 'center' } as const), [addedLeg]);
-  const { listProps, getItemRef, endScroll } = useScrollToItem(items, getItemKey, {
-    target: addedTarget ?? todayTarget,
-    onDistantItem: (item) => startTransition(() => setFirstShownDate(addIsoDays(getItemDate(item), -1))),
-    onScrollEnd: remeasureCells,
-  });
+  const scrollTarget = useMemo(
+    (): ScrollTarget | null => (addedLeg ? { key: addedLeg.id, alignment: 'center' } : todayTarget),
+    [addedLeg, todayTarget],
+  );
+  const { listProps, getItemRef, endScroll } = useScrollToItem(items, getItemKey, scrollTarget, remeasureCells);
   const { keyProps, countDrop } = useDropKeys(getItemKey);
   const { playHaptic } = useServices();
   const wasTouchedRef = useRef(false);
@@ -144,7 +142,7 @@ const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
                 variant="link"
                 icon={ChevronsUp}
                 label={t`Show earlier days`}
-                onPress={() => setFirstShownDate(null)}
+                onPress={showEarlierDays}
                 style={styles.earlierDays}
               />
             )}

@@ -24,10 +24,6 @@ export function getItemKey(item: LegListItem): string {
   return item.kind === 'day' ? item.day.date : item.leg.id;
 }
 
-export function getItemDate(item: LegListItem): IsoDate {
-  return item.kind === 'day' ? item.day.date : item.leg.date;
-}
-
 function countItemLegs(item: LegListItem): number {
   if (item.kind === 'leg') return 1;
   return item.day.kind === 'travel_day' && !item.isUnfolded ? item.day.legIndexes.length : 0;

@@ -113,6 +113,7 @@ const styles = StyleSheet.create({
     maxWidth: MAX_COLUMN_WIDTH,
     minHeight: MIN_TOUCH_SIZE,
     marginTop: space.xs,
+    alignContent: 'center',
     rowGap: 0,
     paddingHorizontal: space.lg,
     borderRadius: radius.md,

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Trip } from '@/models/trips/records';
 
@@ -15,7 +15,7 @@ export const tripsSlice = createSlice({
       trips.splice(payload.index, 0, payload.trip);
     },
     tripEdited(trips, { payload }: PayloadAction<TripWithLegs>) {
-      return trips.map((trip) => (trip.id === payload.trip.id ? payload.trip : trip));
+      return original(trips)!.map((trip) => (trip.id === payload.trip.id ? payload.trip : trip));
     },
     tripDeleted(trips, { payload: tripId }: PayloadAction<string>) {
       return trips.filter((trip) => trip.id !== tripId);
