@@ -2,6 +2,7 @@ import type { Preference } from '@/constants/tripOptions';
 import type { Product } from '@/models/passes/types';
 import { estimateDepartureWaitMinutes } from '@/models/routing/runningTimes';
 import type { Route } from '@/models/routing/types';
+import { isLongLocalRide } from '@/models/segments/rideNotices';
 import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import { compareRoutes } from '@/models/trips/legRoutes';
 import { getHeadcount } from '@/models/trips/party';
@@ -28,6 +29,8 @@ export function getPurchaseEffortYen(product: Product | null): number {
   return product?.family.delivery.kind === 'machine' ? MACHINE_PURCHASE_EFFORT_YEN : PURCHASE_EFFORT_YEN;
 }
 
+const countHiddenChanges = ({ rides }: Route) => rides.filter(isLongLocalRide).length;
+
 /**
  * At least ¥1, so that a leg keeps its route on a tie. The wait for a less frequent service counts as added time. Leaving
  * such a service earns nothing, because the traveller chose it.
@@ -35,9 +38,10 @@ export function getPurchaseEffortYen(product: Product | null): number {
 export function getRerouteEffortYen(ownRoute: Route, route: Route, party: Party): number {
   const { addedMinutes, addedChangeCount } = compareRoutes(ownRoute, route);
   const addedWaitMinutes = Math.max(0, estimateDepartureWaitMinutes(route) - estimateDepartureWaitMinutes(ownRoute));
+  const addedHiddenChangeCount = countHiddenChanges(route) - countHiddenChanges(ownRoute);
   const yenPerTraveller =
     Math.max(0, addedMinutes + addedWaitMinutes) * ADDED_MINUTE_EFFORT_YEN +
-    Math.max(0, addedChangeCount) * ADDED_CHANGE_EFFORT_YEN;
+    Math.max(0, addedChangeCount + addedHiddenChangeCount) * ADDED_CHANGE_EFFORT_YEN;
   return Math.max(1, yenPerTraveller * countPayingTravellers(party));
 }
 

@@ -9,6 +9,11 @@ const MAX_SINGLE_LOCAL_TRAIN_MINUTES = 120;
 /** With more runs than this, one comes at least every two hours. */
 const MAX_FEW_RUNS_PER_DAY = 7;
 
+/** True if `ride` is longer than one stopping train usually runs, so that it hides a change. */
+export function isLongLocalRide({ service, minutes }: Ride): boolean {
+  return service.kind === 'local' && service.mode === 'rail' && minutes > MAX_SINGLE_LOCAL_TRAIN_MINUTES;
+}
+
 function listOccasionalStopNotices(ride: Ride, nextRide: Ride | undefined): RideNotice[] {
   return ride.occasionalStopIds
     .filter((id) => (id === ride.fromStationId && !ride.isThrough) || (id === ride.toStationId && !nextRide?.isThrough))
@@ -17,7 +22,8 @@ function listOccasionalStopNotices(ride: Ride, nextRide: Ride | undefined): Ride
 
 /** `vehicleRides` are the rides on one vehicle, from boarding to alighting. */
 function listServiceNotices(vehicleRides: readonly Ride[]): RideNotice[] {
-  const { service, minutes } = vehicleRides[0]!;
+  const firstRide = vehicleRides[0]!;
+  const { service } = firstRide;
   const { reservation, calendar } = service;
   const runsPerDay = Math.min(...vehicleRides.map((ride) => ride.runsPerDay));
   const notices: RideNotice[] = [];
@@ -25,9 +31,7 @@ function listServiceNotices(vehicleRides: readonly Ride[]): RideNotice[] {
   if (reservation !== 'none') notices.push({ kind: 'reservation', reservation });
   if (calendar?.season) notices.push({ kind: 'season', season: calendar.season });
   if (service.isOneWay) notices.push({ kind: 'one_way' });
-  if (service.kind === 'local' && service.mode === 'rail' && minutes > MAX_SINGLE_LOCAL_TRAIN_MINUTES) {
-    notices.push({ kind: 'long_local_ride' });
-  }
+  if (isLongLocalRide(firstRide)) notices.push({ kind: 'long_local_ride' });
   return notices;
 }
 

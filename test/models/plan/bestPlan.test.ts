@@ -301,6 +301,11 @@ describe('reroutes', () => {
     expect(Math.min(...segment.route.rides.map(({ runsPerDay }) => runsPerDay))).toBeGreaterThan(1);
   });
 
+  test('Balanced counts a change within a long ride on stopping trains', () => {
+    const [{ segment }] = findBest(['1 kinosaki-onsen>kyoto kinosaki'], { startDate: '2027-03-28' }).legs;
+    expect(segment.route.rides.map(({ service }) => service.kind)).toEqual(['limited_express']);
+  });
+
   test('Nozomi legs move to Hikari for the national pass', () => {
     const legTexts = ['1 tokyo>shin-osaka', '2 shin-osaka>tokyo', '3 tokyo>shin-osaka', '4 shin-osaka>tokyo'];
     expect(findBest(legTexts.map((text) => `${text} nozomi`)).totalYen).toBe(50000);

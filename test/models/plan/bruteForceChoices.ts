@@ -29,9 +29,15 @@ const listScenicRides = ({ rides }) =>
 /** Half of the longest gap between departures beyond three hours, in a day of 16 hours. */
 const getWaitMinutes = ({ rides }) => Math.max(0, ...rides.map(({ runsPerDay }) => Math.round(480 / runsPerDay - 90)));
 
+/** A ride of over two hours on a stopping train counts as one more change. */
+const countLikelyChanges = (route) =>
+  countChanges(route) +
+  route.rides.filter(({ service, minutes }) => service.mode === 'rail' && service.kind === 'local' && minutes > 120)
+    .length;
+
 export function getEffortYen(own, route) {
   const addedMinutes = route.minutes - own.minutes + Math.max(0, getWaitMinutes(route) - getWaitMinutes(own));
-  return 50 * Math.max(0, addedMinutes) + 300 * Math.max(0, countChanges(route) - countChanges(own));
+  return 50 * Math.max(0, addedMinutes) + 300 * Math.max(0, countLikelyChanges(route) - countLikelyChanges(own));
 }
 
 /** Lists the routes of a leg in an ordinary seat, each with its added time and changes in yen for one traveller. */
