@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { listPhrases } from '@/models/content/survival';
+import { listPhrases } from '@/models/content/survival/kit';
 import { fitJapaneseText } from '@/utils/japaneseLayout';
 import { fillSlots } from '@/utils/phraseSlots';
 

@@ -7,9 +7,7 @@ export {
   listCategories,
   listEmergencyNumbers,
   listFirstAidGuides,
-  listGuides,
   listGuideTexts,
-  listPhrases,
   listSignGroups,
 } from './kit';
 export { prepareKitSearch, searchKit } from './search/searchKit';

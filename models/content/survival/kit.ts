@@ -34,11 +34,7 @@ function buildPhrase(record: PhraseRecord): Phrase {
 }
 
 function buildCategory(record: CategoryRecord): Category {
-  return {
-    ...record,
-    guides: record.guides.map((guide) => ({ ...guide, categoryId: record.id })),
-    phrases: record.phrases.map(buildPhrase),
-  };
+  return { ...record, phrases: record.phrases.map(buildPhrase) };
 }
 
 export const listCategories = createLazyGetter((): readonly Category[] => categoryRecords.map(buildCategory));

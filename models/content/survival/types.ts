@@ -26,11 +26,8 @@ export interface Phrase extends PhraseRecord, Pick<PhraseTemplate, 'japaneseByLo
   answers: readonly Answer[];
 }
 
-export interface Guide extends GuideRecord {
-  categoryId: CategoryId;
-}
+export type Guide = GuideRecord;
 
 export interface Category extends CategoryRecord {
-  guides: Guide[];
   phrases: Phrase[];
 }

@@ -8,11 +8,12 @@ import {
   getPhrase,
   listCategories,
   listEmergencyNumbers,
+  findCategory,
   listGuides,
   listGuideTexts,
   listPhrases,
   listSignGroups,
-} from '@/models/content/survival';
+} from '@/models/content/survival/kit';
 import releasedIds from '@/test/fixtures/survival-kit-ids.json';
 import { listSlots } from '@/utils/phraseSlots';
 
@@ -72,7 +73,7 @@ describe('references', () => {
   });
 
   test('every medical step that offers 119 asks for an ambulance', () => {
-    const medicalSteps = guides.filter((guide) => guide.categoryId === 'medical').flatMap((guide) => guide.steps);
+    const medicalSteps = findCategory('medical').guides.flatMap((guide) => guide.steps);
     const callSteps = medicalSteps.filter((step) => step.numberId === 'ambulance-fire');
     expect(new Set(callSteps.map((step) => step.requestPhraseId))).toEqual(new Set(['call-ambulance']));
   });

@@ -1,5 +1,5 @@
 import { languageRequestRecords } from '@/models/content/loader/survival';
-import { listPhrases } from '@/models/content/survival';
+import { listPhrases } from '@/models/content/survival/kit';
 import { activateLocale, TRANSLATED_LOCALES } from '@/test/support/languages';
 import { fillSlots } from '@/utils/phraseSlots';
 

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { listGuides, listPhrases, listSignGroups, searchKit } from '@/models/content/survival';
+import { searchKit } from '@/models/content/survival';
+import { findCategory, listGuides, listPhrases, listSignGroups } from '@/models/content/survival/kit';
 import { fillSlots } from '@/utils/phraseSlots';
 
 const listIds = (query) => searchKit(query).entries.map((entry) => entry.id);
@@ -64,7 +65,7 @@ describe('emergencies', () => {
   });
 
   test('an emergency outranks the title of any everyday guide in the same query', () => {
-    const everydayGuides = listGuides().filter((guide) => guide.categoryId !== 'medical');
+    const everydayGuides = listGuides().filter((guide) => !findCategory('medical').guides.includes(guide));
     const firstIds = everydayGuides.map((guide) => listIds(`${guide.title} and then collapsed`)[0]);
     expect(new Set(firstIds)).toEqual(new Set(['someone-collapsed']));
   });

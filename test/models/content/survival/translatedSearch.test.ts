@@ -1,4 +1,5 @@
-import { listGuides, searchKit } from '@/models/content/survival';
+import { searchKit } from '@/models/content/survival';
+import { listGuides } from '@/models/content/survival/kit';
 import { createHangulSpeller } from '@/models/content/survival/search/hangulSpelling';
 import { activateLocale, TRANSLATED_LOCALES } from '@/test/support/languages';
 import { translateContent } from '@/utils/i18n';
