@@ -56,7 +56,7 @@ export function findCityOf({ target, station }: Candidate): Place | undefined {
 
 /** Says whether a traveller would see both places from one hotel without leaving town. */
 export function isLocal(first: Candidate, second: Candidate): boolean {
-  if (getSeparationKm(first, second) <= MAX_LOCAL_DISTANCE_KM) return true;
+  if (first.target === second.target || getSeparationKm(first, second) <= MAX_LOCAL_DISTANCE_KM) return true;
   const city = findCityOf(first);
   return city !== undefined && city === findCityOf(second);
 }

@@ -1,8 +1,10 @@
+import { isSameSentence } from '../lexer/splitClauses';
 import {
   containsTag,
   findTag,
   hasTag,
   isFollowedBy,
+  isOnlyTime,
   isPrecededBy,
   MODE_TAGS,
   NAME_EXTENSION_TAGS,
@@ -64,7 +66,10 @@ export function moveTrailingLabels(labels: readonly DayLabel[], clauses: readonl
     // "Nishiki (shut on Sunday)".
     if (isWeekday(label) && containsTag(clause, 'unknown', 'abroad', 'activity', 'negation')) return label;
     if (!previousLabel && clauseIndex > lastPlaceIndex) return moveToClause(label, 0, previousLabel);
-    const isAnnotation = ANNOTATION_TAGS.some((tag) => clause.openingTags.includes(tag));
+    // "Tokyo, Sept 6-10."
+    const endsSentence = isSameSentence(clause, clauses[clauseIndex - 1]) && clause.closingTags.includes('sentenceEnd');
+    const isAnnotation =
+      (endsSentence && isOnlyTime(clause)) || ANNOTATION_TAGS.some((tag) => clause.openingTags.includes(tag));
     const annotatesPlace =
       isAnnotation && !containsTag(clause, 'unknown', 'activity') && containsTag(clauses[clauseIndex - 1], 'place');
     return annotatesPlace ? moveToClause(label, clauseIndex - 1, previousLabel) : label;

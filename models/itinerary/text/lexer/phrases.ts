@@ -16,6 +16,8 @@ export interface Phrase extends TokenRange, Meaning {
 /** One long phrase beats two short ones, a keyword beats a name, and two of either beat one little-known station. */
 const PENALTIES = { keyword: 0.35, wellKnownName: 0.4, otherName: 0.9 };
 
+const MIN_CERTAIN_NAME_LENGTH = 4;
+
 const FUNCTION_WORD_TAGS: readonly Tag[] = ['filler', 'and', 'to', 'at', 'on'];
 
 /** Below these lengths, in letters for Latin and in characters otherwise, a name occurs by chance in ordinary words. */
@@ -40,9 +42,12 @@ function canBeKeyword(words: readonly Word[], index: number): boolean {
 }
 
 function listKeywordsAt(words: readonly Word[], start: number): Phrase[] {
-  return listTrieMatches(getKeywordTrie(), words, start)
-    .filter(({ end }) => end - start > 1 || canBeKeyword(words, start))
-    .map(({ end, values }) => ({ start, end, tags: values, score: end - start - PENALTIES.keyword }));
+  const keywords: Phrase[] = [];
+  listTrieMatches(getKeywordTrie(), words, start).forEach(({ end, values: tags }) => {
+    if (end - start > 1 || canBeKeyword(words, start))
+      keywords.push({ start, end, tags, score: end - start - PENALTIES.keyword });
+  });
+  return keywords;
 }
 
 /** Only a name that is spelled as in the content has no positive cost. */
@@ -87,6 +92,10 @@ function isWholeWord(words: readonly Word[], index: number): boolean {
   if (script !== 'han') return script === 'latin';
   return !words[index + 1]?.isAttached && (!isAttached || isFunctionWord(words[index - 1]!));
 }
+
+/** A long name that is spelled as in the content does not occur by chance, so its start is no unknown word. */
+export const isCertainName = ({ start, end, candidates }: Phrase) =>
+  end - start >= MIN_CERTAIN_NAME_LENGTH && !!candidates?.some((item) => isLiteral(item) && isWellKnown(item));
 
 /** Such a keyword adds its tag to a name, and does not compete with it. */
 const describesName = ({ tags }: Phrase) => tags.includes('commonName') || tags.includes('regionName');

@@ -1,6 +1,6 @@
 import type { NameCache } from '@/models/content/search/nameSpans';
 
-import { listPhrasesAt, type Phrase } from './phrases';
+import { isCertainName, listPhrasesAt, type Phrase } from './phrases';
 import type { Lexeme, Meaning } from './types';
 import { splitWords, type Word } from './words';
 
@@ -35,8 +35,9 @@ function findBestPath(words: readonly Word[], nameCache: NameCache): Path | unde
 
   for (let start = 0; start < words.length; start++) {
     if (start > 0 && !pathsByEnd[start]) continue;
-    listPhrasesAt(words, start, nameCache).forEach(addPhrase);
-    addPhrase({ start, end: unknownWordEnds[start]!, tags: UNKNOWN_TAGS, score: 0 });
+    const phrases = listPhrasesAt(words, start, nameCache);
+    phrases.forEach(addPhrase);
+    if (!phrases.some(isCertainName)) addPhrase({ start, end: unknownWordEnds[start]!, tags: UNKNOWN_TAGS, score: 0 });
   }
   return pathsByEnd[words.length];
 }

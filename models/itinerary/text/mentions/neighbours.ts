@@ -32,7 +32,7 @@ const getLine = (reading: Reading) => reading.mention.clause.line;
 
 export const isIncidental = ({ plausibility }: Reading) => plausibility.maxDistanceKm < MIN_STATED_DISTANCE_KM;
 
-/** Lists the readings that can confirm `reading`. */
+/** Lists the readings that can confirm `reading`, the likeliest first. */
 function listNeighbours(reading: Reading, { earlier, later }: Context): Reading[] {
   const { mention, candidate, plausibility } = reading;
   // In "quieter than Osaka's Kaiyukan", the two names must not confirm each other.
@@ -42,7 +42,10 @@ function listNeighbours(reading: Reading, { earlier, later }: Context): Reading[
       (other.mention.clause === mention.clause ? MIN_STATED_DISTANCE_KM : MIN_CONFIRMING_DISTANCE_KM);
   // Many towns have a railway museum, and the one meant is where the traveller has just arrived.
   const isCommonName = hasTag(mention.lexeme, 'commonName');
-  const neighbours = earlier.filter(canConfirm).slice(isCommonName ? -1 : 0);
+  const neighbours = earlier
+    .filter(canConfirm)
+    .reverse()
+    .slice(0, isCommonName ? 1 : undefined);
 
   // A later line confirms nothing that is named in passing.
   const needsOwnLine = isIncidental(reading) && (isTown(candidate) || isCommonName);

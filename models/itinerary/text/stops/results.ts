@@ -2,7 +2,7 @@ import { createChoice } from '@/models/content/search/places';
 import type { Candidate, PlaceChoice } from '@/models/content/search/types';
 
 import type { ScheduledMention } from '../days/types';
-import { getSeparationKm, isAirport, isLocal, isWellKnown } from '../geography';
+import { getKmBetween, getSeparationKm, isAirport, isLocal, isWellKnown } from '../geography';
 import { findReading, isKnownName } from '../mentions/names';
 import type { Mention } from '../mentions/types';
 import type { Doubt, Omission, ParsedStop, SourceText, StatedMode } from '../types';
@@ -31,12 +31,17 @@ function listChoices(candidates: readonly Candidate[]): PlaceChoice[] {
     .map(({ target, station }) => createChoice(target, station));
 }
 
-function findDoubt(stop: DraftStop): Doubt | null {
+function findDoubt(stop: DraftStop, previous: DraftStop | undefined): Doubt | null {
   const { candidate, lexeme } = stop;
   if (stop.isImplied) return { kind: 'implied' };
   const others = lexeme.candidates!.filter((other) => !isLocal(other, candidate));
   if (candidate.quality !== 'exact') return { kind: 'misspelled', alternatives: listChoices(others) };
-  const namesakes = others.filter(({ cost }) => cost - candidate.cost <= MAX_NAMESAKE_COST_DIFFERENCE);
+  // From Tokyo, "Tateyama" may be the town across the bay, though the mountain is better known.
+  const isNearer = (other: Candidate) =>
+    !!previous && getSeparationKm(previous.candidate, other) < getKmBetween(previous, stop) / 2;
+  const namesakes = others.filter(
+    (other) => other.cost - candidate.cost <= MAX_NAMESAKE_COST_DIFFERENCE || isNearer(other),
+  );
   if (stop.isIsolated && (namesakes.length > 0 || !isWellKnown(candidate)))
     return { kind: 'namesake', alternatives: listChoices(namesakes) };
   if (stop.certainty === 'tentative') return { kind: 'tentative' };
@@ -62,7 +67,7 @@ export function createStops(stops: readonly DraftStop[], lastDay: number): Parse
     nights: nightsByStay.get(stop) || null,
     mode: getMode(stop, stops[index - 1]),
     source: getSourceText(stop),
-    doubt: findDoubt(stop),
+    doubt: findDoubt(stop, stops[index - 1]),
   }));
 }
 

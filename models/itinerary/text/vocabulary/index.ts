@@ -40,11 +40,12 @@ function* buildTrie<Value extends string>(tables: Partial<Record<Value, string>>
 export function listTrieMatches<Value>(trie: PhraseTrie<Value>, tokens: readonly Token[], start: number) {
   const matches: { end: number; values: readonly Value[] }[] = [];
   let key = tokens[start]!.text;
-  for (let end = start + 1, values = trie.get(key); values; end++, values = trie.get(key)) {
-    if (values.length > 0) matches.push({ end, values });
-    key += ` ${tokens[end]?.text ?? ''}`;
+  for (let end = start + 1; ; end++) {
+    const values = trie.get(key);
+    if (values?.length) matches.push({ end, values });
+    if (!values || end === tokens.length) return matches;
+    key += ` ${tokens[end]!.text}`;
   }
-  return matches;
 }
 
 /** Returns the wider tags that some keywords have too. */

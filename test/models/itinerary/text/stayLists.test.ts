@@ -11,6 +11,7 @@ test.each([
   '3 nights tokyo / 1 hakone / 3 kyoto',
   'tokyo three nights, hakone one, kyoto three',
   '3 in Tokyo, 1 at a ryokan in Hakone, Kyoto next for 3',
+  'Tokyo, Apr 13-16. Ueno once.\nHakone, Apr 16-17. Lake Ashi.\nKyoto, Apr 17-20. Gion twice.',
   '3x Tokyo, 1x Hakone, 3x Kyoto',
   'Tokyo – three nights. Hakone – one. Kyoto – three.',
   '7 nights: Tokyo (3), Hakone (1), Kyoto (3)',
