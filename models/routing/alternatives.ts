@@ -3,7 +3,7 @@ import { isDistinctRoute } from './overlap';
 import { connectEnds, listPathRides } from './paths';
 import { revisitsStation } from './routes';
 import type { Route } from './types';
-import { findViaRide, getViaPath, isDirectRide, type ViaRide } from './viaRides';
+import { getViaPath, isDirectRide, type ViaRide } from './viaRides';
 
 /** The least share of a route's cost that the running time of the ride which defines it must have. */
 const MIN_RIDE_SHARE = 0.09;
@@ -11,11 +11,8 @@ const MAX_ALTERNATIVE_COUNT = 4;
 const MAX_VIA_ROUTE_COUNT = 12;
 
 /** Lists the rides that are long enough to make their route another way. */
-function listMainRides({ forward, runs, bestCost, maxCost }: Corridor): ViaRide[] {
-  return runs
-    .map((run) => findViaRide(forward.setup.costs, run, maxCost))
-    .filter((ride) => ride !== null)
-    .filter((ride) => ride.seconds >= bestCost * MIN_RIDE_SHARE);
+function listMainRides({ viaRides, bestCost }: Corridor): ViaRide[] {
+  return viaRides.filter((ride) => ride.seconds >= bestCost * MIN_RIDE_SHARE);
 }
 
 /** Selects the direct rides, and then the others by their route's cost. */

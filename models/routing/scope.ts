@@ -8,6 +8,7 @@ import { getRunningSeconds, getRunningTenthsKm } from './patterns';
 import type { ReachedRun, ReachedStop } from './reachedRuns';
 import type { SearchTree } from './searchTree';
 import type { RideFilter } from './types';
+import type { ViaRide } from './viaRides';
 import { convertMinutesToCost } from './weights';
 
 export interface ScopeRide extends RunRide {
@@ -33,6 +34,9 @@ export interface Vertex {
 
 /** The rides and changes of a corridor as an acyclic graph, in topological order from the origin to the destination. */
 export type Scope = readonly Vertex[];
+
+const MAX_INTERCHANGE_COUNT = 20;
+const RANK_OFFSET_SECONDS = 300;
 
 /** Against the best route through either of its vertices, a ride may add a base cost plus a share of its own time. */
 const BASE_DETOUR_COST = convertMinutesToCost(10);
@@ -98,6 +102,25 @@ function sortVertices(origin: Vertex, destination: Vertex): Vertex[] {
   return vertices;
 }
 
+/**
+ * Selects the interchanges on the routes of the best via rides. A ride ranks by the cost that it adds for its length, so
+ * another way across the country precedes a small variation in a city.
+ */
+function selectInterchanges({ forward, backward, bestCost, viaRides }: Corridor): Set<Interchange> {
+  const getRank = ({ routeCost, seconds }: ViaRide) => (routeCost - bestCost) / (seconds + RANK_OFFSET_SECONDS);
+  const bestRides = viaRides
+    .map((ride) => ({ ride, rank: getRank(ride) }))
+    .sort((first, second) => first.rank - second.rank);
+  const interchanges = new Set<Interchange>();
+  const addNode = (node: Node) => interchanges.add(node.interchange);
+  for (const { ride } of bestRides) {
+    if (interchanges.size >= MAX_INTERCHANGE_COUNT) break;
+    if (ride.boarding.node) forward.listChangeNodes(ride.boarding.node.index).forEach(addNode);
+    if (ride.alighting.node) backward.listChangeNodes(ride.alighting.node.index).forEach(addNode);
+  }
+  return interchanges;
+}
+
 /** `allowedRides` replaces the filter of the corridor's query. */
 export function createScope(corridor: Corridor, allowedRides?: RideFilter): Scope {
   const { query, forward, backward, bestCost } = corridor;
@@ -123,10 +146,12 @@ export function createScope(corridor: Corridor, allowedRides?: RideFilter): Scop
   }
 
   const { getRunCosts } = getQueryCosts({ ...query, allowedRides });
-  for (const run of corridor.runs) {
-    const runCosts = getRunCosts(run.directedRun);
-    if (runCosts) addRides(run, runCosts, getVertex);
-  }
+  const interchanges = selectInterchanges(corridor);
+  const isSelected = ({ node }: ReachedStop) => !node || interchanges.has(node.interchange);
+  corridor.runs.forEach(({ directedRun, stops }) => {
+    const runCosts = getRunCosts(directedRun);
+    if (runCosts) addRides({ directedRun, stops: stops.filter(isSelected) }, runCosts, getVertex);
+  });
   arrivals.forEach((from, { transfers }) =>
     transfers.forEach((transfer) => departures.get(transfer.toNode)?.edges.push({ from, ride: null, transfer })),
   );

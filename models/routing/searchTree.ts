@@ -115,17 +115,11 @@ export class SearchTree implements NodeCosts {
     return this.boardedStates.map((state) => this.nodes[state]!);
   }
 
-  /** Lists the nodes at which the path to `state` alights, from the last to the first. */
-  listArrivalNodes(state: number): Node[] {
-    const node = this.nodes[state % this.nodes.length]!;
-    const startState = this.rideStarts[state]!.state;
-    return startState === ROOT_STATE ? [node] : [node, ...this.listArrivalNodes(this.transferStarts[startState]!)];
-  }
-
-  /** Returns the cost of the ride that arrives at `state`. That of a first ride includes its access. */
-  getLastRideCost(state: number): number {
-    const startState = this.rideStarts[state]!.state;
-    return this.arrivalCosts[state]! - (startState === ROOT_STATE ? 0 : this.departureCosts[startState]!);
+  /** Lists the nodes at which the path that boards at `state` has changed trains, from the last to the first. */
+  listChangeNodes(state: number): Node[] {
+    if (state === ROOT_STATE) return [];
+    const previousState = this.rideStarts[this.transferStarts[state]!]!.state;
+    return [this.nodes[state % this.nodes.length]!].concat(this.listChangeNodes(previousState));
   }
 
   private boardAt(node: Node, layerStart: number, cost: number, maxRideCost: number) {

@@ -1,50 +1,21 @@
-import { getNationalPassFilter } from '@/models/passes/nationalPass';
 import { listAlternativeRoutes } from '@/models/routing/alternatives';
-import { type Corridor, searchCorridor } from '@/models/routing/corridor';
+import { searchCorridor } from '@/models/routing/corridor';
 import { findRoute, searchRoute } from '@/models/routing/findRoute';
-import { sumRideTenthsKm } from '@/models/routing/rides';
-import {
-  buildRoute,
-  countChanges,
-  hasEndWalk,
-  isWhollyAccepted,
-  listDistinctRoutes,
-  listSurchargeRides,
-  revisitsStation,
-} from '@/models/routing/routes';
-import { createScope, type Scope } from '@/models/routing/scope';
+import { ridesNozomiOrMizuho } from '@/models/routing/nozomi';
+import { buildRoute, hasEndWalk, listDistinctRoutes, revisitsStation } from '@/models/routing/routes';
+import { createScope } from '@/models/routing/scope';
 import { findRouteInScope } from '@/models/routing/scopeSearch';
 import type { Route, RouteQuery, Service } from '@/models/routing/types';
 import type { Task } from '@/utils/task';
 
-import { estimateFareRate } from './fareRates';
+import { searchCheaperRoutes } from './cheaperRoutes';
 import { findRouteByMode, isRouteByMode } from './modeRoutes';
-import { ridesNozomiOrMizuho } from '@/models/routing/nozomi';
 import { createRouteQuery, getQueryFilters, type QueryFilters } from './queryFilters';
 import { selectRecommendedRoute } from './recommendation';
+import { isSensibleRoute } from './routeLimits';
 import type { RouteRequest } from './types';
 
 const MAX_SHORT_WALK_MINUTES = 10;
-
-/** A route may take this long, or this multiple of the best route's time if that is longer. */
-const MAX_TRAVEL_MINUTES = 600;
-const MAX_TRAVEL_TIME_FACTOR = 1.25;
-const MAX_EXTRA_CHANGE_COUNT = 4;
-
-/** About how much longer a km takes without an express. */
-const STOPPING_EXTRA_MINUTES_PER_KM = 0.7;
-
-/** Lists the routes that are likely to cost least, without and with the national pass. */
-function* searchCheaperRoutes({ query, bestRoute }: Corridor, scope: Scope): Task<(Route | null)[]> {
-  const expressKm = sumRideTenthsKm(listSurchargeRides(bestRoute)) / 10;
-  const needsExpress = bestRoute.minutes + expressKm * STOPPING_EXTRA_MINUTES_PER_KM > MAX_TRAVEL_MINUTES;
-  const cheapestQuery: RouteQuery = { ...query, goal: 'cheapest', estimateFareRate };
-  const preferredRides = getNationalPassFilter();
-  return [
-    needsExpress ? findRouteInScope(cheapestQuery, scope) : yield* searchRoute(cheapestQuery),
-    isWhollyAccepted(bestRoute, preferredRides) ? null : yield* searchRoute({ ...query, preferredRides }),
-  ];
-}
 
 /** Lists the fastest route and, if that rides a Nozomi or Mizuho, the easiest route that may. */
 function listFasterRoutes(query: RouteQuery, findBestRoute: (query: RouteQuery) => Route | null): (Route | null)[] {
@@ -72,11 +43,8 @@ function* searchRideRoutes(query: RouteQuery, filters: QueryFilters): Task<Route
       corridor ? findRouteInScope(fasterQuery, scope) : findRoute(fasterQuery),
     ),
   ).filter((route) => !revisitsStation(route));
-  const recommendedRoute = selectRecommendedRoute({ query, filters, bestRoute, otherRoutes });
-  const maxMinutes = Math.max(MAX_TRAVEL_MINUTES, bestRoute.minutes * MAX_TRAVEL_TIME_FACTOR);
-  const sensibleRoutes = [...fasterRoutes, ...otherRoutes].filter(
-    (route) => route.minutes <= maxMinutes && countChanges(route) <= countChanges(bestRoute) + MAX_EXTRA_CHANGE_COUNT,
-  );
+  const recommendedRoute = selectRecommendedRoute({ query, filters, bestRoute, otherRoutes: otherRoutes.filter((route) => !ridesNozomiOrMizuho(route)) });
+  const sensibleRoutes = [...fasterRoutes, ...otherRoutes].filter((route) => isSensibleRoute(route, bestRoute));
   return listDistinctRoutes([recommendedRoute, bestRoute, ...sensibleRoutes]);
 }
 
