@@ -4,7 +4,7 @@ import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 import type { Access } from './ends';
 import { getGraph } from './graph';
 import { getTravelMode } from './modes';
-import { getRunningSeconds, getRunningTenthsKm, getRunsPerDay, isRestrictedRide, type Pattern } from './patterns';
+import { getRunningSeconds, getRunningTenthsKm, getRunsPerDay, isRestrictedRide } from './patterns';
 import type { Change, PlatformGroup } from './platforms';
 import { estimateWaitMinutes } from './runningTimes';
 import type { Run } from './runs';
@@ -37,12 +37,13 @@ export const TYPICAL_FARE_RATE: FareRate = { entryYen: 100, yenPerKm: 16.5 };
 
 const getTypicalFareRate: FareRateEstimator = () => TYPICAL_FARE_RATE;
 
-function getFareMinutes(model: CostModel, { line }: Pick<PlatformGroup, 'line'>): number {
-  return model.perFare + model.estimateFareRate(line).entryYen * model.perYen;
+function getFareMinutes(model: CostModel, { line }: Pick<PlatformGroup, 'line'>, stops?: Run['stops']): number {
+  return model.perFare + model.estimateFareRate(line, stops).entryYen * model.perYen;
 }
 
-/** Returns what a ride on `pattern` costs apart from its wait and its length. */
-function getRideMinutes(model: CostModel, { service, link, forwardSections }: Pattern): number {
+/** Returns what a ride on a run costs apart from its wait and its length. */
+function getRideMinutes(model: CostModel, { pattern, stops }: Run): number {
+  const { service, link, forwardSections } = pattern;
   const firstSection = forwardSections[0]!;
   const surchargeMinutes = service.kind === 'shinkansen' ? model.perShinkansen : model.perLimitedExpress;
   return (
@@ -50,7 +51,7 @@ function getRideMinutes(model: CostModel, { service, link, forwardSections }: Pa
     (service.hasSurcharge ? surchargeMinutes : 0) +
     (getTravelMode(service) === 'bus' ? model.perBus : 0) +
     (link && !link.isUsualWay ? model.perUnusualLink : 0) +
-    (isPaidPerRide(firstSection.line) ? getFareMinutes(model, firstSection) : 0)
+    (isPaidPerRide(firstSection.line) ? getFareMinutes(model, firstSection, stops) : 0)
   );
 }
 
@@ -58,9 +59,10 @@ function getRideMinutes(model: CostModel, { service, link, forwardSections }: Pa
  * A charge for a whole ride is split equally between boarding and alighting. So is the wait, and each change of
  * frequency on the way adds half its difference, so that a ride pays the wait of its least frequent part.
  */
-function buildHopCosts(model: CostModel, { pattern, stops }: Run): HopCosts {
+function buildHopCosts(model: CostModel, run: Run): HopCosts {
+  const { pattern, stops } = run;
   const { service, stopIds } = pattern;
-  const rideMinutes = getRideMinutes(model, pattern);
+  const rideMinutes = getRideMinutes(model, run);
   const fixedMinutesPerKm = model.perKm + (service.hasSurcharge ? model.perSurchargeKm : 0);
   const isRestricted = (fromId: string, toId: string) => !pattern.link && isRestrictedRide(pattern, fromId, toId);
   const createCosts = () => new Array<number>(stops.length - 1).fill(0);

@@ -35,7 +35,7 @@ export interface Vertex {
 /** The rides and changes of a corridor as an acyclic graph, in topological order from the origin to the destination. */
 export type Scope = readonly Vertex[];
 
-const MAX_INTERCHANGE_COUNT = 20;
+const MAX_INTERCHANGE_COUNT = 16;
 const RANK_OFFSET_SECONDS = 300;
 
 /** Against the best route through either of its vertices, a ride may add a base cost plus a share of its own time. */

@@ -73,7 +73,8 @@ export interface FareRate {
   yenPerKm: number;
 }
 
-export type FareRateEstimator = (line: Line) => FareRate;
+/** The fare of a link depends on the two `stops` of the ride. */
+export type FareRateEstimator = (line: Line, stops?: readonly { stationId: string }[]) => FareRate;
 
 export interface RouteEnds {
   fromStationId: string;

@@ -4,10 +4,9 @@ import type { StopRecord } from '@/models/content/schemas/network';
 import type { Line } from '@/models/content/types';
 import { TYPICAL_FARE_RATE } from '@/models/routing/goalCosts';
 import type { Pattern } from '@/models/routing/patterns';
-import type { Run } from '@/models/routing/runs';
 import { buildRides } from '@/models/routing/rides';
 import { getLineServiceId } from '@/models/routing/serviceDefinitions';
-import type { FareRateEstimator } from '@/models/routing/types';
+import type { FareRate, FareRateEstimator } from '@/models/routing/types';
 import { priceBaseFares } from '@/models/tariff/baseFare';
 import { sumBy } from '@/utils/collections';
 import { memoizeByIdentity } from '@/utils/lazy';
@@ -20,9 +19,8 @@ function findFareYen(line: Line, stop: StopRecord): number | null {
   return fare?.kind === 'priced' ? sumBy(fare.parts, ({ adult }) => adult.yen) : null;
 }
 
-/** Fits a rate to the fare of the longest ride on the line. It only guides the search for a cheap route. */
-export const estimateFareRate: FareRateEstimator = memoizeByIdentity((line: Line) => {
-  if (line.link) return { entryYen: line.link.fares[0]!.revisions[0]!.adultYen, yenPerKm: 0 };
+/** Fits a rate to the fares of the line's first section and of its longest ride. */
+const fitFareRate = memoizeByIdentity((line: Line): FareRate => {
   if (line.forwardSections[0]!.operator.group === 'jr') return TYPICAL_FARE_RATE;
 
   const farthestStop = line.stops.at(line.isLoop ? Math.floor(line.stops.length / 2) : -1)!;
@@ -32,11 +30,12 @@ export const estimateFareRate: FareRateEstimator = memoizeByIdentity((line: Line
   return { entryYen, yenPerKm: (yen - entryYen) / (farthestStop.tenthsKm / 10) };
 });
 
-/** Returns the fare of a run on which each boarding is paid for. A link has a run for each pair of its stops. */
-export function estimateRideYen({ pattern: { link, lines }, stops }: Run): number {
-  if (!link) return estimateFareRate(lines[0]!).entryYen;
-  return findLinkFare(link, stops[0]!.stationId, stops[1]!.stationId)!.revisions[0]!.adultYen;
-}
+/** It only guides the search for a cheap route. */
+export const estimateFareRate: FareRateEstimator = (line, stops) => {
+  if (!line.link) return fitFareRate(line);
+  const fare = stops && findLinkFare(line.link, stops[0]!.stationId, stops[1]!.stationId);
+  return { entryYen: fare?.revisions[0]!.adultYen ?? 0, yenPerKm: 0 };
+};
 
 /** Typical reserved-seat surcharges. `entryYen` is paid once for trains that share a ticket, and `rideYen` for each. */
 const SURCHARGE_RATES = {

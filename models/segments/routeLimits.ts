@@ -11,5 +11,7 @@ export function getMaxMinutes(bestRoute: Route): number {
 }
 
 export function isSensibleRoute(route: Route, bestRoute: Route): boolean {
-  return route.minutes <= getMaxMinutes(bestRoute) && countChanges(route) <= countChanges(bestRoute) + MAX_EXTRA_CHANGE_COUNT;
+  return (
+    route.minutes <= getMaxMinutes(bestRoute) && countChanges(route) <= countChanges(bestRoute) + MAX_EXTRA_CHANGE_COUNT
+  );
 }

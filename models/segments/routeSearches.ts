@@ -43,7 +43,12 @@ function* searchRideRoutes(query: RouteQuery, filters: QueryFilters): Task<Route
       corridor ? findRouteInScope(fasterQuery, scope) : findRoute(fasterQuery),
     ),
   ).filter((route) => !revisitsStation(route));
-  const recommendedRoute = selectRecommendedRoute({ query, filters, bestRoute, otherRoutes: otherRoutes.filter((route) => !ridesNozomiOrMizuho(route)) });
+  const recommendedRoute = selectRecommendedRoute({
+    query,
+    filters,
+    bestRoute,
+    otherRoutes: otherRoutes.filter((route) => !ridesNozomiOrMizuho(route)),
+  });
   const sensibleRoutes = [...fasterRoutes, ...otherRoutes].filter((route) => isSensibleRoute(route, bestRoute));
   return listDistinctRoutes([recommendedRoute, bestRoute, ...sensibleRoutes]);
 }

@@ -8,7 +8,7 @@ import type { RunFares } from '@/models/routing/tradeOffs';
 import { sumBy } from '@/utils/collections';
 import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 
-import { estimateFareRate, estimateRideYen, estimateSurchargeRate } from './fareRates';
+import { estimateFareRate, estimateSurchargeRate } from './fareRates';
 
 /** An estimated charge for one hop. */
 interface Charge {
@@ -27,25 +27,23 @@ interface Hop {
 
 const NO_CHARGE: Charge = { entryYen: 0, rideYen: 0, distanceYen: 0 };
 
-function listHops(run: Run): Hop[] {
-  const { pattern, stops } = run;
+function listHops({ pattern, stops }: Run): Hop[] {
   const { entryYen, rideYen, yenPerKm } = estimateSurchargeRate(pattern);
   return stops.slice(1).map((stop, index) => {
     const { offset } = stops[index]!;
     const sections = pattern.forwardSections.slice(offset, stop.offset);
     const { line } = sections[0]!;
+    const baseYen = estimateFareRate(line, stops).entryYen;
     const sumYen = (getYenPerKm: (section: Section) => number) =>
       Math.round(sumBy(sections, (section) => (section.fareTenthsKm / 10) * getYenPerKm(section)));
     return {
       sections,
       startsFareSystem: pattern.fareBoundaryOffsets.includes(offset),
-      baseFare: isPaidPerRide(line)
-        ? { entryYen: 0, rideYen: estimateRideYen(run), distanceYen: 0 }
-        : {
-            entryYen: estimateFareRate(line).entryYen,
-            rideYen: 0,
-            distanceYen: sumYen((section) => estimateFareRate(section.line).yenPerKm),
-          },
+      baseFare: {
+        entryYen: isPaidPerRide(line) ? 0 : baseYen,
+        rideYen: isPaidPerRide(line) ? baseYen : 0,
+        distanceYen: sumYen((section) => estimateFareRate(section.line).yenPerKm),
+      },
       surcharge: yenPerKm > 0 ? { entryYen, rideYen, distanceYen: sumYen(() => yenPerKm) } : NO_CHARGE,
     };
   });

@@ -1,13 +1,16 @@
+import type { Preference } from '@/constants/tripOptions';
 import { listChoiceStationIds } from '@/models/content/search/places';
 import type { DatedRoute } from '@/models/passes/datedRoute';
+import type { AdviceTerms } from '@/models/plan/adviceTypes';
 import { getRerouteEffortYen } from '@/models/plan/costs';
 import { classifyReroute } from '@/models/plan/routeChanges';
 import type { Route } from '@/models/routing/types';
+import { searchCandidateRoutes } from '@/models/segments/candidates';
 import { findRouteClosure, listClosedServices } from '@/models/segments/closures';
 import type { PlanRouteQuery } from '@/models/segments/planRoutes';
+import { formatSegmentId } from '@/models/segments/segmentId';
 import { isAirportExpress } from '@/models/segments/segmentMode';
 import { findDatedRoute } from '@/models/trips/legRoutes';
-import type { Party } from '@/models/trips/records';
 import { sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 import type { Task } from '@/utils/task';
@@ -75,15 +78,27 @@ function* searchOpenRoutes(query: PlanRouteQuery, date: IsoDate): Task<ReadonlyM
   return hasClosure ? yield* searchRoutes({ ...query, closedServices: listClosedServices(date) }) : routes;
 }
 
+/** The slow ways that the app offers save too little for Balanced, and would double the time of its search. */
+function* searchLegRoutes(planLeg: PlanLeg, preference: Preference): Task<ReadonlyMap<string, Route>> {
+  const query = createQuery(planLeg);
+  const { date } = planLeg.baseRoute!.datedRoute;
+  const routes = yield* searchOpenRoutes(query, date);
+  if (preference !== 'lowest_price') return routes;
+  const offeredRoutes = (yield* searchCandidateRoutes(query)).filter(
+    (route) => route.rides.length > 0 && route.minutes <= query.maxMinutes && !findRouteClosure(route, date),
+  );
+  return new Map([...offeredRoutes.map((route) => [formatSegmentId(route), route] as const), ...routes]);
+}
+
 /** Lists the routes that a plan may put in place of the base route of `planLeg`. */
-export function* listReroutes(planLeg: PlanLeg, party: Party): Task<CandidateRoute[]> {
+export function* listReroutes(planLeg: PlanLeg, terms: AdviceTerms): Task<CandidateRoute[]> {
   const { segmentId: baseSegmentId, datedRoute: base } = planLeg.baseRoute!;
   const reroutes: CandidateRoute[] = [];
-  for (const [segmentId, route] of yield* searchOpenRoutes(createQuery(planLeg), base.date)) {
+  for (const [segmentId, route] of yield* searchLegRoutes(planLeg, terms.preference)) {
     if (segmentId === baseSegmentId || !keepsScenicRides(route, base.route)) continue;
     const datedRoute = findDatedRoute(segmentId, base, route);
     if (!datedRoute || !keepsSeatClass(datedRoute, base)) continue;
-    const effortYen = getRerouteEffortYen(base.route, route, party);
+    const effortYen = getRerouteEffortYen(base.route, route, terms);
     reroutes.push({ segmentId, datedRoute, routeChange: classifyReroute(base.route, route), effortYen });
     yield;
   }
