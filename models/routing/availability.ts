@@ -2,13 +2,14 @@ import { isAirport } from '@/models/content/network';
 import type { Station } from '@/models/content/types';
 
 import type { DirectedRun } from './graph';
+import { isExpressBus } from './modes';
 import type { Run } from './runs';
 import type { Direction, RouteQuery } from './types';
 
-/** True if whether a route may ride `run` depends on the route's ends, direction or date. */
+/** True if whether a route may ride `run` depends on the route's ends, direction or `closedServices`. */
 export function isConditionalRun({ pattern: { service, link } }: Run): boolean {
   return (
-    service.isOneWay || service.calendar !== null || service.mode === 'airport_bus' || Boolean(link?.scenicRouteId)
+    service.isOneWay || service.calendar !== null || isExpressBus(service) || Boolean(link?.scenicRouteId)
   );
 }
 

@@ -7,7 +7,7 @@ import { getOrInsert } from '@/utils/lazy';
 
 import { type Departure, findNextCall, getDirectedRun, getStopPlatforms } from './graph';
 import type { PlatformGroup } from './platforms';
-import { getRunIndex, type Run } from './runs';
+import { listStationStops, type Run } from './runs';
 import type { RouteEnds } from './types';
 import { getWalkMinutes, listWalkableStationIds } from './walks';
 
@@ -62,7 +62,7 @@ export function listEndStations(ends: RouteEnds): Station[] {
 /** Lists every way to leave a station that is `walkMinutes` from an end. */
 export function listStationAccesses(stationId: string, walkMinutes: number, getPenaltyMinutes: (run: Run) => number) {
   const accesses: Access[] = [];
-  for (const stop of getRunIndex().stopsByStationId.get(stationId) ?? []) {
+  for (const stop of listStationStops(stationId)) {
     const { run, stopIndex } = stop;
     const penaltyMinutes = getPenaltyMinutes(run);
     for (const step of [1, -1]) {

@@ -1,11 +1,12 @@
+import { getNetwork } from '@/models/content/network';
 import type { Section } from '@/models/content/types';
 import { createSteppedGetter } from '@/utils/steppedGetter';
 import type { Task } from '@/utils/task';
 
 import { isConditionalRun } from './availability';
-import { listMinorCityNodes } from './cities';
+import { markMinorNodes } from './cities';
 import { type Change, describeChange, getPlatformGroup, isSamePlatformGroup, type PlatformGroup } from './platforms';
-import { getRunIndex, type Run, type RunStop } from './runs';
+import { getRunIndex, listStationStops, type Run, type RunStop } from './runs';
 import { hasWalks, listWalkableStationIds } from './walks';
 
 /** The nodes that changes on foot connect. */
@@ -16,7 +17,7 @@ export interface Node {
   index: number;
   platforms: PlatformGroup;
   interchange: Interchange;
-  /** True in a city, unless an express calls at the interchange. */
+  /** True in a city, unless a JR express calls at the interchange. */
   isMinor: boolean;
   /** The calls at which a traveller can board here. */
   departures: Call[];
@@ -84,9 +85,10 @@ export function getStopPlatforms(stop: RunStop, step: number): PlatformGroup {
 }
 
 /** False where every run goes on between the same two neighbours, since a change can as well be made at those. */
-function isInterchange(stationId: string, stationStops: readonly RunStop[]): boolean {
+function isInterchange(stationId: string): boolean {
   if (hasWalks(stationId)) return true;
-  if (stationStops.length === 1) return false;
+  const stationStops = listStationStops(stationId);
+  if (stationStops.length <= 1) return false;
   const neighborIds = new Set<string | undefined>();
   for (const { run, stopIndex } of stationStops) {
     neighborIds.add(run.stops[stopIndex - 1]?.stationId).add(run.stops[stopIndex + 1]?.stationId);
@@ -174,11 +176,11 @@ function reserveConnections({ nodes }: Graph, node: Node) {
 
 function* buildGraph(): Task<Graph> {
   yield* getRunIndex.prepare();
-  const { runs, stopsByStationId } = getRunIndex();
+  const { runs } = getRunIndex();
   const graph: Graph = { nodes: [], nodesByStationId: new Map(), transfers: [], directedRuns: [] };
   let stationCount = 0;
-  for (const [stationId, stationStops] of stopsByStationId) {
-    if (isInterchange(stationId, stationStops)) graph.nodesByStationId.set(stationId, []);
+  for (const stationId of getNetwork().stations.keys()) {
+    if (isInterchange(stationId)) graph.nodesByStationId.set(stationId, []);
     if (stationCount++ % STATIONS_PER_STEP === 0) yield;
   }
   for (const run of runs) {
@@ -191,7 +193,7 @@ function* buildGraph(): Task<Graph> {
     reserveConnections(graph, node);
     yield;
   }
-  for (const node of listMinorCityNodes(graph.nodes)) node.isMinor = true;
+  yield* markMinorNodes(graph.nodes);
   return graph;
 }
 

@@ -3,7 +3,7 @@ import { getStation } from '@/models/content/network';
 
 import { getPattern, type Pattern } from './patterns';
 import { getAlightingPlatforms, getBoardingPlatforms } from './platforms';
-import { getRunIndex } from './runs';
+import { listStationStops } from './runs';
 import type { Ride, Service } from './types';
 
 const MIN_JUNCTION_LINE_COUNT = 3;
@@ -12,7 +12,7 @@ const MIN_JUNCTION_LINE_COUNT = 3;
 function isMainStation(stationId: string): boolean {
   const railwayLines = getStation(stationId).lines.filter((line) => !isPaidPerRide(line));
   if (railwayLines.length >= MIN_JUNCTION_LINE_COUNT) return true;
-  return (getRunIndex().stopsByStationId.get(stationId) ?? []).some(
+  return listStationStops(stationId).some(
     ({ run, stopIndex }) => run.pattern.service.hasSurcharge && !run.stops[stopIndex]!.isOccasional,
   );
 }

@@ -1,4 +1,4 @@
-import { getStation } from '@/models/content/network';
+import { findStation, getNetwork, getStation } from '@/models/content/network';
 import { getOrInsert, memoizeByValue } from '@/utils/lazy';
 import { createSteppedGetter } from '@/utils/steppedGetter';
 import type { Task } from '@/utils/task';
@@ -6,7 +6,6 @@ import type { Task } from '@/utils/task';
 import { type Access, type End, getDestination, getOrigin, listReachableStationIds, listStationAccesses } from './ends';
 import { getQueryCosts } from './costs';
 import { getNozomiAndMizuhoRuns, isUsualService } from './nozomi';
-import { getRunIndex } from './runs';
 import { searchPaths } from './search';
 import { createSearchSetup, getZeroBounds, type NodeCosts, type SearchSetup, type SearchSide } from './searchSetup';
 import type { RouteQuery } from './types';
@@ -17,12 +16,12 @@ function getRegion(stationId: string): string {
   return area === 'hokkaido' ? `${prefecture} ${Math.floor(lon)}` : prefecture;
 }
 
-const STATIONS_PER_STEP = 200;
+const STATIONS_PER_STEP = 50;
 
 function* groupStationIds(): Task<Map<string, string[]>> {
   const stationIdsByRegion = new Map<string, string[]>();
   let stationCount = 0;
-  for (const stationId of getRunIndex().stopsByStationId.keys()) {
+  for (const stationId of getNetwork().stations.keys()) {
     getOrInsert(stationIdsByRegion, getRegion(stationId), (): string[] => []).push(stationId);
     if (++stationCount % STATIONS_PER_STEP === 0) yield;
   }
@@ -65,7 +64,7 @@ function* searchLowerBounds(end: End, query: RouteQuery): Task<NodeCosts> {
   const { goal = 'recommended', extendedRides } = query;
   const allowsNozomi = getNozomiAndMizuhoRuns().some(getQueryCosts(query).getRunCosts);
   if (goal !== 'recommended' || extendedRides || allowsNozomi) return getZeroBounds();
-  const stationIds = listReachableStationIds(end).filter((id) => getRunIndex().stopsByStationId.has(id));
+  const stationIds = listReachableStationIds(end).filter(findStation);
   const getters = [...new Set(stationIds.map(getRegion))].map(getBoundsGetter);
   for (const getBounds of getters) yield* getBounds.prepare();
   return getters.length > 0 ? getters.map((getBounds) => getBounds()).reduce(takeLowerCosts) : getZeroBounds();

@@ -21,3 +21,7 @@ const TRAVEL_MODES_BY_SERVICE_MODE: Record<ServiceMode, TravelMode> = {
 export function getTravelMode({ mode }: Service): TravelMode {
   return TRAVEL_MODES_BY_SERVICE_MODE[mode];
 }
+
+export function isExpressBus({ mode }: Service): boolean {
+  return mode === 'highway_bus' || mode === 'airport_bus';
+}

@@ -1,4 +1,5 @@
-import type { Section } from '@/models/content/types';
+import { findStation } from '@/models/content/network';
+import type { Line, Section } from '@/models/content/types';
 import { createSteppedGetter } from '@/utils/steppedGetter';
 import type { Task } from '@/utils/task';
 
@@ -9,6 +10,7 @@ export interface Run {
   index: number;
   pattern: Pattern;
   stops: readonly PatternStop[];
+  stopIds: readonly string[];
 }
 
 export interface RunStop {
@@ -18,7 +20,7 @@ export interface RunStop {
 
 interface RunIndex {
   runs: readonly Run[];
-  stopsByStationId: ReadonlyMap<string, readonly RunStop[]>;
+  runsByLine: ReadonlyMap<Line, readonly Run[]>;
 }
 
 /** A listed local service on a single line replaces that line's own service on the track that it covers. */
@@ -57,18 +59,30 @@ function* buildRunIndex(): Task<RunIndex> {
   const patterns = [...getPatterns().values()];
   const replacedSections = new Set(listReplacedSections(patterns));
   const runs: Run[] = [];
-  const stopsByStationId = new Map<string, RunStop[]>();
+  const runsByLine = new Map<Line, Run[]>();
   for (const pattern of patterns) {
     for (const stops of listRunStops(pattern, replacedSections)) {
-      const run = { index: runs.length, pattern, stops };
+      const stopIds = stops.length === pattern.stops.length ? pattern.stopIds : stops.map((stop) => stop.stationId);
+      const run = { index: runs.length, pattern, stops, stopIds };
       runs.push(run);
-      stops.forEach(({ stationId }, stopIndex) => {
-        stopsByStationId.set(stationId, (stopsByStationId.get(stationId) ?? []).concat({ run, stopIndex }));
-      });
+      for (const line of pattern.lines) runsByLine.set(line, (runsByLine.get(line) ?? []).concat(run));
     }
     yield;
   }
-  return { runs, stopsByStationId };
+  return { runs, runsByLine };
 }
 
 export const getRunIndex = createSteppedGetter(buildRunIndex);
+
+/** Lists the stops that runs make at a station, in the order of the runs. Returns none if `stationId` is unknown. */
+export function listStationStops(stationId: string): RunStop[] {
+  const { runsByLine } = getRunIndex();
+  const runs = new Set(findStation(stationId)?.lines.flatMap((line) => runsByLine.get(line) ?? []));
+  const stationStops: RunStop[] = [];
+  runs.forEach((run) => {
+    for (let index = run.stopIds.indexOf(stationId); index >= 0; index = run.stopIds.indexOf(stationId, index + 1)) {
+      stationStops.push({ run, stopIndex: index });
+    }
+  });
+  return stationStops.sort((first, second) => first.run.index - second.run.index);
+}

@@ -102,7 +102,7 @@ export interface RouteQuery extends RouteEnds {
   avoidsEndWalks?: boolean;
   /** The route boards no train at these stations. */
   excludedChangeStationIds?: readonly string[];
-  /** Services with a calendar that the route may not ride. */
+  /** The route may not ride these, each of which has a calendar or is an express bus. */
   closedServices?: readonly Service[];
   /** By default, the links of a scenic route are ridden only if an end of the query lies on it. */
   allowsScenicRoutes?: boolean;

@@ -7,10 +7,11 @@ import type { Route, RouteEnds, Service } from '@/models/routing/types';
 import { runTask, type Task } from '@/utils/task';
 
 import { searchRoutes } from './routeSearches';
+import { formatSegmentId, parseSegmentId } from './segmentId';
 import type { RouteRequest } from './types';
 
-// A plan and its suggestions ask for a trip's pairs again. QuickLRU holds up to twice `maxSize`.
-const candidateCache = new QuickLRU<string, Route[]>({ maxSize: MAX_LEGS_PER_TRIP / 2 });
+// Suggestions ask for a trip's pairs again. Segment ids take a twentieth of the memory of routes and their fares.
+const segmentIdCache = new QuickLRU<string, string[]>({ maxSize: MAX_LEGS_PER_TRIP / 2 });
 
 export function hasOneWayEnd(ends: RouteEnds): boolean {
   return listEndStations(ends).some(({ lines }) => lines.some((line) => line.isOneWay));
@@ -21,9 +22,11 @@ function* searchCandidates(request: RouteRequest, closedServices: readonly Servi
   const { operatorIds, trainIds, excludesExpress, mode } = request;
   const restrictions = [operatorIds, trainIds, excludesExpress, mode, closedServices.map(({ id }) => id)];
   const cacheKey = JSON.stringify([getOrigin(request), getDestination(request), restrictions]);
-  const candidates = candidateCache.get(cacheKey) ?? (yield* searchRoutes(request, closedServices));
-  candidateCache.set(cacheKey, candidates);
-  return candidates;
+  const segmentIds = segmentIdCache.get(cacheKey);
+  if (segmentIds) return segmentIds.flatMap((segmentId) => parseSegmentId(segmentId) ?? []);
+  const routes = yield* searchRoutes(request, closedServices);
+  segmentIdCache.set(cacheKey, routes.map(formatSegmentId));
+  return routes;
 }
 
 /**

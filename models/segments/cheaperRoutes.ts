@@ -1,14 +1,16 @@
 import { getNationalPassFilter } from '@/models/passes/nationalPass';
 import type { Corridor } from '@/models/routing/corridor';
 import { searchRoute } from '@/models/routing/findRoute';
+import { isExpressBus } from '@/models/routing/modes';
 import { connectEnds, listPathRides } from '@/models/routing/paths';
+import { getPatterns } from '@/models/routing/patterns';
 import { sumRideTenthsKm } from '@/models/routing/rides';
 import { isWhollyAccepted, listSurchargeRides } from '@/models/routing/routes';
 import type { Scope } from '@/models/routing/scope';
 import { createTimedScope } from '@/models/routing/timedScope';
 import { createTradeOffFinder } from '@/models/routing/tradeOffs';
-import type { RideFilter, Route, RouteQuery } from '@/models/routing/types';
-import { memoizeByIdentity } from '@/utils/lazy';
+import type { Route, RouteQuery } from '@/models/routing/types';
+import { createLazyGetter } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
 import { estimateFareRate } from './fareRates';
@@ -18,13 +20,7 @@ import { getSingleFares } from './runFares';
 /** About how much longer a km takes without an express. */
 const STOPPING_EXTRA_MINUTES_PER_KM = 0.7;
 
-const isHighwayBus: RideFilter = ({ mode }) => mode === 'highway_bus' || mode === 'airport_bus';
-
-const excludeHighwayBuses = memoizeByIdentity(
-  (filter: RideFilter): RideFilter =>
-    (service, section) =>
-      !isHighwayBus(service, section) && filter(service, section),
-);
+const getExpressBuses = createLazyGetter(() => Array.from(getPatterns().values(), ({ service }) => service).filter(isExpressBus));
 
 /** Searches the whole network, where a slow way is likely to be the cheapest. */
 function* searchSlowRoutes({ query, bestRoute }: Corridor): Task<(Route | null)[]> {
@@ -32,9 +28,10 @@ function* searchSlowRoutes({ query, bestRoute }: Corridor): Task<(Route | null)[
   if (bestRoute.minutes + expressKm * STOPPING_EXTRA_MINUTES_PER_KM > MAX_TRAVEL_MINUTES) return [];
   const cheapestQuery: RouteQuery = { ...query, goal: 'cheapest', estimateFareRate };
   const route = yield* searchRoute(cheapestQuery);
-  if (!route?.rides.some(({ service, sections }) => isHighwayBus(service, sections[0]!))) return [route];
+  if (!route?.rides.some(({ service }) => isExpressBus(service))) return [route];
   // The bus's fare is known, but those of the trains that it beat are only estimated.
-  return [route, yield* searchRoute({ ...cheapestQuery, allowedRides: excludeHighwayBuses(query.allowedRides!) })];
+  const closedServices = getExpressBuses().concat(query.closedServices ?? []);
+  return [route, yield* searchRoute({ ...cheapestQuery, closedServices })];
 }
 
 /** Lists the best value of `scope` and its cheapest route, by their estimated fares. */

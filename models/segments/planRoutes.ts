@@ -20,6 +20,8 @@ export interface PlanRouteQuery extends RouteEnds, Pick<RouteQuery, 'closedServi
   /** The time of the route that the leg has now. A plan counts no gain for being faster. */
   ownMinutes: number;
   maxMinutes: number;
+  /** Lists the cheapest route with each prepayment, however little it saves for its time, and not only the best value. */
+  seeksLowestPrice?: boolean;
   /** Also lists the best routes that keep to an airport express. */
   hasAirportExpress?: boolean;
 }
@@ -31,7 +33,8 @@ const CORRIDOR_MARGIN_MINUTES = 20;
 const YEN_PER_SECOND = 50 / 60;
 
 /** Fares are only estimated, so a route that comes this near to the best value may turn out to be better. */
-const ESTIMATE_MARGIN_YEN = 300;
+const ESTIMATE_MARGIN_YEN = 500;
+const MAX_RIVAL_COUNT = 2;
 
 /** Up to this long, a ride outside the national pass is taken to be the way to a station that the pass does not reach. */
 const MAX_CONNECTION_MINUTES = 45;
@@ -40,16 +43,19 @@ function getBalancedYen({ yen, seconds, effortSeconds }: TradeOff, { ownMinutes 
   return yen + (effortSeconds + Math.max(0, ownMinutes * 60 - seconds)) * YEN_PER_SECOND;
 }
 
-/** Selects the routes of the cheapest of `tradeOffs`, of the best value, and of any within `marginYen` of that. */
-function selectRoutes(tradeOffs: readonly TradeOff[], query: PlanRouteQuery, marginYen: number): (Route | null)[] {
-  const getValueYen = (tradeOff: TradeOff) => getBalancedYen(tradeOff, query);
-  const hasRoute = ({ getRoute }: TradeOff) => getRoute() !== null;
-  const cheapest = [...tradeOffs].reverse().find(hasRoute);
-  if (!cheapest) return [];
-  const bestValue = [...tradeOffs].sort((first, second) => getValueYen(first) - getValueYen(second)).find(hasRoute)!;
-  return tradeOffs
-    .filter((tradeOff) => tradeOff === cheapest || getValueYen(tradeOff) <= getValueYen(bestValue) + marginYen)
-    .map(({ getRoute }) => getRoute());
+/** Returns the route of the first of `tradeOffs` that has one. */
+function findFirstRoute(tradeOffs: readonly TradeOff[]): Route | null {
+  return tradeOffs.find(({ getRoute }) => getRoute())?.getRoute() ?? null;
+}
+
+const findCheapestRoute = (tradeOffs: readonly TradeOff[]) => findFirstRoute([...tradeOffs].reverse());
+
+/** Lists the route of the best value, and any that come within `marginYen` of it. */
+function listBestValueRoutes(tradeOffs: readonly TradeOff[], query: PlanRouteQuery, marginYen: number) {
+  const getYen = (tradeOff: TradeOff) => getBalancedYen(tradeOff, query);
+  const sorted = [...tradeOffs].sort((first, second) => getYen(first) - getYen(second));
+  const rivals = sorted.slice(1, MAX_RIVAL_COUNT + 1).filter((rival) => getYen(rival) < getYen(sorted[0]!) + marginYen);
+  return [findFirstRoute(sorted), ...rivals.map(({ getRoute }) => getRoute())];
 }
 
 /** Lists one of each group of prepayments that pay for the same rides of `scope`, and none that pays for no ride. */
@@ -71,11 +77,13 @@ function listDistinctPrepayments(scope: TimedScope): Prepayment[] {
 
 function* searchScopeRoutes(query: PlanRouteQuery, scope: TimedScope): Task<(Route | null)[]> {
   const listTradeOffs = createTradeOffFinder(query, scope);
-  const routes = selectRoutes(listTradeOffs(getSingleFares), query, ESTIMATE_MARGIN_YEN);
+  const singleFareTradeOffs = listTradeOffs(getSingleFares);
+  const routes = [...listBestValueRoutes(singleFareTradeOffs, query, ESTIMATE_MARGIN_YEN), findCheapestRoute(singleFareTradeOffs)];
   for (const prepayment of listDistinctPrepayments(scope)) {
     yield;
     const tradeOffs = listTradeOffs((run) => getPrepaidFares(run).get(prepayment) ?? getSingleFares(run));
-    routes.push(...selectRoutes(tradeOffs, query, 0));
+    routes.push(...listBestValueRoutes(tradeOffs, query, 0));
+    if (query.seeksLowestPrice) routes.push(findCheapestRoute(tradeOffs));
   }
   return routes;
 }

@@ -6,7 +6,7 @@ import type { Pass } from '@/models/passes/types';
 import type { Run } from '@/models/routing/runs';
 import type { RunFares } from '@/models/routing/tradeOffs';
 import { sumBy } from '@/utils/collections';
-import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
+import { getOrInsert, memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 
 import { estimateFareRate, estimateSurchargeRate } from './fareRates';
 
@@ -75,6 +75,11 @@ function sumFares(hops: readonly Hop[], levels: readonly number[]): RunFares {
   return { startYen, endYen, entryYen };
 }
 
+const getFreeFares = memoizeByValue((stopCount: number): RunFares => {
+  const zeros = new Array<number>(stopCount).fill(0);
+  return { startYen: zeros, endYen: zeros, entryYen: zeros };
+});
+
 /** What can pay for rides ahead of a leg. A stopover ticket pays JR's base fares. */
 export type Prepayment = Pass | 'stopover_ticket';
 
@@ -84,18 +89,19 @@ export const getSingleFares = memoizeByIdentity((run: Run) => sumFares(listHops(
 
 /** Returns what remains of a run's single fares with each prepayment that pays for any of it. */
 export const getPrepaidFares = memoizeByIdentity((run: Run): ReadonlyMap<Prepayment, RunFares> => {
-  const { service, lines } = run.pattern;
+  const { pattern: { service, lines }, stops } = run;
   const hops = listHops(run);
   const prepaidFares = new Map<Prepayment, RunFares>();
   const faresByLevels = new Map<string, RunFares>();
   function addPrepayment(prepayment: Prepayment, level: number, isValid: (section: Section) => unknown) {
     const levels = hops.map(({ sections }) => (sections.every(isValid) ? level : COVER_LEVELS.none));
     if (level === COVER_LEVELS.none || !levels.includes(level)) return;
-    const fares = getOrInsert(faresByLevels, levels.join(''), () => sumFares(hops, levels));
+    const fares = Math.min(...levels) >= COVER_LEVELS.full ? getFreeFares(stops.length) : getOrInsert(faresByLevels, levels.join(''), () => sumFares(hops, levels));
     prepaidFares.set(prepayment, fares);
   }
 
-  if (service.mode === 'rail') addPrepayment('stopover_ticket', COVER_LEVELS.baseFare, isJrSection);
+  const ticketLevel = service.hasSurcharge ? COVER_LEVELS.baseFare : COVER_LEVELS.full;
+  if (service.mode === 'rail') addPrepayment('stopover_ticket', ticketLevel, isJrSection);
   for (const pass of new Set(lines.flatMap(listLinePasses))) {
     addPrepayment(pass, getServiceLevel(pass, service, 'unreserved'), getValidityLookup(pass));
   }

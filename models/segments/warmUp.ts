@@ -8,15 +8,17 @@ import { getQueryCosts } from '@/models/routing/costs';
 import { getGoalCosts } from '@/models/routing/goalCosts';
 import { getGraph } from '@/models/routing/graph';
 import { prepareLowerBounds } from '@/models/routing/lowerBounds';
+import { getRunIndex } from '@/models/routing/runs';
 import type { RouteQuery } from '@/models/routing/types';
 import { prepareTariffs } from '@/models/tariff/warmUp';
-import type { Task } from '@/utils/task';
+import { mapInSteps, type Task } from '@/utils/task';
 
 import { priceRoute } from './buildSegment';
 import { searchCandidateRoutes } from './candidates';
 import { estimateFareRate } from './fareRates';
 import { findSegments } from './findSegments';
 import { getQueryFilters } from './queryFilters';
+import { getPrepaidFares, getSingleFares } from './runFares';
 import type { SegmentQuery } from './types';
 
 /** Its ways ride a subway, an express, a shinkansen and a bus, so pricing them builds most of the tariff indexes. */
@@ -83,7 +85,7 @@ export function* prepareRouting(): Task<void> {
 
 let isWarm = false;
 
-/** Builds, in short steps, the indexes of the whole country, so that no `findSegments` call has to build any. */
+/** Builds, in short steps, the indexes of the whole country, so that no search has to build any. */
 export function* warmUp(): Task<void> {
   if (isWarm) return;
   yield* prepareRouting();
@@ -93,6 +95,8 @@ export function* warmUp(): Task<void> {
   yield* prepareConnections({ allowedRides, goal: 'cheapest', estimateFareRate });
   yield* prepareCosts({ goal: 'fastest' });
   yield* prepareLowerBounds();
+  yield* mapInSteps(getRunIndex().runs, getSingleFares);
+  yield* mapInSteps(getRunIndex().runs, getPrepaidFares);
   for (const route of yield* searchCandidateRoutes(SAMPLE_QUERY)) {
     yield;
     priceRoute(route, SAMPLE_QUERY);

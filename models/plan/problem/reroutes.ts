@@ -68,7 +68,7 @@ function keepsSeatClass(candidate: DatedRoute, base: DatedRoute): boolean {
 }
 
 export function needsRouteSearch(leg: PlanLeg): boolean {
-  return !hasSearchedRoutes(createQuery(leg));
+  return !hasSearchedRoutes({ ...createQuery(leg), seeksLowestPrice: false });
 }
 
 /** A route that does not run on `date` may hide the best one that does, so that takes a second search. */
@@ -80,10 +80,10 @@ function* searchOpenRoutes(query: PlanRouteQuery, date: IsoDate): Task<ReadonlyM
 
 /** The slow ways that the app offers save too little for Balanced, and would double the time of its search. */
 function* searchLegRoutes(planLeg: PlanLeg, preference: Preference): Task<ReadonlyMap<string, Route>> {
-  const query = createQuery(planLeg);
+  const query = { ...createQuery(planLeg), seeksLowestPrice: preference === 'lowest_price' };
   const { date } = planLeg.baseRoute!.datedRoute;
   const routes = yield* searchOpenRoutes(query, date);
-  if (preference !== 'lowest_price') return routes;
+  if (!query.seeksLowestPrice) return routes;
   const offeredRoutes = (yield* searchCandidateRoutes(query)).filter(
     (route) => route.rides.length > 0 && route.minutes <= query.maxMinutes && !findRouteClosure(route, date),
   );

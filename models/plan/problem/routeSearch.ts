@@ -14,9 +14,9 @@ type Routes = ReadonlyMap<string, Route>;
 const routeCache = new QuickLRU<string, Routes>({ maxSize: 100 });
 
 function formatCacheKey(query: PlanRouteQuery): string {
-  const { ownMinutes, hasAirportExpress, closedServices = [] } = query;
-  const closedIds = closedServices.map(({ id }) => id);
-  return `${getOrigin(query)} ${getDestination(query)} ${ownMinutes} ${hasAirportExpress} ${closedIds}`;
+  const { ownMinutes, seeksLowestPrice, hasAirportExpress, closedServices = [] } = query;
+  const options = [ownMinutes, seeksLowestPrice, hasAirportExpress, ...closedServices.map(({ id }) => id)];
+  return `${getOrigin(query)} ${getDestination(query)} ${options}`;
 }
 
 /** Each pair is searched in one direction, which the return journey reuses unless a one-way line is involved. */

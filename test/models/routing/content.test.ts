@@ -17,7 +17,7 @@ const listStationIds = ({ forwardSections }) => [
 
 test('a service calls at every station, except those that all trains are known to pass', () => {
   const passedIds = patterns.flatMap(({ operation }) => operation.passedStationIds ?? []);
-  const unservedIds = [...getNetwork().stations.keys()].filter((id) => !getRunIndex().stopsByStationId.has(id));
+  const unservedIds = [...getNetwork().stations.keys()].filter((id) => listStationStops(id).length === 0);
   expect(unservedIds.sort()).toEqual(passedIds.sort());
 });
 

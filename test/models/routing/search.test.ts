@@ -16,7 +16,7 @@ import { INFINITE_COST } from '@/models/routing/weights';
 import { memoizeByIdentity } from '@/utils/lazy';
 import { runTask } from '@/utils/task';
 
-const stationId = fc.constantFrom(...getRunIndex().stopsByStationId.keys());
+const stationId = fc.constantFrom(...new Set(getRunIndex().runs.flatMap((run) => run.stopIds)));
 const routeEnds = fc
   .noBias(fc.uniqueArray(stationId, { minLength: 2, maxLength: 2 }))
   .map(([fromStationId, toStationId]) => ({ fromStationId, toStationId }));

@@ -9,7 +9,7 @@ import { sumBy } from '@/utils/collections';
 
 import { listChoices, listTrainIds, searchSegments } from './ask';
 
-const coveredStationIds = [...getRunIndex().stopsByStationId.keys()].filter(
+const coveredStationIds = [...new Set(getRunIndex().runs.flatMap((run) => run.stopIds))].filter(
   (id) => getStation(id).prefecture !== 'Okinawa',
 );
 const stationPair = fc.noBias(fc.uniqueArray(fc.constantFrom(...coveredStationIds), { minLength: 2, maxLength: 2 }));
