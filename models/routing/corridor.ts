@@ -16,7 +16,7 @@ type CorridorQuery = Omit<RouteQuery, 'requiredRides' | 'excludedChangeStationId
 export interface Corridor extends Pick<SearchResult, 'forward' | 'backward' | 'bestCost'> {
   query: CorridorQuery;
   bestRoute: Route;
-  /** The runs that call at its ends and interchanges, whatever the query's filters. */
+  /** The runs of `viaRides`, and those that the query's filter excludes. */
   runs: readonly ReachedRun[];
   viaRides: readonly ViaRide[];
 }
@@ -37,7 +37,7 @@ function findSensibleNodes(tree: SearchTree, opposite: SearchTree, { maxCost, ma
   return new Set(tree.listBoardedNodes().filter(isSensible));
 }
 
-function listCorridorRuns(search: SearchResult): ReachedRun[] {
+function listReachedRuns(search: SearchResult): ReachedRun[] {
   const { forward, backward } = search;
   const boardingNodes = findSensibleNodes(forward, backward, search);
   const listStops = createStopLister(search, boardingNodes, findSensibleNodes(backward, forward, search));
@@ -54,8 +54,9 @@ export function* searchCorridor(query: CorridorQuery, getMaxCost = getMaxSensibl
   const bestRoute = connectEnds(query, listPathRides(search.getBestPath()));
   if (!bestRoute) return null;
   yield;
-  const runs = listCorridorRuns(search);
+  const reachedRuns = listReachedRuns(search);
   yield;
-  const viaRides = runs.map((run) => findViaRide(setup.costs, run, maxCost)).filter((ride) => ride !== null);
-  return { query, forward, backward, bestRoute, bestCost, runs, viaRides };
+  const viaRides = reachedRuns.map((run) => findViaRide(setup.costs, run, maxCost));
+  const runs = reachedRuns.filter(({ directedRun }, index) => viaRides[index] ?? !setup.costs.getRunCosts(directedRun));
+  return { query, forward, backward, bestRoute, bestCost, runs, viaRides: viaRides.filter((ride) => ride !== null) };
 }

@@ -69,7 +69,7 @@ interface Graph {
   directedRuns: DirectedRun[];
 }
 
-const STATIONS_PER_STEP = 200;
+const STATIONS_PER_STEP = 50;
 
 /** Returns the section that leaves a stop towards `stopIndex + step` or, at the end of the run, the one behind it. */
 function getAdjacentSection({ run, stopIndex }: RunStop, step: number): Section {

@@ -1,13 +1,14 @@
 import { findStation, getNetwork, getStation } from '@/models/content/network';
-import { getOrInsert, memoizeByValue } from '@/utils/lazy';
+import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 import { createSteppedGetter } from '@/utils/steppedGetter';
 import type { Task } from '@/utils/task';
 
 import { type Access, type End, getDestination, getOrigin, listReachableStationIds, listStationAccesses } from './ends';
 import { getQueryCosts } from './costs';
+import { getGoalCosts, type GoalCosts } from './goalCosts';
 import { getNozomiAndMizuhoRuns, isUsualService } from './nozomi';
 import { searchPaths } from './search';
-import { createSearchSetup, getZeroBounds, type NodeCosts, type SearchSetup, type SearchSide } from './searchSetup';
+import { createSearchSetup, getZeroBounds, type SearchSetup, type SearchSide } from './searchSetup';
 import type { RouteQuery } from './types';
 
 /** A region is a prefecture. Hokkaido is the size of ten, so it is divided by longitude. */
@@ -16,7 +17,7 @@ function getRegion(stationId: string): string {
   return area === 'hokkaido' ? `${prefecture} ${Math.floor(lon)}` : prefecture;
 }
 
-const STATIONS_PER_STEP = 50;
+const STATIONS_PER_STEP = 200;
 
 function* groupStationIds(): Task<Map<string, string[]>> {
   const stationIdsByRegion = new Map<string, string[]>();
@@ -30,48 +31,57 @@ function* groupStationIds(): Task<Map<string, string[]>> {
 
 const getStationIdsByRegion = createSteppedGetter(groupStationIds);
 
-/** Finds the lowest costs from any station of a region, with every service but Nozomi and Mizuho open both ways. */
-function* searchFromRegion(region: string): Task<NodeCosts> {
-  const setup = createSearchSetup({ fromStationId: '', toStationId: '', allowedRides: isUsualService });
+type Goal = Pick<RouteQuery, 'goal' | 'estimateFareRate'>;
+
+const takeLowerCosts = (first: Int32Array, second: Int32Array) => first.map((cost, index) => Math.min(cost, second[index]!));
+
+/** Finds the lowest cost from any station of a region to each node, with every service but Nozomi and Mizuho open both ways. */
+function* searchFromRegion({ goal, estimateFareRate }: Goal, region: string): Task<Int32Array> {
+  const setup = createSearchSetup({ fromStationId: '', toStationId: '', goal, estimateFareRate, allowedRides: isUsualService });
   yield* getStationIdsByRegion.prepare();
   const entries: Access[] = [];
-  for (const [index, stationId] of getStationIdsByRegion().get(region)!.entries()) {
-    if (index % STATIONS_PER_STEP === 0) yield;
+  for (const stationId of getStationIdsByRegion().get(region)!) {
     entries.push(...listStationAccesses(stationId, 0, () => 0));
+    yield;
   }
-  yield;
   const side: SearchSide = { ...setup.forward, entries, listDepartures: (node) => node.conditionalDepartures };
   const { forward } = yield* searchPaths({ ...setup, forward: side }, { isExhaustive: true });
-  return { arrivalCosts: forward.arrivalCosts, departureCosts: forward.departureCosts };
+  return takeLowerCosts(forward.arrivalCosts, forward.departureCosts);
 }
 
-const getBoundsGetter = memoizeByValue((region: string) => createSteppedGetter(() => searchFromRegion(region)));
+const getBoundsByRegion = memoizeByIdentity<GoalCosts, Map<string, Int32Array>>(() => new Map());
 
-export function* prepareLowerBounds(): Task<void> {
+function* searchRegionBounds(goal: Goal, region: string): Task<Int32Array> {
+  const boundsByRegion = getBoundsByRegion(getGoalCosts(goal));
+  const bounds = boundsByRegion.get(region) ?? (yield* searchFromRegion(goal, region));
+  boundsByRegion.set(region, bounds);
+  return bounds;
+}
+
+export function* prepareLowerBounds(goal: Goal): Task<void> {
   yield* getStationIdsByRegion.prepare();
-  for (const region of getStationIdsByRegion().keys()) yield* getBoundsGetter(region).prepare();
+  for (const region of getStationIdsByRegion().keys()) yield* searchRegionBounds(goal, region);
 }
 
-function takeLowerCosts(first: NodeCosts, second: NodeCosts): NodeCosts {
-  return {
-    arrivalCosts: first.arrivalCosts.map((cost, index) => Math.min(cost, second.arrivalCosts[index]!)),
-    departureCosts: first.departureCosts.map((cost, index) => Math.min(cost, second.departureCosts[index]!)),
-  };
-}
-
-/** Finds lower bounds on the costs between `end` and every node, unless the query's costs can be below them. */
-function* searchLowerBounds(end: End, query: RouteQuery): Task<NodeCosts> {
-  const { goal = 'recommended', extendedRides } = query;
+/** True for the two goals that every answer searches for, unless the query's costs can be below their bounds. */
+function hasLowerBounds(query: RouteQuery): boolean {
+  const { goal = 'recommended', estimateFareRate, extendedRides } = query;
   const allowsNozomi = getNozomiAndMizuhoRuns().some(getQueryCosts(query).getRunCosts);
-  if (goal !== 'recommended' || extendedRides || allowsNozomi) return getZeroBounds();
-  const stationIds = listReachableStationIds(end).filter(findStation);
-  const getters = [...new Set(stationIds.map(getRegion))].map(getBoundsGetter);
-  for (const getBounds of getters) yield* getBounds.prepare();
-  return getters.length > 0 ? getters.map((getBounds) => getBounds()).reduce(takeLowerCosts) : getZeroBounds();
+  return (goal === 'recommended' || estimateFareRate !== undefined) && !extendedRides && !allowsNozomi;
+}
+
+/** Finds a lower bound on the cost between `end` and each node. */
+function* searchLowerBounds(end: End, goal: Goal): Task<Int32Array> {
+  const regionBounds: Int32Array[] = [];
+  for (const region of new Set(listReachableStationIds(end).filter(findStation).map(getRegion))) {
+    regionBounds.push(yield* searchRegionBounds(goal, region));
+  }
+  return regionBounds.length > 0 ? regionBounds.reduce(takeLowerCosts) : getZeroBounds();
 }
 
 /** Like `createSearchSetup`, with lower bounds. The first query from a region has to search for them. */
 export function* createBoundedSetup(query: RouteQuery): Task<SearchSetup> {
+  if (!hasLowerBounds(query)) return createSearchSetup(query);
   const originBounds = yield* searchLowerBounds(getOrigin(query), query);
   return createSearchSetup(query, originBounds, yield* searchLowerBounds(getDestination(query), query));
 }

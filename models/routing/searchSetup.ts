@@ -9,17 +9,11 @@ import { type Departure, type DirectedRun, getGraph, type Node } from './graph';
 import type { Direction, RideFilter, RouteQuery } from './types';
 import { INFINITE_COST } from './weights';
 
-/** By node index: the cost from an end until having alighted there, and until being ready to board there again. */
-export interface NodeCosts {
-  arrivalCosts: Int32Array;
-  departureCosts: Int32Array;
-}
-
 /** What the search from one end of a query may ride. */
 export interface SearchSide {
   entries: readonly Access[];
-  /** No cost from this end is below these. */
-  lowerBounds: NodeCosts;
+  /** By node index. No cost from this end, to alight or to board there, is below these. */
+  lowerBounds: Int32Array;
   /** By transfer index. */
   transferCosts: readonly number[];
   isAvailable: (directedRun: DirectedRun) => boolean;
@@ -34,10 +28,7 @@ export interface SearchSetup extends Record<Direction, SearchSide> {
   requiredRides: readonly RideFilter[];
 }
 
-export const getZeroBounds = createLazyGetter((): NodeCosts => {
-  const zeros = new Int32Array(getGraph().nodes.length);
-  return { arrivalCosts: zeros, departureCosts: zeros };
-});
+export const getZeroBounds = createLazyGetter((): Int32Array => new Int32Array(getGraph().nodes.length));
 
 /** Returns `transferCosts` without the changes that board at one of `stationIds`. */
 function excludeChanges(transferCosts: readonly number[], stationIds: readonly string[], direction: Direction) {

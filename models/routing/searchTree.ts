@@ -1,7 +1,7 @@
 import { BucketQueue } from './bucketQueue';
 import { matchesRide } from './filters';
 import { type Departure, getGraph, type Node } from './graph';
-import type { NodeCosts, SearchSetup, SearchSide } from './searchSetup';
+import type { SearchSetup, SearchSide } from './searchSetup';
 import { INFINITE_COST } from './weights';
 
 /** Stands for the tree's own end of the route, where a state is expected. */
@@ -28,7 +28,7 @@ export interface Meeting {
  * and each bit of a layer stands for one of `requiredRides` that the path has had. The loops are indexed because an
  * interpreter allocates an iterator for each `for…of`.
  */
-export class SearchTree implements NodeCosts {
+export class SearchTree {
   /** These four are by state. */
   readonly arrivalCosts: Int32Array;
   readonly departureCosts: Int32Array;
@@ -43,7 +43,7 @@ export class SearchTree implements NodeCosts {
   private readonly isQueued: Uint8Array;
   private readonly nodes = getGraph().nodes;
   private readonly meeting: Meeting;
-  /** By node index: a lower bound on the cost from alighting there to the other end. */
+  /** By node index: a lower bound on the cost from there to the other end. */
   private readonly remainingCosts: Int32Array;
 
   constructor(setup: SearchSetup, side: SearchSide, oppositeSide: SearchSide, meeting: Meeting) {
@@ -51,7 +51,7 @@ export class SearchTree implements NodeCosts {
     this.setup = setup;
     this.side = side;
     this.meeting = meeting;
-    this.remainingCosts = oppositeSide.lowerBounds.departureCosts;
+    this.remainingCosts = oppositeSide.lowerBounds;
     this.arrivalCosts = new Int32Array(stateCount).fill(INFINITE_COST);
     this.departureCosts = this.arrivalCosts.slice();
     this.rideStarts = new Array<RideStart>(stateCount);
@@ -65,9 +65,8 @@ export class SearchTree implements NodeCosts {
    * A connection is skipped if it leaves no more than `minRemainingCost` below the maximum cost.
    */
   expandBucket(opposite: SearchTree, oppositeCost: number, minRemainingCost: number) {
-    const { arrivalCosts, departureCosts, isQueued, nodes, meeting } = this;
+    const { arrivalCosts, departureCosts, remainingCosts, isQueued, nodes, meeting } = this;
     const { transferCosts, lowerBounds } = this.side;
-    const onwardBounds = opposite.side.lowerBounds.arrivalCosts;
     const states = this.queue.popBucket();
     for (let stateIndex = states.length - 1; stateIndex >= 0; stateIndex--) {
       const arrivalState = states[stateIndex]!;
@@ -79,10 +78,10 @@ export class SearchTree implements NodeCosts {
       const oppositeLayerStart = arrivalCosts.length - nodes.length - layerStart;
       const arrivalCost = arrivalCosts[arrivalState]!;
       const maxRemainingCost = (isMinor ? meeting.maxMinorCost : meeting.maxCost) - arrivalCost;
-      if (this.remainingCosts[index]! >= maxRemainingCost) continue;
+      if (remainingCosts[index]! >= maxRemainingCost) continue;
       // A cost in `opposite` is exact, or else the true one is at least `oppositeCost` less this side's lower bound.
       if (
-        oppositeCost - lowerBounds.arrivalCosts[index]! >= maxRemainingCost &&
+        oppositeCost - lowerBounds[index]! >= maxRemainingCost &&
         opposite.departureCosts[oppositeLayerStart + index]! >= maxRemainingCost
       ) {
         continue;
@@ -101,8 +100,8 @@ export class SearchTree implements NodeCosts {
 
         const maxCost = isMinor ? meeting.maxMinorCost : meeting.maxCost;
         const mayImprove =
-          cost + onwardBounds[toIndex]! < maxCost &&
-          cost + oppositeCost - lowerBounds.departureCosts[toIndex]! < maxCost;
+          cost + remainingCosts[toIndex]! < maxCost &&
+          cost + oppositeCost - lowerBounds[toIndex]! < maxCost;
         if (mayImprove || pathCost < maxCost) {
           this.boardAt(transfer.toNode, layerStart, cost, meeting.maxCost - cost - minRemainingCost);
         }

@@ -94,9 +94,10 @@ export function* warmUp(): Task<void> {
   yield* prepareConnections({ allowedRides, preferredRides: getNationalPassFilter() });
   yield* prepareConnections({ allowedRides, goal: 'cheapest', estimateFareRate });
   yield* prepareCosts({ goal: 'fastest' });
-  yield* prepareLowerBounds();
+  yield* prepareLowerBounds({ goal: 'recommended' });
   yield* mapInSteps(getRunIndex().runs, getSingleFares);
   yield* mapInSteps(getRunIndex().runs, getPrepaidFares);
+  yield* prepareLowerBounds({ goal: 'cheapest', estimateFareRate });
   for (const route of yield* searchCandidateRoutes(SAMPLE_QUERY)) {
     yield;
     priceRoute(route, SAMPLE_QUERY);

@@ -3,7 +3,7 @@ import { remotePlatformRecords } from '@/models/content/loader/network';
 import { stoppingOperations } from '@/models/content/loader/services';
 import { getNetwork, getStation } from '@/models/content/network';
 import { getPatterns } from '@/models/routing/patterns';
-import { getRunIndex } from '@/models/routing/runs';
+import { listStationStops } from '@/models/routing/runs';
 import { INFINITE_COST } from '@/models/routing/weights';
 
 const patterns = [...getPatterns().values()];
