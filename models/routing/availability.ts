@@ -8,9 +8,7 @@ import type { Direction, RouteQuery } from './types';
 
 /** True if whether a route may ride `run` depends on the route's ends, direction or `closedServices`. */
 export function isConditionalRun({ pattern: { service, link } }: Run): boolean {
-  return (
-    service.isOneWay || service.calendar !== null || isExpressBus(service) || Boolean(link?.scenicRouteId)
-  );
+  return service.isOneWay || service.calendar !== null || isExpressBus(service) || Boolean(link?.scenicRouteId);
 }
 
 const listLinks = ({ lines }: Station) => lines.flatMap((line) => line.link ?? []);

@@ -14,7 +14,9 @@ function formatCellKey({ platforms }: Node): string {
 }
 
 function hasJrExpress({ platforms, departures }: Node): boolean {
-  return platforms.fareSystemId === 'jr' && departures.some((call) => call.directedRun.run.pattern.service.hasSurcharge);
+  return (
+    platforms.fareSystemId === 'jr' && departures.some((call) => call.directedRun.run.pattern.service.hasSurcharge)
+  );
 }
 
 /** Sets `isMinor` on the nodes of each area that is dense with them, except where a JR express calls. */

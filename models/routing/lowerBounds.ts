@@ -33,11 +33,18 @@ const getStationIdsByRegion = createSteppedGetter(groupStationIds);
 
 type Goal = Pick<RouteQuery, 'goal' | 'estimateFareRate'>;
 
-const takeLowerCosts = (first: Int32Array, second: Int32Array) => first.map((cost, index) => Math.min(cost, second[index]!));
+const takeLowerCosts = (first: Int32Array, second: Int32Array) =>
+  first.map((cost, index) => Math.min(cost, second[index]!));
 
 /** Finds the lowest cost from any station of a region to each node, with every service but Nozomi and Mizuho open both ways. */
 function* searchFromRegion({ goal, estimateFareRate }: Goal, region: string): Task<Int32Array> {
-  const setup = createSearchSetup({ fromStationId: '', toStationId: '', goal, estimateFareRate, allowedRides: isUsualService });
+  const setup = createSearchSetup({
+    fromStationId: '',
+    toStationId: '',
+    goal,
+    estimateFareRate,
+    allowedRides: isUsualService,
+  });
   yield* getStationIdsByRegion.prepare();
   const entries: Access[] = [];
   for (const stationId of getStationIdsByRegion().get(region)!) {
@@ -67,7 +74,7 @@ export function* prepareLowerBounds(goal: Goal): Task<void> {
 function hasLowerBounds(query: RouteQuery): boolean {
   const { goal = 'recommended', estimateFareRate, extendedRides } = query;
   const allowsNozomi = getNozomiAndMizuhoRuns().some(getQueryCosts(query).getRunCosts);
-  return (goal === 'recommended' || estimateFareRate !== undefined) && !extendedRides && !allowsNozomi;
+  return goal === (estimateFareRate ? 'cheapest' : 'recommended') && !extendedRides && !allowsNozomi;
 }
 
 /** Finds a lower bound on the cost between `end` and each node. */

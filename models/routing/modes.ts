@@ -1,6 +1,6 @@
 import type { ServiceMode } from '@/models/content/schemas/network';
 
-import type { Service } from './types';
+import type { Route, Service } from './types';
 
 /** The kinds of vehicle that a traveller asks for. */
 export const TRAVEL_MODES = ['rail', 'bus', 'ferry', 'tram', 'ropeway'] as const;
@@ -24,4 +24,8 @@ export function getTravelMode({ mode }: Service): TravelMode {
 
 export function isExpressBus({ mode }: Service): boolean {
   return mode === 'highway_bus' || mode === 'airport_bus';
+}
+
+export function ridesExpressBus({ rides }: Route): boolean {
+  return rides.some((ride) => isExpressBus(ride.service));
 }

@@ -55,7 +55,7 @@ export function createSearchSetup(
   const needsOwnRide = ({ directedRun: { run, isConditional } }: Departure) =>
     isConditional || requiredRides.some((filter) => matchesRide(filter, run, 0, run.stops.length - 1));
 
-  function createSide(end: End, direction: Direction, lowerBounds: NodeCosts): SearchSide {
+  function createSide(end: End, direction: Direction, lowerBounds: Int32Array): SearchSide {
     const canBoard = ({ directedRun }: Departure) => isAvailable(directedRun, direction);
     return {
       entries: listAccesses(end, avoidsEndWalks).filter(canBoard),

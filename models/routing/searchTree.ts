@@ -100,8 +100,7 @@ export class SearchTree {
 
         const maxCost = isMinor ? meeting.maxMinorCost : meeting.maxCost;
         const mayImprove =
-          cost + remainingCosts[toIndex]! < maxCost &&
-          cost + oppositeCost - lowerBounds[toIndex]! < maxCost;
+          cost + remainingCosts[toIndex]! < maxCost && cost + oppositeCost - lowerBounds[toIndex]! < maxCost;
         if (mayImprove || pathCost < maxCost) {
           this.boardAt(transfer.toNode, layerStart, cost, meeting.maxCost - cost - minRemainingCost);
         }

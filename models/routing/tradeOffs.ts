@@ -18,6 +18,7 @@ export interface RunFares {
 export interface TradeOff {
   seconds: number;
   effortSeconds: number;
+  rideCount: number;
   yen: number;
   /** Returns null if the path takes too long once its minutes are rounded, or visits a station twice. */
   getRoute: () => Route | null;
@@ -26,6 +27,7 @@ export interface TradeOff {
 /** A path to one vertex. A vertex's labels are a linked list, in which `balancedCost` rises and `thriftyCost` falls. */
 interface Label {
   seconds: number;
+  rideCount: number;
   yen: number;
   balancedCost: number;
   thriftyCost: number;
@@ -41,6 +43,7 @@ const THRIFTY_SECONDS_PER_YEN = 15;
 
 const ORIGIN_LABEL: Label = {
   seconds: 0,
+  rideCount: 0,
   yen: 0,
   balancedCost: 0,
   thriftyCost: 0,
@@ -88,7 +91,8 @@ function addLabels(labels: Label | null, parents: Label | null, edge: TimedEdge,
     if ((previous && previous.thriftyCost <= thriftyCost) || parent.seconds > edge.maxStartSeconds) continue;
     while (next && next.thriftyCost >= thriftyCost) next = next.next;
     const seconds = parent.seconds + edge.seconds;
-    const label: Label = { seconds, yen: parent.yen + yen, balancedCost, thriftyCost, edge, parent, next };
+    const rideCount = parent.rideCount + (edge.ride ? 1 : 0);
+    const label: Label = { seconds, rideCount, yen: parent.yen + yen, balancedCost, thriftyCost, edge, parent, next };
     if (previous) previous.next = label;
     else head = label;
     previous = label;
@@ -121,10 +125,20 @@ export function createTradeOffFinder(ends: RouteEnds, scope: TimedScope) {
 
     const tradeOffs: TradeOff[] = [];
     for (let label = labels.at(-1); label; label = label.next) {
-      const { seconds, yen, balancedCost } = label;
+      const { seconds, rideCount, yen, balancedCost } = label;
       const effortSeconds = balancedCost - yen * BALANCED_SECONDS_PER_YEN;
-      tradeOffs.push({ seconds, effortSeconds, yen, getRoute: getRoute.bind(null, label) });
+      tradeOffs.push({ seconds, effortSeconds, rideCount, yen, getRoute: getRoute.bind(null, label) });
     }
     return tradeOffs;
   };
+}
+
+/** Returns the route of the first of `tradeOffs` that has one. */
+export function findFirstRoute(tradeOffs: readonly TradeOff[]): Route | null {
+  return tradeOffs.find(({ getRoute }) => getRoute())?.getRoute() ?? null;
+}
+
+/** `tradeOffs` are in descending order of fare. */
+export function findCheapestRoute(tradeOffs: readonly TradeOff[]): Route | null {
+  return findFirstRoute([...tradeOffs].reverse());
 }

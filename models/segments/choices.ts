@@ -1,3 +1,4 @@
+import { ridesExpressBus } from '@/models/routing/modes';
 import { isDistinctRoute } from '@/models/routing/overlap';
 import { getFareSystemId } from '@/models/routing/platforms';
 import { countChanges } from '@/models/routing/routes';
@@ -7,6 +8,7 @@ import { selectBestValue } from './bestValue';
 import { describePricedRoute, getUntaxedYen, type PricedRoute } from './buildSegment';
 import { ridesNozomiOrMizuho } from '@/models/routing/nozomi';
 import { estimateCoveredYen } from './passShare';
+import { hasInfrequentRide } from './recommendation';
 import type { RouteRequest, SegmentChoice, SegmentTag } from './types';
 
 const MAX_CHOICE_COUNT = 6;
@@ -24,6 +26,9 @@ const COMPARABLE_MAX_EXTRA_YEN = 700;
 const COMPARABLE_TIME_FACTOR = 1.5;
 const COMPARABLE_MAX_EXTRA_MINUTES = 35;
 
+/** A traveller may prefer another railway's simple way although it is dearer and slower. */
+const MAX_SIMPLE_CHANGE_COUNT = 1;
+
 const getRoute = (candidate: PricedRoute) => candidate.route;
 const getMinutes = (candidate: PricedRoute) => candidate.route.minutes;
 const getEffort = ({ route }: PricedRoute) => route.minutes + countChanges(route) * CHANGE_EFFORT_MINUTES;
@@ -37,7 +42,11 @@ function countExtraChanges(candidate: PricedRoute, baseline: PricedRoute): numbe
 /** True if `candidate` saves enough time or money over `baseline` to justify the changes that it adds. */
 function isImprovement(candidate: PricedRoute, baseline: PricedRoute): boolean {
   const multiplier = 1 + Math.max(0, countExtraChanges(candidate, baseline));
-  const minSavingYen = multiplier * Math.max(MIN_SAVING_YEN, getUntaxedYen(baseline) * MIN_SAVING_SHARE);
+  // A bus can sell out, so trains that cost less than it are worth their changes.
+  const replacesBus = ridesExpressBus(baseline.route) && !ridesExpressBus(candidate.route);
+  const minSavingYen = replacesBus
+    ? MIN_SAVING_YEN
+    : multiplier * Math.max(MIN_SAVING_YEN, getUntaxedYen(baseline) * MIN_SAVING_SHARE);
   const minSavingMinutes = multiplier * Math.max(MIN_SAVING_MINUTES, getMinutes(baseline) * MIN_SAVING_SHARE);
   return (
     getMinutes(baseline) - getMinutes(candidate) >= minSavingMinutes ||
@@ -68,6 +77,17 @@ function isDistinctCandidate(candidate: PricedRoute, kept: readonly PricedRoute[
   return isDistinctRoute(candidate.route.rides, kept.map(getRoute));
 }
 
+/** True if `other` costs less than `candidate`, and is no worse in time, changes, frequency or use of the national pass. */
+function isDominatedBy(candidate: PricedRoute, other: PricedRoute): boolean {
+  return (
+    getUntaxedYen(other) < getUntaxedYen(candidate) &&
+    getMinutes(other) <= getMinutes(candidate) &&
+    countExtraChanges(other, candidate) <= 0 &&
+    (hasInfrequentRide(candidate.route) || !hasInfrequentRide(other.route)) &&
+    getPassOwedYen(other) <= getPassOwedYen(candidate)
+  );
+}
+
 /** Keeps each of `others` that improves on all those kept before it, or is a different way of similar quality. */
 function listWorthwhileCandidates(recommended: PricedRoute, others: readonly PricedRoute[]): PricedRoute[] {
   const kept = [recommended];
@@ -90,7 +110,11 @@ export function selectChoices(
   alternatives: readonly PricedRoute[],
 ): [SegmentChoice, ...SegmentChoice[]] {
   const recommended = selectBestValue(request, routerChoice, alternatives);
-  const others = [routerChoice, ...alternatives].filter((candidate) => candidate !== recommended);
+  const pricedRoutes = [routerChoice, ...alternatives];
+  const isPointless = (candidate: PricedRoute) =>
+    countChanges(candidate.route) > MAX_SIMPLE_CHANGE_COUNT &&
+    pricedRoutes.some((other) => isDominatedBy(candidate, other));
+  const others = pricedRoutes.filter((candidate) => candidate !== recommended && !isPointless(candidate));
   // On a tie, a tag goes to the recommended way and otherwise to the easier one.
   const candidates = [
     recommended,

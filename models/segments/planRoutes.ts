@@ -7,7 +7,7 @@ import { listDistinctRoutes } from '@/models/routing/routes';
 import { createScope, type ScopeRide } from '@/models/routing/scope';
 import type { SearchTree } from '@/models/routing/searchTree';
 import { createTimedScope, type TimedScope } from '@/models/routing/timedScope';
-import { createTradeOffFinder, type TradeOff } from '@/models/routing/tradeOffs';
+import { createTradeOffFinder, findCheapestRoute, findFirstRoute, type TradeOff } from '@/models/routing/tradeOffs';
 import type { Route, RouteEnds, RouteQuery } from '@/models/routing/types';
 import { convertMinutesToCost } from '@/models/routing/weights';
 import { sumBy } from '@/utils/collections';
@@ -43,13 +43,6 @@ function getBalancedYen({ yen, seconds, effortSeconds }: TradeOff, { ownMinutes 
   return yen + (effortSeconds + Math.max(0, ownMinutes * 60 - seconds)) * YEN_PER_SECOND;
 }
 
-/** Returns the route of the first of `tradeOffs` that has one. */
-function findFirstRoute(tradeOffs: readonly TradeOff[]): Route | null {
-  return tradeOffs.find(({ getRoute }) => getRoute())?.getRoute() ?? null;
-}
-
-const findCheapestRoute = (tradeOffs: readonly TradeOff[]) => findFirstRoute([...tradeOffs].reverse());
-
 /** Lists the route of the best value, and any that come within `marginYen` of it. */
 function listBestValueRoutes(tradeOffs: readonly TradeOff[], query: PlanRouteQuery, marginYen: number) {
   const getYen = (tradeOff: TradeOff) => getBalancedYen(tradeOff, query);
@@ -78,7 +71,10 @@ function listDistinctPrepayments(scope: TimedScope): Prepayment[] {
 function* searchScopeRoutes(query: PlanRouteQuery, scope: TimedScope): Task<(Route | null)[]> {
   const listTradeOffs = createTradeOffFinder(query, scope);
   const singleFareTradeOffs = listTradeOffs(getSingleFares);
-  const routes = [...listBestValueRoutes(singleFareTradeOffs, query, ESTIMATE_MARGIN_YEN), findCheapestRoute(singleFareTradeOffs)];
+  const routes = [
+    ...listBestValueRoutes(singleFareTradeOffs, query, ESTIMATE_MARGIN_YEN),
+    findCheapestRoute(singleFareTradeOffs),
+  ];
   for (const prepayment of listDistinctPrepayments(scope)) {
     yield;
     const tradeOffs = listTradeOffs((run) => getPrepaidFares(run).get(prepayment) ?? getSingleFares(run));

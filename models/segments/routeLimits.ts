@@ -10,8 +10,10 @@ export function getMaxMinutes(bestRoute: Route): number {
   return Math.max(MAX_TRAVEL_MINUTES, bestRoute.minutes * MAX_TRAVEL_TIME_FACTOR);
 }
 
+export function getMaxChangeCount(bestRoute: Route): number {
+  return countChanges(bestRoute) + MAX_EXTRA_CHANGE_COUNT;
+}
+
 export function isSensibleRoute(route: Route, bestRoute: Route): boolean {
-  return (
-    route.minutes <= getMaxMinutes(bestRoute) && countChanges(route) <= countChanges(bestRoute) + MAX_EXTRA_CHANGE_COUNT
-  );
+  return route.minutes <= getMaxMinutes(bestRoute) && countChanges(route) <= getMaxChangeCount(bestRoute);
 }

@@ -34,9 +34,12 @@ function* searchRideRoutes(query: RouteQuery, filters: QueryFilters): Task<Route
   }
 
   const scope = corridor ? createScope(corridor, filters.allowedRides) : [];
-  const otherRoutes = listDistinctRoutes(
-    corridor ? [...(yield* searchCheaperRoutes(corridor, scope)), ...listAlternativeRoutes(corridor)] : [],
-  ).filter((route) => !revisitsStation(route));
+  yield;
+  const alternatives = corridor ? listAlternativeRoutes(corridor) : [];
+  const cheaperRoutes = corridor ? yield* searchCheaperRoutes(corridor, scope, alternatives) : [];
+  const otherRoutes = listDistinctRoutes([...cheaperRoutes, ...alternatives]).filter(
+    (route) => !revisitsStation(route),
+  );
   yield;
   const fasterRoutes = listDistinctRoutes(
     listFasterRoutes({ ...query, allowedRides: filters.allowedRides }, (fasterQuery) =>

@@ -89,14 +89,20 @@ export const getSingleFares = memoizeByIdentity((run: Run) => sumFares(listHops(
 
 /** Returns what remains of a run's single fares with each prepayment that pays for any of it. */
 export const getPrepaidFares = memoizeByIdentity((run: Run): ReadonlyMap<Prepayment, RunFares> => {
-  const { pattern: { service, lines }, stops } = run;
+  const {
+    pattern: { service, lines },
+    stops,
+  } = run;
   const hops = listHops(run);
   const prepaidFares = new Map<Prepayment, RunFares>();
   const faresByLevels = new Map<string, RunFares>();
   function addPrepayment(prepayment: Prepayment, level: number, isValid: (section: Section) => unknown) {
     const levels = hops.map(({ sections }) => (sections.every(isValid) ? level : COVER_LEVELS.none));
     if (level === COVER_LEVELS.none || !levels.includes(level)) return;
-    const fares = Math.min(...levels) >= COVER_LEVELS.full ? getFreeFares(stops.length) : getOrInsert(faresByLevels, levels.join(''), () => sumFares(hops, levels));
+    const fares =
+      Math.min(...levels) >= COVER_LEVELS.full
+        ? getFreeFares(stops.length)
+        : getOrInsert(faresByLevels, levels.join(''), () => sumFares(hops, levels));
     prepaidFares.set(prepayment, fares);
   }
 

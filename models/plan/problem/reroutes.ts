@@ -28,7 +28,7 @@ const MAX_ADDED_TIME_SHARE = 1 / 3;
 const MAX_ADDED_MINUTES_WITHOUT_GREEN_SEAT = 30;
 
 /** A leg to or from a place may use any of its stations, except one that also serves the other end. */
-function createQuery({ leg, baseRoute }: PlanLeg): PlanRouteQuery {
+function createQuery({ leg, baseRoute }: PlanLeg, preference: Preference): PlanRouteQuery {
   const { fromStationId, toStationId, rides, minutes } = baseRoute!.datedRoute.route;
   const fromIds = listChoiceStationIds({ stationId: fromStationId, placeId: leg.fromPlaceId });
   const toIds = listChoiceStationIds({ stationId: toStationId, placeId: leg.toPlaceId });
@@ -39,6 +39,7 @@ function createQuery({ leg, baseRoute }: PlanLeg): PlanRouteQuery {
     otherToStationIds: toIds.filter((id) => id !== toStationId && !fromIds.includes(id)),
     ownMinutes: minutes,
     maxMinutes: minutes + Math.max(MAX_ADDED_MINUTES, minutes * MAX_ADDED_TIME_SHARE),
+    seeksLowestPrice: preference === 'lowest_price',
     hasAirportExpress: rides.some(isAirportExpress),
   };
 }
@@ -67,9 +68,12 @@ function keepsSeatClass(candidate: DatedRoute, base: DatedRoute): boolean {
   );
 }
 
-export function needsRouteSearch(leg: PlanLeg): boolean {
-  return !hasSearchedRoutes({ ...createQuery(leg), seeksLowestPrice: false });
+export function hasCachedRoutes(leg: PlanLeg, preference: Preference): boolean {
+  return hasSearchedRoutes(createQuery(leg, preference));
 }
+
+export const needsRouteSearch = (leg: PlanLeg) =>
+  !hasCachedRoutes(leg, 'balanced') && !hasCachedRoutes(leg, 'lowest_price');
 
 /** A route that does not run on `date` may hide the best one that does, so that takes a second search. */
 function* searchOpenRoutes(query: PlanRouteQuery, date: IsoDate): Task<ReadonlyMap<string, Route>> {
@@ -80,7 +84,7 @@ function* searchOpenRoutes(query: PlanRouteQuery, date: IsoDate): Task<ReadonlyM
 
 /** The slow ways that the app offers save too little for Balanced, and would double the time of its search. */
 function* searchLegRoutes(planLeg: PlanLeg, preference: Preference): Task<ReadonlyMap<string, Route>> {
-  const query = { ...createQuery(planLeg), seeksLowestPrice: preference === 'lowest_price' };
+  const query = createQuery(planLeg, preference);
   const { date } = planLeg.baseRoute!.datedRoute;
   const routes = yield* searchOpenRoutes(query, date);
   if (!query.seeksLowestPrice) return routes;

@@ -13,6 +13,7 @@ import { findRouteInScope } from '@/models/routing/scopeSearch';
 import { searchPaths } from '@/models/routing/search';
 import { createSearchSetup } from '@/models/routing/searchSetup';
 import { INFINITE_COST } from '@/models/routing/weights';
+import { estimateFareRate } from '@/models/segments/fareRates';
 import { memoizeByIdentity } from '@/utils/lazy';
 import { runTask } from '@/utils/task';
 
@@ -84,13 +85,16 @@ test.each(['recommended', 'cheapest'])('the best %s cost is that of a plain sear
   }
 });
 
-test.each(['recommended', 'fastest', 'cheapest'])('pruning does not change the best %s cost', (goal) => {
-  const property = fc.property(routeEnds, (ends) => {
-    const query = { ...ends, goal, allowedRides: isUsualService };
-    expect(search(query).bestCost).toBe(searchExhaustively(query).bestCost);
-  });
-  fc.assert(property, { seed: 1, numRuns: 40 });
-});
+test.each([{ goal: 'recommended' }, { goal: 'fastest' }, { goal: 'cheapest', estimateFareRate }])(
+  'pruning does not change the best $goal cost',
+  (goal) => {
+    const property = fc.property(routeEnds, (ends) => {
+      const query = { ...ends, ...goal, allowedRides: isUsualService };
+      expect(search(query).bestCost).toBe(searchExhaustively(query).bestCost);
+    });
+    fc.assert(property, { seed: 1, numRuns: 40 });
+  },
+);
 
 test('the lower bounds, which leave out the Nozomi, do not hide it from a query that allows it', () => {
   const query = { fromStationId: 'nikko', toStationId: 'beppu' };
@@ -119,16 +123,19 @@ test('both trees are exact at every node of a route that costs at most 20 minute
   fc.assert(property, { seed: 1, numRuns: 40 });
 });
 
-test('a region’s lower bound exceeds no cost from one of its stations', () => {
-  const property = fc.property(stationId, (fromStationId) => {
-    // A search for an unknown station labels the whole network.
-    const query = { fromStationId, toStationId: 'unknown', allowedRides: isUsualService };
-    const { departureCosts } = searchExhaustively(query).forward;
-    const bounds = runTask(createBoundedSetup(query)).forward.lowerBounds.departureCosts;
-    expect(departureCosts.findIndex((cost, node) => bounds[node] > cost)).toBe(-1);
-  });
-  fc.assert(property, { seed: 1, numRuns: 60 });
-});
+test.each([{ goal: 'recommended' }, { goal: 'cheapest', estimateFareRate }])(
+  'a region’s $goal bound exceeds no cost from one of its stations',
+  (goal) => {
+    const property = fc.property(stationId, (fromStationId) => {
+      // A search for an unknown station labels the whole network.
+      const query = { ...goal, fromStationId, toStationId: 'unknown', allowedRides: isUsualService };
+      const { departureCosts } = searchExhaustively(query).forward;
+      const bounds = runTask(createBoundedSetup(query)).forward.lowerBounds;
+      expect(departureCosts.findIndex((cost, node) => bounds[node] > cost)).toBe(-1);
+    });
+    fc.assert(property, { seed: 1, numRuns: 30 });
+  },
+);
 
 test.each([
   ['asakusa', 'namba'],

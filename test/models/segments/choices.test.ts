@@ -1,4 +1,16 @@
-import { HANEDA, listChoices, listSegments, listServiceIds, listTrainIds, NARITA, searchSegments } from './ask';
+import { countChanges } from '@/models/routing/routes';
+import { getSegment } from '@/models/segments';
+
+import {
+  HANEDA,
+  listChoices,
+  listSegments,
+  listServiceIds,
+  listTrainIds,
+  NARITA,
+  OPTIONS,
+  searchSegments,
+} from './ask';
 
 const findTagged = (choices, tag) => choices.find(({ tags }) => tags.includes(tag)).segment;
 
@@ -35,6 +47,46 @@ test.each([
   ['imadegawa', 'mitejima', 950],
 ])('the cheapest way from %s to %s costs at most ¥%i', (fromId, toId, maxYen) => {
   expect(findTagged(listChoices(fromId, toId), 'cheapest').totalYen).toBeLessThanOrEqual(maxYen);
+});
+
+const getLowestYen = (...args) => Math.min(...listSegments(...args).map((segment) => segment.totalYen));
+
+test.each([
+  ['port-town-higashi', 'nagakute-kosenjo'],
+  ['sannomiya', 'arima-onsen'],
+])('a highway bus from %s to %s does not displace the cheaper trains', (fromId, toId) => {
+  const { rides } = findTagged(listChoices(fromId, toId), 'cheapest').route;
+  expect(rides.map((ride) => ride.service.mode)).not.toContain('highway_bus');
+});
+
+test('offers the stopping trains beside a highway bus that costs a little less', () => {
+  expect(listSegments('nagoya', 'osaka').flatMap(listServiceIds)).toEqual(
+    expect.arrayContaining(['local.osaka-nagoya-bus', 'special-rapid']),
+  );
+});
+
+test.each([
+  ['sapporo', 'otaru', 730],
+  ['osaka', 'takamatsu', 4500],
+])('offers the slow bus from %s to %s, which at ¥%i is the cheapest way', (fromId, toId, expectedYen) => {
+  expect(getLowestYen(fromId, toId)).toBe(expectedYen);
+});
+
+test('offers no runner-up that is dearer and slower than a way with as many changes', () => {
+  const knownWay = getSegment(
+    'meitetsu-gifu~walk~gifu~tokaido-nagoya-rapid~nagoya~local.nagoya-higashiyama~fushimi-aichi~local.nagoya-tsurumai~hirabari',
+    OPTIONS,
+  );
+  const isWorse = ({ totalYen, route }) =>
+    totalYen > knownWay.totalYen &&
+    route.minutes >= knownWay.route.minutes &&
+    countChanges(route) >= countChanges(knownWay.route);
+  expect(listSegments('meitetsu-gifu', 'hirabari').filter(isWorse)).toEqual([]);
+});
+
+test('a long journey boards the shinkansen where that costs less and takes no longer', () => {
+  const { rides } = listSegments('omorimachi', 'rembo')[0].route;
+  expect(rides.find((ride) => ride.service.kind === 'shinkansen').fromStationId).toBe('ueno');
 });
 
 test.each([
