@@ -3,12 +3,12 @@ import { getOrInsert } from '@/utils/lazy';
 import type { Corridor } from './corridor';
 import { getQueryCosts, type RunCosts } from './costs';
 import type { Interchange, Node, Transfer } from './graph';
+import { selectInterchanges } from './interchanges';
 import type { RunRide } from './paths';
 import { getRunningSeconds, getRunningTenthsKm } from './patterns';
 import type { ReachedRun, ReachedStop } from './reachedRuns';
 import type { SearchTree } from './searchTree';
 import type { RideFilter } from './types';
-import type { ViaRide } from './viaRides';
 import { convertMinutesToCost } from './weights';
 
 export interface ScopeRide extends RunRide {
@@ -34,9 +34,6 @@ export interface Vertex {
 
 /** The rides and changes of a corridor as an acyclic graph, in topological order from the origin to the destination. */
 export type Scope = readonly Vertex[];
-
-const MAX_INTERCHANGE_COUNT = 16;
-const RANK_OFFSET_SECONDS = 300;
 
 /** Against the best route through either of its vertices, a ride may add a base cost plus a share of its own time. */
 const BASE_DETOUR_COST = convertMinutesToCost(10);
@@ -102,27 +99,14 @@ function sortVertices(origin: Vertex, destination: Vertex): Vertex[] {
   return vertices;
 }
 
-/**
- * Selects the interchanges on the routes of the best via rides. A ride ranks by the cost that it adds for its length, so
- * another way across the country precedes a small variation in a city.
- */
-function selectInterchanges({ forward, backward, bestCost, viaRides }: Corridor): Set<Interchange> {
-  const getRank = ({ routeCost, seconds }: ViaRide) => (routeCost - bestCost) / (seconds + RANK_OFFSET_SECONDS);
-  const bestRides = viaRides
-    .map((ride) => ({ ride, rank: getRank(ride) }))
-    .sort((first, second) => first.rank - second.rank);
-  const interchanges = new Set<Interchange>();
-  const addNode = (node: Node) => interchanges.add(node.interchange);
-  for (const { ride } of bestRides) {
-    if (interchanges.size >= MAX_INTERCHANGE_COUNT) break;
-    if (ride.boarding.node) forward.listChangeNodes(ride.boarding.node.index).forEach(addNode);
-    if (ride.alighting.node) backward.listChangeNodes(ride.alighting.node.index).forEach(addNode);
-  }
-  return interchanges;
+interface ScopeOptions {
+  /** Replaces the filter of the corridor's query. */
+  allowedRides?: RideFilter;
+  /** A route may change at these stations of the corridor, as well as at its best interchanges. */
+  changeStationIds?: readonly string[];
 }
 
-/** `allowedRides` replaces the filter of the corridor's query. */
-export function createScope(corridor: Corridor, allowedRides?: RideFilter): Scope {
+export function createScope(corridor: Corridor, { allowedRides, changeStationIds = [] }: ScopeOptions = {}): Scope {
   const { query, forward, backward, bestCost } = corridor;
   const origin = createVertex(-Infinity, bestCost);
   const destination = createVertex(Infinity, bestCost);
@@ -146,7 +130,7 @@ export function createScope(corridor: Corridor, allowedRides?: RideFilter): Scop
   }
 
   const { getRunCosts } = getQueryCosts({ ...query, allowedRides });
-  const interchanges = selectInterchanges(corridor);
+  const interchanges = selectInterchanges(corridor, changeStationIds);
   const isSelected = ({ node }: ReachedStop) => !node || interchanges.has(node.interchange);
   corridor.runs.forEach(({ directedRun, stops }) => {
     const runCosts = getRunCosts(directedRun);

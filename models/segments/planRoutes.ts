@@ -1,9 +1,10 @@
 import { getStation, isAirport } from '@/models/content/network';
+import { getStretchEndIds } from '@/models/passes/areas';
 import { getNationalPassFilter } from '@/models/passes/nationalPass';
 import { type Corridor, searchCorridor } from '@/models/routing/corridor';
 import { searchRoute } from '@/models/routing/findRoute';
 import type { ReachedStop } from '@/models/routing/reachedRuns';
-import { listDistinctRoutes } from '@/models/routing/routes';
+import { listDistinctRoutes, listSurchargeRides } from '@/models/routing/routes';
 import { createScope, type ScopeRide } from '@/models/routing/scope';
 import type { SearchTree } from '@/models/routing/searchTree';
 import { createTimedScope, type TimedScope } from '@/models/routing/timedScope';
@@ -84,6 +85,11 @@ function* searchScopeRoutes(query: PlanRouteQuery, scope: TimedScope): Task<(Rou
   return routes;
 }
 
+/** Lists the stops of the route's expresses at which the area of some pass ends, as at Himeji. */
+function listAreaEndIds(route: Route): string[] {
+  return listSurchargeRides(route).flatMap(({ stopIds }) => stopIds.filter((id) => getStretchEndIds().has(id)));
+}
+
 /** The national pass's best route can lie outside the corridor, as from Kobe to Tokushima without the bus. */
 function* searchNationalPassRoute(
   { query, forward, backward }: Corridor,
@@ -110,7 +116,7 @@ export function* searchPlanRoutes(query: PlanRouteQuery): Task<Route[]> {
   const corridor = yield* searchCorridor({ ...createRouteQuery(query), closedServices }, getMaxCost);
   if (!corridor) return [];
   yield;
-  const scope = createScope(corridor);
+  const scope = createScope(corridor, { changeStationIds: listAreaEndIds(corridor.bestRoute) });
   yield;
   const routes = yield* searchScopeRoutes(query, createTimedScope(scope, maxMinutes));
   if (query.hasAirportExpress) {

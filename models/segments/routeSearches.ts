@@ -33,7 +33,7 @@ function* searchRideRoutes(query: RouteQuery, filters: QueryFilters): Task<Route
     return yield* searchRideRoutes({ ...query, avoidsEndWalks: false }, filters);
   }
 
-  const scope = corridor ? createScope(corridor, filters.allowedRides) : [];
+  const scope = corridor ? createScope(corridor, { allowedRides: filters.allowedRides }) : [];
   yield;
   const alternatives = corridor ? listAlternativeRoutes(corridor) : [];
   const cheaperRoutes = corridor ? yield* searchCheaperRoutes(corridor, scope, alternatives) : [];
