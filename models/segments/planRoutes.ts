@@ -21,8 +21,8 @@ export interface PlanRouteQuery extends RouteEnds, Pick<RouteQuery, 'closedServi
   /** The time of the route that the leg has now. A plan counts no gain for being faster. */
   ownMinutes: number;
   maxMinutes: number;
-  /** Lists the cheapest route with each prepayment, however little it saves for its time, and not only the best value. */
-  seeksLowestPrice?: boolean;
+  /** Leaves out each prepayment's cheapest route, unless it is also its best value. */
+  valuesTime?: boolean;
   /** Also lists the best routes that keep to an airport express. */
   hasAirportExpress?: boolean;
 }
@@ -80,7 +80,7 @@ function* searchScopeRoutes(query: PlanRouteQuery, scope: TimedScope): Task<(Rou
     yield;
     const tradeOffs = listTradeOffs((run) => getPrepaidFares(run).get(prepayment) ?? getSingleFares(run));
     routes.push(...listBestValueRoutes(tradeOffs, query, 0));
-    if (query.seeksLowestPrice) routes.push(findCheapestRoute(tradeOffs));
+    if (!query.valuesTime) routes.push(findCheapestRoute(tradeOffs));
   }
   return routes;
 }

@@ -56,14 +56,18 @@ function* prepareConnections(query: Partial<RouteQuery>): Task<void> {
   }
 }
 
+let isPricingPrepared = false;
+
 /** Builds, in short steps, the indexes that pricing a saved route with any pass would otherwise build. */
 export function* preparePricing(): Task<void> {
+  if (isPricingPrepared) return;
   yield* getGraph.prepare();
   yield* prepareTariffs();
   for (const pass of PASSES) {
     yield;
     getPassFilter(pass);
   }
+  isPricingPrepared = true;
 }
 
 let isRoutingPrepared = false;

@@ -39,7 +39,7 @@ function createQuery({ leg, baseRoute }: PlanLeg, preference: Preference): PlanR
     otherToStationIds: toIds.filter((id) => id !== toStationId && !fromIds.includes(id)),
     ownMinutes: minutes,
     maxMinutes: minutes + Math.max(MAX_ADDED_MINUTES, minutes * MAX_ADDED_TIME_SHARE),
-    seeksLowestPrice: preference === 'lowest_price',
+    valuesTime: preference !== 'lowest_price',
     hasAirportExpress: rides.some(isAirportExpress),
   };
 }
@@ -87,7 +87,7 @@ function* searchLegRoutes(planLeg: PlanLeg, preference: Preference): Task<Readon
   const query = createQuery(planLeg, preference);
   const { date } = planLeg.baseRoute!.datedRoute;
   const routes = yield* searchOpenRoutes(query, date);
-  if (!query.seeksLowestPrice) return routes;
+  if (query.valuesTime) return routes;
   const offeredRoutes = (yield* searchCandidateRoutes(query)).filter(
     (route) => route.rides.length > 0 && route.minutes <= query.maxMinutes && !findRouteClosure(route, date),
   );

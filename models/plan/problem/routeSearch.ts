@@ -14,8 +14,8 @@ type Routes = ReadonlyMap<string, Route>;
 const routeCache = new QuickLRU<string, Routes>({ maxSize: 100 });
 
 function formatCacheKey(query: PlanRouteQuery): string {
-  const { ownMinutes, seeksLowestPrice, hasAirportExpress, closedServices = [] } = query;
-  const options = [ownMinutes, seeksLowestPrice, hasAirportExpress, ...closedServices.map(({ id }) => id)];
+  const { ownMinutes, valuesTime, hasAirportExpress, closedServices = [] } = query;
+  const options = [ownMinutes, valuesTime, hasAirportExpress, ...closedServices.map(({ id }) => id)];
   return `${getOrigin(query)} ${getDestination(query)} ${options}`;
 }
 
