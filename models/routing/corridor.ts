@@ -16,7 +16,7 @@ type CorridorQuery = Omit<RouteQuery, 'requiredRides' | 'excludedChangeStationId
 export interface Corridor extends Pick<SearchResult, 'forward' | 'backward' | 'bestCost'> {
   query: CorridorQuery;
   bestRoute: Route;
-  /** The runs of `viaRides`, and those that the query's filter excludes. */
+  /** The runs between its ends and nodes, whatever the query's filters. */
   runs: readonly ReachedRun[];
   viaRides: readonly ViaRide[];
 }
@@ -43,7 +43,10 @@ function listReachedRuns(search: SearchResult): ReachedRun[] {
   const listStops = createStopLister(search, boardingNodes, findSensibleNodes(backward, forward, search));
   const directedRuns = new Set(forward.side.entries.map((entry) => entry.directedRun));
   boardingNodes.forEach((node) => node.departures.forEach((call) => directedRuns.add(call.directedRun)));
-  return [...directedRuns].filter(forward.side.isAvailable).map(listStops);
+  return [...directedRuns]
+    .filter(forward.side.isAvailable)
+    .map(listStops)
+    .filter(({ stops }) => stops.length > 0);
 }
 
 /** `getMaxCost` is given the best route's cost. Returns null if there is no route. */
@@ -54,9 +57,8 @@ export function* searchCorridor(query: CorridorQuery, getMaxCost = getMaxSensibl
   const bestRoute = connectEnds(query, listPathRides(search.getBestPath()));
   if (!bestRoute) return null;
   yield;
-  const reachedRuns = listReachedRuns(search);
+  const runs = listReachedRuns(search);
   yield;
-  const viaRides = reachedRuns.map((run) => findViaRide(setup.costs, run, maxCost));
-  const runs = reachedRuns.filter(({ directedRun }, index) => viaRides[index] ?? !setup.costs.getRunCosts(directedRun));
-  return { query, forward, backward, bestRoute, bestCost, runs, viaRides: viaRides.filter((ride) => ride !== null) };
+  const viaRides = runs.map((run) => findViaRide(setup.costs, run, maxCost)).filter((ride) => ride !== null);
+  return { query, forward, backward, bestRoute, bestCost, runs, viaRides };
 }

@@ -17,8 +17,17 @@ export type ReachedStop = {
 
 export interface ReachedRun {
   directedRun: DirectedRun;
-  /** In travel order. At one stop, alighting comes first. */
+  /** In travel order, from a boarding to an alighting. At one stop, alighting comes first. */
   stops: ReachedStop[];
+}
+
+/** Keeps the stops from the first boarding to the last alighting. */
+function trimStops(stops: readonly ReachedStop[]): ReachedStop[] {
+  let startIndex = 0;
+  let endIndex = stops.length;
+  while (startIndex < endIndex && !stops[startIndex]!.isBoarding) startIndex++;
+  while (startIndex < endIndex && stops[endIndex - 1]!.isBoarding) endIndex--;
+  return stops.slice(startIndex, endIndex);
 }
 
 /** Returns a function that lists a run's stops at the ends of a search, at `boardingNodes` and at `alightingNodes`. */
@@ -51,9 +60,9 @@ export function createStopLister(
     }
     const entries = entriesByRun.get(directedRun);
     const exits = exitsByRun.get(directedRun);
-    if (!entries && !exits) return { directedRun, stops };
+    if (!entries && !exits) return { directedRun, stops: trimStops(stops) };
     const allStops = listEndStops(false, exits).concat(stops, listEndStops(true, entries));
     allStops.sort((first, second) => (first.stopIndex - second.stopIndex) * directedRun.step);
-    return { directedRun, stops: allStops };
+    return { directedRun, stops: trimStops(allStops) };
   };
 }

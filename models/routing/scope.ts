@@ -107,7 +107,7 @@ interface ScopeOptions {
 }
 
 export function createScope(corridor: Corridor, { allowedRides, changeStationIds = [] }: ScopeOptions = {}): Scope {
-  const { query, forward, backward, bestCost } = corridor;
+  const { query, forward, backward, bestRoute, bestCost } = corridor;
   const origin = createVertex(-Infinity, bestCost);
   const destination = createVertex(Infinity, bestCost);
   const departures = new Map<Node, Vertex>();
@@ -130,7 +130,8 @@ export function createScope(corridor: Corridor, { allowedRides, changeStationIds
   }
 
   const { getRunCosts } = getQueryCosts({ ...query, allowedRides });
-  const interchanges = selectInterchanges(corridor, changeStationIds);
+  const bestChangeIds = bestRoute.rides.slice(1).map((ride) => ride.fromStationId);
+  const interchanges = selectInterchanges(corridor, [...bestChangeIds, ...changeStationIds]);
   const isSelected = ({ node }: ReachedStop) => !node || interchanges.has(node.interchange);
   corridor.runs.forEach(({ directedRun, stops }) => {
     const runCosts = getRunCosts(directedRun);

@@ -141,6 +141,7 @@ test.each([
   ['asakusa', 'namba'],
   ['kamakura', 'kawagoe'],
   ['takayama', 'nagasaki'],
+  ['mino-akasaka', 'nukanan'],
 ])('the scope from %s to %s holds the best route', (fromStationId, toStationId) => {
   const corridor = runTask(searchCorridor({ fromStationId, toStationId }));
   expect(findRouteInScope(corridor.query, createScope(corridor)).minutes).toBe(corridor.bestRoute.minutes);
