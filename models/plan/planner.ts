@@ -10,16 +10,16 @@ import type { Task } from '@/utils/task';
 
 import type { AdviceTerms } from './adviceTypes';
 import { buildProblem } from './problem/buildProblem';
-import { MAX_REROUTED_LEG_COUNT, needsRouteSearch } from './problem/reroutes';
+import { hasCachedRoutes, MAX_REROUTED_LEG_COUNT } from './problem/reroutes';
 import { type PlanLeg, prepareTrip } from './problem/trip';
 import type { Cost, Problem, Solution } from './problem/types';
 import { solveProblem } from './search/solveProblem';
-import { hasLongGap } from './tickets/journeyGraph';
+import { hasLongGap } from './tickets/ticketSource';
 
 /** The limits on the work for one trip, whatever its length. A search that reaches one is no longer exact. */
 const MAX_COVERS_PER_ROUTE = { full: 20, quick: 6 };
 const STATE_BUDGET = 4000;
-const MAX_TICKET_WORK_COUNTS = { best: 2000, runner_up: 800 };
+const MAX_TICKET_WORK_COUNTS = { best: 500, runner_up: 350 };
 
 type PlanRank = keyof typeof MAX_TICKET_WORK_COUNTS;
 
@@ -98,7 +98,7 @@ export function* createPlanner<Input extends LegDraft>(
     const limits = {
       maxStatesPerLeg: Math.ceil(STATE_BUDGET / legs.length),
       maxWorkCount: MAX_TICKET_WORK_COUNTS[rank],
-      needsProof: rank === 'best' && problem.isComplete,
+      isThorough: rank === 'best',
     };
     return solveProblem(problem, preference, limits);
   }
@@ -116,7 +116,7 @@ export function* createPlanner<Input extends LegDraft>(
     const boughtYen = sumBy(plan.purchases, ({ stored, price }) => (stored.isBought ? price.partyYen : 0));
     const isAsSolved = plan.totalYen + plan.forgoneIcSavingYen - boughtYen <= getSolutionCost(solution).yen;
     const isProven = problem.isComplete && solution.isOptimal && isAsSolved;
-    return { plan, isExact: isProven && !(problem.tickets && hasLongGap(problem.tickets.graph)) };
+    return { plan, isExact: isProven && !(problem.tickets && hasLongGap(problem.tickets)) };
   }
 
   function* buildFullProblem(allowsReroutes: boolean): Task<Problem> {
@@ -139,7 +139,9 @@ export function* createPlanner<Input extends LegDraft>(
     });
   }
 
-  const isQuick = !isLong && highestFareLegs.filter(needsRouteSearch).length <= MAX_QUICK_SEARCH_COUNT;
+  const isQuick =
+    !isLong &&
+    highestFareLegs.filter((leg) => !hasCachedRoutes(leg, terms.preference)).length <= MAX_QUICK_SEARCH_COUNT;
   return { evaluate, solve, estimateCost, buildFullProblem, buildQuickProblem, isQuick };
 }
 

@@ -1,12 +1,13 @@
-import { hasReservedSeat, type SeatOptions } from '@/models/passes/datedRoute';
+import { hasReservedSeat } from '@/models/passes/datedRoute';
 import { type Fare, isJrBaseFare, priceFares, type Pricer } from '@/models/passes/fares';
 import { priceBaseFares } from '@/models/tariff/baseFare';
 import { listJourneys } from '@/models/tariff/journeys';
 import { priceJrTicket } from '@/models/tariff/jr/fare';
 import { isJrRide } from '@/models/tariff/rideGroups';
 import { type Chain, extendChain, startChain } from '@/models/tariff/stopovers/chain';
-import { buildStopoverTicket, type StopoverTicket } from '@/models/tariff/stopovers/ticket';
+import { getStopoverTicket, type StopoverTicket } from '@/models/tariff/stopovers/ticket';
 import { getRangeKey, getTrack, sliceTrack, type Track, type TrackRange } from '@/models/tariff/stopovers/track';
+import type { SeatOptions } from '@/models/tariff/types';
 import type { IsoDate } from '@/utils/dates';
 import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 
@@ -25,8 +26,6 @@ export function findJourneyTrack(segmentId: string): Track | null {
   return journey && isJrRide(journey.firstRide) && journey.rides.length === rides.length ? getTrack(rides) : null;
 }
 
-const getTicket = memoizeByIdentity(buildStopoverTicket);
-
 /** Returns null if a route is gone, or if the routes do not make one ticket that allows stopovers. */
 export function parseStopoverTicket(segmentIds: readonly string[]): StopoverTicket | null {
   let chain: Chain | null = null;
@@ -35,7 +34,7 @@ export function parseStopoverTicket(segmentIds: readonly string[]): StopoverTick
     chain = track && (chain ? extendChain(chain, track) : startChain(track));
     if (!chain) return null;
   }
-  return chain && getTicket(chain);
+  return chain && getStopoverTicket(chain);
 }
 
 export function priceStopoverTicket(ticket: StopoverTicket, date: IsoDate): Fare | undefined {

@@ -1,7 +1,6 @@
 import { getEntitlement } from '@/models/passes/catalog';
 import type { Entitlement } from '@/models/passes/types';
 import { createBoughtTicket } from '@/models/plan/tickets/boughtTickets';
-import { buildJourneyGraph } from '@/models/plan/tickets/journeyGraph';
 import { createJourneyCollector } from '@/models/plan/tickets/journeys';
 import type { Task } from '@/utils/task';
 
@@ -12,7 +11,7 @@ import { listProductOffers } from './productOffers';
 import { listReroutes } from './reroutes';
 import { createRightRegistry } from './rights';
 import type { CandidateRoute, PlanLeg, PlanTrip } from './trip';
-import type { Offer, Option, Problem } from './types';
+import type { Option, Problem } from './types';
 import { addSaving, createProductCatalog, listWindows, type ProductCatalog, type Saving } from './windows';
 
 interface ProblemScope {
@@ -74,13 +73,13 @@ export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem
   const options: Option[][] = [];
   for (const leg of legs) options.push(yield* listLegOptions(leg, paymentsByLeg[leg.index]!, context));
 
-  const graph = collector.journeys.length > 1 ? yield* buildJourneyGraph(collector.journeys) : null;
+  const { journeys } = collector;
   const hasAllRoutes = !scope.allowsReroutes || legs.every((leg) => !leg.canReroute || scope.reroutedLegs.has(leg));
   return {
     options,
     offers: [...productOffers, ...boughtTickets.flatMap((ticket) => ticket.listOffers())],
     rights: registry.rights,
-    tickets: graph && { graph, party, offers: new Set<Offer>() },
+    tickets: journeys.length > 0 ? { legs, journeys, party, offersByKey: new Map() } : null,
     isComplete: hasAllRoutes && paymentsByLeg.every(({ isComplete }) => isComplete),
   };
 }

@@ -3,8 +3,8 @@
 import type { Entitlement } from '@/models/passes/types';
 import type { Usage } from '@/models/passes/usage';
 import type { RouteChange } from '@/models/plan/routeChanges';
-import type { JourneyGraph } from '@/models/plan/tickets/journeyGraph';
-import type { Party, Purchase } from '@/models/trips/records';
+import type { TicketSource } from '@/models/plan/tickets/ticketSource';
+import type { Purchase } from '@/models/trips/records';
 
 /** What a choice costs. `effortYen` weighs its added time, changes and purchases, and is never paid. */
 export interface Cost {
@@ -50,13 +50,6 @@ export interface Offer extends Cost {
   /** In leg order, at most one for each leg. Never empty. */
   rights: readonly Right[];
   exclusion: Exclusion;
-}
-
-/** New stopover tickets are too many to list, so each search adds to `offers` those that it could use. */
-export interface TicketSource {
-  graph: JourneyGraph;
-  party: Party;
-  offers: Set<Offer>;
 }
 
 export interface Problem {

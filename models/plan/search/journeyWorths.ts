@@ -1,21 +1,21 @@
-import type { JourneyGraph } from '@/models/plan/tickets/journeyGraph';
+import type { JrJourney } from '@/models/plan/tickets/journeys';
 import type { Task } from '@/utils/task';
 
 import { type LowerBounds, raiseShares, sumNeedShares } from './lowerBounds';
 import type { WeighedOption } from './weighedOptions';
 
 /**
- * Returns, by right index, what each journey of `graph` is worth on a new ticket: its share, less what its cheapest
+ * Returns, by right index, what each of `journeys` is worth on a new ticket: its share, less what its cheapest
  * option costs above the leg's bound. To give shares to the journeys that no offer has yet, it modifies `bounds`.
  */
 export function* computeWorths(
   legs: readonly (readonly WeighedOption[])[],
-  graph: JourneyGraph,
+  journeys: readonly JrJourney[],
   bounds: LowerBounds,
 ): Task<number[]> {
   const { shares } = bounds;
   const isJourney = new Array<boolean>(shares.length).fill(false);
-  for (const { index } of graph.nodes.map(({ journey }) => journey.right)) {
+  for (const { index } of journeys.map(({ right }) => right)) {
     isJourney[index] = true;
     if (shares[index] === Infinity) shares[index] = 0;
   }
@@ -23,7 +23,11 @@ export function* computeWorths(
   const worths = new Array<number>(shares.length).fill(-Infinity);
   for (const [legIndex, legOptions] of legs.entries()) {
     const { bound } = bounds.legs[legIndex]!;
-    const options = legOptions.filter(({ option }) => option.needs.some(({ rights }) => isJourney[rights[0]!.index]));
+    const options = legOptions.filter(
+      ({ option }) =>
+        option.needs.some(({ rights }) => isJourney[rights[0]!.index]) &&
+        sumNeedShares(option.needs, bounds) < Infinity,
+    );
     raiseShares(options, bound, bounds);
     for (const { option, cost } of options) {
       let excess = cost + sumNeedShares(option.needs, bounds) - bound;

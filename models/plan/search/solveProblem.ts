@@ -1,71 +1,65 @@
 /**
- * A trip allows too many stopover tickets to list, so they are added by column generation. Any plan costs at least the
- * lower bound plus the slacks of its purchases. A solution is therefore optimal once every ticket that the search has not
- * seen has a slack of at least the solution's gap to that bound.
+ * A trip allows too many stopover tickets to offer them all, so they are added by column generation: the lower bounds say
+ * what each JR journey is worth, and each round adds tickets that cost little more than their journeys are worth.
  */
 
 import type { Preference } from '@/constants/tripOptions';
-import { weighCost } from '@/models/plan/costs';
 import type { Problem, Solution } from '@/models/plan/problem/types';
-import type { JourneyGraph } from '@/models/plan/tickets/journeyGraph';
-import { searchTickets } from '@/models/plan/tickets/ticketSearch';
-import { sumBy } from '@/utils/collections';
+import { addPromisingTickets } from '@/models/plan/tickets/beamSearch';
+import { addTicketsWithinSlack, listAllRoutes } from '@/models/plan/tickets/exhaustiveSearch';
+import type { TicketSource } from '@/models/plan/tickets/ticketSource';
 import type { Task } from '@/utils/task';
 
-import { computeWorths } from './journeyWorths';
-import { computeLowerBounds } from './lowerBounds';
-import { findShortestPath } from './shortestPath';
-import { listWeighedLegs } from './weighedOptions';
+import { createSolver, type Solver } from './solver';
 
 interface SearchLimits {
   maxStatesPerLeg: number;
-  /** The most paths and bridges that the search for stopover tickets tries. */
+  /** No further round of the beam search starts after this many paths and joints. */
   maxWorkCount: number;
-  /** If false, the search ends with the first round that does not improve the solution. */
-  needsProof: boolean;
+  /** If false, the search ends with the first beam that finds no ticket. */
+  isThorough: boolean;
 }
 
-const MAX_FIRST_BEAM_WIDTH = 4;
+/** By round of the exhaustive search. Each round lowers the slack that the next one has to cover. */
+const MAX_NEW_TICKET_COUNTS = [16, 32, 64, 128, 256, 512];
 
-/** Returns the widest beam with which a round is sure to reach the end of the trip within `maxWorkCount`. */
-function getFirstBeamWidth({ nodes }: JourneyGraph, maxWorkCount: number): number {
-  // Each unit of width allows a path and a bridge to each node.
-  return Math.max(1, Math.min(MAX_FIRST_BEAM_WIDTH, Math.floor(maxWorkCount / (2 * nodes.length))));
+const FIRST_BEAM_WIDTH = 2;
+
+/** Returns true if the solver has seen every ticket that could be part of a cheaper plan. */
+function* searchExhaustively(solver: Solver, source: TicketSource): Task<boolean> {
+  const routes = yield* listAllRoutes(source, yield* solver.valueJourneys());
+  if (!routes) return false;
+  for (const maxCount of MAX_NEW_TICKET_COUNTS) {
+    const hasNewTickets = yield* addTicketsWithinSlack(source, routes, yield* solver.valueJourneys(), maxCount);
+    if (!hasNewTickets) return true;
+    yield* solver.solveAgain();
+  }
+  return false;
+}
+
+function* searchByBeam(solver: Solver, source: TicketSource, { maxWorkCount, isThorough }: SearchLimits): Task<void> {
+  let beamWidth = FIRST_BEAM_WIDTH;
+  let keepsProducts = false;
+  let workCount = 0;
+  while (workCount < maxWorkCount) {
+    const valuation = yield* keepsProducts ? solver.valueWithSameProducts() : solver.valueJourneys();
+    const round = yield* addPromisingTickets(source, valuation, beamWidth);
+    if (round.hasNewTickets) yield* solver.solveAgain();
+    workCount += round.workCount;
+
+    // Loose bounds undervalue the journeys that other passes would pay for, so every second round leaves those out.
+    const { gap, offers } = solver.getSolution();
+    keepsProducts = !keepsProducts && gap > 0 && offers.some(({ entitlement }) => entitlement);
+    const mayFindMore = round.hasNewTickets || (isThorough && (round.isTruncated || keepsProducts));
+    if (!mayFindMore) return;
+    if (round.isTruncated) beamWidth *= round.hasNewTickets ? 1.5 : 3;
+  }
 }
 
 export function* solveProblem(problem: Problem, preference: Preference, limits: SearchLimits): Task<Solution> {
-  const { tickets, rights } = problem;
-  const legs = yield* listWeighedLegs(problem, preference);
-
-  function* solveWithKnownTickets() {
-    const offers = problem.offers.concat([...(tickets?.offers ?? [])]);
-    const bounds = yield* computeLowerBounds({ legs, offers, rights }, preference);
-    const solution = yield* findShortestPath(bounds, limits.maxStatesPerLeg);
-    const cost = sumBy([...solution.offers, ...solution.options], (choice) => weighCost(choice, preference));
-    return { solution, cost, worths: tickets ? yield* computeWorths(legs, tickets.graph, bounds) : [] };
-  }
-
-  let latest = yield* solveWithKnownTickets();
-  if (!tickets) return latest.solution;
-  // With more tickets, the limit on states can make a solution worse.
-  let best = latest;
-  let round = { beamWidth: getFirstBeamWidth(tickets.graph, limits.maxWorkCount), maxWorkCount: Infinity };
-  let remainingWorkCount = limits.maxWorkCount;
-  while (remainingWorkCount > 0) {
-    const query = { ...round, preference, worths: latest.worths, maxSlack: latest.solution.gap };
-    const { offers, isConclusive, workCount, skippedCount } = yield* searchTickets(tickets, query);
-    for (const offer of offers) tickets.offers.add(offer);
-    if (offers.length > 0) latest = yield* solveWithKnownTickets();
-
-    const canProve = limits.needsProof && latest.solution.isOptimal && tickets.graph.isComplete;
-    if (canProve && isConclusive) return latest.solution;
-    const isImproved = latest.cost < best.cost;
-    if (isImproved) best = latest;
-    remainingWorkCount -= workCount;
-    const isProofInReach = canProve && workCount + skippedCount <= remainingWorkCount;
-    if (isConclusive || !(isImproved || isProofInReach)) break;
-    // Without new tickets the worths are the same, so only a much wider beam can find more.
-    round = { beamWidth: round.beamWidth * (offers.length > 0 ? 2 : 8), maxWorkCount: remainingWorkCount };
-  }
-  return { ...best.solution, isOptimal: false };
+  const { tickets } = problem;
+  const solver = yield* createSolver(problem, preference, limits.maxStatesPerLeg);
+  if (!tickets || (limits.isThorough && (yield* searchExhaustively(solver, tickets)))) return solver.getSolution();
+  yield* searchByBeam(solver, tickets, limits);
+  return { ...solver.getSolution(), isOptimal: false };
 }

@@ -16,7 +16,7 @@ export interface WeighedOption {
 export function* listWeighedLegs(problem: Problem, preference: Preference): Task<WeighedOption[][]> {
   const isOffered = new Array<boolean>(problem.rights.length).fill(false);
   for (const { rights } of problem.offers) for (const { index } of rights) isOffered[index] = true;
-  for (const { journey } of problem.tickets?.graph.nodes ?? []) isOffered[journey.right.index] = true;
+  for (const { right } of problem.tickets?.journeys ?? []) isOffered[right.index] = true;
   const canMeet = ({ rights }: Need) => rights.some(({ index }) => isOffered[index]);
 
   const legs: WeighedOption[][] = [];

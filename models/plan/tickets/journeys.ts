@@ -16,17 +16,14 @@ import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 export interface JrJourney {
   leg: PlanLeg;
   right: Right;
-  /** The part of `fareTrack` that a ticket may include. It starts at the station with `entryIndex`. */
   track: Track;
-  tenthsKm: number;
-  fareTrack: Track;
-  entryIndex: number;
   fare: Fare;
   fareYen: number;
   datedRoute: DatedRoute;
 }
 
-const getTrackKey = memoizeByIdentity(
+/** Equal for tracks through the same stations on the same fare tables. */
+export const getTrackKey = memoizeByIdentity(
   ({ stationIds, addOnTenthsKm }: Track) => `${addOnTenthsKm.at(-1)} ${stationIds.join()}`,
 );
 
@@ -45,17 +42,7 @@ export function createJourneyCollector(party: Party, { getRight }: RightRegistry
     // What an under-six with a seat pays depends on the trains, and not only on the track.
     const right = getRight(leg.index, party.seatedInfants > 0 ? formatJourneyId(fare.rides) : getTrackKey(track));
     return getOrInsert(choicesByRight, right, () => {
-      journeys.push({
-        leg,
-        right,
-        track,
-        tenthsKm: track.tenthsKm.at(-1)!,
-        fareTrack: track,
-        entryIndex: 0,
-        fare,
-        fareYen: sumForParty(fare, party),
-        datedRoute,
-      });
+      journeys.push({ leg, right, track, fare, fareYen: sumForParty(fare, party), datedRoute });
       return [{ need: { rights: [right], usage: NO_USAGE }, yen: 0 }];
     });
   }

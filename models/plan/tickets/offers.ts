@@ -1,41 +1,41 @@
-import { getPurchaseEffortYen } from '@/models/plan/costs';
+import { getPurchaseEffortYen, weighCost } from '@/models/plan/costs';
 import { NO_EXCLUSION } from '@/models/plan/problem/exclusions';
+import type { PlanLeg } from '@/models/plan/problem/trip';
 import type { Offer } from '@/models/plan/problem/types';
-import { getTravellerAmount } from '@/models/tariff/childFares';
-import { findJrRevisionDate, findTicketFare } from '@/models/tariff/jr/fare';
+import { halveAmount } from '@/models/tariff/childFares';
+import { findRevisionDate } from '@/models/tariff/fareConditions';
+import { findTicketFare } from '@/models/tariff/jr/fare';
 import type { Chain } from '@/models/tariff/stopovers/chain';
-import { buildStopoverTicket, mayBeValid } from '@/models/tariff/stopovers/ticket';
-import type { Track, TrackRange } from '@/models/tariff/stopovers/track';
-import { includeCityZones } from '@/models/tariff/stopovers/uses';
-import { getHeadcount, sumFares } from '@/models/trips/party';
+import { getStopoverTicket, mayBeValid } from '@/models/tariff/stopovers/ticket';
+import type { Track } from '@/models/tariff/stopovers/track';
+import { getHeadcount } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
-import { findJourneyTrack, listSideFares, splitFare } from '@/models/trips/stopoverFares';
+import { findJourneyTrack } from '@/models/trips/stopoverFares';
+import { sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
-import { getOrInsert, memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
+import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 
-import type { TicketCandidate } from './candidates';
-import { formatJourneyId } from './journeys';
+import { listAssignments } from './assignments';
+import { formatJourneyId, type JrJourney } from './journeys';
+import type { Valuation } from './ticketSource';
 
-/** What is kept of a priced ticket. Its route is too large to keep for each candidate. */
-interface Quote {
-  validDayCount: number;
-  adultYen: number;
-  childYen: number;
-  /** The ranges of the chain, with the rides that its city zones include. */
-  ranges: readonly TrackRange[];
+/** A stopover ticket that is not priced yet. It is valid from the day of `firstLeg`. */
+export interface TicketRoute {
+  chain: Chain;
+  firstLeg: PlanLeg;
 }
 
-function quoteChain(chain: Chain, date: IsoDate): Quote | null {
-  const ticket = buildStopoverTicket(chain);
+interface TicketOffer extends Offer {
+  slack: number;
+  /** How many tracks of its chain are bridges, or journeys that it does not pay for. */
+  unpaidTrackCount: number;
+}
+
+function quoteChain(chain: Chain, date: IsoDate) {
+  const ticket = mayBeValid(chain, 1) && getStopoverTicket(chain);
   const fare = ticket && findTicketFare(ticket, date);
   if (!fare) return null;
-  const ranges = chain.ranges.map((range) => includeCityZones(ticket, range));
-  return {
-    validDayCount: ticket.validDayCount,
-    adultYen: fare.amount.yen,
-    childYen: getTravellerAmount(fare.amount, 'child', 'down').yen,
-    ranges,
-  };
+  return { ticket, adultYen: fare.amount.yen, childYen: halveAmount(fare.amount, 'down').yen };
 }
 
 const getQuoter = memoizeByIdentity((chain: Chain) => memoizeByValue((date: IsoDate) => quoteChain(chain, date)));
@@ -46,47 +46,47 @@ const findStoredId = memoizeByIdentity(({ rides }: Track) => {
   return findJourneyTrack(segmentId) && segmentId;
 });
 
-/** Returns null if the ticket is invalid, has no price, or costs no less than the fares that it replaces. */
-function createOffer({ chain, journeys }: TicketCandidate, party: Party): Offer | null {
-  const firstLeg = journeys[0]!.leg;
-  const dayCount = journeys.at(-1)!.leg.day - firstLeg.day + 1;
-  const quote = mayBeValid(chain, dayCount) && getQuoter(chain)(findJrRevisionDate(firstLeg.leg.date));
-  if (!quote || dayCount > quote.validDayCount) return null;
-
-  let sideFaresYen = 0;
-  let replacedYen = 0;
-  let hasReservedSeat = false;
-  for (let index = 0; index < journeys.length; index++) {
-    const journey = journeys[index];
-    if (!journey) continue;
-    const { fare, fareTrack, entryIndex, datedRoute } = journey;
-    const { firstIndex, lastIndex } = quote.ranges[index]!;
-    const range = { track: fareTrack, firstIndex: entryIndex + firstIndex, lastIndex: entryIndex + lastIndex };
-    const split = splitFare(fare, range, datedRoute);
-    if (!split) return null;
-    sideFaresYen += sumFares(listSideFares(split), party);
-    replacedYen += journey.fareYen;
-    hasReservedSeat ||= split.hasReservedSeat;
+/**
+ * Lists an offer for each way in which the ticket for `route` can pay for some of `journeys` within `maxSlack`, and for
+ * less than their fares. An offer's price includes its side fares.
+ */
+export function listOffers(
+  route: TicketRoute,
+  journeys: readonly JrJourney[],
+  party: Party,
+  valuation: Valuation,
+): TicketOffer[] {
+  const { chain, firstLeg } = route;
+  const { preference, worths, maxSlack } = valuation;
+  const startDate = firstLeg.leg.date;
+  const quote = getQuoter(chain)(findRevisionDate(startDate));
+  if (!quote) return [];
+  const { ticket, adultYen, childYen } = quote;
+  function getTicketCost(hasReservedSeat: boolean) {
+    const { adultCount, childCount } = getHeadcount(party, hasReservedSeat);
+    return { yen: adultCount * adultYen + childCount * childYen, effortYen: getPurchaseEffortYen(null) };
   }
-  const { adultCount, childCount } = getHeadcount(party, hasReservedSeat);
-  const yen = adultCount * quote.adultYen + childCount * quote.childYen + sideFaresYen;
-  if (yen >= replacedYen) return null;
 
-  const segmentIds = chain.ranges.map(({ track }) => findStoredId(track));
-  if (!segmentIds.every((segmentId) => segmentId !== null)) return null;
-  return {
-    purchase: { kind: 'stopover_ticket', segmentIds, startDate: firstLeg.leg.date, isBought: false },
-    entitlement: null,
-    yen,
-    effortYen: getPurchaseEffortYen(null),
-    rights: journeys.filter((journey) => journey !== null).map(({ right }) => right),
-    exclusion: NO_EXCLUSION,
-  };
-}
-
-const offerCache = new WeakMap<TicketCandidate, Offer | null>();
-
-/** A candidate belongs to one trip, so `party` is the same on each call for it. The offer's price includes side fares. */
-export function findOffer(candidate: TicketCandidate, party: Party): Offer | null {
-  return getOrInsert(offerCache, candidate, () => createOffer(candidate, party));
+  const isValidFor = ({ leg: { day } }: JrJourney) => day >= firstLeg.day && day < firstLeg.day + ticket.validDayCount;
+  const minGain = weighCost(getTicketCost(false), preference) - maxSlack;
+  const assignments = listAssignments(journeys.filter(isValidFor), { ticket, party, preference, worths, minGain });
+  return assignments.flatMap(({ journeys: paidJourneys, hasReservedSeat, sideFaresYen, gain }) => {
+    const cost = getTicketCost(hasReservedSeat);
+    const slack = weighCost(cost, preference) - gain;
+    const yen = cost.yen + sideFaresYen;
+    if (slack >= maxSlack || yen >= sumBy(paidJourneys, ({ fareYen }) => fareYen)) return [];
+    const tracks = chain.ranges.map(({ track }) => track);
+    const segmentIds = tracks.map(findStoredId);
+    if (!segmentIds.every((segmentId) => segmentId !== null)) return [];
+    return {
+      purchase: { kind: 'stopover_ticket', segmentIds, startDate, isBought: false },
+      entitlement: null,
+      yen,
+      effortYen: cost.effortYen,
+      rights: paidJourneys.map(({ right }) => right),
+      exclusion: NO_EXCLUSION,
+      slack,
+      unpaidTrackCount: tracks.filter((track) => paidJourneys.every((journey) => journey.track !== track)).length,
+    };
+  });
 }

@@ -1,138 +1,148 @@
 import FlatQueue from 'flatqueue';
 
-import { getMinRiddenTenthsKm, MAX_CITY_ZONE_TENTHS_KM } from '@/models/tariff/stopovers/ticket';
+import { startChain } from '@/models/tariff/stopovers/chain';
+import { estimateFareYen, FARE_TIERS } from '@/models/tariff/stopovers/fareEstimate';
+import { getMinRiddenTenthsKm, mayBeValid } from '@/models/tariff/stopovers/ticket';
 import type { Task } from '@/utils/task';
 
-import { extendCandidate, startCandidate, type TicketCandidate } from './candidates';
-import { getJoint, type JourneyEdge, type JourneyGraph, type JourneyNode } from './journeyGraph';
-import { computePathBounds, getTierYen, type TierBounds } from './pathBounds';
+import { estimateSideFaresYen, getTierYen, listUsableChains } from './joints';
+import type { JourneyEdge, JourneyNode } from './journeyGraph';
+import type { JrJourney } from './journeys';
+import type { TicketRoute } from './offers';
 
-interface Path {
-  candidate: TicketCandidate;
-  /** The sum of the worths of its journeys. */
-  worthYen: number;
+/** Paths from an early leg have the best bounds, but often meet themselves later. They must not fill a beam. */
+const MAX_SHARE_OF_FIRST_LEG = 1 / 6;
+
+/** A path of the journey graph that ends at `node`. */
+interface Path extends TicketRoute {
+  previous: Path | null;
+  node: JourneyNode;
+  /** The worths of its journeys less their side fares. */
+  gainYen: number;
 }
 
 /** A linked list of the paths that end at one node. */
 interface PathList {
   path: Path;
-  /** By tier index: the least loss so far of `path`, and of any path of the list. */
+  /** By fare tier: the loss so far of `path`, and the least of any path of the list. */
   lossYen: readonly number[];
   minLossYen: readonly number[];
   next: PathList | null;
 }
 
-/** Goes along `edge` with each of `paths` or, once the edge's joint is known, with the first one only. */
+/** Goes along `edge` with each of `paths` or, once the edge's joint is laid out, with the first one only. */
 interface Step {
   paths: PathList;
   edge: JourneyEdge;
   isFirstOnly: boolean;
 }
 
-interface PathQuery {
-  /** By node index. */
-  worthYen: readonly number[];
-  maxLossYen: number;
-  /** The most paths that are followed through one node, and the most bridges to it that are laid out. */
-  beamWidth: number;
-  /** The most paths and bridges in all. */
-  maxWorkCount: number;
+export function listPathJourneys({ previous, node }: Path): JrJourney[] {
+  return (previous ? listPathJourneys(previous) : []).concat(node.journey);
 }
 
-/** False if no ticket that goes on along `edge` can be long enough to last until then. */
-function mayLastUntil({ chain, journeys }: TicketCandidate, { bridge, target }: JourneyEdge): boolean {
-  const maxTenthsKm = chain.tenthsKm + (bridge?.tenthsKm ?? 0) + target.journey.tenthsKm + target.spareTenthsKm;
-  return maxTenthsKm > getMinRiddenTenthsKm(target.journey.leg.day - journeys[0]!.leg.day + 1);
+const countDaysUntil = ({ firstLeg }: Path, { journey }: JourneyNode) => journey.leg.day - firstLeg.day + 1;
+
+/** Returns the loss of `path` as a ticket. Journeys that it has expired for count for nothing. */
+export function estimateLossYen(path: Path): number {
+  let validPath = path;
+  while (validPath.previous && !mayBeValid(path.chain, countDaysUntil(path, validPath.node))) {
+    validPath = validPath.previous;
+  }
+  return validPath.previous ? estimateFareYen(path.chain.tenthsKm) - validPath.gainYen : Infinity;
 }
 
-function prependPath(path: Path, next: PathList | null, bounds: readonly TierBounds[]): PathList {
-  const { candidate, worthYen } = path;
+/** True if going on along `edge` can make a ticket last until its target, or until a journey that `path` is too short for. */
+function mayLastLonger(path: Path, { joint, target }: JourneyEdge): boolean {
+  const { tenthsKm } = path.chain;
+  const maxTenthsKm = tenthsKm + joint.gapTenthsKm + joint.later.totalTenthsKm;
+  if (maxTenthsKm + target.spareTenthsKm > getMinRiddenTenthsKm(countDaysUntil(path, target))) return true;
+  const neededTenthsKm = getMinRiddenTenthsKm(countDaysUntil(path, path.node));
+  return tenthsKm <= neededTenthsKm && neededTenthsKm < maxTenthsKm;
+}
+
+function startPath(node: JourneyNode): Path {
+  const { leg, track } = node.journey;
+  return { chain: startChain(track), firstLeg: leg, previous: null, node, gainYen: node.worthYen };
+}
+
+function listExtendedPaths(previous: Path, node: JourneyNode): Path[] {
+  const { track } = node.journey;
+  return listUsableChains(previous.chain, track).map((chain) => {
+    const gainYen = previous.gainYen + node.worthYen - estimateSideFaresYen(previous.chain, track, chain);
+    return { chain, firstLeg: previous.firstLeg, previous, node, gainYen };
+  });
+}
+
+function prependPath(path: Path, next: PathList | null): PathList {
+  const { chain, node, gainYen } = path;
   // The next joint can cut the last journey short.
-  const minTenthsKm = candidate.chargedTenthsKm - candidate.lastNode.journey.tenthsKm - MAX_CITY_ZONE_TENTHS_KM;
-  const lossYen = bounds.map(({ tier }) => tier.getBaseYen(minTenthsKm) + getTierYen(candidate, tier) - worthYen);
+  const minTenthsKm = chain.tenthsKm - node.journey.track.totalTenthsKm;
+  const lossYen = FARE_TIERS.map(
+    (tier) => tier.getBaseYen(minTenthsKm) + chain.tenthsKm * tier.yenPerTenthKm - gainYen,
+  );
   const minLossYen = next ? next.minLossYen.map((yen, index) => Math.min(yen, lossYen[index]!)) : lossYen;
   return { path, lossYen, minLossYen, next };
 }
 
 /**
- * Lists the paths of two or more journeys that may lose less than `maxLossYen`, as they are or when extended. Those
- * with the lowest bounds are followed first. The list is complete if no step had to be skipped.
+ * Lists paths of two or more journeys that may lose less than `maxLossYen`, as they are or when extended. At each node, only
+ * the best `beamWidth` paths are followed, and only as many joints are laid out.
  */
-export function* listPaths(
-  graph: JourneyGraph,
-  { worthYen, maxLossYen, beamWidth, maxWorkCount }: PathQuery,
-): Task<{ paths: Path[]; workCount: number; skippedCount: number }> {
-  const bounds = yield* computePathBounds(graph, worthYen);
-  const queues: FlatQueue<Step>[] = [];
-  let skippedCount = 0;
+export function* listPaths(nodes: readonly JourneyNode[], maxLossYen: number, beamWidth: number) {
+  const queues = nodes.map(() => new FlatQueue<Step>());
+  let isTruncated = false;
   let workCount = 0;
 
   function queueStep(paths: PathList, edge: JourneyEdge, isFirstOnly: boolean) {
     const lossYen = isFirstOnly ? paths.lossYen : paths.minLossYen;
-    const { chargedTenthsKm, sideFaresYen } = edge.joint ?? edge.minCost;
-    const targetIndex = edge.target.index;
+    const { tierYen, target } = edge;
     let minLossYen = maxLossYen;
-    for (let index = 0; index < bounds.length; index++) {
-      const { tier, remainingYen } = bounds[index]!;
-      const yen = lossYen[index]! + chargedTenthsKm * tier.yenPerTenthKm + sideFaresYen + remainingYen[targetIndex]!;
+    for (let index = 0; index < lossYen.length; index++) {
+      const yen = lossYen[index]! + tierYen[index]! - target.worthYen + target.onwardLossYen[index]!;
       if (yen < minLossYen) minLossYen = yen;
     }
-    if (minLossYen < maxLossYen)
-      (queues[targetIndex] ??= new FlatQueue()).push({ paths, edge, isFirstOnly }, minLossYen);
+    if (minLossYen < maxLossYen) queues[target.index]!.push({ paths, edge, isFirstOnly }, minLossYen);
   }
 
-  function* listPathsTo(node: JourneyNode, queue: FlatQueue<Step>): Task<Path[]> {
+  const mayPay = (path: Path) => !path.chain.isClosed || estimateLossYen(path) < maxLossYen;
+
+  function* listPathsTo(node: JourneyNode): Task<Path[]> {
+    const queue = queues[node.index]!;
     const nodePaths: Path[] = [];
-    let bridgeCount = 0;
+    let jointCount = 0;
     while (queue.length > 0 && nodePaths.length < beamWidth) {
       const { paths, edge, isFirstOnly } = queue.pop()!;
-      const { path, next } = paths;
       if (isFirstOnly) {
-        const candidate = extendCandidate(path.candidate, edge);
-        if (candidate) nodePaths.push({ candidate, worthYen: path.worthYen + worthYen[node.index]! });
-        continue;
-      }
-      if (edge.joint === undefined) {
-        if (bridgeCount >= beamWidth) {
-          skippedCount++;
-          continue;
-        }
-        bridgeCount++;
+        const rivalCount = nodePaths.filter(({ firstLeg }) => firstLeg === paths.path.firstLeg).length;
+        if (rivalCount < beamWidth * MAX_SHARE_OF_FIRST_LEG)
+          nodePaths.push(...listExtendedPaths(paths.path, node).filter(mayPay));
+        else isTruncated = true;
+      } else if (edge.tierYen !== edge.joint.minTierYen) {
+        if (mayLastLonger(paths.path, edge)) queueStep(paths, edge, true);
+        if (paths.next) queueStep(paths.next, edge, false);
+      } else if (jointCount < beamWidth) {
+        jointCount++;
+        edge.tierYen = getTierYen(edge.joint);
+        queueStep(paths, edge, false);
         yield;
-      }
-      if (!getJoint(edge)) continue;
-      if (mayLastUntil(path.candidate, edge)) queueStep(paths, edge, true);
-      if (next) queueStep(next, edge, false);
+      } else isTruncated = true;
     }
-    skippedCount += queue.length;
-    workCount += nodePaths.length + bridgeCount;
+    isTruncated ||= queue.length > 0;
+    workCount += nodePaths.length + jointCount;
+
     return nodePaths;
   }
 
-  function queueEdges(node: JourneyNode, nodePaths: readonly Path[]) {
-    const nodeWorthYen = worthYen[node.index]!;
-    let paths = prependPath({ candidate: startCandidate(node), worthYen: nodeWorthYen }, null, bounds);
-    for (const path of nodePaths.filter(({ candidate }) => !candidate.chain.isClosed).reverse()) {
-      paths = prependPath(path, paths, bounds);
-    }
-    const { minLossYen } = paths;
-    const mayPay = bounds.some(
-      ({ remainingYen }, index) => minLossYen[index]! + nodeWorthYen + remainingYen[node.index]! < maxLossYen,
-    );
-    for (let index = 0; mayPay && index < node.edges.length; index++) {
-      const edge = node.edges[index]!;
-      if (edge.joint !== null && worthYen[edge.target.index] !== -Infinity) queueStep(paths, edge, false);
-    }
-  }
-
   const paths: Path[] = [];
-  for (const node of graph.nodes.filter(({ index }) => worthYen[index] !== -Infinity)) {
-    if (workCount > maxWorkCount) return { paths, workCount, skippedCount: Infinity };
-    const queue = queues[node.index];
-    const nodePaths = queue ? yield* listPathsTo(node, queue) : [];
+  for (const node of nodes) {
+    const nodePaths = yield* listPathsTo(node);
     paths.push(...nodePaths);
-    queueEdges(node, nodePaths);
+    const openPaths = nodePaths
+      .filter(({ chain }) => !chain.isClosed)
+      .reduceRight((next, path) => prependPath(path, next), prependPath(startPath(node), null));
+    node.edges.forEach((edge) => queueStep(openPaths, edge, false));
     yield;
   }
-  return { paths, workCount, skippedCount };
+  return { paths, isTruncated, workCount };
 }

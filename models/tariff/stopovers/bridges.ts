@@ -14,17 +14,15 @@ import { buildTrack, type Track } from './track';
  * A JR route from the end of one journey to the start of another. A ticket for both includes it although it is not
  * ridden, as when a private railway leads from Kyoto to Osaka.
  */
-export interface Bridge {
+interface Bridge {
   fromStationId: string;
   toStationId: string;
   tenthsKm: number;
   /** The edges from its two stations to its first and its last node. Null if it passes no node. */
   endEdges: readonly [FareEdge, FareEdge] | null;
-  /** Absent for the shortest route, which `endEdges` determine. */
-  waypoints?: readonly Waypoint[];
 }
 
-export const getEdgesToNodes = memoizeByValue(listEdgesToNodes);
+const getEdgesToNodes = memoizeByValue(listEdgesToNodes);
 
 /** Returns Infinity unless the two stations lie between the same two adjacent nodes of one line. */
 function measureBetweenNodes(fromStationId: string, toStationId: string): number {
@@ -38,8 +36,7 @@ function measureBetweenNodes(fromStationId: string, toStationId: string): number
   return areNeighbors ? Math.abs(origin.fareTenthsKm - destination.fareTenthsKm) : Infinity;
 }
 
-/** Returns the shortest bridge. Null if the two stations are the same, or if no JR track joins them. */
-export function findBridge(fromStationId: string, toStationId: string): Bridge | null {
+function findBridge(fromStationId: string, toStationId: string): Bridge | null {
   if (fromStationId === toStationId) return null;
   const { graph } = getJunctionGraph();
   let tenthsKm = measureBetweenNodes(fromStationId, toStationId);
@@ -56,19 +53,17 @@ export function findBridge(fromStationId: string, toStationId: string): Bridge |
   return tenthsKm < Infinity ? { fromStationId, toStationId, tenthsKm, endEdges } : null;
 }
 
-export type BridgeFinder = (toStationId: string) => Bridge | null;
+const distanceCache = new QuickLRU<string, (toStationId: string) => number>({ maxSize: 100 });
 
-const finderCache = new QuickLRU<string, BridgeFinder>({ maxSize: 100 });
-
-/** Returns `findBridge` for one first station, with its results kept between edits. */
-export function getBridgeFinder(fromStationId: string): BridgeFinder {
-  return getOrInsert(finderCache, fromStationId, () =>
-    memoizeByValue((toId: string) => findBridge(fromStationId, toId)),
-  );
+/** Returns a function that gives the shortest JR distance from `fromStationId`, or Infinity without any JR route. */
+export function getDistanceFinder(fromStationId: string): (toStationId: string) => number {
+  const measureTenthsKm = (toStationId: string) =>
+    toStationId === fromStationId ? 0 : (findBridge(fromStationId, toStationId)?.tenthsKm ?? Infinity);
+  return getOrInsert(distanceCache, fromStationId, () => memoizeByValue(measureTenthsKm));
 }
 
 /** A station of a bridge, with its distance from the bridge's start. */
-export interface Waypoint {
+interface Waypoint {
   stationId: string;
   tenthsKm: number;
 }
@@ -115,9 +110,7 @@ function listRidesFrom(from: Waypoint, waypoints: readonly Waypoint[]): Ride[] {
 
 /** The fare to Shin-Kobe is measured through Osaka, so a bridge between them leaves out the ride to Shin-Osaka. */
 function buildBridgeTrack(bridge: Bridge): Track {
-  const track = buildTrack(
-    listRidesFrom({ stationId: bridge.fromStationId, tenthsKm: 0 }, bridge.waypoints ?? listWaypoints(bridge)),
-  );
+  const track = buildTrack(listRidesFrom({ stationId: bridge.fromStationId, tenthsKm: 0 }, listWaypoints(bridge)));
   const { stationIds, rides } = track;
   if (stationIds[2] === bridge.fromStationId) return buildTrack(rides.slice(1));
   if (stationIds.at(-3) !== bridge.toStationId) return track;
@@ -126,9 +119,12 @@ function buildBridgeTrack(bridge: Bridge): Track {
   return { ...shorterTrack, indexByStationId: new Map([...shorterTrack.indexByStationId].slice(0, -1)) };
 }
 
-const trackCache = new QuickLRU<string, Track>({ maxSize: 200 });
+const trackCache = new QuickLRU<string, Track | null>({ maxSize: 200 });
 
-export function getBridgeTrack(bridge: Bridge): Track {
-  const laterIds = bridge.waypoints?.map(({ stationId }) => stationId) ?? [bridge.toStationId];
-  return getOrInsert(trackCache, `${bridge.fromStationId} ${laterIds}`, () => buildBridgeTrack(bridge));
+/** Returns the track of the shortest bridge. Null if the two stations are the same, or if no JR track joins them. */
+export function findBridgeTrack(fromStationId: string, toStationId: string): Track | null {
+  return getOrInsert(trackCache, `${fromStationId} ${toStationId}`, () => {
+    const bridge = findBridge(fromStationId, toStationId);
+    return bridge && buildBridgeTrack(bridge);
+  });
 }

@@ -57,7 +57,7 @@ const getMeetingFinder = memoizeByIdentity((earlier: Track) =>
 
 export const startChain = memoizeByIdentity((track: Track): Chain => ({
   ranges: [getWholeRange(track)],
-  tenthsKm: track.tenthsKm.at(-1)!,
+  tenthsKm: track.totalTenthsKm,
   isClosed: false,
 }));
 

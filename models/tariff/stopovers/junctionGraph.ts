@@ -1,9 +1,7 @@
 /** JR's network by operating distance, with a node only where lines meet or end. That is an eighth of its stations. */
 
-import { sliceSections } from '@/models/content/lineSections';
 import { getPatterns, getRunningTenthsKm, type Pattern, type PatternStop } from '@/models/routing/patterns';
 import { type FareEdge, FareGraph } from '@/models/tariff/fareGraph';
-import { sumBy } from '@/utils/collections';
 import { createSteppedGetter } from '@/utils/steppedGetter';
 
 /** True for the all-stops service of a JR line, and for the services of a shinkansen line, which has none. */
@@ -12,19 +10,9 @@ function isLinePattern({ record, service, link, forwardSections }: Pattern): boo
   return isRailService && forwardSections.every(({ operator }) => operator.group === 'jr');
 }
 
-export interface JunctionEdge extends FareEdge {
-  /** Greater than the operating distance on a local line. */
-  convertedTenthsKm: number;
-}
-
-function createEdge(pattern: Pattern, from: PatternStop, to: PatternStop): JunctionEdge {
-  const sections = sliceSections(pattern, from.offset, to.offset);
-  return {
-    fromStationId: from.stationId,
-    toStationId: to.stationId,
-    fareTenthsKm: getRunningTenthsKm(pattern, from.offset, to.offset),
-    convertedTenthsKm: sumBy(sections, ({ fareTenthsKm }) => fareTenthsKm),
-  };
+function createEdge(pattern: Pattern, from: PatternStop, to: PatternStop): FareEdge {
+  const fareTenthsKm = getRunningTenthsKm(pattern, from.offset, to.offset);
+  return { fromStationId: from.stationId, toStationId: to.stationId, fareTenthsKm };
 }
 
 function* buildJunctionGraph() {
@@ -45,7 +33,7 @@ function* buildJunctionGraph() {
   }
 
   // It is small enough to keep the search from every node.
-  const graph = new FareGraph<JunctionEdge>([], nodeIds.size);
+  const graph = new FareGraph<FareEdge>([], nodeIds.size);
   for (const pattern of patterns) {
     yield;
     const stops = pattern.stops.filter(({ stationId }) => nodeIds.has(stationId));
@@ -58,10 +46,9 @@ function* buildJunctionGraph() {
 export const getJunctionGraph = createSteppedGetter(buildJunctionGraph);
 
 /** Lists the edges from a station to the nearest node in each direction. A node has one edge, to itself. */
-export function listEdgesToNodes(stationId: string): JunctionEdge[] {
+export function listEdgesToNodes(stationId: string): FareEdge[] {
   const { graph, patternsByStationId } = getJunctionGraph();
-  if (graph.hasStation(stationId))
-    return [{ fromStationId: stationId, toStationId: stationId, fareTenthsKm: 0, convertedTenthsKm: 0 }];
+  if (graph.hasStation(stationId)) return [{ fromStationId: stationId, toStationId: stationId, fareTenthsKm: 0 }];
   const pattern = patternsByStationId.get(stationId)?.[0];
   if (!pattern) return [];
   const { stops, stopIds } = pattern;

@@ -2,6 +2,7 @@ import type { CityZone } from '@/models/content/schemas/jrFares';
 import { buildJrTicket, type JrTicket } from '@/models/tariff/jr/tickets';
 import { getOperatingTenthsKm } from '@/models/tariff/jr/track';
 import { createRideGroup } from '@/models/tariff/rideGroups';
+import { memoizeByIdentity } from '@/utils/lazy';
 
 import type { Chain } from './chain';
 import { sliceTrack } from './track';
@@ -65,7 +66,7 @@ function crossesItself(ticket: JrTicket): boolean {
 }
 
 /** Returns null unless JR sells `chain` as one ticket that allows a stopover at each of its junctions. */
-export function buildStopoverTicket({ ranges }: Chain): StopoverTicket | null {
+export const getStopoverTicket = memoizeByIdentity(({ ranges }: Chain): StopoverTicket | null => {
   const rides = ranges.flatMap((range) => sliceTrack(range).rides);
   const ticket = buildJrTicket(createRideGroup(rides, 0));
   const validDayCount = ticket.suburbanArea ? 0 : countStopoverDays(getOperatingTenthsKm(ticket.chargedPath));
@@ -75,4 +76,4 @@ export function buildStopoverTicket({ ranges }: Chain): StopoverTicket | null {
     junctionIds.slice(0, -1).every((stationId) => canStopOver(ticket, stationId)) &&
     !crossesItself(ticket);
   return isValid ? { ...ticket, validDayCount, junctionIds } : null;
-}
+});

@@ -14,6 +14,7 @@ export interface Track extends TrackPath {
   rides: readonly Ride[];
   /** From the first station. */
   tenthsKm: readonly number[];
+  totalTenthsKm: number;
   /** The part of `tenthsKm` on companies that add to the standard fare. */
   addOnTenthsKm: readonly number[];
   /** The later index of a station that is passed twice. */
@@ -54,6 +55,7 @@ export function buildTrack(rides: readonly Ride[]): Track {
     stationIds,
     edges,
     tenthsKm,
+    totalTenthsKm: tenthsKm[edges.length]!,
     addOnTenthsKm,
     indexByStationId,
     suburbanArea: findSuburbanArea(rides),

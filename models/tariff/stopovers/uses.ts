@@ -71,7 +71,7 @@ const getCutPointLister = memoizeByIdentity((ticket: StopoverTicket) =>
 function createUse(ticket: StopoverTicket, track: Track, entry: CutPoint, exit: CutPoint): TicketUse | null {
   if (exit.tenthsKm - entry.tenthsKm < MIN_USE_TENTHS_KM) return null;
   const isEnd =
-    exit.tenthsKm === getTicketTrack(ticket).tenthsKm.at(-1) || isInZone(ticket.destinationZone, exit.stationId);
+    exit.tenthsKm === getTicketTrack(ticket).totalTenthsKm || isInZone(ticket.destinationZone, exit.stationId);
   if (!isEnd && !canStopOver(ticket, exit.stationId)) return null;
   const { group, junctionIds } = ticket;
   const journeyIndex = [group.firstRide.fromStationId, ...junctionIds].indexOf(entry.stationId);

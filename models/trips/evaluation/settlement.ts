@@ -20,7 +20,7 @@ import {
   type HoldingStates,
 } from './legPayments';
 
-/** Only many stopover tickets over the same track and days exceed this. They are then used as they were bought. */
+/** Only several stopover tickets over the same track and days exceed this. */
 const MAX_FRONTIER_SIZE = 24;
 
 /** Pricing this many legs across the whole country takes a few milliseconds. */
@@ -101,6 +101,13 @@ function advanceProgress(previous: Progress, payment: LegPayment, holdingStates:
   };
 }
 
+/** Keeps the states that use the stopover tickets most as they were bought, and the cheapest of the others. */
+function limitFrontier(frontier: Progress[]): Progress[] {
+  frontier.sort((a, b) => a.deviationCount - b.deviationCount || a.costYen - b.costYen);
+  const others = frontier.splice(MAX_FRONTIER_SIZE).sort((a, b) => a.costYen - b.costYen);
+  return frontier.concat(others.slice(0, MAX_FRONTIER_SIZE));
+}
+
 /**
  * Finds the cheapest use of `holdings` on the legs, by dynamic programming over what each purchase has left. On a tie,
  * the earlier leg gets the free reservation.
@@ -146,9 +153,7 @@ export function* settleLegs(
         if (!incumbent || isBetter(progress, incumbent)) bestByKey.set(key, progress);
       }
     }
-    frontier = [...bestByKey.values()]
-      .sort((a, b) => a.deviationCount - b.deviationCount || a.costYen - b.costYen)
-      .slice(0, MAX_FRONTIER_SIZE);
+    frontier = limitFrontier([...bestByKey.values()]);
   }
 
   const best = minBy(frontier, getYen)!;

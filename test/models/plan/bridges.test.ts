@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { findRoute } from '@/models/routing/findRoute';
 import { sumRideTenthsKm } from '@/models/routing/rides';
-import { findBridge, getBridgeTrack } from '@/models/tariff/stopovers/bridges';
+import { findBridgeTrack, getDistanceFinder } from '@/models/tariff/stopovers/bridges';
 import { getJunctionGraph } from '@/models/tariff/stopovers/junctionGraph';
 
 const isJr = (_service, { operator, line }) => operator.group === 'jr' && !line.link;
@@ -17,18 +17,17 @@ test.each([
   ['to a station that only the shinkansen serves', 'kyoto', 'shin-kobe', 759],
   ['along parallel lines', 'okayama', 'hiroshima', 1613],
 ])('a bridge %s is one ride of the published length', (_name, fromId, toId, expectedTenthsKm) => {
-  const { rides } = getBridgeTrack(findBridge(fromId, toId));
+  const { rides } = findBridgeTrack(fromId, toId);
   expect([rides.length, sumRideTenthsKm(rides)]).toEqual([1, expectedTenthsKm]);
 });
 
 test('there is no bridge to a station without JR trains', () => {
-  expect(findBridge('kyoto', 'namba-nankai')).toBeNull();
+  expect(findBridgeTrack('kyoto', 'namba-nankai')).toBeNull();
 });
 
 test.each(PAIRS)('the track of the bridge from %s to %s has its ends and its length', (fromId, toId) => {
-  const bridge = findBridge(fromId, toId);
-  const { stationIds, tenthsKm } = getBridgeTrack(bridge);
-  expect([stationIds[0], stationIds.at(-1), tenthsKm.at(-1)]).toEqual([fromId, toId, bridge.tenthsKm]);
+  const { stationIds, totalTenthsKm } = findBridgeTrack(fromId, toId);
+  expect([stationIds[0], stationIds.at(-1), totalTenthsKm]).toEqual([fromId, toId, getDistanceFinder(fromId)(toId)]);
 });
 
 test('no JR route without a walk is shorter than the bridge', () => {
@@ -36,7 +35,7 @@ test('no JR route without a walk is shorter than the bridge', () => {
     const { rides } = findRoute({ fromStationId, toStationId, goal: 'shortest', allowedRides: isJr });
     const arrivalIds = [fromStationId, ...rides.map((ride) => ride.toStationId)];
     const hasWalk = arrivalIds.some((stationId, index) => stationId !== (rides[index]?.fromStationId ?? toStationId));
-    return !hasWalk && sumRideTenthsKm(rides) < findBridge(fromStationId, toStationId).tenthsKm;
+    return !hasWalk && sumRideTenthsKm(rides) < getDistanceFinder(fromStationId)(toStationId);
   });
   expect(shorterPairs).toEqual([]);
 });

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { searchBestPlan } from '@/models/plan';
 import { createPlanner } from '@/models/plan/planner';
-import { hasLongGap } from '@/models/plan/tickets/journeyGraph';
+import { hasLongGap } from '@/models/plan/tickets/ticketSource';
 import { buildPlanInput } from '@/test/support/plannedTrips';
 import { runTask } from '@/utils/task';
 
@@ -93,27 +93,55 @@ const TICKET_TRIPS = [
   ],
 ];
 
-test.each([...CHOSEN_TRIPS, ...TICKET_TRIPS, ...RANDOM_TRIPS, ...GAPPED_TRIPS, ...ONE_WAY_TRIPS])(
-  'the best plan of %j with %j equals a brute force',
-  (legTexts, overrides) => {
-    const [legs, terms] = buildPlanInput(legTexts, overrides);
-    const { plan } = runTask(searchBestPlan(legs, terms));
-    const weightedYen = getWeightedYen(plan, terms);
-    expect(weightedYen).toBe(findLowestWeightedYen(legs, terms, weightedYen));
-  },
-);
+/** Each needs a ticket that pays for other journeys than those that it is made from, or that avoids the shinkansen. */
+const SHARED_TICKET_TRIPS = [
+  [['1 tokyo>kyoto', '7 kyoto>hiroshima', '9 hiroshima>shin-yamaguchi'], { livesInJapan: true }],
+  [['1 tokyo>kyoto', '7 kyoto>hiroshima', '9 shin-yamaguchi>yamaguchi'], { livesInJapan: true }],
+  [['1 tokyo>kyoto', '7 kyoto>hiroshima', '9 hiroshima>hakata'], {}],
+  [['1 tokyo>kyoto', '2 kyoto>osaka', '3 kyoto>sannomiya'], { adults: 6 }],
+  [
+    ['1 niigata>akita', '1 akita>sendai-miyagi', '3 akita>niigata', '4 niigata>tokyo'],
+    { children: 2, seat: 'unreserved' },
+  ],
+  [
+    ['1 sapporo>noboribetsu', '2 noboribetsu>sendai-miyagi', '3 matsumoto>nagano', '5 nagano>kyoto'],
+    { children: 2, seatedInfants: 1 },
+  ],
+  [
+    ['1 toyama>matsumoto', '2 matsumoto>shinjuku', '3 shinjuku>takayama', '5 shizuoka>matsumoto'],
+    { adults: 2, seat: 'unreserved' },
+  ],
+  [
+    ['1 toyama>shizuoka', '1 shizuoka>takayama', '2 takayama>matsumoto', '2 matsumoto>shizuoka'],
+    { children: 2, seatedInfants: 1 },
+  ],
+].map(([legTexts, overrides]) => [legTexts, { ...overrides, preference: 'keep_routes' }]);
+
+test.each([
+  ...CHOSEN_TRIPS,
+  ...TICKET_TRIPS,
+  ...SHARED_TICKET_TRIPS,
+  ...RANDOM_TRIPS,
+  ...GAPPED_TRIPS,
+  ...ONE_WAY_TRIPS,
+])('the best plan of %j with %j equals a brute force', (legTexts, overrides) => {
+  const [legs, terms] = buildPlanInput(legTexts, overrides);
+  const { plan } = runTask(searchBestPlan(legs, terms));
+  const weightedYen = getWeightedYen(plan, terms);
+  expect(weightedYen).toBe(findLowestWeightedYen(legs, terms, weightedYen));
+});
 
 test.each(CHOSEN_TRIPS)('the best plan of %j with %j is labelled exact', (legTexts, overrides) => {
   expect(runTask(searchBestPlan(...buildPlanInput(legTexts, overrides))).isExact).toBe(true);
 });
 
-test.each([...TICKET_TRIPS, ...RANDOM_TRIPS, ...GAPPED_TRIPS, ...ONE_WAY_TRIPS])(
+test.each([...TICKET_TRIPS, ...SHARED_TICKET_TRIPS, ...RANDOM_TRIPS, ...GAPPED_TRIPS, ...ONE_WAY_TRIPS])(
   'the best plan of %j with %j is labelled exact unless it has a long gap',
   (legTexts, overrides) => {
     const input = buildPlanInput(legTexts, overrides);
     const planner = runTask(createPlanner(...input));
     const { tickets } = runTask(planner.buildFullProblem(overrides.preference !== 'keep_routes'));
-    expect(runTask(searchBestPlan(...input)).isExact).toBe(!tickets || !hasLongGap(tickets.graph));
+    expect(runTask(searchBestPlan(...input)).isExact).toBe(!tickets || !hasLongGap(tickets));
   },
 );
 

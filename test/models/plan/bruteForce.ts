@@ -79,7 +79,8 @@ function createLegPricer(leg, allPurchases, terms) {
 export function findLowestWeightedYen(legs, terms, maxYen) {
   const allPurchases = listProductPurchases(legs, terms);
   const pricers = legs.map((leg) => createLegPricer(leg, allPurchases, terms));
-  const listTicketSets = createTicketLister(terms, getPurchaseWeight({}, terms));
+  const ownJourneysByLeg = legs.map((leg) => priceAlone(leg, leg, [], terms).journeys);
+  const listTicketSets = createTicketLister(terms, getPurchaseWeight({}, terms), ownJourneysByLeg);
 
   let lowestYen = Infinity;
   const isTooDear = (yen) => yen > maxYen || yen >= lowestYen;

@@ -1,32 +1,49 @@
 /** Every set of stopover tickets for some journeys, priced by the evaluation alone. */
 import { findRoute } from '@/models/routing/findRoute';
 import { formatSegmentId } from '@/models/segments/segmentId';
-import { findBridge, getBridgeTrack } from '@/models/tariff/stopovers/bridges';
+import { findBridgeTrack } from '@/models/tariff/stopovers/bridges';
+import { findTrackAfterLoop } from '@/models/tariff/stopovers/continuations';
 import { evaluatePlan } from '@/models/trips';
+import { findJourneyTrack } from '@/models/trips/stopoverFares';
 import { sumBy } from '@/utils/collections';
 
 import { listTuples, memoize } from './enumeration';
 
 const isJrLocal = (service, { operator }) => operator.group === 'jr' && !service.hasSurcharge;
 
-/** Lists the ways across a gap: none, the shortest JR track, and the router's shortest route by local trains. */
-const listBridges = memoize(
+const formatRidesId = ({ rides }) =>
+  formatSegmentId({ fromStationId: rides[0].fromStationId, toStationId: rides.at(-1).toStationId, rides });
+
+/** Lists the shortest JR track across a gap, with and without the shinkansen, and the router's shortest local trains. */
+const listBridgeIds = memoize(
   (fromStationId, toStationId) => {
-    const ends = { fromStationId, toStationId };
-    const bridge = findBridge(fromStationId, toStationId);
     const routes = [
-      bridge && { ...ends, rides: getBridgeTrack(bridge).rides },
-      findRoute({ ...ends, goal: 'shortest', allowedRides: isJrLocal }),
+      findBridgeTrack(fromStationId, toStationId),
+      findRoute({ fromStationId, toStationId, goal: 'shortest', allowedRides: isJrLocal }),
     ];
-    return [[], ...[...new Set(routes.filter(Boolean).map(formatSegmentId))].map((segmentId) => [segmentId])];
+    return [...new Set(routes.filter(Boolean).map(formatRidesId))];
   },
   (...stationIds) => stationIds.join(),
 );
 
+/** Lists the segment ids that can follow `earlier` on a ticket: `later`, its part after a loop, or a bridge and `later`. */
+function listOnwardIds(earlier, later) {
+  const tracks = [earlier, later].map(({ segmentId }) => findJourneyTrack(segmentId));
+  const trackAfterLoop = tracks.every(Boolean) && findTrackAfterLoop(...tracks);
+  return [
+    [later.segmentId],
+    ...(trackAfterLoop ? [[formatRidesId(trackAfterLoop)]] : []),
+    ...listBridgeIds(earlier.toStationId, later.fromStationId).map((bridgeId) => [bridgeId, later.segmentId]),
+  ];
+}
+
 const getJourneyKey = ({ date, segmentId }) => `${date} ${segmentId}`;
 
-/** `weightYen` is what the trip's preference adds to the price of a ticket. */
-export function createTicketLister(terms, weightYen) {
+/**
+ * `weightYen` is what the trip's preference adds to the price of a ticket. A ticket may also end with a JR journey of
+ * a later leg's own route, whatever pays for that.
+ */
+export function createTicketLister(terms, weightYen, ownJourneysByLeg) {
   // An under-six with a seat pays at most what a child does.
   const seatedTerms = { ...terms, children: terms.children + terms.seatedInfants, seatedInfants: 0 };
   const createPricer = (purchases) =>
@@ -51,10 +68,9 @@ export function createTicketLister(terms, weightYen) {
   /** Lists the valid tickets that join all of `journeys`. */
   const listTickets = memoize(
     (journeys) => {
-      const idChoices = journeys.map((journey, index) => {
-        const bridges = index > 0 ? listBridges(journeys[index - 1].toStationId, journey.fromStationId) : [[]];
-        return bridges.map((bridge) => [...bridge, journey.segmentId]);
-      });
+      const idChoices = journeys.map((journey, index) =>
+        index > 0 ? listOnwardIds(journeys[index - 1], journey) : [[journey.segmentId]],
+      );
       return listTuples(idChoices).flatMap((ids) => createTicket(ids.flat(), journeys[0].date));
     },
     (journeys) => journeys.map(getJourneyKey).join(),
@@ -65,7 +81,9 @@ export function createTicketLister(terms, weightYen) {
     let sets = [{ purchases: [], journeys: [], gainYen: 0 }];
     for (const tuple of listTuples(journeysByLeg.map((journeys) => [null, ...journeys]))) {
       const journeys = tuple.filter(Boolean);
-      for (const ticket of journeys.length > 1 ? listTickets(journeys) : []) {
+      if (journeys.length < 2) continue;
+      const endings = ownJourneysByLeg.slice(tuple.indexOf(journeys.at(-1)) + 1).flat();
+      for (const ticket of [[], ...endings].flatMap((ending) => listTickets(journeys.concat(ending)))) {
         const gainYen = getMaxGainYen(ticket, journeysByLeg.flat());
         if (gainYen === 0) continue;
         const extendedSets = sets

@@ -1,5 +1,5 @@
 import { extendChain, startChain } from '@/models/tariff/stopovers/chain';
-import { buildStopoverTicket, canStopOver } from '@/models/tariff/stopovers/ticket';
+import { getStopoverTicket, canStopOver } from '@/models/tariff/stopovers/ticket';
 import { buildTrack } from '@/models/tariff/stopovers/track';
 import { listTicketUses } from '@/models/tariff/stopovers/uses';
 import { buildRides } from '@/test/support/rides';
@@ -10,7 +10,7 @@ const parseTrack = (journey) => buildTrack(buildRides(journey));
 function buildTicket(route) {
   const [first, ...others] = route.split(';').map(parseTrack);
   const chain = others.reduce((earlier, track) => earlier && extendChain(earlier, track), startChain(first));
-  return chain && buildStopoverTicket(chain);
+  return chain && getStopoverTicket(chain);
 }
 
 const TOKYO_TO_HIROSHIMA = 'hikari-okayama tokyo>kyoto; nozomi kyoto>hiroshima';
