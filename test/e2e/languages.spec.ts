@@ -1,9 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { gzipSync } from 'node:zlib';
 
 import { generateMessageId } from '@lingui/message-utils/generateMessageId';
 
-import { listStartUpScripts } from '@/dev/web/startUpScripts';
+import { countGzippedBytes, listStartUpScripts } from '@/dev/web/startUpScripts';
 import { sumBy } from '@/utils/collections';
 
 import { expect, test } from './support/fixtures';
@@ -59,7 +58,7 @@ test.describe('on a Korean device', () => {
     );
     await page.goto('/', { waitUntil: 'domcontentloaded' });
     await expect(page.getByRole('heading', { level: 1 })).toHaveText(HANGUL);
-    expect(sumBy(paths, (path) => gzipSync(readFileSync(`dist${path}`)).length)).toBeLessThanOrEqual(600_000);
+    expect(sumBy(paths, countGzippedBytes)).toBeLessThanOrEqual(600_000);
   });
 
   test('the app opens in English if its language cannot be loaded', async ({ page, browserErrors }) => {

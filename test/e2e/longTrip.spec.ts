@@ -2,8 +2,9 @@ import { buildSavedItinerary, GRAND_TOUR } from '@/test/support/itineraries';
 import { buildOwnFareLeg, buildTrip } from '@/test/support/savedData';
 import { addIsoDays } from '@/utils/dates';
 
-import { expect, test } from './support/fixtures';
+import { expect } from './support/fixtures';
 import { addLeg, performTouchGesture } from './support/tripScreens';
+import { openApp, warmTest as test } from './support/warmTest';
 
 test('far down a long trip, a drag past one leg moves by one position', async ({
   page,
@@ -14,7 +15,7 @@ test('far down a long trip, a drag past one leg moves by one position', async ({
     buildOwnFareLeg({ from: { stationId: null, name: 'Hotel' }, to: { stationId: null, name: `Stop ${index}` } }),
   );
   await seedSavedData({ trips: [buildTrip()], legs });
-  await page.goto('/trips/trip-1');
+  await openApp(page, '/trips/trip-1');
   await expect(page.getByRole('button', { name: 'Use this plan' })).toBeEnabled();
   await page.getByRole('button', { name: /^Day 1/ }).tap();
 
@@ -39,7 +40,7 @@ test('a 15-day trip of 38 legs fits in three screens, with its banner', async ({
   expect(savedData.legs).toHaveLength(38);
   await page.setViewportSize({ width: 390, height: 844 });
   await seedSavedData(savedData);
-  await page.goto('/trips/trip-1');
+  await openApp(page, '/trips/trip-1');
   await expect(page.getByRole('button', { name: 'Use this plan' })).toBeEnabled();
 
   // The list mounts rows only near the viewport.
@@ -58,7 +59,7 @@ test('a 15-day trip of 38 legs fits in three screens, with its banner', async ({
 
 test('a trip that is under way opens at today, unfolded', async ({ page, seedSavedData }) => {
   await seedSavedData(buildSavedItinerary(GRAND_TOUR, { startDate: '2027-01-05' }));
-  await page.goto('/trips/trip-1');
+  await openApp(page, '/trips/trip-1');
   await expect(page.getByRole('button', { name: 'Use this plan' })).toBeEnabled();
   await expect(page.getByRole('button', { name: /^Today/ })).toBeInViewport({ ratio: 0.9 });
   await expect(page.getByRole('button', { name: 'Options for Kyoto to Hiroshima' })).toBeInViewport();
@@ -67,7 +68,7 @@ test('a trip that is under way opens at today, unfolded', async ({ page, seedSav
 test('a leg dragged below a folded day joins that day', async ({ page, seedSavedData, readSavedData }) => {
   await page.setViewportSize({ width: 390, height: 1400 });
   await seedSavedData(buildSavedItinerary(GRAND_TOUR));
-  await page.goto('/trips/trip-1');
+  await openApp(page, '/trips/trip-1');
   await expect(page.getByRole('button', { name: 'Use this plan' })).toBeEnabled();
   await page.getByRole('button', { name: /^Day 1 / }).tap();
   await performTouchGesture(page.getByTestId('drag-handle'), { offsetY: 80, holdMs: 300 });
@@ -85,7 +86,7 @@ test.describe('after a leg is added to the last of 100 days', () => {
       buildOwnFareLeg({ date: addIsoDays(trip.startDate, index) }),
     );
     await seedSavedData({ trips: [trip], legs });
-    await page.goto('/trips/trip-1');
+    await openApp(page, '/trips/trip-1');
     await addLeg(page, { from: 'Kyoto', to: 'Nara' });
   });
 

@@ -3,6 +3,7 @@ import { buildTrip } from '@/test/support/savedData';
 
 import { expect, test } from './support/fixtures';
 import { getVisibleText, performTouchGesture, tapButton } from './support/tripScreens';
+import { openApp, warmTest } from './support/warmTest';
 
 test('acceptance check 2: a new trip appears on home with 0 legs and no verdict', async ({ page }) => {
   await page.goto('/');
@@ -37,8 +38,8 @@ test('acceptance check 9: deleting a trip removes it and its 4 legs from storage
   expect({ trips, legsByTripId }).toEqual({ trips: [], legsByTripId: {} });
 });
 
-test('an impossible start date is reported and the typed name is kept', async ({ page }) => {
-  await page.goto('/trips/new');
+warmTest('an impossible start date is reported and the typed name is kept', async ({ page }) => {
+  await openApp(page, '/trips/new');
   await page.getByLabel('Trip name').fill('Spring');
   // A browser reports 30 February, like any incomplete date, as an empty value.
   await page.getByLabel('Start date').fill('');
@@ -70,9 +71,9 @@ test.describe('after the browser’s Back button on a form with typed input', ()
   });
 });
 
-test('a tap outside a trip’s menu closes it', async ({ page, seedSavedData }) => {
+warmTest('a tap outside a trip’s menu closes it', async ({ page, seedSavedData }) => {
   await seedSavedData(buildClassicTrip());
-  await page.goto('/');
+  await openApp(page, '/');
   await tapButton(page, 'Options for Spring');
   await page.getByRole('dialog').tap({ position: { x: 200, y: 20 } });
   await expect(page.getByRole('dialog')).toBeHidden();
