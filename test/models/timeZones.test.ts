@@ -21,7 +21,7 @@ const questions = fc
   .sample(tripArbitrary, { seed: 1, numRuns: 20 })
   .map((trip) => JSON.stringify({ ask: 'trip', ...trip }));
 
-/** Runs the ask tool in a child process, because Jest cannot change its own time zone. */
+/** Runs the ask tool in a child process, so that no result is cached from another time zone. */
 function askInTimeZone(timeZone) {
   const output = execSync('npm run -s ask', {
     input: questions.join('\n'),

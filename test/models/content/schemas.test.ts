@@ -1,10 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import * as v from 'valibot';
 
 import { matchesPattern } from '@/dev/content/fileSchemas';
 
 const fileSchemas = readdirSync('models/content/schemas').flatMap((name) =>
-  Object.entries(jest.requireActual(`@/models/content/schemas/${name}`).fileSchemas ?? {}),
+  Object.entries(createRequire(__filename)(`@/models/content/schemas/${name}`).fileSchemas ?? {}),
 );
 
 const contentFiles = readdirSync('assets/content', { recursive: true }).filter((file) => file.endsWith('.json'));
