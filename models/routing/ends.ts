@@ -95,8 +95,8 @@ function buildAccesses(end: End, avoidsEndWalks: boolean): Access[] {
   });
 }
 
-// One answer makes several searches between the same ends, and the next leg starts at one of them.
-const recentAccesses = new QuickLRU<string, Access[]>({ maxSize: 4 });
+// One answer makes several searches between the same ends, and a trip returns to its bases.
+const recentAccesses = new QuickLRU<string, Access[]>({ maxSize: 8 });
 
 /** Lists every way to leave `end`. Reversed, they are the ways to arrive there. */
 export function listAccesses(end: End, avoidsEndWalks: boolean): readonly Access[] {

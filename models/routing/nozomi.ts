@@ -7,6 +7,7 @@ export function isNozomiOrMizuho({ trainId }: Service): boolean {
   return trainId === 'nozomi' || trainId === 'mizuho';
 }
 
+/** What a recommended route may ride. */
 export const isUsualService: RideFilter = (service) => !isNozomiOrMizuho(service);
 
 export function ridesNozomiOrMizuho({ rides }: Route): boolean {

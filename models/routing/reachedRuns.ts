@@ -46,10 +46,11 @@ export function createStopLister(
     });
 
   return (directedRun) => {
+    const entries = entriesByRun.get(directedRun);
     const stops: ReachedStop[] = [];
     for (let call = directedRun.firstCall; call; call = call.nextCall) {
       const { stopIndex, arrivalNode, departureNode } = call;
-      if (alightingNodes.has(arrivalNode)) {
+      if ((entries || stops.length > 0) && alightingNodes.has(arrivalNode)) {
         const cost = backward.departureCosts[arrivalNode.index]!;
         stops.push({ isBoarding: false, stopIndex, cost, node: arrivalNode, access: null });
       }
@@ -58,7 +59,6 @@ export function createStopLister(
         stops.push({ isBoarding: true, stopIndex, cost, node: departureNode, access: null });
       }
     }
-    const entries = entriesByRun.get(directedRun);
     const exits = exitsByRun.get(directedRun);
     if (!entries && !exits) return { directedRun, stops: trimStops(stops) };
     const allStops = listEndStops(false, exits).concat(stops, listEndStops(true, entries));

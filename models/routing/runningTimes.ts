@@ -46,13 +46,13 @@ export function estimateWaitMinutes({ kind, mode }: Service, runsPerDay: number)
 }
 
 /** Returns the time that a traveller loses by leaving when a service does: half of its headway beyond three hours. */
-export function estimateDepartureWait(runsPerDay: number): number {
+export function estimateHeadwayLossMinutes(runsPerDay: number): number {
   return Math.round(Math.max(0, SERVICE_MINUTES_PER_DAY / runsPerDay - MAX_CONVENIENT_HEADWAY_MINUTES) / 2);
 }
 
-/** Returns that wait for the route's least frequent service. `Route.minutes` does not include it. */
+/** Returns that loss for the route's least frequent service. `Route.minutes` does not include it. */
 export function estimateDepartureWaitMinutes({ rides }: Route): number {
-  return estimateDepartureWait(Math.min(...rides.map((ride) => ride.runsPerDay)));
+  return estimateHeadwayLossMinutes(Math.min(...rides.map((ride) => ride.runsPerDay)));
 }
 
 /** Returns the running time of each of the service's `sections`, interpolated between its timing points. */

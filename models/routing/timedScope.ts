@@ -3,9 +3,10 @@ import { groupBy } from '@/utils/collections';
 import { getRunningSeconds, getRunsPerDay } from './patterns';
 import type { Change } from './platforms';
 import type { ReachedStop } from './reachedRuns';
-import { estimateDepartureWait, estimateWaitMinutes } from './runningTimes';
+import { estimateHeadwayLossMinutes, estimateWaitMinutes } from './runningTimes';
 import type { Run } from './runs';
 import type { Scope, ScopeRide } from './scope';
+import { INFINITE_COST } from './weights';
 
 interface Duration {
   /** As `Route.minutes` counts them. */
@@ -64,7 +65,7 @@ function getRideDuration({ directedRun, boarding, alighting }: ScopeRide): Durat
       getRunningSeconds(pattern, first.offset, last.offset) / 60 +
       (alighting.access?.walkMinutes ?? halfWaitMinutes),
     RIDE_EFFORT_MINUTES +
-      estimateDepartureWait(runsPerDay) +
+      estimateHeadwayLossMinutes(runsPerDay) +
       (first.isOccasional || last.isOccasional ? OCCASIONAL_STOP_EFFORT_MINUTES : 0) +
       getEndEffortMinutes(boarding) +
       getEndEffortMinutes(alighting),
@@ -83,7 +84,7 @@ export function createTimedScope(
   isAllowed?: (ride: ScopeRide) => boolean,
 ): TimedScope {
   /** By vertex index: the least time from the origin, and the most that still reaches the destination in time. */
-  const minSeconds = scope.map(({ index }): number => (index === 0 ? 0 : 1e8));
+  const minSeconds = scope.map(({ index }): number => (index === 0 ? 0 : INFINITE_COST));
   const maxSeconds = scope.map(() => -1);
   const allEdges: TimedEdge[] = [];
   scope.forEach(({ index: toIndex, edges }) =>

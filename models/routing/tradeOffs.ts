@@ -5,6 +5,7 @@ import { revisitsStation } from './routes';
 import type { Run } from './runs';
 import type { TimedEdge, TimedScope } from './timedScope';
 import type { Route, RouteEnds } from './types';
+import { INFINITE_COST } from './weights';
 
 /** Estimated fares by stop index: a ride alone costs `startYen[lowerStopIndex] + endYen[higherStopIndex]`. */
 export interface RunFares {
@@ -55,7 +56,7 @@ const ORIGIN_LABEL: Label = {
 /** Returns the fare by edge index. That of a change is the refund of an entry charge that both its rides include. */
 function priceEdges(scope: TimedScope, getFares: (run: Run) => RunFares): number[] {
   const edgeYen = new Array<number>(scope.edges.length).fill(0);
-  const minEntryYen = new Array<number>(scope.vertexCount).fill(1e6);
+  const minEntryYen = new Array<number>(scope.vertexCount).fill(INFINITE_COST);
   scope.runs.forEach(({ run, edges }) => {
     const { startYen, endYen, entryYen } = getFares(run);
     for (let index = 0; index < edges.length; index++) {

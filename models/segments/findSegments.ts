@@ -2,9 +2,10 @@ import { FIRST_TRAVEL_DATE } from '@/constants/dataVersion';
 import { findStation } from '@/models/content/network';
 import { getDestination, getOrigin } from '@/models/routing/ends';
 import { sumRideTenthsKm } from '@/models/routing/rides';
+import { listDistinctRoutes } from '@/models/routing/routes';
 import type { Route } from '@/models/routing/types';
 import type { FareOptions } from '@/models/tariff/types';
-import { runTask, type Task } from '@/utils/task';
+import { mapInSteps, runTask, type Task } from '@/utils/task';
 
 import { buildSegment, priceRoute } from './buildSegment';
 import { searchCandidateRoutes } from './candidates';
@@ -32,9 +33,12 @@ function removeSharedStations(query: SegmentQuery): SegmentQuery {
   };
 }
 
-function priceRoutes(query: SegmentQuery, usualRoute: Route, otherRoutes: readonly Route[]): SegmentSearch {
+function* priceRoutes(query: SegmentQuery, usualRoute: Route, otherRoutes: readonly Route[]): Task<SegmentSearch> {
+  yield;
   const usual = priceRoute(usualRoute, query);
-  const others = otherRoutes.map((route) => priceRoute(route, query)).filter((result) => result.kind === 'priced');
+  yield;
+  const results = yield* mapInSteps(otherRoutes, (route) => priceRoute(route, query));
+  const others = results.filter((result) => result.kind === 'priced');
   if (usual.kind === 'priced') return { kind: 'found', choices: selectChoices(query, usual, others) };
   if (query.date < FIRST_TRAVEL_DATE) return createNoRoute({ kind: 'before_fares', firstDate: FIRST_TRAVEL_DATE });
 
@@ -49,13 +53,20 @@ function* searchOpenRoutes(query: SegmentQuery): Task<SegmentSearch> {
   if (!usualRoute) return createNoRoute({ kind: getQueryFilters(query).allowedRides ? 'filtered_out' : 'not_linked' });
 
   const closure = findRouteClosure(usualRoute, query.date);
+  const openRoutes = otherRoutes.filter((route) => !findRouteClosure(route, query.date));
+  if (!closure && openRoutes.length === otherRoutes.length) return yield* priceRoutes(query, usualRoute, otherRoutes);
+
+  const replacements = yield* searchCandidateRoutes(query, listClosedServices(query.date));
   if (!closure) {
-    const openRoutes = otherRoutes.filter((route) => !findRouteClosure(route, query.date));
-    return priceRoutes(query, usualRoute, openRoutes);
+    return yield* priceRoutes(
+      query,
+      usualRoute,
+      listDistinctRoutes([usualRoute, ...openRoutes, ...replacements]).slice(1),
+    );
   }
-  const [replacement, ...remaining] = yield* searchCandidateRoutes(query, listClosedServices(query.date));
+  const [replacement, ...remaining] = replacements;
   return replacement && !isDetour(replacement, usualRoute)
-    ? priceRoutes(query, replacement, remaining)
+    ? yield* priceRoutes(query, replacement, remaining)
     : createNoRoute({ kind: 'not_running', closure });
 }
 

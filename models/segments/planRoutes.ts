@@ -12,19 +12,25 @@ import { createTradeOffFinder, findCheapestRoute, findFirstRoute, type TradeOff 
 import type { Route, RouteEnds, RouteQuery } from '@/models/routing/types';
 import { convertMinutesToCost } from '@/models/routing/weights';
 import { sumBy } from '@/utils/collections';
-import type { Task } from '@/utils/task';
+import { mapInSteps, type Task } from '@/utils/task';
 
+import { getPrepaidFares, listDistinctPrepayments } from './prepayments';
 import { createRouteQuery } from './queryFilters';
-import { getPrepaidFares, getSingleFares, type Prepayment } from './runFares';
+import { getSingleFares } from './runFares';
 
 export interface PlanRouteQuery extends RouteEnds, Pick<RouteQuery, 'closedServices'> {
   /** The time of the route that the leg has now. A plan counts no gain for being faster. */
   ownMinutes: number;
   maxMinutes: number;
-  /** Leaves out each prepayment's cheapest route, unless it is also its best value. */
-  valuesTime?: boolean;
   /** Also lists the best routes that keep to an airport express. */
   hasAirportExpress?: boolean;
+}
+
+export interface PlanRoutes {
+  /** The best values for the time that they take, at single fares and with each prepayment. */
+  valueRoutes: Route[];
+  /** The cheapest routes likewise, apart from those in `valueRoutes`. */
+  cheapRoutes: Route[];
 }
 
 /** Leaves room for the changes and express tickets that a route adds, which cost more than their time. */
@@ -52,37 +58,20 @@ function listBestValueRoutes(tradeOffs: readonly TradeOff[], query: PlanRouteQue
   return [findFirstRoute(sorted), ...rivals.map(({ getRoute }) => getRoute())];
 }
 
-/** Lists one of each group of prepayments that pay for the same rides of `scope`, and none that pays for no ride. */
-function listDistinctPrepayments(scope: TimedScope): Prepayment[] {
-  const keys = new Map<Prepayment, string>();
-  scope.runs.forEach(({ run, edges }) => {
-    const stopIndexes = edges.flatMap(({ ride }) => [ride!.fromStopIndex, ride!.toStopIndex]);
-    const firstIndex = Math.min(...stopIndexes);
-    const lastIndex = Math.max(...stopIndexes);
-    const singleFares = getSingleFares(run);
-    const singleYen = singleFares.startYen[firstIndex]! + singleFares.endYen[lastIndex]!;
-    getPrepaidFares(run).forEach(({ startYen, endYen }, prepayment) => {
-      const yen = startYen[firstIndex]! + endYen[lastIndex]!;
-      if (yen !== singleYen) keys.set(prepayment, `${keys.get(prepayment) ?? ''} ${run.index}:${yen}`);
-    });
-  });
-  return [...new Map(Array.from(keys, ([prepayment, key]) => [key, prepayment])).values()];
+/** Lists the trade-offs of `scope` at single fares, and then those with each prepayment. */
+function* searchTradeOffs(query: PlanRouteQuery, scope: TimedScope): Task<TradeOff[][]> {
+  const listTradeOffs = createTradeOffFinder(query, scope);
+  const prepayments = yield* listDistinctPrepayments(scope);
+  const prepaidTradeOffs = yield* mapInSteps(prepayments, (prepayment) =>
+    listTradeOffs((run) => getPrepaidFares(run).get(prepayment) ?? getSingleFares(run)),
+  );
+  return [listTradeOffs(getSingleFares), ...prepaidTradeOffs];
 }
 
-function* searchScopeRoutes(query: PlanRouteQuery, scope: TimedScope): Task<(Route | null)[]> {
-  const listTradeOffs = createTradeOffFinder(query, scope);
-  const singleFareTradeOffs = listTradeOffs(getSingleFares);
-  const routes = [
-    ...listBestValueRoutes(singleFareTradeOffs, query, ESTIMATE_MARGIN_YEN),
-    findCheapestRoute(singleFareTradeOffs),
-  ];
-  for (const prepayment of listDistinctPrepayments(scope)) {
-    yield;
-    const tradeOffs = listTradeOffs((run) => getPrepaidFares(run).get(prepayment) ?? getSingleFares(run));
-    routes.push(...listBestValueRoutes(tradeOffs, query, 0));
-    if (!query.valuesTime) routes.push(findCheapestRoute(tradeOffs));
-  }
-  return routes;
+/** False for a ride to or from an airport by anything but an express. */
+function keepsAirportExpress({ directedRun, boarding, alighting }: ScopeRide): boolean {
+  const isAtAirport = ({ access }: ReachedStop) => access !== null && isAirport(getStation(access.platforms.stationId));
+  return directedRun.run.pattern.service.hasSurcharge || !(isAtAirport(boarding) || isAtAirport(alighting));
 }
 
 /** Lists the stops of the route's expresses at which the area of some pass ends, as at Himeji. */
@@ -108,25 +97,33 @@ function* searchNationalPassRoute(
   return mayCoverMore ? yield* searchRoute({ ...query, preferredRides: isCovered }) : null;
 }
 
-/** Lists the routes that a plan compares: the cheapest and the best value, at single fares and with each prepayment. */
-export function* searchPlanRoutes(query: PlanRouteQuery): Task<Route[]> {
+/** Lists the routes that a plan compares, by their estimated fares. */
+export function* searchPlanRoutes(query: PlanRouteQuery): Task<PlanRoutes> {
   const { ownMinutes, maxMinutes, closedServices } = query;
   const extraCost = convertMinutesToCost(maxMinutes - ownMinutes + CORRIDOR_MARGIN_MINUTES);
   const getMaxCost = (bestCost: number) => Math.max(bestCost, convertMinutesToCost(ownMinutes)) + extraCost;
   const corridor = yield* searchCorridor({ ...createRouteQuery(query), closedServices }, getMaxCost);
-  if (!corridor) return [];
+  if (!corridor) return { valueRoutes: [], cheapRoutes: [] };
   yield;
   const scope = createScope(corridor, { changeStationIds: listAreaEndIds(corridor.bestRoute) });
   yield;
-  const routes = yield* searchScopeRoutes(query, createTimedScope(scope, maxMinutes));
-  if (query.hasAirportExpress) {
-    const isAtAirport = ({ access }: ReachedStop) =>
-      access !== null && isAirport(getStation(access.platforms.stationId));
-    const keepsExpress = ({ directedRun, boarding, alighting }: ScopeRide) =>
-      directedRun.run.pattern.service.hasSurcharge || !(isAtAirport(boarding) || isAtAirport(alighting));
-    routes.push(...(yield* searchScopeRoutes(query, createTimedScope(scope, maxMinutes, keepsExpress))));
+  const bestValues: (Route | null)[] = [];
+  const cheapest: (Route | null)[] = [];
+  for (const isAllowed of query.hasAirportExpress ? [undefined, keepsAirportExpress] : [undefined]) {
+    const tradeOffLists = yield* searchTradeOffs(query, createTimedScope(scope, maxMinutes, isAllowed));
+    tradeOffLists.forEach((tradeOffs, index) => {
+      bestValues.push(...listBestValueRoutes(tradeOffs, query, index === 0 ? ESTIMATE_MARGIN_YEN : 0));
+      cheapest.push(findCheapestRoute(tradeOffs));
+    });
   }
-  const scopeRoutes = listDistinctRoutes([...new Set(routes), corridor.bestRoute]);
+
+  const scopeRoutes = listDistinctRoutes([...new Set(bestValues), corridor.bestRoute]);
   const nationalPassRoute = yield* searchNationalPassRoute(corridor, scopeRoutes);
-  return listDistinctRoutes([...scopeRoutes, nationalPassRoute]).filter((route) => route.minutes <= maxMinutes);
+  const valueRoutes = listDistinctRoutes([...scopeRoutes, nationalPassRoute]).filter(
+    ({ minutes }) => minutes <= maxMinutes,
+  );
+  return {
+    valueRoutes,
+    cheapRoutes: listDistinctRoutes([...valueRoutes, ...new Set(cheapest)]).slice(valueRoutes.length),
+  };
 }

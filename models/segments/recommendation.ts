@@ -1,4 +1,5 @@
 import { findRoute } from '@/models/routing/findRoute';
+import { ridesNozomiOrMizuho } from '@/models/routing/nozomi';
 import { sumRideTenthsKm } from '@/models/routing/rides';
 import {
   countChanges,
@@ -112,7 +113,7 @@ export function selectRecommendedRoute(options: RouteOptions): Route {
     return fastestRoute && fastestRoute.minutes <= bestRoute.minutes + maxExtraMinutes ? fastestRoute : undefined;
   }
 
-  const eligibleRoutes = otherRoutes.filter((route) => !hasShortSurchargeRide(route));
+  const eligibleRoutes = otherRoutes.filter((route) => !hasShortSurchargeRide(route) && !ridesNozomiOrMizuho(route));
   return (
     selectFastest([findRouteOnEveryFareSystem(query, filters)], MAX_EXTRA_MINUTES.everyFareSystem) ??
     findShortestRoute(query) ??

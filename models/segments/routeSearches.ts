@@ -23,36 +23,54 @@ function listFasterRoutes(query: RouteQuery, findBestRoute: (query: RouteQuery) 
   return fastestRoute && ridesNozomiOrMizuho(fastestRoute) ? [findBestRoute(query), fastestRoute] : [fastestRoute];
 }
 
+interface RideRoutes {
+  bestRoute: Route;
+  fasterRoutes: (Route | null)[];
+  otherRoutes: (Route | null)[];
+}
+
+/** Seeks no alternatives, since they would leave a named train at its first stop. */
+function* searchNamedTrainRoutes(query: RouteQuery, { allowedRides }: QueryFilters): Task<RideRoutes | null> {
+  const bestRoute = yield* searchRoute(query);
+  return (
+    bestRoute && { bestRoute, fasterRoutes: listFasterRoutes({ ...query, allowedRides }, findRoute), otherRoutes: [] }
+  );
+}
+
+function* searchCorridorRoutes(query: RouteQuery, { allowedRides }: QueryFilters): Task<RideRoutes | null> {
+  const corridor = yield* searchCorridor(query);
+  if (!corridor) return null;
+  yield;
+  const scope = createScope(corridor, { allowedRides });
+  yield;
+  const fasterRoutes = listFasterRoutes({ ...query, allowedRides }, (fasterQuery) =>
+    findRouteInScope(fasterQuery, scope),
+  );
+  const alternatives = listAlternativeRoutes(corridor);
+  yield;
+  const cheaperRoutes = yield* searchCheaperRoutes(corridor, scope, alternatives);
+  return { bestRoute: corridor.bestRoute, fasterRoutes, otherRoutes: [...cheaperRoutes, ...alternatives] };
+}
+
+function listLooplessRoutes(routes: readonly (Route | null)[]): Route[] {
+  return listDistinctRoutes(routes).filter((route) => !revisitsStation(route));
+}
+
 function* searchRideRoutes(query: RouteQuery, filters: QueryFilters): Task<Route[]> {
-  // Any other route would leave a named train at its first stop.
-  const corridor = filters.namedRides ? null : yield* searchCorridor(query);
-  const bestRoute = filters.namedRides ? yield* searchRoute(query) : corridor?.bestRoute;
-  if (!bestRoute) return [];
+  const found = yield* (filters.namedRides ? searchNamedTrainRoutes : searchCorridorRoutes)(query, filters);
+  if (!found) return [];
+  const { bestRoute } = found;
   // Riding one stop past the end and back is no way to avoid a walk.
   if (query.avoidsEndWalks && revisitsStation(bestRoute)) {
     return yield* searchRideRoutes({ ...query, avoidsEndWalks: false }, filters);
   }
 
-  const scope = corridor ? createScope(corridor, { allowedRides: filters.allowedRides }) : [];
   yield;
-  const alternatives = corridor ? listAlternativeRoutes(corridor) : [];
-  const cheaperRoutes = corridor ? yield* searchCheaperRoutes(corridor, scope, alternatives) : [];
-  const otherRoutes = listDistinctRoutes([...cheaperRoutes, ...alternatives]).filter(
-    (route) => !revisitsStation(route),
+  const otherRoutes = listLooplessRoutes(found.otherRoutes);
+  const recommendedRoute = selectRecommendedRoute({ query, filters, bestRoute, otherRoutes });
+  const sensibleRoutes = [...listLooplessRoutes(found.fasterRoutes), ...otherRoutes].filter((route) =>
+    isSensibleRoute(route, bestRoute),
   );
-  yield;
-  const fasterRoutes = listDistinctRoutes(
-    listFasterRoutes({ ...query, allowedRides: filters.allowedRides }, (fasterQuery) =>
-      corridor ? findRouteInScope(fasterQuery, scope) : findRoute(fasterQuery),
-    ),
-  ).filter((route) => !revisitsStation(route));
-  const recommendedRoute = selectRecommendedRoute({
-    query,
-    filters,
-    bestRoute,
-    otherRoutes: otherRoutes.filter((route) => !ridesNozomiOrMizuho(route)),
-  });
-  const sensibleRoutes = [...fasterRoutes, ...otherRoutes].filter((route) => isSensibleRoute(route, bestRoute));
   return listDistinctRoutes([recommendedRoute, bestRoute, ...sensibleRoutes]);
 }
 

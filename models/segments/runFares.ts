@@ -1,12 +1,10 @@
 import { isPaidPerRide } from '@/models/content/links';
 import type { Section } from '@/models/content/types';
-import { getValidityLookup, listLinePasses } from '@/models/passes/areas';
-import { COVER_LEVELS, getServiceLevel } from '@/models/passes/coverage';
-import type { Pass } from '@/models/passes/types';
+import { COVER_LEVELS } from '@/models/passes/coverage';
 import type { Run } from '@/models/routing/runs';
 import type { RunFares } from '@/models/routing/tradeOffs';
 import { sumBy } from '@/utils/collections';
-import { getOrInsert, memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
+import { memoizeByIdentity } from '@/utils/lazy';
 
 import { estimateFareRate, estimateSurchargeRate } from './fareRates';
 
@@ -27,7 +25,7 @@ interface Hop {
 
 const NO_CHARGE: Charge = { entryYen: 0, rideYen: 0, distanceYen: 0 };
 
-function listHops({ pattern, stops }: Run): Hop[] {
+export function listHops({ pattern, stops }: Run): Hop[] {
   const { entryYen, rideYen, yenPerKm } = estimateSurchargeRate(pattern);
   return stops.slice(1).map((stop, index) => {
     const { offset } = stops[index]!;
@@ -53,7 +51,7 @@ function listHops({ pattern, stops }: Run): Hop[] {
  * `levels` are the cover levels by hop. A fixed charge is split equally between the start and the end of the stretch
  * that it is paid for, so that a ride costs the same in both directions.
  */
-function sumFares(hops: readonly Hop[], levels: readonly number[]): RunFares {
+export function sumFares(hops: readonly Hop[], levels: readonly number[]): RunFares {
   const startYen = new Array<number>(hops.length + 1).fill(0);
   const endYen = startYen.slice();
   const entryYen = startYen.slice(1);
@@ -75,41 +73,5 @@ function sumFares(hops: readonly Hop[], levels: readonly number[]): RunFares {
   return { startYen, endYen, entryYen };
 }
 
-const getFreeFares = memoizeByValue((stopCount: number): RunFares => {
-  const zeros = new Array<number>(stopCount).fill(0);
-  return { startYen: zeros, endYen: zeros, entryYen: zeros };
-});
-
-/** What can pay for rides ahead of a leg. A stopover ticket pays JR's base fares. */
-export type Prepayment = Pass | 'stopover_ticket';
-
-const isJrSection = ({ operator }: Section) => operator.group === 'jr';
-
+/** Estimates the fares of a run for a traveller with no pass. */
 export const getSingleFares = memoizeByIdentity((run: Run) => sumFares(listHops(run), []));
-
-/** Returns what remains of a run's single fares with each prepayment that pays for any of it. */
-export const getPrepaidFares = memoizeByIdentity((run: Run): ReadonlyMap<Prepayment, RunFares> => {
-  const {
-    pattern: { service, lines },
-    stops,
-  } = run;
-  const hops = listHops(run);
-  const prepaidFares = new Map<Prepayment, RunFares>();
-  const faresByLevels = new Map<string, RunFares>();
-  function addPrepayment(prepayment: Prepayment, level: number, isValid: (section: Section) => unknown) {
-    const levels = hops.map(({ sections }) => (sections.every(isValid) ? level : COVER_LEVELS.none));
-    if (level === COVER_LEVELS.none || !levels.includes(level)) return;
-    const fares =
-      Math.min(...levels) >= COVER_LEVELS.full
-        ? getFreeFares(stops.length)
-        : getOrInsert(faresByLevels, levels.join(''), () => sumFares(hops, levels));
-    prepaidFares.set(prepayment, fares);
-  }
-
-  const ticketLevel = service.hasSurcharge ? COVER_LEVELS.baseFare : COVER_LEVELS.full;
-  if (service.mode === 'rail') addPrepayment('stopover_ticket', ticketLevel, isJrSection);
-  for (const pass of new Set(lines.flatMap(listLinePasses))) {
-    addPrepayment(pass, getServiceLevel(pass, service, 'unreserved'), getValidityLookup(pass));
-  }
-  return prepaidFares;
-});

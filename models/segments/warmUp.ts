@@ -17,8 +17,9 @@ import { priceRoute } from './buildSegment';
 import { searchCandidateRoutes } from './candidates';
 import { estimateFareRate } from './fareRates';
 import { findSegments } from './findSegments';
+import { getPrepaidFares } from './prepayments';
 import { getQueryFilters } from './queryFilters';
-import { getPrepaidFares, getSingleFares } from './runFares';
+import { getSingleFares } from './runFares';
 import type { SegmentQuery } from './types';
 
 /** Its ways ride a subway, an express, a shinkansen and a bus, so pricing them builds most of the tariff indexes. */

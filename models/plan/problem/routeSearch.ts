@@ -3,41 +3,47 @@ import QuickLRU from 'quick-lru';
 import { getDestination, getOrigin, swapEnds } from '@/models/routing/ends';
 import { hasOneWayRide, reverseRoute } from '@/models/routing/routes';
 import type { Route } from '@/models/routing/types';
-import { hasOneWayEnd } from '@/models/segments/candidates';
-import { type PlanRouteQuery, searchPlanRoutes } from '@/models/segments/planRoutes';
-import { formatSegmentId } from '@/models/segments/segmentId';
+import { hasOneWayEnd, searchCandidateRoutes } from '@/models/segments/candidates';
+import { type PlanRouteQuery, type PlanRoutes, searchPlanRoutes } from '@/models/segments/planRoutes';
 import type { Task } from '@/utils/task';
 
-/** By segment id. */
-type Routes = ReadonlyMap<string, Route>;
-
-const routeCache = new QuickLRU<string, Routes>({ maxSize: 100 });
+// A leg's routes do not depend on the rest of the trip, so they are kept between edits.
+const CACHE_SIZE = 80;
+const planRouteCache = new QuickLRU<string, PlanRoutes>({ maxSize: CACHE_SIZE });
+const offeredRouteCache = new QuickLRU<string, Route[]>({ maxSize: CACHE_SIZE / 2 });
 
 function formatCacheKey(query: PlanRouteQuery): string {
-  const { ownMinutes, valuesTime, hasAirportExpress, closedServices = [] } = query;
-  const options = [ownMinutes, valuesTime, hasAirportExpress, ...closedServices.map(({ id }) => id)];
+  const { ownMinutes, maxMinutes, hasAirportExpress, closedServices = [] } = query;
+  const options = [ownMinutes, maxMinutes, hasAirportExpress, ...closedServices.map(({ id }) => id)];
   return `${getOrigin(query)} ${getDestination(query)} ${options}`;
 }
 
+const reverseRoutes = (routes: readonly Route[]) => routes.flatMap((route) => reverseRoute(route) ?? []);
+
 /** Each pair is searched in one direction, which the return journey reuses unless a one-way line is involved. */
-function* searchEitherWay(query: PlanRouteQuery): Task<Route[]> {
+function* searchEitherWay(query: PlanRouteQuery): Task<PlanRoutes> {
   if (query.fromStationId < query.toStationId || hasOneWayEnd(query)) return yield* searchPlanRoutes(query);
-  const oppositeRoutes = [...(yield* searchRoutes(swapEnds(query))).values()];
-  return oppositeRoutes.some(hasOneWayRide)
+  const { valueRoutes, cheapRoutes } = yield* searchRoutes(swapEnds(query));
+  return [...valueRoutes, ...cheapRoutes].some(hasOneWayRide)
     ? yield* searchPlanRoutes(query)
-    : oppositeRoutes.flatMap((route) => reverseRoute(route) ?? []);
+    : { valueRoutes: reverseRoutes(valueRoutes), cheapRoutes: reverseRoutes(cheapRoutes) };
 }
 
 export function hasSearchedRoutes(query: PlanRouteQuery): boolean {
-  return routeCache.has(formatCacheKey(query));
+  return planRouteCache.has(formatCacheKey(query));
 }
 
-/** Lists the routes that a plan compares. They do not depend on the rest of the trip, so they are kept between edits. */
-export function* searchRoutes(query: PlanRouteQuery): Task<Routes> {
+export function* searchRoutes(query: PlanRouteQuery): Task<PlanRoutes> {
   const cacheKey = formatCacheKey(query);
-  const cachedRoutes = routeCache.get(cacheKey);
-  if (cachedRoutes) return cachedRoutes;
-  const routes = new Map((yield* searchEitherWay(query)).map((route) => [formatSegmentId(route), route]));
-  routeCache.set(cacheKey, routes);
+  const routes = planRouteCache.get(cacheKey) ?? (yield* searchEitherWay(query));
+  planRouteCache.set(cacheKey, routes);
   return routes;
+}
+
+/** Lists the routes from which the ways that the app offers are chosen. */
+export function* searchOfferedRoutes(query: PlanRouteQuery): Task<Route[]> {
+  const cacheKey = formatCacheKey(query);
+  const routes = offeredRouteCache.get(cacheKey) ?? (yield* searchCandidateRoutes(query, query.closedServices));
+  offeredRouteCache.set(cacheKey, routes);
+  return routes.filter(({ rides, minutes }) => rides.length > 0 && minutes <= query.maxMinutes);
 }

@@ -7,7 +7,10 @@ import { runTask } from '@/utils/task';
 function listRoutes(fromStationId, toStationId, options = {}) {
   const ends = { fromStationId, toStationId };
   const [{ minutes }] = listCandidateRoutes(ends);
-  return runTask(searchPlanRoutes({ ...ends, ownMinutes: minutes, maxMinutes: minutes + 45, ...options }));
+  const { valueRoutes, cheapRoutes } = runTask(
+    searchPlanRoutes({ ...ends, ownMinutes: minutes, maxMinutes: minutes + 45, ...options }),
+  );
+  return [...valueRoutes, ...cheapRoutes];
 }
 
 const listIds = (...args) => listRoutes(...args).map(formatSegmentId);
