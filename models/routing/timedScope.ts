@@ -54,7 +54,7 @@ function getEndEffortMinutes({ access }: ReachedStop): number {
   return access ? access.walkMinutes * WALK_EFFORT_SHARE + access.penaltyMinutes : 0;
 }
 
-function getRideDuration({ directedRun, boarding, alighting }: ScopeRide): Duration {
+function getRideDuration({ directedRun, boarding, alighting }: ScopeRide, acceptedLossMinutes: number): Duration {
   const { pattern, stops } = directedRun.run;
   const first = stops[boarding.stopIndex]!;
   const last = stops[alighting.stopIndex]!;
@@ -65,7 +65,7 @@ function getRideDuration({ directedRun, boarding, alighting }: ScopeRide): Durat
       getRunningSeconds(pattern, first.offset, last.offset) / 60 +
       (alighting.access?.walkMinutes ?? halfWaitMinutes),
     RIDE_EFFORT_MINUTES +
-      estimateHeadwayLossMinutes(runsPerDay) +
+      Math.max(0, estimateHeadwayLossMinutes(runsPerDay) - acceptedLossMinutes) +
       (first.isOccasional || last.isOccasional ? OCCASIONAL_STOP_EFFORT_MINUTES : 0) +
       getEndEffortMinutes(boarding) +
       getEndEffortMinutes(alighting),
@@ -77,12 +77,14 @@ const getChangeDuration = ({ minutes, walkMinutes }: Change) =>
 
 const isOnOneTicket = ({ from, to, splitsFare }: Change) => from.fareSystemId === to.fareSystemId && !splitsFare;
 
-/** Leaves out the rides for which `isAllowed` is false. */
-export function createTimedScope(
-  scope: Scope,
-  maxMinutes: number,
-  isAllowed?: (ride: ScopeRide) => boolean,
-): TimedScope {
+interface TimingOptions {
+  isAllowed?: (ride: ScopeRide) => boolean;
+  /** Only a loss to an infrequent service beyond this counts as effort. */
+  acceptedLossMinutes?: number;
+}
+
+export function createTimedScope(scope: Scope, maxMinutes: number, options: TimingOptions = {}): TimedScope {
+  const { isAllowed, acceptedLossMinutes = 0 } = options;
   /** By vertex index: the least time from the origin, and the most that still reaches the destination in time. */
   const minSeconds = scope.map(({ index }): number => (index === 0 ? 0 : INFINITE_COST));
   const maxSeconds = scope.map(() => -1);
@@ -90,7 +92,9 @@ export function createTimedScope(
   scope.forEach(({ index: toIndex, edges }) =>
     edges.forEach(({ from: { index: fromIndex }, ride, transfer }) => {
       if (ride && isAllowed?.(ride) === false) return;
-      const { seconds, effortSeconds } = ride ? getRideDuration(ride) : getChangeDuration(transfer.change);
+      const { seconds, effortSeconds } = ride
+        ? getRideDuration(ride, acceptedLossMinutes)
+        : getChangeDuration(transfer.change);
       const keepsTicket = transfer !== null && isOnOneTicket(transfer.change);
       allEdges.push({ index: 0, fromIndex, toIndex, ride, keepsTicket, seconds, effortSeconds, maxStartSeconds: 0 });
       minSeconds[toIndex] = Math.min(minSeconds[toIndex]!, minSeconds[fromIndex]! + seconds);

@@ -21,6 +21,8 @@ import { getSingleFares } from './runFares';
 export interface PlanRouteQuery extends RouteEnds, Pick<RouteQuery, 'closedServices'> {
   /** The time of the route that the leg has now. A plan counts no gain for being faster. */
   ownMinutes: number;
+  /** Its wait for an infrequent service. A plan counts no gain for a shorter one either. */
+  ownWaitMinutes?: number;
   maxMinutes: number;
   /** Also lists the best routes that keep to an airport express. */
   hasAirportExpress?: boolean;
@@ -110,7 +112,8 @@ export function* searchPlanRoutes(query: PlanRouteQuery): Task<PlanRoutes> {
   const bestValues: (Route | null)[] = [];
   const cheapest: (Route | null)[] = [];
   for (const isAllowed of query.hasAirportExpress ? [undefined, keepsAirportExpress] : [undefined]) {
-    const tradeOffLists = yield* searchTradeOffs(query, createTimedScope(scope, maxMinutes, isAllowed));
+    const timedScope = createTimedScope(scope, maxMinutes, { isAllowed, acceptedLossMinutes: query.ownWaitMinutes });
+    const tradeOffLists = yield* searchTradeOffs(query, timedScope);
     tradeOffLists.forEach((tradeOffs, index) => {
       bestValues.push(...listBestValueRoutes(tradeOffs, query, index === 0 ? ESTIMATE_MARGIN_YEN : 0));
       cheapest.push(findCheapestRoute(tradeOffs));

@@ -4,6 +4,7 @@ import type { DatedRoute } from '@/models/passes/datedRoute';
 import type { AdviceTerms } from '@/models/plan/adviceTypes';
 import { getRerouteEffortYen } from '@/models/plan/costs';
 import { classifyReroute } from '@/models/plan/routeChanges';
+import { estimateDepartureWaitMinutes } from '@/models/routing/runningTimes';
 import type { Route } from '@/models/routing/types';
 import { findRouteClosure, listClosedServices } from '@/models/segments/closures';
 import type { PlanRouteQuery } from '@/models/segments/planRoutes';
@@ -27,7 +28,8 @@ const MAX_ADDED_MINUTES_WITHOUT_GREEN_SEAT = 30;
 
 /** A leg to or from a place may use any of its stations, except one that also serves the other end. */
 function createQuery({ leg, baseRoute }: PlanLeg): PlanRouteQuery {
-  const { fromStationId, toStationId, rides, minutes } = baseRoute!.datedRoute.route;
+  const { route } = baseRoute!.datedRoute;
+  const { fromStationId, toStationId, rides, minutes } = route;
   const fromIds = listChoiceStationIds({ stationId: fromStationId, placeId: leg.fromPlaceId });
   const toIds = listChoiceStationIds({ stationId: toStationId, placeId: leg.toPlaceId });
   return {
@@ -36,6 +38,7 @@ function createQuery({ leg, baseRoute }: PlanLeg): PlanRouteQuery {
     otherFromStationIds: fromIds.filter((id) => id !== fromStationId && !toIds.includes(id)),
     otherToStationIds: toIds.filter((id) => id !== toStationId && !fromIds.includes(id)),
     ownMinutes: minutes,
+    ownWaitMinutes: estimateDepartureWaitMinutes(route),
     maxMinutes: minutes + Math.max(MAX_ADDED_MINUTES, minutes * MAX_ADDED_TIME_SHARE),
     hasAirportExpress: rides.some(isAirportExpress),
   };

@@ -13,8 +13,8 @@ const planRouteCache = new QuickLRU<string, PlanRoutes>({ maxSize: CACHE_SIZE })
 const offeredRouteCache = new QuickLRU<string, Route[]>({ maxSize: CACHE_SIZE / 2 });
 
 function formatCacheKey(query: PlanRouteQuery): string {
-  const { ownMinutes, maxMinutes, hasAirportExpress, closedServices = [] } = query;
-  const options = [ownMinutes, maxMinutes, hasAirportExpress, ...closedServices.map(({ id }) => id)];
+  const { ownMinutes, ownWaitMinutes, maxMinutes, hasAirportExpress, closedServices = [] } = query;
+  const options = [ownMinutes, ownWaitMinutes, maxMinutes, hasAirportExpress, ...closedServices.map(({ id }) => id)];
   return `${getOrigin(query)} ${getDestination(query)} ${options}`;
 }
 

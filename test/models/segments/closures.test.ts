@@ -37,6 +37,11 @@ test('takes the year-round way when a seasonal bus is not running', () => {
   expect(segment.route.rides.map((ride) => ride.toStationId)).toEqual(['kawaguchiko', 'fuji-5th-station']);
 });
 
+test('replaces a runner-up that is not running', () => {
+  const serviceIds = listSegments('fuji-5th-station', 'sendai-miyagi', { date: '2027-02-03' }).flatMap(listServiceIds);
+  expect(serviceIds).toContain('local.tokyo-kawaguchiko-bus');
+});
+
 test('does not offer a closed service beside an open one', () => {
   const serviceIds = listSegments('sapporo', 'niseko-hirafu', { date: '2027-07-01' }).flatMap(listServiceIds);
   expect(serviceIds).not.toContain('local.sapporo-niseko-hirafu-bus');
