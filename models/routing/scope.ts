@@ -22,7 +22,7 @@ export interface ScopeRide extends RunRide {
 export type Edge = { from: Vertex } & ({ ride: ScopeRide; transfer: null } | { ride: null; transfer: Transfer });
 
 /** An end of the routes, having alighted at a node, or being ready to board at one. */
-export interface Vertex {
+interface Vertex {
   index: number;
   /** The cost from the origin less the cost to the destination. Every ride increases it. */
   progress: number;

@@ -11,7 +11,7 @@ import type { Task } from '@/utils/task';
 import { getSingleFares, listHops, sumFares } from './runFares';
 
 /** What can pay for rides ahead of a leg. A stopover ticket pays JR's base fares. */
-export type Prepayment = Pass | 'stopover_ticket';
+type Prepayment = Pass | 'stopover_ticket';
 
 const RUNS_PER_STEP = 10;
 

@@ -14,7 +14,7 @@ import { sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 import type { Task } from '@/utils/task';
 
-import { hasSearchedRoutes, searchOfferedRoutes, searchRoutes } from './routeSearch';
+import { hasSearchedOfferedRoutes, hasSearchedRoutes, searchOfferedRoutes, searchRoutes } from './routeSearch';
 import type { CandidateRoute, PlanLeg } from './trip';
 
 /** The limit on the work for one trip. */
@@ -68,8 +68,9 @@ function keepsSeatClass(candidate: DatedRoute, base: DatedRoute): boolean {
   );
 }
 
-export function needsRouteSearch(leg: PlanLeg): boolean {
-  return !hasSearchedRoutes(createQuery(leg));
+export function hasCachedRoutes(leg: PlanLeg, preference: Preference): boolean {
+  const query = createQuery(leg);
+  return hasSearchedRoutes(query) && (preference !== 'lowest_price' || hasSearchedOfferedRoutes(query));
 }
 
 /** The routes that only Lowest price compares more than double the time of a search. */

@@ -40,6 +40,10 @@ export function* searchRoutes(query: PlanRouteQuery): Task<PlanRoutes> {
   return routes;
 }
 
+export function hasSearchedOfferedRoutes(query: PlanRouteQuery): boolean {
+  return offeredRouteCache.has(formatCacheKey(query));
+}
+
 /** Lists the routes from which the ways that the app offers are chosen. */
 export function* searchOfferedRoutes(query: PlanRouteQuery): Task<Route[]> {
   const cacheKey = formatCacheKey(query);
