@@ -17,7 +17,7 @@ import { runTask } from '@/utils/task';
 
 function listPassRoutes(query) {
   if (query.fromStationId > query.toStationId) return listPassRoutes(swapEnds(query)).map(reverseRoute);
-  return runTask(searchPlanRoutes(query));
+  return Object.values(runTask(searchPlanRoutes(query))).flat();
 }
 
 const ridesAirportExpress = ({ rides }) =>
@@ -47,7 +47,14 @@ export function listRoutes(leg, preference) {
   const isAirportLeg = [leg.fromStationId, leg.toStationId].some((id) => id.includes('airport'));
   const keepsExpress = preference === 'balanced' && isAirportLeg && ridesAirportExpress(own);
   const { fromStationId, toStationId, minutes: ownMinutes } = own;
-  const query = { fromStationId, toStationId, ownMinutes, maxMinutes, hasAirportExpress: keepsExpress };
+  const query = {
+    fromStationId,
+    toStationId,
+    ownMinutes,
+    ownWaitMinutes: getWaitMinutes(own),
+    maxMinutes,
+    hasAirportExpress: keepsExpress,
+  };
   const others = preference === 'keep_routes' ? [] : [...listCandidateRoutes(leg), ...listPassRoutes(query)];
   const routes = [own, ...others]
     .filter((route) => route?.rides.length > 0 && route.minutes <= maxMinutes && !findRouteClosure(route, leg.date))
