@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Layout';
-import { useChecklist } from '@/hooks/useChecklist';
+import { useDeferredChecklist } from '@/hooks/useChecklist';
 import { useEngine } from '@/hooks/useEngine';
 import { useTheme } from '@/hooks/useTheme';
 import { useToday } from '@/hooks/useToday';
@@ -18,7 +18,7 @@ function TripBookingNotes({ trip, legId }: { trip: Trip; legId: string }) {
   const { listBookingItems, listFaresOnSale } = useEngine();
   const today = useToday();
   const { ink } = useTheme().tones.positive;
-  const items = listBookingItems(useChecklist(trip)?.items ?? [], legId).filter(({ isPast }) => !isPast);
+  const items = listBookingItems(useDeferredChecklist(trip)?.items ?? [], legId).filter(({ isPast }) => !isPast);
   if (items.length === 0) return null;
   const bookings = items.filter(({ isDone }) => !isDone).map(({ booking }) => booking);
   if (bookings.length === 0) return <Badge tone="positive" icon={Check} label={t`Booked`} />;

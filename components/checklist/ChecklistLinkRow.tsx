@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useChecklist } from '@/hooks/useChecklist';
+import { useDeferredChecklist } from '@/hooks/useChecklist';
 import { useEngine } from '@/hooks/useEngine';
 import type { Trip } from '@/models/trips/records';
 
@@ -13,7 +13,7 @@ import { formatOpenCount } from './bookingText';
 export function ChecklistLinkRow({ trip }: { trip: Trip }) {
   const router = useRouter();
   const { listOpenItems } = useEngine();
-  const checklist = useChecklist(trip);
+  const checklist = useDeferredChecklist(trip);
   return (
     <ListRow
       icon={ListChecks}

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FareText } from '@/components/segments/FareText';
@@ -8,19 +7,27 @@ import { Heading } from '@/components/ui/Heading';
 import { Row } from '@/components/ui/Layout';
 import { CostBars } from '@/components/verdict/CostBars';
 import { TicketFrame } from '@/components/verdict/TicketFrame';
+import { VerdictBars } from '@/components/verdict/VerdictBars';
 import { formatNationalPassName, formatParty } from '@/components/verdict/verdictText';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import type { AdviceState } from '@/hooks/useTripAdvice';
 import type { PlanAdvice, PlanRole } from '@/models/plan/adviceTypes';
 import type { TripSettings } from '@/models/trips/records';
+import type { Verdict } from '@/models/trips/verdict/types';
 
+import { AdviceVerdictLine } from './AdviceVerdictLine';
 import { formatPlanName } from './planName';
 import { formatPlanMargin, formatPlanSaving } from './planText';
 
-interface PlanTicketProps {
+export interface PlanTicketProps {
+  state: AdviceState;
+  verdict: Verdict;
+  settings: TripSettings;
+}
+
+interface PlanPartProps {
   advice: PlanAdvice;
   settings: TripSettings;
-  /** Drawn below the bars. */
-  children?: ReactNode;
 }
 
 function formatCaption({ inUse, status }: PlanAdvice, settings: TripSettings): string {
@@ -37,26 +44,14 @@ function formatBarLabel(roles: readonly PlanRole[], settings: TripSettings): str
   return roles.includes('in_use') ? t`Your plan` : t`Best plan`;
 }
 
-/** The plan to follow and its total, above a bar for each way to pay. */
-export function PlanTicket({ advice, settings, children }: PlanTicketProps) {
-  const { followed, followedSavingYen, comparison } = advice;
+function PlanSummary({ advice, settings }: PlanPartProps) {
+  const { followed, followedSavingYen } = advice;
   // With large text, no larger variant fits a six-digit total and its unit on a 320-point screen.
   const totalVariant = useIsLargeText() ? 'heading' : 'largeTitle';
   const saving = formatPlanSaving(followedSavingYen);
   const margin = formatPlanMargin(followed);
-  const costs = comparison.map(({ roles, plan }, index) => ({
-    label: formatBarLabel(roles, settings),
-    yen: plan.totalYen,
-    isHighlighted: index === 0,
-  }));
-  const stub = (
-    <>
-      <CostBars costs={costs} />
-      {children}
-    </>
-  );
   return (
-    <TicketFrame tone={advice.inUse || advice.status !== 'searching' ? 'positive' : 'neutral'} stub={stub}>
+    <>
       <AppText variant="caption">{formatCaption(advice, settings)}</AppText>
       <Heading>{formatPlanName(followed)}</Heading>
       <Row isWrapping style={styles.total}>
@@ -65,6 +60,46 @@ export function PlanTicket({ advice, settings, children }: PlanTicketProps) {
       </Row>
       {saving !== null && <AppText variant="caption">{saving}</AppText>}
       {margin !== null && <AppText variant="caption">{margin}</AppText>}
+    </>
+  );
+}
+
+function PendingSummary({ hasFailed }: { hasFailed: boolean }) {
+  return (
+    <>
+      <Heading>{hasFailed ? t`No plan could be worked out` : t`Finding your best buy…`}</Heading>
+      <AppText variant="caption">
+        {hasFailed ? t`Your trip is safe, and its verdict still holds.` : t`Comparing every pass and ticket.`}
+      </AppText>
+    </>
+  );
+}
+
+function PlanBars({ advice, settings }: PlanPartProps) {
+  const costs = advice.comparison.map(({ roles, plan }, index) => ({
+    label: formatBarLabel(roles, settings),
+    yen: plan.totalYen,
+    isHighlighted: index === 0,
+  }));
+  return <CostBars costs={costs} />;
+}
+
+/** The plan to follow and its total, above a bar for each way to pay and the verdict, which does not wait for the plan. */
+export function PlanTicket({ state: { advice, hasFailed }, verdict, settings }: PlanTicketProps) {
+  const isSettled = advice && (advice.inUse || advice.status !== 'searching');
+  const stub = (
+    <>
+      {advice ? (
+        <PlanBars advice={advice} settings={settings} />
+      ) : (
+        <VerdictBars verdict={verdict} settings={settings} />
+      )}
+      <AdviceVerdictLine outcome={verdict.outcome} advice={advice} />
+    </>
+  );
+  return (
+    <TicketFrame tone={isSettled ? 'positive' : 'neutral'} stub={stub}>
+      {advice ? <PlanSummary advice={advice} settings={settings} /> : <PendingSummary hasFailed={hasFailed} />}
     </TicketFrame>
   );
 }

@@ -8,7 +8,7 @@ import { ChecklistRows } from '@/components/checklist/ChecklistRows';
 import { Divider } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useBackgroundPricing } from '@/hooks/useBackgroundPricing';
-import { useChecklist } from '@/hooks/useChecklist';
+import { useDeferredChecklist } from '@/hooks/useChecklist';
 import { useEngine } from '@/hooks/useEngine';
 import { useToday } from '@/hooks/useToday';
 import type { TripWithLegs } from '@/models/store/types';
@@ -30,7 +30,7 @@ function WithChecklistLink({ trip, children }: { trip: Trip; children: ReactNode
 /** The day of a trip that is under way. */
 export function TodayRows({ trip, legs }: TripWithLegs) {
   useBackgroundPricing(legs, trip);
-  const checklist = useChecklist(trip);
+  const checklist = useDeferredChecklist(trip);
   return (
     <WithChecklistLink trip={trip}>
       {checklist ? <DayRows trip={trip} checklist={checklist} /> : <PendingDayRow />}
@@ -41,7 +41,7 @@ export function TodayRows({ trip, legs }: TripWithLegs) {
 function NextItemRow({ trip }: { trip: Trip }) {
   const { findNextItem } = useEngine();
   const today = useToday();
-  const checklist = useChecklist(trip);
+  const checklist = useDeferredChecklist(trip);
   if (!checklist) return <PendingItemRow />;
   const nextItem = findNextItem(checklist.items, today);
   if (!nextItem) return <ListRow icon={Check} title={t`You are ready to go`} />;

@@ -1,64 +1,19 @@
 import { t } from '@lingui/core/macro';
-import { useRouter, useScrollToTop } from 'expo-router';
+import { useRouter } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import Zap from 'lucide-react-native/icons/zap';
-import { memo, useRef, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
 
-import { TodaySection } from '@/components/today/TodaySection';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { space } from '@/constants/theme';
-import { useDeferredWhileCovered } from '@/hooks/useDeferredWhileCovered';
-import { useLocale } from '@/hooks/useLocale';
 import { useSavedData } from '@/hooks/useSavedData';
-import { selectLegs } from '@/models/store/selectors';
-import type { SavedData } from '@/models/store/types';
-import type { Trip } from '@/models/trips/records';
 
-import { TripCard } from './TripCard';
-import { TripMenu } from './TripMenu';
+import { TripList } from './TripList';
 import { WelcomeCard } from './WelcomeCard';
-
-interface TripCardsProps {
-  savedData: SavedData;
-  onOpenMenu: (trip: Trip) => void;
-}
-
-const TripCards = memo(function TripCards({ savedData, onOpenMenu }: TripCardsProps) {
-  useLocale();
-  const listRef = useRef<FlatList<Trip>>(null);
-  useScrollToTop(listRef);
-  return (
-    <FlatList
-      ref={listRef}
-      data={savedData.trips}
-      ListHeaderComponent={TodaySection}
-      renderItem={({ item }) => <TripCard trip={item} legs={selectLegs(savedData, item.id)} onOpenMenu={onOpenMenu} />}
-      // Each mounted card prices its whole trip, so few are mounted beyond the viewport.
-      initialNumToRender={4}
-      maxToRenderPerBatch={3}
-      windowSize={3}
-      contentContainerStyle={styles.list}
-    />
-  );
-});
-
-function TripList() {
-  const savedData = useDeferredWhileCovered(useSavedData((allData) => allData));
-  const [menuTrip, setMenuTrip] = useState<Trip | null>(null);
-  return (
-    <>
-      <TripCards savedData={savedData} onOpenMenu={setMenuTrip} />
-      <TripMenu trip={menuTrip} onClose={() => setMenuTrip(null)} />
-    </>
-  );
-}
 
 export function TripListScreen() {
   const router = useRouter();
@@ -94,7 +49,3 @@ export function TripListScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { padding: space.lg, paddingBottom: space.xs },
-});
