@@ -26,7 +26,7 @@ import type { Segment } from '@/models/segments/types';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
 import type { Leg, Trip } from '@/models/trips/records';
 
-import { describeFrequency } from './todayText';
+import { describeDirectFrequency, describeFrequency } from './todayText';
 
 function Trains({ segment }: { segment: Segment }) {
   const engine = useEngine();
@@ -39,7 +39,9 @@ function Trains({ segment }: { segment: Segment }) {
       ) : (
         vehicle && (
           <AppText variant="caption" isMuted>
-            {describeFrequency(vehicle, engine.getVehicleFrequency(vehicle))}
+            {segment.route.rides.length === 1
+              ? describeDirectFrequency(engine.getVehicleFrequency(vehicle))
+              : describeFrequency(vehicle, engine.getVehicleFrequency(vehicle))}
           </AppText>
         )
       )}

@@ -12,6 +12,13 @@ export function describeFrequency(vehicle: BilingualName, frequency: Frequency):
   return plural(runsPerDay, { one: `The ${name} runs once a day.`, other: `The ${name} runs about # times a day.` });
 }
 
+/** For a ride on one vehicle, whose name stands just above. */
+export function describeDirectFrequency(frequency: Frequency): string {
+  if (frequency.kind === 'frequent') return t`Runs several times an hour.`;
+  const { runsPerDay } = frequency;
+  return plural(runsPerDay, { one: 'Runs once a day.', other: 'Runs about # times a day.' });
+}
+
 export function describeValidity({ purchase, dayCount }: Today['validities'][number]): string {
   const name = formatShortPurchaseName(purchase);
   return plural(dayCount, { 1: `${name}: last day`, other: `${name}: # days left, counting today` });

@@ -45,6 +45,11 @@ describe('the Trips list', () => {
     expect(screen.queryByText('Buy the tickets')).toBeNull();
   });
 
+  test('does not repeat the name of a direct train in its frequency', async () => {
+    await renderAt('2027-03-05T08:00');
+    expect(screen.getByText('Runs about 32 times a day.')).toBeOnTheScreen();
+  });
+
   test('after the trip, has no card', async () => {
     await renderAt('2027-03-07T00:00');
     expect([queryTodayHeading(), screen.queryByText('Checklist')]).toEqual([null, null]);
