@@ -86,6 +86,11 @@ describe.each(PREFERENCES)('a traveller who follows the steps of the %s plan', (
         '1 hiroden-miyajimaguchi>genbaku-dome-mae',
       ],
     ],
+    ['a ticket that expires before its end', ['1 tokyo>kyoto', '7 kyoto>hiroshima', '9 hiroshima>hakata']],
+    [
+      'a ticket that pays for part of a leg in its gap',
+      ['1 niigata>akita', '1 akita>sendai-miyagi', '3 akita>niigata', '4 niigata>tokyo'],
+    ],
     ['across the Aoimori Railway', ['1 tokyo>ominato', '2 ominato>aomori', '3 aomori>sapporo', '6 sapporo>tokyo']],
   ])('rides %s for the plan’s total', (_name, legTexts) => {
     expectStepsToWork(buildLegs(legTexts), { preference, adults: 3, children: 1 });
