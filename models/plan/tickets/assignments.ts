@@ -23,6 +23,7 @@ interface AssignmentQuery extends Pick<Valuation, 'preference' | 'worths'> {
   ticket: StopoverTicket;
   party: Party;
   minGain: number;
+  maySkipLegs: boolean;
 }
 
 const EMPTY_ASSIGNMENT: Assignment = {
@@ -54,7 +55,7 @@ function listExtensions(assignment: Assignment, journey: JrJourney, query: Assig
 
 /** Lists the assignments of `journeys`, which are in leg order, that gain more than `minGain`. */
 export function listAssignments(journeys: readonly JrJourney[], query: AssignmentQuery): Assignment[] {
-  const { worths, minGain } = query;
+  const { worths, minGain, maySkipLegs } = query;
   const getWorth = ({ right }: JrJourney) => worths[right.index]!;
   const getMaxGain = (legJourneys: readonly JrJourney[]) => Math.max(0, ...legJourneys.map(getWorth));
   const journeysByLeg = [...groupBy(journeys, ({ leg }) => leg).values()];
@@ -67,7 +68,7 @@ export function listAssignments(journeys: readonly JrJourney[], query: Assignmen
         .filter((journey) => assignment.gain + getWorth(journey) + maxLaterGain > minGain)
         .flatMap((journey) => listExtensions(assignment, journey, query)),
     );
-    assignments = assignments.concat(extensions).filter(({ gain }) => gain + maxLaterGain > minGain);
+    assignments = extensions.concat(maySkipLegs ? assignments : []).filter(({ gain }) => gain + maxLaterGain > minGain);
   }
   return assignments;
 }

@@ -51,11 +51,12 @@ export function* addPromisingTickets(source: TicketSource, valuation: Valuation,
     .map((path) => ({ path, lossYen: estimateLossYen(path) }))
     .filter(({ lossYen }) => lossYen < maxLossYen)
     .sort((first, second) => first.lossYen - second.lossYen);
+  const query = { ...valuation, party, maySkipLegs: false };
   let hasNewTickets = false;
   // The limit is for each last leg, so that it falls evenly on the whole trip.
   for (const legPaths of groupBy(promisingPaths, ({ path }) => path.node.journey.leg).values()) {
     for (const { path } of legPaths.slice(0, beamWidth)) {
-      for (const offer of listOffers(path, listPathJourneys(path), party, valuation)) {
+      for (const offer of listOffers(path, listPathJourneys(path), query)) {
         if (addOffer(source, offer)) hasNewTickets = true;
       }
       yield;

@@ -75,7 +75,8 @@ export function* addTicketsWithinSlack(
   maxCount: number,
 ): Task<boolean> {
   const journeys = listRiddenJourneys(source, valuation);
-  const offers = (yield* mapInSteps(routes, (route) => listOffers(route, journeys, source.party, valuation)))
+  const query = { ...valuation, party: source.party, maySkipLegs: true };
+  const offers = (yield* mapInSteps(routes, (route) => listOffers(route, journeys, query)))
     .flat()
     .sort((first, second) => first.slack - second.slack || first.unpaidTrackCount - second.unpaidTrackCount);
   let addedCount = 0;

@@ -54,7 +54,11 @@ function addEdge(source: JourneyNode, joint: Joint, target: JourneyNode) {
   const addedTenthsKm = joint.gapTenthsKm + joint.later.totalTenthsKm;
   const spareTenthsKm = addedTenthsKm - dayCount * TENTHS_KM_PER_VALID_DAY + target.spareTenthsKm;
   // Even a target that the ticket expires for can give it one more day.
-  source.spareTenthsKm = Math.max(source.spareTenthsKm, spareTenthsKm, Math.min(addedTenthsKm, TENTHS_KM_PER_VALID_DAY));
+  source.spareTenthsKm = Math.max(
+    source.spareTenthsKm,
+    spareTenthsKm,
+    Math.min(addedTenthsKm, TENTHS_KM_PER_VALID_DAY),
+  );
 }
 
 /** `journeys` and the returned nodes are in leg order. */

@@ -25,6 +25,12 @@ export interface TicketRoute {
   firstLeg: PlanLeg;
 }
 
+interface OfferQuery extends Valuation {
+  party: Party;
+  /** If false, a ticket pays for a journey of every leg within its days. */
+  maySkipLegs: boolean;
+}
+
 interface TicketOffer extends Offer {
   slack: number;
   /** How many tracks of its chain are bridges, or journeys that it does not pay for. */
@@ -50,14 +56,9 @@ const findStoredId = memoizeByIdentity(({ rides }: Track) => {
  * Lists an offer for each way in which the ticket for `route` can pay for some of `journeys` within `maxSlack`, and for
  * less than their fares. An offer's price includes its side fares.
  */
-export function listOffers(
-  route: TicketRoute,
-  journeys: readonly JrJourney[],
-  party: Party,
-  valuation: Valuation,
-): TicketOffer[] {
+export function listOffers(route: TicketRoute, journeys: readonly JrJourney[], query: OfferQuery): TicketOffer[] {
   const { chain, firstLeg } = route;
-  const { preference, worths, maxSlack } = valuation;
+  const { party, preference, maxSlack } = query;
   const startDate = firstLeg.leg.date;
   const quote = getQuoter(chain)(findRevisionDate(startDate));
   if (!quote) return [];
@@ -69,7 +70,7 @@ export function listOffers(
 
   const isValidFor = ({ leg: { day } }: JrJourney) => day >= firstLeg.day && day < firstLeg.day + ticket.validDayCount;
   const minGain = weighCost(getTicketCost(false), preference) - maxSlack;
-  const assignments = listAssignments(journeys.filter(isValidFor), { ticket, party, preference, worths, minGain });
+  const assignments = listAssignments(journeys.filter(isValidFor), { ...query, ticket, minGain });
   return assignments.flatMap(({ journeys: paidJourneys, hasReservedSeat, sideFaresYen, gain }) => {
     const cost = getTicketCost(hasReservedSeat);
     const slack = weighCost(cost, preference) - gain;

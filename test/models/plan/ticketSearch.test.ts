@@ -30,7 +30,17 @@ describe.each(['best', 'runner_up'])('a search of the rank %s', (rank) => {
 });
 
 describe('the beam search', () => {
-  const stationIds = ['sendai-miyagi', 'tokyo', 'matsumoto', 'kanazawa', 'nagoya', 'kyoto', 'nara', 'okayama', 'hakata'];
+  const stationIds = [
+    'sendai-miyagi',
+    'tokyo',
+    'matsumoto',
+    'kanazawa',
+    'nagoya',
+    'kyoto',
+    'nara',
+    'okayama',
+    'hakata',
+  ];
   const tours = fc.sample(createTourArbitrary(stationIds, { minLegCount: 3, maxLegCount: 5, maxDayGap: 2 }), {
     seed: 1,
     numRuns: 20,
@@ -52,7 +62,18 @@ describe('the beam search', () => {
 });
 
 test('a plan is not exact if its trip allows too many tickets to price', () => {
-  const stopIds = ['tokyo', 'odawara', 'mishima', 'shizuoka', 'hamamatsu', 'nagoya', 'maibara', 'kyoto', 'himeji', 'okayama'];
+  const stopIds = [
+    'tokyo',
+    'odawara',
+    'mishima',
+    'shizuoka',
+    'hamamatsu',
+    'nagoya',
+    'maibara',
+    'kyoto',
+    'himeji',
+    'okayama',
+  ];
   const legTexts = stopIds.slice(1).map((stopId, index) => `1 ${stopIds[index]}>${stopId}`);
   expect(solveTrip(legTexts, 'best').isExact).toBe(false);
 });
