@@ -7,8 +7,6 @@ import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 
 import { listSpans, type Span } from './spans';
 
-export type { SeatOptions };
-
 export interface RouteOptions extends SeatOptions {
   /** True if the ticket for the previous leg's last ride also pays for the first ride. */
   startsAtStopover?: boolean;

@@ -45,10 +45,14 @@ export function getRerouteEffortYen(ownRoute: Route, route: Route, party: Party)
   return Math.max(1, yenPerTraveller * countPayingTravellers(party));
 }
 
+/** Returns how much of `effortYen` a saving has to outweigh under `preference`. */
+export function countEffortYen(effortYen: number, preference: Preference): number {
+  return preference === 'lowest_price' ? 0 : effortYen;
+}
+
 /** Returns the integer that the best plan minimizes. Under any preference, less effort wins a tie. */
 export function weighCost({ yen, effortYen }: Cost, preference: Preference): number {
-  const countedYen = preference === 'lowest_price' ? yen : yen + effortYen;
-  return countedYen * TIE_BREAK_SCALE + effortYen;
+  return (yen + countEffortYen(effortYen, preference)) * TIE_BREAK_SCALE + effortYen;
 }
 
 export function getPlanCost({ totalYen, forgoneIcSavingYen, purchases, legs }: EvaluatedPlan, party: Party): Cost {

@@ -36,8 +36,9 @@ export interface Planner<Input extends LegDraft> {
   evaluate: (purchases: readonly Purchase[], segmentIds?: (string | undefined)[]) => Task<EvaluatedPlan<Input>>;
   solve: (problem: Problem, preference: Preference, rank?: PlanRank) => Task<FoundPlan<Input>>;
   /** Returns what a plan of rank `runner_up` costs beyond the bought purchases, without evaluating it. */
-  estimateCost: (problem: Problem) => Task<Cost>;
-  buildFullProblem: (allowsReroutes: boolean) => Task<Problem>;
+  estimateCost: () => Task<Cost>;
+  /** Serves every preference. */
+  buildFullProblem: () => Task<Problem>;
   /** Leaves out what is slow to list: reroutes and stopover tickets. */
   buildQuickProblem: () => Task<Problem>;
   /** True if the full problem is quick to build too, because the trip is short or its routes are cached. */
@@ -103,10 +104,6 @@ export function* createPlanner<Input extends LegDraft>(
     return solveProblem(problem, preference, limits);
   }
 
-  function* estimateCost(problem: Problem): Task<Cost> {
-    return getSolutionCost(yield* findSolution(problem, terms.preference, 'runner_up'));
-  }
-
   function* solve(problem: Problem, preference: Preference, rank: PlanRank = 'best'): Task<FoundPlan<Input>> {
     const solution = yield* findSolution(problem, preference, rank);
     const purchases = solution.offers.map(({ purchase }) => purchase);
@@ -119,15 +116,26 @@ export function* createPlanner<Input extends LegDraft>(
     return { plan, isExact: isProven && !(problem.tickets && hasLongGap(problem.tickets)) };
   }
 
-  function* buildFullProblem(allowsReroutes: boolean): Task<Problem> {
+  /** Leaves out what cannot be best under `preference`. */
+  function* buildProblemFor(preference: Preference): Task<Problem> {
     yield* prepareRouting();
+    const allowsReroutes = preference !== 'keep_routes';
     const reroutedLegs = new Set(allowsReroutes ? highestFareLegs : []);
-    return yield* buildProblem(trip, {
+    const tripWithPreference = { ...trip, terms: { ...terms, preference } };
+    return yield* buildProblem(tripWithPreference, {
       allowsReroutes,
       reroutedLegs,
       includesStopoverTickets: true,
       maxCoversPerRoute: MAX_COVERS_PER_ROUTE[isLong ? 'quick' : 'full'],
     });
+  }
+
+  // Lowest price allows every route and counts no effort, so it leaves out nothing that another preference needs.
+  const buildFullProblem = () => buildProblemFor('lowest_price');
+
+  function* estimateCost(): Task<Cost> {
+    const problem = yield* buildProblemFor(terms.preference);
+    return getSolutionCost(yield* findSolution(problem, terms.preference, 'runner_up'));
   }
 
   function buildQuickProblem(): Task<Problem> {
@@ -140,8 +148,7 @@ export function* createPlanner<Input extends LegDraft>(
   }
 
   const isQuick =
-    !isLong &&
-    highestFareLegs.filter((leg) => !hasCachedRoutes(leg, terms.preference)).length <= MAX_QUICK_SEARCH_COUNT;
+    !isLong && highestFareLegs.filter((leg) => !hasCachedRoutes(leg, 'lowest_price')).length <= MAX_QUICK_SEARCH_COUNT;
   return { evaluate, solve, estimateCost, buildFullProblem, buildQuickProblem, isQuick };
 }
 
@@ -151,6 +158,6 @@ export function* searchBestPlan<Input extends LegDraft>(
   terms: AdviceTerms,
 ): Task<FoundPlan<Input>> {
   const planner = yield* createPlanner(legs, terms);
-  const problem = yield* planner.buildFullProblem(terms.preference !== 'keep_routes');
+  const problem = yield* planner.buildFullProblem();
   return yield* planner.solve(problem, terms.preference);
 }

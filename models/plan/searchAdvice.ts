@@ -36,15 +36,15 @@ export function* searchAdvice<Input extends LegDraft>(
     return describeAdvice({ ...verdictPlans, status: 'searching', best, planInUse, alternatives: [] }, terms);
   }
 
-  // Before a quick search, an interim answer would only flicker.
+  // Before a quick search, an answer without reroutes would only flicker.
   if (!planner.isQuick) {
     const { plan } = yield* planner.solve(yield* planner.buildQuickProblem(), terms.preference);
     yield describeInterim(plan);
   }
 
-  const problem = yield* planner.buildFullProblem(true);
+  const problem = yield* planner.buildFullProblem();
   const { plan, isExact } = yield* planner.solve(problem, terms.preference);
-  if (!planner.isQuick) yield describeInterim(plan);
+  yield describeInterim(plan);
   const alternatives = yield* listAlternatives(plan, problem, planner, terms);
   const best = selectBest(
     plan,

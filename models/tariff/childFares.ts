@@ -15,6 +15,3 @@ export function halveAmount(adultAmount: TariffAmount, rounding: ChildRounding):
     forecastMarginYen: round(forecastMarginYen / 2 / 10) * 10,
   };
 }
-
-export const getTravellerAmount = (amount: TariffAmount, _traveller: 'child', rounding: ChildRounding) =>
-  halveAmount(amount, rounding);

@@ -13,7 +13,7 @@ const PLANNED_LEG_BUDGET = 3000;
 
 function* estimateCost({ legs }: Itinerary, terms: AdviceTerms): Task<Cost> {
   const planner = yield* createPlanner(legs, terms);
-  return yield* planner.estimateCost(yield* planner.buildFullProblem(terms.preference !== 'keep_routes'));
+  return yield* planner.estimateCost();
 }
 
 /**

@@ -10,7 +10,7 @@ import { listPossiblePasses } from './possiblePasses';
 import { listProductOffers } from './productOffers';
 import { listReroutes } from './reroutes';
 import { createRightRegistry } from './rights';
-import type { CandidateRoute, PlanLeg, PlanTrip } from './trip';
+import { type CandidateRoute, getBreakEvenYen, type PlanLeg, type PlanTrip } from './trip';
 import type { Option, Problem } from './types';
 import { addSaving, createProductCatalog, listWindows, type ProductCatalog, type Saving } from './windows';
 
@@ -24,16 +24,19 @@ interface ProblemScope {
 
 /** Prices each leg's routes with the passes and tickets that may pay. The result is by leg index. */
 function* priceLegs(trip: PlanTrip, scope: ProblemScope, catalog: ProductCatalog): Task<LegPayments[]> {
-  const { legs, terms: party } = trip;
+  const { legs, terms } = trip;
+  const { preference } = terms;
   const routesByLeg: CandidateRoute[][] = [];
   for (const leg of legs) {
-    const reroutes = scope.reroutedLegs.has(leg) ? yield* listReroutes(leg, party) : [];
-    routesByLeg.push(leg.baseRoute ? [leg.baseRoute, ...reroutes] : []);
+    const reroutes = scope.reroutedLegs.has(leg) ? yield* listReroutes(leg, terms) : [];
+    const possibleReroutes = reroutes.filter((route) => getBreakEvenYen(leg, route, preference) > 0);
+    routesByLeg.push(leg.baseRoute ? [leg.baseRoute, ...possibleReroutes] : []);
   }
   const passesByLeg = yield* listPossiblePasses(trip, routesByLeg, catalog);
 
   const context = {
-    party,
+    party: terms,
+    preference,
     drafts: legs.map(({ leg }) => leg),
     maxCoversPerRoute: scope.maxCoversPerRoute,
     boughtEntitlements: catalog.boughtWindows.map(({ product }) => getEntitlement(product)),
@@ -45,7 +48,7 @@ function* priceLegs(trip: PlanTrip, scope: ProblemScope, catalog: ProductCatalog
   return paymentsByLeg;
 }
 
-/** Lists every purchase that could pay, and every way to pay for each leg with those. */
+/** Lists every purchase that could pay under the trip's preference, and every way to pay for each leg with those. */
 export function* buildProblem(trip: PlanTrip, scope: ProblemScope): Task<Problem> {
   const { legs, terms: party, boughtHoldings } = trip;
   const catalog = createProductCatalog(trip);

@@ -60,7 +60,7 @@ function listOwnFareOptions(leg: PlanLeg, { maxSavings }: LegPayments, context: 
   return need ? [fullFare, { ...fullFare, yen: 0, needs: [need] }] : [fullFare];
 }
 
-/** Lists single fares on the base route, and each way to pay with what is on offer that leaves less than those to pay. */
+/** Lists single fares on the base route, and each way to pay with what is on offer that can beat them. */
 export function* listLegOptions(leg: PlanLeg, legPayments: LegPayments, context: OptionContext): Task<Option[]> {
   if (!leg.baseRoute) return listOwnFareOptions(leg, legPayments, context);
   const { party } = context;
@@ -77,10 +77,18 @@ export function* listLegOptions(leg: PlanLeg, legPayments: LegPayments, context:
     );
   }
 
-  for (const { segmentId, datedRoute, routeChange, effortYen, forgoneYen, payments } of legPayments.routes) {
+  for (const {
+    segmentId,
+    datedRoute,
+    routeChange,
+    effortYen,
+    forgoneYen,
+    breakEvenYen,
+    payments,
+  } of legPayments.routes) {
     for (const { covers, owedYen, jrFares, jrFaresYen } of payments) {
       const isBase = routeChange === 'none' && covers.length === 0;
-      if (!isBase && owedYen + forgoneYen - jrFaresYen >= leg.singleFaresYen) continue;
+      if (!isBase && owedYen + forgoneYen - jrFaresYen >= breakEvenYen) continue;
       const needs = covers.map(({ cover }) => getNeed(cover, datedRoute));
       if (!needs.every((need) => need !== null)) continue;
 
@@ -97,7 +105,7 @@ export function* listLegOptions(leg: PlanLeg, legPayments: LegPayments, context:
         });
       }
       if (isBase) addOption(variants[0]!);
-      for (const variant of variants) if (variant.yen < leg.singleFaresYen) addOption(variant);
+      for (const variant of variants) if (variant.yen < breakEvenYen) addOption(variant);
     }
     yield;
   }

@@ -1,3 +1,4 @@
+import type { Preference } from '@/constants/tripOptions';
 import { listTicketProducts } from '@/models/passes/ticketCovers';
 import type { Entitlement, Pass } from '@/models/passes/types';
 import { sumForgoneByReroute } from '@/models/trips/evaluation/icSavings';
@@ -7,11 +8,12 @@ import type { Task } from '@/utils/task';
 
 import { boundPassSavings } from './possiblePasses';
 import { listRoutePayments, type PaymentContext, type RoutePayment } from './routePayments';
-import type { CandidateRoute, PlanLeg } from './trip';
+import { type CandidateRoute, getBreakEvenYen, type PlanLeg } from './trip';
 
 interface PricedRoute extends CandidateRoute {
   /** The IC card saving that the route gives up against the base route. */
   forgoneYen: number;
+  breakEvenYen: number;
   payments: readonly RoutePayment[];
 }
 
@@ -22,9 +24,9 @@ export interface LegPayments {
   isComplete: boolean;
 }
 
-function addMaxSavings(maxSavings: Map<Entitlement, number>, { payments, forgoneYen }: PricedRoute, leg: PlanLeg) {
+function addMaxSavings(maxSavings: Map<Entitlement, number>, { payments, forgoneYen, breakEvenYen }: PricedRoute) {
   for (const { covers, owedYen, jrFaresYen } of payments) {
-    const legSavingYen = leg.singleFaresYen - (owedYen - jrFaresYen + forgoneYen);
+    const legSavingYen = breakEvenYen - (owedYen - jrFaresYen + forgoneYen);
     for (const { cover, maxSavingYen } of covers) {
       const yen = Math.min(maxSavingYen, legSavingYen);
       for (const entitlement of cover.entitlements) {
@@ -39,16 +41,17 @@ export function* listLegPayments(
   leg: PlanLeg,
   candidates: readonly CandidateRoute[],
   passes: readonly Pass[],
-  context: PaymentContext & { drafts: readonly LegDraft[] },
+  context: PaymentContext & { drafts: readonly LegDraft[]; preference: Preference },
 ): Task<LegPayments> {
   const routes: PricedRoute[] = [];
-  const { party, boughtEntitlements, drafts } = context;
+  const { party, boughtEntitlements, drafts, preference } = context;
   // Without a route, each of `passes` pays the whole fare.
   const maxSavings = new Map<Entitlement, number>(
     leg.baseRoute ? [] : passes.map((pass) => [pass, leg.singleFaresYen]),
   );
   let isComplete = true;
-  for (const { segmentId, datedRoute, routeChange, effortYen } of candidates) {
+  for (const candidate of candidates) {
+    const { segmentId, datedRoute, routeChange, effortYen } = candidate;
     const passSavings = boundPassSavings(datedRoute, party);
     const passesInHand = passes.filter(
       (pass) =>
@@ -57,9 +60,18 @@ export function* listLegPayments(
     );
     const result = yield* listRoutePayments(datedRoute, [...passesInHand, ...listTicketProducts(datedRoute)], context);
     const forgoneYen = sumForgoneByReroute(leg.baseRoute!.datedRoute, datedRoute, party);
-    const route = { segmentId, datedRoute, routeChange, effortYen, forgoneYen, payments: result.payments };
+    const breakEvenYen = getBreakEvenYen(leg, candidate, preference);
+    const route = {
+      segmentId,
+      datedRoute,
+      routeChange,
+      effortYen,
+      forgoneYen,
+      breakEvenYen,
+      payments: result.payments,
+    };
     routes.push(route);
-    addMaxSavings(maxSavings, route, leg);
+    addMaxSavings(maxSavings, route);
     isComplete &&= result.isComplete;
   }
   yield;

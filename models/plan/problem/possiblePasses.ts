@@ -6,7 +6,7 @@ import { paysOwnFare } from '@/models/trips/ownFares';
 import { memoizeByPartyFares, sumForParty } from '@/models/trips/party';
 import type { Task } from '@/utils/task';
 
-import type { CandidateRoute, PlanLeg, PlanTrip } from './trip';
+import { type CandidateRoute, getBreakEvenYen, type PlanLeg, type PlanTrip } from './trip';
 import { addSaving, listPayingWindows, type ProductCatalog, type Saving } from './windows';
 
 /** Maps each pass that holds on a route to the most that it can save: the whole of the fares that it pays some of. */
@@ -32,11 +32,13 @@ export function* listPossiblePasses(
   const savingsByPass = new Map<Pass, Saving[]>();
   for (const leg of legs) {
     const draft = leg.leg;
-    const addBound = (yen: number, pass: Pass) =>
-      addSaving(savingsByPass, pass, leg, Math.min(yen, leg.singleFaresYen));
-    for (const { datedRoute } of routesByLeg[leg.index]!) boundPassSavings(datedRoute, terms).forEach(addBound);
+    for (const route of routesByLeg[leg.index]!) {
+      const maxYen = getBreakEvenYen(leg, route, terms.preference);
+      const passSavings = boundPassSavings(route.datedRoute, terms);
+      passSavings.forEach((yen, pass) => addSaving(savingsByPass, pass, leg, Math.min(yen, maxYen)));
+    }
     if (draft.kind === 'own_fare') {
-      for (const pass of PASSES) if (paysOwnFare(pass, draft)) addBound(leg.singleFaresYen, pass);
+      for (const pass of PASSES) if (paysOwnFare(pass, draft)) addSaving(savingsByPass, pass, leg, leg.singleFaresYen);
     }
     yield;
   }

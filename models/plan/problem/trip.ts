@@ -1,7 +1,9 @@
+import type { Preference } from '@/constants/tripOptions';
 import type { DatedRoute } from '@/models/passes/datedRoute';
 import { listSingleFares } from '@/models/passes/owedFares';
 import type { AdviceTerms } from '@/models/plan/adviceTypes';
-import { isRouteFixed, type RouteChange } from '@/models/plan/routeChanges';
+import { countEffortYen } from '@/models/plan/costs';
+import { allowsChange, isRouteFixed, type RouteChange } from '@/models/plan/routeChanges';
 import { findLegRoute } from '@/models/trips/datedLegs';
 import { type Holding, resolvePurchase } from '@/models/trips/evaluation/holdings';
 import { getOwnFareYen } from '@/models/trips/ownFares';
@@ -31,6 +33,12 @@ export interface PlanTrip {
   legs: readonly PlanLeg[];
   terms: AdviceTerms;
   boughtHoldings: readonly Holding[];
+}
+
+/** A way to pay for `route` can be best under `preference` only if it leaves less than the result to pay. */
+export function getBreakEvenYen(leg: PlanLeg, route: CandidateRoute, preference: Preference): number {
+  if (!allowsChange(preference, route.routeChange)) return 0;
+  return leg.singleFaresYen - countEffortYen(route.effortYen, preference);
 }
 
 function findBaseRoute(legs: readonly LegDraft[], legIndex: number): CandidateRoute | null {

@@ -1,6 +1,7 @@
 import { getEntitlement, isPass, listProducts, sharesIssuer } from '@/models/passes/catalog';
 import { canStartOn, isEligible } from '@/models/passes/sales';
 import type { Entitlement, Product } from '@/models/passes/types';
+import { countEffortYen, getPurchaseEffortYen } from '@/models/plan/costs';
 import { getFirstLegIndex, iterateCollectionPoints } from '@/models/trips/collection';
 import { getHeadcount } from '@/models/trips/party';
 import { listPriceRows, sumPriceRow } from '@/models/trips/productPrice';
@@ -61,8 +62,10 @@ export function createProductCatalog({ legs, terms, boughtHoldings }: PlanTrip) 
 
   const getPriceRow = (product: Product, firstDay: number) =>
     listPriceRows(product, getDate(firstDay), terms.startDate)[0]!;
-  const getMinYen = memoizeByIdentity(({ prices }: Product) =>
-    Math.min(...prices.map((row) => sumPriceRow(row, headcount))),
+  const getEffortYen = (product: Product) => countEffortYen(getPurchaseEffortYen(product), terms.preference);
+  /** Returns the least that `product` has to save, on any day. */
+  const getMinYen = memoizeByIdentity(
+    (product: Product) => Math.min(...product.prices.map((row) => sumPriceRow(row, headcount))) + getEffortYen(product),
   );
 
   /** Returns null unless `product` can start on `firstDay` and then save more than it costs. */
@@ -84,7 +87,7 @@ export function createProductCatalog({ legs, terms, boughtHoldings }: PlanTrip) 
     }
     if (savingYen <= getMinYen(product)) return null;
     const yen = sumPriceRow(getPriceRow(product, firstDay), headcount);
-    const isPaying = savingYen > yen && canStartOn(product, getDate(firstDay));
+    const isPaying = savingYen > yen + getEffortYen(product) && canStartOn(product, getDate(firstDay));
     return isPaying ? { product, firstDay, lastDay, legs: windowLegs, yen } : null;
   }
 

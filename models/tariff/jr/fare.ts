@@ -1,4 +1,4 @@
-import { addOnRevisions, barrierFreeRevisions, jrTables, specialFareRevisions } from '@/models/content/loader/tariffs';
+import { addOnRevisions, specialFareRevisions } from '@/models/content/loader/tariffs';
 import { findRevisionInForce } from '@/models/content/revisions';
 import { halveAmount } from '@/models/tariff/childFares';
 import { getToleranceTenthsKm, listEstimateReasons, UNCONFIRMED_DISTANCE_REASON } from '@/models/tariff/estimates';
@@ -17,19 +17,6 @@ import type { JrTicket } from './tickets';
 import { getFareTenthsKm, getTrackGraph, isShinkansenEdge, type TrackPath } from './track';
 
 const LABEL = { kind: 'jr_base_fare' } as const;
-
-const REVISIONS = [
-  ...jrTables.flatMap(({ revisions }) => revisions),
-  ...addOnRevisions,
-  ...specialFareRevisions,
-  ...barrierFreeRevisions,
-];
-const REVISION_DATES = [...new Set(REVISIONS.map(({ validFrom }) => validFrom))].sort().reverse();
-
-/** Returns the first day with the same JR base fares as `date`, so that a cached fare outlasts a change of date. */
-export function findJrRevisionDate(date: IsoDate): IsoDate {
-  return REVISION_DATES.find((revisionDate) => revisionDate <= date) ?? date;
-}
 
 function findSpecialFare(path: TrackPath, date: IsoDate): AdultFare | undefined {
   const revision = findRevisionInForce(specialFareRevisions, date);

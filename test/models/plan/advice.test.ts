@@ -97,6 +97,12 @@ test.each([
   expect(advise(new Array(legCount).fill(buildLegDraft('1 tokyo>ueno'))).status).toBe(expectedStatus);
 });
 
+test('the Lowest price runner-up is the best plan under that preference', () => {
+  const legTexts = ['1 tokyo>kyoto', '3 kyoto>himeji', '3 himeji>kansai-airport'];
+  const { plan } = advise(legTexts).runnersUp.find(({ kind }) => kind === 'lowest_price');
+  expect(plan.totalYen).toBe(advise(legTexts, { preference: 'lowest_price' }).best.totalYen);
+});
+
 test('a long trip that has not been routed gets a first answer, and then its best plan ahead of the runners-up', () => {
   const stationIds = [
     'kanda',

@@ -140,7 +140,7 @@ test.each([...TICKET_TRIPS, ...SHARED_TICKET_TRIPS, ...RANDOM_TRIPS, ...GAPPED_T
   (legTexts, overrides) => {
     const input = buildPlanInput(legTexts, overrides);
     const planner = runTask(createPlanner(...input));
-    const { tickets } = runTask(planner.buildFullProblem(overrides.preference !== 'keep_routes'));
+    const { tickets } = runTask(planner.buildFullProblem());
     expect(runTask(searchBestPlan(...input)).isExact).toBe(!tickets || !hasLongGap(tickets));
   },
 );
