@@ -6,7 +6,7 @@ import { getPurchaseKey } from '@/models/trips/purchaseKey';
 import type { LegDraft, Purchase } from '@/models/trips/records';
 import { listIndexes, sumBy } from '@/utils/collections';
 import { countDaysBetween } from '@/utils/dates';
-import { runTask, type Task } from '@/utils/task';
+import { batchSteps, mapInSteps, runTask, type Task } from '@/utils/task';
 
 import { listChargedFares } from './charges';
 import { describeLeg, type LegRoutes } from './describeLeg';
@@ -15,8 +15,11 @@ import { type EvaluationContext, type Holding, resolvePurchase } from './holding
 import { sumForgoneByReroute } from './icSavings';
 import type { HeldPass } from './refusals';
 import type { PlanPurchases } from './rideParts';
-import { LEGS_PER_STEP, type Settlement, settleLegs } from './settlement';
+import { type Settlement, settleLegs } from './settlement';
 import type { EvaluatedLeg, EvaluatedPlan, InvalidPurchase, PlanTerms, Uncertainty, ValidPurchase } from './types';
+
+/** Pricing this many legs across the whole country takes a few milliseconds. */
+const LEGS_PER_STEP = 4;
 
 interface PlanInput<Input extends LegDraft> extends EvaluationContext<Input> {
   purchases: readonly Purchase[];
@@ -29,18 +32,6 @@ function findLegRoutes({ legs, plannedSegmentIds }: PlanInput<LegDraft>, legInde
   const own = findLegRoute(legs, legIndex);
   const ridden = (plannedSegmentId && findLegRoute(legs, legIndex, plannedSegmentId)) || own;
   return ridden && { ridden, own };
-}
-
-function* mapLegsInSteps<Input, Result>(
-  legs: readonly Input[],
-  convert: (leg: Input, legIndex: number) => Result,
-): Task<Result[]> {
-  const results: Result[] = [];
-  for (let legIndex = 0; legIndex < legs.length; legIndex++) {
-    if (legIndex % LEGS_PER_STEP === 0) yield;
-    results.push(convert(legs[legIndex]!, legIndex));
-  }
-  return results;
 }
 
 function* describePurchases(
@@ -91,8 +82,7 @@ function summarizePlan<Input extends LegDraft>(
   };
 }
 
-/** `evaluatePlan` in short steps, on any routes. */
-export function* evaluateInSteps<Input extends LegDraft>(input: PlanInput<Input>): Task<EvaluatedPlan<Input>> {
+function* evaluateLegByLeg<Input extends LegDraft>(input: PlanInput<Input>): Task<EvaluatedPlan<Input>> {
   const holdings: Holding[] = [];
   const invalidPurchases: InvalidPurchase[] = [];
   for (const stored of input.purchases) {
@@ -102,14 +92,14 @@ export function* evaluateInSteps<Input extends LegDraft>(input: PlanInput<Input>
     yield;
   }
 
-  const legRoutes = yield* mapLegsInSteps(input.legs, (_leg, legIndex) => findLegRoutes(input, legIndex));
+  const legRoutes = yield* mapInSteps(input.legs.keys(), (legIndex) => findLegRoutes(input, legIndex));
   const riddenRoutes = legRoutes.map((routes) => routes && routes.ridden);
   const settlement = yield* settleLegs(riddenRoutes, holdings, input);
   const purchases = yield* describePurchases(holdings, settlement, input);
 
-  const legs = yield* mapLegsInSteps(input.legs, (leg, legIndex) => {
+  const legs = yield* mapInSteps(input.legs.keys(), (legIndex) => {
     const context = { legIndex, payment: settlement.payments[legIndex]!, purchases, party: input.terms };
-    return describeLeg(leg, legRoutes[legIndex] ?? null, context);
+    return describeLeg(input.legs[legIndex]!, legRoutes[legIndex] ?? null, context);
   });
   const estimatedCharges: Uncertainty[] = [];
   for (const payment of settlement.payments) {
@@ -121,6 +111,11 @@ export function* evaluateInSteps<Input extends LegDraft>(input: PlanInput<Input>
     sumBy(settlement.payments, (payment) => payment.forgoneIcSavingYen) +
     sumBy(legRoutes, (routes) => (routes?.own ? sumForgoneByReroute(routes.own, routes.ridden, input.terms) : 0));
   return summarizePlan(legs, [...purchases.byHolding.values()], invalidPurchases, estimatedCharges, forgoneIcSavingYen);
+}
+
+/** `evaluatePlan` in short steps, on any routes. */
+export function evaluateInSteps<Input extends LegDraft>(input: PlanInput<Input>): Task<EvaluatedPlan<Input>> {
+  return batchSteps(evaluateLegByLeg(input), LEGS_PER_STEP);
 }
 
 export function listPlannedSegmentIds(legs: readonly LegDraft[]): (string | undefined)[] {

@@ -23,9 +23,6 @@ import {
 /** Only several stopover tickets over the same track and days exceed this. */
 const MAX_FRONTIER_SIZE = 24;
 
-/** Pricing this many legs across the whole country takes a few milliseconds. */
-export const LEGS_PER_STEP = 4;
-
 /** How the legs up to one leg are paid for. */
 interface Progress {
   previous: Progress | null;
@@ -129,7 +126,6 @@ export function* settleLegs(
     { previous: null, payment: null, holdingStates: new Map(), costYen: 0, deviationCount: 0 },
   ];
   for (let legIndex = 0; legIndex < legs.length; legIndex++) {
-    if (legIndex % LEGS_PER_STEP === 0) yield;
     const datedRoute = routes[legIndex] ?? null;
     const validHoldings = listValidHoldings(legs[legIndex]);
     const listPayments = createPaymentLister(legIndex, datedRoute, validHoldings, context);
@@ -143,7 +139,7 @@ export function* settleLegs(
     const remainingHoldings = listValidHoldings(legs[legIndex + 1]);
     const bestByKey = new Map<string, Progress>();
     for (const previous of frontier) {
-      if (frontier.length > 1) yield;
+      yield;
       for (const payment of listPayments(previous.holdingStates)) {
         const holdingStates = applyPayment(previous.holdingStates, payment, datedRoute, terms);
         if (!holdingStates) continue;
