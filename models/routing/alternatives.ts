@@ -4,15 +4,23 @@ import { connectEnds, listPathRides } from './paths';
 import { revisitsStation } from './routes';
 import type { Route } from './types';
 import { getViaPath, isDirectRide, type ViaRide } from './viaRides';
+import { convertMinutesToCost } from './weights';
 
 /** The least share of a route's cost that the running time of the ride which defines it must have. */
 const MIN_RIDE_SHARE = 0.09;
+
+/** An alternative may cost a base amount plus a share of the best route's cost more than it, up to a maximum. */
+const BASE_EXTRA_COST = convertMinutesToCost(22);
+const EXTRA_COST_SHARE = 0.3;
+const MAX_EXTRA_COST = convertMinutesToCost(50);
+
 const MAX_ALTERNATIVE_COUNT = 4;
 const MAX_VIA_ROUTE_COUNT = 12;
 
 /** Lists the rides that are long enough to make their route another way. */
 function listMainRides({ viaRides, bestCost }: Corridor): ViaRide[] {
-  return viaRides.filter((ride) => ride.seconds >= bestCost * MIN_RIDE_SHARE);
+  const maxCost = bestCost + Math.min(BASE_EXTRA_COST + bestCost * EXTRA_COST_SHARE, MAX_EXTRA_COST);
+  return viaRides.filter((ride) => ride.routeCost < maxCost && ride.seconds >= bestCost * MIN_RIDE_SHARE);
 }
 
 /** Selects the direct rides, and then the others by their route's cost. */

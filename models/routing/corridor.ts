@@ -21,14 +21,7 @@ export interface Corridor extends Pick<SearchResult, 'forward' | 'backward' | 'b
   viaRides: readonly ViaRide[];
 }
 
-/** A sensible route may cost a base amount plus a share of the best route's cost more than it, up to a maximum. */
-const BASE_EXTRA_COST = convertMinutesToCost(22);
-const EXTRA_COST_SHARE = 0.3;
-const MAX_EXTRA_COST = convertMinutesToCost(50);
-
-function getMaxSensibleCost(bestCost: number): number {
-  return bestCost + Math.min(BASE_EXTRA_COST + Math.round(bestCost * EXTRA_COST_SHARE), MAX_EXTRA_COST);
-}
+const DEFAULT_EXTRA_COST = convertMinutesToCost(60);
 
 /** Finds the nodes at which `tree` boards on a route below the maximum cost. */
 function findSensibleNodes(tree: SearchTree, opposite: SearchTree, { maxCost, maxMinorCost }: SearchResult): Set<Node> {
@@ -49,10 +42,10 @@ function listReachedRuns(search: SearchResult): ReachedRun[] {
     .filter(({ stops }) => stops.length > 0);
 }
 
-/** `getMaxCost` is given the best route's cost. Returns null if there is no route. */
-export function* searchCorridor(query: CorridorQuery, getMaxCost = getMaxSensibleCost): Task<Corridor | null> {
+/** A route may cost up to `extraCost` more than the best. Returns null if there is no route. */
+export function* searchCorridor(query: CorridorQuery, extraCost = DEFAULT_EXTRA_COST): Task<Corridor | null> {
   const setup = yield* createBoundedSetup(query);
-  const search = yield* searchPaths(setup, { getMaxCost });
+  const search = yield* searchPaths(setup, { extraCost });
   const { forward, backward, bestCost, maxCost } = search;
   const bestRoute = connectEnds(query, listPathRides(search.getBestPath()));
   if (!bestRoute) return null;

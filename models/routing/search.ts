@@ -11,10 +11,10 @@ interface SearchOptions {
   /** The search follows no path that must cost this or more. */
   maxCost?: number;
   /**
-   * Returns the cost, above the best one, up to which paths are needed. Both trees are then exact at every node of
+   * Paths are needed up to this much above the best cost. Both trees are then exact at every node of
    * those paths. By default the search ends once the best path is known.
    */
-  getMaxCost?: (bestCost: number) => number;
+  extraCost?: number;
   /** Makes each tree exact at every node within the maximum cost of its own end, on a path between the ends or not. */
   isExhaustive?: boolean;
 }
@@ -54,7 +54,7 @@ class PathSearch implements SearchResult, Meeting {
 
   constructor(setup: SearchSetup, options: SearchOptions) {
     this.options = options;
-    this.needsBothTrees = Boolean(options.getMaxCost ?? options.isExhaustive);
+    this.needsBothTrees = Boolean(options.extraCost ?? options.isExhaustive);
     this.hasLowerBounds = [setup.forward, setup.backward].some(({ lowerBounds }) => lowerBounds !== getZeroBounds());
     this.maxCost = options.maxCost ?? INFINITE_COST;
     this.maxMinorCost = this.maxCost;
@@ -125,7 +125,7 @@ class PathSearch implements SearchResult, Meeting {
   private setBestPath(cost: number, getPath: () => Path) {
     this.bestCost = cost;
     this.getBestPath = getPath;
-    this.maxCost = Math.min(this.maxCost, this.options.getMaxCost?.(cost) ?? cost);
+    this.maxCost = Math.min(this.maxCost, cost + (this.options.extraCost ?? 0));
     this.lowerMaxMinorCost();
   }
 

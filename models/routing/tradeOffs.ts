@@ -40,7 +40,7 @@ interface Label {
 
 /** The effort that each of the two travellers would make to save ¥1. */
 const BALANCED_SECONDS_PER_YEN = 1;
-const THRIFTY_SECONDS_PER_YEN = 15;
+const THRIFTY_SECONDS_PER_YEN = 8;
 
 const ORIGIN_LABEL: Label = {
   seconds: 0,

@@ -1,11 +1,11 @@
 import QuickLRU from 'quick-lru';
 
 import { MAX_LEGS_PER_TRIP } from '@/constants/limits';
-import { getDestination, getOrigin, listEndStations, swapEnds } from '@/models/routing/ends';
-import { hasOneWayRide, reverseRoute } from '@/models/routing/routes';
-import type { Route, RouteEnds, Service } from '@/models/routing/types';
+import { getDestination, getOrigin } from '@/models/routing/ends';
+import type { Route, Service } from '@/models/routing/types';
 import { runTask, type Task } from '@/utils/task';
 
+import { searchMirrored } from './mirroring';
 import { searchRoutes } from './routeSearches';
 import { formatSegmentId, parseSegmentId } from './segmentId';
 import type { RouteRequest } from './types';
@@ -13,12 +13,8 @@ import type { RouteRequest } from './types';
 // Suggestions ask for a trip's pairs again. Segment ids take a twentieth of the memory of routes and their fares.
 const segmentIdCache = new QuickLRU<string, string[]>({ maxSize: MAX_LEGS_PER_TRIP / 2 });
 
-export function hasOneWayEnd(ends: RouteEnds): boolean {
-  return listEndStations(ends).some(({ lines }) => lines.some((line) => line.isOneWay));
-}
-
 /** Searches in the direction of `request`. */
-function* searchCandidates(request: RouteRequest, closedServices: readonly Service[] = []): Task<Route[]> {
+function* searchCandidates(request: RouteRequest, closedServices: readonly Service[]): Task<Route[]> {
   const { operatorIds, trainIds, excludesExpress, mode } = request;
   const restrictions = [operatorIds, trainIds, excludesExpress, mode, closedServices.map(({ id }) => id)];
   const cacheKey = JSON.stringify([getOrigin(request), getDestination(request), restrictions]);
@@ -29,20 +25,9 @@ function* searchCandidates(request: RouteRequest, closedServices: readonly Servi
   return routes;
 }
 
-/**
- * Lists the routes worth pricing, the recommended one first. Each pair is searched in one direction and reversed for
- * the other, so that ties break alike, unless a one-way line makes the two directions differ.
- */
-export function* searchCandidateRoutes(request: RouteRequest, closedServices: readonly Service[] = []): Task<Route[]> {
-  if (request.fromStationId < request.toStationId) return yield* searchCandidates(request, closedServices);
-
-  const oppositeRoutes = yield* searchCandidates(swapEnds(request), closedServices);
-  const differsByDirection =
-    oppositeRoutes.some(hasOneWayRide) ||
-    (hasOneWayEnd(request) && (yield* searchCandidates(request, closedServices)).some(hasOneWayRide));
-  return differsByDirection
-    ? yield* searchCandidates(request, closedServices)
-    : oppositeRoutes.flatMap((route) => reverseRoute(route) ?? []);
+/** Lists the routes worth pricing, the recommended one first. */
+export function searchCandidateRoutes(request: RouteRequest, closedServices: readonly Service[] = []): Task<Route[]> {
+  return searchMirrored(request, (directedRequest) => searchCandidates(directedRequest, closedServices));
 }
 
 /** Runs `searchCandidateRoutes` to its end without pausing. */

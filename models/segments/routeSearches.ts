@@ -1,9 +1,7 @@
 import { listAlternativeRoutes } from '@/models/routing/alternatives';
-import { searchCorridor } from '@/models/routing/corridor';
 import { findRoute, searchRoute } from '@/models/routing/findRoute';
 import { ridesNozomiOrMizuho } from '@/models/routing/nozomi';
 import { buildRoute, hasEndWalk, listDistinctRoutes, revisitsStation } from '@/models/routing/routes';
-import { createScope } from '@/models/routing/scope';
 import { findRouteInScope } from '@/models/routing/scopeSearch';
 import type { Route, RouteQuery, Service } from '@/models/routing/types';
 import type { Task } from '@/utils/task';
@@ -13,6 +11,7 @@ import { findRouteByMode, isRouteByMode } from './modeRoutes';
 import { createRouteQuery, getQueryFilters, type QueryFilters } from './queryFilters';
 import { selectRecommendedRoute } from './recommendation';
 import { isSensibleRoute } from './routeLimits';
+import { type ScopedCorridor, searchScopedCorridor } from './scopedCorridor';
 import type { RouteRequest } from './types';
 
 const MAX_SHORT_WALK_MINUTES = 10;
@@ -37,13 +36,9 @@ function* searchNamedTrainRoutes(query: RouteQuery, { allowedRides }: QueryFilte
   );
 }
 
-function* searchCorridorRoutes(query: RouteQuery, { allowedRides }: QueryFilters): Task<RideRoutes | null> {
-  const corridor = yield* searchCorridor(query);
-  if (!corridor) return null;
+function* searchCorridorRoutes({ corridor, scope }: ScopedCorridor, { allowedRides }: QueryFilters): Task<RideRoutes> {
   yield;
-  const scope = createScope(corridor, { allowedRides });
-  yield;
-  const fasterRoutes = listFasterRoutes({ ...query, allowedRides }, (fasterQuery) =>
+  const fasterRoutes = listFasterRoutes({ ...corridor.query, allowedRides }, (fasterQuery) =>
     findRouteInScope(fasterQuery, scope),
   );
   const alternatives = listAlternativeRoutes(corridor);
@@ -56,22 +51,38 @@ function listLooplessRoutes(routes: readonly (Route | null)[]): Route[] {
   return listDistinctRoutes(routes).filter((route) => !revisitsStation(route));
 }
 
-function* searchRideRoutes(query: RouteQuery, filters: QueryFilters): Task<Route[]> {
-  const found = yield* (filters.namedRides ? searchNamedTrainRoutes : searchCorridorRoutes)(query, filters);
-  if (!found) return [];
+function rankRideRoutes(query: RouteQuery, filters: QueryFilters, found: RideRoutes): Route[] {
   const { bestRoute } = found;
-  // Riding one stop past the end and back is no way to avoid a walk.
-  if (query.avoidsEndWalks && revisitsStation(bestRoute)) {
-    return yield* searchRideRoutes({ ...query, avoidsEndWalks: false }, filters);
-  }
-
-  yield;
   const otherRoutes = listLooplessRoutes(found.otherRoutes);
   const recommendedRoute = selectRecommendedRoute({ query, filters, bestRoute, otherRoutes });
   const sensibleRoutes = [...listLooplessRoutes(found.fasterRoutes), ...otherRoutes].filter((route) =>
     isSensibleRoute(route, bestRoute),
   );
   return listDistinctRoutes([recommendedRoute, bestRoute, ...sensibleRoutes]);
+}
+
+/** Lists the routes of an unrestricted request from its corridor, as `searchRoutes` does. */
+export function* searchUsualRoutes(scopedCorridor: ScopedCorridor): Task<Route[]> {
+  const filters = getQueryFilters({});
+  const found = yield* searchCorridorRoutes(scopedCorridor, filters);
+  yield;
+  return rankRideRoutes(scopedCorridor.corridor.query, filters, found);
+}
+
+function* searchRideRoutes(query: RouteQuery, filters: QueryFilters): Task<Route[]> {
+  let found: RideRoutes | null;
+  if (filters.namedRides) found = yield* searchNamedTrainRoutes(query, filters);
+  else {
+    const scopedCorridor = yield* searchScopedCorridor(query, filters.allowedRides);
+    found = scopedCorridor && (yield* searchCorridorRoutes(scopedCorridor, filters));
+  }
+  if (!found) return [];
+  // Riding one stop past the end and back is no way to avoid a walk.
+  if (query.avoidsEndWalks && revisitsStation(found.bestRoute)) {
+    return yield* searchRideRoutes({ ...query, avoidsEndWalks: false }, filters);
+  }
+  yield;
+  return rankRideRoutes(query, filters, found);
 }
 
 function addWalk(query: RouteQuery, rideRoutes: Route[]): Route[] {

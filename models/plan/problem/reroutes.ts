@@ -1,20 +1,20 @@
-import type { Preference } from '@/constants/tripOptions';
 import { listChoiceStationIds } from '@/models/content/search/places';
 import type { DatedRoute } from '@/models/passes/datedRoute';
-import type { AdviceTerms } from '@/models/plan/adviceTypes';
 import { getRerouteEffortYen } from '@/models/plan/costs';
 import { classifyReroute } from '@/models/plan/routeChanges';
+import { listDistinctRoutes } from '@/models/routing/routes';
 import { estimateDepartureWaitMinutes } from '@/models/routing/runningTimes';
 import type { Route } from '@/models/routing/types';
 import { findRouteClosure, listClosedServices } from '@/models/segments/closures';
 import type { PlanRouteQuery } from '@/models/segments/planRoutes';
 import { isAirportExpress } from '@/models/segments/segmentMode';
 import { findDatedRoute, getRouteId } from '@/models/trips/legRoutes';
+import type { Party } from '@/models/trips/records';
 import { sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 import type { Task } from '@/utils/task';
 
-import { hasSearchedOfferedRoutes, hasSearchedRoutes, searchOfferedRoutes, searchRoutes } from './routeSearch';
+import { hasSearchedRoutes, searchRoutes } from './routeSearch';
 import type { CandidateRoute, PlanLeg } from './trip';
 
 /** The limit on the work for one trip. */
@@ -68,41 +68,29 @@ function keepsSeatClass(candidate: DatedRoute, base: DatedRoute): boolean {
   );
 }
 
-export function hasCachedRoutes(leg: PlanLeg, preference: Preference): boolean {
-  const query = createQuery(leg);
-  return hasSearchedRoutes(query) && (preference !== 'lowest_price' || hasSearchedOfferedRoutes(query));
-}
-
-/** The routes that only Lowest price compares more than double the time of a search. */
-function* searchPreferredRoutes(query: PlanRouteQuery, preference: Preference): Task<Route[]> {
-  const { valueRoutes, cheapRoutes } = yield* searchRoutes(query);
-  return preference === 'lowest_price'
-    ? [...valueRoutes, ...cheapRoutes, ...(yield* searchOfferedRoutes(query))]
-    : valueRoutes;
+export function hasCachedRoutes(leg: PlanLeg, _preference?: string): boolean {
+  return hasSearchedRoutes(createQuery(leg));
 }
 
 /** A route that does not run on `date` may hide the best one that does, so that takes a second search. */
-function* searchOpenRoutes(query: PlanRouteQuery, preference: Preference, date: IsoDate): Task<Route[]> {
-  const routes = yield* searchPreferredRoutes(query, preference);
+function* searchOpenRoutes(query: PlanRouteQuery, date: IsoDate): Task<Route[]> {
+  const routes = yield* searchRoutes(query);
   const openRoutes = routes.filter((route) => !findRouteClosure(route, date));
   if (openRoutes.length === routes.length) return routes;
-  return openRoutes.concat(
-    yield* searchPreferredRoutes({ ...query, closedServices: listClosedServices(date) }, preference),
-  );
+  const replacements = yield* searchRoutes({ ...query, closedServices: listClosedServices(date) });
+  return listDistinctRoutes([...openRoutes, ...replacements]);
 }
 
 /** Lists the routes that a plan may put in place of the base route of `planLeg`. */
-export function* listReroutes(planLeg: PlanLeg, terms: AdviceTerms): Task<CandidateRoute[]> {
+export function* listReroutes(planLeg: PlanLeg, party: Party): Task<CandidateRoute[]> {
   const { segmentId: baseSegmentId, datedRoute: base } = planLeg.baseRoute!;
   const reroutes: CandidateRoute[] = [];
-  const segmentIds = new Set([baseSegmentId]);
-  for (const route of yield* searchOpenRoutes(createQuery(planLeg), terms.preference, base.date)) {
+  for (const route of yield* searchOpenRoutes(createQuery(planLeg), base.date)) {
     const segmentId = getRouteId(route);
-    if (segmentIds.has(segmentId) || !keepsScenicRides(route, base.route)) continue;
-    segmentIds.add(segmentId);
+    if (segmentId === baseSegmentId || !keepsScenicRides(route, base.route)) continue;
     const datedRoute = findDatedRoute(segmentId, base, route);
     if (!datedRoute || !keepsSeatClass(datedRoute, base)) continue;
-    const effortYen = getRerouteEffortYen(base.route, route, terms);
+    const effortYen = getRerouteEffortYen(base.route, route, party);
     reroutes.push({ segmentId, datedRoute, routeChange: classifyReroute(base.route, route), effortYen });
     yield;
   }

@@ -25,8 +25,8 @@ const routeEnds = fc
 const search = (query, options) => runTask(searchPaths(runTask(createBoundedSetup(query)), options));
 
 /** Uses no lower bounds, and neither tree prunes the other. */
-const searchExhaustively = (query, getMaxCost) =>
-  runTask(searchPaths(createSearchSetup(query), { isExhaustive: true, getMaxCost }));
+const searchExhaustively = (query, extraCost) =>
+  runTask(searchPaths(createSearchSetup(query), { isExhaustive: true, extraCost }));
 
 /** Searches with ngraph.path, on a graph with a vertex for being on board in every hop and no pruning. */
 function findReferenceCost(query) {
@@ -111,13 +111,13 @@ test('pruning does not change the best cost with required rides', () => {
 });
 
 test('both trees are exact at every node of a route that costs at most 20 minutes more than the best', () => {
-  const getMaxCost = (bestCost) => bestCost + 1200;
+  const extraCost = 1200;
   const property = fc.property(routeEnds, (ends) => {
     const query = { ...ends, allowedRides: isUsualService };
     const listRouteCosts = ({ forward, backward, maxCost }) =>
       forward.arrivalCosts.map((cost, index) => Math.min(cost + backward.departureCosts[index], maxCost));
-    const expectedCosts = listRouteCosts(searchExhaustively(query, getMaxCost));
-    const costs = listRouteCosts(search(query, { getMaxCost }));
+    const expectedCosts = listRouteCosts(searchExhaustively(query, extraCost));
+    const costs = listRouteCosts(search(query, { extraCost }));
     expect(costs.findIndex((cost, index) => cost !== expectedCosts[index])).toBe(-1);
   });
   fc.assert(property, { seed: 1, numRuns: 40 });

@@ -7,10 +7,7 @@ import { runTask } from '@/utils/task';
 function listRoutes(fromStationId, toStationId, options = {}) {
   const ends = { fromStationId, toStationId };
   const [{ minutes }] = listCandidateRoutes(ends);
-  const { valueRoutes, cheapRoutes } = runTask(
-    searchPlanRoutes({ ...ends, ownMinutes: minutes, maxMinutes: minutes + 45, ...options }),
-  );
-  return [...valueRoutes, ...cheapRoutes];
+  return runTask(searchPlanRoutes({ ...ends, ownMinutes: minutes, maxMinutes: minutes + 45, ...options }));
 }
 
 const listIds = (...args) => listRoutes(...args).map(formatSegmentId);
