@@ -1,20 +1,24 @@
 import { isPaidPerRide } from '@/models/content/links';
 import { getStation } from '@/models/content/network';
+import { createLazyGetter } from '@/utils/lazy';
 
 import { getPattern, type Pattern } from './patterns';
 import { getAlightingPlatforms, getBoardingPlatforms } from './platforms';
-import { listStationStops } from './runs';
+import { getRunIndex } from './runs';
 import type { Ride, Service } from './types';
 
 const MIN_JUNCTION_LINE_COUNT = 3;
+
+const getExpressStopIds = createLazyGetter(() => {
+  const stops = getRunIndex().runs.flatMap((run) => (run.pattern.service.hasSurcharge ? run.stops : []));
+  return new Set(stops.filter((stop) => !stop.isOccasional).map((stop) => stop.stationId));
+});
 
 /** True for a junction, and for a usual stop of a JR express. */
 function isMainStation(stationId: string): boolean {
   const railwayLines = getStation(stationId).lines.filter((line) => !isPaidPerRide(line));
   if (railwayLines.length >= MIN_JUNCTION_LINE_COUNT) return true;
-  return listStationStops(stationId).some(
-    ({ run, stopIndex }) => run.pattern.service.hasSurcharge && !run.stops[stopIndex]!.isOccasional,
-  );
+  return getExpressStopIds().has(stationId);
 }
 
 /** JR's stopping trains seldom run the length of a line, so its end is not what their signs show. */

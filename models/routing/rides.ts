@@ -2,6 +2,7 @@ import QuickLRU from 'quick-lru';
 
 import { sliceSections, sumTenthsKm } from '@/models/content/lineSections';
 import { minBy, sumBy } from '@/utils/collections';
+import { getOrInsert } from '@/utils/lazy';
 
 import {
   getPatterns,
@@ -81,9 +82,7 @@ const recentRides = new QuickLRU<string, readonly Ride[] | null>({ maxSize: 100 
 /** Returns one ride for each fare system that the vehicle runs over, or null if it carries no such passenger. */
 export function buildRides(boarding: Boarding): readonly Ride[] | null {
   const cacheKey = `${boarding.serviceId} ${boarding.fromStationId} ${boarding.toStationId}`;
-  const rides = recentRides.get(cacheKey) ?? splitIntoRides(boarding);
-  recentRides.set(cacheKey, rides);
-  return rides;
+  return getOrInsert(recentRides, cacheKey, () => splitIntoRides(boarding));
 }
 
 /** Returns the part of `ride` over `sections.slice(startIndex, endIndex)`. The train need not stop at either end. */

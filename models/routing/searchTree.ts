@@ -176,7 +176,8 @@ export class SearchTree {
     this.arrivalCosts[state] = cost;
     this.rideStarts[state] = start;
     const minPathCost = cost + this.remainingCosts[nodeIndex]!;
-    if (minPathCost >= this.meeting.maxCost) return;
+    const { meeting } = this;
+    if (minPathCost >= (this.nodes[nodeIndex]!.isMinor ? meeting.maxMinorCost : meeting.maxCost)) return;
     this.isQueued[state] = 1;
     this.queue.push(state, minPathCost);
   }
