@@ -1,7 +1,7 @@
 import type { Corridor } from './corridor';
 import { isDistinctRoute } from './overlap';
 import { connectEnds, listPathRides } from './paths';
-import { revisitsStation } from './routes';
+import { countChanges, revisitsStation } from './routes';
 import type { Route } from './types';
 import { getViaPath, isDirectRide, type ViaRide } from './viaRides';
 import { convertMinutesToCost } from './weights';
@@ -13,6 +13,9 @@ const MIN_RIDE_SHARE = 0.09;
 const BASE_EXTRA_COST = convertMinutesToCost(22);
 const EXTRA_COST_SHARE = 0.3;
 const MAX_EXTRA_COST = convertMinutesToCost(50);
+
+/** An alternative may have this many changes, or as many as the best route. */
+const ALWAYS_ALLOWED_CHANGE_COUNT = 2;
 
 const MAX_ALTERNATIVE_COUNT = 4;
 const MAX_VIA_ROUTE_COUNT = 12;
@@ -32,8 +35,11 @@ function selectBestRides(rides: readonly ViaRide[], maxCount: number): ViaRide[]
 /** Lists the sensible routes that really differ from the corridor's best route and from each other. */
 export function listAlternativeRoutes(corridor: Corridor): Route[] {
   const routes = [corridor.bestRoute];
+  const maxChangeCount = Math.max(countChanges(corridor.bestRoute), ALWAYS_ALLOWED_CHANGE_COUNT);
   for (const viaRide of selectBestRides(listMainRides(corridor), MAX_VIA_ROUTE_COUNT)) {
-    const rides = listPathRides(getViaPath(corridor, viaRide));
+    const path = getViaPath(corridor, viaRide);
+    if (path.length - 1 > maxChangeCount) continue;
+    const rides = listPathRides(path);
     const route = isDistinctRoute(rides, routes) && connectEnds(corridor.query, rides);
     if (route && !revisitsStation(route)) routes.push(route);
     if (routes.length > MAX_ALTERNATIVE_COUNT) break;
