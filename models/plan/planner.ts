@@ -147,8 +147,7 @@ export function* createPlanner<Input extends LegDraft>(
     });
   }
 
-  const isQuick =
-    !isLong && highestFareLegs.filter((leg) => !hasCachedRoutes(leg, 'lowest_price')).length <= MAX_QUICK_SEARCH_COUNT;
+  const isQuick = !isLong && highestFareLegs.filter((leg) => !hasCachedRoutes(leg)).length <= MAX_QUICK_SEARCH_COUNT;
   return { evaluate, solve, estimateCost, buildFullProblem, buildQuickProblem, isQuick };
 }
 

@@ -41,7 +41,7 @@ function* searchSlowRoutes({ query, bestRoute }: Corridor): Task<(Route | null)[
  * Lists, by their estimated fares, the cheapest route of `scope`, its best value, and for each of `alternatives` the
  * cheapest route that is no slower.
  */
-function listValueRoutes(
+export function listValueRoutes(
   { query, bestRoute }: Corridor,
   scope: Scope,
   alternatives: readonly Route[],
@@ -74,17 +74,12 @@ function listDirectLinkRoutes({ query, forward, backward }: Corridor): (Route | 
     .map((ride) => connectEnds(query, listPathRides([ride])));
 }
 
-/** Lists the routes that are likely to cost less than the best one and `alternatives`, without and with the national pass. */
-export function* searchCheaperRoutes(
-  corridor: Corridor,
-  scope: Scope,
-  alternatives: readonly Route[],
-): Task<(Route | null)[]> {
+/** Lists the routes that are likely to cost least, without and with the national pass. */
+export function* searchCheaperRoutes(corridor: Corridor): Task<(Route | null)[]> {
   const { query, bestRoute } = corridor;
   const preferredRides = getNationalPassFilter();
   return [
     ...(yield* searchSlowRoutes(corridor)),
-    ...listValueRoutes(corridor, scope, alternatives),
     isWhollyAccepted(bestRoute, preferredRides) ? null : yield* searchRoute({ ...query, preferredRides }),
     ...listDirectLinkRoutes(corridor),
   ];

@@ -1,16 +1,16 @@
 import { getStation, isAirport } from '@/models/content/network';
 import type { ReachedStop } from '@/models/routing/reachedRuns';
 import { listDistinctRoutes } from '@/models/routing/routes';
-import type { ScopeRide } from '@/models/routing/scope';
-import { createTimedScope, type TimedScope } from '@/models/routing/timedScope';
+import type { Scope, ScopeRide } from '@/models/routing/scope';
+import { createTimedScope } from '@/models/routing/timedScope';
 import { createTradeOffFinder, findCheapestRoute, findFirstRoute, type TradeOff } from '@/models/routing/tradeOffs';
 import type { Route, RouteEnds, RouteQuery } from '@/models/routing/types';
 import { convertMinutesToCost } from '@/models/routing/weights';
 import { mapInSteps, type Task } from '@/utils/task';
 
 import { getPrepaidFares, listDistinctPrepayments } from './prepayments';
-import { createRouteQuery } from './queryFilters';
-import { searchUsualRoutes } from './routeSearches';
+import { createRouteQuery, getQueryFilters } from './queryFilters';
+import { searchCorridorRoutes } from './routeSearches';
 import { getSingleFares } from './runFares';
 import { type ScopedCorridor, searchScopedCorridor } from './scopedCorridor';
 
@@ -41,22 +41,34 @@ function getBalancedYen({ yen, seconds, effortSeconds }: TradeOff, { ownMinutes 
   return yen + (effortSeconds + Math.max(0, ownMinutes * 60 - seconds)) * YEN_PER_SECOND;
 }
 
-/** Lists the route of the best value, and any that come within `marginYen` of it. */
-function listBestValueRoutes(tradeOffs: readonly TradeOff[], query: PlanRouteQuery, marginYen: number) {
+/** Selects the routes of the best value, of up to `maxRivalCount` that come near it, and of the lowest fare. */
+function selectRoutes(tradeOffs: readonly TradeOff[], query: PlanRouteQuery, maxRivalCount: number): (Route | null)[] {
   const getYen = (tradeOff: TradeOff) => getBalancedYen(tradeOff, query);
   const sorted = [...tradeOffs].sort((first, second) => getYen(first) - getYen(second));
-  const rivals = sorted.slice(1, MAX_RIVAL_COUNT + 1).filter((rival) => getYen(rival) < getYen(sorted[0]!) + marginYen);
-  return [findFirstRoute(sorted), ...rivals.map(({ getRoute }) => getRoute())];
+  const rivals = sorted
+    .slice(1, maxRivalCount + 1)
+    .filter((rival) => getYen(rival) < getYen(sorted[0]!) + ESTIMATE_MARGIN_YEN);
+  return [findFirstRoute(sorted), ...rivals.map(({ getRoute }) => getRoute()), findCheapestRoute(tradeOffs)];
 }
 
-/** Lists the trade-offs of `scope` at single fares, and then those with each prepayment. */
-function* searchTradeOffs(query: PlanRouteQuery, scope: TimedScope): Task<TradeOff[][]> {
-  const listTradeOffs = createTradeOffFinder(query, scope);
-  const prepayments = yield* listDistinctPrepayments(scope);
-  const prepaidTradeOffs = yield* mapInSteps(prepayments, (prepayment) =>
-    listTradeOffs((run) => getPrepaidFares(run).get(prepayment) ?? getSingleFares(run)),
-  );
-  return [listTradeOffs(getSingleFares), ...prepaidTradeOffs];
+/** Lists the best value and the cheapest route of `scope`, at single fares and with each prepayment. */
+function* searchFareRoutes(
+  query: PlanRouteQuery,
+  scope: Scope,
+  isAllowed?: (ride: ScopeRide) => boolean,
+): Task<(Route | null)[]> {
+  yield;
+  const timedScope = createTimedScope(scope, query.maxMinutes, {
+    isAllowed,
+    acceptedLossMinutes: query.ownWaitMinutes,
+  });
+  const listTradeOffs = createTradeOffFinder(query, timedScope);
+  const prepayments = yield* listDistinctPrepayments(timedScope);
+  const prepaidRoutes = yield* mapInSteps(prepayments, (prepayment) => {
+    const tradeOffs = listTradeOffs((run) => getPrepaidFares(run).get(prepayment) ?? getSingleFares(run));
+    return selectRoutes(tradeOffs, query, 0);
+  });
+  return selectRoutes(listTradeOffs(getSingleFares), query, MAX_RIVAL_COUNT).concat(...prepaidRoutes);
 }
 
 /** False for a ride to or from an airport by anything but an express. */
@@ -81,17 +93,10 @@ export function* searchPlanRoutes(query: PlanRouteQuery): Task<Route[]> {
   const { maxMinutes, closedServices } = query;
   const usual = yield* searchScopedCorridor({ ...createRouteQuery(query), closedServices });
   if (!usual) return [];
-  const routes = new Set<Route | null>(yield* searchUsualRoutes(usual));
+  const usualRoutes = yield* searchCorridorRoutes(usual, getQueryFilters({}));
   const { scope } = yield* widenCorridor(usual, maxMinutes);
-  for (const isAllowed of query.hasAirportExpress ? [undefined, keepsAirportExpress] : [undefined]) {
-    yield;
-    const timedScope = createTimedScope(scope, maxMinutes, { isAllowed, acceptedLossMinutes: query.ownWaitMinutes });
-    (yield* searchTradeOffs(query, timedScope)).forEach((tradeOffs, index) => {
-      listBestValueRoutes(tradeOffs, query, index === 0 ? ESTIMATE_MARGIN_YEN : 0).forEach((route) =>
-        routes.add(route),
-      );
-      routes.add(findCheapestRoute(tradeOffs));
-    });
-  }
-  return listDistinctRoutes([...routes]).filter(({ minutes }) => minutes <= maxMinutes);
+  const fareRoutes = yield* searchFareRoutes(query, scope);
+  const airportRoutes = query.hasAirportExpress ? yield* searchFareRoutes(query, scope, keepsAirportExpress) : [];
+  const routes = listDistinctRoutes([...usualRoutes, ...new Set([...fareRoutes, ...airportRoutes])]);
+  return routes.filter(({ minutes }) => minutes <= maxMinutes);
 }

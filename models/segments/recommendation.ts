@@ -1,5 +1,4 @@
 import { findRoute } from '@/models/routing/findRoute';
-import { ridesNozomiOrMizuho } from '@/models/routing/nozomi';
 import { sumRideTenthsKm } from '@/models/routing/rides';
 import {
   countChanges,
@@ -113,7 +112,7 @@ export function selectRecommendedRoute(options: RouteOptions): Route {
     return fastestRoute && fastestRoute.minutes <= bestRoute.minutes + maxExtraMinutes ? fastestRoute : undefined;
   }
 
-  const eligibleRoutes = otherRoutes.filter((route) => !hasShortSurchargeRide(route) && !ridesNozomiOrMizuho(route));
+  const eligibleRoutes = otherRoutes.filter((route) => !hasShortSurchargeRide(route));
   return (
     selectFastest([findRouteOnEveryFareSystem(query, filters)], MAX_EXTRA_MINUTES.everyFareSystem) ??
     findShortestRoute(query) ??

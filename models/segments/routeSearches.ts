@@ -6,7 +6,7 @@ import { findRouteInScope } from '@/models/routing/scopeSearch';
 import type { Route, RouteQuery, Service } from '@/models/routing/types';
 import type { Task } from '@/utils/task';
 
-import { searchCheaperRoutes } from './cheaperRoutes';
+import { listValueRoutes, searchCheaperRoutes } from './cheaperRoutes';
 import { findRouteByMode, isRouteByMode } from './modeRoutes';
 import { createRouteQuery, getQueryFilters, type QueryFilters } from './queryFilters';
 import { selectRecommendedRoute } from './recommendation';
@@ -22,67 +22,55 @@ function listFasterRoutes(query: RouteQuery, findBestRoute: (query: RouteQuery) 
   return fastestRoute && ridesNozomiOrMizuho(fastestRoute) ? [findBestRoute(query), fastestRoute] : [fastestRoute];
 }
 
-interface RideRoutes {
-  bestRoute: Route;
-  fasterRoutes: (Route | null)[];
-  otherRoutes: (Route | null)[];
-}
-
-/** Seeks no alternatives, since they would leave a named train at its first stop. */
-function* searchNamedTrainRoutes(query: RouteQuery, { allowedRides }: QueryFilters): Task<RideRoutes | null> {
-  const bestRoute = yield* searchRoute(query);
-  return (
-    bestRoute && { bestRoute, fasterRoutes: listFasterRoutes({ ...query, allowedRides }, findRoute), otherRoutes: [] }
-  );
-}
-
-function* searchCorridorRoutes({ corridor, scope }: ScopedCorridor, { allowedRides }: QueryFilters): Task<RideRoutes> {
-  yield;
-  const fasterRoutes = listFasterRoutes({ ...corridor.query, allowedRides }, (fasterQuery) =>
-    findRouteInScope(fasterQuery, scope),
-  );
-  const alternatives = listAlternativeRoutes(corridor);
-  yield;
-  const cheaperRoutes = yield* searchCheaperRoutes(corridor, scope, alternatives);
-  return { bestRoute: corridor.bestRoute, fasterRoutes, otherRoutes: [...cheaperRoutes, ...alternatives] };
-}
-
 function listLooplessRoutes(routes: readonly (Route | null)[]): Route[] {
   return listDistinctRoutes(routes).filter((route) => !revisitsStation(route));
 }
 
-function rankRideRoutes(query: RouteQuery, filters: QueryFilters, found: RideRoutes): Route[] {
-  const { bestRoute } = found;
-  const otherRoutes = listLooplessRoutes(found.otherRoutes);
-  const recommendedRoute = selectRecommendedRoute({ query, filters, bestRoute, otherRoutes });
-  const sensibleRoutes = [...listLooplessRoutes(found.fasterRoutes), ...otherRoutes].filter((route) =>
-    isSensibleRoute(route, bestRoute),
-  );
+function orderRoutes(recommendedRoute: Route, bestRoute: Route, otherRoutes: readonly Route[]): Route[] {
+  const sensibleRoutes = otherRoutes.filter((route) => isSensibleRoute(route, bestRoute));
   return listDistinctRoutes([recommendedRoute, bestRoute, ...sensibleRoutes]);
 }
 
-/** Lists the routes of an unrestricted request from its corridor, as `searchRoutes` does. */
-export function* searchUsualRoutes(scopedCorridor: ScopedCorridor): Task<Route[]> {
-  const filters = getQueryFilters({});
-  const found = yield* searchCorridorRoutes(scopedCorridor, filters);
+/** Lists the routes worth pricing that have a ride, the recommended one first. */
+export function* searchCorridorRoutes({ corridor, scope }: ScopedCorridor, filters: QueryFilters): Task<Route[]> {
+  const { query, bestRoute } = corridor;
   yield;
-  return rankRideRoutes(scopedCorridor.corridor.query, filters, found);
+  const fasterRoutes = listFasterRoutes({ ...query, allowedRides: filters.allowedRides }, (fasterQuery) =>
+    findRouteInScope(fasterQuery, scope),
+  );
+  const alternatives = listAlternativeRoutes(corridor);
+  yield;
+  const valueRoutes = listDistinctRoutes(listValueRoutes(corridor, scope, alternatives));
+  const cheaperRoutes = listLooplessRoutes(yield* searchCheaperRoutes(corridor));
+  yield;
+  const otherRoutes = [...cheaperRoutes, ...alternatives];
+  const recommendedRoute = selectRecommendedRoute({ query, filters, bestRoute, otherRoutes });
+  return orderRoutes(recommendedRoute, bestRoute, [
+    ...listLooplessRoutes(fasterRoutes),
+    ...cheaperRoutes,
+    ...valueRoutes,
+    ...alternatives,
+  ]);
+}
+
+/** Seeks no alternatives, since they would leave a named train at its first stop. */
+function listNamedTrainRoutes(query: RouteQuery, filters: QueryFilters, bestRoute: Route): Route[] {
+  const fasterRoutes = listFasterRoutes({ ...query, allowedRides: filters.allowedRides }, findRoute);
+  const recommendedRoute = selectRecommendedRoute({ query, filters, bestRoute, otherRoutes: [] });
+  return orderRoutes(recommendedRoute, bestRoute, listLooplessRoutes(fasterRoutes));
 }
 
 function* searchRideRoutes(query: RouteQuery, filters: QueryFilters): Task<Route[]> {
-  let found: RideRoutes | null;
-  if (filters.namedRides) found = yield* searchNamedTrainRoutes(query, filters);
-  else {
-    const scopedCorridor = yield* searchScopedCorridor(query, filters.allowedRides);
-    found = scopedCorridor && (yield* searchCorridorRoutes(scopedCorridor, filters));
-  }
-  if (!found) return [];
+  const scopedCorridor = filters.namedRides ? null : yield* searchScopedCorridor(query, filters.allowedRides);
+  const bestRoute = filters.namedRides ? yield* searchRoute(query) : scopedCorridor?.corridor.bestRoute;
+  if (!bestRoute) return [];
   // Riding one stop past the end and back is no way to avoid a walk.
-  if (query.avoidsEndWalks && revisitsStation(found.bestRoute)) {
+  if (query.avoidsEndWalks && revisitsStation(bestRoute)) {
     return yield* searchRideRoutes({ ...query, avoidsEndWalks: false }, filters);
   }
-  yield;
-  return rankRideRoutes(query, filters, found);
+  return scopedCorridor
+    ? yield* searchCorridorRoutes(scopedCorridor, filters)
+    : listNamedTrainRoutes(query, filters, bestRoute);
 }
 
 function addWalk(query: RouteQuery, rideRoutes: Route[]): Route[] {

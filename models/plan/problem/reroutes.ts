@@ -68,7 +68,7 @@ function keepsSeatClass(candidate: DatedRoute, base: DatedRoute): boolean {
   );
 }
 
-export function hasCachedRoutes(leg: PlanLeg, _preference?: string): boolean {
+export function hasCachedRoutes(leg: PlanLeg): boolean {
   return hasSearchedRoutes(createQuery(leg));
 }
 
