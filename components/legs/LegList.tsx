@@ -20,7 +20,7 @@ import { useToday } from '@/hooks/useToday';
 import { useTripAssessment } from '@/hooks/useTripAssessment';
 import type { Trip } from '@/models/trips/records';
 
-import { buildLegListItems, getDropTarget, getItemKey, type LegListItem } from './legListItems';
+import { buildLegListItems, countHiddenDays, getDropTarget, getItemKey, type LegListItem } from './legListItems';
 import { LegMenu } from './LegMenu';
 import { LegPlansProvider } from './LegPlans';
 import { LegRow } from './LegRow';
@@ -53,10 +53,7 @@ const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
   const pricedLegs = (planInUse ?? singleFares).legs;
 
   const days = useMemo(() => engine.listTripDays(pricedLegs, startDate, today), [engine, pricedLegs, startDate, today]);
-  const hiddenDayCount = Math.max(
-    days.findIndex(({ date }) => date >= (firstShownDate ?? date)),
-    0,
-  );
+  const hiddenDayCount = countHiddenDays(days, firstShownDate);
   const items = useMemo(
     () =>
       buildLegListItems(days.slice(hiddenDayCount), legs, unfoldedDates).filter(
@@ -84,9 +81,15 @@ const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
     if (hasToday && !wasTouchedRef.current && !addedLeg) setTodayTarget({ key: today, alignment: 'start' });
   }
 
-  function handleTouchStart() {
+  function stopAutoScroll() {
     wasTouchedRef.current = true;
     endScroll();
+  }
+
+  function handleShowEarlierDays() {
+    // A mouse, a keyboard or a screen reader presses without a touch.
+    stopAutoScroll();
+    showEarlierDays();
   }
 
   const renderItem = useCallback(
@@ -126,7 +129,7 @@ const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
   }
 
   return (
-    <GestureHandlerRootView style={styles.fill} onTouchStart={handleTouchStart}>
+    <GestureHandlerRootView style={styles.fill} onTouchStart={stopAutoScroll}>
       <DraggableFlatList
         {...listProps}
         {...keyProps}
@@ -142,7 +145,7 @@ const DraggableLegs = memo(function DraggableLegs(props: DraggableLegsProps) {
                 variant="link"
                 icon={ChevronsUp}
                 label={t`Show earlier days`}
-                onPress={showEarlierDays}
+                onPress={handleShowEarlierDays}
                 style={styles.earlierDays}
               />
             )}

@@ -20,6 +20,13 @@ export function buildLegListItems(
   });
 }
 
+/** Counts the days before `firstShownDate`. None is hidden if an edit has left no later day. */
+export function countHiddenDays(days: readonly TripDay[], firstShownDate: IsoDate | null): number {
+  if (firstShownDate === null) return 0;
+  const firstShownIndex = days.findIndex(({ date }) => date >= firstShownDate);
+  return Math.max(firstShownIndex, 0);
+}
+
 export function getItemKey(item: LegListItem): string {
   return item.kind === 'day' ? item.day.date : item.leg.id;
 }
