@@ -4,7 +4,7 @@ import { formatPurchaseName } from '@/components/wording/productText';
 import { TRIP_DEFAULTS } from '@/constants/tripDefaults';
 import { PASS_CLASSES, PASS_DAY_OPTIONS, PREFERENCES } from '@/constants/tripOptions';
 import { getStation } from '@/models/content/network';
-import { findAdvice } from '@/models/plan';
+import { searchAdvice } from '@/models/plan';
 import type { AdviceTerms, PlanAdvice } from '@/models/plan/adviceTypes';
 import { listBoardings } from '@/models/routing/routes';
 import { assessInSteps } from '@/models/trips';
@@ -74,7 +74,7 @@ function judgeDrafts(drafts: readonly LegDraft[], terms: AdviceTerms) {
   const { payPerRideYen, passPriceYen, uncoveredYen, savingYen, outcome } = assessment.verdict;
   return {
     verdict: { payPerRideYen, passPriceYen, uncoveredYen, savingYen, outcome },
-    plan: summarizePlan(findAdvice(legs, terms), drafts),
+    plan: summarizePlan(runTask(searchAdvice(legs, terms)), drafts),
   };
 }
 

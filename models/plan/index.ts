@@ -1,2 +1,2 @@
 export { searchBestPlan } from './planner';
-export { findAdvice, searchAdvice } from './searchAdvice';
+export { searchAdvice } from './searchAdvice';

@@ -3,7 +3,7 @@ import type { EvaluatedPlan } from '@/models/trips/evaluation/types';
 import type { LegDraft } from '@/models/trips/records';
 import { comparePlans } from '@/models/trips/verdict/verdict';
 import { minBy } from '@/utils/collections';
-import { runTask, type Task } from '@/utils/task';
+import type { Task } from '@/utils/task';
 
 import type { AdviceTerms, PlanAdvice } from './adviceTypes';
 import { listAlternatives } from './alternatives';
@@ -52,9 +52,4 @@ export function* searchAdvice<Input extends LegDraft>(
   );
   const status = isExact ? 'exact' : 'best_found';
   return describeAdvice({ ...verdictPlans, status, best, planInUse, alternatives }, terms);
-}
-
-/** Runs `searchAdvice` to its end without pausing. */
-export function findAdvice<Input extends LegDraft>(legs: readonly Input[], terms: AdviceTerms): PlanAdvice<Input> {
-  return runTask(searchAdvice(legs, terms));
 }

@@ -18,8 +18,8 @@ import type { PlanPurchases } from './rideParts';
 import { type Settlement, settleLegs } from './settlement';
 import type { EvaluatedLeg, EvaluatedPlan, InvalidPurchase, PlanTerms, Uncertainty, ValidPurchase } from './types';
 
-/** Pricing this many legs across the whole country takes a few milliseconds. */
-const LEGS_PER_STEP = 4;
+/** The first pricing of a leg across the whole country takes a few milliseconds. */
+const LEGS_PER_STEP = 2;
 
 interface PlanInput<Input extends LegDraft> extends EvaluationContext<Input> {
   purchases: readonly Purchase[];

@@ -1,8 +1,8 @@
 import { TRIP_DEFAULTS } from '@/constants/tripDefaults';
 import { buildSegmentGuide, buildTripGuide } from '@/models/guidance';
-import { findAdvice } from '@/models/plan';
 import { findSegments, getSegment } from '@/models/segments';
 import { evaluatePlan } from '@/models/trips';
+import { findAdvice } from '@/test/models/plan/findAdvice';
 import { addIsoDays } from '@/utils/dates';
 
 /** A Friday in the regular season. */

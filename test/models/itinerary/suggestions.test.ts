@@ -4,9 +4,9 @@ import { buildSuggestionEdit, countNights, readItinerary, searchSuggestions } fr
 import { replaceStays } from '@/models/itinerary/buildItinerary';
 import { iterateLoopReversals } from '@/models/itinerary/suggestions/loopReversals';
 import { iterateNightMoves } from '@/models/itinerary/suggestions/nightMoves';
-import { findAdvice } from '@/models/plan';
 import { applyEdit } from '@/models/store/tripEdits';
 import { adoptPlan } from '@/models/trips';
+import { findAdvice } from '@/test/models/plan/findAdvice';
 import { buildSavedItinerary, formatStays, ITINERARY_TERMS } from '@/test/support/itineraries';
 import { createTestServices } from '@/test/support/testServices';
 import { runTask } from '@/utils/task';

@@ -1,6 +1,6 @@
 /** Plans for buses, trams, boats and ropeways. Expected totals are sums of published fares and prices. */
-import { findAdvice } from '@/models/plan';
 import { evaluatePlan } from '@/models/trips';
+import { findAdvice } from '@/test/models/plan/findAdvice';
 import { buildPlanInput, buildPurchase } from '@/test/support/plannedTrips';
 import { sumBy } from '@/utils/collections';
 

@@ -1,5 +1,7 @@
-import { findAdvice, searchAdvice } from '@/models/plan';
+import { searchAdvice } from '@/models/plan';
 import { buildLegDraft, buildPlanInput, buildPurchase, buildStopoverPurchase } from '@/test/support/plannedTrips';
+
+import { findAdvice } from './findAdvice';
 
 const advise = (legInputs, overrides) => findAdvice(...buildPlanInput(legInputs, overrides));
 const withPlanInUse = (...purchases) => ({ purchases, isPlanInUse: true });

@@ -1,6 +1,7 @@
-import { findAdvice } from '@/models/plan';
 import { buildLegDraft, buildPlanInput, buildPurchase, buildStopoverPurchase } from '@/test/support/plannedTrips';
 import { buildOwnFareLeg } from '@/test/support/savedData';
+
+import { findAdvice } from './findAdvice';
 
 const findBest = (legInputs, overrides) => findAdvice(...buildPlanInput(legInputs, overrides)).best;
 const listPurchaseIds = ({ purchases }) =>

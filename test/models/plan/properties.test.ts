@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
 
-import { findAdvice, searchBestPlan } from '@/models/plan';
+import { searchBestPlan } from '@/models/plan';
 import { adoptPlan, evaluatePlan } from '@/models/trips';
 import { buildPlanInput } from '@/test/support/plannedTrips';
 import { sumBy } from '@/utils/collections';
 import { runTask } from '@/utils/task';
 
+import { findAdvice } from './findAdvice';
 import { createTourArbitrary } from './tours';
 
 const STATION_IDS = [

@@ -1,5 +1,5 @@
 import { buildChecklist, itemizeOwedFares, listOpenItems, tickItem } from '@/models/guidance';
-import { findAdvice } from '@/models/plan';
+import { findAdvice } from '@/test/models/plan/findAdvice';
 import { buildTwoWeekTrip, readChecklist } from '@/test/support/checklistTrips';
 import { buildLeg } from '@/test/support/savedData';
 

@@ -6,7 +6,7 @@ import {
   listRideTroubles,
   recordLegDetails,
 } from '@/models/guidance';
-import { findAdvice } from '@/models/plan';
+import { findAdvice } from '@/test/models/plan/findAdvice';
 import {
   buildChecklistTrip,
   buildTwoWeekTrip,
