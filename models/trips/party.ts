@@ -43,15 +43,13 @@ export function getFarePrice(fare: Fare, party: Party): PartyPrice {
   };
 }
 
-function getPartyKey({ adults, children, infants, seatedInfants }: Party): string {
-  return `${adults} ${children} ${infants} ${seatedInfants}`;
-}
-
 /** Like `memoizeByFares`, for each make-up of the party. */
 export function memoizeByPartyFares<Value extends object>(compute: (datedRoute: DatedRoute, party: Party) => Value) {
   const gettersByKey = new Map<string, (datedRoute: DatedRoute) => Value>();
-  const getGetter = memoizeByIdentity((party: Party) =>
-    getOrInsert(gettersByKey, getPartyKey(party), () => memoizeByFares((datedRoute) => compute(datedRoute, party))),
-  );
-  return (datedRoute: DatedRoute, party: Party) => getGetter(party)(datedRoute);
+  const getPartyGetter = memoizeByIdentity(({ adults, children, infants, seatedInfants }: Party) => {
+    const party = { adults, children, infants, seatedInfants };
+    const createGetter = () => memoizeByFares((datedRoute) => compute(datedRoute, party));
+    return getOrInsert(gettersByKey, JSON.stringify(party), createGetter);
+  });
+  return (datedRoute: DatedRoute, party: Party) => getPartyGetter(party)(datedRoute);
 }

@@ -51,7 +51,7 @@ export function* listLegPayments(
   );
   let isComplete = true;
   for (const candidate of candidates) {
-    const { segmentId, datedRoute, routeChange, effortYen } = candidate;
+    const { datedRoute } = candidate;
     const passSavings = boundPassSavings(datedRoute, party);
     const passesInHand = passes.filter(
       (pass) =>
@@ -61,15 +61,7 @@ export function* listLegPayments(
     const result = yield* listRoutePayments(datedRoute, [...passesInHand, ...listTicketProducts(datedRoute)], context);
     const forgoneYen = sumForgoneByReroute(leg.baseRoute!.datedRoute, datedRoute, party);
     const breakEvenYen = getBreakEvenYen(leg, candidate, preference);
-    const route = {
-      segmentId,
-      datedRoute,
-      routeChange,
-      effortYen,
-      forgoneYen,
-      breakEvenYen,
-      payments: result.payments,
-    };
+    const route = { ...candidate, forgoneYen, breakEvenYen, payments: result.payments };
     routes.push(route);
     addMaxSavings(maxSavings, route);
     isComplete &&= result.isComplete;
