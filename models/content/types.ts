@@ -20,6 +20,8 @@ export interface Section {
   isInOsakaZone: boolean;
   /** False when the distance of either stop is recalled or estimated. */
   isKmSourced: boolean;
+  /** Present on a part of a section, which no line lists. */
+  wholeSection?: Section;
 }
 
 export interface Line extends LineRecord {

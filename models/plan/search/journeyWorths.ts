@@ -4,6 +4,9 @@ import type { Task } from '@/utils/task';
 import { type LowerBounds, raiseShares, sumNeedShares } from './lowerBounds';
 import type { WeighedOption } from './weighedOptions';
 
+/** A leg across the whole country has thousands of options. */
+const OPTIONS_PER_STEP = 500;
+
 /**
  * Returns, by right index, what each of `journeys` is worth on a new ticket: its share, less what its cheapest
  * option costs above the leg's bound. To give shares to the journeys that no offer has yet, it modifies `bounds`.
@@ -28,7 +31,10 @@ export function* computeWorths(
         option.needs.some(({ rights }) => isJourney[rights[0]!.index]) &&
         sumNeedShares(option.needs, bounds) < Infinity,
     );
-    raiseShares(options, bound, bounds);
+    for (let index = 0; index < options.length; index += OPTIONS_PER_STEP) {
+      raiseShares(options.slice(index, index + OPTIONS_PER_STEP), bound, bounds);
+      yield;
+    }
     for (const { option, cost } of options) {
       let excess = cost + sumNeedShares(option.needs, bounds) - bound;
       for (const { rights } of option.needs) {
@@ -39,7 +45,6 @@ export function* computeWorths(
         excess = 0;
       }
     }
-    yield;
   }
   return worths;
 }

@@ -5,8 +5,9 @@
 
 import type { Preference } from '@/constants/tripOptions';
 import type { Problem, Solution } from '@/models/plan/problem/types';
+import { listAllRoutes } from '@/models/plan/tickets/allRoutes';
 import { addPromisingTickets } from '@/models/plan/tickets/beamSearch';
-import { addTicketsWithinSlack, listAllRoutes } from '@/models/plan/tickets/exhaustiveSearch';
+import { addTicketsWithinSlack, listRiddenJourneys } from '@/models/plan/tickets/exhaustiveSearch';
 import type { TicketSource } from '@/models/plan/tickets/ticketSource';
 import type { Task } from '@/utils/task';
 
@@ -27,7 +28,7 @@ const FIRST_BEAM_WIDTH = 2;
 
 /** Returns true if the solver has seen every ticket that could be part of a cheaper plan. */
 function* searchExhaustively(solver: Solver, source: TicketSource): Task<boolean> {
-  const routes = yield* listAllRoutes(source, yield* solver.valueJourneys());
+  const routes = yield* listAllRoutes(source.legs, listRiddenJourneys(source, yield* solver.valueJourneys()));
   if (!routes) return false;
   for (const maxCount of MAX_NEW_TICKET_COUNTS) {
     const hasNewTickets = yield* addTicketsWithinSlack(source, routes, yield* solver.valueJourneys(), maxCount);

@@ -3,12 +3,14 @@ import { weighCost } from '@/models/plan/costs';
 import type { Cost, Offer, Problem, Solution } from '@/models/plan/problem/types';
 import type { Valuation } from '@/models/plan/tickets/ticketSource';
 import { sumBy } from '@/utils/collections';
-import type { Task } from '@/utils/task';
+import { batchSteps, type Task } from '@/utils/task';
 
 import { computeWorths } from './journeyWorths';
 import { computeLowerBounds, type LowerBounds } from './lowerBounds';
 import { findShortestPath } from './shortestPath';
 import { listWeighedLegs } from './weighedOptions';
+
+const STATES_PER_STEP = 8;
 
 export interface Solver {
   /** The best so far. It is optimal only among the plans with known stopover tickets. */
@@ -33,7 +35,7 @@ export function* createSolver(problem: Problem, preference: Preference, maxState
 
   function* solve() {
     const bounds = yield* computeBounds(problem.offers);
-    const solution = yield* findShortestPath(bounds, maxStatesPerLeg);
+    const solution = yield* batchSteps(findShortestPath(bounds, maxStatesPerLeg), STATES_PER_STEP);
     return { bounds, solution, cost: sumCosts(solution.offers) + sumCosts(solution.options) };
   }
 

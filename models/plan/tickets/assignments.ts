@@ -4,12 +4,21 @@ import { listTicketUses } from '@/models/tariff/stopovers/uses';
 import { sumFares } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
 import { listSideFares, splitFare } from '@/models/trips/stopoverFares';
-import { groupBy, sumBy } from '@/utils/collections';
+import { sumBy } from '@/utils/collections';
 
 import type { JrJourney } from './journeys';
 import type { Valuation } from './ticketSource';
 
-/** The journeys that one ticket pays for, wholly or in part. */
+/**
+ * The journeys of one leg, of which a ticket can have one. A plan with the ticket need not ride an `optional` one. It rides
+ * a `ridden` one even at its full fare, and has a `paid` one on the ticket unless that has expired.
+ */
+export interface LegJourneys {
+  journeys: readonly JrJourney[];
+  requirement: 'optional' | 'ridden' | 'paid';
+}
+
+/** The journeys that go with one ticket, and what they leave to pay. */
 interface Assignment {
   journeys: readonly JrJourney[];
   usedTenthsKm: number;
@@ -21,9 +30,9 @@ interface Assignment {
 
 interface AssignmentQuery extends Pick<Valuation, 'preference' | 'worths'> {
   ticket: StopoverTicket;
+  firstDay: number;
   party: Party;
   minGain: number;
-  maySkipLegs: boolean;
 }
 
 const EMPTY_ASSIGNMENT: Assignment = {
@@ -34,41 +43,49 @@ const EMPTY_ASSIGNMENT: Assignment = {
   gain: 0,
 };
 
-/** Lists the ways to put `journey` on what `assignment` leaves of the ticket. */
-function listExtensions(assignment: Assignment, journey: JrJourney, query: AssignmentQuery): Assignment[] {
-  const { right, track, fare, fareYen, datedRoute } = journey;
-  const { ticket, party, preference, worths } = query;
-  return listTicketUses(ticket, track, assignment.usedTenthsKm).flatMap((use) => {
-    const split = splitFare(fare, use, datedRoute);
-    if (!split) return [];
-    const yen = sumFares(listSideFares(split), party);
-    if (yen >= fareYen) return [];
-    return {
-      journeys: assignment.journeys.concat(journey),
-      usedTenthsKm: use.usedTenthsKm,
-      hasReservedSeat: assignment.hasReservedSeat || split.hasReservedSeat,
-      sideFaresYen: assignment.sideFaresYen + yen,
-      gain: assignment.gain + worths[right.index]! - weighCost({ yen, effortYen: 0 }, preference),
-    };
+/** Lists the ways to add `journey` to `assignment`, with what that leaves of the ticket. */
+function listExtensions(
+  assignment: Assignment,
+  journey: JrJourney,
+  requirement: LegJourneys['requirement'],
+  { ticket, firstDay, party, preference, worths }: AssignmentQuery,
+): Assignment[] {
+  const { leg, right, track, fare, fareYen, datedRoute } = journey;
+  const extend = (yen: number, usedTenthsKm: number, hasReservedSeat: boolean): Assignment => ({
+    journeys: assignment.journeys.concat(journey),
+    usedTenthsKm,
+    hasReservedSeat: assignment.hasReservedSeat || hasReservedSeat,
+    sideFaresYen: assignment.sideFaresYen + yen,
+    gain: assignment.gain + worths[right.index]! - weighCost({ yen, effortYen: 0 }, preference),
   });
+
+  const isValid = leg.day >= firstDay && leg.day < firstDay + ticket.validDayCount;
+  const mayPayFullFare = requirement === 'ridden' || (requirement === 'paid' && !isValid);
+  const extensions = mayPayFullFare ? [extend(fareYen, assignment.usedTenthsKm, false)] : [];
+  for (const use of isValid ? listTicketUses(ticket, track, assignment.usedTenthsKm) : []) {
+    const split = splitFare(fare, use, datedRoute);
+    const yen = split ? sumFares(listSideFares(split), party) : Infinity;
+    if (split && yen < fareYen) extensions.push(extend(yen, use.usedTenthsKm, split.hasReservedSeat));
+  }
+  return extensions;
 }
 
-/** Lists the assignments of `journeys`, which are in leg order, that gain more than `minGain`. */
-export function listAssignments(journeys: readonly JrJourney[], query: AssignmentQuery): Assignment[] {
-  const { worths, minGain, maySkipLegs } = query;
+/** Lists the assignments that gain more than `minGain`. `legs` are in travel order. */
+export function listAssignments(legs: readonly LegJourneys[], query: AssignmentQuery): Assignment[] {
+  const { worths, minGain } = query;
   const getWorth = ({ right }: JrJourney) => worths[right.index]!;
-  const getMaxGain = (legJourneys: readonly JrJourney[]) => Math.max(0, ...legJourneys.map(getWorth));
-  const journeysByLeg = [...groupBy(journeys, ({ leg }) => leg).values()];
-  let maxLaterGain = sumBy(journeysByLeg, getMaxGain);
+  const getMaxGain = ({ journeys }: LegJourneys) => Math.max(0, ...journeys.map(getWorth));
+  let maxLaterGain = sumBy(legs, getMaxGain);
   let assignments = [EMPTY_ASSIGNMENT];
-  for (const legJourneys of journeysByLeg) {
-    maxLaterGain -= getMaxGain(legJourneys);
+  for (const leg of legs) {
+    maxLaterGain -= getMaxGain(leg);
     const extensions = assignments.flatMap((assignment) =>
-      legJourneys
+      leg.journeys
         .filter((journey) => assignment.gain + getWorth(journey) + maxLaterGain > minGain)
-        .flatMap((journey) => listExtensions(assignment, journey, query)),
+        .flatMap((journey) => listExtensions(assignment, journey, leg.requirement, query)),
     );
-    assignments = extensions.concat(maySkipLegs ? assignments : []).filter(({ gain }) => gain + maxLaterGain > minGain);
+    const withoutLeg = leg.requirement === 'optional' ? assignments : [];
+    assignments = withoutLeg.concat(extensions).filter(({ gain }) => gain + maxLaterGain > minGain);
   }
   return assignments;
 }

@@ -8,7 +8,7 @@ import type { Task } from '@/utils/task';
 
 import { buildJourneyGraph, type ValuedJourney } from './journeyGraph';
 import { listOffers } from './offers';
-import { estimateLossYen, listPathJourneys, listPaths } from './paths';
+import { estimateLossYen, listPathLegs, listPaths } from './paths';
 import { addOffer, type TicketSource, type Valuation } from './ticketSource';
 
 const MAX_JOURNEYS_PER_LEG = 4;
@@ -35,7 +35,6 @@ function selectJourneys(journeys: readonly ValuedJourney[]): ValuedJourney[] {
 export function* addPromisingTickets(source: TicketSource, valuation: Valuation, beamWidth: number): Task<BeamResult> {
   const { party } = source;
   const { preference, worths, maxSlack } = valuation;
-
   const { adultCount, childCount } = getHeadcount(party, false);
   const adultYenWeight = weighCost({ yen: adultCount + childCount / 2, effortYen: 0 }, preference);
   const effort = weighCost({ yen: 0, effortYen: getPurchaseEffortYen(null) }, preference);
@@ -51,12 +50,11 @@ export function* addPromisingTickets(source: TicketSource, valuation: Valuation,
     .map((path) => ({ path, lossYen: estimateLossYen(path) }))
     .filter(({ lossYen }) => lossYen < maxLossYen)
     .sort((first, second) => first.lossYen - second.lossYen);
-  const query = { ...valuation, party, maySkipLegs: false };
   let hasNewTickets = false;
   // The limit is for each last leg, so that it falls evenly on the whole trip.
   for (const legPaths of groupBy(promisingPaths, ({ path }) => path.node.journey.leg).values()) {
     for (const { path } of legPaths.slice(0, beamWidth)) {
-      for (const offer of listOffers(path, listPathJourneys(path), query)) {
+      for (const offer of listOffers(path, listPathLegs(path), party, valuation)) {
         if (addOffer(source, offer)) hasNewTickets = true;
       }
       yield;

@@ -1,67 +1,40 @@
 /** Prices every ticket that a short trip allows, with every use of it. */
 
-import { isJrBaseFare } from '@/models/passes/fares';
-import { listSingleFares } from '@/models/passes/owedFares';
-import type { PlanLeg } from '@/models/plan/problem/trip';
-import { startChain } from '@/models/tariff/stopovers/chain';
-import { listExtendedChains } from '@/models/tariff/stopovers/continuations';
-import { getJunctionGraph } from '@/models/tariff/stopovers/junctionGraph';
-import { getTrack, type Track } from '@/models/tariff/stopovers/track';
 import { groupBy } from '@/utils/collections';
-import { mapInSteps, type Task } from '@/utils/task';
+import type { Task } from '@/utils/task';
 
-import { getTrackKey, type JrJourney } from './journeys';
-import { searchLocalBridge } from './localBridges';
-import { listOffers, type TicketRoute } from './offers';
+import type { ListedRoute } from './allRoutes';
+import type { LegJourneys } from './assignments';
+import type { JrJourney } from './journeys';
+import { listOffers, type TicketOffer } from './offers';
 import { addOffer, type TicketSource, type Valuation } from './ticketSource';
 
-const MAX_JOURNEY_COUNT = 30;
-const MAX_ROUTE_COUNT = 450;
-
-function listRiddenJourneys({ journeys }: TicketSource, { worths }: Valuation): JrJourney[] {
+export function listRiddenJourneys({ journeys }: TicketSource, { worths }: Valuation): JrJourney[] {
   return journeys.filter(({ right }) => worths[right.index]! > -Infinity);
 }
 
-/** A ride of the base route that no ticket pays for is included, because it can still make one last longer. */
-function listLegTracks(leg: PlanLeg, journeys: readonly JrJourney[]): Track[] {
-  const baseFares = leg.baseRoute ? listSingleFares(leg.baseRoute.datedRoute)!.filter(isJrBaseFare) : [];
-  const journeyTracks = journeys.filter((journey) => journey.leg === leg).map(({ track }) => track);
-  const tracks = baseFares.map(({ rides }) => getTrack(rides)).concat(journeyTracks);
-  return [...groupBy(tracks, getTrackKey).values()].map((sameTracks) => sameTracks[0]!);
+/** The plan rides what a ticket is made from. A third or later leg that only lengthens it may be paid for in any way. */
+function listLegJourneys({ legTracks }: ListedRoute, journeys: readonly JrJourney[]): LegJourneys[] {
+  const hasOptionalEnd = legTracks.length > 2 && legTracks.at(-1)!.isOnBaseRoute;
+  const riddenTracks = hasOptionalEnd ? legTracks.slice(0, -1) : legTracks;
+  return Array.from(
+    groupBy(journeys, ({ leg }) => leg),
+    ([leg, legJourneys]) => {
+      const ridden = riddenTracks.find((legTrack) => legTrack.leg === leg && legTrack.journeys.length > 0);
+      return ridden
+        ? { journeys: ridden.journeys, requirement: 'ridden' }
+        : { journeys: legJourneys, requirement: 'optional' };
+    },
+  );
 }
 
-/** Returns null if there are more than `maxCount`. */
-function* listRoutes(
-  tracksByLeg: ReadonlyMap<PlanLeg, readonly Track[]>,
-  { maxCount, hasLocalBridges }: { maxCount: number; hasLocalBridges: boolean },
-): Task<TicketRoute[] | null> {
-  const starts: TicketRoute[] = [];
-  const routes: TicketRoute[] = [];
-  for (const [leg, tracks] of tracksByLeg) {
-    const earlierRoutes = starts.concat(routes).filter(({ chain }) => !chain.isClosed);
-    for (const track of tracks) {
-      starts.push({ chain: startChain(track), firstLeg: leg });
-      for (const { chain: earlierChain, firstLeg } of earlierRoutes) {
-        const bridge = hasLocalBridges ? yield* searchLocalBridge(earlierChain.ranges.at(-1)!.track, track) : null;
-        for (const chain of listExtendedChains(earlierChain, track, bridge)) routes.push({ chain, firstLeg });
-        if (routes.length > maxCount) return null;
-      }
-      yield;
-    }
-  }
-  return routes;
-}
-
-/** Lists every route along the JR rides of two or more legs. Returns null if there are too many to price. */
-export function* listAllRoutes(source: TicketSource, valuation: Valuation): Task<TicketRoute[] | null> {
-  const journeys = listRiddenJourneys(source, valuation);
-  if (journeys.length === 0) return [];
-  if (journeys.length > MAX_JOURNEY_COUNT) return null;
-  yield* getJunctionGraph.prepare();
-  const tracksByLeg = new Map(source.legs.map((leg) => [leg, listLegTracks(leg, journeys)]));
-  // Local bridges are slow to find, and multiply the routes.
-  const areFew = yield* listRoutes(tracksByLeg, { maxCount: MAX_ROUTE_COUNT / 3, hasLocalBridges: false });
-  return areFew && (yield* listRoutes(tracksByLeg, { maxCount: MAX_ROUTE_COUNT, hasLocalBridges: true }));
+/** Of two offers that are equally good, the one that is simpler to use comes first. */
+function compareOffers(first: TicketOffer, second: TicketOffer): number {
+  return (
+    first.slack - second.slack ||
+    first.sideFaresYen - second.sideFaresYen ||
+    first.extraTrackCount - second.extraTrackCount
+  );
 }
 
 /**
@@ -70,17 +43,18 @@ export function* listAllRoutes(source: TicketSource, valuation: Valuation): Task
  */
 export function* addTicketsWithinSlack(
   source: TicketSource,
-  routes: readonly TicketRoute[],
+  routes: readonly ListedRoute[],
   valuation: Valuation,
   maxCount: number,
 ): Task<boolean> {
   const journeys = listRiddenJourneys(source, valuation);
-  const query = { ...valuation, party: source.party, maySkipLegs: true };
-  const offers = (yield* mapInSteps(routes, (route) => listOffers(route, journeys, query)))
-    .flat()
-    .sort((first, second) => first.slack - second.slack || first.unpaidTrackCount - second.unpaidTrackCount);
+  const offers: TicketOffer[] = [];
+  for (const route of routes) {
+    offers.push(...listOffers(route, listLegJourneys(route, journeys), source.party, valuation));
+    yield;
+  }
   let addedCount = 0;
-  for (const offer of offers) {
+  for (const offer of offers.sort(compareOffers)) {
     if (addedCount < maxCount && addOffer(source, offer)) addedCount++;
   }
   return addedCount > 0;

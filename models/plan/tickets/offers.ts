@@ -15,8 +15,8 @@ import { sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 
-import { listAssignments } from './assignments';
-import { formatJourneyId, type JrJourney } from './journeys';
+import { type LegJourneys, listAssignments } from './assignments';
+import { formatJourneyId } from './journeys';
 import type { Valuation } from './ticketSource';
 
 /** A stopover ticket that is not priced yet. It is valid from the day of `firstLeg`. */
@@ -25,16 +25,11 @@ export interface TicketRoute {
   firstLeg: PlanLeg;
 }
 
-interface OfferQuery extends Valuation {
-  party: Party;
-  /** If false, a ticket pays for a journey of every leg within its days. */
-  maySkipLegs: boolean;
-}
-
-interface TicketOffer extends Offer {
+export interface TicketOffer extends Offer {
   slack: number;
-  /** How many tracks of its chain are bridges, or journeys that it does not pay for. */
-  unpaidTrackCount: number;
+  sideFaresYen: number;
+  /** How many tracks of its chain are not among its journeys, such as bridges. */
+  extraTrackCount: number;
 }
 
 function quoteChain(chain: Chain, date: IsoDate) {
@@ -53,12 +48,17 @@ const findStoredId = memoizeByIdentity(({ rides }: Track) => {
 });
 
 /**
- * Lists an offer for each way in which the ticket for `route` can pay for some of `journeys` within `maxSlack`, and for
+ * Lists an offer for each way in which the ticket for `route` can pay for journeys of `legs` within `maxSlack`, and for
  * less than their fares. An offer's price includes its side fares.
  */
-export function listOffers(route: TicketRoute, journeys: readonly JrJourney[], query: OfferQuery): TicketOffer[] {
+export function listOffers(
+  route: TicketRoute,
+  legs: readonly LegJourneys[],
+  party: Party,
+  valuation: Valuation,
+): TicketOffer[] {
   const { chain, firstLeg } = route;
-  const { party, preference, maxSlack } = query;
+  const { preference, worths, maxSlack } = valuation;
   const startDate = firstLeg.leg.date;
   const quote = getQuoter(chain)(findRevisionDate(startDate));
   if (!quote) return [];
@@ -68,14 +68,13 @@ export function listOffers(route: TicketRoute, journeys: readonly JrJourney[], q
     return { yen: adultCount * adultYen + childCount * childYen, effortYen: getPurchaseEffortYen(null) };
   }
 
-  const isValidFor = ({ leg: { day } }: JrJourney) => day >= firstLeg.day && day < firstLeg.day + ticket.validDayCount;
   const minGain = weighCost(getTicketCost(false), preference) - maxSlack;
-  const assignments = listAssignments(journeys.filter(isValidFor), { ...query, ticket, minGain });
-  return assignments.flatMap(({ journeys: paidJourneys, hasReservedSeat, sideFaresYen, gain }) => {
+  const assignments = listAssignments(legs, { ticket, firstDay: firstLeg.day, party, preference, worths, minGain });
+  return assignments.flatMap(({ journeys, hasReservedSeat, sideFaresYen, gain }) => {
     const cost = getTicketCost(hasReservedSeat);
     const slack = weighCost(cost, preference) - gain;
     const yen = cost.yen + sideFaresYen;
-    if (slack >= maxSlack || yen >= sumBy(paidJourneys, ({ fareYen }) => fareYen)) return [];
+    if (slack >= maxSlack || yen >= sumBy(journeys, ({ fareYen }) => fareYen)) return [];
     const tracks = chain.ranges.map(({ track }) => track);
     const segmentIds = tracks.map(findStoredId);
     if (!segmentIds.every((segmentId) => segmentId !== null)) return [];
@@ -84,10 +83,11 @@ export function listOffers(route: TicketRoute, journeys: readonly JrJourney[], q
       entitlement: null,
       yen,
       effortYen: cost.effortYen,
-      rights: paidJourneys.map(({ right }) => right),
+      rights: journeys.map(({ right }) => right),
       exclusion: NO_EXCLUSION,
       slack,
-      unpaidTrackCount: tracks.filter((track) => paidJourneys.every((journey) => journey.track !== track)).length,
+      sideFaresYen,
+      extraTrackCount: tracks.filter((track) => journeys.every((journey) => journey.track !== track)).length,
     };
   });
 }

@@ -5,9 +5,9 @@ import { estimateFareYen, FARE_TIERS } from '@/models/tariff/stopovers/fareEstim
 import { getMinRiddenTenthsKm, mayBeValid } from '@/models/tariff/stopovers/ticket';
 import type { Task } from '@/utils/task';
 
+import type { LegJourneys } from './assignments';
 import { estimateSideFaresYen, getTierYen, listUsableChains } from './joints';
 import type { JourneyEdge, JourneyNode } from './journeyGraph';
-import type { JrJourney } from './journeys';
 import type { TicketRoute } from './offers';
 
 /** Paths from an early leg have the best bounds, but often meet themselves later. They must not fill a beam. */
@@ -37,8 +37,8 @@ interface Step {
   isFirstOnly: boolean;
 }
 
-export function listPathJourneys({ previous, node }: Path): JrJourney[] {
-  return (previous ? listPathJourneys(previous) : []).concat(node.journey);
+export function listPathLegs({ previous, node }: Path): LegJourneys[] {
+  return (previous ? listPathLegs(previous) : []).concat({ journeys: [node.journey], requirement: 'paid' });
 }
 
 const countDaysUntil = ({ firstLeg }: Path, { journey }: JourneyNode) => journey.leg.day - firstLeg.day + 1;
@@ -115,9 +115,8 @@ export function* listPaths(nodes: readonly JourneyNode[], maxLossYen: number, be
       const { paths, edge, isFirstOnly } = queue.pop()!;
       if (isFirstOnly) {
         const rivalCount = nodePaths.filter(({ firstLeg }) => firstLeg === paths.path.firstLeg).length;
-        if (rivalCount < beamWidth * MAX_SHARE_OF_FIRST_LEG)
-          nodePaths.push(...listExtendedPaths(paths.path, node).filter(mayPay));
-        else isTruncated = true;
+        if (rivalCount >= beamWidth * MAX_SHARE_OF_FIRST_LEG) isTruncated = true;
+        else nodePaths.push(...listExtendedPaths(paths.path, node).filter(mayPay));
       } else if (edge.tierYen !== edge.joint.minTierYen) {
         if (mayLastLonger(paths.path, edge)) queueStep(paths, edge, true);
         if (paths.next) queueStep(paths.next, edge, false);
@@ -130,7 +129,6 @@ export function* listPaths(nodes: readonly JourneyNode[], maxLossYen: number, be
     }
     isTruncated ||= queue.length > 0;
     workCount += nodePaths.length + jointCount;
-
     return nodePaths;
   }
 

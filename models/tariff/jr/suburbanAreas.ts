@@ -39,7 +39,9 @@ export const getSuburbanAreas = createLazyGetter(() => suburbanAreaRecords.map(b
 
 const findRideArea = memoizeByIdentity(
   ({ sections }: Ride) =>
-    getSuburbanAreas().find((area) => sections.every((section) => area.sections.has(section))) ?? null,
+    getSuburbanAreas().find((area) =>
+      sections.every((section) => area.sections.has(section.wholeSection ?? section)),
+    ) ?? null,
 );
 
 /** Returns the area that holds every section of `rides`, which must not be empty. No section is in two areas. */

@@ -1,6 +1,7 @@
 import type { CityZone } from '@/models/content/schemas/jrFares';
 import { buildJrTicket, type JrTicket } from '@/models/tariff/jr/tickets';
 import { getOperatingTenthsKm } from '@/models/tariff/jr/track';
+import { getPathStationId, slicePath } from '@/models/tariff/paths';
 import { createRideGroup } from '@/models/tariff/rideGroups';
 import { memoizeByIdentity } from '@/utils/lazy';
 
@@ -65,6 +66,15 @@ function crossesItself(ticket: JrTicket): boolean {
   return new Set(outerIds).size < outerIds.length;
 }
 
+/** JR counts a shinkansen and the older line beside it as one line. A loop of the two has halves of equal length. */
+function returnsByParallelLine({ path }: JrTicket, junctionIds: readonly string[]): boolean {
+  const loop = slicePath(path, path.stationIds.indexOf(getPathStationId(path, -1)));
+  return junctionIds.some((stationId) => {
+    const turnIndex = loop.stationIds.indexOf(stationId);
+    return turnIndex > 0 && 2 * getOperatingTenthsKm(slicePath(loop, turnIndex)) === getOperatingTenthsKm(loop);
+  });
+}
+
 /** Returns null unless JR sells `chain` as one ticket that allows a stopover at each of its junctions. */
 export const getStopoverTicket = memoizeByIdentity(({ ranges }: Chain): StopoverTicket | null => {
   const rides = ranges.flatMap((range) => sliceTrack(range).rides);
@@ -74,6 +84,7 @@ export const getStopoverTicket = memoizeByIdentity(({ ranges }: Chain): Stopover
   const isValid =
     validDayCount > 0 &&
     junctionIds.slice(0, -1).every((stationId) => canStopOver(ticket, stationId)) &&
-    !crossesItself(ticket);
+    !crossesItself(ticket) &&
+    !returnsByParallelLine(ticket, junctionIds);
   return isValid ? { ...ticket, validDayCount, junctionIds } : null;
 });

@@ -161,6 +161,7 @@ function cutSection(section: Section, range: TrackRange): Section {
   const tenthsKm = getRangeTenthsKm(range);
   return {
     ...section,
+    wholeSection: section.wholeSection ?? section,
     fromStationId: stationIds[range.firstIndex]!,
     toStationId: stationIds[range.lastIndex]!,
     tenthsKm,

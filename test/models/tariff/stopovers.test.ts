@@ -33,6 +33,14 @@ test.each([
   ['a route inside a suburban area', 'azusa shinjuku>matsumoto'],
   ['a return', 'nozomi tokyo>kyoto; nozomi kyoto>tokyo'],
   ['a return by the old line', 'nozomi nagoya>kyoto; special-rapid kyoto>maibara'],
+  [
+    'a return by the old line after a stop at Shin-Kobe',
+    'sakura okayama>shin-kobe; nozomi shin-kobe>kyoto; special-rapid kyoto>himeji',
+  ],
+  [
+    'a route inside a suburban area that turns off between two stops of a rapid line',
+    'azusa kofu>shinjuku, jr-chuo-rapid shinjuku>tokyo, jr-sobu-rapid tokyo>chiba; jr-chuo-sobu chiba>nishi-funabashi, jr-musashino nishi-funabashi>minami-urawa',
+  ],
   ['journeys that do not meet', 'nozomi tokyo>kyoto; sakura shin-osaka>hiroshima'],
   ['a stop in the origin’s zone', 'jr-yamanote shinjuku>shinagawa; nozomi shinagawa>kyoto'],
   ['a journey beyond the end of a loop', `${NAGANO_LOOP}; narita-express-shinjuku tokyo>narita-airport-terminal-1`],
