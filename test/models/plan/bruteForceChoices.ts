@@ -15,9 +15,9 @@ import { addIsoDays } from '@/utils/dates';
 import { listRangeDates } from '@/utils/tripDates';
 import { runTask } from '@/utils/task';
 
-function listPassRoutes(query) {
-  if (query.fromStationId > query.toStationId) return listPassRoutes(swapEnds(query)).map(reverseRoute);
-  return Object.values(runTask(searchPlanRoutes(query))).flat();
+function listPlanRoutes(query) {
+  if (query.fromStationId > query.toStationId) return listPlanRoutes(swapEnds(query)).map(reverseRoute);
+  return runTask(searchPlanRoutes(query));
 }
 
 const ridesAirportExpress = ({ rides }) =>
@@ -55,7 +55,7 @@ export function listRoutes(leg, preference) {
     maxMinutes,
     hasAirportExpress: keepsExpress,
   };
-  const others = preference === 'keep_routes' ? [] : [...listCandidateRoutes(leg), ...listPassRoutes(query)];
+  const others = preference === 'keep_routes' ? [] : [...listCandidateRoutes(leg), ...listPlanRoutes(query)];
   const routes = [own, ...others]
     .filter((route) => route?.rides.length > 0 && route.minutes <= maxMinutes && !findRouteClosure(route, leg.date))
     .filter((route) => !keepsExpress || ridesAirportExpress(route))
