@@ -31,10 +31,16 @@ export async function addLeg(page: Page, { from, to, day }: { from?: string; to:
 
 const TOUCH_MOVE_COUNT = 20;
 
+/** A list measures a new row over its first frames, which pass before a person's finger can reach it. */
+const APPROACH_FRAME_COUNT = 12;
+
 /** Touches the centre of `target`, holds, moves by the offset and releases. */
 export async function performTouchGesture(target: Locator, { offsetX = 0, offsetY = 0, holdMs = 0, holdUntilVisible }) {
   const page = target.page();
   await target.scrollIntoViewIfNeeded();
+  for (let frameIndex = 0; frameIndex < APPROACH_FRAME_COUNT; frameIndex++) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
   const box = await target.boundingBox();
   const session = await page.context().newCDPSession(page);
   const getTouchPoints = (progress: number) => [
