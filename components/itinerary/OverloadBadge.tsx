@@ -5,5 +5,6 @@ import { Badge } from '@/components/ui/Badge';
 
 export function OverloadBadge({ travelMinutes }: { travelMinutes: number }) {
   const hourCount = Math.round(travelMinutes / 60);
-  return <Badge tone="caution" icon={TriangleAlert} label={t`Too much for one day: ${hourCount} h of travel`} />;
+  const label = hourCount > 0 ? t`Too much for one day: ${hourCount} h of travel` : t`Too much for one day`;
+  return <Badge tone="caution" icon={TriangleAlert} label={label} />;
 }
