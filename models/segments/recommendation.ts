@@ -1,5 +1,5 @@
 import { findRoute } from '@/models/routing/findRoute';
-import { sumRideTenthsKm } from '@/models/routing/rides';
+import { buildRides, sumRideTenthsKm } from '@/models/routing/rides';
 import {
   countChanges,
   hasEndWalk,
@@ -7,8 +7,9 @@ import {
   listTurnBackStationIds,
   revisitsStation,
 } from '@/models/routing/routes';
-import type { Route, RouteQuery } from '@/models/routing/types';
-import { minBy } from '@/utils/collections';
+import { listStationStops } from '@/models/routing/runs';
+import type { Ride, Route, RouteQuery } from '@/models/routing/types';
+import { minBy, sumBy } from '@/utils/collections';
 
 import type { QueryFilters } from './queryFilters';
 
@@ -81,8 +82,21 @@ function listDirectRoutes(routes: readonly Route[], bestRoute: Route): Route[] {
     .filter((route) => !ridesUnusualLink(route) && (allowsSurcharge || sumSurchargeTenthsKm(route) === 0));
 }
 
+/** Counts the daily expresses between the two stations of a ride, such as the Kinosaki and the Hashidate together. */
+function countDailyExpresses({ fromStationId, toStationId }: Ride): number {
+  return sumBy(listStationStops(fromStationId), ({ run }) => {
+    const { id: serviceId, hasSurcharge } = run.pattern.service;
+    return hasSurcharge ? (buildRides({ serviceId, fromStationId, toStationId })?.[0]?.runsPerDay ?? 0) : 0;
+  });
+}
+
+function isInfrequentRide(ride: Ride): boolean {
+  if (ride.runsPerDay > MAX_INFREQUENT_RUNS_PER_DAY) return false;
+  return !ride.service.hasSurcharge || countDailyExpresses(ride) <= MAX_INFREQUENT_RUNS_PER_DAY;
+}
+
 export function hasInfrequentRide({ rides }: Route): boolean {
-  return rides.some((ride) => ride.runsPerDay <= MAX_INFREQUENT_RUNS_PER_DAY);
+  return rides.some(isInfrequentRide);
 }
 
 /** A change to or from an infrequent train can mean hours of waiting: Tokyo to Takayama goes by Nagoya, not Toyama. */

@@ -90,3 +90,7 @@ test.each([
 ])('the recommended way from %s to %s costs its published ¥%i', (fromStationId, toStationId, expectedYen) => {
   expect(getRecommended(fromStationId, toStationId).totalYen).toBe(expectedYen);
 });
+
+test('an express is not infrequent where another one shares its route', () => {
+  expect(getRecommended('araga-kashinokidai', 'shonai-dori').id).toContain('~kyoto~');
+});
