@@ -47,9 +47,12 @@ function* buildNetwork(): Task<Network> {
   const lines = new Map<string, Line>();
   function addLine(line: Line) {
     lines.set(line.id, line);
+    // Most stations are on one line, and share this array.
+    const onlyLine = [line];
     for (const { stationId } of line.stops) {
       const station = getRequired(stations, stationId);
-      if (!station.lines.includes(line)) station.lines = station.lines.concat(line);
+      if (station.lines.length === 0) station.lines = onlyLine;
+      else if (!station.lines.includes(line)) station.lines = station.lines.concat(line);
     }
   }
   for (const record of lineRecords) {

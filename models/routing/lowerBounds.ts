@@ -8,8 +8,9 @@ import { getQueryCosts } from './costs';
 import { getGoalCosts, type GoalCosts } from './goalCosts';
 import { getNozomiAndMizuhoRuns, isUsualService } from './nozomi';
 import { searchPaths } from './search';
-import { createSearchSetup, getZeroBounds, type SearchSetup, type SearchSide } from './searchSetup';
+import { createSearchSetup, getZeroBounds, type LowerBounds, type SearchSetup, type SearchSide } from './searchSetup';
 import type { RouteQuery } from './types';
+import { COST_PER_MINUTE } from './weights';
 
 /** A region is a prefecture. Hokkaido is the size of ten, so it is divided by longitude. */
 function getRegion(stationId: string): string {
@@ -31,13 +32,15 @@ function* groupStationIds(): Task<Map<string, string[]>> {
 
 const getStationIdsByRegion = createSteppedGetter(groupStationIds);
 
+const MAX_BOUND_COST = 0xffff * COST_PER_MINUTE;
+
 type Goal = Pick<RouteQuery, 'goal' | 'estimateFareRate'>;
 
-const takeLowerCosts = (first: Int32Array, second: Int32Array) =>
+const takeLowerBounds = (first: LowerBounds, second: LowerBounds) =>
   first.map((cost, index) => Math.min(cost, second[index]!));
 
 /** Finds the lowest cost from any station of a region to each node, with every service but Nozomi and Mizuho open both ways. */
-function* searchFromRegion({ goal, estimateFareRate }: Goal, region: string): Task<Int32Array> {
+function* searchFromRegion({ goal, estimateFareRate }: Goal, region: string): Task<LowerBounds> {
   const setup = createSearchSetup({
     fromStationId: '',
     toStationId: '',
@@ -53,12 +56,16 @@ function* searchFromRegion({ goal, estimateFareRate }: Goal, region: string): Ta
   }
   const side: SearchSide = { ...setup.forward, entries, listDepartures: (node) => node.conditionalDepartures };
   const { forward } = yield* searchPaths({ ...setup, forward: side }, { isExhaustive: true });
-  return takeLowerCosts(forward.arrivalCosts, forward.departureCosts);
+  const { arrivalCosts, departureCosts } = forward;
+  return Uint16Array.from(
+    arrivalCosts,
+    (cost, index) => Math.min(cost, departureCosts[index]!, MAX_BOUND_COST) / COST_PER_MINUTE,
+  );
 }
 
-const getBoundsByRegion = memoizeByIdentity<GoalCosts, Map<string, Int32Array>>(() => new Map());
+const getBoundsByRegion = memoizeByIdentity<GoalCosts, Map<string, LowerBounds>>(() => new Map());
 
-function* searchRegionBounds(goal: Goal, region: string): Task<Int32Array> {
+function* searchRegionBounds(goal: Goal, region: string): Task<LowerBounds> {
   const boundsByRegion = getBoundsByRegion(getGoalCosts(goal));
   const bounds = boundsByRegion.get(region) ?? (yield* searchFromRegion(goal, region));
   boundsByRegion.set(region, bounds);
@@ -78,12 +85,12 @@ function hasLowerBounds(query: RouteQuery): boolean {
 }
 
 /** Finds a lower bound on the cost between `end` and each node. */
-function* searchLowerBounds(end: End, goal: Goal): Task<Int32Array> {
-  const regionBounds: Int32Array[] = [];
+function* searchLowerBounds(end: End, goal: Goal): Task<LowerBounds> {
+  const regionBounds: LowerBounds[] = [];
   for (const region of new Set(listReachableStationIds(end).filter(findStation).map(getRegion))) {
     regionBounds.push(yield* searchRegionBounds(goal, region));
   }
-  return regionBounds.length > 0 ? regionBounds.reduce(takeLowerCosts) : getZeroBounds();
+  return regionBounds.length > 0 ? regionBounds.reduce(takeLowerBounds) : getZeroBounds();
 }
 
 /** Like `createSearchSetup`, with lower bounds. The first query from a region has to search for them. */

@@ -35,6 +35,8 @@ interface Vertex {
 /** The rides and changes of a corridor as an acyclic graph, in topological order from the origin to the destination. */
 export type Scope = readonly Vertex[];
 
+const DEFAULT_INTERCHANGE_COUNT = 14;
+
 /** Against the best route through either of its vertices, a ride may add a base cost plus a share of its own time. */
 const BASE_DETOUR_COST = convertMinutesToCost(10);
 const DETOUR_TIME_SHARE = 0.7;
@@ -102,11 +104,13 @@ function sortVertices(origin: Vertex, destination: Vertex): Vertex[] {
 interface ScopeOptions {
   /** Replaces the filter of the corridor's query. */
   allowedRides?: RideFilter;
+  interchangeCount?: number;
   /** A route may change at these stations of the corridor, as well as at its best interchanges. */
   changeStationIds?: readonly string[];
 }
 
-export function createScope(corridor: Corridor, { allowedRides, changeStationIds = [] }: ScopeOptions = {}): Scope {
+export function createScope(corridor: Corridor, options: ScopeOptions = {}): Scope {
+  const { allowedRides, interchangeCount = DEFAULT_INTERCHANGE_COUNT, changeStationIds = [] } = options;
   const { query, forward, backward, bestRoute, bestCost } = corridor;
   const origin = createVertex(-Infinity, bestCost);
   const destination = createVertex(Infinity, bestCost);
@@ -131,7 +135,7 @@ export function createScope(corridor: Corridor, { allowedRides, changeStationIds
 
   const { getRunCosts } = getQueryCosts({ ...query, allowedRides });
   const bestChangeIds = bestRoute.rides.slice(1).map((ride) => ride.fromStationId);
-  const interchanges = selectInterchanges(corridor, [...bestChangeIds, ...changeStationIds]);
+  const interchanges = selectInterchanges(corridor, interchangeCount, [...bestChangeIds, ...changeStationIds]);
   const isSelected = ({ node }: ReachedStop) => !node || interchanges.has(node.interchange);
   corridor.runs.forEach(({ directedRun, stops }) => {
     const runCosts = getRunCosts(directedRun);

@@ -9,11 +9,14 @@ import { type Departure, type DirectedRun, getGraph, type Node } from './graph';
 import type { Direction, RideFilter, RouteQuery } from './types';
 import { INFINITE_COST } from './weights';
 
+/** By node index, in whole minutes of cost, which take half the memory of seconds. */
+export type LowerBounds = Uint16Array;
+
 /** What the search from one end of a query may ride. */
 export interface SearchSide {
   entries: readonly Access[];
-  /** By node index. No cost from this end, to alight or to board there, is below these. */
-  lowerBounds: Int32Array;
+  /** No cost from this end, to alight or to board at a node, is below these. */
+  lowerBounds: LowerBounds;
   /** By transfer index. */
   transferCosts: readonly number[];
   isAvailable: (directedRun: DirectedRun) => boolean;
@@ -28,7 +31,7 @@ export interface SearchSetup extends Record<Direction, SearchSide> {
   requiredRides: readonly RideFilter[];
 }
 
-export const getZeroBounds = createLazyGetter((): Int32Array => new Int32Array(getGraph().nodes.length));
+export const getZeroBounds = createLazyGetter((): LowerBounds => new Uint16Array(getGraph().nodes.length));
 
 /** Returns `transferCosts` without the changes that board at one of `stationIds`. */
 function excludeChanges(transferCosts: readonly number[], stationIds: readonly string[], direction: Direction) {
@@ -55,7 +58,7 @@ export function createSearchSetup(
   const needsOwnRide = ({ directedRun: { run, isConditional } }: Departure) =>
     isConditional || requiredRides.some((filter) => matchesRide(filter, run, 0, run.stops.length - 1));
 
-  function createSide(end: End, direction: Direction, lowerBounds: Int32Array): SearchSide {
+  function createSide(end: End, direction: Direction, lowerBounds: LowerBounds): SearchSide {
     const canBoard = ({ directedRun }: Departure) => isAvailable(directedRun, direction);
     return {
       entries: listAccesses(end, avoidsEndWalks).filter(canBoard),

@@ -1,8 +1,8 @@
 import { BucketQueue } from './bucketQueue';
 import { matchesRide } from './filters';
 import { type Departure, getGraph, type Node } from './graph';
-import type { SearchSetup, SearchSide } from './searchSetup';
-import { INFINITE_COST } from './weights';
+import type { LowerBounds, SearchSetup, SearchSide } from './searchSetup';
+import { COST_PER_MINUTE, INFINITE_COST } from './weights';
 
 /** Stands for the tree's own end of the route, where a state is expected. */
 export const ROOT_STATE = -1;
@@ -43,15 +43,15 @@ export class SearchTree {
   private readonly isQueued: Uint8Array;
   private readonly nodes = getGraph().nodes;
   private readonly meeting: Meeting;
-  /** By node index: a lower bound on the cost from there to the other end. */
-  private readonly remainingCosts: Int32Array;
+  /** The least cost from each node to the other end. */
+  private readonly remainingMinutes: LowerBounds;
 
   constructor(setup: SearchSetup, side: SearchSide, oppositeSide: SearchSide, meeting: Meeting) {
     const stateCount = this.nodes.length << setup.requiredRides.length;
     this.setup = setup;
     this.side = side;
     this.meeting = meeting;
-    this.remainingCosts = oppositeSide.lowerBounds;
+    this.remainingMinutes = oppositeSide.lowerBounds;
     this.arrivalCosts = new Int32Array(stateCount).fill(INFINITE_COST);
     this.departureCosts = this.arrivalCosts.slice();
     this.rideStarts = new Array<RideStart>(stateCount);
@@ -65,7 +65,7 @@ export class SearchTree {
    * A connection is skipped if it leaves no more than `minRemainingCost` below the maximum cost.
    */
   expandBucket(opposite: SearchTree, oppositeCost: number, minRemainingCost: number) {
-    const { arrivalCosts, departureCosts, remainingCosts, isQueued, nodes, meeting } = this;
+    const { arrivalCosts, departureCosts, remainingMinutes, isQueued, nodes, meeting } = this;
     const { transferCosts, lowerBounds } = this.side;
     const states = this.queue.popBucket();
     for (let stateIndex = states.length - 1; stateIndex >= 0; stateIndex--) {
@@ -78,10 +78,10 @@ export class SearchTree {
       const oppositeLayerStart = arrivalCosts.length - nodes.length - layerStart;
       const arrivalCost = arrivalCosts[arrivalState]!;
       const maxRemainingCost = (isMinor ? meeting.maxMinorCost : meeting.maxCost) - arrivalCost;
-      if (remainingCosts[index]! >= maxRemainingCost) continue;
+      if (remainingMinutes[index]! * COST_PER_MINUTE >= maxRemainingCost) continue;
       // A cost in `opposite` is exact, or else the true one is at least `oppositeCost` less this side's lower bound.
       if (
-        oppositeCost - lowerBounds[index]! >= maxRemainingCost &&
+        oppositeCost - lowerBounds[index]! * COST_PER_MINUTE >= maxRemainingCost &&
         opposite.departureCosts[oppositeLayerStart + index]! >= maxRemainingCost
       ) {
         continue;
@@ -100,7 +100,8 @@ export class SearchTree {
 
         const maxCost = isMinor ? meeting.maxMinorCost : meeting.maxCost;
         const mayImprove =
-          cost + remainingCosts[toIndex]! < maxCost && cost + oppositeCost - lowerBounds[toIndex]! < maxCost;
+          cost + remainingMinutes[toIndex]! * COST_PER_MINUTE < maxCost &&
+          cost + oppositeCost - lowerBounds[toIndex]! * COST_PER_MINUTE < maxCost;
         if (mayImprove || pathCost < maxCost) {
           this.boardAt(transfer.toNode, layerStart, cost, meeting.maxCost - cost - minRemainingCost);
         }
@@ -175,7 +176,7 @@ export class SearchTree {
     const state = layerStart + nodeIndex;
     this.arrivalCosts[state] = cost;
     this.rideStarts[state] = start;
-    const minPathCost = cost + this.remainingCosts[nodeIndex]!;
+    const minPathCost = cost + this.remainingMinutes[nodeIndex]! * COST_PER_MINUTE;
     const { meeting } = this;
     if (minPathCost >= (this.nodes[nodeIndex]!.isMinor ? meeting.maxMinorCost : meeting.maxCost)) return;
     this.isQueued[state] = 1;

@@ -79,6 +79,8 @@ export const WEIGHTS: Record<RouteGoal, Weights> = {
 export const INFINITE_COST = 5_000_000;
 
 /** Costs are integer seconds. */
+export const COST_PER_MINUTE = 60;
+
 export function convertMinutesToCost(minutes: number): number {
-  return Math.round(minutes * 60);
+  return Math.round(minutes * COST_PER_MINUTE);
 }

@@ -15,7 +15,7 @@ import { createLazyGetter } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
 import { estimateFareRate } from './fareRates';
-import { getMaxChangeCount, getMaxMinutes, MAX_TRAVEL_MINUTES } from './routeLimits';
+import { getMaxRideCount, getMaxMinutes, MAX_TRAVEL_MINUTES } from './routeLimits';
 import { getSingleFares } from './runFares';
 
 /** About how much longer a km takes without an express. */
@@ -53,7 +53,7 @@ export function listValueRoutes(
         ({ seconds, rideCount }) => seconds <= route.minutes * 60 && rideCount <= countChanges(route) + 1,
       ),
     );
-  const maxRideCount = getMaxChangeCount(bestRoute) + 1;
+  const maxRideCount = getMaxRideCount(bestRoute);
   return [
     findCheapestRoute(tradeOffs.filter(({ rideCount }) => rideCount <= maxRideCount)),
     findFirstRoute(tradeOffs),

@@ -1,15 +1,23 @@
 import { getStation, isAirport } from '@/models/content/network';
 import type { ReachedStop } from '@/models/routing/reachedRuns';
 import { listDistinctRoutes } from '@/models/routing/routes';
-import type { Scope, ScopeRide } from '@/models/routing/scope';
+import type { Run } from '@/models/routing/runs';
+import type { ScopeRide } from '@/models/routing/scope';
 import { createTimedScope } from '@/models/routing/timedScope';
-import { createTradeOffFinder, findCheapestRoute, findFirstRoute, type TradeOff } from '@/models/routing/tradeOffs';
+import {
+  createTradeOffFinder,
+  findCheapestRoute,
+  findFirstRoute,
+  type RunFares,
+  type TradeOff,
+} from '@/models/routing/tradeOffs';
 import type { Route, RouteEnds, RouteQuery } from '@/models/routing/types';
 import { convertMinutesToCost } from '@/models/routing/weights';
 import { mapInSteps, type Task } from '@/utils/task';
 
 import { getPrepaidFares, listDistinctPrepayments } from './prepayments';
 import { createRouteQuery, getQueryFilters } from './queryFilters';
+import { getMaxRideCount } from './routeLimits';
 import { searchCorridorRoutes } from './routeSearches';
 import { getSingleFares } from './runFares';
 import { type ScopedCorridor, searchScopedCorridor } from './scopedCorridor';
@@ -29,6 +37,7 @@ const MAX_USUAL_EXTRA_MINUTES = 80;
 
 /** Leaves room for the changes and express tickets that a route adds, which cost more than their time. */
 const CORRIDOR_MARGIN_MINUTES = 20;
+const WIDE_INTERCHANGE_COUNT = 28;
 
 /** What a Balanced plan counts for added time. */
 const YEN_PER_SECOND = 50 / 60;
@@ -54,7 +63,7 @@ function selectRoutes(tradeOffs: readonly TradeOff[], query: PlanRouteQuery, max
 /** Lists the best value and the cheapest route of `scope`, at single fares and with each prepayment. */
 function* searchFareRoutes(
   query: PlanRouteQuery,
-  scope: Scope,
+  { corridor, scope }: ScopedCorridor,
   isAllowed?: (ride: ScopeRide) => boolean,
 ): Task<(Route | null)[]> {
   yield;
@@ -62,7 +71,10 @@ function* searchFareRoutes(
     isAllowed,
     acceptedLossMinutes: query.ownWaitMinutes,
   });
-  const listTradeOffs = createTradeOffFinder(query, timedScope);
+  const findTradeOffs = createTradeOffFinder(query, timedScope);
+  const maxRideCount = getMaxRideCount(corridor.bestRoute);
+  const listTradeOffs = (getFares: (run: Run) => RunFares) =>
+    findTradeOffs(getFares).filter(({ rideCount }) => rideCount <= maxRideCount);
   const prepayments = yield* listDistinctPrepayments(timedScope);
   const prepaidRoutes = yield* mapInSteps(prepayments, (prepayment) => {
     const tradeOffs = listTradeOffs((run) => getPrepaidFares(run).get(prepayment) ?? getSingleFares(run));
@@ -82,7 +94,8 @@ function* widenCorridor(usual: ScopedCorridor, maxMinutes: number): Task<ScopedC
   const { query, bestRoute } = usual.corridor;
   const extraMinutes = maxMinutes - bestRoute.minutes;
   if (extraMinutes <= MAX_USUAL_EXTRA_MINUTES) return usual;
-  return (yield* searchScopedCorridor(query, undefined, convertMinutesToCost(extraMinutes + CORRIDOR_MARGIN_MINUTES)))!;
+  const extraCost = convertMinutesToCost(extraMinutes + CORRIDOR_MARGIN_MINUTES);
+  return (yield* searchScopedCorridor(query, { extraCost, interchangeCount: WIDE_INTERCHANGE_COUNT }))!;
 }
 
 /**
@@ -94,9 +107,9 @@ export function* searchPlanRoutes(query: PlanRouteQuery): Task<Route[]> {
   const usual = yield* searchScopedCorridor({ ...createRouteQuery(query), closedServices });
   if (!usual) return [];
   const usualRoutes = yield* searchCorridorRoutes(usual, getQueryFilters({}));
-  const { scope } = yield* widenCorridor(usual, maxMinutes);
-  const fareRoutes = yield* searchFareRoutes(query, scope);
-  const airportRoutes = query.hasAirportExpress ? yield* searchFareRoutes(query, scope, keepsAirportExpress) : [];
+  const widened = yield* widenCorridor(usual, maxMinutes);
+  const fareRoutes = yield* searchFareRoutes(query, widened);
+  const airportRoutes = query.hasAirportExpress ? yield* searchFareRoutes(query, widened, keepsAirportExpress) : [];
   const routes = listDistinctRoutes([...usualRoutes, ...new Set([...fareRoutes, ...airportRoutes])]);
   return routes.filter(({ minutes }) => minutes <= maxMinutes);
 }

@@ -10,10 +10,11 @@ export function getMaxMinutes(bestRoute: Route): number {
   return Math.max(MAX_TRAVEL_MINUTES, bestRoute.minutes * MAX_TRAVEL_TIME_FACTOR);
 }
 
-export function getMaxChangeCount(bestRoute: Route): number {
-  return countChanges(bestRoute) + MAX_EXTRA_CHANGE_COUNT;
+/** A through train counts as one ride. */
+export function getMaxRideCount(bestRoute: Route): number {
+  return countChanges(bestRoute) + 1 + MAX_EXTRA_CHANGE_COUNT;
 }
 
 export function isSensibleRoute(route: Route, bestRoute: Route): boolean {
-  return route.minutes <= getMaxMinutes(bestRoute) && countChanges(route) <= getMaxChangeCount(bestRoute);
+  return route.minutes <= getMaxMinutes(bestRoute) && countChanges(route) < getMaxRideCount(bestRoute);
 }

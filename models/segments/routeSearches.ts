@@ -61,7 +61,9 @@ function listNamedTrainRoutes(query: RouteQuery, filters: QueryFilters, bestRout
 }
 
 function* searchRideRoutes(query: RouteQuery, filters: QueryFilters): Task<Route[]> {
-  const scopedCorridor = filters.namedRides ? null : yield* searchScopedCorridor(query, filters.allowedRides);
+  const scopedCorridor = filters.namedRides
+    ? null
+    : yield* searchScopedCorridor(query, { allowedRides: filters.allowedRides });
   const bestRoute = filters.namedRides ? yield* searchRoute(query) : scopedCorridor?.corridor.bestRoute;
   if (!bestRoute) return [];
   // Riding one stop past the end and back is no way to avoid a walk.

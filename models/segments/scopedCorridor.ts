@@ -10,11 +10,16 @@ export interface ScopedCorridor {
   scope: Scope;
 }
 
+interface ScopedCorridorOptions {
+  allowedRides?: RideFilter;
+  extraCost?: number;
+  interchangeCount?: number;
+}
+
 /** In the scope, a route may also leave an express of the best one where the area of some pass ends, as at Himeji. */
 export function* searchScopedCorridor(
   query: RouteQuery,
-  allowedRides?: RideFilter,
-  extraCost?: number,
+  { allowedRides, extraCost, interchangeCount }: ScopedCorridorOptions = {},
 ): Task<ScopedCorridor | null> {
   const corridor = yield* searchCorridor(query, extraCost);
   if (!corridor) return null;
@@ -22,5 +27,5 @@ export function* searchScopedCorridor(
   const changeStationIds = listSurchargeRides(corridor.bestRoute)
     .flatMap((ride) => ride.stopIds)
     .filter((stationId) => getStretchEndIds().has(stationId));
-  return { corridor, scope: createScope(corridor, { allowedRides, changeStationIds }) };
+  return { corridor, scope: createScope(corridor, { allowedRides, interchangeCount, changeStationIds }) };
 }

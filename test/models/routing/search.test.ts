@@ -131,7 +131,7 @@ test.each([{ goal: 'recommended' }, { goal: 'cheapest', estimateFareRate }])(
       const query = { ...goal, fromStationId, toStationId: 'unknown', allowedRides: isUsualService };
       const { departureCosts } = searchExhaustively(query).forward;
       const bounds = runTask(createBoundedSetup(query)).forward.lowerBounds;
-      expect(departureCosts.findIndex((cost, node) => bounds[node] > cost)).toBe(-1);
+      expect(departureCosts.findIndex((cost, node) => bounds[node] * 60 > cost)).toBe(-1);
     });
     fc.assert(property, { seed: 1, numRuns: 30 });
   },
