@@ -151,7 +151,7 @@ export function* createPlanner<Input extends LegDraft>(
   return { evaluate, solve, estimateCost, buildFullProblem, buildQuickProblem, isQuick };
 }
 
-/** Finds only the best plan, for callers that compare many variants of a trip. */
+/** Finds the best plan without its runners-up. */
 export function* searchBestPlan<Input extends LegDraft>(
   legs: readonly Input[],
   terms: AdviceTerms,

@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 
 import { searchBestPlan } from '@/models/plan';
+import { getPlanCost, weighCost } from '@/models/plan/costs';
+import { createPlanner } from '@/models/plan/planner';
 import { adoptPlan, evaluatePlan } from '@/models/trips';
 import { buildPlanInput } from '@/test/support/plannedTrips';
 import { sumBy } from '@/utils/collections';
@@ -95,4 +97,13 @@ describe.each(SHORT_TRIPS)('trip %# at the lowest price', ({ legTexts, overrides
     });
     expect(dearerIndexes).toEqual([]);
   });
+});
+
+test.each(SHORT_TRIPS)('the estimate for trip %# loses nothing by the bounds of its preference', (trip) => {
+  const [legs, terms] = buildPlanInput(trip.legTexts, trip.overrides);
+  const { preference } = terms;
+  const planner = runTask(createPlanner(legs, terms));
+  const { plan } = runTask(planner.solve(runTask(planner.buildFullProblem()), preference, 'runner_up'));
+  const fullCost = weighCost(getPlanCost(plan, terms), preference);
+  expect(weighCost(runTask(planner.estimateCost()), preference)).toBeLessThanOrEqual(fullCost);
 });
