@@ -82,7 +82,7 @@ test('a 15-day trip with 8 bases and 12 sights is entered and saved in 45 taps o
   await searchStops(page, SIGHTS);
   await tapButton(page, 'Save as a trip');
 
-  await expect(page.getByRole('heading', { name: /^Tokyo to Miyajima via/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Tokyo to Osaka via Miyajima' })).toBeVisible();
   const { trips, legsByTripId } = await readSavedData();
   const legs = legsByTripId[trips[0].id];
   expect(countTripDays(trips[0], legs)).toBe(15);
