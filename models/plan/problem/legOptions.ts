@@ -28,6 +28,8 @@ export interface OptionContext {
   listTicketChoices: (leg: PlanLeg, fare: Fare, datedRoute: DatedRoute) => readonly TicketChoice[];
 }
 
+const PAYMENTS_PER_STEP = 24;
+
 /** Returns null if nothing on offer gives one of `entitlements` on `leg`. */
 function createNeed(
   leg: PlanLeg,
@@ -77,16 +79,11 @@ export function* listLegOptions(leg: PlanLeg, legPayments: LegPayments, context:
     );
   }
 
-  for (const {
-    segmentId,
-    datedRoute,
-    routeChange,
-    effortYen,
-    forgoneYen,
-    breakEvenYen,
-    payments,
-  } of legPayments.routes) {
-    for (const { covers, owedYen, jrFares, jrFaresYen } of payments) {
+  let paymentCount = 0;
+  for (const route of legPayments.routes) {
+    const { segmentId, datedRoute, routeChange, effortYen, forgoneYen, breakEvenYen } = route;
+    for (const { covers, owedYen, jrFares, jrFaresYen } of route.payments) {
+      if (paymentCount++ % PAYMENTS_PER_STEP === 0) yield;
       const isBase = routeChange === 'none' && covers.length === 0;
       if (!isBase && owedYen + forgoneYen - jrFaresYen >= breakEvenYen) continue;
       const needs = covers.map(({ cover }) => getNeed(cover, datedRoute));
@@ -107,7 +104,6 @@ export function* listLegOptions(leg: PlanLeg, legPayments: LegPayments, context:
       if (isBase) addOption(variants[0]!);
       for (const variant of variants) if (variant.yen < breakEvenYen) addOption(variant);
     }
-    yield;
   }
   // Shares that the lower bounds raise for options with one need often suffice for those with several.
   return listOptions().sort((first, second) => first.needs.length - second.needs.length);
