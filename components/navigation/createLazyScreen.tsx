@@ -5,10 +5,15 @@ import { useHasBeenFocused } from '@/hooks/useHasBeenFocused';
 import { useLazyModule } from '@/hooks/useLazyModule';
 import { useCatalog } from '@/hooks/useLocale';
 import { createLazyModule } from '@/utils/lazyModule';
+import { waitForPaint } from '@/utils/scheduling';
 
 export type Screens = typeof import('@/components/screens');
 
-export const screensModule = createLazyModule(() => import('@/components/screens'));
+export const screensModule = createLazyModule(async () => {
+  // The trip cards ask for it in the first screen's render, whose frame it must not delay.
+  await waitForPaint();
+  return import('@/components/screens');
+});
 
 /**
  * Returns the export `name` of components/screens.ts, which loads on demand. Unlike `React.lazy`, it renders without
