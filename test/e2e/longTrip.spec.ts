@@ -44,9 +44,11 @@ test('a 15-day trip of 38 legs fits in three screens, with its banner', async ({
   await expect(page.getByRole('button', { name: 'Use this plan' })).toBeEnabled();
 
   // The list mounts rows only near the viewport.
-  for (const name of [/^Day 6 /, /^Day 11 /]) {
-    await page.getByRole('button', { name }).evaluate((row) => row.scrollIntoView());
-  }
+  const lastMountedDay = page.getByRole('button', { name: /^Day \d/ }).last();
+  await expect(async () => {
+    await lastMountedDay.evaluate((row) => row.scrollIntoView());
+    await expect(lastMountedDay).toHaveText(/^Day\s15/, { timeout: 200 });
+  }).toPass();
 
   // A screen is only the part between the header and the footer.
   const screenCount = await page.getByRole('button', { name: /^Day 15/ }).evaluate((row) => {

@@ -16,6 +16,8 @@ test.beforeEach(async ({ page, seedSavedData }) => {
 });
 
 test('dragging a leg below another day’s leg moves it to that day', async ({ page, readSavedData }) => {
+  // The drag must end clear of the bottom edge, where the list scrolls for as long as the finger rests.
+  await page.setViewportSize({ width: 390, height: 1800 });
   await performTouchGesture(page.getByTestId('drag-handle').first(), { offsetY: 330, holdMs: 300 });
 
   await expect(page.getByText('Moved to Sun 7 Mar')).toBeVisible();

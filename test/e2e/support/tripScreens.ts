@@ -30,17 +30,23 @@ export async function addLeg(page: Page, { from, to, day }: { from?: string; to:
 }
 
 const TOUCH_MOVE_COUNT = 20;
+const FRAME_DURATION_MS = 16;
 
 /** A list measures a new row over its first frames, which pass before a person's finger can reach it. */
-const APPROACH_FRAME_COUNT = 12;
+const APPROACH_DURATION_MS = 200;
 
-/** Touches the centre of `target`, holds, moves by the offset and releases. */
+/** Counts frames instead of time, so that a busy main thread cannot shorten the wait. */
+async function waitForFrames(page: Page, durationMs: number) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += FRAME_DURATION_MS) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+}
+
+/** Touches the centre of `target`, moves by the offset and releases. It rests for `holdMs` before and after the move. */
 export async function performTouchGesture(target: Locator, { offsetX = 0, offsetY = 0, holdMs = 0, holdUntilVisible }) {
   const page = target.page();
   await target.scrollIntoViewIfNeeded();
-  for (let frameIndex = 0; frameIndex < APPROACH_FRAME_COUNT; frameIndex++) {
-    await page.evaluate(() => new Promise(requestAnimationFrame));
-  }
+  await waitForFrames(page, APPROACH_DURATION_MS);
   const box = await target.boundingBox();
   const session = await page.context().newCDPSession(page);
   const getTouchPoints = (progress: number) => [
@@ -48,13 +54,13 @@ export async function performTouchGesture(target: Locator, { offsetX = 0, offset
   ];
 
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(0) });
-  // Timed in the page, so that a busy main thread cannot shorten the hold.
-  await page.evaluate((durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)), holdMs);
+  await waitForFrames(page, holdMs);
   await holdUntilVisible?.waitFor();
   for (let moveIndex = 1; moveIndex <= TOUCH_MOVE_COUNT; moveIndex++) {
     const touchPoints = getTouchPoints(moveIndex / TOUCH_MOVE_COUNT);
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
   }
+  await waitForFrames(page, holdMs);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
