@@ -18,8 +18,8 @@ import { hasLongGap } from './tickets/ticketSource';
 
 /** The limits on the work for one trip, whatever its length. A search that reaches one is no longer exact. */
 const MAX_COVERS_PER_ROUTE = { full: 20, quick: 6 };
-const STATE_BUDGET = 4000;
-const MAX_TICKET_WORK_COUNTS = { best: 500, runner_up: 350 };
+const STATE_BUDGETS = { best: 4000, runner_up: 4000, estimate: 1000 };
+const MAX_TICKET_WORK_COUNTS = { best: 500, runner_up: 350, estimate: 150 };
 
 type PlanRank = keyof typeof MAX_TICKET_WORK_COUNTS;
 
@@ -35,7 +35,7 @@ export interface Planner<Input extends LegDraft> {
   /** Evaluates `purchases` together with everything that is bought, by default on the legs' base routes. */
   evaluate: (purchases: readonly Purchase[], segmentIds?: (string | undefined)[]) => Task<EvaluatedPlan<Input>>;
   solve: (problem: Problem, preference: Preference, rank?: PlanRank) => Task<FoundPlan<Input>>;
-  /** Returns what a plan of rank `runner_up` costs beyond the bought purchases, without evaluating it. */
+  /** Returns about what the best plan costs beyond the bought purchases, by a lighter search with no evaluation. */
   estimateCost: () => Task<Cost>;
   /** Serves every preference. */
   buildFullProblem: () => Task<Problem>;
@@ -97,7 +97,7 @@ export function* createPlanner<Input extends LegDraft>(
 
   function findSolution(problem: Problem, preference: Preference, rank: PlanRank): Task<Solution> {
     const limits = {
-      maxStatesPerLeg: Math.ceil(STATE_BUDGET / legs.length),
+      maxStatesPerLeg: Math.ceil(STATE_BUDGETS[rank] / legs.length),
       maxWorkCount: MAX_TICKET_WORK_COUNTS[rank],
       isThorough: rank === 'best',
     };
@@ -135,7 +135,7 @@ export function* createPlanner<Input extends LegDraft>(
 
   function* estimateCost(): Task<Cost> {
     const problem = yield* buildProblemFor(terms.preference);
-    return getSolutionCost(yield* findSolution(problem, terms.preference, 'runner_up'));
+    return getSolutionCost(yield* findSolution(problem, terms.preference, 'estimate'));
   }
 
   function buildQuickProblem(): Task<Problem> {
