@@ -3,11 +3,12 @@ import type { Corridor } from '@/models/routing/corridor';
 import { searchRoute } from '@/models/routing/findRoute';
 import { getOppositeRun } from '@/models/routing/graph';
 import { isExpressBus, ridesExpressBus } from '@/models/routing/modes';
+import { isNozomiOrMizuho } from '@/models/routing/nozomi';
 import { connectEnds, listPathRides } from '@/models/routing/paths';
 import { getPatterns } from '@/models/routing/patterns';
 import { sumRideTenthsKm } from '@/models/routing/rides';
 import { countChanges, isWhollyAccepted, listSurchargeRides } from '@/models/routing/routes';
-import type { Scope } from '@/models/routing/scope';
+import type { Scope, ScopeRide } from '@/models/routing/scope';
 import { createTimedScope } from '@/models/routing/timedScope';
 import { createTradeOffFinder, findCheapestRoute, findFirstRoute } from '@/models/routing/tradeOffs';
 import type { Route, RouteQuery } from '@/models/routing/types';
@@ -37,16 +38,19 @@ function* searchSlowRoutes({ query, bestRoute }: Corridor): Task<(Route | null)[
   return [route, yield* searchRoute({ ...cheapestQuery, closedServices })];
 }
 
+const isUsualRide = ({ directedRun }: ScopeRide) => !isNozomiOrMizuho(directedRun.run.pattern.service);
+
 /**
  * Lists, by their estimated fares, the cheapest route of `scope`, its best value, and for each of `alternatives` the
- * cheapest route that is no slower.
+ * cheapest route that is no slower. None rides a Nozomi or Mizuho.
  */
 export function listValueRoutes(
   { query, bestRoute }: Corridor,
   scope: Scope,
   alternatives: readonly Route[],
 ): (Route | null)[] {
-  const tradeOffs = createTradeOffFinder(query, createTimedScope(scope, getMaxMinutes(bestRoute)))(getSingleFares);
+  const timedScope = createTimedScope(scope, getMaxMinutes(bestRoute), { isAllowed: isUsualRide });
+  const tradeOffs = createTradeOffFinder(query, timedScope)(getSingleFares);
   const findRival = (route: Route) =>
     findCheapestRoute(
       tradeOffs.filter(

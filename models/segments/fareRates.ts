@@ -11,6 +11,9 @@ import { priceBaseFares } from '@/models/tariff/baseFare';
 import { sumBy } from '@/utils/collections';
 import { memoizeByIdentity } from '@/utils/lazy';
 
+/** About the lowest fare of a subway or private railway. */
+const RAILWAY_ENTRY_YEN = 160;
+
 /** Returns the adult fare from the first stop of `line` to `stop`. */
 function findFareYen(line: Line, stop: StopRecord): number | null {
   const fromStationId = line.stops[0]!.stationId;
@@ -19,14 +22,14 @@ function findFareYen(line: Line, stop: StopRecord): number | null {
   return fare?.kind === 'priced' ? sumBy(fare.parts, ({ adult }) => adult.yen) : null;
 }
 
-/** Fits a rate to the fares of the line's first section and of its longest ride. */
+/** Fits a rate to the fare of the longest ride on the line. */
 const fitFareRate = memoizeByIdentity((line: Line): FareRate => {
   if (line.forwardSections[0]!.operator.group === 'jr') return TYPICAL_FARE_RATE;
 
   const farthestStop = line.stops.at(line.isLoop ? Math.floor(line.stops.length / 2) : -1)!;
   const yen = findFareYen(line, farthestStop);
   if (yen === null) return TYPICAL_FARE_RATE;
-  const entryYen = isPaidPerRide(line) ? yen : Math.min(yen, findFareYen(line, line.stops[1]!) ?? yen);
+  const entryYen = isPaidPerRide(line) ? yen : Math.min(yen, RAILWAY_ENTRY_YEN);
   return { entryYen, yenPerKm: (yen - entryYen) / (farthestStop.tenthsKm / 10) };
 });
 

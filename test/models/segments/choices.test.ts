@@ -45,6 +45,7 @@ test.each([
 test.each([
   ['maihama', HANEDA, 680],
   ['imadegawa', 'mitejima', 950],
+  [NARITA, 'tokyo', 1200],
 ])('the cheapest way from %s to %s costs at most ¥%i', (fromId, toId, maxYen) => {
   expect(findTagged(listChoices(fromId, toId), 'cheapest').totalYen).toBeLessThanOrEqual(maxYen);
 });
@@ -94,6 +95,10 @@ test.each([
   ['shin-osaka', 'hiroshima'],
 ])('offers the Nozomi from %s to %s, although it saves little time', (fromId, toId) => {
   expect(listSegments(fromId, toId).flatMap(listTrainIds)).toContain('nozomi');
+});
+
+test('does not offer the Mizuho beside a Nozomi at the same fare', () => {
+  expect(listSegments('shin-osaka', 'hiroshima').flatMap(listTrainIds)).not.toContain('mizuho');
 });
 
 test('does not offer a change of shinkansen where the second train runs the whole way', () => {
