@@ -1,7 +1,9 @@
 /** Everything that the rules let a plan contain, listed without any estimate of whether it could pay. */
 import { getStation } from '@/models/content/network';
 import { findCity } from '@/models/content/search/cities';
-import { findProduct, getEntitlement, PRODUCTS } from '@/models/passes/catalog';
+import { findProduct, getEntitlement, PASSES, PRODUCTS } from '@/models/passes/catalog';
+import { getPassFilter } from '@/models/passes/coverage';
+import { findRoute } from '@/models/routing/findRoute';
 import { listCovers } from '@/models/passes/covers';
 import { swapEnds } from '@/models/routing/ends';
 import { countChanges, reverseRoute } from '@/models/routing/routes';
@@ -19,6 +21,10 @@ function listPlanRoutes(query) {
   if (query.fromStationId > query.toStationId) return listPlanRoutes(swapEnds(query)).map(reverseRoute);
   return runTask(searchPlanRoutes(query));
 }
+
+/** Searches the whole network once for each pass, for the route that keeps to its area most. */
+const listPassRoutes = ({ fromStationId, toStationId }) =>
+  PASSES.map((pass) => findRoute({ fromStationId, toStationId, goal: 'easiest', preferredRides: getPassFilter(pass) }));
 
 const ridesAirportExpress = ({ rides }) =>
   rides.some(({ service }) => ['narita-express', 'skyliner', 'haruka', 'rapit'].includes(service.trainId));
@@ -55,7 +61,8 @@ export function listRoutes(leg, preference) {
     maxMinutes,
     hasAirportExpress: keepsExpress,
   };
-  const others = preference === 'keep_routes' ? [] : [...listCandidateRoutes(leg), ...listPlanRoutes(query)];
+  const others =
+    preference === 'keep_routes' ? [] : [...listCandidateRoutes(leg), ...listPlanRoutes(query), ...listPassRoutes(own)];
   const routes = [own, ...others]
     .filter((route) => route?.rides.length > 0 && route.minutes <= maxMinutes && !findRouteClosure(route, leg.date))
     .filter((route) => !keepsExpress || ridesAirportExpress(route))
