@@ -1,2 +1,1 @@
-export { searchBestPlan } from './planner';
 export { searchAdvice } from './searchAdvice';

@@ -150,13 +150,3 @@ export function* createPlanner<Input extends LegDraft>(
   const isQuick = !isLong && highestFareLegs.filter((leg) => !hasCachedRoutes(leg)).length <= MAX_QUICK_SEARCH_COUNT;
   return { evaluate, solve, estimateCost, buildFullProblem, buildQuickProblem, isQuick };
 }
-
-/** Finds the best plan without its runners-up. */
-export function* searchBestPlan<Input extends LegDraft>(
-  legs: readonly Input[],
-  terms: AdviceTerms,
-): Task<FoundPlan<Input>> {
-  const planner = yield* createPlanner(legs, terms);
-  const problem = yield* planner.buildFullProblem();
-  return yield* planner.solve(problem, terms.preference);
-}

@@ -92,22 +92,17 @@ export class FareGraph<Edge extends FareEdge> {
     return this.nodes.has(stationId);
   }
 
-  /** Lists the other end of each edge at `stationId`. Parallel edges repeat a station. */
-  listNeighbors(stationId: string): { stationId: string; edge: Edge }[] {
-    const neighbors = [];
-    for (let arc = getRequired(this.nodes, stationId).firstArc; arc; arc = arc.next) {
-      neighbors.push({ stationId: arc.target.stationId, edge: arc.edge });
-    }
-    return neighbors;
-  }
-
   /** True if more than two edges, parallel ones included, meet at `stationId`. */
   isJunction(stationId: string): boolean {
     return getRequired(this.nodes, stationId).arcCount > 2;
   }
 
+  /** Lists the other end of each edge at `stationId`. Parallel edges repeat a station. */
   listNeighborIds(stationId: string): string[] {
-    return this.listNeighbors(stationId).map((neighbor) => neighbor.stationId);
+    const neighborIds = [];
+    for (let arc = getRequired(this.nodes, stationId).firstArc; arc; arc = arc.next)
+      neighborIds.push(arc.target.stationId);
+    return neighborIds;
   }
 
   hasPath(fromStationId: string, toStationId: string): boolean {

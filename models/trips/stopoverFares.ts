@@ -45,7 +45,7 @@ export function priceStopoverTicket(ticket: StopoverTicket, date: IsoDate): Fare
 const getSideFareCache = memoizeByIdentity((_fare: Fare) => new Map<number, Fare[] | undefined>());
 
 /** Prices `range` of the track of `fare` on its own. */
-export function priceSideFares(fare: Fare, range: TrackRange, options: SeatOptions): Fare[] | undefined {
+function priceSideFares(fare: Fare, range: TrackRange, options: SeatOptions): Fare[] | undefined {
   if (range.firstIndex === range.lastIndex) return [];
   return getOrInsert(getSideFareCache(fare), getRangeKey(range), () => {
     const { rides, firstRideIndex } = sliceTrack(range);

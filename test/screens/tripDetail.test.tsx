@@ -91,6 +91,11 @@ test('an overloaded day is flagged', async () => {
   expect(screen.getByText(/^Too much for one day/)).toBeOnTheScreen();
 });
 
+test('an overloaded day of unknown travel times is flagged without hours', async () => {
+  await renderLegs(Array.from({ length: 14 }, (_, order) => buildOwnFareLeg({ order })));
+  expect(screen.getByText('Too much for one day')).toBeOnTheScreen();
+});
+
 test('a leg between places names the stations that it uses', async () => {
   await renderLegs([buildRouteLeg('hiroshima~sakura~shin-osaka', 1, { toPlaceId: 'osaka' })]);
   expect(screen.getByText('Stops: Hiroshima to Shin-Osaka')).toBeOnTheScreen();

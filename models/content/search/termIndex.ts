@@ -1,6 +1,7 @@
 import { places } from '@/models/content/loader/places';
 import { getNetwork } from '@/models/content/network';
 import { createBackgroundTask } from '@/utils/backgroundTask';
+import { findPartitionIndex } from '@/utils/collections';
 import { createLazyGetter, getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 import { createSteppedGetter } from '@/utils/steppedGetter';
 import type { Task } from '@/utils/task';
@@ -46,14 +47,7 @@ const unpackTable = memoizeByIdentity(({ joinedKeys, kindDigits, targets }: Pack
 
 /** Returns the index of the first of the sorted `keys` that is not less than `key`. */
 function findLowerBound(keys: readonly string[], key: string): number {
-  let low = 0;
-  let high = keys.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (keys[middle]! < key) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+  return findPartitionIndex(keys, (other) => other >= key);
 }
 
 function insertTerm({ keys, kinds, targets }: TermTable, { key, kind, target }: Term) {

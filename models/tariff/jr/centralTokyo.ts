@@ -5,7 +5,7 @@ import { getFareTenthsKm, getTrackGraph, listBoundaryIds, type TrackEdge, type T
 
 const STATION_IDS = new Set(routeRules.centralTokyo.stationIds);
 
-export function joinsCentralStations({ fromStationId, toStationId }: TrackEdge): boolean {
+function joinsCentralStations({ fromStationId, toStationId }: TrackEdge): boolean {
   return STATION_IDS.has(fromStationId) && STATION_IDS.has(toStationId);
 }
 

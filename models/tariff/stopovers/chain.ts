@@ -62,7 +62,7 @@ export const startChain = memoizeByIdentity((track: Track): Chain => ({
 }));
 
 /** Returns undefined unless some chain that ends with `earlier` can go on with `later`. */
-export function findJunction(earlier: Track, later: Track): Meeting['junction'] {
+function findJunction(earlier: Track, later: Track): Meeting['junction'] {
   const { junction } = getMeetingFinder(earlier)(later);
   return junction && junction.earlierIndex > 0 && junction.laterIndex < later.edges.length ? junction : undefined;
 }

@@ -16,14 +16,11 @@ export interface StopoverTicket extends JrTicket {
   junctionIds: readonly string[];
 }
 
-/** The validity of the longest ticket in the fare table, of 3,400 km. */
-export const MAX_VALID_DAY_COUNT = 18;
-
 export const MAX_ONE_DAY_TENTHS_KM = 1000;
 export const TENTHS_KM_PER_VALID_DAY = 2000;
 
 /** The most that measuring from city centres changes the distance of a ticket. */
-export const MAX_CITY_ZONE_TENTHS_KM = 500;
+const MAX_CITY_ZONE_TENTHS_KM = 500;
 
 /** Returns the days on which a ticket of this length allows stopovers: 0 up to 100 km. */
 export function countStopoverDays(tenthsKm: number): number {

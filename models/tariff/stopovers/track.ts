@@ -6,7 +6,7 @@ import { formatRidesKey, sliceRide } from '@/models/routing/rides';
 import type { Ride } from '@/models/routing/types';
 import { findSuburbanArea, type SuburbanArea } from '@/models/tariff/jr/suburbanAreas';
 import { getRiddenPath, type TrackPath } from '@/models/tariff/jr/track';
-import { createRideGroup, isJrRide, type RideGroup } from '@/models/tariff/rideGroups';
+import { createRideGroup, type RideGroup } from '@/models/tariff/rideGroups';
 import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 
 /** Every station that connecting JR rides pass. The arrays are by station index. */
@@ -20,8 +20,6 @@ export interface Track extends TrackPath {
   /** The later index of a station that is passed twice. */
   indexByStationId: ReadonlyMap<string, number>;
   suburbanArea: SuburbanArea | undefined;
-  /** Another company's line between two JR parts, which adds nothing to `tenthsKm`. */
-  hasThroughLine: boolean;
 }
 
 /** The stations of a track from `firstIndex` to `lastIndex`, inclusive. */
@@ -59,7 +57,6 @@ export function buildTrack(rides: readonly Ride[]): Track {
     addOnTenthsKm,
     indexByStationId,
     suburbanArea: findSuburbanArea(rides),
-    hasThroughLine: !rides.every(isJrRide),
   };
 }
 

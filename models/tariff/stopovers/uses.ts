@@ -24,7 +24,7 @@ export const MIN_USE_TENTHS_KM = 150;
 const getTicketTrack = memoizeByIdentity((ticket: StopoverTicket) => buildTrack(ticket.group.rides));
 
 /** Extends `range` to an end of its track that it reaches inside the ticket's city zone at that end. */
-export function includeCityZones({ originZone, destinationZone }: StopoverTicket, range: TrackRange): TrackRange {
+function includeCityZones({ originZone, destinationZone }: StopoverTicket, range: TrackRange): TrackRange {
   const { track, firstIndex, lastIndex } = range;
   const { stationIds } = track;
   const startsInZone = stationIds.slice(0, firstIndex + 1).every((id) => isInZone(originZone, id));

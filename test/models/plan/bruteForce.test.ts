@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
-import { searchBestPlan } from '@/models/plan';
 import { createPlanner } from '@/models/plan/planner';
 import { hasLongGap } from '@/models/plan/tickets/ticketSource';
 import { buildPlanInput } from '@/test/support/plannedTrips';
 import { runTask } from '@/utils/task';
 
 import { findLowestWeightedYen, getWeightedYen } from './bruteForce';
+import { findBestPlan } from './findAdvice';
 import { createGappedTourArbitrary, createOneWayArbitrary, createTourArbitrary } from './tours';
 
 const NARITA = 'narita-airport-terminal-1';
@@ -126,13 +126,13 @@ test.each([
   ...ONE_WAY_TRIPS,
 ])('the best plan of %j with %j equals a brute force', (legTexts, overrides) => {
   const [legs, terms] = buildPlanInput(legTexts, overrides);
-  const { plan } = runTask(searchBestPlan(legs, terms));
+  const { plan } = findBestPlan(legs, terms);
   const weightedYen = getWeightedYen(plan, terms);
   expect(weightedYen).toBe(findLowestWeightedYen(legs, terms, weightedYen));
 });
 
 test.each(CHOSEN_TRIPS)('the best plan of %j with %j is labelled exact', (legTexts, overrides) => {
-  expect(runTask(searchBestPlan(...buildPlanInput(legTexts, overrides))).isExact).toBe(true);
+  expect(findBestPlan(...buildPlanInput(legTexts, overrides)).isExact).toBe(true);
 });
 
 test.each([...TICKET_TRIPS, ...SHARED_TICKET_TRIPS, ...RANDOM_TRIPS, ...GAPPED_TRIPS, ...ONE_WAY_TRIPS])(
@@ -141,11 +141,11 @@ test.each([...TICKET_TRIPS, ...SHARED_TICKET_TRIPS, ...RANDOM_TRIPS, ...GAPPED_T
     const input = buildPlanInput(legTexts, overrides);
     const planner = runTask(createPlanner(...input));
     const { tickets } = runTask(planner.buildFullProblem());
-    expect(runTask(searchBestPlan(...input)).isExact).toBe(!tickets || !hasLongGap(tickets));
+    expect(findBestPlan(...input).isExact).toBe(!tickets || !hasLongGap(tickets));
   },
 );
 
 test('a plan across a gap of over 100 km is not labelled exact', () => {
   const input = buildPlanInput(['1 sapporo>sendai-miyagi', '3 matsumoto>kyoto']);
-  expect(runTask(searchBestPlan(...input)).isExact).toBe(false);
+  expect(findBestPlan(...input).isExact).toBe(false);
 });

@@ -1,14 +1,12 @@
 import * as fc from 'fast-check';
 
-import { searchBestPlan } from '@/models/plan';
 import { getPlanCost, weighCost } from '@/models/plan/costs';
 import { createPlanner } from '@/models/plan/planner';
 import { adoptPlan, evaluatePlan } from '@/models/trips';
 import { buildPlanInput } from '@/test/support/plannedTrips';
 import { sumBy } from '@/utils/collections';
-import { runTask } from '@/utils/task';
 
-import { findAdvice } from './findAdvice';
+import { findAdvice, findBestPlan } from './findAdvice';
 import { createTourArbitrary } from './tours';
 
 const STATION_IDS = [
@@ -30,7 +28,7 @@ function drawTrips(tourOptions, numRuns) {
   return fc.sample(arbitrary, { seed: 20270305, numRuns }).map(([legTexts, overrides]) => ({ legTexts, overrides }));
 }
 
-const findBest = (legs, terms) => runTask(searchBestPlan(legs, terms)).plan;
+const findBest = (legs, terms) => findBestPlan(legs, terms).plan;
 
 const SHORT_TRIPS = drawTrips({ minLegCount: 2, maxLegCount: 8, maxDayGap: 3 }, 16);
 const LONG_TRIPS = drawTrips({ minLegCount: 45, maxLegCount: 50, maxDayGap: 1 }, 1);

@@ -12,7 +12,7 @@ const TERMS = { livesInJapan: true, preference: 'keep_routes' };
 /** The rank `runner_up` uses only the beam search. */
 function solveTrip(legTexts, rank) {
   const planner = runTask(createPlanner(...buildPlanInput(legTexts, TERMS)));
-  return runTask(planner.solve(runTask(planner.buildFullProblem(false)), TERMS.preference, rank));
+  return runTask(planner.solve(runTask(planner.buildFullProblem()), TERMS.preference, rank));
 }
 
 const listTickets = ({ plan }) => plan.purchases.map(({ price, legIndexes }) => [price.partyYen, legIndexes]);
