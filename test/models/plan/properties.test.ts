@@ -5,6 +5,7 @@ import { createPlanner } from '@/models/plan/planner';
 import { adoptPlan, evaluatePlan } from '@/models/trips';
 import { buildPlanInput } from '@/test/support/plannedTrips';
 import { sumBy } from '@/utils/collections';
+import { runTask } from '@/utils/task';
 
 import { findAdvice, findBestPlan } from './findAdvice';
 import { createTourArbitrary } from './tours';
