@@ -63,7 +63,7 @@ describe('a new leg', () => {
 
   test('stores a way from another station of a chosen place', async () => {
     const saveLeg = await renderEditor('new?from=osaka&fromPlaceId=osaka&to=hiroshima');
-    await pressFirstControl(/Nozomi/, 'radio');
+    await pressElement(screen.getByText('Nozomi'));
     expect(await saveLeg()).toMatchObject([{ segmentId: 'shin-osaka~nozomi~hiroshima', fromPlaceId: 'osaka' }]);
   });
 
