@@ -63,11 +63,11 @@ export function listRoutes(leg, preference) {
   };
   const others =
     preference === 'keep_routes' ? [] : [...listCandidateRoutes(leg), ...listPlanRoutes(query), ...listPassRoutes(own)];
-  const routes = [own, ...others]
+  const reroutes = others
     .filter((route) => route?.rides.length > 0 && route.minutes <= maxMinutes && !findRouteClosure(route, leg.date))
     .filter((route) => !keepsExpress || ridesAirportExpress(route))
     .filter((route) => listScenicRides(own).every((ride) => listScenicRides(route).includes(ride)));
-  return [...new Map(routes.map((route) => [formatSegmentId(route), route]))].map(([segmentId, route]) => ({
+  return [...new Map([own, ...reroutes].map((route) => [formatSegmentId(route), route]))].map(([segmentId, route]) => ({
     segmentId,
     effortYen: getEffortYen(own, route),
   }));
