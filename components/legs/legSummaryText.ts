@@ -42,10 +42,6 @@ export function listOwnEstimateReasons(evaluatedLeg: EvaluatedLeg) {
   return charges.flatMap((charge) => charge.estimateReasons).filter(({ kind }) => kind !== 'forecast_season');
 }
 
-export function hasNoFare(evaluatedLeg: EvaluatedLeg): boolean {
-  return evaluatedLeg.kind === 'unpriced' || (evaluatedLeg.kind === 'own_fare' && evaluatedLeg.leg.fareYen === null);
-}
-
 /** Formats what one adult has left to pay on `legs`. Returns null if that is nothing and no purchase pays, or unknown. */
 export function formatAdultTotal(legs: readonly EvaluatedLeg[]): string | null {
   const yen = sumBy(legs, (leg) => leg.adultOwedYen);

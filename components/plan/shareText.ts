@@ -1,12 +1,12 @@
 import { t } from '@lingui/core/macro';
 
-import { hasNoFare } from '@/components/legs/legSummaryText';
 import { formatLegName } from '@/components/legs/legText';
 import { formatNationalPassName, formatOutcome, formatParty } from '@/components/verdict/verdictText';
 import { formatPurchaseName } from '@/components/wording/productText';
 import { FARES_AS_OF } from '@/constants/dataVersion';
 import type { Engine } from '@/hooks/useEngine';
 import type { PlanAdvice } from '@/models/plan/adviceTypes';
+import { hasNoFare } from '@/models/trips/evaluation/hasNoFare';
 import type { EvaluatedLeg, ValidPurchase } from '@/models/trips/evaluation/types';
 import type { Trip } from '@/models/trips/records';
 import type { JudgedTrip, TripAssessment } from '@/models/trips/verdict/types';

@@ -62,6 +62,13 @@ function joinDrafts(
 
 const isConsecutive = (previous: TicketDraft, draft: TicketDraft) => previous.parts.at(-1)!.to === draft.parts[0]!.from;
 
+/** True if `draft` is a through line between two JR rides of one fare of `previous`. */
+function spansDraft(previous: TicketDraft, { parts }: TicketDraft): boolean {
+  return previous.charges.some(
+    ({ label, lastRideIndex }) => label.kind === 'jr_base_fare' && lastRideIndex > parts[0]!.rideIndex,
+  );
+}
+
 /** Railways that share gates sell one through ticket. Two JR fares are always two tickets. */
 function listFareDrafts(paperAreas: readonly PaidArea[]): TicketDraft[] {
   const drafts = paperAreas
@@ -73,7 +80,7 @@ function listFareDrafts(paperAreas: readonly PaidArea[]): TicketDraft[] {
     drafts,
     (previous, draft) =>
       isConsecutive(previous, draft) &&
-      !paperAreas.some((area) => area.parts[0] === draft.parts[0]) &&
+      (spansDraft(previous, draft) || !paperAreas.some((area) => area.parts[0] === draft.parts[0])) &&
       !(hasJrFare(previous) && hasJrFare(draft)) &&
       previous.charges[0]!.childCount === draft.charges[0]!.childCount,
   );

@@ -1,5 +1,7 @@
+import type { Traveller } from '@/constants/tripOptions';
 import { hasReservedSeat } from '@/models/passes/datedRoute';
-import { type Fare, isJrBaseFare, priceFares, type Pricer } from '@/models/passes/fares';
+import { type Fare, isJrBaseFare, priceFares } from '@/models/passes/fares';
+import type { Ride } from '@/models/routing/types';
 import { priceBaseFares } from '@/models/tariff/baseFare';
 import { listJourneys } from '@/models/tariff/journeys';
 import { priceJrTicket } from '@/models/tariff/jr/fare';
@@ -12,11 +14,15 @@ import type { IsoDate } from '@/utils/dates';
 import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 
 import { findRouteById } from './legRoutes';
+import { sumFares } from './party';
+import type { Party } from './records';
 
 /** A JR base fare of one leg, divided into the rides on a stopover ticket and the side fares before and after them. */
 export interface SplitFare extends Pick<Fare, 'rides' | 'firstRideIndex' | 'hasReservedSeat'> {
   leadingFares: readonly Fare[];
   trailingFares: readonly Fare[];
+  /** Those that the ticket pays too. */
+  throughLineFares: readonly Fare[];
 }
 
 /** Returns null unless `segmentId` is one JR journey. */
@@ -37,9 +43,27 @@ export function parseStopoverTicket(segmentIds: readonly string[]): StopoverTick
   return chain && getStopoverTicket(chain);
 }
 
+/** Lists the fares of the railways between the JR parts of `rides`, which JR sells on the same ticket. Null if one has no price. */
+export function listThroughLineFares(rides: readonly Ride[], options: SeatOptions): Fare[] | null {
+  return priceFares(
+    priceBaseFares,
+    rides.filter((ride) => !isJrRide(ride)),
+    0,
+    options,
+  );
+}
+
+function addFare(fare: Fare, other: Fare): Fare {
+  const addAmount = (traveller: Traveller) => ({ ...fare[traveller], yen: fare[traveller].yen + other[traveller].yen });
+  const estimateReasons = [...fare.estimateReasons, ...other.estimateReasons];
+  return { ...fare, adult: addAmount('adult'), child: addAmount('child'), estimateReasons };
+}
+
 export function priceStopoverTicket(ticket: StopoverTicket, date: IsoDate): Fare | undefined {
-  const price: Pricer = (_rides, options) => priceJrTicket(ticket, options);
-  return priceFares(price, ticket.group.rides, 0, { date, seat: 'unreserved' })?.[0];
+  const { rides } = ticket.group;
+  const options = { date, seat: 'unreserved' as const };
+  const jrFare = priceFares(() => priceJrTicket(ticket, options), rides, 0, options)?.[0];
+  return jrFare && listThroughLineFares(rides, options)?.reduce(addFare, jrFare);
 }
 
 const getSideFareCache = memoizeByIdentity((_fare: Fare) => new Map<number, Fare[] | undefined>());
@@ -59,14 +83,16 @@ function createSplitFare(fare: Fare, range: TrackRange, options: SeatOptions): S
   const endIndex = track.stationIds.length - 1;
   const leadingFares = priceSideFares(fare, { track, firstIndex: 0, lastIndex: firstIndex }, options);
   const trailingFares = priceSideFares(fare, { track, firstIndex: lastIndex, lastIndex: endIndex }, options);
-  if (!leadingFares || !trailingFares) return null;
   const { rides, firstRideIndex } = sliceTrack(range);
+  const throughLineFares = listThroughLineFares(rides, options);
+  if (!leadingFares || !trailingFares || !throughLineFares) return null;
   return {
     rides,
     firstRideIndex: fare.firstRideIndex + firstRideIndex,
     hasReservedSeat: rides.some((ride) => hasReservedSeat(ride, options)),
     leadingFares,
     trailingFares,
+    throughLineFares,
   };
 }
 
@@ -79,4 +105,9 @@ export function splitFare(fare: Fare, range: TrackRange, options: SeatOptions): 
 
 export function listSideFares({ leadingFares, trailingFares }: SplitFare): Fare[] {
   return leadingFares.concat(trailingFares);
+}
+
+/** Returns what a leg owes in place of the JR fare that `split` divides. Negative if the ticket pays a through line too. */
+export function getReplacementYen(split: SplitFare, party: Party): number {
+  return sumFares(listSideFares(split), party) - sumFares(split.throughLineFares, party);
 }

@@ -4,7 +4,7 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import { StyleSheet } from 'react-native';
 
 import { formatStopName } from '@/components/itinerary/stopText';
-import { findMainLineColor, formatAdultTotal, formatTransport, hasNoFare } from '@/components/legs/legSummaryText';
+import { findMainLineColor, formatAdultTotal, formatTransport } from '@/components/legs/legSummaryText';
 import { LineSwatch } from '@/components/stations/LineSwatch';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -16,6 +16,7 @@ import { type Engine, useEngine } from '@/hooks/useEngine';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
 import type { ArrivalRow } from '@/models/itinerary/itineraryRows';
+import { hasNoFare } from '@/models/trips/evaluation/hasNoFare';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
 
 import type { EditorControls } from './editorTypes';

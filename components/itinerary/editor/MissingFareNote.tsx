@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
 
-import { hasNoFare } from '@/components/legs/legSummaryText';
 import { AppText } from '@/components/ui/AppText';
 import { formatNoRouteReason } from '@/components/wording/noRouteText';
 import { useTheme } from '@/hooks/useTheme';
 import type { Connection } from '@/models/itinerary/types';
+import { hasNoFare } from '@/models/trips/evaluation/hasNoFare';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
 import { joinSentences } from '@/utils/sentences';
 

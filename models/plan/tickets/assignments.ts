@@ -1,9 +1,8 @@
 import { weighCost } from '@/models/plan/costs';
 import type { StopoverTicket } from '@/models/tariff/stopovers/ticket';
 import { listTicketUses } from '@/models/tariff/stopovers/uses';
-import { sumFares } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
-import { listSideFares, splitFare } from '@/models/trips/stopoverFares';
+import { getReplacementYen, splitFare } from '@/models/trips/stopoverFares';
 import { sumBy } from '@/utils/collections';
 
 import type { JrJourney } from './journeys';
@@ -50,7 +49,7 @@ function listExtensions(
   requirement: LegJourneys['requirement'],
   { ticket, firstDay, party, preference, worths }: AssignmentQuery,
 ): Assignment[] {
-  const { leg, right, track, fare, fareYen, datedRoute } = journey;
+  const { leg, right, track, fare, fareYen, throughLineYen, datedRoute } = journey;
   const extend = (yen: number, usedTenthsKm: number, hasReservedSeat: boolean): Assignment => ({
     journeys: assignment.journeys.concat(journey),
     usedTenthsKm,
@@ -64,7 +63,7 @@ function listExtensions(
   const extensions = mayPayFullFare ? [extend(fareYen, assignment.usedTenthsKm, false)] : [];
   for (const use of isValid ? listTicketUses(ticket, track, assignment.usedTenthsKm) : []) {
     const split = splitFare(fare, use, datedRoute);
-    const yen = split ? sumFares(listSideFares(split), party) : Infinity;
+    const yen = split ? getReplacementYen(split, party) + throughLineYen : Infinity;
     if (split && yen < fareYen) extensions.push(extend(yen, use.usedTenthsKm, split.hasReservedSeat));
   }
   return extensions;

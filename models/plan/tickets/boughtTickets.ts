@@ -9,10 +9,9 @@ import type { Offer, Right } from '@/models/plan/problem/types';
 import { getTrack } from '@/models/tariff/stopovers/track';
 import { listTicketUses } from '@/models/tariff/stopovers/uses';
 import type { TicketHolding } from '@/models/trips/evaluation/holdings';
-import { sumFares } from '@/models/trips/party';
 import { getPurchaseKey } from '@/models/trips/purchaseKey';
 import type { Party } from '@/models/trips/records';
-import { listSideFares, splitFare } from '@/models/trips/stopoverFares';
+import { getReplacementYen, splitFare } from '@/models/trips/stopoverFares';
 import { isInWindow } from '@/utils/tripDates';
 
 /** Collects the uses of a bought stopover ticket. Its `listChoices` must be called in leg order. */
@@ -29,7 +28,7 @@ export function createBoughtTicket(holding: TicketHolding, party: Party, { getRi
         if (!split) continue;
         const right = getRight(leg.index, getPurchaseKey(holding.stored));
         const need = { rights: [right], usage: NO_USAGE, ticketTenthsKm: { before, after: use.usedTenthsKm } };
-        choices.push({ need, yen: sumFares(listSideFares(split), party) });
+        choices.push({ need, yen: getReplacementYen(split, party) });
         rights.add(right);
         usedDistances.add(use.usedTenthsKm);
       }

@@ -31,9 +31,7 @@ function listLegJourneys({ legTracks }: ListedRoute, journeys: readonly JrJourne
 /** Of two offers that are equally good, the one that is simpler to use comes first. */
 function compareOffers(first: TicketOffer, second: TicketOffer): number {
   return (
-    first.slack - second.slack ||
-    first.sideFaresYen - second.sideFaresYen ||
-    first.extraTrackCount - second.extraTrackCount
+    first.slack - second.slack || first.sideFaresYen - second.sideFaresYen || first.mismatchCount - second.mismatchCount
   );
 }
 

@@ -8,8 +8,9 @@ import type { Right } from '@/models/plan/problem/types';
 import type { Ride } from '@/models/routing/types';
 import { formatSegmentId } from '@/models/segments/segmentId';
 import { getTrack, type Track } from '@/models/tariff/stopovers/track';
-import { sumForParty } from '@/models/trips/party';
+import { sumFares, sumForParty } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
+import { listThroughLineFares } from '@/models/trips/stopoverFares';
 import { getOrInsert, memoizeByIdentity } from '@/utils/lazy';
 
 /** A JR base fare of one leg that a new stopover ticket can replace. It stands for every train on its track. */
@@ -18,7 +19,9 @@ export interface JrJourney {
   right: Right;
   track: Track;
   fare: Fare;
+  /** With `throughLineYen`, the fares of the through lines on its track. */
   fareYen: number;
+  throughLineYen: number;
   datedRoute: DatedRoute;
 }
 
@@ -42,8 +45,10 @@ export function createJourneyCollector(party: Party, { getRight }: RightRegistry
     // What an under-six with a seat pays depends on the trains, and not only on the track.
     const right = getRight(leg.index, party.seatedInfants > 0 ? formatJourneyId(fare.rides) : getTrackKey(track));
     return getOrInsert(choicesByRight, right, () => {
-      journeys.push({ leg, right, track, fare, fareYen: sumForParty(fare, party), datedRoute });
-      return [{ need: { rights: [right], usage: NO_USAGE }, yen: 0 }];
+      const throughLineYen = sumFares(listThroughLineFares(fare.rides, datedRoute)!, party);
+      const fareYen = sumForParty(fare, party) + throughLineYen;
+      journeys.push({ leg, right, track, fare, fareYen, throughLineYen, datedRoute });
+      return [{ need: { rights: [right], usage: NO_USAGE }, yen: -throughLineYen }];
     });
   }
 

@@ -2,15 +2,13 @@ import { getPurchaseEffortYen, weighCost } from '@/models/plan/costs';
 import { NO_EXCLUSION } from '@/models/plan/problem/exclusions';
 import type { PlanLeg } from '@/models/plan/problem/trip';
 import type { Offer } from '@/models/plan/problem/types';
-import { halveAmount } from '@/models/tariff/childFares';
 import { findRevisionDate } from '@/models/tariff/fareConditions';
-import { findTicketFare } from '@/models/tariff/jr/fare';
 import type { Chain } from '@/models/tariff/stopovers/chain';
 import { getStopoverTicket, mayBeValid } from '@/models/tariff/stopovers/ticket';
 import type { Track } from '@/models/tariff/stopovers/track';
 import { getHeadcount } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
-import { findJourneyTrack } from '@/models/trips/stopoverFares';
+import { findJourneyTrack, priceStopoverTicket } from '@/models/trips/stopoverFares';
 import { sumBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
@@ -28,15 +26,14 @@ export interface TicketRoute {
 export interface TicketOffer extends Offer {
   slack: number;
   sideFaresYen: number;
-  /** How many tracks of its chain are not among its journeys, such as bridges. */
-  extraTrackCount: number;
+  /** Its bridges and other tracks that it does not pay for, plus the journeys that it pays for but is not made from. */
+  mismatchCount: number;
 }
 
 function quoteChain(chain: Chain, date: IsoDate) {
   const ticket = mayBeValid(chain, 1) && getStopoverTicket(chain);
-  const fare = ticket && findTicketFare(ticket, date);
-  if (!fare) return null;
-  return { ticket, adultYen: fare.amount.yen, childYen: halveAmount(fare.amount, 'down').yen };
+  const fare = ticket && priceStopoverTicket(ticket, date);
+  return fare ? { ticket, adultYen: fare.adult.yen, childYen: fare.child.yen } : null;
 }
 
 const getQuoter = memoizeByIdentity((chain: Chain) => memoizeByValue((date: IsoDate) => quoteChain(chain, date)));
@@ -78,6 +75,7 @@ export function listOffers(
     const tracks = chain.ranges.map(({ track }) => track);
     const segmentIds = tracks.map(findStoredId);
     if (!segmentIds.every((segmentId) => segmentId !== null)) return [];
+    const matchCount = journeys.filter(({ track }) => tracks.includes(track)).length;
     return {
       purchase: { kind: 'stopover_ticket', segmentIds, startDate, isBought: false },
       entitlement: null,
@@ -87,7 +85,7 @@ export function listOffers(
       exclusion: NO_EXCLUSION,
       slack,
       sideFaresYen,
-      extraTrackCount: tracks.filter((track) => journeys.every((journey) => journey.track !== track)).length,
+      mismatchCount: tracks.length + journeys.length - 2 * matchCount,
     };
   });
 }

@@ -54,7 +54,7 @@ function findPathFare(path: TrackPath, date: IsoDate): AdultFare | undefined {
   };
 }
 
-export function findTicketFare({ chargedPath: path, suburbanArea }: JrTicket, date: IsoDate): AdultFare | undefined {
+function findTicketFare({ chargedPath: path, suburbanArea }: JrTicket, date: IsoDate): AdultFare | undefined {
   const fare = findPathFare(path, date);
   if (!fare || !suburbanArea || path.edges.every((edge) => edge.isInOsakaZone)) return fare;
   const otherFares = listTablePaths(suburbanArea, getPathStationId(path, 0), getPathStationId(path, -1))

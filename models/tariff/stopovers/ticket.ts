@@ -64,12 +64,14 @@ function crossesItself(ticket: JrTicket): boolean {
 }
 
 /** JR counts a shinkansen and the older line beside it as one line. A loop of the two has halves of equal length. */
-function returnsByParallelLine({ path }: JrTicket, junctionIds: readonly string[]): boolean {
+function returnsByParallelLine({ path, group }: JrTicket): boolean {
   const loop = slicePath(path, path.stationIds.indexOf(getPathStationId(path, -1)));
-  return junctionIds.some((stationId) => {
-    const turnIndex = loop.stationIds.indexOf(stationId);
-    return turnIndex > 0 && 2 * getOperatingTenthsKm(slicePath(loop, turnIndex)) === getOperatingTenthsKm(loop);
-  });
+  const halfTenthsKm = getOperatingTenthsKm(loop) / 2;
+  const changeOffsets = group.rides
+    .map(({ fromStationId }) => loop.stationIds.indexOf(fromStationId))
+    .filter((index) => index > 0)
+    .map((index) => getOperatingTenthsKm(slicePath(loop, 0, index)));
+  return [0, ...changeOffsets].some((tenthsKm) => changeOffsets.includes(tenthsKm + halfTenthsKm));
 }
 
 /** Returns null unless JR sells `chain` as one ticket that allows a stopover at each of its junctions. */
@@ -82,6 +84,6 @@ export const getStopoverTicket = memoizeByIdentity(({ ranges }: Chain): Stopover
     validDayCount > 0 &&
     junctionIds.slice(0, -1).every((stationId) => canStopOver(ticket, stationId)) &&
     !crossesItself(ticket) &&
-    !returnsByParallelLine(ticket, junctionIds);
+    !returnsByParallelLine(ticket);
   return isValid ? { ...ticket, validDayCount, junctionIds } : null;
 });

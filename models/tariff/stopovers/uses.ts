@@ -77,7 +77,8 @@ function createUse(ticket: StopoverTicket, track: Track, entry: CutPoint, exit: 
   const journeyIndex = [group.firstRide.fromStationId, ...junctionIds].indexOf(entry.stationId);
   return {
     ...includeCityZones(ticket, { track, firstIndex: entry.index, lastIndex: exit.index }),
-    usedTenthsKm: isEnd ? Infinity : exit.tenthsKm,
+    // Staff may keep a ticket that is shown in its destination's zone, even with a side fare.
+    usedTenthsKm: isEnd || isInZone(ticket.destinationZone, track.stationIds.at(-1)!) ? Infinity : exit.tenthsKm,
     isAsBought: junctionIds[journeyIndex] === exit.stationId,
   };
 }

@@ -1,7 +1,7 @@
 import { getStation } from '@/models/content/network';
 import { COVER_LEVELS } from '@/models/passes/coverage';
 import type { DatedRoute } from '@/models/passes/datedRoute';
-import type { Fare } from '@/models/passes/fares';
+import { type Fare, isJrBaseFare } from '@/models/passes/fares';
 import { getPayment } from '@/models/tariff/payment';
 import { listGateToGateGroups } from '@/models/trips/gateGroups';
 import { getFarePrice, sumForParty } from '@/models/trips/party';
@@ -36,11 +36,21 @@ function getChargePayment(fare: Fare, datedRoute: DatedRoute, payment: LegPaymen
   return { kind: 'ic', adultIcYen: fare.adult.icYen, partyIcYen: sumForParty(fare, party, 'icYen') };
 }
 
-export function listChargedFares({ fares, tickets }: LegPayment): readonly Fare[] {
-  if (tickets.length === 0) return fares;
-  return fares.flatMap((fare) => {
-    const ticket = tickets.find(({ replacedFare }) => replacedFare === fare);
-    return ticket ? listSideFares(ticket) : fare;
+/** Returns the stopover ticket that pays some of `fare`: a JR base fare, or that of a through line between JR rides. */
+export function findPayingTicket({ tickets }: LegPayment, fare: Fare) {
+  return tickets.find((ticket) =>
+    isJrBaseFare(fare)
+      ? ticket.replacedFare === fare
+      : fare.kind === 'base' && includesRide(ticket, fare.firstRideIndex),
+  );
+}
+
+export function listChargedFares(payment: LegPayment): readonly Fare[] {
+  if (payment.tickets.length === 0) return payment.fares;
+  return payment.fares.flatMap((fare) => {
+    const ticket = findPayingTicket(payment, fare);
+    if (!ticket) return fare;
+    return isJrBaseFare(fare) ? listSideFares(ticket) : [];
   });
 }
 

@@ -18,7 +18,7 @@ import { listTicketUses, type TicketUse } from '@/models/tariff/stopovers/uses';
 import { getOwnFareYen, paysOwnFare } from '@/models/trips/ownFares';
 import { memoizeByPartyFares, sumFares, sumForParty } from '@/models/trips/party';
 import type { OwnFareJourney, Party } from '@/models/trips/records';
-import { listSideFares, type SplitFare, splitFare } from '@/models/trips/stopoverFares';
+import { getReplacementYen, type SplitFare, splitFare } from '@/models/trips/stopoverFares';
 import { memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 
 import type { Holding, ProductHolding, TicketHolding } from './holdings';
@@ -154,7 +154,7 @@ export function createTicketPaymentLister(holding: TicketHolding, datedRoute: Da
       for (const fare of payment.fares) {
         if (!isJrBaseFare(fare) || payment.tickets.some(({ replacedFare }) => replacedFare === fare)) continue;
         for (const replacement of listReplacements(fare)) {
-          const owedYen = payment.owedYen - sumForParty(fare, party) + sumFares(listSideFares(replacement), party);
+          const owedYen = payment.owedYen - sumForParty(fare, party) + getReplacementYen(replacement, party);
           allPayments.push({ ...payment, tickets: [...payment.tickets, replacement], owedYen });
         }
       }

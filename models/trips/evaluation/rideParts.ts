@@ -7,7 +7,7 @@ import { sliceRoute, type Span } from '@/models/passes/spans';
 import type { Ride } from '@/models/routing/types';
 import { getRequired, minBy, sumBy } from '@/utils/collections';
 
-import { includesRide } from './charges';
+import { findPayingTicket, includesRide } from './charges';
 import type { Holding } from './holdings';
 import type { HeldCover, LegPayment } from './legPayments';
 import { type HeldPass, listRefusals } from './refusals';
@@ -63,7 +63,7 @@ function listBasePayers(fare: Fare, rideIndex: number, { payment, chargesByFare,
     const payer: Payer = { kind: 'charge', charge: getRequired(chargesByFare, owedFare) };
     return { rides: owedFare.rides, firstRideIndex: owedFare.firstRideIndex, payer };
   };
-  const ticket = payment.tickets.find(({ replacedFare }) => replacedFare === fare);
+  const ticket = findPayingTicket(payment, fare);
   const pieces = ticket
     ? [
         ...ticket.leadingFares.map(describeFare),

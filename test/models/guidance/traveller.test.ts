@@ -91,6 +91,9 @@ describe.each(PREFERENCES)('a traveller who follows the steps of the %s plan', (
       'a ticket that pays for part of a leg in its gap',
       ['1 niigata>akita', '1 akita>sendai-miyagi', '3 akita>niigata', '4 niigata>tokyo'],
     ],
+    ['one ticket across the Chizu Express', ['1 tokyo>kyoto', '2 kyoto>tottori super-hakuto']],
+    ['one ticket across the Ise Railway', ['1 tokyo>nagoya', '2 nagoya>shingu nanki']],
+    ['a loop from Kyoto that ends at Yamashina', ['1 kyoto>tokyo', '3 tokyo>kanazawa', '6 kanazawa>kyoto']],
     ['across the Aoimori Railway', ['1 tokyo>ominato', '2 ominato>aomori', '3 aomori>sapporo', '6 sapporo>tokyo']],
   ])('rides %s for the plan’s total', (_name, legTexts) => {
     expectStepsToWork(buildLegs(legTexts), { preference, adults: 3, children: 1 });
@@ -103,6 +106,12 @@ describe.each(PREFERENCES)('a traveller who follows the steps of the %s plan', (
       expectStepsToWork(legs, { ...terms, preference });
     },
   );
+});
+
+test('a traveller who changes to the Chizu Express outside the gates buys one ticket for the whole way', () => {
+  const [leg] = buildLegs(['1 okayama>harima-tokusa']);
+  const segmentId = 'okayama~local.jr-sanyo~kamigori~chizu-express-local~sayo~local.jr-kishin~harima-tokusa';
+  expectStepsToWork([{ ...leg, segmentId }], { preference: 'keep_routes' });
 });
 
 test.each(PASSES.filter(({ scope }) => scope === 'city' || scope === 'private'))(

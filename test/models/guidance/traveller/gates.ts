@@ -87,7 +87,7 @@ function endVisitorJourney(document, { hops }) {
 }
 
 /** Says whether the gate keeps `document` after `hops`. `nextHop` is the one behind a transfer gate. */
-function keepsDocument(traveller, document, step, hops, nextHop) {
+function keepsDocument(traveller, document, step, { hops, nextHop, presentedDocuments }) {
   if (document.kind === 'pass') return false;
   if (document.trains) {
     const isAtEnd = hops.some((hop) => hop.section === document.sections.at(-1));
@@ -96,14 +96,18 @@ function keepsDocument(traveller, document, step, hops, nextHop) {
       ['tokyo-metro', 'toei'].includes(getRailwayId(hops.at(-1)));
     return isAtEnd || (step.gate === 'exit' && step.action === 'insert' && !isOrange);
   }
-  const nextTicket =
-    nextHop && listDocuments(traveller.wallet).find((other) => other.kind === 'fare' && paysBaseFare(other, nextHop));
-  if (nextHop && !nextTicket && paysBaseFare(document, nextHop)) return false;
+  // At a staffed gate, the traveller may also hand it in and go on with a pass or another ticket.
+  const isHandedIn =
+    step.action === 'show' && step.returnedItems.every((item) => traveller.wallet.documents.get(item) !== document);
+  const takesOver = (other) =>
+    (other.kind === 'fare' || (isHandedIn && other !== document)) && paysBaseFare(other, nextHop);
+  if (nextHop && !listDocuments(traveller.wallet).some(takesOver) && paysBaseFare(document, nextHop)) return false;
   if (document.kind === 'visitor_ticket') {
     endVisitorJourney(document, traveller);
     return true;
   }
-  const ticketHops = hops.filter((hop) => paysBaseFare(document, hop));
+  const hasSideFare = (hop) => presentedDocuments.some((other) => other.kind === 'fare' && paysBaseFare(other, hop));
+  const ticketHops = hops.filter((hop) => paysBaseFare(document, hop) && !hasSideFare(hop));
   return endStopoverRide(document, ticketHops.at(-1).section.toStationId);
 }
 
@@ -122,7 +126,7 @@ function passLaterGate(traveller, step, nextHop) {
 
   step.items.forEach((item, index) => {
     const document = documents[index];
-    const isKept = keepsDocument(traveller, document, step, hops, nextHop);
+    const isKept = keepsDocument(traveller, document, step, { hops, nextHop, presentedDocuments: documents });
     check(isKept || step.returnedItems.includes(item), `The ${item.kind} is left in the gate at ${step.station.id}`);
     check(!isKept || !step.returnedItems.includes(item), `The gate at ${step.station.id} keeps the ${item.kind}`);
     document.isGone = isKept && !(document.product?.isRoundTrip && document.journeyCount === 1);

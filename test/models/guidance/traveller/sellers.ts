@@ -3,7 +3,11 @@ import { listLineSections, sumTenthsKm } from '@/models/content/lineSections';
 import { getStation } from '@/models/content/network';
 import { findCity } from '@/models/content/search/cities';
 import { priceBaseFares } from '@/models/tariff/baseFare';
+import { mergeFares } from '@/models/tariff/fareResults';
+import { priceJrTicket } from '@/models/tariff/jr/fare';
+import { buildJrTicket } from '@/models/tariff/jr/tickets';
 import { priceNozomiTicket } from '@/models/tariff/nozomiTicket';
+import { createRideGroup, isJrRide } from '@/models/tariff/rideGroups';
 import { priceSurcharges } from '@/models/tariff/surcharges';
 import { groupBy, minBy, sumBy } from '@/utils/collections';
 import { addIsoDays } from '@/utils/dates';
@@ -94,20 +98,22 @@ function listLineRides(line, from, to) {
   return minBy(routes, (rides) => sumTenthsKm(rides.flatMap((ride) => ride.sections)));
 }
 
+/** The tariff closes a loop only at a station where a ride starts. A line may pass `station` without a stop. */
+function splitRideAt(ride, station) {
+  const { line } = ride.sections[0];
+  const [from, to] = [ride.fromStationId, ride.toStationId].map(getStation);
+  if (station === from || station === to) return ride;
+  const rides = [listLineRides(line, from, station), listLineRides(line, station, to)].flatMap((half) => half ?? []);
+  return sumTenthsKm(rides.flatMap(({ sections }) => sections)) === sumTenthsKm(ride.sections) ? rides : ride;
+}
+
 /** Reads the route as a clerk does from the staff card: a line, then each station and the line that it leads to. */
 function readVia({ from, to, via }) {
   const stations = [from, ...via.filter((_, index) => index % 2 === 1), to];
   const lines = via.filter((_, index) => index % 2 === 0);
   return lines
     .flatMap((line, index) => listLineRides(line, stations[index], stations[index + 1]))
-    .flatMap((ride) => {
-      // The tariff closes a loop only at a station where a ride starts.
-      const passesEnd = ride.sections.slice(1).some((section) => section.fromStationId === to.id);
-      const { line } = ride.sections[0];
-      return passesEnd
-        ? [buildLineRide(line, ride.fromStationId, to.id), buildLineRide(line, to.id, ride.toStationId)]
-        : ride;
-    });
+    .flatMap((ride) => splitRideAt(ride, to));
 }
 
 /** Joins the parts of each ride that `ticket` names. */
@@ -118,6 +124,18 @@ function listTicketRides({ parts }) {
     sections: rideParts.flatMap((part) => part.ride.sections),
     stopIds: [...new Set(rideParts.flatMap((part) => part.ride.stopIds))],
   }));
+}
+
+/** Measured from a city's centre, a loop can leave and enter it on the same track. `priceBaseFares` would split that. */
+function priceCircularTicket(rides, options) {
+  const jrFare = priceJrTicket(buildJrTicket(createRideGroup(rides, 0)), options);
+  return mergeFares([
+    jrFare,
+    priceBaseFares(
+      rides.filter((ride) => !isJrRide(ride)),
+      options,
+    ),
+  ]);
 }
 
 export function sellStopoverTicket(traveller, { purchase }) {
@@ -152,7 +170,7 @@ export function sellStopoverTicket(traveller, { purchase }) {
     traveller,
     purchase,
     document,
-    priceForParty(priceBaseFares, rides, { date: firstDate }, price),
+    priceForParty(purchase.isCircular ? priceCircularTicket : priceBaseFares, rides, { date: firstDate }, price),
     price.partyYen,
   );
 }

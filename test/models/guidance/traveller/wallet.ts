@@ -31,6 +31,8 @@ const FREE_ROUTE_ENDS = [
   'osaka tennoji',
   'omi-shiotsu yamashina',
   'akabane nippori',
+  // The trains by way of Oku do not stop at Nippori.
+  'akabane ueno',
   'akabane omiya-saitama',
   'shinagawa tsurumi',
   'mori onuma',
@@ -64,7 +66,9 @@ export function paysBaseFare(document, hop) {
     case 'fare':
       return document.sections.includes(hop.section);
     case 'stopover_ticket':
-      return hop.section.operator.group === 'jr' && isAlongStopoverTicket(document, hop);
+      return hop.section.operator.group === 'jr'
+        ? isAlongStopoverTicket(document, hop)
+        : document.sections.includes(hop.section);
     case 'visitor_ticket':
       return isInArea(document.family.area, hop.section);
     case 'pass':
