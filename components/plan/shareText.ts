@@ -6,7 +6,6 @@ import { formatPurchaseName } from '@/components/wording/productText';
 import { FARES_AS_OF } from '@/constants/dataVersion';
 import type { Engine } from '@/hooks/useEngine';
 import type { PlanAdvice } from '@/models/plan/adviceTypes';
-import { hasNoFare } from '@/models/trips/evaluation/hasNoFare';
 import type { EvaluatedLeg, ValidPurchase } from '@/models/trips/evaluation/types';
 import type { Trip } from '@/models/trips/records';
 import type { JudgedTrip, TripAssessment } from '@/models/trips/verdict/types';
@@ -33,7 +32,7 @@ const hasEstimatedCharge = (leg: EvaluatedLeg) =>
 
 function formatOwedAmount(evaluatedLeg: EvaluatedLeg): string {
   const { owedYen, purchases } = evaluatedLeg;
-  if (hasNoFare(evaluatedLeg)) return t`No price`;
+  if (evaluatedLeg.hasNoFare) return t`No price`;
   const amount = formatFare(owedYen, hasEstimatedCharge(evaluatedLeg));
   if (purchases.length === 0) return amount;
   return owedYen === 0 ? t`Nothing more to pay` : t`${amount} more to pay`;

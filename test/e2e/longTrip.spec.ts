@@ -2,38 +2,38 @@ import { buildSavedItinerary, GRAND_TOUR } from '@/test/support/itineraries';
 import { buildOwnFareLeg, buildTrip } from '@/test/support/savedData';
 import { addIsoDays } from '@/utils/dates';
 
-import { expect } from './support/fixtures';
+import { expect, test as coldTest } from './support/fixtures';
 import { addLeg, performTouchGesture } from './support/tripScreens';
 import { openApp, warmTest as test } from './support/warmTest';
 
-test('far down a long trip, a drag past one leg moves by one position', async ({
-  page,
-  seedSavedData,
-  readSavedData,
-}) => {
-  const legs = Array.from({ length: 30 }, (_, index) =>
-    buildOwnFareLeg({ from: { stationId: null, name: 'Hotel' }, to: { stationId: null, name: `Stop ${index}` } }),
-  );
-  await seedSavedData({ trips: [buildTrip()], legs });
-  await openApp(page, '/trips/trip-1');
-  await expect(page.getByRole('button', { name: 'Use this plan' })).toBeEnabled();
-  await page.getByRole('button', { name: /^Day 1/ }).tap();
+// These drags are unreliable on the shared page.
+coldTest(
+  'far down a long trip, a drag past one leg moves by one position',
+  async ({ page, seedSavedData, readSavedData }) => {
+    const legs = Array.from({ length: 30 }, (_, index) =>
+      buildOwnFareLeg({ from: { stationId: null, name: 'Hotel' }, to: { stationId: null, name: `Stop ${index}` } }),
+    );
+    await seedSavedData({ trips: [buildTrip()], legs });
+    await page.goto('/trips/trip-1');
+    await expect(page.getByRole('button', { name: 'Use this plan' })).toBeEnabled();
+    await page.getByRole('button', { name: /^Day 1/ }).tap();
 
-  // The list renders and measures its rows in batches, so it is scrolled a screen at a time.
-  const getDragHandle = (index) =>
-    page.getByLabel(`Options for Hotel to Stop ${index}`, { exact: true }).locator('..').getByTestId('drag-handle');
-  for (let index = 4; index <= 20; index += 4) {
-    await getDragHandle(index).evaluate((element) => element.scrollIntoView({ block: 'center' }));
-    await expect(getDragHandle(index + 4)).toBeAttached();
-    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
-  }
+    // The list renders and measures its rows in batches, so it is scrolled a screen at a time.
+    const getDragHandle = (index) =>
+      page.getByLabel(`Options for Hotel to Stop ${index}`, { exact: true }).locator('..').getByTestId('drag-handle');
+    for (let index = 4; index <= 20; index += 4) {
+      await getDragHandle(index).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+      await expect(getDragHandle(index + 4)).toBeAttached();
+      await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+    }
 
-  await performTouchGesture(getDragHandle(20), { offsetY: 170, holdMs: 300 });
+    await performTouchGesture(getDragHandle(20), { offsetY: 170, holdMs: 300 });
 
-  const getLegIndex = async () =>
-    (await readSavedData()).legsByTripId['trip-1'].findIndex(({ id }) => id === legs[20].id);
-  await expect.poll(getLegIndex).toBe(21);
-});
+    const getLegIndex = async () =>
+      (await readSavedData()).legsByTripId['trip-1'].findIndex(({ id }) => id === legs[20].id);
+    await expect.poll(getLegIndex).toBe(21);
+  },
+);
 
 test('a 15-day trip of 38 legs fits in three screens, with its banner', async ({ page, seedSavedData }) => {
   const savedData = buildSavedItinerary(GRAND_TOUR);
@@ -67,10 +67,10 @@ test('a trip that is under way opens at today, unfolded', async ({ page, seedSav
   await expect(page.getByRole('button', { name: 'Options for Kyoto to Hiroshima' })).toBeInViewport();
 });
 
-test('a leg dragged below a folded day joins that day', async ({ page, seedSavedData, readSavedData }) => {
+coldTest('a leg dragged below a folded day joins that day', async ({ page, seedSavedData, readSavedData }) => {
   await page.setViewportSize({ width: 390, height: 1400 });
   await seedSavedData(buildSavedItinerary(GRAND_TOUR));
-  await openApp(page, '/trips/trip-1');
+  await page.goto('/trips/trip-1');
   await expect(page.getByRole('button', { name: 'Use this plan' })).toBeEnabled();
   await page.getByRole('button', { name: /^Day 1 / }).tap();
   await performTouchGesture(page.getByTestId('drag-handle'), { offsetY: 80, holdMs: 300 });

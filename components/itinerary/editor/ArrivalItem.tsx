@@ -16,7 +16,6 @@ import { type Engine, useEngine } from '@/hooks/useEngine';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
 import type { ArrivalRow } from '@/models/itinerary/itineraryRows';
-import { hasNoFare } from '@/models/trips/evaluation/hasNoFare';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
 
 import type { EditorControls } from './editorTypes';
@@ -34,7 +33,7 @@ const MIN_TRANSPORT_WIDTH = 80;
 function describeTravel(engine: Engine, mainLeg: EvaluatedLeg | undefined): string {
   if (!mainLeg) return t`No travel counted`;
   if (engine.isSameStationWalk(mainLeg.leg)) return t`Walk`;
-  const isUnknown = mainLeg.kind === 'own_fare' && hasNoFare(mainLeg) && !mainLeg.leg.mode;
+  const isUnknown = mainLeg.kind === 'own_fare' && mainLeg.hasNoFare && !mainLeg.leg.mode;
   return isUnknown ? t`Your own way` : formatTransport(mainLeg);
 }
 

@@ -4,7 +4,6 @@ import { AppText } from '@/components/ui/AppText';
 import { formatNoRouteReason } from '@/components/wording/noRouteText';
 import { useTheme } from '@/hooks/useTheme';
 import type { Connection } from '@/models/itinerary/types';
-import { hasNoFare } from '@/models/trips/evaluation/hasNoFare';
 import type { EvaluatedLeg } from '@/models/trips/evaluation/types';
 import { joinSentences } from '@/utils/sentences';
 
@@ -17,7 +16,7 @@ interface MissingFareNoteProps {
 /** Says that the answer leaves out a fare, and why. Renders nothing if every leg has one. */
 export function MissingFareNote({ connections, legs }: MissingFareNoteProps) {
   const { ink } = useTheme().tones.caution;
-  if (!legs.some(hasNoFare)) return null;
+  if (!legs.some((leg) => leg.hasNoFare)) return null;
   const reason = connections.find(({ noRouteReason }) => noRouteReason)?.noRouteReason;
   return (
     <AppText variant="caption" color={ink}>

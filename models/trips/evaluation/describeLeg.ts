@@ -106,6 +106,7 @@ function describeRouteLeg<Input extends LegDraft>(
     reroute: describeReroute(routes),
     owedYen: context.payment.owedYen,
     adultOwedYen: sumBy(listChargedFares(context.payment), ({ adult }) => adult.yen),
+    hasNoFare: false,
     get segment() {
       return getAdultSegment(routes.ridden);
     },
@@ -139,6 +140,7 @@ function describeOwnFareLeg<Input extends LegDraft>(
     purchases,
     owedYen: payment.owedYen,
     adultOwedYen: purchases.length > 0 ? 0 : (leg.fareYen ?? 0),
+    hasNoFare: leg.fareYen === null,
     chips: listPassChips(cover, planPurchases),
     planChips: listPurchaseChips(cover),
   };
@@ -153,5 +155,14 @@ export function describeLeg<Input extends LegDraft>(
   if (leg.kind === 'own_fare') return describeOwnFareLeg(leg as Input & OwnFareJourney, context);
   const routeLeg = leg as Input & RouteJourney;
   if (routes) return describeRouteLeg(routeLeg, routes, context);
-  return { kind: 'unpriced', leg: routeLeg, purchases: [], owedYen: 0, adultOwedYen: 0, chips: [], planChips: [] };
+  return {
+    kind: 'unpriced',
+    leg: routeLeg,
+    purchases: [],
+    owedYen: 0,
+    adultOwedYen: 0,
+    hasNoFare: true,
+    chips: [],
+    planChips: [],
+  };
 }

@@ -11,7 +11,6 @@ import { batchSteps, mapInSteps, runTask, type Task } from '@/utils/task';
 import { listChargedFares } from './charges';
 import { describeLeg, type LegRoutes } from './describeLeg';
 import { describePurchase } from './describePurchases';
-import { hasNoFare } from './hasNoFare';
 import { type EvaluationContext, type Holding, resolvePurchase } from './holdings';
 import { sumForgoneByReroute } from './icSavings';
 import type { HeldPass } from './refusals';
@@ -76,7 +75,7 @@ function summarizePlan<Input extends LegDraft>(
     forgoneIcSavingYen,
     estimateReasons: listDistinctReasons(prices.flatMap((price) => price.estimateReasons)),
     marginYen: sumBy(prices, (price) => price.marginYen),
-    omittedLegIndexes: listIndexes(legs, hasNoFare),
+    omittedLegIndexes: listIndexes(legs, (leg) => leg.hasNoFare),
   };
 }
 

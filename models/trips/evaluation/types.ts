@@ -126,6 +126,8 @@ interface EvaluatedLegBase {
   /** What is left to pay, for the party and for one adult. */
   owedYen: number;
   adultOwedYen: number;
+  /** Such a leg is left out of every total. */
+  hasNoFare: boolean;
   /** How the leg is paid for without a pass and then, if the plan holds a pass, what that covers. */
   chips: readonly LegChip[];
   /** For a plan in use: the purchases that pay or, without any, how the leg is paid for. */

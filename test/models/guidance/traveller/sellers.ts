@@ -104,7 +104,9 @@ function splitRideAt(ride, station) {
   const [from, to] = [ride.fromStationId, ride.toStationId].map(getStation);
   if (station === from || station === to) return ride;
   const rides = [listLineRides(line, from, station), listLineRides(line, station, to)].flatMap((half) => half ?? []);
-  return sumTenthsKm(rides.flatMap(({ sections }) => sections)) === sumTenthsKm(ride.sections) ? rides : ride;
+  const detourTenthsKm = sumTenthsKm(rides.flatMap(({ sections }) => sections)) - sumTenthsKm(ride.sections);
+  // Parallel tracks differ by less than a kilometre.
+  return Math.abs(detourTenthsKm) < 10 ? rides : ride;
 }
 
 /** Reads the route as a clerk does from the staff card: a line, then each station and the line that it leads to. */

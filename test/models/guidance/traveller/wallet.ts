@@ -40,11 +40,21 @@ const FREE_ROUTE_ENDS = [
   ...['yamashina', 'kanayama', 'shiojiri', 'nishi-kokura', 'higashi-kanagawa', 'utazu'].map((id) => `${id} ${id}`),
 ];
 
+/** Osaka and Shin-Kobe are on parallel lines. By the ends of a hop on one: the stations around it on the other. */
+const PARALLEL_STATION_IDS = {
+  'osaka shin-osaka': ['shin-kobe', 'shin-osaka'],
+  'nishi-akashi shin-kobe': ['nishi-akashi', 'osaka'],
+};
+
 /** A shinkansen and the old line beside it count as one, so `hop` may lie between two stations of the ticket's route. */
 function isAlongStopoverTicket({ stationIds, sections, usedIndex, originZoneIds, destinationZoneIds }, hop) {
   const { section, legSections } = hop;
   const isInZone = (zoneIds) => zoneIds.includes(section.fromStationId) && zoneIds.includes(section.toStationId);
   if ((usedIndex === 0 && isInZone(originZoneIds)) || isInZone(destinationZoneIds)) return true;
+  if (stationIds.includes(section.fromStationId, usedIndex + 1) && destinationZoneIds.includes(section.toStationId))
+    return true;
+  const parallelIds = PARALLEL_STATION_IDS[[section.fromStationId, section.toStationId].sort().join(' ')];
+  if (parallelIds?.every((id) => stationIds.includes(id, usedIndex))) return true;
 
   const hopIndex = legSections.indexOf(section);
   const startIndex = legSections.findLastIndex(
