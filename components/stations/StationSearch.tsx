@@ -2,10 +2,10 @@ import { t } from '@lingui/core/macro';
 import { FlashList } from '@shopify/flash-list';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { Fragment, type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DividedRows, Divider } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Heading } from '@/components/ui/Heading';
 import { Column } from '@/components/ui/Layout';
@@ -34,15 +34,13 @@ export interface StationSearchProps {
 
 const MAX_QUERY_LENGTH = 200;
 
-/** The rows that fit above the keyboard. The list, which renders several times to measure, follows the first frame. */
+/** The rows that fit above the keyboard. The rest are mounted after the first frame. */
 const INITIAL_ROW_COUNT = 3;
 
 /** About one row. FlashList mounts this much beyond the viewport before the first frame of each query. */
 const DRAW_DISTANCE = 100;
 
 type SearchResult = StationSummary & Partial<StationMatch>;
-
-const getResultKey = ({ station, place }: SearchResult) => `${station.id} ${place?.id}`;
 
 function getResultsTitle(query: string, firstResult: SearchResult): string {
   if (query === '') return t`Common stations`;
@@ -57,8 +55,8 @@ export function StationSearch({ onChoose, onPickText, contextStationIds, autoFoc
   const results: SearchResult[] = query === '' ? listCommonStations() : searchStations(query, contextStationIds);
 
   // FlashList 2.0 mutates its state while it renders, so it cannot take the interruptible render of `useDeferredMount`.
-  const [isListMounted, setIsListMounted] = useState(false);
-  useEffect(() => void waitForPaint().then(() => setIsListMounted(true)), []);
+  const [areAllRowsMounted, setAreAllRowsMounted] = useState(false);
+  useEffect(() => void waitForPaint().then(() => setAreAllRowsMounted(true)), []);
 
   useEffect(prepareStationSearch, [prepareStationSearch]);
 
@@ -94,14 +92,6 @@ export function StationSearch({ onChoose, onPickText, contextStationIds, autoFoc
     </>
   );
 
-  const renderResult = (result: SearchResult) => (
-    <StationRow
-      summary={result}
-      place={result.place}
-      onPress={() => onChoose(result.choice ?? { stationId: result.station.id })}
-    />
-  );
-
   return (
     <Column isFlexible>
       <View style={styles.inset}>
@@ -114,31 +104,26 @@ export function StationSearch({ onChoose, onPickText, contextStationIds, autoFoc
           onChangeText={setText}
         />
       </View>
-      {isListMounted ? (
-        <FlashList
-          // Each query gets a new list: FlashList 2.0 keeps its offset, and throws on a late layout event of a removed row.
-          key={query}
-          {...SCROLL_PROPS}
-          data={results}
-          keyExtractor={getResultKey}
-          renderItem={({ item }) => renderResult(item)}
-          drawDistance={DRAW_DISTANCE}
-          ItemSeparatorComponent={Divider}
-          ListHeaderComponent={header || null}
-          ListEmptyComponent={noMatch}
-          ListFooterComponent={typedTextOption || null}
-          maintainVisibleContentPosition={{ disabled: true }}
-        />
-      ) : (
-        <>
-          {header}
-          <DividedRows>
-            {results.slice(0, INITIAL_ROW_COUNT).map((result) => (
-              <Fragment key={getResultKey(result)}>{renderResult(result)}</Fragment>
-            ))}
-          </DividedRows>
-        </>
-      )}
+      <FlashList
+        // Each query gets a new list: FlashList 2.0 keeps its offset, and throws on a late layout event of a removed row.
+        key={query}
+        {...SCROLL_PROPS}
+        data={areAllRowsMounted ? results : results.slice(0, INITIAL_ROW_COUNT)}
+        keyExtractor={({ station, place }) => `${station.id} ${place?.id}`}
+        renderItem={({ item }) => (
+          <StationRow
+            summary={item}
+            place={item.place}
+            onPress={() => onChoose(item.choice ?? { stationId: item.station.id })}
+          />
+        )}
+        drawDistance={DRAW_DISTANCE}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={header || null}
+        ListEmptyComponent={noMatch}
+        ListFooterComponent={typedTextOption || null}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
     </Column>
   );
 }
