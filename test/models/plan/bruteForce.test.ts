@@ -68,6 +68,7 @@ const CHOSEN_TRIPS = [
   ],
   [['1 hakata>kurokawa-onsen', '3 kurokawa-onsen>beppu', '5 beppu>hakata'], { adults: 2 }],
   [['1 osaka>tokushima', '2 tokushima>osaka'], FAMILY],
+  [['1 tottori>nagoya', '4 nagoya>iseshi'], { children: 2, preference: 'keep_routes' }],
 ];
 
 /** Each needs a stopover ticket that crosses a gap or leaves out a loop. */

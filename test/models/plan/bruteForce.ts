@@ -29,12 +29,19 @@ export function getWeightedYen({ totalYen, forgoneIcSavingYen, purchases, legs }
   return totalYen + forgoneIcSavingYen + purchaseWeight + getRouteWeight(effortYen, terms);
 }
 
-/** Describes an owed JR base fare as a leg of its own. */
+/** Describes an owed JR base fare as a leg of its own. Its `fareYen` includes any through line on the way. */
 function convertCharge(charge, parts, leg) {
   const isCharged = parts.map(({ baseFare }) => baseFare.charge === charge);
-  const rides = parts.slice(isCharged.indexOf(true), isCharged.lastIndexOf(true) + 1).map(({ ride }) => ride);
+  const journeyParts = parts.slice(isCharged.indexOf(true), isCharged.lastIndexOf(true) + 1);
+  const rides = journeyParts.map(({ ride }) => ride);
+  const charges = new Set(journeyParts.flatMap(({ baseFare }) => baseFare.charge ?? []));
   const ends = { fromStationId: charge.from.id, toStationId: charge.to.id };
-  return { ...leg, ...ends, segmentId: formatSegmentId({ ...ends, rides }), fareYen: charge.partyYen };
+  return {
+    ...leg,
+    ...ends,
+    segmentId: formatSegmentId({ ...ends, rides }),
+    fareYen: sumBy([...charges], ({ partyYen }) => partyYen),
+  };
 }
 
 const isRideBack = ({ isRoundTrip, from, to }, part) =>
@@ -51,10 +58,11 @@ function priceAlone(leg, { segmentId, effortYen }, purchases, terms) {
   const isReturn = purchases.some(({ productId }) => parts.some((part) => isRideBack(findProduct(productId), part)));
   const leastYen = isReturn ? 0 : owedYen - (leg.fromStationId === 'owakudani' ? getRopewayYen(charges) : 0);
   const jrCharges = charges.filter(({ label }) => label.kind === 'jr_base_fare');
+  const journeys = jrCharges.map((charge) => convertCharge(charge, parts, leg));
   return {
     segmentId,
-    journeys: jrCharges.map((charge) => convertCharge(charge, parts, leg)),
-    jrBaseYen: sumBy(jrCharges, ({ partyYen }) => partyYen),
+    journeys,
+    jrBaseYen: sumBy(journeys, ({ fareYen }) => fareYen),
     yen: leastYen + getRouteWeight(effortYen, terms),
   };
 }
