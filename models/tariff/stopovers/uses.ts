@@ -1,3 +1,4 @@
+import { turnsBackAt } from '@/models/tariff/paths';
 import { memoizeByIdentity } from '@/utils/lazy';
 
 import { canStopOver, isInZone, type StopoverTicket } from './ticket';
@@ -68,11 +69,19 @@ const getCutPointLister = memoizeByIdentity((ticket: StopoverTicket) =>
   memoizeByIdentity((track: Track) => listCutPoints(ticket, track)),
 );
 
+/** A fixed route is charged by its shorter way, but the ticket holds on the way ridden, as at Nishi-Oi. */
+function isOnFixedRouteDetour(ticket: StopoverTicket, stationId: string): boolean {
+  const track = getTicketTrack(ticket);
+  const index = track.stationIds.indexOf(stationId);
+  const isDoubledBack = index !== track.indexByStationId.get(stationId) || turnsBackAt(track, index);
+  return !isDoubledBack && !isInZone(ticket.originZone, stationId);
+}
+
 function createUse(ticket: StopoverTicket, track: Track, entry: CutPoint, exit: CutPoint): TicketUse | null {
   if (exit.tenthsKm - entry.tenthsKm < MIN_USE_TENTHS_KM) return null;
   const isEnd =
     exit.tenthsKm === getTicketTrack(ticket).totalTenthsKm || isInZone(ticket.destinationZone, exit.stationId);
-  if (!isEnd && !canStopOver(ticket, exit.stationId)) return null;
+  if (!isEnd && !canStopOver(ticket, exit.stationId) && !isOnFixedRouteDetour(ticket, exit.stationId)) return null;
   const { group, junctionIds } = ticket;
   const journeyIndex = [group.firstRide.fromStationId, ...junctionIds].indexOf(entry.stationId);
   return {

@@ -114,6 +114,11 @@ test('a traveller who changes to the Chizu Express outside the gates buys one ti
   expectStepsToWork([{ ...leg, segmentId }], { preference: 'keep_routes' });
 });
 
+test('a traveller whose stopover ticket meets a day pass at Nishi-Oi buys no side fare', () => {
+  const { legs, terms } = buildSeededTrip(2387);
+  expectStepsToWork(legs, { ...terms, preference: 'keep_routes' });
+});
+
 test.each(PASSES.filter(({ scope }) => scope === 'city' || scope === 'private'))(
   'a traveller who follows the steps tours the area of $id for the plan’s total',
   (pass) => {
