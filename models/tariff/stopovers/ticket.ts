@@ -1,6 +1,6 @@
 import type { CityZone } from '@/models/content/schemas/jrFares';
 import { buildJrTicket, type JrTicket } from '@/models/tariff/jr/tickets';
-import { getOperatingTenthsKm } from '@/models/tariff/jr/track';
+import { getOperatingTenthsKm, getTrackGraph, isShinkansenEdge } from '@/models/tariff/jr/track';
 import { getPathStationId, slicePath } from '@/models/tariff/paths';
 import { createRideGroup } from '@/models/tariff/rideGroups';
 import { memoizeByIdentity } from '@/utils/lazy';
@@ -74,6 +74,24 @@ function returnsByParallelLine({ path, group }: JrTicket): boolean {
   return [0, ...changeOffsets].some((tenthsKm) => changeOffsets.includes(tenthsKm + halfTenthsKm));
 }
 
+/** No shinkansen runs apart from its older line for longer than this. */
+const MAX_PARALLEL_TENTHS_KM = 1000;
+
+/** True if the route leaves its last shinkansen and goes back along the older line, as from Hiroshima to Saijo. */
+function endsBesideShinkansen({ path }: JrTicket): boolean {
+  const turnIndex = path.edges.map(isShinkansenEdge).lastIndexOf(true) + 1;
+  const backTenthsKm = getOperatingTenthsKm(slicePath(path, turnIndex));
+  if (backTenthsKm === 0 || backTenthsKm > MAX_PARALLEL_TENTHS_KM) return false;
+  let tenthsKm = 0;
+  for (let index = turnIndex - 1; index >= 0 && tenthsKm < MAX_PARALLEL_TENTHS_KM; index--) {
+    tenthsKm += path.edges[index]!.tenthsKm;
+    if (tenthsKm <= backTenthsKm || !isShinkansenEdge(path.edges[index]!)) continue;
+    const endTenthsKm = getTrackGraph().getDistance(getPathStationId(path, -1), getPathStationId(path, index));
+    if (endTenthsKm === tenthsKm - backTenthsKm) return true;
+  }
+  return false;
+}
+
 /** Returns null unless JR sells `chain` as one ticket that allows a stopover at each of its junctions. */
 export const getStopoverTicket = memoizeByIdentity(({ ranges }: Chain): StopoverTicket | null => {
   const rides = ranges.flatMap((range) => sliceTrack(range).rides);
@@ -84,6 +102,7 @@ export const getStopoverTicket = memoizeByIdentity(({ ranges }: Chain): Stopover
     validDayCount > 0 &&
     junctionIds.slice(0, -1).every((stationId) => canStopOver(ticket, stationId)) &&
     !crossesItself(ticket) &&
-    !returnsByParallelLine(ticket);
+    !returnsByParallelLine(ticket) &&
+    !endsBesideShinkansen(ticket);
   return isValid ? { ...ticket, validDayCount, junctionIds } : null;
 });

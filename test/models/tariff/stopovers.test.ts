@@ -41,6 +41,10 @@ test.each([
     'a route inside a suburban area that turns off between two stops of a rapid line',
     'azusa kofu>shinjuku, jr-chuo-rapid shinjuku>tokyo, jr-sobu-rapid tokyo>chiba; jr-chuo-sobu chiba>nishi-funabashi, jr-musashino nishi-funabashi>minami-urawa',
   ],
+  [
+    'a return by the old line to a station that the shinkansen bypasses',
+    'nozomi nagoya>hiroshima; jr-sanyo hiroshima>jike',
+  ],
   ['journeys that do not meet', 'nozomi tokyo>kyoto; sakura shin-osaka>hiroshima'],
   ['a stop in the origin’s zone', 'jr-yamanote shinjuku>shinagawa; nozomi shinagawa>kyoto'],
   ['a journey beyond the end of a loop', `${NAGANO_LOOP}; narita-express-shinjuku tokyo>narita-airport-terminal-1`],
