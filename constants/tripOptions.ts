@@ -10,6 +10,9 @@ export type Seat = (typeof SEATS)[number];
 export const PREFERENCES = ['balanced', 'keep_routes', 'lowest_price'] as const;
 export type Preference = (typeof PREFERENCES)[number];
 
+/** What a Balanced plan counts for each added minute of one traveller. */
+export const ADDED_MINUTE_EFFORT_YEN = 50;
+
 export const OWN_FARE_MODES = ['flight', 'bus', 'ferry', 'car'] as const;
 export type OwnFareMode = (typeof OWN_FARE_MODES)[number];
 

@@ -1,4 +1,4 @@
-import type { Preference } from '@/constants/tripOptions';
+import { ADDED_MINUTE_EFFORT_YEN, type Preference } from '@/constants/tripOptions';
 import type { Product } from '@/models/passes/types';
 import { estimateDepartureWaitMinutes } from '@/models/routing/runningTimes';
 import type { Route } from '@/models/routing/types';
@@ -13,7 +13,6 @@ import type { Cost } from './problem/types';
 
 const PURCHASE_EFFORT_YEN = 500;
 const MACHINE_PURCHASE_EFFORT_YEN = 100;
-const ADDED_MINUTE_EFFORT_YEN = 50;
 const ADDED_CHANGE_EFFORT_YEN = 300;
 
 /** Makes the smallest step of a fare outweigh a trip's whole effort. */

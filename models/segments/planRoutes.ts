@@ -1,3 +1,4 @@
+import { ADDED_MINUTE_EFFORT_YEN } from '@/constants/tripOptions';
 import { getStation, isAirport } from '@/models/content/network';
 import type { ReachedStop } from '@/models/routing/reachedRuns';
 import { listDistinctRoutes } from '@/models/routing/routes';
@@ -39,8 +40,7 @@ const MAX_USUAL_EXTRA_MINUTES = 80;
 const CORRIDOR_MARGIN_MINUTES = 20;
 const WIDE_INTERCHANGE_COUNT = 28;
 
-/** What a Balanced plan counts for added time. */
-const YEN_PER_SECOND = 50 / 60;
+const YEN_PER_SECOND = ADDED_MINUTE_EFFORT_YEN / 60;
 
 /** Fares are only estimated, so a route that comes this near to the best value may turn out to be better. */
 const ESTIMATE_MARGIN_YEN = 500;

@@ -8,7 +8,7 @@ import type { RunFares } from '@/models/routing/tradeOffs';
 import { getOrInsert, memoizeByIdentity, memoizeByValue } from '@/utils/lazy';
 import type { Task } from '@/utils/task';
 
-import { getSingleFares, listHops, sumFares } from './runFares';
+import { buildRunFares, getSingleFares, listHops } from './runFares';
 
 /** What can pay for rides ahead of a leg. A stopover ticket pays JR's base fares. */
 type Prepayment = Pass | 'stopover_ticket';
@@ -35,7 +35,7 @@ export const getPrepaidFares = memoizeByIdentity((run: Run): ReadonlyMap<Prepaym
     const fares =
       Math.min(...levels) >= COVER_LEVELS.full
         ? getFreeFares(run.stops.length)
-        : getOrInsert(faresByLevels, levels.join(''), () => sumFares(hops, levels));
+        : getOrInsert(faresByLevels, levels.join(''), () => buildRunFares(hops, levels));
     prepaidFares.set(prepayment, fares);
   }
 

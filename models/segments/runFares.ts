@@ -51,7 +51,7 @@ export function listHops({ pattern, stops }: Run): Hop[] {
  * `levels` are the cover levels by hop. A fixed charge is split equally between the start and the end of the stretch
  * that it is paid for, so that a ride costs the same in both directions.
  */
-export function sumFares(hops: readonly Hop[], levels: readonly number[]): RunFares {
+export function buildRunFares(hops: readonly Hop[], levels: readonly number[]): RunFares {
   const startYen = new Array<number>(hops.length + 1).fill(0);
   const endYen = startYen.slice();
   const entryYen = startYen.slice(1);
@@ -74,4 +74,4 @@ export function sumFares(hops: readonly Hop[], levels: readonly number[]): RunFa
 }
 
 /** Estimates the fares of a run for a traveller with no pass. */
-export const getSingleFares = memoizeByIdentity((run: Run) => sumFares(listHops(run), []));
+export const getSingleFares = memoizeByIdentity((run: Run) => buildRunFares(listHops(run), []));

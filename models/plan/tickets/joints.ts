@@ -12,6 +12,8 @@ export interface Joint {
   earlier: Track;
   later: Track;
   gapTenthsKm: number;
+  /** The gap plus the length of `later`. */
+  addedTenthsKm: number;
   /** An optimistic `getTierYen`, from distances alone. */
   minTierYen: readonly number[];
 }
@@ -48,7 +50,7 @@ export const getJointFinder = memoizeByIdentity((earlier: Track) => {
       ({ yenPerTenthKm }) =>
         addedTenthsKm * yenPerTenthKm + Math.min(0, sideFaresYen - 2 * maxSideTenthsKm * yenPerTenthKm),
     );
-    return { earlier, later, gapTenthsKm, minTierYen };
+    return { earlier, later, gapTenthsKm, addedTenthsKm, minTierYen };
   });
 });
 

@@ -51,7 +51,7 @@ function addEdge(source: JourneyNode, joint: Joint, target: JourneyNode) {
   }
   if (!mayPay) return;
   source.edges.push({ joint, tierYen, target });
-  const addedTenthsKm = joint.gapTenthsKm + joint.later.totalTenthsKm;
+  const { addedTenthsKm } = joint;
   const spareTenthsKm = addedTenthsKm - dayCount * TENTHS_KM_PER_VALID_DAY + target.spareTenthsKm;
   // Even a target that the ticket expires for can give it one more day.
   source.spareTenthsKm = Math.max(

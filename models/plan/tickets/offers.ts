@@ -6,7 +6,7 @@ import { findRevisionDate } from '@/models/tariff/fareConditions';
 import type { Chain } from '@/models/tariff/stopovers/chain';
 import { getStopoverTicket, mayBeValid } from '@/models/tariff/stopovers/ticket';
 import type { Track } from '@/models/tariff/stopovers/track';
-import { getHeadcount } from '@/models/trips/party';
+import { sumForParty } from '@/models/trips/party';
 import type { Party } from '@/models/trips/records';
 import { findJourneyTrack, priceStopoverTicket } from '@/models/trips/stopoverFares';
 import { sumBy } from '@/utils/collections';
@@ -33,7 +33,7 @@ export interface TicketOffer extends Offer {
 function quoteChain(chain: Chain, date: IsoDate) {
   const ticket = mayBeValid(chain, 1) && getStopoverTicket(chain);
   const fare = ticket && priceStopoverTicket(ticket, date);
-  return fare ? { ticket, adultYen: fare.adult.yen, childYen: fare.child.yen } : null;
+  return fare ? { ticket, fare } : null;
 }
 
 const getQuoter = memoizeByIdentity((chain: Chain) => memoizeByValue((date: IsoDate) => quoteChain(chain, date)));
@@ -59,10 +59,9 @@ export function listOffers(
   const startDate = firstLeg.leg.date;
   const quote = getQuoter(chain)(findRevisionDate(startDate));
   if (!quote) return [];
-  const { ticket, adultYen, childYen } = quote;
+  const { ticket, fare } = quote;
   function getTicketCost(hasReservedSeat: boolean) {
-    const { adultCount, childCount } = getHeadcount(party, hasReservedSeat);
-    return { yen: adultCount * adultYen + childCount * childYen, effortYen: getPurchaseEffortYen(null) };
+    return { yen: sumForParty({ ...fare, hasReservedSeat }, party), effortYen: getPurchaseEffortYen(null) };
   }
 
   const minGain = weighCost(getTicketCost(false), preference) - maxSlack;

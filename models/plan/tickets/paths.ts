@@ -55,7 +55,7 @@ export function estimateLossYen(path: Path): number {
 /** True if going on along `edge` can make a ticket last until its target, or until a journey that `path` is too short for. */
 function mayLastLonger(path: Path, { joint, target }: JourneyEdge): boolean {
   const { tenthsKm } = path.chain;
-  const maxTenthsKm = tenthsKm + joint.gapTenthsKm + joint.later.totalTenthsKm;
+  const maxTenthsKm = tenthsKm + joint.addedTenthsKm;
   if (maxTenthsKm + target.spareTenthsKm > getMinRiddenTenthsKm(countDaysUntil(path, target))) return true;
   const neededTenthsKm = getMinRiddenTenthsKm(countDaysUntil(path, path.node));
   return tenthsKm <= neededTenthsKm && neededTenthsKm < maxTenthsKm;
